@@ -1,0 +1,1 @@
+"""Development tooling: stand-ins, seed data and /dev routes. Never deployed."""

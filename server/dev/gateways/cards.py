@@ -1,0 +1,19 @@
+from dev.gateways.base import StandIn
+from kervan.common.crypto import generate_digits
+from kervan.common.models import generate_id
+from kervan.gateways.cards import CardIssueRequest, IssuedCard
+
+VALIDITY_YEARS = 5
+
+
+class CardStandIn(StandIn):
+    def issue_card(self, request: CardIssueRequest) -> IssuedCard:
+        now = self.clock.get_time()
+        card = IssuedCard(
+            card_token=generate_id(),
+            last_six_digits=generate_digits(6),
+            expiry_month=now.month,
+            expiry_year=now.year + VALIDITY_YEARS,
+        )
+        stored = self.store.add_value("cards", request.reference, card.model_dump())
+        return IssuedCard.model_validate(stored)

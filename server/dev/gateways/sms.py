@@ -1,0 +1,30 @@
+import re
+
+from dev.gateways.base import StandIn
+from dev.store import StandInStore
+from kervan.common.models import generate_id
+from kervan.common.schemas import Schema
+
+
+class SentSms(Schema):
+    id: str
+    phone: str
+    text: str
+    otp_code: str | None
+
+
+class SmsStandIn(StandIn):
+    def send_sms(self, phone: str, text: str) -> None:
+        codes = re.findall(r"\b[0-9]{6}\b", text)
+        sms = SentSms(
+            id=generate_id(), phone=phone, text=text, otp_code=codes[-1] if codes else None
+        )
+        self.store.save_value(f"sms/{phone}", sms.id, sms.model_dump())
+        self.store.save_value("sms", "latest", sms.model_dump())
+        print(f"SMS to {phone}: {text}", flush=True)
+
+
+def list_sent_sms(store: StandInStore, phone: str | None) -> list[SentSms]:
+    """Return the messages to `phone`, newest first, or the single latest one to anybody."""
+    values = store.list_values(f"sms/{phone}" if phone else "sms")
+    return [SentSms.model_validate(value) for value in values]

@@ -1,0 +1,25 @@
+from pydantic import SecretStr
+from sqlalchemy import URL
+
+from dev.gateways import create_stand_in_gateways
+from dev.store import StandInStore
+from kervan.common.clock import Clock
+from kervan.common.services import Services
+from kervan.common.settings import Settings
+
+DEVELOPMENT_SECRET = SecretStr("development-only-secret-0123456789")
+
+
+class DevServices(Services):
+    """Services whose gateways are stand-ins."""
+
+    def __init__(self, url: URL, store: StandInStore, clock: Clock) -> None:
+        settings = Settings(
+            database_url=SecretStr(url.render_as_string(hide_password=False)),
+            password_pepper=DEVELOPMENT_SECRET,
+            hash_key=DEVELOPMENT_SECRET,
+            encryption_key=DEVELOPMENT_SECRET,
+            core_callback_secret=DEVELOPMENT_SECRET,
+        )
+        super().__init__(settings, clock, create_stand_in_gateways(store, clock))
+        self.store = store

@@ -1,0 +1,22 @@
+"""Create the tables of rates."""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import mysql
+
+revision = "0007"
+down_revision = "0006"
+
+
+def upgrade() -> None:
+    op.create_table(
+        "current_rates",
+        sa.Column("currency", sa.String(32), nullable=False),
+        sa.Column("buy", sa.Numeric(20, 6), nullable=False),
+        sa.Column("sell", sa.Numeric(20, 6), nullable=False),
+        sa.Column("quoted_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.PrimaryKeyConstraint("currency"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+        if_not_exists=True,
+    )

@@ -1,0 +1,13 @@
+from kervan.common.errors import ConflictError, ForbiddenError
+
+
+class LimitExceededError(ForbiddenError):
+    code = "limit_exceeded"
+
+
+class NoEligibleApproverError(ConflictError):
+    code = "no_eligible_approver"
+
+
+class ApprovalNotPendingError(ConflictError):
+    code = "approval_not_pending"

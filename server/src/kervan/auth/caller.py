@@ -1,0 +1,92 @@
+"""How a route runs a service function for the signed-in user."""
+
+from collections.abc import Callable
+from dataclasses import dataclass
+from typing import Annotated, Concatenate, ParamSpec, TypeVar
+
+from fastapi import Depends, Header, Request
+from fastapi.openapi.models import HTTPBearer
+from fastapi.security.base import SecurityBase
+
+from kervan.auth.actor import Actor
+from kervan.auth.policy import Capability
+from kervan.auth.sessions import authorize_token
+from kervan.common.database import Transaction
+from kervan.common.errors import UnauthenticatedError
+from kervan.common.idempotency import ResponseT, describe_request, execute_once
+from kervan.common.schemas import Schema
+from kervan.common.services import Services
+
+P = ParamSpec("P")
+ResultT = TypeVar("ResultT")
+ActorFunction = Callable[Concatenate[Transaction, Actor, P], ResultT]
+
+IdempotencyKey = Annotated[str, Header(alias="Idempotency-Key", pattern="^[!-~]{1,128}$")]
+
+
+@dataclass(frozen=True, slots=True)
+class Caller:
+    services: Services
+    request: Request
+    token: str
+
+    async def run_action(
+        self,
+        capability: Capability,
+        function: ActorFunction[P, ResultT],
+        /,
+        *args: P.args,
+        **kwargs: P.kwargs,
+    ) -> ResultT:
+        """Authenticate, require `capability` and run `function`, all in one transaction."""
+
+        def run_as_actor(transaction: Transaction) -> ResultT:
+            actor = authorize_token(transaction, self.token, capability)
+            return function(transaction, actor, *args, **kwargs)
+
+        return await self.services.run_in_transaction(run_as_actor)
+
+    async def run_idempotent_action(
+        self,
+        capability: Capability,
+        idempotency_key: str,
+        response_type: type[ResponseT],
+        function: ActorFunction[P, ResponseT],
+        /,
+        *args: P.args,
+        **kwargs: P.kwargs,
+    ) -> ResponseT:
+        """`run_action` for a request that moves money or opens something.
+
+        The path and the first Schema in `args`, which is the request body, identify the request.
+        """
+        body = next((argument for argument in args if isinstance(argument, Schema)), None)
+        request_description = describe_request(self.request.scope["path"], body)
+
+        def run_once(transaction: Transaction, actor: Actor) -> ResponseT:
+            return execute_once(
+                transaction,
+                actor.user_id,
+                idempotency_key,
+                request_description,
+                response_type,
+                lambda: function(transaction, actor, *args, **kwargs),
+            )
+
+        return await self.run_action(capability, run_once)
+
+
+class SessionBearer(SecurityBase):
+    """Reads the bearer token, and declares the security scheme in the OpenAPI document."""
+
+    model = HTTPBearer()
+    scheme_name = "SessionToken"
+
+    async def __call__(self, request: Request) -> Caller:
+        scheme, _, token = request.headers.get("authorization", "").partition(" ")
+        if scheme.lower() != "bearer" or not token:
+            raise UnauthenticatedError("the Authorization header has no bearer token")
+        return Caller(request.app.state.services, request, token)
+
+
+SignedInCaller = Annotated[Caller, Depends(SessionBearer())]

@@ -1,0 +1,20 @@
+from kervan.common.errors import ConflictError, ForbiddenError, InvalidRequestError
+
+
+class PasswordChangeRequiredError(ForbiddenError):
+    code = "password_change_required"
+
+
+class OtpInvalidError(InvalidRequestError):
+    code = "otp_invalid"
+    commits_transaction = True
+
+
+class OtpExpiredError(InvalidRequestError):
+    """The code timed out, was replaced, was used, or has no attempts left."""
+
+    code = "otp_expired"
+
+
+class AccountNotUsableError(ConflictError):
+    code = "account_not_usable"

@@ -1,0 +1,96 @@
+from datetime import date, datetime
+from decimal import Decimal
+from enum import StrEnum
+
+from sqlalchemy import ForeignKey, UniqueConstraint
+from sqlalchemy.orm import Mapped, mapped_column
+
+from kervan.common.models import Base, Entity, TextColumn
+from kervan.common.money import ZERO
+from kervan.common.text import Language
+
+
+class CustomerKind(StrEnum):
+    INDIVIDUAL = "individual"
+    CORPORATE = "corporate"
+
+
+class Role(StrEnum):
+    ADMIN = "admin"
+    MAKER = "maker"
+    APPROVER = "approver"
+    VIEWER = "viewer"
+
+
+class Customer(Entity, kw_only=True):
+    """The owner of accounts: an individual, with one user, or a company, with several."""
+
+    __tablename__ = "customers"
+
+    kind: Mapped[CustomerKind]
+    customer_number: Mapped[str] = mapped_column(unique=True)
+    name: Mapped[TextColumn]
+    # Set for an individual, who can be a customer only once.
+    national_id: Mapped[str | None] = mapped_column(unique=True, default=None)
+    created_at: Mapped[datetime]
+
+
+class User(Entity, kw_only=True):
+    __tablename__ = "users"
+    __table_args__ = (UniqueConstraint("customer_id", "national_id"),)
+
+    customer_id: Mapped[str] = mapped_column(ForeignKey("customers.id"))
+    national_id: Mapped[str]
+    name: Mapped[TextColumn]
+    phone: Mapped[str]
+    # None for an individual.
+    role: Mapped[Role | None] = mapped_column(default=None)
+    language: Mapped[Language] = mapped_column(default=Language.TR)
+    birth_date: Mapped[date | None] = mapped_column(default=None)
+    id_card_serial_hash: Mapped[str | None] = mapped_column(default=None)
+    password_hash: Mapped[TextColumn | None] = mapped_column(default=None)
+    # Set while the password is a temporary one.
+    temporary_password_issued_at: Mapped[datetime | None] = mapped_column(default=None)
+    photo_file_id: Mapped[str | None] = mapped_column(ForeignKey("stored_files.id"), default=None)
+    is_active: Mapped[bool] = mapped_column(default=True)
+    created_at: Mapped[datetime]
+
+
+class Permission(Base, kw_only=True):
+    """What a company user may do with an account. Without a row the account is invisible."""
+
+    __tablename__ = "permissions"
+
+    user_id: Mapped[str] = mapped_column(ForeignKey("users.id"), primary_key=True)
+    account_id: Mapped[str] = mapped_column(ForeignKey("accounts.id"), primary_key=True, index=True)
+    can_initiate: Mapped[bool] = mapped_column(default=False)
+    can_approve: Mapped[bool] = mapped_column(default=False)
+    transaction_limit: Mapped[Decimal] = mapped_column(default=ZERO)
+    daily_limit: Mapped[Decimal | None] = mapped_column(default=None)
+
+
+class UserSession(Entity, kw_only=True):
+    """`id` is the hash of the session token."""
+
+    __tablename__ = "user_sessions"
+
+    user_id: Mapped[str] = mapped_column(ForeignKey("users.id"), unique=True)
+    created_at: Mapped[datetime]
+    renewed_at: Mapped[datetime]
+
+
+class Challenge(Entity, kw_only=True):
+    """A one-time code. It is valid only for its purpose, owner and subject."""
+
+    __tablename__ = "challenges"
+    __table_args__ = (UniqueConstraint("purpose", "owner_id", "subject_hash"),)
+
+    purpose: Mapped[str]
+    # A user, a staff user or an onboarding case.
+    owner_id: Mapped[str]
+    subject_hash: Mapped[str]
+    code_hash: Mapped[str]
+    failed_attempt_count: Mapped[int] = mapped_column(default=0)
+    is_used: Mapped[bool] = mapped_column(default=False)
+    created_at: Mapped[datetime]
+    expires_at: Mapped[datetime] = mapped_column(index=True)

@@ -1,0 +1,60 @@
+from datetime import timedelta
+
+from sqlalchemy import bindparam, delete, select, update
+
+from kervan.auth.actor import ACTOR_COLUMNS, Actor
+from kervan.auth.errors import PasswordChangeRequiredError
+from kervan.auth.models import Customer, User, UserSession
+from kervan.auth.policy import Capability, require_capability
+from kervan.common.crypto import generate_token, hash_token
+from kervan.common.database import Transaction
+from kervan.common.errors import UnauthenticatedError
+
+SELECT_SESSION = (
+    select(User.temporary_password_issued_at.is_not(None), *ACTOR_COLUMNS)
+    .select_from(UserSession)
+    .join(User)
+    .join(Customer)
+    .where(
+        UserSession.id == bindparam("token_hash"),
+        UserSession.renewed_at > bindparam("idle_cutoff"),
+        User.is_active,
+    )
+)
+
+
+def start_session(transaction: Transaction, user_id: str) -> str:
+    """End the user's previous session and return the token of a new one."""
+    transaction.get_record(User, user_id, lock=True)
+    end_sessions(transaction, user_id)
+    token = generate_token()
+    now = transaction.now
+    transaction.insert_record(
+        UserSession(id=hash_token(token), user_id=user_id, created_at=now, renewed_at=now)
+    )
+    return token
+
+
+def end_sessions(transaction: Transaction, user_id: str) -> None:
+    transaction.execute(delete(UserSession).where(UserSession.user_id == user_id))
+
+
+def renew_session(transaction: Transaction, actor: Actor) -> None:
+    statement = update(UserSession).where(UserSession.user_id == actor.user_id)
+    transaction.execute(statement, renewed_at=transaction.now)
+
+
+def authorize_token(transaction: Transaction, token: str, capability: Capability) -> Actor:
+    """Return the user of a live session, if that user has `capability`."""
+    idle_cutoff = transaction.now - timedelta(seconds=transaction.settings.session_idle_seconds)
+    row = transaction.execute(
+        SELECT_SESSION, token_hash=hash_token(token), idle_cutoff=idle_cutoff
+    ).one_or_none()
+    if row is None:
+        raise UnauthenticatedError("the session token is unknown or has expired")
+    has_temporary_password, *actor_values = row
+    if has_temporary_password and capability is not Capability.MANAGE_SESSION:
+        raise PasswordChangeRequiredError("the temporary password must be changed first")
+    actor = Actor(*actor_values)
+    require_capability(actor, capability)
+    return actor

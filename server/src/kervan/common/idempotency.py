@@ -1,0 +1,89 @@
+"""Makes a request safe to repeat: the same key and body replay the first success."""
+
+from collections.abc import Callable
+from datetime import datetime
+from typing import TypeVar
+
+from sqlalchemy import ForeignKey, String, bindparam, select
+from sqlalchemy.dialects.mysql import MEDIUMTEXT
+from sqlalchemy.exc import IntegrityError
+from sqlalchemy.orm import Mapped, mapped_column
+
+from kervan.common.crypto import hash_with_key
+from kervan.common.database import Transaction
+from kervan.common.errors import ApiError, InvalidRequestError
+from kervan.common.models import Base
+from kervan.common.schemas import Schema
+
+ResponseT = TypeVar("ResponseT", bound=Schema)
+
+# A retry may carry a newer one-time code and is still the same request.
+FIELDS_OUTSIDE_FINGERPRINT = {"challenge_id", "otp_code", "pin", "password", "id_card_serial"}
+
+
+class IdempotencyKeyReusedError(InvalidRequestError):
+    code = "idempotency_key_reused"
+
+
+class IdempotencyRecord(Base, kw_only=True):
+    __tablename__ = "idempotency_records"
+
+    user_id: Mapped[str] = mapped_column(ForeignKey("users.id"), primary_key=True)
+    idempotency_key: Mapped[str] = mapped_column(String(128), primary_key=True)
+    fingerprint: Mapped[str]
+    response_body: Mapped[str] = mapped_column(MEDIUMTEXT)
+    created_at: Mapped[datetime] = mapped_column(index=True)
+
+
+SELECT_RECORD = select(IdempotencyRecord).where(
+    IdempotencyRecord.user_id == bindparam("user_id"),
+    IdempotencyRecord.idempotency_key == bindparam("idempotency_key"),
+)
+
+
+def describe_request(path: str, body: Schema | None) -> str:
+    return path + (body.model_dump_json(exclude=FIELDS_OUTSIDE_FINGERPRINT) if body else "")
+
+
+def execute_once(
+    transaction: Transaction,
+    user_id: str,
+    idempotency_key: str,
+    request_description: str,
+    response_type: type[ResponseT],
+    operation: Callable[[], ResponseT],
+) -> ResponseT:
+    """Run `operation` and store its response in the same transaction.
+
+    A repeat either fails inside `operation` or collides with the stored record. Both cases roll
+    back and return the stored response, so a first request pays for no look-up.
+    """
+    fingerprint = hash_with_key(transaction.settings, "idempotency", request_description)
+    try:
+        response = operation()
+        transaction.insert_record(
+            IdempotencyRecord(
+                user_id=user_id,
+                idempotency_key=idempotency_key,
+                fingerprint=fingerprint,
+                response_body=response.model_dump_json(),
+                created_at=transaction.now,
+            )
+        )
+    except (ApiError, IntegrityError) as error:
+        # A wrong one-time code is counted even under a used key.
+        if isinstance(error, ApiError) and error.commits_transaction:
+            raise
+        record = transaction.fetch_one(
+            SELECT_RECORD, user_id=user_id, idempotency_key=idempotency_key
+        )
+        if record is None:
+            raise
+        transaction.connection.rollback()
+        transaction.sms_messages.clear()
+        if record.fingerprint != fingerprint:
+            raise IdempotencyKeyReusedError(
+                f"idempotency_key={idempotency_key} was used with another request"
+            ) from None
+        return response_type.model_validate_json(record.response_body)
+    return response

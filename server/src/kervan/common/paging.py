@@ -1,0 +1,33 @@
+"""Keyset paging, newest first."""
+
+from collections.abc import Sequence
+from typing import Annotated
+
+from fastapi import Query
+from pydantic import Field
+from sqlalchemy import Select
+
+from kervan.common.database import EntityT, Transaction
+from kervan.common.schemas import Id, Schema
+
+DEFAULT_PAGE_SIZE = 50
+MAX_PAGE_SIZE = 200
+
+
+class PageRequest(Schema):
+    cursor: Id | None = None
+    limit: int = Field(DEFAULT_PAGE_SIZE, ge=1, le=MAX_PAGE_SIZE)
+
+
+PageQuery = Annotated[PageRequest, Query()]
+
+
+def fetch_page(
+    transaction: Transaction, model: type[EntityT], statement: Select[EntityT], page: PageRequest
+) -> tuple[Sequence[EntityT], str | None]:
+    """Return one page of `statement` and the cursor of the next."""
+    if page.cursor is not None:
+        statement = statement.where(model.id < page.cursor)
+    records = transaction.fetch_all(statement.order_by(model.id.desc()).limit(page.limit + 1))
+    has_next_page = len(records) > page.limit
+    return records[: page.limit], records[page.limit - 1].id if has_next_page else None

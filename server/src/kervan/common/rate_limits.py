@@ -1,0 +1,43 @@
+"""Fixed-window rate limits, counted in the database so that they hold across processes."""
+
+import math
+from datetime import datetime, timedelta
+
+from sqlalchemy.dialects.mysql import insert
+from sqlalchemy.orm import Mapped, mapped_column
+
+from kervan.common.crypto import hash_with_key
+from kervan.common.database import Transaction
+from kervan.common.errors import RateLimitedError
+from kervan.common.models import Entity
+
+
+class RateLimitWindow(Entity, kw_only=True):
+    """`id` is a keyed hash of what is limited."""
+
+    __tablename__ = "rate_limit_windows"
+
+    use_count: Mapped[int]
+    expires_at: Mapped[datetime] = mapped_column(index=True)
+
+
+ENSURE_WINDOW = insert(RateLimitWindow).on_duplicate_key_update(id=RateLimitWindow.id)
+
+
+def consume_rate_limit(
+    transaction: Transaction, name: str, subject: str, limit: int, period: timedelta
+) -> None:
+    """Count one use of `name` by `subject`, and raise once `limit` is used up in `period`."""
+    now = transaction.now
+    window_id = hash_with_key(transaction.settings, name, subject)
+    transaction.execute(ENSURE_WINDOW, id=window_id, use_count=0, expires_at=now + period)
+    window = transaction.get_record(RateLimitWindow, window_id, lock=True)
+    if window.expires_at <= now:
+        transaction.update_record(RateLimitWindow, window, use_count=1, expires_at=now + period)
+    elif window.use_count < limit:
+        transaction.update_record(RateLimitWindow, window, use_count=window.use_count + 1)
+    else:
+        raise RateLimitedError(
+            f"name={name} reached limit={limit}",
+            retry_after_seconds=math.ceil((window.expires_at - now).total_seconds()),
+        )

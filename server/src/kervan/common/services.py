@@ -1,0 +1,100 @@
+"""What a process is built from, and the only way to run a database transaction."""
+
+from collections.abc import Callable
+from typing import Concatenate, ParamSpec, TypeVar
+
+from anyio import CapacityLimiter, to_thread
+from sqlalchemy.exc import DBAPIError
+
+from kervan.common.clock import Clock, SystemClock
+from kervan.common.database import SmsMessage, Transaction, create_database_engine, is_deadlock
+from kervan.common.errors import ApiError
+from kervan.common.settings import Settings
+from kervan.common.settings.runtime import GatewaySettings
+from kervan.gateways import Gateways, create_http_gateways
+from kervan.gateways.http import HttpService
+
+P = ParamSpec("P")
+ResultT = TypeVar("ResultT")
+TransactionFunction = Callable[Concatenate[Transaction, P], ResultT]
+
+MAX_DEADLOCK_RETRY_COUNT = 4
+PASSWORD_THREAD_COUNT = 2
+
+
+class Services:
+    def __init__(self, settings: Settings, clock: Clock, gateways: Gateways) -> None:
+        self.settings = settings
+        self.clock = clock
+        self.gateways = gateways
+        self.engine = create_database_engine(settings)
+        # One thread per connection, so a thread never waits for the pool.
+        self.database_limiter = CapacityLimiter(settings.database_pool_size)
+        self.password_limiter = CapacityLimiter(PASSWORD_THREAD_COUNT)
+
+    async def run_in_transaction(
+        self, function: TransactionFunction[P, ResultT], /, *args: P.args, **kwargs: P.kwargs
+    ) -> ResultT:
+        """Run `function` in one worker thread, commit, and only then return its result.
+
+        A deadlock runs `function` again, so it must not call a gateway or hash a password.
+        """
+        result, sms_messages = await to_thread.run_sync(
+            self._commit_with_retry,
+            lambda transaction: function(transaction, *args, **kwargs),
+            limiter=self.database_limiter,
+        )
+        if sms_messages:
+            await to_thread.run_sync(self._send_sms_messages, sms_messages)
+        return result
+
+    def run_in_transaction_sync(
+        self, function: TransactionFunction[P, ResultT], /, *args: P.args, **kwargs: P.kwargs
+    ) -> ResultT:
+        """`run_in_transaction` on the calling thread, for the worker and for commands."""
+        result, sms_messages = self._commit_with_retry(
+            lambda transaction: function(transaction, *args, **kwargs)
+        )
+        self._send_sms_messages(sms_messages)
+        return result
+
+    def _commit_with_retry(
+        self, function: Callable[[Transaction], ResultT]
+    ) -> tuple[ResultT, list[SmsMessage]]:
+        for _ in range(MAX_DEADLOCK_RETRY_COUNT):
+            try:
+                return self._commit_once(function)
+            except DBAPIError as error:
+                if not is_deadlock(error):
+                    raise
+        return self._commit_once(function)
+
+    def _commit_once(
+        self, function: Callable[[Transaction], ResultT]
+    ) -> tuple[ResultT, list[SmsMessage]]:
+        with self.engine.connect() as connection:
+            transaction = Transaction(connection, self.settings, self.clock.get_time())
+            try:
+                result = function(transaction)
+            except ApiError as error:
+                if error.commits_transaction:
+                    connection.commit()
+                raise
+            connection.commit()
+            return result, transaction.sms_messages
+
+    def _send_sms_messages(self, sms_messages: list[SmsMessage]) -> None:
+        for message in sms_messages:
+            self.gateways.sms.send_sms(message.phone, message.text)
+
+
+def create_production_services() -> Services:
+    """Build the services from the environment. A missing URL or secret raises an error."""
+    settings = GatewaySettings()
+    timeout = settings.gateway_timeout_seconds
+    gateways = create_http_gateways(
+        sms=HttpService(settings.sms_url, settings.sms_api_key, timeout),
+        push=HttpService(settings.push_url, settings.push_api_key, timeout),
+        core=HttpService(settings.core_url, settings.core_api_key, timeout),
+    )
+    return Services(Settings(), SystemClock(), gateways)

@@ -1,0 +1,25 @@
+"""Every server setting. Each is read from the environment variable of the same name."""
+
+from kervan.common.settings.accounts import AccountSettings
+from kervan.common.settings.cards import CardSettings
+from kervan.common.settings.companies import CompanySettings
+from kervan.common.settings.financing import FinancingSettings
+from kervan.common.settings.markets import MarketSettings
+from kervan.common.settings.onboarding import OnboardingSettings
+from kervan.common.settings.runtime import RuntimeSettings
+from kervan.common.settings.sign_in import SignInSettings
+from kervan.common.settings.transfers import TransferSettings
+
+
+class Settings(
+    RuntimeSettings,
+    SignInSettings,
+    AccountSettings,
+    TransferSettings,
+    CompanySettings,
+    CardSettings,
+    MarketSettings,
+    FinancingSettings,
+    OnboardingSettings,
+):
+    pass

@@ -1,0 +1,33 @@
+from typing import Annotated
+
+from pydantic import Field, SecretStr
+from pydantic_settings import BaseSettings, SettingsConfigDict
+
+Secret = Annotated[SecretStr, Field(min_length=32)]
+
+
+class DatabaseSettings(BaseSettings):
+    model_config = SettingsConfigDict(hide_input_in_errors=True)
+
+    database_url: SecretStr = Field(description="SQLAlchemy URL of the MySQL database")
+    database_pool_size: int = Field(16, description="Connections and worker threads per process")
+
+
+class RuntimeSettings(DatabaseSettings):
+    password_pepper: Secret = Field(description="Secret mixed into every password hash")
+    hash_key: Secret = Field(description="Key of the hashes of one-time codes and card digits")
+    encryption_key: Secret = Field(description="Key that encrypts stored files")
+    core_callback_secret: Secret = Field(description="Key of core-service callback signatures")
+    callback_tolerance_seconds: int = Field(300, description="Greatest age of a signed callback")
+
+
+class GatewaySettings(BaseSettings):
+    model_config = SettingsConfigDict(hide_input_in_errors=True)
+
+    sms_url: str = Field(description="Base URL of the SMS gateway")
+    sms_api_key: SecretStr = Field(description="Bearer token for the SMS gateway")
+    push_url: str = Field(description="Base URL of the push gateway")
+    push_api_key: SecretStr = Field(description="Bearer token for the push gateway")
+    core_url: str = Field(description="Base URL of the core service")
+    core_api_key: SecretStr = Field(description="Bearer token for the core service")
+    gateway_timeout_seconds: int = Field(5, description="Timeout of each gateway request")

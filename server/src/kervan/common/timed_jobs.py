@@ -1,0 +1,36 @@
+from collections.abc import Callable
+from dataclasses import dataclass
+from datetime import timedelta
+
+import structlog
+from sqlalchemy import Select
+
+from kervan.common.database import Transaction
+from kervan.common.services import Services
+
+logger = structlog.get_logger()
+
+
+@dataclass(frozen=True, slots=True)
+class TimedJob:
+    """Every worker runs `function` once per `interval`, so it must be safe to run concurrently."""
+
+    function: Callable[[Services], None]
+    interval: timedelta
+
+
+def process_each_record(
+    services: Services, select_ids: Select[str], process: Callable[[Transaction, str], object]
+) -> None:
+    """Run `process` in its own transaction for each id, so one failure does not stop the rest.
+
+    `process` locks the record and checks again that it is due: another worker may have got there.
+    """
+    record_ids = services.run_in_transaction_sync(
+        lambda transaction: transaction.execute(select_ids).scalars().all()
+    )
+    for record_id in record_ids:
+        try:
+            services.run_in_transaction_sync(process, record_id)
+        except Exception as error:
+            logger.error("record_processing_failed", record_id=record_id, exc_info=error)

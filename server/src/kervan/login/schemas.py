@@ -1,0 +1,34 @@
+from typing import Annotated
+
+from pydantic import AfterValidator, Field, StringConstraints
+
+from kervan.auth.schemas import SixDigits, UserResponse
+from kervan.auth.users import NATIONAL_ID_LENGTH
+from kervan.common.identifiers import validate_national_id
+from kervan.common.schemas import Schema
+
+
+def _validate_identifier(identifier: str) -> str:
+    return validate_national_id(identifier) if len(identifier) == NATIONAL_ID_LENGTH else identifier
+
+
+CustomerNumber = Annotated[str, StringConstraints(strip_whitespace=True, pattern="^[0-9]{1,10}$")]
+Identifier = Annotated[
+    str,
+    StringConstraints(strip_whitespace=True, pattern="^[0-9]{1,11}$"),
+    AfterValidator(_validate_identifier),
+]
+
+
+class Identity(Schema):
+    identifier: Identifier
+    company_number: CustomerNumber | None = Field(None, alias="companyNo")
+
+
+class LoginRequest(Identity):
+    password: SixDigits
+
+
+class SessionResponse(Schema):
+    token: str
+    user: UserResponse

@@ -1,0 +1,37 @@
+from datetime import datetime
+from enum import StrEnum
+
+from sqlalchemy import ForeignKey, Index
+from sqlalchemy.orm import Mapped, mapped_column
+
+from kervan.common.models import Entity, JsonObject
+
+
+class NotificationTarget(StrEnum):
+    """The kind of record that a notification opens."""
+
+    ACCOUNT = "account"
+    TRANSFER = "transfer"
+    APPROVAL = "approval"
+    COMPANY_USER = "company_user"
+    LOAN = "loan"
+    FINANCING = "financing"
+    CARD = "card"
+    GOLD_ORDER = "gold_order"
+    RATE = "rate"
+    SCHEDULED_TRANSFER = "scheduled_transfer"
+    BULK_PAYMENT = "bulk_payment"
+
+
+class Notification(Entity, kw_only=True):
+    __tablename__ = "notifications"
+    __table_args__ = (Index(None, "user_id", "id"), Index(None, "user_id", "read_at"))
+
+    user_id: Mapped[str] = mapped_column(ForeignKey("users.id"))
+    # Both are keyed by language.
+    title: Mapped[JsonObject]
+    body: Mapped[JsonObject]
+    target: Mapped[NotificationTarget | None]
+    target_id: Mapped[str | None]
+    created_at: Mapped[datetime]
+    read_at: Mapped[datetime | None] = mapped_column(default=None)

@@ -1,0 +1,46 @@
+from datetime import timedelta
+
+from sqlalchemy import select
+
+from kervan.common.calendar import get_local_date
+from kervan.common.database import Transaction
+from kervan.common.models import JsonObject
+from kervan.common.services import Services
+from kervan.common.timed_jobs import TimedJob, process_each_record
+from kervan.gateways.payments import InterbankPayment
+from kervan.transfers.execution import SUBMIT_PAYMENT_TOPIC, fail_transfer, send_queued_transfer
+from kervan.transfers.models import Transfer, TransferStatus, TransferType
+from kervan.transfers.terms import must_wait_for_eft_hours
+
+
+def submit_payment(services: Services, payload: JsonObject) -> None:
+    """A GatewayError leaves the transfer `sent`; the outbox retries with the same reference."""
+    transfer = services.run_in_transaction_sync(
+        lambda transaction: transaction.get_record(Transfer, payload["transfer_id"])
+    )
+    payment = InterbankPayment.model_validate(transfer, from_attributes=True)
+    result = services.gateways.payments.submit_payment(payment)
+    if result.status == "rejected":
+        services.run_in_transaction_sync(_fail_transfer_by_id, transfer.id, result.reason)
+
+
+def send_queued_transfers(services: Services) -> None:
+    now = services.clock.get_time()
+    if must_wait_for_eft_hours(services.settings, TransferType.EFT, now):
+        return
+    due_ids = select(Transfer.id).where(
+        Transfer.status == TransferStatus.QUEUED, Transfer.execution_date <= get_local_date(now)
+    )
+    process_each_record(services, due_ids, _send_queued_transfer_by_id)
+
+
+def _fail_transfer_by_id(transaction: Transaction, transfer_id: str, reason: str | None) -> None:
+    fail_transfer(transaction, transaction.get_record(Transfer, transfer_id, lock=True), reason)
+
+
+def _send_queued_transfer_by_id(transaction: Transaction, transfer_id: str) -> None:
+    send_queued_transfer(transaction, transaction.get_record(Transfer, transfer_id, lock=True))
+
+
+OUTBOX_HANDLERS = {SUBMIT_PAYMENT_TOPIC: submit_payment}
+TIMED_JOBS = [TimedJob(send_queued_transfers, timedelta(seconds=15))]

@@ -1,0 +1,31 @@
+from decimal import Decimal
+
+from kervan.common.database import Transaction
+from kervan.common.money import Currency, localize_money
+from kervan.common.text import LocalizedText
+from kervan.notifications.models import NotificationTarget
+from kervan.notifications.sending import Notice, notify_account_users
+from kervan.transfers.models import Transfer
+
+RECEIVED_TITLE = LocalizedText(tr="Hesabınıza para geldi", en="You received money")
+RECEIVED_BODY = LocalizedText(tr="{name}, {amount} gönderdi.", en="{name} sent you {amount}.")
+FAILED_TITLE = LocalizedText(tr="Transferiniz iade edildi", en="Your transfer was returned")
+FAILED_BODY = LocalizedText(
+    tr="{name} adlı alıcıya gönderdiğiniz {amount}, işlem ücretiyle birlikte hesabınıza döndü.",
+    en="The {amount} you sent to {name} is back in your account, with its fee.",
+)
+
+
+def notify_money_received(
+    transaction: Transaction, account_id: str, sender_name: str, amount: Decimal, currency: Currency
+) -> None:
+    body = RECEIVED_BODY.fill_template(name=sender_name, amount=localize_money(amount, currency))
+    notice = Notice(RECEIVED_TITLE, body, NotificationTarget.ACCOUNT, account_id)
+    notify_account_users(transaction, account_id, notice)
+
+
+def notify_transfer_failed(transaction: Transaction, transfer: Transfer) -> None:
+    amount = localize_money(transfer.amount, transfer.currency)
+    body = FAILED_BODY.fill_template(name=transfer.to_name, amount=amount)
+    notice = Notice(FAILED_TITLE, body, NotificationTarget.TRANSFER, transfer.id)
+    notify_account_users(transaction, transfer.from_account_id, notice)

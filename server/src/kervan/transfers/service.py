@@ -1,0 +1,128 @@
+"""A customer's transfer, from the draft to the one-time code that submits it."""
+
+from datetime import timedelta
+
+from kervan.approval_requests.limits import exceeds_limit
+from kervan.approval_requests.service import require_eligible_approvers
+from kervan.auth.actor import Actor, record_user_action
+from kervan.auth.challenges import consume_challenge, send_challenge
+from kervan.auth.policy import AccountAccess, get_account_access, get_payment_access
+from kervan.auth.schemas import ChallengeResponse
+from kervan.common.database import Transaction
+from kervan.common.errors import NotFoundError
+from kervan.common.money import localize_money
+from kervan.common.text import LocalizedText
+from kervan.transfers import terms
+from kervan.transfers.banks import get_bank_name
+from kervan.transfers.drafts import insert_draft
+from kervan.transfers.errors import DraftChangedError, DraftExpiredError, TransferStatusError
+from kervan.transfers.execution import dispatch_transfer
+from kervan.transfers.models import Transfer, TransferStatus
+from kervan.transfers.schemas import TransferDraftRequest, TransferResponse, TransferSubmitRequest
+
+CHALLENGE_PURPOSE = "transfer"
+CHALLENGE_ACTION = LocalizedText(
+    tr="{name} (···{iban}) adlı alıcıya {amount} transferi",
+    en="send {amount} to {name} (···{iban})",
+)
+
+
+def create_draft(
+    transaction: Transaction, actor: Actor, request: TransferDraftRequest
+) -> TransferResponse:
+    access = get_payment_access(transaction, actor, request.from_account_id)
+    draft = insert_draft(transaction, actor, access.account, request)
+    response = _describe_draft(transaction, actor, access, draft)
+    if response.will_need_approval:
+        require_eligible_approvers(transaction, actor, draft.from_account_id)
+    return response
+
+
+def send_draft_challenge(
+    transaction: Transaction, actor: Actor, draft_id: str
+) -> ChallengeResponse:
+    draft, _ = _lock_submittable_draft(transaction, actor, draft_id)
+    action = CHALLENGE_ACTION.fill_template(
+        name=draft.to_name,
+        iban=draft.to_iban[-4:],
+        amount=localize_money(draft.amount, draft.currency),
+    )
+    return send_challenge(
+        transaction,
+        actor,
+        purpose=CHALLENGE_PURPOSE,
+        owner_id=actor.user_id,
+        subject=draft.id,
+        action=action,
+    )
+
+
+def submit_draft(
+    transaction: Transaction, actor: Actor, request: TransferSubmitRequest
+) -> TransferResponse:
+    draft, access = _lock_submittable_draft(transaction, actor, request.draft_id)
+    consume_challenge(
+        transaction, request, purpose=CHALLENGE_PURPOSE, owner_id=actor.user_id, subject=draft.id
+    )
+    transfer = dispatch_transfer(transaction, actor, access, draft)
+    record_user_action(
+        transaction,
+        actor,
+        f"transfer.{transfer.status}",
+        transfer.id,
+        amount=str(transfer.amount),
+        currency=transfer.currency,
+        counterparty=transfer.to_name,
+    )
+    return describe_transfer(transaction, transfer)
+
+
+def get_transfer(transaction: Transaction, actor: Actor, transfer_id: str) -> TransferResponse:
+    # The lock waits for a submission in progress, so a client that lost its response learns the
+    # outcome rather than the state before it.
+    transfer = transaction.get_record(Transfer, transfer_id, lock=True)
+    if transfer.customer_id != actor.customer_id:
+        raise NotFoundError("Transfer", transfer_id)
+    access = get_account_access(transaction, actor, transfer.from_account_id)
+    if transfer.status is TransferStatus.DRAFT:
+        return _describe_draft(transaction, actor, access, transfer)
+    return describe_transfer(transaction, transfer)
+
+
+def describe_transfer(transaction: Transaction, transfer: Transfer) -> TransferResponse:
+    response = TransferResponse.model_validate(transfer)
+    response.to_bank_name = get_bank_name(transaction.settings, transfer.to_iban)
+    return response
+
+
+def _describe_draft(
+    transaction: Transaction, actor: Actor, access: AccountAccess, draft: Transfer
+) -> TransferResponse:
+    response = describe_transfer(transaction, draft)
+    response.will_be_queued = terms.must_wait_for_eft_hours(
+        transaction.settings, draft.type, transaction.now
+    )
+    response.will_need_approval = exceeds_limit(transaction, actor, access, draft.amount)
+    return response
+
+
+def _lock_submittable_draft(
+    transaction: Transaction, actor: Actor, draft_id: str
+) -> tuple[Transfer, AccountAccess]:
+    settings, now = transaction.settings, transaction.now
+    draft = transaction.get_record(Transfer, draft_id, lock=True)
+    if draft.maker_id != actor.user_id:
+        raise NotFoundError("Transfer", draft_id)
+    access = get_payment_access(transaction, actor, draft.from_account_id)
+    if draft.status is not TransferStatus.DRAFT:
+        raise TransferStatusError(f"draft_id={draft_id} already has status={draft.status}")
+    if draft.created_at + timedelta(seconds=settings.draft_ttl_seconds) <= now:
+        raise DraftExpiredError(f"draft_id={draft_id} has expired")
+
+    fee = terms.calculate_transfer_fee(
+        settings, draft.type, draft.amount, draft.currency, draft.is_own_account
+    )
+    execution_date = terms.get_execution_date(settings, draft.type, now)
+    if (fee, execution_date) != (draft.fee, draft.execution_date):
+        raise DraftChangedError(f"the terms are now fee={fee}, execution_date={execution_date}")
+    return draft, access

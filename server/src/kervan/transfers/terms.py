@@ -1,0 +1,57 @@
+"""Which type a transfer can take, what it costs and when it leaves. No I/O."""
+
+from datetime import date, datetime, time
+from decimal import Decimal
+
+from kervan.common.calendar import ISTANBUL, get_next_business_day, is_business_day, is_half_day
+from kervan.common.money import ZERO, Currency, round_amount
+from kervan.common.settings import Settings
+from kervan.transfers.models import TransferType
+
+
+def list_transfer_types(
+    settings: Settings, amount: Decimal, is_internal: bool
+) -> list[TransferType]:
+    """Return the valid types, the suggested one first."""
+    if is_internal:
+        return [TransferType.HAVALE]
+    if amount <= settings.fast_limit:
+        return [TransferType.FAST, TransferType.EFT]
+    return [TransferType.EFT]
+
+
+def calculate_transfer_fee(
+    settings: Settings,
+    transfer_type: TransferType,
+    amount: Decimal,
+    currency: Currency,
+    is_own_account: bool,
+) -> Decimal:
+    if is_own_account or currency is not Currency.TRY:
+        return ZERO
+    tier_fees = (fee for largest, fee in settings.transfer_fee_tiers if amount <= largest)
+    fee = next(tier_fees, settings.transfer_top_fee)
+    return round_amount(fee / 2 if transfer_type is TransferType.HAVALE else fee)
+
+
+def must_wait_for_eft_hours(settings: Settings, transfer_type: TransferType, now: datetime) -> bool:
+    if transfer_type is not TransferType.EFT:
+        return False
+    local = now.astimezone(ISTANBUL)
+    closing_time = _get_eft_closing_time(settings, local.date())
+    is_within_hours = settings.eft_opening_time <= local.time() < closing_time
+    return not (is_business_day(local.date()) and is_within_hours)
+
+
+def get_execution_date(settings: Settings, transfer_type: TransferType, now: datetime) -> date:
+    local = now.astimezone(ISTANBUL)
+    today = local.date()
+    if transfer_type is not TransferType.EFT:
+        return today
+    if is_business_day(today) and local.time() < _get_eft_closing_time(settings, today):
+        return today
+    return get_next_business_day(today)
+
+
+def _get_eft_closing_time(settings: Settings, day: date) -> time:
+    return settings.eft_half_day_closing_time if is_half_day(day) else settings.eft_closing_time

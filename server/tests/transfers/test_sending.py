@@ -1,0 +1,182 @@
+from collections import Counter
+from datetime import datetime
+
+import pytest
+
+from kervan.auth.models import Role
+from kervan.common.calendar import ISTANBUL
+from kervan.common.identifiers import build_iban
+from kervan.gateways.http import GatewayError
+from kervan.transfers.models import Transfer
+from tests.support.bank import get_error, get_wrong_code, run_in_parallel
+
+
+@pytest.fixture
+def sender(bank):
+    return bank.create_individual("500.00")
+
+
+@pytest.fixture
+def client(bank, sender):
+    return bank.sign_in(sender.user)
+
+
+def list_core_references(bank):
+    return [payment["reference"] for payment in bank.services.store.list_values("payments")]
+
+
+def test_fast_debits_the_amount_and_the_fee(bank, sender, client):
+    transfer = client.send_transfer(sender.account, "200").json()
+
+    assert (transfer["type"], transfer["status"], transfer["total"]) == ("fast", "sent", "208.37")
+    assert bank.get_balance(sender.account) == "291.63"
+
+
+def test_havale_credits_the_recipient(bank, sender, client):
+    recipient = bank.create_individual("0")
+
+    client.send_transfer(sender.account, "200.00", recipient.account.iban)
+
+    assert bank.get_balance(recipient.account) == "200.00"
+
+
+def test_fast_reaches_the_core_service_through_the_worker(bank, sender, client):
+    transfer = client.send_transfer(sender.account, "200.00").json()
+
+    bank.run_worker()
+
+    assert list_core_references(bank) == [transfer["reference"]]
+
+
+def test_gateway_timeout_is_retried_with_the_same_reference(bank, sender, client, monkeypatch):
+    def raise_timeout(payment):
+        raise GatewayError("timeout")
+
+    transfer = client.send_transfer(sender.account, "200.00").json()
+    with monkeypatch.context() as patch:
+        patch.setattr(bank.services.gateways.payments, "submit_payment", raise_timeout)
+        bank.run_worker()
+    bank.clock.advance_time(seconds=1)
+
+    bank.run_worker()
+
+    assert list_core_references(bank) == [transfer["reference"]]
+
+
+def test_rejected_payment_returns_the_amount_and_the_fee(bank, sender, client):
+    client.send_transfer(sender.account, "200.00", build_iban("00062", "1000000"))
+
+    bank.run_worker()
+
+    assert bank.list_records(Transfer)[0].status == "failed"
+    assert bank.get_balance(sender.account) == "500.00"
+
+
+def test_amount_plus_fee_above_the_balance_is_refused(sender, client):
+    response = client.create_draft(sender.account, "495.00")
+
+    assert get_error(response) == (422, "insufficient_funds")
+    assert response.json()["values"]["shortfall"] == "3.37"
+
+
+@pytest.mark.parametrize("amount", [0.005, 5, "0.005", "1e3", "-5", "0", "NaN", "١٢", "5\n", ""])
+def test_malformed_amount_is_refused(sender, client, amount):
+    assert get_error(client.create_draft(sender.account, amount)) == (422, "invalid_request")
+
+
+def test_sms_names_the_amount_and_the_recipient(bank, sender, client):
+    client.prepare_transfer(sender.account, "200.00")
+
+    assert (
+        "Mehmet Işık (···2988) adlı alıcıya 200,00 TL" in bank.list_sms(sender.user.phone)[0].text
+    )
+
+
+def test_wrong_code_moves_no_money(bank, sender, client):
+    body = client.prepare_transfer(sender.account, "200.00")
+
+    response = client.post("/transfers", {**body, "otpCode": get_wrong_code(body["otpCode"])})
+
+    assert get_error(response) == (422, "otp_invalid")
+    assert bank.get_balance(sender.account) == "500.00"
+
+
+def test_code_of_one_draft_does_not_submit_another(sender, client):
+    small = client.prepare_transfer(sender.account, "1.00")
+    large = client.prepare_transfer(sender.account, "400.00")
+
+    response = client.post("/transfers", {**small, "draftId": large["draftId"]})
+
+    assert get_error(response) == (422, "otp_expired")
+
+
+def test_repeated_idempotency_key_debits_once(bank, sender, client):
+    body = client.prepare_transfer(sender.account, "200.00")
+
+    responses = run_in_parallel(
+        lambda _: client.post("/transfers", body, idempotency_key="key-1"), range(8)
+    )
+
+    assert {(item.status_code, item.text) for item in responses} == {(200, responses[0].text)}
+    assert bank.get_balance(sender.account) == "291.63"
+
+
+def test_idempotency_key_with_another_body_is_refused(bank, sender, client):
+    first = client.prepare_transfer(sender.account, "100.00")
+    second = client.prepare_transfer(sender.account, "200.00")
+    client.post("/transfers", first, idempotency_key="key-1")
+
+    response = client.post("/transfers", second, idempotency_key="key-1")
+
+    assert get_error(response) == (422, "idempotency_key_reused")
+    assert bank.get_balance(sender.account) == "391.63"
+
+
+def test_draft_executes_once_under_any_key(sender, client):
+    body = client.prepare_transfer(sender.account, "200.00")
+    client.post("/transfers", body)
+
+    assert get_error(client.post("/transfers", body)) == (409, "transfer_already_processed")
+
+
+def test_draft_expires_after_ten_minutes(bank, sender, client):
+    draft = client.create_draft(sender.account, "200.00").json()
+    bank.clock.advance_time(minutes=10)
+
+    response = bank.sign_in(sender.user).post(f"/transfers/drafts/{draft['id']}/challenge")
+
+    assert get_error(response) == (409, "draft_expired")
+
+
+def test_draft_whose_date_changed_is_refused(bank, sender):
+    bank.clock.time = datetime(2027, 2, 1, 16, 59, tzinfo=ISTANBUL)
+    client = bank.sign_in(sender.user)
+    body = client.prepare_transfer(sender.account, "200.00", type="eft")
+    bank.clock.advance_time(minutes=1)
+
+    assert get_error(client.post("/transfers", body)) == (409, "draft_changed")
+
+
+def test_50_parallel_transfers_never_overdraw(bank, sender, client):
+    bodies = [client.prepare_transfer(sender.account, "41.63") for _ in range(50)]
+
+    responses = run_in_parallel(lambda body: client.post("/transfers", body), bodies)
+
+    assert Counter(response.status_code for response in responses) == {200: 10, 422: 40}
+    assert bank.get_balance(sender.account) == "0.00"
+
+
+def test_transfer_above_limit_returns_pending_approval(bank):
+    company = bank.create_company(maker_limit="10000.00")
+
+    response = bank.sign_in(company.users[Role.MAKER]).send_transfer(company.account, "15000.00")
+
+    assert response.json()["status"] == "pending_approval"
+
+
+def test_viewer_cannot_create_a_draft(bank):
+    company = bank.create_company()
+
+    response = bank.sign_in(company.users[Role.VIEWER]).create_draft(company.account, "1.00")
+
+    assert get_error(response) == (403, "forbidden")
