@@ -20,3 +20,16 @@ def upgrade() -> None:
         mysql_collate="utf8mb4_bin",
         if_not_exists=True,
     )
+    op.create_table(
+        "rate_samples",
+        sa.Column("chart_range", sa.String(32), nullable=False),
+        sa.Column("currency", sa.String(32), nullable=False),
+        sa.Column("period_start", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("buy", sa.Numeric(20, 6), nullable=False),
+        sa.Column("sell", sa.Numeric(20, 6), nullable=False),
+        sa.Column("quoted_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.PrimaryKeyConstraint("chart_range", "currency", "period_start"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+        if_not_exists=True,
+    )

@@ -1,18 +1,28 @@
 from dataclasses import dataclass
-from datetime import datetime
 from decimal import Decimal
-from typing import Protocol
+from typing import Annotated, Protocol, Self
+
+from pydantic import AwareDatetime, Field, model_validator
 
 from kervan.gateways.http import GatewayMessage, HttpService
+
+FeedPrice = Annotated[Decimal, Field(gt=0, max_digits=15, decimal_places=6)]
 
 
 class FeedRate(GatewayMessage):
     """The price in TRY of one unit of `currency`. `buy` and `sell` are the bank's side."""
 
     currency: str
-    buy: Decimal
-    sell: Decimal
-    quoted_at: datetime
+    buy: FeedPrice
+    sell: FeedPrice
+    quoted_at: AwareDatetime
+
+    @model_validator(mode="after")
+    def require_spread(self) -> Self:
+        # With crossed prices, every round trip would gain money.
+        if self.buy > self.sell:
+            raise ValueError(f"buy={self.buy} exceeds sell={self.sell}")
+        return self
 
 
 class FeedRates(GatewayMessage):

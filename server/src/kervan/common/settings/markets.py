@@ -5,5 +5,15 @@ from pydantic_settings import BaseSettings
 
 
 class MarketSettings(BaseSettings):
+    max_rate_age_seconds: int = Field(60, description="Age at which a rate is stale")
     quote_ttl_seconds: int = Field(30, description="Life of a trade quote")
+    max_quotes_per_minute: int = Field(60, description="Trade quotes that one user may request")
     fx_tax_rate: Decimal = Field(Decimal("0.002"), description="Tax on buying currency or gold")
+    max_gold_bar_quantity: int = Field(20, description="Most bars in one physical gold order")
+    gold_draft_ttl_seconds: int = Field(
+        300, description="Life of a gold order's summary, and of the price quoted to a card"
+    )
+    max_delivery_code_attempt_count: int = Field(
+        5, description="Wrong delivery codes after which the customer must request a new one"
+    )
+    max_rate_alert_count: int = Field(20, description="Active rate alerts of one user")

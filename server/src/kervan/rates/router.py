@@ -1,0 +1,41 @@
+import hashlib
+from http import HTTPStatus
+from typing import Annotated
+
+from fastapi import APIRouter, Query, Request, Response
+
+from kervan.common.schemas import Page, Schema
+from kervan.common.web import AppServices
+from kervan.rates import current, history
+from kervan.rates.models import RateRange
+from kervan.rates.schemas import QuotedCurrency, RatePointResponse, RateResponse
+
+router = APIRouter(tags=["rates"])
+
+
+@router.get("/rates", response_model=Page[RateResponse])
+async def list_rates(request: Request, services: AppServices) -> Response:
+    """The last rates received. Answers 304 when `If-None-Match` has the current ETag."""
+    return _render_with_etag(request, await services.run_in_transaction(current.list_rates))
+
+
+@router.get("/rates/{currency}/history", response_model=Page[RatePointResponse])
+async def list_rate_history(
+    currency: QuotedCurrency,
+    chart_range: Annotated[RateRange, Query(alias="range")],
+    request: Request,
+    services: AppServices,
+) -> Response:
+    """The points of one chart, oldest first."""
+    points = await services.run_in_transaction(history.list_rate_points, currency, chart_range)
+    return _render_with_etag(request, points)
+
+
+def _render_with_etag(request: Request, content: Schema) -> Response:
+    body = content.model_dump_json().encode()
+    etag = f'"{hashlib.sha256(body).hexdigest()[:32]}"'
+    headers = {"ETag": etag, "Cache-Control": "public, no-cache"}
+    # The header is a list, and a compressing proxy prefixes a tag with `W/`.
+    if etag in request.headers.get("if-none-match", ""):
+        return Response(status_code=HTTPStatus.NOT_MODIFIED, headers=headers)
+    return Response(body, headers=headers, media_type="application/json")
