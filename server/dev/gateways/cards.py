@@ -17,3 +17,8 @@ class CardStandIn(StandIn):
         )
         stored = self.store.add_value("cards", request.reference, card.model_dump())
         return IssuedCard.model_validate(stored)
+
+    def set_pin(self, card_token: str, pin: str) -> None:
+        """Records when the PIN changed. The store is a database, so it does not get the PIN."""
+        change = {"changed_at": self.clock.get_time().isoformat()}
+        self.store.save_value("pin_changes", card_token, change)

@@ -39,3 +39,81 @@ def upgrade() -> None:
         mysql_collate="utf8mb4_bin",
         if_not_exists=True,
     )
+    op.create_table(
+        "card_debt_payments",
+        sa.Column("id", sa.String(length=64), nullable=False),
+        sa.Column("user_id", sa.String(length=64), nullable=False),
+        sa.Column("card_id", sa.String(length=64), nullable=False),
+        sa.Column("from_account_id", sa.String(length=64), nullable=False),
+        sa.Column("reference", sa.String(length=64), nullable=False),
+        sa.Column("amount", sa.Numeric(20, 2), nullable=False),
+        sa.Column("status", sa.String(32), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("completed_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["card_id"], ["cards.id"], name=op.f("fk_card_debt_payments_card_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["from_account_id"], ["accounts.id"], name=op.f("fk_card_debt_payments_from_account_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_card_debt_payments_user_id")
+        ),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("reference", name=op.f("uq_card_debt_payments_reference")),
+        sa.Index("ix_card_debt_payments_card_id", "card_id"),
+        sa.Index("ix_card_debt_payments_from_account_id", "from_account_id"),
+        sa.Index("ix_card_debt_payments_user_id", "user_id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+        if_not_exists=True,
+    )
+    op.create_table(
+        "card_transactions",
+        sa.Column("id", sa.String(length=64), nullable=False),
+        sa.Column("card_id", sa.String(length=64), nullable=False),
+        sa.Column("kind", sa.String(32), nullable=False),
+        sa.Column("core_reference", sa.String(length=64), nullable=True),
+        sa.Column("amount", sa.Numeric(20, 2), nullable=False),
+        sa.Column("merchant_name", sa.String(length=255), nullable=False),
+        sa.Column("category", sa.String(32), nullable=True),
+        sa.Column("channel", sa.String(32), nullable=True),
+        sa.Column("installment_count", sa.Integer(), nullable=False),
+        sa.Column("reward_points", sa.Numeric(20, 2), nullable=False),
+        sa.Column("refunded_amount", sa.Numeric(20, 2), nullable=False),
+        sa.Column("bank_account", sa.String(32), nullable=True),
+        sa.Column("decline_reason", sa.String(32), nullable=True),
+        sa.Column("month", sa.Date(), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["card_id"], ["cards.id"], name=op.f("fk_card_transactions_card_id")
+        ),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("core_reference", name=op.f("uq_card_transactions_core_reference")),
+        sa.Index("ix_card_transactions_card_id_id", "card_id", "id"),
+        sa.Index("ix_card_transactions_card_id_month_id", "card_id", "month", "id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+        if_not_exists=True,
+    )
+    op.create_table(
+        "card_installments",
+        sa.Column("id", sa.String(length=64), nullable=False),
+        sa.Column("card_id", sa.String(length=64), nullable=False),
+        sa.Column("purchase_id", sa.String(length=64), nullable=False),
+        sa.Column("index", sa.Integer(), nullable=False),
+        sa.Column("due_date", sa.Date(), nullable=False),
+        sa.Column("amount", sa.Numeric(20, 2), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["card_id"], ["cards.id"], name=op.f("fk_card_installments_card_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["purchase_id"], ["card_transactions.id"], name=op.f("fk_card_installments_purchase_id")
+        ),
+        sa.PrimaryKeyConstraint("id"),
+        sa.Index("ix_card_installments_card_id_due_date", "card_id", "due_date"),
+        sa.Index("ix_card_installments_purchase_id", "purchase_id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+        if_not_exists=True,
+    )

@@ -1,6 +1,8 @@
 from dataclasses import dataclass
 from typing import Protocol
 
+from pydantic import Field
+
 from kervan.gateways.http import GatewayMessage, HttpService
 
 
@@ -17,9 +19,15 @@ class IssuedCard(GatewayMessage):
     expiry_year: int
 
 
+class PinChange(GatewayMessage):
+    pin: str = Field(repr=False)
+
+
 class CardGateway(Protocol):
     def issue_card(self, request: CardIssueRequest) -> IssuedCard:
         """A repeated `request.reference` returns the same card."""
+
+    def set_pin(self, card_token: str, pin: str) -> None: ...
 
 
 @dataclass(frozen=True, slots=True)
@@ -28,3 +36,6 @@ class HttpCardGateway:
 
     def issue_card(self, request: CardIssueRequest) -> IssuedCard:
         return self.service.fetch_message(IssuedCard, "POST", "/cards", request)
+
+    def set_pin(self, card_token: str, pin: str) -> None:
+        self.service.send_request("PUT", f"/cards/{card_token}/pin", PinChange(pin=pin))

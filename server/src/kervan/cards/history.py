@@ -1,0 +1,86 @@
+"""A card's transactions, spending and upcoming installments."""
+
+from dateutil.relativedelta import relativedelta
+from sqlalchemy import bindparam, func, select
+
+from kervan.auth.actor import Actor
+from kervan.cards.access import get_card_access
+from kervan.cards.installments import SELECT_UPCOMING, get_current_month
+from kervan.cards.models import CardTransaction, CardTransactionKind
+from kervan.cards.schemas import (
+    CardInstallmentResponse,
+    CardTransactionFilter,
+    CardTransactionResponse,
+    CategorySpendingResponse,
+    MonthlySpendingResponse,
+)
+from kervan.common.calendar import get_local_date
+from kervan.common.database import Transaction
+from kervan.common.money import ZERO
+from kervan.common.paging import fetch_page
+from kervan.common.schemas import Page
+
+SPENDING_MONTH_COUNT = 12
+
+_net_amount = func.sum(CardTransaction.amount - CardTransaction.refunded_amount).label("amount")
+SELECT_SPENDING = (
+    select(
+        CardTransaction.month,
+        CardTransaction.category,
+        _net_amount,
+        func.count().label("transaction_count"),
+    )
+    .where(
+        CardTransaction.card_id == bindparam("card_id"),
+        CardTransaction.month >= bindparam("first_month"),
+        CardTransaction.kind == CardTransactionKind.PURCHASE,
+        CardTransaction.refunded_amount < CardTransaction.amount,
+    )
+    .group_by(CardTransaction.month, CardTransaction.category)
+    .order_by(_net_amount.desc(), CardTransaction.category)
+)
+SELECT_UPCOMING_WITH_PURCHASE = SELECT_UPCOMING.join(CardTransaction).add_columns(
+    CardTransaction.installment_count, CardTransaction.merchant_name, CardTransaction.category
+)
+
+
+def list_card_transactions(
+    transaction: Transaction, actor: Actor, card_id: str, query: CardTransactionFilter
+) -> Page[CardTransactionResponse]:
+    get_card_access(transaction, actor, card_id)
+    statement = select(CardTransaction).where(CardTransaction.card_id == card_id)
+    if query.month is not None:
+        statement = statement.where(CardTransaction.month == query.month.replace(day=1))
+    if query.category is not None:
+        statement = statement.where(CardTransaction.category == query.category)
+    records, next_cursor = fetch_page(transaction, CardTransaction, statement, query)
+    items = [CardTransactionResponse.model_validate(record) for record in records]
+    return Page[CardTransactionResponse](items=items, next_cursor=next_cursor)
+
+
+def list_monthly_spending(
+    transaction: Transaction, actor: Actor, card_id: str
+) -> Page[MonthlySpendingResponse]:
+    """Newest month first. A refund lowers the month of its purchase, so no total is negative."""
+    get_card_access(transaction, actor, card_id)
+    current_month = get_current_month(transaction)
+    months = [current_month - relativedelta(months=age) for age in range(SPENDING_MONTH_COUNT)]
+    rows = transaction.execute(SELECT_SPENDING, card_id=card_id, first_month=months[-1]).all()
+    items = []
+    for month in months:
+        categories = [
+            CategorySpendingResponse.model_validate(row) for row in rows if row.month == month
+        ]
+        total = sum((category.amount for category in categories), ZERO)
+        items.append(MonthlySpendingResponse(month=month, total=total, categories=categories))
+    return Page[MonthlySpendingResponse](items=items)
+
+
+def list_upcoming_installments(
+    transaction: Transaction, actor: Actor, card_id: str
+) -> Page[CardInstallmentResponse]:
+    get_card_access(transaction, actor, card_id)
+    today = get_local_date(transaction.now)
+    rows = transaction.execute(SELECT_UPCOMING_WITH_PURCHASE, card_id=card_id, today=today)
+    items = [CardInstallmentResponse.model_validate(dict(row)) for row in rows.mappings()]
+    return Page[CardInstallmentResponse](items=items)

@@ -1,0 +1,93 @@
+"""A purchase takes its whole amount from the limit at once; installments say when it is due."""
+
+from collections.abc import Iterable
+from datetime import date
+from decimal import ROUND_DOWN, Decimal
+
+from dateutil.relativedelta import relativedelta
+from sqlalchemy import bindparam, func, select
+
+from kervan.cards.models import Card, CardTransaction, Installment
+from kervan.common.calendar import get_local_date
+from kervan.common.database import Transaction
+from kervan.common.money import ZERO, round_amount
+from kervan.ledger.models import Account
+
+IS_UPCOMING = (Installment.due_date > bindparam("today")) & (Installment.amount > 0)
+SELECT_UPCOMING = (
+    select(Installment)
+    .where(Installment.card_id == bindparam("card_id"), IS_UPCOMING)
+    .order_by(Installment.due_date, Installment.id)
+)
+SELECT_UPCOMING_TOTALS = (
+    select(Installment.card_id, func.sum(Installment.amount).label("total"))
+    .where(Installment.card_id.in_(bindparam("card_ids", expanding=True)), IS_UPCOMING)
+    .group_by(Installment.card_id)
+)
+SELECT_LATEST_FIRST = (
+    select(Installment)
+    .where(Installment.purchase_id == bindparam("purchase_id"))
+    .order_by(Installment.index.desc())
+)
+
+
+def get_current_month(transaction: Transaction) -> date:
+    return get_local_date(transaction.now).replace(day=1)
+
+
+def get_debt(account: Account) -> Decimal:
+    """A refund of a purchase that is already paid leaves a positive balance, and no debt."""
+    return max(ZERO, -account.balance)
+
+
+def get_upcoming_totals(transaction: Transaction, card_ids: Iterable[str]) -> dict[str, Decimal]:
+    """Return, by card id, the part of the debt that is not yet due."""
+    today = get_local_date(transaction.now)
+    rows = transaction.execute(SELECT_UPCOMING_TOTALS, card_ids=list(card_ids), today=today)
+    return {row.card_id: row.total for row in rows}
+
+
+def create_installments(transaction: Transaction, purchase: CardTransaction) -> None:
+    """The first is due on the day of the purchase, and the last absorbs the rounding."""
+    count = purchase.installment_count
+    regular_amount = round_amount(purchase.amount / count, ROUND_DOWN)
+    last_amount = purchase.amount - regular_amount * (count - 1)
+    purchase_date = get_local_date(purchase.created_at)
+    transaction.insert_records(
+        [
+            Installment(
+                card_id=purchase.card_id,
+                purchase_id=purchase.id,
+                index=index,
+                due_date=purchase_date + relativedelta(months=index - 1),
+                amount=last_amount if index == count else regular_amount,
+            )
+            for index in range(1, count + 1)
+        ]
+    )
+
+
+def cancel_installments(transaction: Transaction, purchase_id: str, amount: Decimal) -> None:
+    """Take a refunded `amount` off the purchase's installments, latest first."""
+    installments = transaction.fetch_all(SELECT_LATEST_FIRST, purchase_id=purchase_id)
+    _reduce_installments(transaction, installments, amount)
+
+
+def settle_prepaid_installments(transaction: Transaction, card: Card) -> None:
+    """Call after crediting the locked `card`: what exceeds the due debt pays the earliest ones."""
+    today = get_local_date(transaction.now)
+    installments = transaction.fetch_all(SELECT_UPCOMING, card_id=card.id, today=today)
+    debt = get_debt(transaction.get_record(Account, card.account_id))
+    prepaid_amount = sum((installment.amount for installment in installments), ZERO) - debt
+    _reduce_installments(transaction, installments, prepaid_amount)
+
+
+def _reduce_installments(
+    transaction: Transaction, installments: Iterable[Installment], amount: Decimal
+) -> None:
+    for installment in installments:
+        if amount <= 0:
+            return
+        reduction = min(amount, installment.amount)
+        transaction.update_record(Installment, installment, amount=installment.amount - reduction)
+        amount -= reduction

@@ -1,0 +1,24 @@
+from fastapi import APIRouter
+
+from kervan.cards import authorizations
+from kervan.cards.authorizations import (
+    CardAuthorizationRequest,
+    CardAuthorizationResponse,
+    CardRefundRequest,
+)
+from kervan.common.callbacks import SIGNED_CALLBACK
+from kervan.common.web import AppServices
+
+router = APIRouter(prefix="/core", dependencies=[SIGNED_CALLBACK])
+
+
+@router.post("/card-authorizations")
+async def authorize_card_purchase(
+    body: CardAuthorizationRequest, services: AppServices
+) -> CardAuthorizationResponse:
+    return await services.run_in_transaction(authorizations.authorize_purchase, body)
+
+
+@router.post("/card-refunds", status_code=204)
+async def refund_card_purchase(body: CardRefundRequest, services: AppServices) -> None:
+    await services.run_in_transaction(authorizations.apply_refund, body)

@@ -1,0 +1,67 @@
+"""Setting a PIN. It passes straight to the core service; not even a hash of it is kept."""
+
+from anyio import to_thread
+
+from kervan.auth.actor import Actor, record_user_action
+from kervan.auth.caller import Caller
+from kervan.auth.challenges import consume_challenge, send_challenge
+from kervan.auth.policy import Capability
+from kervan.auth.schemas import ChallengeResponse
+from kervan.cards.access import get_card_access
+from kervan.cards.errors import WeakPinError
+from kervan.cards.models import Card
+from kervan.cards.notices import notify_pin_changed
+from kervan.cards.schemas import CardPinRequest
+from kervan.common.database import Transaction
+from kervan.common.text import LocalizedText
+
+CHALLENGE_PURPOSE = "card_pin"
+CHALLENGE_ACTION = LocalizedText(
+    tr="{digits} ile biten kartınızın şifre değişikliği",
+    en="change the PIN of your card ending in {digits}",
+)
+# The second 0 follows 9 as it does on a keyboard.
+ASCENDING_DIGITS = "01234567890"
+
+
+def is_weak_pin(pin: str) -> bool:
+    return len(set(pin)) == 1 or pin in ASCENDING_DIGITS or pin in ASCENDING_DIGITS[::-1]
+
+
+def send_pin_challenge(transaction: Transaction, actor: Actor, card_id: str) -> ChallengeResponse:
+    card = get_card_access(transaction, actor, card_id).card
+    return send_challenge(
+        transaction,
+        actor,
+        purpose=CHALLENGE_PURPOSE,
+        owner_id=actor.user_id,
+        subject=card.id,
+        action=CHALLENGE_ACTION.fill_template(digits=card.last_four_digits),
+    )
+
+
+async def change_pin(caller: Caller, card_id: str, request: CardPinRequest) -> None:
+    services = caller.services
+    actor, card = await caller.run_action(
+        Capability.MANAGE_CARDS, _authorize_pin_change, card_id, request
+    )
+    await to_thread.run_sync(services.gateways.cards.set_pin, card.card_token, request.pin)
+    # The PIN has changed by now, so it is recorded even if the session has ended meanwhile.
+    await services.run_in_transaction(_record_pin_change, actor, card)
+
+
+def _authorize_pin_change(
+    transaction: Transaction, actor: Actor, card_id: str, request: CardPinRequest
+) -> tuple[Actor, Card]:
+    card = get_card_access(transaction, actor, card_id).card
+    if is_weak_pin(request.pin):
+        raise WeakPinError("pin has four equal or consecutive digits", field="pin")
+    consume_challenge(
+        transaction, request, purpose=CHALLENGE_PURPOSE, owner_id=actor.user_id, subject=card.id
+    )
+    return actor, card
+
+
+def _record_pin_change(transaction: Transaction, actor: Actor, card: Card) -> None:
+    record_user_action(transaction, actor, "card.pin_changed", card.id)
+    notify_pin_changed(transaction, card)

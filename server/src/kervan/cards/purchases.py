@@ -1,0 +1,150 @@
+"""Posts purchases and refunds. Every write locks the card first and its account second."""
+
+from dataclasses import dataclass
+from decimal import ROUND_DOWN, Decimal
+
+from sqlalchemy import bindparam, select
+
+from kervan.accounts.service import PAYABLE_TYPES
+from kervan.approval_requests.limits import require_within_limit
+from kervan.auth.actor import Actor
+from kervan.cards import installments
+from kervan.cards.access import get_card_payment_access
+from kervan.cards.categories import SpendingCategory
+from kervan.cards.errors import RefundExceedsPurchaseError
+from kervan.cards.models import Card, CardChannel, CardKind, CardTransaction, CardTransactionKind
+from kervan.common.database import Transaction
+from kervan.common.money import ZERO, Currency, round_amount
+from kervan.ledger.journal import Line, post_journal_entry
+from kervan.ledger.models import Account, AccountStatus, BankAccount, PostingKind, SubjectType
+
+SELECT_OLDEST_LIRA_ACCOUNT_ID = (
+    select(Account.id)
+    .where(
+        Account.customer_id == bindparam("customer_id"),
+        Account.currency == Currency.TRY,
+        Account.status == AccountStatus.OPEN,
+        Account.type.in_(PAYABLE_TYPES),
+    )
+    .order_by(Account.id)
+    .limit(1)
+)
+
+
+@dataclass(frozen=True, slots=True)
+class Charge:
+    """`amount` is in TRY and goes to `bank_account`. `merchant_name` appears on the statement."""
+
+    amount: Decimal
+    merchant_name: str
+    category: SpendingCategory
+    channel: CardChannel = CardChannel.APP
+    bank_account: BankAccount = BankAccount.CARD_SETTLEMENT
+    posting_kind: PostingKind = PostingKind.CARD_PURCHASE
+    installment_count: int = 1
+    core_reference: str | None = None
+
+
+def charge_card(
+    transaction: Transaction, actor: Actor, card_id: str, charge: Charge
+) -> CardTransaction:
+    """Pay as `actor`. Checks ownership, permission, freeze, company limits and funds."""
+    access = get_card_payment_access(transaction, actor, card_id)
+    require_within_limit(transaction, actor, access.account_access, charge.amount)
+    return post_purchase(transaction, access.card, charge)
+
+
+def post_purchase(transaction: Transaction, card: Card, charge: Charge) -> CardTransaction:
+    """Debit the locked `card`, and create the purchase's installments and reward points."""
+    purchase = build_card_transaction(transaction, card, charge, CardTransactionKind.PURCHASE)
+    purchase.reward_points = _calculate_reward_points(transaction, card, charge)
+    kind = charge.posting_kind
+    lines = [
+        Line(card.account_id, -charge.amount, Currency.TRY, kind, charge.merchant_name),
+        Line(charge.bank_account, charge.amount, Currency.TRY, kind),
+    ]
+    post_journal_entry(transaction, SubjectType.CARD_TRANSACTION, purchase.id, lines)
+    transaction.insert_record(purchase)
+    if charge.installment_count > 1:
+        installments.create_installments(transaction, purchase)
+    transaction.update_record(Card, card, reward_points=card.reward_points + purchase.reward_points)
+    return purchase
+
+
+def refund_purchase(
+    transaction: Transaction,
+    purchase_id: str,
+    amount: Decimal | None = None,
+    core_reference: str | None = None,
+) -> CardTransaction:
+    """Return `amount`, by default the whole purchase, and reverse its installments and points."""
+    card_id = transaction.get_record(CardTransaction, purchase_id).card_id
+    card = transaction.get_record(Card, card_id, lock=True)
+    purchase = transaction.get_record(CardTransaction, purchase_id, lock=True)
+    amount = purchase.amount if amount is None else amount
+    refunded_amount = purchase.refunded_amount + amount
+    if purchase.bank_account is None or refunded_amount > purchase.amount:
+        raise RefundExceedsPurchaseError(
+            f"refunded_amount={refunded_amount} exceeds the charge of purchase_id={purchase_id}"
+        )
+
+    points_before = _get_share_of_points(purchase, purchase.refunded_amount)
+    refund = CardTransaction(
+        card_id=card.id,
+        kind=CardTransactionKind.REFUND,
+        core_reference=core_reference,
+        amount=amount,
+        merchant_name=purchase.merchant_name,
+        category=purchase.category,
+        reward_points=_get_share_of_points(purchase, refunded_amount) - points_before,
+        month=installments.get_current_month(transaction),
+        created_at=transaction.now,
+    )
+    account_id = get_creditable_account_id(transaction, card.account_id)
+    lines = [
+        Line(account_id, amount, Currency.TRY, PostingKind.CARD_REFUND, purchase.merchant_name),
+        Line(purchase.bank_account, -amount, Currency.TRY, PostingKind.CARD_REFUND),
+    ]
+    post_journal_entry(transaction, SubjectType.CARD_TRANSACTION, refund.id, lines)
+    transaction.update_record(CardTransaction, purchase, refunded_amount=refunded_amount)
+    transaction.update_record(Card, card, reward_points=card.reward_points - refund.reward_points)
+    installments.cancel_installments(transaction, purchase.id, amount)
+    installments.settle_prepaid_installments(transaction, card)
+    return transaction.insert_record(refund)
+
+
+def build_card_transaction(
+    transaction: Transaction, card: Card, charge: Charge, kind: CardTransactionKind
+) -> CardTransaction:
+    return CardTransaction(
+        card_id=card.id,
+        kind=kind,
+        core_reference=charge.core_reference,
+        amount=charge.amount,
+        merchant_name=charge.merchant_name,
+        category=charge.category,
+        channel=charge.channel,
+        installment_count=charge.installment_count,
+        bank_account=charge.bank_account if kind is CardTransactionKind.PURCHASE else None,
+        month=installments.get_current_month(transaction),
+        created_at=transaction.now,
+    )
+
+
+def get_creditable_account_id(transaction: Transaction, account_id: str) -> str:
+    """Money owed to an account that has since closed goes to the oldest open TRY account."""
+    account = transaction.get_record(Account, account_id, lock=True)
+    if account.status is AccountStatus.OPEN:
+        return account_id
+    result = transaction.execute(SELECT_OLDEST_LIRA_ACCOUNT_ID, customer_id=account.customer_id)
+    return str(result.scalar_one())
+
+
+def _calculate_reward_points(transaction: Transaction, card: Card, charge: Charge) -> Decimal:
+    if card.kind is CardKind.DEBIT or charge.category is SpendingCategory.GOLD:
+        return ZERO
+    return round_amount(charge.amount * transaction.settings.card_reward_rate, ROUND_DOWN)
+
+
+def _get_share_of_points(purchase: CardTransaction, amount: Decimal) -> Decimal:
+    return round_amount(purchase.reward_points * amount / purchase.amount)

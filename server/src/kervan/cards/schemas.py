@@ -1,0 +1,114 @@
+from datetime import date, datetime
+from typing import Annotated
+
+from pydantic import Field, StrictBool, StringConstraints
+
+from kervan.auth.schemas import OtpProof
+from kervan.cards.categories import SpendingCategory
+from kervan.cards.models import (
+    CardChannel,
+    CardKind,
+    CardTransactionKind,
+    DebtPaymentStatus,
+    DeclineReason,
+)
+from kervan.common.money import Amount, PositiveAmount
+from kervan.common.paging import PageRequest
+from kervan.common.schemas import Id, Schema
+
+
+class CardResponse(Schema):
+    id: str
+    kind: CardKind
+    account_id: str | None = Field(description="The account that a debit card spends from.")
+    holder_name: str
+    masked_pan: str
+    last_four_digits: str
+    expiry_month: int
+    expiry_year: int
+    limit: Amount | None
+    available: Amount
+    debt: Amount | None
+    due_debt: Amount | None = Field(description="`debt` less the installments not yet due.")
+    is_online_enabled: bool = Field(alias="onlineOn")
+    is_abroad_enabled: bool = Field(alias="abroadOn")
+    is_contactless_enabled: bool = Field(alias="contactlessOn")
+    is_frozen: bool = Field(alias="frozen")
+    reward_points: Amount
+    can_pay: bool
+    can_manage: bool
+
+
+class CardControlsRequest(Schema):
+    """A field that is left out keeps its value."""
+
+    is_online_enabled: StrictBool | None = Field(None, alias="onlineOn")
+    is_abroad_enabled: StrictBool | None = Field(None, alias="abroadOn")
+    is_contactless_enabled: StrictBool | None = Field(None, alias="contactlessOn")
+    is_frozen: StrictBool | None = Field(None, alias="frozen")
+
+
+class CardPinRequest(OtpProof):
+    pin: Annotated[str, StringConstraints(pattern="^[0-9]{4}$")] = Field(repr=False)
+
+
+class CardTransactionFilter(PageRequest):
+    month: date | None = Field(None, description="Any day of the month.")
+    category: SpendingCategory | None = None
+
+
+class CardTransactionResponse(Schema):
+    id: str
+    kind: CardTransactionKind
+    amount: Amount
+    merchant_name: str
+    category: SpendingCategory | None
+    channel: CardChannel | None
+    installment_count: int
+    reward_points: Amount
+    refunded_amount: Amount
+    decline_reason: DeclineReason | None
+    created_at: datetime
+
+
+class CategorySpendingResponse(Schema):
+    category: SpendingCategory
+    amount: Amount
+    transaction_count: int
+
+
+class MonthlySpendingResponse(Schema):
+    month: date = Field(description="The first day of the month.")
+    total: Amount
+    categories: list[CategorySpendingResponse]
+
+
+class CardInstallmentResponse(Schema):
+    id: str
+    card_id: str
+    due_date: date
+    amount: Amount
+    index: int
+    installment_count: int = Field(alias="of")
+    merchant_name: str
+    category: SpendingCategory
+
+
+class DebtPaymentDraftRequest(Schema):
+    card_id: Id
+    from_account_id: Id
+    amount: PositiveAmount
+
+
+class DebtPaymentSubmitRequest(Schema):
+    draft_id: Id
+
+
+class DebtPaymentResponse(Schema):
+    id: str
+    reference: str
+    card_id: str
+    from_account_id: str
+    amount: Amount
+    status: DebtPaymentStatus
+    completed_at: datetime | None
