@@ -1,0 +1,22 @@
+from kervan.common.audit import record_audit_event
+from kervan.common.database import Transaction
+from kervan.staff.models import StaffUser
+
+
+def record_staff_action(
+    transaction: Transaction,
+    staff_user: StaffUser,
+    action: str,
+    subject_id: str | None,
+    *,
+    customer_id: str | None = None,
+    details: dict[str, str] | None = None,
+) -> None:
+    record_audit_event(
+        transaction,
+        action,
+        actor_id=staff_user.id,
+        customer_id=customer_id,
+        subject_id=subject_id,
+        details=details,
+    )

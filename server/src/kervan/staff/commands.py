@@ -1,0 +1,62 @@
+from collections.abc import Iterator
+from contextlib import contextmanager
+from typing import Annotated
+
+import typer
+
+from kervan.auth.passwords import hash_password_sync
+from kervan.common.errors import ApiError
+from kervan.common.services import create_production_services
+from kervan.staff import users
+
+commands = typer.Typer()
+
+# Read from the terminal, so that it stays out of the shell history and the process list.
+PasswordPrompt = Annotated[
+    str, typer.Option(prompt=True, hide_input=True, confirmation_prompt=True, hidden=True)
+]
+
+
+@commands.command()
+def create_staff_user(
+    username: str,
+    name: Annotated[str, typer.Option(help="Full name.")],
+    phone: Annotated[str, typer.Option(help="Mobile number that receives one-time codes.")],
+    password: PasswordPrompt,
+) -> None:
+    """Create an account for the staff console. Asks for its password."""
+    services = create_production_services()
+    with _report_errors():
+        profile = users.StaffProfile(username=username, name=name, phone=phone)
+        users.validate_staff_password(password, username)
+        password_hash = hash_password_sync(services.settings, password)
+        services.run_in_transaction_sync(users.create_staff_user, profile, password_hash)
+    typer.echo(f"Created the staff user {username}.")
+
+
+@commands.command()
+def reset_staff_password(username: str, password: PasswordPrompt) -> None:
+    """Replace a staff user's password, clear their sign-in lock and end their session."""
+    services = create_production_services()
+    with _report_errors():
+        users.validate_staff_password(password, username)
+        password_hash = hash_password_sync(services.settings, password)
+        services.run_in_transaction_sync(users.replace_staff_password, username, password_hash)
+    typer.echo(f"Replaced the password of {username}.")
+
+
+@commands.command()
+def deactivate_staff_user(username: str) -> None:
+    """End a staff user's access at once. Their audit trail stays."""
+    services = create_production_services()
+    with _report_errors():
+        services.run_in_transaction_sync(users.deactivate_staff_user, username)
+    typer.echo(f"Deactivated {username}.")
+
+
+@contextmanager
+def _report_errors() -> Iterator[None]:
+    try:
+        yield
+    except (ValueError, ApiError) as error:
+        raise typer.BadParameter(str(error)) from error

@@ -1,0 +1,152 @@
+"""What a console route receives: the request's language, form, CSRF token and staff user."""
+
+import hmac
+from collections.abc import Callable, Iterator, Mapping
+from contextlib import contextmanager
+from typing import Annotated, Concatenate, ParamSpec, TypeVar
+from urllib.parse import quote, unquote
+
+from fastapi import Depends, Request, Response
+from fastapi.responses import HTMLResponse, RedirectResponse
+from pydantic import BaseModel, ValidationError
+
+from kervan.common.crypto import generate_token, hash_with_key
+from kervan.common.database import Transaction
+from kervan.common.errors import ApiError, ForbiddenError, InvalidRequestError, NotFoundError
+from kervan.common.services import Services
+from kervan.common.text import Language, LocalizedText
+from kervan.staff import texts
+from kervan.staff.forms import FormState
+from kervan.staff.models import StaffUser
+from kervan.staff.registry import list_menu_items
+from kervan.staff.sessions import renew_staff_session
+from kervan.staff.templating import get_environment
+
+P = ParamSpec("P")
+ResultT = TypeVar("ResultT")
+FormT = TypeVar("FormT", bound=BaseModel)
+
+ROOT_PATH = "/staff"
+SESSION_COOKIE = "staff_session"
+LANGUAGE_COOKIE = "staff_language"
+NOTICE_COOKIE = "staff_notice"
+CSRF_FIELD = "csrf_token"
+CSRF_HEADER = "x-csrf-token"
+MAX_FIELD_COUNT = 200
+
+
+def set_cookie(response: Response, name: str, value: str, max_age: int | None = None) -> None:
+    response.set_cookie(
+        name, value, max_age, path=ROOT_PATH, secure=True, httponly=True, samesite="strict"
+    )
+
+
+class ConsoleRequest:
+    """A request from a browser that may not be signed in."""
+
+    def __init__(self, request: Request) -> None:
+        self.request = request
+        self.services: Services = request.app.state.services
+        is_english = request.cookies.get(LANGUAGE_COOKIE) == Language.EN
+        self.language = Language.EN if is_english else Language.TR
+        # Before sign-in the cookie is a random value whose only use is to bind the CSRF token.
+        self.session_token = request.cookies.get(SESSION_COOKIE) or generate_token()
+        self.csrf_token = hash_with_key(self.services.settings, "staff_csrf", self.session_token)
+        self.form = FormState()
+
+    async def read_form(self) -> None:
+        """Read the form of a request that changes something, and check its CSRF token."""
+        if self.request.method == "GET":
+            return
+        data = await self.request.form(max_files=0, max_fields=MAX_FIELD_COUNT)
+        values = {name: value for name, value in data.items() if isinstance(value, str)}
+        token = values.pop(CSRF_FIELD, None) or self.request.headers.get(CSRF_HEADER, "")
+        if not hmac.compare_digest(token.encode(), self.csrf_token.encode()):
+            raise ForbiddenError(f"{CSRF_FIELD} is missing or belongs to another session")
+        self.form = FormState(self.request.url.path, values)
+
+    def parse_form(self, form_type: type[FormT]) -> FormT:
+        """Validate the form. A blank field counts as missing."""
+        values = {name: value for name, value in self.form.values.items() if value.strip()}
+        try:
+            return form_type.model_validate(values, by_alias=False, by_name=True)
+        except ValidationError as error:
+            for item in error.errors():
+                text = texts.REQUIRED_FIELD if item["type"] == "missing" else texts.INVALID_FIELD
+                self.form.field_errors[".".join(map(str, item["loc"]))] = text
+            raise InvalidRequestError(f"the form does not match {form_type.__name__}") from error
+
+    @contextmanager
+    def capture_errors(self, error_texts: Mapping[str, LocalizedText] = {}) -> Iterator[None]:
+        """Keep a refusal in `form`, so that the code after the block shows the page with it."""
+        try:
+            yield
+        except NotFoundError:
+            raise
+        except ApiError as error:
+            fallback = texts.INVALID_FORM if self.form.field_errors else texts.REFUSED_ACTION
+            self.form.error = {**texts.ERROR_TEXTS, **error_texts}.get(error.code, fallback)
+            self.form.status = error.status
+
+    def render_page(self, template_name: str, **context: object) -> Response:
+        notice = unquote(self.request.cookies.get(NOTICE_COOKIE, ""))
+        html = (
+            get_environment(self.language)
+            .get_template(template_name)
+            .render(
+                path=self.request.url.path,
+                csrf_token=self.csrf_token,
+                submitted_form=self.form,
+                empty_form=FormState(),
+                notice=notice,
+                **context,
+            )
+        )
+        response = HTMLResponse(html, self.form.status)
+        if SESSION_COOKIE not in self.request.cookies:
+            set_cookie(response, SESSION_COOKIE, self.session_token)
+        if notice:
+            set_cookie(response, NOTICE_COOKIE, "", max_age=0)
+        return response
+
+    def redirect_to(self, path: str, notice: LocalizedText | None = None) -> Response:
+        """`notice` appears once, on the next page."""
+        response = RedirectResponse(path, 303)
+        if notice is not None:
+            set_cookie(response, NOTICE_COOKIE, quote(notice.get_text(self.language)))
+        return response
+
+
+class StaffRequest(ConsoleRequest):
+    user: StaffUser
+
+    async def run_action(
+        self,
+        function: Callable[Concatenate[Transaction, StaffUser, P], ResultT],
+        /,
+        *args: P.args,
+        **kwargs: P.kwargs,
+    ) -> ResultT:
+        return await self.services.run_in_transaction(function, self.user, *args, **kwargs)
+
+    def render_page(self, template_name: str, **context: object) -> Response:
+        return super().render_page(
+            template_name, staff_user=self.user, menu_items=list_menu_items(), **context
+        )
+
+
+async def read_console_request(request: Request) -> ConsoleRequest:
+    console = ConsoleRequest(request)
+    await console.read_form()
+    return console
+
+
+async def read_staff_request(request: Request) -> StaffRequest:
+    staff = StaffRequest(request)
+    staff.user = await staff.services.run_in_transaction(renew_staff_session, staff.session_token)
+    await staff.read_form()
+    return staff
+
+
+Visitor = Annotated[ConsoleRequest, Depends(read_console_request)]
+SignedInStaff = Annotated[StaffRequest, Depends(read_staff_request)]

@@ -1,0 +1,30 @@
+from datetime import datetime
+
+from sqlalchemy import ForeignKey
+from sqlalchemy.orm import Mapped, mapped_column
+
+from kervan.common.models import Entity, TextColumn
+from kervan.common.text import Language
+
+
+class StaffUser(Entity, kw_only=True):
+    __tablename__ = "staff_users"
+
+    username: Mapped[str] = mapped_column(unique=True)
+    name: Mapped[TextColumn]
+    phone: Mapped[str]
+    # The language of their SMS messages: the one they last signed in with.
+    language: Mapped[Language] = mapped_column(default=Language.TR)
+    password_hash: Mapped[TextColumn]
+    is_active: Mapped[bool] = mapped_column(default=True)
+    created_at: Mapped[datetime]
+
+
+class StaffSession(Entity, kw_only=True):
+    """`id` is the hash of the session cookie."""
+
+    __tablename__ = "staff_sessions"
+
+    staff_user_id: Mapped[str] = mapped_column(ForeignKey("staff_users.id"), unique=True)
+    created_at: Mapped[datetime]
+    renewed_at: Mapped[datetime]

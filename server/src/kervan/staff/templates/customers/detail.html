@@ -1,0 +1,55 @@
+{% extends "layout.html" %}
+{% block title %}{{ overview.customer.name }}{% endblock %}
+{% block subtitle %}{{ t("Müşteri no", "Customer number") }} {{ overview.customer.customer_number }}{% endblock %}
+{% block content %}
+{% set roles = {
+  "admin": t("Yönetici", "Admin"),
+  "maker": t("İşlem yapan", "Maker"),
+  "approver": t("Onaylayan", "Approver"),
+  "viewer": t("İzleyen", "Viewer"),
+} %}
+{% call ui.card(t("Kullanıcılar", "Users")) %}
+  {% call ui.table([t("Ad soyad", "Name"), t("Telefon", "Phone"), t("Rol", "Role"), t("Yetkiler", "Permissions")]) %}
+    {% for user in overview.users %}
+    <tr>
+      <td>{{ user.name }}</td>
+      <td>{{ user.phone | phone }}</td>
+      <td>{{ ui.badge(roles.get(user.role, t("Bireysel", "Individual"))) }}</td>
+      <td>{% if user.role == "admin" %}<a href="/staff/customers/admins/{{ user.id }}">{{ t("Yetki ve limitler", "Permissions and limits") }}</a>{% else %}<span class="muted">{{ t("Şirket yöneticisi belirler", "Set by the company's admin") if user.role else t("Tüm hesapları", "All own accounts") }}</span>{% endif %}</td>
+    </tr>
+    {% endfor %}
+  {% endcall %}
+{% endcall %}
+<div class="columns">
+  {% call ui.card(t("Hesaplar", "Accounts")) %}
+    {% call ui.table(["IBAN", t("Bakiye", "Balance")]) %}
+      {% for account in overview.accounts %}
+      <tr><td>{{ account.iban | iban }}</td><td><strong>{{ account.balance | money(account.currency) }}</strong></td></tr>
+      {% endfor %}
+    {% endcall %}
+  {% endcall %}
+  <div class="stack">
+    {% if overview.cards %}
+    {% call ui.card(t("Kartlar", "Cards")) %}
+      {% call ui.table([t("Kart", "Card"), t("Kart sahibi", "Holder"), "Limit"]) %}
+        {% for card, limit in overview.cards %}
+        <tr>
+          <td>{{ t("Kredi kartı", "Credit card") if card.kind == "credit" else t("Banka kartı", "Debit card") }} ···· {{ card.last_four_digits }}</td>
+          <td>{{ card.holder_name }}</td>
+          <td>{{ limit | money("TRY") if card.kind == "credit" else "–" }}</td>
+        </tr>
+        {% endfor %}
+      {% endcall %}
+    {% endcall %}
+    {% endif %}
+    {% call ui.card(t("Kredi kartı ver", "Issue a credit card")) %}
+      {% call(form) ui.form("/staff/customers/" ~ overview.customer.id ~ "/credit-cards") %}
+        {{ ui.form_id() }}
+        {{ ui.field(form, "holder_name", t("Kart üzerindeki ad", "Name on the card"), overview.users[0].name, maxlength=100) }}
+        {{ ui.field(form, "limit", t("Kart limiti (TL)", "Card limit (TRY)"), inputmode="decimal") }}
+        {{ ui.submit(t("Kartı ver", "Issue the card")) }}
+      {% endcall %}
+    {% endcall %}
+  </div>
+</div>
+{% endblock %}

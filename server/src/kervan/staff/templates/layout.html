@@ -1,0 +1,31 @@
+{# The frame of every signed-in page. Blocks: title, subtitle, actions, content. #}
+{% extends "base.html" %}
+{% block body %}
+<body class="console">
+  <aside class="sidebar">
+    {{ ui.brand() }}
+    <nav aria-label="{{ t('Sayfalar', 'Pages') }}">
+      {% for item in menu_items %}
+      <a href="{{ item.path }}" {% if path.startswith(item.path) %}aria-current="page"{% endif %}>{{ item.title }}</a>
+      {% endfor %}
+    </nav>
+    <footer>
+      <strong>{{ staff_user.name }}</strong>
+      {# After a refused form, `path` is an address that only takes POST. #}
+      {{ ui.language_switch("/staff" if submitted_form.action else path) }}
+      {{ ui.action_button("/staff/sign-out", t("Güvenli Çıkış", "Sign out"), "link") }}
+    </footer>
+  </aside>
+  <main>
+    <header class="page-header">
+      <div>
+        <h1>{{ self.title() }}</h1>
+        <p class="muted">{% block subtitle %}{% endblock %}</p>
+      </div>
+      <div class="actions">{% block actions %}{% endblock %}</div>
+    </header>
+    {{ ui.messages() }}
+    {% block content %}{% endblock %}
+  </main>
+</body>
+{% endblock %}
