@@ -33,3 +33,19 @@ def upgrade() -> None:
         mysql_collate="utf8mb4_bin",
         if_not_exists=True,
     )
+    op.create_table(
+        "rate_alerts",
+        sa.Column("id", sa.String(length=64), nullable=False),
+        sa.Column("user_id", sa.String(length=64), nullable=False),
+        sa.Column("currency", sa.String(32), nullable=False),
+        sa.Column("direction", sa.String(32), nullable=False),
+        sa.Column("price", sa.Numeric(20, 6), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_rate_alerts_user_id")),
+        sa.PrimaryKeyConstraint("id"),
+        sa.Index("ix_rate_alerts_currency_direction_price", "currency", "direction", "price"),
+        sa.Index("ix_rate_alerts_user_id", "user_id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+        if_not_exists=True,
+    )

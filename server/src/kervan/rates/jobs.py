@@ -2,12 +2,15 @@ from datetime import timedelta
 
 from kervan.common.services import Services
 from kervan.common.timed_jobs import TimedJob
+from kervan.rates.alerts import send_due_alerts
 from kervan.rates.current import store_current_rates
 from kervan.rates.history import delete_expired_samples
 
 
 def refresh_rates(services: Services) -> None:
     services.run_in_transaction_sync(store_current_rates, services.gateways.rates.fetch_rates())
+    while services.run_in_transaction_sync(send_due_alerts):
+        pass
 
 
 def prune_rate_history(services: Services) -> None:

@@ -1,9 +1,10 @@
 from datetime import datetime
 from enum import StrEnum
 
+from sqlalchemy import ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
-from kervan.common.models import Base, RateColumn
+from kervan.common.models import Base, Entity, RateColumn
 from kervan.common.money import Currency
 
 
@@ -12,6 +13,11 @@ class RateRange(StrEnum):
     WEEK = "week"
     MONTH = "month"
     YEAR = "year"
+
+
+class RateAlertDirection(StrEnum):
+    ABOVE = "above"
+    BELOW = "below"
 
 
 class CurrentRate(Base, kw_only=True):
@@ -36,3 +42,16 @@ class RateSample(Base, kw_only=True):
     buy: Mapped[RateColumn]
     sell: Mapped[RateColumn]
     quoted_at: Mapped[datetime]
+
+
+class RateAlert(Entity, kw_only=True):
+    """Waits for the mid price of `currency` to reach `price`, and is deleted when it does."""
+
+    __tablename__ = "rate_alerts"
+    __table_args__ = (Index(None, "currency", "direction", "price"),)
+
+    user_id: Mapped[str] = mapped_column(ForeignKey("users.id"), index=True)
+    currency: Mapped[Currency]
+    direction: Mapped[RateAlertDirection]
+    price: Mapped[RateColumn]
+    created_at: Mapped[datetime]

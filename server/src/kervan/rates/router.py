@@ -4,11 +4,19 @@ from typing import Annotated
 
 from fastapi import APIRouter, Query, Request, Response
 
-from kervan.common.schemas import Page, Schema
+from kervan.auth.caller import SignedInCaller
+from kervan.auth.policy import Capability
+from kervan.common.schemas import Page, PathId, Schema
 from kervan.common.web import AppServices
-from kervan.rates import current, history
+from kervan.rates import alerts, current, history
 from kervan.rates.models import RateRange
-from kervan.rates.schemas import QuotedCurrency, RatePointResponse, RateResponse
+from kervan.rates.schemas import (
+    QuotedCurrency,
+    RateAlertRequest,
+    RateAlertResponse,
+    RatePointResponse,
+    RateResponse,
+)
 
 router = APIRouter(tags=["rates"])
 
@@ -29,6 +37,22 @@ async def list_rate_history(
     """The points of one chart, oldest first."""
     points = await services.run_in_transaction(history.list_rate_points, currency, chart_range)
     return _render_with_etag(request, points)
+
+
+@router.get("/rate-alerts")
+async def list_rate_alerts(caller: SignedInCaller) -> Page[RateAlertResponse]:
+    return await caller.run_action(Capability.VIEW, alerts.list_alerts)
+
+
+@router.post("/rate-alerts")
+async def create_rate_alert(body: RateAlertRequest, caller: SignedInCaller) -> RateAlertResponse:
+    """Repeating a request returns the alert that it created."""
+    return await caller.run_action(Capability.MANAGE_PROFILE, alerts.create_alert, body)
+
+
+@router.delete("/rate-alerts/{id}", status_code=HTTPStatus.NO_CONTENT)
+async def delete_rate_alert(alert_id: PathId, caller: SignedInCaller) -> None:
+    await caller.run_action(Capability.MANAGE_PROFILE, alerts.delete_alert, alert_id)
 
 
 def _render_with_etag(request: Request, content: Schema) -> Response:

@@ -3,8 +3,9 @@ from typing import Literal
 
 from pydantic import Field
 
-from kervan.common.money import Currency, Rate
+from kervan.common.money import Currency, PositiveRate, Rate
 from kervan.common.schemas import Schema
+from kervan.rates.models import RateAlertDirection
 
 QuotedCurrency = Literal[Currency.USD, Currency.EUR, Currency.XAU, Currency.XAG]
 
@@ -35,3 +36,17 @@ class RatePointResponse(Schema):
     buy: Rate
     sell: Rate
     mid: Rate
+
+
+class RateAlertRequest(Schema):
+    currency: QuotedCurrency
+    direction: RateAlertDirection
+    price: PositiveRate
+
+
+class RateAlertResponse(Schema):
+    id: str
+    currency: QuotedCurrency
+    direction: RateAlertDirection
+    price: Rate
+    created_at: datetime

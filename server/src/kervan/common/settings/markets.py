@@ -9,11 +9,14 @@ class MarketSettings(BaseSettings):
     quote_ttl_seconds: int = Field(30, description="Life of a trade quote")
     max_quotes_per_minute: int = Field(60, description="Trade quotes that one user may request")
     fx_tax_rate: Decimal = Field(Decimal("0.002"), description="Tax on buying currency or gold")
+    fx_tax_currencies: frozenset[str] = Field(
+        frozenset({"USD", "EUR", "XAU"}), description="What is taxed when it is bought with TRY"
+    )
     max_gold_bar_quantity: int = Field(20, description="Most bars in one physical gold order")
     gold_draft_ttl_seconds: int = Field(
         300, description="Life of a gold order's summary, and of the price quoted to a card"
     )
     max_delivery_code_attempt_count: int = Field(
-        5, description="Wrong delivery codes after which the customer must request a new one"
+        5, description="Delivery codes that staff may try for one order in an hour"
     )
     max_rate_alert_count: int = Field(20, description="Active rate alerts of one user")

@@ -1,0 +1,37 @@
+"""Rates read from the core service for one quote. The stored ones are never traded at."""
+
+from collections.abc import Sequence
+from datetime import timedelta
+
+from anyio import to_thread
+
+from kervan.auth.actor import Actor
+from kervan.common.database import Transaction
+from kervan.common.money import Currency
+from kervan.common.rate_limits import consume_rate_limit
+from kervan.common.services import Services
+from kervan.gateways.http import GatewayError
+from kervan.gateways.rates import FeedRate
+from kervan.rates.errors import RatesUnavailableError
+from kervan.rates.prices import is_rate_stale
+
+
+def consume_quote_limit(transaction: Transaction, actor: Actor) -> None:
+    limit = transaction.settings.max_quotes_per_minute
+    consume_rate_limit(transaction, "quote", actor.user_id, limit, timedelta(minutes=1))
+
+
+async def fetch_live_rates(services: Services) -> list[FeedRate]:
+    try:
+        return await to_thread.run_sync(services.gateways.rates.fetch_rates)
+    except GatewayError as error:
+        raise RatesUnavailableError(f"the core service gave no rates: {error}") from error
+
+
+def get_fresh_rate(
+    transaction: Transaction, rates: Sequence[FeedRate], currency: Currency
+) -> FeedRate:
+    rate = next((rate for rate in rates if rate.currency == currency), None)
+    if rate is None or is_rate_stale(transaction, rate.quoted_at):
+        raise RatesUnavailableError(f"the core service has no fresh rate for currency={currency}")
+    return rate

@@ -1,0 +1,41 @@
+from datetime import datetime
+from decimal import Decimal
+from enum import StrEnum
+
+from sqlalchemy import ForeignKey, Index
+from sqlalchemy.orm import Mapped, mapped_column
+
+from kervan.common.models import Entity, RateColumn
+from kervan.common.money import Currency
+
+
+class FxTradeStatus(StrEnum):
+    QUOTED = "quoted"
+    COMPLETED = "completed"
+
+
+class FxTrade(Entity, kw_only=True):
+    """A quote, which becomes the trade when it is used. Its terms never change."""
+
+    __tablename__ = "fx_trades"
+    __table_args__ = (Index(None, "status", "expires_at"),)
+
+    user_id: Mapped[str] = mapped_column(ForeignKey("users.id"))
+    from_account_id: Mapped[str] = mapped_column(ForeignKey("accounts.id"))
+    to_account_id: Mapped[str] = mapped_column(ForeignKey("accounts.id"))
+    from_currency: Mapped[Currency]
+    to_currency: Mapped[Currency]
+    # The one of the two currencies that `buy` and `sell` price.
+    base_currency: Mapped[Currency]
+    buy: Mapped[RateColumn]
+    sell: Mapped[RateColumn]
+    from_amount: Mapped[Decimal]
+    to_amount: Mapped[Decimal]
+    # In `from_currency`, on top of `from_amount`.
+    tax: Mapped[Decimal]
+    tax_rate: Mapped[RateColumn]
+    status: Mapped[FxTradeStatus] = mapped_column(default=FxTradeStatus.QUOTED)
+    quoted_at: Mapped[datetime]
+    expires_at: Mapped[datetime]
+    reference: Mapped[str | None] = mapped_column(unique=True, default=None)
+    completed_at: Mapped[datetime | None] = mapped_column(default=None)

@@ -1,0 +1,29 @@
+from fastapi import APIRouter
+
+from kervan.auth.caller import IdempotencyKey, SignedInCaller
+from kervan.auth.policy import Capability
+from kervan.common.schemas import PathId
+from kervan.trading import quotes, service
+from kervan.trading.schemas import FxTradeRequest, FxTradeResponse, QuoteRequest, QuoteResponse
+
+router = APIRouter(tags=["trading"])
+
+
+@router.post("/quotes")
+async def create_quote(body: QuoteRequest, caller: SignedInCaller) -> QuoteResponse:
+    return await quotes.request_quote(caller, body)
+
+
+@router.post("/fx-trades")
+async def create_fx_trade(
+    body: FxTradeRequest, idempotency_key: IdempotencyKey, caller: SignedInCaller
+) -> FxTradeResponse:
+    return await caller.run_idempotent_action(
+        Capability.PAY, idempotency_key, FxTradeResponse, service.execute_trade, body
+    )
+
+
+@router.get("/fx-trades/{id}")
+async def get_fx_trade(trade_id: PathId, caller: SignedInCaller) -> FxTradeResponse:
+    """A trade has the id of its quote, and the status `quoted` until that is used."""
+    return await caller.run_action(Capability.VIEW, service.get_trade, trade_id)
