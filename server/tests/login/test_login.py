@@ -3,31 +3,14 @@ from datetime import timedelta
 
 import pytest
 
-from dev.factories import PASSWORD
-from kervan.auth.models import Role, UserSession
+from kervan.auth.models import Role, User, UserSession
 from tests.support.bank import get_error, get_wrong_code, run_in_parallel
-
-WRONG_PASSWORD = "902817"
+from tests.support.identity import WRONG_PASSWORD, lock_identifier, post_login, request_login_proof
 
 
 @pytest.fixture
 def individual(bank):
     return bank.create_individual()
-
-
-def post_login(bank, identifier, password=PASSWORD, **fields):
-    return bank.client.post(
-        "/auth/login", json={"identifier": identifier, "password": password, **fields}
-    )
-
-
-def request_login_proof(bank, individual):
-    response = post_login(bank, individual.customer.customer_number)
-    return bank.build_proof(response, individual.user.phone)
-
-
-def lock_identifier(bank, identifier):
-    return [post_login(bank, identifier, WRONG_PASSWORD) for _ in range(3)]
 
 
 def test_password_and_code_give_a_working_token(bank, individual):
@@ -170,3 +153,22 @@ def test_logout_ends_the_session(bank, individual):
     client.post("/auth/logout")
 
     assert client.get("/accounts").status_code == 401
+
+
+def test_user_deactivated_after_the_password_step_gets_no_session(bank, individual):
+    proof = request_login_proof(bank, individual)
+    bank.update_record(User, individual.user, is_active=False)
+
+    assert get_error(bank.client.post("/auth/otp", json=proof)) == (422, "otp_expired")
+
+
+def test_user_without_a_password_gets_the_answers_of_an_unknown_one(bank, individual):
+    bank.update_record(User, individual.user, password_hash=None)
+
+    known = post_login(bank, individual.customer.customer_number)
+
+    assert known.json() == post_login(bank, "999").json()
+
+
+def test_national_id_with_a_wrong_checksum_is_refused(bank):
+    assert get_error(post_login(bank, "10000000147")) == (422, "invalid_request")

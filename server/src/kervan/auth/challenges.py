@@ -7,16 +7,20 @@ from typing import Protocol
 
 from sqlalchemy import bindparam, delete, select
 
+from kervan.auth.actor import Actor
+from kervan.auth.client_address import client_address, get_subscriber_network
 from kervan.auth.errors import OtpExpiredError, OtpInvalidError
 from kervan.auth.models import Challenge
 from kervan.auth.schemas import ChallengeResponse, OtpProof
 from kervan.common.crypto import generate_digits, hash_with_key
-from kervan.common.database import Transaction
+from kervan.common.database import SmsMessage, Transaction
 from kervan.common.errors import RateLimitedError
 from kervan.common.identifiers import mask_phone
 from kervan.common.models import generate_id
+from kervan.common.rate_limits import consume_rate_limit
 from kervan.common.text import Language, LocalizedText
 
+SMS_LIMIT_PERIOD = timedelta(hours=1)
 SMS_TEMPLATE = LocalizedText(
     tr="Kervan: {action} için onay kodunuz {code}. Bu kodu kimseyle paylaşmayın.",
     en="Kervan: your code to {action} is {code}. Never share it.",
@@ -58,6 +62,23 @@ def send_challenge(
     `subject` is the id of an immutable record, or the full text of what is being authorised.
     `action` completes SMS_TEMPLATE, and names the amount and recipient where there are any.
     """
+    challenge, sms = create_challenge(
+        transaction, recipient, purpose=purpose, owner_id=owner_id, subject=subject, action=action
+    )
+    transaction.send_sms_after_commit(sms.phone, sms.text)
+    return challenge
+
+
+def create_challenge(
+    transaction: Transaction,
+    recipient: SmsRecipient,
+    *,
+    purpose: str,
+    owner_id: str,
+    subject: str,
+    action: LocalizedText,
+) -> tuple[ChallengeResponse, SmsMessage]:
+    """`send_challenge` for a caller that delivers the SMS itself."""
     settings = transaction.settings
     subject_hash = hash_with_key(settings, "challenge_subject", subject)
     previous = transaction.fetch_one(
@@ -83,14 +104,15 @@ def send_challenge(
             expires_at=transaction.now + timedelta(seconds=settings.otp_ttl_seconds),
         )
     )
+    _consume_sms_limits(transaction, recipient, purpose)
     text = SMS_TEMPLATE.fill_template(action=action, code=code).get_text(recipient.language)
-    transaction.send_sms_after_commit(recipient.phone, text)
-    return ChallengeResponse(
+    response = ChallengeResponse(
         challenge_id=challenge_id,
         expires_at=challenge.expires_at,
         resend_at=transaction.now + cooldown,
         masked_phone=mask_phone(recipient.phone),
     )
+    return response, SmsMessage(recipient.phone, text)
 
 
 def consume_challenge(
@@ -123,3 +145,24 @@ def consume_challenge(
             attempts_left=settings.max_otp_attempt_count - failed_attempt_count,
         )
     return transaction.update_record(Challenge, challenge, is_used=True)
+
+
+def _consume_sms_limits(transaction: Transaction, recipient: SmsRecipient, purpose: str) -> None:
+    """Each purpose is counted apart, so that a flood of reset codes cannot block sign-in."""
+    settings = transaction.settings
+    phone_limit = (
+        settings.hourly_signed_in_sms_limit
+        if isinstance(recipient, Actor)
+        else settings.hourly_signed_out_sms_limit
+    )
+    consume_rate_limit(
+        transaction, "sms_per_phone", f"{purpose}/{recipient.phone}", phone_limit, SMS_LIMIT_PERIOD
+    )
+    if address := client_address.get():
+        consume_rate_limit(
+            transaction,
+            "sms_per_address",
+            f"{purpose}/{get_subscriber_network(address)}",
+            settings.hourly_address_sms_limit,
+            SMS_LIMIT_PERIOD,
+        )

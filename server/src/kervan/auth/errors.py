@@ -18,3 +18,15 @@ class OtpExpiredError(InvalidRequestError):
 
 class AccountNotUsableError(ConflictError):
     code = "account_not_usable"
+
+
+class PasswordTooSimpleError(InvalidRequestError):
+    code = "password_too_simple"
+
+
+class PasswordIsBirthDateError(InvalidRequestError):
+    code = "password_is_birth_date"
+
+
+class PasswordRecentlyUsedError(InvalidRequestError):
+    code = "password_recently_used"

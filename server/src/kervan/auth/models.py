@@ -43,6 +43,9 @@ class User(Entity, kw_only=True):
     national_id: Mapped[str]
     name: Mapped[TextColumn]
     phone: Mapped[str]
+    # The previous phone, after someone else changed it. Password-reset codes go there until the
+    # user signs in on the new one.
+    recovery_phone: Mapped[str | None] = mapped_column(default=None)
     # None for an individual.
     role: Mapped[Role | None] = mapped_column(default=None)
     language: Mapped[Language] = mapped_column(default=Language.TR)
@@ -54,6 +57,15 @@ class User(Entity, kw_only=True):
     photo_file_id: Mapped[str | None] = mapped_column(ForeignKey("stored_files.id"), default=None)
     is_active: Mapped[bool] = mapped_column(default=True)
     created_at: Mapped[datetime]
+
+
+class PreviousPassword(Entity, kw_only=True):
+    """A replaced password that the user chose, kept so that it is not chosen again."""
+
+    __tablename__ = "previous_passwords"
+
+    user_id: Mapped[str] = mapped_column(ForeignKey("users.id"), index=True)
+    password_hash: Mapped[TextColumn]
 
 
 class Permission(Base, kw_only=True):
@@ -83,7 +95,7 @@ class Challenge(Entity, kw_only=True):
     """A one-time code. It is valid only for its purpose, owner and subject."""
 
     __tablename__ = "challenges"
-    __table_args__ = (UniqueConstraint("purpose", "owner_id", "subject_hash"),)
+    __table_args__ = (UniqueConstraint("owner_id", "purpose", "subject_hash"),)
 
     purpose: Mapped[str]
     # A user, a staff user or an onboarding case.

@@ -2,21 +2,24 @@
 
 import hashlib
 import hmac
+from collections.abc import Sequence
 from dataclasses import dataclass
 from functools import cache
 
 from anyio import to_thread
 from argon2 import PasswordHasher
 from argon2.exceptions import VerifyMismatchError
+from sqlalchemy import delete, select
 
-from kervan.auth.models import User
-from kervan.auth.sessions import end_sessions
+from kervan.auth.models import PreviousPassword, User
+from kervan.auth.sessions import revoke_access
 from kervan.common.crypto import generate_digits, generate_token
 from kervan.common.database import Transaction
 from kervan.common.services import Services
 from kervan.common.settings import Settings
 from kervan.common.text import LocalizedText
 
+RECENT_PASSWORD_COUNT = 3
 HASHER = PasswordHasher(time_cost=2, memory_cost=19 * 1024, parallelism=1)
 TEMPORARY_PASSWORD_SMS = LocalizedText(
     tr="Kervan: Müşteri numaranız {customer_number}, geçici şifreniz {password}. "
@@ -75,20 +78,47 @@ async def generate_temporary_password(services: Services) -> TemporaryPassword:
     return TemporaryPassword(password, await hash_password(services, password))
 
 
+def list_recent_password_hashes(transaction: Transaction, user: User) -> list[str]:
+    """Return the last passwords that the user chose, and the temporary one if it is current."""
+    hashes = [user.password_hash] if user.password_hash else []
+    hashes += [previous.password_hash for previous in _list_previous_passwords(transaction, user)]
+    is_temporary = user.temporary_password_issued_at is not None
+    return hashes[: RECENT_PASSWORD_COUNT + 1 if is_temporary else RECENT_PASSWORD_COUNT]
+
+
+def replace_password(
+    transaction: Transaction, user: User, password_hash: str, *, is_temporary: bool = False
+) -> None:
+    if user.password_hash is not None and user.temporary_password_issued_at is None:
+        transaction.insert_record(
+            PreviousPassword(user_id=user.id, password_hash=user.password_hash)
+        )
+        surplus = _list_previous_passwords(transaction, user)[RECENT_PASSWORD_COUNT:]
+        surplus_ids = [previous.id for previous in surplus]
+        transaction.execute(delete(PreviousPassword).where(PreviousPassword.id.in_(surplus_ids)))
+    transaction.update_record(
+        User,
+        user,
+        password_hash=password_hash,
+        temporary_password_issued_at=transaction.now if is_temporary else None,
+    )
+
+
 def issue_temporary_password(
     transaction: Transaction, user: User, customer_number: str, temporary: TemporaryPassword
 ) -> None:
     """Replace the user's password and send the new one by SMS after the commit."""
-    transaction.update_record(
-        User,
-        user,
-        password_hash=temporary.password_hash,
-        temporary_password_issued_at=transaction.now,
-    )
-    end_sessions(transaction, user.id)
+    replace_password(transaction, user, temporary.password_hash, is_temporary=True)
+    revoke_access(transaction, user.id)
     text = TEMPORARY_PASSWORD_SMS.fill_template(
         customer_number=customer_number,
         password=temporary.password,
         hours=str(transaction.settings.temporary_password_ttl_hours),
     )
     transaction.send_sms_after_commit(user.phone, text.get_text(user.language))
+
+
+def _list_previous_passwords(transaction: Transaction, user: User) -> Sequence[PreviousPassword]:
+    """Return the newest first."""
+    statement = select(PreviousPassword).where(PreviousPassword.user_id == user.id)
+    return transaction.fetch_all(statement.order_by(PreviousPassword.id.desc()))

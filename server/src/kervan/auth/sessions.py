@@ -4,7 +4,7 @@ from sqlalchemy import bindparam, delete, select, update
 
 from kervan.auth.actor import ACTOR_COLUMNS, Actor
 from kervan.auth.errors import PasswordChangeRequiredError
-from kervan.auth.models import Customer, User, UserSession
+from kervan.auth.models import Challenge, Customer, User, UserSession
 from kervan.auth.policy import Capability, require_capability
 from kervan.common.crypto import generate_token, hash_token
 from kervan.common.database import Transaction
@@ -37,6 +37,16 @@ def start_session(transaction: Transaction, user_id: str) -> str:
 
 def end_sessions(transaction: Transaction, user_id: str) -> None:
     transaction.execute(delete(UserSession).where(UserSession.user_id == user_id))
+
+
+def cancel_challenges(transaction: Transaction, user_id: str) -> None:
+    transaction.execute(delete(Challenge).where(Challenge.owner_id == user_id))
+
+
+def revoke_access(transaction: Transaction, user_id: str) -> None:
+    """End the user's session and any sign-in that is waiting for its code."""
+    end_sessions(transaction, user_id)
+    cancel_challenges(transaction, user_id)
 
 
 def renew_session(transaction: Transaction, actor: Actor) -> None:

@@ -4,6 +4,7 @@ from kervan.auth.actor import load_actor
 from kervan.auth.models import Customer, CustomerKind, User
 from kervan.auth.policy import ROLE_CAPABILITIES, Capability, list_account_access
 from kervan.auth.schemas import UserResponse
+from kervan.auth.sessions import revoke_access
 from kervan.common.crypto import generate_digits, hash_with_key
 from kervan.common.database import Transaction
 from kervan.common.identifiers import mask_phone
@@ -28,6 +29,13 @@ def create_customer(
 
 def hash_id_card_serial(settings: Settings, serial: str) -> str:
     return hash_with_key(settings, "id_card_serial", serial)
+
+
+def change_phone(transaction: Transaction, user: User, phone: str) -> User:
+    """Change the phone on someone else's word, without letting them reset the password."""
+    revoke_access(transaction, user.id)
+    recovery_phone = (user.recovery_phone or user.phone) if user.password_hash else None
+    return transaction.update_record(User, user, phone=phone, recovery_phone=recovery_phone)
 
 
 def find_user(transaction: Transaction, identifier: str, company_number: str | None) -> User | None:

@@ -1,5 +1,5 @@
 from dataclasses import dataclass
-from typing import Protocol
+from typing import Literal, Protocol
 
 from kervan.gateways.http import GatewayMessage, HttpService
 
@@ -11,8 +11,14 @@ class PushMessage(GatewayMessage):
     notification_id: str
 
 
+class PushResult(GatewayMessage):
+    """`unregistered` means that APNs or FCM no longer knows the device token."""
+
+    status: Literal["accepted", "unregistered"]
+
+
 class PushGateway(Protocol):
-    def send_push(self, message: PushMessage) -> None:
+    def send_push(self, message: PushMessage) -> PushResult:
         """Deliver `message` through APNs or FCM."""
 
 
@@ -20,5 +26,5 @@ class PushGateway(Protocol):
 class HttpPushGateway:
     service: HttpService
 
-    def send_push(self, message: PushMessage) -> None:
-        self.service.send_request("POST", "/notifications", message)
+    def send_push(self, message: PushMessage) -> PushResult:
+        return self.service.fetch_message(PushResult, "POST", "/notifications", message)

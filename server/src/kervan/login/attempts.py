@@ -9,27 +9,36 @@ from sqlalchemy.dialects.mysql import insert
 from kervan.auth.models import User
 from kervan.common.crypto import hash_with_key
 from kervan.common.database import Transaction
+from kervan.common.errors import ApiError
 from kervan.common.settings import Settings
 from kervan.login.errors import LoginLockedError
 from kervan.login.models import AttemptCounter
 from kervan.login.schemas import Identity
 
+LOGIN = "login"
 ENSURE_COUNTER = insert(AttemptCounter).on_duplicate_key_update(id=AttemptCounter.id)
 
 
 def get_counter_id(settings: Settings, flow: str, identity: Identity, user: User | None) -> str:
     """An unknown identity gets a counter too, so that it locks like a known one."""
-    subject = user.id if user else f"{identity.company_number}/{identity.identifier}"
-    return hash_with_key(settings, flow, subject)
+    if user is not None:
+        return get_user_counter_id(settings, flow, user.id)
+    return hash_with_key(settings, flow, f"{identity.company_number}/{identity.identifier}")
 
 
-def reserve_attempt(transaction: Transaction, counter_id: str) -> AttemptCounter:
+def get_user_counter_id(settings: Settings, flow: str, user_id: str) -> str:
+    return hash_with_key(settings, flow, user_id)
+
+
+def reserve_attempt(
+    transaction: Transaction, counter_id: str, locked_error: type[ApiError] = LoginLockedError
+) -> AttemptCounter:
     """Count an attempt as failed until `clear_attempts` says otherwise. Raise while locked."""
     now, settings = transaction.now, transaction.settings
     transaction.execute(ENSURE_COUNTER, id=counter_id, attempt_count=0, updated_at=now)
     counter = transaction.get_record(AttemptCounter, counter_id, lock=True)
     if counter.locked_until is not None and counter.locked_until > now:
-        raise LoginLockedError("too many failed attempts", locked_until=counter.locked_until)
+        raise locked_error("too many failed attempts", locked_until=counter.locked_until)
 
     attempt_count = 1 if counter.locked_until else counter.attempt_count + 1
     is_last_attempt = attempt_count >= settings.max_failed_login_count
@@ -40,6 +49,15 @@ def reserve_attempt(transaction: Transaction, counter_id: str) -> AttemptCounter
         locked_until=now + timedelta(hours=settings.login_lock_hours) if is_last_attempt else None,
         updated_at=now,
     )
+
+
+def get_attempts_left(
+    settings: Settings, counter: AttemptCounter, locked_error: type[ApiError] = LoginLockedError
+) -> int:
+    """Return what remains after the reserved attempt has failed. Raise if nothing does."""
+    if counter.locked_until is not None:
+        raise locked_error("too many failed attempts", locked_until=counter.locked_until)
+    return settings.max_failed_login_count - counter.attempt_count
 
 
 def clear_attempts(transaction: Transaction, counter_id: str) -> None:

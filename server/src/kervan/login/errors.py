@@ -1,4 +1,4 @@
-from kervan.common.errors import ApiError
+from kervan.common.errors import ApiError, InvalidRequestError
 
 
 class InvalidCredentialsError(ApiError):
@@ -14,3 +14,7 @@ class TemporaryPasswordExpiredError(ApiError):
 class LoginLockedError(ApiError):
     status = 423
     code = "login_locked"
+
+
+class CurrentPasswordWrongError(InvalidRequestError):
+    code = "current_password_wrong"

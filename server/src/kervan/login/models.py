@@ -1,8 +1,16 @@
 from datetime import datetime
+from enum import StrEnum
 
-from sqlalchemy.orm import Mapped
+from sqlalchemy import ForeignKey, Index
+from sqlalchemy.orm import Mapped, mapped_column
 
 from kervan.common.models import Entity
+
+
+class SignInOutcome(StrEnum):
+    SUCCEEDED = "succeeded"
+    WRONG_PASSWORD = "wrong_password"
+    WRONG_CODE = "wrong_code"
 
 
 class AttemptCounter(Entity, kw_only=True):
@@ -12,4 +20,15 @@ class AttemptCounter(Entity, kw_only=True):
 
     attempt_count: Mapped[int]
     locked_until: Mapped[datetime | None]
-    updated_at: Mapped[datetime]
+    updated_at: Mapped[datetime] = mapped_column(index=True)
+
+
+class SignInEvent(Entity, kw_only=True):
+    __tablename__ = "sign_in_events"
+    __table_args__ = (Index(None, "user_id", "id"),)
+
+    # None for an unknown identifier, which is recorded so that it takes as long as a known one.
+    user_id: Mapped[str | None] = mapped_column(ForeignKey("users.id"))
+    outcome: Mapped[SignInOutcome]
+    client_address: Mapped[str | None]
+    created_at: Mapped[datetime] = mapped_column(index=True)

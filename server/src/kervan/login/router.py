@@ -5,9 +5,16 @@ from kervan.auth.policy import Capability
 from kervan.auth.schemas import ChallengeResponse, OtpProof, UserResponse
 from kervan.auth.sessions import renew_session
 from kervan.auth.users import describe_user
+from kervan.common.paging import PageQuery
+from kervan.common.schemas import Page
 from kervan.common.web import AppServices
-from kervan.login import service
-from kervan.login.schemas import LoginRequest, SessionResponse
+from kervan.login import history, password_change, service
+from kervan.login.schemas import (
+    LoginRequest,
+    PasswordChangeRequest,
+    SessionResponse,
+    SignInEventResponse,
+)
 
 router = APIRouter(prefix="/auth", tags=["sign-in"])
 
@@ -39,3 +46,13 @@ async def renew_current_session(caller: SignedInCaller) -> None:
 @router.post("/logout", status_code=204)
 async def log_out(caller: SignedInCaller) -> None:
     await caller.run_action(Capability.MANAGE_SESSION, service.log_out)
+
+
+@router.post("/password", status_code=204)
+async def change_password(body: PasswordChangeRequest, caller: SignedInCaller) -> None:
+    await password_change.change_password(caller, body)
+
+
+@router.get("/sign-ins")
+async def list_sign_ins(page: PageQuery, caller: SignedInCaller) -> Page[SignInEventResponse]:
+    return await caller.run_action(Capability.MANAGE_PROFILE, history.list_sign_ins, page)

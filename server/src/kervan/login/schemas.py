@@ -1,3 +1,4 @@
+from datetime import datetime
 from typing import Annotated
 
 from pydantic import AfterValidator, Field, StringConstraints
@@ -6,6 +7,7 @@ from kervan.auth.schemas import SixDigits, UserResponse
 from kervan.auth.users import NATIONAL_ID_LENGTH
 from kervan.common.identifiers import validate_national_id
 from kervan.common.schemas import Schema
+from kervan.login.models import SignInOutcome
 
 
 def _validate_identifier(identifier: str) -> str:
@@ -32,3 +34,19 @@ class LoginRequest(Identity):
 class SessionResponse(Schema):
     token: str
     user: UserResponse
+    last_sign_in_at: datetime | None
+    failed_attempt_count: int = Field(description="Failed attempts since `lastSignInAt`")
+
+
+class PasswordChangeRequest(Schema):
+    current_password: SixDigits | None = Field(
+        None, description="Not needed to replace a temporary password"
+    )
+    new_password: SixDigits
+
+
+class SignInEventResponse(Schema):
+    id: str
+    outcome: SignInOutcome
+    client_address: str | None
+    created_at: datetime

@@ -2,7 +2,8 @@ from datetime import timedelta
 
 from kervan.auth.actor import Actor, load_actor, record_user_action
 from kervan.auth.challenges import consume_challenge, send_challenge
-from kervan.auth.models import User
+from kervan.auth.errors import OtpExpiredError, OtpInvalidError
+from kervan.auth.models import Challenge, User
 from kervan.auth.passwords import verify_password
 from kervan.auth.schemas import ChallengeResponse, OtpProof
 from kervan.auth.sessions import end_sessions, start_session
@@ -10,16 +11,18 @@ from kervan.auth.users import describe_user, find_user
 from kervan.common.database import Transaction
 from kervan.common.services import Services
 from kervan.common.text import LocalizedText
-from kervan.login.attempts import clear_attempts, get_counter_id, reserve_attempt
-from kervan.login.errors import (
-    InvalidCredentialsError,
-    LoginLockedError,
-    TemporaryPasswordExpiredError,
+from kervan.login.attempts import (
+    LOGIN,
+    clear_attempts,
+    get_attempts_left,
+    get_counter_id,
+    reserve_attempt,
 )
-from kervan.login.models import AttemptCounter
+from kervan.login.errors import InvalidCredentialsError, TemporaryPasswordExpiredError
+from kervan.login.history import record_sign_in, summarize_sign_ins
+from kervan.login.models import AttemptCounter, SignInOutcome
 from kervan.login.schemas import LoginRequest, SessionResponse
 
-LOGIN = "login"
 LOGIN_ACTION = LocalizedText(tr="Mobil şube girişi", en="sign in")
 
 
@@ -29,22 +32,34 @@ async def start_login(services: Services, request: LoginRequest) -> ChallengeRes
         services, user.password_hash if user else None, request.password
     )
     if user is None or not is_correct:
-        if counter.locked_until is not None:
-            raise LoginLockedError("too many failed attempts", locked_until=counter.locked_until)
+        await services.run_in_transaction(
+            record_sign_in, user.id if user else None, SignInOutcome.WRONG_PASSWORD
+        )
         raise InvalidCredentialsError(
             "identifier or password is wrong",
-            attempts_left=services.settings.max_failed_login_count - counter.attempt_count,
+            attempts_left=get_attempts_left(services.settings, counter),
         )
     await services.run_in_transaction(clear_attempts, counter.id)
     return await services.run_in_transaction(_send_login_challenge, user)
 
 
 def complete_login(transaction: Transaction, proof: OtpProof) -> SessionResponse:
-    challenge = consume_challenge(transaction, proof, purpose=LOGIN, owner_id=None, subject=LOGIN)
-    actor = load_actor(transaction, challenge.owner_id)
-    token = start_session(transaction, actor.user_id)
-    record_user_action(transaction, actor, "session.started", None)
-    return SessionResponse(token=token, user=describe_user(transaction, actor.user_id))
+    user = transaction.get_record(User, _consume_login_challenge(transaction, proof), lock=True)
+    if not user.is_active:
+        raise OtpExpiredError(f"challenge_id={proof.challenge_id} is not usable", field="otpCode")
+    if user.recovery_phone is not None:
+        # The password and the code together prove that the new phone is the user's own.
+        transaction.update_record(User, user, recovery_phone=None)
+
+    last_sign_in_at, failed_attempt_count = summarize_sign_ins(transaction, user.id)
+    record_sign_in(transaction, user.id, SignInOutcome.SUCCEEDED)
+    record_user_action(transaction, load_actor(transaction, user.id), "session.started", None)
+    return SessionResponse(
+        token=start_session(transaction, user.id),
+        user=describe_user(transaction, user.id),
+        last_sign_in_at=last_sign_in_at,
+        failed_attempt_count=failed_attempt_count,
+    )
 
 
 def log_out(transaction: Transaction, actor: Actor) -> None:
@@ -59,12 +74,26 @@ def _reserve_login_attempt(
     return user, reserve_attempt(transaction, counter_id)
 
 
-def _send_login_challenge(transaction: Transaction, user: User) -> ChallengeResponse:
+def _send_login_challenge(transaction: Transaction, verified_user: User) -> ChallengeResponse:
+    user = transaction.get_record(User, verified_user.id, lock=True)
+    if user.password_hash != verified_user.password_hash:
+        raise InvalidCredentialsError("the password changed while it was being verified")
     issued_at = user.temporary_password_issued_at
     lifetime = timedelta(hours=transaction.settings.temporary_password_ttl_hours)
     if issued_at is not None and issued_at + lifetime <= transaction.now:
         raise TemporaryPasswordExpiredError(f"the password expired at {issued_at + lifetime}")
-    transaction.get_record(User, user.id, lock=True)
     return send_challenge(
         transaction, user, purpose=LOGIN, owner_id=user.id, subject=LOGIN, action=LOGIN_ACTION
     )
+
+
+def _consume_login_challenge(transaction: Transaction, proof: OtpProof) -> str:
+    """Return the id of the user who is signing in."""
+    try:
+        return consume_challenge(
+            transaction, proof, purpose=LOGIN, owner_id=None, subject=LOGIN
+        ).owner_id
+    except OtpInvalidError:
+        user_id = transaction.get_record(Challenge, proof.challenge_id).owner_id
+        record_sign_in(transaction, user_id, SignInOutcome.WRONG_CODE)
+        raise

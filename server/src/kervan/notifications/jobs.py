@@ -1,5 +1,9 @@
+from datetime import timedelta
+
 from kervan.common.models import JsonObject
 from kervan.common.services import Services
+from kervan.common.timed_jobs import TimedJob
+from kervan.notifications.push import PUSH_TOPIC, deliver_push, queue_pending_pushes
 from kervan.notifications.sending import SMS_TOPIC
 
 
@@ -7,4 +11,5 @@ def deliver_sms(services: Services, payload: JsonObject) -> None:
     services.gateways.sms.send_sms(payload["phone"], payload["text"])
 
 
-OUTBOX_HANDLERS = {SMS_TOPIC: deliver_sms}
+OUTBOX_HANDLERS = {SMS_TOPIC: deliver_sms, PUSH_TOPIC: deliver_push}
+TIMED_JOBS = [TimedJob(queue_pending_pushes, timedelta(seconds=1))]

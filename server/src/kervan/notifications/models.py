@@ -1,10 +1,17 @@
 from datetime import datetime
 from enum import StrEnum
 
-from sqlalchemy import ForeignKey, Index
+from sqlalchemy import ForeignKey, Index, String
 from sqlalchemy.orm import Mapped, mapped_column
 
 from kervan.common.models import Entity, JsonObject
+
+MAX_DEVICE_TOKEN_LENGTH = 1024
+
+
+class DevicePlatform(StrEnum):
+    IOS = "ios"
+    ANDROID = "android"
 
 
 class NotificationTarget(StrEnum):
@@ -35,3 +42,15 @@ class Notification(Entity, kw_only=True):
     target_id: Mapped[str | None]
     created_at: Mapped[datetime]
     read_at: Mapped[datetime | None] = mapped_column(default=None)
+    # The worker queues the push, which saves a statement in every transaction that notifies.
+    is_push_pending: Mapped[bool] = mapped_column(default=True, index=True)
+
+
+class PushDevice(Entity, kw_only=True):
+    """The phone on which a user last signed in. `id` is the hash of `device_token`."""
+
+    __tablename__ = "push_devices"
+
+    user_id: Mapped[str] = mapped_column(ForeignKey("users.id"), unique=True)
+    platform: Mapped[DevicePlatform]
+    device_token: Mapped[str] = mapped_column(String(MAX_DEVICE_TOKEN_LENGTH))

@@ -1,0 +1,23 @@
+from datetime import timedelta
+
+from sqlalchemy import delete
+
+from kervan.auth.models import Challenge
+from kervan.common.database import Transaction
+from kervan.common.services import Services
+from kervan.common.timed_jobs import TimedJob
+from kervan.login.models import AttemptCounter, SignInEvent
+
+
+def delete_expired_sign_in_records(services: Services) -> None:
+    now = services.clock.get_time()
+    history_cutoff = now - timedelta(days=services.settings.sign_in_history_days)
+    for statement in (
+        delete(Challenge).where(Challenge.expires_at < now),
+        delete(AttemptCounter).where(AttemptCounter.updated_at < history_cutoff),
+        delete(SignInEvent).where(SignInEvent.created_at < history_cutoff),
+    ):
+        services.run_in_transaction_sync(Transaction.execute, statement)
+
+
+TIMED_JOBS = [TimedJob(delete_expired_sign_in_records, timedelta(hours=1))]

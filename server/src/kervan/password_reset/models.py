@@ -1,0 +1,18 @@
+from datetime import datetime
+
+from sqlalchemy import ForeignKey
+from sqlalchemy.orm import Mapped, mapped_column
+
+from kervan.common.models import Entity
+
+
+class PasswordReset(Entity, kw_only=True):
+    """A reset whose one-time code was right. `id` is the hash of its token."""
+
+    __tablename__ = "password_resets"
+
+    user_id: Mapped[str] = mapped_column(ForeignKey("users.id"), unique=True)
+    # Where the code went. The reset is void once reset codes go elsewhere.
+    phone: Mapped[str]
+    is_identity_verified: Mapped[bool] = mapped_column(default=False)
+    expires_at: Mapped[datetime]

@@ -1,0 +1,97 @@
+"""The steps after the one-time code: the identity question, then the new password."""
+
+from sqlalchemy import delete, select
+
+from kervan.auth.models import User
+from kervan.auth.password_rules import hash_new_password
+from kervan.auth.passwords import list_recent_password_hashes
+from kervan.auth.sessions import revoke_access
+from kervan.auth.users import hash_id_card_serial
+from kervan.cards.issuing import hash_card_digits
+from kervan.cards.models import Card
+from kervan.common.crypto import hash_token
+from kervan.common.database import Transaction
+from kervan.common.errors import ForbiddenError
+from kervan.common.services import Services
+from kervan.login.attempts import (
+    LOGIN,
+    clear_attempts,
+    get_attempts_left,
+    get_user_counter_id,
+    reserve_attempt,
+)
+from kervan.login.password_change import set_chosen_password
+from kervan.password_reset.codes import PASSWORD_RESET, get_reset_phone
+from kervan.password_reset.errors import (
+    IdentityAnswerWrongError,
+    PasswordResetExpiredError,
+    PasswordResetLockedError,
+)
+from kervan.password_reset.models import PasswordReset
+from kervan.password_reset.schemas import IdentityAnswerRequest, PasswordResetCompletionRequest
+
+
+def verify_identity(transaction: Transaction, request: IdentityAnswerRequest) -> None:
+    settings = transaction.settings
+    reset, user = _lock_reset(transaction, request.reset_token)
+    counter_id = get_user_counter_id(settings, PASSWORD_RESET, user.id)
+    counter = reserve_attempt(transaction, counter_id, PasswordResetLockedError)
+    if not _is_answer_correct(transaction, user, request):
+        raise IdentityAnswerWrongError(
+            "the answer does not match the user",
+            field="idCardSerial" if request.id_card_serial else "cardLastSixDigits",
+            attempts_left=get_attempts_left(settings, counter, PasswordResetLockedError),
+        )
+    clear_attempts(transaction, counter_id)
+    transaction.update_record(PasswordReset, reset, is_identity_verified=True)
+
+
+async def complete_reset(services: Services, request: PasswordResetCompletionRequest) -> None:
+    user, recent_hashes = await services.run_in_transaction(_load_passwords, request.reset_token)
+    password_hash = await hash_new_password(
+        services, request.new_password, user.birth_date, recent_hashes
+    )
+    await services.run_in_transaction(_save_password, request.reset_token, password_hash)
+
+
+def _lock_reset(transaction: Transaction, reset_token: str) -> tuple[PasswordReset, User]:
+    reset = transaction.fetch_one(
+        select(PasswordReset).where(PasswordReset.id == hash_token(reset_token)).with_for_update()
+    )
+    if reset is not None and reset.expires_at > transaction.now:
+        user = transaction.get_record(User, reset.user_id, lock=True)
+        if user.is_active and reset.phone == get_reset_phone(user):
+            return reset, user
+    raise PasswordResetExpiredError("reset_token is unknown or has expired")
+
+
+def _is_answer_correct(
+    transaction: Transaction, user: User, request: IdentityAnswerRequest
+) -> bool:
+    settings = transaction.settings
+    if request.card_last_six_digits is not None:
+        cards = select(Card).where(
+            Card.customer_id == user.customer_id,
+            Card.last_six_digits_hash == hash_card_digits(settings, request.card_last_six_digits),
+        )
+        if user.role is not None:
+            # A colleague's company card says nothing about who is asking.
+            cards = cards.where(Card.holder_name == user.name)
+        return transaction.fetch_one(cards.limit(1)) is not None
+    serial = request.id_card_serial
+    return serial is not None and user.id_card_serial_hash == hash_id_card_serial(settings, serial)
+
+
+def _load_passwords(transaction: Transaction, reset_token: str) -> tuple[User, list[str]]:
+    reset, user = _lock_reset(transaction, reset_token)
+    if not reset.is_identity_verified:
+        raise ForbiddenError("the identity question of this reset is unanswered")
+    return user, list_recent_password_hashes(transaction, user)
+
+
+def _save_password(transaction: Transaction, reset_token: str, password_hash: str) -> None:
+    reset, user = _lock_reset(transaction, reset_token)
+    transaction.execute(delete(PasswordReset).where(PasswordReset.id == reset.id))
+    clear_attempts(transaction, get_user_counter_id(transaction.settings, LOGIN, user.id))
+    revoke_access(transaction, user.id)
+    set_chosen_password(transaction, user, password_hash, "password.reset")

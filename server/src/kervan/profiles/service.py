@@ -1,0 +1,54 @@
+from anyio import to_thread
+from fastapi import UploadFile
+
+from kervan.auth.actor import Actor
+from kervan.auth.caller import Caller
+from kervan.auth.models import User
+from kervan.auth.policy import Capability
+from kervan.auth.schemas import UserResponse
+from kervan.auth.users import describe_user
+from kervan.common.database import Transaction
+from kervan.common.errors import NotFoundError
+from kervan.common.files import (
+    MAX_IMAGE_BYTE_COUNT,
+    delete_file,
+    read_file,
+    reencode_image,
+    store_file,
+)
+from kervan.profiles.schemas import ProfileUpdateRequest
+
+PHOTO_SIDE = 512
+
+
+def update_profile(
+    transaction: Transaction, actor: Actor, request: ProfileUpdateRequest
+) -> UserResponse:
+    user = transaction.get_record(User, actor.user_id)
+    transaction.update_record(User, user, language=request.language)
+    return describe_user(transaction, user.id)
+
+
+async def upload_photo(caller: Caller, photo: UploadFile) -> UserResponse:
+    # Decoding is costly, so the caller is checked before it as well as after.
+    await caller.run_action(Capability.MANAGE_PROFILE, lambda _transaction, _actor: None)
+    content = await photo.read(MAX_IMAGE_BYTE_COUNT + 1)
+    jpeg = await to_thread.run_sync(lambda: reencode_image(content, PHOTO_SIDE, square=True))
+    return await caller.run_action(Capability.MANAGE_PROFILE, replace_photo, jpeg)
+
+
+def replace_photo(transaction: Transaction, actor: Actor, jpeg: bytes | None) -> UserResponse:
+    """Remove the photo if `jpeg` is None."""
+    user = transaction.get_record(User, actor.user_id, lock=True)
+    file_id = None if jpeg is None else store_file(transaction, jpeg)
+    transaction.update_record(User, user, photo_file_id=file_id)
+    if user.photo_file_id is not None:
+        delete_file(transaction, user.photo_file_id)
+    return describe_user(transaction, user.id)
+
+
+def read_photo(transaction: Transaction, actor: Actor) -> bytes:
+    file_id = transaction.get_record(User, actor.user_id).photo_file_id
+    if file_id is None:
+        raise NotFoundError("Photo of user", actor.user_id)
+    return read_file(transaction, file_id)
