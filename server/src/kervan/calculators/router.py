@@ -1,0 +1,16 @@
+from typing import Annotated
+
+from fastapi import APIRouter, Query
+
+from kervan.calculators import service
+from kervan.calculators.schemas import FinancingEstimateRequest, FinancingEstimateResponse
+from kervan.common.web import AppServices
+
+router = APIRouter(tags=["calculators"])
+
+
+@router.get("/calculators/financing")
+async def estimate_financing(
+    query: Annotated[FinancingEstimateRequest, Query()], services: AppServices
+) -> FinancingEstimateResponse:
+    return service.estimate_financing(services.settings, query)

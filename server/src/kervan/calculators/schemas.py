@@ -1,0 +1,46 @@
+from decimal import Decimal
+from typing import Annotated
+
+from pydantic import AfterValidator
+
+from kervan.common.money import Amount, NonNegativeRate, PositiveAmount, Rate
+from kervan.common.schemas import Schema
+from kervan.loans.models import FinancingProduct
+from kervan.loans.schemas import MonthCount, ScheduleRowResponse
+
+MAX_MONTHLY_PROFIT_RATE = Decimal("0.2")
+
+
+def _require_plausible_rate(rate: Decimal) -> Decimal:
+    if rate > MAX_MONTHLY_PROFIT_RATE:
+        raise ValueError(f"rate must be at most {MAX_MONTHLY_PROFIT_RATE}; 0.03 is 3%")
+    return rate
+
+
+MonthlyProfitRate = Annotated[NonNegativeRate, AfterValidator(_require_plausible_rate)]
+
+
+class FinancingEstimateRequest(Schema):
+    product: FinancingProduct
+    amount: PositiveAmount
+    term_months: MonthCount
+    # Defaults to the published rate.
+    monthly_profit_rate: MonthlyProfitRate | None = None
+    # The price of the goods, which caps a vehicle's term. Defaults to `amount`.
+    price: PositiveAmount | None = None
+    is_commercial: bool = False
+
+
+class FinancingEstimateResponse(Schema):
+    installment_amount: Amount
+    installment_amount_with_tax: Amount
+    amount: Amount
+    total_profit: Amount
+    total_tax: Amount
+    total_amount: Amount
+    monthly_profit_rate: Rate
+    published_profit_rate: Rate
+    # What an application allows. A term of 0 means that the goods cannot be financed.
+    min_amount: Amount
+    max_term_months: int
+    schedule: list[ScheduleRowResponse]

@@ -1,0 +1,25 @@
+from kervan.common.errors import ConflictError, InvalidRequestError
+
+
+class LoanClosedError(ConflictError):
+    code = "loan_closed"
+
+
+class InstallmentCountError(InvalidRequestError):
+    code = "installment_count_too_high"
+
+
+class InstallmentPaidError(ConflictError):
+    code = "installment_already_paid"
+
+
+class RepaymentCurrencyError(InvalidRequestError):
+    code = "repayment_requires_try"
+
+
+class RepaymentPendingError(ConflictError):
+    code = "repayment_awaiting_approval"
+
+
+class RepaymentStatusError(ConflictError):
+    code = "repayment_already_processed"

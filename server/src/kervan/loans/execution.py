@@ -1,0 +1,70 @@
+"""Moves a repayment's money. The caller has locked the repayment, and then its loan."""
+
+from kervan.common.database import Transaction
+from kervan.common.money import Currency
+from kervan.ledger.journal import Line, post_journal_entry
+from kervan.ledger.models import BankAccount, PostingKind, SubjectType
+from kervan.loans.errors import InstallmentPaidError, LoanClosedError
+from kervan.loans.models import Loan, LoanRepayment, LoanStatus, RepaymentStatus
+
+
+def require_active_loan(loan: Loan) -> None:
+    if loan.status is not LoanStatus.ACTIVE:
+        raise LoanClosedError(f"loan_id={loan.id} has status={loan.status}")
+
+
+def lock_payable_loan(transaction: Transaction, repayment: LoanRepayment) -> Loan:
+    """Raises unless `repayment` starts at the first unpaid installment, so none is paid twice."""
+    loan = transaction.get_record(Loan, repayment.loan_id, lock=True)
+    if repayment.first_installment_number <= loan.paid_installment_count:
+        raise InstallmentPaidError(
+            f"installment number={repayment.first_installment_number} is already paid"
+        )
+    require_active_loan(loan)
+    return loan
+
+
+def execute_repayment(
+    transaction: Transaction, loan: Loan, repayment: LoanRepayment
+) -> LoanRepayment:
+    _post_repayment(transaction, loan, repayment, repayment.account_id, PostingKind.LOAN_REPAYMENT)
+    paid_count = loan.paid_installment_count + repayment.installment_count
+    status = LoanStatus.REPAID if paid_count == loan.term_months else LoanStatus.ACTIVE
+    transaction.update_record(Loan, loan, paid_installment_count=paid_count, status=status)
+    return transaction.update_record(
+        LoanRepayment, repayment, status=RepaymentStatus.PAID, paid_at=transaction.now
+    )
+
+
+def refund_repayment(
+    transaction: Transaction, loan: Loan, repayment: LoanRepayment, account_id: str
+) -> None:
+    """`account_id` differs from the paying account if that one has been closed since."""
+    _post_repayment(transaction, loan, repayment, account_id, PostingKind.REVERSAL)
+    transaction.update_record(LoanRepayment, repayment, status=RepaymentStatus.REFUNDED)
+
+
+def format_counterparty(loan: Loan, repayment: LoanRepayment) -> str:
+    """Name the loan and its installments, as in `Ege Makine A.Ş. · 7–9/24`."""
+    first = repayment.first_installment_number
+    last = first + repayment.installment_count - 1
+    numbers = f"{first}–{last}" if last > first else f"{first}"
+    return f"{loan.seller_name} · {numbers}/{loan.term_months}"
+
+
+def _post_repayment(
+    transaction: Transaction,
+    loan: Loan,
+    repayment: LoanRepayment,
+    account_id: str,
+    kind: PostingKind,
+) -> None:
+    sign = -1 if kind is PostingKind.REVERSAL else 1
+    counterparty = format_counterparty(loan, repayment)
+    lines = [
+        Line(account_id, -sign * repayment.amount, Currency.TRY, kind, counterparty),
+        Line(BankAccount.FINANCING_RECEIVABLE, sign * repayment.principal, Currency.TRY, kind),
+        Line(BankAccount.FINANCING_PROFIT, sign * repayment.profit, Currency.TRY, kind),
+        Line(BankAccount.TAX, sign * repayment.tax, Currency.TRY, kind),
+    ]
+    post_journal_entry(transaction, SubjectType.LOAN_REPAYMENT, repayment.id, lines)
