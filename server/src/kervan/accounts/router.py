@@ -1,12 +1,30 @@
-from fastapi import APIRouter
+from typing import Annotated
 
-from kervan.accounts import service
-from kervan.accounts.schemas import AccountResponse
-from kervan.auth.caller import SignedInCaller
+from fastapi import APIRouter, Path, Query
+
+from kervan.accounts import assets, closing, service, statements
+from kervan.accounts.schemas import (
+    AccountDetailResponse,
+    AccountOpenRequest,
+    AccountRenameRequest,
+    AccountResponse,
+    AssetPeriod,
+    AssetsResponse,
+    HoldResponse,
+    StatementFilter,
+    StatementLine,
+    StatementPageRequest,
+    StatementSummaryResponse,
+)
+from kervan.auth.caller import IdempotencyKey, SignedInCaller
 from kervan.auth.policy import Capability
+from kervan.common.paging import PageQuery
 from kervan.common.schemas import Page, PathId
+from kervan.ledger.models import AccountStatus
 
 router = APIRouter(tags=["accounts"])
+
+PathLineId = Annotated[str, Path(alias="lineId", pattern="^[0-9]{1,18}$")]
 
 
 @router.get("/accounts")
@@ -14,6 +32,80 @@ async def list_accounts(caller: SignedInCaller) -> Page[AccountResponse]:
     return await caller.run_action(Capability.VIEW, service.list_accounts)
 
 
+@router.get("/accounts/{id}/statements")
+async def list_statement_lines(
+    account_id: PathId, query: Annotated[StatementPageRequest, Query()], caller: SignedInCaller
+) -> Page[StatementLine]:
+    return await caller.run_action(
+        Capability.VIEW, statements.list_statement_lines, account_id, query
+    )
+
+
+@router.get("/accounts/{id}/statements/{lineId}")
+async def get_statement_line(
+    account_id: PathId, line_id: PathLineId, caller: SignedInCaller
+) -> StatementLine:
+    return await caller.run_action(
+        Capability.VIEW, statements.get_statement_line, account_id, line_id
+    )
+
+
+@router.get("/accounts/{id}/statement-summary")
+async def summarize_statement(
+    account_id: PathId, query: Annotated[StatementFilter, Query()], caller: SignedInCaller
+) -> StatementSummaryResponse:
+    """Start an export. A range with too many lines is refused."""
+    return await caller.run_action(
+        Capability.VIEW, statements.summarize_statement, account_id, query
+    )
+
+
+@router.post("/accounts")
+async def open_current_account(
+    body: AccountOpenRequest, idempotency_key: IdempotencyKey, caller: SignedInCaller
+) -> AccountResponse:
+    return await caller.run_idempotent_action(
+        Capability.MANAGE_ACCOUNTS,
+        idempotency_key,
+        AccountResponse,
+        service.open_current_account,
+        body,
+    )
+
+
 @router.get("/accounts/{id}")
-async def get_account(account_id: PathId, caller: SignedInCaller) -> AccountResponse:
+async def get_account(account_id: PathId, caller: SignedInCaller) -> AccountDetailResponse:
     return await caller.run_action(Capability.VIEW, service.get_account, account_id)
+
+
+@router.patch("/accounts/{id}")
+async def rename_account(
+    account_id: PathId, body: AccountRenameRequest, caller: SignedInCaller
+) -> AccountDetailResponse:
+    return await caller.run_action(
+        Capability.MANAGE_ACCOUNTS, service.rename_account, account_id, body
+    )
+
+
+@router.post("/accounts/{id}/close")
+async def close_account(account_id: PathId, caller: SignedInCaller) -> AccountDetailResponse:
+    return await caller.run_action(Capability.MANAGE_ACCOUNTS, closing.close_account, account_id)
+
+
+@router.get("/accounts/{id}/holds")
+async def list_holds(
+    account_id: PathId, page: PageQuery, caller: SignedInCaller
+) -> Page[HoldResponse]:
+    return await caller.run_action(Capability.VIEW, service.list_holds, account_id, page)
+
+
+@router.get("/closed-accounts")
+async def list_closed_accounts(caller: SignedInCaller) -> Page[AccountResponse]:
+    return await caller.run_action(Capability.VIEW, service.list_accounts, AccountStatus.CLOSED)
+
+
+@router.get("/assets")
+async def get_assets(
+    caller: SignedInCaller, period: AssetPeriod = AssetPeriod.MONTH
+) -> AssetsResponse:
+    return await caller.run_action(Capability.VIEW, assets.get_assets, period)

@@ -1,11 +1,18 @@
-from datetime import date
-from typing import Literal
+from datetime import date, datetime
+from enum import StrEnum
+from typing import Annotated, Literal
 
-from pydantic import Field
+from pydantic import AfterValidator, Field, StringConstraints
 
 from kervan.common.money import Amount, Currency
-from kervan.common.schemas import Schema
-from kervan.ledger.models import AccountStatus
+from kervan.common.paging import DEFAULT_PAGE_SIZE
+from kervan.common.schemas import Description, Id, Schema, normalize_line
+from kervan.ledger.models import AccountStatus, PostingKind, SubjectType
+
+MAX_STATEMENT_PAGE_SIZE = 500
+
+AccountName = Annotated[str, StringConstraints(max_length=40), AfterValidator(normalize_line)]
+StatementDate = Annotated[date, Field(ge=date(2000, 1, 1), le=date(2999, 12, 31))]
 
 
 class AccountResponse(Schema):
@@ -23,3 +30,87 @@ class AccountResponse(Schema):
     can_initiate: bool
     can_approve: bool
     transaction_limit: Amount | None = Field(alias="perTxLimit")
+
+
+class AccountDetailResponse(AccountResponse):
+    branch_name: str | None
+
+
+class AccountOpenRequest(Schema):
+    """Opens a current account. A participation account is opened from a draft."""
+
+    type: Literal["current"] = "current"
+    currency: Currency
+    branch_id: Id | None = Field(None, description="Default: the branch of the oldest account")
+
+
+class AccountRenameRequest(Schema):
+    name: AccountName | None = Field(description="Null or blank restores the default name")
+
+
+class HoldResponse(Schema):
+    id: str
+    subject_type: SubjectType
+    subject_id: str
+    amount: Amount
+    counterparty: str
+    created_at: datetime
+
+
+class StatementFilter(Schema):
+    """`from` and `to` are Istanbul days, both included."""
+
+    first_day: StatementDate | None = Field(None, alias="from")
+    last_day: StatementDate | None = Field(None, alias="to")
+    kind: PostingKind | None = None
+    search_text: Description | None = None
+
+
+class StatementPageRequest(StatementFilter):
+    cursor: str | None = Field(None, pattern="^[0-9]{1,17}$")
+    limit: int = Field(DEFAULT_PAGE_SIZE, ge=1, le=MAX_STATEMENT_PAGE_SIZE)
+
+
+class StatementLine(Schema):
+    id: str
+    account_id: str
+    posted_at: datetime = Field(alias="date")
+    amount: str
+    balance_after: str
+    kind: PostingKind
+    counterparty: str
+    description: str
+    subject_type: SubjectType
+    subject_id: str
+
+
+class StatementSummaryResponse(Schema):
+    opening_balance: Amount
+    closing_balance: Amount
+    line_count: int
+    cursor: str = Field(description="Paging from here returns exactly the lines that were counted")
+
+
+class AssetPeriod(StrEnum):
+    MONTH = "month"
+    QUARTER = "quarter"
+    YEAR = "year"
+
+
+class AccountValue(Schema):
+    account_id: str
+    value: Amount
+
+
+class AssetHistoryPoint(Schema):
+    day: date = Field(alias="date")
+    total: Amount
+
+
+class AssetsResponse(Schema):
+    """Every amount is in TRY, at the bank's buying rate."""
+
+    total: Amount
+    unpriced_currencies: list[Currency] = Field(description="Held, but without a rate to count at")
+    accounts: list[AccountValue]
+    history: list[AssetHistoryPoint]

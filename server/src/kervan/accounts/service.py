@@ -1,7 +1,16 @@
+from collections.abc import Sequence
+
 from sqlalchemy import bindparam, select
 
-from kervan.accounts.schemas import AccountResponse
-from kervan.auth.actor import Actor
+from kervan.accounts.errors import AccountLimitError
+from kervan.accounts.schemas import (
+    AccountDetailResponse,
+    AccountOpenRequest,
+    AccountRenameRequest,
+    AccountResponse,
+    HoldResponse,
+)
+from kervan.auth.actor import Actor, record_user_action
 from kervan.auth.models import Customer, CustomerKind, Permission, Role, User
 from kervan.auth.policy import AccountAccess, get_account_access, list_account_access
 from kervan.common.calendar import get_local_date
@@ -9,12 +18,26 @@ from kervan.common.crypto import generate_digits
 from kervan.common.database import Transaction
 from kervan.common.identifiers import build_iban
 from kervan.common.money import METALS, Currency
+from kervan.common.paging import PageRequest, fetch_page
 from kervan.common.schemas import Page
 from kervan.ledger.accounts import get_available_balance
-from kervan.ledger.models import Account, AccountStatus, AccountType
+from kervan.ledger.models import Account, AccountStatus, AccountType, Hold, HoldStatus
+from kervan.locations.branches import get_branch
+from kervan.locations.models import Location
 
 SELECT_ACCOUNT_BY_IBAN = select(Account).where(Account.iban == bindparam("iban"))
+SELECT_OPEN_ACCOUNTS = (
+    select(Account)
+    .where(
+        Account.customer_id == bindparam("customer_id"),
+        Account.status == AccountStatus.OPEN,
+        Account.type != AccountType.CREDIT_CARD,
+    )
+    .order_by(Account.id)
+)
 PAYABLE_TYPES = frozenset({AccountType.CURRENT, AccountType.METAL, AccountType.COMMERCIAL})
+
+AccountPage = Page[AccountResponse]
 
 
 def describe_account(access: AccountAccess) -> AccountResponse:
@@ -39,14 +62,79 @@ def describe_account(access: AccountAccess) -> AccountResponse:
     )
 
 
-def list_accounts(transaction: Transaction, actor: Actor) -> Page[AccountResponse]:
+def list_accounts(
+    transaction: Transaction, actor: Actor, status: AccountStatus = AccountStatus.OPEN
+) -> Page[AccountResponse]:
     accesses = list_account_access(transaction, actor)
-    open_accesses = [item for item in accesses if item.account.status is AccountStatus.OPEN]
-    return Page[AccountResponse](items=[describe_account(access) for access in open_accesses])
+    return AccountPage(
+        items=[describe_account(access) for access in accesses if access.account.status is status]
+    )
 
 
-def get_account(transaction: Transaction, actor: Actor, account_id: str) -> AccountResponse:
-    return describe_account(get_account_access(transaction, actor, account_id))
+def get_account(transaction: Transaction, actor: Actor, account_id: str) -> AccountDetailResponse:
+    access = get_account_access(transaction, actor, account_id)
+    branch_id = access.account.branch_id
+    branch_name = transaction.get_record(Location, branch_id).name if branch_id else None
+    return AccountDetailResponse(**dict(describe_account(access)), branch_name=branch_name)
+
+
+def list_holds(
+    transaction: Transaction, actor: Actor, account_id: str, page: PageRequest
+) -> Page[HoldResponse]:
+    get_account_access(transaction, actor, account_id)
+    statement = select(Hold).where(Hold.account_id == account_id, Hold.status == HoldStatus.ACTIVE)
+    holds, next_cursor = fetch_page(transaction, Hold, statement, page)
+    items = [HoldResponse.model_validate(hold) for hold in holds]
+    return Page[HoldResponse](items=items, next_cursor=next_cursor)
+
+
+def rename_account(
+    transaction: Transaction, actor: Actor, account_id: str, request: AccountRenameRequest
+) -> AccountDetailResponse:
+    account = get_account_access(transaction, actor, account_id).account
+    transaction.update_record(Account, account, name=request.name or None)
+    record_user_action(transaction, actor, "account.renamed", account_id)
+    return get_account(transaction, actor, account_id)
+
+
+def open_current_account(
+    transaction: Transaction, actor: Actor, request: AccountOpenRequest
+) -> AccountResponse:
+    account = open_account(transaction, actor, request.currency, request.branch_id)
+    return describe_account(get_account_access(transaction, actor, account.id))
+
+
+def open_account(
+    transaction: Transaction,
+    actor: Actor,
+    currency: Currency,
+    branch_id: str | None,
+    account_type: AccountType | None = None,
+) -> Account:
+    """`create_account` at a customer's own request: limited in number, and audited."""
+    # The lock makes parallel requests count each other's accounts.
+    transaction.get_record(Customer, actor.customer_id, lock=True)
+    accounts = list_open_accounts(transaction, actor.customer_id)
+    max_count = transaction.settings.max_open_account_count
+    if len(accounts) >= max_count:
+        raise AccountLimitError(
+            f"the customer has max_open_account_count={max_count} accounts",
+            values={"maxCount": str(max_count)},
+        )
+    if branch_id is None:
+        branch_id = next((item.branch_id for item in accounts if item.branch_id), None)
+    else:
+        get_branch(transaction, branch_id)
+    account = create_account(
+        transaction, actor.customer_id, currency, account_type=account_type, branch_id=branch_id
+    )
+    record_user_action(transaction, actor, "account.opened", account.id, currency=currency)
+    return account
+
+
+def list_open_accounts(transaction: Transaction, customer_id: str) -> Sequence[Account]:
+    """Return the customer's open accounts, oldest first, whoever may see them."""
+    return transaction.fetch_all(SELECT_OPEN_ACCOUNTS, customer_id=customer_id)
 
 
 def can_take_payments(account: Account) -> bool:

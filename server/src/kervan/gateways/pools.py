@@ -3,13 +3,15 @@ from datetime import date
 from decimal import Decimal
 from typing import Protocol
 
+from pydantic import Field
+
 from kervan.gateways.http import GatewayMessage, HttpService
 
 
 class PoolUnitValue(GatewayMessage):
     currency: str
     term_months: int
-    unit_value: Decimal
+    unit_value: Decimal = Field(gt=0, decimal_places=6)
 
 
 class PoolUnitValues(GatewayMessage):
@@ -18,7 +20,7 @@ class PoolUnitValues(GatewayMessage):
 
 class PoolGateway(Protocol):
     def fetch_unit_values(self, day: date) -> list[PoolUnitValue]:
-        """Return the unit value of each participation pool on `day`, net of the bank's share."""
+        """Return the unit values published for `day`, net of the bank's share, or none yet."""
 
 
 @dataclass(frozen=True, slots=True)

@@ -1,0 +1,87 @@
+"""Closing an account.
+
+A package whose records can still need an account declares `require_closable(transaction, account)`
+in its `account_closing.py`, which raises while they do.
+"""
+
+from sqlalchemy import exists, select
+
+from kervan.accounts import errors
+from kervan.accounts.schemas import AccountDetailResponse
+from kervan.accounts.service import can_take_payments, get_account, list_open_accounts
+from kervan.approval_requests.models import ApprovalRequest, ApprovalStatus
+from kervan.auth.actor import Actor, record_user_action
+from kervan.auth.policy import get_account_access
+from kervan.common.audit import record_audit_event
+from kervan.common.database import Transaction
+from kervan.common.discovery import import_domain_modules
+from kervan.common.money import Currency
+from kervan.common.text import LocalizedText
+from kervan.ledger.accounts import lock_accounts
+from kervan.ledger.models import Account, AccountStatus
+from kervan.notifications.models import NotificationTarget
+from kervan.notifications.sending import Notice, notify_account_users
+
+REOPENED_TITLE = LocalizedText(tr="Hesabınız yeniden açıldı", en="Your account was reopened")
+REOPENED_BODY = LocalizedText(
+    tr="Kapattığınız ···{iban} hesabına para döndüğü için hesap yeniden açıldı.",
+    en="Money came back to the account ···{iban} that you closed, so it is open again.",
+)
+
+
+def close_account(transaction: Transaction, actor: Actor, account_id: str) -> AccountDetailResponse:
+    """Closing a closed account succeeds, so the request is safe to repeat."""
+    get_account_access(transaction, actor, account_id)
+    # Locking them all keeps two requests from each closing one of the last two TRY accounts.
+    open_ids = {account.id for account in list_open_accounts(transaction, actor.customer_id)}
+    accounts = lock_accounts(transaction, open_ids | {account_id})
+    account = accounts.pop(account_id)
+    if account.status is AccountStatus.OPEN:
+        if _is_try_payment_account(account) and not any(
+            _is_try_payment_account(other) for other in accounts.values()
+        ):
+            raise errors.LastTryAccountError(f"account_id={account_id} is the last TRY account")
+        _require_unused(transaction, account)
+        transaction.update_record(Account, account, status=AccountStatus.CLOSED)
+        record_user_action(
+            transaction, actor, "account.closed", account_id, currency=account.currency
+        )
+    return get_account(transaction, actor, account_id)
+
+
+def reopen_account(transaction: Transaction, account_id: str) -> None:
+    """Call before posting a return or a refund, which can arrive after the account was closed."""
+    account = transaction.get_record(Account, account_id, lock=True)
+    if account.status is AccountStatus.OPEN:
+        return
+    transaction.update_record(Account, account, status=AccountStatus.OPEN)
+    record_audit_event(
+        transaction,
+        "account.reopened",
+        actor_id=None,
+        customer_id=account.customer_id,
+        subject_id=account_id,
+    )
+    body = REOPENED_BODY.fill_template(iban=account.iban[-4:])
+    notice = Notice(REOPENED_TITLE, body, NotificationTarget.ACCOUNT, account_id)
+    notify_account_users(transaction, account_id, notice)
+
+
+def _is_try_payment_account(account: Account) -> bool:
+    return account.currency is Currency.TRY and can_take_payments(account)
+
+
+def _require_unused(transaction: Transaction, account: Account) -> None:
+    if account.blocked:
+        raise errors.AccountHasHoldError(f"account_id={account.id} has blocked={account.blocked}")
+    if account.balance:
+        raise errors.AccountHasBalanceError(
+            f"account_id={account.id} has balance={account.balance}"
+        )
+    has_pending_item = exists().where(
+        ApprovalRequest.account_id == account.id, ApprovalRequest.status == ApprovalStatus.PENDING
+    )
+    if transaction.execute(select(has_pending_item)).scalar_one():
+        raise errors.AccountHasPendingItemError(f"account_id={account.id} has a pending approval")
+    for module in import_domain_modules("account_closing"):
+        module.require_closable(transaction, account)

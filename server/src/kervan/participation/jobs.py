@@ -1,0 +1,71 @@
+from datetime import date, timedelta
+
+from sqlalchemy import Select, and_, func, select
+
+from kervan.common.calendar import get_local_date
+from kervan.common.database import Transaction
+from kervan.common.money import Currency
+from kervan.common.services import Services
+from kervan.common.timed_jobs import TimedJob, process_each_record
+from kervan.participation.maturity import settle_matured_term
+from kervan.participation.models import (
+    Participation,
+    ParticipationTerm,
+    ParticipationTermStatus,
+    UnitValue,
+)
+from kervan.participation.pools import store_unit_values
+from kervan.participation.rules import ParticipationTermMonths
+
+POOL_COUNT = len(Currency) * len(ParticipationTermMonths)
+INTERVAL = timedelta(seconds=15)
+
+
+def import_unit_values(services: Services) -> None:
+    for day in services.run_in_transaction_sync(_list_missing_days):
+        values = services.gateways.pools.fetch_unit_values(day)
+        services.run_in_transaction_sync(store_unit_values, {day: values})
+
+
+def settle_matured_terms(services: Services) -> None:
+    """A term waits until the unit value of its maturity date is published."""
+    today = get_local_date(services.clock.get_time())
+    due_ids = (
+        _select_due_terms(today)
+        .with_only_columns(ParticipationTerm.participation_id)
+        .join(Participation)
+        .join(
+            UnitValue,
+            and_(
+                UnitValue.currency == Participation.currency,
+                UnitValue.term_months == Participation.term_months,
+                UnitValue.day == ParticipationTerm.maturity_date,
+            ),
+        )
+    )
+    process_each_record(services, due_ids, settle_matured_term)
+
+
+def _select_due_terms(today: date) -> Select[ParticipationTerm]:
+    return select(ParticipationTerm).where(
+        ParticipationTerm.status == ParticipationTermStatus.ACTIVE,
+        ParticipationTerm.maturity_date <= today,
+    )
+
+
+def _list_missing_days(transaction: Transaction) -> list[date]:
+    """Deposits need today, estimates the start of their window, and payouts their maturity."""
+    today = get_local_date(transaction.now)
+    window_start = today - timedelta(days=transaction.settings.pool_rate_window_days)
+    maturity_dates = _select_due_terms(today).with_only_columns(ParticipationTerm.maturity_date)
+    days = {today, window_start, *transaction.execute(maturity_dates.distinct()).scalars()}
+    complete_days = (
+        select(UnitValue.day)
+        .where(UnitValue.day.in_(days))
+        .group_by(UnitValue.day)
+        .having(func.count() >= POOL_COUNT)
+    )
+    return sorted(days - set(transaction.execute(complete_days).scalars()), reverse=True)
+
+
+TIMED_JOBS = [TimedJob(import_unit_values, INTERVAL), TimedJob(settle_matured_terms, INTERVAL)]

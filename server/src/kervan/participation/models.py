@@ -1,0 +1,80 @@
+from datetime import date, datetime
+from decimal import Decimal
+from enum import StrEnum
+
+from sqlalchemy import ForeignKey, Index, UniqueConstraint
+from sqlalchemy.orm import Mapped, mapped_column
+
+from kervan.common.models import Base, Entity, ExactNumeric, RateColumn
+from kervan.common.money import ZERO, Currency
+
+UNIT_SCALE = 8
+
+
+class ParticipationStatus(StrEnum):
+    DRAFT = "draft"
+    OPEN = "open"
+    WITHDRAWN = "withdrawn"
+
+
+class ParticipationTermStatus(StrEnum):
+    ACTIVE = "active"
+    MATURED = "matured"
+    WITHDRAWN = "withdrawn"
+
+
+class UnitValue(Base, kw_only=True):
+    """What one unit of a pool is worth on `day`. There is a pool per currency and term."""
+
+    __tablename__ = "pool_unit_values"
+
+    currency: Mapped[Currency] = mapped_column(primary_key=True)
+    term_months: Mapped[int] = mapped_column(primary_key=True)
+    day: Mapped[date] = mapped_column(primary_key=True, index=True)
+    value: Mapped[RateColumn]
+
+
+class Participation(Entity, kw_only=True):
+    """A deposit in a pool. Its row lock guards its terms."""
+
+    __tablename__ = "participations"
+    __table_args__ = (Index(None, "customer_id", "status"),)
+
+    customer_id: Mapped[str] = mapped_column(ForeignKey("customers.id"))
+    maker_id: Mapped[str] = mapped_column(ForeignKey("users.id"))
+    from_account_id: Mapped[str] = mapped_column(ForeignKey("accounts.id"))
+    branch_id: Mapped[str | None] = mapped_column(ForeignKey("locations.id"))
+    currency: Mapped[Currency]
+    term_months: Mapped[int]
+    opening_amount: Mapped[Decimal]
+    status: Mapped[ParticipationStatus] = mapped_column(default=ParticipationStatus.DRAFT)
+    # Set once the draft is opened.
+    account_id: Mapped[str | None] = mapped_column(
+        ForeignKey("accounts.id"), unique=True, default=None
+    )
+    created_at: Mapped[datetime]
+
+
+class ParticipationTerm(Entity, kw_only=True):
+    """One term of a participation. The closing columns are set when it ends."""
+
+    __tablename__ = "participation_terms"
+    __table_args__ = (
+        UniqueConstraint("participation_id", "start_date"),
+        Index(None, "status", "maturity_date"),
+    )
+
+    participation_id: Mapped[str] = mapped_column(ForeignKey("participations.id"))
+    status: Mapped[ParticipationTermStatus] = mapped_column(default=ParticipationTermStatus.ACTIVE)
+    start_date: Mapped[date]
+    maturity_date: Mapped[date]
+    principal: Mapped[Decimal]
+    sharing_ratio: Mapped[RateColumn]
+    withholding_rate: Mapped[RateColumn]
+    opening_unit_value: Mapped[RateColumn]
+    units: Mapped[Decimal] = mapped_column(ExactNumeric(32, UNIT_SCALE))
+    closing_date: Mapped[date | None] = mapped_column(default=None)
+    closing_unit_value: Mapped[RateColumn | None] = mapped_column(default=None)
+    # Negative for a loss.
+    gross_profit: Mapped[Decimal] = mapped_column(default=ZERO)
+    withholding: Mapped[Decimal] = mapped_column(default=ZERO)
