@@ -13,6 +13,7 @@ from kervan.common.database import Transaction
 from kervan.common.money import ZERO, Currency, round_amount
 from kervan.ledger.models import Account, AccountStatus
 from kervan.rates.current import get_valuation_rates
+from kervan.rates.history import get_daily_valuation_rates
 
 SAMPLE_COUNT = 30
 PERIOD_DAY_COUNTS = {AssetPeriod.MONTH: 30, AssetPeriod.QUARTER: 90, AssetPeriod.YEAR: 365}
@@ -53,9 +54,11 @@ def _list_past_totals(
 ) -> list[AssetHistoryPoint]:
     day_ends = [get_start_of_day(day + timedelta(days=1)) for day in days]
     balances = get_balances_before(transaction, accounts, day_ends)
+    daily_rates = get_daily_valuation_rates(transaction, days)
     points = []
     for index, day in enumerate(days):
-        rates = current_rates
+        # Today's rate stands in on days before a currency's recorded history begins.
+        rates = current_rates | daily_rates[day]
         values = (_calculate_value(item, balances[item.id][index], rates) for item in accounts)
         points.append(AssetHistoryPoint(day=day, total=sum(values, ZERO)))
     return points
