@@ -1,0 +1,14 @@
+from kervan.common.errors import ConflictError, InvalidRequestError
+
+
+class GoldOrderStatusError(ConflictError):
+    code = "gold_order_status_changed"
+
+
+class GoldQuantityError(InvalidRequestError):
+    code = "gold_quantity_too_large"
+
+
+class DeliveryCodeInvalidError(InvalidRequestError):
+    code = "delivery_code_invalid"
+    commits_transaction = True

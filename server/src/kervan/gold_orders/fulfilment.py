@@ -1,0 +1,90 @@
+"""What staff do with an order: prepare it, and hand it over against the delivery code."""
+
+from collections.abc import Sequence
+
+from sqlalchemy import select
+
+from kervan.common.audit import record_audit_event
+from kervan.common.database import Transaction
+from kervan.common.errors import NotFoundError
+from kervan.common.paging import PageRequest, fetch_page
+from kervan.common.text import LocalizedText
+from kervan.gold_orders.delivery_codes import verify_delivery_code
+from kervan.gold_orders.errors import GoldOrderStatusError
+from kervan.gold_orders.models import OPEN_STATUSES, GoldOrder, GoldOrderStatus
+from kervan.notifications.models import NotificationTarget
+from kervan.notifications.sending import Notice, notify_users
+
+PREVIOUS_STATUSES = {
+    GoldOrderStatus.PREPARING: GoldOrderStatus.PLACED,
+    GoldOrderStatus.READY: GoldOrderStatus.PREPARING,
+    GoldOrderStatus.DELIVERED: GoldOrderStatus.READY,
+}
+TITLES = {
+    GoldOrderStatus.PREPARING: LocalizedText(
+        tr="Siparişiniz hazırlanıyor", en="Your order is being prepared"
+    ),
+    GoldOrderStatus.READY: LocalizedText(tr="Siparişiniz hazır", en="Your order is ready"),
+    GoldOrderStatus.DELIVERED: LocalizedText(
+        tr="Siparişiniz teslim edildi", en="Your order was delivered"
+    ),
+}
+BODIES = {
+    GoldOrderStatus.PREPARING: LocalizedText(
+        tr="{grams} gr külçe altınınız kasadan çıkarılıyor.",
+        en="Your {grams} g of gold is being taken from the vault.",
+    ),
+    GoldOrderStatus.READY: LocalizedText(
+        tr="{grams} gr külçe altınınızı uygulamadaki teslimat koduyla alabilirsiniz.",
+        en="Show the delivery code in the app to receive your {grams} g of gold.",
+    ),
+    GoldOrderStatus.DELIVERED: LocalizedText(
+        tr="{grams} gr külçe altınınız teslim edildi.", en="You received your {grams} g of gold."
+    ),
+}
+
+
+def list_orders(
+    transaction: Transaction, reference: str, page: PageRequest
+) -> tuple[Sequence[GoldOrder], str | None]:
+    """Return the open orders, or the order that has `reference` whatever its status."""
+    conditions = (
+        (GoldOrder.reference == reference, GoldOrder.status != GoldOrderStatus.DRAFT)
+        if reference
+        else (GoldOrder.status.in_(OPEN_STATUSES),)
+    )
+    return fetch_page(transaction, GoldOrder, select(GoldOrder).where(*conditions), page)
+
+
+def get_placed_order(transaction: Transaction, order_id: str) -> GoldOrder:
+    order = transaction.get_record(GoldOrder, order_id)
+    if order.status is GoldOrderStatus.DRAFT:
+        raise NotFoundError("GoldOrder", order_id)
+    return order
+
+
+def advance_order(
+    transaction: Transaction,
+    staff_user_id: str | None,
+    order_id: str,
+    status: GoldOrderStatus,
+    delivery_code: str = "",
+) -> None:
+    """Move the order one step, to `status`. Only `delivered` takes `delivery_code`."""
+    order = transaction.get_record(GoldOrder, order_id, lock=True)
+    if order.status is not PREVIOUS_STATUSES.get(status):
+        raise GoldOrderStatusError(f"status={order.status} does not lead to status={status}")
+    if status is GoldOrderStatus.DELIVERED:
+        verify_delivery_code(transaction, order, delivery_code)
+
+    transaction.update_record(GoldOrder, order, status=status, **{f"{status}_at": transaction.now})
+    record_audit_event(
+        transaction,
+        f"gold_order.{status}",
+        actor_id=staff_user_id,
+        customer_id=order.customer_id,
+        subject_id=order.id,
+    )
+    body = BODIES[status].fill_template(grams=str(order.bar_grams * order.quantity))
+    notice = Notice(TITLES[status], body, NotificationTarget.GOLD_ORDER, order.id)
+    notify_users(transaction, [order.user_id], notice)
