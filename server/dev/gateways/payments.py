@@ -1,8 +1,17 @@
 from dev.gateways.base import StandIn
-from kervan.gateways.payments import InterbankPayment, PaymentResult
+from kervan.common.crypto import hash_token
+from kervan.common.identifiers import get_bank_code
+from kervan.common.settings import Settings
+from kervan.gateways.payments import (
+    EasyAddressEntry,
+    EasyAddressRegistration,
+    InterbankPayment,
+    PaymentResult,
+)
 
 # A payment to an IBAN with this ending is rejected, so that the path can be tried by hand.
 REJECTED_IBAN_ENDING = "000000"
+OWN_BANK_CODE = Settings.model_fields["bank_code"].default
 
 
 class PaymentStandIn(StandIn):
@@ -11,3 +20,21 @@ class PaymentStandIn(StandIn):
         if payment.to_iban.endswith(REJECTED_IBAN_ENDING):
             return PaymentResult(status="rejected", reason="account_closed")
         return PaymentResult(status="accepted")
+
+    def resolve_easy_address(self, address: str) -> EasyAddressEntry | None:
+        value = self.store.find_value("easy_addresses", hash_token(address))
+        return EasyAddressEntry.model_validate(value) if value else None
+
+    def register_easy_address(self, entry: EasyAddressEntry) -> EasyAddressRegistration:
+        if self._is_registered_at_another_bank(entry.address):
+            return EasyAddressRegistration(status="taken")
+        self.store.save_value("easy_addresses", hash_token(entry.address), entry.model_dump())
+        return EasyAddressRegistration(status="registered")
+
+    def delete_easy_address(self, address: str) -> None:
+        if not self._is_registered_at_another_bank(address):
+            self.store.save_value("easy_addresses", hash_token(address), {})
+
+    def _is_registered_at_another_bank(self, address: str) -> bool:
+        entry = self.resolve_easy_address(address)
+        return entry is not None and get_bank_code(entry.iban) != OWN_BANK_CODE

@@ -1,8 +1,12 @@
 from dataclasses import dataclass
 from decimal import Decimal
-from typing import Literal, Protocol
+from typing import Annotated, Literal, Protocol
+
+from pydantic import AfterValidator
 
 from kervan.gateways.http import GatewayMessage, HttpService
+
+MAX_REASON_LENGTH = 200
 
 
 class InterbankPayment(GatewayMessage):
@@ -12,6 +16,8 @@ class InterbankPayment(GatewayMessage):
     from_name: str
     to_iban: str
     to_name: str
+    # When set, the core service takes the recipient's name from this Kolay Adres.
+    easy_address: str | None = None
     amount: Decimal
     purpose: str
     description: str
@@ -19,17 +25,59 @@ class InterbankPayment(GatewayMessage):
 
 class PaymentResult(GatewayMessage):
     status: Literal["accepted", "rejected"]
-    reason: str | None = None
+    # Cut rather than refused: a long reason must not keep the customer's money from coming back.
+    reason: Annotated[str, AfterValidator(lambda text: text[:MAX_REASON_LENGTH])] | None = None
+
+
+class EasyAddressQuery(GatewayMessage):
+    address: str
+
+
+class EasyAddressEntry(GatewayMessage):
+    address: str
+    iban: str
+    holder_name: str
+
+
+class EasyAddressResolution(GatewayMessage):
+    entry: EasyAddressEntry | None
+
+
+class EasyAddressRegistration(GatewayMessage):
+    status: Literal["registered", "taken"]
 
 
 class PaymentGateway(Protocol):
     def submit_payment(self, payment: InterbankPayment) -> PaymentResult:
         """A repeated `payment.reference` returns the first result and pays nothing more."""
 
+    def resolve_easy_address(self, address: str) -> EasyAddressEntry | None: ...
+
+    def register_easy_address(self, entry: EasyAddressEntry) -> EasyAddressRegistration:
+        """Replaces this bank's entry for the address. Another bank's entry gives `taken`."""
+
+    def delete_easy_address(self, address: str) -> None:
+        """Does nothing unless this bank registered `address`."""
+
 
 @dataclass(frozen=True, slots=True)
 class HttpPaymentGateway:
+    """A Kolay Adres is personal data, so it travels in the body and never in the URL."""
+
     service: HttpService
 
     def submit_payment(self, payment: InterbankPayment) -> PaymentResult:
         return self.service.fetch_message(PaymentResult, "POST", "/payments", payment)
+
+    def resolve_easy_address(self, address: str) -> EasyAddressEntry | None:
+        query = EasyAddressQuery(address=address)
+        path = "/easy-addresses/resolve"
+        return self.service.fetch_message(EasyAddressResolution, "POST", path, query).entry
+
+    def register_easy_address(self, entry: EasyAddressEntry) -> EasyAddressRegistration:
+        path = "/easy-addresses/register"
+        return self.service.fetch_message(EasyAddressRegistration, "POST", path, entry)
+
+    def delete_easy_address(self, address: str) -> None:
+        query = EasyAddressQuery(address=address)
+        self.service.send_request("POST", "/easy-addresses/delete", query)

@@ -5,6 +5,7 @@ from datetime import date
 from decimal import Decimal
 
 from kervan.accounts.service import can_take_payments, find_account_by_iban
+from kervan.approval_requests.limits import exceeds_limit
 from kervan.auth.actor import Actor
 from kervan.auth.policy import get_payment_access
 from kervan.common.database import Transaction
@@ -14,6 +15,7 @@ from kervan.ledger.accounts import get_available_balance, require_funds
 from kervan.ledger.models import Account
 from kervan.transfers import errors, terms
 from kervan.transfers.banks import is_own_bank
+from kervan.transfers.daily_limits import require_within_daily_limit
 from kervan.transfers.models import Transfer, TransferPurpose, TransferType
 from kervan.transfers.schemas import (
     TransferDraftRequest,
@@ -56,8 +58,13 @@ def plan_transfer(
 def preview_transfer(
     transaction: Transaction, actor: Actor, request: TransferPreviewRequest
 ) -> TransferPreviewResponse:
-    source = get_payment_access(transaction, actor, request.from_account_id).account
+    access = get_payment_access(transaction, actor, request.from_account_id)
+    source = access.account
     plan = plan_transfer(transaction, source, request)
+    if not plan.is_own_account:
+        require_within_daily_limit(
+            transaction, actor, request.amount, source.currency, plan.execution_date
+        )
     shortfall = request.amount + plan.fee - get_available_balance(source)
     return TransferPreviewResponse(
         type=plan.type,
@@ -66,6 +73,7 @@ def preview_transfer(
         execution_date=plan.execution_date,
         is_queued=terms.must_wait_for_eft_hours(transaction.settings, plan.type, transaction.now),
         shortfall=shortfall if shortfall > 0 else None,
+        will_need_approval=exceeds_limit(transaction, actor, access, request.amount),
     )
 
 
@@ -85,6 +93,7 @@ def insert_draft(
             to_account_id=plan.recipient.id if plan.recipient else None,
             to_iban=request.to_iban,
             to_name=request.to_name,
+            easy_address=request.easy_address,
             is_own_account=plan.is_own_account,
             amount=request.amount,
             currency=source.currency,

@@ -31,3 +31,27 @@ class DraftChangedError(ConflictError):
 
 class TransferStatusError(ConflictError):
     code = "transfer_already_processed"
+
+
+class TransferNotCancellableError(ConflictError):
+    code = "transfer_not_cancellable"
+
+
+class PaymentReferenceReusedError(ConflictError):
+    code = "payment_reference_reused"
+
+
+class EasyAddressNotFoundError(InvalidRequestError):
+    code = "easy_address_not_found"
+
+
+class EasyAddressTakenError(ConflictError):
+    code = "easy_address_taken"
+
+
+class DailyTransferLimitError(InvalidRequestError):
+    code = "daily_transfer_limit_exceeded"
+
+
+class LimitCodeRequiredError(InvalidRequestError):
+    code = "limit_code_required"

@@ -1,5 +1,12 @@
 """Moves a transfer's money. Every function takes a transfer that its caller has locked."""
 
+from dataclasses import replace
+
+from sqlalchemy import select
+
+from kervan.accounts.service import can_take_payments, create_account
+from kervan.common.audit import record_audit_event
+from kervan.ledger.accounts import lock_accounts
 from kervan.approval_requests.limits import reserve_limit
 from kervan.approval_requests.models import ApprovalKind
 from kervan.approval_requests.service import submit_for_approval
@@ -9,8 +16,8 @@ from kervan.common.calendar import get_local_date
 from kervan.common.database import Transaction
 from kervan.common.outbox import enqueue_message
 from kervan.ledger.holds import capture_hold, place_hold
-from kervan.ledger.journal import Line, post_journal_entry, reverse_journal_entry
-from kervan.ledger.models import BankAccount, PostingKind, SubjectType
+from kervan.ledger.journal import Line, post_journal_entry
+from kervan.ledger.models import Account, BankAccount, PostingKind, SubjectType
 from kervan.transfers import notices, terms
 from kervan.transfers.models import Transfer, TransferStatus
 
@@ -64,16 +71,59 @@ def send_queued_transfer(transaction: Transaction, transfer: Transfer) -> None:
     if transfer.status is TransferStatus.QUEUED and transfer.hold_id is not None:
         entry_id = capture_hold(transaction, transfer.hold_id, _build_lines(transfer))
         _mark_as_sent(transaction, transfer, entry_id)
+        notices.notify_queued_transfer_sent(transaction, transfer)
 
 
 def fail_transfer(transaction: Transaction, transfer: Transfer, reason: str | None) -> None:
     """Give back the amount and the fee of a payment that was rejected or returned, once."""
-    if transfer.status is TransferStatus.SENT and transfer.entry_id is not None:
-        reverse_journal_entry(transaction, transfer.entry_id)
-        transaction.update_record(
-            Transfer, transfer, status=TransferStatus.FAILED, reject_reason=reason
+    if transfer.status is not TransferStatus.SENT:
+        return
+    account = _lock_refund_account(transaction, transfer)
+    lines = [
+        replace(
+            line,
+            account=account.id if line.account == transfer.from_account_id else line.account,
+            amount=-line.amount,
+            kind=PostingKind.REVERSAL,
         )
-        notices.notify_transfer_failed(transaction, transfer)
+        for line in _build_lines(transfer)
+    ]
+    post_journal_entry(transaction, SubjectType.TRANSFER, transfer.id, lines)
+    transaction.update_record(
+        Transfer,
+        transfer,
+        status=TransferStatus.FAILED,
+        reject_reason=reason,
+        refund_account_id=account.id,
+    )
+    record_audit_event(
+        transaction,
+        "transfer.failed",
+        actor_id=None,
+        customer_id=transfer.customer_id,
+        subject_id=transfer.id,
+        details=get_audit_details(transfer),
+    )
+    notices.notify_transfer_failed(transaction, transfer, account)
+
+
+def get_audit_details(transfer: Transfer) -> dict[str, str]:
+    return {
+        "amount": str(transfer.amount),
+        "currency": transfer.currency,
+        "counterparty": transfer.to_name,
+    }
+
+
+def _lock_refund_account(transaction: Transaction, transfer: Transfer) -> Account:
+    """Return the source account or, if it has closed since, the customer's oldest usable one."""
+    statement = select(Account.id).where(
+        Account.customer_id == transfer.customer_id, Account.currency == transfer.currency
+    )
+    accounts = lock_accounts(transaction, transaction.execute(statement).scalars())
+    candidates = [accounts[transfer.from_account_id], *accounts.values()]
+    account = next(filter(can_take_payments, candidates), None)
+    return account or create_account(transaction, transfer.customer_id, transfer.currency)
 
 
 def _build_lines(transfer: Transfer) -> list[Line]:

@@ -1,12 +1,14 @@
-from fastapi import APIRouter
+from typing import Annotated
+
+from fastapi import APIRouter, Query
 
 from kervan.auth.caller import IdempotencyKey, SignedInCaller
 from kervan.auth.policy import Capability
 from kervan.auth.schemas import ChallengeResponse
-from kervan.common.schemas import PathId
-from kervan.transfers import drafts, service
+from kervan.common.schemas import Page, PathId
+from kervan.transfers import cancellation, daily_limits, drafts, easy_addresses, history, recipients, service
 from kervan.transfers.schemas import (
-    TransferDraftRequest,
+    EasyAddressLookupRequest, EasyAddressRegistrationRequest, EasyAddressRegistrationResponse, IbanLookupRequest, IbanLookupResponse, RecipientResponse, TransferDetailResponse, TransferHistoryRequest, TransferLimitChangeRequest, TransferLimitRequest, TransferLimitResponse, TransferDraftRequest,
     TransferPreviewRequest,
     TransferPreviewResponse,
     TransferResponse,
@@ -45,6 +47,72 @@ async def send_transfer_challenge(draft_id: PathId, caller: SignedInCaller) -> C
     return await caller.run_action(Capability.PAY, service.send_draft_challenge, draft_id)
 
 
+@router.get("/transfers")
+async def list_transfers(
+    query: Annotated[TransferHistoryRequest, Query()], caller: SignedInCaller
+) -> Page[TransferResponse]:
+    return await caller.run_action(Capability.VIEW, history.list_transfers, query)
+
+
 @router.get("/transfers/{id}")
-async def get_transfer(transfer_id: PathId, caller: SignedInCaller) -> TransferResponse:
-    return await caller.run_action(Capability.VIEW, service.get_transfer, transfer_id)
+async def get_transfer(transfer_id: PathId, caller: SignedInCaller) -> TransferDetailResponse:
+    return await caller.run_action(Capability.VIEW, history.get_transfer, transfer_id)
+
+
+@router.post("/transfers/{id}/cancel")
+async def cancel_transfer(transfer_id: PathId, caller: SignedInCaller) -> TransferResponse:
+    """Cancel a queued EFT or a transfer that waits for approval. Repeating it changes nothing."""
+    return await caller.run_action(Capability.PAY, cancellation.cancel_transfer, transfer_id)
+
+
+@router.get("/recipients")
+async def list_recent_recipients(caller: SignedInCaller) -> Page[RecipientResponse]:
+    return await caller.run_action(Capability.PAY, recipients.list_recent_recipients)
+
+
+@router.post("/recipients/iban-lookup")
+async def look_up_iban(body: IbanLookupRequest, caller: SignedInCaller) -> IbanLookupResponse:
+    return await caller.run_action(Capability.PAY, recipients.look_up_iban, body.iban)
+
+
+@router.post("/recipients/easy-address-lookup")
+async def look_up_easy_address(
+    body: EasyAddressLookupRequest, caller: SignedInCaller
+) -> RecipientResponse:
+    return await easy_addresses.look_up_address(caller, body.easy_address)
+
+
+@router.get("/easy-address")
+async def get_easy_address(caller: SignedInCaller) -> EasyAddressRegistrationResponse:
+    return await easy_addresses.get_registration(caller)
+
+
+@router.put("/easy-address")
+async def register_easy_address(
+    body: EasyAddressRegistrationRequest, caller: SignedInCaller
+) -> EasyAddressRegistrationResponse:
+    return await easy_addresses.register_phone(caller, body.account_id)
+
+
+@router.delete("/easy-address", status_code=204)
+async def delete_easy_address(caller: SignedInCaller) -> None:
+    await easy_addresses.unregister_phone(caller)
+
+
+@router.get("/transfer-limit")
+async def get_transfer_limit(caller: SignedInCaller) -> TransferLimitResponse:
+    return await caller.run_action(Capability.PAY, daily_limits.get_limit)
+
+
+@router.post("/transfer-limit/challenge")
+async def send_transfer_limit_challenge(
+    body: TransferLimitRequest, caller: SignedInCaller
+) -> ChallengeResponse:
+    return await caller.run_action(Capability.PAY, daily_limits.send_limit_challenge, body.limit)
+
+
+@router.put("/transfer-limit")
+async def set_transfer_limit(
+    body: TransferLimitChangeRequest, caller: SignedInCaller
+) -> TransferLimitResponse:
+    return await caller.run_action(Capability.PAY, daily_limits.set_limit, body)

@@ -1,12 +1,16 @@
 from datetime import date, datetime
+from enum import StrEnum
+from typing import Literal
 
 from pydantic import computed_field
 
 from kervan.auth.schemas import OtpProof
 from kervan.common.identifiers import Iban
 from kervan.common.money import Amount, Currency, PositiveAmount
+from kervan.common.paging import PageRequest
 from kervan.common.schemas import Description, Id, Name, Schema
-from kervan.transfers.models import TransferPurpose, TransferStatus, TransferType
+from kervan.transfers.easy_address_format import EasyAddress
+from kervan.transfers.models import IncomingRejectReason, TransferPurpose, TransferStatus, TransferType
 
 
 class TransferPreviewRequest(Schema):
@@ -24,10 +28,12 @@ class TransferPreviewResponse(Schema):
     execution_date: date
     is_queued: bool
     shortfall: Amount | None
+    will_need_approval: bool
 
 
 class TransferDraftRequest(TransferPreviewRequest):
     to_name: Name
+    easy_address: EasyAddress | None = None
     description: Description | None = None
     purpose: TransferPurpose | None = None
 
@@ -45,6 +51,8 @@ class TransferResponse(Schema):
     to_iban: str
     to_name: str
     to_bank_name: str | None = None
+    easy_address: str | None
+    is_own_account: bool
     amount: Amount
     fee: Amount
     currency: Currency
@@ -56,6 +64,7 @@ class TransferResponse(Schema):
     maker_id: str
     approver_id: str | None
     reject_reason: str | None
+    refund_account_id: str | None
     created_at: datetime
     sent_at: datetime | None
     # What submitting will lead to. Both are False unless the status is `draft`.
@@ -66,3 +75,90 @@ class TransferResponse(Schema):
     @property
     def total(self) -> Amount:
         return self.amount + self.fee
+
+
+class TransferDetailResponse(TransferResponse):
+    can_cancel: bool
+    # Both are None for an individual's transfer.
+    maker_name: str | None
+    approver_name: str | None
+
+
+class TransferStatusGroup(StrEnum):
+    WAITING = "waiting"
+    SENT = "sent"
+    UNSUCCESSFUL = "unsuccessful"
+
+
+class TransferHistoryRequest(PageRequest):
+    group: TransferStatusGroup | None = None
+
+
+class IbanLookupRequest(Schema):
+    iban: Iban
+
+
+class IbanLookupResponse(Schema):
+    bank_name: str | None
+    is_own_bank: bool
+    # None for another bank's IBAN, and for a Kervan IBAN that takes no payments.
+    masked_name: str | None
+
+
+class RecipientResponse(Schema):
+    iban: str
+    name: str
+    bank_name: str | None
+    currency: Currency
+    easy_address: str | None
+
+
+class EasyAddressLookupRequest(Schema):
+    easy_address: EasyAddress
+
+
+class EasyAddressRegistrationRequest(Schema):
+    account_id: Id
+
+
+class EasyAddressRegistrationResponse(Schema):
+    masked_phone: str
+    account_id: str | None
+    # True if the phone leads to an account that is not this customer's, as at another bank.
+    is_registered_elsewhere: bool
+
+
+class TransferLimitRequest(Schema):
+    # None removes the limit.
+    limit: PositiveAmount | None
+
+
+class TransferLimitChangeRequest(TransferLimitRequest):
+    # Needed to raise or remove a limit.
+    proof: OtpProof | None = None
+
+
+class TransferLimitResponse(Schema):
+    limit: Amount | None
+    used_today: Amount
+    remaining: Amount | None
+
+
+class IncomingPaymentRequest(Schema):
+    reference: Id
+    type: Literal["eft", "fast"]
+    from_iban: Iban
+    from_name: Name
+    to_iban: Iban
+    amount: PositiveAmount
+    description: Description = ""
+
+
+class IncomingPaymentResponse(Schema):
+    status: Literal["accepted", "rejected"]
+    reason: IncomingRejectReason | None
+
+
+class PaymentReturnRequest(Schema):
+    reference: Id
+    reason: Description | None = None

@@ -1,12 +1,16 @@
 """A customer's transfer, from the draft to the one-time code that submits it."""
 
+from dataclasses import dataclass
 from datetime import timedelta
+from typing import cast
+
+from sqlalchemy import bindparam, select
 
 from kervan.approval_requests.limits import exceeds_limit
 from kervan.approval_requests.service import require_eligible_approvers
 from kervan.auth.actor import Actor, record_user_action
 from kervan.auth.challenges import consume_challenge, send_challenge
-from kervan.auth.policy import AccountAccess, get_account_access, get_payment_access
+from kervan.auth.policy import AccountAccess, get_payment_access
 from kervan.auth.schemas import ChallengeResponse
 from kervan.common.database import Transaction
 from kervan.common.errors import NotFoundError
@@ -14,10 +18,11 @@ from kervan.common.money import localize_money
 from kervan.common.text import LocalizedText
 from kervan.transfers import terms
 from kervan.transfers.banks import get_bank_name
+from kervan.transfers.daily_limits import require_transfer_within_daily_limit
 from kervan.transfers.drafts import insert_draft
 from kervan.transfers.errors import DraftChangedError, DraftExpiredError, TransferStatusError
-from kervan.transfers.execution import dispatch_transfer
-from kervan.transfers.models import Transfer, TransferStatus
+from kervan.transfers.execution import dispatch_transfer, get_audit_details
+from kervan.transfers.models import DailyTransferLimit, Transfer, TransferStatus
 from kervan.transfers.schemas import TransferDraftRequest, TransferResponse, TransferSubmitRequest
 
 CHALLENGE_PURPOSE = "transfer"
@@ -26,13 +31,34 @@ CHALLENGE_ACTION = LocalizedText(
     en="send {amount} to {name} (···{iban})",
 )
 
+# The limit comes with the draft, so submitting costs a customer who has none no extra statement.
+LOCK_DRAFT = (
+    select(
+        Transfer,
+        select(DailyTransferLimit.amount)
+        .where(DailyTransferLimit.id == Transfer.customer_id)
+        .scalar_subquery()
+        .label("daily_limit"),
+    )
+    .where(Transfer.id == bindparam("draft_id"))
+    .with_for_update()
+)
+
+
+@dataclass(frozen=True, slots=True)
+class Submission:
+    draft: Transfer
+    access: AccountAccess
+    has_daily_limit: bool
+
 
 def create_draft(
     transaction: Transaction, actor: Actor, request: TransferDraftRequest
 ) -> TransferResponse:
     access = get_payment_access(transaction, actor, request.from_account_id)
     draft = insert_draft(transaction, actor, access.account, request)
-    response = _describe_draft(transaction, actor, access, draft)
+    require_transfer_within_daily_limit(transaction, actor, draft)
+    response = describe_draft(transaction, actor, access, draft)
     if response.will_need_approval:
         require_eligible_approvers(transaction, actor, draft.from_account_id)
     return response
@@ -41,7 +67,7 @@ def create_draft(
 def send_draft_challenge(
     transaction: Transaction, actor: Actor, draft_id: str
 ) -> ChallengeResponse:
-    draft, _ = _lock_submittable_draft(transaction, actor, draft_id)
+    draft = _lock_submittable_draft(transaction, actor, draft_id).draft
     action = CHALLENGE_ACTION.fill_template(
         name=draft.to_name,
         iban=draft.to_iban[-4:],
@@ -60,33 +86,22 @@ def send_draft_challenge(
 def submit_draft(
     transaction: Transaction, actor: Actor, request: TransferSubmitRequest
 ) -> TransferResponse:
-    draft, access = _lock_submittable_draft(transaction, actor, request.draft_id)
+    submission = _lock_submittable_draft(transaction, actor, request.draft_id)
+    draft = submission.draft
     consume_challenge(
         transaction, request, purpose=CHALLENGE_PURPOSE, owner_id=actor.user_id, subject=draft.id
     )
-    transfer = dispatch_transfer(transaction, actor, access, draft)
-    record_user_action(
-        transaction,
-        actor,
-        f"transfer.{transfer.status}",
-        transfer.id,
-        amount=str(transfer.amount),
-        currency=transfer.currency,
-        counterparty=transfer.to_name,
-    )
+    if submission.has_daily_limit:
+        require_transfer_within_daily_limit(transaction, actor, draft)
+    transfer = dispatch_transfer(transaction, actor, submission.access, draft)
+    record_transfer_action(transaction, actor, transfer)
     return describe_transfer(transaction, transfer)
 
 
-def get_transfer(transaction: Transaction, actor: Actor, transfer_id: str) -> TransferResponse:
-    # The lock waits for a submission in progress, so a client that lost its response learns the
-    # outcome rather than the state before it.
-    transfer = transaction.get_record(Transfer, transfer_id, lock=True)
-    if transfer.customer_id != actor.customer_id:
-        raise NotFoundError("Transfer", transfer_id)
-    access = get_account_access(transaction, actor, transfer.from_account_id)
-    if transfer.status is TransferStatus.DRAFT:
-        return _describe_draft(transaction, actor, access, transfer)
-    return describe_transfer(transaction, transfer)
+def record_transfer_action(transaction: Transaction, actor: Actor, transfer: Transfer) -> None:
+    """Audit that `actor` gave `transfer` its present status."""
+    action = f"transfer.{transfer.status}"
+    record_user_action(transaction, actor, action, transfer.id, **get_audit_details(transfer))
 
 
 def describe_transfer(transaction: Transaction, transfer: Transfer) -> TransferResponse:
@@ -95,7 +110,7 @@ def describe_transfer(transaction: Transaction, transfer: Transfer) -> TransferR
     return response
 
 
-def _describe_draft(
+def describe_draft(
     transaction: Transaction, actor: Actor, access: AccountAccess, draft: Transfer
 ) -> TransferResponse:
     response = describe_transfer(transaction, draft)
@@ -108,11 +123,12 @@ def _describe_draft(
 
 def _lock_submittable_draft(
     transaction: Transaction, actor: Actor, draft_id: str
-) -> tuple[Transfer, AccountAccess]:
+) -> Submission:
     settings, now = transaction.settings, transaction.now
-    draft = transaction.get_record(Transfer, draft_id, lock=True)
-    if draft.maker_id != actor.user_id:
+    row = transaction.execute(LOCK_DRAFT, draft_id=draft_id).one_or_none()
+    if row is None or row.maker_id != actor.user_id:
         raise NotFoundError("Transfer", draft_id)
+    draft = cast(Transfer, row)
     access = get_payment_access(transaction, actor, draft.from_account_id)
     if draft.status is not TransferStatus.DRAFT:
         raise TransferStatusError(f"draft_id={draft_id} already has status={draft.status}")
@@ -125,4 +141,4 @@ def _lock_submittable_draft(
     execution_date = terms.get_execution_date(settings, draft.type, now)
     if (fee, execution_date) != (draft.fee, draft.execution_date):
         raise DraftChangedError(f"the terms are now fee={fee}, execution_date={execution_date}")
-    return draft, access
+    return Submission(draft, access, has_daily_limit=row.daily_limit is not None)

@@ -1,0 +1,104 @@
+from enum import StrEnum
+from typing import Annotated, Literal, Self
+
+from pydantic import Field, model_validator
+
+from kervan.common.money import Currency, PositiveAmount
+from kervan.common.schemas import Id, Name, Schema
+from kervan.saved_transactions.models import SavedKind
+from kervan.transfers.schemas import TransferDraftRequest
+
+MAX_INSTALLMENT_COUNT = 120
+
+
+class SavedTradePayload(Schema):
+    from_account_id: Id
+    to_account_id: Id
+    from_amount: PositiveAmount | None = None
+    to_amount: PositiveAmount | None = None
+
+    @model_validator(mode="after")
+    def require_one_amount(self) -> Self:
+        if (self.from_amount is None) == (self.to_amount is None):
+            raise ValueError("exactly one of fromAmount and toAmount must be given")
+        return self
+
+
+class SavedRepaymentPayload(Schema):
+    loan_id: Id
+    account_id: Id
+    installment_count: int = Field(ge=1, le=MAX_INSTALLMENT_COUNT)
+
+
+class SavedNameRequest(Schema):
+    name: Name
+
+
+class SavedTransferRequest(SavedNameRequest):
+    kind: Literal[SavedKind.TRANSFER]
+    payload: TransferDraftRequest
+
+    def list_account_ids(self) -> list[str]:
+        """The paying account is first."""
+        return [self.payload.from_account_id]
+
+
+class SavedTradeRequest(SavedNameRequest):
+    kind: Literal[SavedKind.FX]
+    payload: SavedTradePayload
+
+    def list_account_ids(self) -> list[str]:
+        return [self.payload.from_account_id, self.payload.to_account_id]
+
+
+class SavedRepaymentRequest(SavedNameRequest):
+    kind: Literal[SavedKind.LOAN_REPAY]
+    payload: SavedRepaymentPayload
+
+    def list_account_ids(self) -> list[str]:
+        return [self.payload.account_id]
+
+
+SavedTransactionRequest = Annotated[
+    SavedTransferRequest | SavedTradeRequest | SavedRepaymentRequest, Field(discriminator="kind")
+]
+
+
+class SavedAvailability(StrEnum):
+    AVAILABLE = "available"
+    ACCOUNT_CLOSED = "account_closed"
+    NO_PERMISSION = "no_permission"
+
+
+class SavedState(Schema):
+    id: str
+    user_id: str
+    availability: SavedAvailability
+    # Of the paying account, and of a trade's receiving one. None if the user no longer sees it.
+    currency: Currency | None
+    to_currency: Currency | None
+
+
+class SavedTransferResponse(SavedState, SavedTransferRequest):
+    pass
+
+
+class SavedTradeResponse(SavedState, SavedTradeRequest):
+    pass
+
+
+class SavedRepaymentResponse(SavedState, SavedRepaymentRequest):
+    pass
+
+
+SavedTransactionResponse = Annotated[
+    SavedTransferResponse | SavedTradeResponse | SavedRepaymentResponse,
+    Field(discriminator="kind"),
+]
+
+
+class SavedTransactionList(Schema):
+    """Whole, since a user's count is capped."""
+
+    items: list[SavedTransactionResponse]
+    next_cursor: None = None

@@ -1,0 +1,109 @@
+"""Reads the schedules of the accounts that a user can see."""
+
+from sqlalchemy import Select, bindparam, select
+
+from kervan.auth.actor import Actor
+from kervan.auth.policy import (
+    AccountAccess,
+    Capability,
+    get_account_access,
+    has_capability,
+    list_account_access,
+)
+from kervan.common.database import Transaction
+from kervan.common.errors import NotFoundError
+from kervan.common.paging import PageRequest, fetch_page
+from kervan.common.schemas import Page
+from kervan.scheduled_transfers.models import ScheduledRun, ScheduledTransfer, ScheduleStatus
+from kervan.scheduled_transfers.recurrence import list_upcoming_dates
+from kervan.scheduled_transfers.schemas import (
+    ScheduleDetailResponse,
+    ScheduledRunResponse,
+    ScheduleResponse,
+)
+from kervan.transfers.banks import get_bank_name
+from kervan.transfers.models import Transfer
+
+UPCOMING_DATE_COUNT = 3
+LISTED_RUN_COUNT = 24
+
+SELECT_LATEST_RUNS = (
+    select(ScheduledRun, Transfer.status.label("transfer_status"))
+    .outerjoin(Transfer)
+    .where(ScheduledRun.schedule_id == bindparam("schedule_id"))
+    .order_by(ScheduledRun.due_date.desc())
+    .limit(LISTED_RUN_COUNT)
+)
+
+
+def list_active_schedules(transaction: Transaction, actor: Actor) -> Page[ScheduleResponse]:
+    """Return them all, since their count is capped, the soonest first."""
+    statement = _select_visible_schedules(transaction, actor, [ScheduleStatus.ACTIVE])
+    schedules = transaction.fetch_all(
+        statement.order_by(ScheduledTransfer.next_date, ScheduledTransfer.id)
+    )
+    return Page[ScheduleResponse](items=[_summarize_schedule(transaction, item) for item in schedules])
+
+
+def list_ended_schedules(
+    transaction: Transaction, actor: Actor, page: PageRequest
+) -> Page[ScheduleResponse]:
+    statuses = [ScheduleStatus.COMPLETED, ScheduleStatus.CANCELLED]
+    statement = _select_visible_schedules(transaction, actor, statuses)
+    schedules, next_cursor = fetch_page(transaction, ScheduledTransfer, statement, page)
+    items = [_summarize_schedule(transaction, item) for item in schedules]
+    return Page[ScheduleResponse](items=items, next_cursor=next_cursor)
+
+
+def get_schedule(
+    transaction: Transaction, actor: Actor, schedule_id: str
+) -> ScheduleDetailResponse:
+    schedule, access = lock_schedule(transaction, actor, schedule_id)
+    return describe_schedule(transaction, actor, access, schedule)
+
+
+def lock_schedule(
+    transaction: Transaction, actor: Actor, schedule_id: str
+) -> tuple[ScheduledTransfer, AccountAccess]:
+    schedule = transaction.get_record(ScheduledTransfer, schedule_id, lock=True)
+    if schedule.customer_id != actor.customer_id:
+        raise NotFoundError("ScheduledTransfer", schedule_id)
+    return schedule, get_account_access(transaction, actor, schedule.from_account_id)
+
+
+def may_manage_schedule(actor: Actor, access: AccountAccess, schedule: ScheduledTransfer) -> bool:
+    is_maker = schedule.maker_id == actor.user_id and has_capability(actor, Capability.PAY)
+    return is_maker or access.can_approve
+
+
+def describe_schedule(
+    transaction: Transaction, actor: Actor, access: AccountAccess, schedule: ScheduledTransfer
+) -> ScheduleDetailResponse:
+    limits = [limit for limit in (access.transaction_limit, access.daily_limit) if limit is not None]
+    is_above_limit = any(schedule.amount > limit for limit in limits)
+    is_active = schedule.status is ScheduleStatus.ACTIVE
+    runs = transaction.execute(SELECT_LATEST_RUNS, schedule_id=schedule.id)
+    return ScheduleDetailResponse(
+        **dict(_summarize_schedule(transaction, schedule)),
+        can_manage=is_active and may_manage_schedule(actor, access, schedule),
+        will_need_approval=schedule.maker_id == actor.user_id and is_above_limit,
+        upcoming_dates=list_upcoming_dates(schedule, UPCOMING_DATE_COUNT),
+        runs=[ScheduledRunResponse.model_validate(run) for run in runs],
+    )
+
+
+def _select_visible_schedules(
+    transaction: Transaction, actor: Actor, statuses: list[ScheduleStatus]
+) -> Select[ScheduledTransfer]:
+    account_ids = [access.account.id for access in list_account_access(transaction, actor)]
+    return select(ScheduledTransfer).where(
+        ScheduledTransfer.customer_id == actor.customer_id,
+        ScheduledTransfer.status.in_(statuses),
+        ScheduledTransfer.from_account_id.in_(account_ids),
+    )
+
+
+def _summarize_schedule(transaction: Transaction, schedule: ScheduledTransfer) -> ScheduleResponse:
+    response = ScheduleResponse.model_validate(schedule)
+    response.to_bank_name = get_bank_name(transaction.settings, schedule.to_iban)
+    return response

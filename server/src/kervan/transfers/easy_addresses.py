@@ -1,0 +1,89 @@
+"""Kolay Adres. The core service keeps the directory, so nothing about it is stored here."""
+
+from anyio import to_thread
+
+from kervan.auth.actor import Actor, record_user_action
+from kervan.auth.caller import Caller
+from kervan.auth.policy import Capability, get_payment_access, list_account_access
+from kervan.common.database import Transaction
+from kervan.common.errors import ForbiddenError
+from kervan.common.identifiers import mask_phone
+from kervan.common.money import Currency
+from kervan.common.text import mask_name
+from kervan.gateways.payments import EasyAddressEntry
+from kervan.transfers import errors
+from kervan.transfers.banks import get_bank_name
+from kervan.transfers.recipients import count_name_lookup
+from kervan.transfers.schemas import EasyAddressRegistrationResponse, RecipientResponse
+
+
+async def look_up_address(caller: Caller, address: str) -> RecipientResponse:
+    await caller.run_action(Capability.PAY, count_name_lookup)
+    services = caller.services
+    entry = await to_thread.run_sync(services.gateways.payments.resolve_easy_address, address)
+    if entry is None:
+        raise errors.EasyAddressNotFoundError("easy_address has no entry", field="easyAddress")
+    return RecipientResponse(
+        iban=entry.iban,
+        name=mask_name(entry.holder_name),
+        bank_name=get_bank_name(services.settings, entry.iban),
+        currency=Currency.TRY,
+        easy_address=address,
+    )
+
+
+async def get_registration(caller: Caller) -> EasyAddressRegistrationResponse:
+    phone, account_ids = await caller.run_action(Capability.PAY, _get_phone_and_account_ids)
+    entry = await to_thread.run_sync(caller.services.gateways.payments.resolve_easy_address, phone)
+    account_id = account_ids.get(entry.iban) if entry else None
+    return EasyAddressRegistrationResponse(
+        masked_phone=mask_phone(phone),
+        account_id=account_id,
+        is_registered_elsewhere=entry is not None and account_id is None,
+    )
+
+
+async def register_phone(caller: Caller, account_id: str) -> EasyAddressRegistrationResponse:
+    entry = await caller.run_action(Capability.PAY, _build_entry, account_id)
+    gateway = caller.services.gateways.payments
+    result = await to_thread.run_sync(gateway.register_easy_address, entry)
+    if result.status == "taken":
+        raise errors.EasyAddressTakenError("the phone is registered at another bank")
+    await caller.run_action(
+        Capability.PAY, record_user_action, "easy_address.registered", account_id
+    )
+    return EasyAddressRegistrationResponse(
+        masked_phone=mask_phone(entry.address), account_id=account_id, is_registered_elsewhere=False
+    )
+
+
+async def unregister_phone(caller: Caller) -> None:
+    phone = await caller.run_action(Capability.PAY, lambda _, actor: _get_own_phone(actor))
+    await to_thread.run_sync(caller.services.gateways.payments.delete_easy_address, phone)
+    await caller.run_action(Capability.PAY, record_user_action, "easy_address.deleted", None)
+
+
+def _get_own_phone(actor: Actor) -> str:
+    """The phone that every sign-in verifies. A company user's phone is not the company's."""
+    if actor.is_corporate:
+        raise ForbiddenError("only an individual can register a Kolay Adres")
+    return actor.phone
+
+
+def _get_phone_and_account_ids(
+    transaction: Transaction, actor: Actor
+) -> tuple[str, dict[str, str]]:
+    """The account ids are keyed by IBAN."""
+    phone = _get_own_phone(actor)
+    accounts = [access.account for access in list_account_access(transaction, actor)]
+    return phone, {account.iban: account.id for account in accounts}
+
+
+def _build_entry(transaction: Transaction, actor: Actor, account_id: str) -> EasyAddressEntry:
+    phone = _get_own_phone(actor)
+    account = get_payment_access(transaction, actor, account_id).account
+    if account.currency is not Currency.TRY:
+        raise errors.InterbankCurrencyError(
+            f"account_id={account_id} has currency={account.currency}", field="accountId"
+        )
+    return EasyAddressEntry(address=phone, iban=account.iban, holder_name=actor.customer_name)

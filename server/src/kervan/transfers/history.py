@@ -1,0 +1,77 @@
+"""Reads the transfers of the accounts that a user can see."""
+
+from sqlalchemy import select
+
+from kervan.auth.actor import Actor
+from kervan.auth.models import User
+from kervan.auth.policy import get_account_access, list_account_access
+from kervan.common.database import Transaction
+from kervan.common.errors import NotFoundError
+from kervan.common.paging import fetch_page
+from kervan.common.schemas import Page
+from kervan.transfers.cancellation import CANCELLABLE_STATUSES, may_cancel_transfer
+from kervan.transfers.models import Transfer, TransferStatus
+from kervan.transfers.schemas import (
+    TransferDetailResponse,
+    TransferHistoryRequest,
+    TransferResponse,
+    TransferStatusGroup,
+)
+from kervan.transfers.service import describe_draft, describe_transfer
+
+GROUP_STATUSES = {
+    TransferStatusGroup.WAITING: CANCELLABLE_STATUSES,
+    TransferStatusGroup.SENT: (TransferStatus.SENT,),
+    TransferStatusGroup.UNSUCCESSFUL: (
+        TransferStatus.REJECTED,
+        TransferStatus.FAILED,
+        TransferStatus.CANCELLED,
+        TransferStatus.EXPIRED,
+    ),
+}
+
+
+def list_transfers(
+    transaction: Transaction, actor: Actor, request: TransferHistoryRequest
+) -> Page[TransferResponse]:
+    account_ids = [access.account.id for access in list_account_access(transaction, actor)]
+    statement = select(Transfer).where(
+        Transfer.customer_id == actor.customer_id,
+        Transfer.from_account_id.in_(account_ids),
+        Transfer.status.in_(GROUP_STATUSES[request.group])
+        if request.group
+        else Transfer.status != TransferStatus.DRAFT,
+    )
+    transfers, next_cursor = fetch_page(transaction, Transfer, statement, request)
+    items = [describe_transfer(transaction, transfer) for transfer in transfers]
+    return Page[TransferResponse](items=items, next_cursor=next_cursor)
+
+
+def get_transfer(
+    transaction: Transaction, actor: Actor, transfer_id: str
+) -> TransferDetailResponse:
+    # The lock waits for a submission in progress, so a client that lost its response learns the
+    # outcome rather than the state before it.
+    transfer = transaction.get_record(Transfer, transfer_id, lock=True)
+    if transfer.customer_id != actor.customer_id:
+        raise NotFoundError("Transfer", transfer_id)
+    access = get_account_access(transaction, actor, transfer.from_account_id)
+    response = (
+        describe_draft(transaction, actor, access, transfer)
+        if transfer.status is TransferStatus.DRAFT
+        else describe_transfer(transaction, transfer)
+    )
+    names = _get_user_names(transaction, transfer) if actor.is_corporate else {}
+    is_waiting = transfer.status in CANCELLABLE_STATUSES
+    return TransferDetailResponse(
+        **dict(response),
+        can_cancel=is_waiting and may_cancel_transfer(actor, access, transfer),
+        maker_name=names.get(transfer.maker_id),
+        approver_name=names.get(transfer.approver_id),
+    )
+
+
+def _get_user_names(transaction: Transaction, transfer: Transfer) -> dict[str | None, str]:
+    user_ids = filter(None, [transfer.maker_id, transfer.approver_id])
+    rows = transaction.execute(select(User.id, User.name).where(User.id.in_(list(user_ids))))
+    return {row.id: row.name for row in rows}

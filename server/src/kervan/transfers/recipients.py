@@ -1,0 +1,73 @@
+"""Who a user can send to: recent recipients, and the holder behind an IBAN."""
+
+from datetime import timedelta
+
+from sqlalchemy import bindparam, select
+
+from kervan.accounts.service import can_take_payments, find_account_by_iban
+from kervan.auth.actor import Actor
+from kervan.auth.models import Customer
+from kervan.auth.policy import list_account_access
+from kervan.common.database import Transaction
+from kervan.common.rate_limits import consume_rate_limit
+from kervan.common.schemas import Page
+from kervan.common.text import mask_name
+from kervan.transfers.banks import get_bank_name, is_own_bank
+from kervan.transfers.models import Transfer, TransferStatus
+from kervan.transfers.schemas import IbanLookupResponse, RecipientResponse
+
+LOOKUP_PERIOD = timedelta(hours=1)
+SCANNED_TRANSFER_COUNT = 200
+MAX_RECIPIENT_COUNT = 20
+
+SELECT_RECENT_TRANSFERS = (
+    select(Transfer)
+    .where(
+        Transfer.customer_id == bindparam("customer_id"),
+        Transfer.from_account_id.in_(bindparam("account_ids", expanding=True)),
+        Transfer.status.in_([TransferStatus.SENT, TransferStatus.QUEUED]),
+        ~Transfer.is_own_account,
+    )
+    .order_by(Transfer.id.desc())
+    .limit(SCANNED_TRANSFER_COUNT)
+)
+
+
+def list_recent_recipients(transaction: Transaction, actor: Actor) -> Page[RecipientResponse]:
+    transfers = transaction.fetch_all(
+        SELECT_RECENT_TRANSFERS,
+        customer_id=actor.customer_id,
+        account_ids=[access.account.id for access in list_account_access(transaction, actor)],
+    )
+    latest_transfers: dict[str, Transfer] = {}
+    for transfer in transfers:
+        latest_transfers.setdefault(transfer.to_iban, transfer)
+    items = [
+        RecipientResponse(
+            iban=transfer.to_iban,
+            name=transfer.to_name,
+            bank_name=get_bank_name(transaction.settings, transfer.to_iban),
+            currency=transfer.currency,
+            easy_address=transfer.easy_address,
+        )
+        for transfer in latest_transfers.values()
+    ]
+    return Page[RecipientResponse](items=items[:MAX_RECIPIENT_COUNT])
+
+
+def look_up_iban(transaction: Transaction, actor: Actor, iban: str) -> IbanLookupResponse:
+    """An unknown Kervan IBAN is an answer and not an error, so that its look-up is counted too."""
+    bank_name = get_bank_name(transaction.settings, iban)
+    if not is_own_bank(transaction.settings, iban):
+        return IbanLookupResponse(bank_name=bank_name, is_own_bank=False, masked_name=None)
+    count_name_lookup(transaction, actor)
+    account = find_account_by_iban(transaction, iban)
+    masked_name = None
+    if account is not None and can_take_payments(account):
+        masked_name = mask_name(transaction.get_record(Customer, account.customer_id).name)
+    return IbanLookupResponse(bank_name=bank_name, is_own_bank=True, masked_name=masked_name)
+
+
+def count_name_lookup(transaction: Transaction, actor: Actor) -> None:
+    limit = transaction.settings.recipient_lookup_limit
+    consume_rate_limit(transaction, "recipient_lookup", actor.user_id, limit, LOOKUP_PERIOD)
