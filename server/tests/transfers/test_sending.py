@@ -8,17 +8,7 @@ from kervan.common.calendar import ISTANBUL
 from kervan.common.identifiers import build_iban
 from kervan.gateways.http import GatewayError
 from kervan.transfers.models import Transfer
-from tests.support.bank import get_error, get_wrong_code, run_in_parallel
-
-
-@pytest.fixture
-def sender(bank):
-    return bank.create_individual("500.00")
-
-
-@pytest.fixture
-def client(bank, sender):
-    return bank.sign_in(sender.user)
+from tests.support.bank import OTHER_BANK_IBAN, get_error, get_wrong_code, run_in_parallel
 
 
 def list_core_references(bank):
@@ -180,3 +170,42 @@ def test_viewer_cannot_create_a_draft(bank):
     response = bank.sign_in(company.users[Role.VIEWER]).create_draft(company.account, "1.00")
 
     assert get_error(response) == (403, "forbidden")
+
+
+def test_bare_nan_amount_is_refused(bank, sender, client):
+    body = f'{{"fromAccountId": "{sender.account.id}", "amount": NaN}}'
+    headers = {"Authorization": f"Bearer {client.token}", "Content-Type": "application/json"}
+
+    response = bank.client.post("/transfers/drafts", content=body, headers=headers)
+
+    assert "amount" in [error["field"] for error in response.json()["fieldErrors"]]
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        OTHER_BANK_IBAN.lower(),
+        "\u00a0".join(OTHER_BANK_IBAN[index : index + 4] for index in range(0, 26, 4)),
+        f"IBAN: {OTHER_BANK_IBAN}",
+        OTHER_BANK_IBAN[2:],
+    ],
+)
+def test_pasted_iban_is_accepted(sender, client, text):
+    assert client.create_draft(sender.account, "1.00", text).json()["toIban"] == OTHER_BANK_IBAN
+
+
+def test_lost_response_is_recovered_by_reading_the_draft(sender, client):
+    body = client.prepare_transfer(sender.account, "200.00")
+    original = client.post("/transfers", body).json()
+
+    recovered = client.get(f"/transfers/{body['draftId']}").json()
+
+    assert recovered.items() >= original.items()
+
+
+def test_draft_above_limit_says_it_will_need_approval(bank):
+    company = bank.create_company(maker_limit="10000.00")
+
+    draft = bank.sign_in(company.users[Role.MAKER]).create_draft(company.account, "10000.01")
+
+    assert draft.json()["willNeedApproval"] is True

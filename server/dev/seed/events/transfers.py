@@ -9,6 +9,17 @@ from kervan.auth.policy import get_payment_access
 from kervan.common.database import Transaction
 from kervan.common.identifiers import build_iban
 from kervan.common.models import generate_id
+from kervan.common.calendar import get_local_date
+from kervan.common.money import Currency
+from kervan.gateways.payments import EasyAddressEntry
+from kervan.saved_transactions.models import SavedKind
+from kervan.saved_transactions.schemas import SavedTradePayload, SavedTradeRequest, SavedTransactionRequest, SavedTransferRequest
+from kervan.saved_transactions.service import save_transaction
+from kervan.scheduled_transfers import service as schedules
+from kervan.scheduled_transfers.models import ScheduledTransfer, ScheduleFrequency, ScheduleStatus
+from kervan.scheduled_transfers.schemas import ScheduleDraftRequest
+from dateutil.relativedelta import relativedelta
+from functools import partial
 from kervan.ledger.journal import Line, post_journal_entry
 from kervan.ledger.models import Account, BankAccount, PostingKind, SubjectType
 from kervan.transfers.drafts import insert_draft
@@ -17,8 +28,11 @@ from kervan.transfers.models import Transfer, TransferPurpose
 from kervan.transfers.schemas import TransferDraftRequest
 
 LANDLORD_IBAN = build_iban("00062", "4710062988")
+LANDLORD_EMAIL = "mehmet@example.com"
 BUILDING_IBAN = build_iban("00205", "9315520417")
 SUPPLIER_IBAN = build_iban("00064", "1120348876")
+SAVED_NAMES = {"Mehmet Işık": "Kira", "Ayşe Yıldız": "Annem", "Ege Ambalaj Ltd. Şti.": "Ambalaj"}
+SCHEDULED_IBANS = {LANDLORD_IBAN, BUILDING_IBAN}
 
 
 def send_transfer(transaction: Transaction, user: User, request: TransferDraftRequest) -> Transfer:
@@ -38,7 +52,53 @@ def receive_payment(
     post_journal_entry(transaction, SubjectType.INCOMING_PAYMENT, generate_id(), lines)
 
 
+def save_for_user(transaction: Transaction, user: User, request: SavedTransactionRequest) -> None:
+    save_transaction(transaction, load_actor(transaction, user.id), request)
+
+
+def schedule_monthly_transfer(
+    transaction: Transaction, user: User, request: TransferDraftRequest, day: int
+) -> None:
+    today = get_local_date(transaction.now)
+    start_date = today + relativedelta(months=0 if today.day < day else 1, day=day)
+    draft_request = ScheduleDraftRequest(
+        **request.model_dump(exclude={"type"}),
+        frequency=ScheduleFrequency.MONTHLY,
+        start_date=start_date,
+    )
+    draft = schedules.create_draft(transaction, load_actor(transaction, user.id), draft_request)
+    schedule = transaction.get_record(ScheduledTransfer, draft.id)
+    transaction.update_record(ScheduledTransfer, schedule, status=ScheduleStatus.ACTIVE)
+
+
 def list_events(context: SeedContext) -> Iterator[SeedEvent]:
+    yield from _list_incoming_payments(context)
+    yield from _list_outgoing_payments(context)
+    yield from _list_easy_addresses(context)
+
+    accounts = context.individual.accounts
+    payload = SavedTradePayload(
+        from_account_id=accounts[Currency.TRY].id,
+        to_account_id=accounts[Currency.XAU].id,
+        to_amount=Decimal(1),
+    )
+    trade = SavedTradeRequest(name="1 gr altın", kind=SavedKind.FX, payload=payload)
+    yield context.create_event(context.end_time, save_for_user, context.individual.user, trade)
+
+
+def _list_easy_addresses(context: SeedContext) -> Iterator[SeedEvent]:
+    relative = context.relative
+    entries = [
+        (context.logins["relative"]["phone"], relative.account.iban, relative.customer.name),
+        (LANDLORD_EMAIL, LANDLORD_IBAN, "Mehmet Işık"),
+    ]
+    register = context.services.gateways.payments.register_easy_address
+    for address, iban, name in entries:
+        entry = EasyAddressEntry(address=address, iban=iban, holder_name=name)
+        yield SeedEvent(context.start_time, partial(register, entry))
+
+
+def _list_incoming_payments(context: SeedContext) -> Iterator[SeedEvent]:
     random = Random(1)
     individual, company = context.individual, context.company
     for time in context.list_monthly_times(day=1, hour=9, minute=5):
@@ -52,6 +112,10 @@ def list_events(context: SeedContext) -> Iterator[SeedEvent]:
             time, receive_payment, company.account, sales, "Boğaziçi Mağazacılık A.Ş.", "Fatura"
         )
 
+
+def _list_outgoing_payments(context: SeedContext) -> Iterator[SeedEvent]:
+    random = Random(2)
+    individual, company = context.individual, context.company
     person = (individual.user, individual.account)
     admin = (company.users[Role.ADMIN], company.account)
     relative_iban = context.relative.account.iban
@@ -72,3 +136,12 @@ def list_events(context: SeedContext) -> Iterator[SeedEvent]:
         )
         for time in context.list_monthly_times(day, hour=10, minute=random.randrange(60)):
             yield context.create_event(time, send_transfer, user, request)
+        if name in SAVED_NAMES:
+            saved = SavedTransferRequest(
+                name=SAVED_NAMES[name], kind=SavedKind.TRANSFER, payload=request
+            )
+            yield context.create_event(context.end_time, save_for_user, user, saved)
+        if iban in SCHEDULED_IBANS:
+            yield context.create_event(
+                context.end_time, schedule_monthly_transfer, user, request, day
+            )

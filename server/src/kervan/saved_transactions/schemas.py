@@ -7,8 +7,7 @@ from kervan.common.money import Currency, PositiveAmount
 from kervan.common.schemas import Id, Name, Schema
 from kervan.saved_transactions.models import SavedKind
 from kervan.transfers.schemas import TransferDraftRequest
-
-MAX_INSTALLMENT_COUNT = 120
+from kervan.loans.schemas import RepaymentDraftRequest
 
 
 class SavedTradePayload(Schema):
@@ -22,12 +21,6 @@ class SavedTradePayload(Schema):
         if (self.from_amount is None) == (self.to_amount is None):
             raise ValueError("exactly one of fromAmount and toAmount must be given")
         return self
-
-
-class SavedRepaymentPayload(Schema):
-    loan_id: Id
-    account_id: Id
-    installment_count: int = Field(ge=1, le=MAX_INSTALLMENT_COUNT)
 
 
 class SavedNameRequest(Schema):
@@ -53,7 +46,7 @@ class SavedTradeRequest(SavedNameRequest):
 
 class SavedRepaymentRequest(SavedNameRequest):
     kind: Literal[SavedKind.LOAN_REPAY]
-    payload: SavedRepaymentPayload
+    payload: RepaymentDraftRequest
 
     def list_account_ids(self) -> list[str]:
         return [self.payload.account_id]

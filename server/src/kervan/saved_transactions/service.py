@@ -16,7 +16,8 @@ from kervan.common.errors import NotFoundError
 from kervan.ledger.accounts import require_open_account
 from kervan.ledger.models import AccountStatus
 from kervan.saved_transactions.errors import SavedNameTakenError, TooManySavedTransactionsError
-from kervan.saved_transactions.models import SavedTransaction
+from kervan.saved_transactions.models import SavedKind, SavedTransaction
+from kervan.loans.queries import get_own_loan
 from kervan.saved_transactions.schemas import (
     SavedAvailability,
     SavedTransactionList,
@@ -47,6 +48,8 @@ def save_transaction(
     get_payment_access(transaction, actor, source_id)
     for account_id in other_account_ids:
         require_open_account(get_account_access(transaction, actor, account_id).account)
+    if request.kind is SavedKind.LOAN_REPAY:
+        get_own_loan(transaction, actor, request.payload.loan_id)
 
     payload = request.payload.model_dump(mode="json")
     records = _lock_saved_transactions(transaction, actor)

@@ -42,7 +42,9 @@ def list_active_schedules(transaction: Transaction, actor: Actor) -> Page[Schedu
     schedules = transaction.fetch_all(
         statement.order_by(ScheduledTransfer.next_date, ScheduledTransfer.id)
     )
-    return Page[ScheduleResponse](items=[_summarize_schedule(transaction, item) for item in schedules])
+    return Page[ScheduleResponse](
+        items=[_summarize_schedule(transaction, item) for item in schedules]
+    )
 
 
 def list_ended_schedules(
@@ -79,7 +81,9 @@ def may_manage_schedule(actor: Actor, access: AccountAccess, schedule: Scheduled
 def describe_schedule(
     transaction: Transaction, actor: Actor, access: AccountAccess, schedule: ScheduledTransfer
 ) -> ScheduleDetailResponse:
-    limits = [limit for limit in (access.transaction_limit, access.daily_limit) if limit is not None]
+    limits = [
+        limit for limit in (access.transaction_limit, access.daily_limit) if limit is not None
+    ]
     is_above_limit = any(schedule.amount > limit for limit in limits)
     is_active = schedule.status is ScheduleStatus.ACTIVE
     runs = transaction.execute(SELECT_LATEST_RUNS, schedule_id=schedule.id)

@@ -22,7 +22,7 @@ from kervan.scheduled_transfers.models import (
     ScheduleStatus,
 )
 from kervan.scheduled_transfers.queries import describe_schedule, lock_schedule, may_manage_schedule
-from kervan.scheduled_transfers.runs import record_run, stop_schedule
+from kervan.scheduled_transfers.runs import record_run
 from kervan.scheduled_transfers.schemas import (
     ScheduleDetailResponse,
     ScheduleDraftRequest,
@@ -142,7 +142,7 @@ def cancel_schedule(
 ) -> ScheduleDetailResponse:
     schedule, access = _lock_manageable_schedule(transaction, actor, schedule_id)
     if schedule.status is ScheduleStatus.ACTIVE:
-        schedule = stop_schedule(transaction, schedule)
+        schedule = transaction.update_record(ScheduledTransfer, schedule, status=ScheduleStatus.CANCELLED, next_date=None)
         _record_schedule_action(transaction, actor, "cancelled", schedule)
     elif schedule.status is not ScheduleStatus.CANCELLED:
         raise errors.ScheduleChangedError(f"schedule_id={schedule_id} has status={schedule.status}")

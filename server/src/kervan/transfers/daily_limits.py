@@ -32,7 +32,7 @@ SELECT_LIMIT = select(DailyTransferLimit).where(DailyTransferLimit.id == bindpar
 LOCK_LIMIT = SELECT_LIMIT.with_for_update()
 ENSURE_LIMIT = insert(DailyTransferLimit).on_duplicate_key_update(id=DailyTransferLimit.id)
 SELECT_DAY_TOTALS = (
-    select(Transfer.currency, func.sum(Transfer.amount))
+    select(Transfer.currency, func.sum(Transfer.amount).label("total"))
     .where(
         Transfer.customer_id == bindparam("customer_id"),
         Transfer.execution_date == bindparam("day"),
@@ -128,7 +128,7 @@ def _require_individual(actor: Actor) -> None:
 
 def _calculate_usage(transaction: Transaction, actor: Actor, day: date) -> Decimal:
     rows = transaction.execute(SELECT_DAY_TOTALS, customer_id=actor.customer_id, day=day)
-    return _convert_to_try(transaction, {currency: total for currency, total in rows})
+    return _convert_to_try(transaction, {row.currency: row.total for row in rows})
 
 
 def _convert_to_try(transaction: Transaction, amounts: dict[Currency, Decimal]) -> Decimal:

@@ -49,9 +49,7 @@ async def register_phone(caller: Caller, account_id: str) -> EasyAddressRegistra
     result = await to_thread.run_sync(gateway.register_easy_address, entry)
     if result.status == "taken":
         raise errors.EasyAddressTakenError("the phone is registered at another bank")
-    await caller.run_action(
-        Capability.PAY, record_user_action, "easy_address.registered", account_id
-    )
+    await _record_action(caller, "easy_address.registered", account_id)
     return EasyAddressRegistrationResponse(
         masked_phone=mask_phone(entry.address), account_id=account_id, is_registered_elsewhere=False
     )
@@ -60,7 +58,14 @@ async def register_phone(caller: Caller, account_id: str) -> EasyAddressRegistra
 async def unregister_phone(caller: Caller) -> None:
     phone = await caller.run_action(Capability.PAY, lambda _, actor: _get_own_phone(actor))
     await to_thread.run_sync(caller.services.gateways.payments.delete_easy_address, phone)
-    await caller.run_action(Capability.PAY, record_user_action, "easy_address.deleted", None)
+    await _record_action(caller, "easy_address.deleted", None)
+
+
+async def _record_action(caller: Caller, action: str, account_id: str | None) -> None:
+    await caller.run_action(
+        Capability.PAY,
+        lambda transaction, actor: record_user_action(transaction, actor, action, account_id),
+    )
 
 
 def _get_own_phone(actor: Actor) -> str:

@@ -4,19 +4,19 @@ from dataclasses import replace
 
 from sqlalchemy import select
 
-from kervan.accounts.service import can_take_payments, create_account
-from kervan.common.audit import record_audit_event
-from kervan.ledger.accounts import lock_accounts
+from kervan.accounts.closing import reopen_account
 from kervan.approval_requests.limits import reserve_limit
 from kervan.approval_requests.models import ApprovalKind
 from kervan.approval_requests.service import submit_for_approval
 from kervan.auth.actor import Actor
 from kervan.auth.policy import AccountAccess
+from kervan.common.audit import record_audit_event
 from kervan.common.calendar import get_local_date
 from kervan.common.database import Transaction
 from kervan.common.outbox import enqueue_message
+from kervan.ledger.accounts import lock_accounts
 from kervan.ledger.holds import capture_hold, place_hold
-from kervan.ledger.journal import Line, post_journal_entry
+from kervan.ledger.journal import Line, post_journal_entry, reverse_journal_entry
 from kervan.ledger.models import Account, BankAccount, PostingKind, SubjectType
 from kervan.transfers import notices, terms
 from kervan.transfers.models import Transfer, TransferStatus
@@ -76,26 +76,11 @@ def send_queued_transfer(transaction: Transaction, transfer: Transfer) -> None:
 
 def fail_transfer(transaction: Transaction, transfer: Transfer, reason: str | None) -> None:
     """Give back the amount and the fee of a payment that was rejected or returned, once."""
-    if transfer.status is not TransferStatus.SENT:
+    if transfer.status is not TransferStatus.SENT or transfer.entry_id is None:
         return
-    account = _lock_refund_account(transaction, transfer)
-    lines = [
-        replace(
-            line,
-            account=account.id if line.account == transfer.from_account_id else line.account,
-            amount=-line.amount,
-            kind=PostingKind.REVERSAL,
-        )
-        for line in _build_lines(transfer)
-    ]
-    post_journal_entry(transaction, SubjectType.TRANSFER, transfer.id, lines)
-    transaction.update_record(
-        Transfer,
-        transfer,
-        status=TransferStatus.FAILED,
-        reject_reason=reason,
-        refund_account_id=account.id,
-    )
+    reopen_account(transaction, transfer.from_account_id)
+    reverse_journal_entry(transaction, transfer.entry_id)
+    transaction.update_record(Transfer, transfer, status=TransferStatus.FAILED, reject_reason=reason)
     record_audit_event(
         transaction,
         "transfer.failed",
@@ -104,7 +89,7 @@ def fail_transfer(transaction: Transaction, transfer: Transfer, reason: str | No
         subject_id=transfer.id,
         details=get_audit_details(transfer),
     )
-    notices.notify_transfer_failed(transaction, transfer, account)
+    notices.notify_transfer_failed(transaction, transfer)
 
 
 def get_audit_details(transfer: Transfer) -> dict[str, str]:
@@ -113,17 +98,6 @@ def get_audit_details(transfer: Transfer) -> dict[str, str]:
         "currency": transfer.currency,
         "counterparty": transfer.to_name,
     }
-
-
-def _lock_refund_account(transaction: Transaction, transfer: Transfer) -> Account:
-    """Return the source account or, if it has closed since, the customer's oldest usable one."""
-    statement = select(Account.id).where(
-        Account.customer_id == transfer.customer_id, Account.currency == transfer.currency
-    )
-    accounts = lock_accounts(transaction, transaction.execute(statement).scalars())
-    candidates = [accounts[transfer.from_account_id], *accounts.values()]
-    account = next(filter(can_take_payments, candidates), None)
-    return account or create_account(transaction, transfer.customer_id, transfer.currency)
 
 
 def _build_lines(transfer: Transfer) -> list[Line]:

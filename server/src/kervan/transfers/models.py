@@ -76,8 +76,6 @@ class Transfer(Entity, kw_only=True):
     reject_reason: Mapped[TextColumn | None] = mapped_column(default=None)
     hold_id: Mapped[str | None] = mapped_column(ForeignKey("holds.id"), default=None)
     entry_id: Mapped[str | None] = mapped_column(default=None)
-    # Where a failed transfer's money went back to.
-    refund_account_id: Mapped[str | None] = mapped_column(ForeignKey("accounts.id"), default=None)
     created_at: Mapped[datetime]
     sent_at: Mapped[datetime | None] = mapped_column(default=None)
 

@@ -3,17 +3,17 @@ from decimal import Decimal
 from kervan.common.database import Transaction
 from kervan.common.money import Currency, localize_money
 from kervan.common.text import LocalizedText
+from kervan.ledger.models import Account
 from kervan.notifications.models import NotificationTarget
 from kervan.notifications.sending import Notice, notify_account_users, notify_users
-from kervan.ledger.models import Account
 from kervan.transfers.models import Transfer
 
 RECEIVED_TITLE = LocalizedText(tr="Hesabınıza para geldi", en="You received money")
 RECEIVED_BODY = LocalizedText(tr="{name}, {amount} gönderdi.", en="{name} sent you {amount}.")
 FAILED_TITLE = LocalizedText(tr="Transferiniz iade edildi", en="Your transfer was returned")
 FAILED_BODY = LocalizedText(
-    tr="{name} adlı alıcıya gönderdiğiniz {amount}, ücretiyle ···{iban} hesabınıza döndü.",
-    en="The {amount} you sent to {name} is back in your account ···{iban}, with its fee.",
+    tr="{name} adlı alıcıya gönderdiğiniz {amount}, işlem ücretiyle birlikte hesabınıza döndü.",
+    en="The {amount} you sent to {name} is back in your account, with its fee.",
 )
 QUEUED_SENT_TITLE = LocalizedText(tr="Bekleyen EFT'niz gönderildi", en="Your queued EFT was sent")
 QUEUED_SENT_BODY = LocalizedText(
@@ -29,14 +29,9 @@ def notify_money_received(
     notify_account_users(transaction, account_id, notice)
 
 
-def notify_transfer_failed(
-    transaction: Transaction, transfer: Transfer, refund_account: Account
-) -> None:
-    body = FAILED_BODY.fill_template(
-        name=transfer.to_name,
-        amount=localize_money(transfer.amount, transfer.currency),
-        iban=refund_account.iban[-4:],
-    )
+def notify_transfer_failed(transaction: Transaction, transfer: Transfer) -> None:
+    amount = localize_money(transfer.amount, transfer.currency)
+    body = FAILED_BODY.fill_template(name=transfer.to_name, amount=amount)
     notice = Notice(FAILED_TITLE, body, NotificationTarget.TRANSFER, transfer.id)
     notify_account_users(transaction, transfer.from_account_id, notice)
 
@@ -45,4 +40,4 @@ def notify_queued_transfer_sent(transaction: Transaction, transfer: Transfer) ->
     amount = localize_money(transfer.amount, transfer.currency)
     body = QUEUED_SENT_BODY.fill_template(name=transfer.to_name, amount=amount)
     notice = Notice(QUEUED_SENT_TITLE, body, NotificationTarget.TRANSFER, transfer.id)
-    notify_users(transaction, [transfer.maker_id], notice)
+    notify_account_users(transaction, transfer.from_account_id, notice)

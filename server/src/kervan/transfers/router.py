@@ -6,9 +6,28 @@ from kervan.auth.caller import IdempotencyKey, SignedInCaller
 from kervan.auth.policy import Capability
 from kervan.auth.schemas import ChallengeResponse
 from kervan.common.schemas import Page, PathId
-from kervan.transfers import cancellation, daily_limits, drafts, easy_addresses, history, recipients, service
+from kervan.transfers import (
+    cancellation,
+    daily_limits,
+    drafts,
+    easy_addresses,
+    history,
+    recipients,
+    service,
+)
 from kervan.transfers.schemas import (
-    EasyAddressLookupRequest, EasyAddressRegistrationRequest, EasyAddressRegistrationResponse, IbanLookupRequest, IbanLookupResponse, RecipientResponse, TransferDetailResponse, TransferHistoryRequest, TransferLimitChangeRequest, TransferLimitRequest, TransferLimitResponse, TransferDraftRequest,
+    EasyAddressLookupRequest,
+    EasyAddressRegistrationRequest,
+    EasyAddressRegistrationResponse,
+    IbanLookupRequest,
+    IbanLookupResponse,
+    RecipientResponse,
+    TransferDetailResponse,
+    TransferDraftRequest,
+    TransferHistoryRequest,
+    TransferLimitChangeRequest,
+    TransferLimitRequest,
+    TransferLimitResponse,
     TransferPreviewRequest,
     TransferPreviewResponse,
     TransferResponse,

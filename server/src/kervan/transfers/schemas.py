@@ -10,7 +10,12 @@ from kervan.common.money import Amount, Currency, PositiveAmount
 from kervan.common.paging import PageRequest
 from kervan.common.schemas import Description, Id, Name, Schema
 from kervan.transfers.easy_address_format import EasyAddress
-from kervan.transfers.models import IncomingRejectReason, TransferPurpose, TransferStatus, TransferType
+from kervan.transfers.models import (
+    IncomingRejectReason,
+    TransferPurpose,
+    TransferStatus,
+    TransferType,
+)
 
 
 class TransferPreviewRequest(Schema):
@@ -64,7 +69,6 @@ class TransferResponse(Schema):
     maker_id: str
     approver_id: str | None
     reject_reason: str | None
-    refund_account_id: str | None
     created_at: datetime
     sent_at: datetime | None
     # What submitting will lead to. Both are False unless the status is `draft`.

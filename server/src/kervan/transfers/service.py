@@ -121,9 +121,7 @@ def describe_draft(
     return response
 
 
-def _lock_submittable_draft(
-    transaction: Transaction, actor: Actor, draft_id: str
-) -> Submission:
+def _lock_submittable_draft(transaction: Transaction, actor: Actor, draft_id: str) -> Submission:
     settings, now = transaction.settings, transaction.now
     row = transaction.execute(LOCK_DRAFT, draft_id=draft_id).one_or_none()
     if row is None or row.maker_id != actor.user_id:

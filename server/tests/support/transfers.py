@@ -1,0 +1,76 @@
+from contextlib import contextmanager
+from datetime import UTC, datetime
+
+from sqlalchemy import event, update
+
+from kervan.auth.models import Permission
+from kervan.common.calendar import ISTANBUL
+from kervan.common.database import Transaction
+from kervan.ledger.models import Account, AccountStatus
+from tests.support.bank import OTHER_BANK_IBAN
+
+
+def set_local_time(bank, text):
+    """`text` is an ISO time in Istanbul."""
+    bank.clock.time = datetime.fromisoformat(text).replace(tzinfo=ISTANBUL).astimezone(UTC)
+
+
+def mark_account_closed(bank, account):
+    bank.update_record(Account, account, status=AccountStatus.CLOSED)
+
+
+def update_permission(bank, user, **values):
+    statement = update(Permission).where(Permission.user_id == user.id).values(**values)
+    bank.run_function(Transaction.execute, statement)
+
+
+def preview_transfer(client, account, amount, to_iban=OTHER_BANK_IBAN, **fields):
+    body = {"fromAccountId": account.id, "toIban": to_iban, "amount": amount, **fields}
+    return client.post("/transfers/preview", body)
+
+
+def list_notification_titles(bank, user):
+    return [notification.title["en"] for notification in bank.list_notifications(user)]
+
+
+def list_core_payments(bank):
+    return bank.services.store.list_values("payments")
+
+
+def create_schedule_draft(client, account, **fields):
+    body = {
+        "fromAccountId": account.id,
+        "toIban": OTHER_BANK_IBAN,
+        "toName": "Mehmet Işık",
+        "amount": "100.00",
+        "frequency": "once",
+        "startDate": "2027-02-03",
+    }
+    return client.post("/scheduled-transfers/drafts", {**body, **fields})
+
+
+def prepare_schedule(client, account, **fields):
+    """Return the body of POST /scheduled-transfers for a new draft."""
+    draft = create_schedule_draft(client, account, **fields)
+    assert draft.status_code == 200, draft.text
+    draft_id = draft.json()["id"]
+    proof = client.request_proof(f"/scheduled-transfers/drafts/{draft_id}/challenge")
+    return {"draftId": draft_id, **proof}
+
+
+def create_schedule(client, account, **fields):
+    return client.post("/scheduled-transfers", prepare_schedule(client, account, **fields)).json()
+
+
+@contextmanager
+def record_statements(bank):
+    statements = []
+
+    def append_statement(connection, cursor, statement, *_):
+        statements.append(statement)
+
+    event.listen(bank.services.engine, "before_cursor_execute", append_statement)
+    try:
+        yield statements
+    finally:
+        event.remove(bank.services.engine, "before_cursor_execute", append_statement)
