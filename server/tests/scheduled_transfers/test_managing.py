@@ -58,7 +58,9 @@ def test_date_out_of_range_is_refused(owner, client, dates):
 
 
 def test_31st_falls_on_the_last_day_of_a_short_month(owner, client):
-    draft = create_schedule_draft(client, owner.account, frequency="monthly", startDate="2028-01-31")
+    draft = create_schedule_draft(
+        client, owner.account, frequency="monthly", startDate="2028-01-31"
+    )
 
     assert draft.json()["upcomingDates"] == ["2028-01-31", "2028-02-29", "2028-03-31"]
 

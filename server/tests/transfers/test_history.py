@@ -94,7 +94,9 @@ def test_cancelling_locks_the_approval_request_before_the_transfer(bank, maker, 
     with record_statements(bank) as statements:
         maker.post(f"/transfers/{pending['id']}/cancel")
 
-    locked_tables = [text.split("FROM ")[1].split()[0] for text in statements if "FOR UPDATE" in text]
+    locked_tables = [
+        text.split("FROM ")[1].split()[0] for text in statements if "FOR UPDATE" in text
+    ]
     assert locked_tables[-2:] == ["approval_requests", "transfers"]
 
 

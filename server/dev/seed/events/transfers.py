@@ -1,27 +1,33 @@
 from collections.abc import Iterator
 from decimal import Decimal
+from functools import partial
 from random import Random
+
+from dateutil.relativedelta import relativedelta
 
 from dev.seed.context import SeedContext, SeedEvent
 from kervan.auth.actor import load_actor
 from kervan.auth.models import Role, User
 from kervan.auth.policy import get_payment_access
+from kervan.common.calendar import get_local_date
 from kervan.common.database import Transaction
 from kervan.common.identifiers import build_iban
 from kervan.common.models import generate_id
-from kervan.common.calendar import get_local_date
 from kervan.common.money import Currency
 from kervan.gateways.payments import EasyAddressEntry
+from kervan.ledger.journal import Line, post_journal_entry
+from kervan.ledger.models import Account, BankAccount, PostingKind, SubjectType
 from kervan.saved_transactions.models import SavedKind
-from kervan.saved_transactions.schemas import SavedTradePayload, SavedTradeRequest, SavedTransactionRequest, SavedTransferRequest
+from kervan.saved_transactions.schemas import (
+    SavedTradePayload,
+    SavedTradeRequest,
+    SavedTransactionRequest,
+    SavedTransferRequest,
+)
 from kervan.saved_transactions.service import save_transaction
 from kervan.scheduled_transfers import service as schedules
 from kervan.scheduled_transfers.models import ScheduledTransfer, ScheduleFrequency, ScheduleStatus
 from kervan.scheduled_transfers.schemas import ScheduleDraftRequest
-from dateutil.relativedelta import relativedelta
-from functools import partial
-from kervan.ledger.journal import Line, post_journal_entry
-from kervan.ledger.models import Account, BankAccount, PostingKind, SubjectType
 from kervan.transfers.drafts import insert_draft
 from kervan.transfers.execution import dispatch_transfer
 from kervan.transfers.models import Transfer, TransferPurpose

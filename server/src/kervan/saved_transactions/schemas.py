@@ -5,9 +5,9 @@ from pydantic import Field, model_validator
 
 from kervan.common.money import Currency, PositiveAmount
 from kervan.common.schemas import Id, Name, Schema
+from kervan.loans.schemas import RepaymentDraftRequest
 from kervan.saved_transactions.models import SavedKind
 from kervan.transfers.schemas import TransferDraftRequest
-from kervan.loans.schemas import RepaymentDraftRequest
 
 
 class SavedTradePayload(Schema):

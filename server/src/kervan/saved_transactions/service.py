@@ -15,9 +15,9 @@ from kervan.common.database import Transaction
 from kervan.common.errors import NotFoundError
 from kervan.ledger.accounts import require_open_account
 from kervan.ledger.models import AccountStatus
+from kervan.loans.queries import get_own_loan
 from kervan.saved_transactions.errors import SavedNameTakenError, TooManySavedTransactionsError
 from kervan.saved_transactions.models import SavedKind, SavedTransaction
-from kervan.loans.queries import get_own_loan
 from kervan.saved_transactions.schemas import (
     SavedAvailability,
     SavedTransactionList,

@@ -142,7 +142,9 @@ def cancel_schedule(
 ) -> ScheduleDetailResponse:
     schedule, access = _lock_manageable_schedule(transaction, actor, schedule_id)
     if schedule.status is ScheduleStatus.ACTIVE:
-        schedule = transaction.update_record(ScheduledTransfer, schedule, status=ScheduleStatus.CANCELLED, next_date=None)
+        schedule = transaction.update_record(
+            ScheduledTransfer, schedule, status=ScheduleStatus.CANCELLED, next_date=None
+        )
         _record_schedule_action(transaction, actor, "cancelled", schedule)
     elif schedule.status is not ScheduleStatus.CANCELLED:
         raise errors.ScheduleChangedError(f"schedule_id={schedule_id} has status={schedule.status}")

@@ -1,8 +1,6 @@
 """Moves a transfer's money. Every function takes a transfer that its caller has locked."""
 
-from dataclasses import replace
 
-from sqlalchemy import select
 
 from kervan.accounts.closing import reopen_account
 from kervan.approval_requests.limits import reserve_limit
@@ -14,10 +12,9 @@ from kervan.common.audit import record_audit_event
 from kervan.common.calendar import get_local_date
 from kervan.common.database import Transaction
 from kervan.common.outbox import enqueue_message
-from kervan.ledger.accounts import lock_accounts
 from kervan.ledger.holds import capture_hold, place_hold
 from kervan.ledger.journal import Line, post_journal_entry, reverse_journal_entry
-from kervan.ledger.models import Account, BankAccount, PostingKind, SubjectType
+from kervan.ledger.models import BankAccount, PostingKind, SubjectType
 from kervan.transfers import notices, terms
 from kervan.transfers.models import Transfer, TransferStatus
 
@@ -80,7 +77,9 @@ def fail_transfer(transaction: Transaction, transfer: Transfer, reason: str | No
         return
     reopen_account(transaction, transfer.from_account_id)
     reverse_journal_entry(transaction, transfer.entry_id)
-    transaction.update_record(Transfer, transfer, status=TransferStatus.FAILED, reject_reason=reason)
+    transaction.update_record(
+        Transfer, transfer, status=TransferStatus.FAILED, reject_reason=reason
+    )
     record_audit_event(
         transaction,
         "transfer.failed",

@@ -3,9 +3,8 @@ from decimal import Decimal
 from kervan.common.database import Transaction
 from kervan.common.money import Currency, localize_money
 from kervan.common.text import LocalizedText
-from kervan.ledger.models import Account
 from kervan.notifications.models import NotificationTarget
-from kervan.notifications.sending import Notice, notify_account_users, notify_users
+from kervan.notifications.sending import Notice, notify_account_users
 from kervan.transfers.models import Transfer
 
 RECEIVED_TITLE = LocalizedText(tr="Hesabınıza para geldi", en="You received money")
