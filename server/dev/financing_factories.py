@@ -1,0 +1,75 @@
+"""Takes an application through its stages for the seed, the /dev routes and the tests."""
+
+from decimal import Decimal
+
+from kervan.auth.actor import load_actor
+from kervan.common.database import Transaction
+from kervan.common.identifiers import build_iban
+from kervan.financing import offers, review, service
+from kervan.financing.models import FinancingApplication
+from kervan.financing.schemas import FinancingApplicationRequest
+from kervan.loans import repayments
+from kervan.loans.models import FinancingProduct, Loan
+from kervan.loans.schemas import RepaymentDraftRequest, RepaymentSubmitRequest
+
+STAFF_ID = "development"
+SELLER_IBAN = build_iban("00205", "8841207735")
+SELLER_NAME = "Ege Makine A.Ş."
+
+
+def build_request(
+    amount: Decimal,
+    term_months: int,
+    product: FinancingProduct = FinancingProduct.GENERAL_GOODS,
+    seller_name: str = SELLER_NAME,
+    seller_iban: str = SELLER_IBAN,
+    monthly_income: Decimal = Decimal(94_250),
+) -> FinancingApplicationRequest:
+    return FinancingApplicationRequest(
+        product=product,
+        price=amount * Decimal("1.25") // 1,
+        seller_iban=seller_iban,
+        seller_name=seller_name,
+        amount=amount,
+        term_months=term_months,
+        monthly_income=monthly_income,
+    )
+
+
+def create_application(
+    transaction: Transaction, user_id: str, request: FinancingApplicationRequest
+) -> FinancingApplication:
+    response = service.submit_application(transaction, load_actor(transaction, user_id), request)
+    return transaction.get_record(FinancingApplication, response.id)
+
+
+def decide_application(
+    transaction: Transaction, application_id: str, reject_reason: str | None = None
+) -> FinancingApplication:
+    """Approve the application, unless `reject_reason` is given."""
+    review.start_review(transaction, STAFF_ID, application_id)
+    if reject_reason is None:
+        review.approve_application(transaction, STAFF_ID, application_id)
+    else:
+        review.reject_application(transaction, STAFF_ID, application_id, reject_reason)
+    return transaction.get_record(FinancingApplication, application_id)
+
+
+def create_offer(
+    transaction: Transaction, user_id: str, request: FinancingApplicationRequest
+) -> FinancingApplication:
+    return decide_application(transaction, create_application(transaction, user_id, request).id)
+
+
+def create_loan(
+    transaction: Transaction, user_id: str, request: FinancingApplicationRequest
+) -> Loan:
+    offer = create_offer(transaction, user_id, request)
+    accepted = offers.execute_offer(transaction, load_actor(transaction, user_id), offer)
+    return transaction.get_record(Loan, str(accepted.loan_id))
+
+
+def repay_loan(transaction: Transaction, user_id: str, request: RepaymentDraftRequest) -> None:
+    actor = load_actor(transaction, user_id)
+    draft = repayments.create_draft(transaction, actor, request)
+    repayments.submit_draft(transaction, actor, RepaymentSubmitRequest(draft_id=draft.id))

@@ -1,0 +1,37 @@
+from kervan.common.errors import ConflictError, InvalidRequestError
+
+
+class AmountTooLowError(InvalidRequestError):
+    code = "financing_amount_too_low"
+
+
+class AmountAbovePriceError(InvalidRequestError):
+    code = "financing_amount_above_price"
+
+
+class PriceTooHighError(InvalidRequestError):
+    code = "financing_price_too_high"
+
+
+class TermTooLongError(InvalidRequestError):
+    code = "financing_term_too_long"
+
+
+class SellerAccountError(InvalidRequestError):
+    code = "seller_account_unusable"
+
+
+class SellerIsApplicantError(InvalidRequestError):
+    code = "seller_is_applicant"
+
+
+class TooManyApplicationsError(ConflictError):
+    code = "too_many_financing_applications"
+
+
+class ApplicationStatusError(ConflictError):
+    code = "financing_already_processed"
+
+
+class OfferExpiredError(ConflictError):
+    code = "financing_offer_expired"

@@ -1,0 +1,85 @@
+"""Accepting an approved application, which pays the seller and opens the loan."""
+
+from datetime import datetime
+
+from kervan.auth.actor import Actor
+from kervan.auth.challenges import consume_challenge, send_challenge
+from kervan.auth.schemas import ChallengeResponse, OtpProof
+from kervan.common.database import Transaction
+from kervan.common.money import Currency, localize_money
+from kervan.common.text import LocalizedText
+from kervan.financing import service
+from kervan.financing.errors import OfferExpiredError
+from kervan.financing.models import FinancingApplication, FinancingStatus
+from kervan.financing.schemas import FinancingApplicationDetailResponse
+from kervan.financing.seller_payments import pay_seller
+from kervan.loans.lifecycle import open_loan
+
+CHALLENGE_PURPOSE = "financing_offer"
+CHALLENGE_ACTION = LocalizedText(
+    tr="{name} (···{iban}) adlı satıcıya ödenecek {amount} finansmanın kabulü",
+    en="accept financing of {amount}, paid to {name} (···{iban}),",
+)
+
+
+def send_offer_challenge(
+    transaction: Transaction, actor: Actor, application_id: str
+) -> ChallengeResponse:
+    offer = _lock_open_offer(transaction, actor, application_id)
+    action = CHALLENGE_ACTION.fill_template(
+        name=offer.seller_name,
+        iban=offer.seller_iban[-4:],
+        amount=localize_money(offer.principal, Currency.TRY),
+    )
+    return send_challenge(
+        transaction,
+        actor,
+        purpose=CHALLENGE_PURPOSE,
+        owner_id=actor.user_id,
+        subject=offer.id,
+        action=action,
+    )
+
+
+def accept_offer(
+    transaction: Transaction, actor: Actor, application_id: str, proof: OtpProof
+) -> FinancingApplicationDetailResponse:
+    offer = _lock_open_offer(transaction, actor, application_id)
+    consume_challenge(
+        transaction, proof, purpose=CHALLENGE_PURPOSE, owner_id=actor.user_id, subject=offer.id
+    )
+    return service.describe_application(transaction, execute_offer(transaction, actor, offer))
+
+
+def execute_offer(
+    transaction: Transaction, actor: Actor, offer: FinancingApplication
+) -> FinancingApplication:
+    """The caller has locked `offer` and checked the one-time code."""
+    loan = open_loan(transaction, offer)
+    transfer = pay_seller(transaction, actor, loan, offer.seller_iban)
+    accepted = transaction.update_record(
+        FinancingApplication,
+        offer,
+        status=FinancingStatus.ACCEPTED,
+        accepted_at=transaction.now,
+        loan_id=loan.id,
+        transfer_id=transfer.id,
+    )
+    service.record_application_action(transaction, actor, accepted)
+    return accepted
+
+
+def _lock_open_offer(
+    transaction: Transaction, actor: Actor, application_id: str
+) -> FinancingApplication:
+    offer = service.lock_own_application(transaction, actor, application_id)
+    service.require_status(offer, FinancingStatus.APPROVED, FinancingStatus.EXPIRED)
+    if _has_expired(offer, transaction.now):
+        raise OfferExpiredError(f"the offer expired at offer_expires_at={offer.offer_expires_at}")
+    return offer
+
+
+def _has_expired(offer: FinancingApplication, now: datetime) -> bool:
+    """The worker sets the status some time after `offer_expires_at`."""
+    is_past_deadline = offer.offer_expires_at is not None and offer.offer_expires_at <= now
+    return is_past_deadline or offer.status is FinancingStatus.EXPIRED

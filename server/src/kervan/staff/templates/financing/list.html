@@ -1,0 +1,34 @@
+{% extends "layout.html" %}
+{% import "financing/labels.html" as labels %}
+{% block title %}{{ t("Finansman", "Financing") }}{% endblock %}
+{% block subtitle %}{{ t("Karar bekleyen başvurular", "Applications that wait for a decision") if view == "waiting" else t("Sonuçlanan başvurular", "Decided applications") }}{% endblock %}
+{% block actions %}
+{% if view == "waiting" %}
+<a class="button secondary" href="?view=decided">{{ t("Sonuçlananlar", "Decided") }}</a>
+{% else %}
+<a class="button secondary" href="?view=waiting">{{ t("Bekleyenler", "Waiting") }}</a>
+{% endif %}
+{% endblock %}
+{% block content %}
+{% call ui.card() %}
+  {% if page.applications %}
+  {% call ui.table([t("Müşteri", "Customer"), t("Ürün", "Product"), t("Tutar", "Amount"), t("Vade", "Term"), t("Başvuru", "Submitted"), t("Durum", "Status")]) %}
+    {% for application in page.applications %}
+    <tr>
+      <td><a href="/staff/financing/{{ application.id }}">{{ page.customer_names[application.customer_id] }}</a><br><small class="muted">{{ application.reference }}</small></td>
+      <td>{{ labels.product_name(application) }}</td>
+      <td><strong>{{ application.principal | money("TRY") }}</strong></td>
+      <td>{{ labels.term(application) }}</td>
+      <td>{{ application.created_at | datetime }}</td>
+      <td>{{ labels.status_badge(application.status) }}</td>
+    </tr>
+    {% endfor %}
+  {% endcall %}
+  {{ ui.next_page(page.next_cursor, {"view": view}) }}
+  {% elif view == "waiting" %}
+  {{ ui.empty(t("Bekleyen başvuru yok", "No application is waiting"), t("Müşteriler uygulamadan başvurduğunda burada görünür.", "Applications appear here when customers submit them in the app.")) }}
+  {% else %}
+  {{ ui.empty(t("Sonuçlanan başvuru yok", "No application has been decided"), t("Onayladığınız ve reddettiğiniz başvurular burada görünür.", "The applications you approve or reject appear here.")) }}
+  {% endif %}
+{% endcall %}
+{% endblock %}
