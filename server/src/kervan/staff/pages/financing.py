@@ -1,11 +1,10 @@
 from typing import Literal
 
 from fastapi import Response
-from pydantic import Field
 
 from kervan.common.database import Transaction
 from kervan.common.paging import PageRequest
-from kervan.common.schemas import Description, Id, PathId, Schema
+from kervan.common.schemas import Id, Name, PathId, Schema
 from kervan.common.text import LocalizedText
 from kervan.financing import review, review_queries
 from kervan.financing.errors import ApplicationStatusError
@@ -42,7 +41,7 @@ router = create_page_router(PATH)
 
 
 class RejectionForm(Schema):
-    reason: Description = Field(min_length=1)
+    reason: Name
 
 
 @router.get("")

@@ -48,7 +48,7 @@
         <p class="muted">{{ t("Onay bir tekliftir. Satıcıya ödeme, müşteri kabul ettiğinde yapılır.", "An approval is an offer. The seller is paid when the customer accepts it.") }}</p>
         {{ ui.action_button(base_path ~ "/approve", t("Onayla", "Approve")) }}
         {% call(form) ui.form(base_path ~ "/reject") %}
-          {{ ui.textarea(form, "reason", t("Ret gerekçesi", "Reason for rejecting"), hint=t("Müşteri bu metni görür.", "The customer sees this text.")) }}
+          {{ ui.textarea(form, "reason", t("Ret gerekçesi", "Reason for rejecting"), hint=t("Müşteri bu metni görür.", "The customer sees this text."), maxlength=100) }}
           {{ ui.submit(t("Reddet", "Reject"), "danger") }}
         {% endcall %}
       {% else %}
