@@ -6,7 +6,7 @@ from pydantic import AfterValidator, Field
 from kervan.auth.models import Role
 from kervan.auth.schemas import OtpProof
 from kervan.common.identifiers import IdCardSerial, NationalId, Phone
-from kervan.common.money import ZERO, Amount, NonNegativeAmount
+from kervan.common.money import ZERO, Amount, Currency, NonNegativeAmount
 from kervan.common.schemas import Id, Name, Schema
 
 MAX_GRANT_COUNT = 200
@@ -67,7 +67,6 @@ class CompanyUserUpdateRequest(CompanyUserChange, OtpProof):
 
 
 class PermissionResponse(Schema):
-    user_id: str
     account_id: str
     can_initiate: bool
     can_approve: bool
@@ -93,7 +92,7 @@ class ActivityResponse(Schema):
     action: str
     # None when bank staff or the system acted.
     actor_name: str | None
-    amount: str | None
-    currency: str | None
-    counterparty: str | None
+    amount: Amount | None = None
+    currency: Currency | None = None
+    counterparty: str | None = None
     created_at: datetime

@@ -1,0 +1,83 @@
+from typing import Annotated
+
+from fastapi import APIRouter, Query
+
+from kervan.approvals import queries, service
+from kervan.approvals.schemas import (
+    ApprovalListRequest,
+    ApprovalResponse,
+    ApprovalSummary,
+    BatchChallengeRequest,
+    BatchDecisionRequest,
+    BatchDecisionResponse,
+    DecisionChallengeRequest,
+    DecisionRequest,
+)
+from kervan.auth.caller import IdempotencyKey, SignedInCaller
+from kervan.auth.policy import Capability
+from kervan.auth.schemas import ChallengeResponse
+from kervan.common.schemas import Page, PathId
+
+router = APIRouter(tags=["approvals"])
+
+
+@router.get("/approvals")
+async def list_approvals(
+    query: Annotated[ApprovalListRequest, Query()], caller: SignedInCaller
+) -> Page[ApprovalResponse]:
+    return await caller.run_action(Capability.APPROVE, queries.list_approvals, query)
+
+
+@router.get("/approvals/summary")
+async def get_approval_summary(caller: SignedInCaller) -> ApprovalSummary:
+    return await caller.run_action(Capability.APPROVE, queries.get_summary)
+
+
+@router.post("/approvals/batch-challenge")
+async def send_approval_batch_challenge(
+    body: BatchChallengeRequest, caller: SignedInCaller
+) -> ChallengeResponse:
+    return await caller.run_action(
+        Capability.APPROVE, service.send_decision_challenge, body.approval_ids, body.decision
+    )
+
+
+@router.post("/approvals/batch-decision")
+async def decide_approval_batch(
+    body: BatchDecisionRequest, idempotency_key: IdempotencyKey, caller: SignedInCaller
+) -> BatchDecisionResponse:
+    """Decide several items with one code, oldest first. Each succeeds or fails on its own."""
+    return await caller.run_idempotent_action(
+        Capability.APPROVE, idempotency_key, BatchDecisionResponse, service.decide_batch, body
+    )
+
+
+@router.get("/approvals/{id}")
+async def get_approval(approval_id: PathId, caller: SignedInCaller) -> ApprovalResponse:
+    return await caller.run_action(Capability.APPROVE, queries.get_approval, approval_id)
+
+
+@router.post("/approvals/{id}/challenge")
+async def send_approval_challenge(
+    approval_id: PathId, body: DecisionChallengeRequest, caller: SignedInCaller
+) -> ChallengeResponse:
+    return await caller.run_action(
+        Capability.APPROVE, service.send_decision_challenge, [approval_id], body.decision
+    )
+
+
+@router.post("/approvals/{id}/decision")
+async def decide_approval(
+    approval_id: PathId,
+    body: DecisionRequest,
+    idempotency_key: IdempotencyKey,
+    caller: SignedInCaller,
+) -> ApprovalResponse:
+    return await caller.run_idempotent_action(
+        Capability.APPROVE,
+        idempotency_key,
+        ApprovalResponse,
+        service.decide_approval,
+        approval_id,
+        body,
+    )

@@ -1,0 +1,97 @@
+from datetime import datetime
+from enum import StrEnum
+from typing import Annotated, Literal, Self
+
+from pydantic import AfterValidator, Field, model_validator
+
+from kervan.approval_requests.models import ApprovalKind, ApprovalStatus
+from kervan.auth.schemas import OtpProof
+from kervan.common.money import Amount, Currency
+from kervan.common.paging import PageRequest
+from kervan.common.schemas import Description, Id, Schema
+from kervan.transfers.models import TransferPurpose, TransferStatus, TransferType
+
+MAX_BATCH_SIZE = 50
+
+# Oldest first, which is the order of locking and of payment.
+ApprovalIds = Annotated[
+    list[Id],
+    Field(min_length=1, max_length=MAX_BATCH_SIZE),
+    AfterValidator(lambda approval_ids: sorted(set(approval_ids))),
+]
+
+
+class ApprovalDecision(StrEnum):
+    APPROVE = "approve"
+    REJECT = "reject"
+
+
+class ApprovalListRequest(PageRequest):
+    view: Literal["pending", "history"] = "pending"
+
+
+class DecisionChallengeRequest(Schema):
+    decision: ApprovalDecision
+
+
+class DecisionRequest(DecisionChallengeRequest, OtpProof):
+    reason: Description | None = None
+
+    @model_validator(mode="after")
+    def require_rejection_reason(self) -> Self:
+        if self.decision is ApprovalDecision.REJECT and not self.reason:
+            raise ValueError("reason is required when decision=reject")
+        return self
+
+
+class BatchChallengeRequest(DecisionChallengeRequest):
+    approval_ids: ApprovalIds
+
+
+class BatchDecisionRequest(DecisionRequest):
+    approval_ids: ApprovalIds
+
+
+class ApprovalTransfer(Schema):
+    type: TransferType
+    status: TransferStatus
+    to_iban: str
+    fee: Amount
+    purpose: TransferPurpose
+    description: str
+
+
+class ApprovalResponse(Schema):
+    id: str
+    kind: ApprovalKind
+    subject_id: str
+    status: ApprovalStatus
+    amount: Amount
+    currency: Currency
+    counterparty: str
+    # Set when `kind` is `transfer`.
+    transfer: ApprovalTransfer | None
+    account_id: str
+    available_balance: Amount
+    has_sufficient_funds: bool
+    maker_id: str
+    maker_name: str
+    approver_name: str | None
+    reject_reason: str | None
+    created_at: datetime
+    expires_at: datetime
+    decided_at: datetime | None
+
+
+class ApprovalSummary(Schema):
+    pending_count: int
+
+
+class BatchItemResult(Schema):
+    approval: ApprovalResponse
+    # Why the decision did not apply to this item.
+    error_code: str | None
+
+
+class BatchDecisionResponse(Schema):
+    results: list[BatchItemResult]

@@ -1,0 +1,133 @@
+"""An approver's decision on one item or on several, confirmed by one code."""
+
+from collections import defaultdict
+from collections.abc import Sequence
+from decimal import Decimal
+
+from kervan.approval_requests.models import ApprovalRequest
+from kervan.approvals.decisions import approve_request, reject_request, require_pending
+from kervan.approvals.queries import describe_approvals, lock_requests
+from kervan.approvals.schemas import (
+    ApprovalDecision,
+    ApprovalResponse,
+    BatchDecisionRequest,
+    BatchDecisionResponse,
+    BatchItemResult,
+    DecisionRequest,
+)
+from kervan.auth.actor import Actor
+from kervan.auth.challenges import consume_challenge, send_challenge
+from kervan.auth.schemas import ChallengeResponse
+from kervan.common.database import Transaction
+from kervan.common.errors import ApiError
+from kervan.common.money import Currency, format_money
+from kervan.common.text import LocalizedText, localize_text
+
+CHALLENGE_PURPOSE = "approval"
+SINGLE_ITEM = LocalizedText(
+    tr="{counterparty} adına {total} tutarındaki ödemeyi", en="{total} for {counterparty}"
+)
+SEVERAL_ITEMS = LocalizedText(
+    tr="Toplam {total} tutarındaki {count} ödemeyi", en="{count} payments totalling {total}"
+)
+ACTIONS = {
+    ApprovalDecision.APPROVE: LocalizedText(tr="{items} onaylamak", en="approve {items}"),
+    ApprovalDecision.REJECT: LocalizedText(tr="{items} reddetmek", en="reject {items}"),
+}
+
+
+def send_decision_challenge(
+    transaction: Transaction, actor: Actor, approval_ids: Sequence[str], decision: ApprovalDecision
+) -> ChallengeResponse:
+    requests = lock_requests(transaction, actor, approval_ids)
+    for request in requests:
+        require_pending(transaction, request)
+    return send_challenge(
+        transaction,
+        actor,
+        purpose=CHALLENGE_PURPOSE,
+        owner_id=actor.user_id,
+        subject=_build_subject(requests, decision),
+        action=ACTIONS[decision].fill_template(items=_describe_items(requests)),
+    )
+
+
+def decide_approval(
+    transaction: Transaction, actor: Actor, approval_id: str, body: DecisionRequest
+) -> ApprovalResponse:
+    (request,) = lock_requests(transaction, actor, [approval_id])
+    require_pending(transaction, request)
+    _consume_decision_challenge(transaction, actor, [request], body)
+    return describe_approvals(transaction, [_apply_decision(transaction, actor, request, body)])[0]
+
+
+def decide_batch(
+    transaction: Transaction, actor: Actor, body: BatchDecisionRequest
+) -> BatchDecisionResponse:
+    """Decide each item in its own savepoint, so that one refusal does not stop the others."""
+    requests = lock_requests(transaction, actor, body.approval_ids)
+    _consume_decision_challenge(transaction, actor, requests, body)
+    error_codes: dict[str, str] = {}
+    for request in requests:
+        # Not a `with` block: a deadlock discards the savepoint, and the failed rollback to it
+        # would hide the deadlock from the retry.
+        savepoint = transaction.connection.begin_nested()
+        try:
+            require_pending(transaction, request)
+            _apply_decision(transaction, actor, request, body)
+        except ApiError as error:
+            savepoint.rollback()
+            error_codes[request.id] = error.code
+        else:
+            savepoint.commit()
+
+    approvals = describe_approvals(
+        transaction, lock_requests(transaction, actor, body.approval_ids)
+    )
+    return BatchDecisionResponse(
+        results=[
+            BatchItemResult(approval=item, error_code=error_codes.get(item.id))
+            for item in approvals
+        ]
+    )
+
+
+def _apply_decision(
+    transaction: Transaction, actor: Actor, request: ApprovalRequest, body: DecisionRequest
+) -> ApprovalRequest:
+    if body.decision is ApprovalDecision.APPROVE:
+        return approve_request(transaction, actor, request)
+    return reject_request(transaction, actor, request, body.reason or "")
+
+
+def _consume_decision_challenge(
+    transaction: Transaction,
+    actor: Actor,
+    requests: Sequence[ApprovalRequest],
+    body: DecisionRequest,
+) -> None:
+    consume_challenge(
+        transaction,
+        body,
+        purpose=CHALLENGE_PURPOSE,
+        owner_id=actor.user_id,
+        subject=_build_subject(requests, body.decision),
+    )
+
+
+def _build_subject(requests: Sequence[ApprovalRequest], decision: ApprovalDecision) -> str:
+    return ",".join([decision, *(request.id for request in requests)])
+
+
+def _describe_items(requests: Sequence[ApprovalRequest]) -> LocalizedText:
+    totals: dict[Currency, Decimal] = defaultdict(Decimal)
+    for request in requests:
+        totals[request.currency] += request.amount
+    total = localize_text(
+        lambda language: " + ".join(
+            format_money(amount, currency, language) for currency, amount in totals.items()
+        )
+    )
+    if len(requests) == 1:
+        return SINGLE_ITEM.fill_template(total=total, counterparty=requests[0].counterparty)
+    return SEVERAL_ITEMS.fill_template(total=total, count=str(len(requests)))
