@@ -1,0 +1,125 @@
+"""Checks that a parsed merchant or person-to-person code is payable, and reads what it asks."""
+
+import re
+from collections.abc import Mapping
+from dataclasses import dataclass
+from datetime import datetime
+from decimal import Decimal
+
+from kervan.cards.categories import SpendingCategory, get_spending_category
+from kervan.common.calendar import ISTANBUL
+from kervan.common.identifiers import normalize_iban
+from kervan.common.money import round_amount
+from kervan.common.schemas import normalize_line
+from kervan.qr import errors
+from kervan.qr.karekod import CodeFormat, ParsedCode
+from kervan.qr.models import QrSessionKind
+
+LIRA_CURRENCY_CODE = "949"
+CARD_SCHEME_ID = "TR.COM.BKM"
+DYNAMIC_CODE = "12"
+FAST_REFUND_FLOW = "04"
+CARD_REFUND_TYPE = "4"
+MAX_TERMINAL_ID_LENGTH = 64
+
+Fields = Mapping[str, str]
+
+
+@dataclass(frozen=True, slots=True, kw_only=True)
+class Intent:
+    """What a scanned code offers. `name` is the merchant, the recipient or the ATM."""
+
+    kind: QrSessionKind
+    name: str
+    terminal_id: str = ""
+    amount: Decimal | None = None
+    city: str | None = None
+    category: SpendingCategory | None = None
+    to_iban: str | None = None
+    accepts_deposit: bool = False
+    # True for a dynamic merchant code, which stands for one sale.
+    is_single_use: bool = False
+
+
+def read_intent(code: ParsedCode, now: datetime) -> Intent:
+    fields = code.fields
+    if code.format is CodeFormat.PERSON:
+        _require_unexpired(fields.get("07"), now)
+        return _read_transfer(fields, iban_tag="61.01", name_tag="61.07")
+    if code.format is not CodeFormat.MERCHANT:
+        raise errors.QrFormatUnsupportedError(f"format={code.format} names no payee")
+
+    if fields.get("53") != LIRA_CURRENCY_CODE:
+        raise errors.QrCurrencyUnsupportedError(f"tag 53 is not {LIRA_CURRENCY_CODE}")
+    if fields.get("30.02") == FAST_REFUND_FLOW or fields.get("26.06") == CARD_REFUND_TYPE:
+        raise errors.QrRefundUnsupportedError("the code is for a refund")
+    _require_unexpired(fields.get("51.07"), now)
+    if fields.get("26.00") == CARD_SCHEME_ID:
+        return _read_card_payment(fields)
+    if "30.01" in fields:
+        return _read_transfer(fields, iban_tag="30.01", name_tag="59")
+    raise errors.QrFormatUnsupportedError("the code has neither a card nor a FAST template")
+
+
+def read_amount(fields: Fields) -> Decimal | None:
+    """Tag 54 is twelve digits of kuruş. EMVCo's form is taken only with its decimal point."""
+    text = fields.get("54")
+    if text is None:
+        return None
+    if re.fullmatch("[0-9]{12}", text):
+        amount = Decimal(text) / 100
+    elif re.fullmatch(r"[0-9]{1,10}\.[0-9]{1,2}", text):
+        amount = Decimal(text)
+    else:
+        raise errors.QrMalformedError("tag 54 is not twelve digits")
+    return round_amount(amount) or None
+
+
+def encode_amount(amount: Decimal | None) -> str | None:
+    return None if amount is None else f"{int(amount * 100):012}"
+
+
+def _read_card_payment(fields: Fields) -> Intent:
+    category_code = fields.get("52", "0000")
+    if not re.fullmatch("[0-9]{4}", category_code):
+        raise errors.QrMalformedError("tag 52 is not four digits")
+    terminal_id = normalize_line(fields.get("51.05") or fields.get("49", ""))
+    return Intent(
+        kind=QrSessionKind.MERCHANT,
+        name=_read_name(fields, "59"),
+        terminal_id=terminal_id[:MAX_TERMINAL_ID_LENGTH],
+        amount=read_amount(fields),
+        city=normalize_line(fields.get("60", "")) or None,
+        category=get_spending_category(int(category_code)),
+        is_single_use=fields.get("01") == DYNAMIC_CODE,
+    )
+
+
+def _read_transfer(fields: Fields, *, iban_tag: str, name_tag: str) -> Intent:
+    try:
+        iban = normalize_iban(fields.get(iban_tag, ""))
+    except ValueError as error:
+        raise errors.QrIbanInvalidError(f"tag={iban_tag} has no valid IBAN") from error
+    name, amount = _read_name(fields, name_tag), read_amount(fields)
+    return Intent(kind=QrSessionKind.TRANSFER, name=name, amount=amount, to_iban=iban)
+
+
+def _read_name(fields: Fields, tag: str) -> str:
+    name = normalize_line(fields.get(tag, ""))
+    if not name:
+        raise errors.QrMalformedError(f"tag={tag} has no name")
+    return name
+
+
+def _require_unexpired(expiry_text: str | None, now: datetime) -> None:
+    if expiry_text is None:
+        return
+    # `strptime` alone would accept one-digit months and days.
+    if not re.fullmatch("[0-9]{12}", expiry_text):
+        raise errors.QrMalformedError("the expiry is not twelve digits")
+    try:
+        expires_at = datetime.strptime(f"20{expiry_text}", "%Y%m%d%H%M%S").replace(tzinfo=ISTANBUL)
+    except ValueError as error:
+        raise errors.QrMalformedError(f"expiry={expiry_text} is not a time") from error
+    if expires_at <= now:
+        raise errors.QrCodeExpiredError(f"the code expired at {expires_at.isoformat()}")

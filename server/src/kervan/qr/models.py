@@ -1,0 +1,62 @@
+from datetime import datetime
+from decimal import Decimal
+from enum import StrEnum
+
+from sqlalchemy import ForeignKey, Index, String
+from sqlalchemy.orm import Mapped, mapped_column
+
+from kervan.cards.categories import SpendingCategory
+from kervan.common.models import Entity, TextColumn
+
+MAX_PAYLOAD_LENGTH = 1024
+
+
+class QrSessionKind(StrEnum):
+    # An ATM session is a withdrawal until the customer confirms a deposit.
+    ATM_WITHDRAW = "atm_withdraw"
+    ATM_DEPOSIT = "atm_deposit"
+    MERCHANT = "merchant"
+    # Only prefills a transfer, so it is never confirmed.
+    TRANSFER = "transfer"
+
+
+class QrSessionStatus(StrEnum):
+    SCANNED = "scanned"
+    # Waiting for the ATM.
+    CONFIRMED = "confirmed"
+    COMPLETED = "completed"
+    EXPIRED = "expired"
+    CANCELLED = "cancelled"
+
+
+class QrSession(Entity, kw_only=True):
+    """A `scanned` row past `expires_at` holds nothing, so it is reported as expired, not updated."""
+
+    __tablename__ = "qr_sessions"
+    __table_args__ = (Index(None, "status", "expires_at"),)
+
+    user_id: Mapped[str] = mapped_column(ForeignKey("users.id"), index=True)
+    reference: Mapped[str] = mapped_column(unique=True)
+    kind: Mapped[QrSessionKind]
+    status: Mapped[QrSessionStatus] = mapped_column(default=QrSessionStatus.SCANNED)
+    payload: Mapped[str] = mapped_column(String(MAX_PAYLOAD_LENGTH))
+    terminal_id: Mapped[str]
+    name: Mapped[TextColumn]
+    city: Mapped[TextColumn | None]
+    category: Mapped[SpendingCategory | None]
+    to_iban: Mapped[str | None]
+    accepts_deposit: Mapped[bool]
+    is_single_use: Mapped[bool]
+    # From the code, then as confirmed, and finally as the ATM counted it.
+    amount: Mapped[Decimal | None]
+    account_id: Mapped[str | None] = mapped_column(ForeignKey("accounts.id"), default=None)
+    hold_id: Mapped[str | None] = mapped_column(ForeignKey("holds.id"), default=None)
+    card_id: Mapped[str | None] = mapped_column(ForeignKey("cards.id"), default=None)
+    purchase_id: Mapped[str | None] = mapped_column(
+        ForeignKey("card_transactions.id"), default=None
+    )
+    # Set once a single-use code is paid. Being unique, it stops a second payment.
+    paid_payload_hash: Mapped[str | None] = mapped_column(unique=True, default=None)
+    created_at: Mapped[datetime]
+    expires_at: Mapped[datetime]
+    completed_at: Mapped[datetime | None] = mapped_column(default=None)

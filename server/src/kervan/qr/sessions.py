@@ -1,0 +1,106 @@
+"""Turns a scanned code into a session, and guards the steps that follow."""
+
+from dataclasses import asdict
+from datetime import timedelta
+
+from anyio import to_thread
+from sqlalchemy import bindparam, select
+
+from kervan.auth.actor import Actor
+from kervan.auth.caller import Caller
+from kervan.auth.policy import Capability
+from kervan.common.crypto import hash_with_key
+from kervan.common.database import Transaction
+from kervan.common.errors import NotFoundError
+from kervan.common.rate_limits import consume_rate_limit
+from kervan.common.references import generate_reference
+from kervan.common.services import Services
+from kervan.qr import errors
+from kervan.qr.intents import Intent, read_intent
+from kervan.qr.karekod import CHECKSUM_LENGTH, CodeFormat, parse_code
+from kervan.qr.models import QrSession, QrSessionKind, QrSessionStatus
+from kervan.qr.schemas import QrSessionResponse
+
+SUBMIT_ORDER_TOPIC = "qr.submit_order"
+SELECT_PAID_SESSION = select(QrSession).where(QrSession.paid_payload_hash == bindparam("hash"))
+
+
+async def start_session(caller: Caller, payload: str) -> QrSessionResponse:
+    await caller.run_action(Capability.PAY, _count_scan)
+    payload, intent = await to_thread.run_sync(_resolve_code, caller.services, payload)
+    return await caller.run_action(Capability.PAY, _insert_session, payload, intent)
+
+
+def get_session(transaction: Transaction, actor: Actor, session_id: str) -> QrSessionResponse:
+    # The lock waits for a confirmation in progress, so a client that lost its response learns the
+    # outcome rather than the state before it.
+    session = lock_session(transaction, actor, session_id)
+    response = QrSessionResponse.model_validate(session)
+    if session.status is QrSessionStatus.SCANNED and session.expires_at <= transaction.now:
+        response.status = QrSessionStatus.EXPIRED
+    return response
+
+
+def lock_session(transaction: Transaction, actor: Actor, session_id: str) -> QrSession:
+    session = transaction.get_record(QrSession, session_id, lock=True)
+    if session.user_id != actor.user_id:
+        raise NotFoundError("QrSession", session_id)
+    return session
+
+
+def require_confirmable(transaction: Transaction, session: QrSession, kind: QrSessionKind) -> None:
+    if session.status is not QrSessionStatus.SCANNED or session.kind is not kind:
+        raise errors.QrSessionStatusError(
+            f"session_id={session.id} has kind={session.kind} and status={session.status}"
+        )
+    if session.expires_at <= transaction.now:
+        raise errors.QrSessionExpiredError(f"session_id={session.id} has expired")
+
+
+def hash_payload(transaction: Transaction, payload: str) -> str:
+    """The CRC is left out because it is valid in either letter case."""
+    return hash_with_key(transaction.settings, "qr_payload", payload[:-CHECKSUM_LENGTH])
+
+
+def _count_scan(transaction: Transaction, actor: Actor) -> None:
+    limit = transaction.settings.max_qr_scans_per_minute
+    consume_rate_limit(transaction, "qr_scan", actor.user_id, limit, timedelta(minutes=1))
+
+
+def _resolve_code(services: Services, payload: str) -> tuple[str, Intent]:
+    """Return the payload in its full form, and what it offers."""
+    terminals = services.gateways.terminals
+    code = parse_code(payload)
+    if code.format is CodeFormat.SHORT:
+        full_payload = terminals.resolve_short_code(payload).payload
+        if full_payload is None:
+            raise errors.QrCodeUnknownError("the core service does not know the short code")
+        payload, code = full_payload, parse_code(full_payload)
+    if code.format is not CodeFormat.ATM:
+        return payload, read_intent(code, services.clock.get_time())
+
+    atm = terminals.resolve_atm_code(payload).atm
+    if atm is None:
+        raise errors.QrCodeUnknownError("the core service does not know the ATM code")
+    return payload, Intent(
+        kind=QrSessionKind.ATM_WITHDRAW,
+        name=atm.name,
+        terminal_id=atm.terminal_id,
+        accepts_deposit=atm.accepts_deposit,
+    )
+
+
+def _insert_session(
+    transaction: Transaction, actor: Actor, payload: str, intent: Intent
+) -> QrSessionResponse:
+    if transaction.fetch_one(SELECT_PAID_SESSION, hash=hash_payload(transaction, payload)):
+        raise errors.QrCodeUsedError("the single-use code is already paid")
+    session = QrSession(
+        user_id=actor.user_id,
+        reference=generate_reference(transaction.now),
+        payload=payload,
+        created_at=transaction.now,
+        expires_at=transaction.now + timedelta(seconds=transaction.settings.qr_session_ttl_seconds),
+        **asdict(intent),
+    )
+    return QrSessionResponse.model_validate(transaction.insert_record(session))

@@ -1,0 +1,57 @@
+from decimal import Decimal
+
+import pytest
+
+from kervan.gateways.cards import HttpCardGateway
+from kervan.gateways.http import GatewayError
+from kervan.gateways.terminals import HttpTerminalGateway, TerminalOrder
+from tests.support.http_server import serve_json
+
+
+def describe_request(request):
+    return request["method"], request["path"], request["body"]
+
+
+def test_pin_travels_in_the_body():
+    with serve_json() as (service, requests):
+        HttpCardGateway(service).set_pin("T1", "7395")
+
+    assert describe_request(requests[0]) == ("PUT", "/cards/T1/pin", {"pin": "7395"})
+
+
+def test_failed_pin_change_does_not_quote_the_pin():
+    with serve_json(status=500) as (service, _), pytest.raises(GatewayError) as error:
+        HttpCardGateway(service).set_pin("T1", "7395")
+
+    assert "7395" not in str(error.value)
+
+
+def test_unknown_short_code_is_a_result():
+    with serve_json({"payload": None}) as (service, requests):
+        result = HttpTerminalGateway(service).resolve_short_code("99")
+
+    assert describe_request(requests[0]) == ("POST", "/short-codes/resolve", {"payload": "99"})
+    assert result.payload is None
+
+
+def test_atm_code_resolves_to_its_terminal():
+    atm = {"terminalId": "34001", "name": "Moda ATM", "acceptsDeposit": True}
+    with serve_json({"atm": atm}) as (service, _):
+        result = HttpTerminalGateway(service).resolve_atm_code("98")
+
+    assert result.atm.model_dump() == atm
+
+
+def test_order_amount_is_sent_as_a_decimal_string():
+    order = TerminalOrder(
+        reference="R1", kind="merchant", terminal_id="K1", payload="00", amount=Decimal("10.50")
+    )
+    with serve_json({"status": "accepted"}) as (service, requests):
+        HttpTerminalGateway(service).submit_order(order)
+
+    assert (requests[0]["path"], requests[0]["body"]["amount"]) == ("/terminal-orders", "10.50")
+
+
+def test_unrecognised_cancellation_answer_is_not_a_cancellation():
+    with serve_json({"status": "pending"}) as (service, _), pytest.raises(GatewayError):
+        HttpTerminalGateway(service).cancel_atm_session("R1")
