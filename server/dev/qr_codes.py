@@ -14,7 +14,10 @@ DEFAULT_SALE_AMOUNT = Decimal("348.90")
 
 
 def encode_merchant_code(
-    name: str, category_code: str, amount: Decimal | None, overrides: dict[str, str | None] | None = None
+    name: str,
+    category_code: str,
+    amount: Decimal | None,
+    overrides: dict[str, str | None] | None = None,
 ) -> str:
     """A code with `amount` is dynamic and has a new reference. `overrides` replaces tags."""
     reference = None if amount is None else generate_digits(12)

@@ -2,10 +2,12 @@ import pytest
 
 from dev import qr_codes
 from dev.gateways.terminals import TerminalStandIn, list_orders, record_atm_outcome
+from kervan.accounts.service import create_account
 from kervan.auth.models import Role
 from kervan.common.money import Currency
 from kervan.gateways.http import GatewayError
 from kervan.gateways.terminals import OrderResult
+from kervan.ledger.models import Account, AccountStatus
 from tests.support.bank import get_error, run_in_parallel
 from tests.support.qr import (
     confirm_cash,
@@ -64,7 +66,10 @@ def test_order_is_not_sent_after_the_session_has_expired(bank, withdrawal):
     [("205.00", "atm_note_size"), ("200.50", "atm_note_size"), ("1010.00", "insufficient_funds")],
 )
 def test_unpayable_withdrawal_is_refused(customer, client, session, amount, expected_code):
-    assert get_error(confirm_cash(client, session, customer.account, amount)) == (422, expected_code)
+    assert get_error(confirm_cash(client, session, customer.account, amount)) == (
+        422,
+        expected_code,
+    )
 
 
 def test_account_must_be_in_lira(customer, client, session):
@@ -77,7 +82,9 @@ def test_withdrawal_above_the_limit_of_a_maker_is_refused(bank):
     company = bank.create_company(maker_limit="100.00")
     client = bank.sign_in(company.users[Role.MAKER])
 
-    response = confirm_cash(client, start_session(client, qr_codes.ATM_CODE), company.account, "110")
+    response = confirm_cash(
+        client, start_session(client, qr_codes.ATM_CODE), company.account, "110"
+    )
 
     assert get_error(response) == (403, "limit_exceeded")
 
@@ -221,3 +228,13 @@ def test_unsigned_completion_is_refused(bank, withdrawal):
     path = f"/core/atm-sessions/{withdrawal['reference']}/completed"
 
     assert bank.internal_client.post(path, json={"amount": "200.00"}).status_code == 401
+
+
+def test_late_deposit_reopens_a_closed_account(bank, customer, client, session):
+    account = bank.run_function(create_account, customer.customer.id, Currency.TRY)
+    confirm_cash(client, session, account, "200.00", "atm_deposit")
+    bank.update_record(Account, account, status=AccountStatus.CLOSED)
+
+    report_completion(bank, session, "200.00")
+
+    assert bank.get_balance(account) == "200.00"

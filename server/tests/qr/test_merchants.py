@@ -64,7 +64,9 @@ def test_code_without_an_amount_takes_the_typed_one(bank, customer, client):
 
 
 def test_code_without_an_amount_needs_one(customer, client):
-    response = pay_merchant(client, start_session(client, qr_codes.BAKERY_CODE), customer.debit_card)
+    response = pay_merchant(
+        client, start_session(client, qr_codes.BAKERY_CODE), customer.debit_card
+    )
 
     assert get_error(response) == (422, "invalid_request")
 

@@ -31,7 +31,10 @@ CREDIT_PURCHASES: MonthlyPurchases = [
     ("books", (25,), 400, 1_200),
 ]
 DEBIT_PURCHASES: MonthlyPurchases = [("transit", (1,), 400, 700), ("greengrocer", (5,), 300, 900)]
-COMPANY_PURCHASES: MonthlyPurchases = [("fuel", (1,), 3_000, 4_500), ("stationery", (9,), 900, 6_000)]
+COMPANY_PURCHASES: MonthlyPurchases = [
+    ("fuel", (1,), 3_000, 4_500),
+    ("stationery", (9,), 900, 6_000),
+]
 # Days before the end of the history, merchant, amount and installment count.
 INSTALLMENT_PURCHASES = [
     (250, "airline", "14460.00", 3),
@@ -107,10 +110,14 @@ def _create_purchase_event(
 
 def _pay_due_debt(transaction: Transaction, context: SeedContext, card: Card) -> None:
     actor = load_actor(transaction, context.individual.user.id)
-    due_debt = next(item.due_debt for item in list_cards(transaction, actor).items if item.id == card.id)
+    due_debt = next(
+        item.due_debt for item in list_cards(transaction, actor).items if item.id == card.id
+    )
     if due_debt:
         request = DebtPaymentDraftRequest(
             card_id=card.id, from_account_id=context.individual.account.id, amount=due_debt
         )
         draft = debt_payments.create_payment_draft(transaction, actor, request)
-        debt_payments.submit_payment(transaction, actor, DebtPaymentSubmitRequest(draft_id=draft.id))
+        debt_payments.submit_payment(
+            transaction, actor, DebtPaymentSubmitRequest(draft_id=draft.id)
+        )

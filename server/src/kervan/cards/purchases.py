@@ -3,9 +3,7 @@
 from dataclasses import dataclass
 from decimal import ROUND_DOWN, Decimal
 
-from sqlalchemy import bindparam, select
-
-from kervan.accounts.service import PAYABLE_TYPES
+from kervan.accounts.closing import reopen_account
 from kervan.approval_requests.limits import require_within_limit
 from kervan.auth.actor import Actor
 from kervan.cards import installments
@@ -16,19 +14,7 @@ from kervan.cards.models import Card, CardChannel, CardKind, CardTransaction, Ca
 from kervan.common.database import Transaction
 from kervan.common.money import ZERO, Currency, round_amount
 from kervan.ledger.journal import Line, post_journal_entry
-from kervan.ledger.models import Account, AccountStatus, BankAccount, PostingKind, SubjectType
-
-SELECT_OLDEST_LIRA_ACCOUNT_ID = (
-    select(Account.id)
-    .where(
-        Account.customer_id == bindparam("customer_id"),
-        Account.currency == Currency.TRY,
-        Account.status == AccountStatus.OPEN,
-        Account.type.in_(PAYABLE_TYPES),
-    )
-    .order_by(Account.id)
-    .limit(1)
-)
+from kervan.ledger.models import BankAccount, PostingKind, SubjectType
 
 
 @dataclass(frozen=True, slots=True)
@@ -100,10 +86,11 @@ def refund_purchase(
         month=installments.get_current_month(transaction),
         created_at=transaction.now,
     )
-    account_id = get_creditable_account_id(transaction, card.account_id)
+    reopen_account(transaction, card.account_id)
+    kind = PostingKind.CARD_REFUND
     lines = [
-        Line(account_id, amount, Currency.TRY, PostingKind.CARD_REFUND, purchase.merchant_name),
-        Line(purchase.bank_account, -amount, Currency.TRY, PostingKind.CARD_REFUND),
+        Line(card.account_id, amount, Currency.TRY, kind, purchase.merchant_name),
+        Line(purchase.bank_account, -amount, Currency.TRY, kind),
     ]
     post_journal_entry(transaction, SubjectType.CARD_TRANSACTION, refund.id, lines)
     transaction.update_record(CardTransaction, purchase, refunded_amount=refunded_amount)
@@ -129,15 +116,6 @@ def build_card_transaction(
         month=installments.get_current_month(transaction),
         created_at=transaction.now,
     )
-
-
-def get_creditable_account_id(transaction: Transaction, account_id: str) -> str:
-    """Money owed to an account that has since closed goes to the oldest open TRY account."""
-    account = transaction.get_record(Account, account_id, lock=True)
-    if account.status is AccountStatus.OPEN:
-        return account_id
-    result = transaction.execute(SELECT_OLDEST_LIRA_ACCOUNT_ID, customer_id=account.customer_id)
-    return str(result.scalar_one())
 
 
 def _calculate_reward_points(transaction: Transaction, card: Card, charge: Charge) -> Decimal:

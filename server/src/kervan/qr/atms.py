@@ -5,12 +5,12 @@ from decimal import Decimal
 from anyio import to_thread
 from sqlalchemy import bindparam, select
 
+from kervan.accounts.closing import reopen_account
 from kervan.approval_requests.limits import require_within_limit
 from kervan.auth.actor import Actor, record_user_action
 from kervan.auth.caller import Caller
 from kervan.auth.policy import Capability
 from kervan.cards.access import get_lira_payment_access
-from kervan.cards.purchases import get_creditable_account_id
 from kervan.common.database import Transaction
 from kervan.common.errors import InvalidRequestError, NotFoundError
 from kervan.common.money import Currency
@@ -105,11 +105,11 @@ def apply_completion(transaction: Transaction, reference: str, amount: Decimal) 
     if session.account_id is None or session.amount is None:
         raise errors.QrSessionStatusError(f"reference={reference} was never confirmed")
 
+    account_id = session.account_id
     if session.kind is QrSessionKind.ATM_DEPOSIT:
-        account_id = get_creditable_account_id(transaction, session.account_id)
+        reopen_account(transaction, account_id)
         lines = _build_cash_lines(account_id, amount, PostingKind.CASH_DEPOSIT, session.name)
     elif amount <= session.amount:
-        account_id = session.account_id
         lines = _build_cash_lines(account_id, -amount, PostingKind.CASH_WITHDRAWAL, session.name)
     else:
         raise InvalidRequestError(f"amount={amount} exceeds confirmed amount={session.amount}")
@@ -122,7 +122,6 @@ def apply_completion(transaction: Transaction, reference: str, amount: Decimal) 
         QrSession,
         session,
         status=QrSessionStatus.COMPLETED,
-        account_id=account_id,
         amount=amount,
         completed_at=transaction.now,
     )

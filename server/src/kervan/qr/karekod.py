@@ -21,7 +21,7 @@ CHECKSUM_HEADER = "6304"
 FIELD_HEADER = re.compile("([0-9]{2})([0-9]{2})")
 MAX_VALUE_LENGTH = 99
 # The tags whose values are themselves lists of fields.
-MERCHANT_TEMPLATE_TAGS = frozenset(map(str, [*range(26, 49), 51, 62, 64, *range(80, 100)]))
+MERCHANT_TEMPLATE_TAGS = frozenset(map(str, [*range(26, 47), 51, 62, 64, *range(80, 100)]))
 PERSON_TEMPLATE_TAGS = frozenset({"61"})
 SHORT_CODE = re.compile(
     "(?P<indicator>9[679])(?P<producer_code>[0-9]{4})(?P<reference>[ -~]{12})"
@@ -79,7 +79,7 @@ def _parse_tagged(payload: str, template_tags: frozenset[str]) -> dict[str, str]
     if not payload[:-CHECKSUM_LENGTH].endswith(CHECKSUM_HEADER):
         raise QrMalformedError("payload does not end with tag 63")
     _require_checksum(payload)
-    fields = {}
+    fields: dict[str, str] = {}
     for tag, value in _split_fields(payload).items():
         if tag in template_tags:
             fields |= {f"{tag}.{inner}": text for inner, text in _split_fields(value).items()}

@@ -30,7 +30,7 @@ class QrSessionStatus(StrEnum):
 
 
 class QrSession(Entity, kw_only=True):
-    """A `scanned` row past `expires_at` holds nothing, so it is reported as expired, not updated."""
+    """A `scanned` row past `expires_at` holds nothing, and is only reported as expired."""
 
     __tablename__ = "qr_sessions"
     __table_args__ = (Index(None, "status", "expires_at"),)

@@ -16,8 +16,8 @@ from kervan.qr.schemas import ReceiveCodeQuery, ReceiveCodeResponse
 FORMAT_VERSION = "10"
 STATIC_CODE = "11"
 PERSON_TO_PERSON_FLOW = "03"
-# What the IBAN and the flow leave of template 61's 99 characters.
-MAX_NAME_LENGTH = 59
+# TR Karekod's limit for tag 61.07.
+MAX_NAME_LENGTH = 26
 
 
 def create_receive_code(
