@@ -18,6 +18,7 @@ from kervan.common.paging import PageRequest, fetch_page
 from kervan.common.schemas import Id, Name, Schema
 from kervan.companies import users as company_users
 from kervan.companies.schemas import NewUserDetails, PermissionGrant
+from kervan.financing.seller_payments import BANK_CUSTOMER_ID
 from kervan.gateways.cards import IssuedCard
 from kervan.ledger.models import Account
 from kervan.staff.audit import record_staff_action
@@ -77,7 +78,7 @@ class AdminOverview:
 def list_customers(
     transaction: Transaction, search_text: str, page: PageRequest
 ) -> tuple[Sequence[Customer], str | None]:
-    statement = select(Customer)
+    statement = select(Customer).where(Customer.id != BANK_CUSTOMER_ID)
     if number := "".join(search_text.split()):
         statement = statement.where(
             or_(Customer.customer_number == number, Customer.national_id == number)
@@ -85,10 +86,17 @@ def list_customers(
     return fetch_page(transaction, Customer, statement, page)
 
 
+def get_customer(transaction: Transaction, customer_id: str) -> Customer:
+    """The bank's own row, which owns its settlement account, is not a customer to staff."""
+    if customer_id == BANK_CUSTOMER_ID:
+        raise NotFoundError("Customer", customer_id)
+    return transaction.get_record(Customer, customer_id)
+
+
 def view_customer(
     transaction: Transaction, staff_user: StaffUser, customer_id: str
 ) -> CustomerOverview:
-    customer = transaction.get_record(Customer, customer_id)
+    customer = get_customer(transaction, customer_id)
     record_staff_action(transaction, staff_user, "staff.customer_viewed", customer_id)
     accounts = transaction.fetch_all(select(Account).where(Account.customer_id == customer_id))
     credit_limits = {account.id: account.credit_limit for account in accounts}

@@ -3,10 +3,8 @@ from typing import Annotated
 from anyio import to_thread
 from fastapi import Query, Response
 
-from kervan.auth.models import Customer
 from kervan.auth.passwords import generate_temporary_password
 from kervan.cards.models import CardKind
-from kervan.common.database import Transaction
 from kervan.common.paging import PageRequest
 from kervan.common.schemas import Id, PathId
 from kervan.common.text import LocalizedText
@@ -87,7 +85,7 @@ async def show_customer(customer_id: PathId, staff: SignedInStaff) -> Response:
 
 @router.post("/{id}/credit-cards")
 async def issue_credit_card(customer_id: PathId, staff: SignedInStaff) -> Response:
-    await staff.services.run_in_transaction(Transaction.get_record, Customer, customer_id)
+    await staff.services.run_in_transaction(customers.get_customer, customer_id)
     with staff.capture_errors(ERROR_TEXTS):
         form = staff.parse_form(customers.CreditCardForm)
         request = CardIssueRequest(

@@ -53,6 +53,7 @@ a:hover { text-decoration: underline; }
 .gate .card > .button { justify-self: stretch; }
 .row { display: flex; flex-wrap: wrap; align-items: end; gap: 12px; }
 .row > .field { flex: 1 1 140px; }
+.inline { justify-items: end; }
 
 .field, .field label { display: grid; grid-template-columns: minmax(0, 1fr); gap: 6px; }
 .field label > span { color: var(--muted); font-size: 13px; font-weight: 600; }
@@ -87,7 +88,7 @@ td { padding: 12px 16px 12px 0; }
 .figures { display: grid; grid-template-columns: 1fr 1fr; gap: 12px; }
 .figures img { width: 100%; aspect-ratio: 1.586; border-radius: 8px; background: var(--fill); object-fit: contain; }
 .figures figcaption { color: var(--muted); font-size: 13px; }
-iframe { width: 100%; height: 520px; border: 0; border-radius: 8px; background: var(--brand); }
+iframe { width: 100%; height: 480px; border: 0; border-radius: 8px; background: var(--brand); }
 
 @media (max-width: 800px) {
   .console { grid-template: auto 1fr / minmax(0, 1fr); background: var(--background); }

@@ -1,0 +1,110 @@
+"""An agent's decision on the case that they hold."""
+
+from datetime import timedelta
+
+from anyio import to_thread
+from sqlalchemy.exc import IntegrityError
+
+from kervan.accounts.service import create_account
+from kervan.auth.models import Customer, CustomerKind, User
+from kervan.auth.passwords import (
+    TemporaryPassword,
+    generate_temporary_password,
+    issue_temporary_password,
+)
+from kervan.auth.users import create_customer, find_user, hash_id_card_serial
+from kervan.cards.issuing import create_debit_card
+from kervan.cards.models import CardKind
+from kervan.common.database import Transaction
+from kervan.common.money import Currency
+from kervan.common.rate_limits import consume_rate_limit
+from kervan.common.services import Services
+from kervan.gateways.cards import CardIssueRequest, IssuedCard
+from kervan.onboarding import cases, notices
+from kervan.onboarding.assignment import lock_agent_case, record_case_event
+from kervan.onboarding.errors import AlreadyCustomerError, OnboardingStepError
+from kervan.onboarding.models import OnboardingCase, OnboardingRejection, OnboardingStatus
+from kervan.onboarding.schemas import ApplicantDetails, OnboardingStep
+
+RESEND_COOLDOWN = timedelta(minutes=1)
+
+
+async def approve_case(services: Services, agent_id: str, case_id: str) -> None:
+    """The card's reference is the case id, so a repeated approval asks for the same card."""
+    _, details = await services.run_in_transaction(_lock_approvable_case, agent_id, case_id)
+    request = CardIssueRequest(reference=case_id, kind=CardKind.DEBIT, holder_name=details.name)
+    card = await to_thread.run_sync(services.gateways.cards.issue_card, request)
+    temporary = await generate_temporary_password(services)
+    await services.run_in_transaction(record_approval, agent_id, case_id, card, temporary)
+
+
+def record_approval(
+    transaction: Transaction,
+    agent_id: str,
+    case_id: str,
+    card: IssuedCard,
+    temporary: TemporaryPassword,
+) -> None:
+    case, details = _lock_approvable_case(transaction, agent_id, case_id)
+    try:
+        customer = create_customer(
+            transaction, CustomerKind.INDIVIDUAL, details.name, details.national_id
+        )
+    except IntegrityError as error:
+        raise AlreadyCustomerError("another case with this national_id was approved") from error
+    user = transaction.insert_record(
+        User(
+            customer_id=customer.id,
+            national_id=details.national_id,
+            name=details.name,
+            phone=details.phone,
+            language=case.language,
+            birth_date=details.birth_date,
+            id_card_serial_hash=hash_id_card_serial(transaction.settings, details.id_card_serial),
+            created_at=transaction.now,
+        )
+    )
+    account = create_account(transaction, customer.id, Currency.TRY)
+    create_debit_card(transaction, account, details.name, card)
+    issue_temporary_password(transaction, user, customer.customer_number, temporary)
+    _close_case(transaction, case, status=OnboardingStatus.APPROVED, user_id=user.id)
+    record_case_event(transaction, agent_id, "onboarding_case.approved", case, user_id=user.id)
+    notices.enqueue_push(transaction, case, notices.APPROVED)
+
+
+def reject_case(
+    transaction: Transaction, agent_id: str, case_id: str, reason: OnboardingRejection
+) -> None:
+    case = lock_agent_case(transaction, agent_id, case_id)
+    _close_case(transaction, case, status=OnboardingStatus.REJECTED, rejection_reason=reason)
+    record_case_event(transaction, agent_id, "onboarding_case.rejected", case, reason=reason)
+    notices.notify_applicant(transaction, case, notices.REJECTED)
+
+
+def resend_temporary_password(
+    transaction: Transaction, agent_id: str, case_id: str, temporary: TemporaryPassword
+) -> None:
+    """Staff cannot replace a password that the customer has chosen."""
+    case = transaction.get_record(OnboardingCase, case_id)
+    user = transaction.get_record(User, case.user_id, lock=True) if case.user_id else None
+    if user is None or user.temporary_password_issued_at is None:
+        raise OnboardingStepError(f"case_id={case_id} has no user with a temporary password")
+    consume_rate_limit(transaction, "temporary_password_resend", case_id, 1, RESEND_COOLDOWN)
+    customer = transaction.get_record(Customer, user.customer_id)
+    issue_temporary_password(transaction, user, customer.customer_number, temporary)
+    record_case_event(transaction, agent_id, "onboarding_case.password_resent", case)
+
+
+def _lock_approvable_case(
+    transaction: Transaction, agent_id: str, case_id: str
+) -> tuple[OnboardingCase, ApplicantDetails]:
+    case = lock_agent_case(transaction, agent_id, case_id)
+    cases.require_step(transaction, case, {OnboardingStep.REVIEW})
+    details = cases.read_details(transaction.settings, case)
+    if find_user(transaction, details.national_id, None) is not None:
+        raise AlreadyCustomerError(f"the national_id of case_id={case_id} has a customer")
+    return case, details
+
+
+def _close_case(transaction: Transaction, case: OnboardingCase, **values: object) -> None:
+    cases.clear_call(transaction, case, encrypted_id_card_serial=None, push_device=None, **values)

@@ -1,0 +1,94 @@
+"""What the Onboarding page reads. Each view of a case or an ID image is audited."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+
+from sqlalchemy import select
+
+from kervan.auth.models import User
+from kervan.auth.users import find_user
+from kervan.common.database import Transaction
+from kervan.common.errors import ForbiddenError, NotFoundError
+from kervan.common.files import read_file
+from kervan.common.paging import DEFAULT_PAGE_SIZE, PageRequest, fetch_page
+from kervan.onboarding import assignment
+from kervan.onboarding.cases import get_file_ids
+from kervan.onboarding.models import IdCardSide, OnboardingCase, OnboardingStatus
+from kervan.onboarding.queue import SELECT_QUEUE, count_waiting_cases
+from kervan.onboarding.responses import describe_case
+from kervan.onboarding.schemas import OnboardingCaseResponse
+from kervan.staff.models import StaffUser
+
+DECIDED_STATUSES = (OnboardingStatus.APPROVED, OnboardingStatus.REJECTED)
+
+
+@dataclass(frozen=True, slots=True)
+class QueueOverview:
+    held_case: OnboardingCase | None
+    waiting_count: int
+    waiting_cases: Sequence[OnboardingCase]
+    booked_cases: Sequence[OnboardingCase]
+    decided_cases: Sequence[OnboardingCase]
+    next_cursor: str | None
+
+
+@dataclass(frozen=True, slots=True)
+class CaseOverview:
+    case: OnboardingCaseResponse
+    # The customer with the case's national ID, whether this case created them or not.
+    user: User | None
+
+
+def get_queue_overview(
+    transaction: Transaction, agent: StaffUser, national_id: str, page: PageRequest
+) -> QueueOverview:
+    select_booked = select(OnboardingCase).where(OnboardingCase.call_due_at > transaction.now)
+    select_decided = select(OnboardingCase).where(OnboardingCase.status.in_(DECIDED_STATUSES))
+    if national_id:
+        select_decided = select_decided.where(OnboardingCase.national_id == national_id)
+    decided_cases, next_cursor = fetch_page(transaction, OnboardingCase, select_decided, page)
+    return QueueOverview(
+        held_case=assignment.find_agent_case(transaction, agent.id),
+        waiting_count=count_waiting_cases(transaction),
+        waiting_cases=transaction.fetch_all(
+            SELECT_QUEUE.limit(DEFAULT_PAGE_SIZE), now=transaction.now
+        ),
+        booked_cases=transaction.fetch_all(
+            select_booked.order_by(OnboardingCase.call_due_at).limit(DEFAULT_PAGE_SIZE)
+        ),
+        decided_cases=decided_cases,
+        next_cursor=next_cursor,
+    )
+
+
+def take_case(
+    transaction: Transaction, agent: StaffUser, case_id: str | None
+) -> OnboardingCase | None:
+    # The lock makes a double click take one case.
+    transaction.get_record(StaffUser, agent.id, lock=True)
+    return assignment.take_case(transaction, agent.id, case_id)
+
+
+def view_case(transaction: Transaction, agent: StaffUser, case_id: str) -> CaseOverview:
+    case = _get_visible_case(transaction, agent, case_id)
+    assignment.record_case_event(transaction, agent.id, "onboarding_case.viewed", case)
+    user = find_user(transaction, case.national_id, None) if case.national_id else None
+    return CaseOverview(describe_case(transaction, case), user)
+
+
+def view_id_image(
+    transaction: Transaction, agent: StaffUser, case_id: str, side: IdCardSide
+) -> bytes:
+    case = _get_visible_case(transaction, agent, case_id)
+    if case.agent_id != agent.id:
+        raise ForbiddenError(f"case_id={case_id} is not held by agent_id={agent.id}")
+    assignment.record_case_event(transaction, agent.id, "id_image.viewed", case, side=side)
+    return read_file(transaction, get_file_ids(case)[side])
+
+
+def _get_visible_case(transaction: Transaction, agent: StaffUser, case_id: str) -> OnboardingCase:
+    """An agent sees the case that they hold, and decided ones."""
+    case = transaction.get_record(OnboardingCase, case_id)
+    if case.agent_id != agent.id and case.status not in DECIDED_STATUSES:
+        raise NotFoundError("OnboardingCase", case_id)
+    return case
