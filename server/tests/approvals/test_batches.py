@@ -8,8 +8,18 @@ PATH = "/approvals/batch-decision"
 
 
 def list_outcomes(response):
-    results = response.json()["results"]
-    return [(result["approval"]["status"], result["errorCode"]) for result in results]
+    return [
+        (result["approval"]["status"], result["problem"] and result["problem"]["errorCode"])
+        for result in response.json()["results"]
+    ]
+
+
+def test_selected_items_are_read_together_oldest_first(company):
+    oldest, _, newest = (company.submit_transfer() for _ in range(3))
+
+    response = company.approver.get("/approvals/batch", approvalIds=[newest.id, oldest.id])
+
+    assert [item["id"] for item in response.json()["items"]] == [oldest.id, newest.id]
 
 
 def test_one_code_approves_several_items(bank, company):

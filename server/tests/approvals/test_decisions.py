@@ -124,6 +124,21 @@ def test_two_approvers_at_once_debit_once(bank, company):
     assert bank.get_balance(company.account) == "84983.24"
 
 
+def test_cancellation_racing_with_approval_has_one_winner(bank, company):
+    request = company.submit_transfer("15000.00")
+    body = prepare_decision(company.approver, request)
+    attempts = [
+        (company.approver, f"/approvals/{request.id}/decision", body),
+        (company.maker, f"/transfers/{request.subject_id}/cancel", None),
+    ]
+
+    responses = run_in_parallel(lambda attempt: attempt[0].post(*attempt[1:]), attempts)
+
+    outcome = (company.get_transfer(request)["status"], bank.get_balance(company.account))
+    assert sorted(response.status_code for response in responses) == [200, 409]
+    assert outcome in [("sent", "84983.24"), ("cancelled", "100000.00")]
+
+
 def test_repeated_request_replays_the_decision(bank, company):
     request = company.submit_transfer("15000.00")
     path, body = f"/approvals/{request.id}/decision", prepare_decision(company.approver, request)

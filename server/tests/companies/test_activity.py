@@ -1,5 +1,6 @@
 import pytest
 
+from kervan.common.audit import record_audit_event
 from tests.support.bank import get_error
 from tests.support.corporate import change_user, decide, sign_in_company
 
@@ -33,6 +34,16 @@ def test_activity_of_another_company_is_not_listed(bank, company):
     company.submit_transfer()
 
     assert list_activity(sign_in_company(bank).admin) == []
+
+
+def test_staff_views_are_not_listed(bank, company):
+    customer_id = company.company.customer.id
+
+    bank.run_function(
+        record_audit_event, "staff.customer_viewed", actor_id="staff", customer_id=customer_id
+    )
+
+    assert list_activity(company.admin) == []
 
 
 def test_activity_is_paged(company):

@@ -11,12 +11,13 @@ from dev.seed.context import SeedContext, SeedEvent
 from dev.seed.events.transfers import receive_payment, send_transfer
 from kervan.approval_requests.models import ApprovalRequest, ApprovalStatus
 from kervan.approvals.decisions import approve_request, reject_request
-from kervan.auth.actor import load_actor, record_user_action
+from kervan.auth.actor import load_actor
 from kervan.auth.models import Role, User
 from kervan.common.database import Transaction
 from kervan.common.identifiers import build_iban
 from kervan.common.money import Currency
 from kervan.transfers.schemas import TransferDraftRequest
+from kervan.transfers.service import record_transfer_action
 
 EXPORT_CUSTOMERS = {Currency.USD: "Hudson Home Textiles LLC", Currency.EUR: "Rheinland Mode GmbH"}
 YARN_SUPPLIER = "Çukurova İplik San. A.Ş."
@@ -32,15 +33,7 @@ REJECT_REASON = "Fatura tutarı sipariş formuyla uyuşmuyor."
 
 def submit_payment(transaction: Transaction, maker: User, request: TransferDraftRequest) -> None:
     transfer = send_transfer(transaction, maker, request)
-    record_user_action(
-        transaction,
-        load_actor(transaction, maker.id),
-        f"transfer.{transfer.status}",
-        transfer.id,
-        amount=str(transfer.amount),
-        currency=transfer.currency,
-        counterparty=transfer.to_name,
-    )
+    record_transfer_action(transaction, load_actor(transaction, maker.id), transfer)
 
 
 def decide_payments(

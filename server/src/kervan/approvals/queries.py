@@ -42,9 +42,16 @@ def get_summary(transaction: Transaction, actor: Actor) -> ApprovalSummary:
 
 
 def get_approval(transaction: Transaction, actor: Actor, approval_id: str) -> ApprovalResponse:
+    return get_approvals(transaction, actor, [approval_id]).items[0]
+
+
+def get_approvals(
+    transaction: Transaction, actor: Actor, approval_ids: Sequence[str]
+) -> Page[ApprovalResponse]:
     # The lock waits for a decision in progress, so a client that lost its response learns the
     # outcome rather than the state before it.
-    return describe_approvals(transaction, lock_requests(transaction, actor, [approval_id]))[0]
+    requests = lock_requests(transaction, actor, approval_ids)
+    return Page[ApprovalResponse](items=describe_approvals(transaction, requests))
 
 
 def lock_requests(

@@ -6,6 +6,7 @@ from kervan.approvals import queries, service
 from kervan.approvals.schemas import (
     ApprovalListRequest,
     ApprovalResponse,
+    ApprovalSelection,
     ApprovalSummary,
     BatchChallengeRequest,
     BatchDecisionRequest,
@@ -31,6 +32,13 @@ async def list_approvals(
 @router.get("/approvals/summary")
 async def get_approval_summary(caller: SignedInCaller) -> ApprovalSummary:
     return await caller.run_action(Capability.APPROVE, queries.get_summary)
+
+
+@router.get("/approvals/batch")
+async def get_approval_batch(
+    query: Annotated[ApprovalSelection, Query()], caller: SignedInCaller
+) -> Page[ApprovalResponse]:
+    return await caller.run_action(Capability.APPROVE, queries.get_approvals, query.approval_ids)
 
 
 @router.post("/approvals/batch-challenge")

@@ -8,6 +8,7 @@ from kervan.approval_requests.models import ApprovalKind, ApprovalStatus
 from kervan.auth.schemas import OtpProof
 from kervan.common.money import Amount, Currency
 from kervan.common.paging import PageRequest
+from kervan.common.problems import Problem
 from kervan.common.schemas import Description, Id, Schema
 from kervan.transfers.models import TransferPurpose, TransferStatus, TransferType
 
@@ -44,12 +45,16 @@ class DecisionRequest(DecisionChallengeRequest, OtpProof):
         return self
 
 
-class BatchChallengeRequest(DecisionChallengeRequest):
+class ApprovalSelection(Schema):
     approval_ids: ApprovalIds
 
 
-class BatchDecisionRequest(DecisionRequest):
-    approval_ids: ApprovalIds
+class BatchChallengeRequest(ApprovalSelection, DecisionChallengeRequest):
+    pass
+
+
+class BatchDecisionRequest(ApprovalSelection, DecisionRequest):
+    pass
 
 
 class ApprovalTransfer(Schema):
@@ -90,7 +95,7 @@ class ApprovalSummary(Schema):
 class BatchItemResult(Schema):
     approval: ApprovalResponse
     # Why the decision did not apply to this item.
-    error_code: str | None
+    problem: Problem | None
 
 
 class BatchDecisionResponse(Schema):

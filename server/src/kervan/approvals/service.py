@@ -6,7 +6,7 @@ from decimal import Decimal
 
 from kervan.approval_requests.models import ApprovalRequest
 from kervan.approvals.decisions import approve_request, reject_request, require_pending
-from kervan.approvals.queries import describe_approvals, lock_requests
+from kervan.approvals.queries import describe_approvals, get_approvals, lock_requests
 from kervan.approvals.schemas import (
     ApprovalDecision,
     ApprovalResponse,
@@ -21,6 +21,7 @@ from kervan.auth.schemas import ChallengeResponse
 from kervan.common.database import Transaction
 from kervan.common.errors import ApiError
 from kervan.common.money import Currency, format_money
+from kervan.common.problems import Problem, build_problem
 from kervan.common.text import LocalizedText, localize_text
 
 CHALLENGE_PURPOSE = "approval"
@@ -67,7 +68,7 @@ def decide_batch(
     """Decide each item in its own savepoint, so that one refusal does not stop the others."""
     requests = lock_requests(transaction, actor, body.approval_ids)
     _consume_decision_challenge(transaction, actor, requests, body)
-    error_codes: dict[str, str] = {}
+    problems: dict[str, Problem] = {}
     for request in requests:
         # Not a `with` block: a deadlock discards the savepoint, and the failed rollback to it
         # would hide the deadlock from the retry.
@@ -77,19 +78,13 @@ def decide_batch(
             _apply_decision(transaction, actor, request, body)
         except ApiError as error:
             savepoint.rollback()
-            error_codes[request.id] = error.code
+            problems[request.id] = build_problem(error)
         else:
             savepoint.commit()
 
-    approvals = describe_approvals(
-        transaction, lock_requests(transaction, actor, body.approval_ids)
-    )
-    return BatchDecisionResponse(
-        results=[
-            BatchItemResult(approval=item, error_code=error_codes.get(item.id))
-            for item in approvals
-        ]
-    )
+    approvals = get_approvals(transaction, actor, body.approval_ids).items
+    results = [BatchItemResult(approval=item, problem=problems.get(item.id)) for item in approvals]
+    return BatchDecisionResponse(results=results)
 
 
 def _apply_decision(

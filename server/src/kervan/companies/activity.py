@@ -8,11 +8,17 @@ from kervan.common.paging import PageRequest, fetch_page
 from kervan.common.schemas import Page
 from kervan.companies.schemas import ActivityResponse
 
+# These events record that staff looked at a record, which is the bank's own business.
+BANK_ONLY_ACTION_PREFIX = "staff."
+
 
 def list_activity(
     transaction: Transaction, actor: Actor, page: PageRequest
 ) -> Page[ActivityResponse]:
-    statement = select(AuditEvent).where(AuditEvent.customer_id == actor.customer_id)
+    statement = select(AuditEvent).where(
+        AuditEvent.customer_id == actor.customer_id,
+        ~AuditEvent.action.startswith(BANK_ONLY_ACTION_PREFIX),
+    )
     events, next_cursor = fetch_page(transaction, AuditEvent, statement, page)
     users = transaction.fetch_all(select(User).where(User.customer_id == actor.customer_id))
     user_names = {user.id: user.name for user in users}
