@@ -8,6 +8,7 @@ from kervan.common.services import Services
 from kervan.common.settings import Settings
 
 DEVELOPMENT_SECRET = SecretStr("development-only-secret-0123456789")
+UNLIMITED = 1_000_000
 
 
 class DevServices(Services):
@@ -20,6 +21,14 @@ class DevServices(Services):
             hash_key=DEVELOPMENT_SECRET,
             encryption_key=DEVELOPMENT_SECRET,
             core_callback_secret=DEVELOPMENT_SECRET,
+            # Every request comes from one address here, at any hour.
+            hourly_signed_out_sms_limit=UNLIMITED,
+            hourly_signed_in_sms_limit=UNLIMITED,
+            hourly_address_sms_limit=UNLIMITED,
+            onboarding_cases_per_hour=UNLIMITED,
+            call_center_opening_hour=0,
+            call_center_closing_hour=24,
+            call_slot_capacity=100,
         )
         super().__init__(settings, clock, create_stand_in_gateways(store, clock))
         self.store = store

@@ -2,6 +2,7 @@
 
 from fastapi import FastAPI
 
+from kervan.auth.client_address import ClientAddressMiddleware
 from kervan.common.logs import configure_logging
 from kervan.common.services import Services, create_production_services
 from kervan.common.web import create_web_app
@@ -9,7 +10,9 @@ from kervan.common.web import create_web_app
 
 def build_api() -> FastAPI:
     """Build the routes alone, which is all that the OpenAPI document needs."""
-    return create_web_app("Kervan API", "router")
+    app = create_web_app("Kervan API", "router")
+    app.add_middleware(ClientAddressMiddleware)
+    return app
 
 
 def create_api(services: Services) -> FastAPI:

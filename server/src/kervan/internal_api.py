@@ -2,6 +2,7 @@
 
 from fastapi import FastAPI
 
+from kervan.auth.client_address import ClientAddressMiddleware
 from kervan.common.logs import configure_logging
 from kervan.common.services import Services, create_production_services
 from kervan.common.web import create_web_app
@@ -9,6 +10,7 @@ from kervan.common.web import create_web_app
 
 def create_internal_api(services: Services) -> FastAPI:
     app = create_web_app("Kervan internal API", "internal_router")
+    app.add_middleware(ClientAddressMiddleware)
     app.state.services = services
     return app
 

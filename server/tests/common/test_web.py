@@ -7,7 +7,7 @@ from pydantic import ValidationError
 from structlog.testing import capture_logs
 
 from dev.callbacks import post_signed_callback
-from kervan.api import build_api, create_production_api
+from kervan.api import create_api, create_production_api
 from kervan.common.callbacks import SIGNED_CALLBACK
 from kervan.common.migrations import ALEMBIC_CONFIG_PATH
 from kervan.common.problems import add_problem_handlers
@@ -82,8 +82,8 @@ def test_production_refuses_to_start_without_its_settings():
         create_production_api()
 
 
-def test_production_api_has_no_dev_route():
-    assert TestClient(build_api()).get("/dev/sms").status_code == 404
+def test_production_api_has_no_dev_route(bank):
+    assert TestClient(create_api(bank.services)).get("/dev/sms").status_code == 404
 
 
 def test_migrations_match_the_models(bank):

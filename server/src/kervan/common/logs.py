@@ -39,7 +39,7 @@ def configure_logging(level: int = logging.INFO) -> None:
 
 
 class RequestLogMiddleware:
-    """Gives each request an id, returns it in `X-Request-Id` and logs one line."""
+    """Logs one line a request, and adds `X-Request-Id` and `X-Server-Time` to the response."""
 
     def __init__(self, app: ASGIApp) -> None:
         self.app = app
@@ -58,7 +58,12 @@ class RequestLogMiddleware:
             nonlocal status
             if message["type"] == "http.response.start":
                 status = message["status"]
-                message["headers"] = [*message["headers"], (b"x-request-id", request_id.encode())]
+                now = scope["app"].state.services.clock.get_time()
+                message["headers"] = [
+                    *message["headers"],
+                    (b"x-request-id", request_id.encode()),
+                    (b"x-server-time", b"%d" % (now.timestamp() * 1000)),
+                ]
             await send(message)
 
         try:

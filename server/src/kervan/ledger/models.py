@@ -16,6 +16,8 @@ class AccountType(StrEnum):
     COMMERCIAL = "commercial"
     # Holds a credit card's debt as a negative balance. The account routes never show it.
     CREDIT_CARD = "credit_card"
+    # The bank's own account, from which financing pays sellers. No user can see it or pay into it.
+    SETTLEMENT = "settlement"
 
 
 class AccountStatus(StrEnum):

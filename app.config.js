@@ -1,0 +1,74 @@
+const BRAND_COLOR = "#073B37";
+const permissionTexts = require("./assets/locales/en.json").ios;
+
+module.exports = {
+  name: "Kervan",
+  slug: "kervan",
+  version: "1.0.0",
+  scheme: "kervan",
+  platforms: ["ios", "android"],
+  orientation: "portrait",
+  userInterfaceStyle: "automatic",
+  icon: "./assets/icon.png",
+  locales: { tr: "./assets/locales/tr.json", en: "./assets/locales/en.json" },
+  ios: {
+    bundleIdentifier: "com.kervankatilim.mobile",
+    infoPlist: { CFBundleAllowMixedLocalizations: true },
+  },
+  android: {
+    package: "com.kervankatilim.mobile",
+    allowBackup: false,
+    adaptiveIcon: { foregroundImage: "./assets/adaptive-icon.png", backgroundColor: BRAND_COLOR },
+    blockedPermissions: [
+      "android.permission.RECORD_AUDIO",
+      "android.permission.SYSTEM_ALERT_WINDOW",
+      "android.permission.READ_EXTERNAL_STORAGE",
+      "android.permission.WRITE_EXTERNAL_STORAGE",
+      "android.permission.READ_MEDIA_IMAGES",
+    ],
+  },
+  plugins: [
+    [
+      "expo-splash-screen",
+      { image: "./assets/splash-icon.png", imageWidth: 96, backgroundColor: BRAND_COLOR },
+    ],
+    [
+      "expo-camera",
+      {
+        cameraPermission: permissionTexts.NSCameraUsageDescription,
+        microphonePermission: false,
+        recordAudioAndroid: false,
+      },
+    ],
+    [
+      "expo-image-picker",
+      {
+        photosPermission: permissionTexts.NSPhotoLibraryUsageDescription,
+        microphonePermission: false,
+      },
+    ],
+    [
+      "expo-location",
+      {
+        locationWhenInUsePermission: permissionTexts.NSLocationWhenInUseUsageDescription,
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    ["expo-local-authentication", { faceIDPermission: permissionTexts.NSFaceIDUsageDescription }],
+    ["expo-notifications", { color: BRAND_COLOR }],
+    ["react-native-maps", { androidGoogleMapsApiKey: process.env.ANDROID_MAPS_API_KEY }],
+  ],
+  extra: {
+    apiUrl: process.env.API_URL,
+    bugsnag: { apiKey: process.env.BUGSNAG_API_KEY },
+    // Used until GET /configuration has answered once.
+    defaultConfiguration: {
+      bankCode: "09990",
+      fastLimit: "100000.00",
+      atmNoteSize: 10,
+      sessionIdleSeconds: 300,
+    },
+  },
+};

@@ -1,0 +1,107 @@
+import { useIsFocused } from "@react-navigation/native";
+import { LinearGradient } from "expo-linear-gradient";
+import { StatusBar } from "expo-status-bar";
+import { useTranslation } from "react-i18next";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import type { ScreenProps } from "@/app/navigation/definitions";
+import { BrandMark, BrandPattern } from "@/components/Brand";
+import { Button } from "@/components/Button";
+import { Icon } from "@/components/Icon";
+import { Stack } from "@/components/Stack";
+import { Text } from "@/components/Text";
+import { Touchable } from "@/components/Touchable";
+import { usePreferences } from "@/lib/preferences";
+import { createStyles, useTheme } from "@/styles/theme";
+import { space } from "@/styles/tokens";
+
+const PUBLIC_LINKS = [
+  { route: "Map", icon: "location-outline", label: "auth.welcome.map" },
+  { route: "Rates", icon: "trending-up-outline", label: "auth.welcome.rates" },
+  { route: "Calculators", icon: "calculator-outline", label: "auth.welcome.calculators" },
+] as const;
+
+function toggleLanguage() {
+  usePreferences.setState(({ language }) => ({ language: language === "tr" ? "en" : "tr" }));
+}
+
+export function WelcomeScreen({ navigation }: ScreenProps<"Welcome">) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+
+  return (
+    <View style={styles.screen}>
+      {isFocused && <StatusBar style="light" />}
+      <BrandPattern />
+      <LinearGradient
+        colors={[`${colors.brand}00`, colors.brand]}
+        locations={[0, 0.6]}
+        style={StyleSheet.absoluteFill}
+      />
+      <ScrollView
+        contentContainerStyle={[
+          styles.content,
+          { paddingTop: insets.top, paddingBottom: insets.bottom + space.sm },
+        ]}
+      >
+        <Button
+          variant="onBrandText"
+          icon="globe-outline"
+          label={t("auth.welcome.otherLanguage")}
+          onPress={toggleLanguage}
+          style={styles.language}
+        />
+        <Stack gap="sm" style={styles.introduction}>
+          <BrandMark size={56} />
+          <Text variant="amount" color="onBrand" role="heading">
+            {t("common.appName")}
+          </Text>
+          <Text color="onBrandMuted">{t("auth.welcome.tagline")}</Text>
+        </Stack>
+        <Button
+          variant="accent"
+          label={t("auth.welcome.individual")}
+          onPress={() => navigation.navigate("SignIn", { kind: "individual" })}
+        />
+        <Button
+          variant="onBrand"
+          label={t("auth.welcome.corporate")}
+          onPress={() => navigation.navigate("SignIn", { kind: "corporate" })}
+        />
+        <Button
+          variant="onBrandText"
+          label={t("auth.welcome.becomeCustomer")}
+          onPress={() => navigation.navigate("Onboarding")}
+        />
+        <View style={styles.links}>
+          {PUBLIC_LINKS.map(({ route, icon, label }) => (
+            <Touchable key={route} onPress={() => navigation.navigate(route)} style={styles.link}>
+              <Icon name={icon} size={22} color="onBrand" />
+              <Text variant="caption" color="onBrand" align="center">
+                {t(label)}
+              </Text>
+            </Touchable>
+          ))}
+        </View>
+      </ScrollView>
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.brand },
+  content: { flexGrow: 1, gap: space.md, paddingHorizontal: space.screen },
+  language: { alignSelf: "flex-end", paddingHorizontal: 0 },
+  introduction: { flexGrow: 1, justifyContent: "flex-end", paddingBottom: space.lg },
+  links: {
+    flexDirection: "row",
+    paddingTop: space.lg,
+    borderTopWidth: 1,
+    borderColor: colors.brandBorder,
+  },
+  link: { flex: 1, alignItems: "center", gap: space.xs },
+}));

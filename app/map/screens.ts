@@ -1,0 +1,7 @@
+import type { ScreenDefinition } from "@/app/navigation/definitions";
+
+export type MapRoutes = {
+  Map: undefined;
+};
+
+export const mapScreens: ScreenDefinition[] = [];

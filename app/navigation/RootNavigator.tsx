@@ -1,0 +1,78 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { useMemo } from "react";
+import { useTranslation } from "react-i18next";
+
+import { navigationRef } from "@/lib/navigation";
+import { useSessionStore } from "@/lib/session/store";
+import { type Theme, useTheme } from "@/styles/theme";
+import { fonts, typography } from "@/styles/tokens";
+
+import type { StackScreenDefinition } from "./definitions";
+import { screenDefinitions } from "./registry";
+import type { RootRoutes } from "./routes";
+import { Tabs } from "./Tabs";
+
+const Stack = createNativeStackNavigator<RootRoutes>();
+
+function listScreens(access: StackScreenDefinition["access"]): StackScreenDefinition[] {
+  return screenDefinitions.filter(
+    (screen): screen is StackScreenDefinition => screen.access === access,
+  );
+}
+
+function buildNavigationTheme({ scheme, colors }: Theme) {
+  const { primary, background, text, border, negative } = colors;
+  return {
+    ...(scheme === "dark" ? DarkTheme : DefaultTheme),
+    colors: { primary, background, card: background, text, border, notification: negative },
+  };
+}
+
+export function RootNavigator() {
+  const { t } = useTranslation();
+  const theme = useTheme();
+  const navigationTheme = useMemo(() => buildNavigationTheme(theme), [theme]);
+  const access = useSessionStore(({ session }) => {
+    if (!session) return "signedOut";
+    return session.user.mustChangePassword ? "passwordChange" : "signedIn";
+  });
+
+  return (
+    <NavigationContainer ref={navigationRef} theme={navigationTheme}>
+      <Stack.Navigator
+        screenOptions={{
+          headerShadowVisible: false,
+          headerTitleAlign: "center",
+          headerBackButtonDisplayMode: "minimal",
+          headerTintColor: theme.colors.primary,
+          headerTitleStyle: {
+            fontFamily: fonts.semiBold,
+            fontSize: typography.section.fontSize,
+            color: theme.colors.text,
+          },
+          headerLargeTitleStyle: { fontFamily: fonts.bold, color: theme.colors.text },
+        }}
+      >
+        {access === "signedIn" && (
+          <Stack.Screen name="Tabs" component={Tabs} options={{ headerShown: false }} />
+        )}
+        {/* The key also drops an open public screen when the session starts or ends. */}
+        <Stack.Group navigationKey={access}>
+          {[...listScreens(access), ...listScreens("public")].map((screen) => (
+            <Stack.Screen
+              key={screen.name}
+              name={screen.name}
+              getComponent={screen.getComponent}
+              options={{
+                title: screen.title ? t(screen.title) : t("common.appName"),
+                headerShown: screen.title !== undefined,
+                headerLargeTitleEnabled: screen.hasLargeTitle,
+              }}
+            />
+          ))}
+        </Stack.Group>
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

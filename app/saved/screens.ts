@@ -1,0 +1,7 @@
+import type { ScreenDefinition } from "@/app/navigation/definitions";
+
+export type SavedRoutes = {
+  SavedTransactions: undefined;
+};
+
+export const savedScreens: ScreenDefinition[] = [];

@@ -1,0 +1,58 @@
+import { View } from "react-native";
+
+import { useCompactLayout } from "@/lib/useCompactLayout";
+import { createStyles } from "@/styles/theme";
+import { radius, space } from "@/styles/tokens";
+
+import { Icon, type IconName } from "./Icon";
+import { Text } from "./Text";
+import { Touchable } from "./Touchable";
+
+export interface TileAction {
+  icon: IconName;
+  label: string;
+  onPress: () => void;
+  disabled?: boolean;
+}
+
+/** Up to four shortcuts in a row. `false` stands for one that the user may not see. */
+export function ActionTiles({ actions }: { actions: (TileAction | false)[] }) {
+  const styles = useStyles();
+  const isCompact = useCompactLayout();
+  const visibleActions = actions.filter((action) => action !== false);
+  if (visibleActions.length === 0) return null;
+  return (
+    <View style={styles.row}>
+      {visibleActions.map(({ icon, label, ...props }) => (
+        <Touchable
+          key={label}
+          aria-label={label}
+          style={[styles.tile, isCompact && styles.wideTile]}
+          {...props}
+        >
+          <Icon name={icon} size={22} color="primary" />
+          <Text variant="captionStrong" align="center">
+            {label}
+          </Text>
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  row: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
+  tile: {
+    flexGrow: 1,
+    flexBasis: 0,
+    alignItems: "center",
+    gap: 6,
+    paddingVertical: space.md,
+    paddingHorizontal: 2,
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  wideTile: { flexBasis: "40%" },
+}));

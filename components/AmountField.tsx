@@ -1,0 +1,37 @@
+import { useFormat } from "@/lib/i18n/useFormat";
+import { formatAmountInput, parseAmount } from "@/utils/amountInput";
+import { type Currency, getCurrencyAffixes } from "@/utils/money";
+
+import { Text } from "./Text";
+import { TextField, type TextFieldProps } from "./TextField";
+
+export interface AmountFieldProps extends TextFieldProps {
+  currency: Currency;
+  /** The text as shown; read it with `parseAmount`. */
+  value: string;
+  onChangeText: (text: string) => void;
+}
+
+export function AmountField({ currency, value, onChangeText, onBlur, ...props }: AmountFieldProps) {
+  const { language, formatNumber } = useFormat();
+  const { prefix, suffix } = getCurrencyAffixes(currency, language);
+  return (
+    <TextField
+      inputMode="decimal"
+      returnKeyType="done"
+      textSize="large"
+      placeholder={formatNumber("0")}
+      leading={prefix ? <Text variant="figure">{prefix}</Text> : undefined}
+      trailing={suffix ? <Text color="textMuted">{suffix}</Text> : undefined}
+      value={value}
+      onChangeText={(text) => onChangeText(formatAmountInput(value, text, language))}
+      onBlur={(event) => {
+        // Shows how the text was read, before anything is sent.
+        const amount = parseAmount(value, language);
+        if (amount !== null && formatNumber(amount) !== value) onChangeText(formatNumber(amount));
+        onBlur?.(event);
+      }}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,60 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { getErrorMessage } from "@/lib/i18n/errorMessage";
+import { getTint, type Tone, useTheme } from "@/styles/theme";
+import { radius, space } from "@/styles/tokens";
+
+import { Icon, type IconName } from "./Icon";
+import { Text } from "./Text";
+import { Touchable } from "./Touchable";
+
+interface BannerProps {
+  message: string;
+  tone?: Tone;
+  icon?: IconName;
+  action?: { label: string; onPress: () => void };
+}
+
+export function Banner({ message, tone = "info", icon, action }: BannerProps) {
+  const { colors } = useTheme();
+  const defaultIcon = tone === "negative" ? "alert-circle-outline" : "information-circle-outline";
+  return (
+    <View style={[styles.banner, { backgroundColor: getTint(colors[tone]) }]}>
+      <Icon name={icon ?? defaultIcon} color={tone} />
+      <View style={styles.body}>
+        <Text role={tone === "negative" ? "alert" : undefined} variant="caption" color={tone}>
+          {message}
+        </Text>
+        {action && (
+          <Touchable onPress={action.onPress} style={styles.action}>
+            <Text variant="captionStrong" color={tone} style={styles.actionLabel}>
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
+      </View>
+    </View>
+  );
+}
+
+/** Shows nothing without an `error`. */
+export function ErrorBanner({ error, onRetry }: { error: unknown; onRetry?: () => void }) {
+  const { t } = useTranslation();
+  if (!error) return null;
+  const action = onRetry && { label: t("common.retry"), onPress: () => onRetry() };
+  return <Banner tone="negative" message={getErrorMessage(error)} action={action} />;
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 10,
+    padding: space.md,
+    borderRadius: radius.card,
+  },
+  body: { flex: 1 },
+  action: { justifyContent: "center", marginTop: -space.sm, marginBottom: -space.md },
+  actionLabel: { textDecorationLine: "underline" },
+});

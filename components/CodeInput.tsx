@@ -1,0 +1,84 @@
+import { TextInput, type TextInputProps, View } from "react-native";
+
+import { createStyles } from "@/styles/theme";
+import { radius, space } from "@/styles/tokens";
+import { keepDigits } from "@/utils/text";
+
+import { Text } from "./Text";
+
+interface CodeInputProps extends Pick<
+  TextInputProps,
+  "autoComplete" | "textContentType" | "secureTextEntry"
+> {
+  label: string;
+  length: number;
+  value: string;
+  onChangeText: (digits: string) => void;
+  hasError?: boolean;
+}
+
+/** One box a digit, over a single real input so that autofill and paste arrive whole. */
+export function CodeInput({
+  label,
+  length,
+  value,
+  onChangeText,
+  hasError,
+  ...props
+}: CodeInputProps) {
+  const styles = useStyles();
+  return (
+    <View style={styles.row}>
+      {Array.from({ length }, (_, index) => (
+        <View
+          key={index}
+          aria-hidden
+          style={[
+            styles.box,
+            index === value.length && styles.activeBox,
+            hasError && styles.invalidBox,
+          ]}
+        >
+          <Text variant="heading" maxFontSizeMultiplier={1.4}>
+            {props.secureTextEntry && value[index] ? "●" : value[index]}
+          </Text>
+        </View>
+      ))}
+      <TextInput
+        aria-label={label}
+        autoFocus
+        caretHidden
+        inputMode="numeric"
+        value={value}
+        onChangeText={(text) => onChangeText(keepDigits(text).slice(0, length))}
+        style={styles.input}
+        {...props}
+      />
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  row: { flexDirection: "row", justifyContent: "center", gap: space.sm },
+  box: {
+    flex: 1,
+    maxWidth: 64,
+    height: 60,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  activeBox: { borderWidth: 2, borderColor: colors.primary },
+  invalidBox: { borderColor: colors.negative },
+  // iOS sends no touches to a view whose opacity is 0.01 or less.
+  input: {
+    position: "absolute",
+    width: "100%",
+    height: "100%",
+    opacity: 0.02,
+    color: "transparent",
+  },
+}));

@@ -1,0 +1,129 @@
+import {
+  type Control,
+  type FieldPathByValue,
+  type FieldValues,
+  useController,
+} from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import { useFormat } from "@/lib/i18n/useFormat";
+import { parseAmount } from "@/utils/amountInput";
+import { formatIban, validateIban } from "@/utils/iban";
+import { Decimal } from "@/utils/money";
+
+import { AmountField, type AmountFieldProps } from "./AmountField";
+import { TextField, type TextFieldProps } from "./TextField";
+
+interface ControlledProps<Values extends FieldValues> {
+  control: Control<Values>;
+  name: FieldPathByValue<Values, string>;
+  /** Returns the error text for a non-empty value. */
+  validate?: (text: string) => string | undefined;
+}
+
+function useTextController<Values extends FieldValues>(
+  { control, name, validate }: ControlledProps<Values>,
+  requiredMessage: string | undefined,
+) {
+  const { field, fieldState } = useController({
+    control,
+    name,
+    rules: {
+      validate: (text: string) => (text.trim() ? validate?.(text) : requiredMessage) ?? true,
+    },
+  });
+  const { ref, value, onChange, onBlur } = field;
+  return {
+    ref,
+    value: value as string,
+    onChangeText: onChange as (text: string) => void,
+    onBlur,
+    error: fieldState.error?.message,
+  };
+}
+
+interface FormTextFieldProps<Values extends FieldValues>
+  extends TextFieldProps, ControlledProps<Values> {
+  /** Rewrites the text as it is typed, as `keepDigits` does. */
+  format?: (text: string) => string;
+  requiredMessage?: string;
+}
+
+/** Required unless `isOptional`. Text beyond `maxLength` is an error, so a paste is never cut. */
+export function FormTextField<Values extends FieldValues>({
+  control,
+  name,
+  validate,
+  format,
+  requiredMessage,
+  maxLength,
+  error,
+  ...props
+}: FormTextFieldProps<Values>) {
+  const { t } = useTranslation();
+  const validateText = (text: string) =>
+    maxLength && text.length > maxLength
+      ? t("common.validation.tooLong", { maxLength })
+      : validate?.(text);
+  const { onChangeText, ...field } = useTextController(
+    { control, name, validate: validateText },
+    props.isOptional ? undefined : (requiredMessage ?? t("common.validation.required")),
+  );
+  return (
+    <TextField
+      {...props}
+      {...field}
+      error={field.error ?? error}
+      onChangeText={(text) => onChangeText(format ? format(text) : text)}
+    />
+  );
+}
+
+/** Holds the formatted text; the API accepts it as it is. */
+export function FormIbanField<Values extends FieldValues>(props: FormTextFieldProps<Values>) {
+  const { t } = useTranslation();
+  return (
+    <FormTextField
+      placeholder="TR"
+      textSize="small"
+      autoCapitalize="characters"
+      autoCorrect={false}
+      format={formatIban}
+      requiredMessage={t("common.validation.ibanRequired")}
+      validate={(text) => (validateIban(text) ? undefined : t("common.validation.ibanInvalid"))}
+      {...props}
+    />
+  );
+}
+
+type FormAmountFieldProps<Values extends FieldValues> = Omit<
+  AmountFieldProps,
+  "value" | "onChangeText"
+> &
+  ControlledProps<Values> & { allowsZero?: boolean };
+
+/** Holds the text as shown; read it with `parseAmount`. `validate` receives the parsed amount. */
+export function FormAmountField<Values extends FieldValues>({
+  control,
+  name,
+  validate,
+  allowsZero,
+  error,
+  ...props
+}: FormAmountFieldProps<Values>) {
+  const { t } = useTranslation();
+  const { language } = useFormat();
+
+  function validateAmount(text: string) {
+    const amount = parseAmount(text, language);
+    if (amount === null) return t("common.validation.amountInvalid");
+    if (!allowsZero && new Decimal(amount).isZero()) return t("common.validation.amountZero");
+    return validate?.(amount);
+  }
+
+  const field = useTextController(
+    { control, name, validate: validateAmount },
+    props.isOptional ? undefined : t("common.validation.amountRequired"),
+  );
+  return <AmountField {...props} {...field} error={field.error ?? error} />;
+}

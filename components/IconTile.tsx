@@ -1,0 +1,45 @@
+import { StyleSheet, View } from "react-native";
+
+import { getTint, type Tone, useTheme } from "@/styles/theme";
+import { radius, size } from "@/styles/tokens";
+import type { Currency } from "@/utils/money";
+
+import { Icon, type IconName } from "./Icon";
+import { Text } from "./Text";
+
+const CURRENCY_MARKS: Record<Currency, string> = {
+  TRY: "₺",
+  USD: "$",
+  EUR: "€",
+  XAU: "Au",
+  XAG: "Ag",
+};
+
+type IconTileProps = ({ icon: IconName } | { currency: Currency }) & { tone?: Tone };
+
+/** The square at the start of a row. */
+export function IconTile({ tone, ...props }: IconTileProps) {
+  const { colors } = useTheme();
+  const backgroundColor = tone ? getTint(colors[tone]) : colors.fill;
+  return (
+    <View aria-hidden style={[styles.tile, { backgroundColor }]}>
+      {"icon" in props ? (
+        <Icon name={props.icon} color={tone} />
+      ) : (
+        <Text variant="rowTitle" color={tone} allowFontScaling={false}>
+          {CURRENCY_MARKS[props.currency]}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    width: size.iconTile,
+    height: size.iconTile,
+    borderRadius: radius.card,
+    alignItems: "center",
+    justifyContent: "center",
+  },
+});

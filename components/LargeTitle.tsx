@@ -1,0 +1,19 @@
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+
+import { Row } from "./Stack";
+import { Text } from "./Text";
+
+/** The title of a tab, or of a step inside a screen. */
+export function LargeTitle({ title, accessory }: { title: string; accessory?: ReactNode }) {
+  return (
+    <Row>
+      <Text variant="title" role="heading" maxFontSizeMultiplier={1.4} style={styles.title}>
+        {title}
+      </Text>
+      {accessory}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ title: { flex: 1 } });

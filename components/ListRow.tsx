@@ -1,0 +1,108 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { useCompactLayout } from "@/lib/useCompactLayout";
+import type { ColorName } from "@/styles/theme";
+import { size, space } from "@/styles/tokens";
+
+import { Icon, type IconName } from "./Icon";
+import { IconTile } from "./IconTile";
+import { Text } from "./Text";
+import { Touchable, type TouchableProps } from "./Touchable";
+
+export interface ListRowProps extends Pick<
+  TouchableProps,
+  "disabled" | "role" | "aria-checked" | "aria-label"
+> {
+  title: string;
+  subtitle?: string;
+  icon?: IconName;
+  /** Replaces the icon tile. */
+  leading?: ReactNode;
+  value?: string;
+  valueColor?: ColorName;
+  /** Text or a badge under the value. */
+  valueCaption?: ReactNode;
+  /** Replaces the chevron that a pressable row without a value has. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  leading,
+  value,
+  valueColor,
+  valueCaption,
+  trailing,
+  onPress,
+  ...props
+}: ListRowProps) {
+  const isCompact = useCompactLayout();
+  const hasChevron = onPress && value === undefined && trailing === undefined;
+  const content = (
+    <>
+      {leading ?? (icon && <IconTile icon={icon} />)}
+      <View style={[styles.body, isCompact && styles.compactBody]}>
+        <View style={!isCompact && styles.titles}>
+          <Text variant="rowTitle" numberOfLines={2}>
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text variant="caption" color="textMuted">
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        {(value !== undefined || valueCaption !== undefined) && (
+          <View style={!isCompact && styles.values}>
+            {value !== undefined && (
+              <Text variant="rowTitle" color={valueColor} tabular>
+                {value}
+              </Text>
+            )}
+            {typeof valueCaption === "string" ? (
+              <Text variant="caption" color="textMuted" tabular>
+                {valueCaption}
+              </Text>
+            ) : (
+              valueCaption
+            )}
+          </View>
+        )}
+      </View>
+      {hasChevron ? <Icon name="chevron-forward" size={16} color="textMuted" /> : trailing}
+    </>
+  );
+  return onPress ? (
+    <Touchable onPress={onPress} style={styles.row} {...props}>
+      {content}
+    </Touchable>
+  ) : (
+    <View style={styles.row}>{content}</View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: size.row,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: 10,
+  },
+  // A long value wraps under the titles and is never cut.
+  body: {
+    flex: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: space.sm,
+  },
+  compactBody: { flexDirection: "column", flexWrap: "nowrap", alignItems: "flex-start" },
+  titles: { flexGrow: 1, flexBasis: 88 },
+  values: { alignItems: "flex-end", marginLeft: "auto" },
+});

@@ -1,0 +1,130 @@
+import { FlashList } from "@shopify/flash-list";
+import { type ReactNode, useMemo } from "react";
+import { View } from "react-native";
+
+import type { PagedQuery } from "@/lib/api/useApiPages";
+import type { Query } from "@/lib/api/useApiQuery";
+import { createStyles } from "@/styles/theme";
+import { radius, space } from "@/styles/tokens";
+
+import { FreshnessBanner } from "./FreshnessBanner";
+import { Overline } from "./Overline";
+import { QueryView } from "./QueryView";
+import { SkeletonList } from "./Skeleton";
+import { Stack } from "./Stack";
+import { useRefreshControl } from "./useRefreshControl";
+import { useScreenInsets } from "./useScreenInsets";
+
+interface ListScreenProps<Item> {
+  query: Query<Item[]> & Partial<PagedQuery<Item>>;
+  /** The header's reads, which refresh with the list. */
+  otherQueries?: Query<unknown>[];
+  getKey: (item: Item) => string;
+  /** Returns a `ListRow`; the list draws the card around it. */
+  renderItem: (item: Item) => ReactNode;
+  /** Consecutive items with the same title share a card under it, such as a day's lines. */
+  getGroupTitle?: (item: Item) => string;
+  header?: ReactNode;
+  empty: ReactNode;
+  footer?: ReactNode;
+}
+
+interface Cell<Item> {
+  item: Item;
+  title: string | undefined;
+  isFirst: boolean;
+  isLast: boolean;
+}
+
+/** A screen that is one long list. Only the visible rows are mounted. */
+export function ListScreen<Item>({
+  query,
+  otherQueries = [],
+  getKey,
+  renderItem,
+  getGroupTitle,
+  header,
+  empty,
+  footer,
+}: ListScreenProps<Item>) {
+  const styles = useStyles();
+  const insets = useScreenInsets();
+  const queries = [query, ...otherQueries];
+  const refreshControl = useRefreshControl(queries);
+  const cells = useMemo(
+    () => buildCells(query.data ?? [], getGroupTitle),
+    [query.data, getGroupTitle],
+  );
+
+  return (
+    <View style={[styles.screen, { paddingTop: insets.top }]}>
+      <FlashList
+        data={cells}
+        keyExtractor={(cell) => getKey(cell.item)}
+        renderItem={({ item: { item, title, isFirst, isLast } }) => (
+          <View style={isLast && styles.groupEnd}>
+            {isFirst && title !== undefined && (
+              <Overline role="heading" style={styles.groupTitle}>
+                {title}
+              </Overline>
+            )}
+            <View style={[styles.cell, isFirst && styles.firstCell, isLast && styles.lastCell]}>
+              {renderItem(item)}
+            </View>
+          </View>
+        )}
+        onEndReached={query.loadMore}
+        maintainVisibleContentPosition={{ disabled: true }}
+        refreshControl={refreshControl}
+        contentInsetAdjustmentBehavior="automatic"
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{
+          paddingHorizontal: space.screen,
+          paddingBottom: footer ? 0 : insets.bottom,
+        }}
+        ListHeaderComponent={
+          <Stack gap="lg" style={styles.header}>
+            <FreshnessBanner queries={queries} />
+            {header}
+          </Stack>
+        }
+        ListEmptyComponent={<QueryView query={query}>{() => empty}</QueryView>}
+        ListFooterComponent={query.hasMore && !query.error ? <SkeletonList rowCount={1} /> : null}
+      />
+      {footer ? (
+        <View style={[styles.footer, { paddingBottom: insets.bottom + space.md }]}>{footer}</View>
+      ) : null}
+    </View>
+  );
+}
+
+function buildCells<Item>(items: Item[], getGroupTitle?: (item: Item) => string): Cell<Item>[] {
+  const titles = items.map((item) => getGroupTitle?.(item));
+  return items.map((item, index) => ({
+    item,
+    title: titles[index],
+    isFirst: index === 0 || titles[index] !== titles[index - 1],
+    isLast: index === items.length - 1 || titles[index] !== titles[index + 1],
+  }));
+}
+
+const useStyles = createStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  header: { paddingVertical: space.md },
+  groupTitle: { paddingTop: space.xs, paddingBottom: space.sm },
+  groupEnd: { paddingBottom: space.lg },
+  cell: {
+    backgroundColor: colors.surface,
+    borderColor: colors.border,
+    borderWidth: 1,
+    borderTopWidth: 0,
+  },
+  firstCell: {
+    borderTopWidth: 1,
+    borderTopLeftRadius: radius.card,
+    borderTopRightRadius: radius.card,
+  },
+  lastCell: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
+  footer: { gap: space.sm, paddingHorizontal: space.screen, paddingTop: space.md },
+}));

@@ -1,0 +1,120 @@
+import { type PropsWithChildren, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { ActivityIndicator } from "react-native";
+
+import type { OtpProof } from "@/lib/api/types";
+import { type Challenge, forgetChallenge, useChallenge } from "@/lib/auth/useChallenge";
+import { useCountdown } from "@/lib/useCountdown";
+import { formatCountdown } from "@/utils/dates";
+
+import { ErrorBanner } from "./Banner";
+import { Button } from "./Button";
+import { CodeInput } from "./CodeInput";
+import { Icon } from "./Icon";
+import { LargeTitle } from "./LargeTitle";
+import { Screen } from "./Screen";
+import { Row, Stack } from "./Stack";
+import { Text } from "./Text";
+
+const CODE_LENGTH = 6;
+
+interface OtpStepProps extends PropsWithChildren {
+  /** Identifies what the code authorises, such as a draft's id. */
+  subjectKey: string;
+  requestChallenge: () => Promise<Challenge>;
+  /** Called once, when the sixth digit arrives. It must not reject. */
+  onSubmit: (proof: OtpProof) => Promise<void>;
+  error: unknown;
+}
+
+/** The whole one-time code screen. Its children summarise what is being confirmed. */
+export function OtpStep({ subjectKey, requestChallenge, onSubmit, error, children }: OtpStepProps) {
+  const { t } = useTranslation();
+  const { challenge, sending } = useChallenge(subjectKey, requestChallenge);
+  const [code, setCode] = useState("");
+  const [triedChallengeId, setTriedChallengeId] = useState<string>();
+  const isSubmitting = code.length === CODE_LENGTH;
+  const isErrorCurrent =
+    triedChallengeId === undefined || triedChallengeId === challenge?.challengeId;
+
+  async function changeCode(otpCode: string) {
+    if (isSubmitting || !challenge) return;
+    setCode(otpCode);
+    if (otpCode.length < CODE_LENGTH) return;
+    forgetChallenge(subjectKey);
+    setTriedChallengeId(challenge.challengeId);
+    await onSubmit({ challengeId: challenge.challengeId, otpCode });
+    setCode("");
+  }
+
+  return (
+    <Screen>
+      <Stack gap="xs">
+        <LargeTitle title={t("auth.otp.heading")} />
+        {(challenge || !sending.error) && (
+          <Text color="textMuted">
+            {challenge
+              ? t("auth.otp.sent", { phone: challenge.maskedPhone })
+              : t("auth.otp.sending")}
+          </Text>
+        )}
+      </Stack>
+      {challenge && (
+        <Stack gap="xs">
+          <CodeInput
+            label={t("auth.otp.title")}
+            length={CODE_LENGTH}
+            autoComplete="sms-otp"
+            textContentType="oneTimeCode"
+            value={code}
+            onChangeText={changeCode}
+            hasError={Boolean(error) && isErrorCurrent && code === ""}
+          />
+          <CodeTimer
+            challenge={challenge}
+            isBusy={isSubmitting || sending.isRunning}
+            onResend={sending.run}
+          />
+        </Stack>
+      )}
+      <ErrorBanner error={sending.error} onRetry={challenge ? undefined : sending.run} />
+      {isErrorCurrent && <ErrorBanner error={error} />}
+      {children}
+    </Screen>
+  );
+}
+
+function CodeTimer({
+  challenge,
+  isBusy,
+  onResend,
+}: {
+  challenge: Challenge;
+  isBusy: boolean;
+  onResend: () => void;
+}) {
+  const { t } = useTranslation();
+  const secondsLeft = useCountdown(challenge.expiresAt);
+  const cooldownSeconds = useCountdown(challenge.resendAt);
+  const time = formatCountdown(secondsLeft);
+  return (
+    <Row spread>
+      <Row accessible role="timer" aria-label={t("auth.otp.timeLeft", { time })}>
+        {isBusy ? (
+          <ActivityIndicator aria-hidden />
+        ) : (
+          <Icon name="time-outline" size={18} color="textMuted" />
+        )}
+        <Text variant="rowTitle" tabular color={secondsLeft === 0 ? "negative" : "text"}>
+          {time}
+        </Text>
+      </Row>
+      <Button
+        variant="text"
+        label={t("auth.otp.resend")}
+        disabled={cooldownSeconds > 0 || isBusy}
+        onPress={onResend}
+      />
+    </Row>
+  );
+}

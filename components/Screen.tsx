@@ -1,0 +1,69 @@
+import { type PropsWithChildren, type ReactNode, useState } from "react";
+import { View } from "react-native";
+import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
+
+import type { Query } from "@/lib/api/useApiQuery";
+import { createStyles } from "@/styles/theme";
+import { space } from "@/styles/tokens";
+
+import { FreshnessBanner } from "./FreshnessBanner";
+import { useRefreshControl } from "./useRefreshControl";
+import { useScreenInsets } from "./useScreenInsets";
+
+interface ScreenProps extends PropsWithChildren {
+  /** The screen's reads: they get pull to refresh, and the offline banner shows their age. */
+  queries?: Query<unknown>[];
+  /** Stands above the offline banner, such as a tab's `LargeTitle`. */
+  header?: ReactNode;
+  /** The main action. It stays above the keyboard. */
+  footer?: ReactNode;
+}
+
+/** A scrolling screen whose children are spaced like cards. A long list uses `ListScreen`. */
+export function Screen({ queries = [], header, footer, children }: ScreenProps) {
+  const styles = useStyles();
+  const insets = useScreenInsets();
+  const refreshControl = useRefreshControl(queries);
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  return (
+    <View style={[styles.screen, { paddingTop: insets.top }]}>
+      <KeyboardAwareScrollView
+        bottomOffset={footerHeight + space.xl}
+        contentInsetAdjustmentBehavior="automatic"
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        refreshControl={refreshControl}
+        contentContainerStyle={[
+          styles.content,
+          { paddingBottom: space.screen + (footer ? 0 : insets.bottom) },
+        ]}
+      >
+        {header}
+        <FreshnessBanner queries={queries} />
+        {children}
+      </KeyboardAwareScrollView>
+      {footer ? (
+        <KeyboardStickyView offset={{ opened: insets.bottom }}>
+          <View
+            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+            style={[styles.footer, { paddingBottom: insets.bottom + space.md }]}
+          >
+            {footer}
+          </View>
+        </KeyboardStickyView>
+      ) : null}
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  content: { flexGrow: 1, gap: space.lg, paddingHorizontal: space.screen, paddingTop: space.md },
+  footer: {
+    gap: space.sm,
+    paddingHorizontal: space.screen,
+    paddingTop: space.md,
+    backgroundColor: colors.background,
+  },
+}));

@@ -1,0 +1,37 @@
+import { TextInput, View } from "react-native";
+
+import { useTheme } from "@/styles/theme";
+import { space } from "@/styles/tokens";
+
+import { Icon } from "./Icon";
+import { useFieldStyles } from "./TextField";
+
+const MAX_SEARCH_LENGTH = 100;
+
+interface SearchFieldProps {
+  label: string;
+  value: string;
+  onChangeText: (text: string) => void;
+}
+
+export function SearchField({ label, ...props }: SearchFieldProps) {
+  const styles = useFieldStyles();
+  const { colors, scheme } = useTheme();
+  return (
+    <View style={[styles.box, { gap: space.sm, backgroundColor: colors.surface }]}>
+      <Icon name="search-outline" color="textMuted" />
+      <TextInput
+        aria-label={label}
+        placeholder={label}
+        placeholderTextColor={colors.textMuted}
+        keyboardAppearance={scheme}
+        maxLength={MAX_SEARCH_LENGTH}
+        autoCorrect={false}
+        returnKeyType="search"
+        clearButtonMode="while-editing"
+        style={styles.input}
+        {...props}
+      />
+    </View>
+  );
+}

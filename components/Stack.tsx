@@ -1,0 +1,25 @@
+import { StyleSheet, View, type ViewProps } from "react-native";
+
+import { space } from "@/styles/tokens";
+
+interface StackProps extends ViewProps {
+  gap?: keyof typeof space;
+  /** Takes the free space of its parent. */
+  fill?: boolean;
+}
+
+/** Children in a column. */
+export function Stack({ gap, fill, style, ...props }: StackProps) {
+  return <View style={[gap && { gap: space[gap] }, fill && styles.fill, style]} {...props} />;
+}
+
+/** Children in a row, centred vertically. `spread` pushes them to the two ends. */
+export function Row({ spread, style, gap = "sm", ...props }: StackProps & { spread?: boolean }) {
+  return <Stack gap={gap} style={[styles.row, spread && styles.spread, style]} {...props} />;
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  row: { flexDirection: "row", alignItems: "center" },
+  spread: { justifyContent: "space-between", flexWrap: "wrap" },
+});

@@ -1,0 +1,39 @@
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from "react-native";
+
+import { type ColorName, useTheme } from "@/styles/theme";
+import { type TextVariant, typography } from "@/styles/tokens";
+
+const MAX_FONT_SCALE = 2;
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  align?: "center" | "right";
+  /** Gives digits equal widths, for amounts and countdowns. */
+  tabular?: boolean;
+}
+
+export function Text({
+  variant = "body",
+  color = "text",
+  align,
+  tabular,
+  style,
+  ...props
+}: TextProps) {
+  const { colors } = useTheme();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[
+        styles[variant],
+        tabular && styles.tabular,
+        { color: colors[color], textAlign: align },
+        style,
+      ]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ ...typography, tabular: { fontVariant: ["tabular-nums"] } });

@@ -1,0 +1,36 @@
+import {
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  StyleSheet,
+  type ViewStyle,
+} from "react-native";
+
+import { opacity, size } from "@/styles/tokens";
+
+export interface TouchableProps extends Omit<PressableProps, "style"> {
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The base of every control: a button role, a 44-point target and a pressed look. */
+export function Touchable({ style, disabled, ...props }: TouchableProps) {
+  return (
+    <Pressable
+      role="button"
+      disabled={disabled}
+      style={({ pressed }) => [
+        styles.target,
+        style,
+        pressed && styles.pressed,
+        disabled && styles.disabled,
+      ]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: size.touchTarget, minWidth: size.touchTarget },
+  pressed: { opacity: opacity.pressed },
+  disabled: { opacity: opacity.disabled },
+});

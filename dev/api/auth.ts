@@ -1,0 +1,29 @@
+import { Hono } from "hono";
+
+import type { OtpProof, Schemas, User } from "@/lib/api/types";
+
+import { respondWith, respondWithNothing, respondWithProblem } from "./responses";
+import { type BankState, buildChallenge, OTP_CODE, PASSWORD } from "./state";
+
+export function createAuthRoutes(state: BankState) {
+  return new Hono()
+    .post("/auth/login", async ({ req }) => {
+      const { password } = await req.json<Schemas["LoginRequest"]>();
+      if (password !== PASSWORD)
+        return respondWithProblem(401, "invalid_credentials", { attemptsLeft: 2 });
+      return respondWith<Schemas["ChallengeResponse"]>(buildChallenge());
+    })
+    .post("/auth/otp", async ({ req }) => {
+      const { otpCode } = await req.json<OtpProof>();
+      if (otpCode !== OTP_CODE) return respondWithProblem(422, "otp_invalid", { attemptsLeft: 2 });
+      return respondWith<Schemas["SessionResponse"]>({
+        token: "token",
+        user: state.user,
+        lastSignInAt: null,
+        failedAttemptCount: 0,
+      });
+    })
+    .get("/auth/user", () => respondWith<User>(state.user))
+    .post("/auth/session/renew", respondWithNothing)
+    .post("/auth/logout", respondWithNothing);
+}

@@ -1,0 +1,46 @@
+import type { Hono } from "hono";
+
+import { createAccountsRoutes } from "./accounts";
+import { createApprovalsRoutes } from "./approvals";
+import { createAuthRoutes } from "./auth";
+import { createBulkRoutes } from "./bulk";
+import { createCalculatorsRoutes } from "./calculators";
+import { createCardsRoutes } from "./cards";
+import { createCompanyRoutes } from "./company";
+import { createFinancingRoutes } from "./financing";
+import { createGoldRoutes } from "./gold";
+import { createLoansRoutes } from "./loans";
+import { createMapRoutes } from "./map";
+import { createMarketsRoutes } from "./markets";
+import { createOnboardingRoutes } from "./onboarding";
+import { createParticipationRoutes } from "./participation";
+import { createProfileRoutes } from "./profile";
+import { createQrRoutes } from "./qr";
+import { createSavedRoutes } from "./saved";
+import { createScheduledRoutes } from "./scheduled";
+import { createTransfersRoutes } from "./transfers";
+import { createZakatRoutes } from "./zakat";
+import type { BankState } from "./state";
+
+export const routeFactories: ((state: BankState) => Hono)[] = [
+  createAccountsRoutes,
+  createApprovalsRoutes,
+  createAuthRoutes,
+  createBulkRoutes,
+  createCalculatorsRoutes,
+  createCardsRoutes,
+  createCompanyRoutes,
+  createFinancingRoutes,
+  createGoldRoutes,
+  createLoansRoutes,
+  createMapRoutes,
+  createMarketsRoutes,
+  createOnboardingRoutes,
+  createParticipationRoutes,
+  createProfileRoutes,
+  createQrRoutes,
+  createSavedRoutes,
+  createScheduledRoutes,
+  createTransfersRoutes,
+  createZakatRoutes,
+];

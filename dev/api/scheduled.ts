@@ -1,0 +1,5 @@
+import { Hono } from "hono";
+
+export function createScheduledRoutes() {
+  return new Hono();
+}

@@ -1,0 +1,20 @@
+import { navigationRef } from "@/lib/navigation";
+import { type Preferences, usePreferences } from "@/lib/preferences";
+import { type Session, useSessionStore } from "@/lib/session/store";
+
+const hooks = {
+  getRouteName: () => (navigationRef.isReady() ? navigationRef.getCurrentRoute()?.name : undefined),
+  navigate: (name: string, params?: object) =>
+    navigationRef.dispatch({ type: "NAVIGATE", payload: { name, params } }),
+  setPreferences: (values: Partial<Preferences>) => void usePreferences.setState(values),
+  startSession: (session: Session) => useSessionStore.getState().startSession(session),
+};
+
+declare global {
+  var kervanAutomation: typeof hooks | undefined;
+}
+
+/** Lets Playwright skip the steps that a test is not about. */
+export function exposeAutomationHooks(): void {
+  globalThis.kervanAutomation = hooks;
+}

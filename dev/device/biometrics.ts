@@ -1,0 +1,3 @@
+import type { BiometricsAdapter } from "@/lib/device/biometrics";
+
+export const biometrics: BiometricsAdapter = {};

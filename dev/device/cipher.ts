@@ -1,0 +1,3 @@
+import type { CipherAdapter } from "@/lib/device/cipher";
+
+export const cipher: CipherAdapter = {};

@@ -1,0 +1,3 @@
+import type { CrashReportsAdapter } from "@/lib/device/crashReports";
+
+export const crashReports: CrashReportsAdapter = {};

@@ -1,0 +1,3 @@
+import type { DatePickerAdapter } from "@/lib/device/datePicker";
+
+export const datePicker: DatePickerAdapter = {};

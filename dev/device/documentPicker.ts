@@ -1,0 +1,3 @@
+import type { DocumentPickerAdapter } from "@/lib/device/documentPicker";
+
+export const documentPicker: DocumentPickerAdapter = {};

@@ -1,0 +1,3 @@
+import type { FilesAdapter } from "@/lib/device/files";
+
+export const files: FilesAdapter = {};

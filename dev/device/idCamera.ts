@@ -1,0 +1,3 @@
+import type { IdCameraAdapter } from "@/lib/device/idCamera";
+
+export const idCamera: IdCameraAdapter = {};

@@ -1,0 +1,3 @@
+import type { ImagePickerAdapter } from "@/lib/device/imagePicker";
+
+export const imagePicker: ImagePickerAdapter = {};

@@ -1,0 +1,42 @@
+import type { Device } from "@/lib/device";
+
+import { biometrics } from "./biometrics";
+import { cipher } from "./cipher";
+import { crashReports } from "./crashReports";
+import { datePicker } from "./datePicker";
+import { documentPicker } from "./documentPicker";
+import { files } from "./files";
+import { idCamera } from "./idCamera";
+import { imagePicker } from "./imagePicker";
+import { location } from "./location";
+import { mapView } from "./mapView";
+import { notifications } from "./notifications";
+import { print } from "./print";
+import { qrScanner } from "./qrScanner";
+import { screenPrivacy } from "./screenPrivacy";
+import { secureStorage } from "./secureStorage";
+import { share } from "./share";
+import { systemSettings } from "./systemSettings";
+import { webBrowser } from "./webBrowser";
+
+/** Stand-ins for the browser preview and for Jest. */
+export const standInDevice: Device = {
+  biometrics,
+  cipher,
+  crashReports,
+  datePicker,
+  documentPicker,
+  files,
+  idCamera,
+  imagePicker,
+  location,
+  mapView,
+  notifications,
+  print,
+  qrScanner,
+  screenPrivacy,
+  secureStorage,
+  share,
+  systemSettings,
+  webBrowser,
+};

@@ -1,0 +1,3 @@
+import type { LocationAdapter } from "@/lib/device/location";
+
+export const location: LocationAdapter = {};

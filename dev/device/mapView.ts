@@ -1,0 +1,3 @@
+import type { MapViewAdapter } from "@/lib/device/mapView";
+
+export const mapView: MapViewAdapter = {};

@@ -1,0 +1,3 @@
+import type { NotificationsAdapter } from "@/lib/device/notifications";
+
+export const notifications: NotificationsAdapter = {};

@@ -1,0 +1,3 @@
+import type { PrintAdapter } from "@/lib/device/print";
+
+export const print: PrintAdapter = {};

@@ -1,0 +1,3 @@
+import type { QrScannerAdapter } from "@/lib/device/qrScanner";
+
+export const qrScanner: QrScannerAdapter = {};

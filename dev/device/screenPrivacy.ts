@@ -1,0 +1,3 @@
+import type { ScreenPrivacyAdapter } from "@/lib/device/screenPrivacy";
+
+export const screenPrivacy: ScreenPrivacyAdapter = {};

@@ -1,0 +1,3 @@
+import type { ShareAdapter } from "@/lib/device/share";
+
+export const share: ShareAdapter = {};

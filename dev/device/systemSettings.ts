@@ -1,0 +1,3 @@
+import type { SystemSettingsAdapter } from "@/lib/device/systemSettings";
+
+export const systemSettings: SystemSettingsAdapter = {};

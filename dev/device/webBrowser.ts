@@ -1,0 +1,3 @@
+import type { WebBrowserAdapter } from "@/lib/device/webBrowser";
+
+export const webBrowser: WebBrowserAdapter = {};

@@ -1,0 +1,16 @@
+import { test } from "../support/gallery";
+import { createCompany, createCustomer } from "../support/server";
+
+test("menu of an individual", async ({ app, capture }) => {
+  await app.signIn(await createCustomer());
+  await app.navigate("Tabs", { screen: "MenuTab" });
+  await app.expectText("Profil ve ayarlar");
+  await capture("MenuTab", "individual");
+});
+
+test("menu of an admin", async ({ app, capture }) => {
+  await app.signIn((await createCompany()).users.admin);
+  await app.navigate("Tabs", { screen: "MenuTab" });
+  await app.expectText("Şirket kullanıcıları");
+  await capture("MenuTab", "admin");
+});

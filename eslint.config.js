@@ -1,0 +1,62 @@
+const { defineConfig } = require("eslint/config");
+const expoConfig = require("eslint-config-expo/flat");
+
+const TEST_FILES = ["**/*.test.{ts,tsx}"];
+
+/** Forbids files under `directories` to import from `forbiddenDirectories`. */
+function restrictImports(directories, forbiddenDirectories) {
+  const patterns = [
+    {
+      regex: `^(@/|(\\.\\./)+)(${forbiddenDirectories.join("|")})/`,
+      message: "Imports point down: app, components, lib, then styles and utils.",
+    },
+  ];
+  const paths = [{ name: "@expo/vector-icons", message: "Use components/Icon." }];
+  return {
+    files: directories,
+    ignores: TEST_FILES,
+    rules: {
+      "no-restricted-imports": ["error", { patterns, paths }],
+      "no-restricted-properties": [
+        "error",
+        ...[
+          { property: "toSorted" },
+          { property: "formatToParts" },
+          { object: "Object", property: "groupBy" },
+          { object: "Intl", property: "PluralRules" },
+          { object: "Intl", property: "RelativeTimeFormat" },
+        ].map((entry) => ({ ...entry, message: "Hermes does not have it." })),
+        { object: "Intl", property: "NumberFormat", message: "Use utils/money." },
+      ],
+    },
+  };
+}
+
+module.exports = defineConfig([
+  { ignores: ["server/.venv", "dist", ".cache", "**/.expo", "lib/api/schema.d.ts"] },
+  expoConfig,
+  {
+    rules: {
+      // TypeScript checks all of these, much faster.
+      "import/namespace": "off",
+      "import/no-unresolved": "off",
+      "import/export": "off",
+      "import/no-named-as-default": "off",
+      "import/no-named-as-default-member": "off",
+      "import/order": ["error", { "newlines-between": "always", alphabetize: { order: "asc" } }],
+    },
+    settings: { "import/internal-regex": "^@/" },
+  },
+  { files: ["*.js", "dev/*.js"], languageOptions: { globals: { __dirname: "readonly" } } },
+  // A screen module is evaluated when it is first shown, and a device adapter when it is chosen.
+  {
+    files: ["app/*/screens.ts", "dev/index.tsx", "dev/testing/*", ...TEST_FILES],
+    rules: { "@typescript-eslint/no-require-imports": "off" },
+  },
+  // A Playwright fixture's `use` is not a React hook.
+  { files: ["e2e/**"], rules: { "react-hooks/rules-of-hooks": "off" } },
+  restrictImports(["index.ts", "app/**"], ["dev", "e2e"]),
+  restrictImports(["components/**"], ["app", "dev", "e2e"]),
+  restrictImports(["lib/**"], ["app", "components", "dev", "e2e"]),
+  restrictImports(["styles/**", "utils/**"], ["app", "components", "lib", "dev", "e2e"]),
+]);

@@ -1,0 +1,28 @@
+const UNTRANSPILED_PACKAGES = [
+  "(jest-)?react-native",
+  "@react-native(-community)?",
+  "@react-navigation",
+  "@shopify/flash-list",
+  "@bugsnag",
+  "@?expo",
+  "kdbush",
+  "ky",
+  "standard-navigation",
+  "supercluster",
+];
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: ["ios", "android"].map((platform) => ({
+    preset: `jest-expo/${platform}`,
+    displayName: platform,
+    roots: ["app", "components", "dev", "lib", "styles", "utils"].map(
+      (name) => `<rootDir>/${name}`,
+    ),
+    testMatch: ["**/*.test.ts?(x)"],
+    resolver: "react-native-worklets/jest/resolver.js",
+    moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
+    transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED_PACKAGES.join("|")})`],
+    setupFilesAfterEnv: ["<rootDir>/dev/testing/setup.ts"],
+  })),
+};

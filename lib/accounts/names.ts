@@ -1,0 +1,16 @@
+import type { TFunction } from "i18next";
+
+import type { Account } from "@/lib/api/types";
+
+/** The customer's own name for the account, or the name of its kind. */
+export function getAccountName(
+  account: Pick<Account, "name" | "type" | "currency">,
+  t: TFunction,
+): string {
+  if (account.name) return account.name;
+  if (account.type === "participation") return t("common.accountNames.participation");
+  if (account.type === "commercial" && account.currency === "TRY") {
+    return t("common.accountNames.commercial");
+  }
+  return t(`common.accountNames.${account.currency}`);
+}

@@ -1,0 +1,29 @@
+import type { PropsWithChildren } from "react";
+import { AppState } from "react-native";
+import { SWRConfig, type SWRConfiguration } from "swr";
+
+import { getIsOffline, useNetworkStore } from "@/lib/network";
+
+import { queryCache } from "./cache";
+import { isRefusal } from "./errors";
+
+const CONFIGURATION: SWRConfiguration = {
+  provider: () => queryCache,
+  shouldRetryOnError: (error) => !isRefusal(error),
+  isOnline: () => !getIsOffline(useNetworkStore.getState()),
+  isVisible: () => AppState.currentState !== "background",
+  initFocus(revalidate) {
+    const subscription = AppState.addEventListener("change", (state) => {
+      if (state === "active") revalidate();
+    });
+    return () => subscription.remove();
+  },
+  initReconnect: (revalidate) =>
+    useNetworkStore.subscribe((state, previous) => {
+      if (getIsOffline(previous) && !getIsOffline(state)) revalidate();
+    }),
+};
+
+export function QueryProvider({ children }: PropsWithChildren) {
+  return <SWRConfig value={CONFIGURATION}>{children}</SWRConfig>;
+}

@@ -1,0 +1,39 @@
+import type { Schemas } from "./types";
+
+/** The server answered with an error status. */
+export class ApiError extends Error {
+  override name = "ApiError";
+
+  constructor(readonly problem: Schemas["Problem"]) {
+    super(`Request failed with status=${problem.status}, errorCode=${problem.errorCode}`);
+  }
+}
+
+/** No answer came, so the request may or may not have taken effect. */
+export class NetworkError extends Error {
+  override name = "NetworkError";
+}
+
+/** The request was lost before it reached the server, so it can be sent again. */
+export class NotExecutedError extends Error {
+  override name = "NotExecutedError";
+}
+
+/** The answer belongs to a session that has since ended, and is discarded. */
+export class SessionChangedError extends Error {
+  override name = "SessionChangedError";
+}
+
+export function hasErrorCode(error: unknown, ...codes: Schemas["ErrorCode"][]): error is ApiError {
+  return error instanceof ApiError && codes.includes(error.problem.errorCode);
+}
+
+/** True when the server certainly refused the request, and so changed nothing. */
+export function isRefusal(error: unknown): error is ApiError {
+  return error instanceof ApiError && error.problem.status < 500;
+}
+
+/** Returns the request field that a refusal is about. */
+export function getErrorField(error: unknown): string | undefined {
+  return error instanceof ApiError ? error.problem.fieldErrors?.[0]?.field : undefined;
+}

@@ -1,0 +1,38 @@
+import { useRef, useState } from "react";
+
+import { useRefreshCustomerData } from "./refresh";
+
+export interface Action<Arguments extends unknown[]> {
+  /** Never rejects: a failure appears in `error`. */
+  run: (...args: Arguments) => Promise<void>;
+  isRunning: boolean;
+  error: unknown;
+  clearError: () => void;
+}
+
+/** Runs a request that moves no money, with a double-tap guard, and refreshes the reads after it. */
+export function useAction<Arguments extends unknown[]>(
+  perform: (...args: Arguments) => Promise<unknown>,
+  { changesData = true } = {},
+): Action<Arguments> {
+  const refreshCustomerData = useRefreshCustomerData();
+  const [state, setState] = useState<{ isRunning: boolean; error?: unknown }>({ isRunning: false });
+  const isStarted = useRef(false);
+
+  async function run(...args: Arguments) {
+    if (isStarted.current) return;
+    isStarted.current = true;
+    setState({ isRunning: true });
+    try {
+      await perform(...args);
+      if (changesData) refreshCustomerData();
+      setState({ isRunning: false });
+    } catch (error) {
+      setState({ isRunning: false, error });
+    }
+    isStarted.current = false;
+  }
+
+  const clearError = () => setState(({ isRunning }) => ({ isRunning }));
+  return { run, isRunning: state.isRunning, error: state.error, clearError };
+}

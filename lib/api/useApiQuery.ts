@@ -1,0 +1,67 @@
+import useSWR, { type KeyedMutator, type SWRConfiguration, useSWRConfig } from "swr";
+
+import { useApi } from "@/lib/services";
+import { useSessionStore } from "@/lib/session/store";
+
+import { getFetchTime, recordFetch } from "./cache";
+import { type Api, getData } from "./client";
+import { buildQueryKey } from "./keys";
+import type { GetParameters, GetPath, GetResponse } from "./types";
+
+/** What a screen needs to show any read in any state. */
+export interface Query<Data> {
+  data: Data | undefined;
+  error: unknown;
+  /** When `data` was fetched, in epoch milliseconds. */
+  updatedAt: number | undefined;
+  refresh: () => Promise<unknown>;
+}
+
+export async function fetchPath<Data>(api: Api, path: string, params: object): Promise<Data> {
+  const get = api.GET as (path: string, init: object) => Promise<{ data?: Data }>;
+  return getData(get(path, { params }));
+}
+
+export function useUserId(): string | undefined {
+  return useSessionStore((state) => state.session?.user.id);
+}
+
+/** Reads `path`, cached data first. With `params` null it reads nothing. */
+export function useApiQuery<Path extends GetPath>(
+  path: Path,
+  params: GetParameters<Path> | null,
+  options?: SWRConfiguration<GetResponse<Path>>,
+): Query<GetResponse<Path>> & { mutate: KeyedMutator<GetResponse<Path>> } {
+  const api = useApi();
+  const userId = useUserId();
+  const key = params === null ? null : buildQueryKey(userId, path, params as object);
+  const { data, error, mutate } = useSWR<GetResponse<Path>>(
+    key,
+    async (fetchedKey: string) => {
+      const body = await fetchPath<GetResponse<Path>>(api, path, params as object);
+      recordFetch(fetchedKey);
+      return body;
+    },
+    options,
+  );
+  const updatedAt = key === null ? undefined : getFetchTime(key);
+  return { data, error, updatedAt, refresh: () => mutate(), mutate };
+}
+
+/**
+ * Stores a response that a mutation returned, so that the next screen draws it at once.
+ * With `data` undefined it drops the cached one.
+ */
+export function usePrimeQuery() {
+  const { mutate } = useSWRConfig();
+  const userId = useUserId();
+  return <Path extends GetPath>(
+    path: Path,
+    params: GetParameters<Path>,
+    data: GetResponse<Path> | undefined,
+  ) => {
+    const key = buildQueryKey(userId, path, params as object);
+    recordFetch(key);
+    void mutate(key, () => data, { revalidate: data === undefined });
+  };
+}

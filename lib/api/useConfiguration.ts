@@ -1,0 +1,9 @@
+import Constants from "expo-constants";
+
+import type { Schemas } from "./types";
+import { useApiQuery } from "./useApiQuery";
+
+export function useConfiguration(): Schemas["ConfigurationResponse"] {
+  const { data } = useApiQuery("/configuration", {}, { dedupingInterval: 10 * 60 * 1000 });
+  return data ?? Constants.expoConfig?.extra?.defaultConfiguration;
+}

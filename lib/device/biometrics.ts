@@ -1,0 +1,3 @@
+export type BiometricsAdapter = object;
+
+export const biometrics: BiometricsAdapter = {};

@@ -1,0 +1,3 @@
+export type CipherAdapter = object;
+
+export const cipher: CipherAdapter = {};

@@ -1,0 +1,3 @@
+export type CrashReportsAdapter = object;
+
+export const crashReports: CrashReportsAdapter = {};

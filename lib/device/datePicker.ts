@@ -1,0 +1,3 @@
+export type DatePickerAdapter = object;
+
+export const datePicker: DatePickerAdapter = {};

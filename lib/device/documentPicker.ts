@@ -1,0 +1,3 @@
+export type DocumentPickerAdapter = object;
+
+export const documentPicker: DocumentPickerAdapter = {};

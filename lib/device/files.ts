@@ -1,0 +1,3 @@
+export type FilesAdapter = object;
+
+export const files: FilesAdapter = {};

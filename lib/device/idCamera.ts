@@ -1,0 +1,3 @@
+export type IdCameraAdapter = object;
+
+export const idCamera: IdCameraAdapter = {};

@@ -1,0 +1,3 @@
+export type ImagePickerAdapter = object;
+
+export const imagePicker: ImagePickerAdapter = {};

@@ -1,0 +1,3 @@
+export type LocationAdapter = object;
+
+export const location: LocationAdapter = {};

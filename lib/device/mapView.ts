@@ -1,0 +1,3 @@
+export type MapViewAdapter = object;
+
+export const mapView: MapViewAdapter = {};

@@ -1,0 +1,3 @@
+export type NotificationsAdapter = object;
+
+export const notifications: NotificationsAdapter = {};

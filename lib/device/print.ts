@@ -1,0 +1,3 @@
+export type PrintAdapter = object;
+
+export const print: PrintAdapter = {};

@@ -1,0 +1,3 @@
+export type QrScannerAdapter = object;
+
+export const qrScanner: QrScannerAdapter = {};

@@ -1,0 +1,3 @@
+export type ScreenPrivacyAdapter = object;
+
+export const screenPrivacy: ScreenPrivacyAdapter = {};

@@ -1,0 +1,3 @@
+export type ShareAdapter = object;
+
+export const share: ShareAdapter = {};

@@ -1,0 +1,3 @@
+export type SystemSettingsAdapter = object;
+
+export const systemSettings: SystemSettingsAdapter = {};

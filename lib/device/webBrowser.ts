@@ -1,0 +1,3 @@
+export type WebBrowserAdapter = object;
+
+export const webBrowser: WebBrowserAdapter = {};

@@ -1,0 +1,42 @@
+export const tr = {
+  welcome: {
+    tagline: "Birikiminiz, ticaretiniz ve altınınız.\nFaizsiz, tek uygulamada.",
+    individual: "Bireysel giriş",
+    corporate: "Kurumsal giriş",
+    becomeCustomer: "Müşterimiz olun",
+    map: "Şube ve ATM",
+    rates: "Kurlar",
+    calculators: "Hesaplama",
+    otherLanguage: "English",
+  },
+  signIn: {
+    title: "Giriş",
+    heading: "Hoş geldiniz",
+    individual: "Bireysel",
+    corporate: "Kurumsal",
+    companyNumber: "Şirket müşteri numarası",
+    identifier: "Müşteri veya T.C. kimlik numarası",
+    nationalId: "T.C. kimlik numarası",
+    password: "Şifre",
+    passwordInvalid: "Şifreniz 6 rakamdan oluşur.",
+    submit: "Giriş yap",
+    forgotPassword: "Şifre Al / Şifremi Unuttum",
+  },
+  otp: {
+    title: "Onay kodu",
+    heading: "Kodu girin",
+    sending: "Kod gönderiliyor…",
+    sent: "{{phone}} numaralı telefonunuza 6 haneli bir kod gönderdik.",
+    resend: "Tekrar gönder",
+    timeLeft: "Kalan süre {{time}}",
+  },
+  errors: {
+    invalid_credentials: "Bilgileriniz hatalı. {{attemptsLeft}} deneme hakkınız kaldı.",
+    login_locked:
+      "Şifrenizi 3 kez hatalı girdiniz. Girişiniz {{lockedUntil}} tarihine kadar kilitlendi.",
+    temporary_password_expired: "Geçici şifrenizin süresi doldu. Yeni bir şifre alabilirsiniz.",
+    password_change_required: "Devam etmek için şifrenizi değiştirin.",
+    otp_invalid: "Kod hatalı. {{attemptsLeft}} deneme hakkınız kaldı.",
+    otp_expired: "Bu kod artık geçerli değil. Yeni bir kod isteyin.",
+  },
+};

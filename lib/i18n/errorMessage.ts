@@ -1,0 +1,47 @@
+import { ApiError, NetworkError, NotExecutedError } from "@/lib/api/errors";
+import { usePreferences } from "@/lib/preferences";
+import { formatDate } from "@/utils/dates";
+import { type Currency, formatMoney } from "@/utils/money";
+import type { Language } from "@/utils/text";
+
+import { tr } from "./tr";
+
+import { i18n } from ".";
+
+/**
+ * Translates an error for the user. An API error is looked up by its `errorCode` in the `errors`
+ * of every domain. Its text can use the problem's `values`, `attemptsLeft`, `retryAfterSeconds`
+ * and `lockedUntil`. When `values` has a `currency`, its amounts are formatted as money.
+ */
+export function getErrorMessage(error: unknown): string {
+  if (error instanceof NetworkError) return i18n.t("common.connectionFailed");
+  if (error instanceof NotExecutedError) return i18n.t("common.outcome.notExecuted");
+  const domain = error instanceof ApiError && findErrorDomain(error.problem.errorCode);
+  if (!domain) return i18n.t("common.errors.internal_error");
+
+  const { language } = usePreferences.getState();
+  const { errorCode, values, attemptsLeft, retryAfterSeconds, lockedUntil } = error.problem;
+  const translate = i18n.t as (key: string, options: object) => string;
+  return translate(`${domain}.errors.${errorCode}`, {
+    replace: {
+      ...formatValues(values ?? {}, language),
+      attemptsLeft,
+      retryAfterSeconds,
+      lockedUntil: lockedUntil && formatDate(lockedUntil, language, "dateTime"),
+    },
+  });
+}
+
+export function findErrorDomain(errorCode: string): string | undefined {
+  return Object.entries(tr).find(([, messages]) => errorCode in messages.errors)?.[0];
+}
+
+function formatValues(values: Record<string, string>, language: Language) {
+  const currency = values.currency as Currency | undefined;
+  return Object.fromEntries(
+    Object.entries(values).map(([name, value]) => [
+      name,
+      currency && /^[0-9]+\.[0-9]{2}$/.test(value) ? formatMoney(value, currency, language) : value,
+    ]),
+  );
+}

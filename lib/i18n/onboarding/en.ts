@@ -1,0 +1,5 @@
+import type { tr } from "./tr";
+
+export const en: typeof tr = {
+  errors: {},
+};

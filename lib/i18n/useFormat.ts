@@ -1,0 +1,63 @@
+import { useMemo } from "react";
+import { useTranslation } from "react-i18next";
+
+import { getServerTime } from "@/lib/api/serverClock";
+import { usePreferences } from "@/lib/preferences";
+import { countDays, type DateStyle, formatDate, getIstanbulDay, type Moment } from "@/utils/dates";
+import {
+  type Currency,
+  formatMoney,
+  formatNumber,
+  formatPercent,
+  type MoneyFormatOptions,
+} from "@/utils/money";
+
+export const HIDDEN_AMOUNT = "••••••";
+
+/** The formatters of `utils/`, bound to the app's language. */
+export function useFormat() {
+  const { t } = useTranslation();
+  const language = usePreferences((state) => state.language);
+  const areBalancesHidden = usePreferences((state) => state.areBalancesHidden);
+
+  return useMemo(() => {
+    const countDaysAgo = (moment: Moment) =>
+      countDays(getIstanbulDay(moment), getIstanbulDay(getServerTime()));
+
+    /** "Today", "Yesterday", or the date. */
+    function formatDay(moment: Moment): string {
+      const daysAgo = countDaysAgo(moment);
+      if (daysAgo === 0) return t("common.today");
+      if (daysAgo === 1) return t("common.yesterday");
+      const isThisYear =
+        getIstanbulDay(moment).slice(0, 4) === getIstanbulDay(getServerTime()).slice(0, 4);
+      return formatDate(moment, language, isThisYear ? "weekday" : "longDate");
+    }
+
+    /** The time alone for today, and with its day otherwise. */
+    function formatRecentTime(moment: Moment): string {
+      const time = formatDate(moment, language, "time");
+      const daysAgo = countDaysAgo(moment);
+      if (daysAgo === 0) return time;
+      return daysAgo === 1
+        ? `${t("common.yesterday")} ${time}`
+        : formatDate(moment, language, "dateTime");
+    }
+
+    return {
+      language,
+      formatDay,
+      formatRecentTime,
+      formatDate: (moment: Moment, style?: DateStyle) => formatDate(moment, language, style),
+      formatMoney: (amount: string, currency: Currency, options?: MoneyFormatOptions) =>
+        formatMoney(amount, currency, language, options),
+      /** `formatMoney` that obeys "hide balances". */
+      formatBalance: (amount: string, currency: Currency, options?: MoneyFormatOptions) =>
+        areBalancesHidden ? HIDDEN_AMOUNT : formatMoney(amount, currency, language, options),
+      formatNumber: (value: string, decimalPlaces?: number) =>
+        formatNumber(value, language, decimalPlaces),
+      formatPercent: (ratio: string, maxDecimalPlaces?: number) =>
+        formatPercent(ratio, language, maxDecimalPlaces),
+    };
+  }, [t, language, areBalancesHidden]);
+}

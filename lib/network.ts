@@ -1,0 +1,48 @@
+import NetInfo from "@react-native-community/netinfo";
+import { useEffect } from "react";
+import { create } from "zustand";
+
+import type { Api } from "@/lib/api/client";
+
+const PROBE_INTERVAL_MILLISECONDS = 3000;
+
+interface NetworkState {
+  isConnected: boolean;
+  /** Whether the last request got an answer. */
+  isApiReachable: boolean;
+}
+
+export const useNetworkStore = create<NetworkState>(() => ({
+  isConnected: true,
+  isApiReachable: true,
+}));
+
+export function getIsOffline(state: NetworkState): boolean {
+  return !state.isConnected || !state.isApiReachable;
+}
+
+export function useIsOffline(): boolean {
+  return useNetworkStore(getIsOffline);
+}
+
+/** Follows the connection, and probes the API while it is not answering. */
+export function useNetworkMonitor(api: Api): void {
+  const needsProbe = useNetworkStore((state) => state.isConnected && !state.isApiReachable);
+
+  useEffect(() => {
+    // NetInfo's own probe would call a third party; only the API's answers matter here.
+    NetInfo.configure({ reachabilityShouldRun: () => false });
+    return NetInfo.addEventListener(({ isConnected }) =>
+      useNetworkStore.setState({ isConnected: isConnected !== false }),
+    );
+  }, []);
+
+  useEffect(() => {
+    if (!needsProbe) return;
+    // The client records the outcome in the store.
+    const probeApi = () => void api.GET("/health").catch(() => undefined);
+    probeApi();
+    const timer = setInterval(probeApi, PROBE_INTERVAL_MILLISECONDS);
+    return () => clearInterval(timer);
+  }, [api, needsProbe]);
+}

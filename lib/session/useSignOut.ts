@@ -1,0 +1,14 @@
+import { useApi } from "@/lib/services";
+
+import { useSessionStore } from "./store";
+
+/** Signs out at once. If the request is lost, the server's idle timer ends the session. */
+export function useSignOut(): () => void {
+  const api = useApi();
+  return () => {
+    const { session, endSession } = useSessionStore.getState();
+    const headers = { Authorization: `Bearer ${session?.token}` };
+    api.POST("/auth/logout", { headers }).catch(() => undefined);
+    endSession("user");
+  };
+}

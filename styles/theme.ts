@@ -1,0 +1,86 @@
+import { createContext, useContext } from "react";
+import { StyleSheet } from "react-native";
+
+const brandColors = {
+  brand: "#073B37",
+  brandLight: "#0A6A62",
+  brandAccent: "#E3B85C",
+  onBrand: "#FFFFFF",
+  onBrandMuted: "#C5D6D3",
+  brandFill: "rgba(255, 255, 255, 0.09)",
+  brandBorder: "rgba(255, 255, 255, 0.22)",
+  scrim: "rgba(0, 0, 0, 0.5)",
+};
+
+const lightColors = {
+  ...brandColors,
+  background: "#F3F5F5",
+  surface: "#FFFFFF",
+  raised: "#FFFFFF",
+  text: "#12211F",
+  textMuted: "#566664",
+  primary: "#0A6A62",
+  onPrimary: "#FFFFFF",
+  positive: "#116B3B",
+  negative: "#B3261E",
+  warning: "#865300",
+  info: "#1B5FA0",
+  border: "rgba(0, 0, 0, 0.08)",
+  fill: "rgba(0, 0, 0, 0.05)",
+};
+
+const darkColors: Colors = {
+  ...brandColors,
+  background: "#0E1514",
+  surface: "#192221",
+  raised: "#364241",
+  text: "#E7EEED",
+  textMuted: "#9AABA8",
+  primary: "#4CC9BA",
+  onPrimary: "#04211E",
+  positive: "#5BD394",
+  negative: "#FF8A80",
+  warning: "#F0BC5E",
+  info: "#7DB8F2",
+  border: "rgba(255, 255, 255, 0.1)",
+  fill: "rgba(255, 255, 255, 0.07)",
+};
+
+export type Colors = typeof lightColors;
+export type ColorName = keyof Colors;
+/** The colours that have a tint, for badges and banners. */
+export type Tone = "primary" | "positive" | "negative" | "warning" | "info" | "textMuted";
+
+export interface Theme {
+  scheme: "light" | "dark";
+  colors: Colors;
+}
+
+export const themes: Record<Theme["scheme"], Theme> = {
+  light: { scheme: "light", colors: lightColors },
+  dark: { scheme: "dark", colors: darkColors },
+};
+
+export const ThemeContext = createContext(themes.light);
+
+export function useTheme(): Theme {
+  return useContext(ThemeContext);
+}
+
+/** Returns the 12% tint of a six-digit hex colour. */
+export function getTint(color: string): string {
+  return `${color}1F`;
+}
+
+/** Builds a style sheet for each theme once, and returns the hook that picks the current one. */
+export function createStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+  buildStyles: (colors: Colors) => Styles,
+): () => Styles {
+  const sheets = {
+    light: StyleSheet.create(buildStyles(lightColors)),
+    dark: StyleSheet.create(buildStyles(darkColors)),
+  };
+  return function useStyles() {
+    return sheets[useTheme().scheme];
+  };
+}

@@ -1,0 +1,59 @@
+import { Decimal, groupDigits, SEPARATORS } from "./money";
+import type { Language } from "./text";
+
+const MAX_WHOLE_DIGIT_COUNT = 15;
+const CURRENCY_MARKS = /[\s₺$€]|TRY|TL|USD|EUR|GR?/gi;
+
+/**
+ * Reads a typed or pasted amount and returns it as `"1250.75"`, or null if it is not an amount or
+ * is ambiguous. Either separator can mark the decimals, because keypads offer only one of them.
+ */
+export function parseAmount(text: string, language: Language): string | null {
+  const match = /^([0-9.,]*?)(?:[.,]([0-9]{0,2}))?$/.exec(text.replace(CURRENCY_MARKS, ""));
+  const [, whole = "", fraction] = match ?? [];
+  if (!match || !(whole || fraction)) return null;
+
+  const groups = whole.split(/[.,]/);
+  if (groups.length > 1) {
+    if (!/^[1-9][0-9]{0,2}([.,])[0-9]{3}(\1[0-9]{3})*$/.test(whole)) return null;
+    // In Turkish, `990,098` is either a foreign grouping or three decimals.
+    const isAmbiguous = groups.length === 2 && fraction === undefined;
+    if (isAmbiguous && whole.includes(SEPARATORS[language].decimal)) return null;
+  }
+  const digits = groups.join("");
+  if (digits.length > MAX_WHOLE_DIGIT_COUNT) return null;
+  return new Decimal(`${digits || 0}.${fraction || 0}`).toFixed(2);
+}
+
+/**
+ * Regroups the digits after a keystroke. Any other edit, such as a paste or a typed group
+ * separator, stays as it is for `parseAmount` to read.
+ */
+export function formatAmountInput(previous: string, next: string, language: Language): string {
+  const isKeystroke = isDigitInsertion(previous, next) || isDeletion(previous, next);
+  const isPreviousGrouped = regroupDigits(previous, language) === previous;
+  return isKeystroke && isPreviousGrouped ? (regroupDigits(next, language) ?? next) : next;
+}
+
+function regroupDigits(text: string, language: Language): string | null {
+  const { group, decimal } = SEPARATORS[language];
+  const [whole = "", ...decimals] = text.split(decimal);
+  const digits = whole.split(group).join("");
+  return /^[0-9]*$/.test(digits)
+    ? [groupDigits(digits, language), ...decimals].join(decimal)
+    : null;
+}
+
+function findRemovedCharacter(longer: string, shorter: string): string | undefined {
+  return [...longer].find(
+    (_, index) => longer.slice(0, index) + longer.slice(index + 1) === shorter,
+  );
+}
+
+function isDigitInsertion(previous: string, next: string): boolean {
+  return /[0-9]/.test(findRemovedCharacter(next, previous) ?? "");
+}
+
+function isDeletion(previous: string, next: string): boolean {
+  return findRemovedCharacter(previous, next) !== undefined;
+}

@@ -1,0 +1,25 @@
+export type Language = "tr" | "en";
+
+/** Upper-cases by the app's language. `toLocaleUpperCase` would follow the phone's. */
+export function convertToUpperCase(text: string, language: Language): string {
+  return (language === "tr" ? text.replace(/i/g, "İ") : text).toUpperCase();
+}
+
+/** Drops case and diacritics, so that `igdir` equals `Iğdır`. */
+export function foldForSearch(text: string): string {
+  return text
+    .toLowerCase()
+    .replace(/ı/g, "i")
+    .normalize("NFD")
+    .replace(/[\u0300-\u036f]/g, "");
+}
+
+export function getInitials(name: string): string {
+  const words = name.trim().split(/\s+/);
+  const initials = [words[0], words.length > 1 ? words.at(-1) : ""].map((word) => word?.[0] ?? "");
+  return convertToUpperCase(initials.join(""), "tr");
+}
+
+export function keepDigits(text: string): string {
+  return text.replace(/[^0-9]/g, "");
+}
