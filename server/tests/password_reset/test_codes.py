@@ -106,3 +106,13 @@ def test_user_without_a_password_gets_the_code_on_a_corrected_phone(bank, compan
     start_company_reset(bank, company, maker)
 
     assert len(bank.list_sms(NEW_PHONE)) == 1
+
+
+def test_invited_user_gets_the_code_on_a_corrected_phone(bank, company):
+    maker = company.users[Role.MAKER]
+    maker = bank.update_record(User, maker, temporary_password_issued_at=bank.clock.time)
+    bank.run_function(change_phone, maker, NEW_PHONE)
+
+    start_company_reset(bank, company, maker)
+
+    assert len(bank.list_sms(NEW_PHONE)) == 1

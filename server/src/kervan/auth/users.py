@@ -1,7 +1,7 @@
 from sqlalchemy import select
 
 from kervan.auth.actor import load_actor
-from kervan.auth.models import Customer, CustomerKind, User
+from kervan.auth.models import Customer, CustomerKind, PreviousPassword, User
 from kervan.auth.policy import ROLE_CAPABILITIES, Capability, list_account_access
 from kervan.auth.schemas import UserResponse
 from kervan.auth.sessions import revoke_access
@@ -34,7 +34,9 @@ def hash_id_card_serial(settings: Settings, serial: str) -> str:
 def change_phone(transaction: Transaction, user: User, phone: str) -> User:
     """Change the phone on someone else's word, without letting them reset the password."""
     revoke_access(transaction, user.id)
-    recovery_phone = (user.recovery_phone or user.phone) if user.password_hash else None
+    # Until a user has chosen a password, the first phone was no better proven than this one.
+    has_proven_phone = _has_chosen_password(transaction, user)
+    recovery_phone = (user.recovery_phone or user.phone) if has_proven_phone else None
     return transaction.update_record(User, user, phone=phone, recovery_phone=recovery_phone)
 
 
@@ -75,6 +77,13 @@ def describe_user(transaction: Transaction, user_id: str) -> UserResponse:
         language=user.language,
         capabilities=_list_usable_capabilities(transaction, user),
     )
+
+
+def _has_chosen_password(transaction: Transaction, user: User) -> bool:
+    if user.password_hash is not None and user.temporary_password_issued_at is None:
+        return True
+    previous = select(PreviousPassword).where(PreviousPassword.user_id == user.id).limit(1)
+    return transaction.fetch_one(previous) is not None
 
 
 def _list_usable_capabilities(transaction: Transaction, user: User) -> list[Capability]:

@@ -1,7 +1,5 @@
 """Moves a transfer's money. Every function takes a transfer that its caller has locked."""
 
-
-
 from kervan.accounts.closing import reopen_account
 from kervan.approval_requests.limits import reserve_limit
 from kervan.approval_requests.models import ApprovalKind
