@@ -1,3 +1,10 @@
-export type SystemSettingsAdapter = object;
+import * as Linking from "expo-linking";
 
-export const systemSettings: SystemSettingsAdapter = {};
+export interface SystemSettingsAdapter {
+  /** Opens the app's own page in the phone's settings, where its permissions are. */
+  openAppSettings(): Promise<void>;
+}
+
+export const systemSettings: SystemSettingsAdapter = {
+  openAppSettings: () => Linking.openSettings(),
+};
