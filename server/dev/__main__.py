@@ -1,13 +1,11 @@
 """Runs the API, the internal app and the worker in one process, on stand-in gateways."""
 
 import logging
-import sys
 from threading import Event, Thread
 from typing import Annotated
 
 import typer
 import uvicorn
-from sqlalchemy.exc import OperationalError
 
 from dev.apps import create_dev_api
 from dev.clocks import OffsetClock
@@ -32,10 +30,7 @@ def run_dev_server(
 ) -> None:
     configure_logging(logging.WARNING)
     url = get_database_url(database_suffix)
-    try:
-        create_databases(url, drop_existing=reset)
-    except OperationalError as error:
-        sys.exit(f"MySQL is not reachable at {url}; start it or set DATABASE_URL. {error.orig}")
+    create_databases(url, drop_existing=reset)
 
     store = StandInStore(get_stand_in_url(url))
     services = DevServices(url, store, OffsetClock(store))
@@ -53,13 +48,15 @@ def run_dev_server(
     )
     Thread(target=uvicorn.Server(internal_config).run, daemon=True).start()
     worker = Worker(DevServices(url, store, services.clock))
-    worker.run_due_jobs()
-    Thread(target=worker.run_until_stopped, args=[Event()], daemon=True).start()
+    worker.run_each_job_once()
+    stop_event = Event()
+    Thread(target=worker.run_until_stopped, args=[stop_event], daemon=True).start()
 
     print(f"API            http://{LOOPBACK}:{port}")
     print(f"Simulator      http://{LOOPBACK}:{port}/dev/simulator")
     print(f"Staff console  {internal_url}/staff", flush=True)
     uvicorn.run(create_dev_api(services, internal_url), host=host, port=port, log_level="warning")
+    stop_event.set()
 
 
 typer.run(run_dev_server)

@@ -1,8 +1,10 @@
 """Creates the development and test databases on the server that DATABASE_URL names."""
 
 import os
+import sys
 
 from sqlalchemy import URL, NullPool, create_engine, make_url
+from sqlalchemy.exc import OperationalError
 
 DEFAULT_DATABASE_URL = "mysql://root@127.0.0.1:3306/kervan_dev"
 
@@ -27,3 +29,14 @@ def create_databases(url: URL, *, drop_existing: bool) -> None:
             connection.exec_driver_sql(
                 f"CREATE DATABASE IF NOT EXISTS {name} CHARACTER SET utf8mb4"
             )
+
+
+def exit_unless_reachable(url: URL) -> None:
+    try:
+        create_engine(url._replace(database=None), poolclass=NullPool).connect().close()
+    except OperationalError as error:
+        sys.exit(f"MySQL is not reachable at {url}; start it or set DATABASE_URL. {error.orig}")
+
+
+if __name__ == "__main__":
+    exit_unless_reachable(get_database_url())

@@ -22,6 +22,7 @@ class DevServices(Services):
             encryption_key=DEVELOPMENT_SECRET,
             core_callback_secret=DEVELOPMENT_SECRET,
             # Every request comes from one address here, at any hour.
+            address_requests_per_second=UNLIMITED,
             hourly_signed_out_sms_limit=UNLIMITED,
             hourly_signed_in_sms_limit=UNLIMITED,
             hourly_address_sms_limit=UNLIMITED,

@@ -126,6 +126,7 @@ export const en: typeof tr = {
     internal_error: "Something went wrong. Please try again.",
     service_unavailable: "We cannot serve you right now. Try again shortly.",
     idempotency_key_reused: "Your earlier request already went through. Check your statement.",
+    request_too_large: "The file or text that you sent is too large.",
     image_too_large: "The photo is too large. It can be 5 MB at most.",
     image_unreadable: "We could not read the photo. Try another one.",
     insufficient_funds: "Not enough money in this account. You are {{shortfall}} short.",

@@ -125,6 +125,7 @@ export const tr = {
     service_unavailable: "Şu anda hizmet veremiyoruz. Birazdan tekrar deneyin.",
     idempotency_key_reused:
       "Önceki isteğiniz zaten gerçekleşti. Hesap hareketlerinizi kontrol edin.",
+    request_too_large: "Gönderdiğiniz dosya veya bilgi çok büyük.",
     image_too_large: "Fotoğraf çok büyük. En fazla 5 MB olabilir.",
     image_unreadable: "Fotoğraf okunamadı. Başka bir fotoğraf deneyin.",
     insufficient_funds: "Bakiye yetersiz. {{shortfall}} eksik.",

@@ -43,7 +43,7 @@ class Bank:
     def run_worker(self):
         """Run every timed job once, then empty the outbox."""
         worker = Worker(self.services)
-        worker.run_due_jobs()
+        worker.run_each_job_once()
         while worker.deliver_messages():
             pass
 

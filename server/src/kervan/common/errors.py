@@ -58,6 +58,11 @@ class ConflictError(ApiError):
     code = "conflict"
 
 
+class RequestTooLargeError(ApiError):
+    status = 413
+    code = "request_too_large"
+
+
 class InvalidRequestError(ApiError):
     status = 422
     code = "invalid_request"

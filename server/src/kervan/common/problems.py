@@ -11,15 +11,16 @@ from starlette.exceptions import HTTPException
 
 from kervan.common.errors import (
     ApiError,
-    InternalError,
     InvalidRequestError,
     NotFoundError,
+    RequestTooLargeError,
     ServiceUnavailableError,
 )
 from kervan.common.schemas import Schema
 from kervan.gateways.http import GatewayError
 
 PROBLEM_MEDIA_TYPE = "application/problem+json"
+STATUS_ERROR_CODES = {error.status: error.code for error in (NotFoundError, RequestTooLargeError)}
 logger = structlog.get_logger()
 
 
@@ -82,7 +83,7 @@ def add_problem_handlers(app: FastAPI) -> None:
     @app.exception_handler(HTTPException)
     async def handle_http_error(_: Request, error: HTTPException) -> Response:
         status = HTTPStatus(error.status_code)
-        code = NotFoundError.code if status is HTTPStatus.NOT_FOUND else InvalidRequestError.code
+        code = STATUS_ERROR_CODES.get(status, InvalidRequestError.code)
         problem = Problem(title=status.phrase, status=status, error_code=code, detail=error.detail)
         response = render_problem(problem)
         response.headers.update(error.headers or {})
@@ -94,7 +95,3 @@ def add_problem_handlers(app: FastAPI) -> None:
         logger.error("dependency_unavailable", exc_info=error)
         outage = ServiceUnavailableError("a dependency is unavailable", retry_after_seconds=1)
         return render_problem(build_problem(outage))
-
-    @app.exception_handler(Exception)
-    async def handle_unexpected_error(_: Request, error: Exception) -> Response:
-        return render_problem(build_problem(InternalError("the server log has the cause")))

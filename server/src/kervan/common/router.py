@@ -1,6 +1,7 @@
-from fastapi import APIRouter
+from fastapi import APIRouter, Request, Response
 
 from kervan.common.money import Amount
+from kervan.common.public_responses import render_public_json
 from kervan.common.schemas import Schema
 from kervan.common.web import AppServices
 
@@ -16,6 +17,6 @@ class ConfigurationResponse(Schema):
     session_idle_seconds: int
 
 
-@router.get("/configuration")
-async def get_configuration(services: AppServices) -> ConfigurationResponse:
-    return ConfigurationResponse.model_validate(services.settings)
+@router.get("/configuration", response_model=ConfigurationResponse)
+async def get_configuration(request: Request, services: AppServices) -> Response:
+    return render_public_json(request, ConfigurationResponse.model_validate(services.settings))

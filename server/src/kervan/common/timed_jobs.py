@@ -3,11 +3,12 @@ from dataclasses import dataclass
 from datetime import timedelta
 
 import structlog
-from sqlalchemy import Select
+from sqlalchemy import Delete, Select
 
 from kervan.common.database import Transaction
 from kervan.common.services import Services
 
+DELETE_BATCH_SIZE = 1000
 logger = structlog.get_logger()
 
 
@@ -34,3 +35,10 @@ def process_each_record(
             services.run_in_transaction_sync(process, record_id)
         except Exception as error:
             logger.error("record_processing_failed", record_id=record_id, exc_info=error)
+
+
+def delete_in_batches(services: Services, statement: Delete) -> None:
+    """Commit after each batch, so that a large clean-up holds no lock for long."""
+    batch = statement.with_dialect_options(mysql_limit=DELETE_BATCH_SIZE)
+    while services.run_in_transaction_sync(Transaction.execute, batch).rowcount:
+        pass

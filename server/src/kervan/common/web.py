@@ -5,10 +5,11 @@ from typing import Annotated
 from fastapi import Depends, FastAPI, Request
 from sqlalchemy import literal, select
 
+from kervan.common.admission import AdmissionMiddleware
 from kervan.common.database import Transaction
 from kervan.common.discovery import import_domain_modules
-from kervan.common.logs import RequestLogMiddleware
 from kervan.common.problems import add_problem_handlers
+from kervan.common.request_middleware import RequestMiddleware
 from kervan.common.services import Services
 
 
@@ -38,7 +39,8 @@ def create_web_app(title: str, router_module_name: str) -> FastAPI:
         generate_unique_id_function=lambda route: route.name,
     )
     add_problem_handlers(app)
-    app.add_middleware(RequestLogMiddleware)
+    app.add_middleware(AdmissionMiddleware)
+    app.add_middleware(RequestMiddleware)
     app.add_api_route("/health", check_health, status_code=204, tags=["operations"])
     app.add_api_route("/ready", check_readiness, status_code=204, tags=["operations"])
     for module in import_domain_modules(router_module_name):

@@ -143,3 +143,13 @@ class Hold(Entity, kw_only=True):
     counterparty: Mapped[TextColumn]
     status: Mapped[HoldStatus] = mapped_column(default=HoldStatus.ACTIVE)
     created_at: Mapped[datetime]
+
+
+class LedgerCheck(Entity, kw_only=True):
+    """One scheduled verification. `id` names its period, so only one worker runs it."""
+
+    __tablename__ = "ledger_checks"
+
+    started_at: Mapped[datetime] = mapped_column(index=True)
+    # None until it has finished.
+    violation_count: Mapped[int | None] = mapped_column(default=None)

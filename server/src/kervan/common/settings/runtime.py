@@ -19,6 +19,10 @@ class RuntimeSettings(DatabaseSettings):
     encryption_key: Secret = Field(description="Key that encrypts stored files")
     core_callback_secret: Secret = Field(description="Key of core-service callback signatures")
     callback_tolerance_seconds: int = Field(300, description="Greatest age of a signed callback")
+    idempotency_retention_days: int = Field(30, description="Time a response can be replayed")
+    max_in_flight_requests: int = Field(300, description="Requests a process holds before a 503")
+    max_in_flight_password_requests: int = Field(32, description="The same, for password checks")
+    address_requests_per_second: int = Field(200, description="Per client address and process")
 
 
 class GatewaySettings(BaseSettings):

@@ -1,0 +1,45 @@
+"""Prometheus metrics. They are read from the database, so any process reports the whole bank."""
+
+from fastapi import APIRouter, Response
+from prometheus_client import CONTENT_TYPE_LATEST, CollectorRegistry, Gauge, generate_latest
+from sqlalchemy import func, select
+
+from kervan.common.database import Transaction
+from kervan.common.outbox import OutboxMessage
+from kervan.common.web import AppServices
+from kervan.ledger.models import LedgerCheck
+from kervan.rates.models import CurrentRate
+
+router = APIRouter()
+
+
+@router.get("/metrics")
+async def get_metrics(services: AppServices) -> Response:
+    registry = await services.run_in_transaction(_collect_metrics)
+    return Response(generate_latest(registry), media_type=CONTENT_TYPE_LATEST)
+
+
+def _collect_metrics(transaction: Transaction) -> CollectorRegistry:
+    registry = CollectorRegistry()
+
+    def add_gauge(name: str, description: str, value: float) -> None:
+        Gauge(name, description, namespace="kervan", registry=registry).set(value)
+
+    message_count, oldest_time = transaction.execute(
+        select(func.count(), func.min(OutboxMessage.created_at))
+    ).one()
+    outbox_age = transaction.now - (oldest_time or transaction.now)
+    add_gauge("outbox_messages", "Messages not yet delivered", message_count)
+    add_gauge("outbox_age_seconds", "Age of the oldest of them", outbox_age.total_seconds())
+
+    quoted_at = transaction.execute(select(func.min(CurrentRate.quoted_at))).scalar()
+    if quoted_at is not None:
+        rate_age = transaction.now - quoted_at
+        add_gauge("rate_age_seconds", "Age of the stalest rate", rate_age.total_seconds())
+
+    latest = select(LedgerCheck).order_by(LedgerCheck.started_at.desc()).limit(1)
+    if check := transaction.fetch_one(latest):
+        check_age = transaction.now - check.started_at
+        add_gauge("ledger_check_age_seconds", "Age of the last check", check_age.total_seconds())
+        add_gauge("ledger_violations", "Violations that it found", check.violation_count or 0)
+    return registry
