@@ -34,7 +34,7 @@ export function HomeScreen() {
       <Avatar user={user} />
       <Stack fill>
         <Text variant="caption" color="textMuted">
-          {t("accounts.home.greeting")}
+          {t("accounts.home.greetings.day")}
         </Text>
         <Text variant="section">{user.name}</Text>
       </Stack>

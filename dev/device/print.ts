@@ -1,3 +1,8 @@
 import type { PrintAdapter } from "@/lib/device/print";
 
-export const print: PrintAdapter = {};
+import { storeFile } from "./files";
+
+/** The "PDF" holds its HTML. */
+export const print: PrintAdapter = {
+  printToPdf: async (html) => storeFile("memory://print.pdf", html),
+};

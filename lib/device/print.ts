@@ -1,3 +1,17 @@
-export type PrintAdapter = object;
+import { printToFileAsync } from "expo-print";
 
-export const print: PrintAdapter = {};
+export interface PrintAdapter {
+  /** Lays `html` out on A4 pages and returns the PDF's URI. */
+  printToPdf(html: string): Promise<string>;
+}
+
+const A4_POINTS = { width: 595, height: 842 };
+/** iOS takes its margins from here, and Android from the document's `@page` rule. */
+const MARGIN_POINTS = { top: 36, right: 36, bottom: 36, left: 36 };
+
+export const print: PrintAdapter = {
+  async printToPdf(html) {
+    const { uri } = await printToFileAsync({ html, ...A4_POINTS, margins: MARGIN_POINTS });
+    return uri;
+  },
+};

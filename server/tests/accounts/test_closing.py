@@ -1,8 +1,11 @@
 from collections import Counter
 
 from kervan.auth.models import Role
+from kervan.cards.models import Card
 from kervan.common.money import Currency
 from kervan.ledger.models import AccountStatus
+from kervan.transfers.execution import fail_transfer
+from kervan.transfers.models import Transfer
 from tests.support.accounts import add_account, open_participation, post_line
 from tests.support.bank import get_error, run_in_parallel
 
@@ -93,3 +96,26 @@ def test_another_customers_account_cannot_be_closed(bank):
 
     assert get_error(response) == (404, "not_found")
     assert bank.get_account(account).status is AccountStatus.OPEN
+
+
+def test_debit_card_moves_to_the_remaining_try_account(bank):
+    individual = bank.create_individual("0.00")
+    remaining_account = add_account(bank, individual)
+
+    close_account(bank.sign_in(individual.user), individual.account)
+
+    assert [card.account_id for card in bank.list_records(Card)] == [remaining_account.id]
+
+
+def test_returned_payment_reopens_the_closed_account(bank):
+    individual = bank.create_individual("108.37")
+    add_account(bank, individual)
+    client = bank.sign_in(individual.user)
+    transfer = client.send_transfer(individual.account, "100.00").json()
+    assert close_account(client, individual.account).json()["status"] == "closed"
+
+    [record] = bank.list_records(Transfer, Transfer.id == transfer["id"])
+    bank.run_function(fail_transfer, record, None)
+
+    account = client.get(f"/accounts/{individual.account.id}").json()
+    assert (account["status"], account["balance"]) == ("open", "108.37")

@@ -1,8 +1,11 @@
 """Closing an account.
 
-A package whose records can still need an account declares `require_closable(transaction, account)`
-in its `account_closing.py`, which raises while they do.
+A package whose records refer to an account declares either function in its `account_closing.py`:
+`require_closable(transaction, account)` raises while they need it, and
+`move_to_account(transaction, account, replacement)` hands them to another TRY account.
 """
+
+from collections.abc import Iterable
 
 from sqlalchemy import exists, select
 
@@ -37,11 +40,10 @@ def close_account(transaction: Transaction, actor: Actor, account_id: str) -> Ac
     accounts = lock_accounts(transaction, open_ids | {account_id})
     account = accounts.pop(account_id)
     if account.status is AccountStatus.OPEN:
-        if _is_try_payment_account(account) and not any(
-            _is_try_payment_account(other) for other in accounts.values()
-        ):
-            raise errors.LastTryAccountError(f"account_id={account_id} is the last TRY account")
+        replacement = _find_replacement(account, accounts.values())
         _require_unused(transaction, account)
+        if replacement is not None:
+            _call_hooks("move_to_account", transaction, account, replacement)
         transaction.update_record(Account, account, status=AccountStatus.CLOSED)
         record_user_action(
             transaction, actor, "account.closed", account_id, currency=account.currency
@@ -67,6 +69,16 @@ def reopen_account(transaction: Transaction, account_id: str) -> None:
     notify_account_users(transaction, account_id, notice)
 
 
+def _find_replacement(account: Account, other_accounts: Iterable[Account]) -> Account | None:
+    """A TRY account needs another to remain, and the oldest replaces it."""
+    if not _is_try_payment_account(account):
+        return None
+    replacement = next(filter(_is_try_payment_account, other_accounts), None)
+    if replacement is None:
+        raise errors.LastTryAccountError(f"account_id={account.id} is the last TRY account")
+    return replacement
+
+
 def _is_try_payment_account(account: Account) -> bool:
     return account.currency is Currency.TRY and can_take_payments(account)
 
@@ -83,5 +95,10 @@ def _require_unused(transaction: Transaction, account: Account) -> None:
     )
     if transaction.execute(select(has_pending_item)).scalar_one():
         raise errors.AccountHasPendingItemError(f"account_id={account.id} has a pending approval")
+    _call_hooks("require_closable", transaction, account)
+
+
+def _call_hooks(name: str, transaction: Transaction, *accounts: Account) -> None:
     for module in import_domain_modules("account_closing"):
-        module.require_closable(transaction, account)
+        if hook := getattr(module, name, None):
+            hook(transaction, *accounts)

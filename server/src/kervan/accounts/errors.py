@@ -17,10 +17,6 @@ class AccountHasPendingItemError(ConflictError):
     code = "account_has_pending_item"
 
 
-class AccountHasCardError(ConflictError):
-    code = "account_has_card"
-
-
 class AccountHasGoldOrderError(ConflictError):
     code = "account_has_gold_order"
 

@@ -1,3 +1,0 @@
-import type { DatePickerAdapter } from "@/lib/device/datePicker";
-
-export const datePicker: DatePickerAdapter = {};

@@ -1,3 +1,0 @@
-export type DatePickerAdapter = object;
-
-export const datePicker: DatePickerAdapter = {};

@@ -1,0 +1,37 @@
+import type { View } from "react-native";
+
+import type { Device } from "@/lib/device";
+import type { SharedFileType } from "@/lib/device/share";
+
+// Each function takes the file's name without its extension, and leaves no file behind.
+
+export function shareCsv(device: Device, name: string, text: string): Promise<void> {
+  return shareTemporaryFile(device, name, "csv", (fileName) =>
+    device.files.writeTemporaryFile(fileName, text),
+  );
+}
+
+export function sharePdf(device: Device, name: string, html: string): Promise<void> {
+  return shareTemporaryFile(device, name, "pdf", async (fileName) =>
+    device.files.moveToTemporaryFile(await device.print.printToPdf(html), fileName),
+  );
+}
+
+export function shareView(device: Device, name: string, view: View): Promise<void> {
+  return shareTemporaryFile(device, name, "png", async (fileName) =>
+    device.files.moveToTemporaryFile(await device.share.captureView(view), fileName),
+  );
+}
+
+async function shareTemporaryFile(
+  device: Device,
+  name: string,
+  type: SharedFileType,
+  createFile: (fileName: string) => Promise<string>,
+): Promise<void> {
+  try {
+    await device.share.shareFile(await createFile(`${name}.${type}`), type);
+  } finally {
+    await device.files.deleteTemporaryFiles();
+  }
+}
