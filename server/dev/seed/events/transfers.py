@@ -19,7 +19,7 @@ from kervan.ledger.journal import Line, post_journal_entry
 from kervan.ledger.models import Account, BankAccount, PostingKind, SubjectType
 from kervan.saved_transactions.models import SavedKind
 from kervan.saved_transactions.schemas import (
-    SavedTradePayload,
+    SavedTradeInputs,
     SavedTradeRequest,
     SavedTransactionRequest,
     SavedTransferRequest,
@@ -83,7 +83,7 @@ def list_events(context: SeedContext) -> Iterator[SeedEvent]:
     yield from _list_easy_addresses(context)
 
     accounts = context.individual.accounts
-    payload = SavedTradePayload(
+    payload = SavedTradeInputs(
         from_account_id=accounts[Currency.TRY].id,
         to_account_id=accounts[Currency.XAU].id,
         to_amount=Decimal(1),

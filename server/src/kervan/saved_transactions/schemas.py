@@ -10,7 +10,7 @@ from kervan.saved_transactions.models import SavedKind
 from kervan.transfers.schemas import TransferDraftRequest
 
 
-class SavedTradePayload(Schema):
+class SavedTradeInputs(Schema):
     from_account_id: Id
     to_account_id: Id
     from_amount: PositiveAmount | None = None
@@ -38,7 +38,7 @@ class SavedTransferRequest(SavedNameRequest):
 
 class SavedTradeRequest(SavedNameRequest):
     kind: Literal[SavedKind.FX]
-    payload: SavedTradePayload
+    payload: SavedTradeInputs
 
     def list_account_ids(self) -> list[str]:
         return [self.payload.from_account_id, self.payload.to_account_id]
@@ -72,16 +72,29 @@ class SavedState(Schema):
     to_currency: Currency | None
 
 
-class SavedTransferResponse(SavedState, SavedTransferRequest):
+# A model that is in both a request and a response would get two names in the OpenAPI document.
+class SavedTransferPayload(TransferDraftRequest):
     pass
+
+
+class SavedTradePayload(SavedTradeInputs):
+    pass
+
+
+class SavedRepaymentPayload(RepaymentDraftRequest):
+    pass
+
+
+class SavedTransferResponse(SavedState, SavedTransferRequest):
+    payload: SavedTransferPayload
 
 
 class SavedTradeResponse(SavedState, SavedTradeRequest):
-    pass
+    payload: SavedTradePayload
 
 
 class SavedRepaymentResponse(SavedState, SavedRepaymentRequest):
-    pass
+    payload: SavedRepaymentPayload
 
 
 SavedTransactionResponse = Annotated[

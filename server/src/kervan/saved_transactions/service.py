@@ -114,7 +114,7 @@ def _describe_saved(
     source, *others = [accesses.get(account_id) for account_id in request.list_account_ids()]
     return RESPONSE_ADAPTER.validate_python(
         {
-            **dict(request),
+            **request.model_dump(),
             "id": record.id,
             "user_id": record.user_id,
             "availability": _get_availability(source, others),

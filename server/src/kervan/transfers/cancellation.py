@@ -11,8 +11,6 @@ from kervan.transfers.models import Transfer, TransferStatus
 from kervan.transfers.schemas import TransferResponse
 from kervan.transfers.service import describe_transfer, record_transfer_action
 
-CANCELLABLE_STATUSES = (TransferStatus.PENDING_APPROVAL, TransferStatus.QUEUED)
-
 
 def may_cancel_transfer(actor: Actor, access: AccountAccess, transfer: Transfer) -> bool:
     """An approver can stop a queued EFT too, but rejects a pending item, which needs a reason."""

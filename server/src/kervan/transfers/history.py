@@ -9,8 +9,8 @@ from kervan.common.database import Transaction
 from kervan.common.errors import NotFoundError
 from kervan.common.paging import fetch_page
 from kervan.common.schemas import Page
-from kervan.transfers.cancellation import CANCELLABLE_STATUSES, may_cancel_transfer
-from kervan.transfers.models import Transfer, TransferStatus
+from kervan.transfers.cancellation import may_cancel_transfer
+from kervan.transfers.models import WAITING_STATUSES, Transfer, TransferStatus
 from kervan.transfers.schemas import (
     TransferDetailResponse,
     TransferHistoryRequest,
@@ -20,7 +20,7 @@ from kervan.transfers.schemas import (
 from kervan.transfers.service import describe_draft, describe_transfer
 
 GROUP_STATUSES = {
-    TransferStatusGroup.WAITING: CANCELLABLE_STATUSES,
+    TransferStatusGroup.WAITING: WAITING_STATUSES,
     TransferStatusGroup.SENT: (TransferStatus.SENT,),
     TransferStatusGroup.UNSUCCESSFUL: (
         TransferStatus.REJECTED,
@@ -43,7 +43,9 @@ def list_transfers(
         else Transfer.status != TransferStatus.DRAFT,
     )
     transfers, next_cursor = fetch_page(transaction, Transfer, statement, request)
-    items = [describe_transfer(transaction, transfer) for transfer in transfers]
+    items: list[TransferResponse] = [
+        describe_transfer(transaction, transfer) for transfer in transfers
+    ]
     return Page[TransferResponse](items=items, next_cursor=next_cursor)
 
 
@@ -62,13 +64,11 @@ def get_transfer(
         else describe_transfer(transaction, transfer)
     )
     names = _get_user_names(transaction, transfer) if actor.is_corporate else {}
-    is_waiting = transfer.status in CANCELLABLE_STATUSES
-    return TransferDetailResponse(
-        **dict(response),
-        can_cancel=is_waiting and may_cancel_transfer(actor, access, transfer),
-        maker_name=names.get(transfer.maker_id),
-        approver_name=names.get(transfer.approver_id),
-    )
+    is_waiting = transfer.status in WAITING_STATUSES
+    response.can_cancel = is_waiting and may_cancel_transfer(actor, access, transfer)
+    response.maker_name = names.get(transfer.maker_id)
+    response.approver_name = names.get(transfer.approver_id)
+    return response
 
 
 def _get_user_names(transaction: Transaction, transfer: Transfer) -> dict[str | None, str]:

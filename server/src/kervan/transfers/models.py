@@ -26,6 +26,10 @@ class TransferStatus(StrEnum):
     EXPIRED = "expired"
 
 
+# The money has not left yet, so the transfer can be cancelled.
+WAITING_STATUSES = (TransferStatus.PENDING_APPROVAL, TransferStatus.QUEUED)
+
+
 class TransferPurpose(StrEnum):
     PERSONAL = "personal"
     HOME_RENT = "home_rent"

@@ -40,9 +40,9 @@ router = APIRouter(tags=["transfers"])
 @router.post("/transfers")
 async def submit_transfer(
     body: TransferSubmitRequest, idempotency_key: IdempotencyKey, caller: SignedInCaller
-) -> TransferResponse:
+) -> TransferDetailResponse:
     return await caller.run_idempotent_action(
-        Capability.PAY, idempotency_key, TransferResponse, service.submit_draft, body
+        Capability.PAY, idempotency_key, TransferDetailResponse, service.submit_draft, body
     )
 
 
@@ -57,7 +57,7 @@ async def preview_transfer(
 @router.post("/transfers/drafts")
 async def create_transfer_draft(
     body: TransferDraftRequest, caller: SignedInCaller
-) -> TransferResponse:
+) -> TransferDetailResponse:
     return await caller.run_action(Capability.PAY, service.create_draft, body)
 
 

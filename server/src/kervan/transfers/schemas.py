@@ -82,10 +82,10 @@ class TransferResponse(Schema):
 
 
 class TransferDetailResponse(TransferResponse):
-    can_cancel: bool
+    can_cancel: bool = False
     # Both are None for an individual's transfer.
-    maker_name: str | None
-    approver_name: str | None
+    maker_name: str | None = None
+    approver_name: str | None = None
 
 
 class TransferStatusGroup(StrEnum):

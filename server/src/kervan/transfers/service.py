@@ -22,8 +22,12 @@ from kervan.transfers.daily_limits import require_transfer_within_daily_limit
 from kervan.transfers.drafts import insert_draft
 from kervan.transfers.errors import DraftChangedError, DraftExpiredError, TransferStatusError
 from kervan.transfers.execution import dispatch_transfer, get_audit_details
-from kervan.transfers.models import DailyTransferLimit, Transfer, TransferStatus
-from kervan.transfers.schemas import TransferDraftRequest, TransferResponse, TransferSubmitRequest
+from kervan.transfers.models import WAITING_STATUSES, DailyTransferLimit, Transfer, TransferStatus
+from kervan.transfers.schemas import (
+    TransferDetailResponse,
+    TransferDraftRequest,
+    TransferSubmitRequest,
+)
 
 CHALLENGE_PURPOSE = "transfer"
 CHALLENGE_ACTION = LocalizedText(
@@ -54,7 +58,7 @@ class Submission:
 
 def create_draft(
     transaction: Transaction, actor: Actor, request: TransferDraftRequest
-) -> TransferResponse:
+) -> TransferDetailResponse:
     access = get_payment_access(transaction, actor, request.from_account_id)
     draft = insert_draft(transaction, actor, access.account, request)
     require_transfer_within_daily_limit(transaction, actor, draft)
@@ -85,7 +89,7 @@ def send_draft_challenge(
 
 def submit_draft(
     transaction: Transaction, actor: Actor, request: TransferSubmitRequest
-) -> TransferResponse:
+) -> TransferDetailResponse:
     submission = _lock_submittable_draft(transaction, actor, request.draft_id)
     draft = submission.draft
     consume_challenge(
@@ -95,7 +99,10 @@ def submit_draft(
         require_transfer_within_daily_limit(transaction, actor, draft)
     transfer = dispatch_transfer(transaction, actor, submission.access, draft)
     record_transfer_action(transaction, actor, transfer)
-    return describe_transfer(transaction, transfer)
+    response = describe_transfer(transaction, transfer)
+    response.can_cancel = transfer.status in WAITING_STATUSES
+    response.maker_name = actor.name if actor.is_corporate else None
+    return response
 
 
 def record_transfer_action(transaction: Transaction, actor: Actor, transfer: Transfer) -> None:
@@ -104,15 +111,15 @@ def record_transfer_action(transaction: Transaction, actor: Actor, transfer: Tra
     record_user_action(transaction, actor, action, transfer.id, **get_audit_details(transfer))
 
 
-def describe_transfer(transaction: Transaction, transfer: Transfer) -> TransferResponse:
-    response = TransferResponse.model_validate(transfer)
+def describe_transfer(transaction: Transaction, transfer: Transfer) -> TransferDetailResponse:
+    response = TransferDetailResponse.model_validate(transfer)
     response.to_bank_name = get_bank_name(transaction.settings, transfer.to_iban)
     return response
 
 
 def describe_draft(
     transaction: Transaction, actor: Actor, access: AccountAccess, draft: Transfer
-) -> TransferResponse:
+) -> TransferDetailResponse:
     response = describe_transfer(transaction, draft)
     response.will_be_queued = terms.must_wait_for_eft_hours(
         transaction.settings, draft.type, transaction.now
