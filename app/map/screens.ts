@@ -4,4 +4,11 @@ export type MapRoutes = {
   Map: undefined;
 };
 
-export const mapScreens: ScreenDefinition[] = [];
+export const mapScreens: ScreenDefinition[] = [
+  {
+    name: "Map",
+    access: "public",
+    title: "common.menu.map",
+    getComponent: () => require("./MapScreen").MapScreen,
+  },
+];

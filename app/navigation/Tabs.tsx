@@ -2,14 +2,16 @@ import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { useTranslation } from "react-i18next";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { screenDefinitions } from "./registry";
+import type { TabRoutes } from "./routes";
+
 import { Icon } from "@/components/Icon";
+import { usePendingApprovalCount } from "@/lib/approvals/queries";
 import { usePendingActionRecovery } from "@/lib/moneyActions/usePendingActionRecovery";
 import { useCapability } from "@/lib/policies/capabilities";
 import { useTheme } from "@/styles/theme";
 import { typography } from "@/styles/tokens";
 
-import { screenDefinitions } from "./registry";
-import type { TabRoutes } from "./routes";
 
 const TAB_BAR_HEIGHT = 56;
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -20,6 +22,7 @@ export function Tabs() {
   const insets = useSafeAreaInsets();
   const canPay = useCapability("pay");
   const canApprove = useCapability("approve");
+  const pendingApprovalCount = usePendingApprovalCount();
   usePendingActionRecovery();
 
   const tabs = [
@@ -42,6 +45,7 @@ export function Tabs() {
         headerShown: false,
         tabBarInactiveTintColor: colors.textMuted,
         tabBarLabelStyle: typography.tab,
+        tabBarBadgeStyle: { fontFamily: typography.badge.fontFamily, color: colors.onPrimary },
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, backgroundColor: colors.surface },
       }}
     >
@@ -55,6 +59,7 @@ export function Tabs() {
             getComponent={definition.getComponent}
             options={{
               title: t(`common.tabs.${title}`),
+              tabBarBadge: name === "ApprovalsTab" ? pendingApprovalCount : undefined,
               tabBarIcon: ({ focused }) => (
                 <Icon
                   name={focused ? icon : `${icon}-outline`}

@@ -1,3 +1,2 @@
-import type { LocationAdapter } from "@/lib/device/location";
-
-export const location: LocationAdapter = {};
+// expo-location uses the browser's geolocation, so the real adapter serves as its own stand-in.
+export { location } from "@/lib/device/location";

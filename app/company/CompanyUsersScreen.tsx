@@ -1,0 +1,58 @@
+import { useMemo } from "react";
+import { useTranslation } from "react-i18next";
+
+import type { ScreenProps } from "@/app/navigation/definitions";
+import { Badge } from "@/components/Badge";
+import { ListRow } from "@/components/ListRow";
+import { ListScreen } from "@/components/ListScreen";
+import { MoneyButton } from "@/components/MoneyButton";
+import { UserAvatar } from "@/components/company/UserAvatar";
+import { type CompanyUser, useCompanyUsers } from "@/lib/company/users";
+import { useUser } from "@/lib/session/store";
+
+export function CompanyUsersScreen({ navigation }: ScreenProps<"CompanyUsers">) {
+  const { t } = useTranslation();
+  const ownId = useUser()?.id;
+  const query = useCompanyUsers();
+  const activeFirst = useMemo(
+    () => query.data && [...query.data].sort((a, b) => Number(b.isActive) - Number(a.isActive)),
+    [query.data],
+  );
+
+  function renderBadge(user: CompanyUser) {
+    if (user.id === ownId) return <Badge label={t("company.users.you")} />;
+    const isInvited = user.isActive && user.hasTemporaryPassword;
+    return isInvited ? <Badge tone="warning" label={t("company.users.invited")} /> : undefined;
+  }
+
+  return (
+    <ListScreen
+      query={{ ...query, data: activeFirst }}
+      getKey={(user) => user.id}
+      getGroupTitle={(user) => t(user.isActive ? "company.users.active" : "company.users.inactive")}
+      renderItem={(user) => (
+        <ListRow
+          leading={<UserAvatar user={user} />}
+          title={user.name}
+          subtitle={[
+            t(`common.roles.${user.role}`),
+            t("company.users.accountCount", { accountCount: user.permissions.length }),
+          ].join(" · ")}
+          valueCaption={renderBadge(user)}
+          onPress={() => navigation.navigate("CompanyUserDetail", { userId: user.id })}
+        />
+      )}
+      // The list always holds the admin who is reading it.
+      empty={null}
+      footer={
+        query.data && (
+          <MoneyButton
+            icon="person-add-outline"
+            label={t("company.users.add")}
+            onPress={() => navigation.navigate("CompanyUserAdd")}
+          />
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,37 @@
+import { useTranslation } from "react-i18next";
+
+import { DetailList } from "@/components/DetailList";
+import { getKindLabel } from "@/lib/approvals/kinds";
+import type { Approval } from "@/lib/approvals/queries";
+import { useAccountLabel } from "@/lib/approvals/useAccountLabel";
+import { useFormat } from "@/lib/i18n/useFormat";
+import { formatIban } from "@/utils/iban";
+
+export function ApprovalDetails({ approval }: { approval: Approval }) {
+  const { t } = useTranslation();
+  const { formatBalance, formatMoney } = useFormat();
+  const accountLabel = useAccountLabel(approval.accountId);
+  const { transfer, currency } = approval;
+  return (
+    <DetailList
+      details={[
+        {
+          label: t(transfer ? "approvals.detail.recipient" : "approvals.detail.subject"),
+          value: approval.counterparty,
+        },
+        { label: t("approvals.detail.iban"), value: transfer && formatIban(transfer.toIban) },
+        { label: t("approvals.detail.kind"), value: getKindLabel(approval, t) },
+        { label: t("common.amount"), value: formatMoney(approval.amount, currency) },
+        { label: t("common.fee"), value: transfer && formatMoney(transfer.fee, currency) },
+        { label: t("approvals.detail.description"), value: transfer?.description },
+        { label: t("common.account"), value: accountLabel },
+        {
+          label: t("approvals.detail.available"),
+          value:
+            approval.status === "pending" && formatBalance(approval.availableBalance, currency),
+          color: approval.hasSufficientFunds ? undefined : "negative",
+        },
+      ]}
+    />
+  );
+}

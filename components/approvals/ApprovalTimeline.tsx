@@ -1,0 +1,45 @@
+import { useTranslation } from "react-i18next";
+
+import { Timeline, type TimelineStep } from "@/components/Timeline";
+import type { Approval } from "@/lib/approvals/queries";
+import { useFormat } from "@/lib/i18n/useFormat";
+
+const OUTCOME_STATES: Record<Approval["status"], TimelineStep["state"]> = {
+  pending: "current",
+  approved: "done",
+  rejected: "failed",
+  cancelled: "failed",
+  expired: "failed",
+};
+
+export function ApprovalTimeline({ approval }: { approval: Approval }) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormat();
+  const { status, rejectReason, transfer } = approval;
+  const time = formatDate(approval.decidedAt ?? approval.expiresAt, "dateTime");
+  const outcomeLines = [
+    status === "pending" ? t("approvals.timeline.deadline", { time }) : time,
+    rejectReason && t("approvals.timeline.reason", { reason: rejectReason }),
+  ];
+
+  const steps: TimelineStep[] = [
+    {
+      title: t("approvals.timeline.prepared", { name: approval.makerName }),
+      caption: formatDate(approval.createdAt, "dateTime"),
+      state: "done",
+    },
+    {
+      title: t(`approvals.timeline.${status}`, { name: approval.approverName }),
+      caption: outcomeLines.filter(Boolean).join("\n"),
+      state: OUTCOME_STATES[status],
+    },
+  ];
+  if (status === "approved" && transfer) {
+    const waitingState = transfer.status === "queued" ? "current" : "failed";
+    steps.push({
+      title: t(`transfers.headlines.${transfer.status}`),
+      state: transfer.status === "sent" ? "done" : waitingState,
+    });
+  }
+  return <Timeline steps={steps} />;
+}

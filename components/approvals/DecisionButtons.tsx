@@ -1,0 +1,29 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+
+import { MoneyButton } from "@/components/MoneyButton";
+import { Row } from "@/components/Stack";
+import type { Approval } from "@/lib/approvals/queries";
+
+export function DecisionButtons({ approvals }: { approvals: Approval[] }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const approvalIds = approvals.map((approval) => approval.id);
+  return (
+    <Row>
+      <MoneyButton
+        fill
+        variant="danger"
+        label={t("approvals.reject")}
+        disabled={approvals.length === 0}
+        onPress={() => navigation.navigate("ApprovalReject", { approvalIds })}
+      />
+      <MoneyButton
+        fill
+        label={t("approvals.approve")}
+        disabled={!approvals.some((approval) => approval.hasSufficientFunds)}
+        onPress={() => navigation.navigate("ApprovalCode", { approvalIds, decision: "approve" })}
+      />
+    </Row>
+  );
+}

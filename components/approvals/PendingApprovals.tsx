@@ -1,0 +1,98 @@
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { DecisionButtons } from "./DecisionButtons";
+import { PendingApprovalCard, PendingApprovalSkeleton } from "./PendingApprovalCard";
+
+import { Button } from "@/components/Button";
+import { EmptyState } from "@/components/EmptyState";
+import { LargeTitle } from "@/components/LargeTitle";
+import { QueryView } from "@/components/QueryView";
+import { Screen } from "@/components/Screen";
+import { Row } from "@/components/Stack";
+import { Text } from "@/components/Text";
+import { type Approval, MAX_BATCH_SIZE, usePendingApprovals } from "@/lib/approvals/queries";
+import { playSelectionHaptic } from "@/lib/haptics";
+
+
+interface PendingApprovalsProps {
+  viewSwitch: ReactNode;
+  onShowHistory: () => void;
+}
+
+export function PendingApprovals({ viewSwitch, onShowHistory }: PendingApprovalsProps) {
+  const { t } = useTranslation();
+  const query = usePendingApprovals();
+  const approvals = query.data ?? [];
+  // Null outside selection mode.
+  const [selectedIds, setSelectedIds] = useState<string[] | null>(null);
+  const selected = approvals.filter((approval) => selectedIds?.includes(approval.id));
+  // Selection mode ends once the selected items have been decided.
+  const isSelectionGone = Boolean(selectedIds?.length) && selected.length === 0;
+  const isSelecting = selectedIds !== null && approvals.length > 1 && !isSelectionGone;
+
+  function selectApprovals(items: Approval[]) {
+    playSelectionHaptic();
+    setSelectedIds(items.slice(0, MAX_BATCH_SIZE).map((approval) => approval.id));
+  }
+
+  function getSelection(approval: Approval) {
+    const isSelected = selected.includes(approval);
+    const others = selected.filter((item) => item !== approval);
+    return {
+      isSelected,
+      onToggle: () => selectApprovals(isSelected ? others : [...others, approval]),
+    };
+  }
+
+  const selectButton = approvals.length > 1 && (
+    <Button
+      variant="text"
+      label={t(isSelecting ? "common.cancel" : "approvals.select")}
+      onPress={() => setSelectedIds(isSelecting ? null : [])}
+    />
+  );
+  const selectionBar = isSelecting && (
+    <>
+      <Row spread>
+        <Text variant="rowTitle">{t("approvals.selected", { itemCount: selected.length })}</Text>
+        <Button
+          variant="text"
+          label={t("approvals.selectAll")}
+          onPress={() => selectApprovals(approvals)}
+        />
+      </Row>
+      <DecisionButtons approvals={selected} />
+    </>
+  );
+
+  return (
+    <Screen queries={[query]} footer={selectionBar}>
+      <LargeTitle title={t("common.tabs.approvals")} accessory={selectButton} />
+      {viewSwitch}
+      <QueryView query={query} skeleton={<PendingApprovalSkeleton />}>
+        {() =>
+          approvals.length === 0 ? (
+            <EmptyState
+              icon="checkmark-done-outline"
+              title={t("approvals.empty.pendingTitle")}
+              message={t("approvals.empty.pendingMessage")}
+              action={{ label: t("approvals.empty.showHistory"), onPress: onShowHistory }}
+            />
+          ) : (
+            approvals.map((approval) => (
+              <PendingApprovalCard
+                key={approval.id}
+                approval={approval}
+                selection={isSelecting ? getSelection(approval) : undefined}
+              />
+            ))
+          )
+        }
+      </QueryView>
+      {query.hasMore && (
+        <Button variant="secondary" label={t("approvals.showMore")} onPress={query.loadMore} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,81 @@
+import { type Control, useController, useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { ListCard } from "@/components/Card";
+import { FormAmountField } from "@/components/FormFields";
+import { Stack } from "@/components/Stack";
+import { SwitchRow } from "@/components/SwitchRow";
+import type { Account } from "@/lib/api/types";
+import { getAccountLabel } from "@/lib/company/accountLabel";
+import type { UserFormValues } from "@/lib/company/userForm";
+import { ROLE_GRANTS } from "@/lib/company/users";
+import { space } from "@/styles/tokens";
+
+interface PermissionEditorProps {
+  control: Control<UserFormValues>;
+  account: Account;
+  index: number;
+}
+
+export function PermissionEditor({ control, account, index }: PermissionEditorProps) {
+  const { t } = useTranslation();
+  const offered = ROLE_GRANTS[useWatch({ control, name: "role" })];
+  const canView = useController({ control, name: `permissions.${index}.canView` }).field;
+  const canInitiate = useController({ control, name: `permissions.${index}.canInitiate` }).field;
+  const canApprove = useController({ control, name: `permissions.${index}.canApprove` }).field;
+
+  return (
+    <ListCard>
+      <SwitchRow
+        title={getAccountLabel(account, t)}
+        subtitle={t(canView.value ? "company.form.visible" : "company.form.hidden")}
+        isOn={canView.value}
+        onChange={canView.onChange}
+      />
+      {canView.value && offered.canApprove && (
+        <SwitchRow
+          icon="checkmark-done-outline"
+          title={t("company.form.canApprove")}
+          isOn={canApprove.value}
+          onChange={canApprove.onChange}
+        />
+      )}
+      {canView.value && offered.canInitiate && (
+        <Stack>
+          <SwitchRow
+            icon="paper-plane-outline"
+            title={t("company.form.canInitiate")}
+            isOn={canInitiate.value}
+            onChange={canInitiate.onChange}
+          />
+          {canInitiate.value && (
+            <Stack gap="lg" style={styles.limits}>
+              <FormAmountField
+                control={control}
+                name={`permissions.${index}.transactionLimit`}
+                currency={account.currency}
+                label={t("company.form.transactionLimit")}
+                hint={t("company.form.transactionLimitHint")}
+                allowsZero
+                isOptional
+              />
+              <FormAmountField
+                control={control}
+                name={`permissions.${index}.dailyLimit`}
+                currency={account.currency}
+                label={t("company.form.dailyLimit")}
+                hint={t("company.form.dailyLimitHint")}
+                placeholder={t("company.form.noLimit")}
+                allowsZero
+                isOptional
+              />
+            </Stack>
+          )}
+        </Stack>
+      )}
+    </ListCard>
+  );
+}
+
+const styles = StyleSheet.create({ limits: { padding: space.lg, paddingTop: space.xs } });

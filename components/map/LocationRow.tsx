@@ -1,0 +1,35 @@
+import { useTranslation } from "react-i18next";
+
+import { KIND_ICONS } from "./Pins";
+
+import { IconTile } from "@/components/IconTile";
+import { ListRow } from "@/components/ListRow";
+import type { NearbyLocation } from "@/lib/map/nearbyLocations";
+import { useLocationText } from "@/lib/map/useLocationText";
+
+
+interface LocationRowProps {
+  location: NearbyLocation;
+  onSelect: (location: NearbyLocation) => void;
+}
+
+export function LocationRow({ location, onSelect }: LocationRowProps) {
+  const { t } = useTranslation();
+  const { describeOpening, formatDistance } = useLocationText();
+  const isDepositAtm = location.kind === "atm" && location.acceptsDeposit;
+  const facts = [describeOpening(location.opening), isDepositAtm && t("map.deposit")];
+  return (
+    <ListRow
+      leading={
+        <IconTile
+          icon={KIND_ICONS[location.kind]}
+          tone={location.kind === "branch" ? "warning" : "primary"}
+        />
+      }
+      title={location.name}
+      subtitle={facts.filter(Boolean).join(" · ")}
+      value={formatDistance(location.distanceMeters)}
+      onPress={() => onSelect(location)}
+    />
+  );
+}

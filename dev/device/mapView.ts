@@ -1,3 +1,0 @@
-import type { MapViewAdapter } from "@/lib/device/mapView";
-
-export const mapView: MapViewAdapter = {};

@@ -1,0 +1,25 @@
+import type { ParseKeys, TFunction } from "i18next";
+
+import type { Approval } from "./queries";
+
+import type { Destination } from "@/lib/navigation";
+
+
+interface ApprovalKindDefinition {
+  label: ParseKeys;
+  /** The screen that shows the payment itself. */
+  getSubjectScreen?: (subjectId: string) => Destination;
+}
+
+export const APPROVAL_KINDS: Record<Approval["kind"], ApprovalKindDefinition> = {
+  transfer: {
+    label: "approvals.kinds.transfer",
+    getSubjectScreen: (transferId) => ({ name: "TransferReceipt", params: { transferId } }),
+  },
+  loan_repayment: { label: "approvals.kinds.loan_repayment" },
+  bulk_payment: { label: "approvals.kinds.bulk_payment" },
+};
+
+export function getKindLabel({ kind, transfer }: Approval, t: TFunction): string {
+  return transfer ? t(`transfers.types.${transfer.type}`) : t(APPROVAL_KINDS[kind].label);
+}

@@ -1,0 +1,42 @@
+import { useEffect, useEffectEvent } from "react";
+
+import type { Schemas } from "@/lib/api/types";
+import { type PagedQuery, useApiPages } from "@/lib/api/useApiPages";
+import { type Query, useApiQuery } from "@/lib/api/useApiQuery";
+import { useCapability } from "@/lib/policies/capabilities";
+
+export type Approval = Schemas["ApprovalResponse"];
+export type ApprovalDecision = Schemas["ApprovalDecision"];
+
+/** The server refuses a larger batch. */
+export const MAX_BATCH_SIZE = 50;
+const COUNT_REFRESH_MILLISECONDS = 30_000;
+
+export function useApproval(approvalId: string): Query<Approval> {
+  return useApiQuery("/approvals/{id}", { path: { id: approvalId } });
+}
+
+export function useApprovalBatch(approvalIds: string[]): Query<Approval[]> {
+  const query = useApiQuery("/approvals/batch", { query: { approvalIds } });
+  return { ...query, data: query.data?.items };
+}
+
+/** Undefined while nothing is known to be waiting, which hides a badge. */
+export function usePendingApprovalCount(): number | undefined {
+  const canApprove = useCapability("approve");
+  const { data } = useApiQuery("/approvals/summary", canApprove ? {} : null, {
+    refreshInterval: COUNT_REFRESH_MILLISECONDS,
+  });
+  return data?.pendingCount || undefined;
+}
+
+/** The pending list, fetched again whenever the polled count changes. */
+export function usePendingApprovals(): PagedQuery<Approval> {
+  const query = useApiPages("/approvals", { query: { view: "pending" } });
+  const pendingCount = usePendingApprovalCount();
+  const refreshLoadedList = useEffectEvent(() => {
+    if (query.data) void query.refresh();
+  });
+  useEffect(() => refreshLoadedList(), [pendingCount]);
+  return query;
+}

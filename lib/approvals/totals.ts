@@ -1,0 +1,12 @@
+import type { Approval } from "./queries";
+
+import { type Currency, Decimal } from "@/utils/money";
+
+
+export function sumByCurrency(approvals: Approval[]): { currency: Currency; amount: string }[] {
+  const totals = new Map<Currency, string>();
+  for (const { currency, amount } of approvals) {
+    totals.set(currency, new Decimal(amount).plus(totals.get(currency) ?? 0).toFixed(2));
+  }
+  return [...totals].map(([currency, amount]) => ({ currency, amount }));
+}

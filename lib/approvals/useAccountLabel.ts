@@ -1,0 +1,11 @@
+import { useTranslation } from "react-i18next";
+
+import { useAccounts } from "@/lib/accounts/useAccounts";
+import { getAccountLabel } from "@/lib/company/accountLabel";
+
+/** The account's name and last digits, or undefined while it loads or once it is closed. */
+export function useAccountLabel(accountId: string): string | undefined {
+  const { t } = useTranslation();
+  const account = useAccounts().data?.find((item) => item.id === accountId);
+  return account && getAccountLabel(account, t);
+}

@@ -1,0 +1,68 @@
+import type { ApprovalDecision } from "./queries";
+
+import { getData } from "@/lib/api/client";
+import type { OtpProof, Schemas } from "@/lib/api/types";
+import { usePrimeQuery } from "@/lib/api/useApiQuery";
+import { useMoneyAction } from "@/lib/moneyActions/useMoneyAction";
+import { showResult } from "@/lib/navigation";
+import { useApi } from "@/lib/services";
+
+
+export interface DecisionInput {
+  decision: ApprovalDecision;
+  reason?: string;
+}
+
+export function useSingleDecision(approvalId: string, input: DecisionInput) {
+  const api = useApi();
+  const primeQuery = usePrimeQuery();
+  const path = { id: approvalId };
+  const resultScreen = { name: "ApprovalDetail", params: { approvalId } } as const;
+
+  const action = useMoneyAction({
+    subject: { path: "/approvals/{id}", ...path, unexecutedStatuses: ["pending"], resultScreen },
+    send: (header, proof: OtpProof) =>
+      getData(
+        api.POST("/approvals/{id}/decision", {
+          params: { header, path },
+          body: { ...input, ...proof },
+        }),
+      ),
+    onSuccess: (approval) => {
+      primeQuery("/approvals/{id}", { path }, approval);
+      showResult(resultScreen);
+    },
+  });
+  const body = { decision: input.decision };
+  const requestChallenge = () =>
+    getData(api.POST("/approvals/{id}/challenge", { params: { path }, body }));
+  return { action, requestChallenge };
+}
+
+/** A batch has no single subject, so a lost response is resolved by replaying the request. */
+export function useBatchDecision(approvalIds: string[], input: DecisionInput) {
+  const api = useApi();
+  const primeQuery = usePrimeQuery();
+  const { decision } = input;
+
+  const action = useMoneyAction({
+    send: (header, proof: OtpProof) =>
+      getData(
+        api.POST("/approvals/batch-decision", {
+          params: { header },
+          body: { approvalIds, ...input, ...proof },
+        }),
+      ),
+    onSuccess: (response) => {
+      const results = response?.results ?? [];
+      const problems: Record<string, Schemas["Problem"]> = {};
+      for (const { approval, problem } of results) if (problem) problems[approval.id] = problem;
+      const page = { items: results.map((result) => result.approval), nextCursor: null };
+      primeQuery("/approvals/batch", { query: { approvalIds } }, page);
+      showResult({ name: "ApprovalResults", params: { approvalIds, decision, problems } });
+    },
+  });
+  const requestChallenge = () =>
+    getData(api.POST("/approvals/batch-challenge", { body: { approvalIds, decision } }));
+  return { action, requestChallenge };
+}

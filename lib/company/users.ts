@@ -1,0 +1,25 @@
+import type { Schemas } from "@/lib/api/types";
+import { type Query, useApiQuery } from "@/lib/api/useApiQuery";
+
+export type CompanyUser = Schemas["CompanyUserResponse"];
+export type PermissionGrant = Schemas["PermissionGrant"];
+export type Role = Schemas["Role"];
+
+export const ROLES: Role[] = ["viewer", "maker", "approver", "admin"];
+
+/** Which switches the form offers for a role. The server drops any other grant. */
+export const ROLE_GRANTS: Record<Role, { canInitiate: boolean; canApprove: boolean }> = {
+  viewer: { canInitiate: false, canApprove: false },
+  maker: { canInitiate: true, canApprove: false },
+  approver: { canInitiate: true, canApprove: true },
+  admin: { canInitiate: true, canApprove: true },
+};
+
+export function useCompanyUsers(): Query<CompanyUser[]> {
+  const query = useApiQuery("/company/users", {});
+  return { ...query, data: query.data?.items };
+}
+
+export function useCompanyUser(userId: string): Query<CompanyUser> {
+  return useApiQuery("/company/users/{id}", { path: { id: userId } });
+}

@@ -1,3 +1,0 @@
-export type MapViewAdapter = object;
-
-export const mapView: MapViewAdapter = {};

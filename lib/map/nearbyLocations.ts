@@ -1,0 +1,60 @@
+import { useMemo, useSyncExternalStore } from "react";
+
+import { getCoordinates, measureDistance } from "./geometry";
+import { getLocalTime, getOpeningStatus, type OpeningStatus } from "./openingHours";
+
+import { getServerTime } from "@/lib/api/serverClock";
+import type { Schemas } from "@/lib/api/types";
+import type { Coordinates } from "@/lib/device/location";
+
+
+export type Directory = Schemas["LocationDirectory"];
+export type BankLocation = Schemas["LocationResponse"];
+
+export interface NearbyLocation extends BankLocation {
+  distanceMeters: number;
+  opening: OpeningStatus;
+}
+
+export interface LocationFilters {
+  service?: "branch" | "depositAtm";
+  isOpenNow?: boolean;
+}
+
+const MINUTE_MILLISECONDS = 60_000;
+const TICK_MILLISECONDS = 5_000;
+
+function subscribeToTicks(onTick: () => void): () => void {
+  const timer = setInterval(onTick, TICK_MILLISECONDS);
+  return () => clearInterval(timer);
+}
+
+function getCurrentMinute(): number {
+  return Math.floor(getServerTime() / MINUTE_MILLISECONDS) * MINUTE_MILLISECONDS;
+}
+
+function offersService(location: BankLocation, service: LocationFilters["service"]): boolean {
+  if (service === "depositAtm") return location.kind === "atm" && location.acceptsDeposit;
+  return service === undefined || location.kind === service;
+}
+
+/** The locations that pass `filters` at this minute, nearest to `origin` first. */
+export function useNearbyLocations(
+  { items, calendar }: Directory,
+  origin: Coordinates,
+  { service, isOpenNow }: LocationFilters,
+): NearbyLocation[] {
+  const now = useSyncExternalStore(subscribeToTicks, getCurrentMinute);
+  return useMemo(() => {
+    const localTime = getLocalTime(now, calendar);
+    return items
+      .filter((location) => offersService(location, service))
+      .map((location) => ({
+        ...location,
+        distanceMeters: measureDistance(origin, getCoordinates(location)),
+        opening: getOpeningStatus(location.hours, localTime),
+      }))
+      .filter((location) => !isOpenNow || location.opening.isOpen)
+      .sort((a, b) => a.distanceMeters - b.distanceMeters);
+  }, [items, calendar, origin, service, isOpenNow, now]);
+}

@@ -1,0 +1,8 @@
+/** A Turkish keyboard's capital of `i` is `İ`, which no serial has. */
+export function formatIdCardSerial(text: string): string {
+  return text.replace(/\s/g, "").toUpperCase().replace(/İ/g, "I");
+}
+
+export function validateIdCardSerial(serial: string): boolean {
+  return /^[A-Z][0-9]{2}[A-Z][0-9]{5}$/.test(serial);
+}
