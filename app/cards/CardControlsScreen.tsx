@@ -1,0 +1,50 @@
+import { useTranslation } from "react-i18next";
+
+import type { ScreenProps } from "@/app/navigation/definitions";
+import { ListCard } from "@/components/Card";
+import { CardFace } from "@/components/cards/CardFace";
+import { CardView } from "@/components/cards/CardView";
+import type { IconName } from "@/components/Icon";
+import { Screen } from "@/components/Screen";
+import { SwitchRow } from "@/components/SwitchRow";
+import { Text } from "@/components/Text";
+import { type BankCard, type CardControls, useControlledCards } from "@/lib/cards/useCards";
+import { useIsOffline } from "@/lib/network";
+
+export function CardControlsScreen({ route }: ScreenProps<"CardControls">) {
+  const { t } = useTranslation();
+  const isOffline = useIsOffline();
+  const { cards, changeControls } = useControlledCards();
+
+  const renderSwitch = (card: BankCard, name: keyof CardControls, icon: IconName) => (
+    <SwitchRow
+      icon={icon}
+      title={t(`cards.controls.${name}.title`)}
+      subtitle={t(`cards.controls.${name}.hint`)}
+      isOn={card[name]}
+      disabled={isOffline || !card.canManage}
+      onChange={(isOn) => changeControls(card.id, { [name]: isOn })}
+    />
+  );
+
+  return (
+    <Screen queries={[cards]}>
+      <CardView cards={cards} cardId={route.params.cardId}>
+        {(card) => (
+          <>
+            <CardFace card={card} />
+            <ListCard>{renderSwitch(card, "frozen", "snow-outline")}</ListCard>
+            <ListCard>
+              {renderSwitch(card, "onlineOn", "globe-outline")}
+              {renderSwitch(card, "abroadOn", "airplane-outline")}
+              {renderSwitch(card, "contactlessOn", "radio-outline")}
+            </ListCard>
+            <Text variant="caption" color="textMuted">
+              {t(card.frozen ? "cards.controls.frozenNote" : "cards.controls.note")}
+            </Text>
+          </>
+        )}
+      </CardView>
+    </Screen>
+  );
+}

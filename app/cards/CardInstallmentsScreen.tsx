@@ -1,0 +1,73 @@
+import { useTranslation } from "react-i18next";
+
+import type { ScreenProps } from "@/app/navigation/definitions";
+import { CATEGORY_ICONS } from "@/components/cards/categories";
+import { EmptyState } from "@/components/EmptyState";
+import { LargeAmount } from "@/components/LargeAmount";
+import { ListRow } from "@/components/ListRow";
+import { ListScreen } from "@/components/ListScreen";
+import { Stack } from "@/components/Stack";
+import { Text } from "@/components/Text";
+import type { Schemas } from "@/lib/api/types";
+import { useApiQuery } from "@/lib/api/useApiQuery";
+import { useFormat } from "@/lib/i18n/useFormat";
+import { Decimal } from "@/utils/money";
+
+type Installment = Schemas["CardInstallmentResponse"];
+
+const getDueMonth = (installment: Installment) => installment.dueDate.slice(0, "YYYY-MM".length);
+
+function sumAmounts(installments: Installment[]): string {
+  return Decimal.sum(0, ...installments.map((installment) => installment.amount)).toFixed(2);
+}
+
+export function CardInstallmentsScreen({ route }: ScreenProps<"CardInstallments">) {
+  const { t } = useTranslation();
+  const { formatBalance, formatDate } = useFormat();
+  const query = useApiQuery("/cards/{id}/installments", { path: { id: route.params.cardId } });
+  const installments = query.data?.items ?? [];
+
+  function getMonthTitle(installment: Installment) {
+    const total = sumAmounts(
+      installments.filter((item) => getDueMonth(item) === getDueMonth(installment)),
+    );
+    return `${formatDate(installment.dueDate, "monthYear")} · ${formatBalance(total, "TRY")}`;
+  }
+
+  return (
+    <ListScreen
+      query={{ ...query, data: query.data?.items }}
+      getKey={(installment) => installment.id}
+      getGroupTitle={getMonthTitle}
+      header={
+        installments.length > 0 && (
+          <Stack>
+            <Text variant="caption" color="textMuted">
+              {t("cards.installments.remaining")}
+            </Text>
+            <LargeAmount amount={sumAmounts(installments)} currency="TRY" isBalance />
+          </Stack>
+        )
+      }
+      renderItem={(installment) => (
+        <ListRow
+          icon={CATEGORY_ICONS[installment.category]}
+          title={installment.merchantName}
+          subtitle={t("cards.installments.position", {
+            index: installment.index,
+            installmentCount: installment.of,
+          })}
+          value={formatBalance(installment.amount, "TRY")}
+          valueCaption={formatDate(installment.dueDate, "dayMonth")}
+        />
+      )}
+      empty={
+        <EmptyState
+          icon="calendar-outline"
+          title={t("cards.installments.emptyTitle")}
+          message={t("cards.installments.emptyMessage")}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,44 @@
+import { useRef } from "react";
+import { useTranslation } from "react-i18next";
+import type { View } from "react-native";
+
+import type { ScreenProps } from "@/app/navigation/definitions";
+import { Button } from "@/components/Button";
+import { PaymentDetails } from "@/components/cards/PaymentDetails";
+import { LargeAmount } from "@/components/LargeAmount";
+import { QueryView } from "@/components/QueryView";
+import { ResultHeader } from "@/components/ResultHeader";
+import { Screen } from "@/components/Screen";
+import { ShareableReceipt, ShareReceiptButton } from "@/components/ShareableReceipt";
+import { useApiQuery } from "@/lib/api/useApiQuery";
+
+export function CardPaymentReceiptScreen({ navigation, route }: ScreenProps<"CardPaymentReceipt">) {
+  const { t } = useTranslation();
+  const receiptRef = useRef<View>(null);
+  const query = useApiQuery("/card-payments/{id}", { path: { id: route.params.paymentId } });
+  return (
+    <Screen
+      queries={[query]}
+      footer={<Button label={t("common.done")} onPress={navigation.goBack} />}
+    >
+      <QueryView query={query}>
+        {(payment) => (
+          <>
+            <ShareableReceipt ref={receiptRef}>
+              <ResultHeader title={t("cards.payment.completed")}>
+                <LargeAmount amount={payment.amount} currency="TRY" />
+              </ResultHeader>
+              <PaymentDetails
+                cardId={payment.cardId}
+                accountId={payment.fromAccountId}
+                completedAt={payment.completedAt}
+                reference={payment.reference}
+              />
+            </ShareableReceipt>
+            <ShareReceiptButton receiptRef={receiptRef} reference={payment.reference} />
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

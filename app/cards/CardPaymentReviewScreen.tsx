@@ -1,0 +1,64 @@
+import { useTranslation } from "react-i18next";
+
+import type { ScreenProps } from "@/app/navigation/definitions";
+import { ErrorBanner } from "@/components/Banner";
+import { PaymentDetails } from "@/components/cards/PaymentDetails";
+import { LargeAmount } from "@/components/LargeAmount";
+import { MoneyButton } from "@/components/MoneyButton";
+import { QueryView } from "@/components/QueryView";
+import { Screen } from "@/components/Screen";
+import { UnknownOutcome } from "@/components/UnknownOutcome";
+import { getData } from "@/lib/api/client";
+import { useApiQuery, usePrimeQuery } from "@/lib/api/useApiQuery";
+import { isOutcomeUnknown, useMoneyAction } from "@/lib/moneyActions/useMoneyAction";
+import { showResult } from "@/lib/navigation";
+import { useApi } from "@/lib/services";
+
+export function CardPaymentReviewScreen({ route }: ScreenProps<"CardPaymentReview">) {
+  const { t } = useTranslation();
+  const api = useApi();
+  const primeQuery = usePrimeQuery();
+  const { draftId } = route.params;
+  const path = { id: draftId };
+  const query = useApiQuery("/card-payments/{id}", { path });
+  const resultScreen = { name: "CardPaymentReceipt", params: { paymentId: draftId } } as const;
+
+  const action = useMoneyAction({
+    subject: {
+      path: "/card-payments/{id}",
+      id: draftId,
+      unexecutedStatuses: ["draft"],
+      resultScreen,
+    },
+    send: (header) =>
+      getData(api.POST("/card-payments", { params: { header }, body: { draftId } })),
+    onSuccess: (payment) => {
+      primeQuery("/card-payments/{id}", { path }, payment);
+      showResult(resultScreen);
+    },
+  });
+
+  if (isOutcomeUnknown(action)) return <UnknownOutcome action={action} />;
+  const footer = query.data && (
+    <>
+      <ErrorBanner error={action.error} />
+      <MoneyButton
+        label={t("cards.payment.confirm")}
+        isLoading={action.status === "submitting"}
+        onPress={action.submit}
+      />
+    </>
+  );
+  return (
+    <Screen queries={[query]} footer={footer}>
+      <QueryView query={query}>
+        {(draft) => (
+          <>
+            <LargeAmount amount={draft.amount} currency="TRY" />
+            <PaymentDetails cardId={draft.cardId} accountId={draft.fromAccountId} />
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

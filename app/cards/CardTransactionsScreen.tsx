@@ -1,0 +1,55 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import type { ScreenProps } from "@/app/navigation/definitions";
+import {
+  type CardTransaction,
+  CardTransactionRow,
+  CardTransactionSheet,
+} from "@/components/cards/CardTransactionRow";
+import { NoTransactions } from "@/components/cards/RecentTransactions";
+import { ListScreen } from "@/components/ListScreen";
+import { Text } from "@/components/Text";
+import { useApiPages } from "@/lib/api/useApiPages";
+import { getCardName } from "@/lib/cards/names";
+import { useCards } from "@/lib/cards/useCards";
+import { useFormat } from "@/lib/i18n/useFormat";
+
+export function CardTransactionsScreen({ route }: ScreenProps<"CardTransactions">) {
+  const { t } = useTranslation();
+  const { formatDate, formatDay } = useFormat();
+  const { cardId, month, category } = route.params;
+  const card = useCards().data?.find((item) => item.id === cardId);
+  const query = useApiPages("/cards/{id}/transactions", {
+    path: { id: cardId },
+    query: { month, category },
+  });
+  const [openItem, setOpenItem] = useState<CardTransaction>();
+  const filterLabels = [
+    card && getCardName(card, t),
+    category && t(`cards.categories.${category}`),
+    month && formatDate(month, "monthYear"),
+  ];
+
+  return (
+    <>
+      <ListScreen
+        query={query}
+        getKey={(item) => item.id}
+        getGroupTitle={(item) => formatDay(item.createdAt)}
+        header={
+          <Text variant="secondary" color="textMuted">
+            {filterLabels.filter(Boolean).join(" · ")}
+          </Text>
+        }
+        renderItem={(item) => (
+          <CardTransactionRow item={item} dateStyle="time" onPress={() => setOpenItem(item)} />
+        )}
+        empty={<NoTransactions />}
+      />
+      {openItem && (
+        <CardTransactionSheet item={openItem} onDismissed={() => setOpenItem(undefined)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,97 @@
+import { LinearGradient } from "expo-linear-gradient";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { BrandMark, BrandPattern } from "@/components/Brand";
+import { Icon } from "@/components/Icon";
+import { Row, Stack } from "@/components/Stack";
+import { Text, type TextProps } from "@/components/Text";
+import type { BankCard } from "@/lib/cards/useCards";
+import { createStyles, themes } from "@/styles/theme";
+import { radius, space } from "@/styles/tokens";
+import { convertToUpperCase } from "@/utils/text";
+
+export const CARD_ASPECT_RATIO = 1.586;
+
+// A card looks the same in both themes.
+const { light, dark } = themes;
+const GRADIENTS = {
+  credit: [light.colors.brandLight, light.colors.brand],
+  debit: [dark.colors.raised, dark.colors.surface],
+  frozen: [light.colors.info, light.colors.textMuted],
+} as const;
+const TOP_LEFT = { x: 0, y: 0 };
+const BOTTOM_RIGHT = { x: 1, y: 1 };
+
+export function CardFace({ card }: { card: BankCard }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [startColor, endColor] = GRADIENTS[card.frozen ? "frozen" : card.kind];
+  return (
+    <LinearGradient
+      colors={[startColor, endColor]}
+      start={TOP_LEFT}
+      end={BOTTOM_RIGHT}
+      style={styles.face}
+    >
+      <BrandPattern />
+      <LinearGradient
+        colors={[startColor, `${startColor}00`]}
+        locations={[0.2, 0.8]}
+        start={TOP_LEFT}
+        end={{ x: 1, y: 0.3 }}
+        style={StyleSheet.absoluteFill}
+      />
+      <View style={styles.content}>
+        <Row gap="md">
+          <BrandMark size={28} />
+          <Stack fill>
+            <FaceText variant="section">{t("common.appName")}</FaceText>
+          </Stack>
+          <FaceText variant="caption">{t(`cards.kinds.${card.kind}`)}</FaceText>
+        </Row>
+        {card.frozen && (
+          <Row style={styles.frozenBadge}>
+            <Icon name="snow" size={18} color="onBrand" />
+            <FaceText variant="label">{t("cards.frozen")}</FaceText>
+          </Row>
+        )}
+        <Stack gap="xs">
+          <FaceText variant="figure" tabular style={styles.spacedText}>
+            {card.maskedPan}
+          </FaceText>
+          <Row>
+            <Stack fill>
+              <FaceText variant="caption" style={styles.spacedText}>
+                {convertToUpperCase(card.holderName, "tr")}
+              </FaceText>
+            </Stack>
+            <FaceText variant="caption" tabular>
+              {`${String(card.expiryMonth).padStart(2, "0")}/${String(card.expiryYear).slice(-2)}`}
+            </FaceText>
+          </Row>
+        </Stack>
+      </View>
+    </LinearGradient>
+  );
+}
+
+/** The face has a fixed shape, so its text does not grow with the system's text size. */
+function FaceText(props: TextProps) {
+  return <Text color="onBrand" numberOfLines={1} allowFontScaling={false} {...props} />;
+}
+
+const useStyles = createStyles((colors) => ({
+  face: { aspectRatio: CARD_ASPECT_RATIO, borderRadius: radius.bankCard, overflow: "hidden" },
+  content: { flex: 1, justifyContent: "space-between", padding: space.screen },
+  spacedText: { letterSpacing: 1.2 },
+  frozenBadge: {
+    alignSelf: "flex-start",
+    paddingHorizontal: space.md,
+    paddingVertical: 6,
+    borderRadius: radius.round,
+    borderWidth: 1,
+    borderColor: colors.brandBorder,
+    backgroundColor: colors.brandFill,
+  },
+}));

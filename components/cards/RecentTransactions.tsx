@@ -1,0 +1,56 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { ListCard } from "@/components/Card";
+import { EmptyState } from "@/components/EmptyState";
+
+import {
+  type CardTransaction,
+  CardTransactionRow,
+  CardTransactionSheet,
+} from "./CardTransactionRow";
+
+export function RecentTransactions({
+  cardId,
+  items,
+}: {
+  cardId: string;
+  items: CardTransaction[];
+}) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [openItem, setOpenItem] = useState<CardTransaction>();
+  if (items.length === 0) return <NoTransactions />;
+  return (
+    <>
+      <ListCard
+        title={t("cards.transactions.recent")}
+        onSeeAll={() => navigation.navigate("CardTransactions", { cardId })}
+      >
+        {items.map((item) => (
+          <CardTransactionRow
+            key={item.id}
+            item={item}
+            dateStyle="dayMonth"
+            onPress={() => setOpenItem(item)}
+          />
+        ))}
+      </ListCard>
+      {openItem && (
+        <CardTransactionSheet item={openItem} onDismissed={() => setOpenItem(undefined)} />
+      )}
+    </>
+  );
+}
+
+export function NoTransactions() {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      icon="receipt-outline"
+      title={t("cards.transactions.emptyTitle")}
+      message={t("cards.transactions.emptyMessage")}
+    />
+  );
+}

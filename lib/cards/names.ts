@@ -1,0 +1,7 @@
+import type { TFunction } from "i18next";
+
+import type { BankCard } from "./useCards";
+
+export function getCardName(card: BankCard, t: TFunction): string {
+  return `${t(`cards.kinds.${card.kind}`)} ···· ${card.lastFourDigits}`;
+}
