@@ -4,4 +4,12 @@ export type SavedRoutes = {
   SavedTransactions: undefined;
 };
 
-export const savedScreens: ScreenDefinition[] = [];
+export const savedScreens: ScreenDefinition[] = [
+  {
+    name: "SavedTransactions",
+    access: "signedIn",
+    title: "saved.title",
+    hasLargeTitle: true,
+    getComponent: () => require("./SavedTransactionsScreen").SavedTransactionsScreen,
+  },
+];

@@ -1,112 +1,79 @@
-import { useState } from "react";
-import { useForm } from "react-hook-form";
+import { useLayoutEffect, useState } from "react";
+import { FormProvider } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import type { ScreenProps } from "@/app/navigation/definitions";
 import { AccountPicker } from "@/components/AccountPicker";
 import { ErrorBanner } from "@/components/Banner";
-import { Card } from "@/components/Card";
 import { DiscardGuard } from "@/components/DiscardGuard";
 import { EmptyState } from "@/components/EmptyState";
-import { FormIbanField, FormTextField } from "@/components/FormFields";
+import { IconButton } from "@/components/IconButton";
 import { MoneyButton } from "@/components/MoneyButton";
 import { QueryView } from "@/components/QueryView";
+import { TimingCard } from "@/components/scheduled/TimingCard";
 import { Screen } from "@/components/Screen";
-import {
-  TransferAmountCard,
-  type TransferFormValues,
-} from "@/components/transfers/TransferAmountCard";
+import { RecipientCard } from "@/components/transfers/RecipientCard";
+import { TransferAmountCard } from "@/components/transfers/TransferAmountCard";
+import { TransferPurposeCard } from "@/components/transfers/TransferPurposeCard";
 import { useAccounts } from "@/lib/accounts/useAccounts";
-import { getData } from "@/lib/api/client";
-import { getErrorField } from "@/lib/api/errors";
-import { useAction } from "@/lib/api/useAction";
-import { usePrimeQuery } from "@/lib/api/useApiQuery";
-import { getErrorMessage } from "@/lib/i18n/errorMessage";
-import { useFormat } from "@/lib/i18n/useFormat";
-import { useApi } from "@/lib/services";
-import { parseAmount } from "@/utils/amountInput";
-import { formatIban } from "@/utils/iban";
+import { useTransferForm } from "@/lib/transfers/useTransferForm";
 
 export function TransferFormScreen({
   navigation,
   route: { params = {} },
 }: ScreenProps<"TransferForm">) {
   const { t } = useTranslation();
-  const { language, formatNumber } = useFormat();
-  const api = useApi();
-  const primeQuery = usePrimeQuery();
   const accounts = useAccounts();
   const sources = accounts.data?.filter((account) => account.canInitiate) ?? [];
   const [sourceId, setSourceId] = useState(params.fromAccountId);
-  const source = sources.find((account) => account.id === sourceId) ?? sources[0];
+  const source =
+    sources.find((account) => account.id === sourceId) ??
+    sources.find((account) => account.currency === "TRY") ??
+    sources[0];
+  const { form, preview, recipientError, amountError, formError, isSubmitting, submit } =
+    useTransferForm(params, source);
 
-  const { control, handleSubmit, setError, formState } = useForm<TransferFormValues>({
-    mode: "onTouched",
-    defaultValues: {
-      toIban: formatIban(params.toIban ?? ""),
-      toName: params.toName ?? "",
-      amount: params.amount ? formatNumber(params.amount) : "",
-      description: params.description ?? "",
-    },
-  });
-
-  const createDraft = useAction(
-    async (values: TransferFormValues) => {
-      const amount = parseAmount(values.amount, language);
-      if (!source || !amount) return;
-      try {
-        const body = { ...values, amount, fromAccountId: source.id, purpose: params.purpose };
-        const draft = await getData(api.POST("/transfers/drafts", { body }));
-        primeQuery(
-          "/transfers/{id}",
-          { path: { id: draft.id } },
-          { ...draft, canCancel: false, makerName: null, approverName: null },
-        );
-        navigation.navigate("TransferReview", { draftId: draft.id });
-      } catch (error) {
-        const field = getErrorField(error);
-        if (field !== "toIban" && field !== "amount") throw error;
-        setError(field, { message: getErrorMessage(error) });
-      }
-    },
-    { changesData: false },
-  );
+  useLayoutEffect(() => {
+    navigation.setOptions({
+      headerRight: () => (
+        <IconButton
+          icon="qr-code-outline"
+          label={t("transfers.form.scanQr")}
+          onPress={() => navigation.navigate("QrScan")}
+        />
+      ),
+    });
+  }, [navigation, t]);
 
   const footer = source && (
     <>
-      <ErrorBanner error={createDraft.error} />
-      <MoneyButton
-        label={t("common.continue")}
-        isLoading={createDraft.isRunning}
-        onPress={handleSubmit(createDraft.run)}
-      />
+      <ErrorBanner error={formError} />
+      <MoneyButton label={t("common.continue")} isLoading={isSubmitting} onPress={submit} />
     </>
   );
   return (
     <Screen queries={[accounts]} footer={footer}>
-      <DiscardGuard hasInput={formState.isDirty} />
+      <DiscardGuard hasInput={form.formState.isDirty} />
       <QueryView query={accounts}>
         {() =>
           source ? (
-            <>
+            <FormProvider {...form}>
               <AccountPicker
                 label={t("transfers.form.source")}
                 accounts={sources}
                 accountId={source.id}
                 onChange={setSourceId}
               />
-              <Card>
-                <FormIbanField control={control} name="toIban" label={t("transfers.form.iban")} />
-                <FormTextField
-                  control={control}
-                  name="toName"
-                  label={t("transfers.form.name")}
-                  autoCapitalize="words"
-                  maxLength={100}
-                />
-              </Card>
-              <TransferAmountCard control={control} source={source} />
-            </>
+              {params.timing && <TimingCard />}
+              <RecipientCard source={source} error={recipientError} />
+              <TransferAmountCard
+                currency={source.currency}
+                preview={preview}
+                error={amountError}
+              />
+              <TransferPurposeCard />
+              {!params.timing && <TimingCard />}
+            </FormProvider>
           ) : (
             <EmptyState
               icon="wallet-outline"

@@ -2,27 +2,36 @@ import { useTranslation } from "react-i18next";
 
 import type { ScreenProps } from "@/app/navigation/definitions";
 import { Badge } from "@/components/Badge";
-import { Banner } from "@/components/Banner";
+import { Button } from "@/components/Button";
 import { LargeAmount } from "@/components/LargeAmount";
 import { MoneyButton } from "@/components/MoneyButton";
 import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
 import { Row } from "@/components/Stack";
 import { TransferDetails } from "@/components/transfers/TransferDetails";
-import { useFormat } from "@/lib/i18n/useFormat";
-import { useTransfer } from "@/lib/transfers/useTransfer";
+import { TransferNotices } from "@/components/transfers/TransferNotices";
+import { getTransferInputs, useTransfer } from "@/lib/transfers/useTransfer";
 
 export function TransferReviewScreen({ navigation, route }: ScreenProps<"TransferReview">) {
   const { t } = useTranslation();
-  const { formatDate } = useFormat();
-  const { draftId } = route.params;
+  const { draftId, isEditable } = route.params;
   const query = useTransfer(draftId);
+  const inputs = query.data && getTransferInputs(query.data);
 
-  const footer = query.data && (
-    <MoneyButton
-      label={t("transfers.review.confirm")}
-      onPress={() => navigation.navigate("TransferCode", { draftId })}
-    />
+  const footer = inputs && (
+    <>
+      <MoneyButton
+        label={t("transfers.review.confirm")}
+        onPress={() => navigation.navigate("TransferCode", { draftId })}
+      />
+      {isEditable && (
+        <Button
+          variant="text"
+          label={t("transfers.review.edit")}
+          onPress={() => navigation.replace("TransferForm", inputs)}
+        />
+      )}
+    </>
   );
   return (
     <Screen queries={[query]} footer={footer}>
@@ -33,16 +42,10 @@ export function TransferReviewScreen({ navigation, route }: ScreenProps<"Transfe
               <LargeAmount amount={draft.amount} currency={draft.currency} />
               <Badge tone="info" label={t(`transfers.types.${draft.type}`)} />
             </Row>
-            {draft.willNeedApproval && (
-              <Banner tone="warning" message={t("transfers.review.needsApproval")} />
-            )}
-            {draft.willBeQueued && (
-              <Banner
-                message={t("transfers.review.queued", {
-                  date: formatDate(draft.executionDate, "weekday"),
-                })}
-              />
-            )}
+            <TransferNotices
+              needsApproval={draft.willNeedApproval}
+              queuedUntil={draft.willBeQueued ? draft.executionDate : null}
+            />
             <TransferDetails transfer={draft} />
           </>
         )}

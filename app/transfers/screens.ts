@@ -1,15 +1,25 @@
 import type { ScreenDefinition } from "@/app/navigation/definitions";
-import type { Schemas } from "@/lib/api/types";
+import type { TransferFormParams } from "@/lib/transfers/formValues";
 
 export type TransfersRoutes = {
-  TransferForm: Partial<Schemas["TransferDraftRequest-Input"]> | undefined;
-  TransferReview: { draftId: string };
+  TransferForm: TransferFormParams | undefined;
+  /** `isEditable` is for a review that has no form behind it to go back to. */
+  TransferReview: { draftId: string; isEditable?: boolean };
   TransferCode: { draftId: string };
   TransferReceipt: { transferId: string };
   TransferHistory: undefined;
+  TransferLimit: undefined;
+  /** Null removes the limit. */
+  TransferLimitCode: { limit: string | null };
+  EasyAddress: undefined;
 };
 
 export const transfersScreens: ScreenDefinition[] = [
+  {
+    name: "TransferTab",
+    access: "tab",
+    getComponent: () => require("./TransferHubScreen").TransferHubScreen,
+  },
   {
     name: "TransferForm",
     access: "signedIn",
@@ -33,5 +43,30 @@ export const transfersScreens: ScreenDefinition[] = [
     access: "signedIn",
     title: "transfers.receipt.title",
     getComponent: () => require("./TransferReceiptScreen").TransferReceiptScreen,
+  },
+  {
+    name: "TransferHistory",
+    access: "signedIn",
+    title: "transfers.history.title",
+    hasLargeTitle: true,
+    getComponent: () => require("./TransferHistoryScreen").TransferHistoryScreen,
+  },
+  {
+    name: "TransferLimit",
+    access: "signedIn",
+    title: "transfers.limit.title",
+    getComponent: () => require("./TransferLimitScreen").TransferLimitScreen,
+  },
+  {
+    name: "TransferLimitCode",
+    access: "signedIn",
+    title: "auth.otp.title",
+    getComponent: () => require("./TransferLimitCodeScreen").TransferLimitCodeScreen,
+  },
+  {
+    name: "EasyAddress",
+    access: "signedIn",
+    title: "transfers.easyAddress.title",
+    getComponent: () => require("./EasyAddressScreen").EasyAddressScreen,
   },
 ];

@@ -1,41 +1,28 @@
-import { type Control, useWatch } from "react-hook-form";
+import { useFormContext } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { Badge } from "@/components/Badge";
 import { Card } from "@/components/Card";
-import { FormAmountField, FormTextField } from "@/components/FormFields";
-import { Row, Stack } from "@/components/Stack";
-import { Text } from "@/components/Text";
-import type { Account } from "@/lib/api/types";
+import { FormAmountField } from "@/components/FormFields";
 import { useFormat } from "@/lib/i18n/useFormat";
-import { useTransferPreview } from "@/lib/transfers/useTransferPreview";
-import { parseAmount } from "@/utils/amountInput";
-import { validateIban } from "@/utils/iban";
-import { Decimal } from "@/utils/money";
+import type { TransferFormValues } from "@/lib/transfers/formValues";
+import type { TransferPreview } from "@/lib/transfers/useTransferPreview";
+import type { Currency } from "@/utils/money";
 
-export interface TransferFormValues {
-  toIban: string;
-  toName: string;
-  amount: string;
-  description: string;
+import { TransferNotices } from "./TransferNotices";
+import { TransferTypeRow } from "./TransferTypeRow";
+
+interface TransferAmountCardProps {
+  currency: Currency;
+  preview: TransferPreview | undefined;
+  /** The server's refusal of the amount. */
+  error: string | undefined;
 }
 
-export function TransferAmountCard({
-  control,
-  source,
-}: {
-  control: Control<TransferFormValues>;
-  source: Account;
-}) {
+export function TransferAmountCard({ currency, preview, error }: TransferAmountCardProps) {
   const { t } = useTranslation();
-  const { language, formatMoney } = useFormat();
-  const [toIban, amountText] = useWatch({ control, name: ["toIban", "amount"] });
-  const amount = parseAmount(amountText, language);
-  const isComplete = amount !== null && new Decimal(amount).greaterThan(0) && validateIban(toIban);
-  const { preview } = useTransferPreview(
-    isComplete ? { fromAccountId: source.id, toIban, amount } : null,
-  );
-  const shortfall = preview?.shortfall && formatMoney(preview.shortfall, source.currency);
+  const { formatMoney } = useFormat();
+  const { control, setValue } = useFormContext<TransferFormValues>();
+  const shortfall = preview?.shortfall && formatMoney(preview.shortfall, currency);
 
   return (
     <Card>
@@ -43,27 +30,22 @@ export function TransferAmountCard({
         control={control}
         name="amount"
         label={t("common.amount")}
-        currency={source.currency}
-        error={shortfall ? t("transfers.form.shortfall", { amount: shortfall }) : undefined}
+        currency={currency}
+        error={shortfall ? t("transfers.form.shortfall", { amount: shortfall }) : error}
       />
       {preview && (
-        <Stack>
-          <Row>
-            <Text variant="rowTitle">{t(`transfers.types.${preview.type}`)}</Text>
-            <Badge tone="positive" label={t("transfers.form.suggested")} />
-          </Row>
-          <Text variant="caption" color="textMuted">
-            {t(`transfers.typeHints.${preview.type}`)}
-          </Text>
-        </Stack>
+        <>
+          <TransferTypeRow
+            preview={preview}
+            currency={currency}
+            onChange={(type) => setValue("preferredType", type)}
+          />
+          <TransferNotices
+            needsApproval={preview.willNeedApproval}
+            queuedUntil={preview.isQueued ? preview.executionDate : null}
+          />
+        </>
       )}
-      <FormTextField
-        control={control}
-        name="description"
-        label={t("transfers.form.description")}
-        maxLength={200}
-        isOptional
-      />
     </Card>
   );
 }

@@ -7,14 +7,35 @@ import { useApi } from "@/lib/services";
 
 const DEBOUNCE_MILLISECONDS = 300;
 
-/** The server's type, fee and shortfall for the form as it stands. Null asks nothing. */
-export function useTransferPreview(request: Schemas["TransferPreviewRequest"] | null) {
+export type TransferType = Schemas["TransferType"];
+export type TransferPreview = Schemas["TransferPreviewResponse"];
+type PreviewRequest = Schemas["TransferPreviewRequest"];
+
+/**
+ * The server's type, fee and shortfall for the form as it stands. Null asks nothing.
+ * `type` is the user's `preferredType` while the recipient and amount allow it, and otherwise null.
+ */
+export function useTransferPreview(
+  request: PreviewRequest | null,
+  preferredType: TransferType | null,
+) {
+  const suggestion = useDebouncedPreview(request);
+  const alternatives = suggestion.preview?.availableTypes.slice(1) ?? [];
+  const type = alternatives.find((alternative) => alternative === preferredType) ?? null;
+  const choice = useDebouncedPreview(request && type && { ...request, type });
+  return { type, preview: choice.preview ?? suggestion.preview, error: suggestion.error };
+}
+
+function useDebouncedPreview(request: PreviewRequest | null): {
+  preview?: TransferPreview;
+  error?: unknown;
+} {
   const api = useApi();
   const currentJson = request && JSON.stringify(request);
   const [json] = useDebounce(currentJson, DEBOUNCE_MILLISECONDS);
-  const { data, error } = useSWR<Schemas["TransferPreviewResponse"]>(
-    json ? (["/transfers/preview", json] as const) : null,
-    () => getData(api.POST("/transfers/preview", { body: JSON.parse(String(json)) })),
+  const { data, error } = useSWR(
+    json && (["/transfers/preview", json] as const),
+    ([path, body]) => getData(api.POST(path, { body: JSON.parse(body) })),
     { keepPreviousData: true },
   );
   return request ? { preview: error ? undefined : data, error } : {};

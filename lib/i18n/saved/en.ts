@@ -1,5 +1,37 @@
 import type { tr } from "./tr";
 
 export const en: typeof tr = {
-  errors: {},
+  title: "Saved transactions",
+  save: "Save transaction",
+  isSaved: "Saved",
+  added: "Added to your saved transactions.",
+  name: "Name",
+  nameHint: "Pick a name you will remember: Rent, Mum…",
+  repayment: "Financing repayment · installments: {{number}}",
+  editItem: "Edit {{name}}",
+  editTitle: "Edit saved transaction",
+  deleteTitle: "Delete it?",
+  deleteMessage: "“{{name}}” will leave your saved transactions. Past payments are not affected.",
+  deleteConfirm: "Yes, delete it",
+  deleted: "Deleted.",
+  emptyTitle: "No saved transactions",
+  emptyMessage: "Save a frequent transfer from its receipt, then repeat it with one tap.",
+  unavailable: {
+    account_closed: {
+      title: "The account is closed",
+      message:
+        "The account that “{{name}}” uses has been closed. You can make it with another account and save it again.",
+    },
+    no_permission: {
+      title: "No permission on this account",
+      message:
+        "You can no longer pay from the account that “{{name}}” uses. You can choose another account.",
+    },
+  },
+  useAnotherAccount: "Use another account",
+  errors: {
+    saved_name_taken: "You already have a saved transaction with this name.",
+    too_many_saved_transactions:
+      "You have reached the limit of saved transactions. Delete one first.",
+  },
 };

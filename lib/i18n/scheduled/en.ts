@@ -1,5 +1,96 @@
 import type { tr } from "./tr";
 
 export const en: typeof tr = {
-  errors: {},
+  title: "Scheduled transfers",
+  upcoming: "Upcoming transfers",
+  create: "New scheduled transfer",
+  lists: {
+    active: {
+      label: "Active",
+      emptyTitle: "Nothing is scheduled",
+      emptyMessage: "Set up payments such as rent once, and we will send them on the day.",
+    },
+    ended: {
+      label: "Ended",
+      emptyTitle: "Nothing has ended",
+      emptyMessage: "Completed and cancelled schedules appear here.",
+    },
+  },
+  form: {
+    timing: "When to send",
+    endDate: "End date",
+    shortMonths: "In a month without this day, it is sent on the last day.",
+  },
+  timings: {
+    now: "Now",
+    once: "On a later date",
+    weekly: "Every week",
+    monthly: "Every month",
+  },
+  frequencies: {
+    once: "One-off",
+    weekly: "Weekly",
+    monthly: "Monthly",
+  },
+  endings: {
+    never: "Until cancelled",
+    onDate: "On a set date",
+  },
+  statuses: {
+    draft: "Draft",
+    active: "Active",
+    completed: "Ended",
+    cancelled: "Cancelled",
+  },
+  details: {
+    frequency: "Frequency",
+    date: "Send on",
+    startDate: "First transfer",
+    ending: "Ends",
+    fee: "Estimated fee",
+  },
+  review: {
+    title: "Review schedule",
+    terms:
+      "One code confirms every transfer. The amount and that day's fee must be in your account on the morning; we will tell you if we cannot send it.",
+    needsApproval:
+      "This amount is above your limit. Each transfer will wait for approval on its day.",
+  },
+  detail: {
+    title: "Scheduled transfer",
+    created: "Transfer scheduled",
+    upcoming: "Coming up",
+    next: "Next",
+    past: "History",
+    skipped: "Skipped",
+  },
+  failures: {
+    insufficient_funds: "Not sent: not enough money",
+    daily_transfer_limit_exceeded: "Not sent: above the daily limit",
+    recipient_not_found: "Not sent: the recipient's account is closed",
+    account_closed: "Not sent: the account is closed",
+    forbidden: "Not sent: no permission",
+    no_eligible_approver: "Not sent: nobody could approve it",
+    other: "Not sent",
+  },
+  skip: {
+    action: "Skip the next",
+    title: "Skip this transfer?",
+    message: "The transfer of {{date}} will not be sent. Later ones go ahead.",
+    confirm: "Yes, skip it",
+    done: "The next transfer is skipped.",
+  },
+  cancel: {
+    action: "Cancel schedule",
+    title: "Cancel this schedule?",
+    message: "Nothing will be sent on {{date}} or after it.",
+    confirm: "Yes, cancel it",
+    done: "The schedule is cancelled.",
+  },
+  errors: {
+    schedule_date_invalid:
+      "The first transfer must be within a year from tomorrow, and the end after it.",
+    schedule_changed: "This schedule has changed. Check where it stands now.",
+    too_many_schedules: "You have reached the limit of active schedules. Cancel one first.",
+  },
 };

@@ -1,3 +1,94 @@
 export const tr = {
-  errors: {},
+  title: "Transfer talimatları",
+  upcoming: "Yaklaşan transferler",
+  create: "Yeni talimat",
+  lists: {
+    active: {
+      label: "Aktif",
+      emptyTitle: "Aktif talimatınız yok",
+      emptyMessage:
+        "Kira ve aidat gibi ödemeler için bir kez talimat verin, günü gelince biz gönderelim.",
+    },
+    ended: {
+      label: "Sona eren",
+      emptyTitle: "Sona eren talimat yok",
+      emptyMessage: "Tamamlanan ve iptal edilen talimatlar burada listelenir.",
+    },
+  },
+  form: {
+    timing: "Gönderim zamanı",
+    endDate: "Bitiş tarihi",
+    shortMonths: "Bu günün olmadığı aylarda ayın son günü gönderilir.",
+  },
+  timings: {
+    now: "Şimdi",
+    once: "İleri bir tarihte",
+    weekly: "Her hafta",
+    monthly: "Her ay",
+  },
+  frequencies: {
+    once: "Tek seferlik",
+    weekly: "Her hafta",
+    monthly: "Her ay",
+  },
+  endings: {
+    never: "İptal edilene kadar",
+    onDate: "Belirli bir tarihte",
+  },
+  statuses: {
+    draft: "Taslak",
+    active: "Aktif",
+    completed: "Sona erdi",
+    cancelled: "İptal edildi",
+  },
+  details: {
+    frequency: "Sıklık",
+    date: "Gönderim tarihi",
+    startDate: "İlk gönderim",
+    ending: "Bitiş",
+    fee: "Tahmini işlem ücreti",
+  },
+  review: {
+    title: "Talimatı onaylayın",
+    terms:
+      "Tek bir kod tüm gönderimleri onaylar. Tutar ve günün ücreti, gönderim sabahı hesabınızda olmalı; gönderemezsek haber veririz.",
+    needsApproval: "Bu tutar limitinizin üzerinde. Her gönderim, günü geldiğinde onaya düşecek.",
+  },
+  detail: {
+    title: "Transfer talimatı",
+    created: "Talimatınız alındı",
+    upcoming: "Gelecek gönderimler",
+    next: "Sıradaki",
+    past: "Geçmiş",
+    skipped: "Atlandı",
+  },
+  failures: {
+    insufficient_funds: "Gönderilemedi: bakiye yetersizdi",
+    daily_transfer_limit_exceeded: "Gönderilemedi: günlük limit aşılıyordu",
+    recipient_not_found: "Gönderilemedi: alıcı hesap kapalı",
+    account_closed: "Gönderilemedi: hesap kapalı",
+    forbidden: "Gönderilemedi: işlem yetkisi yok",
+    no_eligible_approver: "Gönderilemedi: onaylayacak kullanıcı yok",
+    other: "Gönderilemedi",
+  },
+  skip: {
+    action: "Sıradakini atla",
+    title: "Bu gönderim atlansın mı?",
+    message: "{{date}} tarihli transfer gönderilmez. Sonrakiler devam eder.",
+    confirm: "Evet, atla",
+    done: "Sıradaki gönderim atlandı.",
+  },
+  cancel: {
+    action: "Talimatı iptal et",
+    title: "Talimat iptal edilsin mi?",
+    message: "{{date}} ve sonrasında bu talimatla transfer yapılmaz.",
+    confirm: "Evet, iptal et",
+    done: "Talimat iptal edildi.",
+  },
+  errors: {
+    schedule_date_invalid:
+      "İlk gönderim yarından itibaren bir yıl içinde, bitiş de ondan sonra olmalı.",
+    schedule_changed: "Talimatın durumu değişmiş. Güncel halini kontrol edin.",
+    too_many_schedules: "Aktif talimat sınırına ulaştınız. Önce birini iptal edin.",
+  },
 };

@@ -1,6 +1,39 @@
 import type { tr } from "./tr";
 
 export const en: typeof tr = {
+  hub: {
+    qr: "QR code",
+    ownAccount: "Own account",
+    schedule: "Schedule",
+    latest: "Latest transfers",
+    sendTo: "Send to {{name}}",
+    links: {
+      scheduled: {
+        title: "Scheduled transfers",
+        subtitle: "Future and recurring transfers",
+      },
+      history: {
+        title: "Transfer history",
+        subtitle: "Statuses and receipts",
+      },
+      bulk: {
+        title: "Bulk payments",
+        subtitle: "Payroll and suppliers from a file",
+      },
+      receive: {
+        title: "Receive by QR code",
+        subtitle: "Show your account's code",
+      },
+      easyAddress: {
+        title: "My Kolay Adres",
+        subtitle: "Get paid with your phone number",
+      },
+      limit: {
+        title: "Daily transfer limit",
+        subtitle: "Choose how much can leave in a day",
+      },
+    },
+  },
   form: {
     title: "Send money",
     source: "From account",
@@ -8,12 +41,73 @@ export const en: typeof tr = {
     name: "Recipient's name",
     description: "Description",
     suggested: "Suggested",
+    fee: "Fee {{amount}}",
+    free: "No fee",
+    scanQr: "Scan a QR code",
     shortfall: "Not enough money. With the fee, you are {{amount}} short.",
     noAccountTitle: "You have no account to send from",
+  },
+  recipient: {
+    modes: {
+      iban: "IBAN",
+      saved: "Saved",
+      easyAddress: "Kolay Adres",
+    },
+    required: {
+      saved: "Choose a recipient.",
+      easyAddress: "Enter the address, then tap “Find recipient”.",
+    },
+    groups: {
+      own: "My accounts",
+      saved: "Saved recipients",
+      recent: "Recent recipients",
+    },
+    choose: "Choose a recipient",
+    holder: "Held by {{name}}",
+    holderUnavailable: "After so many look-ups, the holder cannot be shown for now.",
+    emptyTitle: "No recipients yet",
+    emptyMessage: "Send your first transfer by IBAN, and its recipient will appear here.",
+  },
+  easyAddress: {
+    kind: "Address type",
+    kinds: {
+      phone: "Mobile number",
+      email: "E-mail",
+      nationalId: "National ID number",
+    },
+    labels: {
+      phone: "Recipient's mobile number",
+      email: "Recipient's e-mail address",
+      nationalId: "Recipient's national ID number",
+    },
+    invalid: {
+      phone: "Write the number like 0532 123 45 67.",
+      email: "This e-mail address is not valid.",
+      nationalId: "This national ID number is not valid.",
+    },
+    find: "Find recipient",
+    title: "My Kolay Adres",
+    explanation:
+      "Link your phone number to an account, and anyone can pay you from any bank without asking for your IBAN.",
+    active: "Registered",
+    inactive: "Not registered at Kervan",
+    account: "Receiving account",
+    accountClosed:
+      "The account linked to your number is closed, so payments go back. Move it to another account.",
+    register: "Register my number",
+    move: "Move to this account",
+    saved: "Your Kolay Adres is saved.",
+    remove: "Remove Kolay Adres",
+    removeTitle: "Remove your Kolay Adres?",
+    removeMessage:
+      "People will no longer be able to pay your phone number. Your IBAN keeps working.",
+    removeConfirm: "Yes, remove it",
+    removed: "Your Kolay Adres is removed.",
   },
   review: {
     title: "Review transfer",
     confirm: "Confirm and send code",
+    edit: "Change the details",
     needsApproval:
       "This amount is above your limit. The transfer will be sent once it is approved.",
     queued: "It is outside EFT hours. The transfer will be sent on {{date}}.",
@@ -26,10 +120,68 @@ export const en: typeof tr = {
     senderIban: "Sender's IBAN",
     type: "Transfer type",
     description: "Description",
+    purpose: "Purpose",
     valueDate: "Value date",
+    maker: "Prepared by",
+    approvedBy: "Approved by",
+    rejectedBy: "Rejected by",
   },
   receipt: {
     title: "Receipt",
+  },
+  explanations: {
+    pending_approval: "No money leaves until it is approved. We will tell you the decision.",
+    queued:
+      "It will be sent on {{date}}, when EFT hours begin. The amount and fee are blocked until then.",
+    rejected: "Reason: {{reason}}",
+    failed: "The amount and the fee are back in your account.",
+    cancelled: "No money left the account, and no fee was charged.",
+    expired: "It was not approved in time, and no money left the account.",
+  },
+  returnReasons: {
+    account_closed: "The recipient's account is closed.",
+    account_not_found: "The recipient's account was not found.",
+    name_mismatch: "The name did not match the account.",
+    other: "The recipient's bank did not accept the transfer.",
+  },
+  cancel: {
+    action: "Cancel transfer",
+    title: "Cancel this transfer?",
+    queued: "The EFT will not be sent, and the blocked amount is released at once.",
+    pending: "It leaves the approval list and will not be sent.",
+    confirm: "Yes, cancel it",
+  },
+  history: {
+    title: "Transfer history",
+    groups: {
+      waiting: "Waiting",
+      sent: "Sent",
+      unsuccessful: "Not sent",
+    },
+    emptyGroups: {
+      waiting: "No transfer is waiting",
+      sent: "No transfer has been sent",
+      unsuccessful: "No cancelled or returned transfers",
+    },
+    showAll: "Show all",
+    emptyTitle: "No transfers yet",
+    emptyMessage: "Transfers appear here with their status and receipt.",
+  },
+  limit: {
+    title: "Daily transfer limit",
+    none: "You have set no limit",
+    remaining: "Left today",
+    used: "Sent today {{amount}}",
+    current: "Limit {{amount}}",
+    field: "Daily limit",
+    hint: "Lowering it applies at once. Raising or removing it needs a code.",
+    scope:
+      "The limit covers Havale, EFT and FAST transfers to other people, scheduled ones included, and starts again at midnight. Transfers between your own accounts and card spending do not count.",
+    save: "Save limit",
+    remove: "Remove limit",
+    next: "New daily limit",
+    unlimited: "No limit",
+    changed: "Your daily limit is updated.",
   },
   types: {
     havale: "Havale",
@@ -40,6 +192,20 @@ export const en: typeof tr = {
     havale: "Between Kervan accounts, instantly",
     eft: "On business days, in working hours",
     fast: "24/7, within seconds",
+  },
+  purposes: {
+    personal: "Personal",
+    home_rent: "Home rent",
+    workplace_rent: "Workplace rent",
+    e_commerce: "E-commerce",
+    employee: "Employee payment",
+    commercial: "Commercial",
+    investment: "Investment",
+    education: "Education",
+    dues: "Dues",
+    donation: "Donation",
+    tax: "Tax",
+    health: "Health",
   },
   statuses: {
     draft: "Draft",
@@ -67,8 +233,16 @@ export const en: typeof tr = {
     currency_mismatch: "The recipient's account is in another currency.",
     interbank_requires_try: "Only Turkish lira can be sent to another bank.",
     transfer_type_unavailable: "This transfer type is not available for this recipient and amount.",
-    draft_expired: "This transfer timed out. Please start it again.",
-    draft_changed: "The fee or the date has changed. Please start the transfer again.",
+    draft_expired: "This took too long. Go back and start it again.",
+    draft_changed: "The fee or the date has changed. Go back and start it again.",
     transfer_already_processed: "This transfer has already been processed.",
+    transfer_not_cancellable: "This transfer can no longer be cancelled.",
+    payment_reference_reused: "This reference belongs to another payment.",
+    easy_address_not_found:
+      "This is not a registered Kolay Adres. Ask the recipient for their IBAN.",
+    easy_address_taken: "Your number is a Kolay Adres at another bank. Remove it there first.",
+    daily_transfer_limit_exceeded:
+      "This is above your daily transfer limit. You have {{remaining}} left.",
+    limit_code_required: "Raising the limit needs a code.",
   },
 };

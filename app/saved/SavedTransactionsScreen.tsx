@@ -1,0 +1,55 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import type { ScreenProps } from "@/app/navigation/definitions";
+import { EmptyState } from "@/components/EmptyState";
+import { ListScreen } from "@/components/ListScreen";
+import { SavedEditSheet } from "@/components/saved/SavedEditSheet";
+import { SavedRow } from "@/components/saved/SavedRow";
+import { UnavailableSheet } from "@/components/saved/UnavailableSheet";
+import { useRunSavedTransaction } from "@/lib/saved/useRunSavedTransaction";
+import { type SavedTransaction, useSavedTransactions } from "@/lib/saved/useSavedTransactions";
+
+export function SavedTransactionsScreen({ navigation }: ScreenProps<"SavedTransactions">) {
+  const { t } = useTranslation();
+  const query = useSavedTransactions();
+  const { run, runningId, explanation } = useRunSavedTransaction();
+  const [editor, setEditor] = useState<{ saved: SavedTransaction; isOpen: boolean }>();
+
+  return (
+    <>
+      <ListScreen
+        query={query}
+        getKey={(saved) => saved.id}
+        renderItem={(saved) => (
+          <SavedRow
+            saved={saved}
+            isRunning={saved.id === runningId}
+            onRun={() => run(saved)}
+            onEdit={() => setEditor({ saved, isOpen: true })}
+          />
+        )}
+        empty={
+          <EmptyState
+            icon="bookmark-outline"
+            title={t("saved.emptyTitle")}
+            message={t("saved.emptyMessage")}
+            action={{
+              label: t("transfers.form.title"),
+              onPress: () => navigation.navigate("TransferForm"),
+            }}
+          />
+        }
+      />
+      <UnavailableSheet {...explanation} />
+      {editor && (
+        <SavedEditSheet
+          key={editor.saved.id}
+          {...editor}
+          onClose={() => setEditor({ ...editor, isOpen: false })}
+          onDismissed={() => setEditor(undefined)}
+        />
+      )}
+    </>
+  );
+}

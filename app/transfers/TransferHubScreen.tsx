@@ -1,0 +1,95 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+
+import { ActionTiles } from "@/components/ActionTiles";
+import { ListCard } from "@/components/Card";
+import { LargeTitle } from "@/components/LargeTitle";
+import { MoneyButton } from "@/components/MoneyButton";
+import { QueryView } from "@/components/QueryView";
+import { SavedShortcuts } from "@/components/saved/SavedShortcuts";
+import { Screen } from "@/components/Screen";
+import { Stack } from "@/components/Stack";
+import { RecentRecipients } from "@/components/transfers/RecentRecipients";
+import { TransferLinks } from "@/components/transfers/TransferLinks";
+import { TransferRow } from "@/components/transfers/TransferRow";
+import { useAccounts } from "@/lib/accounts/useAccounts";
+import { useApiQuery } from "@/lib/api/useApiQuery";
+import { useIsOffline } from "@/lib/network";
+import { useSavedTransactions } from "@/lib/saved/useSavedTransactions";
+import type { TransferFormParams } from "@/lib/transfers/formValues";
+import { listOwnDestinations } from "@/lib/transfers/useRecipientGroups";
+
+const LATEST_TRANSFER_COUNT = 3;
+
+export function TransferHubScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const disabled = useIsOffline();
+  const accounts = useAccounts().data ?? [];
+  const saved = useSavedTransactions();
+  const recipients = useApiQuery("/recipients", {});
+  const transfers = useApiQuery("/transfers", { query: { limit: LATEST_TRANSFER_COUNT } });
+  const sources = accounts.filter((account) => account.canInitiate);
+  const ownSource = sources.find((source) => listOwnDestinations(accounts, source).length > 0);
+  const openForm = (params?: TransferFormParams) => navigation.navigate("TransferForm", params);
+
+  return (
+    <Screen
+      header={<LargeTitle title={t("common.tabs.transfer")} />}
+      queries={[transfers, recipients, saved]}
+    >
+      <Stack gap="sm">
+        <MoneyButton
+          icon="paper-plane-outline"
+          label={t("transfers.form.title")}
+          onPress={() => openForm()}
+        />
+        <ActionTiles
+          actions={[
+            {
+              icon: "at-outline",
+              label: t("transfers.recipient.modes.easyAddress"),
+              disabled,
+              onPress: () => openForm({ recipientMode: "easyAddress" }),
+            },
+            {
+              icon: "qr-code-outline",
+              label: t("transfers.hub.qr"),
+              disabled,
+              onPress: () => navigation.navigate("QrScan"),
+            },
+            ownSource !== undefined && {
+              icon: "swap-horizontal-outline",
+              label: t("transfers.hub.ownAccount"),
+              disabled,
+              onPress: () => openForm({ recipientMode: "saved", fromAccountId: ownSource.id }),
+            },
+            {
+              icon: "calendar-outline",
+              label: t("transfers.hub.schedule"),
+              disabled,
+              onPress: () => openForm({ timing: "monthly" }),
+            },
+          ]}
+        />
+      </Stack>
+      <RecentRecipients recipients={recipients.data?.items ?? []} sources={sources} />
+      <SavedShortcuts />
+      <QueryView query={transfers}>
+        {({ items }) =>
+          items.length > 0 && (
+            <ListCard
+              title={t("transfers.hub.latest")}
+              onSeeAll={() => navigation.navigate("TransferHistory")}
+            >
+              {items.map((transfer) => (
+                <TransferRow key={transfer.id} transfer={transfer} showsDay />
+              ))}
+            </ListCard>
+          )
+        }
+      </QueryView>
+      <TransferLinks />
+    </Screen>
+  );
+}

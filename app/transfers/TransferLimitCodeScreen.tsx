@@ -1,0 +1,37 @@
+import { useTranslation } from "react-i18next";
+
+import type { ScreenProps } from "@/app/navigation/definitions";
+import { DetailList } from "@/components/DetailList";
+import { OtpStep } from "@/components/OtpStep";
+import { getData } from "@/lib/api/client";
+import type { OtpProof } from "@/lib/api/types";
+import { useAction } from "@/lib/api/useAction";
+import { useFormat } from "@/lib/i18n/useFormat";
+import { useApi } from "@/lib/services";
+import { useUser } from "@/lib/session/store";
+import { showToast } from "@/lib/toast";
+
+export function TransferLimitCodeScreen({ navigation, route }: ScreenProps<"TransferLimitCode">) {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormat();
+  const api = useApi();
+  const user = useUser();
+  const { limit } = route.params;
+  const change = useAction(async (proof: OtpProof) => {
+    await api.PUT("/transfer-limit", { body: { limit, proof } });
+    showToast(t("transfers.limit.changed"));
+    navigation.goBack();
+  });
+
+  const value = limit ? formatMoney(limit, "TRY") : t("transfers.limit.unlimited");
+  return (
+    <OtpStep
+      subjectKey={`transfer-limit/${user?.id}/${limit}`}
+      requestChallenge={() => getData(api.POST("/transfer-limit/challenge", { body: { limit } }))}
+      onSubmit={change.run}
+      error={change.error}
+    >
+      <DetailList details={[{ label: t("transfers.limit.next"), value }]} />
+    </OtpStep>
+  );
+}

@@ -1,0 +1,49 @@
+import { useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import { ErrorBanner } from "@/components/Banner";
+import { Card } from "@/components/Card";
+import { FormTextField } from "@/components/FormFields";
+import { MoneyButton } from "@/components/MoneyButton";
+import { getErrorField } from "@/lib/api/errors";
+import { useAction } from "@/lib/api/useAction";
+import { getErrorMessage } from "@/lib/i18n/errorMessage";
+
+const MAX_NAME_LENGTH = 100;
+
+interface SavedNameFormProps {
+  defaultName: string;
+  autoFocus?: boolean;
+  saveName: (name: string) => Promise<void>;
+}
+
+/** The content of a sheet that names or renames a saved transaction. */
+export function SavedNameForm({ defaultName, autoFocus, saveName }: SavedNameFormProps) {
+  const { t } = useTranslation();
+  const { control, handleSubmit } = useForm({ defaultValues: { name: defaultName } });
+  const saving = useAction(saveName);
+  const submit = handleSubmit(({ name }) => saving.run(name));
+  const isNameRefused = getErrorField(saving.error) === "name";
+
+  return (
+    <>
+      <Card>
+        <FormTextField
+          control={control}
+          name="name"
+          label={t("saved.name")}
+          hint={t("saved.nameHint")}
+          error={isNameRefused ? getErrorMessage(saving.error) : undefined}
+          maxLength={MAX_NAME_LENGTH}
+          autoFocus={autoFocus}
+          selectTextOnFocus
+          returnKeyType="done"
+          onChange={saving.clearError}
+          onSubmitEditing={() => submit()}
+        />
+      </Card>
+      {!isNameRefused && <ErrorBanner error={saving.error} />}
+      <MoneyButton label={t("common.save")} isLoading={saving.isRunning} onPress={submit} />
+    </>
+  );
+}

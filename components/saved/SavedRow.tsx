@@ -1,0 +1,74 @@
+import { useTranslation } from "react-i18next";
+import { ActivityIndicator, StyleSheet } from "react-native";
+
+import { IconButton } from "@/components/IconButton";
+import { IconTile } from "@/components/IconTile";
+import { ListRow } from "@/components/ListRow";
+import { Stack } from "@/components/Stack";
+import { useFormat } from "@/lib/i18n/useFormat";
+import { useIsOffline } from "@/lib/network";
+import type { SavedTransaction } from "@/lib/saved/useSavedTransactions";
+import { size, space } from "@/styles/tokens";
+
+import { getSavedIcon } from "./savedIcons";
+
+interface SavedRowProps {
+  saved: SavedTransaction;
+  isRunning: boolean;
+  onRun: () => void;
+  onEdit: () => void;
+}
+
+export function SavedRow({ saved, isRunning, onRun, onEdit }: SavedRowProps) {
+  const { t } = useTranslation();
+  const summary = useSummary(saved);
+  const tone = saved.availability === "available" ? undefined : "warning";
+  return (
+    <Stack style={styles.row}>
+      <Stack fill>
+        <ListRow
+          leading={
+            isRunning ? (
+              <ActivityIndicator aria-hidden style={styles.spinner} />
+            ) : (
+              <IconTile icon={getSavedIcon(saved)} tone={tone} />
+            )
+          }
+          title={saved.name}
+          subtitle={summary}
+          trailing={null}
+          disabled={useIsOffline()}
+          onPress={onRun}
+        />
+      </Stack>
+      <IconButton
+        icon="ellipsis-horizontal"
+        color="textMuted"
+        label={t("saved.editItem", { name: saved.name })}
+        onPress={onEdit}
+      />
+    </Stack>
+  );
+}
+
+function useSummary(saved: SavedTransaction): string {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormat();
+  const { availability, kind, payload } = saved;
+  if (availability !== "available") return t(`saved.unavailable.${availability}.title`);
+  // Only an unavailable transaction lacks its currencies.
+  const [currency, toCurrency] = [saved.currency ?? "TRY", saved.toCurrency ?? "TRY"];
+
+  if (kind === "transfer") return `${formatMoney(payload.amount, currency)} · ${payload.toName}`;
+  if (kind === "loan_repay") return t("saved.repayment", { number: payload.installmentCount });
+  const amount = payload.fromAmount
+    ? formatMoney(payload.fromAmount, currency)
+    : formatMoney(payload.toAmount ?? "0", toCurrency);
+  const [from, to] = [currency, toCurrency].map((code) => t(`common.currencyNames.${code}`));
+  return `${amount} · ${from} → ${to}`;
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center", paddingRight: space.xs },
+  spinner: { width: size.iconTile, height: size.iconTile },
+});

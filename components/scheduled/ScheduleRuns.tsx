@@ -1,0 +1,85 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+
+import { ListCard } from "@/components/Card";
+import { IconTile } from "@/components/IconTile";
+import { ListRow } from "@/components/ListRow";
+import { STATUS_APPEARANCES } from "@/components/transfers/appearances";
+import { useFormat } from "@/lib/i18n/useFormat";
+import type { ScheduleDetail } from "@/lib/scheduled/useSchedules";
+
+/** The error codes of a failed run that have their own text. */
+const FAILURE_CAUSES = [
+  "insufficient_funds",
+  "daily_transfer_limit_exceeded",
+  "recipient_not_found",
+  "account_closed",
+  "forbidden",
+  "no_eligible_approver",
+] as const;
+
+export function UpcomingRuns({ dates }: { dates: string[] }) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormat();
+  if (dates.length === 0) return null;
+  return (
+    <ListCard title={t("scheduled.detail.upcoming")}>
+      {dates.map((day, index) => (
+        <ListRow
+          key={day}
+          leading={<IconTile icon="time-outline" tone={index === 0 ? "primary" : undefined} />}
+          title={formatDate(day, "longDate")}
+          subtitle={index === 0 ? t("scheduled.detail.next") : undefined}
+        />
+      ))}
+    </ListCard>
+  );
+}
+
+export function PastRuns({ runs }: { runs: ScheduleDetail["runs"] }) {
+  const { t } = useTranslation();
+  if (runs.length === 0) return null;
+  return (
+    <ListCard title={t("scheduled.detail.past")}>
+      {runs.map((run) => (
+        <PastRunRow key={run.dueDate} run={run} />
+      ))}
+    </ListCard>
+  );
+}
+
+function PastRunRow({ run }: { run: ScheduleDetail["runs"][number] }) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormat();
+  const navigation = useNavigation();
+  const { transferId, transferStatus } = run;
+  const title = formatDate(run.dueDate, "longDate");
+
+  if (transferId && transferStatus) {
+    return (
+      <ListRow
+        leading={<IconTile {...STATUS_APPEARANCES[transferStatus]} />}
+        title={title}
+        subtitle={t(`transfers.statuses.${transferStatus}`)}
+        onPress={() => navigation.navigate("TransferReceipt", { transferId })}
+      />
+    );
+  }
+  if (run.status === "skipped") {
+    return (
+      <ListRow
+        icon="play-skip-forward-outline"
+        title={title}
+        subtitle={t("scheduled.detail.skipped")}
+      />
+    );
+  }
+  const cause = FAILURE_CAUSES.find((code) => code === run.errorCode) ?? "other";
+  return (
+    <ListRow
+      leading={<IconTile icon="alert-circle-outline" tone="negative" />}
+      title={title}
+      subtitle={t(`scheduled.failures.${cause}`)}
+    />
+  );
+}

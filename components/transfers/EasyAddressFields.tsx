@@ -1,0 +1,102 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Card } from "@/components/Card";
+import { Icon } from "@/components/Icon";
+import { MoneyButton } from "@/components/MoneyButton";
+import { SelectField } from "@/components/SelectField";
+import { TextField, type TextFieldProps } from "@/components/TextField";
+import { getData } from "@/lib/api/client";
+import { hasErrorCode } from "@/lib/api/errors";
+import { useAction } from "@/lib/api/useAction";
+import { getErrorMessage } from "@/lib/i18n/errorMessage";
+import { useApi } from "@/lib/services";
+import type { Recipient } from "@/lib/transfers/formValues";
+
+import { RecipientRow } from "./RecipientRow";
+
+const KINDS = ["phone", "email", "nationalId"] as const;
+type AddressKind = (typeof KINDS)[number];
+
+const INPUT_PROPS: Record<AddressKind, Partial<TextFieldProps>> = {
+  phone: { inputMode: "tel", placeholder: "05•• ••• •• ••" },
+  email: { inputMode: "email" },
+  nationalId: { inputMode: "numeric" },
+};
+
+interface EasyAddressFieldsProps {
+  recipient: Recipient | null;
+  onChange: (recipient: Recipient | null) => void;
+  error: string | undefined;
+}
+
+/** Looks an address up on request, not on each key press, because look-ups are rate-limited. */
+export function EasyAddressFields({ recipient, onChange, error }: EasyAddressFieldsProps) {
+  const { t } = useTranslation();
+  const api = useApi();
+  const [kind, setKind] = useState<AddressKind>("phone");
+  const [easyAddress, setEasyAddress] = useState("");
+  const lookup = useAction(
+    async () => {
+      const body = { easyAddress };
+      onChange(await getData(api.POST("/recipients/easy-address-lookup", { body })));
+    },
+    { changesData: false },
+  );
+
+  function changeAddress(text: string) {
+    setEasyAddress(text);
+    lookup.clearError();
+    if (recipient) onChange(null);
+  }
+
+  const lookupMessage = hasErrorCode(lookup.error, "invalid_request")
+    ? t(`transfers.easyAddress.invalid.${kind}`)
+    : getErrorMessage(lookup.error);
+
+  return (
+    <>
+      <SelectField
+        label={t("transfers.easyAddress.kind")}
+        options={KINDS.map((value) => ({
+          value,
+          title: t(`transfers.easyAddress.kinds.${value}`),
+        }))}
+        value={kind}
+        onChange={(value) => {
+          setKind(value);
+          changeAddress("");
+        }}
+      />
+      <TextField
+        label={t(`transfers.easyAddress.labels.${kind}`)}
+        value={easyAddress}
+        onChangeText={changeAddress}
+        // An answer must belong to the address on screen.
+        readOnly={lookup.isRunning}
+        error={lookup.error ? lookupMessage : error}
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType="search"
+        onSubmitEditing={() => lookup.run()}
+        {...INPUT_PROPS[kind]}
+      />
+      {recipient ? (
+        <Card flush role="status">
+          <RecipientRow
+            recipient={recipient}
+            trailing={<Icon name="checkmark-circle" color="positive" />}
+          />
+        </Card>
+      ) : (
+        <MoneyButton
+          variant="secondary"
+          icon="search-outline"
+          label={t("transfers.easyAddress.find")}
+          isLoading={lookup.isRunning}
+          onPress={lookup.run}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,28 @@
+import { useTranslation } from "react-i18next";
+
+import { Banner } from "@/components/Banner";
+import { useFormat } from "@/lib/i18n/useFormat";
+
+interface TransferNoticesProps {
+  needsApproval: boolean;
+  queuedUntil: string | null;
+}
+
+/** Says beforehand why a transfer will not leave at once. */
+export function TransferNotices({ needsApproval, queuedUntil }: TransferNoticesProps) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormat();
+  // The date of a transfer that needs approval depends on when it is approved.
+  if (needsApproval) {
+    return (
+      <Banner
+        tone="warning"
+        icon="hourglass-outline"
+        message={t("transfers.review.needsApproval")}
+      />
+    );
+  }
+  if (!queuedUntil) return null;
+  const date = formatDate(queuedUntil, "weekday");
+  return <Banner icon="time-outline" message={t("transfers.review.queued", { date })} />;
+}

@@ -1,0 +1,56 @@
+import type { Ref } from "react";
+import { useTranslation } from "react-i18next";
+import type { View } from "react-native";
+
+import { Badge } from "@/components/Badge";
+import { Banner } from "@/components/Banner";
+import { LargeAmount } from "@/components/LargeAmount";
+import { ResultHeader } from "@/components/ResultHeader";
+import { ShareableReceipt } from "@/components/ShareableReceipt";
+import { useFormat } from "@/lib/i18n/useFormat";
+import type { TransferDetail } from "@/lib/transfers/useTransfer";
+
+import { STATUS_APPEARANCES } from "./appearances";
+import { TransferDetails } from "./TransferDetails";
+
+/** The core service's reasons that have their own text. */
+const RETURN_REASONS = ["account_closed", "account_not_found", "name_mismatch"] as const;
+
+/** The part of the receipt screen that is shared as an image. */
+export function TransferReceipt({ transfer, ref }: { transfer: TransferDetail; ref: Ref<View> }) {
+  const { t } = useTranslation();
+  const explanation = useStatusExplanation(transfer);
+  const { tone, icon } = STATUS_APPEARANCES[transfer.status];
+  const type = t(`transfers.types.${transfer.type}`);
+
+  return (
+    <ShareableReceipt ref={ref}>
+      <ResultHeader title={t(`transfers.headlines.${transfer.status}`)} tone={tone} icon={icon}>
+        <LargeAmount amount={transfer.amount} currency={transfer.currency} />
+        <Badge tone={tone} label={`${type} · ${t(`transfers.statuses.${transfer.status}`)}`} />
+      </ResultHeader>
+      {explanation && <Banner tone={tone} message={explanation} />}
+      <TransferDetails transfer={transfer} />
+    </ShareableReceipt>
+  );
+}
+
+function useStatusExplanation({ status, executionDate, rejectReason }: TransferDetail) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormat();
+  switch (status) {
+    case "draft":
+    case "sent":
+      return undefined;
+    case "queued":
+      return t("transfers.explanations.queued", { date: formatDate(executionDate, "weekday") });
+    case "rejected":
+      return t("transfers.explanations.rejected", { reason: rejectReason });
+    case "failed": {
+      const reason = RETURN_REASONS.find((code) => code === rejectReason) ?? "other";
+      return `${t(`transfers.returnReasons.${reason}`)} ${t("transfers.explanations.failed")}`;
+    }
+    default:
+      return t(`transfers.explanations.${status}`);
+  }
+}

@@ -1,0 +1,36 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+
+import { IconTile } from "@/components/IconTile";
+import { ListRow } from "@/components/ListRow";
+import { Text } from "@/components/Text";
+import { useFormat } from "@/lib/i18n/useFormat";
+import type { Transfer } from "@/lib/transfers/useTransfer";
+
+import { PURPOSE_ICONS, STATUS_APPEARANCES } from "./appearances";
+
+/** `showsDay` is for a list that is not grouped by day. */
+export function TransferRow({ transfer, showsDay }: { transfer: Transfer; showsDay?: boolean }) {
+  const { t } = useTranslation();
+  const { formatDate, formatMoney } = useFormat();
+  const navigation = useNavigation();
+  const { status } = transfer;
+  const appearance = STATUS_APPEARANCES[status];
+  const time = formatDate(transfer.createdAt, showsDay ? "dayMonth" : "time");
+  const sentIcon = transfer.isOwnAccount ? "swap-horizontal" : PURPOSE_ICONS[transfer.purpose];
+
+  return (
+    <ListRow
+      leading={<IconTile {...(status === "sent" ? { icon: sentIcon } : appearance)} />}
+      title={transfer.toName}
+      subtitle={`${t(`transfers.types.${transfer.type}`)} · ${time}`}
+      value={formatMoney(transfer.amount, transfer.currency)}
+      valueCaption={
+        <Text variant="caption" color={status === "sent" ? "textMuted" : appearance.tone}>
+          {t(`transfers.statuses.${status}`)}
+        </Text>
+      }
+      onPress={() => navigation.navigate("TransferReceipt", { transferId: transfer.id })}
+    />
+  );
+}

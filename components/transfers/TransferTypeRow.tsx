@@ -1,0 +1,62 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Badge } from "@/components/Badge";
+import { Button } from "@/components/Button";
+import { OptionSheet } from "@/components/OptionSheet";
+import { Row, Stack } from "@/components/Stack";
+import { Text } from "@/components/Text";
+import { useFormat } from "@/lib/i18n/useFormat";
+import type { TransferPreview, TransferType } from "@/lib/transfers/useTransferPreview";
+import { type Currency, Decimal } from "@/utils/money";
+
+interface TransferTypeRowProps {
+  preview: TransferPreview;
+  currency: Currency;
+  onChange: (type: TransferType) => void;
+}
+
+export function TransferTypeRow({ preview, currency, onChange }: TransferTypeRowProps) {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormat();
+  const [isOpen, setIsOpen] = useState(false);
+  const { type, availableTypes, fee } = preview;
+  const feeText = new Decimal(fee).isZero()
+    ? t("transfers.form.free")
+    : t("transfers.form.fee", { amount: formatMoney(fee, currency) });
+
+  return (
+    <Row>
+      <Stack fill>
+        <Row>
+          <Text variant="rowTitle">{t(`transfers.types.${type}`)}</Text>
+          {type === availableTypes[0] && (
+            <Badge tone="positive" label={t("transfers.form.suggested")} />
+          )}
+        </Row>
+        <Text variant="caption" color="textMuted">
+          {t(`transfers.typeHints.${type}`)}
+        </Text>
+        <Text variant="caption" color="textMuted">
+          {feeText}
+        </Text>
+      </Stack>
+      {availableTypes.length > 1 && (
+        <Button variant="text" label={t("common.change")} onPress={() => setIsOpen(true)} />
+      )}
+      <OptionSheet
+        title={t("transfers.details.type")}
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+        options={availableTypes.map((value) => ({
+          value,
+          title: t(`transfers.types.${value}`),
+          subtitle: t(`transfers.typeHints.${value}`),
+          icon: value === "eft" ? "time-outline" : "flash-outline",
+        }))}
+        value={type}
+        onChange={onChange}
+      />
+    </Row>
+  );
+}

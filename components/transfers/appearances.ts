@@ -1,0 +1,30 @@
+import type { IconName } from "@/components/Icon";
+import type { Transfer } from "@/lib/transfers/useTransfer";
+import type { Tone } from "@/styles/theme";
+
+export const STATUS_APPEARANCES: Record<Transfer["status"], { tone: Tone; icon: IconName }> = {
+  draft: { tone: "textMuted", icon: "create-outline" },
+  pending_approval: { tone: "warning", icon: "hourglass-outline" },
+  queued: { tone: "info", icon: "time-outline" },
+  sent: { tone: "positive", icon: "checkmark" },
+  rejected: { tone: "negative", icon: "close" },
+  failed: { tone: "negative", icon: "arrow-undo-outline" },
+  cancelled: { tone: "textMuted", icon: "close" },
+  expired: { tone: "textMuted", icon: "time-outline" },
+};
+
+/** In the order of the purpose picker. */
+export const PURPOSE_ICONS: Record<Transfer["purpose"], IconName> = {
+  personal: "person-outline",
+  home_rent: "home-outline",
+  workplace_rent: "storefront-outline",
+  dues: "business-outline",
+  commercial: "briefcase-outline",
+  employee: "people-outline",
+  e_commerce: "cart-outline",
+  investment: "trending-up-outline",
+  education: "school-outline",
+  health: "medkit-outline",
+  donation: "heart-outline",
+  tax: "document-text-outline",
+};

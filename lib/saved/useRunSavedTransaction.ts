@@ -1,0 +1,56 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+
+import { getErrorField } from "@/lib/api/errors";
+import { useAction } from "@/lib/api/useAction";
+import { getErrorMessage } from "@/lib/i18n/errorMessage";
+import { showToast } from "@/lib/toast";
+import { type TransferInputs, useCreateTransferDraft } from "@/lib/transfers/useTransfer";
+
+import type { SavedTransaction } from "./useSavedTransactions";
+
+/** Opens a saved transaction at its review step, priced today. */
+export function useRunSavedTransaction() {
+  const navigation = useNavigation();
+  const createDraft = useCreateTransferDraft();
+  const [selected, setSelected] = useState<SavedTransaction>();
+  const [isExplanationOpen, setIsExplanationOpen] = useState(false);
+
+  async function reviewTransfer(inputs: TransferInputs) {
+    try {
+      const draft = await createDraft(inputs);
+      navigation.navigate("TransferReview", { draftId: draft.id, isEditable: true });
+    } catch (error) {
+      // The form shows a refusal such as missing funds beside the field that can fix it.
+      if (getErrorField(error)) navigation.navigate("TransferForm", inputs);
+      else showToast(getErrorMessage(error), "negative");
+    }
+  }
+
+  const opening = useAction(
+    async (saved: SavedTransaction) => {
+      setSelected(saved);
+      if (saved.availability !== "available") return setIsExplanationOpen(true);
+      if (saved.kind === "transfer") return reviewTransfer(saved.payload);
+      if (saved.kind === "loan_repay") return navigation.navigate("RepaymentReview", saved.payload);
+      const { fromAmount, toAmount, ...accountIds } = saved.payload;
+      navigation.navigate("Trade", {
+        ...accountIds,
+        fromAmount: fromAmount ?? undefined,
+        toAmount: toAmount ?? undefined,
+      });
+    },
+    { changesData: false },
+  );
+
+  return {
+    run: opening.run,
+    runningId: opening.isRunning ? selected?.id : undefined,
+    /** The props of `UnavailableSheet`. */
+    explanation: {
+      saved: selected,
+      isOpen: isExplanationOpen,
+      onClose: () => setIsExplanationOpen(false),
+    },
+  };
+}

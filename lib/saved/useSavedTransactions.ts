@@ -1,0 +1,18 @@
+import type { Schemas } from "@/lib/api/types";
+import { type Query, useApiQuery } from "@/lib/api/useApiQuery";
+import { useCapability } from "@/lib/policies/capabilities";
+
+export type SavedTransaction = Schemas["SavedTransactionList"]["items"][number];
+
+type SavedRequest =
+  Schemas["SavedTransferRequest"] | Schemas["SavedTradeRequest"] | Schemas["SavedRepaymentRequest"];
+type WithoutName<Request> = Request extends unknown ? Omit<Request, "name"> : never;
+
+/** A kind and its payload. */
+export type SavedInputs = WithoutName<SavedRequest>;
+
+/** Reads nothing for a user who cannot pay. */
+export function useSavedTransactions(): Query<SavedTransaction[]> {
+  const query = useApiQuery("/saved-transactions", useCapability("pay") ? {} : null);
+  return { ...query, data: query.data?.items };
+}

@@ -1,0 +1,53 @@
+import type { Schemas } from "@/lib/api/types";
+import { formatIban, validateIban } from "@/utils/iban";
+
+import type { TransferInputs } from "./useTransfer";
+import type { TransferType } from "./useTransferPreview";
+
+export type RecipientMode = "iban" | "easyAddress" | "saved";
+export type TransferTiming = "now" | Schemas["ScheduleFrequency"];
+
+export interface Recipient {
+  iban: string;
+  name: string;
+  bankName?: string | null;
+  easyAddress?: string | null;
+}
+
+export type TransferFormParams = Partial<TransferInputs> & {
+  recipientMode?: RecipientMode;
+  timing?: TransferTiming;
+};
+
+export interface TransferFormValues {
+  recipientMode: RecipientMode;
+  toIban: string;
+  toName: string;
+  /** Found by Kolay Adres or picked from a list. The `iban` mode uses the two fields above. */
+  recipient: Recipient | null;
+  amount: string;
+  preferredType: TransferType | null;
+  purpose: Schemas["TransferPurpose"];
+  description: string;
+  timing: TransferTiming;
+  startDate: string;
+  endDate: string | null;
+}
+
+export function getInitialRecipientValues(params: TransferFormParams) {
+  const { toIban = "", toName = "", easyAddress } = params;
+  const recipientMode = params.recipientMode ?? (easyAddress ? "saved" : "iban");
+  if (recipientMode === "iban") {
+    return { recipientMode, toIban: formatIban(toIban), toName, recipient: null };
+  }
+  const recipient = toIban ? { iban: toIban, name: toName, easyAddress } : null;
+  return { recipientMode, toIban: "", toName: "", recipient };
+}
+
+/** Returns null until the form names a complete IBAN. */
+export function getRecipient(
+  values: Pick<TransferFormValues, "recipientMode" | "toIban" | "toName" | "recipient">,
+): Recipient | null {
+  if (values.recipientMode !== "iban") return values.recipient;
+  return validateIban(values.toIban) ? { iban: values.toIban, name: values.toName } : null;
+}

@@ -1,0 +1,69 @@
+import { useTranslation } from "react-i18next";
+
+import { getAccountName } from "@/lib/accounts/names";
+import { useAccounts } from "@/lib/accounts/useAccounts";
+import type { Account } from "@/lib/api/types";
+import { type Query, useApiQuery } from "@/lib/api/useApiQuery";
+import { useSavedTransactions } from "@/lib/saved/useSavedTransactions";
+import { useUser } from "@/lib/session/store";
+
+import type { Recipient } from "./formValues";
+
+export interface RecipientGroup {
+  kind: "own" | "saved" | "recent";
+  /** `label` replaces the recipient's name in a list. */
+  recipients: (Recipient & { label?: string })[];
+}
+
+/** The other accounts of the same customer that `source` can send to. */
+export function listOwnDestinations(accounts: Account[], source: Account): Account[] {
+  return accounts.filter(
+    ({ id, currency, type }) =>
+      id !== source.id && currency === source.currency && type !== "participation",
+  );
+}
+
+/** Everyone that `source` can send to without typing an IBAN, each IBAN once. */
+export function useRecipientGroups(source: Account): Query<RecipientGroup[]> {
+  const { t } = useTranslation();
+  const user = useUser();
+  const accounts = useAccounts().data ?? [];
+  const savedTransactions = useSavedTransactions().data ?? [];
+  const recent = useApiQuery("/recipients", {});
+
+  const groups: RecipientGroup[] = [
+    {
+      kind: "own",
+      recipients: listOwnDestinations(accounts, source).map((account) => ({
+        iban: account.iban,
+        name: user?.companyName ?? user?.name ?? "",
+        label: getAccountName(account, t),
+      })),
+    },
+    {
+      kind: "saved",
+      recipients: savedTransactions.flatMap(({ kind, payload, currency, name }) =>
+        kind === "transfer" && currency === source.currency
+          ? {
+              iban: payload.toIban,
+              name: payload.toName,
+              easyAddress: payload.easyAddress,
+              label: name === payload.toName ? name : `${name} · ${payload.toName}`,
+            }
+          : [],
+      ),
+    },
+    {
+      kind: "recent",
+      recipients: recent.data?.items.filter(({ currency }) => currency === source.currency) ?? [],
+    },
+  ];
+
+  const all = groups.flatMap((group) => group.recipients);
+  const isListed = (recipient: Recipient) =>
+    recipient.iban !== source.iban && all.find(({ iban }) => iban === recipient.iban) === recipient;
+  const listedGroups = groups
+    .map(({ kind, recipients }) => ({ kind, recipients: recipients.filter(isListed) }))
+    .filter(({ recipients }) => recipients.length > 0);
+  return { ...recent, data: recent.data && listedGroups };
+}
