@@ -26,17 +26,14 @@ export function useTransferPreview(
   return { type, preview: choice.preview ?? suggestion.preview, error: suggestion.error };
 }
 
-function useDebouncedPreview(request: PreviewRequest | null): {
-  preview?: TransferPreview;
-  error?: unknown;
-} {
+function useDebouncedPreview(request: PreviewRequest | null) {
   const api = useApi();
   const currentJson = request && JSON.stringify(request);
   const [json] = useDebounce(currentJson, DEBOUNCE_MILLISECONDS);
   const { data, error } = useSWR(
-    json && (["/transfers/preview", json] as const),
+    json ? (["/transfers/preview", json] as const) : null,
     ([path, body]) => getData(api.POST(path, { body: JSON.parse(body) })),
     { keepPreviousData: true },
   );
-  return request ? { preview: error ? undefined : data, error } : {};
+  return request ? { preview: error ? undefined : data, error: error as unknown } : {};
 }
