@@ -2,12 +2,12 @@ import { useTranslation } from "react-i18next";
 
 import type { ScreenProps } from "@/app/navigation/definitions";
 import { ListCard } from "@/components/Card";
-import { CardFace } from "@/components/cards/CardFace";
-import { CardView } from "@/components/cards/CardView";
 import type { IconName } from "@/components/Icon";
 import { Screen } from "@/components/Screen";
 import { SwitchRow } from "@/components/SwitchRow";
 import { Text } from "@/components/Text";
+import { CardFace } from "@/components/cards/CardFace";
+import { CardView } from "@/components/cards/CardView";
 import { type BankCard, type CardControls, useControlledCards } from "@/lib/cards/useCards";
 import { useIsOffline } from "@/lib/network";
 

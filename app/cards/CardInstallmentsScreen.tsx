@@ -1,13 +1,13 @@
 import { useTranslation } from "react-i18next";
 
 import type { ScreenProps } from "@/app/navigation/definitions";
-import { CATEGORY_ICONS } from "@/components/cards/categories";
 import { EmptyState } from "@/components/EmptyState";
 import { LargeAmount } from "@/components/LargeAmount";
 import { ListRow } from "@/components/ListRow";
 import { ListScreen } from "@/components/ListScreen";
 import { Stack } from "@/components/Stack";
 import { Text } from "@/components/Text";
+import { CATEGORY_ICONS } from "@/components/cards/categories";
 import type { Schemas } from "@/lib/api/types";
 import { useApiQuery } from "@/lib/api/useApiQuery";
 import { useFormat } from "@/lib/i18n/useFormat";

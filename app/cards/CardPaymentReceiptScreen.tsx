@@ -4,12 +4,12 @@ import type { View } from "react-native";
 
 import type { ScreenProps } from "@/app/navigation/definitions";
 import { Button } from "@/components/Button";
-import { PaymentDetails } from "@/components/cards/PaymentDetails";
 import { LargeAmount } from "@/components/LargeAmount";
 import { QueryView } from "@/components/QueryView";
 import { ResultHeader } from "@/components/ResultHeader";
 import { Screen } from "@/components/Screen";
 import { ShareableReceipt, ShareReceiptButton } from "@/components/ShareableReceipt";
+import { PaymentDetails } from "@/components/cards/PaymentDetails";
 import { useApiQuery } from "@/lib/api/useApiQuery";
 
 export function CardPaymentReceiptScreen({ navigation, route }: ScreenProps<"CardPaymentReceipt">) {

@@ -4,14 +4,14 @@ import { StyleSheet } from "react-native";
 
 import type { ScreenProps } from "@/app/navigation/definitions";
 import { ListCard } from "@/components/Card";
-import { MonthChart } from "@/components/cards/MonthChart";
-import { CategoryBar, CategoryRow } from "@/components/cards/Spending";
 import { EmptyState } from "@/components/EmptyState";
 import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
 import { Skeleton, SkeletonList } from "@/components/Skeleton";
 import { Stack } from "@/components/Stack";
 import { Text } from "@/components/Text";
+import { MonthChart } from "@/components/cards/MonthChart";
+import { CategoryBar, CategoryRow } from "@/components/cards/Spending";
 import { useApiQuery } from "@/lib/api/useApiQuery";
 import { space } from "@/styles/tokens";
 

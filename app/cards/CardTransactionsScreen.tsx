@@ -2,14 +2,14 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { ScreenProps } from "@/app/navigation/definitions";
+import { ListScreen } from "@/components/ListScreen";
+import { Text } from "@/components/Text";
 import {
   type CardTransaction,
   CardTransactionRow,
   CardTransactionSheet,
 } from "@/components/cards/CardTransactionRow";
 import { NoTransactions } from "@/components/cards/RecentTransactions";
-import { ListScreen } from "@/components/ListScreen";
-import { Text } from "@/components/Text";
 import { useApiPages } from "@/lib/api/useApiPages";
 import { getCardName } from "@/lib/cards/names";
 import { useCards } from "@/lib/cards/useCards";

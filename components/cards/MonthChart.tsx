@@ -1,6 +1,8 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import type { MonthlySpending } from "./Spending";
+
 import { Card } from "@/components/Card";
 import { IconButton } from "@/components/IconButton";
 import { LargeAmount } from "@/components/LargeAmount";
@@ -13,7 +15,6 @@ import { createStyles } from "@/styles/theme";
 import { radius, space } from "@/styles/tokens";
 import { Decimal } from "@/utils/money";
 
-import type { MonthlySpending } from "./Spending";
 
 const VISIBLE_MONTH_COUNT = 6;
 const MAX_BAR_HEIGHT = 104;

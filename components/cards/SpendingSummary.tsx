@@ -2,6 +2,8 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
+import { CategoryBar, CategoryRow, type MonthlySpending } from "./Spending";
+
 import { ListCard } from "@/components/Card";
 import { Icon } from "@/components/Icon";
 import { Row } from "@/components/Stack";
@@ -10,7 +12,6 @@ import { Touchable } from "@/components/Touchable";
 import { useFormat } from "@/lib/i18n/useFormat";
 import { space } from "@/styles/tokens";
 
-import { CategoryBar, CategoryRow, type MonthlySpending } from "./Spending";
 
 const VISIBLE_CATEGORY_COUNT = 3;
 

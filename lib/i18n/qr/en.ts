@@ -66,7 +66,6 @@ export const en: typeof tr = {
     title: "Receive by QR code",
     account: "Receive into",
     code: "Your account's QR code",
-    hint: "The sender scans this code with their bank's app.",
     amountHint: "Leave it empty to let the sender choose.",
     amountTooLarge: "This amount is too large for a QR code.",
   },

@@ -63,7 +63,6 @@ export const tr = {
     title: "Karekodla para al",
     account: "Paranın geleceği hesap",
     code: "Hesabınızın karekodu",
-    hint: "Gönderen, bu karekodu bankasının uygulamasıyla okutur.",
     amountHint: "Boş bırakırsanız tutarı gönderen yazar.",
     amountTooLarge: "Bu tutar bir karekoda sığmıyor.",
   },

@@ -57,6 +57,7 @@ class QrSessionResponse(Schema):
     amount: Amount | None
     account_id: str | None
     card_id: str | None
+    created_at: datetime
     expires_at: datetime
     completed_at: datetime | None
 

@@ -1,0 +1,116 @@
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+
+import { createInMemoryApi } from "@/dev/api";
+import { buildCard } from "@/dev/api/cards";
+import { OTP_CODE } from "@/dev/api/state";
+import { renderApp, setConnection } from "@/dev/testing/renderApp";
+
+const PATCH_ROUTE = "PATCH /cards/credit-card";
+const buildDestination = (name) => ({ name, params: { cardId: "credit-card" } });
+
+async function enterPin(label, pin) {
+  fireEvent.changeText(await screen.findByLabelText(label), pin);
+}
+
+test("a toggle changes before the server answers", async () => {
+  const { api } = await renderApp({ screen: buildDestination("CardControls") });
+  let releaseResponse;
+  api.injectFault(PATCH_ROUTE, { delay: new Promise((resolve) => (releaseResponse = resolve)) });
+
+  fireEvent(await screen.findByLabelText("Yurt dışı kullanımı"), "valueChange", true);
+
+  expect(screen.getByRole("switch", { name: "Yurt dışı kullanımı" })).toBeChecked();
+  await act(async () => releaseResponse());
+});
+
+test("a failed toggle rolls back and says why", async () => {
+  const { api } = await renderApp({ screen: buildDestination("CardControls") });
+  api.injectFault(PATCH_ROUTE, { status: 503 });
+
+  fireEvent(await screen.findByLabelText("Yurt dışı kullanımı"), "valueChange", true);
+
+  await screen.findByText(/hizmet veremiyoruz/);
+  expect(screen.getByRole("switch", { name: "Yurt dışı kullanımı" })).not.toBeChecked();
+});
+
+test("two quick taps reach the server in their order", async () => {
+  const { api } = await renderApp({ screen: buildDestination("Cards") });
+
+  fireEvent.press(await screen.findByRole("button", { name: "Dondur" }));
+  fireEvent.press(screen.getByRole("button", { name: "Kartı aç" }));
+
+  await waitFor(() =>
+    expect(api.listRequests(PATCH_ROUTE).map(({ body }) => body.frozen)).toEqual([true, false]),
+  );
+});
+
+test("a user who cannot manage the card gets no controls", async () => {
+  const api = createInMemoryApi();
+  api.setResponse("GET /cards", { items: [buildCard({ canManage: false })] });
+
+  await renderApp({ api, screen: buildDestination("Cards") });
+
+  await screen.findByRole("button", { name: "Taksitler" });
+  expect(screen.queryByRole("button", { name: /Dondur|Şifre|Tercihler/ })).toBeNull();
+});
+
+test("debt cannot be paid offline", async () => {
+  await renderApp({ screen: buildDestination("Cards") });
+  const button = await screen.findByRole("button", { name: "Borç öde" });
+
+  await setConnection(false);
+
+  expect(button).toBeDisabled();
+});
+
+test("a weak PIN is refused before any request", async () => {
+  const { api } = await renderApp({ screen: buildDestination("CardPin") });
+
+  await enterPin("Yeni şifre", "1234");
+
+  expect(screen.getByText(/ardışık rakamlardan oluşamaz/)).toBeOnTheScreen();
+  expect(api.listRequests("POST /cards/credit-card/pin/challenge")).toEqual([]);
+});
+
+test("a mismatched repeat starts the PIN again", async () => {
+  await renderApp({ screen: buildDestination("CardPin") });
+  await enterPin("Yeni şifre", "7395");
+
+  await enterPin("Şifre tekrarı", "7396");
+
+  expect(screen.getByText(/Şifreler aynı değil/)).toBeOnTheScreen();
+  expect(screen.getByLabelText("Yeni şifre")).toHaveDisplayValue("");
+});
+
+test("a PIN is sent with its one-time code", async () => {
+  const { api } = await renderApp({ screen: buildDestination("CardPin") });
+  await enterPin("Yeni şifre", "0739");
+  await enterPin("Şifre tekrarı", "0739");
+
+  await enterPin("Onay kodu", OTP_CODE);
+
+  await screen.findByText("Kart şifreniz değişti");
+  expect(api.listRequests("POST /cards/credit-card/pin")[0].body).toMatchObject({
+    pin: "0739",
+    otpCode: OTP_CODE,
+  });
+});
+
+test("the spending chart switches to an earlier month", async () => {
+  await renderApp({ screen: buildDestination("CardSpending") });
+
+  fireEvent.press(await screen.findByRole("button", { name: "Önceki ay" }));
+
+  expect(screen.getByRole("heading", { name: "Ocak 2027" })).toBeOnTheScreen();
+});
+
+test("a debt payment whose response is lost still ends in its receipt", async () => {
+  const { api } = await renderApp({
+    screen: { name: "CardPaymentReview", params: { draftId: "card-payment" } },
+  });
+  api.injectFault("POST /card-payments", { lose: "response" });
+
+  fireEvent.press(await screen.findByRole("button", { name: "Onayla ve öde" }));
+
+  expect(await screen.findByText("Kart ödemesi yapıldı")).toBeOnTheScreen();
+});

@@ -1,0 +1,113 @@
+import { useIsFocused, useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { Banner } from "@/components/Banner";
+import { Button } from "@/components/Button";
+import { EmptyState } from "@/components/EmptyState";
+import { FreshnessBanner } from "@/components/FreshnessBanner";
+import { Screen } from "@/components/Screen";
+import { Viewfinder } from "@/components/qr/Viewfinder";
+import { useScreenInsets } from "@/components/useScreenInsets";
+import { getErrorMessage } from "@/lib/i18n/errorMessage";
+import { useIsOffline } from "@/lib/network";
+import { useCameraPermission } from "@/lib/qr/useCameraPermission";
+import { useScanHandler } from "@/lib/qr/useScanHandler";
+import { useDevice } from "@/lib/services";
+import { createStyles } from "@/styles/theme";
+import { space } from "@/styles/tokens";
+
+export function QrScanScreen() {
+  const { t } = useTranslation();
+  const { systemSettings } = useDevice();
+  const isGranted = useCameraPermission();
+  const [hasFailed, setHasFailed] = useState(false);
+
+  if (isGranted === false) {
+    return (
+      <Screen footer={<ReceiveButton />}>
+        <EmptyState
+          icon="camera-outline"
+          title={t("qr.scan.deniedTitle")}
+          message={t("qr.scan.deniedMessage")}
+          action={{ label: t("common.openSettings"), onPress: systemSettings.openAppSettings }}
+        />
+      </Screen>
+    );
+  }
+  if (hasFailed) {
+    return (
+      <Screen footer={<ReceiveButton />}>
+        <EmptyState
+          icon="camera-outline"
+          title={t("qr.scan.failedTitle")}
+          message={t("qr.scan.failedMessage")}
+          action={{ label: t("common.retry"), onPress: () => setHasFailed(false) }}
+        />
+      </Screen>
+    );
+  }
+  return <Scanner isGranted={isGranted === true} onCameraError={() => setHasFailed(true)} />;
+}
+
+function Scanner({ isGranted, onCameraError }: { isGranted: boolean; onCameraError: () => void }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useScreenInsets();
+  const { ScannerView } = useDevice().qrScanner;
+  const isFocused = useIsFocused();
+  const isOffline = useIsOffline();
+  const { isReading, error, handleScan, resetScanner } = useScanHandler();
+  const [isTorchOn, setIsTorchOn] = useState(false);
+
+  return (
+    <View style={styles.screen}>
+      <View style={styles.picture}>
+        {/* Unmounting under another screen releases the camera and turns the torch off. */}
+        {isGranted && isFocused && (
+          <ScannerView
+            isTorchOn={isTorchOn}
+            onScan={(payload) => !isOffline && handleScan(payload)}
+            onError={onCameraError}
+          />
+        )}
+        <Viewfinder
+          isReading={isReading}
+          isTorchOn={isTorchOn}
+          onToggleTorch={() => setIsTorchOn(!isTorchOn)}
+        />
+      </View>
+      <View style={[styles.footer, { paddingBottom: insets.bottom + space.md }]}>
+        <FreshnessBanner queries={[]} />
+        {error && !isOffline ? (
+          <Banner
+            tone="negative"
+            message={getErrorMessage(error)}
+            action={{ label: t("qr.scan.again"), onPress: resetScanner }}
+          />
+        ) : null}
+        <ReceiveButton />
+      </View>
+    </View>
+  );
+}
+
+function ReceiveButton() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Button
+      variant="secondary"
+      icon="qr-code-outline"
+      label={t("qr.receive.title")}
+      onPress={() => navigation.navigate("ReceiveQr")}
+    />
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  picture: { flex: 1, overflow: "hidden", backgroundColor: colors.brand },
+  footer: { gap: space.sm, paddingHorizontal: space.screen, paddingTop: space.md },
+}));

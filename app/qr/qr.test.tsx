@@ -1,0 +1,82 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+
+import { createInMemoryApi } from "@/dev/api";
+import { buildQrSession } from "@/dev/api/qr";
+import { renderApp } from "@/dev/testing/renderApp";
+
+const SESSION_ROUTE = "GET /qr/sessions/qr-session";
+const ATM = { kind: "atm_withdraw", name: "Moda ATM", amount: null, acceptsDeposit: true };
+
+function openSession(name, overrides) {
+  const api = createInMemoryApi();
+  if (overrides) api.setResponse(SESSION_ROUTE, buildQrSession(overrides));
+  return renderApp({ api, screen: { name, params: { sessionId: "qr-session" } } });
+}
+
+async function submitAtmAmount(amount) {
+  fireEvent.changeText(await screen.findByLabelText("Tutar"), amount);
+  fireEvent.press(screen.getByRole("button", { name: "Devam" }));
+}
+
+test("a typed amount is sent as a decimal string", async () => {
+  const { api } = await openSession("QrMerchant", { amount: null });
+  fireEvent.changeText(await screen.findByLabelText("Tutar"), "12,5");
+
+  fireEvent.press(await screen.findByRole("button", { name: "₺12,50 öde" }));
+
+  await screen.findByRole("button", { name: "Tamam" });
+  expect(api.listRequests("POST /qr/sessions/qr-session/payment")[0].body.amount).toBe("12.50");
+});
+
+test("a payment whose response is lost still ends in its receipt", async () => {
+  const { api } = await openSession("QrMerchant");
+  api.injectFault("POST /qr/sessions/qr-session/payment", { lose: "response" });
+
+  fireEvent.press(await screen.findByRole("button", { name: "₺348,90 öde" }));
+
+  expect(await screen.findByText("Ödeme yapıldı")).toBeOnTheScreen();
+});
+
+test("an expired session offers only a new scan", async () => {
+  await openSession("QrMerchant", { expiresAt: new Date(0).toISOString() });
+
+  await screen.findByRole("button", { name: "Yeniden okut" });
+  expect(screen.queryByRole("button", { name: /öde$/ })).toBeNull();
+});
+
+test("a withdrawal must be a multiple of the note size", async () => {
+  await openSession("QrAtm", ATM);
+
+  await submitAtmAmount("205");
+
+  expect(await screen.findByText("Tutar 10 TL'nin katı olmalı.")).toBeOnTheScreen();
+});
+
+test("a deposit is not limited by the note size or the balance", async () => {
+  await openSession("QrAtm", ATM);
+  fireEvent.press(await screen.findByRole("tab", { name: "Para yatır" }));
+
+  await submitAtmAmount("905");
+
+  expect(await screen.findByRole("button", { name: "Onayla ve para yatır" })).toBeOnTheScreen();
+});
+
+test("a withdrawal past its deadline is not called cancelled until the server says so", async () => {
+  await openSession("QrResult", {
+    ...ATM,
+    status: "confirmed",
+    expiresAt: new Date(0).toISOString(),
+  });
+
+  expect(await screen.findByText(/ATM'den yanıt bekleniyor/)).toBeOnTheScreen();
+});
+
+test("the receive code is hidden as soon as its amount changes", async () => {
+  await renderApp({ screen: { name: "ReceiveQr" } });
+  await screen.findByLabelText("Hesabınızın karekodu");
+
+  fireEvent.changeText(screen.getByLabelText("Tutar"), "250");
+
+  expect(screen.queryByLabelText("Hesabınızın karekodu")).toBeNull();
+  expect(await screen.findByText("Elif Yıldız · ₺250,00")).toBeOnTheScreen();
+});

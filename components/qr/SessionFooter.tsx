@@ -1,0 +1,50 @@
+import { StackActions, useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+
+import { SessionCountdown } from "./SessionCountdown";
+
+import { Banner, ErrorBanner } from "@/components/Banner";
+import { Button } from "@/components/Button";
+import { MoneyButton } from "@/components/MoneyButton";
+import { Stack } from "@/components/Stack";
+import { hasErrorCode } from "@/lib/api/errors";
+import type { MoneyAction } from "@/lib/moneyActions/useMoneyAction";
+import type { QrSession } from "@/lib/qr/useQrSession";
+import { useHasExpired } from "@/lib/useCountdown";
+
+
+interface SessionFooterProps {
+  session: QrSession;
+  action?: Pick<MoneyAction, "status" | "error">;
+  label: string;
+  onPress: () => void;
+}
+
+/** The countdown over the step's button, which gives way to "Scan again" when time runs out. */
+export function SessionFooter({ session, action, label, onPress }: SessionFooterProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const hasExpired =
+    useHasExpired(session.expiresAt) || hasErrorCode(action?.error, "qr_session_expired");
+  const isSubmitting = action?.status === "submitting";
+
+  if (hasExpired && !isSubmitting) {
+    return (
+      <>
+        <Banner tone="warning" icon="time-outline" message={t("qr.errors.qr_session_expired")} />
+        <Button
+          icon="qr-code-outline"
+          label={t("qr.scan.again")}
+          onPress={() => navigation.dispatch(StackActions.popTo("QrScan"))}
+        />
+      </>
+    );
+  }
+  return (
+    <Stack gap="md">
+      <ErrorBanner error={action?.error} />
+      <SessionCountdown session={session} />
+      <MoneyButton label={label} isLoading={isSubmitting} onPress={onPress} />
+    </Stack>
+  );
+}

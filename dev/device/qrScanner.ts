@@ -1,3 +1,0 @@
-import type { QrScannerAdapter } from "@/lib/device/qrScanner";
-
-export const qrScanner: QrScannerAdapter = {};

@@ -1,0 +1,139 @@
+import { issueCreditCard, makePurchase, openCardsTab } from "../support/cards";
+import { test } from "../support/gallery";
+import { callApi, createCompany, createCustomer } from "../support/server";
+
+const PURCHASES: [merchant: string, amount: string, installmentCount?: number][] = [
+  ["electronics", "4999.00", 6],
+  ["market", "3120.40"],
+  ["fuel", "2650.00"],
+  ["pharmacy", "412.75"],
+  ["phone", "815.00"],
+  ["airline", "3840.00", 3],
+  ["market", "5371.20"],
+  ["hotel_abroad", "4200.00"],
+  ["fuel", "2518.80"],
+];
+const EARLIER_TOTALS = ["31420.10", "27310.55", "38950.00", "19875.40", "24160.90"];
+
+async function createCardHolder() {
+  const customer = await createCustomer("41068.20");
+  const cardToken = await issueCreditCard(customer, "85000");
+  for (const purchase of PURCHASES) await makePurchase(cardToken, ...purchase);
+  return customer;
+}
+
+async function getFirstCardId(token: string): Promise<string> {
+  return (await callApi("GET", "/cards", undefined, token)).items[0].id;
+}
+
+test("my cards", async ({ app, page, capture }) => {
+  await app.signIn(await createCardHolder());
+  await openCardsTab(app);
+  await app.expectText("Son hareketler");
+  await capture("CardsTab", "credit");
+
+  await app.getButton(/Hotel/).scrollIntoViewIfNeeded();
+  await capture("CardsTab", "scrolled");
+  await app.pressButton(/Hotel/);
+  await app.expectText("Yurt dışı kullanımı kapalıydı");
+  await capture("CardsTab", "declined-purchase");
+  await app.pressButton("Kapat");
+
+  await app.pressButton("Dondur");
+  await page.getByRole("heading", { name: "Kartlarım" }).scrollIntoViewIfNeeded();
+  await capture("CardsTab", "frozen");
+
+  await page.getByRole("tab", { name: /^Banka kartı/ }).scrollIntoViewIfNeeded();
+  await app.expectText("Henüz hareket yok");
+  await capture("CardsTab", "debit-without-activity");
+
+  await page.context().setOffline(true);
+  await app.expectText("Çevrimdışısınız");
+  await capture("CardsTab", "offline");
+});
+
+test("a card's history", async ({ app, capture }) => {
+  const token = await app.signIn(await createCardHolder());
+  const cardId = await getFirstCardId(token);
+  const path = `/cards/${cardId}/spending`;
+  // Earlier months would need the server's clock, which the other tests share.
+  const spending = await callApi("GET", path, undefined, token);
+  EARLIER_TOTALS.forEach((total, index) => (spending.items[index + 1].total = total));
+  await app.interceptRequests(path, spending);
+  await app.navigate("CardSpending", { cardId });
+  await app.expectText("Kategoriler");
+  await capture("CardSpending", "loaded");
+
+  await app.navigate("CardTransactions", { cardId });
+  await app.expectText("Yolcu Petrol");
+  await capture("CardTransactions", "loaded");
+
+  await app.navigate("CardInstallments", { cardId });
+  await app.expectText("Taksit 2/6");
+  await capture("CardInstallments", "loaded");
+});
+
+test("an unused card", async ({ app, capture }) => {
+  const customer = await createCustomer();
+  await issueCreditCard(customer);
+  const cardId = await getFirstCardId(await app.signIn(customer));
+  await app.navigate("CardSpending", { cardId });
+  await app.expectText("Bu ayda harcama yok");
+  await capture("CardSpending", "empty");
+
+  await app.navigate("CardInstallments", { cardId });
+  await app.expectText("Gelecek taksitiniz yok");
+  await capture("CardInstallments", "empty");
+
+  await app.navigate("CardControls", { cardId });
+  await app.expectText("Temassız ödeme");
+  await capture("CardControls", "loaded");
+
+  await app.navigate("CardPin", { cardId });
+  await app.fillFields({ "Yeni şifre": "1234" });
+  await capture("CardPin", "weak");
+  await app.fillFields({ "Yeni şifre": "7395", "Şifre tekrarı": "73" });
+  await capture("CardPin", "repeat");
+  await app.fillFields({ "Şifre tekrarı": "7395" });
+  await app.enterCode(customer.phone);
+  await app.expectText("Kart şifreniz değişti");
+  await capture("CardPin", "saved");
+});
+
+test("paying card debt", async ({ app, page, capture }) => {
+  const cardId = await getFirstCardId(await app.signIn(await createCardHolder()));
+  await app.navigate("CardPayment", { cardId });
+  await page.getByRole("radio", { name: /Güncel borç/ }).click();
+  await capture("CardPayment", "filled");
+
+  await app.pressButton("Devam");
+  await app.expectText("Onayla ve öde");
+  await capture("CardPaymentReview", "loaded");
+
+  await app.pressButton("Onayla ve öde");
+  await app.expectText("Kart ödemesi yapıldı");
+  await capture("CardPaymentReceipt", "completed");
+});
+
+test("a company without cards", async ({ app, capture }) => {
+  await app.signIn((await createCompany()).users.admin);
+  await app.navigate("Cards");
+  await app.expectText("Kartınız yok");
+  await capture("Cards", "empty");
+});
+
+test("cards loading", async ({ app, page, capture }) => {
+  await app.interceptRequests("/cards", "hang");
+  await app.signIn(await createCustomer());
+  await openCardsTab(app);
+  await page.getByRole("heading", { name: "Kartlarım" }).waitFor();
+  await capture("CardsTab", "loading");
+});
+
+test("cards failing to load", async ({ app, capture }) => {
+  await app.interceptRequests("/cards", "fail");
+  await app.signIn(await createCustomer());
+  await openCardsTab(app);
+  await app.expectText("Tekrar dene");
+  await capture("CardsTab", "error");
+});

@@ -1,3 +1,0 @@
-export type QrScannerAdapter = object;
-
-export const qrScanner: QrScannerAdapter = {};

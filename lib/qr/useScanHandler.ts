@@ -1,0 +1,63 @@
+import { useFocusEffect, useNavigation } from "@react-navigation/native";
+import { useCallback, useRef } from "react";
+
+import type { QrSession } from "./useQrSession";
+
+import { getData } from "@/lib/api/client";
+import { useAction } from "@/lib/api/useAction";
+import { usePrimeQuery } from "@/lib/api/useApiQuery";
+import { playResultHaptic, playSelectionHaptic } from "@/lib/haptics";
+import { useApi } from "@/lib/services";
+
+
+/** Turns the camera's stream of detections into one session a code, and opens its screen. */
+export function useScanHandler() {
+  const api = useApi();
+  const navigation = useNavigation();
+  const primeQuery = usePrimeQuery();
+  // A code stays in view after it is refused, and must not be sent again on every frame.
+  const sentPayloads = useRef(new Set<string>());
+
+  function openSession(session: QrSession) {
+    const { id: sessionId, kind, toIban, name, amount } = session;
+    if (kind === "transfer") {
+      navigation.navigate("TransferForm", {
+        toIban: toIban ?? undefined,
+        toName: name,
+        amount: amount ?? undefined,
+      });
+    } else {
+      primeQuery("/qr/sessions/{id}", { path: { id: sessionId } }, session);
+      navigation.navigate(kind === "merchant" ? "QrMerchant" : "QrAtm", { sessionId });
+    }
+  }
+
+  const scan = useAction(
+    async (payload: string) => {
+      sentPayloads.current.add(payload);
+      playSelectionHaptic();
+      try {
+        const session = await getData(api.POST("/qr/sessions", { body: { payload } }));
+        if (navigation.isFocused()) openSession(session);
+      } catch (error) {
+        playResultHaptic("error");
+        throw error;
+      }
+    },
+    { changesData: false },
+  );
+
+  useFocusEffect(useCallback(() => sentPayloads.current.clear(), []));
+
+  return {
+    isReading: scan.isRunning,
+    error: scan.error,
+    handleScan(payload: string) {
+      if (navigation.isFocused() && !sentPayloads.current.has(payload)) void scan.run(payload);
+    },
+    resetScanner() {
+      sentPayloads.current.clear();
+      scan.clearError();
+    },
+  };
+}
