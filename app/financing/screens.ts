@@ -1,8 +1,37 @@
 import type { ScreenDefinition } from "@/app/navigation/definitions";
+import type { ApplicationPrefill } from "@/lib/financing/useApplicationForm";
 
 export type FinancingRoutes = {
   FinancingList: undefined;
+  FinancingForm: ApplicationPrefill | undefined;
   FinancingDetail: { financingId: string };
+  FinancingCode: { financingId: string };
 };
 
-export const financingScreens: ScreenDefinition[] = [];
+export const financingScreens: ScreenDefinition[] = [
+  {
+    name: "FinancingList",
+    access: "signedIn",
+    title: "financing.list.title",
+    hasLargeTitle: true,
+    getComponent: () => require("./FinancingListScreen").FinancingListScreen,
+  },
+  {
+    name: "FinancingForm",
+    access: "signedIn",
+    title: "financing.form.title",
+    getComponent: () => require("./FinancingFormScreen").FinancingFormScreen,
+  },
+  {
+    name: "FinancingDetail",
+    access: "signedIn",
+    title: "financing.detail.title",
+    getComponent: () => require("./FinancingDetailScreen").FinancingDetailScreen,
+  },
+  {
+    name: "FinancingCode",
+    access: "signedIn",
+    title: "auth.otp.title",
+    getComponent: () => require("./FinancingCodeScreen").FinancingCodeScreen,
+  },
+];

@@ -1,9 +1,44 @@
 import type { ScreenDefinition } from "@/app/navigation/definitions";
+import type { RepaymentRequest } from "@/lib/loans/useRepaymentDraft";
 
 export type LoansRoutes = {
   Loans: undefined;
   LoanDetail: { loanId: string };
   LoanRepayment: { loanId: string; accountId?: string; installmentCount?: number };
+  RepaymentReview: RepaymentRequest;
+  RepaymentDetail: { repaymentId: string };
 };
 
-export const loansScreens: ScreenDefinition[] = [];
+export const loansScreens: ScreenDefinition[] = [
+  {
+    name: "Loans",
+    access: "signedIn",
+    title: "loans.title",
+    hasLargeTitle: true,
+    getComponent: () => require("./LoansScreen").LoansScreen,
+  },
+  {
+    name: "LoanDetail",
+    access: "signedIn",
+    title: "loans.detail.title",
+    getComponent: () => require("./LoanDetailScreen").LoanDetailScreen,
+  },
+  {
+    name: "LoanRepayment",
+    access: "signedIn",
+    title: "loans.repayment.title",
+    getComponent: () => require("./LoanRepaymentScreen").LoanRepaymentScreen,
+  },
+  {
+    name: "RepaymentReview",
+    access: "signedIn",
+    title: "loans.repayment.reviewTitle",
+    getComponent: () => require("./RepaymentReviewScreen").RepaymentReviewScreen,
+  },
+  {
+    name: "RepaymentDetail",
+    access: "signedIn",
+    title: "loans.repayment.receiptTitle",
+    getComponent: () => require("./RepaymentDetailScreen").RepaymentDetailScreen,
+  },
+];

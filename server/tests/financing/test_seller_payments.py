@@ -179,3 +179,15 @@ def test_cancelled_sale_withdraws_a_pending_repayment(bank):
     process_rejection(bank)
 
     assert maker.get(f"/loan-repayments/{pending['id']}").json()["status"] == "cancelled"
+
+
+def test_payment_returned_days_later_cancels_the_sale(bank, customer):
+    loan = create_loan(bank, customer)
+    bank.run_worker()
+    bank.clock.advance_time(days=3)
+
+    bank.send_callback("/core/payments/returns", {"reference": loan.reference})
+    bank.run_worker()
+
+    assert bank.list_records(Loan)[0].status == "cancelled"
+    assert sum_postings(bank, BankAccount.FINANCING_RECEIVABLE) == "0.00"

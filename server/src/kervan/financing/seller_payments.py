@@ -104,7 +104,7 @@ def _get_or_create_settlement_account(transaction: Transaction) -> Account:
         id=SETTLEMENT_ACCOUNT_ID,
         customer_id=BANK_CUSTOMER_ID,
         iban=build_iban(transaction.settings.bank_code, SETTLEMENT_ACCOUNT_NUMBER),
-        type=AccountType.COMMERCIAL,
+        type=AccountType.SETTLEMENT,
         currency=Currency.TRY,
         opened_at=transaction.now,
     )

@@ -1,0 +1,54 @@
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+
+import { renderApp } from "@/dev/testing/renderApp";
+
+const FINANCING_ROUTE = "GET /calculators/financing";
+const TOTAL = "₺10.786,59";
+
+async function renderFinancingCalculator() {
+  const { api } = await renderApp({
+    isSignedIn: false,
+    screen: { name: "Calculators", params: { tab: "financing" } },
+  });
+  await screen.findByText(TOTAL);
+  return api;
+}
+
+test("a typed percentage is sent as a ratio", async () => {
+  const api = await renderFinancingCalculator();
+
+  fireEvent.changeText(screen.getByLabelText("Aylık kâr oranı"), "2,5");
+
+  await waitFor(() =>
+    expect(api.listRequests(FINANCING_ROUTE).at(-1).url).toContain("monthlyProfitRate=0.025"),
+  );
+});
+
+test("the result stays on screen while the next one loads", async () => {
+  const api = await renderFinancingCalculator();
+  api.injectFault(FINANCING_ROUTE, { delay: new Promise(() => undefined) });
+
+  fireEvent.changeText(screen.getByLabelText("Vade (ay)"), "24");
+
+  await waitFor(() => expect(api.listRequests(FINANCING_ROUTE)).toHaveLength(2));
+  expect(screen.getByText(TOTAL)).toBeOnTheScreen();
+});
+
+test("a failed estimate replaces the result of earlier input", async () => {
+  const api = await renderFinancingCalculator();
+  api.injectFault(FINANCING_ROUTE, { status: 503 });
+
+  fireEvent.changeText(screen.getByLabelText("Vade (ay)"), "24");
+
+  await screen.findByText(/Şu anda hizmet veremiyoruz/);
+  expect(screen.queryByText(TOTAL)).toBeNull();
+});
+
+test("the profit share is never presented as guaranteed", async () => {
+  await renderApp({
+    isSignedIn: false,
+    screen: { name: "Calculators", params: { tab: "profitShare" } },
+  });
+
+  expect(await screen.findByText(/garanti edilmez/)).toBeOnTheScreen();
+});

@@ -1,0 +1,76 @@
+import { useTranslation } from "react-i18next";
+
+import type { ScreenProps } from "@/app/navigation/definitions";
+import { Banner } from "@/components/Banner";
+import { Button } from "@/components/Button";
+import { MoneyButton } from "@/components/MoneyButton";
+import { QueryView } from "@/components/QueryView";
+import { Screen } from "@/components/Screen";
+import { ApplicationHeader, ApplicationTimeline } from "@/components/financing/ApplicationStatus";
+import { ApplicationTerms } from "@/components/financing/ApplicationTerms";
+import { WithdrawApplicationButton } from "@/components/financing/WithdrawApplicationButton";
+import { ScheduleSheet } from "@/components/loans/ScheduleSheet";
+import { type ApplicationDetail, isUndecided, useApplication } from "@/lib/financing/queries";
+import { useCapability } from "@/lib/policies/capabilities";
+
+export function FinancingDetailScreen({ navigation, route }: ScreenProps<"FinancingDetail">) {
+  const { t } = useTranslation();
+  const { financingId } = route.params;
+  const query = useApplication(financingId);
+  const canApply = useCapability("apply_for_financing");
+  const canAccept = useCapability("accept_financing");
+
+  function renderMainAction(application: ApplicationDetail) {
+    const { status, loanId, product, amount, termMonths } = application;
+    if (status === "approved") {
+      return canAccept ? (
+        <MoneyButton
+          label={t("financing.detail.accept")}
+          onPress={() => navigation.navigate("FinancingCode", { financingId })}
+        />
+      ) : (
+        <Banner message={t("financing.detail.adminOnly")} />
+      );
+    }
+    if (status === "accepted" && loanId) {
+      return (
+        <Button
+          label={t("financing.detail.showLoan")}
+          onPress={() => navigation.navigate("LoanDetail", { loanId })}
+        />
+      );
+    }
+    if (isUndecided(application) || !canApply) {
+      return <Button label={t("common.done")} onPress={navigation.goBack} />;
+    }
+    return (
+      <MoneyButton
+        label={t("financing.detail.applyAgain")}
+        onPress={() => navigation.navigate("FinancingForm", { product, amount, termMonths })}
+      />
+    );
+  }
+
+  return (
+    <Screen queries={[query]} footer={query.data && renderMainAction(query.data)}>
+      <QueryView query={query}>
+        {(application) => {
+          const isOffer = application.status === "approved";
+          const isOpen = isOffer || isUndecided(application);
+          const timeline = <ApplicationTimeline application={application} />;
+          return (
+            <>
+              <ApplicationHeader application={application} />
+              {/* An offer's terms come first: they are what the button accepts. */}
+              {!isOffer && timeline}
+              <ApplicationTerms terms={application} />
+              {isOpen && <ScheduleSheet schedule={application.schedule} />}
+              {isOffer && timeline}
+              {isOpen && canApply && <WithdrawApplicationButton financingId={financingId} />}
+            </>
+          );
+        }}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,82 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import type { ScreenProps } from "@/app/navigation/definitions";
+import { Banner } from "@/components/Banner";
+import { Card } from "@/components/Card";
+import { MoneyButton } from "@/components/MoneyButton";
+import { QueryView } from "@/components/QueryView";
+import { Screen } from "@/components/Screen";
+import { SegmentedControl } from "@/components/SegmentedControl";
+import { AmountHeadline } from "@/components/loans/AmountHeadline";
+import { LoanProgress } from "@/components/loans/LoanProgress";
+import { LoanTerms } from "@/components/loans/LoanTerms";
+import { NextInstallment } from "@/components/loans/NextInstallment";
+import { RepaymentHistory } from "@/components/loans/RepaymentHistory";
+import { ScheduleList } from "@/components/loans/ScheduleList";
+import { getProductName } from "@/lib/loans/names";
+import { useLoan, useRepayments } from "@/lib/loans/queries";
+import { useCanRepay } from "@/lib/loans/useRepaymentAccounts";
+
+const SECTIONS = ["schedule", "repayments", "terms"] as const;
+
+export function LoanDetailScreen({ navigation, route }: ScreenProps<"LoanDetail">) {
+  const { t } = useTranslation();
+  const { loanId } = route.params;
+  const query = useLoan(loanId);
+  const repayments = useRepayments(loanId);
+  const canRepay = useCanRepay();
+  const [section, setSection] = useState<(typeof SECTIONS)[number]>("schedule");
+
+  const openRepayment = (repaymentId: string) =>
+    navigation.navigate("RepaymentDetail", { repaymentId });
+  // It can be on an account that this user does not see.
+  const pendingRepayment = repayments.data?.find(({ status }) => status === "pending_approval");
+  const showPending = pendingRepayment && {
+    label: t("loans.detail.showPending"),
+    onPress: () => openRepayment(pendingRepayment.id),
+  };
+
+  const footer = canRepay && query.data?.status === "active" && (
+    <MoneyButton
+      label={t("loans.repay")}
+      disabled={query.data.hasPendingRepayment}
+      onPress={() => navigation.navigate("LoanRepayment", { loanId })}
+    />
+  );
+  return (
+    <Screen queries={[query, repayments]} footer={footer}>
+      <QueryView query={query}>
+        {(loan) => (
+          <>
+            <Card>
+              <AmountHeadline
+                isBalance
+                label={t("loans.terms.remaining")}
+                amount={loan.remaining}
+                currency="TRY"
+                caption={`${getProductName(loan, t)} · ${loan.sellerName}`}
+              />
+              <LoanProgress loan={loan} />
+              <NextInstallment loan={loan} />
+            </Card>
+            {loan.hasPendingRepayment && (
+              <Banner tone="warning" message={t("loans.detail.pending")} action={showPending} />
+            )}
+            {loan.status === "cancelled" && <Banner message={t("loans.detail.cancelled")} />}
+            <SegmentedControl
+              options={SECTIONS.map((value) => ({ value, label: t(`loans.detail.${value}`) }))}
+              value={section}
+              onChange={setSection}
+            />
+            {section === "schedule" && <ScheduleList schedule={loan.schedule} />}
+            {section === "repayments" && (
+              <RepaymentHistory query={repayments} onOpen={openRepayment} />
+            )}
+            {section === "terms" && <LoanTerms loan={loan} />}
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,63 @@
+import { useTranslation } from "react-i18next";
+
+import type { ScreenProps } from "@/app/navigation/definitions";
+import { Card } from "@/components/Card";
+import { EmptyState } from "@/components/EmptyState";
+import { ListScreen } from "@/components/ListScreen";
+import { AmountHeadline } from "@/components/loans/AmountHeadline";
+import { LoanListItem } from "@/components/loans/LoanListItem";
+import { sumAmounts } from "@/lib/loans/amounts";
+import { useLoans } from "@/lib/loans/queries";
+import { useCanRepay } from "@/lib/loans/useRepaymentAccounts";
+import { useCapability } from "@/lib/policies/capabilities";
+
+export function LoansScreen({ navigation }: ScreenProps<"Loans">) {
+  const { t } = useTranslation();
+  const query = useLoans();
+  const canRepay = useCanRepay();
+  const canApply = useCapability("apply_for_financing");
+  const openLoans = query.data?.filter((loan) => loan.status === "active") ?? [];
+  const closedLoans = query.data?.filter((loan) => loan.status !== "active") ?? [];
+  const apply = {
+    label: t("loans.list.apply"),
+    onPress: () => navigation.navigate("FinancingForm"),
+  };
+
+  const total = openLoans.length > 1 && !query.hasMore && (
+    <Card>
+      <AmountHeadline
+        isBalance
+        label={t("loans.list.totalRemaining")}
+        amount={sumAmounts(openLoans.map((loan) => loan.remaining))}
+        currency="TRY"
+      />
+    </Card>
+  );
+  return (
+    <ListScreen
+      query={{ ...query, data: query.data && [...openLoans, ...closedLoans] }}
+      header={total}
+      getKey={(loan) => loan.id}
+      getGroupTitle={(loan) =>
+        t(loan.status === "active" ? "loans.list.open" : "loans.list.closed")
+      }
+      renderItem={(loan) => (
+        <LoanListItem
+          loan={loan}
+          onOpen={() => navigation.navigate("LoanDetail", { loanId: loan.id })}
+          onRepay={
+            canRepay ? () => navigation.navigate("LoanRepayment", { loanId: loan.id }) : undefined
+          }
+        />
+      )}
+      empty={
+        <EmptyState
+          icon="calendar-outline"
+          title={t("loans.list.emptyTitle")}
+          message={t("loans.list.emptyMessage")}
+          action={canApply ? apply : undefined}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,70 @@
+import { useRef } from "react";
+import { useTranslation } from "react-i18next";
+import type { View } from "react-native";
+
+import type { ScreenProps } from "@/app/navigation/definitions";
+import { Badge } from "@/components/Badge";
+import { Button } from "@/components/Button";
+import { LargeAmount } from "@/components/LargeAmount";
+import { QueryView } from "@/components/QueryView";
+import { ResultHeader } from "@/components/ResultHeader";
+import { Screen } from "@/components/Screen";
+import { ShareableReceipt, ShareReceiptButton } from "@/components/ShareableReceipt";
+import { Row } from "@/components/Stack";
+import { CancelRepaymentButton } from "@/components/loans/CancelRepaymentButton";
+import { RepaymentDetails } from "@/components/loans/RepaymentDetails";
+import { REPAYMENT_APPEARANCES } from "@/components/loans/appearances";
+import { SaveTransactionButton } from "@/components/saved/SaveTransactionButton";
+import { useUserId } from "@/lib/api/useApiQuery";
+import { getProductName } from "@/lib/loans/names";
+import { type Repayment, useLoan, useRepayment } from "@/lib/loans/queries";
+
+export function RepaymentDetailScreen({ navigation, route }: ScreenProps<"RepaymentDetail">) {
+  const { t } = useTranslation();
+  const userId = useUserId();
+  const query = useRepayment(route.params.repaymentId);
+  const repayment = query.data;
+  const canCancel = repayment?.status === "pending_approval" && repayment.makerId === userId;
+  const footer = (
+    <>
+      {canCancel && <CancelRepaymentButton repaymentId={repayment.id} />}
+      <Button label={t("common.done")} onPress={navigation.goBack} />
+    </>
+  );
+  return (
+    <Screen queries={[query]} footer={footer}>
+      <QueryView query={query}>{(loaded) => <Receipt repayment={loaded} />}</QueryView>
+    </Screen>
+  );
+}
+
+function Receipt({ repayment }: { repayment: Repayment }) {
+  const { t } = useTranslation();
+  const receiptRef = useRef<View>(null);
+  const { status, loanId, accountId, installmentCount } = repayment;
+  const loan = useLoan(loanId).data;
+  const appearance = REPAYMENT_APPEARANCES[status];
+  return (
+    <>
+      <ShareableReceipt ref={receiptRef}>
+        <ResultHeader title={t(`loans.repayment.headlines.${status}`)} {...appearance}>
+          <LargeAmount amount={repayment.amount} currency="TRY" />
+          <Badge tone={appearance.tone} label={t(`loans.repayment.statuses.${status}`)} />
+        </ResultHeader>
+        <RepaymentDetails repayment={repayment} />
+      </ShareableReceipt>
+      <Row>
+        {status === "paid" && (
+          <ShareReceiptButton fill receiptRef={receiptRef} reference={repayment.reference} />
+        )}
+        {loan?.status === "active" && (
+          <SaveTransactionButton
+            fill
+            defaultName={getProductName(loan, t)}
+            transaction={{ kind: "loan_repay", payload: { loanId, accountId, installmentCount } }}
+          />
+        )}
+      </Row>
+    </>
+  );
+}

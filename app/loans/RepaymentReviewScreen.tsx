@@ -1,0 +1,78 @@
+import { useTranslation } from "react-i18next";
+
+import type { ScreenProps } from "@/app/navigation/definitions";
+import { Banner, ErrorBanner } from "@/components/Banner";
+import { Button } from "@/components/Button";
+import { MoneyButton } from "@/components/MoneyButton";
+import { QueryView } from "@/components/QueryView";
+import { Screen } from "@/components/Screen";
+import { UnknownOutcome } from "@/components/UnknownOutcome";
+import { AmountHeadline } from "@/components/loans/AmountHeadline";
+import { RepaymentDetails } from "@/components/loans/RepaymentDetails";
+import { getData } from "@/lib/api/client";
+import { isRefusal } from "@/lib/api/errors";
+import { usePrimeQuery } from "@/lib/api/useApiQuery";
+import type { Repayment } from "@/lib/loans/queries";
+import { useRepaymentDraft } from "@/lib/loans/useRepaymentDraft";
+import { isOutcomeUnknown, useMoneyAction } from "@/lib/moneyActions/useMoneyAction";
+import { showResult } from "@/lib/navigation";
+import { useApi } from "@/lib/services";
+
+export function RepaymentReviewScreen({ navigation, route }: ScreenProps<"RepaymentReview">) {
+  const { t } = useTranslation();
+  const draft = useRepaymentDraft(route.params);
+  // A saved transaction opens this screen without the form under it; `popTo` then replaces it.
+  const showForm = () => navigation.popTo("LoanRepayment", route.params);
+
+  if (draft.data) return <DraftConfirmation draft={draft.data} onChange={showForm} />;
+  return (
+    <Screen
+      footer={isRefusal(draft.error) && <Button label={t("common.change")} onPress={showForm} />}
+    >
+      <QueryView query={draft}>{() => null}</QueryView>
+    </Screen>
+  );
+}
+
+function DraftConfirmation({ draft, onChange }: { draft: Repayment; onChange: () => void }) {
+  const { t } = useTranslation();
+  const api = useApi();
+  const primeQuery = usePrimeQuery();
+  const { id } = draft;
+  const resultScreen = { name: "RepaymentDetail", params: { repaymentId: id } } as const;
+
+  const action = useMoneyAction({
+    subject: { path: "/loan-repayments/{id}", id, unexecutedStatuses: ["draft"], resultScreen },
+    send: (header) =>
+      getData(api.POST("/loan-repayments", { params: { header }, body: { draftId: id } })),
+    onSuccess: (repayment) => {
+      primeQuery("/loan-repayments/{id}", { path: { id } }, repayment);
+      showResult(resultScreen);
+    },
+  });
+
+  if (isOutcomeUnknown(action)) return <UnknownOutcome action={action} />;
+  const footer = (
+    <>
+      <ErrorBanner error={action.error} />
+      {isRefusal(action.error) ? (
+        <Button label={t("common.change")} onPress={onChange} />
+      ) : (
+        <MoneyButton
+          label={t(`loans.repayment.${draft.willNeedApproval ? "sendForApproval" : "confirm"}`)}
+          isLoading={action.status === "submitting"}
+          onPress={action.submit}
+        />
+      )}
+    </>
+  );
+  return (
+    <Screen footer={footer}>
+      <AmountHeadline label={t("loans.repayment.total")} amount={draft.amount} currency="TRY" />
+      {draft.willNeedApproval && (
+        <Banner tone="warning" message={t("loans.repayment.needsApproval")} />
+      )}
+      <RepaymentDetails repayment={draft} />
+    </Screen>
+  );
+}

@@ -1,0 +1,82 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+
+import { createInMemoryApi } from "@/dev/api";
+import { buildLoan } from "@/dev/api/loans";
+import { buildAccount } from "@/dev/api/state";
+import { renderApp, setConnection } from "@/dev/testing/renderApp";
+
+const REVIEW_SCREEN = {
+  name: "RepaymentReview",
+  params: { loanId: "loan", accountId: "try-account", installmentCount: 1 },
+};
+
+function findConfirmButton() {
+  return screen.findByRole("button", { name: "Ödemeyi onayla" });
+}
+
+test("a user who cannot initiate sees no repay button", async () => {
+  const api = createInMemoryApi();
+  api.state.accounts = [buildAccount({ canInitiate: false })];
+
+  await renderApp({ api, screen: { name: "Loans" } });
+
+  await screen.findByText("0/2 taksit ödendi");
+  expect(screen.queryByRole("button", { name: "Taksit öde" })).toBeNull();
+});
+
+test("a pending repayment disables another", async () => {
+  const api = createInMemoryApi();
+  api.setResponse("GET /loans/loan", buildLoan({ hasPendingRepayment: true }));
+
+  await renderApp({ api, screen: { name: "LoanDetail", params: { loanId: "loan" } } });
+
+  expect(await screen.findByRole("button", { name: "Taksit öde" })).toBeDisabled();
+});
+
+test("the form names the shortfall for the chosen installments", async () => {
+  await renderApp({ screen: { name: "LoanRepayment", params: { loanId: "loan" } } });
+
+  fireEvent.press(await screen.findByRole("button", { name: "Bir taksit artır" }));
+
+  expect(screen.getByText("Bakiye yetersiz. ₺10.286,59 eksik.")).toBeOnTheScreen();
+});
+
+test("a double tap on confirm submits once", async () => {
+  const { api } = await renderApp({ screen: REVIEW_SCREEN });
+  const button = await findConfirmButton();
+
+  fireEvent.press(button);
+  fireEvent.press(button);
+
+  await screen.findByText("Taksit ödendi");
+  expect(api.listRequests("POST /loan-repayments")).toHaveLength(1);
+});
+
+test("a response lost after the commit still ends in the receipt", async () => {
+  const { api } = await renderApp({ screen: REVIEW_SCREEN });
+  api.injectFault("POST /loan-repayments", { lose: "response" });
+
+  fireEvent.press(await findConfirmButton());
+
+  expect(await screen.findByText("Taksit ödendi")).toBeOnTheScreen();
+});
+
+test("a repayment cannot be confirmed offline", async () => {
+  await renderApp({ screen: REVIEW_SCREEN });
+  const button = await findConfirmButton();
+
+  await setConnection(false);
+
+  expect(button).toBeDisabled();
+});
+
+test("a refused draft leads to the form", async () => {
+  const api = createInMemoryApi();
+  const problem = { errorCode: "installment_count_too_high", values: { unpaidCount: "2" } };
+  api.injectFault("POST /loan-repayments/drafts", { status: 422, problem });
+  await renderApp({ api, screen: REVIEW_SCREEN });
+
+  fireEvent.press(await screen.findByRole("button", { name: "Değiştir" }));
+
+  expect(await screen.findByText("Taksit sayısı")).toBeOnTheScreen();
+});

@@ -1,0 +1,21 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+
+import { Button, type ButtonProps } from "@/components/Button";
+import { MoneyButton } from "@/components/MoneyButton";
+import { type Capability, hasCapability } from "@/lib/policies/capabilities";
+import { useUser } from "@/lib/session/store";
+
+/** Leads from a calculator to its product, or to sign-in. Nothing without `capability`. */
+export function NextStepButton({ capability, ...props }: ButtonProps & { capability: Capability }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const user = useUser();
+  if (user) return hasCapability(user, capability) ? <MoneyButton {...props} /> : null;
+  return (
+    <Button
+      label={t("calculators.signIn")}
+      onPress={() => navigation.navigate("SignIn", { kind: "individual" })}
+    />
+  );
+}

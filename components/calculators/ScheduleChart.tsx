@@ -1,0 +1,135 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import Svg, { Path, Rect } from "react-native-svg";
+
+import { Card } from "@/components/Card";
+import { Row, Stack } from "@/components/Stack";
+import { Text } from "@/components/Text";
+import type { FinancingEstimate } from "@/lib/calculators/useEstimates";
+import { useFormat } from "@/lib/i18n/useFormat";
+import { sumAmounts } from "@/lib/loans/amounts";
+import { useTheme } from "@/styles/theme";
+import { radius } from "@/styles/tokens";
+
+const HEIGHT = 120;
+/** A bar's share of its slot; the rest is the gap to the next. */
+const BAR_WIDTH_RATIO = 0.72;
+/** From the bottom of a bar to its top. */
+const SERIES = [
+  { name: "principal", color: "primary" },
+  { name: "profit", color: "brandAccent" },
+  { name: "tax", color: "textMuted" },
+] as const;
+
+type Parts = Record<(typeof SERIES)[number]["name"], string>;
+
+/** One stacked bar for each installment. The legend shows the one under the finger, or the totals. */
+export function ScheduleChart({ estimate }: { estimate: FinancingEstimate }) {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormat();
+  const { colors } = useTheme();
+  const [width, setWidth] = useState(0);
+  const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
+
+  const bars = estimate.schedule.map((row) => ({ ...row, tax: sumAmounts([row.kkdf, row.bsmv]) }));
+  const slotWidth = width / bars.length;
+  const selectedBar = selectedIndex === null ? undefined : bars[selectedIndex];
+  const totals = {
+    principal: estimate.amount,
+    profit: estimate.totalProfit,
+    tax: estimate.totalTax,
+  };
+
+  const pan = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetX([-4, 4])
+    .failOffsetY([-12, 12])
+    .onBegin(({ x }) => setSelectedIndex(findBarIndex(x, slotWidth, bars.length)))
+    .onUpdate(({ x }) => setSelectedIndex(findBarIndex(x, slotWidth, bars.length)))
+    .onFinalize(() => setSelectedIndex(null));
+
+  return (
+    <Card>
+      <Row spread>
+        <Text variant="section" role="heading">
+          {t("calculators.financing.chartTitle")}
+        </Text>
+        <Text variant="caption" color="textMuted">
+          {selectedBar
+            ? t("loans.installmentNumber", { number: selectedBar.number })
+            : t("calculators.financing.wholeTerm")}
+        </Text>
+      </Row>
+      <GestureDetector gesture={pan} touchAction="pan-y">
+        <View
+          accessible
+          role="img"
+          aria-label={t("calculators.financing.chartLabel")}
+          style={styles.chart}
+          onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+        >
+          <Svg width={width} height={HEIGHT}>
+            {SERIES.map(({ name, color }, index) => (
+              <Path key={name} d={buildSeriesPath(bars, index, slotWidth)} fill={colors[color]} />
+            ))}
+            {selectedIndex !== null && (
+              <Rect
+                x={selectedIndex * slotWidth}
+                width={slotWidth}
+                height={HEIGHT}
+                fill="none"
+                stroke={colors.text}
+                strokeWidth={2}
+              />
+            )}
+          </Svg>
+        </View>
+      </GestureDetector>
+      <Stack gap="sm">
+        {SERIES.map(({ name, color }) => (
+          <Row key={name} spread accessible>
+            <Row>
+              <View style={[styles.swatch, { backgroundColor: colors[color] }]} />
+              <Text variant="secondary" color="textMuted">
+                {t(`loans.terms.${name}`)}
+              </Text>
+            </Row>
+            <Text variant="rowTitle" tabular>
+              {formatMoney((selectedBar ?? totals)[name], "TRY")}
+            </Text>
+          </Row>
+        ))}
+      </Stack>
+    </Card>
+  );
+}
+
+function findBarIndex(x: number, slotWidth: number, barCount: number): number {
+  return Math.min(barCount - 1, Math.max(0, Math.floor(x / slotWidth)));
+}
+
+/** One path for a series' segment in every bar. Amounts become floats for drawing only. */
+function buildSeriesPath(bars: Parts[], seriesIndex: number, slotWidth: number): string {
+  const sumSeries = (bar: Parts, seriesCount: number) =>
+    SERIES.slice(0, seriesCount).reduce((sum, { name }) => sum + Number(bar[name]), 0);
+  const scale = HEIGHT / Math.max(...bars.map((bar) => sumSeries(bar, SERIES.length)));
+  const barWidth = slotWidth * BAR_WIDTH_RATIO;
+  return bars
+    .map((bar, index) => {
+      const left = index * slotWidth + (slotWidth - barWidth) / 2;
+      const bottom = HEIGHT - sumSeries(bar, seriesIndex) * scale;
+      const top = HEIGHT - sumSeries(bar, seriesIndex + 1) * scale;
+      const [x1, x2, y1, y2] = [left, left + barWidth, bottom, top].map((value) =>
+        value.toFixed(2),
+      );
+      return `M${x1} ${y1}V${y2}H${x2}V${y1}Z`;
+    })
+    .join("");
+}
+
+const styles = StyleSheet.create({
+  chart: { height: HEIGHT },
+  swatch: { width: 10, height: 10, borderRadius: radius.round },
+});

@@ -1,0 +1,74 @@
+import { useTranslation } from "react-i18next";
+
+import { ApplicationTerms } from "./ApplicationTerms";
+
+import { Banner, ErrorBanner } from "@/components/Banner";
+import { MoneyButton } from "@/components/MoneyButton";
+import { QueryView } from "@/components/QueryView";
+import { Screen } from "@/components/Screen";
+import { AmountHeadline } from "@/components/loans/AmountHeadline";
+import { ScheduleSheet } from "@/components/loans/ScheduleSheet";
+import type { Estimate, FinancingEstimate } from "@/lib/calculators/useEstimates";
+import { type ApplicationRequest, useIsCommercial } from "@/lib/financing/useApplicationForm";
+import { useFormat } from "@/lib/i18n/useFormat";
+import type { MoneyAction } from "@/lib/moneyActions/useMoneyAction";
+
+
+interface ApplicationReviewProps {
+  request: ApplicationRequest;
+  estimate: Estimate<FinancingEstimate>;
+  submission: MoneyAction<ApplicationRequest>;
+}
+
+export function ApplicationReview({ request, estimate, submission }: ApplicationReviewProps) {
+  const { t } = useTranslation();
+  const { formatPercent } = useFormat();
+  const isCommercial = useIsCommercial();
+  // The estimate of earlier input must not stand beside the values that will be sent.
+  const query = { ...estimate, data: estimate.isCurrent ? estimate.data : undefined };
+
+  const footer = query.data && (
+    <>
+      <ErrorBanner error={submission.error} />
+      <MoneyButton
+        label={t("financing.form.submit")}
+        isLoading={submission.status === "submitting"}
+        onPress={() => submission.submit(request)}
+      />
+    </>
+  );
+  return (
+    <Screen footer={footer}>
+      <QueryView query={query}>
+        {({
+          installmentAmountWithTax: installmentAmount,
+          totalAmount,
+          monthlyProfitRate,
+          schedule,
+        }) => (
+          <>
+            <AmountHeadline
+              label={t("loans.terms.installment")}
+              amount={installmentAmount}
+              currency="TRY"
+              caption={t("financing.form.rateWithTax", {
+                rate: formatPercent(monthlyProfitRate, 4),
+              })}
+            />
+            <ApplicationTerms
+              terms={{
+                ...request,
+                isCommercial,
+                installmentAmount,
+                totalAmount,
+                monthlyProfitRate,
+              }}
+            />
+            <ScheduleSheet schedule={schedule} />
+            <Banner message={t("financing.form.reviewNote")} />
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

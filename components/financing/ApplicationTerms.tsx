@@ -1,0 +1,56 @@
+import { useTranslation } from "react-i18next";
+
+import { DetailList } from "@/components/DetailList";
+import type { Application } from "@/lib/financing/queries";
+import { useFormat } from "@/lib/i18n/useFormat";
+import { getProductName } from "@/lib/loans/names";
+import { formatIban } from "@/utils/iban";
+
+type Terms = Pick<
+  Application,
+  | "product"
+  | "isCommercial"
+  | "price"
+  | "amount"
+  | "termMonths"
+  | "monthlyProfitRate"
+  | "installmentAmount"
+  | "totalAmount"
+  | "sellerName"
+  | "sellerIban"
+  | "income"
+> & { reference?: string };
+
+/** The rows of a review step or an offer. `isBrief` keeps what fits above a keyboard. */
+export function ApplicationTerms({ terms, isBrief }: { terms: Terms; isBrief?: boolean }) {
+  const { t } = useTranslation();
+  const { formatMoney, formatPercent } = useFormat();
+  const seller = { label: t("loans.terms.seller"), value: terms.sellerName };
+  const costs = [
+    { label: t("loans.terms.amount"), value: formatMoney(terms.amount, "TRY") },
+    {
+      label: t("loans.terms.installment"),
+      value: `${formatMoney(terms.installmentAmount, "TRY")} × ${terms.termMonths}`,
+    },
+    { label: t("loans.terms.total"), value: formatMoney(terms.totalAmount, "TRY") },
+  ];
+  if (isBrief) return <DetailList details={[seller, ...costs]} />;
+
+  return (
+    <DetailList
+      title={getProductName(terms, t)}
+      details={[
+        ...costs,
+        { label: t("loans.terms.rate"), value: formatPercent(terms.monthlyProfitRate, 4) },
+        { label: t("financing.form.price"), value: formatMoney(terms.price, "TRY") },
+        seller,
+        { label: t("financing.form.sellerIban"), value: formatIban(terms.sellerIban) },
+        {
+          label: t(terms.isCommercial ? "financing.form.companyIncome" : "financing.form.income"),
+          value: formatMoney(terms.income, "TRY"),
+        },
+        { label: t("common.reference"), value: terms.reference },
+      ]}
+    />
+  );
+}

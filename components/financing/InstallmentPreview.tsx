@@ -1,0 +1,29 @@
+import { useTranslation } from "react-i18next";
+
+import { ErrorBanner } from "@/components/Banner";
+import { Row, Stack } from "@/components/Stack";
+import { Text } from "@/components/Text";
+import type { Estimate, FinancingEstimate } from "@/lib/calculators/useEstimates";
+import { useFormat } from "@/lib/i18n/useFormat";
+
+/** The installment for the form as it stands. It sits above the main button. */
+export function InstallmentPreview({ estimate }: { estimate: Estimate<FinancingEstimate> }) {
+  const { t } = useTranslation();
+  const { formatMoney, formatPercent } = useFormat();
+  if (estimate.error) return <ErrorBanner error={estimate.error} onRetry={estimate.refresh} />;
+  if (!estimate.data) return null;
+  const rate = formatPercent(estimate.data.monthlyProfitRate, 4);
+  return (
+    <Row spread accessible aria-live="polite">
+      <Stack fill>
+        <Text variant="label">{t("loans.terms.installment")}</Text>
+        <Text variant="caption" color="textMuted">
+          {t("financing.form.rateWithTax", { rate })}
+        </Text>
+      </Stack>
+      <Text variant="figure" tabular>
+        {formatMoney(estimate.data.installmentAmountWithTax, "TRY")}
+      </Text>
+    </Row>
+  );
+}

@@ -1,0 +1,28 @@
+import { Chip, ChipGroup } from "@/components/Chip";
+
+const COMMON_TERMS = [3, 6, 9, 12, 24, 36, 48, 60, 120];
+const SHORTCUT_COUNT = 4;
+const DEFAULT_MAX_TERM_MONTHS = 36;
+
+interface TermShortcutsProps {
+  /** The term field's text. */
+  value: string;
+  maxTermMonths: number | undefined;
+  onChange: (text: string) => void;
+}
+
+/** The longest common terms that the product allows. */
+export function TermShortcuts({
+  value,
+  maxTermMonths = DEFAULT_MAX_TERM_MONTHS,
+  onChange,
+}: TermShortcutsProps) {
+  const terms = COMMON_TERMS.filter((months) => months <= maxTermMonths).slice(-SHORTCUT_COUNT);
+  return (
+    <ChipGroup>
+      {terms.map(String).map((text) => (
+        <Chip key={text} label={text} isSelected={text === value} onPress={() => onChange(text)} />
+      ))}
+    </ChipGroup>
+  );
+}

@@ -1,0 +1,53 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { LoanProgress } from "./LoanProgress";
+import { LoanRow } from "./LoanRow";
+import { NextInstallment } from "./NextInstallment";
+
+import { MoneyButton } from "@/components/MoneyButton";
+import { Row, Stack } from "@/components/Stack";
+import { Text } from "@/components/Text";
+import { useFormat } from "@/lib/i18n/useFormat";
+import type { Loan } from "@/lib/loans/queries";
+import { space } from "@/styles/tokens";
+
+
+interface LoanListItemProps {
+  loan: Loan;
+  onOpen: () => void;
+  /** Undefined for a user who cannot repay. */
+  onRepay: (() => void) | undefined;
+}
+
+export function LoanListItem({ loan, onOpen, onRepay }: LoanListItemProps) {
+  const { t } = useTranslation();
+  const { formatBalance } = useFormat();
+  const isActive = loan.status === "active";
+  return (
+    <>
+      <LoanRow loan={loan} onPress={onOpen} />
+      <Stack gap="md" style={styles.body}>
+        <Row spread accessible>
+          <Text variant="secondary" color="textMuted">
+            {t(isActive ? "loans.terms.remaining" : "loans.terms.amount")}
+          </Text>
+          <Text variant="figure" tabular>
+            {formatBalance(isActive ? loan.remaining : loan.principal, "TRY")}
+          </Text>
+        </Row>
+        <LoanProgress loan={loan} />
+        {isActive && (
+          <Row spread>
+            <NextInstallment loan={loan} />
+            {onRepay && <MoneyButton label={t("loans.repay")} onPress={onRepay} />}
+          </Row>
+        )}
+      </Stack>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { paddingHorizontal: space.lg, paddingBottom: space.lg },
+});

@@ -1,0 +1,31 @@
+import { useTranslation } from "react-i18next";
+
+import { Badge } from "@/components/Badge";
+import { ProgressBar } from "@/components/ProgressBar";
+import { Row, Stack } from "@/components/Stack";
+import { Text } from "@/components/Text";
+import type { Loan } from "@/lib/loans/queries";
+
+const STATUS_TONES = {
+  active: "primary",
+  overdue: "negative",
+  repaid: "positive",
+  cancelled: "textMuted",
+} as const;
+
+export function LoanProgress({ loan }: { loan: Loan }) {
+  const { t } = useTranslation();
+  const status = loan.isOverdue ? "overdue" : loan.status;
+  const label = t("loans.progress", { paid: loan.paidInstallmentCount, total: loan.termMonths });
+  return (
+    <Stack gap="sm">
+      <ProgressBar ratio={loan.paidInstallmentCount / loan.termMonths} label={label} />
+      <Row spread>
+        <Text variant="caption" color="textMuted">
+          {label}
+        </Text>
+        <Badge tone={STATUS_TONES[status]} label={t(`loans.statuses.${status}`)} />
+      </Row>
+    </Stack>
+  );
+}

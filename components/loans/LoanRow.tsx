@@ -1,0 +1,20 @@
+import { useTranslation } from "react-i18next";
+
+import { PRODUCT_ICONS } from "./appearances";
+
+import { ListRow } from "@/components/ListRow";
+import { getProductName } from "@/lib/loans/names";
+import type { Loan } from "@/lib/loans/queries";
+
+
+export function LoanRow({ loan, onPress }: { loan: Loan; onPress?: () => void }) {
+  const { t } = useTranslation();
+  return (
+    <ListRow
+      icon={PRODUCT_ICONS[loan.product]}
+      title={getProductName(loan, t)}
+      subtitle={loan.sellerName}
+      onPress={onPress}
+    />
+  );
+}

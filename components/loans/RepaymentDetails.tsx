@@ -1,0 +1,39 @@
+import { useTranslation } from "react-i18next";
+
+import { DetailList } from "@/components/DetailList";
+import { getAccountName } from "@/lib/accounts/names";
+import { useAccounts } from "@/lib/accounts/useAccounts";
+import { useFormat } from "@/lib/i18n/useFormat";
+import { getInstallmentRangeName, getProductName } from "@/lib/loans/names";
+import { type Repayment, useLoan } from "@/lib/loans/queries";
+
+/** The rows of a review step or a receipt. */
+export function RepaymentDetails({ repayment }: { repayment: Repayment }) {
+  const { t } = useTranslation();
+  const { formatDate, formatMoney } = useFormat();
+  const loan = useLoan(repayment.loanId).data;
+  const account = useAccounts().data?.find(({ id }) => id === repayment.accountId);
+  const isSubmitted = repayment.status !== "draft";
+  return (
+    <DetailList
+      details={[
+        { label: t("loans.repayment.rejectReason"), value: repayment.rejectReason },
+        { label: t("loans.repayment.financing"), value: loan && getProductName(loan, t) },
+        { label: t("loans.terms.seller"), value: loan?.sellerName },
+        { label: t("loans.repayment.installments"), value: getInstallmentRangeName(repayment, t) },
+        { label: t("loans.terms.principal"), value: formatMoney(repayment.principal, "TRY") },
+        { label: t("loans.terms.profit"), value: formatMoney(repayment.profit, "TRY") },
+        { label: t("loans.terms.tax"), value: formatMoney(repayment.tax, "TRY") },
+        {
+          label: t("common.account"),
+          value: account && `${getAccountName(account, t)} ···· ${account.iban.slice(-4)}`,
+        },
+        {
+          label: t("common.date"),
+          value: isSubmitted && formatDate(repayment.paidAt ?? repayment.createdAt, "dateTime"),
+        },
+        { label: t("common.reference"), value: isSubmitted && repayment.reference },
+      ]}
+    />
+  );
+}

@@ -1,0 +1,78 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { ListCard } from "@/components/Card";
+import { Icon } from "@/components/Icon";
+import { ListRow } from "@/components/ListRow";
+import { Row, Stack } from "@/components/Stack";
+import { Text } from "@/components/Text";
+import type { Schemas } from "@/lib/api/types";
+import { useFormat } from "@/lib/i18n/useFormat";
+import { createStyles } from "@/styles/theme";
+import { space } from "@/styles/tokens";
+
+/** Only a loan's installment has a due date and a status. */
+type Installment = Schemas["ScheduleRowResponse"] & Partial<Schemas["LoanInstallmentResponse"]>;
+
+const PARTS = ["principal", "profit", "kkdf", "bsmv", "remaining"] as const;
+const STATUS_COLORS = { paid: "positive", overdue: "negative", cancelled: "textMuted" } as const;
+
+export function ScheduleList({ schedule }: { schedule: Installment[] }) {
+  return (
+    <ListCard>
+      {schedule.map((installment) => (
+        <InstallmentRow key={installment.number} installment={installment} />
+      ))}
+    </ListCard>
+  );
+}
+
+/** Pressing the row shows what the installment consists of. */
+function InstallmentRow({ installment }: { installment: Installment }) {
+  const { t } = useTranslation();
+  const { formatDate, formatMoney } = useFormat();
+  const styles = useStyles();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const { number, dueDate, status = "upcoming" } = installment;
+  const statusText =
+    status === "upcoming" ? undefined : (
+      <Text variant="captionStrong" color={STATUS_COLORS[status]}>
+        {t(`loans.installmentStatuses.${status}`)}
+      </Text>
+    );
+
+  return (
+    <View>
+      <ListRow
+        title={t("loans.installmentNumber", { number })}
+        subtitle={dueDate && formatDate(dueDate)}
+        value={formatMoney(installment.amount, "TRY")}
+        valueColor={status === "paid" || status === "cancelled" ? "textMuted" : "text"}
+        valueCaption={statusText}
+        trailing={
+          <Icon name={isExpanded ? "chevron-up" : "chevron-down"} size={16} color="textMuted" />
+        }
+        onPress={() => setIsExpanded(!isExpanded)}
+      />
+      {isExpanded && (
+        <Stack gap="sm" style={styles.parts}>
+          {PARTS.map((part) => (
+            <Row key={part} spread accessible>
+              <Text variant="caption" color="textMuted">
+                {t(`loans.terms.${part}`)}
+              </Text>
+              <Text variant="captionStrong" tabular>
+                {formatMoney(installment[part], "TRY")}
+              </Text>
+            </Row>
+          ))}
+        </Stack>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  parts: { paddingHorizontal: space.lg, paddingVertical: space.md, backgroundColor: colors.fill },
+}));

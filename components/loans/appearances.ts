@@ -1,0 +1,19 @@
+import type { IconName } from "@/components/Icon";
+import type { Loan, Repayment } from "@/lib/loans/queries";
+import type { Tone } from "@/styles/theme";
+
+export const PRODUCT_ICONS: Record<Loan["product"], IconName> = {
+  general_goods: "cube-outline",
+  vehicle: "car-outline",
+  housing: "home-outline",
+};
+
+export const REPAYMENT_APPEARANCES: Record<Repayment["status"], { tone: Tone; icon: IconName }> = {
+  draft: { tone: "textMuted", icon: "create-outline" },
+  pending_approval: { tone: "warning", icon: "hourglass-outline" },
+  paid: { tone: "positive", icon: "checkmark" },
+  rejected: { tone: "negative", icon: "close" },
+  cancelled: { tone: "textMuted", icon: "close" },
+  expired: { tone: "textMuted", icon: "time-outline" },
+  refunded: { tone: "info", icon: "arrow-undo-outline" },
+};

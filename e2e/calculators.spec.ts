@@ -1,0 +1,53 @@
+import { type AppDriver, expect, test } from "./support/app";
+import { createCustomer } from "./support/server";
+
+async function selectTab(app: AppDriver, name: string) {
+  await app.page.getByRole("tab", { name, exact: true }).click();
+}
+
+test("the financing calculator works signed out", async ({ app }) => {
+  await app.open();
+  await app.pressButton("Hesaplama");
+  await selectTab(app, "Finansman");
+  await selectTab(app, "Konut");
+
+  await app.fillFields({ "Finansman tutarı": "100.000", "Aylık kâr oranı": "3" });
+
+  await app.expectText("₺10.046,21");
+  await app.pressButton(/Ödeme planı/);
+  await app.expectText("₺10.046,19");
+});
+
+test("the converter works offline from cached rates", async ({ app, context }) => {
+  await app.open();
+  await app.pressButton("Hesaplama");
+  await app.expectText("USD banka alış");
+  await context.setOffline(true);
+
+  await app.pressButton("Birimlerin yerini değiştir");
+
+  await app.expectText("Çevrimdışısınız");
+  await app.expectText("USD banka satış");
+});
+
+test("the financing calculator leads to a prefilled application", async ({ app }) => {
+  await app.signIn(await createCustomer());
+  await app.navigate("Calculators", { tab: "financing" });
+  await app.fillFields({ "Finansman tutarı": "75.000", "Vade (ay)": "18" });
+
+  await app.pressButton("Başvur");
+
+  await app.expectText("Satış fiyatı");
+  await expect(app.getField("Finansman tutarı")).toHaveValue("75.000,00");
+  await expect(app.getField("Vade (ay)")).toHaveValue("18");
+});
+
+test("the profit-share estimate names the minimum", async ({ app }) => {
+  await app.open();
+  await app.navigate("Calculators", { tab: "profitShare" });
+  await app.expectText("Brüt kâr payı");
+
+  await app.fillFields({ Tutar: "100" });
+
+  await app.expectText("₺250,00");
+});

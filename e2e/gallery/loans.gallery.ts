@@ -1,0 +1,100 @@
+import { createLoan } from "../support/financing";
+import { test } from "../support/gallery";
+import { callApi, createCompany, createCustomer } from "../support/server";
+
+async function repayLoan(token: string, loanId: string, installmentCount: number) {
+  const { items } = await callApi("GET", "/accounts", undefined, token);
+  const body = { loanId, accountId: items[0].id, installmentCount };
+  const draft = await callApi("POST", "/loan-repayments/drafts", body, token);
+  await callApi("POST", "/loan-repayments", { draftId: draft.id }, token);
+}
+
+test("a company's loans", async ({ app, capture, context }) => {
+  const company = await createCompany("420000.00");
+  const loanId = await createLoan(company.companyNo, { amount: "600000", termMonths: 24 });
+  const repaidLoanId = await createLoan(company.companyNo, { amount: "40000", termMonths: 3 });
+  await createLoan(company.companyNo, {
+    amount: "850000",
+    termMonths: 36,
+    product: "vehicle",
+    sellerName: "Trakya Otomotiv Sanayi ve Ticaret Ltd. Şti.",
+  });
+  const token = await app.signIn(company.users.admin);
+  await repayLoan(token, loanId, 1);
+  await repayLoan(token, loanId, 2);
+  await repayLoan(token, repaidLoanId, 3);
+
+  await app.navigate("Loans");
+  await app.expectText("3/24 taksit ödendi");
+  await capture("Loans", "loaded");
+
+  await app.navigate("LoanDetail", { loanId });
+  await app.pressButton(/^2\. taksit/);
+  await capture("LoanDetail", "schedule");
+  await app.page.getByRole("tab", { name: "Ödemeler" }).click();
+  await app.expectText("2–3. taksitler");
+  await capture("LoanDetail", "repayments");
+  await app.page.getByRole("tab", { name: "Bilgiler" }).click();
+  await capture("LoanDetail", "terms");
+
+  await app.pressButton("Taksit öde");
+  await app.page.getByRole("checkbox", { name: /Tümü/ }).click();
+  await capture("LoanRepayment", "insufficient-funds");
+  await app.pressButton("Devam");
+  await app.getButton("Değiştir").waitFor();
+  await capture("RepaymentReview", "refused");
+  await app.pressButton("Değiştir");
+  await app.page.getByRole("checkbox", { name: /Tümü/ }).click();
+  await app.pressButton("Bir taksit artır");
+  await capture("LoanRepayment", "loaded");
+
+  await app.pressButton("Devam");
+  await app.expectText("4–5. taksitler");
+  await capture("RepaymentReview", "loaded");
+  await app.pressButton("Ödemeyi onayla");
+  await app.expectText("Taksit ödendi");
+  await capture("RepaymentDetail", "paid");
+
+  await app.navigate("Loans");
+  await app.expectText("5/24 taksit ödendi");
+  await context.setOffline(true);
+  await app.expectText("Çevrimdışısınız");
+  await capture("Loans", "offline");
+});
+
+test("a maker's repayment", async ({ app, capture }) => {
+  const company = await createCompany();
+  const loanId = await createLoan(company.companyNo, { amount: "600000", termMonths: 24 });
+  await app.signIn(company.users.maker);
+  await app.navigate("LoanRepayment", { loanId });
+  await app.pressButton("Devam");
+  await app.expectText("Tutar limitinizin üzerinde");
+  await capture("RepaymentReview", "needs-approval");
+
+  await app.pressButton("Onaya gönder");
+  await app.expectText("Ödeme onaya gönderildi");
+  await capture("RepaymentDetail", "pending-approval");
+
+  await app.navigate("LoanDetail", { loanId });
+  await app.expectText("Ödemeyi gör");
+  await capture("LoanDetail", "pending-repayment");
+  await app.navigate("LoanRepayment", { loanId });
+  await app.expectText("onay bekleyen bir ödemesi var");
+  await capture("LoanRepayment", "pending-repayment");
+});
+
+test("loans without data", async ({ app, capture }) => {
+  await app.signIn(await createCustomer());
+  await app.navigate("Loans");
+  await app.expectText("Finansmanınız yok");
+  await capture("Loans", "empty");
+
+  await app.interceptRequests("/loans/loading", "hang");
+  await app.navigate("LoanDetail", { loanId: "loading" });
+  await capture("LoanDetail", "loading");
+
+  await app.interceptRequests("/loans/failing", "fail");
+  await app.navigate("LoanDetail", { loanId: "failing" });
+  await app.expectText("Tekrar dene");
+  await capture("LoanDetail", "error");
+});

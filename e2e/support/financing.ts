@@ -1,0 +1,63 @@
+import type { Page } from "@playwright/test";
+
+import { type AppDriver, expect } from "./app";
+import { callApi, OTHER_BANK_IBAN } from "./server";
+
+interface FinancingTerms {
+  amount?: string;
+  termMonths?: number;
+  product?: "general_goods" | "vehicle" | "housing";
+  sellerName?: string;
+  sellerIban?: string;
+}
+
+export const APPLICATION_FIELDS = {
+  "Satış fiyatı": "120.000",
+  "Finansman tutarı": "100.000",
+  "Vade (ay)": "12",
+  "Satıcı IBAN": OTHER_BANK_IBAN,
+  "Satıcı adı": "Yılmaz Beyaz Eşya",
+  "Aylık net gelir": "60.000",
+};
+
+/** `customerNo` is an individual's or a company's. Returns the loan's id. */
+export async function createLoan(customerNo: string, terms: FinancingTerms = {}): Promise<string> {
+  return (await callApi("POST", "/dev/loans", { customerNo, ...terms })).id;
+}
+
+export async function createApplication(customerNo: string, terms: FinancingTerms = {}) {
+  return (await callApi<{ id: string }>("POST", "/dev/financing", { customerNo, ...terms })).id;
+}
+
+/** Approves the customer's submitted applications, or rejects them with `rejectReason`. */
+export async function decideApplications(customerNo: string, rejectReason?: string) {
+  await callApi("POST", "/dev/financing/decisions", { customerNo, rejectReason });
+}
+
+/** Starts on a tab of an individual and ends on the application's status. Returns its reference. */
+export async function applyForFinancing(app: AppDriver): Promise<string> {
+  await app.page.getByRole("tab", { name: "Menü" }).click();
+  await app.pressButton(/Finansman başvurusu/);
+  await app.pressButton("Yeni başvuru");
+  await app.fillFields(APPLICATION_FIELDS);
+  await app.pressButton("Devam");
+  await app.pressButton("Başvuruyu gönder");
+  await app.expectText("Başvurunuz alındı");
+  return app.getText(/^[0-9]{6}-[0-9A-Z]{10}$/).innerText();
+}
+
+/** `staffPage` is a signed-in console in Turkish. */
+export async function approveFinancingInConsole(staffPage: Page, reference: string): Promise<void> {
+  await staffPage.goto("/staff/financing");
+  await staffPage.getByRole("row").filter({ hasText: reference }).getByRole("link").click();
+  await staffPage.getByRole("button", { name: "İncelemeye al" }).click();
+  await staffPage.getByRole("button", { name: "Onayla" }).click();
+  await expect(staffPage.getByText("Başvuru onaylandı")).toBeVisible();
+}
+
+/** Starts on the application's status, which shows the offer by itself. */
+export async function acceptFinancingOffer(app: AppDriver, phone: string): Promise<void> {
+  await app.pressButton("Teklifi kabul et");
+  await app.enterCode(phone);
+  await app.expectText("Finansmanınız başladı");
+}

@@ -1,0 +1,26 @@
+import type { Schemas } from "@/lib/api/types";
+import { useApiPages } from "@/lib/api/useApiPages";
+import { useApiQuery } from "@/lib/api/useApiQuery";
+
+export type Application = Schemas["FinancingApplicationResponse"];
+export type ApplicationDetail = Schemas["FinancingApplicationDetailResponse"];
+export type Product = Schemas["FinancingProduct"];
+
+const POLL_INTERVAL_MILLISECONDS = 10_000;
+
+export function isUndecided({ status }: Application): boolean {
+  return status === "submitted" || status === "reviewing";
+}
+
+export function useApplications() {
+  return useApiPages("/financing", {});
+}
+
+function getPollInterval(application: Application | undefined): number {
+  return application && isUndecided(application) ? POLL_INTERVAL_MILLISECONDS : 0;
+}
+
+/** Polls while the bank has not decided, so that the decision appears on the open screen. */
+export function useApplication(id: string) {
+  return useApiQuery("/financing/{id}", { path: { id } }, { refreshInterval: getPollInterval });
+}

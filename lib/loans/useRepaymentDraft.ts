@@ -1,0 +1,29 @@
+import { useEffect, useEffectEvent, useState } from "react";
+
+import type { Repayment } from "./queries";
+
+import { getData } from "@/lib/api/client";
+import { useAction } from "@/lib/api/useAction";
+import type { Query } from "@/lib/api/useApiQuery";
+import { useApi } from "@/lib/services";
+
+
+export type RepaymentRequest = Pick<Repayment, "loanId" | "accountId" | "installmentCount">;
+
+/** Creates a draft when the screen opens. It is never cached: a later visit pays later installments. */
+export function useRepaymentDraft(body: RepaymentRequest): Query<Repayment> {
+  const api = useApi();
+  const [draft, setDraft] = useState<Repayment>();
+  const creation = useAction(
+    async () => {
+      setDraft(undefined);
+      setDraft(await getData(api.POST("/loan-repayments/drafts", { body })));
+    },
+    { changesData: false },
+  );
+
+  const createDraft = useEffectEvent(creation.run);
+  useEffect(() => void createDraft(), [body]);
+
+  return { data: draft, error: creation.error, updatedAt: undefined, refresh: creation.run };
+}
