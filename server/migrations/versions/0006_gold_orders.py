@@ -32,6 +32,7 @@ def upgrade() -> None:
         sa.Column("address", sa.String(length=255), nullable=False),
         sa.Column("status", sa.String(32), nullable=False),
         sa.Column("payment_id", sa.String(length=64), nullable=True),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
         sa.Column("expires_at", mysql.DATETIME(fsp=6), nullable=False),
         sa.Column("placed_at", mysql.DATETIME(fsp=6), nullable=True),
         sa.Column("preparing_at", mysql.DATETIME(fsp=6), nullable=True),

@@ -79,6 +79,7 @@ def create_draft(
         branch_name=branch.name if branch else None,
         city=branch.city if branch else str(request.city),
         address=branch.address if branch else str(request.address),
+        created_at=now,
         expires_at=now + timedelta(seconds=settings.gold_draft_ttl_seconds),
     )
     return describe_order(actor, transaction.insert_record(draft))

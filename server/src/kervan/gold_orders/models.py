@@ -62,6 +62,7 @@ class GoldOrder(Entity, kw_only=True):
     status: Mapped[GoldOrderStatus] = mapped_column(default=GoldOrderStatus.DRAFT)
     # A journal entry's id for an account, and a card transaction's id for a card.
     payment_id: Mapped[str | None] = mapped_column(default=None)
+    created_at: Mapped[datetime]
     # When the draft can no longer be placed.
     expires_at: Mapped[datetime]
     placed_at: Mapped[datetime | None] = mapped_column(default=None)

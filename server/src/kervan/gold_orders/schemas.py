@@ -59,6 +59,7 @@ class GoldOrderResponse(Schema):
     city: str
     address: str
     status: GoldOrderStatus
+    created_at: datetime
     expires_at: datetime
     placed_at: datetime | None
     preparing_at: datetime | None

@@ -31,7 +31,7 @@ BODIES = {
 }
 CURRENCY_NAMES = {
     Currency.USD: LocalizedText(tr="Dolar", en="The dollar"),
-    Currency.EUR: LocalizedText(tr="Euro", en="The euro"),
+    Currency.EUR: LocalizedText(tr="Avro", en="The euro"),
     Currency.XAU: LocalizedText(tr="Gram altın", en="Gold"),
     Currency.XAG: LocalizedText(tr="Gram gümüş", en="Silver"),
 }

@@ -1,4 +1,3 @@
-import hashlib
 from http import HTTPStatus
 from typing import Annotated
 
@@ -6,7 +5,8 @@ from fastapi import APIRouter, Query, Request, Response
 
 from kervan.auth.caller import SignedInCaller
 from kervan.auth.policy import Capability
-from kervan.common.schemas import Page, PathId, Schema
+from kervan.common.public_responses import render_public_json
+from kervan.common.schemas import Page, PathId
 from kervan.common.web import AppServices
 from kervan.rates import alerts, current, history
 from kervan.rates.models import RateRange
@@ -24,7 +24,7 @@ router = APIRouter(tags=["rates"])
 @router.get("/rates", response_model=Page[RateResponse])
 async def list_rates(request: Request, services: AppServices) -> Response:
     """The last rates received. Answers 304 when `If-None-Match` has the current ETag."""
-    return _render_with_etag(request, await services.run_in_transaction(current.list_rates))
+    return render_public_json(request, await services.run_in_transaction(current.list_rates))
 
 
 @router.get("/rates/{currency}/history", response_model=Page[RatePointResponse])
@@ -36,7 +36,7 @@ async def list_rate_history(
 ) -> Response:
     """The points of one chart, oldest first."""
     points = await services.run_in_transaction(history.list_rate_points, currency, chart_range)
-    return _render_with_etag(request, points)
+    return render_public_json(request, points)
 
 
 @router.get("/rate-alerts")
@@ -53,13 +53,3 @@ async def create_rate_alert(body: RateAlertRequest, caller: SignedInCaller) -> R
 @router.delete("/rate-alerts/{id}", status_code=HTTPStatus.NO_CONTENT)
 async def delete_rate_alert(alert_id: PathId, caller: SignedInCaller) -> None:
     await caller.run_action(Capability.MANAGE_PROFILE, alerts.delete_alert, alert_id)
-
-
-def _render_with_etag(request: Request, content: Schema) -> Response:
-    body = content.model_dump_json().encode()
-    etag = f'"{hashlib.sha256(body).hexdigest()[:32]}"'
-    headers = {"ETag": etag, "Cache-Control": "public, no-cache"}
-    # The header is a list, and a compressing proxy prefixes a tag with `W/`.
-    if etag in request.headers.get("if-none-match", ""):
-        return Response(status_code=HTTPStatus.NOT_MODIFIED, headers=headers)
-    return Response(body, headers=headers, media_type="application/json")

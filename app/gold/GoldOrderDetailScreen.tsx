@@ -1,0 +1,92 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import type { ScreenProps } from "@/app/navigation/definitions";
+import { ErrorBanner } from "@/components/Banner";
+import { ConfirmSheet } from "@/components/ConfirmSheet";
+import { MoneyButton } from "@/components/MoneyButton";
+import { QueryView } from "@/components/QueryView";
+import { Screen } from "@/components/Screen";
+import { UnknownOutcome } from "@/components/UnknownOutcome";
+import { DeliveryCodeCard } from "@/components/gold/DeliveryCodeCard";
+import { GoldOrderDetails } from "@/components/gold/GoldOrderDetails";
+import { GoldOrderHeader } from "@/components/gold/GoldOrderHeader";
+import { GoldOrderTimeline } from "@/components/gold/GoldOrderTimeline";
+import { getData } from "@/lib/api/client";
+import { useFormat } from "@/lib/i18n/useFormat";
+import { usePolledQuery } from "@/lib/markets/usePolledQuery";
+import { isOutcomeUnknown, useMoneyAction } from "@/lib/moneyActions/useMoneyAction";
+import { useApi } from "@/lib/services";
+import { showToast } from "@/lib/toast";
+
+export function GoldOrderDetailScreen({ route }: ScreenProps<"GoldOrderDetail">) {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormat();
+  const api = useApi();
+  const id = route.params.goldOrderId;
+  const query = usePolledQuery("/gold-orders/{id}", { path: { id } });
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  const cancellation = useMoneyAction({
+    subject: {
+      path: "/gold-orders/{id}",
+      id,
+      unexecutedStatuses: ["placed", "preparing", "ready", "delivered"],
+      resultScreen: { name: "GoldOrderDetail", params: route.params },
+    },
+    send: (header) =>
+      getData(api.POST("/gold-orders/{id}/cancel", { params: { header, path: { id } } })),
+    onSuccess: () => showToast(t("gold.detail.cancelledToast")),
+  });
+
+  async function cancelOrder() {
+    setIsConfirming(false);
+    await cancellation.submit();
+    // After a refusal too: staff may have started preparing the order.
+    await query.refresh();
+  }
+
+  if (isOutcomeUnknown(cancellation)) return <UnknownOutcome action={cancellation} />;
+  const footer = (query.data?.canCancel || cancellation.error !== undefined) && (
+    <>
+      <ErrorBanner error={cancellation.error} />
+      {query.data?.canCancel && (
+        <MoneyButton
+          variant="danger"
+          label={t("gold.detail.cancel")}
+          isLoading={cancellation.status !== "idle"}
+          onPress={() => setIsConfirming(true)}
+        />
+      )}
+    </>
+  );
+  return (
+    <Screen queries={[query]} footer={footer}>
+      <QueryView query={query}>
+        {(order) => (
+          <>
+            <GoldOrderHeader order={order} />
+            {order.deliveryCode && (
+              <DeliveryCodeCard code={order.deliveryCode} delivery={order.delivery} />
+            )}
+            <GoldOrderTimeline order={order} />
+            <GoldOrderDetails order={order} />
+            <ConfirmSheet
+              isOpen={isConfirming}
+              onClose={() => setIsConfirming(false)}
+              title={t("gold.detail.cancelTitle")}
+              message={t(`gold.detail.cancelMessages.${order.source}`, {
+                amount: formatMoney(order.amount, order.currency),
+              })}
+              confirm={{
+                variant: "danger",
+                label: t("gold.detail.cancelConfirm"),
+                onPress: cancelOrder,
+              }}
+            />
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,53 @@
+import { useTranslation } from "react-i18next";
+
+import type { ScreenProps } from "@/app/navigation/definitions";
+import { Banner, ErrorBanner } from "@/components/Banner";
+import { MoneyButton } from "@/components/MoneyButton";
+import { QueryView } from "@/components/QueryView";
+import { Screen } from "@/components/Screen";
+import { GoldOrderDetails } from "@/components/gold/GoldOrderDetails";
+import { GoldOrderHeader } from "@/components/gold/GoldOrderHeader";
+import { ExpiredQuote, QuoteCountdown } from "@/components/markets/QuoteCountdown";
+import { buildRepeatRequest, useDraftCreation, useGoldOrder } from "@/lib/gold/useGoldOrder";
+import { useHasExpired } from "@/lib/useCountdown";
+
+export function GoldOrderReviewScreen({ navigation, route }: ScreenProps<"GoldOrderReview">) {
+  const { t } = useTranslation();
+  const { draftId } = route.params;
+  const query = useGoldOrder(draftId);
+  const draft = query.data;
+  const isExpired = useHasExpired(draft?.expiresAt);
+  const renewal = useDraftCreation((newDraftId) => navigation.setParams({ draftId: newDraftId }));
+
+  const footer = draft && (
+    <>
+      <ErrorBanner error={renewal.error} />
+      {isExpired ? (
+        <ExpiredQuote
+          isRefreshing={renewal.isRunning}
+          onRefresh={() => renewal.run(buildRepeatRequest(draft))}
+        />
+      ) : (
+        draft.gramPrice && <QuoteCountdown quotedAt={draft.createdAt} expiresAt={draft.expiresAt} />
+      )}
+      <MoneyButton
+        label={t("gold.review.confirm")}
+        disabled={isExpired}
+        onPress={() => navigation.navigate("GoldOrderCode", { draftId })}
+      />
+    </>
+  );
+  return (
+    <Screen queries={[query]} footer={footer}>
+      <QueryView query={query}>
+        {(order) => (
+          <>
+            <GoldOrderHeader order={order} />
+            <GoldOrderDetails order={order} />
+            <Banner icon="shield-checkmark-outline" message={t("gold.review.terms")} />
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

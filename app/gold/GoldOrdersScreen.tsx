@@ -1,0 +1,53 @@
+import { useTranslation } from "react-i18next";
+
+import type { ScreenProps } from "@/app/navigation/definitions";
+import { EmptyState } from "@/components/EmptyState";
+import { ListRow } from "@/components/ListRow";
+import { ListScreen } from "@/components/ListScreen";
+import { MoneyButton } from "@/components/MoneyButton";
+import { GoldBar } from "@/components/gold/GoldBar";
+import { GoldOrderBadge } from "@/components/gold/GoldOrderHeader";
+import { GoldShowcase } from "@/components/gold/GoldShowcase";
+import { useApiPages } from "@/lib/api/useApiPages";
+import { useFormat } from "@/lib/i18n/useFormat";
+import { useCapability } from "@/lib/policies/capabilities";
+import { size } from "@/styles/tokens";
+
+export function GoldOrdersScreen({ navigation }: ScreenProps<"GoldOrders">) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormat();
+  const orders = useApiPages("/gold-orders", {});
+  const canPay = useCapability("pay");
+  return (
+    <ListScreen
+      query={orders}
+      header={<GoldShowcase />}
+      getKey={(order) => order.id}
+      getGroupTitle={() => t("gold.list.orders")}
+      renderItem={({ id, barGrams, qty, placedAt, status }) => (
+        <ListRow
+          title={t("gold.bars", { quantity: qty, grams: barGrams })}
+          subtitle={placedAt ? formatDate(placedAt) : undefined}
+          leading={<GoldBar grams={barGrams} height={size.touchTarget} />}
+          trailing={<GoldOrderBadge status={status} />}
+          onPress={() => navigation.navigate("GoldOrderDetail", { goldOrderId: id })}
+        />
+      )}
+      empty={
+        <EmptyState
+          icon="cube-outline"
+          title={t("gold.list.emptyTitle")}
+          message={t("gold.list.emptyMessage")}
+        />
+      }
+      footer={
+        canPay && (
+          <MoneyButton
+            label={t("gold.list.order")}
+            onPress={() => navigation.navigate("GoldOrderForm")}
+          />
+        )
+      }
+    />
+  );
+}

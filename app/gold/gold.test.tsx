@@ -1,0 +1,79 @@
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+
+import { createInMemoryApi } from "@/dev/api";
+import { buildGoldOrder } from "@/dev/api/gold";
+import { buildUser, OTP_CODE } from "@/dev/api/state";
+import { renderApp } from "@/dev/testing/renderApp";
+
+const DRAFT = { draftId: "gold-order" };
+
+function renderWithOrder(overrides, destination) {
+  const api = createInMemoryApi();
+  api.setResponse("GET /gold-orders/gold-order", buildGoldOrder(overrides));
+  return renderApp({ api, screen: destination });
+}
+
+test("the form names the gold that the account lacks", async () => {
+  await renderApp({ screen: { name: "GoldOrderForm" } });
+
+  fireEvent.press(await screen.findByRole("radio", { name: "5 gr" }));
+  fireEvent.press(screen.getByRole("button", { name: "Adedi artır" }));
+
+  expect(screen.getByText(/hesabınızda 10,00.gr eksik/)).toBeOnTheScreen();
+});
+
+test("an order without a destination is not sent", async () => {
+  const { api } = await renderApp({ screen: { name: "GoldOrderForm" } });
+
+  fireEvent.press(await screen.findByRole("button", { name: "Devam" }));
+
+  await screen.findByText("Teslimat bilgilerini tamamlayın.");
+  expect(api.listRequests("POST /gold-orders/drafts")).toEqual([]);
+});
+
+test("an expired summary is priced again with the same choices", async () => {
+  const expiresAt = "2025-01-10T09:30:00Z";
+  const { api } = await renderWithOrder({ expiresAt }, { name: "GoldOrderReview", params: DRAFT });
+
+  fireEvent.press(await screen.findByRole("button", { name: "Fiyatı yenile" }));
+
+  await waitFor(() =>
+    expect(api.listRequests("POST /gold-orders/drafts")[0].body).toEqual({
+      source: "account",
+      sourceId: "xau-account",
+      barGrams: 5,
+      qty: 2,
+      delivery: "address",
+      city: "İstanbul",
+      address: "Moda Cad. No: 12 D: 4, Kadıköy",
+    }),
+  );
+});
+
+test("a lost response still leads to the tracking screen", async () => {
+  const { api } = await renderApp({ screen: { name: "GoldOrderCode", params: DRAFT } });
+  api.injectFault("POST /gold-orders", { lose: "response" });
+
+  fireEvent.changeText(await screen.findByLabelText("Onay kodu"), OTP_CODE);
+
+  expect(await screen.findByRole("button", { name: "Siparişi iptal et" })).toBeOnTheScreen();
+});
+
+test("a ready order shows its delivery code and cannot be cancelled", async () => {
+  const destination = { name: "GoldOrderDetail", params: { goldOrderId: "gold-order" } };
+
+  await renderWithOrder({ status: "ready", deliveryCode: "048213" }, destination);
+
+  expect(await screen.findByText("048 213")).toBeOnTheScreen();
+  expect(screen.queryByRole("button", { name: "Siparişi iptal et" })).toBeNull();
+});
+
+test("a viewer cannot start an order", async () => {
+  const api = createInMemoryApi();
+  api.state.user = buildUser({ role: "viewer", capabilities: ["view"] });
+
+  await renderApp({ api, screen: { name: "GoldOrders" } });
+
+  await screen.findByText("Henüz siparişiniz yok");
+  expect(screen.queryByRole("button", { name: "Sipariş ver" })).toBeNull();
+});

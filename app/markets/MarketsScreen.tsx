@@ -1,0 +1,73 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+
+import { ActionTiles, type TileAction } from "@/components/ActionTiles";
+import { ListCard } from "@/components/Card";
+import { LargeTitle } from "@/components/LargeTitle";
+import { ListRow } from "@/components/ListRow";
+import { Screen } from "@/components/Screen";
+import { HoldingList } from "@/components/markets/HoldingList";
+import { RateAlertList } from "@/components/markets/RateAlertList";
+import { RateList } from "@/components/markets/RateList";
+import { StaleRatesBanner } from "@/components/markets/StaleRatesBanner";
+import { useAccounts } from "@/lib/accounts/useAccounts";
+import { buildTradePair, type TradeMode } from "@/lib/markets/tradeSelection";
+import { useRateAlerts } from "@/lib/markets/useRateAlerts";
+import { useRates } from "@/lib/markets/useRates";
+import { useIsOffline } from "@/lib/network";
+import { useCapability } from "@/lib/policies/capabilities";
+
+export function MarketsScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const rates = useRates();
+  const accounts = useAccounts();
+  const alerts = useRateAlerts();
+  const canPay = useCapability("pay");
+  const isOffline = useIsOffline();
+
+  function buildTradeAction(mode: TradeMode, icon: TileAction["icon"]): TileAction {
+    const { from, to } = buildTradePair(mode, "XAU");
+    return {
+      icon,
+      label: t(`markets.modes.${mode}`),
+      disabled: isOffline,
+      onPress: () => navigation.navigate("Trade", { fromCurrency: from, toCurrency: to }),
+    };
+  }
+
+  return (
+    <Screen
+      queries={[rates, accounts, alerts]}
+      header={<LargeTitle title={t("common.tabs.markets")} />}
+    >
+      <StaleRatesBanner rates={rates.data} />
+      <RateList query={rates} />
+      {canPay && (
+        <ActionTiles
+          actions={[
+            buildTradeAction("buy", "add-circle-outline"),
+            buildTradeAction("sell", "remove-circle-outline"),
+            buildTradeAction("arbitrage", "repeat-outline"),
+          ]}
+        />
+      )}
+      <HoldingList accounts={accounts.data} rates={rates.data} />
+      <RateAlertList alerts={alerts.data} />
+      <ListCard>
+        <ListRow
+          icon="cube-outline"
+          title={t("common.menu.gold")}
+          subtitle={t("markets.goldHint")}
+          onPress={() => navigation.navigate("GoldOrders")}
+        />
+        <ListRow
+          icon="calculator-outline"
+          title={t("common.menu.calculators")}
+          subtitle={t("markets.calculatorsHint")}
+          onPress={() => navigation.navigate("Calculators")}
+        />
+      </ListCard>
+    </Screen>
+  );
+}

@@ -1,0 +1,130 @@
+import { useLayoutEffect, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import type { ScreenProps } from "@/app/navigation/definitions";
+import { BottomSheet } from "@/components/BottomSheet";
+import { DetailList } from "@/components/DetailList";
+import { EmptyState } from "@/components/EmptyState";
+import { MoneyButton } from "@/components/MoneyButton";
+import { QueryView } from "@/components/QueryView";
+import { Screen } from "@/components/Screen";
+import { SegmentedControl } from "@/components/SegmentedControl";
+import { Skeleton } from "@/components/Skeleton";
+import { Row } from "@/components/Stack";
+import { RateAlertForm } from "@/components/markets/RateAlertForm";
+import { RateAlertList } from "@/components/markets/RateAlertList";
+import { RateChart } from "@/components/markets/RateChart";
+import { StaleRatesBanner } from "@/components/markets/StaleRatesBanner";
+import { useFormat } from "@/lib/i18n/useFormat";
+import { useRateAlerts } from "@/lib/markets/useRateAlerts";
+import {
+  PRICE_FORMAT,
+  type QuotedCurrency,
+  type RateRange,
+  useRateHistory,
+  useRates,
+} from "@/lib/markets/useRates";
+import { useCapability } from "@/lib/policies/capabilities";
+import { Decimal } from "@/utils/money";
+
+const RANGES: RateRange[] = ["day", "week", "month", "year"];
+const SKELETON_HEIGHT = 360;
+
+export function RateDetailScreen({ navigation, route }: ScreenProps<"RateDetail">) {
+  const { t } = useTranslation();
+  const { formatMoney, formatRecentTime } = useFormat();
+  const currency = route.params.currency as QuotedCurrency;
+  const [range, setRange] = useState<RateRange>("day");
+  const [pickedPrice, setPickedPrice] = useState<string>();
+  const [isAlertSheetOpen, setIsAlertSheetOpen] = useState(false);
+  const rates = useRates();
+  const history = useRateHistory(currency, range);
+  const alerts = useRateAlerts();
+  const canPay = useCapability("pay");
+  const canSetAlert = useCapability("manage_profile");
+  const rate = rates.data?.find((item) => item.currency === currency);
+  const name = t(`common.currencyNames.${currency}`);
+  const mids = history.data?.map((point) => point.mid) ?? [];
+  const formatExtreme = (extreme: "min" | "max") =>
+    mids.length > 0 && formatMoney(Decimal[extreme](...mids).toFixed(), "TRY", PRICE_FORMAT);
+
+  useLayoutEffect(() => navigation.setOptions({ title: name }), [navigation, name]);
+
+  const footer = canPay && (
+    <Row>
+      <MoneyButton
+        fill
+        variant="secondary"
+        label={t("markets.modes.sell")}
+        onPress={() => navigation.navigate("Trade", { fromCurrency: currency })}
+      />
+      <MoneyButton
+        fill
+        label={t("markets.modes.buy")}
+        onPress={() => navigation.navigate("Trade", { toCurrency: currency })}
+      />
+    </Row>
+  );
+  return (
+    <Screen queries={[rates, history]} footer={footer}>
+      <StaleRatesBanner rates={rate && [rate]} />
+      <QueryView query={rates} skeleton={<Skeleton height={SKELETON_HEIGHT} />}>
+        {() =>
+          rate ? (
+            <>
+              <RateChart rate={rate} range={range} history={history} onPickPrice={setPickedPrice} />
+              <SegmentedControl
+                options={RANGES.map((value) => ({ value, label: t(`markets.ranges.${value}`) }))}
+                value={range}
+                onChange={setRange}
+              />
+              {canSetAlert && (
+                <MoneyButton
+                  variant="secondary"
+                  icon="notifications-outline"
+                  label={
+                    pickedPrice
+                      ? t("markets.alerts.createAt", { price: formatMoney(pickedPrice, "TRY") })
+                      : t("markets.alerts.create")
+                  }
+                  onPress={() => setIsAlertSheetOpen(true)}
+                />
+              )}
+              <RateAlertList alerts={alerts.data?.filter((item) => item.currency === currency)} />
+              <DetailList
+                details={[
+                  { label: t("markets.detail.high"), value: formatExtreme("max") },
+                  { label: t("markets.detail.low"), value: formatExtreme("min") },
+                  { label: t("markets.detail.updatedAt"), value: formatRecentTime(rate.at) },
+                ]}
+              />
+              <BottomSheet
+                title={t("markets.alerts.sheetTitle", {
+                  name: t(`markets.assetNames.${currency}`),
+                })}
+                isOpen={isAlertSheetOpen}
+                onClose={() => setIsAlertSheetOpen(false)}
+              >
+                <RateAlertForm
+                  rate={rate}
+                  initialPrice={pickedPrice}
+                  onSaved={() => {
+                    setIsAlertSheetOpen(false);
+                    setPickedPrice(undefined);
+                  }}
+                />
+              </BottomSheet>
+            </>
+          ) : (
+            <EmptyState
+              icon="trending-up-outline"
+              title={t("markets.rates.emptyTitle")}
+              message={t("markets.rates.emptyMessage")}
+              action={{ label: t("common.retry"), onPress: rates.refresh }}
+            />
+          )
+        }
+      </QueryView>
+    </Screen>
+  );
+}

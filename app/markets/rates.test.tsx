@@ -1,0 +1,84 @@
+import { act, fireEvent, screen } from "@testing-library/react-native";
+
+import { createInMemoryApi } from "@/dev/api";
+import { buildRates } from "@/dev/api/markets";
+import { buildUser } from "@/dev/api/state";
+import { renderApp } from "@/dev/testing/renderApp";
+import { navigationRef } from "@/lib/navigation";
+
+const DOLLAR_ROW = "Dolar, Banka alış 48,1250, Banka satış 48,6140, %0,84 yükseldi";
+const DOLLAR_DETAIL = { name: "RateDetail", params: { currency: "USD" } };
+
+beforeEach(() => jest.useFakeTimers());
+
+async function renderRates(api = createInMemoryApi()) {
+  await renderApp({ api, isSignedIn: false, screen: { name: "Rates" } });
+  await screen.findByRole("button", { name: DOLLAR_ROW });
+  return api;
+}
+
+function advanceSeconds(seconds) {
+  return act(() => jest.advanceTimersByTimeAsync(seconds * 1000));
+}
+
+test("rates refresh every 30 seconds", async () => {
+  const api = await renderRates();
+
+  await advanceSeconds(65);
+
+  expect(api.listRequests("GET /rates")).toHaveLength(3);
+});
+
+test("rates do not refresh under another screen", async () => {
+  const api = await renderRates();
+  await act(async () => navigationRef.dispatch({ type: "PUSH", payload: { name: "Welcome" } }));
+
+  await advanceSeconds(65);
+
+  expect(api.listRequests("GET /rates")).toHaveLength(1);
+});
+
+test("a failed refresh keeps the last rates on screen", async () => {
+  const api = await renderRates();
+  api.injectFault("GET /rates", { status: 503 });
+
+  await advanceSeconds(31);
+
+  expect(screen.getByText(/Bilgiler yenilenemedi/)).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: DOLLAR_ROW })).toBeOnTheScreen();
+});
+
+test("a stale feed shows the time of its last values", async () => {
+  const api = createInMemoryApi();
+  const items = buildRates({ isStale: true, at: "2025-01-10T09:30:00Z" });
+  api.setResponse("GET /rates", { items, nextCursor: null });
+
+  await renderRates(api);
+
+  expect(screen.getByText(/güncellenemiyor.*10 Oca 2025 12:30/)).toBeOnTheScreen();
+});
+
+test("a viewer sees a rate without trade buttons", async () => {
+  const api = createInMemoryApi();
+  api.state.user = buildUser({ role: "viewer", capabilities: ["view", "manage_profile"] });
+
+  await renderApp({ api, screen: DOLLAR_DETAIL });
+
+  await screen.findByText("USD/TRY · ORTA KUR");
+  expect(screen.queryByRole("button", { name: "Al" })).toBeNull();
+});
+
+test("a target under the rate sets an alert for a fall", async () => {
+  const { api } = await renderApp({ screen: DOLLAR_DETAIL });
+  fireEvent.press(await screen.findByRole("button", { name: "Alarm kur" }));
+  fireEvent.changeText(await screen.findByLabelText("Hedef kur"), "47,5");
+
+  fireEvent.press(screen.getByRole("button", { name: "Alarmı kaydet" }));
+
+  await screen.findByText("₺47,50 veya altı");
+  expect(api.listRequests("POST /rate-alerts")[0].body).toEqual({
+    currency: "USD",
+    direction: "below",
+    price: "47.50",
+  });
+});

@@ -1,0 +1,131 @@
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+
+import { createInMemoryApi } from "@/dev/api";
+import { buildQuote } from "@/dev/api/markets";
+import { renderApp, setConnection } from "@/dev/testing/renderApp";
+import { synchronizeServerClock } from "@/lib/api/serverClock";
+
+const CONFIRM_LABEL = /2,00.gr altın al/;
+const SAVED_TRADE = { fromAccountId: "try-account", toAccountId: "xau-account", toAmount: "2.00" };
+const TEN_MINUTES = 600_000;
+
+afterEach(() => synchronizeServerClock(Date.now()));
+
+function renderTrade(params, api = createInMemoryApi()) {
+  return renderApp({ api, screen: { name: "Trade", params } });
+}
+
+function renderWithQuote(quote) {
+  const api = createInMemoryApi();
+  api.setResponse("POST /quotes", quote);
+  return renderTrade(SAVED_TRADE, api);
+}
+
+function findConfirmButton() {
+  return screen.findByRole("button", { name: CONFIRM_LABEL });
+}
+
+test("an amount in one leg fills in the other and the tax", async () => {
+  const { api } = await renderTrade();
+
+  fireEvent.changeText(await screen.findByLabelText("Alacağınız"), "2");
+
+  expect(await screen.findByDisplayValue("12.022,80")).toBeOnTheScreen();
+  expect(screen.getByText("₺24,05")).toBeOnTheScreen();
+  expect(api.listRequests("POST /quotes").map(({ body }) => body)).toEqual([SAVED_TRADE]);
+});
+
+test("an ambiguous amount is a field error", async () => {
+  await renderTrade();
+
+  fireEvent.changeText(await screen.findByLabelText("Ödeyeceğiniz"), "990,098");
+
+  expect(screen.getByText("Tutarı 1.250,75 biçiminde yazın.")).toBeOnTheScreen();
+});
+
+test("changing the amount withdraws the previous quote at once", async () => {
+  await renderTrade(SAVED_TRADE);
+  await findConfirmButton();
+
+  fireEvent.changeText(screen.getByLabelText("Alacağınız"), "3");
+
+  expect(screen.getByRole("button", { name: "Fiyat alınıyor" })).toBeDisabled();
+});
+
+test("a shortfall is shown inline and blocks the trade", async () => {
+  await renderWithQuote(buildQuote({ shortfall: "11546.85" }));
+
+  expect(await findConfirmButton()).toBeDisabled();
+  expect(screen.getByText("Bakiye yetersiz. ₺11.546,85 eksik.")).toBeOnTheScreen();
+});
+
+test("a quote that is 31 seconds old disables confirm and offers a refresh", async () => {
+  await renderTrade(SAVED_TRADE);
+  const button = await findConfirmButton();
+
+  await act(async () => synchronizeServerClock(Date.now() + 31_000));
+
+  await screen.findByRole("button", { name: "Fiyatı yenile" });
+  expect(button).toBeDisabled();
+});
+
+test.each([TEN_MINUTES, -TEN_MINUTES])(
+  "a quote lasts 30 seconds on a phone whose clock is off by %d ms",
+  async (offset) => {
+    const serverTime = Date.now() + offset;
+    await renderWithQuote(buildQuote({}, serverTime));
+
+    await act(async () => synchronizeServerClock(serverTime));
+
+    expect(await findConfirmButton()).toBeEnabled();
+    expect(screen.getByText(/^(30|2[0-9]) sn$/)).toBeOnTheScreen();
+  },
+);
+
+test("a 410 forces a refresh, and the new quote can be traded", async () => {
+  const { api } = await renderTrade(SAVED_TRADE);
+  api.injectFault("POST /fx-trades", { status: 410, problem: { errorCode: "quote_expired" } });
+  fireEvent.press(await findConfirmButton());
+  fireEvent.press(await screen.findByRole("button", { name: "Fiyatı yenile" }));
+  api.clearFaults();
+
+  fireEvent.press(await findConfirmButton());
+
+  await screen.findByText("Alış tamamlandı");
+  expect(api.listRequests("POST /fx-trades").at(-1).body).toEqual({ quoteId: "quote-2" });
+});
+
+test("a double tap trades once", async () => {
+  const { api } = await renderTrade(SAVED_TRADE);
+  const button = await findConfirmButton();
+
+  fireEvent.press(button);
+  fireEvent.press(button);
+
+  await screen.findByText("Alış tamamlandı");
+  expect(api.listRequests("POST /fx-trades")).toHaveLength(1);
+});
+
+test("a lost response still leads to the receipt", async () => {
+  const { api } = await renderTrade(SAVED_TRADE);
+  api.injectFault("POST /fx-trades", { lose: "response" });
+
+  fireEvent.press(await findConfirmButton());
+
+  expect(await screen.findByText("Alış tamamlandı")).toBeOnTheScreen();
+});
+
+test("a quote cannot be confirmed offline", async () => {
+  await renderTrade(SAVED_TRADE);
+  const button = await findConfirmButton();
+
+  await setConnection(false);
+
+  await waitFor(() => expect(button).toBeDisabled());
+});
+
+test("a saved trade whose account is gone does not apply its amount to another asset", async () => {
+  await renderTrade({ ...SAVED_TRADE, toAccountId: "closed-account", toAmount: "500.00" });
+
+  expect(await screen.findByLabelText("Alacağınız")).toHaveDisplayValue("");
+});

@@ -1,0 +1,108 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { GoldBar } from "./GoldBar";
+
+import { Card } from "@/components/Card";
+import { IconButton } from "@/components/IconButton";
+import { Row, Stack } from "@/components/Stack";
+import { Text } from "@/components/Text";
+import { Touchable } from "@/components/Touchable";
+import type { Schemas } from "@/lib/api/types";
+import type { BarGrams } from "@/lib/gold/useGoldOrder";
+import { playSelectionHaptic } from "@/lib/haptics";
+import { createStyles, getTint } from "@/styles/theme";
+import { radius, space } from "@/styles/tokens";
+
+
+const SMALLEST_BAR_HEIGHT = 40;
+const BAR_HEIGHT_STEP = 5;
+
+export interface BarSelection {
+  barGrams: BarGrams;
+  qty: number;
+}
+
+interface BarPickerProps {
+  options: Schemas["GoldOrderOptionsResponse"];
+  value: BarSelection;
+  onChange: (value: BarSelection) => void;
+}
+
+export function BarPicker({ options, value, onChange }: BarPickerProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+
+  function changeSelection(change: Partial<BarSelection>) {
+    playSelectionHaptic();
+    onChange({ ...value, ...change });
+  }
+
+  return (
+    <Card style={styles.card}>
+      <View role="radiogroup" aria-label={t("gold.form.barSize")} style={styles.grid}>
+        {options.barGrams.map((barGrams, index) => {
+          const isSelected = barGrams === value.barGrams;
+          const label = t("gold.grams", { grams: barGrams });
+          return (
+            <Touchable
+              key={barGrams}
+              role="radio"
+              aria-label={label}
+              aria-checked={isSelected}
+              onPress={() => changeSelection({ barGrams })}
+              style={[styles.tile, isSelected && styles.selectedTile]}
+            >
+              <GoldBar grams={barGrams} height={SMALLEST_BAR_HEIGHT + index * BAR_HEIGHT_STEP} />
+              <Text variant="label" color={isSelected ? "primary" : "text"}>
+                {label}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+      <Row gap="xs">
+        <Stack accessible fill aria-live="polite">
+          <Text variant="rowTitle">{t("gold.form.quantity")}</Text>
+          <Text variant="caption" color="textMuted">
+            {t("gold.form.totalWeight", { grams: value.barGrams * value.qty })}
+          </Text>
+        </Stack>
+        <IconButton
+          icon="remove-circle-outline"
+          label={t("gold.form.decrease")}
+          disabled={value.qty <= 1}
+          onPress={() => changeSelection({ qty: value.qty - 1 })}
+        />
+        <Text variant="figure" align="center" tabular style={styles.quantity}>
+          {value.qty}
+        </Text>
+        <IconButton
+          icon="add-circle-outline"
+          label={t("gold.form.increase")}
+          disabled={value.qty >= options.maxQuantity}
+          onPress={() => changeSelection({ qty: value.qty + 1 })}
+        />
+      </Row>
+    </Card>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  card: { gap: space.md },
+  grid: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
+  tile: {
+    flexGrow: 1,
+    flexBasis: "30%",
+    alignItems: "center",
+    justifyContent: "flex-end",
+    gap: space.xs,
+    paddingVertical: space.sm,
+    borderRadius: radius.card,
+    borderWidth: 2,
+    borderColor: "transparent",
+    backgroundColor: colors.fill,
+  },
+  selectedTile: { borderColor: colors.primary, backgroundColor: getTint(colors.primary) },
+  quantity: { minWidth: space.xxl },
+}));

@@ -1,0 +1,45 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+
+import { ListCard } from "@/components/Card";
+import { IconTile } from "@/components/IconTile";
+import { ListRow } from "@/components/ListRow";
+import { getAccountName } from "@/lib/accounts/names";
+import type { Account } from "@/lib/api/types";
+import { useFormat } from "@/lib/i18n/useFormat";
+import type { Rate } from "@/lib/markets/useRates";
+import { Decimal } from "@/utils/money";
+
+interface HoldingListProps {
+  accounts: Account[] | undefined;
+  rates: Rate[] | undefined;
+}
+
+/** The accounts that hold a currency or metal, each with what the bank would pay for it now. */
+export function HoldingList({ accounts = [], rates = [] }: HoldingListProps) {
+  const { t } = useTranslation();
+  const { formatBalance } = useFormat();
+  const navigation = useNavigation();
+  const holdings = accounts.filter(
+    ({ currency, balance }) => currency !== "TRY" && !new Decimal(balance).isZero(),
+  );
+  if (holdings.length === 0) return null;
+  return (
+    <ListCard title={t("markets.holdings")}>
+      {holdings.map((account) => {
+        const rate = rates.find(({ currency }) => currency === account.currency);
+        const value = rate && Decimal.mul(account.balance, rate.buy).toFixed();
+        return (
+          <ListRow
+            key={account.id}
+            title={getAccountName(account, t)}
+            leading={<IconTile currency={account.currency} />}
+            value={formatBalance(account.balance, account.currency)}
+            valueCaption={value && `≈ ${formatBalance(value, "TRY")}`}
+            onPress={() => navigation.navigate("AccountDetail", { accountId: account.id })}
+          />
+        );
+      })}
+    </ListCard>
+  );
+}

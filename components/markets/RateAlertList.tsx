@@ -1,0 +1,62 @@
+import { useTranslation } from "react-i18next";
+
+import { ErrorBanner } from "@/components/Banner";
+import { ListCard } from "@/components/Card";
+import { IconButton } from "@/components/IconButton";
+import { IconTile } from "@/components/IconTile";
+import { ListRow } from "@/components/ListRow";
+import { hasErrorCode } from "@/lib/api/errors";
+import { useAction } from "@/lib/api/useAction";
+import { useFormat } from "@/lib/i18n/useFormat";
+import type { RateAlert } from "@/lib/markets/useRateAlerts";
+import { useIsOffline } from "@/lib/network";
+import { useApi } from "@/lib/services";
+import { showToast } from "@/lib/toast";
+
+/** Shows nothing without alerts. */
+export function RateAlertList({ alerts }: { alerts: RateAlert[] | undefined }) {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormat();
+  const api = useApi();
+  const isOffline = useIsOffline();
+
+  const deletion = useAction(async (id: string) => {
+    await api.DELETE("/rate-alerts/{id}", { params: { path: { id } } }).catch((error: unknown) => {
+      // It fired in the meantime.
+      if (!hasErrorCode(error, "not_found")) throw error;
+    });
+    showToast(t("markets.alerts.deleted"));
+  });
+
+  if (!alerts?.length) return null;
+  return (
+    <>
+      <ErrorBanner error={deletion.error} />
+      <ListCard title={t("markets.alerts.title")}>
+        {alerts.map(({ id, currency, direction, price }) => {
+          const name = t(`markets.assetNames.${currency}`);
+          const condition = t(`markets.alerts.conditions.${direction}`, {
+            price: formatMoney(price, "TRY"),
+          });
+          return (
+            <ListRow
+              key={id}
+              title={name}
+              subtitle={condition}
+              leading={<IconTile icon={direction === "above" ? "trending-up" : "trending-down"} />}
+              trailing={
+                <IconButton
+                  icon="trash-outline"
+                  color="textMuted"
+                  label={`${t("common.delete")}: ${name}, ${condition}`}
+                  disabled={isOffline}
+                  onPress={() => deletion.run(id)}
+                />
+              }
+            />
+          );
+        })}
+      </ListCard>
+    </>
+  );
+}

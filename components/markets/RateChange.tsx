@@ -1,0 +1,44 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { Badge } from "@/components/Badge";
+import { Text } from "@/components/Text";
+import { useFormat } from "@/lib/i18n/useFormat";
+import { Decimal } from "@/utils/money";
+
+const TRENDS = {
+  up: { arrow: "▲ ", tone: "positive" },
+  down: { arrow: "▼ ", tone: "negative" },
+  flat: { arrow: "", tone: "textMuted" },
+} as const;
+/** Those of a percentage with two decimals. */
+const RATIO_DECIMAL_PLACES = 4;
+
+/** Returns how a ratio of change is drawn and how it is read aloud. */
+export function useChangeAppearance(change: string | null) {
+  const { t } = useTranslation();
+  const { formatPercent } = useFormat();
+  if (change === null) return undefined;
+  const ratio = new Decimal(change).toDecimalPlaces(RATIO_DECIMAL_PLACES);
+  const trend = ratio.isZero() ? "flat" : ratio.isPositive() ? "up" : "down";
+  const percent = formatPercent(ratio.abs().toFixed());
+  const { arrow, tone } = TRENDS[trend];
+  return { tone, text: arrow + percent, label: t(`markets.trends.${trend}`, { percent }) };
+}
+
+export function RateChange({ change, isBadge }: { change: string | null; isBadge?: boolean }) {
+  const appearance = useChangeAppearance(change);
+  if (!appearance) return null;
+  const { tone, text, label } = appearance;
+  return (
+    <View accessible aria-label={label}>
+      {isBadge ? (
+        <Badge tone={tone} label={text} />
+      ) : (
+        <Text variant="caption" color={tone}>
+          {text}
+        </Text>
+      )}
+    </View>
+  );
+}

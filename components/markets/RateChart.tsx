@@ -1,0 +1,91 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { BankPrices } from "./RateCard";
+import { RateChange } from "./RateChange";
+
+import { Card } from "@/components/Card";
+import { LineChart } from "@/components/LineChart";
+import { Overline } from "@/components/Overline";
+import { QueryView } from "@/components/QueryView";
+import { Skeleton } from "@/components/Skeleton";
+import { Row, Stack } from "@/components/Stack";
+import { Text } from "@/components/Text";
+import type { Query } from "@/lib/api/useApiQuery";
+import { useFormat } from "@/lib/i18n/useFormat";
+import { PRICE_FORMAT, type Rate, type RatePoint, type RateRange } from "@/lib/markets/useRates";
+import { space } from "@/styles/tokens";
+import { Decimal } from "@/utils/money";
+
+
+const CHART_HEIGHT = 180;
+
+interface RateChartProps {
+  rate: Rate;
+  range: RateRange;
+  history: Query<RatePoint[]>;
+  /** Receives the price at which the finger left the chart. */
+  onPickPrice: (price: string) => void;
+}
+
+/** The headline follows the finger, and otherwise shows the current rate. */
+export function RateChart({ rate, range, history, onPickPrice }: RateChartProps) {
+  const { t } = useTranslation();
+  const { formatDate, formatMoney } = useFormat();
+  const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
+  const points = history.data ?? [];
+  const selected = selectedIndex === null ? undefined : points[selectedIndex];
+  const shown = selected ?? rate;
+  const name = t(`common.currencyNames.${rate.currency}`);
+  const rangeChange = points[0] ? Decimal.div(shown.mid, points[0].mid).minus(1).toFixed() : null;
+
+  function selectPoint(index: number | null) {
+    if (index === null && selected) onPickPrice(selected.mid);
+    setSelectedIndex(index);
+  }
+
+  return (
+    <Card flush>
+      <Stack gap="xs" style={styles.headline}>
+        <Overline>{t("markets.detail.mid", { pair: rate.pair })}</Overline>
+        <Text variant="title" tabular maxFontSizeMultiplier={1.2}>
+          {formatMoney(shown.mid, "TRY", PRICE_FORMAT)}
+        </Text>
+        <Row style={styles.caption}>
+          <RateChange isBadge change={rangeChange} />
+          <Text variant="caption" color="textMuted">
+            {selected
+              ? formatDate(selected.at, range === "year" ? "date" : "dateTime")
+              : t(`markets.periods.${range}`)}
+          </Text>
+        </Row>
+      </Stack>
+      {points.length > 1 ? (
+        <LineChart
+          height={CHART_HEIGHT}
+          values={points.map((point) => point.mid)}
+          label={t("markets.detail.chart", { name, range: t(`markets.ranges.${range}`) })}
+          onSelect={selectPoint}
+        />
+      ) : (
+        <Stack style={styles.placeholder}>
+          <QueryView query={history} skeleton={<Skeleton height={CHART_HEIGHT} />}>
+            {() => (
+              <Text variant="secondary" color="textMuted" align="center">
+                {t("markets.detail.noHistory")}
+              </Text>
+            )}
+          </QueryView>
+        </Stack>
+      )}
+      <BankPrices prices={shown} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  headline: { padding: space.lg },
+  caption: { minHeight: space.xl, flexWrap: "wrap" },
+  placeholder: { minHeight: CHART_HEIGHT, justifyContent: "center", paddingHorizontal: space.lg },
+});

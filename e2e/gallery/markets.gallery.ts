@@ -1,0 +1,93 @@
+
+import { test } from "../support/gallery";
+import { createInvestor, dragOnChart, selectOption, selectTab } from "../support/markets";
+
+import { buildQuote, buildRates } from "@/dev/api/markets";
+
+test("rates, signed out", async ({ app, capture }) => {
+  const cases = [
+    { state: "loading", outcome: "hang", text: "Hesaplama araçları" },
+    { state: "error", outcome: "fail", text: "Tekrar dene" },
+    { state: "empty", outcome: { items: [] }, text: "Kurlar henüz yayımlanmadı" },
+    { state: "stale", outcome: { items: buildRates({ isStale: true }) }, text: "güncellenemiyor" },
+  ] as const;
+  for (const { state, outcome, text } of cases) {
+    const restore = await app.interceptRequests("/rates", outcome);
+    await app.open();
+    await app.navigate("Rates");
+    await app.expectText(text);
+    await capture("Rates", state);
+    await restore();
+  }
+
+  await app.open();
+  await app.navigate("Rates");
+  await app.expectText("XAU/TRY");
+  await capture("Rates", "loaded");
+});
+
+test("the markets tab and a rate's chart", async ({ app, page, capture }) => {
+  await app.signIn(await createInvestor({ USD: "420", XAU: "6.5" }));
+  await app.navigate("Tabs", { screen: "MarketsTab" });
+  await app.expectText("Döviz ve maden birikimim");
+  await capture("MarketsTab", "loaded");
+
+  await app.pressButton(/^Gram altın,/);
+  await app.expectText("En yüksek");
+  await capture("RateDetail", "day");
+  await selectTab(app, "Yıl");
+  await dragOnChart(app);
+  await capture("RateDetail", "dragging");
+  await page.mouse.up();
+
+  await app.pressButton(/için alarm kur$/);
+  await app.getField("Hedef kur").waitFor();
+  await capture("RateDetail", "alert-form");
+  await app.pressButton("Alarmı kaydet");
+  await app.expectText("Kur alarmlarım");
+  await capture("RateDetail", "alert-set");
+
+  await page.context().setOffline(true);
+  await app.expectText("Çevrimdışısınız");
+  await capture("RateDetail", "offline");
+});
+
+test("buying, selling and arbitrage", async ({ app, capture }) => {
+  await app.signIn(await createInvestor({ USD: "420", XAU: "6.5" }));
+  await app.navigate("Trade");
+  await app.expectText("Alacağınız");
+  await capture("Trade", "empty");
+
+  await app.fillFields({ Ödeyeceğiniz: "123.456.789.012,34" });
+  await app.expectText("Bakiye yetersiz");
+  await capture("Trade", "insufficient-funds");
+
+  await selectTab(app, "Sat");
+  await app.pressButton("Tümü");
+  await app.expectText("sabitlendi");
+  await capture("Trade", "sell");
+
+  await selectTab(app, "Arbitraj");
+  await app.fillFields({ Satacağınız: "300" });
+  await app.expectText("sabitlendi");
+  await capture("Trade", "arbitrage");
+
+  await app.pressButton(/^Alınacak varlık/);
+  await capture("Trade", "asset-sheet");
+  await selectOption(app, /Avro/);
+  await app.expectText("Avro hesabı gerekiyor");
+  await capture("Trade", "missing-account");
+
+  const restore = await app.interceptRequests("/quotes", buildQuote({}, Date.now() - 60_000));
+  await app.navigate("Trade", { toAmount: "2" });
+  await app.expectText("Fiyatın süresi doldu");
+  await capture("Trade", "expired");
+  await restore();
+
+  await app.pressButton("Fiyatı yenile");
+  await app.expectText("sabitlendi");
+  await capture("Trade", "quoted");
+  await app.pressButton(/altın al$/);
+  await app.expectText("Alış tamamlandı");
+  await capture("TradeReceipt", "completed");
+});

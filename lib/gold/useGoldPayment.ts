@@ -1,0 +1,33 @@
+import { useState } from "react";
+
+import { useAccounts } from "@/lib/accounts/useAccounts";
+import type { Schemas } from "@/lib/api/types";
+import { useCards } from "@/lib/cards/useCards";
+import { listSourceAccounts, pickAccount } from "@/lib/markets/tradeSelection";
+
+export type GoldPayment = ReturnType<typeof useGoldPayment>;
+
+/** What can pay for an order, and which of them is chosen. */
+export function useGoldPayment() {
+  const accountsQuery = useAccounts();
+  const cardsQuery = useCards();
+  const [source, setSource] = useState<Schemas["GoldOrderSource"]>("account");
+  const [chosenId, setChosenId] = useState<string>();
+  const accounts = listSourceAccounts(accountsQuery.data ?? [], "XAU");
+  const cards = cardsQuery.data?.filter((card) => card.canPay) ?? [];
+  const account = pickAccount(accounts, chosenId);
+  const card =
+    cards.find(({ id }) => id === chosenId) ?? cards.find(({ frozen }) => !frozen) ?? cards[0];
+  const sourceId = (source === "account" ? account : card)?.id;
+  return {
+    accountsQuery,
+    cardsQuery,
+    accounts,
+    cards,
+    account,
+    source,
+    setSource,
+    sourceId,
+    setChosenId,
+  };
+}

@@ -1,0 +1,15 @@
+
+import type { Rate } from "./useRates";
+import type { UnitPrice } from "./useTradeNames";
+
+import { Decimal } from "@/utils/money";
+
+/** The indicative price of the more valuable asset, shown until the server's quote replaces it. */
+export function estimateCrossRate(sold: Rate, bought: Rate): UnitPrice {
+  const isSellingBase = new Decimal(sold.mid).greaterThan(bought.mid);
+  const [base, counter] = isSellingBase ? [sold, bought] : [bought, sold];
+  const price = isSellingBase
+    ? Decimal.div(sold.buy, bought.sell)
+    : Decimal.div(bought.sell, sold.buy);
+  return { baseCurrency: base.currency, counterCurrency: counter.currency, price: price.toFixed() };
+}

@@ -1,0 +1,30 @@
+import { pickAccount, resolvePresetPair } from "./tradeSelection";
+
+import { buildAccount, createBankState } from "@/dev/api/state";
+
+
+test.each([
+  [{}, { from: "TRY", to: "XAU" }],
+  [{ fromAccountId: "usd-account" }, { from: "USD", to: "TRY" }],
+  [{ toAccountId: "usd-account" }, { from: "TRY", to: "USD" }],
+  [{ toAccountId: "try-account" }, { from: "XAU", to: "TRY" }],
+  [
+    { fromCurrency: "USD", toCurrency: "XAG" },
+    { from: "USD", to: "XAG" },
+  ],
+  [
+    { fromCurrency: "USD", toCurrency: "USD" },
+    { from: "USD", to: "TRY" },
+  ],
+])("preset %j opens the pair %j", (preset, expectedPair) => {
+  expect(resolvePresetPair(preset, createBankState().accounts)).toEqual(expectedPair);
+});
+
+test("the default account is the first that has money in it", () => {
+  const accounts = [
+    buildAccount({ id: "empty", available: "0.00" }),
+    buildAccount({ id: "funded" }),
+  ];
+
+  expect(pickAccount(accounts, undefined).id).toBe("funded");
+});

@@ -1,0 +1,56 @@
+import { useState } from "react";
+
+import type { Quote } from "./useQuote";
+
+import { getData } from "@/lib/api/client";
+import { hasErrorCode } from "@/lib/api/errors";
+import { usePrimeQuery } from "@/lib/api/useApiQuery";
+import { useMoneyAction } from "@/lib/moneyActions/useMoneyAction";
+import { showResult } from "@/lib/navigation";
+import { useApi } from "@/lib/services";
+import { useHasExpired } from "@/lib/useCountdown";
+
+
+export type TradeConfirmation = ReturnType<typeof useTradeConfirmation>;
+
+/** Trades `quote` exactly once, and shows its receipt. */
+export function useTradeConfirmation(quote: Quote | undefined) {
+  const api = useApi();
+  const primeQuery = usePrimeQuery();
+  const [submittedQuoteId, setSubmittedQuoteId] = useState<string>();
+  const quoteId = quote?.quoteId ?? "";
+  const resultScreen = { name: "TradeReceipt", params: { tradeId: quoteId } } as const;
+
+  const action = useMoneyAction({
+    subject: quote && {
+      path: "/fx-trades/{id}",
+      id: quoteId,
+      unexecutedStatuses: ["quoted"],
+      resultScreen,
+    },
+    send: (header) => getData(api.POST("/fx-trades", { params: { header }, body: { quoteId } })),
+    onSuccess: (trade) => {
+      primeQuery("/fx-trades/{id}", { path: { id: quoteId } }, trade);
+      showResult(resultScreen);
+    },
+  });
+
+  // A refusal is about one quote, and goes away with it.
+  const error = submittedQuoteId === quoteId ? action.error : undefined;
+  const isExpiredOnServer = hasErrorCode(error, "quote_expired");
+  const isExpired = useHasExpired(quote?.expiresAt) || isExpiredOnServer;
+  const isSubmitting = action.status === "submitting" || action.status === "succeeded";
+
+  function confirmTrade() {
+    setSubmittedQuoteId(quoteId);
+    void action.submit();
+  }
+
+  return {
+    action,
+    error: isExpiredOnServer ? undefined : error,
+    isExpired: isExpired && !isSubmitting,
+    isSubmitting,
+    confirmTrade,
+  };
+}

@@ -1,0 +1,77 @@
+import { useState } from "react";
+
+import {
+  hasUnknownAccount,
+  listSourceAccounts,
+  listTargetAccounts,
+  pickAccount,
+  resolvePresetPair,
+  type TradeLeg,
+  type TradePair,
+  type TradePreset,
+} from "./tradeSelection";
+import { useQuote } from "./useQuote";
+
+import type { Account } from "@/lib/api/types";
+import { useFormat } from "@/lib/i18n/useFormat";
+import { parseAmount } from "@/utils/amountInput";
+import { Decimal } from "@/utils/money";
+
+
+/** The leg that the user set. The quote fills in the other, or both for `useAll`. */
+interface TradeInput {
+  field: TradeLeg | "useAll";
+  text: string;
+}
+
+const EMPTY_INPUT: TradeInput = { field: "fromAmount", text: "" };
+
+export type TradeForm = ReturnType<typeof useTradeForm>;
+
+/** The pair, accounts and amount of a trade, and the server's quote for them. */
+export function useTradeForm(preset: TradePreset, accounts: Account[]) {
+  const { language, formatNumber } = useFormat();
+  const [pair, setPair] = useState(() => resolvePresetPair(preset, accounts));
+  const [sourceId, setSourceId] = useState(preset.fromAccountId);
+  const [targetId, setTargetId] = useState(preset.toAccountId);
+  const [input, setInput] = useState((): TradeInput => {
+    const amount = preset.toAmount ?? preset.fromAmount;
+    if (!amount || hasUnknownAccount(preset, accounts)) return EMPTY_INPUT;
+    return { field: preset.toAmount ? "toAmount" : "fromAmount", text: formatNumber(amount) };
+  });
+
+  const sources = listSourceAccounts(accounts, pair.from);
+  const targets = listTargetAccounts(accounts, pair.to);
+  const source = pickAccount(sources, sourceId);
+  const target = pickAccount(targets, targetId);
+
+  const amount = parseAmount(input.text, language);
+  const isUsingAll = input.field === "useAll";
+  const hasAmount = isUsingAll || (amount !== null && !new Decimal(amount).isZero());
+  const quoting = useQuote(
+    source && target && hasAmount
+      ? { fromAccountId: source.id, toAccountId: target.id, [input.field]: isUsingAll || amount }
+      : null,
+  );
+
+  function changePair(nextPair: TradePair) {
+    if (nextPair.from === pair.from && nextPair.to === pair.to) return;
+    setPair(nextPair);
+    setInput(EMPTY_INPUT);
+  }
+
+  return {
+    pair,
+    changePair,
+    sources,
+    source,
+    setSourceId,
+    targets,
+    target,
+    setTargetId,
+    input,
+    setInput,
+    amount,
+    quoting,
+  };
+}

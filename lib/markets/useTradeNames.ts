@@ -1,0 +1,30 @@
+import { useTranslation } from "react-i18next";
+
+import type { Quote } from "./useQuote";
+import { PRICE_FORMAT } from "./useRates";
+
+import { useFormat } from "@/lib/i18n/useFormat";
+import type { Currency } from "@/utils/money";
+
+
+export type UnitPrice = Pick<Quote, "baseCurrency" | "counterCurrency" | "price">;
+
+export function useTradeNames() {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormat();
+
+  /** Like `formatMoney`, but grams say of what: `2,00 gr altın`. */
+  function formatQuantity(amount: string, currency: Currency, decimalPlaces?: number): string {
+    const text = formatMoney(amount, currency, { decimalPlaces });
+    const isMetal = currency === "XAU" || currency === "XAG";
+    return isMetal ? t(`markets.metalQuantities.${currency}`, { amount: text }) : text;
+  }
+
+  /** Such as `1 gr altın = $124,9122`. */
+  function formatUnitPrice({ baseCurrency, counterCurrency, price }: UnitPrice): string {
+    const unit = formatQuantity("1", baseCurrency, 0);
+    return `${unit} = ${formatQuantity(price, counterCurrency, PRICE_FORMAT.decimalPlaces)}`;
+  }
+
+  return { formatQuantity, formatUnitPrice };
+}
