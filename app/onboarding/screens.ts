@@ -4,4 +4,11 @@ export type OnboardingRoutes = {
   Onboarding: undefined;
 };
 
-export const onboardingScreens: ScreenDefinition[] = [];
+export const onboardingScreens: ScreenDefinition[] = [
+  {
+    name: "Onboarding",
+    access: "signedOut",
+    title: "onboarding.title",
+    getComponent: () => require("./OnboardingScreen").OnboardingScreen,
+  },
+];

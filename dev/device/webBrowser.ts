@@ -1,3 +1,2 @@
-import type { WebBrowserAdapter } from "@/lib/device/webBrowser";
-
-export const webBrowser: WebBrowserAdapter = {};
+// expo-web-browser opens a window in a browser, so the real adapter serves there too.
+export { webBrowser } from "@/lib/device/webBrowser";

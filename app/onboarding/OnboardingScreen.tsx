@@ -1,0 +1,63 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { EmptyState } from "@/components/EmptyState";
+import { CaseStep } from "@/components/onboarding/CaseStep";
+import { ConsentStep } from "@/components/onboarding/ConsentStep";
+import { IntroStep } from "@/components/onboarding/IntroStep";
+import { QueryView } from "@/components/QueryView";
+import { Screen } from "@/components/Screen";
+import { SkeletonList } from "@/components/Skeleton";
+import { hasErrorCode } from "@/lib/api/errors";
+import { useStepBack } from "@/lib/navigation";
+import { useApplication } from "@/lib/onboarding/useApplication";
+import { type CaseTokenStore, useCaseToken } from "@/lib/onboarding/useCaseToken";
+
+/** The server's case decides the step, so closing the app loses no progress. */
+export function OnboardingScreen() {
+  const tokenStore = useCaseToken();
+  const { token } = tokenStore;
+  if (token === undefined) {
+    return (
+      <Screen>
+        <SkeletonList />
+      </Screen>
+    );
+  }
+  if (token === null) return <NewCase onStart={tokenStore.saveToken} />;
+  return <StartedCase token={token} forgetToken={tokenStore.forgetToken} />;
+}
+
+function NewCase({ onStart }: { onStart: CaseTokenStore["saveToken"] }) {
+  const [isConsentStep, setIsConsentStep] = useState(false);
+  useStepBack(isConsentStep, () => setIsConsentStep(false));
+  return isConsentStep ? (
+    <ConsentStep onStart={onStart} />
+  ) : (
+    <IntroStep onContinue={() => setIsConsentStep(true)} />
+  );
+}
+
+function StartedCase({ token, forgetToken }: { token: string; forgetToken: () => Promise<void> }) {
+  const { t } = useTranslation();
+  const { query, application } = useApplication(token, forgetToken);
+
+  if (hasErrorCode(query.error, "not_found")) {
+    return (
+      <Screen>
+        <EmptyState
+          icon="trash-outline"
+          title={t("onboarding.deleted.title")}
+          message={t("onboarding.deleted.message")}
+          action={{ label: t("onboarding.startAgain"), onPress: forgetToken }}
+        />
+      </Screen>
+    );
+  }
+  if (application) return <CaseStep key={application.case.step} application={application} />;
+  return (
+    <Screen queries={[query]}>
+      <QueryView query={query}>{() => null}</QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,20 @@
+import { useTranslation } from "react-i18next";
+
+import { Timeline, type TimelineStep } from "@/components/Timeline";
+import type { OnboardingCase } from "@/lib/onboarding/useApplication";
+
+export function CaseTimeline({ step }: { step: OnboardingCase["step"] }) {
+  const { t } = useTranslation();
+  const isCallDone = step === "review";
+  const steps: TimelineStep[] = [
+    { title: t("onboarding.timeline.identity"), state: "done" },
+    { title: t("onboarding.timeline.phone"), state: "done" },
+    { title: t("onboarding.timeline.call"), state: isCallDone ? "done" : "current" },
+    {
+      title: t("onboarding.timeline.decision"),
+      caption: t("onboarding.timeline.decisionHint"),
+      state: isCallDone ? "current" : "upcoming",
+    },
+  ];
+  return <Timeline steps={steps} />;
+}

@@ -1,0 +1,112 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+
+import { Banner } from "@/components/Banner";
+import { Button } from "@/components/Button";
+import { ListCard } from "@/components/Card";
+import { DetailList } from "@/components/DetailList";
+import { ListRow } from "@/components/ListRow";
+import { ResultHeader } from "@/components/ResultHeader";
+import { Screen } from "@/components/Screen";
+import { getServerTime } from "@/lib/api/serverClock";
+import { useFormat } from "@/lib/i18n/useFormat";
+import type { Application } from "@/lib/onboarding/useApplication";
+
+export function ApprovedStatus({ application }: { application: Application }) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormat();
+  const { name, customerNo, tempPasswordExpiresAt: expiresAt } = application.case;
+  const hasExpired = expiresAt !== null && Date.parse(expiresAt) <= getServerTime();
+  return (
+    <Screen queries={[application.query]} footer={<SignInButtons hasResetLink={hasExpired} />}>
+      <ResultHeader
+        title={t("onboarding.approved.title")}
+        message={t("onboarding.approved.message")}
+      />
+      <DetailList
+        details={[
+          {
+            label: t("onboarding.status.label"),
+            value: t("onboarding.status.approved"),
+            color: "positive",
+          },
+          { label: t("onboarding.details.name"), value: name },
+          { label: t("onboarding.approved.customerNumber"), value: customerNo },
+        ]}
+      />
+      {expiresAt && (
+        <Banner
+          icon="chatbox-outline"
+          tone={hasExpired ? "warning" : "info"}
+          message={t(
+            hasExpired ? "onboarding.approved.passwordExpired" : "onboarding.approved.passwordSent",
+            { time: formatDate(expiresAt, "dateTime") },
+          )}
+        />
+      )}
+      <ListCard title={t("onboarding.approved.products")}>
+        <ListRow icon="wallet-outline" title={t("onboarding.approved.account")} />
+        <ListRow icon="card-outline" title={t("onboarding.approved.card")} />
+      </ListCard>
+      <Button variant="text" label={t("onboarding.startAnother")} onPress={application.forget} />
+    </Screen>
+  );
+}
+
+export function RejectedStatus({ application }: { application: Application }) {
+  const { t } = useTranslation();
+  const reason = application.case.rejectionReason ?? "not_eligible";
+
+  if (reason === "already_customer") {
+    return (
+      <Screen footer={<SignInButtons hasResetLink />}>
+        <ResultHeader
+          icon="person-outline"
+          tone="primary"
+          title={t("onboarding.existing.title")}
+          message={t("onboarding.existing.message")}
+        />
+        <Button variant="text" label={t("onboarding.startAnother")} onPress={application.forget} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen footer={<Button label={t("onboarding.startAgain")} onPress={application.forget} />}>
+      <ResultHeader icon="close" tone="negative" title={t("onboarding.rejected.title")} />
+      <DetailList
+        details={[
+          {
+            label: t("onboarding.status.label"),
+            value: t("onboarding.status.rejected"),
+            color: "negative",
+          },
+          {
+            label: t("onboarding.rejected.reason"),
+            value: t(`onboarding.rejected.${reason}.reason`),
+          },
+        ]}
+      />
+      <Banner message={t(`onboarding.rejected.${reason}.advice`)} />
+    </Screen>
+  );
+}
+
+function SignInButtons({ hasResetLink }: { hasResetLink: boolean }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <>
+      <Button
+        label={t("onboarding.signIn")}
+        onPress={() => navigation.navigate("SignIn", { kind: "individual" })}
+      />
+      {hasResetLink && (
+        <Button
+          variant="secondary"
+          label={t("auth.signIn.forgotPassword")}
+          onPress={() => navigation.navigate("PasswordReset", { kind: "individual" })}
+        />
+      )}
+    </>
+  );
+}

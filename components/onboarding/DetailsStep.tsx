@@ -1,0 +1,170 @@
+import { useState } from "react";
+import { useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import { ErrorBanner } from "@/components/Banner";
+import { Button } from "@/components/Button";
+import { Card, ListCard } from "@/components/Card";
+import { DiscardGuard } from "@/components/DiscardGuard";
+import { FormTextField } from "@/components/FormFields";
+import { IconTile } from "@/components/IconTile";
+import { ListRow } from "@/components/ListRow";
+import { Screen } from "@/components/Screen";
+import { getServerTime } from "@/lib/api/serverClock";
+import { useAction } from "@/lib/api/useAction";
+import { useStepBack } from "@/lib/navigation";
+import { useIsOffline } from "@/lib/network";
+import {
+  convertToBirthDateInput,
+  formatBirthDateInput,
+  isAdult,
+  parseBirthDate,
+} from "@/lib/onboarding/birthDate";
+import { formatIdCardSerial, validateIdCardSerial, validatePhone } from "@/lib/onboarding/identifiers";
+import type { Application, IdCardSide } from "@/lib/onboarding/useApplication";
+import { getIstanbulDay } from "@/utils/dates";
+import { validateNationalId } from "@/utils/nationalId";
+import { keepDigits } from "@/utils/text";
+
+import { IdPhotoStep } from "./IdPhotoStep";
+import { StepHeader } from "./StepHeader";
+import { WithdrawButton } from "./WithdrawButton";
+
+const SIDES = ["front", "back"] as const;
+
+interface DetailsStepProps {
+  application: Application;
+  onSaved: () => void;
+}
+
+export function DetailsStep({ application, onSaved }: DetailsStepProps) {
+  const { t } = useTranslation();
+  const isOffline = useIsOffline();
+  const saved = application.case;
+  const { control, handleSubmit, getValues, setFocus, formState } = useForm({
+    mode: "onTouched",
+    defaultValues: {
+      name: saved.name ?? "",
+      nationalId: saved.nationalId ?? "",
+      idCardSerial: saved.idCardSerial ?? "",
+      birthDate: convertToBirthDateInput(saved.birthDate ?? ""),
+      phone: saved.phone ?? "",
+    },
+  });
+  // The retake is shown from here, so that the form keeps what was typed.
+  const [retakeSide, setRetakeSide] = useState<IdCardSide>();
+  const endRetake = () => setRetakeSide(undefined);
+  useStepBack(retakeSide !== undefined, endRetake);
+
+  const save = useAction(
+    async () => {
+      const values = getValues();
+      await application.saveDetails({ ...values, birthDate: parseBirthDate(values.birthDate)! });
+      onSaved();
+    },
+    { changesData: false },
+  );
+
+  function validateBirthDate(text: string) {
+    const birthDay = parseBirthDate(text);
+    if (birthDay === null) return t("onboarding.details.birthDateInvalid");
+    if (!isAdult(birthDay, getIstanbulDay(getServerTime()))) {
+      return t("onboarding.errors.applicant_underage");
+    }
+  }
+
+  if (retakeSide) {
+    return <IdPhotoStep application={application} side={retakeSide} onSaved={endRetake} />;
+  }
+
+  const submit = handleSubmit(() => save.run());
+  return (
+    <Screen
+      footer={
+        <>
+          <ErrorBanner error={save.error} />
+          <Button
+            label={t("onboarding.details.submit")}
+            disabled={isOffline}
+            isLoading={save.isRunning}
+            onPress={submit}
+          />
+        </>
+      }
+    >
+      <StepHeader step="details" />
+      <Card>
+        <FormTextField
+          control={control}
+          name="name"
+          label={t("onboarding.details.name")}
+          autoComplete="name"
+          autoCapitalize="words"
+          autoCorrect={false}
+          maxLength={100}
+          returnKeyType="next"
+          onSubmitEditing={() => setFocus("nationalId")}
+        />
+        <FormTextField
+          control={control}
+          name="nationalId"
+          label={t("onboarding.details.nationalId")}
+          inputMode="numeric"
+          format={keepDigits}
+          validate={(text) =>
+            validateNationalId(text) ? undefined : t("common.validation.nationalIdInvalid")
+          }
+        />
+        <FormTextField
+          control={control}
+          name="idCardSerial"
+          label={t("onboarding.details.serial")}
+          placeholder="A12B34567"
+          autoCapitalize="characters"
+          autoCorrect={false}
+          returnKeyType="next"
+          onSubmitEditing={() => setFocus("birthDate")}
+          format={formatIdCardSerial}
+          validate={(text) =>
+            validateIdCardSerial(text) ? undefined : t("onboarding.details.serialInvalid")
+          }
+        />
+        <FormTextField
+          control={control}
+          name="birthDate"
+          label={t("onboarding.details.birthDate")}
+          placeholder={t("onboarding.details.birthDateFormat")}
+          inputMode="numeric"
+          format={formatBirthDateInput}
+          validate={validateBirthDate}
+        />
+        <FormTextField
+          control={control}
+          name="phone"
+          label={t("onboarding.details.phone")}
+          placeholder="05XX XXX XX XX"
+          inputMode="tel"
+          autoComplete="tel"
+          returnKeyType="done"
+          onSubmitEditing={() => submit()}
+          validate={(text) =>
+            validatePhone(text) ? undefined : t("onboarding.details.phoneInvalid")
+          }
+        />
+      </Card>
+      <ListCard>
+        {SIDES.map((side) => (
+          <ListRow
+            key={side}
+            leading={<IconTile icon="checkmark" tone="positive" />}
+            title={t(`onboarding.${side}.title`)}
+            subtitle={t("onboarding.details.retake")}
+            onPress={() => setRetakeSide(side)}
+          />
+        ))}
+      </ListCard>
+      <WithdrawButton application={application} />
+      <DiscardGuard hasInput={formState.isDirty} />
+    </Screen>
+  );
+}

@@ -1,0 +1,160 @@
+import { useRef, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Image, StyleSheet } from "react-native";
+
+import { Banner, ErrorBanner } from "@/components/Banner";
+import { Button } from "@/components/Button";
+import { EmptyState } from "@/components/EmptyState";
+import { Screen } from "@/components/Screen";
+import { Row } from "@/components/Stack";
+import { useAction } from "@/lib/api/useAction";
+import type { IdCameraHandle } from "@/lib/device/idCamera";
+import { playSelectionHaptic } from "@/lib/haptics";
+import { useIsOffline } from "@/lib/network";
+import type { Application, IdCardSide } from "@/lib/onboarding/useApplication";
+import { useCameraPermission } from "@/lib/onboarding/useCameraPermission";
+import { useDevice } from "@/lib/services";
+
+import { FRAME_ASPECT_RATIO, IdFrame } from "./IdFrame";
+import { StepHeader } from "./StepHeader";
+import { WithdrawButton } from "./WithdrawButton";
+
+interface IdPhotoStepProps {
+  application: Application;
+  side: IdCardSide;
+  onSaved?: () => void;
+}
+
+export function IdPhotoStep({ application, side, onSaved }: IdPhotoStepProps) {
+  const [photoBase64, setPhotoBase64] = useState<string>();
+  if (photoBase64 === undefined) {
+    return <Capture application={application} side={side} onPhoto={setPhotoBase64} />;
+  }
+  return (
+    <Preview
+      side={side}
+      photoBase64={photoBase64}
+      onRetake={() => setPhotoBase64(undefined)}
+      onUse={() => application.saveIdImage(side, photoBase64).then(onSaved)}
+    />
+  );
+}
+
+function Capture({
+  application,
+  side,
+  onPhoto,
+}: IdPhotoStepProps & { onPhoto: (photoBase64: string | undefined) => void }) {
+  const { t } = useTranslation();
+  const { idCamera, systemSettings } = useDevice();
+  const isGranted = useCameraPermission();
+  const camera = useRef<IdCameraHandle>(null);
+  const [cameraState, setCameraState] = useState<"starting" | "ready" | "failed">("starting");
+  const capture = useAction(
+    async () => {
+      playSelectionHaptic();
+      onPhoto(await camera.current?.takePhoto(FRAME_ASPECT_RATIO));
+    },
+    { changesData: false },
+  );
+
+  if (isGranted === false || cameraState === "failed") {
+    const problem = isGranted ? "failed" : "denied";
+    return (
+      <Screen>
+        <StepHeader step={side} />
+        <EmptyState
+          icon="camera-outline"
+          title={t(`onboarding.camera.${problem}Title`)}
+          message={t(`onboarding.camera.${problem}Message`)}
+          action={
+            isGranted
+              ? { label: t("common.retry"), onPress: () => setCameraState("starting") }
+              : { label: t("common.openSettings"), onPress: systemSettings.openAppSettings }
+          }
+        />
+        <WithdrawButton application={application} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      footer={
+        <Button
+          icon="camera-outline"
+          label={t("onboarding.camera.take")}
+          disabled={cameraState !== "ready"}
+          isLoading={capture.isRunning}
+          onPress={capture.run}
+        />
+      }
+    >
+      <StepHeader step={side} />
+      <IdFrame hasGuide>
+        {isGranted && (
+          <idCamera.Viewfinder
+            ref={camera}
+            onReady={() => setCameraState("ready")}
+            onError={() => setCameraState("failed")}
+          />
+        )}
+      </IdFrame>
+      {capture.error ? (
+        <Banner tone="negative" message={t("onboarding.camera.captureFailed")} />
+      ) : (
+        <Banner icon="sunny-outline" message={t("onboarding.camera.tip")} />
+      )}
+      <WithdrawButton application={application} />
+    </Screen>
+  );
+}
+
+interface PreviewProps {
+  side: IdCardSide;
+  photoBase64: string;
+  onRetake: () => void;
+  onUse: () => Promise<void>;
+}
+
+function Preview({ side, photoBase64, onRetake, onUse }: PreviewProps) {
+  const { t } = useTranslation();
+  const isOffline = useIsOffline();
+  const upload = useAction(onUse, { changesData: false });
+  return (
+    <Screen
+      footer={
+        <Row gap="md">
+          <Button
+            fill
+            variant="secondary"
+            label={t("onboarding.camera.retake")}
+            disabled={upload.isRunning}
+            onPress={onRetake}
+          />
+          <Button
+            fill
+            label={t("onboarding.camera.use")}
+            disabled={isOffline}
+            isLoading={upload.isRunning}
+            onPress={upload.run}
+          />
+        </Row>
+      }
+    >
+      <StepHeader step={side} />
+      <IdFrame hasGuide={false}>
+        <Image
+          accessible
+          aria-label={t("onboarding.camera.preview")}
+          source={{ uri: `data:image/jpeg;base64,${photoBase64}` }}
+          style={StyleSheet.absoluteFill}
+        />
+      </IdFrame>
+      {upload.error ? (
+        <ErrorBanner error={upload.error} />
+      ) : (
+        <Banner icon="eye-outline" message={t("onboarding.camera.check")} />
+      )}
+    </Screen>
+  );
+}

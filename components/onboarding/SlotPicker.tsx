@@ -1,0 +1,74 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { Card, Divider } from "@/components/Card";
+import { Chip, ChipGroup } from "@/components/Chip";
+import { Text } from "@/components/Text";
+import { getServerTime } from "@/lib/api/serverClock";
+import { useFormat } from "@/lib/i18n/useFormat";
+import type { Availability } from "@/lib/onboarding/useAvailability";
+import { useCompactLayout } from "@/lib/useCompactLayout";
+import { space } from "@/styles/tokens";
+import { getIstanbulDay } from "@/utils/dates";
+
+interface SlotPickerProps {
+  slots: Availability["slots"];
+  value: string | undefined;
+  onChange: (startsAt: string | undefined) => void;
+}
+
+export function SlotPicker({ slots, value, onChange }: SlotPickerProps) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormat();
+  const isCompact = useCompactLayout();
+  const days = [...new Set(slots.map((slot) => getIstanbulDay(slot.startsAt)))];
+  const [chosenDay, setChosenDay] = useState<string>();
+  const selectedDay = days.find((day) => day === chosenDay) ?? days[0];
+  const today = getIstanbulDay(getServerTime());
+
+  return (
+    <Card>
+      <Text variant="section" role="heading">
+        {t("onboarding.schedule.bookTitle")}
+      </Text>
+      <ChipGroup>
+        {days.map((day) => (
+          <Chip
+            key={day}
+            label={day === today ? t("common.today") : formatDate(day, "dayMonth")}
+            isSelected={day === selectedDay}
+            onPress={() => {
+              setChosenDay(day);
+              onChange(undefined);
+            }}
+          />
+        ))}
+      </ChipGroup>
+      <Divider />
+      <View style={styles.grid}>
+        {slots
+          .filter((slot) => getIstanbulDay(slot.startsAt) === selectedDay)
+          .map(({ startsAt, isAvailable }) => (
+            <View key={startsAt} style={[styles.cell, isCompact && styles.compactCell]}>
+              <Chip
+                label={formatDate(startsAt, "time")}
+                isSelected={startsAt === value}
+                disabled={!isAvailable}
+                onPress={() => onChange(startsAt)}
+              />
+            </View>
+          ))}
+      </View>
+      <Text variant="caption" color="textMuted">
+        {t("onboarding.schedule.timeZone")}
+      </Text>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: "row", flexWrap: "wrap", margin: -space.xs },
+  cell: { minWidth: "25%", padding: space.xs },
+  compactCell: { minWidth: "33.3%" },
+});

@@ -1,0 +1,28 @@
+import { useTranslation } from "react-i18next";
+
+import { Overline } from "@/components/Overline";
+import { ProgressBar } from "@/components/ProgressBar";
+import { Stack } from "@/components/Stack";
+import { Text } from "@/components/Text";
+
+const STEPS = ["consent", "front", "back", "details", "schedule"] as const;
+
+export function StepHeader({ step }: { step: (typeof STEPS)[number] }) {
+  const { t } = useTranslation();
+  const number = STEPS.indexOf(step) + 1;
+  const label = t("onboarding.progress", { number, total: STEPS.length });
+  return (
+    <Stack gap="lg">
+      <ProgressBar ratio={number / STEPS.length} label={label} />
+      <Stack gap="xs">
+        <Overline>{label}</Overline>
+        <Text variant="heading" role="heading">
+          {t(`onboarding.${step}.title`)}
+        </Text>
+        <Text variant="secondary" color="textMuted">
+          {t(`onboarding.${step}.message`)}
+        </Text>
+      </Stack>
+    </Stack>
+  );
+}

@@ -1,3 +1,0 @@
-import type { IdCameraAdapter } from "@/lib/device/idCamera";
-
-export const idCamera: IdCameraAdapter = {};

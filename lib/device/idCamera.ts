@@ -1,3 +1,0 @@
-export type IdCameraAdapter = object;
-
-export const idCamera: IdCameraAdapter = {};

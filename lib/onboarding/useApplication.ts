@@ -1,0 +1,80 @@
+import { getData } from "@/lib/api/client";
+import type { OtpProof, Schemas } from "@/lib/api/types";
+import { type Query, useApiQuery } from "@/lib/api/useApiQuery";
+import { useServices } from "@/lib/services";
+
+export type OnboardingCase = Schemas["OnboardingCaseResponse"];
+export type IdCardSide = Schemas["IdCardSide"];
+
+const POLL_INTERVAL_MILLISECONDS = 3000;
+
+/** A loaded case, and everything that the applicant can do with it. */
+export interface Application {
+  case: OnboardingCase;
+  query: Query<OnboardingCase>;
+  saveIdImage: (side: IdCardSide, imageBase64: string) => Promise<void>;
+  saveDetails: (details: Schemas["ApplicantDetails"]) => Promise<void>;
+  requestPhoneCode: () => Promise<Schemas["ChallengeResponse"]>;
+  verifyPhone: (proof: OtpProof) => Promise<void>;
+  bookCall: (startsAt: string) => Promise<void>;
+  joinQueue: () => Promise<void>;
+  cancelCall: () => Promise<void>;
+  openCall: () => Promise<void>;
+  enableNotifications: () => Promise<void>;
+  withdraw: () => Promise<void>;
+  /** Leaves the case on the server and lets this phone start another. */
+  forget: () => Promise<void>;
+}
+
+export function useApplication(token: string, forgetToken: () => Promise<void>) {
+  const { api, apiUrl, device } = useServices();
+  const params = { header: { "X-Case-Token": token } };
+  const query = useApiQuery("/onboarding/case", params, {
+    // Inline, because SWR starts polling again only when this function's identity changes.
+    refreshInterval: (current) =>
+      current?.status === "video_pending" ? POLL_INTERVAL_MILLISECONDS : 0,
+  });
+
+  async function changeCase(request: Promise<{ data?: OnboardingCase }>) {
+    try {
+      await query.mutate(await getData(request), { revalidate: false });
+    } catch (error) {
+      // The response may have been lost, or an agent may have moved the case on.
+      void query.refresh();
+      throw error;
+    }
+  }
+
+  const application: Application | undefined = query.data && {
+    case: query.data,
+    query,
+    saveIdImage: (side, imageBase64) =>
+      changeCase(
+        api.PUT("/onboarding/case/id-images/{side}", {
+          params: { ...params, path: { side } },
+          body: { imageBase64 },
+        }),
+      ),
+    saveDetails: (body) => changeCase(api.PUT("/onboarding/case/details", { params, body })),
+    requestPhoneCode: () => getData(api.POST("/onboarding/case/phone/challenge", { params })),
+    verifyPhone: (body) => changeCase(api.POST("/onboarding/case/phone", { params, body })),
+    bookCall: (startsAt) =>
+      changeCase(api.PUT("/onboarding/case/booking", { params, body: { startsAt } })),
+    joinQueue: () => changeCase(api.POST("/onboarding/case/queue", { params })),
+    cancelCall: () => changeCase(api.DELETE("/onboarding/case/booking", { params })),
+    async openCall() {
+      const link = await getData(api.POST("/onboarding/case/call-link", { params }));
+      await device.webBrowser.openPage(apiUrl + link.url);
+    },
+    async enableNotifications() {
+      const body = await device.notifications.requestPushDevice();
+      if (body) await api.PUT("/onboarding/case/device", { params, body });
+    },
+    async withdraw() {
+      await api.DELETE("/onboarding/case", { params });
+      await forgetToken();
+    },
+    forget: forgetToken,
+  };
+  return { query, application };
+}
