@@ -49,7 +49,10 @@ test("an existing customer is pointed to sign-in after the phone is verified", a
 test("a booking can be changed and cancelled", async ({ app }) => {
   await resumeCase(app, (await createCase("booked")).caseToken);
   await app.pressButton("Değiştir");
-  await app.page.getByRole("checkbox", { name: /^\d+ \D+$/ }).last().click();
+  await app.page
+    .getByRole("checkbox", { name: /^\d+ \D+$/ })
+    .last()
+    .click();
   await app.page.getByRole("checkbox", { name: "14:30" }).click();
   await app.pressButton(/^Randevu al:/);
   await app.expectText("Randevunuz alındı");

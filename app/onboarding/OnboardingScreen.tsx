@@ -2,12 +2,12 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { EmptyState } from "@/components/EmptyState";
-import { CaseStep } from "@/components/onboarding/CaseStep";
-import { ConsentStep } from "@/components/onboarding/ConsentStep";
-import { IntroStep } from "@/components/onboarding/IntroStep";
 import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
 import { SkeletonList } from "@/components/Skeleton";
+import { CaseStep } from "@/components/onboarding/CaseStep";
+import { ConsentStep } from "@/components/onboarding/ConsentStep";
+import { IntroStep } from "@/components/onboarding/IntroStep";
 import { hasErrorCode } from "@/lib/api/errors";
 import { useStepBack } from "@/lib/navigation";
 import { useApplication } from "@/lib/onboarding/useApplication";

@@ -1,6 +1,8 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { StepHeader } from "./StepHeader";
+
 import { ErrorBanner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { ListCard } from "@/components/Card";
@@ -15,7 +17,6 @@ import { useAvailability } from "@/lib/onboarding/useAvailability";
 import { usePreferences } from "@/lib/preferences";
 import { useApi } from "@/lib/services";
 
-import { StepHeader } from "./StepHeader";
 
 const TOPICS = [
   { name: "data", icon: "document-text-outline" },

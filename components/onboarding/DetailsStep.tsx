@@ -2,6 +2,10 @@ import { useState } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
+import { IdPhotoStep } from "./IdPhotoStep";
+import { StepHeader } from "./StepHeader";
+import { WithdrawButton } from "./WithdrawButton";
+
 import { ErrorBanner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { Card, ListCard } from "@/components/Card";
@@ -20,15 +24,16 @@ import {
   isAdult,
   parseBirthDate,
 } from "@/lib/onboarding/birthDate";
-import { formatIdCardSerial, validateIdCardSerial, validatePhone } from "@/lib/onboarding/identifiers";
+import {
+  formatIdCardSerial,
+  validateIdCardSerial,
+  validatePhone,
+} from "@/lib/onboarding/identifiers";
 import type { Application, IdCardSide } from "@/lib/onboarding/useApplication";
 import { getIstanbulDay } from "@/utils/dates";
 import { validateNationalId } from "@/utils/nationalId";
 import { keepDigits } from "@/utils/text";
 
-import { IdPhotoStep } from "./IdPhotoStep";
-import { StepHeader } from "./StepHeader";
-import { WithdrawButton } from "./WithdrawButton";
 
 const SIDES = ["front", "back"] as const;
 

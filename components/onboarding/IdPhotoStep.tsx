@@ -2,6 +2,10 @@ import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Image, StyleSheet } from "react-native";
 
+import { FRAME_ASPECT_RATIO, IdFrame } from "./IdFrame";
+import { StepHeader } from "./StepHeader";
+import { WithdrawButton } from "./WithdrawButton";
+
 import { Banner, ErrorBanner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { EmptyState } from "@/components/EmptyState";
@@ -15,9 +19,6 @@ import type { Application, IdCardSide } from "@/lib/onboarding/useApplication";
 import { useCameraPermission } from "@/lib/onboarding/useCameraPermission";
 import { useDevice } from "@/lib/services";
 
-import { FRAME_ASPECT_RATIO, IdFrame } from "./IdFrame";
-import { StepHeader } from "./StepHeader";
-import { WithdrawButton } from "./WithdrawButton";
 
 interface IdPhotoStepProps {
   application: Application;

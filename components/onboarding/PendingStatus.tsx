@@ -1,6 +1,9 @@
 import { useEffect, useEffectEvent, useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { CaseTimeline } from "./CaseTimeline";
+import { WithdrawButton } from "./WithdrawButton";
+
 import { Badge } from "@/components/Badge";
 import { ErrorBanner } from "@/components/Banner";
 import { Button } from "@/components/Button";
@@ -17,8 +20,6 @@ import { useFormat } from "@/lib/i18n/useFormat";
 import { useIsOffline } from "@/lib/network";
 import type { Application } from "@/lib/onboarding/useApplication";
 
-import { CaseTimeline } from "./CaseTimeline";
-import { WithdrawButton } from "./WithdrawButton";
 
 const HEADERS = {
   booked: { icon: "calendar-outline", tone: "primary" },
@@ -91,7 +92,13 @@ function Figure({ label, value }: { label: string; value: string }) {
   );
 }
 
-function JoinCallButton({ application, isRejoin }: { application: Application; isRejoin: boolean }) {
+function JoinCallButton({
+  application,
+  isRejoin,
+}: {
+  application: Application;
+  isRejoin: boolean;
+}) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const open = useAction(application.openCall);

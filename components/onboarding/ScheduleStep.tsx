@@ -1,6 +1,10 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { SlotPicker } from "./SlotPicker";
+import { StepHeader } from "./StepHeader";
+import { WithdrawButton } from "./WithdrawButton";
+
 import { Badge } from "@/components/Badge";
 import { Banner, ErrorBanner } from "@/components/Banner";
 import { Button } from "@/components/Button";
@@ -19,9 +23,6 @@ import {
   useAvailability,
 } from "@/lib/onboarding/useAvailability";
 
-import { SlotPicker } from "./SlotPicker";
-import { StepHeader } from "./StepHeader";
-import { WithdrawButton } from "./WithdrawButton";
 
 interface ScheduleStepProps {
   application: Application;
@@ -39,7 +40,8 @@ export function ScheduleStep({ application, onSaved }: ScheduleStepProps) {
   );
 
   const book = useAction(
-    (startsAt: string) => application.bookCall(startsAt).then(onSaved).finally(availability.refresh),
+    (startsAt: string) =>
+      application.bookCall(startsAt).then(onSaved).finally(availability.refresh),
     { changesData: false },
   );
   const join = useAction(() => application.joinQueue().then(onSaved), { changesData: false });

@@ -67,7 +67,10 @@ test("applying", async ({ app, capture, page }) => {
   await capture("Onboarding", "phone");
 
   await app.enterCode(applicant.phone);
-  await page.getByRole("checkbox", { name: /^\d\d:\d\d$/ }).first().click();
+  await page
+    .getByRole("checkbox", { name: /^\d\d:\d\d$/ })
+    .first()
+    .click();
   await capture("Onboarding", "schedule");
 
   await app.pressButton(/^Randevu al:/);
@@ -209,7 +212,7 @@ test("staff customers", async ({ browser }) => {
 
   await page.getByRole("link", { name: "Yeni şirket" }).click();
   await page.getByLabel("Unvan").fill("Çınar Gıda A.Ş.");
-  await page.getByLabel("ABD doları").check();
+  await page.getByLabel("Amerikan doları").check();
   await page.getByLabel("Ad soyad").fill("Işıl Çınar");
   await page.getByLabel("T.C. kimlik no").fill("12345678901");
   await page.getByLabel("Kimlik seri no").fill(admin.idCardSerial);

@@ -34,7 +34,6 @@ from kervan.onboarding.schemas import (
 ADULT_AGE = 18
 HOUR = timedelta(hours=1)
 MAX_UPLOADS_PER_HOUR = 30
-MAX_CODES_PER_HOUR = 5
 PURPOSE = "onboarding_phone"
 VERIFY_ACTION = LocalizedText(tr="Müşteri olma başvurusu", en="apply to become a customer")
 DETAIL_STEPS = {OnboardingStep.DETAILS, OnboardingStep.PHONE}
@@ -48,10 +47,10 @@ class _Recipient:
 
 
 def start_case(
-    transaction: Transaction, language: Language, client_address: str
+    transaction: Transaction, language: Language, client_network: str
 ) -> OnboardingStartResponse:
     case_limit = transaction.settings.onboarding_cases_per_hour
-    consume_rate_limit(transaction, "onboarding_start", client_address, case_limit, HOUR)
+    consume_rate_limit(transaction, "onboarding_start", client_network, case_limit, HOUR)
     token, now = generate_token(), transaction.now
     case = transaction.insert_record(
         OnboardingCase(
@@ -103,11 +102,8 @@ def save_details(
 
 
 def send_phone_code(transaction: Transaction, case: OnboardingCase) -> ChallengeResponse:
-    """Anybody can start a case, so the codes are limited both per case and per phone."""
     cases.require_step(transaction, case, {OnboardingStep.PHONE})
     phone = cases.read_details(transaction.settings, case).phone
-    for subject in (case.id, phone):
-        consume_rate_limit(transaction, PURPOSE, subject, MAX_CODES_PER_HOUR, HOUR)
     return send_challenge(
         transaction,
         _Recipient(phone, case.language),

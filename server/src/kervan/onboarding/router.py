@@ -1,6 +1,7 @@
 from anyio import to_thread
-from fastapi import APIRouter, Request
+from fastapi import APIRouter
 
+from kervan.auth.client_address import client_address, get_subscriber_network
 from kervan.auth.schemas import ChallengeResponse, OtpProof
 from kervan.common.files import reencode_image
 from kervan.common.web import AppServices
@@ -33,11 +34,11 @@ async def get_onboarding_availability(services: AppServices) -> OnboardingAvaila
 
 @router.post("")
 async def start_onboarding(
-    body: OnboardingStartRequest, request: Request, services: AppServices
+    body: OnboardingStartRequest, services: AppServices
 ) -> OnboardingStartResponse:
     """`caseToken` is returned only here. Every other route takes it in `X-Case-Token`."""
-    client_address = request.client.host if request.client else ""
-    return await services.run_in_transaction(drafts.start_case, body.language, client_address)
+    network = get_subscriber_network(client_address.get() or "")
+    return await services.run_in_transaction(drafts.start_case, body.language, network)
 
 
 @router.get("/case")

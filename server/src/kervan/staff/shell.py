@@ -10,6 +10,7 @@ from pydantic import StringConstraints
 from kervan.auth.schemas import OtpProof
 from kervan.common.schemas import Schema
 from kervan.common.text import Language, LocalizedText
+from kervan.onboarding.call_page import FontName, get_call_asset
 from kervan.staff import login
 from kervan.staff.console import (
     LANGUAGE_COOKIE,
@@ -96,3 +97,9 @@ async def change_language(console: Visitor) -> Response:
 @router.get("/static/{name}")
 async def get_static_file(name: Literal["console.css", "mark.svg"]) -> Response:
     return FileResponse(STATIC_DIRECTORY / name, headers={"Cache-Control": "max-age=3600"})
+
+
+@router.get("/static/fonts/{name}")
+async def get_font(name: FontName) -> Response:
+    """The console shares its fonts with the call page."""
+    return get_call_asset(name)

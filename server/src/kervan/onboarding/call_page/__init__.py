@@ -10,7 +10,8 @@ from jinja2 import Environment, FileSystemLoader, StrictUndefined
 from kervan.common.text import Language, LocalizedText
 from kervan.onboarding.models import CallRole
 
-CallAssetName = Literal["call.css", "call.js", "negotiation.js"]
+FontName = Literal["Inter-Regular.ttf", "Inter-SemiBold.ttf"]
+CallAssetName = Literal["call.css", "call.js", "negotiation.js", FontName]
 
 DIRECTORY = Path(__file__).parent
 ENVIRONMENT = Environment(
@@ -19,7 +20,8 @@ ENVIRONMENT = Environment(
 HEADERS = {
     # The console shows the agent's page in a frame, beside the case.
     "Content-Security-Policy": "default-src 'none'; script-src 'self'; style-src 'self'; "
-    "connect-src 'self'; base-uri 'none'; form-action 'none'; frame-ancestors 'self'",
+    "font-src 'self'; connect-src 'self'; base-uri 'none'; form-action 'none'; "
+    "frame-ancestors 'self'",
     "Permissions-Policy": "camera=(self), microphone=(self)",
     "Cache-Control": "no-store",
     "Referrer-Policy": "no-referrer",

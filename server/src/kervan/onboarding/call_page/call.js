@@ -1,25 +1,25 @@
-import { Negotiation } from './negotiation.js';
+import { Negotiation } from "./negotiation.js";
 
 const POLL_INTERVAL_MS = 700;
 const REQUEST_TIMEOUT_MS = 8000;
 const CONNECT_TIMEOUT_MS = 30000;
 const STATE_BY_CONNECTION = {
-  new: 'connecting',
-  connecting: 'connecting',
-  connected: 'connected',
-  disconnected: 'dropped',
-  failed: 'dropped',
+  new: "connecting",
+  connecting: "connecting",
+  connected: "connected",
+  disconnected: "dropped",
+  failed: "dropped",
 };
 
 const { role, basePath, csrfToken } = document.body.dataset;
-const localVideo = document.getElementById('local');
-const remoteVideo = document.getElementById('remote');
-const muteButton = document.getElementById('mute');
+const localVideo = document.getElementById("local");
+const remoteVideo = document.getElementById("remote");
+const muteButton = document.getElementById("mute");
 
 let callToken = location.hash.slice(1);
 let iceServers = null;
 let negotiation = null;
-let facingMode = 'user';
+let facingMode = "user";
 let stateStartTime = 0;
 
 class CallClosedError extends Error {}
@@ -29,25 +29,25 @@ function getState() {
 }
 
 function showState(state) {
-  if (state === getState() || getState() === 'closed') return;
+  if (state === getState() || getState() === "closed") return;
   document.body.dataset.state = state;
   stateStartTime = performance.now();
-  for (const element of document.querySelectorAll('[data-for]')) {
-    element.hidden = !element.dataset.for.split(' ').includes(state);
+  for (const element of document.querySelectorAll("[data-for]")) {
+    element.hidden = !element.dataset.for.split(" ").includes(state);
   }
 }
 
 async function sendRequest(path, body) {
   const response = await fetch(`${basePath}/${path}`, {
-    method: 'POST',
+    method: "POST",
     headers: {
-      'Content-Type': 'application/json',
-      'X-Call-Token': callToken,
-      'X-CSRF-Token': csrfToken,
+      "Content-Type": "application/json",
+      "X-Call-Token": callToken,
+      "X-CSRF-Token": csrfToken,
     },
     body: JSON.stringify(body),
     // The console redirects to sign-in once the session has ended.
-    redirect: 'manual',
+    redirect: "manual",
     signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
   });
   if (response.ok) return response.json();
@@ -56,13 +56,13 @@ async function sendRequest(path, body) {
 }
 
 async function joinCall() {
-  const result = await sendRequest('join', {});
+  const result = await sendRequest("join", {});
   iceServers = result.iceServers;
-  callToken = result.callToken ?? '';
+  callToken = result.callToken ?? "";
 }
 
 function applyMute() {
-  const isMuted = muteButton.getAttribute('aria-pressed') === 'true';
+  const isMuted = muteButton.getAttribute("aria-pressed") === "true";
   localVideo.srcObject.getAudioTracks().forEach((track) => (track.enabled = !isMuted));
 }
 
@@ -76,29 +76,29 @@ function stopCall(state) {
 }
 
 function showCallError(error) {
-  if (error instanceof CallClosedError) stopCall('closed');
-  else if (error.name === 'NotAllowedError') stopCall('denied');
-  else stopCall(iceServers === null ? 'dropped' : 'unavailable');
+  if (error instanceof CallClosedError) stopCall("closed");
+  else if (error.name === "NotAllowedError") stopCall("denied");
+  else stopCall(iceServers === null ? "dropped" : "unavailable");
 }
 
 async function startCall() {
-  stopCall('starting');
+  stopCall("starting");
   if (iceServers === null) await joinCall();
   const localStream = await navigator.mediaDevices.getUserMedia({
     audio: true,
     video: { facingMode, width: { ideal: 1280 } },
   });
   localVideo.srcObject = localStream;
-  if (getState() === 'closed') return stopCall('closed');
+  if (getState() === "closed") return stopCall("closed");
   localVideo.hidden = false;
   applyMute();
   negotiation = new Negotiation({
-    isOfferer: role === 'applicant',
+    isOfferer: role === "applicant",
     iceServers,
     localStream,
     onRemoteStream: (stream) => (remoteVideo.srcObject = stream),
   });
-  showState('waiting');
+  showState("waiting");
 }
 
 async function switchCamera() {
@@ -106,7 +106,7 @@ async function switchCamera() {
   const [previousTrack] = localStream.getVideoTracks();
   // Many phones cannot open both cameras at once.
   previousTrack.stop();
-  facingMode = facingMode === 'user' ? 'environment' : 'user';
+  facingMode = facingMode === "user" ? "environment" : "user";
   const stream = await navigator.mediaDevices.getUserMedia({
     video: { facingMode, width: { ideal: 1280 } },
   });
@@ -114,24 +114,24 @@ async function switchCamera() {
   if (localVideo.srcObject !== localStream) return track.stop();
   localStream.removeTrack(previousTrack);
   localStream.addTrack(track);
-  localVideo.classList.toggle('rear', track.getSettings().facingMode === 'environment');
+  localVideo.classList.toggle("rear", track.getSettings().facingMode === "environment");
   await negotiation.replaceVideoTrack(track);
 }
 
 function showConnectionState(hasPeerLeft) {
-  const idleState = hasPeerLeft ? 'ended' : 'waiting';
+  const idleState = hasPeerLeft ? "ended" : "waiting";
   const state = STATE_BY_CONNECTION[negotiation.connectionState] ?? idleState;
   const hasTimedOut =
-    state === 'connecting' &&
+    state === "connecting" &&
     getState() === state &&
     performance.now() - stateStartTime > CONNECT_TIMEOUT_MS;
-  if (hasTimedOut) stopCall('dropped');
+  if (hasTimedOut) stopCall("dropped");
   else showState(state);
 }
 
 async function exchangeSignals() {
-  const signal = negotiation?.getSignal() ?? { hasLeft: getState() === 'left' };
-  const peer = await sendRequest('signal', signal);
+  const signal = negotiation?.getSignal() ?? { hasLeft: getState() === "left" };
+  const peer = await sendRequest("signal", signal);
   await negotiation?.handlePeerSignal(peer);
   if (negotiation) showConnectionState(peer.hasLeft);
 }
@@ -140,27 +140,27 @@ async function pollSignals() {
   try {
     if (iceServers !== null) await exchangeSignals();
   } catch (error) {
-    if (error instanceof CallClosedError) stopCall('closed');
+    if (error instanceof CallClosedError) stopCall("closed");
     // Media flows directly, so a failed poll does not interrupt a connected call.
-    else if (negotiation && negotiation.connectionState !== 'connected') showState('dropped');
+    else if (negotiation && negotiation.connectionState !== "connected") showState("dropped");
   }
-  if (getState() !== 'closed') setTimeout(pollSignals, POLL_INTERVAL_MS);
+  if (getState() !== "closed") setTimeout(pollSignals, POLL_INTERVAL_MS);
 }
 
 muteButton.onclick = () => {
-  muteButton.setAttribute('aria-pressed', muteButton.getAttribute('aria-pressed') === 'false');
+  muteButton.setAttribute("aria-pressed", muteButton.getAttribute("aria-pressed") === "false");
   applyMute();
 };
-document.getElementById('switch-camera').onclick = async ({ currentTarget: button }) => {
+document.getElementById("switch-camera").onclick = async ({ currentTarget: button }) => {
   button.disabled = true;
   await switchCamera().catch(showCallError);
   button.disabled = false;
 };
-document.getElementById('hang-up').onclick = () => stopCall('left');
-for (const button of document.querySelectorAll('.start')) {
+document.getElementById("hang-up").onclick = () => stopCall("left");
+for (const button of document.querySelectorAll(".start")) {
   button.onclick = () => startCall().catch(showCallError);
 }
 
-history.replaceState(null, '', location.pathname + location.search);
+history.replaceState(null, "", location.pathname + location.search);
 startCall().catch(showCallError);
 pollSignals();

@@ -23,7 +23,7 @@ export class Negotiation {
       attemptId: this.#attemptId,
       peerAttemptId: this.#peerAttemptId,
       sdp: this.#sdp,
-      isConnected: this.connectionState === 'connected',
+      isConnected: this.connectionState === "connected",
     };
   }
 
@@ -36,20 +36,20 @@ export class Negotiation {
     } else if (!this.options.isOfferer) {
       if (isNewPeer && hasDescription) {
         this.#openConnection(peer);
-        await this.#connection.setRemoteDescription({ type: 'offer', sdp: peer.sdp });
+        await this.#connection.setRemoteDescription({ type: "offer", sdp: peer.sdp });
         await this.#createDescription();
       }
     } else if (isNewPeer) {
       this.#attemptId = crypto.randomUUID();
       this.#openConnection(peer);
       await this.#createDescription();
-    } else if (hasDescription && this.#connection?.signalingState === 'have-local-offer') {
-      await this.#connection.setRemoteDescription({ type: 'answer', sdp: peer.sdp });
+    } else if (hasDescription && this.#connection?.signalingState === "have-local-offer") {
+      await this.#connection.setRemoteDescription({ type: "answer", sdp: peer.sdp });
     }
   }
 
   async replaceVideoTrack(track) {
-    const sender = this.#connection?.getSenders().find((item) => item.track?.kind === 'video');
+    const sender = this.#connection?.getSenders().find((item) => item.track?.kind === "video");
     await sender?.replaceTrack(track);
   }
 

@@ -1,3 +1,6 @@
+@font-face { font-family: Inter; font-weight: 400 500; font-display: swap; src: url("fonts/Inter-Regular.ttf"); }
+@font-face { font-family: Inter; font-weight: 600 700; font-display: swap; src: url("fonts/Inter-SemiBold.ttf"); }
+
 :root {
   color-scheme: light dark;
   --background: light-dark(#f3f5f5, #0e1514);
@@ -16,84 +19,389 @@
   --brand: #073b37;
   --brand-accent: #e3b85c;
 }
-* { box-sizing: border-box; margin: 0; }
-body { min-height: 100vh; background: var(--background); color: var(--text); font: 15px/1.45 Inter, system-ui, sans-serif; font-variant-numeric: tabular-nums; overflow-wrap: break-word; }
-h1 { font-size: 28px; letter-spacing: -0.02em; line-height: 1.2; }
-h2 { font-size: 17px; }
-a { color: var(--primary); font-weight: 600; text-decoration: none; }
-a:hover { text-decoration: underline; }
-:focus-visible { outline: 2px solid var(--primary); outline-offset: 2px; }
-.muted { color: var(--muted); }
-.positive { color: var(--positive); }
-.negative { color: var(--negative); }
-.warning { color: var(--warning); }
-.info { color: var(--info); }
+* {
+  box-sizing: border-box;
+  margin: 0;
+}
+body {
+  min-height: 100vh;
+  background: var(--background);
+  color: var(--text);
+  font:
+    15px/1.45 Inter,
+    system-ui,
+    sans-serif;
+  font-variant-numeric: tabular-nums;
+  overflow-wrap: break-word;
+}
+h1 {
+  font-size: 28px;
+  letter-spacing: -0.02em;
+  line-height: 1.2;
+}
+h2 {
+  font-size: 17px;
+}
+a {
+  color: var(--primary);
+  font-weight: 600;
+  text-decoration: none;
+}
+a:hover {
+  text-decoration: underline;
+}
+:focus-visible {
+  outline: 2px solid var(--primary);
+  outline-offset: 2px;
+}
+.muted {
+  color: var(--muted);
+}
+.positive {
+  color: var(--positive);
+}
+.negative {
+  color: var(--negative);
+}
+.warning {
+  color: var(--warning);
+}
+.info {
+  color: var(--info);
+}
 
-.console { display: grid; grid-template-columns: 232px minmax(0, 1fr); background: linear-gradient(to right, var(--brand) 232px, var(--background) 232px); }
-.console main { display: flex; flex-direction: column; gap: 16px; max-width: 1320px; padding: 32px; }
-.sidebar { position: sticky; top: 0; display: flex; flex-direction: column; gap: 32px; height: 100vh; padding: 28px 16px 16px; background: var(--brand); color: #fff; }
-.sidebar, .gate > header, .gate > footer { --primary: var(--brand-accent); }
-.sidebar nav { display: grid; gap: 4px; }
-.sidebar nav a { padding: 11px 12px; border-radius: 6px; color: #ffffffd0; text-decoration: none; }
-.sidebar nav a:hover, .sidebar nav a[aria-current] { background: #ffffff1a; color: #fff; }
-.sidebar nav a[aria-current] { color: var(--brand-accent); }
-.sidebar footer { display: grid; justify-items: start; margin-top: auto; padding: 16px 12px 0; border-top: 1px solid #ffffff26; }
-.brand, .brand:hover { display: flex; align-items: center; gap: 12px; padding: 0 12px; color: #fff; font-size: 20px; font-weight: 700; line-height: 1.2; text-decoration: none; }
-.brand small { display: block; color: #ffffffc0; font-size: 12px; font-weight: 400; }
-.gate { display: grid; grid-template-columns: minmax(0, 400px); place-content: center; gap: 24px; padding: 20px; background: var(--brand); }
-.gate > header, .gate > footer { justify-self: center; }
-.gate h1 { font-size: 22px; }
-.gate .card { padding: 28px; }
-.page-header, .actions { display: flex; flex-wrap: wrap; align-items: center; justify-content: space-between; gap: 12px; }
-.page-header { margin-bottom: 8px; }
-.columns { display: grid; grid-template-columns: repeat(auto-fit, minmax(min(340px, 100%), 1fr)); align-items: start; gap: 16px; }
-.stack, .card, form { display: grid; grid-template-columns: minmax(0, 1fr); align-content: start; gap: 16px; }
-.card { padding: 20px; border: 1px solid var(--border); border-radius: 8px; background: var(--surface); }
-.card > .button { justify-self: start; }
-.gate .card > .button { justify-self: stretch; }
-.row { display: flex; flex-wrap: wrap; align-items: end; gap: 12px; }
-.row > .field { flex: 1 1 140px; }
-.inline { justify-items: end; }
+.console {
+  display: grid;
+  grid-template-columns: 232px minmax(0, 1fr);
+  background: linear-gradient(to right, var(--brand) 232px, var(--background) 232px);
+}
+.console main {
+  display: flex;
+  flex-direction: column;
+  gap: 16px;
+  max-width: 1320px;
+  padding: 32px;
+}
+.sidebar {
+  position: sticky;
+  top: 0;
+  display: flex;
+  flex-direction: column;
+  gap: 32px;
+  height: 100vh;
+  padding: 28px 16px 16px;
+  background: var(--brand);
+  color: #fff;
+}
+.sidebar,
+.gate > header,
+.gate > footer {
+  --primary: var(--brand-accent);
+}
+.sidebar nav {
+  display: grid;
+  gap: 4px;
+}
+.sidebar nav a {
+  padding: 11px 12px;
+  border-radius: 6px;
+  color: #ffffffd0;
+  text-decoration: none;
+}
+.sidebar nav a:hover,
+.sidebar nav a[aria-current] {
+  background: #ffffff1a;
+  color: #fff;
+}
+.sidebar nav a[aria-current] {
+  color: var(--brand-accent);
+}
+.sidebar footer {
+  display: grid;
+  justify-items: start;
+  margin-top: auto;
+  padding: 16px 12px 0;
+  border-top: 1px solid #ffffff26;
+}
+.brand,
+.brand:hover {
+  display: flex;
+  align-items: center;
+  gap: 12px;
+  padding: 0 12px;
+  color: #fff;
+  font-size: 20px;
+  font-weight: 700;
+  line-height: 1.2;
+  text-decoration: none;
+}
+.brand small {
+  display: block;
+  color: #ffffffc0;
+  font-size: 12px;
+  font-weight: 400;
+}
+.gate {
+  display: grid;
+  grid-template-columns: minmax(0, 400px);
+  place-content: center;
+  gap: 24px;
+  padding: 20px;
+  background: var(--brand);
+}
+.gate > header,
+.gate > footer {
+  justify-self: center;
+}
+.gate h1 {
+  font-size: 22px;
+}
+.gate .card {
+  padding: 28px;
+}
+.page-header,
+.actions {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  justify-content: space-between;
+  gap: 12px;
+}
+.page-header {
+  margin-bottom: 8px;
+}
+.columns {
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(min(340px, 100%), 1fr));
+  align-items: start;
+  gap: 16px;
+}
+.stack,
+.card,
+form {
+  display: grid;
+  grid-template-columns: minmax(0, 1fr);
+  align-content: start;
+  gap: 16px;
+}
+.card {
+  padding: 20px;
+  border: 1px solid var(--border);
+  border-radius: 8px;
+  background: var(--surface);
+}
+.card > .button {
+  justify-self: start;
+}
+.gate .card > .button {
+  justify-self: stretch;
+}
+.row {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: end;
+  gap: 12px;
+}
+.row > .field {
+  flex: 1 1 140px;
+}
+.inline {
+  justify-items: end;
+}
 
-.field, .field label { display: grid; grid-template-columns: minmax(0, 1fr); gap: 6px; }
-.field label > span { color: var(--muted); font-size: 13px; font-weight: 600; }
-.field small { font-size: 13px; }
-.field :is(input, select, textarea) { min-height: 44px; padding: 10px 12px; border: 1px solid var(--control-border); border-radius: 6px; background: var(--surface); color: inherit; font: inherit; resize: vertical; }
-.field [aria-invalid] { border-color: var(--negative); }
-.checkbox { display: flex; align-items: center; gap: 10px; min-height: 44px; cursor: pointer; }
-.checkbox input { flex: none; width: 20px; height: 20px; accent-color: var(--primary); }
-.checkbox [aria-invalid] { outline: 2px solid var(--negative); }
-.button, .button:hover { display: inline-flex; align-items: center; justify-content: center; min-height: 44px; padding: 0 18px; border: 1px solid transparent; border-radius: 6px; background: none; font: inherit; font-weight: 600; text-decoration: none; cursor: pointer; }
-.button:hover { opacity: 0.88; }
-.button:active { opacity: 0.7; }
-.button.primary { background: var(--primary); color: var(--on-primary); }
-.button.secondary { border-color: var(--control-border); background: var(--surface); color: var(--text); }
-.button.danger { background: color-mix(in srgb, currentColor 12%, transparent); color: var(--negative); }
-.button.link { min-height: 36px; padding: 0; color: var(--primary); }
+.field,
+.field label {
+  display: grid;
+  grid-template-columns: minmax(0, 1fr);
+  gap: 6px;
+}
+.field label > span {
+  color: var(--muted);
+  font-size: 13px;
+  font-weight: 600;
+}
+.field small {
+  font-size: 13px;
+}
+.field :is(input, select, textarea) {
+  min-height: 44px;
+  padding: 10px 12px;
+  border: 1px solid var(--control-border);
+  border-radius: 6px;
+  background: var(--surface);
+  color: inherit;
+  font: inherit;
+  resize: vertical;
+}
+.field [aria-invalid] {
+  border-color: var(--negative);
+}
+.checkbox {
+  display: flex;
+  align-items: center;
+  gap: 10px;
+  min-height: 44px;
+  cursor: pointer;
+}
+.checkbox input {
+  flex: none;
+  width: 20px;
+  height: 20px;
+  accent-color: var(--primary);
+}
+.checkbox [aria-invalid] {
+  outline: 2px solid var(--negative);
+}
+.button,
+.button:hover {
+  display: inline-flex;
+  align-items: center;
+  justify-content: center;
+  min-height: 44px;
+  padding: 0 18px;
+  border: 1px solid transparent;
+  border-radius: 6px;
+  background: none;
+  font: inherit;
+  font-weight: 600;
+  text-decoration: none;
+  cursor: pointer;
+}
+.button:hover {
+  opacity: 0.88;
+}
+.button:active {
+  opacity: 0.7;
+}
+.button.primary {
+  background: var(--primary);
+  color: var(--on-primary);
+}
+.button.secondary {
+  border-color: var(--control-border);
+  background: var(--surface);
+  color: var(--text);
+}
+.button.danger {
+  background: color-mix(in srgb, currentColor 12%, transparent);
+  color: var(--negative);
+}
+.button.link {
+  min-height: 36px;
+  padding: 0;
+  color: var(--primary);
+}
 
-.banner, .badge { background: color-mix(in srgb, currentColor 12%, transparent); }
-.banner { padding: 12px 16px; border-radius: 8px; font-weight: 500; }
-.badge { display: inline-block; padding: 3px 10px; border-radius: 99px; font-size: 12px; font-weight: 600; white-space: nowrap; }
-.empty { padding: 28px 16px; text-align: center; }
-.details div { display: flex; justify-content: space-between; gap: 16px; padding: 10px 0; }
-.details div + div, tbody tr { border-top: 1px solid var(--border); }
-.details dt { color: var(--muted); }
-.details dd { min-width: 0; font-weight: 600; text-align: end; }
-.table { overflow-x: auto; }
-table { width: 100%; border-collapse: collapse; }
-th { padding: 0 16px 8px 0; color: var(--muted); font-size: 12px; font-weight: 600; text-align: start; }
-td { padding: 12px 16px 12px 0; }
-:is(th, td):last-child { padding-right: 0; text-align: end; }
-.amount { font-size: 32px; font-weight: 700; letter-spacing: -0.02em; }
-.figures { display: grid; grid-template-columns: 1fr 1fr; gap: 12px; }
-.figures img { width: 100%; aspect-ratio: 1.586; border-radius: 8px; background: var(--fill); object-fit: contain; }
-.figures figcaption { color: var(--muted); font-size: 13px; }
-iframe { width: 100%; height: 480px; border: 0; border-radius: 8px; background: var(--brand); }
+.banner,
+.badge {
+  background: color-mix(in srgb, currentColor 12%, transparent);
+}
+.banner {
+  padding: 12px 16px;
+  border-radius: 8px;
+  font-weight: 500;
+}
+.badge {
+  display: inline-block;
+  padding: 3px 10px;
+  border-radius: 99px;
+  font-size: 12px;
+  font-weight: 600;
+  white-space: nowrap;
+}
+.empty {
+  padding: 28px 16px;
+  text-align: center;
+}
+.details div {
+  display: flex;
+  justify-content: space-between;
+  gap: 16px;
+  padding: 10px 0;
+}
+.details div + div,
+tbody tr {
+  border-top: 1px solid var(--border);
+}
+.details dt {
+  color: var(--muted);
+}
+.details dd {
+  min-width: 0;
+  font-weight: 600;
+  text-align: end;
+}
+.table {
+  overflow-x: auto;
+}
+table {
+  width: 100%;
+  border-collapse: collapse;
+}
+th {
+  padding: 0 16px 8px 0;
+  color: var(--muted);
+  font-size: 12px;
+  font-weight: 600;
+  text-align: start;
+}
+td {
+  padding: 12px 16px 12px 0;
+}
+:is(th, td):last-child {
+  padding-right: 0;
+  text-align: end;
+}
+.amount {
+  font-size: 32px;
+  font-weight: 700;
+  letter-spacing: -0.02em;
+}
+.figures {
+  display: grid;
+  grid-template-columns: 1fr 1fr;
+  gap: 12px;
+}
+.figures img {
+  width: 100%;
+  aspect-ratio: 1.586;
+  border-radius: 8px;
+  background: var(--fill);
+  object-fit: contain;
+}
+.figures figcaption {
+  color: var(--muted);
+  font-size: 13px;
+}
+iframe {
+  width: 100%;
+  height: 480px;
+  border: 0;
+  border-radius: 8px;
+  background: var(--brand);
+}
 
 @media (max-width: 800px) {
-  .console { grid-template: auto 1fr / minmax(0, 1fr); background: var(--background); }
-  .console main { padding: 20px; }
-  .sidebar { position: static; gap: 12px; height: auto; padding: 16px 8px 8px; }
-  .sidebar :is(nav, footer) { display: flex; flex-wrap: wrap; align-items: center; column-gap: 12px; }
-  .sidebar footer { padding-top: 8px; }
+  .console {
+    grid-template: auto 1fr / minmax(0, 1fr);
+    background: var(--background);
+  }
+  .console main {
+    padding: 20px;
+  }
+  .sidebar {
+    position: static;
+    gap: 12px;
+    height: auto;
+    padding: 16px 8px 8px;
+  }
+  .sidebar :is(nav, footer) {
+    display: flex;
+    flex-wrap: wrap;
+    align-items: center;
+    column-gap: 12px;
+  }
+  .sidebar footer {
+    padding-top: 8px;
+  }
 }

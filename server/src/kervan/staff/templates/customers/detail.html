@@ -4,9 +4,9 @@
 {% block content %}
 {% set roles = {
   "admin": t("Yönetici", "Admin"),
-  "maker": t("İşlem yapan", "Maker"),
+  "maker": t("Hazırlayan", "Maker"),
   "approver": t("Onaylayan", "Approver"),
-  "viewer": t("İzleyen", "Viewer"),
+  "viewer": t("İzleyici", "Viewer"),
 } %}
 {% call ui.card(t("Kullanıcılar", "Users")) %}
   {% call ui.table([t("Ad soyad", "Name"), t("Telefon", "Phone"), t("Rol", "Role"), t("Yetkiler", "Permissions")]) %}

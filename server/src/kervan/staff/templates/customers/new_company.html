@@ -8,8 +8,8 @@
     {{ ui.field(form, "company_name", t("Unvan", "Company name"), maxlength=100) }}
     <div>
       <p class="muted">{{ t("TL hesabı her zaman açılır. Ek hesaplar:", "A TRY account is always opened. Further accounts:") }}</p>
-      {{ ui.checkbox(form, "has_usd_account", t("ABD doları", "US dollar")) }}
-      {{ ui.checkbox(form, "has_eur_account", "Euro") }}
+      {{ ui.checkbox(form, "has_usd_account", t("Amerikan doları", "US dollar")) }}
+      {{ ui.checkbox(form, "has_eur_account", t("Avro", "Euro")) }}
       {{ ui.checkbox(form, "has_xau_account", t("Altın", "Gold")) }}
       {{ ui.checkbox(form, "has_xag_account", t("Gümüş", "Silver")) }}
     </div>
