@@ -1,11 +1,10 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 
 import { Card, Divider } from "@/components/Card";
-import { Chip, ChipGroup } from "@/components/Chip";
+import { Chip } from "@/components/Chip";
 import { Text } from "@/components/Text";
-import { getServerTime } from "@/lib/api/serverClock";
 import { useFormat } from "@/lib/i18n/useFormat";
 import type { Availability } from "@/lib/onboarding/useAvailability";
 import { useCompactLayout } from "@/lib/useCompactLayout";
@@ -20,23 +19,22 @@ interface SlotPickerProps {
 
 export function SlotPicker({ slots, value, onChange }: SlotPickerProps) {
   const { t } = useTranslation();
-  const { formatDate } = useFormat();
+  const { formatDate, formatDay } = useFormat();
   const isCompact = useCompactLayout();
   const days = [...new Set(slots.map((slot) => getIstanbulDay(slot.startsAt)))];
   const [chosenDay, setChosenDay] = useState<string>();
   const selectedDay = days.find((day) => day === chosenDay) ?? days[0];
-  const today = getIstanbulDay(getServerTime());
 
   return (
     <Card>
       <Text variant="section" role="heading">
         {t("onboarding.schedule.bookTitle")}
       </Text>
-      <ChipGroup>
+      <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.days} contentContainerStyle={styles.daysContent}>
         {days.map((day) => (
           <Chip
             key={day}
-            label={day === today ? t("common.today") : formatDate(day, "dayMonth")}
+            label={formatDay(day)}
             isSelected={day === selectedDay}
             onPress={() => {
               setChosenDay(day);
@@ -44,7 +42,7 @@ export function SlotPicker({ slots, value, onChange }: SlotPickerProps) {
             }}
           />
         ))}
-      </ChipGroup>
+      </ScrollView>
       <Divider />
       <View style={styles.grid}>
         {slots
@@ -68,6 +66,8 @@ export function SlotPicker({ slots, value, onChange }: SlotPickerProps) {
 }
 
 const styles = StyleSheet.create({
+  days: { marginHorizontal: -space.lg },
+  daysContent: { gap: space.sm, paddingHorizontal: space.lg },
   grid: { flexDirection: "row", flexWrap: "wrap", margin: -space.xs },
   cell: { minWidth: "25%", padding: space.xs },
   compactCell: { minWidth: "33.3%" },

@@ -76,7 +76,7 @@ test("applying", async ({ app, capture, page }) => {
   await app.pressButton(/^Randevu al:/);
   await app.expectText("Randevunuz alındı");
   await capture("Onboarding", "booked");
-  await app.pressButton("Başvurudan vazgeç");
+  await app.pressButton("Başvuruyu geri çek");
   await app.expectText("Başvurunuz silinsin mi?");
   await capture("Onboarding", "withdraw");
 });

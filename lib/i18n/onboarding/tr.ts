@@ -6,7 +6,7 @@ export const tr = {
   startAgain: "Yeniden başvur",
   startAnother: "Yeni başvuru başlat",
   intro: {
-    title: "Şubeye gitmeden Kervanlı olun",
+    title: "Şubeye gitmeden hesabınızı açın",
     message: "Kısa bir görüntülü görüşmenin ardından cari hesabınız ve banka kartınız hazır.",
     needs: "Neler gerekiyor?",
     card: "T.C. kimlik kartınız",
@@ -168,7 +168,7 @@ export const tr = {
     },
   },
   withdraw: {
-    action: "Başvurudan vazgeç",
+    action: "Başvuruyu geri çek",
     title: "Başvurunuz silinsin mi?",
     message: "Kimlik fotoğraflarınız ve bilgileriniz kalıcı olarak silinir.",
     confirm: "Başvuruyu sil",

@@ -161,6 +161,10 @@ footer svg {
   background: #fff;
   color: #073b37;
 }
+#local[hidden] ~ footer,
+[aria-pressed="false"] .when-pressed {
+  display: none;
+}
 #hang-up svg {
   background: #b3261e;
 }

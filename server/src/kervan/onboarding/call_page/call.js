@@ -126,6 +126,8 @@ function showConnectionState(hasPeerLeft) {
     getState() === state &&
     performance.now() - stateStartTime > CONNECT_TIMEOUT_MS;
   if (hasTimedOut) stopCall("dropped");
+  // An applicant who is told that the call has ended must not stay on camera.
+  else if (state === "ended" && role === "applicant") stopCall("ended");
   else showState(state);
 }
 

@@ -31,7 +31,6 @@ body {
     15px/1.45 Inter,
     system-ui,
     sans-serif;
-  font-variant-numeric: tabular-nums;
   overflow-wrap: break-word;
 }
 h1 {
@@ -53,6 +52,11 @@ a:hover {
 :focus-visible {
   outline: 2px solid var(--primary);
   outline-offset: 2px;
+}
+td,
+dd,
+.amount {
+  font-variant-numeric: tabular-nums;
 }
 .muted {
   color: var(--muted);
