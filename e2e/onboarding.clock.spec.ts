@@ -9,7 +9,10 @@ test("Expired temporary password", async ({ app }) => {
 
   await app.open();
   await app.pressButton("Bireysel giriş");
-  await app.fillFields({ Müşteri veya T.C. kimlik numarası: applicant.nationalId, Şifre: temporaryPassword });
+  await app.fillFields({
+    "Müşteri veya T.C. kimlik numarası": applicant.nationalId,
+    Şifre: temporaryPassword,
+  });
   await app.pressButton("Giriş yap");
 
   await app.expectText("Geçici şifrenizin süresi doldu");

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { createInMemoryApi } from "@/dev/api";
 import { buildAvailability, buildOnboardingCase, CASE_TOKEN } from "@/dev/api/onboarding";
@@ -22,12 +22,13 @@ async function renderCase(fields, { api = createInMemoryApi(), device, token = C
 
 async function pressButton(name) {
   const button = await screen.findByRole("button", { name, disabled: false });
-  fireEvent.press(button);
+  await act(async () => fireEvent.press(button));
 }
 
 async function fillDetails(values = {}) {
   for (const [label, text] of Object.entries({ ...DETAILS, ...values })) {
-    fireEvent.changeText(await screen.findByLabelText(label), text);
+    const field = await screen.findByLabelText(label);
+    await act(async () => fireEvent.changeText(field, text));
   }
 }
 

@@ -1,7 +1,6 @@
 import { useState } from "react";
 import { match } from "ts-pattern";
 
-
 import { ApprovedStatus, RejectedStatus } from "./DecidedStatus";
 import { DetailsStep } from "./DetailsStep";
 import { IdPhotoStep } from "./IdPhotoStep";

@@ -17,7 +17,6 @@ import { useAvailability } from "@/lib/onboarding/useAvailability";
 import { usePreferences } from "@/lib/preferences";
 import { useApi } from "@/lib/services";
 
-
 const TOPICS = [
   { name: "data", icon: "document-text-outline" },
   { name: "purpose", icon: "shield-checkmark-outline" },

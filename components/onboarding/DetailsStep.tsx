@@ -24,16 +24,12 @@ import {
   isAdult,
   parseBirthDate,
 } from "@/lib/onboarding/birthDate";
-import {
-  formatIdCardSerial,
-  validateIdCardSerial,
-  validatePhone,
-} from "@/lib/onboarding/identifiers";
 import type { Application, IdCardSide } from "@/lib/onboarding/useApplication";
 import { getIstanbulDay } from "@/utils/dates";
+import { formatIdCardSerial, validateIdCardSerial } from "@/utils/idCardSerial";
 import { validateNationalId } from "@/utils/nationalId";
+import { validatePhone } from "@/utils/phone";
 import { keepDigits } from "@/utils/text";
-
 
 const SIDES = ["front", "back"] as const;
 

@@ -19,7 +19,6 @@ import type { Application, IdCardSide } from "@/lib/onboarding/useApplication";
 import { useCameraPermission } from "@/lib/onboarding/useCameraPermission";
 import { useDevice } from "@/lib/services";
 
-
 interface IdPhotoStepProps {
   application: Application;
   side: IdCardSide;

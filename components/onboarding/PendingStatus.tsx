@@ -20,7 +20,6 @@ import { useFormat } from "@/lib/i18n/useFormat";
 import { useIsOffline } from "@/lib/network";
 import type { Application } from "@/lib/onboarding/useApplication";
 
-
 const HEADERS = {
   booked: { icon: "calendar-outline", tone: "primary" },
   queued: { icon: "people-outline", tone: "primary" },

@@ -23,7 +23,6 @@ import {
   useAvailability,
 } from "@/lib/onboarding/useAvailability";
 
-
 interface ScheduleStepProps {
   application: Application;
   onSaved: () => void;

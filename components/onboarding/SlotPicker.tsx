@@ -30,7 +30,12 @@ export function SlotPicker({ slots, value, onChange }: SlotPickerProps) {
       <Text variant="section" role="heading">
         {t("onboarding.schedule.bookTitle")}
       </Text>
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.days} contentContainerStyle={styles.daysContent}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.days}
+        contentContainerStyle={styles.daysContent}
+      >
         {days.map((day) => (
           <Chip
             key={day}

@@ -1,6 +1,5 @@
 import { Hono } from "hono";
 
-
 import { respondWith, respondWithNothing, respondWithProblem } from "./responses";
 import { buildChallenge, OTP_CODE } from "./state";
 

@@ -1,6 +1,5 @@
 import { expect, type FrameLocator, type Page } from "@playwright/test";
 
-
 import type { AppDriver } from "./app";
 import { callApi } from "./server";
 

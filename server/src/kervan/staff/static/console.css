@@ -1,5 +1,15 @@
-@font-face { font-family: Inter; font-weight: 400 500; font-display: swap; src: url("fonts/Inter-Regular.ttf"); }
-@font-face { font-family: Inter; font-weight: 600 700; font-display: swap; src: url("fonts/Inter-SemiBold.ttf"); }
+@font-face {
+  font-family: Inter;
+  font-weight: 400 500;
+  font-display: swap;
+  src: url("fonts/Inter-Regular.ttf");
+}
+@font-face {
+  font-family: Inter;
+  font-weight: 600 700;
+  font-display: swap;
+  src: url("fonts/Inter-SemiBold.ttf");
+}
 
 :root {
   color-scheme: light dark;
