@@ -1,93 +1,71 @@
 import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { ActionTiles } from "@/components/ActionTiles";
+import { AccountRow } from "@/components/accounts/AccountRow";
+import { AmountCardSkeleton } from "@/components/accounts/AmountCardSkeleton";
+import { AssetsCard } from "@/components/accounts/AssetsCard";
+import { HomeActions } from "@/components/accounts/HomeActions";
+import { HomeHeader } from "@/components/accounts/HomeHeader";
 import { ListCard } from "@/components/Card";
-import { IconTile } from "@/components/IconTile";
-import { ListRow } from "@/components/ListRow";
-import { Avatar } from "@/components/profile/Avatar";
+import { EmptyState } from "@/components/EmptyState";
 import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
-import { Row, Stack } from "@/components/Stack";
-import { Text } from "@/components/Text";
-import { getAccountName } from "@/lib/accounts/names";
-import { useAccounts } from "@/lib/accounts/useAccounts";
-import { useFormat } from "@/lib/i18n/useFormat";
-import { useIsOffline } from "@/lib/network";
-import { useCapability } from "@/lib/policies/capabilities";
+import { sortByProminence, useAccountOverview, useAssets } from "@/lib/accounts/useAccountOverview";
+import { useRefreshCustomerData } from "@/lib/api/refresh";
+import type { Schemas } from "@/lib/api/types";
 import { useUser } from "@/lib/session/store";
-import { abbreviateIban } from "@/utils/iban";
+
+const MAX_ACCOUNT_ROW_COUNT = 5;
 
 export function HomeScreen() {
   const { t } = useTranslation();
-  const { formatBalance } = useFormat();
   const navigation = useNavigation();
   const user = useUser();
-  const accounts = useAccounts();
-  const disabled = useIsOffline();
-  const canPay = useCapability("pay");
-  const canManageAccounts = useCapability("manage_accounts");
+  const refreshCustomerData = useRefreshCustomerData();
+  const [period, setPeriod] = useState<Schemas["AssetPeriod"]>("month");
+  const assets = useAssets(period);
+  const accounts = useAccountOverview();
   if (!user) return null;
 
-  const header = (
-    <Row gap="md">
-      <Avatar user={user} />
-      <Stack fill>
-        <Text variant="caption" color="textMuted">
-          {t("accounts.home.greetings.day")}
-        </Text>
-        <Text variant="section">{user.name}</Text>
-      </Stack>
-    </Row>
-  );
+  // A pull also refreshes the cards that load their own data.
+  function refreshHome() {
+    refreshCustomerData();
+    return accounts.refresh();
+  }
+
+  // When both reads fail, one error with one retry stands for them.
+  const hasFailed = accounts.data === undefined && Boolean(accounts.error);
+  const homeAccounts = { ...accounts, refresh: refreshHome };
   return (
-    <Screen header={header} queries={[accounts]}>
-      <ActionTiles
-        actions={[
-          canPay && {
-            icon: "paper-plane-outline",
-            label: t("accounts.home.send"),
-            disabled,
-            onPress: () => navigation.navigate("TransferForm"),
-          },
-          canPay && {
-            icon: "qr-code-outline",
-            label: t("accounts.home.qr"),
-            disabled,
-            onPress: () => navigation.navigate("QrScan"),
-          },
-          canPay && {
-            icon: "repeat-outline",
-            label: t("accounts.home.trade"),
-            disabled,
-            onPress: () => navigation.navigate("Trade"),
-          },
-          canManageAccounts && {
-            icon: "add-outline",
-            label: t("accounts.home.openAccount"),
-            disabled,
-            onPress: () => navigation.navigate("OpenAccount"),
-          },
-        ]}
-      />
-      <QueryView query={accounts}>
-        {(items) => (
-          <ListCard
-            title={t("accounts.home.accounts")}
-            onSeeAll={() => navigation.navigate("Accounts")}
-          >
-            {items.map((account) => (
-              <ListRow
-                key={account.id}
-                leading={<IconTile currency={account.currency} />}
-                title={getAccountName(account, t)}
-                subtitle={abbreviateIban(account.iban)}
-                value={formatBalance(account.balance, account.currency)}
-                onPress={() => navigation.navigate("AccountDetail", { accountId: account.id })}
-              />
-            ))}
-          </ListCard>
-        )}
+    <Screen header={<HomeHeader user={user} />} queries={[homeAccounts, assets]}>
+      {!hasFailed && accounts.data?.length !== 0 && (
+        <QueryView query={assets} skeleton={<AmountCardSkeleton />}>
+          {(data) => <AssetsCard assets={data} period={period} onPeriodChange={setPeriod} />}
+        </QueryView>
+      )}
+      <HomeActions />
+      <QueryView query={homeAccounts}>
+        {(items) =>
+          items.length === 0 ? (
+            <EmptyState
+              icon="wallet-outline"
+              title={t("accounts.home.noAccountsTitle")}
+              message={t("accounts.home.noAccountsMessage")}
+            />
+          ) : (
+            <ListCard
+              title={t("accounts.home.accounts")}
+              onSeeAll={() => navigation.navigate("Accounts")}
+            >
+              {sortByProminence(items)
+                .slice(0, MAX_ACCOUNT_ROW_COUNT)
+                .map((account) => (
+                  <AccountRow key={account.id} account={account} />
+                ))}
+            </ListCard>
+          )
+        }
       </QueryView>
     </Screen>
   );

@@ -1,6 +1,7 @@
 import type { TFunction } from "i18next";
 
 import type { Account } from "@/lib/api/types";
+import { useUser } from "@/lib/session/store";
 
 /** The customer's own name for the account, or the name of its kind. */
 export function getAccountName(
@@ -13,4 +14,10 @@ export function getAccountName(
     return t("common.accountNames.commercial");
   }
   return t(`common.accountNames.${account.currency}`);
+}
+
+/** The name on the user's accounts: their company's, or their own. */
+export function useHolderName(): string {
+  const user = useUser();
+  return user?.companyName ?? user?.name ?? "";
 }

@@ -29,7 +29,7 @@ export const en: typeof tr = {
     netProfit: "Estimated net profit",
   },
   review: {
-    title: "Review",
+    source: "Paid from",
     renewal:
       "At maturity the net profit is added and the term renews. If you withdraw earlier, you earn no profit.",
   },
@@ -56,7 +56,7 @@ export const en: typeof tr = {
   working: {
     title: "How it's worked out",
     explanation: "Your principal buys units in the pool. Your share is units × unit value.",
-    period: "Period",
+    forfeited: "No profit was paid, because the money was withdrawn early.",
     unitValueOn: "Unit value ({{date}})",
     units: "Units",
     claim: "Value of your units",

@@ -27,7 +27,7 @@ export const tr = {
     netProfit: "Tahmini net kâr payı",
   },
   review: {
-    title: "Onay",
+    source: "Çekilecek hesap",
     renewal:
       "Vade sonunda net kâr payı hesaba eklenir ve vade yenilenir. Vadeden önce çekerseniz kâr payı alamazsınız.",
   },
@@ -54,7 +54,7 @@ export const tr = {
   working: {
     title: "Nasıl hesaplandı?",
     explanation: "Anaparanızla havuzdan birim alırsınız. Payınız, birim sayısı × birim değerdir.",
-    period: "Dönem",
+    forfeited: "Vadeden önce çekildiği için kâr payı ödenmedi.",
     unitValueOn: "Birim değer ({{date}})",
     units: "Birim sayısı",
     claim: "Birimlerin değeri",

@@ -52,6 +52,8 @@ class Participation(Entity, kw_only=True):
     account_id: Mapped[str | None] = mapped_column(
         ForeignKey("accounts.id"), unique=True, default=None
     )
+    # Set once it is withdrawn.
+    payout_amount: Mapped[Decimal | None] = mapped_column(default=None)
     created_at: Mapped[datetime]
 
 

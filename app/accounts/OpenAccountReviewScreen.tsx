@@ -1,0 +1,54 @@
+import { useTranslation } from "react-i18next";
+
+import type { ScreenProps } from "@/app/navigation/definitions";
+import { ErrorBanner } from "@/components/Banner";
+import { DetailList } from "@/components/DetailList";
+import { MoneyButton } from "@/components/MoneyButton";
+import { Screen } from "@/components/Screen";
+import { UnknownOutcome } from "@/components/UnknownOutcome";
+import { useHolderName } from "@/lib/accounts/names";
+import { useBranches } from "@/lib/accounts/useBranches";
+import { getData } from "@/lib/api/client";
+import { isOutcomeUnknown, useMoneyAction } from "@/lib/moneyActions/useMoneyAction";
+import { showResult } from "@/lib/navigation";
+import { useApi } from "@/lib/services";
+
+export function OpenAccountReviewScreen({ route }: ScreenProps<"OpenAccountReview">) {
+  const { t } = useTranslation();
+  const api = useApi();
+  const holderName = useHolderName();
+  const { currency, branchId } = route.params;
+  const branch = useBranches().data?.find((item) => item.id === branchId);
+
+  const opening = useMoneyAction({
+    send: (header) =>
+      getData(api.POST("/accounts", { params: { header }, body: { currency, branchId } })),
+    onSuccess: (account) =>
+      account && showResult({ name: "AccountOpened", params: { accountId: account.id } }),
+  });
+  if (isOutcomeUnknown(opening)) return <UnknownOutcome action={opening} />;
+
+  const footer = (
+    <>
+      <ErrorBanner error={opening.error} />
+      <MoneyButton
+        label={t("accounts.open.confirm")}
+        isLoading={opening.status === "submitting"}
+        onPress={opening.submit}
+      />
+    </>
+  );
+  return (
+    <Screen footer={footer}>
+      <DetailList
+        details={[
+          { label: t("accounts.open.type"), value: t("accounts.open.types.current") },
+          { label: t("accounts.detail.currency"), value: t(`common.currencyNames.${currency}`) },
+          { label: t("accounts.detail.branch"), value: branch?.name },
+          { label: t("accounts.detail.holder"), value: holderName },
+          { label: t("common.fee"), value: t("accounts.open.free") },
+        ]}
+      />
+    </Screen>
+  );
+}

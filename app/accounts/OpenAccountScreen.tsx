@@ -1,0 +1,108 @@
+import { type Control, useController } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import type { ScreenProps } from "@/app/navigation/definitions";
+import { ErrorBanner } from "@/components/Banner";
+import { Card } from "@/components/Card";
+import { DiscardGuard } from "@/components/DiscardGuard";
+import { EmptyState } from "@/components/EmptyState";
+import { IconTile } from "@/components/IconTile";
+import { MoneyButton } from "@/components/MoneyButton";
+import { DepositFields } from "@/components/participation/DepositFields";
+import { QueryView } from "@/components/QueryView";
+import { Screen } from "@/components/Screen";
+import { SegmentedControl } from "@/components/SegmentedControl";
+import { SelectField } from "@/components/SelectField";
+import { Text } from "@/components/Text";
+import { useBranches } from "@/lib/accounts/useBranches";
+import { type OpenAccountValues, useOpenAccountForm } from "@/lib/accounts/useOpenAccountForm";
+import type { Schemas } from "@/lib/api/types";
+import type { Currency } from "@/utils/money";
+
+const TYPES = ["current", "participation"] as const;
+const CURRENCIES: Currency[] = ["TRY", "USD", "EUR", "XAU", "XAG"];
+
+export function OpenAccountScreen({ route: { params = {} } }: ScreenProps<"OpenAccount">) {
+  const { t } = useTranslation();
+  const branches = useBranches();
+  const { form, type, accounts, sources, source, submission } = useOpenAccountForm(params);
+  const isParticipation = type === "participation";
+
+  const footer = branches.data && (!isParticipation || source) && (
+    <>
+      <ErrorBanner error={submission.error} />
+      <MoneyButton
+        label={t("common.continue")}
+        isLoading={submission.isRunning}
+        onPress={form.handleSubmit(submission.run)}
+      />
+    </>
+  );
+  return (
+    <Screen queries={[branches, accounts]} footer={footer}>
+      <DiscardGuard hasInput={Boolean(form.formState.dirtyFields.amount)} />
+      <SegmentedControl
+        options={TYPES.map((value) => ({ value, label: t(`accounts.open.types.${value}`) }))}
+        value={type}
+        onChange={(value) => form.setValue("type", value)}
+      />
+      <Text variant="secondary" color="textMuted">
+        {t(isParticipation ? "participation.description" : "accounts.open.currentDescription")}
+      </Text>
+      <QueryView query={branches}>
+        {(items) => <CommonFields control={form.control} branches={items} />}
+      </QueryView>
+      {isParticipation && (
+        <QueryView query={accounts}>
+          {() =>
+            source ? (
+              <DepositFields control={form.control} sources={sources} source={source} />
+            ) : (
+              <EmptyState
+                icon="wallet-outline"
+                title={t("participation.form.noSourceTitle")}
+                message={t("participation.form.noSourceMessage")}
+                action={{
+                  label: t("participation.form.openCurrent"),
+                  onPress: () => form.setValue("type", "current"),
+                }}
+              />
+            )
+          }
+        </QueryView>
+      )}
+    </Screen>
+  );
+}
+
+interface CommonFieldsProps {
+  control: Control<OpenAccountValues>;
+  branches: Schemas["BranchResponse"][];
+}
+
+function CommonFields({ control, branches }: CommonFieldsProps) {
+  const { t } = useTranslation();
+  const currency = useController({ control, name: "currency" });
+  const branch = useController({ control, name: "branchId", rules: { required: true } });
+  return (
+    <Card>
+      <SelectField
+        label={t("accounts.detail.currency")}
+        options={CURRENCIES.map((value) => ({
+          value,
+          title: t(`common.currencyNames.${value}`),
+          leading: <IconTile currency={value} />,
+        }))}
+        value={currency.field.value}
+        onChange={currency.field.onChange}
+      />
+      <SelectField
+        label={t("accounts.detail.branch")}
+        options={branches.map(({ id, name, city }) => ({ value: id, title: name, subtitle: city }))}
+        value={branch.field.value}
+        onChange={branch.field.onChange}
+        error={branch.fieldState.error && t("accounts.open.branchRequired")}
+      />
+    </Card>
+  );
+}

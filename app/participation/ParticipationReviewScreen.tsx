@@ -1,0 +1,72 @@
+import { useTranslation } from "react-i18next";
+
+import type { ScreenProps } from "@/app/navigation/definitions";
+import { Badge } from "@/components/Badge";
+import { Banner, ErrorBanner } from "@/components/Banner";
+import { DetailList } from "@/components/DetailList";
+import { LargeAmount } from "@/components/LargeAmount";
+import { MoneyButton } from "@/components/MoneyButton";
+import { EstimateDetails } from "@/components/participation/EstimateDetails";
+import { QueryView } from "@/components/QueryView";
+import { Screen } from "@/components/Screen";
+import { Row } from "@/components/Stack";
+import { UnknownOutcome } from "@/components/UnknownOutcome";
+import { getAccountName } from "@/lib/accounts/names";
+import { useAccounts } from "@/lib/accounts/useAccounts";
+import { useBranches } from "@/lib/accounts/useBranches";
+import { getData } from "@/lib/api/client";
+import { useApiQuery } from "@/lib/api/useApiQuery";
+import { isOutcomeUnknown } from "@/lib/moneyActions/useMoneyAction";
+import { describeTerm } from "@/lib/participation/labels";
+import { useParticipationAction } from "@/lib/participation/useParticipationAction";
+import { useApi } from "@/lib/services";
+
+export function ParticipationReviewScreen({ route }: ScreenProps<"ParticipationReview">) {
+  const { t } = useTranslation();
+  const api = useApi();
+  const { draftId } = route.params;
+  const query = useApiQuery("/participations/{id}", { path: { id: draftId } });
+  const source = useAccounts().data?.find((account) => account.id === query.data?.fromAccountId);
+  const branch = useBranches().data?.find((item) => item.id === query.data?.branchId);
+
+  const opening = useParticipationAction(draftId, "draft", (header) =>
+    getData(api.POST("/participations", { params: { header }, body: { draftId } })),
+  );
+  if (isOutcomeUnknown(opening)) return <UnknownOutcome action={opening} />;
+
+  const footer = query.data && (
+    <>
+      <ErrorBanner error={opening.error} />
+      <MoneyButton
+        label={t("accounts.open.confirm")}
+        isLoading={opening.status === "submitting"}
+        onPress={opening.submit}
+      />
+    </>
+  );
+  return (
+    <Screen queries={[query]} footer={footer}>
+      <QueryView query={query}>
+        {(draft) => (
+          <>
+            <Row spread>
+              <LargeAmount amount={draft.openingAmount} currency={draft.currency} />
+              <Badge label={describeTerm(draft.termMonths, t)} />
+            </Row>
+            <Banner message={t("participation.review.renewal")} />
+            <DetailList
+              details={[
+                {
+                  label: t("participation.review.source"),
+                  value: source && `${getAccountName(source, t)} ···· ${source.iban.slice(-4)}`,
+                },
+                { label: t("accounts.detail.branch"), value: branch?.name },
+              ]}
+            />
+            {draft.estimate && <EstimateDetails estimate={draft.estimate} />}
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,56 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { IconButton } from "@/components/IconButton";
+import { Avatar } from "@/components/profile/Avatar";
+import { Row, Stack } from "@/components/Stack";
+import { Text } from "@/components/Text";
+import { Touchable } from "@/components/Touchable";
+import { getServerTime } from "@/lib/api/serverClock";
+import type { User } from "@/lib/api/types";
+import { usePreferences } from "@/lib/preferences";
+import { space } from "@/styles/tokens";
+
+function getTimeOfDay(): "morning" | "day" | "evening" {
+  const hour = new Date(getServerTime()).getHours();
+  if (hour < 5 || hour >= 18) return "evening";
+  return hour < 12 ? "morning" : "day";
+}
+
+export function HomeHeader({ user }: { user: User }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const areBalancesHidden = usePreferences((state) => state.areBalancesHidden);
+  return (
+    <Row gap="xs" style={styles.header}>
+      <Touchable
+        accessibilityHint={t("common.menu.profile")}
+        onPress={() => navigation.navigate("Profile")}
+        style={styles.profile}
+      >
+        <Avatar user={user} />
+        <Stack fill>
+          <Text variant="caption" color="textMuted" numberOfLines={1}>
+            {user.companyName ?? t(`accounts.home.greetings.${getTimeOfDay()}`)}
+          </Text>
+          <Text variant="section" numberOfLines={2}>
+            {user.name}
+          </Text>
+        </Stack>
+      </Touchable>
+      <IconButton
+        icon={areBalancesHidden ? "eye-off-outline" : "eye-outline"}
+        color="text"
+        label={t(areBalancesHidden ? "accounts.home.showBalances" : "accounts.home.hideBalances")}
+        onPress={() => usePreferences.setState({ areBalancesHidden: !areBalancesHidden })}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Lines the last icon, not its touch target, up with the cards.
+  header: { marginRight: -space.sm },
+  profile: { flex: 1, flexDirection: "row", alignItems: "center", gap: space.md },
+});

@@ -1,0 +1,123 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { BottomSheet } from "@/components/BottomSheet";
+import { Button } from "@/components/Button";
+import { Card } from "@/components/Card";
+import { Chip, ChipGroup } from "@/components/Chip";
+import { DateField } from "@/components/DateField";
+import { SelectField } from "@/components/SelectField";
+import { Stack } from "@/components/Stack";
+import { FieldFrame } from "@/components/TextField";
+import {
+  DEFAULT_FILTER,
+  findRangeProblem,
+  getDayRange,
+  getToday,
+  PERIODS,
+  type StatementFilter,
+  type StatementLine,
+} from "@/lib/accounts/statementFilter";
+import { tr } from "@/lib/i18n/accounts/tr";
+
+const KINDS = Object.keys(tr.kinds) as StatementLine["kind"][];
+
+interface StatementFilterSheetProps {
+  isOpen: boolean;
+  filter: StatementFilter;
+  onChange: (filter: StatementFilter) => void;
+  onClose: () => void;
+}
+
+export function StatementFilterSheet({ isOpen, filter, onChange, onClose }: StatementFilterSheetProps) {
+  const { t } = useTranslation();
+
+  function applyFilter({ period, kind }: StatementFilter) {
+    onChange({ ...filter, period, kind });
+    onClose();
+  }
+
+  return (
+    <BottomSheet title={t("accounts.statement.filter")} isOpen={isOpen} onClose={onClose}>
+      <FilterForm initialFilter={filter} onApply={applyFilter} />
+    </BottomSheet>
+  );
+}
+
+interface FilterFormProps {
+  initialFilter: StatementFilter;
+  onApply: (filter: StatementFilter) => void;
+}
+
+/** Mounted with the open sheet, so each visit starts from the filter in force. */
+function FilterForm({ initialFilter, onApply }: FilterFormProps) {
+  const { t } = useTranslation();
+  const [filter, setFilter] = useState(initialFilter);
+  const range = getDayRange(filter);
+  const problem = findRangeProblem(range);
+  const isCustom = typeof filter.period !== "string";
+  const setPeriod = (period: StatementFilter["period"]) => setFilter({ ...filter, period });
+
+  return (
+    <>
+      <Card>
+        <FieldFrame label={t("accounts.statement.period")}>
+          <ChipGroup>
+            {PERIODS.map((period) => (
+              <Chip
+                key={period}
+                label={t(`accounts.statement.periods.${period}`)}
+                isSelected={filter.period === period}
+                onPress={() => setPeriod(period)}
+              />
+            ))}
+            <Chip
+              icon="calendar-outline"
+              label={t("accounts.statement.periods.custom")}
+              isSelected={isCustom}
+              onPress={() => setPeriod(range)}
+            />
+          </ChipGroup>
+        </FieldFrame>
+        {isCustom && (
+          <>
+            <DateField
+              label={t("accounts.statement.from")}
+              value={range.from}
+              maximumDate={getToday()}
+              error={problem ? t(`accounts.statement.${problem}`) : undefined}
+              onChange={(from) => setPeriod({ ...range, from })}
+            />
+            <DateField
+              label={t("accounts.statement.to")}
+              value={range.to}
+              maximumDate={getToday()}
+              onChange={(to) => setPeriod({ ...range, to })}
+            />
+          </>
+        )}
+        <SelectField
+          label={t("accounts.statement.kind")}
+          options={[
+            { value: "all" as const, title: t("accounts.statement.allKinds") },
+            ...KINDS.map((value) => ({ value, title: t(`accounts.kinds.${value}`) })),
+          ]}
+          value={filter.kind ?? "all"}
+          onChange={(kind) => setFilter({ ...filter, kind: kind === "all" ? undefined : kind })}
+        />
+      </Card>
+      <Stack gap="sm">
+        <Button
+          label={t("accounts.statement.apply")}
+          disabled={problem !== null}
+          onPress={() => onApply(filter)}
+        />
+        <Button
+          variant="text"
+          label={t("accounts.statement.reset")}
+          onPress={() => onApply(DEFAULT_FILTER)}
+        />
+      </Stack>
+    </>
+  );
+}

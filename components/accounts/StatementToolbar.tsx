@@ -1,0 +1,54 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { Chip, ChipGroup } from "@/components/Chip";
+import { SearchField } from "@/components/SearchField";
+import { Row } from "@/components/Stack";
+import type { StatementFilter } from "@/lib/accounts/statementFilter";
+import { useFormat } from "@/lib/i18n/useFormat";
+
+interface StatementToolbarProps {
+  filter: StatementFilter;
+  onChange: (filter: StatementFilter) => void;
+  onOpenFilter: () => void;
+}
+
+export function StatementToolbar({ filter, onChange, onOpenFilter }: StatementToolbarProps) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormat();
+  const { period, kind, searchText = "" } = filter;
+  const periodName =
+    typeof period === "string"
+      ? t(`accounts.statement.periods.${period}`)
+      : `${formatDate(period.from, "dayMonth")} – ${formatDate(period.to, "dayMonth")}`;
+
+  return (
+    <>
+      <Row style={styles.row}>
+        <View style={styles.search}>
+          <SearchField
+            label={t("accounts.statement.search")}
+            value={searchText}
+            onChangeText={(text) => onChange({ ...filter, searchText: text })}
+          />
+        </View>
+        <Chip icon="options-outline" label={periodName} onPress={onOpenFilter} />
+      </Row>
+      {kind && (
+        <ChipGroup>
+          <Chip
+            isSelected
+            icon="close"
+            label={t(`accounts.kinds.${kind}`)}
+            onPress={() => onChange({ ...filter, kind: undefined })}
+          />
+        </ChipGroup>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexWrap: "wrap", alignItems: "stretch" },
+  search: { flexGrow: 1, flexBasis: 150 },
+});

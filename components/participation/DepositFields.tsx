@@ -1,0 +1,81 @@
+import { type Control, useController, useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import { AccountPicker } from "@/components/AccountPicker";
+import { Card } from "@/components/Card";
+import { FormAmountField } from "@/components/FormFields";
+import { QueryView } from "@/components/QueryView";
+import { SegmentedControl } from "@/components/SegmentedControl";
+import { FieldFrame } from "@/components/TextField";
+import type { OpenAccountValues } from "@/lib/accounts/useOpenAccountForm";
+import type { Account } from "@/lib/api/types";
+import { useApiQuery } from "@/lib/api/useApiQuery";
+import { useFormat } from "@/lib/i18n/useFormat";
+import { describeSharingRatio, describeTerm, TERM_MONTHS } from "@/lib/participation/labels";
+import { useProfitEstimate } from "@/lib/participation/useProfitEstimate";
+import { parseAmount } from "@/utils/amountInput";
+import { Decimal } from "@/utils/money";
+
+import { EstimateDetails } from "./EstimateDetails";
+
+interface DepositFieldsProps {
+  control: Control<OpenAccountValues>;
+  sources: Account[];
+  source: Account;
+}
+
+/** What a participation account adds to the form, with an estimate that follows the amount. */
+export function DepositFields({ control, sources, source }: DepositFieldsProps) {
+  const { t } = useTranslation();
+  const { language, formatMoney } = useFormat();
+  const { currency } = source;
+  const sourceField = useController({ control, name: "sourceId" }).field;
+  const termField = useController({ control, name: "termMonths" }).field;
+  const product = useApiQuery("/participation-products", {}).data?.items.find(
+    (item) => item.currency === currency && item.termMonths === termField.value,
+  );
+  const amount = parseAmount(useWatch({ control, name: "amount" }), language);
+  const canEstimate = amount && product && new Decimal(amount).gte(product.minimumAmount);
+  const estimate = useProfitEstimate(canEstimate ? amount : null, currency, termField.value);
+
+  return (
+    <>
+      <AccountPicker
+        label={t("participation.form.source")}
+        accounts={sources}
+        accountId={source.id}
+        onChange={sourceField.onChange}
+      />
+      <Card>
+        <FormAmountField
+          control={control}
+          name="amount"
+          currency={currency}
+          label={t("participation.form.amount")}
+          hint={
+            product &&
+            t("participation.form.minimum", {
+              minimum: formatMoney(product.minimumAmount, currency),
+            })
+          }
+        />
+        <FieldFrame
+          label={t("participation.term")}
+          hint={
+            product &&
+            `${t("participation.sharingRatio")}: ${describeSharingRatio(product.sharingRatio, t, language)}`
+          }
+        >
+          <SegmentedControl
+            options={TERM_MONTHS.map((value) => ({ value, label: describeTerm(value, t) }))}
+            value={termField.value}
+            onChange={termField.onChange}
+          />
+        </FieldFrame>
+      </Card>
+      {canEstimate && (
+        <QueryView query={estimate}>{(data) => <EstimateDetails estimate={data} />}</QueryView>
+      )}
+    </>
+  );
+}

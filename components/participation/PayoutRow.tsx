@@ -1,0 +1,34 @@
+import { useTranslation } from "react-i18next";
+
+import { ListRow } from "@/components/ListRow";
+import { useFormat } from "@/lib/i18n/useFormat";
+import { hasLoss, type ParticipationTerm } from "@/lib/participation/labels";
+import type { Currency } from "@/utils/money";
+
+const APPEARANCES = {
+  profit: { icon: "leaf-outline", valueColor: "positive" },
+  loss: { icon: "trending-down-outline", valueColor: "negative" },
+  withdrawn: { icon: "exit-outline", valueColor: "text" },
+} as const;
+
+interface PayoutRowProps {
+  term: ParticipationTerm;
+  currency: Currency;
+  onPress: () => void;
+}
+
+export function PayoutRow({ term, currency, onPress }: PayoutRowProps) {
+  const { t } = useTranslation();
+  const { formatBalance, formatDate } = useFormat();
+  const maturedOutcome = hasLoss(term) ? "loss" : "profit";
+  const outcome = term.status === "withdrawn" ? "withdrawn" : maturedOutcome;
+  return (
+    <ListRow
+      {...APPEARANCES[outcome]}
+      title={t(`participation.detail.${outcome}`)}
+      subtitle={formatDate(term.valuationDate, "longDate")}
+      value={formatBalance(term.netProfit, currency, { signed: true })}
+      onPress={onPress}
+    />
+  );
+}

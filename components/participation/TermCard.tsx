@@ -1,0 +1,59 @@
+import { useTranslation } from "react-i18next";
+
+import { Badge } from "@/components/Badge";
+import { Card, Divider } from "@/components/Card";
+import { LargeAmount } from "@/components/LargeAmount";
+import { Overline } from "@/components/Overline";
+import { ProgressBar } from "@/components/ProgressBar";
+import { Row, Stack } from "@/components/Stack";
+import { Text } from "@/components/Text";
+import type { Schemas } from "@/lib/api/types";
+import { useFormat } from "@/lib/i18n/useFormat";
+import { describeDaysToMaturity, describeTerm, hasLoss } from "@/lib/participation/labels";
+import { countDays } from "@/utils/dates";
+
+/** The running term: its principal, the time left and the result so far. */
+export function TermCard({ detail }: { detail: Schemas["ParticipationDetailResponse"] }) {
+  const { t } = useTranslation();
+  const { formatBalance, formatDate } = useFormat();
+  const { currentTerm: term, currency, daysToMaturity } = detail;
+  const daysLeft = describeDaysToMaturity(daysToMaturity, t);
+
+  return (
+    <Card>
+      <Stack>
+        <Row spread>
+          <Overline>{t("participation.principal")}</Overline>
+          <Badge label={describeTerm(detail.termMonths, t)} />
+        </Row>
+        <LargeAmount amount={term.principal} currency={currency} isBalance />
+      </Stack>
+      <Stack gap="sm">
+        <Row spread>
+          <Text variant="label">{daysLeft}</Text>
+          <Text variant="caption" color="textMuted">
+            {formatDate(term.maturityDate, "longDate")}
+          </Text>
+        </Row>
+        <ProgressBar
+          label={daysLeft}
+          ratio={1 - daysToMaturity / countDays(term.startDate, term.maturityDate)}
+        />
+      </Stack>
+      <Divider />
+      <Stack gap="xs">
+        <Row spread>
+          <Text variant="secondary">
+            {t(hasLoss(term) ? "participation.detail.lossSoFar" : "participation.detail.profitSoFar")}
+          </Text>
+          <Text variant="section" color={hasLoss(term) ? "negative" : "positive"} tabular>
+            {formatBalance(term.netProfit, currency, { signed: true })}
+          </Text>
+        </Row>
+        <Text variant="caption" color="textMuted">
+          {t("participation.detail.notFinal")}
+        </Text>
+      </Stack>
+    </Card>
+  );
+}

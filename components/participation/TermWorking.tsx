@@ -1,0 +1,71 @@
+import { useTranslation } from "react-i18next";
+
+import { type Detail, DetailList } from "@/components/DetailList";
+import { Text } from "@/components/Text";
+import { useFormat } from "@/lib/i18n/useFormat";
+import {
+  describeSharingRatio,
+  hasLoss,
+  type ParticipationTerm,
+  UNIT_VALUE_DECIMAL_PLACES,
+} from "@/lib/participation/labels";
+import type { Currency } from "@/utils/money";
+
+const UNIT_DECIMAL_PLACES = 8;
+
+/** Each step from the principal to the net result, so that the customer can check it. */
+export function TermWorking({ term, currency }: { term: ParticipationTerm; currency: Currency }) {
+  const { t } = useTranslation();
+  const { language, formatDate, formatMoney, formatNumber, formatPercent } = useFormat();
+
+  const describeUnitValue = (day: string, value: string): Detail => ({
+    label: t("participation.working.unitValueOn", { date: formatDate(day) }),
+    value: formatNumber(value, UNIT_VALUE_DECIMAL_PLACES),
+  });
+  const netAmount = formatMoney(term.netProfit, currency, { signed: true });
+  const profitDetails: Detail[] = [
+    { label: t("participation.working.grossProfit"), value: formatMoney(term.grossProfit, currency) },
+    {
+      label: t("participation.withholding", { rate: formatPercent(term.withholdingRate) }),
+      value: formatMoney(`-${term.withholding}`, currency),
+    },
+    { label: t("participation.detail.profit"), value: netAmount, color: "positive" },
+  ];
+  const lossDetail: Detail = {
+    label: t("participation.detail.loss"),
+    value: netAmount,
+    color: "negative",
+  };
+
+  return (
+    <>
+      <Text variant="secondary" color="textMuted">
+        {t("participation.working.explanation")}
+      </Text>
+      <DetailList
+        details={[
+          { label: t("participation.principal"), value: formatMoney(term.principal, currency) },
+          {
+            label: t("participation.sharingRatio"),
+            value: describeSharingRatio(term.sharingRatio, t, language),
+          },
+          describeUnitValue(term.startDate, term.openingUnitValue),
+          {
+            label: t("participation.working.units"),
+            value: formatNumber(term.units, UNIT_DECIMAL_PLACES),
+          },
+          ...(term.valuationDate === term.startDate
+            ? []
+            : [describeUnitValue(term.valuationDate, term.unitValue)]),
+          { label: t("participation.working.claim"), value: formatMoney(term.claim, currency) },
+        ]}
+      />
+      <DetailList details={hasLoss(term) ? [lossDetail] : profitDetails} />
+      {term.status !== "matured" && (
+        <Text variant="caption" color="textMuted">
+          {t(term.status === "active" ? "participation.detail.notFinal" : "participation.working.forfeited")}
+        </Text>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,21 @@
+import { match } from "ts-pattern";
+
+import type { Destination } from "@/lib/navigation";
+import { Decimal } from "@/utils/money";
+
+import type { StatementLine } from "./statementFilter";
+
+/** Returns the screen of the record behind a line, if it has one that this customer can open. */
+export function findReceiptScreen(line: StatementLine): Destination | null {
+  // A transfer belongs to its sender, who sees it debited or returned.
+  const isSenderSide = new Decimal(line.amount).isNegative() || line.kind === "reversal";
+  const id = line.subjectId;
+  return match(line.subjectType)
+    .returnType<Destination | null>()
+    .with("transfer", () =>
+      isSenderSide ? { name: "TransferReceipt", params: { transferId: id } } : null,
+    )
+    .with("fx_trade", () => ({ name: "TradeReceipt", params: { tradeId: id } }))
+    .with("gold_order", () => ({ name: "GoldOrderDetail", params: { goldOrderId: id } }))
+    .otherwise(() => null);
+}
