@@ -64,7 +64,9 @@ export function StatementExportScreen({ route: { params } }: ScreenProps<"Statem
         <ListRow
           icon="calendar-outline"
           title={`${formatDate(query.from)} – ${formatDate(query.to)}`}
-          subtitle={query.kind ? t(`accounts.kinds.${query.kind}`) : t("accounts.statement.allKinds")}
+          subtitle={
+            query.kind ? t(`accounts.kinds.${query.kind}`) : t("accounts.statement.allKinds")
+          }
           disabled={exporting.isRunning}
           onPress={openFilter}
         />

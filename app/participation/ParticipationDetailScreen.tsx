@@ -23,7 +23,10 @@ import { useIsOffline } from "@/lib/network";
 import type { ParticipationTerm } from "@/lib/participation/labels";
 import { useCapability } from "@/lib/policies/capabilities";
 
-export function ParticipationDetailScreen({ navigation, route }: ScreenProps<"ParticipationDetail">) {
+export function ParticipationDetailScreen({
+  navigation,
+  route,
+}: ScreenProps<"ParticipationDetail">) {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
   const { accountId } = route.params;
@@ -54,7 +57,11 @@ export function ParticipationDetailScreen({ navigation, route }: ScreenProps<"Pa
   const showWorking = (term: ParticipationTerm) => setWorking({ term, isOpen: true });
   const header = (
     <>
-      {isRunning ? <TermCard detail={detail} /> : <Banner message={t("accounts.detail.closedNotice")} />}
+      {isRunning ? (
+        <TermCard detail={detail} />
+      ) : (
+        <Banner message={t("accounts.detail.closedNotice")} />
+      )}
       <ActionTiles
         actions={[
           {

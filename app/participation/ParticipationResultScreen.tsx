@@ -10,7 +10,10 @@ import { Screen } from "@/components/Screen";
 import { SkeletonList } from "@/components/Skeleton";
 import { useApiQuery } from "@/lib/api/useApiQuery";
 
-export function ParticipationResultScreen({ navigation, route }: ScreenProps<"ParticipationResult">) {
+export function ParticipationResultScreen({
+  navigation,
+  route,
+}: ScreenProps<"ParticipationResult">) {
   const { t } = useTranslation();
   const query = useApiQuery("/participations/{id}", { path: { id: route.params.participationId } });
   if (query.data?.status === "open" && query.data.accountId) {

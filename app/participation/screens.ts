@@ -9,11 +9,27 @@ export type ParticipationRoutes = {
 
 export const participationScreens: ScreenDefinition[] = [
   {
-    name: "ParticipationDetail", access: "signedIn", title: "participation.title",  getComponent: () => require("./ParticipationDetailScreen").ParticipationDetailScreen },
+    name: "ParticipationDetail",
+    access: "signedIn",
+    title: "participation.title",
+    getComponent: () => require("./ParticipationDetailScreen").ParticipationDetailScreen,
+  },
   {
-    name: "ParticipationReview", access: "signedIn", title: "accounts.open.reviewTitle",  getComponent: () => require("./ParticipationReviewScreen").ParticipationReviewScreen },
+    name: "ParticipationReview",
+    access: "signedIn",
+    title: "accounts.open.reviewTitle",
+    getComponent: () => require("./ParticipationReviewScreen").ParticipationReviewScreen,
+  },
   {
-    name: "ParticipationWithdrawal", access: "signedIn", title: "participation.withdrawal.title",  getComponent: () => require("./ParticipationWithdrawalScreen").ParticipationWithdrawalScreen },
+    name: "ParticipationWithdrawal",
+    access: "signedIn",
+    title: "participation.withdrawal.title",
+    getComponent: () => require("./ParticipationWithdrawalScreen").ParticipationWithdrawalScreen,
+  },
   {
-    name: "ParticipationResult", access: "signedIn", title: "participation.title",  getComponent: () => require("./ParticipationResultScreen").ParticipationResultScreen },
+    name: "ParticipationResult",
+    access: "signedIn",
+    title: "participation.title",
+    getComponent: () => require("./ParticipationResultScreen").ParticipationResultScreen,
+  },
 ];

@@ -20,7 +20,9 @@ export function AccountRow({ account }: { account: AccountOverview }) {
 
   return (
     <ListRow
-      leading={isParticipation ? <IconTile icon="leaf-outline" /> : <IconTile currency={currency} />}
+      leading={
+        isParticipation ? <IconTile icon="leaf-outline" /> : <IconTile currency={currency} />
+      }
       title={getAccountName(account, t)}
       subtitle={
         daysToMaturity === undefined

@@ -9,14 +9,22 @@ const ACTIONS = [
   { label: "send", icon: "paper-plane-outline", route: "TransferForm", capability: "pay" },
   { label: "qr", icon: "qr-code-outline", route: "QrScan", capability: "pay" },
   { label: "trade", icon: "repeat-outline", route: "Trade", capability: "pay" },
-  { label: "openAccount", icon: "add-outline", route: "OpenAccount", capability: "manage_accounts" },
+  {
+    label: "openAccount",
+    icon: "add-outline",
+    route: "OpenAccount",
+    capability: "manage_accounts",
+  },
 ] as const;
 
 export function HomeActions() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const disabled = useIsOffline();
-  const isAllowed = { pay: useCapability("pay"), manage_accounts: useCapability("manage_accounts") };
+  const isAllowed = {
+    pay: useCapability("pay"),
+    manage_accounts: useCapability("manage_accounts"),
+  };
   return (
     <ActionTiles
       actions={ACTIONS.map(

@@ -29,7 +29,12 @@ interface StatementFilterSheetProps {
   onClose: () => void;
 }
 
-export function StatementFilterSheet({ isOpen, filter, onChange, onClose }: StatementFilterSheetProps) {
+export function StatementFilterSheet({
+  isOpen,
+  filter,
+  onChange,
+  onClose,
+}: StatementFilterSheetProps) {
   const { t } = useTranslation();
 
   function applyFilter({ period, kind }: StatementFilter) {

@@ -37,7 +37,9 @@ export function EstimateDetails({ estimate }: { estimate: Schemas["ProfitShareEs
             value: formatMoney(estimate.grossProfit, currency),
           },
           {
-            label: t("participation.withholding", { rate: formatPercent(estimate.withholdingRate) }),
+            label: t("participation.withholding", {
+              rate: formatPercent(estimate.withholdingRate),
+            }),
             value: formatMoney(`-${estimate.withholding}`, currency),
           },
         ]}

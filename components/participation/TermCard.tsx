@@ -44,7 +44,9 @@ export function TermCard({ detail }: { detail: Schemas["ParticipationDetailRespo
       <Stack gap="xs">
         <Row spread>
           <Text variant="secondary">
-            {t(hasLoss(term) ? "participation.detail.lossSoFar" : "participation.detail.profitSoFar")}
+            {t(
+              hasLoss(term) ? "participation.detail.lossSoFar" : "participation.detail.profitSoFar",
+            )}
           </Text>
           <Text variant="section" color={hasLoss(term) ? "negative" : "positive"} tabular>
             {formatBalance(term.netProfit, currency, { signed: true })}

@@ -24,7 +24,10 @@ export function TermWorking({ term, currency }: { term: ParticipationTerm; curre
   });
   const netAmount = formatMoney(term.netProfit, currency, { signed: true });
   const profitDetails: Detail[] = [
-    { label: t("participation.working.grossProfit"), value: formatMoney(term.grossProfit, currency) },
+    {
+      label: t("participation.working.grossProfit"),
+      value: formatMoney(term.grossProfit, currency),
+    },
     {
       label: t("participation.withholding", { rate: formatPercent(term.withholdingRate) }),
       value: formatMoney(`-${term.withholding}`, currency),
@@ -63,7 +66,11 @@ export function TermWorking({ term, currency }: { term: ParticipationTerm; curre
       <DetailList details={hasLoss(term) ? [lossDetail] : profitDetails} />
       {term.status !== "matured" && (
         <Text variant="caption" color="textMuted">
-          {t(term.status === "active" ? "participation.detail.notFinal" : "participation.working.forfeited")}
+          {t(
+            term.status === "active"
+              ? "participation.detail.notFinal"
+              : "participation.working.forfeited",
+          )}
         </Text>
       )}
     </>

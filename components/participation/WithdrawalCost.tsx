@@ -19,7 +19,8 @@ interface WithdrawalCostProps {
 export function WithdrawalCost({ quote, currency }: WithdrawalCostProps) {
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
-  const formatCost = (amount: string) => !new Decimal(amount).isZero() && formatMoney(amount, currency);
+  const formatCost = (amount: string) =>
+    !new Decimal(amount).isZero() && formatMoney(amount, currency);
   const forfeitedProfit = formatCost(quote.forfeitedProfit);
   const loss = formatCost(quote.loss);
   const warning = loss
@@ -44,7 +45,11 @@ export function WithdrawalCost({ quote, currency }: WithdrawalCostProps) {
       <DetailList
         details={[
           { label: t("participation.principal"), value: formatMoney(quote.principal, currency) },
-          { label: t("participation.withdrawal.forfeitedProfit"), value: forfeitedProfit, color: "warning" },
+          {
+            label: t("participation.withdrawal.forfeitedProfit"),
+            value: forfeitedProfit,
+            color: "warning",
+          },
           { label: t("participation.withdrawal.loss"), value: loss, color: "negative" },
         ]}
       />

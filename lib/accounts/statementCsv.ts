@@ -46,7 +46,9 @@ export function buildStatementCsv(
     buildBalanceRow(query.from, t("accounts.export.openingBalance"), openingBalance),
     ...lines.map((line) => [
       `${getIstanbulDay(line.date)} ${formatDate(line.date, language, "time")}`,
-      ...[t(`accounts.kinds.${line.kind}`), line.counterparty, line.description].map(formatTextCell),
+      ...[t(`accounts.kinds.${line.kind}`), line.counterparty, line.description].map(
+        formatTextCell,
+      ),
       ...[line.amount, line.balanceAfter].map(formatAmountCell),
       account.currency,
       line.id,

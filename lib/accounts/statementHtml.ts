@@ -42,7 +42,9 @@ function escapeHtml(text: string): string {
 /** An entry without a value is left out. */
 function renderDefinitions(entries: [label: string, value: string | null | undefined][]): string {
   return entries
-    .map(([label, value]) => (value ? `<div><dt>${label}</dt><dd>${escapeHtml(value)}</dd></div>` : ""))
+    .map(([label, value]) =>
+      value ? `<div><dt>${label}</dt><dd>${escapeHtml(value)}</dd></div>` : "",
+    )
     .join("");
 }
 
@@ -64,7 +66,10 @@ export function buildStatementHtml(
     ["IBAN", formatIban(account.iban)],
     [t("common.account"), `${getAccountName(account, t)} · ${account.currency}`],
     [t("accounts.detail.branch"), account.branchName],
-    [t("accounts.statement.period"), [query.from, query.to].map((day) => formatDate(day, language)).join(" – ")],
+    [
+      t("accounts.statement.period"),
+      [query.from, query.to].map((day) => formatDate(day, language)).join(" – "),
+    ],
     [t("accounts.export.createdAt"), formatDate(getServerTime(), language, "dateTime")],
     [t("accounts.statement.kind"), query.kind && t(`accounts.kinds.${query.kind}`)],
     [t("accounts.export.search"), query.searchText],
@@ -72,7 +77,10 @@ export function buildStatementHtml(
   const totals = renderDefinitions([
     [t("accounts.export.openingBalance"), formatAmount(openingBalance)],
     [t("accounts.export.credits"), formatAmount(sumAmounts(lines.filter(isCredit)), true)],
-    [t("accounts.export.debits"), formatAmount(sumAmounts(lines.filter((line) => !isCredit(line))))],
+    [
+      t("accounts.export.debits"),
+      formatAmount(sumAmounts(lines.filter((line) => !isCredit(line)))),
+    ],
     [t("accounts.export.closingBalance"), formatAmount(closingBalance)],
   ]);
   const rows = lines.map(

@@ -33,6 +33,7 @@ def upgrade() -> None:
         sa.Column("opening_amount", sa.Numeric(20, 2), nullable=False),
         sa.Column("status", sa.String(32), nullable=False),
         sa.Column("account_id", sa.String(length=64), nullable=True),
+        sa.Column("payout_amount", sa.Numeric(20, 2), nullable=True),
         sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
         sa.ForeignKeyConstraint(
             ["account_id"], ["accounts.id"], name=op.f("fk_participations_account_id")

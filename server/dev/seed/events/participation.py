@@ -13,7 +13,11 @@ from kervan.participation.jobs import settle_matured_terms
 from kervan.participation.opening import create_draft, open_participation
 from kervan.participation.pools import store_unit_values
 from kervan.participation.rules import ParticipationTermMonths, get_maturity_date
-from kervan.participation.schemas import ParticipationDraftRequest, ParticipationOpenRequest
+from kervan.participation.schemas import (
+    ParticipationDraftRequest,
+    ParticipationOpenRequest,
+    ParticipationResponse,
+)
 
 # The day of the history, the amount and the term of each deposit.
 DEPOSITS = [
@@ -28,13 +32,13 @@ def open_deposit(
     account: Account,
     amount: Decimal,
     term_months: ParticipationTermMonths,
-) -> None:
+) -> ParticipationResponse:
     actor = load_actor(transaction, user.id)
     request = ParticipationDraftRequest(
         from_account_id=account.id, amount=amount, term_months=term_months
     )
     draft = create_draft(transaction, actor, request)
-    open_participation(transaction, actor, ParticipationOpenRequest(draft_id=draft.id))
+    return open_participation(transaction, actor, ParticipationOpenRequest(draft_id=draft.id))
 
 
 def list_events(context: SeedContext) -> Iterator[SeedEvent]:

@@ -1,0 +1,150 @@
+import { createSaver, readSharedFile, selectOption } from "../support/accounts";
+import { SCREENSHOT_DIRECTORY, test } from "../support/gallery";
+import { createCompany, createCustomer } from "../support/server";
+
+const STATEMENT_PATH = /\/statements$/;
+
+test("home", async ({ app, capture, context }) => {
+  await app.signIn(await createSaver());
+  await app.expectText(/^Vadeye/);
+  await app.expectText(/^≈/);
+  await capture("HomeTab", "loaded");
+
+  await app.pressButton("Bakiyeleri gizle");
+  await capture("HomeTab", "hidden-balances");
+  await app.pressButton("Bakiyeleri göster");
+
+  await context.setOffline(true);
+  await app.expectText("Çevrimdışısınız");
+  await capture("HomeTab", "offline");
+  await context.setOffline(false);
+
+  await app.pressButton("Hesaplarım: Tümü");
+  await app.expectText("KATILMA HESAPLARI");
+  await capture("Accounts", "loaded");
+});
+
+for (const [state, outcome] of [
+  ["loading", "hang"],
+  ["error", "fail"],
+] as const) {
+  test(`home ${state}`, async ({ app, capture }) => {
+    await app.interceptRequests(/^\/(accounts|assets)$/, outcome);
+    await app.signIn(await createCustomer());
+    await app.expectText(outcome === "fail" ? "hizmet veremiyoruz" : "Elif Yıldız");
+    await capture("HomeTab", state);
+  });
+
+  test(`statement ${state}`, async ({ app, capture }) => {
+    await app.interceptRequests(STATEMENT_PATH, outcome);
+    await app.signIn(await createCustomer());
+    await app.pressButton(/^Cari hesap/);
+    await app.expectText(outcome === "fail" ? "hizmet veremiyoruz" : "BAKİYE");
+    await capture("AccountDetail", state);
+  });
+}
+
+test("long name and large amount", async ({ app, capture }) => {
+  await app.signIn(
+    await createCustomer("987654321098.76", "Abdurrahman Şerafettin Karaosmanoğulları"),
+  );
+  await app.expectText("TOPLAM VARLIK");
+  await capture("HomeTab", "long-values");
+  await app.pressButton(/^Cari hesap/);
+  await app.expectText("Para yatırma");
+  await capture("AccountDetail", "long-values");
+});
+
+test("viewer", async ({ app, capture }) => {
+  await app.signIn((await createCompany()).users.viewer);
+  await app.expectText("TOPLAM VARLIK");
+  await capture("HomeTab", "viewer");
+  await app.pressButton(/^Ticari hesap/);
+  await app.expectText("Para yatırma");
+  await capture("AccountDetail", "viewer");
+});
+
+test("statement", async ({ app, capture }) => {
+  const { accountId, ...saver } = await createSaver({ lineCount: 64 });
+  await app.signIn(saver);
+  await app.pressButton(/^Cari hesap/);
+  await app.expectText("Çınar Market");
+  await capture("AccountDetail", "loaded");
+
+  await app.pressButton("Son 1 ay");
+  await app.page.getByRole("checkbox", { name: "Tarih seç" }).click();
+  await capture("AccountDetail", "filter");
+  await app.pressButton("Filtreyi temizle");
+
+  await app.fillFields({ "Hareketlerde ara": "kırtasiye" });
+  await app.expectText("Sonuç bulunamadı");
+  await capture("AccountDetail", "no-match");
+
+  await app.fillFields({ "Hareketlerde ara": "" });
+  await app.pressButton(/^Mehmet Işık/);
+  await app.expectText("İşlem no");
+  await capture("StatementLine", "loaded");
+
+  await app.navigate("AccountHolds", { accountId });
+  await app.expectText("Moda ATM");
+  await capture("AccountHolds", "loaded");
+});
+
+test("export", async ({ app, capture, context }) => {
+  const { accountId, ...saver } = await createSaver({ lineCount: 200 });
+  await app.signIn(saver);
+  await app.navigate("StatementExport", { accountId });
+  await app.expectText("Dönem sonu bakiye");
+  await capture("StatementExport", "loaded");
+
+  const printPage = await context.newPage();
+  await printPage.setContent(await readSharedFile(app, "PDF olarak paylaş"));
+  await printPage.pdf({ path: `${SCREENSHOT_DIRECTORY}/statement.pdf`, preferCSSPageSize: true });
+  await printPage.close();
+
+  await app.interceptRequests(STATEMENT_PATH, "hang");
+  await app.pressButton("CSV olarak paylaş");
+  await app.expectText("Ekstre hazırlanıyor");
+  await capture("StatementExport", "preparing");
+});
+
+test("options", async ({ app, capture }) => {
+  await app.signIn(await createCustomer());
+  await app.pressButton(/^Cari hesap/);
+  await app.pressButton("Hesap işlemleri");
+  await app.expectText("Açılış tarihi");
+  await capture("AccountOptions", "loaded");
+
+  await app.pressButton("Hesabın adını değiştir");
+  await app.fillFields({ "Hesap adı": "Maaş hesabım" });
+  await capture("AccountOptions", "rename");
+  await app.pressButton("Vazgeç");
+
+  await app.pressButton("Hesabı kapat");
+  await app.page.getByRole("dialog").getByRole("button", { name: "Hesabı kapat" }).click();
+  await app.expectText("son TL hesabınız");
+  await capture("AccountOptions", "close-refused");
+});
+
+test("opening", async ({ app, capture }) => {
+  await app.signIn(await createCustomer());
+  await app.pressButton("Hesap aç");
+  await selectOption(app, "Para birimi", /Avro/);
+  await app.pressButton("Devam");
+  await app.expectText("şubeyi seçin");
+  await capture("OpenAccount", "branch-missing");
+
+  await selectOption(app, "Şube", /Kadıköy/);
+  await app.pressButton("Devam");
+  await app.expectText("Hesap sahibi");
+  await capture("OpenAccountReview", "loaded");
+
+  await app.pressButton("Hesabı aç");
+  await app.expectText("Hesabınız açıldı");
+  await app.expectText("Kadıköy");
+  await capture("AccountOpened", "loaded");
+
+  await app.pressButton("Hesaba git");
+  await app.expectText("Bu dönemde hareket yok");
+  await capture("AccountDetail", "empty");
+});
