@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { getAccountName } from "@/lib/accounts/names";
+import { getAccountLabel } from "@/lib/accounts/names";
 import type { Account } from "@/lib/api/types";
 import { useFormat } from "@/lib/i18n/useFormat";
 
@@ -24,7 +24,7 @@ export function AccountPicker({ label, accounts, accountId, onChange }: AccountP
   const [isOpen, setIsOpen] = useState(false);
   const options = accounts.map((account) => ({
     value: account.id,
-    title: `${getAccountName(account, t)} ···· ${account.iban.slice(-4)}`,
+    title: getAccountLabel(account, t),
     subtitle: t("common.available", { amount: formatBalance(account.available, account.currency) }),
     leading: <IconTile currency={account.currency} />,
   }));

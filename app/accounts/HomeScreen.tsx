@@ -10,6 +10,8 @@ import { HomeHeader } from "@/components/accounts/HomeHeader";
 import { ListCard } from "@/components/Card";
 import { EmptyState } from "@/components/EmptyState";
 import { QueryView } from "@/components/QueryView";
+import { SavedShortcuts } from "@/components/saved/SavedShortcuts";
+import { UpcomingTransfers } from "@/components/scheduled/UpcomingTransfers";
 import { Screen } from "@/components/Screen";
 import { sortByProminence, useAccountOverview, useAssets } from "@/lib/accounts/useAccountOverview";
 import { useRefreshCustomerData } from "@/lib/api/refresh";
@@ -67,6 +69,8 @@ export function HomeScreen() {
           )
         }
       </QueryView>
+      <SavedShortcuts />
+      <UpcomingTransfers />
     </Screen>
   );
 }

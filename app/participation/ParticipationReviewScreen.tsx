@@ -11,7 +11,7 @@ import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
 import { Row } from "@/components/Stack";
 import { UnknownOutcome } from "@/components/UnknownOutcome";
-import { getAccountName } from "@/lib/accounts/names";
+import { getAccountLabel } from "@/lib/accounts/names";
 import { useAccounts } from "@/lib/accounts/useAccounts";
 import { useBranches } from "@/lib/accounts/useBranches";
 import { getData } from "@/lib/api/client";
@@ -58,7 +58,7 @@ export function ParticipationReviewScreen({ route }: ScreenProps<"ParticipationR
               details={[
                 {
                   label: t("participation.review.source"),
-                  value: source && `${getAccountName(source, t)} ···· ${source.iban.slice(-4)}`,
+                  value: source && getAccountLabel(source, t),
                 },
                 { label: t("accounts.detail.branch"), value: branch?.name },
               ]}

@@ -16,6 +16,14 @@ export function getAccountName(
   return t(`common.accountNames.${account.currency}`);
 }
 
+/** The name with the IBAN's last digits, which tells two accounts of one kind apart. */
+export function getAccountLabel(
+  account: Pick<Account, "name" | "type" | "currency" | "iban">,
+  t: TFunction,
+): string {
+  return `${getAccountName(account, t)} ···· ${account.iban.slice(-4)}`;
+}
+
 /** The name on the user's accounts: their company's, or their own. */
 export function useHolderName(): string {
   const user = useUser();

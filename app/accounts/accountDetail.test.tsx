@@ -1,0 +1,143 @@
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { setStringAsync } from "expo-clipboard";
+
+import { ListScreen } from "@/components/ListScreen";
+import { createInMemoryApi } from "@/dev/api";
+import { buildStatementLine, setStatement } from "@/dev/api/accounts";
+import { buildUser } from "@/dev/api/state";
+import { sharedItems } from "@/dev/device/share";
+import { renderApp } from "@/dev/testing/renderApp";
+
+jest.mock("expo-clipboard", () => ({ setStringAsync: jest.fn() }));
+
+const STATEMENT_ROUTE = "GET /accounts/try-account/statements";
+
+function openScreen(name, api = createInMemoryApi()) {
+  return renderApp({ api, screen: { name, params: { accountId: "try-account" } } });
+}
+
+async function pressButton(name) {
+  fireEvent.press((await screen.findAllByRole("button", { name })).at(-1));
+}
+
+function buildLines(count) {
+  return Array.from({ length: count }, (_, index) =>
+    buildStatementLine({ id: `${count - index}` }),
+  );
+}
+
+async function pickRange(from, to) {
+  await pressButton("Son 1 ay");
+  fireEvent.press(await screen.findByRole("checkbox", { name: "Tarih seç" }));
+  for (const [field, day] of [
+    [/^Başlangıç:/, from],
+    [/^Bitiş:/, to],
+  ]) {
+    await pressButton(field);
+    fireEvent.changeText(screen.getByLabelText("YYYY-MM-DD"), day);
+  }
+}
+
+test("the IBAN is copied without spaces", async () => {
+  await openScreen("AccountDetail");
+
+  await pressButton(/IBAN'ı kopyala/);
+
+  await screen.findByText("IBAN kopyalandı");
+  expect(setStringAsync).toHaveBeenCalledWith("TR090999000000104827300001");
+});
+
+test("sharing sends the holder with the IBAN", async () => {
+  await openScreen("AccountDetail");
+
+  await pressButton("Paylaş");
+
+  expect(sharedItems.at(-1).text).toBe(
+    "Elif Yıldız\nKervan Katılım\nTR09 0999 0000 0010 4827 3000 01",
+  );
+});
+
+test("chosen days are sent as days, whatever the phone's time zone", async () => {
+  const { api } = await openScreen("AccountDetail");
+  await pickRange("2025-01-01", "2025-01-31");
+
+  await pressButton("Uygula");
+
+  await waitFor(() =>
+    expect(api.listRequests(STATEMENT_ROUTE).at(-1).url).toContain("from=2025-01-01&to=2025-01-31"),
+  );
+});
+
+test("a range above one year cannot be applied", async () => {
+  await openScreen("AccountDetail");
+
+  await pickRange("2024-01-01", "2025-01-02");
+
+  expect(screen.getByText("En fazla 1 yıllık bir aralık seçin.")).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: "Uygula" })).toBeDisabled();
+});
+
+test("a refresh while paging, with new lines, leaves no gap or duplicate", async () => {
+  const api = createInMemoryApi();
+  setStatement(api.state, buildLines(70));
+  await openScreen("AccountDetail", api);
+  await screen.findAllByText("Mehmet Işık");
+  const getQuery = () => screen.UNSAFE_getByType(ListScreen).props.query;
+
+  await act(async () => {
+    getQuery().loadMore();
+    setStatement(api.state, buildLines(73));
+    await getQuery().refresh();
+  });
+
+  await waitFor(() => expect(getQuery().data).toEqual(buildLines(73)));
+  expect(api.listRequests(STATEMENT_ROUTE).length).toBeLessThanOrEqual(5);
+});
+
+test("a statement that fails to load does not look empty", async () => {
+  const api = createInMemoryApi();
+  api.injectFault(STATEMENT_ROUTE, { status: 503 });
+
+  await openScreen("AccountDetail", api);
+
+  expect(await screen.findByRole("button", { name: "Tekrar dene" })).toBeOnTheScreen();
+  expect(screen.queryByText("Bu dönemde hareket yok")).toBeNull();
+});
+
+test("an export above the line limit asks for a shorter range", async () => {
+  const api = createInMemoryApi();
+  api.injectFault("GET /accounts/try-account/statement-summary", {
+    status: 422,
+    problem: { errorCode: "statement_too_long", values: { maxLineCount: "5000" } },
+  });
+
+  await openScreen("StatementExport", api);
+
+  expect(await screen.findByText(/en fazla 5000 hareket.*kısa bir dönem/)).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: "PDF olarak paylaş" })).toBeDisabled();
+});
+
+test("a viewer can neither rename nor close", async () => {
+  const api = createInMemoryApi();
+  api.state.user = buildUser({ kind: "corporate", role: "viewer", capabilities: ["view"] });
+
+  await openScreen("AccountOptions", api);
+
+  await screen.findByText("Açılış tarihi");
+  expect(screen.queryByText(/Hesabı kapat|adını değiştir/)).toBeNull();
+});
+
+test("a lost response to opening an account is repeated under the same key", async () => {
+  const params = { currency: "EUR", branchId: "branch" };
+  const { api } = await renderApp({ screen: { name: "OpenAccountReview", params } });
+  api.injectFault("POST /accounts", { lose: "response" });
+
+  await pressButton("Hesabı aç");
+
+  await screen.findByText("İşleminizin sonucu bekleniyor");
+  const keys = api
+    .listRequests("POST /accounts")
+    .map((item) => item.headers.get("Idempotency-Key"));
+  expect(keys.length).toBeGreaterThan(1);
+  expect(new Set(keys).size).toBe(1);
+});

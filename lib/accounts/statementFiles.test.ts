@@ -1,0 +1,107 @@
+import { createInMemoryApi, IN_MEMORY_API_URL } from "@/dev/api";
+import { buildStatementLine, setStatement } from "@/dev/api/accounts";
+import { buildAccount } from "@/dev/api/state";
+import { createApi } from "@/lib/api/client";
+import { i18n } from "@/lib/i18n";
+
+import { buildStatementCsv } from "./statementCsv";
+import { fetchStatementDocument } from "./statementDocument";
+import { DEFAULT_FILTER } from "./statementFilter";
+import { buildStatementHtml } from "./statementHtml";
+
+function buildFile(build, language, line, overrides = {}) {
+  const statement = {
+    account: buildAccount(),
+    holderName: "Elif Yıldız",
+    query: { from: "2027-01-01", to: "2027-01-31" },
+    openingBalance: "500.00",
+    closingBalance: "430.00",
+    lines: [buildStatementLine(line)],
+    ...overrides,
+  };
+  return build(statement, i18n.getFixedT(language), language);
+}
+
+function getCsvLine(language, line) {
+  return buildFile(buildStatementCsv, language, line).split("\r\n")[2];
+}
+
+describe("CSV", () => {
+  test.each([
+    ["tr", `2027-01-08 09:32;"FAST";"Mehmet Işık";"'=1+1";-70,00;430,00;TRY;1`],
+    ["en", `2027-01-08 09:32,"FAST","Mehmet Işık","'=1+1",-70.00,430.00,TRY,1`],
+  ])("in %s, a formula stays text and an amount a number", (language, expected) => {
+    expect(getCsvLine(language, { description: "=1+1", amount: "-70.00" })).toBe(expected);
+  });
+
+  test.each(["+1", "-1", "@SUM(A1)", " =1"])("the counterparty %s stays text", (counterparty) => {
+    expect(getCsvLine("en", { counterparty })).toContain(`"'${counterparty}"`);
+  });
+
+  test("quotes and delimiters stay inside their cell", () => {
+    expect(getCsvLine("tr", { description: `a";b` })).toContain(`;"a"";b";`);
+  });
+
+  test("the file starts with a byte order mark", () => {
+    expect(buildFile(buildStatementCsv, "tr", {})[0]).toBe("\ufeff");
+  });
+});
+
+describe("PDF", () => {
+  const MARKUP = "<b>A&B</b><!--";
+
+  test("markup in any of the customer's texts is escaped", () => {
+    const html = buildFile(
+      buildStatementHtml,
+      "tr",
+      { description: MARKUP, counterparty: MARKUP },
+      {
+        account: buildAccount({ name: MARKUP }),
+        holderName: MARKUP,
+        query: { from: "2027-01-01", to: "2027-01-31", searchText: MARKUP },
+      },
+    );
+
+    expect(html.match(/&#60;b&#62;A&#38;B&#60;\/b&#62;&#60;!--/g)).toHaveLength(5);
+  });
+
+  test("it has the opening and closing balances", () => {
+    const html = buildFile(buildStatementHtml, "en", {});
+
+    expect(html).toMatch(/Opening balance<\/dt><dd>₺500\.00.*Closing balance<\/dt><dd>₺430\.00/s);
+  });
+});
+
+describe("reading the range", () => {
+  function fetchLongStatement(signal, onProgress) {
+    const server = createInMemoryApi();
+    const ids = Array.from({ length: 1200 }, (_, index) => String(1200 - index));
+    setStatement(
+      server.state,
+      ids.map((id) => buildStatementLine({ id })),
+    );
+    const options = { account: buildAccount(), holderName: "", filter: DEFAULT_FILTER };
+    const api = createApi(IN_MEMORY_API_URL, server.fetch);
+    return fetchStatementDocument(api, { ...options, signal, onProgress });
+  }
+
+  test("every page is read, oldest line first", async () => {
+    const { lines } = await fetchLongStatement(new AbortController().signal, jest.fn());
+
+    expect([lines.length, lines[0].id]).toEqual([1200, "1"]);
+  });
+
+  test("progress is reported after each page", async () => {
+    const onProgress = jest.fn();
+
+    await fetchLongStatement(new AbortController().signal, onProgress);
+
+    expect(onProgress.mock.calls.map(([item]) => item.loadedCount)).toEqual([500, 1000, 1200]);
+  });
+
+  test("a cancelled export yields no document", async () => {
+    const controller = new AbortController();
+
+    expect(await fetchLongStatement(controller.signal, () => controller.abort())).toBeNull();
+  });
+});
