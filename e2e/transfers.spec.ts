@@ -1,21 +1,29 @@
-import { type AppDriver, test } from "./support/app";
-import { createCustomer, type Customer, OTHER_BANK_IBAN } from "./support/server";
+import { type AppDriver, expect, test } from "./support/app";
+import {
+  callApi,
+  createCompany,
+  createCustomer,
+  createSession,
+  type Credentials,
+  OTHER_BANK_IBAN,
+  sendTransfer,
+} from "./support/server";
+import {
+  chooseTab,
+  confirmTransfer,
+  fillTransferForm,
+  submitPaymentsPanel,
+} from "./support/transfers";
 
-async function fillTransferForm(app: AppDriver, sender: Customer, iban: string) {
+async function openForm(app: AppDriver, sender: Credentials) {
   await app.signIn(sender);
   await app.pressButton("Gönder");
-  await app.fillFields({ "Alıcı IBAN": iban, "Alıcı adı": "Mehmet Işık", Tutar: "200" });
-}
-
-async function confirmTransfer(app: AppDriver, sender: Customer) {
-  await app.pressButton("Devam");
-  await app.pressButton("Onayla ve kod gönder");
-  await app.enterCode(sender.phone);
 }
 
 test("FAST suggestion", async ({ app }) => {
   const sender = await createCustomer("500.00");
-  await fillTransferForm(app, sender, OTHER_BANK_IBAN);
+  await openForm(app, sender);
+  await fillTransferForm(app, OTHER_BANK_IBAN);
   await app.expectText(/^FAST$/);
 
   await confirmTransfer(app, sender);
@@ -25,10 +33,129 @@ test("FAST suggestion", async ({ app }) => {
 
 test("Home shows the new balance after a Havale", async ({ app }) => {
   const [sender, recipient] = [await createCustomer("500.00"), await createCustomer("0")];
-  await fillTransferForm(app, sender, recipient.iban);
+  await openForm(app, sender);
+  await fillTransferForm(app, recipient.iban);
   await confirmTransfer(app, sender);
 
   await app.pressButton("Tamam");
 
   await app.expectText("₺295,81");
+});
+
+test("a Kervan IBAN shows its masked holder", async ({ app }) => {
+  const recipient = await createCustomer("0", "İlkay Işık");
+  await openForm(app, await createCustomer());
+
+  await app.fillFields({ "Alıcı IBAN": recipient.iban });
+
+  await app.expectText("Kervan Katılım · Hesap sahibi İL**** IŞ****");
+});
+
+test("a recent recipient is paid from the Transfer tab", async ({ app }) => {
+  const sender = await createCustomer("500.00");
+  await sendTransfer(await app.signIn(sender), sender.phone, { amount: "10.00" });
+  await app.navigate("Tabs", { screen: "TransferTab" });
+  await app.pressButton("Mehmet Işık adlı alıcıya gönder");
+  await app.fillFields({ Tutar: "20" });
+
+  await confirmTransfer(app, sender);
+
+  await app.expectText("Transfer gönderildi");
+});
+
+test("the receipt is shared as an image", async ({ app, page }) => {
+  const sender = await createCustomer("500.00");
+  const transfer = await sendTransfer(await app.signIn(sender), sender.phone, { amount: "10.00" });
+  await app.navigate("TransferReceipt", { transferId: transfer.id });
+  const download = page.waitForEvent("download");
+
+  await app.pressButton("Paylaş");
+
+  expect((await download).suggestedFilename()).toContain(`${transfer.reference}.png`);
+});
+
+test("a maker is told that a transfer will wait, follows it and cancels it", async ({ app }) => {
+  const { maker } = (await createCompany("100000.00", "10000.00")).users;
+  await openForm(app, maker);
+  await fillTransferForm(app, OTHER_BANK_IBAN, "15000");
+  await app.pressButton("Devam");
+  await app.expectText("Transferi onaylayın");
+  await app.expectText("onaylandıktan sonra gönderilecek");
+  await app.pressButton("Onayla ve kod gönder");
+  await app.enterCode(maker.phone);
+  await app.pressButton("Tamam");
+  await app.navigate("TransferHistory");
+  await app.pressButton(/Mehmet Işık.*Onay bekliyor/);
+
+  await app.pressButton("Transferi iptal et");
+  await app.pressButton("Evet, iptal et");
+
+  await app.expectText("Transfer iptal edildi");
+});
+
+test("a returned payment shows its reason and is refunded", async ({ app }) => {
+  const sender = await createCustomer("500.00");
+  const { token } = await createSession(sender);
+  const { id, reference } = await sendTransfer(token, sender.phone, { amount: "200.00" });
+
+  await submitPaymentsPanel("return", { reference, reason: "name_mismatch" });
+
+  await app.signIn(sender);
+  await app.expectText("₺500,00");
+  await app.navigate("TransferReceipt", { transferId: id });
+  await app.expectText("Alıcı adı hesapla eşleşmedi.");
+});
+
+test("an incoming payment from the simulator is credited", async ({ app }) => {
+  const customer = await createCustomer("500.00");
+  const payment = { toIban: customer.iban, fromName: "Hakan Çelik", amount: "250.5", type: "fast" };
+
+  await submitPaymentsPanel("incoming", payment);
+
+  await app.signIn(customer);
+  await app.expectText("₺750,50");
+});
+
+test("a phone registered as a Kolay Adres receives a transfer", async ({ app }) => {
+  const [sender, recipient] = [await createCustomer(), await createCustomer("0", "İlkay Işık")];
+  const recipientToken = await app.signIn(recipient);
+  await app.navigate("EasyAddress");
+  await app.pressButton("Kolay Adres tanımla");
+  await app.expectText("Kolay Adresiniz kaydedildi.");
+  await openForm(app, sender);
+  await chooseTab(app, "Kolay Adres");
+  await app.fillFields({ "Alıcının cep telefonu": `0${recipient.phone}`, Tutar: "200" });
+  await app.pressButton("Alıcıyı bul");
+  await app.expectText("İL**** IŞ****");
+
+  await confirmTransfer(app, sender);
+
+  await app.expectText("Transfer gönderildi");
+  const { items } = await callApi("GET", "/accounts", undefined, recipientToken);
+  expect(items[0].balance).toBe("200.00");
+});
+
+test("an own daily limit stops a larger transfer", async ({ app }) => {
+  await app.signIn(await createCustomer("500.00"));
+  await app.navigate("TransferLimit");
+  await app.fillFields({ "Günlük limit": "100" });
+  await app.pressButton("Limiti kaydet");
+  await app.expectText("Limit ₺100,00");
+
+  await app.navigate("TransferForm");
+  await fillTransferForm(app, OTHER_BANK_IBAN, "200");
+
+  await app.expectText("Kalan limitiniz ₺100,00");
+});
+
+test("raising the daily limit takes a code", async ({ app }) => {
+  const customer = await createCustomer();
+  await callApi("PUT", "/transfer-limit", { limit: "100.00" }, await app.signIn(customer));
+  await app.navigate("TransferLimit");
+  await app.fillFields({ "Günlük limit": "5000" });
+  await app.pressButton("Limiti kaydet");
+
+  await app.enterCode(customer.phone);
+
+  await app.expectText("Limit ₺5.000,00");
 });

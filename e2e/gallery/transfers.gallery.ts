@@ -1,21 +1,38 @@
 import { test } from "../support/gallery";
-import { createCustomer, OTHER_BANK_IBAN } from "../support/server";
+import {
+  callApi,
+  createCompany,
+  createCustomer,
+  OTHER_BANK_IBAN,
+  sendTransfer,
+} from "../support/server";
+import {
+  chooseOption,
+  chooseTab,
+  fillTransferForm,
+  saveTransfer,
+  submitPaymentsPanel,
+} from "../support/transfers";
+
+const LONG_NAME = "Şahinoğulları İnşaat Taahhüt Sanayi A.Ş.";
 
 test("sending money", async ({ app, capture }) => {
   const sender = await createCustomer("41068.20");
   await app.signIn(sender);
   await app.navigate("TransferForm");
-  await app.fillFields({
-    "Alıcı IBAN": OTHER_BANK_IBAN,
-    "Alıcı adı": "Mehmet Işık",
-    Tutar: "45.000,00",
-  });
+  await app.pressButton("Devam");
+  await capture("TransferForm", "invalid");
+
+  await fillTransferForm(app, OTHER_BANK_IBAN, "45.000,00");
   await app.expectText("Bakiye yetersiz");
   await capture("TransferForm", "insufficient-funds");
 
   await app.fillFields({ Tutar: "2.400", Açıklama: "Ocak aidatı" });
+  await app.pressButton("Değiştir");
+  await capture("TransferForm", "type-sheet");
+  await chooseOption(app, /^FAST/);
   await app.pressButton("Devam");
-  await app.expectText("İşlem ücreti");
+  await app.expectText("Gönderen IBAN");
   await capture("TransferReview", "loaded");
 
   await app.pressButton("Onayla ve kod gönder");
@@ -25,4 +42,147 @@ test("sending money", async ({ app, capture }) => {
   await app.enterCode(sender.phone);
   await app.expectText("Transfer gönderildi");
   await capture("TransferReceipt", "sent");
+
+  await app.pressButton("İşlemi kaydet");
+  await capture("TransferReceipt", "save-sheet");
+});
+
+test("a new customer's empty screens", async ({ app, capture, context }) => {
+  await app.signIn(await createCustomer());
+  await app.navigate("Tabs", { screen: "TransferTab" });
+  await app.expectText("Sık yaptığınız bir transferi");
+  await capture("TransferTab", "empty");
+
+  const stopFailing = await app.interceptRequests("/transfers", "fail");
+  await app.navigate("TransferHistory");
+  await app.expectText("Tekrar dene");
+  await capture("TransferHistory", "error");
+  await stopFailing();
+  await app.pressButton("Tekrar dene");
+  await app.expectText("Henüz transfer yok");
+  await capture("TransferHistory", "empty");
+
+  await app.interceptRequests("/transfers", "hang");
+  await app.page.getByRole("checkbox", { name: "Bekleyen" }).click();
+  await capture("TransferHistory", "loading");
+
+  await app.navigate("TransferForm");
+  await context.setOffline(true);
+  await app.expectText("Çevrimdışısınız");
+  await capture("TransferForm", "offline");
+});
+
+test("the hub, recipients and history", async ({ app, capture }) => {
+  const sender = await createCustomer("241068.20");
+  const relative = await createCustomer("0", "Ayşe Yıldız");
+  const company = await createCompany();
+  const token = await app.signIn(sender);
+  const send = (fields: object) => sendTransfer(token, sender.phone, fields);
+  await send({ amount: "27500.00", purpose: "home_rent" });
+  await send({
+    amount: "98400.00",
+    toIban: company.iban,
+    toName: LONG_NAME,
+    purpose: "commercial",
+  });
+  const returned = await send({ amount: "1250.00" });
+  await send({ amount: "5000.00", toIban: relative.iban, toName: "Ayşe Yıldız" });
+  await submitPaymentsPanel("return", { reference: returned.reference, reason: "name_mismatch" });
+  await saveTransfer(token, "Kira", { purpose: "home_rent" });
+  await submitPaymentsPanel("easy-address", { address: relative.phone, holderName: "Deniz Aksoy" });
+
+  await app.signIn(sender);
+  await app.navigate("Tabs", { screen: "TransferTab" });
+  await app.expectText("Son transferler");
+  await capture("TransferTab", "loaded");
+
+  await app.navigate("TransferHistory");
+  await app.expectText("₺27.500,00");
+  await capture("TransferHistory", "loaded");
+
+  await app.pressButton(/İade edildi/);
+  await app.expectText("Transfer iade edildi");
+  await capture("TransferReceipt", "failed");
+
+  await app.navigate("TransferForm");
+  await fillTransferForm(app, relative.iban);
+  await app.expectText("Hesap sahibi");
+  await app.expectText("Önerilen");
+  await capture("TransferForm", "havale");
+
+  await chooseTab(app, "Kayıtlı");
+  await app.pressButton("Alıcı seçin");
+  await app.expectText("SON ALICILAR");
+  await capture("TransferForm", "recipient-sheet");
+  await chooseOption(app, /^Şahinoğulları/);
+  await capture("TransferForm", "saved-recipient");
+
+  await chooseTab(app, "Kolay Adres");
+  await app.fillFields({ "Alıcının cep telefonu": sender.phone });
+  await app.pressButton("Alıcıyı bul");
+  await app.expectText("tanımlı değil");
+  await capture("TransferForm", "easy-address-unknown");
+  await app.fillFields({ "Alıcının cep telefonu": `0${relative.phone}` });
+  await app.pressButton("Alıcıyı bul");
+  await app.expectText("DE**** AK****");
+  await capture("TransferForm", "easy-address-found");
+});
+
+test("a transfer that waits", async ({ app, capture }) => {
+  const { maker } = (await createCompany("999999999999.00")).users;
+  const token = await app.signIn(maker);
+  await app.navigate("TransferForm");
+  await app.fillFields({
+    "Alıcı IBAN": OTHER_BANK_IBAN,
+    "Alıcı adı": LONG_NAME,
+    Tutar: "123.456.789.012,00",
+  });
+  await app.pressButton("Devam");
+  await app.expectText("Gönderen IBAN");
+  await capture("TransferReview", "needs-approval");
+
+  await app.pressButton("Onayla ve kod gönder");
+  await app.enterCode(maker.phone);
+  await app.expectText("Transfer onaya gönderildi");
+  await capture("TransferReceipt", "pending-approval");
+  await app.pressButton("Transferi iptal et");
+  await capture("TransferReceipt", "cancel-sheet");
+  await app.pressButton("Evet, iptal et");
+  await app.expectText("Transfer iptal edildi");
+  await capture("TransferReceipt", "cancelled");
+
+  // These two depend on the hour and on a second user, so the answer is replaced.
+  const [transfer] = (await callApi("GET", "/transfers", undefined, token)).items;
+  const variants = {
+    queued: { canCancel: true, executionDate: "2027-03-12" },
+    rejected: { approverName: "Murat Demir", rejectReason: "Fatura tutarı siparişle uyuşmuyor." },
+  };
+  for (const [status, fields] of Object.entries(variants)) {
+    await app.interceptRequests(`/transfers/${status}`, { ...transfer, status, ...fields });
+    await app.navigate("TransferReceipt", { transferId: status });
+    await app.expectText(status === "queued" ? "Transfer sıraya alındı" : "Transfer reddedildi");
+    await capture("TransferReceipt", status);
+  }
+});
+
+test("Kolay Adres and the daily limit", async ({ app, capture }) => {
+  const customer = await createCustomer("41068.20");
+  await sendTransfer(await app.signIn(customer), customer.phone, { amount: "7500.00" });
+  await app.navigate("EasyAddress");
+  await app.expectText("Kervan'da tanımlı değil");
+  await capture("EasyAddress", "unregistered");
+  await app.pressButton("Kolay Adres tanımla");
+  await app.expectText(/^Tanımlı$/);
+  await capture("EasyAddress", "registered");
+
+  await app.navigate("TransferLimit");
+  await app.expectText("Limit belirlemediniz");
+  await capture("TransferLimit", "none");
+  await app.fillFields({ "Günlük limit": "20000" });
+  await app.pressButton("Limiti kaydet");
+  await app.expectText("BUGÜN KALAN");
+  await capture("TransferLimit", "set");
+  await app.pressButton("Limiti kaldır");
+  await app.expectText("Tekrar gönder");
+  await capture("TransferLimitCode", "remove");
 });

@@ -1,0 +1,40 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+
+import { createInMemoryApi } from "@/dev/api";
+import { buildSchedule } from "@/dev/api/scheduled";
+import { renderApp } from "@/dev/testing/renderApp";
+
+async function renderDetail(overrides) {
+  const api = createInMemoryApi();
+  api.setResponse("GET /scheduled-transfers/schedule", buildSchedule(overrides));
+  const params = { scheduledTransferId: "schedule" };
+  await renderApp({ api, screen: { name: "ScheduledTransferDetail", params } });
+  await screen.findByText("Sıklık");
+  return api;
+}
+
+test("skipping names the run that was on screen", async () => {
+  const api = await renderDetail();
+  api.setResponse("POST /scheduled-transfers/schedule/skip", buildSchedule());
+  fireEvent.press(screen.getByRole("button", { name: "Sıradakini atla" }));
+
+  fireEvent.press(await screen.findByRole("button", { name: "Evet, atla" }));
+
+  await screen.findByText("Sıradaki gönderim atlandı.");
+  const [request] = api.listRequests("POST /scheduled-transfers/schedule/skip");
+  expect(request.body).toEqual({ dueDate: "2027-02-28" });
+});
+
+test("a failed run shows its cause", async () => {
+  const run = { dueDate: "2027-01-31", status: "failed", errorCode: "insufficient_funds" };
+
+  await renderDetail({ runs: [run] });
+
+  expect(screen.getByText("Gönderilemedi: bakiye yetersizdi")).toBeOnTheScreen();
+});
+
+test("a user who cannot manage it has no actions", async () => {
+  await renderDetail({ canManage: false });
+
+  expect(screen.queryByRole("button", { name: /atla|iptal/ })).not.toBeOnTheScreen();
+});

@@ -1,0 +1,48 @@
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+
+import { createInMemoryApi } from "@/dev/api";
+import { buildTransfer } from "@/dev/api/transfers";
+import { renderApp } from "@/dev/testing/renderApp";
+
+async function renderReceipt(overrides, api = createInMemoryApi()) {
+  api.setResponse("GET /transfers/transfer", buildTransfer(overrides));
+  await renderApp({ api, screen: { name: "TransferReceipt", params: { transferId: "transfer" } } });
+  await screen.findByText("Referans");
+  return api;
+}
+
+test("a queued EFT shows its date", async () => {
+  await renderReceipt({ status: "queued", type: "eft", executionDate: "2027-03-12" });
+
+  expect(screen.getByText(/12 Mart Cuma günü/)).toBeOnTheScreen();
+});
+
+test("an unknown return reason is never shown raw", async () => {
+  await renderReceipt({ status: "failed", rejectReason: "AC04" });
+
+  expect(screen.getByText(/^Alıcı banka transferi kabul etmedi/)).toBeOnTheScreen();
+});
+
+test("a rejected transfer shows the approver's reason", async () => {
+  await renderReceipt({ status: "rejected", rejectReason: "Fatura eksik" });
+
+  expect(screen.getByText("Gerekçe: Fatura eksik")).toBeOnTheScreen();
+});
+
+test("a user who cannot cancel has no cancel button", async () => {
+  await renderReceipt({ status: "pending_approval", canCancel: false });
+
+  expect(screen.queryByRole("button", { name: "Transferi iptal et" })).not.toBeOnTheScreen();
+});
+
+test("a cancellation that comes too late shows the transfer as sent", async () => {
+  const api = await renderReceipt({ status: "queued", canCancel: true });
+  const problem = { errorCode: "transfer_not_cancellable" };
+  api.injectFault("POST /transfers/transfer/cancel", { status: 409, problem });
+  api.setResponse("GET /transfers/transfer", buildTransfer({ status: "sent" }));
+  fireEvent.press(screen.getByRole("button", { name: "Transferi iptal et" }));
+
+  fireEvent.press(await screen.findByRole("button", { name: "Evet, iptal et" }));
+
+  await waitFor(() => expect(screen.getByText("Transfer gönderildi")).toBeOnTheScreen());
+});

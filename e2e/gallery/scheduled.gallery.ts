@@ -1,0 +1,62 @@
+import { test } from "../support/gallery";
+import { callApi, createCustomer, OTHER_BANK_IBAN } from "../support/server";
+import { chooseOption, chooseTab, createSchedule, fillTransferForm } from "../support/transfers";
+
+test("scheduling a transfer", async ({ app, capture }) => {
+  const customer = await createCustomer("41068.20");
+  await app.signIn(customer);
+  await app.navigate("ScheduledTransfers");
+  await app.expectText("Aktif talimatınız yok");
+  await capture("ScheduledTransfers", "empty");
+
+  await app.pressButton("Yeni talimat");
+  await fillTransferForm(app, OTHER_BANK_IBAN, "27500");
+  await app.pressButton(/^Bitiş:/);
+  await chooseOption(app, /Belirli bir tarihte/);
+  await capture("TransferForm", "monthly");
+
+  await app.pressButton("Devam");
+  await app.expectText("Sıklık");
+  await capture("ScheduleReview", "loaded");
+
+  await app.pressButton("Onayla ve kod gönder");
+  await app.fillFields({ "Onay kodu": "48" });
+  await capture("ScheduleCode", "typing");
+
+  await app.enterCode(customer.phone);
+  await app.expectText("Talimatınız alındı");
+  await capture("ScheduledTransferDetail", "created");
+});
+
+test("following schedules", async ({ app, capture }) => {
+  const customer = await createCustomer("41068.20");
+  const token = await app.signIn(customer);
+  const schedule = (dayCount: number, fields: object) =>
+    createSchedule(token, customer.phone, dayCount, fields);
+  const rent = await schedule(12, { amount: "27500.00", description: "Kira" });
+  await schedule(3, { toName: "Ayşe Yıldız", amount: "1500.00", frequency: "weekly" });
+  await schedule(40, { toName: "Çınar Sitesi Yönetimi", amount: "2400.00", frequency: "once" });
+  const ended = await schedule(5, { toName: "Deniz Spor Kulübü", amount: "900.00" });
+  await callApi("POST", `/scheduled-transfers/${ended.id}/cancel`, undefined, token);
+
+  await app.signIn(customer);
+  await app.navigate("ScheduledTransfers");
+  await app.expectText("Çınar Sitesi Yönetimi");
+  await capture("ScheduledTransfers", "active");
+  await chooseTab(app, "Sona eren");
+  await app.expectText("Deniz Spor Kulübü");
+  await capture("ScheduledTransfers", "ended");
+
+  // Past runs take months, so the answer is replaced.
+  const runs = [
+    { dueDate: "2026-12-22", status: "submitted", transferId: "id", transferStatus: "sent" },
+    { dueDate: "2026-11-22", status: "failed", errorCode: "insufficient_funds" },
+    { dueDate: "2026-10-22", status: "skipped" },
+  ];
+  await app.interceptRequests(`/scheduled-transfers/${rent.id}`, { ...rent, runs });
+  await app.navigate("ScheduledTransferDetail", { scheduledTransferId: rent.id });
+  await app.expectText("Gelecek gönderimler");
+  await capture("ScheduledTransferDetail", "active");
+  await app.pressButton("Sıradakini atla");
+  await capture("ScheduledTransferDetail", "skip-sheet");
+});
