@@ -1,6 +1,14 @@
-import { test } from "./support/app";
-import { createCustomer, OTHER_BANK_IBAN } from "./support/server";
+import { type AppDriver, test } from "./support/app";
+import { createCustomer, createSession, OTHER_BANK_IBAN } from "./support/server";
 import { confirmTransfer, fillTransferForm, saveTransfer } from "./support/transfers";
+
+async function openEditSheet(app: AppDriver) {
+  const customer = await createCustomer();
+  await saveTransfer((await createSession(customer)).token, "Kira");
+  await app.signIn(customer);
+  await app.navigate("SavedTransactions");
+  await app.pressButton("Kira: düzenle");
+}
 
 test("Saved transaction", async ({ app }) => {
   const sender = await createCustomer("500.00");
@@ -23,9 +31,7 @@ test("Saved transaction", async ({ app }) => {
 });
 
 test("a saved transaction is renamed", async ({ app }) => {
-  await saveTransfer(await app.signIn(await createCustomer()), "Kira");
-  await app.navigate("SavedTransactions");
-  await app.pressButton("Kira: düzenle");
+  await openEditSheet(app);
   await app.fillFields({ "İşlem adı": "Ev kirası" });
 
   await app.pressButton("Kaydet");
@@ -34,9 +40,7 @@ test("a saved transaction is renamed", async ({ app }) => {
 });
 
 test("a saved transaction is deleted", async ({ app }) => {
-  await saveTransfer(await app.signIn(await createCustomer()), "Kira");
-  await app.navigate("SavedTransactions");
-  await app.pressButton("Kira: düzenle");
+  await openEditSheet(app);
 
   await app.pressButton("Sil");
   await app.pressButton("Evet, sil");

@@ -4,13 +4,14 @@ import { useTranslation } from "react-i18next";
 import { AccountPicker } from "@/components/AccountPicker";
 import { Badge } from "@/components/Badge";
 import { Banner, ErrorBanner } from "@/components/Banner";
+import { Card } from "@/components/Card";
 import { ConfirmSheet } from "@/components/ConfirmSheet";
 import { MoneyButton } from "@/components/MoneyButton";
 import { Overline } from "@/components/Overline";
 import { QueryView } from "@/components/QueryView";
-import { ResultHeader } from "@/components/ResultHeader";
 import { Screen } from "@/components/Screen";
-import { Stack } from "@/components/Stack";
+import { Row, Stack } from "@/components/Stack";
+import { Text } from "@/components/Text";
 import { useAccounts } from "@/lib/accounts/useAccounts";
 import { useAction } from "@/lib/api/useAction";
 import { useApiQuery } from "@/lib/api/useApiQuery";
@@ -65,17 +66,21 @@ export function EasyAddressScreen() {
       <QueryView query={query}>
         {({ maskedPhone, isRegisteredElsewhere }) => (
           <>
-            <ResultHeader
-              icon="at"
-              tone="primary"
-              title={maskedPhone}
-              message={t("transfers.easyAddress.explanation")}
-            >
-              <Badge
-                tone={registeredId ? "positive" : "textMuted"}
-                label={t(`transfers.easyAddress.${registeredId ? "active" : "inactive"}`)}
-              />
-            </ResultHeader>
+            <Card>
+              <Stack gap="xs">
+                <Overline>{t("transfers.easyAddress.kinds.phone")}</Overline>
+                <Row spread>
+                  <Text variant="heading">{maskedPhone}</Text>
+                  <Badge
+                    tone={registeredId ? "positive" : "textMuted"}
+                    label={t(`transfers.easyAddress.${registeredId ? "active" : "inactive"}`)}
+                  />
+                </Row>
+              </Stack>
+              <Text variant="secondary" color="textMuted">
+                {t("transfers.easyAddress.explanation")}
+              </Text>
+            </Card>
             {registeredId && choices && !registeredAccount && (
               <Banner tone="warning" message={t("transfers.easyAddress.accountClosed")} />
             )}

@@ -37,8 +37,10 @@ export function TransferReceiptScreen({ navigation, route }: ScreenProps<"Transf
           )}
         </Row>
       )}
-      {transfer && <CancelTransferButton transfer={transfer} />}
-      <Button label={t("common.done")} onPress={navigation.goBack} />
+      <Row>
+        {transfer && <CancelTransferButton transfer={transfer} />}
+        <Button fill label={t("common.done")} onPress={navigation.goBack} />
+      </Row>
     </>
   );
   return (

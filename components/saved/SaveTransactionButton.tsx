@@ -46,7 +46,7 @@ export function SaveTransactionButton({
         disabled={isSaved}
         onPress={() => setIsOpen(true)}
       />
-      <BottomSheet title={t("saved.save")} isOpen={isOpen} onClose={() => setIsOpen(false)}>
+      <BottomSheet title={t("saved.saveTitle")} isOpen={isOpen} onClose={() => setIsOpen(false)}>
         <SavedNameForm defaultName={defaultName} autoFocus saveName={saveName} />
       </BottomSheet>
     </>

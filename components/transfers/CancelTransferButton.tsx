@@ -31,6 +31,7 @@ export function CancelTransferButton({ transfer }: { transfer: TransferDetail })
     <>
       {transfer.canCancel && (
         <MoneyButton
+          fill
           variant="danger"
           label={t("transfers.cancel.action")}
           onPress={() => setIsOpen(true)}

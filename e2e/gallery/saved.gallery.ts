@@ -1,14 +1,17 @@
 import { test } from "../support/gallery";
-import { callApi, createCustomer } from "../support/server";
+import { callApi, createCustomer, createSession } from "../support/server";
 import { saveTransfer } from "../support/transfers";
 
-test("saved transactions", async ({ app, capture }) => {
-  const customer = await createCustomer("41068.20");
-  const token = await app.signIn(customer);
+test("no saved transactions", async ({ app, capture }) => {
+  await app.signIn(await createCustomer());
   await app.navigate("SavedTransactions");
   await app.expectText("Kayıtlı işleminiz yok");
   await capture("SavedTransactions", "empty");
+});
 
+test("saved transactions", async ({ app, capture }) => {
+  const customer = await createCustomer("41068.20");
+  const { token } = await createSession(customer);
   const [lira, dollar, gold] = (await callApi("GET", "/accounts", undefined, token)).items;
   const payload = { fromAccountId: lira.id, toAccountId: gold.id, toAmount: "1.00" };
   await saveTransfer(token, "Kira", { amount: "27500.00", purpose: "home_rent" });

@@ -1,5 +1,5 @@
 import { test } from "../support/gallery";
-import { callApi, createCustomer, OTHER_BANK_IBAN } from "../support/server";
+import { callApi, createCustomer, createSession, OTHER_BANK_IBAN } from "../support/server";
 import { chooseOption, chooseTab, createSchedule, fillTransferForm } from "../support/transfers";
 
 test("scheduling a transfer", async ({ app, capture }) => {
@@ -30,7 +30,7 @@ test("scheduling a transfer", async ({ app, capture }) => {
 
 test("following schedules", async ({ app, capture }) => {
   const customer = await createCustomer("41068.20");
-  const token = await app.signIn(customer);
+  const { token } = await createSession(customer);
   const schedule = (dayCount: number, fields: object) =>
     createSchedule(token, customer.phone, dayCount, fields);
   const rent = await schedule(12, { amount: "27500.00", description: "Kira" });

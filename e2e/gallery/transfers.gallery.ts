@@ -3,6 +3,7 @@ import {
   callApi,
   createCompany,
   createCustomer,
+  createSession,
   OTHER_BANK_IBAN,
   sendTransfer,
 } from "../support/server";
@@ -28,6 +29,7 @@ test("sending money", async ({ app, capture }) => {
   await capture("TransferForm", "insufficient-funds");
 
   await app.fillFields({ Tutar: "2.400", Açıklama: "Ocak aidatı" });
+  await app.expectText("İşlem ücreti ₺8,37");
   await app.pressButton("Değiştir");
   await capture("TransferForm", "type-sheet");
   await chooseOption(app, /^FAST/);
@@ -76,7 +78,7 @@ test("the hub, recipients and history", async ({ app, capture }) => {
   const sender = await createCustomer("241068.20");
   const relative = await createCustomer("0", "Ayşe Yıldız");
   const company = await createCompany();
-  const token = await app.signIn(sender);
+  const { token } = await createSession(sender);
   const send = (fields: object) => sendTransfer(token, sender.phone, fields);
   await send({ amount: "27500.00", purpose: "home_rent" });
   await send({
@@ -169,7 +171,7 @@ test("Kolay Adres and the daily limit", async ({ app, capture }) => {
   const customer = await createCustomer("41068.20");
   await sendTransfer(await app.signIn(customer), customer.phone, { amount: "7500.00" });
   await app.navigate("EasyAddress");
-  await app.expectText("Kervan'da tanımlı değil");
+  await app.expectText("Tanımlı değil");
   await capture("EasyAddress", "unregistered");
   await app.pressButton("Kolay Adres tanımla");
   await app.expectText(/^Tanımlı$/);

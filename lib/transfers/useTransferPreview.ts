@@ -30,10 +30,13 @@ function useDebouncedPreview(request: PreviewRequest | null) {
   const api = useApi();
   const currentJson = request && JSON.stringify(request);
   const [json] = useDebounce(currentJson, DEBOUNCE_MILLISECONDS);
-  const { data, error } = useSWR(
+  const { data, error, isLoading } = useSWR(
     json ? (["/transfers/preview", json] as const) : null,
     ([path, body]) => getData(api.POST(path, { body: JSON.parse(body) })),
     { keepPreviousData: true },
   );
-  return request ? { preview: error ? undefined : data, error: error as unknown } : {};
+  if (!request) return {};
+  // The previous type stays while the next answer loads, but not a complaint about the old amount.
+  if (isLoading || json !== currentJson) return { preview: data && { ...data, shortfall: null } };
+  return { preview: error ? undefined : data, error: error as unknown };
 }

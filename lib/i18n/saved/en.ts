@@ -2,7 +2,8 @@ import type { tr } from "./tr";
 
 export const en: typeof tr = {
   title: "Saved transactions",
-  save: "Save transaction",
+  save: "Save",
+  saveTitle: "Save as a transaction",
   isSaved: "Saved",
   added: "Added to your saved transactions.",
   name: "Name",

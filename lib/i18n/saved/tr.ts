@@ -1,6 +1,7 @@
 export const tr = {
   title: "Kayıtlı işlemler",
   save: "İşlemi kaydet",
+  saveTitle: "İşlemi kaydet",
   isSaved: "Kaydedildi",
   added: "Kayıtlı işlemlerinize eklendi.",
   name: "İşlem adı",

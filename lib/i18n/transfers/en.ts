@@ -90,7 +90,7 @@ export const en: typeof tr = {
     explanation:
       "Link your phone number to an account, and anyone can pay you from any bank without asking for your IBAN.",
     active: "Registered",
-    inactive: "Not registered at Kervan",
+    inactive: "Not registered",
     account: "Receiving account",
     accountClosed:
       "The account linked to your number is closed, so payments go back. Move it to another account.",

@@ -88,7 +88,7 @@ export const tr = {
     explanation:
       "Telefon numaranızı bir hesabınıza bağlayın; size IBAN sormadan her bankadan para gönderebilsinler.",
     active: "Tanımlı",
-    inactive: "Kervan'da tanımlı değil",
+    inactive: "Tanımlı değil",
     account: "Paranın geleceği hesap",
     accountClosed:
       "Numaranızın bağlı olduğu hesap kapatıldı; gelen paralar geri dönüyor. Başka bir hesaba taşıyın.",
