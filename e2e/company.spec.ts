@@ -1,4 +1,5 @@
 import { expect, test } from "./support/app";
+import { goBack } from "./support/corporate";
 import {
   callApi,
   createCompany,
@@ -76,7 +77,7 @@ test("a lowered limit applies to the maker's next transfer", async ({ app }) => 
   expect(transfer.status).toBe("pending_approval");
 });
 
-test("going back from the code keeps the form and its code", async ({ app, page }) => {
+test("going back from the code keeps the form and its code", async ({ app }) => {
   const { admin } = (await createCompany()).users;
   await app.signIn(admin);
   await app.navigate("CompanyUsers");
@@ -86,10 +87,7 @@ test("going back from the code keeps the form and its code", async ({ app, page 
   await app.pressButton("Devam");
   await app.getField("Onay kodu").waitFor();
 
-  await page
-    .getByLabel(/back|geri/i)
-    .filter({ visible: true })
-    .click();
+  await goBack(app);
 
   await expect(app.getField("Ad soyad")).toHaveValue("Can Yılmaz");
   await app.pressButton("Devam");

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { createInMemoryApi } from "@/dev/api";
 import { buildApproval } from "@/dev/api/approvals";
@@ -19,11 +19,13 @@ function createApproverApi() {
 }
 
 async function pressButton(name) {
-  fireEvent.press(await screen.findByRole("button", { name }));
+  const button = await screen.findByRole("button", { name });
+  await act(async () => fireEvent.press(button));
 }
 
 async function enterCode() {
-  fireEvent.changeText(await screen.findByLabelText("Onay kodu"), OTP_CODE);
+  const field = await screen.findByLabelText("Onay kodu");
+  await act(async () => fireEvent.changeText(field, OTP_CODE));
 }
 
 async function startBatchApproval() {

@@ -55,7 +55,10 @@ function ActivityRow({ event }: { event: Schemas["ActivityResponse"] }) {
   const { formatDate, formatMoney } = useFormat();
   const [subject = ""] = event.action.split(".");
   const actorName = event.actorName ?? t("company.activity.bank");
-  const actorLine = `${actorName} · ${formatDate(event.createdAt, "time")}`;
+  const actorLine = t("company.activity.actor", {
+    name: actorName,
+    time: formatDate(event.createdAt, "time"),
+  });
   const amount = event.amount && event.currency && formatMoney(event.amount, event.currency);
   const subjectLine = [amount, event.counterparty].filter(Boolean).join(" · ");
   return (

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { createInMemoryApi } from "@/dev/api";
 import { buildCompanyUser } from "@/dev/api/company";
@@ -12,11 +12,13 @@ const EDIT = { name: "CompanyUserEdit", params: { userId: "maker" } };
 const DETAIL = { name: "CompanyUserDetail", params: { userId: "maker" } };
 
 async function pressControl(name, role = "button") {
-  fireEvent.press(await screen.findByRole(role, { name }));
+  const control = await screen.findByRole(role, { name });
+  await act(async () => fireEvent.press(control));
 }
 
 async function fillField(label, text) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
+  const field = await screen.findByLabelText(label);
+  await act(async () => fireEvent.changeText(field, text));
 }
 
 async function submitNewUser(nationalId = "19090909018") {
@@ -82,6 +84,17 @@ test("demoting a maker to viewer drops the right to pay", async () => {
 
   const { permissions } = await getSavedChange(api);
   expect(permissions).toMatchObject([{ canInitiate: false, perTxLimit: "0.00" }]);
+});
+
+test("a permission on an account that the form does not list is kept", async () => {
+  const api = createInMemoryApi();
+  api.state.accounts = [];
+  await renderApp({ api, screen: EDIT });
+
+  await fillField("Ad soyad", "Can Yılmaz");
+  await pressControl("Devam");
+
+  expect((await getSavedChange(api)).permissions).toEqual(buildCompanyUser().permissions);
 });
 
 test("deactivation keeps the user's permissions", async () => {

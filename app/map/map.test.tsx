@@ -1,5 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import * as Location from "expo-location";
 
 import { mapView } from "@/dev/device/mapView";
@@ -21,7 +21,8 @@ function renderMap(device) {
 }
 
 async function pressControl(role, name) {
-  fireEvent.press(await screen.findByRole(role, { name }));
+  const control = await screen.findByRole(role, { name });
+  await act(async () => fireEvent.press(control));
 }
 
 function getMapCenter() {

@@ -12,7 +12,6 @@ import { useCapability } from "@/lib/policies/capabilities";
 import { useTheme } from "@/styles/theme";
 import { typography } from "@/styles/tokens";
 
-
 const TAB_BAR_HEIGHT = 56;
 const Tab = createBottomTabNavigator<TabRoutes>();
 

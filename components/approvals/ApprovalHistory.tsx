@@ -10,7 +10,6 @@ import { useApiPages } from "@/lib/api/useApiPages";
 import { getKindLabel } from "@/lib/approvals/kinds";
 import { useFormat } from "@/lib/i18n/useFormat";
 
-
 export function ApprovalHistory({ viewSwitch }: { viewSwitch: ReactNode }) {
   const { t } = useTranslation();
   const { formatDay } = useFormat();

@@ -6,7 +6,6 @@ import { ListRow } from "@/components/ListRow";
 import type { Approval } from "@/lib/approvals/queries";
 import { useFormat } from "@/lib/i18n/useFormat";
 
-
 export function ApprovalRow({ approval, subtitle }: { approval: Approval; subtitle: string }) {
   const navigation = useNavigation();
   const { formatMoney } = useFormat();

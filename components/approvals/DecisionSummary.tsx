@@ -10,7 +10,6 @@ import { type Approval, useApprovalBatch } from "@/lib/approvals/queries";
 import { sumByCurrency } from "@/lib/approvals/totals";
 import { useFormat } from "@/lib/i18n/useFormat";
 
-
 /** What a decision covers: one item's details, or several items and their totals. */
 export function DecisionSummary({ approvalIds }: { approvalIds: string[] }) {
   const query = useApprovalBatch(approvalIds);

@@ -18,7 +18,6 @@ import { useFormat } from "@/lib/i18n/useFormat";
 import { createStyles } from "@/styles/theme";
 import { size, space } from "@/styles/tokens";
 
-
 interface PendingApprovalCardProps {
   approval: Approval;
   /** Present in selection mode, where the card is a checkbox. */

@@ -14,7 +14,6 @@ import { Text } from "@/components/Text";
 import { type Approval, MAX_BATCH_SIZE, usePendingApprovals } from "@/lib/approvals/queries";
 import { playSelectionHaptic } from "@/lib/haptics";
 
-
 interface PendingApprovalsProps {
   viewSwitch: ReactNode;
   onShowHistory: () => void;
@@ -67,8 +66,11 @@ export function PendingApprovals({ viewSwitch, onShowHistory }: PendingApprovals
   );
 
   return (
-    <Screen queries={[query]} footer={selectionBar}>
-      <LargeTitle title={t("common.tabs.approvals")} accessory={selectButton} />
+    <Screen
+      queries={[query]}
+      header={<LargeTitle title={t("common.tabs.approvals")} accessory={selectButton} />}
+      footer={selectionBar}
+    >
       {viewSwitch}
       <QueryView query={query} skeleton={<PendingApprovalSkeleton />}>
         {() =>

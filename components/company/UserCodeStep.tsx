@@ -14,7 +14,6 @@ import { useStepBack } from "@/lib/navigation";
 import { useApi } from "@/lib/services";
 import { formatPhone } from "@/utils/phone";
 
-
 interface UserCodeStepProps {
   flow: ReturnType<typeof useUserSubmission>;
   attempt: UserAttempt;

@@ -27,7 +27,6 @@ import { validateNationalId } from "@/utils/nationalId";
 import { formatPhone, validatePhone } from "@/utils/phone";
 import { keepDigits } from "@/utils/text";
 
-
 const MAX_NAME_LENGTH = 100;
 const SERVER_CHECKED_FIELDS = ["nationalId", "phone"] as const;
 

@@ -11,7 +11,6 @@ import { buildRegionWithRadius } from "@/lib/map/geometry";
 import type { NearbyLocation } from "@/lib/map/nearbyLocations";
 import { useDevice } from "@/lib/services";
 
-
 /** The first view is wide enough for this many locations, in a city or far from one. */
 const FITTED_LOCATION_COUNT = 7;
 const MIN_RADIUS_METERS = 500;

@@ -27,7 +27,6 @@ import { useOrigin } from "@/lib/map/useOrigin";
 import { createStyles } from "@/styles/theme";
 import { space } from "@/styles/tokens";
 
-
 interface LocationBrowserProps {
   query: Query<Directory>;
   directory: Directory;

@@ -7,7 +7,6 @@ import { ListRow } from "@/components/ListRow";
 import type { NearbyLocation } from "@/lib/map/nearbyLocations";
 import { useLocationText } from "@/lib/map/useLocationText";
 
-
 interface LocationRowProps {
   location: NearbyLocation;
   onSelect: (location: NearbyLocation) => void;

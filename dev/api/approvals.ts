@@ -6,7 +6,6 @@ import { buildChallenge } from "./state";
 import type { Schemas } from "@/lib/api/types";
 import type { Approval } from "@/lib/approvals/queries";
 
-
 export function buildApproval(overrides: Partial<Approval> = {}): Approval {
   return {
     id: "packaging",

@@ -6,7 +6,6 @@ import { buildChallenge } from "./state";
 import type { Schemas } from "@/lib/api/types";
 import type { CompanyUser } from "@/lib/company/users";
 
-
 export function buildCompanyUser(overrides: Partial<CompanyUser> = {}): CompanyUser {
   return {
     id: "maker",

@@ -4,7 +4,6 @@ import { respondWith } from "./responses";
 
 import type { BankLocation, Directory } from "@/lib/map/nearbyLocations";
 
-
 export function buildLocation(overrides: Partial<BankLocation> = {}): BankLocation {
   return {
     id: "fatih-branch",

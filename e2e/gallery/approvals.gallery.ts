@@ -1,6 +1,7 @@
 import {
   createCompanyWithPayments,
   decideAsAdmin,
+  goBack,
   PACKAGING_PAYMENT,
   YARN_PAYMENT,
 } from "../support/corporate";
@@ -23,7 +24,7 @@ test("deciding", async ({ app, capture, context, page }) => {
   await app.expectText("Onayınızı bekliyor");
   await capture("ApprovalDetail", "pending");
 
-  await app.navigate("Tabs", APPROVALS_TAB);
+  await goBack(app);
   await app.pressButton("Seç");
   await page.getByRole("checkbox", { name: /Ege Ambalaj/ }).click();
   await page.getByRole("checkbox", { name: /Çukurova/ }).click();

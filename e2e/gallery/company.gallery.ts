@@ -45,6 +45,7 @@ test("managing users", async ({ app, capture, page }) => {
 
   await app.enterCode(admin.phone);
   await app.expectText("Geçici şifresi");
+  await app.getText("Kullanıcı eklendi").waitFor({ state: "hidden" });
   await capture("CompanyUserDetail", "invited");
 
   await app.navigate("CompanyUsers");
@@ -54,6 +55,7 @@ test("managing users", async ({ app, capture, page }) => {
   await capture("CompanyUserDetail", "deactivation-code");
   await app.enterCode(admin.phone);
   await app.getButton("Erişimi aç").waitFor();
+  await app.getText("Erişim kapatıldı").waitFor({ state: "hidden" });
   await capture("CompanyUserDetail", "deactivated");
 
   await app.navigate("CompanyUsers");

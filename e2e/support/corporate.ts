@@ -1,3 +1,4 @@
+import type { AppDriver } from "./app";
 import { callApi, createCompany, createSession, requestProof, sendTransfer } from "./server";
 
 export const PACKAGING_PAYMENT = {
@@ -25,4 +26,11 @@ export async function decideAsAdmin({ users: { admin } }: Company, body: object)
   const path = `/approvals/${items[0].id}`;
   const proof = await requestProof(`${path}/challenge`, admin.phone, body, token);
   await callApi("POST", `${path}/decision`, { ...body, ...proof }, token);
+}
+
+export async function goBack({ page }: AppDriver): Promise<void> {
+  await page
+    .getByLabel(/back|geri/i)
+    .filter({ visible: true })
+    .click();
 }

@@ -4,7 +4,6 @@ import type { Approval } from "./queries";
 
 import type { Destination } from "@/lib/navigation";
 
-
 interface ApprovalKindDefinition {
   label: ParseKeys;
   /** The screen that shows the payment itself. */
@@ -17,7 +16,10 @@ export const APPROVAL_KINDS: Record<Approval["kind"], ApprovalKindDefinition> = 
     getSubjectScreen: (transferId) => ({ name: "TransferReceipt", params: { transferId } }),
   },
   loan_repayment: { label: "approvals.kinds.loan_repayment" },
-  bulk_payment: { label: "approvals.kinds.bulk_payment" },
+  bulk_payment: {
+    label: "approvals.kinds.bulk_payment",
+    getSubjectScreen: (bulkPaymentId) => ({ name: "BulkPaymentDetail", params: { bulkPaymentId } }),
+  },
 };
 
 export function getKindLabel({ kind, transfer }: Approval, t: TFunction): string {

@@ -2,7 +2,6 @@ import type { Approval } from "./queries";
 
 import { type Currency, Decimal } from "@/utils/money";
 
-
 export function sumByCurrency(approvals: Approval[]): { currency: Currency; amount: string }[] {
   const totals = new Map<Currency, string>();
   for (const { currency, amount } of approvals) {

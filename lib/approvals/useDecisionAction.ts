@@ -7,7 +7,6 @@ import { useMoneyAction } from "@/lib/moneyActions/useMoneyAction";
 import { showResult } from "@/lib/navigation";
 import { useApi } from "@/lib/services";
 
-
 export interface DecisionInput {
   decision: ApprovalDecision;
   reason?: string;

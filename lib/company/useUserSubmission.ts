@@ -11,7 +11,6 @@ import { rememberChallenge } from "@/lib/auth/useChallenge";
 import { playResultHaptic } from "@/lib/haptics";
 import { useApi } from "@/lib/services";
 
-
 export type UserSubmission =
   | { userId?: undefined; body: Schemas["NewCompanyUser"] }
   | { userId: string; body: Schemas["CompanyUserChange"] };

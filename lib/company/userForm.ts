@@ -7,7 +7,6 @@ import { formatNumber } from "@/utils/money";
 import { formatPhone } from "@/utils/phone";
 import type { Language } from "@/utils/text";
 
-
 interface PermissionValues {
   accountId: string;
   canView: boolean;
@@ -61,7 +60,11 @@ export function buildSubmission(
   const grants = permissions
     .filter((values) => values.canView)
     .map((values) => buildGrant(values, role, language));
-  const body = { name, phone, role, permissions: grants };
+  // An account opened since the form's list was fetched must not lose its permission.
+  const unlistedGrants = (user?.permissions ?? []).filter(
+    ({ accountId }) => !permissions.some((values) => values.accountId === accountId),
+  );
+  const body = { name, phone, role, permissions: [...grants, ...unlistedGrants] };
   if (!user) return { body: { ...body, nationalId, idCardSerial } };
   return {
     userId: user.id,

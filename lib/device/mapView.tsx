@@ -8,7 +8,6 @@ import type { Coordinates } from "./location";
 
 import { useTheme } from "@/styles/theme";
 
-
 const ANIMATION_MILLISECONDS = 350;
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 

@@ -1,4 +1,3 @@
-
 import { createPinIndex } from "./clusters";
 import { buildRegion, measureDistance } from "./geometry";
 

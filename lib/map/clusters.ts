@@ -6,7 +6,6 @@ import type { NearbyLocation } from "./nearbyLocations";
 import type { Coordinates } from "@/lib/device/location";
 import type { Region } from "@/lib/device/mapView";
 
-
 /** At zoom level 0 the world is this many points wide. */
 const TILE_SIZE = 256;
 const CLUSTER_RADIUS_POINTS = 48;

@@ -7,7 +7,6 @@ import { getServerTime } from "@/lib/api/serverClock";
 import type { Schemas } from "@/lib/api/types";
 import type { Coordinates } from "@/lib/device/location";
 
-
 export type Directory = Schemas["LocationDirectory"];
 export type BankLocation = Schemas["LocationResponse"];
 

@@ -2,7 +2,6 @@ import { getLocalTime, getOpeningStatus } from "./openingHours";
 
 import { buildDirectory } from "@/dev/api/map";
 
-
 function getStatusAt(hours, time) {
   return getOpeningStatus(hours, getLocalTime(Date.parse(time), buildDirectory().calendar));
 }

@@ -4,7 +4,6 @@ import type { OpeningStatus } from "./openingHours";
 
 import { useFormat } from "@/lib/i18n/useFormat";
 
-
 export function useLocationText() {
   const { t } = useTranslation();
   const { formatNumber } = useFormat();

@@ -9,7 +9,6 @@ import type { Directory } from "./nearbyLocations";
 import type { PositionResult } from "@/lib/device/location";
 import { useDevice } from "@/lib/services";
 
-
 const DEFAULT_CITY = { name: "İstanbul", lat: 41.0151, lng: 28.9595 };
 
 /** It belongs to the phone and survives sign-out. */

@@ -65,6 +65,7 @@ export const en: typeof tr = {
     reactivated: "User reactivated",
   },
   activity: {
+    actor: "By {{name}} · {{time}}",
     bank: "Kervan Katılım",
     unknownAction: "Other activity",
     emptyTitle: "No activity yet",

@@ -64,6 +64,7 @@ export const tr = {
     reactivated: "Erişim açıldı",
   },
   activity: {
+    actor: "Yapan: {{name}} · {{time}}",
     bank: "Kervan Katılım",
     unknownAction: "Diğer işlem",
     emptyTitle: "Henüz kayıt yok",

@@ -167,6 +167,15 @@ def test_phone_change_voids_a_code_sent_to_the_old_number(bank, company):
     assert get_error(bank.client.post("/auth/otp", json=proof)) == (422, "otp_expired")
 
 
+def test_corrected_phone_of_a_new_user_receives_the_password_reset_code(bank, company):
+    new_user = add_user(company.admin, build_new_user(company.account)).json()
+    change_user(company.admin, new_user["id"], phone=NEW_PHONE)
+
+    start_password_reset(bank, company, new_user["nationalId"])
+
+    assert len(bank.list_sms(NEW_PHONE)) == 1
+
+
 def test_admin_cannot_receive_the_password_reset_code_of_a_user(bank, company):
     approver = company.approver.user
     change_user(company.admin, approver.id, phone=NEW_PHONE, idCardSerial="Z99Z99999")

@@ -2,6 +2,7 @@
 
 from collections.abc import Iterator
 from decimal import Decimal
+from math import cos, sin
 from random import Random
 
 from dev.seed.context import SeedContext, SeedEvent
@@ -18,7 +19,7 @@ DISTRICTS = {
         ("Maltepe", 40.9357, 29.1410),
         ("Kartal", 40.9000, 29.1900),
         ("Pendik", 40.8850, 29.2400),
-        ("Fatih", 41.0166, 28.9437),
+        ("Fatih", 41.0151, 28.9595),
         ("Beyoğlu", 41.0390, 28.9740),
         ("Beşiktaş", 41.0520, 29.0060),
         ("Şişli", 41.0632, 28.9877),
@@ -49,7 +50,8 @@ DISTRICTS = {
 STREETS = ["Atatürk", "Cumhuriyet", "İstiklal", "İnönü", "Mevlana", "Gazi", "Fevzi Çakmak"]
 ATM_SITES = ["Çarşı", "Meydan", "Otogar", "Hastane", "Belediye", "AVM", "Kampüs", "Sanayi", "Park"]
 ATM_COUNT_PER_CITY = 7
-MAX_OFFSET_DEGREES = 0.007
+# Consecutive locations turn by this angle, so that they spread evenly around the centre.
+GOLDEN_ANGLE_RADIANS = 2.39996
 
 
 def build_locations() -> list[Location]:
@@ -63,6 +65,7 @@ def build_locations() -> list[Location]:
             names += [f"{district} {site} ATM" for site in atm_sites]
             for index, name in enumerate(names):
                 is_branch = index == 0
+                offset, angle = 0.0022 * (index + 0.2) ** 0.5, index * GOLDEN_ANGLE_RADIANS
                 locations.append(
                     Location(
                         code=f"{len(locations) + 1:04}",
@@ -70,8 +73,8 @@ def build_locations() -> list[Location]:
                         name=name,
                         city=city.name,
                         address=_generate_address(random, city.name, district),
-                        latitude=_add_offset(random, latitude),
-                        longitude=_add_offset(random, longitude),
+                        latitude=Decimal(f"{latitude + offset * sin(angle):.6f}"),
+                        longitude=Decimal(f"{longitude + offset * cos(angle):.6f}"),
                         hours="09:00-17:00" if is_branch or "Belediye" in name else "24/7",
                         accepts_deposit=is_branch or random.random() < 0.55,
                     )
@@ -86,7 +89,3 @@ def list_events(context: SeedContext) -> Iterator[SeedEvent]:
 def _generate_address(random: Random, city: str, district: str) -> str:
     area = "Merkez" if district == city else district
     return f"{random.choice(STREETS)} Cad. No: {random.randrange(1, 180)}, {area}"
-
-
-def _add_offset(random: Random, degrees: float) -> Decimal:
-    return Decimal(f"{degrees + random.uniform(-MAX_OFFSET_DEGREES, MAX_OFFSET_DEGREES):.6f}")
