@@ -1,4 +1,3 @@
-
 import { expect, test } from "./support/app";
 import { completeAtmSession, denyCamera, openCardsTab, scanCode } from "./support/cards";
 import { createCustomer } from "./support/server";

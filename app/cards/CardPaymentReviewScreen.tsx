@@ -1,11 +1,13 @@
 import { useTranslation } from "react-i18next";
 
 import type { ScreenProps } from "@/app/navigation/definitions";
+import { Badge } from "@/components/Badge";
 import { ErrorBanner } from "@/components/Banner";
 import { LargeAmount } from "@/components/LargeAmount";
 import { MoneyButton } from "@/components/MoneyButton";
 import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
+import { Row } from "@/components/Stack";
 import { UnknownOutcome } from "@/components/UnknownOutcome";
 import { PaymentDetails } from "@/components/cards/PaymentDetails";
 import { getData } from "@/lib/api/client";
@@ -54,7 +56,10 @@ export function CardPaymentReviewScreen({ route }: ScreenProps<"CardPaymentRevie
       <QueryView query={query}>
         {(draft) => (
           <>
-            <LargeAmount amount={draft.amount} currency="TRY" />
+            <Row spread>
+              <LargeAmount amount={draft.amount} currency="TRY" />
+              <Badge tone="info" label={t("cards.transactions.kinds.debt_payment")} />
+            </Row>
             <PaymentDetails cardId={draft.cardId} accountId={draft.fromAccountId} />
           </>
         )}

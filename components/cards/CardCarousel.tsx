@@ -12,7 +12,6 @@ import { playSelectionHaptic } from "@/lib/haptics";
 import { createStyles } from "@/styles/theme";
 import { radius, space } from "@/styles/tokens";
 
-
 const CARD_GAP = 10;
 const DOT_SIZE = 6;
 

@@ -15,7 +15,6 @@ import { useFormat } from "@/lib/i18n/useFormat";
 import type { ColorName } from "@/styles/theme";
 import { Decimal } from "@/utils/money";
 
-
 export type CardTransaction = Schemas["CardTransactionResponse"];
 
 const APPEARANCES: Record<CardTransaction["kind"], { icon?: IconName; color: ColorName }> = {
@@ -106,7 +105,7 @@ export function CardTransactionSheet({ item, onDismissed }: CardTransactionSheet
             value: item.channel && t(`cards.channels.${item.channel}`),
           },
           {
-            label: t("cards.actions.installments"),
+            label: t("cards.transactions.installmentCount"),
             value: item.installmentCount > 1 && String(item.installmentCount),
           },
           {

@@ -15,7 +15,6 @@ import { createStyles } from "@/styles/theme";
 import { radius, space } from "@/styles/tokens";
 import { Decimal } from "@/utils/money";
 
-
 const VISIBLE_MONTH_COUNT = 6;
 const MAX_BAR_HEIGHT = 104;
 const MIN_BAR_HEIGHT = 4;

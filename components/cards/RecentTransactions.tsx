@@ -11,7 +11,6 @@ import {
 import { ListCard } from "@/components/Card";
 import { EmptyState } from "@/components/EmptyState";
 
-
 export function RecentTransactions({
   cardId,
   items,

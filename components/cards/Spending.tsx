@@ -12,7 +12,6 @@ import { type ColorName, createStyles, useTheme } from "@/styles/theme";
 import { radius } from "@/styles/tokens";
 import { Decimal } from "@/utils/money";
 
-
 export type MonthlySpending = Schemas["MonthlySpendingResponse"];
 type CategorySpending = Schemas["CategorySpendingResponse"];
 

@@ -12,7 +12,6 @@ import { Touchable } from "@/components/Touchable";
 import { useFormat } from "@/lib/i18n/useFormat";
 import { space } from "@/styles/tokens";
 
-
 const VISIBLE_CATEGORY_COUNT = 3;
 
 /** One month's largest categories, leading to the full chart. */

@@ -12,7 +12,6 @@ import type { MoneyAction } from "@/lib/moneyActions/useMoneyAction";
 import type { QrSession } from "@/lib/qr/useQrSession";
 import { useHasExpired } from "@/lib/useCountdown";
 
-
 interface SessionFooterProps {
   session: QrSession;
   action?: Pick<MoneyAction, "status" | "error">;

@@ -30,7 +30,13 @@ export function Viewfinder({ isReading, isTorchOn, onToggleTorch }: ViewfinderPr
   return (
     <View style={styles.overlay}>
       <View style={[styles.frame, { width: frameSize, height: frameSize }]}>
-        <Svg aria-hidden viewBox="0 0 100 100" style={StyleSheet.absoluteFill}>
+        <Svg
+          aria-hidden
+          width={frameSize}
+          height={frameSize}
+          viewBox="0 0 100 100"
+          style={StyleSheet.absoluteFill}
+        >
           <Path
             d={CORNERS_PATH}
             fill="none"

@@ -6,7 +6,6 @@ import { buildChallenge } from "./state";
 import type { Schemas } from "@/lib/api/types";
 import type { BankCard, CardControls } from "@/lib/cards/useCards";
 
-
 export function buildCard(overrides: Partial<BankCard> = {}): BankCard {
   return {
     id: "credit-card",

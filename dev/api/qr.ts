@@ -5,7 +5,6 @@ import { respondWith } from "./responses";
 import type { Schemas } from "@/lib/api/types";
 import type { QrSession } from "@/lib/qr/useQrSession";
 
-
 export function buildQrSession(overrides: Partial<QrSession> = {}): QrSession {
   return {
     id: "qr-session",

@@ -43,7 +43,8 @@ test("my cards", async ({ app, page, capture }) => {
   await page.getByRole("heading", { name: "Kartlarım" }).scrollIntoViewIfNeeded();
   await capture("CardsTab", "frozen");
 
-  await page.getByRole("tab", { name: /^Banka kartı/ }).scrollIntoViewIfNeeded();
+  await page.getByRole("tab", { name: /^Kredi kartı/ }).hover();
+  await page.mouse.wheel(500, 0);
   await app.expectText("Henüz hareket yok");
   await capture("CardsTab", "debit-without-activity");
 

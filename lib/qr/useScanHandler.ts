@@ -9,7 +9,6 @@ import { usePrimeQuery } from "@/lib/api/useApiQuery";
 import { playResultHaptic, playSelectionHaptic } from "@/lib/haptics";
 import { useApi } from "@/lib/services";
 
-
 /** Turns the camera's stream of detections into one session a code, and opens its screen. */
 export function useScanHandler() {
   const api = useApi();

@@ -93,6 +93,7 @@ export const en: typeof tr = {
     kind: "Type",
     category: "Category",
     channel: "Paid by",
+    installmentCount: "Installments",
     pointsEarned: "Points earned",
     pointsReturned: "Points taken back",
     refunded: "Refunded",

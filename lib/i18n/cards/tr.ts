@@ -91,6 +91,7 @@ export const tr = {
     kind: "İşlem",
     category: "Kategori",
     channel: "Ödeme şekli",
+    installmentCount: "Taksit sayısı",
     pointsEarned: "Kazanılan puan",
     pointsReturned: "Geri alınan puan",
     refunded: "İade edilen",

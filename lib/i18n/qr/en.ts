@@ -3,7 +3,7 @@ import type { tr } from "./tr";
 export const en: typeof tr = {
   scan: {
     title: "Scan QR code",
-    hint: "Point the camera at the code on an ATM, at a till or from another person.",
+    hint: "Point the camera at an ATM, payment or transfer code.",
     reading: "Reading the code",
     torchOn: "Turn on torch",
     torchOff: "Turn off torch",

@@ -1,7 +1,7 @@
 export const tr = {
   scan: {
     title: "Karekod okut",
-    hint: "ATM'deki, kasadaki veya size gönderilen karekodu çerçeveye getirin.",
+    hint: "ATM, ödeme veya transfer karekodunu çerçeveye getirin.",
     reading: "Karekod okunuyor",
     torchOn: "Feneri aç",
     torchOff: "Feneri kapat",
