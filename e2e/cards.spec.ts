@@ -42,7 +42,7 @@ test("swiping shows the next card's figures", async ({ app, page }) => {
     "aria-selected",
     "true",
   );
-  await expect(app.getButton("Hareketler")).toBeVisible();
+  await expect(app.getButton("İşlemler")).toBeVisible();
 });
 
 test("a PIN is set with a one-time code", async ({ app }) => {

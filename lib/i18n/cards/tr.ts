@@ -25,7 +25,7 @@ export const tr = {
     pin: "Şifre",
     controls: "Tercihler",
     installments: "Taksitler",
-    transactions: "Hareketler",
+    transactions: "İşlemler",
     payDebt: "Borç öde",
   },
   controls: {
