@@ -4,4 +4,6 @@ export type ZakatRoutes = {
   Zakat: undefined;
 };
 
-export const zakatScreens: ScreenDefinition[] = [];
+export const zakatScreens: ScreenDefinition[] = [
+  { name: "Zakat", access: "signedIn", title: "common.menu.zakat", getComponent: () => require("./ZakatScreen").ZakatScreen },
+];

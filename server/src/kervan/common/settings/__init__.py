@@ -9,6 +9,7 @@ from kervan.common.settings.onboarding import OnboardingSettings
 from kervan.common.settings.runtime import RuntimeSettings
 from kervan.common.settings.sign_in import SignInSettings
 from kervan.common.settings.transfers import TransferSettings
+from kervan.common.settings.zakat import ZakatSettings
 
 
 class Settings(
@@ -21,5 +22,6 @@ class Settings(
     MarketSettings,
     FinancingSettings,
     OnboardingSettings,
+    ZakatSettings,
 ):
     pass

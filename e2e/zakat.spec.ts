@@ -1,0 +1,13 @@
+import { expect, test } from "./support/app";
+import { createCustomer } from "./support/server";
+
+test("zakat on bank and outside money leads to a prefilled transfer", async ({ app }) => {
+  await app.signIn(await createCustomer("9000000.00"));
+  await app.navigate("Zakat");
+  await app.fillFields({ "Nakit ve diğer bankalar": "1.000.000" });
+  await app.expectText("₺250.000,00");
+
+  await app.pressButton("Zekâtımı gönder");
+
+  await expect(app.getField("Tutar")).toHaveValue("250.000,00");
+});

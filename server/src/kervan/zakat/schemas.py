@@ -1,0 +1,44 @@
+from datetime import date
+
+from kervan.common.money import ZERO, Amount, Currency, NonNegativeAmount, Rate
+from kervan.common.schemas import Schema
+
+
+class ZakatRequest(Schema):
+    """What the customer has outside the bank. Everything but the gold is in TRY."""
+
+    outside_money: NonNegativeAmount = ZERO
+    outside_gold_grams: NonNegativeAmount = ZERO
+    outside_trade_assets: NonNegativeAmount = ZERO
+    outside_debts: NonNegativeAmount = ZERO
+
+
+class ZakatHolding(Schema):
+    currency: Currency
+    balance: Amount
+    value: Amount
+
+
+class ZakatYearAgo(Schema):
+    """The balances at this bank, less card debt, at the end of `day` and at that day's rates."""
+
+    day: date
+    net_assets: Amount
+    nisab: Amount
+    meets_nisab: bool
+
+
+class ZakatResponse(Schema):
+    holdings: list[ZakatHolding]
+    outside_assets: Amount
+    card_debt: Amount
+    financing_debt: Amount
+    outside_debts: Amount
+    net_assets: Amount
+    nisab_gold_grams: Amount
+    nisab: Amount
+    meets_nisab: bool
+    # None if the rate history does not reach back a lunar year.
+    year_ago: ZakatYearAgo | None
+    rate: Rate
+    amount: Amount
