@@ -71,7 +71,7 @@ const useStyles = createStyles((colors) => ({
     paddingVertical: space.sm,
     borderRadius: radius.control,
   },
-  fill: { flex: 1, paddingHorizontal: space.sm },
+  fill: { flex: 1, alignSelf: "stretch", paddingHorizontal: space.sm },
   label: { flexShrink: 1 },
   primary: { backgroundColor: colors.primary },
   secondary: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.border },

@@ -1,3 +1,4 @@
+import { useHasLoans } from "@/lib/loans/queries";
 import { type Capability, hasCapability } from "@/lib/policies/capabilities";
 import { useUser } from "@/lib/session/store";
 
@@ -5,6 +6,7 @@ import { useUser } from "@/lib/session/store";
 export function useMenuSections() {
   const user = useUser();
   const isAllowed = (capability: Capability) => hasCapability(user, capability);
+  const hasLoans = useHasLoans();
   const isCorporate = user?.kind === "corporate";
 
   const sections = [
@@ -40,7 +42,12 @@ export function useMenuSections() {
         { route: "TransferHistory", icon: "time-outline", label: "history", isVisible: true },
         { route: "QrScan", icon: "qr-code-outline", label: "qr", isVisible: isAllowed("pay") },
         { route: "GoldOrders", icon: "cube-outline", label: "gold", isVisible: true },
-        { route: "Loans", icon: "calendar-outline", label: "loans", isVisible: isCorporate },
+        {
+          route: "Loans",
+          icon: "calendar-outline",
+          label: "loans",
+          isVisible: isCorporate || hasLoans,
+        },
         {
           route: "FinancingList",
           icon: "document-text-outline",

@@ -14,16 +14,29 @@ import { ZakatSummary } from "@/components/zakat/ZakatSummary";
 import { ZakatWorking } from "@/components/zakat/ZakatWorking";
 import { OUTSIDE_FIELDS, type OutsideTexts, useZakat } from "@/lib/zakat/useZakat";
 
-const EMPTY_TEXTS: OutsideTexts = { outsideMoney: "", outsideGoldGrams: "", outsideTradeAssets: "", outsideDebts: "" };
+const EMPTY_TEXTS: OutsideTexts = {
+  outsideMoney: "",
+  outsideGoldGrams: "",
+  outsideTradeAssets: "",
+  outsideDebts: "",
+};
 
 export function ZakatScreen({ navigation }: ScreenProps<"Zakat">) {
   const { t } = useTranslation();
   const { control, formState } = useForm({ mode: "onTouched", defaultValues: EMPTY_TEXTS });
   const { query, isCurrent } = useZakat({ ...EMPTY_TEXTS, ...useWatch({ control }) });
 
-  const transfer = { amount: query.data?.amount, purpose: "donation", description: t("zakat.transferDescription") } as const;
+  const transfer = {
+    amount: query.data?.amount,
+    purpose: "donation",
+    description: t("zakat.transferDescription"),
+  } as const;
   const footer = query.data?.meetsNisab && (
-    <MoneyButton label={t("zakat.send")} disabled={!isCurrent} onPress={() => navigation.navigate("TransferForm", transfer)} />
+    <MoneyButton
+      label={t("zakat.send")}
+      disabled={!isCurrent}
+      onPress={() => navigation.navigate("TransferForm", transfer)}
+    />
   );
   return (
     <Screen queries={[query]} footer={footer}>
@@ -39,7 +52,15 @@ export function ZakatScreen({ navigation }: ScreenProps<"Zakat">) {
                 {t("zakat.outsideTitle")}
               </Text>
               {OUTSIDE_FIELDS.map((name) => (
-                <FormAmountField key={name} control={control} name={name} label={t(`zakat.fields.${name}`)} currency={name === "outsideGoldGrams" ? "XAU" : "TRY"} allowsZero isOptional />
+                <FormAmountField
+                  key={name}
+                  control={control}
+                  name={name}
+                  label={t(`zakat.fields.${name}`)}
+                  currency={name === "outsideGoldGrams" ? "XAU" : "TRY"}
+                  allowsZero
+                  isOptional
+                />
               ))}
             </Card>
           </>

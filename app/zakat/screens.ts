@@ -5,5 +5,10 @@ export type ZakatRoutes = {
 };
 
 export const zakatScreens: ScreenDefinition[] = [
-  { name: "Zakat", access: "signedIn", title: "common.menu.zakat", getComponent: () => require("./ZakatScreen").ZakatScreen },
+  {
+    name: "Zakat",
+    access: "signedIn",
+    title: "common.menu.zakat",
+    getComponent: () => require("./ZakatScreen").ZakatScreen,
+  },
 ];

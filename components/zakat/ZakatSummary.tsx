@@ -20,13 +20,19 @@ export function ZakatSummary({ zakat }: { zakat: Zakat }) {
       <Stack gap="xs">
         <Row spread>
           <Overline>{t("zakat.estimate")}</Overline>
-          <Badge tone={meetsNisab ? "positive" : "textMuted"} label={t(meetsNisab ? "zakat.aboveNisab" : "zakat.belowNisab")} />
+          <Badge
+            tone={meetsNisab ? "positive" : "textMuted"}
+            label={t(meetsNisab ? "zakat.aboveNisab" : "zakat.belowNisab")}
+          />
         </Row>
         <LargeAmount amount={zakat.amount} currency="TRY" isBalance />
       </Stack>
       <Divider />
       <Row gap="md">
-        <Icon name={yearAgo?.meetsNisab ? "checkmark-circle" : "information-circle-outline"} color={yearAgo?.meetsNisab ? "positive" : "textMuted"} />
+        <Icon
+          name={yearAgo?.meetsNisab ? "checkmark-circle" : "information-circle-outline"}
+          color={yearAgo?.meetsNisab ? "positive" : "textMuted"}
+        />
         <Stack fill>
           <Text variant="caption" color="textMuted">
             {yearAgo

@@ -8,7 +8,8 @@ import { Decimal } from "@/utils/money";
 export function ZakatWorking({ zakat }: { zakat: Zakat }) {
   const { t } = useTranslation();
   const { formatBalance, formatMoney, formatPercent } = useFormat();
-  const formatUnlessZero = (amount: string) => !new Decimal(amount).isZero() && formatBalance(amount, "TRY");
+  const formatUnlessZero = (amount: string) =>
+    !new Decimal(amount).isZero() && formatBalance(amount, "TRY");
 
   return (
     <DetailList
@@ -24,10 +25,20 @@ export function ZakatWorking({ zakat }: { zakat: Zakat }) {
         { label: t("zakat.outsideAssets"), value: formatUnlessZero(zakat.outsideAssets) },
         { label: t("zakat.cardDebt"), value: formatUnlessZero(`-${zakat.cardDebt}`) },
         { label: t("zakat.financingDebt"), value: formatUnlessZero(`-${zakat.financingDebt}`) },
-        { label: t("zakat.fields.outsideDebts"), value: formatUnlessZero(`-${zakat.outsideDebts}`) },
+        {
+          label: t("zakat.fields.outsideDebts"),
+          value: formatUnlessZero(`-${zakat.outsideDebts}`),
+        },
         { label: t("zakat.netAssets"), value: formatBalance(zakat.netAssets, "TRY") },
-        { label: t("zakat.nisab", { grams: formatMoney(zakat.nisabGoldGrams, "XAU") }), value: formatMoney(zakat.nisab, "TRY") },
-        { label: t("zakat.share", { rate: formatPercent(zakat.rate) }), value: formatBalance(zakat.amount, "TRY"), color: "primary" },
+        {
+          label: t("zakat.nisab", { grams: formatMoney(zakat.nisabGoldGrams, "XAU") }),
+          value: formatMoney(zakat.nisab, "TRY"),
+        },
+        {
+          label: t("zakat.share", { rate: formatPercent(zakat.rate) }),
+          value: formatBalance(zakat.amount, "TRY"),
+          color: "primary",
+        },
       ]}
     />
   );

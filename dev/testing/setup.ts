@@ -21,6 +21,16 @@ jest.mock("expo-crypto", () => ({
   randomUUID: require("node:crypto").randomUUID,
 }));
 
+// jest-expo does not read the app config.
+jest.mock("expo-constants", () => {
+  const actual = jest.requireActual("expo-constants");
+  return {
+    ...actual,
+    __esModule: true,
+    default: { ...actual.default, expoConfig: require("../../app.config") },
+  };
+});
+
 // Nothing has a size in Jest, so FlashList would mount no row.
 jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
   ...jest.requireActual("@shopify/flash-list/dist/recyclerview/utils/measureLayout"),

@@ -16,6 +16,8 @@ export class AppDriver {
 
   /** Opens the app signed in, skipping the sign-in screens. Returns the session token. */
   async signIn(credentials: Credentials): Promise<string> {
+    // A previous user's stored session would race with this one.
+    if (this.page.url().startsWith("http")) await this.page.evaluate(() => localStorage.clear());
     const [session] = await Promise.all([createSession(credentials), this.open()]);
     await this.page.evaluate((value) => globalThis.kervanAutomation?.startSession(value), session);
     await this.page.waitForFunction(

@@ -7,7 +7,12 @@ import { parseAmount } from "@/utils/amountInput";
 
 const DEBOUNCE_MILLISECONDS = 300;
 
-export const OUTSIDE_FIELDS = ["outsideMoney", "outsideGoldGrams", "outsideTradeAssets", "outsideDebts"] as const;
+export const OUTSIDE_FIELDS = [
+  "outsideMoney",
+  "outsideGoldGrams",
+  "outsideTradeAssets",
+  "outsideDebts",
+] as const;
 
 export type OutsideTexts = Record<(typeof OUTSIDE_FIELDS)[number], string>;
 export type Zakat = Schemas["ZakatResponse"];
@@ -15,7 +20,10 @@ export type Zakat = Schemas["ZakatResponse"];
 /** `isCurrent` is false while the estimate on screen does not reflect everything typed. */
 export function useZakat(texts: OutsideTexts) {
   const { language } = useFormat();
-  const amounts = OUTSIDE_FIELDS.filter((name) => texts[name].trim()).map((name) => [name, parseAmount(texts[name], language)]);
+  const amounts = OUTSIDE_FIELDS.filter((name) => texts[name].trim()).map((name) => [
+    name,
+    parseAmount(texts[name], language),
+  ]);
   const readableAmounts = amounts.filter(([, amount]) => amount !== null);
   const typedJson = JSON.stringify(Object.fromEntries(readableAmounts));
   const [json] = useDebounce(typedJson, DEBOUNCE_MILLISECONDS);
