@@ -42,6 +42,27 @@ test("the financing calculator leads to a prefilled application", async ({ app }
   await expect(app.getField("Vade (ay)")).toHaveValue("18");
 });
 
+test("the converter leads to a prefilled trade", async ({ app }) => {
+  await app.signIn(await createCustomer("10000.00"));
+  await app.navigate("Calculators");
+  await app.pressButton("Birimlerin yerini değiştir");
+  await app.fillFields({ Tutar: "2.500" });
+
+  await app.pressButton("Al / Sat'a geç");
+
+  await expect(app.getField("Ödeyeceğiniz")).toHaveValue("2.500,00");
+});
+
+test("the profit-share estimate leads to a prefilled account", async ({ app }) => {
+  await app.signIn(await createCustomer("10000.00"));
+  await app.navigate("Calculators", { tab: "profitShare" });
+  await app.fillFields({ Tutar: "5.000" });
+
+  await app.pressButton("Katılma hesabı aç");
+
+  await expect(app.getField("Açılış tutarı")).toHaveValue("5.000,00");
+});
+
 test("the profit-share estimate names the minimum", async ({ app }) => {
   await app.open();
   await app.navigate("Calculators", { tab: "profitShare" });

@@ -8,7 +8,6 @@ import { CurrencyConverter } from "@/components/calculators/CurrencyConverter";
 import { FinancingCalculator } from "@/components/calculators/FinancingCalculator";
 import { ProfitShareCalculator } from "@/components/calculators/ProfitShareCalculator";
 
-
 const TABS: CalculatorTab[] = ["converter", "financing", "profitShare"];
 const CALCULATORS = {
   converter: CurrencyConverter,

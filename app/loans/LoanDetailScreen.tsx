@@ -8,12 +8,13 @@ import { MoneyButton } from "@/components/MoneyButton";
 import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
 import { SegmentedControl } from "@/components/SegmentedControl";
-import { AmountHeadline } from "@/components/loans/AmountHeadline";
+import { AmountHeadline, HeadlineSkeleton } from "@/components/loans/AmountHeadline";
 import { LoanProgress } from "@/components/loans/LoanProgress";
 import { LoanTerms } from "@/components/loans/LoanTerms";
 import { NextInstallment } from "@/components/loans/NextInstallment";
 import { RepaymentHistory } from "@/components/loans/RepaymentHistory";
 import { ScheduleList } from "@/components/loans/ScheduleList";
+import { SkeletonList } from "@/components/Skeleton";
 import { getProductName } from "@/lib/loans/names";
 import { useLoan, useRepayments } from "@/lib/loans/queries";
 import { useCanRepay } from "@/lib/loans/useRepaymentAccounts";
@@ -46,7 +47,15 @@ export function LoanDetailScreen({ navigation, route }: ScreenProps<"LoanDetail"
   );
   return (
     <Screen queries={[query, repayments]} footer={footer}>
-      <QueryView query={query}>
+      <QueryView
+        query={query}
+        skeleton={
+          <>
+            <HeadlineSkeleton />
+            <SkeletonList rowCount={5} />
+          </>
+        }
+      >
         {(loan) => (
           <>
             <Card>

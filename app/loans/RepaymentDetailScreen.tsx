@@ -1,4 +1,4 @@
-import { useRef } from "react";
+import { type RefObject, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import type { View } from "react-native";
 
@@ -21,50 +21,60 @@ import { type Repayment, useLoan, useRepayment } from "@/lib/loans/queries";
 
 export function RepaymentDetailScreen({ navigation, route }: ScreenProps<"RepaymentDetail">) {
   const { t } = useTranslation();
-  const userId = useUserId();
   const query = useRepayment(route.params.repaymentId);
-  const repayment = query.data;
-  const canCancel = repayment?.status === "pending_approval" && repayment.makerId === userId;
+  const receiptRef = useRef<View>(null);
   const footer = (
     <>
-      {canCancel && <CancelRepaymentButton repaymentId={repayment.id} />}
+      {query.data && <ReceiptActions repayment={query.data} receiptRef={receiptRef} />}
       <Button label={t("common.done")} onPress={navigation.goBack} />
     </>
   );
   return (
     <Screen queries={[query]} footer={footer}>
-      <QueryView query={query}>{(loaded) => <Receipt repayment={loaded} />}</QueryView>
+      <QueryView query={query}>
+        {(repayment) => {
+          const { status } = repayment;
+          const appearance = REPAYMENT_APPEARANCES[status];
+          return (
+            <ShareableReceipt ref={receiptRef}>
+              <ResultHeader title={t(`loans.repayment.headlines.${status}`)} {...appearance}>
+                <LargeAmount amount={repayment.amount} currency="TRY" />
+                <Badge tone={appearance.tone} label={t(`loans.repayment.statuses.${status}`)} />
+              </ResultHeader>
+              <RepaymentDetails repayment={repayment} />
+            </ShareableReceipt>
+          );
+        }}
+      </QueryView>
     </Screen>
   );
 }
 
-function Receipt({ repayment }: { repayment: Repayment }) {
+interface ReceiptActionsProps {
+  repayment: Repayment;
+  receiptRef: RefObject<View | null>;
+}
+
+function ReceiptActions({ repayment, receiptRef }: ReceiptActionsProps) {
   const { t } = useTranslation();
-  const receiptRef = useRef<View>(null);
   const { status, loanId, accountId, installmentCount } = repayment;
+  const isMaker = useUserId() === repayment.makerId;
   const loan = useLoan(loanId).data;
-  const appearance = REPAYMENT_APPEARANCES[status];
   return (
-    <>
-      <ShareableReceipt ref={receiptRef}>
-        <ResultHeader title={t(`loans.repayment.headlines.${status}`)} {...appearance}>
-          <LargeAmount amount={repayment.amount} currency="TRY" />
-          <Badge tone={appearance.tone} label={t(`loans.repayment.statuses.${status}`)} />
-        </ResultHeader>
-        <RepaymentDetails repayment={repayment} />
-      </ShareableReceipt>
-      <Row>
-        {status === "paid" && (
-          <ShareReceiptButton fill receiptRef={receiptRef} reference={repayment.reference} />
-        )}
-        {loan?.status === "active" && (
-          <SaveTransactionButton
-            fill
-            defaultName={getProductName(loan, t)}
-            transaction={{ kind: "loan_repay", payload: { loanId, accountId, installmentCount } }}
-          />
-        )}
-      </Row>
-    </>
+    <Row>
+      {status === "paid" && (
+        <ShareReceiptButton fill receiptRef={receiptRef} reference={repayment.reference} />
+      )}
+      {status === "pending_approval" && isMaker && (
+        <CancelRepaymentButton repaymentId={repayment.id} />
+      )}
+      {loan?.status === "active" && (
+        <SaveTransactionButton
+          fill
+          defaultName={getProductName(loan, t)}
+          transaction={{ kind: "loan_repay", payload: { loanId, accountId, installmentCount } }}
+        />
+      )}
+    </Row>
   );
 }

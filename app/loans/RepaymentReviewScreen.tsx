@@ -7,11 +7,14 @@ import { MoneyButton } from "@/components/MoneyButton";
 import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
 import { UnknownOutcome } from "@/components/UnknownOutcome";
+import { EmptyState } from "@/components/EmptyState";
 import { AmountHeadline } from "@/components/loans/AmountHeadline";
 import { RepaymentDetails } from "@/components/loans/RepaymentDetails";
 import { getData } from "@/lib/api/client";
 import { isRefusal } from "@/lib/api/errors";
+import { useRefreshCustomerData } from "@/lib/api/refresh";
 import { usePrimeQuery } from "@/lib/api/useApiQuery";
+import { getErrorMessage } from "@/lib/i18n/errorMessage";
 import type { Repayment } from "@/lib/loans/queries";
 import { useRepaymentDraft } from "@/lib/loans/useRepaymentDraft";
 import { isOutcomeUnknown, useMoneyAction } from "@/lib/moneyActions/useMoneyAction";
@@ -21,15 +24,28 @@ import { useApi } from "@/lib/services";
 export function RepaymentReviewScreen({ navigation, route }: ScreenProps<"RepaymentReview">) {
   const { t } = useTranslation();
   const draft = useRepaymentDraft(route.params);
-  // A saved transaction opens this screen without the form under it; `popTo` then replaces it.
-  const showForm = () => navigation.popTo("LoanRepayment", route.params);
+  const refreshCustomerData = useRefreshCustomerData();
+
+  function showForm() {
+    // A refusal means that the balance or the schedule on the form may be out of date.
+    refreshCustomerData();
+    // A saved transaction opens this screen without the form under it; `popTo` then replaces it.
+    navigation.popTo("LoanRepayment", route.params);
+  }
 
   if (draft.data) return <DraftConfirmation draft={draft.data} onChange={showForm} />;
   return (
-    <Screen
-      footer={isRefusal(draft.error) && <Button label={t("common.change")} onPress={showForm} />}
-    >
-      <QueryView query={draft}>{() => null}</QueryView>
+    <Screen>
+      {isRefusal(draft.error) ? (
+        <EmptyState
+          icon="alert-circle-outline"
+          title={t("loans.repayment.refusedTitle")}
+          message={getErrorMessage(draft.error)}
+          action={{ label: t("common.change"), onPress: showForm }}
+        />
+      ) : (
+        <QueryView query={draft}>{() => null}</QueryView>
+      )}
     </Screen>
   );
 }

@@ -21,7 +21,6 @@ import { useFormat } from "@/lib/i18n/useFormat";
 import { useRates } from "@/lib/markets/useRates";
 import type { Currency } from "@/utils/money";
 
-
 const RATE_DECIMAL_PLACES = 4;
 
 interface Pair {

@@ -2,9 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Banner, ErrorBanner } from "@/components/Banner";
-import { Card } from "@/components/Card";
-import { Skeleton } from "@/components/Skeleton";
-import { Stack } from "@/components/Stack";
+import { HeadlineSkeleton } from "@/components/loans/AmountHeadline";
 import { isRefusal } from "@/lib/api/errors";
 import type { Query } from "@/lib/api/useApiQuery";
 
@@ -23,13 +21,5 @@ export function EstimateView<Data>({ query, hasInput, children }: EstimateViewPr
     const onRetry = isRefusal(query.error) ? undefined : query.refresh;
     return <ErrorBanner error={query.error} onRetry={onRetry} />;
   }
-  return (
-    <Card accessible role="progressbar" aria-label={t("common.loading")}>
-      <Stack gap="sm">
-        <Skeleton width="35%" height={12} />
-        <Skeleton width="65%" height={38} />
-        <Skeleton width="45%" height={12} />
-      </Stack>
-    </Card>
-  );
+  return <HeadlineSkeleton />;
 }

@@ -23,7 +23,6 @@ import { useIsCommercial } from "@/lib/financing/useApplicationForm";
 import { useFormat } from "@/lib/i18n/useFormat";
 import { keepDigits } from "@/utils/text";
 
-
 export function FinancingCalculator({ header }: { header: ReactNode }) {
   const { t } = useTranslation();
   const { formatPercent } = useFormat();

@@ -11,7 +11,6 @@ import { ScheduleSheet } from "@/components/loans/ScheduleSheet";
 import type { FinancingEstimate } from "@/lib/calculators/useEstimates";
 import { useFormat } from "@/lib/i18n/useFormat";
 
-
 export function FinancingResult({ estimate }: { estimate: FinancingEstimate }) {
   const { t } = useTranslation();
   const { formatMoney } = useFormat();

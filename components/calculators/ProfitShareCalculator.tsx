@@ -19,7 +19,6 @@ import { useProfitShareEstimate } from "@/lib/calculators/useEstimates";
 import { useFormat } from "@/lib/i18n/useFormat";
 import { type Currency, Decimal } from "@/utils/money";
 
-
 const TERMS = [1, 3, 6, 12] as const;
 
 export function ProfitShareCalculator({ header }: { header: ReactNode }) {

@@ -11,7 +11,6 @@ import { MAX_TERM_MONTHS, parseTermMonths } from "@/lib/financing/term";
 import { type ApplicationForm, useIsCommercial } from "@/lib/financing/useApplicationForm";
 import { keepDigits } from "@/utils/text";
 
-
 export function ApplicationFields({ form, limitErrors, maxTermMonths }: ApplicationForm) {
   const { t } = useTranslation();
   const isCommercial = useIsCommercial();

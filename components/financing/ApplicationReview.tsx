@@ -13,7 +13,6 @@ import { type ApplicationRequest, useIsCommercial } from "@/lib/financing/useApp
 import { useFormat } from "@/lib/i18n/useFormat";
 import type { MoneyAction } from "@/lib/moneyActions/useMoneyAction";
 
-
 interface ApplicationReviewProps {
   request: ApplicationRequest;
   estimate: Estimate<FinancingEstimate>;

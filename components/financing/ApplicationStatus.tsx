@@ -8,7 +8,6 @@ import { type ApplicationDetail, isUndecided } from "@/lib/financing/queries";
 import { listApplicationSteps } from "@/lib/financing/timeline";
 import { useFormat } from "@/lib/i18n/useFormat";
 
-
 export function ApplicationHeader({ application }: { application: ApplicationDetail }) {
   const { t } = useTranslation();
   const { formatDate } = useFormat();

@@ -19,7 +19,7 @@ export function CancelRepaymentButton({ repaymentId }: { repaymentId: string }) 
   const label = t("loans.repayment.cancel");
   return (
     <>
-      <MoneyButton variant="danger" label={label} onPress={() => setIsOpen(true)} />
+      <MoneyButton fill variant="danger" label={label} onPress={() => setIsOpen(true)} />
       <ConfirmSheet
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}

@@ -12,7 +12,6 @@ import { useFormat } from "@/lib/i18n/useFormat";
 import type { Loan } from "@/lib/loans/queries";
 import { space } from "@/styles/tokens";
 
-
 interface LoanListItemProps {
   loan: Loan;
   onOpen: () => void;

@@ -6,7 +6,6 @@ import { ListRow } from "@/components/ListRow";
 import { getProductName } from "@/lib/loans/names";
 import type { Loan } from "@/lib/loans/queries";
 
-
 export function LoanRow({ loan, onPress }: { loan: Loan; onPress?: () => void }) {
   const { t } = useTranslation();
   return (

@@ -13,7 +13,6 @@ import { useFormat } from "@/lib/i18n/useFormat";
 import { getInstallmentRangeName } from "@/lib/loans/names";
 import type { Repayment } from "@/lib/loans/queries";
 
-
 interface RepaymentHistoryProps {
   query: PagedQuery<Repayment>;
   onOpen: (repaymentId: string) => void;

@@ -8,7 +8,6 @@ import { Card } from "@/components/Card";
 import { ListRow } from "@/components/ListRow";
 import type { Schemas } from "@/lib/api/types";
 
-
 /** A row that opens the schedule of an estimate or an offer. */
 export function ScheduleSheet({ schedule }: { schedule: Schemas["ScheduleRowResponse"][] }) {
   const { t } = useTranslation();

@@ -5,7 +5,6 @@ import { respondWith } from "./responses";
 import type { Schemas } from "@/lib/api/types";
 import type { FinancingEstimate } from "@/lib/calculators/useEstimates";
 
-
 /** 10,000 over two months at 4%, with both taxes. */
 export const SCHEDULE: Schemas["ScheduleRowResponse"][] = [
   {

@@ -1,6 +1,5 @@
 import { Hono } from "hono";
 
-
 import { SCHEDULE } from "./calculators";
 import { respondWith, respondWithPage, respondWithProblem } from "./responses";
 import { buildChallenge, OTP_CODE } from "./state";

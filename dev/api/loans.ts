@@ -1,6 +1,5 @@
 import { Hono } from "hono";
 
-
 import { SCHEDULE } from "./calculators";
 import { respondWith, respondWithPage } from "./responses";
 

@@ -17,6 +17,11 @@ test("the calculators", async ({ app, capture, context }) => {
   await app.expectText("en fazla 36 ay");
   await app.getButton(/Ödeme planı/).scrollIntoViewIfNeeded();
   await capture("Calculators", "financing-chart");
+  await app.page.getByRole("img", { name: /grafiği/ }).hover();
+  await app.page.mouse.down();
+  await app.expectText(/^2[45]\. taksit/);
+  await capture("Calculators", "financing-chart-selection");
+  await app.page.mouse.up();
   await app.pressButton(/Ödeme planı/);
   await app.pressButton(/^1\. taksit/);
   await capture("Calculators", "financing-schedule");

@@ -1,6 +1,6 @@
 import { createLoan } from "../support/financing";
 import { test } from "../support/gallery";
-import { callApi, createCompany, createCustomer } from "../support/server";
+import { callApi, createCompany, createCustomer, createSession } from "../support/server";
 
 async function repayLoan(token: string, loanId: string, installmentCount: number) {
   const { items } = await callApi("GET", "/accounts", undefined, token);
@@ -19,10 +19,11 @@ test("a company's loans", async ({ app, capture, context }) => {
     product: "vehicle",
     sellerName: "Trakya Otomotiv Sanayi ve Ticaret Ltd. Şti.",
   });
-  const token = await app.signIn(company.users.admin);
+  const { token } = await createSession(company.users.admin);
   await repayLoan(token, loanId, 1);
   await repayLoan(token, loanId, 2);
   await repayLoan(token, repaidLoanId, 3);
+  await app.signIn(company.users.admin);
 
   await app.navigate("Loans");
   await app.expectText("3/24 taksit ödendi");
@@ -81,6 +82,19 @@ test("a maker's repayment", async ({ app, capture }) => {
   await app.navigate("LoanRepayment", { loanId });
   await app.expectText("onay bekleyen bir ödemesi var");
   await capture("LoanRepayment", "pending-repayment");
+});
+
+test("an overdue loan", async ({ app, capture }) => {
+  const customer = await createCustomer();
+  const loanId = await createLoan(customer.customerNo);
+  const token = await app.signIn(customer);
+  const loan = await callApi("GET", `/loans/${loanId}`, undefined, token);
+  loan.schedule[0].status = "overdue";
+  await app.interceptRequests(`/loans/${loanId}`, { ...loan, isOverdue: true });
+
+  await app.navigate("LoanDetail", { loanId });
+  await app.expectText("Gecikmede");
+  await capture("LoanDetail", "overdue");
 });
 
 test("loans without data", async ({ app, capture }) => {

@@ -11,7 +11,6 @@ import { useFormat } from "@/lib/i18n/useFormat";
 import { useUser } from "@/lib/session/store";
 import { Decimal } from "@/utils/money";
 
-
 export type ApplicationRequest = Schemas["FinancingApplicationRequest"];
 
 /** Every field but `product` holds the text as shown. */

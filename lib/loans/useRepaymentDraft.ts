@@ -7,7 +7,6 @@ import { useAction } from "@/lib/api/useAction";
 import type { Query } from "@/lib/api/useApiQuery";
 import { useApi } from "@/lib/services";
 
-
 export type RepaymentRequest = Pick<Repayment, "loanId" | "accountId" | "installmentCount">;
 
 /** Creates a draft when the screen opens. It is never cached: a later visit pays later installments. */

@@ -68,6 +68,7 @@ export const en: typeof tr = {
     total: "Amount to pay",
     noAccountTitle: "You have no TRY account to pay from",
     reviewTitle: "Review repayment",
+    refusedTitle: "This repayment cannot be made",
     needsApproval: "The amount is above your limit. It is paid once it is approved.",
     confirm: "Confirm repayment",
     sendForApproval: "Send for approval",

@@ -70,6 +70,7 @@ export const tr = {
     total: "Ödenecek tutar",
     noAccountTitle: "Ödeme yapabileceğiniz bir TL hesabı yok",
     reviewTitle: "Ödeme özeti",
+    refusedTitle: "Bu ödeme yapılamıyor",
     needsApproval: "Tutar limitinizin üzerinde. Ödeme, onaylandığında gerçekleşir.",
     confirm: "Ödemeyi onayla",
     sendForApproval: "Onaya gönder",
