@@ -1,6 +1,6 @@
 import { type RefObject, useRef } from "react";
 import { useTranslation } from "react-i18next";
-import type { View } from "react-native";
+import { StyleSheet, type View } from "react-native";
 
 import type { ScreenProps } from "@/app/navigation/definitions";
 import { Badge } from "@/components/Badge";
@@ -61,7 +61,7 @@ function ReceiptActions({ repayment, receiptRef }: ReceiptActionsProps) {
   const isMaker = useUserId() === repayment.makerId;
   const loan = useLoan(loanId).data;
   return (
-    <Row>
+    <Row style={styles.actions}>
       {status === "paid" && (
         <ShareReceiptButton fill receiptRef={receiptRef} reference={repayment.reference} />
       )}
@@ -78,3 +78,5 @@ function ReceiptActions({ repayment, receiptRef }: ReceiptActionsProps) {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ actions: { alignItems: "stretch" } });

@@ -52,7 +52,7 @@ export function ScheduleChart({ estimate }: { estimate: FinancingEstimate }) {
 
   return (
     <Card>
-      <Row spread>
+      <Stack>
         <Text variant="section" role="heading">
           {t("calculators.financing.chartTitle")}
         </Text>
@@ -61,7 +61,7 @@ export function ScheduleChart({ estimate }: { estimate: FinancingEstimate }) {
             ? t("loans.installmentNumber", { number: selectedBar.number })
             : t("calculators.financing.wholeTerm")}
         </Text>
-      </Row>
+      </Stack>
       <GestureDetector gesture={pan} touchAction="pan-y">
         <View
           accessible

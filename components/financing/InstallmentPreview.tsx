@@ -14,16 +14,16 @@ export function InstallmentPreview({ estimate }: { estimate: Estimate<FinancingE
   if (!estimate.data) return null;
   const rate = formatPercent(estimate.data.monthlyProfitRate, 4);
   return (
-    <Row spread accessible aria-live="polite">
-      <Stack fill>
+    <Stack accessible aria-live="polite">
+      <Row spread>
         <Text variant="label">{t("loans.terms.installment")}</Text>
-        <Text variant="caption" color="textMuted">
-          {t("financing.form.rateWithTax", { rate })}
+        <Text variant="figure" tabular>
+          {formatMoney(estimate.data.installmentAmountWithTax, "TRY")}
         </Text>
-      </Stack>
-      <Text variant="figure" tabular>
-        {formatMoney(estimate.data.installmentAmountWithTax, "TRY")}
+      </Row>
+      <Text variant="caption" color="textMuted" align="right">
+        {t("financing.form.rateWithTax", { rate })}
       </Text>
-    </Row>
+    </Stack>
   );
 }

@@ -37,8 +37,10 @@ export function LoanListItem({ loan, onOpen, onRepay }: LoanListItemProps) {
         </Row>
         <LoanProgress loan={loan} />
         {isActive && (
-          <Row spread>
-            <NextInstallment loan={loan} />
+          <Row>
+            <Stack fill>
+              <NextInstallment loan={loan} />
+            </Stack>
             {onRepay && <MoneyButton label={t("loans.repay")} onPress={onRepay} />}
           </Row>
         )}
