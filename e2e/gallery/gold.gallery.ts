@@ -1,0 +1,84 @@
+import { SCREENSHOT_DIRECTORY, test } from "../support/gallery";
+import {
+  chooseBranch,
+  createInvestor,
+  openOrderInConsole,
+  selectOption,
+  selectTab,
+} from "../support/markets";
+import { callApi } from "../support/server";
+import { openStaffConsole } from "../support/staff";
+
+test("ordering with a card, then cancelling", async ({ app, capture }) => {
+  const customer = await createInvestor({ XAU: "2" });
+  await app.signIn(customer);
+  await app.navigate("GoldOrders");
+  await app.expectText("Henüz siparişiniz yok");
+  await capture("GoldOrders", "empty");
+
+  await app.pressButton("Sipariş ver");
+  await selectOption(app, "5 gr");
+  await app.pressButton("Adedi artır");
+  await capture("GoldOrderForm", "missing-gold");
+
+  await selectTab(app, "Kart");
+  await selectTab(app, "Adrese");
+  await app.pressButton("Devam");
+  await app.getField("Açık adres").scrollIntoViewIfNeeded();
+  await capture("GoldOrderForm", "missing-address");
+
+  await app.pressButton(/^İl:/);
+  await selectOption(app, "Ankara");
+  await app.fillFields({ "Açık adres": "Kızılay Mah. İzmir Cad. No: 8 D: 3, Çankaya" });
+  await app.pressButton("Devam");
+  await app.expectText("Gram fiyatı");
+  await capture("GoldOrderReview", "card");
+
+  await app.pressButton("Onayla ve kod gönder");
+  await app.fillFields({ "Onay kodu": "481" });
+  await capture("GoldOrderCode", "typing");
+  await app.enterCode(customer.phone);
+  await app.getButton("Siparişi iptal et").waitFor();
+  await capture("GoldOrderDetail", "placed");
+
+  await app.pressButton("Siparişi iptal et");
+  await capture("GoldOrderDetail", "confirm-cancellation");
+  await app.pressButton("Evet, iptal et");
+  await app.expectText("Ödemenin tamamı iade edildi.");
+  await capture("GoldOrderDetail", "cancelled");
+});
+
+test("ordering from an account, until it is ready", async ({ app, browser, capture }) => {
+  const customer = await createInvestor({ XAU: "12" });
+  const token = await app.signIn(customer);
+  await app.navigate("GoldOrderForm");
+  await selectOption(app, "10 gr");
+  await chooseBranch(app);
+  await capture("GoldOrderForm", "filled");
+  await app.pressButton("Devam");
+  await app.pressButton("Onayla ve kod gönder");
+  await app.enterCode(customer.phone);
+  await app.getButton("Siparişi iptal et").waitFor();
+
+  const [order] = (await callApi("GET", "/gold-orders", undefined, token)).items;
+  const staffPage = await openStaffConsole(browser);
+  await openOrderInConsole(staffPage, order.reference);
+  await staffPage.getByRole("button", { name: "Hazırlamaya başla" }).click();
+  await staffPage.getByRole("button", { name: "Teslime hazır" }).click();
+  await staffPage.getByLabel("Teslimat kodu").waitFor();
+  await staffPage.screenshot({
+    path: `${SCREENSHOT_DIRECTORY}/StaffGoldOrder--ready--light-tr.png`,
+  });
+  await staffPage.getByRole("link", { name: "Altın siparişleri" }).click();
+  await staffPage.screenshot({
+    path: `${SCREENSHOT_DIRECTORY}/StaffGoldOrders--loaded--light-tr.png`,
+  });
+  await staffPage.close();
+
+  await app.navigate("GoldOrders");
+  await app.expectText("SİPARİŞLERİM");
+  await capture("GoldOrders", "loaded");
+  await app.pressButton(/10 gr külçe/);
+  await app.expectText("Şubede kimliğinizle");
+  await capture("GoldOrderDetail", "ready");
+});
