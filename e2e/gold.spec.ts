@@ -44,6 +44,19 @@ test("a bar is ordered from an account and handed over against the delivery code
   await staffPage.close();
 });
 
+test("buying the missing gold returns to the order", async ({ app }) => {
+  await app.signIn(await createInvestor({ XAU: "2" }));
+  await app.navigate("GoldOrderForm");
+  await selectOption(app, "5 gr");
+
+  await app.pressButton("Altın al");
+  await app.pressButton(/^3,00.gr altın al$/);
+  await app.pressButton("Tamam");
+
+  await app.expectText("Toplam 5 gr");
+  await app.expectText(/Kullanılabilir 5,00.gr/);
+});
+
 test("an order paid by card is cancelled with a full refund", async ({ app }) => {
   const customer = await createInvestor();
   const token = await app.signIn(customer);

@@ -51,7 +51,7 @@ test("a saved trade takes a fresh quote and trades again", async ({ app }) => {
   await app.pressButton("Tamam");
 
   await app.navigate("SavedTransactions");
-  await app.pressButton(/^2,00.gr altın al/);
+  await app.pressButton(/^2,00.gr altın al .*→/);
   await app.expectText("Bu fiyat sizin için sabitlendi");
   await app.pressButton(BUY_GOLD);
 
@@ -64,7 +64,7 @@ test("use all sells a whole holding", async ({ app }) => {
   await app.navigate("Trade");
   await selectTab(app, "Sat");
 
-  await app.pressButton("Tümü");
+  await app.pressButton("Tümünü kullan");
   await app.pressButton(/^1,37.gr altın sat$/);
 
   await app.expectText("Satış tamamlandı");

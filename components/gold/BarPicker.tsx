@@ -14,7 +14,6 @@ import { playSelectionHaptic } from "@/lib/haptics";
 import { createStyles, getTint } from "@/styles/theme";
 import { radius, space } from "@/styles/tokens";
 
-
 const SMALLEST_BAR_HEIGHT = 40;
 const BAR_HEIGHT_STEP = 5;
 

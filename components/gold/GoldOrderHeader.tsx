@@ -10,7 +10,6 @@ import { Text } from "@/components/Text";
 import type { GoldOrder } from "@/lib/gold/useGoldOrder";
 import type { Tone } from "@/styles/theme";
 
-
 const BAR_HEIGHT = 84;
 const STATUS_TONES: Record<GoldOrder["status"], Tone> = {
   draft: "textMuted",

@@ -9,7 +9,6 @@ import { Text } from "@/components/Text";
 import { createStyles } from "@/styles/theme";
 import { space } from "@/styles/tokens";
 
-
 const BARS = [
   { grams: 5, height: 68 },
   { grams: 100, height: 104 },

@@ -19,7 +19,6 @@ import {
 } from "@/lib/markets/useRates";
 import { space } from "@/styles/tokens";
 
-
 interface RateCardProps {
   currency: QuotedCurrency;
   rate: Rate | undefined;

@@ -18,7 +18,6 @@ import { PRICE_FORMAT, type Rate, type RatePoint, type RateRange } from "@/lib/m
 import { space } from "@/styles/tokens";
 import { Decimal } from "@/utils/money";
 
-
 const CHART_HEIGHT = 180;
 
 interface RateChartProps {

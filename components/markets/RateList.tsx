@@ -20,7 +20,6 @@ import { useCompactLayout } from "@/lib/useCompactLayout";
 import { size, space } from "@/styles/tokens";
 import { Decimal } from "@/utils/money";
 
-
 const PRICE_COLUMN_WIDTH = 74;
 const MIN_WIDTH_FOR_TILE = 360;
 /** From this price up, two decimals keep a column narrow. */

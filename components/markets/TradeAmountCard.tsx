@@ -26,7 +26,7 @@ interface TradeAmountCardProps {
 /** Either leg takes the amount, and the quote fills in the other. */
 export function TradeAmountCard({ form, source, target, isLocked }: TradeAmountCardProps) {
   const { t } = useTranslation();
-  const { formatBalance, formatMoney, formatNumber, formatPercent } = useFormat();
+  const { formatBalance, formatMoney, formatNumber } = useFormat();
   const { pair, input, amount, quoting } = form;
   const { quote } = quoting;
   const isBuying = getTradeMode(pair) === "buy";
@@ -88,30 +88,8 @@ export function TradeAmountCard({ form, source, target, isLocked }: TradeAmountC
           onPress={() => form.setInput({ field: "useAll", text: "" })}
         />
       </Row>
-      {isBuying && quote && (
-        <Stack gap="xs">
-          <SummaryLine
-            label={t("markets.trade.tax", { percent: formatPercent(quote.taxRate) })}
-            value={formatMoney(quote.tax, pair.from)}
-          />
-          <SummaryLine label={t("common.total")} value={formatMoney(quote.total, pair.from)} />
-        </Stack>
-      )}
     </Card>
   );
 }
 
-function SummaryLine({ label, value }: { label: string; value: string }) {
-  return (
-    <Row accessible spread>
-      <Text variant="secondary" color="textMuted">
-        {label}
-      </Text>
-      <Text variant="rowTitle" tabular>
-        {value}
-      </Text>
-    </Row>
-  );
-}
-
-const styles = StyleSheet.create({ card: { gap: space.sm } });
+const styles = StyleSheet.create({ card: { gap: space.md, paddingBottom: space.sm } });

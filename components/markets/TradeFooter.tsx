@@ -4,32 +4,29 @@ import { ExpiredQuote, QuoteCountdown } from "./QuoteCountdown";
 
 import { ErrorBanner } from "@/components/Banner";
 import { MoneyButton } from "@/components/MoneyButton";
+import { Row, Stack } from "@/components/Stack";
+import { Text } from "@/components/Text";
 import { getErrorField } from "@/lib/api/errors";
+import { useFormat } from "@/lib/i18n/useFormat";
 import { getTradeMode } from "@/lib/markets/tradeSelection";
 import type { TradeConfirmation } from "@/lib/markets/useTradeConfirmation";
 import type { TradeForm } from "@/lib/markets/useTradeForm";
 import { useTradeNames } from "@/lib/markets/useTradeNames";
-
 
 interface TradeFooterProps {
   form: TradeForm;
   confirmation: TradeConfirmation;
 }
 
-/** The button names what will be traded, so it doubles as the review. */
+/** The review: the tax, the total and what is traded stay in sight with the keyboard open. */
 export function TradeFooter({ form: { pair, quoting }, confirmation }: TradeFooterProps) {
   const { t } = useTranslation();
-  const { formatQuantity } = useTradeNames();
+  const { formatMoney, formatPercent } = useFormat();
+  const { formatTradeAction } = useTradeNames();
   const { quote } = quoting;
   const { isExpired, isSubmitting } = confirmation;
   const isTradable = quote !== undefined && !quote.shortfall && !quote.exceedsLimit;
-
-  function getLabel(): string {
-    if (!quote) return t(quoting.isLoading ? "markets.trade.pricing" : "common.confirm");
-    return getTradeMode(pair) === "sell"
-      ? t("markets.trade.sell", { quantity: formatQuantity(quote.fromAmount, pair.from) })
-      : t("markets.trade.buy", { quantity: formatQuantity(quote.toAmount, pair.to) });
-  }
+  const emptyLabel = t(quoting.isLoading ? "markets.trade.pricing" : "common.confirm");
 
   return (
     <>
@@ -37,6 +34,15 @@ export function TradeFooter({ form: { pair, quoting }, confirmation }: TradeFoot
         <ErrorBanner error={quoting.error} onRetry={quoting.refresh} />
       )}
       <ErrorBanner error={confirmation.error} />
+      {quote && !isExpired && getTradeMode(pair) === "buy" && (
+        <Stack>
+          <SummaryLine
+            label={t("markets.trade.tax", { percent: formatPercent(quote.taxRate) })}
+            value={formatMoney(quote.tax, pair.from)}
+          />
+          <SummaryLine label={t("common.total")} value={formatMoney(quote.total, pair.from)} />
+        </Stack>
+      )}
       {isTradable &&
         (isExpired ? (
           <ExpiredQuote onRefresh={quoting.refresh} />
@@ -44,11 +50,24 @@ export function TradeFooter({ form: { pair, quoting }, confirmation }: TradeFoot
           <QuoteCountdown quotedAt={quote.at} expiresAt={quote.expiresAt} />
         ))}
       <MoneyButton
-        label={getLabel()}
+        label={quote ? formatTradeAction(quote) : emptyLabel}
         disabled={!isTradable || isExpired}
         isLoading={isSubmitting || quoting.isLoading}
         onPress={confirmation.confirmTrade}
       />
     </>
+  );
+}
+
+function SummaryLine({ label, value }: { label: string; value: string }) {
+  return (
+    <Row accessible spread>
+      <Text variant="secondary" color="textMuted">
+        {label}
+      </Text>
+      <Text variant="rowTitle" tabular>
+        {value}
+      </Text>
+    </Row>
   );
 }

@@ -20,7 +20,6 @@ import { useTradeNames } from "@/lib/markets/useTradeNames";
 import { space } from "@/styles/tokens";
 import type { Currency } from "@/utils/money";
 
-
 type Side = keyof TradePair;
 
 interface TradePairCardProps {

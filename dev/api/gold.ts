@@ -6,7 +6,6 @@ import { buildChallenge, OTP_CODE } from "./state";
 import type { Schemas } from "@/lib/api/types";
 import type { GoldOrder } from "@/lib/gold/useGoldOrder";
 
-
 const DRAFT_MILLISECONDS = 300_000;
 
 export function buildGoldOrder(overrides: Partial<GoldOrder> = {}): GoldOrder {

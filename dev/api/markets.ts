@@ -7,7 +7,6 @@ import type { Quote } from "@/lib/markets/useQuote";
 import type { RateAlert } from "@/lib/markets/useRateAlerts";
 import type { QuotedCurrency, Rate, RatePoint } from "@/lib/markets/useRates";
 
-
 type Trade = Schemas["FxTradeResponse"];
 
 const QUOTE_MILLISECONDS = 30_000;

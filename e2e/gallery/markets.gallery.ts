@@ -1,4 +1,3 @@
-
 import { test } from "../support/gallery";
 import { createInvestor, dragOnChart, selectOption, selectTab } from "../support/markets";
 
@@ -32,7 +31,7 @@ test("the markets tab and a rate's chart", async ({ app, page, capture }) => {
   await app.expectText("Döviz ve maden birikimim");
   await capture("MarketsTab", "loaded");
 
-  await app.pressButton(/^Gram altın,/);
+  await app.pressButton(/^Altın,/);
   await app.expectText("En yüksek");
   await capture("RateDetail", "day");
   await selectTab(app, "Yıl");
@@ -63,7 +62,7 @@ test("buying, selling and arbitrage", async ({ app, capture }) => {
   await capture("Trade", "insufficient-funds");
 
   await selectTab(app, "Sat");
-  await app.pressButton("Tümü");
+  await app.pressButton("Tümünü kullan");
   await app.expectText("sabitlendi");
   await capture("Trade", "sell");
 

@@ -1,6 +1,5 @@
 import type { Page } from "@playwright/test";
 
-
 import type { AppDriver } from "./app";
 import { callApi, createCustomer, createSession } from "./server";
 

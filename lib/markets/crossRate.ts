@@ -1,4 +1,3 @@
-
 import type { Rate } from "./useRates";
 import type { UnitPrice } from "./useTradeNames";
 

@@ -2,7 +2,6 @@ import { pickAccount, resolvePresetPair } from "./tradeSelection";
 
 import { buildAccount, createBankState } from "@/dev/api/state";
 
-
 test.each([
   [{}, { from: "TRY", to: "XAU" }],
   [{ fromAccountId: "usd-account" }, { from: "USD", to: "TRY" }],

@@ -8,7 +8,7 @@ const DEBOUNCE_MILLISECONDS = 350;
 
 export type Quote = Schemas["QuoteResponse"];
 
-export interface QuoteState {
+interface QuoteState {
   quote: Quote | undefined;
   error: unknown;
   isLoading: boolean;

@@ -3,7 +3,6 @@ import { usePolledQuery } from "./usePolledQuery";
 import type { Schemas } from "@/lib/api/types";
 import { type Query, useUserId } from "@/lib/api/useApiQuery";
 
-
 export type RateAlert = Schemas["RateAlertResponse"];
 
 /** The user's waiting alerts. It polls with the rates, since an alert goes when it fires. */

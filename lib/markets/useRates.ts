@@ -3,7 +3,6 @@ import { usePolledQuery } from "./usePolledQuery";
 import type { Schemas } from "@/lib/api/types";
 import type { Query } from "@/lib/api/useApiQuery";
 
-
 export type Rate = Schemas["RateResponse"];
 export type RatePoint = Schemas["RatePointResponse"];
 export type RateRange = Schemas["RateRange"];

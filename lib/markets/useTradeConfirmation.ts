@@ -1,3 +1,4 @@
+import { StackActions, useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 
 import type { Quote } from "./useQuote";
@@ -6,16 +7,15 @@ import { getData } from "@/lib/api/client";
 import { hasErrorCode } from "@/lib/api/errors";
 import { usePrimeQuery } from "@/lib/api/useApiQuery";
 import { useMoneyAction } from "@/lib/moneyActions/useMoneyAction";
-import { showResult } from "@/lib/navigation";
 import { useApi } from "@/lib/services";
 import { useHasExpired } from "@/lib/useCountdown";
-
 
 export type TradeConfirmation = ReturnType<typeof useTradeConfirmation>;
 
 /** Trades `quote` exactly once, and shows its receipt. */
 export function useTradeConfirmation(quote: Quote | undefined) {
   const api = useApi();
+  const navigation = useNavigation();
   const primeQuery = usePrimeQuery();
   const [submittedQuoteId, setSubmittedQuoteId] = useState<string>();
   const quoteId = quote?.quoteId ?? "";
@@ -31,7 +31,8 @@ export function useTradeConfirmation(quote: Quote | undefined) {
     send: (header) => getData(api.POST("/fx-trades", { params: { header }, body: { quoteId } })),
     onSuccess: (trade) => {
       primeQuery("/fx-trades/{id}", { path: { id: quoteId } }, trade);
-      showResult(resultScreen);
+      // Not `showResult`: a gold order that sent the user here to buy gold is waiting underneath.
+      navigation.dispatch(StackActions.replace(resultScreen.name, resultScreen.params));
     },
   });
 

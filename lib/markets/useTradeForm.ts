@@ -17,7 +17,6 @@ import { useFormat } from "@/lib/i18n/useFormat";
 import { parseAmount } from "@/utils/amountInput";
 import { Decimal } from "@/utils/money";
 
-
 /** The leg that the user set. The quote fills in the other, or both for `useAll`. */
 interface TradeInput {
   field: TradeLeg | "useAll";
@@ -31,9 +30,13 @@ export type TradeForm = ReturnType<typeof useTradeForm>;
 /** The pair, accounts and amount of a trade, and the server's quote for them. */
 export function useTradeForm(preset: TradePreset, accounts: Account[]) {
   const { language, formatNumber } = useFormat();
-  const [pair, setPair] = useState(() => resolvePresetPair(preset, accounts));
-  const [sourceId, setSourceId] = useState(preset.fromAccountId);
-  const [targetId, setTargetId] = useState(preset.toAccountId);
+  const [selection, setSelection] = useState(() =>
+    selectAccounts(accounts, resolvePresetPair(preset, accounts), {
+      sourceId: preset.fromAccountId,
+      targetId: preset.toAccountId,
+    }),
+  );
+  const { pair, sourceId, targetId } = selection;
   const [input, setInput] = useState((): TradeInput => {
     const amount = preset.toAmount ?? preset.fromAmount;
     if (!amount || hasUnknownAccount(preset, accounts)) return EMPTY_INPUT;
@@ -56,7 +59,7 @@ export function useTradeForm(preset: TradePreset, accounts: Account[]) {
 
   function changePair(nextPair: TradePair) {
     if (nextPair.from === pair.from && nextPair.to === pair.to) return;
-    setPair(nextPair);
+    setSelection(selectAccounts(accounts, nextPair, selection));
     setInput(EMPTY_INPUT);
   }
 
@@ -65,13 +68,26 @@ export function useTradeForm(preset: TradePreset, accounts: Account[]) {
     changePair,
     sources,
     source,
-    setSourceId,
+    setSourceId: (id: string) => setSelection({ ...selection, sourceId: id }),
     targets,
     target,
-    setTargetId,
+    setTargetId: (id: string) => setSelection({ ...selection, targetId: id }),
     input,
     setInput,
     amount,
     quoting,
+  };
+}
+
+/** The defaults are stored, so that a change of balance cannot swap an account under a quote. */
+function selectAccounts(
+  accounts: Account[],
+  pair: TradePair,
+  chosen: { sourceId?: string; targetId?: string },
+) {
+  return {
+    pair,
+    sourceId: pickAccount(listSourceAccounts(accounts, pair.from), chosen.sourceId)?.id,
+    targetId: pickAccount(listTargetAccounts(accounts, pair.to), chosen.targetId)?.id,
   };
 }

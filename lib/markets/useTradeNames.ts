@@ -6,8 +6,8 @@ import { PRICE_FORMAT } from "./useRates";
 import { useFormat } from "@/lib/i18n/useFormat";
 import type { Currency } from "@/utils/money";
 
-
 export type UnitPrice = Pick<Quote, "baseCurrency" | "counterCurrency" | "price">;
+type TradeLegs = Pick<Quote, "fromAmount" | "fromCurrency" | "toAmount" | "toCurrency">;
 
 export function useTradeNames() {
   const { t } = useTranslation();
@@ -26,5 +26,12 @@ export function useTradeNames() {
     return `${unit} = ${formatQuantity(price, counterCurrency, PRICE_FORMAT.decimalPlaces)}`;
   }
 
-  return { formatQuantity, formatUnitPrice };
+  /** Such as `2,00 gr altın al`. */
+  function formatTradeAction(legs: TradeLegs): string {
+    return legs.toCurrency === "TRY"
+      ? t("markets.trade.sell", { quantity: formatQuantity(legs.fromAmount, legs.fromCurrency) })
+      : t("markets.trade.buy", { quantity: formatQuantity(legs.toAmount, legs.toCurrency) });
+  }
+
+  return { formatQuantity, formatUnitPrice, formatTradeAction };
 }

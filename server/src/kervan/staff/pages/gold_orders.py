@@ -3,7 +3,9 @@ from typing import Annotated
 from fastapi import Query, Response
 from pydantic import BaseModel, BeforeValidator
 
+from kervan.auth.models import User
 from kervan.auth.schemas import SixDigits
+from kervan.common.database import Transaction
 from kervan.common.paging import PageRequest
 from kervan.common.schemas import Id, PathId
 from kervan.common.text import LocalizedText
@@ -61,7 +63,8 @@ async def show_gold_orders(
 @router.get("/{id}")
 async def show_gold_order(order_id: PathId, staff: SignedInStaff) -> Response:
     order = await staff.services.run_in_transaction(fulfilment.get_placed_order, order_id)
-    return staff.render_page("gold_orders/detail.html", order=order)
+    recipient = await staff.services.run_in_transaction(Transaction.get_record, User, order.user_id)
+    return staff.render_page("gold_orders/detail.html", order=order, recipient=recipient)
 
 
 @router.post("/{id}")

@@ -8,6 +8,8 @@
   {% call ui.card(t("Sipariş", "Order")) %}
     {{ ui.details([
       (t("Alıcı", "Recipient"), order.recipient_name),
+      (t("T.C. kimlik no", "National ID"), "······· " ~ recipient.national_id[-4:]),
+      (t("Telefon", "Phone"), recipient.phone | phone),
       (t("Teslimat", "Delivery"), order.branch_name or t("Adrese teslim", "To an address")),
       (t("Adres", "Address"), order.address ~ ", " ~ order.city),
       (t("Ödeme", "Paid from"), (t("Kart", "Card") if order.card_id else t("Altın hesabı", "Gold account")) ~ " ···· " ~ order.source_last_digits),
