@@ -1,6 +1,6 @@
-/** QR Scan through the real adapters, over expo-camera's native module and React Native's Linking. */
+/** QR Scan through the real adapters, with only the system's permission answers replaced. */
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { requireNativeModule } from "expo";
+import { Camera } from "expo-camera";
 import { AppState, Linking } from "react-native";
 
 import { renderApp } from "@/dev/testing/renderApp";
@@ -12,11 +12,10 @@ const GRANTED = { status: "granted", granted: true, canAskAgain: true, expires: 
 const UNDETERMINED = { ...GRANTED, status: "undetermined", granted: false };
 const DENIED = { ...GRANTED, status: "denied", granted: false, canAskAgain: false };
 const SCAN_ROUTE = "POST /qr/sessions";
-const nativeCamera = requireNativeModule("ExpoCamera");
 
 function setPermission(current, answer = current) {
-  nativeCamera.getCameraPermissionsAsync = jest.fn(async () => current);
-  nativeCamera.requestCameraPermissionsAsync = jest.fn(async () => answer);
+  jest.spyOn(Camera, "getCameraPermissionsAsync").mockResolvedValue(current);
+  jest.spyOn(Camera, "requestCameraPermissionsAsync").mockResolvedValue(answer);
 }
 
 function openScanner() {
@@ -40,7 +39,7 @@ async function detectCode(data, frameCount = 1) {
 }
 
 beforeEach(() => {
-  AppState.addEventListener.mockClear();
+  jest.clearAllMocks();
   setPermission(GRANTED);
 });
 
@@ -61,7 +60,7 @@ test("a refusal is not followed by a second prompt", async () => {
 
   await returnToApp();
 
-  expect(nativeCamera.requestCameraPermissionsAsync).toHaveBeenCalledTimes(1);
+  expect(Camera.requestCameraPermissionsAsync).toHaveBeenCalledTimes(1);
 });
 
 test("permission granted in the settings starts the camera on return", async () => {
