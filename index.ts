@@ -6,6 +6,8 @@ import { App } from "@/app/App";
 import { requireApiUrl } from "@/lib/api/apiUrl";
 import { phoneDevice } from "@/lib/device";
 
+phoneDevice.crashReports.startReporting(Constants.expoConfig?.extra?.bugsnag?.apiKey);
+
 const apiUrl = requireApiUrl(Constants.expoConfig?.extra?.apiUrl);
 
 registerRootComponent(() => createElement(App, { apiUrl, fetch, device: phoneDevice }));

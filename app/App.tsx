@@ -12,6 +12,7 @@ import { usePreferences } from "@/lib/preferences";
 import { type Services, ServicesContext } from "@/lib/services";
 import { ThemeContext, themes } from "@/styles/theme";
 
+import { ErrorBoundary } from "./shell/ErrorBoundary";
 import { Shell } from "./shell/Shell";
 
 export function App({ apiUrl, fetch, device }: Omit<Services, "api">) {
@@ -34,7 +35,9 @@ export function App({ apiUrl, fetch, device }: Omit<Services, "api">) {
           <I18nextProvider i18n={i18n}>
             <ThemeContext value={theme}>
               <ServicesContext value={services}>
-                <Shell />
+                <ErrorBoundary onError={device.crashReports.reportError}>
+                  <Shell />
+                </ErrorBoundary>
               </ServicesContext>
             </ThemeContext>
           </I18nextProvider>

@@ -50,12 +50,20 @@ export function CodeInput({
         caretHidden
         inputMode="numeric"
         value={value}
-        onChangeText={(text) => onChangeText(keepDigits(text).slice(0, length))}
+        onChangeText={(text) => onChangeText(readCode(text, value, length))}
         style={styles.input}
         {...props}
       />
     </View>
   );
+}
+
+/** A paste replaces what was typed, and may be the whole SMS, which ends with the code. */
+function readCode(text: string, previous: string, length: number): string {
+  const isAppended = text.startsWith(previous) && text.length >= previous.length + length;
+  const inserted = isAppended ? text.slice(previous.length) : text;
+  const code = inserted.match(new RegExp(`\\b[0-9]{${length}}\\b`, "g"))?.at(-1);
+  return code ?? keepDigits(inserted).slice(0, length);
 }
 
 const useStyles = createStyles((colors) => ({

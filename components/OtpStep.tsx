@@ -1,13 +1,14 @@
-import { type PropsWithChildren, useState } from "react";
+import { type PropsWithChildren, type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator } from "react-native";
 
+import { hasErrorCode } from "@/lib/api/errors";
 import type { OtpProof } from "@/lib/api/types";
 import { type Challenge, forgetChallenge, useChallenge } from "@/lib/auth/useChallenge";
-import { useCountdown } from "@/lib/useCountdown";
+import { useCountdown, useHasExpired } from "@/lib/useCountdown";
 import { formatCountdown } from "@/utils/dates";
 
-import { ErrorBanner } from "./Banner";
+import { Banner, ErrorBanner } from "./Banner";
 import { Button } from "./Button";
 import { CodeInput } from "./CodeInput";
 import { Icon } from "./Icon";
@@ -25,10 +26,19 @@ interface OtpStepProps extends PropsWithChildren {
   /** Called once, when the sixth digit arrives. It must not reject. */
   onSubmit: (proof: OtpProof) => Promise<void>;
   error: unknown;
+  /** Stands above the title, such as the progress of a flow. */
+  header?: ReactNode;
 }
 
 /** The whole one-time code screen. Its children summarise what is being confirmed. */
-export function OtpStep({ subjectKey, requestChallenge, onSubmit, error, children }: OtpStepProps) {
+export function OtpStep({
+  subjectKey,
+  requestChallenge,
+  onSubmit,
+  error,
+  header,
+  children,
+}: OtpStepProps) {
   const { t } = useTranslation();
   const { challenge, sending } = useChallenge(subjectKey, requestChallenge);
   const [code, setCode] = useState("");
@@ -36,9 +46,13 @@ export function OtpStep({ subjectKey, requestChallenge, onSubmit, error, childre
   const isSubmitting = code.length === CODE_LENGTH;
   const isErrorCurrent =
     triedChallengeId === undefined || triedChallengeId === challenge?.challengeId;
+  const hasTimedOut = useHasExpired(challenge?.expiresAt);
+  const hasNoAttemptsLeft =
+    isErrorCurrent && hasErrorCode(error, "otp_invalid") && error.problem.attemptsLeft === 0;
+  const isSpent = (hasTimedOut || hasNoAttemptsLeft) && !isSubmitting;
 
   async function changeCode(otpCode: string) {
-    if (isSubmitting || !challenge) return;
+    if (isSubmitting || isSpent || !challenge) return;
     setCode(otpCode);
     if (otpCode.length < CODE_LENGTH) return;
     forgetChallenge(subjectKey);
@@ -47,17 +61,22 @@ export function OtpStep({ subjectKey, requestChallenge, onSubmit, error, childre
     setCode("");
   }
 
+  function resendCode() {
+    setCode("");
+    void sending.run();
+  }
+
+  function describeChallenge() {
+    if (!challenge) return t("auth.otp.sending");
+    const phone = challenge.maskedPhone;
+    return phone ? t("auth.otp.sent", { phone }) : t("auth.otp.sentIfKnown");
+  }
+
   return (
-    <Screen>
+    <Screen header={header}>
       <Stack gap="xs">
         <LargeTitle title={t("auth.otp.heading")} />
-        {(challenge || !sending.error) && (
-          <Text color="textMuted">
-            {challenge
-              ? t("auth.otp.sent", { phone: challenge.maskedPhone })
-              : t("auth.otp.sending")}
-          </Text>
-        )}
+        {(challenge || !sending.error) && <Text color="textMuted">{describeChallenge()}</Text>}
       </Stack>
       {challenge && (
         <Stack gap="xs">
@@ -68,17 +87,24 @@ export function OtpStep({ subjectKey, requestChallenge, onSubmit, error, childre
             textContentType="oneTimeCode"
             value={code}
             onChangeText={changeCode}
-            hasError={Boolean(error) && isErrorCurrent && code === ""}
+            hasError={isSpent || (Boolean(error) && isErrorCurrent && code === "")}
           />
           <CodeTimer
             challenge={challenge}
             isBusy={isSubmitting || sending.isRunning}
-            onResend={sending.run}
+            onResend={resendCode}
           />
         </Stack>
       )}
       <ErrorBanner error={sending.error} onRetry={challenge ? undefined : sending.run} />
-      {isErrorCurrent && <ErrorBanner error={error} />}
+      {isSpent ? (
+        <Banner
+          tone="negative"
+          message={t(hasNoAttemptsLeft ? "auth.otp.noAttemptsLeft" : "auth.otp.timedOut")}
+        />
+      ) : (
+        isErrorCurrent && <ErrorBanner error={error} />
+      )}
       {children}
     </Screen>
   );
@@ -111,7 +137,11 @@ function CodeTimer({
       </Row>
       <Button
         variant="text"
-        label={t("auth.otp.resend")}
+        label={
+          cooldownSeconds > 0
+            ? t("auth.otp.resendIn", { seconds: cooldownSeconds })
+            : t("auth.otp.resend")
+        }
         disabled={cooldownSeconds > 0 || isBusy}
         onPress={onResend}
       />

@@ -9,12 +9,13 @@ import type { ScreenProps } from "@/app/navigation/definitions";
 import { BrandMark, BrandPattern } from "@/components/Brand";
 import { Button } from "@/components/Button";
 import { Icon } from "@/components/Icon";
-import { Stack } from "@/components/Stack";
+import { Row, Stack } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
-import { usePreferences } from "@/lib/preferences";
+import { chooseLanguage, usePreferences } from "@/lib/preferences";
+import { useSessionStore } from "@/lib/session/store";
 import { createStyles, useTheme } from "@/styles/theme";
-import { space } from "@/styles/tokens";
+import { radius, space } from "@/styles/tokens";
 
 const PUBLIC_LINKS = [
   { route: "Map", icon: "location-outline", label: "auth.welcome.map" },
@@ -23,7 +24,7 @@ const PUBLIC_LINKS = [
 ] as const;
 
 function toggleLanguage() {
-  usePreferences.setState(({ language }) => ({ language: language === "tr" ? "en" : "tr" }));
+  chooseLanguage(usePreferences.getState().language === "tr" ? "en" : "tr");
 }
 
 export function WelcomeScreen({ navigation }: ScreenProps<"Welcome">) {
@@ -32,6 +33,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<"Welcome">) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
+  const signOutReason = useSessionStore((state) => state.signOutReason);
 
   return (
     <View style={styles.screen}>
@@ -62,6 +64,16 @@ export function WelcomeScreen({ navigation }: ScreenProps<"Welcome">) {
           </Text>
           <Text color="onBrandMuted">{t("auth.welcome.tagline")}</Text>
         </Stack>
+        {signOutReason && signOutReason !== "user" && (
+          <Row gap="md" style={styles.notice}>
+            <Icon name="shield-checkmark-outline" color="brandAccent" />
+            <Stack fill>
+              <Text role="alert" variant="caption" color="onBrand">
+                {t(`auth.signOutReasons.${signOutReason}`)}
+              </Text>
+            </Stack>
+          </Row>
+        )}
         <Button
           variant="accent"
           label={t("auth.welcome.individual")}
@@ -97,6 +109,7 @@ const useStyles = createStyles((colors) => ({
   content: { flexGrow: 1, gap: space.md, paddingHorizontal: space.screen },
   language: { alignSelf: "flex-end", paddingHorizontal: 0 },
   introduction: { flexGrow: 1, justifyContent: "flex-end", paddingBottom: space.lg },
+  notice: { padding: space.md, borderRadius: radius.card, backgroundColor: colors.brandFill },
   links: {
     flexDirection: "row",
     paddingTop: space.lg,

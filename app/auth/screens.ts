@@ -3,7 +3,9 @@ import type { ScreenDefinition } from "@/app/navigation/definitions";
 export type AuthRoutes = {
   Welcome: undefined;
   SignIn: { kind: "individual" | "corporate" };
-  PasswordReset: { kind: "individual" | "corporate" };
+  PasswordReset: { kind: "individual" | "corporate"; identifier?: string; companyNo?: string };
+  TemporaryPasswordChange: undefined;
+  PasswordChange: undefined;
 };
 
 export const authScreens: ScreenDefinition[] = [
@@ -17,5 +19,23 @@ export const authScreens: ScreenDefinition[] = [
     access: "signedOut",
     title: "auth.signIn.title",
     getComponent: () => require("./SignInScreen").SignInScreen,
+  },
+  {
+    name: "PasswordReset",
+    access: "signedOut",
+    title: "auth.reset.title",
+    getComponent: () => require("./PasswordResetScreen").PasswordResetScreen,
+  },
+  {
+    name: "TemporaryPasswordChange",
+    access: "passwordChange",
+    title: "auth.temporary.title",
+    getComponent: () => require("./TemporaryPasswordChangeScreen").TemporaryPasswordChangeScreen,
+  },
+  {
+    name: "PasswordChange",
+    access: "signedIn",
+    title: "auth.change.title",
+    getComponent: () => require("./PasswordChangeScreen").PasswordChangeScreen,
   },
 ];

@@ -1,23 +1,43 @@
-import { View } from "react-native";
+import { Image } from "expo-image";
+import { useMemo } from "react";
+import { StyleSheet, View } from "react-native";
 
 import { Text } from "@/components/Text";
 import type { User } from "@/lib/api/types";
+import { useServices } from "@/lib/services";
+import { useSessionStore } from "@/lib/session/store";
 import { createStyles } from "@/styles/theme";
 import { radius } from "@/styles/tokens";
 import { getInitials } from "@/utils/text";
 
-export function Avatar({
-  user,
-  size = 44,
-}: {
+const MIN_LARGE_SIZE = 72;
+
+interface AvatarProps {
   user: Pick<User, "name" | "photoUrl">;
   size?: number;
-}) {
+}
+
+/** The initials show until the photo has loaded, and when it cannot. */
+export function Avatar({ user: { name, photoUrl }, size = 44 }: AvatarProps) {
+  const { apiUrl } = useServices();
+  const token = useSessionStore((state) => state.session?.token);
+  const source = useMemo(
+    () => photoUrl && { uri: apiUrl + photoUrl, headers: { Authorization: `Bearer ${token}` } },
+    [apiUrl, photoUrl, token],
+  );
   return (
     <View aria-hidden style={[useStyles().circle, { width: size, height: size }]}>
-      <Text variant="button" color="brandAccent" allowFontScaling={false}>
-        {getInitials(user.name)}
+      <Text
+        variant={size >= MIN_LARGE_SIZE ? "title" : "button"}
+        color="brandAccent"
+        allowFontScaling={false}
+      >
+        {getInitials(name)}
       </Text>
+      {/* The disk cache is not encrypted and would outlive the session. */}
+      {source ? (
+        <Image alt="" source={source} cachePolicy="memory" style={StyleSheet.absoluteFill} />
+      ) : null}
     </View>
   );
 }
@@ -28,5 +48,6 @@ const useStyles = createStyles((colors) => ({
     justifyContent: "center",
     borderRadius: radius.round,
     backgroundColor: colors.brand,
+    overflow: "hidden",
   },
 }));

@@ -2,7 +2,7 @@ import { Hono } from "hono";
 
 import type { OtpProof, Schemas, User } from "@/lib/api/types";
 
-import { respondWith, respondWithNothing, respondWithProblem } from "./responses";
+import { respondWith, respondWithNothing, respondWithPage, respondWithProblem } from "./responses";
 import { type BankState, buildChallenge, OTP_CODE, PASSWORD } from "./state";
 
 export function createAuthRoutes(state: BankState) {
@@ -24,6 +24,27 @@ export function createAuthRoutes(state: BankState) {
       });
     })
     .get("/auth/user", () => respondWith<User>(state.user))
+    .get("/auth/sign-ins", () => respondWithPage<Schemas["SignInEventResponse"]>([]))
+    .post("/auth/password", () => {
+      state.user = { ...state.user, mustChangePassword: false };
+      return respondWithNothing();
+    })
+    .post("/auth/password/reset", () => {
+      const { challengeId, expiresAt, resendAt } = buildChallenge();
+      return respondWith<Schemas["PasswordResetChallengeResponse"]>({
+        challengeId,
+        expiresAt,
+        resendAt,
+      });
+    })
+    .post("/auth/password/reset/otp", () =>
+      respondWith<Schemas["PasswordResetResponse"]>({
+        resetToken: "reset",
+        expiresAt: buildChallenge().expiresAt,
+      }),
+    )
+    .post("/auth/password/reset/identity", respondWithNothing)
+    .post("/auth/password/reset/completion", respondWithNothing)
     .post("/auth/session/renew", respondWithNothing)
     .post("/auth/logout", respondWithNothing);
 }

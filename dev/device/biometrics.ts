@@ -1,3 +1,7 @@
 import type { BiometricsAdapter } from "@/lib/device/biometrics";
 
-export const biometrics: BiometricsAdapter = {};
+/** The browser's confirmation dialog plays the sensor. */
+export const biometrics: BiometricsAdapter = {
+  checkAvailability: async () => true,
+  verifyUser: async ({ promptMessage }) => window.confirm(promptMessage),
+};

@@ -1,3 +1,15 @@
 import type { ImagePickerAdapter } from "@/lib/device/imagePicker";
 
-export const imagePicker: ImagePickerAdapter = {};
+/** The browser's file chooser. The server does the cropping. */
+export const imagePicker: ImagePickerAdapter = {
+  pickSquarePhoto: () =>
+    new Promise((resolve) => {
+      const input = Object.assign(document.createElement("input"), {
+        type: "file",
+        accept: "image/*",
+        onchange: () => resolve(input.files?.[0] ?? "cancelled"),
+        oncancel: () => resolve("cancelled"),
+      });
+      input.click();
+    }),
+};

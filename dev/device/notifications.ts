@@ -1,3 +1,11 @@
 import type { NotificationsAdapter } from "@/lib/device/notifications";
+import { showToast } from "@/lib/toast";
 
-export const notifications: NotificationsAdapter = {};
+export const notifications: NotificationsAdapter = {
+  requestPushDevice: async () => ({ platform: "android", deviceToken: "browser" }),
+  async showNotification({ title }) {
+    // Under Playwright a toast would cover the screen that is being photographed.
+    if (!globalThis.kervanAutomation) showToast(title, "info");
+  },
+  subscribeToTaps: () => () => {},
+};

@@ -1,4 +1,4 @@
-import type { PropsWithChildren } from "react";
+import { type PropsWithChildren, useMemo } from "react";
 import { AppState } from "react-native";
 import { SWRConfig, type SWRConfiguration } from "swr";
 
@@ -6,6 +6,7 @@ import { getIsOffline, useNetworkStore } from "@/lib/network";
 
 import { queryCache } from "./cache";
 import { isRefusal } from "./errors";
+import { useErrorReporter } from "./useErrorReporter";
 
 const CONFIGURATION: SWRConfiguration = {
   provider: () => queryCache,
@@ -25,5 +26,7 @@ const CONFIGURATION: SWRConfiguration = {
 };
 
 export function QueryProvider({ children }: PropsWithChildren) {
-  return <SWRConfig value={CONFIGURATION}>{children}</SWRConfig>;
+  const reportError = useErrorReporter();
+  const configuration = useMemo(() => ({ ...CONFIGURATION, onError: reportError }), [reportError]);
+  return <SWRConfig value={configuration}>{children}</SWRConfig>;
 }

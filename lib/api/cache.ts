@@ -1,26 +1,69 @@
 import type { State } from "swr";
 
-import { isPublicKey } from "./keys";
+import { isInScope, isPublicKey } from "./keys";
 import { getServerTime } from "./serverClock";
+
+/** useSWRInfinite keeps a list's pages under its first page's key with this prefix. */
+const PAGES_PREFIX = "$inf$";
+/** Encrypted and in base64, this still fits the 2 MB that Android reads as one row. */
+const MAX_SNAPSHOT_LENGTH = 700_000;
+
+interface SnapshotEntry {
+  key: string;
+  fetchTime: number;
+  data: unknown;
+  isPaged: boolean;
+}
 
 /** SWR's cache. */
 export const queryCache = new Map<string, State>();
+/** In the order of fetching, the most recent last. */
 const fetchTimes = new Map<string, number>();
+const fetchListeners = new Set<(key: string) => void>();
 
 /** Called after each successful fetch of `key`. */
 export function recordFetch(key: string): void {
+  fetchTimes.delete(key);
   fetchTimes.set(key, getServerTime());
+  fetchListeners.forEach((listener) => listener(key));
 }
 
 export function getFetchTime(key: string): number | undefined {
   return fetchTimes.get(key);
 }
 
+export function subscribeToFetches(listener: (key: string) => void): () => void {
+  fetchListeners.add(listener);
+  return () => void fetchListeners.delete(listener);
+}
+
 export function eraseCustomerCache(): void {
-  for (const key of queryCache.keys()) {
-    if (!isPublicKey(key)) {
-      queryCache.delete(key);
-      fetchTimes.delete(key);
-    }
+  for (const map of [queryCache, fetchTimes]) {
+    for (const key of map.keys()) if (!isPublicKey(key)) map.delete(key);
+  }
+}
+
+/** Returns the most recently fetched reads of `scope` as JSON. */
+export function createSnapshot(scope: string): string {
+  const entries: string[] = [];
+  let length = 0;
+  for (const [key, fetchTime] of [...fetchTimes].reverse()) {
+    const data: unknown = queryCache.get(key)?.data;
+    if (data === undefined || !isInScope(key, scope)) continue;
+    const isPaged = queryCache.has(PAGES_PREFIX + key);
+    const entry = JSON.stringify({ key, fetchTime, data, isPaged } satisfies SnapshotEntry);
+    if (length + entry.length > MAX_SNAPSHOT_LENGTH) continue;
+    length += entry.length;
+    entries.push(entry);
+  }
+  return `[${entries.reverse().join(",")}]`;
+}
+
+/** Call it before SWR mounts, since it notifies no hook. A list comes back with its first page. */
+export function restoreSnapshot(snapshot: string): void {
+  for (const { key, fetchTime, data, isPaged } of JSON.parse(snapshot) as SnapshotEntry[]) {
+    queryCache.set(key, { data });
+    if (isPaged) queryCache.set(PAGES_PREFIX + key, { data: [data] });
+    fetchTimes.set(key, fetchTime);
   }
 }

@@ -1,6 +1,6 @@
 /** Paths whose answers are the same for everybody. They stay cached after sign-out. */
 const PUBLIC_PATH_PATTERN = /^\/(configuration|rates|locations|branches|calculators)(\/|$)/;
-const PUBLIC_SCOPE = "public";
+export const PUBLIC_SCOPE = "public";
 
 /** A customer's keys start with their user id, so no other user can be served from them. */
 export function buildQueryKey(userId: string | undefined, path: string, params: object): string {
@@ -8,8 +8,12 @@ export function buildQueryKey(userId: string | undefined, path: string, params: 
   return `${scope}|${path}|${JSON.stringify(params)}`;
 }
 
+export function isInScope(key: string, scope: string): boolean {
+  return key.startsWith(`${scope}|`);
+}
+
 export function isPublicKey(key: unknown): boolean {
-  return typeof key === "string" && key.startsWith(`${PUBLIC_SCOPE}|`);
+  return typeof key === "string" && isInScope(key, PUBLIC_SCOPE);
 }
 
 export function readKeyParams(key: string): object {

@@ -3,11 +3,17 @@ import { useEffect, useEffectEvent, useState } from "react";
 import { getServerTime } from "@/lib/api/serverClock";
 import type { Schemas } from "@/lib/api/types";
 import { useAction } from "@/lib/api/useAction";
+import { useSessionStore } from "@/lib/session/store";
 
-export type Challenge = Schemas["ChallengeResponse"];
+/** A password reset names no phone. */
+export type Challenge = Schemas["PasswordResetChallengeResponse"] & { maskedPhone?: string };
 
 // Codes that were sent and not tried yet, so that coming back to the step sends no second SMS.
 const unusedChallenges = new Map<string, Challenge>();
+
+useSessionStore.subscribe(({ session }) => {
+  if (!session) unusedChallenges.clear();
+});
 
 export function rememberChallenge(subjectKey: string, challenge: Challenge): void {
   unusedChallenges.set(subjectKey, challenge);

@@ -1,3 +1,54 @@
-export type CrashReportsAdapter = object;
+import Bugsnag, { type Event } from "@bugsnag/expo";
+import ky from "ky";
 
-export const crashReports: CrashReportsAdapter = {};
+export interface CrashReportsAdapter {
+  /** Starts catching crashes. Without `apiKey` nothing is ever reported. */
+  startReporting(apiKey: string | undefined): void;
+  reportError(error: Error): void;
+}
+
+const NOTIFY_URL = "https://notify.bugsnag.com";
+const PROBE_TIMEOUT_MILLISECONDS = 2000;
+
+export const crashReports: CrashReportsAdapter = {
+  startReporting(apiKey) {
+    if (!apiKey) return;
+    Bugsnag.start({
+      apiKey,
+      logger: null,
+      autoTrackSessions: false,
+      enabledBreadcrumbTypes: [],
+      maxBreadcrumbs: 0,
+      // Metadata holds whatever was thrown, when that was not an Error.
+      redactedKeys: [/.*/],
+      onError: [removePersonalData, checkReachability],
+    });
+  },
+
+  reportError(error) {
+    if (Bugsnag.isStarted()) Bugsnag.notify(error);
+  },
+};
+
+/** Keeps each error's class and stack. No pattern could recognise a name in a message. */
+function removePersonalData(event: Event): void {
+  event.setUser(undefined, undefined, undefined);
+  event.device.id = undefined;
+  for (const error of event.errors) {
+    error.errorMessage = "";
+    // The stack parser turns lines of a message into frames, which have no column.
+    error.stacktrace = error.stacktrace
+      .filter((frame) => frame.columnNumber !== undefined)
+      .map((frame) => ({ ...frame, file: frame.file?.split("?")[0] ?? "" }));
+  }
+}
+
+/** Returning false drops the report, which Bugsnag would otherwise queue on disk. */
+function checkReachability(): Promise<boolean> {
+  return ky
+    .head(NOTIFY_URL, { timeout: PROBE_TIMEOUT_MILLISECONDS, retry: 0, throwHttpErrors: false })
+    .then(
+      () => true,
+      () => false,
+    );
+}

@@ -2,23 +2,33 @@ import { create } from "zustand";
 
 import type { Schemas, User } from "@/lib/api/types";
 
-export type Session = Pick<Schemas["SessionResponse"], "token" | "user">;
-export type SignOutReason = "user" | "expired";
+type SessionResponse = Schemas["SessionResponse"];
+
+export type Session = Pick<SessionResponse, "token" | "user"> & Partial<SessionResponse>;
+type SignOutReason = "user" | "idle" | "expired" | "locked";
 
 interface SessionState {
   session: Session | null;
+  /** True while a live session waits for biometric unlock. */
+  isLocked: boolean;
   signOutReason: SignOutReason | null;
   startSession: (session: Session) => void;
   updateUser: (user: User) => void;
   endSession: (reason: SignOutReason) => void;
 }
 
-export const useSessionStore = create<SessionState>((set) => ({
+export const useSessionStore = create<SessionState>((set, get) => ({
   session: null,
+  isLocked: false,
   signOutReason: null,
-  startSession: (session) => set({ session, signOutReason: null }),
-  updateUser: (user) => set(({ session }) => ({ session: session && { ...session, user } })),
-  endSession: (reason) => set({ session: null, signOutReason: reason }),
+  startSession: (session) => set({ session, isLocked: false, signOutReason: null }),
+  updateUser(user) {
+    const { session } = get();
+    if (session?.user.id === user.id && JSON.stringify(session.user) !== JSON.stringify(user)) {
+      set({ session: { ...session, user } });
+    }
+  },
+  endSession: (reason) => set({ session: null, isLocked: false, signOutReason: reason }),
 }));
 
 export function useUser(): User | undefined {

@@ -1,32 +1,18 @@
 import { useEffect, useState } from "react";
 
-import { eraseCustomerCache } from "@/lib/api/cache";
+import { useErrorReporter } from "@/lib/api/useErrorReporter";
 import { useDevice } from "@/lib/services";
 
-import { useSessionStore } from "./store";
+import { startPersistence } from "./persistence";
 
-const STORAGE_KEY = "session";
-
-/** Restores the session from secure storage and keeps it there. Returns true once restored. */
+/** Returns true once the stored session and cache are back, or have proved unreadable. */
 export function usePersistedSession(): boolean {
-  const { secureStorage } = useDevice();
+  const device = useDevice();
+  const reportError = useErrorReporter();
   const [isRestored, setIsRestored] = useState(false);
-
-  useEffect(() => {
-    void secureStorage
-      .getItem(STORAGE_KEY)
-      .then((stored) => stored && useSessionStore.getState().startSession(JSON.parse(stored)))
-      .finally(() => setIsRestored(true));
-
-    return useSessionStore.subscribe(({ session }) => {
-      if (session) {
-        void secureStorage.setItem(STORAGE_KEY, JSON.stringify(session));
-      } else {
-        eraseCustomerCache();
-        void secureStorage.removeItem(STORAGE_KEY);
-      }
-    });
-  }, [secureStorage]);
-
+  useEffect(
+    () => startPersistence(device, () => setIsRestored(true), reportError),
+    [device, reportError],
+  );
   return isRestored;
 }

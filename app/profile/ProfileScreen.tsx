@@ -1,0 +1,63 @@
+import { useTranslation } from "react-i18next";
+
+import type { ScreenProps } from "@/app/navigation/definitions";
+import { Button } from "@/components/Button";
+import { ListCard } from "@/components/Card";
+import { DetailList } from "@/components/DetailList";
+import { ListRow } from "@/components/ListRow";
+import { Overline } from "@/components/Overline";
+import { BiometricUnlockRow } from "@/components/profile/BiometricUnlockRow";
+import { PreferencesCard } from "@/components/profile/PreferencesCard";
+import { ProfileHeader } from "@/components/profile/ProfileHeader";
+import { Screen } from "@/components/Screen";
+import { Stack } from "@/components/Stack";
+import { useUser } from "@/lib/session/store";
+import { useSignOut } from "@/lib/session/useSignOut";
+
+export function ProfileScreen({ navigation }: ScreenProps<"Profile">) {
+  const { t } = useTranslation();
+  const user = useUser();
+  const signOut = useSignOut();
+  if (!user) return null;
+
+  return (
+    <Screen>
+      <ProfileHeader user={user} />
+      <DetailList
+        details={[
+          {
+            label: t(user.role ? "profile.companyNumber" : "profile.customerNumber"),
+            value: user.customerNo,
+          },
+          { label: t("profile.phone"), value: user.maskedPhone },
+        ]}
+      />
+      <Stack gap="sm">
+        <Overline role="heading">{t("profile.preferences")}</Overline>
+        <PreferencesCard />
+      </Stack>
+      <Stack gap="sm">
+        <Overline role="heading">{t("profile.security")}</Overline>
+        <ListCard>
+          <ListRow
+            icon="key-outline"
+            title={t("auth.change.title")}
+            onPress={() => navigation.navigate("PasswordChange")}
+          />
+          <BiometricUnlockRow userId={user.id} />
+          <ListRow
+            icon="time-outline"
+            title={t("profile.signIns.title")}
+            onPress={() => navigation.navigate("SignInHistory")}
+          />
+        </ListCard>
+      </Stack>
+      <Button
+        variant="danger"
+        icon="log-out-outline"
+        label={t("common.menu.signOut")}
+        onPress={signOut}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,51 @@
+import * as SplashScreen from "expo-splash-screen";
+import { Component, type PropsWithChildren } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView } from "react-native";
+
+import { Button } from "@/components/Button";
+import { ResultHeader } from "@/components/ResultHeader";
+import { createStyles } from "@/styles/theme";
+import { space } from "@/styles/tokens";
+
+type ErrorBoundaryProps = PropsWithChildren<{ onError: (error: Error) => void }>;
+
+/** Replaces the app after a render error. Restarting mounts it anew, as a relaunch does. */
+export class ErrorBoundary extends Component<ErrorBoundaryProps> {
+  override state = { hasError: false };
+
+  static getDerivedStateFromError() {
+    return { hasError: true };
+  }
+
+  override componentDidCatch(error: Error) {
+    SplashScreen.hide();
+    this.props.onError(error);
+  }
+
+  override render() {
+    if (!this.state.hasError) return this.props.children;
+    return <CrashScreen onRestart={() => this.setState({ hasError: false })} />;
+  }
+}
+
+function CrashScreen({ onRestart }: { onRestart: () => void }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <ScrollView style={styles.screen} contentContainerStyle={styles.content}>
+      <ResultHeader
+        icon="construct-outline"
+        tone="warning"
+        title={t("auth.crash.title")}
+        message={t("auth.crash.message")}
+      />
+      <Button label={t("auth.crash.restart")} onPress={onRestart} />
+    </ScrollView>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  content: { flexGrow: 1, justifyContent: "center", gap: space.xl, padding: space.screen },
+}));

@@ -1,0 +1,84 @@
+import { LinearGradient } from "expo-linear-gradient";
+import { StatusBar } from "expo-status-bar";
+import { useEffect, useEffectEvent } from "react";
+import { useTranslation } from "react-i18next";
+import { Keyboard, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { BrandMark, BrandPattern } from "@/components/Brand";
+import { Button } from "@/components/Button";
+import { Stack } from "@/components/Stack";
+import { Text } from "@/components/Text";
+import { useAction } from "@/lib/api/useAction";
+import { useDevice } from "@/lib/services";
+import { unlockSession } from "@/lib/session/lock";
+import { useUser } from "@/lib/session/store";
+import { useSignOut } from "@/lib/session/useSignOut";
+import { createStyles, useTheme } from "@/styles/theme";
+import { space } from "@/styles/tokens";
+
+import { Overlay } from "./Overlay";
+
+/** Asks once by itself. After a failure the session stays locked, and the user chooses. */
+export function LockScreen() {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const { biometrics } = useDevice();
+  const user = useUser();
+  const signOut = useSignOut();
+  const unlock = useAction(
+    async () => {
+      const prompt = { promptMessage: t("auth.lock.prompt"), cancelLabel: t("common.cancel") };
+      if (await biometrics.verifyUser(prompt)) unlockSession();
+    },
+    { changesData: false },
+  );
+
+  const showPrompt = useEffectEvent(() => void unlock.run());
+  useEffect(() => {
+    Keyboard.dismiss();
+    showPrompt();
+  }, []);
+
+  return (
+    <Overlay label={t("auth.lock.title")}>
+      <View style={[styles.screen, { paddingBottom: insets.bottom + space.lg }]}>
+        <StatusBar style="light" />
+        <BrandPattern />
+        <LinearGradient
+          colors={[`${colors.brand}00`, colors.brand]}
+          locations={[0, 0.5]}
+          style={StyleSheet.absoluteFill}
+        />
+        <Stack fill gap="sm" style={styles.identity}>
+          <BrandMark size={72} />
+          <Text variant="heading" color="onBrand" align="center" role="heading">
+            {t("auth.lock.title")}
+          </Text>
+          <Text color="onBrandMuted" align="center">
+            {user?.name}
+          </Text>
+        </Stack>
+        <Button
+          variant="accent"
+          icon="finger-print"
+          label={t("auth.lock.unlock")}
+          onPress={unlock.run}
+        />
+        <Button variant="onBrandText" label={t("auth.lock.usePassword")} onPress={signOut} />
+      </View>
+    </Overlay>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  screen: {
+    flex: 1,
+    gap: space.sm,
+    paddingHorizontal: space.screen,
+    backgroundColor: colors.brand,
+  },
+  identity: { alignItems: "center", justifyContent: "center" },
+}));

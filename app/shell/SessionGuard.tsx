@@ -1,0 +1,33 @@
+import { useInboxAlerts, usePushRegistration } from "@/lib/profile/useNotifications";
+import { useUserSync } from "@/lib/profile/useUserSync";
+import { useLockAfterBackground } from "@/lib/session/lock";
+import { useSessionStore } from "@/lib/session/store";
+import { useIdleTimer } from "@/lib/session/useIdleTimer";
+
+import { IdleWarning } from "./IdleWarning";
+import { LockScreen } from "./LockScreen";
+
+/** What runs for as long as a session does. */
+export function SessionGuard() {
+  const isLocked = useSessionStore((state) => state.isLocked);
+  const hasFullAccess = useSessionStore(({ session }) => !session?.user.mustChangePassword);
+  const { warningSeconds, extendSession } = useIdleTimer();
+  useLockAfterBackground();
+
+  return (
+    <>
+      {hasFullAccess && <BackgroundSync />}
+      {isLocked && <LockScreen />}
+      {!isLocked && warningSeconds !== null && (
+        <IdleWarning secondsLeft={warningSeconds} onStay={extendSession} />
+      )}
+    </>
+  );
+}
+
+function BackgroundSync() {
+  useUserSync();
+  usePushRegistration();
+  useInboxAlerts();
+  return null;
+}

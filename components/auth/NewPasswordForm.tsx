@@ -1,0 +1,128 @@
+import type { PropsWithChildren, ReactNode } from "react";
+import { useForm, useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import { ErrorBanner } from "@/components/Banner";
+import { Button } from "@/components/Button";
+import { Card } from "@/components/Card";
+import { Icon } from "@/components/Icon";
+import { Screen } from "@/components/Screen";
+import { Row, Stack } from "@/components/Stack";
+import { Text } from "@/components/Text";
+import { getErrorField } from "@/lib/api/errors";
+import type { Schemas } from "@/lib/api/types";
+import type { Action } from "@/lib/api/useAction";
+import { checkPasswordRules } from "@/lib/auth/passwordRules";
+import { getErrorMessage } from "@/lib/i18n/errorMessage";
+
+import { PasswordField } from "./PasswordField";
+
+interface NewPasswordFormProps extends PropsWithChildren {
+  save: Action<[Schemas["PasswordChangeRequest"]]>;
+  asksCurrentPassword?: boolean;
+  secondaryAction?: ReactNode;
+}
+
+/** The whole screen for choosing a password. Its children stand above the fields. */
+export function NewPasswordForm({
+  save,
+  asksCurrentPassword,
+  secondaryAction,
+  children,
+}: NewPasswordFormProps) {
+  const { t } = useTranslation();
+  const { control, handleSubmit, getValues } = useForm({
+    mode: "onTouched",
+    defaultValues: { currentPassword: "", newPassword: "", repeatedPassword: "" },
+  });
+  const newPassword = useWatch({ control, name: "newPassword" });
+  const errorField = getErrorField(save.error);
+  const getServerError = (field: string) =>
+    errorField === field ? getErrorMessage(save.error) : undefined;
+  const submit = handleSubmit(({ currentPassword }) =>
+    save.run(asksCurrentPassword ? { currentPassword, newPassword } : { newPassword }),
+  );
+
+  return (
+    <Screen
+      footer={
+        <>
+          <Button label={t("auth.password.save")} isLoading={save.isRunning} onPress={submit} />
+          {secondaryAction}
+        </>
+      }
+    >
+      {children}
+      {!errorField && <ErrorBanner error={save.error} />}
+      <Card>
+        {asksCurrentPassword && (
+          <PasswordField
+            control={control}
+            name="currentPassword"
+            label={t("auth.password.current")}
+            autoComplete="current-password"
+            error={getServerError("currentPassword")}
+            onChange={save.clearError}
+          />
+        )}
+        <PasswordField
+          control={control}
+          name="newPassword"
+          label={t("auth.password.new")}
+          // `new-password` would make iOS suggest one with letters.
+          autoComplete="off"
+          error={getServerError("newPassword")}
+          onChange={save.clearError}
+          validate={(text) =>
+            Object.values(checkPasswordRules(text)).every(Boolean)
+              ? undefined
+              : t("auth.errors.password_too_simple")
+          }
+        />
+        <PasswordField
+          control={control}
+          name="repeatedPassword"
+          label={t("auth.password.repeat")}
+          autoComplete="off"
+          returnKeyType="done"
+          validate={(text) =>
+            text === getValues("newPassword") ? undefined : t("auth.password.mismatch")
+          }
+          onSubmitEditing={() => submit()}
+        />
+      </Card>
+      <PasswordRules password={newPassword} />
+    </Screen>
+  );
+}
+
+function PasswordRules({ password }: { password: string }) {
+  const { t } = useTranslation();
+  const results = checkPasswordRules(password);
+  return (
+    <Stack gap="sm">
+      <Text variant="label">{t("auth.password.rulesTitle")}</Text>
+      {(["length", "notRepeated", "notSequential", "notPersonal"] as const).map((name) => {
+        const rule = t(`auth.password.rules.${name}`);
+        const isCheckedByServer = name === "notPersonal";
+        const isMet = !isCheckedByServer && results[name];
+        const unmetIcon = isCheckedByServer ? "information-circle-outline" : "ellipse-outline";
+        const color = isMet ? "positive" : "textMuted";
+        return (
+          <Row key={name}>
+            <Icon name={isMet ? "checkmark-circle" : unmetIcon} size={18} color={color} />
+            <Stack fill>
+              <Text
+                variant="caption"
+                color={color}
+                accessibilityLabel={isMet ? t("auth.password.ruleMet", { rule }) : undefined}
+              >
+                {rule}
+              </Text>
+            </Stack>
+          </Row>
+        );
+      })}
+    </Stack>
+  );
+}

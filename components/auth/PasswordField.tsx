@@ -1,0 +1,35 @@
+import { type ComponentProps, useState } from "react";
+import type { FieldValues } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import { FormTextField } from "@/components/FormFields";
+import { IconButton } from "@/components/IconButton";
+import { checkPasswordRules } from "@/lib/auth/passwordRules";
+import { keepDigits } from "@/utils/text";
+
+export function PasswordField<Values extends FieldValues>({
+  validate,
+  ...props
+}: ComponentProps<typeof FormTextField<Values>>) {
+  const { t } = useTranslation();
+  const [isVisible, setIsVisible] = useState(false);
+  return (
+    <FormTextField
+      inputMode="numeric"
+      secureTextEntry={!isVisible}
+      format={keepDigits}
+      validate={(text) =>
+        checkPasswordRules(text).length ? validate?.(text) : t("auth.signIn.passwordInvalid")
+      }
+      trailing={
+        <IconButton
+          icon={isVisible ? "eye-off-outline" : "eye-outline"}
+          color="textMuted"
+          label={t(isVisible ? "auth.signIn.hidePassword" : "auth.signIn.showPassword")}
+          onPress={() => setIsVisible(!isVisible)}
+        />
+      }
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,74 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import type { IconName } from "@/components/Icon";
+import { IconTile } from "@/components/IconTile";
+import { ListRow } from "@/components/ListRow";
+import { Text } from "@/components/Text";
+import { useFormat } from "@/lib/i18n/useFormat";
+import type { Notification } from "@/lib/profile/notificationTargets";
+import { createStyles } from "@/styles/theme";
+import { radius, space } from "@/styles/tokens";
+
+const TARGET_ICONS: Record<NonNullable<Notification["target"]>, IconName> = {
+  account: "wallet-outline",
+  transfer: "swap-horizontal-outline",
+  approval: "checkmark-done-outline",
+  company_user: "people-outline",
+  loan: "document-text-outline",
+  financing: "document-text-outline",
+  card: "card-outline",
+  gold_order: "cube-outline",
+  rate: "trending-up-outline",
+  scheduled_transfer: "calendar-outline",
+  bulk_payment: "albums-outline",
+};
+
+export function NotificationRow({
+  notification,
+  onPress,
+}: {
+  notification: Notification;
+  onPress: () => void;
+}) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { formatDate } = useFormat();
+  const { title, body, target, isRead, createdAt } = notification;
+  const time = formatDate(createdAt, "time");
+  const spokenParts = [title, body, time];
+  if (!isRead) spokenParts.unshift(t("profile.notifications.unread"));
+
+  return (
+    <ListRow
+      aria-label={spokenParts.join(", ")}
+      leading={
+        <IconTile
+          icon={target ? TARGET_ICONS[target] : "shield-checkmark-outline"}
+          tone={isRead ? undefined : "primary"}
+        />
+      }
+      title={title}
+      subtitle={body}
+      trailing={
+        <View style={styles.trailing}>
+          <Text variant="caption" color="textMuted" tabular maxFontSizeMultiplier={1.2}>
+            {time}
+          </Text>
+          {!isRead && <View style={styles.unreadDot} />}
+        </View>
+      }
+      onPress={onPress}
+    />
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  trailing: { alignSelf: "flex-start", alignItems: "flex-end", gap: space.sm },
+  unreadDot: {
+    width: space.sm,
+    height: space.sm,
+    borderRadius: radius.round,
+    backgroundColor: colors.primary,
+  },
+}));

@@ -1,0 +1,25 @@
+import { useEffect } from "react";
+
+import { useRefreshCustomerData } from "@/lib/api/refresh";
+import { useApiQuery } from "@/lib/api/useApiQuery";
+import { useIsOffline } from "@/lib/network";
+import { usePreferences } from "@/lib/preferences";
+import { useApi } from "@/lib/services";
+import { useSessionStore } from "@/lib/session/store";
+
+/** Keeps the session's user current, such as after a role change, and saves the language on it. */
+export function useUserSync(): void {
+  const api = useApi();
+  const refreshCustomerData = useRefreshCustomerData();
+  const isOffline = useIsOffline();
+  const updateUser = useSessionStore((state) => state.updateUser);
+  const savedLanguage = useSessionStore((state) => state.session?.user.lang);
+  const lang = usePreferences((state) => (state.isLanguageConfirmed ? state.language : undefined));
+  useApiQuery("/auth/user", {}, { onSuccess: updateUser });
+
+  useEffect(() => {
+    if (isOffline || !lang || !savedLanguage || lang === savedLanguage) return;
+    // After a failure the languages still differ, so the next connection or launch tries again.
+    api.PATCH("/profile", { body: { lang } }).then(refreshCustomerData, () => undefined);
+  }, [api, isOffline, lang, savedLanguage, refreshCustomerData]);
+}

@@ -1,0 +1,34 @@
+import { useRef } from "react";
+
+import { usePreferences } from "@/lib/preferences";
+
+import { useSessionStore } from "./store";
+import { useAppStateListener } from "./useAppStateListener";
+
+/** Android reports a permission or share dialog as the background, so a short absence is free. */
+const GRACE_MILLISECONDS = 15_000;
+
+/** Locks the session if its user has turned on biometric unlock. */
+export function lockSession(): void {
+  const userId = useSessionStore.getState().session?.user.id;
+  if (userId === usePreferences.getState().biometricUserId) {
+    useSessionStore.setState({ isLocked: true });
+  }
+}
+
+export function unlockSession(): void {
+  useSessionStore.setState({ isLocked: false });
+}
+
+export function useLockAfterBackground(): void {
+  const backgroundTime = useRef<number | null>(null);
+  useAppStateListener((state) => {
+    // An absence that begins while locked is the biometric prompt itself.
+    if (state === "background" && !useSessionStore.getState().isLocked) {
+      backgroundTime.current = Date.now();
+    } else if (state === "active" && backgroundTime.current !== null) {
+      if (Math.abs(Date.now() - backgroundTime.current) > GRACE_MILLISECONDS) lockSession();
+      backgroundTime.current = null;
+    }
+  });
+}

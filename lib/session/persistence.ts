@@ -1,0 +1,95 @@
+import Constants from "expo-constants";
+import { AppState } from "react-native";
+
+import { eraseCustomerCache, subscribeToFetches } from "@/lib/api/cache";
+import { isPublicKey } from "@/lib/api/keys";
+import type { Device } from "@/lib/device";
+import { usePreferences } from "@/lib/preferences";
+
+import { getIdleMilliseconds, recordActivity } from "./activity";
+import { lockSession } from "./lock";
+import { createSessionStorage } from "./storage";
+import { useSessionStore } from "./store";
+
+const SAVE_DELAY_MILLISECONDS = 500;
+
+type Task = () => Promise<unknown>;
+
+/** Restores the session and the cache, calls `onRestored`, then keeps both stored until stopped. */
+export function startPersistence(
+  device: Device,
+  onRestored: () => void,
+  onError: (error: unknown) => void,
+): () => void {
+  const storage = createSessionStorage(device);
+  const delayedTasks = new Set<Task>();
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let queue: Promise<unknown> = Promise.resolve();
+  let isRestoring = false;
+
+  // One task at a time, so that a slow save cannot land after the erasure that follows it.
+  function enqueueTask(task: Task) {
+    queue = queue.then(task).catch(onError);
+  }
+
+  function flushDelayedTasks() {
+    clearTimeout(timer);
+    timer = undefined;
+    delayedTasks.forEach(enqueueTask);
+    delayedTasks.clear();
+  }
+
+  async function saveCurrentSession() {
+    const { session } = useSessionStore.getState();
+    if (session) await storage.saveSession(session);
+  }
+
+  async function restoreSession() {
+    // The lock depends on a preference.
+    if (!usePreferences.persist.hasHydrated()) await usePreferences.persist.rehydrate();
+    const stored = await storage.loadSession();
+    if (!stored) return;
+    recordActivity(stored.lastActivityTime);
+    const { sessionIdleSeconds } = Constants.expoConfig?.extra?.defaultConfiguration;
+    if (getIdleMilliseconds() >= sessionIdleSeconds * 1000) {
+      useSessionStore.getState().endSession("idle");
+      return storage.eraseSession();
+    }
+    isRestoring = true;
+    useSessionStore.getState().startSession(stored.session);
+    isRestoring = false;
+    lockSession();
+    await storage.loadCustomerCache();
+  }
+
+  const unsubscribeFromSession = useSessionStore.subscribe(({ session }, previous) => {
+    if (isRestoring || session === previous.session) return;
+    if (session?.token !== previous.session?.token) {
+      recordActivity();
+      if (previous.session) eraseCustomerCache();
+      enqueueTask(storage.eraseSession);
+    }
+    enqueueTask(saveCurrentSession);
+  });
+  const unsubscribeFromFetches = subscribeToFetches((key) => {
+    if (isPublicKey(key)) delayedTasks.add(storage.savePublicCache);
+    else delayedTasks.add(saveCurrentSession).add(storage.saveCustomerCache);
+    timer ??= setTimeout(flushDelayedTasks, SAVE_DELAY_MILLISECONDS);
+  });
+  const appStateSubscription = AppState.addEventListener("change", (state) => {
+    if (state === "active") return;
+    delayedTasks.add(saveCurrentSession);
+    flushDelayedTasks();
+  });
+
+  enqueueTask(storage.loadPublicCache);
+  enqueueTask(restoreSession);
+  enqueueTask(async () => onRestored());
+
+  return () => {
+    clearTimeout(timer);
+    unsubscribeFromSession();
+    unsubscribeFromFetches();
+    appStateSubscription.remove();
+  };
+}

@@ -1,0 +1,58 @@
+import { useEffect, useEffectEvent, useRef, useState } from "react";
+
+import { useConfiguration } from "@/lib/api/useConfiguration";
+import { useApi } from "@/lib/services";
+
+import { getIdleMilliseconds, getLastActivityTime, recordActivity } from "./activity";
+import { useAppStateListener } from "./useAppStateListener";
+import { useSignOut } from "./useSignOut";
+
+const TICK_MILLISECONDS = 1000;
+const WARNING_SECONDS = 30;
+const RENEWAL_INTERVAL_MILLISECONDS = 20_000;
+
+/**
+ * Signs an idle user out, and renews the server's timer after a touch and never otherwise.
+ * `warningSeconds` is the time left during the last 30 s, and null before.
+ */
+export function useIdleTimer() {
+  const api = useApi();
+  const signOut = useSignOut("idle");
+  const { sessionIdleSeconds } = useConfiguration();
+  const [warningSeconds, setWarningSeconds] = useState<number | null>(null);
+  const renewedActivityTime = useRef(getLastActivityTime());
+  const nextRenewalTime = useRef(0);
+
+  function renewIfTouched() {
+    const activityTime = getLastActivityTime();
+    if (activityTime === renewedActivityTime.current) return;
+    nextRenewalTime.current = performance.now() + RENEWAL_INTERVAL_MILLISECONDS;
+    api.POST("/auth/session/renew").then(
+      () => (renewedActivityTime.current = activityTime),
+      // The next interval tries again.
+      () => undefined,
+    );
+  }
+
+  function checkIdleTime() {
+    const secondsLeft = Math.ceil(sessionIdleSeconds - getIdleMilliseconds() / 1000);
+    if (secondsLeft <= 0) return signOut();
+    setWarningSeconds(secondsLeft <= WARNING_SECONDS ? secondsLeft : null);
+    if (performance.now() >= nextRenewalTime.current) renewIfTouched();
+  }
+
+  const handleTick = useEffectEvent(checkIdleTime);
+  useEffect(() => {
+    const timer = setInterval(() => handleTick(), TICK_MILLISECONDS);
+    return () => clearInterval(timer);
+  }, []);
+  // Timers stop in the background.
+  useAppStateListener((state) => (state === "background" ? renewIfTouched() : checkIdleTime()));
+
+  function extendSession() {
+    recordActivity();
+    checkIdleTime();
+  }
+
+  return { warningSeconds, extendSession };
+}
