@@ -3,13 +3,13 @@ import { FormProvider, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import type { ScreenProps } from "@/app/navigation/definitions";
-import { buildIdentity, IdentityFields } from "@/components/auth/IdentityFields";
-import { PasswordField } from "@/components/auth/PasswordField";
 import { Banner, ErrorBanner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { LargeTitle } from "@/components/LargeTitle";
 import { OtpStep } from "@/components/OtpStep";
 import { Screen } from "@/components/Screen";
+import { buildIdentity, IdentityFields } from "@/components/auth/IdentityFields";
+import { PasswordField } from "@/components/auth/PasswordField";
 import { getData } from "@/lib/api/client";
 import { hasErrorCode } from "@/lib/api/errors";
 import type { OtpProof } from "@/lib/api/types";
@@ -40,19 +40,19 @@ export function SignInScreen({ navigation, route }: ScreenProps<"SignIn">) {
     return getData(api.POST("/auth/login", { body }));
   }
 
-  const checkPassword = useAction(
-    async () => {
-      rememberChallenge(CHALLENGE_KEY, await requestChallenge());
-      checkCode.clearError();
-      setIsCodeStep(true);
-    },
-    { changesData: false },
-  );
   const checkCode = useAction(
     async (body: OtpProof) => {
       const session = await getData(api.POST("/auth/otp", { body }));
       confirmLanguage(session.user.lang);
       useSessionStore.getState().startSession(session);
+    },
+    { changesData: false },
+  );
+  const checkPassword = useAction(
+    async () => {
+      rememberChallenge(CHALLENGE_KEY, await requestChallenge());
+      checkCode.clearError();
+      setIsCodeStep(true);
     },
     { changesData: false },
   );

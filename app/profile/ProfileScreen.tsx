@@ -6,11 +6,11 @@ import { ListCard } from "@/components/Card";
 import { DetailList } from "@/components/DetailList";
 import { ListRow } from "@/components/ListRow";
 import { Overline } from "@/components/Overline";
+import { Screen } from "@/components/Screen";
+import { Stack } from "@/components/Stack";
 import { BiometricUnlockRow } from "@/components/profile/BiometricUnlockRow";
 import { PreferencesCard } from "@/components/profile/PreferencesCard";
 import { ProfileHeader } from "@/components/profile/ProfileHeader";
-import { Screen } from "@/components/Screen";
-import { Stack } from "@/components/Stack";
 import { useUser } from "@/lib/session/store";
 import { useSignOut } from "@/lib/session/useSignOut";
 

@@ -10,16 +10,12 @@ import { Screen } from "@/components/Screen";
 import { SegmentedControl } from "@/components/SegmentedControl";
 import type { Schemas } from "@/lib/api/types";
 import type { Action } from "@/lib/api/useAction";
+import { formatIdCardSerial, validateIdCardSerial } from "@/utils/idCardSerial";
 import { keepDigits } from "@/utils/text";
 
 export type IdentityAnswer = Omit<Schemas["IdentityAnswerRequest"], "resetToken">;
 
-const SERIAL_PATTERN = /^[A-Z][0-9]{2}[A-Z][0-9]{5}$/;
 const CARD_DIGIT_COUNT = 6;
-
-function formatSerial(text: string): string {
-  return text.replace(/\s/g, "").toUpperCase().replace(/İ/g, "I");
-}
 
 /** The whole screen that asks for the ID card's serial or a bank card's last digits. */
 export function IdentityQuestionForm({
@@ -57,9 +53,9 @@ export function IdentityQuestionForm({
             autoCapitalize="characters"
             autoCorrect={false}
             returnKeyType="done"
-            format={formatSerial}
+            format={formatIdCardSerial}
             validate={(text) =>
-              SERIAL_PATTERN.test(text) ? undefined : t("auth.reset.serialInvalid")
+              validateIdCardSerial(text) ? undefined : t("auth.reset.serialInvalid")
             }
             onSubmitEditing={() => submit()}
           />

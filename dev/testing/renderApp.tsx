@@ -3,11 +3,11 @@ import { act, render, waitFor } from "@testing-library/react-native";
 import { App } from "@/app/App";
 import { createInMemoryApi, IN_MEMORY_API_URL, type InMemoryApi } from "@/dev/api";
 import { standInDevice } from "@/dev/device";
-import { queryCache } from "@/lib/api/cache";
+import { eraseCustomerCache, queryCache } from "@/lib/api/cache";
 import type { Device } from "@/lib/device";
 import { type Destination, navigationRef } from "@/lib/navigation";
 import { useNetworkStore } from "@/lib/network";
-import { usePreferences } from "@/lib/preferences";
+import { type Preferences, usePreferences } from "@/lib/preferences";
 import { useSessionStore } from "@/lib/session/store";
 import { useToastStore } from "@/lib/toast";
 import type { Language } from "@/utils/text";
@@ -17,6 +17,7 @@ interface RenderOptions {
   device?: Partial<Device>;
   isSignedIn?: boolean;
   language?: Language;
+  preferences?: Partial<Preferences>;
   screen?: Destination;
 }
 
@@ -26,13 +27,15 @@ export async function renderApp({
   device,
   isSignedIn = true,
   language = "tr",
+  preferences,
   screen,
 }: RenderOptions = {}) {
+  eraseCustomerCache();
   queryCache.clear();
   useSessionStore.setState(useSessionStore.getInitialState());
   useNetworkStore.setState(useNetworkStore.getInitialState());
   useToastStore.setState(useToastStore.getInitialState());
-  usePreferences.setState({ ...usePreferences.getInitialState(), language });
+  usePreferences.setState({ ...usePreferences.getInitialState(), language, ...preferences });
 
   const view = render(
     <App apiUrl={IN_MEMORY_API_URL} fetch={api.fetch} device={{ ...standInDevice, ...device }} />,

@@ -15,7 +15,9 @@ export function findDestination(
     account: { name: "AccountDetail", params: { accountId: id } },
     transfer: { name: "TransferReceipt", params: { transferId: id } },
     approval: { name: "ApprovalDetail", params: { approvalId: id } },
-    company_user: canManageUsers ? { name: "CompanyUsers", params: undefined } : undefined,
+    company_user: canManageUsers
+      ? { name: "CompanyUserDetail", params: { userId: id } }
+      : undefined,
     loan: { name: "LoanDetail", params: { loanId: id } },
     financing: { name: "FinancingDetail", params: { financingId: id } },
     card: { name: "Cards", params: { cardId: id } },

@@ -1,15 +1,15 @@
 import Constants from "expo-constants";
 import { AppState } from "react-native";
 
-import { eraseCustomerCache, subscribeToFetches } from "@/lib/api/cache";
-import { isPublicKey } from "@/lib/api/keys";
-import type { Device } from "@/lib/device";
-import { usePreferences } from "@/lib/preferences";
-
 import { getIdleMilliseconds, recordActivity } from "./activity";
 import { lockSession } from "./lock";
 import { createSessionStorage } from "./storage";
 import { useSessionStore } from "./store";
+
+import { eraseCustomerCache, subscribeToFetches } from "@/lib/api/cache";
+import { isPublicKey } from "@/lib/api/keys";
+import type { Device } from "@/lib/device";
+import { usePreferences } from "@/lib/preferences";
 
 const SAVE_DELAY_MILLISECONDS = 500;
 

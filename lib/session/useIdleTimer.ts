@@ -1,11 +1,11 @@
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 
-import { useConfiguration } from "@/lib/api/useConfiguration";
-import { useApi } from "@/lib/services";
-
 import { getIdleMilliseconds, getLastActivityTime, recordActivity } from "./activity";
 import { useAppStateListener } from "./useAppStateListener";
 import { useSignOut } from "./useSignOut";
+
+import { useConfiguration } from "@/lib/api/useConfiguration";
+import { useApi } from "@/lib/services";
 
 const TICK_MILLISECONDS = 1000;
 const WARNING_SECONDS = 30;
