@@ -1,5 +1,9 @@
 /** When the user last touched the app. */
 
+import Constants from "expo-constants";
+
+export const DEFAULT_IDLE_SECONDS: number =
+  Constants.expoConfig?.extra?.defaultConfiguration.sessionIdleSeconds;
 /** Network time corrects a phone's clock by less than this. */
 const CLOCK_CORRECTION_MILLISECONDS = 5000;
 

@@ -1,7 +1,6 @@
-import Constants from "expo-constants";
 import { AppState } from "react-native";
 
-import { getIdleMilliseconds, recordActivity } from "./activity";
+import { DEFAULT_IDLE_SECONDS, getIdleMilliseconds, recordActivity } from "./activity";
 import { lockSession } from "./lock";
 import { createSessionStorage } from "./storage";
 import { useSessionStore } from "./store";
@@ -50,8 +49,7 @@ export function startPersistence(
     const stored = await storage.loadSession();
     if (!stored) return;
     recordActivity(stored.lastActivityTime);
-    const { sessionIdleSeconds } = Constants.expoConfig?.extra?.defaultConfiguration;
-    if (getIdleMilliseconds() >= sessionIdleSeconds * 1000) {
+    if (getIdleMilliseconds() >= DEFAULT_IDLE_SECONDS * 1000) {
       useSessionStore.getState().endSession("idle");
       return storage.eraseSession();
     }

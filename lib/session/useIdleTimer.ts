@@ -1,10 +1,15 @@
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 
-import { getIdleMilliseconds, getLastActivityTime, recordActivity } from "./activity";
+import {
+  DEFAULT_IDLE_SECONDS,
+  getIdleMilliseconds,
+  getLastActivityTime,
+  recordActivity,
+} from "./activity";
 import { useAppStateListener } from "./useAppStateListener";
 import { useSignOut } from "./useSignOut";
 
-import { useConfiguration } from "@/lib/api/useConfiguration";
+import { useApiQuery } from "@/lib/api/useApiQuery";
 import { useApi } from "@/lib/services";
 
 const TICK_MILLISECONDS = 1000;
@@ -18,7 +23,8 @@ const RENEWAL_INTERVAL_MILLISECONDS = 20_000;
 export function useIdleTimer() {
   const api = useApi();
   const signOut = useSignOut("idle");
-  const { sessionIdleSeconds } = useConfiguration();
+  const configuration = useApiQuery("/configuration", {}).data;
+  const sessionIdleSeconds = configuration?.sessionIdleSeconds ?? DEFAULT_IDLE_SECONDS;
   const [warningSeconds, setWarningSeconds] = useState<number | null>(null);
   const renewedActivityTime = useRef(getLastActivityTime());
   const nextRenewalTime = useRef(0);
