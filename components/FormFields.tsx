@@ -5,14 +5,21 @@ import {
   useController,
 } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { useWindowDimensions } from "react-native";
 
 import { useFormat } from "@/lib/i18n/useFormat";
+import { typography } from "@/styles/tokens";
 import { parseAmount } from "@/utils/amountInput";
 import { formatIban, validateIban } from "@/utils/iban";
 import { Decimal } from "@/utils/money";
 
 import { AmountField, type AmountFieldProps } from "./AmountField";
-import { TextField, type TextFieldProps } from "./TextField";
+import { TextField, type TextFieldProps, useFieldStyles } from "./TextField";
+
+/** A formatted IBAN's width as a multiple of the font size. */
+const IBAN_WIDTH_RATIO = 18;
+/** The padding and borders of the screen, a card and the field. */
+const FIELD_INSET = 100;
 
 interface ControlledProps<Values extends FieldValues> {
   control: Control<Values>;
@@ -82,10 +89,12 @@ export function FormTextField<Values extends FieldValues>({
 /** Holds the formatted text; the API accepts it as it is. */
 export function FormIbanField<Values extends FieldValues>(props: FormTextFieldProps<Values>) {
   const { t } = useTranslation();
+  const styles = useFieldStyles();
+  const fittingSize = (useWindowDimensions().width - FIELD_INSET) / IBAN_WIDTH_RATIO;
   return (
     <FormTextField
       placeholder="TR"
-      textSize="small"
+      style={[styles.input, { fontSize: Math.min(typography.secondary.fontSize, fittingSize) }]}
       autoCapitalize="characters"
       autoCorrect={false}
       format={formatIban}

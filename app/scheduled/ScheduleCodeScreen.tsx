@@ -1,7 +1,7 @@
 import type { ScreenProps } from "@/app/navigation/definitions";
 import { OtpStep } from "@/components/OtpStep";
-import { ScheduleDetails } from "@/components/scheduled/ScheduleDetails";
 import { UnknownOutcome } from "@/components/UnknownOutcome";
+import { ScheduleDetails } from "@/components/scheduled/ScheduleDetails";
 import { getData } from "@/lib/api/client";
 import type { OtpProof } from "@/lib/api/types";
 import { usePrimeQuery } from "@/lib/api/useApiQuery";

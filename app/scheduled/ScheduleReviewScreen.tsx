@@ -6,9 +6,9 @@ import { Banner } from "@/components/Banner";
 import { LargeAmount } from "@/components/LargeAmount";
 import { MoneyButton } from "@/components/MoneyButton";
 import { QueryView } from "@/components/QueryView";
-import { ScheduleDetails } from "@/components/scheduled/ScheduleDetails";
 import { Screen } from "@/components/Screen";
 import { Row } from "@/components/Stack";
+import { ScheduleDetails } from "@/components/scheduled/ScheduleDetails";
 import { useSchedule } from "@/lib/scheduled/useSchedules";
 
 export function ScheduleReviewScreen({ navigation, route }: ScreenProps<"ScheduleReview">) {

@@ -6,10 +6,10 @@ import { Button } from "@/components/Button";
 import { LargeAmount } from "@/components/LargeAmount";
 import { QueryView } from "@/components/QueryView";
 import { ResultHeader } from "@/components/ResultHeader";
+import { Screen } from "@/components/Screen";
 import { ScheduleActions } from "@/components/scheduled/ScheduleActions";
 import { ScheduleDetails } from "@/components/scheduled/ScheduleDetails";
 import { PastRuns, UpcomingRuns } from "@/components/scheduled/ScheduleRuns";
-import { Screen } from "@/components/Screen";
 import { useSchedule } from "@/lib/scheduled/useSchedules";
 
 export function ScheduledTransferDetailScreen({

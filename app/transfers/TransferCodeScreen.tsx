@@ -1,7 +1,7 @@
 import type { ScreenProps } from "@/app/navigation/definitions";
 import { OtpStep } from "@/components/OtpStep";
-import { TransferDetails } from "@/components/transfers/TransferDetails";
 import { UnknownOutcome } from "@/components/UnknownOutcome";
+import { TransferDetails } from "@/components/transfers/TransferDetails";
 import { getData } from "@/lib/api/client";
 import type { OtpProof } from "@/lib/api/types";
 import { usePrimeQuery } from "@/lib/api/useApiQuery";

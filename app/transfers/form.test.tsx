@@ -16,6 +16,7 @@ async function pressButton(name) {
 }
 
 async function submitForm(api) {
+  await screen.findByText(/^(İşlem ücreti|Fee) ₺/);
   await pressButton(/^(Devam|Continue)$/);
   await screen.findByRole("button", { name: /kod gönder|send code/ });
   return api.listRequests("POST /transfers/drafts")[0].body;

@@ -2,6 +2,9 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { UnavailableSheet } from "./UnavailableSheet";
+import { getSavedIcon } from "./savedIcons";
+
 import { ListCard } from "@/components/Card";
 import { Chip, ChipGroup } from "@/components/Chip";
 import { QueryView } from "@/components/QueryView";
@@ -12,9 +15,6 @@ import { useCapability } from "@/lib/policies/capabilities";
 import { useRunSavedTransaction } from "@/lib/saved/useRunSavedTransaction";
 import { useSavedTransactions } from "@/lib/saved/useSavedTransactions";
 import { size, space } from "@/styles/tokens";
-
-import { getSavedIcon } from "./savedIcons";
-import { UnavailableSheet } from "./UnavailableSheet";
 
 const MAX_SHORTCUT_COUNT = 6;
 

@@ -16,7 +16,7 @@ export function IbanFields({ error }: { error: string | undefined }) {
   const holder = lookup?.maskedName && t("transfers.recipient.holder", { name: lookup.maskedName });
   const hint = hasErrorCode(lookupError, "rate_limited")
     ? t("transfers.recipient.holderUnavailable")
-    : [lookup?.bankName, holder].filter(Boolean).join(" · ");
+    : [lookup?.bankName, holder].filter(Boolean).join("\n");
 
   return (
     <>

@@ -19,6 +19,10 @@ class PaymentStandIn(StandIn):
         self.store.add_value("payments", payment.reference, payment.model_dump(mode="json"))
         if payment.to_iban.endswith(REJECTED_IBAN_ENDING):
             return PaymentResult(status="rejected", reason="account_closed")
+        if payment.easy_address is not None:
+            entry = self.resolve_easy_address(payment.easy_address)
+            if entry is None or entry.iban != payment.to_iban:
+                return PaymentResult(status="rejected", reason="name_mismatch")
         return PaymentResult(status="accepted")
 
     def resolve_easy_address(self, address: str) -> EasyAddressEntry | None:

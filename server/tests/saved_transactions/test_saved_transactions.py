@@ -3,6 +3,7 @@ import pytest
 from kervan.auth.models import Role
 from kervan.common.money import Currency
 from tests.support.bank import OTHER_BANK_IBAN, get_error, run_in_parallel
+from tests.support.financing import create_loan
 from tests.support.transfers import mark_account_closed, update_permission
 
 PATH = "/saved-transactions"
@@ -74,6 +75,15 @@ def test_payload_of_another_kind_is_refused(owner, client):
     response = client.post(PATH, {"name": "Taksit", "kind": "loan_repay", "payload": payload})
 
     assert get_error(response) == (422, "invalid_request")
+
+
+def test_saved_repayment_keeps_its_payload(bank, owner, client):
+    loan = create_loan(bank, owner)
+    payload = {"loanId": loan.id, "accountId": owner.account.id, "installmentCount": 2}
+
+    client.post(PATH, {"name": "Taksit", "kind": "loan_repay", "payload": payload})
+
+    assert list_saved(client)[0]["payload"] == payload
 
 
 def test_repayment_of_an_unknown_loan_is_not_saved(owner, client):

@@ -65,6 +65,13 @@ def test_31st_falls_on_the_last_day_of_a_short_month(owner, client):
     assert draft.json()["upcomingDates"] == ["2028-01-31", "2028-02-29", "2028-03-31"]
 
 
+def test_active_count_is_capped(bank, owner, client, monkeypatch):
+    monkeypatch.setattr(bank.services.settings, "max_scheduled_transfer_count", 1)
+    create_schedule(client, owner.account)
+
+    assert get_error(create_schedule_draft(client, owner.account)) == (409, "too_many_schedules")
+
+
 def test_active_schedules_are_listed_soonest_first(owner, client):
     create_schedule(client, owner.account, startDate="2027-03-01")
     create_schedule(client, owner.account, startDate="2027-02-10")

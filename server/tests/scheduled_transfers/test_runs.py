@@ -187,3 +187,13 @@ def test_run_above_the_makers_limit_waits_for_approval(bank, company, maker):
 
     detail = bank.sign_in(maker.user).get(f"/scheduled-transfers/{schedule['id']}").json()
     assert detail["runs"][0]["transferStatus"] == "pending_approval"
+
+
+def test_worker_deletes_only_old_drafts(bank, owner, client):
+    create_schedule_draft(client, owner.account)
+    create_schedule(client, owner.account, startDate="2027-06-01")
+    bank.clock.advance_time(days=31)
+
+    bank.run_worker()
+
+    assert [item.status for item in bank.list_records(ScheduledTransfer)] == ["active"]

@@ -209,3 +209,14 @@ def test_draft_above_limit_says_it_will_need_approval(bank):
     draft = bank.sign_in(company.users[Role.MAKER]).create_draft(company.account, "10000.01")
 
     assert draft.json()["willNeedApproval"] is True
+
+
+def test_worker_deletes_only_old_drafts(bank, sender, client):
+    client.create_draft(sender.account, "1.00")
+    client.send_transfer(sender.account, "2.00")
+    bank.clock.advance_time(days=31)
+    bank.sign_in(sender.user).create_draft(sender.account, "3.00")
+
+    bank.run_worker()
+
+    assert sorted(str(item.amount) for item in bank.list_records(Transfer)) == ["2.00", "3.00"]

@@ -1,11 +1,12 @@
 from datetime import timedelta
 
-from sqlalchemy import select
+from sqlalchemy import delete, select
 
 from kervan.common.services import Services
-from kervan.common.timed_jobs import TimedJob, process_each_record
+from kervan.common.timed_jobs import TimedJob, delete_in_batches, process_each_record
 from kervan.scheduled_transfers.models import ScheduledTransfer, ScheduleStatus
 from kervan.scheduled_transfers.runs import execute_due_runs, get_latest_due_date
+from kervan.transfers.jobs import DRAFT_RETENTION
 
 
 def run_scheduled_transfers(services: Services) -> None:
@@ -21,4 +22,15 @@ def run_scheduled_transfers(services: Services) -> None:
     process_each_record(services, due_ids, execute_due_runs)
 
 
-TIMED_JOBS = [TimedJob(run_scheduled_transfers, timedelta(seconds=30))]
+def delete_unused_schedule_drafts(services: Services) -> None:
+    statement = delete(ScheduledTransfer).where(
+        ScheduledTransfer.status == ScheduleStatus.DRAFT,
+        ScheduledTransfer.created_at < services.clock.get_time() - DRAFT_RETENTION,
+    )
+    delete_in_batches(services, statement)
+
+
+TIMED_JOBS = [
+    TimedJob(run_scheduled_transfers, timedelta(seconds=30)),
+    TimedJob(delete_unused_schedule_drafts, timedelta(hours=1)),
+]

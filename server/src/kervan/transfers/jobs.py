@@ -1,16 +1,19 @@
 from datetime import timedelta
 
-from sqlalchemy import select
+from sqlalchemy import delete, select
 
 from kervan.common.calendar import get_local_date
 from kervan.common.database import Transaction
 from kervan.common.models import JsonObject
 from kervan.common.services import Services
-from kervan.common.timed_jobs import TimedJob, process_each_record
+from kervan.common.timed_jobs import TimedJob, delete_in_batches, process_each_record
 from kervan.gateways.payments import InterbankPayment
 from kervan.transfers.execution import SUBMIT_PAYMENT_TOPIC, fail_transfer, send_queued_transfer
 from kervan.transfers.models import Transfer, TransferStatus, TransferType
 from kervan.transfers.terms import must_wait_for_eft_hours
+
+# The app may still ask whether a draft whose response it lost was executed.
+DRAFT_RETENTION = timedelta(days=30)
 
 
 def submit_payment(services: Services, payload: JsonObject) -> None:
@@ -34,6 +37,12 @@ def send_queued_transfers(services: Services) -> None:
     process_each_record(services, due_ids, _send_queued_transfer_by_id)
 
 
+def delete_unused_transfer_drafts(services: Services) -> None:
+    cutoff = get_local_date(services.clock.get_time() - DRAFT_RETENTION)
+    is_unused = (Transfer.status == TransferStatus.DRAFT) & (Transfer.execution_date < cutoff)
+    delete_in_batches(services, delete(Transfer).where(is_unused))
+
+
 def _fail_transfer_by_id(transaction: Transaction, transfer_id: str, reason: str | None) -> None:
     fail_transfer(transaction, transaction.get_record(Transfer, transfer_id, lock=True), reason)
 
@@ -43,4 +52,7 @@ def _send_queued_transfer_by_id(transaction: Transaction, transfer_id: str) -> N
 
 
 OUTBOX_HANDLERS = {SUBMIT_PAYMENT_TOPIC: submit_payment}
-TIMED_JOBS = [TimedJob(send_queued_transfers, timedelta(seconds=15))]
+TIMED_JOBS = [
+    TimedJob(send_queued_transfers, timedelta(seconds=15)),
+    TimedJob(delete_unused_transfer_drafts, timedelta(hours=1)),
+]
