@@ -5,6 +5,9 @@ import { type Currency, getCurrencyAffixes } from "@/utils/money";
 import { Text } from "./Text";
 import { TextField, type TextFieldProps } from "./TextField";
 
+/** What fits a 320-point screen at the large size. */
+const MAX_LARGE_TEXT_LENGTH = 15;
+
 export interface AmountFieldProps extends TextFieldProps {
   currency: Currency;
   /** The text as shown; read it with `parseAmount`. */
@@ -15,13 +18,14 @@ export interface AmountFieldProps extends TextFieldProps {
 export function AmountField({ currency, value, onChangeText, onBlur, ...props }: AmountFieldProps) {
   const { language, formatNumber } = useFormat();
   const { prefix, suffix } = getCurrencyAffixes(currency, language);
+  const isLong = value.length > MAX_LARGE_TEXT_LENGTH;
   return (
     <TextField
       inputMode="decimal"
       returnKeyType="done"
-      textSize="large"
+      textSize={isLong ? undefined : "large"}
       placeholder={formatNumber("0")}
-      leading={prefix ? <Text variant="figure">{prefix}</Text> : undefined}
+      leading={prefix ? <Text variant={isLong ? "body" : "figure"}>{prefix}</Text> : undefined}
       trailing={suffix ? <Text color="textMuted">{suffix}</Text> : undefined}
       value={value}
       onChangeText={(text) => onChangeText(formatAmountInput(value, text, language))}
