@@ -3,6 +3,11 @@ import { useTranslation } from "react-i18next";
 import { useDebounce } from "use-debounce";
 
 import type { ScreenProps } from "@/app/navigation/definitions";
+import { Banner } from "@/components/Banner";
+import { EmptyState } from "@/components/EmptyState";
+import { ListScreen } from "@/components/ListScreen";
+import { QueryView } from "@/components/QueryView";
+import { Screen } from "@/components/Screen";
 import { AccountActions } from "@/components/accounts/AccountActions";
 import { AmountCardSkeleton } from "@/components/accounts/AmountCardSkeleton";
 import { BalanceCard } from "@/components/accounts/BalanceCard";
@@ -10,11 +15,6 @@ import { StatementFilterSheet } from "@/components/accounts/StatementFilterSheet
 import { StatementRow } from "@/components/accounts/StatementRow";
 import { StatementToolbar } from "@/components/accounts/StatementToolbar";
 import { useAccountHeader } from "@/components/accounts/useAccountHeader";
-import { Banner } from "@/components/Banner";
-import { EmptyState } from "@/components/EmptyState";
-import { ListScreen } from "@/components/ListScreen";
-import { QueryView } from "@/components/QueryView";
-import { Screen } from "@/components/Screen";
 import {
   buildStatementQuery,
   DEFAULT_FILTER,

@@ -2,8 +2,6 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { ScreenProps } from "@/app/navigation/definitions";
-import { CloseAccountSheet } from "@/components/accounts/CloseAccountSheet";
-import { RenameAccountSheet } from "@/components/accounts/RenameAccountSheet";
 import { Banner } from "@/components/Banner";
 import { ListCard } from "@/components/Card";
 import { DetailList } from "@/components/DetailList";
@@ -11,6 +9,8 @@ import { IconTile } from "@/components/IconTile";
 import { ListRow } from "@/components/ListRow";
 import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
+import { CloseAccountSheet } from "@/components/accounts/CloseAccountSheet";
+import { RenameAccountSheet } from "@/components/accounts/RenameAccountSheet";
 import { getAccountName, useHolderName } from "@/lib/accounts/names";
 import { type AccountDetail, useAccount } from "@/lib/accounts/useAccount";
 import { useFormat } from "@/lib/i18n/useFormat";

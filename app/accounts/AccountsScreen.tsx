@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
 
 import type { ScreenProps } from "@/app/navigation/definitions";
-import { AccountRow } from "@/components/accounts/AccountRow";
 import { EmptyState } from "@/components/EmptyState";
 import { ListScreen } from "@/components/ListScreen";
 import { MoneyButton } from "@/components/MoneyButton";
+import { AccountRow } from "@/components/accounts/AccountRow";
 import { useAccountOverview } from "@/lib/accounts/useAccountOverview";
 import type { Account } from "@/lib/api/types";
 import { useApiQuery } from "@/lib/api/useApiQuery";

@@ -2,23 +2,23 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { ListCard } from "@/components/Card";
+import { EmptyState } from "@/components/EmptyState";
+import { QueryView } from "@/components/QueryView";
+import { Screen } from "@/components/Screen";
 import { AccountRow } from "@/components/accounts/AccountRow";
 import { AmountCardSkeleton } from "@/components/accounts/AmountCardSkeleton";
 import { AssetsCard } from "@/components/accounts/AssetsCard";
 import { HomeActions } from "@/components/accounts/HomeActions";
 import { HomeHeader } from "@/components/accounts/HomeHeader";
-import { ListCard } from "@/components/Card";
-import { EmptyState } from "@/components/EmptyState";
-import { QueryView } from "@/components/QueryView";
 import { SavedShortcuts } from "@/components/saved/SavedShortcuts";
 import { UpcomingTransfers } from "@/components/scheduled/UpcomingTransfers";
-import { Screen } from "@/components/Screen";
 import { sortByProminence, useAccountOverview, useAssets } from "@/lib/accounts/useAccountOverview";
 import { useRefreshCustomerData } from "@/lib/api/refresh";
 import type { Schemas } from "@/lib/api/types";
 import { useUser } from "@/lib/session/store";
 
-const MAX_ACCOUNT_ROW_COUNT = 5;
+const MAX_ACCOUNT_ROW_COUNT = 4;
 
 export function HomeScreen() {
   const { t } = useTranslation();

@@ -1,26 +1,25 @@
-import { type Control, useController } from "react-hook-form";
+import { type Control, type FieldErrors, useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import type { ScreenProps } from "@/app/navigation/definitions";
 import { ErrorBanner } from "@/components/Banner";
+import { CurrencySelect } from "@/components/calculators/CurrencySelect";
 import { Card } from "@/components/Card";
 import { DiscardGuard } from "@/components/DiscardGuard";
 import { EmptyState } from "@/components/EmptyState";
-import { IconTile } from "@/components/IconTile";
 import { MoneyButton } from "@/components/MoneyButton";
-import { DepositFields } from "@/components/participation/DepositFields";
 import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
 import { SegmentedControl } from "@/components/SegmentedControl";
 import { SelectField } from "@/components/SelectField";
 import { Text } from "@/components/Text";
+import { DepositFields } from "@/components/participation/DepositFields";
 import { useBranches } from "@/lib/accounts/useBranches";
 import { type OpenAccountValues, useOpenAccountForm } from "@/lib/accounts/useOpenAccountForm";
 import type { Schemas } from "@/lib/api/types";
-import type { Currency } from "@/utils/money";
+import { showToast } from "@/lib/toast";
 
 const TYPES = ["current", "participation"] as const;
-const CURRENCIES: Currency[] = ["TRY", "USD", "EUR", "XAU", "XAG"];
 
 export function OpenAccountScreen({ route: { params = {} } }: ScreenProps<"OpenAccount">) {
   const { t } = useTranslation();
@@ -28,13 +27,19 @@ export function OpenAccountScreen({ route: { params = {} } }: ScreenProps<"OpenA
   const { form, type, accounts, sources, source, submission } = useOpenAccountForm(params);
   const isParticipation = type === "participation";
 
+  // The participation form is long, so the branch's own error can be out of view.
+  function announceMissingBranch(errors: FieldErrors<OpenAccountValues>) {
+    if (isParticipation && errors.branchId)
+      showToast(t("accounts.open.branchRequired"), "negative");
+  }
+
   const footer = branches.data && (!isParticipation || source) && (
     <>
       <ErrorBanner error={submission.error} />
       <MoneyButton
         label={t("common.continue")}
         isLoading={submission.isRunning}
-        onPress={form.handleSubmit(submission.run)}
+        onPress={form.handleSubmit(submission.run, announceMissingBranch)}
       />
     </>
   );
@@ -86,13 +91,8 @@ function CommonFields({ control, branches }: CommonFieldsProps) {
   const branch = useController({ control, name: "branchId", rules: { required: true } });
   return (
     <Card>
-      <SelectField
+      <CurrencySelect
         label={t("accounts.detail.currency")}
-        options={CURRENCIES.map((value) => ({
-          value,
-          title: t(`common.currencyNames.${value}`),
-          leading: <IconTile currency={value} />,
-        }))}
         value={currency.field.value}
         onChange={currency.field.onChange}
       />

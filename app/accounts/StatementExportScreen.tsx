@@ -2,7 +2,6 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { ScreenProps } from "@/app/navigation/definitions";
-import { StatementFilterSheet } from "@/components/accounts/StatementFilterSheet";
 import { Banner, ErrorBanner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { Card, ListCard } from "@/components/Card";
@@ -13,6 +12,7 @@ import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
 import { Row } from "@/components/Stack";
 import { Text } from "@/components/Text";
+import { StatementFilterSheet } from "@/components/accounts/StatementFilterSheet";
 import { getAccountName } from "@/lib/accounts/names";
 import type { ExportProgress } from "@/lib/accounts/statementDocument";
 import { buildStatementQuery, DEFAULT_FILTER } from "@/lib/accounts/statementFilter";

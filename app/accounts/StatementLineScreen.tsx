@@ -4,7 +4,6 @@ import { useTranslation } from "react-i18next";
 import type { View } from "react-native";
 
 import type { ScreenProps } from "@/app/navigation/definitions";
-import { getLineIcon } from "@/components/accounts/StatementRow";
 import { Button } from "@/components/Button";
 import { DetailList } from "@/components/DetailList";
 import { LargeAmount } from "@/components/LargeAmount";
@@ -12,6 +11,7 @@ import { QueryView } from "@/components/QueryView";
 import { ResultHeader } from "@/components/ResultHeader";
 import { Screen } from "@/components/Screen";
 import { ShareableReceipt, ShareReceiptButton } from "@/components/ShareableReceipt";
+import { getLineIcon } from "@/components/accounts/StatementRow";
 import { useHolderName } from "@/lib/accounts/names";
 import { findReceiptScreen } from "@/lib/accounts/receipts";
 import type { StatementLine } from "@/lib/accounts/statementFilter";

@@ -1,14 +1,18 @@
 import { useTranslation } from "react-i18next";
 
 import type { ScreenProps } from "@/app/navigation/definitions";
-import { AccountOpened } from "@/components/accounts/AccountOpened";
 import { Button } from "@/components/Button";
+import { DetailList } from "@/components/DetailList";
 import { LargeAmount } from "@/components/LargeAmount";
 import { QueryView } from "@/components/QueryView";
 import { ResultHeader } from "@/components/ResultHeader";
 import { Screen } from "@/components/Screen";
 import { SkeletonList } from "@/components/Skeleton";
+import { AccountOpened } from "@/components/accounts/AccountOpened";
+import { getAccountName } from "@/lib/accounts/names";
+import { useAccounts } from "@/lib/accounts/useAccounts";
 import { useApiQuery } from "@/lib/api/useApiQuery";
+import { formatIban } from "@/utils/iban";
 
 export function ParticipationResultScreen({
   navigation,
@@ -16,6 +20,7 @@ export function ParticipationResultScreen({
 }: ScreenProps<"ParticipationResult">) {
   const { t } = useTranslation();
   const query = useApiQuery("/participations/{id}", { path: { id: route.params.participationId } });
+  const target = useAccounts().data?.find((account) => account.id === query.data?.toAccountId);
   if (query.data?.status === "open" && query.data.accountId) {
     return <AccountOpened accountId={query.data.accountId} />;
   }
@@ -31,12 +36,22 @@ export function ParticipationResultScreen({
           payoutAmount === null ? (
             <SkeletonList />
           ) : (
-            <ResultHeader
-              title={t("participation.result.withdrawnTitle")}
-              message={t("participation.result.withdrawnMessage")}
-            >
-              <LargeAmount amount={payoutAmount} currency={currency} />
-            </ResultHeader>
+            <>
+              <ResultHeader
+                title={t("participation.result.withdrawnTitle")}
+                message={t("participation.result.withdrawnMessage")}
+              >
+                <LargeAmount amount={payoutAmount} currency={currency} />
+              </ResultHeader>
+              {target && (
+                <DetailList
+                  details={[
+                    { label: t("common.account"), value: getAccountName(target, t) },
+                    { label: "IBAN", value: formatIban(target.iban) },
+                  ]}
+                />
+              )}
+            </>
           )
         }
       </QueryView>

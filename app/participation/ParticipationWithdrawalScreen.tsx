@@ -3,15 +3,15 @@ import { useTranslation } from "react-i18next";
 
 import type { ScreenProps } from "@/app/navigation/definitions";
 import { AccountPicker } from "@/components/AccountPicker";
-import { AmountCardSkeleton } from "@/components/accounts/AmountCardSkeleton";
 import { ErrorBanner } from "@/components/Banner";
 import { EmptyState } from "@/components/EmptyState";
 import { MoneyButton } from "@/components/MoneyButton";
-import { WithdrawalCost } from "@/components/participation/WithdrawalCost";
 import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
 import { FieldFrame } from "@/components/TextField";
 import { UnknownOutcome } from "@/components/UnknownOutcome";
+import { AmountCardSkeleton } from "@/components/accounts/AmountCardSkeleton";
+import { WithdrawalCost } from "@/components/participation/WithdrawalCost";
 import { useAccount } from "@/lib/accounts/useAccount";
 import { useAccounts } from "@/lib/accounts/useAccounts";
 import { getData } from "@/lib/api/client";

@@ -18,9 +18,28 @@ import {
   type StatementFilter,
   type StatementLine,
 } from "@/lib/accounts/statementFilter";
-import { tr } from "@/lib/i18n/accounts/tr";
 
-const KINDS = Object.keys(tr.kinds) as StatementLine["kind"][];
+const KINDS: StatementLine["kind"][] = [
+  "havale",
+  "fast",
+  "eft",
+  "card_purchase",
+  "qr_payment",
+  "card_payment",
+  "card_refund",
+  "cash_withdrawal",
+  "cash_deposit",
+  "fx_trade",
+  "gold_order",
+  "profit_share",
+  "participation_loss",
+  "participation_deposit",
+  "participation_withdrawal",
+  "loan_repayment",
+  "fee",
+  "tax",
+  "reversal",
+];
 
 interface StatementFilterSheetProps {
   isOpen: boolean;

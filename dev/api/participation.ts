@@ -1,9 +1,10 @@
 import { Hono } from "hono";
 
-import type { Schemas } from "@/lib/api/types";
 
 import { respondWith, respondWithPage } from "./responses";
 import { type BankState, buildAccount } from "./state";
+
+import type { Schemas } from "@/lib/api/types";
 
 type Participation = Schemas["ParticipationResponse"];
 type Term = Schemas["ParticipationTermResponse"];
@@ -56,6 +57,7 @@ export function createParticipationRoutes(state: BankState) {
     currency: "TRY",
     termMonths: 1,
     openingAmount: "10200.00",
+    toAccountId: null,
     payoutAmount: null,
     estimate: null,
   };
@@ -96,6 +98,10 @@ export function createParticipationRoutes(state: BankState) {
       }),
     )
     .post("/accounts/:id/participation/withdrawal", () =>
-      updateParticipation({ status: "withdrawn", payoutAmount: "10200.00" }),
+      updateParticipation({
+        status: "withdrawn",
+        toAccountId: "try-account",
+        payoutAmount: "10200.00",
+      }),
     );
 }

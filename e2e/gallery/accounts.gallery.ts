@@ -148,3 +148,24 @@ test("opening", async ({ app, capture }) => {
   await app.expectText("Bu dönemde hareket yok");
   await capture("AccountDetail", "empty");
 });
+
+test("nothing blocked, too many lines", async ({ app, capture }) => {
+  const { accountId, ...saver } = await createSaver();
+  await app.interceptRequests(/\/holds$/, { items: [], nextCursor: null });
+  await app.page.route(/\/statement-summary\?/, (route) =>
+    route.fulfill({
+      status: 422,
+      headers: { "Access-Control-Allow-Origin": "*", "Content-Type": "application/problem+json" },
+      json: { status: 422, errorCode: "statement_too_long", values: { maxLineCount: "5000" } },
+    }),
+  );
+  await app.signIn(saver);
+
+  await app.navigate("AccountHolds", { accountId });
+  await app.expectText("Bloke tutar yok");
+  await capture("AccountHolds", "empty");
+
+  await app.navigate("StatementExport", { accountId });
+  await app.expectText("Daha kısa bir dönem");
+  await capture("StatementExport", "too-long");
+});

@@ -52,3 +52,25 @@ test("payouts and early withdrawal", async ({ app, capture }) => {
   await app.expectText("Vadeden önce çekildi");
   await capture("ParticipationDetail", "closed");
 });
+
+test("a pool at a loss", async ({ app, capture }) => {
+  await app.interceptRequests(/\/withdrawal$/, {
+    principal: "250000.00",
+    forfeitedProfit: "0.00",
+    loss: "1240.50",
+    payoutAmount: "248759.50",
+  });
+  await app.signIn(await createSaver());
+  await app.pressButton(/^Katılma hesabı/);
+  await app.pressButton("Para çek");
+  await app.expectText("Havuz şu an zararda");
+  await capture("ParticipationWithdrawal", "loss");
+});
+
+test("a failed load", async ({ app, capture }) => {
+  await app.interceptRequests(/\/participation$/, "fail");
+  await app.signIn(await createSaver());
+  await app.pressButton(/^Katılma hesabı/);
+  await app.expectText("hizmet veremiyoruz");
+  await capture("ParticipationDetail", "error");
+});

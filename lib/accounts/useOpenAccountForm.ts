@@ -1,6 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { useForm, useWatch } from "react-hook-form";
 
+import { useAccounts } from "./useAccounts";
+
 import { getData } from "@/lib/api/client";
 import { getErrorField } from "@/lib/api/errors";
 import { useAction } from "@/lib/api/useAction";
@@ -12,7 +14,6 @@ import { useApi } from "@/lib/services";
 import { parseAmount } from "@/utils/amountInput";
 import type { Currency } from "@/utils/money";
 
-import { useAccounts } from "./useAccounts";
 
 export interface OpenAccountValues {
   type: "current" | "participation";

@@ -5,6 +5,7 @@ import pytest
 
 from kervan.auth.models import Role
 from kervan.ledger.models import Account, AccountType
+from kervan.participation.models import Participation
 from tests.support.accounts import (
     create_participation_draft,
     open_participation,
@@ -88,6 +89,16 @@ def test_expired_draft_is_refused(bank, individual):
     response = bank.sign_in(individual.user).post("/participations", body)
 
     assert get_error(response) == (409, "participation_draft_expired")
+
+
+def test_worker_deletes_only_abandoned_drafts(bank, individual):
+    open_participation(bank, individual)
+    create_open_request(bank, individual)
+    bank.clock.advance_time(days=2)
+
+    bank.run_worker()
+
+    assert [item.status for item in bank.list_records(Participation)] == ["open"]
 
 
 def test_funds_spent_after_the_draft_leave_no_account(bank, individual):

@@ -1,6 +1,6 @@
 from datetime import date, timedelta
 
-from sqlalchemy import Select, and_, func, select
+from sqlalchemy import Select, and_, delete, func, select
 
 from kervan.common.calendar import get_local_date
 from kervan.common.database import Transaction
@@ -10,6 +10,7 @@ from kervan.common.timed_jobs import TimedJob, process_each_record
 from kervan.participation.maturity import settle_matured_term
 from kervan.participation.models import (
     Participation,
+    ParticipationStatus,
     ParticipationTerm,
     ParticipationTermStatus,
     UnitValue,
@@ -19,6 +20,7 @@ from kervan.participation.rules import ParticipationTermMonths
 
 POOL_COUNT = len(Currency) * len(ParticipationTermMonths)
 INTERVAL = timedelta(seconds=15)
+DRAFT_RETENTION = timedelta(days=1)
 
 
 def import_unit_values(services: Services) -> None:
@@ -46,6 +48,14 @@ def settle_matured_terms(services: Services) -> None:
     process_each_record(services, due_ids, settle_matured_term)
 
 
+def delete_abandoned_drafts(services: Services) -> None:
+    statement = delete(Participation).where(
+        Participation.status == ParticipationStatus.DRAFT,
+        Participation.created_at < services.clock.get_time() - DRAFT_RETENTION,
+    )
+    services.run_in_transaction_sync(Transaction.execute, statement)
+
+
 def _select_due_terms(today: date) -> Select[ParticipationTerm]:
     return select(ParticipationTerm).where(
         ParticipationTerm.status == ParticipationTermStatus.ACTIVE,
@@ -68,4 +78,8 @@ def _list_missing_days(transaction: Transaction) -> list[date]:
     return sorted(days - set(transaction.execute(complete_days).scalars()), reverse=True)
 
 
-TIMED_JOBS = [TimedJob(import_unit_values, INTERVAL), TimedJob(settle_matured_terms, INTERVAL)]
+TIMED_JOBS = [
+    TimedJob(import_unit_values, INTERVAL),
+    TimedJob(settle_matured_terms, INTERVAL),
+    TimedJob(delete_abandoned_drafts, timedelta(hours=1)),
+]

@@ -38,9 +38,9 @@ class Participation(Entity, kw_only=True):
     """A deposit in a pool. Its row lock guards its terms."""
 
     __tablename__ = "participations"
-    __table_args__ = (Index(None, "customer_id", "status"),)
+    __table_args__ = (Index(None, "status", "created_at"),)
 
-    customer_id: Mapped[str] = mapped_column(ForeignKey("customers.id"))
+    customer_id: Mapped[str] = mapped_column(ForeignKey("customers.id"), index=True)
     maker_id: Mapped[str] = mapped_column(ForeignKey("users.id"))
     from_account_id: Mapped[str] = mapped_column(ForeignKey("accounts.id"))
     branch_id: Mapped[str | None] = mapped_column(ForeignKey("locations.id"))
@@ -52,7 +52,8 @@ class Participation(Entity, kw_only=True):
     account_id: Mapped[str | None] = mapped_column(
         ForeignKey("accounts.id"), unique=True, default=None
     )
-    # Set once it is withdrawn.
+    # Both are set once it is withdrawn.
+    to_account_id: Mapped[str | None] = mapped_column(ForeignKey("accounts.id"), default=None)
     payout_amount: Mapped[Decimal | None] = mapped_column(default=None)
     created_at: Mapped[datetime]
 

@@ -59,6 +59,7 @@ class ParticipationResponse(Schema):
     currency: Currency
     term_months: ParticipationTermMonths
     opening_amount: Amount
+    to_account_id: str | None = Field(description="Set once it is withdrawn")
     payout_amount: Amount | None = Field(description="Set once it is withdrawn")
     estimate: ProfitShareEstimate | None = Field(None, description="Set for a draft")
 

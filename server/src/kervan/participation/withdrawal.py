@@ -63,7 +63,11 @@ def withdraw_participation(
     post_journal_entry(transaction, SubjectType.PARTICIPATION, participation.id, lines)
     transaction.update_record(Account, accounts[account_id], status=AccountStatus.CLOSED)
     participation = transaction.update_record(
-        Participation, participation, status=ParticipationStatus.WITHDRAWN, payout_amount=amount
+        Participation,
+        participation,
+        status=ParticipationStatus.WITHDRAWN,
+        to_account_id=target.id,
+        payout_amount=amount,
     )
     record_user_action(
         transaction,
