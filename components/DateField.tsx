@@ -2,7 +2,6 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 
-
 import { Icon } from "./Icon";
 import { Stack } from "./Stack";
 import { Text } from "./Text";

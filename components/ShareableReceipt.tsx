@@ -14,7 +14,6 @@ import { showToast } from "@/lib/toast";
 import { createStyles } from "@/styles/theme";
 import { space } from "@/styles/tokens";
 
-
 /** The part of a `Screen` that `ShareReceiptButton` shares as an image, over the bank's name. */
 export function ShareableReceipt({ ref, children }: PropsWithChildren<{ ref: Ref<View> }>) {
   const { t } = useTranslation();

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { ListCard } from "@/components/Card";
 import { EmptyState } from "@/components/EmptyState";
+import { SignInNotice } from "@/components/profile/SignInNotice";
 import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
 import { AccountRow } from "@/components/accounts/AccountRow";
@@ -41,6 +42,7 @@ export function HomeScreen() {
   const homeAccounts = { ...accounts, refresh: refreshHome };
   return (
     <Screen header={<HomeHeader user={user} />} queries={[homeAccounts, assets]}>
+      <SignInNotice />
       {!hasFailed && accounts.data?.length !== 0 && (
         <QueryView query={assets} skeleton={<AmountCardSkeleton />}>
           {(data) => <AssetsCard assets={data} period={period} onPeriodChange={setPeriod} />}

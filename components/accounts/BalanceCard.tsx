@@ -16,7 +16,6 @@ import { useFormat } from "@/lib/i18n/useFormat";
 import { size, space } from "@/styles/tokens";
 import { Decimal } from "@/utils/money";
 
-
 export function BalanceCard({ account }: { account: Account }) {
   const { t } = useTranslation();
   const { formatBalance } = useFormat();

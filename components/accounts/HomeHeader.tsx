@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { IconButton } from "@/components/IconButton";
+import { NotificationBell } from "@/components/profile/NotificationBell";
 import { Row, Stack } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
@@ -45,6 +46,7 @@ export function HomeHeader({ user }: { user: User }) {
         label={t(areBalancesHidden ? "accounts.home.showBalances" : "accounts.home.hideBalances")}
         onPress={() => usePreferences.setState({ areBalancesHidden: !areBalancesHidden })}
       />
+      <NotificationBell />
     </Row>
   );
 }

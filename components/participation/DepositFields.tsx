@@ -18,7 +18,6 @@ import { useProfitEstimate } from "@/lib/participation/useProfitEstimate";
 import { parseAmount } from "@/utils/amountInput";
 import { Decimal } from "@/utils/money";
 
-
 interface DepositFieldsProps {
   control: Control<OpenAccountValues>;
   sources: Account[];

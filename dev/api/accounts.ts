@@ -1,6 +1,5 @@
 import { Hono } from "hono";
 
-
 import { respondWith, respondWithPage, respondWithProblem } from "./responses";
 import { type BankState, buildAccount } from "./state";
 

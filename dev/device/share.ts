@@ -4,7 +4,6 @@ import { storedFiles, storeFile } from "./files";
 
 import type { ShareAdapter, SharedFileType } from "@/lib/device/share";
 
-
 /** Everything shared so far, for a Jest test to read. */
 export const sharedItems: { fileName: string; text: string }[] = [];
 

@@ -5,7 +5,6 @@ import type { StatementLine } from "./statementFilter";
 import type { Destination } from "@/lib/navigation";
 import { Decimal } from "@/utils/money";
 
-
 /** Returns the screen of the record behind a line, if it has one that this customer can open. */
 export function findReceiptScreen(line: StatementLine): Destination | null {
   // A transfer belongs to its sender, who sees it debited or returned.

@@ -6,7 +6,6 @@ import { formatDate, getIstanbulDay } from "@/utils/dates";
 import { SEPARATORS } from "@/utils/money";
 import type { Language } from "@/utils/text";
 
-
 /** Without it, Excel reads the file in the system's code page and garbles Turkish letters. */
 const BYTE_ORDER_MARK = "\ufeff";
 /** A spreadsheet in a language with a decimal comma expects semicolons. */

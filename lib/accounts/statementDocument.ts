@@ -1,4 +1,3 @@
-
 import { buildStatementQuery, type StatementFilter, type StatementLine } from "./statementFilter";
 import type { AccountDetail } from "./useAccount";
 

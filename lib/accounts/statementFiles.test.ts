@@ -9,7 +9,6 @@ import { buildAccount } from "@/dev/api/state";
 import { createApi } from "@/lib/api/client";
 import { i18n } from "@/lib/i18n";
 
-
 function buildFile(build, language, line, overrides = {}) {
   const statement = {
     account: buildAccount(),

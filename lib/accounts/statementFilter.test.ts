@@ -1,4 +1,3 @@
-
 import { findReceiptScreen } from "./receipts";
 import { findRangeProblem, getDayRange } from "./statementFilter";
 

@@ -11,7 +11,6 @@ import { formatIban } from "@/utils/iban";
 import { Decimal, formatMoney } from "@/utils/money";
 import type { Language } from "@/utils/text";
 
-
 const { colors } = themes.light;
 const STYLE_SHEET = `
   @page { size: A4; margin: 36pt; }

@@ -3,7 +3,6 @@ import { useAccounts } from "./useAccounts";
 import type { Account } from "@/lib/api/types";
 import { type Query, useApiQuery } from "@/lib/api/useApiQuery";
 
-
 export type AccountDetail = Account & { branchName?: string | null };
 
 /** Home keeps the list fresh, so its entry comes first. A closed account is not in it. */

@@ -4,7 +4,6 @@ import type { Account, Schemas } from "@/lib/api/types";
 import { type Query, useApiQuery } from "@/lib/api/useApiQuery";
 import { Decimal } from "@/utils/money";
 
-
 export interface AccountOverview extends Account {
   valueInTry?: string;
   daysToMaturity?: number;

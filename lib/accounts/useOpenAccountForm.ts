@@ -14,7 +14,6 @@ import { useApi } from "@/lib/services";
 import { parseAmount } from "@/utils/amountInput";
 import type { Currency } from "@/utils/money";
 
-
 export interface OpenAccountValues {
   type: "current" | "participation";
   currency: Currency;

@@ -1,7 +1,6 @@
 import { useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-
 import { useHolderName } from "./names";
 import { buildStatementCsv } from "./statementCsv";
 import { type ExportProgress, fetchStatementDocument } from "./statementDocument";

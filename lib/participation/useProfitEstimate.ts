@@ -5,7 +5,6 @@ import type { TermMonths } from "./labels";
 import { useApiQuery } from "@/lib/api/useApiQuery";
 import type { Currency } from "@/utils/money";
 
-
 const DEBOUNCE_MILLISECONDS = 300;
 
 /** The estimate for the form as it stands. With `amount` null it reads nothing. */

@@ -33,6 +33,7 @@ def upgrade() -> None:
         sa.Column("opening_amount", sa.Numeric(20, 2), nullable=False),
         sa.Column("status", sa.String(32), nullable=False),
         sa.Column("account_id", sa.String(length=64), nullable=True),
+        sa.Column("to_account_id", sa.String(length=64), nullable=True),
         sa.Column("payout_amount", sa.Numeric(20, 2), nullable=True),
         sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
         sa.ForeignKeyConstraint(
@@ -50,9 +51,13 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(
             ["maker_id"], ["users.id"], name=op.f("fk_participations_maker_id")
         ),
+        sa.ForeignKeyConstraint(
+            ["to_account_id"], ["accounts.id"], name=op.f("fk_participations_to_account_id")
+        ),
         sa.PrimaryKeyConstraint("id"),
         sa.UniqueConstraint("account_id", name=op.f("uq_participations_account_id")),
-        sa.Index("ix_participations_customer_id_status", "customer_id", "status"),
+        sa.Index("ix_participations_customer_id", "customer_id"),
+        sa.Index("ix_participations_status_created_at", "status", "created_at"),
         mysql_charset="utf8mb4",
         mysql_collate="utf8mb4_bin",
         if_not_exists=True,
