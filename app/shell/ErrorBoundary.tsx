@@ -5,6 +5,7 @@ import { ScrollView } from "react-native";
 
 import { Button } from "@/components/Button";
 import { ResultHeader } from "@/components/ResultHeader";
+import { eraseCaches } from "@/lib/session/storage";
 import { createStyles } from "@/styles/theme";
 import { space } from "@/styles/tokens";
 
@@ -21,6 +22,8 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps> {
   override componentDidCatch(error: Error) {
     SplashScreen.hide();
     this.props.onError(error);
+    // Cached data may be the cause, and would crash every restart before it is fetched again.
+    eraseCaches().catch(this.props.onError);
   }
 
   override render() {

@@ -3,7 +3,7 @@ import { act, render, waitFor } from "@testing-library/react-native";
 import { App } from "@/app/App";
 import { createInMemoryApi, IN_MEMORY_API_URL, type InMemoryApi } from "@/dev/api";
 import { standInDevice } from "@/dev/device";
-import { eraseCustomerCache, queryCache } from "@/lib/api/cache";
+import { eraseWholeCache } from "@/lib/api/cache";
 import type { Device } from "@/lib/device";
 import { type Destination, navigationRef } from "@/lib/navigation";
 import { useNetworkStore } from "@/lib/network";
@@ -30,8 +30,7 @@ export async function renderApp({
   preferences,
   screen,
 }: RenderOptions = {}) {
-  eraseCustomerCache();
-  queryCache.clear();
+  eraseWholeCache();
   useSessionStore.setState(useSessionStore.getInitialState());
   useNetworkStore.setState(useNetworkStore.getInitialState());
   useToastStore.setState(useToastStore.getInitialState());

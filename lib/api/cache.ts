@@ -43,6 +43,11 @@ export function eraseCustomerCache(): void {
   }
 }
 
+export function eraseWholeCache(): void {
+  queryCache.clear();
+  fetchTimes.clear();
+}
+
 /** Returns the most recently fetched reads of `scope` as JSON. */
 export function createSnapshot(scope: string): string {
   const entries: string[] = [];

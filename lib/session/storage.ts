@@ -6,7 +6,7 @@ import Constants from "expo-constants";
 import { getLastActivityTime } from "./activity";
 import type { Session } from "./store";
 
-import { createSnapshot, restoreSnapshot } from "@/lib/api/cache";
+import { createSnapshot, eraseWholeCache, restoreSnapshot } from "@/lib/api/cache";
 import { PUBLIC_SCOPE } from "@/lib/api/keys";
 import type { Device } from "@/lib/device";
 
@@ -66,6 +66,11 @@ export function createSessionStorage({ secureStorage, cipher }: Device) {
 
     savePublicCache: () => writeCache(PUBLIC_CACHE_KEY, createSnapshot(PUBLIC_SCOPE)),
   };
+}
+
+export function eraseCaches(): Promise<void> {
+  eraseWholeCache();
+  return AsyncStorage.multiRemove([PUBLIC_CACHE_KEY, CUSTOMER_CACHE_KEY]);
 }
 
 function writeCache(key: string, content: string): Promise<void> {

@@ -1,0 +1,48 @@
+import { ImageManipulator } from "expo-image-manipulator";
+import * as ImagePicker from "expo-image-picker";
+
+import { imagePicker } from "./imagePicker";
+
+jest.mock("expo-file-system", () => ({ File: jest.fn((uri) => ({ uri })) }));
+jest.mock("expo-image-manipulator", () => ({
+  ImageManipulator: { manipulate: jest.fn() },
+  SaveFormat: { JPEG: "jpeg" },
+}));
+jest.mock("expo-image-picker", () => ({
+  CameraType: {},
+  requestCameraPermissionsAsync: async () => ({ granted: false }),
+  launchImageLibraryAsync: jest.fn(),
+}));
+
+test("a refused camera permission is reported", async () => {
+  expect(await imagePicker.pickSquarePhoto("camera")).toBe("denied");
+});
+
+test("a closed picker is reported", async () => {
+  ImagePicker.launchImageLibraryAsync.mockResolvedValue({ canceled: true, assets: null });
+
+  expect(await imagePicker.pickSquarePhoto("library")).toBe("cancelled");
+});
+
+test("a wide HEIC photo becomes its centre square as a JPEG", async () => {
+  ImagePicker.launchImageLibraryAsync.mockResolvedValue({
+    assets: [{ uri: "file:///photo.heic" }],
+  });
+  const saveAsync = async ({ format }) => ({ uri: `file:///square.${format}` });
+  const context = {
+    crop: jest.fn().mockReturnThis(),
+    resize: jest.fn().mockReturnThis(),
+    renderAsync: async () => ({ width: 4000, height: 3000, saveAsync }),
+  };
+  ImageManipulator.manipulate.mockReturnValue(context);
+
+  const photo = await imagePicker.pickSquarePhoto("library");
+
+  expect(context.crop).toHaveBeenCalledWith({
+    originX: 500,
+    originY: 0,
+    width: 3000,
+    height: 3000,
+  });
+  expect(photo.uri).toBe("file:///square.jpeg");
+});

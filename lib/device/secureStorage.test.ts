@@ -1,0 +1,16 @@
+import * as SecureStore from "expo-secure-store";
+
+import { secureStorage } from "./secureStorage";
+
+jest.mock("expo-secure-store", () => ({
+  WHEN_UNLOCKED_THIS_DEVICE_ONLY: 6,
+  setItemAsync: jest.fn(),
+}));
+
+test("a value is kept out of backups and other phones", async () => {
+  await secureStorage.setItem("session", "value");
+
+  expect(SecureStore.setItemAsync).toHaveBeenCalledWith("session", "value", {
+    keychainAccessible: SecureStore.WHEN_UNLOCKED_THIS_DEVICE_ONLY,
+  });
+});
