@@ -28,7 +28,7 @@ import type { Application, IdCardSide } from "@/lib/onboarding/useApplication";
 import { getIstanbulDay } from "@/utils/dates";
 import { formatIdCardSerial, validateIdCardSerial } from "@/utils/idCardSerial";
 import { validateNationalId } from "@/utils/nationalId";
-import { validatePhone } from "@/utils/phone";
+import { formatPhone, validatePhone } from "@/utils/phone";
 import { keepDigits } from "@/utils/text";
 
 const SIDES = ["front", "back"] as const;
@@ -49,7 +49,7 @@ export function DetailsStep({ application, onSaved }: DetailsStepProps) {
       nationalId: saved.nationalId ?? "",
       idCardSerial: saved.idCardSerial ?? "",
       birthDate: convertToBirthDateInput(saved.birthDate ?? ""),
-      phone: saved.phone ?? "",
+      phone: formatPhone(saved.phone ?? ""),
     },
   });
   // The retake is shown from here, so that the form keeps what was typed.
@@ -146,6 +146,7 @@ export function DetailsStep({ application, onSaved }: DetailsStepProps) {
           placeholder="05XX XXX XX XX"
           inputMode="tel"
           autoComplete="tel"
+          format={formatPhone}
           returnKeyType="done"
           onSubmitEditing={() => submit()}
           validate={(text) =>
