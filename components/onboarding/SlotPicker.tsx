@@ -1,15 +1,16 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { Card, Divider } from "@/components/Card";
 import { Chip } from "@/components/Chip";
 import { Text } from "@/components/Text";
 import { useFormat } from "@/lib/i18n/useFormat";
 import type { Availability } from "@/lib/onboarding/useAvailability";
-import { useCompactLayout } from "@/lib/useCompactLayout";
 import { space } from "@/styles/tokens";
 import { getIstanbulDay } from "@/utils/dates";
+
+const MIN_CELL_WIDTH = 78;
 
 interface SlotPickerProps {
   slots: Availability["slots"];
@@ -20,7 +21,9 @@ interface SlotPickerProps {
 export function SlotPicker({ slots, value, onChange }: SlotPickerProps) {
   const { t } = useTranslation();
   const { formatDate, formatDay } = useFormat();
-  const isCompact = useCompactLayout();
+  const { width, fontScale } = useWindowDimensions();
+  const gridWidth = width - 2 * (space.screen + space.lg);
+  const columnCount = Math.max(1, Math.floor(gridWidth / (MIN_CELL_WIDTH * fontScale)));
   const days = [...new Set(slots.map((slot) => getIstanbulDay(slot.startsAt)))];
   const [chosenDay, setChosenDay] = useState<string>();
   const selectedDay = days.find((day) => day === chosenDay) ?? days[0];
@@ -53,7 +56,10 @@ export function SlotPicker({ slots, value, onChange }: SlotPickerProps) {
         {slots
           .filter((slot) => getIstanbulDay(slot.startsAt) === selectedDay)
           .map(({ startsAt, isAvailable }) => (
-            <View key={startsAt} style={[styles.cell, isCompact && styles.compactCell]}>
+            <View
+              key={startsAt}
+              style={[styles.cell, { width: `${Math.floor(100 / columnCount)}%` }]}
+            >
               <Chip
                 label={formatDate(startsAt, "time")}
                 isSelected={startsAt === value}
@@ -74,6 +80,5 @@ const styles = StyleSheet.create({
   days: { marginHorizontal: -space.lg },
   daysContent: { gap: space.sm, paddingHorizontal: space.lg },
   grid: { flexDirection: "row", flexWrap: "wrap", margin: -space.xs },
-  cell: { minWidth: "25%", padding: space.xs },
-  compactCell: { minWidth: "33.3%" },
+  cell: { padding: space.xs },
 });

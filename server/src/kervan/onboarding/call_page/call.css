@@ -20,7 +20,7 @@
 }
 body {
   display: grid;
-  grid-template-rows: auto 1fr auto;
+  grid-template: auto 1fr auto / minmax(0, 1fr);
   height: 100dvh;
   overflow: hidden;
   background: #073b37;
