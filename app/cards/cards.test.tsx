@@ -8,6 +8,12 @@ import { renderApp, setConnection } from "@/dev/testing/renderApp";
 const PATCH_ROUTE = "PATCH /cards/credit-card";
 const buildDestination = (name) => ({ name, params: { cardId: "credit-card" } });
 
+/** Testing Library's `toBeChecked` does not know Android's native switch, whose prop is `on`. */
+function isSwitchOn(label) {
+  const { value, on } = screen.getByLabelText(label).props;
+  return value ?? on;
+}
+
 async function enterPin(label, pin) {
   fireEvent.changeText(await screen.findByLabelText(label), pin);
 }
@@ -19,7 +25,7 @@ test("a toggle changes before the server answers", async () => {
 
   fireEvent(await screen.findByLabelText("Yurt dışı kullanımı"), "valueChange", true);
 
-  expect(screen.getByRole("switch", { name: "Yurt dışı kullanımı" })).toBeChecked();
+  expect(isSwitchOn("Yurt dışı kullanımı")).toBe(true);
   await act(async () => releaseResponse());
 });
 
@@ -30,7 +36,7 @@ test("a failed toggle rolls back and says why", async () => {
   fireEvent(await screen.findByLabelText("Yurt dışı kullanımı"), "valueChange", true);
 
   await screen.findByText(/hizmet veremiyoruz/);
-  expect(screen.getByRole("switch", { name: "Yurt dışı kullanımı" })).not.toBeChecked();
+  expect(isSwitchOn("Yurt dışı kullanımı")).toBe(false);
 });
 
 test("two quick taps reach the server in their order", async () => {
