@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { renderApp } from "@/dev/testing/renderApp";
 
@@ -26,12 +26,15 @@ test("a typed percentage is sent as a ratio", async () => {
 
 test("the result stays on screen while the next one loads", async () => {
   const api = await renderFinancingCalculator();
-  api.injectFault(FINANCING_ROUTE, { delay: new Promise(() => undefined) });
+  let releaseResponse;
+  const delay = new Promise((resolve) => (releaseResponse = resolve));
+  api.injectFault(FINANCING_ROUTE, { delay });
 
   fireEvent.changeText(screen.getByLabelText("Vade (ay)"), "24");
 
   await waitFor(() => expect(api.listRequests(FINANCING_ROUTE)).toHaveLength(2));
   expect(screen.getByText(TOTAL)).toBeOnTheScreen();
+  await act(async () => releaseResponse());
 });
 
 test("a failed estimate replaces the result of earlier input", async () => {
