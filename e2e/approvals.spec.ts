@@ -3,6 +3,7 @@ import {
   createCompanyWithPayments,
   decideAsAdmin,
   PACKAGING_PAYMENT,
+  switchUser,
   YARN_PAYMENT,
 } from "./support/corporate";
 import { callApi, createCompany, listSms, OTHER_BANK_IBAN, sendRequest } from "./support/server";
@@ -26,7 +27,7 @@ test("Approval routing", async ({ app, page }) => {
   await expect(page.getByRole("tab", { name: /Menü/ })).toBeVisible();
   await expect(approvalsTab).toHaveCount(0);
 
-  await app.signIn(approver);
+  await switchUser(app, approver);
   await approvalsTab.click();
   await expect(app.getButton(/₺15\.000,00.*Mehmet Işık.*Hazırlayan Can Öztürk/)).toBeVisible();
 });
@@ -81,6 +82,32 @@ test("one code decides several items, with a result for each", async ({ app }) =
   await app.expectText("2 işlemden 1 tanesi onaylandı");
   await app.expectText("Bakiye yetersiz. ₺25.445,92 eksik.");
   expect((await listSms(approver.phone))[0]?.text).toContain("85.412,40 TL tutarındaki 2 ödemeyi");
+});
+
+test("a repayment above the limit is approved like a transfer", async ({ app }) => {
+  const { companyNo, users, makerToken } = await createCompanyWithPayments([]);
+  const callAsMaker = (method: string, path: string, body?: object) =>
+    callApi(method, path, body, makerToken);
+  await callApi("POST", "/dev/loans", {
+    customerNo: companyNo,
+    amount: "180000.00",
+    termMonths: 12,
+  });
+  const draft = await callAsMaker("POST", "/loan-repayments/drafts", {
+    loanId: (await callAsMaker("GET", "/loans")).items[0].id,
+    accountId: (await callAsMaker("GET", "/accounts")).items[0].id,
+    installmentCount: 1,
+  });
+  await callAsMaker("POST", "/loan-repayments", { draftId: draft.id });
+  await app.signIn(users.approver);
+  await app.navigate("Tabs", APPROVALS_TAB);
+
+  await app.pressButton(/Finansman ödemesi/);
+  await app.pressButton("Onayla");
+  await app.enterCode(users.approver.phone);
+
+  await app.expectText("İşlem onaylandı");
+  expect((await callAsMaker("GET", `/loan-repayments/${draft.id}`)).status).toBe("paid");
 });
 
 test("an item that someone else decided meanwhile is refused", async ({ app }) => {

@@ -19,7 +19,7 @@ export function ApprovalDetailScreen({ navigation, route }: ScreenProps<"Approva
   const { t } = useTranslation();
   const query = useApproval(route.params.approvalId);
   const { data } = query;
-  const subjectScreen = data && APPROVAL_KINDS[data.kind].getSubjectScreen?.(data.subjectId);
+  const subjectScreen = data && APPROVAL_KINDS[data.kind].getSubjectScreen(data.subjectId);
 
   const footer =
     data?.status === "pending" ? (

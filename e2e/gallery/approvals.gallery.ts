@@ -3,6 +3,7 @@ import {
   decideAsAdmin,
   goBack,
   PACKAGING_PAYMENT,
+  switchUser,
   YARN_PAYMENT,
 } from "../support/corporate";
 import { test } from "../support/gallery";
@@ -93,9 +94,10 @@ test("approvals without data", async ({ app, capture, page }) => {
     ["error", "fail", app.getButton("Tekrar dene")],
     ["empty", { items: [], nextCursor: null }, app.getButton("Geçmişe bak")],
   ] as const;
+  await app.open();
   for (const [state, outcome, marker] of states) {
     await app.interceptRequests("/approvals", outcome);
-    await app.signIn(approver);
+    await switchUser(app, approver);
     await app.navigate("Tabs", APPROVALS_TAB);
     await marker.last().waitFor();
     await capture("ApprovalsTab", state);

@@ -2,6 +2,7 @@ import {
   createCompanyWithPayments,
   decideAsAdmin,
   PACKAGING_PAYMENT,
+  switchUser,
   YARN_PAYMENT,
 } from "../support/corporate";
 import { test } from "../support/gallery";
@@ -86,7 +87,7 @@ test("company screens without data", async ({ app, capture, page }) => {
 
   await app.interceptRequests("/company/users", "hang");
   await app.interceptRequests("/company/activity", { items: [], nextCursor: null });
-  await app.signIn(admin);
+  await switchUser(app, admin);
   await app.navigate("CompanyUsers");
   await page.getByRole("progressbar").last().waitFor();
   await capture("CompanyUsers", "loading");

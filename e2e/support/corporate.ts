@@ -1,5 +1,12 @@
 import type { AppDriver } from "./app";
-import { callApi, createCompany, createSession, requestProof, sendTransfer } from "./server";
+import {
+  callApi,
+  createCompany,
+  type Credentials,
+  createSession,
+  requestProof,
+  sendTransfer,
+} from "./server";
 
 export const PACKAGING_PAYMENT = {
   toName: "Ege Ambalaj Ltd. Şti.",
@@ -33,4 +40,10 @@ export async function goBack({ page }: AppDriver): Promise<void> {
     .getByLabel(/back|geri/i)
     .filter({ visible: true })
     .click();
+}
+
+/** Erases the stored session first, or the relaunch would restore it. */
+export async function switchUser(app: AppDriver, credentials: Credentials): Promise<string> {
+  await app.page.evaluate(() => localStorage.clear());
+  return app.signIn(credentials);
 }

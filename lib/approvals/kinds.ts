@@ -7,7 +7,7 @@ import type { Destination } from "@/lib/navigation";
 interface ApprovalKindDefinition {
   label: ParseKeys;
   /** The screen that shows the payment itself. */
-  getSubjectScreen?: (subjectId: string) => Destination;
+  getSubjectScreen: (subjectId: string) => Destination;
 }
 
 export const APPROVAL_KINDS: Record<Approval["kind"], ApprovalKindDefinition> = {
@@ -15,7 +15,10 @@ export const APPROVAL_KINDS: Record<Approval["kind"], ApprovalKindDefinition> = 
     label: "approvals.kinds.transfer",
     getSubjectScreen: (transferId) => ({ name: "TransferReceipt", params: { transferId } }),
   },
-  loan_repayment: { label: "approvals.kinds.loan_repayment" },
+  loan_repayment: {
+    label: "approvals.kinds.loan_repayment",
+    getSubjectScreen: (repaymentId) => ({ name: "RepaymentDetail", params: { repaymentId } }),
+  },
   bulk_payment: {
     label: "approvals.kinds.bulk_payment",
     getSubjectScreen: (bulkPaymentId) => ({ name: "BulkPaymentDetail", params: { bulkPaymentId } }),

@@ -7,7 +7,7 @@ export const en: typeof tr = {
     inactive: "Deactivated",
     you: "You",
     invited: "Not signed in",
-    accountCount: "Accounts: {{accountCount}}",
+    accountCount: "Accounts:\u00a0{{accountCount}}",
   },
   fields: {
     name: "Full name",
