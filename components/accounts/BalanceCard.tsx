@@ -13,7 +13,7 @@ import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
 import type { Account } from "@/lib/api/types";
 import { useFormat } from "@/lib/i18n/useFormat";
-import { size, space } from "@/styles/tokens";
+import { space } from "@/styles/tokens";
 import { Decimal } from "@/utils/money";
 
 export function BalanceCard({ account }: { account: Account }) {
@@ -59,6 +59,7 @@ export function BalanceCard({ account }: { account: Account }) {
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: space.lg, paddingTop: space.lg },
-  amounts: { minHeight: size.touchTarget, marginTop: -space.sm, rowGap: 0, alignContent: "center" },
-  holdsButton: { flexDirection: "row", alignItems: "center", gap: 2 },
+  amounts: { paddingTop: space.xs, paddingBottom: space.md, rowGap: space.xs },
+  // The touch target overlaps its neighbours, so that it does not make the row taller.
+  holdsButton: { marginVertical: -space.md, flexDirection: "row", alignItems: "center", gap: 2 },
 });

@@ -50,5 +50,5 @@ export function StatementToolbar({ filter, onChange, onOpenFilter }: StatementTo
 
 const styles = StyleSheet.create({
   row: { flexWrap: "wrap", alignItems: "stretch" },
-  search: { flexGrow: 1, flexBasis: 150 },
+  search: { flexGrow: 1, flexBasis: 180 },
 });

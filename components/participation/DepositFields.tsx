@@ -13,7 +13,7 @@ import type { OpenAccountValues } from "@/lib/accounts/useOpenAccountForm";
 import type { Account } from "@/lib/api/types";
 import { useApiQuery } from "@/lib/api/useApiQuery";
 import { useFormat } from "@/lib/i18n/useFormat";
-import { describeSharingRatio, describeTerm, TERM_MONTHS } from "@/lib/participation/labels";
+import { describeSharingRatio, TERM_MONTHS } from "@/lib/participation/labels";
 import { useProfitEstimate } from "@/lib/participation/useProfitEstimate";
 import { parseAmount } from "@/utils/amountInput";
 import { Decimal } from "@/utils/money";
@@ -67,7 +67,10 @@ export function DepositFields({ control, sources, source }: DepositFieldsProps) 
           }
         >
           <SegmentedControl
-            options={TERM_MONTHS.map((value) => ({ value, label: describeTerm(value, t) }))}
+            options={TERM_MONTHS.map((value) => ({
+              value,
+              label: t("participation.shortMonths", { monthCount: value }),
+            }))}
             value={termField.value}
             onChange={termField.onChange}
           />

@@ -26,7 +26,7 @@ export function PayoutRow({ term, currency, onPress }: PayoutRowProps) {
     <ListRow
       {...APPEARANCES[outcome]}
       title={t(`participation.detail.${outcome}`)}
-      subtitle={formatDate(term.valuationDate, "longDate")}
+      subtitle={formatDate(term.valuationDate)}
       value={formatBalance(term.netProfit, currency, { signed: true })}
       onPress={onPress}
     />

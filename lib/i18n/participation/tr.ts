@@ -4,6 +4,7 @@ export const tr = {
   disclaimer: "Tahmin, havuzun geçmiş getirisine dayanır. Kâr payı ve anapara garanti edilmez.",
   oneMonth: "1 ay",
   months: "{{monthCount}} ay",
+  shortMonths: "{{monthCount}} ay",
   term: "Vade",
   maturityDate: "Vade sonu",
   daysLeft: "Vadeye {{dayCount}} gün",
