@@ -7,8 +7,8 @@ import { QueryView } from "@/components/QueryView";
 import { SegmentedControl } from "@/components/SegmentedControl";
 import { SelectField } from "@/components/SelectField";
 import { Skeleton } from "@/components/Skeleton";
+import { useBranches } from "@/lib/accounts/useBranches";
 import type { Schemas } from "@/lib/api/types";
-import { useApiQuery } from "@/lib/api/useApiQuery";
 import { size } from "@/styles/tokens";
 
 const DELIVERIES = ["branch", "address"] as const;
@@ -24,7 +24,7 @@ export interface DeliveryValues {
 
 export function DeliveryFields({ control }: { control: Control<DeliveryValues> }) {
   const { t } = useTranslation();
-  const branches = useApiQuery("/branches", {});
+  const branches = useBranches();
   const { field: delivery } = useController({ control, name: "delivery" });
   const isToBranch = delivery.value === "branch";
   const branch = useController({
@@ -46,7 +46,7 @@ export function DeliveryFields({ control }: { control: Control<DeliveryValues> }
         onChange={delivery.onChange}
       />
       <QueryView query={branches} skeleton={<Skeleton height={size.control} />}>
-        {({ items }) =>
+        {(items) =>
           isToBranch ? (
             <SelectField
               key="branch"

@@ -72,24 +72,27 @@ export function TradeAmountCard({ form, source, target, isLocked }: TradeAmountC
           />
         );
       })}
-      <Row>
-        <Stack accessible fill>
-          <Text variant="caption" color="textMuted">
-            {`${getAccountName(source, t)} → ${getAccountName(target, t)}`}
-          </Text>
+      <Stack>
+        <Text variant="caption" color="textMuted">
+          {`${getAccountName(source, t)} → ${getAccountName(target, t)}`}
+        </Text>
+        <Row spread style={styles.balance}>
           <Text variant="caption" color="textMuted">
             {t("common.available", { amount: formatBalance(source.available, pair.from) })}
           </Text>
-        </Stack>
-        <Button
-          variant="text"
-          label={t("markets.trade.useAll")}
-          disabled={new Decimal(source.available).isZero()}
-          onPress={() => form.setInput({ field: "useAll", text: "" })}
-        />
-      </Row>
+          <Button
+            variant="text"
+            label={t("markets.trade.useAll")}
+            disabled={new Decimal(source.available).isZero()}
+            onPress={() => form.setInput({ field: "useAll", text: "" })}
+          />
+        </Row>
+      </Stack>
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ card: { gap: space.md, paddingBottom: space.sm } });
+const styles = StyleSheet.create({
+  card: { gap: space.md, paddingBottom: space.xs },
+  balance: { rowGap: 0 },
+});

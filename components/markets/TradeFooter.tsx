@@ -61,10 +61,12 @@ export function TradeFooter({ form: { pair, quoting }, confirmation }: TradeFoot
 
 function SummaryLine({ label, value }: { label: string; value: string }) {
   return (
-    <Row accessible spread>
-      <Text variant="secondary" color="textMuted">
-        {label}
-      </Text>
+    <Row accessible>
+      <Stack fill>
+        <Text variant="secondary" color="textMuted">
+          {label}
+        </Text>
+      </Stack>
       <Text variant="rowTitle" tabular>
         {value}
       </Text>
