@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { renderApp } from "@/dev/testing/renderApp";
+import { usePreferences } from "@/lib/preferences";
 
 const PROFILE = { name: "Profile" };
 
@@ -24,5 +25,5 @@ test("biometric unlock stays off when the sensor refuses the user", async () => 
 
   await act(async () => fireEvent(screen.getByLabelText("Biyometrik kilit"), "valueChange", true));
 
-  expect(screen.getByLabelText("Biyometrik kilit")).not.toBeChecked();
+  expect(usePreferences.getState().biometricUserId).toBeNull();
 });
