@@ -4,6 +4,11 @@ from collections.abc import Callable
 from dataclasses import dataclass
 
 from kervan.approval_requests.models import ApprovalKind
+from kervan.bulk_payments.approval import (
+    approve_bulk_payment,
+    expire_bulk_payment,
+    reject_bulk_payment,
+)
 from kervan.common.database import Transaction
 from kervan.loans.approval import approve_repayment, expire_repayment, reject_repayment
 from kervan.loans.models import LoanRepayment
@@ -33,5 +38,11 @@ HANDLERS = {
     ),
     ApprovalKind.LOAN_REPAYMENT: ApprovalHandler(
         approve_repayment, reject_repayment, expire_repayment, NotificationTarget.LOAN, _get_loan_id
+    ),
+    ApprovalKind.BULK_PAYMENT: ApprovalHandler(
+        approve_bulk_payment,
+        reject_bulk_payment,
+        expire_bulk_payment,
+        NotificationTarget.BULK_PAYMENT,
     ),
 }

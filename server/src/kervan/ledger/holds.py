@@ -38,6 +38,19 @@ def release_hold(transaction: Transaction, hold_id: str) -> None:
     _close_hold(transaction, hold_id, HoldStatus.RELEASED)
 
 
+def reduce_hold(transaction: Transaction, hold_id: str, amount: Decimal) -> None:
+    """Release `amount` of a hold. Releasing all that is left closes it."""
+    hold = transaction.get_record(Hold, hold_id, lock=True)
+    if hold.status is not HoldStatus.ACTIVE or amount > hold.amount:
+        raise LedgerInvariantError(f"hold_id={hold_id} does not cover amount={amount}")
+    if amount == hold.amount:
+        release_hold(transaction, hold_id)
+        return
+    account = transaction.get_record(Account, hold.account_id, lock=True)
+    transaction.update_record(Account, account, blocked=account.blocked - amount)
+    transaction.update_record(Hold, hold, amount=hold.amount - amount)
+
+
 def capture_hold(transaction: Transaction, hold_id: str, lines: Sequence[Line]) -> str:
     """Replace the hold with a journal entry of `lines`, and return the entry's id."""
     account_ids = {line.account for line in lines if not isinstance(line.account, BankAccount)}

@@ -75,6 +75,7 @@ class SubjectType(StrEnum):
     PARTICIPATION = "participation"
     LOAN = "loan"
     LOAN_REPAYMENT = "loan_repayment"
+    BULK_PAYMENT = "bulk_payment"
     BRANCH_DEPOSIT = "branch_deposit"
 
 

@@ -1,8 +1,10 @@
 """Validates and prices a transfer before any money moves."""
 
+from collections.abc import Callable
 from dataclasses import dataclass
 from datetime import date
 from decimal import Decimal
+from functools import partial
 
 from kervan.accounts.service import can_take_payments, find_account_by_iban
 from kervan.approval_requests.limits import exceeds_limit
@@ -23,6 +25,8 @@ from kervan.transfers.schemas import (
     TransferPreviewResponse,
 )
 
+AccountFinder = Callable[[str], Account | None]
+
 
 @dataclass(frozen=True, slots=True)
 class TransferPlan:
@@ -37,8 +41,20 @@ class TransferPlan:
 def plan_transfer(
     transaction: Transaction, source: Account, request: TransferPreviewRequest
 ) -> TransferPlan:
+    return plan_transfer_to(
+        transaction, source, request, partial(find_account_by_iban, transaction)
+    )
+
+
+def plan_transfer_to(
+    transaction: Transaction,
+    source: Account,
+    request: TransferPreviewRequest,
+    find_account: AccountFinder,
+) -> TransferPlan:
+    """`plan_transfer` for a caller that has already loaded its recipients' accounts."""
     settings = transaction.settings
-    recipient = _find_recipient(transaction, source, request.to_iban)
+    recipient = _find_recipient(transaction, source, request.to_iban, find_account)
     available_types = terms.list_transfer_types(settings, request.amount, recipient is not None)
     transfer_type = request.type or available_types[0]
     if transfer_type not in available_types:
@@ -108,7 +124,9 @@ def insert_draft(
     )
 
 
-def _find_recipient(transaction: Transaction, source: Account, iban: str) -> Account | None:
+def _find_recipient(
+    transaction: Transaction, source: Account, iban: str, find_account: AccountFinder
+) -> Account | None:
     """Return the Kervan account behind `iban`, or None for another bank's."""
     if not is_own_bank(transaction.settings, iban):
         if source.currency is not Currency.TRY:
@@ -116,7 +134,7 @@ def _find_recipient(transaction: Transaction, source: Account, iban: str) -> Acc
                 f"currency={source.currency} moves only by Havale", field="toIban"
             )
         return None
-    recipient = find_account_by_iban(transaction, iban)
+    recipient = find_account(iban)
     if recipient is None or not can_take_payments(recipient):
         raise errors.RecipientNotFoundError("no account takes payments at to_iban", field="toIban")
     if recipient.id == source.id:

@@ -1,0 +1,111 @@
+"""What a maker does with a draft: ask for a code, submit it, or withdraw it from approval."""
+
+from datetime import timedelta
+
+from kervan.approval_requests.limits import reserve_limit
+from kervan.approval_requests.models import ApprovalKind
+from kervan.approval_requests.service import cancel_approval_request, submit_for_approval
+from kervan.auth.actor import Actor, record_user_action
+from kervan.auth.challenges import consume_challenge, send_challenge
+from kervan.auth.policy import AccountAccess, get_payment_access
+from kervan.auth.schemas import ChallengeResponse, OtpProof
+from kervan.bulk_payments import errors
+from kervan.bulk_payments.approval import lock_pending_bulk_payment
+from kervan.bulk_payments.execution import start_processing
+from kervan.bulk_payments.models import BulkPayment, BulkPaymentStatus
+from kervan.bulk_payments.queries import describe_bulk_payment
+from kervan.bulk_payments.schemas import BulkPaymentResponse
+from kervan.common.database import Transaction
+from kervan.common.errors import NotFoundError
+from kervan.common.money import localize_money
+from kervan.common.text import LocalizedText
+from kervan.ledger.accounts import require_funds
+
+CHALLENGE_PURPOSE = "bulk_payment"
+CHALLENGE_ACTION = LocalizedText(
+    tr="{count} alıcıya toplam {amount} toplu ödeme", en="pay {count} recipients {amount} in total"
+)
+
+
+def send_bulk_challenge(transaction: Transaction, actor: Actor, draft_id: str) -> ChallengeResponse:
+    draft, _ = _lock_submittable_draft(transaction, actor, draft_id)
+    action = CHALLENGE_ACTION.fill_template(
+        count=str(draft.payment_count), amount=localize_money(draft.amount, draft.currency)
+    )
+    return send_challenge(
+        transaction,
+        actor,
+        purpose=CHALLENGE_PURPOSE,
+        owner_id=actor.user_id,
+        subject=draft.id,
+        action=action,
+    )
+
+
+def submit_bulk_payment(
+    transaction: Transaction, actor: Actor, draft_id: str, proof: OtpProof
+) -> BulkPaymentResponse:
+    draft, access = _lock_submittable_draft(transaction, actor, draft_id)
+    consume_challenge(
+        transaction, proof, purpose=CHALLENGE_PURPOSE, owner_id=actor.user_id, subject=draft.id
+    )
+    if reserve_limit(transaction, actor, access, draft.amount):
+        return _finish_action(transaction, actor, start_processing(transaction, draft))
+    submit_for_approval(
+        transaction,
+        actor,
+        access.account,
+        kind=ApprovalKind.BULK_PAYMENT,
+        subject_id=draft.id,
+        amount=draft.amount,
+        counterparty=draft.file_name,
+    )
+    waiting = transaction.update_record(
+        BulkPayment, draft, status=BulkPaymentStatus.PENDING_APPROVAL
+    )
+    return _finish_action(transaction, actor, waiting)
+
+
+def cancel_bulk_payment(
+    transaction: Transaction, actor: Actor, bulk_payment_id: str
+) -> BulkPaymentResponse:
+    if transaction.get_record(BulkPayment, bulk_payment_id).maker_id != actor.user_id:
+        raise NotFoundError("BulkPayment", bulk_payment_id)
+    # The request is locked before its subject, as an approver does.
+    cancel_approval_request(transaction, bulk_payment_id)
+    waiting = lock_pending_bulk_payment(transaction, bulk_payment_id)
+    cancelled = transaction.update_record(BulkPayment, waiting, status=BulkPaymentStatus.CANCELLED)
+    return _finish_action(transaction, actor, cancelled)
+
+
+def _finish_action(
+    transaction: Transaction, actor: Actor, bulk_payment: BulkPayment
+) -> BulkPaymentResponse:
+    record_user_action(
+        transaction,
+        actor,
+        f"bulk_payment.{bulk_payment.status}",
+        bulk_payment.id,
+        amount=str(bulk_payment.amount),
+        currency=bulk_payment.currency,
+        counterparty=bulk_payment.file_name,
+    )
+    return describe_bulk_payment(transaction, actor, bulk_payment)
+
+
+def _lock_submittable_draft(
+    transaction: Transaction, actor: Actor, draft_id: str
+) -> tuple[BulkPayment, AccountAccess]:
+    draft = transaction.get_record(BulkPayment, draft_id, lock=True)
+    if draft.maker_id != actor.user_id:
+        raise NotFoundError("BulkPayment", draft_id)
+    access = get_payment_access(transaction, actor, draft.account_id)
+    if draft.status is not BulkPaymentStatus.DRAFT:
+        raise errors.BulkPaymentStatusError(f"draft_id={draft_id} has status={draft.status}")
+    lifetime = timedelta(seconds=transaction.settings.draft_ttl_seconds)
+    if draft.created_at + lifetime <= transaction.now:
+        raise errors.BulkPaymentExpiredError(f"draft_id={draft_id} has expired")
+    if draft.invalid_count:
+        raise errors.BulkPaymentInvalidRowsError(f"invalid_count={draft.invalid_count}")
+    require_funds(access.account, draft.amount + draft.fee)
+    return draft, access

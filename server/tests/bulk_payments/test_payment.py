@@ -1,0 +1,133 @@
+import pytest
+
+from kervan.approval_requests.models import ApprovalRequest
+from kervan.auth.models import Role
+from kervan.bulk_payments.jobs import pay_waiting_rows
+from kervan.bulk_payments.models import BulkPayment
+from kervan.common.money import Currency
+from kervan.ledger.models import Account, AccountStatus
+from kervan.transfers.models import Transfer
+from tests.support.bank import OTHER_BANK_IBAN, get_error, run_in_parallel
+from tests.support.bulk_payments import HEADER, build_payroll, submit_file, upload_file
+from tests.support.corporate import decide
+
+
+@pytest.fixture
+def company(bank):
+    return bank.create_company("100000.00", maker_limit="10000.00")
+
+
+@pytest.fixture
+def maker(bank, company):
+    return bank.sign_in(company.users[Role.MAKER])
+
+
+def list_flagged_rows(client, bulk_payment):
+    path = f"/bulk-payments/{bulk_payment['id']}/rows"
+    return client.get(path, needsAttention=True).json()["items"]
+
+
+def test_preview_has_the_count_total_and_fees(company, maker):
+    draft = upload_file(maker, company.account, build_payroll(3)).json()
+
+    assert (draft["paymentCount"], draft["amount"], draft["fee"]) == (3, "300.00", "25.11")
+
+
+def test_preview_names_each_bad_row_and_its_cause(company, maker):
+    content = f"{HEADER}Ali,TR00,5,\n\n,{OTHER_BANK_IBAN},5,\nBiz,{company.account.iban},5,"
+
+    rows = list_flagged_rows(maker, upload_file(maker, company.account, content.encode()).json())
+
+    assert [(row["number"], row["problem"]) for row in rows] == [
+        (2, "iban_invalid"),
+        (4, "name_missing"),
+        (5, "same_account"),
+    ]
+
+
+def test_preview_marks_a_repeated_row(company, maker):
+    content = HEADER + f"Ali,{OTHER_BANK_IBAN},5,\n" * 2
+
+    rows = list_flagged_rows(maker, upload_file(maker, company.account, content.encode()).json())
+
+    assert [(row["number"], row["repeatedRowNumber"]) for row in rows] == [(3, 2)]
+
+
+def test_file_with_a_bad_row_cannot_be_submitted(company, maker):
+    draft = upload_file(maker, company.account, build_payroll(1) + b"Ali,TR00,5,").json()
+
+    response = maker.post(f"/bulk-payments/{draft['id']}/challenge")
+
+    assert get_error(response) == (422, "bulk_payment_has_invalid_rows")
+
+
+def test_submission_holds_the_whole_total(bank, company, maker):
+    submit_file(maker, company.account, build_payroll(3))
+
+    assert str(bank.get_account(company.account).blocked) == "325.11"
+
+
+def test_two_workers_pay_each_row_once(bank, company, maker):
+    submit_file(maker, company.account, build_payroll(20))
+
+    run_in_parallel(pay_waiting_rows, [bank.services] * 2)
+
+    assert len(bank.list_records(Transfer)) == 20
+    assert bank.get_balance(company.account) == "97832.60"
+    assert bank.list_records(BulkPayment)[0].status == "completed"
+
+
+def test_row_whose_recipient_closed_fails_alone(bank, company, maker):
+    recipient = bank.create_individual("0").account
+    content = build_payroll(1) + f"Elif,{recipient.iban},50,".encode()
+    submitted = submit_file(maker, company.account, content).json()
+    bank.update_record(Account, recipient, status=AccountStatus.CLOSED)
+
+    bank.run_worker()
+
+    assert [row["problem"] for row in list_flagged_rows(maker, submitted)] == [
+        "recipient_not_found"
+    ]
+    account = bank.get_account(company.account)
+    assert (str(account.balance), account.blocked) == ("99891.63", 0)
+
+
+def test_total_above_the_limit_waits_though_each_row_is_below_it(bank, company, maker):
+    response = submit_file(maker, company.account, build_payroll(3, "5000.00"))
+    bank.run_worker()
+
+    assert response.json()["status"] == "pending_approval"
+    assert bank.list_records(Transfer) == []
+
+
+@pytest.mark.parametrize(
+    ("decision", "expected"), [("approve", "completed"), ("reject", "rejected")]
+)
+def test_decision_settles_a_waiting_file(bank, company, maker, decision, expected):
+    submit_file(maker, company.account, build_payroll(3, "5000.00"))
+    approver = bank.sign_in(company.users[Role.APPROVER])
+
+    decide(approver, bank.list_records(ApprovalRequest)[0], decision, reason="Eksik")
+    bank.run_worker()
+
+    assert bank.list_records(BulkPayment)[0].status == expected
+
+
+def test_maker_cancels_a_waiting_file(company, maker):
+    waiting = submit_file(maker, company.account, build_payroll(3, "5000.00")).json()
+
+    assert maker.post(f"/bulk-payments/{waiting['id']}/cancel").json()["status"] == "cancelled"
+
+
+def test_rows_of_a_dollar_account_cannot_go_to_another_bank(company, maker):
+    draft = upload_file(maker, company.accounts[Currency.USD], build_payroll(1)).json()
+
+    assert list_flagged_rows(maker, draft)[0]["problem"] == "interbank_requires_try"
+
+
+def test_individual_cannot_upload(bank):
+    individual = bank.create_individual()
+
+    response = upload_file(bank.sign_in(individual.user), individual.account, build_payroll(1))
+
+    assert get_error(response) == (403, "forbidden")
