@@ -57,7 +57,7 @@ module.exports = {
       },
     ],
     ["expo-local-authentication", { faceIDPermission: permissionTexts.NSFaceIDUsageDescription }],
-    ["expo-notifications", { color: BRAND_COLOR }],
+    ["expo-notifications", { color: BRAND_COLOR, defaultChannel: "default" }],
     ["react-native-maps", { androidGoogleMapsApiKey: process.env.ANDROID_MAPS_API_KEY }],
   ],
   extra: {

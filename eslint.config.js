@@ -43,7 +43,14 @@ module.exports = defineConfig([
       "import/export": "off",
       "import/no-named-as-default": "off",
       "import/no-named-as-default-member": "off",
-      "import/order": ["error", { "newlines-between": "always", alphabetize: { order: "asc" } }],
+      "import/order": [
+        "error",
+        {
+          "newlines-between": "always",
+          alphabetize: { order: "asc" },
+          groups: ["builtin", "external", "internal", "parent", ["sibling", "index"]],
+        },
+      ],
     },
     settings: { "import/internal-regex": "^@/" },
   },

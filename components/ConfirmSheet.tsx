@@ -21,7 +21,7 @@ export function ConfirmSheet({ message, confirm, error, children, ...props }: Co
       <ErrorBanner error={error} />
       <Stack gap="sm">
         <Button {...confirm} />
-        <Button variant="secondary" label={t("common.cancel")} onPress={props.onClose} />
+        <Button variant="secondary" label={t("common.dismiss")} onPress={props.onClose} />
       </Stack>
     </BottomSheet>
   );

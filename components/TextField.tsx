@@ -42,8 +42,8 @@ export function FieldFrame({ label, error, hint, isOptional, children }: FieldFr
 
 export interface TextFieldProps extends TextInputProps, Omit<FieldFrameProps, "children"> {
   ref?: Ref<TextInput>;
-  /** `large` is for amounts, and `small` for an IBAN, which must fit one line. */
-  textSize?: "small" | "large";
+  /** `large` is for amounts. */
+  textSize?: "large";
   leading?: ReactNode;
   trailing?: ReactNode;
 }
@@ -118,6 +118,5 @@ export const useFieldStyles = createStyles((colors) => ({
     outlineStyle: "solid",
     outlineWidth: 0,
   },
-  small: { fontSize: typography.secondary.fontSize },
   large: { fontFamily: typography.figure.fontFamily, fontSize: typography.figure.fontSize },
 }));

@@ -1,6 +1,7 @@
 import { useRef, useState } from "react";
 
 import { useRefreshCustomerData } from "./refresh";
+import { useErrorReporter } from "./useErrorReporter";
 
 export interface Action<Arguments extends unknown[]> {
   /** Never rejects: a failure appears in `error`. */
@@ -16,6 +17,7 @@ export function useAction<Arguments extends unknown[]>(
   { changesData = true } = {},
 ): Action<Arguments> {
   const refreshCustomerData = useRefreshCustomerData();
+  const reportError = useErrorReporter();
   const [state, setState] = useState<{ isRunning: boolean; error?: unknown }>({ isRunning: false });
   const isStarted = useRef(false);
 
@@ -28,6 +30,7 @@ export function useAction<Arguments extends unknown[]>(
       if (changesData) refreshCustomerData();
       setState({ isRunning: false });
     } catch (error) {
+      reportError(error);
       setState({ isRunning: false, error });
     }
     isStarted.current = false;

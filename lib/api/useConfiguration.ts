@@ -4,6 +4,6 @@ import type { Schemas } from "./types";
 import { useApiQuery } from "./useApiQuery";
 
 export function useConfiguration(): Schemas["ConfigurationResponse"] {
-  const { data } = useApiQuery("/configuration", {}, { dedupingInterval: 10 * 60 * 1000 });
+  const { data } = useApiQuery("/configuration", {}, { revalidateOnFocus: false });
   return data ?? Constants.expoConfig?.extra?.defaultConfiguration;
 }

@@ -27,6 +27,7 @@ export function getErrorMessage(error: unknown): string {
       ...formatValues(values ?? {}, language),
       attemptsLeft,
       retryAfterSeconds,
+      retryAfter: formatWait(retryAfterSeconds ?? 0),
       lockedUntil: lockedUntil && formatDate(lockedUntil, language, "dateTime"),
     },
   });
@@ -34,6 +35,12 @@ export function getErrorMessage(error: unknown): string {
 
 export function findErrorDomain(errorCode: string): string | undefined {
   return Object.entries(tr).find(([, messages]) => errorCode in messages.errors)?.[0];
+}
+
+function formatWait(seconds: number): string {
+  return seconds > 90
+    ? i18n.t("common.minutes", { value: Math.ceil(seconds / 60) })
+    : i18n.t("common.seconds", { value: seconds });
 }
 
 function formatValues(values: Record<string, string>, language: Language) {

@@ -6,6 +6,7 @@ import { isRefusal, NetworkError, NotExecutedError } from "@/lib/api/errors";
 import { useRefreshCustomerData } from "@/lib/api/refresh";
 import { getServerTime } from "@/lib/api/serverClock";
 import { useUserId } from "@/lib/api/useApiQuery";
+import { useErrorReporter } from "@/lib/api/useErrorReporter";
 import { playResultHaptic } from "@/lib/haptics";
 import { getIsOffline, useNetworkStore } from "@/lib/network";
 import { useApi } from "@/lib/services";
@@ -46,6 +47,7 @@ export function useMoneyAction<Result, Input = void>({
   const api = useApi();
   const userId = useUserId();
   const refreshCustomerData = useRefreshCustomerData();
+  const reportError = useErrorReporter();
   const [state, setState] = useState<State<Result>>({ status: "idle" });
   // Refs, because the second tap of a double tap arrives before the next render.
   const isBusy = useRef(false);
@@ -89,6 +91,7 @@ export function useMoneyAction<Result, Input = void>({
       }
       await succeed(await repeatRequest.current());
     } catch (error) {
+      reportError(error);
       if (!isRefusal(error)) return resolveOutcome(new NotExecutedError("The request was lost"));
       // An earlier attempt may have arrived late and be the cause of this refusal.
       if (subject && wasSentBefore) return resolveOutcome(error);

@@ -19,6 +19,9 @@ export const tr = {
   retry: "Tekrar dene",
   loading: "Yükleniyor",
   optional: "isteğe bağlı",
+  dismiss: "Vazgeç",
+  seconds: "{{value}} saniye",
+  minutes: "{{value}} dakika",
   today: "Bugün",
   yesterday: "Dün",
   openSettings: "Ayarları aç",
@@ -120,7 +123,7 @@ export const tr = {
     not_found: "Aradığınız kayıt bulunamadı.",
     conflict: "Bilgiler değişmiş. Yenileyip tekrar deneyin.",
     invalid_request: "Bilgileri kontrol edip tekrar deneyin.",
-    rate_limited: "Çok sık denediniz. {{retryAfterSeconds}} saniye sonra tekrar deneyin.",
+    rate_limited: "Çok sık denediniz. {{retryAfter}} sonra tekrar deneyin.",
     internal_error: "Bir sorun oluştu. Lütfen tekrar deneyin.",
     service_unavailable: "Şu anda hizmet veremiyoruz. Birazdan tekrar deneyin.",
     idempotency_key_reused:

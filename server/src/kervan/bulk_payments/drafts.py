@@ -26,12 +26,14 @@ from kervan.transfers.drafts import plan_transfer_to
 from kervan.transfers.schemas import TransferPreviewRequest
 
 
-async def upload_file(caller: Caller, account_id: str, file: UploadFile) -> BulkPaymentResponse:
+async def upload_file(
+    caller: Caller, account_id: str, file_name: str, file: UploadFile
+) -> BulkPaymentResponse:
     source = await caller.run_action(Capability.PAY, _get_source_account, account_id)
     rows = await to_thread.run_sync(parse_payment_file, await file.read(), source.currency)
     if not rows:
         raise FileEmptyError("the file has only a total row")
-    file_name = normalize_line(file.filename or "")[:MAX_NAME_LENGTH]
+    file_name = normalize_line(file_name)[:MAX_NAME_LENGTH]
     return await caller.run_action(Capability.PAY, _insert_draft, account_id, file_name, rows)
 
 

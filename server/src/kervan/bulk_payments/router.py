@@ -28,9 +28,11 @@ async def upload_bulk_payment_file(
     account_id: Annotated[str, Form(alias="accountId", pattern=ID_PATTERN)],
     file: UploadFile,
     caller: SignedInCaller,
+    # Phones percent-encode a part's own file name, or send that of a temporary copy.
+    file_name: Annotated[str, Form(alias="fileName", max_length=255)] = "",
 ) -> BulkPaymentResponse:
     """Preview a CSV or XLSX file of at most 5,000 rows and 2 MiB. No money moves."""
-    return await drafts.upload_file(caller, account_id, file)
+    return await drafts.upload_file(caller, account_id, file_name or file.filename or "", file)
 
 
 @router.get("/{id}")

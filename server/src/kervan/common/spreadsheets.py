@@ -77,7 +77,9 @@ def read_table(content: bytes, table_format: TableFormat) -> Table:
     _require_size(len(content), table_format)
     if content.startswith(ZIP_SIGNATURE):
         return _build_table(table_format, {None: iter(_read_sheet(content, table_format))})
-    match = from_bytes(content, cp_isolation=ENCODINGS, threshold=1).best()
+    # Windows-1254 accepts almost any bytes, so it is right only when the others are not.
+    matches = from_bytes(content, cp_isolation=ENCODINGS, threshold=1)
+    match = min(matches, key=lambda item: item.encoding == "cp1254", default=None)
     if match is None or "\0" in str(match):
         raise FileUnreadableError("the file is not text in UTF-8, UTF-16 or Windows-1254")
     readers: dict[str | None, Iterator[Iterable[object]]] = {
@@ -101,7 +103,7 @@ def _read_sheet(content: bytes, table_format: TableFormat) -> list[tuple[object,
             _require_size(sum(item.file_size for item in archive.infolist()), table_format)
         sheet = load_workbook(io.BytesIO(content), read_only=True, data_only=True).worksheets[0]
         # The file's own dimension record can be too small, which would drop rows.
-        sheet.reset_dimensions()  # type: ignore[attr-defined]
+        sheet.reset_dimensions()
         rows = sheet.iter_rows(max_col=MAX_SHEET_COLUMN_COUNT, values_only=True)
         values: list[tuple[object, ...]] = list(islice(rows, MAX_SHEET_ROW_NUMBER + 1))
     except FileTooLargeError:

@@ -1,0 +1,41 @@
+import { useTranslation } from "react-i18next";
+
+import { IconTile } from "@/components/IconTile";
+import { ListRow } from "@/components/ListRow";
+import type { BulkRow } from "@/lib/bulk/queries";
+import { useFormat } from "@/lib/i18n/useFormat";
+import { abbreviateIban } from "@/utils/iban";
+import type { Currency } from "@/utils/money";
+
+interface BulkRowItemProps {
+  row: BulkRow;
+  currency: Currency;
+  onOpenTransfer: (transferId: string) => void;
+}
+
+function getTile({ problem, transferStatus, repeatedRowNumber }: BulkRow) {
+  if (problem || transferStatus === "failed" || transferStatus === "cancelled") {
+    return { icon: "alert-circle-outline", tone: "negative" } as const;
+  }
+  if (transferStatus === "sent") return { icon: "checkmark", tone: "positive" } as const;
+  if (repeatedRowNumber) return { icon: "copy-outline", tone: "warning" } as const;
+  return { icon: transferStatus ? "time-outline" : "person-outline" } as const;
+}
+
+export function BulkRowItem({ row, currency, onOpenTransfer }: BulkRowItemProps) {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormat();
+  const { problem, repeatedRowNumber, transferId, transferStatus } = row;
+  const repeatNote = repeatedRowNumber && t("bulk.repeats", { number: repeatedRowNumber });
+  const note = problem ? t(`bulk.problems.${problem}`) : repeatNote || abbreviateIban(row.iban);
+  return (
+    <ListRow
+      leading={<IconTile {...getTile(row)} />}
+      title={row.name || t("bulk.unnamed")}
+      subtitle={`${t("bulk.rowNumber", { number: row.number })} · ${note}`}
+      value={row.amount ? formatMoney(row.amount, currency) : undefined}
+      valueCaption={transferStatus ? t(`transfers.statuses.${transferStatus}`) : undefined}
+      onPress={transferId ? () => onOpenTransfer(transferId) : undefined}
+    />
+  );
+}

@@ -1,0 +1,69 @@
+import { useTranslation } from "react-i18next";
+
+import { BulkStatusBadge } from "./BulkStatusBadge";
+import { BulkTotals } from "./BulkTotals";
+
+import { Banner } from "@/components/Banner";
+import { LargeAmount } from "@/components/LargeAmount";
+import { ProgressBar } from "@/components/ProgressBar";
+import { Row, Stack } from "@/components/Stack";
+import { Text } from "@/components/Text";
+import type { BulkPayment } from "@/lib/bulk/queries";
+import { useFormat } from "@/lib/i18n/useFormat";
+
+export function BulkSummary({ bulkPayment }: { bulkPayment: BulkPayment }) {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormat();
+  const { status, currency, invalidCount, repeatedCount, unpaidCount, shortfall, rejectReason } =
+    bulkPayment;
+  const isDraft = status === "draft";
+  const progress = t("bulk.progress", {
+    done: bulkPayment.processedCount,
+    total: bulkPayment.paymentCount,
+  });
+
+  return (
+    <>
+      <Stack gap="xs">
+        <Row spread>
+          <Text variant="rowTitle" color="textMuted">
+            {bulkPayment.fileName}
+          </Text>
+          <BulkStatusBadge status={status} />
+        </Row>
+        <LargeAmount amount={bulkPayment.amount} currency={currency} />
+      </Stack>
+      {status === "processing" && (
+        <Stack gap="sm">
+          <ProgressBar
+            ratio={bulkPayment.processedCount / bulkPayment.paymentCount}
+            label={progress}
+          />
+          <Text variant="caption" color="textMuted" tabular>
+            {progress}
+          </Text>
+        </Stack>
+      )}
+      {invalidCount > 0 && (
+        <Banner tone="negative" message={t("bulk.invalidRows", { rowCount: invalidCount })} />
+      )}
+      {shortfall && (
+        <Banner
+          tone="negative"
+          message={t("bulk.shortfall", { amount: formatMoney(shortfall, currency) })}
+        />
+      )}
+      {isDraft && repeatedCount > 0 && (
+        <Banner tone="warning" message={t("bulk.repeatedRows", { rowCount: repeatedCount })} />
+      )}
+      {bulkPayment.willNeedApproval && <Banner message={t("bulk.needsApproval")} />}
+      {!isDraft && unpaidCount > 0 && (
+        <Banner tone="warning" message={t("bulk.unpaidRows", { rowCount: unpaidCount })} />
+      )}
+      {rejectReason && (
+        <Banner tone="negative" message={t("bulk.rejectReason", { reason: rejectReason })} />
+      )}
+      <BulkTotals bulkPayment={bulkPayment} />
+    </>
+  );
+}

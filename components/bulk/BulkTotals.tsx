@@ -1,0 +1,25 @@
+import { useTranslation } from "react-i18next";
+
+import { DetailList } from "@/components/DetailList";
+import type { BulkPayment } from "@/lib/bulk/queries";
+import { useFormat } from "@/lib/i18n/useFormat";
+
+export function BulkTotals({ bulkPayment }: { bulkPayment: BulkPayment }) {
+  const { t } = useTranslation();
+  const { formatMoney, formatNumber } = useFormat();
+  const { currency } = bulkPayment;
+  return (
+    <DetailList
+      details={[
+        { label: t("bulk.paymentCount"), value: formatNumber(String(bulkPayment.paymentCount), 0) },
+        { label: t("common.amount"), value: formatMoney(bulkPayment.amount, currency) },
+        { label: t("bulk.fees"), value: formatMoney(bulkPayment.fee, currency) },
+        { label: t("common.total"), value: formatMoney(bulkPayment.total, currency) },
+        {
+          label: t("common.reference"),
+          value: bulkPayment.status !== "draft" && bulkPayment.reference,
+        },
+      ]}
+    />
+  );
+}
