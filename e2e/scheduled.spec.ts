@@ -1,6 +1,15 @@
+
 import { test } from "./support/app";
 import { createCustomer, OTHER_BANK_IBAN } from "./support/server";
-import { confirmTransfer, createSchedule, fillTransferForm } from "./support/transfers";
+import {
+  chooseOption,
+  confirmTransfer,
+  createSchedule,
+  fillTransferForm,
+  getBankTime,
+} from "./support/transfers";
+
+import { formatDate, getIstanbulDay, shiftDay } from "@/utils/dates";
 
 test("a monthly transfer is scheduled with one code and shows on Home", async ({ app }) => {
   const customer = await createCustomer("0");
@@ -14,6 +23,22 @@ test("a monthly transfer is scheduled with one code and shows on Home", async ({
   await app.expectText("Talimatınız alındı");
   await app.pressButton("Tamam");
   await app.expectText("Yaklaşan transferler");
+});
+
+test("a one-off transfer is scheduled for a chosen date", async ({ app }) => {
+  const day = shiftDay(getIstanbulDay((await getBankTime()).getTime()), 20);
+  await app.signIn(await createCustomer());
+  await app.navigate("TransferForm");
+  await fillTransferForm(app, OTHER_BANK_IBAN);
+  await app.pressButton(/^Gönderim zamanı/);
+  await chooseOption(app, /İleri bir tarihte/);
+  await app.pressButton(/^Gönderim tarihi/);
+  await app.fillFields({ "YYYY-MM-DD": day });
+
+  await app.pressButton("Devam");
+
+  await app.expectText("Tek seferlik");
+  await app.expectText(formatDate(day, "tr", "longDate"));
 });
 
 test("the next run is skipped", async ({ app }) => {

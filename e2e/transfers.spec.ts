@@ -42,6 +42,21 @@ test("Home shows the new balance after a Havale", async ({ app }) => {
   await app.expectText("₺295,81");
 });
 
+test("the statement shows a new transfer without a pull", async ({ app }) => {
+  const sender = await createCustomer("500.00");
+  await app.signIn(sender);
+  await app.pressButton(/Cari hesap/);
+  await app.expectText("+₺500,00");
+  await app.pressButton("Gönder");
+  await fillTransferForm(app, OTHER_BANK_IBAN);
+  await confirmTransfer(app, sender);
+  await app.pressButton("Tamam");
+
+  await app.pressButton(/Cari hesap/);
+
+  await app.expectText("−₺200,00");
+});
+
 test("a Kervan IBAN shows its masked holder", async ({ app }) => {
   const recipient = await createCustomer("0", "İlkay Işık");
   await openForm(app, await createCustomer());

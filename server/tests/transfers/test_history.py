@@ -4,7 +4,8 @@ from sqlalchemy import delete
 from kervan.approval_requests.models import ApprovalRequest
 from kervan.auth.models import Permission, Role
 from kervan.common.database import Transaction
-from tests.support.bank import get_error
+from tests.support.bank import get_error, run_in_parallel
+from tests.support.corporate import prepare_decision
 from tests.support.transfers import record_statements, set_local_time
 
 
@@ -98,6 +99,21 @@ def test_cancelling_locks_the_approval_request_before_the_transfer(bank, maker, 
         text.split("FROM ")[1].split()[0] for text in statements if "FOR UPDATE" in text
     ]
     assert locked_tables[-2:] == ["approval_requests", "transfers"]
+
+
+def test_cancelling_during_an_approval_has_one_outcome(bank, company, maker, pending):
+    [request] = bank.list_records(ApprovalRequest)
+    approver = bank.sign_in(company.users[Role.APPROVER])
+    decision = prepare_decision(approver, request)
+    actions = [
+        lambda: maker.post(f"/transfers/{pending['id']}/cancel"),
+        lambda: approver.post(f"/approvals/{request.id}/decision", decision),
+    ]
+
+    responses = run_in_parallel(lambda action: action(), actions)
+
+    outcome = (*(item.status_code for item in responses), bank.get_balance(company.account))
+    assert outcome in [(200, 409, "100000.00"), (409, 200, "84983.24")]
 
 
 @pytest.mark.parametrize("role", [Role.ADMIN, Role.APPROVER, Role.VIEWER])
