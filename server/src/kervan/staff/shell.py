@@ -95,7 +95,7 @@ async def change_language(console: Visitor) -> Response:
 
 
 @router.get("/static/{name}")
-async def get_static_file(name: Literal["console.css", "mark.svg"]) -> Response:
+async def get_static_file(name: Literal["console.css", "components.css", "mark.svg"]) -> Response:
     return FileResponse(STATIC_DIRECTORY / name, headers={"Cache-Control": "max-age=3600"})
 
 

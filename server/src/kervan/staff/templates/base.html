@@ -7,6 +7,7 @@
     <title>{% block title %}{% endblock %} · Kervan</title>
     <link rel="icon" href="/staff/static/mark.svg">
     <link rel="stylesheet" href="/staff/static/console.css">
+    <link rel="stylesheet" href="/staff/static/components.css">
     {% block head %}{% endblock %}
   </head>
   {% block body %}{% endblock %}

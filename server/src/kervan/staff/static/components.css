@@ -1,0 +1,171 @@
+.field,
+.field label {
+  display: grid;
+  grid-template-columns: minmax(0, 1fr);
+  gap: 6px;
+}
+.field label > span {
+  color: var(--muted);
+  font-size: 13px;
+  font-weight: 600;
+}
+.field small {
+  font-size: 13px;
+}
+.field :is(input, select, textarea) {
+  min-height: 44px;
+  padding: 10px 12px;
+  border: 1px solid var(--control-border);
+  border-radius: 6px;
+  background: var(--surface);
+  color: inherit;
+  font: inherit;
+  resize: vertical;
+}
+.field [aria-invalid] {
+  border-color: var(--negative);
+}
+.checkbox {
+  display: flex;
+  align-items: center;
+  gap: 10px;
+  min-height: 44px;
+  cursor: pointer;
+}
+.checkbox input {
+  flex: none;
+  width: 20px;
+  height: 20px;
+  accent-color: var(--primary);
+}
+.checkbox [aria-invalid] {
+  outline: 2px solid var(--negative);
+}
+.button,
+.button:hover {
+  display: inline-flex;
+  align-items: center;
+  justify-content: center;
+  min-height: 44px;
+  padding: 0 18px;
+  border: 1px solid transparent;
+  border-radius: 6px;
+  background: none;
+  font: inherit;
+  font-weight: 600;
+  text-decoration: none;
+  cursor: pointer;
+}
+.button:hover {
+  opacity: 0.88;
+}
+.button:active {
+  opacity: 0.7;
+}
+.button.primary {
+  background: var(--primary);
+  color: var(--on-primary);
+}
+.button.secondary {
+  border-color: var(--control-border);
+  background: var(--surface);
+  color: var(--text);
+}
+.button.danger {
+  background: color-mix(in srgb, currentColor 12%, transparent);
+  color: var(--negative);
+}
+.button.link {
+  min-height: 36px;
+  padding: 0;
+  color: var(--primary);
+}
+
+.banner,
+.badge {
+  background: color-mix(in srgb, currentColor 12%, transparent);
+}
+.banner {
+  padding: 12px 16px;
+  border-radius: 8px;
+  font-weight: 500;
+}
+.badge {
+  display: inline-block;
+  padding: 3px 10px;
+  border-radius: 99px;
+  font-size: 12px;
+  font-weight: 600;
+  white-space: nowrap;
+}
+.empty {
+  padding: 28px 16px;
+  text-align: center;
+}
+.details div {
+  display: flex;
+  justify-content: space-between;
+  gap: 16px;
+  padding: 10px 0;
+}
+.details div + div,
+tbody tr {
+  border-top: 1px solid var(--border);
+}
+.details dt {
+  color: var(--muted);
+}
+.details dd {
+  min-width: 0;
+  font-weight: 600;
+  text-align: end;
+}
+.table {
+  overflow-x: auto;
+}
+table {
+  width: 100%;
+  border-collapse: collapse;
+}
+th {
+  padding: 0 16px 8px 0;
+  color: var(--muted);
+  font-size: 12px;
+  font-weight: 600;
+  text-align: start;
+}
+td {
+  padding: 12px 16px 12px 0;
+}
+:is(th, td):last-child {
+  padding-right: 0;
+  text-align: end;
+}
+.amount {
+  font-size: 32px;
+  font-weight: 700;
+  letter-spacing: -0.02em;
+}
+.figures {
+  display: grid;
+  grid-template-columns: 1fr 1fr;
+  gap: 12px;
+}
+.figures img {
+  width: 100%;
+  aspect-ratio: 1.586;
+  border-radius: 8px;
+  background: var(--fill);
+  object-fit: contain;
+}
+.figures figcaption {
+  color: var(--muted);
+  font-size: 13px;
+}
+iframe {
+  width: 100%;
+  height: 480px;
+  border: 0;
+  border-radius: 8px;
+  background: var(--brand);
+}
