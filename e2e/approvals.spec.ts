@@ -3,7 +3,6 @@ import {
   createCompanyWithPayments,
   decideAsAdmin,
   PACKAGING_PAYMENT,
-  switchUser,
   YARN_PAYMENT,
 } from "./support/corporate";
 import { callApi, createCompany, listSms, OTHER_BANK_IBAN, sendRequest } from "./support/server";
@@ -27,7 +26,7 @@ test("Approval routing", async ({ app, page }) => {
   await expect(page.getByRole("tab", { name: /Menü/ })).toBeVisible();
   await expect(approvalsTab).toHaveCount(0);
 
-  await switchUser(app, approver);
+  await app.signIn(approver);
   await approvalsTab.click();
   await expect(app.getButton(/₺15\.000,00.*Mehmet Işık.*Hazırlayan Can Öztürk/)).toBeVisible();
 });

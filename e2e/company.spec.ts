@@ -1,5 +1,5 @@
 import { type AppDriver, expect, test } from "./support/app";
-import { goBack, switchUser } from "./support/corporate";
+import { goBack } from "./support/corporate";
 import {
   callApi,
   createCompany,
@@ -26,7 +26,7 @@ test("Viewer restrictions", async ({ app }) => {
   const accountId = items[0].id;
   expect(await countMoneyButtons(app, accountId)).toEqual({ transfer: 1, close: 1 });
 
-  const token = await switchUser(app, viewer);
+  const token = await app.signIn(viewer);
 
   expect(await countMoneyButtons(app, accountId)).toEqual({ transfer: 0, close: 0 });
   const draft = {

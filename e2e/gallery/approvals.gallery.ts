@@ -3,7 +3,6 @@ import {
   decideAsAdmin,
   goBack,
   PACKAGING_PAYMENT,
-  switchUser,
   YARN_PAYMENT,
 } from "../support/corporate";
 import { test } from "../support/gallery";
@@ -97,7 +96,7 @@ test("approvals without data", async ({ app, capture, page }) => {
   await app.open();
   for (const [state, outcome, marker] of states) {
     await app.interceptRequests("/approvals", outcome);
-    await switchUser(app, approver);
+    await app.signIn(approver);
     await app.navigate("Tabs", APPROVALS_TAB);
     await marker.last().waitFor();
     await capture("ApprovalsTab", state);

@@ -2,7 +2,6 @@ import {
   createCompanyWithPayments,
   decideAsAdmin,
   PACKAGING_PAYMENT,
-  switchUser,
   YARN_PAYMENT,
 } from "../support/corporate";
 import { test } from "../support/gallery";
@@ -87,7 +86,7 @@ test("company screens without data", async ({ app, capture, page }) => {
 
   await app.interceptRequests("/company/users", "hang");
   await app.interceptRequests("/company/activity", { items: [], nextCursor: null });
-  await switchUser(app, admin);
+  await app.signIn(admin);
   await app.navigate("CompanyUsers");
   await page.getByRole("progressbar").last().waitFor();
   await capture("CompanyUsers", "loading");

@@ -94,6 +94,9 @@ export const en: typeof tr = {
       other: "ATM withdrawal",
     },
     bulk_payment: {
+      processing: "Bulk payment started",
+      pending_approval: "Bulk payment sent for approval",
+      cancelled: "Bulk payment cancelled",
       other: "Bulk payment activity",
     },
     card: {

@@ -93,6 +93,9 @@ export const tr = {
       other: "ATM'den para çekme",
     },
     bulk_payment: {
+      processing: "Toplu ödeme başlatıldı",
+      pending_approval: "Toplu ödeme onaya gönderildi",
+      cancelled: "Toplu ödeme iptal edildi",
       other: "Toplu ödeme işlemi",
     },
     card: {

@@ -1,24 +1,18 @@
 """Reads the bank's CSV of branches and ATMs, as a spreadsheet or a person saves it."""
 
-import csv
-import io
 import re
-from collections.abc import Callable, Iterator
+from collections.abc import Callable
 from decimal import Decimal
 from functools import partial
 from typing import Any, TypeVar
 
-from charset_normalizer import from_bytes
-
-from kervan.common.schemas import normalize_line
-from kervan.common.text import fold_for_search
+from kervan.common.errors import ApiError
+from kervan.common.spreadsheets import TableFormat, TableRow, build_key, read_table
 from kervan.locations.cities import CITIES
 from kervan.locations.models import Location, LocationKind
 
 ValueT = TypeVar("ValueT")
 
-DELIMITERS = ",;\t|"
-ENCODINGS = ["utf_8", "utf_16", "cp1254"]
 ALWAYS_OPEN = "24/7"
 HOURS_PATTERN = r"([0-9]{1,2})[:.]([0-5][0-9]) ?[-–—] ?([0-9]{1,2})[:.]([0-5][0-9])"
 
@@ -28,11 +22,6 @@ class LocationFileError(Exception):
         super().__init__("\n".join(problems))
 
 
-def _build_key(text: str) -> str:
-    """Ignore case, diacritics, spaces and punctuation: `Accepts Deposit` is `accepts_deposit`."""
-    return re.sub(r"[\W_]", "", fold_for_search(text))
-
-
 def _parse_text(max_length: int, text: str) -> str:
     if not 0 < len(text) <= max_length:
         raise ValueError(f"must have 1 to {max_length} characters")
@@ -40,9 +29,9 @@ def _parse_text(max_length: int, text: str) -> str:
 
 
 def _parse_choice(choices: dict[str, ValueT], description: str, text: str) -> ValueT:
-    if _build_key(text) not in choices:
+    if build_key(text) not in choices:
         raise ValueError(f"must be {description}")
-    return choices[_build_key(text)]
+    return choices[build_key(text)]
 
 
 def _parse_degrees(minimum: int, maximum: int, text: str) -> Decimal:
@@ -65,7 +54,7 @@ def _parse_hours(text: str) -> str:
 
 
 KINDS = {"branch": LocationKind.BRANCH, "sube": LocationKind.BRANCH, "atm": LocationKind.ATM}
-CITY_NAMES = {_build_key(city.name): city.name for city in CITIES}
+CITY_NAMES = {build_key(city.name): city.name for city in CITIES}
 FLAGS = {
     **dict.fromkeys(["yes", "y", "true", "1", "evet", "dogru"], True),
     **dict.fromkeys(["no", "n", "false", "0", "hayir", "yanlis"], False),
@@ -82,7 +71,7 @@ PARSERS: dict[str, Callable[[str], Any]] = {
     "accepts_deposit": partial(_parse_choice, FLAGS, "yes or no"),
 }
 COLUMNS_BY_KEY = {
-    **{_build_key(column): column for column in PARSERS},
+    **{build_key(column): column for column in PARSERS},
     "kod": "code",
     "tur": "kind",
     "ad": "name",
@@ -95,65 +84,40 @@ COLUMNS_BY_KEY = {
     "calismasaatleri": "hours",
     "parayatirma": "accepts_deposit",
 }
+LOCATION_FILE = TableFormat(
+    COLUMNS_BY_KEY, list(PARSERS), max_row_count=100_000, max_byte_count=50 * 1024 * 1024
+)
 
 
 def parse_locations(content: bytes) -> list[Location]:
     """Return every row, or raise with every problem. Rows are numbered as in a spreadsheet."""
-    match = from_bytes(content, cp_isolation=ENCODINGS).best()
-    if match is None:
-        raise LocationFileError(["the file is not text; save it as CSV in UTF-8"])
     try:
-        columns, rows = _find_header(str(match))
-        return _parse_rows(columns, rows)
-    except csv.Error as error:
-        raise LocationFileError([f"the file is not valid CSV: {error}"]) from error
+        rows = read_table(content, LOCATION_FILE).rows
+    except ApiError as error:
+        raise LocationFileError([error.detail]) from error
 
-
-def _find_header(text: str) -> tuple[list[str | None], Iterator[tuple[int, list[str]]]]:
-    """Return the header's columns and the rows below it. The header decides the delimiter."""
-    missing_columns = list(PARSERS)
-    for delimiter in DELIMITERS:
-        reader = csv.reader(io.StringIO(text, None), delimiter=delimiter, skipinitialspace=True)
-        rows = enumerate(reader, start=1)
-        for row_number, cells in rows:
-            columns = [COLUMNS_BY_KEY.get(_build_key(cell)) for cell in cells]
-            missing = [column for column in PARSERS if column not in columns]
-            if missing:
-                missing_columns = min(missing_columns, missing, key=len)
-            elif repeated := [column for column in PARSERS if columns.count(column) > 1]:
-                raise LocationFileError([f"row {row_number}: column {repeated[0]} is repeated"])
-            else:
-                return columns, rows
-    raise LocationFileError([f"the header row lacks the columns {', '.join(missing_columns)}"])
-
-
-def _parse_rows(columns: list[str | None], rows: Iterator[tuple[int, list[str]]]) -> list[Location]:
     locations: list[Location] = []
     problems: list[str] = []
     row_numbers_by_code: dict[str, int] = {}
-    for row_number, raw_cells in rows:
-        cells = [normalize_line(cell) for cell in raw_cells]
-        if not any(cells):
-            continue
-        values, row_problems = _parse_row(columns, cells)
+    for row in rows:
+        values, row_problems = _parse_row(row)
         if not row_problems:
-            first_row_number = row_numbers_by_code.setdefault(values["code"], row_number)
-            if first_row_number != row_number:
+            first_row_number = row_numbers_by_code.setdefault(values["code"], row.number)
+            if first_row_number != row.number:
                 row_problems.append(f"code={values['code']!r} is also in row {first_row_number}")
             locations.append(Location(**values))
-        problems += [f"row {row_number}: {problem}" for problem in row_problems]
-    if problems or not locations:
-        raise LocationFileError(problems or ["the file has no rows below its header"])
+        problems += [f"row {row.number}: {problem}" for problem in row_problems]
+    if problems:
+        raise LocationFileError(problems)
     return locations
 
 
-def _parse_row(columns: list[str | None], cells: list[str]) -> tuple[dict[str, Any], list[str]]:
-    if any(cells[len(columns) :]):
+def _parse_row(row: TableRow) -> tuple[dict[str, Any], list[str]]:
+    if row.has_extra_cells:
         return {}, ["has more cells than the header; quote values that contain the delimiter"]
-    texts = dict(zip(columns, cells, strict=False))
     values, problems = {}, []
     for column, parse_cell in PARSERS.items():
-        text = texts.get(column, "")
+        text = str(row.cells[column])
         try:
             values[column] = parse_cell(text)
         except ValueError as error:
