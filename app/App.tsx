@@ -6,14 +6,14 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
-import { ErrorBoundary } from "./shell/ErrorBoundary";
-import { Shell } from "./shell/Shell";
-
 import { createApi } from "@/lib/api/client";
 import { i18n } from "@/lib/i18n";
 import { usePreferences } from "@/lib/preferences";
 import { type Services, ServicesContext } from "@/lib/services";
 import { ThemeContext, themes } from "@/styles/theme";
+
+import { ErrorBoundary } from "./shell/ErrorBoundary";
+import { Shell } from "./shell/Shell";
 
 export function App({ apiUrl, fetch, device }: Omit<Services, "api">) {
   const services = useMemo(

@@ -1,10 +1,9 @@
-import { Text } from "./Text";
-import { TextField, type TextFieldProps } from "./TextField";
-
 import { useFormat } from "@/lib/i18n/useFormat";
 import { formatAmountInput, parseAmount } from "@/utils/amountInput";
 import { type Currency, getCurrencyAffixes } from "@/utils/money";
 
+import { Text } from "./Text";
+import { TextField, type TextFieldProps } from "./TextField";
 
 /** What fits a 320-point screen at the large size. */
 const MAX_LARGE_TEXT_LENGTH = 15;

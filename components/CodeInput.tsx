@@ -1,10 +1,10 @@
 import { TextInput, type TextInputProps, View } from "react-native";
 
-import { Text } from "./Text";
-
 import { createStyles } from "@/styles/theme";
 import { radius, space } from "@/styles/tokens";
 import { keepDigits } from "@/utils/text";
+
+import { Text } from "./Text";
 
 interface CodeInputProps extends Pick<
   TextInputProps,

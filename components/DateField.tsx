@@ -2,16 +2,16 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 
+import { getServerTime } from "@/lib/api/serverClock";
+import { useFormat } from "@/lib/i18n/useFormat";
+import { useDevice } from "@/lib/services";
+import { getIstanbulDay } from "@/utils/dates";
+
 import { Icon } from "./Icon";
 import { Stack } from "./Stack";
 import { Text } from "./Text";
 import { FieldFrame, useFieldStyles } from "./TextField";
 import { Touchable } from "./Touchable";
-
-import { getServerTime } from "@/lib/api/serverClock";
-import { useFormat } from "@/lib/i18n/useFormat";
-import { useDevice } from "@/lib/services";
-import { getIstanbulDay } from "@/utils/dates";
 
 /** Dates are `YYYY-MM-DD` days. */
 interface DateFieldProps {

@@ -7,15 +7,14 @@ import {
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions } from "react-native";
 
-import { AmountField, type AmountFieldProps } from "./AmountField";
-import { TextField, type TextFieldProps, useFieldStyles } from "./TextField";
-
 import { useFormat } from "@/lib/i18n/useFormat";
 import { typography } from "@/styles/tokens";
 import { parseAmount } from "@/utils/amountInput";
 import { formatIban, validateIban } from "@/utils/iban";
 import { Decimal } from "@/utils/money";
 
+import { AmountField, type AmountFieldProps } from "./AmountField";
+import { TextField, type TextFieldProps, useFieldStyles } from "./TextField";
 
 /** A formatted IBAN's width as a multiple of the font size. */
 const IBAN_WIDTH_RATIO = 18;

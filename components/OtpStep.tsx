@@ -2,6 +2,12 @@ import { type PropsWithChildren, type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator } from "react-native";
 
+import { hasErrorCode } from "@/lib/api/errors";
+import type { OtpProof } from "@/lib/api/types";
+import { type Challenge, forgetChallenge, useChallenge } from "@/lib/auth/useChallenge";
+import { useCountdown, useHasExpired } from "@/lib/useCountdown";
+import { formatCountdown } from "@/utils/dates";
+
 import { Banner, ErrorBanner } from "./Banner";
 import { Button } from "./Button";
 import { CodeInput } from "./CodeInput";
@@ -10,12 +16,6 @@ import { LargeTitle } from "./LargeTitle";
 import { Screen } from "./Screen";
 import { Row, Stack } from "./Stack";
 import { Text } from "./Text";
-
-import { hasErrorCode } from "@/lib/api/errors";
-import type { OtpProof } from "@/lib/api/types";
-import { type Challenge, forgetChallenge, useChallenge } from "@/lib/auth/useChallenge";
-import { useCountdown, useHasExpired } from "@/lib/useCountdown";
-import { formatCountdown } from "@/utils/dates";
 
 const CODE_LENGTH = 6;
 

@@ -2,17 +2,17 @@ import type { PropsWithChildren, Ref, RefObject } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { BrandMark } from "./Brand";
-import { Button, type ButtonProps } from "./Button";
-import { Row } from "./Stack";
-import { Text } from "./Text";
-
 import { useAction } from "@/lib/api/useAction";
 import { useDevice } from "@/lib/services";
 import { shareView } from "@/lib/sharing";
 import { showToast } from "@/lib/toast";
 import { createStyles } from "@/styles/theme";
 import { space } from "@/styles/tokens";
+
+import { BrandMark } from "./Brand";
+import { Button, type ButtonProps } from "./Button";
+import { Row } from "./Stack";
+import { Text } from "./Text";
 
 /** The part of a `Screen` that `ShareReceiptButton` shares as an image, over the bank's name. */
 export function ShareableReceipt({ ref, children }: PropsWithChildren<{ ref: Ref<View> }>) {

@@ -5,8 +5,8 @@ import { Platform } from "react-native";
 import { App } from "@/app/App";
 import type { Device } from "@/lib/device";
 
-import { exposeAutomationHooks } from "./automation";
 import { SmsBanner } from "./SmsBanner";
+import { exposeAutomationHooks } from "./automation";
 
 const isBrowser = Platform.OS === "web";
 const device: Device = isBrowser

@@ -1,7 +1,7 @@
+import logins from "@/dev/logins.json";
+
 import { type AppDriver, expect, test } from "./support/app";
 import { callApi, createCompany, createCustomer, listSms } from "./support/server";
-
-import logins from "@/dev/logins.json";
 
 const NEW_PASSWORD = "583920";
 

@@ -1,8 +1,8 @@
+import { formatIban } from "@/utils/iban";
+
 import { expect, test } from "./support/app";
 import { completeAtmSession, denyCamera, openCardsTab, scanCode } from "./support/cards";
 import { createCustomer } from "./support/server";
-
-import { formatIban } from "@/utils/iban";
 
 test("Camera denied", async ({ app }) => {
   await app.signIn(await createCustomer());

@@ -1,3 +1,4 @@
+import { formatDate, getIstanbulDay, shiftDay } from "@/utils/dates";
 
 import { test } from "./support/app";
 import { createCustomer, OTHER_BANK_IBAN } from "./support/server";
@@ -8,8 +9,6 @@ import {
   fillTransferForm,
   getBankTime,
 } from "./support/transfers";
-
-import { formatDate, getIstanbulDay, shiftDay } from "@/utils/dates";
 
 test("a monthly transfer is scheduled with one code and shows on Home", async ({ app }) => {
   const customer = await createCustomer("0");

@@ -4,7 +4,6 @@ import { useTranslation } from "react-i18next";
 
 import { ListCard } from "@/components/Card";
 import { EmptyState } from "@/components/EmptyState";
-import { SignInNotice } from "@/components/profile/SignInNotice";
 import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
 import { AccountRow } from "@/components/accounts/AccountRow";
@@ -12,6 +11,7 @@ import { AmountCardSkeleton } from "@/components/accounts/AmountCardSkeleton";
 import { AssetsCard } from "@/components/accounts/AssetsCard";
 import { HomeActions } from "@/components/accounts/HomeActions";
 import { HomeHeader } from "@/components/accounts/HomeHeader";
+import { SignInNotice } from "@/components/profile/SignInNotice";
 import { SavedShortcuts } from "@/components/saved/SavedShortcuts";
 import { UpcomingTransfers } from "@/components/scheduled/UpcomingTransfers";
 import { sortByProminence, useAccountOverview, useAssets } from "@/lib/accounts/useAccountOverview";

@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 
 import type { ScreenProps } from "@/app/navigation/definitions";
 import { ErrorBanner } from "@/components/Banner";
-import { CurrencySelect } from "@/components/calculators/CurrencySelect";
 import { Card } from "@/components/Card";
 import { DiscardGuard } from "@/components/DiscardGuard";
 import { EmptyState } from "@/components/EmptyState";
@@ -13,6 +12,7 @@ import { Screen } from "@/components/Screen";
 import { SegmentedControl } from "@/components/SegmentedControl";
 import { SelectField } from "@/components/SelectField";
 import { Text } from "@/components/Text";
+import { CurrencySelect } from "@/components/calculators/CurrencySelect";
 import { DepositFields } from "@/components/participation/DepositFields";
 import { useBranches } from "@/lib/accounts/useBranches";
 import { type OpenAccountValues, useOpenAccountForm } from "@/lib/accounts/useOpenAccountForm";

@@ -1,7 +1,7 @@
 import type { ScreenProps } from "@/app/navigation/definitions";
-import { BulkTotals } from "@/components/bulk/BulkTotals";
 import { OtpStep } from "@/components/OtpStep";
 import { UnknownOutcome } from "@/components/UnknownOutcome";
+import { BulkTotals } from "@/components/bulk/BulkTotals";
 import { getData } from "@/lib/api/client";
 import type { OtpProof } from "@/lib/api/types";
 import { usePrimeQuery } from "@/lib/api/useApiQuery";

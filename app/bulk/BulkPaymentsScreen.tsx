@@ -1,11 +1,11 @@
 import { useTranslation } from "react-i18next";
 
 import type { ScreenProps } from "@/app/navigation/definitions";
-import { BulkStatusBadge } from "@/components/bulk/BulkStatusBadge";
-import { UploadCard } from "@/components/bulk/UploadCard";
 import { EmptyState } from "@/components/EmptyState";
 import { ListRow } from "@/components/ListRow";
 import { ListScreen } from "@/components/ListScreen";
+import { BulkStatusBadge } from "@/components/bulk/BulkStatusBadge";
+import { UploadCard } from "@/components/bulk/UploadCard";
 import { useAccounts } from "@/lib/accounts/useAccounts";
 import { useApiPages } from "@/lib/api/useApiPages";
 import { useFormat } from "@/lib/i18n/useFormat";

@@ -1,12 +1,12 @@
 import { useTranslation } from "react-i18next";
 
-import type { CalculatorTab } from "./screens";
-
 import type { ScreenProps } from "@/app/navigation/definitions";
 import { SegmentedControl } from "@/components/SegmentedControl";
 import { CurrencyConverter } from "@/components/calculators/CurrencyConverter";
 import { FinancingCalculator } from "@/components/calculators/FinancingCalculator";
 import { ProfitShareCalculator } from "@/components/calculators/ProfitShareCalculator";
+
+import type { CalculatorTab } from "./screens";
 
 const TABS: CalculatorTab[] = ["converter", "financing", "profitShare"];
 const CALCULATORS = {

@@ -6,9 +6,9 @@ import { ListCard } from "@/components/Card";
 import { LargeTitle } from "@/components/LargeTitle";
 import { ListRow } from "@/components/ListRow";
 import { Overline } from "@/components/Overline";
-import { Avatar } from "@/components/profile/Avatar";
 import { Screen } from "@/components/Screen";
 import { Stack } from "@/components/Stack";
+import { Avatar } from "@/components/profile/Avatar";
 import { useUser } from "@/lib/session/store";
 import { useSignOut } from "@/lib/session/useSignOut";
 

@@ -8,10 +8,10 @@ import { useSessionStore } from "@/lib/session/store";
 import { type Theme, useTheme } from "@/styles/theme";
 import { fonts, typography } from "@/styles/tokens";
 
+import { Tabs } from "./Tabs";
 import type { StackScreenDefinition } from "./definitions";
 import { screenDefinitions } from "./registry";
 import type { RootRoutes } from "./routes";
-import { Tabs } from "./Tabs";
 
 const Stack = createNativeStackNavigator<RootRoutes>();
 

@@ -2,15 +2,15 @@ import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { useTranslation } from "react-i18next";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { screenDefinitions } from "./registry";
-import type { TabRoutes } from "./routes";
-
 import { Icon } from "@/components/Icon";
 import { usePendingApprovalCount } from "@/lib/approvals/queries";
 import { usePendingActionRecovery } from "@/lib/moneyActions/usePendingActionRecovery";
 import { useCapability } from "@/lib/policies/capabilities";
 import { useTheme } from "@/styles/theme";
 import { typography } from "@/styles/tokens";
+
+import { screenDefinitions } from "./registry";
+import type { TabRoutes } from "./routes";
 
 const TAB_BAR_HEIGHT = 56;
 const Tab = createBottomTabNavigator<TabRoutes>();

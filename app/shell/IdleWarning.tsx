@@ -2,8 +2,6 @@ import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { AccessibilityInfo, Keyboard, ScrollView } from "react-native";
 
-import { Overlay } from "./Overlay";
-
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
 import { ResultHeader } from "@/components/ResultHeader";
@@ -13,6 +11,8 @@ import { useSignOut } from "@/lib/session/useSignOut";
 import { createStyles } from "@/styles/theme";
 import { radius, space } from "@/styles/tokens";
 import { formatCountdown } from "@/utils/dates";
+
+import { Overlay } from "./Overlay";
 
 export function IdleWarning({ secondsLeft, onStay }: { secondsLeft: number; onStay: () => void }) {
   const { t } = useTranslation();

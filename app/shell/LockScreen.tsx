@@ -5,8 +5,6 @@ import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { Overlay } from "./Overlay";
-
 import { BrandMark, BrandPattern } from "@/components/Brand";
 import { Button } from "@/components/Button";
 import { Stack } from "@/components/Stack";
@@ -18,6 +16,8 @@ import { useUser } from "@/lib/session/store";
 import { useSignOut } from "@/lib/session/useSignOut";
 import { createStyles, useTheme } from "@/styles/theme";
 import { space } from "@/styles/tokens";
+
+import { Overlay } from "./Overlay";
 
 /** Asks once by itself. After a failure the session stays locked, and the user chooses. */
 export function LockScreen() {

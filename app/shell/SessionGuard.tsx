@@ -1,11 +1,11 @@
-import { IdleWarning } from "./IdleWarning";
-import { LockScreen } from "./LockScreen";
-
 import { useInboxAlerts, usePushRegistration } from "@/lib/profile/useNotifications";
 import { useUserSync } from "@/lib/profile/useUserSync";
 import { useLockAfterBackground } from "@/lib/session/lock";
 import { useSessionStore } from "@/lib/session/store";
 import { useIdleTimer } from "@/lib/session/useIdleTimer";
+
+import { IdleWarning } from "./IdleWarning";
+import { LockScreen } from "./LockScreen";
 
 /** What runs for as long as a session does. */
 export function SessionGuard() {

@@ -3,9 +3,6 @@ import * as SplashScreen from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
 import { useEffect } from "react";
 
-import { PrivacyCover } from "./PrivacyCover";
-import { SessionGuard } from "./SessionGuard";
-
 import { RootNavigator } from "@/app/navigation/RootNavigator";
 import { iconFontFiles } from "@/components/Icon";
 import { Stack } from "@/components/Stack";
@@ -19,6 +16,9 @@ import { useSessionStore } from "@/lib/session/store";
 import { usePersistedSession } from "@/lib/session/usePersistedSession";
 import { useTheme } from "@/styles/theme";
 import { fontFiles } from "@/styles/tokens";
+
+import { PrivacyCover } from "./PrivacyCover";
+import { SessionGuard } from "./SessionGuard";
 
 void SplashScreen.preventAutoHideAsync();
 

@@ -2,8 +2,6 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { IbanRow } from "./IbanRow";
-
 import { Card, Divider } from "@/components/Card";
 import { Icon } from "@/components/Icon";
 import { LargeAmount } from "@/components/LargeAmount";
@@ -15,6 +13,8 @@ import type { Account } from "@/lib/api/types";
 import { useFormat } from "@/lib/i18n/useFormat";
 import { space } from "@/styles/tokens";
 import { Decimal } from "@/utils/money";
+
+import { IbanRow } from "./IbanRow";
 
 export function BalanceCard({ account }: { account: Account }) {
   const { t } = useTranslation();

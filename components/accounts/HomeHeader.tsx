@@ -3,11 +3,11 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { IconButton } from "@/components/IconButton";
-import { NotificationBell } from "@/components/profile/NotificationBell";
 import { Row, Stack } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
 import { Avatar } from "@/components/profile/Avatar";
+import { NotificationBell } from "@/components/profile/NotificationBell";
 import { getServerTime } from "@/lib/api/serverClock";
 import type { User } from "@/lib/api/types";
 import { usePreferences } from "@/lib/preferences";

@@ -1,14 +1,14 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { ApprovalRow } from "./ApprovalRow";
-
 import { EmptyState } from "@/components/EmptyState";
 import { LargeTitle } from "@/components/LargeTitle";
 import { ListScreen } from "@/components/ListScreen";
 import { useApiPages } from "@/lib/api/useApiPages";
 import { getKindLabel } from "@/lib/approvals/kinds";
 import { useFormat } from "@/lib/i18n/useFormat";
+
+import { ApprovalRow } from "./ApprovalRow";
 
 export function ApprovalHistory({ viewSwitch }: { viewSwitch: ReactNode }) {
   const { t } = useTranslation();

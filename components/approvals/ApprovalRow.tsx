@@ -1,10 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 
-import { ApprovalStatusBadge } from "./ApprovalStatusBadge";
-
 import { ListRow } from "@/components/ListRow";
 import type { Approval } from "@/lib/approvals/queries";
 import { useFormat } from "@/lib/i18n/useFormat";
+
+import { ApprovalStatusBadge } from "./ApprovalStatusBadge";
 
 export function ApprovalRow({ approval, subtitle }: { approval: Approval; subtitle: string }) {
   const navigation = useNavigation();

@@ -1,7 +1,5 @@
 import { useTranslation } from "react-i18next";
 
-import { ApprovalDetails } from "./ApprovalDetails";
-
 import { ListCard } from "@/components/Card";
 import { ListRow } from "@/components/ListRow";
 import { QueryView } from "@/components/QueryView";
@@ -9,6 +7,8 @@ import { getKindLabel } from "@/lib/approvals/kinds";
 import { type Approval, useApprovalBatch } from "@/lib/approvals/queries";
 import { sumByCurrency } from "@/lib/approvals/totals";
 import { useFormat } from "@/lib/i18n/useFormat";
+
+import { ApprovalDetails } from "./ApprovalDetails";
 
 /** What a decision covers: one item's details, or several items and their totals. */
 export function DecisionSummary({ approvalIds }: { approvalIds: string[] }) {

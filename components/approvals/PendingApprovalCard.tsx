@@ -1,9 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
-import { ApprovalStatusBadge } from "./ApprovalStatusBadge";
-import { DecisionButtons } from "./DecisionButtons";
-
 import { Badge } from "@/components/Badge";
 import { Card } from "@/components/Card";
 import { Icon } from "@/components/Icon";
@@ -17,6 +14,9 @@ import { useAccountLabel } from "@/lib/approvals/useAccountLabel";
 import { useFormat } from "@/lib/i18n/useFormat";
 import { createStyles } from "@/styles/theme";
 import { size, space } from "@/styles/tokens";
+
+import { ApprovalStatusBadge } from "./ApprovalStatusBadge";
+import { DecisionButtons } from "./DecisionButtons";
 
 interface PendingApprovalCardProps {
   approval: Approval;

@@ -1,9 +1,6 @@
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { DecisionButtons } from "./DecisionButtons";
-import { PendingApprovalCard, PendingApprovalSkeleton } from "./PendingApprovalCard";
-
 import { Button } from "@/components/Button";
 import { EmptyState } from "@/components/EmptyState";
 import { LargeTitle } from "@/components/LargeTitle";
@@ -13,6 +10,9 @@ import { Row } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { type Approval, MAX_BATCH_SIZE, usePendingApprovals } from "@/lib/approvals/queries";
 import { playSelectionHaptic } from "@/lib/haptics";
+
+import { DecisionButtons } from "./DecisionButtons";
+import { PendingApprovalCard, PendingApprovalSkeleton } from "./PendingApprovalCard";
 
 interface PendingApprovalsProps {
   viewSwitch: ReactNode;

@@ -2,8 +2,6 @@ import type { PropsWithChildren, ReactNode } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { PasswordField } from "./PasswordField";
-
 import { ErrorBanner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
@@ -16,6 +14,8 @@ import type { Schemas } from "@/lib/api/types";
 import type { Action } from "@/lib/api/useAction";
 import { checkPasswordRules } from "@/lib/auth/passwordRules";
 import { getErrorMessage } from "@/lib/i18n/errorMessage";
+
+import { PasswordField } from "./PasswordField";
 
 interface NewPasswordFormProps extends PropsWithChildren {
   save: Action<[Schemas["PasswordChangeRequest"]]>;

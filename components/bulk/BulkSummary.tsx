@@ -1,8 +1,5 @@
 import { useTranslation } from "react-i18next";
 
-import { BulkStatusBadge } from "./BulkStatusBadge";
-import { BulkTotals } from "./BulkTotals";
-
 import { Banner } from "@/components/Banner";
 import { LargeAmount } from "@/components/LargeAmount";
 import { ProgressBar } from "@/components/ProgressBar";
@@ -10,6 +7,9 @@ import { Row, Stack } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import type { BulkPayment } from "@/lib/bulk/queries";
 import { useFormat } from "@/lib/i18n/useFormat";
+
+import { BulkStatusBadge } from "./BulkStatusBadge";
+import { BulkTotals } from "./BulkTotals";
 
 export function BulkSummary({ bulkPayment }: { bulkPayment: BulkPayment }) {
   const { t } = useTranslation();

@@ -2,10 +2,6 @@ import { useNavigation } from "@react-navigation/native";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { CurrencySelect } from "./CurrencySelect";
-import { EstimateView } from "./EstimateView";
-import { NextStepButton } from "./NextStepButton";
-
 import { AmountField } from "@/components/AmountField";
 import { Banner } from "@/components/Banner";
 import { Card } from "@/components/Card";
@@ -20,6 +16,10 @@ import { useAmountInput } from "@/lib/calculators/useAmountInput";
 import { useFormat } from "@/lib/i18n/useFormat";
 import { useRates } from "@/lib/markets/useRates";
 import type { Currency } from "@/utils/money";
+
+import { CurrencySelect } from "./CurrencySelect";
+import { EstimateView } from "./EstimateView";
+import { NextStepButton } from "./NextStepButton";
 
 const RATE_DECIMAL_PLACES = 4;
 

@@ -3,10 +3,6 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { EstimateView } from "./EstimateView";
-import { FinancingResult } from "./FinancingResult";
-import { NextStepButton } from "./NextStepButton";
-
 import { AmountField } from "@/components/AmountField";
 import { Card } from "@/components/Card";
 import { Screen } from "@/components/Screen";
@@ -22,6 +18,10 @@ import { MAX_TERM_MONTHS, parseTermMonths } from "@/lib/financing/term";
 import { useIsCommercial } from "@/lib/financing/useApplicationForm";
 import { useFormat } from "@/lib/i18n/useFormat";
 import { keepDigits } from "@/utils/text";
+
+import { EstimateView } from "./EstimateView";
+import { FinancingResult } from "./FinancingResult";
+import { NextStepButton } from "./NextStepButton";
 
 export function FinancingCalculator({ header }: { header: ReactNode }) {
   const { t } = useTranslation();

@@ -1,7 +1,5 @@
 import { useTranslation } from "react-i18next";
 
-import { ScheduleChart } from "./ScheduleChart";
-
 import { Banner } from "@/components/Banner";
 import { Card, Divider } from "@/components/Card";
 import { Row } from "@/components/Stack";
@@ -10,6 +8,8 @@ import { AmountHeadline } from "@/components/loans/AmountHeadline";
 import { ScheduleSheet } from "@/components/loans/ScheduleSheet";
 import type { FinancingEstimate } from "@/lib/calculators/useEstimates";
 import { useFormat } from "@/lib/i18n/useFormat";
+
+import { ScheduleChart } from "./ScheduleChart";
 
 export function FinancingResult({ estimate }: { estimate: FinancingEstimate }) {
   const { t } = useTranslation();

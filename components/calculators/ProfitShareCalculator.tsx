@@ -2,10 +2,6 @@ import { useNavigation } from "@react-navigation/native";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { CurrencySelect } from "./CurrencySelect";
-import { EstimateView } from "./EstimateView";
-import { NextStepButton } from "./NextStepButton";
-
 import { AmountField } from "@/components/AmountField";
 import { Banner } from "@/components/Banner";
 import { Card } from "@/components/Card";
@@ -18,6 +14,10 @@ import { useAmountInput } from "@/lib/calculators/useAmountInput";
 import { useProfitShareEstimate } from "@/lib/calculators/useEstimates";
 import { useFormat } from "@/lib/i18n/useFormat";
 import { type Currency, Decimal } from "@/utils/money";
+
+import { CurrencySelect } from "./CurrencySelect";
+import { EstimateView } from "./EstimateView";
+import { NextStepButton } from "./NextStepButton";
 
 const TERMS = [1, 3, 6, 12] as const;
 

@@ -2,8 +2,6 @@ import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, ScrollView, useWindowDimensions, View } from "react-native";
 
-import { CARD_ASPECT_RATIO, CardFace } from "./CardFace";
-
 import { Skeleton, SkeletonList } from "@/components/Skeleton";
 import { Row, Stack } from "@/components/Stack";
 import { getCardName } from "@/lib/cards/names";
@@ -11,6 +9,8 @@ import type { BankCard } from "@/lib/cards/useCards";
 import { playSelectionHaptic } from "@/lib/haptics";
 import { createStyles } from "@/styles/theme";
 import { radius, space } from "@/styles/tokens";
+
+import { CARD_ASPECT_RATIO, CardFace } from "./CardFace";
 
 const CARD_GAP = 10;
 const DOT_SIZE = 6;

@@ -2,8 +2,6 @@ import type { TFunction } from "i18next";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { CATEGORY_ICONS } from "./categories";
-
 import { Banner } from "@/components/Banner";
 import { BottomSheet } from "@/components/BottomSheet";
 import { DetailList } from "@/components/DetailList";
@@ -14,6 +12,8 @@ import type { Schemas } from "@/lib/api/types";
 import { useFormat } from "@/lib/i18n/useFormat";
 import type { ColorName } from "@/styles/theme";
 import { Decimal } from "@/utils/money";
+
+import { CATEGORY_ICONS } from "./categories";
 
 export type CardTransaction = Schemas["CardTransactionResponse"];
 

@@ -1,8 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import type { MonthlySpending } from "./Spending";
-
 import { Card } from "@/components/Card";
 import { IconButton } from "@/components/IconButton";
 import { LargeAmount } from "@/components/LargeAmount";
@@ -14,6 +12,8 @@ import { useFormat } from "@/lib/i18n/useFormat";
 import { createStyles } from "@/styles/theme";
 import { radius, space } from "@/styles/tokens";
 import { Decimal } from "@/utils/money";
+
+import type { MonthlySpending } from "./Spending";
 
 const VISIBLE_MONTH_COUNT = 6;
 const MAX_BAR_HEIGHT = 104;

@@ -2,14 +2,14 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { ListCard } from "@/components/Card";
+import { EmptyState } from "@/components/EmptyState";
+
 import {
   type CardTransaction,
   CardTransactionRow,
   CardTransactionSheet,
 } from "./CardTransactionRow";
-
-import { ListCard } from "@/components/Card";
-import { EmptyState } from "@/components/EmptyState";
 
 export function RecentTransactions({
   cardId,

@@ -1,8 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { CATEGORY_ICONS } from "./categories";
-
 import { ListRow } from "@/components/ListRow";
 import { Row } from "@/components/Stack";
 import { Text } from "@/components/Text";
@@ -11,6 +9,8 @@ import { useFormat } from "@/lib/i18n/useFormat";
 import { type ColorName, createStyles, useTheme } from "@/styles/theme";
 import { radius } from "@/styles/tokens";
 import { Decimal } from "@/utils/money";
+
+import { CATEGORY_ICONS } from "./categories";
 
 export type MonthlySpending = Schemas["MonthlySpendingResponse"];
 type CategorySpending = Schemas["CategorySpendingResponse"];

@@ -2,8 +2,6 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { CategoryBar, CategoryRow, type MonthlySpending } from "./Spending";
-
 import { ListCard } from "@/components/Card";
 import { Icon } from "@/components/Icon";
 import { Row } from "@/components/Stack";
@@ -11,6 +9,8 @@ import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
 import { useFormat } from "@/lib/i18n/useFormat";
 import { space } from "@/styles/tokens";
+
+import { CategoryBar, CategoryRow, type MonthlySpending } from "./Spending";
 
 const VISIBLE_CATEGORY_COUNT = 3;
 

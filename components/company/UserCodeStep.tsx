@@ -1,7 +1,5 @@
 import { useTranslation } from "react-i18next";
 
-import { PermissionList } from "./PermissionList";
-
 import { DetailList } from "@/components/DetailList";
 import { OtpStep } from "@/components/OtpStep";
 import type { Account } from "@/lib/api/types";
@@ -13,6 +11,8 @@ import {
 import { useStepBack } from "@/lib/navigation";
 import { useApi } from "@/lib/services";
 import { formatPhone } from "@/utils/phone";
+
+import { PermissionList } from "./PermissionList";
 
 interface UserCodeStepProps {
   flow: ReturnType<typeof useUserSubmission>;

@@ -3,9 +3,6 @@ import { useEffect, useState } from "react";
 import { Controller, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { PermissionEditor } from "./PermissionEditor";
-import { UserCodeStep } from "./UserCodeStep";
-
 import { ErrorBanner } from "@/components/Banner";
 import { Card } from "@/components/Card";
 import { DiscardGuard } from "@/components/DiscardGuard";
@@ -26,6 +23,9 @@ import { formatIdCardSerial, validateIdCardSerial } from "@/utils/idCardSerial";
 import { validateNationalId } from "@/utils/nationalId";
 import { formatPhone, validatePhone } from "@/utils/phone";
 import { keepDigits } from "@/utils/text";
+
+import { PermissionEditor } from "./PermissionEditor";
+import { UserCodeStep } from "./UserCodeStep";
 
 const MAX_NAME_LENGTH = 100;
 const SERVER_CHECKED_FIELDS = ["nationalId", "phone"] as const;

@@ -1,15 +1,15 @@
 import { Controller, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { ProductSelector } from "./ProductSelector";
-import { TermShortcuts } from "./TermShortcuts";
-
 import { Card } from "@/components/Card";
 import { FormAmountField, FormIbanField, FormTextField } from "@/components/FormFields";
 import { Stack } from "@/components/Stack";
 import { MAX_TERM_MONTHS, parseTermMonths } from "@/lib/financing/term";
 import { type ApplicationForm, useIsCommercial } from "@/lib/financing/useApplicationForm";
 import { keepDigits } from "@/utils/text";
+
+import { ProductSelector } from "./ProductSelector";
+import { TermShortcuts } from "./TermShortcuts";
 
 export function ApplicationFields({ form, limitErrors, maxTermMonths }: ApplicationForm) {
   const { t } = useTranslation();

@@ -1,7 +1,5 @@
 import { useTranslation } from "react-i18next";
 
-import { ApplicationTerms } from "./ApplicationTerms";
-
 import { Banner, ErrorBanner } from "@/components/Banner";
 import { MoneyButton } from "@/components/MoneyButton";
 import { QueryView } from "@/components/QueryView";
@@ -12,6 +10,8 @@ import type { Estimate, FinancingEstimate } from "@/lib/calculators/useEstimates
 import { type ApplicationRequest, useIsCommercial } from "@/lib/financing/useApplicationForm";
 import { useFormat } from "@/lib/i18n/useFormat";
 import type { MoneyAction } from "@/lib/moneyActions/useMoneyAction";
+
+import { ApplicationTerms } from "./ApplicationTerms";
 
 interface ApplicationReviewProps {
   request: ApplicationRequest;

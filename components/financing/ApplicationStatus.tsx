@@ -1,12 +1,12 @@
 import { useTranslation } from "react-i18next";
 
-import { STATUS_APPEARANCES } from "./appearances";
-
 import { ResultHeader } from "@/components/ResultHeader";
 import { Timeline } from "@/components/Timeline";
 import { type ApplicationDetail, isUndecided } from "@/lib/financing/queries";
 import { listApplicationSteps } from "@/lib/financing/timeline";
 import { useFormat } from "@/lib/i18n/useFormat";
+
+import { STATUS_APPEARANCES } from "./appearances";
 
 export function ApplicationHeader({ application }: { application: ApplicationDetail }) {
   const { t } = useTranslation();

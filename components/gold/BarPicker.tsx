@@ -1,8 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { GoldBar } from "./GoldBar";
-
 import { Card } from "@/components/Card";
 import { IconButton } from "@/components/IconButton";
 import { Row, Stack } from "@/components/Stack";
@@ -13,6 +11,8 @@ import type { BarGrams } from "@/lib/gold/useGoldOrder";
 import { playSelectionHaptic } from "@/lib/haptics";
 import { createStyles, getTint } from "@/styles/theme";
 import { radius, space } from "@/styles/tokens";
+
+import { GoldBar } from "./GoldBar";
 
 const SMALLEST_BAR_HEIGHT = 40;
 const BAR_HEIGHT_STEP = 5;

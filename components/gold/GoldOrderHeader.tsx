@@ -1,14 +1,14 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { GoldBar } from "./GoldBar";
-
 import { Badge } from "@/components/Badge";
 import { Card } from "@/components/Card";
 import { Row, Stack } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import type { GoldOrder } from "@/lib/gold/useGoldOrder";
 import type { Tone } from "@/styles/theme";
+
+import { GoldBar } from "./GoldBar";
 
 const BAR_HEIGHT = 84;
 const STATUS_TONES: Record<GoldOrder["status"], Tone> = {

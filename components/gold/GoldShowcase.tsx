@@ -1,13 +1,13 @@
 import { useTranslation } from "react-i18next";
 
-import { GoldBar } from "./GoldBar";
-
 import { BrandPattern } from "@/components/Brand";
 import { Card } from "@/components/Card";
 import { Row } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { createStyles } from "@/styles/theme";
 import { space } from "@/styles/tokens";
+
+import { GoldBar } from "./GoldBar";
 
 const BARS = [
   { grams: 5, height: 68 },

@@ -1,16 +1,16 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { LoanProgress } from "./LoanProgress";
-import { LoanRow } from "./LoanRow";
-import { NextInstallment } from "./NextInstallment";
-
 import { MoneyButton } from "@/components/MoneyButton";
 import { Row, Stack } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { useFormat } from "@/lib/i18n/useFormat";
 import type { Loan } from "@/lib/loans/queries";
 import { space } from "@/styles/tokens";
+
+import { LoanProgress } from "./LoanProgress";
+import { LoanRow } from "./LoanRow";
+import { NextInstallment } from "./NextInstallment";
 
 interface LoanListItemProps {
   loan: Loan;

@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
 
-import { PRODUCT_ICONS } from "./appearances";
-
 import { ListRow } from "@/components/ListRow";
 import { getProductName } from "@/lib/loans/names";
 import type { Loan } from "@/lib/loans/queries";
+
+import { PRODUCT_ICONS } from "./appearances";
 
 export function LoanRow({ loan, onPress }: { loan: Loan; onPress?: () => void }) {
   const { t } = useTranslation();

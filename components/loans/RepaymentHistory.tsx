@@ -1,7 +1,5 @@
 import { useTranslation } from "react-i18next";
 
-import { REPAYMENT_APPEARANCES } from "./appearances";
-
 import { Button } from "@/components/Button";
 import { ListCard } from "@/components/Card";
 import { EmptyState } from "@/components/EmptyState";
@@ -12,6 +10,8 @@ import type { PagedQuery } from "@/lib/api/useApiPages";
 import { useFormat } from "@/lib/i18n/useFormat";
 import { getInstallmentRangeName } from "@/lib/loans/names";
 import type { Repayment } from "@/lib/loans/queries";
+
+import { REPAYMENT_APPEARANCES } from "./appearances";
 
 interface RepaymentHistoryProps {
   query: PagedQuery<Repayment>;

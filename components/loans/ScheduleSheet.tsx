@@ -1,12 +1,12 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { ScheduleList } from "./ScheduleList";
-
 import { BottomSheet } from "@/components/BottomSheet";
 import { Card } from "@/components/Card";
 import { ListRow } from "@/components/ListRow";
 import type { Schemas } from "@/lib/api/types";
+
+import { ScheduleList } from "./ScheduleList";
 
 /** A row that opens the schedule of an estimate or an offer. */
 export function ScheduleSheet({ schedule }: { schedule: Schemas["ScheduleRowResponse"][] }) {

@@ -2,14 +2,14 @@ import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions } from "react-native";
 
-import { ClusterPin, LocationPin } from "./Pins";
-
 import type { Coordinates } from "@/lib/device/location";
 import type { MapMarker } from "@/lib/device/mapView";
 import { createPinIndex, type Pin } from "@/lib/map/clusters";
 import { buildRegionWithRadius } from "@/lib/map/geometry";
 import type { NearbyLocation } from "@/lib/map/nearbyLocations";
 import { useDevice } from "@/lib/services";
+
+import { ClusterPin, LocationPin } from "./Pins";
 
 /** The first view is wide enough for this many locations, in a city or far from one. */
 const FITTED_LOCATION_COUNT = 7;

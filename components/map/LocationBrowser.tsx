@@ -2,12 +2,6 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { ClusteredMap } from "./ClusteredMap";
-import { FilterChips } from "./FilterChips";
-import { LocationRow } from "./LocationRow";
-import { LocationSheet } from "./LocationSheet";
-import { OriginPicker } from "./OriginPicker";
-
 import { ListCard } from "@/components/Card";
 import { EmptyState } from "@/components/EmptyState";
 import { FreshnessBanner } from "@/components/FreshnessBanner";
@@ -26,6 +20,12 @@ import {
 import { useOrigin } from "@/lib/map/useOrigin";
 import { createStyles } from "@/styles/theme";
 import { space } from "@/styles/tokens";
+
+import { ClusteredMap } from "./ClusteredMap";
+import { FilterChips } from "./FilterChips";
+import { LocationRow } from "./LocationRow";
+import { LocationSheet } from "./LocationSheet";
+import { OriginPicker } from "./OriginPicker";
 
 interface LocationBrowserProps {
   query: Query<Directory>;

@@ -1,11 +1,11 @@
 import { useTranslation } from "react-i18next";
 
-import { KIND_ICONS } from "./Pins";
-
 import { IconTile } from "@/components/IconTile";
 import { ListRow } from "@/components/ListRow";
 import type { NearbyLocation } from "@/lib/map/nearbyLocations";
 import { useLocationText } from "@/lib/map/useLocationText";
+
+import { KIND_ICONS } from "./Pins";
 
 interface LocationRowProps {
   location: NearbyLocation;

@@ -1,8 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { RateChange } from "./RateChange";
-
 import { Card } from "@/components/Card";
 import { Icon, type IconName } from "@/components/Icon";
 import { IconTile } from "@/components/IconTile";
@@ -18,6 +16,8 @@ import {
   useRateHistory,
 } from "@/lib/markets/useRates";
 import { space } from "@/styles/tokens";
+
+import { RateChange } from "./RateChange";
 
 interface RateCardProps {
   currency: QuotedCurrency;

@@ -2,9 +2,6 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { BankPrices } from "./RateCard";
-import { RateChange } from "./RateChange";
-
 import { Card } from "@/components/Card";
 import { LineChart } from "@/components/LineChart";
 import { Overline } from "@/components/Overline";
@@ -17,6 +14,9 @@ import { useFormat } from "@/lib/i18n/useFormat";
 import { PRICE_FORMAT, type Rate, type RatePoint, type RateRange } from "@/lib/markets/useRates";
 import { space } from "@/styles/tokens";
 import { Decimal } from "@/utils/money";
+
+import { BankPrices } from "./RateCard";
+import { RateChange } from "./RateChange";
 
 const CHART_HEIGHT = 180;
 

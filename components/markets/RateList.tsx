@@ -2,8 +2,6 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions } from "react-native";
 
-import { RateChange, useChangeAppearance } from "./RateChange";
-
 import { ListCard } from "@/components/Card";
 import { EmptyState } from "@/components/EmptyState";
 import { IconTile } from "@/components/IconTile";
@@ -19,6 +17,8 @@ import { PRICE_FORMAT, QUOTED_CURRENCIES, type Rate } from "@/lib/markets/useRat
 import { useCompactLayout } from "@/lib/useCompactLayout";
 import { size, space } from "@/styles/tokens";
 import { Decimal } from "@/utils/money";
+
+import { RateChange, useChangeAppearance } from "./RateChange";
 
 const PRICE_COLUMN_WIDTH = 74;
 const MIN_WIDTH_FOR_TILE = 360;

@@ -1,7 +1,5 @@
 import { useTranslation } from "react-i18next";
 
-import { ExpiredQuote, QuoteCountdown } from "./QuoteCountdown";
-
 import { ErrorBanner } from "@/components/Banner";
 import { MoneyButton } from "@/components/MoneyButton";
 import { Row, Stack } from "@/components/Stack";
@@ -12,6 +10,8 @@ import { getTradeMode } from "@/lib/markets/tradeSelection";
 import type { TradeConfirmation } from "@/lib/markets/useTradeConfirmation";
 import type { TradeForm } from "@/lib/markets/useTradeForm";
 import { useTradeNames } from "@/lib/markets/useTradeNames";
+
+import { ExpiredQuote, QuoteCountdown } from "./QuoteCountdown";
 
 interface TradeFooterProps {
   form: TradeForm;

@@ -2,8 +2,6 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { RateCard } from "./RateCard";
-
 import { ListCard } from "@/components/Card";
 import { Icon } from "@/components/Icon";
 import { IconButton } from "@/components/IconButton";
@@ -19,6 +17,8 @@ import { QUOTED_CURRENCIES, type Rate } from "@/lib/markets/useRates";
 import { useTradeNames } from "@/lib/markets/useTradeNames";
 import { space } from "@/styles/tokens";
 import type { Currency } from "@/utils/money";
+
+import { RateCard } from "./RateCard";
 
 type Side = keyof TradePair;
 

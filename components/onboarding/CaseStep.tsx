@@ -1,15 +1,15 @@
 import { useState } from "react";
 import { match } from "ts-pattern";
 
+import { useStepBack } from "@/lib/navigation";
+import type { Application } from "@/lib/onboarding/useApplication";
+
 import { ApprovedStatus, RejectedStatus } from "./DecidedStatus";
 import { DetailsStep } from "./DetailsStep";
 import { IdPhotoStep } from "./IdPhotoStep";
 import { PendingStatus } from "./PendingStatus";
 import { PhoneStep } from "./PhoneStep";
 import { ScheduleStep } from "./ScheduleStep";
-
-import { useStepBack } from "@/lib/navigation";
-import type { Application } from "@/lib/onboarding/useApplication";
 
 /** Shows the case's step, or the earlier one that the applicant has gone back to change. */
 export function CaseStep({ application }: { application: Application }) {

@@ -1,8 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { StepHeader } from "./StepHeader";
-
 import { ErrorBanner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { ListCard } from "@/components/Card";
@@ -16,6 +14,8 @@ import { useIsOffline } from "@/lib/network";
 import { useAvailability } from "@/lib/onboarding/useAvailability";
 import { usePreferences } from "@/lib/preferences";
 import { useApi } from "@/lib/services";
+
+import { StepHeader } from "./StepHeader";
 
 const TOPICS = [
   { name: "data", icon: "document-text-outline" },

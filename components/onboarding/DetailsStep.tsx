@@ -2,10 +2,6 @@ import { useState } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { IdPhotoStep } from "./IdPhotoStep";
-import { StepHeader } from "./StepHeader";
-import { WithdrawButton } from "./WithdrawButton";
-
 import { ErrorBanner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { Card, ListCard } from "@/components/Card";
@@ -30,6 +26,10 @@ import { formatIdCardSerial, validateIdCardSerial } from "@/utils/idCardSerial";
 import { validateNationalId } from "@/utils/nationalId";
 import { formatPhone, validatePhone } from "@/utils/phone";
 import { keepDigits } from "@/utils/text";
+
+import { IdPhotoStep } from "./IdPhotoStep";
+import { StepHeader } from "./StepHeader";
+import { WithdrawButton } from "./WithdrawButton";
 
 const SIDES = ["front", "back"] as const;
 

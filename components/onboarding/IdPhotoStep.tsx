@@ -2,10 +2,6 @@ import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Image, StyleSheet } from "react-native";
 
-import { FRAME_ASPECT_RATIO, IdFrame } from "./IdFrame";
-import { StepHeader } from "./StepHeader";
-import { WithdrawButton } from "./WithdrawButton";
-
 import { Banner, ErrorBanner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { EmptyState } from "@/components/EmptyState";
@@ -18,6 +14,10 @@ import { useIsOffline } from "@/lib/network";
 import type { Application, IdCardSide } from "@/lib/onboarding/useApplication";
 import { useCameraPermission } from "@/lib/onboarding/useCameraPermission";
 import { useDevice } from "@/lib/services";
+
+import { FRAME_ASPECT_RATIO, IdFrame } from "./IdFrame";
+import { StepHeader } from "./StepHeader";
+import { WithdrawButton } from "./WithdrawButton";
 
 interface IdPhotoStepProps {
   application: Application;

@@ -1,9 +1,6 @@
 import { useEffect, useEffectEvent, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { CaseTimeline } from "./CaseTimeline";
-import { WithdrawButton } from "./WithdrawButton";
-
 import { Badge } from "@/components/Badge";
 import { ErrorBanner } from "@/components/Banner";
 import { Button } from "@/components/Button";
@@ -19,6 +16,9 @@ import { playResultHaptic } from "@/lib/haptics";
 import { useFormat } from "@/lib/i18n/useFormat";
 import { useIsOffline } from "@/lib/network";
 import type { Application } from "@/lib/onboarding/useApplication";
+
+import { CaseTimeline } from "./CaseTimeline";
+import { WithdrawButton } from "./WithdrawButton";
 
 const HEADERS = {
   booked: { icon: "calendar-outline", tone: "primary" },

@@ -1,10 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { SlotPicker } from "./SlotPicker";
-import { StepHeader } from "./StepHeader";
-import { WithdrawButton } from "./WithdrawButton";
-
 import { Badge } from "@/components/Badge";
 import { Banner, ErrorBanner } from "@/components/Banner";
 import { Button } from "@/components/Button";
@@ -22,6 +18,10 @@ import {
   formatOpeningHours,
   useAvailability,
 } from "@/lib/onboarding/useAvailability";
+
+import { SlotPicker } from "./SlotPicker";
+import { StepHeader } from "./StepHeader";
+import { WithdrawButton } from "./WithdrawButton";
 
 interface ScheduleStepProps {
   application: Application;

@@ -1,8 +1,6 @@
 import { type Control, useController, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { EstimateDetails } from "./EstimateDetails";
-
 import { AccountPicker } from "@/components/AccountPicker";
 import { Card } from "@/components/Card";
 import { FormAmountField } from "@/components/FormFields";
@@ -17,6 +15,8 @@ import { describeSharingRatio, TERM_MONTHS } from "@/lib/participation/labels";
 import { useProfitEstimate } from "@/lib/participation/useProfitEstimate";
 import { parseAmount } from "@/utils/amountInput";
 import { Decimal } from "@/utils/money";
+
+import { EstimateDetails } from "./EstimateDetails";
 
 interface DepositFieldsProps {
   control: Control<OpenAccountValues>;

@@ -2,8 +2,6 @@ import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, View } from "react-native";
 
-import { Avatar } from "./Avatar";
-
 import { Banner, ErrorBanner } from "@/components/Banner";
 import { BottomSheet } from "@/components/BottomSheet";
 import { ListCard } from "@/components/Card";
@@ -19,6 +17,8 @@ import { type PhotoChoice, usePhotoChange } from "@/lib/profile/usePhotoChange";
 import { useDevice } from "@/lib/services";
 import { createStyles, useTheme } from "@/styles/theme";
 import { radius, size, space } from "@/styles/tokens";
+
+import { Avatar } from "./Avatar";
 
 /** The user's name under their photo, which a press changes. */
 export function ProfileHeader({ user }: { user: User }) {

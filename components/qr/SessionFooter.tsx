@@ -1,8 +1,6 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
-import { SessionCountdown } from "./SessionCountdown";
-
 import { Banner, ErrorBanner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { MoneyButton } from "@/components/MoneyButton";
@@ -11,6 +9,8 @@ import { hasErrorCode } from "@/lib/api/errors";
 import type { MoneyAction } from "@/lib/moneyActions/useMoneyAction";
 import type { QrSession } from "@/lib/qr/useQrSession";
 import { useHasExpired } from "@/lib/useCountdown";
+
+import { SessionCountdown } from "./SessionCountdown";
 
 interface SessionFooterProps {
   session: QrSession;

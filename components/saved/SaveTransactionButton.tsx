@@ -1,14 +1,14 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { SavedNameForm } from "./SavedNameForm";
-
 import { BottomSheet } from "@/components/BottomSheet";
 import { Button } from "@/components/Button";
 import { useCapability } from "@/lib/policies/capabilities";
 import type { SavedInputs } from "@/lib/saved/useSavedTransactions";
 import { useApi } from "@/lib/services";
 import { showToast } from "@/lib/toast";
+
+import { SavedNameForm } from "./SavedNameForm";
 
 interface SaveTransactionButtonProps {
   transaction: SavedInputs;

@@ -1,8 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { SavedNameForm } from "./SavedNameForm";
-
 import { ErrorBanner } from "@/components/Banner";
 import { BottomSheet } from "@/components/BottomSheet";
 import { Button } from "@/components/Button";
@@ -12,6 +10,8 @@ import { useAction } from "@/lib/api/useAction";
 import type { SavedTransaction } from "@/lib/saved/useSavedTransactions";
 import { useApi } from "@/lib/services";
 import { showToast } from "@/lib/toast";
+
+import { SavedNameForm } from "./SavedNameForm";
 
 interface SavedEditSheetProps {
   saved: SavedTransaction;

@@ -1,8 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, StyleSheet } from "react-native";
 
-import { getSavedIcon } from "./savedIcons";
-
 import { IconButton } from "@/components/IconButton";
 import { IconTile } from "@/components/IconTile";
 import { ListRow } from "@/components/ListRow";
@@ -11,6 +9,8 @@ import { useFormat } from "@/lib/i18n/useFormat";
 import { useIsOffline } from "@/lib/network";
 import type { SavedTransaction } from "@/lib/saved/useSavedTransactions";
 import { size, space } from "@/styles/tokens";
+
+import { getSavedIcon } from "./savedIcons";
 
 interface SavedRowProps {
   saved: SavedTransaction;

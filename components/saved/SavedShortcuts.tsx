@@ -2,9 +2,6 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { UnavailableSheet } from "./UnavailableSheet";
-import { getSavedIcon } from "./savedIcons";
-
 import { ListCard } from "@/components/Card";
 import { Chip, ChipGroup } from "@/components/Chip";
 import { QueryView } from "@/components/QueryView";
@@ -15,6 +12,9 @@ import { useCapability } from "@/lib/policies/capabilities";
 import { useRunSavedTransaction } from "@/lib/saved/useRunSavedTransaction";
 import { useSavedTransactions } from "@/lib/saved/useSavedTransactions";
 import { size, space } from "@/styles/tokens";
+
+import { UnavailableSheet } from "./UnavailableSheet";
+import { getSavedIcon } from "./savedIcons";
 
 const MAX_SHORTCUT_COUNT = 6;
 

@@ -1,11 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
-import { DateTile } from "./DateTile";
-
 import { ListRow } from "@/components/ListRow";
 import { useFormat } from "@/lib/i18n/useFormat";
 import type { Schedule } from "@/lib/scheduled/useSchedules";
+
+import { DateTile } from "./DateTile";
 
 export function ScheduleRow({ schedule }: { schedule: Schedule }) {
   const { t } = useTranslation();

@@ -1,10 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
-import { ScheduleRow } from "./ScheduleRow";
-
 import { ListCard } from "@/components/Card";
 import { useActiveSchedules } from "@/lib/scheduled/useSchedules";
+
+import { ScheduleRow } from "./ScheduleRow";
 
 const MAX_ROW_COUNT = 3;
 

@@ -1,8 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { RecipientRow } from "./RecipientRow";
-
 import { Card } from "@/components/Card";
 import { Icon } from "@/components/Icon";
 import { MoneyButton } from "@/components/MoneyButton";
@@ -14,6 +12,8 @@ import { useAction } from "@/lib/api/useAction";
 import { getErrorMessage } from "@/lib/i18n/errorMessage";
 import { useApi } from "@/lib/services";
 import type { Recipient } from "@/lib/transfers/formValues";
+
+import { RecipientRow } from "./RecipientRow";
 
 const KINDS = ["phone", "email", "nationalId"] as const;
 type AddressKind = (typeof KINDS)[number];

@@ -2,14 +2,14 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
 
-import { RecipientAvatar } from "./RecipientAvatar";
-
 import { ListCard } from "@/components/Card";
 import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
 import type { Account, Schemas } from "@/lib/api/types";
 import { useIsOffline } from "@/lib/network";
 import { size, space } from "@/styles/tokens";
+
+import { RecipientAvatar } from "./RecipientAvatar";
 
 const ITEM_WIDTH = 80;
 

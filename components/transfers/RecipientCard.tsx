@@ -1,14 +1,14 @@
 import { useController, useFormContext, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { EasyAddressFields } from "./EasyAddressFields";
-import { IbanFields } from "./IbanFields";
-import { RecipientPicker } from "./RecipientPicker";
-
 import { Card } from "@/components/Card";
 import { SegmentedControl } from "@/components/SegmentedControl";
 import type { Account } from "@/lib/api/types";
 import type { RecipientMode, TransferFormValues } from "@/lib/transfers/formValues";
+
+import { EasyAddressFields } from "./EasyAddressFields";
+import { IbanFields } from "./IbanFields";
+import { RecipientPicker } from "./RecipientPicker";
 
 const MODES: RecipientMode[] = ["iban", "saved", "easyAddress"];
 

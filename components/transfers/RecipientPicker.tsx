@@ -1,8 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { RecipientRow } from "./RecipientRow";
-
 import { BottomSheet } from "@/components/BottomSheet";
 import { Card, ListCard } from "@/components/Card";
 import { EmptyState } from "@/components/EmptyState";
@@ -15,6 +13,8 @@ import { FieldFrame } from "@/components/TextField";
 import type { Account } from "@/lib/api/types";
 import type { Recipient } from "@/lib/transfers/formValues";
 import { type RecipientGroup, useRecipientGroups } from "@/lib/transfers/useRecipientGroups";
+
+import { RecipientRow } from "./RecipientRow";
 
 interface RecipientPickerProps {
   source: Account;

@@ -1,8 +1,8 @@
-import { RecipientAvatar } from "./RecipientAvatar";
-
 import { ListRow, type ListRowProps } from "@/components/ListRow";
 import type { Recipient } from "@/lib/transfers/formValues";
 import { abbreviateIban } from "@/utils/iban";
+
+import { RecipientAvatar } from "./RecipientAvatar";
 
 export function RecipientRow({
   recipient,

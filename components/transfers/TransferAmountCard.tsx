@@ -1,15 +1,15 @@
 import { useFormContext } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { TransferNotices } from "./TransferNotices";
-import { TransferTypeRow } from "./TransferTypeRow";
-
 import { Card } from "@/components/Card";
 import { FormAmountField } from "@/components/FormFields";
 import { useFormat } from "@/lib/i18n/useFormat";
 import type { TransferFormValues } from "@/lib/transfers/formValues";
 import type { TransferPreview } from "@/lib/transfers/useTransferPreview";
 import type { Currency } from "@/utils/money";
+
+import { TransferNotices } from "./TransferNotices";
+import { TransferTypeRow } from "./TransferTypeRow";
 
 interface TransferAmountCardProps {
   currency: Currency;

@@ -1,12 +1,12 @@
 import { useController, useFormContext } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { PURPOSE_ICONS } from "./appearances";
-
 import { Card } from "@/components/Card";
 import { FormTextField } from "@/components/FormFields";
 import { SelectField } from "@/components/SelectField";
 import type { TransferFormValues } from "@/lib/transfers/formValues";
+
+import { PURPOSE_ICONS } from "./appearances";
 
 const MAX_DESCRIPTION_LENGTH = 200;
 const PURPOSES = Object.keys(PURPOSE_ICONS) as TransferFormValues["purpose"][];

@@ -2,9 +2,6 @@ import type { Ref } from "react";
 import { useTranslation } from "react-i18next";
 import type { View } from "react-native";
 
-import { TransferDetails } from "./TransferDetails";
-import { STATUS_APPEARANCES } from "./appearances";
-
 import { Badge } from "@/components/Badge";
 import { Banner } from "@/components/Banner";
 import { LargeAmount } from "@/components/LargeAmount";
@@ -12,6 +9,9 @@ import { ResultHeader } from "@/components/ResultHeader";
 import { ShareableReceipt } from "@/components/ShareableReceipt";
 import { useFormat } from "@/lib/i18n/useFormat";
 import type { TransferDetail } from "@/lib/transfers/useTransfer";
+
+import { TransferDetails } from "./TransferDetails";
+import { STATUS_APPEARANCES } from "./appearances";
 
 /** The core service's reasons that have their own text. */
 const RETURN_REASONS = ["account_closed", "account_not_found", "name_mismatch"] as const;

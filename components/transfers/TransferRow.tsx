@@ -1,13 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
-import { PURPOSE_ICONS, STATUS_APPEARANCES } from "./appearances";
-
 import { IconTile } from "@/components/IconTile";
 import { ListRow } from "@/components/ListRow";
 import { Text } from "@/components/Text";
 import { useFormat } from "@/lib/i18n/useFormat";
 import type { Transfer } from "@/lib/transfers/useTransfer";
+
+import { PURPOSE_ICONS, STATUS_APPEARANCES } from "./appearances";
 
 /** `showsDay` is for a list that is not grouped by day. */
 export function TransferRow({ transfer, showsDay }: { transfer: Transfer; showsDay?: boolean }) {

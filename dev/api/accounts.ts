@@ -1,9 +1,9 @@
 import { Hono } from "hono";
 
+import type { Account, Schemas } from "@/lib/api/types";
+
 import { respondWith, respondWithPage, respondWithProblem } from "./responses";
 import { type BankState, buildAccount } from "./state";
-
-import type { Account, Schemas } from "@/lib/api/types";
 
 type StatementLine = Schemas["StatementLine"];
 

@@ -1,10 +1,10 @@
 import { Hono } from "hono";
 
-import { respondWith, respondWithPage, respondWithProblem } from "./responses";
-import { buildChallenge } from "./state";
-
 import type { Schemas } from "@/lib/api/types";
 import type { Approval } from "@/lib/approvals/queries";
+
+import { respondWith, respondWithPage, respondWithProblem } from "./responses";
+import { buildChallenge } from "./state";
 
 export function buildApproval(overrides: Partial<Approval> = {}): Approval {
   return {

@@ -1,9 +1,9 @@
 import { Hono } from "hono";
 
+import type { OtpProof, Schemas, User } from "@/lib/api/types";
+
 import { respondWith, respondWithNothing, respondWithPage, respondWithProblem } from "./responses";
 import { type BankState, buildChallenge, OTP_CODE, PASSWORD } from "./state";
-
-import type { OtpProof, Schemas, User } from "@/lib/api/types";
 
 export function createAuthRoutes(state: BankState) {
   return new Hono()

@@ -1,8 +1,8 @@
 import { Hono } from "hono";
 
-import { respondWithPage } from "./responses";
-
 import type { Schemas } from "@/lib/api/types";
+
+import { respondWithPage } from "./responses";
 
 export function createBulkRoutes() {
   return new Hono().get("/bulk-payments", () => respondWithPage<Schemas["BulkPaymentSummary"]>([]));

@@ -1,9 +1,9 @@
 import { Hono } from "hono";
 
-import { respondWith } from "./responses";
-
 import type { Schemas } from "@/lib/api/types";
 import type { FinancingEstimate } from "@/lib/calculators/useEstimates";
+
+import { respondWith } from "./responses";
 
 /** 10,000 over two months at 4%, with both taxes. */
 export const SCHEDULE: Schemas["ScheduleRowResponse"][] = [

@@ -1,10 +1,10 @@
 import { Hono } from "hono";
 
-import { respondWith, respondWithNothing, respondWithPage } from "./responses";
-import { buildChallenge } from "./state";
-
 import type { Schemas } from "@/lib/api/types";
 import type { BankCard, CardControls } from "@/lib/cards/useCards";
+
+import { respondWith, respondWithNothing, respondWithPage } from "./responses";
+import { buildChallenge } from "./state";
 
 export function buildCard(overrides: Partial<BankCard> = {}): BankCard {
   return {

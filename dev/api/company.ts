@@ -1,10 +1,10 @@
 import { Hono } from "hono";
 
-import { respondWith, respondWithPage } from "./responses";
-import { buildChallenge } from "./state";
-
 import type { Schemas } from "@/lib/api/types";
 import type { CompanyUser } from "@/lib/company/users";
+
+import { respondWith, respondWithPage } from "./responses";
+import { buildChallenge } from "./state";
 
 export function buildCompanyUser(overrides: Partial<CompanyUser> = {}): CompanyUser {
   return {

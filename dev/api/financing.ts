@@ -1,11 +1,11 @@
 import { Hono } from "hono";
 
+import type { OtpProof, Schemas } from "@/lib/api/types";
+import type { Application, ApplicationDetail } from "@/lib/financing/queries";
+
 import { SCHEDULE } from "./calculators";
 import { respondWith, respondWithPage, respondWithProblem } from "./responses";
 import { buildChallenge, OTP_CODE } from "./state";
-
-import type { OtpProof, Schemas } from "@/lib/api/types";
-import type { Application, ApplicationDetail } from "@/lib/financing/queries";
 
 export function buildApplication(overrides: Partial<ApplicationDetail> = {}): ApplicationDetail {
   return {

@@ -1,10 +1,10 @@
 import { Hono } from "hono";
 
-import { respondWith, respondWithPage, respondWithProblem } from "./responses";
-import { buildChallenge, OTP_CODE } from "./state";
-
 import type { Schemas } from "@/lib/api/types";
 import type { GoldOrder } from "@/lib/gold/useGoldOrder";
+
+import { respondWith, respondWithPage, respondWithProblem } from "./responses";
+import { buildChallenge, OTP_CODE } from "./state";
 
 const DRAFT_MILLISECONDS = 300_000;
 

@@ -1,9 +1,9 @@
 import { Hono } from "hono";
 
+import type { Loan, LoanDetail, Repayment } from "@/lib/loans/queries";
+
 import { SCHEDULE } from "./calculators";
 import { respondWith, respondWithPage } from "./responses";
-
-import type { Loan, LoanDetail, Repayment } from "@/lib/loans/queries";
 
 export function buildLoan(overrides: Partial<LoanDetail> = {}): LoanDetail {
   return {

@@ -1,8 +1,8 @@
 import { Hono } from "hono";
 
-import { respondWith } from "./responses";
-
 import type { BankLocation, Directory } from "@/lib/map/nearbyLocations";
+
+import { respondWith } from "./responses";
 
 export function buildLocation(overrides: Partial<BankLocation> = {}): BankLocation {
   return {

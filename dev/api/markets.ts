@@ -1,11 +1,11 @@
 import { Hono } from "hono";
 
-import { respondWith, respondWithNothing, respondWithPage } from "./responses";
-
 import type { Schemas } from "@/lib/api/types";
 import type { Quote } from "@/lib/markets/useQuote";
 import type { RateAlert } from "@/lib/markets/useRateAlerts";
 import type { QuotedCurrency, Rate, RatePoint } from "@/lib/markets/useRates";
+
+import { respondWith, respondWithNothing, respondWithPage } from "./responses";
 
 type Trade = Schemas["FxTradeResponse"];
 

@@ -1,9 +1,9 @@
 import { Hono } from "hono";
 
+import type { OtpProof, Schemas } from "@/lib/api/types";
+
 import { respondWith, respondWithNothing, respondWithProblem } from "./responses";
 import { buildChallenge, OTP_CODE } from "./state";
-
-import type { OtpProof, Schemas } from "@/lib/api/types";
 
 type OnboardingCase = Schemas["OnboardingCaseResponse"];
 

@@ -1,9 +1,9 @@
 import { Hono } from "hono";
 
+import type { Schemas } from "@/lib/api/types";
+
 import { respondWith, respondWithPage } from "./responses";
 import { type BankState, buildAccount } from "./state";
-
-import type { Schemas } from "@/lib/api/types";
 
 type Participation = Schemas["ParticipationResponse"];
 type Term = Schemas["ParticipationTermResponse"];

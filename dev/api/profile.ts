@@ -1,9 +1,9 @@
 import { Hono } from "hono";
 
+import type { Schemas, User } from "@/lib/api/types";
+
 import { respondWith, respondWithNothing, respondWithPage } from "./responses";
 import type { BankState } from "./state";
-
-import type { Schemas, User } from "@/lib/api/types";
 
 type Notification = Schemas["NotificationResponse"];
 

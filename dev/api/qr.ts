@@ -1,9 +1,9 @@
 import { Hono } from "hono";
 
-import { respondWith } from "./responses";
-
 import type { Schemas } from "@/lib/api/types";
 import type { QrSession } from "@/lib/qr/useQrSession";
+
+import { respondWith } from "./responses";
 
 export function buildQrSession(overrides: Partial<QrSession> = {}): QrSession {
   return {

@@ -18,9 +18,9 @@ import { createProfileRoutes } from "./profile";
 import { createQrRoutes } from "./qr";
 import { createSavedRoutes } from "./saved";
 import { createScheduledRoutes } from "./scheduled";
+import type { BankState } from "./state";
 import { createTransfersRoutes } from "./transfers";
 import { createZakatRoutes } from "./zakat";
-import type { BankState } from "./state";
 
 export const routeFactories: ((state: BankState) => Hono)[] = [
   createAccountsRoutes,

@@ -1,10 +1,10 @@
 import { Hono } from "hono";
 
-import { respondWithPage } from "./responses";
-import { RECIPIENT } from "./transfers";
-
 import type { Schemas } from "@/lib/api/types";
 import type { SavedTransaction } from "@/lib/saved/useSavedTransactions";
+
+import { respondWithPage } from "./responses";
+import { RECIPIENT } from "./transfers";
 
 type SavedTransfer = Schemas["SavedTransferResponse"];
 

@@ -1,9 +1,9 @@
 import { Hono } from "hono";
 
+import type { Schedule, ScheduleDetail } from "@/lib/scheduled/useSchedules";
+
 import { respondWith, respondWithPage } from "./responses";
 import { RECIPIENT } from "./transfers";
-
-import type { Schedule, ScheduleDetail } from "@/lib/scheduled/useSchedules";
 
 export function buildSchedule(overrides: Partial<ScheduleDetail> = {}): ScheduleDetail {
   return {

@@ -1,10 +1,10 @@
 import { Hono } from "hono";
 
-import { respondWith, respondWithPage, respondWithProblem } from "./responses";
-import { buildChallenge, OTP_CODE } from "./state";
-
 import type { Schemas } from "@/lib/api/types";
 import type { Transfer, TransferDetail, TransferInputs } from "@/lib/transfers/useTransfer";
+
+import { respondWith, respondWithPage, respondWithProblem } from "./responses";
+import { buildChallenge, OTP_CODE } from "./state";
 
 export const RECIPIENT: Schemas["RecipientResponse"] = {
   iban: "TR060006200000471006298814",

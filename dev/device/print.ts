@@ -1,6 +1,6 @@
-import { storeFile } from "./files";
-
 import type { PrintAdapter } from "@/lib/device/print";
+
+import { storeFile } from "./files";
 
 /** The "PDF" holds its HTML. */
 export const print: PrintAdapter = {

@@ -1,8 +1,8 @@
 import { Platform } from "react-native";
 
-import { storedFiles, storeFile } from "./files";
-
 import type { ShareAdapter, SharedFileType } from "@/lib/device/share";
+
+import { storedFiles, storeFile } from "./files";
 
 /** Everything shared so far, for a Jest test to read. */
 export const sharedItems: { fileName: string; text: string }[] = [];

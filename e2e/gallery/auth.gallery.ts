@@ -1,8 +1,8 @@
+import logins from "@/dev/logins.json";
+
 import { expect } from "../support/app";
 import { test } from "../support/gallery";
 import { callApi, createCustomer, listSms } from "../support/server";
-
-import logins from "@/dev/logins.json";
 
 const IDENTIFIER = "Müşteri veya T.C. kimlik numarası";
 

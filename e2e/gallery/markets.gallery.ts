@@ -1,7 +1,7 @@
+import { buildQuote, buildRates } from "@/dev/api/markets";
+
 import { test } from "../support/gallery";
 import { createInvestor, dragOnChart, selectOption, selectTab } from "../support/markets";
-
-import { buildQuote, buildRates } from "@/dev/api/markets";
 
 test("rates, signed out", async ({ app, capture }) => {
   const cases = [

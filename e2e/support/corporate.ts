@@ -1,11 +1,5 @@
 import type { AppDriver } from "./app";
-import {
-  callApi,
-  createCompany,
-  createSession,
-  requestProof,
-  sendTransfer,
-} from "./server";
+import { callApi, createCompany, createSession, requestProof, sendTransfer } from "./server";
 
 export const PACKAGING_PAYMENT = {
   toName: "Ege Ambalaj Ltd. Şti.",
@@ -40,4 +34,3 @@ export async function goBack({ page }: AppDriver): Promise<void> {
     .filter({ visible: true })
     .click();
 }
-

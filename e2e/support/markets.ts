@@ -1,9 +1,9 @@
 import type { Page } from "@playwright/test";
 
+import type { Account } from "@/lib/api/types";
+
 import type { AppDriver } from "./app";
 import { callApi, createCustomer, createSession } from "./server";
-
-import type { Account } from "@/lib/api/types";
 
 /** Creates a customer with 100,000 TRY, who then buys `holdings` through real trades. */
 export async function createInvestor(holdings: Partial<Record<"USD" | "XAU", string>> = {}) {

@@ -1,9 +1,9 @@
 import { expect, type FrameLocator, type Page } from "@playwright/test";
 
+import type { Schemas } from "@/lib/api/types";
+
 import type { AppDriver } from "./app";
 import { callApi } from "./server";
-
-import type { Schemas } from "@/lib/api/types";
 
 export type Applicant = Schemas["ApplicantDetails"];
 

@@ -1,9 +1,9 @@
 import { match } from "ts-pattern";
 
-import type { StatementLine } from "./statementFilter";
-
 import type { Destination } from "@/lib/navigation";
 import { Decimal } from "@/utils/money";
+
+import type { StatementLine } from "./statementFilter";
 
 /** Returns the screen of the record behind a line, if it has one that this customer can open. */
 export function findReceiptScreen(line: StatementLine): Destination | null {

@@ -1,10 +1,10 @@
 import type { TFunction } from "i18next";
 
-import type { StatementDocument } from "./statementDocument";
-
 import { formatDate, getIstanbulDay } from "@/utils/dates";
 import { SEPARATORS } from "@/utils/money";
 import type { Language } from "@/utils/text";
+
+import type { StatementDocument } from "./statementDocument";
 
 /** Without it, Excel reads the file in the system's code page and garbles Turkish letters. */
 const BYTE_ORDER_MARK = "\ufeff";

@@ -1,7 +1,7 @@
+import { type Api, getData } from "@/lib/api/client";
+
 import { buildStatementQuery, type StatementFilter, type StatementLine } from "./statementFilter";
 import type { AccountDetail } from "./useAccount";
-
-import { type Api, getData } from "@/lib/api/client";
 
 const PAGE_SIZE = 500;
 

@@ -1,13 +1,13 @@
-import { buildStatementCsv } from "./statementCsv";
-import { fetchStatementDocument } from "./statementDocument";
-import { DEFAULT_FILTER } from "./statementFilter";
-import { buildStatementHtml } from "./statementHtml";
-
 import { createInMemoryApi, IN_MEMORY_API_URL } from "@/dev/api";
 import { buildStatementLine, setStatement } from "@/dev/api/accounts";
 import { buildAccount } from "@/dev/api/state";
 import { createApi } from "@/lib/api/client";
 import { i18n } from "@/lib/i18n";
+
+import { buildStatementCsv } from "./statementCsv";
+import { fetchStatementDocument } from "./statementDocument";
+import { DEFAULT_FILTER } from "./statementFilter";
+import { buildStatementHtml } from "./statementHtml";
 
 function buildFile(build, language, line, overrides = {}) {
   const statement = {

@@ -1,7 +1,7 @@
+import { buildStatementLine } from "@/dev/api/accounts";
+
 import { findReceiptScreen } from "./receipts";
 import { findRangeProblem, getDayRange } from "./statementFilter";
-
-import { buildStatementLine } from "@/dev/api/accounts";
 
 afterEach(() => jest.restoreAllMocks());
 

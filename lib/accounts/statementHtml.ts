@@ -1,15 +1,15 @@
 import type { TFunction } from "i18next";
 
-import { getAccountName } from "./names";
-import type { StatementDocument } from "./statementDocument";
-import type { StatementLine } from "./statementFilter";
-
 import { getServerTime } from "@/lib/api/serverClock";
 import { themes } from "@/styles/theme";
 import { formatDate } from "@/utils/dates";
 import { formatIban } from "@/utils/iban";
 import { Decimal, formatMoney } from "@/utils/money";
 import type { Language } from "@/utils/text";
+
+import { getAccountName } from "./names";
+import type { StatementDocument } from "./statementDocument";
+import type { StatementLine } from "./statementFilter";
 
 const { colors } = themes.light;
 const STYLE_SHEET = `

@@ -1,7 +1,7 @@
-import { useAccounts } from "./useAccounts";
-
 import type { Account } from "@/lib/api/types";
 import { type Query, useApiQuery } from "@/lib/api/useApiQuery";
+
+import { useAccounts } from "./useAccounts";
 
 export type AccountDetail = Account & { branchName?: string | null };
 

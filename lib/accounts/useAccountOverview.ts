@@ -1,8 +1,8 @@
-import { useAccounts } from "./useAccounts";
-
 import type { Account, Schemas } from "@/lib/api/types";
 import { type Query, useApiQuery } from "@/lib/api/useApiQuery";
 import { Decimal } from "@/utils/money";
+
+import { useAccounts } from "./useAccounts";
 
 export interface AccountOverview extends Account {
   valueInTry?: string;

@@ -1,8 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useForm, useWatch } from "react-hook-form";
 
-import { useAccounts } from "./useAccounts";
-
 import { getData } from "@/lib/api/client";
 import { getErrorField } from "@/lib/api/errors";
 import { useAction } from "@/lib/api/useAction";
@@ -13,6 +11,8 @@ import { TERM_MONTHS, type TermMonths } from "@/lib/participation/labels";
 import { useApi } from "@/lib/services";
 import { parseAmount } from "@/utils/amountInput";
 import type { Currency } from "@/utils/money";
+
+import { useAccounts } from "./useAccounts";
 
 export interface OpenAccountValues {
   type: "current" | "participation";

@@ -1,17 +1,17 @@
 import { useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { useAction } from "@/lib/api/useAction";
+import { useFormat } from "@/lib/i18n/useFormat";
+import { useServices } from "@/lib/services";
+import { shareCsv, sharePdf } from "@/lib/sharing";
+
 import { useHolderName } from "./names";
 import { buildStatementCsv } from "./statementCsv";
 import { type ExportProgress, fetchStatementDocument } from "./statementDocument";
 import type { StatementFilter } from "./statementFilter";
 import { buildStatementHtml } from "./statementHtml";
 import type { AccountDetail } from "./useAccount";
-
-import { useAction } from "@/lib/api/useAction";
-import { useFormat } from "@/lib/i18n/useFormat";
-import { useServices } from "@/lib/services";
-import { shareCsv, sharePdf } from "@/lib/sharing";
 
 /** Builds and shares a statement. Leaving the screen cancels it. */
 export function useStatementExport(filter: StatementFilter) {

@@ -2,11 +2,11 @@ import { type PropsWithChildren, useMemo } from "react";
 import { AppState } from "react-native";
 import { SWRConfig, type SWRConfiguration } from "swr";
 
+import { getIsOffline, useNetworkStore } from "@/lib/network";
+
 import { queryCache } from "./cache";
 import { isRefusal } from "./errors";
 import { useErrorReporter } from "./useErrorReporter";
-
-import { getIsOffline, useNetworkStore } from "@/lib/network";
 
 const CONFIGURATION: SWRConfiguration = {
   provider: () => queryCache,

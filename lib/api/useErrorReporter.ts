@@ -1,8 +1,8 @@
 import { useCallback } from "react";
 
-import { ApiError, NetworkError, NotExecutedError, SessionChangedError } from "./errors";
-
 import { useDevice } from "@/lib/services";
+
+import { ApiError, NetworkError, NotExecutedError, SessionChangedError } from "./errors";
 
 // The server logs its own failures, and a lost connection is no defect.
 const EXPECTED_ERROR_TYPES = [ApiError, NetworkError, NotExecutedError, SessionChangedError];

@@ -1,8 +1,8 @@
 import type { ParseKeys, TFunction } from "i18next";
 
-import type { Approval } from "./queries";
-
 import type { Destination } from "@/lib/navigation";
+
+import type { Approval } from "./queries";
 
 interface ApprovalKindDefinition {
   label: ParseKeys;

@@ -1,6 +1,6 @@
-import type { Approval } from "./queries";
-
 import { type Currency, Decimal } from "@/utils/money";
+
+import type { Approval } from "./queries";
 
 export function sumByCurrency(approvals: Approval[]): { currency: Currency; amount: string }[] {
   const totals = new Map<Currency, string>();

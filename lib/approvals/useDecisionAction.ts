@@ -1,11 +1,11 @@
-import type { ApprovalDecision } from "./queries";
-
 import { getData } from "@/lib/api/client";
 import type { OtpProof, Schemas } from "@/lib/api/types";
 import { usePrimeQuery } from "@/lib/api/useApiQuery";
 import { useMoneyAction } from "@/lib/moneyActions/useMoneyAction";
 import { showResult } from "@/lib/navigation";
 import { useApi } from "@/lib/services";
+
+import type { ApprovalDecision } from "./queries";
 
 export interface DecisionInput {
   decision: ApprovalDecision;

@@ -1,13 +1,13 @@
 import { useState } from "react";
 
-import { rememberChallenge } from "./useChallenge";
-
 import { getData } from "@/lib/api/client";
 import { hasErrorCode } from "@/lib/api/errors";
 import type { OtpProof, Schemas } from "@/lib/api/types";
 import { useAction } from "@/lib/api/useAction";
 import { playResultHaptic } from "@/lib/haptics";
 import { useApi } from "@/lib/services";
+
+import { rememberChallenge } from "./useChallenge";
 
 export const RESET_CHALLENGE_KEY = "password-reset";
 const READ_ONLY = { changesData: false };

@@ -1,10 +1,10 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { parsePositiveAmount } from "./inputs";
-
 import { useFormat } from "@/lib/i18n/useFormat";
 import { parseAmount } from "@/utils/amountInput";
+
+import { parsePositiveAmount } from "./inputs";
 
 /** An amount field that is read on every keystroke. `amount` is null while it is unusable. */
 export function useAmountInput(initialAmount: string) {

@@ -1,8 +1,6 @@
 import { randomUUID } from "expo-crypto";
 import { useState } from "react";
 
-import type { CompanyUser } from "./users";
-
 import { type Api, getData } from "@/lib/api/client";
 import type { OtpProof, Schemas } from "@/lib/api/types";
 import { useAction } from "@/lib/api/useAction";
@@ -10,6 +8,8 @@ import { usePrimeQuery } from "@/lib/api/useApiQuery";
 import { rememberChallenge } from "@/lib/auth/useChallenge";
 import { playResultHaptic } from "@/lib/haptics";
 import { useApi } from "@/lib/services";
+
+import type { CompanyUser } from "./users";
 
 export type UserSubmission =
   | { userId?: undefined; body: Schemas["NewCompanyUser"] }

@@ -1,11 +1,11 @@
-import type { UserSubmission } from "./useUserSubmission";
-import { type CompanyUser, type PermissionGrant, type Role, ROLE_GRANTS } from "./users";
-
 import type { Account } from "@/lib/api/types";
 import { parseAmount } from "@/utils/amountInput";
 import { formatNumber } from "@/utils/money";
 import { formatPhone } from "@/utils/phone";
 import type { Language } from "@/utils/text";
+
+import type { UserSubmission } from "./useUserSubmission";
+import { type CompanyUser, type PermissionGrant, type Role, ROLE_GRANTS } from "./users";
 
 interface PermissionValues {
   accountId: string;

@@ -4,9 +4,9 @@ import { Platform, StyleSheet } from "react-native";
 import NativeMapView, { Marker } from "react-native-maps";
 import { useReducedMotion } from "react-native-reanimated";
 
-import type { Coordinates } from "./location";
-
 import { useTheme } from "@/styles/theme";
+
+import type { Coordinates } from "./location";
 
 const ANIMATION_MILLISECONDS = 350;
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };

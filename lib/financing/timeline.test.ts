@@ -1,6 +1,6 @@
-import { listApplicationSteps } from "./timeline";
-
 import { buildApplication } from "@/dev/api/financing";
+
+import { listApplicationSteps } from "./timeline";
 
 const TIME = "2027-02-01T08:00:00Z";
 const DECIDED = { reviewStartedAt: TIME, decidedAt: TIME };

@@ -1,15 +1,15 @@
 import { useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import type { Product } from "./queries";
-import { parseTermMonths } from "./term";
-
 import type { Schemas } from "@/lib/api/types";
 import { parsePositiveAmount } from "@/lib/calculators/inputs";
 import { useFinancingEstimate } from "@/lib/calculators/useEstimates";
 import { useFormat } from "@/lib/i18n/useFormat";
 import { useUser } from "@/lib/session/store";
 import { Decimal } from "@/utils/money";
+
+import type { Product } from "./queries";
+import { parseTermMonths } from "./term";
 
 export type ApplicationRequest = Schemas["FinancingApplicationRequest"];
 

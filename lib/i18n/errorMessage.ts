@@ -4,9 +4,8 @@ import { formatDate } from "@/utils/dates";
 import { type Currency, formatMoney } from "@/utils/money";
 import type { Language } from "@/utils/text";
 
-import { tr } from "./tr";
-
 import { i18n } from ".";
+import { tr } from "./tr";
 
 /**
  * Translates an error for the user. An API error is looked up by its `errorCode` in the `errors`

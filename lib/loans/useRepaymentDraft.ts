@@ -1,11 +1,11 @@
 import { useEffect, useEffectEvent, useState } from "react";
 
-import type { Repayment } from "./queries";
-
 import { getData } from "@/lib/api/client";
 import { useAction } from "@/lib/api/useAction";
 import type { Query } from "@/lib/api/useApiQuery";
 import { useApi } from "@/lib/services";
+
+import type { Repayment } from "./queries";
 
 export type RepaymentRequest = Pick<Repayment, "loanId" | "accountId" | "installmentCount">;
 

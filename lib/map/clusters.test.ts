@@ -1,7 +1,7 @@
+import { buildLocation } from "@/dev/api/map";
+
 import { createPinIndex } from "./clusters";
 import { buildRegion, measureDistance } from "./geometry";
-
-import { buildLocation } from "@/dev/api/map";
 
 const CENTER = { latitude: 39, longitude: 35 };
 // A grid of 40 by 25, a tenth of a degree apart.

@@ -1,10 +1,10 @@
 import Supercluster from "supercluster";
 
-import { buildRegion } from "./geometry";
-import type { NearbyLocation } from "./nearbyLocations";
-
 import type { Coordinates } from "@/lib/device/location";
 import type { Region } from "@/lib/device/mapView";
+
+import { buildRegion } from "./geometry";
+import type { NearbyLocation } from "./nearbyLocations";
 
 /** At zoom level 0 the world is this many points wide. */
 const TILE_SIZE = 256;

@@ -1,11 +1,11 @@
 import { useMemo, useSyncExternalStore } from "react";
 
-import { getCoordinates, measureDistance } from "./geometry";
-import { getLocalTime, getOpeningStatus, type OpeningStatus } from "./openingHours";
-
 import { getServerTime } from "@/lib/api/serverClock";
 import type { Schemas } from "@/lib/api/types";
 import type { Coordinates } from "@/lib/device/location";
+
+import { getCoordinates, measureDistance } from "./geometry";
+import { getLocalTime, getOpeningStatus, type OpeningStatus } from "./openingHours";
 
 export type Directory = Schemas["LocationDirectory"];
 export type BankLocation = Schemas["LocationResponse"];

@@ -1,6 +1,6 @@
-import { getLocalTime, getOpeningStatus } from "./openingHours";
-
 import { buildDirectory } from "@/dev/api/map";
+
+import { getLocalTime, getOpeningStatus } from "./openingHours";
 
 function getStatusAt(hours, time) {
   return getOpeningStatus(hours, getLocalTime(Date.parse(time), buildDirectory().calendar));

@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
 
-import type { OpeningStatus } from "./openingHours";
-
 import { useFormat } from "@/lib/i18n/useFormat";
+
+import type { OpeningStatus } from "./openingHours";
 
 export function useLocationText() {
   const { t } = useTranslation();

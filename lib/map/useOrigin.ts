@@ -3,11 +3,11 @@ import { useEffect, useMemo, useState } from "react";
 import { create } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
 
-import { getCoordinates } from "./geometry";
-import type { Directory } from "./nearbyLocations";
-
 import type { PositionResult } from "@/lib/device/location";
 import { useDevice } from "@/lib/services";
+
+import { getCoordinates } from "./geometry";
+import type { Directory } from "./nearbyLocations";
 
 const DEFAULT_CITY = { name: "İstanbul", lat: 41.0151, lng: 28.9595 };
 

@@ -1,6 +1,6 @@
-import { pickAccount, resolvePresetPair } from "./tradeSelection";
-
 import { buildAccount, createBankState } from "@/dev/api/state";
+
+import { pickAccount, resolvePresetPair } from "./tradeSelection";
 
 test.each([
   [{}, { from: "TRY", to: "XAU" }],

@@ -1,7 +1,7 @@
-import { usePolledQuery } from "./usePolledQuery";
-
 import type { Schemas } from "@/lib/api/types";
 import { type Query, useUserId } from "@/lib/api/useApiQuery";
+
+import { usePolledQuery } from "./usePolledQuery";
 
 export type RateAlert = Schemas["RateAlertResponse"];
 

@@ -1,7 +1,7 @@
-import { usePolledQuery } from "./usePolledQuery";
-
 import type { Schemas } from "@/lib/api/types";
 import type { Query } from "@/lib/api/useApiQuery";
+
+import { usePolledQuery } from "./usePolledQuery";
 
 export type Rate = Schemas["RateResponse"];
 export type RatePoint = Schemas["RatePointResponse"];

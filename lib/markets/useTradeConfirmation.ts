@@ -1,14 +1,14 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 
-import type { Quote } from "./useQuote";
-
 import { getData } from "@/lib/api/client";
 import { hasErrorCode } from "@/lib/api/errors";
 import { usePrimeQuery } from "@/lib/api/useApiQuery";
 import { useMoneyAction } from "@/lib/moneyActions/useMoneyAction";
 import { useApi } from "@/lib/services";
 import { useHasExpired } from "@/lib/useCountdown";
+
+import type { Quote } from "./useQuote";
 
 export type TradeConfirmation = ReturnType<typeof useTradeConfirmation>;
 

@@ -1,5 +1,10 @@
 import { useState } from "react";
 
+import type { Account } from "@/lib/api/types";
+import { useFormat } from "@/lib/i18n/useFormat";
+import { parseAmount } from "@/utils/amountInput";
+import { Decimal } from "@/utils/money";
+
 import {
   hasUnknownAccount,
   listSourceAccounts,
@@ -11,11 +16,6 @@ import {
   type TradePreset,
 } from "./tradeSelection";
 import { useQuote } from "./useQuote";
-
-import type { Account } from "@/lib/api/types";
-import { useFormat } from "@/lib/i18n/useFormat";
-import { parseAmount } from "@/utils/amountInput";
-import { Decimal } from "@/utils/money";
 
 /** The leg that the user set. The quote fills in the other, or both for `useAll`. */
 interface TradeInput {

@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
 
-import type { Quote } from "./useQuote";
-import { PRICE_FORMAT } from "./useRates";
-
 import { useFormat } from "@/lib/i18n/useFormat";
 import type { Currency } from "@/utils/money";
+
+import type { Quote } from "./useQuote";
+import { PRICE_FORMAT } from "./useRates";
 
 export type UnitPrice = Pick<Quote, "baseCurrency" | "counterCurrency" | "price">;
 type TradeLegs = Pick<Quote, "fromAmount" | "fromCurrency" | "toAmount" | "toCurrency">;

@@ -1,9 +1,9 @@
 import { useDebounce } from "use-debounce";
 
-import type { TermMonths } from "./labels";
-
 import { useApiQuery } from "@/lib/api/useApiQuery";
 import type { Currency } from "@/utils/money";
+
+import type { TermMonths } from "./labels";
 
 const DEBOUNCE_MILLISECONDS = 300;
 

@@ -1,8 +1,6 @@
 import { CommonActions } from "@react-navigation/native";
 import { useEffect, useRef, useState } from "react";
 
-import { findDestination } from "./notificationTargets";
-
 import { getData } from "@/lib/api/client";
 import { useRefreshCustomerData } from "@/lib/api/refresh";
 import { getServerTime } from "@/lib/api/serverClock";
@@ -14,6 +12,8 @@ import { useIsOffline } from "@/lib/network";
 import { useApi, useDevice } from "@/lib/services";
 import { useSessionStore } from "@/lib/session/store";
 import { useAppStateListener } from "@/lib/session/useAppStateListener";
+
+import { findDestination } from "./notificationTargets";
 
 const POLL_INTERVAL_MILLISECONDS = 15_000;
 const INBOX: Destination = { name: "Notifications", params: undefined };

@@ -1,13 +1,13 @@
 import { useFocusEffect, useNavigation } from "@react-navigation/native";
 import { useCallback, useRef } from "react";
 
-import type { QrSession } from "./useQrSession";
-
 import { getData } from "@/lib/api/client";
 import { useAction } from "@/lib/api/useAction";
 import { usePrimeQuery } from "@/lib/api/useApiQuery";
 import { playResultHaptic, playSelectionHaptic } from "@/lib/haptics";
 import { useApi } from "@/lib/services";
+
+import type { QrSession } from "./useQrSession";
 
 /** Turns the camera's stream of detections into one session a code, and opens its screen. */
 export function useScanHandler() {

@@ -1,13 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 
-import type { SavedTransaction } from "./useSavedTransactions";
-
 import { getErrorField } from "@/lib/api/errors";
 import { useAction } from "@/lib/api/useAction";
 import { getErrorMessage } from "@/lib/i18n/errorMessage";
 import { showToast } from "@/lib/toast";
 import { type TransferInputs, useCreateTransferDraft } from "@/lib/transfers/useTransfer";
+
+import type { SavedTransaction } from "./useSavedTransactions";
 
 /** Opens a saved transaction at its review step, priced today. */
 export function useRunSavedTransaction() {

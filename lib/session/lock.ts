@@ -1,9 +1,9 @@
 import { useRef } from "react";
 
+import { usePreferences } from "@/lib/preferences";
+
 import { useSessionStore } from "./store";
 import { useAppStateListener } from "./useAppStateListener";
-
-import { usePreferences } from "@/lib/preferences";
 
 /** Android reports a permission or share dialog as the background, so a short absence is free. */
 const GRACE_MILLISECONDS = 15_000;

@@ -1,14 +1,14 @@
 import { AppState } from "react-native";
 
-import { DEFAULT_IDLE_SECONDS, getIdleMilliseconds, recordActivity } from "./activity";
-import { lockSession } from "./lock";
-import { createSessionStorage } from "./storage";
-import { useSessionStore } from "./store";
-
 import { eraseCustomerCache, subscribeToFetches } from "@/lib/api/cache";
 import { isPublicKey } from "@/lib/api/keys";
 import type { Device } from "@/lib/device";
 import { usePreferences } from "@/lib/preferences";
+
+import { DEFAULT_IDLE_SECONDS, getIdleMilliseconds, recordActivity } from "./activity";
+import { lockSession } from "./lock";
+import { createSessionStorage } from "./storage";
+import { useSessionStore } from "./store";
 
 const SAVE_DELAY_MILLISECONDS = 500;
 

@@ -3,12 +3,12 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import Constants from "expo-constants";
 
-import { getLastActivityTime } from "./activity";
-import type { Session } from "./store";
-
 import { createSnapshot, eraseWholeCache, restoreSnapshot } from "@/lib/api/cache";
 import { PUBLIC_SCOPE } from "@/lib/api/keys";
 import type { Device } from "@/lib/device";
+
+import { getLastActivityTime } from "./activity";
+import type { Session } from "./store";
 
 const SESSION_KEY = "session";
 // Another version of the app may expect other response shapes.

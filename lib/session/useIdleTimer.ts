@@ -1,5 +1,8 @@
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 
+import { useApiQuery } from "@/lib/api/useApiQuery";
+import { useApi } from "@/lib/services";
+
 import {
   DEFAULT_IDLE_SECONDS,
   getIdleMilliseconds,
@@ -8,9 +11,6 @@ import {
 } from "./activity";
 import { useAppStateListener } from "./useAppStateListener";
 import { useSignOut } from "./useSignOut";
-
-import { useApiQuery } from "@/lib/api/useApiQuery";
-import { useApi } from "@/lib/services";
 
 const TICK_MILLISECONDS = 1000;
 const WARNING_SECONDS = 30;

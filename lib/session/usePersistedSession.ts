@@ -1,9 +1,9 @@
 import { useEffect, useState } from "react";
 
-import { startPersistence } from "./persistence";
-
 import { useErrorReporter } from "@/lib/api/useErrorReporter";
 import { useDevice } from "@/lib/services";
+
+import { startPersistence } from "./persistence";
 
 /** Returns true once the stored session and cache are back, or have proved unreadable. */
 export function usePersistedSession(): boolean {

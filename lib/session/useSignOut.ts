@@ -1,6 +1,6 @@
-import { useSessionStore } from "./store";
-
 import { useApi } from "@/lib/services";
+
+import { useSessionStore } from "./store";
 
 /** Signs out at once. If the request is lost, the server's idle timer ends the session. */
 export function useSignOut(reason: "user" | "idle" = "user"): () => void {

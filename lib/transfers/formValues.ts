@@ -1,8 +1,8 @@
-import type { TransferInputs } from "./useTransfer";
-import type { TransferType } from "./useTransferPreview";
-
 import type { Schemas } from "@/lib/api/types";
 import { formatIban, validateIban } from "@/utils/iban";
+
+import type { TransferInputs } from "./useTransfer";
+import type { TransferType } from "./useTransferPreview";
 
 export type RecipientMode = "iban" | "easyAddress" | "saved";
 export type TransferTiming = "now" | Schemas["ScheduleFrequency"];

@@ -1,13 +1,13 @@
 import { useTranslation } from "react-i18next";
 
-import type { Recipient } from "./formValues";
-
 import { getAccountName } from "@/lib/accounts/names";
 import { useAccounts } from "@/lib/accounts/useAccounts";
 import type { Account } from "@/lib/api/types";
 import { type Query, useApiQuery } from "@/lib/api/useApiQuery";
 import { useSavedTransactions } from "@/lib/saved/useSavedTransactions";
 import { useUser } from "@/lib/session/store";
+
+import type { Recipient } from "./formValues";
 
 export interface RecipientGroup {
   kind: "own" | "saved" | "recent";

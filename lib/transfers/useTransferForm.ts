@@ -2,15 +2,6 @@ import { useNavigation } from "@react-navigation/native";
 import { useEffect, useEffectEvent } from "react";
 import { useForm, useWatch } from "react-hook-form";
 
-import {
-  getInitialRecipientValues,
-  getRecipient,
-  type TransferFormParams,
-  type TransferFormValues,
-} from "./formValues";
-import { useCreateTransferDraft } from "./useTransfer";
-import { useTransferPreview } from "./useTransferPreview";
-
 import { getErrorField } from "@/lib/api/errors";
 import { getServerTime } from "@/lib/api/serverClock";
 import type { Account } from "@/lib/api/types";
@@ -22,6 +13,15 @@ import { useUser } from "@/lib/session/store";
 import { parseAmount } from "@/utils/amountInput";
 import { getIstanbulDay, shiftDay } from "@/utils/dates";
 import { Decimal } from "@/utils/money";
+
+import {
+  getInitialRecipientValues,
+  getRecipient,
+  type TransferFormParams,
+  type TransferFormValues,
+} from "./formValues";
+import { useCreateTransferDraft } from "./useTransfer";
+import { useTransferPreview } from "./useTransferPreview";
 
 /** The state of the transfer form: its values, the server's preview, and the step to a review. */
 export function useTransferForm(params: TransferFormParams, source: Account | undefined) {
