@@ -33,7 +33,7 @@ function restrictImports(directories, forbiddenDirectories) {
 }
 
 module.exports = defineConfig([
-  { ignores: ["server/.venv", "dist", ".cache", "**/.expo", "lib/api/schema.d.ts"] },
+  { ignores: ["server/.venv", "dist", "**/.cache", "**/.expo", "lib/api/schema.d.ts"] },
   expoConfig,
   {
     rules: {
