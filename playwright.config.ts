@@ -38,6 +38,7 @@ export default defineConfig({
       timeout: 600_000,
       use: { deviceScaleFactor: Number(process.env.SCREENSHOT_SCALE ?? 2) },
     },
+    { name: "benchmark", testMatch: "*.benchmark.ts", timeout: 600_000, workers: 1 },
   ],
   webServer: [
     {
