@@ -79,7 +79,7 @@ def cancel_repayment(
     transaction: Transaction, actor: Actor, repayment_id: str
 ) -> RepaymentResponse:
     repayment = transaction.get_record(LoanRepayment, repayment_id)
-    get_account_access(transaction, actor, repayment.account_id)
+    _get_repayment_access(transaction, actor, repayment)
     if repayment.maker_id != actor.user_id:
         raise ForbiddenError(f"only its maker can cancel repayment_id={repayment_id}")
     cancelled = withdraw_repayment(transaction, repayment_id)
@@ -92,7 +92,7 @@ def get_repayment(transaction: Transaction, actor: Actor, repayment_id: str) -> 
     # The lock waits for a submission in progress, so a client that lost its response learns the
     # outcome rather than the state before it.
     repayment = transaction.get_record(LoanRepayment, repayment_id, lock=True)
-    access = get_account_access(transaction, actor, repayment.account_id)
+    access = _get_repayment_access(transaction, actor, repayment)
     return _describe_repayment(transaction, actor, access, repayment)
 
 
@@ -110,6 +110,16 @@ def list_repayments(
     repayments, next_cursor = fetch_page(transaction, LoanRepayment, statement, page)
     items = [RepaymentResponse.model_validate(repayment) for repayment in repayments]
     return Page[RepaymentResponse](items=items, next_cursor=next_cursor)
+
+
+def _get_repayment_access(
+    transaction: Transaction, actor: Actor, repayment: LoanRepayment
+) -> AccountAccess:
+    try:
+        return get_account_access(transaction, actor, repayment.account_id)
+    except NotFoundError:
+        # The account's own error would reveal its id, and that the repayment exists.
+        raise NotFoundError("LoanRepayment", repayment.id) from None
 
 
 def _build_draft(

@@ -1,0 +1,12 @@
+"""The permission table. A new route needs a RouteCase in one of these modules."""
+
+from tests.permissions.cases import accounts, companies, identity, markets, payments
+
+CASE_GROUPS = {
+    "accounts": accounts.CASES,
+    "companies": companies.CASES,
+    "identity": identity.CASES,
+    "markets": markets.CASES,
+    "payments": payments.CASES,
+}
+ROUTE_CASES = [case for cases in CASE_GROUPS.values() for case in cases]
