@@ -1,7 +1,9 @@
 import base64
+import io
 from datetime import timedelta
 
 import pytest
+from PIL import Image
 
 from dev.onboarding import draw_id_card, generate_details
 from kervan.common.files import StoredFile
@@ -237,3 +239,12 @@ def test_approved_case_is_kept(bank):
     bank.run_worker()
 
     assert applicant.get_case()["idImages"] == ["front", "back"]
+
+
+def test_id_image_of_a_real_camera_size_is_accepted(bank):
+    photo = io.BytesIO()
+    Image.effect_noise((1600, 1000), 64).save(photo, "JPEG", quality=85)
+
+    response = upload_image(create_applicant(bank, "id_front"), "front", photo.getvalue())
+
+    assert response.status_code == 200

@@ -57,7 +57,7 @@ class AccountAccess:
     daily_limit: Decimal | None
 
 
-SELECT_ACCOUNTS = (
+SELECT_ACCOUNTS_AND_CARDS = (
     select(
         Account,
         Permission.can_initiate,
@@ -69,9 +69,10 @@ SELECT_ACCOUNTS = (
         Permission,
         and_(Permission.account_id == Account.id, Permission.user_id == bindparam("user_id")),
     )
-    .where(Account.customer_id == bindparam("customer_id"), Account.type != AccountType.CREDIT_CARD)
+    .where(Account.customer_id == bindparam("customer_id"))
     .order_by(Account.id)
 )
+SELECT_ACCOUNTS = SELECT_ACCOUNTS_AND_CARDS.where(Account.type != AccountType.CREDIT_CARD)
 SELECT_ACCOUNT = SELECT_ACCOUNTS.where(Account.id == bindparam("account_id"))
 
 
@@ -84,11 +85,12 @@ def require_capability(actor: Actor, capability: Capability) -> None:
         raise ForbiddenError(f"role={actor.role} lacks capability={capability}")
 
 
-def list_account_access(transaction: Transaction, actor: Actor) -> list[AccountAccess]:
+def list_account_access(
+    transaction: Transaction, actor: Actor, *, with_credit_cards: bool = False
+) -> list[AccountAccess]:
     """Return every account that `actor` can see, closed ones included, oldest first."""
-    rows = transaction.execute(
-        SELECT_ACCOUNTS, user_id=actor.user_id, customer_id=actor.customer_id
-    )
+    statement = SELECT_ACCOUNTS_AND_CARDS if with_credit_cards else SELECT_ACCOUNTS
+    rows = transaction.execute(statement, user_id=actor.user_id, customer_id=actor.customer_id)
     return [access for row in rows if (access := _build_access(actor, row))]
 
 

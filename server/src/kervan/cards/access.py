@@ -6,22 +6,17 @@ from sqlalchemy import bindparam, select
 
 from kervan.auth.actor import Actor
 from kervan.auth.errors import AccountNotUsableError
-from kervan.auth.models import Permission
-from kervan.auth.policy import AccountAccess, Capability, get_payment_access, has_capability
+from kervan.auth.policy import AccountAccess, get_payment_access, list_account_access
 from kervan.cards.errors import CardFrozenError
 from kervan.cards.models import Card
 from kervan.common.database import Transaction
 from kervan.common.errors import ForbiddenError, NotFoundError
 from kervan.common.money import Currency
-from kervan.ledger.models import Account, AccountStatus
+from kervan.ledger.models import AccountStatus
 
 SELECT_CARDS = (
     select(Card).where(Card.customer_id == bindparam("customer_id")).order_by(Card.kind, Card.id)
 )
-SELECT_OPEN_ACCOUNTS = select(Account).where(
-    Account.customer_id == bindparam("customer_id"), Account.status == AccountStatus.OPEN
-)
-SELECT_PERMISSIONS = select(Permission).where(Permission.user_id == bindparam("user_id"))
 
 
 @dataclass(frozen=True, slots=True)
@@ -70,20 +65,5 @@ def get_lira_payment_access(
 
 
 def _get_access_by_account_id(transaction: Transaction, actor: Actor) -> dict[str, AccountAccess]:
-    """Unlike `list_account_access`, this includes the accounts of credit cards."""
-    accounts = transaction.fetch_all(SELECT_OPEN_ACCOUNTS, customer_id=actor.customer_id)
-    can_pay = has_capability(actor, Capability.PAY)
-    if not actor.is_corporate:
-        return {item.id: AccountAccess(item, can_pay, False, None, None) for item in accounts}
-    accounts_by_id = {account.id: account for account in accounts}
-    return {
-        permission.account_id: AccountAccess(
-            accounts_by_id[permission.account_id],
-            can_initiate=can_pay and permission.can_initiate,
-            can_approve=False,
-            transaction_limit=permission.transaction_limit,
-            daily_limit=permission.daily_limit,
-        )
-        for permission in transaction.fetch_all(SELECT_PERMISSIONS, user_id=actor.user_id)
-        if permission.account_id in accounts_by_id
-    }
+    accesses = list_account_access(transaction, actor, with_credit_cards=True)
+    return {item.account.id: item for item in accesses if item.account.status is AccountStatus.OPEN}

@@ -17,7 +17,9 @@ from kervan.common.problems import build_problem, render_problem
 from kervan.common.settings import Settings
 
 MAX_BODY_BYTE_COUNT = 64 * 1024
-MAX_UPLOAD_BYTE_COUNT = 6 * 1024 * 1024
+# Fits the largest image in base64.
+MAX_UPLOAD_BYTE_COUNT = 7 * 1024 * 1024
+UPLOAD_PATH_PREFIXES = ("/profile/photo", "/onboarding/case/id-images/", "/bulk-payments/drafts")
 RATE_WINDOW_SECONDS = 10
 # These hash a password. They queue apart, so that a burst of them cannot crowd out the rest.
 PASSWORD_PATH_PREFIXES = ("/auth/login", "/auth/password")
@@ -41,7 +43,7 @@ class AdmissionMiddleware:
             self._check_rate(settings, scope)
             self._check_load(settings, hashes_password)
             if scope["method"] != "GET":
-                receive = _limit_body(Headers(scope=scope), receive)
+                receive = _limit_body(scope, receive)
         except ApiError as error:
             await render_problem(build_problem(error))(scope, receive, send)
             return
@@ -78,12 +80,12 @@ class AdmissionMiddleware:
             )
 
 
-def _limit_body(headers: Headers, receive: Receive) -> Receive:
+def _limit_body(scope: Scope, receive: Receive) -> Receive:
     """Starlette's own limit answers in plain text, and has one size for JSON and uploads."""
-    is_upload = headers.get("content-type", "").startswith("multipart/form-data")
+    is_upload = scope["path"].startswith(UPLOAD_PATH_PREFIXES)
     limit = MAX_UPLOAD_BYTE_COUNT if is_upload else MAX_BODY_BYTE_COUNT
     detail = f"the body exceeds limit={limit} bytes"
-    if int(headers.get("content-length", 0)) > limit:
+    if int(Headers(scope=scope).get("content-length", 0)) > limit:
         raise RequestTooLargeError(detail)
     byte_count = 0
 

@@ -14,7 +14,7 @@ from kervan.common.errors import NotFoundError
 from kervan.common.money import ZERO, Currency
 from kervan.companies import notices
 from kervan.companies.schemas import NewUserDetails, PermissionGrant
-from kervan.ledger.models import Account, AccountStatus, AccountType
+from kervan.ledger.models import Account, AccountStatus
 
 
 def create_company(
@@ -41,10 +41,10 @@ def set_user_permissions(
 
 
 def list_company_accounts(transaction: Transaction, customer_id: str) -> Sequence[Account]:
+    """Includes credit cards' accounts, so that staff can set an admin's limit on a card."""
     statement = select(Account).where(
         Account.customer_id == customer_id,
         Account.status == AccountStatus.OPEN,
-        Account.type != AccountType.CREDIT_CARD,
     )
     return transaction.fetch_all(statement.order_by(Account.id))
 
