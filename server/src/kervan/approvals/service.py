@@ -22,6 +22,7 @@ from kervan.common.database import Transaction
 from kervan.common.errors import ApiError
 from kervan.common.money import Currency, format_money
 from kervan.common.problems import Problem, build_problem
+from kervan.common.savepoints import roll_back_on_refusal
 from kervan.common.text import LocalizedText, localize_text
 
 CHALLENGE_PURPOSE = "approval"
@@ -70,17 +71,12 @@ def decide_batch(
     _consume_decision_challenge(transaction, actor, requests, body)
     problems: dict[str, Problem] = {}
     for request in requests:
-        # Not a `with` block: a deadlock discards the savepoint, and the failed rollback to it
-        # would hide the deadlock from the retry.
-        savepoint = transaction.connection.begin_nested()
         try:
-            require_pending(transaction, request)
-            _apply_decision(transaction, actor, request, body)
+            with roll_back_on_refusal(transaction):
+                require_pending(transaction, request)
+                _apply_decision(transaction, actor, request, body)
         except ApiError as error:
-            savepoint.rollback()
             problems[request.id] = build_problem(error)
-        else:
-            savepoint.commit()
 
     approvals = get_approvals(transaction, actor, body.approval_ids).items
     results = [BatchItemResult(approval=item, problem=problems.get(item.id)) for item in approvals]

@@ -7,6 +7,7 @@ from kervan.auth.policy import get_payment_access
 from kervan.common.calendar import ISTANBUL
 from kervan.common.database import Transaction
 from kervan.common.errors import ApiError
+from kervan.common.savepoints import roll_back_on_refusal
 from kervan.common.settings import Settings
 from kervan.scheduled_transfers.models import (
     ScheduledRun,
@@ -72,7 +73,7 @@ def record_run(
 def _execute_run(transaction: Transaction, schedule: ScheduledTransfer) -> ScheduledTransfer:
     try:
         # The savepoint undoes a refused transfer and keeps the lock on the schedule.
-        with transaction.connection.begin_nested():
+        with roll_back_on_refusal(transaction):
             transfer = _submit_transfer(transaction, schedule)
     except ApiError as error:
         notify_run_failed(transaction, schedule, error.code)
