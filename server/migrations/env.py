@@ -2,7 +2,8 @@ from typing import Literal
 
 from alembic import context
 from alembic.autogenerate.api import AutogenContext
-from sqlalchemy import Enum
+from sqlalchemy import Connection, Enum, event, inspect, text
+from sqlalchemy.schema import CreateIndex
 
 from kervan.common.database import create_database_engine
 from kervan.common.models import ExactNumeric, UtcDateTime
@@ -22,8 +23,20 @@ def render_column_type(kind: str, item: object, autogen: AutogenContext) -> str 
     return False
 
 
+def skip_existing_index(
+    connection: Connection, statement: object, multiparams: object, params: object, _options: object
+) -> tuple[object, object, object]:
+    """Let an interrupted revision run again. MySQL has no CREATE INDEX IF NOT EXISTS."""
+    if isinstance(statement, CreateIndex):
+        index = statement.element
+        if inspect(connection).has_index(str(index.table), str(index.name)):
+            statement = text("DO 0")
+    return statement, multiparams, params
+
+
 engine = context.config.attributes.get("engine") or create_database_engine(DatabaseSettings())
 with engine.connect() as connection:
+    event.listen(connection, "before_execute", skip_existing_index, retval=True)
     context.configure(
         connection=connection,
         target_metadata=load_metadata(),

@@ -1,0 +1,93 @@
+from contextlib import suppress
+from datetime import date, datetime, time
+
+import pytest
+from alembic import command
+from alembic.config import Config
+from alembic.script import ScriptDirectory
+from sqlalchemy import JSON, MetaData, create_engine, event
+
+from dev.databases import create_databases, get_database_url
+from kervan.common.migrations import ALEMBIC_CONFIG_PATH, migrate_database
+
+# Every key is "1" or 1, so a row satisfies its foreign keys.
+VALUES_BY_TYPE = {
+    str: "1",
+    bytes: b"1",
+    date: date(2027, 2, 1),
+    time: time(10),
+    datetime: datetime.fromisoformat("2027-02-01T10:00"),
+}
+
+
+class InterruptedMigrationError(Exception):
+    pass
+
+
+@pytest.fixture
+def engine():
+    url = get_database_url("_migrations")
+    create_databases(url, drop_existing=True)
+    engine = create_engine(url)
+    yield engine
+    engine.dispose()
+
+
+def list_revisions():
+    scripts = ScriptDirectory.from_config(Config(ALEMBIC_CONFIG_PATH)).walk_revisions()
+    return [script.revision for script in scripts][::-1]
+
+
+def build_row(table):
+    return {
+        column.name: 1
+        if isinstance(column.type, JSON)
+        else VALUES_BY_TYPE.get(column.type.python_type, 1)
+        for column in table.columns
+        if not column.nullable and column.computed is None
+    }
+
+
+def populate_new_tables(engine, rows_by_table):
+    """Insert a row into each table that `rows_by_table` lacks, and add it there."""
+    known_names = {"alembic_version", *(table.name for table in rows_by_table)}
+    metadata = MetaData()
+    metadata.reflect(engine, only=lambda name, _: name not in known_names)
+    with engine.begin() as connection:
+        for table in metadata.sorted_tables:
+            if table.name not in known_names:
+                connection.execute(table.insert(), build_row(table))
+                rows_by_table[table] = connection.execute(table.select()).all()
+
+
+def test_populated_database_keeps_its_rows_from_the_first_revision_to_the_last(engine):
+    expected_rows = {}
+
+    for revision in list_revisions():
+        migrate_database(engine, revision)
+        populate_new_tables(engine, expected_rows)
+
+    with engine.connect() as connection:
+        actual_rows = {table: connection.execute(table.select()).all() for table in expected_rows}
+    assert actual_rows == expected_rows
+    assert "postings" in {table.name for table in actual_rows}
+
+
+def test_migration_interrupted_after_any_statement_can_be_run_again(engine):
+    interrupted_statements = set()
+
+    @event.listens_for(engine, "after_cursor_execute")
+    def interrupt_once(connection, cursor, statement, *_):
+        is_ddl = statement.lstrip().startswith(("CREATE", "ALTER", "DROP"))
+        if is_ddl and statement not in interrupted_statements:
+            interrupted_statements.add(statement)
+            raise InterruptedMigrationError
+
+    while True:
+        with suppress(InterruptedMigrationError):
+            migrate_database(engine)
+            break
+
+    assert len(interrupted_statements) >= len(list_revisions())
+    # Raises if the schema differs from the models.
+    command.check(Config(ALEMBIC_CONFIG_PATH, attributes={"engine": engine}))
