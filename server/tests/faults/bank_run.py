@@ -1,0 +1,121 @@
+"""The bank test: clients contend for a few accounts while processes are killed."""
+
+import asyncio
+import time
+from collections import Counter
+from dataclasses import dataclass
+from itertools import chain, cycle, islice
+from random import Random
+
+from tests.faults.client import Client, RefusedError
+from tests.faults.history import History
+from tests.faults.invariants import find_violations
+from tests.faults.operations import OPERATION_WEIGHTS
+from tests.faults.payroll import interrupt_payroll
+from tests.faults.settlement import backdate_schedules, settle_work
+from tests.faults.waiting import wait_until
+
+CALLBACK_SENDER_COUNT = 8
+
+
+@dataclass(frozen=True)
+class Plan:
+    seed: int
+    client_count: int
+    operation_count: int
+    # The two workers that die during the payroll come on top.
+    kill_count: int
+    payroll_row_count: int
+
+
+class BankRun:
+    def __init__(self, cluster, customers, plan, kill_targets):
+        self.cluster = cluster
+        self.customers = customers
+        self.plan = plan
+        self.history = History()
+        self.kill_counts = Counter()
+        random = Random(plan.seed)
+        self._kill_targets = list(islice(cycle(kill_targets), plan.kill_count))
+        random.shuffle(self._kill_targets)
+        # Every hundred operations hold each kind in its exact proportion.
+        operations = list(Counter(OPERATION_WEIGHTS).elements())
+        self._operations = chain.from_iterable(
+            iter(lambda: random.sample(operations, len(operations)), None)
+        )
+
+    async def execute(self):
+        """Return the run's figures. `violations` is empty if no invariant was broken."""
+        start_time, core = time.monotonic(), self.cluster.core
+        core.injects_faults = True
+        async with asyncio.TaskGroup() as tasks:
+            senders = [
+                tasks.create_task(self._send_callbacks()) for _ in range(CALLBACK_SENDER_COUNT)
+            ]
+            killer = tasks.create_task(self._kill_processes())
+            clients = [self._create_client(index) for index in range(self.plan.client_count)]
+            await asyncio.wait([tasks.create_task(self._run_client(item)) for item in clients])
+            paid_count = await killer
+            await settle_work(self.cluster)
+            for sender in senders:
+                sender.cancel()
+        # The pool may hold connections to a killed server.
+        self.cluster.services.engine.dispose()
+        with self.cluster.services.engine.connect() as connection:
+            violations = find_violations(connection, self.history, core)
+        return {
+            "duration_seconds": round(time.monotonic() - start_time),
+            "operation_count": self.history.operation_count,
+            "acknowledged": dict(self.history.acknowledged_counts),
+            "refused": dict(self.history.refusal_counts),
+            "requests": dict(self.history.request_counts),
+            "kills": dict(self.kill_counts),
+            "gateway_faults": dict(core.fault_counts),
+            "interbank_payment_count": len(core.payments),
+            "repeated_payment_count": core.repeated_payment_count,
+            "payroll_rows_paid_at_kill": paid_count,
+            "violations": violations,
+        }
+
+    def _create_client(self, index):
+        random = Random(f"{self.plan.seed}/{index}")
+        return Client(self.cluster, self.customers, self.history, random, f"192.0.2.{index + 1}")
+
+    async def _run_client(self, client):
+        while self.history.operation_count < self.plan.operation_count or self._kill_targets:
+            operation = next(self._operations)
+            try:
+                await operation(client)
+            except RefusedError as error:
+                self.history.refusal_counts[str(error)] += 1
+            else:
+                self.history.acknowledged_counts[operation.__name__] += 1
+
+    async def _send_callbacks(self):
+        client, callbacks = self._create_client(0), self.cluster.core.callbacks
+        while True:
+            await client.post_callback(*await callbacks.get())
+            callbacks.task_done()
+
+    async def _kill_processes(self):
+        """Spread the kills over the operations. The clients go on until the last one."""
+        paid_count = await interrupt_payroll(self._create_client(0), self.plan.payroll_row_count)
+        self.kill_counts.update(worker.name for worker in self.cluster.workers)
+        for index in range(1, self.plan.kill_count + 1):
+            await self._wait_for_operations(
+                self.plan.operation_count * index // (self.plan.kill_count + 1)
+            )
+            await backdate_schedules(self.cluster)
+            target = self._kill_targets[-1]
+            await target.stop()
+            self.kill_counts[target.name] += 1
+            await target.start()
+            self._kill_targets.pop()
+        return paid_count
+
+    async def _wait_for_operations(self, operation_count):
+        # Some progress after each restart, so that a kill always meets requests in flight.
+        minimum = max(operation_count, self.history.operation_count + self.plan.client_count)
+        await wait_until(
+            lambda: self.history.operation_count >= minimum, f"operation_count={minimum}"
+        )

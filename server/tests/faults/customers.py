@@ -1,0 +1,34 @@
+"""The few customers whose accounts all clients contend for."""
+
+from dataclasses import dataclass
+from decimal import Decimal
+
+from dev import factories
+from kervan.auth.sessions import start_session
+
+INDIVIDUAL_COUNT = 4
+OPENING_BALANCE = Decimal("5000.00")
+PAYROLL_BALANCE = Decimal("900000.00")
+# Below every amount that a client sends, so each of the maker's transfers needs approval.
+MAKER_LIMIT = Decimal("1.00")
+
+
+@dataclass
+class Customers:
+    individuals: list
+    company: factories.Company
+    employer: factories.Company
+    # By user id.
+    tokens: dict
+
+
+def create_customers(services):
+    individuals = [
+        factories.create_individual(services, OPENING_BALANCE) for _ in range(INDIVIDUAL_COUNT)
+    ]
+    company = factories.create_company(services, OPENING_BALANCE, MAKER_LIMIT)
+    employer = factories.create_company(services, PAYROLL_BALANCE, MAKER_LIMIT)
+    users = [item.user for item in individuals]
+    users += [*company.users.values(), *employer.users.values()]
+    tokens = {user.id: services.run_in_transaction_sync(start_session, user.id) for user in users}
+    return Customers(individuals, company, employer, tokens)

@@ -1,0 +1,127 @@
+"""The core service and the SMS gateway, over HTTP, with failures, timeouts and callbacks."""
+
+import asyncio
+import json
+import re
+from collections import Counter
+from contextlib import suppress
+from datetime import UTC, datetime
+
+from dev.gateways.rates import simulate_rates
+from kervan.common.identifiers import build_iban
+from tests.faults.http_client import CONNECTION_ERRORS, LOOPBACK, encode_head, read_message
+
+REJECTED_IBAN = build_iban("00062", "1000000001")
+RETURNED_IBAN = build_iban("00062", "1000000002")
+ATM = {"terminalId": "34001", "name": "Kadıköy ATM", "acceptsDeposit": True}
+# An SMS quotes the recipient's name. A marker in it tells one user's parallel codes apart.
+MARKER_PATTERN = re.compile(r"Payee-\d+")
+FAULT_WEIGHTS = {
+    None: 95.7,
+    "error_before_effect": 1.5,
+    "error_after_effect": 1.5,
+    "disconnect_after_effect": 1,
+    "timeout_after_effect": 0.3,
+}
+ORDER_REJECTION_PROBABILITY = 0.1
+
+
+class FakeCore:
+    def __init__(self, random):
+        self.random = random
+        self.injects_faults = False
+        self.fault_counts = Counter()
+        self.authorizations = set()
+        self.codes = {}
+        # By reference.
+        self.payments = {}
+        self.merchant_results = {}
+        self.atm_outcomes = {}
+        self.conflicting_references = []
+        self.repeated_payment_count = 0
+        # Pairs of path and payload, for the internal app.
+        self.callbacks = asyncio.Queue()
+
+    async def start(self):
+        self.server = await asyncio.start_server(self._serve_connection, LOOPBACK, 0)
+        self.url = f"http://{LOOPBACK}:{self.server.sockets[0].getsockname()[1]}"
+
+    async def _serve_connection(self, reader, writer):
+        with suppress(*CONNECTION_ERRORS):
+            while await self._serve_request(reader, writer):
+                pass
+        writer.close()
+
+    async def _serve_request(self, reader, writer):
+        """Return whether the connection stays open."""
+        (_, path, _), headers, body = await read_message(reader)
+        self.authorizations.add(headers["authorization"])
+        fault = self._choose_fault(path)
+        if fault != "error_before_effect":
+            result = self._handle_request(path, json.loads(body or "{}"))
+        if fault == "timeout_after_effect":
+            await reader.read()
+        if fault in ("timeout_after_effect", "disconnect_after_effect") or writer.is_closing():
+            return False
+        status, content = (500, b"") if fault else (200, json.dumps(result).encode())
+        writer.write(encode_head(f"HTTP/1.1 {status} -", {"Content-Length": len(content)}))
+        writer.write(content)
+        return True
+
+    def _choose_fault(self, path):
+        if not self.injects_faults or path == "/rates":
+            return None
+        [fault] = self.random.choices(list(FAULT_WEIGHTS), list(FAULT_WEIGHTS.values()))
+        if fault:
+            self.fault_counts[fault] += 1
+        return fault
+
+    def _handle_request(self, path, body):
+        match path.strip("/").split("/"):
+            case ["messages"]:
+                return self._store_code(body)
+            case ["payments"]:
+                return self._submit_payment(body)
+            case ["terminal-orders"]:
+                return {"status": self._submit_order(body)}
+            case ["atm-sessions", reference, "cancel"]:
+                return {"status": self.atm_outcomes.setdefault(reference, "cancelled")}
+            case ["atm-codes", "resolve"]:
+                return {"atm": ATM}
+            case ["rates"]:
+                rates = simulate_rates(datetime.now(UTC))
+                return {"items": [rate.model_dump(mode="json") for rate in rates]}
+            case ["unit-values", _]:
+                return {"items": []}
+        raise NotImplementedError(f"path={path}")
+
+    def _store_code(self, sms):
+        marker = MARKER_PATTERN.search(sms["text"])
+        if codes := re.findall(r"\b\d{6}\b", sms["text"]):
+            self.codes[sms["to"].removeprefix("+90"), marker and marker[0]] = codes[-1]
+        return {}
+
+    def _submit_payment(self, payment):
+        reference = payment["reference"]
+        self.repeated_payment_count += reference in self.payments
+        if self.payments.setdefault(reference, payment) != payment:
+            self.conflicting_references.append(reference)
+        if payment["toIban"] == RETURNED_IBAN:
+            self._repeat_callback("/core/payments/returns", {"reference": reference})
+        return {"status": "rejected" if payment["toIban"] == REJECTED_IBAN else "accepted"}
+
+    def _submit_order(self, order):
+        reference = order["reference"]
+        if order["kind"] == "merchant":
+            is_rejected = self.random.random() < ORDER_REJECTION_PROBABILITY
+            result = "rejected" if is_rejected else "accepted"
+            return self.merchant_results.setdefault(reference, result)
+        if self.atm_outcomes.setdefault(reference, "completed") == "cancelled":
+            return "rejected"
+        path = f"/core/atm-sessions/{reference}/completed"
+        self._repeat_callback(path, {"amount": order["amount"]})
+        return "accepted"
+
+    def _repeat_callback(self, path, payload):
+        for _ in range(2):
+            self.callbacks.put_nowait((path, payload))

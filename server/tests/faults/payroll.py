@@ -1,0 +1,50 @@
+"""A bulk payment whose workers are both killed part-way."""
+
+import asyncio
+
+import httpx2
+from sqlalchemy import select
+
+from kervan.auth.models import Role
+from kervan.bulk_payments.models import BulkPayment, BulkPaymentRow
+from tests.faults.waiting import wait_until
+from tests.support.bulk_payments import build_payroll
+
+
+async def interrupt_payroll(client, row_count):
+    """Return how many rows had been paid when the workers died."""
+    cluster, employer = client.cluster, client.customers.employer
+    admin = employer.users[Role.ADMIN]
+    path = f"/bulk-payments/{await _upload_payroll(client, admin, employer.account, row_count)}"
+    proof = await client.request_proof(admin, f"{path}/challenge")
+
+    async def get_paid_count():
+        [(paid_count,)] = await cluster.fetch_rows(select(BulkPayment.processed_count))
+        return paid_count
+
+    async def is_part_way():
+        return await get_paid_count() >= row_count // 4
+
+    select_ids = select(BulkPaymentRow.id).order_by(BulkPaymentRow.number)
+    (last_row_id,) = (await cluster.fetch_rows(select_ids))[-1]
+    with cluster.services.engine.connect() as connection:
+        # The lock keeps the workers from finishing before the kill, however late that is.
+        connection.execute(select_ids.where(BulkPaymentRow.id == last_row_id).with_for_update())
+        await client.post_idempotent(admin, f"{path}/submit", proof)
+        await wait_until(is_part_way, "a quarter of the payroll is paid")
+        await asyncio.gather(*(worker.stop() for worker in cluster.workers))
+    paid_count = await get_paid_count()
+    await asyncio.gather(*(worker.start() for worker in cluster.workers))
+    return paid_count
+
+
+async def _upload_payroll(client, user, account, row_count):
+    form = httpx2.Request(
+        "POST",
+        "/",
+        data={"accountId": account.id},
+        files={"file": ("payroll.csv", build_payroll(row_count))},
+    )
+    headers = {"Content-Type": form.headers["Content-Type"]}
+    response = await client.send_as_user(user, "/bulk-payments/drafts", form.read(), headers)
+    return response.body["id"]

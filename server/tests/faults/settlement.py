@@ -1,0 +1,52 @@
+"""Brings forward the work that waits for the clock, and waits until the workers have done it."""
+
+import signal
+from datetime import UTC, datetime
+
+from sqlalchemy import exists, func, select, text, update
+
+from kervan.bulk_payments.models import BulkPayment, BulkPaymentStatus
+from kervan.common.calendar import get_local_date
+from kervan.common.outbox import OutboxMessage
+from kervan.qr.models import QrSession, QrSessionStatus
+from kervan.scheduled_transfers.models import ScheduledTransfer, ScheduleStatus
+from tests.faults.waiting import wait_until
+
+SELECT_HAS_WORK = select(
+    exists(select(OutboxMessage.id))
+    | exists().where(QrSession.status == QrSessionStatus.CONFIRMED)
+    | exists().where(BulkPayment.status == BulkPaymentStatus.PROCESSING)
+    | exists().where(ScheduledTransfer.status == ScheduleStatus.ACTIVE)
+)
+
+
+async def backdate_schedules(cluster):
+    """Make every run of the new schedules overdue, as weeks of worker downtime would."""
+    dates = {
+        name: func.date_sub(getattr(ScheduledTransfer, name), text("INTERVAL 5 WEEK"))
+        for name in ("start_date", "end_date", "next_date")
+    }
+    is_new = ScheduledTransfer.next_date > get_local_date(datetime.now(UTC))
+    is_active = ScheduledTransfer.status == ScheduleStatus.ACTIVE
+    await cluster.execute_statement(
+        update(ScheduledTransfer).where(is_active, is_new).values(dates)
+    )
+
+
+async def settle_work(cluster):
+    cluster.core.injects_faults = False
+    await backdate_schedules(cluster)
+    # A worker runs every timed job when it starts.
+    worker = cluster.workers[0]
+    exit_status = await worker.stop(signal.SIGTERM)
+    assert exit_status == 0, f"SIGTERM ended the worker with exit_status={exit_status}"
+    # Ends the leases of killed workers and the backoff of failed deliveries.
+    await cluster.execute_statement(update(OutboxMessage).values(available_at=datetime.now(UTC)))
+    await worker.start()
+
+    async def is_settled():
+        [(has_work,)] = await cluster.fetch_rows(SELECT_HAS_WORK)
+        return not has_work
+
+    await wait_until(is_settled, "the workers have no work left")
+    await cluster.core.callbacks.join()
