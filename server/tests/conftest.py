@@ -3,21 +3,15 @@ from datetime import UTC, datetime
 from itertools import compress
 
 import pytest
-from fastapi.testclient import TestClient
 from hypothesis import settings as hypothesis_settings
 from sqlalchemy import exists, select
 
-from dev.apps import create_dev_api
-from dev.clocks import FrozenClock
-from dev.databases import create_databases, get_database_url, get_stand_in_url
-from dev.services import DevServices
-from dev.store import StandInStore, records
+from dev.databases import get_database_url
+from dev.store import records
 from kervan.common.calendar import ISTANBUL
-from kervan.common.migrations import migrate_database
 from kervan.common.schema_registry import load_metadata
-from kervan.internal_api import create_internal_api
 from kervan.ledger.verification import find_ledger_violations
-from tests.support.bank import Bank
+from tests.support.bank import run_bank
 
 # A Monday, within EFT hours.
 START_TIME = datetime(2027, 2, 1, 10, 0, tzinfo=ISTANBUL)
@@ -29,18 +23,8 @@ hypothesis_settings.load_profile("seeded")
 @pytest.fixture(scope="session")
 def running_bank():
     url = get_database_url(f"_test_{os.environ.get('PYTEST_XDIST_WORKER', 'main')}")
-    create_databases(url, drop_existing=True)
-    store = StandInStore(get_stand_in_url(url))
-    clock = FrozenClock(START_TIME)
-    services = DevServices(url, store, clock)
-    migrate_database(services.engine)
-    with (
-        TestClient(create_dev_api(services, "http://testserver")) as client,
-        TestClient(create_internal_api(services)) as internal_client,
-    ):
-        # A thread limiter belongs to one event loop, so both apps run on the same one.
-        internal_client.portal = client.portal
-        yield Bank(services, clock, client, internal_client)
+    with run_bank(url, START_TIME) as bank:
+        yield bank
 
 
 @pytest.fixture

@@ -1,18 +1,27 @@
 """The server under test, with shortcuts for arranging data and acting as a user."""
 
 from concurrent.futures import ThreadPoolExecutor
+from contextlib import contextmanager
 from dataclasses import dataclass
 from decimal import Decimal
 from uuid import uuid4
 
+from fastapi.testclient import TestClient
 from sqlalchemy import select
 
 from dev import factories
+from dev.apps import create_dev_api
 from dev.callbacks import post_signed_callback
+from dev.clocks import FrozenClock
+from dev.databases import create_databases, get_stand_in_url
 from dev.gateways.sms import list_sent_sms
+from dev.services import DevServices
+from dev.store import StandInStore
 from kervan.auth.sessions import start_session
 from kervan.common.database import Transaction
 from kervan.common.identifiers import build_iban
+from kervan.common.migrations import migrate_database
+from kervan.internal_api import create_internal_api
 from kervan.ledger.models import Account
 from kervan.notifications.models import Notification
 from kervan.worker import Worker
@@ -125,6 +134,23 @@ class UserClient:
 
     def send_transfer(self, account, amount, to_iban=OTHER_BANK_IBAN, **fields):
         return self.post("/transfers", self.prepare_transfer(account, amount, to_iban, **fields))
+
+
+@contextmanager
+def run_bank(url, start_time):
+    """Yield a Bank on a new database at `url`."""
+    create_databases(url, drop_existing=True)
+    store = StandInStore(get_stand_in_url(url))
+    clock = FrozenClock(start_time)
+    services = DevServices(url, store, clock)
+    migrate_database(services.engine)
+    with (
+        TestClient(create_dev_api(services, "http://testserver")) as client,
+        TestClient(create_internal_api(services)) as internal_client,
+    ):
+        # A thread limiter belongs to one event loop, so both apps run on the same one.
+        internal_client.portal = client.portal
+        yield Bank(services, clock, client, internal_client)
 
 
 def get_error(response):

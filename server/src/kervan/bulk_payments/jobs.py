@@ -9,6 +9,8 @@ from kervan.common.services import Services
 from kervan.common.timed_jobs import TimedJob, delete_in_batches
 
 DRAFT_RETENTION = timedelta(days=1)
+# Each draft takes up to 5,000 rows with it.
+DRAFT_BATCH_SIZE = 5
 SELECT_WAITING_ROW_IDS = (
     select(BulkPaymentRow.id)
     .join(BulkPayment)
@@ -38,7 +40,7 @@ def delete_abandoned_drafts(services: Services) -> None:
     is_abandoned = (BulkPayment.status == BulkPaymentStatus.DRAFT) & (
         BulkPayment.created_at < cutoff
     )
-    delete_in_batches(services, delete(BulkPayment).where(is_abandoned))
+    delete_in_batches(services, delete(BulkPayment).where(is_abandoned), DRAFT_BATCH_SIZE)
 
 
 TIMED_JOBS = [

@@ -41,7 +41,7 @@ class BulkPayment(Entity, kw_only=True):
     """An uploaded file. The counts and totals are those of its preview, and never change."""
 
     __tablename__ = "bulk_payments"
-    __table_args__ = (Index(None, "status", "created_at"), Index(None, "account_id", "id"))
+    __table_args__ = (Index(None, "status", "created_at"), Index(None, "customer_id", "id"))
 
     customer_id: Mapped[str] = mapped_column(ForeignKey("customers.id"))
     account_id: Mapped[str] = mapped_column(ForeignKey("accounts.id"))

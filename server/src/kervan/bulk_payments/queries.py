@@ -30,7 +30,9 @@ def list_bulk_payments(
 ) -> Page[BulkPaymentSummary]:
     account_ids = [access.account.id for access in list_account_access(transaction, actor)]
     statement = select(BulkPayment).where(
-        BulkPayment.account_id.in_(account_ids), BulkPayment.status != BulkPaymentStatus.DRAFT
+        BulkPayment.customer_id == actor.customer_id,
+        BulkPayment.account_id.in_(account_ids),
+        BulkPayment.status != BulkPaymentStatus.DRAFT,
     )
     records, next_cursor = fetch_page(transaction, BulkPayment, statement, page)
     items = [BulkPaymentSummary.model_validate(record) for record in records]

@@ -114,6 +114,7 @@ class DebtPayment(Entity, kw_only=True):
     """A payment from an account to a credit card."""
 
     __tablename__ = "card_debt_payments"
+    __table_args__ = (Index(None, "status", "created_at"),)
 
     user_id: Mapped[str] = mapped_column(ForeignKey("users.id"), index=True)
     card_id: Mapped[str] = mapped_column(ForeignKey("cards.id"), index=True)

@@ -4,7 +4,7 @@ from collections.abc import Callable, Mapping, Sequence
 from datetime import datetime, timedelta
 
 import structlog
-from sqlalchemy import bindparam, delete, select
+from sqlalchemy import bindparam, delete, select, update
 from sqlalchemy.orm import Mapped, mapped_column
 
 from kervan.common.database import Transaction
@@ -37,13 +37,23 @@ SELECT_DUE_MESSAGES = (
     .limit(BATCH_SIZE)
     .with_for_update(skip_locked=True)
 )
+UPDATE_MESSAGES = update(OutboxMessage).where(
+    OutboxMessage.id.in_(bindparam("message_ids", expanding=True))
+)
 DELETE_MESSAGE = delete(OutboxMessage).where(OutboxMessage.id == bindparam("message_id"))
 
 
 def enqueue_message(transaction: Transaction, topic: str, **payload: str) -> None:
+    enqueue_messages(transaction, topic, [payload])
+
+
+def enqueue_messages(transaction: Transaction, topic: str, payloads: Sequence[JsonObject]) -> None:
     now = transaction.now
-    transaction.insert_record(
-        OutboxMessage(topic=topic, payload=payload, created_at=now, available_at=now)
+    transaction.insert_records(
+        [
+            OutboxMessage(topic=topic, payload=payload, created_at=now, available_at=now)
+            for payload in payloads
+        ]
     )
 
 
@@ -68,8 +78,11 @@ def deliver_due_messages(services: Services, handlers: Mapping[str, OutboxHandle
 def _lease_due_messages(transaction: Transaction) -> Sequence[OutboxMessage]:
     """Hide a batch from other workers. If this one dies, it reappears after `LEASE`."""
     messages = transaction.fetch_all(SELECT_DUE_MESSAGES, now=transaction.now)
-    for message in messages:
-        transaction.update_record(OutboxMessage, message, available_at=transaction.now + LEASE)
+    if messages:
+        message_ids = [message.id for message in messages]
+        transaction.execute(
+            UPDATE_MESSAGES, message_ids=message_ids, available_at=transaction.now + LEASE
+        )
     return messages
 
 

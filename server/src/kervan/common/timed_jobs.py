@@ -9,6 +9,8 @@ from kervan.common.database import Transaction
 from kervan.common.services import Services
 
 DELETE_BATCH_SIZE = 1000
+# The app may still ask whether a draft whose response it lost was executed.
+UNUSED_DRAFT_RETENTION = timedelta(days=30)
 logger = structlog.get_logger()
 
 
@@ -37,8 +39,10 @@ def process_each_record(
             logger.error("record_processing_failed", record_id=record_id, exc_info=error)
 
 
-def delete_in_batches(services: Services, statement: Delete) -> None:
+def delete_in_batches(
+    services: Services, statement: Delete, batch_size: int = DELETE_BATCH_SIZE
+) -> None:
     """Commit after each batch, so that a large clean-up holds no lock for long."""
-    batch = statement.with_dialect_options(mysql_limit=DELETE_BATCH_SIZE)
+    batch = statement.with_dialect_options(mysql_limit=batch_size)
     while services.run_in_transaction_sync(Transaction.execute, batch).rowcount:
         pass

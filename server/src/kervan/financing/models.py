@@ -29,7 +29,7 @@ class FinancingApplication(FinancingTerms, kw_only=True):
     """The seller and the terms never change after submission; a one-time code relies on that."""
 
     __tablename__ = "financing_applications"
-    __table_args__ = (Index(None, "status", "id"),)
+    __table_args__ = (Index(None, "status", "id"), Index(None, "customer_id", "status"))
 
     applicant_id: Mapped[str] = mapped_column(ForeignKey("users.id"))
     reference: Mapped[str] = mapped_column(unique=True)

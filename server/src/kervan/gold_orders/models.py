@@ -35,7 +35,11 @@ class GoldOrder(Entity, kw_only=True):
     """Its terms never change after the draft; the one-time code relies on that."""
 
     __tablename__ = "gold_orders"
-    __table_args__ = (Index(None, "customer_id", "id"), Index(None, "status", "id"))
+    __table_args__ = (
+        Index(None, "customer_id", "id"),
+        Index(None, "status", "id"),
+        Index(None, "account_id", "status"),
+    )
 
     customer_id: Mapped[str] = mapped_column(ForeignKey("customers.id"))
     user_id: Mapped[str] = mapped_column(ForeignKey("users.id"))
@@ -43,7 +47,7 @@ class GoldOrder(Entity, kw_only=True):
     reference: Mapped[str] = mapped_column(unique=True)
     source: Mapped[GoldOrderSource]
     # The XAU account, or the account of `card_id`.
-    account_id: Mapped[str] = mapped_column(ForeignKey("accounts.id"), index=True)
+    account_id: Mapped[str] = mapped_column(ForeignKey("accounts.id"))
     card_id: Mapped[str | None] = mapped_column(ForeignKey("cards.id"))
     # Of the IBAN or the card number.
     source_last_digits: Mapped[str]

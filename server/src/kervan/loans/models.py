@@ -52,6 +52,7 @@ class Loan(FinancingTerms, kw_only=True):
     """Installments are paid in order, so `paid_installment_count` says which ones are paid."""
 
     __tablename__ = "loans"
+    __table_args__ = (Index(None, "customer_id", "status"),)
 
     reference: Mapped[str] = mapped_column(unique=True)
     status: Mapped[LoanStatus] = mapped_column(default=LoanStatus.ACTIVE)
@@ -78,7 +79,11 @@ class LoanRepayment(Entity, kw_only=True):
     """Pays `installment_count` installments from `first_installment_number`, and no others."""
 
     __tablename__ = "loan_repayments"
-    __table_args__ = (Index(None, "loan_id", "status"),)
+    __table_args__ = (
+        Index(None, "loan_id", "id"),
+        Index(None, "loan_id", "status"),
+        Index(None, "status", "created_at"),
+    )
 
     loan_id: Mapped[str] = mapped_column(ForeignKey("loans.id"))
     account_id: Mapped[str] = mapped_column(ForeignKey("accounts.id"))

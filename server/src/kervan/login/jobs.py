@@ -3,9 +3,8 @@ from datetime import timedelta
 from sqlalchemy import delete
 
 from kervan.auth.models import Challenge
-from kervan.common.database import Transaction
 from kervan.common.services import Services
-from kervan.common.timed_jobs import TimedJob
+from kervan.common.timed_jobs import TimedJob, delete_in_batches
 from kervan.login.models import AttemptCounter, SignInEvent
 
 
@@ -17,7 +16,7 @@ def delete_expired_sign_in_records(services: Services) -> None:
         delete(AttemptCounter).where(AttemptCounter.updated_at < history_cutoff),
         delete(SignInEvent).where(SignInEvent.created_at < history_cutoff),
     ):
-        services.run_in_transaction_sync(Transaction.execute, statement)
+        delete_in_batches(services, statement)
 
 
 TIMED_JOBS = [TimedJob(delete_expired_sign_in_records, timedelta(hours=1))]

@@ -9,9 +9,12 @@ from kervan.notifications.models import Notification
 from kervan.notifications.schemas import NotificationResponse, UnreadNotificationsResponse
 
 NEWEST_UNREAD_COUNT = 5
+MAX_UNREAD_COUNT = 100
 
 IS_UNREAD = (Notification.user_id == bindparam("reader_id"), Notification.read_at.is_(None))
-COUNT_UNREAD = select(func.count()).where(*IS_UNREAD)
+COUNT_UNREAD = select(func.count()).select_from(
+    select(Notification.id).where(*IS_UNREAD).limit(MAX_UNREAD_COUNT).subquery()
+)
 SELECT_NEWEST_UNREAD = (
     select(Notification)
     .where(*IS_UNREAD)

@@ -9,7 +9,7 @@ from kervan.auth.models import User
 from kervan.common.crypto import hash_token
 from kervan.common.database import Transaction
 from kervan.common.models import JsonObject
-from kervan.common.outbox import enqueue_message
+from kervan.common.outbox import enqueue_messages
 from kervan.common.services import Services
 from kervan.gateways.push import PushMessage
 from kervan.notifications.models import Notification, PushDevice
@@ -79,8 +79,9 @@ def deliver_push(services: Services, payload: JsonObject) -> None:
 def _queue_batch(transaction: Transaction) -> int:
     notification_ids = list(transaction.execute(LOCK_PENDING_IDS).scalars())
     if notification_ids:
-        for message in _build_messages(transaction, notification_ids):
-            enqueue_message(transaction, PUSH_TOPIC, notification_id=message.notification_id)
+        messages = _build_messages(transaction, notification_ids)
+        payloads = [{"notification_id": message.notification_id} for message in messages]
+        enqueue_messages(transaction, PUSH_TOPIC, payloads)
         transaction.execute(
             update(Notification).where(Notification.id.in_(notification_ids)), is_push_pending=False
         )

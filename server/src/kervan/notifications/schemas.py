@@ -19,7 +19,7 @@ class NotificationResponse(Schema):
 
 
 class UnreadNotificationsResponse(Schema):
-    unread_count: int
+    unread_count: int = Field(description="Counting stops at 100")
     newest_items: list[NotificationResponse]
 
 

@@ -34,19 +34,20 @@ class Notice:
     target_id: str | None = None
 
 
+def build_notification(transaction: Transaction, user_id: str, notice: Notice) -> Notification:
+    return Notification(
+        user_id=user_id,
+        title={"tr": notice.title.tr, "en": notice.title.en},
+        body={"tr": notice.body.tr, "en": notice.body.en},
+        target=notice.target,
+        target_id=notice.target_id,
+        created_at=transaction.now,
+    )
+
+
 def notify_users(transaction: Transaction, user_ids: Iterable[str], notice: Notice) -> None:
     transaction.insert_records(
-        [
-            Notification(
-                user_id=user_id,
-                title={"tr": notice.title.tr, "en": notice.title.en},
-                body={"tr": notice.body.tr, "en": notice.body.en},
-                target=notice.target,
-                target_id=notice.target_id,
-                created_at=transaction.now,
-            )
-            for user_id in user_ids
-        ]
+        [build_notification(transaction, user_id, notice) for user_id in user_ids]
     )
 
 

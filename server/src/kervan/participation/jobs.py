@@ -6,7 +6,7 @@ from kervan.common.calendar import get_local_date
 from kervan.common.database import Transaction
 from kervan.common.money import Currency
 from kervan.common.services import Services
-from kervan.common.timed_jobs import TimedJob, process_each_record
+from kervan.common.timed_jobs import TimedJob, delete_in_batches, process_each_record
 from kervan.participation.maturity import settle_matured_term
 from kervan.participation.models import (
     Participation,
@@ -53,7 +53,7 @@ def delete_abandoned_drafts(services: Services) -> None:
         Participation.status == ParticipationStatus.DRAFT,
         Participation.created_at < services.clock.get_time() - DRAFT_RETENTION,
     )
-    services.run_in_transaction_sync(Transaction.execute, statement)
+    delete_in_batches(services, statement)
 
 
 def _select_due_terms(today: date) -> Select[ParticipationTerm]:

@@ -1,12 +1,12 @@
 from datetime import timedelta
 
 import structlog
-from sqlalchemy import bindparam, select
+from sqlalchemy import bindparam, delete, select
 
 from kervan.common.database import Transaction
 from kervan.common.models import JsonObject
 from kervan.common.services import Services
-from kervan.common.timed_jobs import TimedJob
+from kervan.common.timed_jobs import UNUSED_DRAFT_RETENTION, TimedJob, delete_in_batches
 from kervan.gateways.terminals import TerminalOrder
 from kervan.qr import atms, merchants
 from kervan.qr.models import QrSession, QrSessionKind, QrSessionStatus
@@ -49,5 +49,14 @@ def cancel_overdue_atm_sessions(services: Services) -> None:
             logger.warning("atm_cancellation_failed", session_id=session.id, exc_info=error)
 
 
+def delete_unused_sessions(services: Services) -> None:
+    cutoff = services.clock.get_time() - UNUSED_DRAFT_RETENTION
+    is_unused = (QrSession.status == QrSessionStatus.SCANNED) & (QrSession.expires_at < cutoff)
+    delete_in_batches(services, delete(QrSession).where(is_unused))
+
+
 OUTBOX_HANDLERS = {SUBMIT_ORDER_TOPIC: submit_order}
-TIMED_JOBS = [TimedJob(cancel_overdue_atm_sessions, timedelta(seconds=2))]
+TIMED_JOBS = [
+    TimedJob(cancel_overdue_atm_sessions, timedelta(seconds=2)),
+    TimedJob(delete_unused_sessions, timedelta(hours=1)),
+]

@@ -12,7 +12,7 @@ from kervan.common.money import Currency, localize_money, round_amount
 from kervan.common.schemas import Page
 from kervan.common.text import LocalizedText
 from kervan.notifications.models import NotificationTarget
-from kervan.notifications.sending import Notice, notify_users
+from kervan.notifications.sending import Notice, build_notification
 from kervan.rates.current import get_current_rates
 from kervan.rates.errors import RateAlertLimitError, RateAlertReachedError, RatesUnavailableError
 from kervan.rates.models import RateAlert, RateAlertDirection
@@ -86,14 +86,16 @@ def send_due_alerts(transaction: Transaction) -> int:
         .limit(BATCH_SIZE)
         .with_for_update(skip_locked=True)
     )
+    notifications = []
     for alert in alerts:
         body = BODIES[alert.direction].fill_template(
             name=CURRENCY_NAMES[alert.currency],
             price=localize_money(round_amount(mids[alert.currency]), Currency.TRY),
         )
         notice = Notice(TITLE, body, NotificationTarget.RATE, alert.currency)
-        notify_users(transaction, [alert.user_id], notice)
+        notifications.append(build_notification(transaction, alert.user_id, notice))
     if alerts:
+        transaction.insert_records(notifications)
         transaction.execute(DELETE_ALERTS, alert_ids=[alert.id for alert in alerts])
     return len(alerts)
 

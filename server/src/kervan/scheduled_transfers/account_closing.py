@@ -8,6 +8,7 @@ from kervan.scheduled_transfers.models import ScheduledTransfer, ScheduleStatus
 
 def require_closable(transaction: Transaction, account: Account) -> None:
     has_schedule = exists().where(
+        ScheduledTransfer.customer_id == account.customer_id,
         ScheduledTransfer.from_account_id == account.id,
         ScheduledTransfer.status == ScheduleStatus.ACTIVE,
     )

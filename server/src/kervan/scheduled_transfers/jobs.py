@@ -3,10 +3,14 @@ from datetime import timedelta
 from sqlalchemy import delete, select
 
 from kervan.common.services import Services
-from kervan.common.timed_jobs import TimedJob, delete_in_batches, process_each_record
+from kervan.common.timed_jobs import (
+    UNUSED_DRAFT_RETENTION,
+    TimedJob,
+    delete_in_batches,
+    process_each_record,
+)
 from kervan.scheduled_transfers.models import ScheduledTransfer, ScheduleStatus
 from kervan.scheduled_transfers.runs import execute_due_runs, get_latest_due_date
-from kervan.transfers.jobs import DRAFT_RETENTION
 
 
 def run_scheduled_transfers(services: Services) -> None:
@@ -25,7 +29,7 @@ def run_scheduled_transfers(services: Services) -> None:
 def delete_unused_schedule_drafts(services: Services) -> None:
     statement = delete(ScheduledTransfer).where(
         ScheduledTransfer.status == ScheduleStatus.DRAFT,
-        ScheduledTransfer.created_at < services.clock.get_time() - DRAFT_RETENTION,
+        ScheduledTransfer.created_at < services.clock.get_time() - UNUSED_DRAFT_RETENTION,
     )
     delete_in_batches(services, statement)
 

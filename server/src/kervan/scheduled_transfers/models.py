@@ -33,7 +33,11 @@ class ScheduledTransfer(Entity, kw_only=True):
     """The parties, amount and dates never change after the draft; its one code relies on that."""
 
     __tablename__ = "scheduled_transfers"
-    __table_args__ = (Index(None, "customer_id", "status"), Index(None, "status", "next_date"))
+    __table_args__ = (
+        Index(None, "customer_id", "id"),
+        Index(None, "customer_id", "status"),
+        Index(None, "status", "next_date"),
+    )
 
     customer_id: Mapped[str] = mapped_column(ForeignKey("customers.id"))
     maker_id: Mapped[str] = mapped_column(ForeignKey("users.id"))

@@ -6,14 +6,16 @@ from kervan.common.calendar import get_local_date
 from kervan.common.database import Transaction
 from kervan.common.models import JsonObject
 from kervan.common.services import Services
-from kervan.common.timed_jobs import TimedJob, delete_in_batches, process_each_record
+from kervan.common.timed_jobs import (
+    UNUSED_DRAFT_RETENTION,
+    TimedJob,
+    delete_in_batches,
+    process_each_record,
+)
 from kervan.gateways.payments import InterbankPayment
 from kervan.transfers.execution import SUBMIT_PAYMENT_TOPIC, fail_transfer, send_queued_transfer
 from kervan.transfers.models import Transfer, TransferStatus, TransferType
 from kervan.transfers.terms import must_wait_for_eft_hours
-
-# The app may still ask whether a draft whose response it lost was executed.
-DRAFT_RETENTION = timedelta(days=30)
 
 
 def submit_payment(services: Services, payload: JsonObject) -> None:
@@ -38,7 +40,7 @@ def send_queued_transfers(services: Services) -> None:
 
 
 def delete_unused_transfer_drafts(services: Services) -> None:
-    cutoff = get_local_date(services.clock.get_time() - DRAFT_RETENTION)
+    cutoff = get_local_date(services.clock.get_time() - UNUSED_DRAFT_RETENTION)
     is_unused = (Transfer.status == TransferStatus.DRAFT) & (Transfer.execution_date < cutoff)
     delete_in_batches(services, delete(Transfer).where(is_unused))
 

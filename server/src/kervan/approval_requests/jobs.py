@@ -1,0 +1,17 @@
+from datetime import timedelta
+
+from sqlalchemy import delete
+
+from kervan.approval_requests.models import DailyUsage
+from kervan.common.calendar import get_local_date
+from kervan.common.services import Services
+from kervan.common.timed_jobs import TimedJob, delete_in_batches
+
+
+def delete_past_daily_usages(services: Services) -> None:
+    """Yesterday's stay, since a payment that began before midnight may still count against them."""
+    yesterday = get_local_date(services.clock.get_time()) - timedelta(days=1)
+    delete_in_batches(services, delete(DailyUsage).where(DailyUsage.day < yesterday))
+
+
+TIMED_JOBS = [TimedJob(delete_past_daily_usages, timedelta(hours=1))]
