@@ -58,6 +58,7 @@ def upgrade() -> None:
         ),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_daily_usages_user_id")),
         sa.PrimaryKeyConstraint("user_id", "account_id", "day"),
+        sa.Index("ix_daily_usages_day", "day"),
         mysql_charset="utf8mb4",
         mysql_collate="utf8mb4_bin",
         if_not_exists=True,

@@ -63,6 +63,7 @@ def upgrade() -> None:
         sa.UniqueConstraint("reference", name=op.f("uq_card_debt_payments_reference")),
         sa.Index("ix_card_debt_payments_card_id", "card_id"),
         sa.Index("ix_card_debt_payments_from_account_id", "from_account_id"),
+        sa.Index("ix_card_debt_payments_status_created_at", "status", "created_at"),
         sa.Index("ix_card_debt_payments_user_id", "user_id"),
         mysql_charset="utf8mb4",
         mysql_collate="utf8mb4_bin",

@@ -52,7 +52,7 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_gold_orders_user_id")),
         sa.PrimaryKeyConstraint("id"),
         sa.UniqueConstraint("reference", name=op.f("uq_gold_orders_reference")),
-        sa.Index("ix_gold_orders_account_id", "account_id"),
+        sa.Index("ix_gold_orders_account_id_status", "account_id", "status"),
         sa.Index("ix_gold_orders_customer_id_id", "customer_id", "id"),
         sa.Index("ix_gold_orders_status_id", "status", "id"),
         mysql_charset="utf8mb4",

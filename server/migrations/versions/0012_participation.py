@@ -89,6 +89,8 @@ def upgrade() -> None:
             "start_date",
             name=op.f("uq_participation_terms_participation_id_start_date"),
         ),
+        sa.Index("ix_participation_terms_participation_id_id", "participation_id", "id"),
+        sa.Index("ix_participation_terms_participation_id_status", "participation_id", "status"),
         sa.Index("ix_participation_terms_status_maturity_date", "status", "maturity_date"),
         mysql_charset="utf8mb4",
         mysql_collate="utf8mb4_bin",

@@ -82,7 +82,7 @@ def upgrade() -> None:
         sa.UniqueConstraint("reference", name=op.f("uq_transfers_reference")),
         sa.Index("ix_transfers_customer_id", "customer_id"),
         sa.Index("ix_transfers_customer_id_execution_date", "customer_id", "execution_date"),
-        sa.Index("ix_transfers_from_account_id_id", "from_account_id", "id"),
+        sa.Index("ix_transfers_from_account_id_status", "from_account_id", "status"),
         sa.Index("ix_transfers_status_execution_date", "status", "execution_date"),
         mysql_charset="utf8mb4",
         mysql_collate="utf8mb4_bin",

@@ -42,7 +42,7 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["maker_id"], ["users.id"], name=op.f("fk_bulk_payments_maker_id")),
         sa.PrimaryKeyConstraint("id"),
         sa.UniqueConstraint("reference", name=op.f("uq_bulk_payments_reference")),
-        sa.Index("ix_bulk_payments_account_id_id", "account_id", "id"),
+        sa.Index("ix_bulk_payments_customer_id_id", "customer_id", "id"),
         sa.Index("ix_bulk_payments_status_created_at", "status", "created_at"),
         mysql_charset="utf8mb4",
         mysql_collate="utf8mb4_bin",

@@ -53,6 +53,7 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id"),
         sa.UniqueConstraint("reference", name=op.f("uq_financing_applications_reference")),
         sa.Index("ix_financing_applications_customer_id", "customer_id"),
+        sa.Index("ix_financing_applications_customer_id_status", "customer_id", "status"),
         sa.Index("ix_financing_applications_status_id", "status", "id"),
         mysql_charset="utf8mb4",
         mysql_collate="utf8mb4_bin",

@@ -42,6 +42,7 @@ def upgrade() -> None:
             ["maker_id"], ["users.id"], name=op.f("fk_scheduled_transfers_maker_id")
         ),
         sa.PrimaryKeyConstraint("id"),
+        sa.Index("ix_scheduled_transfers_customer_id_id", "customer_id", "id"),
         sa.Index("ix_scheduled_transfers_customer_id_status", "customer_id", "status"),
         sa.Index("ix_scheduled_transfers_status_next_date", "status", "next_date"),
         mysql_charset="utf8mb4",

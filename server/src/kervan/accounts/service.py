@@ -83,7 +83,9 @@ def list_holds(
 ) -> Page[HoldResponse]:
     get_account_access(transaction, actor, account_id)
     statement = select(Hold).where(Hold.account_id == account_id, Hold.status == HoldStatus.ACTIVE)
-    holds, next_cursor = fetch_page(transaction, Hold, statement, page)
+    holds, next_cursor = fetch_page(
+        transaction, Hold, statement, page, "ix_holds_account_id_status"
+    )
     items = [HoldResponse.model_validate(hold) for hold in holds]
     return Page[HoldResponse](items=items, next_cursor=next_cursor)
 

@@ -13,7 +13,7 @@ from kervan.approvals.schemas import (
     ApprovalTransfer,
 )
 from kervan.auth.actor import Actor
-from kervan.auth.models import Permission, User
+from kervan.auth.models import User
 from kervan.auth.policy import list_account_access
 from kervan.common.database import EntityT, Transaction
 from kervan.common.errors import ForbiddenError, NotFoundError
@@ -29,14 +29,18 @@ def list_approvals(
     transaction: Transaction, actor: Actor, query: ApprovalListRequest
 ) -> Page[ApprovalResponse]:
     is_pending = _build_pending_condition(transaction)
-    statement = _select_visible(actor).where(is_pending if query.view == "pending" else ~is_pending)
-    requests, next_cursor = fetch_page(transaction, ApprovalRequest, statement, query)
+    if query.view == "pending":
+        condition, index_name = is_pending, "ix_approval_requests_account_id_status"
+    else:
+        condition, index_name = ~is_pending, "ix_approval_requests_customer_id"
+    statement = _select_visible(transaction, actor).where(condition)
+    requests, next_cursor = fetch_page(transaction, ApprovalRequest, statement, query, index_name)
     items = describe_approvals(transaction, requests)
     return Page[ApprovalResponse](items=items, next_cursor=next_cursor)
 
 
 def get_summary(transaction: Transaction, actor: Actor) -> ApprovalSummary:
-    statement = _select_visible(actor).where(_build_pending_condition(transaction))
+    statement = _select_visible(transaction, actor).where(_build_pending_condition(transaction))
     count_statement = statement.with_only_columns(func.count(), maintain_column_froms=True)
     return ApprovalSummary(pending_count=transaction.execute(count_statement).scalar_one())
 
@@ -129,16 +133,13 @@ def _fetch_by_id(
     return {record.id: record for record in records}
 
 
-def _select_visible(actor: Actor) -> Select[ApprovalRequest]:
-    return (
-        select(ApprovalRequest)
-        .join(Permission, Permission.account_id == ApprovalRequest.account_id)
-        .where(
-            Permission.user_id == actor.user_id,
-            Permission.can_approve,
-            ApprovalRequest.customer_id == actor.customer_id,
-            ApprovalRequest.maker_id != actor.user_id,
-        )
+def _select_visible(transaction: Transaction, actor: Actor) -> Select[ApprovalRequest]:
+    accesses = list_account_access(transaction, actor)
+    account_ids = [access.account.id for access in accesses if access.can_approve]
+    return select(ApprovalRequest).where(
+        ApprovalRequest.customer_id == actor.customer_id,
+        ApprovalRequest.account_id.in_(account_ids),
+        ApprovalRequest.maker_id != actor.user_id,
     )
 
 

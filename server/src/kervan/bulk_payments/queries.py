@@ -34,7 +34,9 @@ def list_bulk_payments(
         BulkPayment.account_id.in_(account_ids),
         BulkPayment.status != BulkPaymentStatus.DRAFT,
     )
-    records, next_cursor = fetch_page(transaction, BulkPayment, statement, page)
+    records, next_cursor = fetch_page(
+        transaction, BulkPayment, statement, page, "ix_bulk_payments_customer_id_id"
+    )
     items = [BulkPaymentSummary.model_validate(record) for record in records]
     return Page[BulkPaymentSummary](items=items, next_cursor=next_cursor)
 

@@ -49,11 +49,13 @@ def list_card_transactions(
 ) -> Page[CardTransactionResponse]:
     get_card_access(transaction, actor, card_id)
     statement = select(CardTransaction).where(CardTransaction.card_id == card_id)
+    index_name = "ix_card_transactions_card_id_id"
     if query.month is not None:
+        index_name = "ix_card_transactions_card_id_month_id"
         statement = statement.where(CardTransaction.month == query.month.replace(day=1))
     if query.category is not None:
         statement = statement.where(CardTransaction.category == query.category)
-    records, next_cursor = fetch_page(transaction, CardTransaction, statement, query)
+    records, next_cursor = fetch_page(transaction, CardTransaction, statement, query, index_name)
     items = [CardTransactionResponse.model_validate(record) for record in records]
     return Page[CardTransactionResponse](items=items, next_cursor=next_cursor)
 

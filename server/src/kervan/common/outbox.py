@@ -32,6 +32,8 @@ class OutboxMessage(Entity, kw_only=True):
 
 SELECT_DUE_MESSAGES = (
     select(OutboxMessage)
+    # A sort would lock every due message, and leave none for the other workers.
+    .with_hint(OutboxMessage, "FORCE INDEX (ix_outbox_messages_available_at)")
     .where(OutboxMessage.available_at <= bindparam("now"))
     .order_by(OutboxMessage.available_at)
     .limit(BATCH_SIZE)

@@ -22,10 +22,26 @@ class PageRequest(Schema):
 PageQuery = Annotated[PageRequest, Query()]
 
 
+def force_index(
+    statement: Select[EntityT], model: type[EntityT], index_name: str
+) -> Select[EntityT]:
+    """Use it for a customer's rows under `ORDER BY id LIMIT`.
+
+    For a customer with many rows, MySQL otherwise walks the primary key through everybody's.
+    """
+    return statement.with_hint(model, f"FORCE INDEX ({index_name})")
+
+
 def fetch_page(
-    transaction: Transaction, model: type[EntityT], statement: Select[EntityT], page: PageRequest
+    transaction: Transaction,
+    model: type[EntityT],
+    statement: Select[EntityT],
+    page: PageRequest,
+    index_name: str | None = None,
 ) -> tuple[Sequence[EntityT], str | None]:
     """Return one page of `statement` and the cursor of the next."""
+    if index_name is not None:
+        statement = force_index(statement, model, index_name)
     if page.cursor is not None:
         statement = statement.where(model.id < page.cursor)
     records = transaction.fetch_all(statement.order_by(model.id.desc()).limit(page.limit + 1))

@@ -19,7 +19,9 @@ def list_activity(
         AuditEvent.customer_id == actor.customer_id,
         ~AuditEvent.action.startswith(BANK_ONLY_ACTION_PREFIX),
     )
-    events, next_cursor = fetch_page(transaction, AuditEvent, statement, page)
+    events, next_cursor = fetch_page(
+        transaction, AuditEvent, statement, page, "ix_audit_events_customer_id_id"
+    )
     users = transaction.fetch_all(select(User).where(User.customer_id == actor.customer_id))
     user_names = {user.id: user.name for user in users}
     items = [_describe_event(event, user_names.get(event.actor_id or "")) for event in events]

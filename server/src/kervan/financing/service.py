@@ -66,7 +66,9 @@ def list_applications(
     statement = select(FinancingApplication).where(
         FinancingApplication.customer_id == actor.customer_id
     )
-    applications, next_cursor = fetch_page(transaction, FinancingApplication, statement, page)
+    applications, next_cursor = fetch_page(
+        transaction, FinancingApplication, statement, page, "ix_financing_applications_customer_id"
+    )
     items = [FinancingApplicationResponse.model_validate(item) for item in applications]
     return Page[FinancingApplicationResponse](items=items, next_cursor=next_cursor)
 

@@ -16,7 +16,9 @@ def list_orders(
     transaction: Transaction, actor: Actor, page: PageRequest
 ) -> Page[GoldOrderResponse]:
     statement = _select_visible_orders(actor, GoldOrder.status != GoldOrderStatus.DRAFT)
-    orders, next_cursor = fetch_page(transaction, GoldOrder, statement, page)
+    orders, next_cursor = fetch_page(
+        transaction, GoldOrder, statement, page, "ix_gold_orders_customer_id_id"
+    )
     items = [describe_order(actor, order) for order in orders]
     return Page[GoldOrderResponse](items=items, next_cursor=next_cursor)
 

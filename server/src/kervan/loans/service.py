@@ -17,7 +17,7 @@ from kervan.loans.schemas import LoanDetailResponse, LoanInstallmentResponse, Lo
 
 def list_loans(transaction: Transaction, actor: Actor, page: PageRequest) -> Page[LoanResponse]:
     statement = select(Loan).where(Loan.customer_id == actor.customer_id)
-    loans, next_cursor = fetch_page(transaction, Loan, statement, page)
+    loans, next_cursor = fetch_page(transaction, Loan, statement, page, "ix_loans_customer_id")
     installments = transaction.fetch_all(
         queries.SELECT_NEXT_INSTALLMENTS, loan_ids=[loan.id for loan in loans]
     )

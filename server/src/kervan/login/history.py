@@ -5,13 +5,13 @@ from sqlalchemy import bindparam, func, select
 from kervan.auth.actor import Actor
 from kervan.auth.client_address import client_address
 from kervan.common.database import Transaction
-from kervan.common.paging import PageRequest, fetch_page
+from kervan.common.paging import PageRequest, fetch_page, force_index
 from kervan.common.schemas import Page
 from kervan.login.models import SignInEvent, SignInOutcome
 from kervan.login.schemas import SignInEventResponse
 
 SELECT_LAST_SIGN_IN = (
-    select(SignInEvent)
+    force_index(select(SignInEvent), SignInEvent, "ix_sign_in_events_user_id_id")
     .where(
         SignInEvent.user_id == bindparam("user_id"), SignInEvent.outcome == SignInOutcome.SUCCEEDED
     )
@@ -47,6 +47,8 @@ def list_sign_ins(
     transaction: Transaction, actor: Actor, page: PageRequest
 ) -> Page[SignInEventResponse]:
     statement = select(SignInEvent).where(SignInEvent.user_id == actor.user_id)
-    events, next_cursor = fetch_page(transaction, SignInEvent, statement, page)
+    events, next_cursor = fetch_page(
+        transaction, SignInEvent, statement, page, "ix_sign_in_events_user_id_id"
+    )
     items = [SignInEventResponse.model_validate(event) for event in events]
     return Page(items=items, next_cursor=next_cursor)

@@ -3,7 +3,7 @@ from sqlalchemy import bindparam, func, select, update
 from kervan.auth.actor import Actor
 from kervan.common.database import Transaction
 from kervan.common.errors import NotFoundError
-from kervan.common.paging import PageRequest, fetch_page
+from kervan.common.paging import PageRequest, fetch_page, force_index
 from kervan.common.schemas import Page
 from kervan.notifications.models import Notification
 from kervan.notifications.schemas import NotificationResponse, UnreadNotificationsResponse
@@ -16,7 +16,7 @@ COUNT_UNREAD = select(func.count()).select_from(
     select(Notification.id).where(*IS_UNREAD).limit(MAX_UNREAD_COUNT).subquery()
 )
 SELECT_NEWEST_UNREAD = (
-    select(Notification)
+    force_index(select(Notification), Notification, "ix_notifications_user_id_read_at")
     .where(*IS_UNREAD)
     .order_by(Notification.id.desc())
     .limit(NEWEST_UNREAD_COUNT)
@@ -28,7 +28,9 @@ def list_notifications(
     transaction: Transaction, actor: Actor, page: PageRequest
 ) -> Page[NotificationResponse]:
     statement = select(Notification).where(Notification.user_id == actor.user_id)
-    notifications, next_cursor = fetch_page(transaction, Notification, statement, page)
+    notifications, next_cursor = fetch_page(
+        transaction, Notification, statement, page, "ix_notifications_user_id_id"
+    )
     items = [_describe_notification(actor, notification) for notification in notifications]
     return Page(items=items, next_cursor=next_cursor)
 

@@ -64,6 +64,8 @@ class ParticipationTerm(Entity, kw_only=True):
     __tablename__ = "participation_terms"
     __table_args__ = (
         UniqueConstraint("participation_id", "start_date"),
+        Index(None, "participation_id", "id"),
+        Index(None, "participation_id", "status"),
         Index(None, "status", "maturity_date"),
     )
 

@@ -124,7 +124,13 @@ def list_payouts(
         ParticipationTerm.participation_id == participation.id,
         ParticipationTerm.status != ParticipationTermStatus.ACTIVE,
     )
-    terms, next_cursor = fetch_page(transaction, ParticipationTerm, statement, page)
+    terms, next_cursor = fetch_page(
+        transaction,
+        ParticipationTerm,
+        statement,
+        page,
+        "ix_participation_terms_participation_id_id",
+    )
     return Page[schemas.ParticipationTermResponse](
         items=[_describe_ended_term(term) for term in terms], next_cursor=next_cursor
     )

@@ -52,7 +52,9 @@ def list_ended_schedules(
 ) -> Page[ScheduleResponse]:
     statuses = [ScheduleStatus.COMPLETED, ScheduleStatus.CANCELLED]
     statement = _select_visible_schedules(transaction, actor, statuses)
-    schedules, next_cursor = fetch_page(transaction, ScheduledTransfer, statement, page)
+    schedules, next_cursor = fetch_page(
+        transaction, ScheduledTransfer, statement, page, "ix_scheduled_transfers_customer_id_id"
+    )
     items = [_summarize_schedule(transaction, item) for item in schedules]
     return Page[ScheduleResponse](items=items, next_cursor=next_cursor)
 

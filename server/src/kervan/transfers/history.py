@@ -42,7 +42,12 @@ def list_transfers(
         if request.group
         else Transfer.status != TransferStatus.DRAFT,
     )
-    transfers, next_cursor = fetch_page(transaction, Transfer, statement, request)
+    # Most transfers are sent. The few in another group are found by their status, then sorted.
+    is_rare_group = request.group not in (None, TransferStatusGroup.SENT)
+    index_name = (
+        "ix_transfers_from_account_id_status" if is_rare_group else "ix_transfers_customer_id"
+    )
+    transfers, next_cursor = fetch_page(transaction, Transfer, statement, request, index_name)
     items: list[TransferResponse] = [
         describe_transfer(transaction, transfer) for transfer in transfers
     ]

@@ -9,6 +9,7 @@ from kervan.auth.actor import Actor
 from kervan.auth.models import Customer
 from kervan.auth.policy import list_account_access
 from kervan.common.database import Transaction
+from kervan.common.paging import force_index
 from kervan.common.rate_limits import consume_rate_limit
 from kervan.common.schemas import Page
 from kervan.common.text import mask_name
@@ -21,7 +22,7 @@ SCANNED_TRANSFER_COUNT = 200
 MAX_RECIPIENT_COUNT = 20
 
 SELECT_RECENT_TRANSFERS = (
-    select(Transfer)
+    force_index(select(Transfer), Transfer, "ix_transfers_customer_id")
     .where(
         Transfer.customer_id == bindparam("customer_id"),
         Transfer.from_account_id.in_(bindparam("account_ids", expanding=True)),
