@@ -2,9 +2,16 @@ from collections import Counter
 
 import pytest
 
+from kervan.auth.models import Role
 from kervan.common.money import Currency
-from tests.support.accounts import open_participation, publish_unit_value
+from tests.support.accounts import (
+    create_participation_draft,
+    open_participation,
+    publish_pool,
+    publish_unit_value,
+)
 from tests.support.bank import get_error, run_in_parallel
+from tests.support.transfers import update_permission
 
 
 @pytest.fixture
@@ -113,3 +120,16 @@ def test_another_customers_account_cannot_receive_the_payout(bank, individual, a
     response = withdraw(bank.sign_in(individual.user), account_path, target, "10200.00")
 
     assert get_error(response) == (404, "not_found")
+
+
+def test_admin_who_may_only_see_the_account_cannot_withdraw(bank):
+    company = bank.create_company()
+    admin = bank.sign_in(company.users[Role.ADMIN])
+    publish_pool(bank)
+    draft_id = create_participation_draft(admin, company.account).json()["id"]
+    account_id = admin.post("/participations", {"draftId": draft_id}).json()["accountId"]
+    update_permission(bank, admin.user, can_initiate=False)
+
+    response = withdraw(admin, f"/accounts/{account_id}", company.account, "10200.00")
+
+    assert get_error(response) == (403, "forbidden")

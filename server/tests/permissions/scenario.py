@@ -11,6 +11,7 @@ from kervan.auth.models import Permission, Role, User
 from kervan.common.database import Transaction
 from kervan.common.money import Currency
 from kervan.ledger.models import Account
+from kervan.participation.jobs import import_unit_values
 from tests.permissions.access import Caller
 from tests.support import accounts, cards, financing, markets, transfers
 from tests.support.bank import UserClient
@@ -22,6 +23,9 @@ ABOVE_MAKER_LIMIT = "15000.00"
 # The clock stands still, so these would otherwise depend on how many requests came before.
 RELAXED_SETTINGS = {
     "otp_resend_cooldown_seconds": 0,
+    "hourly_password_reset_limit": UNLIMITED,
+    "max_failed_login_count": UNLIMITED,
+    "max_otp_attempt_count": UNLIMITED,
     "max_open_account_count": UNLIMITED,
     "max_open_application_count": UNLIMITED,
     "max_qr_scans_per_minute": UNLIMITED,
@@ -122,7 +126,7 @@ class Scenario:
     def _create_records(self):
         bank, maker, account = self.bank, self.maker, self.account
         markets.publish_prices(bank)
-        accounts.publish_pool(bank)
+        import_unit_values(bank.services)
         self.branch = accounts.add_branch(bank)
         self.debit_card = cards.create_debit_card(bank, account)
         self.credit_card = cards.create_credit_card(bank, self.company.customer, "50000.00")

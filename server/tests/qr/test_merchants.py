@@ -172,3 +172,11 @@ def test_company_permission_and_limit_apply(bank, sale_code, role, expected):
     card = create_debit_card(bank, company.account)
 
     assert get_error(pay_merchant(client, start_session(client, sale_code), card)) == expected
+
+
+def test_name_that_normalisation_lengthens_is_truncated(client):
+    code = qr_codes.encode_merchant_code("\ufb2c" * 99, "5411", None, {"60": "\ufb2c" * 99})
+
+    session = start_session(client, code)
+
+    assert (len(session["name"]), len(session["city"])) == (99, 99)

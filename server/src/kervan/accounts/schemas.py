@@ -2,16 +2,16 @@ from datetime import date, datetime
 from enum import StrEnum
 from typing import Annotated, Literal
 
-from pydantic import AfterValidator, Field, StringConstraints
+from pydantic import Field
 
 from kervan.common.money import Amount, Currency
 from kervan.common.paging import DEFAULT_PAGE_SIZE
-from kervan.common.schemas import Description, Id, Schema, normalize_line
+from kervan.common.schemas import Description, Id, NormalizedLine, Schema
 from kervan.ledger.models import AccountStatus, PostingKind, SubjectType
 
 MAX_STATEMENT_PAGE_SIZE = 500
 
-AccountName = Annotated[str, StringConstraints(max_length=40), AfterValidator(normalize_line)]
+AccountName = Annotated[NormalizedLine, Field(max_length=40)]
 StatementDate = Annotated[date, Field(ge=date(2000, 1, 1), le=date(2999, 12, 31))]
 
 

@@ -8,7 +8,7 @@ from typing import Protocol
 from sqlalchemy import bindparam, delete, select
 
 from kervan.auth.actor import Actor
-from kervan.auth.client_address import client_address, get_subscriber_network
+from kervan.auth.client_address import client_address
 from kervan.auth.errors import OtpExpiredError, OtpInvalidError
 from kervan.auth.models import Challenge
 from kervan.auth.schemas import ChallengeResponse, OtpProof
@@ -17,6 +17,7 @@ from kervan.common.database import SmsMessage, Transaction
 from kervan.common.errors import RateLimitedError
 from kervan.common.identifiers import mask_phone
 from kervan.common.models import generate_id
+from kervan.common.networks import get_subscriber_network
 from kervan.common.rate_limits import consume_rate_limit
 from kervan.common.text import Language, LocalizedText
 

@@ -1,7 +1,6 @@
 """The network address of the request in progress."""
 
 from contextvars import ContextVar
-from ipaddress import IPv6Address, IPv6Network
 
 from starlette.types import ASGIApp, Receive, Scope, Send
 
@@ -21,12 +20,3 @@ class ClientAddressMiddleware:
         client = scope.get("client")
         client_address.set(client[0][:MAX_ADDRESS_LENGTH] if client else None)
         await self.app(scope, receive, send)
-
-
-def get_subscriber_network(address: str) -> str:
-    """Return the /64 of an IPv6 `address`, since one subscriber holds all of it."""
-    try:
-        ipv6_address = IPv6Address(address)
-    except ValueError:
-        return address
-    return str(ipv6_address.ipv4_mapped or IPv6Network((ipv6_address, 64), strict=False))

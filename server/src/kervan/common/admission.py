@@ -13,6 +13,7 @@ from kervan.common.errors import (
     RequestTooLargeError,
     ServiceUnavailableError,
 )
+from kervan.common.networks import get_subscriber_network
 from kervan.common.problems import build_problem, render_problem
 from kervan.common.settings import Settings
 
@@ -59,7 +60,7 @@ class AdmissionMiddleware:
         if window_index != self._window_index:
             self._window_index = window_index
             self._address_counts.clear()
-        address = scope["client"][0] if scope.get("client") else ""
+        address = get_subscriber_network(scope["client"][0]) if scope.get("client") else ""
         self._address_counts[address] += 1
         limit = settings.address_requests_per_second
         if self._address_counts[address] > limit * RATE_WINDOW_SECONDS:

@@ -4,7 +4,7 @@ import unicodedata
 from typing import Annotated, Generic, TypeVar
 
 from fastapi import Path
-from pydantic import AfterValidator, BaseModel, ConfigDict, StringConstraints
+from pydantic import AfterValidator, BaseModel, ConfigDict, Field, StringConstraints
 from pydantic.alias_generators import to_camel
 
 ItemT = TypeVar("ItemT")
@@ -28,8 +28,8 @@ class Page(Schema, Generic[ItemT]):
 
 def normalize_line(text: str) -> str:
     """Reduce typed or pasted `text` to one printable line with single spaces."""
-    words = unicodedata.normalize("NFC", text).split()
-    return "".join(filter(str.isprintable, " ".join(words))).strip()
+    printable = "".join(filter(str.isprintable, " ".join(text.split())))
+    return " ".join(unicodedata.normalize("NFC", printable).split())
 
 
 def _require_text(text: str) -> str:
@@ -41,10 +41,7 @@ def _require_text(text: str) -> str:
 Id = Annotated[str, StringConstraints(pattern=ID_PATTERN)]
 # The `{id}` of a route path.
 PathId = Annotated[str, Path(alias="id", pattern=ID_PATTERN)]
-Name = Annotated[
-    str,
-    StringConstraints(max_length=100),
-    AfterValidator(normalize_line),
-    AfterValidator(_require_text),
-]
-Description = Annotated[str, StringConstraints(max_length=200), AfterValidator(normalize_line)]
+# Limit the length of this type and not of `str`, because normalisation can lengthen a text.
+NormalizedLine = Annotated[str, AfterValidator(normalize_line)]
+Name = Annotated[NormalizedLine, Field(max_length=100), AfterValidator(_require_text)]
+Description = Annotated[NormalizedLine, Field(max_length=200)]

@@ -1,9 +1,10 @@
 from anyio import to_thread
 from fastapi import APIRouter
 
-from kervan.auth.client_address import client_address, get_subscriber_network
+from kervan.auth.client_address import client_address
 from kervan.auth.schemas import ChallengeResponse, OtpProof
 from kervan.common.files import reencode_image
+from kervan.common.networks import get_subscriber_network
 from kervan.common.web import AppServices
 from kervan.onboarding import call_routes, calls, drafts, scheduling
 from kervan.onboarding.applicant import CaseApplicant

@@ -5,6 +5,7 @@ from kervan.auth.actor import Actor, record_user_action
 from kervan.auth.policy import get_account_access
 from kervan.common.calendar import get_local_date
 from kervan.common.database import Transaction
+from kervan.common.errors import ForbiddenError
 from kervan.common.money import ZERO
 from kervan.ledger.accounts import lock_accounts
 from kervan.ledger.journal import Line, post_journal_entry
@@ -44,6 +45,8 @@ def withdraw_participation(
     transaction: Transaction, actor: Actor, account_id: str, request: WithdrawalRequest
 ) -> ParticipationResponse:
     participation = get_account_participation(transaction, actor, account_id, lock=True)
+    if not get_account_access(transaction, actor, account_id).can_initiate:
+        raise ForbiddenError(f"user_id={actor.user_id} cannot initiate on account_id={account_id}")
     get_account_access(transaction, actor, request.to_account_id)
     accounts = lock_accounts(transaction, [account_id, request.to_account_id])
     target, currency = accounts[request.to_account_id], participation.currency

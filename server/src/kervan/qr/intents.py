@@ -12,7 +12,7 @@ from kervan.common.identifiers import normalize_iban
 from kervan.common.money import round_amount
 from kervan.common.schemas import normalize_line
 from kervan.qr import errors
-from kervan.qr.karekod import CodeFormat, ParsedCode
+from kervan.qr.karekod import MAX_VALUE_LENGTH, CodeFormat, ParsedCode
 from kervan.qr.models import QrSessionKind
 
 LIRA_CURRENCY_CODE = "949"
@@ -89,7 +89,7 @@ def _read_card_payment(fields: Fields) -> Intent:
         name=_read_name(fields, "59"),
         terminal_id=terminal_id[:MAX_TERMINAL_ID_LENGTH],
         amount=read_amount(fields),
-        city=normalize_line(fields.get("60", "")) or None,
+        city=_read_text(fields, "60") or None,
         category=get_spending_category(int(category_code)),
         is_single_use=fields.get("01") == DYNAMIC_CODE,
     )
@@ -104,8 +104,13 @@ def _read_transfer(fields: Fields, *, iban_tag: str, name_tag: str) -> Intent:
     return Intent(kind=QrSessionKind.TRANSFER, name=name, amount=amount, to_iban=iban)
 
 
+def _read_text(fields: Fields, tag: str) -> str:
+    """Normalisation can lengthen a value."""
+    return normalize_line(fields.get(tag, ""))[:MAX_VALUE_LENGTH]
+
+
 def _read_name(fields: Fields, tag: str) -> str:
-    name = normalize_line(fields.get(tag, ""))
+    name = _read_text(fields, tag)
     if not name:
         raise errors.QrMalformedError(f"tag={tag} has no name")
     return name

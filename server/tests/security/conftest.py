@@ -1,0 +1,3 @@
+from tests.permissions.conftest import scenario
+
+__all__ = ["scenario"]

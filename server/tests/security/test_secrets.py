@@ -1,0 +1,125 @@
+"""Runs every flow that carries a secret, and searches all SQL parameters and log lines for it."""
+
+import json
+import re
+from dataclasses import dataclass, field
+
+import pytest
+from sqlalchemy import event, select
+from structlog.testing import capture_logs
+
+from dev.factories import CARD_LAST_SIX_DIGITS
+from dev.staff import STAFF_PASSWORD, create_staff_user
+from dev.store import records
+from kervan.staff.console import SESSION_COOKIE
+from tests.permissions.cases import ROUTE_CASES
+from tests.support import identity
+from tests.support.onboarding import create_applicant
+from tests.support.staff import StaffClient, get_field_value
+
+SECRET_FIELD_NAMES = {
+    "cardLastSixDigits",
+    "caseToken",
+    "currentPassword",
+    "idCardSerial",
+    "newPassword",
+    "otpCode",
+    "password",
+    "pin",
+    "resetToken",
+    "token",
+}
+JSON_STRING_FIELD = re.compile(r'"(\w+)": ?"([^"]+)"')
+# Whole words are compared, so that digits inside an id or an amount are not taken for a code.
+WORD = re.compile(r"[\w!-]+(?:[.,][0-9]+)*")
+
+
+@dataclass
+class Recording:
+    # Pairs of a field's name and its value, from requests, responses and SMS messages.
+    fields: set = field(default_factory=set)
+    sql_texts: list = field(default_factory=list)
+    log_lines: list = field(default_factory=list)
+
+    def record_response(self, response):
+        request = response.request
+        text = (request.read() + response.read()).decode(errors="replace")
+        self.fields.update(JSON_STRING_FIELD.findall(text))
+        if authorization := request.headers.get("Authorization"):
+            self.fields.add(("token", authorization.removeprefix("Bearer ")))
+        if request.url.path.endswith("/call-link"):
+            self.fields.add(("token", response.json()["url"].partition("#")[2]))
+
+    def record_statement(self, _connection, _cursor, _statement, parameters, *_):
+        rows = parameters if isinstance(parameters, list) else [parameters]
+        for row in rows:
+            values = row.values() if isinstance(row, dict) else row
+            self.sql_texts += [str(value) for value in values if not isinstance(value, int)]
+
+    def get_values(self, names):
+        return {value for name, value in self.fields if name in names}
+
+
+def run_customer_flows(scenario):
+    for case in ROUTE_CASES:
+        if case.method != "GET":
+            request = scenario.prepare_request(case, case.owner)
+            assert scenario.send_request(case, case.owner, request).is_success, case.route
+
+    bank = scenario.bank
+    user = bank.create_individual().user
+    identity.post_login(bank, user.national_id, identity.WRONG_PASSWORD)
+    token = identity.request_reset_token(bank, user)
+    identity.answer_identity_question(bank, token, cardLastSixDigits=CARD_LAST_SIX_DIGITS)
+    create_applicant(bank, "approved")
+
+
+def run_staff_sign_in(bank, recording):
+    browser = StaffClient(bank, create_staff_user(bank.services))
+    browser.get("/staff/sign-in")
+    page = browser.post("/staff/sign-in", username=browser.user.username, password=STAFF_PASSWORD)
+    response = browser.post(
+        "/staff/sign-in/code",
+        challenge_id=get_field_value(page, "challenge_id"),
+        otp_code=bank.list_sms(browser.user.phone)[0].otp_code,
+    )
+    assert response.status_code == 303
+    recording.fields |= {("password", STAFF_PASSWORD), ("token", browser.cookies[SESSION_COOKIE])}
+
+
+def list_sms_codes(bank):
+    """One-time codes and temporary passwords."""
+    statement = select(records.c.value).where(records.c.collection.startswith("sms/"))
+    with bank.services.store.engine.connect() as connection:
+        return [sms["otpCode"] for sms in connection.scalars(statement) if sms["otpCode"]]
+
+
+@pytest.fixture
+def recording(bank, scenario, monkeypatch):
+    recording = Recording()
+    monkeypatch.setattr(bank.client, "event_hooks", {"response": [recording.record_response]})
+    event.listen(bank.services.engine, "before_cursor_execute", recording.record_statement)
+    try:
+        with capture_logs() as recording.log_lines:
+            run_customer_flows(scenario)
+            run_staff_sign_in(bank, recording)
+            bank.run_worker()
+    finally:
+        event.remove(bank.services.engine, "before_cursor_execute", recording.record_statement)
+    recording.fields.update(("otpCode", code) for code in list_sms_codes(bank))
+    return recording
+
+
+def test_no_secret_reaches_the_database_or_the_log(recording):
+    secrets = recording.get_values(SECRET_FIELD_NAMES)
+    national_ids = recording.get_values({"nationalId", "identifier"})
+    sql_words = set(WORD.findall(" ".join(recording.sql_texts)))
+    log_words = set(WORD.findall(json.dumps(recording.log_lines, default=repr)))
+
+    # The recording holds each kind of secret, and the search finds what is stored in clear.
+    assert {name for name, _ in recording.fields} >= SECRET_FIELD_NAMES
+    assert national_ids & sql_words
+    assert "request" in log_words
+
+    assert secrets & sql_words == set()
+    assert (secrets | national_ids) & log_words == set()
