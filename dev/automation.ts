@@ -1,3 +1,5 @@
+import { StackActions } from "@react-navigation/native";
+
 import { navigationRef } from "@/lib/navigation";
 import { type Preferences, usePreferences } from "@/lib/preferences";
 import { type Session, useSessionStore } from "@/lib/session/store";
@@ -6,6 +8,10 @@ const hooks = {
   getRouteName: () => (navigationRef.isReady() ? navigationRef.getCurrentRoute()?.name : undefined),
   navigate: (name: string, params?: object) =>
     navigationRef.dispatch({ type: "NAVIGATE", payload: { name, params } }),
+  popToTop: () => navigationRef.dispatch(StackActions.popToTop()),
+  /** Unmounts every screen, and shows `tabName` alone. */
+  resetToTab: (tabName: string) =>
+    navigationRef.resetRoot({ routes: [{ name: "Tabs", params: { screen: tabName } }] }),
   setPreferences: (values: Partial<Preferences>) => void usePreferences.setState(values),
   startSession: (session: Session) => useSessionStore.getState().startSession(session),
 };
