@@ -2,7 +2,9 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
-import Svg, { Path, Rect } from "react-native-svg";
+import Animated, { useAnimatedStyle, useSharedValue } from "react-native-reanimated";
+import Svg, { Path } from "react-native-svg";
+import { scheduleOnRN } from "react-native-worklets";
 
 import { Card } from "@/components/Card";
 import { Row, Stack } from "@/components/Stack";
@@ -25,6 +27,11 @@ const SERIES = [
 
 type Parts = Record<(typeof SERIES)[number]["name"], string>;
 
+function findBarIndex(x: number, slotWidth: number, barCount: number): number {
+  "worklet";
+  return Math.min(barCount - 1, Math.max(0, Math.floor(x / slotWidth)));
+}
+
 /** One stacked bar for each installment. The legend shows the one under the finger, or the totals. */
 export function ScheduleChart({ estimate }: { estimate: FinancingEstimate }) {
   const { t } = useTranslation();
@@ -42,13 +49,26 @@ export function ScheduleChart({ estimate }: { estimate: FinancingEstimate }) {
     tax: estimate.totalTax,
   };
 
+  const barCount = bars.length;
+  const cursorIndex = useSharedValue<number | null>(null);
+
+  function moveCursor(index: number | null) {
+    "worklet";
+    if (index === cursorIndex.get()) return;
+    cursorIndex.set(index);
+    scheduleOnRN(setSelectedIndex, index);
+  }
+
   const pan = Gesture.Pan()
-    .runOnJS(true)
     .activeOffsetX([-4, 4])
     .failOffsetY([-12, 12])
-    .onBegin(({ x }) => setSelectedIndex(findBarIndex(x, slotWidth, bars.length)))
-    .onUpdate(({ x }) => setSelectedIndex(findBarIndex(x, slotWidth, bars.length)))
-    .onFinalize(() => setSelectedIndex(null));
+    .onBegin(({ x }) => moveCursor(findBarIndex(x, slotWidth, barCount)))
+    .onUpdate(({ x }) => moveCursor(findBarIndex(x, slotWidth, barCount)))
+    .onFinalize(() => moveCursor(null));
+  const cursorStyle = useAnimatedStyle(() => ({
+    opacity: cursorIndex.get() === null ? 0 : 1,
+    transform: [{ translateX: (cursorIndex.get() ?? 0) * slotWidth }],
+  }));
 
   return (
     <Card>
@@ -74,17 +94,10 @@ export function ScheduleChart({ estimate }: { estimate: FinancingEstimate }) {
             {SERIES.map(({ name, color }, index) => (
               <Path key={name} d={buildSeriesPath(bars, index, slotWidth)} fill={colors[color]} />
             ))}
-            {selectedIndex !== null && (
-              <Rect
-                x={selectedIndex * slotWidth}
-                width={slotWidth}
-                height={HEIGHT}
-                fill="none"
-                stroke={colors.text}
-                strokeWidth={2}
-              />
-            )}
           </Svg>
+          <Animated.View
+            style={[styles.cursor, { width: slotWidth, borderColor: colors.text }, cursorStyle]}
+          />
         </View>
       </GestureDetector>
       <Stack gap="sm">
@@ -104,10 +117,6 @@ export function ScheduleChart({ estimate }: { estimate: FinancingEstimate }) {
       </Stack>
     </Card>
   );
-}
-
-function findBarIndex(x: number, slotWidth: number, barCount: number): number {
-  return Math.min(barCount - 1, Math.max(0, Math.floor(x / slotWidth)));
 }
 
 /** One path for a series' segment in every bar. Amounts become floats for drawing only. */
@@ -131,5 +140,6 @@ function buildSeriesPath(bars: Parts[], seriesIndex: number, slotWidth: number):
 
 const styles = StyleSheet.create({
   chart: { height: HEIGHT },
+  cursor: { position: "absolute", height: HEIGHT, borderWidth: 2, pointerEvents: "none" },
   swatch: { width: 10, height: 10, borderRadius: radius.round },
 });
