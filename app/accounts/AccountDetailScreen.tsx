@@ -1,6 +1,5 @@
 import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useDebounce } from "use-debounce";
 
 import type { ScreenProps } from "@/app/navigation/definitions";
 import { Banner } from "@/components/Banner";
@@ -25,8 +24,6 @@ import { useApiPages } from "@/lib/api/useApiPages";
 import { usePrimeQuery } from "@/lib/api/useApiQuery";
 import { useFormat } from "@/lib/i18n/useFormat";
 
-const SEARCH_DEBOUNCE_MILLISECONDS = 300;
-
 export function AccountDetailScreen({ navigation, route }: ScreenProps<"AccountDetail">) {
   const { t } = useTranslation();
   const { formatDay } = useFormat();
@@ -38,8 +35,7 @@ export function AccountDetailScreen({ navigation, route }: ScreenProps<"AccountD
 
   const [filter, setFilter] = useState(DEFAULT_FILTER);
   const [isFilterOpen, setIsFilterOpen] = useState(false);
-  const [searchText] = useDebounce(filter.searchText, SEARCH_DEBOUNCE_MILLISECONDS);
-  const query = buildStatementQuery({ ...filter, searchText });
+  const query = buildStatementQuery(filter);
   const lines = useApiPages("/accounts/{id}/statements", { path: { id: accountId }, query });
   const getDayTitle = useCallback((line: StatementLine) => formatDay(line.date), [formatDay]);
 

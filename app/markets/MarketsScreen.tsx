@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ActionTiles, type TileAction } from "@/components/ActionTiles";
@@ -19,11 +20,29 @@ import { useCapability } from "@/lib/policies/capabilities";
 
 export function MarketsScreen() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const rates = useRates();
   const accounts = useAccounts();
   const alerts = useRateAlerts();
   const canPay = useCapability("pay");
+
+  return (
+    <Screen
+      queries={[rates, accounts, alerts]}
+      header={<LargeTitle title={t("common.tabs.markets")} />}
+    >
+      <StaleRatesBanner rates={rates.data} />
+      <RateList query={rates} />
+      {canPay && <TradeActions />}
+      <HoldingList accounts={accounts.data} rates={rates.data} />
+      <RateAlertList alerts={alerts.data} />
+      <RelatedLinks />
+    </Screen>
+  );
+}
+
+const TradeActions = memo(function TradeActions() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
   const isOffline = useIsOffline();
 
   function buildTradeAction(mode: TradeMode, icon: TileAction["icon"]): TileAction {
@@ -37,37 +56,33 @@ export function MarketsScreen() {
   }
 
   return (
-    <Screen
-      queries={[rates, accounts, alerts]}
-      header={<LargeTitle title={t("common.tabs.markets")} />}
-    >
-      <StaleRatesBanner rates={rates.data} />
-      <RateList query={rates} />
-      {canPay && (
-        <ActionTiles
-          actions={[
-            buildTradeAction("buy", "add-circle-outline"),
-            buildTradeAction("sell", "remove-circle-outline"),
-            buildTradeAction("arbitrage", "repeat-outline"),
-          ]}
-        />
-      )}
-      <HoldingList accounts={accounts.data} rates={rates.data} />
-      <RateAlertList alerts={alerts.data} />
-      <ListCard>
-        <ListRow
-          icon="cube-outline"
-          title={t("common.menu.gold")}
-          subtitle={t("markets.goldHint")}
-          onPress={() => navigation.navigate("GoldOrders")}
-        />
-        <ListRow
-          icon="calculator-outline"
-          title={t("common.menu.calculators")}
-          subtitle={t("markets.calculatorsHint")}
-          onPress={() => navigation.navigate("Calculators")}
-        />
-      </ListCard>
-    </Screen>
+    <ActionTiles
+      actions={[
+        buildTradeAction("buy", "add-circle-outline"),
+        buildTradeAction("sell", "remove-circle-outline"),
+        buildTradeAction("arbitrage", "repeat-outline"),
+      ]}
+    />
   );
-}
+});
+
+const RelatedLinks = memo(function RelatedLinks() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <ListCard>
+      <ListRow
+        icon="cube-outline"
+        title={t("common.menu.gold")}
+        subtitle={t("markets.goldHint")}
+        onPress={() => navigation.navigate("GoldOrders")}
+      />
+      <ListRow
+        icon="calculator-outline"
+        title={t("common.menu.calculators")}
+        subtitle={t("markets.calculatorsHint")}
+        onPress={() => navigation.navigate("Calculators")}
+      />
+    </ListCard>
+  );
+});

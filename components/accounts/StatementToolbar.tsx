@@ -1,11 +1,15 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { useDebouncedCallback } from "use-debounce";
 
 import { Chip, ChipGroup } from "@/components/Chip";
 import { SearchField } from "@/components/SearchField";
 import { Row } from "@/components/Stack";
 import type { StatementFilter } from "@/lib/accounts/statementFilter";
 import { useFormat } from "@/lib/i18n/useFormat";
+
+const SEARCH_DEBOUNCE_MILLISECONDS = 300;
 
 interface StatementToolbarProps {
   filter: StatementFilter;
@@ -16,7 +20,13 @@ interface StatementToolbarProps {
 export function StatementToolbar({ filter, onChange, onOpenFilter }: StatementToolbarProps) {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
-  const { period, kind, searchText = "" } = filter;
+  const { period, kind } = filter;
+  // The typed text stays here until typing pauses, so that a keystroke does not render the list.
+  const [searchText, setSearchText] = useState(filter.searchText ?? "");
+  const applySearch = useDebouncedCallback(
+    () => onChange({ ...filter, searchText }),
+    SEARCH_DEBOUNCE_MILLISECONDS,
+  );
   const periodName =
     typeof period === "string"
       ? t(`accounts.statement.periods.${period}`)
@@ -29,7 +39,10 @@ export function StatementToolbar({ filter, onChange, onOpenFilter }: StatementTo
           <SearchField
             label={t("accounts.statement.search")}
             value={searchText}
-            onChangeText={(text) => onChange({ ...filter, searchText: text })}
+            onChangeText={(text) => {
+              setSearchText(text);
+              applySearch();
+            }}
           />
         </View>
         <Chip icon="options-outline" label={periodName} onPress={onOpenFilter} />

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { Controller, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
@@ -13,7 +14,6 @@ import { TermShortcuts } from "./TermShortcuts";
 
 export function ApplicationFields({ form, limitErrors, maxTermMonths }: ApplicationForm) {
   const { t } = useTranslation();
-  const isCommercial = useIsCommercial();
   const { control, setValue } = form;
   const termText = useWatch({ control, name: "termMonths" });
   const validateTerm = (text: string) =>
@@ -62,6 +62,19 @@ export function ApplicationFields({ form, limitErrors, maxTermMonths }: Applicat
           />
         </Stack>
       </Card>
+      <PartyFields control={control} />
+    </>
+  );
+}
+
+/** Memoized, since each digit of an amount renders the fields above with a new estimate. */
+const PartyFields = memo(function PartyFields({
+  control,
+}: Pick<ApplicationForm["form"], "control">) {
+  const { t } = useTranslation();
+  const isCommercial = useIsCommercial();
+  return (
+    <>
       <Card>
         <FormIbanField
           control={control}
@@ -87,4 +100,4 @@ export function ApplicationFields({ form, limitErrors, maxTermMonths }: Applicat
       </Card>
     </>
   );
-}
+});

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ErrorBanner } from "@/components/Banner";
@@ -14,7 +15,11 @@ import { useApi } from "@/lib/services";
 import { showToast } from "@/lib/toast";
 
 /** Shows nothing without alerts. */
-export function RateAlertList({ alerts }: { alerts: RateAlert[] | undefined }) {
+export const RateAlertList = memo(function RateAlertList({
+  alerts,
+}: {
+  alerts: RateAlert[] | undefined;
+}) {
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
   const api = useApi();
@@ -59,4 +64,4 @@ export function RateAlertList({ alerts }: { alerts: RateAlert[] | undefined }) {
       </ListCard>
     </>
   );
-}
+});

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { memo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
@@ -30,7 +30,12 @@ interface TradePairCardProps {
 }
 
 /** What is traded and at what price: one asset against TRY, or the two of an arbitrage. */
-export function TradePairCard({ pair, rates, quote, onChange }: TradePairCardProps) {
+export const TradePairCard = memo(function TradePairCard({
+  pair,
+  rates,
+  quote,
+  onChange,
+}: TradePairCardProps) {
   const { t } = useTranslation();
   const { formatUnitPrice } = useTradeNames();
   const [sheet, setSheet] = useState({ side: "to" as Side, isOpen: false });
@@ -100,7 +105,7 @@ export function TradePairCard({ pair, rates, quote, onChange }: TradePairCardPro
       />
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   crossRate: { paddingLeft: space.lg, paddingRight: space.xs, paddingVertical: space.sm },

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useFormContext, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
@@ -21,7 +22,7 @@ const TIMINGS: { value: TransferTiming; icon: IconName }[] = [
 const ENDINGS = ["never", "onDate"] as const;
 
 /** When the transfer form's payment leaves: now, on a later day, or repeatedly. */
-export function TimingCard() {
+export const TimingCard = memo(function TimingCard() {
   const { t } = useTranslation();
   const { control, setValue } = useFormContext<TransferFormValues>();
   const [timing, startDate, endDate] = useWatch({
@@ -80,4 +81,4 @@ export function TimingCard() {
       )}
     </Card>
   );
-}
+});

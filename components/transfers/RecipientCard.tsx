@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useController, useFormContext, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
@@ -13,7 +14,13 @@ import { RecipientPicker } from "./RecipientPicker";
 const MODES: RecipientMode[] = ["iban", "saved", "easyAddress"];
 
 /** `error` is the server's refusal of the recipient. */
-export function RecipientCard({ source, error }: { source: Account; error: string | undefined }) {
+export const RecipientCard = memo(function RecipientCard({
+  source,
+  error,
+}: {
+  source: Account;
+  error: string | undefined;
+}) {
   const { t } = useTranslation();
   const { control, clearErrors, setValue } = useFormContext<TransferFormValues>();
   const mode = useWatch({ control, name: "recipientMode" });
@@ -52,4 +59,4 @@ export function RecipientCard({ source, error }: { source: Account; error: strin
       {mode === "easyAddress" && <EasyAddressFields {...selection} />}
     </Card>
   );
-}
+});

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useController, useFormContext } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
@@ -11,7 +12,7 @@ import { PURPOSE_ICONS } from "./appearances";
 const MAX_DESCRIPTION_LENGTH = 200;
 const PURPOSES = Object.keys(PURPOSE_ICONS) as TransferFormValues["purpose"][];
 
-export function TransferPurposeCard() {
+export const TransferPurposeCard = memo(function TransferPurposeCard() {
   const { t } = useTranslation();
   const { control } = useFormContext<TransferFormValues>();
   const { value, onChange } = useController({ control, name: "purpose" }).field;
@@ -37,4 +38,4 @@ export function TransferPurposeCard() {
       />
     </Card>
   );
-}
+});

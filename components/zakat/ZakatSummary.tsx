@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Badge } from "@/components/Badge";
@@ -10,7 +11,7 @@ import { Text } from "@/components/Text";
 import { useFormat } from "@/lib/i18n/useFormat";
 import type { Zakat } from "@/lib/zakat/useZakat";
 
-export function ZakatSummary({ zakat }: { zakat: Zakat }) {
+export const ZakatSummary = memo(function ZakatSummary({ zakat }: { zakat: Zakat }) {
   const { t } = useTranslation();
   const { formatDate, formatMoney, formatBalance } = useFormat();
   const { yearAgo, meetsNisab } = zakat;
@@ -47,4 +48,4 @@ export function ZakatSummary({ zakat }: { zakat: Zakat }) {
       </Row>
     </Card>
   );
-}
+});

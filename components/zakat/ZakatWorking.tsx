@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 
 import { DetailList } from "@/components/DetailList";
@@ -5,7 +6,7 @@ import { useFormat } from "@/lib/i18n/useFormat";
 import type { Zakat } from "@/lib/zakat/useZakat";
 import { Decimal } from "@/utils/money";
 
-export function ZakatWorking({ zakat }: { zakat: Zakat }) {
+export const ZakatWorking = memo(function ZakatWorking({ zakat }: { zakat: Zakat }) {
   const { t } = useTranslation();
   const { formatBalance, formatMoney, formatPercent } = useFormat();
   const formatUnlessZero = (amount: string) =>
@@ -42,4 +43,4 @@ export function ZakatWorking({ zakat }: { zakat: Zakat }) {
       ]}
     />
   );
-}
+});

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useCallback, useState } from "react";
 
 import type { Account } from "@/lib/api/types";
 import { useFormat } from "@/lib/i18n/useFormat";
@@ -57,11 +57,14 @@ export function useTradeForm(preset: TradePreset, accounts: Account[]) {
       : null,
   );
 
-  function changePair(nextPair: TradePair) {
-    if (nextPair.from === pair.from && nextPair.to === pair.to) return;
-    setSelection(selectAccounts(accounts, nextPair, selection));
-    setInput(EMPTY_INPUT);
-  }
+  const changePair = useCallback(
+    (nextPair: TradePair) => {
+      if (nextPair.from === selection.pair.from && nextPair.to === selection.pair.to) return;
+      setSelection(selectAccounts(accounts, nextPair, selection));
+      setInput(EMPTY_INPUT);
+    },
+    [accounts, selection],
+  );
 
   return {
     pair,

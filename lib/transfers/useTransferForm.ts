@@ -30,24 +30,32 @@ export function useTransferForm(params: TransferFormParams, source: Account | un
   const createTransferDraft = useCreateTransferDraft();
   const createScheduleDraft = useCreateScheduleDraft();
   const form = useForm({ mode: "onTouched", defaultValues: useInitialValues(params) });
-  const values = useWatch({ control: form.control }) as TransferFormValues;
+  // Only what the preview needs, so that typing a name or a description does not render the screen.
+  const { toIban, amount, timing, preferredType } = useWatch({
+    control: form.control,
+    compute: (values) => ({
+      toIban: getRecipient(values)?.iban,
+      amount: parseAmount(values.amount, language),
+      timing: values.timing,
+      preferredType: values.preferredType,
+    }),
+  });
 
-  const recipient = getRecipient(values);
-  const amount = parseAmount(values.amount, language);
   const request =
-    source && recipient && amount && !new Decimal(amount).isZero()
-      ? { fromAccountId: source.id, toIban: recipient.iban, amount }
+    source && toIban && amount && !new Decimal(amount).isZero()
+      ? { fromAccountId: source.id, toIban, amount }
       : null;
   const { preview, type, error } = useTransferPreview(
     // Today's balance, limit and hours say nothing about a later day.
-    values.timing === "now" ? request : null,
-    values.preferredType,
+    timing === "now" ? request : null,
+    preferredType,
   );
 
   const drafting = useAction(
-    async () => {
+    async (values: TransferFormValues) => {
+      const recipient = getRecipient(values);
       if (!request || !recipient) return;
-      const { timing, startDate, endDate, purpose, description } = values;
+      const { startDate, endDate, purpose, description } = values;
       const { name: toName, easyAddress } = recipient;
       const inputs = { ...request, toName, easyAddress, purpose, description };
       if (timing === "now") {
@@ -63,7 +71,7 @@ export function useTransferForm(params: TransferFormParams, source: Account | un
   );
 
   const clearRefusal = useEffectEvent(drafting.clearError);
-  useEffect(() => clearRefusal(), [source?.id, recipient?.iban, amount, values.timing]);
+  useEffect(() => clearRefusal(), [source?.id, toIban, amount, timing]);
 
   const refusal = drafting.error ?? error;
   const refusedField = getErrorField(refusal);
@@ -78,7 +86,7 @@ export function useTransferForm(params: TransferFormParams, source: Account | un
     amountError: getRefusal("amount"),
     formError: isShownInline ? undefined : drafting.error,
     isSubmitting: drafting.isRunning,
-    submit: form.handleSubmit(() => drafting.run()),
+    submit: form.handleSubmit((values) => drafting.run(values)),
   };
 }
 
