@@ -12,6 +12,7 @@ from kervan.auth.client_address import client_address
 from kervan.auth.errors import OtpExpiredError, OtpInvalidError
 from kervan.auth.models import Challenge
 from kervan.auth.schemas import ChallengeResponse, OtpProof
+from kervan.auth.sessions import revoke_access
 from kervan.common.crypto import generate_digits, hash_with_key
 from kervan.common.database import SmsMessage, Transaction
 from kervan.common.errors import RateLimitedError
@@ -22,6 +23,7 @@ from kervan.common.rate_limits import consume_rate_limit
 from kervan.common.text import Language, LocalizedText
 
 SMS_LIMIT_PERIOD = timedelta(hours=1)
+WRONG_CODE_PERIOD = timedelta(days=1)
 SMS_TEMPLATE = LocalizedText(
     tr="Kervan: {action} için onay kodunuz {code}. Bu kodu kimseyle paylaşmayın.",
     en="Kervan: your code to {action} is {code}. Never share it.",
@@ -140,12 +142,23 @@ def consume_challenge(
     if not hmac.compare_digest(challenge.code_hash, code_hash):
         failed_attempt_count = challenge.failed_attempt_count + 1
         transaction.update_record(Challenge, challenge, failed_attempt_count=failed_attempt_count)
+        if owner_id is not None:
+            _count_wrong_code(transaction, owner_id)
         raise OtpInvalidError(
             "otp_code is wrong",
             field="otpCode",
             attempts_left=settings.max_otp_attempt_count - failed_attempt_count,
         )
     return transaction.update_record(Challenge, challenge, is_used=True)
+
+
+def _count_wrong_code(transaction: Transaction, owner_id: str) -> None:
+    """Each new code brings new attempts, so a stolen session could otherwise guess without end."""
+    limit = transaction.settings.daily_wrong_otp_limit
+    try:
+        consume_rate_limit(transaction, "wrong_otp", owner_id, limit, WRONG_CODE_PERIOD)
+    except RateLimitedError:
+        revoke_access(transaction, owner_id)
 
 
 def _consume_sms_limits(transaction: Transaction, recipient: SmsRecipient, purpose: str) -> None:

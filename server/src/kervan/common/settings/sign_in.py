@@ -9,6 +9,9 @@ class SignInSettings(BaseSettings):
     session_idle_seconds: int = Field(300, description="Inactivity that ends a session")
     otp_ttl_seconds: int = Field(180, description="Life of a one-time code")
     max_otp_attempt_count: int = Field(3, description="Attempts allowed for a one-time code")
+    daily_wrong_otp_limit: int = Field(
+        10, description="Wrong codes a day after which each further one ends the user's session"
+    )
     otp_resend_cooldown_seconds: int = Field(30, description="Wait before a code is sent again")
     password_reset_ttl_seconds: int = Field(600, description="Time to finish a password reset")
     hourly_password_reset_limit: int = Field(5, description="Reset codes an hour for one identity")
