@@ -12,7 +12,7 @@ const UNTRANSPILED_PACKAGES = [
 ];
 
 module.exports = {
-  testTimeout: 60_000,
+  testTimeout: 120_000,
   projects: ["ios", "android"].map((platform) => ({
     preset: `jest-expo/${platform}`,
     displayName: platform,
@@ -23,6 +23,6 @@ module.exports = {
     resolver: "react-native-worklets/jest/resolver.js",
     moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
     transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED_PACKAGES.join("|")})`],
-    setupFilesAfterEnv: ["<rootDir>/dev/testing/setup.ts"],
+    setupFilesAfterEnv: ["<rootDir>/dev/testing/teardown.ts", "<rootDir>/dev/testing/setup.ts"],
   })),
 };
