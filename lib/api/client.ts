@@ -15,8 +15,7 @@ export type Api = Client<paths>;
 
 export function createApi(apiUrl: string, fetch: typeof globalThis.fetch): Api {
   const http = ky.create({
-    // A browser's fetch throws when it is called as a method of another object.
-    fetch: (input, init) => fetch(input, init),
+    fetch: (input, init) => fetch(input, init).then(bufferResponse),
     timeout: REQUEST_TIMEOUT_MILLISECONDS,
     retry: 0,
     throwHttpErrors: false,
@@ -50,6 +49,12 @@ export function createApi(apiUrl: string, fetch: typeof globalThis.fetch): Api {
 
 export async function getData<Body>(request: Promise<{ data?: Body }>): Promise<Body> {
   return (await request).data as Body;
+}
+
+/** ky's timeout ends when its fetch resolves, and the phone's fetch never times a body out. */
+async function bufferResponse(response: Response): Promise<Response> {
+  const { status, statusText, headers } = response;
+  return new Response((await response.text()) || null, { status, statusText, headers });
 }
 
 function getToken(): string | undefined {

@@ -1,0 +1,71 @@
+// The phone's network stack in Jest: React Native's Request, Headers, FormData and AbortController,
+// and Expo's fetch. Only the native module beneath them is replaced.
+
+export interface WireRequest {
+  url: string;
+  method: string;
+  headers: Record<string, string>;
+  body: string | undefined;
+}
+
+interface WireResponse {
+  status: number;
+  headers: Iterable<[string, string]>;
+  text(): Promise<string>;
+}
+
+export const nativeNetwork = {
+  /** Stands for URLSession and OkHttp. It resolves when the response's headers have arrived. */
+  send: jest.fn<Promise<WireResponse>, [WireRequest]>(),
+  cancel: jest.fn(),
+};
+
+const wireResponses = new WeakMap<object, WireResponse>();
+
+class NativeResponse {
+  get status() {
+    return wireResponses.get(this)?.status;
+  }
+  get statusText() {
+    return "";
+  }
+  get _rawHeaders() {
+    return [...(wireResponses.get(this)?.headers ?? [])];
+  }
+  text() {
+    return wireResponses.get(this)?.text();
+  }
+  addListener() {}
+}
+
+class NativeRequest {
+  constructor(private readonly response: NativeResponse) {}
+
+  async start(
+    url: string,
+    init: { method: string; headers: [string, string][] },
+    body: Uint8Array | null,
+  ) {
+    const wireResponse = await nativeNetwork.send({
+      url,
+      method: init.method,
+      headers: Object.fromEntries(new Headers(init.headers)),
+      body: body ? new TextDecoder().decode(body) : undefined,
+    });
+    wireResponses.set(this.response, wireResponse);
+  }
+  cancel() {
+    nativeNetwork.cancel();
+  }
+}
+
+jest.doMock("expo/src/winter/fetch/ExpoFetchModule", () => ({
+  ExpoFetchModule: { NativeRequest, NativeResponse },
+}));
+jest.dontMock("expo/src/winter/FormData");
+
+// The order of a phone's launch. ky inspects the globals when it loads, so import this file first.
+require("react-native/Libraries/Core/setUpXHR");
+// In Jest, React Native's lazy `Blob` stays undefined if the fetch polyfill is the first to read it.
+globalThis.Blob = require("react-native/Libraries/Blob/Blob").default;
+jest.isolateModules(() => require("expo/src/winter/runtime.native"));
