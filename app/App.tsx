@@ -24,6 +24,7 @@ export function App({ apiUrl, fetch, device }: Omit<Services, "api">) {
   const preferredScheme = usePreferences((state) => state.theme);
   const theme = themes[preferredScheme === "system" ? systemScheme : preferredScheme];
 
+  useEffect(() => device.appearance.applyTheme(preferredScheme), [device, preferredScheme]);
   useEffect(() => {
     void SystemUI.setBackgroundColorAsync(theme.colors.background);
   }, [theme]);

@@ -1,9 +1,9 @@
-import type { View } from "react-native";
+import { Platform, type View } from "react-native";
 
 import type { Device } from "@/lib/device";
 import type { SharedFileType } from "@/lib/device/share";
 
-// Each function takes the file's name without its extension, and leaves no file behind.
+// Each function takes the file's name without its extension.
 
 export function shareCsv(device: Device, name: string, text: string): Promise<void> {
   return shareTemporaryFile(device, name, "csv", (fileName) =>
@@ -31,7 +31,11 @@ async function shareTemporaryFile(
 ): Promise<void> {
   try {
     await device.share.shareFile(await createFile(`${name}.${type}`), type);
-  } finally {
+  } catch (error) {
     await device.files.deleteTemporaryFiles();
+    throw error;
   }
+  // On Android the receiving app may read the file after the sheet has closed, so the file stays
+  // until the session is erased.
+  if (Platform.OS !== "android") await device.files.deleteTemporaryFiles();
 }

@@ -1,5 +1,6 @@
 import type { Device } from "@/lib/device";
 
+import { appearance } from "./appearance";
 import { biometrics } from "./biometrics";
 import { cipher } from "./cipher";
 import { crashReports } from "./crashReports";
@@ -21,6 +22,7 @@ import { webBrowser } from "./webBrowser";
 
 /** Stand-ins for the browser preview and for Jest. */
 export const standInDevice: Device = {
+  appearance,
   biometrics,
   cipher,
   crashReports,

@@ -22,10 +22,10 @@ export const cipher: CipherAdapter = {
   async decryptText(ciphertext, key) {
     // Android's `fromCombined` takes only bytes.
     const bytes = Uint8Array.from(atob(ciphertext), (character) => character.charCodeAt(0));
-    const plaintext = await aesDecryptAsync(
-      AESSealedData.fromCombined(bytes),
-      await AESEncryptionKey.import(key, "base64"),
-    );
-    return new TextDecoder().decode(plaintext);
+    const sealed = AESSealedData.fromCombined(bytes);
+    const output = await aesDecryptAsync(sealed, await AESEncryptionKey.import(key, "base64"));
+    // Android returns a buffer of `Cipher.getOutputSize`, which may be longer than the plaintext.
+    const plaintextSize = sealed.combinedSize - sealed.ivSize - sealed.tagSize;
+    return new TextDecoder().decode(output.subarray(0, plaintextSize));
   },
 };

@@ -1,6 +1,6 @@
 import { Directory, File, Paths } from "expo-file-system";
 
-/** Temporary files, which exist only while they are being shared. */
+/** Temporary files, which exist only to be shared. */
 export interface FilesAdapter {
   /** Writes `text` as UTF-8 and returns the file's URI. */
   writeTemporaryFile(fileName: string, text: string): Promise<string>;

@@ -1,3 +1,4 @@
+import { appearance } from "./appearance";
 import { biometrics } from "./biometrics";
 import { cipher } from "./cipher";
 import { crashReports } from "./crashReports";
@@ -19,6 +20,7 @@ import { webBrowser } from "./webBrowser";
 
 /** The real adapters. Only an entry point imports this value; everything else calls `useDevice`. */
 export const phoneDevice = {
+  appearance,
   biometrics,
   cipher,
   crashReports,

@@ -24,7 +24,8 @@ function ScannerView({ isTorchOn, onScan, onError }: ScannerViewProps) {
       facing="back"
       enableTorch={isTorchOn}
       barcodeScannerSettings={{ barcodeTypes: ["qr"] }}
-      onBarcodeScanned={({ data }) => onScan(data)}
+      // On Android `data` is ML Kit's display text, which may omit part of the payload.
+      onBarcodeScanned={({ raw, data }) => onScan(raw ?? data)}
       onMountError={onError}
       style={StyleSheet.absoluteFill}
     />

@@ -23,7 +23,7 @@ interface StoredSession {
   cacheKey: string;
 }
 
-export function createSessionStorage({ secureStorage, cipher }: Device) {
+export function createSessionStorage({ secureStorage, cipher, files }: Device) {
   let stored: StoredSession | null = null;
 
   return {
@@ -44,6 +44,7 @@ export function createSessionStorage({ secureStorage, cipher }: Device) {
       await Promise.all([
         secureStorage.removeItem(SESSION_KEY),
         AsyncStorage.removeItem(CUSTOMER_CACHE_KEY),
+        files.deleteTemporaryFiles(),
       ]);
     },
 

@@ -1,0 +1,12 @@
+import { Appearance } from "react-native";
+
+import type { Preferences } from "@/lib/preferences";
+
+export interface AppearanceAdapter {
+  /** Makes the system's own views follow `theme`: keyboards, dialogs, headers and share sheets. */
+  applyTheme(theme: Preferences["theme"]): void;
+}
+
+export const appearance: AppearanceAdapter = {
+  applyTheme: (theme) => Appearance.setColorScheme(theme === "system" ? "unspecified" : theme),
+};
