@@ -5,6 +5,7 @@ import { radius, space } from "@/styles/tokens";
 import { keepDigits } from "@/utils/text";
 
 import { Text } from "./Text";
+import { useNativeInputProps } from "./useNativeInputProps";
 
 interface CodeInputProps extends Pick<
   TextInputProps,
@@ -27,6 +28,7 @@ export function CodeInput({
   ...props
 }: CodeInputProps) {
   const styles = useStyles();
+  const nativeInputProps = useNativeInputProps();
   return (
     <View style={styles.row}>
       {Array.from({ length }, (_, index) => (
@@ -46,6 +48,7 @@ export function CodeInput({
       ))}
       <TextInput
         aria-label={label}
+        {...nativeInputProps}
         autoFocus
         caretHidden
         inputMode="numeric"

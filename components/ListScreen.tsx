@@ -1,5 +1,5 @@
-import { FlashList } from "@shopify/flash-list";
-import { type ReactNode, useMemo } from "react";
+import { FlashList, type ListRenderItemInfo } from "@shopify/flash-list";
+import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import type { PagedQuery } from "@/lib/api/useApiPages";
@@ -29,13 +29,6 @@ interface ListScreenProps<Item> {
   footer?: ReactNode;
 }
 
-interface Cell<Item> {
-  item: Item;
-  title: string | undefined;
-  isFirst: boolean;
-  isLast: boolean;
-}
-
 /** A screen that is one long list. Only the visible rows are mounted. */
 export function ListScreen<Item>({
   query,
@@ -51,37 +44,45 @@ export function ListScreen<Item>({
   const insets = useScreenInsets();
   const queries = [query, ...otherQueries];
   const refreshControl = useRefreshControl(queries);
-  const cells = useMemo(
-    () => buildCells(query.data ?? [], getGroupTitle),
-    [query.data, getGroupTitle],
-  );
+  const items = query.data ?? [];
+
+  // Titles are computed for the mounted rows alone, so a render costs the same at any list length.
+  function renderCell({ item, index }: ListRenderItemInfo<Item>) {
+    const title = getGroupTitle?.(item);
+    const isInGroup = (other: Item | undefined) =>
+      other !== undefined && getGroupTitle?.(other) === title;
+    const isFirst = !isInGroup(items[index - 1]);
+    const isLast = !isInGroup(items[index + 1]);
+    return (
+      <View style={isLast && styles.groupEnd}>
+        {isFirst && title !== undefined && (
+          <Overline role="heading" style={styles.groupTitle}>
+            {title}
+          </Overline>
+        )}
+        <View style={[styles.cell, isFirst && styles.firstCell, isLast && styles.lastCell]}>
+          {renderItem(item)}
+        </View>
+      </View>
+    );
+  }
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       <FlashList
-        data={cells}
-        keyExtractor={(cell) => getKey(cell.item)}
-        renderItem={({ item: { item, title, isFirst, isLast } }) => (
-          <View style={isLast && styles.groupEnd}>
-            {isFirst && title !== undefined && (
-              <Overline role="heading" style={styles.groupTitle}>
-                {title}
-              </Overline>
-            )}
-            <View style={[styles.cell, isFirst && styles.firstCell, isLast && styles.lastCell]}>
-              {renderItem(item)}
-            </View>
-          </View>
-        )}
+        data={items}
+        keyExtractor={getKey}
+        renderItem={renderCell}
         onEndReached={query.loadMore}
         maintainVisibleContentPosition={{ disabled: true }}
         refreshControl={refreshControl}
         contentInsetAdjustmentBehavior="automatic"
+        automaticallyAdjustKeyboardInsets
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{
           paddingHorizontal: space.screen,
-          paddingBottom: footer ? 0 : insets.bottom,
+          paddingBottom: footer ? 0 : insets.scrollBottom,
         }}
         ListHeaderComponent={
           <Stack gap="lg" style={styles.header}>
@@ -97,16 +98,6 @@ export function ListScreen<Item>({
       ) : null}
     </View>
   );
-}
-
-function buildCells<Item>(items: Item[], getGroupTitle?: (item: Item) => string): Cell<Item>[] {
-  const titles = items.map((item) => getGroupTitle?.(item));
-  return items.map((item, index) => ({
-    item,
-    title: titles[index],
-    isFirst: index === 0 || titles[index] !== titles[index - 1],
-    isLast: index === items.length - 1 || titles[index] !== titles[index + 1],
-  }));
 }
 
 const useStyles = createStyles((colors) => ({

@@ -36,7 +36,7 @@ export function Screen({ queries = [], header, footer, children }: ScreenProps) 
         refreshControl={refreshControl}
         contentContainerStyle={[
           styles.content,
-          { paddingBottom: space.screen + (footer ? 0 : insets.bottom) },
+          { paddingBottom: space.screen + (footer ? 0 : insets.scrollBottom) },
         ]}
       >
         {header}

@@ -5,6 +5,7 @@ import { space } from "@/styles/tokens";
 
 import { Icon } from "./Icon";
 import { useFieldStyles } from "./TextField";
+import { useNativeInputProps } from "./useNativeInputProps";
 
 const MAX_SEARCH_LENGTH = 100;
 
@@ -16,15 +17,15 @@ interface SearchFieldProps {
 
 export function SearchField({ label, ...props }: SearchFieldProps) {
   const styles = useFieldStyles();
-  const { colors, scheme } = useTheme();
+  const { colors } = useTheme();
+  const nativeInputProps = useNativeInputProps();
   return (
     <View style={[styles.box, { gap: space.sm, backgroundColor: colors.surface }]}>
       <Icon name="search-outline" color="textMuted" />
       <TextInput
         aria-label={label}
         placeholder={label}
-        placeholderTextColor={colors.textMuted}
-        keyboardAppearance={scheme}
+        {...nativeInputProps}
         maxLength={MAX_SEARCH_LENGTH}
         autoCorrect={false}
         returnKeyType="search"

@@ -2,10 +2,11 @@ import { type ReactNode, type Ref, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { TextInput, type TextInputProps, View } from "react-native";
 
-import { createStyles, useTheme } from "@/styles/theme";
+import { createStyles } from "@/styles/theme";
 import { radius, size, space, typography } from "@/styles/tokens";
 
 import { Text } from "./Text";
+import { useNativeInputProps } from "./useNativeInputProps";
 
 interface FieldFrameProps {
   label: string;
@@ -61,7 +62,7 @@ export function TextField({
   ...props
 }: TextFieldProps) {
   const styles = useFieldStyles();
-  const { colors, scheme } = useTheme();
+  const nativeInputProps = useNativeInputProps();
   const [isFocused, setIsFocused] = useState(false);
   return (
     <FieldFrame label={label} error={error} hint={hint} isOptional={isOptional}>
@@ -72,9 +73,7 @@ export function TextField({
         <TextInput
           aria-label={label}
           maxFontSizeMultiplier={1.6}
-          keyboardAppearance={scheme}
-          placeholderTextColor={colors.textMuted}
-          selectionColor={colors.primary}
+          {...nativeInputProps}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);
