@@ -10,16 +10,25 @@ module.exports = {
   orientation: "portrait",
   userInterfaceStyle: "automatic",
   icon: "./assets/icon.png",
+  primaryColor: BRAND_COLOR,
   locales: { tr: "./assets/locales/tr.json", en: "./assets/locales/en.json" },
   ios: {
     bundleIdentifier: "com.kervankatilim.mobile",
-    infoPlist: { CFBundleAllowMixedLocalizations: true },
+    infoPlist: {
+      CFBundleAllowMixedLocalizations: true,
+      // Plain HTTP only on the local network, where a development build finds its servers.
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+      // The share sheet's "Save Image" runs in the app's process.
+      NSPhotoLibraryAddUsageDescription: permissionTexts.NSPhotoLibraryAddUsageDescription,
+    },
   },
   android: {
     package: "com.kervankatilim.mobile",
     allowBackup: false,
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     adaptiveIcon: { foregroundImage: "./assets/adaptive-icon.png", backgroundColor: BRAND_COLOR },
     blockedPermissions: [
+      // The video call runs in the browser, which on Android has permissions of its own.
       "android.permission.RECORD_AUDIO",
       "android.permission.SYSTEM_ALERT_WINDOW",
       "android.permission.READ_EXTERNAL_STORAGE",
@@ -36,7 +45,8 @@ module.exports = {
       "expo-camera",
       {
         cameraPermission: permissionTexts.NSCameraUsageDescription,
-        microphonePermission: false,
+        // iOS's in-app browser shows the video call under the app's camera and microphone texts.
+        microphonePermission: permissionTexts.NSMicrophoneUsageDescription,
         recordAudioAndroid: false,
       },
     ],
@@ -44,7 +54,6 @@ module.exports = {
       "expo-image-picker",
       {
         photosPermission: permissionTexts.NSPhotoLibraryUsageDescription,
-        microphonePermission: false,
       },
     ],
     [
@@ -57,7 +66,10 @@ module.exports = {
       },
     ],
     ["expo-local-authentication", { faceIDPermission: permissionTexts.NSFaceIDUsageDescription }],
-    ["expo-notifications", { color: BRAND_COLOR, defaultChannel: "default" }],
+    [
+      "expo-notifications",
+      { icon: "./assets/splash-icon.png", color: BRAND_COLOR, defaultChannel: "default" },
+    ],
     ["react-native-maps", { androidGoogleMapsApiKey: process.env.ANDROID_MAPS_API_KEY }],
   ],
   extra: {
