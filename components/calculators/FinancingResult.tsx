@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Banner } from "@/components/Banner";
@@ -11,7 +12,11 @@ import { useFormat } from "@/lib/i18n/useFormat";
 
 import { ScheduleChart } from "./ScheduleChart";
 
-export function FinancingResult({ estimate }: { estimate: FinancingEstimate }) {
+export const FinancingResult = memo(function FinancingResult({
+  estimate,
+}: {
+  estimate: FinancingEstimate;
+}) {
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
   const { maxTermMonths, schedule } = estimate;
@@ -54,4 +59,4 @@ export function FinancingResult({ estimate }: { estimate: FinancingEstimate }) {
       <ScheduleSheet schedule={schedule} />
     </>
   );
-}
+});
