@@ -79,11 +79,11 @@ test("an unused card", async ({ app, capture }) => {
   await issueCreditCard(customer);
   const cardId = await getFirstCardId(await app.signIn(customer));
   await app.navigate("CardSpending", { cardId });
-  await app.expectText("Bu ayda harcama yok");
+  await app.expectText("Bu ay harcama yok");
   await capture("CardSpending", "empty");
 
   await app.navigate("CardInstallments", { cardId });
-  await app.expectText("Gelecek taksitiniz yok");
+  await app.expectText("Gelecek taksit yok");
   await capture("CardInstallments", "empty");
 
   await app.navigate("CardControls", { cardId });

@@ -5,7 +5,7 @@ import {
   createLoan,
   decideApplications,
 } from "../support/financing";
-import { SCREENSHOT_DIRECTORY, test } from "../support/gallery";
+import { captureWebPage, test } from "../support/gallery";
 import { callApi, createCustomer } from "../support/server";
 import { openStaffConsole } from "../support/staff";
 
@@ -99,10 +99,10 @@ test("the console's financing page", async ({ browser }) => {
   const page = await openStaffConsole(browser);
 
   await page.goto("/staff/financing");
-  await page.screenshot({ path: `${SCREENSHOT_DIRECTORY}/StaffFinancing--list--light-tr.png` });
+  await captureWebPage(page, "StaffFinancing", "list");
 
   await page.goto(`/staff/financing/${financingId}`);
   await page.getByRole("button", { name: "İncelemeye al" }).click();
   await page.getByLabel("Ret gerekçesi").waitFor();
-  await page.screenshot({ path: `${SCREENSHOT_DIRECTORY}/StaffFinancing--review--light-tr.png` });
+  await captureWebPage(page, "StaffFinancing", "review");
 });

@@ -1,4 +1,4 @@
-import { SCREENSHOT_DIRECTORY, test } from "../support/gallery";
+import { captureWebPage, test } from "../support/gallery";
 import {
   chooseBranch,
   createInvestor,
@@ -66,13 +66,9 @@ test("ordering from an account, until it is ready", async ({ app, browser, captu
   await staffPage.getByRole("button", { name: "Hazırlamaya başla" }).click();
   await staffPage.getByRole("button", { name: "Teslime hazır" }).click();
   await staffPage.getByLabel("Teslimat kodu").waitFor();
-  await staffPage.screenshot({
-    path: `${SCREENSHOT_DIRECTORY}/StaffGoldOrder--ready--light-tr.png`,
-  });
+  await captureWebPage(staffPage, "StaffGoldOrder", "ready");
   await staffPage.getByRole("link", { name: "Altın siparişleri" }).click();
-  await staffPage.screenshot({
-    path: `${SCREENSHOT_DIRECTORY}/StaffGoldOrders--loaded--light-tr.png`,
-  });
+  await captureWebPage(staffPage, "StaffGoldOrders", "loaded");
   await staffPage.close();
 
   await app.navigate("GoldOrders");

@@ -14,3 +14,10 @@ test("menu of an admin", async ({ app, capture }) => {
   await app.expectText("Şirket kullanıcıları");
   await capture("MenuTab", "admin");
 });
+
+test("menu of a viewer", async ({ app, capture }) => {
+  await app.signIn((await createCompany()).users.viewer);
+  await app.navigate("Tabs", { screen: "MenuTab" });
+  await app.expectText("Transfer geçmişi");
+  await capture("MenuTab", "viewer");
+});

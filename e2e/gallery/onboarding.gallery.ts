@@ -1,8 +1,6 @@
-import type { Page } from "@playwright/test";
-
 import { expect } from "../support/app";
 import { API_URL } from "../support/environment";
-import { SCREENSHOT_DIRECTORY, test } from "../support/gallery";
+import { captureWebPage, test } from "../support/gallery";
 import {
   approveCase,
   createCase,
@@ -17,23 +15,6 @@ import {
 } from "../support/onboarding";
 import { callApi, createCustomer } from "../support/server";
 import { openStaffConsole, openStaffSignIn, submitStaffPassword } from "../support/staff";
-
-async function capturePage(page: Page, name: string, variant = "light-tr") {
-  const path = `${SCREENSHOT_DIRECTORY}/${name}--${variant}.png`;
-  await page.screenshot({ path, fullPage: true, animations: "disabled" });
-}
-
-/** Also shows the page in English and dark, which reloads it. */
-async function captureConsole(page: Page, name: string) {
-  await capturePage(page, name);
-  await page.emulateMedia({ colorScheme: "dark" });
-  await page.getByRole("button", { name: "English" }).click();
-  await page.getByRole("button", { name: "Türkçe" }).waitFor();
-  await capturePage(page, name, "dark-en");
-  await page.emulateMedia({ colorScheme: "light" });
-  await page.getByRole("button", { name: "Türkçe" }).click();
-  await page.getByRole("button", { name: "English" }).waitFor();
-}
 
 test("applying", async ({ app, capture, page }) => {
   const applicant = await callApi("POST", "/dev/applicants");
@@ -140,33 +121,33 @@ test("obstacles", async ({ app, capture, context, page }) => {
 test("the call and its console page", async ({ app, browser, page }) => {
   const applicant = await createCase("queued", "Nazlı Karaosmanoğlu");
   const staffPage = await openStaffConsole(browser);
-  await captureConsole(staffPage, "StaffOnboarding--queue");
+  await captureWebPage(staffPage, "StaffOnboarding", "queue");
   await takeCase(staffPage, applicant.name);
   await getAgentCall(staffPage).getByText("Başvuru sahibi bekleniyor").waitFor();
-  await captureConsole(staffPage, "StaffOnboarding--waiting");
+  await captureWebPage(staffPage, "StaffOnboarding", "waiting");
 
   await resumeCase(app, applicant.caseToken);
   const callPage = await joinCall(app);
   await callPage.setViewportSize(page.viewportSize()!);
   await expectVideoFrames(callPage);
   await callPage.getByRole("button", { name: "Sesi kapat" }).click();
-  await capturePage(callPage, "Call--connected");
-  await capturePage(staffPage, "StaffOnboarding--call");
+  await captureWebPage(callPage, "Call", "connected");
+  await captureWebPage(staffPage, "StaffOnboarding", "call");
 
   await staffPage.goto("/staff/onboarding");
   await callPage.getByText("Bağlantı koptu").waitFor();
-  await capturePage(callPage, "Call--dropped");
+  await captureWebPage(callPage, "Call", "dropped");
 
   await staffPage.getByRole("link", { name: "Görüşmeye dön" }).click();
   await expectVideoFrames(callPage);
   await getAgentCall(staffPage).getByRole("button", { name: "Bitir" }).click();
   await callPage.getByText("Görüşme sona erdi").waitFor();
-  await capturePage(callPage, "Call--ended");
+  await captureWebPage(callPage, "Call", "ended");
 
   await approveCase(staffPage);
-  await captureConsole(staffPage, "StaffOnboarding--approved");
+  await captureWebPage(staffPage, "StaffOnboarding", "approved");
   await callPage.getByText("Bu görüşme kapandı").waitFor();
-  await capturePage(callPage, "Call--closed");
+  await captureWebPage(callPage, "Call", "closed");
   await staffPage.close();
 });
 
@@ -180,7 +161,7 @@ test("the call before it connects", async ({ page }) => {
 
   await openCall();
   await page.getByText("Temsilcimiz bağlanıyor").waitFor();
-  await capturePage(page, "Call--waiting");
+  await captureWebPage(page, "Call", "waiting");
 
   await page.addInitScript(() => {
     navigator.mediaDevices.getUserMedia = () =>
@@ -188,17 +169,17 @@ test("the call before it connects", async ({ page }) => {
   });
   await openCall();
   await page.getByText("Kamera ve mikrofon izni gerekli").waitFor();
-  await capturePage(page, "Call--denied");
+  await captureWebPage(page, "Call", "denied");
 });
 
 test("staff sign-in", async ({ browser }) => {
   const { page, user } = await openStaffSignIn(browser);
-  await captureConsole(page, "StaffSignIn--password");
+  await captureWebPage(page, "StaffSignIn", "password");
   await submitStaffPassword(page, user);
   await page.getByLabel("Kod").fill("12");
   await page.getByRole("button", { name: "Giriş yap" }).click();
   await page.getByRole("alert").waitFor();
-  await capturePage(page, "StaffSignIn--code-invalid");
+  await captureWebPage(page, "StaffSignIn", "code-invalid");
   await page.close();
 });
 
@@ -206,7 +187,7 @@ test("staff customers", async ({ browser }) => {
   const admin = await callApi("POST", "/dev/applicants");
   const page = await openStaffConsole(browser);
   await page.getByRole("link", { name: "Müşteriler" }).click();
-  await captureConsole(page, "StaffCustomers--list");
+  await captureWebPage(page, "StaffCustomers", "list");
 
   await page.getByRole("link", { name: "Yeni şirket" }).click();
   await page.getByLabel("Unvan").fill("Çınar Gıda A.Ş.");
@@ -218,16 +199,16 @@ test("staff customers", async ({ browser }) => {
   await page.getByLabel("İşlem limiti").fill("250.000");
   await page.getByRole("button", { name: "Şirketi oluştur" }).click();
   await page.getByRole("alert").waitFor();
-  await capturePage(page, "StaffCustomers--company-invalid");
+  await captureWebPage(page, "StaffCustomers", "company-invalid");
 
   await page.getByLabel("T.C. kimlik no").fill(admin.nationalId);
   await page.getByRole("button", { name: "Şirketi oluştur" }).click();
   await page.getByLabel("Kart limiti").fill("75.000");
   await page.getByRole("button", { name: "Kartı ver" }).click();
   await page.getByText("Kredi kartı verildi").waitFor();
-  await captureConsole(page, "StaffCustomers--company");
+  await captureWebPage(page, "StaffCustomers", "company");
 
   await page.getByRole("link", { name: "Yetki ve limitler" }).click();
-  await captureConsole(page, "StaffCustomers--permissions");
+  await captureWebPage(page, "StaffCustomers", "permissions");
   await page.close();
 });

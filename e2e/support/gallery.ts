@@ -1,16 +1,43 @@
+import { mkdirSync } from "node:fs";
+
 import type { Page } from "@playwright/test";
 
-import { test as appTest } from "./app";
+import { findAxeViolations, findControlViolations } from "./accessibility";
+import { test as appTest, expect } from "./app";
+import { writeGalleryIndex } from "./galleryIndex";
 
 export const SCREENSHOT_DIRECTORY = "screenshots";
 
 const IPHONE_INSETS = { top: 47, bottom: 34 };
-const ALL_VARIANTS = ["light-tr", "dark-tr", "dark-en", "light-en"];
-const variants = process.env.SCREENSHOT_VARIANTS?.split(",") ?? ALL_VARIANTS;
+const MAX_PHONE_WIDTH = 430;
+// Asks for a tab stop in each scrolling element, which a phone scrolls by touch.
+const KEYBOARD_RULES = ["scrollable-region-focusable"];
+const DEFAULT_VARIANT = "light-tr";
+const DEFAULT_VARIANTS = [DEFAULT_VARIANT, "dark-tr", "dark-en", "light-en"];
+// One variant of each theme: findings depend on colours, not on the language.
+const AUDITED_VARIANTS = [DEFAULT_VARIANT, "dark-en"];
+const isAuditEnabled = !process.env.SKIP_ACCESSIBILITY;
+const variants = process.env.SCREENSHOT_VARIANTS?.split(",") ?? DEFAULT_VARIANTS;
 
 type Capture = (screen: string, state: string) => Promise<void>;
 
-async function applyVariant(page: Page, variant: string) {
+async function auditPage(page: Page, name: string) {
+  const isPhone = page.viewportSize()!.width <= MAX_PHONE_WIDTH;
+  const violations = await findAxeViolations(page, isPhone ? KEYBOARD_RULES : []);
+  if (isPhone) violations.push(...(await findControlViolations(page)));
+  expect.soft(violations, `Accessibility of ${name}`).toEqual([]);
+}
+
+async function saveScreenshot(page: Page, name: string, options: { fullPage: boolean }) {
+  const path = `${SCREENSHOT_DIRECTORY}/${name}.png`;
+  await page.screenshot({ path, animations: "disabled", ...options });
+}
+
+async function applyAppVariant(page: Page, variant: string, phoneWidth: number) {
+  // A browser has no font scale. Half the width gives the line breaks and the compact layout of
+  // 200% text. It also doubles padding and icons, so it is stricter than a phone.
+  const width = variant.startsWith("large") ? Math.round(phoneWidth / 2) : phoneWidth;
+  await page.setViewportSize({ ...page.viewportSize()!, width });
   const theme = variant.startsWith("dark") ? "dark" : "light";
   const language = variant.endsWith("en") ? "en" : "tr";
   await page.evaluate(
@@ -22,18 +49,38 @@ async function applyVariant(page: Page, variant: string) {
   );
 }
 
-/** `capture(screen, state)` photographs the page in each theme and language. `screen` is a route name. */
-export const test = appTest.extend<{ capture: Capture }>({
+/** Photographs and audits a page of the staff console or the call, in Turkish and each theme. */
+export async function captureWebPage(page: Page, screen: string, state: string): Promise<void> {
+  for (const colorScheme of ["dark", "light"] as const) {
+    await page.emulateMedia({ colorScheme });
+    const name = `${screen}--${state}--${colorScheme}-tr`;
+    await saveScreenshot(page, name, { fullPage: true });
+    if (isAuditEnabled) await auditPage(page, name);
+  }
+}
+
+/** `capture(screen, state)` photographs and audits the app in each variant. `screen` is a route name. */
+export const test = appTest.extend<{ capture: Capture }, { galleryIndex: void }>({
   capture: async ({ page }, use) => {
     const devTools = await page.context().newCDPSession(page);
     await devTools.send("Emulation.setSafeAreaInsetsOverride", { insets: IPHONE_INSETS });
+    const phoneWidth = page.viewportSize()!.width;
     await use(async (screen, state) => {
       for (const variant of variants) {
-        await applyVariant(page, variant);
-        const path = `${SCREENSHOT_DIRECTORY}/${screen}--${state}--${variant}.png`;
-        await page.screenshot({ path, animations: "disabled" });
+        await applyAppVariant(page, variant, phoneWidth);
+        const name = `${screen}--${state}--${variant}`;
+        await saveScreenshot(page, name, { fullPage: false });
+        if (isAuditEnabled && AUDITED_VARIANTS.includes(variant)) await auditPage(page, name);
       }
-      await applyVariant(page, "light-tr");
+      await applyAppVariant(page, DEFAULT_VARIANT, phoneWidth);
     });
   },
+  galleryIndex: [
+    async ({}, use) => {
+      mkdirSync(SCREENSHOT_DIRECTORY, { recursive: true });
+      await use();
+      writeGalleryIndex(SCREENSHOT_DIRECTORY);
+    },
+    { scope: "worker", auto: true },
+  ],
 });
