@@ -10,7 +10,7 @@ export const en: typeof tr = {
   itemCount: "{{itemCount}} payments",
   showMore: "Show more",
   preparedBy: "Prepared by {{name}}",
-  noFunds: "Not enough money",
+  noFunds: "Insufficient funds",
   kinds: { transfer: "Transfer", loan_repayment: "Repayment", bulk_payment: "Bulk payment" },
   statuses: {
     pending: "Awaiting approval",
@@ -42,7 +42,7 @@ export const en: typeof tr = {
     description: "Description",
     available: "Available balance",
     noFunds: "The account cannot cover this payment. You can approve it once money arrives.",
-    showSubject: "View the payment",
+    showSubject: "View payment",
   },
   timeline: {
     prepared: "Prepared by {{name}}",
@@ -58,7 +58,7 @@ export const en: typeof tr = {
     title: "Reason for rejecting",
     reason: "Reason",
     hint: "The person who prepared the payment will see your reason.",
-    required: "Write or choose a reason.",
+    required: "Enter or choose a reason.",
     reasons: {
       amount: "Wrong amount",
       recipient: "Wrong recipient",

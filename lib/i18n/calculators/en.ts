@@ -38,7 +38,7 @@ export const en: typeof tr = {
     annualRate: "Past annual gross rate",
     sharingRatio: "Sharing ratio",
     maturityDate: "Maturity",
-    note: "The estimate rests on the pool's past return. Neither profit nor principal is guaranteed.",
+    note: "The estimate is based on the pool's past return. Neither profit nor principal is guaranteed.",
     open: "Open a participation account",
   },
   errors: {},

@@ -5,7 +5,7 @@ export const en: typeof tr = {
   card: "Card",
   frozen: "Frozen",
   rewardPoints: "Points",
-  debt: "Debt {{amount}}",
+  debt: "You owe {{amount}}",
   limit: "Card limit {{amount}}",
   noLiraAccount: "You have no lira account to use",
   kinds: {
@@ -28,11 +28,11 @@ export const en: typeof tr = {
     controls: "Controls",
     installments: "Plans",
     transactions: "Activity",
-    payDebt: "Pay debt",
+    payDebt: "Pay card",
   },
   controls: {
     title: "Card controls",
-    note: "Changes take effect at once.",
+    note: "Changes take effect immediately.",
     frozenNote:
       "Every purchase is declined while the card is frozen. These controls apply once you unfreeze it.",
     frozen: {
@@ -56,7 +56,7 @@ export const en: typeof tr = {
     title: "Card PIN",
     enter: {
       title: "New PIN",
-      hint: "Choose 4 digits. Avoid equal digits such as 1111 and runs such as 1234.",
+      hint: "Choose 4 digits. Avoid repeats such as 1111 and sequences such as 1234.",
     },
     repeat: {
       title: "Repeat PIN",
@@ -101,11 +101,11 @@ export const en: typeof tr = {
       purchase: "Purchase",
       declined: "Declined",
       refund: "Refund",
-      debt_payment: "Debt payment",
+      debt_payment: "Card payment",
     },
   },
   payment: {
-    title: "Pay card debt",
+    title: "Pay your card",
     reviewTitle: "Review payment",
     receiptTitle: "Receipt",
     source: "Pay from",
@@ -152,7 +152,7 @@ export const en: typeof tr = {
   },
   errors: {
     card_frozen: "This card is frozen. Unfreeze it or choose another card to pay.",
-    weak_pin: "A PIN cannot be equal or consecutive digits. Choose another.",
+    weak_pin: "A PIN cannot be repeated or consecutive digits. Choose another.",
     payment_exceeds_debt: "The amount cannot be more than the card's debt.",
     debt_payment_closed: "This payment has timed out or was already made. Check the card's debt.",
     refund_exceeds_purchase: "A refund cannot be more than the purchase.",

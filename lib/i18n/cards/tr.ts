@@ -72,7 +72,7 @@ export const tr = {
     purchases: "{{purchaseCount}} işlem",
     previousMonth: "Önceki ay",
     nextMonth: "Sonraki ay",
-    emptyTitle: "Bu ayda harcama yok",
+    emptyTitle: "Bu ay harcama yok",
     emptyMessage: "Diğer ayları görmek için okları kullanın.",
   },
   installments: {
@@ -80,7 +80,7 @@ export const tr = {
     remaining: "Kalan taksitlerin toplamı",
     count: "{{installmentCount}} taksit",
     position: "Taksit {{index}}/{{installmentCount}}",
-    emptyTitle: "Gelecek taksitiniz yok",
+    emptyTitle: "Gelecek taksit yok",
     emptyMessage: "Taksitli alışveriş yaptığınızda ödemeleriniz ay ay burada görünür.",
   },
   transactions: {
@@ -103,7 +103,7 @@ export const tr = {
     },
   },
   payment: {
-    title: "Kart borcu öde",
+    title: "Kart borcu ödeme",
     reviewTitle: "Ödemeyi onaylayın",
     receiptTitle: "Dekont",
     source: "Ödeme hesabı",

@@ -37,6 +37,7 @@ export const tr = {
   offline: "Çevrimdışısınız; işlemler için bağlantı gerekir.",
   lastUpdated: "Son güncelleme {{time}}",
   connectionFailed: "Bağlantı kurulamadı. İnternetinizi kontrol edin.",
+  loadFailed: "Bilgiler yüklenemedi",
   refreshFailed: "Bilgiler yenilenemedi.",
   accessDenied: {
     title: "Bu sayfa için yetkiniz yok",
@@ -50,7 +51,7 @@ export const tr = {
   outcome: {
     unknownTitle: "İşleminizin sonucu bekleniyor",
     unknownMessage:
-      "Bağlantı, yanıt gelmeden kesildi. İşleminiz gerçekleşmiş olabilir; lütfen tekrarlamayın. Bağlantı gelince sonucu göstereceğiz.",
+      "Yanıt gelmeden bağlantı kesildi. İşleminiz gerçekleşmiş olabilir; lütfen tekrarlamayın. Bağlantı gelince sonucu göstereceğiz.",
     check: "Sonucu kontrol et",
     notExecuted: "İşlem bize ulaşmadı, hesabınızdan para çıkmadı. Tekrar deneyebilirsiniz.",
     earlierNotExecuted: "Yarım kalan işleminiz gerçekleşmedi; hesabınızdan para çıkmadı.",
@@ -104,6 +105,7 @@ export const tr = {
     cards: "Kartlarım",
     saved: "Kayıtlı işlemler",
     history: "Transfer geçmişi",
+    scheduled: "Transfer talimatları",
     qr: "Karekod işlemleri",
     gold: "Fiziki altın",
     financing: "Finansman başvurusu",
@@ -123,7 +125,7 @@ export const tr = {
     not_found: "Aradığınız kayıt bulunamadı.",
     conflict: "Bilgiler değişmiş. Yenileyip tekrar deneyin.",
     invalid_request: "Bilgileri kontrol edip tekrar deneyin.",
-    rate_limited: "Çok sık denediniz. {{retryAfter}} sonra tekrar deneyin.",
+    rate_limited: "Çok fazla deneme yaptınız. {{retryAfter}} sonra tekrar deneyin.",
     internal_error: "Bir sorun oluştu. Lütfen tekrar deneyin.",
     service_unavailable: "Şu anda hizmet veremiyoruz. Birazdan tekrar deneyin.",
     idempotency_key_reused:

@@ -1,7 +1,7 @@
 export const tr = {
   users: {
     add: "Kullanıcı ekle",
-    active: "Etkin",
+    active: "Aktif",
     inactive: "Erişimi kapalı",
     you: "Siz",
     invited: "Giriş yapmadı",
@@ -142,7 +142,7 @@ export const tr = {
       other: "Altın siparişi işlemi",
     },
     loan_repayment: {
-      paid: "Finansman taksiti ödendi",
+      paid: "Finansman taksidi ödendi",
       pending_approval: "Taksit ödemesi onaya gönderildi",
       cancelled: "Taksit ödemesi geri çekildi",
       other: "Taksit ödemesi",

@@ -29,13 +29,13 @@ export const en: typeof tr = {
   },
   detail: {
     title: "Application",
-    accept: "Accept the offer",
+    accept: "Accept offer",
     adminOnly: "Only a company admin can accept the offer.",
     withdraw: "Withdraw application",
     withdrawTitle: "Withdraw this application?",
     withdrawMessage: "The application closes. You can apply again at any time.",
     withdrawConfirm: "Withdraw",
-    showLoan: "View the financing",
+    showLoan: "View financing",
     applyAgain: "Apply again",
     validUntil: "The offer is valid until {{date}}.",
     paymentQueued: "The seller will be paid in EFT hours on {{date}}.",
@@ -52,7 +52,7 @@ export const en: typeof tr = {
   },
   headlines: {
     submitted: "Application received",
-    reviewing: "We are reviewing it",
+    reviewing: "Application in review",
     approved: "Your offer is ready",
     rejected: "Application not approved",
     accepted: "Your financing has started",
@@ -73,7 +73,7 @@ export const en: typeof tr = {
     accepted: "Acceptance and payment to the seller",
   },
   errors: {
-    financing_amount_too_low: "The amount is below the smallest financing.",
+    financing_amount_too_low: "The amount is below the minimum for financing.",
     financing_amount_above_price: "The financing amount cannot exceed the purchase price.",
     financing_price_too_high: "A vehicle at this price cannot be financed.",
     financing_term_too_long: "The longest term for this amount is {{maxTermMonths}} months.",

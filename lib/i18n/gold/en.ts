@@ -66,7 +66,7 @@ export const en: typeof tr = {
         "Give it to the courier only as you receive the parcel. Never share it over the phone.",
     },
     refunded: "The payment was refunded in full.",
-    cancel: "Cancel the order",
+    cancel: "Cancel order",
     cancelTitle: "Cancel this order?",
     cancelMessages: {
       account: "{{amount}} goes straight back to your gold account.",

@@ -76,6 +76,6 @@ export const tr = {
   errors: {
     gold_order_status_changed: "Siparişin durumu değişti; bu işlem artık yapılamıyor.",
     gold_quantity_too_large: "Tek siparişte bu kadar külçe alınamaz. Adedi azaltın.",
-    delivery_code_invalid: "Teslimat kodu yanlış.",
+    delivery_code_invalid: "Teslimat kodu hatalı.",
   },
 };

@@ -45,7 +45,7 @@ export const en: typeof tr = {
     unpaid: "Total still payable",
     openedAt: "Start date",
     pending: "A repayment is waiting for approval. No other can be made until it is decided.",
-    showPending: "Show the repayment",
+    showPending: "View repayment",
     cancelled:
       "This financing was cancelled because the seller could not be paid. Nothing is owed.",
     noRepaymentsTitle: "No payments yet",

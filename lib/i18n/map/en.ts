@@ -9,7 +9,8 @@ export const en: typeof tr = {
   locate: "Use my location",
   locationDenied:
     "Location access is off, so we are showing your chosen city. Allow it to see what is nearest to you.",
-  locationUnavailable: "We could not find you. Turn on location services or choose a city.",
+  locationUnavailable:
+    "We could not find your location. Turn on location services or choose a city.",
   nearestToYou: "Nearest to you",
   nearestToCity: "Nearest to the centre · {{city}}",
   cluster: "{{locationCount}} branches and ATMs, zoom in",

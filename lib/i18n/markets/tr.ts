@@ -12,13 +12,13 @@ export const tr = {
   trends: { up: "{{percent}} yükseldi", down: "{{percent}} düştü", flat: "Değişmedi" },
   rates: {
     title: "Kurlar",
-    footnote: "Gösterge kur, TL; madenler 1 gram · Güncelleme {{time}}",
+    footnote: "Gösterge kurlar · Madenler gram başına · {{time}}",
     stale: "Kurlar şu anda güncellenemiyor. Son değerlerin zamanı: {{time}}",
     emptyTitle: "Kurlar henüz yayımlanmadı",
     emptyMessage: "Birazdan tekrar deneyin.",
   },
   detail: {
-    title: "Kur ayrıntısı",
+    title: "Kur detayı",
     mid: "{{pair}} · Orta kur",
     chart: "{{name}} grafiği: {{range}}",
     noHistory: "Bu aralık için henüz yeterli veri yok.",

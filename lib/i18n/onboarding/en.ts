@@ -63,7 +63,7 @@ export const en: typeof tr = {
     serialInvalid: "The serial is on the front of the card and looks like A12B34567.",
     birthDate: "Date of birth",
     birthDateFormat: "DD.MM.YYYY",
-    birthDateInvalid: "Write the date like 23.04.1990.",
+    birthDateInvalid: "Enter the date as 23.04.1990.",
     phone: "Mobile phone",
     phoneInvalid: "Enter a 10-digit Turkish mobile number that starts with 5.",
     retake: "Uploaded · Retake",
@@ -110,7 +110,7 @@ export const en: typeof tr = {
       cancel: "Cancel",
       reschedule: "Change",
       cancelTitle: "Cancel this booking?",
-      cancelConfirm: "Cancel the booking",
+      cancelConfirm: "Cancel booking",
     },
     queued: {
       title: "You are in the queue",
@@ -171,10 +171,10 @@ export const en: typeof tr = {
     },
   },
   withdraw: {
-    action: "Withdraw the application",
+    action: "Withdraw application",
     title: "Delete your application?",
-    message: "Your ID photos and details will be deleted for good.",
-    confirm: "Delete the application",
+    message: "Your ID photos and details will be permanently deleted.",
+    confirm: "Delete application",
   },
   deleted: {
     title: "Your application was deleted",

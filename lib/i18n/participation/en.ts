@@ -49,13 +49,13 @@ export const en: typeof tr = {
     withdraw: "Withdraw",
     payouts: "Past terms",
     noPayoutsTitle: "Your first term is running",
-    noPayoutsMessage: "Your profit share and its working will appear here on {{date}}.",
+    noPayoutsMessage: "Your profit share and its breakdown will appear here on {{date}}.",
     profit: "Net profit share",
     loss: "Share of loss",
     withdrawn: "Withdrawn early",
   },
   working: {
-    title: "How it's worked out",
+    title: "How it is calculated",
     explanation: "Your principal buys units in the pool. Your share is units × unit value.",
     forfeited: "No profit was paid, because the money was withdrawn early.",
     unitValueOn: "Unit value ({{date}})",
@@ -83,7 +83,7 @@ export const en: typeof tr = {
     participation_draft_expired: "The time to confirm ran out. Go back and try again.",
     participation_withdrawal_changed: "The amount has changed. Check it and confirm again.",
     participation_maturity_pending:
-      "Your term has ended and its profit is being worked out. Try again shortly.",
-    unit_value_unavailable: "Today's pool unit value isn't published yet. Try again shortly.",
+      "Your term has ended and its profit is being calculated. Try again shortly.",
+    unit_value_unavailable: "Today's pool unit value is not published yet. Try again shortly.",
   },
 };

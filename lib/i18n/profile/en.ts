@@ -28,7 +28,7 @@ export const en: typeof tr = {
   biometricsUnavailable: "First set up a face or fingerprint on your phone",
   signIns: {
     title: "Sign-in history",
-    advice: "If you see a sign-in that you do not recognise, change your password at once.",
+    advice: "If you see a sign-in that you do not recognise, change your password immediately.",
     empty: "No sign-ins yet",
     address: "IP {{address}}",
     outcomes: {

@@ -44,7 +44,7 @@ export const tr = {
     unread: "Okunmadı",
     markAllRead: "Tümünü okundu say",
     emptyTitle: "Bildiriminiz yok",
-    emptyMessage: "Gelen paraları, kart harcamalarını ve onayları burada göreceksiniz.",
+    emptyMessage: "Gelen transferleri, kart harcamalarını ve onayları burada göreceksiniz.",
   },
   errors: {},
 };

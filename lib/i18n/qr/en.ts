@@ -37,7 +37,7 @@ export const en: typeof tr = {
       action: "Withdraw",
       confirm: "Confirm withdrawal",
       waitingTitle: "Take your cash from the ATM",
-      waitingMessage: "The amount is blocked in your account until the ATM pays it out.",
+      waitingMessage: "The amount is held in your account until the ATM pays it out.",
     },
     atm_deposit: {
       action: "Deposit",
@@ -53,11 +53,11 @@ export const en: typeof tr = {
       atm_withdraw: "Cash withdrawn",
       atm_deposit: "Cash deposited",
     },
-    expired: "This timed out",
-    cancelled: "This was cancelled",
+    expired: "Transaction timed out",
+    cancelled: "Transaction cancelled",
     unfinished: {
       merchant: "The payment did not go through. Anything taken from your card has been returned.",
-      atm_withdraw: "No money left your account, and the block has been lifted.",
+      atm_withdraw: "No money left your account, and the hold has been released.",
       atm_deposit:
         "If the ATM took your cash, it will reach your account when we receive the count.",
     },

@@ -3,7 +3,7 @@ import type { tr } from "./tr";
 export const en: typeof tr = {
   title: "Saved transactions",
   save: "Save",
-  saveTitle: "Save as a transaction",
+  saveTitle: "Save transaction",
   isSaved: "Saved",
   added: "Added to your saved transactions.",
   name: "Name",
@@ -11,7 +11,7 @@ export const en: typeof tr = {
   repayment: "Financing repayment · installments: {{number}}",
   editItem: "Edit {{name}}",
   editTitle: "Edit saved transaction",
-  deleteTitle: "Delete it?",
+  deleteTitle: "Delete this saved transaction?",
   deleteMessage: "“{{name}}” will leave your saved transactions. Past payments are not affected.",
   deleteConfirm: "Yes, delete it",
   deleted: "Deleted.",

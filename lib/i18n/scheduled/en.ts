@@ -12,7 +12,7 @@ export const en: typeof tr = {
     },
     ended: {
       label: "Ended",
-      emptyTitle: "Nothing has ended",
+      emptyTitle: "No ended schedules",
       emptyMessage: "Completed and cancelled schedules appear here.",
     },
   },
@@ -65,7 +65,7 @@ export const en: typeof tr = {
     skipped: "Skipped",
   },
   failures: {
-    insufficient_funds: "Not sent: not enough money",
+    insufficient_funds: "Not sent: insufficient funds",
     daily_transfer_limit_exceeded: "Not sent: above the daily limit",
     recipient_not_found: "Not sent: the recipient's account is closed",
     account_closed: "Not sent: the account is closed",
@@ -74,7 +74,7 @@ export const en: typeof tr = {
     other: "Not sent",
   },
   skip: {
-    action: "Skip the next",
+    action: "Skip next",
     title: "Skip this transfer?",
     message: "The transfer of {{date}} will not be sent. Later ones go ahead.",
     confirm: "Yes, skip it",

@@ -18,7 +18,7 @@ export const tr = {
   form: {
     timing: "Gönderim zamanı",
     endDate: "Bitiş tarihi",
-    shortMonths: "Bu günün olmadığı aylarda ayın son günü gönderilir.",
+    shortMonths: "Seçtiğiniz günün olmadığı aylarda ayın son günü gönderilir.",
   },
   timings: {
     now: "Şimdi",
@@ -51,8 +51,9 @@ export const tr = {
   review: {
     title: "Talimatı onaylayın",
     terms:
-      "Tek bir kod tüm gönderimleri onaylar. Tutar ve günün ücreti, gönderim sabahı hesabınızda olmalı; gönderemezsek haber veririz.",
-    needsApproval: "Bu tutar limitinizin üzerinde. Her gönderim, günü geldiğinde onaya düşecek.",
+      "Tek bir kod tüm gönderimleri onaylar. Tutar ve işlem ücreti gönderim sabahı hesabınızda olmalı; gönderemezsek haber veririz.",
+    needsApproval:
+      "Bu tutar limitinizin üzerinde. Her gönderim, günü geldiğinde onaya gönderilecek.",
   },
   detail: {
     title: "Transfer talimatı",
@@ -88,7 +89,7 @@ export const tr = {
   errors: {
     schedule_date_invalid:
       "İlk gönderim yarından itibaren bir yıl içinde, bitiş de ondan sonra olmalı.",
-    schedule_changed: "Talimatın durumu değişmiş. Güncel halini kontrol edin.",
+    schedule_changed: "Talimat değişmiş. Güncel durumunu kontrol edin.",
     too_many_schedules: "Aktif talimat sınırına ulaştınız. Önce birini iptal edin.",
   },
 };

@@ -44,7 +44,7 @@ export const en: typeof tr = {
     fee: "Fee {{amount}}",
     free: "No fee",
     scanQr: "Scan a QR code",
-    shortfall: "Not enough money. With the fee, you are {{amount}} short.",
+    shortfall: "Insufficient funds. With the fee, you are {{amount}} short.",
     noAccountTitle: "You have no account to send from",
   },
   recipient: {
@@ -64,7 +64,7 @@ export const en: typeof tr = {
     },
     choose: "Choose a recipient",
     holder: "Held by {{name}}",
-    holderUnavailable: "After so many look-ups, the holder cannot be shown for now.",
+    holderUnavailable: "Too many look-ups, so the account holder cannot be shown for now.",
     emptyTitle: "No recipients yet",
     emptyMessage: "Send your first transfer by IBAN, and its recipient will appear here.",
   },
@@ -72,17 +72,17 @@ export const en: typeof tr = {
     kind: "Address type",
     kinds: {
       phone: "Mobile number",
-      email: "E-mail",
+      email: "Email",
       nationalId: "National ID number",
     },
     labels: {
       phone: "Recipient's mobile number",
-      email: "Recipient's e-mail address",
+      email: "Recipient's email address",
       nationalId: "Recipient's national ID number",
     },
     invalid: {
-      phone: "Write the number like 0532 123 45 67.",
-      email: "This e-mail address is not valid.",
+      phone: "Enter the number as 0532 123 45 67.",
+      email: "This email address is not valid.",
       nationalId: "This national ID number is not valid.",
     },
     find: "Find recipient",
@@ -107,7 +107,7 @@ export const en: typeof tr = {
   review: {
     title: "Review transfer",
     confirm: "Confirm and send code",
-    edit: "Change the details",
+    edit: "Edit details",
     needsApproval:
       "This amount is above your limit. The transfer will be sent once it is approved.",
     queued: "It is outside EFT hours. The transfer will be sent on {{date}}.",
@@ -132,7 +132,7 @@ export const en: typeof tr = {
   explanations: {
     pending_approval: "No money leaves until it is approved. We will tell you the decision.",
     queued:
-      "It will be sent on {{date}}, when EFT hours begin. The amount and fee are blocked until then.",
+      "It will be sent on {{date}}, when EFT hours begin. The amount and fee are held until then.",
     rejected: "Reason: {{reason}}",
     failed: "The amount and the fee are back in your account.",
     cancelled: "No money left the account, and no fee was charged.",
@@ -147,7 +147,7 @@ export const en: typeof tr = {
   cancel: {
     action: "Cancel transfer",
     title: "Cancel this transfer?",
-    queued: "The EFT will not be sent, and the blocked amount is released at once.",
+    queued: "The EFT will not be sent, and the hold is released immediately.",
     pending: "It leaves the approval list and will not be sent.",
     confirm: "Yes, cancel it",
   },
@@ -169,12 +169,12 @@ export const en: typeof tr = {
   },
   limit: {
     title: "Daily transfer limit",
-    none: "You have set no limit",
+    none: "No limit set",
     remaining: "Left today",
     used: "Sent today {{amount}}",
     current: "Limit {{amount}}",
     field: "Daily limit",
-    hint: "Lowering it applies at once. Raising or removing it needs a code.",
+    hint: "Lowering it applies immediately. Raising or removing it needs a code.",
     scope:
       "The limit covers Havale, EFT and FAST transfers to other people, scheduled ones included, and starts again at midnight. Transfers between your own accounts and card spending do not count.",
     save: "Save limit",

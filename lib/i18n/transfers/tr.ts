@@ -91,7 +91,7 @@ export const tr = {
     inactive: "Tanımlı değil",
     account: "Paranın geleceği hesap",
     accountClosed:
-      "Numaranızın bağlı olduğu hesap kapatıldı; gelen paralar geri dönüyor. Başka bir hesaba taşıyın.",
+      "Numaranızın bağlı olduğu hesap kapatıldı; gelen transferler iade ediliyor. Başka bir hesaba taşıyın.",
     register: "Kolay Adres tanımla",
     move: "Bu hesaba taşı",
     saved: "Kolay Adresiniz kaydedildi.",
