@@ -1,5 +1,6 @@
 import { ActivityIndicator } from "react-native";
 
+import { useCompactLayout } from "@/lib/useCompactLayout";
 import { type ColorName, createStyles, getTint, useTheme } from "@/styles/theme";
 import { radius, size, space } from "@/styles/tokens";
 
@@ -23,7 +24,7 @@ export interface ButtonProps extends Pick<TouchableProps, "disabled" | "style"> 
   variant?: keyof typeof LABEL_COLORS;
   icon?: IconName;
   isLoading?: boolean;
-  /** Shares a row equally with its siblings. */
+  /** Shares a `ButtonRow` equally with its siblings. */
   fill?: boolean;
 }
 
@@ -39,6 +40,7 @@ export function Button({
 }: ButtonProps) {
   const styles = useStyles();
   const { colors } = useTheme();
+  const isCompact = useCompactLayout();
   const color = LABEL_COLORS[variant];
   return (
     <Touchable
@@ -46,7 +48,13 @@ export function Button({
       aria-busy={isLoading}
       disabled={disabled}
       onPress={() => !isLoading && onPress()}
-      style={[styles.button, styles[variant], fill && styles.fill, style]}
+      style={[
+        styles.button,
+        styles[variant],
+        fill && styles.fill,
+        fill && isCompact && styles.fullWidth,
+        style,
+      ]}
     >
       {isLoading ? (
         <ActivityIndicator color={colors[color]} aria-hidden />
@@ -71,7 +79,8 @@ const useStyles = createStyles((colors) => ({
     paddingVertical: space.sm,
     borderRadius: radius.control,
   },
-  fill: { flex: 1, alignSelf: "stretch", paddingHorizontal: space.sm },
+  fill: { flexGrow: 1, flexBasis: 0, alignSelf: "stretch", paddingHorizontal: space.sm },
+  fullWidth: { flexBasis: "100%" },
   label: { flexShrink: 1 },
   primary: { backgroundColor: colors.primary },
   secondary: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.border },

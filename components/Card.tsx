@@ -73,7 +73,7 @@ const useStyles = createStyles((colors) => ({
   },
   padded: { padding: space.lg, gap: space.lg },
   divider: { height: 1, backgroundColor: colors.border },
-  header: { minHeight: 48, paddingHorizontal: space.lg },
-  title: { flex: 1, paddingVertical: space.md },
+  header: { minHeight: 48, flexWrap: "wrap", rowGap: 0, paddingHorizontal: space.lg },
+  title: { flexGrow: 1, flexShrink: 1, paddingVertical: space.md },
   seeAll: { flexDirection: "row", alignItems: "center", gap: space.xs },
 }));

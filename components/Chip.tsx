@@ -31,7 +31,7 @@ export function Chip({ label, icon, isSelected, ...props }: ChipProps) {
       <Text
         variant="label"
         color={isSelected ? "primary" : "text"}
-        numberOfLines={1}
+        numberOfLines={2}
         style={styles.label}
       >
         {label}

@@ -28,7 +28,6 @@ export function DetailList({ title, details }: { title?: string; details: Detail
             <Text
               variant={value.length > LONG_VALUE_LENGTH ? "captionStrong" : "rowTitle"}
               color={color}
-              align="right"
               selectable
               style={styles.value}
             >
@@ -42,15 +41,17 @@ export function DetailList({ title, details }: { title?: string; details: Detail
 }
 
 const styles = StyleSheet.create({
+  // A value that does not fit beside its label wraps under it, at the left edge.
   row: {
     minHeight: size.touchTarget,
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
+    justifyContent: "space-between",
     alignContent: "center",
     columnGap: space.md,
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
   },
-  value: { flexGrow: 1, flexShrink: 1 },
+  value: { flexShrink: 1 },
 });

@@ -1,6 +1,6 @@
 import { View } from "react-native";
 
-import { createStyles } from "@/styles/theme";
+import { createStyles, getTint } from "@/styles/theme";
 import { radius, size, space } from "@/styles/tokens";
 
 import { Button, type ButtonProps } from "./Button";
@@ -13,21 +13,28 @@ interface EmptyStateProps {
   title: string;
   message?: string;
   action?: ButtonProps;
+  /** Colours the icon as an error and announces the message. */
+  isError?: boolean;
 }
 
 /** An empty list, a denied permission or any other state that needs a next step. */
-export function EmptyState({ icon, title, message, action }: EmptyStateProps) {
+export function EmptyState({ icon, title, message, action, isError }: EmptyStateProps) {
   const styles = useStyles();
   return (
     <Card style={styles.card}>
-      <View style={styles.circle}>
-        <Icon name={icon} size={24} />
+      <View style={[styles.circle, isError && styles.errorCircle]}>
+        <Icon name={icon} size={24} color={isError ? "negative" : "text"} />
       </View>
       <Text variant="section" role="heading" align="center">
         {title}
       </Text>
       {message && (
-        <Text variant="secondary" color="textMuted" align="center">
+        <Text
+          role={isError ? "alert" : undefined}
+          variant="secondary"
+          color="textMuted"
+          align="center"
+        >
           {message}
         </Text>
       )}
@@ -46,5 +53,6 @@ const useStyles = createStyles((colors) => ({
     justifyContent: "center",
     backgroundColor: colors.fill,
   },
+  errorCircle: { backgroundColor: getTint(colors.negative) },
   action: { marginTop: space.xs, paddingHorizontal: space.screen },
 }));

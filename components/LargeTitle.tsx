@@ -7,8 +7,8 @@ import { Text } from "./Text";
 /** The title of a tab, or of a step inside a screen. */
 export function LargeTitle({ title, accessory }: { title: string; accessory?: ReactNode }) {
   return (
-    <Row>
-      <Text variant="title" role="heading" maxFontSizeMultiplier={1.4} style={styles.title}>
+    <Row style={styles.row}>
+      <Text variant="title" role="heading" style={styles.title}>
         {title}
       </Text>
       {accessory}
@@ -16,4 +16,7 @@ export function LargeTitle({ title, accessory }: { title: string; accessory?: Re
   );
 }
 
-const styles = StyleSheet.create({ title: { flex: 1 } });
+const styles = StyleSheet.create({
+  row: { flexWrap: "wrap" },
+  title: { flexGrow: 1, flexShrink: 1 },
+});

@@ -44,10 +44,10 @@ export function ListRow({
   const hasChevron = onPress && value === undefined && trailing === undefined;
   const content = (
     <>
-      {leading ?? (icon && <IconTile icon={icon} />)}
+      {leading ?? (icon && !isCompact && <IconTile icon={icon} />)}
       <View style={[styles.body, isCompact && styles.compactBody]}>
         <View style={!isCompact && styles.titles}>
-          <Text variant="rowTitle" numberOfLines={2}>
+          <Text variant="rowTitle" numberOfLines={isCompact ? undefined : 2}>
             {title}
           </Text>
           {subtitle ? (

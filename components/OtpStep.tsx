@@ -83,7 +83,7 @@ export function OtpStep({
           <CodeInput
             label={t("auth.otp.title")}
             length={CODE_LENGTH}
-            autoComplete="sms-otp"
+            autoComplete="one-time-code"
             textContentType="oneTimeCode"
             value={code}
             onChangeText={changeCode}

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { hasErrorCode } from "@/lib/api/errors";
 import type { Query } from "@/lib/api/useApiQuery";
+import { getErrorMessage } from "@/lib/i18n/errorMessage";
 
 import { ErrorBanner } from "./Banner";
 import { EmptyState } from "./EmptyState";
@@ -11,6 +12,8 @@ import { SkeletonList } from "./Skeleton";
 interface QueryViewProps<Data> {
   query: Query<Data>;
   skeleton?: ReactNode;
+  /** For a small part of a screen, whose error is a banner rather than a card. */
+  isInline?: boolean;
   children: (data: Data) => ReactNode;
 }
 
@@ -18,6 +21,7 @@ interface QueryViewProps<Data> {
 export function QueryView<Data>({
   query,
   skeleton = <SkeletonList />,
+  isInline,
   children,
 }: QueryViewProps<Data>) {
   const { t } = useTranslation();
@@ -31,5 +35,15 @@ export function QueryView<Data>({
     );
   }
   if (query.data !== undefined) return children(query.data);
-  return query.error ? <ErrorBanner error={query.error} onRetry={query.refresh} /> : skeleton;
+  if (!query.error) return skeleton;
+  if (isInline) return <ErrorBanner error={query.error} onRetry={query.refresh} />;
+  return (
+    <EmptyState
+      isError
+      icon="cloud-offline-outline"
+      title={t("common.loadFailed")}
+      message={getErrorMessage(query.error)}
+      action={{ label: t("common.retry"), icon: "refresh", onPress: () => void query.refresh() }}
+    />
+  );
 }

@@ -1,6 +1,7 @@
 import { View } from "react-native";
 
 import { playSelectionHaptic } from "@/lib/haptics";
+import { useCompactLayout } from "@/lib/useCompactLayout";
 import { createStyles } from "@/styles/theme";
 import { radius, space } from "@/styles/tokens";
 
@@ -19,6 +20,7 @@ export function SegmentedControl<Value extends string | number>({
   onChange,
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
+  const isCompact = useCompactLayout();
   return (
     <View role="tablist" style={styles.track}>
       {options.map((option) => {
@@ -32,15 +34,10 @@ export function SegmentedControl<Value extends string | number>({
               playSelectionHaptic();
               onChange(option.value);
             }}
-            style={styles.segment}
+            style={[styles.segment, !isCompact && styles.equalSegment]}
           >
             <View style={[styles.thumb, isSelected && styles.selectedThumb]}>
-              <Text
-                variant="label"
-                color={isSelected ? "text" : "textMuted"}
-                align="center"
-                maxFontSizeMultiplier={1.4}
-              >
+              <Text variant="label" color={isSelected ? "text" : "textMuted"} align="center">
                 {option.label}
               </Text>
             </View>
@@ -52,8 +49,15 @@ export function SegmentedControl<Value extends string | number>({
 }
 
 const useStyles = createStyles((colors) => ({
-  track: { flexDirection: "row", borderRadius: radius.card, backgroundColor: colors.fill },
-  segment: { flex: 1, padding: 3 },
+  track: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    borderRadius: radius.card,
+    backgroundColor: colors.fill,
+  },
+  segment: { flexGrow: 1, padding: 3 },
+  // Left out at large text sizes, so that the segments wrap and their words stay whole.
+  equalSegment: { flexBasis: 0 },
   thumb: {
     flexGrow: 1,
     justifyContent: "center",

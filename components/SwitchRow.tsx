@@ -1,7 +1,8 @@
-import { Switch, View } from "react-native";
+import { Pressable, StyleSheet, Switch, View } from "react-native";
 
 import { playSelectionHaptic } from "@/lib/haptics";
 import { useTheme } from "@/styles/theme";
+import { space } from "@/styles/tokens";
 
 import { ListRow, type ListRowProps } from "./ListRow";
 
@@ -10,26 +11,40 @@ interface SwitchRowProps extends Pick<ListRowProps, "title" | "subtitle" | "icon
   onChange: (isOn: boolean) => void;
 }
 
+/** The platform's switch is smaller than a touch target, so its label toggles it too. */
 export function SwitchRow({ isOn, onChange, disabled, ...props }: SwitchRowProps) {
   const { colors } = useTheme();
+
+  function changeValue(value: boolean) {
+    playSelectionHaptic();
+    onChange(value);
+  }
+
   return (
-    <ListRow
-      {...props}
-      trailing={
-        <View>
-          <Switch
-            aria-label={props.title}
-            value={isOn}
-            disabled={Boolean(disabled)}
-            onValueChange={(value) => {
-              playSelectionHaptic();
-              onChange(value);
-            }}
-            trackColor={{ true: colors.primary, false: colors.textMuted }}
-            thumbColor={colors.onBrand}
-          />
-        </View>
-      }
-    />
+    <View style={styles.row}>
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={() => !disabled && changeValue(!isOn)}
+        style={styles.label}
+      >
+        <ListRow {...props} />
+      </Pressable>
+      <View>
+        <Switch
+          aria-label={props.title}
+          value={isOn}
+          disabled={Boolean(disabled)}
+          onValueChange={changeValue}
+          trackColor={{ true: colors.primary, false: colors.textMuted }}
+          thumbColor={colors.onBrand}
+        />
+      </View>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center", paddingRight: space.lg },
+  label: { flex: 1 },
+});

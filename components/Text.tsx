@@ -4,6 +4,8 @@ import { type ColorName, useTheme } from "@/styles/theme";
 import { type TextVariant, typography } from "@/styles/tokens";
 
 const MAX_FONT_SCALE = 2;
+/** Text that is already large grows less, so that an amount or a long word stays on one line. */
+const MAX_HEADING_FONT_SCALE = 1.4;
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -22,9 +24,10 @@ export function Text({
   ...props
 }: TextProps) {
   const { colors } = useTheme();
+  const isHeading = typography[variant].fontSize >= typography.heading.fontSize;
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={isHeading ? MAX_HEADING_FONT_SCALE : MAX_FONT_SCALE}
       style={[
         styles[variant],
         tabular && styles.tabular,

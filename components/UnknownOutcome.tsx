@@ -1,10 +1,12 @@
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import type { MoneyAction } from "@/lib/moneyActions/useMoneyAction";
 
 import { Button } from "./Button";
 import { ResultHeader } from "./ResultHeader";
 import { Screen } from "./Screen";
+import { Stack } from "./Stack";
 
 /** Replaces a screen while `isOutcomeUnknown(action)`, so that nothing can be sent twice. */
 export function UnknownOutcome({
@@ -23,12 +25,16 @@ export function UnknownOutcome({
         />
       }
     >
-      <ResultHeader
-        icon="time-outline"
-        tone="warning"
-        title={t("common.outcome.unknownTitle")}
-        message={t("common.outcome.unknownMessage")}
-      />
+      <Stack fill style={styles.body}>
+        <ResultHeader
+          icon="time-outline"
+          tone="warning"
+          title={t("common.outcome.unknownTitle")}
+          message={t("common.outcome.unknownMessage")}
+        />
+      </Stack>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ body: { justifyContent: "center" } });

@@ -44,7 +44,7 @@ export function HomeScreen() {
     <Screen header={<HomeHeader user={user} />} queries={[homeAccounts, assets]}>
       <SignInNotice />
       {!hasFailed && accounts.data?.length !== 0 && (
-        <QueryView query={assets} skeleton={<AmountCardSkeleton />}>
+        <QueryView isInline query={assets} skeleton={<AmountCardSkeleton />}>
           {(data) => <AssetsCard assets={data} period={period} onPeriodChange={setPeriod} />}
         </QueryView>
       )}

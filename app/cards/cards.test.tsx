@@ -29,6 +29,15 @@ test("a toggle changes before the server answers", async () => {
   await act(async () => releaseResponse());
 });
 
+test("pressing a switch's label toggles it", async () => {
+  await renderApp({ screen: buildDestination("CardControls") });
+  const label = await screen.findByText("Yurt dışı kullanımı");
+
+  await act(async () => fireEvent.press(label));
+
+  expect(isSwitchOn("Yurt dışı kullanımı")).toBe(true);
+});
+
 test("a failed toggle rolls back and says why", async () => {
   const { api } = await renderApp({ screen: buildDestination("CardControls") });
   api.injectFault(PATCH_ROUTE, { status: 503 });

@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 import type { ScreenProps } from "@/app/navigation/definitions";
 import { Badge } from "@/components/Badge";
 import { Banner, ErrorBanner } from "@/components/Banner";
+import { ButtonRow } from "@/components/ButtonRow";
 import { DetailList } from "@/components/DetailList";
 import { MoneyButton } from "@/components/MoneyButton";
 import { QueryView } from "@/components/QueryView";
@@ -43,7 +44,7 @@ export function CompanyUserDetailScreen({ navigation, route }: ScreenProps<"Comp
   const footer = user?.canEdit && (
     <>
       <ErrorBanner error={flow.sending.error} />
-      <Row>
+      <ButtonRow>
         <MoneyButton
           fill
           variant={user.isActive ? "danger" : "secondary"}
@@ -56,7 +57,7 @@ export function CompanyUserDetailScreen({ navigation, route }: ScreenProps<"Comp
           label={t("common.edit")}
           onPress={() => navigation.navigate("CompanyUserEdit", { userId })}
         />
-      </Row>
+      </ButtonRow>
     </>
   );
 

@@ -1,16 +1,16 @@
 import { type RefObject, useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, type View } from "react-native";
+import type { View } from "react-native";
 
 import type { ScreenProps } from "@/app/navigation/definitions";
 import { Badge } from "@/components/Badge";
 import { Button } from "@/components/Button";
+import { ButtonRow } from "@/components/ButtonRow";
 import { LargeAmount } from "@/components/LargeAmount";
 import { QueryView } from "@/components/QueryView";
 import { ResultHeader } from "@/components/ResultHeader";
 import { Screen } from "@/components/Screen";
 import { ShareableReceipt, ShareReceiptButton } from "@/components/ShareableReceipt";
-import { Row } from "@/components/Stack";
 import { CancelRepaymentButton } from "@/components/loans/CancelRepaymentButton";
 import { RepaymentDetails } from "@/components/loans/RepaymentDetails";
 import { REPAYMENT_APPEARANCES } from "@/components/loans/appearances";
@@ -61,7 +61,7 @@ function ReceiptActions({ repayment, receiptRef }: ReceiptActionsProps) {
   const isMaker = useUserId() === repayment.makerId;
   const loan = useLoan(loanId).data;
   return (
-    <Row style={styles.actions}>
+    <ButtonRow>
       {status === "paid" && (
         <ShareReceiptButton fill receiptRef={receiptRef} reference={repayment.reference} />
       )}
@@ -75,8 +75,6 @@ function ReceiptActions({ repayment, receiptRef }: ReceiptActionsProps) {
           transaction={{ kind: "loan_repay", payload: { loanId, accountId, installmentCount } }}
         />
       )}
-    </Row>
+    </ButtonRow>
   );
 }
-
-const styles = StyleSheet.create({ actions: { alignItems: "stretch" } });

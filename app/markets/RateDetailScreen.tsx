@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import type { ScreenProps } from "@/app/navigation/definitions";
 import { BottomSheet } from "@/components/BottomSheet";
+import { ButtonRow } from "@/components/ButtonRow";
 import { DetailList } from "@/components/DetailList";
 import { EmptyState } from "@/components/EmptyState";
 import { MoneyButton } from "@/components/MoneyButton";
@@ -10,7 +11,6 @@ import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
 import { SegmentedControl } from "@/components/SegmentedControl";
 import { Skeleton } from "@/components/Skeleton";
-import { Row } from "@/components/Stack";
 import { RateAlertForm } from "@/components/markets/RateAlertForm";
 import { RateAlertList } from "@/components/markets/RateAlertList";
 import { RateChart } from "@/components/markets/RateChart";
@@ -51,7 +51,7 @@ export function RateDetailScreen({ navigation, route }: ScreenProps<"RateDetail"
   useLayoutEffect(() => navigation.setOptions({ title: name }), [navigation, name]);
 
   const footer = canPay && (
-    <Row>
+    <ButtonRow>
       <MoneyButton
         fill
         variant="secondary"
@@ -63,7 +63,7 @@ export function RateDetailScreen({ navigation, route }: ScreenProps<"RateDetail"
         label={t("markets.modes.buy")}
         onPress={() => navigation.navigate("Trade", { toCurrency: currency })}
       />
-    </Row>
+    </ButtonRow>
   );
   return (
     <Screen queries={[rates, history]} footer={footer}>

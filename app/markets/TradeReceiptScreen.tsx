@@ -4,12 +4,12 @@ import type { View } from "react-native";
 
 import type { ScreenProps } from "@/app/navigation/definitions";
 import { Button } from "@/components/Button";
+import { ButtonRow } from "@/components/ButtonRow";
 import { LargeAmount } from "@/components/LargeAmount";
 import { QueryView } from "@/components/QueryView";
 import { ResultHeader } from "@/components/ResultHeader";
 import { Screen } from "@/components/Screen";
 import { ShareableReceipt, ShareReceiptButton } from "@/components/ShareableReceipt";
-import { Row } from "@/components/Stack";
 import { TradeDetails } from "@/components/markets/TradeDetails";
 import { SaveTransactionButton } from "@/components/saved/SaveTransactionButton";
 import type { Schemas } from "@/lib/api/types";
@@ -25,10 +25,10 @@ export function TradeReceiptScreen({ navigation, route }: ScreenProps<"TradeRece
   const footer = (
     <>
       {query.data?.reference && (
-        <Row>
+        <ButtonRow>
           <ShareReceiptButton fill receiptRef={receiptRef} reference={query.data.reference} />
           <SaveTradeButton trade={query.data} />
-        </Row>
+        </ButtonRow>
       )}
       <Button label={t("common.done")} onPress={navigation.goBack} />
     </>

@@ -1,8 +1,10 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { ScreenProps } from "@/app/navigation/definitions";
 import { AccountPicker } from "@/components/AccountPicker";
 import { Banner } from "@/components/Banner";
+import { DiscardGuard } from "@/components/DiscardGuard";
 import { EmptyState } from "@/components/EmptyState";
 import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
@@ -56,6 +58,8 @@ function LoadedTrade({ preset, accounts, query }: LoadedTradeProps) {
   const form = useTradeForm(preset, accounts);
   const { pair, source, target, quoting } = form;
   const confirmation = useTradeConfirmation(quoting.quote);
+  const [presetInput] = useState(form.input);
+  const hasTypedAmount = form.input !== presetInput && form.input.text !== "";
   const mode = getTradeMode(pair);
 
   function changeMode(nextMode: TradeMode) {
@@ -121,6 +125,7 @@ function LoadedTrade({ preset, accounts, query }: LoadedTradeProps) {
           </>
         )}
       </Stack>
+      <DiscardGuard hasInput={hasTypedAmount && !confirmation.isSubmitting} />
     </Screen>
   );
 }

@@ -4,6 +4,7 @@ import { createInMemoryApi } from "@/dev/api";
 import { buildQuote } from "@/dev/api/markets";
 import { renderApp, setConnection } from "@/dev/testing/renderApp";
 import { synchronizeServerClock } from "@/lib/api/serverClock";
+import { navigationRef } from "@/lib/navigation";
 
 const CONFIRM_LABEL = /2,00.gr altın al/;
 const SAVED_TRADE = { fromAccountId: "try-account", toAccountId: "xau-account", toAmount: "2.00" };
@@ -33,6 +34,24 @@ test("an amount in one leg fills in the other and the tax", async () => {
   expect(await screen.findByDisplayValue("12.022,80")).toBeOnTheScreen();
   expect(screen.getByText("₺24,05")).toBeOnTheScreen();
   expect(api.listRequests("POST /quotes").map(({ body }) => body)).toEqual([SAVED_TRADE]);
+});
+
+test("going back with a typed amount asks first", async () => {
+  await renderTrade();
+  fireEvent.changeText(await screen.findByLabelText("Alacağınız"), "2");
+
+  await act(async () => navigationRef.goBack());
+
+  expect(await screen.findByText("Girdiğiniz bilgiler silinsin mi?")).toBeOnTheScreen();
+});
+
+test("going back from a saved trade's own amount does not ask", async () => {
+  await renderTrade(SAVED_TRADE);
+  await findConfirmButton();
+
+  await act(async () => navigationRef.goBack());
+
+  expect(navigationRef.getCurrentRoute().name).toBe("HomeTab");
 });
 
 test("an ambiguous amount is a field error", async () => {

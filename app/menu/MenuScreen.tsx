@@ -5,13 +5,12 @@ import { Button } from "@/components/Button";
 import { ListCard } from "@/components/Card";
 import { LargeTitle } from "@/components/LargeTitle";
 import { ListRow } from "@/components/ListRow";
-import { Overline } from "@/components/Overline";
 import { Screen } from "@/components/Screen";
-import { Stack } from "@/components/Stack";
 import { Avatar } from "@/components/profile/Avatar";
 import { useUser } from "@/lib/session/store";
 import { useSignOut } from "@/lib/session/useSignOut";
 
+import { MenuSection } from "./MenuSection";
 import { useMenuSections } from "./useMenuSections";
 
 export function MenuScreen() {
@@ -25,8 +24,16 @@ export function MenuScreen() {
   const subtitle = user.role
     ? `${user.companyName} · ${t(`common.roles.${user.role}`)}`
     : t("common.menu.profile");
+  const signOutButton = (
+    <Button
+      variant="text"
+      icon="log-out-outline"
+      label={t("common.menu.signOut")}
+      onPress={signOut}
+    />
+  );
   return (
-    <Screen header={<LargeTitle title={t("common.tabs.menu")} />}>
+    <Screen header={<LargeTitle title={t("common.tabs.menu")} accessory={signOutButton} />}>
       <ListCard>
         <ListRow
           leading={<Avatar user={user} />}
@@ -34,28 +41,23 @@ export function MenuScreen() {
           subtitle={subtitle}
           onPress={() => navigation.navigate("Profile")}
         />
+        <ListRow
+          icon="notifications-outline"
+          title={t("common.menu.notifications")}
+          onPress={() => navigation.navigate("Notifications")}
+        />
       </ListCard>
       {sections.map(({ title, entries }) => (
-        <Stack key={title} gap="sm">
-          <Overline role="heading">{t(`common.menu.${title}`)}</Overline>
-          <ListCard>
-            {entries.map(({ route, icon, label }) => (
-              <ListRow
-                key={route}
-                icon={icon}
-                title={t(`common.menu.${label}`)}
-                onPress={() => navigation.navigate(route)}
-              />
-            ))}
-          </ListCard>
-        </Stack>
+        <MenuSection
+          key={title}
+          title={t(`common.menu.${title}`)}
+          entries={entries.map(({ route, icon, label }) => ({
+            icon,
+            label: t(`common.menu.${label}`),
+            onPress: () => navigation.navigate(route),
+          }))}
+        />
       ))}
-      <Button
-        variant="danger"
-        icon="log-out-outline"
-        label={t("common.menu.signOut")}
-        onPress={signOut}
-      />
     </Screen>
   );
 }

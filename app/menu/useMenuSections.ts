@@ -40,6 +40,12 @@ export function useMenuSections() {
           isVisible: isAllowed("pay"),
         },
         { route: "TransferHistory", icon: "time-outline", label: "history", isVisible: true },
+        {
+          route: "ScheduledTransfers",
+          icon: "repeat-outline",
+          label: "scheduled",
+          isVisible: true,
+        },
         { route: "QrScan", icon: "qr-code-outline", label: "qr", isVisible: isAllowed("pay") },
         { route: "GoldOrders", icon: "cube-outline", label: "gold", isVisible: true },
         {
@@ -59,12 +65,6 @@ export function useMenuSections() {
     {
       title: "tools",
       entries: [
-        {
-          route: "Notifications",
-          icon: "notifications-outline",
-          label: "notifications",
-          isVisible: true,
-        },
         { route: "Calculators", icon: "calculator-outline", label: "calculators", isVisible: true },
         { route: "Zakat", icon: "moon-outline", label: "zakat", isVisible: !isCorporate },
         { route: "Map", icon: "location-outline", label: "map", isVisible: true },

@@ -7,6 +7,7 @@ import { AccountPicker } from "@/components/AccountPicker";
 import { Badge } from "@/components/Badge";
 import { Banner } from "@/components/Banner";
 import { ListCard } from "@/components/Card";
+import { DiscardGuard } from "@/components/DiscardGuard";
 import { LargeAmount } from "@/components/LargeAmount";
 import { ListRow } from "@/components/ListRow";
 import { QueryView } from "@/components/QueryView";
@@ -91,6 +92,7 @@ export function QrAtmScreen({ route }: ScreenProps<"QrAtm">) {
           </>
         )}
       </QueryView>
+      <DiscardGuard hasInput={form.formState.isDirty} />
     </Screen>
   );
 }

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import type { ScreenProps } from "@/app/navigation/definitions";
 import { Card } from "@/components/Card";
+import { DiscardGuard } from "@/components/DiscardGuard";
 import { EmptyState } from "@/components/EmptyState";
 import { FormAmountField } from "@/components/FormFields";
 import { LargeAmount } from "@/components/LargeAmount";
@@ -109,6 +110,7 @@ export function QrMerchantScreen({ route }: ScreenProps<"QrMerchant">) {
           )
         }
       </QueryView>
+      <DiscardGuard hasInput={typedAmount !== null && action.status === "idle"} />
     </Screen>
   );
 }

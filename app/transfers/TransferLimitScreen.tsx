@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import type { ScreenProps } from "@/app/navigation/definitions";
 import { ErrorBanner } from "@/components/Banner";
 import { Card } from "@/components/Card";
+import { DiscardGuard } from "@/components/DiscardGuard";
 import { FormAmountField } from "@/components/FormFields";
 import { MoneyButton } from "@/components/MoneyButton";
 import { QueryView } from "@/components/QueryView";
@@ -24,7 +25,7 @@ export function TransferLimitScreen({ navigation }: ScreenProps<"TransferLimit">
   const api = useApi();
   const query = useApiQuery("/transfer-limit", {});
   const currentLimit = query.data?.limit;
-  const { control, handleSubmit } = useForm({
+  const { control, formState, handleSubmit } = useForm({
     values: { limit: currentLimit ? formatNumber(currentLimit) : "" },
   });
 
@@ -76,6 +77,7 @@ export function TransferLimitScreen({ navigation }: ScreenProps<"TransferLimit">
           </>
         )}
       </QueryView>
+      <DiscardGuard hasInput={formState.isDirty} />
     </Screen>
   );
 }

@@ -4,10 +4,10 @@ import type { View } from "react-native";
 
 import type { ScreenProps } from "@/app/navigation/definitions";
 import { Button } from "@/components/Button";
+import { ButtonRow } from "@/components/ButtonRow";
 import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
 import { ShareReceiptButton } from "@/components/ShareableReceipt";
-import { Row } from "@/components/Stack";
 import { SaveTransactionButton } from "@/components/saved/SaveTransactionButton";
 import { CancelTransferButton } from "@/components/transfers/CancelTransferButton";
 import { TransferReceipt } from "@/components/transfers/TransferReceipt";
@@ -26,7 +26,7 @@ export function TransferReceiptScreen({ navigation, route }: ScreenProps<"Transf
   const footer = (
     <>
       {transfer && (
-        <Row>
+        <ButtonRow>
           <ShareReceiptButton fill receiptRef={receiptRef} reference={transfer.reference} />
           {canRepeat && (
             <SaveTransactionButton
@@ -35,12 +35,12 @@ export function TransferReceiptScreen({ navigation, route }: ScreenProps<"Transf
               transaction={{ kind: "transfer", payload: getTransferInputs(transfer) }}
             />
           )}
-        </Row>
+        </ButtonRow>
       )}
-      <Row>
+      <ButtonRow>
         {transfer && <CancelTransferButton transfer={transfer} />}
         <Button fill label={t("common.done")} onPress={navigation.goBack} />
-      </Row>
+      </ButtonRow>
     </>
   );
   return (

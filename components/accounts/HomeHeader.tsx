@@ -11,6 +11,7 @@ import { NotificationBell } from "@/components/profile/NotificationBell";
 import { getServerTime } from "@/lib/api/serverClock";
 import type { User } from "@/lib/api/types";
 import { usePreferences } from "@/lib/preferences";
+import { useCompactLayout } from "@/lib/useCompactLayout";
 import { space } from "@/styles/tokens";
 
 function getTimeOfDay(): "morning" | "day" | "evening" {
@@ -23,6 +24,7 @@ export function HomeHeader({ user }: { user: User }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const areBalancesHidden = usePreferences((state) => state.areBalancesHidden);
+  const isCompact = useCompactLayout();
   return (
     <Row gap="xs" style={styles.header}>
       <Touchable
@@ -30,7 +32,7 @@ export function HomeHeader({ user }: { user: User }) {
         onPress={() => navigation.navigate("Profile")}
         style={styles.profile}
       >
-        <Avatar user={user} />
+        {!isCompact && <Avatar user={user} />}
         <Stack fill>
           <Text variant="caption" color="textMuted" numberOfLines={1}>
             {user.companyName ?? t(`accounts.home.greetings.${getTimeOfDay()}`)}

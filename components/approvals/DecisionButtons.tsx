@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
+import { ButtonRow } from "@/components/ButtonRow";
 import { MoneyButton } from "@/components/MoneyButton";
-import { Row } from "@/components/Stack";
 import type { Approval } from "@/lib/approvals/queries";
 
 export function DecisionButtons({ approvals }: { approvals: Approval[] }) {
@@ -10,7 +10,7 @@ export function DecisionButtons({ approvals }: { approvals: Approval[] }) {
   const navigation = useNavigation();
   const approvalIds = approvals.map((approval) => approval.id);
   return (
-    <Row>
+    <ButtonRow>
       <MoneyButton
         fill
         variant="danger"
@@ -24,6 +24,6 @@ export function DecisionButtons({ approvals }: { approvals: Approval[] }) {
         disabled={!approvals.some((approval) => approval.hasSufficientFunds)}
         onPress={() => navigation.navigate("ApprovalCode", { approvalIds, decision: "approve" })}
       />
-    </Row>
+    </ButtonRow>
   );
 }

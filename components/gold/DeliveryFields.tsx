@@ -45,7 +45,7 @@ export function DeliveryFields({ control }: { control: Control<DeliveryValues> }
         value={delivery.value}
         onChange={delivery.onChange}
       />
-      <QueryView query={branches} skeleton={<Skeleton height={size.control} />}>
+      <QueryView isInline query={branches} skeleton={<Skeleton height={size.control} />}>
         {(items) =>
           isToBranch ? (
             <SelectField

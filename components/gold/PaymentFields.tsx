@@ -36,6 +36,7 @@ export function PaymentFields({ payment, grams, onChange }: PaymentFieldsProps) 
         }}
       />
       <QueryView<unknown>
+        isInline
         query={isCard ? payment.cardsQuery : payment.accountsQuery}
         skeleton={<SkeletonList rowCount={1} />}
       >

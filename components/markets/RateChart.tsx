@@ -69,7 +69,7 @@ export function RateChart({ rate, range, history, onPickPrice }: RateChartProps)
         />
       ) : (
         <Stack style={styles.placeholder}>
-          <QueryView query={history} skeleton={<Skeleton height={CHART_HEIGHT} />}>
+          <QueryView isInline query={history} skeleton={<Skeleton height={CHART_HEIGHT} />}>
             {() => (
               <Text variant="secondary" color="textMuted" align="center">
                 {t("markets.detail.noHistory")}

@@ -4,9 +4,9 @@ import { Image, StyleSheet } from "react-native";
 
 import { Banner, ErrorBanner } from "@/components/Banner";
 import { Button } from "@/components/Button";
+import { ButtonRow } from "@/components/ButtonRow";
 import { EmptyState } from "@/components/EmptyState";
 import { Screen } from "@/components/Screen";
-import { Row } from "@/components/Stack";
 import { useAction } from "@/lib/api/useAction";
 import type { IdCameraHandle } from "@/lib/device/idCamera";
 import { playSelectionHaptic } from "@/lib/haptics";
@@ -123,7 +123,7 @@ function Preview({ side, photoBase64, onRetake, onUse }: PreviewProps) {
   return (
     <Screen
       footer={
-        <Row gap="md">
+        <ButtonRow>
           <Button
             fill
             variant="secondary"
@@ -138,7 +138,7 @@ function Preview({ side, photoBase64, onRetake, onUse }: PreviewProps) {
             isLoading={upload.isRunning}
             onPress={upload.run}
           />
-        </Row>
+        </ButtonRow>
       }
     >
       <StepHeader step={side} />

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Badge } from "@/components/Badge";
 import { ErrorBanner } from "@/components/Banner";
 import { Button } from "@/components/Button";
+import { ButtonRow } from "@/components/ButtonRow";
 import { Card } from "@/components/Card";
 import { ConfirmSheet } from "@/components/ConfirmSheet";
 import { Overline } from "@/components/Overline";
@@ -126,7 +127,7 @@ function WaitingActions({
   const cancel = useAction(application.cancelCall, { changesData: false });
   return (
     <>
-      <Row gap="md">
+      <ButtonRow>
         <Button
           fill
           variant="secondary"
@@ -139,7 +140,7 @@ function WaitingActions({
           label={t(`onboarding.pending.${step}.reschedule`)}
           onPress={onReschedule}
         />
-      </Row>
+      </ButtonRow>
       <ConfirmSheet
         isOpen={isConfirming}
         onClose={() => setIsConfirming(false)}

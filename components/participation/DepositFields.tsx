@@ -77,7 +77,9 @@ export function DepositFields({ control, sources, source }: DepositFieldsProps) 
         </FieldFrame>
       </Card>
       {canEstimate && (
-        <QueryView query={estimate}>{(data) => <EstimateDetails estimate={data} />}</QueryView>
+        <QueryView isInline query={estimate}>
+          {(data) => <EstimateDetails estimate={data} />}
+        </QueryView>
       )}
     </>
   );

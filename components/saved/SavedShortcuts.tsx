@@ -30,7 +30,7 @@ export function SavedShortcuts() {
   return (
     <ListCard title={t("saved.title")} onSeeAll={() => navigation.navigate("SavedTransactions")}>
       <View style={styles.body}>
-        <QueryView query={query} skeleton={<Skeleton height={size.touchTarget} />}>
+        <QueryView isInline query={query} skeleton={<Skeleton height={size.touchTarget} />}>
           {(items) =>
             items.length === 0 ? (
               <Text variant="secondary" color="textMuted">

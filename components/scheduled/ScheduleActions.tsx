@@ -1,9 +1,9 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { ButtonRow } from "@/components/ButtonRow";
 import { ConfirmSheet } from "@/components/ConfirmSheet";
 import { MoneyButton } from "@/components/MoneyButton";
-import { Row } from "@/components/Stack";
 import { isRefusal } from "@/lib/api/errors";
 import { useAction } from "@/lib/api/useAction";
 import { getErrorMessage } from "@/lib/i18n/errorMessage";
@@ -50,7 +50,7 @@ export function ScheduleActions({ schedule }: { schedule: ScheduleDetail }) {
   return (
     <>
       {schedule.canManage && (
-        <Row>
+        <ButtonRow>
           {schedule.upcomingDates.length > 1 && (
             <MoneyButton
               fill
@@ -65,7 +65,7 @@ export function ScheduleActions({ schedule }: { schedule: ScheduleDetail }) {
             label={t("scheduled.cancel.action")}
             onPress={() => askQuestion("cancel")}
           />
-        </Row>
+        </ButtonRow>
       )}
       {question && (
         <ConfirmSheet
