@@ -1,5 +1,3 @@
-import { mkdirSync } from "node:fs";
-
 import type { Page } from "@playwright/test";
 
 import { findAxeViolations, findControlViolations } from "./accessibility";
@@ -31,6 +29,7 @@ async function auditPage(page: Page, name: string) {
 async function saveScreenshot(page: Page, name: string, options: { fullPage: boolean }) {
   const path = `${SCREENSHOT_DIRECTORY}/${name}.png`;
   await page.screenshot({ path, animations: "disabled", ...options });
+  writeGalleryIndex(SCREENSHOT_DIRECTORY);
 }
 
 async function applyAppVariant(page: Page, variant: string, phoneWidth: number) {
@@ -60,7 +59,7 @@ export async function captureWebPage(page: Page, screen: string, state: string):
 }
 
 /** `capture(screen, state)` photographs and audits the app in each variant. `screen` is a route name. */
-export const test = appTest.extend<{ capture: Capture }, { galleryIndex: void }>({
+export const test = appTest.extend<{ capture: Capture }>({
   capture: async ({ page }, use) => {
     const devTools = await page.context().newCDPSession(page);
     await devTools.send("Emulation.setSafeAreaInsetsOverride", { insets: IPHONE_INSETS });
@@ -75,12 +74,4 @@ export const test = appTest.extend<{ capture: Capture }, { galleryIndex: void }>
       await applyAppVariant(page, DEFAULT_VARIANT, phoneWidth);
     });
   },
-  galleryIndex: [
-    async ({}, use) => {
-      mkdirSync(SCREENSHOT_DIRECTORY, { recursive: true });
-      await use();
-      writeGalleryIndex(SCREENSHOT_DIRECTORY);
-    },
-    { scope: "worker", auto: true },
-  ],
 });
