@@ -4,13 +4,14 @@ import { Pressable, StyleSheet, Text } from "react-native";
 import { themes } from "@/styles/theme";
 
 const POLL_INTERVAL_MILLISECONDS = 1000;
+const VISIBLE_MILLISECONDS = 30_000;
 
 interface Sms {
   id: string;
   text: string;
 }
 
-/** Shows each new message of the SMS stand-in until it is tapped, as a phone would. */
+/** Shows each new message of the SMS stand-in for a while, as a phone would. A tap hides it. */
 export function SmsBanner({ apiUrl }: { apiUrl: string }) {
   const [sms, setSms] = useState<Sms>();
 
@@ -28,6 +29,11 @@ export function SmsBanner({ apiUrl }: { apiUrl: string }) {
     );
     return () => clearInterval(timer);
   }, [apiUrl]);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setSms(undefined), VISIBLE_MILLISECONDS);
+    return () => clearTimeout(timer);
+  }, [sms]);
 
   if (!sms) return null;
   return (

@@ -79,5 +79,12 @@ def test_production_refuses_to_start_without_its_settings():
         create_production_api()
 
 
+def test_production_refuses_a_plain_http_gateway(monkeypatch):
+    monkeypatch.setenv("SMS_URL", "http://sms.invalid")
+
+    with pytest.raises(ValidationError, match="sms_url\n  String should match pattern"):
+        create_production_api()
+
+
 def test_production_api_has_no_dev_route(bank):
     assert TestClient(create_api(bank.services)).get("/dev/sms").status_code == 404

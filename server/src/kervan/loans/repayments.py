@@ -107,7 +107,9 @@ def list_repayments(
         LoanRepayment.status != RepaymentStatus.DRAFT,
         LoanRepayment.account_id.in_(account_ids),
     )
-    repayments, next_cursor = fetch_page(transaction, LoanRepayment, statement, page)
+    repayments, next_cursor = fetch_page(
+        transaction, LoanRepayment, statement, page, "ix_loan_repayments_loan_id_id"
+    )
     items = [RepaymentResponse.model_validate(repayment) for repayment in repayments]
     return Page[RepaymentResponse](items=items, next_cursor=next_cursor)
 

@@ -4,6 +4,8 @@ from pydantic import Field, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 Secret = Annotated[SecretStr, Field(min_length=32)]
+# Codes and PINs travel over these, so plain HTTP is accepted only for a proxy on the same host.
+GatewayUrl = Annotated[str, Field(pattern=r"^(https://|http://127\.0\.0\.1(:[0-9]+)?(/|$))")]
 
 
 class DatabaseSettings(BaseSettings):
@@ -28,10 +30,10 @@ class RuntimeSettings(DatabaseSettings):
 class GatewaySettings(BaseSettings):
     model_config = SettingsConfigDict(hide_input_in_errors=True)
 
-    sms_url: str = Field(description="Base URL of the SMS gateway")
+    sms_url: GatewayUrl = Field(description="Base URL of the SMS gateway")
     sms_api_key: SecretStr = Field(description="Bearer token for the SMS gateway")
-    push_url: str = Field(description="Base URL of the push gateway")
+    push_url: GatewayUrl = Field(description="Base URL of the push gateway")
     push_api_key: SecretStr = Field(description="Bearer token for the push gateway")
-    core_url: str = Field(description="Base URL of the core service")
+    core_url: GatewayUrl = Field(description="Base URL of the core service")
     core_api_key: SecretStr = Field(description="Bearer token for the core service")
     gateway_timeout_seconds: int = Field(5, description="Timeout of each gateway request")
