@@ -44,7 +44,7 @@ export function MenuSection({ title, entries }: MenuSectionProps) {
                 style={[styles.entry, { width: `${Math.floor(100 / columnCount)}%` }]}
               >
                 <IconTile icon={icon} tone="primary" />
-                <Text variant="captionStrong" align="center">
+                <Text variant="caption" align="center">
                   {label}
                 </Text>
               </Touchable>
@@ -58,5 +58,5 @@ export function MenuSection({ title, entries }: MenuSectionProps) {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: "row", flexWrap: "wrap", paddingVertical: space.sm },
-  entry: { alignItems: "center", gap: 6, paddingHorizontal: space.xs, paddingVertical: space.sm },
+  entry: { alignItems: "center", gap: 6, paddingHorizontal: 2, paddingVertical: space.sm },
 });

@@ -1,7 +1,7 @@
 import { API_URL } from "../support/environment";
 import { test } from "../support/gallery";
 import { createCustomer, OTHER_BANK_IBAN } from "../support/server";
-import { confirmTransfer, fillTransferForm } from "../support/transfers";
+import { fillTransferForm } from "../support/transfers";
 
 const SCREENS = [
   { screen: "SavedTransactions", path: "/saved-transactions", text: "Kayıtlı işleminiz yok" },
@@ -42,11 +42,15 @@ test("a transfer whose outcome is unknown", async ({ app, capture, page }) => {
   await app.signIn(sender);
   await app.navigate("TransferForm");
   await fillTransferForm(app, OTHER_BANK_IBAN);
-  // Drops the transfer and the read of its outcome, but not the draft or its code.
-  await page.route(new RegExp(`^${API_URL}/transfers(/[0-9a-zA-Z-]{20,})?$`), (route) =>
-    route.abort(),
+  await app.pressButton("Devam");
+  await app.pressButton("Onayla ve kod gönder");
+  await app.expectText("6 haneli bir kod gönderdik");
+  // Drops the transfer and the read of its outcome.
+  await page.route(
+    (url) => url.origin === API_URL && url.pathname.startsWith("/transfers"),
+    (route) => route.abort(),
   );
-  await confirmTransfer(app, sender);
+  await app.enterCode(sender.phone);
   await app.expectText("İşleminizin sonucu bekleniyor");
   await capture("TransferCode", "unknown-outcome");
 });
