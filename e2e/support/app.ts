@@ -17,13 +17,19 @@ export class AppDriver {
   /** Opens the app signed in, skipping the sign-in screens. Returns the session token. */
   async signIn(credentials: Credentials): Promise<string> {
     // A previous user's stored session would race with this one.
-    if (this.page.url().startsWith("http")) await this.page.evaluate(() => localStorage.clear());
+    if (this.page.url().startsWith("http")) await this.clearStorage();
     const [session] = await Promise.all([createSession(credentials), this.open()]);
     await this.page.evaluate((value) => globalThis.kervanAutomation?.startSession(value), session);
     await this.page.waitForFunction(
       () => globalThis.kervanAutomation?.getRouteName() !== "Welcome",
     );
     return session.token;
+  }
+
+  /** Leaves the app first, since a running app can store its session again. */
+  private async clearStorage(): Promise<void> {
+    await this.page.goto("/metadata.json");
+    await this.page.evaluate(() => localStorage.clear());
   }
 
   async navigate<Name extends keyof RootRoutes>(
