@@ -4,7 +4,6 @@ import path from "node:path";
 export const API_PORT = Number(process.env.E2E_PORT ?? 8200);
 export const PREVIEW_PORT = API_PORT + 2;
 export const API_URL = `http://127.0.0.1:${API_PORT}`;
-export const INTERNAL_URL = `http://127.0.0.1:${API_PORT + 1}`;
 
 export function findChromium(): string {
   const candidates = (process.env.PATH ?? "")
