@@ -1,14 +1,23 @@
-import { type PropsWithChildren, useEffect, useEffectEvent, useRef } from "react";
+import {
+  createContext,
+  type PropsWithChildren,
+  use,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+} from "react";
 import { useTranslation } from "react-i18next";
-import { Modal, Platform, Pressable, ScrollView, View } from "react-native";
+import { Keyboard, Modal, Platform, Pressable, ScrollView, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { createStyles } from "@/styles/theme";
 import { radius, space } from "@/styles/tokens";
 
+import { Button } from "./Button";
 import { IconButton } from "./IconButton";
-import { Row } from "./Stack";
+import { Row, Stack } from "./Stack";
 import { Text } from "./Text";
 
 export interface BottomSheetProps extends PropsWithChildren {
@@ -19,10 +28,27 @@ export interface BottomSheetProps extends PropsWithChildren {
   onDismissed?: () => void;
 }
 
+interface SheetControls {
+  setHasInput: (hasInput: boolean) => void;
+  requestClose: () => void;
+}
+
+const SheetContext = createContext<SheetControls | null>(null);
+
 export function BottomSheet({ title, isOpen, onClose, onDismissed, children }: BottomSheetProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const [hasInput, setHasInput] = useState(false);
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  // The input is gone once the sheet has closed, and the question goes with it.
+  if (isConfirmingDiscard && !hasInput) setIsConfirmingDiscard(false);
+
+  function requestClose() {
+    if (!hasInput) return onClose();
+    Keyboard.dismiss();
+    setIsConfirmingDiscard(!isConfirmingDiscard);
+  }
 
   // Android's Modal has no `onDismiss`, and needs no wait.
   const wasOpen = useRef(isOpen);
@@ -40,38 +66,83 @@ export function BottomSheet({ title, isOpen, onClose, onDismissed, children }: B
       animationType="fade"
       aria-label={title}
       visible={isOpen}
-      onRequestClose={onClose}
+      onRequestClose={requestClose}
       onDismiss={onDismissed}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.overlay}>
         <Pressable
           accessible={false}
           focusable={false}
-          onPress={onClose}
+          onPress={requestClose}
           style={[styles.backdrop, { minHeight: insets.top + space.xl }]}
         />
         <View style={styles.sheet}>
           <Row style={styles.header}>
             <Text variant="heading" role="heading" style={styles.title}>
-              {title}
+              {isConfirmingDiscard ? t("common.discard.title") : title}
             </Text>
             <IconButton
               icon="close"
               color="textMuted"
               label={t("common.close")}
-              onPress={onClose}
+              onPress={requestClose}
             />
           </Row>
           <ScrollView
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + space.lg }]}
           >
-            {children}
+            {/* The question replaces the content in place, since iOS shows one Modal at a time. */}
+            {isConfirmingDiscard && (
+              <>
+                <Text role="alert" color="textMuted">
+                  {t("common.discard.sheetMessage")}
+                </Text>
+                <Stack gap="sm">
+                  <Button
+                    variant="danger"
+                    label={t("common.discard.sheetConfirm")}
+                    onPress={onClose}
+                  />
+                  <Button
+                    variant="secondary"
+                    label={t("common.discard.keepEditing")}
+                    onPress={requestClose}
+                  />
+                </Stack>
+              </>
+            )}
+            <Stack gap="lg" style={isConfirmingDiscard && styles.hidden}>
+              <SheetContext value={{ setHasInput, requestClose }}>{children}</SheetContext>
+            </Stack>
           </ScrollView>
         </View>
       </KeyboardAvoidingView>
     </Modal>
   );
+}
+
+function useSheetControls(): SheetControls {
+  const controls = use(SheetContext);
+  if (!controls) throw new Error("useSheetControls needs a BottomSheet ancestor");
+  return controls;
+}
+
+/** While `hasInput`, the user is asked before the sheet closes. `isOpen={false}` passes freely. */
+export function SheetDiscardGuard({ hasInput }: { hasInput: boolean }) {
+  const { setHasInput } = useSheetControls();
+  useEffect(() => {
+    setHasInput(hasInput);
+    return () => setHasInput(false);
+  }, [hasInput, setHasInput]);
+  return null;
+}
+
+/** Closes the sheet as its backdrop does, so `SheetDiscardGuard` applies. */
+export function SheetCancelButton({ label }: { label?: string }) {
+  const { t } = useTranslation();
+  const { requestClose } = useSheetControls();
+  return <Button variant="secondary" label={label ?? t("common.dismiss")} onPress={requestClose} />;
 }
 
 const useStyles = createStyles((colors) => ({
@@ -88,5 +159,6 @@ const useStyles = createStyles((colors) => ({
   },
   header: { paddingLeft: space.screen, padding: space.md },
   title: { flex: 1 },
+  hidden: { display: "none" },
   content: { gap: space.lg, paddingHorizontal: space.screen },
 }));

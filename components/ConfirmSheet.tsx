@@ -1,7 +1,5 @@
-import { useTranslation } from "react-i18next";
-
 import { ErrorBanner } from "./Banner";
-import { BottomSheet, type BottomSheetProps } from "./BottomSheet";
+import { BottomSheet, type BottomSheetProps, SheetCancelButton } from "./BottomSheet";
 import { Button, type ButtonProps } from "./Button";
 import { Stack } from "./Stack";
 import { Text } from "./Text";
@@ -9,11 +7,18 @@ import { Text } from "./Text";
 interface ConfirmSheetProps extends BottomSheetProps {
   message?: string;
   confirm: ButtonProps;
+  cancelLabel?: string;
   error?: unknown;
 }
 
-export function ConfirmSheet({ message, confirm, error, children, ...props }: ConfirmSheetProps) {
-  const { t } = useTranslation();
+export function ConfirmSheet({
+  message,
+  confirm,
+  cancelLabel,
+  error,
+  children,
+  ...props
+}: ConfirmSheetProps) {
   return (
     <BottomSheet {...props}>
       {message && <Text color="textMuted">{message}</Text>}
@@ -21,7 +26,7 @@ export function ConfirmSheet({ message, confirm, error, children, ...props }: Co
       <ErrorBanner error={error} />
       <Stack gap="sm">
         <Button {...confirm} />
-        <Button variant="secondary" label={t("common.dismiss")} onPress={props.onClose} />
+        <SheetCancelButton label={cancelLabel} />
       </Stack>
     </BottomSheet>
   );

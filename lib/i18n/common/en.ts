@@ -49,6 +49,9 @@ export const en: typeof tr = {
     title: "Discard what you entered?",
     message: "If you leave this page, it will not be saved.",
     confirm: "Discard and leave",
+    sheetMessage: "If you close this, it will not be saved.",
+    sheetConfirm: "Discard and close",
+    keepEditing: "Keep editing",
   },
   outcome: {
     unknownTitle: "We are confirming your transaction",

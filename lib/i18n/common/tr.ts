@@ -47,6 +47,9 @@ export const tr = {
     title: "Girdiğiniz bilgiler silinsin mi?",
     message: "Bu sayfadan çıkarsanız bilgiler kaydedilmez.",
     confirm: "Sil ve çık",
+    sheetMessage: "Kapatırsanız bilgiler kaydedilmez.",
+    sheetConfirm: "Sil ve kapat",
+    keepEditing: "Düzenlemeye devam et",
   },
   outcome: {
     unknownTitle: "İşleminizin sonucu bekleniyor",
