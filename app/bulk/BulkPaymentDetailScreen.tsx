@@ -11,7 +11,7 @@ import { Screen } from "@/components/Screen";
 import { SegmentedControl } from "@/components/SegmentedControl";
 import { BulkRowItem } from "@/components/bulk/BulkRowItem";
 import { BulkSummary } from "@/components/bulk/BulkSummary";
-import { WithdrawButton } from "@/components/bulk/WithdrawButton";
+import { WithdrawBulkPaymentButton } from "@/components/bulk/WithdrawBulkPaymentButton";
 import { useRefreshCustomerData } from "@/lib/api/refresh";
 import { useApiPages } from "@/lib/api/useApiPages";
 import { useBulkPayment } from "@/lib/bulk/queries";
@@ -83,7 +83,7 @@ export function BulkPaymentDetailScreen({ navigation, route }: ScreenProps<"Bulk
       footer={
         bulkPayment.status === "draft"
           ? draftAction
-          : bulkPayment.canCancel && <WithdrawButton id={bulkPaymentId} />
+          : bulkPayment.canCancel && <WithdrawBulkPaymentButton bulkPaymentId={bulkPaymentId} />
       }
     />
   );

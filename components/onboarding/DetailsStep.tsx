@@ -29,7 +29,7 @@ import { keepDigits } from "@/utils/text";
 
 import { IdPhotoStep } from "./IdPhotoStep";
 import { StepHeader } from "./StepHeader";
-import { WithdrawButton } from "./WithdrawButton";
+import { WithdrawCaseButton } from "./WithdrawCaseButton";
 
 const SIDES = ["front", "back"] as const;
 
@@ -165,7 +165,7 @@ export function DetailsStep({ application, onSaved }: DetailsStepProps) {
           />
         ))}
       </ListCard>
-      <WithdrawButton application={application} />
+      <WithdrawCaseButton application={application} />
       <DiscardGuard hasInput={formState.isDirty} />
     </Screen>
   );

@@ -17,7 +17,7 @@ import { useDevice } from "@/lib/services";
 
 import { FRAME_ASPECT_RATIO, IdFrame } from "./IdFrame";
 import { StepHeader } from "./StepHeader";
-import { WithdrawButton } from "./WithdrawButton";
+import { WithdrawCaseButton } from "./WithdrawCaseButton";
 
 interface IdPhotoStepProps {
   application: Application;
@@ -73,7 +73,7 @@ function Capture({
               : { label: t("common.openSettings"), onPress: systemSettings.openAppSettings }
           }
         />
-        <WithdrawButton application={application} />
+        <WithdrawCaseButton application={application} />
       </Screen>
     );
   }
@@ -104,7 +104,7 @@ function Capture({
       ) : (
         <Banner icon="sunny-outline" message={t("onboarding.camera.tip")} />
       )}
-      <WithdrawButton application={application} />
+      <WithdrawCaseButton application={application} />
     </Screen>
   );
 }

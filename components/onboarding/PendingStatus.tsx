@@ -1,25 +1,20 @@
-import { useEffect, useEffectEvent, useState } from "react";
+import { useEffect, useEffectEvent } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Badge } from "@/components/Badge";
-import { ErrorBanner } from "@/components/Banner";
-import { Button } from "@/components/Button";
-import { ButtonRow } from "@/components/ButtonRow";
 import { Card } from "@/components/Card";
-import { ConfirmSheet } from "@/components/ConfirmSheet";
 import { Overline } from "@/components/Overline";
 import { ResultHeader } from "@/components/ResultHeader";
 import { Screen } from "@/components/Screen";
 import { Row, Stack } from "@/components/Stack";
 import { Text } from "@/components/Text";
-import { useAction } from "@/lib/api/useAction";
 import { playResultHaptic } from "@/lib/haptics";
 import { useFormat } from "@/lib/i18n/useFormat";
-import { useIsOffline } from "@/lib/network";
 import type { Application } from "@/lib/onboarding/useApplication";
 
+import { JoinCallButton, WaitingActions } from "./CallActions";
 import { CaseTimeline } from "./CaseTimeline";
-import { WithdrawButton } from "./WithdrawButton";
+import { WithdrawCaseButton } from "./WithdrawCaseButton";
 
 const HEADERS = {
   booked: { icon: "calendar-outline", tone: "primary" },
@@ -74,7 +69,7 @@ export function PendingStatus({ application, step, onReschedule }: PendingStatus
         <Badge tone="warning" label={t("onboarding.status.pending")} />
       </Row>
       <CaseTimeline step={step} />
-      {isWaiting && <WithdrawButton application={application} />}
+      {isWaiting && <WithdrawCaseButton application={application} />}
     </Screen>
   );
 }
@@ -89,71 +84,5 @@ function Figure({ label, value }: { label: string; value: string }) {
         </Text>
       </Stack>
     </Card>
-  );
-}
-
-function JoinCallButton({
-  application,
-  isRejoin,
-}: {
-  application: Application;
-  isRejoin: boolean;
-}) {
-  const { t } = useTranslation();
-  const isOffline = useIsOffline();
-  const open = useAction(application.openCall);
-  return (
-    <>
-      <ErrorBanner error={open.error} />
-      <Button
-        icon="videocam-outline"
-        variant={isRejoin ? "secondary" : "primary"}
-        label={t(isRejoin ? "onboarding.pending.rejoin" : "onboarding.pending.join")}
-        disabled={isOffline}
-        isLoading={open.isRunning}
-        onPress={open.run}
-      />
-    </>
-  );
-}
-
-function WaitingActions({
-  application,
-  step,
-  onReschedule,
-}: PendingStatusProps & { step: "booked" | "queued" }) {
-  const { t } = useTranslation();
-  const [isConfirming, setIsConfirming] = useState(false);
-  const cancel = useAction(application.cancelCall, { changesData: false });
-  return (
-    <>
-      <ButtonRow>
-        <Button
-          fill
-          variant="secondary"
-          label={t(`onboarding.pending.${step}.cancel`)}
-          onPress={() => setIsConfirming(true)}
-        />
-        <Button
-          fill
-          variant="secondary"
-          label={t(`onboarding.pending.${step}.reschedule`)}
-          onPress={onReschedule}
-        />
-      </ButtonRow>
-      <ConfirmSheet
-        isOpen={isConfirming}
-        onClose={() => setIsConfirming(false)}
-        title={t(`onboarding.pending.${step}.cancelTitle`)}
-        message={t("onboarding.pending.cancelMessage")}
-        error={cancel.error}
-        confirm={{
-          variant: "danger",
-          label: t(`onboarding.pending.${step}.cancelConfirm`),
-          isLoading: cancel.isRunning,
-          onPress: cancel.run,
-        }}
-      />
-    </>
   );
 }

@@ -21,7 +21,7 @@ import {
 
 import { SlotPicker } from "./SlotPicker";
 import { StepHeader } from "./StepHeader";
-import { WithdrawButton } from "./WithdrawButton";
+import { WithdrawCaseButton } from "./WithdrawCaseButton";
 
 interface ScheduleStepProps {
   application: Application;
@@ -99,7 +99,7 @@ export function ScheduleStep({ application, onSaved }: ScheduleStepProps) {
           </>
         )}
       </QueryView>
-      <WithdrawButton application={application} />
+      <WithdrawCaseButton application={application} />
     </Screen>
   );
 }

@@ -77,6 +77,7 @@ export const en: typeof tr = {
     installments: "Covers",
     rejectReason: "Reason",
     cancel: "Cancel repayment",
+    cancelConfirm: "Yes, cancel it",
     cancelTitle: "Cancel this repayment?",
     cancelMessage: "It leaves the approval list, and its installments stay unpaid.",
     headlines: {

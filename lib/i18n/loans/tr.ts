@@ -79,6 +79,7 @@ export const tr = {
     installments: "Taksit",
     rejectReason: "Ret gerekçesi",
     cancel: "Ödemeyi iptal et",
+    cancelConfirm: "Evet, iptal et",
     cancelTitle: "Ödeme iptal edilsin mi?",
     cancelMessage: "Ödeme onay listesinden çıkar. Taksitler ödenmemiş olarak kalır.",
     headlines: {
