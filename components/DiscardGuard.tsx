@@ -1,5 +1,6 @@
 import { type NavigationAction, useNavigation } from "@react-navigation/native";
 import { useState } from "react";
+import { type Control, type FieldValues, useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { useBackInterceptor } from "@/lib/navigation";
@@ -30,4 +31,20 @@ export function DiscardGuard({ hasInput }: { hasInput: boolean }) {
       }}
     />
   );
+}
+
+interface FormDiscardGuardProps<Values extends FieldValues> {
+  control: Control<Values>;
+  /** The only field that counts as input. By default every field does. */
+  name?: keyof Values & string;
+}
+
+/** Subscribes to the form by itself, so that the first keystroke does not render the screen. */
+export function FormDiscardGuard<Values extends FieldValues>({
+  control,
+  name,
+}: FormDiscardGuardProps<Values>) {
+  const formState = useFormState({ control });
+  const dirtyFields: Record<string, unknown> = formState.dirtyFields;
+  return <DiscardGuard hasInput={name ? Boolean(dirtyFields[name]) : formState.isDirty} />;
 }

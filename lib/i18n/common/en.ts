@@ -69,6 +69,8 @@ export const en: typeof tr = {
     ibanRequired: "Enter the IBAN.",
     ibanInvalid: "This IBAN is not valid. Check all 26 characters, starting with TR.",
     nationalIdInvalid: "This national ID number is not valid.",
+    phoneInvalid: "Enter the mobile number as 05XX XXX XX XX.",
+    idCardSerialInvalid: "Enter the serial number as A12B34567.",
     tooLong: "Use at most {{maxLength}} characters.",
   },
   currencyNames: {

@@ -67,6 +67,8 @@ export const tr = {
     ibanRequired: "IBAN'ı girin.",
     ibanInvalid: "IBAN geçersiz. TR ile başlayan 26 karakteri kontrol edin.",
     nationalIdInvalid: "T.C. kimlik numarası geçersiz.",
+    phoneInvalid: "Cep telefonunu 05XX XXX XX XX biçiminde yazın.",
+    idCardSerialInvalid: "Seri numarasını A12B34567 biçiminde yazın.",
     tooLong: "En fazla {{maxLength}} karakter yazabilirsiniz.",
   },
   currencyNames: {
