@@ -7,13 +7,18 @@ import type { Query } from "@/lib/api/useApiQuery";
 import { createStyles } from "@/styles/theme";
 import { radius, space } from "@/styles/tokens";
 
+import { useIsInitialRender } from "./Deferred";
 import { FreshnessBanner } from "./FreshnessBanner";
 import { Overline } from "./Overline";
 import { QueryView } from "./QueryView";
+import { ScreenFooter } from "./ScreenFooter";
 import { SkeletonList } from "./Skeleton";
 import { Stack } from "./Stack";
 import { useRefreshControl } from "./useRefreshControl";
 import { useScreenInsets } from "./useScreenInsets";
+
+/** FlashList measures every row that it mounts before it shows any, so the rest mount afterwards. */
+const INITIAL_ROW_COUNT = 4;
 
 interface ListScreenProps<Item> {
   query: Query<Item[]> & Partial<PagedQuery<Item>>;
@@ -44,7 +49,9 @@ export function ListScreen<Item>({
   const insets = useScreenInsets();
   const queries = [query, ...otherQueries];
   const refreshControl = useRefreshControl(queries);
+  const isInitialRender = useIsInitialRender();
   const items = query.data ?? [];
+  const canLoadMore = query.hasMore && !isInitialRender;
 
   // Titles are computed for the mounted rows alone, so a render costs the same at any list length.
   function renderCell({ item, index }: ListRenderItemInfo<Item>) {
@@ -70,10 +77,10 @@ export function ListScreen<Item>({
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       <FlashList
-        data={items}
+        data={isInitialRender ? items.slice(0, INITIAL_ROW_COUNT) : items}
         keyExtractor={getKey}
         renderItem={renderCell}
-        onEndReached={query.loadMore}
+        onEndReached={canLoadMore ? query.loadMore : undefined}
         maintainVisibleContentPosition={{ disabled: true }}
         refreshControl={refreshControl}
         contentInsetAdjustmentBehavior="automatic"
@@ -88,21 +95,21 @@ export function ListScreen<Item>({
           <Stack gap="lg" style={styles.header}>
             <FreshnessBanner queries={queries} />
             {header}
+            {/* Adds the gap above the first row, unless nothing above it is drawn. */}
+            <View />
           </Stack>
         }
         ListEmptyComponent={<QueryView query={query}>{() => empty}</QueryView>}
-        ListFooterComponent={query.hasMore && !query.error ? <SkeletonList rowCount={1} /> : null}
+        ListFooterComponent={canLoadMore && !query.error ? <SkeletonList rowCount={1} /> : null}
       />
-      {footer ? (
-        <View style={[styles.footer, { paddingBottom: insets.bottom + space.md }]}>{footer}</View>
-      ) : null}
+      {footer ? <ScreenFooter>{footer}</ScreenFooter> : null}
     </View>
   );
 }
 
 const useStyles = createStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  header: { paddingVertical: space.md },
+  header: { paddingTop: space.md },
   groupTitle: { paddingTop: space.xs, paddingBottom: space.sm },
   groupEnd: { paddingBottom: space.lg },
   cell: {
@@ -117,5 +124,4 @@ const useStyles = createStyles((colors) => ({
     borderTopRightRadius: radius.card,
   },
   lastCell: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
-  footer: { gap: space.sm, paddingHorizontal: space.screen, paddingTop: space.md },
 }));

@@ -7,6 +7,7 @@ import { createStyles } from "@/styles/theme";
 import { space } from "@/styles/tokens";
 
 import { FreshnessBanner } from "./FreshnessBanner";
+import { ScreenFooter } from "./ScreenFooter";
 import { useRefreshControl } from "./useRefreshControl";
 import { useScreenInsets } from "./useScreenInsets";
 
@@ -45,12 +46,9 @@ export function Screen({ queries = [], header, footer, children }: ScreenProps) 
       </KeyboardAwareScrollView>
       {footer ? (
         <KeyboardStickyView offset={{ opened: insets.bottom }}>
-          <View
-            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-            style={[styles.footer, { paddingBottom: insets.bottom + space.md }]}
-          >
+          <ScreenFooter onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
             {footer}
-          </View>
+          </ScreenFooter>
         </KeyboardStickyView>
       ) : null}
     </View>
@@ -60,10 +58,4 @@ export function Screen({ queries = [], header, footer, children }: ScreenProps) 
 const useStyles = createStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   content: { flexGrow: 1, gap: space.lg, paddingHorizontal: space.screen, paddingTop: space.md },
-  footer: {
-    gap: space.sm,
-    paddingHorizontal: space.screen,
-    paddingTop: space.md,
-    backgroundColor: colors.background,
-  },
 }));

@@ -1,5 +1,6 @@
 import { StyleSheet, View, type ViewProps } from "react-native";
 
+import { mapStyles } from "@/styles/theme";
 import { space } from "@/styles/tokens";
 
 interface StackProps extends ViewProps {
@@ -10,13 +11,15 @@ interface StackProps extends ViewProps {
 
 /** Children in a column. */
 export function Stack({ gap, fill, style, ...props }: StackProps) {
-  return <View style={[gap && { gap: space[gap] }, fill && styles.fill, style]} {...props} />;
+  return <View style={[gap && gapStyles[gap], fill && styles.fill, style]} {...props} />;
 }
 
 /** Children in a row, centred vertically. `spread` pushes them to the two ends. */
 export function Row({ spread, style, gap = "sm", ...props }: StackProps & { spread?: boolean }) {
   return <Stack gap={gap} style={[styles.row, spread && styles.spread, style]} {...props} />;
 }
+
+const gapStyles = StyleSheet.create(mapStyles(space, (gap) => ({ gap })));
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },

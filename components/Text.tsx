@@ -1,6 +1,6 @@
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from "react-native";
 
-import { type ColorName, useTheme } from "@/styles/theme";
+import { type ColorName, createStyles, mapStyles } from "@/styles/theme";
 import { type TextVariant, typography } from "@/styles/tokens";
 
 const MAX_FONT_SCALE = 2;
@@ -23,15 +23,16 @@ export function Text({
   style,
   ...props
 }: TextProps) {
-  const { colors } = useTheme();
+  const colorStyles = useColorStyles();
   const isHeading = typography[variant].fontSize >= typography.heading.fontSize;
   return (
     <NativeText
       maxFontSizeMultiplier={isHeading ? MAX_HEADING_FONT_SCALE : MAX_FONT_SCALE}
       style={[
         styles[variant],
+        colorStyles[color],
+        align && styles[align],
         tabular && styles.tabular,
-        { color: colors[color], textAlign: align },
         style,
       ]}
       {...props}
@@ -39,4 +40,11 @@ export function Text({
   );
 }
 
-const styles = StyleSheet.create({ ...typography, tabular: { fontVariant: ["tabular-nums"] } });
+const useColorStyles = createStyles((colors) => mapStyles(colors, (color) => ({ color })));
+
+const styles = StyleSheet.create({
+  ...typography,
+  center: { textAlign: "center" },
+  right: { textAlign: "right" },
+  tabular: { fontVariant: ["tabular-nums"] },
+});

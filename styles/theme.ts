@@ -72,6 +72,15 @@ export function getTint(color: string): string {
   return `${color}1F`;
 }
 
+/** Returns one style for each entry of `values`, under the entry's key. */
+export function mapStyles<Key extends string, Value, Style>(
+  values: Record<Key, Value>,
+  buildStyle: (value: Value) => Style,
+): Record<Key, Style> {
+  const entries = Object.entries<Value>(values).map(([key, value]) => [key, buildStyle(value)]);
+  return Object.fromEntries(entries);
+}
+
 /** Builds a style sheet for each theme once, and returns the hook that picks the current one. */
 export function createStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   buildStyles: (colors: Colors) => Styles,
