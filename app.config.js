@@ -27,12 +27,12 @@ module.exports = {
     allowBackup: false,
     googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     adaptiveIcon: { foregroundImage: "./assets/adaptive-icon.png", backgroundColor: BRAND_COLOR },
+    // WRITE_EXTERNAL_STORAGE stays: without it the image picker refuses the camera before Android 10.
     blockedPermissions: [
       // The video call runs in the browser, which on Android has permissions of its own.
       "android.permission.RECORD_AUDIO",
       "android.permission.SYSTEM_ALERT_WINDOW",
       "android.permission.READ_EXTERNAL_STORAGE",
-      "android.permission.WRITE_EXTERNAL_STORAGE",
       "android.permission.READ_MEDIA_IMAGES",
     ],
   },

@@ -3,8 +3,9 @@ import { endOfDay } from "date-fns/endOfDay";
 import { formatISO } from "date-fns/formatISO";
 import { parseISO } from "date-fns/parseISO";
 import { type ComponentType, useEffect, useEffectEvent } from "react";
-import { Platform } from "react-native";
+import { Platform, StyleSheet, useWindowDimensions } from "react-native";
 
+import { i18n } from "@/lib/i18n";
 import { usePreferences } from "@/lib/preferences";
 import { useTheme } from "@/styles/theme";
 
@@ -23,10 +24,21 @@ export interface DatePickerAdapter {
   Calendar: ComponentType<CalendarProps>;
 }
 
-function buildPickerOptions({ value, minimumDate, maximumDate, onChange }: CalendarProps) {
+/** Without a minimum, Android's dialog moves any earlier day to 1 January 1970. */
+const DEFAULT_MINIMUM_DATE = "1900-01-01";
+const MONDAY = 1;
+/** iOS's month grid is 330 points wide whatever its parent is, and a card around it clips it. */
+const MIN_GRID_WINDOW_WIDTH = 372;
+
+function buildPickerOptions({
+  value,
+  minimumDate = DEFAULT_MINIMUM_DATE,
+  maximumDate,
+  onChange,
+}: CalendarProps) {
   return {
     value: parseISO(value),
-    minimumDate: minimumDate ? parseISO(minimumDate) : undefined,
+    minimumDate: parseISO(minimumDate),
     maximumDate: maximumDate ? endOfDay(parseISO(maximumDate)) : undefined,
     onValueChange: (_: unknown, date: Date) =>
       onChange(formatISO(date, { representation: "date" })),
@@ -36,10 +48,17 @@ function buildPickerOptions({ value, minimumDate, maximumDate, onChange }: Calen
 function InlineCalendar(props: CalendarProps) {
   const { scheme, colors } = useTheme();
   const language = usePreferences((state) => state.language);
+  const { width } = useWindowDimensions();
+
+  // iOS reports only a change, so a tap on the day that it opens with would leave the field empty.
+  const selectShownDay = useEffectEvent(() => props.onChange(props.value));
+  useEffect(() => selectShownDay(), []);
+
   return (
     <DateTimePicker
       mode="date"
-      display="inline"
+      display={width < MIN_GRID_WINDOW_WIDTH ? "spinner" : "inline"}
+      style={styles.calendar}
       accessibilityLabel={props.label}
       locale={language}
       themeVariant={scheme}
@@ -58,13 +77,19 @@ function DialogCalendar(props: CalendarProps) {
     };
     DateTimePickerAndroid.open({
       mode: "date",
+      firstDayOfWeek: MONDAY,
+      // The defaults follow the phone's language.
+      positiveButton: { label: i18n.t("common.done") },
+      negativeButton: { label: i18n.t("common.cancel") },
       onDismiss: props.onClose,
+      onError: props.onClose,
       ...buildPickerOptions({ ...props, onChange }),
     });
   });
   useEffect(() => {
     openDialog();
-    return () => void DateTimePickerAndroid.dismiss("date");
+    // It rejects when the activity is gone, and the dialog with it.
+    return () => void DateTimePickerAndroid.dismiss("date").catch(() => undefined);
   }, []);
   return null;
 }
@@ -72,3 +97,5 @@ function DialogCalendar(props: CalendarProps) {
 export const datePicker: DatePickerAdapter = {
   Calendar: Platform.OS === "android" ? DialogCalendar : InlineCalendar,
 };
+
+const styles = StyleSheet.create({ calendar: { alignSelf: "center" } });

@@ -6,15 +6,16 @@ export interface FilesAdapter {
   writeTemporaryFile(fileName: string, text: string): Promise<string>;
   /** Takes over a file that another module made, and returns its new URI. */
   moveToTemporaryFile(uri: string, fileName: string): Promise<string>;
+  /** Also deletes the copies that the camera, the pickers and printing have left. */
   deleteTemporaryFiles(): Promise<void>;
 }
 
-function getDirectory(): Directory {
-  return new Directory(Paths.cache, "shared");
-}
+const SHARED_DIRECTORY = "shared";
+/** Where Expo's modules leave photos, picked documents and PDFs, on both platforms. */
+const MODULE_DIRECTORIES = ["Camera", "DocumentPicker", "ImageManipulator", "ImagePicker", "Print"];
 
 function prepareFile(fileName: string): File {
-  const directory = getDirectory();
+  const directory = new Directory(Paths.cache, SHARED_DIRECTORY);
   directory.create({ idempotent: true });
   return new File(directory, fileName);
 }
@@ -32,7 +33,9 @@ export const files: FilesAdapter = {
     return destination.uri;
   },
   async deleteTemporaryFiles() {
-    const directory = getDirectory();
-    if (directory.exists) directory.delete();
+    for (const name of [SHARED_DIRECTORY, ...MODULE_DIRECTORIES]) {
+      const directory = new Directory(Paths.cache, name);
+      if (directory.exists) directory.delete();
+    }
   },
 };

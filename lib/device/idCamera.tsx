@@ -1,11 +1,13 @@
-import { Camera, CameraView } from "expo-camera";
+import { type CameraCapturedPicture, CameraView } from "expo-camera";
 import { File } from "expo-file-system";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import { type ComponentType, type Ref, useImperativeHandle, useRef } from "react";
-import { StyleSheet } from "react-native";
+import { Platform, StyleSheet } from "react-native";
+
+import { type CameraPermission, cameraPermission } from "./cameraPermission";
 
 export interface IdCameraHandle {
-  /** Returns what a viewfinder of `aspectRatio` shows, as a base64 JPEG. */
+  /** Returns what a viewfinder of `aspectRatio`, above 1, shows, as a base64 JPEG. */
   takePhoto(aspectRatio: number): Promise<string>;
 }
 
@@ -15,10 +17,7 @@ export interface ViewfinderProps {
   onError: () => void;
 }
 
-export interface IdCameraAdapter {
-  requestPermission(): Promise<boolean>;
-  /** Never prompts. */
-  hasPermission(): Promise<boolean>;
+export interface IdCameraAdapter extends CameraPermission {
   /** Fills its parent with the back camera's picture. */
   Viewfinder: ComponentType<ViewfinderProps>;
 }
@@ -26,16 +25,26 @@ export interface IdCameraAdapter {
 const MAX_WIDTH = 1600;
 const JPEG_QUALITY = 0.85;
 
+/**
+ * The picture turns with a phone that is held sideways, and the portrait viewfinder does not.
+ * An upright picture has the viewfinder's wide shape on iOS, and the sensor's tall shape on Android.
+ */
+function isSideways({ width, height }: CameraCapturedPicture): boolean {
+  return Platform.OS === "ios" ? height > width : width > height;
+}
+
 async function takePhoto(camera: CameraView | null, aspectRatio: number): Promise<string> {
   if (!camera) throw new Error("takePhoto needs a mounted viewfinder");
   const picture = await camera.takePictureAsync();
-  // The viewfinder shows the centre of the sensor's picture.
-  const width = Math.floor(Math.min(picture.width, picture.height * aspectRatio));
-  const height = Math.floor(width / aspectRatio);
-  const originX = Math.floor((picture.width - width) / 2);
-  const originY = Math.floor((picture.height - height) / 2);
   try {
-    const image = await ImageManipulator.manipulate(picture.uri)
+    const context = ImageManipulator.manipulate(picture.uri);
+    const upright = await (isSideways(picture) ? context.rotate(90) : context).renderAsync();
+    // The viewfinder shows the centre of the sensor's picture.
+    const width = Math.floor(Math.min(upright.width, upright.height * aspectRatio));
+    const height = Math.floor(width / aspectRatio);
+    const originX = Math.floor((upright.width - width) / 2);
+    const originY = Math.floor((upright.height - height) / 2);
+    const image = await ImageManipulator.manipulate(upright)
       .crop({ originX, originY, width, height })
       .resize({ width: Math.min(width, MAX_WIDTH) })
       .renderAsync();
@@ -69,8 +78,4 @@ function Viewfinder({ ref, onReady, onError }: ViewfinderProps) {
   );
 }
 
-export const idCamera: IdCameraAdapter = {
-  requestPermission: async () => (await Camera.requestCameraPermissionsAsync()).granted,
-  hasPermission: async () => (await Camera.getCameraPermissionsAsync()).granted,
-  Viewfinder,
-};
+export const idCamera: IdCameraAdapter = { ...cameraPermission, Viewfinder };

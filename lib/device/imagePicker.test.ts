@@ -10,11 +10,21 @@ jest.mock("expo-image-manipulator", () => ({
 }));
 jest.mock("expo-image-picker", () => ({
   CameraType: {},
-  requestCameraPermissionsAsync: async () => ({ granted: false }),
+  requestCameraPermissionsAsync: jest.fn(),
+  launchCameraAsync: jest.fn(),
   launchImageLibraryAsync: jest.fn(),
 }));
 
 test("a refused camera permission is reported", async () => {
+  ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: false });
+
+  expect(await imagePicker.pickSquarePhoto("camera")).toBe("denied");
+});
+
+test("a refused storage permission on Android 9 is reported as a denial", async () => {
+  ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
+  ImagePicker.launchCameraAsync.mockRejectedValue({ code: "ERR_USER_REJECTED_PERMISSIONS" });
+
   expect(await imagePicker.pickSquarePhoto("camera")).toBe("denied");
 });
 

@@ -21,16 +21,23 @@ const PICKER_OPTIONS: ImagePicker.ImagePickerOptions = {
 export const imagePicker: ImagePickerAdapter = {
   async pickSquarePhoto(source) {
     // The system's photo picker needs no permission.
-    if (source === "camera" && !(await ImagePicker.requestCameraPermissionsAsync()).granted) {
-      return "denied";
-    }
     const result = await (source === "camera"
-      ? ImagePicker.launchCameraAsync(PICKER_OPTIONS)
+      ? launchCamera()
       : ImagePicker.launchImageLibraryAsync(PICKER_OPTIONS));
+    if (result === "denied") return result;
     const asset = result.assets?.[0];
     return asset ? cropToSquareJpeg(asset.uri) : "cancelled";
   },
 };
+
+async function launchCamera(): Promise<ImagePicker.ImagePickerResult | "denied"> {
+  if (!(await ImagePicker.requestCameraPermissionsAsync()).granted) return "denied";
+  return ImagePicker.launchCameraAsync(PICKER_OPTIONS).catch((error: { code?: string }) => {
+    // Android 9 and older also ask for the storage permission.
+    if (error.code === "ERR_USER_REJECTED_PERMISSIONS") return "denied";
+    throw error;
+  });
+}
 
 async function cropToSquareJpeg(uri: string): Promise<Blob> {
   // The picker's editor can return a rectangle, and its `width` and `height` can be 0.

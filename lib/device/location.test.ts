@@ -8,6 +8,7 @@ const COORDINATES = { latitude: 39.92, longitude: 32.85 };
 
 beforeEach(() => {
   jest.resetAllMocks();
+  Location.getForegroundPermissionsAsync.mockResolvedValue({ granted: false });
   Location.requestForegroundPermissionsAsync.mockResolvedValue({ granted: true });
   Location.getLastKnownPositionAsync.mockResolvedValue(null);
 });
@@ -36,4 +37,15 @@ test("disabled location services are not a denial", async () => {
   Location.getCurrentPositionAsync.mockRejectedValue(new Error("Location services are disabled"));
 
   expect(await location.requestPosition()).toEqual({ status: "unavailable" });
+});
+
+test("a permission for the approximate location is not asked for again", async () => {
+  Location.getForegroundPermissionsAsync.mockResolvedValue({
+    granted: true,
+    android: { accuracy: "coarse" },
+  });
+
+  await location.requestPosition();
+
+  expect(Location.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
 });

@@ -15,11 +15,16 @@ export interface LocationAdapter {
   requestPosition(): Promise<PositionResult>;
 }
 
+async function requestPermission(): Promise<boolean> {
+  // On Android every request asks a user who chose "approximate" for the precise location again.
+  if ((await Location.getForegroundPermissionsAsync()).granted) return true;
+  return (await Location.requestForegroundPermissionsAsync()).granted;
+}
+
 export const location: LocationAdapter = {
   async requestPosition() {
     try {
-      const { granted } = await Location.requestForegroundPermissionsAsync();
-      if (!granted) return { status: "denied" };
+      if (!(await requestPermission())) return { status: "denied" };
       const { coords } =
         (await Location.getLastKnownPositionAsync({ maxAge: MAX_POSITION_AGE_MILLISECONDS })) ??
         (await Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.Balanced }));

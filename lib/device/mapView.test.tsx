@@ -3,6 +3,8 @@ import * as Linking from "expo-linking";
 import { Platform, View } from "react-native";
 import NativeMapView, { Marker } from "react-native-maps";
 
+import { ThemeContext, themes } from "@/styles/theme";
+
 import { mapView } from "./mapView";
 
 jest.mock("expo-linking");
@@ -19,6 +21,9 @@ jest.mock("react-native-maps", () => {
 
 const POINT = { latitude: 40.9876, longitude: 29.0297 };
 const REGION = { ...POINT, latitudeDelta: 0.1, longitudeDelta: 0.1 };
+const MARKER = { ...POINT, key: "atm", label: "Moda ATM", content: <View />, onPress: jest.fn() };
+
+afterEach(() => jest.restoreAllMocks());
 
 function buildMap(props) {
   return (
@@ -48,13 +53,35 @@ test("a focus that changed before the map was ready is applied once it is", () =
   expect(animateToRegion.mock.calls.map(([region]) => region)).toEqual([focusRegion]);
 });
 
-test("a marker stands at its coordinates under its label", () => {
-  const marker = { ...POINT, key: "atm", label: "Moda ATM", content: <View />, onPress: jest.fn() };
+test("the first region is left to the map, which waits for its layout", () => {
+  const animateToRegion = jest.spyOn(NativeMapView.prototype, "animateToRegion");
+  render(buildMap());
 
-  render(buildMap({ markers: [marker] }));
+  fireEvent(screen.UNSAFE_getByType(NativeMapView), "mapReady");
+
+  expect(animateToRegion).not.toHaveBeenCalled();
+});
+
+test("a change of theme creates the map anew", () => {
+  render(<ThemeContext value={themes.light}>{buildMap()}</ThemeContext>);
+  const lightMap = screen.UNSAFE_getByType(NativeMapView).instance;
+
+  screen.rerender(<ThemeContext value={themes.dark}>{buildMap()}</ThemeContext>);
+
+  expect(screen.UNSAFE_getByType(NativeMapView).instance === lightMap).toBe(false);
+});
+
+test("a marker is centred on its coordinates", () => {
+  render(buildMap({ markers: [MARKER] }));
 
   expect(screen.UNSAFE_getByType(Marker).props).toMatchObject({
     coordinate: POINT,
-    accessibilityLabel: "Moda ATM",
+    anchor: { x: 0.5, y: 0.5 },
   });
+});
+
+test("a marker's content carries its label", () => {
+  render(buildMap({ markers: [MARKER] }));
+
+  expect(screen.getByRole("button", { name: "Moda ATM" })).toBeOnTheScreen();
 });

@@ -1,14 +1,16 @@
 import * as Linking from "expo-linking";
 import { type ComponentType, type ReactElement, useEffect, useRef, useState } from "react";
-import { Platform, StyleSheet } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import NativeMapView, { Marker } from "react-native-maps";
 import { useReducedMotion } from "react-native-reanimated";
 
 import { useTheme } from "@/styles/theme";
+import { size } from "@/styles/tokens";
 
 import type { Coordinates } from "./location";
 
 const ANIMATION_MILLISECONDS = 350;
+/** For Google Maps. Apple Maps ignores it, and centres a custom marker by default. */
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 
 export interface Region extends Coordinates {
@@ -42,14 +44,19 @@ function MapView({ focusRegion, onRegionChange, markers, showsUserLocation }: Ma
   const { scheme } = useTheme();
   const map = useRef<NativeMapView>(null);
   const [isReady, setIsReady] = useState(false);
+  const [initialRegion] = useState(focusRegion);
   const duration = useReducedMotion() ? 0 : ANIMATION_MILLISECONDS;
 
   useEffect(() => {
-    if (isReady) map.current?.animateToRegion(focusRegion, duration);
-  }, [focusRegion, isReady, duration]);
+    // Android throws if it is moved before its first layout, which `initialRegion` waits for.
+    if (isReady && focusRegion !== initialRegion)
+      map.current?.animateToRegion(focusRegion, duration);
+  }, [focusRegion, initialRegion, isReady, duration]);
 
   return (
     <NativeMapView
+      // Android reads `userInterfaceStyle` only when the map is created.
+      key={scheme}
       ref={map}
       style={StyleSheet.absoluteFill}
       initialRegion={focusRegion}
@@ -68,11 +75,18 @@ function MapView({ focusRegion, onRegionChange, markers, showsUserLocation }: Ma
           key={key}
           coordinate={{ latitude, longitude }}
           anchor={CENTER_ANCHOR}
-          accessibilityRole="button"
-          accessibilityLabel={label}
           onPress={onPress}
         >
-          {content}
+          {/* Apple Maps shows only a marker's children, so a label on the marker is never read. */}
+          <View
+            accessible
+            role="button"
+            aria-label={label}
+            collapsable={false}
+            style={styles.marker}
+          >
+            {content}
+          </View>
         </Marker>
       ))}
     </NativeMapView>
@@ -90,3 +104,12 @@ export const mapView: MapViewAdapter = {
   MapView,
   openDirections: (destination, name) => Linking.openURL(buildDirectionsUrl(destination, name)),
 };
+
+const styles = StyleSheet.create({
+  marker: {
+    minWidth: size.touchTarget,
+    minHeight: size.touchTarget,
+    alignItems: "center",
+    justifyContent: "center",
+  },
+});

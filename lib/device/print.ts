@@ -11,7 +11,13 @@ const MARGIN_POINTS = { top: 36, right: 36, bottom: 36, left: 36 };
 
 export const print: PrintAdapter = {
   async printToPdf(html) {
-    const { uri } = await printToFileAsync({ html, ...A4_POINTS, margins: MARGIN_POINTS });
+    const { uri } = await printToFileAsync({
+      html,
+      ...A4_POINTS,
+      margins: MARGIN_POINTS,
+      // Unset, Android's WebView scales the text by the phone's font size.
+      textZoom: 100,
+    });
     return uri;
   },
 };

@@ -1,18 +1,17 @@
-import { Camera, CameraView } from "expo-camera";
+import { CameraView } from "expo-camera";
 import type { ComponentType } from "react";
 import { StyleSheet } from "react-native";
 
+import { type CameraPermission, cameraPermission } from "./cameraPermission";
+
 export interface ScannerViewProps {
   isTorchOn: boolean;
-  /** Fires for every frame that shows a code, many times a second. */
+  /** Fires again and again while a code is in view. */
   onScan: (payload: string) => void;
   onError: () => void;
 }
 
-export interface QrScannerAdapter {
-  hasPermission(): Promise<boolean>;
-  /** Shows the system's dialog, unless the answer is already final. */
-  requestPermission(): Promise<boolean>;
+export interface QrScannerAdapter extends CameraPermission {
   /** Fills its parent with the back camera's picture. */
   ScannerView: ComponentType<ScannerViewProps>;
 }
@@ -32,11 +31,4 @@ function ScannerView({ isTorchOn, onScan, onError }: ScannerViewProps) {
   );
 }
 
-export const qrScanner: QrScannerAdapter = {
-  hasPermission: async () => (await Camera.getCameraPermissionsAsync()).granted,
-  async requestPermission() {
-    const { granted, canAskAgain } = await Camera.getCameraPermissionsAsync();
-    return granted || (canAskAgain && (await Camera.requestCameraPermissionsAsync()).granted);
-  },
-  ScannerView,
-};
+export const qrScanner: QrScannerAdapter = { ...cameraPermission, ScannerView };

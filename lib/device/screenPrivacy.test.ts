@@ -1,18 +1,30 @@
-import * as ScreenCapture from "expo-screen-capture";
+import nativeModule from "expo-screen-capture/build/ExpoScreenCapture";
 import { Platform } from "react-native";
 
 import { screenPrivacy } from "./screenPrivacy";
 
-jest.mock("expo-screen-capture", () => ({
-  enableAppSwitcherProtectionAsync: jest.fn(),
-  preventScreenCaptureAsync: jest.fn(),
+jest.mock("expo-screen-capture/build/ExpoScreenCapture", () => ({
+  enableAppSwitcherProtection: jest.fn(),
+  preventScreenCapture: jest.fn(),
 }));
+
+const countNativeCalls = () => ({
+  ios: nativeModule.enableAppSwitcherProtection.mock.calls.length,
+  android: nativeModule.preventScreenCapture.mock.calls.length,
+});
+
+beforeEach(() => jest.clearAllMocks());
 
 test("each platform gets only the protection that it has", async () => {
   await screenPrivacy.hideFromAppSwitcher();
 
-  expect({
-    ios: ScreenCapture.enableAppSwitcherProtectionAsync.mock.calls.length,
-    android: ScreenCapture.preventScreenCaptureAsync.mock.calls.length,
-  }).toEqual({ ios: 0, android: 0, [Platform.OS]: 1 });
+  expect(countNativeCalls()).toEqual({ ios: 0, android: 0, [Platform.OS]: 1 });
+});
+
+test("a second call reaches the native module, as a recreated activity needs", async () => {
+  await screenPrivacy.hideFromAppSwitcher();
+
+  await screenPrivacy.hideFromAppSwitcher();
+
+  expect(countNativeCalls()[Platform.OS]).toBe(2);
 });
