@@ -32,7 +32,9 @@ export function ShareableReceipt({ ref, children }: PropsWithChildren<{ ref: Ref
   );
 }
 
-interface ShareReceiptButtonProps extends Partial<Pick<ButtonProps, "variant" | "fill" | "label">> {
+interface ShareReceiptButtonProps extends Partial<
+  Pick<ButtonProps, "variant" | "fill" | "label" | "disabled">
+> {
   receiptRef: RefObject<View | null>;
   /** The receipt's reference, which becomes part of the file's name. */
   reference: string;
