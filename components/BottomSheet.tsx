@@ -36,9 +36,6 @@ interface SheetControls {
 const SheetContext = createContext<SheetControls | null>(null);
 
 export function BottomSheet({ title, isOpen, onClose, onDismissed, children }: BottomSheetProps) {
-  const { t } = useTranslation();
-  const styles = useStyles();
-  const insets = useSafeAreaInsets();
   const [hasInput, setHasInput] = useState(false);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   // The input is gone once the sheet has closed, and the question goes with it.
@@ -47,6 +44,7 @@ export function BottomSheet({ title, isOpen, onClose, onDismissed, children }: B
   function requestClose() {
     if (!hasInput) return onClose();
     Keyboard.dismiss();
+    // A second request, made while the question shows, returns to the input.
     setIsConfirmingDiscard(!isConfirmingDiscard);
   }
 
@@ -69,56 +67,74 @@ export function BottomSheet({ title, isOpen, onClose, onDismissed, children }: B
       onRequestClose={requestClose}
       onDismiss={onDismissed}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.overlay}>
-        <Pressable
-          accessible={false}
-          focusable={false}
-          onPress={requestClose}
-          style={[styles.backdrop, { minHeight: insets.top + space.xl }]}
-        />
-        <View style={styles.sheet}>
-          <Row style={styles.header}>
-            <Text variant="heading" role="heading" style={styles.title}>
-              {isConfirmingDiscard ? t("common.discard.title") : title}
-            </Text>
-            <IconButton
-              icon="close"
-              color="textMuted"
-              label={t("common.close")}
-              onPress={requestClose}
-            />
-          </Row>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + space.lg }]}
-          >
-            {/* The question replaces the content in place, since iOS shows one Modal at a time. */}
-            {isConfirmingDiscard && (
-              <>
-                <Text role="alert" color="textMuted">
-                  {t("common.discard.sheetMessage")}
-                </Text>
-                <Stack gap="sm">
-                  <Button
-                    variant="danger"
-                    label={t("common.discard.sheetConfirm")}
-                    onPress={onClose}
-                  />
-                  <Button
-                    variant="secondary"
-                    label={t("common.discard.keepEditing")}
-                    onPress={requestClose}
-                  />
-                </Stack>
-              </>
-            )}
-            <Stack gap="lg" style={isConfirmingDiscard && styles.hidden}>
-              <SheetContext value={{ setHasInput, requestClose }}>{children}</SheetContext>
-            </Stack>
-          </ScrollView>
-        </View>
-      </KeyboardAvoidingView>
+      <SheetContext value={{ setHasInput, requestClose }}>
+        <SheetContent title={title} isConfirmingDiscard={isConfirmingDiscard} onDiscard={onClose}>
+          {children}
+        </SheetContent>
+      </SheetContext>
     </Modal>
+  );
+}
+
+interface SheetContentProps extends PropsWithChildren {
+  title: string;
+  isConfirmingDiscard: boolean;
+  onDiscard: () => void;
+}
+
+/** Mounted only while the sheet is visible, so a closed sheet costs its screen almost nothing. */
+function SheetContent({ title, isConfirmingDiscard, onDiscard, children }: SheetContentProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { requestClose } = useSheetControls();
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.overlay}>
+      <Pressable
+        accessible={false}
+        focusable={false}
+        onPress={requestClose}
+        style={[styles.backdrop, { minHeight: insets.top + space.xl }]}
+      />
+      <View style={styles.sheet} onAccessibilityEscape={requestClose}>
+        <Row style={styles.header}>
+          <Text variant="heading" role="heading" style={styles.title}>
+            {isConfirmingDiscard ? t("common.discard.title") : title}
+          </Text>
+          <IconButton
+            icon="close"
+            color="textMuted"
+            label={t("common.close")}
+            onPress={requestClose}
+          />
+        </Row>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + space.lg }]}
+        >
+          {/* The question takes the content's place, since iOS presents one Modal at a time. */}
+          {isConfirmingDiscard && <DiscardQuestion onDiscard={onDiscard} />}
+          <Stack gap="lg" style={isConfirmingDiscard && styles.hidden}>
+            {children}
+          </Stack>
+        </ScrollView>
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+function DiscardQuestion({ onDiscard }: { onDiscard: () => void }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Text role="alert" color="textMuted">
+        {t("common.discard.sheetMessage")}
+      </Text>
+      <Stack gap="sm">
+        <Button variant="danger" label={t("common.discard.sheetConfirm")} onPress={onDiscard} />
+        <SheetCancelButton label={t("common.discard.keepEditing")} />
+      </Stack>
+    </>
   );
 }
 

@@ -7,8 +7,14 @@ import { useBackInterceptor } from "@/lib/navigation";
 
 import { ConfirmSheet } from "./ConfirmSheet";
 
+interface DiscardGuardProps {
+  hasInput: boolean;
+  /** Says what leaving costs, where that is more than the typed text. */
+  message?: string;
+}
+
 /** Asks before going back from a form that has input. Finishing the flow passes freely. */
-export function DiscardGuard({ hasInput }: { hasInput: boolean }) {
+export function DiscardGuard({ hasInput, message }: DiscardGuardProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
@@ -20,7 +26,8 @@ export function DiscardGuard({ hasInput }: { hasInput: boolean }) {
       isOpen={blockedAction !== null}
       onClose={() => setBlockedAction(null)}
       title={t("common.discard.title")}
-      message={t("common.discard.message")}
+      message={message ?? t("common.discard.message")}
+      cancelLabel={t("common.discard.keepEditing")}
       confirm={{
         variant: "danger",
         label: t("common.discard.confirm"),

@@ -21,7 +21,7 @@ export interface Option<Value> extends Pick<
   value: Value;
 }
 
-interface OptionSheetProps<Value> extends BottomSheetProps {
+interface OptionListProps<Value> {
   options: Option<Value>[];
   value: Value | undefined;
   onChange: (value: Value) => void;
@@ -33,7 +33,26 @@ export function OptionSheet<Value extends string | number>({
   value,
   onChange,
   ...props
-}: OptionSheetProps<Value>) {
+}: OptionListProps<Value> & BottomSheetProps) {
+  function selectValue(selected: Value) {
+    playSelectionHaptic();
+    onChange(selected);
+    props.onClose();
+  }
+
+  return (
+    <BottomSheet {...props}>
+      <OptionList options={options} value={value} onChange={selectValue} />
+    </BottomSheet>
+  );
+}
+
+/** Mounted with the open sheet, so each visit starts with an empty search. */
+function OptionList<Value extends string | number>({
+  options,
+  value,
+  onChange,
+}: OptionListProps<Value>) {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState("");
   const search = foldForSearch(searchText.trim());
@@ -44,14 +63,8 @@ export function OptionSheet<Value extends string | number>({
     )
     .slice(0, MAX_VISIBLE_COUNT);
 
-  function selectValue(selected: Value) {
-    playSelectionHaptic();
-    onChange(selected);
-    props.onClose();
-  }
-
   return (
-    <BottomSheet {...props}>
+    <>
       {options.length >= MIN_SEARCHABLE_COUNT && (
         <SearchField label={t("common.search")} value={searchText} onChangeText={setSearchText} />
       )}
@@ -65,12 +78,12 @@ export function OptionSheet<Value extends string | number>({
               role="radio"
               aria-checked={optionValue === value}
               trailing={optionValue === value ? <Icon name="checkmark" color="primary" /> : null}
-              onPress={() => selectValue(optionValue)}
+              onPress={() => onChange(optionValue)}
               {...row}
             />
           ))}
         </ListCard>
       )}
-    </BottomSheet>
+    </>
   );
 }

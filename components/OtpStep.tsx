@@ -1,20 +1,21 @@
 import { type PropsWithChildren, type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator } from "react-native";
+import { ActivityIndicator, StyleSheet } from "react-native";
 
 import { hasErrorCode } from "@/lib/api/errors";
 import type { OtpProof } from "@/lib/api/types";
 import { type Challenge, forgetChallenge, useChallenge } from "@/lib/auth/useChallenge";
 import { useCountdown, useHasExpired } from "@/lib/useCountdown";
+import { size } from "@/styles/tokens";
 import { formatCountdown } from "@/utils/dates";
 
 import { Banner, ErrorBanner } from "./Banner";
 import { Button } from "./Button";
 import { CodeInput } from "./CodeInput";
 import { Icon } from "./Icon";
-import { LargeTitle } from "./LargeTitle";
 import { Screen } from "./Screen";
 import { Row, Stack } from "./Stack";
+import { StepHeading } from "./StepHeading";
 import { Text } from "./Text";
 
 const CODE_LENGTH = 6;
@@ -67,17 +68,14 @@ export function OtpStep({
   }
 
   function describeChallenge() {
-    if (!challenge) return t("auth.otp.sending");
+    if (!challenge) return sending.error ? undefined : t("auth.otp.sending");
     const phone = challenge.maskedPhone;
     return phone ? t("auth.otp.sent", { phone }) : t("auth.otp.sentIfKnown");
   }
 
   return (
     <Screen header={header}>
-      <Stack gap="xs">
-        <LargeTitle title={t("auth.otp.heading")} />
-        {(challenge || !sending.error) && <Text color="textMuted">{describeChallenge()}</Text>}
-      </Stack>
+      <StepHeading title={t("auth.otp.heading")} message={describeChallenge()} />
       {challenge && (
         <Stack gap="xs">
           <CodeInput
@@ -124,7 +122,7 @@ function CodeTimer({
   const cooldownSeconds = useCountdown(challenge.resendAt);
   const time = formatCountdown(secondsLeft);
   return (
-    <Row spread>
+    <Row spread style={styles.timer}>
       <Row accessible role="timer" aria-label={t("auth.otp.timeLeft", { time })}>
         {isBusy ? (
           <ActivityIndicator aria-hidden />
@@ -135,16 +133,15 @@ function CodeTimer({
           {time}
         </Text>
       </Row>
-      <Button
-        variant="text"
-        label={
-          cooldownSeconds > 0
-            ? t("auth.otp.resendIn", { seconds: cooldownSeconds })
-            : t("auth.otp.resend")
-        }
-        disabled={cooldownSeconds > 0 || isBusy}
-        onPress={onResend}
-      />
+      {cooldownSeconds > 0 ? (
+        <Text variant="secondary" color="textMuted" tabular>
+          {t("auth.otp.resendIn", { seconds: cooldownSeconds })}
+        </Text>
+      ) : (
+        <Button variant="text" label={t("auth.otp.resend")} disabled={isBusy} onPress={onResend} />
+      )}
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ timer: { minHeight: size.touchTarget } });

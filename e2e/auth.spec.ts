@@ -93,7 +93,8 @@ test("an individual resets the password with card digits and signs in", async ({
   await app.pressButton("Devam");
   await savePassword(app);
   await app.pressButton("Girişe dön");
-  await submitSignIn(app, customer.customerNo, NEW_PASSWORD);
+  await app.fillFields({ Şifre: NEW_PASSWORD });
+  await app.pressButton("Giriş yap");
   await app.enterCode(customer.phone);
 
   await app.expectText("₺500,00");

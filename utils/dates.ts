@@ -1,5 +1,4 @@
 import { addDays } from "date-fns/addDays";
-import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { formatISO } from "date-fns/formatISO";
 import { parseISO } from "date-fns/parseISO";
 
@@ -9,6 +8,7 @@ import type { Language } from "./text";
 export type Moment = string | number;
 
 const ISTANBUL_OFFSET_MILLISECONDS = 3 * 60 * 60 * 1000;
+const DAY_MILLISECONDS = 24 * 60 * 60 * 1000;
 const LOCALES = { tr: "tr-TR", en: "en-GB" };
 const DATE_STYLES = {
   time: { hour: "2-digit", minute: "2-digit", hourCycle: "h23" },
@@ -50,8 +50,9 @@ export function shiftDay(day: string, dayCount: number): string {
   return formatISO(addDays(parseISO(day), dayCount), { representation: "date" });
 }
 
+/** Exact for `YYYY-MM-DD` days, which parse as UTC midnight. */
 export function countDays(fromDay: string, toDay: string): number {
-  return differenceInCalendarDays(parseISO(toDay), parseISO(fromDay));
+  return (Date.parse(toDay) - Date.parse(fromDay)) / DAY_MILLISECONDS;
 }
 
 export function formatCountdown(totalSeconds: number): string {

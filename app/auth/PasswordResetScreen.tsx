@@ -6,19 +6,22 @@ import { StyleSheet } from "react-native";
 import type { ScreenProps } from "@/app/navigation/definitions";
 import { Banner, ErrorBanner } from "@/components/Banner";
 import { Button, type ButtonProps } from "@/components/Button";
+import { DiscardGuard } from "@/components/DiscardGuard";
 import { OtpStep } from "@/components/OtpStep";
+import { Overline } from "@/components/Overline";
 import { ProgressBar } from "@/components/ProgressBar";
 import { ResultHeader } from "@/components/ResultHeader";
 import { Screen } from "@/components/Screen";
 import { Stack } from "@/components/Stack";
-import { buildIdentity, IdentityFields } from "@/components/auth/IdentityFields";
+import { StepHeading } from "@/components/StepHeading";
+import { buildIdentity, IdentifierFields } from "@/components/auth/IdentifierFields";
 import { IdentityQuestionForm } from "@/components/auth/IdentityQuestionForm";
 import { NewPasswordForm } from "@/components/auth/NewPasswordForm";
-import { StepHeading } from "@/components/auth/StepHeading";
 import { hasErrorCode } from "@/lib/api/errors";
 import { RESET_CHALLENGE_KEY, usePasswordReset } from "@/lib/auth/usePasswordReset";
 import { getErrorMessage } from "@/lib/i18n/errorMessage";
 import { useStepBack } from "@/lib/navigation";
+import { space } from "@/styles/tokens";
 
 const STEPS = ["identity", "code", "question", "password"];
 
@@ -28,16 +31,15 @@ export function PasswordResetScreen({ navigation, route }: ScreenProps<"Password
   const form = useForm({ mode: "onTouched", defaultValues: { companyNo, identifier } });
   const reset = usePasswordReset(() => buildIdentity(kind, form.getValues()));
   const { step, finalError } = reset;
-  useStepBack(step !== "identity" && step !== "done" && !finalError, reset.restart);
+  useStepBack(step === "code", reset.restart);
 
-  const backToSignIn = { label: t("auth.reset.backToSignIn"), onPress: navigation.goBack };
-  const index = STEPS.indexOf(step) + 1;
-  const progress = (
-    <ProgressBar
-      ratio={index / STEPS.length}
-      label={t("auth.reset.step", { index, total: STEPS.length })}
-    />
-  );
+  const backToSignIn = {
+    label: t("auth.reset.backToSignIn"),
+    onPress: () => navigation.popTo("SignIn", { kind, ...buildIdentity(kind, form.getValues()) }),
+  };
+  // Leaving after the code costs another SMS, however little has been typed.
+  const discardGuard = <DiscardGuard hasInput message={t("auth.reset.discardMessage")} />;
+  const progress = <StepProgress number={STEPS.indexOf(step) + 1} />;
 
   if (finalError) {
     const isLocked = hasErrorCode(finalError, "password_reset_locked");
@@ -72,7 +74,7 @@ export function PasswordResetScreen({ navigation, route }: ScreenProps<"Password
             message={t("auth.reset.identityMessage")}
           />
           <FormProvider {...form}>
-            <IdentityFields
+            <IdentifierFields
               kind={kind}
               onChangeKind={(value) => navigation.setParams({ kind: value })}
             />
@@ -95,6 +97,7 @@ export function PasswordResetScreen({ navigation, route }: ScreenProps<"Password
     case "question":
       return (
         <IdentityQuestionForm verify={reset.verifyIdentity}>
+          {discardGuard}
           {progress}
           <StepHeading
             title={t("auth.reset.questionHeading")}
@@ -105,6 +108,7 @@ export function PasswordResetScreen({ navigation, route }: ScreenProps<"Password
     case "password":
       return (
         <NewPasswordForm save={reset.savePassword}>
+          {discardGuard}
           {progress}
           <StepHeading title={t("auth.password.heading")} />
         </NewPasswordForm>
@@ -120,6 +124,17 @@ export function PasswordResetScreen({ navigation, route }: ScreenProps<"Password
   }
 }
 
+function StepProgress({ number }: { number: number }) {
+  const { t } = useTranslation();
+  const label = t("auth.reset.step", { number, total: STEPS.length });
+  return (
+    <Stack gap="lg" style={styles.progress}>
+      <ProgressBar ratio={number / STEPS.length} label={label} />
+      <Overline>{label}</Overline>
+    </Stack>
+  );
+}
+
 function Outcome({
   action,
   ...props
@@ -133,4 +148,8 @@ function Outcome({
   );
 }
 
-const styles = StyleSheet.create({ outcome: { justifyContent: "center" } });
+const styles = StyleSheet.create({
+  // Keeps the label close to the heading below it.
+  progress: { marginBottom: -space.md },
+  outcome: { justifyContent: "center" },
+});

@@ -8,7 +8,7 @@ import { Button } from "@/components/Button";
 import { LargeTitle } from "@/components/LargeTitle";
 import { OtpStep } from "@/components/OtpStep";
 import { Screen } from "@/components/Screen";
-import { buildIdentity, IdentityFields } from "@/components/auth/IdentityFields";
+import { buildIdentity, IdentifierFields } from "@/components/auth/IdentifierFields";
 import { PasswordField } from "@/components/auth/PasswordField";
 import { getData } from "@/lib/api/client";
 import { hasErrorCode } from "@/lib/api/errors";
@@ -22,22 +22,29 @@ import { useApi } from "@/lib/services";
 import { useSessionStore } from "@/lib/session/store";
 
 const CHALLENGE_KEY = "login";
+/** The refusals that only a new password ends. */
+const RESET_ERROR_CODES = ["login_locked", "temporary_password_expired"] as const;
 
 export function SignInScreen({ navigation, route }: ScreenProps<"SignIn">) {
   const { t } = useTranslation();
   const api = useApi();
-  const { kind } = route.params;
+  const { kind, companyNo = "", identifier = "" } = route.params;
   const [isCodeStep, setIsCodeStep] = useState(false);
   const form = useForm({
     mode: "onTouched",
-    defaultValues: { companyNo: "", identifier: "", password: "" },
+    values: { companyNo, identifier, password: "" },
   });
   useStepBack(isCodeStep, () => setIsCodeStep(false));
 
   function requestChallenge() {
     const values = form.getValues();
     const body = { ...buildIdentity(kind, values), password: values.password };
-    return getData(api.POST("/auth/login", { body }));
+    return getData(api.POST("/auth/login", { body })).catch((error: unknown) => {
+      // Sent again by a second tap, a refused password would use up another attempt.
+      if (hasErrorCode(error, "invalid_credentials", ...RESET_ERROR_CODES))
+        form.resetField("password");
+      throw error;
+    });
   }
 
   const checkCode = useAction(
@@ -60,8 +67,7 @@ export function SignInScreen({ navigation, route }: ScreenProps<"SignIn">) {
   function openPasswordReset() {
     checkPassword.clearError();
     form.resetField("password");
-    const { companyNo, identifier } = form.getValues();
-    navigation.navigate("PasswordReset", { kind, companyNo, identifier });
+    navigation.navigate("PasswordReset", { kind, ...buildIdentity(kind, form.getValues()) });
   }
 
   if (isCodeStep) {
@@ -88,7 +94,7 @@ export function SignInScreen({ navigation, route }: ScreenProps<"SignIn">) {
       }
     >
       <LargeTitle title={t("auth.signIn.heading")} />
-      {hasErrorCode(error, "login_locked", "temporary_password_expired") ? (
+      {hasErrorCode(error, ...RESET_ERROR_CODES) ? (
         <Banner
           tone="negative"
           icon="lock-closed-outline"
@@ -99,7 +105,10 @@ export function SignInScreen({ navigation, route }: ScreenProps<"SignIn">) {
         <ErrorBanner error={error} />
       )}
       <FormProvider {...form}>
-        <IdentityFields kind={kind} onChangeKind={(value) => navigation.setParams({ kind: value })}>
+        <IdentifierFields
+          kind={kind}
+          onChangeKind={(value) => navigation.setParams({ kind: value })}
+        >
           <PasswordField
             control={form.control}
             name="password"
@@ -108,7 +117,7 @@ export function SignInScreen({ navigation, route }: ScreenProps<"SignIn">) {
             returnKeyType="done"
             onSubmitEditing={() => submit()}
           />
-        </IdentityFields>
+        </IdentifierFields>
       </FormProvider>
       <Button variant="text" label={t("auth.signIn.forgotPassword")} onPress={openPasswordReset} />
     </Screen>

@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
 
 import { Button } from "@/components/Button";
+import { StepHeading } from "@/components/StepHeading";
 import { NewPasswordForm } from "@/components/auth/NewPasswordForm";
-import { StepHeading } from "@/components/auth/StepHeading";
 import type { Schemas } from "@/lib/api/types";
 import { useAction } from "@/lib/api/useAction";
 import { useApi } from "@/lib/services";

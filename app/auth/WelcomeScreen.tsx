@@ -1,20 +1,21 @@
 import { useIsFocused } from "@react-navigation/native";
-import { LinearGradient } from "expo-linear-gradient";
 import { StatusBar } from "expo-status-bar";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import type { ScreenProps } from "@/app/navigation/definitions";
-import { BrandMark, BrandPattern } from "@/components/Brand";
+import { BrandMark } from "@/components/Brand";
 import { Button } from "@/components/Button";
 import { Icon } from "@/components/Icon";
 import { Row, Stack } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
+import { BrandBackdrop } from "@/components/auth/BrandBackdrop";
 import { chooseLanguage, usePreferences } from "@/lib/preferences";
 import { useSessionStore } from "@/lib/session/store";
-import { createStyles, useTheme } from "@/styles/theme";
+import { useCompactLayout } from "@/lib/useCompactLayout";
+import { createStyles } from "@/styles/theme";
 import { radius, space } from "@/styles/tokens";
 
 const PUBLIC_LINKS = [
@@ -30,20 +31,15 @@ function toggleLanguage() {
 export function WelcomeScreen({ navigation }: ScreenProps<"Welcome">) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
+  const isCompact = useCompactLayout();
   const signOutReason = useSessionStore((state) => state.signOutReason);
 
   return (
     <View style={styles.screen}>
       {isFocused && <StatusBar style="light" />}
-      <BrandPattern />
-      <LinearGradient
-        colors={[`${colors.brand}00`, colors.brand]}
-        locations={[0, 0.6]}
-        style={StyleSheet.absoluteFill}
-      />
+      <BrandBackdrop />
       <ScrollView
         contentContainerStyle={[
           styles.content,
@@ -89,9 +85,13 @@ export function WelcomeScreen({ navigation }: ScreenProps<"Welcome">) {
           label={t("auth.welcome.becomeCustomer")}
           onPress={() => navigation.navigate("Onboarding")}
         />
-        <View style={styles.links}>
+        <View style={[styles.links, !isCompact && styles.row]}>
           {PUBLIC_LINKS.map(({ route, icon, label }) => (
-            <Touchable key={route} onPress={() => navigation.navigate(route)} style={styles.link}>
+            <Touchable
+              key={route}
+              onPress={() => navigation.navigate(route)}
+              style={isCompact ? styles.compactLink : styles.link}
+            >
               <Icon name={icon} size={22} color="onBrand" />
               <Text variant="caption" color="onBrand" align="center">
                 {t(label)}
@@ -110,11 +110,12 @@ const useStyles = createStyles((colors) => ({
   language: { alignSelf: "flex-end", paddingHorizontal: 0 },
   introduction: { flexGrow: 1, justifyContent: "flex-end", paddingBottom: space.lg },
   notice: { padding: space.md, borderRadius: radius.card, backgroundColor: colors.brandFill },
+  row: { flexDirection: "row" },
   links: {
-    flexDirection: "row",
     paddingTop: space.lg,
     borderTopWidth: 1,
     borderColor: colors.brandBorder,
   },
+  compactLink: { flexDirection: "row", alignItems: "center", gap: space.md },
   link: { flex: 1, alignItems: "center", gap: space.xs },
 }));

@@ -1,9 +1,12 @@
 import type { ScreenDefinition } from "@/app/navigation/definitions";
 
+/** What the user has typed so far travels between sign-in and the password reset. */
+type IdentityParams = { kind: "individual" | "corporate"; identifier?: string; companyNo?: string };
+
 export type AuthRoutes = {
   Welcome: undefined;
-  SignIn: { kind: "individual" | "corporate" };
-  PasswordReset: { kind: "individual" | "corporate"; identifier?: string; companyNo?: string };
+  SignIn: IdentityParams;
+  PasswordReset: IdentityParams;
   TemporaryPasswordChange: undefined;
   PasswordChange: undefined;
 };

@@ -1,13 +1,13 @@
 import * as SplashScreen from "expo-splash-screen";
+import { StatusBar } from "expo-status-bar";
 import { Component, type PropsWithChildren } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView } from "react-native";
 
 import { Button } from "@/components/Button";
 import { ResultHeader } from "@/components/ResultHeader";
 import { eraseCaches } from "@/lib/session/storage";
-import { createStyles } from "@/styles/theme";
-import { space } from "@/styles/tokens";
+
+import { CenteredScrollView } from "./CenteredScrollView";
 
 type ErrorBoundaryProps = PropsWithChildren<{ onError: (error: Error) => void }>;
 
@@ -34,9 +34,9 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps> {
 
 function CrashScreen({ onRestart }: { onRestart: () => void }) {
   const { t } = useTranslation();
-  const styles = useStyles();
   return (
-    <ScrollView style={styles.screen} contentContainerStyle={styles.content}>
+    <CenteredScrollView background="background">
+      <StatusBar style="auto" />
       <ResultHeader
         icon="construct-outline"
         tone="warning"
@@ -44,11 +44,6 @@ function CrashScreen({ onRestart }: { onRestart: () => void }) {
         message={t("auth.crash.message")}
       />
       <Button label={t("auth.crash.restart")} onPress={onRestart} />
-    </ScrollView>
+    </CenteredScrollView>
   );
 }
-
-const useStyles = createStyles((colors) => ({
-  screen: { flex: 1, backgroundColor: colors.background },
-  content: { flexGrow: 1, justifyContent: "center", gap: space.xl, padding: space.screen },
-}));

@@ -1,6 +1,6 @@
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { AccessibilityInfo, Keyboard, ScrollView } from "react-native";
+import { AccessibilityInfo, Keyboard, StyleSheet } from "react-native";
 
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
@@ -8,15 +8,14 @@ import { ResultHeader } from "@/components/ResultHeader";
 import { Stack } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { useSignOut } from "@/lib/session/useSignOut";
-import { createStyles } from "@/styles/theme";
 import { radius, space } from "@/styles/tokens";
 import { formatCountdown } from "@/utils/dates";
 
+import { CenteredScrollView } from "./CenteredScrollView";
 import { Overlay } from "./Overlay";
 
 export function IdleWarning({ secondsLeft, onStay }: { secondsLeft: number; onStay: () => void }) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const signOut = useSignOut();
   const message = t("auth.idleWarning.message");
 
@@ -26,8 +25,8 @@ export function IdleWarning({ secondsLeft, onStay }: { secondsLeft: number; onSt
   }, [message]);
 
   return (
-    <Overlay label={t("auth.idleWarning.title")}>
-      <ScrollView style={styles.scrim} contentContainerStyle={styles.content}>
+    <Overlay label={t("auth.idleWarning.title")} onBack={onStay}>
+      <CenteredScrollView background="scrim">
         <Card style={styles.card}>
           <ResultHeader
             icon="time-outline"
@@ -44,13 +43,9 @@ export function IdleWarning({ secondsLeft, onStay }: { secondsLeft: number; onSt
             <Button variant="secondary" label={t("common.menu.signOut")} onPress={signOut} />
           </Stack>
         </Card>
-      </ScrollView>
+      </CenteredScrollView>
     </Overlay>
   );
 }
 
-const useStyles = createStyles((colors) => ({
-  scrim: { flex: 1, backgroundColor: colors.scrim },
-  content: { flexGrow: 1, justifyContent: "center", padding: space.screen },
-  card: { padding: space.xl, borderRadius: radius.sheet },
-}));
+const styles = StyleSheet.create({ card: { padding: space.xl, borderRadius: radius.sheet } });

@@ -1,20 +1,20 @@
-import { LinearGradient } from "expo-linear-gradient";
 import { StatusBar } from "expo-status-bar";
 import { useEffect, useEffectEvent } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, StyleSheet, View } from "react-native";
+import { BackHandler, Keyboard, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { BrandMark, BrandPattern } from "@/components/Brand";
+import { BrandMark } from "@/components/Brand";
 import { Button } from "@/components/Button";
 import { Stack } from "@/components/Stack";
 import { Text } from "@/components/Text";
+import { BrandBackdrop } from "@/components/auth/BrandBackdrop";
 import { useAction } from "@/lib/api/useAction";
 import { useDevice } from "@/lib/services";
 import { unlockSession } from "@/lib/session/lock";
 import { useUser } from "@/lib/session/store";
 import { useSignOut } from "@/lib/session/useSignOut";
-import { createStyles, useTheme } from "@/styles/theme";
+import { createStyles } from "@/styles/theme";
 import { space } from "@/styles/tokens";
 
 import { Overlay } from "./Overlay";
@@ -23,7 +23,6 @@ import { Overlay } from "./Overlay";
 export function LockScreen() {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { biometrics } = useDevice();
   const user = useUser();
@@ -43,27 +42,24 @@ export function LockScreen() {
   }, []);
 
   return (
-    <Overlay label={t("auth.lock.title")}>
+    <Overlay label={t("auth.lock.title")} onBack={() => BackHandler.exitApp()}>
       <View style={[styles.screen, { paddingBottom: insets.bottom + space.lg }]}>
         <StatusBar style="light" />
-        <BrandPattern />
-        <LinearGradient
-          colors={[`${colors.brand}00`, colors.brand]}
-          locations={[0, 0.5]}
-          style={StyleSheet.absoluteFill}
-        />
-        <Stack fill gap="sm" style={styles.identity}>
+        <BrandBackdrop />
+        <Stack fill gap="xl" style={styles.identity}>
           <BrandMark size={72} />
-          <Text variant="heading" color="onBrand" align="center" role="heading">
-            {t("auth.lock.title")}
-          </Text>
-          <Text color="onBrandMuted" align="center">
-            {user?.name}
-          </Text>
+          <Stack gap="xs">
+            <Text variant="heading" color="onBrand" align="center" role="heading">
+              {t("auth.lock.title")}
+            </Text>
+            <Text color="onBrandMuted" align="center">
+              {user?.name}
+            </Text>
+          </Stack>
         </Stack>
         <Button
           variant="accent"
-          icon="finger-print"
+          icon="lock-open-outline"
           label={t("auth.lock.unlock")}
           onPress={unlock.run}
         />

@@ -8,12 +8,12 @@ import { Card } from "@/components/Card";
 import { FormTextField } from "@/components/FormFields";
 import { Screen } from "@/components/Screen";
 import { SegmentedControl } from "@/components/SegmentedControl";
-import type { Schemas } from "@/lib/api/types";
+import { hasErrorCode } from "@/lib/api/errors";
 import type { Action } from "@/lib/api/useAction";
+import type { IdentityAnswer } from "@/lib/auth/usePasswordReset";
+import { getErrorMessage } from "@/lib/i18n/errorMessage";
 import { formatIdCardSerial, validateIdCardSerial } from "@/utils/idCardSerial";
 import { keepDigits } from "@/utils/text";
-
-export type IdentityAnswer = Omit<Schemas["IdentityAnswerRequest"], "resetToken">;
 
 const CARD_DIGIT_COUNT = 6;
 
@@ -29,54 +29,63 @@ export function IdentityQuestionForm({
     defaultValues: { idCardSerial: "", cardLastSixDigits: "" },
   });
   const submit = handleSubmit((values) => verify.run({ [field]: values[field] }));
+  const isAnswerWrong = hasErrorCode(verify.error, "identity_answer_wrong");
+  const answerProps = {
+    control,
+    error: isAnswerWrong ? getErrorMessage(verify.error) : undefined,
+    returnKeyType: "done" as const,
+    onChange: verify.clearError,
+    onSubmitEditing: () => submit(),
+  };
+
+  function changeField(value: keyof IdentityAnswer) {
+    verify.clearError();
+    setField(value);
+  }
 
   return (
     <Screen
       footer={<Button label={t("common.continue")} isLoading={verify.isRunning} onPress={submit} />}
     >
       {children}
+      {!isAnswerWrong && <ErrorBanner error={verify.error} />}
       <SegmentedControl
         options={[
           { value: "idCardSerial", label: t("auth.reset.idCard") },
           { value: "cardLastSixDigits", label: t("auth.reset.bankCard") },
         ]}
         value={field}
-        onChange={setField}
+        onChange={changeField}
       />
       <Card>
         {field === "idCardSerial" && (
           <FormTextField
-            control={control}
+            {...answerProps}
             name="idCardSerial"
             label={t("auth.reset.serial")}
             hint={t("auth.reset.serialHint")}
             autoCapitalize="characters"
             autoCorrect={false}
-            returnKeyType="done"
             format={formatIdCardSerial}
             validate={(text) =>
-              validateIdCardSerial(text) ? undefined : t("auth.reset.serialInvalid")
+              validateIdCardSerial(text) ? undefined : t("common.validation.idCardSerialInvalid")
             }
-            onSubmitEditing={() => submit()}
           />
         )}
         {field === "cardLastSixDigits" && (
           <FormTextField
-            control={control}
+            {...answerProps}
             name="cardLastSixDigits"
             label={t("auth.reset.cardDigits")}
             hint={t("auth.reset.cardDigitsHint")}
             inputMode="numeric"
-            returnKeyType="done"
             format={keepDigits}
             validate={(text) =>
               text.length === CARD_DIGIT_COUNT ? undefined : t("auth.reset.cardDigitsInvalid")
             }
-            onSubmitEditing={() => submit()}
           />
         )}
       </Card>
-      <ErrorBanner error={verify.error} />
     </Screen>
   );
 }

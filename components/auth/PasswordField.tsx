@@ -18,6 +18,7 @@ export function PasswordField<Values extends FieldValues>({
       inputMode="numeric"
       secureTextEntry={!isVisible}
       format={keepDigits}
+      requiredMessage={t("auth.signIn.passwordRequired")}
       validate={(text) =>
         checkPasswordRules(text).length ? validate?.(text) : t("auth.signIn.passwordInvalid")
       }

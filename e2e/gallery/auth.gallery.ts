@@ -9,9 +9,12 @@ const IDENTIFIER = "Müşteri veya T.C. kimlik numarası";
 test("welcome and sign-in", async ({ app, capture }) => {
   await app.open();
   await capture("Welcome", "default");
-  await app.pressButton("Kurumsal giriş");
+  await app.pressButton("Bireysel giriş");
+  await app.expectText("Hoş geldiniz");
+  await capture("SignIn", "default");
+  await app.page.getByRole("tab", { name: "Kurumsal" }).click();
   await app.pressButton("Giriş yap");
-  await app.expectText("Bu alanı doldurun.");
+  await app.expectText("Şifrenizi girin.");
   await capture("SignIn", "missing-fields");
 });
 
@@ -26,6 +29,7 @@ test("refused sign-ins", async ({ app, capture }) => {
 
   await app.fillFields({ [IDENTIFIER]: (await createCustomer()).customerNo });
   for (const text of ["2 deneme", "1 deneme", "kilitlendi"]) {
+    await app.fillFields({ Şifre: password });
     await app.pressButton("Giriş yap");
     await app.expectText(text);
   }
@@ -64,6 +68,13 @@ test("password reset", async ({ app, capture }) => {
   await app.pressButton("Devam");
   await app.expectText("eşleşmiyor");
   await capture("PasswordReset", "3-wrong-answer");
+  await app.page
+    .getByLabel(/back|geri/i)
+    .filter({ visible: true })
+    .click();
+  await app.expectText("baştan başlamanız gerekir");
+  await capture("PasswordReset", "3-discard-sheet");
+  await app.pressButton("Düzenlemeye devam et");
   await app.fillFields({ "Kimlik kartı seri numarası": customer.idCardSerial });
   await app.pressButton("Devam");
   await app.fillFields({ "Yeni şifre": "230490", "Yeni şifre (tekrar)": "230490" });
@@ -74,6 +85,21 @@ test("password reset", async ({ app, capture }) => {
   await app.pressButton("Şifreyi kaydet");
   await app.expectText("Şifreniz hazır");
   await capture("PasswordReset", "5-done");
+});
+
+test("password reset that is locked", async ({ app, capture }) => {
+  const { customerNo, phone } = await createCustomer();
+  await app.open();
+  await app.navigate("PasswordReset", { kind: "individual", identifier: customerNo });
+  await app.pressButton("Kod gönder");
+  await expect.poll(() => listSms(phone)).not.toEqual([]);
+  await app.enterCode(phone);
+  await app.fillFields({ "Kimlik kartı seri numarası": "Z99Z99999" });
+  for (const text of ["2 deneme", "1 deneme", "Şifre alınamadı"]) {
+    await app.pressButton("Devam");
+    await app.expectText(text);
+  }
+  await capture("PasswordReset", "locked");
 });
 
 test("idle warning and sign-out", async ({ app, page, capture }) => {

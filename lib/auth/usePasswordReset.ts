@@ -9,6 +9,8 @@ import { useApi } from "@/lib/services";
 
 import { rememberChallenge } from "./useChallenge";
 
+export type IdentityAnswer = Omit<Schemas["IdentityAnswerRequest"], "resetToken">;
+
 export const RESET_CHALLENGE_KEY = "password-reset";
 const READ_ONLY = { changesData: false };
 
@@ -32,13 +34,10 @@ export function usePasswordReset(getIdentity: () => Schemas["Identity"]) {
     setStep("question");
   }, READ_ONLY);
 
-  const verifyIdentity = useAction(
-    async (answer: Omit<Schemas["IdentityAnswerRequest"], "resetToken">) => {
-      await api.POST("/auth/password/reset/identity", { body: { resetToken, ...answer } });
-      setStep("password");
-    },
-    READ_ONLY,
-  );
+  const verifyIdentity = useAction(async (answer: IdentityAnswer) => {
+    await api.POST("/auth/password/reset/identity", { body: { resetToken, ...answer } });
+    setStep("password");
+  }, READ_ONLY);
 
   const savePassword = useAction(async ({ newPassword }: { newPassword: string }) => {
     await api.POST("/auth/password/reset/completion", { body: { resetToken, newPassword } });

@@ -49,11 +49,6 @@ function InlineCalendar(props: CalendarProps) {
   const { scheme, colors } = useTheme();
   const language = usePreferences((state) => state.language);
   const { width } = useWindowDimensions();
-
-  // iOS reports only a change, so a tap on the day that it opens with would leave the field empty.
-  const selectShownDay = useEffectEvent(() => props.onChange(props.value));
-  useEffect(() => selectShownDay(), []);
-
   return (
     <DateTimePicker
       mode="date"

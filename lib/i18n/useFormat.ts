@@ -1,5 +1,4 @@
 import { useMemo } from "react";
-import { useTranslation } from "react-i18next";
 
 import { getServerTime } from "@/lib/api/serverClock";
 import { usePreferences } from "@/lib/preferences";
@@ -12,15 +11,17 @@ import {
   type MoneyFormatOptions,
 } from "@/utils/money";
 
+import { i18n } from ".";
+
 export const HIDDEN_AMOUNT = "••••••";
 
 /** The formatters of `utils/`, bound to the app's language. */
 export function useFormat() {
-  const { t } = useTranslation();
   const language = usePreferences((state) => state.language);
   const areBalancesHidden = usePreferences((state) => state.areBalancesHidden);
 
   return useMemo(() => {
+    const t = i18n.getFixedT(language);
     const countDaysAgo = (moment: Moment) =>
       countDays(getIstanbulDay(moment), getIstanbulDay(getServerTime()));
 
@@ -59,5 +60,5 @@ export function useFormat() {
       formatPercent: (ratio: string, maxDecimalPlaces?: number) =>
         formatPercent(ratio, language, maxDecimalPlaces),
     };
-  }, [t, language, areBalancesHidden]);
+  }, [language, areBalancesHidden]);
 }

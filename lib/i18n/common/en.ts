@@ -47,16 +47,16 @@ export const en: typeof tr = {
   },
   discard: {
     title: "Discard what you entered?",
-    message: "If you leave this page, it will not be saved.",
+    message: "If you leave this page, your details will not be saved.",
     confirm: "Discard and leave",
-    sheetMessage: "If you close this, it will not be saved.",
+    sheetMessage: "If you close this, your details will not be saved.",
     sheetConfirm: "Discard and close",
     keepEditing: "Keep editing",
   },
   outcome: {
     unknownTitle: "We are confirming your transaction",
     unknownMessage:
-      "The connection dropped before the answer came. Your transaction may have gone through, so please do not repeat it. We will show the result once you are back online.",
+      "The connection dropped before we could confirm it. Your transaction may have gone through, so please do not repeat it. We will show the result once you are back online.",
     check: "Check result",
     notExecuted: "The request did not reach us and no money moved. You can try again.",
     earlierNotExecuted: "Your interrupted transaction did not go through; no money moved.",
@@ -130,7 +130,7 @@ export const en: typeof tr = {
     unauthenticated: "Your session has ended. Please sign in again.",
     forbidden: "You do not have permission to do this.",
     not_found: "We could not find this item.",
-    conflict: "Something has changed. Refresh and try again.",
+    conflict: "These details have changed. Refresh and try again.",
     invalid_request: "Check the details and try again.",
     rate_limited: "Too many attempts. Try again in {{retryAfter}}.",
     internal_error: "Something went wrong. Please try again.",
@@ -141,10 +141,10 @@ export const en: typeof tr = {
     image_unreadable: "We could not read the photo. Try another one.",
     insufficient_funds: "Insufficient funds. You are {{shortfall}} short.",
     account_closed: "This account is closed. Choose another account.",
-    account_not_usable: "This account cannot be used for this.",
+    account_not_usable: "This account cannot be used for this transaction.",
     balance_limit_exceeded: "The amount exceeds what the account can hold.",
     limit_exceeded:
-      "The amount is above your limit, and this transaction cannot wait for approval.",
+      "The amount is above your limit, and this transaction cannot be sent for approval.",
     no_eligible_approver:
       "The amount is above your limit, and nobody else can approve on this account.",
     approval_not_pending: "This item is no longer waiting for approval.",

@@ -36,7 +36,7 @@ export const tr = {
   hiddenAmount: "Tutar gizli",
   offline: "Çevrimdışısınız; işlemler için bağlantı gerekir.",
   lastUpdated: "Son güncelleme {{time}}",
-  connectionFailed: "Bağlantı kurulamadı. İnternetinizi kontrol edin.",
+  connectionFailed: "Bağlantı kurulamadı. İnternet bağlantınızı kontrol edin.",
   loadFailed: "Bilgiler yüklenemedi",
   refreshFailed: "Bilgiler yenilenemedi.",
   accessDenied: {
@@ -128,7 +128,7 @@ export const tr = {
     unauthenticated: "Oturumunuz sona erdi. Lütfen yeniden giriş yapın.",
     forbidden: "Bu işlem için yetkiniz yok.",
     not_found: "Aradığınız kayıt bulunamadı.",
-    conflict: "Bilgiler değişmiş. Yenileyip tekrar deneyin.",
+    conflict: "Bilgiler güncellendi. Sayfayı yenileyip tekrar deneyin.",
     invalid_request: "Bilgileri kontrol edip tekrar deneyin.",
     rate_limited: "Çok fazla deneme yaptınız. {{retryAfter}} sonra tekrar deneyin.",
     internal_error: "Bir sorun oluştu. Lütfen tekrar deneyin.",

@@ -1,6 +1,6 @@
-import { LargeTitle } from "@/components/LargeTitle";
-import { Stack } from "@/components/Stack";
-import { Text } from "@/components/Text";
+import { LargeTitle } from "./LargeTitle";
+import { Stack } from "./Stack";
+import { Text } from "./Text";
 
 export function StepHeading({ title, message }: { title: string; message?: string }) {
   return (

@@ -5,13 +5,13 @@ import { useTranslation } from "react-i18next";
 import { Card } from "@/components/Card";
 import { FormTextField } from "@/components/FormFields";
 import { SegmentedControl } from "@/components/SegmentedControl";
-import type { Schemas, User } from "@/lib/api/types";
+import type { User } from "@/lib/api/types";
 import { NATIONAL_ID_LENGTH, validateNationalId } from "@/utils/nationalId";
 import { keepDigits } from "@/utils/text";
 
 const MAX_CUSTOMER_NUMBER_LENGTH = 10;
 
-export interface IdentityValues {
+interface IdentityValues {
   companyNo: string;
   identifier: string;
 }
@@ -19,17 +19,17 @@ export interface IdentityValues {
 export function buildIdentity(
   kind: User["kind"],
   { companyNo, identifier }: IdentityValues,
-): Schemas["Identity"] {
+): Pick<IdentityValues, "identifier"> & Partial<IdentityValues> {
   return kind === "corporate" ? { companyNo, identifier } : { identifier };
 }
 
-interface IdentityFieldsProps extends PropsWithChildren {
+interface IdentifierFieldsProps extends PropsWithChildren {
   kind: User["kind"];
   onChangeKind: (kind: User["kind"]) => void;
 }
 
 /** Says who the user is, inside a `FormProvider`. Its children are further fields of the card. */
-export function IdentityFields({ kind, onChangeKind, children }: IdentityFieldsProps) {
+export function IdentifierFields({ kind, onChangeKind, children }: IdentifierFieldsProps) {
   const { t } = useTranslation();
   const { control, clearErrors } = useFormContext<IdentityValues>();
   const isCorporate = kind === "corporate";
@@ -60,6 +60,7 @@ export function IdentityFields({ kind, onChangeKind, children }: IdentityFieldsP
             control={control}
             name="companyNo"
             label={t("auth.signIn.companyNumber")}
+            requiredMessage={t("auth.signIn.companyNumberRequired")}
             inputMode="numeric"
             format={keepDigits}
             maxLength={MAX_CUSTOMER_NUMBER_LENGTH}
@@ -69,6 +70,9 @@ export function IdentityFields({ kind, onChangeKind, children }: IdentityFieldsP
           control={control}
           name="identifier"
           label={t(isCorporate ? "auth.signIn.nationalId" : "auth.signIn.identifier")}
+          requiredMessage={t(
+            isCorporate ? "auth.signIn.nationalIdRequired" : "auth.signIn.identifierRequired",
+          )}
           inputMode="numeric"
           autoComplete="username"
           format={keepDigits}

@@ -1,0 +1,20 @@
+import { LinearGradient } from "expo-linear-gradient";
+import { StyleSheet } from "react-native";
+
+import { BrandPattern } from "@/components/Brand";
+import { useTheme } from "@/styles/theme";
+
+/** The star tiling, which fades downwards into a parent of the brand's colour. */
+export function BrandBackdrop() {
+  const { colors } = useTheme();
+  return (
+    <>
+      <BrandPattern />
+      <LinearGradient
+        colors={[`${colors.brand}00`, colors.brand]}
+        locations={[0, 0.6]}
+        style={StyleSheet.absoluteFill}
+      />
+    </>
+  );
+}
