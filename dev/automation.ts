@@ -9,9 +9,11 @@ const hooks = {
   navigate: (name: string, params?: object) =>
     navigationRef.dispatch({ type: "NAVIGATE", payload: { name, params } }),
   popToTop: () => navigationRef.dispatch(StackActions.popToTop()),
-  /** Unmounts every screen, and shows `tabName` alone. */
-  resetToTab: (tabName: string) =>
-    navigationRef.resetRoot({ routes: [{ name: "Tabs", params: { screen: tabName } }] }),
+  /** Unmounts every screen, and shows the screen or tab `name` alone. */
+  resetToScreen: (name: string) =>
+    navigationRef.resetRoot({
+      routes: [name.endsWith("Tab") ? { name: "Tabs", params: { screen: name } } : { name }],
+    }),
   setPreferences: (values: Partial<Preferences>) => void usePreferences.setState(values),
   startSession: (session: Session) => useSessionStore.getState().startSession(session),
 };

@@ -42,6 +42,8 @@ export function RootNavigator() {
     <NavigationContainer ref={navigationRef} theme={navigationTheme}>
       <Stack.Navigator
         screenOptions={{
+          // iOS 26 would otherwise take a drag on a chart or on the card carousel for a swipe back.
+          fullScreenGestureEnabled: false,
           headerShadowVisible: false,
           headerTitleAlign: "center",
           headerBackButtonDisplayMode: "minimal",
