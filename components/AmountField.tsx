@@ -1,4 +1,5 @@
 import { useFormat } from "@/lib/i18n/useFormat";
+import { useCompactLayout } from "@/lib/useCompactLayout";
 import { formatAmountInput, parseAmount } from "@/utils/amountInput";
 import { type Currency, getCurrencyAffixes } from "@/utils/money";
 
@@ -18,14 +19,15 @@ export interface AmountFieldProps extends TextFieldProps {
 export function AmountField({ currency, value, onChangeText, onBlur, ...props }: AmountFieldProps) {
   const { language, formatNumber } = useFormat();
   const { prefix, suffix } = getCurrencyAffixes(currency, language);
-  const isLong = value.length > MAX_LARGE_TEXT_LENGTH;
+  const isCompact = useCompactLayout();
+  const isLarge = !isCompact && value.length <= MAX_LARGE_TEXT_LENGTH;
   return (
     <TextField
       inputMode="decimal"
       returnKeyType="done"
-      textSize={isLong ? undefined : "large"}
+      textSize={isLarge ? "large" : undefined}
       placeholder={formatNumber("0")}
-      leading={prefix ? <Text variant={isLong ? "body" : "figure"}>{prefix}</Text> : undefined}
+      leading={prefix ? <Text variant={isLarge ? "figure" : "body"}>{prefix}</Text> : undefined}
       trailing={suffix ? <Text color="textMuted">{suffix}</Text> : undefined}
       value={value}
       onChangeText={(text) => onChangeText(formatAmountInput(value, text, language))}

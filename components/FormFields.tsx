@@ -8,6 +8,7 @@ import { useTranslation } from "react-i18next";
 import { useWindowDimensions } from "react-native";
 
 import { useFormat } from "@/lib/i18n/useFormat";
+import { useCompactLayout } from "@/lib/useCompactLayout";
 import { typography } from "@/styles/tokens";
 import { parseAmount } from "@/utils/amountInput";
 import { formatIban, validateIban } from "@/utils/iban";
@@ -90,11 +91,14 @@ export function FormTextField<Values extends FieldValues>({
 export function FormIbanField<Values extends FieldValues>(props: FormTextFieldProps<Values>) {
   const { t } = useTranslation();
   const styles = useFieldStyles();
+  const isCompact = useCompactLayout();
   const fittingSize = (useWindowDimensions().width - FIELD_INSET) / IBAN_WIDTH_RATIO;
+  // Large text cannot fit an IBAN on one line, so it keeps its size and scrolls.
+  const fontSize = Math.min(typography.secondary.fontSize, isCompact ? Infinity : fittingSize);
   return (
     <FormTextField
       placeholder="TR"
-      style={[styles.input, { fontSize: Math.min(typography.secondary.fontSize, fittingSize) }]}
+      style={[styles.input, { fontSize }]}
       autoCapitalize="characters"
       autoCorrect={false}
       format={formatIban}

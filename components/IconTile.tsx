@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
+import { useCompactLayout } from "@/lib/useCompactLayout";
 import { getTint, type Tone, useTheme } from "@/styles/theme";
 import { radius, size } from "@/styles/tokens";
 import type { Currency } from "@/utils/money";
@@ -17,9 +18,12 @@ const CURRENCY_MARKS: Record<Currency, string> = {
 
 type IconTileProps = ({ icon: IconName } | { currency: Currency }) & { tone?: Tone };
 
-/** The square at the start of a row. */
+/** The square at the start of a row. It is decoration, so it gives its width to large text. */
 export function IconTile({ tone, ...props }: IconTileProps) {
   const { colors } = useTheme();
+  const isCompact = useCompactLayout();
+  if (isCompact) return null;
+
   const backgroundColor = tone ? getTint(colors[tone]) : colors.fill;
   return (
     <View aria-hidden style={[styles.tile, { backgroundColor }]}>

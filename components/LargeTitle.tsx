@@ -1,6 +1,8 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
+import { size } from "@/styles/tokens";
+
 import { Row } from "./Stack";
 import { Text } from "./Text";
 
@@ -17,6 +19,6 @@ export function LargeTitle({ title, accessory }: { title: string; accessory?: Re
 }
 
 const styles = StyleSheet.create({
-  row: { flexWrap: "wrap" },
+  row: { minHeight: size.touchTarget, flexWrap: "wrap" },
   title: { flexGrow: 1, flexShrink: 1 },
 });

@@ -44,9 +44,9 @@ export function ListRow({
   const hasChevron = onPress && value === undefined && trailing === undefined;
   const content = (
     <>
-      {leading ?? (icon && !isCompact && <IconTile icon={icon} />)}
+      {leading ?? (icon && <IconTile icon={icon} />)}
       <View style={[styles.body, isCompact && styles.compactBody]}>
-        <View style={!isCompact && styles.titles}>
+        <View style={isCompact ? styles.compactTitles : styles.titles}>
           <Text variant="rowTitle" numberOfLines={isCompact ? undefined : 2}>
             {title}
           </Text>
@@ -57,7 +57,7 @@ export function ListRow({
           ) : null}
         </View>
         {(value !== undefined || valueCaption !== undefined) && (
-          <View style={!isCompact && styles.values}>
+          <View style={isCompact ? styles.compactValues : styles.values}>
             {value !== undefined && (
               <Text variant="rowTitle" color={valueColor} tabular>
                 {value}
@@ -103,6 +103,8 @@ const styles = StyleSheet.create({
     columnGap: space.sm,
   },
   compactBody: { flexDirection: "column", flexWrap: "nowrap", alignItems: "flex-start" },
+  compactTitles: { maxWidth: "100%" },
+  compactValues: { maxWidth: "100%", alignItems: "flex-start" },
   titles: { flexGrow: 1, flexBasis: 88 },
   values: { alignItems: "flex-end", marginLeft: "auto" },
 });

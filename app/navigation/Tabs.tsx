@@ -43,6 +43,8 @@ export function Tabs() {
       screenOptions={{
         headerShown: false,
         tabBarInactiveTintColor: colors.textMuted,
+        // Five labels share the width, so larger ones would be cut.
+        tabBarAllowFontScaling: false,
         tabBarLabelStyle: typography.tab,
         tabBarBadgeStyle: { fontFamily: typography.badge.fontFamily, color: colors.onPrimary },
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, backgroundColor: colors.surface },
