@@ -1,9 +1,6 @@
-import { type AppDriver, expect, test } from "./support/app";
+import { expect, test } from "./support/app";
+import { selectTab } from "./support/markets";
 import { createCustomer } from "./support/server";
-
-async function selectTab(app: AppDriver, name: string) {
-  await app.page.getByRole("tab", { name, exact: true }).click();
-}
 
 test("the financing calculator works signed out", async ({ app }) => {
   await app.open();

@@ -1,12 +1,6 @@
 import { type AppDriver, expect, test } from "./support/app";
-import {
-  chooseBranch,
-  createInvestor,
-  listAccounts,
-  openOrderInConsole,
-  selectOption,
-  selectTab,
-} from "./support/markets";
+import { chooseBranch, openOrderInConsole } from "./support/gold";
+import { createInvestor, listAccounts, selectOption, selectTab } from "./support/markets";
 import { callApi, type Customer } from "./support/server";
 import { openStaffConsole } from "./support/staff";
 

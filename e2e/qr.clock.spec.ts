@@ -1,5 +1,5 @@
 import { expect, test } from "./support/app";
-import { scanCode } from "./support/cards";
+import { scanCode } from "./support/qr";
 import { advanceClock, callApi, createCustomer } from "./support/server";
 
 test("a withdrawal that the ATM never completes releases its hold after 120 s", async ({ app }) => {

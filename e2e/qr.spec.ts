@@ -1,7 +1,8 @@
 import { formatIban } from "@/utils/iban";
 
 import { expect, test } from "./support/app";
-import { completeAtmSession, denyCamera, openCardsTab, scanCode } from "./support/cards";
+import { openCardsTab } from "./support/cards";
+import { completeAtmSession, denyCamera, scanCode } from "./support/qr";
 import { createCustomer } from "./support/server";
 
 test("Camera denied", async ({ app }) => {

@@ -1,9 +1,14 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { renderApp } from "@/dev/testing/renderApp";
+import { useCalculatorStore } from "@/lib/calculators/store";
+import { navigationRef } from "@/lib/navigation";
+import { useSessionStore } from "@/lib/session/store";
 
 const FINANCING_ROUTE = "GET /calculators/financing";
 const TOTAL = "₺10.786,59";
+
+beforeEach(() => useCalculatorStore.setState(useCalculatorStore.getInitialState()));
 
 async function renderFinancingCalculator() {
   const { api } = await renderApp({
@@ -54,4 +59,34 @@ test("the profit share is never presented as guaranteed", async () => {
   });
 
   expect(await screen.findByText(/garanti edilmez/)).toBeOnTheScreen();
+});
+
+test("an amount is kept across a change of tab", async () => {
+  await renderFinancingCalculator();
+  fireEvent.changeText(screen.getByLabelText("Finansman tutarı"), "750");
+  await act(async () => fireEvent.press(screen.getByRole("tab", { name: "Döviz" })));
+
+  await act(async () => fireEvent.press(screen.getByRole("tab", { name: "Finansman" })));
+
+  expect(screen.getByLabelText("Finansman tutarı")).toHaveDisplayValue("750");
+});
+
+test("an amount is kept after going back", async () => {
+  await renderApp({ screen: { name: "Calculators" } });
+  fireEvent.changeText(await screen.findByLabelText("Tutar"), "750");
+  await act(async () => navigationRef.goBack());
+
+  await act(async () => navigationRef.navigate("Calculators"));
+
+  expect(screen.getByLabelText("Tutar")).toHaveDisplayValue("750");
+});
+
+test("signing out erases the amounts", async () => {
+  await renderApp({ screen: { name: "Calculators" } });
+  fireEvent.changeText(await screen.findByLabelText("Tutar"), "750");
+
+  await act(async () => useSessionStore.getState().endSession("user"));
+  await act(async () => navigationRef.navigate("Calculators"));
+
+  expect(screen.getByLabelText("Tutar")).toHaveDisplayValue("100");
 });

@@ -8,7 +8,8 @@ import { SwitchRow } from "@/components/SwitchRow";
 import { Text } from "@/components/Text";
 import { CardFace } from "@/components/cards/CardFace";
 import { CardView } from "@/components/cards/CardView";
-import { type BankCard, type CardControls, useControlledCards } from "@/lib/cards/useCards";
+import type { BankCard, CardControls } from "@/lib/cards/useCards";
+import { useControlledCards } from "@/lib/cards/useControlledCards";
 import { useIsOffline } from "@/lib/network";
 
 export function CardControlsScreen({ route }: ScreenProps<"CardControls">) {

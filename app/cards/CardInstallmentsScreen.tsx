@@ -11,14 +11,14 @@ import { CATEGORY_ICONS } from "@/components/cards/categories";
 import type { Schemas } from "@/lib/api/types";
 import { useApiQuery } from "@/lib/api/useApiQuery";
 import { useFormat } from "@/lib/i18n/useFormat";
-import { Decimal } from "@/utils/money";
+import { sumAmounts } from "@/lib/loans/amounts";
 
 type Installment = Schemas["CardInstallmentResponse"];
 
 const getDueMonth = (installment: Installment) => installment.dueDate.slice(0, "YYYY-MM".length);
 
-function sumAmounts(installments: Installment[]): string {
-  return Decimal.sum(0, ...installments.map((installment) => installment.amount)).toFixed(2);
+function sumInstallments(installments: Installment[]): string {
+  return sumAmounts(installments.map((installment) => installment.amount));
 }
 
 export function CardInstallmentsScreen({ route }: ScreenProps<"CardInstallments">) {
@@ -28,7 +28,7 @@ export function CardInstallmentsScreen({ route }: ScreenProps<"CardInstallments"
   const installments = query.data?.items ?? [];
 
   function getMonthTitle(installment: Installment) {
-    const total = sumAmounts(
+    const total = sumInstallments(
       installments.filter((item) => getDueMonth(item) === getDueMonth(installment)),
     );
     return `${formatDate(installment.dueDate, "monthYear")} · ${formatBalance(total, "TRY")}`;
@@ -45,7 +45,7 @@ export function CardInstallmentsScreen({ route }: ScreenProps<"CardInstallments"
             <Text variant="caption" color="textMuted">
               {t("cards.installments.remaining")}
             </Text>
-            <LargeAmount amount={sumAmounts(installments)} currency="TRY" isBalance />
+            <LargeAmount amount={sumInstallments(installments)} currency="TRY" isBalance />
           </Stack>
         )
       }

@@ -11,7 +11,7 @@ import { Skeleton, SkeletonList } from "@/components/Skeleton";
 import { Stack } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { MonthChart } from "@/components/cards/MonthChart";
-import { CategoryBar, CategoryRow } from "@/components/cards/Spending";
+import { CategoryBar, CategoryRow } from "@/components/cards/SpendingCategories";
 import { useApiQuery } from "@/lib/api/useApiQuery";
 import { space } from "@/styles/tokens";
 
@@ -22,7 +22,7 @@ const SKELETON = (
   </>
 );
 
-export function CardSpendingScreen({ navigation, route }: ScreenProps<"CardSpending">) {
+export function CardSpendingScreen({ route }: ScreenProps<"CardSpending">) {
   const { t } = useTranslation();
   const { cardId } = route.params;
   const query = useApiQuery("/cards/{id}/spending", { path: { id: cardId } });
@@ -55,13 +55,7 @@ export function CardSpendingScreen({ navigation, route }: ScreenProps<"CardSpend
                       key={item.category}
                       spending={selected}
                       item={item}
-                      onPress={() =>
-                        navigation.navigate("CardTransactions", {
-                          cardId,
-                          month: selected.month,
-                          category: item.category,
-                        })
-                      }
+                      cardId={cardId}
                     />
                   ))}
                 </ListCard>

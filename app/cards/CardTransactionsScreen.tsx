@@ -4,12 +4,10 @@ import { useTranslation } from "react-i18next";
 import type { ScreenProps } from "@/app/navigation/definitions";
 import { ListScreen } from "@/components/ListScreen";
 import { Text } from "@/components/Text";
-import {
-  type CardTransaction,
-  CardTransactionRow,
-  CardTransactionSheet,
-} from "@/components/cards/CardTransactionRow";
-import { NoTransactions } from "@/components/cards/RecentTransactions";
+import { CardTransactionRow } from "@/components/cards/CardTransactionRow";
+import { CardTransactionSheet } from "@/components/cards/CardTransactionSheet";
+import { NoTransactions } from "@/components/cards/NoTransactions";
+import type { CardTransaction } from "@/components/cards/transactionAppearance";
 import { useApiPages } from "@/lib/api/useApiPages";
 import { getCardName } from "@/lib/cards/names";
 import { useCards } from "@/lib/cards/useCards";

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import type { ScreenProps } from "@/app/navigation/definitions";
 import { ActionTiles } from "@/components/ActionTiles";
+import { Deferred } from "@/components/Deferred";
 import { EmptyState } from "@/components/EmptyState";
 import { IconButton } from "@/components/IconButton";
 import { LargeTitle } from "@/components/LargeTitle";
@@ -14,7 +15,8 @@ import { CardCarousel, CardCarouselSkeleton } from "@/components/cards/CardCarou
 import { RecentTransactions } from "@/components/cards/RecentTransactions";
 import { SpendingSummary } from "@/components/cards/SpendingSummary";
 import { useApiQuery } from "@/lib/api/useApiQuery";
-import { type BankCard, useControlledCards } from "@/lib/cards/useCards";
+import type { BankCard } from "@/lib/cards/useCards";
+import { useControlledCards } from "@/lib/cards/useControlledCards";
 import { playSelectionHaptic } from "@/lib/haptics";
 import { useIsOffline } from "@/lib/network";
 import { useCapability } from "@/lib/policies/capabilities";
@@ -67,14 +69,16 @@ function CardsOverview({ header, initialCardId }: { header?: ReactNode; initialC
                 card={card}
                 onPayDebt={() => navigation.navigate("CardPayment", { cardId: card.id })}
               />
-              <QueryView query={spending}>
-                {({ items: [currentMonth] }) =>
-                  currentMonth && <SpendingSummary cardId={card.id} spending={currentMonth} />
-                }
-              </QueryView>
-              <QueryView query={transactions}>
-                {(page) => <RecentTransactions cardId={card.id} items={page.items} />}
-              </QueryView>
+              <Deferred>
+                <QueryView query={spending}>
+                  {({ items: [currentMonth] }) =>
+                    currentMonth && <SpendingSummary cardId={card.id} spending={currentMonth} />
+                  }
+                </QueryView>
+                <QueryView query={transactions}>
+                  {(page) => <RecentTransactions cardId={card.id} items={page.items} />}
+                </QueryView>
+              </Deferred>
             </>
           ) : (
             <EmptyState

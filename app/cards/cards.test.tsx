@@ -129,3 +129,11 @@ test("a debt payment whose response is lost still ends in its receipt", async ()
 
   expect(await screen.findByText("Kart ödemesi yapıldı")).toBeOnTheScreen();
 });
+
+test("a payment starts with the due debt as its amount", async () => {
+  await renderApp({ screen: buildDestination("Cards") });
+
+  fireEvent.press(await screen.findByRole("button", { name: "Borç öde" }));
+
+  expect(await screen.findByLabelText("Tutar")).toHaveDisplayValue("300,00");
+});

@@ -1,10 +1,10 @@
 import { useState } from "react";
-import { useForm } from "react-hook-form";
+import { type Control, useForm, useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import type { ScreenProps } from "@/app/navigation/definitions";
 import { Banner, ErrorBanner } from "@/components/Banner";
-import { DiscardGuard } from "@/components/DiscardGuard";
+import { FormDiscardGuard } from "@/components/DiscardGuard";
 import { MoneyButton } from "@/components/MoneyButton";
 import { Overline } from "@/components/Overline";
 import { QueryView } from "@/components/QueryView";
@@ -15,7 +15,7 @@ import { BarPicker, type BarSelection } from "@/components/gold/BarPicker";
 import { DeliveryFields, type DeliveryValues } from "@/components/gold/DeliveryFields";
 import { PaymentFields } from "@/components/gold/PaymentFields";
 import { useApiQuery } from "@/lib/api/useApiQuery";
-import { useDraftCreation } from "@/lib/gold/useGoldOrder";
+import { useDraftCreation } from "@/lib/gold/drafts";
 import { useGoldPayment } from "@/lib/gold/useGoldPayment";
 
 const BAR_PICKER_HEIGHT = 280;
@@ -23,9 +23,9 @@ const BAR_PICKER_HEIGHT = 280;
 export function GoldOrderFormScreen({ navigation }: ScreenProps<"GoldOrderForm">) {
   const { t } = useTranslation();
   const options = useApiQuery("/gold-orders/options", {});
-  const [bars, setBars] = useState<BarSelection>({ barGrams: 1, qty: 1 });
+  const [bars, setBars] = useState<BarSelection>({ barGrams: 1, quantity: 1 });
   const payment = useGoldPayment();
-  const { control, handleSubmit, formState } = useForm<DeliveryValues>({
+  const { control, handleSubmit } = useForm<DeliveryValues>({
     mode: "onTouched",
     defaultValues: { delivery: "branch", branchId: "", city: "", address: "" },
   });
@@ -36,16 +36,14 @@ export function GoldOrderFormScreen({ navigation }: ScreenProps<"GoldOrderForm">
 
   async function submitForm({ delivery, branchId, city, address }: DeliveryValues) {
     const destination = delivery === "branch" ? { branchId } : { city, address };
-    if (sourceId) await creation.run({ ...bars, source, sourceId, delivery, ...destination });
+    const order = { barGrams: bars.barGrams, qty: bars.quantity, delivery, ...destination };
+    if (sourceId) await creation.run({ ...order, source, sourceId });
   }
 
   const footer = options.data && (
     <>
       <ErrorBanner error={creation.error} />
-      {/* The delivery fields can be below the fold. */}
-      {formState.isSubmitted && !formState.isValid && (
-        <Banner tone="negative" message={t("gold.form.deliveryMissing")} />
-      )}
+      <IncompleteDeliveryBanner control={control} />
       <MoneyButton
         label={t("common.continue")}
         disabled={!sourceId}
@@ -56,7 +54,7 @@ export function GoldOrderFormScreen({ navigation }: ScreenProps<"GoldOrderForm">
   );
   return (
     <Screen queries={[options, payment.accountsQuery, payment.cardsQuery]} footer={footer}>
-      <DiscardGuard hasInput={Boolean(formState.dirtyFields.address)} />
+      <FormDiscardGuard control={control} />
       <QueryView query={options} skeleton={<Skeleton height={BAR_PICKER_HEIGHT} />}>
         {(loadedOptions) => (
           <>
@@ -72,7 +70,7 @@ export function GoldOrderFormScreen({ navigation }: ScreenProps<"GoldOrderForm">
               <Overline role="heading">{t("gold.form.payment")}</Overline>
               <PaymentFields
                 payment={payment}
-                grams={bars.barGrams * bars.qty}
+                grams={bars.barGrams * bars.quantity}
                 onChange={creation.clearError}
               />
             </Stack>
@@ -84,5 +82,14 @@ export function GoldOrderFormScreen({ navigation }: ScreenProps<"GoldOrderForm">
         )}
       </QueryView>
     </Screen>
+  );
+}
+
+/** The delivery fields and their errors can be scrolled out of view. */
+function IncompleteDeliveryBanner({ control }: { control: Control<DeliveryValues> }) {
+  const { t } = useTranslation();
+  const { isSubmitted, isValid } = useFormState({ control });
+  return (
+    isSubmitted && !isValid && <Banner tone="negative" message={t("gold.form.deliveryMissing")} />
   );
 }

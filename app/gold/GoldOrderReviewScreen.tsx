@@ -2,13 +2,15 @@ import { useTranslation } from "react-i18next";
 
 import type { ScreenProps } from "@/app/navigation/definitions";
 import { Banner, ErrorBanner } from "@/components/Banner";
+import { CountdownBar } from "@/components/CountdownBar";
 import { MoneyButton } from "@/components/MoneyButton";
 import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
 import { GoldOrderDetails } from "@/components/gold/GoldOrderDetails";
 import { GoldOrderHeader } from "@/components/gold/GoldOrderHeader";
-import { ExpiredQuote, QuoteCountdown } from "@/components/markets/QuoteCountdown";
-import { buildRepeatRequest, useDraftCreation, useGoldOrder } from "@/lib/gold/useGoldOrder";
+import { ExpiredQuote } from "@/components/markets/ExpiredQuote";
+import { buildRepeatRequest, useDraftCreation } from "@/lib/gold/drafts";
+import { useGoldOrder } from "@/lib/gold/useGoldOrder";
 import { useHasExpired } from "@/lib/useCountdown";
 
 export function GoldOrderReviewScreen({ navigation, route }: ScreenProps<"GoldOrderReview">) {
@@ -28,7 +30,13 @@ export function GoldOrderReviewScreen({ navigation, route }: ScreenProps<"GoldOr
           onRefresh={() => renewal.run(buildRepeatRequest(draft))}
         />
       ) : (
-        draft.gramPrice && <QuoteCountdown quotedAt={draft.createdAt} expiresAt={draft.expiresAt} />
+        draft.gramPrice && (
+          <CountdownBar
+            label={t("markets.trade.priceHeld")}
+            startedAt={draft.createdAt}
+            expiresAt={draft.expiresAt}
+          />
+        )
       )}
       <MoneyButton
         label={t("gold.review.confirm")}

@@ -6,7 +6,7 @@ import { ListRow } from "@/components/ListRow";
 import { ListScreen } from "@/components/ListScreen";
 import { MoneyButton } from "@/components/MoneyButton";
 import { GoldBar } from "@/components/gold/GoldBar";
-import { GoldOrderBadge } from "@/components/gold/GoldOrderHeader";
+import { GoldOrderBadge } from "@/components/gold/GoldOrderBadge";
 import { GoldShowcase } from "@/components/gold/GoldShowcase";
 import { useApiPages } from "@/lib/api/useApiPages";
 import { useFormat } from "@/lib/i18n/useFormat";
@@ -24,9 +24,9 @@ export function GoldOrdersScreen({ navigation }: ScreenProps<"GoldOrders">) {
       header={<GoldShowcase />}
       getKey={(order) => order.id}
       getGroupTitle={() => t("gold.list.orders")}
-      renderItem={({ id, barGrams, qty, placedAt, status }) => (
+      renderItem={({ id, barGrams, qty: quantity, placedAt, status }) => (
         <ListRow
-          title={t("gold.bars", { quantity: qty, grams: barGrams })}
+          title={t("gold.bars", { quantity, grams: barGrams })}
           subtitle={placedAt ? formatDate(placedAt) : undefined}
           leading={<GoldBar grams={barGrams} height={size.touchTarget} />}
           trailing={<GoldOrderBadge status={status} />}

@@ -7,6 +7,7 @@ import { ListCard } from "@/components/Card";
 import { LargeTitle } from "@/components/LargeTitle";
 import { ListRow } from "@/components/ListRow";
 import { Screen } from "@/components/Screen";
+import { CalculatorsRow } from "@/components/markets/CalculatorsRow";
 import { HoldingList } from "@/components/markets/HoldingList";
 import { RateAlertList } from "@/components/markets/RateAlertList";
 import { RateList } from "@/components/markets/RateList";
@@ -77,12 +78,7 @@ const RelatedLinks = memo(function RelatedLinks() {
         subtitle={t("markets.goldHint")}
         onPress={() => navigation.navigate("GoldOrders")}
       />
-      <ListRow
-        icon="calculator-outline"
-        title={t("common.menu.calculators")}
-        subtitle={t("markets.calculatorsHint")}
-        onPress={() => navigation.navigate("Calculators")}
-      />
+      <CalculatorsRow />
     </ListCard>
   );
 });

@@ -2,16 +2,15 @@ import { useLayoutEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { ScreenProps } from "@/app/navigation/definitions";
-import { BottomSheet } from "@/components/BottomSheet";
 import { ButtonRow } from "@/components/ButtonRow";
 import { DetailList } from "@/components/DetailList";
-import { EmptyState } from "@/components/EmptyState";
 import { MoneyButton } from "@/components/MoneyButton";
 import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
 import { SegmentedControl } from "@/components/SegmentedControl";
 import { Skeleton } from "@/components/Skeleton";
-import { RateAlertForm } from "@/components/markets/RateAlertForm";
+import { NoRates } from "@/components/markets/NoRates";
+import { RateAlertButton } from "@/components/markets/RateAlertButton";
 import { RateAlertList } from "@/components/markets/RateAlertList";
 import { RateChart } from "@/components/markets/RateChart";
 import { StaleRatesBanner } from "@/components/markets/StaleRatesBanner";
@@ -36,7 +35,6 @@ export function RateDetailScreen({ navigation, route }: ScreenProps<"RateDetail"
   const currency = route.params.currency as QuotedCurrency;
   const [range, setRange] = useState<RateRange>("day");
   const [pickedPrice, setPickedPrice] = useState<string>();
-  const [isAlertSheetOpen, setIsAlertSheetOpen] = useState(false);
   const rates = useRates();
   const history = useRateHistory(currency, range);
   const alerts = useRateAlerts();
@@ -79,15 +77,10 @@ export function RateDetailScreen({ navigation, route }: ScreenProps<"RateDetail"
                 onChange={setRange}
               />
               {canSetAlert && (
-                <MoneyButton
-                  variant="secondary"
-                  icon="notifications-outline"
-                  label={
-                    pickedPrice
-                      ? t("markets.alerts.createAt", { price: formatMoney(pickedPrice, "TRY") })
-                      : t("markets.alerts.create")
-                  }
-                  onPress={() => setIsAlertSheetOpen(true)}
+                <RateAlertButton
+                  rate={rate}
+                  pickedPrice={pickedPrice}
+                  onClose={() => setPickedPrice(undefined)}
                 />
               )}
               <RateAlertList alerts={alerts.data?.filter((item) => item.currency === currency)} />
@@ -98,30 +91,9 @@ export function RateDetailScreen({ navigation, route }: ScreenProps<"RateDetail"
                   { label: t("markets.detail.updatedAt"), value: formatRecentTime(rate.at) },
                 ]}
               />
-              <BottomSheet
-                title={t("markets.alerts.sheetTitle", {
-                  name: t(`markets.assetNames.${currency}`),
-                })}
-                isOpen={isAlertSheetOpen}
-                onClose={() => setIsAlertSheetOpen(false)}
-              >
-                <RateAlertForm
-                  rate={rate}
-                  initialPrice={pickedPrice}
-                  onSaved={() => {
-                    setIsAlertSheetOpen(false);
-                    setPickedPrice(undefined);
-                  }}
-                />
-              </BottomSheet>
             </>
           ) : (
-            <EmptyState
-              icon="trending-up-outline"
-              title={t("markets.rates.emptyTitle")}
-              message={t("markets.rates.emptyMessage")}
-              action={{ label: t("common.retry"), onPress: rates.refresh }}
-            />
+            <NoRates onRetry={rates.refresh} />
           )
         }
       </QueryView>

@@ -2,8 +2,8 @@ import { useTranslation } from "react-i18next";
 
 import type { ScreenProps } from "@/app/navigation/definitions";
 import { ListCard } from "@/components/Card";
-import { ListRow } from "@/components/ListRow";
 import { Screen } from "@/components/Screen";
+import { CalculatorsRow } from "@/components/markets/CalculatorsRow";
 import { RateCard } from "@/components/markets/RateCard";
 import { RateList } from "@/components/markets/RateList";
 import { StaleRatesBanner } from "@/components/markets/StaleRatesBanner";
@@ -27,12 +27,7 @@ export function RatesScreen({ navigation }: ScreenProps<"Rates">) {
         />
       )}
       <ListCard>
-        <ListRow
-          icon="calculator-outline"
-          title={t("common.menu.calculators")}
-          subtitle={t("markets.calculatorsHint")}
-          onPress={() => navigation.navigate("Calculators")}
-        />
+        <CalculatorsRow />
       </ListCard>
     </Screen>
   );

@@ -15,7 +15,7 @@ import { SaveTransactionButton } from "@/components/saved/SaveTransactionButton"
 import type { Schemas } from "@/lib/api/types";
 import { useApiQuery } from "@/lib/api/useApiQuery";
 import { getTradeMode } from "@/lib/markets/tradeSelection";
-import { useTradeNames } from "@/lib/markets/useTradeNames";
+import { useTradeFormat } from "@/lib/markets/useTradeFormat";
 
 export function TradeReceiptScreen({ navigation, route }: ScreenProps<"TradeReceipt">) {
   const { t } = useTranslation();
@@ -61,7 +61,7 @@ export function TradeReceiptScreen({ navigation, route }: ScreenProps<"TradeRece
 
 /** Saves the quantity of the asset. A repeat takes the other leg from a fresh quote. */
 function SaveTradeButton({ trade }: { trade: Schemas["FxTradeResponse"] }) {
-  const { formatTradeAction } = useTradeNames();
+  const { formatTradeAction } = useTradeFormat();
   const { fromAccountId, toAccountId, fromAmount, toAmount } = trade;
   const amount = trade.toCurrency === "TRY" ? { fromAmount } : { toAmount };
   return (

@@ -82,3 +82,14 @@ test("a target under the rate sets an alert for a fall", async () => {
     price: "47.50",
   });
 });
+
+test("closing the alert sheet keeps a typed price", async () => {
+  await renderApp({ screen: DOLLAR_DETAIL });
+  fireEvent.press(await screen.findByRole("button", { name: "Alarm kur" }));
+  fireEvent.changeText(await screen.findByLabelText("Hedef kur"), "47,5");
+  await act(async () => fireEvent.press(screen.getByRole("button", { name: "Kapat" })));
+
+  await act(async () => fireEvent.press(screen.getByRole("button", { name: "Alarm kur" })));
+
+  expect(screen.getByLabelText("Hedef kur")).toHaveDisplayValue("47,5");
+});

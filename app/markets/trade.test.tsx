@@ -148,3 +148,22 @@ test("a saved trade whose account is gone does not apply its amount to another a
 
   expect(await screen.findByLabelText("Alacağınız")).toHaveDisplayValue("");
 });
+
+test("a typed quantity is kept when buying changes to selling", async () => {
+  await renderTrade();
+  fireEvent.changeText(await screen.findByLabelText("Alacağınız"), "2");
+
+  fireEvent.press(screen.getByRole("tab", { name: "Sat" }));
+
+  expect(screen.getByLabelText("Satacağınız")).toHaveDisplayValue("2");
+});
+
+test("a typed quantity is not applied to another asset", async () => {
+  await renderTrade();
+  fireEvent.changeText(await screen.findByLabelText("Alacağınız"), "2");
+
+  fireEvent.press(screen.getByRole("button", { name: /^Alınacak varlık/ }));
+  fireEvent.press(screen.getByRole("radio", { name: /Amerikan doları/ }));
+
+  expect(screen.getByLabelText("Alacağınız")).toHaveDisplayValue("");
+});

@@ -4,39 +4,26 @@ import { useTranslation } from "react-i18next";
 
 import type { ScreenProps } from "@/app/navigation/definitions";
 import { AccountPicker } from "@/components/AccountPicker";
-import { Badge } from "@/components/Badge";
-import { Banner } from "@/components/Banner";
 import { ListCard } from "@/components/Card";
-import { DiscardGuard } from "@/components/DiscardGuard";
-import { LargeAmount } from "@/components/LargeAmount";
+import { FormDiscardGuard } from "@/components/DiscardGuard";
 import { ListRow } from "@/components/ListRow";
+import { MoneyButton } from "@/components/MoneyButton";
 import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
-import { Row } from "@/components/Stack";
-import { UnknownOutcome } from "@/components/UnknownOutcome";
 import { NoLiraAccount } from "@/components/cards/NoLiraAccount";
-import { PaymentDetails } from "@/components/cards/PaymentDetails";
 import { AtmForm, type AtmFormValues } from "@/components/qr/AtmForm";
+import { AtmReview } from "@/components/qr/AtmReview";
 import { SessionFooter } from "@/components/qr/SessionFooter";
-import { getData } from "@/lib/api/client";
-import type { Schemas } from "@/lib/api/types";
 import { useLiraAccounts } from "@/lib/cards/useLiraAccounts";
 import { useFormat } from "@/lib/i18n/useFormat";
-import { isOutcomeUnknown } from "@/lib/moneyActions/useMoneyAction";
-import { useStepBack } from "@/lib/navigation";
-import { type QrSession, useQrConfirmation, useQrSession } from "@/lib/qr/useQrSession";
-import { useApi } from "@/lib/services";
+import { type AtmOrder, useQrSession } from "@/lib/qr/useQrSession";
 import { parseAmount } from "@/utils/amountInput";
-
-type AtmOrder = Schemas["AtmConfirmationRequest"];
 
 export function QrAtmScreen({ route }: ScreenProps<"QrAtm">) {
   const { t } = useTranslation();
   const { language } = useFormat();
   const query = useQrSession(route.params.sessionId);
-  const accounts = useLiraAccounts();
-  const [accountId, setAccountId] = useState<string>();
-  const account = accounts.data?.find((item) => item.id === accountId) ?? accounts.data?.[0];
+  const { accounts, account, setAccountId } = useLiraAccounts();
   const form = useForm<AtmFormValues>({
     mode: "onTouched",
     defaultValues: { kind: "atm_withdraw", amount: "" },
@@ -52,11 +39,9 @@ export function QrAtmScreen({ route }: ScreenProps<"QrAtm">) {
     return <AtmReview session={query.data} order={order} onBack={() => setOrder(undefined)} />;
   }
   const footer = query.data && account && (
-    <SessionFooter
-      session={query.data}
-      label={t("common.continue")}
-      onPress={form.handleSubmit(reviewOrder)}
-    />
+    <SessionFooter session={query.data}>
+      <MoneyButton label={t("common.continue")} onPress={form.handleSubmit(reviewOrder)} />
+    </SessionFooter>
   );
   return (
     <Screen queries={[query, accounts]} footer={footer}>
@@ -92,52 +77,7 @@ export function QrAtmScreen({ route }: ScreenProps<"QrAtm">) {
           </>
         )}
       </QueryView>
-      <DiscardGuard hasInput={form.formState.isDirty} />
-    </Screen>
-  );
-}
-
-interface AtmReviewProps {
-  session: QrSession;
-  order: AtmOrder;
-  onBack: () => void;
-}
-
-function AtmReview({ session, order, onBack }: AtmReviewProps) {
-  const { t } = useTranslation();
-  const api = useApi();
-  const action = useQrConfirmation(session.id, (params, body: AtmOrder) =>
-    getData(api.POST("/qr/sessions/{id}/cash", { params, body })),
-  );
-  useStepBack(action.status === "idle", onBack);
-
-  if (isOutcomeUnknown(action)) return <UnknownOutcome action={action} />;
-  return (
-    <Screen
-      footer={
-        <SessionFooter
-          session={session}
-          action={action}
-          label={t(`qr.atm.${order.kind}.confirm`)}
-          onPress={() => action.submit(order)}
-        />
-      }
-    >
-      <Row spread>
-        <LargeAmount amount={order.amount} currency="TRY" />
-        <Badge tone="info" label={t(`qr.atm.${order.kind}.action`)} />
-      </Row>
-      <PaymentDetails
-        counterparty={{ label: t("qr.atm.name"), value: session.name }}
-        accountId={order.accountId}
-      />
-      {order.kind === "atm_withdraw" && (
-        <Banner
-          tone="warning"
-          icon="shield-checkmark-outline"
-          message={t("qr.atm.presenceWarning")}
-        />
-      )}
+      <FormDiscardGuard control={form.control} />
     </Screen>
   );
 }

@@ -1,13 +1,15 @@
 import { useState } from "react";
-import { useForm, useWatch } from "react-hook-form";
+import { type Control, useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import type { ScreenProps } from "@/app/navigation/definitions";
+import type { ButtonProps } from "@/components/Button";
 import { Card } from "@/components/Card";
-import { DiscardGuard } from "@/components/DiscardGuard";
+import { FormDiscardGuard } from "@/components/DiscardGuard";
 import { EmptyState } from "@/components/EmptyState";
 import { FormAmountField } from "@/components/FormFields";
 import { LargeAmount } from "@/components/LargeAmount";
+import { MoneyButton } from "@/components/MoneyButton";
 import { QueryView } from "@/components/QueryView";
 import { ResultHeader } from "@/components/ResultHeader";
 import { Screen } from "@/components/Screen";
@@ -18,7 +20,9 @@ import { CATEGORY_ICONS } from "@/components/cards/categories";
 import { SessionFooter } from "@/components/qr/SessionFooter";
 import { getData } from "@/lib/api/client";
 import type { Schemas } from "@/lib/api/types";
-import { useCards } from "@/lib/cards/useCards";
+import { listPayableCards, pickCard } from "@/lib/cards/cardSelection";
+import type { BankCard } from "@/lib/cards/useCards";
+import { useControlledCards } from "@/lib/cards/useControlledCards";
 import { useFormat } from "@/lib/i18n/useFormat";
 import { isOutcomeUnknown } from "@/lib/moneyActions/useMoneyAction";
 import { useQrConfirmation, useQrSession } from "@/lib/qr/useQrSession";
@@ -28,43 +32,50 @@ import { parseAmount } from "@/utils/amountInput";
 /** The form is its own review: the button names the amount that will be sent. */
 export function QrMerchantScreen({ route }: ScreenProps<"QrMerchant">) {
   const { t } = useTranslation();
-  const { language, formatMoney } = useFormat();
+  const { language } = useFormat();
   const api = useApi();
   const { sessionId } = route.params;
   const session = useQrSession(sessionId);
-  const cards = useCards();
-  const payableCards = cards.data?.filter((card) => card.canPay) ?? [];
+  const { cards, changeControls } = useControlledCards();
+  const payableCards = listPayableCards(cards.data);
   const [cardId, setCardId] = useState<string>();
-  const card =
-    payableCards.find((item) => item.id === cardId) ??
-    payableCards.find((item) => !item.frozen) ??
-    payableCards[0];
-  const { control, handleSubmit } = useForm({ mode: "onTouched", defaultValues: { amount: "" } });
-  const typedAmount = parseAmount(useWatch({ control, name: "amount" }), language);
-  const amount = session.data?.amount ?? typedAmount;
+  const card = pickCard(payableCards, cardId);
+  const { control, handleSubmit } = useForm({
+    mode: "onTouched",
+    defaultValues: { amount: "" },
+  });
 
-  const [triedCardId, setTriedCardId] = useState<string>();
+  // A refusal of one card says nothing about the next, or about the same card once it is unfrozen.
+  const [submittedCardId, setSubmittedCardId] = useState<string>();
   const action = useQrConfirmation(sessionId, (params, body: Schemas["MerchantPaymentRequest"]) =>
     getData(api.POST("/qr/sessions/{id}/payment", { params, body })),
   );
 
+  async function submitPayment(values: { amount: string }) {
+    if (!card) return;
+    setCardId(card.id);
+    setSubmittedCardId(card.id);
+    const amount = session.data?.amount ?? parseAmount(values.amount, language);
+    await action.submit({ cardId: card.id, amount });
+  }
+
+  function unfreezeCard({ id }: BankCard) {
+    setCardId(id);
+    setSubmittedCardId(undefined);
+    changeControls(id, { frozen: false });
+  }
+
   if (isOutcomeUnknown(action)) return <UnknownOutcome action={action} />;
+  const error = submittedCardId === card?.id ? action.error : undefined;
   const footer = session.data && card && (
-    <SessionFooter
-      session={session.data}
-      // A refusal of one card says nothing about the next.
-      action={{ status: action.status, error: triedCardId === card.id ? action.error : undefined }}
-      label={
-        amount
-          ? t("qr.merchant.payAmount", { amount: formatMoney(amount, "TRY") })
-          : t("qr.merchant.pay")
-      }
-      onPress={handleSubmit(() => {
-        setCardId(card.id);
-        setTriedCardId(card.id);
-        return action.submit({ cardId: card.id, amount });
-      })}
-    />
+    <SessionFooter session={session.data} action={{ status: action.status, error }}>
+      <PayButton
+        control={control}
+        codeAmount={session.data.amount}
+        isLoading={action.status === "submitting"}
+        onPress={handleSubmit(submitPayment)}
+      />
+    </SessionFooter>
   );
   return (
     <Screen queries={[session, cards]} footer={footer}>
@@ -110,7 +121,31 @@ export function QrMerchantScreen({ route }: ScreenProps<"QrMerchant">) {
           )
         }
       </QueryView>
-      <DiscardGuard hasInput={typedAmount !== null && action.status === "idle"} />
+      {card?.frozen && card.canManage && (
+        <MoneyButton
+          variant="secondary"
+          icon="sunny-outline"
+          label={t("cards.actions.unfreeze")}
+          onPress={() => unfreezeCard(card)}
+        />
+      )}
+      {action.status === "idle" && <FormDiscardGuard control={control} />}
     </Screen>
   );
+}
+
+interface PayButtonProps extends Pick<ButtonProps, "isLoading" | "onPress"> {
+  control: Control<{ amount: string }>;
+  codeAmount: string | null;
+}
+
+function PayButton({ control, codeAmount, ...props }: PayButtonProps) {
+  const { t } = useTranslation();
+  const { language, formatMoney } = useFormat();
+  const text = useWatch({ control, name: "amount" });
+  const amount = codeAmount ?? parseAmount(text, language);
+  const label = amount
+    ? t("qr.merchant.payAmount", { amount: formatMoney(amount, "TRY") })
+    : t("qr.merchant.pay");
+  return <MoneyButton label={label} {...props} />;
 }

@@ -54,7 +54,7 @@ export function QrResultScreen({ navigation, route }: ScreenProps<"QrResult">) {
         {(session) => {
           if (session.status === "confirmed") return <WaitingForAtm session={session} />;
           if (session.status === "completed") return <Receipt session={session} />;
-          return <Unfinished session={session} />;
+          return <UnfinishedSession session={session} />;
         }}
       </QueryView>
     </Screen>
@@ -119,7 +119,7 @@ function Receipt({ session }: { session: QrSession }) {
   );
 }
 
-function Unfinished({ session }: { session: QrSession }) {
+function UnfinishedSession({ session }: { session: QrSession }) {
   const { t } = useTranslation();
   const isCancelled = session.status === "cancelled";
   return (

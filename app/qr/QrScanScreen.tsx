@@ -63,7 +63,7 @@ function Scanner({ isGranted, onCameraError }: { isGranted: boolean; onCameraErr
 
   return (
     <View style={styles.screen}>
-      <View style={styles.picture}>
+      <View style={styles.preview}>
         {/* Unmounting under another screen releases the camera and turns the torch off. */}
         {isGranted && isFocused && (
           <ScannerView
@@ -108,6 +108,6 @@ function ReceiveButton() {
 
 const useStyles = createStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  picture: { flex: 1, overflow: "hidden", backgroundColor: colors.brand },
+  preview: { flex: 1, overflow: "hidden", backgroundColor: colors.brand },
   footer: { gap: space.sm, paddingHorizontal: space.screen, paddingTop: space.md },
 }));

@@ -1,8 +1,10 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { createInMemoryApi } from "@/dev/api";
+import { buildCard } from "@/dev/api/cards";
 import { buildQrSession } from "@/dev/api/qr";
 import { renderApp } from "@/dev/testing/renderApp";
+import { navigationRef } from "@/lib/navigation";
 
 const SESSION_ROUTE = "GET /qr/sessions/qr-session";
 const ATM = { kind: "atm_withdraw", name: "Moda ATM", amount: null, acceptsDeposit: true };
@@ -79,4 +81,24 @@ test("the receive code is hidden as soon as its amount changes", async () => {
 
   expect(screen.queryByLabelText("Hesabınızın karekodu")).toBeNull();
   expect(await screen.findByText("Elif Yıldız · ₺250,00")).toBeOnTheScreen();
+});
+
+test("going back from a receive code with an amount asks first", async () => {
+  await renderApp({ screen: { name: "ReceiveQr" } });
+  fireEvent.changeText(await screen.findByLabelText("Tutar"), "250");
+
+  await act(async () => navigationRef.goBack());
+
+  expect(await screen.findByText("Girdiğiniz bilgiler silinsin mi?")).toBeOnTheScreen();
+});
+
+test("a frozen card is unfrozen without leaving the payment", async () => {
+  const api = createInMemoryApi();
+  api.setResponse("GET /cards", { items: [buildCard({ frozen: true })] });
+  await renderApp({ api, screen: { name: "QrMerchant", params: { sessionId: "qr-session" } } });
+  const button = await screen.findByRole("button", { name: "Kartı aç" });
+
+  await act(async () => fireEvent.press(button));
+
+  expect(api.listRequests("PATCH /cards/credit-card")[0].body).toEqual({ frozen: false });
 });

@@ -1,17 +1,20 @@
-import { useForm, useWatch } from "react-hook-form";
+import { useNavigation } from "@react-navigation/native";
+import { type Control, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import type { ScreenProps } from "@/app/navigation/definitions";
 import { Banner } from "@/components/Banner";
 import { Card } from "@/components/Card";
-import { DiscardGuard } from "@/components/DiscardGuard";
+import { FormDiscardGuard } from "@/components/DiscardGuard";
 import { FormAmountField } from "@/components/FormFields";
 import { MoneyButton } from "@/components/MoneyButton";
 import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
+import { SkeletonList } from "@/components/Skeleton";
 import { Text } from "@/components/Text";
+import { HeadlineSkeleton } from "@/components/loans/AmountHeadline";
+import { ZakatBreakdown } from "@/components/zakat/ZakatBreakdown";
 import { ZakatSummary } from "@/components/zakat/ZakatSummary";
-import { ZakatWorking } from "@/components/zakat/ZakatWorking";
+import { useDebouncedValues, useHasPendingInput } from "@/lib/useDebouncedValues";
 import { OUTSIDE_FIELDS, type OutsideTexts, useZakat } from "@/lib/zakat/useZakat";
 
 const EMPTY_TEXTS: OutsideTexts = {
@@ -21,31 +24,35 @@ const EMPTY_TEXTS: OutsideTexts = {
   outsideDebts: "",
 };
 
-export function ZakatScreen({ navigation }: ScreenProps<"Zakat">) {
-  const { t } = useTranslation();
-  const { control, formState } = useForm({ mode: "onTouched", defaultValues: EMPTY_TEXTS });
-  const { query, isCurrent } = useZakat({ ...EMPTY_TEXTS, ...useWatch({ control }) });
+const SKELETON = (
+  <>
+    <HeadlineSkeleton />
+    <SkeletonList rowCount={4} />
+  </>
+);
 
-  const transfer = {
-    amount: query.data?.amount,
-    purpose: "donation",
-    description: t("zakat.transferDescription"),
-  } as const;
+export function ZakatScreen() {
+  const { t } = useTranslation();
+  const form = useForm({ mode: "onTouched", defaultValues: EMPTY_TEXTS });
+  const { control } = form;
+  const texts = useDebouncedValues(form);
+  const { query, isCurrent } = useZakat(texts);
+
   const footer = query.data?.meetsNisab && (
-    <MoneyButton
-      label={t("zakat.send")}
-      disabled={!isCurrent}
-      onPress={() => navigation.navigate("TransferForm", transfer)}
+    <SendButton
+      control={control}
+      texts={texts}
+      amount={isCurrent ? query.data.amount : undefined}
     />
   );
   return (
     <Screen queries={[query]} footer={footer}>
-      <DiscardGuard hasInput={formState.isDirty} />
-      <QueryView query={query}>
+      <FormDiscardGuard control={control} />
+      <QueryView query={query} skeleton={SKELETON}>
         {(zakat) => (
           <>
             <ZakatSummary zakat={zakat} />
-            <ZakatWorking zakat={zakat} />
+            <ZakatBreakdown zakat={zakat} />
             <Banner message={t("zakat.disclaimer")} />
             <Card>
               <Text variant="section" role="heading">
@@ -67,5 +74,28 @@ export function ZakatScreen({ navigation }: ScreenProps<"Zakat">) {
         )}
       </QueryView>
     </Screen>
+  );
+}
+
+interface SendButtonProps {
+  control: Control<OutsideTexts>;
+  texts: OutsideTexts;
+  /** The zakat on `texts`, once the server has calculated it. */
+  amount: string | undefined;
+}
+
+function SendButton({ control, texts, amount }: SendButtonProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const hasPendingInput = useHasPendingInput(control, texts);
+  const description = t("zakat.transferDescription");
+  return (
+    <MoneyButton
+      label={t("zakat.send")}
+      disabled={amount === undefined || hasPendingInput}
+      onPress={() =>
+        navigation.navigate("TransferForm", { amount, purpose: "donation", description })
+      }
+    />
   );
 }

@@ -1,10 +1,7 @@
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Card } from "@/components/Card";
-import { Icon } from "@/components/Icon";
-import { ListRow } from "@/components/ListRow";
-import { type Option, OptionSheet } from "@/components/OptionSheet";
+import type { Option } from "@/components/OptionSheet";
+import { PickerCard } from "@/components/PickerCard";
 import { getCardName } from "@/lib/cards/names";
 import type { BankCard } from "@/lib/cards/useCards";
 import { useFormat } from "@/lib/i18n/useFormat";
@@ -19,7 +16,6 @@ interface CardPickerProps {
 export function CardPicker({ label, cards, cardId, onChange }: CardPickerProps) {
   const { t } = useTranslation();
   const { formatBalance } = useFormat();
-  const [isOpen, setIsOpen] = useState(false);
   const options = cards.map((card): Option<string> => ({
     value: card.id,
     title: getCardName(card, t),
@@ -28,26 +24,13 @@ export function CardPicker({ label, cards, cardId, onChange }: CardPickerProps) 
       : t("common.available", { amount: formatBalance(card.available, "TRY") }),
     icon: card.frozen ? "snow-outline" : "card-outline",
   }));
-  const selected = options.find((option) => option.value === cardId);
-
   return (
-    <Card flush>
-      <ListRow
-        aria-label={[label, selected?.title, selected?.subtitle].filter(Boolean).join(", ")}
-        title={selected?.title ?? label}
-        subtitle={selected?.subtitle ?? t("common.select")}
-        icon={selected?.icon ?? "card-outline"}
-        trailing={<Icon name="chevron-down" size={18} color="textMuted" />}
-        onPress={() => setIsOpen(true)}
-      />
-      <OptionSheet
-        title={label}
-        isOpen={isOpen}
-        onClose={() => setIsOpen(false)}
-        options={options}
-        value={cardId}
-        onChange={onChange}
-      />
-    </Card>
+    <PickerCard
+      label={label}
+      icon="card-outline"
+      options={options}
+      value={cardId}
+      onChange={onChange}
+    />
   );
 }

@@ -13,7 +13,7 @@ import { createStyles } from "@/styles/theme";
 import { radius, space } from "@/styles/tokens";
 import { Decimal } from "@/utils/money";
 
-import type { MonthlySpending } from "./Spending";
+import type { MonthlySpending } from "./SpendingCategories";
 
 const VISIBLE_MONTH_COUNT = 6;
 const MAX_BAR_HEIGHT = 104;

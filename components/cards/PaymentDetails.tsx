@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import { type Detail, DetailList } from "@/components/DetailList";
-import { getAccountName } from "@/lib/accounts/names";
+import { getAccountLabel } from "@/lib/accounts/names";
 import { useAccounts } from "@/lib/accounts/useAccounts";
 import { getCardName } from "@/lib/cards/names";
 import { useCards } from "@/lib/cards/useCards";
@@ -36,7 +36,7 @@ export function PaymentDetails({
         { label: t("cards.card"), value: card && getCardName(card, t) },
         {
           label: t("common.account"),
-          value: account && `${getAccountName(account, t)} ···· ${account.iban.slice(-4)}`,
+          value: account && getAccountLabel(account, t),
         },
         { label: t("common.date"), value: completedAt && formatDate(completedAt, "dateTime") },
         { label: t("common.reference"), value: reference },

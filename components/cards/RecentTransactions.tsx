@@ -3,13 +3,11 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ListCard } from "@/components/Card";
-import { EmptyState } from "@/components/EmptyState";
 
-import {
-  type CardTransaction,
-  CardTransactionRow,
-  CardTransactionSheet,
-} from "./CardTransactionRow";
+import { CardTransactionRow } from "./CardTransactionRow";
+import { CardTransactionSheet } from "./CardTransactionSheet";
+import { NoTransactions } from "./NoTransactions";
+import type { CardTransaction } from "./transactionAppearance";
 
 export function RecentTransactions({
   cardId,
@@ -41,16 +39,5 @@ export function RecentTransactions({
         <CardTransactionSheet item={openItem} onDismissed={() => setOpenItem(undefined)} />
       )}
     </>
-  );
-}
-
-export function NoTransactions() {
-  const { t } = useTranslation();
-  return (
-    <EmptyState
-      icon="receipt-outline"
-      title={t("cards.transactions.emptyTitle")}
-      message={t("cards.transactions.emptyMessage")}
-    />
   );
 }

@@ -10,7 +10,7 @@ import { Touchable } from "@/components/Touchable";
 import { useFormat } from "@/lib/i18n/useFormat";
 import { space } from "@/styles/tokens";
 
-import { CategoryBar, CategoryRow, type MonthlySpending } from "./Spending";
+import { CategoryBar, CategoryRow, type MonthlySpending } from "./SpendingCategories";
 
 const VISIBLE_CATEGORY_COUNT = 3;
 
@@ -46,14 +46,7 @@ export function SpendingSummary({
         <CategoryBar spending={spending} />
       </Touchable>
       {spending.categories.slice(0, VISIBLE_CATEGORY_COUNT).map((item) => (
-        <CategoryRow
-          key={item.category}
-          spending={spending}
-          item={item}
-          onPress={() =>
-            navigation.navigate("CardTransactions", { cardId, month, category: item.category })
-          }
-        />
+        <CategoryRow key={item.category} spending={spending} item={item} cardId={cardId} />
       ))}
     </ListCard>
   );

@@ -19,7 +19,7 @@ const BAR_HEIGHT_STEP = 5;
 
 export interface BarSelection {
   barGrams: BarGrams;
-  qty: number;
+  quantity: number;
 }
 
 interface BarPickerProps {
@@ -64,23 +64,23 @@ export function BarPicker({ options, value, onChange }: BarPickerProps) {
         <Stack accessible fill aria-live="polite">
           <Text variant="rowTitle">{t("gold.form.quantity")}</Text>
           <Text variant="caption" color="textMuted">
-            {t("gold.form.totalWeight", { grams: value.barGrams * value.qty })}
+            {t("gold.form.totalWeight", { grams: value.barGrams * value.quantity })}
           </Text>
         </Stack>
         <IconButton
           icon="remove-circle-outline"
           label={t("gold.form.decrease")}
-          disabled={value.qty <= 1}
-          onPress={() => changeSelection({ qty: value.qty - 1 })}
+          disabled={value.quantity <= 1}
+          onPress={() => changeSelection({ quantity: value.quantity - 1 })}
         />
         <Text variant="figure" align="center" tabular style={styles.quantity}>
-          {value.qty}
+          {value.quantity}
         </Text>
         <IconButton
           icon="add-circle-outline"
           label={t("gold.form.increase")}
-          disabled={value.qty >= options.maxQuantity}
-          onPress={() => changeSelection({ qty: value.qty + 1 })}
+          disabled={value.quantity >= options.maxQuantity}
+          onPress={() => changeSelection({ quantity: value.quantity + 1 })}
         />
       </Row>
     </Card>

@@ -9,14 +9,14 @@ import { PRICE_FORMAT } from "@/lib/markets/useRates";
 export function GoldOrderDetails({ order, isBrief }: { order: GoldOrder; isBrief?: boolean }) {
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
-  const { barGrams, qty, gramPrice } = order;
+  const { barGrams, qty: quantity, gramPrice } = order;
   const source = `${t(`gold.sources.${order.source}`)} ···· ${order.sourceLastDigits}`;
   return (
     <DetailList
       details={[
         {
           label: t("gold.detail.order"),
-          value: isBrief && t("gold.bars", { quantity: qty, grams: barGrams }),
+          value: isBrief && t("gold.bars", { quantity, grams: barGrams }),
         },
         { label: t("gold.detail.recipient"), value: !isBrief && order.recipientName },
         { label: t("gold.form.branch"), value: order.branchName },

@@ -16,7 +16,7 @@ export function GoldOrderTimeline({ order }: { order: GoldOrder }) {
     const title = t(`gold.statuses.${status}`);
     const time = order[`${status}At`];
     if (!time) {
-      const caption = status === "ready" ? t("gold.detail.codeComesHere") : undefined;
+      const caption = status === "ready" ? t("gold.detail.codePendingHint") : undefined;
       return { title, caption, state: "upcoming" };
     }
     const caption = formatDate(time, "dateTime");

@@ -1,22 +1,14 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 
 import { Card } from "@/components/Card";
 import { Icon, type IconName } from "@/components/Icon";
 import { IconTile } from "@/components/IconTile";
 import { LineChart } from "@/components/LineChart";
 import { ListRow } from "@/components/ListRow";
-import { Row, Stack } from "@/components/Stack";
-import { Text } from "@/components/Text";
-import { useFormat } from "@/lib/i18n/useFormat";
-import {
-  PRICE_FORMAT,
-  type QuotedCurrency,
-  type Rate,
-  useRateHistory,
-} from "@/lib/markets/useRates";
-import { space } from "@/styles/tokens";
+import { Row } from "@/components/Stack";
+import { type QuotedCurrency, type Rate, useRateHistory } from "@/lib/markets/useRates";
 
+import { BankPrices } from "./BankPrices";
 import { RateChange } from "./RateChange";
 
 interface RateCardProps {
@@ -57,30 +49,3 @@ export function RateCard({ currency, rate, prices = rate, ...action }: RateCardP
     </Card>
   );
 }
-
-export function BankPrices({ prices }: Pick<RateCardProps, "prices">) {
-  const { t } = useTranslation();
-  const { formatMoney } = useFormat();
-  const columns = [
-    { label: t("markets.bankBuys"), price: prices?.buy, align: undefined },
-    { label: t("markets.bankSells"), price: prices?.sell, align: "right" as const },
-  ];
-  return (
-    <Row spread style={styles.prices}>
-      {columns.map(({ label, price, align }) => (
-        <Stack key={label} accessible>
-          <Text variant="caption" color="textMuted" align={align}>
-            {label}
-          </Text>
-          <Text variant="rowTitle" align={align} tabular>
-            {price ? formatMoney(price, "TRY", PRICE_FORMAT) : "–"}
-          </Text>
-        </Stack>
-      ))}
-    </Row>
-  );
-}
-
-const styles = StyleSheet.create({
-  prices: { paddingHorizontal: space.lg, paddingVertical: space.md },
-});

@@ -15,7 +15,7 @@ import { PRICE_FORMAT, type Rate, type RatePoint, type RateRange } from "@/lib/m
 import { space } from "@/styles/tokens";
 import { Decimal } from "@/utils/money";
 
-import { BankPrices } from "./RateCard";
+import { BankPrices } from "./BankPrices";
 import { RateChange } from "./RateChange";
 
 const CHART_HEIGHT = 180;
@@ -35,9 +35,11 @@ export function RateChart({ rate, range, history, onPickPrice }: RateChartProps)
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
   const points = history.data ?? [];
   const selected = selectedIndex === null ? undefined : points[selectedIndex];
-  const shown = selected ?? rate;
+  const displayed = selected ?? rate;
   const name = t(`common.currencyNames.${rate.currency}`);
-  const rangeChange = points[0] ? Decimal.div(shown.mid, points[0].mid).minus(1).toFixed() : null;
+  const rangeChange = points[0]
+    ? Decimal.div(displayed.mid, points[0].mid).minus(1).toFixed()
+    : null;
 
   function selectPoint(index: number | null) {
     if (index === null && selected) onPickPrice(selected.mid);
@@ -49,7 +51,7 @@ export function RateChart({ rate, range, history, onPickPrice }: RateChartProps)
       <Stack gap="xs" style={styles.headline}>
         <Overline>{t("markets.detail.mid", { pair: rate.pair })}</Overline>
         <Text variant="title" tabular maxFontSizeMultiplier={1.2}>
-          {formatMoney(shown.mid, "TRY", PRICE_FORMAT)}
+          {formatMoney(displayed.mid, "TRY", PRICE_FORMAT)}
         </Text>
         <Row style={styles.caption}>
           <RateChange isBadge change={rangeChange} />
@@ -78,7 +80,7 @@ export function RateChart({ rate, range, history, onPickPrice }: RateChartProps)
           </QueryView>
         </Stack>
       )}
-      <BankPrices prices={shown} />
+      <BankPrices prices={displayed} />
     </Card>
   );
 }

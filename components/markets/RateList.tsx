@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions } from "react-native";
 
 import { ListCard } from "@/components/Card";
-import { EmptyState } from "@/components/EmptyState";
 import { IconTile } from "@/components/IconTile";
 import { ListRow } from "@/components/ListRow";
 import { QueryView } from "@/components/QueryView";
@@ -18,6 +17,7 @@ import { useCompactLayout } from "@/lib/useCompactLayout";
 import { size, space } from "@/styles/tokens";
 import { Decimal } from "@/utils/money";
 
+import { NoRates } from "./NoRates";
 import { RateChange, useChangeAppearance } from "./RateChange";
 
 const PRICE_COLUMN_WIDTH = 74;
@@ -61,12 +61,7 @@ export function RateList({ query }: { query: Query<Rate[]> }) {
             </Text>
           </Stack>
         ) : (
-          <EmptyState
-            icon="trending-up-outline"
-            title={t("markets.rates.emptyTitle")}
-            message={t("markets.rates.emptyMessage")}
-            action={{ label: t("common.retry"), onPress: query.refresh }}
-          />
+          <NoRates onRetry={query.refresh} />
         )
       }
     </QueryView>

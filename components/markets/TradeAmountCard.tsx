@@ -11,88 +11,108 @@ import { getErrorField } from "@/lib/api/errors";
 import type { Account } from "@/lib/api/types";
 import { getErrorMessage } from "@/lib/i18n/errorMessage";
 import { useFormat } from "@/lib/i18n/useFormat";
-import { getTradeMode, type TradeLeg } from "@/lib/markets/tradeSelection";
-import type { TradeForm } from "@/lib/markets/useTradeForm";
+import type { TradeLeg } from "@/lib/markets/tradeSelection";
 import { space } from "@/styles/tokens";
-import { Decimal } from "@/utils/money";
+import { type Currency, Decimal } from "@/utils/money";
 
-interface TradeAmountCardProps {
-  form: TradeForm;
-  source: Account;
-  target: Account;
-  isLocked: boolean;
-}
+import { useTrade } from "./TradeProvider";
 
 /** Either leg takes the amount, and the quote fills in the other. */
-export function TradeAmountCard({ form, source, target, isLocked }: TradeAmountCardProps) {
+export function TradeAmountCard({ source, target }: { source: Account; target: Account }) {
   const { t } = useTranslation();
-  const { formatBalance, formatMoney, formatNumber } = useFormat();
-  const { pair, input, amount, quoting } = form;
-  const { quote } = quoting;
-  const isBuying = getTradeMode(pair) === "buy";
-  const legs: TradeLeg[] = isBuying ? ["toAmount", "fromAmount"] : ["fromAmount", "toAmount"];
-
-  function findError(leg: TradeLeg): string | undefined {
-    if (leg === input.field && input.text && amount === null) {
-      return t("common.validation.amountInvalid");
-    }
-    if (getErrorField(quoting.error) === leg) return getErrorMessage(quoting.error);
-    if (leg !== "fromAmount" || !quote) return undefined;
-    if (quote.exceedsLimit) return t("common.errors.limit_exceeded");
-    const shortfall = quote.shortfall && formatMoney(quote.shortfall, pair.from);
-    return shortfall ? t("common.errors.insufficient_funds", { shortfall }) : undefined;
-  }
+  const { formatBalance } = useFormat();
+  const isBuying = source.currency === "TRY";
+  const fromField = (
+    <LegField
+      key="from"
+      leg="fromAmount"
+      currency={source.currency}
+      label={t(isBuying ? "markets.trade.pay" : "markets.trade.give")}
+    />
+  );
+  const toField = (
+    <LegField
+      key="to"
+      leg="toAmount"
+      currency={target.currency}
+      label={t("markets.trade.receive")}
+    />
+  );
 
   return (
     <Card style={styles.card}>
-      {legs.map((leg) => {
-        const currency = leg === "fromAmount" ? pair.from : pair.to;
-        const isTyped = leg === input.field;
-        const isAdjusted = isTyped && quote && quote[leg] !== amount;
-        return (
-          <AmountField
-            key={leg}
-            label={t(
-              leg === "toAmount"
-                ? "markets.trade.receive"
-                : isBuying
-                  ? "markets.trade.pay"
-                  : "markets.trade.give",
-            )}
-            currency={currency}
-            editable={!isLocked}
-            value={isTyped ? input.text : quote ? formatNumber(quote[leg]) : ""}
-            onChangeText={(text) => form.setInput({ field: leg, text })}
-            error={findError(leg)}
-            hint={
-              isAdjusted
-                ? t("markets.trade.adjusted", { amount: formatMoney(quote[leg], currency) })
-                : undefined
-            }
-          />
-        );
-      })}
-      <Stack>
-        <Text variant="caption" color="textMuted">
-          {`${getAccountName(source, t)} → ${getAccountName(target, t)}`}
-        </Text>
-        <Row spread style={styles.balance}>
+      {isBuying ? [toField, fromField] : [fromField, toField]}
+      <Row spread style={styles.balance}>
+        <Stack style={styles.accounts}>
           <Text variant="caption" color="textMuted">
-            {t("common.available", { amount: formatBalance(source.available, pair.from) })}
+            {`${getAccountName(source, t)} → ${getAccountName(target, t)}`}
           </Text>
-          <Button
-            variant="text"
-            label={t("markets.trade.useAll")}
-            disabled={new Decimal(source.available).isZero()}
-            onPress={() => form.setInput({ field: "useAll", text: "" })}
-          />
-        </Row>
-      </Stack>
+          <Text variant="caption" color="textMuted">
+            {t("common.available", { amount: formatBalance(source.available, source.currency) })}
+          </Text>
+        </Stack>
+        <UseAllButton source={source} />
+      </Row>
     </Card>
   );
 }
 
+interface LegFieldProps {
+  leg: TradeLeg;
+  currency: Currency;
+  label: string;
+}
+
+function LegField({ leg, currency, label }: LegFieldProps) {
+  const { t } = useTranslation();
+  const { formatMoney, formatNumber } = useFormat();
+  const { field, text, amount, setInput, quoting, confirmation } = useTrade();
+  const { quote } = quoting;
+  const isTyped = leg === field;
+  const quotedText = quote ? formatNumber(quote[leg]) : "";
+  const isAdjusted = isTyped && quote && quote[leg] !== amount;
+
+  function findError(): string | undefined {
+    if (isTyped && text && amount === null) return t("common.validation.amountInvalid");
+    if (getErrorField(quoting.error) === leg) return getErrorMessage(quoting.error);
+    if (leg !== "fromAmount" || !quote) return undefined;
+    if (quote.exceedsLimit) return t("common.errors.limit_exceeded");
+    const shortfall = quote.shortfall && formatMoney(quote.shortfall, currency);
+    return shortfall ? t("common.errors.insufficient_funds", { shortfall }) : undefined;
+  }
+
+  return (
+    <AmountField
+      label={label}
+      currency={currency}
+      editable={!confirmation.isSubmitting}
+      value={isTyped ? text : quotedText}
+      onChangeText={(nextText) => setInput({ currency, text: nextText })}
+      error={findError()}
+      hint={
+        isAdjusted
+          ? t("markets.trade.adjusted", { amount: formatMoney(quote[leg], currency) })
+          : undefined
+      }
+    />
+  );
+}
+
+function UseAllButton({ source }: { source: Account }) {
+  const { t } = useTranslation();
+  const { setInput } = useTrade();
+  return (
+    <Button
+      variant="text"
+      label={t("markets.trade.useAll")}
+      disabled={new Decimal(source.available).isZero()}
+      onPress={() => setInput({ currency: source.currency, text: "", isUsingAll: true })}
+    />
+  );
+}
+
 const styles = StyleSheet.create({
-  card: { gap: space.md, paddingBottom: space.xs },
+  card: { gap: space.md, paddingBottom: space.sm },
   balance: { rowGap: 0 },
+  accounts: { flexShrink: 1 },
 });

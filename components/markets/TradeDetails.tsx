@@ -1,23 +1,23 @@
 import { useTranslation } from "react-i18next";
 
 import { DetailList } from "@/components/DetailList";
-import { getAccountName } from "@/lib/accounts/names";
+import { getAccountLabel } from "@/lib/accounts/names";
 import { useAccounts } from "@/lib/accounts/useAccounts";
 import type { Schemas } from "@/lib/api/types";
 import { useFormat } from "@/lib/i18n/useFormat";
-import { useTradeNames } from "@/lib/markets/useTradeNames";
+import { useTradeFormat } from "@/lib/markets/useTradeFormat";
 
 export function TradeDetails({ trade }: { trade: Schemas["FxTradeResponse"] }) {
   const { t } = useTranslation();
   const { formatDate, formatMoney, formatPercent } = useFormat();
-  const { formatQuantity, formatUnitPrice } = useTradeNames();
+  const { formatQuantity, formatUnitPrice } = useTradeFormat();
   const accounts = useAccounts().data;
   const { fromCurrency, completedAt } = trade;
   const isBuying = fromCurrency === "TRY";
 
   function describeAccount(accountId: string) {
     const account = accounts?.find(({ id }) => id === accountId);
-    return account && `${getAccountName(account, t)} ···· ${account.iban.slice(-4)}`;
+    return account && getAccountLabel(account, t);
   }
 
   return (

@@ -1,28 +1,23 @@
 import { useTranslation } from "react-i18next";
 
 import { ErrorBanner } from "@/components/Banner";
+import { CountdownBar } from "@/components/CountdownBar";
 import { MoneyButton } from "@/components/MoneyButton";
 import { Row, Stack } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { getErrorField } from "@/lib/api/errors";
 import { useFormat } from "@/lib/i18n/useFormat";
-import { getTradeMode } from "@/lib/markets/tradeSelection";
-import type { TradeConfirmation } from "@/lib/markets/useTradeConfirmation";
-import type { TradeForm } from "@/lib/markets/useTradeForm";
-import { useTradeNames } from "@/lib/markets/useTradeNames";
+import { useTradeFormat } from "@/lib/markets/useTradeFormat";
 
-import { ExpiredQuote, QuoteCountdown } from "./QuoteCountdown";
-
-interface TradeFooterProps {
-  form: TradeForm;
-  confirmation: TradeConfirmation;
-}
+import { ExpiredQuote } from "./ExpiredQuote";
+import { useTrade } from "./TradeProvider";
 
 /** The review: the tax, the total and what is traded stay in sight with the keyboard open. */
-export function TradeFooter({ form: { pair, quoting }, confirmation }: TradeFooterProps) {
+export function TradeFooter() {
   const { t } = useTranslation();
   const { formatMoney, formatPercent } = useFormat();
-  const { formatTradeAction } = useTradeNames();
+  const { formatTradeAction } = useTradeFormat();
+  const { quoting, confirmation } = useTrade();
   const { quote } = quoting;
   const { isExpired, isSubmitting } = confirmation;
   const isTradable = quote !== undefined && !quote.shortfall && !quote.exceedsLimit;
@@ -34,20 +29,24 @@ export function TradeFooter({ form: { pair, quoting }, confirmation }: TradeFoot
         <ErrorBanner error={quoting.error} onRetry={quoting.refresh} />
       )}
       <ErrorBanner error={confirmation.error} />
-      {quote && !isExpired && getTradeMode(pair) === "buy" && (
+      {quote && !isExpired && quote.fromCurrency === "TRY" && (
         <Stack>
           <SummaryLine
             label={t("markets.trade.tax", { percent: formatPercent(quote.taxRate) })}
-            value={formatMoney(quote.tax, pair.from)}
+            value={formatMoney(quote.tax, "TRY")}
           />
-          <SummaryLine label={t("common.total")} value={formatMoney(quote.total, pair.from)} />
+          <SummaryLine label={t("common.total")} value={formatMoney(quote.total, "TRY")} />
         </Stack>
       )}
       {isTradable &&
         (isExpired ? (
           <ExpiredQuote onRefresh={quoting.refresh} />
         ) : (
-          <QuoteCountdown quotedAt={quote.at} expiresAt={quote.expiresAt} />
+          <CountdownBar
+            label={t("markets.trade.priceHeld")}
+            startedAt={quote.at}
+            expiresAt={quote.expiresAt}
+          />
         ))}
       <MoneyButton
         label={quote ? formatTradeAction(quote) : emptyLabel}

@@ -14,30 +14,35 @@ import { estimateCrossRate } from "@/lib/markets/crossRate";
 import { getTradeMode, type TradePair } from "@/lib/markets/tradeSelection";
 import type { Quote } from "@/lib/markets/useQuote";
 import { QUOTED_CURRENCIES, type Rate } from "@/lib/markets/useRates";
-import { useTradeNames } from "@/lib/markets/useTradeNames";
+import { useTradeFormat } from "@/lib/markets/useTradeFormat";
 import { space } from "@/styles/tokens";
 import type { Currency } from "@/utils/money";
 
 import { RateCard } from "./RateCard";
+import { useTrade } from "./TradeProvider";
 
 type Side = keyof TradePair;
 
 interface TradePairCardProps {
   pair: TradePair;
   rates: Rate[] | undefined;
-  quote: Quote | undefined;
   onChange: (pair: TradePair) => void;
 }
 
 /** What is traded and at what price: one asset against TRY, or the two of an arbitrage. */
-export const TradePairCard = memo(function TradePairCard({
+export function TradePairCard(props: TradePairCardProps) {
+  return <PairCard {...props} quote={useTrade().quoting.quote} />;
+}
+
+/** Memoised, because `useTrade` changes on each keystroke and the quote does not. */
+const PairCard = memo(function PairCard({
   pair,
   rates,
   quote,
   onChange,
-}: TradePairCardProps) {
+}: TradePairCardProps & { quote: Quote | undefined }) {
   const { t } = useTranslation();
-  const { formatUnitPrice } = useTradeNames();
+  const { formatUnitPrice } = useTradeFormat();
   const [sheet, setSheet] = useState({ side: "to" as Side, isOpen: false });
   const findRate = (currency: Currency) => rates?.find((rate) => rate.currency === currency);
   const swapSides = () => onChange({ from: pair.to, to: pair.from });

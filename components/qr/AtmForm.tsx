@@ -8,14 +8,14 @@ import { SegmentedControl } from "@/components/SegmentedControl";
 import type { Account } from "@/lib/api/types";
 import { useConfiguration } from "@/lib/api/useConfiguration";
 import { useFormat } from "@/lib/i18n/useFormat";
-import type { AtmOperation } from "@/lib/qr/useQrSession";
+import type { AtmOrder } from "@/lib/qr/useQrSession";
 import { Decimal } from "@/utils/money";
 
-const OPERATIONS: AtmOperation[] = ["atm_withdraw", "atm_deposit"];
+const OPERATIONS: AtmOrder["kind"][] = ["atm_withdraw", "atm_deposit"];
 const QUICK_AMOUNTS = ["200", "500", "1000"];
 
 export interface AtmFormValues {
-  kind: AtmOperation;
+  kind: AtmOrder["kind"];
   amount: string;
 }
 

@@ -8,7 +8,7 @@ import { radius } from "@/styles/tokens";
 
 /** ISO/IEC 18004 asks for four empty modules around a code. */
 const QUIET_ZONE_MODULE_COUNT = 4;
-// Scanners expect dark modules on a light ground, in the dark theme too.
+// Scanners expect dark modules on a light background, in the dark theme too.
 const { surface, text } = themes.light.colors;
 
 export function QrImage({
@@ -28,7 +28,7 @@ export function QrImage({
     .flatMap((row, y) => row.map((isDark, x) => (isDark ? `M${x} ${y}h1v1h-1z` : "")))
     .join("");
   return (
-    <View accessible role="img" aria-label={label} style={styles.ground}>
+    <View accessible role="img" aria-label={label} style={styles.background}>
       <Svg width={size} height={size} viewBox={`0 0 ${code.size} ${code.size}`}>
         <Path d={path} fill={text} />
       </Svg>
@@ -37,5 +37,5 @@ export function QrImage({
 }
 
 const styles = StyleSheet.create({
-  ground: { borderRadius: radius.card, backgroundColor: surface },
+  background: { borderRadius: radius.card, backgroundColor: surface },
 });

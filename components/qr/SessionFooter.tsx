@@ -1,9 +1,9 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
+import type { PropsWithChildren } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Banner, ErrorBanner } from "@/components/Banner";
 import { Button } from "@/components/Button";
-import { MoneyButton } from "@/components/MoneyButton";
 import { Stack } from "@/components/Stack";
 import { hasErrorCode } from "@/lib/api/errors";
 import type { MoneyAction } from "@/lib/moneyActions/useMoneyAction";
@@ -12,15 +12,13 @@ import { useHasExpired } from "@/lib/useCountdown";
 
 import { SessionCountdown } from "./SessionCountdown";
 
-interface SessionFooterProps {
+interface SessionFooterProps extends PropsWithChildren {
   session: QrSession;
   action?: Pick<MoneyAction, "status" | "error">;
-  label: string;
-  onPress: () => void;
 }
 
 /** The countdown over the step's button, which gives way to "Scan again" when time runs out. */
-export function SessionFooter({ session, action, label, onPress }: SessionFooterProps) {
+export function SessionFooter({ session, action, children }: SessionFooterProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const hasExpired =
@@ -43,7 +41,7 @@ export function SessionFooter({ session, action, label, onPress }: SessionFooter
     <Stack gap="md">
       <ErrorBanner error={action?.error} />
       <SessionCountdown session={session} />
-      <MoneyButton label={label} isLoading={isSubmitting} onPress={onPress} />
+      {children}
     </Stack>
   );
 }

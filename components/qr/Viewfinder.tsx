@@ -21,7 +21,7 @@ interface ViewfinderProps {
   onToggleTorch: () => void;
 }
 
-/** The frame, hint and torch that lie over the camera's picture. */
+/** The frame, hint and torch that lie over the camera's preview. */
 export function Viewfinder({ isReading, isTorchOn, onToggleTorch }: ViewfinderProps) {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -61,7 +61,7 @@ export function Viewfinder({ isReading, isTorchOn, onToggleTorch }: ViewfinderPr
       <Touchable
         aria-label={t(isTorchOn ? "qr.scan.torchOff" : "qr.scan.torchOn")}
         onPress={onToggleTorch}
-        style={[styles.torch, isTorchOn && styles.litTorch]}
+        style={[styles.torch, isTorchOn && styles.activeTorch]}
       >
         <Icon
           name={isTorchOn ? "flashlight" : "flashlight-outline"}
@@ -99,5 +99,5 @@ const useStyles = createStyles((colors) => ({
     borderColor: colors.brandBorder,
     backgroundColor: colors.scrim,
   },
-  litTorch: { backgroundColor: colors.brandAccent },
+  activeTorch: { backgroundColor: colors.brandAccent },
 }));

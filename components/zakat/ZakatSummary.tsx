@@ -1,4 +1,3 @@
-import { memo } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Badge } from "@/components/Badge";
@@ -11,7 +10,7 @@ import { Text } from "@/components/Text";
 import { useFormat } from "@/lib/i18n/useFormat";
 import type { Zakat } from "@/lib/zakat/useZakat";
 
-export const ZakatSummary = memo(function ZakatSummary({ zakat }: { zakat: Zakat }) {
+export function ZakatSummary({ zakat }: { zakat: Zakat }) {
   const { t } = useTranslation();
   const { formatDate, formatMoney, formatBalance } = useFormat();
   const { yearAgo, meetsNisab } = zakat;
@@ -48,4 +47,4 @@ export const ZakatSummary = memo(function ZakatSummary({ zakat }: { zakat: Zakat
       </Row>
     </Card>
   );
-});
+}

@@ -1,5 +1,6 @@
-import { completeAtmSession, denyCamera, issueCreditCard, scanCode } from "../support/cards";
+import { issueCreditCard } from "../support/cards";
 import { test } from "../support/gallery";
+import { completeAtmSession, denyCamera, scanCode } from "../support/qr";
 import { callApi, createCustomer } from "../support/server";
 
 test("scanning", async ({ app, capture }) => {

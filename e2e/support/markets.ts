@@ -1,5 +1,3 @@
-import type { Page } from "@playwright/test";
-
 import type { Account } from "@/lib/api/types";
 
 import type { AppDriver } from "./app";
@@ -42,15 +40,4 @@ export async function dragOnChart(app: AppDriver): Promise<void> {
   await app.page.mouse.move(box.x + box.width * 0.2, y);
   await app.page.mouse.down();
   await app.page.mouse.move(box.x + box.width * 0.6, y, { steps: 8 });
-}
-
-export async function chooseBranch(app: AppDriver): Promise<void> {
-  await app.pressButton(/^Teslim şubesi/);
-  await app.fillFields({ Ara: "kadikoy" });
-  await selectOption(app, /Kadıköy Şubesi/);
-}
-
-export async function openOrderInConsole(staffPage: Page, reference: string): Promise<void> {
-  await staffPage.getByRole("link", { name: "Altın siparişleri" }).click();
-  await staffPage.getByRole("link", { name: reference }).click();
 }

@@ -49,6 +49,20 @@ export function useFinancingEstimate(input: EstimateInput<"/calculators/financin
   return useEstimate("/calculators/financing", input);
 }
 
+/** The rate depends on neither the amount nor the term, so any valid estimate carries it. */
+export function usePublishedProfitRate(
+  product: Schemas["FinancingProduct"],
+  isCommercial: boolean,
+): string | undefined {
+  const estimate = useFinancingEstimate({
+    product,
+    amount: "100000.00",
+    termMonths: 12,
+    isCommercial,
+  });
+  return estimate.data?.publishedProfitRate;
+}
+
 export function useProfitShareEstimate(input: EstimateInput<"/calculators/profit-share"> | null) {
   return useEstimate("/calculators/profit-share", input);
 }

@@ -1,10 +1,12 @@
-import { useAccounts } from "@/lib/accounts/useAccounts";
-import type { Account } from "@/lib/api/types";
-import type { Query } from "@/lib/api/useApiQuery";
+import { useState } from "react";
 
-/** The accounts that can pay card debt or move cash at an ATM. */
-export function useLiraAccounts(): Query<Account[]> {
+import { useAccounts } from "@/lib/accounts/useAccounts";
+
+/** The accounts that can pay card debt or move cash at an ATM, and the chosen one. */
+export function useLiraAccounts() {
   const query = useAccounts();
+  const [accountId, setAccountId] = useState<string>();
   const data = query.data?.filter((account) => account.canInitiate && account.currency === "TRY");
-  return { ...query, data };
+  const account = data?.find(({ id }) => id === accountId) ?? data?.[0];
+  return { accounts: { ...query, data }, account, setAccountId };
 }

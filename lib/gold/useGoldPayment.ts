@@ -2,6 +2,7 @@ import { useState } from "react";
 
 import { useAccounts } from "@/lib/accounts/useAccounts";
 import type { Schemas } from "@/lib/api/types";
+import { listPayableCards, pickCard } from "@/lib/cards/cardSelection";
 import { useCards } from "@/lib/cards/useCards";
 import { listSourceAccounts, pickAccount } from "@/lib/markets/tradeSelection";
 
@@ -14,10 +15,9 @@ export function useGoldPayment() {
   const [source, setSource] = useState<Schemas["GoldOrderSource"]>("account");
   const [chosenId, setChosenId] = useState<string>();
   const accounts = listSourceAccounts(accountsQuery.data ?? [], "XAU");
-  const cards = cardsQuery.data?.filter((card) => card.canPay) ?? [];
+  const cards = listPayableCards(cardsQuery.data);
   const account = pickAccount(accounts, chosenId);
-  const card =
-    cards.find(({ id }) => id === chosenId) ?? cards.find(({ frozen }) => !frozen) ?? cards[0];
+  const card = pickCard(cards, chosenId);
   const sourceId = (source === "account" ? account : card)?.id;
   return {
     accountsQuery,

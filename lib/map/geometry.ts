@@ -14,11 +14,12 @@ export function getCoordinates({ lat, lng }: { lat: number; lng: number }): Coor
 
 /** The great-circle distance in metres, by the haversine formula. */
 export function measureDistance(from: Coordinates, to: Coordinates): number {
-  const haversine = (degrees: number) => Math.sin(convertToRadians(degrees) / 2) ** 2;
+  const calculateHaversine = (degrees: number) => Math.sin(convertToRadians(degrees) / 2) ** 2;
   const cosines =
     Math.cos(convertToRadians(from.latitude)) * Math.cos(convertToRadians(to.latitude));
   const chord =
-    haversine(to.latitude - from.latitude) + cosines * haversine(to.longitude - from.longitude);
+    calculateHaversine(to.latitude - from.latitude) +
+    cosines * calculateHaversine(to.longitude - from.longitude);
   return 2 * EARTH_RADIUS_METERS * Math.asin(Math.sqrt(chord));
 }
 

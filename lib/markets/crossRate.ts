@@ -1,7 +1,7 @@
 import { Decimal } from "@/utils/money";
 
 import type { Rate } from "./useRates";
-import type { UnitPrice } from "./useTradeNames";
+import type { UnitPrice } from "./useTradeFormat";
 
 /** The indicative price of the more valuable asset, shown until the server's quote replaces it. */
 export function estimateCrossRate(sold: Rate, bought: Rate): UnitPrice {

@@ -4,7 +4,7 @@ import { useMoneyAction } from "@/lib/moneyActions/useMoneyAction";
 import { showResult } from "@/lib/navigation";
 
 export type QrSession = Schemas["QrSessionResponse"];
-export type AtmOperation = Schemas["AtmConfirmationRequest"]["kind"];
+export type AtmOrder = Schemas["AtmConfirmationRequest"];
 
 const POLL_MILLISECONDS = 1000;
 

@@ -1,11 +1,7 @@
-import { useDebounce } from "use-debounce";
-
 import type { Schemas } from "@/lib/api/types";
 import { useApiQuery } from "@/lib/api/useApiQuery";
 import { useFormat } from "@/lib/i18n/useFormat";
 import { parseAmount } from "@/utils/amountInput";
-
-const DEBOUNCE_MILLISECONDS = 300;
 
 export const OUTSIDE_FIELDS = [
   "outsideMoney",
@@ -17,7 +13,7 @@ export const OUTSIDE_FIELDS = [
 export type OutsideTexts = Record<(typeof OUTSIDE_FIELDS)[number], string>;
 export type Zakat = Schemas["ZakatResponse"];
 
-/** `isCurrent` is false while the estimate on screen does not reflect everything typed. */
+/** `isCurrent` is false while the estimate on screen does not reflect all of `texts`. */
 export function useZakat(texts: OutsideTexts) {
   const { language } = useFormat();
   const amounts = OUTSIDE_FIELDS.filter((name) => texts[name].trim()).map((name) => [
@@ -25,9 +21,11 @@ export function useZakat(texts: OutsideTexts) {
     parseAmount(texts[name], language),
   ]);
   const readableAmounts = amounts.filter(([, amount]) => amount !== null);
-  const typedJson = JSON.stringify(Object.fromEntries(readableAmounts));
-  const [json] = useDebounce(typedJson, DEBOUNCE_MILLISECONDS);
-  const query = useApiQuery("/zakat", { query: JSON.parse(json) }, { keepPreviousData: true });
-  const isAnswered = json === typedJson && query.updatedAt !== undefined;
+  const query = useApiQuery(
+    "/zakat",
+    { query: Object.fromEntries(readableAmounts) },
+    { keepPreviousData: true },
+  );
+  const isAnswered = query.updatedAt !== undefined;
   return { query, isCurrent: isAnswered && readableAmounts.length === amounts.length };
 }

@@ -59,7 +59,7 @@ export const en: typeof tr = {
     address: "Address",
     gramPrice: "Price per gram",
     deliveryCode: "Delivery code",
-    codeComesHere: "The delivery code is issued at this step.",
+    codePendingHint: "The delivery code is issued at this step.",
     codeHints: {
       branch: "Show it at the branch with your ID. Never share it over the phone.",
       address:

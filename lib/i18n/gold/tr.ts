@@ -58,7 +58,7 @@ export const tr = {
     address: "Adres",
     gramPrice: "Gram fiyatı",
     deliveryCode: "Teslimat kodu",
-    codeComesHere: "Teslimat kodu bu adımda oluşur.",
+    codePendingHint: "Teslimat kodu bu adımda oluşur.",
     codeHints: {
       branch: "Şubede kimliğinizle birlikte gösterin. Telefonda kimseyle paylaşmayın.",
       address: "Yalnızca paket elinize geçerken kuryeye söyleyin. Telefonda kimseyle paylaşmayın.",

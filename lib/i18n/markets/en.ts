@@ -70,7 +70,8 @@ export const en: typeof tr = {
     askAdmin: "Your company's admin can open it.",
     openAccount: "Open {{name}}",
     accountOpened: "{{name}} opened",
-    accountGone: "One of this trade's accounts is no longer available. Enter the amount again.",
+    accountUnavailable:
+      "One of this trade's accounts is no longer available. Enter the amount again.",
   },
   receipt: {
     title: "Receipt",

@@ -68,7 +68,7 @@ export const tr = {
     askAdmin: "Hesabı şirket yöneticiniz açabilir.",
     openAccount: "{{name}} aç",
     accountOpened: "{{name}} açıldı",
-    accountGone: "Bu işlemin hesaplarından biri artık kullanılamıyor. Tutarı yeniden girin.",
+    accountUnavailable: "Bu işlemin hesaplarından biri artık kullanılamıyor. Tutarı yeniden girin.",
   },
   receipt: {
     title: "Dekont",

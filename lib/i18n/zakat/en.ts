@@ -10,7 +10,7 @@ export const en: typeof tr = {
     "A lunar year ago ({{date}}), your {{assets}} at Kervan was below that day's nisab of {{nisab}}. Unless you had other assets, a full year may not have passed.",
   noHistory:
     "We have no rates from a lunar year ago, so we could not check the one-year condition.",
-  working: "How it is calculated",
+  breakdown: "How it is calculated",
   outsideAssets: "Assets outside Kervan",
   cardDebt: "Card debt",
   financingDebt: "Installments due in a year",

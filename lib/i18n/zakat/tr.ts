@@ -7,7 +7,7 @@ export const tr = {
   notMetYearAgo:
     "Bir kamerî yıl önce ({{date}}) Kervan'daki {{assets}} varlığınız, o günün nisabının ({{nisab}}) altındaydı. Başka varlığınız yoksa bir yıl henüz dolmamış olabilir.",
   noHistory: "Bir kamerî yıl önceki kurlar elimizde olmadığı için yıl şartını kontrol edemedik.",
-  working: "Hesaplama",
+  breakdown: "Hesaplama",
   outsideAssets: "Kervan dışındaki varlıklar",
   cardDebt: "Kart borcu",
   financingDebt: "Bir yıllık taksitler",

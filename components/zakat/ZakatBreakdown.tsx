@@ -1,4 +1,3 @@
-import { memo } from "react";
 import { useTranslation } from "react-i18next";
 
 import { DetailList } from "@/components/DetailList";
@@ -6,7 +5,7 @@ import { useFormat } from "@/lib/i18n/useFormat";
 import type { Zakat } from "@/lib/zakat/useZakat";
 import { Decimal } from "@/utils/money";
 
-export const ZakatWorking = memo(function ZakatWorking({ zakat }: { zakat: Zakat }) {
+export function ZakatBreakdown({ zakat }: { zakat: Zakat }) {
   const { t } = useTranslation();
   const { formatBalance, formatMoney, formatPercent } = useFormat();
   const formatUnlessZero = (amount: string) =>
@@ -14,7 +13,7 @@ export const ZakatWorking = memo(function ZakatWorking({ zakat }: { zakat: Zakat
 
   return (
     <DetailList
-      title={t("zakat.working")}
+      title={t("zakat.breakdown")}
       details={[
         ...zakat.holdings.map(({ currency, balance, value }) => {
           const name = t(`common.currencyNames.${currency}`);
@@ -43,4 +42,4 @@ export const ZakatWorking = memo(function ZakatWorking({ zakat }: { zakat: Zakat
       ]}
     />
   );
-});
+}

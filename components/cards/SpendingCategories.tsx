@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -18,9 +19,8 @@ type CategorySpending = Schemas["CategorySpendingResponse"];
 /** By rank, largest category first. The smaller ones share the colour of the track. */
 const RANK_COLORS: ColorName[] = ["primary", "brandAccent", "info", "negative", "textMuted"];
 
-function useGetRankColor(): (rank: number) => string {
-  const { colors } = useTheme();
-  return (rank) => colors[RANK_COLORS[rank] ?? "border"];
+function getRankColor(rank: number): ColorName {
+  return RANK_COLORS[rank] ?? "border";
 }
 
 function getShare(item: CategorySpending, spending: MonthlySpending) {
@@ -30,7 +30,7 @@ function getShare(item: CategorySpending, spending: MonthlySpending) {
 /** A stacked bar. The rows below it carry the same figures as text. */
 export function CategoryBar({ spending }: { spending: MonthlySpending }) {
   const styles = useStyles();
-  const getRankColor = useGetRankColor();
+  const { colors } = useTheme();
   return (
     <View aria-hidden style={[styles.bar, spending.categories.length === 0 && styles.emptyBar]}>
       {spending.categories.map((item, rank) => (
@@ -38,7 +38,7 @@ export function CategoryBar({ spending }: { spending: MonthlySpending }) {
           key={item.category}
           style={{
             flex: getShare(item, spending).times(100).toNumber(),
-            backgroundColor: getRankColor(rank),
+            backgroundColor: colors[getRankColor(rank)],
           }}
         />
       ))}
@@ -47,16 +47,19 @@ export function CategoryBar({ spending }: { spending: MonthlySpending }) {
 }
 
 interface CategoryRowProps {
+  cardId: string;
   spending: MonthlySpending;
   item: CategorySpending;
-  onPress: () => void;
 }
 
-export function CategoryRow({ spending, item, onPress }: CategoryRowProps) {
+/** Opens the purchases of its category and month. */
+export function CategoryRow({ cardId, spending, item }: CategoryRowProps) {
   const { t } = useTranslation();
   const { formatBalance, formatPercent } = useFormat();
   const styles = useStyles();
-  const color = useGetRankColor()(spending.categories.indexOf(item));
+  const navigation = useNavigation();
+  const color = useTheme().colors[getRankColor(spending.categories.indexOf(item))];
+  const filter = { cardId, month: spending.month, category: item.category };
   return (
     <ListRow
       icon={CATEGORY_ICONS[item.category]}
@@ -74,7 +77,7 @@ export function CategoryRow({ spending, item, onPress }: CategoryRowProps) {
           </Text>
         </Row>
       }
-      onPress={onPress}
+      onPress={() => navigation.navigate("CardTransactions", filter)}
     />
   );
 }

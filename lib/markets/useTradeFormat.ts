@@ -9,7 +9,7 @@ import { PRICE_FORMAT } from "./useRates";
 export type UnitPrice = Pick<Quote, "baseCurrency" | "counterCurrency" | "price">;
 type TradeLegs = Pick<Quote, "fromAmount" | "fromCurrency" | "toAmount" | "toCurrency">;
 
-export function useTradeNames() {
+export function useTradeFormat() {
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
 

@@ -1,0 +1,66 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Banner } from "@/components/Banner";
+import { CodeInput } from "@/components/CodeInput";
+import { LargeTitle } from "@/components/LargeTitle";
+import { Screen } from "@/components/Screen";
+import { Stack } from "@/components/Stack";
+import { Text } from "@/components/Text";
+import { isWeakPin, PIN_LENGTH } from "@/lib/cards/pin";
+import { playResultHaptic } from "@/lib/haptics";
+
+import { PaymentDetails } from "./PaymentDetails";
+
+/** Takes a new PIN twice. */
+export function PinEntry({
+  cardId,
+  onComplete,
+}: {
+  cardId: string;
+  onComplete: (pin: string) => void;
+}) {
+  const { t } = useTranslation();
+  const [digits, setDigits] = useState("");
+  const [firstPin, setFirstPin] = useState<string>();
+  const [errorKey, setErrorKey] = useState<"cards.errors.weak_pin" | "cards.pin.mismatch">();
+  const step = firstPin === undefined ? "enter" : "repeat";
+
+  function refusePin(key: typeof errorKey) {
+    playResultHaptic("error");
+    setErrorKey(key);
+    setFirstPin(undefined);
+  }
+
+  function changeDigits(value: string) {
+    setErrorKey(undefined);
+    if (value.length < PIN_LENGTH) return setDigits(value);
+    setDigits("");
+    if (firstPin === undefined) {
+      if (isWeakPin(value)) refusePin("cards.errors.weak_pin");
+      else setFirstPin(value);
+    } else if (value === firstPin) onComplete(value);
+    else refusePin("cards.pin.mismatch");
+  }
+
+  return (
+    <Screen>
+      <Stack gap="xs">
+        <LargeTitle title={t(`cards.pin.${step}.title`)} />
+        <Text color="textMuted">{t(`cards.pin.${step}.hint`)}</Text>
+      </Stack>
+      <CodeInput
+        label={t(`cards.pin.${step}.title`)}
+        length={PIN_LENGTH}
+        secureTextEntry
+        autoComplete="off"
+        textContentType="none"
+        value={digits}
+        onChangeText={changeDigits}
+        hasError={errorKey !== undefined}
+      />
+      {errorKey && <Banner tone="negative" message={t(errorKey)} />}
+      <PaymentDetails cardId={cardId} />
+    </Screen>
+  );
+}

@@ -1,0 +1,35 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { Row, Stack } from "@/components/Stack";
+import { Text } from "@/components/Text";
+import { useFormat } from "@/lib/i18n/useFormat";
+import { PRICE_FORMAT, type Rate } from "@/lib/markets/useRates";
+import { space } from "@/styles/tokens";
+
+export function BankPrices({ prices }: { prices: Pick<Rate, "buy" | "sell"> | undefined }) {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormat();
+  const columns = [
+    { label: t("markets.bankBuys"), price: prices?.buy, align: undefined },
+    { label: t("markets.bankSells"), price: prices?.sell, align: "right" as const },
+  ];
+  return (
+    <Row spread style={styles.prices}>
+      {columns.map(({ label, price, align }) => (
+        <Stack key={label} accessible>
+          <Text variant="caption" color="textMuted" align={align}>
+            {label}
+          </Text>
+          <Text variant="rowTitle" align={align} tabular>
+            {price ? formatMoney(price, "TRY", PRICE_FORMAT) : "–"}
+          </Text>
+        </Stack>
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  prices: { paddingHorizontal: space.lg, paddingVertical: space.md },
+});

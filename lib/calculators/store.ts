@@ -1,0 +1,51 @@
+import { create } from "zustand";
+
+import type { Product } from "@/lib/financing/queries";
+import { useSessionStore } from "@/lib/session/store";
+import type { Currency } from "@/utils/money";
+import type { Language } from "@/utils/text";
+
+import { parsePositiveAmount } from "./inputs";
+
+export const PROFIT_SHARE_TERMS = [1, 3, 6, 12] as const;
+
+export type AmountName = "converterAmount" | "financingAmount" | "profitShareAmount";
+
+/** `100.000` means something else in the other language, so the text keeps its own. */
+interface AmountInput {
+  text: string;
+  language: Language;
+}
+
+interface CalculatorInputs extends Record<AmountName, AmountInput> {
+  converterPair: { from: Currency; to: Currency };
+  financingProduct: Product;
+  financingTermText: string;
+  /** Empty means the published rate. */
+  financingRateText: string;
+  profitShareCurrency: Currency;
+  profitShareTermMonths: (typeof PROFIT_SHARE_TERMS)[number];
+}
+
+/** The inputs outlive a change of tab, going back and signing in. Signing out erases them. */
+export const useCalculatorStore = create<CalculatorInputs>(() => ({
+  converterAmount: { text: "100", language: "tr" },
+  converterPair: { from: "USD", to: "TRY" },
+  financingAmount: { text: "100.000", language: "tr" },
+  financingProduct: "general_goods",
+  financingTermText: "12",
+  financingRateText: "",
+  profitShareAmount: { text: "100.000", language: "tr" },
+  profitShareCurrency: "TRY",
+  profitShareTermMonths: 3,
+}));
+
+useSessionStore.subscribe(({ session }, previous) => {
+  if (previous.session && !session)
+    useCalculatorStore.setState(useCalculatorStore.getInitialState());
+});
+
+/** Returns null while the field holds no positive amount. */
+export function selectAmount(inputs: CalculatorInputs, name: AmountName): string | null {
+  return parsePositiveAmount(inputs[name].text, inputs[name].language);
+}

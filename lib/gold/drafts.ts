@@ -1,0 +1,34 @@
+import { getData } from "@/lib/api/client";
+import { useAction } from "@/lib/api/useAction";
+import { usePrimeQuery } from "@/lib/api/useApiQuery";
+import { useApi } from "@/lib/services";
+
+import type { BarGrams, GoldOrder, GoldOrderRequest } from "./useGoldOrder";
+
+/** Has the server check and price an order, and hands the draft's id to `onCreated`. */
+export function useDraftCreation(onCreated: (draftId: string) => void) {
+  const api = useApi();
+  const primeQuery = usePrimeQuery();
+  return useAction(
+    async (body: GoldOrderRequest) => {
+      const draft = await getData(api.POST("/gold-orders/drafts", { body }));
+      primeQuery("/gold-orders/{id}", { path: { id: draft.id } }, draft);
+      onCreated(draft.id);
+    },
+    { changesData: false },
+  );
+}
+
+/** Returns the request that prices `draft` again. */
+export function buildRepeatRequest(draft: GoldOrder): GoldOrderRequest {
+  const { source, sourceId, qty: quantity, delivery, branchId, city, address } = draft;
+  const destination = delivery === "branch" ? { branchId } : { city, address };
+  return {
+    source,
+    sourceId,
+    barGrams: draft.barGrams as BarGrams,
+    qty: quantity,
+    delivery,
+    ...destination,
+  };
+}

@@ -1,0 +1,51 @@
+import { useState } from "react";
+
+import type { Account } from "@/lib/api/types";
+
+import {
+  listSourceAccounts,
+  listTargetAccounts,
+  pickAccount,
+  resolvePresetPair,
+  type TradePair,
+  type TradePreset,
+} from "./tradeSelection";
+
+export type TradeAccounts = ReturnType<typeof useTradeAccounts>;
+
+/** The pair of a trade, and the accounts that can take each side of it. */
+export function useTradeAccounts(preset: TradePreset, accounts: Account[]) {
+  const [selection, setSelection] = useState(() =>
+    selectAccounts(accounts, resolvePresetPair(preset, accounts), {
+      sourceId: preset.fromAccountId,
+      targetId: preset.toAccountId,
+    }),
+  );
+  const { pair, sourceId, targetId } = selection;
+  const sources = listSourceAccounts(accounts, pair.from);
+  const targets = listTargetAccounts(accounts, pair.to);
+  return {
+    pair,
+    changePair: (nextPair: TradePair) =>
+      setSelection(selectAccounts(accounts, nextPair, selection)),
+    sources,
+    source: pickAccount(sources, sourceId),
+    setSourceId: (id: string) => setSelection({ ...selection, sourceId: id }),
+    targets,
+    target: pickAccount(targets, targetId),
+    setTargetId: (id: string) => setSelection({ ...selection, targetId: id }),
+  };
+}
+
+/** The defaults are stored, so that a change of balance cannot swap an account under a quote. */
+function selectAccounts(
+  accounts: Account[],
+  pair: TradePair,
+  chosen: { sourceId?: string; targetId?: string },
+) {
+  return {
+    pair,
+    sourceId: pickAccount(listSourceAccounts(accounts, pair.from), chosen.sourceId)?.id,
+    targetId: pickAccount(listTargetAccounts(accounts, pair.to), chosen.targetId)?.id,
+  };
+}
