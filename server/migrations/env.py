@@ -5,7 +5,7 @@ from alembic.autogenerate.api import AutogenContext
 from sqlalchemy import Connection, Enum, event, inspect, text
 from sqlalchemy.schema import CreateIndex
 
-from kervan.common.database import create_database_engine
+from kervan.common.engines import create_database_engine
 from kervan.common.models import ExactNumeric, UtcDateTime
 from kervan.common.schema_registry import load_metadata
 from kervan.common.settings.runtime import DatabaseSettings

@@ -8,8 +8,8 @@ from threading import Event
 import typer
 
 from kervan.api import build_api
-from kervan.common.database import create_database_engine
 from kervan.common.discovery import import_domain_modules
+from kervan.common.engines import create_database_engine
 from kervan.common.logs import configure_logging
 from kervan.common.migrations import migrate_database
 from kervan.common.openapi import build_openapi_document

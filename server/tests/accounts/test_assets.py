@@ -1,10 +1,11 @@
-from sqlalchemy import delete, event
+from sqlalchemy import delete
 
 from kervan.auth.models import Permission, Role
 from kervan.common.database import Transaction
 from kervan.common.money import Currency
 from tests.support.accounts import add_account, post_line
 from tests.support.markets import publish_prices
+from tests.support.statements import record_statements
 
 
 def get_assets(bank, user, **query):
@@ -80,13 +81,8 @@ def test_postings_are_read_with_one_statement_for_all_accounts(bank):
     individual = bank.create_individual()
     for account in individual.accounts.values():
         bank.deposit_cash(account, "1.00")
-    statements = []
 
-    def record_statement(connection, cursor, statement, *_):
-        statements.append(statement)
-
-    event.listen(bank.services.engine, "before_cursor_execute", record_statement)
-    get_assets(bank, individual.user)
-    event.remove(bank.services.engine, "before_cursor_execute", record_statement)
+    with record_statements(bank) as statements:
+        get_assets(bank, individual.user)
 
     assert sum("FROM postings" in statement for statement in statements) == 1

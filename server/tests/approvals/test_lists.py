@@ -1,9 +1,8 @@
 from decimal import Decimal
 
-from sqlalchemy import event
-
 from tests.support.bank import get_error
 from tests.support.corporate import decide, list_approval_ids, sign_in_company
+from tests.support.statements import record_statements
 
 
 def test_approval_routing(company):
@@ -83,14 +82,8 @@ def test_list_is_paged_newest_first(company):
 
 def test_statement_count_does_not_depend_on_the_item_count(bank, company):
     def count_list_statements():
-        statements = []
-
-        def record_statement(connection, cursor, statement, *_):
-            statements.append(statement)
-
-        event.listen(bank.services.engine, "before_cursor_execute", record_statement)
-        company.approver.get("/approvals")
-        event.remove(bank.services.engine, "before_cursor_execute", record_statement)
+        with record_statements(bank) as statements:
+            company.approver.get("/approvals")
         return len(statements)
 
     company.submit_transfer()

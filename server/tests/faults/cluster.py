@@ -19,7 +19,6 @@ from tests.faults.waiting import wait_until
 
 API_FACTORY = "kervan.api:create_production_api"
 INTERNAL_FACTORY = "kervan.internal_api:create_production_internal_api"
-READ_TIMEOUT_SECONDS = 10
 LIFTED_LIMITS = (
     "ADDRESS_REQUESTS_PER_SECOND",
     "HOURLY_SIGNED_IN_SMS_LIMIT",
@@ -40,13 +39,10 @@ class Cluster:
         # The run's own access to the database, for arranging and checking.
         self.services = DevServices(url, StandInStore(get_stand_in_url(url)), SystemClock())
         self.environment = environment = _build_environment(self.services.settings, core.url)
-        web_url = url.update_query_dict({"read_timeout": str(READ_TIMEOUT_SECONDS)})
-        web_environment = environment | {"DATABASE_URL": web_url.render_as_string(False)}
         self.apis = [
-            WebProcess(name, API_FACTORY, web_environment, log_directory)
-            for name in ("api1", "api2")
+            WebProcess(name, API_FACTORY, environment, log_directory) for name in ("api1", "api2")
         ]
-        self.internal_app = WebProcess("internal", INTERNAL_FACTORY, web_environment, log_directory)
+        self.internal_app = WebProcess("internal", INTERNAL_FACTORY, environment, log_directory)
         self.workers = [
             WorkerProcess(f"worker{index}", core, environment, log_directory) for index in (1, 2)
         ]

@@ -13,7 +13,6 @@ from tests.faults.waiting import wait_until
 KERVAN_COMMAND = [sys.executable, str(Path(sys.executable).with_name("kervan"))]
 UVICORN_OPTIONS = [
     "--factory",
-    "--loop=asyncio",
     "--no-access-log",
     "--timeout-keep-alive=600",
     "--port=0",

@@ -23,7 +23,7 @@ def count_statements_by_route(scenario):
     counts = {}
     for operation in READ_OPERATIONS:
         send_request = operation.prepare_call(scenario)
-        with profile_statements(scenario.bank.services.engine) as profile:
+        with profile_statements(scenario.bank.services) as profile:
             send_request()
         counts[operation.name] = profile.statement_count
     return counts

@@ -5,9 +5,10 @@ import re
 from dataclasses import dataclass, field
 
 import pytest
-from sqlalchemy import event, select
+from sqlalchemy import select
 from structlog.testing import capture_logs
 
+from benchmarks.statement_profiles import listen_to_engines
 from dev.factories import CARD_LAST_SIX_DIGITS
 from dev.staff import STAFF_PASSWORD, create_staff_user
 from dev.store import records
@@ -50,7 +51,7 @@ class Recording:
         if request.url.path.endswith("/call-link"):
             self.fields.add(("token", response.json()["url"].partition("#")[2]))
 
-    def record_statement(self, _connection, _cursor, _statement, parameters, *_):
+    def record_statement(self, parameters, **_):
         rows = parameters if isinstance(parameters, list) else [parameters]
         for row in rows:
             values = row.values() if isinstance(row, dict) else row
@@ -98,14 +99,13 @@ def list_sms_codes(bank):
 def recording(bank, scenario, monkeypatch):
     recording = Recording()
     monkeypatch.setattr(bank.client, "event_hooks", {"response": [recording.record_response]})
-    event.listen(bank.services.engine, "before_cursor_execute", recording.record_statement)
-    try:
-        with capture_logs() as recording.log_lines:
-            run_customer_flows(scenario)
-            run_staff_sign_in(bank, recording)
-            bank.run_worker()
-    finally:
-        event.remove(bank.services.engine, "before_cursor_execute", recording.record_statement)
+    with (
+        listen_to_engines(bank.services, "before_cursor_execute", recording.record_statement),
+        capture_logs() as recording.log_lines,
+    ):
+        run_customer_flows(scenario)
+        run_staff_sign_in(bank, recording)
+        bank.run_worker()
     recording.fields.update(("otpCode", code) for code in list_sms_codes(bank))
     return recording
 

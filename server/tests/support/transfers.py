@@ -1,7 +1,6 @@
-from contextlib import contextmanager
 from datetime import UTC, datetime
 
-from sqlalchemy import event, update
+from sqlalchemy import update
 
 from kervan.auth.models import Permission
 from kervan.common.calendar import ISTANBUL
@@ -60,17 +59,3 @@ def prepare_schedule(client, account, **fields):
 
 def create_schedule(client, account, **fields):
     return client.post("/scheduled-transfers", prepare_schedule(client, account, **fields)).json()
-
-
-@contextmanager
-def record_statements(bank):
-    statements = []
-
-    def append_statement(connection, cursor, statement, *_):
-        statements.append(statement)
-
-    event.listen(bank.services.engine, "before_cursor_execute", append_statement)
-    try:
-        yield statements
-    finally:
-        event.remove(bank.services.engine, "before_cursor_execute", append_statement)

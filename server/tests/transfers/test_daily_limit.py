@@ -7,7 +7,8 @@ from kervan.auth.models import Role
 from kervan.common.money import Currency
 from tests.support.bank import get_error, run_in_parallel
 from tests.support.markets import publish_prices
-from tests.support.transfers import record_statements, set_local_time
+from tests.support.statements import record_statements
+from tests.support.transfers import set_local_time
 
 LIMIT_EXCEEDED = (422, "daily_transfer_limit_exceeded")
 

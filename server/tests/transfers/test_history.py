@@ -6,7 +6,8 @@ from kervan.auth.models import Permission, Role
 from kervan.common.database import Transaction
 from tests.support.bank import get_error, run_in_parallel
 from tests.support.corporate import prepare_decision
-from tests.support.transfers import record_statements, set_local_time
+from tests.support.statements import record_statements
+from tests.support.transfers import set_local_time
 
 
 @pytest.fixture

@@ -6,7 +6,7 @@ from http import HTTPStatus
 import structlog
 from fastapi import FastAPI, Request, Response
 from fastapi.exceptions import RequestValidationError
-from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import InterfaceError, OperationalError
 from starlette.exceptions import HTTPException
 
 from kervan.common.errors import (
@@ -21,6 +21,7 @@ from kervan.gateways.http import GatewayError
 
 PROBLEM_MEDIA_TYPE = "application/problem+json"
 STATUS_ERROR_CODES = {error.status: error.code for error in (NotFoundError, RequestTooLargeError)}
+OUTAGE_ERRORS = (OperationalError, InterfaceError, TimeoutError, GatewayError)
 logger = structlog.get_logger()
 
 
@@ -89,9 +90,10 @@ def add_problem_handlers(app: FastAPI) -> None:
         response.headers.update(error.headers or {})
         return response
 
-    @app.exception_handler(OperationalError)
-    @app.exception_handler(GatewayError)
     async def handle_outage(_: Request, error: Exception) -> Response:
         logger.error("dependency_unavailable", exc_info=error)
         outage = ServiceUnavailableError("a dependency is unavailable", retry_after_seconds=1)
         return render_problem(build_problem(outage))
+
+    for error_type in OUTAGE_ERRORS:
+        app.add_exception_handler(error_type, handle_outage)

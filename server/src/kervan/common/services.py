@@ -1,13 +1,16 @@
 """What a process is built from, and the only way to run a database transaction."""
 
+import asyncio
 from collections.abc import Callable
 from typing import Concatenate, ParamSpec, TypeVar
 
 from anyio import CapacityLimiter, to_thread
+from sqlalchemy import Connection
 from sqlalchemy.exc import DBAPIError
 
 from kervan.common.clock import Clock, SystemClock
-from kervan.common.database import SmsMessage, Transaction, create_database_engine, is_deadlock
+from kervan.common.database import SmsMessage, Transaction, is_deadlock
+from kervan.common.engines import create_database_engine, create_request_engine
 from kervan.common.errors import ApiError
 from kervan.common.settings import Settings
 from kervan.common.settings.runtime import GatewaySettings
@@ -28,22 +31,25 @@ class Services:
         self.clock = clock
         self.gateways = gateways
         self.engine = create_database_engine(settings)
-        # One thread per connection, so a thread never waits for the pool.
-        self.database_limiter = CapacityLimiter(settings.database_pool_size)
+        self.request_engine = create_request_engine(settings)
         self.password_limiter = CapacityLimiter(PASSWORD_THREAD_COUNT)
 
     async def run_in_transaction(
         self, function: TransactionFunction[P, ResultT], /, *args: P.args, **kwargs: P.kwargs
     ) -> ResultT:
-        """Run `function` in one worker thread, commit, and only then return its result.
+        """Run `function`, commit, and only then return its result.
 
-        A deadlock runs `function` again, so it must not call a gateway or hash a password.
+        `function` runs on the event loop, which serves other requests during each SQL statement,
+        and a deadlock runs it again. So it must not call a gateway or hash a password.
         """
-        result, sms_messages = await to_thread.run_sync(
-            self._commit_with_retry,
-            lambda transaction: function(transaction, *args, **kwargs),
-            limiter=self.database_limiter,
-        )
+        async with (
+            asyncio.timeout(self.settings.database_timeout_seconds),
+            self.request_engine.connect() as connection,
+        ):
+            result, sms_messages = await connection.run_sync(
+                self._commit_with_retry,
+                lambda transaction: function(transaction, *args, **kwargs),
+            )
         if sms_messages:
             await to_thread.run_sync(self._send_sms_messages, sms_messages)
         return result
@@ -51,37 +57,38 @@ class Services:
     def run_in_transaction_sync(
         self, function: TransactionFunction[P, ResultT], /, *args: P.args, **kwargs: P.kwargs
     ) -> ResultT:
-        """`run_in_transaction` on the calling thread, for the worker and for commands."""
-        result, sms_messages = self._commit_with_retry(
-            lambda transaction: function(transaction, *args, **kwargs)
-        )
+        """`run_in_transaction` on the calling thread, with no timeout, for jobs and commands."""
+        with self.engine.connect() as connection:
+            result, sms_messages = self._commit_with_retry(
+                connection, lambda transaction: function(transaction, *args, **kwargs)
+            )
         self._send_sms_messages(sms_messages)
         return result
 
     def _commit_with_retry(
-        self, function: Callable[[Transaction], ResultT]
+        self, connection: Connection, function: Callable[[Transaction], ResultT]
     ) -> tuple[ResultT, list[SmsMessage]]:
         for _ in range(MAX_DEADLOCK_RETRY_COUNT):
             try:
-                return self._commit_once(function)
+                return self._commit_once(connection, function)
             except DBAPIError as error:
                 if not is_deadlock(error):
                     raise
-        return self._commit_once(function)
+                connection.rollback()
+        return self._commit_once(connection, function)
 
     def _commit_once(
-        self, function: Callable[[Transaction], ResultT]
+        self, connection: Connection, function: Callable[[Transaction], ResultT]
     ) -> tuple[ResultT, list[SmsMessage]]:
-        with self.engine.connect() as connection:
-            transaction = Transaction(connection, self.settings, self.clock.get_time())
-            try:
-                result = function(transaction)
-            except ApiError as error:
-                if error.commits_transaction:
-                    connection.commit()
-                raise
-            connection.commit()
-            return result, transaction.sms_messages
+        transaction = Transaction(connection, self.settings, self.clock.get_time())
+        try:
+            result = function(transaction)
+        except ApiError as error:
+            if error.commits_transaction:
+                connection.commit()
+            raise
+        connection.commit()
+        return result, transaction.sms_messages
 
     def _send_sms_messages(self, sms_messages: list[SmsMessage]) -> None:
         for message in sms_messages:

@@ -1,5 +1,7 @@
 """What the customer app and the internal app share."""
 
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
 from typing import Annotated
 
 from fastapi import Depends, FastAPI, Request
@@ -30,12 +32,19 @@ async def check_readiness(services: AppServices) -> None:
     await services.run_in_transaction(Transaction.execute, select(literal(1)))
 
 
+@asynccontextmanager
+async def close_connections_on_shutdown(app: FastAPI) -> AsyncIterator[None]:
+    yield
+    await app.state.services.request_engine.dispose()
+
+
 def create_web_app(title: str, router_module_name: str) -> FastAPI:
     """Build an app from the `router` of each domain package's `router_module_name` module."""
     app = FastAPI(
         title=title,
         version="1.0.0",
         openapi_url=None,
+        lifespan=close_connections_on_shutdown,
         generate_unique_id_function=lambda route: route.name,
     )
     add_problem_handlers(app)

@@ -7,7 +7,6 @@ import structlog
 from fastapi import APIRouter, Depends, Request, Response
 from fastapi.exceptions import RequestValidationError
 from fastapi.routing import APIRoute
-from sqlalchemy.exc import OperationalError
 
 from kervan.common.errors import (
     ApiError,
@@ -15,7 +14,7 @@ from kervan.common.errors import (
     ServiceUnavailableError,
     UnauthenticatedError,
 )
-from kervan.gateways.http import GatewayError
+from kervan.common.problems import OUTAGE_ERRORS
 from kervan.staff import texts
 from kervan.staff.console import ROOT_PATH, ConsoleRequest, read_staff_request
 
@@ -44,7 +43,7 @@ class ConsoleRoute(APIRoute):
                 response = _render_error(request, type(error))
             except RequestValidationError:
                 response = _render_error(request, NotFoundError)
-            except (GatewayError, OperationalError) as error:
+            except OUTAGE_ERRORS as error:
                 logger.error("dependency_unavailable", exc_info=error)
                 response = _render_error(request, ServiceUnavailableError)
             for name, value in SECURITY_HEADERS.items():

@@ -12,7 +12,7 @@ class DatabaseSettings(BaseSettings):
     model_config = SettingsConfigDict(hide_input_in_errors=True)
 
     database_url: SecretStr = Field(description="SQLAlchemy URL of the MySQL database")
-    database_pool_size: int = Field(16, description="Connections and worker threads per process")
+    database_pool_size: int = Field(16, description="Connections per process")
 
 
 class RuntimeSettings(DatabaseSettings):
@@ -22,6 +22,7 @@ class RuntimeSettings(DatabaseSettings):
     core_callback_secret: Secret = Field(description="Key of core-service callback signatures")
     callback_tolerance_seconds: int = Field(300, description="Greatest age of a signed callback")
     idempotency_retention_days: int = Field(30, description="Time a response can be replayed")
+    database_timeout_seconds: float = Field(10, description="Time a request's transaction may take")
     max_in_flight_requests: int = Field(300, description="Requests a process holds before a 503")
     max_in_flight_password_requests: int = Field(32, description="The same, for password checks")
     address_requests_per_second: int = Field(200, description="Per client address and process")

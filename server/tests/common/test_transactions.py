@@ -1,0 +1,92 @@
+"""The pool that serves requests: timeouts, lost connections, deadlocks and TLS."""
+
+from contextlib import contextmanager
+
+import pytest
+from sqlalchemy import func, make_url, select
+
+from kervan.common.database import Transaction
+from kervan.common.engines import get_default_tls_arguments
+from kervan.ledger.accounts import lock_accounts
+from kervan.ledger.models import Account
+from tests.support.bank import get_error, run_in_parallel
+
+
+def run_as_request(bank, function, *args):
+    return bank.client.portal.call(bank.services.run_in_transaction, function, *args)
+
+
+@contextmanager
+def time_out_on_account_lock(bank, account, monkeypatch):
+    with bank.services.engine.connect() as connection, monkeypatch.context() as patch:
+        connection.execute(select(Account.id).where(Account.id == account.id).with_for_update())
+        patch.setattr(bank.services.settings, "database_timeout_seconds", 0.2)
+        yield
+
+
+@pytest.fixture
+def individual(bank):
+    return bank.create_individual("1000.00")
+
+
+def test_transaction_past_its_timeout_is_503(bank, individual, monkeypatch):
+    client = bank.sign_in(individual.user)
+    body = client.prepare_transfer(individual.account, "100.00")
+
+    with time_out_on_account_lock(bank, individual.account, monkeypatch):
+        response = client.post("/transfers", body)
+
+    assert get_error(response) == (503, "service_unavailable")
+
+
+def test_transfer_that_timed_out_is_paid_once_by_its_retry(bank, individual, monkeypatch):
+    client = bank.sign_in(individual.user)
+    body = client.prepare_transfer(individual.account, "100.00")
+    with time_out_on_account_lock(bank, individual.account, monkeypatch):
+        client.post("/transfers", body, idempotency_key="key")
+
+    response = client.post("/transfers", body, idempotency_key="key")
+
+    assert response.json()["status"] == "sent"
+    assert bank.get_balance(individual.account) == "891.63"
+
+
+def test_request_after_a_lost_connection_succeeds(bank):
+    bank.client.portal.call(bank.services.request_engine.dispose)
+    connection_id = run_as_request(bank, Transaction.execute, select(func.connection_id())).scalar()
+    with bank.services.engine.connect() as connection:
+        connection.exec_driver_sql(f"KILL {connection_id}")
+
+    statuses = [bank.client.get("/ready").status_code for _ in range(2)]
+
+    assert statuses == [503, 204]
+
+
+def test_deadlock_in_a_request_is_retried(bank):
+    account_ids = [bank.create_individual().account.id for _ in range(2)]
+    attempts = []
+
+    def lock_in_order(transaction, ordered_ids):
+        lock_accounts(transaction, ordered_ids[:1])
+        attempts.append(ordered_ids)
+        # Each statement lets the other transaction run, until both hold their first lock.
+        while len(attempts) < 2:
+            transaction.execute(select(1))
+        lock_accounts(transaction, ordered_ids[1:])
+
+    run_in_parallel(
+        lambda ordered_ids: run_as_request(bank, lock_in_order, ordered_ids),
+        [account_ids, account_ids[::-1]],
+    )
+
+    assert len(attempts) > 2
+
+
+def test_connection_to_another_host_is_encrypted():
+    assert "ssl" in get_default_tls_arguments(make_url("mysql://kervan@db.example/kervan"))
+
+
+def test_tls_options_of_the_url_are_not_overridden():
+    url = make_url("mysql://kervan@db.example/kervan?ssl_ca=/etc/ca.pem")
+
+    assert get_default_tls_arguments(url) == {}
