@@ -40,11 +40,12 @@ def test_repeated_request_opens_one_account(bank):
 
 def test_account_opens_at_the_chosen_branch(bank):
     client = bank.sign_in(bank.create_individual().user)
-    body = {"currency": "EUR", "branchId": add_branch(bank, "Üsküdar Şubesi").id}
+    branch = add_branch(bank, "Üsküdar Şubesi")
 
-    account_id = client.post("/accounts", body).json()["id"]
+    account_id = client.post("/accounts", {"currency": "EUR", "branchId": branch.id}).json()["id"]
 
-    assert client.get(f"/accounts/{account_id}").json()["branchName"] == "Üsküdar Şubesi"
+    account = client.get(f"/accounts/{account_id}").json()
+    assert (account["branchId"], account["branchName"]) == (branch.id, "Üsküdar Şubesi")
 
 
 def test_branch_defaults_to_that_of_the_oldest_account(bank):

@@ -5,8 +5,11 @@ from decimal import Decimal
 from math import cos, sin
 from random import Random
 
+from sqlalchemy import update
+
 from dev.seed.context import SeedContext, SeedEvent
 from kervan.common.database import Transaction
+from kervan.ledger.models import Account
 from kervan.locations.cities import CITIES
 from kervan.locations.models import Location, LocationKind
 
@@ -50,6 +53,8 @@ DISTRICTS = {
 STREETS = ["Atatürk", "Cumhuriyet", "İstiklal", "İnönü", "Mevlana", "Gazi", "Fevzi Çakmak"]
 ATM_SITES = ["Çarşı", "Meydan", "Otogar", "Hastane", "Belediye", "AVM", "Kampüs", "Sanayi", "Park"]
 ATM_COUNT_PER_CITY = 7
+# The branch of the seeded customers' accounts.
+HOME_BRANCH_NAME = "Kadıköy Şubesi"
 # Consecutive locations turn by this angle, so that they spread evenly around the centre.
 GOLDEN_ANGLE_RADIANS = 2.39996
 
@@ -83,7 +88,14 @@ def build_locations() -> list[Location]:
 
 
 def list_events(context: SeedContext) -> Iterator[SeedEvent]:
-    yield context.create_event(context.start_time, Transaction.insert_records, build_locations())
+    yield context.create_event(context.start_time, _insert_locations)
+
+
+def _insert_locations(transaction: Transaction) -> None:
+    locations = build_locations()
+    transaction.insert_records(locations)
+    home_branch = next(location for location in locations if location.name == HOME_BRANCH_NAME)
+    transaction.execute(update(Account), branch_id=home_branch.id)
 
 
 def _generate_address(random: Random, city: str, district: str) -> str:

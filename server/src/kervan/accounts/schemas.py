@@ -33,6 +33,7 @@ class AccountResponse(Schema):
 
 
 class AccountDetailResponse(AccountResponse):
+    branch_id: str | None
     branch_name: str | None
 
 

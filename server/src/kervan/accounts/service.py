@@ -75,7 +75,9 @@ def get_account(transaction: Transaction, actor: Actor, account_id: str) -> Acco
     access = get_account_access(transaction, actor, account_id)
     branch_id = access.account.branch_id
     branch_name = transaction.get_record(Location, branch_id).name if branch_id else None
-    return AccountDetailResponse(**dict(describe_account(access)), branch_name=branch_name)
+    return AccountDetailResponse(
+        **dict(describe_account(access)), branch_id=branch_id, branch_name=branch_name
+    )
 
 
 def list_holds(
