@@ -6,7 +6,7 @@ from sqlalchemy import delete
 from kervan.approval_requests.models import ApprovalRequest
 from kervan.auth.models import Permission, Role
 from kervan.common.database import Transaction
-from kervan.loans.approval import approve_repayment, expire_repayment, reject_repayment
+from kervan.loans.approval import PENDING_REPAYMENTS
 from kervan.loans.errors import RepaymentStatusError
 from tests.support.bank import get_error
 from tests.support.financing import (
@@ -60,14 +60,18 @@ def test_repayment_above_the_limit_returns_pending_approval(bank, company, loan,
 
 
 def test_approval_pays_the_installments(bank, company, loan, maker, pending_id):
-    bank.run_function(approve_repayment, pending_id, company.users[Role.APPROVER].id)
+    bank.run_function(
+        PENDING_REPAYMENTS.approve_subject, pending_id, company.users[Role.APPROVER].id
+    )
 
     assert bank.get_balance(company.account) == "85000.00"
     assert maker.get(f"/loans/{loan.id}").json()["paidInstallmentCount"] == 2
 
 
 def test_rejection_keeps_its_reason(bank, company, maker, pending_id):
-    bank.run_function(reject_repayment, pending_id, company.users[Role.APPROVER].id, "Erken")
+    bank.run_function(
+        PENDING_REPAYMENTS.reject_subject, pending_id, company.users[Role.APPROVER].id, "Erken"
+    )
 
     repayment = maker.get(f"/loan-repayments/{pending_id}").json()
 
@@ -75,10 +79,12 @@ def test_rejection_keeps_its_reason(bank, company, maker, pending_id):
 
 
 def test_expired_repayment_cannot_be_approved(bank, company, pending_id):
-    bank.run_function(expire_repayment, pending_id)
+    bank.run_function(PENDING_REPAYMENTS.expire_subject, pending_id)
 
     with pytest.raises(RepaymentStatusError):
-        bank.run_function(approve_repayment, pending_id, company.users[Role.APPROVER].id)
+        bank.run_function(
+            PENDING_REPAYMENTS.approve_subject, pending_id, company.users[Role.APPROVER].id
+        )
 
 
 def test_pending_repayment_blocks_an_earlier_draft(company, loan, maker, admin):

@@ -47,19 +47,22 @@ def approve_request(
 ) -> ApprovalRequest:
     """Pay the item. If that is no longer possible, raise: the item stays pending."""
     _require_maker_permission(transaction, request)
-    HANDLERS[request.kind].approve(transaction, request.subject_id, approver.user_id)
+    subjects = HANDLERS[request.kind].subjects
+    subjects.approve_subject(transaction, request.subject_id, approver.user_id)
     return _close_request(transaction, request, ApprovalStatus.APPROVED, approver)
 
 
 def reject_request(
     transaction: Transaction, approver: Actor, request: ApprovalRequest, reason: str
 ) -> ApprovalRequest:
-    HANDLERS[request.kind].reject(transaction, request.subject_id, approver.user_id, reason)
+    subjects = HANDLERS[request.kind].subjects
+    subjects.reject_subject(transaction, request.subject_id, approver.user_id, reason)
     return _close_request(transaction, request, ApprovalStatus.REJECTED, approver, reason)
 
 
 def expire_request(transaction: Transaction, request: ApprovalRequest) -> None:
-    HANDLERS[request.kind].expire(transaction, request.subject_id)
+    subjects = HANDLERS[request.kind].subjects
+    subjects.expire_subject(transaction, request.subject_id)
     _close_request(transaction, request, ApprovalStatus.EXPIRED)
 
 

@@ -10,7 +10,7 @@ from kervan.auth.challenges import consume_challenge, send_challenge
 from kervan.auth.policy import AccountAccess, get_payment_access
 from kervan.auth.schemas import ChallengeResponse, OtpProof
 from kervan.bulk_payments import errors
-from kervan.bulk_payments.approval import lock_pending_bulk_payment
+from kervan.bulk_payments.approval import PENDING_BULK_PAYMENTS
 from kervan.bulk_payments.execution import start_processing
 from kervan.bulk_payments.models import BulkPayment, BulkPaymentStatus
 from kervan.bulk_payments.queries import describe_bulk_payment
@@ -73,8 +73,9 @@ def cancel_bulk_payment(
         raise NotFoundError("BulkPayment", bulk_payment_id)
     # The request is locked before its subject, as an approver does.
     cancel_approval_request(transaction, bulk_payment_id)
-    waiting = lock_pending_bulk_payment(transaction, bulk_payment_id)
-    cancelled = transaction.update_record(BulkPayment, waiting, status=BulkPaymentStatus.CANCELLED)
+    cancelled = PENDING_BULK_PAYMENTS.update_subject(
+        transaction, bulk_payment_id, status=BulkPaymentStatus.CANCELLED
+    )
     return _finish_action(transaction, actor, cancelled)
 
 
