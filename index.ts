@@ -5,7 +5,9 @@ import { createElement } from "react";
 import { App } from "@/app/App";
 import { requireApiUrl } from "@/lib/api/apiUrl";
 import { phoneDevice } from "@/lib/device";
+import { disableReachabilityProbe } from "@/lib/network";
 
+disableReachabilityProbe();
 phoneDevice.crashReports.startReporting(Constants.expoConfig?.extra?.bugsnag?.apiKey);
 
 const apiUrl = requireApiUrl(Constants.expoConfig?.extra?.apiUrl);

@@ -1,3 +1,4 @@
+import NetInfo from "@react-native-community/netinfo";
 import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
 import Constants from "expo-constants";
 import { File } from "expo-file-system";
@@ -55,10 +56,12 @@ jest.mock("react-native-maps/src/specs/NativeAirMapsModule", () => ({}));
 let api;
 let Root;
 let reportError;
+let startReporting;
 
 beforeAll(() => {
   Constants.expoConfig.extra.apiUrl = IN_MEMORY_API_URL;
   const registerComponent = jest.spyOn(AppRegistry, "registerComponent");
+  startReporting = jest.spyOn(phoneDevice.crashReports, "startReporting");
   require("../index");
   Root = registerComponent.mock.lastCall[1]();
 });
@@ -117,6 +120,15 @@ test("the end of a session deletes the files that were shared", async () => {
   await act(async () => useSessionStore.getState().endSession("idle"));
 
   await waitFor(() => expect(new File(uri).exists).toBe(false));
+});
+
+test("NetInfo is configured once, before the crash reporter subscribes to it", async () => {
+  render(<Root />);
+  await screen.findByText("Bireysel giriş");
+
+  const { invocationCallOrder } = NetInfo.configure.mock;
+  expect(invocationCallOrder).toHaveLength(1);
+  expect(invocationCallOrder[0]).toBeLessThan(startReporting.mock.invocationCallOrder[0]);
 });
 
 test("the chosen theme reaches the native views", async () => {

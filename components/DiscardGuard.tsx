@@ -1,6 +1,6 @@
 import { type NavigationAction, useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import { type Control, type FieldValues, useFormState } from "react-hook-form";
+import { type Control, type FieldValues, get, useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { useBackInterceptor } from "@/lib/navigation";
@@ -46,12 +46,13 @@ interface FormDiscardGuardProps<Values extends FieldValues> {
   name?: keyof Values & string;
 }
 
-/** Subscribes to the form by itself, so that the first keystroke does not render the screen. */
+/** `DiscardGuard` for a react-hook-form form. */
 export function FormDiscardGuard<Values extends FieldValues>({
   control,
   name,
 }: FormDiscardGuardProps<Values>) {
   const formState = useFormState({ control });
-  const dirtyFields: Record<string, unknown> = formState.dirtyFields;
-  return <DiscardGuard hasInput={name ? Boolean(dirtyFields[name]) : formState.isDirty} />;
+  // Reading a property subscribes to it, and `dirtyFields` changes far more often than `isDirty`.
+  const hasInput = name ? Boolean(get(formState.dirtyFields, name)) : formState.isDirty;
+  return <DiscardGuard hasInput={hasInput} />;
 }

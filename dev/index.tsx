@@ -4,6 +4,7 @@ import { Platform } from "react-native";
 
 import { App } from "@/app/App";
 import type { Device } from "@/lib/device";
+import { disableReachabilityProbe } from "@/lib/network";
 
 import { SmsBanner } from "./SmsBanner";
 import { exposeAutomationHooks } from "./automation";
@@ -19,6 +20,7 @@ const query = new URLSearchParams(isBrowser ? window.location.search : "");
 const apiUrl = `http://${host}:${query.get("apiPort") ?? process.env.EXPO_PUBLIC_API_PORT ?? 8000}`;
 const isAutomated = query.has("automation");
 
+disableReachabilityProbe();
 if (isAutomated) exposeAutomationHooks();
 
 registerRootComponent(function DevApp() {

@@ -25,13 +25,19 @@ export function useIsOffline(): boolean {
   return useNetworkStore(getIsOffline);
 }
 
+/**
+ * NetInfo's own probe would call a third party; only the API's answers matter here. An entry point
+ * calls this first: Bugsnag starts NetInfo too, and configuring it drops every earlier listener.
+ */
+export function disableReachabilityProbe(): void {
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+}
+
 /** Follows the connection, and probes the API while it is not answering. */
 export function useNetworkMonitor(api: Api): void {
   const needsProbe = useNetworkStore((state) => state.isConnected && !state.isApiReachable);
 
   useEffect(() => {
-    // NetInfo's own probe would call a third party; only the API's answers matter here.
-    NetInfo.configure({ reachabilityShouldRun: () => false });
     return NetInfo.addEventListener(({ isConnected }) =>
       useNetworkStore.setState({ isConnected: isConnected !== false }),
     );
