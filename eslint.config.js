@@ -23,6 +23,8 @@ function restrictImports(directories, forbiddenDirectories) {
           { property: "toSorted" },
           { property: "formatToParts" },
           { object: "Object", property: "groupBy" },
+          { object: "Intl", property: "DisplayNames" },
+          { object: "Intl", property: "ListFormat" },
           { object: "Intl", property: "PluralRules" },
           { object: "Intl", property: "RelativeTimeFormat" },
         ].map((entry) => ({ ...entry, message: "Hermes does not have it." })),

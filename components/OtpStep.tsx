@@ -69,7 +69,7 @@ export function OtpStep({
 
   function describeChallenge() {
     if (!challenge) return sending.error ? undefined : t("auth.otp.sending");
-    const phone = challenge.maskedPhone;
+    const phone = challenge.maskedPhone?.replaceAll(" ", "\u00a0");
     return phone ? t("auth.otp.sent", { phone }) : t("auth.otp.sentIfKnown");
   }
 
@@ -144,4 +144,6 @@ function CodeTimer({
   );
 }
 
-const styles = StyleSheet.create({ timer: { minHeight: size.touchTarget } });
+const styles = StyleSheet.create({
+  timer: { minHeight: size.touchTarget, alignContent: "center" },
+});

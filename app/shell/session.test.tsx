@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
-import { AppState } from "react-native";
+import { AppState, Platform } from "react-native";
 
 import { createInMemoryApi } from "@/dev/api";
 import { buildNotification } from "@/dev/api/profile";
@@ -50,6 +50,18 @@ test("staying at the warning restarts the five minutes", async () => {
 
   expect(getSignOutReason()).toBeNull();
 });
+
+if (Platform.OS === "android") {
+  test("the back button at the warning keeps the session", async () => {
+    await renderApp();
+    await leaveAppFor(280);
+
+    fireEvent(screen.getByText("Hâlâ burada mısınız?"), "requestClose");
+    await leaveAppFor(280);
+
+    expect(getSignOutReason()).toBeNull();
+  });
+}
 
 test.each([
   ["301 s asleep", 301],

@@ -1,10 +1,12 @@
 import { type ComponentProps, useState } from "react";
 import type { FieldValues } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 
 import { FormTextField } from "@/components/FormFields";
 import { IconButton } from "@/components/IconButton";
 import { checkPasswordRules } from "@/lib/auth/passwordRules";
+import { space } from "@/styles/tokens";
 import { keepDigits } from "@/utils/text";
 
 export function PasswordField<Values extends FieldValues>({
@@ -23,14 +25,19 @@ export function PasswordField<Values extends FieldValues>({
         checkPasswordRules(text).length ? validate?.(text) : t("auth.signIn.passwordInvalid")
       }
       trailing={
-        <IconButton
-          icon={isVisible ? "eye-off-outline" : "eye-outline"}
-          color="textMuted"
-          label={t(isVisible ? "auth.signIn.hidePassword" : "auth.signIn.showPassword")}
-          onPress={() => setIsVisible(!isVisible)}
-        />
+        <View style={styles.toggle}>
+          <IconButton
+            icon={isVisible ? "eye-off-outline" : "eye-outline"}
+            color="textMuted"
+            label={t(isVisible ? "auth.signIn.hidePassword" : "auth.signIn.showPassword")}
+            onPress={() => setIsVisible(!isVisible)}
+          />
+        </View>
       }
       {...props}
     />
   );
 }
+
+// The button's own padding replaces the field's.
+const styles = StyleSheet.create({ toggle: { marginRight: -space.md } });

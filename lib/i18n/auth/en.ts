@@ -38,7 +38,7 @@ export const en: typeof tr = {
     sent: "We sent a 6-digit code to {{phone}}.",
     sentIfKnown: "If your details match our records, we have sent a code to your phone.",
     resend: "Send again",
-    resendIn: "Send again in {{seconds}} s",
+    resendIn: "Send again in {{seconds}}\u00a0s",
     timedOut: "The code has expired. Request a new one.",
     noAttemptsLeft: "No attempts are left for this code. Request a new one.",
     timeLeft: "{{time}} left",

@@ -36,7 +36,7 @@ export const tr = {
     sent: "{{phone}} numaralı telefonunuza 6 haneli bir kod gönderdik.",
     sentIfKnown: "Bilgileriniz kayıtlarımızla eşleşiyorsa telefonunuza 6 haneli bir kod gönderdik.",
     resend: "Tekrar gönder",
-    resendIn: "Tekrar gönder ({{seconds}} sn)",
+    resendIn: "Tekrar gönder ({{seconds}}\u00a0sn)",
     timedOut: "Kodun süresi doldu. Yeni bir kod isteyin.",
     noAttemptsLeft: "Bu kod için deneme hakkınız kalmadı. Yeni bir kod isteyin.",
     timeLeft: "Kalan süre {{time}}",

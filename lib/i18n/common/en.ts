@@ -2,7 +2,6 @@ import type { tr } from "./tr";
 
 export const en: typeof tr = {
   appName: "Kervan",
-  back: "Back",
   cancel: "Cancel",
   close: "Close",
   confirm: "Confirm",
@@ -13,8 +12,6 @@ export const en: typeof tr = {
   edit: "Edit",
   change: "Change",
   share: "Share",
-  copy: "Copy",
-  copied: "Copied",
   search: "Search",
   select: "Select",
   seeAll: "See all",

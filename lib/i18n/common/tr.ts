@@ -1,6 +1,5 @@
 export const tr = {
   appName: "Kervan",
-  back: "Geri",
   cancel: "Vazgeç",
   close: "Kapat",
   confirm: "Onayla",
@@ -11,8 +10,6 @@ export const tr = {
   edit: "Düzenle",
   change: "Değiştir",
   share: "Paylaş",
-  copy: "Kopyala",
-  copied: "Kopyalandı",
   search: "Ara",
   select: "Seçin",
   seeAll: "Tümü",
