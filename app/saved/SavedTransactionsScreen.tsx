@@ -7,13 +7,15 @@ import { ListScreen } from "@/components/ListScreen";
 import { SavedEditSheet } from "@/components/saved/SavedEditSheet";
 import { SavedRow } from "@/components/saved/SavedRow";
 import { UnavailableSheet } from "@/components/saved/UnavailableSheet";
+import { useIsOffline } from "@/lib/network";
 import { useRunSavedTransaction } from "@/lib/saved/useRunSavedTransaction";
 import { type SavedTransaction, useSavedTransactions } from "@/lib/saved/useSavedTransactions";
 
 export function SavedTransactionsScreen({ navigation }: ScreenProps<"SavedTransactions">) {
   const { t } = useTranslation();
+  const isOffline = useIsOffline();
   const query = useSavedTransactions();
-  const { run, runningId, explanation } = useRunSavedTransaction();
+  const { runSaved, runningId, unavailableSheetProps } = useRunSavedTransaction();
   const [editor, setEditor] = useState<{ saved: SavedTransaction; isOpen: boolean }>();
 
   return (
@@ -25,7 +27,7 @@ export function SavedTransactionsScreen({ navigation }: ScreenProps<"SavedTransa
           <SavedRow
             saved={saved}
             isRunning={saved.id === runningId}
-            onRun={() => run(saved)}
+            onRun={() => runSaved(saved)}
             onEdit={() => setEditor({ saved, isOpen: true })}
           />
         )}
@@ -36,12 +38,13 @@ export function SavedTransactionsScreen({ navigation }: ScreenProps<"SavedTransa
             message={t("saved.emptyMessage")}
             action={{
               label: t("transfers.form.title"),
+              disabled: isOffline,
               onPress: () => navigation.navigate("TransferForm"),
             }}
           />
         }
       />
-      <UnavailableSheet {...explanation} />
+      <UnavailableSheet {...unavailableSheetProps} />
       {editor && (
         <SavedEditSheet
           key={editor.saved.id}

@@ -81,3 +81,13 @@ test("a name that is taken stays in the field with its error", async () => {
   expect(await screen.findByText("Bu adla kayıtlı başka bir işleminiz var.")).toBeOnTheScreen();
   expect(screen.getByLabelText("İşlem adı")).toHaveDisplayValue("Annem");
 });
+
+test("closing the sheet with a changed name asks first", async () => {
+  await renderList();
+  fireEvent.press(screen.getByRole("button", { name: "Kira: düzenle" }));
+  fireEvent.changeText(await screen.findByLabelText("İşlem adı"), "Annem");
+
+  fireEvent.press(screen.getByRole("button", { name: "Kapat" }));
+
+  expect(screen.getByRole("button", { name: "Düzenlemeye devam et" })).toBeOnTheScreen();
+});

@@ -1,4 +1,5 @@
-import { useInboxAlerts, usePushRegistration } from "@/lib/profile/useNotifications";
+import { useInboxAlerts } from "@/lib/profile/useInboxAlerts";
+import { usePushRegistration } from "@/lib/profile/usePushRegistration";
 import { useUserSync } from "@/lib/profile/useUserSync";
 import { useLockAfterBackground } from "@/lib/session/lock";
 import { useSessionStore } from "@/lib/session/store";

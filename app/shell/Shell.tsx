@@ -9,7 +9,7 @@ import { Stack } from "@/components/Stack";
 import { ToastHost } from "@/components/ToastHost";
 import { QueryProvider } from "@/lib/api/QueryProvider";
 import { useNetworkMonitor } from "@/lib/network";
-import { useNotificationTaps } from "@/lib/profile/useNotifications";
+import { useNotificationTaps } from "@/lib/profile/useNotificationTaps";
 import { useApi } from "@/lib/services";
 import { recordActivity } from "@/lib/session/activity";
 import { useSessionStore } from "@/lib/session/store";

@@ -28,7 +28,7 @@ export function Avatar({ user: { name, photoUrl }, size = 44 }: AvatarProps) {
   return (
     <View aria-hidden style={[useStyles().circle, { width: size, height: size }]}>
       <Text
-        variant={size >= MIN_LARGE_SIZE ? "title" : "button"}
+        variant={size >= MIN_LARGE_SIZE ? "title" : "rowTitle"}
         color="brandAccent"
         allowFontScaling={false}
       >

@@ -17,7 +17,7 @@ export function BiometricUnlockRow({ userId }: { userId: string }) {
 
   const change = useAction(
     async (shouldBeOn: boolean) => {
-      // Trying the sensor first means that nobody is locked out by one that does not know them.
+      // Verifying first prevents a lockout by a sensor that does not recognise the user.
       const prompt = { promptMessage: t("profile.biometrics"), cancelLabel: t("common.cancel") };
       if (shouldBeOn && !(await biometrics.verifyUser(prompt))) return;
       usePreferences.setState({ biometricUserId: shouldBeOn ? userId : null });

@@ -7,6 +7,7 @@ import { ListRow } from "@/components/ListRow";
 import { Text } from "@/components/Text";
 import { useFormat } from "@/lib/i18n/useFormat";
 import type { Notification } from "@/lib/profile/notificationTargets";
+import { useCompactLayout } from "@/lib/useCompactLayout";
 import { createStyles } from "@/styles/theme";
 import { radius, space } from "@/styles/tokens";
 
@@ -24,24 +25,24 @@ const TARGET_ICONS: Record<NonNullable<Notification["target"]>, IconName> = {
   bulk_payment: "albums-outline",
 };
 
-export function NotificationRow({
-  notification,
-  onPress,
-}: {
+interface NotificationRowProps {
   notification: Notification;
   onPress: () => void;
-}) {
+}
+
+export function NotificationRow({ notification, onPress }: NotificationRowProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatDate } = useFormat();
   const { title, body, target, isRead, createdAt } = notification;
+  const isCompact = useCompactLayout();
   const time = formatDate(createdAt, "time");
-  const spokenParts = [title, body, time];
-  if (!isRead) spokenParts.unshift(t("profile.notifications.unread"));
+  const labelParts = [title, body, time];
+  if (!isRead) labelParts.unshift(t("profile.notifications.unread"));
 
   return (
     <ListRow
-      aria-label={spokenParts.join(", ")}
+      aria-label={labelParts.join(", ")}
       leading={
         <IconTile
           icon={target ? TARGET_ICONS[target] : "shield-checkmark-outline"}
@@ -50,11 +51,14 @@ export function NotificationRow({
       }
       title={title}
       subtitle={body}
+      valueCaption={isCompact ? time : undefined}
       trailing={
         <View style={styles.trailing}>
-          <Text variant="caption" color="textMuted" tabular maxFontSizeMultiplier={1.2}>
-            {time}
-          </Text>
+          {!isCompact && (
+            <Text variant="caption" color="textMuted" tabular>
+              {time}
+            </Text>
+          )}
           {!isRead && <View style={styles.unreadDot} />}
         </View>
       }

@@ -1,24 +1,20 @@
-import { useRef, useState } from "react";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, View } from "react-native";
 
 import { Banner, ErrorBanner } from "@/components/Banner";
-import { BottomSheet } from "@/components/BottomSheet";
-import { ListCard } from "@/components/Card";
 import { Icon } from "@/components/Icon";
-import { IconTile } from "@/components/IconTile";
-import { ListRow } from "@/components/ListRow";
 import { Stack } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
 import type { User } from "@/lib/api/types";
-import { useIsOffline } from "@/lib/network";
-import { type PhotoChoice, usePhotoChange } from "@/lib/profile/usePhotoChange";
+import { usePhotoChange } from "@/lib/profile/usePhotoChange";
 import { useDevice } from "@/lib/services";
 import { createStyles, useTheme } from "@/styles/theme";
 import { radius, size, space } from "@/styles/tokens";
 
 import { Avatar } from "./Avatar";
+import { PhotoSheet } from "./PhotoSheet";
 
 /** The user's name under their photo, which a press changes. */
 export function ProfileHeader({ user }: { user: User }) {
@@ -26,21 +22,8 @@ export function ProfileHeader({ user }: { user: User }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const { systemSettings } = useDevice();
-  const isOffline = useIsOffline();
   const photoChange = usePhotoChange();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const pendingChoice = useRef<PhotoChoice>(undefined);
-
-  function closeSheet(choice?: PhotoChoice) {
-    pendingChoice.current = choice;
-    setIsSheetOpen(false);
-  }
-
-  // iOS cannot present the picker while the sheet is still closing.
-  function runPendingChoice() {
-    if (pendingChoice.current) void photoChange.run(pendingChoice.current);
-    pendingChoice.current = undefined;
-  }
 
   return (
     <>
@@ -48,7 +31,6 @@ export function ProfileHeader({ user }: { user: User }) {
         <Touchable
           aria-label={t("profile.photo.edit")}
           aria-busy={photoChange.isRunning}
-          disabled={isOffline}
           onPress={() => setIsSheetOpen(true)}
           style={styles.photo}
         >
@@ -82,33 +64,12 @@ export function ProfileHeader({ user }: { user: User }) {
           }}
         />
       )}
-      <BottomSheet
-        title={t("profile.photo.title")}
+      <PhotoSheet
         isOpen={isSheetOpen}
-        onClose={() => closeSheet()}
-        onDismissed={runPendingChoice}
-      >
-        <ListCard>
-          <ListRow
-            icon="camera-outline"
-            title={t("profile.photo.camera")}
-            onPress={() => closeSheet("camera")}
-          />
-          <ListRow
-            icon="images-outline"
-            title={t("profile.photo.library")}
-            onPress={() => closeSheet("library")}
-          />
-          {user.photoUrl !== null && (
-            <ListRow
-              leading={<IconTile icon="trash-outline" tone="negative" />}
-              title={t("profile.photo.remove")}
-              trailing={null}
-              onPress={() => closeSheet("remove")}
-            />
-          )}
-        </ListCard>
-      </BottomSheet>
+        hasPhoto={user.photoUrl !== null}
+        onClose={() => setIsSheetOpen(false)}
+        onSelect={photoChange.run}
+      />
     </>
   );
 }

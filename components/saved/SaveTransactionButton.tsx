@@ -17,7 +17,7 @@ interface SaveTransactionButtonProps {
   fill?: boolean;
 }
 
-/** A receipt's "Save transaction". A user who cannot pay gets nothing. */
+/** A receipt's "Save transaction". Renders nothing without the `pay` capability. */
 export function SaveTransactionButton({
   transaction,
   defaultName,

@@ -5,6 +5,7 @@ import { ErrorBanner } from "@/components/Banner";
 import { BottomSheet } from "@/components/BottomSheet";
 import { Button } from "@/components/Button";
 import { MoneyButton } from "@/components/MoneyButton";
+import { Stack } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { useAction } from "@/lib/api/useAction";
 import type { SavedTransaction } from "@/lib/saved/useSavedTransactions";
@@ -20,7 +21,7 @@ interface SavedEditSheetProps {
   onDismissed: () => void;
 }
 
-/** Renames a saved transaction, or deletes it after a second question. */
+/** Renames a saved transaction, or deletes it after a confirmation. */
 export function SavedEditSheet({ saved, ...sheet }: SavedEditSheetProps) {
   const { t } = useTranslation();
   const api = useApi();
@@ -44,13 +45,15 @@ export function SavedEditSheet({ saved, ...sheet }: SavedEditSheetProps) {
         <>
           <Text color="textMuted">{t("saved.deleteMessage", { name: saved.name })}</Text>
           <ErrorBanner error={deletion.error} />
-          <MoneyButton
-            variant="danger"
-            label={t("saved.deleteConfirm")}
-            isLoading={deletion.isRunning}
-            onPress={deletion.run}
-          />
-          <Button variant="secondary" label={t("common.cancel")} onPress={sheet.onClose} />
+          <Stack gap="sm">
+            <MoneyButton
+              variant="danger"
+              label={t("saved.deleteConfirm")}
+              isLoading={deletion.isRunning}
+              onPress={deletion.run}
+            />
+            <Button variant="secondary" label={t("common.dismiss")} onPress={sheet.onClose} />
+          </Stack>
         </>
       ) : (
         <>

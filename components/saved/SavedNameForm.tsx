@@ -2,6 +2,7 @@ import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { ErrorBanner } from "@/components/Banner";
+import { SheetDiscardGuard } from "@/components/BottomSheet";
 import { Card } from "@/components/Card";
 import { FormTextField } from "@/components/FormFields";
 import { MoneyButton } from "@/components/MoneyButton";
@@ -20,30 +21,31 @@ interface SavedNameFormProps {
 /** The content of a sheet that names or renames a saved transaction. */
 export function SavedNameForm({ defaultName, autoFocus, saveName }: SavedNameFormProps) {
   const { t } = useTranslation();
-  const { control, handleSubmit } = useForm({ defaultValues: { name: defaultName } });
-  const saving = useAction(saveName);
-  const submit = handleSubmit(({ name }) => saving.run(name));
-  const isNameRefused = getErrorField(saving.error) === "name";
+  const { control, formState, handleSubmit } = useForm({ defaultValues: { name: defaultName } });
+  const submission = useAction(saveName);
+  const submit = handleSubmit(({ name }) => submission.run(name));
+  const isNameError = getErrorField(submission.error) === "name";
 
   return (
     <>
+      <SheetDiscardGuard hasInput={formState.isDirty} />
       <Card>
         <FormTextField
           control={control}
           name="name"
           label={t("saved.name")}
           hint={t("saved.nameHint")}
-          error={isNameRefused ? getErrorMessage(saving.error) : undefined}
+          error={isNameError ? getErrorMessage(submission.error) : undefined}
           maxLength={MAX_NAME_LENGTH}
           autoFocus={autoFocus}
           selectTextOnFocus
           returnKeyType="done"
-          onChange={saving.clearError}
+          onChange={submission.clearError}
           onSubmitEditing={() => submit()}
         />
       </Card>
-      {!isNameRefused && <ErrorBanner error={saving.error} />}
-      <MoneyButton label={t("common.save")} isLoading={saving.isRunning} onPress={submit} />
+      {!isNameError && <ErrorBanner error={submission.error} />}
+      <MoneyButton label={t("common.save")} isLoading={submission.isRunning} onPress={submit} />
     </>
   );
 }

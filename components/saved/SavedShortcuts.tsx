@@ -18,13 +18,13 @@ import { getSavedIcon } from "./savedIcons";
 
 const MAX_SHORTCUT_COUNT = 6;
 
-/** One-tap shortcuts for Home and the Transfer tab. A user who cannot pay gets nothing. */
+/** One-tap shortcuts for Home and the Transfer tab. Renders nothing without the `pay` capability. */
 export function SavedShortcuts() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const query = useSavedTransactions();
   const isOffline = useIsOffline();
-  const { run, runningId, explanation } = useRunSavedTransaction();
+  const { runSaved, runningId, unavailableSheetProps } = useRunSavedTransaction();
   if (!useCapability("pay")) return null;
 
   return (
@@ -44,14 +44,14 @@ export function SavedShortcuts() {
                     icon={getSavedIcon(saved)}
                     label={saved.name}
                     disabled={isOffline || saved.id === runningId}
-                    onPress={() => run(saved)}
+                    onPress={() => runSaved(saved)}
                   />
                 ))}
               </ChipGroup>
             )
           }
         </QueryView>
-        <UnavailableSheet {...explanation} />
+        <UnavailableSheet {...unavailableSheetProps} />
       </View>
     </ListCard>
   );

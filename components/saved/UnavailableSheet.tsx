@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
-import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ConfirmSheet } from "@/components/ConfirmSheet";
+import { useAfterDismissal } from "@/components/useAfterDismissal";
 import type { SavedTransaction } from "@/lib/saved/useSavedTransactions";
 
 interface UnavailableSheetProps {
@@ -11,20 +11,18 @@ interface UnavailableSheetProps {
   onClose: () => void;
 }
 
-/** Says why a saved transaction cannot run, and offers its form with another account. */
+/** Explains why a saved transaction cannot run, and offers its form with another account. */
 export function UnavailableSheet({ saved, isOpen, onClose }: UnavailableSheetProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isConfirmed = useRef(false);
+  const { deferCallback, runDeferred } = useAfterDismissal();
   if (!saved || saved.availability === "available") return null;
 
-  function openForm() {
-    if (!saved || !isConfirmed.current) return;
-    isConfirmed.current = false;
-    if (saved.kind === "transfer") {
-      navigation.navigate("TransferForm", { ...saved.payload, fromAccountId: undefined });
-    } else if (saved.kind === "loan_repay") {
-      navigation.navigate("LoanRepayment", { loanId: saved.payload.loanId });
+  function openForm({ kind, payload }: SavedTransaction) {
+    if (kind === "transfer") {
+      navigation.navigate("TransferForm", { ...payload, fromAccountId: undefined });
+    } else if (kind === "loan_repay") {
+      navigation.navigate("LoanRepayment", { loanId: payload.loanId });
     } else {
       navigation.navigate("Trade");
     }
@@ -34,13 +32,13 @@ export function UnavailableSheet({ saved, isOpen, onClose }: UnavailableSheetPro
     <ConfirmSheet
       isOpen={isOpen}
       onClose={onClose}
-      onDismissed={openForm}
+      onDismissed={runDeferred}
       title={t(`saved.unavailable.${saved.availability}.title`)}
       message={t(`saved.unavailable.${saved.availability}.message`, { name: saved.name })}
       confirm={{
         label: t("saved.useAnotherAccount"),
         onPress: () => {
-          isConfirmed.current = true;
+          deferCallback(() => openForm(saved));
           onClose();
         },
       }}

@@ -17,6 +17,9 @@ test("profile", async ({ app, capture }) => {
   await app.expectText("Galeriden seç");
   await capture("Profile", "photo-sheet");
   await app.pressButton("Kapat");
+  await app.pressButton(/^Dil/);
+  await capture("Profile", "language-sheet");
+  await app.pressButton("Kapat");
   await app.pressButton("Şifre değiştir");
   await app.fillFields({
     "Mevcut şifre": "902817",

@@ -14,23 +14,23 @@ export function useRunSavedTransaction() {
   const navigation = useNavigation();
   const createDraft = useCreateTransferDraft();
   const [selected, setSelected] = useState<SavedTransaction>();
-  const [isExplanationOpen, setIsExplanationOpen] = useState(false);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   async function reviewTransfer(inputs: TransferInputs) {
     try {
       const draft = await createDraft(inputs);
       navigation.navigate("TransferReview", { draftId: draft.id, isEditable: true });
     } catch (error) {
-      // The form shows a refusal such as missing funds beside the field that can fix it.
+      // The form shows a field error, such as insufficient funds, beside its field.
       if (getErrorField(error)) navigation.navigate("TransferForm", inputs);
       else showToast(getErrorMessage(error), "negative");
     }
   }
 
-  const opening = useAction(
+  const action = useAction(
     async (saved: SavedTransaction) => {
       setSelected(saved);
-      if (saved.availability !== "available") return setIsExplanationOpen(true);
+      if (saved.availability !== "available") return setIsSheetOpen(true);
       if (saved.kind === "transfer") return reviewTransfer(saved.payload);
       if (saved.kind === "loan_repay") return navigation.navigate("RepaymentReview", saved.payload);
       const { fromAmount, toAmount, ...accountIds } = saved.payload;
@@ -44,13 +44,12 @@ export function useRunSavedTransaction() {
   );
 
   return {
-    run: opening.run,
-    runningId: opening.isRunning ? selected?.id : undefined,
-    /** The props of `UnavailableSheet`. */
-    explanation: {
+    runSaved: action.run,
+    runningId: action.isRunning ? selected?.id : undefined,
+    unavailableSheetProps: {
       saved: selected,
-      isOpen: isExplanationOpen,
-      onClose: () => setIsExplanationOpen(false),
+      isOpen: isSheetOpen,
+      onClose: () => setIsSheetOpen(false),
     },
   };
 }

@@ -7,21 +7,22 @@ export const en: typeof tr = {
   isSaved: "Saved",
   added: "Added to your saved transactions.",
   name: "Name",
-  nameHint: "Pick a name you will remember: Rent, Mum…",
+  nameHint: "For example Rent, Dues or Mum",
   repayment: "Financing repayment · installments: {{number}}",
   editItem: "Edit {{name}}",
   editTitle: "Edit saved transaction",
   deleteTitle: "Delete this saved transaction?",
-  deleteMessage: "“{{name}}” will leave your saved transactions. Past payments are not affected.",
+  deleteMessage:
+    "“{{name}}” will be removed from your saved transactions. Past payments are not affected.",
   deleteConfirm: "Yes, delete it",
-  deleted: "Deleted.",
+  deleted: "Saved transaction deleted.",
   emptyTitle: "No saved transactions",
   emptyMessage: "Save a frequent transfer from its receipt, then repeat it with one tap.",
   unavailable: {
     account_closed: {
-      title: "The account is closed",
+      title: "Account closed",
       message:
-        "The account that “{{name}}” uses has been closed. You can make it with another account and save it again.",
+        "The account that “{{name}}” uses has been closed. You can pay from another account and save it again.",
     },
     no_permission: {
       title: "No permission on this account",

@@ -5,7 +5,7 @@ export const tr = {
   isSaved: "Kaydedildi",
   added: "Kayıtlı işlemlerinize eklendi.",
   name: "İşlem adı",
-  nameHint: "Kolay hatırlayacağınız bir ad verin: Kira, Annem…",
+  nameHint: "Örneğin Kira, Aidat ya da Annem",
   repayment: "Finansman ödemesi · {{number}} taksit",
   editItem: "{{name}}: düzenle",
   editTitle: "Kaydı düzenle",
