@@ -35,7 +35,7 @@ test("a renamed account keeps its name after going back", async ({ app }) => {
 
   await app.pressButton("Kaydet");
 
-  await app.expectText("Hesabın adı değişti");
+  await app.expectText("Hesap adı güncellendi");
   await app.navigate("Accounts");
   await expect(app.getButton(/^Tatil birikimi/)).toBeVisible();
 });
@@ -56,6 +56,18 @@ test("closing the last TRY account shows the reason", async ({ app }) => {
   await app.page.getByRole("dialog").getByRole("button", { name: "Hesabı kapat" }).click();
 
   await app.expectText("son TL hesabınız");
+});
+
+test("an account with a balance offers to move it before closing", async ({ app }) => {
+  await app.signIn(await createSaver());
+  await app.pressButton(/^Altın hesabı/);
+  await app.pressButton("Hesap işlemleri");
+  await app.pressButton("Hesabı kapat");
+  await app.page.getByRole("dialog").getByRole("button", { name: "Hesabı kapat" }).click();
+
+  await app.pressButton("Bakiyeyi aktar");
+
+  await expect(app.page.getByRole("textbox").first()).toHaveValue("32,50");
 });
 
 test("search finds Iğdır from igdir", async ({ app }) => {

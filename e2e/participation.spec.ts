@@ -15,7 +15,7 @@ test("opening moves the amount out of the current account", async ({ app }) => {
 test("early withdrawal shows its cost, then closes the account", async ({ app }) => {
   await app.signIn(await createSaver());
   await app.pressButton(/^Katılma hesabı/);
-  await app.pressButton("Para çek");
+  await app.pressButton("Vadeyi boz");
   await app.expectText(/kâr payını alamazsınız/);
 
   await app.pressButton("Çek ve hesabı kapat");

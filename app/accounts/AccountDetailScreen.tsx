@@ -56,7 +56,7 @@ export function AccountDetailScreen({ navigation, route }: ScreenProps<"AccountD
   }
 
   const openFilter = () => setIsFilterOpen(true);
-  const isNarrowed = Boolean(query.kind ?? query.searchText);
+  const isFiltered = Boolean(query.kind ?? query.searchText);
   return (
     <>
       <ListScreen
@@ -77,9 +77,9 @@ export function AccountDetailScreen({ navigation, route }: ScreenProps<"AccountD
         }
         empty={
           <EmptyState
-            icon={isNarrowed ? "search-outline" : "receipt-outline"}
-            title={t(isNarrowed ? "common.noResults" : "accounts.statement.emptyTitle")}
-            message={t(`accounts.statement.${isNarrowed ? "noMatchMessage" : "emptyMessage"}`)}
+            icon={isFiltered ? "search-outline" : "receipt-outline"}
+            title={t(isFiltered ? "common.noResults" : "accounts.statement.emptyTitle")}
+            message={t(`accounts.statement.${isFiltered ? "noMatchMessage" : "emptyMessage"}`)}
             action={{ label: t("accounts.statement.changePeriod"), onPress: openFilter }}
           />
         }

@@ -3,6 +3,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ListCard } from "@/components/Card";
+import { Deferred } from "@/components/Deferred";
 import { EmptyState } from "@/components/EmptyState";
 import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
@@ -14,7 +15,7 @@ import { HomeHeader } from "@/components/accounts/HomeHeader";
 import { SignInNotice } from "@/components/profile/SignInNotice";
 import { SavedShortcuts } from "@/components/saved/SavedShortcuts";
 import { UpcomingTransfers } from "@/components/scheduled/UpcomingTransfers";
-import { sortByProminence, useAccountOverview, useAssets } from "@/lib/accounts/useAccountOverview";
+import { sortByPriority, useAccountOverview, useAssets } from "@/lib/accounts/useAccountOverview";
 import { useRefreshCustomerData } from "@/lib/api/refresh";
 import type { Schemas } from "@/lib/api/types";
 import { useUser } from "@/lib/session/store";
@@ -37,7 +38,7 @@ export function HomeScreen() {
     return accounts.refresh();
   }
 
-  // When both reads fail, one error with one retry stands for them.
+  // When both reads fail, a single error and retry is shown.
   const hasFailed = accounts.data === undefined && Boolean(accounts.error);
   const homeAccounts = { ...accounts, refresh: refreshHome };
   return (
@@ -62,7 +63,7 @@ export function HomeScreen() {
               title={t("accounts.home.accounts")}
               onSeeAll={() => navigation.navigate("Accounts")}
             >
-              {sortByProminence(items)
+              {sortByPriority(items)
                 .slice(0, MAX_ACCOUNT_ROW_COUNT)
                 .map((account) => (
                   <AccountRow key={account.id} account={account} />
@@ -71,8 +72,10 @@ export function HomeScreen() {
           )
         }
       </QueryView>
-      <SavedShortcuts />
-      <UpcomingTransfers />
+      <Deferred>
+        <SavedShortcuts />
+        <UpcomingTransfers />
+      </Deferred>
     </Screen>
   );
 }

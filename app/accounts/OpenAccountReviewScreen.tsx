@@ -4,6 +4,7 @@ import type { ScreenProps } from "@/app/navigation/definitions";
 import { ErrorBanner } from "@/components/Banner";
 import { DetailList } from "@/components/DetailList";
 import { MoneyButton } from "@/components/MoneyButton";
+import { ResultHeader } from "@/components/ResultHeader";
 import { Screen } from "@/components/Screen";
 import { UnknownOutcome } from "@/components/UnknownOutcome";
 import { useHolderName } from "@/lib/accounts/names";
@@ -20,26 +21,32 @@ export function OpenAccountReviewScreen({ route }: ScreenProps<"OpenAccountRevie
   const { currency, branchId } = route.params;
   const branch = useBranches().data?.find((item) => item.id === branchId);
 
-  const opening = useMoneyAction({
+  const action = useMoneyAction({
     send: (header) =>
       getData(api.POST("/accounts", { params: { header }, body: { currency, branchId } })),
     onSuccess: (account) =>
       account && showResult({ name: "AccountOpened", params: { accountId: account.id } }),
   });
-  if (isOutcomeUnknown(opening)) return <UnknownOutcome action={opening} />;
+  if (isOutcomeUnknown(action)) return <UnknownOutcome action={action} />;
 
   const footer = (
     <>
-      <ErrorBanner error={opening.error} />
+      <ErrorBanner error={action.error} />
       <MoneyButton
         label={t("accounts.open.confirm")}
-        isLoading={opening.status === "submitting"}
-        onPress={opening.submit}
+        isLoading={action.status === "submitting"}
+        onPress={action.submit}
       />
     </>
   );
   return (
     <Screen footer={footer}>
+      <ResultHeader
+        icon="wallet-outline"
+        tone="primary"
+        title={t(`common.accountNames.${currency}`)}
+        message={t("accounts.open.currentDescription")}
+      />
       <DetailList
         details={[
           { label: t("accounts.open.type"), value: t("accounts.open.types.current") },

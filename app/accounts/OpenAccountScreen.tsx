@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import type { ScreenProps } from "@/app/navigation/definitions";
 import { ErrorBanner } from "@/components/Banner";
 import { Card } from "@/components/Card";
-import { DiscardGuard } from "@/components/DiscardGuard";
+import { FormDiscardGuard } from "@/components/DiscardGuard";
 import { EmptyState } from "@/components/EmptyState";
 import { MoneyButton } from "@/components/MoneyButton";
 import { QueryView } from "@/components/QueryView";
@@ -45,7 +45,7 @@ export function OpenAccountScreen({ route: { params = {} } }: ScreenProps<"OpenA
   );
   return (
     <Screen queries={[branches, accounts]} footer={footer}>
-      <DiscardGuard hasInput={Boolean(form.formState.dirtyFields.amount)} />
+      <FormDiscardGuard control={form.control} name="amount" />
       <SegmentedControl
         options={TYPES.map((value) => ({ value, label: t(`accounts.open.types.${value}`) }))}
         value={type}

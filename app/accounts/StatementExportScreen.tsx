@@ -34,30 +34,34 @@ export function StatementExportScreen({ route: { params } }: ScreenProps<"Statem
   const query = buildStatementQuery(filter);
   const path = { id: params.accountId };
   const summary = useApiQuery("/accounts/{id}/statement-summary", { path, query });
-  const exporting = useStatementExport(filter);
+  const statementExport = useStatementExport(filter);
   const isTooLong = hasErrorCode(summary.error, "statement_too_long");
   const disabled = isOffline || isTooLong || !summary.data;
   const openFilter = () => setIsFilterOpen(true);
 
   const buttons = account && (
     <>
-      <ErrorBanner error={exporting.error} />
+      <ErrorBanner error={statementExport.error} />
       <Button
         icon="document-text-outline"
         label={t("accounts.export.pdf")}
         disabled={disabled}
-        onPress={() => exporting.run(account, "pdf")}
+        onPress={() => statementExport.run(account, "pdf")}
       />
       <Button
         variant="secondary"
         icon="grid-outline"
         label={t("accounts.export.csv")}
         disabled={disabled}
-        onPress={() => exporting.run(account, "csv")}
+        onPress={() => statementExport.run(account, "csv")}
       />
     </>
   );
-  const footer = exporting.isRunning ? <ProgressCard progress={exporting.progress} /> : buttons;
+  const footer = statementExport.isRunning ? (
+    <ProgressCard progress={statementExport.progress} />
+  ) : (
+    buttons
+  );
   return (
     <Screen queries={[summary]} footer={footer}>
       <ListCard>
@@ -67,7 +71,7 @@ export function StatementExportScreen({ route: { params } }: ScreenProps<"Statem
           subtitle={
             query.kind ? t(`accounts.kinds.${query.kind}`) : t("accounts.statement.allKinds")
           }
-          disabled={exporting.isRunning}
+          disabled={statementExport.isRunning}
           onPress={openFilter}
         />
       </ListCard>

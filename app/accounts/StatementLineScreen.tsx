@@ -83,7 +83,7 @@ function LineDetails({ line, account }: { line: StatementLine; account: Account 
       <DetailList
         details={[
           {
-            label: t(`accounts.line.${isTransfer ? transferParty : "subject"}`),
+            label: t(`accounts.line.${isTransfer ? transferParty : "counterparty"}`),
             value: line.counterparty,
           },
           { label: t("accounts.line.description"), value: line.description },

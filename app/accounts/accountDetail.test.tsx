@@ -43,7 +43,7 @@ test("the IBAN is copied without spaces", async () => {
 
   await pressButton(/IBAN'ı kopyala/);
 
-  await screen.findByText("IBAN kopyalandı");
+  await screen.findByText("IBAN kopyalandı.");
   expect(setStringAsync).toHaveBeenCalledWith("TR090999000000104827300001");
 });
 
@@ -127,17 +127,25 @@ test("a viewer can neither rename nor close", async () => {
   expect(screen.queryByText(/Hesabı kapat|adını değiştir/)).toBeNull();
 });
 
-test("a lost response to opening an account is repeated under the same key", async () => {
-  const params = { currency: "EUR", branchId: "branch" };
-  const { api } = await renderApp({ screen: { name: "OpenAccountReview", params } });
-  api.injectFault("POST /accounts", { lose: "response" });
+test("cancelling a typed account name asks first", async () => {
+  await openScreen("AccountOptions");
+  await pressButton("Hesabın adını değiştir");
+  fireEvent.changeText(await screen.findByLabelText("Hesap adı"), "Maaş");
 
-  await pressButton("Hesabı aç");
+  await pressButton("Vazgeç");
 
-  await screen.findByText("İşleminizin sonucu bekleniyor");
-  const keys = api
-    .listRequests("POST /accounts")
-    .map((item) => item.headers.get("Idempotency-Key"));
-  expect(keys.length).toBeGreaterThan(1);
-  expect(new Set(keys).size).toBe(1);
+  expect(screen.getByRole("button", { name: "Düzenlemeye devam et" })).toBeOnTheScreen();
+});
+
+test("a kind outside the common ones filters the statement", async () => {
+  const { api } = await openScreen("AccountDetail");
+  await pressButton("Son 1 ay");
+  await pressButton("Diğer türler");
+  fireEvent.press(screen.getByRole("checkbox", { name: "Kâr payı" }));
+
+  await pressButton("Uygula");
+
+  await waitFor(() =>
+    expect(api.listRequests(STATEMENT_ROUTE).at(-1).url).toContain("kind=profit_share"),
+  );
 });

@@ -62,6 +62,17 @@ test("on a warm cache no request of Home waits for another's response", async ()
   await waitFor(() => expect(api.listUrls()).toEqual(expectedUrls));
 });
 
+test("on a cold cache no request of Home waits for another's response", async () => {
+  const expectedUrls = (await storeHome()).listUrls();
+  await AsyncStorage.clear();
+  const api = createRecordingApi();
+  api.injectFault("*", NO_RESPONSE);
+
+  await renderApp({ api });
+
+  await waitFor(() => expect(api.listUrls()).toEqual(expectedUrls));
+});
+
 test("an account's header is drawn before any response", async () => {
   const { api } = await renderApp();
   const row = await screen.findByText("₺500,00");

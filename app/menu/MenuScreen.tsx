@@ -9,6 +9,7 @@ import { Screen } from "@/components/Screen";
 import { Avatar } from "@/components/profile/Avatar";
 import { useUser } from "@/lib/session/store";
 import { useSignOut } from "@/lib/session/useSignOut";
+import { size } from "@/styles/tokens";
 
 import { MenuSection } from "./MenuSection";
 import { useMenuSections } from "./useMenuSections";
@@ -36,7 +37,7 @@ export function MenuScreen() {
     <Screen header={<LargeTitle title={t("common.tabs.menu")} accessory={signOutButton} />}>
       <ListCard>
         <ListRow
-          leading={<Avatar user={user} />}
+          leading={<Avatar user={user} size={size.iconTile} />}
           title={user.name}
           subtitle={subtitle}
           onPress={() => navigation.navigate("Profile")}
@@ -53,7 +54,7 @@ export function MenuScreen() {
           title={t(`common.menu.${title}`)}
           entries={entries.map(({ route, icon, label }) => ({
             icon,
-            label: t(`common.menu.${label}`),
+            label: t(label),
             onPress: () => navigation.navigate(route),
           }))}
         />

@@ -10,8 +10,8 @@ import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
 import { space } from "@/styles/tokens";
 
-/** Fits the longest one-word label, "Finansmanlarım". */
-const MIN_COLUMN_WIDTH = 104;
+/** Fits the longest one-word label, "Finansmanlarım", with its padding. */
+const MIN_COLUMN_WIDTH = 110;
 const MIN_COLUMN_COUNT = 3;
 
 interface MenuSectionProps {
@@ -19,7 +19,7 @@ interface MenuSectionProps {
   entries: { icon: IconName; label: string; onPress: () => void }[];
 }
 
-/** A titled grid of links. On a narrow screen or at large text sizes it becomes a list. */
+/** A titled grid of links. It becomes a list on a narrow screen, at large text sizes or with one entry. */
 export function MenuSection({ title, entries }: MenuSectionProps) {
   const { width, fontScale } = useWindowDimensions();
   const gridWidth = width - 2 * space.screen;
@@ -27,7 +27,7 @@ export function MenuSection({ title, entries }: MenuSectionProps) {
   return (
     <Stack gap="sm">
       <Overline role="heading">{title}</Overline>
-      {columnCount < MIN_COLUMN_COUNT ? (
+      {columnCount < MIN_COLUMN_COUNT || entries.length === 1 ? (
         <ListCard>
           {entries.map(({ label, ...props }) => (
             <ListRow key={label} title={label} {...props} />
@@ -58,5 +58,5 @@ export function MenuSection({ title, entries }: MenuSectionProps) {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: "row", flexWrap: "wrap", paddingVertical: space.sm },
-  entry: { alignItems: "center", gap: 6, paddingHorizontal: 2, paddingVertical: space.sm },
+  entry: { alignItems: "center", gap: 6, paddingHorizontal: space.xs, paddingVertical: space.sm },
 });

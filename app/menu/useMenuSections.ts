@@ -13,17 +13,22 @@ export function useMenuSections() {
     {
       title: "company",
       entries: [
-        { route: "BulkPayments", icon: "documents-outline", label: "bulk", isVisible: isCorporate },
+        {
+          route: "BulkPayments",
+          icon: "documents-outline",
+          label: "common.menu.bulk",
+          isVisible: isCorporate,
+        },
         {
           route: "CompanyUsers",
           icon: "people-outline",
-          label: "companyUsers",
+          label: "common.menu.companyUsers",
           isVisible: isAllowed("manage_users"),
         },
         {
           route: "ActivityLog",
           icon: "list-outline",
-          label: "activity",
+          label: "common.menu.activity",
           isVisible: isAllowed("manage_users"),
         },
       ],
@@ -31,33 +36,65 @@ export function useMenuSections() {
     {
       title: "banking",
       entries: [
-        { route: "Accounts", icon: "wallet-outline", label: "accounts", isVisible: true },
-        { route: "Cards", icon: "card-outline", label: "cards", isVisible: isAllowed("approve") },
+        {
+          route: "Accounts",
+          icon: "wallet-outline",
+          label: "common.menu.accounts",
+          isVisible: true,
+        },
+        {
+          route: "Cards",
+          icon: "card-outline",
+          label: "common.menu.cards",
+          isVisible: isAllowed("approve"),
+        },
         {
           route: "SavedTransactions",
           icon: "bookmark-outline",
-          label: "saved",
+          label: "common.menu.saved",
           isVisible: isAllowed("pay"),
         },
-        { route: "TransferHistory", icon: "time-outline", label: "history", isVisible: true },
         {
-          route: "ScheduledTransfers",
-          icon: "repeat-outline",
-          label: "scheduled",
+          route: "TransferHistory",
+          icon: "time-outline",
+          label: "common.menu.history",
           isVisible: true,
         },
-        { route: "QrScan", icon: "qr-code-outline", label: "qr", isVisible: isAllowed("pay") },
-        { route: "GoldOrders", icon: "cube-outline", label: "gold", isVisible: true },
+        {
+          route: "ScheduledTransfers",
+          icon: "calendar-outline",
+          label: "common.menu.scheduled",
+          isVisible: true,
+        },
+        {
+          route: "EasyAddress",
+          icon: "at-outline",
+          label: "transfers.easyAddress.title",
+          isVisible: !isCorporate,
+        },
+        {
+          route: "TransferLimit",
+          icon: "speedometer-outline",
+          label: "transfers.limit.title",
+          isVisible: !isCorporate,
+        },
+        {
+          route: "QrScan",
+          icon: "qr-code-outline",
+          label: "common.menu.qr",
+          isVisible: isAllowed("pay"),
+        },
+        { route: "GoldOrders", icon: "cube-outline", label: "common.menu.gold", isVisible: true },
         {
           route: "Loans",
-          icon: "calendar-outline",
-          label: "loans",
+          icon: "cash-outline",
+          label: "common.menu.loans",
           isVisible: isCorporate || hasLoans,
         },
         {
           route: "FinancingList",
           icon: "document-text-outline",
-          label: "financing",
+          label: "common.menu.financing",
           isVisible: isAllowed("apply_for_financing"),
         },
       ],
@@ -65,9 +102,19 @@ export function useMenuSections() {
     {
       title: "tools",
       entries: [
-        { route: "Calculators", icon: "calculator-outline", label: "calculators", isVisible: true },
-        { route: "Zakat", icon: "moon-outline", label: "zakat", isVisible: !isCorporate },
-        { route: "Map", icon: "location-outline", label: "map", isVisible: true },
+        {
+          route: "Calculators",
+          icon: "calculator-outline",
+          label: "common.menu.calculators",
+          isVisible: true,
+        },
+        {
+          route: "Zakat",
+          icon: "moon-outline",
+          label: "common.menu.zakat",
+          isVisible: !isCorporate,
+        },
+        { route: "Map", icon: "location-outline", label: "common.menu.map", isVisible: true },
       ],
     },
   ] as const;

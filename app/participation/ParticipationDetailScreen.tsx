@@ -12,8 +12,8 @@ import { Screen } from "@/components/Screen";
 import { AmountCardSkeleton } from "@/components/accounts/AmountCardSkeleton";
 import { useAccountHeader } from "@/components/accounts/useAccountHeader";
 import { PayoutRow } from "@/components/participation/PayoutRow";
+import { TermBreakdown } from "@/components/participation/TermBreakdown";
 import { TermCard } from "@/components/participation/TermCard";
-import { TermWorking } from "@/components/participation/TermWorking";
 import { UnitValueCard } from "@/components/participation/UnitValueCard";
 import { useAccount } from "@/lib/accounts/useAccount";
 import { useApiPages } from "@/lib/api/useApiPages";
@@ -35,8 +35,8 @@ export function ParticipationDetailScreen({
   const payouts = useApiPages("/accounts/{id}/participation/payouts", { path });
   const canManageAccounts = useCapability("manage_accounts");
   const isOffline = useIsOffline();
-  // The term outlasts `isOpen`, so that the sheet keeps its content while it fades out.
-  const [working, setWorking] = useState<{ term?: ParticipationTerm; isOpen: boolean }>({
+  // `term` stays set after closing, so that the sheet keeps its content while it fades out.
+  const [breakdown, setBreakdown] = useState<{ term?: ParticipationTerm; isOpen: boolean }>({
     isOpen: false,
   });
   useAccountHeader(useAccount(accountId).data);
@@ -53,39 +53,40 @@ export function ParticipationDetailScreen({
   }
 
   const { currency, currentTerm, id: participationId } = detail;
-  const isRunning = detail.status === "open";
-  const showWorking = (term: ParticipationTerm) => setWorking({ term, isOpen: true });
-  const header = (
+  const isActive = detail.status === "open";
+  const showBreakdown = (term: ParticipationTerm) => setBreakdown({ term, isOpen: true });
+  const openStatement = () => navigation.navigate("AccountDetail", { accountId });
+  const header = isActive ? (
     <>
-      {isRunning ? (
-        <TermCard detail={detail} />
-      ) : (
-        <Banner message={t("accounts.detail.closedNotice")} />
-      )}
+      <TermCard detail={detail} />
       <ActionTiles
         actions={[
           {
             icon: "list-outline",
             label: t("participation.detail.activity"),
-            onPress: () => navigation.navigate("AccountDetail", { accountId }),
+            onPress: openStatement,
           },
-          isRunning && {
+          {
             icon: "calculator-outline",
-            label: t("participation.detail.working"),
-            onPress: () => showWorking(currentTerm),
+            label: t("participation.detail.breakdown"),
+            onPress: () => showBreakdown(currentTerm),
           },
-          isRunning &&
-            canManageAccounts && {
-              icon: "exit-outline",
-              label: t("participation.detail.withdraw"),
-              disabled: isOffline,
-              onPress: () =>
-                navigation.navigate("ParticipationWithdrawal", { accountId, participationId }),
-            },
+          canManageAccounts && {
+            icon: "exit-outline",
+            label: t("participation.detail.withdraw"),
+            disabled: isOffline,
+            onPress: () =>
+              navigation.navigate("ParticipationWithdrawal", { accountId, participationId }),
+          },
         ]}
       />
-      {isRunning && <UnitValueCard points={detail.unitValues} />}
+      <UnitValueCard points={detail.unitValues} />
     </>
+  ) : (
+    <Banner
+      message={t("accounts.detail.closedNotice")}
+      action={{ label: t("participation.detail.activity"), onPress: openStatement }}
+    />
   );
   return (
     <>
@@ -96,7 +97,7 @@ export function ParticipationDetailScreen({
         getKey={(term) => term.id}
         getGroupTitle={() => t("participation.detail.payouts")}
         renderItem={(term) => (
-          <PayoutRow term={term} currency={currency} onPress={() => showWorking(term)} />
+          <PayoutRow term={term} currency={currency} onPress={() => showBreakdown(term)} />
         )}
         empty={
           <EmptyState
@@ -109,11 +110,11 @@ export function ParticipationDetailScreen({
         }
       />
       <BottomSheet
-        title={t("participation.working.title")}
-        isOpen={working.isOpen}
-        onClose={() => setWorking({ ...working, isOpen: false })}
+        title={t("participation.breakdown.title")}
+        isOpen={breakdown.isOpen}
+        onClose={() => setBreakdown({ ...breakdown, isOpen: false })}
       >
-        {working.term && <TermWorking term={working.term} currency={currency} />}
+        {breakdown.term && <TermBreakdown term={breakdown.term} currency={currency} />}
       </BottomSheet>
     </>
   );

@@ -1,16 +1,14 @@
 import { useTranslation } from "react-i18next";
 
 import type { ScreenProps } from "@/app/navigation/definitions";
-import { Badge } from "@/components/Badge";
 import { Banner, ErrorBanner } from "@/components/Banner";
 import { DetailList } from "@/components/DetailList";
-import { LargeAmount } from "@/components/LargeAmount";
 import { MoneyButton } from "@/components/MoneyButton";
 import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
-import { Row } from "@/components/Stack";
 import { UnknownOutcome } from "@/components/UnknownOutcome";
 import { EstimateDetails } from "@/components/participation/EstimateDetails";
+import { ReviewAmount } from "@/components/transfers/ReviewAmount";
 import { getAccountLabel } from "@/lib/accounts/names";
 import { useAccounts } from "@/lib/accounts/useAccounts";
 import { useBranches } from "@/lib/accounts/useBranches";
@@ -29,18 +27,18 @@ export function ParticipationReviewScreen({ route }: ScreenProps<"ParticipationR
   const source = useAccounts().data?.find((account) => account.id === query.data?.fromAccountId);
   const branch = useBranches().data?.find((item) => item.id === query.data?.branchId);
 
-  const opening = useParticipationAction(draftId, "draft", (header) =>
+  const action = useParticipationAction(draftId, "draft", (header) =>
     getData(api.POST("/participations", { params: { header }, body: { draftId } })),
   );
-  if (isOutcomeUnknown(opening)) return <UnknownOutcome action={opening} />;
+  if (isOutcomeUnknown(action)) return <UnknownOutcome action={action} />;
 
   const footer = query.data && (
     <>
-      <ErrorBanner error={opening.error} />
+      <ErrorBanner error={action.error} />
       <MoneyButton
         label={t("accounts.open.confirm")}
-        isLoading={opening.status === "submitting"}
-        onPress={opening.submit}
+        isLoading={action.status === "submitting"}
+        onPress={action.submit}
       />
     </>
   );
@@ -49,10 +47,11 @@ export function ParticipationReviewScreen({ route }: ScreenProps<"ParticipationR
       <QueryView query={query}>
         {(draft) => (
           <>
-            <Row spread>
-              <LargeAmount amount={draft.openingAmount} currency={draft.currency} />
-              <Badge label={describeTerm(draft.termMonths, t)} />
-            </Row>
+            <ReviewAmount
+              amount={draft.openingAmount}
+              currency={draft.currency}
+              badgeLabel={describeTerm(draft.termMonths, t)}
+            />
             <Banner message={t("participation.review.renewal")} />
             <DetailList
               details={[

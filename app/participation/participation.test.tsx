@@ -20,7 +20,7 @@ test("the detail shows the net profit so far", async () => {
   expect(await screen.findByText("+₺82,50")).toBeOnTheScreen();
 });
 
-test("a loss is worked out without withholding", async () => {
+test("a loss is calculated without withholding", async () => {
   const api = createInMemoryApi();
   const term = buildTerm({ status: "matured", grossProfit: "-100.00", netProfit: "-100.00" });
   api.setResponse(`GET ${PATH}/payouts`, { items: [term], nextCursor: null });
@@ -39,7 +39,7 @@ test("a viewer cannot withdraw", async () => {
   await openScreen("ParticipationDetail", api);
 
   await screen.findByRole("button", { name: "Hesaplama" });
-  expect(screen.queryByRole("button", { name: "Para çek" })).toBeNull();
+  expect(screen.queryByRole("button", { name: "Vadeyi boz" })).toBeNull();
 });
 
 test("a withdrawal names the profit that it forfeits", async () => {

@@ -1,14 +1,12 @@
 import { useTranslation } from "react-i18next";
 
 import type { ScreenProps } from "@/app/navigation/definitions";
-import { Badge } from "@/components/Badge";
 import { Banner } from "@/components/Banner";
-import { LargeAmount } from "@/components/LargeAmount";
 import { MoneyButton } from "@/components/MoneyButton";
 import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
-import { Row } from "@/components/Stack";
 import { ScheduleDetails } from "@/components/scheduled/ScheduleDetails";
+import { ReviewAmount } from "@/components/transfers/ReviewAmount";
 import { useSchedule } from "@/lib/scheduled/useSchedules";
 
 export function ScheduleReviewScreen({ navigation, route }: ScreenProps<"ScheduleReview">) {
@@ -27,10 +25,11 @@ export function ScheduleReviewScreen({ navigation, route }: ScreenProps<"Schedul
       <QueryView query={query}>
         {(draft) => (
           <>
-            <Row spread>
-              <LargeAmount amount={draft.amount} currency={draft.currency} />
-              <Badge tone="info" label={t(`scheduled.frequencies.${draft.frequency}`)} />
-            </Row>
+            <ReviewAmount
+              amount={draft.amount}
+              currency={draft.currency}
+              badgeLabel={t(`scheduled.frequencies.${draft.frequency}`)}
+            />
             {draft.willNeedApproval && (
               <Banner
                 tone="warning"

@@ -30,7 +30,7 @@ test("a failed run shows its cause", async () => {
 
   await renderDetail({ runs: [run] });
 
-  expect(screen.getByText("Gönderilemedi: bakiye yetersizdi")).toBeOnTheScreen();
+  expect(screen.getByText("Gönderilemedi: bakiye yetersiz")).toBeOnTheScreen();
 });
 
 test("a user who cannot manage it has no actions", async () => {

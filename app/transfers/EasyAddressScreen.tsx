@@ -5,13 +5,16 @@ import { AccountPicker } from "@/components/AccountPicker";
 import { Badge } from "@/components/Badge";
 import { Banner, ErrorBanner } from "@/components/Banner";
 import { Card } from "@/components/Card";
-import { ConfirmSheet } from "@/components/ConfirmSheet";
+import { ConfirmButton } from "@/components/ConfirmButton";
 import { MoneyButton } from "@/components/MoneyButton";
 import { Overline } from "@/components/Overline";
 import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
+import { SkeletonList } from "@/components/Skeleton";
 import { Row, Stack } from "@/components/Stack";
 import { Text } from "@/components/Text";
+import { FieldFrame } from "@/components/TextField";
+import { AmountCardSkeleton } from "@/components/accounts/AmountCardSkeleton";
 import { useAccounts } from "@/lib/accounts/useAccounts";
 import { useAction } from "@/lib/api/useAction";
 import { useApiQuery } from "@/lib/api/useApiQuery";
@@ -23,23 +26,24 @@ export function EasyAddressScreen() {
   const api = useApi();
   const query = useApiQuery("/easy-address", {});
   const accounts = useAccounts();
-  const [chosenId, setChosenId] = useState<string>();
-  const [isRemoving, setIsRemoving] = useState(false);
+  const [selectedId, setSelectedId] = useState<string>();
 
-  const choices = accounts.data?.filter((item) => item.canInitiate && item.currency === "TRY");
+  const eligibleAccounts = accounts.data?.filter(
+    (item) => item.canInitiate && item.currency === "TRY",
+  );
   const registeredId = query.data?.accountId;
-  const registeredAccount = choices?.find((account) => account.id === registeredId);
-  const accountId = chosenId ?? registeredAccount?.id ?? choices?.[0]?.id;
+  const registeredAccount = eligibleAccounts?.find((account) => account.id === registeredId);
+  const accountId = selectedId ?? registeredAccount?.id ?? eligibleAccounts?.[0]?.id;
 
   const registration = useAction(async (body: { accountId: string }) => {
     await api.PUT("/easy-address", { body });
     showToast(t("transfers.easyAddress.saved"));
   });
-  const removal = useAction(async () => {
+
+  async function removeAddress() {
     await api.DELETE("/easy-address");
-    setIsRemoving(false);
     showToast(t("transfers.easyAddress.removed"));
-  });
+  }
 
   const footer = query.data && !query.data.isRegisteredElsewhere && (
     <>
@@ -52,10 +56,12 @@ export function EasyAddressScreen() {
         />
       )}
       {registeredId && (
-        <MoneyButton
-          variant="danger"
+        <ConfirmButton
           label={t("transfers.easyAddress.remove")}
-          onPress={() => setIsRemoving(true)}
+          title={t("transfers.easyAddress.removeTitle")}
+          message={t("transfers.easyAddress.removeMessage")}
+          confirmLabel={t("transfers.easyAddress.removeConfirm")}
+          onConfirm={removeAddress}
         />
       )}
     </>
@@ -63,7 +69,7 @@ export function EasyAddressScreen() {
 
   return (
     <Screen queries={[query, accounts]} footer={footer}>
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<AmountCardSkeleton />}>
         {({ maskedPhone, isRegisteredElsewhere }) => (
           <>
             <Card>
@@ -81,42 +87,28 @@ export function EasyAddressScreen() {
                 {t("transfers.easyAddress.explanation")}
               </Text>
             </Card>
-            {registeredId && choices && !registeredAccount && (
+            {registeredId && eligibleAccounts && !registeredAccount && (
               <Banner tone="warning" message={t("transfers.easyAddress.accountClosed")} />
             )}
             {isRegisteredElsewhere ? (
               <Banner tone="warning" message={t("transfers.errors.easy_address_taken")} />
             ) : (
-              <Stack gap="sm">
-                <Overline>{t("transfers.easyAddress.account")}</Overline>
-                <QueryView query={accounts}>
+              <FieldFrame label={t("transfers.easyAddress.account")}>
+                <QueryView query={accounts} skeleton={<SkeletonList rowCount={1} />}>
                   {() => (
                     <AccountPicker
                       label={t("transfers.easyAddress.account")}
-                      accounts={choices ?? []}
+                      accounts={eligibleAccounts ?? []}
                       accountId={accountId}
-                      onChange={setChosenId}
+                      onChange={setSelectedId}
                     />
                   )}
                 </QueryView>
-              </Stack>
+              </FieldFrame>
             )}
           </>
         )}
       </QueryView>
-      <ConfirmSheet
-        isOpen={isRemoving}
-        onClose={() => setIsRemoving(false)}
-        title={t("transfers.easyAddress.removeTitle")}
-        message={t("transfers.easyAddress.removeMessage")}
-        error={removal.error}
-        confirm={{
-          variant: "danger",
-          label: t("transfers.easyAddress.removeConfirm"),
-          isLoading: removal.isRunning,
-          onPress: removal.run,
-        }}
-      />
     </Screen>
   );
 }

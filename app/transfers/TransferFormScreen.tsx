@@ -5,15 +5,15 @@ import { useTranslation } from "react-i18next";
 import type { ScreenProps } from "@/app/navigation/definitions";
 import { AccountPicker } from "@/components/AccountPicker";
 import { ErrorBanner } from "@/components/Banner";
-import { DiscardGuard } from "@/components/DiscardGuard";
+import { Deferred } from "@/components/Deferred";
+import { FormDiscardGuard } from "@/components/DiscardGuard";
 import { EmptyState } from "@/components/EmptyState";
 import { IconButton } from "@/components/IconButton";
 import { MoneyButton } from "@/components/MoneyButton";
 import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
 import { TimingCard } from "@/components/scheduled/TimingCard";
-import { RecipientCard } from "@/components/transfers/RecipientCard";
-import { TransferAmountCard } from "@/components/transfers/TransferAmountCard";
+import { isPaymentFieldError, PaymentFields } from "@/components/transfers/PaymentFields";
 import { TransferPurposeCard } from "@/components/transfers/TransferPurposeCard";
 import { useAccounts } from "@/lib/accounts/useAccounts";
 import { useTransferForm } from "@/lib/transfers/useTransferForm";
@@ -30,11 +30,11 @@ export function TransferFormScreen({
     sources.find((account) => account.id === sourceId) ??
     sources.find((account) => account.currency === "TRY") ??
     sources[0];
-  const { form, preview, recipientError, amountError, formError, isSubmitting, submit } =
-    useTransferForm(params, source);
+  const { form, submission } = useTransferForm(params, source);
 
   useLayoutEffect(() => {
     navigation.setOptions({
+      title: t(params.timing ? "scheduled.create" : "transfers.form.title"),
       headerRight: () => (
         <IconButton
           icon="qr-code-outline"
@@ -43,17 +43,21 @@ export function TransferFormScreen({
         />
       ),
     });
-  }, [navigation, t]);
+  }, [navigation, params.timing, t]);
 
   const footer = source && (
     <>
-      <ErrorBanner error={formError} />
-      <MoneyButton label={t("common.continue")} isLoading={isSubmitting} onPress={submit} />
+      {!isPaymentFieldError(submission.error) && <ErrorBanner error={submission.error} />}
+      <MoneyButton
+        label={t("common.continue")}
+        isLoading={submission.isRunning}
+        onPress={form.handleSubmit(submission.run)}
+      />
     </>
   );
   return (
     <Screen queries={[accounts]} footer={footer}>
-      <DiscardGuard hasInput={form.formState.isDirty} />
+      <FormDiscardGuard control={form.control} />
       <QueryView query={accounts}>
         {() =>
           source ? (
@@ -65,14 +69,11 @@ export function TransferFormScreen({
                 onChange={setSourceId}
               />
               {params.timing && <TimingCard />}
-              <RecipientCard source={source} error={recipientError} />
-              <TransferAmountCard
-                currency={source.currency}
-                preview={preview}
-                error={amountError}
-              />
-              <TransferPurposeCard />
-              {!params.timing && <TimingCard />}
+              <PaymentFields source={source} submission={submission} />
+              <Deferred>
+                <TransferPurposeCard />
+                {!params.timing && <TimingCard />}
+              </Deferred>
             </FormProvider>
           ) : (
             <EmptyState

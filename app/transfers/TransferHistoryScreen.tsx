@@ -2,13 +2,15 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { ScreenProps } from "@/app/navigation/definitions";
-import { Chip, ChipGroup } from "@/components/Chip";
+import { Chip } from "@/components/Chip";
+import { ChipScroller } from "@/components/ChipScroller";
 import { EmptyState } from "@/components/EmptyState";
 import { ListScreen } from "@/components/ListScreen";
 import { TransferRow } from "@/components/transfers/TransferRow";
 import type { Schemas } from "@/lib/api/types";
 import { useApiPages } from "@/lib/api/useApiPages";
 import { useFormat } from "@/lib/i18n/useFormat";
+import { useIsOffline } from "@/lib/network";
 import { useCapability } from "@/lib/policies/capabilities";
 
 type StatusGroup = Schemas["TransferStatusGroup"];
@@ -18,12 +20,14 @@ const GROUPS: StatusGroup[] = ["waiting", "sent", "unsuccessful"];
 export function TransferHistoryScreen({ navigation }: ScreenProps<"TransferHistory">) {
   const { t } = useTranslation();
   const { formatDay } = useFormat();
+  const isOffline = useIsOffline();
   const canPay = useCapability("pay");
   const [group, setGroup] = useState<StatusGroup>();
   const query = useApiPages("/transfers", { query: { group } });
 
   const sendAction = {
     label: t("transfers.form.title"),
+    disabled: isOffline,
     onPress: () => navigation.navigate("TransferForm"),
   };
   const empty = group ? (
@@ -48,7 +52,12 @@ export function TransferHistoryScreen({ navigation }: ScreenProps<"TransferHisto
       getGroupTitle={(transfer) => formatDay(transfer.createdAt)}
       renderItem={(transfer) => <TransferRow transfer={transfer} />}
       header={
-        <ChipGroup>
+        <ChipScroller>
+          <Chip
+            label={t("transfers.history.all")}
+            isSelected={!group}
+            onPress={() => setGroup(undefined)}
+          />
           {GROUPS.map((value) => (
             <Chip
               key={value}
@@ -57,7 +66,7 @@ export function TransferHistoryScreen({ navigation }: ScreenProps<"TransferHisto
               onPress={() => setGroup(value === group ? undefined : value)}
             />
           ))}
-        </ChipGroup>
+        </ChipScroller>
       }
       empty={empty}
     />

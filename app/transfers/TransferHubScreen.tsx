@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { ActionTiles } from "@/components/ActionTiles";
 import { ListCard } from "@/components/Card";
+import { Deferred } from "@/components/Deferred";
 import { LargeTitle } from "@/components/LargeTitle";
 import { MoneyButton } from "@/components/MoneyButton";
 import { QueryView } from "@/components/QueryView";
@@ -12,12 +13,13 @@ import { SavedShortcuts } from "@/components/saved/SavedShortcuts";
 import { RecentRecipients } from "@/components/transfers/RecentRecipients";
 import { TransferLinks } from "@/components/transfers/TransferLinks";
 import { TransferRow } from "@/components/transfers/TransferRow";
+import { useHolderName } from "@/lib/accounts/names";
 import { useAccounts } from "@/lib/accounts/useAccounts";
 import { useApiQuery } from "@/lib/api/useApiQuery";
 import { useIsOffline } from "@/lib/network";
 import { useSavedTransactions } from "@/lib/saved/useSavedTransactions";
 import type { TransferFormParams } from "@/lib/transfers/formValues";
-import { listOwnDestinations } from "@/lib/transfers/useRecipientGroups";
+import { buildOwnTransferParams } from "@/lib/transfers/ownAccounts";
 
 const LATEST_TRANSFER_COUNT = 3;
 
@@ -26,11 +28,14 @@ export function TransferHubScreen() {
   const navigation = useNavigation();
   const disabled = useIsOffline();
   const accounts = useAccounts().data ?? [];
+  const holderName = useHolderName();
   const saved = useSavedTransactions();
   const recipients = useApiQuery("/recipients", {});
   const transfers = useApiQuery("/transfers", { query: { limit: LATEST_TRANSFER_COUNT } });
   const sources = accounts.filter((account) => account.canInitiate);
-  const ownSource = sources.find((source) => listOwnDestinations(accounts, source).length > 0);
+  const ownTransferParams = sources
+    .map((source) => buildOwnTransferParams(accounts, source, holderName))
+    .find((params) => params !== null);
   const openForm = (params?: TransferFormParams) => navigation.navigate("TransferForm", params);
 
   return (
@@ -58,11 +63,11 @@ export function TransferHubScreen() {
               disabled,
               onPress: () => navigation.navigate("QrScan"),
             },
-            ownSource !== undefined && {
+            ownTransferParams !== undefined && {
               icon: "swap-horizontal-outline",
               label: t("transfers.hub.ownAccount"),
               disabled,
-              onPress: () => openForm({ recipientMode: "saved", fromAccountId: ownSource.id }),
+              onPress: () => openForm(ownTransferParams),
             },
             {
               icon: "calendar-outline",
@@ -75,21 +80,23 @@ export function TransferHubScreen() {
       </Stack>
       <RecentRecipients recipients={recipients.data?.items ?? []} sources={sources} />
       <SavedShortcuts />
-      <QueryView query={transfers}>
-        {({ items }) =>
-          items.length > 0 && (
-            <ListCard
-              title={t("transfers.hub.latest")}
-              onSeeAll={() => navigation.navigate("TransferHistory")}
-            >
-              {items.map((transfer) => (
-                <TransferRow key={transfer.id} transfer={transfer} showsDay />
-              ))}
-            </ListCard>
-          )
-        }
-      </QueryView>
-      <TransferLinks />
+      <Deferred>
+        <QueryView query={transfers}>
+          {({ items }) =>
+            items.length > 0 && (
+              <ListCard
+                title={t("transfers.hub.latest")}
+                onSeeAll={() => navigation.navigate("TransferHistory")}
+              >
+                {items.map((transfer) => (
+                  <TransferRow key={transfer.id} transfer={transfer} showsDay />
+                ))}
+              </ListCard>
+            )
+          }
+        </QueryView>
+        <TransferLinks />
+      </Deferred>
     </Screen>
   );
 }

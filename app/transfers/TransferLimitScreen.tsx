@@ -4,12 +4,13 @@ import { useTranslation } from "react-i18next";
 import type { ScreenProps } from "@/app/navigation/definitions";
 import { ErrorBanner } from "@/components/Banner";
 import { Card } from "@/components/Card";
-import { DiscardGuard } from "@/components/DiscardGuard";
+import { FormDiscardGuard } from "@/components/DiscardGuard";
 import { FormAmountField } from "@/components/FormFields";
 import { MoneyButton } from "@/components/MoneyButton";
 import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
 import { Text } from "@/components/Text";
+import { AmountCardSkeleton } from "@/components/accounts/AmountCardSkeleton";
 import { LimitUsageCard } from "@/components/transfers/LimitUsageCard";
 import { hasErrorCode } from "@/lib/api/errors";
 import { useAction } from "@/lib/api/useAction";
@@ -25,7 +26,7 @@ export function TransferLimitScreen({ navigation }: ScreenProps<"TransferLimit">
   const api = useApi();
   const query = useApiQuery("/transfer-limit", {});
   const currentLimit = query.data?.limit;
-  const { control, formState, handleSubmit } = useForm({
+  const { control, handleSubmit } = useForm({
     values: { limit: currentLimit ? formatNumber(currentLimit) : "" },
   });
 
@@ -58,7 +59,7 @@ export function TransferLimitScreen({ navigation }: ScreenProps<"TransferLimit">
   );
   return (
     <Screen queries={[query]} footer={footer}>
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<AmountCardSkeleton />}>
         {(usage) => (
           <>
             <LimitUsageCard {...usage} />
@@ -77,7 +78,7 @@ export function TransferLimitScreen({ navigation }: ScreenProps<"TransferLimit">
           </>
         )}
       </QueryView>
-      <DiscardGuard hasInput={formState.isDirty} />
+      <FormDiscardGuard control={control} />
     </Screen>
   );
 }

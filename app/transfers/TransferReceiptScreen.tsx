@@ -5,6 +5,7 @@ import type { View } from "react-native";
 import type { ScreenProps } from "@/app/navigation/definitions";
 import { Button } from "@/components/Button";
 import { ButtonRow } from "@/components/ButtonRow";
+import { MoneyButton } from "@/components/MoneyButton";
 import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
 import { ShareReceiptButton } from "@/components/ShareableReceipt";
@@ -12,33 +13,46 @@ import { SaveTransactionButton } from "@/components/saved/SaveTransactionButton"
 import { CancelTransferButton } from "@/components/transfers/CancelTransferButton";
 import { TransferReceipt } from "@/components/transfers/TransferReceipt";
 import { useAccounts } from "@/lib/accounts/useAccounts";
-import { getTransferInputs, useTransfer } from "@/lib/transfers/useTransfer";
+import { getTransferInputs, type Transfer, useTransfer } from "@/lib/transfers/useTransfer";
+import { useCompactLayout } from "@/lib/useCompactLayout";
+
+const UNSUCCESSFUL_STATUSES: Transfer["status"][] = ["failed", "rejected", "cancelled", "expired"];
 
 export function TransferReceiptScreen({ navigation, route }: ScreenProps<"TransferReceipt">) {
   const { t } = useTranslation();
   const query = useTransfer(route.params.transferId);
   const transfer = query.data;
   const receiptRef = useRef<View>(null);
+  const isCompact = useCompactLayout();
   const canRepeat = useAccounts().data?.some(
     (account) => account.id === transfer?.fromAccountId && account.canInitiate,
   );
 
+  const receiptButtons = transfer && (
+    <ButtonRow>
+      <ShareReceiptButton fill receiptRef={receiptRef} reference={transfer.reference} />
+      {canRepeat && (
+        <SaveTransactionButton
+          fill
+          defaultName={transfer.toName}
+          transaction={{ kind: "transfer", payload: getTransferInputs(transfer) }}
+        />
+      )}
+    </ButtonRow>
+  );
   const footer = (
     <>
-      {transfer && (
-        <ButtonRow>
-          <ShareReceiptButton fill receiptRef={receiptRef} reference={transfer.reference} />
-          {canRepeat && (
-            <SaveTransactionButton
-              fill
-              defaultName={transfer.toName}
-              transaction={{ kind: "transfer", payload: getTransferInputs(transfer) }}
-            />
-          )}
-        </ButtonRow>
-      )}
+      {!isCompact && receiptButtons}
       <ButtonRow>
-        {transfer && <CancelTransferButton transfer={transfer} />}
+        {transfer?.canCancel && <CancelTransferButton transfer={transfer} />}
+        {transfer && canRepeat && UNSUCCESSFUL_STATUSES.includes(transfer.status) && (
+          <MoneyButton
+            fill
+            variant="secondary"
+            label={t("transfers.receipt.resend")}
+            onPress={() => navigation.navigate("TransferForm", getTransferInputs(transfer))}
+          />
+        )}
         <Button fill label={t("common.done")} onPress={navigation.goBack} />
       </ButtonRow>
     </>
@@ -48,6 +62,8 @@ export function TransferReceiptScreen({ navigation, route }: ScreenProps<"Transf
       <QueryView query={query}>
         {(loaded) => <TransferReceipt ref={receiptRef} transfer={loaded} />}
       </QueryView>
+      {/* At large text sizes these would make the footer cover the receipt. */}
+      {isCompact && receiptButtons}
     </Screen>
   );
 }

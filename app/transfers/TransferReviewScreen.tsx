@@ -1,13 +1,11 @@
 import { useTranslation } from "react-i18next";
 
 import type { ScreenProps } from "@/app/navigation/definitions";
-import { Badge } from "@/components/Badge";
 import { Button } from "@/components/Button";
-import { LargeAmount } from "@/components/LargeAmount";
 import { MoneyButton } from "@/components/MoneyButton";
 import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
-import { Row } from "@/components/Stack";
+import { ReviewAmount } from "@/components/transfers/ReviewAmount";
 import { TransferDetails } from "@/components/transfers/TransferDetails";
 import { TransferNotices } from "@/components/transfers/TransferNotices";
 import { getTransferInputs, useTransfer } from "@/lib/transfers/useTransfer";
@@ -38,10 +36,11 @@ export function TransferReviewScreen({ navigation, route }: ScreenProps<"Transfe
       <QueryView query={query}>
         {(draft) => (
           <>
-            <Row spread>
-              <LargeAmount amount={draft.amount} currency={draft.currency} />
-              <Badge tone="info" label={t(`transfers.types.${draft.type}`)} />
-            </Row>
+            <ReviewAmount
+              amount={draft.amount}
+              currency={draft.currency}
+              badgeLabel={t(`transfers.types.${draft.type}`)}
+            />
             <TransferNotices
               needsApproval={draft.willNeedApproval}
               queuedUntil={draft.willBeQueued ? draft.executionDate : null}

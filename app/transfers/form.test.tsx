@@ -1,9 +1,10 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { createInMemoryApi } from "@/dev/api";
 import { buildAccount } from "@/dev/api/state";
 import { buildPreview, RECIPIENT } from "@/dev/api/transfers";
 import { renderApp } from "@/dev/testing/renderApp";
+import { navigationRef } from "@/lib/navigation";
 
 const FILLED = { toIban: RECIPIENT.iban, toName: RECIPIENT.name, amount: "200.00" };
 
@@ -112,4 +113,25 @@ test("a form without a chosen recipient says so", async () => {
   await pressButton("Devam");
 
   expect(await screen.findByText("Bir alıcı seçin.")).toBeOnTheScreen();
+});
+
+test("going back with a typed Kolay Adres asks first", async () => {
+  await renderForm({ recipientMode: "easyAddress" });
+  fireEvent.changeText(await screen.findByLabelText("Alıcının cep telefonu"), "0532");
+
+  await act(async () => navigationRef.goBack());
+
+  expect(screen.getByText("Girdiğiniz bilgiler silinsin mi?")).toBeOnTheScreen();
+});
+
+test("editing the amount clears the server's error for it", async () => {
+  const { api } = await renderForm(FILLED);
+  const problem = { errorCode: "insufficient_funds", fieldErrors: [{ field: "amount" }] };
+  api.injectFault("POST /transfers/drafts", { status: 422, problem });
+  await pressButton("Devam");
+  await screen.findByText(/Bakiye yetersiz/);
+
+  fireEvent.changeText(screen.getByLabelText("Tutar"), "20");
+
+  expect(screen.queryByText(/Bakiye yetersiz/)).not.toBeOnTheScreen();
 });

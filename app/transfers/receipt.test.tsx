@@ -46,3 +46,11 @@ test("a cancellation that comes too late shows the transfer as sent", async () =
 
   await waitFor(() => expect(screen.getByText("Transfer gönderildi")).toBeOnTheScreen());
 });
+
+test("a returned transfer can be sent again from a prefilled form", async () => {
+  await renderReceipt({ status: "failed" });
+
+  fireEvent.press(await screen.findByRole("button", { name: "Yeniden gönder" }));
+
+  expect(await screen.findByLabelText("Tutar")).toHaveDisplayValue("200,00");
+});

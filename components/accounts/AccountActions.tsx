@@ -1,7 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
-import { Chip, ChipGroup } from "@/components/Chip";
+import { Chip } from "@/components/Chip";
+import { ChipScroller } from "@/components/ChipScroller";
 import { useHolderName } from "@/lib/accounts/names";
 import type { StatementFilter } from "@/lib/accounts/statementFilter";
 import type { Account } from "@/lib/api/types";
@@ -25,13 +26,21 @@ export function AccountActions({ account, filter }: { account: Account; filter: 
   }
 
   return (
-    <ChipGroup>
+    <ChipScroller>
       {account.canInitiate && (
         <Chip
           icon="paper-plane-outline"
           label={t("accounts.home.send")}
           disabled={isOffline}
           onPress={() => navigation.navigate("TransferForm", { fromAccountId: accountId })}
+        />
+      )}
+      {account.canInitiate && account.currency !== "TRY" && (
+        <Chip
+          icon="repeat-outline"
+          label={t("accounts.home.trade")}
+          disabled={isOffline}
+          onPress={() => navigation.navigate("Trade", { toAccountId: accountId })}
         />
       )}
       {isParticipation && (
@@ -49,6 +58,6 @@ export function AccountActions({ account, filter }: { account: Account; filter: 
         label={t("accounts.detail.statement")}
         onPress={() => navigation.navigate("StatementExport", { accountId, filter })}
       />
-    </ChipGroup>
+    </ChipScroller>
   );
 }

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Card } from "@/components/Card";
 import { Skeleton } from "@/components/Skeleton";
 
-/** Stands in for a card with an overline, a large amount and a chart or details. */
+/** The skeleton of a card with an overline, a large amount and a chart or details. */
 export function AmountCardSkeleton() {
   const { t } = useTranslation();
   return (

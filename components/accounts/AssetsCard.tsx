@@ -26,7 +26,7 @@ interface AssetsCardProps {
   onPeriodChange: (period: AssetPeriod) => void;
 }
 
-/** The total over its history. Under a finger it shows that day's total. */
+/** The total and its history chart. Touching the chart shows the selected day's total. */
 export function AssetsCard({ assets, period, onPeriodChange }: AssetsCardProps) {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
@@ -41,7 +41,7 @@ export function AssetsCard({ assets, period, onPeriodChange }: AssetsCardProps) 
     <Card flush>
       <Stack style={styles.summary}>
         <Row spread style={styles.titleRow}>
-          <Overline>
+          <Overline style={styles.title}>
             {point ? formatDate(point.date, "longDate") : t("accounts.assets.total")}
           </Overline>
           <Touchable
@@ -82,6 +82,7 @@ export function AssetsCard({ assets, period, onPeriodChange }: AssetsCardProps) 
 const styles = StyleSheet.create({
   summary: { paddingHorizontal: space.lg, paddingTop: space.xs },
   // The button's touch target is taller than the row needs to look.
-  titleRow: { marginBottom: -space.md, zIndex: 1 },
+  titleRow: { marginBottom: -space.md, rowGap: 0, zIndex: 1 },
+  title: { paddingVertical: space.md },
   periodButton: { flexDirection: "row", alignItems: "center", gap: space.xs },
 });

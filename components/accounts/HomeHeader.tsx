@@ -26,20 +26,18 @@ export function HomeHeader({ user }: { user: User }) {
   const areBalancesHidden = usePreferences((state) => state.areBalancesHidden);
   const isCompact = useCompactLayout();
   return (
-    <Row gap="xs" style={styles.header}>
+    <Row gap="xs" style={[styles.header, isCompact && styles.compactHeader]}>
       <Touchable
         accessibilityHint={t("common.menu.profile")}
         onPress={() => navigation.navigate("Profile")}
-        style={styles.profile}
+        style={[styles.profile, isCompact && styles.compactProfile]}
       >
         {!isCompact && <Avatar user={user} />}
         <Stack fill>
-          <Text variant="caption" color="textMuted" numberOfLines={1}>
+          <Text variant="caption" color="textMuted" numberOfLines={isCompact ? undefined : 1}>
             {user.companyName ?? t(`accounts.home.greetings.${getTimeOfDay()}`)}
           </Text>
-          <Text variant="section" numberOfLines={2}>
-            {user.name}
-          </Text>
+          <Text variant="section">{user.name}</Text>
         </Stack>
       </Touchable>
       <IconButton
@@ -57,4 +55,7 @@ const styles = StyleSheet.create({
   // Lines the last icon, not its touch target, up with the cards.
   header: { marginRight: -space.sm },
   profile: { flex: 1, flexDirection: "row", alignItems: "center", gap: space.md },
+  // At large text sizes the name takes a full line, below the buttons.
+  compactHeader: { flexWrap: "wrap-reverse", justifyContent: "flex-end" },
+  compactProfile: { flexBasis: "100%" },
 });

@@ -1,6 +1,7 @@
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
+import { SheetDiscardGuard } from "@/components/BottomSheet";
 import { Card } from "@/components/Card";
 import { ConfirmSheet } from "@/components/ConfirmSheet";
 import { FormTextField } from "@/components/FormFields";
@@ -22,7 +23,7 @@ interface RenameAccountSheetProps {
 export function RenameAccountSheet({ account, isOpen, onClose }: RenameAccountSheetProps) {
   const { t } = useTranslation();
   const api = useApi();
-  const { control, handleSubmit } = useForm({
+  const { control, formState, handleSubmit, reset } = useForm({
     mode: "onTouched",
     values: { name: account.name ?? "" },
   });
@@ -34,14 +35,21 @@ export function RenameAccountSheet({ account, isOpen, onClose }: RenameAccountSh
   });
   const submitName = handleSubmit(rename.run);
 
+  function discardChanges() {
+    reset();
+    rename.clearError();
+    onClose();
+  }
+
   return (
     <ConfirmSheet
       title={t("accounts.rename.title")}
       isOpen={isOpen}
-      onClose={onClose}
+      onClose={discardChanges}
       error={rename.error}
       confirm={{ label: t("common.save"), isLoading: rename.isRunning, onPress: submitName }}
     >
+      <SheetDiscardGuard hasInput={formState.isDirty} />
       <Card>
         <FormTextField
           control={control}

@@ -6,40 +6,18 @@ import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
 import { Chip, ChipGroup } from "@/components/Chip";
 import { DateField } from "@/components/DateField";
-import { SelectField } from "@/components/SelectField";
 import { Stack } from "@/components/Stack";
 import { FieldFrame } from "@/components/TextField";
 import {
   DEFAULT_FILTER,
-  findRangeProblem,
+  findRangeError,
   getDayRange,
   getToday,
   PERIODS,
   type StatementFilter,
-  type StatementLine,
 } from "@/lib/accounts/statementFilter";
 
-const KINDS: StatementLine["kind"][] = [
-  "havale",
-  "fast",
-  "eft",
-  "card_purchase",
-  "qr_payment",
-  "card_payment",
-  "card_refund",
-  "cash_withdrawal",
-  "cash_deposit",
-  "fx_trade",
-  "gold_order",
-  "profit_share",
-  "participation_loss",
-  "participation_deposit",
-  "participation_withdrawal",
-  "loan_repayment",
-  "fee",
-  "tax",
-  "reversal",
-];
+import { StatementKindField } from "./StatementKindField";
 
 interface StatementFilterSheetProps {
   isOpen: boolean;
@@ -73,12 +51,12 @@ interface FilterFormProps {
   onApply: (filter: StatementFilter) => void;
 }
 
-/** Mounted with the open sheet, so each visit starts from the filter in force. */
+/** Mounted with the open sheet, so its state starts from the applied filter. */
 function FilterForm({ initialFilter, onApply }: FilterFormProps) {
   const { t } = useTranslation();
   const [filter, setFilter] = useState(initialFilter);
   const range = getDayRange(filter);
-  const problem = findRangeProblem(range);
+  const rangeError = findRangeError(range);
   const isCustom = typeof filter.period !== "string";
   const setPeriod = (period: StatementFilter["period"]) => setFilter({ ...filter, period });
 
@@ -109,7 +87,7 @@ function FilterForm({ initialFilter, onApply }: FilterFormProps) {
               label={t("accounts.statement.from")}
               value={range.from}
               maximumDate={getToday()}
-              error={problem ? t(`accounts.statement.${problem}`) : undefined}
+              error={rangeError ? t(`accounts.statement.${rangeError}`) : undefined}
               onChange={(from) => setPeriod({ ...range, from })}
             />
             <DateField
@@ -120,20 +98,15 @@ function FilterForm({ initialFilter, onApply }: FilterFormProps) {
             />
           </>
         )}
-        <SelectField
-          label={t("accounts.statement.kind")}
-          options={[
-            { value: "all" as const, title: t("accounts.statement.allKinds") },
-            ...KINDS.map((value) => ({ value, title: t(`accounts.kinds.${value}`) })),
-          ]}
-          value={filter.kind ?? "all"}
-          onChange={(kind) => setFilter({ ...filter, kind: kind === "all" ? undefined : kind })}
+        <StatementKindField
+          value={filter.kind}
+          onChange={(kind) => setFilter({ ...filter, kind })}
         />
       </Card>
       <Stack gap="sm">
         <Button
           label={t("accounts.statement.apply")}
-          disabled={problem !== null}
+          disabled={rangeError !== null}
           onPress={() => onApply(filter)}
         />
         <Button

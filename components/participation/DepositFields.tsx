@@ -8,7 +8,7 @@ import { QueryView } from "@/components/QueryView";
 import { SegmentedControl } from "@/components/SegmentedControl";
 import { FieldFrame } from "@/components/TextField";
 import type { OpenAccountValues } from "@/lib/accounts/useOpenAccountForm";
-import type { Account } from "@/lib/api/types";
+import type { Account, Schemas } from "@/lib/api/types";
 import { useApiQuery } from "@/lib/api/useApiQuery";
 import { useFormat } from "@/lib/i18n/useFormat";
 import { describeSharingRatio, TERM_MONTHS } from "@/lib/participation/labels";
@@ -24,7 +24,7 @@ interface DepositFieldsProps {
   source: Account;
 }
 
-/** What a participation account adds to the form, with an estimate that follows the amount. */
+/** The fields that a participation account adds to the form, and its profit estimate. */
 export function DepositFields({ control, sources, source }: DepositFieldsProps) {
   const { t } = useTranslation();
   const { language, formatMoney } = useFormat();
@@ -34,9 +34,6 @@ export function DepositFields({ control, sources, source }: DepositFieldsProps) 
   const product = useApiQuery("/participation-products", {}).data?.items.find(
     (item) => item.currency === currency && item.termMonths === termField.value,
   );
-  const amount = parseAmount(useWatch({ control, name: "amount" }), language);
-  const canEstimate = amount && product && new Decimal(amount).gte(product.minimumAmount);
-  const estimate = useProfitEstimate(canEstimate ? amount : null, currency, termField.value);
 
   return (
     <>
@@ -76,11 +73,31 @@ export function DepositFields({ control, sources, source }: DepositFieldsProps) 
           />
         </FieldFrame>
       </Card>
-      {canEstimate && (
-        <QueryView isInline query={estimate}>
-          {(data) => <EstimateDetails estimate={data} />}
-        </QueryView>
-      )}
+      {product && <DepositEstimate control={control} product={product} />}
     </>
+  );
+}
+
+interface DepositEstimateProps {
+  control: Control<OpenAccountValues>;
+  product: Schemas["ParticipationProductResponse"];
+}
+
+/** The only part of the form that watches the amount. */
+function DepositEstimate({ control, product }: DepositEstimateProps) {
+  const { language } = useFormat();
+  const amount = parseAmount(useWatch({ control, name: "amount" }), language);
+  const canEstimate = amount && new Decimal(amount).gte(product.minimumAmount);
+  const estimate = useProfitEstimate(
+    canEstimate ? amount : null,
+    product.currency,
+    product.termMonths,
+  );
+  if (!canEstimate) return null;
+
+  return (
+    <QueryView isInline query={estimate}>
+      {(data) => <EstimateDetails estimate={data} />}
+    </QueryView>
   );
 }

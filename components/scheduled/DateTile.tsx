@@ -5,7 +5,7 @@ import { useFormat } from "@/lib/i18n/useFormat";
 import { createStyles, getTint } from "@/styles/theme";
 import { radius, size } from "@/styles/tokens";
 
-/** A calendar leaf that stands in for a row's icon tile. */
+/** The day and month, in the position of a row's icon tile. */
 export function DateTile({ day }: { day: string }) {
   const { formatDate } = useFormat();
   const [dayOfMonth, month] = formatDate(day, "dayMonth").split(/\s/);

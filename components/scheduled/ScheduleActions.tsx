@@ -12,21 +12,21 @@ import type { ScheduleDetail } from "@/lib/scheduled/useSchedules";
 import { useApi } from "@/lib/services";
 import { showToast } from "@/lib/toast";
 
-interface Question {
+interface PendingChange {
   kind: "skip" | "cancel";
   /** Fixed when the sheet opens, so a refresh cannot change which run is skipped. */
   dueDate: string;
 }
 
-/** Skips the next run or cancels the schedule, each after a question. */
+/** Skips the next run or cancels the schedule, each after a confirmation. */
 export function ScheduleActions({ schedule }: { schedule: ScheduleDetail }) {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
   const api = useApi();
-  const [question, setQuestion] = useState<Question>();
+  const [pendingChange, setPendingChange] = useState<PendingChange>();
   const [isOpen, setIsOpen] = useState(false);
 
-  const change = useAction(async ({ kind, dueDate }: Question) => {
+  const change = useAction(async ({ kind, dueDate }: PendingChange) => {
     const params = { path: { id: schedule.id } };
     try {
       await (kind === "skip"
@@ -35,15 +35,15 @@ export function ScheduleActions({ schedule }: { schedule: ScheduleDetail }) {
       showToast(t(`scheduled.${kind}.done`));
     } catch (error) {
       if (!isRefusal(error)) throw error;
-      // The run happened meanwhile, which the refreshed screen then shows.
+      // The run was executed concurrently; the refresh shows its result.
       showToast(getErrorMessage(error), "negative");
     }
     setIsOpen(false);
   });
 
-  function askQuestion(kind: Question["kind"]) {
+  function requestConfirmation(kind: PendingChange["kind"]) {
     change.clearError();
-    setQuestion({ kind, dueDate: schedule.nextDate ?? schedule.startDate });
+    setPendingChange({ kind, dueDate: schedule.nextDate ?? schedule.startDate });
     setIsOpen(true);
   }
 
@@ -56,31 +56,31 @@ export function ScheduleActions({ schedule }: { schedule: ScheduleDetail }) {
               fill
               variant="secondary"
               label={t("scheduled.skip.action")}
-              onPress={() => askQuestion("skip")}
+              onPress={() => requestConfirmation("skip")}
             />
           )}
           <MoneyButton
             fill
             variant="danger"
             label={t("scheduled.cancel.action")}
-            onPress={() => askQuestion("cancel")}
+            onPress={() => requestConfirmation("cancel")}
           />
         </ButtonRow>
       )}
-      {question && (
+      {pendingChange && (
         <ConfirmSheet
           isOpen={isOpen}
           onClose={() => setIsOpen(false)}
-          title={t(`scheduled.${question.kind}.title`)}
-          message={t(`scheduled.${question.kind}.message`, {
-            date: formatDate(question.dueDate, "longDate"),
+          title={t(`scheduled.${pendingChange.kind}.title`)}
+          message={t(`scheduled.${pendingChange.kind}.message`, {
+            date: formatDate(pendingChange.dueDate, "longDate"),
           })}
           error={change.error}
           confirm={{
-            variant: question.kind === "skip" ? "primary" : "danger",
-            label: t(`scheduled.${question.kind}.confirm`),
+            variant: pendingChange.kind === "skip" ? "primary" : "danger",
+            label: t(`scheduled.${pendingChange.kind}.confirm`),
             isLoading: change.isRunning,
-            onPress: () => change.run(question),
+            onPress: () => change.run(pendingChange),
           }}
         />
       )}

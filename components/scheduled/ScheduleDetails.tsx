@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import { DetailList } from "@/components/DetailList";
-import { getAccountName } from "@/lib/accounts/names";
+import { getAccountLabel } from "@/lib/accounts/names";
 import { useAccounts } from "@/lib/accounts/useAccounts";
 import { useFormat } from "@/lib/i18n/useFormat";
 import type { Schedule } from "@/lib/scheduled/useSchedules";
@@ -43,7 +43,7 @@ export function ScheduleDetails({ schedule, isBrief }: { schedule: Schedule; isB
         },
         {
           label: t("transfers.form.source"),
-          value: source && `${getAccountName(source, t)} ···· ${source.iban.slice(-4)}`,
+          value: source && getAccountLabel(source, t),
         },
       ]}
     />

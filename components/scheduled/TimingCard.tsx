@@ -1,4 +1,3 @@
-import { memo } from "react";
 import { useFormContext, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
@@ -21,8 +20,8 @@ const TIMINGS: { value: TransferTiming; icon: IconName }[] = [
 ];
 const ENDINGS = ["never", "onDate"] as const;
 
-/** When the transfer form's payment leaves: now, on a later day, or repeatedly. */
-export const TimingCard = memo(function TimingCard() {
+/** The transfer form's execution time: now, on a later day, or recurring. */
+export function TimingCard() {
   const { t } = useTranslation();
   const { control, setValue } = useFormContext<TransferFormValues>();
   const [timing, startDate, endDate] = useWatch({
@@ -31,7 +30,7 @@ export const TimingCard = memo(function TimingCard() {
   });
   const today = getIstanbulDay(getServerTime());
   const isRecurring = timing === "weekly" || timing === "monthly";
-  const skipsShortMonths =
+  const exceedsShortestMonth =
     timing === "monthly" && Number(startDate.slice(-2)) > SHORTEST_MONTH_DAYS;
 
   function changeStartDate(day: string) {
@@ -50,7 +49,7 @@ export const TimingCard = memo(function TimingCard() {
       {timing !== "now" && (
         <DateField
           label={t(isRecurring ? "scheduled.details.startDate" : "scheduled.details.date")}
-          hint={skipsShortMonths ? t("scheduled.form.shortMonths") : undefined}
+          hint={exceedsShortestMonth ? t("scheduled.form.shortMonths") : undefined}
           value={startDate}
           onChange={changeStartDate}
           minimumDate={shiftDay(today, 1)}
@@ -81,4 +80,4 @@ export const TimingCard = memo(function TimingCard() {
       )}
     </Card>
   );
-});
+}

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useController, useFormContext } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { Card } from "@/components/Card";
@@ -11,17 +11,24 @@ import { hasErrorCode } from "@/lib/api/errors";
 import { useAction } from "@/lib/api/useAction";
 import { getErrorMessage } from "@/lib/i18n/errorMessage";
 import { useApi } from "@/lib/services";
-import type { Recipient } from "@/lib/transfers/formValues";
+import type { EasyAddressKind, Recipient, TransferFormValues } from "@/lib/transfers/formValues";
+import { formatPhone } from "@/utils/phone";
+import { keepDigits } from "@/utils/text";
 
 import { RecipientRow } from "./RecipientRow";
 
-const KINDS = ["phone", "email", "nationalId"] as const;
-type AddressKind = (typeof KINDS)[number];
+const KINDS: EasyAddressKind[] = ["phone", "email", "nationalId"];
 
-const INPUT_PROPS: Record<AddressKind, Partial<TextFieldProps>> = {
+const INPUT_PROPS: Record<EasyAddressKind, Partial<TextFieldProps>> = {
   phone: { inputMode: "tel", placeholder: "05•• ••• •• ••" },
   email: { inputMode: "email" },
   nationalId: { inputMode: "numeric" },
+};
+
+const FORMATTERS: Record<EasyAddressKind, (text: string) => string> = {
+  phone: formatPhone,
+  email: (text) => text.trim(),
+  nationalId: keepDigits,
 };
 
 interface EasyAddressFieldsProps {
@@ -34,8 +41,15 @@ interface EasyAddressFieldsProps {
 export function EasyAddressFields({ recipient, onChange, error }: EasyAddressFieldsProps) {
   const { t } = useTranslation();
   const api = useApi();
-  const [kind, setKind] = useState<AddressKind>("phone");
-  const [easyAddress, setEasyAddress] = useState("");
+  const { control } = useFormContext<TransferFormValues>();
+  const { value: kind, onChange: setKind } = useController({
+    control,
+    name: "easyAddressKind",
+  }).field;
+  const { value: easyAddress, onChange: setEasyAddress } = useController({
+    control,
+    name: "easyAddressText",
+  }).field;
   const lookup = useAction(
     async () => {
       const body = { easyAddress };
@@ -71,8 +85,8 @@ export function EasyAddressFields({ recipient, onChange, error }: EasyAddressFie
       <TextField
         label={t(`transfers.easyAddress.labels.${kind}`)}
         value={easyAddress}
-        onChangeText={changeAddress}
-        // An answer must belong to the address on screen.
+        onChangeText={(text) => changeAddress(FORMATTERS[kind](text))}
+        // The response must match the displayed address.
         readOnly={lookup.isRunning}
         error={lookup.error ? lookupMessage : error}
         autoCapitalize="none"

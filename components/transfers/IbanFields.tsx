@@ -34,6 +34,7 @@ export function IbanFields({ error }: { error: string | undefined }) {
         control={control}
         name="toName"
         label={t("transfers.form.name")}
+        requiredMessage={t("transfers.form.nameRequired")}
         autoCapitalize="words"
         autoCorrect={false}
         maxLength={MAX_NAME_LENGTH}

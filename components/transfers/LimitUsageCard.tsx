@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import { Card } from "@/components/Card";
 import { LargeAmount } from "@/components/LargeAmount";
+import { ListRow } from "@/components/ListRow";
 import { Overline } from "@/components/Overline";
 import { ProgressBar } from "@/components/ProgressBar";
 import { Row, Stack } from "@/components/Stack";
@@ -17,13 +18,8 @@ export function LimitUsageCard({ limit, remaining, usedToday }: Schemas["Transfe
 
   if (limit === null || remaining === null) {
     return (
-      <Card>
-        <Stack gap="xs">
-          <Text variant="heading">{t("transfers.limit.none")}</Text>
-          <Text variant="caption" color="textMuted">
-            {usage}
-          </Text>
-        </Stack>
+      <Card flush>
+        <ListRow icon="speedometer-outline" title={t("transfers.limit.none")} subtitle={usage} />
       </Card>
     );
   }

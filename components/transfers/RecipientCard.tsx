@@ -13,14 +13,14 @@ import { RecipientPicker } from "./RecipientPicker";
 
 const MODES: RecipientMode[] = ["iban", "saved", "easyAddress"];
 
-/** `error` is the server's refusal of the recipient. */
-export const RecipientCard = memo(function RecipientCard({
-  source,
-  error,
-}: {
+interface RecipientCardProps {
   source: Account;
+  /** The server's error for the recipient. */
   error: string | undefined;
-}) {
+}
+
+/** Memoised, because its parent renders on each amount keystroke. */
+export const RecipientCard = memo(function RecipientCard({ source, error }: RecipientCardProps) {
   const { t } = useTranslation();
   const { control, clearErrors, setValue } = useFormContext<TransferFormValues>();
   const mode = useWatch({ control, name: "recipientMode" });

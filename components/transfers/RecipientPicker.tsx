@@ -27,7 +27,11 @@ export function RecipientPicker({ source, recipient, onChange, error }: Recipien
   const { t } = useTranslation();
   const query = useRecipientGroups(source);
   const [isOpen, setIsOpen] = useState(false);
-  const opener = {
+  // The listed entry adds the label and bank, which the form's initial recipient lacks.
+  const listedRecipient = query.data
+    ?.flatMap((group) => group.recipients)
+    .find((item) => item.iban === recipient?.iban);
+  const triggerProps = {
     trailing: <Icon name="chevron-down" size={18} color="textMuted" />,
     onPress: () => setIsOpen(true),
   };
@@ -59,9 +63,13 @@ export function RecipientPicker({ source, recipient, onChange, error }: Recipien
     <FieldFrame label={t("transfers.details.recipient")} error={error}>
       <Card flush>
         {recipient ? (
-          <RecipientRow recipient={recipient} {...opener} />
+          <RecipientRow recipient={listedRecipient ?? recipient} {...triggerProps} />
         ) : (
-          <ListRow icon="people-outline" title={t("transfers.recipient.choose")} {...opener} />
+          <ListRow
+            icon="people-outline"
+            title={t("transfers.recipient.choose")}
+            {...triggerProps}
+          />
         )}
       </Card>
       <BottomSheet

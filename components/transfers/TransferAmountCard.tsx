@@ -14,7 +14,7 @@ import { TransferTypeRow } from "./TransferTypeRow";
 interface TransferAmountCardProps {
   currency: Currency;
   preview: TransferPreview | undefined;
-  /** The server's refusal of the amount. */
+  /** The server's error for the amount. */
   error: string | undefined;
 }
 

@@ -8,7 +8,7 @@ interface TransferNoticesProps {
   queuedUntil: string | null;
 }
 
-/** Says beforehand why a transfer will not leave at once. */
+/** Explains why a transfer will not be executed immediately. */
 export function TransferNotices({ needsApproval, queuedUntil }: TransferNoticesProps) {
   const { t } = useTranslation();
   const { formatDate } = useFormat();

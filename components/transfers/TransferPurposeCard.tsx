@@ -1,4 +1,3 @@
-import { memo } from "react";
 import { useController, useFormContext } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
@@ -12,7 +11,7 @@ import { PURPOSE_ICONS } from "./appearances";
 const MAX_DESCRIPTION_LENGTH = 200;
 const PURPOSES = Object.keys(PURPOSE_ICONS) as TransferFormValues["purpose"][];
 
-export const TransferPurposeCard = memo(function TransferPurposeCard() {
+export function TransferPurposeCard() {
   const { t } = useTranslation();
   const { control } = useFormContext<TransferFormValues>();
   const { value, onChange } = useController({ control, name: "purpose" }).field;
@@ -38,4 +37,4 @@ export const TransferPurposeCard = memo(function TransferPurposeCard() {
       />
     </Card>
   );
-});
+}

@@ -12,7 +12,7 @@ import { PURPOSE_ICONS, STATUS_APPEARANCES } from "./appearances";
 /** `showsDay` is for a list that is not grouped by day. */
 export function TransferRow({ transfer, showsDay }: { transfer: Transfer; showsDay?: boolean }) {
   const { t } = useTranslation();
-  const { formatDate, formatMoney } = useFormat();
+  const { formatBalance, formatDate } = useFormat();
   const navigation = useNavigation();
   const { status } = transfer;
   const appearance = STATUS_APPEARANCES[status];
@@ -24,7 +24,7 @@ export function TransferRow({ transfer, showsDay }: { transfer: Transfer; showsD
       leading={<IconTile {...(status === "sent" ? { icon: sentIcon } : appearance)} />}
       title={transfer.toName}
       subtitle={`${t(`transfers.types.${transfer.type}`)} · ${time}`}
-      value={formatMoney(transfer.amount, transfer.currency)}
+      value={formatBalance(transfer.amount, transfer.currency)}
       valueCaption={
         <Text variant="caption" color={status === "sent" ? "textMuted" : appearance.tone}>
           {t(`transfers.statuses.${status}`)}

@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { Badge } from "@/components/Badge";
 import { Button } from "@/components/Button";
@@ -7,7 +8,8 @@ import { OptionSheet } from "@/components/OptionSheet";
 import { Row, Stack } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { useFormat } from "@/lib/i18n/useFormat";
-import type { TransferPreview, TransferType } from "@/lib/transfers/useTransferPreview";
+import type { TransferType } from "@/lib/transfers/formValues";
+import type { TransferPreview } from "@/lib/transfers/useTransferPreview";
 import { type Currency, Decimal } from "@/utils/money";
 
 interface TransferTypeRowProps {
@@ -28,7 +30,7 @@ export function TransferTypeRow({ preview, currency, onChange }: TransferTypeRow
   return (
     <Row>
       <Stack fill>
-        <Row>
+        <Row style={styles.title}>
           <Text variant="rowTitle">{t(`transfers.types.${type}`)}</Text>
           {type === availableTypes[0] && (
             <Badge tone="positive" label={t("transfers.form.suggested")} />
@@ -60,3 +62,5 @@ export function TransferTypeRow({ preview, currency, onChange }: TransferTypeRow
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ title: { flexWrap: "wrap", rowGap: 0 } });

@@ -39,7 +39,11 @@ export function createAccountsRoutes(state: BankState) {
   function updateAccount(id: string, values: Partial<Account>) {
     const account = state.accounts.find((item) => item.id === id);
     if (!account) return respondWithProblem(404, "not_found");
-    const detail = { ...Object.assign(account, values), branchName: "Kadıköy Şubesi" };
+    const detail = {
+      ...Object.assign(account, values),
+      branchId: "branch",
+      branchName: "Kadıköy Şubesi",
+    };
     return respondWith<Schemas["AccountDetailResponse"]>(detail);
   }
 

@@ -85,6 +85,13 @@ export function createTransfersRoutes() {
       respondWithPage<Transfer>(transfer.status === "draft" ? [] : [transfer]),
     )
     .get("/transfers/:id", () => respondWith<TransferDetail>(transfer))
+    .get("/transfer-limit", () =>
+      respondWith<Schemas["TransferLimitResponse"]>({
+        limit: null,
+        usedToday: "0.00",
+        remaining: null,
+      }),
+    )
     .get("/recipients", () => respondWithPage<Schemas["RecipientResponse"]>([RECIPIENT]))
     .post("/recipients/iban-lookup", () =>
       respondWith<Schemas["IbanLookupResponse"]>({

@@ -1,6 +1,8 @@
 import { createSaver, readSharedFile, selectOption } from "../support/accounts";
+import { goBack } from "../support/corporate";
 import { SCREENSHOT_DIRECTORY, test } from "../support/gallery";
-import { createCompany, createCustomer } from "../support/server";
+import { createCompany, createCustomer, createSession } from "../support/server";
+import { createSchedule, saveTransfer } from "../support/transfers";
 
 const STATEMENT_PATH = /\/statements$/;
 
@@ -10,6 +12,9 @@ test("home", async ({ app, capture, context }) => {
   await app.expectText(/^≈/);
   await capture("HomeTab", "loaded");
 
+  await app.pressButton(/^Grafik dönemi/);
+  await capture("HomeTab", "period-sheet");
+  await app.pressButton("Kapat");
   await app.pressButton("Bakiyeleri gizle");
   await capture("HomeTab", "hidden-balances");
   await app.pressButton("Bakiyeleri göster");
@@ -44,6 +49,58 @@ for (const [state, outcome] of [
   });
 }
 
+test("home with shortcuts and schedules", async ({ app, capture }) => {
+  const customer = await createCustomer("42318.20");
+  const { token } = await createSession(customer);
+  await saveTransfer(token, "Kira", { purpose: "home_rent" });
+  await saveTransfer(token, "Annem");
+  await saveTransfer(token, "Aidat", { purpose: "dues" });
+  await createSchedule(token, customer.phone, 12, { amount: "27500.00", description: "Kira" });
+  await app.signIn(customer);
+  await app.getButton(/Her ay · Kira/).scrollIntoViewIfNeeded();
+  await capture("HomeTab", "shortcuts");
+});
+
+test("home without accounts", async ({ app, capture }) => {
+  await app.interceptRequests("/accounts", { items: [], nextCursor: null });
+  await app.signIn((await createCompany()).users.viewer);
+  await app.expectText("Görüntüleyebileceğiniz hesap yok");
+  await capture("HomeTab", "no-accounts");
+});
+
+test("gold account", async ({ app, capture, context }) => {
+  await app.signIn(await createSaver());
+  await app.pressButton(/^Altın hesabı/);
+  await app.expectText("Bu dönemde hareket yok");
+  await capture("AccountDetail", "gold");
+  await app.pressButton("Hesap işlemleri");
+  await app.pressButton("Hesabı kapat");
+  await app.page.getByRole("dialog").getByRole("button", { name: "Hesabı kapat" }).click();
+  await app.expectText("Bakiyeyi aktar");
+  await capture("AccountOptions", "close-with-balance");
+  await app.pressButton("Vazgeç");
+  await goBack(app);
+  await context.setOffline(true);
+  await app.expectText("Çevrimdışısınız");
+  await capture("AccountDetail", "offline");
+});
+
+test("closed account", async ({ app, capture }) => {
+  await app.signIn(await createCustomer());
+  await app.pressButton(/^Dolar hesabı/);
+  await app.pressButton("Hesap işlemleri");
+  await app.pressButton("Hesabı kapat");
+  await capture("AccountOptions", "close");
+  await app.page.getByRole("dialog").getByRole("button", { name: "Hesabı kapat" }).click();
+  await app.expectText("Bu hesap kapatıldı");
+  await app.getText(/^Hesap kapatıldı/).waitFor({ state: "hidden" });
+  await goBack(app);
+  await capture("AccountDetail", "closed");
+  await app.navigate("Accounts");
+  await app.expectText("KAPATILAN HESAPLAR");
+  await capture("Accounts", "with-closed");
+});
+
 test("long name and large amount", async ({ app, capture }) => {
   await app.signIn(
     await createCustomer("987654321098.76", "Abdurrahman Şerafettin Karaosmanoğulları"),
@@ -53,6 +110,12 @@ test("long name and large amount", async ({ app, capture }) => {
   await app.pressButton(/^Cari hesap/);
   await app.expectText("Para yatırma");
   await capture("AccountDetail", "long-values");
+  await app.pressButton(/^Para yatırma/);
+  await app.expectText("İşlem no");
+  await capture("StatementLine", "long-values");
+  await app.navigate("Profile");
+  await app.expectText("Bireysel müşteri");
+  await capture("Profile", "long-name");
 });
 
 test("viewer", async ({ app, capture }) => {
@@ -74,6 +137,14 @@ test("statement", async ({ app, capture }) => {
   await app.pressButton("Son 1 ay");
   await app.page.getByRole("checkbox", { name: "Tarih seç" }).click();
   await capture("AccountDetail", "filter");
+  await app.pressButton("Diğer türler");
+  await app.page.getByRole("checkbox", { name: "Karekod" }).click();
+  await capture("AccountDetail", "filter-kinds");
+  await app.pressButton("Uygula");
+  await app.getText("Mehmet Işık").waitFor({ state: "hidden" });
+  await app.expectText("Çınar Market");
+  await capture("AccountDetail", "filtered");
+  await app.pressButton(/ – /);
   await app.pressButton("Filtreyi temizle");
 
   await app.fillFields({ "Hareketlerde ara": "kırtasiye" });
@@ -119,6 +190,8 @@ test("options", async ({ app, capture }) => {
   await app.fillFields({ "Hesap adı": "Maaş hesabım" });
   await capture("AccountOptions", "rename");
   await app.pressButton("Vazgeç");
+  await capture("AccountOptions", "rename-discard");
+  await app.pressButton("Sil ve kapat");
 
   await app.pressButton("Hesabı kapat");
   await app.page.getByRole("dialog").getByRole("button", { name: "Hesabı kapat" }).click();

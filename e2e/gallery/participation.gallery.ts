@@ -13,6 +13,8 @@ test("opening a participation account", async ({ app, capture }) => {
   await app.fillFields({ "Açılış tutarı": "150.000" });
   await app.expectText("Tahmini net kâr payı");
   await capture("OpenAccount", "participation");
+  await app.getText("anapara garanti edilmez").scrollIntoViewIfNeeded();
+  await capture("OpenAccount", "participation-estimate");
 
   await app.pressButton("Devam");
   await app.expectText("vade yenilenir");
@@ -37,10 +39,10 @@ test("payouts and early withdrawal", async ({ app, capture }) => {
 
   await app.pressButton(/^Net kâr payı/);
   await app.expectText("Birim sayısı");
-  await capture("ParticipationDetail", "payout-working");
+  await capture("ParticipationDetail", "payout-breakdown");
   await app.pressButton("Kapat");
 
-  await app.pressButton("Para çek");
+  await app.pressButton("Vadeyi boz");
   await app.expectText("kâr payını alamazsınız");
   await capture("ParticipationWithdrawal", "loaded");
 
@@ -62,9 +64,17 @@ test("a pool at a loss", async ({ app, capture }) => {
   });
   await app.signIn(await createSaver());
   await app.pressButton(/^Katılma hesabı/);
-  await app.pressButton("Para çek");
+  await app.pressButton("Vadeyi boz");
   await app.expectText("Havuz şu an zararda");
   await capture("ParticipationWithdrawal", "loss");
+});
+
+test("a slow load", async ({ app, capture }) => {
+  await app.interceptRequests(/\/participation$/, "hang");
+  await app.signIn(await createSaver());
+  await app.pressButton(/^Katılma hesabı/);
+  await app.getButton("Hesap işlemleri").waitFor();
+  await capture("ParticipationDetail", "loading");
 });
 
 test("a failed load", async ({ app, capture }) => {

@@ -1,3 +1,4 @@
+import { goBack } from "../support/corporate";
 import { API_URL } from "../support/environment";
 import { test } from "../support/gallery";
 import { createCustomer, OTHER_BANK_IBAN } from "../support/server";
@@ -55,14 +56,11 @@ test("a transfer whose outcome is unknown", async ({ app, capture, page }) => {
   await capture("TransferCode", "unknown-outcome");
 });
 
-test("leaving a form that has input", async ({ app, capture, page }) => {
+test("leaving a form that has input", async ({ app, capture }) => {
   await app.signIn(await createCustomer());
   await app.navigate("TransferForm");
   await fillTransferForm(app, OTHER_BANK_IBAN);
-  await page
-    .getByLabel(/back|geri/i)
-    .filter({ visible: true })
-    .click();
+  await goBack(app);
   await app.expectText("Girdiğiniz bilgiler silinsin mi?");
   await capture("TransferForm", "discard-sheet");
 });

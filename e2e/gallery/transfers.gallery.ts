@@ -1,3 +1,4 @@
+import { selectOption } from "../support/accounts";
 import { test } from "../support/gallery";
 import {
   callApi,
@@ -131,6 +132,22 @@ test("the hub, recipients and history", async ({ app, capture }) => {
   await capture("TransferForm", "easy-address-found");
 });
 
+test("a transfer to an own account", async ({ app, capture }) => {
+  await app.signIn(await createCustomer("41068.20"));
+  await app.pressButton("Hesap aç");
+  await selectOption(app, "Şube", /Kadıköy/);
+  await app.pressButton("Devam");
+  await app.pressButton("Hesabı aç");
+  await app.pressButton("Tamam");
+  await app.navigate("Tabs", { screen: "TransferTab" });
+  await app.getButton("Hesabıma").waitFor();
+  await capture("TransferTab", "with-own-account");
+  await app.pressButton("Hesabıma");
+  await app.fillFields({ Tutar: "1.500" });
+  await app.expectText("Ücretsiz");
+  await capture("TransferForm", "own-account");
+});
+
 test("a transfer that waits", async ({ app, capture }) => {
   const { maker } = (await createCompany("999999999999.00")).users;
   const token = await app.signIn(maker);
@@ -140,6 +157,8 @@ test("a transfer that waits", async ({ app, capture }) => {
     "Alıcı adı": LONG_NAME,
     Tutar: "123.456.789.012,00",
   });
+  await app.getText("limitinizin üzerinde").scrollIntoViewIfNeeded();
+  await capture("TransferForm", "needs-approval");
   await app.pressButton("Devam");
   await app.expectText("Gönderen IBAN");
   await capture("TransferReview", "needs-approval");
@@ -178,13 +197,18 @@ test("Kolay Adres and the daily limit", async ({ app, capture }) => {
   await app.expectText(/^Tanımlı$/);
   await capture("EasyAddress", "registered");
 
+  await app.pressButton("Kolay Adresi kaldır");
+  await capture("EasyAddress", "remove-sheet");
+  await app.pressButton("Vazgeç");
   await app.navigate("TransferLimit");
+  await app.getText("Kolay Adresiniz kaydedildi").waitFor({ state: "hidden" });
   await app.expectText("Limit belirlemediniz");
   await capture("TransferLimit", "none");
   await app.fillFields({ "Günlük limit": "20000" });
   await app.pressButton("Limiti kaydet");
   await app.expectText("BUGÜN KALAN");
   await capture("TransferLimit", "set");
+  await app.getText("limitiniz güncellendi").waitFor({ state: "hidden" });
   await app.pressButton("Limiti kaldır");
   await app.expectText("Tekrar gönder");
   await capture("TransferLimitCode", "remove");

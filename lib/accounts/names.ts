@@ -21,7 +21,7 @@ export function getAccountLabel(
   account: Pick<Account, "name" | "type" | "currency" | "iban">,
   t: TFunction,
 ): string {
-  return `${getAccountName(account, t)} ···· ${account.iban.slice(-4)}`;
+  return `${getAccountName(account, t)} ····\u00a0${account.iban.slice(-4)}`;
 }
 
 /** The name on the user's accounts: their company's, or their own. */

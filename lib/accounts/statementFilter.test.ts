@@ -1,7 +1,7 @@
 import { buildStatementLine } from "@/dev/api/accounts";
 
 import { findReceiptScreen } from "./receipts";
-import { findRangeProblem, getDayRange } from "./statementFilter";
+import { findRangeError, getDayRange } from "./statementFilter";
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -19,7 +19,7 @@ test.each([
   ["2026-01-30", "rangeTooLong"],
   ["2027-02-01", "rangeReversed"],
 ])("a range from %s to 31 January 2027 has the problem %s", (from, expected) => {
-  expect(findRangeProblem({ from, to: "2027-01-31" })).toBe(expected);
+  expect(findRangeError({ from, to: "2027-01-31" })).toBe(expected);
 });
 
 test.each([

@@ -48,7 +48,7 @@ export function getDayRange({ period }: StatementFilter): DayRange {
   return { from: subtractDuration(to, PERIOD_DURATIONS[period]), to };
 }
 
-export function findRangeProblem({ from, to }: DayRange): "rangeReversed" | "rangeTooLong" | null {
+export function findRangeError({ from, to }: DayRange): "rangeReversed" | "rangeTooLong" | null {
   if (from > to) return "rangeReversed";
   return from < subtractDuration(to, PERIOD_DURATIONS.year) ? "rangeTooLong" : null;
 }

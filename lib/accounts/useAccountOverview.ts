@@ -17,8 +17,8 @@ export function useAssets(period: Schemas["AssetPeriod"] = "month") {
 export function useAccountOverview(): Query<AccountOverview[]> {
   const accounts = useAccounts();
   const assets = useAssets();
-  const hasParticipation = accounts.data?.some((account) => account.type === "participation");
-  const maturities = useApiQuery("/participation-maturities", hasParticipation ? {} : null);
+  // Requested unconditionally, so that Home needs one round of requests.
+  const maturities = useApiQuery("/participation-maturities", {});
   return {
     ...accounts,
     data: accounts.data?.map((account) => ({
@@ -32,7 +32,7 @@ export function useAccountOverview(): Query<AccountOverview[]> {
 }
 
 /** Orders for Home: TRY payment accounts, participation accounts, other funded ones, empty ones. */
-export function sortByProminence(accounts: AccountOverview[]): AccountOverview[] {
+export function sortByPriority(accounts: AccountOverview[]): AccountOverview[] {
   function getRank({ type, currency, balance }: Account): number {
     if (type === "participation") return 1;
     if (currency === "TRY") return 0;

@@ -1,10 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
+import { useEffect } from "react";
 import { useForm, useWatch } from "react-hook-form";
 
 import { getData } from "@/lib/api/client";
 import { getErrorField } from "@/lib/api/errors";
 import { useAction } from "@/lib/api/useAction";
-import { usePrimeQuery } from "@/lib/api/useApiQuery";
+import { useApiQuery, usePrimeQuery } from "@/lib/api/useApiQuery";
 import { getErrorMessage } from "@/lib/i18n/errorMessage";
 import { useFormat } from "@/lib/i18n/useFormat";
 import { TERM_MONTHS, type TermMonths } from "@/lib/participation/labels";
@@ -55,6 +56,13 @@ export function useOpenAccountForm(defaults: OpenAccountDefaults) {
   );
   const source = sources.find((account) => account.id === sourceId) ?? sources[0];
 
+  const homeBranchId = useHomeBranchId();
+  useEffect(() => {
+    if (homeBranchId && !form.getValues("branchId")) {
+      form.setValue("branchId", homeBranchId, { shouldValidate: true });
+    }
+  }, [form, homeBranchId]);
+
   async function createDraft({ amount: amountText, termMonths, branchId }: OpenAccountValues) {
     const amount = parseAmount(amountText, language);
     if (!source || !amount) return;
@@ -76,5 +84,11 @@ export function useOpenAccountForm(defaults: OpenAccountDefaults) {
     },
     { changesData: false },
   );
-  return { form, type, currency, accounts, sources, source, submission };
+  return { form, type, accounts, sources, source, submission };
+}
+
+/** The branch of the customer's first listed account. */
+function useHomeBranchId(): string | null | undefined {
+  const id = useAccounts().data?.[0]?.id;
+  return useApiQuery("/accounts/{id}", id ? { path: { id } } : null).data?.branchId;
 }

@@ -19,16 +19,16 @@ export function useStatementExport(filter: StatementFilter) {
   const { language } = useFormat();
   const { api, device } = useServices();
   const holderName = useHolderName();
-  const [progress, onProgress] = useState<ExportProgress | null>(null);
+  const [progress, setProgress] = useState<ExportProgress | null>(null);
   const abortController = useRef<AbortController>(null);
   useEffect(() => () => abortController.current?.abort(), []);
 
   const action = useAction(
     async (account: AccountDetail, format: "pdf" | "csv") => {
-      onProgress(null);
+      setProgress(null);
       abortController.current = new AbortController();
       const { signal } = abortController.current;
-      const options = { account, holderName, filter, signal, onProgress };
+      const options = { account, holderName, filter, signal, onProgress: setProgress };
       const statement = await fetchStatementDocument(api, options);
       if (!statement) return;
       const { from, to } = statement.query;

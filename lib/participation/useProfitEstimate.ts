@@ -7,16 +7,16 @@ import type { TermMonths } from "./labels";
 
 const DEBOUNCE_MILLISECONDS = 300;
 
-/** The estimate for the form as it stands. With `amount` null it reads nothing. */
+/** The debounced estimate. With `amount` null it sends no request. */
 export function useProfitEstimate(
   amount: string | null,
   currency: Currency,
   termMonths: TermMonths,
 ) {
-  const [settledAmount] = useDebounce(amount, DEBOUNCE_MILLISECONDS);
-  const isSettled = amount !== null && amount === settledAmount;
+  const [debouncedAmount] = useDebounce(amount, DEBOUNCE_MILLISECONDS);
+  const isDebounced = amount !== null && amount === debouncedAmount;
   return useApiQuery(
     "/calculators/profit-share",
-    isSettled ? { query: { amount, currency, termMonths } } : null,
+    isDebounced ? { query: { amount, currency, termMonths } } : null,
   );
 }

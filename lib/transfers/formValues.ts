@@ -2,9 +2,10 @@ import type { Schemas } from "@/lib/api/types";
 import { formatIban, validateIban } from "@/utils/iban";
 
 import type { TransferInputs } from "./useTransfer";
-import type { TransferType } from "./useTransferPreview";
 
 export type RecipientMode = "iban" | "easyAddress" | "saved";
+export type EasyAddressKind = "phone" | "email" | "nationalId";
+export type TransferType = Schemas["TransferType"];
 export type TransferTiming = "now" | Schemas["ScheduleFrequency"];
 
 export interface Recipient {
@@ -25,7 +26,10 @@ export interface TransferFormValues {
   toName: string;
   /** Found by Kolay Adres or picked from a list. The `iban` mode uses the two fields above. */
   recipient: Recipient | null;
+  easyAddressKind: EasyAddressKind;
+  easyAddressText: string;
   amount: string;
+  /** Null accepts the server's suggestion. */
   preferredType: TransferType | null;
   purpose: Schemas["TransferPurpose"];
   description: string;
@@ -44,7 +48,7 @@ export function getInitialRecipientValues(params: TransferFormParams) {
   return { recipientMode, toIban: "", toName: "", recipient };
 }
 
-/** Returns null until the form names a complete IBAN. */
+/** Returns null until the form has a valid IBAN. */
 export function getRecipient(
   values: Pick<TransferFormValues, "recipientMode" | "toIban" | "toName" | "recipient">,
 ): Recipient | null {

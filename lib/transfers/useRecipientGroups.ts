@@ -1,13 +1,13 @@
 import { useTranslation } from "react-i18next";
 
-import { getAccountName } from "@/lib/accounts/names";
+import { getAccountName, useHolderName } from "@/lib/accounts/names";
 import { useAccounts } from "@/lib/accounts/useAccounts";
 import type { Account } from "@/lib/api/types";
 import { type Query, useApiQuery } from "@/lib/api/useApiQuery";
 import { useSavedTransactions } from "@/lib/saved/useSavedTransactions";
-import { useUser } from "@/lib/session/store";
 
 import type { Recipient } from "./formValues";
+import { listOwnDestinations } from "./ownAccounts";
 
 export interface RecipientGroup {
   kind: "own" | "saved" | "recent";
@@ -15,18 +15,10 @@ export interface RecipientGroup {
   recipients: (Recipient & { label?: string })[];
 }
 
-/** The other accounts of the same customer that `source` can send to. */
-export function listOwnDestinations(accounts: Account[], source: Account): Account[] {
-  return accounts.filter(
-    ({ id, currency, type }) =>
-      id !== source.id && currency === source.currency && type !== "participation",
-  );
-}
-
-/** Everyone that `source` can send to without typing an IBAN, each IBAN once. */
+/** The recipients that `source` can send to without typing an IBAN, each IBAN once. */
 export function useRecipientGroups(source: Account): Query<RecipientGroup[]> {
   const { t } = useTranslation();
-  const user = useUser();
+  const holderName = useHolderName();
   const accounts = useAccounts().data ?? [];
   const savedTransactions = useSavedTransactions().data ?? [];
   const recent = useApiQuery("/recipients", {});
@@ -36,7 +28,7 @@ export function useRecipientGroups(source: Account): Query<RecipientGroup[]> {
       kind: "own",
       recipients: listOwnDestinations(accounts, source).map((account) => ({
         iban: account.iban,
-        name: user?.companyName ?? user?.name ?? "",
+        name: holderName,
         label: getAccountName(account, t),
       })),
     },
@@ -59,9 +51,10 @@ export function useRecipientGroups(source: Account): Query<RecipientGroup[]> {
     },
   ];
 
-  const all = groups.flatMap((group) => group.recipients);
+  const allRecipients = groups.flatMap((group) => group.recipients);
   const isListed = (recipient: Recipient) =>
-    recipient.iban !== source.iban && all.find(({ iban }) => iban === recipient.iban) === recipient;
+    recipient.iban !== source.iban &&
+    allRecipients.find(({ iban }) => iban === recipient.iban) === recipient;
   const listedGroups = groups
     .map(({ kind, recipients }) => ({ kind, recipients: recipients.filter(isListed) }))
     .filter(({ recipients }) => recipients.length > 0);

@@ -22,7 +22,7 @@ export function useCreateTransferDraft() {
   };
 }
 
-/** What repeats `transfer`. The type is left out, so the server suggests the day's best one. */
+/** The inputs that repeat `transfer`. `type` is omitted, so the server suggests one again. */
 export function getTransferInputs(transfer: Transfer): TransferInputs {
   const { fromAccountId, toIban, toName, easyAddress, amount, description, purpose } = transfer;
   return { fromAccountId, toIban, toName, easyAddress, amount, description, purpose };

@@ -2,7 +2,8 @@ import type { tr } from "./tr";
 
 export const en: typeof tr = {
   title: "Participation account",
-  description: "Your savings join an interest-free pool, and you share in its profit and loss.",
+  description:
+    "Your savings are invested in an interest-free pool, and you share its profit and loss.",
   disclaimer: "Estimated from the pool's past return. Neither profit nor principal is guaranteed.",
   oneMonth: "1 month",
   months: "{{monthCount}} months",
@@ -25,7 +26,7 @@ export const en: typeof tr = {
     openCurrent: "Open a current account first",
   },
   estimate: {
-    annualRate: "Past annual gross return",
+    annualRate: "Past return (annual, gross)",
     grossProfit: "Estimated gross profit",
     netProfit: "Estimated net profit",
   },
@@ -35,7 +36,7 @@ export const en: typeof tr = {
       "At maturity the net profit is added and the term renews. If you withdraw earlier, you earn no profit.",
   },
   result: {
-    withdrawnTitle: "Your money has been moved",
+    withdrawnTitle: "Withdrawal complete",
     withdrawnMessage: "Your participation account is closed.",
   },
   detail: {
@@ -45,16 +46,16 @@ export const en: typeof tr = {
     unitValue: "Pool unit value",
     chart: "Chart of the pool's unit value",
     activity: "Activity",
-    working: "Breakdown",
+    breakdown: "Breakdown",
     withdraw: "Withdraw",
     payouts: "Past terms",
-    noPayoutsTitle: "Your first term is running",
+    noPayoutsTitle: "Your first term is under way",
     noPayoutsMessage: "Your profit share and its breakdown will appear here on {{date}}.",
     profit: "Net profit share",
     loss: "Share of loss",
     withdrawn: "Withdrawn early",
   },
-  working: {
+  breakdown: {
     title: "How it is calculated",
     explanation: "Your principal buys units in the pool. Your share is units × unit value.",
     forfeited: "No profit was paid, because the money was withdrawn early.",
@@ -64,14 +65,15 @@ export const en: typeof tr = {
     grossProfit: "Gross profit share",
   },
   withdrawal: {
-    title: "Withdraw",
+    title: "Withdraw early",
     payout: "You will receive",
     forfeitedProfit: "Net profit you give up",
     loss: "Your share of the loss",
-    forfeitWarning: "Withdrawing before maturity gives up the {{amount}} of profit so far.",
+    forfeitWarning:
+      "If you withdraw before maturity, you give up the {{amount}} of profit earned so far.",
     lossWarning: "The pool is at a loss. Withdrawing now takes {{amount}} from your principal.",
     noCost: "Withdrawing today costs you nothing.",
-    closingNotice: "The whole balance is moved and the participation account closes.",
+    closingNotice: "The whole balance is paid out and the participation account closes.",
     target: "Account to pay into",
     noTargetMessage: "Open a current account in the same currency to withdraw your money.",
     confirm: "Withdraw and close",
@@ -79,7 +81,7 @@ export const en: typeof tr = {
   errors: {
     participation_below_minimum: "A participation account needs at least {{minimum}}.",
     participation_withdrawal_account_invalid: "Choose an open current account in this currency.",
-    participation_status_conflict: "This has already been done.",
+    participation_status_conflict: "This transaction has already been completed.",
     participation_draft_expired: "The time to confirm ran out. Go back and try again.",
     participation_withdrawal_changed: "The amount has changed. Check it and confirm again.",
     participation_maturity_pending:

@@ -23,12 +23,12 @@ export const tr = {
     openCurrent: "Önce cari hesap aç",
   },
   estimate: {
-    annualRate: "Geçmiş yıllık brüt getiri",
+    annualRate: "Geçmiş getiri (yıllık, brüt)",
     grossProfit: "Tahmini brüt kâr payı",
     netProfit: "Tahmini net kâr payı",
   },
   review: {
-    source: "Çekilecek hesap",
+    source: "Kaynak hesap",
     renewal:
       "Vade sonunda net kâr payı hesaba eklenir ve vade yenilenir. Vadeden önce çekerseniz kâr payı alamazsınız.",
   },
@@ -43,8 +43,8 @@ export const tr = {
     unitValue: "Havuzun birim değeri",
     chart: "Havuzun birim değer grafiği",
     activity: "Hareketler",
-    working: "Hesaplama",
-    withdraw: "Para çek",
+    breakdown: "Hesaplama",
+    withdraw: "Vadeyi boz",
     payouts: "Geçmiş vadeler",
     noPayoutsTitle: "İlk vadeniz sürüyor",
     noPayoutsMessage: "Kâr payınız ve hesaplaması {{date}} tarihinde burada görünecek.",
@@ -52,9 +52,10 @@ export const tr = {
     loss: "Zarar payı",
     withdrawn: "Vadeden önce çekildi",
   },
-  working: {
+  breakdown: {
     title: "Nasıl hesaplandı?",
-    explanation: "Anaparanızla havuzdan birim alırsınız. Payınız, birim sayısı × birim değerdir.",
+    explanation:
+      "Anaparanızla havuzdan birim alırsınız. Payınız, birim sayısı ile birim değerin çarpımıdır.",
     forfeited: "Vadeden önce çekildiği için kâr payı ödenmedi.",
     unitValueOn: "Birim değer ({{date}})",
     units: "Birim sayısı",
@@ -62,7 +63,7 @@ export const tr = {
     grossProfit: "Brüt kâr payı",
   },
   withdrawal: {
-    title: "Para çek",
+    title: "Vadeyi boz",
     payout: "Hesabınıza geçecek tutar",
     forfeitedProfit: "Vazgeçtiğiniz net kâr payı",
     loss: "Payınıza düşen zarar",
@@ -82,6 +83,7 @@ export const tr = {
     participation_withdrawal_changed: "Tutar değişti. Yeni tutarı inceleyip tekrar onaylayın.",
     participation_maturity_pending:
       "Vadeniz doldu ve kâr payınız hesaplanıyor. Birazdan tekrar deneyin.",
-    unit_value_unavailable: "Havuzun bugünkü birim değeri henüz açıklanmadı. Birazdan deneyin.",
+    unit_value_unavailable:
+      "Havuzun bugünkü birim değeri henüz açıklanmadı. Birazdan tekrar deneyin.",
   },
 };

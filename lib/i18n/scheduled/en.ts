@@ -52,7 +52,7 @@ export const en: typeof tr = {
   review: {
     title: "Review schedule",
     terms:
-      "One code confirms every transfer. The amount and that day's fee must be in your account on the morning; we will tell you if we cannot send it.",
+      "One code confirms every transfer. The amount and fee must be in your account on the morning it is due; we will notify you if we cannot send it.",
     needsApproval:
       "This amount is above your limit. Each transfer will wait for approval on its day.",
   },
@@ -76,21 +76,21 @@ export const en: typeof tr = {
   skip: {
     action: "Skip next",
     title: "Skip this transfer?",
-    message: "The transfer of {{date}} will not be sent. Later ones go ahead.",
+    message: "The transfer due on {{date}} will not be sent. Later ones go ahead.",
     confirm: "Yes, skip it",
-    done: "The next transfer is skipped.",
+    done: "Next transfer skipped.",
   },
   cancel: {
     action: "Cancel schedule",
     title: "Cancel this schedule?",
     message: "Nothing will be sent on {{date}} or after it.",
     confirm: "Yes, cancel it",
-    done: "The schedule is cancelled.",
+    done: "Schedule cancelled.",
   },
   errors: {
     schedule_date_invalid:
-      "The first transfer must be within a year from tomorrow, and the end after it.",
-    schedule_changed: "This schedule has changed. Check where it stands now.",
+      "The first transfer must be within a year from tomorrow, and the end date must come after it.",
+    schedule_changed: "This schedule has changed. Check its current status.",
     too_many_schedules: "You have reached the limit of active schedules. Cancel one first.",
   },
 };

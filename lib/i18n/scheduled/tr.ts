@@ -51,9 +51,8 @@ export const tr = {
   review: {
     title: "Talimatı onaylayın",
     terms:
-      "Tek bir kod tüm gönderimleri onaylar. Tutar ve işlem ücreti gönderim sabahı hesabınızda olmalı; gönderemezsek haber veririz.",
-    needsApproval:
-      "Bu tutar limitinizin üzerinde. Her gönderim, günü geldiğinde onaya gönderilecek.",
+      "Sonraki gönderimler için yeniden kod istenmez. Tutar ve işlem ücreti gönderim sabahı hesabınızda olmalıdır; gönderemezsek size bildiririz.",
+    needsApproval: "Bu tutar limitinizin üzerinde. Her transfer, günü geldiğinde onaya sunulacak.",
   },
   detail: {
     title: "Transfer talimatı",
@@ -64,8 +63,8 @@ export const tr = {
     skipped: "Atlandı",
   },
   failures: {
-    insufficient_funds: "Gönderilemedi: bakiye yetersizdi",
-    daily_transfer_limit_exceeded: "Gönderilemedi: günlük limit aşılıyordu",
+    insufficient_funds: "Gönderilemedi: bakiye yetersiz",
+    daily_transfer_limit_exceeded: "Gönderilemedi: günlük limit yetersiz",
     recipient_not_found: "Gönderilemedi: alıcı hesap kapalı",
     account_closed: "Gönderilemedi: hesap kapalı",
     forbidden: "Gönderilemedi: işlem yetkisi yok",
@@ -88,7 +87,7 @@ export const tr = {
   },
   errors: {
     schedule_date_invalid:
-      "İlk gönderim yarından itibaren bir yıl içinde, bitiş de ondan sonra olmalı.",
+      "İlk gönderim yarından itibaren bir yıl içinde, bitiş tarihi de ilk gönderimden sonra olmalıdır.",
     schedule_changed: "Talimat değişmiş. Güncel durumunu kontrol edin.",
     too_many_schedules: "Aktif talimat sınırına ulaştınız. Önce birini iptal edin.",
   },

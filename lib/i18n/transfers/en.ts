@@ -5,7 +5,7 @@ export const en: typeof tr = {
     qr: "QR code",
     ownAccount: "Own account",
     schedule: "Schedule",
-    latest: "Latest transfers",
+    latest: "Recent transfers",
     sendTo: "Send to {{name}}",
     links: {
       scheduled: {
@@ -30,7 +30,7 @@ export const en: typeof tr = {
       },
       limit: {
         title: "Daily transfer limit",
-        subtitle: "Choose how much can leave in a day",
+        subtitle: "Cap how much you can send in a day",
       },
     },
   },
@@ -39,6 +39,7 @@ export const en: typeof tr = {
     source: "From account",
     iban: "Recipient's IBAN",
     name: "Recipient's name",
+    nameRequired: "Enter the recipient's name.",
     description: "Description",
     suggested: "Suggested",
     fee: "Fee {{amount}}",
@@ -63,7 +64,7 @@ export const en: typeof tr = {
       recent: "Recent recipients",
     },
     choose: "Choose a recipient",
-    holder: "Held by {{name}}",
+    holder: "Account holder: {{name}}",
     holderUnavailable: "Too many look-ups, so the account holder cannot be shown for now.",
     emptyTitle: "No recipients yet",
     emptyMessage: "Send your first transfer by IBAN, and its recipient will appear here.",
@@ -93,16 +94,16 @@ export const en: typeof tr = {
     inactive: "Not registered",
     account: "Receiving account",
     accountClosed:
-      "The account linked to your number is closed, so payments go back. Move it to another account.",
+      "The account linked to your number is closed, so payments are being returned. Move it to another account.",
     register: "Register my number",
     move: "Move to this account",
-    saved: "Your Kolay Adres is saved.",
+    saved: "Kolay Adres saved.",
     remove: "Remove Kolay Adres",
     removeTitle: "Remove your Kolay Adres?",
     removeMessage:
-      "People will no longer be able to pay your phone number. Your IBAN keeps working.",
+      "People will no longer be able to pay your phone number. You can still be paid by IBAN.",
     removeConfirm: "Yes, remove it",
-    removed: "Your Kolay Adres is removed.",
+    removed: "Kolay Adres removed.",
   },
   review: {
     title: "Review transfer",
@@ -128,9 +129,11 @@ export const en: typeof tr = {
   },
   receipt: {
     title: "Receipt",
+    resend: "Send again",
   },
   explanations: {
-    pending_approval: "No money leaves until it is approved. We will tell you the decision.",
+    pending_approval:
+      "No money leaves the account until it is approved. We will notify you of the decision.",
     queued:
       "It will be sent on {{date}}, when EFT hours begin. The amount and fee are held until then.",
     rejected: "Reason: {{reason}}",
@@ -148,21 +151,22 @@ export const en: typeof tr = {
     action: "Cancel transfer",
     title: "Cancel this transfer?",
     queued: "The EFT will not be sent, and the hold is released immediately.",
-    pending: "It leaves the approval list and will not be sent.",
+    pending: "It will be removed from the approval list and will not be sent.",
     confirm: "Yes, cancel it",
   },
   history: {
     title: "Transfer history",
     groups: {
-      waiting: "Waiting",
+      waiting: "Pending",
       sent: "Sent",
       unsuccessful: "Not sent",
     },
     emptyGroups: {
-      waiting: "No transfer is waiting",
-      sent: "No transfer has been sent",
+      waiting: "No pending transfers",
+      sent: "No sent transfers",
       unsuccessful: "No cancelled or returned transfers",
     },
+    all: "All",
     showAll: "Show all",
     emptyTitle: "No transfers yet",
     emptyMessage: "Transfers appear here with their status and receipt.",
@@ -176,12 +180,12 @@ export const en: typeof tr = {
     field: "Daily limit",
     hint: "Lowering it applies immediately. Raising or removing it needs a code.",
     scope:
-      "The limit covers Havale, EFT and FAST transfers to other people, scheduled ones included, and starts again at midnight. Transfers between your own accounts and card spending do not count.",
+      "The limit covers Havale, EFT and FAST transfers to other people, scheduled ones included, and resets at midnight. Transfers between your own accounts and card spending do not count.",
     save: "Save limit",
     remove: "Remove limit",
     next: "New daily limit",
     unlimited: "No limit",
-    changed: "Your daily limit is updated.",
+    changed: "Daily limit updated.",
   },
   types: {
     havale: "Havale",
@@ -195,8 +199,8 @@ export const en: typeof tr = {
   },
   purposes: {
     personal: "Personal",
-    home_rent: "Home rent",
-    workplace_rent: "Workplace rent",
+    home_rent: "Residential rent",
+    workplace_rent: "Commercial rent",
     e_commerce: "E-commerce",
     employee: "Employee payment",
     commercial: "Commercial",
@@ -228,13 +232,13 @@ export const en: typeof tr = {
     expired: "Transfer expired",
   },
   errors: {
-    recipient_not_found: "No account that can receive transfers has this IBAN.",
+    recipient_not_found: "We could not find an open account with this IBAN.",
     same_account: "You cannot send to the same account.",
     currency_mismatch: "The recipient's account is in another currency.",
     interbank_requires_try: "Only Turkish lira can be sent to another bank.",
     transfer_type_unavailable: "This transfer type is not available for this recipient and amount.",
-    draft_expired: "This took too long. Go back and start it again.",
-    draft_changed: "The fee or the date has changed. Go back and start it again.",
+    draft_expired: "The time to confirm ran out. Go back and try again.",
+    draft_changed: "The fee or the date has changed. Go back and review the transfer again.",
     transfer_already_processed: "This transfer has already been processed.",
     transfer_not_cancellable: "This transfer can no longer be cancelled.",
     payment_reference_reused: "This reference belongs to another payment.",

@@ -28,7 +28,7 @@ export const tr = {
       },
       limit: {
         title: "Günlük transfer limiti",
-        subtitle: "Bir günde çıkabilecek tutarı belirleyin",
+        subtitle: "Bir günde gönderilebilecek tutarı belirleyin",
       },
     },
   },
@@ -37,6 +37,7 @@ export const tr = {
     source: "Gönderen hesap",
     iban: "Alıcı IBAN",
     name: "Alıcı adı",
+    nameRequired: "Alıcının adını veya unvanını girin.",
     description: "Açıklama",
     suggested: "Önerilen",
     fee: "İşlem ücreti {{amount}}",
@@ -61,7 +62,7 @@ export const tr = {
       recent: "Son alıcılar",
     },
     choose: "Alıcı seçin",
-    holder: "Hesap sahibi {{name}}",
+    holder: "Hesap sahibi: {{name}}",
     holderUnavailable: "Çok sayıda sorgu yaptığınız için hesap sahibi şu an gösterilemiyor.",
     emptyTitle: "Henüz alıcınız yok",
     emptyMessage: "İlk transferinizi IBAN ile yapın; alıcı sonra burada görünür.",
@@ -86,7 +87,7 @@ export const tr = {
     find: "Alıcıyı bul",
     title: "Kolay Adresim",
     explanation:
-      "Telefon numaranızı bir hesabınıza bağlayın; size IBAN sormadan her bankadan para gönderebilsinler.",
+      "Telefon numaranızı bir hesabınıza bağlayın, IBAN paylaşmadan tüm bankalardan para alın.",
     active: "Tanımlı",
     inactive: "Tanımlı değil",
     account: "Paranın geleceği hesap",
@@ -97,7 +98,8 @@ export const tr = {
     saved: "Kolay Adresiniz kaydedildi.",
     remove: "Kolay Adresi kaldır",
     removeTitle: "Kolay Adres kaldırılsın mı?",
-    removeMessage: "Telefon numaranızla size para gönderilemez. IBAN'ınız çalışmaya devam eder.",
+    removeMessage:
+      "Telefon numaranızla size para gönderilemez. IBAN'ınızla para almaya devam edersiniz.",
     removeConfirm: "Evet, kaldır",
     removed: "Kolay Adresiniz kaldırıldı.",
   },
@@ -124,11 +126,12 @@ export const tr = {
   },
   receipt: {
     title: "Dekont",
+    resend: "Yeniden gönder",
   },
   explanations: {
-    pending_approval: "Onay verilene kadar hesaptan para çıkmaz. Karar verilince haber vereceğiz.",
+    pending_approval: "Onay verilene kadar hesaptan para çıkmaz. Sonucu size bildireceğiz.",
     queued:
-      "{{date}} günü EFT saatleri başlayınca gönderilecek. Tutar ve ücret o zamana kadar blokede.",
+      "{{date}} günü EFT saatleri başlayınca gönderilecek. Tutar ve ücret o zamana kadar blokede kalır.",
     rejected: "Gerekçe: {{reason}}",
     failed: "Tutar ve işlem ücreti hesabınıza geri yatırıldı.",
     cancelled: "Hesaptan para çıkmadı, ücret alınmadı.",
@@ -159,6 +162,7 @@ export const tr = {
       sent: "Gönderilen transfer yok",
       unsuccessful: "İptal veya iade edilen transfer yok",
     },
+    all: "Tümü",
     showAll: "Tümünü göster",
     emptyTitle: "Henüz transfer yok",
     emptyMessage: "Gönderilen transferler, durumları ve dekontlarıyla burada listelenir.",
@@ -170,7 +174,7 @@ export const tr = {
     used: "Bugün gönderilen {{amount}}",
     current: "Limit {{amount}}",
     field: "Günlük limit",
-    hint: "Düşürmek hemen geçerli olur. Yükseltmek veya kaldırmak için onay kodu gerekir.",
+    hint: "Daha düşük bir limit hemen geçerli olur. Limiti yükseltmek veya kaldırmak için onay kodu gerekir.",
     scope:
       "Limit, başkalarına yaptığınız Havale, EFT ve FAST transferlerini ve talimatlarınızı kapsar; her gece yarısı yenilenir. Kendi hesaplarınız arasındaki transferler ve kart harcamaları sayılmaz.",
     save: "Limiti kaydet",
@@ -238,7 +242,7 @@ export const tr = {
     easy_address_taken:
       "Numaranız başka bir bankada Kolay Adres olarak tanımlı. Önce oradan kaldırın.",
     daily_transfer_limit_exceeded:
-      "Günlük transfer limitinizi aşıyor. Kalan limitiniz {{remaining}}.",
+      "Bu tutar günlük transfer limitinizi aşıyor. Kalan limitiniz {{remaining}}.",
     limit_code_required: "Limiti yükseltmek için onay kodu gerekir.",
   },
 };

@@ -14,18 +14,18 @@ import type { Currency } from "@/utils/money";
 const UNIT_DECIMAL_PLACES = 8;
 
 /** Each step from the principal to the net result, so that the customer can check it. */
-export function TermWorking({ term, currency }: { term: ParticipationTerm; currency: Currency }) {
+export function TermBreakdown({ term, currency }: { term: ParticipationTerm; currency: Currency }) {
   const { t } = useTranslation();
   const { language, formatDate, formatMoney, formatNumber, formatPercent } = useFormat();
 
   const describeUnitValue = (day: string, value: string): Detail => ({
-    label: t("participation.working.unitValueOn", { date: formatDate(day) }),
+    label: t("participation.breakdown.unitValueOn", { date: formatDate(day) }),
     value: formatNumber(value, UNIT_VALUE_DECIMAL_PLACES),
   });
   const netAmount = formatMoney(term.netProfit, currency, { signed: true });
   const profitDetails: Detail[] = [
     {
-      label: t("participation.working.grossProfit"),
+      label: t("participation.breakdown.grossProfit"),
       value: formatMoney(term.grossProfit, currency),
     },
     {
@@ -43,7 +43,7 @@ export function TermWorking({ term, currency }: { term: ParticipationTerm; curre
   return (
     <>
       <Text variant="secondary" color="textMuted">
-        {t("participation.working.explanation")}
+        {t("participation.breakdown.explanation")}
       </Text>
       <DetailList
         details={[
@@ -54,13 +54,13 @@ export function TermWorking({ term, currency }: { term: ParticipationTerm; curre
           },
           describeUnitValue(term.startDate, term.openingUnitValue),
           {
-            label: t("participation.working.units"),
+            label: t("participation.breakdown.units"),
             value: formatNumber(term.units, UNIT_DECIMAL_PLACES),
           },
           ...(term.valuationDate === term.startDate
             ? []
             : [describeUnitValue(term.valuationDate, term.unitValue)]),
-          { label: t("participation.working.claim"), value: formatMoney(term.claim, currency) },
+          { label: t("participation.breakdown.claim"), value: formatMoney(term.claim, currency) },
         ]}
       />
       <DetailList details={hasLoss(term) ? [lossDetail] : profitDetails} />
@@ -69,7 +69,7 @@ export function TermWorking({ term, currency }: { term: ParticipationTerm; curre
           {t(
             term.status === "active"
               ? "participation.detail.notFinal"
-              : "participation.working.forfeited",
+              : "participation.breakdown.forfeited",
           )}
         </Text>
       )}
