@@ -45,7 +45,7 @@ def test_detail_counts_other_installments_against_income(bank, customer, staff):
 
     text = get_page_text(staff.get(f"/staff/financing/{application.id}"))
 
-    assert "All installments against income 24.19%" in text
+    assert "Debt-to-income ratio 24.19%" in text
 
 
 def test_detail_names_the_holder_of_a_kervan_seller_account(bank, customer, staff):

@@ -125,7 +125,7 @@ def test_permission_change_leaves_the_other_accounts(bank, staff):
     )
 
     after = get_permissions(bank, admin)
-    assert "The permissions are saved." in get_page_text(staff.follow_redirect(response))
+    assert "Permissions saved." in get_page_text(staff.follow_redirect(response))
     assert after[company.account.id].transaction_limit == Decimal("1250.75")
     assert not after[company.account.id].can_approve
     assert after[dollar_account.id] == before[dollar_account.id]
@@ -176,3 +176,16 @@ def test_card_issue_is_audited(bank, staff):
 
     [event] = bank.list_records(AuditEvent, AuditEvent.actor_id == staff.user.id)
     assert (event.action, event.details["amount"]) == ("card.issued", "25000.00")
+
+
+def test_invalid_field_names_its_expected_format(staff, company_fields):
+    response = staff.post(NEW_COMPANY_PATH, **{**company_fields, "phone": "212"})
+
+    assert "Enter the mobile number as 05XX XXX XX XX." in get_page_text(response)
+
+
+def test_credit_card_account_is_labelled(bank, staff):
+    customer = bank.create_individual().customer
+    issue_card(staff, customer)
+
+    assert "Credit card account TR" in get_page_text(staff.get(f"/staff/customers/{customer.id}"))

@@ -72,8 +72,10 @@ class ConsoleRequest:
             return form_type.model_validate(values, by_alias=False, by_name=True)
         except ValidationError as error:
             for item in error.errors():
-                text = texts.REQUIRED_FIELD if item["type"] == "missing" else texts.INVALID_FIELD
-                self.form.field_errors[".".join(map(str, item["loc"]))] = text
+                name = ".".join(map(str, item["loc"]))
+                invalid_text = texts.INVALID_FIELD_TEXTS.get(name, texts.INVALID_FIELD)
+                is_missing = item["type"] == "missing"
+                self.form.field_errors[name] = texts.REQUIRED_FIELD if is_missing else invalid_text
             raise InvalidRequestError(f"the form does not match {form_type.__name__}") from error
 
     @contextmanager

@@ -9,6 +9,30 @@ REFUSED_ACTION = LocalizedText(
     "İşlem yapılamadı. Kaydın güncel durumunu kontrol edin.",
     "That could not be done. Check the current state of the record.",
 )
+INVALID_AMOUNT = LocalizedText("Tutarı 1.250,75 biçiminde yazın.", "Enter the amount as 1,250.75.")
+INVALID_CODE = LocalizedText("Kod 6 haneli olmalı.", "The code has 6 digits.")
+
+# By field name. Any other field gets INVALID_FIELD.
+INVALID_FIELD_TEXTS = {
+    "national_id": LocalizedText(
+        "T.C. kimlik numarası geçersiz.", "The national ID number is not valid."
+    ),
+    "id_card_serial": LocalizedText(
+        "Seri numarasını A12B34567 biçiminde yazın.", "Enter the serial number as A12B34567."
+    ),
+    "phone": LocalizedText(
+        "Cep telefonunu 05XX XXX XX XX biçiminde yazın.",
+        "Enter the mobile number as 05XX XXX XX XX.",
+    ),
+    "otp_code": INVALID_CODE,
+    "delivery_code": INVALID_CODE,
+    "transaction_limit": INVALID_AMOUNT,
+    "daily_limit": INVALID_AMOUNT,
+    "limit": LocalizedText(
+        "Sıfırdan büyük bir tutarı 1.250,75 biçiminde yazın.",
+        "Enter an amount above zero, such as 1,250.75.",
+    ),
+}
 
 # By error code.
 ERROR_TEXTS = {

@@ -30,12 +30,12 @@
       {{ status("denied", t("Kamera ve mikrofon izni gerekli", "Camera and microphone access is needed"), t("Tarayıcının site ayarlarından ikisine de izin verin, sonra tekrar deneyin.", "Allow both in the browser's site settings, then try again."), t("Tekrar dene", "Try again")) }}
       {{ status("unavailable", t("Kamera açılamadı", "The camera did not start"), t("Kamerayı veya mikrofonu kullanan diğer uygulamaları kapatıp tekrar deneyin.", "Close other apps that use the camera or microphone, then try again."), t("Tekrar dene", "Try again")) }}
       {% if is_agent %}
-      {{ status("waiting", t("Başvuru sahibi bekleniyor", "Waiting for the applicant"), t("Sırasının geldiği kendisine bildirildi.", "They have been told that it is their turn.")) }}
+      {{ status("waiting", t("Başvuru sahibi bekleniyor", "Waiting for the applicant"), t("Sırasının geldiği kendisine bildirildi.", "They have been notified that it is their turn.")) }}
       {{ status("ended", t("Başvuru sahibi ayrıldı", "The applicant hung up"), t("Kararınızı verebilirsiniz. Yeniden katılırsa görüşme sürer.", "You can decide now. The call resumes if they rejoin.")) }}
       {{ status("left", t("Görüşmeden ayrıldınız", "You hung up"), t("Kararınızı verebilir veya yeniden katılabilirsiniz.", "You can decide now, or rejoin."), t("Yeniden katıl", "Rejoin")) }}
       {{ status("closed", t("Görüşme kapandı", "The call is closed"), t("Başvurunun güncel durumu için sayfayı yenileyin.", "Reload the page to see the state of the case.")) }}
       {% else %}
-      {{ status("waiting", t("Temsilcimiz bağlanıyor", "Our agent is joining"), t("Kimlik kartınızı yanınızda bulundurun.", "Keep your ID card at hand.")) }}
+      {{ status("waiting", t("Temsilcimiz bağlanıyor", "Our agent is joining"), t("Kimlik kartınızı yanınızda bulundurun.", "Have your ID card ready.")) }}
       {{ status("ended", t("Görüşme sona erdi", "The call has ended"), t("Sonucu görmek için bu pencereyi kapatıp uygulamaya dönün.", "Close this window and return to the app for the result."), t("Yeniden katıl", "Rejoin")) }}
       {{ status("left", t("Görüşmeden ayrıldınız", "You hung up"), t("Bu pencereyi kapatıp uygulamaya dönebilirsiniz.", "You can close this window and return to the app."), t("Yeniden katıl", "Rejoin")) }}
       {{ status("closed", t("Bu görüşme kapandı", "This call is closed"), t("Bu pencereyi kapatın. Sonraki adımınızı uygulamada göreceksiniz.", "Close this window. The app shows your next step.")) }}

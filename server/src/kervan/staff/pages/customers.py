@@ -19,10 +19,10 @@ MENU_ITEM = MenuItem(PATH, LocalizedText("Müşteriler", "Customers"), sort_orde
 
 COMPANY_CREATED = LocalizedText(
     "Şirket oluşturuldu. Yöneticinin geçici şifresi SMS ile gönderildi.",
-    "The company is created. The admin's temporary password was sent by SMS.",
+    "Company created. The admin's temporary password was sent by SMS.",
 )
-PERMISSION_SAVED = LocalizedText("Yetkiler kaydedildi.", "The permissions are saved.")
-CARD_ISSUED = LocalizedText("Kredi kartı verildi.", "The credit card is issued.")
+PERMISSION_SAVED = LocalizedText("Yetkiler kaydedildi.", "Permissions saved.")
+CARD_ISSUED = LocalizedText("Kredi kartı tanımlandı.", "Credit card issued.")
 ERROR_TEXTS = {
     "conflict": LocalizedText(
         "Bu form zaten kaydedildi; yeniden göndermenize gerek yok.",

@@ -24,16 +24,16 @@ STATUSES_BY_VIEW = {
 }
 APPROVED = LocalizedText(
     "Başvuru onaylandı. Teklif müşteriye iletildi.",
-    "The application is approved. The customer has the offer.",
+    "Application approved. The offer was sent to the customer.",
 )
 REJECTED = LocalizedText(
     "Başvuru reddedildi. Gerekçe müşteriye iletildi.",
-    "The application is rejected. The customer has the reason.",
+    "Application rejected. The reason was sent to the customer.",
 )
 ERROR_TEXTS = {
     ApplicationStatusError.code: LocalizedText(
         "Başvurunun durumu bu arada değişti. Güncel durumu aşağıda.",
-        "The application's status has changed meanwhile. Its current status is below.",
+        "The application's status changed in the meantime and is shown below.",
     )
 }
 

@@ -19,7 +19,7 @@ PATH = "/staff/gold-orders"
 MENU_ITEM = MenuItem(PATH, LocalizedText("Altın siparişleri", "Gold orders"), sort_order=30)
 
 ORDER_UPDATED = LocalizedText(
-    "Sipariş güncellendi ve müşteriye bildirildi.", "The order is updated and the customer told."
+    "Sipariş güncellendi ve müşteriye bildirildi.", "Order updated. The customer was notified."
 )
 ERROR_TEXTS = {
     "gold_order_status_changed": LocalizedText(

@@ -21,13 +21,13 @@ MENU_ITEM = MenuItem(PATH, LocalizedText("Müşteri edinimi", "Onboarding"), sor
 
 NOTHING_TAKEN = LocalizedText(
     "Alınacak başvuru kalmadı; liste yenilendi.",
-    "No case was left to take; the list is up to date.",
+    "No case is left to take. The list was refreshed.",
 )
 APPROVED = LocalizedText(
     "Başvuru onaylandı. Geçici şifre SMS ile gönderildi.",
-    "The case is approved. The temporary password was sent by SMS.",
+    "Case approved. The temporary password was sent by SMS.",
 )
-REJECTED = LocalizedText("Başvuru reddedildi.", "The case is rejected.")
+REJECTED = LocalizedText("Başvuru reddedildi.", "Case rejected.")
 RELEASED = LocalizedText(
     "Başvuru sahibinden yeni bir zaman seçmesi istendi.",
     "The applicant was asked to choose a new time.",

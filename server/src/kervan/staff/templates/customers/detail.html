@@ -1,4 +1,5 @@
 {% extends "layout.html" %}
+{% import "customers/labels.html" as labels %}
 {% block title %}{{ overview.customer.name }}{% endblock %}
 {% block subtitle %}{{ t("Müşteri no", "Customer number") }} {{ overview.customer.customer_number }}{% endblock %}
 {% block content %}
@@ -15,16 +16,16 @@
       <td>{{ user.name }}</td>
       <td>{{ user.phone | phone }}</td>
       <td>{{ ui.badge(roles.get(user.role, t("Bireysel", "Individual"))) }}</td>
-      <td>{% if user.role == "admin" %}<a href="/staff/customers/admins/{{ user.id }}">{{ t("Yetki ve limitler", "Permissions and limits") }}</a>{% else %}<span class="muted">{{ t("Şirket yöneticisi belirler", "Set by the company's admin") if user.role else t("Tüm hesapları", "All own accounts") }}</span>{% endif %}</td>
+      <td>{% if user.role == "admin" %}<a href="/staff/customers/admins/{{ user.id }}">{{ t("Yetki ve limitler", "Permissions and limits") }}</a>{% else %}<span class="muted">{{ t("Şirket yöneticisi belirler", "Set by the company's admin") if user.role else t("Tüm hesapları", "All their accounts") }}</span>{% endif %}</td>
     </tr>
     {% endfor %}
   {% endcall %}
 {% endcall %}
 <div class="columns">
   {% call ui.card(t("Hesaplar", "Accounts")) %}
-    {% call ui.table(["IBAN", t("Bakiye", "Balance")]) %}
+    {% call ui.table([t("Hesap", "Account"), t("Bakiye", "Balance")]) %}
       {% for account in overview.accounts %}
-      <tr><td>{{ account.iban | iban }}</td><td><strong>{{ account.balance | money(account.currency) }}</strong></td></tr>
+      <tr><td>{{ labels.account_name(account) }}<br><small class="muted">{{ account.iban | iban }}</small></td><td><strong>{{ account.balance | money(account.currency) }}</strong></td></tr>
       {% endfor %}
     {% endcall %}
   {% endcall %}
@@ -42,12 +43,12 @@
       {% endcall %}
     {% endcall %}
     {% endif %}
-    {% call ui.card(t("Kredi kartı ver", "Issue a credit card")) %}
+    {% call ui.card(t("Kredi kartı tanımla", "Issue a credit card")) %}
       {% call(form) ui.form("/staff/customers/" ~ overview.customer.id ~ "/credit-cards") %}
         {{ ui.form_id() }}
         {{ ui.field(form, "holder_name", t("Kart üzerindeki ad", "Name on the card"), overview.users[0].name, maxlength=100) }}
         {{ ui.field(form, "limit", t("Kart limiti (TL)", "Card limit (TRY)"), inputmode="decimal") }}
-        {{ ui.submit(t("Kartı ver", "Issue the card")) }}
+        {{ ui.submit(t("Kartı tanımla", "Issue card")) }}
       {% endcall %}
     {% endcall %}
   </div>

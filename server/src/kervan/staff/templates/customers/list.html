@@ -9,12 +9,12 @@
     {{ ui.submit(t("Ara", "Search"), "secondary") }}
   </form>
   {% if customers %}
-  {% call ui.table([t("Ad", "Name"), t("Müşteri no", "Customer number"), t("Tür", "Kind"), t("Açılış", "Since")]) %}
+  {% call ui.table([t("Ad", "Name"), t("Müşteri no", "Customer number"), t("Tür", "Type"), t("Müşteri olma tarihi", "Customer since")]) %}
     {% for customer in customers %}
     <tr>
       <td><a href="/staff/customers/{{ customer.id }}">{{ customer.name }}</a></td>
       <td>{{ customer.customer_number }}</td>
-      <td>{{ ui.badge(t("Kurumsal", "Company"), "info") if customer.kind == "corporate" else ui.badge(t("Bireysel", "Individual")) }}</td>
+      <td>{{ ui.badge(t("Kurumsal", "Corporate"), "info") if customer.kind == "corporate" else ui.badge(t("Bireysel", "Individual")) }}</td>
       <td>{{ customer.created_at | date }}</td>
     </tr>
     {% endfor %}

@@ -15,7 +15,7 @@
   "approved": (t("Teklif verildi", "Offer made"), "positive"),
   "rejected": (t("Reddedildi", "Rejected"), "negative"),
   "accepted": (t("Kullandırıldı", "Accepted"), "positive"),
-  "cancelled": (t("Müşteri vazgeçti", "Withdrawn"), "muted"),
+  "cancelled": (t("Geri çekildi", "Withdrawn"), "muted"),
   "expired": (t("Teklifin süresi doldu", "Offer expired"), "muted"),
   "payment_failed": (t("Satıcıya ödenemedi", "Seller not paid"), "negative"),
 }[status]) }}

@@ -1,7 +1,7 @@
 {% extends "layout.html" %}
 {% import "financing/labels.html" as labels %}
 {% block title %}{{ t("Finansman", "Financing") }}{% endblock %}
-{% block subtitle %}{{ t("Karar bekleyen başvurular", "Applications that wait for a decision") if view == "waiting" else t("Sonuçlanan başvurular", "Decided applications") }}{% endblock %}
+{% block subtitle %}{{ t("Karar bekleyen başvurular", "Applications awaiting a decision") if view == "waiting" else t("Sonuçlanan başvurular", "Decided applications") }}{% endblock %}
 {% block actions %}
 {% if view == "waiting" %}
 <a class="button secondary" href="?view=decided">{{ t("Sonuçlananlar", "Decided") }}</a>
@@ -26,9 +26,9 @@
   {% endcall %}
   {{ ui.next_page(page.next_cursor, {"view": view}) }}
   {% elif view == "waiting" %}
-  {{ ui.empty(t("Bekleyen başvuru yok", "No application is waiting"), t("Müşteriler uygulamadan başvurduğunda burada görünür.", "Applications appear here when customers submit them in the app.")) }}
+  {{ ui.empty(t("Bekleyen başvuru yok", "No applications are waiting"), t("Müşteriler uygulamadan başvurduğunda burada görünür.", "Applications appear here when customers submit them in the app.")) }}
   {% else %}
-  {{ ui.empty(t("Sonuçlanan başvuru yok", "No application has been decided"), t("Onayladığınız ve reddettiğiniz başvurular burada görünür.", "The applications you approve or reject appear here.")) }}
+  {{ ui.empty(t("Sonuçlanan başvuru yok", "No decided applications"), t("Onayladığınız ve reddettiğiniz başvurular burada görünür.", "The applications you approve or reject appear here.")) }}
   {% endif %}
 {% endcall %}
 {% endblock %}

@@ -16,7 +16,7 @@
   "details_mismatch": t("Bilgiler kimlikle uyuşmuyor", "The details do not match the card"),
   "identity_unverified": t("Kimlik görüşmede doğrulanamadı", "Identity was not verified in the call"),
   "already_customer": t("Zaten müşteri", "Already a customer"),
-  "not_eligible": t("Kabul koşullarını karşılamıyor", "Does not meet the acceptance criteria"),
+  "not_eligible": t("Kabul koşullarını karşılamıyor", "Does not meet the eligibility criteria"),
 } %}
 {% set details = [
   (t("T.C. kimlik no", "National ID"), case.national_id),
@@ -48,7 +48,7 @@
   {% endcall %}
   {% call ui.card(t("Ret", "Rejection")) %}
     {% call(form) ui.form(case_path ~ "/reject", "row") %}
-      {{ ui.select(form, "reason", t("Başvuru sahibinin göreceği neden", "Reason that the applicant will see"), reasons) }}
+      {{ ui.select(form, "reason", t("Başvuru sahibinin göreceği neden", "Reason shown to the applicant"), reasons) }}
       {{ ui.submit(t("Reddet", "Reject"), "danger") }}
     {% endcall %}
   {% endcall %}
@@ -65,7 +65,7 @@
     {{ ui.details([
       (t("Sonuç", "Result"), ui.badge(t("Onaylandı", "Approved"), "positive")),
       (t("Müşteri no", "Customer number"), customer_link),
-      (t("Geçici şifrenin son geçerliliği", "Temporary password valid until"), expires_at | datetime) if expires_at
+      (t("Geçici şifrenin bitiş zamanı", "Temporary password valid until"), expires_at | datetime) if expires_at
       else (t("Şifre", "Password"), t("Müşteri belirledi", "Chosen by the customer")),
     ]) }}
     {% if expires_at %}{{ ui.action_button(case_path ~ "/temporary-password", t("Yeni geçici şifre gönder", "Send a new temporary password"), "secondary") }}{% endif %}

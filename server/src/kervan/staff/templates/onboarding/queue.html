@@ -24,7 +24,7 @@
           {% if not overview.held_case %}
           {% call(_) ui.form("/staff/onboarding/take", "inline") %}
             <input type="hidden" name="case_id" value="{{ case.id }}">
-            {{ ui.submit(t("Görüşmeyi al", "Take"), "link") }}
+            {{ ui.submit(t("Görüşmeyi al", "Take call"), "link") }}
           {% endcall %}
           {% endif %}
         </td>
@@ -64,7 +64,7 @@
   {% endcall %}
   {{ ui.next_page(overview.next_cursor, {"national_id": national_id}) }}
   {% else %}
-  {{ ui.empty(t("Sonuçlanan başvuru bulunamadı", "No decided case found"), t("Onaylanan ve reddedilen başvurular burada listelenir.", "Approved and rejected cases are listed here.")) }}
+  {{ ui.empty(t("Sonuçlanan başvuru bulunamadı", "No decided cases"), t("Onaylanan ve reddedilen başvurular burada listelenir.", "Approved and rejected cases are listed here.")) }}
   {% endif %}
 {% endcall %}
 {% endblock %}
