@@ -41,7 +41,7 @@ test("a repayment above the maker's limit waits for approval and can be cancelle
   await app.expectText("Ödeme onaya gönderildi");
   await app.pressButton("Ödemeyi iptal et");
   await app.expectText("Ödeme iptal edilsin mi?");
-  await app.pressButton("Ödemeyi iptal et");
+  await app.pressButton("Evet, iptal et");
 
   await app.expectText("Ödeme iptal edildi");
 });

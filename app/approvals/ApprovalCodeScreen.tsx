@@ -54,7 +54,7 @@ function CodeStep({
     >
       <Banner
         tone={decision === "approve" ? "primary" : "warning"}
-        message={t(`approvals.codeNotices.${decision}`, { reason })}
+        message={t(`approvals.codeNotices.${decision}`, { reason, count: approvalIds.length })}
       />
       <DecisionSummary approvalIds={approvalIds} />
     </OtpStep>

@@ -42,8 +42,10 @@ export function ApprovalDetailScreen({ navigation, route }: ScreenProps<"Approva
             {approval.status === "pending" && !approval.hasSufficientFunds && (
               <Banner tone="warning" message={t("approvals.detail.noFunds")} />
             )}
-            <ApprovalTimeline approval={approval} />
+            {/* A pending payment's details come first: they are what the buttons decide. */}
+            {approval.status !== "pending" && <ApprovalTimeline approval={approval} />}
             <ApprovalDetails approval={approval} />
+            {approval.status === "pending" && <ApprovalTimeline approval={approval} />}
           </>
         )}
       </QueryView>

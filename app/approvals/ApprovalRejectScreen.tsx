@@ -3,20 +3,19 @@ import { useTranslation } from "react-i18next";
 
 import type { ScreenProps } from "@/app/navigation/definitions";
 import { Card } from "@/components/Card";
-import { Chip, ChipGroup } from "@/components/Chip";
-import { DiscardGuard } from "@/components/DiscardGuard";
+import { FormDiscardGuard } from "@/components/DiscardGuard";
 import { FormTextField } from "@/components/FormFields";
 import { MoneyButton } from "@/components/MoneyButton";
 import { Screen } from "@/components/Screen";
 import { DecisionSummary } from "@/components/approvals/DecisionSummary";
+import { ReasonShortcuts } from "@/components/approvals/ReasonShortcuts";
 
 const MAX_REASON_LENGTH = 200;
-const COMMON_REASONS = ["amount", "recipient", "duplicate", "document"] as const;
 
 export function ApprovalRejectScreen({ navigation, route }: ScreenProps<"ApprovalReject">) {
   const { t } = useTranslation();
   const { approvalIds } = route.params;
-  const { control, formState, handleSubmit, setValue } = useForm({ defaultValues: { reason: "" } });
+  const { control, handleSubmit, setValue } = useForm({ defaultValues: { reason: "" } });
   const submit = handleSubmit(({ reason }) =>
     navigation.navigate("ApprovalCode", { approvalIds, decision: "reject", reason }),
   );
@@ -33,21 +32,13 @@ export function ApprovalRejectScreen({ navigation, route }: ScreenProps<"Approva
           maxLength={MAX_REASON_LENGTH}
           returnKeyType="done"
         />
-        <ChipGroup>
-          {COMMON_REASONS.map((name) => {
-            const reason = t(`approvals.rejection.reasons.${name}`);
-            return (
-              <Chip
-                key={name}
-                label={reason}
-                onPress={() => setValue("reason", reason, { shouldValidate: true })}
-              />
-            );
-          })}
-        </ChipGroup>
+        <ReasonShortcuts
+          control={control}
+          onSelect={(reason) => setValue("reason", reason, { shouldValidate: true })}
+        />
       </Card>
       <DecisionSummary approvalIds={approvalIds} />
-      <DiscardGuard hasInput={formState.isDirty} />
+      <FormDiscardGuard control={control} />
     </Screen>
   );
 }

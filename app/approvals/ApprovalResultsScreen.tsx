@@ -12,12 +12,18 @@ import { getKindLabel } from "@/lib/approvals/kinds";
 import { useApprovalBatch } from "@/lib/approvals/queries";
 import { getErrorMessage } from "@/lib/i18n/errorMessage";
 
+function getExtent(doneCount: number, itemCount: number) {
+  if (doneCount === 0) return "none";
+  return doneCount === itemCount ? "all" : "some";
+}
+
 export function ApprovalResultsScreen({ navigation, route }: ScreenProps<"ApprovalResults">) {
   const { t } = useTranslation();
   const { approvalIds, decision, problems } = route.params;
   const query = useApprovalBatch(approvalIds);
   const failedCount = Object.keys(problems).length;
-  const doneCount = approvalIds.length - failedCount;
+  const itemCount = approvalIds.length;
+  const doneCount = itemCount - failedCount;
 
   return (
     <Screen
@@ -27,7 +33,10 @@ export function ApprovalResultsScreen({ navigation, route }: ScreenProps<"Approv
       <ResultHeader
         icon={failedCount > 0 ? "alert" : "checkmark"}
         tone={failedCount > 0 ? "warning" : "positive"}
-        title={t(`approvals.results.${decision}`, { doneCount, itemCount: approvalIds.length })}
+        title={t(`approvals.results.${getExtent(doneCount, itemCount)}.${decision}`, {
+          doneCount,
+          itemCount,
+        })}
         message={failedCount > 0 ? t("approvals.results.someFailed") : undefined}
       />
       <QueryView query={query}>

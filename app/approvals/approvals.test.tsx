@@ -64,7 +64,7 @@ test("the chosen reason is sent with the rejection", async () => {
   const { api } = await renderApp({ api: createApproverApi(), screen: DETAIL });
 
   await pressButton("Reddet");
-  await pressButton("Belge eksik");
+  await act(async () => fireEvent.press(screen.getByRole("checkbox", { name: "Belge eksik" })));
   await pressButton("Devam");
   await enterCode();
 

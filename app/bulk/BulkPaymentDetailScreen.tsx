@@ -2,16 +2,14 @@ import { useEffect, useEffectEvent, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { ScreenProps } from "@/app/navigation/definitions";
-import { Button } from "@/components/Button";
 import { EmptyState } from "@/components/EmptyState";
 import { ListScreen } from "@/components/ListScreen";
-import { MoneyButton } from "@/components/MoneyButton";
 import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
 import { SegmentedControl } from "@/components/SegmentedControl";
+import { BulkActions } from "@/components/bulk/BulkActions";
 import { BulkRowItem } from "@/components/bulk/BulkRowItem";
 import { BulkSummary } from "@/components/bulk/BulkSummary";
-import { WithdrawBulkPaymentButton } from "@/components/bulk/WithdrawBulkPaymentButton";
 import { useRefreshCustomerData } from "@/lib/api/refresh";
 import { useApiPages } from "@/lib/api/useApiPages";
 import { useBulkPayment } from "@/lib/bulk/queries";
@@ -43,15 +41,6 @@ export function BulkPaymentDetailScreen({ navigation, route }: ScreenProps<"Bulk
     );
   }
 
-  const isSubmittable = bulkPayment.invalidCount === 0 && bulkPayment.shortfall === null;
-  const draftAction = isSubmittable ? (
-    <MoneyButton
-      label={t("transfers.review.confirm")}
-      onPress={() => navigation.navigate("BulkPaymentCode", { bulkPaymentId })}
-    />
-  ) : (
-    <Button label={t("bulk.pickAnotherFile")} onPress={navigation.goBack} />
-  );
   return (
     <ListScreen
       query={rows}
@@ -80,11 +69,7 @@ export function BulkPaymentDetailScreen({ navigation, route }: ScreenProps<"Bulk
         />
       )}
       empty={<EmptyState icon="checkmark" title={t("common.noResults")} />}
-      footer={
-        bulkPayment.status === "draft"
-          ? draftAction
-          : bulkPayment.canCancel && <WithdrawBulkPaymentButton bulkPaymentId={bulkPaymentId} />
-      }
+      footer={<BulkActions bulkPayment={bulkPayment} />}
     />
   );
 }

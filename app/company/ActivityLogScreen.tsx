@@ -9,10 +9,12 @@ import { useApiPages } from "@/lib/api/useApiPages";
 import { describeAction } from "@/lib/company/activity";
 import { useFormat } from "@/lib/i18n/useFormat";
 
-/** By the part of the action before the dot. */
-const SUBJECT_ICONS: Record<string, IconName> = {
+/** By action, or else by its part before the dot. */
+const ICONS: Record<string, IconName> = {
   account: "wallet-outline",
   approval: "checkmark-done-outline",
+  "approval.expired": "time-outline",
+  "approval.rejected": "close-outline",
   bulk_payment: "documents-outline",
   card: "card-outline",
   company: "business-outline",
@@ -63,7 +65,7 @@ function ActivityRow({ event }: { event: Schemas["ActivityResponse"] }) {
   const subjectLine = [amount, event.counterparty].filter(Boolean).join(" · ");
   return (
     <ListRow
-      icon={SUBJECT_ICONS[subject] ?? "ellipsis-horizontal"}
+      icon={ICONS[event.action] ?? ICONS[subject] ?? "ellipsis-horizontal"}
       title={describeAction(event.action, t)}
       subtitle={[subjectLine, actorLine].filter(Boolean).join("\n")}
     />

@@ -1,25 +1,18 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 
 import type { ScreenProps } from "@/app/navigation/definitions";
-import { Badge } from "@/components/Badge";
-import { Banner, ErrorBanner } from "@/components/Banner";
+import { ErrorBanner } from "@/components/Banner";
 import { ButtonRow } from "@/components/ButtonRow";
-import { DetailList } from "@/components/DetailList";
 import { MoneyButton } from "@/components/MoneyButton";
 import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
-import { Row, Stack } from "@/components/Stack";
-import { Text } from "@/components/Text";
 import { PermissionList } from "@/components/company/PermissionList";
-import { UserAvatar } from "@/components/company/UserAvatar";
 import { UserCodeStep } from "@/components/company/UserCodeStep";
+import { UserSummary } from "@/components/company/UserSummary";
 import { useAccounts } from "@/lib/accounts/useAccounts";
 import { useUserSubmission } from "@/lib/company/useUserSubmission";
 import { type CompanyUser, useCompanyUser } from "@/lib/company/users";
-import { useFormat } from "@/lib/i18n/useFormat";
 import { showToast } from "@/lib/toast";
-import { formatPhone } from "@/utils/phone";
 
 export function CompanyUserDetailScreen({ navigation, route }: ScreenProps<"CompanyUserDetail">) {
   const { t } = useTranslation();
@@ -76,35 +69,3 @@ export function CompanyUserDetailScreen({ navigation, route }: ScreenProps<"Comp
     </Screen>
   );
 }
-
-function UserSummary({ user }: { user: CompanyUser }) {
-  const { t } = useTranslation();
-  const { formatDate } = useFormat();
-  return (
-    <>
-      <Stack gap="sm" style={styles.header}>
-        <UserAvatar user={user} isLarge />
-        <Text variant="heading" role="heading" align="center">
-          {user.name}
-        </Text>
-        <Row>
-          <Badge label={t(`common.roles.${user.role}`)} />
-          {!user.isActive && <Badge tone="negative" label={t("company.users.inactive")} />}
-        </Row>
-      </Stack>
-      {!user.canEdit && <Banner message={t("company.errors.self_edit")} />}
-      {user.isActive && user.hasTemporaryPassword && (
-        <Banner tone="warning" icon="key-outline" message={t("company.detail.invited")} />
-      )}
-      <DetailList
-        details={[
-          { label: t("company.fields.nationalId"), value: user.nationalId },
-          { label: t("company.fields.phone"), value: formatPhone(user.phone) },
-          { label: t("company.fields.addedOn"), value: formatDate(user.createdAt) },
-        ]}
-      />
-    </>
-  );
-}
-
-const styles = StyleSheet.create({ header: { alignItems: "center" } });

@@ -36,7 +36,7 @@ export function CompanyUsersScreen({ navigation }: ScreenProps<"CompanyUsers">) 
           title={user.name}
           subtitle={[
             t(`common.roles.${user.role}`),
-            t("company.users.accountCount", { accountCount: user.permissions.length }),
+            t("company.users.accountCount", { count: user.permissions.length }),
           ].join(" · ")}
           valueCaption={renderBadge(user)}
           onPress={() => navigation.navigate("CompanyUserDetail", { userId: user.id })}

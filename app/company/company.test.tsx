@@ -54,6 +54,30 @@ test("a new user starts as a viewer of no account", async () => {
   expect(body).toMatchObject({ role: "viewer", permissions: [] });
 });
 
+test("the code step warns about a user with no account", async () => {
+  await renderApp({ screen: ADD });
+
+  await submitNewUser();
+
+  expect(await screen.findByText(/hiçbir hesabı göremeyecek/)).toBeOnTheScreen();
+});
+
+test.each([
+  ["Hazırlayan", { canInitiate: true, canApprove: false }],
+  ["Onaylayan", { canInitiate: false, canApprove: true }],
+])("an account that is opened to the role %s starts with %j", async (role, expectedGrants) => {
+  const { api } = await renderApp({ screen: ADD });
+  await pressControl("Rol: İzleyici");
+  await pressControl(new RegExp(role), "radio");
+
+  fireEvent(screen.getByLabelText(/^Cari hesap/), "valueChange", true);
+  await submitNewUser();
+
+  await screen.findByLabelText("Onay kodu");
+  const [{ body }] = api.listRequests("POST /company/users/challenge");
+  expect(body.permissions).toMatchObject([{ ...expectedGrants, perTxLimit: "0.00" }]);
+});
+
 test("a phone that is in use is reported and the form is kept", async () => {
   const { api } = await renderApp({ screen: ADD });
   const problem = { errorCode: "company_phone_in_use", fieldErrors: [{ field: "phone" }] };
@@ -61,7 +85,7 @@ test("a phone that is in use is reported and the form is kept", async () => {
 
   await submitNewUser();
 
-  expect(await screen.findByText(/başka bir kullanıcı kullanıyor/)).toBeOnTheScreen();
+  expect(await screen.findByText(/başka bir kullanıcıya kayıtlı/)).toBeOnTheScreen();
   expect(screen.getByLabelText("Ad soyad")).toHaveDisplayValue("Deniz Aydın");
 });
 

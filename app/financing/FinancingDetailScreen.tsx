@@ -6,11 +6,13 @@ import { Button } from "@/components/Button";
 import { MoneyButton } from "@/components/MoneyButton";
 import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
-import { ApplicationHeader, ApplicationTimeline } from "@/components/financing/ApplicationStatus";
+import { ApplicationHeader } from "@/components/financing/ApplicationHeader";
 import { ApplicationTerms } from "@/components/financing/ApplicationTerms";
+import { ApplicationTimeline } from "@/components/financing/ApplicationTimeline";
 import { WithdrawApplicationButton } from "@/components/financing/WithdrawApplicationButton";
 import { ScheduleSheet } from "@/components/loans/ScheduleSheet";
 import { type ApplicationDetail, isUndecided, useApplication } from "@/lib/financing/queries";
+import { buildPrefill } from "@/lib/financing/useApplicationForm";
 import { useCapability } from "@/lib/policies/capabilities";
 
 export function FinancingDetailScreen({ navigation, route }: ScreenProps<"FinancingDetail">) {
@@ -21,7 +23,7 @@ export function FinancingDetailScreen({ navigation, route }: ScreenProps<"Financ
   const canAccept = useCapability("accept_financing");
 
   function renderMainAction(application: ApplicationDetail) {
-    const { status, loanId, product, amount, termMonths } = application;
+    const { status, loanId } = application;
     if (status === "approved") {
       return canAccept ? (
         <MoneyButton
@@ -46,7 +48,7 @@ export function FinancingDetailScreen({ navigation, route }: ScreenProps<"Financ
     return (
       <MoneyButton
         label={t("financing.detail.applyAgain")}
-        onPress={() => navigation.navigate("FinancingForm", { product, amount, termMonths })}
+        onPress={() => navigation.navigate("FinancingForm", buildPrefill(application))}
       />
     );
   }

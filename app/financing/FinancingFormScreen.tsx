@@ -1,40 +1,33 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 
 import type { ScreenProps } from "@/app/navigation/definitions";
-import { DiscardGuard } from "@/components/DiscardGuard";
-import { MoneyButton } from "@/components/MoneyButton";
+import { FormDiscardGuard } from "@/components/DiscardGuard";
 import { Screen } from "@/components/Screen";
 import { UnknownOutcome } from "@/components/UnknownOutcome";
 import { ApplicationFields } from "@/components/financing/ApplicationFields";
+import { ApplicationFooter } from "@/components/financing/ApplicationFooter";
 import { ApplicationReview } from "@/components/financing/ApplicationReview";
-import { InstallmentPreview } from "@/components/financing/InstallmentPreview";
 import { getData } from "@/lib/api/client";
 import { getErrorField } from "@/lib/api/errors";
 import { usePrimeQuery } from "@/lib/api/useApiQuery";
 import {
   type ApplicationFormValues,
   type ApplicationRequest,
+  buildApplicationRequest,
   useApplicationForm,
 } from "@/lib/financing/useApplicationForm";
 import { getErrorMessage } from "@/lib/i18n/errorMessage";
+import { useFormat } from "@/lib/i18n/useFormat";
 import { isOutcomeUnknown, useMoneyAction } from "@/lib/moneyActions/useMoneyAction";
 import { showResult, useStepBack } from "@/lib/navigation";
 import { useApi } from "@/lib/services";
 
 export function FinancingFormScreen({ route: { params = {} } }: ScreenProps<"FinancingForm">) {
-  const { t } = useTranslation();
+  const { language } = useFormat();
   const api = useApi();
   const primeQuery = usePrimeQuery();
-  const applicationForm = useApplicationForm(params);
-  const { form, estimate, limitErrors, buildRequest } = applicationForm;
+  const form = useApplicationForm(params);
   const [requestInReview, setRequestInReview] = useState<ApplicationRequest | null>(null);
-
-  function showReview(values: ApplicationFormValues) {
-    const [invalidField] = Object.keys(limitErrors) as (keyof typeof limitErrors)[];
-    if (invalidField && estimate.isCurrent) form.setFocus(invalidField);
-    else setRequestInReview(buildRequest(values));
-  }
 
   function showFieldError(error: unknown) {
     const field = getErrorField(error);
@@ -63,25 +56,19 @@ export function FinancingFormScreen({ route: { params = {} } }: ScreenProps<"Fin
   if (requestInReview) {
     // A refused field has been shown on the form and corrected since.
     const error = getErrorField(submission.error) ? undefined : submission.error;
-    return (
-      <ApplicationReview
-        request={requestInReview}
-        estimate={estimate}
-        submission={{ ...submission, error }}
-      />
-    );
+    return <ApplicationReview request={requestInReview} submission={{ ...submission, error }} />;
   }
   return (
     <Screen
       footer={
-        <>
-          <InstallmentPreview estimate={estimate} />
-          <MoneyButton label={t("common.continue")} onPress={form.handleSubmit(showReview)} />
-        </>
+        <ApplicationFooter
+          form={form}
+          onContinue={(values) => setRequestInReview(buildApplicationRequest(values, language))}
+        />
       }
     >
-      <DiscardGuard hasInput={form.formState.isDirty} />
-      <ApplicationFields {...applicationForm} />
+      <FormDiscardGuard control={form.control} />
+      <ApplicationFields form={form} />
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import { createInMemoryApi } from "@/dev/api";
+import { buildApplication } from "@/dev/api/financing";
 import { buildUser, OTP_CODE } from "@/dev/api/state";
 import { renderApp } from "@/dev/testing/renderApp";
 
@@ -84,4 +85,15 @@ test("an acceptance whose response is lost still ends in its result", async () =
   fireEvent.changeText(await screen.findByLabelText("Onay kodu"), OTP_CODE);
 
   expect(await screen.findByText("Finansmanınız başladı")).toBeOnTheScreen();
+});
+
+test("applying again starts from the earlier application", async () => {
+  const api = createInMemoryApi();
+  api.setResponse("GET /financing/application", buildApplication({ status: "expired" }));
+  await renderApp({ api, screen: { name: "FinancingDetail", params: OFFER_PARAMS } });
+
+  fireEvent.press(await screen.findByRole("button", { name: "Yeniden başvur" }));
+
+  expect(await screen.findByLabelText("Satış fiyatı")).toHaveDisplayValue("12.500,00");
+  expect(screen.getByLabelText("Satıcı adı")).toHaveDisplayValue("Ege Makine A.Ş.");
 });

@@ -41,6 +41,14 @@ test("the form names the shortfall for the chosen installments", async () => {
   expect(screen.getByText("Bakiye yetersiz. ₺10.286,59 eksik.")).toBeOnTheScreen();
 });
 
+test("the form cannot continue with a shortfall", async () => {
+  await renderApp({ screen: { name: "LoanRepayment", params: { loanId: "loan" } } });
+
+  await screen.findByText(/Bakiye yetersiz/);
+
+  expect(screen.getByRole("button", { name: "Devam" })).toBeDisabled();
+});
+
 test("a double tap on confirm submits once", async () => {
   const { api } = await renderApp({ screen: REVIEW_SCREEN });
   const button = await findConfirmButton();

@@ -152,3 +152,11 @@ test("a failed load keeps the case token", async () => {
   await screen.findByText("Tekrar dene");
   expect(await standInDevice.secureStorage.getItem(CASE_TOKEN_KEY)).toBe(CASE_TOKEN);
 });
+
+test("an approved applicant's sign-in starts with their customer number", async () => {
+  await renderCase({ status: "approved", step: "approved", customerNo: "144264839" });
+
+  await pressButton("Giriş yap");
+
+  expect(await screen.findByDisplayValue("144264839")).toBeOnTheScreen();
+});

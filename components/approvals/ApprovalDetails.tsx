@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
 
 import { DetailList } from "@/components/DetailList";
+import { useAccountLabel } from "@/lib/accounts/useAccountLabel";
 import { getKindLabel } from "@/lib/approvals/kinds";
 import type { Approval } from "@/lib/approvals/queries";
-import { useAccountLabel } from "@/lib/approvals/useAccountLabel";
 import { useFormat } from "@/lib/i18n/useFormat";
 import { formatIban } from "@/utils/iban";
 

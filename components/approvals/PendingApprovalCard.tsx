@@ -8,10 +8,11 @@ import { Skeleton } from "@/components/Skeleton";
 import { Row, Stack } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
+import { useAccountLabel } from "@/lib/accounts/useAccountLabel";
 import { getKindLabel } from "@/lib/approvals/kinds";
 import type { Approval } from "@/lib/approvals/queries";
-import { useAccountLabel } from "@/lib/approvals/useAccountLabel";
 import { useFormat } from "@/lib/i18n/useFormat";
+import { useCompactLayout } from "@/lib/useCompactLayout";
 import { createStyles } from "@/styles/theme";
 import { size, space } from "@/styles/tokens";
 
@@ -27,6 +28,7 @@ interface PendingApprovalCardProps {
 export function PendingApprovalCard({ approval, selection }: PendingApprovalCardProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isCompact = useCompactLayout();
   const navigation = useNavigation();
   const { formatBalance, formatMoney, formatRecentTime } = useFormat();
   const accountLabel = useAccountLabel(approval.accountId);
@@ -56,7 +58,7 @@ export function PendingApprovalCard({ approval, selection }: PendingApprovalCard
           )}
         </Row>
         <Stack>
-          <Text variant="heading" tabular>
+          <Text variant={isCompact ? "section" : "heading"} tabular>
             {formatMoney(approval.amount, approval.currency)}
           </Text>
           <Text variant="rowTitle">{approval.counterparty}</Text>

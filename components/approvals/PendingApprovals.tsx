@@ -2,6 +2,7 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "@/components/Button";
+import { useIsInitialRender } from "@/components/Deferred";
 import { EmptyState } from "@/components/EmptyState";
 import { LargeTitle } from "@/components/LargeTitle";
 import { QueryView } from "@/components/QueryView";
@@ -14,6 +15,9 @@ import { playSelectionHaptic } from "@/lib/haptics";
 import { DecisionButtons } from "./DecisionButtons";
 import { PendingApprovalCard, PendingApprovalSkeleton } from "./PendingApprovalCard";
 
+/** What fills the first viewport. */
+const INITIAL_CARD_COUNT = 2;
+
 interface PendingApprovalsProps {
   viewSwitch: ReactNode;
   onShowHistory: () => void;
@@ -23,6 +27,9 @@ export function PendingApprovals({ viewSwitch, onShowHistory }: PendingApprovals
   const { t } = useTranslation();
   const query = usePendingApprovals();
   const approvals = query.data ?? [];
+  const mountedApprovals = useIsInitialRender()
+    ? approvals.slice(0, INITIAL_CARD_COUNT)
+    : approvals;
   // Null outside selection mode.
   const [selectedIds, setSelectedIds] = useState<string[] | null>(null);
   const selected = approvals.filter((approval) => selectedIds?.includes(approval.id));
@@ -82,7 +89,7 @@ export function PendingApprovals({ viewSwitch, onShowHistory }: PendingApprovals
               action={{ label: t("approvals.empty.showHistory"), onPress: onShowHistory }}
             />
           ) : (
-            approvals.map((approval) => (
+            mountedApprovals.map((approval) => (
               <PendingApprovalCard
                 key={approval.id}
                 approval={approval}

@@ -27,12 +27,13 @@ export function BulkRowItem({ row, currency, onOpenTransfer }: BulkRowItemProps)
   const { formatMoney } = useFormat();
   const { problem, repeatedRowNumber, transferId, transferStatus } = row;
   const repeatNote = repeatedRowNumber && t("bulk.repeats", { number: repeatedRowNumber });
-  const note = problem ? t(`bulk.problems.${problem}`) : repeatNote || abbreviateIban(row.iban);
+  const note = problem ? t(`bulk.problems.${problem}`) : repeatNote;
+  const rowNumber = t("bulk.rowNumber", { number: row.number });
   return (
     <ListRow
       leading={<IconTile {...getTile(row)} />}
       title={row.name || t("bulk.unnamed")}
-      subtitle={`${t("bulk.rowNumber", { number: row.number })} · ${note}`}
+      subtitle={note ? `${rowNumber} · ${note}` : abbreviateIban(row.iban)}
       value={row.amount ? formatMoney(row.amount, currency) : undefined}
       valueCaption={transferStatus ? t(`transfers.statuses.${transferStatus}`) : undefined}
       onPress={transferId ? () => onOpenTransfer(transferId) : undefined}

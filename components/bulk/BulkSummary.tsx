@@ -17,6 +17,7 @@ export function BulkSummary({ bulkPayment }: { bulkPayment: BulkPayment }) {
   const { status, currency, invalidCount, repeatedCount, unpaidCount, shortfall, rejectReason } =
     bulkPayment;
   const isDraft = status === "draft";
+  const isValid = invalidCount === 0;
   const progress = t("bulk.progress", {
     done: bulkPayment.processedCount,
     total: bulkPayment.paymentCount,
@@ -44,8 +45,8 @@ export function BulkSummary({ bulkPayment }: { bulkPayment: BulkPayment }) {
           </Text>
         </Stack>
       )}
-      {invalidCount > 0 && (
-        <Banner tone="negative" message={t("bulk.invalidRows", { rowCount: invalidCount })} />
+      {!isValid && (
+        <Banner tone="negative" message={t("bulk.invalidRows", { count: invalidCount })} />
       )}
       {shortfall && (
         <Banner
@@ -53,17 +54,19 @@ export function BulkSummary({ bulkPayment }: { bulkPayment: BulkPayment }) {
           message={t("bulk.shortfall", { amount: formatMoney(shortfall, currency) })}
         />
       )}
-      {isDraft && repeatedCount > 0 && (
-        <Banner tone="warning" message={t("bulk.repeatedRows", { rowCount: repeatedCount })} />
+      {isDraft && isValid && repeatedCount > 0 && (
+        <Banner tone="warning" message={t("bulk.repeatedRows", { count: repeatedCount })} />
       )}
-      {bulkPayment.willNeedApproval && <Banner message={t("bulk.needsApproval")} />}
+      {isValid && bulkPayment.willNeedApproval && (
+        <Banner tone="warning" message={t("bulk.needsApproval")} />
+      )}
       {!isDraft && unpaidCount > 0 && (
-        <Banner tone="warning" message={t("bulk.unpaidRows", { rowCount: unpaidCount })} />
+        <Banner tone="warning" message={t("bulk.unpaidRows", { count: unpaidCount })} />
       )}
       {rejectReason && (
         <Banner tone="negative" message={t("bulk.rejectReason", { reason: rejectReason })} />
       )}
-      <BulkTotals bulkPayment={bulkPayment} />
+      {isValid && <BulkTotals bulkPayment={bulkPayment} />}
     </>
   );
 }

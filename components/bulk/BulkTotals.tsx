@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import { DetailList } from "@/components/DetailList";
+import { useAccountLabel } from "@/lib/accounts/useAccountLabel";
 import type { BulkPayment } from "@/lib/bulk/queries";
 import { useFormat } from "@/lib/i18n/useFormat";
 
@@ -8,9 +9,11 @@ export function BulkTotals({ bulkPayment }: { bulkPayment: BulkPayment }) {
   const { t } = useTranslation();
   const { formatMoney, formatNumber } = useFormat();
   const { currency } = bulkPayment;
+  const accountLabel = useAccountLabel(bulkPayment.accountId);
   return (
     <DetailList
       details={[
+        { label: t("bulk.source"), value: accountLabel },
         { label: t("bulk.paymentCount"), value: formatNumber(String(bulkPayment.paymentCount), 0) },
         { label: t("common.amount"), value: formatMoney(bulkPayment.amount, currency) },
         { label: t("bulk.fees"), value: formatMoney(bulkPayment.fee, currency) },

@@ -9,7 +9,7 @@ import { SwitchRow } from "@/components/SwitchRow";
 import { getAccountLabel } from "@/lib/accounts/names";
 import type { Account } from "@/lib/api/types";
 import type { UserFormValues } from "@/lib/company/userForm";
-import { ROLE_GRANTS } from "@/lib/company/users";
+import { DEFAULT_GRANTS, ROLE_GRANTS } from "@/lib/company/users";
 import { space } from "@/styles/tokens";
 
 interface PermissionEditorProps {
@@ -20,10 +20,18 @@ interface PermissionEditorProps {
 
 export function PermissionEditor({ control, account, index }: PermissionEditorProps) {
   const { t } = useTranslation();
-  const offered = ROLE_GRANTS[useWatch({ control, name: "role" })];
+  const role = useWatch({ control, name: "role" });
+  const offered = ROLE_GRANTS[role];
   const canView = useController({ control, name: `permissions.${index}.canView` }).field;
   const canInitiate = useController({ control, name: `permissions.${index}.canInitiate` }).field;
   const canApprove = useController({ control, name: `permissions.${index}.canApprove` }).field;
+
+  function changeAccess(isOn: boolean) {
+    canView.onChange(isOn);
+    if (!isOn) return;
+    canInitiate.onChange(DEFAULT_GRANTS[role].canInitiate);
+    canApprove.onChange(DEFAULT_GRANTS[role].canApprove);
+  }
 
   return (
     <ListCard>
@@ -31,7 +39,7 @@ export function PermissionEditor({ control, account, index }: PermissionEditorPr
         title={getAccountLabel(account, t)}
         subtitle={t(canView.value ? "company.form.visible" : "company.form.hidden")}
         isOn={canView.value}
-        onChange={canView.onChange}
+        onChange={changeAccess}
       />
       {canView.value && offered.canApprove && (
         <SwitchRow

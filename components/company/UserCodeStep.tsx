@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 
+import { Banner } from "@/components/Banner";
 import { DetailList } from "@/components/DetailList";
 import { OtpStep } from "@/components/OtpStep";
 import type { Account } from "@/lib/api/types";
@@ -34,6 +35,13 @@ export function UserCodeStep({ flow, attempt, accounts }: UserCodeStepProps) {
       onSubmit={(proof) => flow.saving.run(attempt, proof)}
       error={flow.saving.error}
     >
+      {isActive && body.permissions.length === 0 && (
+        <Banner
+          tone="warning"
+          message={t("company.form.noAccountWarning")}
+          action={{ label: t("common.change"), onPress: flow.leaveCodeStep }}
+        />
+      )}
       <DetailList
         details={[
           { label: t("company.fields.name"), value: body.name },

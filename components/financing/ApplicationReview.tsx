@@ -6,7 +6,7 @@ import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
 import { AmountHeadline } from "@/components/loans/AmountHeadline";
 import { ScheduleSheet } from "@/components/loans/ScheduleSheet";
-import type { Estimate, FinancingEstimate } from "@/lib/calculators/useEstimates";
+import { useFinancingEstimate } from "@/lib/calculators/useEstimates";
 import { type ApplicationRequest, useIsCommercial } from "@/lib/financing/useApplicationForm";
 import { useFormat } from "@/lib/i18n/useFormat";
 import type { MoneyAction } from "@/lib/moneyActions/useMoneyAction";
@@ -15,16 +15,15 @@ import { ApplicationTerms } from "./ApplicationTerms";
 
 interface ApplicationReviewProps {
   request: ApplicationRequest;
-  estimate: Estimate<FinancingEstimate>;
   submission: MoneyAction<ApplicationRequest>;
 }
 
-export function ApplicationReview({ request, estimate, submission }: ApplicationReviewProps) {
+export function ApplicationReview({ request, submission }: ApplicationReviewProps) {
   const { t } = useTranslation();
   const { formatPercent } = useFormat();
   const isCommercial = useIsCommercial();
-  // The estimate of earlier input must not stand beside the values that will be sent.
-  const query = { ...estimate, data: estimate.isCurrent ? estimate.data : undefined };
+  const { product, amount, termMonths, price } = request;
+  const query = useFinancingEstimate({ product, amount, termMonths, price, isCommercial });
 
   const footer = query.data && (
     <>

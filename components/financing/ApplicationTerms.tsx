@@ -29,7 +29,10 @@ export function ApplicationTerms({ terms, isBrief }: { terms: Terms; isBrief?: b
   const costs = [
     { label: t("loans.terms.amount"), value: formatMoney(terms.amount, "TRY") },
     { label: t("loans.terms.installment"), value: formatMoney(terms.installmentAmount, "TRY") },
-    { label: t("loans.terms.term"), value: t("loans.terms.months", { months: terms.termMonths }) },
+    {
+      label: t("loans.terms.term"),
+      value: t("loans.terms.termLength", { count: terms.termMonths }),
+    },
     { label: t("loans.terms.total"), value: formatMoney(terms.totalAmount, "TRY") },
   ];
   if (isBrief) return <DetailList details={[seller, ...costs]} />;

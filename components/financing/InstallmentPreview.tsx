@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { ErrorBanner } from "@/components/Banner";
 import { Row, Stack } from "@/components/Stack";
@@ -14,16 +15,18 @@ export function InstallmentPreview({ estimate }: { estimate: Estimate<FinancingE
   if (!estimate.data) return null;
   const rate = formatPercent(estimate.data.monthlyProfitRate, 4);
   return (
-    <Stack accessible aria-live="polite">
-      <Row spread>
+    <Row spread accessible aria-live="polite">
+      <Stack style={styles.labels}>
         <Text variant="label">{t("loans.terms.installment")}</Text>
-        <Text variant="figure" tabular>
-          {formatMoney(estimate.data.installmentAmountWithTax, "TRY")}
+        <Text variant="caption" color="textMuted">
+          {t("financing.form.rateWithTax", { rate })}
         </Text>
-      </Row>
-      <Text variant="caption" color="textMuted" align="right">
-        {t("financing.form.rateWithTax", { rate })}
+      </Stack>
+      <Text variant="figure" tabular>
+        {formatMoney(estimate.data.installmentAmountWithTax, "TRY")}
       </Text>
-    </Stack>
+    </Row>
   );
 }
+
+const styles = StyleSheet.create({ labels: { flexGrow: 1, flexBasis: 120 } });

@@ -1,3 +1,5 @@
+import { useTranslation } from "react-i18next";
+
 import { Chip, ChipGroup } from "@/components/Chip";
 
 const COMMON_TERMS = [3, 6, 9, 12, 24, 36, 48, 60, 120];
@@ -17,11 +19,17 @@ export function TermShortcuts({
   maxTermMonths = DEFAULT_MAX_TERM_MONTHS,
   onChange,
 }: TermShortcutsProps) {
+  const { t } = useTranslation();
   const terms = COMMON_TERMS.filter((months) => months <= maxTermMonths).slice(-SHORTCUT_COUNT);
   return (
     <ChipGroup>
-      {terms.map(String).map((text) => (
-        <Chip key={text} label={text} isSelected={text === value} onPress={() => onChange(text)} />
+      {terms.map((months) => (
+        <Chip
+          key={months}
+          label={t("loans.terms.months", { months })}
+          isSelected={String(months) === value}
+          onPress={() => onChange(String(months))}
+        />
       ))}
     </ChipGroup>
   );

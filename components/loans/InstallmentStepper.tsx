@@ -17,7 +17,7 @@ export function InstallmentStepper({ count, maxCount, onChange }: InstallmentSte
     <Stack gap="xs">
       <Text variant="label">{t("loans.repayment.installmentCount")}</Text>
       <Row spread>
-        <Row gap="md">
+        <Row>
           <IconButton
             icon="remove-circle-outline"
             label={t("loans.repayment.fewer")}

@@ -6,6 +6,7 @@ import { Row, Stack } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { useFormat } from "@/lib/i18n/useFormat";
 import type { Loan } from "@/lib/loans/queries";
+import { useCompactLayout } from "@/lib/useCompactLayout";
 import { space } from "@/styles/tokens";
 
 import { LoanProgress } from "./LoanProgress";
@@ -22,6 +23,7 @@ interface LoanListItemProps {
 export function LoanListItem({ loan, onOpen, onRepay }: LoanListItemProps) {
   const { t } = useTranslation();
   const { formatBalance } = useFormat();
+  const isCompact = useCompactLayout();
   const isActive = loan.status === "active";
   return (
     <>
@@ -31,16 +33,14 @@ export function LoanListItem({ loan, onOpen, onRepay }: LoanListItemProps) {
           <Text variant="secondary" color="textMuted">
             {t(isActive ? "loans.terms.remaining" : "loans.terms.amount")}
           </Text>
-          <Text variant="figure" tabular>
+          <Text variant={isCompact ? "rowTitle" : "figure"} tabular>
             {formatBalance(isActive ? loan.remaining : loan.principal, "TRY")}
           </Text>
         </Row>
         <LoanProgress loan={loan} />
         {isActive && (
-          <Row>
-            <Stack fill>
-              <NextInstallment loan={loan} />
-            </Stack>
+          <Row spread>
+            <NextInstallment loan={loan} />
             {onRepay && <MoneyButton label={t("loans.repay")} onPress={onRepay} />}
           </Row>
         )}

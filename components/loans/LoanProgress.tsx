@@ -7,7 +7,6 @@ import { Text } from "@/components/Text";
 import type { Loan } from "@/lib/loans/queries";
 
 const STATUS_TONES = {
-  active: "primary",
   overdue: "negative",
   repaid: "positive",
   cancelled: "textMuted",
@@ -24,7 +23,9 @@ export function LoanProgress({ loan }: { loan: Loan }) {
         <Text variant="caption" color="textMuted">
           {label}
         </Text>
-        <Badge tone={STATUS_TONES[status]} label={t(`loans.statuses.${status}`)} />
+        {status !== "active" && (
+          <Badge tone={STATUS_TONES[status]} label={t(`loans.statuses.${status}`)} />
+        )}
       </Row>
     </Stack>
   );

@@ -13,7 +13,7 @@ export function LoanTerms({ loan }: { loan: LoanDetail }) {
         { label: t("loans.terms.amount"), value: formatMoney(loan.principal, "TRY") },
         {
           label: t("loans.terms.term"),
-          value: t("loans.terms.months", { months: loan.termMonths }),
+          value: t("loans.terms.termLength", { count: loan.termMonths }),
         },
         { label: t("loans.terms.rate"), value: formatPercent(loan.monthlyProfitRate, 4) },
         { label: t("loans.terms.total"), value: formatMoney(loan.totalAmount, "TRY") },

@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { Stack } from "@/components/Stack";
 import { Text } from "@/components/Text";
@@ -10,9 +11,11 @@ export function NextInstallment({ loan }: { loan: Loan }) {
   const { formatBalance, formatDate } = useFormat();
   if (loan.nextDue === null || loan.nextAmount === null) return null;
   return (
-    <Stack accessible>
+    <Stack accessible style={styles.figure}>
       <Text variant="caption" color={loan.isOverdue ? "negative" : "textMuted"}>
-        {t("loans.nextInstallment", { date: formatDate(loan.nextDue, "dayMonth") })}
+        {t(loan.isOverdue ? "loans.overdueInstallment" : "loans.nextInstallment", {
+          date: formatDate(loan.nextDue, "dayMonth"),
+        })}
       </Text>
       <Text variant="section" tabular>
         {formatBalance(loan.nextAmount, "TRY")}
@@ -20,3 +23,5 @@ export function NextInstallment({ loan }: { loan: Loan }) {
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({ figure: { flexShrink: 1 } });

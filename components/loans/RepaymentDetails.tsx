@@ -1,8 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import { DetailList } from "@/components/DetailList";
-import { getAccountName } from "@/lib/accounts/names";
-import { useAccounts } from "@/lib/accounts/useAccounts";
+import { useAccountLabel } from "@/lib/accounts/useAccountLabel";
 import { useFormat } from "@/lib/i18n/useFormat";
 import { getInstallmentRangeName, getProductName } from "@/lib/loans/names";
 import { type Repayment, useLoan } from "@/lib/loans/queries";
@@ -12,7 +11,7 @@ export function RepaymentDetails({ repayment }: { repayment: Repayment }) {
   const { t } = useTranslation();
   const { formatDate, formatMoney } = useFormat();
   const loan = useLoan(repayment.loanId).data;
-  const account = useAccounts().data?.find(({ id }) => id === repayment.accountId);
+  const accountLabel = useAccountLabel(repayment.accountId);
   const isSubmitted = repayment.status !== "draft";
   return (
     <DetailList
@@ -24,10 +23,7 @@ export function RepaymentDetails({ repayment }: { repayment: Repayment }) {
         { label: t("loans.terms.principal"), value: formatMoney(repayment.principal, "TRY") },
         { label: t("loans.terms.profit"), value: formatMoney(repayment.profit, "TRY") },
         { label: t("loans.terms.tax"), value: formatMoney(repayment.tax, "TRY") },
-        {
-          label: t("common.account"),
-          value: account && `${getAccountName(account, t)} ···· ${account.iban.slice(-4)}`,
-        },
+        { label: t("common.account"), value: accountLabel },
         {
           label: t("common.date"),
           value: isSubmitted && formatDate(repayment.paidAt ?? repayment.createdAt, "dateTime"),

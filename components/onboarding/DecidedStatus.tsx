@@ -18,7 +18,10 @@ export function ApprovedStatus({ application }: { application: Application }) {
   const { name, customerNo, tempPasswordExpiresAt: expiresAt } = application.case;
   const hasExpired = expiresAt !== null && Date.parse(expiresAt) <= getServerTime();
   return (
-    <Screen queries={[application.query]} footer={<SignInButtons hasResetLink={hasExpired} />}>
+    <Screen
+      queries={[application.query]}
+      footer={<SignInButtons identifier={customerNo} hasResetLink={hasExpired} />}
+    >
       <ResultHeader
         title={t("onboarding.approved.title")}
         message={t("onboarding.approved.message")}
@@ -59,14 +62,24 @@ export function RejectedStatus({ application }: { application: Application }) {
 
   if (reason === "already_customer") {
     return (
-      <Screen footer={<SignInButtons hasResetLink />}>
+      <Screen
+        footer={
+          <>
+            <SignInButtons identifier={application.case.nationalId} hasResetLink />
+            <Button
+              variant="text"
+              label={t("onboarding.startAnother")}
+              onPress={application.forget}
+            />
+          </>
+        }
+      >
         <ResultHeader
           icon="person-outline"
           tone="primary"
           title={t("onboarding.existing.title")}
           message={t("onboarding.existing.message")}
         />
-        <Button variant="text" label={t("onboarding.startAnother")} onPress={application.forget} />
       </Screen>
     );
   }
@@ -91,20 +104,26 @@ export function RejectedStatus({ application }: { application: Application }) {
   );
 }
 
-function SignInButtons({ hasResetLink }: { hasResetLink: boolean }) {
+interface SignInButtonsProps {
+  identifier: string | null;
+  hasResetLink: boolean;
+}
+
+function SignInButtons({ identifier, hasResetLink }: SignInButtonsProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const params = { kind: "individual", identifier: identifier ?? undefined } as const;
   return (
     <>
       <Button
         label={t("onboarding.signIn")}
-        onPress={() => navigation.navigate("SignIn", { kind: "individual" })}
+        onPress={() => navigation.navigate("SignIn", params)}
       />
       {hasResetLink && (
         <Button
           variant="secondary"
           label={t("auth.signIn.forgotPassword")}
-          onPress={() => navigation.navigate("PasswordReset", { kind: "individual" })}
+          onPress={() => navigation.navigate("PasswordReset", params)}
         />
       )}
     </>

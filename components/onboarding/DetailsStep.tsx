@@ -5,9 +5,15 @@ import { useTranslation } from "react-i18next";
 import { ErrorBanner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { Card, ListCard } from "@/components/Card";
-import { DiscardGuard } from "@/components/DiscardGuard";
+import { FormDiscardGuard } from "@/components/DiscardGuard";
 import { FormTextField } from "@/components/FormFields";
 import { IconTile } from "@/components/IconTile";
+import {
+  FormFullNameField,
+  FormIdCardSerialField,
+  FormNationalIdField,
+  FormPhoneField,
+} from "@/components/IdentityFields";
 import { ListRow } from "@/components/ListRow";
 import { Screen } from "@/components/Screen";
 import { getServerTime } from "@/lib/api/serverClock";
@@ -22,10 +28,7 @@ import {
 } from "@/lib/onboarding/birthDate";
 import type { Application, IdCardSide } from "@/lib/onboarding/useApplication";
 import { getIstanbulDay } from "@/utils/dates";
-import { formatIdCardSerial, validateIdCardSerial } from "@/utils/idCardSerial";
-import { validateNationalId } from "@/utils/nationalId";
-import { formatPhone, validatePhone } from "@/utils/phone";
-import { keepDigits } from "@/utils/text";
+import { formatPhone } from "@/utils/phone";
 
 import { IdPhotoStep } from "./IdPhotoStep";
 import { StepHeader } from "./StepHeader";
@@ -42,7 +45,7 @@ export function DetailsStep({ application, onSaved }: DetailsStepProps) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const saved = application.case;
-  const { control, handleSubmit, getValues, setFocus, formState } = useForm({
+  const { control, handleSubmit, getValues, setFocus } = useForm({
     mode: "onTouched",
     defaultValues: {
       name: saved.name ?? "",
@@ -95,40 +98,25 @@ export function DetailsStep({ application, onSaved }: DetailsStepProps) {
     >
       <StepHeader step="details" />
       <Card>
-        <FormTextField
+        <FormFullNameField
           control={control}
           name="name"
           label={t("onboarding.details.name")}
           autoComplete="name"
-          autoCapitalize="words"
-          autoCorrect={false}
-          maxLength={100}
-          returnKeyType="next"
           onSubmitEditing={() => setFocus("nationalId")}
         />
-        <FormTextField
+        <FormNationalIdField
           control={control}
           name="nationalId"
           label={t("onboarding.details.nationalId")}
-          inputMode="numeric"
-          format={keepDigits}
-          validate={(text) =>
-            validateNationalId(text) ? undefined : t("common.validation.nationalIdInvalid")
-          }
         />
-        <FormTextField
+        <FormIdCardSerialField
           control={control}
           name="idCardSerial"
           label={t("onboarding.details.serial")}
-          placeholder="A12B34567"
-          autoCapitalize="characters"
-          autoCorrect={false}
+          hint={t("onboarding.details.serialHint")}
           returnKeyType="next"
           onSubmitEditing={() => setFocus("birthDate")}
-          format={formatIdCardSerial}
-          validate={(text) =>
-            validateIdCardSerial(text) ? undefined : t("onboarding.details.serialInvalid")
-          }
         />
         <FormTextField
           control={control}
@@ -139,19 +127,13 @@ export function DetailsStep({ application, onSaved }: DetailsStepProps) {
           format={formatBirthDateInput}
           validate={validateBirthDate}
         />
-        <FormTextField
+        <FormPhoneField
           control={control}
           name="phone"
           label={t("onboarding.details.phone")}
-          placeholder="05XX XXX XX XX"
-          inputMode="tel"
           autoComplete="tel"
-          format={formatPhone}
           returnKeyType="done"
           onSubmitEditing={() => submit()}
-          validate={(text) =>
-            validatePhone(text) ? undefined : t("onboarding.details.phoneInvalid")
-          }
         />
       </Card>
       <ListCard>
@@ -166,7 +148,7 @@ export function DetailsStep({ application, onSaved }: DetailsStepProps) {
         ))}
       </ListCard>
       <WithdrawCaseButton application={application} />
-      <DiscardGuard hasInput={formState.isDirty} />
+      <FormDiscardGuard control={control} />
     </Screen>
   );
 }

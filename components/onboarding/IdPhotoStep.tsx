@@ -10,6 +10,7 @@ import { Screen } from "@/components/Screen";
 import { useAction } from "@/lib/api/useAction";
 import type { IdCameraHandle } from "@/lib/device/idCamera";
 import { playSelectionHaptic } from "@/lib/haptics";
+import { useStepBack } from "@/lib/navigation";
 import { useIsOffline } from "@/lib/network";
 import type { Application, IdCardSide } from "@/lib/onboarding/useApplication";
 import { useCameraPermission } from "@/lib/onboarding/useCameraPermission";
@@ -27,6 +28,9 @@ interface IdPhotoStepProps {
 
 export function IdPhotoStep({ application, side, onSaved }: IdPhotoStepProps) {
   const [photoBase64, setPhotoBase64] = useState<string>();
+  const discardPhoto = () => setPhotoBase64(undefined);
+  useStepBack(photoBase64 !== undefined, discardPhoto);
+
   if (photoBase64 === undefined) {
     return <Capture application={application} side={side} onPhoto={setPhotoBase64} />;
   }
@@ -34,7 +38,7 @@ export function IdPhotoStep({ application, side, onSaved }: IdPhotoStepProps) {
     <Preview
       side={side}
       photoBase64={photoBase64}
-      onRetake={() => setPhotoBase64(undefined)}
+      onRetake={discardPhoto}
       onUse={() => application.saveIdImage(side, photoBase64).then(onSaved)}
     />
   );

@@ -6,7 +6,7 @@ import { Card } from "@/components/Card";
 import { Overline } from "@/components/Overline";
 import { ResultHeader } from "@/components/ResultHeader";
 import { Screen } from "@/components/Screen";
-import { Row, Stack } from "@/components/Stack";
+import { Stack } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { playResultHaptic } from "@/lib/haptics";
 import { useFormat } from "@/lib/i18n/useFormat";
@@ -57,17 +57,15 @@ export function PendingStatus({ application, step, onReschedule }: PendingStatus
         {...HEADERS[step]}
         title={t(`onboarding.pending.${step}.title`)}
         message={t(`onboarding.pending.${step}.message`)}
-      />
+      >
+        <Badge tone="warning" label={t("onboarding.status.pending")} />
+      </ResultHeader>
       {step === "booked" && bookedAt && (
         <Figure label={formatDay(bookedAt)} value={formatDate(bookedAt, "time")} />
       )}
       {queuePosition !== null && (
         <Figure label={t("onboarding.pending.position")} value={String(queuePosition)} />
       )}
-      <Row spread>
-        <Overline>{t("onboarding.status.title")}</Overline>
-        <Badge tone="warning" label={t("onboarding.status.pending")} />
-      </Row>
       <CaseTimeline step={step} />
       {isWaiting && <WithdrawCaseButton application={application} />}
     </Screen>

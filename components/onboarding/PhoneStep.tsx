@@ -5,6 +5,8 @@ import { OtpStep } from "@/components/OtpStep";
 import { useAction } from "@/lib/api/useAction";
 import type { Application } from "@/lib/onboarding/useApplication";
 
+import { StepProgress } from "./StepHeader";
+
 interface PhoneStepProps {
   application: Application;
   onEditDetails: () => void;
@@ -15,6 +17,7 @@ export function PhoneStep({ application, onEditDetails }: PhoneStepProps) {
   const verify = useAction(application.verifyPhone, { changesData: false });
   return (
     <OtpStep
+      header={<StepProgress step="phone" />}
       subjectKey={`onboarding/${application.case.id}/${application.case.phone}`}
       requestChallenge={application.requestPhoneCode}
       onSubmit={verify.run}

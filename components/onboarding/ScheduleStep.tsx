@@ -110,7 +110,7 @@ function QueueSummary({ availability }: { availability: Availability }) {
   const openText =
     waitingCount === 0
       ? t("onboarding.schedule.nobodyWaiting")
-      : t("onboarding.schedule.waiting", { waitingCount });
+      : t("onboarding.schedule.waiting", { count: waitingCount });
   return (
     <Stack gap="xs">
       <Row spread>

@@ -7,12 +7,20 @@ export type Role = Schemas["Role"];
 
 export const ROLES: Role[] = ["viewer", "maker", "approver", "admin"];
 
+type Grants = Record<"canInitiate" | "canApprove", boolean>;
+
 /** Which switches the form offers for a role. The server drops any other grant. */
-export const ROLE_GRANTS: Record<Role, { canInitiate: boolean; canApprove: boolean }> = {
+export const ROLE_GRANTS: Record<Role, Grants> = {
   viewer: { canInitiate: false, canApprove: false },
   maker: { canInitiate: true, canApprove: false },
   approver: { canInitiate: true, canApprove: true },
   admin: { canInitiate: true, canApprove: true },
+};
+
+/** The switches that turn on with an account. An approver pays only when the admin says so. */
+export const DEFAULT_GRANTS: Record<Role, Grants> = {
+  ...ROLE_GRANTS,
+  approver: { canInitiate: false, canApprove: true },
 };
 
 export function useCompanyUsers(): Query<CompanyUser[]> {

@@ -28,7 +28,7 @@ export const en: typeof tr = {
   },
   empty: {
     pendingTitle: "Nothing to approve",
-    pendingMessage: "A payment above someone's limit will appear here, and we will notify you.",
+    pendingMessage: "We will notify you when a payment above a user's limit needs your approval.",
     showHistory: "See history",
     historyTitle: "No decisions yet",
     historyMessage: "Approved, rejected and expired payments are listed here.",
@@ -41,7 +41,8 @@ export const en: typeof tr = {
     kind: "Type",
     description: "Description",
     available: "Available balance",
-    noFunds: "The account cannot cover this payment. You can approve it once money arrives.",
+    noFunds:
+      "The balance does not cover this payment. You can approve it once the account is funded.",
     showSubject: "View payment",
   },
   timeline: {
@@ -49,13 +50,13 @@ export const en: typeof tr = {
     pending: "Awaiting approval",
     approved: "Approved by {{name}}",
     rejected: "Rejected by {{name}}",
-    cancelled: "Withdrawn by its maker",
+    cancelled: "Withdrawn by the maker",
     expired: "Not approved in time",
     deadline: "Expires {{time}}",
     reason: "Reason: {{reason}}",
   },
   rejection: {
-    title: "Reason for rejecting",
+    title: "Rejection reason",
     reason: "Reason",
     hint: "The person who prepared the payment will see your reason.",
     required: "Enter or choose a reason.",
@@ -67,18 +68,24 @@ export const en: typeof tr = {
     },
   },
   codeNotices: {
-    approve: "Entering the code approves and processes what is listed below.",
-    reject: "Entering the code rejects what is listed below. Reason: {{reason}}",
+    approve_one: "Entering the code approves and releases this payment.",
+    approve_other: "Entering the code approves and releases these {{count}} payments.",
+    reject_one: "Entering the code rejects this payment. Reason: {{reason}}",
+    reject_other: "Entering the code rejects these {{count}} payments. Reason: {{reason}}",
   },
   results: {
     title: "Result",
-    approve: "{{doneCount}} of {{itemCount}} payments approved",
-    reject: "{{doneCount}} of {{itemCount}} payments rejected",
+    all: { approve: "{{itemCount}} payments approved", reject: "{{itemCount}} payments rejected" },
+    some: {
+      approve: "{{doneCount}} of {{itemCount}} payments approved",
+      reject: "{{doneCount}} of {{itemCount}} payments rejected",
+    },
+    none: { approve: "No payment was approved", reject: "No payment was rejected" },
     someFailed: "The reason is shown under each payment that did not go through.",
   },
   errors: {
     self_approval: "Another user has to approve a payment that you prepared.",
     maker_not_permitted:
-      "Its maker no longer has permission on this account. You can reject it, but not approve it.",
+      "The maker no longer has permission on this account, so the payment can only be rejected.",
   },
 };

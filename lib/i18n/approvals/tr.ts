@@ -27,7 +27,7 @@ export const tr = {
   empty: {
     pendingTitle: "Onay bekleyen işlem yok",
     pendingMessage: "Limit üstü bir ödeme hazırlandığında burada görünür; size de haber veririz.",
-    showHistory: "Geçmişe bak",
+    showHistory: "Geçmişi gör",
     historyTitle: "Henüz sonuçlanan işlem yok",
     historyMessage: "Onaylanan, reddedilen ve süresi dolan işlemler burada listelenir.",
   },
@@ -49,7 +49,7 @@ export const tr = {
     rejected: "{{name}} reddetti",
     cancelled: "Hazırlayan geri çekti",
     expired: "Zamanında onaylanmadı",
-    deadline: "Son onay zamanı {{time}}",
+    deadline: "Son onay tarihi: {{time}}",
     reason: "Gerekçe: {{reason}}",
   },
   rejection: {
@@ -65,14 +65,20 @@ export const tr = {
     },
   },
   codeNotices: {
-    approve: "Kodu girdiğinizde ödeme onaylanır ve işleme alınır.",
-    reject: "Kodu girdiğinizde ödeme reddedilir. Gerekçe: {{reason}}",
+    approve_one: "Kodu girdiğinizde ödeme onaylanır ve işleme alınır.",
+    approve_other: "Kodu girdiğinizde {{count}} ödeme onaylanır ve işleme alınır.",
+    reject_one: "Kodu girdiğinizde ödeme reddedilir. Gerekçe: {{reason}}",
+    reject_other: "Kodu girdiğinizde {{count}} ödeme reddedilir. Gerekçe: {{reason}}",
   },
   results: {
     title: "Sonuç",
-    approve: "{{itemCount}} işlemden {{doneCount}} tanesi onaylandı",
-    reject: "{{itemCount}} işlemden {{doneCount}} tanesi reddedildi",
-    someFailed: "Tamamlanamayan işlemlerin nedeni aşağıda yazıyor.",
+    all: { approve: "{{itemCount}} işlem onaylandı", reject: "{{itemCount}} işlem reddedildi" },
+    some: {
+      approve: "{{itemCount}} işlemden {{doneCount}} tanesi onaylandı",
+      reject: "{{itemCount}} işlemden {{doneCount}} tanesi reddedildi",
+    },
+    none: { approve: "İşlemler onaylanamadı", reject: "İşlemler reddedilemedi" },
+    someFailed: "Tamamlanamayan işlemlerin nedenini aşağıda görebilirsiniz.",
   },
   errors: {
     self_approval: "Kendi hazırladığınız işlemi başka bir kullanıcı onaylamalı.",

@@ -6,8 +6,9 @@ export const en: typeof tr = {
     active: "Active",
     inactive: "Deactivated",
     you: "You",
-    invited: "Not signed in",
-    accountCount: "Accounts:\u00a0{{accountCount}}",
+    invited: "New",
+    accountCount_one: "{{count}}\u00a0account",
+    accountCount_other: "{{count}}\u00a0accounts",
   },
   fields: {
     name: "Full name",
@@ -20,8 +21,8 @@ export const en: typeof tr = {
   },
   roleHints: {
     viewer: "Can view accounts, but cannot make transactions.",
-    maker: "Pays; amounts above the limit go for approval.",
-    approver: "Approves others' payments, and pays if you allow it.",
+    maker: "Makes payments; those above their limit need approval.",
+    approver: "Approves others' payments, and can make payments if you allow it.",
     admin: "Also manages users, accounts and cards.",
   },
   grants: {
@@ -43,19 +44,19 @@ export const en: typeof tr = {
   form: {
     editTitle: "Edit user",
     phoneHint: "The temporary password goes to this number.",
-    phoneChangeHint: "A new number signs them out, and the old number is told.",
-    phoneInvalid: "Enter the number as 05xx xxx xx xx.",
-    serialHint: "On the front of the ID card; asked when they reset their password.",
+    phoneChangeHint: "Changing it signs them out and notifies the old number.",
+    serialHint: "On the front of the ID card. It is needed to reset a password.",
     serialChangeHint: "Only if they have a new ID card.",
-    serialInvalid: "Enter the serial number as A12B34567.",
     visible: "Can see this account",
     hidden: "Cannot see this account",
-    canInitiate: "Can pay",
+    canInitiate: "Can make payments",
     canApprove: "Can approve",
     transactionLimit: "Limit per payment",
-    transactionLimitHint: "Larger payments need approval. Leave it empty and they all do.",
+    transactionLimitHint:
+      "Larger payments need approval. Leave it empty to require approval for all.",
     dailyLimit: "Daily limit",
     dailyLimitHint: "The total that can be paid in a day without approval.",
+    noAccountWarning: "No account is selected, so this user will not see any.",
     noLimit: "No limit",
   },
   saved: {
@@ -112,7 +113,7 @@ export const en: typeof tr = {
     },
     company_user: {
       added: "User added",
-      updated: "User changed",
+      updated: "User updated",
       deactivated: "User deactivated",
       reactivated: "User reactivated",
       phone_changed: "User's phone changed",
@@ -151,7 +152,7 @@ export const en: typeof tr = {
     participation: {
       opened: "Participation account opened",
       renewed: "Participation account renewed",
-      withdrawn: "Participation account withdrawn",
+      withdrawn: "Withdrawal from participation account",
       other: "Participation account activity",
     },
     password: {

@@ -4,8 +4,9 @@ export const tr = {
     active: "Aktif",
     inactive: "Erişimi kapalı",
     you: "Siz",
-    invited: "Giriş yapmadı",
-    accountCount: "{{accountCount}} hesap",
+    invited: "Yeni",
+    accountCount_one: "{{count}}\u00a0hesap",
+    accountCount_other: "{{count}}\u00a0hesap",
   },
   fields: {
     name: "Ad soyad",
@@ -42,19 +43,19 @@ export const tr = {
   form: {
     editTitle: "Kullanıcıyı düzenle",
     phoneHint: "Geçici şifre bu numaraya gönderilir.",
-    phoneChangeHint: "Numara değişirse oturumu kapanır ve eski numarasına bilgi gider.",
-    phoneInvalid: "Numarayı 05xx xxx xx xx biçiminde yazın.",
+    phoneChangeHint: "Numara değişirse oturumu kapanır ve eski numarası bilgilendirilir.",
     serialHint: "Kimlik kartının ön yüzünde yazar; şifre alırken sorulur.",
     serialChangeHint: "Yalnızca kimlik kartı yenilendiyse yazın.",
-    serialInvalid: "Seri numarasını A12B34567 biçiminde yazın.",
     visible: "Bu hesabı görebilir",
     hidden: "Bu hesabı göremez",
     canInitiate: "Ödeme yapabilir",
     canApprove: "Onay verebilir",
     transactionLimit: "İşlem limiti",
-    transactionLimitHint: "Üzerindeki ödemeler onaya gider. Boş bırakırsanız hepsi onaya gider.",
+    transactionLimitHint:
+      "Bu tutarı aşan ödemeler onaya gider. Boş bırakırsanız hepsi onaya gider.",
     dailyLimit: "Günlük limit",
     dailyLimitHint: "Bir günde onaysız ödenebilecek toplam tutar.",
+    noAccountWarning: "Hesap yetkisi vermediniz; bu kullanıcı hiçbir hesabı göremeyecek.",
     noLimit: "Sınırsız",
   },
   saved: {
@@ -183,9 +184,9 @@ export const tr = {
   },
   errors: {
     self_edit:
-      "Kendi bilgilerinizi ve yetkilerinizi başka bir yönetici veya şubeniz değiştirebilir.",
+      "Kendi bilgilerinizi ve yetkilerinizi yalnızca başka bir yönetici veya şubeniz değiştirebilir.",
     company_user_exists:
       "Bu kişi şirketinizde zaten kayıtlı. Erişimi kapalıysa listeden açabilirsiniz.",
-    company_phone_in_use: "Bu numarayı şirketinizdeki başka bir kullanıcı kullanıyor.",
+    company_phone_in_use: "Bu numara şirketinizdeki başka bir kullanıcıya kayıtlı.",
   },
 };

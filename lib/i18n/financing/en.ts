@@ -14,7 +14,7 @@ export const en: typeof tr = {
     title: "Apply for financing",
     price: "Purchase price",
     termMonths: "Term (months)",
-    termInvalid: "Enter a term from 1 to {{maxTermMonths}}.",
+    termInvalid: "Enter a term from 1 to {{maxTermMonths}} months.",
     maxTerm: "Up to {{maxTermMonths}} months",
     amountBelowMinimum: "You can apply for {{minimum}} or more.",
     sellerHint: "The money goes straight to the seller, not to your account.",
@@ -24,7 +24,7 @@ export const en: typeof tr = {
     companyIncome: "Monthly net earnings",
     rateWithTax: "{{rate}} a month · taxes included",
     reviewNote:
-      "Applying commits you to nothing. If it is approved, you decide whether to accept the offer.",
+      "Applying is not binding. If your application is approved, you decide whether to accept the offer.",
     submit: "Submit application",
   },
   detail: {
@@ -34,11 +34,11 @@ export const en: typeof tr = {
     withdraw: "Withdraw application",
     withdrawTitle: "Withdraw this application?",
     withdrawMessage: "The application closes. You can apply again at any time.",
-    withdrawConfirm: "Withdraw",
+    withdrawConfirm: "Yes, withdraw it",
     showLoan: "View financing",
     applyAgain: "Apply again",
     validUntil: "The offer is valid until {{date}}.",
-    paymentQueued: "The seller will be paid in EFT hours on {{date}}.",
+    paymentQueued: "The seller will be paid during EFT hours on {{date}}.",
   },
   statuses: {
     submitted: "Received",
@@ -69,8 +69,8 @@ export const en: typeof tr = {
     submitted: "Application",
     reviewing: "Review",
     decided: "Decision",
-    approved: "Approved",
-    accepted: "Acceptance and payment to the seller",
+    approved: "Approval",
+    accepted: "Offer acceptance",
   },
   errors: {
     financing_amount_too_low: "The amount is below the minimum for financing.",

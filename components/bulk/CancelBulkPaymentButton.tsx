@@ -3,16 +3,17 @@ import { useTranslation } from "react-i18next";
 import { ConfirmButton } from "@/components/ConfirmButton";
 import { useApi } from "@/lib/services";
 
-export function WithdrawBulkPaymentButton({ bulkPaymentId }: { bulkPaymentId: string }) {
+export function CancelBulkPaymentButton({ bulkPaymentId }: { bulkPaymentId: string }) {
   const { t } = useTranslation();
   const api = useApi();
   const params = { path: { id: bulkPaymentId } };
   return (
     <ConfirmButton
-      label={t("bulk.withdraw")}
-      title={t("bulk.withdrawTitle")}
-      message={t("bulk.withdrawMessage")}
-      confirmLabel={t("bulk.withdrawConfirm")}
+      fill
+      label={t("bulk.cancel")}
+      title={t("bulk.cancelTitle")}
+      message={t("bulk.cancelMessage")}
+      confirmLabel={t("bulk.cancelConfirm")}
       onConfirm={() => api.POST("/bulk-payments/{id}/cancel", { params })}
     />
   );

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 
-import { getAccountLabel } from "@/lib/accounts/names";
-import { useAccounts } from "@/lib/accounts/useAccounts";
+import { getAccountLabel } from "./names";
+import { useAccounts } from "./useAccounts";
 
 /** The account's name and last digits, or undefined while it loads or once it is closed. */
 export function useAccountLabel(accountId: string): string | undefined {

@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
 
+import { LargeAmount } from "@/components/LargeAmount";
 import { ResultHeader } from "@/components/ResultHeader";
-import { Timeline } from "@/components/Timeline";
+import { Text } from "@/components/Text";
 import { type ApplicationDetail, isUndecided } from "@/lib/financing/queries";
-import { listApplicationSteps } from "@/lib/financing/timeline";
 import { useFormat } from "@/lib/i18n/useFormat";
 
 import { STATUS_APPEARANCES } from "./appearances";
@@ -27,22 +27,15 @@ export function ApplicationHeader({ application }: { application: ApplicationDet
     return rejectReason ?? undefined;
   }
 
+  const message = getMessage();
   return (
-    <ResultHeader
-      title={t(`financing.headlines.${status}`)}
-      message={getMessage()}
-      {...STATUS_APPEARANCES[status]}
-    />
+    <ResultHeader title={t(`financing.headlines.${status}`)} {...STATUS_APPEARANCES[status]}>
+      <LargeAmount amount={application.amount} currency="TRY" />
+      {message && (
+        <Text variant="secondary" color="textMuted" align="center">
+          {message}
+        </Text>
+      )}
+    </ResultHeader>
   );
-}
-
-export function ApplicationTimeline({ application }: { application: ApplicationDetail }) {
-  const { t } = useTranslation();
-  const { formatDate } = useFormat();
-  const steps = listApplicationSteps(application).map(({ title, time, state }) => ({
-    title: t(title),
-    caption: time ? formatDate(time, "dateTime") : undefined,
-    state,
-  }));
-  return <Timeline steps={steps} />;
 }

@@ -1,0 +1,71 @@
+import { Controller, type UseFormReturn } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import { Card } from "@/components/Card";
+import {
+  FormFullNameField,
+  FormIdCardSerialField,
+  FormNationalIdField,
+  FormPhoneField,
+} from "@/components/IdentityFields";
+import { SelectField } from "@/components/SelectField";
+import type { UserFormValues } from "@/lib/company/userForm";
+import { ROLES } from "@/lib/company/users";
+
+interface UserFieldsProps {
+  form: UseFormReturn<UserFormValues>;
+  /** A saved user's national ID cannot change, and their ID card serial is optional. */
+  isNewUser: boolean;
+}
+
+export function UserFields({ form: { control, setFocus }, isNewUser }: UserFieldsProps) {
+  const { t } = useTranslation();
+  return (
+    <Card>
+      <FormFullNameField
+        control={control}
+        name="name"
+        label={t("company.fields.name")}
+        onSubmitEditing={() => setFocus(isNewUser ? "nationalId" : "phone")}
+      />
+      {isNewUser && (
+        <FormNationalIdField
+          control={control}
+          name="nationalId"
+          label={t("company.fields.nationalId")}
+        />
+      )}
+      <FormPhoneField
+        control={control}
+        name="phone"
+        label={t("company.fields.phone")}
+        hint={t(isNewUser ? "company.form.phoneHint" : "company.form.phoneChangeHint")}
+      />
+      <FormIdCardSerialField
+        control={control}
+        name="idCardSerial"
+        label={t("company.fields.idCardSerial")}
+        hint={t(isNewUser ? "company.form.serialHint" : "company.form.serialChangeHint")}
+        isOptional={!isNewUser}
+        returnKeyType="done"
+      />
+      <Controller
+        control={control}
+        name="role"
+        render={({ field }) => (
+          <SelectField
+            label={t("company.fields.role")}
+            hint={t(`company.roleHints.${field.value}`)}
+            value={field.value}
+            onChange={field.onChange}
+            options={ROLES.map((role) => ({
+              value: role,
+              title: t(`common.roles.${role}`),
+              subtitle: t(`company.roleHints.${role}`),
+            }))}
+          />
+        )}
+      />
+    </Card>
+  );
+}

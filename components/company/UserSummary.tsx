@@ -1,0 +1,49 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { Badge } from "@/components/Badge";
+import { Banner } from "@/components/Banner";
+import { DetailList } from "@/components/DetailList";
+import { Row, Stack } from "@/components/Stack";
+import { Text } from "@/components/Text";
+import type { CompanyUser } from "@/lib/company/users";
+import { useFormat } from "@/lib/i18n/useFormat";
+import { formatPhone } from "@/utils/phone";
+
+import { UserAvatar } from "./UserAvatar";
+
+export function UserSummary({ user }: { user: CompanyUser }) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormat();
+  return (
+    <>
+      <Stack gap="sm" style={styles.header}>
+        <UserAvatar user={user} isLarge />
+        <Text variant="heading" role="heading" align="center" style={styles.name}>
+          {user.name}
+        </Text>
+        <Row style={styles.badges}>
+          <Badge label={t(`common.roles.${user.role}`)} />
+          {!user.isActive && <Badge tone="negative" label={t("company.users.inactive")} />}
+        </Row>
+      </Stack>
+      {!user.canEdit && <Banner message={t("company.errors.self_edit")} />}
+      {user.isActive && user.hasTemporaryPassword && (
+        <Banner tone="warning" icon="key-outline" message={t("company.detail.invited")} />
+      )}
+      <DetailList
+        details={[
+          { label: t("company.fields.nationalId"), value: user.nationalId },
+          { label: t("company.fields.phone"), value: formatPhone(user.phone) },
+          { label: t("company.fields.addedOn"), value: formatDate(user.createdAt) },
+        ]}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { alignItems: "center" },
+  name: { alignSelf: "stretch" },
+  badges: { flexWrap: "wrap", justifyContent: "center" },
+});
