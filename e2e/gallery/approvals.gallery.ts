@@ -1,3 +1,4 @@
+import { PAYROLL, uploadFile } from "../support/bulk";
 import {
   createCompanyWithPayments,
   decideAsAdmin,
@@ -5,6 +6,7 @@ import {
   PACKAGING_PAYMENT,
   YARN_PAYMENT,
 } from "../support/corporate";
+import { createLoan } from "../support/financing";
 import { test } from "../support/gallery";
 import { createCompany } from "../support/server";
 
@@ -43,8 +45,11 @@ test("deciding", async ({ app, capture, context, page }) => {
   await capture("ApprovalsTab", "insufficient-funds");
 
   await app.pressButton(/Ege Ambalaj/);
+  await app.expectText("bu ödemeye yetmiyor");
+  await capture("ApprovalDetail", "insufficient-funds");
+
   await app.pressButton("Reddet");
-  await app.pressButton("Belge eksik");
+  await page.getByRole("checkbox", { name: "Belge eksik" }).click();
   await app.expectText("IBAN");
   await capture("ApprovalReject", "filled");
 
@@ -84,6 +89,42 @@ test("a long name and a twelve-digit amount", async ({ app, capture, page }) => 
   await page.getByRole("tab", { name: "Geçmiş" }).click();
   await app.expectText("Reddedildi");
   await capture("ApprovalsTab", "long-history");
+
+  await app.pressButton(/Güneydoğu/);
+  await app.expectText("İşlem reddedildi");
+  await capture("ApprovalDetail", "long-values");
+});
+
+test("a repayment and a bulk payment", async ({ app, capture }) => {
+  const { companyNo, users } = await createCompany("500000.00");
+  const loanId = await createLoan(companyNo, { amount: "600000", termMonths: 24 });
+  await app.signIn(users.maker);
+  await app.navigate("LoanRepayment", { loanId });
+  await app.pressButton("Devam");
+  await app.pressButton("Onaya gönder");
+  await app.expectText("Ödeme onaya gönderildi");
+  await app.navigate("BulkPayments");
+  await uploadFile(app, PAYROLL);
+  await app.pressButton("Onayla ve kod gönder");
+  await app.enterCode(users.maker.phone);
+  await app.getButton("Ödemeyi iptal et").waitFor();
+
+  await app.signIn(users.approver);
+  await app.navigate("Tabs", APPROVALS_TAB);
+  await app.expectText("Finansman ödemesi");
+  await capture("ApprovalsTab", "other-kinds");
+
+  await app.pressButton(/Toplu ödeme/);
+  await app.expectText("Onayınızı bekliyor");
+  await capture("ApprovalDetail", "bulk-payment");
+
+  await goBack(app);
+  await app.pressButton("Seç");
+  await app.pressButton("Tümünü seç");
+  await app.pressButton("Onayla");
+  await app.enterCode(users.approver.phone);
+  await app.expectText("2 işlem onaylandı");
+  await capture("ApprovalResults", "approved");
 });
 
 test("approvals without data", async ({ app, capture, page }) => {
@@ -91,7 +132,7 @@ test("approvals without data", async ({ app, capture, page }) => {
   const states = [
     ["loading", "hang", page.getByRole("progressbar")],
     ["error", "fail", app.getButton("Tekrar dene")],
-    ["empty", { items: [], nextCursor: null }, app.getButton("Geçmişe bak")],
+    ["empty", { items: [], nextCursor: null }, app.getButton("Geçmişi gör")],
   ] as const;
   await app.open();
   for (const [state, outcome, marker] of states) {

@@ -1,6 +1,7 @@
 import { PAYROLL, uploadFile } from "../support/bulk";
+import { decideAsAdmin } from "../support/corporate";
 import { test } from "../support/gallery";
-import { createCompany } from "../support/server";
+import { createCompany, OTHER_BANK_IBAN } from "../support/server";
 
 test("a bulk payment from file to results", async ({ app, capture }) => {
   const { admin } = (await createCompany("500000.00")).users;
@@ -17,8 +18,8 @@ test("a bulk payment from file to results", async ({ app, capture }) => {
   await app.expectText("IBAN geçersiz");
   await capture("BulkPaymentDetail", "invalid-rows");
 
-  await app.pressButton("Başka dosya seç");
   await uploadFile(app, PAYROLL);
+  await app.getButton("Onayla ve kod gönder").waitFor();
   await app.expectText("Gülşen Çağlar");
   await capture("BulkPaymentDetail", "preview");
 
@@ -37,12 +38,38 @@ test("a bulk payment from file to results", async ({ app, capture }) => {
 });
 
 test("a bulk payment above the maker's limit", async ({ app, capture }) => {
-  const { maker } = (await createCompany("500000.00")).users;
+  const company = await createCompany("500000.00");
+  const { maker, viewer } = company.users;
   await app.signIn(maker);
   await app.navigate("BulkPayments");
   await uploadFile(app, PAYROLL);
+  await app.expectText("Gülşen Çağlar");
+  await capture("BulkPaymentDetail", "needs-approval");
+
   await app.pressButton("Onayla ve kod gönder");
   await app.enterCode(maker.phone);
   await app.expectText("Onay bekliyor");
   await capture("BulkPaymentDetail", "pending-approval");
+
+  await app.pressButton("Ödemeyi iptal et");
+  await app.expectText("Toplu ödeme iptal edilsin mi?");
+  await capture("BulkPaymentDetail", "confirm-cancellation");
+
+  await decideAsAdmin(company, { decision: "reject", reason: "Prim tutarları eksik" });
+  await app.signIn(viewer);
+  await app.navigate("BulkPayments");
+  await app.expectText("Reddedildi");
+  await capture("BulkPayments", "viewer");
+  await app.pressButton(/Reddedildi/);
+  await app.expectText("Gülşen Çağlar");
+  await capture("BulkPaymentDetail", "rejected");
+});
+
+test("a long name and a twelve-digit amount", async ({ app, capture }) => {
+  await app.signIn((await createCompany()).users.admin);
+  await app.navigate("BulkPayments");
+  const row = `Muhammed Abdurrahman Karamustafaoğulları;${OTHER_BANK_IBAN};123.456.789.012,34`;
+  await uploadFile(app, ["Ad;IBAN;Tutar", row]);
+  await app.expectText("Muhammed");
+  await capture("BulkPaymentDetail", "insufficient-funds");
 });

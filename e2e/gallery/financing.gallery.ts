@@ -4,10 +4,10 @@ import {
   createApplication,
   createLoan,
   decideApplications,
+  LONG_TERMS,
 } from "../support/financing";
-import { captureWebPage, test } from "../support/gallery";
-import { callApi, createCustomer } from "../support/server";
-import { openStaffConsole } from "../support/staff";
+import { test } from "../support/gallery";
+import { callApi, createCompany, createCustomer } from "../support/server";
 
 /** The payment stand-in rejects an IBAN that ends in six zeros. */
 const REJECTED_IBAN = "TR170006200000000001000000";
@@ -93,16 +93,53 @@ test("a seller who could not be paid", async ({ app, capture }) => {
   await capture("LoanDetail", "cancelled");
 });
 
-test("the console's financing page", async ({ browser }) => {
+test("withdrawing an application", async ({ app, capture }) => {
   const customer = await createCustomer();
   const financingId = await createApplication(customer.customerNo);
-  const page = await openStaffConsole(browser);
+  await app.signIn(customer);
+  await app.navigate("FinancingDetail", { financingId });
 
-  await page.goto("/staff/financing");
-  await captureWebPage(page, "StaffFinancing", "list");
+  await app.pressButton(/Ödeme planı/);
+  await app.pressButton(/^1\. taksit/);
+  await capture("FinancingDetail", "schedule");
+  await app.pressButton("Kapat");
 
-  await page.goto(`/staff/financing/${financingId}`);
-  await page.getByRole("button", { name: "İncelemeye al" }).click();
-  await page.getByLabel("Ret gerekçesi").waitFor();
-  await captureWebPage(page, "StaffFinancing", "review");
+  await app.pressButton("Başvuruyu geri çek");
+  await app.expectText("Başvuru geri çekilsin mi?");
+  await capture("FinancingDetail", "confirm-withdrawal");
+  await app.pressButton("Evet, geri çek");
+  await app.getText("Başvuru geri çekilsin mi?").waitFor({ state: "hidden" });
+  await app.getText("Başvurunuzu geri çektiniz").scrollIntoViewIfNeeded();
+  await capture("FinancingDetail", "cancelled");
+});
+
+test("a company's offer with a long name and a twelve-digit amount", async ({ app, capture }) => {
+  const { companyNo, users } = await createCompany();
+  const financingId = await createApplication(companyNo, LONG_TERMS);
+  await decideApplications(companyNo);
+  await app.signIn(users.maker);
+  await app.navigate("FinancingList");
+  await app.expectText("Teklif hazır");
+  await capture("FinancingList", "long-values");
+
+  await app.navigate("FinancingDetail", { financingId });
+  await app.expectText("yalnızca şirket yöneticisi");
+  await capture("FinancingDetail", "admin-only");
+
+  await app.navigate("FinancingForm", { amount: LONG_TERMS.amount, price: LONG_TERMS.amount });
+  await app.expectText("vergiler dahil");
+  await capture("FinancingForm", "long-values");
+});
+
+test("applications that fail to load", async ({ app, capture }) => {
+  await app.interceptRequests("/financing", "fail");
+  await app.signIn(await createCustomer());
+  await app.navigate("FinancingList");
+  await app.expectText("Tekrar dene");
+  await capture("FinancingList", "error");
+
+  await app.interceptRequests("/financing/loading", "hang");
+  await app.navigate("FinancingDetail", { financingId: "loading" });
+  await app.page.getByRole("progressbar").last().waitFor();
+  await capture("FinancingDetail", "loading");
 });

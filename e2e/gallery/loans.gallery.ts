@@ -1,5 +1,7 @@
-import { createLoan } from "../support/financing";
+import { decideAsAdmin } from "../support/corporate";
+import { createLoan, LONG_TERMS } from "../support/financing";
 import { test } from "../support/gallery";
+import { listAccounts } from "../support/markets";
 import { callApi, createCompany, createCustomer, createSession } from "../support/server";
 
 async function repayLoan(token: string, loanId: string, installmentCount: number) {
@@ -23,7 +25,7 @@ test("a company's loans", async ({ app, capture, context }) => {
   await repayLoan(token, loanId, 1);
   await repayLoan(token, loanId, 2);
   await repayLoan(token, repaidLoanId, 3);
-  await app.signIn(company.users.admin);
+  const adminToken = await app.signIn(company.users.admin);
 
   await app.navigate("Loans");
   await app.expectText("3/24 taksit ödendi");
@@ -41,7 +43,9 @@ test("a company's loans", async ({ app, capture, context }) => {
   await app.pressButton("Taksit öde");
   await app.page.getByRole("checkbox", { name: /Tümü/ }).click();
   await capture("LoanRepayment", "insufficient-funds");
-  await app.pressButton("Devam");
+
+  const accountId = (await listAccounts(adminToken)).TRY!.id;
+  await app.navigate("RepaymentReview", { loanId, accountId, installmentCount: 21 });
   await app.getButton("Değiştir").waitFor();
   await capture("RepaymentReview", "refused");
   await app.pressButton("Değiştir");
@@ -82,6 +86,30 @@ test("a maker's repayment", async ({ app, capture }) => {
   await app.navigate("LoanRepayment", { loanId });
   await app.expectText("onay bekleyen bir ödemesi var");
   await capture("LoanRepayment", "pending-repayment");
+
+  await decideAsAdmin(company, { decision: "reject", reason: "Vadesi gelince ödeyelim" });
+  await app.signIn(company.users.maker);
+  await app.navigate("LoanDetail", { loanId });
+  await app.page.getByRole("tab", { name: "Ödemeler" }).click();
+  await app.pressButton(/Reddedildi/);
+  await app.expectText("Ödeme reddedildi");
+  await capture("RepaymentDetail", "rejected");
+});
+
+test("a viewer's loan with a long name and a twelve-digit amount", async ({ app, capture }) => {
+  const { companyNo, users } = await createCompany();
+  const loanId = await createLoan(companyNo, LONG_TERMS);
+  await app.signIn(users.viewer);
+  await app.navigate("Loans");
+  await app.expectText(LONG_TERMS.sellerName);
+  await capture("Loans", "long-values");
+
+  await app.navigate("LoanDetail", { loanId });
+  await app.expectText("2. taksit");
+  await capture("LoanDetail", "long-values");
+  await app.page.getByRole("tab", { name: "Ödemeler" }).click();
+  await app.expectText("Henüz ödeme yok");
+  await capture("LoanDetail", "no-repayments");
 });
 
 test("an overdue loan", async ({ app, capture }) => {

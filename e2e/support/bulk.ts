@@ -11,7 +11,7 @@ export const PAYROLL = [
 
 export async function uploadFile(app: AppDriver, lines: string[]): Promise<void> {
   const fileChooser = app.page.waitForEvent("filechooser");
-  await app.pressButton("Dosya seç");
+  await app.pressButton(/dosya seç/i);
   const buffer = Buffer.from(lines.join("\r\n"));
   await (await fileChooser).setFiles({ name: "ocak-maaş.csv", mimeType: "text/csv", buffer });
 }

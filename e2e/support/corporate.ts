@@ -30,7 +30,7 @@ export async function decideAsAdmin({ users: { admin } }: Company, body: object)
 
 export async function goBack({ page }: AppDriver): Promise<void> {
   await page
-    .getByLabel(/back|geri/i)
+    .getByLabel(/, back$|^Go back$/)
     .filter({ visible: true })
     .click();
 }

@@ -20,6 +20,11 @@ export const APPLICATION_FIELDS = {
   "Aylık net gelir": "60.000",
 };
 
+export const LONG_TERMS = {
+  amount: "123456789012.34",
+  sellerName: "Güneydoğu Anadolu Tekstil İhracatçı A.Ş.",
+};
+
 /** `customerNo` is an individual's or a company's. Returns the loan's id. */
 export async function createLoan(customerNo: string, terms: FinancingTerms = {}): Promise<string> {
   return (await callApi("POST", "/dev/loans", { customerNo, ...terms })).id;

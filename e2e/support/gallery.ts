@@ -15,7 +15,11 @@ const DEFAULT_VARIANTS = [DEFAULT_VARIANT, "dark-tr", "dark-en", "light-en"];
 // One variant of each theme: findings depend on colours, not on the language.
 const AUDITED_VARIANTS = [DEFAULT_VARIANT, "dark-en"];
 const isAuditEnabled = !process.env.SKIP_ACCESSIBILITY;
-const variants = process.env.SCREENSHOT_VARIANTS?.split(",") ?? DEFAULT_VARIANTS;
+const variants: string[] = process.env.SCREENSHOT_VARIANTS?.split(",") ?? DEFAULT_VARIANTS;
+
+export const GALLERY_LANGUAGES = (["tr", "en"] as const).filter((language) =>
+  variants.some((variant) => variant.endsWith(language)),
+);
 
 type Capture = (screen: string, state: string) => Promise<void>;
 
@@ -26,10 +30,17 @@ async function auditPage(page: Page, name: string) {
   expect.soft(violations, `Accessibility of ${name}`).toEqual([]);
 }
 
-async function saveScreenshot(page: Page, name: string, options: { fullPage: boolean }) {
+async function captureVariant(
+  page: Page,
+  scene: string,
+  variant: string,
+  { fullPage = false } = {},
+) {
+  const name = `${scene}--${variant}`;
   const path = `${SCREENSHOT_DIRECTORY}/${name}.png`;
-  await page.screenshot({ path, animations: "disabled", ...options });
+  await page.screenshot({ path, animations: "disabled", fullPage });
   writeGalleryIndex(SCREENSHOT_DIRECTORY);
+  if (isAuditEnabled && AUDITED_VARIANTS.includes(variant)) await auditPage(page, name);
 }
 
 async function applyAppVariant(page: Page, variant: string, phoneWidth: number) {
@@ -48,13 +59,14 @@ async function applyAppVariant(page: Page, variant: string, phoneWidth: number) 
   );
 }
 
-/** Photographs and audits a page of the staff console or the call, in Turkish and each theme. */
+/** Photographs and audits a page of the staff console or the call, in its language and each theme. */
 export async function captureWebPage(page: Page, screen: string, state: string): Promise<void> {
+  const language = await page.locator("html").getAttribute("lang");
   for (const colorScheme of ["dark", "light"] as const) {
+    const variant = `${colorScheme}-${language}`;
+    if (!variants.includes(variant)) continue;
     await page.emulateMedia({ colorScheme });
-    const name = `${screen}--${state}--${colorScheme}-tr`;
-    await saveScreenshot(page, name, { fullPage: true });
-    if (isAuditEnabled) await auditPage(page, name);
+    await captureVariant(page, `${screen}--${state}`, variant, { fullPage: true });
   }
 }
 
@@ -67,9 +79,7 @@ export const test = appTest.extend<{ capture: Capture }>({
     await use(async (screen, state) => {
       for (const variant of variants) {
         await applyAppVariant(page, variant, phoneWidth);
-        const name = `${screen}--${state}--${variant}`;
-        await saveScreenshot(page, name, { fullPage: false });
-        if (isAuditEnabled && AUDITED_VARIANTS.includes(variant)) await auditPage(page, name);
+        await captureVariant(page, `${screen}--${state}`, variant);
       }
       await applyAppVariant(page, DEFAULT_VARIANT, phoneWidth);
     });

@@ -1,16 +1,19 @@
 import { expect, type FrameLocator, type Page } from "@playwright/test";
 
 import type { Schemas } from "@/lib/api/types";
+import type { Language } from "@/utils/text";
 
 import type { AppDriver } from "./app";
 import { callApi } from "./server";
+import { submitConsoleForm } from "./staff";
 
 export type Applicant = Schemas["ApplicantDetails"];
 
-export function createCase(step: Schemas["OnboardingStep"], name?: string) {
+export function createCase(step: Schemas["OnboardingStep"], name?: string, language?: Language) {
   return callApi<Applicant & { id: string; caseToken: string }>("POST", "/dev/onboarding-cases", {
     step,
     name,
+    language,
   });
 }
 
@@ -61,19 +64,23 @@ export function getAgentCall(staffPage: Page): FrameLocator {
   return staffPage.frameLocator("iframe");
 }
 
+export async function expectCallState(call: Page | FrameLocator, state: string): Promise<void> {
+  await expect(call.locator("body")).toHaveAttribute("data-state", state);
+}
+
 /** Passes once the other side's camera has delivered new frames. */
 export async function expectVideoFrames(call: Page | FrameLocator): Promise<void> {
   const countFrames = () =>
     call
       .locator("#remote")
       .evaluate((video: HTMLVideoElement) => video.getVideoPlaybackQuality().totalVideoFrames);
-  await expect(call.getByText("Bağlandı", { exact: true })).toBeVisible();
+  await expectCallState(call, "connected");
   const initialCount = await countFrames();
   await expect.poll(countFrames).toBeGreaterThan(initialCount + 5);
 }
 
 export async function approveCase(staffPage: Page): Promise<void> {
   await staffPage.getByRole("checkbox").check();
-  await staffPage.getByRole("button", { name: "Onayla" }).click();
-  await expect(staffPage.getByRole("status")).toContainText("Başvuru onaylandı");
+  await submitConsoleForm(staffPage, "/approve");
+  await expect(staffPage.getByRole("status")).toBeVisible();
 }

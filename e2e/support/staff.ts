@@ -1,5 +1,7 @@
 import { type Browser, expect, type Page } from "@playwright/test";
 
+import type { Language } from "@/utils/text";
+
 import { API_URL } from "./environment";
 
 interface StaffUser {
@@ -20,11 +22,29 @@ export async function openStaffSignIn(browser: Browser, apiUrl = API_URL) {
   return { page, user };
 }
 
-export async function submitStaffPassword(page: Page, user: StaffUser): Promise<void> {
-  await page.getByLabel("Kullanıcı adı").fill(user.username);
-  await page.getByLabel("Parola").fill(user.password);
-  await page.getByRole("button", { name: "Devam" }).click();
-  await page.getByLabel("Kod").waitFor();
+/** The console opens in Turkish. */
+export async function selectConsoleLanguage(page: Page, language: Language): Promise<void> {
+  if (language === "en") await page.getByRole("button", { name: "English" }).click();
+  await expect(page.locator("html")).toHaveAttribute("lang", language);
+}
+
+/** Finds the fields by their `name` attribute, which is the same in both languages. */
+export async function fillConsoleFields(page: Page, values: Record<string, string>): Promise<void> {
+  for (const [name, value] of Object.entries(values)) {
+    await page.locator(`[name=${name}]`).fill(value);
+  }
+}
+
+/** Submits the form whose action ends with `actionSuffix`, and waits for the next page. */
+export async function submitConsoleForm(page: Page, actionSuffix: string): Promise<void> {
+  const loadEvent = page.waitForEvent("load");
+  await page.locator(`form[action$="${actionSuffix}"] button`).click();
+  await loadEvent;
+}
+
+export async function submitStaffPassword(page: Page, { username, password }: StaffUser) {
+  await fillConsoleFields(page, { username, password });
+  await submitConsoleForm(page, "/sign-in");
 }
 
 export async function readLatestCode(apiUrl: string, phone: string): Promise<string> {
@@ -36,8 +56,8 @@ export async function readLatestCode(apiUrl: string, phone: string): Promise<str
 export async function openStaffConsole(browser: Browser, apiUrl = API_URL): Promise<Page> {
   const { page, user } = await openStaffSignIn(browser, apiUrl);
   await submitStaffPassword(page, user);
-  await page.getByLabel("Kod").fill(await readLatestCode(apiUrl, user.phone));
-  await page.getByRole("button", { name: "Giriş yap" }).click();
+  await fillConsoleFields(page, { otp_code: await readLatestCode(apiUrl, user.phone) });
+  await submitConsoleForm(page, "/sign-in/code");
   await expect(page.getByRole("button", { name: "Güvenli Çıkış" })).toBeVisible();
   return page;
 }
