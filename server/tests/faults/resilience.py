@@ -41,14 +41,18 @@ class ResilienceChecks:
         await run_closed_loop(self._read_accounts, CLIENT_COUNT, 1)
         baseline = await run_closed_loop(self._read_accounts, CLIENT_COUNT, PHASE_SECONDS)
         rate = baseline.count_responses() / PHASE_SECONDS
+        # The first phase opens the connections, which the second reuses as a proxy does.
+        onset = await run_open_loop(self._read_accounts, rate * OVERLOAD_FACTOR, PHASE_SECONDS)
         overload = await run_open_loop(self._read_accounts, rate * OVERLOAD_FACTOR, PHASE_SECONDS)
         recovery = await run_closed_loop(self._read_accounts, CLIENT_COUNT, 1)
+        onset.require_statuses(200, 503)
         overload.require_statuses(200, 503)
         recovery.require_statuses(200)
         return {
             "sustainable_per_second": round(rate),
             "offered_per_second": round(overload.count_responses() / PHASE_SECONDS),
             "before": baseline.summarize(),
+            "onset": onset.summarize(),
             "during": overload.summarize(),
             "after": recovery.summarize(),
         }

@@ -42,10 +42,14 @@ class Services:
         `function` runs on the event loop, which serves other requests during each SQL statement,
         and a deadlock runs it again. So it must not call a gateway or hash a password.
         """
+        timeout_seconds = self.settings.database_timeout_seconds
         async with (
-            asyncio.timeout(self.settings.database_timeout_seconds),
+            asyncio.timeout(timeout_seconds) as timeout,
             self.request_engine.connect() as connection,
         ):
+            # Cancelling a statement closes its connection. Under overload, requests that had
+            # spent their time in the queue would otherwise close one connection after another.
+            timeout.reschedule(asyncio.get_running_loop().time() + timeout_seconds)
             result, sms_messages = await connection.run_sync(
                 self._commit_with_retry,
                 lambda transaction: function(transaction, *args, **kwargs),

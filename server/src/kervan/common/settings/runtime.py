@@ -22,7 +22,9 @@ class RuntimeSettings(DatabaseSettings):
     core_callback_secret: Secret = Field(description="Key of core-service callback signatures")
     callback_tolerance_seconds: int = Field(300, description="Greatest age of a signed callback")
     idempotency_retention_days: int = Field(30, description="Time a response can be replayed")
-    database_timeout_seconds: float = Field(10, description="Time a request's transaction may take")
+    database_timeout_seconds: float = Field(
+        10, description="Time a request may wait for a connection, and then for its transaction"
+    )
     max_in_flight_requests: int = Field(300, description="Requests a process holds before a 503")
     max_in_flight_password_requests: int = Field(32, description="The same, for password checks")
     address_requests_per_second: int = Field(200, description="Per client address and process")
