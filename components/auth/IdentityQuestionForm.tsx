@@ -6,13 +6,13 @@ import { ErrorBanner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
 import { FormTextField } from "@/components/FormFields";
+import { FormIdCardSerialField } from "@/components/IdentityFields";
 import { Screen } from "@/components/Screen";
 import { SegmentedControl } from "@/components/SegmentedControl";
 import { hasErrorCode } from "@/lib/api/errors";
 import type { Action } from "@/lib/api/useAction";
 import type { IdentityAnswer } from "@/lib/auth/usePasswordReset";
 import { getErrorMessage } from "@/lib/i18n/errorMessage";
-import { formatIdCardSerial, validateIdCardSerial } from "@/utils/idCardSerial";
 import { keepDigits } from "@/utils/text";
 
 const CARD_DIGIT_COUNT = 6;
@@ -59,17 +59,11 @@ export function IdentityQuestionForm({
       />
       <Card>
         {field === "idCardSerial" && (
-          <FormTextField
+          <FormIdCardSerialField
             {...answerProps}
             name="idCardSerial"
             label={t("auth.reset.serial")}
             hint={t("auth.reset.serialHint")}
-            autoCapitalize="characters"
-            autoCorrect={false}
-            format={formatIdCardSerial}
-            validate={(text) =>
-              validateIdCardSerial(text) ? undefined : t("common.validation.idCardSerialInvalid")
-            }
           />
         )}
         {field === "cardLastSixDigits" && (

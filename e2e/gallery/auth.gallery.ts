@@ -1,6 +1,7 @@
 import logins from "@/dev/logins.json";
 
 import { expect } from "../support/app";
+import { goBack } from "../support/corporate";
 import { test } from "../support/gallery";
 import { callApi, createCustomer, listSms } from "../support/server";
 
@@ -68,10 +69,7 @@ test("password reset", async ({ app, capture }) => {
   await app.pressButton("Devam");
   await app.expectText("eşleşmiyor");
   await capture("PasswordReset", "3-wrong-answer");
-  await app.page
-    .getByLabel(/back|geri/i)
-    .filter({ visible: true })
-    .click();
+  await goBack(app);
   await app.expectText("baştan başlamanız gerekir");
   await capture("PasswordReset", "3-discard-sheet");
   await app.pressButton("Düzenlemeye devam et");
