@@ -7,6 +7,7 @@ import { Button } from "@/components/Button";
 import { LargeAmount } from "@/components/LargeAmount";
 import { QueryView } from "@/components/QueryView";
 import { ResultHeader } from "@/components/ResultHeader";
+import { ResultSkeleton } from "@/components/ResultSkeleton";
 import { Screen } from "@/components/Screen";
 import { ApprovalDetails } from "@/components/approvals/ApprovalDetails";
 import { STATUS_APPEARANCES } from "@/components/approvals/ApprovalStatusBadge";
@@ -30,7 +31,7 @@ export function ApprovalDetailScreen({ navigation, route }: ScreenProps<"Approva
 
   return (
     <Screen queries={[query]} footer={footer}>
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<ResultSkeleton />}>
         {(approval) => (
           <>
             <ResultHeader

@@ -5,6 +5,7 @@ import { ErrorBanner } from "@/components/Banner";
 import { ButtonRow } from "@/components/ButtonRow";
 import { MoneyButton } from "@/components/MoneyButton";
 import { QueryView } from "@/components/QueryView";
+import { ResultSkeleton } from "@/components/ResultSkeleton";
 import { Screen } from "@/components/Screen";
 import { PermissionList } from "@/components/company/PermissionList";
 import { UserCodeStep } from "@/components/company/UserCodeStep";
@@ -56,7 +57,7 @@ export function CompanyUserDetailScreen({ navigation, route }: ScreenProps<"Comp
 
   return (
     <Screen queries={[query, accounts]} footer={footer}>
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<ResultSkeleton />}>
         {(loadedUser) => (
           <>
             <UserSummary user={loadedUser} />

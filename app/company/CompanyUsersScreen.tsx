@@ -9,10 +9,12 @@ import { MoneyButton } from "@/components/MoneyButton";
 import { UserAvatar } from "@/components/company/UserAvatar";
 import { type CompanyUser, useCompanyUsers } from "@/lib/company/users";
 import { useUser } from "@/lib/session/store";
+import { useCompactLayout } from "@/lib/useCompactLayout";
 
 export function CompanyUsersScreen({ navigation }: ScreenProps<"CompanyUsers">) {
   const { t } = useTranslation();
   const ownId = useUser()?.id;
+  const isCompact = useCompactLayout();
   const query = useCompanyUsers();
   const activeFirst = useMemo(
     () => query.data && [...query.data].sort((a, b) => Number(b.isActive) - Number(a.isActive)),
@@ -32,7 +34,7 @@ export function CompanyUsersScreen({ navigation }: ScreenProps<"CompanyUsers">) 
       getGroupTitle={(user) => t(user.isActive ? "company.users.active" : "company.users.inactive")}
       renderItem={(user) => (
         <ListRow
-          leading={<UserAvatar user={user} />}
+          leading={isCompact ? null : <UserAvatar user={user} />}
           title={user.name}
           subtitle={[
             t(`common.roles.${user.role}`),

@@ -5,6 +5,7 @@ import { Banner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { MoneyButton } from "@/components/MoneyButton";
 import { QueryView } from "@/components/QueryView";
+import { ResultSkeleton } from "@/components/ResultSkeleton";
 import { Screen } from "@/components/Screen";
 import { ApplicationHeader } from "@/components/financing/ApplicationHeader";
 import { ApplicationTerms } from "@/components/financing/ApplicationTerms";
@@ -55,7 +56,7 @@ export function FinancingDetailScreen({ navigation, route }: ScreenProps<"Financ
 
   return (
     <Screen queries={[query]} footer={query.data && renderMainAction(query.data)}>
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<ResultSkeleton />}>
         {(application) => {
           const isOffer = application.status === "approved";
           const isOpen = isOffer || isUndecided(application);

@@ -9,7 +9,8 @@ import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
 import { SegmentedControl } from "@/components/SegmentedControl";
 import { SkeletonList } from "@/components/Skeleton";
-import { AmountHeadline, HeadlineSkeleton } from "@/components/loans/AmountHeadline";
+import { AmountCardSkeleton } from "@/components/accounts/AmountCardSkeleton";
+import { AmountHeadline } from "@/components/loans/AmountHeadline";
 import { LoanProgress } from "@/components/loans/LoanProgress";
 import { LoanTerms } from "@/components/loans/LoanTerms";
 import { NextInstallment } from "@/components/loans/NextInstallment";
@@ -51,7 +52,7 @@ export function LoanDetailScreen({ navigation, route }: ScreenProps<"LoanDetail"
         query={query}
         skeleton={
           <>
-            <HeadlineSkeleton />
+            <AmountCardSkeleton />
             <SkeletonList rowCount={5} />
           </>
         }

@@ -9,6 +9,7 @@ import { ButtonRow } from "@/components/ButtonRow";
 import { LargeAmount } from "@/components/LargeAmount";
 import { QueryView } from "@/components/QueryView";
 import { ResultHeader } from "@/components/ResultHeader";
+import { ResultSkeleton } from "@/components/ResultSkeleton";
 import { Screen } from "@/components/Screen";
 import { ShareableReceipt, ShareReceiptButton } from "@/components/ShareableReceipt";
 import { CancelRepaymentButton } from "@/components/loans/CancelRepaymentButton";
@@ -31,7 +32,7 @@ export function RepaymentDetailScreen({ navigation, route }: ScreenProps<"Repaym
   );
   return (
     <Screen queries={[query]} footer={footer}>
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<ResultSkeleton />}>
         {(repayment) => {
           const { status } = repayment;
           const appearance = REPAYMENT_APPEARANCES[status];

@@ -3,8 +3,8 @@ import { useTranslation } from "react-i18next";
 
 import { EmptyState } from "@/components/EmptyState";
 import { QueryView } from "@/components/QueryView";
+import { ResultSkeleton } from "@/components/ResultSkeleton";
 import { Screen } from "@/components/Screen";
-import { SkeletonList } from "@/components/Skeleton";
 import { CaseStep } from "@/components/onboarding/CaseStep";
 import { ConsentStep } from "@/components/onboarding/ConsentStep";
 import { IntroStep } from "@/components/onboarding/IntroStep";
@@ -20,7 +20,7 @@ export function OnboardingScreen() {
   if (token === undefined) {
     return (
       <Screen>
-        <SkeletonList />
+        <ResultSkeleton />
       </Screen>
     );
   }
@@ -57,7 +57,9 @@ function StartedCase({ token, forgetToken }: { token: string; forgetToken: () =>
   if (application) return <CaseStep key={application.case.step} application={application} />;
   return (
     <Screen queries={[query]}>
-      <QueryView query={query}>{() => null}</QueryView>
+      <QueryView query={query} skeleton={<ResultSkeleton />}>
+        {() => null}
+      </QueryView>
     </Screen>
   );
 }

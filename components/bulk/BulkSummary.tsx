@@ -57,7 +57,7 @@ export function BulkSummary({ bulkPayment }: { bulkPayment: BulkPayment }) {
       {isDraft && isValid && repeatedCount > 0 && (
         <Banner tone="warning" message={t("bulk.repeatedRows", { count: repeatedCount })} />
       )}
-      {isValid && bulkPayment.willNeedApproval && (
+      {isValid && !shortfall && bulkPayment.willNeedApproval && (
         <Banner tone="warning" message={t("bulk.needsApproval")} />
       )}
       {!isDraft && unpaidCount > 0 && (

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
 import { Banner } from "@/components/Banner";
-import { Button } from "@/components/Button";
+import { Button, type ButtonProps } from "@/components/Button";
 import { ListCard } from "@/components/Card";
 import { DetailList } from "@/components/DetailList";
 import { ListRow } from "@/components/ListRow";
@@ -16,11 +16,18 @@ export function ApprovedStatus({ application }: { application: Application }) {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
   const { name, customerNo, tempPasswordExpiresAt: expiresAt } = application.case;
+  const identifier = customerNo ?? undefined;
   const hasExpired = expiresAt !== null && Date.parse(expiresAt) <= getServerTime();
   return (
     <Screen
       queries={[application.query]}
-      footer={<SignInButtons identifier={customerNo} hasResetLink={hasExpired} />}
+      footer={
+        hasExpired ? (
+          <PasswordResetButton identifier={identifier} />
+        ) : (
+          <SignInButton identifier={identifier} />
+        )
+      }
     >
       <ResultHeader
         title={t("onboarding.approved.title")}
@@ -61,11 +68,13 @@ export function RejectedStatus({ application }: { application: Application }) {
   const reason = application.case.rejectionReason ?? "not_eligible";
 
   if (reason === "already_customer") {
+    const identifier = application.case.nationalId ?? undefined;
     return (
       <Screen
         footer={
           <>
-            <SignInButtons identifier={application.case.nationalId} hasResetLink />
+            <SignInButton identifier={identifier} />
+            <PasswordResetButton variant="secondary" identifier={identifier} />
             <Button
               variant="text"
               label={t("onboarding.startAnother")}
@@ -104,28 +113,29 @@ export function RejectedStatus({ application }: { application: Application }) {
   );
 }
 
-interface SignInButtonsProps {
-  identifier: string | null;
-  hasResetLink: boolean;
-}
-
-function SignInButtons({ identifier, hasResetLink }: SignInButtonsProps) {
+function SignInButton({ identifier }: { identifier: string | undefined }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const params = { kind: "individual", identifier: identifier ?? undefined } as const;
   return (
-    <>
-      <Button
-        label={t("onboarding.signIn")}
-        onPress={() => navigation.navigate("SignIn", params)}
-      />
-      {hasResetLink && (
-        <Button
-          variant="secondary"
-          label={t("auth.signIn.forgotPassword")}
-          onPress={() => navigation.navigate("PasswordReset", params)}
-        />
-      )}
-    </>
+    <Button
+      label={t("onboarding.signIn")}
+      onPress={() => navigation.navigate("SignIn", { kind: "individual", identifier })}
+    />
+  );
+}
+
+interface PasswordResetButtonProps extends Pick<ButtonProps, "variant"> {
+  identifier: string | undefined;
+}
+
+function PasswordResetButton({ identifier, variant }: PasswordResetButtonProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Button
+      variant={variant}
+      label={t("auth.signIn.forgotPassword")}
+      onPress={() => navigation.navigate("PasswordReset", { kind: "individual", identifier })}
+    />
   );
 }

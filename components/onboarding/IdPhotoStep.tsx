@@ -13,8 +13,8 @@ import { playSelectionHaptic } from "@/lib/haptics";
 import { useStepBack } from "@/lib/navigation";
 import { useIsOffline } from "@/lib/network";
 import type { Application, IdCardSide } from "@/lib/onboarding/useApplication";
-import { useCameraPermission } from "@/lib/onboarding/useCameraPermission";
 import { useDevice } from "@/lib/services";
+import { useCameraPermission } from "@/lib/useCameraPermission";
 
 import { FRAME_ASPECT_RATIO, IdFrame } from "./IdFrame";
 import { StepHeader } from "./StepHeader";
@@ -51,7 +51,7 @@ function Capture({
 }: IdPhotoStepProps & { onPhoto: (photoBase64: string | undefined) => void }) {
   const { t } = useTranslation();
   const { idCamera, systemSettings } = useDevice();
-  const isGranted = useCameraPermission();
+  const isGranted = useCameraPermission(idCamera);
   const camera = useRef<IdCameraHandle>(null);
   const [cameraState, setCameraState] = useState<"starting" | "ready" | "failed">("starting");
   const capture = useAction(

@@ -15,6 +15,8 @@ import {
 } from "../support/staff";
 
 const LONG_NAME = "Muhammed Abdurrahman Karamustafaoğulları";
+// The scenes share one queue, in which a case is taken by its name.
+const QUEUED_NAMES = { tr: LONG_NAME, en: "Şerife Gülbahar Hacıabdurrahmanoğulları" };
 
 async function placeGoldOrder(): Promise<string> {
   const customer = await createInvestor({ XAU: "12" });
@@ -58,7 +60,7 @@ for (const language of GALLERY_LANGUAGES) {
   });
 
   test(`the onboarding queue (${language})`, async ({ staffPage: page }) => {
-    const { name } = await createCase("queued", `${LONG_NAME} ${language.toUpperCase()}`);
+    const { name } = await createCase("queued", QUEUED_NAMES[language], language);
     await createCase("booked");
     await page.goto("/staff/onboarding");
     await captureWebPage(page, "StaffOnboarding", "queue");

@@ -39,7 +39,8 @@ export const en: typeof tr = {
     deactivate: "Deactivate",
     reactivate: "Reactivate",
     willClose: "Ends immediately",
-    invited: "A temporary password was sent by SMS. If it expires, they can use Get password.",
+    invited:
+      "A temporary password was sent by SMS. If it expires, they can get a new one on the sign-in screen.",
   },
   form: {
     editTitle: "Edit user",

@@ -38,7 +38,7 @@ export const tr = {
     reactivate: "Erişimi aç",
     willClose: "Hemen kapatılacak",
     invited:
-      "Geçici şifresi SMS ile gönderildi. Süresi dolarsa Şifre Al adımından yeni şifre alabilir.",
+      "Geçici şifresi SMS ile gönderildi. Süresi dolarsa giriş ekranından yeni şifre alabilir.",
   },
   form: {
     editTitle: "Kullanıcıyı düzenle",

@@ -134,8 +134,7 @@ export const en: typeof tr = {
     customerNumber: "Customer number",
     passwordSent:
       "We sent your temporary password by SMS. It is valid until {{time}}. You will choose your own at first sign-in.",
-    passwordExpired:
-      "Your temporary password expired on {{time}}. Use Get password to set a new one.",
+    passwordExpired: "Your temporary password expired on {{time}}. You can get a new one below.",
     products: "Ready to use",
     account: "Turkish lira current account",
     card: "Debit card",

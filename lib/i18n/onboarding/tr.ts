@@ -132,7 +132,8 @@ export const tr = {
     customerNumber: "Müşteri no",
     passwordSent:
       "Geçici şifrenizi SMS ile gönderdik. {{time}} tarihine kadar geçerli. İlk girişte kendi şifrenizi belirleyeceksiniz.",
-    passwordExpired: "Geçici şifrenizin süresi doldu ({{time}}). Şifre Al ile yenisini belirleyin.",
+    passwordExpired:
+      "Geçici şifrenizin süresi doldu ({{time}}). Aşağıdan yeni şifre alabilirsiniz.",
     products: "Sizin için açtık",
     account: "TL cari hesap",
     card: "Banka kartı",

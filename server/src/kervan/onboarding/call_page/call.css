@@ -136,6 +136,11 @@ section p {
   color: #073b37;
   font-weight: 600;
 }
+/* After the call, the next step is to close the page. */
+[data-for="ended"] .start {
+  background: #ffffff2e;
+  color: #fff;
+}
 
 footer {
   display: flex;

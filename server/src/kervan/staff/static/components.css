@@ -79,6 +79,7 @@
   min-height: 36px;
   padding: 0;
   color: var(--primary);
+  white-space: nowrap;
 }
 
 .banner,

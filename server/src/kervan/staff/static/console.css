@@ -220,6 +220,7 @@ form {
   flex: 1 1 140px;
 }
 .inline {
+  grid-template-columns: auto;
   justify-items: end;
 }
 

@@ -35,7 +35,7 @@
       {% call ui.table([t("Kart", "Card"), t("Kart sahibi", "Holder"), "Limit"]) %}
         {% for card, limit in overview.cards %}
         <tr>
-          <td>{{ t("Kredi kartı", "Credit card") if card.kind == "credit" else t("Banka kartı", "Debit card") }} ···· {{ card.last_four_digits }}</td>
+          <td>{{ t("Kredi kartı", "Credit card") if card.kind == "credit" else t("Banka kartı", "Debit card") }}<br><small class="muted">···· {{ card.last_four_digits }}</small></td>
           <td>{{ card.holder_name }}</td>
           <td>{{ limit | money("TRY") if card.kind == "credit" else "–" }}</td>
         </tr>
