@@ -1,4 +1,4 @@
-import { type PropsWithChildren, useDeferredValue } from "react";
+import { type PropsWithChildren, useDeferredValue, useEffect, useEffectEvent } from "react";
 
 /** True for a component's first render. React then renders it again without blocking the screen. */
 export function useIsInitialRender(): boolean {
@@ -6,6 +6,11 @@ export function useIsInitialRender(): boolean {
 }
 
 /** Mounts its children after the rest of the screen. It is for content below the first viewport. */
-export function Deferred({ children }: PropsWithChildren) {
-  return useIsInitialRender() ? null : children;
+export function Deferred({ onMount, children }: PropsWithChildren<{ onMount?: () => void }>) {
+  const isInitialRender = useIsInitialRender();
+  const notifyMounted = useEffectEvent(() => onMount?.());
+  useEffect(() => {
+    if (!isInitialRender) notifyMounted();
+  }, [isInitialRender]);
+  return isInitialRender ? null : children;
 }

@@ -1,5 +1,5 @@
 import { FlashList, type ListRenderItemInfo } from "@shopify/flash-list";
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 
 import type { PagedQuery } from "@/lib/api/useApiPages";
@@ -7,7 +7,7 @@ import type { Query } from "@/lib/api/useApiQuery";
 import { createStyles } from "@/styles/theme";
 import { radius, space } from "@/styles/tokens";
 
-import { useIsInitialRender } from "./Deferred";
+import { Deferred } from "./Deferred";
 import { FreshnessBanner } from "./FreshnessBanner";
 import { Overline } from "./Overline";
 import { QueryView } from "./QueryView";
@@ -49,9 +49,9 @@ export function ListScreen<Item>({
   const insets = useScreenInsets();
   const queries = [query, ...otherQueries];
   const refreshControl = useRefreshControl(queries);
-  const isInitialRender = useIsInitialRender();
+  const [showsAllRows, setShowsAllRows] = useState(false);
   const items = query.data ?? [];
-  const canLoadMore = query.hasMore && !isInitialRender;
+  const canLoadMore = query.hasMore && showsAllRows;
 
   // Titles are computed for the mounted rows alone, so a render costs the same at any list length.
   function renderCell({ item, index }: ListRenderItemInfo<Item>) {
@@ -77,7 +77,7 @@ export function ListScreen<Item>({
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       <FlashList
-        data={isInitialRender ? items.slice(0, INITIAL_ROW_COUNT) : items}
+        data={showsAllRows ? items : items.slice(0, INITIAL_ROW_COUNT)}
         keyExtractor={getKey}
         renderItem={renderCell}
         onEndReached={canLoadMore ? query.loadMore : undefined}
@@ -102,6 +102,8 @@ export function ListScreen<Item>({
         ListEmptyComponent={<QueryView query={query}>{() => empty}</QueryView>}
         ListFooterComponent={canLoadMore && !query.error ? <SkeletonList rowCount={1} /> : null}
       />
+      {/* FlashList mutates itself as it renders, so its data must not change in a deferred render. */}
+      <Deferred onMount={() => setShowsAllRows(true)} />
       {footer ? <ScreenFooter>{footer}</ScreenFooter> : null}
     </View>
   );
