@@ -10,6 +10,8 @@ import { IconTile } from "./IconTile";
 import { Text } from "./Text";
 import { Touchable, type TouchableProps } from "./Touchable";
 
+const MAX_TITLE_LINE_COUNT = 4;
+
 export interface ListRowProps extends Pick<
   TouchableProps,
   "disabled" | "role" | "aria-checked" | "aria-label"
@@ -47,7 +49,7 @@ export function ListRow({
       {leading ?? (icon && <IconTile icon={icon} />)}
       <View style={[styles.body, isCompact && styles.compactBody]}>
         <View style={isCompact ? styles.compactTitles : styles.titles}>
-          <Text variant="rowTitle" numberOfLines={isCompact ? undefined : 2}>
+          <Text variant="rowTitle" numberOfLines={isCompact ? undefined : MAX_TITLE_LINE_COUNT}>
             {title}
           </Text>
           {subtitle ? (

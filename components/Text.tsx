@@ -29,6 +29,7 @@ export function Text({
     <NativeText
       maxFontSizeMultiplier={isHeading ? MAX_HEADING_FONT_SCALE : MAX_FONT_SCALE}
       style={[
+        styles.text,
         styles[variant],
         colorStyles[color],
         align && styles[align],
@@ -44,6 +45,8 @@ const useColorStyles = createStyles((colors) => mapStyles(colors, (color) => ({ 
 
 const styles = StyleSheet.create({
   ...typography,
+  // A word or amount that is wider than its parent breaks, and is never clipped.
+  text: { maxWidth: "100%" },
   center: { textAlign: "center" },
   right: { textAlign: "right" },
   tabular: { fontVariant: ["tabular-nums"] },
