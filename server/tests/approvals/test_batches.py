@@ -2,7 +2,7 @@ import pytest
 
 from kervan.common.money import Currency
 from tests.support.bank import get_error, run_in_parallel
-from tests.support.corporate import decide, prepare_batch, sign_in_company
+from tests.support.corporate import prepare_batch, send_decision, sign_in_company
 
 PATH = "/approvals/batch-decision"
 
@@ -79,7 +79,7 @@ def test_failed_item_keeps_no_trace_of_the_attempt(company):
 def test_item_decided_by_someone_else_meanwhile_fails_alone(company):
     requests = [company.submit_transfer() for _ in range(2)]
     body = prepare_batch(company.approver, requests)
-    decide(company.admin, requests[0], "reject", reason="Mükerrer")
+    send_decision(company.admin, requests[0], "reject", reason="Mükerrer")
 
     response = company.approver.post(PATH, body)
 

@@ -4,7 +4,7 @@ import pytest
 
 from kervan.auth.models import Role, User
 from tests.support.bank import get_error, get_wrong_code, run_in_parallel
-from tests.support.corporate import decide, list_approval_ids, prepare_decision
+from tests.support.corporate import list_approval_ids, prepare_decision, send_decision
 
 UNUSED_PROOF = {"decision": "approve", "challengeId": "0", "otpCode": "000000"}
 
@@ -20,7 +20,7 @@ def test_pending_item_holds_no_funds(bank, company):
 def test_approval_sends_the_transfer(bank, company):
     request = company.submit_transfer("15000.00")
 
-    item = decide(company.approver, request).json()
+    item = send_decision(company.approver, request).json()
 
     assert (item["status"], item["approverName"]) == ("approved", "Murat Demir")
     assert company.get_transfer(request)["status"] == "sent"
@@ -38,7 +38,7 @@ def test_code_names_the_amount_and_the_recipient(bank, company):
 def test_rejection_moves_no_money(bank, company):
     request = company.submit_transfer()
 
-    decide(company.approver, request, "reject", reason="Fatura eksik")
+    send_decision(company.approver, request, "reject", reason="Fatura eksik")
 
     assert company.get_transfer(request)["status"] == "rejected"
     assert bank.get_balance(company.account) == "100000.00"
@@ -47,7 +47,7 @@ def test_rejection_moves_no_money(bank, company):
 def test_maker_is_told_the_reason_of_a_rejection(bank, company):
     request = company.submit_transfer()
 
-    decide(company.approver, request, "reject", reason="Fatura {eksik}")
+    send_decision(company.approver, request, "reject", reason="Fatura {eksik}")
 
     (notification,) = bank.list_notifications(company.maker.user)
     assert notification.body["tr"].endswith("Gerekçe: Fatura {eksik}")
@@ -56,7 +56,7 @@ def test_maker_is_told_the_reason_of_a_rejection(bank, company):
 
 @pytest.mark.parametrize("reason", [None, "", "  \n"])
 def test_rejection_needs_a_reason(company, reason):
-    response = decide(company.approver, company.submit_transfer(), "reject", reason=reason)
+    response = send_decision(company.approver, company.submit_transfer(), "reject", reason=reason)
 
     assert get_error(response) == (422, "invalid_request")
 
@@ -153,7 +153,7 @@ def test_funds_spent_while_an_item_waits_stop_it(company):
     request = company.submit_transfer("15000.00")
     company.admin.send_transfer(company.account, "90000.00")
 
-    response = decide(company.approver, request)
+    response = send_decision(company.approver, request)
 
     assert get_error(response) == (422, "insufficient_funds")
     assert list_approval_ids(company.approver) == [request.id]
@@ -163,7 +163,7 @@ def test_maker_permission_revoked_while_an_item_waits_stops_it(company):
     request = company.submit_transfer()
     company.update_permission(company.maker, can_initiate=False)
 
-    assert get_error(decide(company.approver, request)) == (409, "maker_not_permitted")
+    assert get_error(send_decision(company.approver, request)) == (409, "maker_not_permitted")
 
 
 @pytest.mark.parametrize("values", [{"is_active": False}, {"role": Role.VIEWER}])
@@ -171,14 +171,14 @@ def test_maker_deactivated_or_demoted_while_an_item_waits_stops_it(bank, company
     request = company.submit_transfer()
     bank.update_record(User, company.maker.user, **values)
 
-    assert get_error(decide(company.approver, request)) == (409, "maker_not_permitted")
+    assert get_error(send_decision(company.approver, request)) == (409, "maker_not_permitted")
 
 
 def test_item_of_a_deactivated_maker_can_be_rejected(bank, company):
     request = company.submit_transfer()
     bank.update_record(User, company.maker.user, is_active=False)
 
-    response = decide(company.approver, request, "reject", reason="Ayrıldı")
+    response = send_decision(company.approver, request, "reject", reason="Ayrıldı")
 
     assert response.json()["status"] == "rejected"
 
@@ -198,6 +198,6 @@ def test_eft_approved_after_hours_is_queued(bank, company):
     bank.clock.advance_time(hours=9)
     company.sign_in_all()
 
-    item = decide(company.approver, request).json()
+    item = send_decision(company.approver, request).json()
 
     assert item["transfer"]["status"] == "queued"

@@ -3,7 +3,7 @@ from decimal import Decimal
 import pytest
 
 from tests.support.bank import get_error, run_in_parallel
-from tests.support.corporate import decide
+from tests.support.corporate import send_decision
 
 
 def get_transfer_status(company, amount):
@@ -45,7 +45,7 @@ def test_daily_limit_restarts_at_istanbul_midnight(bank, company):
 
 def test_approved_payment_does_not_use_the_daily_limit(company):
     company.update_permission(company.maker, daily_limit=Decimal(12000))
-    decide(company.approver, company.submit_transfer("15000.00"))
+    send_decision(company.approver, company.submit_transfer("15000.00"))
 
     assert get_transfer_status(company, "7500.00") == "sent"
 

@@ -1,7 +1,7 @@
 from decimal import Decimal
 
 from tests.support.bank import get_error
-from tests.support.corporate import decide, list_approval_ids, sign_in_company
+from tests.support.corporate import list_approval_ids, send_decision, sign_in_company
 from tests.support.statements import record_statements
 
 
@@ -57,7 +57,7 @@ def test_item_of_another_company_is_not_found(bank, company):
 def test_decided_item_moves_to_the_history(company):
     request = company.submit_transfer()
 
-    decide(company.approver, request)
+    send_decision(company.approver, request)
 
     assert list_approval_ids(company.admin) == []
     assert list_approval_ids(company.admin, view="history") == [request.id]
@@ -66,7 +66,7 @@ def test_decided_item_moves_to_the_history(company):
 def test_summary_counts_pending_items(company):
     requests = [company.submit_transfer() for _ in range(3)]
 
-    decide(company.approver, requests[0])
+    send_decision(company.approver, requests[0])
 
     assert company.approver.get("/approvals/summary").json() == {"pendingCount": 2}
 

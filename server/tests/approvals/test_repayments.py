@@ -1,7 +1,7 @@
 import pytest
 
 from tests.support.bank import get_error
-from tests.support.corporate import decide
+from tests.support.corporate import send_decision
 from tests.support.financing import create_loan, repay_loan
 
 
@@ -21,14 +21,14 @@ def get_repayment_status(company, approval_request):
 
 
 def test_approval_pays_the_repayment(bank, company, approval_request):
-    decide(company.approver, approval_request)
+    send_decision(company.approver, approval_request)
 
     assert get_repayment_status(company, approval_request) == "paid"
     assert bank.get_account(company.account).balance == 100000 - approval_request.amount
 
 
 def test_rejection_notice_opens_the_loan(bank, company, loan, approval_request):
-    decide(company.approver, approval_request, "reject", reason="Vadesi gelmedi")
+    send_decision(company.approver, approval_request, "reject", reason="Vadesi gelmedi")
 
     assert bank.list_notifications(company.maker.user)[-1].target_id == loan.id
 

@@ -9,7 +9,7 @@ from kervan.ledger.models import Account, AccountStatus
 from kervan.transfers.models import Transfer
 from tests.support.bank import OTHER_BANK_IBAN, get_error, run_in_parallel
 from tests.support.bulk_payments import HEADER, build_payroll, submit_file, upload_file
-from tests.support.corporate import decide
+from tests.support.corporate import send_decision
 
 
 @pytest.fixture
@@ -107,7 +107,7 @@ def test_decision_settles_a_waiting_file(bank, company, maker, decision, expecte
     submit_file(maker, company.account, build_payroll(3, "5000.00"))
     approver = bank.sign_in(company.users[Role.APPROVER])
 
-    decide(approver, bank.list_records(ApprovalRequest)[0], decision, reason="Eksik")
+    send_decision(approver, bank.list_records(ApprovalRequest)[0], decision, reason="Eksik")
     bank.run_worker()
 
     assert bank.list_records(BulkPayment)[0].status == expected

@@ -2,7 +2,7 @@ import pytest
 
 from kervan.common.audit import record_audit_event
 from tests.support.bank import get_error
-from tests.support.corporate import change_user, decide, sign_in_company
+from tests.support.corporate import change_user, send_decision, sign_in_company
 
 
 def list_activity(client, **params):
@@ -10,7 +10,7 @@ def list_activity(client, **params):
 
 
 def test_activity_says_who_did_what_newest_first(company):
-    decide(company.approver, company.submit_transfer("15000.00"))
+    send_decision(company.approver, company.submit_transfer("15000.00"))
 
     rows = [
         (item["actorName"], item["action"], item["amount"]) for item in list_activity(company.admin)

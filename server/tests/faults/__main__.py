@@ -53,7 +53,7 @@ async def run_resilience_stage(cluster, customers, mysql):
 
 
 async def run_stages(stages, mysql, plan):
-    mysql.initialize()
+    mysql.initialize_data()
     try:
         await mysql.start()
         async with run_cluster(mysql.url, plan.seed, mysql.log_directory) as cluster:

@@ -30,9 +30,11 @@ class Samples:
         return sum(map(len, self.durations.values()))
 
     def require_statuses(self, *expected):
-        assert set(self.durations) == set(expected), f"expected={expected}, got {self.summarize()}"
+        assert set(self.durations) == set(expected), (
+            f"expected={expected}, got {self.summarize_durations()}"
+        )
 
-    def summarize(self):
+    def summarize_durations(self):
         return {
             status: {
                 "count": len(durations),

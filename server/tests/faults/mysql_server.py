@@ -35,7 +35,7 @@ class MysqlServer(ChildProcess):
         ]
         super().__init__("mysql", command, dict(os.environ), output_directory)
 
-    def initialize(self):
+    def initialize_data(self):
         subprocess.run([*self.command, "--initialize-insecure"], check=True, capture_output=True)
 
     def is_ready(self):

@@ -66,19 +66,21 @@ async def race_approval(client):
         proof = await client.request_proof(user, f"{path}/challenge", transfer["toName"], decision)
         return user, decision | proof
 
-    async def approve(user, body):
+    async def approve_transfer(user, body):
         with suppress(RefusedError):
             successes.append(await client.post_idempotent(user, f"{path}/decision", body))
             client.history.record_sent_transfer(transfer, recipient)
 
-    async def cancel():
+    async def cancel_transfer():
         with suppress(RefusedError):
             successes.append(await client.post(maker, f"/transfers/{transfer['id']}/cancel"))
 
     approval = await prepare_approval(Role.APPROVER)
     is_cancelled = client.random.random() < 0.5
-    rival = cancel() if is_cancelled else approve(*await prepare_approval(Role.ADMIN))
-    await asyncio.gather(approve(*approval), rival)
+    rival = (
+        cancel_transfer() if is_cancelled else approve_transfer(*await prepare_approval(Role.ADMIN))
+    )
+    await asyncio.gather(approve_transfer(*approval), rival)
     if len(successes) > 1:
         client.history.violations.append(f"transfer_id={transfer['id']} was decided twice")
 

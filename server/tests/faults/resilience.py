@@ -51,10 +51,10 @@ class ResilienceChecks:
         return {
             "sustainable_per_second": round(rate),
             "offered_per_second": round(overload.count_responses() / PHASE_SECONDS),
-            "before": baseline.summarize(),
-            "onset": onset.summarize(),
-            "during": overload.summarize(),
-            "after": recovery.summarize(),
+            "before": baseline.summarize_durations(),
+            "onset": onset.summarize_durations(),
+            "during": overload.summarize_durations(),
+            "after": recovery.summarize_durations(),
         }
 
     async def check_sign_in_burst(self):
@@ -64,7 +64,10 @@ class ResilienceChecks:
         )
         signed_in.require_statuses(200)
         sign_ins.require_statuses(401, 503)
-        return {"sign_ins": sign_ins.summarize(), "signed_in": signed_in.summarize()}
+        return {
+            "sign_ins": sign_ins.summarize_durations(),
+            "signed_in": signed_in.summarize_durations(),
+        }
 
     async def check_database_outage(self):
         await self.mysql.stop()
@@ -121,7 +124,7 @@ class ResilienceChecks:
         await wait_until(is_serving, "the API recovers")
         outage.require_statuses(503)
         recovery_seconds = round(time.monotonic() - start_time, 2)
-        return {"during": outage.summarize(), "recovery_seconds": recovery_seconds}
+        return {"during": outage.summarize_durations(), "recovery_seconds": recovery_seconds}
 
     async def _read_accounts(self):
         return await self.api.pool.send_request("GET", "/accounts", self.headers)

@@ -27,7 +27,7 @@ def account_path(bank, individual):
     return f"/accounts/{account_id}"
 
 
-def withdraw(client, account_path, to_account, payout_amount):
+def withdraw_deposit(client, account_path, to_account, payout_amount):
     body = {"toAccountId": to_account.id, "payoutAmount": payout_amount}
     return client.post(f"{account_path}/participation/withdrawal", body)
 
@@ -50,14 +50,14 @@ def test_withdrawal_earns_no_profit_and_bears_a_loss(
 ):
     publish_unit_value(bank, unit_value)
 
-    withdraw(bank.sign_in(individual.user), account_path, individual.account, expected)
+    withdraw_deposit(bank.sign_in(individual.user), account_path, individual.account, expected)
 
     assert bank.get_balance(individual.account) == expected
 
 
 def test_withdrawn_account_is_closed_and_never_matures(bank, individual, account_path):
     publish_unit_value(bank, "103")
-    withdraw(bank.sign_in(individual.user), account_path, individual.account, "10200.00")
+    withdraw_deposit(bank.sign_in(individual.user), account_path, individual.account, "10200.00")
     bank.clock.advance_time(days=30)
 
     bank.run_worker()
@@ -70,7 +70,7 @@ def test_payout_other_than_the_quoted_one_changes_nothing(bank, individual, acco
     publish_unit_value(bank, "101.5")
     client = bank.sign_in(individual.user)
 
-    response = withdraw(client, account_path, individual.account, "10200.00")
+    response = withdraw_deposit(client, account_path, individual.account, "10200.00")
 
     assert get_error(response) == (409, "participation_withdrawal_changed")
     assert client.get(account_path).json()["balance"] == "10200.00"
@@ -81,7 +81,7 @@ def test_parallel_withdrawals_pay_once(bank, individual, account_path):
     client = bank.sign_in(individual.user)
 
     responses = run_in_parallel(
-        lambda _: withdraw(client, account_path, individual.account, "10200.00"), range(4)
+        lambda _: withdraw_deposit(client, account_path, individual.account, "10200.00"), range(4)
     )
 
     assert Counter(response.status_code for response in responses) == {200: 1, 409: 3}
@@ -91,7 +91,9 @@ def test_matured_profit_cannot_be_forfeited_before_the_worker_pays(bank, individ
     bank.clock.advance_time(days=18)
     publish_unit_value(bank, "104")
 
-    response = withdraw(bank.sign_in(individual.user), account_path, individual.account, "10200.00")
+    response = withdraw_deposit(
+        bank.sign_in(individual.user), account_path, individual.account, "10200.00"
+    )
 
     assert get_error(response) == (409, "participation_maturity_pending")
 
@@ -101,7 +103,7 @@ def test_withdrawal_on_the_maturity_date_keeps_the_profit(bank, individual, acco
     publish_unit_value(bank, "104")
     bank.run_worker()
 
-    withdraw(bank.sign_in(individual.user), account_path, individual.account, "10365.00")
+    withdraw_deposit(bank.sign_in(individual.user), account_path, individual.account, "10365.00")
 
     assert bank.get_balance(individual.account) == "10365.00"
 
@@ -109,7 +111,7 @@ def test_withdrawal_on_the_maturity_date_keeps_the_profit(bank, individual, acco
 def test_account_in_another_currency_is_refused(bank, individual, account_path):
     target = individual.accounts[Currency.USD]
 
-    response = withdraw(bank.sign_in(individual.user), account_path, target, "10200.00")
+    response = withdraw_deposit(bank.sign_in(individual.user), account_path, target, "10200.00")
 
     assert get_error(response) == (422, "participation_withdrawal_account_invalid")
 
@@ -117,7 +119,7 @@ def test_account_in_another_currency_is_refused(bank, individual, account_path):
 def test_another_customers_account_cannot_receive_the_payout(bank, individual, account_path):
     target = bank.create_individual().account
 
-    response = withdraw(bank.sign_in(individual.user), account_path, target, "10200.00")
+    response = withdraw_deposit(bank.sign_in(individual.user), account_path, target, "10200.00")
 
     assert get_error(response) == (404, "not_found")
 
@@ -130,6 +132,6 @@ def test_admin_who_may_only_see_the_account_cannot_withdraw(bank):
     account_id = admin.post("/participations", {"draftId": draft_id}).json()["accountId"]
     update_permission(bank, admin.user, can_initiate=False)
 
-    response = withdraw(admin, f"/accounts/{account_id}", company.account, "10200.00")
+    response = withdraw_deposit(admin, f"/accounts/{account_id}", company.account, "10200.00")
 
     assert get_error(response) == (403, "forbidden")

@@ -53,7 +53,7 @@ def prepare_decision(client, request, decision="approve", **fields):
     return {"decision": decision, **proof, **fields}
 
 
-def decide(client, request, decision="approve", **fields):
+def send_decision(client, request, decision="approve", **fields):
     body = prepare_decision(client, request, decision, **fields)
     return client.post(f"/approvals/{request.id}/decision", body)
 
