@@ -1,6 +1,12 @@
 import { defineConfig } from "@playwright/test";
 
-import { API_PORT, API_URL, findChromium, PREVIEW_PORT } from "./e2e/support/environment";
+import {
+  API_PORT,
+  API_URL,
+  findChromium,
+  PREVIEW_PORT,
+  SERVER_LOG_PATH,
+} from "./e2e/support/environment";
 
 const PYTHON = "poetry -C server run python";
 const STARTUP_TIMEOUT_MILLISECONDS = 600_000;
@@ -32,6 +38,7 @@ export default defineConfig({
     { name: "flows", testMatch: /(?<!\.clock)\.spec\.ts$/ },
     // These move the server's clock, which ends every session, so they run alone and last.
     { name: "clock", testMatch: "*.clock.spec.ts", workers: 1, dependencies: ["flows"] },
+    { name: "secrets", testMatch: "secrets.audit.ts", dependencies: ["clock"] },
     {
       name: "gallery",
       testMatch: "*.gallery.ts",
@@ -42,7 +49,7 @@ export default defineConfig({
   ],
   webServer: [
     {
-      command: `${PYTHON} -m dev --port ${API_PORT} --database-suffix _e2e --reset`,
+      command: `${PYTHON} -m dev --port ${API_PORT} --database-suffix _e2e --reset --audit-log ${SERVER_LOG_PATH}`,
       url: `${API_URL}/ready`,
       timeout: STARTUP_TIMEOUT_MILLISECONDS,
     },

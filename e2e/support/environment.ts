@@ -4,6 +4,8 @@ import path from "node:path";
 export const API_PORT = Number(process.env.E2E_PORT ?? 8200);
 export const PREVIEW_PORT = API_PORT + 2;
 export const API_URL = `http://127.0.0.1:${API_PORT}`;
+// Relative to server/, where Poetry runs its commands.
+export const SERVER_LOG_PATH = ".cache/e2e.log";
 
 export function findChromium(): string {
   const candidates = (process.env.PATH ?? "")

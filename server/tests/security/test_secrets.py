@@ -1,38 +1,26 @@
 """Runs every flow that carries a secret, and searches all SQL parameters and log lines for it."""
 
 import json
-import re
 from dataclasses import dataclass, field
 
 import pytest
-from sqlalchemy import select
 from structlog.testing import capture_logs
 
 from benchmarks.statement_profiles import listen_to_engines
 from dev.factories import CARD_LAST_SIX_DIGITS
+from dev.secrets_audit.fields import (
+    JSON_STRING_FIELD,
+    NATIONAL_ID_FIELD_NAMES,
+    SECRET_FIELD_NAMES,
+    WORD,
+    list_sms_codes,
+)
 from dev.staff import STAFF_PASSWORD, create_staff_user
-from dev.store import records
 from kervan.staff.console import SESSION_COOKIE
 from tests.permissions.cases import ROUTE_CASES
 from tests.support import identity
 from tests.support.onboarding import create_applicant
 from tests.support.staff import StaffClient, get_field_value
-
-SECRET_FIELD_NAMES = {
-    "cardLastSixDigits",
-    "caseToken",
-    "currentPassword",
-    "idCardSerial",
-    "newPassword",
-    "otpCode",
-    "password",
-    "pin",
-    "resetToken",
-    "token",
-}
-JSON_STRING_FIELD = re.compile(r'"(\w+)": ?"([^"]+)"')
-# Whole words are compared, so that digits inside an id or an amount are not taken for a code.
-WORD = re.compile(r"[\w!-]+(?:[.,][0-9]+)*")
 
 
 @dataclass
@@ -88,13 +76,6 @@ def run_staff_sign_in(bank, recording):
     recording.fields |= {("password", STAFF_PASSWORD), ("token", browser.cookies[SESSION_COOKIE])}
 
 
-def list_sms_codes(bank):
-    """One-time codes and temporary passwords."""
-    statement = select(records.c.value).where(records.c.collection.startswith("sms/"))
-    with bank.services.store.engine.connect() as connection:
-        return [sms["otpCode"] for sms in connection.scalars(statement) if sms["otpCode"]]
-
-
 @pytest.fixture
 def recording(bank, scenario, monkeypatch):
     recording = Recording()
@@ -106,13 +87,13 @@ def recording(bank, scenario, monkeypatch):
         run_customer_flows(scenario)
         run_staff_sign_in(bank, recording)
         bank.run_worker()
-    recording.fields.update(("otpCode", code) for code in list_sms_codes(bank))
+    recording.fields.update(("otpCode", code) for code in list_sms_codes(bank.services.store))
     return recording
 
 
 def test_no_secret_reaches_the_database_or_the_log(recording):
     secrets = recording.get_values(SECRET_FIELD_NAMES)
-    national_ids = recording.get_values({"nationalId", "identifier"})
+    national_ids = recording.get_values(NATIONAL_ID_FIELD_NAMES)
     sql_words = set(WORD.findall(" ".join(recording.sql_texts)))
     log_words = set(WORD.findall(json.dumps(recording.log_lines, default=repr)))
 

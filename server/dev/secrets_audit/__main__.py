@@ -1,0 +1,73 @@
+"""Prints, as JSON, what a recording server saw and where any of it is stored in clear."""
+
+import json
+import re
+from collections import Counter
+from collections.abc import Iterator
+from pathlib import Path
+
+import typer
+from sqlalchemy import Connection, create_engine, select
+from stdnum import luhn
+
+from dev.databases import get_database_url, get_stand_in_url
+from dev.secrets_audit.fields import NATIONAL_ID_FIELD_NAMES, WORD, list_sms_codes
+from dev.secrets_audit.recording import COLLECTION
+from dev.store import StandInStore
+from kervan.common.schema_registry import load_metadata
+
+CARD_NUMBER = re.compile("[2-69][0-9]{15}")
+# Four public digits can equal a PIN by chance, and a request's id can look like a card number.
+PUBLIC_DIGIT_COLUMNS = {
+    "cards.last_four_digits",
+    "gold_orders.source_last_digits",
+    "locations.code",
+}
+PUBLIC_DIGITS = re.compile(r'[·•*] ?[0-9]{4}\b|"request_id": "[0-9]+"')
+
+
+def list_column_texts(connection: Connection) -> Iterator[tuple[str, str]]:
+    for table in load_metadata().tables.values():
+        for column in table.columns:
+            if str(column) not in PUBLIC_DIGIT_COLUMNS:
+                values = connection.scalars(select(column))
+                yield str(column), " ".join(map(_format_value, values))
+
+
+def _format_value(value: object) -> str:
+    if isinstance(value, bytes):
+        return value.decode(errors="replace")
+    # No secret is a number or a date, whose digits could equal a code by chance.
+    return str(value) if isinstance(value, str | dict | list) else ""
+
+
+def find_leaks(source: str, text: str, names_by_value: dict[str, str]) -> Iterator[str]:
+    for word in set(WORD.findall(PUBLIC_DIGITS.sub("", text))):
+        if word in names_by_value:
+            yield f"{source} holds {names_by_value[word]}={word}"
+        elif CARD_NUMBER.fullmatch(word) and luhn.is_valid(word):
+            yield f"{source} holds cardNumber={word}"
+
+
+def audit_secrets(log_path: Path, database_suffix: str = "") -> None:
+    url = get_database_url(database_suffix)
+    store = StandInStore(get_stand_in_url(url))
+    fields = [item for record in store.list_values(COLLECTION) for item in record.items()]
+    fields += [("otpCode", code) for code in list_sms_codes(store)]
+    secrets = {value: name for name, value in fields if name not in NATIONAL_ID_FIELD_NAMES}
+    log_text = log_path.read_text("utf-8")
+
+    leaks = list(find_leaks("log", log_text, {value: name for name, value in fields}))
+    with create_engine(url).connect() as connection:
+        for source, text in list_column_texts(connection):
+            leaks += find_leaks(source, text, secrets)
+    report = {
+        "valueCounts": Counter(name for name, _ in set(fields)),
+        "logLineCount": log_text.count("\n"),
+        "leaks": leaks,
+    }
+    print(json.dumps(report))
+
+
+if __name__ == "__main__":
+    typer.run(audit_secrets)

@@ -1,0 +1,25 @@
+"""The search that follows the end-to-end run."""
+
+from dev.secrets_audit.__main__ import find_leaks
+
+SECRETS = {"147258": "password", "4826": "pin"}
+
+
+def test_secret_in_a_json_line_is_found():
+    leaks = find_leaks("log", '{"event": "request", "body": "147258"}', SECRETS)
+
+    assert list(leaks) == ["log holds password=147258"]
+
+
+def test_card_number_is_found():
+    leaks = find_leaks("log", "card 4111111111111111", SECRETS)
+
+    assert list(leaks) == ["log holds cardNumber=4111111111111111"]
+
+
+def test_masked_digits_that_equal_a_pin_are_not_a_leak():
+    assert list(find_leaks("notifications.body", "Kart ···4826", SECRETS)) == []
+
+
+def test_request_id_that_looks_like_a_card_number_is_not_a_leak():
+    assert list(find_leaks("log", '{"request_id": "4111111111111111"}', SECRETS)) == []
