@@ -2,18 +2,25 @@ import { useTranslation } from "react-i18next";
 
 import { ConfirmButton } from "@/components/ConfirmButton";
 import { useApi } from "@/lib/services";
+import { showToast } from "@/lib/toast";
 
 export function WithdrawApplicationButton({ financingId }: { financingId: string }) {
   const { t } = useTranslation();
   const api = useApi();
-  const params = { path: { id: financingId } };
+
+  async function withdrawApplication() {
+    await api.POST("/financing/{id}/cancel", { params: { path: { id: financingId } } });
+    // The button ends a long screen, whose new headline is out of sight.
+    showToast(t("financing.detail.withdrawn"));
+  }
+
   return (
     <ConfirmButton
       label={t("financing.detail.withdraw")}
       title={t("financing.detail.withdrawTitle")}
       message={t("financing.detail.withdrawMessage")}
       confirmLabel={t("financing.detail.withdrawConfirm")}
-      onConfirm={() => api.POST("/financing/{id}/cancel", { params })}
+      onConfirm={withdrawApplication}
     />
   );
 }

@@ -108,7 +108,8 @@ test("withdrawing an application", async ({ app, capture }) => {
   await app.expectText("Başvuru geri çekilsin mi?");
   await capture("FinancingDetail", "confirm-withdrawal");
   await app.pressButton("Evet, geri çek");
-  await app.getText("Başvuru geri çekilsin mi?").waitFor({ state: "hidden" });
+  await app.expectText("Başvuru geri çekildi");
+  await app.getText("Başvuru geri çekildi").waitFor({ state: "hidden" });
   await app.getText("Başvurunuzu geri çektiniz").scrollIntoViewIfNeeded();
   await capture("FinancingDetail", "cancelled");
 });

@@ -35,6 +35,7 @@ export const en: typeof tr = {
     withdrawTitle: "Withdraw this application?",
     withdrawMessage: "The application closes. You can apply again at any time.",
     withdrawConfirm: "Yes, withdraw it",
+    withdrawn: "Your application was withdrawn",
     showLoan: "View financing",
     applyAgain: "Apply again",
     validUntil: "The offer is valid until {{date}}.",

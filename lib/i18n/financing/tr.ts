@@ -33,6 +33,7 @@ export const tr = {
     withdrawTitle: "Başvuru geri çekilsin mi?",
     withdrawMessage: "Başvuru kapanır. Dilediğiniz zaman yeniden başvurabilirsiniz.",
     withdrawConfirm: "Evet, geri çek",
+    withdrawn: "Başvuru geri çekildi",
     showLoan: "Finansmanı görüntüle",
     applyAgain: "Yeniden başvur",
     validUntil: "Teklif {{date}} tarihine kadar geçerli.",
