@@ -27,7 +27,7 @@ test("going back from the review keeps the form's values", async ({ app }) => {
   await app.navigate("FinancingForm");
   await app.fillFields(APPLICATION_FIELDS);
   await app.pressButton("Devam");
-  await app.expectText("Başvuru sizi borç altına sokmaz");
+  await app.expectText("Başvuru bağlayıcı değildir");
 
   await app.page.getByLabel(/back$/).filter({ visible: true }).click();
 
