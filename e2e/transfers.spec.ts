@@ -63,7 +63,7 @@ test("a Kervan IBAN shows its masked holder", async ({ app }) => {
 
   await app.fillFields({ "Alıcı IBAN": recipient.iban });
 
-  await app.expectText("Hesap sahibi İL**** IŞ****");
+  await app.expectText("Hesap sahibi: İL**** IŞ****");
 });
 
 test("a recent recipient is paid from the Transfer tab", async ({ app }) => {

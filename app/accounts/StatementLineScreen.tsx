@@ -9,6 +9,7 @@ import { DetailList } from "@/components/DetailList";
 import { LargeAmount } from "@/components/LargeAmount";
 import { QueryView } from "@/components/QueryView";
 import { ResultHeader } from "@/components/ResultHeader";
+import { ResultSkeleton } from "@/components/ResultSkeleton";
 import { Screen } from "@/components/Screen";
 import { ShareableReceipt, ShareReceiptButton } from "@/components/ShareableReceipt";
 import { getLineIcon } from "@/components/accounts/StatementRow";
@@ -48,9 +49,9 @@ export function StatementLineScreen({ navigation, route }: ScreenProps<"Statemen
   );
   return (
     <Screen queries={[line]} footer={footer}>
-      <QueryView query={account}>
+      <QueryView query={account} skeleton={<ResultSkeleton />}>
         {(accountData) => (
-          <QueryView query={line}>
+          <QueryView query={line} skeleton={<ResultSkeleton />}>
             {(lineData) => (
               <ShareableReceipt ref={receiptRef}>
                 <LineDetails line={lineData} account={accountData} />

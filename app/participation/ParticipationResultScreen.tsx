@@ -6,8 +6,8 @@ import { DetailList } from "@/components/DetailList";
 import { LargeAmount } from "@/components/LargeAmount";
 import { QueryView } from "@/components/QueryView";
 import { ResultHeader } from "@/components/ResultHeader";
+import { ResultSkeleton } from "@/components/ResultSkeleton";
 import { Screen } from "@/components/Screen";
-import { SkeletonList } from "@/components/Skeleton";
 import { AccountOpened } from "@/components/accounts/AccountOpened";
 import { getAccountName } from "@/lib/accounts/names";
 import { useAccounts } from "@/lib/accounts/useAccounts";
@@ -30,11 +30,11 @@ export function ParticipationResultScreen({
       queries={[query]}
       footer={<Button label={t("common.done")} onPress={navigation.goBack} />}
     >
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<ResultSkeleton />}>
         {({ payoutAmount, currency }) =>
           // After a restart, the cached draft is here until its refresh arrives.
           payoutAmount === null ? (
-            <SkeletonList />
+            <ResultSkeleton />
           ) : (
             <>
               <ResultHeader

@@ -6,6 +6,7 @@ import { Button } from "@/components/Button";
 import { LargeAmount } from "@/components/LargeAmount";
 import { QueryView } from "@/components/QueryView";
 import { ResultHeader } from "@/components/ResultHeader";
+import { ResultSkeleton } from "@/components/ResultSkeleton";
 import { Screen } from "@/components/Screen";
 import { ScheduleActions } from "@/components/scheduled/ScheduleActions";
 import { ScheduleDetails } from "@/components/scheduled/ScheduleDetails";
@@ -27,7 +28,7 @@ export function ScheduledTransferDetailScreen({
   );
   return (
     <Screen queries={[query]} footer={footer}>
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<ResultSkeleton />}>
         {(schedule) => {
           const { status, frequency } = schedule;
           const tone = status === "active" ? "primary" : "textMuted";

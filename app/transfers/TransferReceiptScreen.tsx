@@ -7,6 +7,7 @@ import { Button } from "@/components/Button";
 import { ButtonRow } from "@/components/ButtonRow";
 import { MoneyButton } from "@/components/MoneyButton";
 import { QueryView } from "@/components/QueryView";
+import { ResultSkeleton } from "@/components/ResultSkeleton";
 import { Screen } from "@/components/Screen";
 import { ShareReceiptButton } from "@/components/ShareableReceipt";
 import { SaveTransactionButton } from "@/components/saved/SaveTransactionButton";
@@ -59,7 +60,7 @@ export function TransferReceiptScreen({ navigation, route }: ScreenProps<"Transf
   );
   return (
     <Screen queries={[query]} footer={footer}>
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<ResultSkeleton />}>
         {(loaded) => <TransferReceipt ref={receiptRef} transfer={loaded} />}
       </QueryView>
       {/* At large text sizes these would make the footer cover the receipt. */}

@@ -131,7 +131,7 @@ test("editing the amount clears the server's error for it", async () => {
   await pressButton("Devam");
   await screen.findByText(/Bakiye yetersiz/);
 
-  fireEvent.changeText(screen.getByLabelText("Tutar"), "20");
+  await act(async () => fireEvent.changeText(screen.getByLabelText("Tutar"), "20"));
 
   expect(screen.queryByText(/Bakiye yetersiz/)).not.toBeOnTheScreen();
 });

@@ -1,8 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import { DetailList } from "@/components/DetailList";
-import { getAccountLabel } from "@/lib/accounts/names";
-import { useAccounts } from "@/lib/accounts/useAccounts";
+import { useAccountLabel } from "@/lib/accounts/useAccountLabel";
 import { useFormat } from "@/lib/i18n/useFormat";
 import type { Schedule } from "@/lib/scheduled/useSchedules";
 import { formatIban } from "@/utils/iban";
@@ -11,7 +10,7 @@ import { formatIban } from "@/utils/iban";
 export function ScheduleDetails({ schedule, isBrief }: { schedule: Schedule; isBrief?: boolean }) {
   const { t } = useTranslation();
   const { formatMoney, formatDate } = useFormat();
-  const source = useAccounts().data?.find((account) => account.id === schedule.fromAccountId);
+  const sourceLabel = useAccountLabel(schedule.fromAccountId);
   const { currency, frequency, endDate, purpose } = schedule;
   const isRecurring = frequency !== "once";
 
@@ -41,10 +40,7 @@ export function ScheduleDetails({ schedule, isBrief }: { schedule: Schedule; isB
           label: t("transfers.details.purpose"),
           value: purpose && t(`transfers.purposes.${purpose}`),
         },
-        {
-          label: t("transfers.form.source"),
-          value: source && getAccountLabel(source, t),
-        },
+        { label: t("transfers.form.source"), value: sourceLabel },
       ]}
     />
   );
