@@ -94,7 +94,8 @@ export function FormIbanField<Values extends FieldValues>(props: FormTextFieldPr
   const isCompact = useCompactLayout();
   const fittingSize = (useWindowDimensions().width - FIELD_INSET) / IBAN_WIDTH_RATIO;
   // Large text cannot fit an IBAN on one line, so it keeps its size and scrolls.
-  const fontSize = Math.min(typography.secondary.fontSize, isCompact ? Infinity : fittingSize);
+  const fullSize = typography.secondary.fontSize;
+  const fontSize = isCompact ? fullSize : Math.min(fullSize, fittingSize);
   return (
     <FormTextField
       placeholder="TR"

@@ -17,9 +17,6 @@ import { Stack } from "./Stack";
 import { useRefreshControl } from "./useRefreshControl";
 import { useScreenInsets } from "./useScreenInsets";
 
-/** FlashList measures every row that it mounts before it shows any, so the rest mount afterwards. */
-const INITIAL_ROW_COUNT = 4;
-
 interface ListScreenProps<Item> {
   query: Query<Item[]> & Partial<PagedQuery<Item>>;
   /** The header's reads, which refresh with the list. */
@@ -29,6 +26,8 @@ interface ListScreenProps<Item> {
   renderItem: (item: Item) => ReactNode;
   /** Consecutive items with the same title share a card under it, such as a day's lines. */
   getGroupTitle?: (item: Item) => string;
+  /** The rows of the first frame. FlashList measures all that it mounts before it shows any. */
+  initialRowCount?: number;
   header?: ReactNode;
   empty: ReactNode;
   footer?: ReactNode;
@@ -41,6 +40,7 @@ export function ListScreen<Item>({
   getKey,
   renderItem,
   getGroupTitle,
+  initialRowCount = 4,
   header,
   empty,
   footer,
@@ -77,7 +77,7 @@ export function ListScreen<Item>({
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       <FlashList
-        data={showsAllRows ? items : items.slice(0, INITIAL_ROW_COUNT)}
+        data={showsAllRows ? items : items.slice(0, initialRowCount)}
         keyExtractor={getKey}
         renderItem={renderCell}
         onEndReached={canLoadMore ? query.loadMore : undefined}
