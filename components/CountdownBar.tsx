@@ -1,6 +1,8 @@
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { useCountdown } from "@/lib/useCountdown";
+import { space } from "@/styles/tokens";
 import { formatCountdown } from "@/utils/dates";
 
 import { ProgressBar } from "./ProgressBar";
@@ -25,7 +27,7 @@ export function CountdownBar({ label, startedAt, expiresAt }: CountdownBarProps)
   const ratio = seconds / totalSeconds;
   const isEnding = ratio <= WARNING_RATIO;
   return (
-    <Stack gap="xs">
+    <Stack gap="xs" style={styles.countdown}>
       <Row accessible role="timer">
         <Stack fill>
           <Text variant="caption" color="textMuted">
@@ -42,3 +44,5 @@ export function CountdownBar({ label, startedAt, expiresAt }: CountdownBarProps)
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({ countdown: { paddingVertical: space.xs } });

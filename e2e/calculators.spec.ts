@@ -45,7 +45,7 @@ test("the converter leads to a prefilled trade", async ({ app }) => {
   await app.pressButton("Birimlerin yerini değiştir");
   await app.fillFields({ Tutar: "2.500" });
 
-  await app.pressButton("Al / Sat'a geç");
+  await app.pressButton("Alım satıma geç");
 
   await expect(app.getField("Ödeyeceğiniz")).toHaveValue("2.500,00");
 });

@@ -71,3 +71,15 @@ test("paying the due debt frees the limit", async ({ app, page }) => {
 
   await app.expectText("₺4.400,00");
 });
+
+test("a purchase declined by a control leads to the controls", async ({ app }) => {
+  const customer = await createCustomer();
+  await makePurchase(await issueCreditCard(customer), "hotel_abroad", "100");
+  await app.signIn(customer);
+  await openCardsTab(app);
+  await app.pressButton(/Hotel/);
+
+  await app.pressButton("Kart tercihleri");
+
+  await app.expectText("Türkiye dışındaki iş yerleri");
+});

@@ -56,7 +56,7 @@ test("an order paid by card is cancelled with a full refund", async ({ app }) =>
   const token = await app.signIn(customer);
   await app.navigate("GoldOrderForm");
   await selectTab(app, "Kart");
-  await selectTab(app, "Adrese");
+  await selectTab(app, "Adrese teslim");
   await app.pressButton(/^İl:/);
   await selectOption(app, "Ankara");
   await app.fillFields({ "Açık adres": "Kızılay Mah. İzmir Cad. No: 8 D: 3, Çankaya" });

@@ -2,6 +2,9 @@ import { useEffect, useState } from "react";
 import { type Control, type FieldValues, type UseFormReturn, useWatch } from "react-hook-form";
 import { useDebouncedCallback } from "use-debounce";
 
+import { useFormat } from "@/lib/i18n/useFormat";
+import { parseAmount } from "@/utils/amountInput";
+
 const DEBOUNCE_MILLISECONDS = 300;
 
 /** A form's values as of the last pause in typing. A keystroke does not render the caller. */
@@ -15,11 +18,18 @@ export function useDebouncedValues<Values extends FieldValues>({
   return values;
 }
 
-/** True while the form holds text that `debouncedValues` does not have yet. */
-export function useHasPendingInput<Values extends FieldValues>(
+/**
+ * True while a form of amount fields holds an amount that `debouncedValues` does not have yet.
+ * It compares amounts and not texts, because a field rewrites `250` as `250,00` when it blurs.
+ */
+export function useHasPendingAmount<Values extends Record<string, string>>(
   control: Control<Values>,
   debouncedValues: Values,
 ): boolean {
-  const values = useWatch({ control });
-  return Object.entries(values).some(([name, value]) => value !== debouncedValues[name]);
+  const { language } = useFormat();
+  const texts: Record<string, string | undefined> = useWatch({ control });
+  const normalizeText = (text = "") => parseAmount(text, language) ?? text;
+  return Object.entries(debouncedValues).some(
+    ([name, text]) => normalizeText(text) !== normalizeText(texts[name]),
+  );
 }

@@ -1,13 +1,12 @@
 import { useTranslation } from "react-i18next";
 
 import type { ScreenProps } from "@/app/navigation/definitions";
+import { Card } from "@/components/Card";
 import { EmptyState } from "@/components/EmptyState";
-import { LargeAmount } from "@/components/LargeAmount";
 import { ListRow } from "@/components/ListRow";
 import { ListScreen } from "@/components/ListScreen";
-import { Stack } from "@/components/Stack";
-import { Text } from "@/components/Text";
 import { CATEGORY_ICONS } from "@/components/cards/categories";
+import { AmountHeadline } from "@/components/loans/AmountHeadline";
 import type { Schemas } from "@/lib/api/types";
 import { useApiQuery } from "@/lib/api/useApiQuery";
 import { useFormat } from "@/lib/i18n/useFormat";
@@ -21,7 +20,7 @@ function sumInstallments(installments: Installment[]): string {
   return sumAmounts(installments.map((installment) => installment.amount));
 }
 
-export function CardInstallmentsScreen({ route }: ScreenProps<"CardInstallments">) {
+export function CardInstallmentsScreen({ navigation, route }: ScreenProps<"CardInstallments">) {
   const { t } = useTranslation();
   const { formatBalance, formatDate } = useFormat();
   const query = useApiQuery("/cards/{id}/installments", { path: { id: route.params.cardId } });
@@ -41,12 +40,14 @@ export function CardInstallmentsScreen({ route }: ScreenProps<"CardInstallments"
       getGroupTitle={getMonthTitle}
       header={
         installments.length > 0 && (
-          <Stack>
-            <Text variant="caption" color="textMuted">
-              {t("cards.installments.remaining")}
-            </Text>
-            <LargeAmount amount={sumInstallments(installments)} currency="TRY" isBalance />
-          </Stack>
+          <Card>
+            <AmountHeadline
+              label={t("cards.installments.remaining")}
+              amount={sumInstallments(installments)}
+              currency="TRY"
+              isBalance
+            />
+          </Card>
         )
       }
       renderItem={(installment) => (
@@ -66,6 +67,10 @@ export function CardInstallmentsScreen({ route }: ScreenProps<"CardInstallments"
           icon="calendar-outline"
           title={t("cards.installments.emptyTitle")}
           message={t("cards.installments.emptyMessage")}
+          action={{
+            label: t("cards.transactions.title"),
+            onPress: () => navigation.navigate("CardTransactions", route.params),
+          }}
         />
       }
     />

@@ -9,6 +9,7 @@ import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
 import { Row } from "@/components/Stack";
 import { UnknownOutcome } from "@/components/UnknownOutcome";
+import { DebtAfterPayment } from "@/components/cards/DebtAfterPayment";
 import { PaymentDetails } from "@/components/cards/PaymentDetails";
 import { getData } from "@/lib/api/client";
 import { useApiQuery, usePrimeQuery } from "@/lib/api/useApiQuery";
@@ -61,6 +62,9 @@ export function CardPaymentReviewScreen({ route }: ScreenProps<"CardPaymentRevie
               <Badge tone="info" label={t("cards.transactions.kinds.debt_payment")} />
             </Row>
             <PaymentDetails cardId={draft.cardId} accountId={draft.fromAccountId} />
+            {draft.status === "draft" && (
+              <DebtAfterPayment cardId={draft.cardId} amount={draft.amount} />
+            )}
           </>
         )}
       </QueryView>

@@ -6,11 +6,13 @@ import { Button } from "@/components/Button";
 import { OtpStep } from "@/components/OtpStep";
 import { ResultHeader } from "@/components/ResultHeader";
 import { Screen } from "@/components/Screen";
+import { CardFace } from "@/components/cards/CardFace";
 import { PaymentDetails } from "@/components/cards/PaymentDetails";
 import { PinEntry } from "@/components/cards/PinEntry";
 import { getData } from "@/lib/api/client";
 import type { OtpProof } from "@/lib/api/types";
 import { useAction } from "@/lib/api/useAction";
+import { useCards } from "@/lib/cards/useCards";
 import { playResultHaptic } from "@/lib/haptics";
 import { useStepBack } from "@/lib/navigation";
 import { useApi } from "@/lib/services";
@@ -20,6 +22,7 @@ export function CardPinScreen({ navigation, route }: ScreenProps<"CardPin">) {
   const { t } = useTranslation();
   const api = useApi();
   const { cardId } = route.params;
+  const card = useCards().data?.find(({ id }) => id === cardId);
   const params = { path: { id: cardId } };
   const [pin, setPin] = useState<string>();
   const [isSaved, setIsSaved] = useState(false);
@@ -39,7 +42,7 @@ export function CardPinScreen({ navigation, route }: ScreenProps<"CardPin">) {
     return (
       <Screen footer={<Button label={t("common.done")} onPress={navigation.goBack} />}>
         <ResultHeader title={t("cards.pin.savedTitle")} message={t("cards.pin.savedMessage")} />
-        <PaymentDetails cardId={cardId} />
+        {card && <CardFace card={card} />}
       </Screen>
     );
   }

@@ -46,7 +46,11 @@ export function CardTransactionsScreen({ route }: ScreenProps<"CardTransactions"
         empty={<NoTransactions />}
       />
       {openItem && (
-        <CardTransactionSheet item={openItem} onDismissed={() => setOpenItem(undefined)} />
+        <CardTransactionSheet
+          cardId={cardId}
+          item={openItem}
+          onDismissed={() => setOpenItem(undefined)}
+        />
       )}
     </>
   );

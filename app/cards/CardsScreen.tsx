@@ -65,10 +65,7 @@ function CardsOverview({ header, initialCardId }: { header?: ReactNode; initialC
                 card={card}
                 onToggleFreeze={() => changeControls(card.id, { frozen: !card.frozen })}
               />
-              <CardBalances
-                card={card}
-                onPayDebt={() => navigation.navigate("CardPayment", { cardId: card.id })}
-              />
+              <CardBalances card={card} />
               <Deferred>
                 <QueryView query={spending}>
                   {({ items: [currentMonth] }) =>

@@ -4,6 +4,7 @@ import { createInMemoryApi } from "@/dev/api";
 import { buildCard } from "@/dev/api/cards";
 import { OTP_CODE } from "@/dev/api/state";
 import { renderApp, setConnection } from "@/dev/testing/renderApp";
+import { navigationRef } from "@/lib/navigation";
 
 const PATCH_ROUTE = "PATCH /cards/credit-card";
 const buildDestination = (name) => ({ name, params: { cardId: "credit-card" } });
@@ -136,4 +137,19 @@ test("a payment starts with the due debt as its amount", async () => {
   fireEvent.press(await screen.findByRole("button", { name: "Borç öde" }));
 
   expect(await screen.findByLabelText("Tutar")).toHaveDisplayValue("300,00");
+});
+
+test("a payment's review shows the debt that will remain", async () => {
+  await renderApp({ screen: { name: "CardPaymentReview", params: { draftId: "card-payment" } } });
+
+  expect(await screen.findByText("₺600,00")).toBeOnTheScreen();
+});
+
+test("going back from the repeat step returns to the first PIN", async () => {
+  await renderApp({ screen: buildDestination("CardPin") });
+  await enterPin("Yeni şifre", "7395");
+
+  await act(async () => navigationRef.goBack());
+
+  expect(screen.getByLabelText("Yeni şifre")).toBeOnTheScreen();
 });

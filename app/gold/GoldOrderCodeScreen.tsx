@@ -16,7 +16,10 @@ export function GoldOrderCodeScreen({ route }: ScreenProps<"GoldOrderCode">) {
   const { draftId } = route.params;
   const path = { id: draftId };
   const draft = useGoldOrder(draftId).data;
-  const resultScreen = { name: "GoldOrderDetail", params: { goldOrderId: draftId } } as const;
+  const resultScreen = {
+    name: "GoldOrderDetail",
+    params: { goldOrderId: draftId, isNew: true },
+  } as const;
 
   const action = useMoneyAction({
     subject: {

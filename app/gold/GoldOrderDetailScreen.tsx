@@ -3,9 +3,11 @@ import { useTranslation } from "react-i18next";
 
 import type { ScreenProps } from "@/app/navigation/definitions";
 import { ErrorBanner } from "@/components/Banner";
+import { Button } from "@/components/Button";
 import { ConfirmSheet } from "@/components/ConfirmSheet";
 import { MoneyButton } from "@/components/MoneyButton";
 import { QueryView } from "@/components/QueryView";
+import { ResultHeader } from "@/components/ResultHeader";
 import { Screen } from "@/components/Screen";
 import { UnknownOutcome } from "@/components/UnknownOutcome";
 import { DeliveryCodeCard } from "@/components/gold/DeliveryCodeCard";
@@ -19,11 +21,11 @@ import { isOutcomeUnknown, useMoneyAction } from "@/lib/moneyActions/useMoneyAct
 import { useApi } from "@/lib/services";
 import { showToast } from "@/lib/toast";
 
-export function GoldOrderDetailScreen({ route }: ScreenProps<"GoldOrderDetail">) {
+export function GoldOrderDetailScreen({ navigation, route }: ScreenProps<"GoldOrderDetail">) {
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
   const api = useApi();
-  const id = route.params.goldOrderId;
+  const { goldOrderId: id, isNew } = route.params;
   const query = usePolledQuery("/gold-orders/{id}", { path: { id } });
   const [isConfirming, setIsConfirming] = useState(false);
 
@@ -47,17 +49,10 @@ export function GoldOrderDetailScreen({ route }: ScreenProps<"GoldOrderDetail">)
   }
 
   if (isOutcomeUnknown(cancellation)) return <UnknownOutcome action={cancellation} />;
-  const footer = (query.data?.canCancel || cancellation.error !== undefined) && (
+  const footer = (isNew || cancellation.error !== undefined) && (
     <>
       <ErrorBanner error={cancellation.error} />
-      {query.data?.canCancel && (
-        <MoneyButton
-          variant="danger"
-          label={t("gold.detail.cancel")}
-          isLoading={cancellation.status !== "idle"}
-          onPress={() => setIsConfirming(true)}
-        />
-      )}
+      {isNew && <Button label={t("common.done")} onPress={navigation.goBack} />}
     </>
   );
   return (
@@ -65,12 +60,26 @@ export function GoldOrderDetailScreen({ route }: ScreenProps<"GoldOrderDetail">)
       <QueryView query={query}>
         {(order) => (
           <>
+            {isNew && order.status === "placed" && (
+              <ResultHeader
+                title={t("gold.detail.placedTitle")}
+                message={t("gold.detail.placedMessage")}
+              />
+            )}
             <GoldOrderHeader order={order} />
             {order.deliveryCode && (
               <DeliveryCodeCard code={order.deliveryCode} delivery={order.delivery} />
             )}
             <GoldOrderTimeline order={order} />
             <GoldOrderDetails order={order} />
+            {order.canCancel && (
+              <MoneyButton
+                variant="danger"
+                label={t("gold.detail.cancel")}
+                isLoading={cancellation.status !== "idle"}
+                onPress={() => setIsConfirming(true)}
+              />
+            )}
             <ConfirmSheet
               isOpen={isConfirming}
               onClose={() => setIsConfirming(false)}

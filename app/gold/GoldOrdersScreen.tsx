@@ -11,12 +11,14 @@ import { GoldShowcase } from "@/components/gold/GoldShowcase";
 import { useApiPages } from "@/lib/api/useApiPages";
 import { useFormat } from "@/lib/i18n/useFormat";
 import { useCapability } from "@/lib/policies/capabilities";
+import { useCompactLayout } from "@/lib/useCompactLayout";
 import { size } from "@/styles/tokens";
 
 export function GoldOrdersScreen({ navigation }: ScreenProps<"GoldOrders">) {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
   const orders = useApiPages("/gold-orders", {});
+  const isCompact = useCompactLayout();
   const canPay = useCapability("pay");
   return (
     <ListScreen
@@ -28,8 +30,9 @@ export function GoldOrdersScreen({ navigation }: ScreenProps<"GoldOrders">) {
         <ListRow
           title={t("gold.bars", { quantity, grams: barGrams })}
           subtitle={placedAt ? formatDate(placedAt) : undefined}
-          leading={<GoldBar grams={barGrams} height={size.touchTarget} />}
-          trailing={<GoldOrderBadge status={status} />}
+          leading={!isCompact && <GoldBar grams={barGrams} height={size.touchTarget} />}
+          valueCaption={<GoldOrderBadge status={status} />}
+          trailing={null}
           onPress={() => navigation.navigate("GoldOrderDetail", { goldOrderId: id })}
         />
       )}

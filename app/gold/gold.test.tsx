@@ -77,3 +77,11 @@ test("a viewer cannot start an order", async () => {
   await screen.findByText("Henüz siparişiniz yok");
   expect(screen.queryByRole("button", { name: "Sipariş ver" })).toBeNull();
 });
+
+test("a placed order is confirmed above its tracking", async () => {
+  await renderApp({ screen: { name: "GoldOrderCode", params: DRAFT } });
+
+  fireEvent.changeText(await screen.findByLabelText("Onay kodu"), OTP_CODE);
+
+  expect(await screen.findByText("Siparişiniz alındı")).toBeOnTheScreen();
+});

@@ -5,7 +5,7 @@ export type GoldRoutes = {
   GoldOrderForm: undefined;
   GoldOrderReview: { draftId: string };
   GoldOrderCode: { draftId: string };
-  GoldOrderDetail: { goldOrderId: string };
+  GoldOrderDetail: { goldOrderId: string; isNew?: boolean };
 };
 
 export const goldScreens: ScreenDefinition[] = [

@@ -13,17 +13,24 @@ import { RateAlertList } from "@/components/markets/RateAlertList";
 import { RateList } from "@/components/markets/RateList";
 import { StaleRatesBanner } from "@/components/markets/StaleRatesBanner";
 import { useAccounts } from "@/lib/accounts/useAccounts";
-import { buildTradePair, type TradeMode } from "@/lib/markets/tradeSelection";
+import {
+  buildTradePair,
+  DEFAULT_ASSET,
+  listHoldings,
+  type TradeMode,
+} from "@/lib/markets/tradeSelection";
 import { useRateAlerts } from "@/lib/markets/useRateAlerts";
 import { useRates } from "@/lib/markets/useRates";
 import { useIsOffline } from "@/lib/network";
 import { useCapability } from "@/lib/policies/capabilities";
+import type { Currency } from "@/utils/money";
 
 export function MarketsScreen() {
   const { t } = useTranslation();
   const rates = useRates();
   const accounts = useAccounts();
   const alerts = useRateAlerts();
+  const holdings = listHoldings(accounts.data ?? []);
   const canPay = useCapability("pay");
 
   return (
@@ -33,21 +40,26 @@ export function MarketsScreen() {
     >
       <StaleRatesBanner rates={rates.data} />
       <RateList query={rates} />
-      {canPay && <TradeActions />}
-      <HoldingList accounts={accounts.data} rates={rates.data} />
+      {canPay && <TradeActions heldCurrency={holdings[0]?.currency} />}
+      <HoldingList holdings={holdings} rates={rates.data} />
       <RateAlertList alerts={alerts.data} />
       <RelatedLinks />
     </Screen>
   );
 }
 
-const TradeActions = memo(function TradeActions() {
+/** Selling starts from `heldCurrency`, so that the form opens on an account with a balance. */
+const TradeActions = memo(function TradeActions({ heldCurrency }: { heldCurrency?: Currency }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOffline = useIsOffline();
 
-  function buildTradeAction(mode: TradeMode, icon: TileAction["icon"]): TileAction {
-    const { from, to } = buildTradePair(mode, "XAU");
+  function buildTradeAction(
+    mode: TradeMode,
+    icon: TileAction["icon"],
+    asset: Currency = DEFAULT_ASSET,
+  ): TileAction {
+    const { from, to } = buildTradePair(mode, asset);
     return {
       icon,
       label: t(`markets.modes.${mode}`),
@@ -60,7 +72,7 @@ const TradeActions = memo(function TradeActions() {
     <ActionTiles
       actions={[
         buildTradeAction("buy", "add-circle-outline"),
-        buildTradeAction("sell", "remove-circle-outline"),
+        buildTradeAction("sell", "remove-circle-outline", heldCurrency),
         buildTradeAction("arbitrage", "repeat-outline"),
       ]}
     />

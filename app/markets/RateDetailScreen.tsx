@@ -2,6 +2,7 @@ import { useLayoutEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { ScreenProps } from "@/app/navigation/definitions";
+import { Button } from "@/components/Button";
 import { ButtonRow } from "@/components/ButtonRow";
 import { DetailList } from "@/components/DetailList";
 import { MoneyButton } from "@/components/MoneyButton";
@@ -24,6 +25,7 @@ import {
   useRates,
 } from "@/lib/markets/useRates";
 import { useCapability } from "@/lib/policies/capabilities";
+import { useUser } from "@/lib/session/store";
 import { Decimal } from "@/utils/money";
 
 const RANGES: RateRange[] = ["day", "week", "month", "year"];
@@ -38,6 +40,7 @@ export function RateDetailScreen({ navigation, route }: ScreenProps<"RateDetail"
   const rates = useRates();
   const history = useRateHistory(currency, range);
   const alerts = useRateAlerts();
+  const user = useUser();
   const canPay = useCapability("pay");
   const canSetAlert = useCapability("manage_profile");
   const rate = rates.data?.find((item) => item.currency === currency);
@@ -48,7 +51,13 @@ export function RateDetailScreen({ navigation, route }: ScreenProps<"RateDetail"
 
   useLayoutEffect(() => navigation.setOptions({ title: name }), [navigation, name]);
 
-  const footer = canPay && (
+  const signInButton = (
+    <Button
+      label={t("markets.signInToTrade")}
+      onPress={() => navigation.navigate("SignIn", { kind: "individual" })}
+    />
+  );
+  const tradeButtons = canPay && (
     <ButtonRow>
       <MoneyButton
         fill
@@ -64,7 +73,7 @@ export function RateDetailScreen({ navigation, route }: ScreenProps<"RateDetail"
     </ButtonRow>
   );
   return (
-    <Screen queries={[rates, history]} footer={footer}>
+    <Screen queries={[rates, history]} footer={user ? tradeButtons : signInButton}>
       <StaleRatesBanner rates={rate && [rate]} />
       <QueryView query={rates} skeleton={<Skeleton height={SKELETON_HEIGHT} />}>
         {() =>

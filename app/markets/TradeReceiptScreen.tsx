@@ -22,29 +22,27 @@ export function TradeReceiptScreen({ navigation, route }: ScreenProps<"TradeRece
   const receiptRef = useRef<View>(null);
   const query = useApiQuery("/fx-trades/{id}", { path: { id: route.params.tradeId } });
 
-  const footer = (
-    <>
-      {query.data?.reference && (
-        <ButtonRow>
-          <ShareReceiptButton fill receiptRef={receiptRef} reference={query.data.reference} />
-          <SaveTradeButton trade={query.data} />
-        </ButtonRow>
-      )}
-      <Button label={t("common.done")} onPress={navigation.goBack} />
-    </>
-  );
+  const footer = <Button label={t("common.done")} onPress={navigation.goBack} />;
   return (
     <Screen queries={[query]} footer={footer}>
       <QueryView query={query}>
         {(trade) => {
           const mode = getTradeMode({ from: trade.fromCurrency, to: trade.toCurrency });
           return trade.status === "completed" ? (
-            <ShareableReceipt ref={receiptRef}>
-              <ResultHeader title={t(`markets.receipt.headlines.${mode}`)}>
-                <LargeAmount signed amount={trade.toAmount} currency={trade.toCurrency} />
-              </ResultHeader>
-              <TradeDetails trade={trade} />
-            </ShareableReceipt>
+            <>
+              <ShareableReceipt ref={receiptRef}>
+                <ResultHeader title={t(`markets.receipt.headlines.${mode}`)}>
+                  <LargeAmount signed amount={trade.toAmount} currency={trade.toCurrency} />
+                </ResultHeader>
+                <TradeDetails trade={trade} />
+              </ShareableReceipt>
+              {trade.reference && (
+                <ButtonRow>
+                  <ShareReceiptButton fill receiptRef={receiptRef} reference={trade.reference} />
+                  <SaveTradeButton trade={trade} />
+                </ButtonRow>
+              )}
+            </>
           ) : (
             <ResultHeader
               icon="close"

@@ -1,3 +1,4 @@
+import { StackActions, useNavigation } from "@react-navigation/native";
 import { useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import type { View } from "react-native";
@@ -121,6 +122,7 @@ function Receipt({ session }: { session: QrSession }) {
 
 function UnfinishedSession({ session }: { session: QrSession }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const isCancelled = session.status === "cancelled";
   return (
     <>
@@ -131,6 +133,12 @@ function UnfinishedSession({ session }: { session: QrSession }) {
         message={t(`qr.result.unfinished.${getKind(session)}`)}
       />
       <SessionDetails session={session} />
+      <MoneyButton
+        variant="secondary"
+        icon="qr-code-outline"
+        label={t("qr.scan.again")}
+        onPress={() => navigation.dispatch(StackActions.replace("QrScan"))}
+      />
     </>
   );
 }

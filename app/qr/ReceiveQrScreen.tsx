@@ -16,7 +16,7 @@ import { type ReceiveCode, ReceiveCodeCard } from "@/components/qr/ReceiveCodeCa
 import { useAccounts } from "@/lib/accounts/useAccounts";
 import { type Query, useApiQuery } from "@/lib/api/useApiQuery";
 import { useFormat } from "@/lib/i18n/useFormat";
-import { useDebouncedValues, useHasPendingInput } from "@/lib/useDebouncedValues";
+import { useDebouncedValues, useHasPendingAmount } from "@/lib/useDebouncedValues";
 import { parseAmount } from "@/utils/amountInput";
 import { Decimal } from "@/utils/money";
 
@@ -105,8 +105,8 @@ interface AmountProps {
 
 /** A code for the previous amount must not stay on screen, where it could be scanned. */
 function CurrentCode({ control, values, code }: AmountProps & { code: Query<ReceiveCode> }) {
-  const hasPendingInput = useHasPendingInput(control, values);
-  return <ReceiveCodeCard query={hasPendingInput ? { ...code, data: undefined } : code} />;
+  const hasPendingAmount = useHasPendingAmount(control, values);
+  return <ReceiveCodeCard query={hasPendingAmount ? { ...code, data: undefined } : code} />;
 }
 
 interface ShareCodeButtonProps extends AmountProps {
@@ -115,13 +115,13 @@ interface ShareCodeButtonProps extends AmountProps {
 }
 
 function ShareCodeButton({ control, values, hasCode, codeRef }: ShareCodeButtonProps) {
-  const hasPendingInput = useHasPendingInput(control, values);
+  const hasPendingAmount = useHasPendingAmount(control, values);
   return (
     <ShareReceiptButton
       variant="primary"
       receiptRef={codeRef}
       reference="QR"
-      disabled={!hasCode || hasPendingInput}
+      disabled={!hasCode || hasPendingAmount}
     />
   );
 }

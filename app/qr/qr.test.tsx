@@ -102,3 +102,13 @@ test("a frozen card is unfrozen without leaving the payment", async () => {
 
   expect(api.listRequests("PATCH /cards/credit-card")[0].body).toEqual({ frozen: false });
 });
+
+test("the receive code stays when its field reformats the same amount", async () => {
+  await renderApp({ screen: { name: "ReceiveQr" } });
+  fireEvent.changeText(await screen.findByLabelText("Tutar"), "250");
+  await screen.findByText("Elif Yıldız · ₺250,00");
+
+  await act(async () => fireEvent(screen.getByLabelText("Tutar"), "blur"));
+
+  expect(screen.getByRole("button", { name: "Paylaş" })).toBeEnabled();
+});

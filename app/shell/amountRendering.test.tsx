@@ -83,7 +83,7 @@ test("typing an alert's price renders that field alone", async () => {
 
 test("typing a delivery address does not render the frame", async () => {
   await openScreen("GoldOrderForm");
-  fireEvent.press(await screen.findByRole("tab", { name: "Adrese" }));
+  fireEvent.press(await screen.findByRole("tab", { name: "Adrese teslim" }));
 
   await recordKeystrokes("Açık adres");
 

@@ -14,7 +14,7 @@ import { Text } from "@/components/Text";
 import { HeadlineSkeleton } from "@/components/loans/AmountHeadline";
 import { ZakatBreakdown } from "@/components/zakat/ZakatBreakdown";
 import { ZakatSummary } from "@/components/zakat/ZakatSummary";
-import { useDebouncedValues, useHasPendingInput } from "@/lib/useDebouncedValues";
+import { useDebouncedValues, useHasPendingAmount } from "@/lib/useDebouncedValues";
 import { OUTSIDE_FIELDS, type OutsideTexts, useZakat } from "@/lib/zakat/useZakat";
 
 const EMPTY_TEXTS: OutsideTexts = {
@@ -53,7 +53,6 @@ export function ZakatScreen() {
           <>
             <ZakatSummary zakat={zakat} />
             <ZakatBreakdown zakat={zakat} />
-            <Banner message={t("zakat.disclaimer")} />
             <Card>
               <Text variant="section" role="heading">
                 {t("zakat.outsideTitle")}
@@ -70,6 +69,7 @@ export function ZakatScreen() {
                 />
               ))}
             </Card>
+            <Banner message={t("zakat.disclaimer")} />
           </>
         )}
       </QueryView>
@@ -87,12 +87,12 @@ interface SendButtonProps {
 function SendButton({ control, texts, amount }: SendButtonProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const hasPendingInput = useHasPendingInput(control, texts);
+  const hasPendingAmount = useHasPendingAmount(control, texts);
   const description = t("zakat.transferDescription");
   return (
     <MoneyButton
       label={t("zakat.send")}
-      disabled={amount === undefined || hasPendingInput}
+      disabled={amount === undefined || hasPendingAmount}
       onPress={() =>
         navigation.navigate("TransferForm", { amount, purpose: "donation", description })
       }

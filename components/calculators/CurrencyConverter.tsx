@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { Card } from "@/components/Card";
 import { IconButton } from "@/components/IconButton";
@@ -13,6 +14,8 @@ import { CalculatorAmountField } from "./CalculatorAmountField";
 import { ConversionResult } from "./ConversionResult";
 import { CurrencySelect } from "./CurrencySelect";
 import { NextStepButton } from "./NextStepButton";
+
+const CURRENCIES_MIN_WIDTH = 180;
 
 export function CurrencyConverter({ header }: { header: ReactNode }) {
   const { t } = useTranslation();
@@ -34,8 +37,8 @@ export function CurrencyConverter({ header }: { header: ReactNode }) {
     <Screen queries={[rates]} header={header} footer={footer}>
       <Card>
         <CalculatorAmountField name="converterAmount" label={t("common.amount")} currency={from} />
-        <Row gap="xs">
-          <Stack fill gap="md">
+        <Row gap="xs" style={styles.pair}>
+          <Stack gap="md" style={styles.currencies}>
             <CurrencySelect
               label={t("calculators.converter.from")}
               value={from}
@@ -58,3 +61,9 @@ export function CurrencyConverter({ header }: { header: ReactNode }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  // The swap button moves under the two fields when they need the whole width.
+  pair: { flexWrap: "wrap", justifyContent: "center" },
+  currencies: { flexGrow: 1, flexShrink: 1, flexBasis: CURRENCIES_MIN_WIDTH },
+});

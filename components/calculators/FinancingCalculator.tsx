@@ -141,5 +141,5 @@ function FinancingEstimate({ product }: { product: Product }) {
 
 const styles = StyleSheet.create({
   fields: { flexWrap: "wrap", alignItems: "flex-start" },
-  field: { flexGrow: 1, flexBasis: 136 },
+  field: { flexGrow: 1, flexShrink: 1, flexBasis: 136 },
 });

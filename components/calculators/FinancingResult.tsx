@@ -3,8 +3,8 @@ import { useTranslation } from "react-i18next";
 
 import { Banner } from "@/components/Banner";
 import { Card, Divider } from "@/components/Card";
-import { Row } from "@/components/Stack";
-import { Text } from "@/components/Text";
+import { Stack } from "@/components/Stack";
+import { SummaryLine } from "@/components/SummaryLine";
 import { AmountHeadline } from "@/components/loans/AmountHeadline";
 import { ScheduleSheet } from "@/components/loans/ScheduleSheet";
 import type { FinancingEstimate } from "@/lib/calculators/useEstimates";
@@ -20,10 +20,6 @@ export const FinancingResult = memo(function FinancingResult({
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
   const { maxTermMonths, schedule } = estimate;
-  const payables = [
-    { label: t("calculators.financing.withTax"), amount: estimate.installmentAmountWithTax },
-    { label: t("loans.terms.total"), amount: estimate.totalAmount },
-  ];
   return (
     <>
       <Card aria-live="polite">
@@ -34,16 +30,16 @@ export const FinancingResult = memo(function FinancingResult({
           caption={t("calculators.financing.withoutTax")}
         />
         <Divider />
-        {payables.map(({ label, amount }) => (
-          <Row key={label} spread accessible>
-            <Text variant="secondary" color="textMuted">
-              {label}
-            </Text>
-            <Text variant="rowTitle" tabular>
-              {formatMoney(amount, "TRY")}
-            </Text>
-          </Row>
-        ))}
+        <Stack gap="sm">
+          <SummaryLine
+            label={t("calculators.financing.withTax")}
+            value={formatMoney(estimate.installmentAmountWithTax, "TRY")}
+          />
+          <SummaryLine
+            label={t("loans.terms.total")}
+            value={formatMoney(estimate.totalAmount, "TRY")}
+          />
+        </Stack>
       </Card>
       {schedule.length > maxTermMonths && (
         <Banner

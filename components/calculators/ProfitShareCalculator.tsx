@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { Card } from "@/components/Card";
 import { Screen } from "@/components/Screen";
 import { SegmentedControl } from "@/components/SegmentedControl";
+import { FieldFrame } from "@/components/TextField";
 import { PROFIT_SHARE_TERMS, selectAmount, useCalculatorStore } from "@/lib/calculators/store";
 import { useProfitShareEstimate } from "@/lib/calculators/useEstimates";
 
@@ -45,14 +46,16 @@ export function ProfitShareCalculator({ header }: { header: ReactNode }) {
           label={t("common.amount")}
           currency={currency}
         />
-        <SegmentedControl
-          options={PROFIT_SHARE_TERMS.map((months) => ({
-            value: months,
-            label: t("loans.terms.months", { months }),
-          }))}
-          value={termMonths}
-          onChange={(value) => useCalculatorStore.setState({ profitShareTermMonths: value })}
-        />
+        <FieldFrame label={t("calculators.profitShare.term")}>
+          <SegmentedControl
+            options={PROFIT_SHARE_TERMS.map((months) => ({
+              value: months,
+              label: t("loans.terms.months", { months }),
+            }))}
+            value={termMonths}
+            onChange={(value) => useCalculatorStore.setState({ profitShareTermMonths: value })}
+          />
+        </FieldFrame>
       </Card>
       <ProfitShareEstimate />
     </Screen>

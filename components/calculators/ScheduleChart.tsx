@@ -7,7 +7,8 @@ import Svg, { Path } from "react-native-svg";
 import { scheduleOnRN } from "react-native-worklets";
 
 import { Card } from "@/components/Card";
-import { Row, Stack } from "@/components/Stack";
+import { Stack } from "@/components/Stack";
+import { SummaryLine } from "@/components/SummaryLine";
 import { Text } from "@/components/Text";
 import type { FinancingEstimate } from "@/lib/calculators/useEstimates";
 import { useFormat } from "@/lib/i18n/useFormat";
@@ -102,17 +103,12 @@ export function ScheduleChart({ estimate }: { estimate: FinancingEstimate }) {
       </GestureDetector>
       <Stack gap="sm">
         {SERIES.map(({ name, color }) => (
-          <Row key={name} spread accessible>
-            <Row>
-              <View style={[styles.swatch, { backgroundColor: colors[color] }]} />
-              <Text variant="secondary" color="textMuted">
-                {t(`loans.terms.${name}`)}
-              </Text>
-            </Row>
-            <Text variant="rowTitle" tabular>
-              {formatMoney((selectedBar ?? totals)[name], "TRY")}
-            </Text>
-          </Row>
+          <SummaryLine
+            key={name}
+            label={t(`loans.terms.${name}`)}
+            value={formatMoney((selectedBar ?? totals)[name], "TRY")}
+            leading={<View style={[styles.swatch, { backgroundColor: colors[color] }]} />}
+          />
         ))}
       </Stack>
     </Card>

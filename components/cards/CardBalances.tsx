@@ -1,21 +1,32 @@
+import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { ListCard } from "@/components/Card";
+import { Icon } from "@/components/Icon";
 import { MoneyButton } from "@/components/MoneyButton";
 import { Row, Stack } from "@/components/Stack";
+import { SummaryLine } from "@/components/SummaryLine";
 import { Text } from "@/components/Text";
+import { Touchable } from "@/components/Touchable";
 import type { BankCard } from "@/lib/cards/useCards";
 import { useFormat } from "@/lib/i18n/useFormat";
 import { useCapability } from "@/lib/policies/capabilities";
+import { useCompactLayout } from "@/lib/useCompactLayout";
 import { size, space } from "@/styles/tokens";
 import { Decimal } from "@/utils/money";
 
-export function CardBalances({ card, onPayDebt }: { card: BankCard; onPayDebt: () => void }) {
+const DEBT_MIN_WIDTH = 136;
+
+export function CardBalances({ card }: { card: BankCard }) {
   const { t } = useTranslation();
   const { formatBalance, formatNumber } = useFormat();
   const canPay = useCapability("pay");
-  const { limit, debt } = card;
+  const navigation = useNavigation();
+  const isCompact = useCompactLayout();
+  const { limit, debt, dueDebt } = card;
+  const params = { cardId: card.id };
+  const upcomingDebt = Decimal.sub(debt ?? 0, dueDebt ?? 0);
   return (
     <ListCard>
       <Row spread style={styles.row}>
@@ -25,7 +36,7 @@ export function CardBalances({ card, onPayDebt }: { card: BankCard; onPayDebt: (
         />
         {card.kind === "credit" && (
           <Figure
-            align="right"
+            align={isCompact ? undefined : "right"}
             label={t("cards.rewardPoints")}
             value={formatNumber(new Decimal(card.rewardPoints).floor().toFixed(), 0)}
           />
@@ -33,7 +44,7 @@ export function CardBalances({ card, onPayDebt }: { card: BankCard; onPayDebt: (
       </Row>
       {limit !== null && debt !== null && (
         <Row spread style={styles.row}>
-          <Stack accessible>
+          <Stack accessible style={styles.debt}>
             <Text variant="rowTitle" tabular>
               {t("cards.debt", { amount: formatBalance(debt, "TRY") })}
             </Text>
@@ -45,11 +56,27 @@ export function CardBalances({ card, onPayDebt }: { card: BankCard; onPayDebt: (
             <MoneyButton
               variant="secondary"
               label={t("cards.actions.payDebt")}
-              onPress={onPayDebt}
+              onPress={() => navigation.navigate("CardPayment", params)}
               style={styles.button}
             />
           )}
         </Row>
+      )}
+      {upcomingDebt.greaterThan(0) && (
+        <Touchable
+          style={styles.row}
+          onPress={() => navigation.navigate("CardInstallments", params)}
+        >
+          <Row>
+            <Stack fill>
+              <SummaryLine
+                label={t("cards.installments.title")}
+                value={formatBalance(upcomingDebt.toFixed(2), "TRY")}
+              />
+            </Stack>
+            <Icon name="chevron-forward" size={14} color="textMuted" />
+          </Row>
+        </Touchable>
       )}
     </ListCard>
   );
@@ -57,7 +84,7 @@ export function CardBalances({ card, onPayDebt }: { card: BankCard; onPayDebt: (
 
 function Figure({ label, value, align }: { label: string; value: string; align?: "right" }) {
   return (
-    <Stack accessible>
+    <Stack accessible style={styles.figure}>
       <Text variant="caption" color="textMuted" align={align}>
         {label}
       </Text>
@@ -70,5 +97,7 @@ function Figure({ label, value, align }: { label: string; value: string; align?:
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: space.lg, paddingVertical: space.md },
+  debt: { flexGrow: 1, flexShrink: 1, flexBasis: DEBT_MIN_WIDTH },
+  figure: { flexShrink: 1 },
   button: { minHeight: size.touchTarget, paddingHorizontal: space.md },
 });

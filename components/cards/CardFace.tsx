@@ -7,6 +7,7 @@ import { Icon } from "@/components/Icon";
 import { Row, Stack } from "@/components/Stack";
 import { Text, type TextProps } from "@/components/Text";
 import type { BankCard } from "@/lib/cards/useCards";
+import { useCompactLayout } from "@/lib/useCompactLayout";
 import { createStyles, themes } from "@/styles/theme";
 import { radius, space } from "@/styles/tokens";
 import { convertToUpperCase } from "@/utils/text";
@@ -26,13 +27,14 @@ const BOTTOM_RIGHT = { x: 1, y: 1 };
 export function CardFace({ card }: { card: BankCard }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isCompact = useCompactLayout();
   const [startColor, endColor] = GRADIENTS[card.frozen ? "frozen" : card.kind];
   return (
     <LinearGradient
       colors={[startColor, endColor]}
       start={TOP_LEFT}
       end={BOTTOM_RIGHT}
-      style={styles.face}
+      style={[styles.face, !isCompact && styles.fixedShape]}
     >
       <BrandPattern />
       <LinearGradient
@@ -42,11 +44,11 @@ export function CardFace({ card }: { card: BankCard }) {
         end={{ x: 1, y: 0.3 }}
         style={StyleSheet.absoluteFill}
       />
-      <View style={styles.content}>
+      <View style={[styles.content, isCompact && styles.compactContent]}>
         <Row gap="md">
           <BrandMark size={28} />
           <Stack fill>
-            <FaceText variant="section">{t("common.appName")}</FaceText>
+            {!isCompact && <FaceText variant="section">{t("common.appName")}</FaceText>}
           </Stack>
           <FaceText variant="caption">{t(`cards.kinds.${card.kind}`)}</FaceText>
         </Row>
@@ -58,15 +60,17 @@ export function CardFace({ card }: { card: BankCard }) {
         )}
         <Stack gap="xs">
           <FaceText variant="figure" tabular style={styles.spacedText}>
-            {card.maskedPan}
+            {isCompact ? `•••• ${card.lastFourDigits}` : card.maskedPan}
           </FaceText>
-          <Row>
-            <Stack fill>
-              <FaceText variant="caption" style={styles.spacedText}>
-                {convertToUpperCase(card.holderName, "tr")}
-              </FaceText>
-            </Stack>
-            <FaceText variant="caption" tabular>
+          <Row spread style={!isCompact && styles.holderLine}>
+            <FaceText
+              variant="caption"
+              numberOfLines={isCompact ? undefined : 2}
+              style={styles.spacedText}
+            >
+              {convertToUpperCase(card.holderName, "tr")}
+            </FaceText>
+            <FaceText variant="caption" tabular style={styles.expiry}>
               {`${String(card.expiryMonth).padStart(2, "0")}/${String(card.expiryYear).slice(-2)}`}
             </FaceText>
           </Row>
@@ -76,14 +80,23 @@ export function CardFace({ card }: { card: BankCard }) {
   );
 }
 
-/** The face has a fixed shape, so its text does not grow with the system's text size. */
-function FaceText(props: TextProps) {
-  return <Text color="onBrand" numberOfLines={1} allowFontScaling={false} {...props} />;
+/** The text keeps its size while the face keeps its shape. In the compact layout both grow. */
+function FaceText({ style, ...props }: TextProps) {
+  const styles = useStyles();
+  const isCompact = useCompactLayout();
+  return (
+    <Text color="onBrand" allowFontScaling={isCompact} style={[styles.text, style]} {...props} />
+  );
 }
 
 const useStyles = createStyles((colors) => ({
-  face: { aspectRatio: CARD_ASPECT_RATIO, borderRadius: radius.bankCard, overflow: "hidden" },
-  content: { flex: 1, justifyContent: "space-between", padding: space.screen },
+  face: { borderRadius: radius.bankCard, overflow: "hidden" },
+  fixedShape: { aspectRatio: CARD_ASPECT_RATIO },
+  content: { flexGrow: 1, justifyContent: "space-between", padding: space.screen },
+  compactContent: { gap: space.lg, padding: space.md },
+  holderLine: { flexWrap: "nowrap", alignItems: "flex-end" },
+  text: { flexShrink: 1 },
+  expiry: { flexShrink: 0 },
   spacedText: { letterSpacing: 1.2 },
   frozenBadge: {
     alignSelf: "flex-start",

@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -15,28 +16,52 @@ import {
   getTitle,
 } from "./transactionAppearance";
 
+/** The declines that the holder can prevent in the card's controls. */
+const CONTROLLED_REASONS: CardTransaction["declineReason"][] = [
+  "card_frozen",
+  "online_disabled",
+  "abroad_disabled",
+  "contactless_disabled",
+];
+
 interface CardTransactionSheetProps {
+  cardId: string;
   item: CardTransaction;
   /** Runs once the sheet has faded out. */
   onDismissed: () => void;
 }
 
 /** Opens when it is mounted. */
-export function CardTransactionSheet({ item, onDismissed }: CardTransactionSheetProps) {
+export function CardTransactionSheet({ cardId, item, onDismissed }: CardTransactionSheetProps) {
   const { t } = useTranslation();
   const { formatDate, formatMoney, formatNumber } = useFormat();
-  const [isOpen, setIsOpen] = useState(true);
+  const navigation = useNavigation();
+  const [state, setState] = useState<"open" | "closed" | "openingControls">("open");
   const isRefund = item.kind === "refund";
+  const controlsAction = {
+    label: t("cards.controls.title"),
+    onPress: () => setState("openingControls"),
+  };
+
+  function handleDismissal() {
+    onDismissed();
+    if (state === "openingControls") navigation.navigate("CardControls", { cardId });
+  }
+
   return (
     <BottomSheet
       title={getTitle(item, t)}
-      isOpen={isOpen}
-      onClose={() => setIsOpen(false)}
-      onDismissed={onDismissed}
+      isOpen={state === "open"}
+      onClose={() => setState("closed")}
+      onDismissed={handleDismissal}
     >
       <LargeAmount currency="TRY" color={APPEARANCES[item.kind].color} {...getSignedAmount(item)} />
       {item.declineReason && (
-        <Banner tone="warning" message={t(`cards.declineReasons.${item.declineReason}`)} />
+        <Banner
+          tone="warning"
+          message={t(`cards.declineReasons.${item.declineReason}`)}
+          action={CONTROLLED_REASONS.includes(item.declineReason) ? controlsAction : undefined}
+        />
       )}
       <DetailList
         details={[

@@ -9,6 +9,7 @@ import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
 import { playSelectionHaptic } from "@/lib/haptics";
 import { useFormat } from "@/lib/i18n/useFormat";
+import { useCompactLayout } from "@/lib/useCompactLayout";
 import { createStyles } from "@/styles/theme";
 import { radius, space } from "@/styles/tokens";
 import { Decimal } from "@/utils/money";
@@ -16,6 +17,7 @@ import { Decimal } from "@/utils/money";
 import type { MonthlySpending } from "./SpendingCategories";
 
 const VISIBLE_MONTH_COUNT = 6;
+const COMPACT_MONTH_COUNT = 3;
 const MAX_BAR_HEIGHT = 104;
 const MIN_BAR_HEIGHT = 4;
 
@@ -31,10 +33,12 @@ export function MonthChart({ months, selected, onSelect }: MonthChartProps) {
   const { t } = useTranslation();
   const { formatBalance, formatDate } = useFormat();
   const styles = useStyles();
+  const isCompact = useCompactLayout();
+  const monthCount = isCompact ? COMPACT_MONTH_COUNT : VISIBLE_MONTH_COUNT;
   const selectedIndex = months.indexOf(selected);
   const [previous, next] = [months[selectedIndex + 1], months[selectedIndex - 1]];
-  const firstIndex = selectedIndex - (selectedIndex % VISIBLE_MONTH_COUNT);
-  const visibleMonths = months.slice(firstIndex, firstIndex + VISIBLE_MONTH_COUNT).reverse();
+  const firstIndex = selectedIndex - (selectedIndex % monthCount);
+  const visibleMonths = months.slice(firstIndex, firstIndex + monthCount).reverse();
   const maxTotal = Decimal.max(1, ...months.map((item) => item.total));
 
   function selectMonth(item: MonthlySpending | undefined) {
@@ -43,6 +47,11 @@ export function MonthChart({ months, selected, onSelect }: MonthChartProps) {
     onSelect(item.month);
   }
 
+  const heading = (
+    <Text variant="section" role="heading" align="center">
+      {formatDate(selected.month, "monthYear")}
+    </Text>
+  );
   return (
     <Card style={styles.card}>
       <Stack>
@@ -53,11 +62,7 @@ export function MonthChart({ months, selected, onSelect }: MonthChartProps) {
             disabled={!previous}
             onPress={() => selectMonth(previous)}
           />
-          <Stack fill>
-            <Text variant="section" role="heading" align="center">
-              {formatDate(selected.month, "monthYear")}
-            </Text>
-          </Stack>
+          <Stack fill>{!isCompact && heading}</Stack>
           <IconButton
             icon="chevron-forward"
             label={t("cards.spending.nextMonth")}
@@ -65,6 +70,7 @@ export function MonthChart({ months, selected, onSelect }: MonthChartProps) {
             onPress={() => selectMonth(next)}
           />
         </Row>
+        {isCompact && heading}
         <LargeAmount amount={selected.total} currency="TRY" align="center" isBalance />
       </Stack>
       <View role="tablist" style={styles.bars}>

@@ -3,12 +3,11 @@ import { useTranslation } from "react-i18next";
 
 import { Banner } from "@/components/Banner";
 import { CodeInput } from "@/components/CodeInput";
-import { LargeTitle } from "@/components/LargeTitle";
 import { Screen } from "@/components/Screen";
-import { Stack } from "@/components/Stack";
-import { Text } from "@/components/Text";
+import { StepHeading } from "@/components/StepHeading";
 import { isWeakPin, PIN_LENGTH } from "@/lib/cards/pin";
 import { playResultHaptic } from "@/lib/haptics";
+import { useStepBack } from "@/lib/navigation";
 
 import { PaymentDetails } from "./PaymentDetails";
 
@@ -25,6 +24,11 @@ export function PinEntry({
   const [firstPin, setFirstPin] = useState<string>();
   const [errorKey, setErrorKey] = useState<"cards.errors.weak_pin" | "cards.pin.mismatch">();
   const step = firstPin === undefined ? "enter" : "repeat";
+
+  useStepBack(firstPin !== undefined, () => {
+    setDigits("");
+    setFirstPin(undefined);
+  });
 
   function refusePin(key: typeof errorKey) {
     playResultHaptic("error");
@@ -45,10 +49,7 @@ export function PinEntry({
 
   return (
     <Screen>
-      <Stack gap="xs">
-        <LargeTitle title={t(`cards.pin.${step}.title`)} />
-        <Text color="textMuted">{t(`cards.pin.${step}.hint`)}</Text>
-      </Stack>
+      <StepHeading title={t(`cards.pin.${step}.title`)} message={t(`cards.pin.${step}.hint`)} />
       <CodeInput
         label={t(`cards.pin.${step}.title`)}
         length={PIN_LENGTH}

@@ -36,7 +36,11 @@ export function RecentTransactions({
         ))}
       </ListCard>
       {openItem && (
-        <CardTransactionSheet item={openItem} onDismissed={() => setOpenItem(undefined)} />
+        <CardTransactionSheet
+          cardId={cardId}
+          item={openItem}
+          onDismissed={() => setOpenItem(undefined)}
+        />
       )}
     </>
   );

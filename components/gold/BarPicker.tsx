@@ -60,28 +60,30 @@ export function BarPicker({ options, value, onChange }: BarPickerProps) {
           );
         })}
       </View>
-      <Row gap="xs">
-        <Stack accessible fill aria-live="polite">
+      <Row spread>
+        <Stack accessible aria-live="polite">
           <Text variant="rowTitle">{t("gold.form.quantity")}</Text>
           <Text variant="caption" color="textMuted">
             {t("gold.form.totalWeight", { grams: value.barGrams * value.quantity })}
           </Text>
         </Stack>
-        <IconButton
-          icon="remove-circle-outline"
-          label={t("gold.form.decrease")}
-          disabled={value.quantity <= 1}
-          onPress={() => changeSelection({ quantity: value.quantity - 1 })}
-        />
-        <Text variant="figure" align="center" tabular style={styles.quantity}>
-          {value.quantity}
-        </Text>
-        <IconButton
-          icon="add-circle-outline"
-          label={t("gold.form.increase")}
-          disabled={value.quantity >= options.maxQuantity}
-          onPress={() => changeSelection({ quantity: value.quantity + 1 })}
-        />
+        <Row gap="xs">
+          <IconButton
+            icon="remove-circle-outline"
+            label={t("gold.form.decrease")}
+            disabled={value.quantity <= 1}
+            onPress={() => changeSelection({ quantity: value.quantity - 1 })}
+          />
+          <Text variant="figure" align="center" tabular style={styles.quantity}>
+            {value.quantity}
+          </Text>
+          <IconButton
+            icon="add-circle-outline"
+            label={t("gold.form.increase")}
+            disabled={value.quantity >= options.maxQuantity}
+            onPress={() => changeSelection({ quantity: value.quantity + 1 })}
+          />
+        </Row>
       </Row>
     </Card>
   );

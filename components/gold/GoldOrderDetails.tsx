@@ -10,7 +10,7 @@ export function GoldOrderDetails({ order, isBrief }: { order: GoldOrder; isBrief
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
   const { barGrams, qty: quantity, gramPrice } = order;
-  const source = `${t(`gold.sources.${order.source}`)} ···· ${order.sourceLastDigits}`;
+  const source = `${t(`gold.sources.${order.source}`)} ····\u00a0${order.sourceLastDigits}`;
   return (
     <DetailList
       details={[
@@ -29,7 +29,11 @@ export function GoldOrderDetails({ order, isBrief }: { order: GoldOrder; isBrief
           label: t("gold.detail.gramPrice"),
           value: !isBrief && gramPrice && formatMoney(gramPrice, "TRY", PRICE_FORMAT),
         },
-        { label: t("common.total"), value: formatMoney(order.amount, order.currency) },
+        {
+          label: t("common.total"),
+          value: formatMoney(order.amount, order.currency),
+          color: "primary",
+        },
         { label: t("common.reference"), value: order.status !== "draft" && order.reference },
       ]}
     />

@@ -5,6 +5,7 @@ import { Card } from "@/components/Card";
 import { Row, Stack } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import type { GoldOrder } from "@/lib/gold/useGoldOrder";
+import { useCompactLayout } from "@/lib/useCompactLayout";
 
 import { GoldBar } from "./GoldBar";
 import { GoldOrderBadge } from "./GoldOrderBadge";
@@ -17,10 +18,11 @@ export function GoldOrderHeader({
   order: GoldOrder;
 }) {
   const { t } = useTranslation();
+  const isCompact = useCompactLayout();
   return (
     <Card>
       <Row gap="lg">
-        <GoldBar grams={barGrams} height={BAR_HEIGHT} />
+        {!isCompact && <GoldBar grams={barGrams} height={BAR_HEIGHT} />}
         <Stack fill gap="xs" style={styles.text}>
           <Text variant="heading" role="heading">
             {t("gold.bars", { quantity, grams: barGrams })}

@@ -18,6 +18,7 @@ const SOURCES = ["account", "card"] as const;
 interface PaymentFieldsProps {
   payment: GoldPayment;
   grams: number;
+  /** Runs when the source changes, and when the user leaves to add gold to it. */
   onChange: () => void;
 }
 
@@ -44,6 +45,7 @@ export function PaymentFields({ payment, grams, onChange }: PaymentFieldsProps) 
           <Source
             payment={payment}
             grams={grams}
+            onChange={onChange}
             onSelect={(id) => {
               payment.setChosenId(id);
               onChange();
@@ -55,16 +57,22 @@ export function PaymentFields({ payment, grams, onChange }: PaymentFieldsProps) 
   );
 }
 
-interface SourceProps extends Pick<PaymentFieldsProps, "payment" | "grams"> {
+interface SourceProps extends PaymentFieldsProps {
   onSelect: (id: string) => void;
 }
 
-function AccountSource({ payment: { accounts, account }, grams, onSelect }: SourceProps) {
+function AccountSource({ payment: { accounts, account }, grams, onSelect, onChange }: SourceProps) {
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
   const navigation = useNavigation();
   const missingGrams = Decimal.sub(grams, account?.available ?? 0);
   const toAmount = missingGrams.toFixed(2);
+
+  function openTrade() {
+    onChange();
+    navigation.navigate("Trade", { toCurrency: "XAU", toAccountId: account?.id, toAmount });
+  }
+
   return (
     <>
       {account && (
@@ -85,12 +93,7 @@ function AccountSource({ payment: { accounts, account }, grams, onSelect }: Sour
           }
           action={{
             label: t("gold.form.buyGold"),
-            onPress: () =>
-              navigation.navigate("Trade", {
-                toCurrency: "XAU",
-                toAccountId: account?.id,
-                toAmount,
-              }),
+            onPress: openTrade,
           }}
         />
       )}

@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { Badge } from "@/components/Badge";
 import { Banner } from "@/components/Banner";
@@ -32,7 +33,7 @@ export function LocationSheet({ location, ...props }: LocationSheetProps) {
 
   return (
     <BottomSheet title={name} {...props}>
-      <Row>
+      <Row style={styles.badges}>
         <Badge tone="info" label={t(`map.kinds.${location.kind}`)} />
         <Badge tone={opening.isOpen ? "positive" : "negative"} label={describeOpening(opening)} />
       </Row>
@@ -61,3 +62,5 @@ export function LocationSheet({ location, ...props }: LocationSheetProps) {
     </BottomSheet>
   );
 }
+
+const styles = StyleSheet.create({ badges: { flexWrap: "wrap" } });

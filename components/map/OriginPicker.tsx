@@ -13,6 +13,7 @@ import type { PositionResult } from "@/lib/device/location";
 import type { Directory } from "@/lib/map/nearbyLocations";
 import type { Origin } from "@/lib/map/useOrigin";
 import { useDevice } from "@/lib/services";
+import { useCompactLayout } from "@/lib/useCompactLayout";
 import { createStyles } from "@/styles/theme";
 import { radius, size, space } from "@/styles/tokens";
 
@@ -20,6 +21,7 @@ import { radius, size, space } from "@/styles/tokens";
 export function OriginPicker({ origin, cities }: { origin: Origin; cities: Directory["cities"] }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isCompact = useCompactLayout();
   const { systemSettings } = useDevice();
   const [isPickingCity, setIsPickingCity] = useState(false);
   const [lookupStatus, setLookupStatus] = useState<PositionResult["status"] | "running">();
@@ -46,11 +48,11 @@ export function OriginPicker({ origin, cities }: { origin: Origin; cities: Direc
           onPress={() => setIsPickingCity(true)}
           style={[styles.box, styles.city]}
         >
-          <Icon name="location-outline" color="primary" />
-          <Text variant="rowTitle" numberOfLines={1} style={styles.name}>
+          {!isCompact && <Icon name="location-outline" color="primary" />}
+          <Text variant="rowTitle" style={styles.name}>
             {originName}
           </Text>
-          <Icon name="chevron-down" size={18} color="textMuted" />
+          {!isCompact && <Icon name="chevron-down" size={18} color="textMuted" />}
         </Touchable>
         <View style={[styles.box, styles.locate]}>
           {lookupStatus === "running" ? (

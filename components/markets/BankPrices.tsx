@@ -5,14 +5,16 @@ import { Row, Stack } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { useFormat } from "@/lib/i18n/useFormat";
 import { PRICE_FORMAT, type Rate } from "@/lib/markets/useRates";
+import { useCompactLayout } from "@/lib/useCompactLayout";
 import { space } from "@/styles/tokens";
 
 export function BankPrices({ prices }: { prices: Pick<Rate, "buy" | "sell"> | undefined }) {
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
+  const sellAlign = useCompactLayout() ? undefined : ("right" as const);
   const columns = [
     { label: t("markets.bankBuys"), price: prices?.buy, align: undefined },
-    { label: t("markets.bankSells"), price: prices?.sell, align: "right" as const },
+    { label: t("markets.bankSells"), price: prices?.sell, align: sellAlign },
   ];
   return (
     <Row spread style={styles.prices}>

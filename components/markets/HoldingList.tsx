@@ -11,18 +11,15 @@ import type { Rate } from "@/lib/markets/useRates";
 import { Decimal } from "@/utils/money";
 
 interface HoldingListProps {
-  accounts: Account[] | undefined;
+  holdings: Account[];
   rates: Rate[] | undefined;
 }
 
-/** The accounts that hold a currency or metal, each with what the bank would pay for it now. */
-export function HoldingList({ accounts = [], rates = [] }: HoldingListProps) {
+/** Each holding with what the bank would pay for it now. */
+export function HoldingList({ holdings, rates = [] }: HoldingListProps) {
   const { t } = useTranslation();
   const { formatBalance } = useFormat();
   const navigation = useNavigation();
-  const holdings = accounts.filter(
-    ({ currency, balance }) => currency !== "TRY" && !new Decimal(balance).isZero(),
-  );
   if (holdings.length === 0) return null;
   return (
     <ListCard title={t("markets.holdings")}>

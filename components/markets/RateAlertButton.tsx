@@ -2,10 +2,10 @@ import { useState } from "react";
 import { type Control, useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
+import { AmountChips } from "@/components/AmountChips";
 import { ErrorBanner } from "@/components/Banner";
 import { BottomSheet } from "@/components/BottomSheet";
 import { Card } from "@/components/Card";
-import { Chip, ChipGroup } from "@/components/Chip";
 import { FormAmountField } from "@/components/FormFields";
 import { MoneyButton } from "@/components/MoneyButton";
 import { getData } from "@/lib/api/client";
@@ -84,20 +84,16 @@ export function RateAlertButton({ rate, pickedPrice, onClose }: RateAlertButtonP
       >
         <Card>
           <PriceField control={form.control} rate={rate} />
-          <ChipGroup>
-            {SUGGESTED_CHANGES.map((change) => (
-              <Chip
-                key={change}
-                label={(change.startsWith("-") ? "" : "+") + formatPercent(change)}
-                onPress={() =>
-                  form.setValue("price", formatNumber(applyChange(change)), {
-                    shouldValidate: true,
-                  })
-                }
-              />
-            ))}
-          </ChipGroup>
         </Card>
+        <AmountChips
+          options={SUGGESTED_CHANGES.map((change) => ({
+            amount: applyChange(change),
+            label: (change.startsWith("-") ? "" : "+") + formatPercent(change),
+          }))}
+          onSelect={(price) =>
+            form.setValue("price", formatNumber(price), { shouldValidate: true })
+          }
+        />
         <ErrorBanner error={creation.error} />
         <MoneyButton
           label={t("markets.alerts.save")}

@@ -7,6 +7,7 @@ import { LineChart } from "@/components/LineChart";
 import { ListRow } from "@/components/ListRow";
 import { Row } from "@/components/Stack";
 import { type QuotedCurrency, type Rate, useRateHistory } from "@/lib/markets/useRates";
+import { useCompactLayout } from "@/lib/useCompactLayout";
 
 import { BankPrices } from "./BankPrices";
 import { RateChange } from "./RateChange";
@@ -26,6 +27,8 @@ export function RateCard({ currency, rate, prices = rate, ...action }: RateCardP
   const { t } = useTranslation();
   const points = useRateHistory(currency, "day").data ?? [];
   const name = t(`common.currencyNames.${currency}`);
+  const isCompact = useCompactLayout();
+  const changeBadge = <RateChange isBadge change={rate?.change ?? null} />;
   return (
     <Card flush>
       <ListRow
@@ -33,9 +36,10 @@ export function RateCard({ currency, rate, prices = rate, ...action }: RateCardP
         title={name}
         subtitle={`${currency}/TRY`}
         leading={<IconTile currency={currency} />}
+        valueCaption={isCompact ? changeBadge : undefined}
         trailing={
           <Row>
-            <RateChange isBadge change={rate?.change ?? null} />
+            {!isCompact && changeBadge}
             <Icon name={action.actionIcon} size={18} color="textMuted" />
           </Row>
         }

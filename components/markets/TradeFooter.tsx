@@ -3,8 +3,8 @@ import { useTranslation } from "react-i18next";
 import { ErrorBanner } from "@/components/Banner";
 import { CountdownBar } from "@/components/CountdownBar";
 import { MoneyButton } from "@/components/MoneyButton";
-import { Row, Stack } from "@/components/Stack";
-import { Text } from "@/components/Text";
+import { Stack } from "@/components/Stack";
+import { SummaryLine } from "@/components/SummaryLine";
 import { getErrorField } from "@/lib/api/errors";
 import { useFormat } from "@/lib/i18n/useFormat";
 import { useTradeFormat } from "@/lib/markets/useTradeFormat";
@@ -55,20 +55,5 @@ export function TradeFooter() {
         onPress={confirmation.confirmTrade}
       />
     </>
-  );
-}
-
-function SummaryLine({ label, value }: { label: string; value: string }) {
-  return (
-    <Row accessible>
-      <Stack fill>
-        <Text variant="secondary" color="textMuted">
-          {label}
-        </Text>
-      </Stack>
-      <Text variant="rowTitle" tabular>
-        {value}
-      </Text>
-    </Row>
   );
 }

@@ -82,8 +82,8 @@ const PairCard = memo(function PairCard({
               onPress={() => setSheet({ side, isOpen: true })}
             />
           ))}
-          <Row style={styles.crossRate}>
-            <Stack accessible fill>
+          <Row spread style={styles.crossRate}>
+            <Stack accessible style={styles.price}>
               <Text variant="caption" color="textMuted">
                 {t("markets.trade.crossRate")}
               </Text>
@@ -113,5 +113,6 @@ const PairCard = memo(function PairCard({
 });
 
 const styles = StyleSheet.create({
+  price: { flexShrink: 1 },
   crossRate: { paddingLeft: space.lg, paddingRight: space.xs, paddingVertical: space.sm },
 });

@@ -1,8 +1,8 @@
 import { type UseFormReturn, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
+import { AmountChips } from "@/components/AmountChips";
 import { Card } from "@/components/Card";
-import { Chip, ChipGroup } from "@/components/Chip";
 import { FormAmountField } from "@/components/FormFields";
 import { SegmentedControl } from "@/components/SegmentedControl";
 import type { Account } from "@/lib/api/types";
@@ -64,15 +64,15 @@ export function AtmForm({ form, account, acceptsDeposit }: AtmFormProps) {
         hint={isWithdrawal ? t("qr.atm.noteHint", { noteSize }) : t("qr.atm.depositHint")}
         validate={isWithdrawal ? validateWithdrawal : undefined}
       />
-      <ChipGroup>
-        {QUICK_AMOUNTS.map((amount) => (
-          <Chip
-            key={amount}
-            label={formatMoney(amount, "TRY", { decimalPlaces: 0 })}
-            onPress={() => form.setValue("amount", formatNumber(amount), { shouldValidate: true })}
-          />
-        ))}
-      </ChipGroup>
+      <AmountChips
+        options={QUICK_AMOUNTS.map((amount) => ({
+          amount,
+          label: formatMoney(amount, "TRY", { decimalPlaces: 0 }),
+        }))}
+        onSelect={(amount) =>
+          form.setValue("amount", formatNumber(amount), { shouldValidate: true })
+        }
+      />
     </Card>
   );
 }

@@ -45,7 +45,7 @@ export function AtmReview({ session, order, onBack }: AtmReviewProps) {
     >
       <Row spread>
         <LargeAmount amount={order.amount} currency="TRY" />
-        <Badge tone="info" label={t(`qr.atm.${order.kind}.action`)} />
+        <Badge tone="info" label={t(`qr.atm.${order.kind}.name`)} />
       </Row>
       <PaymentDetails
         counterparty={{ label: t("qr.atm.name"), value: session.name }}

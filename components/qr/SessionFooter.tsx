@@ -4,7 +4,6 @@ import { useTranslation } from "react-i18next";
 
 import { Banner, ErrorBanner } from "@/components/Banner";
 import { Button } from "@/components/Button";
-import { Stack } from "@/components/Stack";
 import { hasErrorCode } from "@/lib/api/errors";
 import type { MoneyAction } from "@/lib/moneyActions/useMoneyAction";
 import type { QrSession } from "@/lib/qr/useQrSession";
@@ -38,10 +37,10 @@ export function SessionFooter({ session, action, children }: SessionFooterProps)
     );
   }
   return (
-    <Stack gap="md">
+    <>
       <ErrorBanner error={action?.error} />
       <SessionCountdown session={session} />
       {children}
-    </Stack>
+    </>
   );
 }

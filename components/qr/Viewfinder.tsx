@@ -26,7 +26,8 @@ export function Viewfinder({ isReading, isTorchOn, onToggleTorch }: ViewfinderPr
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
-  const frameSize = Math.min(MAX_FRAME_SIZE, useWindowDimensions().height * FRAME_HEIGHT_RATIO);
+  const { width, height } = useWindowDimensions();
+  const frameSize = Math.min(MAX_FRAME_SIZE, height * FRAME_HEIGHT_RATIO, width - 2 * space.screen);
   return (
     <View style={styles.overlay}>
       <View style={[styles.frame, { width: frameSize, height: frameSize }]}>

@@ -2,7 +2,6 @@ import { useTranslation } from "react-i18next";
 
 import { Badge } from "@/components/Badge";
 import { Card, Divider } from "@/components/Card";
-import { Icon } from "@/components/Icon";
 import { LargeAmount } from "@/components/LargeAmount";
 import { Overline } from "@/components/Overline";
 import { Row, Stack } from "@/components/Stack";
@@ -14,6 +13,16 @@ export function ZakatSummary({ zakat }: { zakat: Zakat }) {
   const { t } = useTranslation();
   const { formatDate, formatMoney, formatBalance } = useFormat();
   const { yearAgo, meetsNisab } = zakat;
+
+  function getExplanation(): string {
+    if (!meetsNisab) return t("zakat.belowNisabHint");
+    if (!yearAgo) return t("zakat.noHistory");
+    return t(yearAgo.meetsNisab ? "zakat.metYearAgo" : "zakat.notMetYearAgo", {
+      date: formatDate(yearAgo.day),
+      assets: formatBalance(yearAgo.netAssets, "TRY"),
+      nisab: formatMoney(yearAgo.nisab, "TRY"),
+    });
+  }
 
   return (
     <Card>
@@ -28,23 +37,9 @@ export function ZakatSummary({ zakat }: { zakat: Zakat }) {
         <LargeAmount amount={zakat.amount} currency="TRY" isBalance />
       </Stack>
       <Divider />
-      <Row gap="md">
-        <Icon
-          name={yearAgo?.meetsNisab ? "checkmark-circle" : "information-circle-outline"}
-          color={yearAgo?.meetsNisab ? "positive" : "textMuted"}
-        />
-        <Stack fill>
-          <Text variant="caption" color="textMuted">
-            {yearAgo
-              ? t(yearAgo.meetsNisab ? "zakat.metYearAgo" : "zakat.notMetYearAgo", {
-                  date: formatDate(yearAgo.day),
-                  assets: formatBalance(yearAgo.netAssets, "TRY"),
-                  nisab: formatMoney(yearAgo.nisab, "TRY"),
-                })
-              : t("zakat.noHistory")}
-          </Text>
-        </Stack>
-      </Row>
+      <Text variant="caption" color="textMuted">
+        {getExplanation()}
+      </Text>
     </Card>
   );
 }

@@ -35,3 +35,16 @@ test("the calculators", async ({ app, capture, context }) => {
   await app.expectText("Çevrimdışısınız");
   await capture("Calculators", "converter-offline");
 });
+
+test("a calculator without a result", async ({ app, capture }) => {
+  await app.interceptRequests("/calculators/profit-share", "hang");
+  await app.interceptRequests("/calculators/financing", "fail");
+  await app.open();
+  await app.navigate("Calculators", { tab: "profitShare" });
+  await app.getField("Tutar").waitFor();
+  await capture("Calculators", "loading");
+
+  await app.navigate("Calculators", { tab: "financing" });
+  await app.expectText("Tekrar dene");
+  await capture("Calculators", "error");
+});

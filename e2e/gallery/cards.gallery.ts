@@ -1,4 +1,4 @@
-import { issueCreditCard, makePurchase, openCardsTab } from "../support/cards";
+import { issueCreditCard, LONG_NAME, makePurchase, openCardsTab } from "../support/cards";
 import { test } from "../support/gallery";
 import { callApi, createCompany, createCustomer } from "../support/server";
 
@@ -35,7 +35,7 @@ test("my cards", async ({ app, page, capture }) => {
   await app.getButton(/Hotel/).scrollIntoViewIfNeeded();
   await capture("CardsTab", "scrolled");
   await app.pressButton(/Hotel/);
-  await app.expectText("Yurt dışı kullanımı kapalıydı");
+  await app.expectText("Yurt dışı kullanımı kapalı olduğu");
   await capture("CardsTab", "declined-purchase");
   await app.pressButton("Kapat");
 
@@ -68,6 +68,10 @@ test("a card's history", async ({ app, capture }) => {
   await app.navigate("CardTransactions", { cardId });
   await app.expectText("Yolcu Petrol");
   await capture("CardTransactions", "loaded");
+  await app.pressButton(/Turna Havayolları/);
+  await app.expectText("Kazanılan puan");
+  await capture("CardTransactions", "purchase");
+  await app.pressButton("Kapat");
 
   await app.navigate("CardInstallments", { cardId });
   await app.expectText("Taksit 2/6");
@@ -79,7 +83,7 @@ test("an unused card", async ({ app, capture }) => {
   await issueCreditCard(customer);
   const cardId = await getFirstCardId(await app.signIn(customer));
   await app.navigate("CardSpending", { cardId });
-  await app.expectText("Bu ay harcama yok");
+  await app.expectText("Bu ayda harcama yok");
   await capture("CardSpending", "empty");
 
   await app.navigate("CardInstallments", { cardId });
@@ -89,6 +93,13 @@ test("an unused card", async ({ app, capture }) => {
   await app.navigate("CardControls", { cardId });
   await app.expectText("Temassız ödeme");
   await capture("CardControls", "loaded");
+  await app.getText("Kartı dondur").click();
+  await app.expectText("Kart dondurulduğu için");
+  await capture("CardControls", "frozen");
+
+  await app.navigate("CardTransactions", { cardId });
+  await app.expectText("Henüz hareket yok");
+  await capture("CardTransactions", "empty");
 
   await app.navigate("CardPin", { cardId });
   await app.fillFields({ "Yeni şifre": "1234" });
@@ -96,6 +107,8 @@ test("an unused card", async ({ app, capture }) => {
   await app.fillFields({ "Yeni şifre": "7395", "Şifre tekrarı": "73" });
   await capture("CardPin", "repeat");
   await app.fillFields({ "Şifre tekrarı": "7395" });
+  await app.getField("Onay kodu").waitFor();
+  await capture("CardPin", "code");
   await app.enterCode(customer.phone);
   await app.expectText("Kart şifreniz değişti");
   await capture("CardPin", "saved");
@@ -104,6 +117,11 @@ test("an unused card", async ({ app, capture }) => {
 test("paying card debt", async ({ app, page, capture }) => {
   const cardId = await getFirstCardId(await app.signIn(await createCardHolder()));
   await app.navigate("CardPayment", { cardId });
+  await app.fillFields({ Tutar: "40.000" });
+  await app.pressButton("Devam");
+  await app.expectText("kart borcunuzdan fazla olamaz");
+  await capture("CardPayment", "exceeds-debt");
+
   await page.getByRole("radio", { name: /Güncel borç/ }).click();
   await capture("CardPayment", "filled");
 
@@ -114,6 +132,23 @@ test("paying card debt", async ({ app, page, capture }) => {
   await app.pressButton("Onayla ve öde");
   await app.expectText("Kart ödemesi yapıldı");
   await capture("CardPaymentReceipt", "completed");
+});
+
+test("a long name and twelve-digit amounts", async ({ app, capture }) => {
+  const customer = await createCustomer("999999999999.99", LONG_NAME);
+  const cardToken = await issueCreditCard(customer, "999999999999");
+  await makePurchase(cardToken, "electronics", "123456789012.34", 3);
+  await app.signIn(customer);
+  await openCardsTab(app);
+  await app.expectText("Gelecek taksitler");
+  await capture("CardsTab", "long-values");
+
+  await app.pressButton("Borç öde");
+  await app.expectText("Güncel borç");
+  await capture("CardPayment", "long-values");
+  await app.pressButton("Devam");
+  await app.expectText("Kalan borç");
+  await capture("CardPaymentReview", "long-values");
 });
 
 test("a company without cards", async ({ app, capture }) => {

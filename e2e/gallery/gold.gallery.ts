@@ -1,3 +1,6 @@
+import { buildGoldOrder } from "@/dev/api/gold";
+
+import { LONG_NAME } from "../support/cards";
 import { test } from "../support/gallery";
 import { chooseBranch, openOrderInConsole } from "../support/gold";
 import { createInvestor, selectOption, selectTab } from "../support/markets";
@@ -17,7 +20,7 @@ test("ordering with a card, then cancelling", async ({ app, capture }) => {
   await capture("GoldOrderForm", "missing-gold");
 
   await selectTab(app, "Kart");
-  await selectTab(app, "Adrese");
+  await selectTab(app, "Adrese teslim");
   await app.pressButton("Devam");
   await app.getField("Açık adres").scrollIntoViewIfNeeded();
   await capture("GoldOrderForm", "missing-address");
@@ -51,6 +54,8 @@ test("ordering from an account, until it is ready", async ({ app, browser, captu
   await chooseBranch(app);
   await capture("GoldOrderForm", "filled");
   await app.pressButton("Devam");
+  await app.expectText("Alıcı");
+  await capture("GoldOrderReview", "account");
   await app.pressButton("Onayla ve kod gönder");
   await app.enterCode(customer.phone);
   await app.getButton("Siparişi iptal et").waitFor();
@@ -69,4 +74,13 @@ test("ordering from an account, until it is ready", async ({ app, browser, captu
   await app.pressButton(/10 gr külçe/);
   await app.expectText("Şubede kimliğinizle");
   await capture("GoldOrderDetail", "ready");
+});
+
+test("a summary whose price has expired", async ({ app, capture }) => {
+  await app.signIn(await createInvestor());
+  const draft = buildGoldOrder({ recipientName: LONG_NAME, expiresAt: new Date(0).toISOString() });
+  await app.interceptRequests(`/gold-orders/${draft.id}`, draft);
+  await app.navigate("GoldOrderReview", { draftId: draft.id });
+  await app.expectText("Fiyatı yenile");
+  await capture("GoldOrderReview", "expired");
 });

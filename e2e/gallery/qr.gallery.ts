@@ -1,5 +1,6 @@
-import { issueCreditCard } from "../support/cards";
+import { issueCreditCard, LONG_NAME } from "../support/cards";
 import { test } from "../support/gallery";
+import { selectTab } from "../support/markets";
 import { completeAtmSession, denyCamera, scanCode } from "../support/qr";
 import { callApi, createCustomer } from "../support/server";
 
@@ -13,6 +14,10 @@ test("scanning", async ({ app, capture }) => {
   await app.pressButton("Expired code");
   await app.expectText("Bu karekodun süresi dolmuş");
   await capture("QrScan", "refused");
+
+  await app.page.context().setOffline(true);
+  await app.expectText("Çevrimdışısınız");
+  await capture("QrScan", "offline");
 });
 
 test("scanning without permission", async ({ app, capture }) => {
@@ -100,4 +105,29 @@ test("receiving by QR", async ({ app, capture }) => {
   await app.fillFields({ Tutar: "250" });
   await app.expectText("Elif Yıldız · ₺250,00");
   await capture("ReceiveQr", "with-amount");
+
+  await app.fillFields({ Tutar: "999.999.999.999" });
+  await app.expectText("yüksek bir tutar istenemez");
+  await capture("ReceiveQr", "amount-too-large");
+});
+
+test("receiving with a long name and the largest amount", async ({ app, capture }) => {
+  await app.signIn(await createCustomer("999999999999.99", LONG_NAME));
+  await app.navigate("ReceiveQr");
+  await app.fillFields({ Tutar: "9.999.999.999,99" });
+  await app.expectText("₺9.999.999.999,99");
+  await capture("ReceiveQr", "long-values");
+});
+
+test("depositing cash", async ({ app, capture }) => {
+  await app.signIn(await createCustomer());
+  await scanCode(app, "ATM");
+  await selectTab(app, "Para yatır");
+  await app.pressButton("₺500");
+  await capture("QrAtm", "deposit");
+
+  await app.pressButton("Devam");
+  await app.pressButton("Onayla ve para yatır");
+  await app.expectText("Parayı ATM'ye yerleştirin");
+  await capture("QrResult", "waiting-for-deposit");
 });

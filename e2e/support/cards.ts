@@ -2,6 +2,9 @@ import type { AppDriver } from "./app";
 import { callApi, type Customer } from "./server";
 import { submitSimulatorForm } from "./simulator";
 
+/** Forty characters. */
+export const LONG_NAME = "Abdurrahman Selahattin Küçükkaraosmanlar";
+
 /** Returns the card's token. */
 export async function issueCreditCard({ customerNo }: Customer, limit?: string): Promise<string> {
   return (await callApi("POST", "/dev/credit-cards", { customerNo, limit })).cardToken;

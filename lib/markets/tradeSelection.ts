@@ -19,7 +19,7 @@ export interface TradePair {
   to: Currency;
 }
 
-const DEFAULT_ASSET = "XAU";
+export const DEFAULT_ASSET = "XAU";
 
 export function getTradeMode({ from, to }: TradePair): TradeMode {
   if (from === "TRY") return "buy";
@@ -51,13 +51,21 @@ export function hasUnknownAccount(preset: TradePreset, accounts: Account[]): boo
   return [preset.fromAccountId, preset.toAccountId].some((id) => id && !findAccount(accounts, id));
 }
 
+/** The accounts that hold some currency or metal. */
+export function listHoldings(accounts: Account[]): Account[] {
+  return accounts.filter(
+    ({ currency, balance }) => currency !== "TRY" && !new Decimal(balance).isZero(),
+  );
+}
+
 export function listSourceAccounts(accounts: Account[], currency: Currency): Account[] {
   return accounts.filter((account) => account.currency === currency && account.canInitiate);
 }
 
 export function listTargetAccounts(accounts: Account[], currency: Currency): Account[] {
   return accounts.filter(
-    ({ type, currency: held }) => held === currency && type !== "participation",
+    ({ type, currency: accountCurrency }) =>
+      accountCurrency === currency && type !== "participation",
   );
 }
 

@@ -5,7 +5,7 @@ export const tr = {
   rewardPoints: "Puan",
   debt: "Borç {{amount}}",
   limit: "Kart limiti {{amount}}",
-  noLiraAccount: "Kullanabileceğiniz TL hesabı yok",
+  noLiraAccount: "Kullanabileceğiniz bir TL hesabı yok",
   kinds: {
     debit: "Banka kartı",
     credit: "Kredi kartı",
@@ -72,7 +72,7 @@ export const tr = {
     purchases: "{{purchaseCount}} işlem",
     previousMonth: "Önceki ay",
     nextMonth: "Sonraki ay",
-    emptyTitle: "Bu ay harcama yok",
+    emptyTitle: "Bu ayda harcama yok",
     emptyMessage: "Diğer ayları görmek için okları kullanın.",
   },
   installments: {
@@ -108,6 +108,8 @@ export const tr = {
     receiptTitle: "Dekont",
     source: "Ödeme hesabı",
     confirm: "Onayla ve öde",
+    afterPayment: "Ödeme sonrası",
+    remainingDebt: "Kalan borç",
     completed: "Kart ödemesi yapıldı",
     dueDebt: {
       title: "Güncel borç",
@@ -115,7 +117,7 @@ export const tr = {
     },
     debt: {
       title: "Toplam borç",
-      hint: "Borcun tamamı",
+      hint: "Gelecek taksitler dahil",
     },
   },
   categories: {
@@ -128,7 +130,7 @@ export const tr = {
     travel: "Seyahat",
     education: "Eğitim ve kitap",
     entertainment: "Eğlence",
-    gold: "Altın ve kuyum",
+    gold: "Altın ve mücevher",
     other: "Diğer",
   },
   channels: {
@@ -140,12 +142,12 @@ export const tr = {
   },
   declineReasons: {
     card_frozen: "Kart dondurulmuş olduğu için reddedildi.",
-    online_disabled: "İnternet alışverişi kapalıydı. Kart tercihlerinden açabilirsiniz.",
-    abroad_disabled: "Yurt dışı kullanımı kapalıydı. Kart tercihlerinden açabilirsiniz.",
-    contactless_disabled: "Temassız ödeme kapalıydı. Kart tercihlerinden açabilirsiniz.",
-    installments_unavailable: "Bu kartla bu sayıda taksit yapılamıyor.",
-    insufficient_funds: "Bakiye veya limit yetersizdi.",
-    account_closed: "Kartın bağlı olduğu hesap kapalıydı.",
+    online_disabled: "İnternet alışverişi kapalı olduğu için reddedildi.",
+    abroad_disabled: "Yurt dışı kullanımı kapalı olduğu için reddedildi.",
+    contactless_disabled: "Temassız ödeme kapalı olduğu için reddedildi.",
+    installments_unavailable: "Bu kart bu taksit sayısına uygun değil.",
+    insufficient_funds: "Bakiye veya limit yetersiz olduğu için reddedildi.",
+    account_closed: "Kartın bağlı olduğu hesap kapalı olduğu için reddedildi.",
   },
   errors: {
     card_frozen: "Bu kart dondurulmuş. Ödemek için kartı açın veya başka bir kart seçin.",

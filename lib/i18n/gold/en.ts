@@ -5,7 +5,7 @@ export const en: typeof tr = {
   bars: "{{quantity}} × {{grams}} g bar",
   totalGold: "{{grams}} g of gold in total",
   sources: { account: "Gold account", card: "Card" },
-  deliveries: { branch: "At a branch", address: "To an address" },
+  deliveries: { branch: "At a branch", address: "By courier" },
   statuses: {
     draft: "Not confirmed",
     placed: "Placed",
@@ -15,7 +15,7 @@ export const en: typeof tr = {
     cancelled: "Cancelled",
   },
   list: {
-    headline: "Hold your savings in your hand",
+    headline: "Savings you can hold",
     message: "Gold bars from 1 to 100 grams. Collect them at a branch or have them delivered.",
     orders: "My orders",
     emptyTitle: "No orders yet",
@@ -35,7 +35,7 @@ export const en: typeof tr = {
     noAccount: "You have no gold account to pay from. You can buy gold or pay by card.",
     buyGold: "Buy gold",
     noCard: "You have no card to pay with. You can pay from your gold account.",
-    estimate: "About {{amount}}, in one charge. The exact amount comes next.",
+    estimate: "About {{amount}}, as a single payment. The next step shows the exact amount.",
     delivery: "Delivery",
     deliveryMissing: "Complete the delivery details.",
     branch: "Branch",
@@ -54,12 +54,14 @@ export const en: typeof tr = {
   },
   detail: {
     title: "Order tracking",
+    placedTitle: "Your order is placed",
+    placedMessage: "We will let you know when it is ready.",
     order: "Order",
     recipient: "Recipient",
     address: "Address",
     gramPrice: "Price per gram",
     deliveryCode: "Delivery code",
-    codePendingHint: "The delivery code is issued at this step.",
+    codePendingHint: "Your delivery code appears at this step.",
     codeHints: {
       branch: "Show it at the branch with your ID. Never share it over the phone.",
       address:

@@ -3,9 +3,9 @@ export const tr = {
   bars: "{{quantity}} × {{grams}} gr külçe",
   totalGold: "Toplam {{grams}} gr altın",
   sources: { account: "Altın hesabı", card: "Kart" },
-  deliveries: { branch: "Şubeden", address: "Adrese" },
+  deliveries: { branch: "Şubeden teslim", address: "Adrese teslim" },
   statuses: {
-    draft: "Onay bekliyor",
+    draft: "Onaylanmadı",
     placed: "Sipariş alındı",
     preparing: "Hazırlanıyor",
     ready: "Teslime hazır",
@@ -13,7 +13,7 @@ export const tr = {
     cancelled: "İptal edildi",
   },
   list: {
-    headline: "Birikiminiz avucunuzda",
+    headline: "Birikiminiz elinizde olsun",
     message: "1 gramdan 100 grama külçe altın. Şubeden alın ya da adresinize gelsin.",
     orders: "Siparişlerim",
     emptyTitle: "Henüz siparişiniz yok",
@@ -22,7 +22,7 @@ export const tr = {
   },
   form: {
     title: "Altın siparişi",
-    barSize: "Külçe boyu",
+    barSize: "Külçe ağırlığı",
     quantity: "Adet",
     totalWeight: "Toplam {{grams}} gr",
     decrease: "Adedi azalt",
@@ -53,12 +53,14 @@ export const tr = {
   },
   detail: {
     title: "Sipariş takibi",
+    placedTitle: "Siparişiniz alındı",
+    placedMessage: "Teslime hazır olduğunda size haber vereceğiz.",
     order: "Sipariş",
-    recipient: "Teslim alacak",
+    recipient: "Alıcı",
     address: "Adres",
     gramPrice: "Gram fiyatı",
     deliveryCode: "Teslimat kodu",
-    codePendingHint: "Teslimat kodu bu adımda oluşur.",
+    codePendingHint: "Teslimat kodunuz bu adımda görünür.",
     codeHints: {
       branch: "Şubede kimliğinizle birlikte gösterin. Telefonda kimseyle paylaşmayın.",
       address: "Yalnızca paket elinize geçerken kuryeye söyleyin. Telefonda kimseyle paylaşmayın.",

@@ -7,12 +7,11 @@ export const en: typeof tr = {
   city: "City",
   nearMe: "Near me",
   locate: "Use my location",
-  locationDenied:
-    "Location access is off, so we are showing your chosen city. Allow it to see what is nearest to you.",
+  locationDenied: "Location access is off. Allow it to see what is nearest to you.",
   locationUnavailable:
     "We could not find your location. Turn on location services or choose a city.",
   nearestToYou: "Nearest to you",
-  nearestToCity: "Nearest to the centre · {{city}}",
+  nearestToCity: "Nearest to {{city}} centre",
   cluster: "{{locationCount}} branches and ATMs, zoom in",
   alwaysOpen: "Open 24/7",
   openUntil: "Open · Closes {{time}}",

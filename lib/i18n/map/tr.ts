@@ -5,11 +5,10 @@ export const tr = {
   city: "Şehir",
   nearMe: "Yakınımda",
   locate: "Konumumu kullan",
-  locationDenied:
-    "Konum izni kapalı olduğu için seçtiğiniz şehri gösteriyoruz. İzin verirseniz size en yakın noktaları buluruz.",
+  locationDenied: "Konum izni kapalı. Size en yakın noktaları görmek için izin verin.",
   locationUnavailable: "Konumunuz bulunamadı. Konum servislerini açın veya bir şehir seçin.",
   nearestToYou: "Size en yakın",
-  nearestToCity: "Şehir merkezine en yakın · {{city}}",
+  nearestToCity: "{{city}} merkezine en yakın",
   cluster: "{{locationCount}} şube ve ATM, yakınlaştır",
   alwaysOpen: "7/24 açık",
   openUntil: "Açık · Kapanış {{time}}",
@@ -22,7 +21,8 @@ export const tr = {
   withdrawAndDeposit: "Para çekme ve yatırma",
   withdrawOnly: "Yalnızca para çekme",
   directions: "Yol tarifi al",
-  noMapApp: "Harita uygulaması açılamadı. Telefonunuzda yüklü olduğundan emin olun.",
+  noMapApp:
+    "Harita uygulaması açılamadı. Telefonunuzda bir harita uygulaması olduğundan emin olun.",
   emptyTitle: "Bu filtrelere uyan nokta yok",
   clearFilters: "Filtreleri temizle",
   errors: {},

@@ -2,21 +2,23 @@ export const tr = {
   estimate: "Tahmini zekât",
   aboveNisab: "Nisaba ulaşıyor",
   belowNisab: "Nisabın altında",
+  belowNisabHint:
+    "Net varlığınız nisaba ulaşmıyor. Kervan dışında varlığınız varsa aşağıya ekleyin.",
   metYearAgo:
-    "Bir kamerî yıl önce ({{date}}) de Kervan'daki {{assets}} varlığınız, o günün nisabına ({{nisab}}) ulaşıyordu.",
+    "Bir kamerî yıl önce ({{date}}) Kervan'daki varlığınız {{assets}}, nisap {{nisab}} idi; o gün de nisaba ulaşıyordunuz.",
   notMetYearAgo:
-    "Bir kamerî yıl önce ({{date}}) Kervan'daki {{assets}} varlığınız, o günün nisabının ({{nisab}}) altındaydı. Başka varlığınız yoksa bir yıl henüz dolmamış olabilir.",
+    "Bir kamerî yıl önce ({{date}}) Kervan'daki varlığınız {{assets}}, nisap {{nisab}} idi. O tarihte başka varlığınız yoksa yıl şartı henüz dolmamış olabilir.",
   noHistory: "Bir kamerî yıl önceki kurlar elimizde olmadığı için yıl şartını kontrol edemedik.",
   breakdown: "Hesaplama",
   outsideAssets: "Kervan dışındaki varlıklar",
   cardDebt: "Kart borcu",
-  financingDebt: "Bir yıllık taksitler",
+  financingDebt: "Bir yıl içindeki taksitler",
   netAssets: "Net varlık",
   nisab: "Nisap · {{grams}} altın",
   share: "Zekât · {{rate}}",
   disclaimer:
     "Bu tutar, bugünkü banka alış kurlarıyla yapılmış bir tahmindir. Kendi durumunuz için bir uzmana danışabilirsiniz.",
-  outsideTitle: "Kervan dışındakiler",
+  outsideTitle: "Diğer varlık ve borçlarınız",
   fields: {
     outsideMoney: "Nakit ve diğer bankalar",
     outsideGoldGrams: "Altın",
