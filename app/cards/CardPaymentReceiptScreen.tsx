@@ -7,6 +7,7 @@ import { Button } from "@/components/Button";
 import { LargeAmount } from "@/components/LargeAmount";
 import { QueryView } from "@/components/QueryView";
 import { ResultHeader } from "@/components/ResultHeader";
+import { ResultSkeleton } from "@/components/ResultSkeleton";
 import { Screen } from "@/components/Screen";
 import { ShareableReceipt, ShareReceiptButton } from "@/components/ShareableReceipt";
 import { PaymentDetails } from "@/components/cards/PaymentDetails";
@@ -21,7 +22,7 @@ export function CardPaymentReceiptScreen({ navigation, route }: ScreenProps<"Car
       queries={[query]}
       footer={<Button label={t("common.done")} onPress={navigation.goBack} />}
     >
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<ResultSkeleton />}>
         {(payment) => (
           <>
             <ShareableReceipt ref={receiptRef}>

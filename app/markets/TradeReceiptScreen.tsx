@@ -8,6 +8,7 @@ import { ButtonRow } from "@/components/ButtonRow";
 import { LargeAmount } from "@/components/LargeAmount";
 import { QueryView } from "@/components/QueryView";
 import { ResultHeader } from "@/components/ResultHeader";
+import { ResultSkeleton } from "@/components/ResultSkeleton";
 import { Screen } from "@/components/Screen";
 import { ShareableReceipt, ShareReceiptButton } from "@/components/ShareableReceipt";
 import { TradeDetails } from "@/components/markets/TradeDetails";
@@ -25,7 +26,7 @@ export function TradeReceiptScreen({ navigation, route }: ScreenProps<"TradeRece
   const footer = <Button label={t("common.done")} onPress={navigation.goBack} />;
   return (
     <Screen queries={[query]} footer={footer}>
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<ResultSkeleton />}>
         {(trade) => {
           const mode = getTradeMode({ from: trade.fromCurrency, to: trade.toCurrency });
           return trade.status === "completed" ? (

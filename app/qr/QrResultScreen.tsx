@@ -10,6 +10,7 @@ import { LargeAmount } from "@/components/LargeAmount";
 import { MoneyButton } from "@/components/MoneyButton";
 import { QueryView } from "@/components/QueryView";
 import { ResultHeader } from "@/components/ResultHeader";
+import { ResultSkeleton } from "@/components/ResultSkeleton";
 import { Screen } from "@/components/Screen";
 import { ShareableReceipt, ShareReceiptButton } from "@/components/ShareableReceipt";
 import { PaymentDetails } from "@/components/cards/PaymentDetails";
@@ -51,7 +52,7 @@ export function QrResultScreen({ navigation, route }: ScreenProps<"QrResult">) {
     );
   return (
     <Screen queries={[query]} footer={footer}>
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<ResultSkeleton />}>
         {(session) => {
           if (session.status === "confirmed") return <WaitingForAtm session={session} />;
           if (session.status === "completed") return <Receipt session={session} />;

@@ -12,16 +12,16 @@ import { Viewfinder } from "@/components/qr/Viewfinder";
 import { useScreenInsets } from "@/components/useScreenInsets";
 import { getErrorMessage } from "@/lib/i18n/errorMessage";
 import { useIsOffline } from "@/lib/network";
-import { useCameraPermission } from "@/lib/qr/useCameraPermission";
 import { useScanHandler } from "@/lib/qr/useScanHandler";
 import { useDevice } from "@/lib/services";
+import { useCameraPermission } from "@/lib/useCameraPermission";
 import { createStyles } from "@/styles/theme";
 import { space } from "@/styles/tokens";
 
 export function QrScanScreen() {
   const { t } = useTranslation();
-  const { systemSettings } = useDevice();
-  const isGranted = useCameraPermission();
+  const { qrScanner, systemSettings } = useDevice();
+  const isGranted = useCameraPermission(qrScanner);
   const [hasFailed, setHasFailed] = useState(false);
 
   if (isGranted === false) {

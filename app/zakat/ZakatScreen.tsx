@@ -11,7 +11,7 @@ import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
 import { SkeletonList } from "@/components/Skeleton";
 import { Text } from "@/components/Text";
-import { HeadlineSkeleton } from "@/components/loans/AmountHeadline";
+import { AmountCardSkeleton } from "@/components/accounts/AmountCardSkeleton";
 import { ZakatBreakdown } from "@/components/zakat/ZakatBreakdown";
 import { ZakatSummary } from "@/components/zakat/ZakatSummary";
 import { useDebouncedValues, useHasPendingAmount } from "@/lib/useDebouncedValues";
@@ -26,7 +26,7 @@ const EMPTY_TEXTS: OutsideTexts = {
 
 const SKELETON = (
   <>
-    <HeadlineSkeleton />
+    <AmountCardSkeleton />
     <SkeletonList rowCount={4} />
   </>
 );

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Banner, ErrorBanner } from "@/components/Banner";
-import { HeadlineSkeleton } from "@/components/loans/AmountHeadline";
+import { AmountCardSkeleton } from "@/components/accounts/AmountCardSkeleton";
 import { isRefusal } from "@/lib/api/errors";
 import type { Query } from "@/lib/api/useApiQuery";
 
@@ -21,5 +21,5 @@ export function EstimateView<Data>({ query, hasInput, children }: EstimateViewPr
     const onRetry = isRefusal(query.error) ? undefined : query.refresh;
     return <ErrorBanner error={query.error} onRetry={onRetry} />;
   }
-  return <HeadlineSkeleton />;
+  return <AmountCardSkeleton />;
 }

@@ -1,10 +1,7 @@
 import type { ComponentProps } from "react";
-import { useTranslation } from "react-i18next";
 
-import { Card } from "@/components/Card";
 import { LargeAmount } from "@/components/LargeAmount";
 import { Overline } from "@/components/Overline";
-import { Skeleton } from "@/components/Skeleton";
 import { Stack } from "@/components/Stack";
 import { Text } from "@/components/Text";
 
@@ -25,18 +22,5 @@ export function AmountHeadline({ label, caption, ...amountProps }: AmountHeadlin
         </Text>
       )}
     </Stack>
-  );
-}
-
-export function HeadlineSkeleton() {
-  const { t } = useTranslation();
-  return (
-    <Card accessible role="progressbar" aria-label={t("common.loading")}>
-      <Stack gap="sm">
-        <Skeleton width="35%" height={12} />
-        <Skeleton width="65%" height={38} />
-        <Skeleton width="45%" height={12} />
-      </Stack>
-    </Card>
   );
 }
