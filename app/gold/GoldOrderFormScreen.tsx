@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import type { ScreenProps } from "@/app/navigation/definitions";
 import { Banner, ErrorBanner } from "@/components/Banner";
+import { Deferred } from "@/components/Deferred";
 import { FormDiscardGuard } from "@/components/DiscardGuard";
 import { MoneyButton } from "@/components/MoneyButton";
 import { Overline } from "@/components/Overline";
@@ -74,10 +75,12 @@ export function GoldOrderFormScreen({ navigation }: ScreenProps<"GoldOrderForm">
                 onChange={creation.clearError}
               />
             </Stack>
-            <Stack gap="sm">
-              <Overline role="heading">{t("gold.form.delivery")}</Overline>
-              <DeliveryFields control={control} />
-            </Stack>
+            <Deferred>
+              <Stack gap="sm">
+                <Overline role="heading">{t("gold.form.delivery")}</Overline>
+                <DeliveryFields control={control} />
+              </Stack>
+            </Deferred>
           </>
         )}
       </QueryView>

@@ -13,6 +13,7 @@ const ANKARA = { latitude: 39.9208, longitude: 32.8541 };
 
 beforeEach(() => {
   useCityStore.setState(useCityStore.getInitialState());
+  Location.getForegroundPermissionsAsync.mockResolvedValue({ granted: false });
   Location.requestForegroundPermissionsAsync.mockResolvedValue({ granted: false });
 });
 

@@ -17,33 +17,38 @@ import type { Schemas } from "@/lib/api/types";
 import { useApiQuery } from "@/lib/api/useApiQuery";
 import { getTradeMode } from "@/lib/markets/tradeSelection";
 import { useTradeFormat } from "@/lib/markets/useTradeFormat";
+import { useCompactLayout } from "@/lib/useCompactLayout";
 
 export function TradeReceiptScreen({ navigation, route }: ScreenProps<"TradeReceipt">) {
   const { t } = useTranslation();
   const receiptRef = useRef<View>(null);
   const query = useApiQuery("/fx-trades/{id}", { path: { id: route.params.tradeId } });
+  const isCompact = useCompactLayout();
 
-  const footer = <Button label={t("common.done")} onPress={navigation.goBack} />;
+  const actions = query.data?.reference && (
+    <ButtonRow>
+      <ShareReceiptButton fill receiptRef={receiptRef} reference={query.data.reference} />
+      <SaveTradeButton trade={query.data} />
+    </ButtonRow>
+  );
+  const footer = (
+    <>
+      {!isCompact && actions}
+      <Button label={t("common.done")} onPress={navigation.goBack} />
+    </>
+  );
   return (
     <Screen queries={[query]} footer={footer}>
       <QueryView query={query} skeleton={<ResultSkeleton />}>
         {(trade) => {
           const mode = getTradeMode({ from: trade.fromCurrency, to: trade.toCurrency });
           return trade.status === "completed" ? (
-            <>
-              <ShareableReceipt ref={receiptRef}>
-                <ResultHeader title={t(`markets.receipt.headlines.${mode}`)}>
-                  <LargeAmount signed amount={trade.toAmount} currency={trade.toCurrency} />
-                </ResultHeader>
-                <TradeDetails trade={trade} />
-              </ShareableReceipt>
-              {trade.reference && (
-                <ButtonRow>
-                  <ShareReceiptButton fill receiptRef={receiptRef} reference={trade.reference} />
-                  <SaveTradeButton trade={trade} />
-                </ButtonRow>
-              )}
-            </>
+            <ShareableReceipt ref={receiptRef}>
+              <ResultHeader title={t(`markets.receipt.headlines.${mode}`)}>
+                <LargeAmount signed amount={trade.toAmount} currency={trade.toCurrency} />
+              </ResultHeader>
+              <TradeDetails trade={trade} />
+            </ShareableReceipt>
           ) : (
             <ResultHeader
               icon="close"
@@ -54,6 +59,8 @@ export function TradeReceiptScreen({ navigation, route }: ScreenProps<"TradeRece
           );
         }}
       </QueryView>
+      {/* At large text sizes these would make the footer cover the receipt. */}
+      {isCompact && actions}
     </Screen>
   );
 }

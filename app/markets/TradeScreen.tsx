@@ -89,9 +89,7 @@ function TradeFields({ accounts }: { accounts: TradeAccounts }) {
       <EmptyState
         icon="wallet-outline"
         title={t("markets.trade.noSourceTitle")}
-        message={t("markets.trade.noSourceMessage", {
-          name: t(`common.currencyNames.${pair.from}`),
-        })}
+        message={t("markets.trade.noSourceMessage")}
       />
     );
   }

@@ -8,15 +8,14 @@ import { Button } from "@/components/Button";
 import { EmptyState } from "@/components/EmptyState";
 import { FreshnessBanner } from "@/components/FreshnessBanner";
 import { Screen } from "@/components/Screen";
+import { ScreenFooter } from "@/components/ScreenFooter";
 import { Viewfinder } from "@/components/qr/Viewfinder";
-import { useScreenInsets } from "@/components/useScreenInsets";
 import { getErrorMessage } from "@/lib/i18n/errorMessage";
 import { useIsOffline } from "@/lib/network";
 import { useScanHandler } from "@/lib/qr/useScanHandler";
 import { useDevice } from "@/lib/services";
 import { useCameraPermission } from "@/lib/useCameraPermission";
 import { createStyles } from "@/styles/theme";
-import { space } from "@/styles/tokens";
 
 export function QrScanScreen() {
   const { t } = useTranslation();
@@ -54,7 +53,6 @@ export function QrScanScreen() {
 function Scanner({ isGranted, onCameraError }: { isGranted: boolean; onCameraError: () => void }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const insets = useScreenInsets();
   const { ScannerView } = useDevice().qrScanner;
   const isFocused = useIsFocused();
   const isOffline = useIsOffline();
@@ -78,7 +76,7 @@ function Scanner({ isGranted, onCameraError }: { isGranted: boolean; onCameraErr
           onToggleTorch={() => setIsTorchOn(!isTorchOn)}
         />
       </View>
-      <View style={[styles.footer, { paddingBottom: insets.bottom + space.md }]}>
+      <ScreenFooter>
         <FreshnessBanner queries={[]} />
         {error && !isOffline ? (
           <Banner
@@ -88,7 +86,7 @@ function Scanner({ isGranted, onCameraError }: { isGranted: boolean; onCameraErr
           />
         ) : null}
         <ReceiveButton />
-      </View>
+      </ScreenFooter>
     </View>
   );
 }
@@ -109,5 +107,4 @@ function ReceiveButton() {
 const useStyles = createStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   preview: { flex: 1, overflow: "hidden", backgroundColor: colors.brand },
-  footer: { gap: space.sm, paddingHorizontal: space.screen, paddingTop: space.md },
 }));

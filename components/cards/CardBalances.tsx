@@ -17,6 +17,8 @@ import { size, space } from "@/styles/tokens";
 import { Decimal } from "@/utils/money";
 
 const DEBT_MIN_WIDTH = 136;
+/** A longer amount can push the points onto a line of their own. */
+const MAX_INLINE_AMOUNT_LENGTH = 14;
 
 export function CardBalances({ card }: { card: BankCard }) {
   const { t } = useTranslation();
@@ -25,18 +27,17 @@ export function CardBalances({ card }: { card: BankCard }) {
   const navigation = useNavigation();
   const isCompact = useCompactLayout();
   const { limit, debt, dueDebt } = card;
+  const available = formatBalance(card.available, "TRY");
+  const isStacked = isCompact || available.length > MAX_INLINE_AMOUNT_LENGTH;
   const params = { cardId: card.id };
   const upcomingDebt = Decimal.sub(debt ?? 0, dueDebt ?? 0);
   return (
     <ListCard>
       <Row spread style={styles.row}>
-        <Figure
-          label={t(`cards.available.${card.kind}`)}
-          value={formatBalance(card.available, "TRY")}
-        />
+        <Figure label={t(`cards.available.${card.kind}`)} value={available} />
         {card.kind === "credit" && (
           <Figure
-            align={isCompact ? undefined : "right"}
+            align={isStacked ? undefined : "right"}
             label={t("cards.rewardPoints")}
             value={formatNumber(new Decimal(card.rewardPoints).floor().toFixed(), 0)}
           />
@@ -83,12 +84,13 @@ export function CardBalances({ card }: { card: BankCard }) {
 }
 
 function Figure({ label, value, align }: { label: string; value: string; align?: "right" }) {
+  const isCompact = useCompactLayout();
   return (
     <Stack accessible style={styles.figure}>
       <Text variant="caption" color="textMuted" align={align}>
         {label}
       </Text>
-      <Text variant="figure" tabular align={align}>
+      <Text variant={isCompact ? "section" : "figure"} tabular align={align}>
         {value}
       </Text>
     </Stack>

@@ -1,9 +1,8 @@
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet } from "react-native";
 
 import { Chip } from "@/components/Chip";
+import { ChipScroller } from "@/components/ChipScroller";
 import type { LocationFilters } from "@/lib/map/nearbyLocations";
-import { space } from "@/styles/tokens";
 
 interface FilterChipsProps {
   filters: LocationFilters;
@@ -13,12 +12,7 @@ interface FilterChipsProps {
 export function FilterChips({ filters, onChange }: FilterChipsProps) {
   const { t } = useTranslation();
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.scroller}
-      contentContainerStyle={styles.chips}
-    >
+    <ChipScroller>
       <Chip
         label={t("map.filters.openNow")}
         isSelected={Boolean(filters.isOpenNow)}
@@ -35,11 +29,6 @@ export function FilterChips({ filters, onChange }: FilterChipsProps) {
           />
         );
       })}
-    </ScrollView>
+    </ChipScroller>
   );
 }
-
-const styles = StyleSheet.create({
-  scroller: { flexGrow: 0, marginHorizontal: -space.screen },
-  chips: { gap: space.sm, paddingHorizontal: space.screen },
-});

@@ -31,7 +31,7 @@ export function ReceiveCodeCard({ query }: { query: Query<ReceiveCode> }) {
         {({ payload, name, amount, iban }) => (
           <>
             <QrImage payload={payload} label={t("qr.receive.code")} size={size} />
-            <Stack>
+            <Stack style={styles.caption}>
               <Text variant="section" align="center">
                 {amount ? `${name} · ${formatMoney(amount, "TRY")}` : name}
               </Text>
@@ -48,4 +48,5 @@ export function ReceiveCodeCard({ query }: { query: Query<ReceiveCode> }) {
 
 const styles = StyleSheet.create({
   card: { alignItems: "center", justifyContent: "center", gap: space.sm },
+  caption: { alignSelf: "stretch" },
 });

@@ -40,6 +40,7 @@ test("my cards", async ({ app, page, capture }) => {
   await app.pressButton("Kapat");
 
   await app.pressButton("Dondur");
+  await app.expectText("Donduruldu");
   await page.getByRole("heading", { name: "Kartlarım" }).scrollIntoViewIfNeeded();
   await capture("CardsTab", "frozen");
 
@@ -96,6 +97,7 @@ test("an unused card", async ({ app, capture }) => {
   await app.getText("Kartı dondur").click();
   await app.expectText("Kart dondurulduğu için");
   await capture("CardControls", "frozen");
+  await app.getText("Kartı dondur").click();
 
   await app.navigate("CardTransactions", { cardId });
   await app.expectText("Henüz hareket yok");

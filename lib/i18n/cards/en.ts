@@ -64,7 +64,7 @@ export const en: typeof tr = {
     },
     mismatch: "The PINs do not match. Please start again.",
     savedTitle: "Your PIN has been changed",
-    savedMessage: "You can use the new PIN right away. Never share it.",
+    savedMessage: "You can use your new PIN right away. Never share it with anyone.",
   },
   spending: {
     title: "Spending",

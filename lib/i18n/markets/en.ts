@@ -64,7 +64,7 @@ export const en: typeof tr = {
     buy: "Buy {{quantity}}",
     sell: "Sell {{quantity}}",
     noSourceTitle: "No account to pay from",
-    noSourceMessage: "You have no {{name}} account to trade from. Choose another asset.",
+    noSourceMessage: "You have no account to trade from in this currency or metal. Choose another.",
     noTargetTitle: "{{name}} needed",
     noTargetMessage: "Open it now and continue your trade.",
     askAdmin: "Your company's admin can open it.",

@@ -63,7 +63,7 @@ export const tr = {
     sell: "{{quantity}} sat",
     noSourceTitle: "Ödeme yapabileceğiniz bir hesap yok",
     noSourceMessage:
-      "{{name}} cinsinden işlem yapabildiğiniz bir hesap bulunmuyor. Başka bir varlık seçebilirsiniz.",
+      "Bu cinsten işlem yapabileceğiniz bir hesabınız yok. Başka bir varlık seçebilirsiniz.",
     noTargetTitle: "{{name}} gerekiyor",
     noTargetMessage: "Hesabınızı hemen açın, işleminize buradan devam edin.",
     askAdmin: "Hesabı şirket yöneticiniz açabilir.",
