@@ -5,7 +5,7 @@ export function useIsInitialRender(): boolean {
   return useDeferredValue(false, true);
 }
 
-/** Mounts its children after the rest of the screen. It is for content below the first viewport. */
+/** Mounts its children after the rest of the screen. Put it last, so that nothing shifts. */
 export function Deferred({ onMount, children }: PropsWithChildren<{ onMount?: () => void }>) {
   const isInitialRender = useIsInitialRender();
   const notifyMounted = useEffectEvent(() => onMount?.());
