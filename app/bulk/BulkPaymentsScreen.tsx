@@ -28,7 +28,6 @@ export function BulkPaymentsScreen({ navigation }: ScreenProps<"BulkPayments">) 
       getGroupTitle={() => t("bulk.history")}
       renderItem={(item) => (
         <ListRow
-          icon="documents-outline"
           title={item.fileName}
           subtitle={`${t("bulk.payments", { count: item.paymentCount })} · ${formatDate(item.createdAt, "dayMonth")}`}
           value={formatBalance(item.amount, item.currency)}

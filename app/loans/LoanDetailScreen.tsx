@@ -20,7 +20,7 @@ import { getProductName } from "@/lib/loans/names";
 import { useLoan, useRepayments } from "@/lib/loans/queries";
 import { useCanRepay } from "@/lib/loans/useRepaymentAccounts";
 
-const SECTIONS = ["schedule", "repayments", "terms"] as const;
+const SECTIONS = ["installments", "repayments", "terms"] as const;
 
 export function LoanDetailScreen({ navigation, route }: ScreenProps<"LoanDetail">) {
   const { t } = useTranslation();
@@ -28,7 +28,7 @@ export function LoanDetailScreen({ navigation, route }: ScreenProps<"LoanDetail"
   const query = useLoan(loanId);
   const repayments = useRepayments(loanId);
   const canRepay = useCanRepay();
-  const [section, setSection] = useState<(typeof SECTIONS)[number]>("schedule");
+  const [section, setSection] = useState<(typeof SECTIONS)[number]>("installments");
 
   const openRepayment = (repaymentId: string) =>
     navigation.navigate("RepaymentDetail", { repaymentId });
@@ -79,7 +79,7 @@ export function LoanDetailScreen({ navigation, route }: ScreenProps<"LoanDetail"
               value={section}
               onChange={setSection}
             />
-            {section === "schedule" && <ScheduleList schedule={loan.schedule} />}
+            {section === "installments" && <ScheduleList schedule={loan.schedule} />}
             {section === "repayments" && (
               <RepaymentHistory query={repayments} onOpen={openRepayment} />
             )}

@@ -2,6 +2,7 @@ import { Controller } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { Card } from "@/components/Card";
+import { Deferred } from "@/components/Deferred";
 import { FormAmountField, FormIbanField, FormTextField } from "@/components/FormFields";
 import { type ApplicationForm, useIsCommercial } from "@/lib/financing/useApplicationForm";
 
@@ -22,33 +23,36 @@ export function ApplicationFields({ form }: { form: ApplicationForm }) {
         render={({ field }) => <ProductSelector value={field.value} onChange={field.onChange} />}
       />
       <PurchaseFields form={form} />
-      <Card>
-        <FormIbanField
-          control={control}
-          name="sellerIban"
-          label={t("financing.form.sellerIban")}
-          hint={t("financing.form.sellerHint")}
-          returnKeyType="next"
-          onSubmitEditing={() => setFocus("sellerName")}
-        />
-        <FormTextField
-          control={control}
-          name="sellerName"
-          label={t("financing.form.sellerName")}
-          autoCapitalize="words"
-          maxLength={MAX_SELLER_NAME_LENGTH}
-          returnKeyType="next"
-          onSubmitEditing={() => setFocus("income")}
-        />
-      </Card>
-      <Card>
-        <FormAmountField
-          control={control}
-          name="income"
-          label={t(isCommercial ? "financing.form.companyIncome" : "financing.form.income")}
-          currency="TRY"
-        />
-      </Card>
+      <Deferred>
+        {" "}
+        <Card>
+          <FormIbanField
+            control={control}
+            name="sellerIban"
+            label={t("financing.form.sellerIban")}
+            hint={t("financing.form.sellerHint")}
+            returnKeyType="next"
+            onSubmitEditing={() => setFocus("sellerName")}
+          />
+          <FormTextField
+            control={control}
+            name="sellerName"
+            label={t("financing.form.sellerName")}
+            autoCapitalize="words"
+            maxLength={MAX_SELLER_NAME_LENGTH}
+            returnKeyType="next"
+            onSubmitEditing={() => setFocus("income")}
+          />
+        </Card>
+        <Card>
+          <FormAmountField
+            control={control}
+            name="income"
+            label={t(isCommercial ? "financing.form.companyIncome" : "financing.form.income")}
+            currency="TRY"
+          />
+        </Card>
+      </Deferred>
     </>
   );
 }

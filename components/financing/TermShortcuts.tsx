@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Chip, ChipGroup } from "@/components/Chip";
 
 const COMMON_TERMS = [3, 6, 9, 12, 24, 36, 48, 60, 120];
-const SHORTCUT_COUNT = 4;
+const SHORTCUT_COUNT = 3;
 const DEFAULT_MAX_TERM_MONTHS = 36;
 
 interface TermShortcutsProps {

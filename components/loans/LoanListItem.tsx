@@ -40,7 +40,9 @@ export function LoanListItem({ loan, onOpen, onRepay }: LoanListItemProps) {
         <LoanProgress loan={loan} />
         {isActive && (
           <Row spread>
-            <NextInstallment loan={loan} />
+            <Stack style={styles.nextInstallment}>
+              <NextInstallment loan={loan} />
+            </Stack>
             {onRepay && <MoneyButton label={t("loans.repay")} onPress={onRepay} />}
           </Row>
         )}
@@ -51,4 +53,5 @@ export function LoanListItem({ loan, onOpen, onRepay }: LoanListItemProps) {
 
 const styles = StyleSheet.create({
   body: { paddingHorizontal: space.lg, paddingBottom: space.lg },
+  nextInstallment: { flexGrow: 1, flexBasis: 110 },
 });

@@ -1,5 +1,4 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 
 import { Stack } from "@/components/Stack";
 import { Text } from "@/components/Text";
@@ -11,7 +10,7 @@ export function NextInstallment({ loan }: { loan: Loan }) {
   const { formatBalance, formatDate } = useFormat();
   if (loan.nextDue === null || loan.nextAmount === null) return null;
   return (
-    <Stack accessible style={styles.figure}>
+    <Stack accessible>
       <Text variant="caption" color={loan.isOverdue ? "negative" : "textMuted"}>
         {t(loan.isOverdue ? "loans.overdueInstallment" : "loans.nextInstallment", {
           date: formatDate(loan.nextDue, "dayMonth"),
@@ -23,5 +22,3 @@ export function NextInstallment({ loan }: { loan: Loan }) {
     </Stack>
   );
 }
-
-const styles = StyleSheet.create({ figure: { flexShrink: 1 } });

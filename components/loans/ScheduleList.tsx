@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { ListCard } from "@/components/Card";
+import { useIsInitialRender } from "@/components/Deferred";
 import { Icon } from "@/components/Icon";
 import { ListRow } from "@/components/ListRow";
 import { Row, Stack } from "@/components/Stack";
@@ -15,13 +16,16 @@ import { space } from "@/styles/tokens";
 /** Only a loan's installment has a due date and a status. */
 type Installment = Schemas["ScheduleRowResponse"] & Partial<Schemas["LoanInstallmentResponse"]>;
 
+/** What fills the first viewport. */
+const INITIAL_ROW_COUNT = 4;
 const PARTS = ["principal", "profit", "kkdf", "bsmv", "remaining"] as const;
 const STATUS_COLORS = { paid: "positive", overdue: "negative", cancelled: "textMuted" } as const;
 
 export function ScheduleList({ schedule }: { schedule: Installment[] }) {
+  const installments = useIsInitialRender() ? schedule.slice(0, INITIAL_ROW_COUNT) : schedule;
   return (
     <ListCard>
-      {schedule.map((installment) => (
+      {installments.map((installment) => (
         <InstallmentRow key={installment.number} installment={installment} />
       ))}
     </ListCard>

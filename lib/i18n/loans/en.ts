@@ -41,6 +41,7 @@ export const en: typeof tr = {
   detail: {
     title: "Financing",
     schedule: "Schedule",
+    installments: "Schedule",
     repayments: "Payments",
     terms: "Details",
     unpaid: "Total still payable",

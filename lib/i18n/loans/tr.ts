@@ -43,6 +43,7 @@ export const tr = {
   detail: {
     title: "Finansman",
     schedule: "Ödeme planı",
+    installments: "Taksitler",
     repayments: "Ödemeler",
     terms: "Bilgiler",
     unpaid: "Kalan toplam borç",
