@@ -16,7 +16,6 @@ import { useCompactLayout } from "@/lib/useCompactLayout";
 import { size, space } from "@/styles/tokens";
 import { Decimal } from "@/utils/money";
 
-const DEBT_MIN_WIDTH = 136;
 /** A longer amount can push the points onto a line of their own. */
 const MAX_INLINE_AMOUNT_LENGTH = 14;
 
@@ -45,7 +44,7 @@ export function CardBalances({ card }: { card: BankCard }) {
       </Row>
       {limit !== null && debt !== null && (
         <Row spread style={styles.row}>
-          <Stack accessible style={styles.debt}>
+          <Stack accessible style={styles.figure}>
             <Text variant="rowTitle" tabular>
               {t("cards.debt", { amount: formatBalance(debt, "TRY") })}
             </Text>
@@ -99,7 +98,6 @@ function Figure({ label, value, align }: { label: string; value: string; align?:
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: space.lg, paddingVertical: space.md },
-  debt: { flexGrow: 1, flexShrink: 1, flexBasis: DEBT_MIN_WIDTH },
   figure: { flexShrink: 1 },
   button: { minHeight: size.touchTarget, paddingHorizontal: space.md },
 });

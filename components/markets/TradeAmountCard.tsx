@@ -17,8 +17,6 @@ import { type Currency, Decimal } from "@/utils/money";
 
 import { useTrade } from "./TradeProvider";
 
-const ACCOUNTS_MIN_WIDTH = 120;
-
 /** Either leg takes the amount, and the quote fills in the other. */
 export function TradeAmountCard({ source, target }: { source: Account; target: Account }) {
   const { t } = useTranslation();
@@ -116,5 +114,5 @@ function UseAllButton({ source }: { source: Account }) {
 const styles = StyleSheet.create({
   card: { gap: space.md, paddingBottom: space.sm },
   balance: { rowGap: 0 },
-  accounts: { flexGrow: 1, flexShrink: 1, flexBasis: ACCOUNTS_MIN_WIDTH },
+  accounts: { flexShrink: 1 },
 });

@@ -39,9 +39,9 @@ test("my cards", async ({ app, page, capture }) => {
   await capture("CardsTab", "declined-purchase");
   await app.pressButton("Kapat");
 
+  await page.getByRole("heading", { name: "Kartlarım" }).scrollIntoViewIfNeeded();
   await app.pressButton("Dondur");
   await app.expectText("Donduruldu");
-  await page.getByRole("heading", { name: "Kartlarım" }).scrollIntoViewIfNeeded();
   await capture("CardsTab", "frozen");
 
   await page.getByRole("tab", { name: /^Kredi kartı/ }).hover();
