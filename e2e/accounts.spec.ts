@@ -1,6 +1,7 @@
 import { createSaver, readSharedFile, selectOption } from "./support/accounts";
 import { type AppDriver, expect, test } from "./support/app";
-import { createCustomer, sendTransfer } from "./support/server";
+import { callApi, createCustomer, sendTransfer } from "./support/server";
+import { confirmTransfer } from "./support/transfers";
 
 async function openStatement(app: AppDriver, lineCount: number) {
   await app.signIn(await createSaver({ lineCount }));
@@ -58,16 +59,36 @@ test("closing the last TRY account shows the reason", async ({ app }) => {
   await app.expectText("son TL hesabınız");
 });
 
-test("an account with a balance offers to move it before closing", async ({ app }) => {
+test("a gold account with a balance offers to sell it before closing", async ({ app }) => {
   await app.signIn(await createSaver());
   await app.pressButton(/^Altın hesabı/);
   await app.pressButton("Hesap işlemleri");
   await app.pressButton("Hesabı kapat");
   await app.page.getByRole("dialog").getByRole("button", { name: "Hesabı kapat" }).click();
 
-  await app.pressButton("Bakiyeyi aktar");
+  await app.pressButton("Bakiyeyi sat");
 
   await expect(app.page.getByRole("textbox").first()).toHaveValue("32,50");
+});
+
+test("a TRY account with a balance offers to move it to another", async ({ app }) => {
+  const customer = await createCustomer("500.00");
+  const token = await app.signIn(customer);
+  const { items } = await callApi("GET", "/accounts", undefined, token);
+  await app.pressButton("Hesap aç");
+  await selectOption(app, "Şube", /Kadıköy/);
+  await app.pressButton("Devam");
+  await app.pressButton("Hesabı aç");
+  await app.pressButton("Tamam");
+  await app.navigate("AccountOptions", { accountId: items[0].id });
+  await app.pressButton("Hesabı kapat");
+  await app.page.getByRole("dialog").getByRole("button", { name: "Hesabı kapat" }).click();
+
+  await app.pressButton("Bakiyeyi aktar");
+  await confirmTransfer(app, customer);
+
+  await app.expectText("Transfer gönderildi");
+  expect((await callApi("GET", `/accounts/${items[0].id}`, undefined, token)).balance).toBe("0.00");
 });
 
 test("search finds Iğdır from igdir", async ({ app }) => {

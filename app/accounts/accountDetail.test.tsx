@@ -140,7 +140,7 @@ test("cancelling a typed account name asks first", async () => {
 test("a kind outside the common ones filters the statement", async () => {
   const { api } = await openScreen("AccountDetail");
   await pressButton("Son 1 ay");
-  await pressButton("Diğer türler");
+  await pressButton("Diğer");
   fireEvent.press(screen.getByRole("checkbox", { name: "Kâr payı" }));
 
   await pressButton("Uygula");

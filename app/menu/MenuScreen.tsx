@@ -9,6 +9,7 @@ import { Screen } from "@/components/Screen";
 import { Avatar } from "@/components/profile/Avatar";
 import { useUser } from "@/lib/session/store";
 import { useSignOut } from "@/lib/session/useSignOut";
+import { useCompactLayout } from "@/lib/useCompactLayout";
 import { size } from "@/styles/tokens";
 
 import { MenuSection } from "./MenuSection";
@@ -19,6 +20,7 @@ export function MenuScreen() {
   const navigation = useNavigation();
   const user = useUser();
   const sections = useMenuSections();
+  const isCompact = useCompactLayout();
   const signOut = useSignOut();
   if (!user) return null;
 
@@ -37,7 +39,7 @@ export function MenuScreen() {
     <Screen header={<LargeTitle title={t("common.tabs.menu")} accessory={signOutButton} />}>
       <ListCard>
         <ListRow
-          leading={<Avatar user={user} size={size.iconTile} />}
+          leading={!isCompact && <Avatar user={user} size={size.iconTile} />}
           title={user.name}
           subtitle={subtitle}
           onPress={() => navigation.navigate("Profile")}

@@ -10,8 +10,8 @@ import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
 import { space } from "@/styles/tokens";
 
-/** Fits the longest one-word label, "Finansmanlarım", with its padding. */
-const MIN_COLUMN_WIDTH = 110;
+/** Fits the longest one-word label, "Finansmanlarım". */
+const MIN_COLUMN_WIDTH = 100;
 const MIN_COLUMN_COUNT = 3;
 
 interface MenuSectionProps {
@@ -23,7 +23,8 @@ interface MenuSectionProps {
 export function MenuSection({ title, entries }: MenuSectionProps) {
   const { width, fontScale } = useWindowDimensions();
   const gridWidth = width - 2 * space.screen;
-  const columnCount = Math.floor(gridWidth / (MIN_COLUMN_WIDTH * fontScale));
+  const minColumnWidth = MIN_COLUMN_WIDTH * fontScale;
+  const columnCount = Math.floor(gridWidth / minColumnWidth);
   return (
     <Stack gap="sm">
       <Overline role="heading">{title}</Overline>
@@ -44,7 +45,7 @@ export function MenuSection({ title, entries }: MenuSectionProps) {
                 style={[styles.entry, { width: `${Math.floor(100 / columnCount)}%` }]}
               >
                 <IconTile icon={icon} tone="primary" />
-                <Text variant="caption" align="center">
+                <Text variant="caption" align="center" style={{ maxWidth: minColumnWidth }}>
                   {label}
                 </Text>
               </Touchable>
@@ -58,5 +59,5 @@ export function MenuSection({ title, entries }: MenuSectionProps) {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: "row", flexWrap: "wrap", paddingVertical: space.sm },
-  entry: { alignItems: "center", gap: 6, paddingHorizontal: space.xs, paddingVertical: space.sm },
+  entry: { alignItems: "center", gap: 6, paddingHorizontal: 2, paddingVertical: space.sm },
 });

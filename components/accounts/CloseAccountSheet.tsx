@@ -23,7 +23,7 @@ interface CloseAccountSheetProps {
 export function CloseAccountSheet({ account, isOpen, onClose }: CloseAccountSheetProps) {
   const { t } = useTranslation();
   const api = useApi();
-  const openBalanceForm = useOpenBalanceForm(account);
+  const balanceAction = useBalanceAction(account);
   const { deferCallback, runDeferred } = useAfterDismissal();
   const closure = useAction(async () => {
     await getData(api.POST("/accounts/{id}/close", { params: { path: { id: account.id } } }));
@@ -40,7 +40,7 @@ export function CloseAccountSheet({ account, isOpen, onClose }: CloseAccountShee
   }
 
   function moveBalance() {
-    deferCallback(openBalanceForm);
+    deferCallback(balanceAction.openForm);
     closeSheet();
   }
 
@@ -54,7 +54,7 @@ export function CloseAccountSheet({ account, isOpen, onClose }: CloseAccountShee
       error={closure.error}
       confirm={
         hasErrorCode(closure.error, "account_has_balance")
-          ? { label: t("accounts.close.moveBalance"), onPress: moveBalance }
+          ? { label: balanceAction.label, onPress: moveBalance }
           : {
               variant: "danger",
               label: t("accounts.close.title"),
@@ -67,15 +67,22 @@ export function CloseAccountSheet({ account, isOpen, onClose }: CloseAccountShee
   );
 }
 
-/** Returns a function that prefills a transfer of the balance to an own account, or else its sale. */
-function useOpenBalanceForm(account: Account): () => void {
+/** Empties the account by a transfer to an own account or, without one, by a sale. */
+function useBalanceAction(account: Account): { label: string; openForm: () => void } {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const accounts = useAccounts().data ?? [];
   const transferParams = buildOwnTransferParams(accounts, account, useHolderName());
+  const amount = account.available;
 
-  return () => {
-    const amount = account.available;
-    if (transferParams) navigation.navigate("TransferForm", { ...transferParams, amount });
-    else navigation.navigate("Trade", { fromAccountId: account.id, fromAmount: amount });
+  if (transferParams) {
+    return {
+      label: t("accounts.close.moveBalance"),
+      openForm: () => navigation.navigate("TransferForm", { ...transferParams, amount }),
+    };
+  }
+  return {
+    label: t("accounts.close.sellBalance"),
+    openForm: () => navigation.navigate("Trade", { fromAccountId: account.id, fromAmount: amount }),
   };
 }

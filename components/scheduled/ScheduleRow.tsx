@@ -4,22 +4,26 @@ import { useTranslation } from "react-i18next";
 import { ListRow } from "@/components/ListRow";
 import { useFormat } from "@/lib/i18n/useFormat";
 import type { Schedule } from "@/lib/scheduled/useSchedules";
+import { useCompactLayout } from "@/lib/useCompactLayout";
 
 import { DateTile } from "./DateTile";
 
 export function ScheduleRow({ schedule }: { schedule: Schedule }) {
   const { t } = useTranslation();
-  const { formatBalance } = useFormat();
+  const { formatBalance, formatDate } = useFormat();
   const navigation = useNavigation();
+  const isCompact = useCompactLayout();
   const { id, status, nextDate } = schedule;
   const frequency = t(`scheduled.frequencies.${schedule.frequency}`);
+  // At large text sizes the date replaces its tile.
+  const dateText = isCompact && nextDate && formatDate(nextDate, "dayMonth");
 
   return (
     <ListRow
-      leading={nextDate ? <DateTile day={nextDate} /> : undefined}
+      leading={nextDate && !isCompact ? <DateTile day={nextDate} /> : undefined}
       icon={status === "completed" ? "checkmark" : "close"}
       title={schedule.toName}
-      subtitle={schedule.description ? `${frequency} · ${schedule.description}` : frequency}
+      subtitle={[dateText, frequency, schedule.description].filter(Boolean).join(" · ")}
       value={formatBalance(schedule.amount, schedule.currency)}
       valueCaption={status === "active" ? undefined : t(`scheduled.statuses.${status}`)}
       onPress={() => navigation.navigate("ScheduledTransferDetail", { scheduledTransferId: id })}

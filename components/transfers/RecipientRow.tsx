@@ -1,5 +1,6 @@
 import { ListRow, type ListRowProps } from "@/components/ListRow";
 import type { Recipient } from "@/lib/transfers/formValues";
+import { useCompactLayout } from "@/lib/useCompactLayout";
 import { abbreviateIban } from "@/utils/iban";
 
 import { RecipientAvatar } from "./RecipientAvatar";
@@ -8,10 +9,11 @@ export function RecipientRow({
   recipient,
   ...props
 }: { recipient: Recipient & { label?: string } } & Partial<ListRowProps>) {
+  const isCompact = useCompactLayout();
   const ibanText = abbreviateIban(recipient.iban);
   return (
     <ListRow
-      leading={<RecipientAvatar name={recipient.name} />}
+      leading={!isCompact && <RecipientAvatar name={recipient.name} />}
       title={recipient.label ?? recipient.name}
       subtitle={recipient.bankName ? `${recipient.bankName}\n${ibanText}` : ibanText}
       {...props}

@@ -76,7 +76,7 @@ test("gold account", async ({ app, capture, context }) => {
   await app.pressButton("Hesap işlemleri");
   await app.pressButton("Hesabı kapat");
   await app.page.getByRole("dialog").getByRole("button", { name: "Hesabı kapat" }).click();
-  await app.expectText("Bakiyeyi aktar");
+  await app.expectText("Bakiyeyi sat");
   await capture("AccountOptions", "close-with-balance");
   await app.pressButton("Vazgeç");
   await goBack(app);
@@ -137,7 +137,7 @@ test("statement", async ({ app, capture }) => {
   await app.pressButton("Son 1 ay");
   await app.page.getByRole("checkbox", { name: "Tarih seç" }).click();
   await capture("AccountDetail", "filter");
-  await app.pressButton("Diğer türler");
+  await app.pressButton("Diğer");
   await app.page.getByRole("checkbox", { name: "Karekod" }).click();
   await capture("AccountDetail", "filter-kinds");
   await app.pressButton("Uygula");

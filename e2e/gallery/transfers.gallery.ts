@@ -195,13 +195,13 @@ test("Kolay Adres and the daily limit", async ({ app, capture }) => {
   await capture("EasyAddress", "unregistered");
   await app.pressButton("Kolay Adres tanımla");
   await app.expectText(/^Tanımlı$/);
+  await app.getText("Kolay Adresiniz kaydedildi").waitFor({ state: "hidden" });
   await capture("EasyAddress", "registered");
 
   await app.pressButton("Kolay Adresi kaldır");
   await capture("EasyAddress", "remove-sheet");
   await app.pressButton("Vazgeç");
   await app.navigate("TransferLimit");
-  await app.getText("Kolay Adresiniz kaydedildi").waitFor({ state: "hidden" });
   await app.expectText("Limit belirlemediniz");
   await capture("TransferLimit", "none");
   await app.fillFields({ "Günlük limit": "20000" });

@@ -63,6 +63,7 @@ export const en: typeof tr = {
     title: "Close account",
     message: "“{{name}}” will be closed and can no longer receive payments. You keep its history.",
     cardNotice: "Any debit card linked to it moves to your other lira account.",
+    sellBalance: "Sell the balance",
     moveBalance: "Move the balance",
     done: "Account closed.",
   },
@@ -83,7 +84,7 @@ export const en: typeof tr = {
     rangeReversed: "The start cannot be after the end.",
     kind: "Type",
     allKinds: "All types",
-    moreKinds: "More types",
+    moreKinds: "More",
     apply: "Apply",
     reset: "Clear filter",
     emptyTitle: "No activity in this period",
@@ -121,7 +122,7 @@ export const en: typeof tr = {
   open: {
     title: "Open an account",
     types: { current: "Current", participation: "Participation" },
-    currentDescription: "For everyday banking. It is free, and your money is always available.",
+    currentDescription: "It is free and has no term, so your balance is always available.",
     type: "Account type",
     branchRequired: "Choose the branch for this account.",
     reviewTitle: "Review new account",
@@ -154,8 +155,7 @@ export const en: typeof tr = {
   },
   errors: {
     account_limit_reached: "You can have at most {{maxCount}} open accounts.",
-    account_has_balance:
-      "To close this account, first move its balance to another of your accounts.",
+    account_has_balance: "The balance must be zero before this account can be closed.",
     account_has_hold:
       "This account has an amount on hold. Try again once that transaction completes.",
     account_has_pending_item:

@@ -62,6 +62,7 @@ export const tr = {
     message:
       "“{{name}}” kapatılacak ve bu IBAN'a artık para gönderilemeyecek. Geçmiş hareketleriniz saklanır.",
     cardNotice: "Bu hesaba bağlı banka kartınız varsa diğer TL hesabınıza bağlanır.",
+    sellBalance: "Bakiyeyi sat",
     moveBalance: "Bakiyeyi aktar",
     done: "Hesap kapatıldı.",
   },
@@ -82,7 +83,7 @@ export const tr = {
     rangeReversed: "Başlangıç tarihi bitişten sonra olamaz.",
     kind: "İşlem türü",
     allKinds: "Tüm işlemler",
-    moreKinds: "Diğer türler",
+    moreKinds: "Diğer",
     apply: "Uygula",
     reset: "Filtreyi temizle",
     emptyTitle: "Bu dönemde hareket yok",
@@ -121,8 +122,7 @@ export const tr = {
   open: {
     title: "Hesap aç",
     types: { current: "Cari hesap", participation: "Katılma hesabı" },
-    currentDescription:
-      "Günlük işlemleriniz için. Ücretsizdir; paranızı dilediğiniz an kullanırsınız.",
+    currentDescription: "Vadesiz ve ücretsizdir; bakiyenizi dilediğiniz an kullanabilirsiniz.",
     type: "Hesap türü",
     branchRequired: "Hesabın açılacağı şubeyi seçin.",
     reviewTitle: "Hesap açılışını onaylayın",
@@ -155,7 +155,7 @@ export const tr = {
   },
   errors: {
     account_limit_reached: "En fazla {{maxCount}} açık hesabınız olabilir.",
-    account_has_balance: "Hesabı kapatmak için önce bakiyesini başka bir hesabınıza aktarın.",
+    account_has_balance: "Hesabı kapatabilmeniz için bakiyesinin sıfır olması gerekir.",
     account_has_hold: "Hesapta bloke tutar var. İlgili işlem sonuçlanınca tekrar deneyin.",
     account_has_pending_item:
       "Bu hesaba bağlı bekleyen bir işlem veya transfer talimatı var. Tamamlanmasını bekleyin ya da iptal edin.",

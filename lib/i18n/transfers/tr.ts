@@ -28,7 +28,7 @@ export const tr = {
       },
       limit: {
         title: "Günlük transfer limiti",
-        subtitle: "Bir günde gönderilebilecek tutarı belirleyin",
+        subtitle: "Transferlerinize üst sınır koyun",
       },
     },
   },
