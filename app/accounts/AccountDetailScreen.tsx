@@ -60,6 +60,7 @@ export function AccountDetailScreen({ navigation, route }: ScreenProps<"AccountD
   return (
     <>
       <ListScreen
+        initialRowCount={2}
         query={lines}
         otherQueries={[accountQuery]}
         getKey={(line) => line.id}

@@ -91,6 +91,7 @@ export function ParticipationDetailScreen({
   return (
     <>
       <ListScreen
+        initialRowCount={2}
         query={payouts}
         otherQueries={[query]}
         header={header}

@@ -37,7 +37,9 @@ export function HomeHeader({ user }: { user: User }) {
           <Text variant="caption" color="textMuted" numberOfLines={isCompact ? undefined : 1}>
             {user.companyName ?? t(`accounts.home.greetings.${getTimeOfDay()}`)}
           </Text>
-          <Text variant="section">{user.name}</Text>
+          <Text variant="section" numberOfLines={isCompact ? undefined : 2}>
+            {user.name}
+          </Text>
         </Stack>
       </Touchable>
       <IconButton

@@ -63,5 +63,5 @@ export function StatementToolbar({ filter, onChange, onOpenFilter }: StatementTo
 
 const styles = StyleSheet.create({
   row: { flexWrap: "wrap", alignItems: "stretch" },
-  search: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
+  search: { flexGrow: 1, flexShrink: 1, flexBasis: 170 },
 });

@@ -140,9 +140,9 @@ test("a transfer to an own account", async ({ app, capture }) => {
   await app.pressButton("Hesabı aç");
   await app.pressButton("Tamam");
   await app.navigate("Tabs", { screen: "TransferTab" });
-  await app.getButton("Hesabıma").waitFor();
+  await app.getButton("Virman").waitFor();
   await capture("TransferTab", "with-own-account");
-  await app.pressButton("Hesabıma");
+  await app.pressButton("Virman");
   await app.fillFields({ Tutar: "1.500" });
   await app.expectText("Ücretsiz");
   await capture("TransferForm", "own-account");

@@ -4,7 +4,7 @@ export const en: typeof tr = {
   hub: {
     qr: "QR code",
     ownAccount: "Own account",
-    schedule: "Schedule",
+    schedule: "Send later",
     latest: "Recent transfers",
     sendTo: "Send to {{name}}",
     links: {

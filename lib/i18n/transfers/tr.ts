@@ -1,8 +1,8 @@
 export const tr = {
   hub: {
     qr: "Karekod",
-    ownAccount: "Hesabıma",
-    schedule: "Talimat ver",
+    ownAccount: "Virman",
+    schedule: "Talimat",
     latest: "Son transferler",
     sendTo: "{{name}} adlı alıcıya gönder",
     links: {
