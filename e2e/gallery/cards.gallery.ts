@@ -39,9 +39,11 @@ test("my cards", async ({ app, page, capture }) => {
   await capture("CardsTab", "declined-purchase");
   await app.pressButton("Kapat");
 
-  await page.getByRole("heading", { name: "Kartlarım" }).scrollIntoViewIfNeeded();
+  // Once the sheet is gone, the browser scrolls back to the row that opened it.
+  await app.getButton("Kapat").waitFor({ state: "detached" });
   await app.pressButton("Dondur");
   await app.expectText("Donduruldu");
+  await page.getByRole("heading", { name: "Kartlarım" }).scrollIntoViewIfNeeded();
   await capture("CardsTab", "frozen");
 
   await page.getByRole("tab", { name: /^Kredi kartı/ }).hover();
