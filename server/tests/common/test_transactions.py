@@ -2,6 +2,7 @@
 
 from contextlib import contextmanager
 
+import asyncmy
 import pytest
 from sqlalchemy import func, make_url, select
 
@@ -60,6 +61,16 @@ def test_request_after_a_lost_connection_succeeds(bank):
     statuses = [bank.client.get("/ready").status_code for _ in range(2)]
 
     assert statuses == [503, 204]
+
+
+def test_connection_reset_during_its_handshake_is_503(bank, monkeypatch):
+    async def fail_to_connect(**_):
+        raise RuntimeError("Transport does not expose socket instance")
+
+    bank.client.portal.call(bank.services.request_engine.dispose)
+    monkeypatch.setattr(asyncmy, "connect", fail_to_connect)
+
+    assert get_error(bank.client.get("/ready")) == (503, "service_unavailable")
 
 
 def test_deadlock_in_a_request_is_retried(bank):

@@ -3,7 +3,8 @@
 import ssl
 from typing import Any
 
-from sqlalchemy import URL, Engine, create_engine, make_url
+from sqlalchemy import URL, Dialect, Engine, create_engine, event, make_url
+from sqlalchemy.engine.interfaces import DBAPIConnection
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 
 from kervan.common.settings.runtime import DatabaseSettings
@@ -24,13 +25,25 @@ def create_database_engine(settings: DatabaseSettings) -> Engine:
 def create_request_engine(settings: DatabaseSettings) -> AsyncEngine:
     """Its connections belong to the event loop that opens them."""
     url = _get_url(settings, "mysql+asyncmy")
-    return create_async_engine(
+    engine = create_async_engine(
         url,
         connect_args=CONNECT_ARGUMENTS | get_default_tls_arguments(url),
         # A request's own timeout covers its wait for a connection.
         pool_timeout=None,
         **_get_engine_options(settings),
     )
+    event.listen(engine.sync_engine, "do_connect", _open_connection, named=True)
+    return engine
+
+
+def _open_connection(
+    dialect: Dialect, cargs: list[Any], cparams: dict[str, Any], **_: object
+) -> DBAPIConnection:
+    try:
+        return dialect.connect(*cargs, **cparams)
+    except RuntimeError as error:
+        # asyncmy's error for a connection that is reset before its handshake ends.
+        raise ConnectionResetError("the database reset the connection") from error
 
 
 def get_default_tls_arguments(url: URL) -> dict[str, object]:

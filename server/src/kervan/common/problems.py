@@ -21,7 +21,7 @@ from kervan.gateways.http import GatewayError
 
 PROBLEM_MEDIA_TYPE = "application/problem+json"
 STATUS_ERROR_CODES = {error.status: error.code for error in (NotFoundError, RequestTooLargeError)}
-OUTAGE_ERRORS = (OperationalError, InterfaceError, TimeoutError, GatewayError)
+OUTAGE_ERRORS = (OperationalError, InterfaceError, ConnectionError, TimeoutError, GatewayError)
 logger = structlog.get_logger()
 
 
