@@ -33,6 +33,17 @@ test("a pending repayment disables another", async () => {
   expect(await screen.findByRole("button", { name: "Taksit öde" })).toBeDisabled();
 });
 
+test("the list shows a pending repayment instead of the repay button", async () => {
+  const api = createInMemoryApi();
+  const items = [buildLoan({ hasPendingRepayment: true })];
+  api.setResponse("GET /loans", { items, nextCursor: null });
+
+  await renderApp({ api, screen: { name: "Loans" } });
+
+  await screen.findByText("Onay bekliyor");
+  expect(screen.queryByRole("button", { name: "Taksit öde" })).toBeNull();
+});
+
 test("the form names the shortfall for the chosen installments", async () => {
   await renderApp({ screen: { name: "LoanRepayment", params: { loanId: "loan" } } });
 

@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
+import { Badge } from "@/components/Badge";
 import { MoneyButton } from "@/components/MoneyButton";
 import { Row, Stack } from "@/components/Stack";
 import { Text } from "@/components/Text";
@@ -43,7 +44,13 @@ export function LoanListItem({ loan, onOpen, onRepay }: LoanListItemProps) {
             <Stack style={styles.nextInstallment}>
               <NextInstallment loan={loan} />
             </Stack>
-            {onRepay && <MoneyButton label={t("loans.repay")} onPress={onRepay} />}
+            {loan.hasPendingRepayment ? (
+              <Badge tone="warning" label={t("loans.repayment.statuses.pending_approval")} />
+            ) : (
+              onRepay && (
+                <MoneyButton label={t("loans.repay")} onPress={onRepay} style={styles.repay} />
+              )
+            )}
           </Row>
         )}
       </Stack>
@@ -54,4 +61,5 @@ export function LoanListItem({ loan, onOpen, onRepay }: LoanListItemProps) {
 const styles = StyleSheet.create({
   body: { paddingHorizontal: space.lg, paddingBottom: space.lg },
   nextInstallment: { flexGrow: 1, flexBasis: 110 },
+  repay: { flexShrink: 1 },
 });

@@ -126,3 +126,9 @@ def test_history_hides_accounts_that_the_user_cannot_see(bank, company, loan):
     bank.run_function(Transaction.execute, revoke_permissions)
 
     assert bank.sign_in(viewer).get(f"/loans/{loan.id}/repayments").json()["items"] == []
+
+
+def test_loan_list_marks_a_pending_repayment(maker, pending_id):
+    [loan] = maker.get("/loans").json()["items"]
+
+    assert loan["hasPendingRepayment"] is True

@@ -19,6 +19,10 @@ SELECT_NEXT_INSTALLMENTS = (
         LoanInstallment.number == Loan.paid_installment_count + 1,
     )
 )
+SELECT_PENDING_LOAN_IDS = select(LoanRepayment.loan_id).where(
+    LoanRepayment.loan_id.in_(bindparam("loan_ids", expanding=True)),
+    LoanRepayment.status == RepaymentStatus.PENDING_APPROVAL,
+)
 SELECT_REPAYMENTS_BY_STATUS = select(LoanRepayment).where(
     LoanRepayment.loan_id == bindparam("loan_id"), LoanRepayment.status == bindparam("status")
 )

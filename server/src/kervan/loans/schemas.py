@@ -43,6 +43,7 @@ class LoanResponse(Schema):
     next_due_date: date | None = Field(alias="nextDue")
     next_amount: Amount | None
     is_overdue: bool
+    has_pending_repayment: bool
     created_at: datetime
 
 
@@ -50,7 +51,6 @@ class LoanDetailResponse(LoanResponse):
     total_amount: Amount
     # The unpaid installments, with their profit and tax.
     unpaid_amount: Amount
-    has_pending_repayment: bool
     schedule: list[LoanInstallmentResponse]
 
 

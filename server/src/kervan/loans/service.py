@@ -18,12 +18,17 @@ from kervan.loans.schemas import LoanDetailResponse, LoanInstallmentResponse, Lo
 def list_loans(transaction: Transaction, actor: Actor, page: PageRequest) -> Page[LoanResponse]:
     statement = select(Loan).where(Loan.customer_id == actor.customer_id)
     loans, next_cursor = fetch_page(transaction, Loan, statement, page, "ix_loans_customer_id")
-    installments = transaction.fetch_all(
-        queries.SELECT_NEXT_INSTALLMENTS, loan_ids=[loan.id for loan in loans]
+    loan_ids = [loan.id for loan in loans]
+    installments = transaction.fetch_all(queries.SELECT_NEXT_INSTALLMENTS, loan_ids=loan_ids)
+    pending_ids = set(
+        transaction.execute(queries.SELECT_PENDING_LOAN_IDS, loan_ids=loan_ids).scalars()
     )
     next_installments = {installment.loan_id: installment for installment in installments}
     today = get_local_date(transaction.now)
-    items = [_describe_loan(loan, next_installments.get(loan.id), today) for loan in loans]
+    items = [
+        _describe_loan(loan, next_installments.get(loan.id), today, loan.id in pending_ids)
+        for loan in loans
+    ]
     return Page[LoanResponse](items=items, next_cursor=next_cursor)
 
 
@@ -32,16 +37,18 @@ def get_loan(transaction: Transaction, actor: Actor, loan_id: str) -> LoanDetail
     schedule = transaction.fetch_all(queries.SELECT_SCHEDULE, loan_id=loan.id)
     unpaid = schedule[loan.paid_installment_count :] if loan.status is LoanStatus.ACTIVE else []
     today = get_local_date(transaction.now)
+    has_pending_repayment = queries.find_pending_repayment(transaction, loan.id) is not None
     return LoanDetailResponse(
-        **dict(_describe_loan(loan, unpaid[0] if unpaid else None, today)),
+        **dict(_describe_loan(loan, unpaid[0] if unpaid else None, today, has_pending_repayment)),
         total_amount=sum((row.amount for row in schedule), ZERO),
         unpaid_amount=sum((row.amount for row in unpaid), ZERO),
-        has_pending_repayment=queries.find_pending_repayment(transaction, loan.id) is not None,
         schedule=[_describe_installment(loan, row, today) for row in schedule],
     )
 
 
-def _describe_loan(loan: Loan, next_row: LoanInstallment | None, today: date) -> LoanResponse:
+def _describe_loan(
+    loan: Loan, next_row: LoanInstallment | None, today: date, has_pending_repayment: bool
+) -> LoanResponse:
     return LoanResponse(
         id=loan.id,
         reference=loan.reference,
@@ -58,6 +65,7 @@ def _describe_loan(loan: Loan, next_row: LoanInstallment | None, today: date) ->
         next_due_date=next_row.due_date if next_row else None,
         next_amount=next_row.amount if next_row else None,
         is_overdue=next_row is not None and next_row.due_date < today,
+        has_pending_repayment=has_pending_repayment,
         created_at=loan.created_at,
     )
 
