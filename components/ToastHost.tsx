@@ -10,6 +10,8 @@ import { Icon } from "./Icon";
 import { Text } from "./Text";
 
 const VISIBLE_MILLISECONDS = 4000;
+/** Android's, the taller of the two. The toast leaves the title and the back button visible. */
+const HEADER_HEIGHT = 56;
 const ICONS = {
   positive: "checkmark-circle",
   negative: "alert-circle",
@@ -30,7 +32,7 @@ export function ToastHost() {
 
   if (!toast) return null;
   return (
-    <View style={[styles.toast, { top: insets.top + space.sm }]}>
+    <View style={[styles.toast, { top: insets.top + HEADER_HEIGHT + space.xs }]}>
       <Icon name={ICONS[toast.tone]} color={toast.tone} />
       <Text variant="label" style={styles.message}>
         {toast.message}

@@ -113,7 +113,7 @@ test("an export above the line limit asks for a shorter range", async () => {
 
   await openScreen("StatementExport", api);
 
-  expect(await screen.findByText(/en fazla 5000 hareket.*kısa bir dönem/)).toBeOnTheScreen();
+  expect(await screen.findByText(/en fazla 5\.000 hareket.*kısa bir dönem/)).toBeOnTheScreen();
   expect(screen.getByRole("button", { name: "PDF olarak paylaş" })).toBeDisabled();
 });
 

@@ -1,10 +1,11 @@
 import type { PropsWithChildren, ReactNode } from "react";
-import { useForm, useWatch } from "react-hook-form";
+import { type Control, useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { ErrorBanner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
+import { Deferred } from "@/components/Deferred";
 import { Icon } from "@/components/Icon";
 import { Screen } from "@/components/Screen";
 import { Row, Stack } from "@/components/Stack";
@@ -16,6 +17,8 @@ import { checkPasswordRules } from "@/lib/auth/passwordRules";
 import { getErrorMessage } from "@/lib/i18n/errorMessage";
 
 import { PasswordField } from "./PasswordField";
+
+type PasswordValues = Record<"currentPassword" | "newPassword" | "repeatedPassword", string>;
 
 interface NewPasswordFormProps extends PropsWithChildren {
   save: Action<[Schemas["PasswordChangeRequest"]]>;
@@ -35,11 +38,10 @@ export function NewPasswordForm({
     mode: "onTouched",
     defaultValues: { currentPassword: "", newPassword: "", repeatedPassword: "" },
   });
-  const newPassword = useWatch({ control, name: "newPassword" });
   const errorField = getErrorField(save.error);
   const getServerError = (field: string) =>
     errorField === field ? getErrorMessage(save.error) : undefined;
-  const submit = handleSubmit(({ currentPassword }) =>
+  const submit = handleSubmit(({ currentPassword, newPassword }) =>
     save.run(asksCurrentPassword ? { currentPassword, newPassword } : { newPassword }),
   );
 
@@ -91,14 +93,16 @@ export function NewPasswordForm({
           onSubmitEditing={() => submit()}
         />
       </Card>
-      <PasswordRules password={newPassword} />
+      <Deferred>
+        <PasswordRules control={control} />
+      </Deferred>
     </Screen>
   );
 }
 
-function PasswordRules({ password }: { password: string }) {
+function PasswordRules({ control }: { control: Control<PasswordValues> }) {
   const { t } = useTranslation();
-  const results = checkPasswordRules(password);
+  const results = checkPasswordRules(useWatch({ control, name: "newPassword" }));
   return (
     <Stack gap="sm">
       <Text variant="label">{t("auth.password.rulesTitle")}</Text>

@@ -1,7 +1,7 @@
 import { ApiError, NetworkError, NotExecutedError } from "@/lib/api/errors";
 import { usePreferences } from "@/lib/preferences";
 import { formatDate } from "@/utils/dates";
-import { type Currency, formatMoney } from "@/utils/money";
+import { type Currency, formatMoney, formatNumber } from "@/utils/money";
 import type { Language } from "@/utils/text";
 
 import { i18n } from ".";
@@ -10,7 +10,8 @@ import { tr } from "./tr";
 /**
  * Translates an error for the user. An API error is looked up by its `errorCode` in the `errors`
  * of every domain. Its text can use the problem's `values`, `attemptsLeft`, `retryAfterSeconds`
- * and `lockedUntil`. When `values` has a `currency`, its amounts are formatted as money.
+ * and `lockedUntil`. When `values` has a `currency`, its amounts are formatted as money, and a
+ * value whose name ends in `Count` is formatted as a number.
  */
 export function getErrorMessage(error: unknown): string {
   if (error instanceof NetworkError) return i18n.t("common.connectionFailed");
@@ -44,10 +45,12 @@ function formatWait(seconds: number): string {
 
 function formatValues(values: Record<string, string>, language: Language) {
   const currency = values.currency as Currency | undefined;
+  function formatValue(name: string, value: string): string {
+    if (name.endsWith("Count")) return formatNumber(value, language, 0);
+    const isAmount = currency && /^[0-9]+\.[0-9]{2}$/.test(value);
+    return isAmount ? formatMoney(value, currency, language) : value;
+  }
   return Object.fromEntries(
-    Object.entries(values).map(([name, value]) => [
-      name,
-      currency && /^[0-9]+\.[0-9]{2}$/.test(value) ? formatMoney(value, currency, language) : value,
-    ]),
+    Object.entries(values).map(([name, value]) => [name, formatValue(name, value)]),
   );
 }
