@@ -11,6 +11,8 @@ import { Text } from "./Text";
 import { Touchable, type TouchableProps } from "./Touchable";
 
 const MAX_TITLE_LINE_COUNT = 4;
+/** A longer value would leave the titles too little width, so it goes under them. */
+const MAX_INLINE_VALUE_LENGTH = 17;
 
 export interface ListRowProps extends Pick<
   TouchableProps,
@@ -42,7 +44,7 @@ export function ListRow({
   onPress,
   ...props
 }: ListRowProps) {
-  const isCompact = useCompactLayout();
+  const isCompact = useCompactLayout() || (value ?? "").length > MAX_INLINE_VALUE_LENGTH;
   const hasChevron = onPress && value === undefined && trailing === undefined;
   const content = (
     <>

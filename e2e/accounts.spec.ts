@@ -41,6 +41,17 @@ test("a renamed account keeps its name after going back", async ({ app }) => {
   await expect(app.getButton(/^Tatil birikimi/)).toBeVisible();
 });
 
+test("a cached statement opens again with its first rows and the rest", async ({ app, page }) => {
+  const lines = app.getButton(/ · \d\d:\d\d/);
+  await openStatement(app, 60);
+  await expect(lines.nth(5)).toBeAttached();
+  await page.evaluate(() => globalThis.kervanAutomation?.resetToScreen("HomeTab"));
+
+  await app.pressButton(/^Cari hesap/);
+
+  await expect(lines.nth(5)).toBeAttached();
+});
+
 test("an empty account closes", async ({ app }) => {
   await openAccountOptions(app, /^Dolar hesabı/);
   await app.pressButton("Hesabı kapat");

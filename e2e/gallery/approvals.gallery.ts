@@ -8,7 +8,7 @@ import {
 } from "../support/corporate";
 import { createLoan } from "../support/financing";
 import { test } from "../support/gallery";
-import { createCompany } from "../support/server";
+import { callApi, createCompany } from "../support/server";
 
 const APPROVALS_TAB = { screen: "ApprovalsTab" } as const;
 const CARRIER_PAYMENT = { toName: "Marmara Lojistik Ltd. Şti.", amount: "27640.00" };
@@ -143,3 +143,19 @@ test("approvals without data", async ({ app, capture, page }) => {
     await capture("ApprovalsTab", state);
   }
 });
+
+for (const [status, headline] of [
+  ["cancelled", "İşlem geri çekildi"],
+  ["expired", "Onay süresi doldu"],
+] as const) {
+  test(`an approval that is ${status}`, async ({ app, capture }) => {
+    const { users } = await createCompanyWithPayments([PACKAGING_PAYMENT]);
+    const token = await app.signIn(users.approver);
+    const [{ id }] = (await callApi("GET", "/approvals", undefined, token)).items;
+    const approval = await callApi("GET", `/approvals/${id}`, undefined, token);
+    await app.interceptRequests(`/approvals/${id}`, { ...approval, status });
+    await app.navigate("ApprovalDetail", { approvalId: id });
+    await app.expectText(headline);
+    await capture("ApprovalDetail", status);
+  });
+}

@@ -73,3 +73,20 @@ test("a long name and a twelve-digit amount", async ({ app, capture }) => {
   await app.expectText("Muhammed");
   await capture("BulkPaymentDetail", "insufficient-funds");
 });
+
+test("a bulk payment in progress", async ({ app, capture }) => {
+  const { admin } = (await createCompany("500000.00")).users;
+  await app.signIn(admin);
+  await app.navigate("BulkPayments");
+  await uploadFile(app, PAYROLL);
+  await app.pressButton("Onayla ve kod gönder");
+  await app.getField("Onay kodu").waitFor();
+  await app.overrideFields(/^\/bulk-payments\/\w{32}$/, {
+    status: "processing",
+    processedCount: 2,
+  });
+  await app.enterCode(admin.phone);
+  await app.expectText("2 / 3 ödeme işlendi");
+  await capture("BulkPaymentDetail", "processing");
+  await app.page.unrouteAll({ behavior: "wait" });
+});

@@ -144,3 +144,27 @@ test("applications that fail to load", async ({ app, capture }) => {
   await app.page.getByRole("progressbar").last().waitFor();
   await capture("FinancingDetail", "loading");
 });
+
+test("an application in review, and an expired offer", async ({ app, capture }) => {
+  const customer = await createCustomer();
+  const financingId = await createApplication(customer.customerNo);
+  const token = await app.signIn(customer);
+  const path = `/financing/${financingId}`;
+  const application = await callApi("GET", path, undefined, token);
+  const time = application.createdAt;
+
+  const reviewed = { ...application, status: "reviewing", reviewStartedAt: time };
+  await app.interceptRequests(path, reviewed);
+  await app.navigate("FinancingDetail", { financingId });
+  await app.expectText("Başvurunuz inceleniyor");
+  await capture("FinancingDetail", "reviewing");
+
+  await app.interceptRequests(path, {
+    ...reviewed,
+    status: "expired",
+    decidedAt: time,
+    closedAt: time,
+  });
+  await app.expectText("Teklifin süresi doldu");
+  await capture("FinancingDetail", "expired");
+});

@@ -88,6 +88,17 @@ export class AppDriver {
     });
     return () => this.page.unroute(isMatch);
   }
+
+  /** Replaces `fields` in the server's responses to `pathname`, for a state that passes quickly. */
+  async overrideFields(pathname: RegExp, fields: object): Promise<void> {
+    await this.page.route(
+      (url) => url.origin === API_URL && pathname.test(url.pathname),
+      async (route) => {
+        const response = await route.fetch();
+        await route.fulfill({ response, json: { ...(await response.json()), ...fields } });
+      },
+    );
+  }
 }
 
 export const test = base.extend<{ app: AppDriver }>({
