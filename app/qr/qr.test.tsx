@@ -73,6 +73,15 @@ test("a withdrawal past its deadline is not called cancelled until the server sa
   expect(await screen.findByText(/ATM'den yanıt bekleniyor/)).toBeOnTheScreen();
 });
 
+test("a withdrawal that was not cached still follows its ATM", async () => {
+  const { api } = await openSession("QrResult", { ...ATM, status: "confirmed" });
+  await screen.findByText("Paranızı ATM'den alın");
+
+  api.setResponse(SESSION_ROUTE, buildQrSession({ ...ATM, status: "completed" }));
+
+  expect(await screen.findByText("Para çekildi")).toBeOnTheScreen();
+});
+
 test("the receive code is hidden as soon as its amount changes", async () => {
   await renderApp({ screen: { name: "ReceiveQr" } });
   await screen.findByLabelText("Hesabınızın karekodu");

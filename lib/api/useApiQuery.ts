@@ -35,6 +35,12 @@ export function useApiQuery<Path extends GetPath>(
   const api = useApi();
   const userId = useUserId();
   const key = params === null ? null : buildQueryKey(userId, path, params as object);
+  const { cache } = useSWRConfig();
+  // SWR never calls an interval function again once it has returned 0, as it does without data.
+  const refreshInterval =
+    typeof options?.refreshInterval === "function"
+      ? options.refreshInterval(key === null ? undefined : cache.get(key)?.data)
+      : options?.refreshInterval;
   const { data, error, mutate } = useSWR<GetResponse<Path>>(
     key,
     async (fetchedKey: string) => {
@@ -42,7 +48,7 @@ export function useApiQuery<Path extends GetPath>(
       recordFetch(fetchedKey);
       return body;
     },
-    options,
+    { ...options, refreshInterval },
   );
   const updatedAt = key === null ? undefined : getFetchTime(key);
   return { data, error, updatedAt, refresh: () => mutate(), mutate };

@@ -30,7 +30,6 @@ export function useApplication(token: string, forgetToken: () => Promise<void>) 
   const { api, apiUrl, device } = useServices();
   const params = { header: { "X-Case-Token": token } };
   const query = useApiQuery("/onboarding/case", params, {
-    // Inline, because SWR starts polling again only when this function's identity changes.
     refreshInterval: (current) =>
       current?.status === "video_pending" ? POLL_INTERVAL_MILLISECONDS : 0,
   });
