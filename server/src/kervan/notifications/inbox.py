@@ -11,17 +11,20 @@ from kervan.notifications.schemas import NotificationResponse, UnreadNotificatio
 NEWEST_UNREAD_COUNT = 5
 MAX_UNREAD_COUNT = 100
 
+UNREAD_INDEX_NAME = "ix_notifications_user_id_read_at"
 IS_UNREAD = (Notification.user_id == bindparam("reader_id"), Notification.read_at.is_(None))
 COUNT_UNREAD = select(func.count()).select_from(
     select(Notification.id).where(*IS_UNREAD).limit(MAX_UNREAD_COUNT).subquery()
 )
 SELECT_NEWEST_UNREAD = (
-    force_index(select(Notification), Notification, "ix_notifications_user_id_read_at")
+    force_index(select(Notification), Notification, UNREAD_INDEX_NAME)
     .where(*IS_UNREAD)
     .order_by(Notification.id.desc())
     .limit(NEWEST_UNREAD_COUNT)
 )
-UPDATE_UNREAD = update(Notification).where(*IS_UNREAD)
+UPDATE_UNREAD = (
+    update(Notification).with_hint(f"FORCE INDEX ({UNREAD_INDEX_NAME})").where(*IS_UNREAD)
+)
 
 
 def list_notifications(
