@@ -24,7 +24,6 @@ export function ApplicationFields({ form }: { form: ApplicationForm }) {
       />
       <PurchaseFields form={form} />
       <Deferred>
-        {" "}
         <Card>
           <FormIbanField
             control={control}
