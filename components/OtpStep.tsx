@@ -20,7 +20,7 @@ import { Text } from "./Text";
 
 const CODE_LENGTH = 6;
 
-interface OtpStepProps extends PropsWithChildren {
+export interface OtpStepProps extends PropsWithChildren {
   /** Identifies what the code authorises, such as a draft's id. */
   subjectKey: string;
   requestChallenge: () => Promise<Challenge>;

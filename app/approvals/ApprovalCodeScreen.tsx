@@ -2,15 +2,13 @@ import { useTranslation } from "react-i18next";
 
 import type { ScreenProps } from "@/app/navigation/definitions";
 import { Banner } from "@/components/Banner";
-import { OtpStep } from "@/components/OtpStep";
-import { UnknownOutcome } from "@/components/UnknownOutcome";
+import { MoneyCodeStep } from "@/components/MoneyCodeStep";
 import { DecisionSummary } from "@/components/approvals/DecisionSummary";
 import {
   type DecisionInput,
   useBatchDecision,
   useSingleDecision,
 } from "@/lib/approvals/useDecisionAction";
-import { isOutcomeUnknown } from "@/lib/moneyActions/useMoneyAction";
 
 interface DecisionProps {
   approvalIds: string[];
@@ -44,19 +42,17 @@ function CodeStep({
   requestChallenge,
 }: DecisionProps & ReturnType<typeof useSingleDecision>) {
   const { t } = useTranslation();
-  if (isOutcomeUnknown(action)) return <UnknownOutcome action={action} />;
   return (
-    <OtpStep
+    <MoneyCodeStep
+      action={action}
       subjectKey={[decision, ...approvalIds].join()}
       requestChallenge={requestChallenge}
-      onSubmit={action.submit}
-      error={action.error}
     >
       <Banner
         tone={decision === "approve" ? "primary" : "warning"}
         message={t(`approvals.codeNotices.${decision}`, { reason, count: approvalIds.length })}
       />
       <DecisionSummary approvalIds={approvalIds} />
-    </OtpStep>
+    </MoneyCodeStep>
   );
 }

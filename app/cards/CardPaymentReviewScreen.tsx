@@ -12,34 +12,27 @@ import { UnknownOutcome } from "@/components/UnknownOutcome";
 import { DebtAfterPayment } from "@/components/cards/DebtAfterPayment";
 import { PaymentDetails } from "@/components/cards/PaymentDetails";
 import { getData } from "@/lib/api/client";
-import { useApiQuery, usePrimeQuery } from "@/lib/api/useApiQuery";
-import { isOutcomeUnknown, useMoneyAction } from "@/lib/moneyActions/useMoneyAction";
-import { showResult } from "@/lib/navigation";
+import { useApiQuery } from "@/lib/api/useApiQuery";
+import { isOutcomeUnknown } from "@/lib/moneyActions/useMoneyAction";
+import { useSubjectAction } from "@/lib/moneyActions/useSubjectAction";
 import { useApi } from "@/lib/services";
 
 export function CardPaymentReviewScreen({ route }: ScreenProps<"CardPaymentReview">) {
   const { t } = useTranslation();
   const api = useApi();
-  const primeQuery = usePrimeQuery();
   const { draftId } = route.params;
   const path = { id: draftId };
   const query = useApiQuery("/card-payments/{id}", { path });
-  const resultScreen = { name: "CardPaymentReceipt", params: { paymentId: draftId } } as const;
 
-  const action = useMoneyAction({
-    subject: {
+  const action = useSubjectAction(
+    {
       path: "/card-payments/{id}",
       id: draftId,
       unexecutedStatuses: ["draft"],
-      resultScreen,
+      resultScreen: { name: "CardPaymentReceipt", params: { paymentId: draftId } },
     },
-    send: (header) =>
-      getData(api.POST("/card-payments", { params: { header }, body: { draftId } })),
-    onSuccess: (payment) => {
-      primeQuery("/card-payments/{id}", { path }, payment);
-      showResult(resultScreen);
-    },
-  });
+    (header) => getData(api.POST("/card-payments", { params: { header }, body: { draftId } })),
+  );
 
   if (isOutcomeUnknown(action)) return <UnknownOutcome action={action} />;
   const footer = query.data && (

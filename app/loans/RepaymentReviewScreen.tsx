@@ -13,12 +13,11 @@ import { RepaymentDetails } from "@/components/loans/RepaymentDetails";
 import { getData } from "@/lib/api/client";
 import { isRefusal } from "@/lib/api/errors";
 import { useRefreshCustomerData } from "@/lib/api/refresh";
-import { usePrimeQuery } from "@/lib/api/useApiQuery";
 import { getErrorMessage } from "@/lib/i18n/errorMessage";
 import type { Repayment } from "@/lib/loans/queries";
 import { useRepaymentDraft } from "@/lib/loans/useRepaymentDraft";
-import { isOutcomeUnknown, useMoneyAction } from "@/lib/moneyActions/useMoneyAction";
-import { showResult } from "@/lib/navigation";
+import { isOutcomeUnknown } from "@/lib/moneyActions/useMoneyAction";
+import { useSubjectAction } from "@/lib/moneyActions/useSubjectAction";
 import { useApi } from "@/lib/services";
 
 export function RepaymentReviewScreen({ navigation, route }: ScreenProps<"RepaymentReview">) {
@@ -53,19 +52,18 @@ export function RepaymentReviewScreen({ navigation, route }: ScreenProps<"Repaym
 function DraftConfirmation({ draft, onChange }: { draft: Repayment; onChange: () => void }) {
   const { t } = useTranslation();
   const api = useApi();
-  const primeQuery = usePrimeQuery();
   const { id } = draft;
-  const resultScreen = { name: "RepaymentDetail", params: { repaymentId: id } } as const;
 
-  const action = useMoneyAction({
-    subject: { path: "/loan-repayments/{id}", id, unexecutedStatuses: ["draft"], resultScreen },
-    send: (header) =>
-      getData(api.POST("/loan-repayments", { params: { header }, body: { draftId: id } })),
-    onSuccess: (repayment) => {
-      primeQuery("/loan-repayments/{id}", { path: { id } }, repayment);
-      showResult(resultScreen);
+  const action = useSubjectAction(
+    {
+      path: "/loan-repayments/{id}",
+      id,
+      unexecutedStatuses: ["draft"],
+      resultScreen: { name: "RepaymentDetail", params: { repaymentId: id } },
     },
-  });
+    (header) =>
+      getData(api.POST("/loan-repayments", { params: { header }, body: { draftId: id } })),
+  );
 
   if (isOutcomeUnknown(action)) return <UnknownOutcome action={action} />;
   const footer = (

@@ -2,6 +2,7 @@ import { getData } from "@/lib/api/client";
 import type { OtpProof, Schemas } from "@/lib/api/types";
 import { usePrimeQuery } from "@/lib/api/useApiQuery";
 import { useMoneyAction } from "@/lib/moneyActions/useMoneyAction";
+import { useSubjectAction } from "@/lib/moneyActions/useSubjectAction";
 import { showResult } from "@/lib/navigation";
 import { useApi } from "@/lib/services";
 
@@ -14,24 +15,23 @@ export interface DecisionInput {
 
 export function useSingleDecision(approvalId: string, input: DecisionInput) {
   const api = useApi();
-  const primeQuery = usePrimeQuery();
   const path = { id: approvalId };
-  const resultScreen = { name: "ApprovalDetail", params: { approvalId } } as const;
 
-  const action = useMoneyAction({
-    subject: { path: "/approvals/{id}", ...path, unexecutedStatuses: ["pending"], resultScreen },
-    send: (header, proof: OtpProof) =>
+  const action = useSubjectAction(
+    {
+      path: "/approvals/{id}",
+      id: approvalId,
+      unexecutedStatuses: ["pending"],
+      resultScreen: { name: "ApprovalDetail", params: { approvalId } },
+    },
+    (header, proof: OtpProof) =>
       getData(
         api.POST("/approvals/{id}/decision", {
           params: { header, path },
           body: { ...input, ...proof },
         }),
       ),
-    onSuccess: (approval) => {
-      primeQuery("/approvals/{id}", { path }, approval);
-      showResult(resultScreen);
-    },
-  });
+  );
   const body = { decision: input.decision };
   const requestChallenge = () =>
     getData(api.POST("/approvals/{id}/challenge", { params: { path }, body }));

@@ -19,7 +19,7 @@ import {
   watchedSubjectIds,
 } from "./pendingActions";
 
-type IdempotencyHeader = { "Idempotency-Key": string };
+export type IdempotencyHeader = { "Idempotency-Key": string };
 
 interface MoneyActionOptions<Input, Result> {
   /** Without a subject, an unknown outcome is resolved by repeating the request under its key. */

@@ -1,7 +1,6 @@
 import type { Schemas } from "@/lib/api/types";
-import { usePrimeQuery } from "@/lib/api/useApiQuery";
-import { type MoneyAction, useMoneyAction } from "@/lib/moneyActions/useMoneyAction";
-import { showResult } from "@/lib/navigation";
+import type { IdempotencyHeader, MoneyAction } from "@/lib/moneyActions/useMoneyAction";
+import { useSubjectAction } from "@/lib/moneyActions/useSubjectAction";
 
 type Participation = Schemas["ParticipationResponse"];
 
@@ -9,17 +8,15 @@ type Participation = Schemas["ParticipationResponse"];
 export function useParticipationAction<Input = void>(
   id: string,
   currentStatus: Participation["status"],
-  send: (header: { "Idempotency-Key": string }, input: Input) => Promise<Participation>,
+  send: (header: IdempotencyHeader, input: Input) => Promise<Participation>,
 ): MoneyAction<Input> {
-  const primeQuery = usePrimeQuery();
-  const path = "/participations/{id}";
-  const resultScreen = { name: "ParticipationResult", params: { participationId: id } } as const;
-  return useMoneyAction({
-    subject: { path, id, unexecutedStatuses: [currentStatus], resultScreen },
-    send,
-    onSuccess: (participation) => {
-      primeQuery(path, { path: { id } }, participation);
-      showResult(resultScreen);
+  return useSubjectAction(
+    {
+      path: "/participations/{id}",
+      id,
+      unexecutedStatuses: [currentStatus],
+      resultScreen: { name: "ParticipationResult", params: { participationId: id } },
     },
-  });
+    send,
+  );
 }

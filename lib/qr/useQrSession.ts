@@ -1,7 +1,7 @@
 import type { Schemas } from "@/lib/api/types";
-import { useApiQuery, usePrimeQuery } from "@/lib/api/useApiQuery";
-import { useMoneyAction } from "@/lib/moneyActions/useMoneyAction";
-import { showResult } from "@/lib/navigation";
+import { useApiQuery } from "@/lib/api/useApiQuery";
+import type { IdempotencyHeader } from "@/lib/moneyActions/useMoneyAction";
+import { useSubjectAction } from "@/lib/moneyActions/useSubjectAction";
 
 export type QrSession = Schemas["QrSessionResponse"];
 export type AtmOrder = Schemas["AtmConfirmationRequest"];
@@ -25,24 +25,18 @@ export function useQrSession(sessionId: string) {
 export function useQrConfirmation<Input>(
   sessionId: string,
   send: (
-    params: { header: { "Idempotency-Key": string }; path: { id: string } },
+    params: { header: IdempotencyHeader; path: { id: string } },
     input: Input,
   ) => Promise<QrSession>,
 ) {
-  const primeQuery = usePrimeQuery();
   const path = { id: sessionId };
-  const resultScreen = { name: "QrResult", params: { sessionId } } as const;
-  return useMoneyAction({
-    subject: {
+  return useSubjectAction(
+    {
       path: "/qr/sessions/{id}",
       id: sessionId,
       unexecutedStatuses: ["scanned", "expired"],
-      resultScreen,
+      resultScreen: { name: "QrResult", params: { sessionId } },
     },
-    send: (header, input: Input) => send({ header, path }, input),
-    onSuccess: (session) => {
-      primeQuery("/qr/sessions/{id}", { path }, session);
-      showResult(resultScreen);
-    },
-  });
+    (header, input: Input) => send({ header, path }, input),
+  );
 }

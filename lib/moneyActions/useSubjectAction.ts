@@ -1,0 +1,23 @@
+import type { GetParameters, GetPath, GetResponse } from "@/lib/api/types";
+import { usePrimeQuery } from "@/lib/api/useApiQuery";
+import { showResult } from "@/lib/navigation";
+
+import type { ActionSubject } from "./pendingActions";
+import { type IdempotencyHeader, type MoneyAction, useMoneyAction } from "./useMoneyAction";
+
+/** A money action that returns its executed `subject`, and ends the flow on `subject.resultScreen`. */
+export function useSubjectAction<Path extends GetPath, Input = void>(
+  subject: ActionSubject & { path: Path },
+  send: (header: IdempotencyHeader, input: Input) => Promise<GetResponse<Path>>,
+): MoneyAction<Input> {
+  const primeQuery = usePrimeQuery();
+  return useMoneyAction({
+    subject,
+    send,
+    onSuccess: (record) => {
+      const params = { path: { id: subject.id } } as GetParameters<Path>;
+      primeQuery<Path>(subject.path, params, record);
+      showResult(subject.resultScreen);
+    },
+  });
+}
