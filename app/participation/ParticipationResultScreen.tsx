@@ -32,7 +32,6 @@ export function ParticipationResultScreen({
     >
       <QueryView query={query} skeleton={<ResultSkeleton />}>
         {({ payoutAmount, currency }) =>
-          // After a restart, the cached draft is here until its refresh arrives.
           payoutAmount === null ? (
             <ResultSkeleton />
           ) : (

@@ -14,7 +14,7 @@ export class NetworkError extends Error {
   override name = "NetworkError";
 }
 
-/** The request was lost before it reached the server, so it can be sent again. */
+/** The request got no answer and was not executed, so it can be sent again. */
 export class NotExecutedError extends Error {
   override name = "NotExecutedError";
 }

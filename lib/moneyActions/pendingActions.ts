@@ -1,8 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 
-import type { Api } from "@/lib/api/client";
 import type { GetPath } from "@/lib/api/types";
-import { fetchPath } from "@/lib/api/useApiQuery";
 import type { Destination } from "@/lib/navigation";
 
 const KEY_PREFIX = "pending-action/";
@@ -43,10 +41,4 @@ export async function listPendingActions(userId: string): Promise<PendingAction[
   return entries
     .flatMap(([, value]): PendingAction[] => (value ? [JSON.parse(value)] : []))
     .filter((action) => action.userId === userId);
-}
-
-export async function isSubjectExecuted(api: Api, subject: ActionSubject): Promise<boolean> {
-  const params = { path: { id: subject.id } };
-  const { status } = await fetchPath<{ status: string }>(api, subject.path, params);
-  return !subject.unexecutedStatuses.includes(status);
 }

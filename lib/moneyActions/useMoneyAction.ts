@@ -11,9 +11,10 @@ import { playResultHaptic } from "@/lib/haptics";
 import { getIsOffline, useNetworkStore } from "@/lib/network";
 import { useApi } from "@/lib/services";
 
+import { fetchOutcome, OUTCOME_POLL_MILLISECONDS } from "./outcome";
 import {
   type ActionSubject,
-  isSubjectExecuted,
+  type PendingAction,
   removePendingAction,
   savePendingAction,
   watchedSubjectIds,
@@ -36,6 +37,12 @@ export interface MoneyAction<Input = void> {
   checkOutcome: () => Promise<void>;
 }
 
+/** A request that has been sent, until its outcome is known. */
+interface Attempt<Result> {
+  sendRequest: () => Promise<Result>;
+  pendingAction: PendingAction | undefined;
+}
+
 type State<Result> = { status: MoneyAction["status"]; error?: unknown; result?: Result };
 
 /** The only way the app moves money: exactly once, and never reported as failed on a guess. */
@@ -51,53 +58,51 @@ export function useMoneyAction<Result, Input = void>({
   const [state, setState] = useState<State<Result>>({ status: "idle" });
   // Refs, because the second tap of a double tap arrives before the next render.
   const isBusy = useRef(false);
-  const idempotencyKey = useRef<string>(undefined);
-  const repeatRequest = useRef<() => Promise<Result>>(undefined);
+  const attempt = useRef<Attempt<Result>>(undefined);
 
-  async function succeed(result: Result | undefined) {
-    idempotencyKey.current = undefined;
-    if (subject) await removePendingAction(subject);
+  async function finishAttempt(finalState: State<Result>) {
+    const pendingAction = attempt.current?.pendingAction;
+    attempt.current = undefined;
+    if (pendingAction) await removePendingAction(pendingAction.subject);
+    playResultHaptic(finalState.status === "succeeded" ? "success" : "error");
+    setState(finalState);
+  }
+
+  function succeed(result: Result | undefined) {
     refreshCustomerData();
-    playResultHaptic("success");
-    setState({ status: "succeeded", result });
+    return finishAttempt({ status: "succeeded", result });
   }
 
-  function fail(error: unknown) {
-    playResultHaptic("error");
-    setState({ status: "idle", error });
-  }
+  const fail = (error: unknown) => finishAttempt({ status: "idle", error });
 
-  /** `error` is what to show if the action turns out not to have been executed. */
-  async function resolveOutcome(error: unknown) {
-    try {
-      if (!subject) return await succeed(await repeatRequest.current?.());
-      if (await isSubjectExecuted(api, subject)) return await succeed(undefined);
-      fail(error);
-    } catch (checkError) {
-      if (!subject && isRefusal(checkError)) fail(checkError);
-      else setState({ status: "unknown" });
+  async function resolveOutcome({ pendingAction, sendRequest }: Attempt<Result>) {
+    if (!pendingAction) {
+      return sendRequest().then(succeed, (error: unknown) =>
+        isRefusal(error) ? fail(error) : setState({ status: "unknown" }),
+      );
     }
+    const outcome = await fetchOutcome(api, pendingAction);
+    if (outcome === "executed") await succeed(undefined);
+    else if (outcome === "not_executed") await fail(new NotExecutedError("The request was lost"));
+    else setState({ status: "unknown" });
   }
 
   async function sendAction(input: Input) {
+    // The previous attempt's outcome is still unknown.
+    if (attempt.current) return;
     if (getIsOffline(useNetworkStore.getState())) return fail(new NetworkError("Offline"));
-    const wasSentBefore = idempotencyKey.current !== undefined;
-    const key = (idempotencyKey.current ??= randomUUID());
-    repeatRequest.current = () => send({ "Idempotency-Key": key }, input);
+    const idempotencyKey = randomUUID();
+    const sendRequest = () => send({ "Idempotency-Key": idempotencyKey }, input);
+    const pendingAction =
+      subject && userId ? { userId, idempotencyKey, subject, sentAt: getServerTime() } : undefined;
+    attempt.current = { sendRequest, pendingAction };
     setState({ status: "submitting" });
     try {
-      if (subject && userId) {
-        await savePendingAction({ userId, idempotencyKey: key, subject, sentAt: getServerTime() });
-      }
-      await succeed(await repeatRequest.current());
+      if (pendingAction) await savePendingAction(pendingAction);
+      await succeed(await sendRequest());
     } catch (error) {
       reportError(error);
-      if (!isRefusal(error)) return resolveOutcome(new NotExecutedError("The request was lost"));
-      // An earlier attempt may have arrived late and be the cause of this refusal.
-      if (subject && wasSentBefore) return resolveOutcome(error);
-      idempotencyKey.current = undefined;
-      if (subject) await removePendingAction(subject);
-      fail(error);
+      await (isRefusal(error) ? fail(error) : resolveOutcome({ sendRequest, pendingAction }));
     }
   }
 
@@ -108,9 +113,10 @@ export function useMoneyAction<Result, Input = void>({
   }
 
   const checkOutcome = () =>
-    runExclusively(() => {
+    runExclusively(async () => {
+      if (!attempt.current) return;
       setState({ status: "checking" });
-      return resolveOutcome(new NotExecutedError("The request was lost"));
+      await resolveOutcome(attempt.current);
     });
 
   usePreventRemove(state.status === "submitting", () => undefined);
@@ -121,17 +127,15 @@ export function useMoneyAction<Result, Input = void>({
     if (state.status === "succeeded") notifySuccess(state.result);
   }, [state]);
 
-  const checkAfterReconnect = useEffectEvent(checkOutcome);
+  const pollOutcome = useEffectEvent(checkOutcome);
   useEffect(() => {
     if (state.status !== "unknown") return;
-    return useNetworkStore.subscribe((network, previous) => {
-      if (getIsOffline(previous) && !getIsOffline(network)) void checkAfterReconnect();
-    });
+    const timer = setInterval(() => void pollOutcome(), OUTCOME_POLL_MILLISECONDS);
+    return () => clearInterval(timer);
   }, [state.status]);
 
   const subjectId = subject?.id;
   useEffect(() => {
-    idempotencyKey.current = undefined;
     if (subjectId === undefined) return;
     watchedSubjectIds.add(subjectId);
     return () => void watchedSubjectIds.delete(subjectId);

@@ -53,9 +53,9 @@ export const en: typeof tr = {
   outcome: {
     unknownTitle: "We are confirming your transaction",
     unknownMessage:
-      "The connection dropped before we could confirm it. Your transaction may have gone through, so please do not repeat it. We will show the result once you are back online.",
+      "We have no answer yet. Your transaction may have gone through, so please do not repeat it. If you are online, the result usually appears here within a minute.",
     check: "Check result",
-    notExecuted: "The request did not reach us and no money moved. You can try again.",
+    notExecuted: "The transaction did not go through and no money moved. You can try again.",
     earlierNotExecuted: "Your interrupted transaction did not go through; no money moved.",
   },
   validation: {

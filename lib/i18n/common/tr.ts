@@ -51,9 +51,9 @@ export const tr = {
   outcome: {
     unknownTitle: "İşleminizin sonucu bekleniyor",
     unknownMessage:
-      "Yanıt gelmeden bağlantı kesildi. İşleminiz gerçekleşmiş olabilir; lütfen tekrarlamayın. Bağlantı gelince sonucu göstereceğiz.",
+      "Henüz yanıt alamadık. İşleminiz gerçekleşmiş olabilir; lütfen tekrarlamayın. İnternete bağlıysanız sonuç genellikle bir dakika içinde burada görünür.",
     check: "Sonucu kontrol et",
-    notExecuted: "İşlem bize ulaşmadı, hesabınızdan para çıkmadı. Tekrar deneyebilirsiniz.",
+    notExecuted: "İşlem gerçekleşmedi, hesabınızdan para çıkmadı. Tekrar deneyebilirsiniz.",
     earlierNotExecuted: "Yarım kalan işleminiz gerçekleşmedi; hesabınızdan para çıkmadı.",
   },
   validation: {
