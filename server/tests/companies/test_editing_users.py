@@ -4,6 +4,7 @@ from dev.factories import PASSWORD
 from kervan.auth.models import Permission, Role, User
 from kervan.common.database import Transaction
 from tests.support.bank import get_error, run_in_parallel
+from tests.support.cards import create_credit_card
 from tests.support.corporate import (
     add_user,
     build_change,
@@ -52,6 +53,21 @@ def test_role_change_takes_effect_on_the_next_request(company):
     change_user(company.admin, company.maker.user.id, role="viewer")
 
     assert get_error(company.maker.create_draft(company.account, "100.00")) == (403, "forbidden")
+
+
+def list_cards_of_second_admin(bank, company, **changes):
+    change_user(company.admin, company.maker.user.id, role="admin")
+    create_credit_card(bank, company.company.customer)
+    change_user(company.admin, company.maker.user.id, **changes)
+    return company.maker.get("/cards").json()["items"]
+
+
+def test_demoted_admin_loses_the_credit_card(bank, company):
+    assert list_cards_of_second_admin(bank, company, role="maker") == []
+
+
+def test_edited_admin_keeps_the_credit_card(bank, company):
+    assert len(list_cards_of_second_admin(bank, company, name="Can Yılmaz")) == 1
 
 
 def test_account_left_out_of_the_permissions_becomes_invisible(company):

@@ -7,7 +7,7 @@ from sqlalchemy import bindparam, select
 
 from kervan.auth.actor import Actor, load_actor, record_user_action
 from kervan.auth.challenges import consume_challenge, send_challenge
-from kervan.auth.models import Customer, User
+from kervan.auth.models import Customer, Role, User
 from kervan.auth.passwords import TemporaryPassword
 from kervan.auth.policy import Capability, list_account_access, require_capability
 from kervan.auth.schemas import ChallengeResponse, OtpProof
@@ -115,6 +115,9 @@ def update_user(
     )
     account_ids = _list_grantable_account_ids(transaction, actor)
     users.replace_permissions(transaction, updated, account_ids, request.permissions)
+    if updated.role is not Role.ADMIN:
+        # Only staff grant a credit card, and only to admins, so nobody could revoke it later.
+        users.revoke_credit_card_permissions(transaction, updated)
 
     if updated.is_active == user.is_active:
         action, template = "company_user.updated", notices.UPDATED_BODY

@@ -14,7 +14,7 @@ from kervan.common.errors import NotFoundError
 from kervan.common.money import ZERO, Currency
 from kervan.companies import notices
 from kervan.companies.schemas import NewUserDetails, PermissionGrant
-from kervan.ledger.models import Account, AccountStatus
+from kervan.ledger.models import Account, AccountStatus, AccountType
 
 
 def create_company(
@@ -96,6 +96,17 @@ def replace_permissions(
         )
     )
     transaction.insert_records([_build_permission(user, grant) for grant in grants])
+
+
+def revoke_credit_card_permissions(transaction: Transaction, user: User) -> None:
+    card_account_ids = select(Account.id).where(
+        Account.customer_id == user.customer_id, Account.type == AccountType.CREDIT_CARD
+    )
+    transaction.execute(
+        delete(Permission).where(
+            Permission.user_id == user.id, Permission.account_id.in_(card_account_ids)
+        )
+    )
 
 
 def _build_permission(user: User, grant: PermissionGrant) -> Permission:
