@@ -111,6 +111,24 @@ test("the code step of a batch shows its total", async () => {
   expect(await screen.findByText("₺35.000,50")).toBeOnTheScreen();
 });
 
+test("the code step of a batch shows its fees", async () => {
+  await renderApp({ api: createApproverApi(), screen: TAB });
+
+  await startBatchApproval();
+
+  expect(await screen.findByText("₺33,52")).toBeOnTheScreen();
+});
+
+test("a bulk payment shows the fees of its rows", async () => {
+  const api = createApproverApi();
+  const approval = buildApproval({ kind: "bulk_payment", transfer: null, fee: "8370.00" });
+  api.setResponse("GET /approvals/packaging", approval);
+
+  await renderApp({ api, screen: DETAIL });
+
+  expect(await screen.findByText("₺8.370,00")).toBeOnTheScreen();
+});
+
 test("a batch result says why an item failed", async () => {
   const { api } = await renderApp({ api: createApproverApi(), screen: TAB });
   const values = { shortfall: "250.00", currency: "TRY" };

@@ -22,7 +22,10 @@ export function ApprovalDetails({ approval }: { approval: Approval }) {
         { label: t("approvals.detail.iban"), value: transfer && formatIban(transfer.toIban) },
         { label: t("approvals.detail.kind"), value: getKindLabel(approval, t) },
         { label: t("common.amount"), value: formatMoney(approval.amount, currency) },
-        { label: t("common.fee"), value: transfer && formatMoney(transfer.fee, currency) },
+        {
+          label: t("common.fee"),
+          value: approval.kind !== "loan_repayment" && formatMoney(approval.fee, currency),
+        },
         { label: t("approvals.detail.description"), value: transfer?.description },
         { label: t("common.account"), value: accountLabel },
         {

@@ -7,6 +7,7 @@ import { getKindLabel } from "@/lib/approvals/kinds";
 import { type Approval, useApprovalBatch } from "@/lib/approvals/queries";
 import { sumByCurrency } from "@/lib/approvals/totals";
 import { useFormat } from "@/lib/i18n/useFormat";
+import { Decimal } from "@/utils/money";
 
 import { ApprovalDetails } from "./ApprovalDetails";
 
@@ -47,6 +48,15 @@ function BatchSummary({ approvals }: { approvals: Approval[] }) {
           valueColor="primary"
         />
       ))}
+      {sumByCurrency(approvals, "fee")
+        .filter(({ amount }) => !new Decimal(amount).isZero())
+        .map(({ currency, amount }) => (
+          <ListRow
+            key={currency}
+            title={t("approvals.extraFees")}
+            value={formatMoney(amount, currency)}
+          />
+        ))}
     </ListCard>
   );
 }

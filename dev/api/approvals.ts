@@ -13,6 +13,7 @@ export function buildApproval(overrides: Partial<Approval> = {}): Approval {
     subjectId: "transfer",
     status: "pending",
     amount: "15000.00",
+    fee: "16.76",
     currency: "TRY",
     counterparty: "Ege Ambalaj Ltd. Şti.",
     transfer: {

@@ -10,6 +10,7 @@ export const en: typeof tr = {
   itemCount: "{{itemCount}} payments",
   showMore: "Show more",
   preparedBy: "Prepared by {{name}}",
+  extraFees: "Plus fees",
   noFunds: "Insufficient funds",
   kinds: { transfer: "Transfer", loan_repayment: "Repayment", bulk_payment: "Bulk payment" },
   statuses: {
@@ -41,6 +42,7 @@ export const en: typeof tr = {
     kind: "Type",
     description: "Description",
     available: "Available balance",
+    extraFees: "Plus fees",
     noFunds:
       "The balance does not cover this payment. You can approve it once the account is funded.",
     showSubject: "View payment",

@@ -8,6 +8,7 @@ export const tr = {
   itemCount: "{{itemCount}} işlem",
   showMore: "Daha fazla göster",
   preparedBy: "Hazırlayan {{name}}",
+  extraFees: "Ayrıca işlem ücreti",
   noFunds: "Bakiye yetersiz",
   kinds: { transfer: "Transfer", loan_repayment: "Finansman ödemesi", bulk_payment: "Toplu ödeme" },
   statuses: {
@@ -39,6 +40,7 @@ export const tr = {
     kind: "İşlem türü",
     description: "Açıklama",
     available: "Kullanılabilir bakiye",
+    extraFees: "Ayrıca işlem ücreti",
     noFunds: "Hesabın bakiyesi bu ödemeye yetmiyor. Hesaba para geldiğinde onaylayabilirsiniz.",
     showSubject: "İşlemi görüntüle",
   },

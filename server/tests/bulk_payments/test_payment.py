@@ -113,6 +113,25 @@ def test_decision_settles_a_waiting_file(bank, company, maker, decision, expecte
     assert bank.list_records(BulkPayment)[0].status == expected
 
 
+def test_approver_sees_the_fees_of_a_waiting_file(bank, company, maker):
+    waiting = submit_file(maker, company.account, build_payroll(3, "5000.00")).json()
+
+    [approval] = bank.sign_in(company.users[Role.APPROVER]).get("/approvals").json()["items"]
+
+    assert approval["fee"] == waiting["fee"] == "25.11"
+
+
+def test_waiting_file_lacks_funds_when_only_its_fees_are_missing(bank):
+    company = bank.create_company("15030.00", maker_limit="10000.00")
+    maker = bank.sign_in(company.users[Role.MAKER])
+    submit_file(maker, company.account, build_payroll(3, "5000.00"))
+    maker.send_transfer(company.account, "10.00")
+
+    [approval] = bank.sign_in(company.users[Role.APPROVER]).get("/approvals").json()["items"]
+
+    assert (approval["availableBalance"], approval["hasSufficientFunds"]) == ("15011.63", False)
+
+
 def test_maker_cancels_a_waiting_file(company, maker):
     waiting = submit_file(maker, company.account, build_payroll(3, "5000.00")).json()
 

@@ -15,6 +15,7 @@ from kervan.approvals.schemas import (
 from kervan.auth.actor import Actor
 from kervan.auth.models import User
 from kervan.auth.policy import list_account_access
+from kervan.bulk_payments.models import BulkPayment
 from kervan.common.database import EntityT, Transaction
 from kervan.common.errors import ForbiddenError, NotFoundError
 from kervan.common.money import ZERO
@@ -94,26 +95,30 @@ def describe_approvals(
     transaction: Transaction, requests: Sequence[ApprovalRequest]
 ) -> list[ApprovalResponse]:
     accounts = _fetch_by_id(transaction, Account, {item.account_id for item in requests})
-    transfers = _fetch_by_id(transaction, Transfer, {item.subject_id for item in requests})
+    subject_ids = {item.subject_id for item in requests}
+    transfers = _fetch_by_id(transaction, Transfer, subject_ids)
+    bulk_payments = _fetch_by_id(transaction, BulkPayment, subject_ids)
     user_ids = {user_id for item in requests for user_id in (item.maker_id, item.approver_id)}
     users = _fetch_by_id(transaction, User, user_ids)
 
     def describe_request(request: ApprovalRequest) -> ApprovalResponse:
         transfer = transfers.get(request.subject_id)
         available_balance = get_available_balance(accounts[request.account_id])
-        total = request.amount + (transfer.fee if transfer else ZERO)
+        payment = transfer or bulk_payments.get(request.subject_id)
+        fee = payment.fee if payment else ZERO
         return ApprovalResponse(
             id=request.id,
             kind=request.kind,
             subject_id=request.subject_id,
             status=get_current_status(transaction, request),
             amount=request.amount,
+            fee=fee,
             currency=request.currency,
             counterparty=request.counterparty,
             transfer=ApprovalTransfer.model_validate(transfer) if transfer else None,
             account_id=request.account_id,
             available_balance=available_balance,
-            has_sufficient_funds=total <= available_balance,
+            has_sufficient_funds=request.amount + fee <= available_balance,
             maker_id=request.maker_id,
             maker_name=users[request.maker_id].name,
             approver_name=users[request.approver_id].name if request.approver_id else None,

@@ -72,6 +72,8 @@ class ApprovalResponse(Schema):
     subject_id: str
     status: ApprovalStatus
     amount: Amount
+    # Debited on top of `amount`.
+    fee: Amount
     currency: Currency
     counterparty: str
     # Set when `kind` is `transfer`.
