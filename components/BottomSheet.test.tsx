@@ -5,7 +5,7 @@ import { Modal, TextInput } from "react-native";
 
 import { i18n } from "@/lib/i18n";
 
-import { SheetDiscardGuard } from "./BottomSheet";
+import { SheetDiscardGuard } from "./SheetDiscardGuard";
 import { Button } from "./Button";
 import { ConfirmSheet } from "./ConfirmSheet";
 

@@ -1,12 +1,4 @@
-import {
-  createContext,
-  type PropsWithChildren,
-  use,
-  useEffect,
-  useEffectEvent,
-  useRef,
-  useState,
-} from "react";
+import { type PropsWithChildren, useEffect, useEffectEvent, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, Modal, Platform, Pressable, ScrollView, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
@@ -15,8 +7,8 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { createStyles } from "@/styles/theme";
 import { radius, space } from "@/styles/tokens";
 
-import { Button } from "./Button";
 import { IconButton } from "./IconButton";
+import { DiscardQuestion, SheetContext, useSheetControls } from "./SheetDiscardGuard";
 import { Row, Stack } from "./Stack";
 import { Text } from "./Text";
 
@@ -27,13 +19,6 @@ export interface BottomSheetProps extends PropsWithChildren {
   /** Runs once the sheet is gone. Open another sheet, a share dialog or a screen only from here. */
   onDismissed?: () => void;
 }
-
-interface SheetControls {
-  setHasInput: (hasInput: boolean) => void;
-  requestClose: () => void;
-}
-
-const SheetContext = createContext<SheetControls | null>(null);
 
 export function BottomSheet({ title, isOpen, onClose, onDismissed, children }: BottomSheetProps) {
   const [hasInput, setHasInput] = useState(false);
@@ -121,44 +106,6 @@ function SheetContent({ title, isConfirmingDiscard, onDiscard, children }: Sheet
       </View>
     </KeyboardAvoidingView>
   );
-}
-
-function DiscardQuestion({ onDiscard }: { onDiscard: () => void }) {
-  const { t } = useTranslation();
-  return (
-    <>
-      <Text role="alert" color="textMuted">
-        {t("common.discard.sheetMessage")}
-      </Text>
-      <Stack gap="sm">
-        <Button variant="danger" label={t("common.discard.sheetConfirm")} onPress={onDiscard} />
-        <SheetCancelButton label={t("common.discard.keepEditing")} />
-      </Stack>
-    </>
-  );
-}
-
-function useSheetControls(): SheetControls {
-  const controls = use(SheetContext);
-  if (!controls) throw new Error("useSheetControls needs a BottomSheet ancestor");
-  return controls;
-}
-
-/** While `hasInput`, the user is asked before the sheet closes. `isOpen={false}` passes freely. */
-export function SheetDiscardGuard({ hasInput }: { hasInput: boolean }) {
-  const { setHasInput } = useSheetControls();
-  useEffect(() => {
-    setHasInput(hasInput);
-    return () => setHasInput(false);
-  }, [hasInput, setHasInput]);
-  return null;
-}
-
-/** Closes the sheet as its backdrop does, so `SheetDiscardGuard` applies. */
-export function SheetCancelButton({ label }: { label?: string }) {
-  const { t } = useTranslation();
-  const { requestClose } = useSheetControls();
-  return <Button variant="secondary" label={label ?? t("common.dismiss")} onPress={requestClose} />;
 }
 
 const useStyles = createStyles((colors) => ({

@@ -1,6 +1,7 @@
 import { ErrorBanner } from "./Banner";
-import { BottomSheet, type BottomSheetProps, SheetCancelButton } from "./BottomSheet";
+import { BottomSheet, type BottomSheetProps } from "./BottomSheet";
 import { Button, type ButtonProps } from "./Button";
+import { SheetCancelButton } from "./SheetDiscardGuard";
 import { Stack } from "./Stack";
 import { Text } from "./Text";
 

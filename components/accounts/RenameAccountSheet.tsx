@@ -1,10 +1,10 @@
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { SheetDiscardGuard } from "@/components/BottomSheet";
 import { Card } from "@/components/Card";
 import { ConfirmSheet } from "@/components/ConfirmSheet";
 import { FormTextField } from "@/components/FormFields";
+import { SheetDiscardGuard } from "@/components/SheetDiscardGuard";
 import { getAccountName } from "@/lib/accounts/names";
 import { getData } from "@/lib/api/client";
 import type { Account } from "@/lib/api/types";

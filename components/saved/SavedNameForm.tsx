@@ -2,10 +2,10 @@ import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { ErrorBanner } from "@/components/Banner";
-import { SheetDiscardGuard } from "@/components/BottomSheet";
 import { Card } from "@/components/Card";
 import { FormTextField } from "@/components/FormFields";
 import { MoneyButton } from "@/components/MoneyButton";
+import { SheetDiscardGuard } from "@/components/SheetDiscardGuard";
 import { getErrorField } from "@/lib/api/errors";
 import { useAction } from "@/lib/api/useAction";
 import { getErrorMessage } from "@/lib/i18n/errorMessage";
