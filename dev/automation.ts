@@ -4,6 +4,8 @@ import { navigationRef } from "@/lib/navigation";
 import { type Preferences, usePreferences } from "@/lib/preferences";
 import { type Session, useSessionStore } from "@/lib/session/store";
 
+import { setFontScale } from "./fontScale";
+
 const hooks = {
   getRouteName: () => (navigationRef.isReady() ? navigationRef.getCurrentRoute()?.name : undefined),
   navigate: (name: string, params?: object) =>
@@ -14,6 +16,7 @@ const hooks = {
     navigationRef.resetRoot({
       routes: [name.endsWith("Tab") ? { name: "Tabs", params: { screen: name } } : { name }],
     }),
+  setFontScale,
   setPreferences: (values: Partial<Preferences>) => void usePreferences.setState(values),
   startSession: (session: Session) => useSessionStore.getState().startSession(session),
 };

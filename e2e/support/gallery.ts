@@ -3,6 +3,7 @@ import type { Page } from "@playwright/test";
 import { findAxeViolations, findControlViolations } from "./accessibility";
 import { test as appTest, expect } from "./app";
 import { writeGalleryIndex } from "./galleryIndex";
+import { findTextLayoutViolations } from "./textLayout";
 
 export const SCREENSHOT_DIRECTORY = "screenshots";
 
@@ -11,7 +12,19 @@ const MAX_PHONE_WIDTH = 430;
 // Asks for a tab stop in each scrolling element, which a phone scrolls by touch.
 const KEYBOARD_RULES = ["scrollable-region-focusable"];
 const DEFAULT_VARIANT = "light-tr";
-const DEFAULT_VARIANTS = [DEFAULT_VARIANT, "dark-tr", "dark-en", "light-en"];
+const DEFAULT_VARIANTS = [
+  DEFAULT_VARIANT,
+  "dark-tr",
+  "dark-en",
+  "light-en",
+  "narrow-tr",
+  "larger-tr",
+  "largest-tr",
+  "narrow-largest-en",
+];
+const NARROW_WIDTH = 320;
+// At 135% a 390-point screen is just wide enough to keep its rows unstacked.
+const FONT_SCALES: Record<string, number> = { larger: 1.35, largest: 2 };
 // One variant of each theme: findings depend on colours, not on the language.
 const AUDITED_VARIANTS = [DEFAULT_VARIANT, "dark-en"];
 const isAuditEnabled = !process.env.SKIP_ACCESSIBILITY;
@@ -44,18 +57,18 @@ async function captureVariant(
 }
 
 async function applyAppVariant(page: Page, variant: string, phoneWidth: number) {
-  // A browser has no font scale. Half the width gives the line breaks and the compact layout of
-  // 200% text. It also doubles padding and icons, so it is stricter than a phone.
-  const width = variant.startsWith("large") ? Math.round(phoneWidth / 2) : phoneWidth;
+  const width = variant.includes("narrow") ? NARROW_WIDTH : phoneWidth;
   await page.setViewportSize({ ...page.viewportSize()!, width });
-  const theme = variant.startsWith("dark") ? "dark" : "light";
-  const language = variant.endsWith("en") ? "en" : "tr";
   await page.evaluate(
-    async (preferences) => {
+    async ({ fontScale, ...preferences }) => {
       globalThis.kervanAutomation?.setPreferences(preferences);
-      await new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)));
+      await globalThis.kervanAutomation?.setFontScale(fontScale);
     },
-    { theme, language } as const,
+    {
+      theme: variant.includes("dark") ? "dark" : "light",
+      language: variant.endsWith("en") ? "en" : "tr",
+      fontScale: FONT_SCALES[variant.split("-").at(-2)!] ?? 1,
+    } as const,
   );
 }
 
@@ -80,6 +93,8 @@ export const test = appTest.extend<{ capture: Capture }>({
       for (const variant of variants) {
         await applyAppVariant(page, variant, phoneWidth);
         await captureVariant(page, `${screen}--${state}`, variant);
+        const violations = await findTextLayoutViolations(page);
+        expect.soft(violations, `Text layout of ${screen}--${state}--${variant}`).toEqual([]);
       }
       await applyAppVariant(page, DEFAULT_VARIANT, phoneWidth);
     });
