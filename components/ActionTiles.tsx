@@ -54,5 +54,6 @@ const useStyles = createStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  wideTile: { flexBasis: "40%" },
+  // Two share a line, unless their labels need more.
+  wideTile: { flexBasis: "auto", minWidth: "48%", maxWidth: "100%", paddingHorizontal: space.sm },
 }));

@@ -1,13 +1,18 @@
+import { useWindowDimensions } from "react-native";
+
 import { useFormat } from "@/lib/i18n/useFormat";
-import { useCompactLayout } from "@/lib/useCompactLayout";
+import { getFittingFontScale } from "@/styles/textFit";
+import { typography } from "@/styles/tokens";
 import { formatAmountInput, parseAmount } from "@/utils/amountInput";
 import { type Currency, getCurrencyAffixes } from "@/utils/money";
 
 import { Text } from "./Text";
-import { TextField, type TextFieldProps } from "./TextField";
+import { MAX_INPUT_FONT_SCALE, TextField, type TextFieldProps } from "./TextField";
 
 /** What fits a 320-point screen at the large size. */
 const MAX_LARGE_TEXT_LENGTH = 15;
+/** The padding of the screen, a card and the field. */
+const FIELD_INSET = 110;
 
 export interface AmountFieldProps extends TextFieldProps {
   currency: Currency;
@@ -19,16 +24,36 @@ export interface AmountFieldProps extends TextFieldProps {
 export function AmountField({ currency, value, onChangeText, onBlur, ...props }: AmountFieldProps) {
   const { language, formatNumber } = useFormat();
   const { prefix, suffix } = getCurrencyAffixes(currency, language);
-  const isCompact = useCompactLayout();
-  const isLarge = !isCompact && value.length <= MAX_LARGE_TEXT_LENGTH;
+  const isLarge = value.length <= MAX_LARGE_TEXT_LENGTH;
+  const variant = isLarge ? "figure" : "body";
+  const lineWidth = useWindowDimensions().width - FIELD_INSET;
+  const fittingScale = getFittingFontScale(
+    prefix + value + suffix,
+    typography[variant].fontSize,
+    lineWidth,
+  );
+  const scaling = { maxFontSizeMultiplier: Math.min(fittingScale, MAX_INPUT_FONT_SCALE) };
   return (
     <TextField
       inputMode="decimal"
       returnKeyType="done"
       textSize={isLarge ? "large" : undefined}
       placeholder={formatNumber("0")}
-      leading={prefix ? <Text variant={isLarge ? "figure" : "body"}>{prefix}</Text> : undefined}
-      trailing={suffix ? <Text color="textMuted">{suffix}</Text> : undefined}
+      leading={
+        prefix ? (
+          <Text variant={variant} {...scaling}>
+            {prefix}
+          </Text>
+        ) : undefined
+      }
+      trailing={
+        suffix ? (
+          <Text color="textMuted" {...scaling}>
+            {suffix}
+          </Text>
+        ) : undefined
+      }
+      {...scaling}
       value={value}
       onChangeText={(text) => onChangeText(formatAmountInput(value, text, language))}
       onBlur={(event) => {

@@ -55,6 +55,11 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
   },
   body: { flex: 1 },
-  action: { justifyContent: "center", marginTop: -space.sm, marginBottom: -space.md },
+  action: {
+    justifyContent: "center",
+    paddingVertical: space.md,
+    marginTop: -space.sm,
+    marginBottom: -space.md,
+  },
   actionLabel: { textDecorationLine: "underline" },
 });

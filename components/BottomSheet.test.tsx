@@ -5,9 +5,9 @@ import { Modal, TextInput } from "react-native";
 
 import { i18n } from "@/lib/i18n";
 
-import { SheetDiscardGuard } from "./SheetDiscardGuard";
 import { Button } from "./Button";
 import { ConfirmSheet } from "./ConfirmSheet";
+import { SheetDiscardGuard } from "./SheetDiscardGuard";
 
 const QUESTION = "Discard what you entered?";
 

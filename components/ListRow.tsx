@@ -1,9 +1,10 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { useCompactLayout } from "@/lib/useCompactLayout";
+import { estimateLongestWordWidth } from "@/styles/textFit";
 import type { ColorName } from "@/styles/theme";
-import { size, space } from "@/styles/tokens";
+import { size, space, typography } from "@/styles/tokens";
 
 import { Icon, type IconName } from "./Icon";
 import { IconTile } from "./IconTile";
@@ -11,6 +12,7 @@ import { Text } from "./Text";
 import { Touchable, type TouchableProps } from "./Touchable";
 
 const MAX_TITLE_LINE_COUNT = 4;
+const MIN_TITLE_WIDTH = 88;
 /** A longer value would leave the titles too little width, so it goes under them. */
 const MAX_INLINE_VALUE_LENGTH = 17;
 
@@ -45,12 +47,15 @@ export function ListRow({
   ...props
 }: ListRowProps) {
   const isCompact = useCompactLayout() || (value ?? "").length > MAX_INLINE_VALUE_LENGTH;
+  const { fontScale } = useWindowDimensions();
+  const wordWidth = estimateLongestWordWidth(title, typography.rowTitle.fontSize);
+  const titlesStyle = { flexBasis: Math.max(MIN_TITLE_WIDTH, wordWidth) * fontScale };
   const hasChevron = onPress && value === undefined && trailing === undefined;
   const content = (
     <>
       {leading ?? (icon && <IconTile icon={icon} />)}
       <View style={[styles.body, isCompact && styles.compactBody]}>
-        <View style={isCompact ? styles.compactTitles : styles.titles}>
+        <View style={isCompact ? styles.compactTitles : [styles.titles, titlesStyle]}>
           <Text variant="rowTitle" numberOfLines={isCompact ? undefined : MAX_TITLE_LINE_COUNT}>
             {title}
           </Text>
@@ -98,7 +103,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: 10,
   },
-  // A long value wraps under the titles and is never cut.
+  // A value that leaves no room for the title's longest word wraps under the titles.
   body: {
     flex: 1,
     flexDirection: "row",
@@ -109,6 +114,6 @@ const styles = StyleSheet.create({
   compactBody: { flexDirection: "column", flexWrap: "nowrap", alignItems: "flex-start" },
   compactTitles: { maxWidth: "100%" },
   compactValues: { maxWidth: "100%", alignItems: "flex-start" },
-  titles: { flexGrow: 1, flexBasis: 88 },
+  titles: { flexGrow: 1, flexShrink: 1 },
   values: { alignItems: "flex-end", marginLeft: "auto" },
 });

@@ -1,8 +1,9 @@
 import { type PropsWithChildren, type ReactNode, useState } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
 
 import type { Query } from "@/lib/api/useApiQuery";
+import { useCompactLayout } from "@/lib/useCompactLayout";
 import { createStyles } from "@/styles/theme";
 import { space } from "@/styles/tokens";
 
@@ -10,6 +11,9 @@ import { FreshnessBanner } from "./FreshnessBanner";
 import { ScreenFooter } from "./ScreenFooter";
 import { useRefreshControl } from "./useRefreshControl";
 import { useScreenInsets } from "./useScreenInsets";
+
+/** At large text sizes, a taller footer above the keyboard would leave no room for the field. */
+const MAX_STICKY_FOOTER_SHARE = 0.25;
 
 interface ScreenProps extends PropsWithChildren {
   /** The screen's reads: they get pull to refresh, and the offline banner shows their age. */
@@ -26,11 +30,13 @@ export function Screen({ queries = [], header, footer, children }: ScreenProps) 
   const insets = useScreenInsets();
   const refreshControl = useRefreshControl(queries);
   const [footerHeight, setFooterHeight] = useState(0);
+  const { height } = useWindowDimensions();
+  const isFooterSticky = !useCompactLayout() || footerHeight <= height * MAX_STICKY_FOOTER_SHARE;
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       <KeyboardAwareScrollView
-        bottomOffset={footerHeight + space.xl}
+        bottomOffset={(isFooterSticky ? footerHeight : 0) + space.xl}
         contentInsetAdjustmentBehavior="automatic"
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
@@ -45,7 +51,7 @@ export function Screen({ queries = [], header, footer, children }: ScreenProps) 
         {children}
       </KeyboardAwareScrollView>
       {footer ? (
-        <KeyboardStickyView offset={{ opened: insets.bottom }}>
+        <KeyboardStickyView enabled={isFooterSticky} offset={{ opened: insets.bottom }}>
           <ScreenFooter onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
             {footer}
           </ScreenFooter>

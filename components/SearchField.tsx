@@ -4,7 +4,7 @@ import { useTheme } from "@/styles/theme";
 import { space } from "@/styles/tokens";
 
 import { Icon } from "./Icon";
-import { useFieldStyles } from "./TextField";
+import { MAX_INPUT_FONT_SCALE, useFieldStyles } from "./TextField";
 import { useNativeInputProps } from "./useNativeInputProps";
 
 const MAX_SEARCH_LENGTH = 100;
@@ -25,6 +25,7 @@ export function SearchField({ label, ...props }: SearchFieldProps) {
       <TextInput
         aria-label={label}
         placeholder={label}
+        maxFontSizeMultiplier={MAX_INPUT_FONT_SCALE}
         {...nativeInputProps}
         maxLength={MAX_SEARCH_LENGTH}
         autoCorrect={false}

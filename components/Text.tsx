@@ -1,11 +1,19 @@
-import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from "react-native";
+import type { ReactNode } from "react";
+import {
+  Text as NativeText,
+  StyleSheet,
+  type TextProps as NativeTextProps,
+  useWindowDimensions,
+} from "react-native";
 
+import { getFittingFontScale } from "@/styles/textFit";
 import { type ColorName, createStyles, mapStyles } from "@/styles/theme";
 import { type TextVariant, typography } from "@/styles/tokens";
 
-const MAX_FONT_SCALE = 2;
-/** Text that is already large grows less, so that an amount or a long word stays on one line. */
+/** Text that is already large grows less. */
 const MAX_HEADING_FONT_SCALE = 1.4;
+/** The screen's and a card's padding, and one icon beside the text. */
+const LINE_INSET = 110;
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -13,6 +21,14 @@ export interface TextProps extends NativeTextProps {
   align?: "center" | "right";
   /** Gives digits equal widths, for amounts and countdowns. */
   tabular?: boolean;
+}
+
+/** Large text stops growing where its longest word, such as an amount, would no longer fit a line. */
+function getMaxFontScale(variant: TextVariant, children: ReactNode, screenWidth: number): number {
+  const { fontSize } = typography[variant];
+  const text = typeof children === "string" ? children : "";
+  const scale = getFittingFontScale(text, fontSize, screenWidth - LINE_INSET);
+  return fontSize >= typography.heading.fontSize ? Math.min(scale, MAX_HEADING_FONT_SCALE) : scale;
 }
 
 export function Text({
@@ -24,10 +40,10 @@ export function Text({
   ...props
 }: TextProps) {
   const colorStyles = useColorStyles();
-  const isHeading = typography[variant].fontSize >= typography.heading.fontSize;
+  const { width } = useWindowDimensions();
   return (
     <NativeText
-      maxFontSizeMultiplier={isHeading ? MAX_HEADING_FONT_SCALE : MAX_FONT_SCALE}
+      maxFontSizeMultiplier={getMaxFontScale(variant, props.children, width)}
       style={[
         styles.text,
         styles[variant],

@@ -8,6 +8,9 @@ import { radius, size, space, typography } from "@/styles/tokens";
 import { Text } from "./Text";
 import { useNativeInputProps } from "./useNativeInputProps";
 
+/** An input has one line, so its text grows less than other text. */
+export const MAX_INPUT_FONT_SCALE = 1.6;
+
 interface FieldFrameProps {
   label: string;
   error?: string;
@@ -72,7 +75,7 @@ export function TextField({
         {leading}
         <TextInput
           aria-label={label}
-          maxFontSizeMultiplier={1.6}
+          maxFontSizeMultiplier={MAX_INPUT_FONT_SCALE}
           {...nativeInputProps}
           onFocus={(event) => {
             setIsFocused(true);

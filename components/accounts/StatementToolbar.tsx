@@ -8,6 +8,7 @@ import { SearchField } from "@/components/SearchField";
 import { Row } from "@/components/Stack";
 import type { StatementFilter } from "@/lib/accounts/statementFilter";
 import { useFormat } from "@/lib/i18n/useFormat";
+import { useCompactLayout } from "@/lib/useCompactLayout";
 
 const SEARCH_DEBOUNCE_MILLISECONDS = 300;
 
@@ -20,6 +21,7 @@ interface StatementToolbarProps {
 export function StatementToolbar({ filter, onChange, onOpenFilter }: StatementToolbarProps) {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
+  const isCompact = useCompactLayout();
   const { period, kind } = filter;
   // The typed text stays here until typing pauses, so that a keystroke does not render the list.
   const [searchText, setSearchText] = useState(filter.searchText ?? "");
@@ -35,7 +37,7 @@ export function StatementToolbar({ filter, onChange, onOpenFilter }: StatementTo
   return (
     <>
       <Row style={styles.row}>
-        <View style={styles.search}>
+        <View style={[styles.search, isCompact && styles.fullWidth]}>
           <SearchField
             label={t("accounts.statement.search")}
             value={searchText}
@@ -64,4 +66,5 @@ export function StatementToolbar({ filter, onChange, onOpenFilter }: StatementTo
 const styles = StyleSheet.create({
   row: { flexWrap: "wrap", alignItems: "stretch" },
   search: { flexGrow: 1, flexShrink: 1, flexBasis: 170 },
+  fullWidth: { flexBasis: "100%" },
 });

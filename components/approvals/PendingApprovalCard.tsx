@@ -12,7 +12,6 @@ import { useAccountLabel } from "@/lib/accounts/useAccountLabel";
 import { getKindLabel } from "@/lib/approvals/kinds";
 import type { Approval } from "@/lib/approvals/queries";
 import { useFormat } from "@/lib/i18n/useFormat";
-import { useCompactLayout } from "@/lib/useCompactLayout";
 import { createStyles } from "@/styles/theme";
 import { size, space } from "@/styles/tokens";
 
@@ -28,7 +27,6 @@ interface PendingApprovalCardProps {
 export function PendingApprovalCard({ approval, selection }: PendingApprovalCardProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const isCompact = useCompactLayout();
   const navigation = useNavigation();
   const { formatBalance, formatMoney, formatRecentTime } = useFormat();
   const accountLabel = useAccountLabel(approval.accountId);
@@ -58,7 +56,7 @@ export function PendingApprovalCard({ approval, selection }: PendingApprovalCard
           )}
         </Row>
         <Stack>
-          <Text variant={isCompact ? "section" : "heading"} tabular>
+          <Text variant="heading" tabular>
             {formatMoney(approval.amount, approval.currency)}
           </Text>
           <Text variant="rowTitle">{approval.counterparty}</Text>

@@ -16,6 +16,7 @@ import type { Product } from "@/lib/financing/queries";
 import { MAX_TERM_MONTHS, parseTermMonths } from "@/lib/financing/term";
 import { useIsCommercial } from "@/lib/financing/useApplicationForm";
 import { useFormat } from "@/lib/i18n/useFormat";
+import { useCompactLayout } from "@/lib/useCompactLayout";
 import { keepDigits } from "@/utils/text";
 
 import { CalculatorAmountField } from "./CalculatorAmountField";
@@ -46,6 +47,7 @@ export function FinancingCalculator({ header }: { header: ReactNode }) {
       onPress={openApplicationForm}
     />
   );
+  const fieldStyle = [styles.field, useCompactLayout() && styles.fullWidth];
   return (
     <Screen header={header} footer={footer}>
       <Card>
@@ -59,10 +61,10 @@ export function FinancingCalculator({ header }: { header: ReactNode }) {
           currency="TRY"
         />
         <Row gap="md" style={styles.fields}>
-          <Stack style={styles.field}>
+          <Stack style={fieldStyle}>
             <TermField />
           </Stack>
-          <Stack style={styles.field}>
+          <Stack style={fieldStyle}>
             <RateField product={product} />
           </Stack>
         </Row>
@@ -142,4 +144,5 @@ function FinancingEstimate({ product }: { product: Product }) {
 const styles = StyleSheet.create({
   fields: { flexWrap: "wrap", alignItems: "flex-start" },
   field: { flexGrow: 1, flexShrink: 1, flexBasis: 136 },
+  fullWidth: { flexBasis: "100%" },
 });

@@ -83,13 +83,12 @@ export function CardBalances({ card }: { card: BankCard }) {
 }
 
 function Figure({ label, value, align }: { label: string; value: string; align?: "right" }) {
-  const isCompact = useCompactLayout();
   return (
     <Stack accessible style={styles.figure}>
       <Text variant="caption" color="textMuted" align={align}>
         {label}
       </Text>
-      <Text variant={isCompact ? "section" : "figure"} tabular align={align}>
+      <Text variant="figure" tabular align={align}>
         {value}
       </Text>
     </Stack>

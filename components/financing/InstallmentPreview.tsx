@@ -6,13 +6,11 @@ import { Row, Stack } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import type { Estimate, FinancingEstimate } from "@/lib/calculators/useEstimates";
 import { useFormat } from "@/lib/i18n/useFormat";
-import { useCompactLayout } from "@/lib/useCompactLayout";
 
 /** The installment for the form as it stands. It sits above the main button. */
 export function InstallmentPreview({ estimate }: { estimate: Estimate<FinancingEstimate> }) {
   const { t } = useTranslation();
   const { formatMoney, formatPercent } = useFormat();
-  const isCompact = useCompactLayout();
   if (estimate.error) return <ErrorBanner error={estimate.error} onRetry={estimate.refresh} />;
   if (!estimate.data) return null;
   const rate = formatPercent(estimate.data.monthlyProfitRate, 4);
@@ -24,7 +22,7 @@ export function InstallmentPreview({ estimate }: { estimate: Estimate<FinancingE
           {t("financing.form.rateWithTax", { rate })}
         </Text>
       </Stack>
-      <Text variant={isCompact ? "rowTitle" : "figure"} tabular>
+      <Text variant="figure" tabular>
         {formatMoney(estimate.data.installmentAmountWithTax, "TRY")}
       </Text>
     </Row>

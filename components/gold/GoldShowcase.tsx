@@ -4,7 +4,6 @@ import { BrandPattern } from "@/components/Brand";
 import { Card } from "@/components/Card";
 import { Row } from "@/components/Stack";
 import { Text } from "@/components/Text";
-import { useCompactLayout } from "@/lib/useCompactLayout";
 import { createStyles } from "@/styles/theme";
 import { space } from "@/styles/tokens";
 
@@ -15,18 +14,16 @@ const BARS = [
   { grams: 100, height: 104 },
   { grams: 20, height: 84 },
 ];
-const COMPACT_SCALE = 0.6;
 
 export function GoldShowcase() {
   const { t } = useTranslation();
   const styles = useStyles();
-  const scale = useCompactLayout() ? COMPACT_SCALE : 1;
   return (
     <Card style={styles.card}>
       <BrandPattern opacity={0.1} />
       <Row gap="md" style={styles.bars}>
         {BARS.map(({ grams, height }) => (
-          <GoldBar key={grams} grams={grams} height={height * scale} />
+          <GoldBar key={grams} grams={grams} height={height} />
         ))}
       </Row>
       <Text variant="section" color="onBrand" align="center">

@@ -34,14 +34,14 @@ export function LoanListItem({ loan, onOpen, onRepay }: LoanListItemProps) {
           <Text variant="secondary" color="textMuted">
             {t(isActive ? "loans.terms.remaining" : "loans.terms.amount")}
           </Text>
-          <Text variant={isCompact ? "rowTitle" : "figure"} tabular>
+          <Text variant="figure" tabular>
             {formatBalance(isActive ? loan.remaining : loan.principal, "TRY")}
           </Text>
         </Row>
         <LoanProgress loan={loan} />
         {isActive && (
           <Row spread>
-            <Stack style={styles.nextInstallment}>
+            <Stack style={[styles.nextInstallment, isCompact && styles.fullWidth]}>
               <NextInstallment loan={loan} />
             </Stack>
             {loan.hasPendingRepayment ? (
@@ -61,5 +61,6 @@ export function LoanListItem({ loan, onOpen, onRepay }: LoanListItemProps) {
 const styles = StyleSheet.create({
   body: { paddingHorizontal: space.lg, paddingBottom: space.lg },
   nextInstallment: { flexGrow: 1, flexBasis: 110 },
+  fullWidth: { flexBasis: "100%" },
   repay: { flexShrink: 1 },
 });

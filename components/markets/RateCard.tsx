@@ -5,9 +5,7 @@ import { Icon, type IconName } from "@/components/Icon";
 import { IconTile } from "@/components/IconTile";
 import { LineChart } from "@/components/LineChart";
 import { ListRow } from "@/components/ListRow";
-import { Row } from "@/components/Stack";
 import { type QuotedCurrency, type Rate, useRateHistory } from "@/lib/markets/useRates";
-import { useCompactLayout } from "@/lib/useCompactLayout";
 
 import { BankPrices } from "./BankPrices";
 import { RateChange } from "./RateChange";
@@ -27,8 +25,6 @@ export function RateCard({ currency, rate, prices = rate, ...action }: RateCardP
   const { t } = useTranslation();
   const points = useRateHistory(currency, "day").data ?? [];
   const name = t(`common.currencyNames.${currency}`);
-  const isCompact = useCompactLayout();
-  const changeBadge = <RateChange isBadge change={rate?.change ?? null} />;
   return (
     <Card flush>
       <ListRow
@@ -36,13 +32,8 @@ export function RateCard({ currency, rate, prices = rate, ...action }: RateCardP
         title={name}
         subtitle={`${currency}/TRY`}
         leading={<IconTile currency={currency} />}
-        valueCaption={isCompact ? changeBadge : undefined}
-        trailing={
-          <Row>
-            {!isCompact && changeBadge}
-            <Icon name={action.actionIcon} size={18} color="textMuted" />
-          </Row>
-        }
+        valueCaption={<RateChange isBadge change={rate?.change ?? null} />}
+        trailing={<Icon name={action.actionIcon} size={18} color="textMuted" />}
         onPress={action.onPress}
       />
       <LineChart

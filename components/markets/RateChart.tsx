@@ -12,7 +12,6 @@ import { Text } from "@/components/Text";
 import type { Query } from "@/lib/api/useApiQuery";
 import { useFormat } from "@/lib/i18n/useFormat";
 import { PRICE_FORMAT, type Rate, type RatePoint, type RateRange } from "@/lib/markets/useRates";
-import { useCompactLayout } from "@/lib/useCompactLayout";
 import { space } from "@/styles/tokens";
 import { Decimal } from "@/utils/money";
 
@@ -34,7 +33,6 @@ export function RateChart({ rate, range, history, onPickPrice }: RateChartProps)
   const { t } = useTranslation();
   const { formatDate, formatMoney } = useFormat();
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
-  const isCompact = useCompactLayout();
   const points = history.data ?? [];
   const selected = selectedIndex === null ? undefined : points[selectedIndex];
   const displayed = selected ?? rate;
@@ -52,7 +50,7 @@ export function RateChart({ rate, range, history, onPickPrice }: RateChartProps)
     <Card flush>
       <Stack gap="xs" style={styles.headline}>
         <Overline>{t("markets.detail.mid", { pair: rate.pair })}</Overline>
-        <Text variant={isCompact ? "section" : "title"} tabular>
+        <Text variant="title" tabular>
           {formatMoney(displayed.mid, "TRY", PRICE_FORMAT)}
         </Text>
         <Row style={styles.caption}>

@@ -1,17 +1,18 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet } from "react-native";
+import { ScrollView, StyleSheet, useWindowDimensions } from "react-native";
 
 import { ListCard } from "@/components/Card";
 import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
 import type { Account, Schemas } from "@/lib/api/types";
 import { useIsOffline } from "@/lib/network";
+import { MAX_FONT_SCALE } from "@/styles/textFit";
 import { size, space } from "@/styles/tokens";
 
 import { RecipientAvatar } from "./RecipientAvatar";
 
-const ITEM_WIDTH = 80;
+const ITEM_WIDTH = 84;
 
 interface RecentRecipientsProps {
   recipients: Schemas["RecipientResponse"][];
@@ -22,6 +23,7 @@ export function RecentRecipients({ recipients, sources }: RecentRecipientsProps)
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOffline = useIsOffline();
+  const { fontScale } = useWindowDimensions();
   if (recipients.length === 0) return null;
 
   return (
@@ -36,7 +38,7 @@ export function RecentRecipients({ recipients, sources }: RecentRecipientsProps)
             key={iban}
             aria-label={t("transfers.hub.sendTo", { name })}
             disabled={isOffline}
-            style={styles.item}
+            style={[styles.item, { width: ITEM_WIDTH * Math.min(fontScale, MAX_FONT_SCALE) }]}
             onPress={() =>
               navigation.navigate("TransferForm", {
                 recipientMode: "saved",
@@ -48,7 +50,7 @@ export function RecentRecipients({ recipients, sources }: RecentRecipientsProps)
             }
           >
             <RecipientAvatar name={name} size={size.control} />
-            <Text variant="caption" align="center" numberOfLines={2} maxFontSizeMultiplier={1.3}>
+            <Text variant="caption" align="center" numberOfLines={2}>
               {name}
             </Text>
           </Touchable>
@@ -60,5 +62,5 @@ export function RecentRecipients({ recipients, sources }: RecentRecipientsProps)
 
 const styles = StyleSheet.create({
   list: { gap: space.sm, paddingHorizontal: space.sm, paddingVertical: space.md },
-  item: { width: ITEM_WIDTH, alignItems: "center", gap: 6 },
+  item: { alignItems: "center", gap: 6 },
 });

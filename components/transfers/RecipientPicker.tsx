@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { BottomSheet } from "@/components/BottomSheet";
 import { Card, ListCard } from "@/components/Card";
@@ -13,6 +14,8 @@ import { FieldFrame } from "@/components/TextField";
 import type { Account } from "@/lib/api/types";
 import type { Recipient } from "@/lib/transfers/formValues";
 import { type RecipientGroup, useRecipientGroups } from "@/lib/transfers/useRecipientGroups";
+import { useCompactLayout } from "@/lib/useCompactLayout";
+import { space } from "@/styles/tokens";
 
 import { RecipientRow } from "./RecipientRow";
 
@@ -26,6 +29,7 @@ interface RecipientPickerProps {
 export function RecipientPicker({ source, recipient, onChange, error }: RecipientPickerProps) {
   const { t } = useTranslation();
   const query = useRecipientGroups(source);
+  const isCompact = useCompactLayout();
   const [isOpen, setIsOpen] = useState(false);
   // The listed entry adds the label and bank, which the form's initial recipient lacks.
   const listedRecipient = query.data
@@ -61,7 +65,7 @@ export function RecipientPicker({ source, recipient, onChange, error }: Recipien
 
   return (
     <FieldFrame label={t("transfers.details.recipient")} error={error}>
-      <Card flush>
+      <Card flush style={isCompact && styles.wideCard}>
         {recipient ? (
           <RecipientRow recipient={listedRecipient ?? recipient} {...triggerProps} />
         ) : (
@@ -94,3 +98,6 @@ export function RecipientPicker({ source, recipient, onChange, error }: Recipien
     </FieldFrame>
   );
 }
+
+// Takes most of the outer card's padding, which large text needs.
+const styles = StyleSheet.create({ wideCard: { marginHorizontal: -space.md } });

@@ -10,6 +10,7 @@ import { Text } from "@/components/Text";
 import { useFormat } from "@/lib/i18n/useFormat";
 import type { TransferType } from "@/lib/transfers/formValues";
 import type { TransferPreview } from "@/lib/transfers/useTransferPreview";
+import { useCompactLayout } from "@/lib/useCompactLayout";
 import { type Currency, Decimal } from "@/utils/money";
 
 interface TransferTypeRowProps {
@@ -21,6 +22,7 @@ interface TransferTypeRowProps {
 export function TransferTypeRow({ preview, currency, onChange }: TransferTypeRowProps) {
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
+  const isCompact = useCompactLayout();
   const [isOpen, setIsOpen] = useState(false);
   const { type, availableTypes, fee } = preview;
   const feeText = new Decimal(fee).isZero()
@@ -28,8 +30,8 @@ export function TransferTypeRow({ preview, currency, onChange }: TransferTypeRow
     : t("transfers.form.fee", { amount: formatMoney(fee, currency) });
 
   return (
-    <Row>
-      <Stack fill>
+    <Row spread>
+      <Stack style={isCompact ? styles.fullWidth : styles.summary}>
         <Row style={styles.title}>
           <Text variant="rowTitle">{t(`transfers.types.${type}`)}</Text>
           {type === availableTypes[0] && (
@@ -63,4 +65,8 @@ export function TransferTypeRow({ preview, currency, onChange }: TransferTypeRow
   );
 }
 
-const styles = StyleSheet.create({ title: { flexWrap: "wrap", rowGap: 0 } });
+const styles = StyleSheet.create({
+  summary: { flex: 1 },
+  fullWidth: { flexBasis: "100%" },
+  title: { flexWrap: "wrap", rowGap: 0 },
+});

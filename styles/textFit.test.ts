@@ -1,0 +1,32 @@
+import { getFittingFontScale } from "./textFit";
+
+const FONT_SIZE = 15;
+const LINE_WIDTH = 210;
+
+test("short words may double", () => {
+  expect(getFittingFontScale("Para gönder ve al, her gün", FONT_SIZE, LINE_WIDTH)).toBe(2);
+});
+
+test("a twelve-digit amount grows only until it fills the line", () => {
+  // Inter SemiBold sets it about 163 points wide at 15 points.
+  const scale = getFittingFontScale("₺999.999.999.999,99", FONT_SIZE, LINE_WIDTH);
+
+  expect(scale).toBeGreaterThan(1.2);
+  expect(scale * 163).toBeLessThanOrEqual(LINE_WIDTH);
+});
+
+test("a no-break space joins two words", () => {
+  const separate = getFittingFontScale("999.999.999,99 gr", FONT_SIZE, LINE_WIDTH);
+
+  expect(getFittingFontScale("999.999.999,99\u00a0gr", FONT_SIZE, LINE_WIDTH)).toBeLessThan(
+    separate,
+  );
+});
+
+test("a word wider than the line keeps its normal size", () => {
+  expect(getFittingFontScale("W".repeat(40), FONT_SIZE, LINE_WIDTH)).toBe(1);
+});
+
+test("empty text may double", () => {
+  expect(getFittingFontScale("", FONT_SIZE, LINE_WIDTH)).toBe(2);
+});
