@@ -61,3 +61,7 @@ export function formatPercent(ratio: string, language: Language, maxDecimalPlace
   const sign = percent.lessThan(0) ? MINUS : "";
   return language === "tr" ? `${sign}%${number}` : `${sign}${number}%`;
 }
+
+export function sumAmounts(amounts: string[]): string {
+  return amounts.reduce((total, amount) => total.plus(amount), new Decimal(0)).toFixed(2);
+}

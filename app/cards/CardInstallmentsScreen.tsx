@@ -1,16 +1,16 @@
 import { useTranslation } from "react-i18next";
 
 import type { ScreenProps } from "@/app/navigation/definitions";
+import { AmountHeadline } from "@/components/AmountHeadline";
 import { Card } from "@/components/Card";
 import { EmptyState } from "@/components/EmptyState";
 import { ListRow } from "@/components/ListRow";
 import { ListScreen } from "@/components/ListScreen";
 import { CATEGORY_ICONS } from "@/components/cards/categories";
-import { AmountHeadline } from "@/components/loans/AmountHeadline";
 import type { Schemas } from "@/lib/api/types";
 import { useApiQuery } from "@/lib/api/useApiQuery";
 import { useFormat } from "@/lib/i18n/useFormat";
-import { sumAmounts } from "@/lib/loans/amounts";
+import { sumAmounts } from "@/utils/money";
 
 type Installment = Schemas["CardInstallmentResponse"];
 

@@ -2,6 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { ScreenProps } from "@/app/navigation/definitions";
+import { AmountHeadline } from "@/components/AmountHeadline";
 import { Banner } from "@/components/Banner";
 import { Card } from "@/components/Card";
 import { MoneyButton } from "@/components/MoneyButton";
@@ -10,7 +11,6 @@ import { Screen } from "@/components/Screen";
 import { SegmentedControl } from "@/components/SegmentedControl";
 import { SkeletonList } from "@/components/Skeleton";
 import { AmountCardSkeleton } from "@/components/accounts/AmountCardSkeleton";
-import { AmountHeadline } from "@/components/loans/AmountHeadline";
 import { LoanProgress } from "@/components/loans/LoanProgress";
 import { LoanTerms } from "@/components/loans/LoanTerms";
 import { NextInstallment } from "@/components/loans/NextInstallment";

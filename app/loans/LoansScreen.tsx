@@ -1,15 +1,15 @@
 import { useTranslation } from "react-i18next";
 
 import type { ScreenProps } from "@/app/navigation/definitions";
+import { AmountHeadline } from "@/components/AmountHeadline";
 import { Card } from "@/components/Card";
 import { EmptyState } from "@/components/EmptyState";
 import { ListScreen } from "@/components/ListScreen";
-import { AmountHeadline } from "@/components/loans/AmountHeadline";
 import { LoanListItem } from "@/components/loans/LoanListItem";
-import { sumAmounts } from "@/lib/loans/amounts";
 import { useLoans } from "@/lib/loans/queries";
 import { useCanRepay } from "@/lib/loans/useRepaymentAccounts";
 import { useCapability } from "@/lib/policies/capabilities";
+import { sumAmounts } from "@/utils/money";
 
 export function LoansScreen({ navigation }: ScreenProps<"Loans">) {
   const { t } = useTranslation();

@@ -10,8 +10,8 @@ import { ConsentStep } from "@/components/onboarding/ConsentStep";
 import { IntroStep } from "@/components/onboarding/IntroStep";
 import { hasErrorCode } from "@/lib/api/errors";
 import { useStepBack } from "@/lib/navigation";
-import { useApplication } from "@/lib/onboarding/useApplication";
 import { type CaseTokenStore, useCaseToken } from "@/lib/onboarding/useCaseToken";
+import { useOnboardingCase } from "@/lib/onboarding/useOnboardingCase";
 
 /** The server's case decides the step, so closing the app loses no progress. */
 export function OnboardingScreen() {
@@ -40,7 +40,7 @@ function NewCase({ onStart }: { onStart: CaseTokenStore["saveToken"] }) {
 
 function StartedCase({ token, forgetToken }: { token: string; forgetToken: () => Promise<void> }) {
   const { t } = useTranslation();
-  const { query, application } = useApplication(token, forgetToken);
+  const { query, onboarding } = useOnboardingCase(token, forgetToken);
 
   if (hasErrorCode(query.error, "not_found")) {
     return (
@@ -54,7 +54,7 @@ function StartedCase({ token, forgetToken }: { token: string; forgetToken: () =>
       </Screen>
     );
   }
-  if (application) return <CaseStep key={application.case.step} application={application} />;
+  if (onboarding) return <CaseStep key={onboarding.case.step} onboarding={onboarding} />;
   return (
     <Screen queries={[query]}>
       <QueryView query={query} skeleton={<ResultSkeleton />}>

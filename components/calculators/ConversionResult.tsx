@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
 
+import { AmountHeadline } from "@/components/AmountHeadline";
 import { Banner } from "@/components/Banner";
 import { Card } from "@/components/Card";
 import { DetailList } from "@/components/DetailList";
-import { AmountHeadline } from "@/components/loans/AmountHeadline";
 import type { Query } from "@/lib/api/useApiQuery";
 import { convertAmount } from "@/lib/calculators/conversion";
 import { selectAmount, useCalculatorStore } from "@/lib/calculators/store";

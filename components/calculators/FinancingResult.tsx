@@ -1,11 +1,11 @@
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 
+import { AmountHeadline } from "@/components/AmountHeadline";
 import { Banner } from "@/components/Banner";
 import { Card, Divider } from "@/components/Card";
 import { Stack } from "@/components/Stack";
 import { SummaryLine } from "@/components/SummaryLine";
-import { AmountHeadline } from "@/components/loans/AmountHeadline";
 import { ScheduleSheet } from "@/components/loans/ScheduleSheet";
 import type { FinancingEstimate } from "@/lib/calculators/useEstimates";
 import { useFormat } from "@/lib/i18n/useFormat";

@@ -1,10 +1,10 @@
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 
+import { AmountHeadline } from "@/components/AmountHeadline";
 import { Banner } from "@/components/Banner";
 import { Card } from "@/components/Card";
 import { DetailList } from "@/components/DetailList";
-import { AmountHeadline } from "@/components/loans/AmountHeadline";
 import type { Schemas } from "@/lib/api/types";
 import { useFormat } from "@/lib/i18n/useFormat";
 import { Decimal } from "@/utils/money";

@@ -12,9 +12,9 @@ import { SummaryLine } from "@/components/SummaryLine";
 import { Text } from "@/components/Text";
 import type { FinancingEstimate } from "@/lib/calculators/useEstimates";
 import { useFormat } from "@/lib/i18n/useFormat";
-import { sumAmounts } from "@/lib/loans/amounts";
 import { useTheme } from "@/styles/theme";
 import { radius } from "@/styles/tokens";
+import { sumAmounts } from "@/utils/money";
 
 const HEIGHT = 120;
 /** A bar's share of its slot; the rest is the gap to the next. */

@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
 
+import { AmountHeadline } from "@/components/AmountHeadline";
 import { Banner, ErrorBanner } from "@/components/Banner";
 import { MoneyButton } from "@/components/MoneyButton";
 import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
-import { AmountHeadline } from "@/components/loans/AmountHeadline";
 import { ScheduleSheet } from "@/components/loans/ScheduleSheet";
 import { useFinancingEstimate } from "@/lib/calculators/useEstimates";
 import { type ApplicationRequest, useIsCommercial } from "@/lib/financing/useApplicationForm";

@@ -3,6 +3,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { AccountPicker } from "@/components/AccountPicker";
+import { AmountHeadline } from "@/components/AmountHeadline";
 import { Banner } from "@/components/Banner";
 import { Card, Divider } from "@/components/Card";
 import { MoneyButton } from "@/components/MoneyButton";
@@ -10,11 +11,9 @@ import { Screen } from "@/components/Screen";
 import type { Account } from "@/lib/api/types";
 import type { Query } from "@/lib/api/useApiQuery";
 import { useFormat } from "@/lib/i18n/useFormat";
-import { sumAmounts } from "@/lib/loans/amounts";
 import type { LoanDetail } from "@/lib/loans/queries";
-import { Decimal } from "@/utils/money";
+import { Decimal, sumAmounts } from "@/utils/money";
 
-import { AmountHeadline } from "./AmountHeadline";
 import { InstallmentStepper } from "./InstallmentStepper";
 import { LoanRow } from "./LoanRow";
 import { ScheduleList } from "./ScheduleList";

@@ -6,17 +6,17 @@ import { ButtonRow } from "@/components/ButtonRow";
 import { ConfirmButton } from "@/components/ConfirmButton";
 import { useAction } from "@/lib/api/useAction";
 import { useIsOffline } from "@/lib/network";
-import type { Application } from "@/lib/onboarding/useApplication";
+import type { Onboarding } from "@/lib/onboarding/useOnboardingCase";
 
 interface JoinCallButtonProps {
-  application: Application;
+  onboarding: Onboarding;
   isRejoin: boolean;
 }
 
-export function JoinCallButton({ application, isRejoin }: JoinCallButtonProps) {
+export function JoinCallButton({ onboarding, isRejoin }: JoinCallButtonProps) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
-  const opening = useAction(application.openCall);
+  const opening = useAction(onboarding.openCall);
   return (
     <>
       <ErrorBanner error={opening.error} />
@@ -33,12 +33,12 @@ export function JoinCallButton({ application, isRejoin }: JoinCallButtonProps) {
 }
 
 interface WaitingActionsProps {
-  application: Application;
+  onboarding: Onboarding;
   step: "booked" | "queued";
   onReschedule: () => void;
 }
 
-export function WaitingActions({ application, step, onReschedule }: WaitingActionsProps) {
+export function WaitingActions({ onboarding, step, onReschedule }: WaitingActionsProps) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   return (
@@ -50,7 +50,7 @@ export function WaitingActions({ application, step, onReschedule }: WaitingActio
         title={t(`onboarding.pending.${step}.cancelTitle`)}
         message={t("onboarding.pending.cancelMessage")}
         confirmLabel={t(`onboarding.pending.${step}.cancelConfirm`)}
-        onConfirm={application.cancelCall}
+        onConfirm={onboarding.cancelCall}
       />
       <Button
         fill

@@ -2,7 +2,7 @@ import { useState } from "react";
 import { match } from "ts-pattern";
 
 import { useStepBack } from "@/lib/navigation";
-import type { Application } from "@/lib/onboarding/useApplication";
+import type { Onboarding } from "@/lib/onboarding/useOnboardingCase";
 
 import { ApprovedStatus, RejectedStatus } from "./DecidedStatus";
 import { DetailsStep } from "./DetailsStep";
@@ -12,27 +12,27 @@ import { PhoneStep } from "./PhoneStep";
 import { ScheduleStep } from "./ScheduleStep";
 
 /** Shows the case's step, or the earlier one that the applicant has gone back to change. */
-export function CaseStep({ application }: { application: Application }) {
+export function CaseStep({ onboarding }: { onboarding: Onboarding }) {
   const [earlierStep, setEarlierStep] = useState<"details" | "schedule">();
   const showCurrentStep = () => setEarlierStep(undefined);
   useStepBack(earlierStep === "schedule", showCurrentStep);
 
-  return match(earlierStep ?? application.case.step)
-    .with("id_front", () => <IdPhotoStep application={application} side="front" />)
-    .with("id_back", () => <IdPhotoStep application={application} side="back" />)
-    .with("details", () => <DetailsStep application={application} onSaved={showCurrentStep} />)
+  return match(earlierStep ?? onboarding.case.step)
+    .with("id_front", () => <IdPhotoStep onboarding={onboarding} side="front" />)
+    .with("id_back", () => <IdPhotoStep onboarding={onboarding} side="back" />)
+    .with("details", () => <DetailsStep onboarding={onboarding} onSaved={showCurrentStep} />)
     .with("phone", () => (
-      <PhoneStep application={application} onEditDetails={() => setEarlierStep("details")} />
+      <PhoneStep onboarding={onboarding} onEditDetails={() => setEarlierStep("details")} />
     ))
-    .with("schedule", () => <ScheduleStep application={application} onSaved={showCurrentStep} />)
+    .with("schedule", () => <ScheduleStep onboarding={onboarding} onSaved={showCurrentStep} />)
     .with("booked", "queued", "call_ready", "review", (step) => (
       <PendingStatus
-        application={application}
+        onboarding={onboarding}
         step={step}
         onReschedule={() => setEarlierStep("schedule")}
       />
     ))
-    .with("approved", () => <ApprovedStatus application={application} />)
-    .with("rejected", () => <RejectedStatus application={application} />)
+    .with("approved", () => <ApprovedStatus onboarding={onboarding} />)
+    .with("rejected", () => <RejectedStatus onboarding={onboarding} />)
     .exhaustive();
 }

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import { Timeline, type TimelineStep } from "@/components/Timeline";
-import type { OnboardingCase } from "@/lib/onboarding/useApplication";
+import type { OnboardingCase } from "@/lib/onboarding/useOnboardingCase";
 
 export function CaseTimeline({ step }: { step: OnboardingCase["step"] }) {
   const { t } = useTranslation();

@@ -10,17 +10,17 @@ import { ResultHeader } from "@/components/ResultHeader";
 import { Screen } from "@/components/Screen";
 import { getServerTime } from "@/lib/api/serverClock";
 import { useFormat } from "@/lib/i18n/useFormat";
-import type { Application } from "@/lib/onboarding/useApplication";
+import type { Onboarding } from "@/lib/onboarding/useOnboardingCase";
 
-export function ApprovedStatus({ application }: { application: Application }) {
+export function ApprovedStatus({ onboarding }: { onboarding: Onboarding }) {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
-  const { name, customerNo, tempPasswordExpiresAt: expiresAt } = application.case;
+  const { name, customerNo, tempPasswordExpiresAt: expiresAt } = onboarding.case;
   const identifier = customerNo ?? undefined;
   const hasExpired = expiresAt !== null && Date.parse(expiresAt) <= getServerTime();
   return (
     <Screen
-      queries={[application.query]}
+      queries={[onboarding.query]}
       footer={
         hasExpired ? (
           <PasswordResetButton identifier={identifier} />
@@ -58,17 +58,17 @@ export function ApprovedStatus({ application }: { application: Application }) {
         <ListRow icon="wallet-outline" title={t("onboarding.approved.account")} />
         <ListRow icon="card-outline" title={t("onboarding.approved.card")} />
       </ListCard>
-      <Button variant="text" label={t("onboarding.startAnother")} onPress={application.forget} />
+      <Button variant="text" label={t("onboarding.startAnother")} onPress={onboarding.forget} />
     </Screen>
   );
 }
 
-export function RejectedStatus({ application }: { application: Application }) {
+export function RejectedStatus({ onboarding }: { onboarding: Onboarding }) {
   const { t } = useTranslation();
-  const reason = application.case.rejectionReason ?? "not_eligible";
+  const reason = onboarding.case.rejectionReason ?? "not_eligible";
 
   if (reason === "already_customer") {
-    const identifier = application.case.nationalId ?? undefined;
+    const identifier = onboarding.case.nationalId ?? undefined;
     return (
       <Screen
         footer={
@@ -78,7 +78,7 @@ export function RejectedStatus({ application }: { application: Application }) {
             <Button
               variant="text"
               label={t("onboarding.startAnother")}
-              onPress={application.forget}
+              onPress={onboarding.forget}
             />
           </>
         }
@@ -93,7 +93,7 @@ export function RejectedStatus({ application }: { application: Application }) {
     );
   }
   return (
-    <Screen footer={<Button label={t("onboarding.startAgain")} onPress={application.forget} />}>
+    <Screen footer={<Button label={t("onboarding.startAgain")} onPress={onboarding.forget} />}>
       <ResultHeader icon="close" tone="negative" title={t("onboarding.rejected.title")} />
       <DetailList
         details={[

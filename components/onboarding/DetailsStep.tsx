@@ -26,7 +26,7 @@ import {
   isAdult,
   parseBirthDate,
 } from "@/lib/onboarding/birthDate";
-import type { Application, IdCardSide } from "@/lib/onboarding/useApplication";
+import type { Onboarding, IdCardSide } from "@/lib/onboarding/useOnboardingCase";
 import { getIstanbulDay } from "@/utils/dates";
 import { formatPhone } from "@/utils/phone";
 
@@ -37,14 +37,14 @@ import { WithdrawCaseButton } from "./WithdrawCaseButton";
 const SIDES = ["front", "back"] as const;
 
 interface DetailsStepProps {
-  application: Application;
+  onboarding: Onboarding;
   onSaved: () => void;
 }
 
-export function DetailsStep({ application, onSaved }: DetailsStepProps) {
+export function DetailsStep({ onboarding, onSaved }: DetailsStepProps) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
-  const saved = application.case;
+  const saved = onboarding.case;
   const { control, handleSubmit, getValues, setFocus } = useForm({
     mode: "onTouched",
     defaultValues: {
@@ -63,7 +63,7 @@ export function DetailsStep({ application, onSaved }: DetailsStepProps) {
   const save = useAction(
     async () => {
       const values = getValues();
-      await application.saveDetails({ ...values, birthDate: parseBirthDate(values.birthDate)! });
+      await onboarding.saveDetails({ ...values, birthDate: parseBirthDate(values.birthDate)! });
       onSaved();
     },
     { changesData: false },
@@ -78,7 +78,7 @@ export function DetailsStep({ application, onSaved }: DetailsStepProps) {
   }
 
   if (retakeSide) {
-    return <IdPhotoStep application={application} side={retakeSide} onSaved={endRetake} />;
+    return <IdPhotoStep onboarding={onboarding} side={retakeSide} onSaved={endRetake} />;
   }
 
   const submit = handleSubmit(() => save.run());
@@ -147,7 +147,7 @@ export function DetailsStep({ application, onSaved }: DetailsStepProps) {
           />
         ))}
       </ListCard>
-      <WithdrawCaseButton application={application} />
+      <WithdrawCaseButton onboarding={onboarding} />
       <FormDiscardGuard control={control} />
     </Screen>
   );

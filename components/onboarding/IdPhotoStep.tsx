@@ -12,7 +12,7 @@ import type { IdCameraHandle } from "@/lib/device/idCamera";
 import { playSelectionHaptic } from "@/lib/haptics";
 import { useStepBack } from "@/lib/navigation";
 import { useIsOffline } from "@/lib/network";
-import type { Application, IdCardSide } from "@/lib/onboarding/useApplication";
+import type { Onboarding, IdCardSide } from "@/lib/onboarding/useOnboardingCase";
 import { useDevice } from "@/lib/services";
 import { useCameraPermission } from "@/lib/useCameraPermission";
 
@@ -21,31 +21,31 @@ import { StepHeader } from "./StepHeader";
 import { WithdrawCaseButton } from "./WithdrawCaseButton";
 
 interface IdPhotoStepProps {
-  application: Application;
+  onboarding: Onboarding;
   side: IdCardSide;
   onSaved?: () => void;
 }
 
-export function IdPhotoStep({ application, side, onSaved }: IdPhotoStepProps) {
+export function IdPhotoStep({ onboarding, side, onSaved }: IdPhotoStepProps) {
   const [photoBase64, setPhotoBase64] = useState<string>();
   const discardPhoto = () => setPhotoBase64(undefined);
   useStepBack(photoBase64 !== undefined, discardPhoto);
 
   if (photoBase64 === undefined) {
-    return <Capture application={application} side={side} onPhoto={setPhotoBase64} />;
+    return <Capture onboarding={onboarding} side={side} onPhoto={setPhotoBase64} />;
   }
   return (
     <Preview
       side={side}
       photoBase64={photoBase64}
       onRetake={discardPhoto}
-      onUse={() => application.saveIdImage(side, photoBase64).then(onSaved)}
+      onUse={() => onboarding.saveIdImage(side, photoBase64).then(onSaved)}
     />
   );
 }
 
 function Capture({
-  application,
+  onboarding,
   side,
   onPhoto,
 }: IdPhotoStepProps & { onPhoto: (photoBase64: string | undefined) => void }) {
@@ -77,7 +77,7 @@ function Capture({
               : { label: t("common.openSettings"), onPress: systemSettings.openAppSettings }
           }
         />
-        <WithdrawCaseButton application={application} />
+        <WithdrawCaseButton onboarding={onboarding} />
       </Screen>
     );
   }
@@ -108,7 +108,7 @@ function Capture({
       ) : (
         <Banner icon="sunny-outline" message={t("onboarding.camera.tip")} />
       )}
-      <WithdrawCaseButton application={application} />
+      <WithdrawCaseButton onboarding={onboarding} />
     </Screen>
   );
 }

@@ -10,7 +10,7 @@ import { Stack } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { playResultHaptic } from "@/lib/haptics";
 import { useFormat } from "@/lib/i18n/useFormat";
-import type { Application } from "@/lib/onboarding/useApplication";
+import type { Onboarding } from "@/lib/onboarding/useOnboardingCase";
 
 import { JoinCallButton, WaitingActions } from "./CallActions";
 import { CaseTimeline } from "./CaseTimeline";
@@ -24,32 +24,32 @@ const HEADERS = {
 } as const;
 
 interface PendingStatusProps {
-  application: Application;
+  onboarding: Onboarding;
   step: keyof typeof HEADERS;
   onReschedule: () => void;
 }
 
-export function PendingStatus({ application, step, onReschedule }: PendingStatusProps) {
+export function PendingStatus({ onboarding, step, onReschedule }: PendingStatusProps) {
   const { t } = useTranslation();
   const { formatDate, formatDay } = useFormat();
-  const { bookedAt, queuePosition } = application.case;
+  const { bookedAt, queuePosition } = onboarding.case;
 
   const announceStep = useEffectEvent(() => {
     if (step === "call_ready") playResultHaptic("success");
     // Every change is also sent by SMS, so a failure here loses nothing.
-    else application.enableNotifications().catch(() => undefined);
+    else onboarding.enableNotifications().catch(() => undefined);
   });
   useEffect(() => announceStep(), []);
 
   const isWaiting = step === "booked" || step === "queued";
   return (
     <Screen
-      queries={[application.query]}
+      queries={[onboarding.query]}
       footer={
         isWaiting ? (
-          <WaitingActions application={application} step={step} onReschedule={onReschedule} />
+          <WaitingActions onboarding={onboarding} step={step} onReschedule={onReschedule} />
         ) : (
-          <JoinCallButton application={application} isRejoin={step === "review"} />
+          <JoinCallButton onboarding={onboarding} isRejoin={step === "review"} />
         )
       }
     >
@@ -67,7 +67,7 @@ export function PendingStatus({ application, step, onReschedule }: PendingStatus
         <Figure label={t("onboarding.pending.position")} value={String(queuePosition)} />
       )}
       <CaseTimeline step={step} />
-      {isWaiting && <WithdrawCaseButton application={application} />}
+      {isWaiting && <WithdrawCaseButton onboarding={onboarding} />}
     </Screen>
   );
 }

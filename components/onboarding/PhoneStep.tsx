@@ -3,23 +3,23 @@ import { useTranslation } from "react-i18next";
 import { Button } from "@/components/Button";
 import { OtpStep } from "@/components/OtpStep";
 import { useAction } from "@/lib/api/useAction";
-import type { Application } from "@/lib/onboarding/useApplication";
+import type { Onboarding } from "@/lib/onboarding/useOnboardingCase";
 
 import { StepProgress } from "./StepHeader";
 
 interface PhoneStepProps {
-  application: Application;
+  onboarding: Onboarding;
   onEditDetails: () => void;
 }
 
-export function PhoneStep({ application, onEditDetails }: PhoneStepProps) {
+export function PhoneStep({ onboarding, onEditDetails }: PhoneStepProps) {
   const { t } = useTranslation();
-  const verify = useAction(application.verifyPhone, { changesData: false });
+  const verify = useAction(onboarding.verifyPhone, { changesData: false });
   return (
     <OtpStep
       header={<StepProgress step="phone" />}
-      subjectKey={`onboarding/${application.case.id}/${application.case.phone}`}
-      requestChallenge={application.requestPhoneCode}
+      subjectKey={`onboarding/${onboarding.case.id}/${onboarding.case.phone}`}
+      requestChallenge={onboarding.requestPhoneCode}
       onSubmit={verify.run}
       error={verify.error}
     >

@@ -12,23 +12,23 @@ import { Text } from "@/components/Text";
 import { useAction } from "@/lib/api/useAction";
 import { useFormat } from "@/lib/i18n/useFormat";
 import { useIsOffline } from "@/lib/network";
-import type { Application } from "@/lib/onboarding/useApplication";
 import {
   type Availability,
   formatOpeningHours,
   useAvailability,
 } from "@/lib/onboarding/useAvailability";
+import type { Onboarding } from "@/lib/onboarding/useOnboardingCase";
 
 import { SlotPicker } from "./SlotPicker";
 import { StepHeader } from "./StepHeader";
 import { WithdrawCaseButton } from "./WithdrawCaseButton";
 
 interface ScheduleStepProps {
-  application: Application;
+  onboarding: Onboarding;
   onSaved: () => void;
 }
 
-export function ScheduleStep({ application, onSaved }: ScheduleStepProps) {
+export function ScheduleStep({ onboarding, onSaved }: ScheduleStepProps) {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
   const isOffline = useIsOffline();
@@ -39,11 +39,10 @@ export function ScheduleStep({ application, onSaved }: ScheduleStepProps) {
   );
 
   const book = useAction(
-    (startsAt: string) =>
-      application.bookCall(startsAt).then(onSaved).finally(availability.refresh),
+    (startsAt: string) => onboarding.bookCall(startsAt).then(onSaved).finally(availability.refresh),
     { changesData: false },
   );
-  const join = useAction(() => application.joinQueue().then(onSaved), { changesData: false });
+  const join = useAction(() => onboarding.joinQueue().then(onSaved), { changesData: false });
 
   return (
     <Screen
@@ -68,7 +67,7 @@ export function ScheduleStep({ application, onSaved }: ScheduleStepProps) {
       }
     >
       <StepHeader step="schedule" />
-      {application.case.hasMissedCall && (
+      {onboarding.case.hasMissedCall && (
         <Banner tone="warning" message={t("onboarding.schedule.missed")} />
       )}
       <QueryView query={availability}>
@@ -99,7 +98,7 @@ export function ScheduleStep({ application, onSaved }: ScheduleStepProps) {
           </>
         )}
       </QueryView>
-      <WithdrawCaseButton application={application} />
+      <WithdrawCaseButton onboarding={onboarding} />
     </Screen>
   );
 }

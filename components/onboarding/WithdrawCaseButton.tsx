@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
 
 import { ConfirmButton } from "@/components/ConfirmButton";
-import type { Application } from "@/lib/onboarding/useApplication";
+import type { Onboarding } from "@/lib/onboarding/useOnboardingCase";
 
-export function WithdrawCaseButton({ application }: { application: Application }) {
+export function WithdrawCaseButton({ onboarding }: { onboarding: Onboarding }) {
   const { t } = useTranslation();
   return (
     <ConfirmButton
@@ -12,7 +12,7 @@ export function WithdrawCaseButton({ application }: { application: Application }
       title={t("onboarding.withdraw.title")}
       message={t("onboarding.withdraw.message")}
       confirmLabel={t("onboarding.withdraw.confirm")}
-      onConfirm={application.withdraw}
+      onConfirm={onboarding.withdraw}
     />
   );
 }

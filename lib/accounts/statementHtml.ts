@@ -4,7 +4,7 @@ import { getServerTime } from "@/lib/api/serverClock";
 import { themes } from "@/styles/theme";
 import { formatDate } from "@/utils/dates";
 import { formatIban } from "@/utils/iban";
-import { Decimal, formatMoney } from "@/utils/money";
+import { Decimal, formatMoney, sumAmounts } from "@/utils/money";
 import type { Language } from "@/utils/text";
 
 import { getAccountName } from "./names";
@@ -48,8 +48,8 @@ function renderDefinitions(entries: [label: string, value: string | null | undef
     .join("");
 }
 
-function sumAmounts(lines: StatementLine[]): string {
-  return lines.reduce((total, line) => total.plus(line.amount), new Decimal(0)).toFixed(2);
+function sumLines(lines: StatementLine[]): string {
+  return sumAmounts(lines.map((line) => line.amount));
 }
 
 export function buildStatementHtml(
@@ -76,11 +76,8 @@ export function buildStatementHtml(
   ]);
   const totals = renderDefinitions([
     [t("accounts.export.openingBalance"), formatAmount(openingBalance)],
-    [t("accounts.export.credits"), formatAmount(sumAmounts(lines.filter(isCredit)), true)],
-    [
-      t("accounts.export.debits"),
-      formatAmount(sumAmounts(lines.filter((line) => !isCredit(line)))),
-    ],
+    [t("accounts.export.credits"), formatAmount(sumLines(lines.filter(isCredit)), true)],
+    [t("accounts.export.debits"), formatAmount(sumLines(lines.filter((line) => !isCredit(line))))],
     [t("accounts.export.closingBalance"), formatAmount(closingBalance)],
   ]);
   const rows = lines.map(

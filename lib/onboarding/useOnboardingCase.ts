@@ -9,7 +9,7 @@ export type IdCardSide = Schemas["IdCardSide"];
 const POLL_INTERVAL_MILLISECONDS = 3000;
 
 /** A loaded case, and everything that the applicant can do with it. */
-export interface Application {
+export interface Onboarding {
   case: OnboardingCase;
   query: Query<OnboardingCase>;
   saveIdImage: (side: IdCardSide, imageBase64: string) => Promise<void>;
@@ -26,7 +26,7 @@ export interface Application {
   forget: () => Promise<void>;
 }
 
-export function useApplication(token: string, forgetToken: () => Promise<void>) {
+export function useOnboardingCase(token: string, forgetToken: () => Promise<void>) {
   const { api, apiUrl, device } = useServices();
   const params = { header: { "X-Case-Token": token } };
   const query = useApiQuery("/onboarding/case", params, {
@@ -44,7 +44,7 @@ export function useApplication(token: string, forgetToken: () => Promise<void>) 
     }
   }
 
-  const application: Application | undefined = query.data && {
+  const onboarding: Onboarding | undefined = query.data && {
     case: query.data,
     query,
     saveIdImage: (side, imageBase64) =>
@@ -75,5 +75,5 @@ export function useApplication(token: string, forgetToken: () => Promise<void>) 
     },
     forget: forgetToken,
   };
-  return { query, application };
+  return { query, onboarding };
 }

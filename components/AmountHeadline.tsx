@@ -1,9 +1,9 @@
 import type { ComponentProps } from "react";
 
-import { LargeAmount } from "@/components/LargeAmount";
-import { Overline } from "@/components/Overline";
-import { Stack } from "@/components/Stack";
-import { Text } from "@/components/Text";
+import { LargeAmount } from "./LargeAmount";
+import { Overline } from "./Overline";
+import { Stack } from "./Stack";
+import { Text } from "./Text";
 
 interface AmountHeadlineProps extends ComponentProps<typeof LargeAmount> {
   label: string;
