@@ -23,3 +23,6 @@ export function getInitials(name: string): string {
 export function keepDigits(text: string): string {
   return text.replace(/[^0-9]/g, "");
 }
+
+/** Starts a CSV file. Without it, Excel reads the system's code page and garbles Turkish letters. */
+export const BYTE_ORDER_MARK = "\ufeff";

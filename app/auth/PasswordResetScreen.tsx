@@ -8,12 +8,11 @@ import { Banner, ErrorBanner } from "@/components/Banner";
 import { Button, type ButtonProps } from "@/components/Button";
 import { DiscardGuard } from "@/components/DiscardGuard";
 import { OtpStep } from "@/components/OtpStep";
-import { Overline } from "@/components/Overline";
-import { ProgressBar } from "@/components/ProgressBar";
 import { ResultHeader } from "@/components/ResultHeader";
 import { Screen } from "@/components/Screen";
 import { Stack } from "@/components/Stack";
 import { StepHeading } from "@/components/StepHeading";
+import { StepProgress } from "@/components/StepProgress";
 import { buildIdentity, IdentifierFields } from "@/components/auth/IdentifierFields";
 import { IdentityQuestionForm } from "@/components/auth/IdentityQuestionForm";
 import { NewPasswordForm } from "@/components/auth/NewPasswordForm";
@@ -39,7 +38,7 @@ export function PasswordResetScreen({ navigation, route }: ScreenProps<"Password
   };
   // Leaving after the code costs another SMS, however little has been typed.
   const discardGuard = <DiscardGuard hasInput message={t("auth.reset.discardMessage")} />;
-  const progress = <StepProgress number={STEPS.indexOf(step) + 1} />;
+  const progress = <StepProgress steps={STEPS} step={step} style={styles.progress} />;
 
   if (finalError) {
     const isLocked = hasErrorCode(finalError, "password_reset_locked");
@@ -122,17 +121,6 @@ export function PasswordResetScreen({ navigation, route }: ScreenProps<"Password
         />
       );
   }
-}
-
-function StepProgress({ number }: { number: number }) {
-  const { t } = useTranslation();
-  const label = t("auth.reset.step", { number, total: STEPS.length });
-  return (
-    <Stack gap="lg" style={styles.progress}>
-      <ProgressBar ratio={number / STEPS.length} label={label} />
-      <Overline>{label}</Overline>
-    </Stack>
-  );
 }
 
 function Outcome({

@@ -18,7 +18,7 @@ import { RepaymentHistory } from "@/components/loans/RepaymentHistory";
 import { ScheduleList } from "@/components/loans/ScheduleList";
 import { getProductName } from "@/lib/loans/names";
 import { useLoan, useRepayments } from "@/lib/loans/queries";
-import { useCanRepay } from "@/lib/loans/useRepaymentAccounts";
+import { useCanRepay } from "@/lib/loans/useCanRepay";
 
 const SECTIONS = ["installments", "repayments", "terms"] as const;
 

@@ -5,14 +5,14 @@ import { EmptyState } from "@/components/EmptyState";
 import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
 import { RepaymentForm } from "@/components/loans/RepaymentForm";
+import { useLiraAccounts } from "@/lib/accounts/useLiraAccounts";
 import { type LoanDetail, useLoan } from "@/lib/loans/queries";
-import { useRepaymentAccounts } from "@/lib/loans/useRepaymentAccounts";
 
 export function LoanRepaymentScreen({ navigation, route }: ScreenProps<"LoanRepayment">) {
   const { t } = useTranslation();
   const { loanId, ...prefill } = route.params;
   const loanQuery = useLoan(loanId);
-  const accountsQuery = useRepaymentAccounts();
+  const accountsQuery = useLiraAccounts();
   const queries = [loanQuery, accountsQuery];
   const loan = loanQuery.data;
   const accounts = accountsQuery.data ?? [];

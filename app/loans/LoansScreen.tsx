@@ -7,7 +7,7 @@ import { EmptyState } from "@/components/EmptyState";
 import { ListScreen } from "@/components/ListScreen";
 import { LoanListItem } from "@/components/loans/LoanListItem";
 import { useLoans } from "@/lib/loans/queries";
-import { useCanRepay } from "@/lib/loans/useRepaymentAccounts";
+import { useCanRepay } from "@/lib/loans/useCanRepay";
 import { useCapability } from "@/lib/policies/capabilities";
 import { sumAmounts } from "@/utils/money";
 

@@ -14,7 +14,7 @@ import { NoLiraAccount } from "@/components/cards/NoLiraAccount";
 import { AtmForm, type AtmFormValues } from "@/components/qr/AtmForm";
 import { AtmReview } from "@/components/qr/AtmReview";
 import { SessionFooter } from "@/components/qr/SessionFooter";
-import { useLiraAccounts } from "@/lib/cards/useLiraAccounts";
+import { useLiraAccountSelection } from "@/lib/accounts/useLiraAccounts";
 import { useFormat } from "@/lib/i18n/useFormat";
 import { type AtmOrder, useQrSession } from "@/lib/qr/useQrSession";
 import { parseAmount } from "@/utils/amountInput";
@@ -23,7 +23,7 @@ export function QrAtmScreen({ route }: ScreenProps<"QrAtm">) {
   const { t } = useTranslation();
   const { language } = useFormat();
   const query = useQrSession(route.params.sessionId);
-  const { accounts, account, setAccountId } = useLiraAccounts();
+  const { accounts, account, setAccountId } = useLiraAccountSelection();
   const form = useForm<AtmFormValues>({
     mode: "onTouched",
     defaultValues: { kind: "atm_withdraw", amount: "" },

@@ -15,7 +15,7 @@ import { Row, Stack } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { FieldFrame } from "@/components/TextField";
 import { AmountCardSkeleton } from "@/components/accounts/AmountCardSkeleton";
-import { useAccounts } from "@/lib/accounts/useAccounts";
+import { useLiraAccounts } from "@/lib/accounts/useLiraAccounts";
 import { useAction } from "@/lib/api/useAction";
 import { useApiQuery } from "@/lib/api/useApiQuery";
 import { useApi } from "@/lib/services";
@@ -25,15 +25,12 @@ export function EasyAddressScreen() {
   const { t } = useTranslation();
   const api = useApi();
   const query = useApiQuery("/easy-address", {});
-  const accounts = useAccounts();
+  const accounts = useLiraAccounts();
   const [selectedId, setSelectedId] = useState<string>();
 
-  const eligibleAccounts = accounts.data?.filter(
-    (item) => item.canInitiate && item.currency === "TRY",
-  );
   const registeredId = query.data?.accountId;
-  const registeredAccount = eligibleAccounts?.find((account) => account.id === registeredId);
-  const accountId = selectedId ?? registeredAccount?.id ?? eligibleAccounts?.[0]?.id;
+  const registeredAccount = accounts.data?.find((account) => account.id === registeredId);
+  const accountId = selectedId ?? registeredAccount?.id ?? accounts.data?.[0]?.id;
 
   const registration = useAction(async (body: { accountId: string }) => {
     await api.PUT("/easy-address", { body });
@@ -87,7 +84,7 @@ export function EasyAddressScreen() {
                 {t("transfers.easyAddress.explanation")}
               </Text>
             </Card>
-            {registeredId && eligibleAccounts && !registeredAccount && (
+            {registeredId && accounts.data && !registeredAccount && (
               <Banner tone="warning" message={t("transfers.easyAddress.accountClosed")} />
             )}
             {isRegisteredElsewhere ? (
@@ -98,7 +95,7 @@ export function EasyAddressScreen() {
                   {() => (
                     <AccountPicker
                       label={t("transfers.easyAddress.account")}
-                      accounts={eligibleAccounts ?? []}
+                      accounts={accounts.data ?? []}
                       accountId={accountId}
                       onChange={setSelectedId}
                     />

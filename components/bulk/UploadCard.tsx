@@ -13,9 +13,7 @@ import { useAction } from "@/lib/api/useAction";
 import { useFileUpload } from "@/lib/bulk/useFileUpload";
 import { useDevice } from "@/lib/services";
 import { shareCsv } from "@/lib/sharing";
-
-// Excel reads a CSV file as UTF-8 only after a byte order mark.
-const BYTE_ORDER_MARK = "\ufeff";
+import { BYTE_ORDER_MARK } from "@/utils/text";
 
 interface UploadCardProps {
   /** The accounts that the user may pay from. */

@@ -6,8 +6,9 @@ import { Card } from "@/components/Card";
 import { Screen } from "@/components/Screen";
 import { SegmentedControl } from "@/components/SegmentedControl";
 import { FieldFrame } from "@/components/TextField";
-import { PROFIT_SHARE_TERMS, selectAmount, useCalculatorStore } from "@/lib/calculators/store";
+import { selectAmount, useCalculatorStore } from "@/lib/calculators/store";
 import { useProfitShareEstimate } from "@/lib/calculators/useEstimates";
+import { TERM_MONTHS } from "@/lib/participation/labels";
 
 import { CalculatorAmountField } from "./CalculatorAmountField";
 import { CurrencySelect } from "./CurrencySelect";
@@ -48,7 +49,7 @@ export function ProfitShareCalculator({ header }: { header: ReactNode }) {
         />
         <FieldFrame label={t("calculators.profitShare.term")}>
           <SegmentedControl
-            options={PROFIT_SHARE_TERMS.map((months) => ({
+            options={TERM_MONTHS.map((months) => ({
               value: months,
               label: t("loans.terms.months", { months }),
             }))}

@@ -2,10 +2,11 @@ import { useTranslation } from "react-i18next";
 
 import { Button } from "@/components/Button";
 import { OtpStep } from "@/components/OtpStep";
+import { StepProgress } from "@/components/StepProgress";
 import { useAction } from "@/lib/api/useAction";
 import type { Onboarding } from "@/lib/onboarding/useOnboardingCase";
 
-import { StepProgress } from "./StepHeader";
+import { STEPS } from "./StepHeader";
 
 interface PhoneStepProps {
   onboarding: Onboarding;
@@ -17,7 +18,7 @@ export function PhoneStep({ onboarding, onEditDetails }: PhoneStepProps) {
   const verify = useAction(onboarding.verifyPhone, { changesData: false });
   return (
     <OtpStep
-      header={<StepProgress step="phone" />}
+      header={<StepProgress steps={STEPS} step="phone" />}
       subjectKey={`onboarding/${onboarding.case.id}/${onboarding.case.phone}`}
       requestChallenge={onboarding.requestPhoneCode}
       onSubmit={verify.run}

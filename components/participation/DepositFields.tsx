@@ -10,9 +10,9 @@ import { FieldFrame } from "@/components/TextField";
 import type { OpenAccountValues } from "@/lib/accounts/useOpenAccountForm";
 import type { Account, Schemas } from "@/lib/api/types";
 import { useApiQuery } from "@/lib/api/useApiQuery";
+import { useProfitShareEstimate } from "@/lib/calculators/useEstimates";
 import { useFormat } from "@/lib/i18n/useFormat";
 import { describeSharingRatio, TERM_MONTHS } from "@/lib/participation/labels";
-import { useProfitEstimate } from "@/lib/participation/useProfitEstimate";
 import { parseAmount } from "@/utils/amountInput";
 import { Decimal } from "@/utils/money";
 
@@ -88,11 +88,8 @@ function DepositEstimate({ control, product }: DepositEstimateProps) {
   const { language } = useFormat();
   const amount = parseAmount(useWatch({ control, name: "amount" }), language);
   const canEstimate = amount && new Decimal(amount).gte(product.minimumAmount);
-  const estimate = useProfitEstimate(
-    canEstimate ? amount : null,
-    product.currency,
-    product.termMonths,
-  );
+  const { currency, termMonths } = product;
+  const estimate = useProfitShareEstimate(canEstimate ? { amount, currency, termMonths } : null);
   if (!canEstimate) return null;
 
   return (

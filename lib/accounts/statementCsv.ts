@@ -2,12 +2,10 @@ import type { TFunction } from "i18next";
 
 import { formatDate, getIstanbulDay } from "@/utils/dates";
 import { SEPARATORS } from "@/utils/money";
-import type { Language } from "@/utils/text";
+import { BYTE_ORDER_MARK, type Language } from "@/utils/text";
 
 import type { StatementDocument } from "./statementDocument";
 
-/** Without it, Excel reads the file in the system's code page and garbles Turkish letters. */
-const BYTE_ORDER_MARK = "\ufeff";
 /** A spreadsheet in a language with a decimal comma expects semicolons. */
 const DELIMITERS = { tr: ";", en: "," };
 

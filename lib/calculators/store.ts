@@ -1,13 +1,12 @@
 import { create } from "zustand";
 
 import type { Product } from "@/lib/financing/queries";
+import type { TermMonths } from "@/lib/participation/labels";
 import { useSessionStore } from "@/lib/session/store";
 import type { Currency } from "@/utils/money";
 import type { Language } from "@/utils/text";
 
 import { parsePositiveAmount } from "./inputs";
-
-export const PROFIT_SHARE_TERMS = [1, 3, 6, 12] as const;
 
 export type AmountName = "converterAmount" | "financingAmount" | "profitShareAmount";
 
@@ -24,7 +23,7 @@ interface CalculatorInputs extends Record<AmountName, AmountInput> {
   /** Empty means the published rate. */
   financingRateText: string;
   profitShareCurrency: Currency;
-  profitShareTermMonths: (typeof PROFIT_SHARE_TERMS)[number];
+  profitShareTermMonths: TermMonths;
 }
 
 /** The inputs outlive a change of tab, going back and signing in. Signing out erases them. */

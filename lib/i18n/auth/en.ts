@@ -45,7 +45,6 @@ export const en: typeof tr = {
   },
   reset: {
     title: "Get a password",
-    step: "Step {{number}} of {{total}}",
     identityHeading: "Your details",
     identityMessage: "Enter your details to get your first password or replace one you forgot.",
     sendCode: "Send code",

@@ -43,7 +43,6 @@ export const tr = {
   },
   reset: {
     title: "Şifre Al",
-    step: "Adım {{number}} / {{total}}",
     identityHeading: "Sizi tanıyalım",
     identityMessage:
       "İlk şifrenizi almak veya unuttuğunuz şifreyi yenilemek için bilgilerinizi girin.",

@@ -42,6 +42,7 @@ export const en: typeof tr = {
     title: "You do not have access to this page",
     message: "Ask your company's admin for access.",
   },
+  step: "Step {{number}} of {{total}}",
   discard: {
     title: "Discard what you entered?",
     message: "If you leave this page, your details will not be saved.",

@@ -40,6 +40,7 @@ export const tr = {
     title: "Bu sayfa için yetkiniz yok",
     message: "Yetki için şirket yöneticinizle görüşebilirsiniz.",
   },
+  step: "Adım {{number}} / {{total}}",
   discard: {
     title: "Girdiğiniz bilgiler silinsin mi?",
     message: "Bu sayfadan çıkarsanız bilgiler kaydedilmez.",

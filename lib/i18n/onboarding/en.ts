@@ -2,7 +2,6 @@ import type { tr } from "./tr";
 
 export const en: typeof tr = {
   title: "Become a customer",
-  progress: "Step {{number}} of {{total}}",
   hours: "Every day, {{hours}}",
   signIn: "Sign in",
   startAgain: "Apply again",

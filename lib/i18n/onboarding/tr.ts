@@ -1,6 +1,5 @@
 export const tr = {
   title: "Müşterimiz olun",
-  progress: "Adım {{number}} / {{total}}",
   hours: "Her gün {{hours}}",
   signIn: "Giriş yap",
   startAgain: "Yeniden başvur",
