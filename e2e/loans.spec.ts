@@ -56,7 +56,7 @@ test("a saved repayment opens the review of the next installment", async ({ app 
   await app.pressButton("Kaydet");
   await app.pressButton("Tamam");
 
-  await app.pressButton(/Kayıtlı işlemler/);
+  await app.pressButton(/Kayıtlı İşlemler/);
   await app
     .getButton(/^İhtiyaç finansmanı/)
     .first()

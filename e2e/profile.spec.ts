@@ -50,7 +50,7 @@ test("marking all as read clears the unread items", async ({ app }) => {
   await app.signIn(customer);
   await app.navigate("Notifications");
 
-  await app.pressButton("Tümünü okundu işaretle");
+  await app.pressButton("Tümünü okundu olarak işaretle");
 
   await expect(app.getButton(/^Şifreniz değiştirildi/)).toBeVisible();
 });

@@ -25,7 +25,7 @@ export function MissingAccount({ currency }: { currency: Currency }) {
   });
   const action = isOutcomeUnknown(opening)
     ? { label: t("common.outcome.check"), onPress: opening.checkOutcome }
-    : { label: t("markets.trade.openAccount", { name }), onPress: () => opening.submit() };
+    : { label: t(`markets.trade.openAccount.${currency}`), onPress: () => opening.submit() };
   // Busy after success too, until the refreshed list replaces this card.
   const isLoading = opening.status !== "idle" && opening.status !== "unknown";
 

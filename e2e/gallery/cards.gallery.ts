@@ -86,7 +86,7 @@ test("an unused card", async ({ app, capture }) => {
   await issueCreditCard(customer);
   const cardId = await getFirstCardId(await app.signIn(customer));
   await app.navigate("CardSpending", { cardId });
-  await app.expectText("Bu ayda harcama yok");
+  await app.expectText("Seçilen ayda harcama yok");
   await capture("CardSpending", "empty");
 
   await app.navigate("CardInstallments", { cardId });

@@ -11,7 +11,7 @@ export const en: typeof tr = {
     send: "Send",
     qr: "QR",
     trade: "Trade",
-    openAccount: "Account",
+    openAccount: "New account",
     accounts: "My accounts",
     noAccountsTitle: "No accounts to show",
     noAccountsMessage: "Accounts appear here once your company's admin gives you access.",

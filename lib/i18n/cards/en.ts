@@ -74,11 +74,11 @@ export const en: typeof tr = {
     purchases: "{{purchaseCount}} purchases",
     previousMonth: "Previous month",
     nextMonth: "Next month",
-    emptyTitle: "No spending this month",
+    emptyTitle: "No spending in the selected month",
     emptyMessage: "Use the arrows to see other months.",
   },
   installments: {
-    title: "Upcoming installments",
+    title: "Installment plans",
     remaining: "Remaining installments",
     count: "{{installmentCount}} installments",
     position: "Installment {{index}} of {{installmentCount}}",

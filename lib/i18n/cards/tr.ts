@@ -72,7 +72,7 @@ export const tr = {
     purchases: "{{purchaseCount}} işlem",
     previousMonth: "Önceki ay",
     nextMonth: "Sonraki ay",
-    emptyTitle: "Bu ayda harcama yok",
+    emptyTitle: "Seçilen ayda harcama yok",
     emptyMessage: "Diğer ayları görmek için okları kullanın.",
   },
   installments: {

@@ -106,7 +106,7 @@ export const tr = {
     tools: "Araçlar",
     accounts: "Hesaplarım",
     cards: "Kartlarım",
-    saved: "Kayıtlı işlemler",
+    saved: "Kayıtlı İşlemler",
     history: "Transfer geçmişi",
     scheduled: "Transfer talimatları",
     qr: "Karekod işlemleri",

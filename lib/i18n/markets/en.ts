@@ -68,7 +68,13 @@ export const en: typeof tr = {
     noTargetTitle: "{{name}} needed",
     noTargetMessage: "Open it now and continue your trade.",
     askAdmin: "Your company's admin can open it.",
-    openAccount: "Open {{name}}",
+    openAccount: {
+      TRY: "Open a lira account",
+      USD: "Open a dollar account",
+      EUR: "Open a euro account",
+      XAU: "Open a gold account",
+      XAG: "Open a silver account",
+    },
     accountOpened: "{{name}} opened",
     accountUnavailable:
       "One of this trade's accounts is no longer available. Enter the amount again.",

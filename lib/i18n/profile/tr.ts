@@ -42,7 +42,7 @@ export const tr = {
     title: "Bildirimler",
     bellWithCount: "Bildirimler, {{unreadCount}} okunmamış",
     unread: "Okunmadı",
-    markAllRead: "Tümünü okundu işaretle",
+    markAllRead: "Tümünü okundu olarak işaretle",
     emptyTitle: "Bildiriminiz yok",
     emptyMessage: "Gelen transferleri, kart harcamalarını ve onayları burada göreceksiniz.",
   },

@@ -1,5 +1,5 @@
 export const tr = {
-  title: "Kayıtlı işlemler",
+  title: "Kayıtlı İşlemler",
   save: "İşlemi kaydet",
   saveTitle: "İşlemi kaydet",
   isSaved: "Kaydedildi",

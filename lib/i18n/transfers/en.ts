@@ -164,7 +164,7 @@ export const en: typeof tr = {
     emptyGroups: {
       waiting: "No pending transfers",
       sent: "No sent transfers",
-      unsuccessful: "No cancelled or returned transfers",
+      unsuccessful: "No unsent transfers",
     },
     all: "All",
     showAll: "Show all",

@@ -155,12 +155,12 @@ export const tr = {
     groups: {
       waiting: "Bekleyen",
       sent: "Gönderilen",
-      unsuccessful: "İptal / iade",
+      unsuccessful: "Gerçekleşmeyen",
     },
     emptyGroups: {
       waiting: "Bekleyen transfer yok",
       sent: "Gönderilen transfer yok",
-      unsuccessful: "İptal veya iade edilen transfer yok",
+      unsuccessful: "Gerçekleşmeyen transfer yok",
     },
     all: "Tümü",
     showAll: "Tümünü göster",
