@@ -6,25 +6,35 @@ import { useTranslation } from "react-i18next";
 import { useBackInterceptor } from "@/lib/navigation";
 
 import { ConfirmSheet } from "./ConfirmSheet";
+import { useAfterDismissal } from "./useAfterDismissal";
 
 interface DiscardGuardProps {
   hasInput: boolean;
   /** Says what leaving costs, where that is more than the typed text. */
   message?: string;
+  /** For a form that is one step of its screen: going back calls this and stays on the screen. */
+  onStepBack?: () => void;
 }
 
 /** Asks before going back from a form that has input. Finishing the flow passes freely. */
-export function DiscardGuard({ hasInput, message }: DiscardGuardProps) {
+export function DiscardGuard({ hasInput, message, onStepBack }: DiscardGuardProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  const { deferCallback, runDeferred } = useAfterDismissal();
 
-  useBackInterceptor(hasInput, setBlockedAction);
+  function leaveForm(action: NavigationAction) {
+    if (onStepBack) onStepBack();
+    else navigation.dispatch(action);
+  }
+
+  useBackInterceptor(hasInput || onStepBack !== undefined, hasInput ? setBlockedAction : leaveForm);
 
   return (
     <ConfirmSheet
       isOpen={blockedAction !== null}
       onClose={() => setBlockedAction(null)}
+      onDismissed={runDeferred}
       title={t("common.discard.title")}
       message={message ?? t("common.discard.message")}
       cancelLabel={t("common.discard.keepEditing")}
@@ -32,15 +42,18 @@ export function DiscardGuard({ hasInput, message }: DiscardGuardProps) {
         variant: "danger",
         label: t("common.discard.confirm"),
         onPress: () => {
+          if (blockedAction) deferCallback(() => leaveForm(blockedAction));
           setBlockedAction(null);
-          if (blockedAction) navigation.dispatch(blockedAction);
         },
       }}
     />
   );
 }
 
-interface FormDiscardGuardProps<Values extends FieldValues> {
+interface FormDiscardGuardProps<Values extends FieldValues> extends Pick<
+  DiscardGuardProps,
+  "onStepBack"
+> {
   control: Control<Values>;
   /** The only field that counts as input. By default every field does. */
   name?: keyof Values & string;
@@ -50,9 +63,10 @@ interface FormDiscardGuardProps<Values extends FieldValues> {
 export function FormDiscardGuard<Values extends FieldValues>({
   control,
   name,
+  onStepBack,
 }: FormDiscardGuardProps<Values>) {
   const formState = useFormState({ control });
   // Reading a property subscribes to it, and `dirtyFields` changes far more often than `isDirty`.
   const hasInput = name ? Boolean(get(formState.dirtyFields, name)) : formState.isDirty;
-  return <DiscardGuard hasInput={hasInput} />;
+  return <DiscardGuard hasInput={hasInput} onStepBack={onStepBack} />;
 }

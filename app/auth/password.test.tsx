@@ -3,6 +3,7 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { createInMemoryApi } from "@/dev/api";
 import { buildChallenge, OTP_CODE } from "@/dev/api/state";
 import { renderApp } from "@/dev/testing/renderApp";
+import { confirmDiscard } from "@/dev/testing/sheets";
 import { navigationRef } from "@/lib/navigation";
 
 const RESET = { name: "PasswordReset", params: { kind: "individual", identifier: "10482730" } };
@@ -86,7 +87,7 @@ test("confirming the question leaves the reset", async () => {
   await openQuestionStep();
   await goBack();
 
-  await pressButton("Sil ve çık");
+  await confirmDiscard();
 
   expect(navigationRef.getCurrentRoute().name).toBe("Welcome");
 });

@@ -4,6 +4,8 @@ import { createInMemoryApi } from "@/dev/api";
 import { buildAvailability, buildOnboardingCase, CASE_TOKEN } from "@/dev/api/onboarding";
 import { standInDevice } from "@/dev/device";
 import { renderApp } from "@/dev/testing/renderApp";
+import { confirmDiscard } from "@/dev/testing/sheets";
+import { navigationRef } from "@/lib/navigation";
 import { CASE_TOKEN_KEY } from "@/lib/onboarding/useCaseToken";
 
 const DETAILS = {
@@ -23,6 +25,10 @@ async function renderCase(fields, { api = createInMemoryApi(), device, token = C
 async function pressButton(name) {
   const button = await screen.findByRole("button", { name, disabled: false });
   await act(async () => fireEvent.press(button));
+}
+
+async function goBack() {
+  await act(async () => navigationRef.goBack());
 }
 
 async function fillDetails(values = {}) {
@@ -92,6 +98,45 @@ test("typed details survive a retake and are sent in the API's format", async ()
     idCardSerial: "A12B34567",
     birthDate: "1990-04-03",
   });
+});
+
+test("going back from a retake's preview returns to the camera", async () => {
+  await renderCase({ step: "details" });
+  await pressButton(/Kimliğin ön yüzü/);
+  await pressButton("Fotoğraf çek");
+
+  await goBack();
+
+  expect(screen.getByRole("button", { name: "Fotoğraf çek" })).toBeOnTheScreen();
+});
+
+test("going back from a retake's camera returns to the details", async () => {
+  await renderCase({ step: "details" });
+  await pressButton(/Kimliğin ön yüzü/);
+
+  await goBack();
+
+  expect(screen.getByLabelText("Ad soyad")).toBeOnTheScreen();
+});
+
+test("going back from unchanged details returns to the code", async () => {
+  await renderCase({ step: "phone" });
+  await pressButton("Telefonu veya bilgileri değiştir");
+
+  await goBack();
+
+  expect(await screen.findByLabelText("Onay kodu")).toBeOnTheScreen();
+});
+
+test("discarding changed details returns to the code", async () => {
+  await renderCase({ step: "phone" });
+  await pressButton("Telefonu veya bilgileri değiştir");
+  await fillDetails();
+  await goBack();
+
+  await confirmDiscard();
+
+  expect(await screen.findByLabelText("Onay kodu")).toBeOnTheScreen();
 });
 
 test("outside opening hours only booking is offered", async () => {

@@ -20,7 +20,13 @@ export function CaseStep({ onboarding }: { onboarding: Onboarding }) {
   return match(earlierStep ?? onboarding.case.step)
     .with("id_front", () => <IdPhotoStep onboarding={onboarding} side="front" />)
     .with("id_back", () => <IdPhotoStep onboarding={onboarding} side="back" />)
-    .with("details", () => <DetailsStep onboarding={onboarding} onSaved={showCurrentStep} />)
+    .with("details", () => (
+      <DetailsStep
+        onboarding={onboarding}
+        onSaved={showCurrentStep}
+        onBack={earlierStep && showCurrentStep}
+      />
+    ))
     .with("phone", () => (
       <PhoneStep onboarding={onboarding} onEditDetails={() => setEarlierStep("details")} />
     ))

@@ -18,7 +18,6 @@ import { ListRow } from "@/components/ListRow";
 import { Screen } from "@/components/Screen";
 import { getServerTime } from "@/lib/api/serverClock";
 import { useAction } from "@/lib/api/useAction";
-import { useStepBack } from "@/lib/navigation";
 import { useIsOffline } from "@/lib/network";
 import {
   convertToBirthDateInput,
@@ -39,9 +38,11 @@ const SIDES = ["front", "back"] as const;
 interface DetailsStepProps {
   onboarding: Onboarding;
   onSaved: () => void;
+  /** Without it, going back leaves the screen. */
+  onBack?: () => void;
 }
 
-export function DetailsStep({ onboarding, onSaved }: DetailsStepProps) {
+export function DetailsStep({ onboarding, onSaved, onBack }: DetailsStepProps) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const saved = onboarding.case;
@@ -58,7 +59,6 @@ export function DetailsStep({ onboarding, onSaved }: DetailsStepProps) {
   // The retake is shown from here, so that the form keeps what was typed.
   const [retakeSide, setRetakeSide] = useState<IdCardSide>();
   const endRetake = () => setRetakeSide(undefined);
-  useStepBack(retakeSide !== undefined, endRetake);
 
   const save = useAction(
     async () => {
@@ -78,7 +78,14 @@ export function DetailsStep({ onboarding, onSaved }: DetailsStepProps) {
   }
 
   if (retakeSide) {
-    return <IdPhotoStep onboarding={onboarding} side={retakeSide} onSaved={endRetake} />;
+    return (
+      <IdPhotoStep
+        onboarding={onboarding}
+        side={retakeSide}
+        onSaved={endRetake}
+        onBack={endRetake}
+      />
+    );
   }
 
   const submit = handleSubmit(() => save.run());
@@ -148,7 +155,7 @@ export function DetailsStep({ onboarding, onSaved }: DetailsStepProps) {
         ))}
       </ListCard>
       <WithdrawCaseButton onboarding={onboarding} />
-      <FormDiscardGuard control={control} />
+      <FormDiscardGuard control={control} onStepBack={onBack} />
     </Screen>
   );
 }

@@ -24,12 +24,15 @@ interface IdPhotoStepProps {
   onboarding: Onboarding;
   side: IdCardSide;
   onSaved?: () => void;
+  /** Without it, going back from the camera leaves the screen. */
+  onBack?: () => void;
 }
 
-export function IdPhotoStep({ onboarding, side, onSaved }: IdPhotoStepProps) {
+export function IdPhotoStep({ onboarding, side, onSaved, onBack }: IdPhotoStepProps) {
   const [photoBase64, setPhotoBase64] = useState<string>();
   const discardPhoto = () => setPhotoBase64(undefined);
-  useStepBack(photoBase64 !== undefined, discardPhoto);
+  const showPreviousStep = photoBase64 === undefined ? onBack : discardPhoto;
+  useStepBack(showPreviousStep !== undefined, () => showPreviousStep?.());
 
   if (photoBase64 === undefined) {
     return <Capture onboarding={onboarding} side={side} onPhoto={setPhotoBase64} />;
