@@ -3,6 +3,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import type { ScreenProps } from "@/app/navigation/definitions";
 import { Banner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { EmptyState } from "@/components/EmptyState";
@@ -17,7 +18,7 @@ import { useDevice } from "@/lib/services";
 import { useCameraPermission } from "@/lib/useCameraPermission";
 import { createStyles } from "@/styles/theme";
 
-export function QrScanScreen() {
+export function QrScanScreen({ route }: ScreenProps<"QrScan">) {
   const { t } = useTranslation();
   const { qrScanner, systemSettings } = useDevice();
   const isGranted = useCameraPermission(qrScanner);
@@ -47,16 +48,28 @@ export function QrScanScreen() {
       </Screen>
     );
   }
-  return <Scanner isGranted={isGranted === true} onCameraError={() => setHasFailed(true)} />;
+  return (
+    <Scanner
+      isGranted={isGranted === true}
+      isFromTransferForm={route.params?.isFromTransferForm ?? false}
+      onCameraError={() => setHasFailed(true)}
+    />
+  );
 }
 
-function Scanner({ isGranted, onCameraError }: { isGranted: boolean; onCameraError: () => void }) {
+interface ScannerProps {
+  isGranted: boolean;
+  isFromTransferForm: boolean;
+  onCameraError: () => void;
+}
+
+function Scanner({ isGranted, isFromTransferForm, onCameraError }: ScannerProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { ScannerView } = useDevice().qrScanner;
   const isFocused = useIsFocused();
   const isOffline = useIsOffline();
-  const { isReading, error, handleScan, resetScanner } = useScanHandler();
+  const { isReading, error, handleScan, resetScanner } = useScanHandler(isFromTransferForm);
   const [isTorchOn, setIsTorchOn] = useState(false);
 
   return (

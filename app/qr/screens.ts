@@ -1,7 +1,8 @@
 import type { ScreenDefinition } from "@/app/navigation/definitions";
 
 export type QrRoutes = {
-  QrScan: undefined;
+  /** With `isFromTransferForm`, a transfer code returns to that form instead of opening one. */
+  QrScan: { isFromTransferForm: boolean } | undefined;
   QrMerchant: { sessionId: string };
   QrAtm: { sessionId: string };
   QrResult: { sessionId: string };

@@ -16,6 +16,7 @@ import { TimingCard } from "@/components/scheduled/TimingCard";
 import { isPaymentFieldError, PaymentFields } from "@/components/transfers/PaymentFields";
 import { TransferPurposeCard } from "@/components/transfers/TransferPurposeCard";
 import { useAccounts } from "@/lib/accounts/useAccounts";
+import { useScannedPayment } from "@/lib/transfers/useScannedPayment";
 import { useTransferForm } from "@/lib/transfers/useTransferForm";
 
 export function TransferFormScreen({
@@ -31,6 +32,9 @@ export function TransferFormScreen({
     sources.find((account) => account.currency === "TRY") ??
     sources[0];
   const { form, submission } = useTransferForm(params, source);
+  useScannedPayment(form, params.scannedPayment, () => {
+    if (source?.currency !== "TRY") setSourceId(undefined);
+  });
 
   useLayoutEffect(() => {
     navigation.setOptions({
@@ -39,7 +43,7 @@ export function TransferFormScreen({
         <IconButton
           icon="qr-code-outline"
           label={t("transfers.form.scanQr")}
-          onPress={() => navigation.navigate("QrScan")}
+          onPress={() => navigation.navigate("QrScan", { isFromTransferForm: true })}
         />
       ),
     });

@@ -31,7 +31,9 @@ export function SessionFooter({ session, action, children }: SessionFooterProps)
         <Button
           icon="qr-code-outline"
           label={t("qr.scan.again")}
-          onPress={() => navigation.dispatch(StackActions.popTo("QrScan"))}
+          onPress={() =>
+            navigation.dispatch(StackActions.popTo("QrScan", undefined, { merge: true }))
+          }
         />
       </>
     );

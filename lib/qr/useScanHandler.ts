@@ -1,4 +1,4 @@
-import { useFocusEffect, useNavigation } from "@react-navigation/native";
+import { StackActions, useFocusEffect, useNavigation } from "@react-navigation/native";
 import { useCallback, useRef } from "react";
 
 import { getData } from "@/lib/api/client";
@@ -6,25 +6,30 @@ import { useAction } from "@/lib/api/useAction";
 import { usePrimeQuery } from "@/lib/api/useApiQuery";
 import { playResultHaptic, playSelectionHaptic } from "@/lib/haptics";
 import { useApi } from "@/lib/services";
+import type { ScannedPayment } from "@/lib/transfers/formValues";
 
 import type { QrSession } from "./useQrSession";
 
 /** Turns the camera's stream of detections into one session a code, and opens its screen. */
-export function useScanHandler() {
+export function useScanHandler(isFromTransferForm: boolean) {
   const api = useApi();
   const navigation = useNavigation();
   const primeQuery = usePrimeQuery();
   // A code stays in view after it is refused, and must not be sent again on every frame.
   const sentPayloads = useRef(new Set<string>());
 
+  function openTransferForm(scannedPayment: ScannedPayment) {
+    if (isFromTransferForm) {
+      navigation.dispatch(StackActions.popTo("TransferForm", { scannedPayment }, { merge: true }));
+    } else {
+      navigation.navigate("TransferForm", scannedPayment);
+    }
+  }
+
   function openSession(session: QrSession) {
     const { id: sessionId, kind, toIban, name, amount } = session;
     if (kind === "transfer") {
-      navigation.navigate("TransferForm", {
-        toIban: toIban ?? undefined,
-        toName: name,
-        amount: amount ?? undefined,
-      });
+      openTransferForm({ toIban: toIban ?? undefined, toName: name, amount: amount ?? undefined });
     } else {
       primeQuery("/qr/sessions/{id}", { path: { id: sessionId } }, session);
       navigation.navigate(kind === "merchant" ? "QrMerchant" : "QrAtm", { sessionId });

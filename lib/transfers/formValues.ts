@@ -15,9 +15,14 @@ export interface Recipient {
   easyAddress?: string | null;
 }
 
+/** What a QR code fixes. Its `amount` is in TRY. */
+export type ScannedPayment = Partial<Pick<TransferInputs, "toIban" | "toName" | "amount">>;
+
 export type TransferFormParams = Partial<TransferInputs> & {
   recipientMode?: RecipientMode;
   timing?: TransferTiming;
+  /** Set by the scanner when it returns to a form that is already open. */
+  scannedPayment?: ScannedPayment;
 };
 
 export interface TransferFormValues {
