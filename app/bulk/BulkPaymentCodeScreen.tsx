@@ -1,5 +1,7 @@
+import { useTranslation } from "react-i18next";
+
 import type { ScreenProps } from "@/app/navigation/definitions";
-import { MoneyCodeStep } from "@/components/MoneyCodeStep";
+import { DraftCodeStep } from "@/components/DraftCodeStep";
 import { BulkTotals } from "@/components/bulk/BulkTotals";
 import { getData } from "@/lib/api/client";
 import type { OtpProof } from "@/lib/api/types";
@@ -7,7 +9,11 @@ import { useBulkPayment } from "@/lib/bulk/queries";
 import { useSubjectAction } from "@/lib/moneyActions/useSubjectAction";
 import { useApi } from "@/lib/services";
 
-export function BulkPaymentCodeScreen({ route: { params } }: ScreenProps<"BulkPaymentCode">) {
+export function BulkPaymentCodeScreen({
+  navigation,
+  route: { params },
+}: ScreenProps<"BulkPaymentCode">) {
+  const { t } = useTranslation();
   const api = useApi();
   const path = { id: params.bulkPaymentId };
   const draft = useBulkPayment(path.id).data;
@@ -24,14 +30,16 @@ export function BulkPaymentCodeScreen({ route: { params } }: ScreenProps<"BulkPa
   );
 
   return (
-    <MoneyCodeStep
+    <DraftCodeStep
       action={action}
       subjectKey={path.id}
+      renewLabel={t("bulk.uploadAgain")}
+      onRenew={() => navigation.popTo("BulkPayments")}
       requestChallenge={() =>
         getData(api.POST("/bulk-payments/{id}/challenge", { params: { path } }))
       }
     >
       {draft && <BulkTotals bulkPayment={draft} />}
-    </MoneyCodeStep>
+    </DraftCodeStep>
   );
 }

@@ -11,7 +11,7 @@ import { Screen } from "@/components/Screen";
 import { UnknownOutcome } from "@/components/UnknownOutcome";
 import { RepaymentDetails } from "@/components/loans/RepaymentDetails";
 import { getData } from "@/lib/api/client";
-import { isRefusal } from "@/lib/api/errors";
+import { hasErrorCode, isRefusal } from "@/lib/api/errors";
 import { useRefreshCustomerData } from "@/lib/api/refresh";
 import { getErrorMessage } from "@/lib/i18n/errorMessage";
 import type { Repayment } from "@/lib/loans/queries";
@@ -32,7 +32,9 @@ export function RepaymentReviewScreen({ navigation, route }: ScreenProps<"Repaym
     navigation.popTo("LoanRepayment", route.params);
   }
 
-  if (draft.data) return <DraftConfirmation draft={draft.data} onChange={showForm} />;
+  if (draft.data) {
+    return <DraftConfirmation draft={draft.data} onChange={showForm} onRenew={draft.refresh} />;
+  }
   return (
     <Screen>
       {isRefusal(draft.error) ? (
@@ -49,7 +51,13 @@ export function RepaymentReviewScreen({ navigation, route }: ScreenProps<"Repaym
   );
 }
 
-function DraftConfirmation({ draft, onChange }: { draft: Repayment; onChange: () => void }) {
+interface DraftConfirmationProps {
+  draft: Repayment;
+  onChange: () => void;
+  onRenew: () => void;
+}
+
+function DraftConfirmation({ draft, onChange, onRenew }: DraftConfirmationProps) {
   const { t } = useTranslation();
   const api = useApi();
   const { id } = draft;
@@ -66,11 +74,16 @@ function DraftConfirmation({ draft, onChange }: { draft: Repayment; onChange: ()
   );
 
   if (isOutcomeUnknown(action)) return <UnknownOutcome action={action} />;
+  const refusalButton = hasErrorCode(action.error, "draft_expired") ? (
+    <MoneyButton label={t("common.staleDraft.renew")} onPress={onRenew} />
+  ) : (
+    <Button label={t("common.change")} onPress={onChange} />
+  );
   const footer = (
     <>
       <ErrorBanner error={action.error} />
       {isRefusal(action.error) ? (
-        <Button label={t("common.change")} onPress={onChange} />
+        refusalButton
       ) : (
         <MoneyButton
           label={t(`loans.repayment.${draft.willNeedApproval ? "sendForApproval" : "confirm"}`)}

@@ -99,3 +99,15 @@ test("a refused draft leads to the form", async () => {
 
   expect(await screen.findByText("Taksit sayısı")).toBeOnTheScreen();
 });
+
+test("an expired draft is created again", async () => {
+  const { api } = await renderApp({ screen: REVIEW_SCREEN });
+  const problem = { errorCode: "draft_expired" };
+  api.injectFault("POST /loan-repayments", { status: 409, problem });
+  fireEvent.press(await findConfirmButton());
+
+  fireEvent.press(await screen.findByRole("button", { name: "Yeniden gözden geçir" }));
+
+  await findConfirmButton();
+  expect(api.listRequests("POST /loan-repayments/drafts")).toHaveLength(2);
+});

@@ -1,17 +1,25 @@
+import { useTranslation } from "react-i18next";
+
 import type { ScreenProps } from "@/app/navigation/definitions";
-import { MoneyCodeStep } from "@/components/MoneyCodeStep";
+import { DraftCodeStep } from "@/components/DraftCodeStep";
 import { ScheduleDetails } from "@/components/scheduled/ScheduleDetails";
 import { getData } from "@/lib/api/client";
 import type { OtpProof } from "@/lib/api/types";
 import { useSubjectAction } from "@/lib/moneyActions/useSubjectAction";
-import { useSchedule } from "@/lib/scheduled/useSchedules";
+import {
+  getScheduleInputs,
+  useCreateScheduleDraft,
+  useSchedule,
+} from "@/lib/scheduled/useSchedules";
 import { useApi } from "@/lib/services";
 
-export function ScheduleCodeScreen({ route }: ScreenProps<"ScheduleCode">) {
+export function ScheduleCodeScreen({ navigation, route }: ScreenProps<"ScheduleCode">) {
+  const { t } = useTranslation();
   const api = useApi();
   const { draftId } = route.params;
   const path = { id: draftId };
   const draft = useSchedule(draftId).data;
+  const createDraft = useCreateScheduleDraft();
 
   const action = useSubjectAction(
     {
@@ -29,15 +37,24 @@ export function ScheduleCodeScreen({ route }: ScreenProps<"ScheduleCode">) {
       ),
   );
 
+  async function renewDraft() {
+    if (!draft) return;
+    const { id } = await createDraft(getScheduleInputs(draft));
+    if (navigation.isFocused())
+      navigation.popTo("ScheduleReview", { draftId: id }, { merge: true });
+  }
+
   return (
-    <MoneyCodeStep
+    <DraftCodeStep
       action={action}
       subjectKey={draftId}
+      renewLabel={t("common.staleDraft.renew")}
+      onRenew={renewDraft}
       requestChallenge={() =>
         getData(api.POST("/scheduled-transfers/drafts/{id}/challenge", { params: { path } }))
       }
     >
       {draft && <ScheduleDetails schedule={draft} isBrief />}
-    </MoneyCodeStep>
+    </DraftCodeStep>
   );
 }

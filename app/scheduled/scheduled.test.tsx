@@ -3,6 +3,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { createInMemoryApi } from "@/dev/api";
 import { buildSchedule } from "@/dev/api/scheduled";
 import { renderApp } from "@/dev/testing/renderApp";
+import { navigationRef } from "@/lib/navigation";
 
 async function renderDetail(overrides) {
   const api = createInMemoryApi();
@@ -37,4 +38,18 @@ test("a user who cannot manage it has no actions", async () => {
   await renderDetail({ canManage: false });
 
   expect(screen.queryByRole("button", { name: /atla|iptal/ })).not.toBeOnTheScreen();
+});
+
+test("an expired draft is created again and reviewed", async () => {
+  const api = createInMemoryApi();
+  const fault = { status: 409, problem: { errorCode: "draft_expired" } };
+  api.injectFault("POST /scheduled-transfers/drafts/schedule/challenge", fault);
+  api.setResponse("POST /scheduled-transfers/drafts", buildSchedule({ id: "new-draft" }));
+  await renderApp({ api, screen: { name: "ScheduleReview", params: { draftId: "schedule" } } });
+  fireEvent.press(await screen.findByRole("button", { name: "Onayla ve kod gönder" }));
+
+  fireEvent.press(await screen.findByRole("button", { name: "Yeniden gözden geçir" }));
+
+  await screen.findByRole("button", { name: "Onayla ve kod gönder" });
+  expect(navigationRef.getCurrentRoute().params).toEqual({ draftId: "new-draft" });
 });

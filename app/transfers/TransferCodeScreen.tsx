@@ -1,17 +1,25 @@
+import { useTranslation } from "react-i18next";
+
 import type { ScreenProps } from "@/app/navigation/definitions";
-import { MoneyCodeStep } from "@/components/MoneyCodeStep";
+import { DraftCodeStep } from "@/components/DraftCodeStep";
 import { TransferDetails } from "@/components/transfers/TransferDetails";
 import { getData } from "@/lib/api/client";
 import type { OtpProof } from "@/lib/api/types";
 import { useSubjectAction } from "@/lib/moneyActions/useSubjectAction";
 import { useApi } from "@/lib/services";
-import { useTransfer } from "@/lib/transfers/useTransfer";
+import {
+  getTransferInputs,
+  useCreateTransferDraft,
+  useTransfer,
+} from "@/lib/transfers/useTransfer";
 
-export function TransferCodeScreen({ route }: ScreenProps<"TransferCode">) {
+export function TransferCodeScreen({ navigation, route }: ScreenProps<"TransferCode">) {
+  const { t } = useTranslation();
   const api = useApi();
   const { draftId } = route.params;
   const path = { id: draftId };
   const draft = useTransfer(draftId).data;
+  const createDraft = useCreateTransferDraft();
 
   const action = useSubjectAction(
     {
@@ -27,15 +35,24 @@ export function TransferCodeScreen({ route }: ScreenProps<"TransferCode">) {
     },
   );
 
+  async function renewDraft() {
+    if (!draft) return;
+    const { id } = await createDraft(getTransferInputs(draft));
+    if (navigation.isFocused())
+      navigation.popTo("TransferReview", { draftId: id }, { merge: true });
+  }
+
   return (
-    <MoneyCodeStep
+    <DraftCodeStep
       action={action}
       subjectKey={draftId}
+      renewLabel={t("common.staleDraft.renew")}
+      onRenew={renewDraft}
       requestChallenge={() =>
         getData(api.POST("/transfers/drafts/{id}/challenge", { params: { path } }))
       }
     >
       {draft && <TransferDetails transfer={draft} isBrief />}
-    </MoneyCodeStep>
+    </DraftCodeStep>
   );
 }

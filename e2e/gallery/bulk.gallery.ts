@@ -23,6 +23,14 @@ test("a bulk payment from file to results", async ({ app, capture }) => {
   await app.expectText("Gülşen Çağlar");
   await capture("BulkPaymentDetail", "preview");
 
+  const stopRefusing = await app.refuseRequests(/\/challenge$/, "bulk_payment_expired");
+  await app.pressButton("Onayla ve kod gönder");
+  await app.getButton("Dosyayı yeniden yükle").waitFor();
+  await capture("BulkPaymentCode", "expired");
+  await stopRefusing();
+  await app.pressButton("Dosyayı yeniden yükle");
+  await uploadFile(app, PAYROLL);
+
   await app.pressButton("Onayla ve kod gönder");
   await app.getField("Onay kodu").waitFor();
   await capture("BulkPaymentCode", "waiting");

@@ -76,6 +76,13 @@ test("a maker's repayment", async ({ app, capture }) => {
   await app.expectText("Tutar limitinizin üzerinde");
   await capture("RepaymentReview", "needs-approval");
 
+  const stopRefusing = await app.refuseRequests(/^\/loan-repayments$/, "draft_expired");
+  await app.pressButton("Onaya gönder");
+  await app.expectText("Onay süresi doldu");
+  await capture("RepaymentReview", "draft-expired");
+  await stopRefusing();
+  await app.pressButton("Yeniden gözden geçir");
+
   await app.pressButton("Onaya gönder");
   await app.expectText("Ödeme onaya gönderildi");
   await capture("RepaymentDetail", "pending-approval");

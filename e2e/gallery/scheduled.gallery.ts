@@ -19,6 +19,13 @@ test("scheduling a transfer", async ({ app, capture }) => {
   await app.expectText("Sıklık");
   await capture("ScheduleReview", "loaded");
 
+  const stopRefusing = await app.refuseRequests(/\/challenge$/, "draft_expired");
+  await app.pressButton("Onayla ve kod gönder");
+  await app.expectText("Onay süresi doldu");
+  await capture("ScheduleCode", "draft-expired");
+  await stopRefusing();
+  await app.pressButton("Yeniden gözden geçir");
+
   await app.pressButton("Onayla ve kod gönder");
   await app.fillFields({ "Onay kodu": "48" });
   await capture("ScheduleCode", "typing");

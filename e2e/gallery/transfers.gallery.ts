@@ -50,6 +50,17 @@ test("sending money", async ({ app, capture }) => {
   await capture("TransferReceipt", "save-sheet");
 });
 
+test("a transfer whose fee has changed", async ({ app, capture }) => {
+  await app.signIn(await createCustomer());
+  await app.navigate("TransferForm");
+  await fillTransferForm(app, OTHER_BANK_IBAN);
+  await app.pressButton("Devam");
+  await app.refuseRequests(/\/challenge$/, "draft_changed");
+  await app.pressButton("Onayla ve kod gönder");
+  await app.expectText("Ücret veya tarih değişti");
+  await capture("TransferCode", "draft-changed");
+});
+
 test("a new customer's empty screens", async ({ app, capture, context }) => {
   await app.signIn(await createCustomer());
   await app.navigate("Tabs", { screen: "TransferTab" });

@@ -89,6 +89,15 @@ export class AppDriver {
     return () => this.page.unroute(isMatch);
   }
 
+  /** Makes the server refuse requests to `pathname` with `errorCode`. Returns the undo. */
+  async refuseRequests(pathname: RegExp, errorCode: string) {
+    const isMatch = (url: URL) => url.origin === API_URL && pathname.test(url.pathname);
+    const headers = { "Access-Control-Allow-Origin": "*" };
+    const json = { status: 409, errorCode };
+    await this.page.route(isMatch, (route) => route.fulfill({ status: 409, json, headers }));
+    return () => this.page.unroute(isMatch);
+  }
+
   /** Replaces `fields` in the server's responses to `pathname`, for a state that passes quickly. */
   async overrideFields(pathname: RegExp, fields: object): Promise<void> {
     await this.page.route(

@@ -2,6 +2,7 @@ import { getData } from "@/lib/api/client";
 import type { Schemas } from "@/lib/api/types";
 import { type Query, useApiQuery, usePrimeQuery } from "@/lib/api/useApiQuery";
 import { useApi } from "@/lib/services";
+import { getTransferInputs } from "@/lib/transfers/useTransfer";
 
 export type Schedule = Schemas["ScheduleResponse"];
 export type ScheduleDetail = Schemas["ScheduleDetailResponse"];
@@ -25,4 +26,10 @@ export function useCreateScheduleDraft() {
     primeQuery("/scheduled-transfers/{id}", { path: { id: draft.id } }, draft);
     return draft;
   };
+}
+
+/** The inputs that create `schedule` again. */
+export function getScheduleInputs(schedule: Schedule): Schemas["ScheduleDraftRequest"] {
+  const { frequency, startDate, endDate } = schedule;
+  return { ...getTransferInputs(schedule), frequency, startDate, endDate };
 }

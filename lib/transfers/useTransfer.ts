@@ -23,7 +23,7 @@ export function useCreateTransferDraft() {
 }
 
 /** The inputs that repeat `transfer`. `type` is omitted, so the server suggests one again. */
-export function getTransferInputs(transfer: Transfer): TransferInputs {
+export function getTransferInputs(transfer: Omit<TransferInputs, "type">): TransferInputs {
   const { fromAccountId, toIban, toName, easyAddress, amount, description, purpose } = transfer;
   return { fromAccountId, toIban, toName, easyAddress, amount, description, purpose };
 }

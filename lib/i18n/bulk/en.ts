@@ -8,6 +8,7 @@ export const en: typeof tr = {
     "Choose an Excel or CSV file with name, IBAN, amount and description columns. Up to 5,000 rows and 2 MB.",
   pickFile: "Choose a file",
   pickAnotherFile: "Choose another file",
+  uploadAgain: "Upload the file again",
   shareTemplate: "Share template",
   templateName: "bulk-payment-template",
   templateHeader: "Name,IBAN,Amount,Description",

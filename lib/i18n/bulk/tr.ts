@@ -6,6 +6,7 @@ export const tr = {
     "Ad, IBAN, tutar ve açıklama sütunları olan bir Excel veya CSV dosyası seçin. En fazla 5.000 satır ve 2 MB.",
   pickFile: "Dosya seç",
   pickAnotherFile: "Başka dosya seç",
+  uploadAgain: "Dosyayı yeniden yükle",
   shareTemplate: "Şablonu paylaş",
   templateName: "toplu-odeme-sablonu",
   templateHeader: "Ad Soyad;IBAN;Tutar;Açıklama",
