@@ -35,6 +35,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<"Welcome">) {
   const isFocused = useIsFocused();
   const isCompact = useCompactLayout();
   const signOutReason = useSessionStore((state) => state.signOutReason);
+  const lastUserKind = useSessionStore((state) => state.lastUserKind);
 
   return (
     <View style={styles.screen}>
@@ -67,6 +68,16 @@ export function WelcomeScreen({ navigation }: ScreenProps<"Welcome">) {
               <Text role="alert" variant="caption" color="onBrand">
                 {t(`auth.signOutReasons.${signOutReason}`)}
               </Text>
+              {signOutReason === "locked" && (
+                <Touchable
+                  onPress={() => navigation.navigate("PasswordReset", { kind: lastUserKind })}
+                  style={styles.resetLink}
+                >
+                  <Text variant="captionStrong" color="brandAccent" style={styles.resetLabel}>
+                    {t("auth.signIn.getNewPassword")}
+                  </Text>
+                </Touchable>
+              )}
             </Stack>
           </Row>
         )}
@@ -110,6 +121,8 @@ const useStyles = createStyles((colors) => ({
   language: { alignSelf: "flex-end", paddingHorizontal: 0 },
   introduction: { flexGrow: 1, justifyContent: "flex-end", paddingBottom: space.lg },
   notice: { padding: space.md, borderRadius: radius.card, backgroundColor: colors.brandFill },
+  resetLink: { justifyContent: "center", marginTop: -space.sm, marginBottom: -space.md },
+  resetLabel: { textDecorationLine: "underline" },
   row: { flexDirection: "row" },
   links: {
     paddingTop: space.lg,

@@ -5,6 +5,7 @@ import { buildChallenge, OTP_CODE } from "@/dev/api/state";
 import { renderApp } from "@/dev/testing/renderApp";
 import { confirmDiscard } from "@/dev/testing/sheets";
 import { navigationRef } from "@/lib/navigation";
+import { useSessionStore } from "@/lib/session/store";
 
 const RESET = { name: "PasswordReset", params: { kind: "individual", identifier: "10482730" } };
 
@@ -136,4 +137,18 @@ test.each([
 
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   expect(api.listRequests("POST /auth/password")).toEqual([]);
+});
+
+test("the lock notice on Welcome opens the reset for the user's kind", async () => {
+  const api = createInMemoryApi();
+  api.state.user.kind = "corporate";
+  await renderApp({ api });
+  await act(async () => useSessionStore.getState().endSession("locked"));
+
+  await pressButton("Yeni şifre al");
+
+  expect(navigationRef.getCurrentRoute()).toMatchObject({
+    name: "PasswordReset",
+    params: { kind: "corporate" },
+  });
 });

@@ -114,6 +114,20 @@ test("idle warning and sign-out", async ({ app, page, capture }) => {
   await capture("Welcome", "signed-out-idle");
 });
 
+test("sign-in locked by a password change", async ({ app, capture }) => {
+  await app.signIn(await createCustomer());
+  await app.refuseRequests(/^\/auth\/password$/, "login_locked");
+  await app.navigate("PasswordChange");
+  await app.fillFields({
+    "Mevcut şifre": "902817",
+    "Yeni şifre": "583920",
+    "Yeni şifre (tekrar)": "583920",
+  });
+  await app.pressButton("Şifreyi kaydet");
+  await app.getButton("Yeni şifre al").waitFor();
+  await capture("Welcome", "locked");
+});
+
 test("biometric lock", async ({ app, page, capture }) => {
   await app.signIn(await createCustomer());
   await app.navigate("Profile");

@@ -12,6 +12,8 @@ interface SessionState {
   /** True while a live session waits for biometric unlock. */
   isLocked: boolean;
   signOutReason: SignOutReason | null;
+  /** The kind of the user whose session ended last. */
+  lastUserKind: User["kind"];
   startSession: (session: Session) => void;
   updateUser: (user: User) => void;
   endSession: (reason: SignOutReason) => void;
@@ -21,6 +23,7 @@ export const useSessionStore = create<SessionState>((set, get) => ({
   session: null,
   isLocked: false,
   signOutReason: null,
+  lastUserKind: "individual",
   startSession: (session) => set({ session, isLocked: false, signOutReason: null }),
   updateUser(user) {
     const { session } = get();
@@ -28,7 +31,10 @@ export const useSessionStore = create<SessionState>((set, get) => ({
       set({ session: { ...session, user } });
     }
   },
-  endSession: (reason) => set({ session: null, isLocked: false, signOutReason: reason }),
+  endSession(reason) {
+    const lastUserKind = get().session?.user.kind ?? get().lastUserKind;
+    set({ session: null, isLocked: false, signOutReason: reason, lastUserKind });
+  },
 }));
 
 export function useUser(): User | undefined {
