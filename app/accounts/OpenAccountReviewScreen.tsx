@@ -7,18 +7,27 @@ import { MoneyButton } from "@/components/MoneyButton";
 import { ResultHeader } from "@/components/ResultHeader";
 import { Screen } from "@/components/Screen";
 import { UnknownOutcome } from "@/components/UnknownOutcome";
-import { useHolderName } from "@/lib/accounts/names";
+import { getAccountName, useHolderName } from "@/lib/accounts/names";
 import { useBranches } from "@/lib/accounts/useBranches";
 import { getData } from "@/lib/api/client";
 import { isOutcomeUnknown, useMoneyAction } from "@/lib/moneyActions/useMoneyAction";
 import { showResult } from "@/lib/navigation";
 import { useApi } from "@/lib/services";
+import { useUser } from "@/lib/session/store";
+import type { Currency } from "@/utils/money";
+
+/** The type that `POST /accounts` gives the account. */
+function getOpenedType(currency: Currency, isCorporate: boolean) {
+  if (currency === "XAU" || currency === "XAG") return "metal";
+  return isCorporate ? "commercial" : "current";
+}
 
 export function OpenAccountReviewScreen({ route }: ScreenProps<"OpenAccountReview">) {
   const { t } = useTranslation();
   const api = useApi();
   const holderName = useHolderName();
   const { currency, branchId } = route.params;
+  const type = getOpenedType(currency, useUser()?.kind === "corporate");
   const branch = useBranches().data?.find((item) => item.id === branchId);
 
   const action = useMoneyAction({
@@ -44,12 +53,12 @@ export function OpenAccountReviewScreen({ route }: ScreenProps<"OpenAccountRevie
       <ResultHeader
         icon="wallet-outline"
         tone="primary"
-        title={t(`common.accountNames.${currency}`)}
+        title={getAccountName({ name: null, type, currency }, t)}
         message={t("accounts.open.currentDescription")}
       />
       <DetailList
         details={[
-          { label: t("accounts.open.type"), value: t("accounts.open.types.current") },
+          { label: t("accounts.open.type"), value: t(`accounts.open.openedTypes.${type}`) },
           { label: t("accounts.detail.currency"), value: t(`common.currencyNames.${currency}`) },
           { label: t("accounts.detail.branch"), value: branch?.name },
           { label: t("accounts.detail.holder"), value: holderName },

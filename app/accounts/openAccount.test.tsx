@@ -1,6 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import { createInMemoryApi } from "@/dev/api";
+import { buildAccount } from "@/dev/api/state";
 import { renderApp } from "@/dev/testing/renderApp";
 
 test("the customer's own branch is preselected", async () => {
@@ -29,4 +30,48 @@ test("a lost response to opening an account is repeated under the same key", asy
     .map((item) => item.headers.get("Idempotency-Key"));
   expect(keys.length).toBeGreaterThan(1);
   expect(new Set(keys).size).toBe(1);
+});
+
+test.each([
+  ["corporate", "USD", "Ticari hesap"],
+  ["corporate", "XAU", "Kıymetli maden hesabı"],
+  ["individual", "XAG", "Kıymetli maden hesabı"],
+  ["individual", "USD", "Cari hesap"],
+])("the review of a new %s %s account names its type", async (kind, currency, expectedType) => {
+  const api = createInMemoryApi();
+  api.state.user.kind = kind;
+  const params = { currency, branchId: "branch" };
+
+  await renderApp({ api, screen: { name: "OpenAccountReview", params } });
+
+  expect(await screen.findByText(expectedType)).toBeOnTheScreen();
+});
+
+test("the review of a company's lira account has the account's name as its title", async () => {
+  const api = createInMemoryApi();
+  api.state.user.kind = "corporate";
+  const params = { currency: "TRY", branchId: "branch" };
+
+  await renderApp({ api, screen: { name: "OpenAccountReview", params } });
+
+  expect(await screen.findByRole("heading", { name: "Ticari hesap" })).toBeOnTheScreen();
+});
+
+async function openResult(perTxLimit) {
+  const api = createInMemoryApi();
+  api.state.accounts = [buildAccount({ perTxLimit })];
+  await renderApp({ api, screen: { name: "AccountOpened", params: { accountId: "try-account" } } });
+  await screen.findByText("IBAN");
+}
+
+test("a new account with a limit of zero says who can raise it", async () => {
+  await openResult("0.00");
+
+  expect(screen.getByText(/başka bir şirket yöneticisi veya şubeniz/)).toBeOnTheScreen();
+});
+
+test("a new account without a limit mentions none", async () => {
+  await openResult(null);
+
+  expect(screen.queryByText(/limit/)).toBeNull();
 });

@@ -1,6 +1,7 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
+import { Banner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { DetailList } from "@/components/DetailList";
 import { QueryView } from "@/components/QueryView";
@@ -10,6 +11,7 @@ import { getAccountName } from "@/lib/accounts/names";
 import { useAccount } from "@/lib/accounts/useAccount";
 import { useFormat } from "@/lib/i18n/useFormat";
 import { formatIban } from "@/utils/iban";
+import { Decimal } from "@/utils/money";
 
 /** The result of opening an account of either type. */
 export function AccountOpened({ accountId }: { accountId: string }) {
@@ -19,6 +21,8 @@ export function AccountOpened({ accountId }: { accountId: string }) {
   const query = useAccount(accountId);
   const isParticipation = query.data?.type === "participation";
   const detailRoute = isParticipation ? "ParticipationDetail" : "AccountDetail";
+  const limit = query.data?.perTxLimit;
+  const hasZeroLimit = !isParticipation && limit && new Decimal(limit).isZero();
 
   const footer = (
     <>
@@ -34,6 +38,7 @@ export function AccountOpened({ accountId }: { accountId: string }) {
   return (
     <Screen queries={[query]} footer={footer}>
       <ResultHeader title={t("accounts.open.openedTitle")} />
+      {hasZeroLimit && <Banner tone="warning" message={t("accounts.open.zeroLimit")} />}
       <QueryView query={query}>
         {(account) => (
           <DetailList

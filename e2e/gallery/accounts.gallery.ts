@@ -222,6 +222,19 @@ test("opening", async ({ app, capture }) => {
   await capture("AccountDetail", "empty");
 });
 
+test("opening a company's account", async ({ app, capture }) => {
+  await app.signIn((await createCompany()).users.admin);
+  await app.pressButton("Hesap aç");
+  await selectOption(app, "Şube", /Kadıköy/);
+  await app.pressButton("Devam");
+  await app.expectText("Hesap sahibi");
+  await capture("OpenAccountReview", "company");
+
+  await app.pressButton("Hesabı aç");
+  await app.expectText("işlem limitiniz 0");
+  await capture("AccountOpened", "zero-limit");
+});
+
 test("nothing blocked, too many lines", async ({ app, capture }) => {
   const { accountId, ...saver } = await createSaver();
   await app.interceptRequests(/\/holds$/, { items: [], nextCursor: null });

@@ -124,11 +124,18 @@ export const en: typeof tr = {
     types: { current: "Current", participation: "Participation" },
     currentDescription: "It is free and has no term, so your balance is always available.",
     type: "Account type",
+    openedTypes: {
+      current: "Current account",
+      commercial: "Commercial account",
+      metal: "Precious metal account",
+    },
     branchRequired: "Choose the branch for this account.",
     reviewTitle: "Review new account",
     confirm: "Open account",
     free: "Free",
     openedTitle: "Your account is open",
+    zeroLimit:
+      "Your payment limit on this account is 0, so you cannot pay from it without approval. Another company admin or your branch can raise your limit.",
     goToAccount: "Go to account",
   },
   kinds: {

@@ -124,11 +124,18 @@ export const tr = {
     types: { current: "Cari hesap", participation: "Katılma hesabı" },
     currentDescription: "Vadesiz ve ücretsizdir; bakiyenizi dilediğiniz an kullanabilirsiniz.",
     type: "Hesap türü",
+    openedTypes: {
+      current: "Cari hesap",
+      commercial: "Ticari hesap",
+      metal: "Kıymetli maden hesabı",
+    },
     branchRequired: "Hesabın açılacağı şubeyi seçin.",
     reviewTitle: "Hesap açılışını onaylayın",
     confirm: "Hesabı aç",
     free: "Ücretsiz",
     openedTitle: "Hesabınız açıldı",
+    zeroLimit:
+      "Bu hesapta işlem limitiniz 0 olduğu için onay almadan ödeme yapamazsınız. Limitinizi başka bir şirket yöneticisi veya şubeniz artırabilir.",
     goToAccount: "Hesaba git",
   },
   kinds: {

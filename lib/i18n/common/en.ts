@@ -143,9 +143,9 @@ export const en: typeof tr = {
     account_not_usable: "This account cannot be used for this transaction.",
     balance_limit_exceeded: "The amount exceeds what the account can hold.",
     limit_exceeded:
-      "The amount is above your limit, and this transaction cannot be sent for approval.",
+      "The amount is above your limit, and this transaction cannot be sent for approval. Another company admin or your branch can raise your limit.",
     no_eligible_approver:
-      "The amount is above your limit, and nobody else can approve on this account.",
+      "The amount is above your limit, and nobody else can approve on this account. Another company admin or your branch can raise your limit.",
     approval_not_pending: "This item is no longer waiting for approval.",
   },
 };

@@ -141,9 +141,10 @@ export const tr = {
     account_closed: "Bu hesap kapatılmış. Başka bir hesap seçin.",
     account_not_usable: "Bu hesap bu işlem için kullanılamaz.",
     balance_limit_exceeded: "Tutar, hesabın üst sınırını aşıyor.",
-    limit_exceeded: "Tutar işlem limitinizin üzerinde ve bu işlem onaya gönderilemez.",
+    limit_exceeded:
+      "Tutar işlem limitinizin üzerinde ve bu işlem onaya gönderilemez. Limitinizi başka bir şirket yöneticisi veya şubeniz artırabilir.",
     no_eligible_approver:
-      "Tutar limitinizin üzerinde, ancak bu hesapta onay verebilecek başka kullanıcı yok.",
+      "Tutar limitinizin üzerinde, ancak bu hesapta onay verebilecek başka kullanıcı yok. Limitinizi başka bir şirket yöneticisi veya şubeniz artırabilir.",
     approval_not_pending: "Bu işlem artık onay beklemiyor.",
   },
 };
