@@ -77,7 +77,6 @@ module.exports = {
     bugsnag: { apiKey: process.env.BUGSNAG_API_KEY },
     // Used until GET /configuration has answered once.
     defaultConfiguration: {
-      bankCode: "09990",
       fastLimit: "100000.00",
       atmNoteSize: 10,
       sessionIdleSeconds: 300,

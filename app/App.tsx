@@ -15,9 +15,13 @@ import { ThemeContext, themes } from "@/styles/theme";
 import { ErrorBoundary } from "./shell/ErrorBoundary";
 import { Shell } from "./shell/Shell";
 
-export function App({ apiUrl, fetch, device }: Omit<Services, "api">) {
+interface AppProps extends Omit<Services, "api"> {
+  fetch: typeof globalThis.fetch;
+}
+
+export function App({ apiUrl, fetch, device }: AppProps) {
   const services = useMemo(
-    () => ({ api: createApi(apiUrl, fetch), apiUrl, fetch, device }),
+    () => ({ api: createApi(apiUrl, fetch), apiUrl, device }),
     [apiUrl, fetch, device],
   );
   const systemScheme = useColorScheme() === "dark" ? "dark" : "light";

@@ -6,8 +6,6 @@ import type { Device } from "@/lib/device";
 export interface Services {
   api: Api;
   apiUrl: string;
-  /** For an upload or a download that is not JSON. Everything else uses `api`. */
-  fetch: typeof globalThis.fetch;
   device: Device;
 }
 

@@ -135,3 +135,25 @@ test("editing the amount clears the server's error for it", async () => {
 
   expect(screen.queryByText(/Bakiye yetersiz/)).not.toBeOnTheScreen();
 });
+
+test("the FAST hint names the server's limit", async () => {
+  const api = createInMemoryApi();
+  const configuration = { fastLimit: "250000.00", atmNoteSize: 10, sessionIdleSeconds: 300 };
+  api.setResponse("GET /configuration", configuration);
+
+  await renderForm(FILLED, api);
+
+  expect(await screen.findByText(/en fazla ₺250.000,00/)).toBeOnTheScreen();
+});
+
+test.each(["limit_exceeded", "no_eligible_approver"])(
+  "%s says who can raise the limit",
+  async (errorCode) => {
+    const { api } = await renderForm(FILLED);
+    api.injectFault("POST /transfers/drafts", { status: 403, problem: { errorCode } });
+
+    await pressButton("Devam");
+
+    expect(await screen.findByText(/şirket yöneticisi veya şubeniz/)).toBeOnTheScreen();
+  },
+);

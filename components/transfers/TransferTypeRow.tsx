@@ -7,6 +7,7 @@ import { Button } from "@/components/Button";
 import { OptionSheet } from "@/components/OptionSheet";
 import { Row, Stack } from "@/components/Stack";
 import { Text } from "@/components/Text";
+import { useConfiguration } from "@/lib/api/useConfiguration";
 import { useFormat } from "@/lib/i18n/useFormat";
 import type { TransferType } from "@/lib/transfers/formValues";
 import type { TransferPreview } from "@/lib/transfers/useTransferPreview";
@@ -23,6 +24,7 @@ export function TransferTypeRow({ preview, currency, onChange }: TransferTypeRow
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
   const isCompact = useCompactLayout();
+  const fastLimit = formatMoney(useConfiguration().fastLimit, "TRY");
   const [isOpen, setIsOpen] = useState(false);
   const { type, availableTypes, fee } = preview;
   const feeText = new Decimal(fee).isZero()
@@ -39,7 +41,7 @@ export function TransferTypeRow({ preview, currency, onChange }: TransferTypeRow
           )}
         </Row>
         <Text variant="caption" color="textMuted">
-          {t(`transfers.typeHints.${type}`)}
+          {t(`transfers.typeHints.${type}`, { fastLimit })}
         </Text>
         <Text variant="caption" color="textMuted">
           {feeText}
@@ -55,7 +57,7 @@ export function TransferTypeRow({ preview, currency, onChange }: TransferTypeRow
         options={availableTypes.map((value) => ({
           value,
           title: t(`transfers.types.${value}`),
-          subtitle: t(`transfers.typeHints.${value}`),
+          subtitle: t(`transfers.typeHints.${value}`, { fastLimit }),
           icon: value === "eft" ? "time-outline" : "flash-outline",
         }))}
         value={type}

@@ -8,14 +8,14 @@ import { space } from "@/styles/tokens";
 
 /** Offers the simulator's codes in place of a camera. */
 function ScannerView({ onScan }: ScannerViewProps) {
-  const { apiUrl, fetch } = useServices();
+  const { apiUrl } = useServices();
   const [payloads, setPayloads] = useState<Record<string, string>>({});
 
   useEffect(() => {
     fetch(`${apiUrl}/dev/qr-codes`)
       .then(async (response) => response.ok && setPayloads(await response.json()))
       .catch(() => setPayloads({}));
-  }, [apiUrl, fetch]);
+  }, [apiUrl]);
 
   return (
     <ScrollView horizontal style={styles.list} contentContainerStyle={styles.content}>
