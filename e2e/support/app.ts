@@ -93,8 +93,9 @@ export class AppDriver {
   async refuseRequests(pathname: RegExp, errorCode: string) {
     const isMatch = (url: URL) => url.origin === API_URL && pathname.test(url.pathname);
     const headers = { "Access-Control-Allow-Origin": "*" };
-    const json = { status: 409, errorCode };
-    await this.page.route(isMatch, (route) => route.fulfill({ status: 409, json, headers }));
+    const response = { status: 409, contentType: "application/problem+json", headers };
+    const json = { status: response.status, errorCode };
+    await this.page.route(isMatch, (route) => route.fulfill({ ...response, json }));
     return () => this.page.unroute(isMatch);
   }
 
