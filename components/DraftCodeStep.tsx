@@ -48,12 +48,13 @@ export function DraftCodeStep({ renewLabel, onRenew, ...props }: DraftCodeStepPr
   return (
     <Screen footer={footer}>
       <ResultHeader
-        icon="time-outline"
+        icon="refresh-outline"
         tone="warning"
         title={t("common.staleDraft.title")}
         message={getErrorMessage(staleError)}
       />
-      {props.children}
+      {/* The summary of a changed draft would show the old fee. */}
+      {!hasErrorCode(staleError, "draft_changed") && props.children}
     </Screen>
   );
 }

@@ -1,4 +1,5 @@
 import { type AppDriver, expect, test } from "./support/app";
+import { goBack } from "./support/corporate";
 import {
   callApi,
   createCompany,
@@ -181,4 +182,15 @@ test("raising the daily limit takes a code", async ({ app }) => {
   await app.enterCode(customer.phone);
 
   await app.expectText("Limit ₺5.000,00");
+});
+
+test("discarding a typed transfer leaves the form", async ({ app }) => {
+  await app.signIn(await createCustomer());
+  await app.navigate("TransferForm");
+  await app.fillFields({ Tutar: "200" });
+  await goBack(app);
+
+  await app.pressButton("Sil ve çık");
+
+  await app.expectText("TOPLAM VARLIK");
 });

@@ -139,7 +139,7 @@ test("the hub, recipients and history", async ({ app, capture }) => {
   await app.fillFields({ "Alıcının cep telefonu": `0${relative.phone}` });
   await app.pressButton("Alıcıyı bul");
   await app.expectText("DE**** AK****");
-  await app.expectText("7/24, saniyeler içinde");
+  await app.expectText("7/24, anında");
   await capture("TransferForm", "easy-address-found");
 });
 

@@ -43,7 +43,7 @@ export const en: typeof tr = {
     message: "Ask your company's admin for access.",
   },
   step: "Step {{number}} of {{total}}",
-  staleDraft: { title: "Not confirmed yet", renew: "Review again" },
+  staleDraft: { title: "Nothing was sent", renew: "Review again" },
   discard: {
     title: "Discard what you entered?",
     message: "If you leave this page, your details will not be saved.",

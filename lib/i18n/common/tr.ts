@@ -41,7 +41,7 @@ export const tr = {
     message: "Yetki için şirket yöneticinizle görüşebilirsiniz.",
   },
   step: "Adım {{number}} / {{total}}",
-  staleDraft: { title: "İşlem henüz onaylanmadı", renew: "Yeniden gözden geçir" },
+  staleDraft: { title: "İşlem yapılmadı", renew: "Yeniden gözden geçir" },
   discard: {
     title: "Girdiğiniz bilgiler silinsin mi?",
     message: "Bu sayfadan çıkarsanız bilgiler kaydedilmez.",

@@ -195,7 +195,7 @@ export const en: typeof tr = {
   typeHints: {
     havale: "Between Kervan accounts, instantly",
     eft: "On business days, in working hours",
-    fast: "24/7, within seconds, up to {{fastLimit}}",
+    fast: "24/7, instantly, up to {{fastLimit}}",
   },
   purposes: {
     personal: "Personal",

@@ -191,7 +191,7 @@ export const tr = {
   typeHints: {
     havale: "Kervan hesapları arasında, anında",
     eft: "İş günlerinde, mesai saatlerinde",
-    fast: "7/24, saniyeler içinde, en fazla {{fastLimit}}",
+    fast: "7/24, anında, en fazla {{fastLimit}}",
   },
   purposes: {
     personal: "Bireysel ödeme",
