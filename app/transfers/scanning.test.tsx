@@ -11,7 +11,7 @@ import { navigationRef } from "@/lib/navigation";
 
 const qrScanner = {
   ...standInDevice.qrScanner,
-  ScannerView: ({ onScan }) => <Button title="Scan" onPress={() => onScan("750210")} />,
+  ScannerView: ({ onScan }) => <Button title="SCAN" onPress={() => onScan("750210")} />,
 };
 
 async function pressButton(name) {
@@ -30,7 +30,7 @@ async function scanCode(api, amount) {
   const recipient = { toIban: RECIPIENT.iban, name: RECIPIENT.name };
   api.setResponse("POST /qr/sessions", buildQrSession({ kind: "transfer", ...recipient, amount }));
   await pressButton(/karekod/i);
-  await pressButton("Scan");
+  await pressButton("SCAN");
   await screen.findByDisplayValue(RECIPIENT.name);
 }
 
