@@ -121,7 +121,12 @@ const useStyles = createStyles((colors) => ({
   language: { alignSelf: "flex-end", paddingHorizontal: 0 },
   introduction: { flexGrow: 1, justifyContent: "flex-end", paddingBottom: space.lg },
   notice: { padding: space.md, borderRadius: radius.card, backgroundColor: colors.brandFill },
-  resetLink: { justifyContent: "center", marginTop: -space.sm, marginBottom: -space.md },
+  resetLink: {
+    justifyContent: "center",
+    paddingVertical: space.md,
+    marginTop: -space.sm,
+    marginBottom: -space.md,
+  },
   resetLabel: { textDecorationLine: "underline" },
   row: { flexDirection: "row" },
   links: {
