@@ -4,6 +4,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass, field
 from datetime import datetime
 from functools import cache
+from types import SimpleNamespace
 from typing import Any, TypeVar, cast
 
 from pymysql.constants import ER
@@ -85,9 +86,13 @@ class Transaction:
             self.connection.execute(_build_insert(type(records[0])), rows)
 
     def update_record(self, model: type[EntityT], record: EntityT, /, **values: object) -> EntityT:
-        """Write `values` to the row of `record` and return a copy that has them."""
+        """Write `values` to the row of `record` and return a copy that has them.
+
+        Like a fetched record, the copy has only the columns: an instance of `model` would track
+        each of them for an ORM session.
+        """
         self.execute(_build_update(model), record_id=record.id, **values)
-        return model(**{**_get_values(model, record), **values})
+        return cast(EntityT, SimpleNamespace(**_get_values(model, record) | values))
 
     def send_sms_after_commit(self, phone: str, text: str) -> None:
         """Send a secret, which must not be stored. Any other SMS goes through the outbox."""
