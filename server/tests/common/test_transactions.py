@@ -1,5 +1,6 @@
 """The pool that serves requests: timeouts, lost connections, deadlocks and TLS."""
 
+import asyncio
 from contextlib import contextmanager
 
 import asyncmy
@@ -50,6 +51,45 @@ def test_transfer_that_timed_out_is_paid_once_by_its_retry(bank, individual, mon
 
     assert response.json()["status"] == "sent"
     assert bank.get_balance(individual.account) == "891.63"
+
+
+def test_transaction_past_its_timeout_releases_its_connection(bank, individual, monkeypatch):
+    with (
+        time_out_on_account_lock(bank, individual.account, monkeypatch),
+        pytest.raises(TimeoutError),
+    ):
+        run_as_request(bank, lock_accounts, [individual.account.id])
+
+    assert bank.services.request_engine.pool.checkedout() == 0
+
+
+def test_timeout_during_a_rollback_releases_the_connection(bank, monkeypatch):
+    def fail_after_a_statement(transaction):
+        transaction.execute(select(1))
+        raise ValueError("the function failed")
+
+    async def wait_without_end(_):
+        await asyncio.Event().wait()
+
+    run_as_request(bank, Transaction.execute, select(1))
+    monkeypatch.setattr(bank.services.settings, "database_timeout_seconds", 0.2)
+    monkeypatch.setattr(asyncmy.Connection, "rollback", wait_without_end)
+
+    with pytest.raises(TimeoutError):
+        run_as_request(bank, fail_after_a_statement)
+
+    assert bank.services.request_engine.pool.checkedout() == 0
+
+
+def test_failed_transaction_is_rolled_back(bank, individual):
+    def rename_and_fail(transaction):
+        transaction.update_record(Account, individual.account, name="Birikim")
+        raise ValueError("the function failed")
+
+    with pytest.raises(ValueError, match="the function failed"):
+        run_as_request(bank, rename_and_fail)
+
+    assert run_as_request(bank, Transaction.get_record, Account, individual.account.id).name is None
 
 
 def test_request_after_a_lost_connection_succeeds(bank):

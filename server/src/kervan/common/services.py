@@ -43,15 +43,13 @@ class Services:
         and a deadlock runs it again. So it must not call a gateway or hash a password.
         """
         timeout_seconds = self.settings.database_timeout_seconds
-        async with (
-            asyncio.timeout(timeout_seconds) as timeout,
-            self.request_engine.connect() as connection,
-        ):
-            # Cancelling a statement closes its connection. Under overload, requests that had
-            # spent their time in the queue would otherwise close one connection after another.
-            timeout.reschedule(asyncio.get_running_loop().time() + timeout_seconds)
+        async with asyncio.timeout(timeout_seconds):
+            connection = await self.request_engine.connect()
+        # Cancelling a statement closes its connection. With one timeout for both steps, requests
+        # that had spent their time in the queue would close one connection after another.
+        async with asyncio.timeout(timeout_seconds):
             result, sms_messages = await connection.run_sync(
-                self._commit_with_retry,
+                self._commit_and_close,
                 lambda transaction: function(transaction, *args, **kwargs),
             )
         if sms_messages:
@@ -62,24 +60,25 @@ class Services:
         self, function: TransactionFunction[P, ResultT], /, *args: P.args, **kwargs: P.kwargs
     ) -> ResultT:
         """`run_in_transaction` on the calling thread, with no timeout, for jobs and commands."""
-        with self.engine.connect() as connection:
-            result, sms_messages = self._commit_with_retry(
-                connection, lambda transaction: function(transaction, *args, **kwargs)
-            )
+        result, sms_messages = self._commit_and_close(
+            self.engine.connect(), lambda transaction: function(transaction, *args, **kwargs)
+        )
         self._send_sms_messages(sms_messages)
         return result
 
-    def _commit_with_retry(
+    def _commit_and_close(
         self, connection: Connection, function: Callable[[Transaction], ResultT]
     ) -> tuple[ResultT, list[SmsMessage]]:
-        for _ in range(MAX_DEADLOCK_RETRY_COUNT):
-            try:
-                return self._commit_once(connection, function)
-            except DBAPIError as error:
-                if not is_deadlock(error):
-                    raise
-                connection.rollback()
-        return self._commit_once(connection, function)
+        """Retry on deadlock. Closing `connection` with `async with` would cost an extra task."""
+        with connection:
+            for _ in range(MAX_DEADLOCK_RETRY_COUNT):
+                try:
+                    return self._commit_once(connection, function)
+                except DBAPIError as error:
+                    if not is_deadlock(error):
+                        raise
+                    connection.rollback()
+            return self._commit_once(connection, function)
 
     def _commit_once(
         self, connection: Connection, function: Callable[[Transaction], ResultT]
