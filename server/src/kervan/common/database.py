@@ -1,6 +1,6 @@
 """The `Transaction` that service functions receive."""
 
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
 from dataclasses import dataclass, field
 from datetime import datetime
 from functools import cache
@@ -61,6 +61,11 @@ class Transaction:
         self, statement: Executable, /, **parameters: object
     ) -> CursorResult[*tuple[Any, ...]]:
         return self.connection.execute(statement, parameters)
+
+    def execute_many(self, statement: Executable, rows: Sequence[Mapping[str, object]]) -> None:
+        """Run `statement` for each of `rows`, in one call to the driver."""
+        if rows:
+            self.connection.execute(statement, rows)
 
     def fetch_all(self, statement: Select[ModelT], /, **parameters: object) -> Sequence[ModelT]:
         return cast(Sequence[ModelT], self.execute(statement, **parameters).all())
