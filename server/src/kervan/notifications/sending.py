@@ -1,10 +1,12 @@
 from collections.abc import Iterable
 from dataclasses import dataclass
+from typing import Any
 
-from sqlalchemy import and_, bindparam, or_, select
+from sqlalchemy import and_, bindparam, func, insert, or_, select
 
 from kervan.auth.models import Permission, User
 from kervan.common.database import Transaction
+from kervan.common.models import generate_id
 from kervan.common.outbox import enqueue_message
 from kervan.common.text import LocalizedText
 from kervan.ledger.models import Account
@@ -12,8 +14,20 @@ from kervan.notifications.models import Notification, NotificationTarget
 
 SMS_TOPIC = "sms.send"
 
-SELECT_ACCOUNT_USER_IDS = (
-    select(User.id)
+NOTICE_COLUMNS = (
+    Notification.title,
+    Notification.body,
+    Notification.target,
+    Notification.target_id,
+    Notification.created_at,
+)
+SELECT_ACCOUNT_NOTIFICATIONS = (
+    select(
+        # The rows share one generated id, so the random end of each user's id makes them unique.
+        func.concat(bindparam("id_prefix"), func.right(User.id, 16)),
+        User.id,
+        *(bindparam(column.key, type_=column.type) for column in NOTICE_COLUMNS),
+    )
     .join(Account, Account.customer_id == User.customer_id)
     .outerjoin(Permission, and_(Permission.user_id == User.id, Permission.account_id == Account.id))
     .where(
@@ -21,6 +35,10 @@ SELECT_ACCOUNT_USER_IDS = (
         User.is_active,
         or_(User.role.is_(None), Permission.user_id.is_not(None)),
     )
+)
+# Under READ COMMITTED this locks none of the rows that it selects.
+INSERT_ACCOUNT_NOTIFICATIONS = insert(Notification).from_select(
+    [Notification.id, Notification.user_id, *NOTICE_COLUMNS], SELECT_ACCOUNT_NOTIFICATIONS
 )
 
 
@@ -35,14 +53,7 @@ class Notice:
 
 
 def build_notification(transaction: Transaction, user_id: str, notice: Notice) -> Notification:
-    return Notification(
-        user_id=user_id,
-        title={"tr": notice.title.tr, "en": notice.title.en},
-        body={"tr": notice.body.tr, "en": notice.body.en},
-        target=notice.target,
-        target_id=notice.target_id,
-        created_at=transaction.now,
-    )
+    return Notification(user_id=user_id, **_get_notice_values(transaction, notice))
 
 
 def notify_users(transaction: Transaction, user_ids: Iterable[str], notice: Notice) -> None:
@@ -53,10 +64,24 @@ def notify_users(transaction: Transaction, user_ids: Iterable[str], notice: Noti
 
 def notify_account_users(transaction: Transaction, account_id: str, notice: Notice) -> None:
     """Notify everyone who can see the account."""
-    user_ids = transaction.execute(SELECT_ACCOUNT_USER_IDS, account_id=account_id).scalars().all()
-    notify_users(transaction, user_ids, notice)
+    transaction.execute(
+        INSERT_ACCOUNT_NOTIFICATIONS,
+        account_id=account_id,
+        id_prefix=generate_id(),
+        **_get_notice_values(transaction, notice),
+    )
 
 
 def enqueue_sms(transaction: Transaction, phone: str, text: str) -> None:
     """Send an SMS through the outbox. `text` is stored, so it holds no secret."""
     enqueue_message(transaction, SMS_TOPIC, phone=phone, text=text)
+
+
+def _get_notice_values(transaction: Transaction, notice: Notice) -> dict[str, Any]:
+    return {
+        "title": {"tr": notice.title.tr, "en": notice.title.en},
+        "body": {"tr": notice.body.tr, "en": notice.body.en},
+        "target": notice.target,
+        "target_id": notice.target_id,
+        "created_at": transaction.now,
+    }
