@@ -74,7 +74,20 @@ class CardTransaction(Entity, kw_only=True):
     """A line of a card's history. `amount` is positive and in TRY; `kind` gives its direction."""
 
     __tablename__ = "card_transactions"
-    __table_args__ = (Index(None, "card_id", "id"), Index(None, "card_id", "month", "id"))
+    __table_args__ = (
+        Index(None, "card_id", "id"),
+        Index(None, "card_id", "month", "id"),
+        # Holds every column that the monthly spending reads, in the order of its grouping.
+        Index(
+            "ix_card_transactions_spending",
+            "card_id",
+            "kind",
+            "month",
+            "category",
+            "amount",
+            "refunded_amount",
+        ),
+    )
 
     card_id: Mapped[str] = mapped_column(ForeignKey("cards.id"))
     kind: Mapped[CardTransactionKind]
