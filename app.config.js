@@ -4,7 +4,7 @@ const permissionTexts = require("./assets/locales/en.json").ios;
 module.exports = {
   name: "Kervan",
   slug: "kervan",
-  version: "1.0.0",
+  version: "1.2.0",
   scheme: "kervan",
   platforms: ["ios", "android"],
   orientation: "portrait",

@@ -42,7 +42,7 @@ def create_web_app(title: str, router_module_name: str) -> FastAPI:
     """Build an app from the `router` of each domain package's `router_module_name` module."""
     app = FastAPI(
         title=title,
-        version="1.0.0",
+        version="1.2.0",
         openapi_url=None,
         lifespan=close_connections_on_shutdown,
         generate_unique_id_function=lambda route: route.name,
