@@ -10,6 +10,7 @@ import { createApi } from "@/lib/api/client";
 import { i18n } from "@/lib/i18n";
 import { usePreferences } from "@/lib/preferences";
 import { type Services, ServicesContext } from "@/lib/services";
+import { WindowSizeProvider } from "@/lib/windowSize";
 import { ThemeContext, themes } from "@/styles/theme";
 
 import { ErrorBoundary } from "./shell/ErrorBoundary";
@@ -41,7 +42,9 @@ export function App({ apiUrl, fetch, device }: AppProps) {
             <ThemeContext value={theme}>
               <ServicesContext value={services}>
                 <ErrorBoundary onError={device.crashReports.reportError}>
-                  <Shell />
+                  <WindowSizeProvider>
+                    <Shell />
+                  </WindowSizeProvider>
                 </ErrorBoundary>
               </ServicesContext>
             </ThemeContext>

@@ -1,7 +1,8 @@
 import type { ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { useCompactLayout } from "@/lib/useCompactLayout";
+import { useWindowSize } from "@/lib/windowSize";
 import { estimateLongestWordWidth } from "@/styles/textFit";
 import type { ColorName } from "@/styles/theme";
 import { size, space, typography } from "@/styles/tokens";
@@ -47,7 +48,7 @@ export function ListRow({
   ...props
 }: ListRowProps) {
   const isCompact = useCompactLayout() || (value ?? "").length > MAX_INLINE_VALUE_LENGTH;
-  const { fontScale } = useWindowDimensions();
+  const { fontScale } = useWindowSize();
   const wordWidth = estimateLongestWordWidth(title, typography.rowTitle.fontSize);
   const titlesStyle = { flexBasis: Math.max(MIN_TITLE_WIDTH, wordWidth) * fontScale };
   const hasChevron = onPress && value === undefined && trailing === undefined;

@@ -1,11 +1,7 @@
 import type { ReactNode } from "react";
-import {
-  Text as NativeText,
-  StyleSheet,
-  type TextProps as NativeTextProps,
-  useWindowDimensions,
-} from "react-native";
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from "react-native";
 
+import { useWindowSize } from "@/lib/windowSize";
 import { getFittingFontScale } from "@/styles/textFit";
 import { type ColorName, createStyles, mapStyles } from "@/styles/theme";
 import { type TextVariant, typography } from "@/styles/tokens";
@@ -24,10 +20,12 @@ export interface TextProps extends NativeTextProps {
 }
 
 /** Large text stops growing where its longest word, such as an amount, would no longer fit a line. */
-function getMaxFontScale(variant: TextVariant, children: ReactNode, screenWidth: number): number {
+function useMaxFontScale(variant: TextVariant, children: ReactNode): number {
+  const { width, fontScale } = useWindowSize();
   const { fontSize } = typography[variant];
-  const text = typeof children === "string" ? children : "";
-  const scale = getFittingFontScale(text, fontSize, screenWidth - LINE_INSET);
+  // Text at its normal size has nothing to limit, so it is not measured.
+  const text = fontScale > 1 && typeof children === "string" ? children : "";
+  const scale = getFittingFontScale(text, fontSize, width - LINE_INSET);
   return fontSize >= typography.heading.fontSize ? Math.min(scale, MAX_HEADING_FONT_SCALE) : scale;
 }
 
@@ -40,10 +38,10 @@ export function Text({
   ...props
 }: TextProps) {
   const colorStyles = useColorStyles();
-  const { width } = useWindowDimensions();
+  const maxFontScale = useMaxFontScale(variant, props.children);
   return (
     <NativeText
-      maxFontSizeMultiplier={getMaxFontScale(variant, props.children, width)}
+      maxFontSizeMultiplier={maxFontScale}
       style={[
         styles.text,
         styles[variant],
