@@ -1,5 +1,6 @@
 import { type AppDriver, expect, test } from "./support/app";
 import { goBack } from "./support/corporate";
+import { API_URL } from "./support/environment";
 import {
   callApi,
   createCompany,
@@ -30,6 +31,25 @@ test("FAST suggestion", async ({ app }) => {
   await confirmTransfer(app, sender);
 
   await app.expectText("FAST · Gönderildi");
+});
+
+test("a transfer that commits after its connection dropped ends in one debit", async ({
+  app,
+  page,
+}) => {
+  const sender = await createCustomer("500.00");
+  await page.route(`${API_URL}/transfers`, (route) => route.abort());
+  await openForm(app, sender);
+  await fillTransferForm(app, OTHER_BANK_IBAN);
+  const droppedRequest = page.waitForRequest(`${API_URL}/transfers`);
+  await confirmTransfer(app, sender);
+  await app.expectText("İşleminizin sonucu bekleniyor");
+
+  await page.request.fetch(await droppedRequest);
+
+  await app.expectText("FAST · Gönderildi");
+  await app.pressButton("Tamam");
+  await app.expectText("₺291,63");
 });
 
 test("Home shows the new balance after a Havale", async ({ app }) => {
