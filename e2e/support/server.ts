@@ -59,14 +59,15 @@ export async function createCompany(balance = "100000.00", makerLimit = "10000.0
   return company;
 }
 
-export async function listSms(phone: string): Promise<{ text: string; otpCode: string }[]> {
+export async function listSms(phone: string): Promise<{ text: string; otpCode: string | null }[]> {
   return (await callApi("GET", `/dev/sms?phone=${phone}`)).items;
 }
 
+/** Skips notices, which the worker sends from the outbox and so can arrive after a later code. */
 export async function getLatestCode(phone: string): Promise<string> {
-  const [latest] = await listSms(phone);
-  if (!latest) throw new Error(`No SMS was sent to phone=${phone}`);
-  return latest.otpCode;
+  const otpCode = (await listSms(phone)).find((sms) => sms.otpCode !== null)?.otpCode;
+  if (!otpCode) throw new Error(`No code was sent to phone=${phone}`);
+  return otpCode;
 }
 
 export async function requestProof(path: string, phone: string, body?: object, token?: string) {
