@@ -15,8 +15,8 @@ from dev.secrets_audit.recording import RecordingMiddleware
 from dev.seed import seed_database
 from dev.services import DevServices
 from dev.store import StandInStore
+from kervan.common.database.migrations import migrate_database
 from kervan.common.logs import configure_logging
-from kervan.common.migrations import migrate_database
 from kervan.internal_api import create_internal_api
 from kervan.worker import Worker
 

@@ -4,8 +4,8 @@ import json
 
 import httpx2
 
-from kervan.common.callbacks import sign_callback
-from kervan.common.models import JsonObject
+from kervan.common.database.models import JsonObject
+from kervan.common.http.callbacks import sign_callback
 from kervan.common.services import Services
 
 

@@ -14,8 +14,8 @@ from kervan.auth.users import create_customer, hash_id_card_serial
 from kervan.cards.issuing import create_debit_card
 from kervan.cards.models import Card
 from kervan.common.crypto import generate_digits
-from kervan.common.database import Transaction
-from kervan.common.models import generate_id
+from kervan.common.database.models import generate_id
+from kervan.common.database.transaction import Transaction
 from kervan.common.money import Currency
 from kervan.common.services import Services
 from kervan.gateways.cards import IssuedCard

@@ -3,7 +3,7 @@
 from decimal import Decimal
 
 from kervan.auth.actor import load_actor
-from kervan.common.database import Transaction
+from kervan.common.database.transaction import Transaction
 from kervan.common.identifiers import build_iban
 from kervan.financing import offers, review, service
 from kervan.financing.models import FinancingApplication

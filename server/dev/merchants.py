@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 from decimal import Decimal
 
-from kervan.common.models import JsonObject, generate_id
+from kervan.common.database.models import JsonObject, generate_id
 
 
 @dataclass(frozen=True, slots=True)

@@ -8,8 +8,8 @@ from PIL import Image, ImageDraw
 
 from dev import factories
 from kervan.auth.passwords import TemporaryPassword, hash_password_sync
-from kervan.common.database import Transaction
-from kervan.common.models import generate_id
+from kervan.common.database.models import generate_id
+from kervan.common.database.transaction import Transaction
 from kervan.common.services import Services
 from kervan.common.text import Language
 from kervan.onboarding import assignment, cases, decisions, drafts, scheduling

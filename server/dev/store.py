@@ -16,7 +16,7 @@ from sqlalchemy import (
 )
 from sqlalchemy.dialects.mysql import insert
 
-from kervan.common.models import JsonObject
+from kervan.common.database.models import JsonObject
 
 metadata = MetaData()
 records = Table(

@@ -2,13 +2,14 @@ from typing import Literal
 
 from alembic import context
 from alembic.autogenerate.api import AutogenContext
-from sqlalchemy import Connection, Enum, event, inspect, text
-from sqlalchemy.schema import CreateIndex
+from alembic.ddl.base import AddColumn
+from sqlalchemy import Connection, Enum, Inspector, event, inspect, text
+from sqlalchemy.schema import AddConstraint, CreateIndex, DropIndex
 
-from kervan.common.engines import create_database_engine
-from kervan.common.models import ExactNumeric, UtcDateTime
-from kervan.common.schema_registry import load_metadata
+from kervan.common.database.engines import create_database_engine
+from kervan.common.database.models import ExactNumeric, UtcDateTime
 from kervan.common.settings.runtime import DatabaseSettings
+from kervan.tables import load_metadata
 
 
 def render_column_type(kind: str, item: object, autogen: AutogenContext) -> str | Literal[False]:
@@ -23,20 +24,36 @@ def render_column_type(kind: str, item: object, autogen: AutogenContext) -> str 
     return False
 
 
-def skip_existing_index(
+def is_applied(inspector: Inspector, statement: object) -> bool:
+    match statement:
+        case CreateIndex(element=index):
+            return inspector.has_index(str(index.table), str(index.name))
+        case DropIndex(element=index):
+            return not inspector.has_index(str(index.table), str(index.name))
+        case AddColumn(table_name=table_name, column=column):
+            return column.name in (item["name"] for item in inspector.get_columns(table_name))
+        case AddConstraint(element=constraint):
+            table_name = constraint.table.name
+            constraints = [
+                *inspector.get_foreign_keys(table_name),
+                *inspector.get_unique_constraints(table_name),
+            ]
+            return str(constraint.name) in (item["name"] for item in constraints)
+    return False
+
+
+def skip_applied_statement(
     connection: Connection, statement: object, multiparams: object, params: object, _options: object
 ) -> tuple[object, object, object]:
-    """Let an interrupted revision run again. MySQL has no CREATE INDEX IF NOT EXISTS."""
-    if isinstance(statement, CreateIndex):
-        index = statement.element
-        if inspect(connection).has_index(str(index.table), str(index.name)):
-            statement = text("DO 0")
+    """Let an interrupted revision run again. MySQL has IF NOT EXISTS only for tables."""
+    if is_applied(inspect(connection), statement):
+        statement = text("DO 0")
     return statement, multiparams, params
 
 
 engine = context.config.attributes.get("engine") or create_database_engine(DatabaseSettings())
 with engine.connect() as connection:
-    event.listen(connection, "before_execute", skip_existing_index, retval=True)
+    event.listen(connection, "before_execute", skip_applied_statement, retval=True)
     context.configure(
         connection=connection,
         target_metadata=load_metadata(),

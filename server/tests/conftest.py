@@ -9,8 +9,8 @@ from sqlalchemy import exists, select
 from dev.databases import get_database_url
 from dev.store import records
 from kervan.common.calendar import ISTANBUL
-from kervan.common.schema_registry import load_metadata
 from kervan.ledger.verification import find_ledger_violations
+from kervan.tables import load_metadata
 from tests.support.bank import run_bank
 
 # A Monday, within EFT hours.

@@ -1,6 +1,6 @@
 from dev.gateways.base import StandIn
 from kervan.common.crypto import generate_digits
-from kervan.common.models import generate_id
+from kervan.common.database.models import generate_id
 from kervan.gateways.cards import CardIssueRequest, IssuedCard
 
 VALIDITY_YEARS = 5

@@ -2,7 +2,7 @@ import re
 
 from dev.gateways.base import StandIn
 from dev.store import StandInStore
-from kervan.common.models import generate_id
+from kervan.common.database.models import generate_id
 from kervan.common.schemas import Schema
 
 

@@ -5,6 +5,6 @@ from typing import Annotated
 from fastapi import Depends
 
 from dev.services import DevServices
-from kervan.common.web import get_services
+from kervan.common.http.app import get_services
 
 DevAppServices = Annotated[DevServices, Depends(get_services)]

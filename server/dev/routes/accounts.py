@@ -13,8 +13,8 @@ from dev.routes import DevAppServices
 from dev.routes.fixtures import Credentials
 from dev.seed.events.participation import open_deposit
 from dev.services import DevServices
-from kervan.common.database import Transaction
-from kervan.common.models import generate_id
+from kervan.common.database.models import generate_id
+from kervan.common.database.transaction import Transaction
 from kervan.common.money import Currency
 from kervan.common.schemas import Name, Schema
 from kervan.ledger.holds import place_hold

@@ -10,7 +10,7 @@ from dev.qr_codes import list_sample_codes
 from dev.routes import DevAppServices
 from kervan.auth.models import Customer
 from kervan.cards.issuing import create_credit_card
-from kervan.common.database import Transaction
+from kervan.common.database.transaction import Transaction
 from kervan.common.errors import NotFoundError
 from kervan.common.money import PositiveAmount
 from kervan.common.schemas import Id, Schema

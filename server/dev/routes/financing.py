@@ -9,7 +9,7 @@ from sqlalchemy import or_, select
 from dev import financing_factories as factories
 from dev.routes import DevAppServices
 from kervan.auth.models import Customer, Role, User
-from kervan.common.database import Transaction
+from kervan.common.database.transaction import Transaction
 from kervan.common.errors import NotFoundError
 from kervan.common.identifiers import Iban
 from kervan.common.money import PositiveAmount

@@ -6,7 +6,7 @@ from dev.routes import DevAppServices
 from kervan.auth.models import User
 from kervan.auth.passwords import generate_temporary_password, issue_temporary_password
 from kervan.auth.users import find_user
-from kervan.common.database import Transaction
+from kervan.common.database.transaction import Transaction
 from kervan.common.errors import NotFoundError
 from kervan.common.schemas import Schema
 from kervan.login.password_change import CHANGED_NOTICE

@@ -14,7 +14,7 @@ from dev.databases import get_database_url, get_stand_in_url
 from dev.secrets_audit.fields import NATIONAL_ID_FIELD_NAMES, WORD, list_sms_codes
 from dev.secrets_audit.recording import COLLECTION
 from dev.store import StandInStore
-from kervan.common.schema_registry import load_metadata
+from kervan.tables import load_metadata
 
 CARD_NUMBER = re.compile("[2-69][0-9]{15}")
 # Four public digits can equal a PIN by chance, and a request's id can look like a card number.

@@ -18,8 +18,8 @@ from dev.seed.context import SeedContext, SeedEvent
 from dev.services import DevServices
 from dev.store import StandInStore
 from kervan.auth.models import Customer, User
-from kervan.common.database import Transaction
-from kervan.common.models import JsonObject
+from kervan.common.database.models import JsonObject
+from kervan.common.database.transaction import Transaction
 
 LOGINS_PATH = Path(__file__).parents[3] / "dev" / "logins.json"
 HISTORY_LENGTH = timedelta(days=365)

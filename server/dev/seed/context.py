@@ -9,8 +9,8 @@ from dateutil.rrule import MONTHLY, rrule
 from dev.factories import Company, Individual
 from dev.services import DevServices
 from kervan.common.calendar import ISTANBUL, get_local_date
-from kervan.common.database import Transaction
-from kervan.common.models import JsonObject
+from kervan.common.database.models import JsonObject
+from kervan.common.database.transaction import Transaction
 
 P = ParamSpec("P")
 

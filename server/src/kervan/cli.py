@@ -1,4 +1,4 @@
-"""The `kervan` command. A package adds its own commands in `commands.py`."""
+"""The `kervan` command."""
 
 import json
 import signal
@@ -8,18 +8,21 @@ from threading import Event
 import typer
 
 from kervan.api import build_api
-from kervan.common.discovery import import_domain_modules
-from kervan.common.engines import create_database_engine
+from kervan.common.database.engines import create_database_engine
+from kervan.common.database.migrations import migrate_database
+from kervan.common.http.openapi import build_openapi_document
 from kervan.common.logs import configure_logging
-from kervan.common.migrations import migrate_database
-from kervan.common.openapi import build_openapi_document
 from kervan.common.services import create_production_services
 from kervan.common.settings.runtime import DatabaseSettings
+from kervan.ledger.commands import commands as ledger_commands
+from kervan.locations.commands import commands as locations_commands
+from kervan.staff.commands import commands as staff_commands
 from kervan.worker import Worker
 
 cli = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
-for module in import_domain_modules("commands"):
-    cli.add_typer(module.commands)
+cli.add_typer(ledger_commands)
+cli.add_typer(locations_commands)
+cli.add_typer(staff_commands)
 
 
 @cli.command("migrate")

@@ -1,17 +1,42 @@
 """The app for the bank's own network: core-service callbacks, the staff console and metrics."""
 
-from fastapi import FastAPI
+from fastapi import APIRouter, FastAPI
 
 from kervan.auth.client_address import ClientAddressMiddleware
+from kervan.cards.internal_router import router as cards_router
+from kervan.common.http.app import create_web_app
 from kervan.common.logs import configure_logging
 from kervan.common.services import Services, create_production_services
-from kervan.common.web import create_web_app
+from kervan.metrics.internal_router import router as metrics_router
+from kervan.qr.internal_router import router as qr_router
+from kervan.staff.page import StaffPage
+from kervan.staff.pages import customers, financing, gold_orders, onboarding
+from kervan.staff.shell import router as staff_shell_router
+from kervan.transfers.internal_router import router as transfers_router
+
+# In the order of the console's menu.
+STAFF_PAGES: list[StaffPage] = [
+    onboarding.PAGE,
+    financing.PAGE,
+    gold_orders.PAGE,
+    customers.PAGE,
+]
+
+ROUTERS: list[APIRouter] = [
+    cards_router,
+    metrics_router,
+    qr_router,
+    transfers_router,
+    staff_shell_router,
+    *(page.router for page in STAFF_PAGES),
+]
 
 
 def create_internal_api(services: Services) -> FastAPI:
-    app = create_web_app("Kervan internal API", "internal_router")
+    app = create_web_app("Kervan internal API", ROUTERS)
     app.add_middleware(ClientAddressMiddleware)
     app.state.services = services
+    app.state.staff_pages = STAFF_PAGES
     return app
 
 

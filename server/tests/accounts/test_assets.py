@@ -1,7 +1,7 @@
 from sqlalchemy import delete
 
 from kervan.auth.models import Permission, Role
-from kervan.common.database import Transaction
+from kervan.common.database.transaction import Transaction
 from kervan.common.money import Currency
 from tests.support.accounts import add_account, post_line
 from tests.support.markets import publish_prices

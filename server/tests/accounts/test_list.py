@@ -3,7 +3,7 @@ from collections import Counter
 from sqlalchemy import delete
 
 from kervan.auth.models import Permission, Role
-from kervan.common.database import Transaction
+from kervan.common.database.transaction import Transaction
 from tests.support.bank import get_error, run_in_parallel
 
 

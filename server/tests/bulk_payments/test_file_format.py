@@ -4,7 +4,7 @@ import zipfile
 import pytest
 
 from kervan.bulk_payments.file_format import parse_payment_file
-from kervan.common import spreadsheets
+from kervan.common.files import spreadsheets
 from kervan.common.money import Currency
 from tests.support.bank import OTHER_BANK_IBAN as IBAN
 from tests.support.bulk_payments import HEADER, build_payroll, build_workbook

@@ -1,11 +1,11 @@
 import pytest
 
-from kervan.approval_requests.models import ApprovalRequest
 from kervan.auth.models import Role
 from kervan.bulk_payments.jobs import pay_waiting_rows
 from kervan.bulk_payments.models import BulkPayment
 from kervan.common.money import Currency
 from kervan.ledger.models import Account, AccountStatus
+from kervan.payment_controls.models import ApprovalRequest
 from kervan.transfers.models import Transfer
 from tests.support.bank import OTHER_BANK_IBAN, get_error, run_in_parallel
 from tests.support.bulk_payments import HEADER, build_payroll, submit_file, upload_file

@@ -2,7 +2,7 @@ import pytest
 from sqlalchemy import delete
 
 from kervan.auth.models import Permission, Role
-from kervan.common.database import Transaction
+from kervan.common.database.transaction import Transaction
 from tests.support.bank import get_error
 from tests.support.cards import create_credit_card, create_debit_card, get_card
 

@@ -2,8 +2,8 @@ import pytest
 from structlog.testing import capture_logs
 
 from dev.gateways.cards import CardStandIn
-from kervan.common.schema_registry import load_metadata
 from kervan.gateways.http import GatewayError
+from kervan.tables import load_metadata
 from tests.support.bank import get_error, get_wrong_code
 
 PIN = "7395"

@@ -1,6 +1,6 @@
 from threading import Barrier
 
-from kervan.common.savepoints import roll_back_on_refusal
+from kervan.common.database.savepoints import roll_back_on_refusal
 from kervan.ledger.accounts import lock_accounts
 from tests.support.bank import run_in_parallel
 

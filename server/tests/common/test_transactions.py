@@ -7,8 +7,8 @@ import asyncmy
 import pytest
 from sqlalchemy import func, make_url, select
 
-from kervan.common.database import Transaction
-from kervan.common.engines import get_default_tls_arguments
+from kervan.common.database.engines import get_default_tls_arguments
+from kervan.common.database.transaction import Transaction
 from kervan.ledger.accounts import lock_accounts
 from kervan.ledger.models import Account
 from tests.support.bank import get_error, run_in_parallel

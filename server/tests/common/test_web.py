@@ -6,8 +6,8 @@ from structlog.testing import capture_logs
 
 from dev.callbacks import post_signed_callback
 from kervan.api import create_api, create_production_api
-from kervan.common.callbacks import SIGNED_CALLBACK
-from kervan.common.problems import add_problem_handlers
+from kervan.common.http.callbacks import SIGNED_CALLBACK
+from kervan.common.http.problems import add_problem_handlers
 from tests.support.bank import get_error
 
 

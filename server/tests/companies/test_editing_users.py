@@ -2,7 +2,7 @@ from sqlalchemy import delete
 
 from dev.factories import PASSWORD
 from kervan.auth.models import Permission, Role, User
-from kervan.common.database import Transaction
+from kervan.common.database.transaction import Transaction
 from tests.support.bank import get_error, run_in_parallel
 from tests.support.cards import create_credit_card
 from tests.support.corporate import (

@@ -7,7 +7,7 @@ from dataclasses import dataclass
 from random import Random
 from uuid import uuid4
 
-from kervan.common.callbacks import sign_callback
+from kervan.common.http.callbacks import sign_callback
 from tests.faults.cluster import Cluster
 from tests.faults.customers import Customers
 from tests.faults.history import History

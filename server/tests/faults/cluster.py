@@ -12,7 +12,7 @@ from dev.databases import create_databases, get_stand_in_url
 from dev.services import UNLIMITED, DevServices
 from dev.store import StandInStore
 from kervan.common.clock import SystemClock
-from kervan.common.migrations import migrate_database
+from kervan.common.database.migrations import migrate_database
 from tests.faults.fake_core import FakeCore
 from tests.faults.processes import WebProcess, WorkerProcess
 from tests.faults.waiting import wait_until

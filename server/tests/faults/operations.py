@@ -10,11 +10,11 @@ from sqlalchemy import select
 
 from dev.merchants import MERCHANTS, build_authorization
 from dev.qr_codes import ATM_CODE, encode_sale_code
-from kervan.approval_requests.models import ApprovalRequest
 from kervan.auth.models import Role
 from kervan.common.calendar import get_local_date
-from kervan.common.models import generate_id
+from kervan.common.database.models import generate_id
 from kervan.common.money import Currency
+from kervan.payment_controls.models import ApprovalRequest
 from tests.faults.client import RefusedError
 from tests.faults.fake_core import REJECTED_IBAN, RETURNED_IBAN
 from tests.support.bank import OTHER_BANK_IBAN

@@ -7,7 +7,7 @@ from sqlalchemy import exists, func, select, text, update
 
 from kervan.bulk_payments.models import BulkPayment, BulkPaymentStatus
 from kervan.common.calendar import get_local_date
-from kervan.common.outbox import OutboxMessage
+from kervan.common.jobs.outbox import OutboxMessage
 from kervan.qr.models import QrSession, QrSessionStatus
 from kervan.scheduled_transfers.models import ScheduledTransfer, ScheduleStatus
 from tests.faults.waiting import wait_until

@@ -8,7 +8,7 @@ from alembic.script import ScriptDirectory
 from sqlalchemy import JSON, MetaData, create_engine, event
 
 from dev.databases import create_databases, get_database_url
-from kervan.common.migrations import ALEMBIC_CONFIG_PATH, migrate_database
+from kervan.common.database.migrations import ALEMBIC_CONFIG_PATH, migrate_database
 
 # Every key is "1" or 1, so a row satisfies its foreign keys.
 VALUES_BY_TYPE = {

@@ -1,7 +1,7 @@
 import pytest
 
 from dev.seed.events.locations import build_locations
-from kervan.common.database import Transaction
+from kervan.common.database.transaction import Transaction
 from kervan.common.money import Currency
 from tests.support.markets import publish_prices
 

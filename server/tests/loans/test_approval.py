@@ -3,11 +3,11 @@ from decimal import Decimal
 import pytest
 from sqlalchemy import delete
 
-from kervan.approval_requests.models import ApprovalRequest
 from kervan.auth.models import Permission, Role
-from kervan.common.database import Transaction
+from kervan.common.database.transaction import Transaction
 from kervan.loans.approval import PENDING_REPAYMENTS
 from kervan.loans.errors import RepaymentStatusError
+from kervan.payment_controls.models import ApprovalRequest
 from tests.support.bank import get_error
 from tests.support.financing import (
     create_loan,

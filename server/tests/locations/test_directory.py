@@ -1,7 +1,7 @@
 import pytest
 
 from dev.seed.events.locations import build_locations
-from kervan.common.database import Transaction
+from kervan.common.database.transaction import Transaction
 from kervan.locations.models import Location
 
 

@@ -2,7 +2,7 @@ from collections import Counter
 
 import pytest
 
-from kervan.common.networks import get_subscriber_network
+from kervan.common.http.networks import get_subscriber_network
 from tests.support.bank import get_error, run_in_parallel
 from tests.support.identity import complete_login, post_login, start_reset
 

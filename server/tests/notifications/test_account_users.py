@@ -1,7 +1,7 @@
 from sqlalchemy import delete
 
 from kervan.auth.models import Permission, Role, User
-from kervan.common.database import Transaction
+from kervan.common.database.transaction import Transaction
 from kervan.common.text import LocalizedText
 from kervan.ledger.accounts import lock_accounts
 from kervan.notifications.models import Notification, NotificationTarget

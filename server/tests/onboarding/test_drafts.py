@@ -6,7 +6,7 @@ import pytest
 from PIL import Image
 
 from dev.onboarding import draw_id_card, generate_details
-from kervan.common.files import StoredFile
+from kervan.common.files.storage import StoredFile
 from kervan.onboarding.models import IdCardSide, OnboardingCase
 from tests.support.bank import get_error, get_wrong_code
 from tests.support.onboarding import create_applicant, override_settings

@@ -8,7 +8,7 @@ from sqlalchemy import delete
 from dev.factories import generate_national_id, generate_phone, grant_role_permissions
 from dev.services import UNLIMITED
 from kervan.auth.models import Permission, Role, User
-from kervan.common.database import Transaction
+from kervan.common.database.transaction import Transaction
 from kervan.common.money import Currency
 from kervan.ledger.models import Account
 from kervan.participation.jobs import import_unit_values

@@ -4,7 +4,7 @@ import pytest
 from PIL import ExifTags, Image
 
 from kervan.auth.models import Role
-from kervan.common.files import MAX_IMAGE_BYTE_COUNT, StoredFile
+from kervan.common.files.storage import MAX_IMAGE_BYTE_COUNT, StoredFile
 from tests.support.bank import get_error
 from tests.support.identity import post_login
 

@@ -1,8 +1,8 @@
 from dev.qr_codes import BAKERY_CODE
-from kervan.approval_requests.models import DailyUsage
 from kervan.auth.models import Role
 from kervan.cards.models import DebtPayment
 from kervan.loans.models import LoanRepayment
+from kervan.payment_controls.models import DailyUsage
 from kervan.qr.models import QrSession
 from tests.support import cards, financing, qr
 

@@ -1,10 +1,11 @@
 import pytest
 
 from kervan.auth.models import Role, User
+from kervan.payment_controls.automatic_payments import create_collection_job
 from kervan.scheduled_transfers import runs
-from kervan.scheduled_transfers.jobs import run_scheduled_transfers
 from kervan.scheduled_transfers.models import ScheduledRun, ScheduledTransfer
 from kervan.transfers.models import Transfer
+from kervan.worker import AUTOMATIC_PAYMENTS
 from tests.support.bank import run_in_parallel
 from tests.support.transfers import (
     create_schedule,
@@ -26,6 +27,9 @@ def company(bank):
 @pytest.fixture
 def maker(bank, company):
     return bank.sign_in(company.users[Role.MAKER])
+
+
+run_scheduled_transfers = create_collection_job(AUTOMATIC_PAYMENTS).function
 
 
 def run_job_at(bank, local_time):

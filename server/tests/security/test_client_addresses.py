@@ -8,7 +8,7 @@ from fastapi.testclient import TestClient
 
 from dev.factories import PASSWORD
 from kervan.api import create_api
-from kervan.common import admission
+from kervan.common.http import admission
 from tests.support.onboarding import override_settings
 
 PROXY_ADDRESS = "192.0.2.1"

@@ -3,8 +3,8 @@ from decimal import Decimal
 
 from kervan.accounts.service import create_account
 from kervan.common.calendar import get_local_date
-from kervan.common.database import Transaction
-from kervan.common.models import generate_id
+from kervan.common.database.models import generate_id
+from kervan.common.database.transaction import Transaction
 from kervan.common.money import Currency
 from kervan.gateways.pools import PoolUnitValue
 from kervan.ledger.journal import Line, post_journal_entry

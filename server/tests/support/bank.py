@@ -18,9 +18,9 @@ from dev.gateways.sms import list_sent_sms
 from dev.services import DevServices
 from dev.store import StandInStore
 from kervan.auth.sessions import start_session
-from kervan.common.database import Transaction
+from kervan.common.database.migrations import migrate_database
+from kervan.common.database.transaction import Transaction
 from kervan.common.identifiers import build_iban
-from kervan.common.migrations import migrate_database
 from kervan.internal_api import create_internal_api
 from kervan.ledger.models import Account
 from kervan.notifications.models import Notification

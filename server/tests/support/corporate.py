@@ -5,9 +5,9 @@ from dataclasses import dataclass
 from sqlalchemy import update
 
 from dev.factories import generate_national_id, generate_phone
-from kervan.approval_requests.models import ApprovalRequest
 from kervan.auth.models import Permission, Role
-from kervan.common.database import Transaction
+from kervan.common.database.transaction import Transaction
+from kervan.payment_controls.models import ApprovalRequest
 
 
 @dataclass

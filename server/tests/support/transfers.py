@@ -4,7 +4,7 @@ from sqlalchemy import update
 
 from kervan.auth.models import Permission
 from kervan.common.calendar import ISTANBUL
-from kervan.common.database import Transaction
+from kervan.common.database.transaction import Transaction
 from kervan.ledger.models import Account, AccountStatus
 from tests.support.bank import OTHER_BANK_IBAN
 

@@ -1,9 +1,9 @@
 import pytest
 from sqlalchemy import delete
 
-from kervan.approval_requests.models import ApprovalRequest
 from kervan.auth.models import Permission, Role
-from kervan.common.database import Transaction
+from kervan.common.database.transaction import Transaction
+from kervan.payment_controls.models import ApprovalRequest
 from tests.support.bank import get_error, run_in_parallel
 from tests.support.corporate import prepare_decision
 from tests.support.statements import record_statements

@@ -9,13 +9,13 @@ from sqlalchemy import select
 
 from dev.seed.context import SeedContext, SeedEvent
 from dev.seed.events.transfers import receive_payment, send_transfer
-from kervan.approval_requests.models import ApprovalRequest, ApprovalStatus
 from kervan.approvals.decisions import approve_request, reject_request
 from kervan.auth.actor import load_actor
 from kervan.auth.models import Role, User
-from kervan.common.database import Transaction
+from kervan.common.database.transaction import Transaction
 from kervan.common.identifiers import build_iban
 from kervan.common.money import Currency
+from kervan.payment_controls.models import ApprovalRequest, ApprovalStatus
 from kervan.transfers.schemas import TransferDraftRequest
 from kervan.transfers.service import record_transfer_action
 

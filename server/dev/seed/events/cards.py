@@ -14,7 +14,7 @@ from kervan.cards.issuing import create_credit_card, create_debit_card
 from kervan.cards.models import Card
 from kervan.cards.schemas import DebtPaymentDraftRequest, DebtPaymentSubmitRequest
 from kervan.cards.service import list_cards
-from kervan.common.database import Transaction
+from kervan.common.database.transaction import Transaction
 
 CREDIT_LIMIT = Decimal(150_000)
 # Merchant, days of the month, and the smallest and largest amount.

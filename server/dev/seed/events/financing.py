@@ -8,7 +8,7 @@ from sqlalchemy import select
 from dev import financing_factories as factories
 from dev.seed.context import SeedContext, SeedEvent
 from kervan.auth.models import Role, User
-from kervan.common.database import Transaction
+from kervan.common.database.transaction import Transaction
 from kervan.common.identifiers import build_iban
 from kervan.financing.schemas import FinancingApplicationRequest
 from kervan.ledger.models import Account

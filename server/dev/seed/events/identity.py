@@ -11,7 +11,7 @@ from dev import factories
 from dev.seed.context import SeedContext, SeedEvent
 from kervan.auth.models import Customer, User
 from kervan.auth.passwords import hash_password_sync, replace_password
-from kervan.common.database import Transaction
+from kervan.common.database.transaction import Transaction
 from kervan.login.models import SignInEvent, SignInOutcome
 from kervan.notifications.models import Notification
 

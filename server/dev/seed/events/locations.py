@@ -8,7 +8,7 @@ from random import Random
 from sqlalchemy import update
 
 from dev.seed.context import SeedContext, SeedEvent
-from kervan.common.database import Transaction
+from kervan.common.database.transaction import Transaction
 from kervan.ledger.models import Account
 from kervan.locations.cities import CITIES
 from kervan.locations.models import Location, LocationKind

@@ -8,7 +8,7 @@ from dev.gateways.rates import simulate_rates
 from dev.seed.context import SeedContext, SeedEvent
 from kervan.auth.actor import load_actor
 from kervan.auth.models import Role, User
-from kervan.common.database import Transaction
+from kervan.common.database.transaction import Transaction
 from kervan.common.money import Currency
 from kervan.gold_orders.delivery_codes import derive_delivery_code
 from kervan.gold_orders.drafts import create_draft

@@ -7,7 +7,7 @@ from dev.seed.context import SeedContext, SeedEvent
 from kervan.auth.actor import load_actor
 from kervan.auth.models import User
 from kervan.common.calendar import get_local_date, get_start_of_day
-from kervan.common.database import Transaction
+from kervan.common.database.transaction import Transaction
 from kervan.ledger.models import Account
 from kervan.participation.jobs import settle_matured_terms
 from kervan.participation.opening import create_draft, open_participation

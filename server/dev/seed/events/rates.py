@@ -3,7 +3,7 @@ from functools import partial
 
 from dev.gateways.rates import simulate_rates
 from dev.seed.context import SeedContext, SeedEvent
-from kervan.common.database import Transaction
+from kervan.common.database.transaction import Transaction
 from kervan.rates.history import SERIES, store_samples
 from kervan.rates.jobs import refresh_rates
 

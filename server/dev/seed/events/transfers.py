@@ -10,9 +10,9 @@ from kervan.auth.actor import load_actor
 from kervan.auth.models import Role, User
 from kervan.auth.policy import get_payment_access
 from kervan.common.calendar import get_local_date
-from kervan.common.database import Transaction
+from kervan.common.database.models import generate_id
+from kervan.common.database.transaction import Transaction
 from kervan.common.identifiers import build_iban
-from kervan.common.models import generate_id
 from kervan.common.money import Currency
 from kervan.gateways.payments import EasyAddressEntry
 from kervan.ledger.journal import Line, post_journal_entry
@@ -28,8 +28,8 @@ from kervan.saved_transactions.service import save_transaction
 from kervan.scheduled_transfers import service as schedules
 from kervan.scheduled_transfers.models import ScheduledTransfer, ScheduleFrequency, ScheduleStatus
 from kervan.scheduled_transfers.schemas import ScheduleDraftRequest
+from kervan.transfers.approval import dispatch_transfer
 from kervan.transfers.drafts import insert_draft
-from kervan.transfers.execution import dispatch_transfer
 from kervan.transfers.models import Transfer, TransferPurpose
 from kervan.transfers.schemas import TransferDraftRequest
 

@@ -9,9 +9,9 @@ from dev.routes import DevAppServices
 from dev.services import DevServices
 from dev.simulator.panel import InternalClient, Panel, PanelRoute, redirect_to_panel
 from kervan.cards.models import Card, CardTransaction, CardTransactionKind
-from kervan.common.database import Transaction
+from kervan.common.database.models import generate_id
+from kervan.common.database.transaction import Transaction
 from kervan.common.errors import NotFoundError
-from kervan.common.models import generate_id
 from kervan.common.money import PositiveAmount
 from kervan.common.schemas import Id
 

@@ -13,9 +13,9 @@ from dev.simulator.panel import InternalClient, Panel, PanelRoute, redirect_to_p
 from kervan.accounts.service import PAYABLE_TYPES
 from kervan.auth.models import Customer
 from kervan.common.crypto import generate_digits
-from kervan.common.database import Transaction
+from kervan.common.database.models import generate_id
+from kervan.common.database.transaction import Transaction
 from kervan.common.identifiers import Iban, build_iban
-from kervan.common.models import generate_id
 from kervan.common.money import Currency, PositiveAmount
 from kervan.common.schemas import Description, Id, Name, Schema
 from kervan.gateways.payments import EasyAddressEntry

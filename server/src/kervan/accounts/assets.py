@@ -9,7 +9,7 @@ from kervan.accounts.schemas import AccountValue, AssetHistoryPoint, AssetPeriod
 from kervan.auth.actor import Actor
 from kervan.auth.policy import list_account_access
 from kervan.common.calendar import get_local_date, get_start_of_day
-from kervan.common.database import Transaction
+from kervan.common.database.transaction import Transaction
 from kervan.common.money import ZERO, Currency, round_amount
 from kervan.ledger.models import Account, AccountStatus
 from kervan.rates.current import get_valuation_rates

@@ -8,7 +8,7 @@ from typing import Any
 
 from sqlalchemy import Select, bindparam, select
 
-from kervan.common.database import Transaction
+from kervan.common.database.transaction import Transaction
 from kervan.common.money import ZERO
 from kervan.ledger.models import Account, Posting
 

@@ -1,29 +1,24 @@
-"""Closing an account.
+"""Closes an account, and reopens one that money returns to."""
 
-A package whose records refer to an account declares either function in its `account_closing.py`:
-`require_closable(transaction, account)` raises while they need it, and
-`move_to_account(transaction, account, replacement)` hands them to another TRY account.
-"""
-
-from collections.abc import Iterable
+from collections.abc import Callable, Iterable, Sequence
+from dataclasses import dataclass
 
 from sqlalchemy import exists, select
 
 from kervan.accounts import errors
 from kervan.accounts.schemas import AccountDetailResponse
 from kervan.accounts.service import can_take_payments, get_account, list_open_accounts
-from kervan.approval_requests.models import ApprovalRequest, ApprovalStatus
 from kervan.auth.actor import Actor, record_user_action
 from kervan.auth.policy import get_account_access
 from kervan.common.audit import record_audit_event
-from kervan.common.database import Transaction
-from kervan.common.discovery import import_domain_modules
+from kervan.common.database.transaction import Transaction
 from kervan.common.money import Currency
 from kervan.common.text import LocalizedText
 from kervan.ledger.accounts import lock_accounts
 from kervan.ledger.models import Account, AccountStatus
 from kervan.notifications.models import NotificationTarget
 from kervan.notifications.sending import Notice, notify_account_users
+from kervan.payment_controls.models import ApprovalRequest, ApprovalStatus
 
 REOPENED_TITLE = LocalizedText(tr="Hesabınız yeniden açıldı", en="Your account was reopened")
 REOPENED_BODY = LocalizedText(
@@ -32,7 +27,19 @@ REOPENED_BODY = LocalizedText(
 )
 
 
-def close_account(transaction: Transaction, actor: Actor, account_id: str) -> AccountDetailResponse:
+@dataclass(frozen=True, slots=True)
+class ClosingRules:
+    """What the packages whose records refer to an account do when it closes."""
+
+    # Each raises an ApiError while its records need the account.
+    checks: Sequence[Callable[[Transaction, Account], None]]
+    # Each hands its records from a TRY account to the one that replaces it.
+    moves: Sequence[Callable[[Transaction, Account, Account], None]]
+
+
+def close_account(
+    transaction: Transaction, actor: Actor, account_id: str, rules: ClosingRules
+) -> AccountDetailResponse:
     """Closing a closed account succeeds, so the request is safe to repeat."""
     get_account_access(transaction, actor, account_id)
     # Locking them all keeps two requests from each closing one of the last two TRY accounts.
@@ -42,8 +49,11 @@ def close_account(transaction: Transaction, actor: Actor, account_id: str) -> Ac
     if account.status is AccountStatus.OPEN:
         replacement = _find_replacement(account, accounts.values())
         _require_unused(transaction, account)
+        for check in rules.checks:
+            check(transaction, account)
         if replacement is not None:
-            _call_hooks("move_to_account", transaction, account, replacement)
+            for move in rules.moves:
+                move(transaction, account, replacement)
         transaction.update_record(Account, account, status=AccountStatus.CLOSED)
         record_user_action(
             transaction, actor, "account.closed", account_id, currency=account.currency
@@ -95,10 +105,3 @@ def _require_unused(transaction: Transaction, account: Account) -> None:
     )
     if transaction.execute(select(has_pending_item)).scalar_one():
         raise errors.AccountHasPendingItemError(f"account_id={account.id} has a pending approval")
-    _call_hooks("require_closable", transaction, account)
-
-
-def _call_hooks(name: str, transaction: Transaction, *accounts: Account) -> None:
-    for module in import_domain_modules("account_closing"):
-        if hook := getattr(module, name, None):
-            hook(transaction, *accounts)

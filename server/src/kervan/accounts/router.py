@@ -2,7 +2,7 @@ from typing import Annotated
 
 from fastapi import APIRouter, Path, Query
 
-from kervan.accounts import assets, closing, service, statements
+from kervan.accounts import assets, service, statements
 from kervan.accounts.schemas import (
     AccountDetailResponse,
     AccountOpenRequest,
@@ -18,7 +18,7 @@ from kervan.accounts.schemas import (
 )
 from kervan.auth.caller import IdempotencyKey, SignedInCaller
 from kervan.auth.policy import Capability
-from kervan.common.paging import PageQuery
+from kervan.common.database.paging import PageQuery
 from kervan.common.schemas import Page, PathId
 from kervan.ledger.models import AccountStatus
 
@@ -85,11 +85,6 @@ async def rename_account(
     return await caller.run_action(
         Capability.MANAGE_ACCOUNTS, service.rename_account, account_id, body
     )
-
-
-@router.post("/accounts/{id}/close")
-async def close_account(account_id: PathId, caller: SignedInCaller) -> AccountDetailResponse:
-    return await caller.run_action(Capability.MANAGE_ACCOUNTS, closing.close_account, account_id)
 
 
 @router.get("/accounts/{id}/holds")

@@ -4,8 +4,8 @@ from typing import Annotated, Literal
 
 from pydantic import Field
 
+from kervan.common.database.paging import DEFAULT_PAGE_SIZE
 from kervan.common.money import Amount, Currency
-from kervan.common.paging import DEFAULT_PAGE_SIZE
 from kervan.common.schemas import Description, Id, NormalizedLine, Schema
 from kervan.ledger.models import AccountStatus, PostingKind, SubjectType
 

@@ -15,10 +15,10 @@ from kervan.auth.models import Customer, CustomerKind, Permission, Role, User
 from kervan.auth.policy import AccountAccess, get_account_access, list_account_access
 from kervan.common.calendar import get_local_date
 from kervan.common.crypto import generate_digits
-from kervan.common.database import Transaction
+from kervan.common.database.paging import PageRequest, fetch_page
+from kervan.common.database.transaction import Transaction
 from kervan.common.identifiers import build_iban
 from kervan.common.money import METALS, Currency
-from kervan.common.paging import PageRequest, fetch_page
 from kervan.common.schemas import Page
 from kervan.ledger.accounts import get_available_balance
 from kervan.ledger.models import Account, AccountStatus, AccountType, Hold, HoldStatus

@@ -19,7 +19,7 @@ from kervan.accounts.schemas import (
 from kervan.auth.actor import Actor
 from kervan.auth.policy import get_account_access
 from kervan.common.calendar import get_local_date, get_start_of_day
-from kervan.common.database import Transaction
+from kervan.common.database.transaction import Transaction
 from kervan.common.errors import NotFoundError
 from kervan.common.schemas import Page
 from kervan.common.text import fold_for_search

@@ -1,18 +1,18 @@
 """Moves a locked, pending item to its final status and tells its maker."""
 
-from kervan.approval_requests.errors import ApprovalNotPendingError
-from kervan.approval_requests.models import ApprovalRequest, ApprovalStatus
 from kervan.approvals.errors import MakerNotPermittedError
 from kervan.approvals.handlers import HANDLERS
 from kervan.approvals.queries import get_current_status
 from kervan.auth.actor import Actor, load_actor
 from kervan.auth.policy import get_payment_access
 from kervan.common.audit import record_audit_event
-from kervan.common.database import Transaction
+from kervan.common.database.transaction import Transaction
 from kervan.common.errors import ForbiddenError, NotFoundError
 from kervan.common.money import localize_money
 from kervan.common.text import LocalizedText
 from kervan.notifications.sending import Notice, notify_users
+from kervan.payment_controls.errors import ApprovalNotPendingError
+from kervan.payment_controls.models import ApprovalRequest, ApprovalStatus
 
 TITLES = {
     ApprovalStatus.APPROVED: LocalizedText(tr="İşleminiz onaylandı", en="Your item was approved"),

@@ -4,13 +4,13 @@ from collections.abc import Callable
 from dataclasses import dataclass
 from typing import Any
 
-from kervan.approval_requests.models import ApprovalKind
-from kervan.approval_requests.subjects import ApprovalSubjects
 from kervan.bulk_payments.approval import PENDING_BULK_PAYMENTS
-from kervan.common.database import Transaction
+from kervan.common.database.transaction import Transaction
 from kervan.loans.approval import PENDING_REPAYMENTS
 from kervan.loans.models import LoanRepayment
 from kervan.notifications.models import NotificationTarget
+from kervan.payment_controls.approval_subjects import ApprovalSubjects
+from kervan.payment_controls.models import ApprovalKind
 from kervan.transfers.approval import PENDING_TRANSFERS
 
 

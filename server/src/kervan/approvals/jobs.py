@@ -2,11 +2,11 @@ from datetime import timedelta
 
 from sqlalchemy import select
 
-from kervan.approval_requests.models import ApprovalRequest, ApprovalStatus
 from kervan.approvals.decisions import expire_request
-from kervan.common.database import Transaction
+from kervan.common.database.transaction import Transaction
+from kervan.common.jobs.timed_jobs import TimedJob, process_each_record
 from kervan.common.services import Services
-from kervan.common.timed_jobs import TimedJob, process_each_record
+from kervan.payment_controls.models import ApprovalRequest, ApprovalStatus
 
 
 def expire_overdue_requests(services: Services) -> None:

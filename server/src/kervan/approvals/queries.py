@@ -4,7 +4,6 @@ from collections.abc import Collection, Sequence
 
 from sqlalchemy import ColumnElement, Select, and_, func, select
 
-from kervan.approval_requests.models import ApprovalRequest, ApprovalStatus
 from kervan.approvals.errors import SelfApprovalError
 from kervan.approvals.schemas import (
     ApprovalListRequest,
@@ -15,14 +14,13 @@ from kervan.approvals.schemas import (
 from kervan.auth.actor import Actor
 from kervan.auth.models import User
 from kervan.auth.policy import list_account_access
-from kervan.bulk_payments.models import BulkPayment
-from kervan.common.database import EntityT, Transaction
+from kervan.common.database.paging import fetch_page
+from kervan.common.database.transaction import EntityT, Transaction
 from kervan.common.errors import ForbiddenError, NotFoundError
-from kervan.common.money import ZERO
-from kervan.common.paging import fetch_page
 from kervan.common.schemas import Page
 from kervan.ledger.accounts import get_available_balance
 from kervan.ledger.models import Account
+from kervan.payment_controls.models import ApprovalRequest, ApprovalStatus
 from kervan.transfers.models import Transfer
 
 
@@ -97,28 +95,25 @@ def describe_approvals(
     accounts = _fetch_by_id(transaction, Account, {item.account_id for item in requests})
     subject_ids = {item.subject_id for item in requests}
     transfers = _fetch_by_id(transaction, Transfer, subject_ids)
-    bulk_payments = _fetch_by_id(transaction, BulkPayment, subject_ids)
     user_ids = {user_id for item in requests for user_id in (item.maker_id, item.approver_id)}
     users = _fetch_by_id(transaction, User, user_ids)
 
     def describe_request(request: ApprovalRequest) -> ApprovalResponse:
         transfer = transfers.get(request.subject_id)
         available_balance = get_available_balance(accounts[request.account_id])
-        payment = transfer or bulk_payments.get(request.subject_id)
-        fee = payment.fee if payment else ZERO
         return ApprovalResponse(
             id=request.id,
             kind=request.kind,
             subject_id=request.subject_id,
             status=get_current_status(transaction, request),
             amount=request.amount,
-            fee=fee,
+            fee=request.fee,
             currency=request.currency,
             counterparty=request.counterparty,
             transfer=ApprovalTransfer.model_validate(transfer) if transfer else None,
             account_id=request.account_id,
             available_balance=available_balance,
-            has_sufficient_funds=request.amount + fee <= available_balance,
+            has_sufficient_funds=request.amount + request.fee <= available_balance,
             maker_id=request.maker_id,
             maker_name=users[request.maker_id].name,
             approver_name=users[request.approver_id].name if request.approver_id else None,

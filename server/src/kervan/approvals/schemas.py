@@ -4,12 +4,12 @@ from typing import Annotated, Literal, Self
 
 from pydantic import AfterValidator, Field, model_validator
 
-from kervan.approval_requests.models import ApprovalKind, ApprovalStatus
 from kervan.auth.schemas import OtpProof
+from kervan.common.database.paging import PageRequest
+from kervan.common.http.problems import Problem
 from kervan.common.money import Amount, Currency
-from kervan.common.paging import PageRequest
-from kervan.common.problems import Problem
 from kervan.common.schemas import Description, Id, Schema
+from kervan.payment_controls.models import ApprovalKind, ApprovalStatus
 from kervan.transfers.models import TransferPurpose, TransferStatus, TransferType
 
 MAX_BATCH_SIZE = 50

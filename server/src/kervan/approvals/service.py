@@ -4,7 +4,6 @@ from collections import defaultdict
 from collections.abc import Sequence
 from decimal import Decimal
 
-from kervan.approval_requests.models import ApprovalRequest
 from kervan.approvals.decisions import approve_request, reject_request, require_pending
 from kervan.approvals.queries import describe_approvals, get_approvals, lock_requests
 from kervan.approvals.schemas import (
@@ -18,12 +17,13 @@ from kervan.approvals.schemas import (
 from kervan.auth.actor import Actor
 from kervan.auth.challenges import consume_challenge, send_challenge
 from kervan.auth.schemas import ChallengeResponse
-from kervan.common.database import Transaction
+from kervan.common.database.savepoints import roll_back_on_refusal
+from kervan.common.database.transaction import Transaction
 from kervan.common.errors import ApiError
+from kervan.common.http.problems import Problem, build_problem
 from kervan.common.money import Currency, format_money
-from kervan.common.problems import Problem, build_problem
-from kervan.common.savepoints import roll_back_on_refusal
 from kervan.common.text import LocalizedText, localize_text
+from kervan.payment_controls.models import ApprovalRequest
 
 CHALLENGE_PURPOSE = "approval"
 SINGLE_ITEM = LocalizedText(

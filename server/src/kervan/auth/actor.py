@@ -1,12 +1,11 @@
 from dataclasses import dataclass
 from typing import Any
 
-from sqlalchemy import bindparam, select
-from sqlalchemy.orm import InstrumentedAttribute
+from sqlalchemy import Row, bindparam, select
 
 from kervan.auth.models import Customer, Role, User
 from kervan.common.audit import record_audit_event
-from kervan.common.database import Transaction
+from kervan.common.database.transaction import Transaction
 from kervan.common.text import Language
 
 
@@ -28,8 +27,7 @@ class Actor:
         return self.role is not None
 
 
-# The columns are in the order of Actor's fields.
-ACTOR_COLUMNS: tuple[InstrumentedAttribute[Any], ...] = (
+SELECT_ACTORS = select(
     User.id,
     User.name,
     User.phone,
@@ -37,14 +35,28 @@ ACTOR_COLUMNS: tuple[InstrumentedAttribute[Any], ...] = (
     User.role,
     User.is_active,
     User.customer_id,
-    Customer.name,
-)
-SELECT_ACTOR = select(*ACTOR_COLUMNS).join(Customer).where(User.id == bindparam("user_id"))
+    Customer.name.label("customer_name"),
+).join(Customer)
+SELECT_ACTOR = SELECT_ACTORS.where(User.id == bindparam("user_id"))
+
+
+def build_actor(row: Row[*tuple[Any, ...]]) -> Actor:
+    """`row` has the columns of SELECT_ACTORS."""
+    return Actor(
+        user_id=row.id,
+        name=row.name,
+        phone=row.phone,
+        language=row.language,
+        role=row.role,
+        is_active=row.is_active,
+        customer_id=row.customer_id,
+        customer_name=row.customer_name,
+    )
 
 
 def load_actor(transaction: Transaction, user_id: str) -> Actor:
     """Load a user who has no request in progress, such as the maker of an item being approved."""
-    return Actor(*transaction.execute(SELECT_ACTOR, user_id=user_id).one())
+    return build_actor(transaction.execute(SELECT_ACTOR, user_id=user_id).one())
 
 
 def record_user_action(

@@ -5,13 +5,12 @@ from dataclasses import dataclass
 from typing import Annotated, Concatenate, ParamSpec, TypeVar
 
 from fastapi import Depends, Header, Request
-from fastapi.openapi.models import HTTPBearer
-from fastapi.security.base import SecurityBase
+from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from kervan.auth.actor import Actor
 from kervan.auth.policy import Capability
 from kervan.auth.sessions import authorize_token
-from kervan.common.database import Transaction
+from kervan.common.database.transaction import Transaction
 from kervan.common.errors import UnauthenticatedError
 from kervan.common.idempotency import ResponseT, describe_request, execute_once
 from kervan.common.schemas import Schema
@@ -76,17 +75,16 @@ class Caller:
         return await self.run_action(capability, run_once)
 
 
-class SessionBearer(SecurityBase):
-    """Reads the bearer token, and declares the security scheme in the OpenAPI document."""
-
-    model = HTTPBearer()
-    scheme_name = "SessionToken"
-
-    async def __call__(self, request: Request) -> Caller:
-        scheme, _, token = request.headers.get("authorization", "").partition(" ")
-        if scheme.lower() != "bearer" or not token:
-            raise UnauthenticatedError("the Authorization header has no bearer token")
-        return Caller(request.app.state.services, request, token)
+SESSION_BEARER = HTTPBearer(scheme_name="SessionToken", auto_error=False)
 
 
-SignedInCaller = Annotated[Caller, Depends(SessionBearer())]
+async def get_caller(
+    request: Request,
+    credentials: Annotated[HTTPAuthorizationCredentials | None, Depends(SESSION_BEARER)],
+) -> Caller:
+    if credentials is None:
+        raise UnauthenticatedError("the Authorization header has no bearer token")
+    return Caller(request.app.state.services, request, credentials.credentials)
+
+
+SignedInCaller = Annotated[Caller, Depends(get_caller)]

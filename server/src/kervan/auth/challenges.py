@@ -14,11 +14,11 @@ from kervan.auth.models import Challenge
 from kervan.auth.schemas import ChallengeResponse, OtpProof
 from kervan.auth.sessions import revoke_access
 from kervan.common.crypto import generate_digits, hash_with_key
-from kervan.common.database import SmsMessage, Transaction
+from kervan.common.database.models import generate_id
+from kervan.common.database.transaction import SmsMessage, Transaction
 from kervan.common.errors import RateLimitedError
+from kervan.common.http.networks import get_subscriber_network
 from kervan.common.identifiers import mask_phone
-from kervan.common.models import generate_id
-from kervan.common.networks import get_subscriber_network
 from kervan.common.rate_limits import consume_rate_limit
 from kervan.common.text import Language, LocalizedText
 
@@ -121,10 +121,8 @@ def create_challenge(
 def consume_challenge(
     transaction: Transaction, proof: OtpProof, *, purpose: str, owner_id: str | None, subject: str
 ) -> Challenge:
-    """Use up the code, or raise. `owner_id` is None only when the code itself identifies the owner.
-
-    Call it before any other write: a wrong code commits the transaction to count the attempt.
-    """
+    """Use up the code, or raise. `owner_id` is None only when the code identifies the owner."""
+    transaction.require_no_written_records()
     settings = transaction.settings
     challenge = transaction.fetch_one(LOCK_CHALLENGE, challenge_id=proof.challenge_id)
     if (

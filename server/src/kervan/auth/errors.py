@@ -1,13 +1,17 @@
-from kervan.common.errors import ConflictError, ForbiddenError, InvalidRequestError
+from kervan.common.errors import (
+    ConflictError,
+    FailedAttemptError,
+    ForbiddenError,
+    InvalidRequestError,
+)
 
 
 class PasswordChangeRequiredError(ForbiddenError):
     code = "password_change_required"
 
 
-class OtpInvalidError(InvalidRequestError):
+class OtpInvalidError(FailedAttemptError, InvalidRequestError):
     code = "otp_invalid"
-    commits_transaction = True
 
 
 class OtpExpiredError(InvalidRequestError):

@@ -5,7 +5,7 @@ from enum import StrEnum
 from sqlalchemy import ForeignKey, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
-from kervan.common.models import Base, Entity, TextColumn
+from kervan.common.database.models import Base, Entity, TextColumn
 from kervan.common.money import ZERO
 from kervan.common.text import Language
 
@@ -32,6 +32,10 @@ class Customer(Entity, kw_only=True):
     name: Mapped[TextColumn]
     # Set for an individual, who can be a customer only once.
     national_id: Mapped[str | None] = mapped_column(unique=True, default=None)
+    # Set for a company.
+    tax_number: Mapped[str | None] = mapped_column(unique=True, default=None)
+    address: Mapped[TextColumn | None] = mapped_column(default=None)
+    email: Mapped[TextColumn | None] = mapped_column(default=None)
     created_at: Mapped[datetime]
 
 

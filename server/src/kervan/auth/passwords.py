@@ -14,7 +14,7 @@ from sqlalchemy import delete, select
 from kervan.auth.models import PreviousPassword, User
 from kervan.auth.sessions import revoke_access
 from kervan.common.crypto import generate_digits, generate_token
-from kervan.common.database import Transaction
+from kervan.common.database.transaction import Transaction
 from kervan.common.services import Services
 from kervan.common.settings import Settings
 from kervan.common.text import LocalizedText

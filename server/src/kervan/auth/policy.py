@@ -10,7 +10,7 @@ from sqlalchemy import Row, and_, bindparam, select
 from kervan.auth.actor import Actor
 from kervan.auth.errors import AccountNotUsableError
 from kervan.auth.models import Permission, Role
-from kervan.common.database import Transaction
+from kervan.common.database.transaction import Transaction
 from kervan.common.errors import ForbiddenError, NotFoundError
 from kervan.ledger.accounts import require_open_account
 from kervan.ledger.models import Account, AccountType

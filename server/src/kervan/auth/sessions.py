@@ -1,20 +1,18 @@
 from datetime import timedelta
 
-from sqlalchemy import bindparam, delete, select, update
+from sqlalchemy import bindparam, delete, update
 
-from kervan.auth.actor import ACTOR_COLUMNS, Actor
+from kervan.auth.actor import SELECT_ACTORS, Actor, build_actor
 from kervan.auth.errors import PasswordChangeRequiredError
-from kervan.auth.models import Challenge, Customer, User, UserSession
+from kervan.auth.models import Challenge, User, UserSession
 from kervan.auth.policy import Capability, require_capability
 from kervan.common.crypto import generate_token, hash_token
-from kervan.common.database import Transaction
+from kervan.common.database.transaction import Transaction
 from kervan.common.errors import UnauthenticatedError
 
 SELECT_SESSION = (
-    select(User.temporary_password_issued_at.is_not(None), *ACTOR_COLUMNS)
-    .select_from(UserSession)
-    .join(User)
-    .join(Customer)
+    SELECT_ACTORS.add_columns(User.temporary_password_issued_at)
+    .join(UserSession)
     .where(
         UserSession.id == bindparam("token_hash"),
         UserSession.renewed_at > bindparam("idle_cutoff"),
@@ -62,9 +60,8 @@ def authorize_token(transaction: Transaction, token: str, capability: Capability
     ).one_or_none()
     if row is None:
         raise UnauthenticatedError("the session token is unknown or has expired")
-    has_temporary_password, *actor_values = row
-    if has_temporary_password and capability is not Capability.MANAGE_SESSION:
+    if row.temporary_password_issued_at and capability is not Capability.MANAGE_SESSION:
         raise PasswordChangeRequiredError("the temporary password must be changed first")
-    actor = Actor(*actor_values)
+    actor = build_actor(row)
     require_capability(actor, capability)
     return actor

@@ -6,7 +6,7 @@ from kervan.auth.policy import ROLE_CAPABILITIES, Capability, list_account_acces
 from kervan.auth.schemas import UserResponse
 from kervan.auth.sessions import revoke_access
 from kervan.common.crypto import generate_digits, hash_with_key
-from kervan.common.database import Transaction
+from kervan.common.database.transaction import Transaction
 from kervan.common.identifiers import mask_phone
 from kervan.common.settings import Settings
 

@@ -13,13 +13,13 @@ from kervan.bulk_payments.file_format import MAX_NAME_LENGTH, ParsedRow, parse_p
 from kervan.bulk_payments.models import BulkPayment, BulkPaymentRow, RowProblem
 from kervan.bulk_payments.queries import describe_bulk_payment
 from kervan.bulk_payments.schemas import BulkPaymentResponse
-from kervan.common.database import Transaction
+from kervan.common.database.models import generate_id
+from kervan.common.database.transaction import Transaction
 from kervan.common.errors import ApiError, ForbiddenError
-from kervan.common.models import generate_id
+from kervan.common.files.spreadsheets import FileEmptyError
 from kervan.common.money import ZERO
 from kervan.common.references import generate_reference
 from kervan.common.schemas import normalize_line
-from kervan.common.spreadsheets import FileEmptyError
 from kervan.ledger.models import Account
 from kervan.transfers.banks import is_own_bank
 from kervan.transfers.drafts import plan_transfer_to

@@ -3,7 +3,7 @@
 from kervan.auth.actor import load_actor
 from kervan.bulk_payments.drafts import get_row_problem
 from kervan.bulk_payments.models import BulkPayment, BulkPaymentRow, BulkPaymentStatus
-from kervan.common.database import Transaction
+from kervan.common.database.transaction import Transaction
 from kervan.common.errors import ApiError
 from kervan.common.money import ZERO
 from kervan.common.services import Services
@@ -12,8 +12,9 @@ from kervan.ledger.holds import place_hold, reduce_hold
 from kervan.ledger.models import Account, SubjectType
 from kervan.notifications.models import NotificationTarget
 from kervan.notifications.sending import Notice, notify_users
+from kervan.payment_controls.errors import DraftChangedError
+from kervan.payment_controls.limits import release_limit
 from kervan.transfers.drafts import insert_draft
-from kervan.transfers.errors import DraftChangedError
 from kervan.transfers.execution import execute_transfer
 from kervan.transfers.models import Transfer
 from kervan.transfers.schemas import TransferDraftRequest
@@ -71,7 +72,9 @@ def _pay_row(transaction: Transaction, row_id: str) -> None:
 
 def _fail_row(transaction: Transaction, row_id: str, error: ApiError) -> None:
     if claim := _claim_row(transaction, row_id):
-        transaction.update_record(BulkPaymentRow, claim[1], problem=get_row_problem(error))
+        bulk_payment, row = claim
+        release_limit(transaction, bulk_payment.id, row.amount)
+        transaction.update_record(BulkPaymentRow, row, problem=get_row_problem(error))
 
 
 def _claim_row(transaction: Transaction, row_id: str) -> tuple[BulkPayment, BulkPaymentRow] | None:

@@ -5,9 +5,9 @@ from dataclasses import dataclass
 from decimal import Decimal
 
 from kervan.bulk_payments.models import RowProblem
+from kervan.common.files.spreadsheets import Cell, TableFormat, TableRow, build_key, read_table
 from kervan.common.identifiers import normalize_iban
 from kervan.common.money import Currency, round_amount
-from kervan.common.spreadsheets import Cell, TableFormat, TableRow, build_key, read_table
 
 MAX_NAME_LENGTH = 100
 MAX_DESCRIPTION_LENGTH = 200

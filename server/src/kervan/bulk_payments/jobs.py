@@ -5,8 +5,8 @@ from sqlalchemy import delete, select
 
 from kervan.bulk_payments.execution import process_row
 from kervan.bulk_payments.models import BulkPayment, BulkPaymentRow, BulkPaymentStatus
+from kervan.common.jobs.timed_jobs import TimedJob, delete_in_batches
 from kervan.common.services import Services
-from kervan.common.timed_jobs import TimedJob, delete_in_batches
 
 DRAFT_RETENTION = timedelta(days=1)
 # Each draft takes up to 5,000 rows with it.

@@ -1,6 +1,5 @@
 from sqlalchemy import func, or_, select
 
-from kervan.approval_requests.limits import exceeds_limit
 from kervan.auth.actor import Actor
 from kervan.auth.policy import get_account_access, list_account_access
 from kervan.bulk_payments.models import BulkPayment, BulkPaymentRow, BulkPaymentStatus
@@ -10,11 +9,12 @@ from kervan.bulk_payments.schemas import (
     BulkRowResponse,
     BulkRowsRequest,
 )
-from kervan.common.database import Transaction
+from kervan.common.database.paging import PageRequest, fetch_page
+from kervan.common.database.transaction import Transaction
 from kervan.common.errors import NotFoundError
-from kervan.common.paging import PageRequest, fetch_page
 from kervan.common.schemas import Page
 from kervan.ledger.accounts import get_available_balance
+from kervan.payment_controls.limits import exceeds_limit
 from kervan.transfers.models import Transfer, TransferStatus
 
 SELECT_ROWS = select(BulkPaymentRow, Transfer.status.label("transfer_status")).outerjoin(Transfer)

@@ -12,7 +12,7 @@ from kervan.bulk_payments.schemas import (
     BulkRowResponse,
     BulkRowsRequest,
 )
-from kervan.common.paging import PageQuery
+from kervan.common.database.paging import PageQuery
 from kervan.common.schemas import ID_PATTERN, Page, PathId
 
 router = APIRouter(prefix="/bulk-payments", tags=["bulk payments"])

@@ -3,8 +3,8 @@ from datetime import datetime
 from pydantic import Field
 
 from kervan.bulk_payments.models import BulkPaymentStatus, RowProblem
+from kervan.common.database.paging import DEFAULT_PAGE_SIZE, MAX_PAGE_SIZE
 from kervan.common.money import Amount, Currency
-from kervan.common.paging import DEFAULT_PAGE_SIZE, MAX_PAGE_SIZE
 from kervan.common.schemas import Schema
 from kervan.transfers.models import TransferStatus
 

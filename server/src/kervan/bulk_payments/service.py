@@ -1,29 +1,36 @@
 """What a maker does with a draft: ask for a code, submit it, or withdraw it from approval."""
 
-from datetime import timedelta
-
-from kervan.approval_requests.limits import reserve_limit
-from kervan.approval_requests.models import ApprovalKind
-from kervan.approval_requests.service import cancel_approval_request, submit_for_approval
 from kervan.auth.actor import Actor, record_user_action
 from kervan.auth.challenges import consume_challenge, send_challenge
 from kervan.auth.policy import AccountAccess, get_payment_access
 from kervan.auth.schemas import ChallengeResponse, OtpProof
 from kervan.bulk_payments import errors
 from kervan.bulk_payments.approval import PENDING_BULK_PAYMENTS
-from kervan.bulk_payments.execution import start_processing
 from kervan.bulk_payments.models import BulkPayment, BulkPaymentStatus
 from kervan.bulk_payments.queries import describe_bulk_payment
 from kervan.bulk_payments.schemas import BulkPaymentResponse
-from kervan.common.database import Transaction
+from kervan.common.database.transaction import Transaction
 from kervan.common.errors import NotFoundError
 from kervan.common.money import localize_money
 from kervan.common.text import LocalizedText
 from kervan.ledger.accounts import require_funds
+from kervan.payment_controls.approval_requests import cancel_approval_request
+from kervan.payment_controls.dispatch import execute_or_request_approval
+from kervan.payment_controls.drafts import DraftKind, get_default_expiry_time, lock_draft
+from kervan.payment_controls.payments import Payment, PaymentKind
 
 CHALLENGE_PURPOSE = "bulk_payment"
 CHALLENGE_ACTION = LocalizedText(
     tr="{count} alıcıya toplam {amount} toplu ödeme", en="pay {count} recipients {amount} in total"
+)
+
+BULK_PAYMENT_DRAFTS = DraftKind(
+    BulkPayment,
+    get_owner_id=lambda draft: draft.maker_id,
+    is_unsubmitted=lambda draft: draft.status is BulkPaymentStatus.DRAFT,
+    get_expiry_time=get_default_expiry_time,
+    status_error_type=errors.BulkPaymentStatusError,
+    expiry_error_type=errors.BulkPaymentExpiredError,
 )
 
 
@@ -49,21 +56,11 @@ def submit_bulk_payment(
     consume_challenge(
         transaction, proof, purpose=CHALLENGE_PURPOSE, owner_id=actor.user_id, subject=draft.id
     )
-    if reserve_limit(transaction, actor, access, draft.amount):
-        return _finish_action(transaction, actor, start_processing(transaction, draft))
-    submit_for_approval(
-        transaction,
-        actor,
-        access.account,
-        kind=ApprovalKind.BULK_PAYMENT,
-        subject_id=draft.id,
-        amount=draft.amount,
-        counterparty=draft.file_name,
+    payment = Payment(PaymentKind.BULK_PAYMENT, draft.id, draft.amount, draft.fee, draft.file_name)
+    bulk_payment = execute_or_request_approval(
+        transaction, actor, access, PENDING_BULK_PAYMENTS, draft, payment
     )
-    waiting = transaction.update_record(
-        BulkPayment, draft, status=BulkPaymentStatus.PENDING_APPROVAL
-    )
-    return _finish_action(transaction, actor, waiting)
+    return _finish_action(transaction, actor, bulk_payment)
 
 
 def cancel_bulk_payment(
@@ -97,15 +94,8 @@ def _finish_action(
 def _lock_submittable_draft(
     transaction: Transaction, actor: Actor, draft_id: str
 ) -> tuple[BulkPayment, AccountAccess]:
-    draft = transaction.get_record(BulkPayment, draft_id, lock=True)
-    if draft.maker_id != actor.user_id:
-        raise NotFoundError("BulkPayment", draft_id)
+    draft = lock_draft(transaction, actor, BULK_PAYMENT_DRAFTS, draft_id)
     access = get_payment_access(transaction, actor, draft.account_id)
-    if draft.status is not BulkPaymentStatus.DRAFT:
-        raise errors.BulkPaymentStatusError(f"draft_id={draft_id} has status={draft.status}")
-    lifetime = timedelta(seconds=transaction.settings.draft_ttl_seconds)
-    if draft.created_at + lifetime <= transaction.now:
-        raise errors.BulkPaymentExpiredError(f"draft_id={draft_id} has expired")
     if draft.invalid_count:
         raise errors.BulkPaymentInvalidRowsError(f"invalid_count={draft.invalid_count}")
     require_funds(access.account, draft.amount + draft.fee)

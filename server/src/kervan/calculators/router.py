@@ -4,7 +4,7 @@ from fastapi import APIRouter, Query
 
 from kervan.calculators import service
 from kervan.calculators.schemas import FinancingEstimateRequest, FinancingEstimateResponse
-from kervan.common.web import AppServices
+from kervan.common.http.app import AppServices
 
 router = APIRouter(tags=["calculators"])
 

@@ -9,7 +9,7 @@ from kervan.auth.errors import AccountNotUsableError
 from kervan.auth.policy import AccountAccess, get_payment_access, list_account_access
 from kervan.cards.errors import CardFrozenError
 from kervan.cards.models import Card
-from kervan.common.database import Transaction
+from kervan.common.database.transaction import Transaction
 from kervan.common.errors import ForbiddenError, NotFoundError
 from kervan.common.money import Currency
 from kervan.ledger.models import AccountStatus

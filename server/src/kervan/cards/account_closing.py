@@ -1,11 +1,11 @@
 from sqlalchemy import update
 
 from kervan.cards.models import Card
-from kervan.common.database import Transaction
+from kervan.common.database.transaction import Transaction
 from kervan.ledger.models import Account
 
 
-def move_to_account(transaction: Transaction, account: Account, replacement: Account) -> None:
+def move_debit_cards(transaction: Transaction, account: Account, replacement: Account) -> None:
     """A debit card outlives its account."""
     statement = update(Card).where(Card.account_id == account.id).values(account_id=replacement.id)
     transaction.execute(statement)

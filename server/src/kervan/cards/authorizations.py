@@ -16,7 +16,7 @@ from kervan.cards.models import (
 )
 from kervan.cards.notices import notify_card_transaction
 from kervan.cards.purchases import Charge, build_card_transaction, post_purchase, refund_purchase
-from kervan.common.database import Transaction
+from kervan.common.database.transaction import Transaction
 from kervan.common.errors import ConflictError, NotFoundError
 from kervan.common.money import PositiveAmount
 from kervan.common.schemas import Id, Name, Schema

@@ -3,8 +3,6 @@
 from datetime import timedelta
 from decimal import Decimal
 
-from kervan.approval_requests.errors import LimitExceededError
-from kervan.approval_requests.limits import exceeds_limit, require_within_limit
 from kervan.auth.actor import Actor, record_user_action
 from kervan.cards import installments
 from kervan.cards.access import get_card_access, get_lira_payment_access
@@ -22,13 +20,28 @@ from kervan.cards.schemas import (
     DebtPaymentResponse,
     DebtPaymentSubmitRequest,
 )
-from kervan.common.database import Transaction
+from kervan.common.database.transaction import Transaction
 from kervan.common.errors import NotFoundError
 from kervan.common.money import ZERO, Currency
 from kervan.common.references import generate_reference
 from kervan.ledger.accounts import lock_accounts, require_funds
 from kervan.ledger.journal import Line, post_journal_entry
 from kervan.ledger.models import Account, PostingKind, SubjectType
+from kervan.payment_controls.drafts import DraftKind, lock_draft
+from kervan.payment_controls.errors import LimitExceededError
+from kervan.payment_controls.limits import exceeds_limit, require_within_limit
+from kervan.payment_controls.payments import Payment, PaymentKind
+
+DEBT_PAYMENT_DRAFTS = DraftKind(
+    DebtPayment,
+    get_owner_id=lambda draft: draft.user_id,
+    is_unsubmitted=lambda draft: draft.status is DebtPaymentStatus.DRAFT,
+    get_expiry_time=lambda draft, settings: (
+        draft.created_at + timedelta(seconds=settings.card_payment_draft_ttl_seconds)
+    ),
+    status_error_type=DebtPaymentClosedError,
+    expiry_error_type=DebtPaymentClosedError,
+)
 
 
 def create_payment_draft(
@@ -54,18 +67,13 @@ def create_payment_draft(
 def submit_payment(
     transaction: Transaction, actor: Actor, request: DebtPaymentSubmitRequest
 ) -> DebtPaymentResponse:
-    draft = _lock_payment(transaction, actor, request.draft_id)
+    draft = lock_draft(transaction, actor, DEBT_PAYMENT_DRAFTS, request.draft_id)
     card = get_card_access(transaction, actor, draft.card_id, lock=True).card
     source = get_lira_payment_access(transaction, actor, draft.from_account_id)
-    lifetime = timedelta(seconds=transaction.settings.card_payment_draft_ttl_seconds)
-    if (
-        draft.status is not DebtPaymentStatus.DRAFT
-        or draft.created_at + lifetime <= transaction.now
-    ):
-        raise DebtPaymentClosedError(f"draft_id={draft.id} is paid or has expired")
-
     accounts = lock_accounts(transaction, [card.account_id, draft.from_account_id])
-    require_within_limit(transaction, actor, source, draft.amount)
+    require_within_limit(
+        transaction, actor, source, Payment(PaymentKind.CARD_DEBT_PAYMENT, draft.id, draft.amount)
+    )
     _require_debt(card, accounts[card.account_id], draft.amount)
     _post_payment(transaction, card, draft)
     record_user_action(

@@ -15,9 +15,9 @@ from kervan.cards.schemas import (
     MonthlySpendingResponse,
 )
 from kervan.common.calendar import get_local_date
-from kervan.common.database import Transaction
+from kervan.common.database.paging import fetch_page
+from kervan.common.database.transaction import Transaction
 from kervan.common.money import ZERO
-from kervan.common.paging import fetch_page
 from kervan.common.schemas import Page
 
 SPENDING_MONTH_COUNT = 12

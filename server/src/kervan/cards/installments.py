@@ -9,7 +9,7 @@ from sqlalchemy import bindparam, func, select
 
 from kervan.cards.models import Card, CardTransaction, Installment
 from kervan.common.calendar import get_local_date
-from kervan.common.database import Transaction
+from kervan.common.database.transaction import Transaction
 from kervan.common.money import ZERO, round_amount
 from kervan.ledger.models import Account
 

@@ -6,8 +6,8 @@ from kervan.cards.authorizations import (
     CardAuthorizationResponse,
     CardRefundRequest,
 )
-from kervan.common.callbacks import SIGNED_CALLBACK
-from kervan.common.web import AppServices
+from kervan.common.http.app import AppServices
+from kervan.common.http.callbacks import SIGNED_CALLBACK
 
 router = APIRouter(prefix="/core", dependencies=[SIGNED_CALLBACK])
 

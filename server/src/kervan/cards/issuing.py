@@ -5,7 +5,7 @@ from decimal import Decimal
 from kervan.accounts.service import create_account
 from kervan.cards.models import Card, CardKind
 from kervan.common.crypto import hash_with_key
-from kervan.common.database import Transaction
+from kervan.common.database.transaction import Transaction
 from kervan.common.money import Currency
 from kervan.common.settings import Settings
 from kervan.gateways.cards import IssuedCard

@@ -3,8 +3,8 @@ from datetime import timedelta
 from sqlalchemy import delete
 
 from kervan.cards.models import DebtPayment, DebtPaymentStatus
+from kervan.common.jobs.timed_jobs import UNUSED_DRAFT_RETENTION, TimedJob, delete_in_batches
 from kervan.common.services import Services
-from kervan.common.timed_jobs import UNUSED_DRAFT_RETENTION, TimedJob, delete_in_batches
 
 
 def delete_unused_payment_drafts(services: Services) -> None:

@@ -6,7 +6,7 @@ from sqlalchemy import ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
 from kervan.cards.categories import SpendingCategory
-from kervan.common.models import Entity, TextColumn
+from kervan.common.database.models import Entity, TextColumn
 from kervan.common.money import ZERO
 from kervan.ledger.models import BankAccount
 

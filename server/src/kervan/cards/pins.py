@@ -12,7 +12,7 @@ from kervan.cards.errors import WeakPinError
 from kervan.cards.models import Card
 from kervan.cards.notices import notify_pin_changed
 from kervan.cards.schemas import CardPinRequest
-from kervan.common.database import Transaction
+from kervan.common.database.transaction import Transaction
 from kervan.common.text import LocalizedText
 
 CHALLENGE_PURPOSE = "card_pin"

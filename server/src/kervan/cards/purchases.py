@@ -1,20 +1,22 @@
 """Posts purchases and refunds. Every write locks the card first and its account second."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from decimal import ROUND_DOWN, Decimal
 
 from kervan.accounts.closing import reopen_account
-from kervan.approval_requests.limits import require_within_limit
 from kervan.auth.actor import Actor
 from kervan.cards import installments
 from kervan.cards.access import get_card_payment_access
 from kervan.cards.categories import SpendingCategory
 from kervan.cards.errors import RefundExceedsPurchaseError
 from kervan.cards.models import Card, CardChannel, CardKind, CardTransaction, CardTransactionKind
-from kervan.common.database import Transaction
+from kervan.common.database.models import generate_id
+from kervan.common.database.transaction import Transaction
 from kervan.common.money import ZERO, Currency, round_amount
 from kervan.ledger.journal import Line, post_journal_entry
 from kervan.ledger.models import BankAccount, PostingKind, SubjectType
+from kervan.payment_controls.limits import release_limit, require_within_limit
+from kervan.payment_controls.payments import Payment, PaymentKind
 
 
 @dataclass(frozen=True, slots=True)
@@ -29,6 +31,8 @@ class Charge:
     posting_kind: PostingKind = PostingKind.CARD_PURCHASE
     installment_count: int = 1
     core_reference: str | None = None
+    # Becomes the id of its CardTransaction.
+    id: str = field(default_factory=generate_id)
 
 
 def charge_card(
@@ -36,7 +40,10 @@ def charge_card(
 ) -> CardTransaction:
     """Pay as `actor`. Checks ownership, permission, freeze, company limits and funds."""
     access = get_card_payment_access(transaction, actor, card_id)
-    require_within_limit(transaction, actor, access.account_access, charge.amount)
+    payment = Payment(
+        PaymentKind.CARD_PURCHASE, charge.id, charge.amount, counterparty=charge.merchant_name
+    )
+    require_within_limit(transaction, actor, access.account_access, payment)
     return post_purchase(transaction, access.card, charge)
 
 
@@ -93,6 +100,7 @@ def refund_purchase(
         Line(purchase.bank_account, -amount, Currency.TRY, kind),
     ]
     post_journal_entry(transaction, SubjectType.CARD_TRANSACTION, refund.id, lines)
+    release_limit(transaction, purchase.id, amount)
     transaction.update_record(CardTransaction, purchase, refunded_amount=refunded_amount)
     transaction.update_record(Card, card, reward_points=card.reward_points - refund.reward_points)
     installments.cancel_installments(transaction, purchase.id, amount)
@@ -104,6 +112,7 @@ def build_card_transaction(
     transaction: Transaction, card: Card, charge: Charge, kind: CardTransactionKind
 ) -> CardTransaction:
     return CardTransaction(
+        id=charge.id,
         card_id=card.id,
         kind=kind,
         core_reference=charge.core_reference,

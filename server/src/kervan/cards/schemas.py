@@ -12,8 +12,8 @@ from kervan.cards.models import (
     DebtPaymentStatus,
     DeclineReason,
 )
+from kervan.common.database.paging import PageRequest
 from kervan.common.money import Amount, PositiveAmount
-from kervan.common.paging import PageRequest
 from kervan.common.schemas import Id, Schema
 
 

@@ -9,7 +9,7 @@ from kervan.cards.access import CardAccess, get_card_access, list_card_access
 from kervan.cards.installments import get_debt, get_upcoming_totals
 from kervan.cards.models import Card, CardKind
 from kervan.cards.schemas import CardControlsRequest, CardResponse
-from kervan.common.database import Transaction
+from kervan.common.database.transaction import Transaction
 from kervan.common.money import ZERO
 from kervan.common.schemas import Page
 from kervan.ledger.accounts import get_available_balance

@@ -3,8 +3,8 @@ from datetime import datetime
 from sqlalchemy import Index
 from sqlalchemy.orm import Mapped, mapped_column
 
-from kervan.common.database import Transaction
-from kervan.common.models import Entity, JsonObject
+from kervan.common.database.models import Entity, JsonObject
+from kervan.common.database.transaction import Transaction
 
 
 class AuditEvent(Entity, kw_only=True):

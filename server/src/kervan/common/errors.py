@@ -20,8 +20,6 @@ class ApiError(Exception):
     codes: ClassVar[set[str]] = set()
     status: ClassVar[int]
     code: ClassVar[str]
-    # True for an error that records a failed attempt, which a rollback would erase.
-    commits_transaction: ClassVar[bool] = False
 
     def __init_subclass__(cls) -> None:
         if "code" in vars(cls):
@@ -31,6 +29,10 @@ class ApiError(Exception):
         super().__init__(detail)
         self.detail = detail
         self.extensions = extensions
+
+
+class FailedAttemptError(ApiError):
+    """A wrong code or answer. Its transaction commits, so that the attempt stays counted."""
 
 
 class UnauthenticatedError(ApiError):

@@ -10,9 +10,9 @@ from sqlalchemy.exc import IntegrityError
 from sqlalchemy.orm import Mapped, mapped_column
 
 from kervan.common.crypto import hash_with_key
-from kervan.common.database import Transaction
-from kervan.common.errors import ApiError, InvalidRequestError
-from kervan.common.models import Base
+from kervan.common.database.models import Base
+from kervan.common.database.transaction import Transaction
+from kervan.common.errors import ApiError, FailedAttemptError, InvalidRequestError
 from kervan.common.schemas import Schema
 
 ResponseT = TypeVar("ResponseT", bound=Schema)
@@ -70,10 +70,10 @@ def execute_once(
                 created_at=transaction.now,
             )
         )
-    except (ApiError, IntegrityError) as error:
+    except FailedAttemptError:
         # A wrong one-time code is counted even under a used key.
-        if isinstance(error, ApiError) and error.commits_transaction:
-            raise
+        raise
+    except (ApiError, IntegrityError):
         record = transaction.fetch_one(
             SELECT_RECORD, user_id=user_id, idempotency_key=idempotency_key
         )

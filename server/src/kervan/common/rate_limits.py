@@ -7,9 +7,9 @@ from sqlalchemy.dialects.mysql import insert
 from sqlalchemy.orm import Mapped, mapped_column
 
 from kervan.common.crypto import hash_with_key
-from kervan.common.database import Transaction
+from kervan.common.database.models import Entity
+from kervan.common.database.transaction import Transaction
 from kervan.common.errors import RateLimitedError
-from kervan.common.models import Entity
 
 
 class RateLimitWindow(Entity, kw_only=True):

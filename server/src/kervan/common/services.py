@@ -9,9 +9,9 @@ from sqlalchemy import Connection
 from sqlalchemy.exc import DBAPIError
 
 from kervan.common.clock import Clock, SystemClock
-from kervan.common.database import SmsMessage, Transaction, is_deadlock
-from kervan.common.engines import create_database_engine, create_request_engine
-from kervan.common.errors import ApiError
+from kervan.common.database.engines import create_database_engine, create_request_engine
+from kervan.common.database.transaction import SmsMessage, Transaction, is_deadlock
+from kervan.common.errors import FailedAttemptError
 from kervan.common.settings import Settings
 from kervan.common.settings.runtime import GatewaySettings
 from kervan.gateways import Gateways, create_http_gateways
@@ -86,9 +86,8 @@ class Services:
         transaction = Transaction(connection, self.settings, self.clock.get_time())
         try:
             result = function(transaction)
-        except ApiError as error:
-            if error.commits_transaction:
-                connection.commit()
+        except FailedAttemptError:
+            connection.commit()
             raise
         connection.commit()
         return result, transaction.sms_messages

@@ -3,8 +3,8 @@ from sqlalchemy import select
 from kervan.auth.actor import Actor
 from kervan.auth.models import User
 from kervan.common.audit import AuditEvent
-from kervan.common.database import Transaction
-from kervan.common.paging import PageRequest, fetch_page
+from kervan.common.database.paging import PageRequest, fetch_page
+from kervan.common.database.transaction import Transaction
 from kervan.common.schemas import Page
 from kervan.companies.schemas import ActivityResponse
 

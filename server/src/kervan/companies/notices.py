@@ -1,7 +1,7 @@
 from sqlalchemy import select
 
 from kervan.auth.models import Role, User
-from kervan.common.database import Transaction
+from kervan.common.database.transaction import Transaction
 from kervan.common.identifiers import mask_phone
 from kervan.common.text import LocalizedText
 from kervan.notifications.models import NotificationTarget

@@ -5,7 +5,7 @@ from kervan.auth.passwords import generate_temporary_password
 from kervan.auth.policy import Capability
 from kervan.auth.schemas import ChallengeResponse
 from kervan.auth.sessions import authorize_token
-from kervan.common.paging import PageQuery
+from kervan.common.database.paging import PageQuery
 from kervan.common.schemas import Page, PathId
 from kervan.companies import activity, service
 from kervan.companies.schemas import (

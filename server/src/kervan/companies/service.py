@@ -13,7 +13,7 @@ from kervan.auth.policy import Capability, list_account_access, require_capabili
 from kervan.auth.schemas import ChallengeResponse, OtpProof
 from kervan.auth.sessions import revoke_access
 from kervan.auth.users import change_phone, hash_id_card_serial
-from kervan.common.database import Transaction
+from kervan.common.database.transaction import Transaction
 from kervan.common.errors import NotFoundError
 from kervan.common.schemas import Page
 from kervan.common.text import LocalizedText

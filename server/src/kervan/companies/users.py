@@ -9,7 +9,7 @@ from kervan.auth.models import Customer, CustomerKind, Permission, Role, User
 from kervan.auth.passwords import TemporaryPassword, issue_temporary_password
 from kervan.auth.policy import ROLE_CAPABILITIES, Capability
 from kervan.auth.users import create_customer, hash_id_card_serial
-from kervan.common.database import Transaction
+from kervan.common.database.transaction import Transaction
 from kervan.common.errors import NotFoundError
 from kervan.common.money import ZERO, Currency
 from kervan.companies import notices

@@ -2,9 +2,9 @@ from datetime import timedelta
 
 from sqlalchemy import select
 
-from kervan.common.database import Transaction
+from kervan.common.database.transaction import Transaction
+from kervan.common.jobs.timed_jobs import TimedJob, process_each_record
 from kervan.common.services import Services
-from kervan.common.timed_jobs import TimedJob, process_each_record
 from kervan.financing.models import FinancingApplication, FinancingStatus
 from kervan.financing.review import change_status
 from kervan.financing.seller_payments import SETTLEMENT_ACCOUNT_ID, reclaim_failed_payment

@@ -5,7 +5,7 @@ from enum import StrEnum
 from sqlalchemy import ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
-from kervan.common.models import TextColumn
+from kervan.common.database.models import TextColumn
 from kervan.loans.models import FinancingTerms
 
 

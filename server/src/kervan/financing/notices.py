@@ -1,7 +1,7 @@
 from sqlalchemy import or_, select
 
 from kervan.auth.models import Role, User
-from kervan.common.database import Transaction
+from kervan.common.database.transaction import Transaction
 from kervan.common.money import Currency, localize_money
 from kervan.common.text import LocalizedText
 from kervan.financing.models import FinancingApplication, FinancingStatus

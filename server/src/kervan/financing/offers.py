@@ -5,7 +5,7 @@ from datetime import datetime
 from kervan.auth.actor import Actor
 from kervan.auth.challenges import consume_challenge, send_challenge
 from kervan.auth.schemas import ChallengeResponse, OtpProof
-from kervan.common.database import Transaction
+from kervan.common.database.transaction import Transaction
 from kervan.common.money import Currency, localize_money
 from kervan.common.text import LocalizedText
 from kervan.financing import service

@@ -1,9 +1,10 @@
 """What bank staff do with an application."""
 
 from datetime import timedelta
+from typing import Any
 
 from kervan.common.audit import record_audit_event
-from kervan.common.database import Transaction
+from kervan.common.database.transaction import Transaction
 from kervan.common.money import Currency
 from kervan.financing.models import FinancingApplication, FinancingStatus
 from kervan.financing.notices import notify_status_change
@@ -52,7 +53,7 @@ def change_status(
     staff_id: str | None,
     application: FinancingApplication,
     status: FinancingStatus,
-    **values: object,
+    **values: Any,
 ) -> None:
     """Store, audit and announce a change that the bank made. `staff_id` is None for the worker."""
     changed = transaction.update_record(FinancingApplication, application, status=status, **values)

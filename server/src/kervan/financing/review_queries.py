@@ -9,9 +9,9 @@ from sqlalchemy import select
 from kervan.accounts.service import find_account_by_iban
 from kervan.auth.models import Customer
 from kervan.common.calendar import get_local_date
-from kervan.common.database import Transaction
+from kervan.common.database.paging import PageRequest, fetch_page
+from kervan.common.database.transaction import Transaction
 from kervan.common.money import ZERO
-from kervan.common.paging import PageRequest, fetch_page
 from kervan.financing.models import FinancingApplication, FinancingStatus
 from kervan.loans.models import Loan
 from kervan.loans.queries import SELECT_NEXT_INSTALLMENTS

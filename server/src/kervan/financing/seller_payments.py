@@ -11,7 +11,7 @@ from sqlalchemy.dialects.mysql import insert
 from kervan.accounts.service import can_take_payments, find_account_by_iban
 from kervan.auth.actor import Actor
 from kervan.auth.models import Customer, CustomerKind
-from kervan.common.database import Transaction
+from kervan.common.database.transaction import Transaction
 from kervan.common.identifiers import build_iban
 from kervan.common.money import ZERO, Currency
 from kervan.financing.errors import SellerAccountError, SellerIsApplicantError

@@ -4,10 +4,10 @@ from sqlalchemy import func, select
 
 from kervan.auth.actor import Actor, record_user_action
 from kervan.auth.models import Customer
-from kervan.common.database import Transaction
+from kervan.common.database.paging import PageRequest, fetch_page
+from kervan.common.database.transaction import Transaction
 from kervan.common.errors import NotFoundError
 from kervan.common.money import ZERO, Currency
-from kervan.common.paging import PageRequest, fetch_page
 from kervan.common.references import generate_reference
 from kervan.common.schemas import Page
 from kervan.common.settings import Settings

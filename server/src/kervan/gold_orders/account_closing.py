@@ -1,7 +1,7 @@
 from sqlalchemy import bindparam, select
 
 from kervan.accounts.errors import AccountHasGoldOrderError
-from kervan.common.database import Transaction
+from kervan.common.database.transaction import Transaction
 from kervan.gold_orders.models import OPEN_STATUSES, GoldOrder
 from kervan.ledger.models import Account
 
@@ -12,6 +12,6 @@ SELECT_OPEN_ORDER = (
 )
 
 
-def require_closable(transaction: Transaction, account: Account) -> None:
+def require_no_open_gold_order(transaction: Transaction, account: Account) -> None:
     if order := transaction.fetch_one(SELECT_OPEN_ORDER, account_id=account.id):
         raise AccountHasGoldOrderError(f"account_id={account.id} paid for order_id={order.id}")

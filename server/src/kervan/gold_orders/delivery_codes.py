@@ -4,7 +4,7 @@ import hmac
 from datetime import timedelta
 
 from kervan.common.crypto import hash_with_key
-from kervan.common.database import Transaction
+from kervan.common.database.transaction import Transaction
 from kervan.common.rate_limits import consume_rate_limit
 from kervan.common.settings import Settings
 from kervan.gold_orders.errors import DeliveryCodeInvalidError

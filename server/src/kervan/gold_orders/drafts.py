@@ -5,14 +5,12 @@ from dataclasses import dataclass
 from datetime import timedelta
 from decimal import Decimal
 
-from kervan.approval_requests.errors import LimitExceededError
-from kervan.approval_requests.limits import exceeds_limit
 from kervan.auth.actor import Actor
 from kervan.auth.caller import Caller
 from kervan.auth.errors import AccountNotUsableError
 from kervan.auth.policy import AccountAccess, Capability, get_payment_access
 from kervan.cards.access import get_card_payment_access
-from kervan.common.database import Transaction
+from kervan.common.database.transaction import Transaction
 from kervan.common.money import Currency, round_amount
 from kervan.common.references import generate_reference
 from kervan.gateways.rates import FeedRate
@@ -22,6 +20,8 @@ from kervan.gold_orders.queries import describe_order
 from kervan.gold_orders.schemas import GoldOrderDraftRequest, GoldOrderResponse
 from kervan.ledger.accounts import require_funds
 from kervan.locations.branches import get_branch
+from kervan.payment_controls.errors import LimitExceededError
+from kervan.payment_controls.limits import exceeds_limit
 from kervan.rates.live import consume_quote_limit, fetch_live_rates, get_fresh_rate
 from kervan.trading.pricing import calculate_cost
 

@@ -1,4 +1,4 @@
-from kervan.common.errors import ConflictError, InvalidRequestError
+from kervan.common.errors import ConflictError, FailedAttemptError, InvalidRequestError
 
 
 class GoldOrderStatusError(ConflictError):
@@ -9,6 +9,5 @@ class GoldQuantityError(InvalidRequestError):
     code = "gold_quantity_too_large"
 
 
-class DeliveryCodeInvalidError(InvalidRequestError):
+class DeliveryCodeInvalidError(FailedAttemptError, InvalidRequestError):
     code = "delivery_code_invalid"
-    commits_transaction = True

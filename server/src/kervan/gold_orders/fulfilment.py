@@ -5,9 +5,9 @@ from collections.abc import Sequence
 from sqlalchemy import select
 
 from kervan.common.audit import record_audit_event
-from kervan.common.database import Transaction
+from kervan.common.database.paging import PageRequest, fetch_page
+from kervan.common.database.transaction import Transaction
 from kervan.common.errors import NotFoundError
-from kervan.common.paging import PageRequest, fetch_page
 from kervan.common.text import LocalizedText
 from kervan.gold_orders.delivery_codes import verify_delivery_code
 from kervan.gold_orders.errors import GoldOrderStatusError
@@ -77,7 +77,7 @@ def advance_order(
     if status is GoldOrderStatus.DELIVERED:
         verify_delivery_code(transaction, order, delivery_code)
 
-    transaction.update_record(GoldOrder, order, status=status, **{f"{status}_at": transaction.now})
+    _store_status(transaction, order, status)
     record_audit_event(
         transaction,
         f"gold_order.{status}",
@@ -88,3 +88,12 @@ def advance_order(
     body = BODIES[status].fill_template(grams=str(order.bar_grams * order.quantity))
     notice = Notice(TITLES[status], body, NotificationTarget.GOLD_ORDER, order.id)
     notify_users(transaction, [order.user_id], notice)
+
+
+def _store_status(transaction: Transaction, order: GoldOrder, status: GoldOrderStatus) -> None:
+    if status is GoldOrderStatus.PREPARING:
+        transaction.update_record(GoldOrder, order, status=status, preparing_at=transaction.now)
+    elif status is GoldOrderStatus.READY:
+        transaction.update_record(GoldOrder, order, status=status, ready_at=transaction.now)
+    else:
+        transaction.update_record(GoldOrder, order, status=status, delivered_at=transaction.now)

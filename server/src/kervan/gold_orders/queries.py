@@ -3,9 +3,9 @@ from sqlalchemy import ColumnElement, Select, or_, select
 from kervan.auth.actor import Actor
 from kervan.auth.models import Permission, Role
 from kervan.auth.policy import Capability, has_capability
-from kervan.common.database import Transaction
+from kervan.common.database.paging import PageRequest, fetch_page
+from kervan.common.database.transaction import Transaction
 from kervan.common.errors import NotFoundError
-from kervan.common.paging import PageRequest, fetch_page
 from kervan.common.schemas import Page
 from kervan.gold_orders.delivery_codes import derive_delivery_code
 from kervan.gold_orders.models import GoldOrder, GoldOrderStatus

@@ -5,9 +5,9 @@ from fastapi import APIRouter
 from kervan.auth.caller import IdempotencyKey, SignedInCaller
 from kervan.auth.policy import Capability
 from kervan.auth.schemas import ChallengeResponse
-from kervan.common.paging import PageQuery
+from kervan.common.database.paging import PageQuery
+from kervan.common.http.app import AppServices
 from kervan.common.schemas import Page, PathId
-from kervan.common.web import AppServices
 from kervan.gold_orders import drafts, queries, service
 from kervan.gold_orders.schemas import (
     BarGrams,

@@ -1,14 +1,13 @@
 """What a customer does with an order: place it with a one-time code, and cancel it."""
 
-from kervan.approval_requests.limits import require_within_limit
 from kervan.auth.actor import Actor, record_user_action
 from kervan.auth.challenges import consume_challenge, send_challenge
 from kervan.auth.policy import get_payment_access
 from kervan.auth.schemas import ChallengeResponse
 from kervan.cards.categories import SpendingCategory
 from kervan.cards.purchases import Charge, charge_card, refund_purchase
-from kervan.common.database import Transaction
-from kervan.common.errors import ForbiddenError, NotFoundError
+from kervan.common.database.transaction import Transaction
+from kervan.common.errors import ForbiddenError
 from kervan.common.money import Currency, localize_money
 from kervan.common.text import LocalizedText
 from kervan.gold_orders.drafts import get_payment_source
@@ -18,6 +17,9 @@ from kervan.gold_orders.queries import can_manage_order, describe_order, lock_vi
 from kervan.gold_orders.schemas import GoldOrderResponse, GoldOrderSubmitRequest
 from kervan.ledger.journal import Line, post_journal_entry, reverse_journal_entry
 from kervan.ledger.models import BankAccount, PostingKind, SubjectType
+from kervan.payment_controls.drafts import DraftKind, lock_draft
+from kervan.payment_controls.limits import release_limit, require_within_limit
+from kervan.payment_controls.payments import Payment, PaymentKind
 from kervan.trading.errors import QuoteExpiredError
 
 SELLER_NAME = "Kervan Katılım"
@@ -28,6 +30,15 @@ CHALLENGE_ACTION = LocalizedText(
 )
 # Enough of an address to recognise it, within the length of an SMS.
 MAX_DESTINATION_LENGTH = 48
+
+GOLD_ORDER_DRAFTS = DraftKind(
+    GoldOrder,
+    get_owner_id=lambda draft: draft.user_id,
+    is_unsubmitted=lambda draft: draft.status is GoldOrderStatus.DRAFT,
+    get_expiry_time=lambda draft, _: draft.expires_at,
+    status_error_type=GoldOrderStatusError,
+    expiry_error_type=QuoteExpiredError,
+)
 
 
 def send_order_challenge(
@@ -82,6 +93,7 @@ def cancel_order(transaction: Transaction, actor: Actor, order_id: str) -> GoldO
         refund_purchase(transaction, str(order.payment_id))
     else:
         reverse_journal_entry(transaction, str(order.payment_id))
+        release_limit(transaction, order.id)
     order = transaction.update_record(
         GoldOrder, order, status=GoldOrderStatus.CANCELLED, cancelled_at=transaction.now
     )
@@ -90,14 +102,8 @@ def cancel_order(transaction: Transaction, actor: Actor, order_id: str) -> GoldO
 
 
 def _lock_placeable_draft(transaction: Transaction, actor: Actor, draft_id: str) -> GoldOrder:
-    draft = transaction.get_record(GoldOrder, draft_id, lock=True)
-    if draft.user_id != actor.user_id:
-        raise NotFoundError("GoldOrder", draft_id)
+    draft = lock_draft(transaction, actor, GOLD_ORDER_DRAFTS, draft_id)
     get_payment_source(transaction, actor, draft.source, draft.card_id or draft.account_id)
-    if draft.status is not GoldOrderStatus.DRAFT:
-        raise GoldOrderStatusError(f"draft_id={draft_id} already has status={draft.status}")
-    if draft.expires_at <= transaction.now:
-        raise QuoteExpiredError(f"draft_id={draft_id} expired at {draft.expires_at}")
     return draft
 
 
@@ -109,7 +115,8 @@ def _collect_payment(transaction: Transaction, actor: Actor, order: GoldOrder) -
         )
         return charge_card(transaction, actor, order.card_id, charge).id
     access = get_payment_access(transaction, actor, order.account_id)
-    require_within_limit(transaction, actor, access, order.amount)
+    payment = Payment(PaymentKind.GOLD_ORDER, order.id, order.amount)
+    require_within_limit(transaction, actor, access, payment)
     lines = [
         Line(order.account_id, -order.amount, Currency.XAU, kind, SELLER_NAME),
         Line(stock, order.amount, Currency.XAU, kind),

@@ -3,7 +3,7 @@ from decimal import Decimal
 
 from sqlalchemy import bindparam, select
 
-from kervan.common.database import Transaction
+from kervan.common.database.transaction import Transaction
 from kervan.ledger.errors import AccountClosedError, InsufficientFundsError
 from kervan.ledger.models import Account, AccountStatus
 
@@ -19,6 +19,13 @@ def lock_accounts(transaction: Transaction, account_ids: Iterable[str]) -> dict[
     """Lock in id order, which keeps two transactions from waiting for each other."""
     accounts = transaction.fetch_all(LOCK_ACCOUNTS, account_ids=list(account_ids))
     return {account.id: account for account in accounts}
+
+
+def lock_open_account(transaction: Transaction, account_id: str) -> Account:
+    """Call it before attaching a record to the account, so that it cannot close meanwhile."""
+    account = transaction.get_record(Account, account_id, lock=True)
+    require_open_account(account)
+    return account
 
 
 def get_available_balance(account: Account) -> Decimal:

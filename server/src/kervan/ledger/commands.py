@@ -1,6 +1,6 @@
 import typer
 
-from kervan.common.engines import create_database_engine
+from kervan.common.database.engines import create_database_engine
 from kervan.common.settings.runtime import DatabaseSettings
 from kervan.ledger.verification import find_ledger_violations
 

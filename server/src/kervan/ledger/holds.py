@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from decimal import Decimal
 
-from kervan.common.database import Transaction
+from kervan.common.database.transaction import Transaction
 from kervan.ledger.accounts import lock_accounts, require_funds, require_open_account
 from kervan.ledger.errors import LedgerInvariantError
 from kervan.ledger.journal import Line, post_journal_entry

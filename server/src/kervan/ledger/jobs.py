@@ -4,9 +4,9 @@ import structlog
 from sqlalchemy import insert
 
 from kervan.common.calendar import get_local_date
-from kervan.common.database import Transaction
+from kervan.common.database.transaction import Transaction
+from kervan.common.jobs.timed_jobs import TimedJob
 from kervan.common.services import Services
-from kervan.common.timed_jobs import TimedJob
 from kervan.ledger.models import LedgerCheck
 from kervan.ledger.verification import find_ledger_violations
 

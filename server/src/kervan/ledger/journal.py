@@ -8,8 +8,8 @@ from decimal import Decimal
 
 from sqlalchemy import bindparam, select, update
 
-from kervan.common.database import Transaction
-from kervan.common.models import generate_id
+from kervan.common.database.models import generate_id
+from kervan.common.database.transaction import Transaction
 from kervan.common.money import Currency
 from kervan.common.text import fold_for_search
 from kervan.ledger.accounts import lock_accounts, require_funds, require_open_account

@@ -5,7 +5,7 @@ from enum import StrEnum
 from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Index, String
 from sqlalchemy.orm import Mapped, mapped_column
 
-from kervan.common.models import Base, Entity, TextColumn
+from kervan.common.database.models import Base, Entity, TextColumn
 from kervan.common.money import ZERO, Currency
 
 

@@ -1,19 +1,24 @@
 """The ways in which a repayment leaves `pending_approval`."""
 
-from kervan.approval_requests.service import cancel_approval_request
-from kervan.approval_requests.subjects import ApprovalSubjects
-from kervan.common.database import Transaction
+from kervan.common.database.transaction import Transaction
 from kervan.loans.errors import RepaymentStatusError
 from kervan.loans.execution import execute_repayment, lock_payable_loan
 from kervan.loans.models import LoanRepayment, RepaymentStatus
+from kervan.payment_controls.approval_requests import cancel_approval_request
+from kervan.payment_controls.approval_subjects import ApprovalSubjects
+from kervan.payment_controls.models import ApprovalKind
 
 
-def _execute_approved_repayment(transaction: Transaction, repayment: LoanRepayment) -> None:
-    execute_repayment(transaction, lock_payable_loan(transaction, repayment), repayment)
+def _lock_loan_and_execute(transaction: Transaction, repayment: LoanRepayment) -> LoanRepayment:
+    return execute_repayment(transaction, lock_payable_loan(transaction, repayment), repayment)
 
 
 PENDING_REPAYMENTS = ApprovalSubjects(
-    LoanRepayment, RepaymentStatus, RepaymentStatusError, _execute_approved_repayment
+    ApprovalKind.LOAN_REPAYMENT,
+    LoanRepayment,
+    RepaymentStatus,
+    RepaymentStatusError,
+    _lock_loan_and_execute,
 )
 
 

@@ -1,11 +1,12 @@
 """Moves a repayment's money. The caller has locked the repayment, and then its loan."""
 
-from kervan.common.database import Transaction
+from kervan.common.database.transaction import Transaction
 from kervan.common.money import Currency
 from kervan.ledger.journal import Line, post_journal_entry
 from kervan.ledger.models import BankAccount, PostingKind, SubjectType
 from kervan.loans.errors import InstallmentPaidError, LoanClosedError
 from kervan.loans.models import Loan, LoanRepayment, LoanStatus, RepaymentStatus
+from kervan.payment_controls.limits import release_limit
 
 
 def require_active_loan(loan: Loan) -> None:
@@ -41,6 +42,7 @@ def refund_repayment(
 ) -> None:
     """`account_id` differs from the paying account if that one has been closed since."""
     _post_repayment(transaction, loan, repayment, account_id, PostingKind.REVERSAL)
+    release_limit(transaction, repayment.id)
     transaction.update_record(LoanRepayment, repayment, status=RepaymentStatus.REFUNDED)
 
 

@@ -2,8 +2,8 @@ from datetime import timedelta
 
 from sqlalchemy import delete
 
+from kervan.common.jobs.timed_jobs import UNUSED_DRAFT_RETENTION, TimedJob, delete_in_batches
 from kervan.common.services import Services
-from kervan.common.timed_jobs import UNUSED_DRAFT_RETENTION, TimedJob, delete_in_batches
 from kervan.loans.models import LoanRepayment, RepaymentStatus
 
 

@@ -8,7 +8,7 @@ from sqlalchemy import select
 
 from kervan.accounts.service import can_take_payments
 from kervan.common.calendar import get_local_date, get_next_business_day, is_business_day
-from kervan.common.database import Transaction
+from kervan.common.database.transaction import Transaction
 from kervan.common.money import Currency
 from kervan.common.references import generate_reference
 from kervan.ledger.models import Account

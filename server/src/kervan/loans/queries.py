@@ -1,7 +1,7 @@
 from sqlalchemy import bindparam, select
 
 from kervan.auth.actor import Actor
-from kervan.common.database import Transaction
+from kervan.common.database.transaction import Transaction
 from kervan.common.errors import NotFoundError
 from kervan.loans.models import Loan, LoanInstallment, LoanRepayment, LoanStatus, RepaymentStatus
 

@@ -1,12 +1,7 @@
 """A customer's repayment, from the draft to its submission."""
 
-from datetime import timedelta
-
 from sqlalchemy import select
 
-from kervan.approval_requests.limits import exceeds_limit, reserve_limit
-from kervan.approval_requests.models import ApprovalKind
-from kervan.approval_requests.service import require_eligible_approvers, submit_for_approval
 from kervan.auth.actor import Actor, record_user_action
 from kervan.auth.policy import (
     AccountAccess,
@@ -14,18 +9,32 @@ from kervan.auth.policy import (
     get_payment_access,
     list_account_access,
 )
-from kervan.common.database import Transaction
+from kervan.common.database.paging import PageRequest, fetch_page
+from kervan.common.database.transaction import Transaction
 from kervan.common.errors import ForbiddenError, NotFoundError
 from kervan.common.money import ZERO, Currency
-from kervan.common.paging import PageRequest, fetch_page
 from kervan.common.references import generate_reference
 from kervan.common.schemas import Page
 from kervan.ledger.accounts import require_funds
 from kervan.loans import errors, execution, queries
-from kervan.loans.approval import withdraw_repayment
+from kervan.loans.approval import PENDING_REPAYMENTS, withdraw_repayment
 from kervan.loans.models import Loan, LoanRepayment, RepaymentStatus
 from kervan.loans.schemas import RepaymentDraftRequest, RepaymentResponse, RepaymentSubmitRequest
-from kervan.transfers.errors import DraftExpiredError
+from kervan.payment_controls.approval_requests import (
+    require_eligible_approvers,
+)
+from kervan.payment_controls.dispatch import execute_or_request_approval
+from kervan.payment_controls.drafts import DraftKind, get_default_expiry_time, lock_draft
+from kervan.payment_controls.limits import exceeds_limit
+from kervan.payment_controls.payments import Payment, PaymentKind
+
+REPAYMENT_DRAFTS = DraftKind(
+    LoanRepayment,
+    get_owner_id=lambda draft: draft.maker_id,
+    is_unsubmitted=lambda draft: draft.status is RepaymentStatus.DRAFT,
+    get_expiry_time=get_default_expiry_time,
+    status_error_type=errors.RepaymentStatusError,
+)
 
 
 def create_draft(
@@ -52,25 +61,16 @@ def submit_draft(
     transaction: Transaction, actor: Actor, request: RepaymentSubmitRequest
 ) -> RepaymentResponse:
     """Pay the draft, or leave it for approval if it is above the maker's limit."""
-    draft, access = _lock_submittable_draft(transaction, actor, request.draft_id)
+    draft = lock_draft(transaction, actor, REPAYMENT_DRAFTS, request.draft_id)
+    access = get_payment_access(transaction, actor, draft.account_id)
     loan = execution.lock_payable_loan(transaction, draft)
     _require_no_pending_repayment(transaction, loan)
 
-    if reserve_limit(transaction, actor, access, draft.amount):
-        repayment = execution.execute_repayment(transaction, loan, draft)
-    else:
-        submit_for_approval(
-            transaction,
-            actor,
-            access.account,
-            kind=ApprovalKind.LOAN_REPAYMENT,
-            subject_id=draft.id,
-            amount=draft.amount,
-            counterparty=execution.format_counterparty(loan, draft),
-        )
-        repayment = transaction.update_record(
-            LoanRepayment, draft, status=RepaymentStatus.PENDING_APPROVAL
-        )
+    counterparty = execution.format_counterparty(loan, draft)
+    payment = Payment(PaymentKind.LOAN_REPAYMENT, draft.id, draft.amount, counterparty=counterparty)
+    repayment = execute_or_request_approval(
+        transaction, actor, access, PENDING_REPAYMENTS, draft, payment
+    )
     _record_repayment_action(transaction, actor, loan, repayment)
     return RepaymentResponse.model_validate(repayment)
 
@@ -149,22 +149,6 @@ def _build_draft(
         reference=generate_reference(transaction.now),
         created_at=transaction.now,
     )
-
-
-def _lock_submittable_draft(
-    transaction: Transaction, actor: Actor, draft_id: str
-) -> tuple[LoanRepayment, AccountAccess]:
-    draft = transaction.get_record(LoanRepayment, draft_id, lock=True)
-    if draft.maker_id != actor.user_id:
-        raise NotFoundError("LoanRepayment", draft_id)
-    access = get_payment_access(transaction, actor, draft.account_id)
-    if draft.status is not RepaymentStatus.DRAFT:
-        raise errors.RepaymentStatusError(f"draft_id={draft_id} already has status={draft.status}")
-    if transaction.now - draft.created_at >= timedelta(
-        seconds=transaction.settings.draft_ttl_seconds
-    ):
-        raise DraftExpiredError(f"draft_id={draft_id} has expired")
-    return draft, access
 
 
 def _require_no_pending_repayment(transaction: Transaction, loan: Loan) -> None:

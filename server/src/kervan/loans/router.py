@@ -2,7 +2,7 @@ from fastapi import APIRouter
 
 from kervan.auth.caller import IdempotencyKey, SignedInCaller
 from kervan.auth.policy import Capability
-from kervan.common.paging import PageQuery
+from kervan.common.database.paging import PageQuery
 from kervan.common.schemas import Page, PathId
 from kervan.loans import repayments, service
 from kervan.loans.schemas import (

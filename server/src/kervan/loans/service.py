@@ -6,9 +6,9 @@ from sqlalchemy import select
 
 from kervan.auth.actor import Actor
 from kervan.common.calendar import get_local_date
-from kervan.common.database import Transaction
+from kervan.common.database.paging import PageRequest, fetch_page
+from kervan.common.database.transaction import Transaction
 from kervan.common.money import ZERO
-from kervan.common.paging import PageRequest, fetch_page
 from kervan.common.schemas import Page
 from kervan.loans import queries
 from kervan.loans.models import Loan, LoanInstallment, LoanStatus

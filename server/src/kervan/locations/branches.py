@@ -1,6 +1,6 @@
 from sqlalchemy import select
 
-from kervan.common.database import Transaction
+from kervan.common.database.transaction import Transaction
 from kervan.common.errors import NotFoundError
 from kervan.common.schemas import Page, Schema
 from kervan.locations.models import Location, LocationKind

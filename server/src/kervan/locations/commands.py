@@ -3,7 +3,7 @@ from typing import Annotated
 
 import typer
 
-from kervan.common.engines import create_database_engine
+from kervan.common.database.engines import create_database_engine
 from kervan.common.settings.runtime import DatabaseSettings
 from kervan.locations.csv_format import LocationFileError, parse_locations
 from kervan.locations.importing import save_locations

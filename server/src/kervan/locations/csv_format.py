@@ -7,7 +7,7 @@ from functools import partial
 from typing import Any, TypeVar
 
 from kervan.common.errors import ApiError
-from kervan.common.spreadsheets import TableFormat, TableRow, build_key, read_table
+from kervan.common.files.spreadsheets import TableFormat, TableRow, build_key, read_table
 from kervan.locations.cities import CITIES
 from kervan.locations.models import Location, LocationKind
 

@@ -6,7 +6,7 @@ from pydantic import Field
 from sqlalchemy import select
 
 from kervan.common.calendar import get_local_date, is_half_day, is_public_holiday
-from kervan.common.database import Transaction
+from kervan.common.database.transaction import Transaction
 from kervan.common.schemas import Schema
 from kervan.locations.cities import CITIES
 from kervan.locations.models import Location, LocationKind

@@ -3,7 +3,7 @@ from enum import StrEnum
 
 from sqlalchemy.orm import Mapped, mapped_column
 
-from kervan.common.models import Entity, ExactNumeric, TextColumn
+from kervan.common.database.models import Entity, ExactNumeric, TextColumn
 
 
 class LocationKind(StrEnum):

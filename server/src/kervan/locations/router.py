@@ -1,8 +1,8 @@
 from fastapi import APIRouter, Request, Response
 
-from kervan.common.public_responses import render_public_json
+from kervan.common.http.app import AppServices
+from kervan.common.http.public_responses import render_public_json
 from kervan.common.schemas import Page
-from kervan.common.web import AppServices
 from kervan.locations import branches
 from kervan.locations.directory import LocationDirectory, get_directory
 

@@ -8,7 +8,7 @@ from sqlalchemy.dialects.mysql import insert
 
 from kervan.auth.models import User
 from kervan.common.crypto import hash_with_key
-from kervan.common.database import Transaction
+from kervan.common.database.transaction import Transaction
 from kervan.common.errors import ApiError
 from kervan.common.settings import Settings
 from kervan.login.errors import LoginLockedError

@@ -4,8 +4,8 @@ from sqlalchemy import bindparam, func, select
 
 from kervan.auth.actor import Actor
 from kervan.auth.client_address import client_address
-from kervan.common.database import Transaction
-from kervan.common.paging import PageRequest, fetch_page, force_index
+from kervan.common.database.paging import PageRequest, fetch_page, force_index
+from kervan.common.database.transaction import Transaction
 from kervan.common.schemas import Page
 from kervan.login.models import SignInEvent, SignInOutcome
 from kervan.login.schemas import SignInEventResponse

@@ -3,8 +3,8 @@ from datetime import timedelta
 from sqlalchemy import delete
 
 from kervan.auth.models import Challenge
+from kervan.common.jobs.timed_jobs import TimedJob, delete_in_batches
 from kervan.common.services import Services
-from kervan.common.timed_jobs import TimedJob, delete_in_batches
 from kervan.login.models import AttemptCounter, SignInEvent
 
 

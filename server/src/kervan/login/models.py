@@ -4,7 +4,7 @@ from enum import StrEnum
 from sqlalchemy import ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
-from kervan.common.models import Entity
+from kervan.common.database.models import Entity
 
 
 class SignInOutcome(StrEnum):

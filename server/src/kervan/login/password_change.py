@@ -5,7 +5,7 @@ from kervan.auth.password_rules import hash_new_password
 from kervan.auth.passwords import list_recent_password_hashes, replace_password, verify_password
 from kervan.auth.policy import Capability
 from kervan.auth.sessions import cancel_challenges, revoke_access
-from kervan.common.database import Transaction
+from kervan.common.database.transaction import Transaction
 from kervan.common.errors import ConflictError, InvalidRequestError
 from kervan.common.services import Services
 from kervan.common.text import LocalizedText

@@ -5,9 +5,9 @@ from kervan.auth.policy import Capability
 from kervan.auth.schemas import ChallengeResponse, OtpProof, UserResponse
 from kervan.auth.sessions import renew_session
 from kervan.auth.users import describe_user
-from kervan.common.paging import PageQuery
+from kervan.common.database.paging import PageQuery
+from kervan.common.http.app import AppServices
 from kervan.common.schemas import Page
-from kervan.common.web import AppServices
 from kervan.login import history, password_change, service
 from kervan.login.schemas import (
     LoginRequest,

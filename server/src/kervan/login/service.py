@@ -8,7 +8,7 @@ from kervan.auth.passwords import verify_password
 from kervan.auth.schemas import ChallengeResponse, OtpProof
 from kervan.auth.sessions import end_sessions, start_session
 from kervan.auth.users import describe_user, find_user
-from kervan.common.database import Transaction
+from kervan.common.database.transaction import Transaction
 from kervan.common.services import Services
 from kervan.common.text import LocalizedText
 from kervan.login.attempts import (

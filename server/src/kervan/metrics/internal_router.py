@@ -4,9 +4,9 @@ from fastapi import APIRouter, Response
 from prometheus_client import CONTENT_TYPE_LATEST, CollectorRegistry, Gauge, generate_latest
 from sqlalchemy import func, select
 
-from kervan.common.database import Transaction
-from kervan.common.outbox import OutboxMessage
-from kervan.common.web import AppServices
+from kervan.common.database.transaction import Transaction
+from kervan.common.http.app import AppServices
+from kervan.common.jobs.outbox import OutboxMessage
 from kervan.ledger.models import LedgerCheck
 from kervan.rates.models import CurrentRate
 

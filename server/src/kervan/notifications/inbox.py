@@ -1,9 +1,9 @@
 from sqlalchemy import bindparam, func, select, update
 
 from kervan.auth.actor import Actor
-from kervan.common.database import Transaction
+from kervan.common.database.paging import PageRequest, fetch_page, force_index
+from kervan.common.database.transaction import Transaction
 from kervan.common.errors import NotFoundError
-from kervan.common.paging import PageRequest, fetch_page, force_index
 from kervan.common.schemas import Page
 from kervan.notifications.models import Notification
 from kervan.notifications.schemas import NotificationResponse, UnreadNotificationsResponse

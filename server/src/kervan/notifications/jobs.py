@@ -1,8 +1,8 @@
 from datetime import timedelta
 
-from kervan.common.models import JsonObject
+from kervan.common.database.models import JsonObject
+from kervan.common.jobs.timed_jobs import TimedJob
 from kervan.common.services import Services
-from kervan.common.timed_jobs import TimedJob
 from kervan.notifications.push import PUSH_TOPIC, deliver_push, queue_pending_pushes
 from kervan.notifications.sending import SMS_TOPIC
 

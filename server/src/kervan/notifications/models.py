@@ -4,7 +4,7 @@ from enum import StrEnum
 from sqlalchemy import ForeignKey, Index, String
 from sqlalchemy.orm import Mapped, mapped_column
 
-from kervan.common.models import Entity, JsonObject
+from kervan.common.database.models import Entity, JsonObject
 
 MAX_DEVICE_TOKEN_LENGTH = 1024
 

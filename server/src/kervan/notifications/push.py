@@ -7,9 +7,9 @@ from sqlalchemy import bindparam, delete, or_, select, true, update
 from kervan.auth.actor import Actor
 from kervan.auth.models import User
 from kervan.common.crypto import hash_token
-from kervan.common.database import Transaction
-from kervan.common.models import JsonObject
-from kervan.common.outbox import enqueue_messages
+from kervan.common.database.models import JsonObject
+from kervan.common.database.transaction import Transaction
+from kervan.common.jobs.outbox import enqueue_messages
 from kervan.common.services import Services
 from kervan.gateways.push import PushMessage
 from kervan.notifications.models import Notification, PushDevice

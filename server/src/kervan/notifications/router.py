@@ -2,7 +2,7 @@ from fastapi import APIRouter
 
 from kervan.auth.caller import SignedInCaller
 from kervan.auth.policy import Capability
-from kervan.common.paging import PageQuery
+from kervan.common.database.paging import PageQuery
 from kervan.common.schemas import Page, PathId
 from kervan.notifications import inbox, push
 from kervan.notifications.schemas import (

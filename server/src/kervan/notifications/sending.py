@@ -5,9 +5,9 @@ from typing import Any
 from sqlalchemy import and_, bindparam, func, insert, or_, select
 
 from kervan.auth.models import Permission, User
-from kervan.common.database import Transaction
-from kervan.common.models import generate_id
-from kervan.common.outbox import enqueue_message
+from kervan.common.database.models import generate_id
+from kervan.common.database.transaction import Transaction
+from kervan.common.jobs.outbox import enqueue_message
 from kervan.common.text import LocalizedText
 from kervan.ledger.models import Account
 from kervan.notifications.models import Notification, NotificationTarget

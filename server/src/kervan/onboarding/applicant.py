@@ -6,9 +6,9 @@ from typing import Annotated, Concatenate, ParamSpec, TypeVar
 
 from fastapi import Depends, Header
 
-from kervan.common.database import Transaction
+from kervan.common.database.transaction import Transaction
+from kervan.common.http.app import AppServices
 from kervan.common.services import Services
-from kervan.common.web import AppServices
 from kervan.onboarding.cases import lock_case_by_token
 from kervan.onboarding.models import OnboardingCase
 from kervan.onboarding.responses import describe_case

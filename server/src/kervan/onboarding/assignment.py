@@ -3,7 +3,7 @@
 from sqlalchemy import bindparam, select
 
 from kervan.common.audit import record_audit_event
-from kervan.common.database import Transaction
+from kervan.common.database.transaction import Transaction
 from kervan.onboarding import cases, notices
 from kervan.onboarding.errors import OnboardingStepError
 from kervan.onboarding.models import OnboardingCase

@@ -4,8 +4,8 @@ from typing import Annotated
 
 from fastapi import APIRouter, Header, Response
 
+from kervan.common.http.app import AppServices
 from kervan.common.text import Language
-from kervan.common.web import AppServices
 from kervan.onboarding import calls
 from kervan.onboarding.call_page import CallAssetName, get_call_asset, render_call_page
 from kervan.onboarding.models import CallRole

@@ -6,7 +6,7 @@ from sqlalchemy import bindparam, select
 from sqlalchemy.dialects.mysql import insert
 
 from kervan.common.crypto import generate_token, hash_token
-from kervan.common.database import Transaction
+from kervan.common.database.transaction import Transaction
 from kervan.common.errors import NotFoundError
 from kervan.onboarding import cases
 from kervan.onboarding.assignment import lock_agent_case, record_case_event

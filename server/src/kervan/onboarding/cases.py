@@ -1,13 +1,14 @@
 """Finds, changes and deletes a case."""
 
 from collections.abc import Collection
+from typing import Any
 
 from sqlalchemy import bindparam, delete, select
 
 from kervan.common.crypto import hash_token
-from kervan.common.database import Transaction
+from kervan.common.database.transaction import Transaction
 from kervan.common.errors import NotFoundError
-from kervan.common.files import create_cipher, delete_file
+from kervan.common.files.storage import create_cipher, delete_file
 from kervan.common.settings import Settings
 from kervan.onboarding.errors import OnboardingStepError
 from kervan.onboarding.models import CallPeer, IdCardSide, OnboardingCase, OnboardingStatus
@@ -76,7 +77,7 @@ def read_details(settings: Settings, case: OnboardingCase) -> ApplicantDetails:
     )
 
 
-def update_case(transaction: Transaction, case: OnboardingCase, **values: object) -> OnboardingCase:
+def update_case(transaction: Transaction, case: OnboardingCase, **values: Any) -> OnboardingCase:
     return transaction.update_record(OnboardingCase, case, updated_at=transaction.now, **values)
 
 

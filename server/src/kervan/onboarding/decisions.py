@@ -15,7 +15,7 @@ from kervan.auth.passwords import (
 from kervan.auth.users import create_customer, find_user, hash_id_card_serial
 from kervan.cards.issuing import create_debit_card
 from kervan.cards.models import CardKind
-from kervan.common.database import Transaction
+from kervan.common.database.transaction import Transaction
 from kervan.common.money import Currency
 from kervan.common.rate_limits import consume_rate_limit
 from kervan.common.services import Services

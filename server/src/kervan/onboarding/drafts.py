@@ -10,8 +10,8 @@ from kervan.auth.schemas import ChallengeResponse, OtpProof
 from kervan.auth.users import find_user
 from kervan.common.calendar import get_local_date
 from kervan.common.crypto import generate_token, hash_token
-from kervan.common.database import Transaction
-from kervan.common.files import create_cipher, delete_file, store_file
+from kervan.common.database.transaction import Transaction
+from kervan.common.files.storage import create_cipher, delete_file, store_file
 from kervan.common.rate_limits import consume_rate_limit
 from kervan.common.text import Language, LocalizedText
 from kervan.onboarding import cases

@@ -2,10 +2,10 @@ from datetime import timedelta
 
 from sqlalchemy import ColumnElement, Select, and_, or_, select
 
-from kervan.common.database import Transaction
-from kervan.common.models import JsonObject
+from kervan.common.database.models import JsonObject
+from kervan.common.database.transaction import Transaction
+from kervan.common.jobs.timed_jobs import TimedJob, process_each_record
 from kervan.common.services import Services
-from kervan.common.timed_jobs import TimedJob, process_each_record
 from kervan.gateways.push import PushMessage
 from kervan.onboarding.assignment import end_missed_call, record_case_event
 from kervan.onboarding.cases import delete_case

@@ -4,7 +4,7 @@ from enum import StrEnum
 from sqlalchemy import ForeignKey, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
-from kervan.common.models import Base, Entity, JsonObject, TextColumn
+from kervan.common.database.models import Base, Entity, JsonObject, TextColumn
 from kervan.common.text import Language
 
 

@@ -1,8 +1,8 @@
 """An applicant has no user yet, so they are told by push to the case's device and by SMS."""
 
-from kervan.common.database import Transaction
-from kervan.common.models import generate_id
-from kervan.common.outbox import enqueue_message
+from kervan.common.database.models import generate_id
+from kervan.common.database.transaction import Transaction
+from kervan.common.jobs.outbox import enqueue_message
 from kervan.common.text import LocalizedText
 from kervan.notifications.sending import enqueue_sms
 from kervan.onboarding.models import OnboardingCase

@@ -2,7 +2,7 @@
 
 from sqlalchemy import bindparam, func, select
 
-from kervan.common.database import Transaction
+from kervan.common.database.transaction import Transaction
 from kervan.onboarding.models import OnboardingCase
 
 IS_DUE = OnboardingCase.call_due_at <= bindparam("now")

@@ -1,7 +1,7 @@
 from datetime import timedelta
 
 from kervan.auth.models import Customer, User
-from kervan.common.database import Transaction
+from kervan.common.database.transaction import Transaction
 from kervan.onboarding.cases import get_file_ids, get_step, read_id_card_serial
 from kervan.onboarding.models import OnboardingCase
 from kervan.onboarding.queue import get_queue_position

@@ -3,9 +3,9 @@ from fastapi import APIRouter
 
 from kervan.auth.client_address import client_address
 from kervan.auth.schemas import ChallengeResponse, OtpProof
-from kervan.common.files import reencode_image
-from kervan.common.networks import get_subscriber_network
-from kervan.common.web import AppServices
+from kervan.common.files.storage import reencode_image
+from kervan.common.http.app import AppServices
+from kervan.common.http.networks import get_subscriber_network
 from kervan.onboarding import call_routes, calls, drafts, scheduling
 from kervan.onboarding.applicant import CaseApplicant
 from kervan.onboarding.models import IdCardSide

@@ -7,7 +7,7 @@ from sqlalchemy import bindparam, select
 from sqlalchemy.exc import IntegrityError
 
 from kervan.common.calendar import ISTANBUL, get_local_date, get_start_of_day
-from kervan.common.database import Transaction
+from kervan.common.database.transaction import Transaction
 from kervan.common.settings import Settings
 from kervan.onboarding import cases
 from kervan.onboarding.errors import CallCenterClosedError, CallSlotUnavailableError

@@ -1,7 +1,7 @@
 from dataclasses import asdict
 
 from kervan.common.calendar import get_local_date
-from kervan.common.database import Transaction
+from kervan.common.database.transaction import Transaction
 from kervan.common.money import Currency
 from kervan.common.schemas import Page
 from kervan.common.settings import Settings

@@ -3,10 +3,10 @@ from datetime import date, timedelta
 from sqlalchemy import Select, and_, delete, func, select
 
 from kervan.common.calendar import get_local_date
-from kervan.common.database import Transaction
+from kervan.common.database.transaction import Transaction
+from kervan.common.jobs.timed_jobs import TimedJob, delete_in_batches, process_each_record
 from kervan.common.money import Currency
 from kervan.common.services import Services
-from kervan.common.timed_jobs import TimedJob, delete_in_batches, process_each_record
 from kervan.participation.maturity import settle_matured_term
 from kervan.participation.models import (
     Participation,

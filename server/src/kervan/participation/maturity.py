@@ -1,6 +1,6 @@
 from kervan.common.audit import record_audit_event
 from kervan.common.calendar import get_local_date
-from kervan.common.database import Transaction
+from kervan.common.database.transaction import Transaction
 from kervan.common.money import localize_money
 from kervan.common.text import LocalizedText
 from kervan.notifications.models import NotificationTarget

@@ -5,7 +5,7 @@ from enum import StrEnum
 from sqlalchemy import ForeignKey, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
-from kervan.common.models import Base, Entity, ExactNumeric, RateColumn
+from kervan.common.database.models import Base, Entity, ExactNumeric, RateColumn
 from kervan.common.money import ZERO, Currency
 
 UNIT_SCALE = 8

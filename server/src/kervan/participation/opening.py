@@ -1,13 +1,8 @@
-from datetime import timedelta
-
 from kervan.accounts.service import open_account
-from kervan.approval_requests.errors import LimitExceededError
-from kervan.approval_requests.limits import exceeds_limit, require_within_limit
 from kervan.auth.actor import Actor, record_user_action
 from kervan.auth.policy import get_payment_access
 from kervan.common.calendar import get_local_date
-from kervan.common.database import Transaction
-from kervan.common.errors import NotFoundError
+from kervan.common.database.transaction import Transaction
 from kervan.ledger.accounts import require_funds
 from kervan.ledger.journal import Line, post_journal_entry
 from kervan.ledger.models import AccountType, PostingKind, SubjectType
@@ -21,6 +16,19 @@ from kervan.participation.schemas import (
     ParticipationResponse,
 )
 from kervan.participation.terms import start_term
+from kervan.payment_controls.drafts import DraftKind, get_default_expiry_time, lock_draft
+from kervan.payment_controls.errors import LimitExceededError
+from kervan.payment_controls.limits import exceeds_limit, require_within_limit
+from kervan.payment_controls.payments import Payment, PaymentKind
+
+PARTICIPATION_DRAFTS = DraftKind(
+    Participation,
+    get_owner_id=lambda draft: draft.maker_id,
+    is_unsubmitted=lambda draft: draft.status is ParticipationStatus.DRAFT,
+    get_expiry_time=get_default_expiry_time,
+    status_error_type=ParticipationStatusError,
+    expiry_error_type=ParticipationDraftExpiredError,
+)
 
 
 def create_draft(
@@ -51,11 +59,12 @@ def create_draft(
 def open_participation(
     transaction: Transaction, actor: Actor, request: ParticipationOpenRequest
 ) -> ParticipationResponse:
-    draft = _lock_openable_draft(transaction, actor, request.draft_id)
+    draft = lock_draft(transaction, actor, PARTICIPATION_DRAFTS, request.draft_id)
     amount, currency = draft.opening_amount, draft.currency
     access = get_payment_access(transaction, actor, draft.from_account_id)
     account = open_account(transaction, actor, currency, draft.branch_id, AccountType.PARTICIPATION)
-    require_within_limit(transaction, actor, access, amount)
+    payment = Payment(PaymentKind.PARTICIPATION_DEPOSIT, draft.id, amount)
+    require_within_limit(transaction, actor, access, payment)
     kind = PostingKind.PARTICIPATION_DEPOSIT
     lines = [
         Line(draft.from_account_id, -amount, currency, kind),
@@ -70,15 +79,3 @@ def open_participation(
         transaction, actor, "participation.opened", draft.id, amount=str(amount), currency=currency
     )
     return describe_participation(transaction, participation)
-
-
-def _lock_openable_draft(transaction: Transaction, actor: Actor, draft_id: str) -> Participation:
-    draft = transaction.get_record(Participation, draft_id, lock=True)
-    if draft.maker_id != actor.user_id:
-        raise NotFoundError("Participation", draft_id)
-    if draft.status is not ParticipationStatus.DRAFT:
-        raise ParticipationStatusError(f"draft_id={draft_id} already has status={draft.status}")
-    ttl = timedelta(seconds=transaction.settings.draft_ttl_seconds)
-    if draft.created_at + ttl <= transaction.now:
-        raise ParticipationDraftExpiredError(f"draft_id={draft_id} has expired")
-    return draft

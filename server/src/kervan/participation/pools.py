@@ -8,7 +8,7 @@ from sqlalchemy import bindparam, select
 from sqlalchemy.dialects.mysql import insert
 
 from kervan.common.calendar import get_local_date
-from kervan.common.database import Transaction
+from kervan.common.database.transaction import Transaction
 from kervan.common.money import Currency
 from kervan.gateways.pools import PoolUnitValue
 from kervan.participation.errors import UnitValueUnavailableError

@@ -8,9 +8,9 @@ from sqlalchemy import bindparam, select
 from kervan.auth.actor import Actor
 from kervan.auth.policy import get_account_access, list_account_access
 from kervan.common.calendar import get_local_date
-from kervan.common.database import Transaction
+from kervan.common.database.paging import PageRequest, fetch_page
+from kervan.common.database.transaction import Transaction
 from kervan.common.errors import NotFoundError
-from kervan.common.paging import PageRequest, fetch_page
 from kervan.common.schemas import Page
 from kervan.participation import rules, schemas
 from kervan.participation.estimates import estimate_profit_share

@@ -4,9 +4,9 @@ from fastapi import APIRouter, Query
 
 from kervan.auth.caller import IdempotencyKey, SignedInCaller
 from kervan.auth.policy import Capability
-from kervan.common.paging import PageQuery
+from kervan.common.database.paging import PageQuery
+from kervan.common.http.app import AppServices
 from kervan.common.schemas import Page, PathId
-from kervan.common.web import AppServices
 from kervan.participation import estimates, opening, queries, withdrawal
 from kervan.participation.schemas import (
     ParticipationDetailResponse,

@@ -5,7 +5,7 @@ from decimal import Decimal
 
 from sqlalchemy import bindparam, select
 
-from kervan.common.database import Transaction
+from kervan.common.database.transaction import Transaction
 from kervan.ledger.journal import Line, post_journal_entry
 from kervan.ledger.models import BankAccount, PostingKind, SubjectType
 from kervan.participation import rules

@@ -4,7 +4,7 @@ from kervan.accounts.service import can_take_payments
 from kervan.auth.actor import Actor, record_user_action
 from kervan.auth.policy import get_account_access
 from kervan.common.calendar import get_local_date
-from kervan.common.database import Transaction
+from kervan.common.database.transaction import Transaction
 from kervan.common.errors import ForbiddenError
 from kervan.common.money import ZERO
 from kervan.ledger.accounts import lock_accounts

@@ -12,7 +12,7 @@ from kervan.auth.models import User
 from kervan.auth.schemas import OtpProof
 from kervan.auth.users import find_user
 from kervan.common.crypto import generate_token, hash_token
-from kervan.common.database import SmsMessage, Transaction
+from kervan.common.database.transaction import SmsMessage, Transaction
 from kervan.common.rate_limits import consume_rate_limit
 from kervan.common.services import Services
 from kervan.common.text import Language, LocalizedText

@@ -1,4 +1,4 @@
-from kervan.common.errors import ApiError, InvalidRequestError
+from kervan.common.errors import ApiError, FailedAttemptError, InvalidRequestError
 
 
 class PasswordResetExpiredError(ApiError):
@@ -8,12 +8,10 @@ class PasswordResetExpiredError(ApiError):
     code = "password_reset_expired"
 
 
-class PasswordResetLockedError(ApiError):
+class PasswordResetLockedError(FailedAttemptError):
     status = 423
     code = "password_reset_locked"
-    commits_transaction = True
 
 
-class IdentityAnswerWrongError(InvalidRequestError):
+class IdentityAnswerWrongError(FailedAttemptError, InvalidRequestError):
     code = "identity_answer_wrong"
-    commits_transaction = True

@@ -3,7 +3,7 @@ from datetime import datetime
 from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
-from kervan.common.models import Entity
+from kervan.common.database.models import Entity
 
 
 class PasswordReset(Entity, kw_only=True):

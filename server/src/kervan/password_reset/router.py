@@ -1,7 +1,7 @@
 from fastapi import APIRouter, BackgroundTasks
 
 from kervan.auth.schemas import OtpProof
-from kervan.common.web import AppServices
+from kervan.common.http.app import AppServices
 from kervan.login.schemas import Identity
 from kervan.password_reset import codes, service
 from kervan.password_reset.schemas import (

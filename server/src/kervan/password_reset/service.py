@@ -10,7 +10,7 @@ from kervan.auth.users import hash_id_card_serial
 from kervan.cards.issuing import hash_card_digits
 from kervan.cards.models import Card
 from kervan.common.crypto import hash_token
-from kervan.common.database import Transaction
+from kervan.common.database.transaction import Transaction
 from kervan.common.errors import ForbiddenError
 from kervan.common.services import Services
 from kervan.login.attempts import (

@@ -7,9 +7,9 @@ from kervan.auth.models import User
 from kervan.auth.policy import Capability
 from kervan.auth.schemas import UserResponse
 from kervan.auth.users import describe_user
-from kervan.common.database import Transaction
+from kervan.common.database.transaction import Transaction
 from kervan.common.errors import NotFoundError
-from kervan.common.files import (
+from kervan.common.files.storage import (
     MAX_IMAGE_BYTE_COUNT,
     delete_file,
     read_file,

@@ -6,19 +6,20 @@ from anyio import to_thread
 from sqlalchemy import bindparam, select
 
 from kervan.accounts.closing import reopen_account
-from kervan.approval_requests.limits import require_within_limit
 from kervan.auth.actor import Actor, record_user_action
 from kervan.auth.caller import Caller
 from kervan.auth.policy import Capability
 from kervan.cards.access import get_lira_payment_access
-from kervan.common.database import Transaction
+from kervan.common.database.transaction import Transaction
 from kervan.common.errors import InvalidRequestError, NotFoundError
+from kervan.common.jobs.outbox import enqueue_message
 from kervan.common.money import Currency
-from kervan.common.outbox import enqueue_message
 from kervan.common.services import Services
 from kervan.ledger.holds import capture_hold, place_hold, release_hold
 from kervan.ledger.journal import Line, post_journal_entry
 from kervan.ledger.models import BankAccount, PostingKind, SubjectType
+from kervan.payment_controls.limits import release_limit, require_within_limit
+from kervan.payment_controls.payments import Payment, PaymentKind
 from kervan.qr import errors, sessions
 from kervan.qr.models import QrSession, QrSessionKind, QrSessionStatus
 from kervan.qr.notices import notify_cash_moved
@@ -37,13 +38,15 @@ LOCK_ATM_SESSION = (
 def confirm_session(
     transaction: Transaction, actor: Actor, session_id: str, request: AtmConfirmationRequest
 ) -> QrSessionResponse:
-    session = sessions.lock_session(transaction, actor, session_id)
+    session = sessions.lock_confirmable_session(
+        transaction, actor, session_id, QrSessionKind.ATM_WITHDRAW
+    )
     access = get_lira_payment_access(transaction, actor, request.account_id)
-    sessions.require_confirmable(transaction, session, QrSessionKind.ATM_WITHDRAW)
     kind, amount, hold_id = QrSessionKind(request.kind), request.amount, None
     if kind is QrSessionKind.ATM_WITHDRAW:
         _require_whole_notes(transaction, amount)
-        require_within_limit(transaction, actor, access, amount)
+        payment = Payment(PaymentKind.ATM_WITHDRAWAL, session.id, amount, counterparty=session.name)
+        require_within_limit(transaction, actor, access, payment)
         hold_id = place_hold(
             transaction, SubjectType.QR_SESSION, session.id, access.account.id, amount, session.name
         )
@@ -92,6 +95,7 @@ def apply_cancellation(transaction: Transaction, reference: str) -> None:
         return
     if session.hold_id is not None:
         release_hold(transaction, session.hold_id)
+        release_limit(transaction, session.id)
     has_expired = session.expires_at <= transaction.now
     status = QrSessionStatus.EXPIRED if has_expired else QrSessionStatus.CANCELLED
     transaction.update_record(QrSession, session, status=status, hold_id=None)
@@ -118,6 +122,7 @@ def apply_completion(transaction: Transaction, reference: str, amount: Decimal) 
         post_journal_entry(transaction, SubjectType.QR_SESSION, session.id, lines)
     else:
         capture_hold(transaction, session.hold_id, lines)
+        release_limit(transaction, session.id, session.amount - amount)
     session = transaction.update_record(
         QrSession,
         session,

@@ -1,8 +1,8 @@
 from fastapi import APIRouter
 
-from kervan.common.callbacks import SIGNED_CALLBACK
+from kervan.common.http.app import AppServices
+from kervan.common.http.callbacks import SIGNED_CALLBACK
 from kervan.common.schemas import PathId
-from kervan.common.web import AppServices
 from kervan.qr import atms
 from kervan.qr.schemas import AtmCompletionRequest
 

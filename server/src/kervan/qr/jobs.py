@@ -3,10 +3,10 @@ from datetime import timedelta
 import structlog
 from sqlalchemy import bindparam, delete, select
 
-from kervan.common.database import Transaction
-from kervan.common.models import JsonObject
+from kervan.common.database.models import JsonObject
+from kervan.common.database.transaction import Transaction
+from kervan.common.jobs.timed_jobs import UNUSED_DRAFT_RETENTION, TimedJob, delete_in_batches
 from kervan.common.services import Services
-from kervan.common.timed_jobs import UNUSED_DRAFT_RETENTION, TimedJob, delete_in_batches
 from kervan.gateways.terminals import TerminalOrder
 from kervan.qr import atms, merchants
 from kervan.qr.models import QrSession, QrSessionKind, QrSessionStatus

@@ -9,9 +9,9 @@ from kervan.cards.categories import SpendingCategory
 from kervan.cards.models import CardChannel
 from kervan.cards.notices import notify_card_transaction
 from kervan.cards.purchases import Charge, charge_card, refund_purchase
-from kervan.common.database import Transaction
+from kervan.common.database.transaction import Transaction
 from kervan.common.errors import InvalidRequestError
-from kervan.common.outbox import enqueue_message
+from kervan.common.jobs.outbox import enqueue_message
 from kervan.ledger.models import PostingKind
 from kervan.qr import sessions
 from kervan.qr.errors import QrCodeUsedError
@@ -22,8 +22,9 @@ from kervan.qr.schemas import MerchantPaymentRequest, QrSessionResponse
 def pay_merchant(
     transaction: Transaction, actor: Actor, session_id: str, request: MerchantPaymentRequest
 ) -> QrSessionResponse:
-    session = sessions.lock_session(transaction, actor, session_id)
-    sessions.require_confirmable(transaction, session, QrSessionKind.MERCHANT)
+    session = sessions.lock_confirmable_session(
+        transaction, actor, session_id, QrSessionKind.MERCHANT
+    )
     charge = Charge(
         amount=_get_amount(session, request),
         merchant_name=session.name,

@@ -1,6 +1,6 @@
 from decimal import Decimal
 
-from kervan.common.database import Transaction
+from kervan.common.database.transaction import Transaction
 from kervan.common.money import Currency, localize_money
 from kervan.common.text import LocalizedText
 from kervan.notifications.models import NotificationTarget

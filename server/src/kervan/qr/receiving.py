@@ -6,7 +6,7 @@ from kervan.accounts.service import can_take_payments
 from kervan.auth.actor import Actor
 from kervan.auth.errors import AccountNotUsableError
 from kervan.auth.policy import get_account_access
-from kervan.common.database import Transaction
+from kervan.common.database.transaction import Transaction
 from kervan.common.identifiers import get_bank_code
 from kervan.common.money import Currency
 from kervan.qr.intents import encode_amount

@@ -10,11 +10,12 @@ from kervan.auth.actor import Actor
 from kervan.auth.caller import Caller
 from kervan.auth.policy import Capability
 from kervan.common.crypto import hash_with_key
-from kervan.common.database import Transaction
+from kervan.common.database.transaction import Transaction
 from kervan.common.errors import NotFoundError
 from kervan.common.rate_limits import consume_rate_limit
 from kervan.common.references import generate_reference
 from kervan.common.services import Services
+from kervan.payment_controls.drafts import DraftKind, lock_draft
 from kervan.qr import errors
 from kervan.qr.intents import Intent, read_intent
 from kervan.qr.karekod import CHECKSUM_LENGTH, CodeFormat, parse_code
@@ -23,6 +24,15 @@ from kervan.qr.schemas import QrSessionResponse
 
 SUBMIT_ORDER_TOPIC = "qr.submit_order"
 SELECT_PAID_SESSION = select(QrSession).where(QrSession.paid_payload_hash == bindparam("hash"))
+
+SCANNED_SESSIONS = DraftKind(
+    QrSession,
+    get_owner_id=lambda session: session.user_id,
+    is_unsubmitted=lambda session: session.status is QrSessionStatus.SCANNED,
+    get_expiry_time=lambda session, _: session.expires_at,
+    status_error_type=errors.QrSessionStatusError,
+    expiry_error_type=errors.QrSessionExpiredError,
+)
 
 
 async def start_session(caller: Caller, payload: str) -> QrSessionResponse:
@@ -48,13 +58,13 @@ def lock_session(transaction: Transaction, actor: Actor, session_id: str) -> QrS
     return session
 
 
-def require_confirmable(transaction: Transaction, session: QrSession, kind: QrSessionKind) -> None:
-    if session.status is not QrSessionStatus.SCANNED or session.kind is not kind:
-        raise errors.QrSessionStatusError(
-            f"session_id={session.id} has kind={session.kind} and status={session.status}"
-        )
-    if session.expires_at <= transaction.now:
-        raise errors.QrSessionExpiredError(f"session_id={session.id} has expired")
+def lock_confirmable_session(
+    transaction: Transaction, actor: Actor, session_id: str, kind: QrSessionKind
+) -> QrSession:
+    session = lock_draft(transaction, actor, SCANNED_SESSIONS, session_id)
+    if session.kind is not kind:
+        raise errors.QrSessionStatusError(f"session_id={session.id} has kind={session.kind}")
+    return session
 
 
 def hash_payload(transaction: Transaction, payload: str) -> str:

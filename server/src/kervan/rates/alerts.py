@@ -6,7 +6,7 @@ from sqlalchemy import ColumnElement, and_, bindparam, delete, or_, select
 
 from kervan.auth.actor import Actor
 from kervan.auth.models import User
-from kervan.common.database import Transaction
+from kervan.common.database.transaction import Transaction
 from kervan.common.errors import NotFoundError
 from kervan.common.money import Currency, localize_money, round_amount
 from kervan.common.schemas import Page

@@ -10,7 +10,7 @@ from sqlalchemy import bindparam, delete, select
 from sqlalchemy.dialects.mysql import insert
 
 from kervan.common.calendar import get_local_date, get_start_of_day
-from kervan.common.database import Transaction
+from kervan.common.database.transaction import Transaction
 from kervan.common.money import Currency
 from kervan.common.schemas import Page
 from kervan.gateways.rates import FeedRate

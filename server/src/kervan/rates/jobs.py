@@ -1,7 +1,7 @@
 from datetime import timedelta
 
+from kervan.common.jobs.timed_jobs import TimedJob
 from kervan.common.services import Services
-from kervan.common.timed_jobs import TimedJob
 from kervan.rates.alerts import send_due_alerts
 from kervan.rates.current import store_current_rates
 from kervan.rates.history import delete_expired_samples

@@ -6,7 +6,7 @@ from datetime import timedelta
 from anyio import to_thread
 
 from kervan.auth.actor import Actor
-from kervan.common.database import Transaction
+from kervan.common.database.transaction import Transaction
 from kervan.common.money import Currency
 from kervan.common.rate_limits import consume_rate_limit
 from kervan.common.services import Services

@@ -1,7 +1,7 @@
 from datetime import datetime, timedelta
 from decimal import ROUND_HALF_UP, Decimal
 
-from kervan.common.database import Transaction
+from kervan.common.database.transaction import Transaction
 from kervan.common.money import Currency
 
 QUOTED_CURRENCIES = (Currency.USD, Currency.EUR, Currency.XAU, Currency.XAG)

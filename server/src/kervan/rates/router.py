@@ -5,9 +5,9 @@ from fastapi import APIRouter, Query, Request, Response
 
 from kervan.auth.caller import SignedInCaller
 from kervan.auth.policy import Capability
-from kervan.common.public_responses import render_public_json
+from kervan.common.http.app import AppServices
+from kervan.common.http.public_responses import render_public_json
 from kervan.common.schemas import Page, PathId
-from kervan.common.web import AppServices
 from kervan.rates import alerts, current, history
 from kervan.rates.models import RateRange
 from kervan.rates.schemas import (

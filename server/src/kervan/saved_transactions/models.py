@@ -4,7 +4,7 @@ from enum import StrEnum
 from sqlalchemy import ForeignKey, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
-from kervan.common.models import Entity, JsonObject, TextColumn
+from kervan.common.database.models import Entity, JsonObject, TextColumn
 
 
 class SavedKind(StrEnum):

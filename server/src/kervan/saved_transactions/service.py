@@ -11,7 +11,7 @@ from kervan.auth.policy import (
     get_payment_access,
     list_account_access,
 )
-from kervan.common.database import Transaction
+from kervan.common.database.transaction import Transaction
 from kervan.common.errors import NotFoundError
 from kervan.ledger.accounts import require_open_account
 from kervan.ledger.models import AccountStatus

@@ -1,12 +1,12 @@
 from sqlalchemy import exists, select
 
 from kervan.accounts.errors import AccountHasPendingItemError
-from kervan.common.database import Transaction
+from kervan.common.database.transaction import Transaction
 from kervan.ledger.models import Account
 from kervan.scheduled_transfers.models import ScheduledTransfer, ScheduleStatus
 
 
-def require_closable(transaction: Transaction, account: Account) -> None:
+def require_no_active_schedule(transaction: Transaction, account: Account) -> None:
     has_schedule = exists().where(
         ScheduledTransfer.customer_id == account.customer_id,
         ScheduledTransfer.from_account_id == account.id,

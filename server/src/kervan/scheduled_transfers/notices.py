@@ -1,4 +1,4 @@
-from kervan.common.database import Transaction
+from kervan.common.database.transaction import Transaction
 from kervan.common.errors import ForbiddenError, NotFoundError
 from kervan.common.money import localize_money
 from kervan.common.text import LocalizedText

@@ -10,9 +10,9 @@ from kervan.auth.policy import (
     has_capability,
     list_account_access,
 )
-from kervan.common.database import Transaction
+from kervan.common.database.paging import PageRequest, fetch_page
+from kervan.common.database.transaction import Transaction
 from kervan.common.errors import NotFoundError
-from kervan.common.paging import PageRequest, fetch_page
 from kervan.common.schemas import Page
 from kervan.scheduled_transfers.models import ScheduledRun, ScheduledTransfer, ScheduleStatus
 from kervan.scheduled_transfers.recurrence import list_upcoming_dates

@@ -3,7 +3,7 @@ from fastapi import APIRouter
 from kervan.auth.caller import IdempotencyKey, SignedInCaller
 from kervan.auth.policy import Capability
 from kervan.auth.schemas import ChallengeResponse
-from kervan.common.paging import PageQuery
+from kervan.common.database.paging import PageQuery
 from kervan.common.schemas import Page, PathId
 from kervan.scheduled_transfers import queries, service
 from kervan.scheduled_transfers.schemas import (

@@ -1,14 +1,15 @@
 """Turns a due date into a transfer. A run and the move to the next date commit together."""
 
-from datetime import date, datetime, timedelta
+from datetime import date
+
+from sqlalchemy import Select, select
 
 from kervan.auth.actor import load_actor
 from kervan.auth.policy import get_payment_access
-from kervan.common.calendar import ISTANBUL
-from kervan.common.database import Transaction
+from kervan.common.database.savepoints import roll_back_on_refusal
+from kervan.common.database.transaction import Transaction
 from kervan.common.errors import ApiError
-from kervan.common.savepoints import roll_back_on_refusal
-from kervan.common.settings import Settings
+from kervan.payment_controls.automatic_payments import AutomaticPayments
 from kervan.scheduled_transfers.models import (
     ScheduledRun,
     ScheduledRunStatus,
@@ -17,26 +18,39 @@ from kervan.scheduled_transfers.models import (
 )
 from kervan.scheduled_transfers.notices import notify_run_failed
 from kervan.scheduled_transfers.recurrence import get_run_date
+from kervan.transfers.approval import dispatch_transfer
 from kervan.transfers.daily_limits import require_transfer_within_daily_limit
 from kervan.transfers.drafts import insert_draft
-from kervan.transfers.execution import dispatch_transfer
 from kervan.transfers.models import Transfer
 from kervan.transfers.schemas import TransferDraftRequest
 from kervan.transfers.service import record_transfer_action
 
 
-def get_latest_due_date(settings: Settings, now: datetime) -> date:
-    local = now.astimezone(ISTANBUL)
-    is_today_due = local.time() >= settings.scheduled_transfer_time
-    return local.date() if is_today_due else local.date() - timedelta(days=1)
+def select_due_account_ids(latest_due_date: date) -> Select[str]:
+    return select(ScheduledTransfer.from_account_id).where(
+        ScheduledTransfer.status == ScheduleStatus.ACTIVE,
+        ScheduledTransfer.next_date <= latest_due_date,
+    )
 
 
-def execute_due_runs(transaction: Transaction, schedule_id: str) -> None:
-    """Execute every run that is due, which is more than one only after worker downtime."""
-    latest_due_date = get_latest_due_date(transaction.settings, transaction.now)
-    schedule = transaction.get_record(ScheduledTransfer, schedule_id, lock=True)
-    while schedule.next_date is not None and schedule.next_date <= latest_due_date:
-        schedule = _execute_run(transaction, schedule)
+def execute_due_runs(transaction: Transaction, account_id: str, latest_due_date: date) -> None:
+    """A schedule has more than one due run only after worker downtime."""
+    lock_oldest_due = (
+        select(ScheduledTransfer)
+        .where(
+            ScheduledTransfer.from_account_id == account_id,
+            ScheduledTransfer.status == ScheduleStatus.ACTIVE,
+            ScheduledTransfer.next_date <= latest_due_date,
+        )
+        .order_by(ScheduledTransfer.next_date, ScheduledTransfer.id)
+        .limit(1)
+        .with_for_update()
+    )
+    while schedule := transaction.fetch_one(lock_oldest_due):
+        _execute_run(transaction, schedule)
+
+
+SCHEDULED_TRANSFERS = AutomaticPayments(select_due_account_ids, execute_due_runs)
 
 
 def record_run(

@@ -4,16 +4,18 @@ from datetime import date, timedelta
 
 from sqlalchemy import bindparam, func, select
 
-from kervan.approval_requests.service import require_eligible_approvers
 from kervan.auth.actor import Actor, record_user_action
 from kervan.auth.challenges import consume_challenge, send_challenge
 from kervan.auth.policy import AccountAccess, get_payment_access
 from kervan.auth.schemas import ChallengeResponse
 from kervan.common.calendar import get_local_date
-from kervan.common.database import Transaction
-from kervan.common.errors import ForbiddenError, NotFoundError
+from kervan.common.database.transaction import Transaction
+from kervan.common.errors import ForbiddenError
 from kervan.common.money import localize_money
 from kervan.common.text import LocalizedText
+from kervan.ledger.accounts import lock_open_account
+from kervan.payment_controls.approval_requests import require_eligible_approvers
+from kervan.payment_controls.drafts import DraftKind, get_default_expiry_time, lock_draft
 from kervan.scheduled_transfers import errors
 from kervan.scheduled_transfers.models import (
     ScheduledRunStatus,
@@ -29,7 +31,7 @@ from kervan.scheduled_transfers.schemas import (
     ScheduleSubmitRequest,
 )
 from kervan.transfers.drafts import plan_transfer
-from kervan.transfers.errors import DraftExpiredError, TransferStatusError
+from kervan.transfers.errors import TransferStatusError
 from kervan.transfers.schemas import TransferPreviewRequest
 
 MAX_START_DELAY = timedelta(days=366)
@@ -53,6 +55,14 @@ FREQUENCY_PHRASES = {
 COUNT_ACTIVE_SCHEDULES = select(func.count()).where(
     ScheduledTransfer.customer_id == bindparam("customer_id"),
     ScheduledTransfer.status == ScheduleStatus.ACTIVE,
+)
+
+SCHEDULE_DRAFTS = DraftKind(
+    ScheduledTransfer,
+    get_owner_id=lambda draft: draft.maker_id,
+    is_unsubmitted=lambda draft: draft.status is ScheduleStatus.DRAFT,
+    get_expiry_time=get_default_expiry_time,
+    status_error_type=TransferStatusError,
 )
 
 
@@ -172,15 +182,9 @@ def _require_schedule_capacity(transaction: Transaction, actor: Actor) -> None:
 def _lock_submittable_draft(
     transaction: Transaction, actor: Actor, draft_id: str
 ) -> tuple[ScheduledTransfer, AccountAccess]:
-    draft = transaction.get_record(ScheduledTransfer, draft_id, lock=True)
-    if draft.maker_id != actor.user_id:
-        raise NotFoundError("ScheduledTransfer", draft_id)
+    draft = lock_draft(transaction, actor, SCHEDULE_DRAFTS, draft_id)
     access = get_payment_access(transaction, actor, draft.from_account_id)
-    if draft.status is not ScheduleStatus.DRAFT:
-        raise TransferStatusError(f"draft_id={draft_id} already has status={draft.status}")
-    draft_ttl = timedelta(seconds=transaction.settings.draft_ttl_seconds)
-    if draft.created_at + draft_ttl <= transaction.now:
-        raise DraftExpiredError(f"draft_id={draft_id} has expired")
+    lock_open_account(transaction, draft.from_account_id)
     return draft, access
 
 

@@ -1,5 +1,5 @@
 from kervan.common.audit import record_audit_event
-from kervan.common.database import Transaction
+from kervan.common.database.transaction import Transaction
 from kervan.staff.models import StaffUser
 
 

@@ -11,14 +11,14 @@ from fastapi.responses import HTMLResponse, RedirectResponse
 from pydantic import BaseModel, ValidationError
 
 from kervan.common.crypto import generate_token, hash_with_key
-from kervan.common.database import Transaction
+from kervan.common.database.transaction import Transaction
 from kervan.common.errors import ApiError, ForbiddenError, InvalidRequestError, NotFoundError
 from kervan.common.services import Services
 from kervan.common.text import Language, LocalizedText
 from kervan.staff import texts
 from kervan.staff.forms import FormState
 from kervan.staff.models import StaffUser
-from kervan.staff.registry import list_menu_items
+from kervan.staff.page import StaffPage
 from kervan.staff.sessions import renew_staff_session
 from kervan.staff.templating import get_environment
 
@@ -122,6 +122,10 @@ class ConsoleRequest:
 class StaffRequest(ConsoleRequest):
     user: StaffUser
 
+    def list_pages(self) -> list[StaffPage]:
+        pages: list[StaffPage] = self.request.app.state.staff_pages
+        return pages
+
     async def run_action(
         self,
         function: Callable[Concatenate[Transaction, StaffUser, P], ResultT],
@@ -133,7 +137,7 @@ class StaffRequest(ConsoleRequest):
 
     def render_page(self, template_name: str, **context: object) -> Response:
         return super().render_page(
-            template_name, staff_user=self.user, menu_items=list_menu_items(), **context
+            template_name, staff_user=self.user, menu_items=self.list_pages(), **context
         )
 
 

@@ -11,10 +11,10 @@ from kervan.auth.models import Customer, Permission, Role, User
 from kervan.auth.passwords import TemporaryPassword
 from kervan.cards.issuing import create_credit_card
 from kervan.cards.models import Card
-from kervan.common.database import Transaction
+from kervan.common.database.paging import PageRequest, fetch_page
+from kervan.common.database.transaction import Transaction
 from kervan.common.errors import NotFoundError
 from kervan.common.money import Currency
-from kervan.common.paging import PageRequest, fetch_page
 from kervan.common.schemas import Id, Name, Schema
 from kervan.companies import users as company_users
 from kervan.companies.schemas import NewUserDetails, PermissionGrant

@@ -7,7 +7,7 @@ from typing import Annotated
 
 from pydantic import BeforeValidator
 
-from kervan.common.database import Transaction
+from kervan.common.database.transaction import Transaction
 from kervan.common.errors import ConflictError, RateLimitedError
 from kervan.common.money import NonNegativeAmount, PositiveAmount
 from kervan.common.rate_limits import consume_rate_limit

@@ -7,7 +7,7 @@ from pydantic import StringConstraints
 from kervan.auth.challenges import consume_challenge, send_challenge
 from kervan.auth.passwords import verify_password
 from kervan.auth.schemas import ChallengeResponse, OtpProof
-from kervan.common.database import Transaction
+from kervan.common.database.transaction import Transaction
 from kervan.common.schemas import Schema
 from kervan.common.services import Services
 from kervan.common.text import Language, LocalizedText

@@ -3,7 +3,7 @@ from datetime import datetime
 from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
-from kervan.common.models import Entity, TextColumn
+from kervan.common.database.models import Entity, TextColumn
 from kervan.common.text import Language
 
 

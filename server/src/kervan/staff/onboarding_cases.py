@@ -7,10 +7,10 @@ from sqlalchemy import select
 
 from kervan.auth.models import User
 from kervan.auth.users import find_user
-from kervan.common.database import Transaction
+from kervan.common.database.paging import DEFAULT_PAGE_SIZE, PageRequest, fetch_page
+from kervan.common.database.transaction import Transaction
 from kervan.common.errors import ForbiddenError, NotFoundError
-from kervan.common.files import read_file
-from kervan.common.paging import DEFAULT_PAGE_SIZE, PageRequest, fetch_page
+from kervan.common.files.storage import read_file
 from kervan.onboarding import assignment
 from kervan.onboarding.cases import get_file_ids
 from kervan.onboarding.models import IdCardSide, OnboardingCase, OnboardingStatus

@@ -14,7 +14,7 @@ from kervan.common.errors import (
     ServiceUnavailableError,
     UnauthenticatedError,
 )
-from kervan.common.problems import OUTAGE_ERRORS
+from kervan.common.http.problems import OUTAGE_ERRORS
 from kervan.staff import texts
 from kervan.staff.console import ROOT_PATH, ConsoleRequest, read_staff_request
 

@@ -3,7 +3,7 @@ from datetime import timedelta
 from sqlalchemy import bindparam, delete, select, update
 
 from kervan.common.crypto import generate_token, hash_token
-from kervan.common.database import Transaction
+from kervan.common.database.transaction import Transaction
 from kervan.common.errors import UnauthenticatedError
 from kervan.staff.models import StaffSession, StaffUser
 

@@ -20,7 +20,6 @@ from kervan.staff.console import (
     Visitor,
     set_cookie,
 )
-from kervan.staff.registry import list_menu_items
 from kervan.staff.routing import SIGN_IN_PATH, ConsoleRoute
 
 STATIC_DIRECTORY = Path(__file__).parent / "static"
@@ -51,7 +50,7 @@ class LanguageForm(Schema):
 
 @router.get("")
 async def open_first_page(staff: SignedInStaff) -> Response:
-    return staff.redirect_to(list_menu_items()[0].path)
+    return staff.redirect_to(staff.list_pages()[0].path)
 
 
 @router.get("/sign-in")

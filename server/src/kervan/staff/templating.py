@@ -10,7 +10,7 @@ from typing import Any
 from jinja2 import Environment, FileSystemLoader, StrictUndefined
 
 from kervan.common.calendar import ISTANBUL
-from kervan.common.models import generate_id
+from kervan.common.database.models import generate_id
 from kervan.common.money import Currency, format_money
 from kervan.common.text import Language, LocalizedText
 

@@ -7,7 +7,7 @@ from sqlalchemy import select
 
 from kervan.common.audit import record_audit_event
 from kervan.common.crypto import hash_with_key
-from kervan.common.database import Transaction
+from kervan.common.database.transaction import Transaction
 from kervan.common.errors import ConflictError, NotFoundError
 from kervan.common.identifiers import Phone
 from kervan.common.schemas import Name, Schema

@@ -2,8 +2,8 @@ from datetime import timedelta
 
 from sqlalchemy import delete
 
+from kervan.common.jobs.timed_jobs import TimedJob, delete_in_batches
 from kervan.common.services import Services
-from kervan.common.timed_jobs import TimedJob, delete_in_batches
 from kervan.trading.models import FxTrade, FxTradeStatus
 
 UNUSED_QUOTE_RETENTION = timedelta(days=7)

@@ -3,16 +3,16 @@ from datetime import timedelta
 from decimal import Decimal
 
 from kervan.accounts.service import can_take_payments
-from kervan.approval_requests.limits import exceeds_limit
 from kervan.auth.actor import Actor
 from kervan.auth.caller import Caller
 from kervan.auth.errors import AccountNotUsableError
 from kervan.auth.policy import AccountAccess, Capability, get_account_access, get_payment_access
-from kervan.common.database import Transaction
+from kervan.common.database.transaction import Transaction
 from kervan.common.money import MINOR_UNIT, ZERO, Currency
 from kervan.gateways.rates import FeedRate
 from kervan.ledger.accounts import get_available_balance, require_open_account
 from kervan.ledger.models import Account
+from kervan.payment_controls.limits import exceeds_limit
 from kervan.rates.live import consume_quote_limit, fetch_live_rates, get_fresh_rate
 from kervan.trading import pricing
 from kervan.trading.errors import SameCurrencyError, TradeTooLargeError, TradeTooSmallError

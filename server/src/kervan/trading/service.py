@@ -1,35 +1,40 @@
-from kervan.approval_requests.limits import require_within_limit
 from kervan.auth.actor import Actor, record_user_action
 from kervan.auth.policy import list_account_access
-from kervan.common.database import Transaction
+from kervan.common.database.transaction import Transaction
 from kervan.common.errors import NotFoundError
 from kervan.common.references import generate_reference
 from kervan.ledger.accounts import lock_accounts
 from kervan.ledger.journal import Line, post_journal_entry
 from kervan.ledger.models import BankAccount, PostingKind, SubjectType
+from kervan.payment_controls.drafts import DraftKind, lock_draft
+from kervan.payment_controls.limits import require_within_limit
+from kervan.payment_controls.payments import Payment, PaymentKind
 from kervan.trading.errors import QuoteExpiredError, QuoteUsedError
 from kervan.trading.models import FxTrade, FxTradeStatus
 from kervan.trading.quotes import get_trade_accounts
 from kervan.trading.schemas import FxTradeRequest, FxTradeResponse
 from kervan.trading.terms import describe_terms
 
+QUOTES = DraftKind(
+    FxTrade,
+    get_owner_id=lambda quote: quote.user_id,
+    is_unsubmitted=lambda quote: quote.status is FxTradeStatus.QUOTED,
+    get_expiry_time=lambda quote, _: quote.expires_at,
+    status_error_type=QuoteUsedError,
+    expiry_error_type=QuoteExpiredError,
+)
+
 
 def execute_trade(
     transaction: Transaction, actor: Actor, request: FxTradeRequest
 ) -> FxTradeResponse:
     now = transaction.now
-    quote = transaction.get_record(FxTrade, request.quote_id, lock=True)
-    if quote.user_id != actor.user_id:
-        raise NotFoundError("FxTrade", quote.id)
+    quote = lock_draft(transaction, actor, QUOTES, request.quote_id)
     # Both at once, in id order: the limit check would otherwise lock the source first.
     lock_accounts(transaction, [quote.from_account_id, quote.to_account_id])
     access, _ = get_trade_accounts(transaction, actor, quote.from_account_id, quote.to_account_id)
-    if quote.status is not FxTradeStatus.QUOTED:
-        raise QuoteUsedError(f"quote_id={quote.id} has been traded")
-    if quote.expires_at <= now:
-        raise QuoteExpiredError(f"quote_id={quote.id} expired at {quote.expires_at}")
-
-    require_within_limit(transaction, actor, access, quote.from_amount)
+    payment = Payment(PaymentKind.TRADE, quote.id, quote.from_amount)
+    require_within_limit(transaction, actor, access, payment)
     pair = describe_terms(quote).pair
     post_journal_entry(transaction, SubjectType.FX_TRADE, quote.id, _build_lines(quote, pair))
     trade = transaction.update_record(

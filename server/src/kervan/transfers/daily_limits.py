@@ -10,7 +10,7 @@ from kervan.auth.actor import Actor, record_user_action
 from kervan.auth.challenges import consume_challenge, send_challenge
 from kervan.auth.schemas import ChallengeResponse
 from kervan.common.calendar import get_local_date
-from kervan.common.database import Transaction
+from kervan.common.database.transaction import Transaction
 from kervan.common.errors import ForbiddenError, ServiceUnavailableError
 from kervan.common.money import ZERO, Currency, localize_money, round_amount
 from kervan.common.text import LocalizedText

@@ -7,14 +7,14 @@ from decimal import Decimal
 from functools import partial
 
 from kervan.accounts.service import can_take_payments, find_account_by_iban
-from kervan.approval_requests.limits import exceeds_limit
 from kervan.auth.actor import Actor
 from kervan.auth.policy import get_payment_access
-from kervan.common.database import Transaction
+from kervan.common.database.transaction import Transaction
 from kervan.common.money import Currency
 from kervan.common.references import generate_reference
 from kervan.ledger.accounts import get_available_balance, require_funds
 from kervan.ledger.models import Account
+from kervan.payment_controls.limits import exceeds_limit
 from kervan.transfers import errors, terms
 from kervan.transfers.banks import is_own_bank
 from kervan.transfers.daily_limits import require_within_daily_limit

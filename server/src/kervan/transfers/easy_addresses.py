@@ -5,7 +5,7 @@ from anyio import to_thread
 from kervan.auth.actor import Actor, record_user_action
 from kervan.auth.caller import Caller
 from kervan.auth.policy import Capability, get_payment_access, list_account_access
-from kervan.common.database import Transaction
+from kervan.common.database.transaction import Transaction
 from kervan.common.errors import ForbiddenError
 from kervan.common.identifiers import mask_phone
 from kervan.common.money import Currency

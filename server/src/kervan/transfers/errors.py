@@ -21,14 +21,6 @@ class TransferTypeUnavailableError(InvalidRequestError):
     code = "transfer_type_unavailable"
 
 
-class DraftExpiredError(ConflictError):
-    code = "draft_expired"
-
-
-class DraftChangedError(ConflictError):
-    code = "draft_changed"
-
-
 class TransferStatusError(ConflictError):
     code = "transfer_already_processed"
 

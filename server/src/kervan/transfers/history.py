@@ -5,9 +5,9 @@ from sqlalchemy import select
 from kervan.auth.actor import Actor
 from kervan.auth.models import User
 from kervan.auth.policy import get_account_access, list_account_access
-from kervan.common.database import Transaction
+from kervan.common.database.paging import fetch_page
+from kervan.common.database.transaction import Transaction
 from kervan.common.errors import NotFoundError
-from kervan.common.paging import fetch_page
 from kervan.common.schemas import Page
 from kervan.transfers.cancellation import may_cancel_transfer
 from kervan.transfers.models import WAITING_STATUSES, Transfer, TransferStatus

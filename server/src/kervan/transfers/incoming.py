@@ -4,9 +4,9 @@ from sqlalchemy import bindparam, select
 from sqlalchemy.dialects.mysql import insert
 
 from kervan.accounts.service import can_take_payments, find_account_by_iban
-from kervan.common.database import Transaction
+from kervan.common.database.models import generate_id
+from kervan.common.database.transaction import Transaction
 from kervan.common.errors import NotFoundError
-from kervan.common.models import generate_id
 from kervan.common.money import Currency
 from kervan.ledger.journal import Line, post_journal_entry
 from kervan.ledger.models import Account, AccountStatus, BankAccount, PostingKind, SubjectType

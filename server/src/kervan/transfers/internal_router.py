@@ -1,7 +1,7 @@
 from fastapi import APIRouter
 
-from kervan.common.callbacks import SIGNED_CALLBACK
-from kervan.common.web import AppServices
+from kervan.common.http.app import AppServices
+from kervan.common.http.callbacks import SIGNED_CALLBACK
 from kervan.transfers import incoming
 from kervan.transfers.schemas import (
     IncomingPaymentRequest,

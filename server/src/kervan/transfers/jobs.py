@@ -3,15 +3,15 @@ from datetime import timedelta
 from sqlalchemy import delete, select
 
 from kervan.common.calendar import get_local_date
-from kervan.common.database import Transaction
-from kervan.common.models import JsonObject
-from kervan.common.services import Services
-from kervan.common.timed_jobs import (
+from kervan.common.database.models import JsonObject
+from kervan.common.database.transaction import Transaction
+from kervan.common.jobs.timed_jobs import (
     UNUSED_DRAFT_RETENTION,
     TimedJob,
     delete_in_batches,
     process_each_record,
 )
+from kervan.common.services import Services
 from kervan.gateways.payments import InterbankPayment
 from kervan.transfers.execution import SUBMIT_PAYMENT_TOPIC, fail_transfer, send_queued_transfer
 from kervan.transfers.models import Transfer, TransferStatus, TransferType

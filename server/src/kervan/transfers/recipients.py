@@ -8,8 +8,8 @@ from kervan.accounts.service import can_take_payments, find_account_by_iban
 from kervan.auth.actor import Actor
 from kervan.auth.models import Customer
 from kervan.auth.policy import list_account_access
-from kervan.common.database import Transaction
-from kervan.common.paging import force_index
+from kervan.common.database.paging import force_index
+from kervan.common.database.transaction import Transaction
 from kervan.common.rate_limits import consume_rate_limit
 from kervan.common.schemas import Page
 from kervan.common.text import mask_name

@@ -5,9 +5,9 @@ from typing import Literal
 from pydantic import computed_field
 
 from kervan.auth.schemas import OtpProof
+from kervan.common.database.paging import PageRequest
 from kervan.common.identifiers import Iban
 from kervan.common.money import Amount, Currency, PositiveAmount
-from kervan.common.paging import PageRequest
 from kervan.common.schemas import Description, Id, Name, Schema
 from kervan.transfers.easy_address_format import EasyAddress
 from kervan.transfers.models import (

@@ -1,28 +1,24 @@
 """A customer's transfer, from the draft to the one-time code that submits it."""
 
-from dataclasses import dataclass
-from datetime import timedelta
-from typing import cast
-
-from sqlalchemy import bindparam, select
-
-from kervan.approval_requests.limits import exceeds_limit
-from kervan.approval_requests.service import require_eligible_approvers
 from kervan.auth.actor import Actor, record_user_action
 from kervan.auth.challenges import consume_challenge, send_challenge
 from kervan.auth.policy import AccountAccess, get_payment_access
 from kervan.auth.schemas import ChallengeResponse
-from kervan.common.database import Transaction
-from kervan.common.errors import NotFoundError
+from kervan.common.database.transaction import Transaction
 from kervan.common.money import localize_money
 from kervan.common.text import LocalizedText
+from kervan.payment_controls.approval_requests import require_eligible_approvers
+from kervan.payment_controls.drafts import DraftKind, get_default_expiry_time, lock_draft
+from kervan.payment_controls.errors import DraftChangedError
+from kervan.payment_controls.limits import exceeds_limit
 from kervan.transfers import terms
+from kervan.transfers.approval import dispatch_transfer
 from kervan.transfers.banks import get_bank_name
 from kervan.transfers.daily_limits import require_transfer_within_daily_limit
 from kervan.transfers.drafts import insert_draft
-from kervan.transfers.errors import DraftChangedError, DraftExpiredError, TransferStatusError
-from kervan.transfers.execution import dispatch_transfer, get_audit_details
-from kervan.transfers.models import WAITING_STATUSES, DailyTransferLimit, Transfer, TransferStatus
+from kervan.transfers.errors import TransferStatusError
+from kervan.transfers.execution import get_audit_details
+from kervan.transfers.models import WAITING_STATUSES, Transfer, TransferStatus
 from kervan.transfers.schemas import (
     TransferDetailResponse,
     TransferDraftRequest,
@@ -35,25 +31,13 @@ CHALLENGE_ACTION = LocalizedText(
     en="send {amount} to {name} (···{iban})",
 )
 
-# The limit comes with the draft, so submitting costs a customer who has none no extra statement.
-LOCK_DRAFT = (
-    select(
-        Transfer,
-        select(DailyTransferLimit.amount)
-        .where(DailyTransferLimit.id == Transfer.customer_id)
-        .scalar_subquery()
-        .label("daily_limit"),
-    )
-    .where(Transfer.id == bindparam("draft_id"))
-    .with_for_update()
+TRANSFER_DRAFTS = DraftKind(
+    Transfer,
+    get_owner_id=lambda draft: draft.maker_id,
+    is_unsubmitted=lambda draft: draft.status is TransferStatus.DRAFT,
+    get_expiry_time=get_default_expiry_time,
+    status_error_type=TransferStatusError,
 )
-
-
-@dataclass(frozen=True, slots=True)
-class Submission:
-    draft: Transfer
-    access: AccountAccess
-    has_daily_limit: bool
 
 
 def create_draft(
@@ -71,7 +55,7 @@ def create_draft(
 def send_draft_challenge(
     transaction: Transaction, actor: Actor, draft_id: str
 ) -> ChallengeResponse:
-    draft = _lock_submittable_draft(transaction, actor, draft_id).draft
+    draft, _ = _lock_submittable_draft(transaction, actor, draft_id)
     action = CHALLENGE_ACTION.fill_template(
         name=draft.to_name,
         iban=draft.to_iban[-4:],
@@ -90,14 +74,12 @@ def send_draft_challenge(
 def submit_draft(
     transaction: Transaction, actor: Actor, request: TransferSubmitRequest
 ) -> TransferDetailResponse:
-    submission = _lock_submittable_draft(transaction, actor, request.draft_id)
-    draft = submission.draft
+    draft, access = _lock_submittable_draft(transaction, actor, request.draft_id)
     consume_challenge(
         transaction, request, purpose=CHALLENGE_PURPOSE, owner_id=actor.user_id, subject=draft.id
     )
-    if submission.has_daily_limit:
-        require_transfer_within_daily_limit(transaction, actor, draft)
-    transfer = dispatch_transfer(transaction, actor, submission.access, draft)
+    require_transfer_within_daily_limit(transaction, actor, draft)
+    transfer = dispatch_transfer(transaction, actor, access, draft)
     record_transfer_action(transaction, actor, transfer)
     response = describe_transfer(transaction, transfer)
     response.can_cancel = transfer.status in WAITING_STATUSES
@@ -128,22 +110,16 @@ def describe_draft(
     return response
 
 
-def _lock_submittable_draft(transaction: Transaction, actor: Actor, draft_id: str) -> Submission:
+def _lock_submittable_draft(
+    transaction: Transaction, actor: Actor, draft_id: str
+) -> tuple[Transfer, AccountAccess]:
     settings, now = transaction.settings, transaction.now
-    row = transaction.execute(LOCK_DRAFT, draft_id=draft_id).one_or_none()
-    if row is None or row.maker_id != actor.user_id:
-        raise NotFoundError("Transfer", draft_id)
-    draft = cast(Transfer, row)
+    draft = lock_draft(transaction, actor, TRANSFER_DRAFTS, draft_id)
     access = get_payment_access(transaction, actor, draft.from_account_id)
-    if draft.status is not TransferStatus.DRAFT:
-        raise TransferStatusError(f"draft_id={draft_id} already has status={draft.status}")
-    if draft.created_at + timedelta(seconds=settings.draft_ttl_seconds) <= now:
-        raise DraftExpiredError(f"draft_id={draft_id} has expired")
-
     fee = terms.calculate_transfer_fee(
         settings, draft.type, draft.amount, draft.currency, draft.is_own_account
     )
     execution_date = terms.get_execution_date(settings, draft.type, now)
     if (fee, execution_date) != (draft.fee, draft.execution_date):
         raise DraftChangedError(f"the terms are now fee={fee}, execution_date={execution_date}")
-    return Submission(draft, access, has_daily_limit=row.daily_limit is not None)
+    return draft, access

@@ -10,7 +10,7 @@ from sqlalchemy import bindparam, func, select
 from kervan.accounts.balance_history import get_balances_before
 from kervan.auth.actor import Actor
 from kervan.common.calendar import get_local_date, get_start_of_day
-from kervan.common.database import Transaction
+from kervan.common.database.transaction import Transaction
 from kervan.common.errors import ForbiddenError
 from kervan.common.money import ZERO, Currency, round_amount
 from kervan.ledger.models import Account

@@ -2,7 +2,7 @@
 
 from dev.factories import generate_phone
 from dev.qr_codes import ATM_CODE, BAKERY_CODE
-from kervan.common.models import generate_id
+from kervan.common.database.models import generate_id
 from kervan.gateways.payments import EasyAddressEntry
 from tests.permissions import access
 from tests.permissions.route_case import RouteCase, build_request

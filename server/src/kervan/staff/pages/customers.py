@@ -5,17 +5,16 @@ from fastapi import Query, Response
 
 from kervan.auth.passwords import generate_temporary_password
 from kervan.cards.models import CardKind
-from kervan.common.paging import PageRequest
+from kervan.common.database.paging import PageRequest
 from kervan.common.schemas import Id, PathId
 from kervan.common.text import LocalizedText
 from kervan.gateways.cards import CardIssueRequest
 from kervan.staff import customers
 from kervan.staff.console import SignedInStaff
-from kervan.staff.registry import MenuItem
+from kervan.staff.page import StaffPage
 from kervan.staff.routing import create_page_router
 
 PATH = "/staff/customers"
-MENU_ITEM = MenuItem(PATH, LocalizedText("Müşteriler", "Customers"), sort_order=90)
 
 COMPANY_CREATED = LocalizedText(
     "Şirket oluşturuldu. Yöneticinin geçici şifresi SMS ile gönderildi.",
@@ -31,6 +30,7 @@ ERROR_TEXTS = {
 }
 
 router = create_page_router(PATH)
+PAGE = StaffPage(LocalizedText("Müşteriler", "Customers"), router)
 
 
 @router.get("")

@@ -2,8 +2,8 @@ from typing import Literal
 
 from fastapi import Response
 
-from kervan.common.database import Transaction
-from kervan.common.paging import PageRequest
+from kervan.common.database.paging import PageRequest
+from kervan.common.database.transaction import Transaction
 from kervan.common.schemas import Id, Name, PathId, Schema
 from kervan.common.text import LocalizedText
 from kervan.financing import review, review_queries
@@ -12,11 +12,10 @@ from kervan.financing.models import UNDECIDED_STATUSES, FinancingStatus
 from kervan.staff.audit import record_staff_action
 from kervan.staff.console import SignedInStaff
 from kervan.staff.models import StaffUser
-from kervan.staff.registry import MenuItem
+from kervan.staff.page import StaffPage
 from kervan.staff.routing import create_page_router
 
 PATH = "/staff/financing"
-MENU_ITEM = MenuItem(PATH, LocalizedText("Finansman", "Financing"), sort_order=20)
 
 STATUSES_BY_VIEW = {
     "waiting": UNDECIDED_STATUSES,
@@ -38,6 +37,7 @@ ERROR_TEXTS = {
 }
 
 router = create_page_router(PATH)
+PAGE = StaffPage(LocalizedText("Finansman", "Financing"), router)
 
 
 class RejectionForm(Schema):

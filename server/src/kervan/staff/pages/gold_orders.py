@@ -5,18 +5,17 @@ from pydantic import BaseModel, BeforeValidator
 
 from kervan.auth.models import User
 from kervan.auth.schemas import SixDigits
-from kervan.common.database import Transaction
-from kervan.common.paging import PageRequest
+from kervan.common.database.paging import PageRequest
+from kervan.common.database.transaction import Transaction
 from kervan.common.schemas import Id, PathId
 from kervan.common.text import LocalizedText
 from kervan.gold_orders import fulfilment
 from kervan.gold_orders.models import GoldOrderStatus
 from kervan.staff.console import SignedInStaff
-from kervan.staff.registry import MenuItem
+from kervan.staff.page import StaffPage
 from kervan.staff.routing import create_page_router
 
 PATH = "/staff/gold-orders"
-MENU_ITEM = MenuItem(PATH, LocalizedText("Altın siparişleri", "Gold orders"), sort_order=30)
 
 ORDER_UPDATED = LocalizedText(
     "Sipariş güncellendi ve müşteriye bildirildi.", "Order updated. The customer was notified."
@@ -43,6 +42,7 @@ class AdvanceForm(BaseModel):
 
 
 router = create_page_router(PATH)
+PAGE = StaffPage(LocalizedText("Altın siparişleri", "Gold orders"), router)
 
 
 @router.get("")

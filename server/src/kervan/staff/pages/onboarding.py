@@ -3,7 +3,7 @@ from typing import Annotated, Literal
 from fastapi import Query, Response
 
 from kervan.auth.passwords import generate_temporary_password
-from kervan.common.paging import PageRequest
+from kervan.common.database.paging import PageRequest
 from kervan.common.schemas import Id, PathId, Schema
 from kervan.common.text import LocalizedText
 from kervan.onboarding import assignment, calls, decisions
@@ -12,12 +12,11 @@ from kervan.onboarding.models import CallRole, IdCardSide, OnboardingRejection
 from kervan.onboarding.schemas import CallJoinResponse, CallSignal
 from kervan.staff import onboarding_cases
 from kervan.staff.console import SignedInStaff
-from kervan.staff.registry import MenuItem
+from kervan.staff.page import StaffPage
 from kervan.staff.routing import create_page_router
 
 PATH = "/staff/onboarding"
 DECIDED_PAGE_SIZE = 20
-MENU_ITEM = MenuItem(PATH, LocalizedText("Müşteri edinimi", "Onboarding"), sort_order=10)
 
 NOTHING_TAKEN = LocalizedText(
     "Alınacak başvuru kalmadı; liste yenilendi.",
@@ -45,6 +44,7 @@ APPROVAL_ERROR_TEXTS = {
 }
 
 router = create_page_router(PATH)
+PAGE = StaffPage(LocalizedText("Müşteri edinimi", "Onboarding"), router)
 
 
 class TakeForm(Schema):

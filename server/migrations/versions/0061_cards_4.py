@@ -1,0 +1,8 @@
+"""Reserved."""
+
+revision = "0061"
+down_revision = "0060"
+
+
+def upgrade() -> None:
+    pass

@@ -1,0 +1,8 @@
+"""Reserved."""
+
+revision = "0067"
+down_revision = "0066"
+
+
+def upgrade() -> None:
+    pass

@@ -1,0 +1,21 @@
+from collections.abc import Iterator
+from contextlib import contextmanager
+
+from kervan.common.database.transaction import Transaction
+from kervan.common.errors import ApiError
+
+
+@contextmanager
+def roll_back_on_refusal(transaction: Transaction) -> Iterator[None]:
+    """Undo the block's writes if it raises an ApiError, and keep the rest of the transaction.
+
+    `with begin_nested()` would roll back on any error. A deadlock discards the savepoint, so that
+    rollback would fail and hide the deadlock from the retry.
+    """
+    savepoint = transaction.connection.begin_nested()
+    try:
+        yield
+    except ApiError:
+        savepoint.rollback()
+        raise
+    savepoint.commit()

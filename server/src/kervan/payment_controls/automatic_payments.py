@@ -1,0 +1,45 @@
+"""Collects what falls due without a tap. An account pays its items in one fixed order."""
+
+from collections.abc import Callable, Sequence
+from dataclasses import dataclass
+from datetime import date, datetime, timedelta
+
+from sqlalchemy import Select, select, union
+
+from kervan.common.calendar import ISTANBUL
+from kervan.common.database.transaction import Transaction
+from kervan.common.jobs.timed_jobs import TimedJob, process_each_record
+from kervan.common.services import Services
+from kervan.common.settings import Settings
+
+
+@dataclass(frozen=True, slots=True)
+class AutomaticPayments:
+    """One kind of automatic payment. Both functions take the latest date that is due."""
+
+    # Selects the paying accounts that `collect` would change something for. An item that failed
+    # for lack of funds is selected again only once its account can pay it.
+    select_account_ids: Callable[[date], Select[str]]
+    # Pays one account's due items, oldest first. It records a refused item and goes on.
+    collect: Callable[[Transaction, str, date], None]
+
+
+def get_latest_due_date(settings: Settings, now: datetime) -> date:
+    """Every kind falls due at the same time of day, so that their order decides who is paid."""
+    local = now.astimezone(ISTANBUL)
+    is_today_due = local.time() >= settings.scheduled_transfer_time
+    return local.date() if is_today_due else local.date() - timedelta(days=1)
+
+
+def create_collection_job(kinds: Sequence[AutomaticPayments]) -> TimedJob:
+    def collect_automatic_payments(services: Services) -> None:
+        due_date = get_latest_due_date(services.settings, services.clock.get_time())
+
+        def collect_from_account(transaction: Transaction, account_id: str) -> None:
+            for kind in kinds:
+                kind.collect(transaction, account_id, due_date)
+
+        accounts = union(*(kind.select_account_ids(due_date) for kind in kinds)).subquery()
+        process_each_record(services, select(accounts.c[0]).distinct(), collect_from_account)
+
+    return TimedJob(collect_automatic_payments, timedelta(seconds=30))

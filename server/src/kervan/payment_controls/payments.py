@@ -1,0 +1,30 @@
+from dataclasses import dataclass
+from decimal import Decimal
+from enum import StrEnum
+
+from kervan.common.money import ZERO
+
+
+class PaymentKind(StrEnum):
+    TRANSFER = "transfer"
+    BULK_PAYMENT = "bulk_payment"
+    LOAN_REPAYMENT = "loan_repayment"
+    TRADE = "trade"
+    GOLD_ORDER = "gold_order"
+    PARTICIPATION_DEPOSIT = "participation_deposit"
+    # A card charge that starts in the app, such as a QR payment.
+    CARD_PURCHASE = "card_purchase"
+    CARD_DEBT_PAYMENT = "card_debt_payment"
+    ATM_WITHDRAWAL = "atm_withdrawal"
+
+
+@dataclass(frozen=True, slots=True)
+class Payment:
+    """What limits and approvals know of any payment. Amounts are in the account's currency."""
+
+    kind: PaymentKind
+    # The id of the record that is paid, by which its limit is released.
+    subject_id: str
+    amount: Decimal
+    fee: Decimal = ZERO
+    counterparty: str = ""

@@ -1,0 +1,42 @@
+"""What each package reports about the payments that it will make or ask for."""
+
+from collections.abc import Callable
+from dataclasses import dataclass
+from datetime import date
+from decimal import Decimal
+from enum import StrEnum
+
+from kervan.auth.actor import Actor
+from kervan.common.database.transaction import Transaction
+from kervan.common.money import Currency
+
+
+class UpcomingPaymentKind(StrEnum):
+    """In the order in which an account pays them on one day."""
+
+    FINANCING_INSTALLMENT = "financing_installment"
+    CARD_STATEMENT = "card_statement"
+    BILL = "bill"
+    SCHEDULED_TRANSFER = "scheduled_transfer"
+    PAYROLL = "payroll"
+    SAVING_ORDER = "saving_order"
+
+
+@dataclass(frozen=True, slots=True)
+class UpcomingPayment:
+    kind: UpcomingPaymentKind
+    # The record that the app opens: a loan, card, subscription, schedule, bulk payment or order.
+    subject_id: str
+    counterparty: str
+    # In the past for an overdue item.
+    due_date: date
+    # Fees included.
+    amount: Decimal
+    currency: Currency
+    # None if the customer has named no account to pay from.
+    account_id: str | None
+    is_automatic: bool
+
+
+# Returns the unpaid items that the actor can see, due on or before the date.
+UpcomingPaymentSource = Callable[[Transaction, Actor, date], list[UpcomingPayment]]

@@ -1,0 +1,35 @@
+"""Every module that declares a table. The drift test fails when one is missing."""
+
+from sqlalchemy import MetaData
+
+import kervan.auth.models
+import kervan.bulk_payments.models
+import kervan.cards.models
+import kervan.common.audit
+import kervan.common.files.storage
+import kervan.common.idempotency
+import kervan.common.jobs.outbox
+import kervan.common.rate_limits
+import kervan.financing.models
+import kervan.gold_orders.models
+import kervan.ledger.models
+import kervan.loans.models
+import kervan.locations.models
+import kervan.login.models
+import kervan.notifications.models
+import kervan.onboarding.models
+import kervan.participation.models
+import kervan.password_reset.models
+import kervan.payment_controls.models
+import kervan.qr.models
+import kervan.rates.models
+import kervan.saved_transactions.models
+import kervan.scheduled_transfers.models
+import kervan.staff.models
+import kervan.trading.models
+import kervan.transfers.models
+from kervan.common.database.models import Base
+
+
+def load_metadata() -> MetaData:
+    return Base.metadata
