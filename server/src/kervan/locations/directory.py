@@ -5,7 +5,8 @@ from datetime import date, timedelta
 from pydantic import Field
 from sqlalchemy import select
 
-from kervan.common.calendar import get_local_date, is_half_day, is_public_holiday
+from kervan.common.business_days import load_business_calendar
+from kervan.common.calendar import get_local_date
 from kervan.common.database.transaction import Transaction
 from kervan.common.schemas import Schema
 from kervan.locations.cities import CITIES
@@ -58,8 +59,9 @@ def _build_calendar(transaction: Transaction) -> OpeningCalendar:
     """Cover this year and the next, so that the document's ETag does not change every day."""
     first_day = get_local_date(transaction.now).replace(month=1, day=1)
     days = [first_day + timedelta(days=offset) for offset in range(CALENDAR_DAY_COUNT)]
+    calendar = load_business_calendar(transaction)
     return OpeningCalendar(
-        holidays=list(filter(is_public_holiday, days)),
-        half_days=list(filter(is_half_day, days)),
+        holidays=list(filter(calendar.is_public_holiday, days)),
+        half_days=list(filter(calendar.is_half_day, days)),
         half_day_closing_time=f"{transaction.settings.branch_half_day_closing_time:%H:%M}",
     )
