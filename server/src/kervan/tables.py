@@ -6,6 +6,7 @@ import kervan.auth.models
 import kervan.bulk_payments.models
 import kervan.cards.models
 import kervan.common.audit
+import kervan.common.business_days
 import kervan.common.files.storage
 import kervan.common.idempotency
 import kervan.common.jobs.outbox
@@ -14,6 +15,7 @@ import kervan.financing.models
 import kervan.gold_orders.models
 import kervan.ledger.models
 import kervan.loans.models
+import kervan.loans.published_rates
 import kervan.locations.models
 import kervan.login.models
 import kervan.notifications.models

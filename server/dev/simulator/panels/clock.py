@@ -24,12 +24,12 @@ router = APIRouter(route_class=PanelRoute)
 
 
 def load_context(services: DevServices) -> dict[str, Any]:
-    settings, now = services.settings, services.clock.get_time()
+    run = services.run_in_transaction_sync
     return {
         "steps": STEP_MINUTES,
         "max_step_minutes": MAX_STEP_MINUTES,
-        "is_eft_closed": must_wait_for_eft_hours(settings, TransferType.EFT, now),
-        "eft_date": get_execution_date(settings, TransferType.EFT, now),
+        "is_eft_closed": run(must_wait_for_eft_hours, TransferType.EFT),
+        "eft_date": run(get_execution_date, TransferType.EFT),
     }
 
 

@@ -13,4 +13,4 @@ router = APIRouter(tags=["calculators"])
 async def estimate_financing(
     query: Annotated[FinancingEstimateRequest, Query()], services: AppServices
 ) -> FinancingEstimateResponse:
-    return service.estimate_financing(services.settings, query)
+    return await services.run_in_transaction(service.estimate_financing, query)

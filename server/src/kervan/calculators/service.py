@@ -1,19 +1,20 @@
 from dataclasses import replace
 
 from kervan.calculators.schemas import FinancingEstimateRequest, FinancingEstimateResponse
+from kervan.common.database.transaction import Transaction
 from kervan.common.money import ZERO
-from kervan.common.settings import Settings
 from kervan.loans.products import get_max_term_months, get_published_pricing
 from kervan.loans.schedule import build_schedule, calculate_installment
 from kervan.loans.schemas import ScheduleRowResponse
 
 
 def estimate_financing(
-    settings: Settings, request: FinancingEstimateRequest
+    transaction: Transaction, request: FinancingEstimateRequest
 ) -> FinancingEstimateResponse:
     """Price any term, also one above `max_term_months`, which only an application enforces."""
+    settings = transaction.settings
     amount, term_months = request.amount, request.term_months
-    published = get_published_pricing(settings, request.product, request.is_commercial)
+    published = get_published_pricing(transaction, request.product, request.is_commercial)
     rate = request.monthly_profit_rate
     pricing = published if rate is None else replace(published, monthly_profit_rate=rate)
     schedule = build_schedule(amount, term_months, pricing)

@@ -33,7 +33,7 @@ def submit_application(
     require_payable_seller(transaction, actor.customer_id, request.seller_iban)
     _require_below_open_application_limit(transaction, actor.customer_id)
 
-    pricing = get_published_pricing(transaction.settings, request.product, actor.is_corporate)
+    pricing = get_published_pricing(transaction, request.product, actor.is_corporate)
     schedule = build_schedule(request.amount, request.term_months, pricing)
     application = transaction.insert_record(
         FinancingApplication(

@@ -7,7 +7,8 @@ from dateutil.relativedelta import relativedelta
 from sqlalchemy import select
 
 from kervan.accounts.service import can_take_payments
-from kervan.common.calendar import get_local_date, get_next_business_day, is_business_day
+from kervan.common.business_days import BusinessCalendar, load_business_calendar
+from kervan.common.calendar import get_local_date
 from kervan.common.database.transaction import Transaction
 from kervan.common.money import Currency
 from kervan.common.references import generate_reference
@@ -36,11 +37,11 @@ def open_loan(transaction: Transaction, terms: FinancingTerms) -> Loan:
             created_at=transaction.now,
         )
     )
-    today = get_local_date(transaction.now)
+    today, calendar = get_local_date(transaction.now), load_business_calendar(transaction)
     transaction.insert_records(
         [
             LoanInstallment(
-                loan_id=loan.id, due_date=_get_due_date(today, row.number), **asdict(row)
+                loan_id=loan.id, due_date=_get_due_date(calendar, today, row.number), **asdict(row)
             )
             for row in build_agreed_schedule(loan)
         ]
@@ -71,6 +72,6 @@ def cancel_loan(transaction: Transaction, loan_id: str) -> None:
     transaction.update_record(Loan, loan, status=LoanStatus.CANCELLED, paid_installment_count=0)
 
 
-def _get_due_date(opening_date: date, installment_number: int) -> date:
+def _get_due_date(calendar: BusinessCalendar, opening_date: date, installment_number: int) -> date:
     day = opening_date + relativedelta(months=installment_number)
-    return day if is_business_day(day) else get_next_business_day(day)
+    return calendar.get_business_day_on_or_after(day)

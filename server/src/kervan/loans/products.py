@@ -1,31 +1,24 @@
-"""Each product's published rate, taxes and longest term. No I/O."""
+"""Each product's published rate, taxes and longest term."""
 
 from decimal import Decimal
 
+from kervan.common.database.transaction import Transaction
 from kervan.common.settings import Settings
 from kervan.loans.models import FinancingProduct, FinancingTerms
+from kervan.loans.published_rates import get_published_profit_rate
 from kervan.loans.schedule import Pricing, ScheduleRow, build_schedule
 
 
 def get_published_pricing(
-    settings: Settings, product: FinancingProduct, is_commercial: bool
+    transaction: Transaction, product: FinancingProduct, is_commercial: bool
 ) -> Pricing:
+    settings = transaction.settings
+    rate = get_published_profit_rate(transaction, product, is_commercial)
     if is_commercial:
-        return Pricing(
-            settings.commercial_profit_rate,
-            settings.commercial_kkdf_rate,
-            settings.commercial_bsmv_rate,
-        )
+        return Pricing(rate, settings.commercial_kkdf_rate, settings.commercial_bsmv_rate)
     if product is FinancingProduct.HOUSING:
-        return Pricing(
-            settings.housing_profit_rate, settings.housing_kkdf_rate, settings.housing_bsmv_rate
-        )
-    is_vehicle = product is FinancingProduct.VEHICLE
-    return Pricing(
-        settings.vehicle_profit_rate if is_vehicle else settings.general_goods_profit_rate,
-        settings.consumer_kkdf_rate,
-        settings.consumer_bsmv_rate,
-    )
+        return Pricing(rate, settings.housing_kkdf_rate, settings.housing_bsmv_rate)
+    return Pricing(rate, settings.consumer_kkdf_rate, settings.consumer_bsmv_rate)
 
 
 def get_max_term_months(

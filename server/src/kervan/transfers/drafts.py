@@ -65,7 +65,7 @@ def plan_transfer_to(
     fee = terms.calculate_transfer_fee(
         settings, transfer_type, request.amount, source.currency, is_own_account
     )
-    execution_date = terms.get_execution_date(settings, transfer_type, transaction.now)
+    execution_date = terms.get_execution_date(transaction, transfer_type)
     return TransferPlan(
         recipient, is_own_account, available_types, transfer_type, fee, execution_date
     )
@@ -87,7 +87,7 @@ def preview_transfer(
         available_types=plan.available_types,
         fee=plan.fee,
         execution_date=plan.execution_date,
-        is_queued=terms.must_wait_for_eft_hours(transaction.settings, plan.type, transaction.now),
+        is_queued=terms.must_wait_for_eft_hours(transaction, plan.type),
         shortfall=shortfall if shortfall > 0 else None,
         will_need_approval=exceeds_limit(transaction, actor, access, request.amount),
     )

@@ -17,8 +17,7 @@ SUBMIT_PAYMENT_TOPIC = "transfer.submit"
 
 def execute_transfer(transaction: Transaction, transfer: Transfer) -> Transfer:
     """Send the transfer now, or queue an EFT that is outside its hours."""
-    settings, now = transaction.settings, transaction.now
-    if not terms.must_wait_for_eft_hours(settings, transfer.type, now):
+    if not terms.must_wait_for_eft_hours(transaction, transfer.type):
         lines = _build_lines(transfer)
         entry_id = post_journal_entry(transaction, SubjectType.TRANSFER, transfer.id, lines)
         return _mark_as_sent(transaction, transfer, entry_id)
@@ -36,7 +35,7 @@ def execute_transfer(transaction: Transaction, transfer: Transfer) -> Transfer:
         transfer,
         status=TransferStatus.QUEUED,
         hold_id=hold_id,
-        execution_date=terms.get_execution_date(settings, transfer.type, now),
+        execution_date=terms.get_execution_date(transaction, transfer.type),
     )
 
 

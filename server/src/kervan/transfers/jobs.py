@@ -31,7 +31,7 @@ def submit_payment(services: Services, payload: JsonObject) -> None:
 
 def send_queued_transfers(services: Services) -> None:
     now = services.clock.get_time()
-    if must_wait_for_eft_hours(services.settings, TransferType.EFT, now):
+    if services.run_in_transaction_sync(must_wait_for_eft_hours, TransferType.EFT):
         return
     due_ids = select(Transfer.id).where(
         Transfer.status == TransferStatus.QUEUED, Transfer.execution_date <= get_local_date(now)

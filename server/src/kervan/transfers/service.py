@@ -103,9 +103,7 @@ def describe_draft(
     transaction: Transaction, actor: Actor, access: AccountAccess, draft: Transfer
 ) -> TransferDetailResponse:
     response = describe_transfer(transaction, draft)
-    response.will_be_queued = terms.must_wait_for_eft_hours(
-        transaction.settings, draft.type, transaction.now
-    )
+    response.will_be_queued = terms.must_wait_for_eft_hours(transaction, draft.type)
     response.will_need_approval = exceeds_limit(transaction, actor, access, draft.amount)
     return response
 
@@ -113,13 +111,13 @@ def describe_draft(
 def _lock_submittable_draft(
     transaction: Transaction, actor: Actor, draft_id: str
 ) -> tuple[Transfer, AccountAccess]:
-    settings, now = transaction.settings, transaction.now
+    settings = transaction.settings
     draft = lock_draft(transaction, actor, TRANSFER_DRAFTS, draft_id)
     access = get_payment_access(transaction, actor, draft.from_account_id)
     fee = terms.calculate_transfer_fee(
         settings, draft.type, draft.amount, draft.currency, draft.is_own_account
     )
-    execution_date = terms.get_execution_date(settings, draft.type, now)
+    execution_date = terms.get_execution_date(transaction, draft.type)
     if (fee, execution_date) != (draft.fee, draft.execution_date):
         raise DraftChangedError(f"the terms are now fee={fee}, execution_date={execution_date}")
     return draft, access

@@ -1,9 +1,11 @@
-"""Which type a transfer can take, what it costs and when it leaves. No I/O."""
+"""Which type a transfer can take, what it costs and when it leaves."""
 
-from datetime import date, datetime, time
+from datetime import date, time
 from decimal import Decimal
 
-from kervan.common.calendar import ISTANBUL, get_next_business_day, is_business_day, is_half_day
+from kervan.common.business_days import BusinessCalendar, load_business_calendar
+from kervan.common.calendar import ISTANBUL
+from kervan.common.database.transaction import Transaction
 from kervan.common.money import ZERO, Currency, round_amount
 from kervan.common.settings import Settings
 from kervan.transfers.models import TransferType
@@ -34,24 +36,27 @@ def calculate_transfer_fee(
     return round_amount(fee / 2 if transfer_type is TransferType.HAVALE else fee)
 
 
-def must_wait_for_eft_hours(settings: Settings, transfer_type: TransferType, now: datetime) -> bool:
+def must_wait_for_eft_hours(transaction: Transaction, transfer_type: TransferType) -> bool:
     if transfer_type is not TransferType.EFT:
         return False
-    local = now.astimezone(ISTANBUL)
-    closing_time = _get_eft_closing_time(settings, local.date())
+    calendar, settings = load_business_calendar(transaction), transaction.settings
+    local = transaction.now.astimezone(ISTANBUL)
+    closing_time = _get_eft_closing_time(settings, calendar, local.date())
     is_within_hours = settings.eft_opening_time <= local.time() < closing_time
-    return not (is_business_day(local.date()) and is_within_hours)
+    return not (calendar.is_business_day(local.date()) and is_within_hours)
 
 
-def get_execution_date(settings: Settings, transfer_type: TransferType, now: datetime) -> date:
-    local = now.astimezone(ISTANBUL)
+def get_execution_date(transaction: Transaction, transfer_type: TransferType) -> date:
+    local = transaction.now.astimezone(ISTANBUL)
     today = local.date()
     if transfer_type is not TransferType.EFT:
         return today
-    if is_business_day(today) and local.time() < _get_eft_closing_time(settings, today):
-        return today
-    return get_next_business_day(today)
+    calendar = load_business_calendar(transaction)
+    if local.time() < _get_eft_closing_time(transaction.settings, calendar, today):
+        return calendar.get_business_day_on_or_after(today)
+    return calendar.get_next_business_day(today)
 
 
-def _get_eft_closing_time(settings: Settings, day: date) -> time:
-    return settings.eft_half_day_closing_time if is_half_day(day) else settings.eft_closing_time
+def _get_eft_closing_time(settings: Settings, calendar: BusinessCalendar, day: date) -> time:
+    is_half_day = calendar.is_half_day(day)
+    return settings.eft_half_day_closing_time if is_half_day else settings.eft_closing_time
