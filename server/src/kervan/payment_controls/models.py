@@ -46,6 +46,37 @@ class ApprovalRequest(Entity, kw_only=True):
     decided_at: Mapped[datetime | None] = mapped_column(default=None)
 
 
+class ApprovalSignature(Base, kw_only=True):
+    """The first approval of a request that needs two. The last one is its `approver_id`."""
+
+    __tablename__ = "approval_signatures"
+
+    approval_id: Mapped[str] = mapped_column(ForeignKey("approval_requests.id"), primary_key=True)
+    user_id: Mapped[str] = mapped_column(ForeignKey("users.id"), primary_key=True, index=True)
+    signed_at: Mapped[datetime]
+
+
+class SigningRule(Base, kw_only=True):
+    """Every payment from the account above `dual_approval_threshold` needs two approvers."""
+
+    __tablename__ = "signing_rules"
+
+    account_id: Mapped[str] = mapped_column(ForeignKey("accounts.id"), primary_key=True)
+    dual_approval_threshold: Mapped[Decimal]
+
+
+class UserSponsor(Base, kw_only=True):
+    """An admin who alone set up a user or their phone, and so may be that user.
+
+    Confirming the user deletes their rows. An admin never has one.
+    """
+
+    __tablename__ = "user_sponsors"
+
+    user_id: Mapped[str] = mapped_column(ForeignKey("users.id"), primary_key=True)
+    sponsor_id: Mapped[str] = mapped_column(ForeignKey("users.id"), primary_key=True, index=True)
+
+
 class DailyUsage(Base, kw_only=True):
     """What a company user has paid from an account in one Istanbul day without approval."""
 

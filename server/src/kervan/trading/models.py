@@ -5,7 +5,7 @@ from enum import StrEnum
 from sqlalchemy import ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
-from kervan.common.database.models import Entity, RateColumn
+from kervan.common.database.models import Entity, RateColumn, TextColumn
 from kervan.common.money import Currency
 
 
@@ -34,7 +34,13 @@ class FxTrade(Entity, kw_only=True):
     # In `from_currency`, on top of `from_amount`.
     tax: Mapped[Decimal]
     tax_rate: Mapped[RateColumn]
+    # Which of the two amounts the user asked for. A fresh quote keeps that one.
+    is_to_amount_fixed: Mapped[bool] = mapped_column(default=False, server_default="0")
     status: Mapped[FxTradeStatus] = mapped_column(default=FxTradeStatus.QUOTED)
+    # Set on an approver's quote: the pending trade that it prices.
+    pending_trade_id: Mapped[str | None] = mapped_column(default=None)
+    approver_id: Mapped[str | None] = mapped_column(ForeignKey("users.id"), default=None)
+    reject_reason: Mapped[TextColumn | None] = mapped_column(default=None)
     quoted_at: Mapped[datetime]
     expires_at: Mapped[datetime]
     reference: Mapped[str | None] = mapped_column(unique=True, default=None)
