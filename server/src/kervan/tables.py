@@ -11,6 +11,7 @@ import kervan.common.files.storage
 import kervan.common.idempotency
 import kervan.common.jobs.outbox
 import kervan.common.rate_limits
+import kervan.companies.models
 import kervan.financing.models
 import kervan.gold_orders.models
 import kervan.ledger.models

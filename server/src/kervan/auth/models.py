@@ -60,6 +60,11 @@ class User(Entity, kw_only=True):
     temporary_password_issued_at: Mapped[datetime | None] = mapped_column(default=None)
     photo_file_id: Mapped[str | None] = mapped_column(ForeignKey("stored_files.id"), default=None)
     is_active: Mapped[bool] = mapped_column(default=True)
+    # Counts the changes to a company user, so that a save from a stale form is refused.
+    version: Mapped[int] = mapped_column(default=1, server_default="1")
+    # The admins who added a company user and entered the current phone. None for the bank.
+    added_by_id: Mapped[str | None] = mapped_column(default=None)
+    phone_set_by_id: Mapped[str | None] = mapped_column(default=None)
     created_at: Mapped[datetime]
 
 
@@ -83,6 +88,7 @@ class Permission(Base, kw_only=True):
     can_approve: Mapped[bool] = mapped_column(default=False)
     transaction_limit: Mapped[Decimal] = mapped_column(default=ZERO)
     daily_limit: Mapped[Decimal | None] = mapped_column(default=None)
+    approval_limit: Mapped[Decimal | None] = mapped_column(default=None)
 
 
 class UserSession(Entity, kw_only=True):
