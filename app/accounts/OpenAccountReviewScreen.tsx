@@ -31,10 +31,11 @@ export function OpenAccountReviewScreen({ route }: ScreenProps<"OpenAccountRevie
   const branch = useBranches().data?.find((item) => item.id === branchId);
 
   const action = useMoneyAction({
+    subject: { resultScreen: { name: "AccountOpened", idParameter: "accountId" } },
     send: (header) =>
       getData(api.POST("/accounts", { params: { header }, body: { currency, branchId } })),
     onSuccess: (account) =>
-      account && showResult({ name: "AccountOpened", params: { accountId: account.id } }),
+      showResult({ name: "AccountOpened", params: { accountId: account.id } }),
   });
   if (isOutcomeUnknown(action)) return <UnknownOutcome action={action} />;
 

@@ -1,8 +1,9 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { createInMemoryApi } from "@/dev/api";
 import { buildAccount } from "@/dev/api/state";
 import { renderApp } from "@/dev/testing/renderApp";
+import { navigationRef } from "@/lib/navigation";
 
 test("the customer's own branch is preselected", async () => {
   const api = createInMemoryApi();
@@ -17,19 +18,38 @@ test("the customer's own branch is preselected", async () => {
   expect(await screen.findByRole("button", { name: "Şube: Kadıköy Şubesi" })).toBeOnTheScreen();
 });
 
-test("a lost response to opening an account is repeated under the same key", async () => {
-  const params = { currency: "EUR", branchId: "branch" };
-  const { api } = await renderApp({ screen: { name: "OpenAccountReview", params } });
+const REVIEW_SCREEN = {
+  name: "OpenAccountReview",
+  params: { currency: "EUR", branchId: "branch" },
+};
+
+async function expectOpenedAccount() {
+  await waitFor(() => expect(navigationRef.getCurrentRoute().name).toBe("AccountOpened"));
+  expect(navigationRef.getCurrentRoute().params).toEqual({ accountId: expect.any(String) });
+}
+
+test("a lost response to opening an account shows it without a second request", async () => {
+  const { api } = await renderApp({ screen: REVIEW_SCREEN });
   api.injectFault("POST /accounts", { lose: "response" });
 
   fireEvent.press(await screen.findByRole("button", { name: "Hesabı aç" }));
 
+  await expectOpenedAccount();
+  expect(api.listRequests("POST /accounts")).toHaveLength(1);
+});
+
+test("an account whose response was lost is shown after a restart", async () => {
+  const { api, unmount } = await renderApp({ screen: REVIEW_SCREEN });
+  const button = await screen.findByRole("button", { name: "Hesabı aç" });
+  api.injectFault("*", { lose: "response" });
+  fireEvent.press(button);
   await screen.findByText("İşleminizin sonucu bekleniyor");
-  const keys = api
-    .listRequests("POST /accounts")
-    .map((item) => item.headers.get("Idempotency-Key"));
-  expect(keys.length).toBeGreaterThan(1);
-  expect(new Set(keys).size).toBe(1);
+  unmount();
+  api.clearFaults();
+
+  await renderApp({ api });
+
+  await expectOpenedAccount();
 });
 
 test.each([

@@ -22,7 +22,6 @@ export function BulkPaymentCodeScreen({
     {
       path: "/bulk-payments/{id}",
       id: path.id,
-      unexecutedStatuses: ["draft"],
       resultScreen: { name: "BulkPaymentDetail", params },
     },
     (header, body: OtpProof) =>

@@ -28,7 +28,6 @@ export function CardPaymentReviewScreen({ route }: ScreenProps<"CardPaymentRevie
     {
       path: "/card-payments/{id}",
       id: draftId,
-      unexecutedStatuses: ["draft"],
       resultScreen: { name: "CardPaymentReceipt", params: { paymentId: draftId } },
     },
     (header) => getData(api.POST("/card-payments", { params: { header }, body: { draftId } })),

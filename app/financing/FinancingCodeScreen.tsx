@@ -17,7 +17,6 @@ export function FinancingCodeScreen({ route }: ScreenProps<"FinancingCode">) {
     {
       path: "/financing/{id}",
       id: financingId,
-      unexecutedStatuses: ["approved", "cancelled", "expired"],
       resultScreen: { name: "FinancingDetail", params: { financingId } },
     },
     (header, body: OtpProof) =>

@@ -37,13 +37,13 @@ export function FinancingFormScreen({ route: { params = {} } }: ScreenProps<"Fin
   }
 
   const submission = useMoneyAction({
+    subject: { resultScreen: { name: "FinancingDetail", idParameter: "financingId" } },
     send: (header, body: ApplicationRequest) =>
       getData(api.POST("/financing", { params: { header }, body })).catch((error: unknown) => {
         showFieldError(error);
         throw error;
       }),
     onSuccess: (application) => {
-      if (!application) return;
       primeQuery("/financing/{id}", { path: { id: application.id } }, application);
       showResult({ name: "FinancingDetail", params: { financingId: application.id } });
     },

@@ -17,7 +17,6 @@ export function GoldOrderCodeScreen({ route }: ScreenProps<"GoldOrderCode">) {
     {
       path: "/gold-orders/{id}",
       id: draftId,
-      unexecutedStatuses: ["draft"],
       resultScreen: {
         name: "GoldOrderDetail",
         params: { goldOrderId: draftId, isNew: true },

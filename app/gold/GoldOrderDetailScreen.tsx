@@ -33,7 +33,6 @@ export function GoldOrderDetailScreen({ navigation, route }: ScreenProps<"GoldOr
     subject: {
       path: "/gold-orders/{id}",
       id,
-      unexecutedStatuses: ["placed", "preparing", "ready", "delivered"],
       resultScreen: { name: "GoldOrderDetail", params: route.params },
     },
     send: (header) =>

@@ -11,7 +11,7 @@ import { Screen } from "@/components/Screen";
 import { UnknownOutcome } from "@/components/UnknownOutcome";
 import { RepaymentDetails } from "@/components/loans/RepaymentDetails";
 import { getData } from "@/lib/api/client";
-import { hasErrorCode, isRefusal } from "@/lib/api/errors";
+import { hasErrorCode, isClientError } from "@/lib/api/errors";
 import { useRefreshCustomerData } from "@/lib/api/refresh";
 import { getErrorMessage } from "@/lib/i18n/errorMessage";
 import type { Repayment } from "@/lib/loans/queries";
@@ -37,7 +37,7 @@ export function RepaymentReviewScreen({ navigation, route }: ScreenProps<"Repaym
   }
   return (
     <Screen>
-      {isRefusal(draft.error) ? (
+      {isClientError(draft.error) ? (
         <EmptyState
           icon="alert-circle-outline"
           title={t("loans.repayment.refusedTitle")}
@@ -66,7 +66,6 @@ function DraftConfirmation({ draft, onChange, onRenew }: DraftConfirmationProps)
     {
       path: "/loan-repayments/{id}",
       id,
-      unexecutedStatuses: ["draft"],
       resultScreen: { name: "RepaymentDetail", params: { repaymentId: id } },
     },
     (header) =>
@@ -82,7 +81,7 @@ function DraftConfirmation({ draft, onChange, onRenew }: DraftConfirmationProps)
   const footer = (
     <>
       <ErrorBanner error={action.error} />
-      {isRefusal(action.error) ? (
+      {isClientError(action.error) ? (
         refusalButton
       ) : (
         <MoneyButton

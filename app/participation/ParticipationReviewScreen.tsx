@@ -27,7 +27,7 @@ export function ParticipationReviewScreen({ route }: ScreenProps<"ParticipationR
   const source = useAccounts().data?.find((account) => account.id === query.data?.fromAccountId);
   const branch = useBranches().data?.find((item) => item.id === query.data?.branchId);
 
-  const action = useParticipationAction(draftId, "draft", (header) =>
+  const action = useParticipationAction(draftId, (header) =>
     getData(api.POST("/participations", { params: { header }, body: { draftId } })),
   );
   if (isOutcomeUnknown(action)) return <UnknownOutcome action={action} />;

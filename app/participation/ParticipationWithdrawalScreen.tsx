@@ -43,7 +43,6 @@ export function ParticipationWithdrawalScreen({
 
   const withdrawal = useParticipationAction(
     participationId,
-    "open",
     (header, body: Schemas["WithdrawalRequest"]) =>
       getData(api.POST(WITHDRAWAL_PATH, { params: { header, path }, body })).catch((error) => {
         if (hasErrorCode(error, "participation_withdrawal_changed")) void quote.refresh();

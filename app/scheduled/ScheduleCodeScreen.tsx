@@ -25,7 +25,6 @@ export function ScheduleCodeScreen({ navigation, route }: ScreenProps<"ScheduleC
     {
       path: "/scheduled-transfers/{id}",
       id: draftId,
-      unexecutedStatuses: ["draft"],
       resultScreen: {
         name: "ScheduledTransferDetail",
         params: { scheduledTransferId: draftId, isNew: true },

@@ -25,14 +25,10 @@ export function TransferCodeScreen({ navigation, route }: ScreenProps<"TransferC
     {
       path: "/transfers/{id}",
       id: draftId,
-      unexecutedStatuses: ["draft"],
       resultScreen: { name: "TransferReceipt", params: { transferId: draftId } },
     },
-    async (header, proof: OtpProof) => {
-      const body = { draftId, ...proof };
-      // The response lacks the details that only a read of the transfer returns.
-      return { ...draft, ...(await getData(api.POST("/transfers", { params: { header }, body }))) };
-    },
+    (header, proof: OtpProof) =>
+      getData(api.POST("/transfers", { params: { header }, body: { draftId, ...proof } })),
   );
 
   async function renewDraft() {

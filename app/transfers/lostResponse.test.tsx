@@ -1,6 +1,7 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { OTP_CODE } from "@/dev/api/state";
+import { buildTransfer } from "@/dev/api/transfers";
 import { renderApp } from "@/dev/testing/renderApp";
 import { navigationRef } from "@/lib/navigation";
 
@@ -38,18 +39,44 @@ test("a response lost after the commit still ends in the receipt", async () => {
   expect(await screen.findByText("Transfer gönderildi")).toBeOnTheScreen();
 });
 
-test("an unanswered request is not reported as failed while it can still commit", async () => {
-  await submitUnansweredTransfer("POST /transfers", "request");
+test("a lost request is reported as not sent as soon as the server closes its key", async () => {
+  await submitTransfer("POST /transfers", { lose: "request" });
 
-  await advanceSeconds(50);
+  expect(await screen.findByText(NO_MONEY_MOVED)).toBeOnTheScreen();
+});
+
+test("a request is never reported as failed while the server cannot be asked", async () => {
+  const { api } = await submitTransfer("*", { lose: "request" });
+
+  await advanceSeconds(90);
+
+  expect(screen.getByText(UNKNOWN_TITLE)).toBeOnTheScreen();
+  expect(api.listRequests("POST /transfers")).toHaveLength(1);
+});
+
+test.each([404, 429])("a %i from the outcome route proves nothing", async (status) => {
+  const { api } = await submitUnansweredTransfer("*", "response");
+  api.injectFault("POST /outcomes", { status });
+
+  await advanceSeconds(11);
 
   expect(screen.getByText(UNKNOWN_TITLE)).toBeOnTheScreen();
 });
 
+test("a 429 for a request that the phone repeated ends in the receipt", async () => {
+  const { api } = await renderApp({ screen: CODE_SCREEN });
+  const input = await screen.findByLabelText("Onay kodu");
+  api.injectFault("POST /transfers", { status: 429 });
+  api.setResponse("POST /outcomes", { status: "executed", response: buildTransfer() });
+
+  fireEvent.changeText(input, OTP_CODE);
+
+  await waitFor(() => expect(navigationRef.getCurrentRoute().name).toBe("TransferReceipt"));
+});
+
 test("a request that commits late ends in the receipt", async () => {
-  const { api } = await submitUnansweredTransfer("POST /transfers", "request");
+  const { api } = await submitUnansweredTransfer("*", "request");
   const [{ url, headers, body }] = api.listRequests("POST /transfers");
-  await advanceSeconds(20);
 
   await api.fetch(url, { method: "POST", headers, body: JSON.stringify(body) });
   await advanceSeconds(5);
@@ -57,23 +84,32 @@ test("a request that commits late ends in the receipt", async () => {
   expect(await screen.findByText("Transfer gönderildi")).toBeOnTheScreen();
 });
 
-test("a lost request is reported as not sent once it can no longer commit", async () => {
-  await submitUnansweredTransfer("POST /transfers", "request");
-
-  await advanceSeconds(66);
-
-  expect(await screen.findByText(NO_MONEY_MOVED)).toBeOnTheScreen();
-});
-
 test("a lost request that was reported is not reported again on another screen", async () => {
-  await submitUnansweredTransfer("POST /transfers", "request");
-  await advanceSeconds(66);
+  await submitTransfer("POST /transfers", { lose: "request" });
   await screen.findByText(NO_MONEY_MOVED);
 
   await act(async () => navigationRef.goBack());
   await advanceSeconds(5);
 
   expect(screen.queryByText(NO_MONEY_MOVED)).toBeNull();
+});
+
+test("a result that is recovered after going back has no filled form under it", async () => {
+  const { api } = await renderApp({
+    screen: { name: "TransferReview", params: CODE_SCREEN.params },
+  });
+  await act(async () => navigationRef.navigate(CODE_SCREEN.name, CODE_SCREEN.params));
+  const input = await screen.findByLabelText("Onay kodu");
+  api.injectFault("*", { lose: "response" });
+  fireEvent.changeText(input, OTP_CODE);
+  await screen.findByText(UNKNOWN_TITLE);
+
+  await act(async () => navigationRef.goBack());
+  api.clearFaults();
+  await advanceSeconds(20);
+
+  const routeNames = navigationRef.getRootState().routes.map((route) => route.name);
+  expect(routeNames).toEqual(["Tabs", "TransferReceipt"]);
 });
 
 test("an unknown outcome is resolved to the receipt after a restart", async () => {

@@ -6,7 +6,7 @@ import { useAfterDismissal } from "@/components/useAfterDismissal";
 import { getAccountName, useHolderName } from "@/lib/accounts/names";
 import { useAccounts } from "@/lib/accounts/useAccounts";
 import { getData } from "@/lib/api/client";
-import { hasErrorCode, isRefusal } from "@/lib/api/errors";
+import { hasErrorCode, isClientError } from "@/lib/api/errors";
 import type { Account } from "@/lib/api/types";
 import { useAction } from "@/lib/api/useAction";
 import { playResultHaptic } from "@/lib/haptics";
@@ -58,7 +58,7 @@ export function CloseAccountSheet({ account, isOpen, onClose }: CloseAccountShee
           : {
               variant: "danger",
               label: t("accounts.close.title"),
-              disabled: isRefusal(closure.error),
+              disabled: isClientError(closure.error),
               isLoading: closure.isRunning,
               onPress: closure.run,
             }

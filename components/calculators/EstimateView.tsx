@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { Banner, ErrorBanner } from "@/components/Banner";
 import { AmountCardSkeleton } from "@/components/accounts/AmountCardSkeleton";
-import { isRefusal } from "@/lib/api/errors";
+import { isClientError } from "@/lib/api/errors";
 import type { Query } from "@/lib/api/useApiQuery";
 
 interface EstimateViewProps<Data> {
@@ -18,7 +18,7 @@ export function EstimateView<Data>({ query, hasInput, children }: EstimateViewPr
   if (!hasInput) return <Banner tone="textMuted" message={t("calculators.incomplete")} />;
   if (query.data !== undefined) return children(query.data);
   if (query.error) {
-    const onRetry = isRefusal(query.error) ? undefined : query.refresh;
+    const onRetry = isClientError(query.error) ? undefined : query.refresh;
     return <ErrorBanner error={query.error} onRetry={onRetry} />;
   }
   return <AmountCardSkeleton />;

@@ -19,6 +19,7 @@ export function MissingAccount({ currency }: { currency: Currency }) {
   const name = t(`common.accountNames.${currency}`);
 
   const opening = useMoneyAction({
+    subject: { resultScreen: { name: "AccountOpened", idParameter: "accountId" } },
     send: (header) =>
       getData(api.POST("/accounts", { params: { header }, body: { type: "current", currency } })),
     onSuccess: () => showToast(t("markets.trade.accountOpened", { name })),

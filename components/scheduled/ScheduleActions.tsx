@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { ButtonRow } from "@/components/ButtonRow";
 import { ConfirmSheet } from "@/components/ConfirmSheet";
 import { MoneyButton } from "@/components/MoneyButton";
-import { isRefusal } from "@/lib/api/errors";
+import { isClientError } from "@/lib/api/errors";
 import { useAction } from "@/lib/api/useAction";
 import { getErrorMessage } from "@/lib/i18n/errorMessage";
 import { useFormat } from "@/lib/i18n/useFormat";
@@ -34,7 +34,7 @@ export function ScheduleActions({ schedule }: { schedule: ScheduleDetail }) {
         : api.POST("/scheduled-transfers/{id}/cancel", { params }));
       showToast(t(`scheduled.${kind}.done`));
     } catch (error) {
-      if (!isRefusal(error)) throw error;
+      if (!isClientError(error)) throw error;
       // The run was executed concurrently; the refresh shows its result.
       showToast(getErrorMessage(error), "negative");
     }

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import { ConfirmButton } from "@/components/ConfirmButton";
-import { isRefusal } from "@/lib/api/errors";
+import { isClientError } from "@/lib/api/errors";
 import { playResultHaptic } from "@/lib/haptics";
 import { getErrorMessage } from "@/lib/i18n/errorMessage";
 import { useApi } from "@/lib/services";
@@ -17,7 +17,7 @@ export function CancelTransferButton({ transfer }: { transfer: TransferDetail })
       await api.POST("/transfers/{id}/cancel", { params: { path: { id: transfer.id } } });
       playResultHaptic("success");
     } catch (error) {
-      if (!isRefusal(error)) throw error;
+      if (!isClientError(error)) throw error;
       // The status changed concurrently; the refresh shows the new one.
       showToast(getErrorMessage(error), "negative");
     }

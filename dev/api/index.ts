@@ -2,6 +2,7 @@ import { Hono } from "hono";
 
 import type { Schemas } from "@/lib/api/types";
 
+import { createOutcomeMiddleware } from "./outcomes";
 import { respondWith, respondWithNothing, respondWithProblem } from "./responses";
 import { routeFactories } from "./routes";
 import { createBankState } from "./state";
@@ -41,6 +42,7 @@ export function createInMemoryApi() {
   const requests: RecordedRequest[] = [];
 
   const app = new Hono();
+  app.use(createOutcomeMiddleware());
   app.get("/health", respondWithNothing);
   app.get("/configuration", () =>
     respondWith<Schemas["ConfigurationResponse"]>({

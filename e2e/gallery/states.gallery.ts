@@ -46,9 +46,9 @@ test("a transfer whose outcome is unknown", async ({ app, capture, page }) => {
   await app.pressButton("Devam");
   await app.pressButton("Onayla ve kod gönder");
   await app.expectText("6 haneli bir kod gönderdik");
-  // Drops the transfer and the read of its outcome.
+  // Drops the transfer and the request for its outcome.
   await page.route(
-    (url) => url.origin === API_URL && url.pathname.startsWith("/transfers"),
+    (url) => url.origin === API_URL && ["/transfers", "/outcomes"].includes(url.pathname),
     (route) => route.abort(),
   );
   await app.enterCode(sender.phone);

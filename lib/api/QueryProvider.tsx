@@ -5,12 +5,12 @@ import { SWRConfig, type SWRConfiguration } from "swr";
 import { getIsOffline, useNetworkStore } from "@/lib/network";
 
 import { queryCache } from "./cache";
-import { isRefusal } from "./errors";
+import { isClientError } from "./errors";
 import { useErrorReporter } from "./useErrorReporter";
 
 const CONFIGURATION: SWRConfiguration = {
   provider: () => queryCache,
-  shouldRetryOnError: (error) => !isRefusal(error),
+  shouldRetryOnError: (error) => !isClientError(error),
   isOnline: () => !getIsOffline(useNetworkStore.getState()),
   isVisible: () => AppState.currentState !== "background",
   initFocus(revalidate) {

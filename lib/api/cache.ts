@@ -1,10 +1,9 @@
 import type { State } from "swr";
+import { unstable_serialize as serializePagedKey } from "swr/infinite";
 
 import { isInScope, isPublicKey } from "./keys";
 import { getServerTime } from "./serverClock";
 
-/** useSWRInfinite keeps a list's pages under its first page's key with this prefix. */
-const PAGES_PREFIX = "$inf$";
 /** Encrypted and in base64, this still fits the 2 MB that Android reads as one row. */
 const MAX_SNAPSHOT_LENGTH = 700_000;
 
@@ -55,7 +54,7 @@ export function createSnapshot(scope: string): string {
   for (const [key, fetchTime] of [...fetchTimes].reverse()) {
     const data: unknown = queryCache.get(key)?.data;
     if (data === undefined || !isInScope(key, scope)) continue;
-    const isPaged = queryCache.has(PAGES_PREFIX + key);
+    const isPaged = queryCache.has(serializePagedKey(() => key));
     const entry = JSON.stringify({ key, fetchTime, data, isPaged } satisfies SnapshotEntry);
     if (length + entry.length > MAX_SNAPSHOT_LENGTH) continue;
     length += entry.length;
@@ -68,7 +67,11 @@ export function createSnapshot(scope: string): string {
 export function restoreSnapshot(snapshot: string): void {
   for (const { key, fetchTime, data, isPaged } of JSON.parse(snapshot) as SnapshotEntry[]) {
     queryCache.set(key, { data });
-    if (isPaged) queryCache.set(PAGES_PREFIX + key, { data: [data] });
+    if (isPaged)
+      queryCache.set(
+        serializePagedKey(() => key),
+        { data: [data] },
+      );
     fetchTimes.set(key, fetchTime);
   }
 }

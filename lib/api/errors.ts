@@ -28,8 +28,8 @@ export function hasErrorCode(error: unknown, ...codes: Schemas["ErrorCode"][]): 
   return error instanceof ApiError && codes.includes(error.problem.errorCode);
 }
 
-/** True when the server certainly refused the request, and so changed nothing. */
-export function isRefusal(error: unknown): error is ApiError {
+/** True for a 4xx response, which repeating the same request would not change. */
+export function isClientError(error: unknown): error is ApiError {
   return error instanceof ApiError && error.problem.status < 500;
 }
 

@@ -21,7 +21,6 @@ export function useSingleDecision(approvalId: string, input: DecisionInput) {
     {
       path: "/approvals/{id}",
       id: approvalId,
-      unexecutedStatuses: ["pending"],
       resultScreen: { name: "ApprovalDetail", params: { approvalId } },
     },
     (header, proof: OtpProof) =>
@@ -38,13 +37,15 @@ export function useSingleDecision(approvalId: string, input: DecisionInput) {
   return { action, requestChallenge };
 }
 
-/** A batch has no single subject, so a lost response is resolved by replaying the request. */
 export function useBatchDecision(approvalIds: string[], input: DecisionInput) {
   const api = useApi();
   const primeQuery = usePrimeQuery();
   const { decision } = input;
 
   const action = useMoneyAction({
+    subject: {
+      resultScreen: { name: "ApprovalResults", params: { approvalIds, decision, problems: {} } },
+    },
     send: (header, proof: OtpProof) =>
       getData(
         api.POST("/approvals/batch-decision", {
@@ -52,8 +53,7 @@ export function useBatchDecision(approvalIds: string[], input: DecisionInput) {
           body: { approvalIds, ...input, ...proof },
         }),
       ),
-    onSuccess: (response) => {
-      const results = response?.results ?? [];
+    onSuccess: ({ results }) => {
       const problems: Record<string, Schemas["Problem"]> = {};
       for (const { approval, problem } of results) if (problem) problems[approval.id] = problem;
       const page = { items: results.map((result) => result.approval), nextCursor: null };

@@ -22,12 +22,7 @@ export function useTradeConfirmation(quote: Quote | undefined) {
   const resultScreen = { name: "TradeReceipt", params: { tradeId: quoteId } } as const;
 
   const action = useMoneyAction({
-    subject: quote && {
-      path: "/fx-trades/{id}",
-      id: quoteId,
-      unexecutedStatuses: ["quoted"],
-      resultScreen,
-    },
+    subject: { path: "/fx-trades/{id}", id: quoteId, resultScreen },
     send: (header) => getData(api.POST("/fx-trades", { params: { header }, body: { quoteId } })),
     onSuccess: (trade) => {
       primeQuery("/fx-trades/{id}", { path: { id: quoteId } }, trade);

@@ -1,25 +1,31 @@
-import type { Api } from "@/lib/api/client";
-import { hasErrorCode } from "@/lib/api/errors";
-import { getServerTime } from "@/lib/api/serverClock";
-import { fetchPath } from "@/lib/api/useApiQuery";
+import { type Api, getData } from "@/lib/api/client";
+import { ApiError, hasErrorCode, NotExecutedError } from "@/lib/api/errors";
+import type { Schemas } from "@/lib/api/types";
 
 import type { PendingAction } from "./pendingActions";
 
 export const OUTCOME_POLL_MILLISECONDS = 5000;
-/** Exceeds the server's two database timeouts plus the client's timeout for the read of the outcome. */
-const MAX_TRANSIT_MILLISECONDS = 60_000;
+/** The server checks the key before it answers with these, so they prove that nothing changed. */
+const FINAL_REFUSAL_STATUSES = [404, 409, 410, 413, 422, 423];
 
-type Outcome = "executed" | "not_executed" | "unknown";
+/** Returns undefined while the server cannot be reached. */
+export function fetchOutcome(
+  api: Api,
+  { idempotencyKey, sentAt }: PendingAction,
+): Promise<Schemas["OutcomeResponse"] | undefined> {
+  const params = { header: { "Idempotency-Key": idempotencyKey } };
+  const body = { sentAt: new Date(sentAt).toISOString() };
+  return getData(api.POST("/outcomes", { params, body })).catch(() => undefined);
+}
 
-/** Reads the action's subject. An unexecuted one proves nothing while the request can still commit. */
-export async function fetchOutcome(api: Api, { subject, sentAt }: PendingAction): Promise<Outcome> {
-  try {
-    const params = { path: { id: subject.id } };
-    const { status } = await fetchPath<{ status: string }>(api, subject.path, params);
-    if (!subject.unexecutedStatuses.includes(status)) return "executed";
-  } catch (error) {
-    // The server deletes a subject that was never executed.
-    if (!hasErrorCode(error, "not_found")) return "unknown";
-  }
-  return getServerTime() - sentAt > MAX_TRANSIT_MILLISECONDS ? "not_executed" : "unknown";
+/** A 401, 403 or 429 is not final: it can answer the phone's own retry of an executed request. */
+export function isFinalRefusal(error: unknown): boolean {
+  return error instanceof ApiError && FINAL_REFUSAL_STATUSES.includes(error.problem.status);
+}
+
+/** Returns the error to show for a request that failed with `error` and was not executed. */
+export function getNotExecutedError(error: unknown): Error {
+  const hasCause =
+    error instanceof ApiError && !hasErrorCode(error, "service_unavailable", "internal_error");
+  return hasCause ? error : new NotExecutedError("The request was not executed");
 }

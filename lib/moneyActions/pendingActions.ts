@@ -5,15 +5,20 @@ import type { Destination } from "@/lib/navigation";
 
 const KEY_PREFIX = "pending-action/";
 
-/** The record that a money action executes, such as a draft or a quote. */
+type Routes = ReactNavigation.RootParamList;
+
+/** The screen of a record that an action creates, and the parameter that takes the record's id. */
+type CreatedRecordScreen = {
+  [Name in keyof Routes]: { name: Name; idParameter: keyof NonNullable<Routes[Name]> };
+}[keyof Routes];
+
+/** What an action executes or creates. */
 export interface ActionSubject {
-  /** The GET route, with an `{id}`, that returns the record and its `status`. */
-  path: GetPath;
-  id: string;
-  /** The statuses that mean the action has not been executed. */
-  unexecutedStatuses: string[];
-  /** The screen that shows the outcome after a restart. */
-  resultScreen: Destination;
+  /** The GET route, with an `{id}`, of a record that exists beforehand, such as a draft. */
+  path?: GetPath;
+  id?: string;
+  /** The screen that shows the result when the action's own screen is gone. */
+  resultScreen: Destination | CreatedRecordScreen;
 }
 
 /** An action that was sent and whose outcome is not known yet. It holds ids only. */
@@ -24,21 +29,40 @@ export interface PendingAction {
   sentAt: number;
 }
 
-/** The ids of subjects whose own screen is resolving them. */
-export const watchedSubjectIds = new Set<string>();
+/** The idempotency keys of actions whose own screen is resolving them. */
+export const watchedKeys = new Set<string>();
 
 export function savePendingAction(action: PendingAction): Promise<void> {
-  return AsyncStorage.setItem(KEY_PREFIX + action.subject.id, JSON.stringify(action));
+  return AsyncStorage.setItem(KEY_PREFIX + action.idempotencyKey, JSON.stringify(action));
 }
 
-export function removePendingAction(subject: ActionSubject): Promise<void> {
-  return AsyncStorage.removeItem(KEY_PREFIX + subject.id);
+export async function removePendingAction({ idempotencyKey }: PendingAction): Promise<void> {
+  const entries = (await listEntries()).filter(
+    (entry) => entry.action.idempotencyKey === idempotencyKey,
+  );
+  await AsyncStorage.multiRemove(entries.map((entry) => entry.storageKey));
 }
 
 export async function listPendingActions(userId: string): Promise<PendingAction[]> {
-  const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
-  const entries = await AsyncStorage.multiGet(keys);
-  return entries
-    .flatMap(([, value]): PendingAction[] => (value ? [JSON.parse(value)] : []))
+  return (await listEntries())
+    .map((entry) => entry.action)
     .filter((action) => action.userId === userId);
+}
+
+export function getResultDestination(
+  { resultScreen }: ActionSubject,
+  response: { id?: unknown },
+): Destination {
+  if (!("idParameter" in resultScreen)) return resultScreen;
+  return {
+    name: resultScreen.name,
+    params: { [resultScreen.idParameter]: response.id },
+  } as Destination;
+}
+
+async function listEntries(): Promise<{ storageKey: string; action: PendingAction }[]> {
+  const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
+  return (await AsyncStorage.multiGet(keys)).flatMap(([storageKey, value]) =>
+    value ? [{ storageKey, action: JSON.parse(value) }] : [],
+  );
 }

@@ -1,33 +1,38 @@
-import { usePreventRemove } from "@react-navigation/native";
+import { StackActions, usePreventRemove } from "@react-navigation/native";
 import { randomUUID } from "expo-crypto";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 
-import { isRefusal, NetworkError, NotExecutedError } from "@/lib/api/errors";
+import { NetworkError } from "@/lib/api/errors";
 import { useRefreshCustomerData } from "@/lib/api/refresh";
 import { getServerTime } from "@/lib/api/serverClock";
 import { useUserId } from "@/lib/api/useApiQuery";
 import { useErrorReporter } from "@/lib/api/useErrorReporter";
 import { playResultHaptic } from "@/lib/haptics";
+import { navigationRef, useBackInterceptor } from "@/lib/navigation";
 import { getIsOffline, useNetworkStore } from "@/lib/network";
 import { useApi } from "@/lib/services";
 
-import { fetchOutcome, OUTCOME_POLL_MILLISECONDS } from "./outcome";
+import {
+  fetchOutcome,
+  getNotExecutedError,
+  isFinalRefusal,
+  OUTCOME_POLL_MILLISECONDS,
+} from "./outcome";
 import {
   type ActionSubject,
   type PendingAction,
   removePendingAction,
   savePendingAction,
-  watchedSubjectIds,
+  watchedKeys,
 } from "./pendingActions";
 
 export type IdempotencyHeader = { "Idempotency-Key": string };
 
 interface MoneyActionOptions<Input, Result> {
-  /** Without a subject, an unknown outcome is resolved by repeating the request under its key. */
-  subject?: ActionSubject;
+  subject: ActionSubject;
   send: (header: IdempotencyHeader, input: Input) => Promise<Result>;
-  /** `result` is undefined when the response was lost and the subject showed the outcome. */
-  onSuccess: (result: Result | undefined) => void;
+  /** Also called with the stored response when the original one was lost. */
+  onSuccess: (result: Result) => void;
 }
 
 export interface MoneyAction<Input = void> {
@@ -38,14 +43,16 @@ export interface MoneyAction<Input = void> {
 }
 
 /** A request that has been sent, until its outcome is known. */
-interface Attempt<Result> {
-  sendRequest: () => Promise<Result>;
-  pendingAction: PendingAction | undefined;
+interface Attempt {
+  action: PendingAction;
+  error?: unknown;
 }
 
-type State<Result> = { status: MoneyAction["status"]; error?: unknown; result?: Result };
+type State<Result> =
+  | { status: "succeeded"; result: Result; error?: undefined }
+  | { status: Exclude<MoneyAction["status"], "succeeded">; error?: unknown };
 
-/** The only way the app moves money: exactly once, and never reported as failed on a guess. */
+/** Sends a change that cannot be repeated safely. Only the server can call it failed. */
 export function useMoneyAction<Result, Input = void>({
   subject,
   send,
@@ -58,51 +65,53 @@ export function useMoneyAction<Result, Input = void>({
   const [state, setState] = useState<State<Result>>({ status: "idle" });
   // Refs, because the second tap of a double tap arrives before the next render.
   const isBusy = useRef(false);
-  const attempt = useRef<Attempt<Result>>(undefined);
+  const attempt = useRef<Attempt>(undefined);
+  const isMounted = useRef(true);
 
   async function finishAttempt(finalState: State<Result>) {
-    const pendingAction = attempt.current?.pendingAction;
+    const action = attempt.current?.action;
     attempt.current = undefined;
-    if (pendingAction) await removePendingAction(pendingAction.subject);
+    if (action) {
+      await removePendingAction(action);
+      watchedKeys.delete(action.idempotencyKey);
+    }
     playResultHaptic(finalState.status === "succeeded" ? "success" : "error");
     setState(finalState);
   }
 
-  function succeed(result: Result | undefined) {
+  async function handleSuccess(result: Result) {
     refreshCustomerData();
-    return finishAttempt({ status: "succeeded", result });
+    // A screen that has closed cannot show the result, so the recovery hook does.
+    if (isMounted.current) await finishAttempt({ status: "succeeded", result });
   }
 
-  const fail = (error: unknown) => finishAttempt({ status: "idle", error });
+  async function handleFailure(error: unknown) {
+    if (isMounted.current) await finishAttempt({ status: "idle", error });
+  }
 
-  async function resolveOutcome({ pendingAction, sendRequest }: Attempt<Result>) {
-    if (!pendingAction) {
-      return sendRequest().then(succeed, (error: unknown) =>
-        isRefusal(error) ? fail(error) : setState({ status: "unknown" }),
-      );
-    }
-    const outcome = await fetchOutcome(api, pendingAction);
-    if (outcome === "executed") await succeed(undefined);
-    else if (outcome === "not_executed") await fail(new NotExecutedError("The request was lost"));
+  async function resolveOutcome({ action, error }: Attempt) {
+    const outcome = await fetchOutcome(api, action);
+    if (outcome?.status === "executed") await handleSuccess(outcome.response as Result);
+    else if (outcome?.status === "not_executed") await handleFailure(getNotExecutedError(error));
     else setState({ status: "unknown" });
   }
 
   async function sendAction(input: Input) {
     // The previous attempt's outcome is still unknown.
-    if (attempt.current) return;
-    if (getIsOffline(useNetworkStore.getState())) return fail(new NetworkError("Offline"));
-    const idempotencyKey = randomUUID();
-    const sendRequest = () => send({ "Idempotency-Key": idempotencyKey }, input);
-    const pendingAction =
-      subject && userId ? { userId, idempotencyKey, subject, sentAt: getServerTime() } : undefined;
-    attempt.current = { sendRequest, pendingAction };
+    if (attempt.current || !userId) return;
+    if (getIsOffline(useNetworkStore.getState())) return handleFailure(new NetworkError("Offline"));
+    const action = { userId, idempotencyKey: randomUUID(), subject, sentAt: getServerTime() };
+    attempt.current = { action };
+    watchedKeys.add(action.idempotencyKey);
     setState({ status: "submitting" });
     try {
-      if (pendingAction) await savePendingAction(pendingAction);
-      await succeed(await sendRequest());
+      await savePendingAction(action);
+      await handleSuccess(await send({ "Idempotency-Key": action.idempotencyKey }, input));
     } catch (error) {
       reportError(error);
-      await (isRefusal(error) ? fail(error) : resolveOutcome({ sendRequest, pendingAction }));
+      if (isFinalRefusal(error)) return handleFailure(error);
+      attempt.current = { action, error };
+      await resolveOutcome(attempt.current);
     }
   }
 
@@ -120,6 +129,10 @@ export function useMoneyAction<Result, Input = void>({
     });
 
   usePreventRemove(state.status === "submitting", () => undefined);
+  // Going back one screen would offer the filled form, which could pay a second time.
+  useBackInterceptor(isOutcomeUnknown(state), () =>
+    navigationRef.dispatch(StackActions.popToTop()),
+  );
 
   const notifySuccess = useEffectEvent(onSuccess);
   useEffect(() => {
@@ -134,12 +147,13 @@ export function useMoneyAction<Result, Input = void>({
     return () => clearInterval(timer);
   }, [state.status]);
 
-  const subjectId = subject?.id;
   useEffect(() => {
-    if (subjectId === undefined) return;
-    watchedSubjectIds.add(subjectId);
-    return () => void watchedSubjectIds.delete(subjectId);
-  }, [subjectId]);
+    isMounted.current = true;
+    return () => {
+      isMounted.current = false;
+      if (attempt.current) watchedKeys.delete(attempt.current.action.idempotencyKey);
+    };
+  }, []);
 
   return {
     status: state.status,

@@ -11,10 +11,11 @@ import { showToast } from "@/lib/toast";
 
 import { fetchOutcome, OUTCOME_POLL_MILLISECONDS } from "./outcome";
 import {
+  getResultDestination,
   listPendingActions,
   type PendingAction,
   removePendingAction,
-  watchedSubjectIds,
+  watchedKeys,
 } from "./pendingActions";
 
 /** Resolves the actions that a restart, a sign-out or leaving their screen interrupted. */
@@ -28,17 +29,20 @@ export function usePendingActionRecovery(): void {
   const resolveAction = useEffectEvent(async (action: PendingAction) => {
     const { subject } = action;
     const outcome = await fetchOutcome(api, action);
-    if (outcome === "unknown") return;
-    if (outcome === "executed") {
+    if (!outcome) return;
+    if (outcome.response) {
       // The cached record is still unexecuted, and would be drawn as a failed payment.
-      primeQuery(subject.path, { path: { id: subject.id } }, undefined);
-      const { name, params } = subject.resultScreen;
+      if (subject.path && subject.id)
+        primeQuery(subject.path, { path: { id: subject.id } }, undefined);
+      const { name, params } = getResultDestination(subject, outcome.response);
       navigationRef.dispatch(StackActions.push(name, params));
       refreshCustomerData();
+    } else if (outcome.status === "expired") {
+      showToast(i18n.t("common.outcome.earlierExpired"), "info");
     } else {
       showToast(i18n.t("common.outcome.earlierNotExecuted"), "info");
     }
-    await removePendingAction(subject);
+    await removePendingAction(action);
   });
 
   useEffect(() => {
@@ -50,7 +54,7 @@ export function usePendingActionRecovery(): void {
       isResolving = true;
       try {
         for (const action of await listPendingActions(userId)) {
-          if (!watchedSubjectIds.has(action.subject.id)) await resolveAction(action);
+          if (!watchedKeys.has(action.idempotencyKey)) await resolveAction(action);
         }
       } finally {
         isResolving = false;

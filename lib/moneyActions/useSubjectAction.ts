@@ -1,13 +1,12 @@
 import type { GetParameters, GetPath, GetResponse } from "@/lib/api/types";
 import { usePrimeQuery } from "@/lib/api/useApiQuery";
-import { showResult } from "@/lib/navigation";
+import { type Destination, showResult } from "@/lib/navigation";
 
-import type { ActionSubject } from "./pendingActions";
 import { type IdempotencyHeader, type MoneyAction, useMoneyAction } from "./useMoneyAction";
 
 /** A money action that returns its executed `subject`, and ends the flow on `subject.resultScreen`. */
 export function useSubjectAction<Path extends GetPath, Input = void>(
-  subject: ActionSubject & { path: Path },
+  subject: { path: Path; id: string; resultScreen: Destination },
   send: (header: IdempotencyHeader, input: Input) => Promise<GetResponse<Path>>,
 ): MoneyAction<Input> {
   const primeQuery = usePrimeQuery();

@@ -7,14 +7,12 @@ type Participation = Schemas["ParticipationResponse"];
 /** A money action that takes a participation out of `currentStatus`, and then shows the result. */
 export function useParticipationAction<Input = void>(
   id: string,
-  currentStatus: Participation["status"],
   send: (header: IdempotencyHeader, input: Input) => Promise<Participation>,
 ): MoneyAction<Input> {
   return useSubjectAction(
     {
       path: "/participations/{id}",
       id,
-      unexecutedStatuses: [currentStatus],
       resultScreen: { name: "ParticipationResult", params: { participationId: id } },
     },
     send,

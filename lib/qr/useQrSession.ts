@@ -34,7 +34,6 @@ export function useQrConfirmation<Input>(
     {
       path: "/qr/sessions/{id}",
       id: sessionId,
-      unexecutedStatuses: ["scanned", "expired"],
       resultScreen: { name: "QrResult", params: { sessionId } },
     },
     (header, input: Input) => send({ header, path }, input),

@@ -55,9 +55,10 @@ export const en: typeof tr = {
   outcome: {
     unknownTitle: "We are confirming your transaction",
     unknownMessage:
-      "We have no answer yet. Your transaction may have gone through, so please do not repeat it. If you are online, the result usually appears here within a minute.",
+      "We have no answer yet. Your transaction may have gone through, so please do not repeat it. The result appears here as soon as we can reach the bank.",
     check: "Check result",
     notExecuted: "The transaction did not go through and no money moved. You can try again.",
+    earlierExpired: "We can no longer confirm your interrupted transaction. Check your statement.",
     earlierNotExecuted: "Your interrupted transaction did not go through; no money moved.",
   },
   validation: {
@@ -134,6 +135,7 @@ export const en: typeof tr = {
     rate_limited: "Too many attempts. Try again in {{retryAfter}}.",
     internal_error: "Something went wrong. Please try again.",
     service_unavailable: "The service is unavailable right now. Try again shortly.",
+    idempotency_key_closed: "The transaction did not go through and no money moved.",
     idempotency_key_reused: "Your earlier request already went through. Check your statement.",
     request_too_large: "The file or text that you sent is too large.",
     image_too_large: "The photo is too large. It can be 5 MB at most.",

@@ -53,9 +53,11 @@ export const tr = {
   outcome: {
     unknownTitle: "İşleminizin sonucu bekleniyor",
     unknownMessage:
-      "Henüz yanıt alamadık. İşleminiz gerçekleşmiş olabilir; lütfen tekrarlamayın. İnternete bağlıysanız sonuç genellikle bir dakika içinde burada görünür.",
+      "Henüz yanıt alamadık. İşleminiz gerçekleşmiş olabilir; lütfen tekrarlamayın. Bankaya ulaşır ulaşmaz sonuç burada görünür.",
     check: "Sonucu kontrol et",
     notExecuted: "İşlem gerçekleşmedi, hesabınızdan para çıkmadı. Tekrar deneyebilirsiniz.",
+    earlierExpired:
+      "Yarım kalan işleminizin sonucu artık doğrulanamıyor. Hesap hareketlerinize bakın.",
     earlierNotExecuted: "Yarım kalan işleminiz gerçekleşmedi; hesabınızdan para çıkmadı.",
   },
   validation: {
@@ -132,6 +134,7 @@ export const tr = {
     rate_limited: "Çok fazla deneme yaptınız. {{retryAfter}} sonra tekrar deneyin.",
     internal_error: "Bir sorun oluştu. Lütfen tekrar deneyin.",
     service_unavailable: "Şu anda hizmet veremiyoruz. Birazdan tekrar deneyin.",
+    idempotency_key_closed: "İşlem gerçekleşmedi, hesabınızdan para çıkmadı.",
     idempotency_key_reused:
       "Önceki isteğiniz zaten gerçekleşti. Hesap hareketlerinizi kontrol edin.",
     request_too_large: "Gönderdiğiniz dosya veya bilgi çok büyük.",

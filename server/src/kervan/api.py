@@ -27,6 +27,7 @@ from kervan.onboarding.router import router as onboarding_router
 from kervan.participation.account_closing import require_no_running_term
 from kervan.participation.router import router as participation_router
 from kervan.password_reset.router import router as password_reset_router
+from kervan.payment_controls.router import router as payment_controls_router
 from kervan.profiles.router import router as profiles_router
 from kervan.qr.router import router as qr_router
 from kervan.rates.router import router as rates_router
@@ -65,6 +66,7 @@ ROUTERS: list[APIRouter] = [
     onboarding_router,
     participation_router,
     password_reset_router,
+    payment_controls_router,
     profiles_router,
     qr_router,
     rates_router,

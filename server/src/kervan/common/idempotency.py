@@ -5,24 +5,30 @@ from datetime import datetime
 from typing import TypeVar
 
 from sqlalchemy import ForeignKey, String, bindparam, select
-from sqlalchemy.dialects.mysql import MEDIUMTEXT
+from sqlalchemy.dialects.mysql import MEDIUMTEXT, insert
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.orm import Mapped, mapped_column
 
 from kervan.common.crypto import hash_with_key
 from kervan.common.database.models import Base
 from kervan.common.database.transaction import Transaction
-from kervan.common.errors import ApiError, FailedAttemptError, InvalidRequestError
+from kervan.common.errors import ApiError, ConflictError, FailedAttemptError, InvalidRequestError
 from kervan.common.schemas import Schema
 
 ResponseT = TypeVar("ResponseT", bound=Schema)
 
 # A retry may carry a newer one-time code and is still the same request.
 FIELDS_OUTSIDE_FINGERPRINT = {"challenge_id", "otp_code", "pin", "password", "id_card_serial"}
+# Marks a key that was closed before any request used it. No keyed hash equals it.
+CLOSED_FINGERPRINT = "closed"
 
 
 class IdempotencyKeyReusedError(InvalidRequestError):
     code = "idempotency_key_reused"
+
+
+class IdempotencyKeyClosedError(ConflictError):
+    code = "idempotency_key_closed"
 
 
 class IdempotencyRecord(Base, kw_only=True):
@@ -39,6 +45,28 @@ SELECT_RECORD = select(IdempotencyRecord).where(
     IdempotencyRecord.user_id == bindparam("user_id"),
     IdempotencyRecord.idempotency_key == bindparam("idempotency_key"),
 )
+INSERT_UNLESS_USED = insert(IdempotencyRecord).on_duplicate_key_update(
+    user_id=IdempotencyRecord.user_id
+)
+
+
+def close_key(transaction: Transaction, user_id: str, idempotency_key: str) -> str | None:
+    """Return the response stored under the key, or None after making the key unusable.
+
+    The insert waits for a request that is committing. Any later one collides with it.
+    """
+    transaction.execute(
+        INSERT_UNLESS_USED,
+        user_id=user_id,
+        idempotency_key=idempotency_key,
+        fingerprint=CLOSED_FINGERPRINT,
+        response_body="",
+        created_at=transaction.now,
+    )
+    record = transaction.execute(
+        SELECT_RECORD, user_id=user_id, idempotency_key=idempotency_key
+    ).one()
+    return None if record.fingerprint == CLOSED_FINGERPRINT else str(record.response_body)
 
 
 def describe_request(path: str, body: Schema | None) -> str:
@@ -81,6 +109,10 @@ def execute_once(
             raise
         transaction.connection.rollback()
         transaction.sms_messages.clear()
+        if record.fingerprint == CLOSED_FINGERPRINT:
+            raise IdempotencyKeyClosedError(
+                f"idempotency_key={idempotency_key} was resolved as not executed"
+            ) from None
         if record.fingerprint != fingerprint:
             raise IdempotencyKeyReusedError(
                 f"idempotency_key={idempotency_key} was used with another request"

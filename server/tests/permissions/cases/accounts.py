@@ -61,6 +61,11 @@ def create_card_payment_draft(scenario):
 
 
 CASES = [
+    RouteCase(
+        "POST /outcomes",
+        access.SIGNED_IN,
+        lambda scenario: build_request(json={"sentAt": "2027-02-01T07:00:00Z"}),
+    ),
     RouteCase("GET /accounts", access.SIGNED_IN),
     RouteCase("GET /closed-accounts", access.SIGNED_IN),
     RouteCase("GET /assets", access.SIGNED_IN),
