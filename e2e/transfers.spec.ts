@@ -51,7 +51,10 @@ test("a request that arrives after the app reported it as not sent is refused", 
 });
 
 test("Home shows the new balance after a Havale", async ({ app }) => {
-  const [sender, recipient] = [await createCustomer("500.00"), await createCustomer("0")];
+  const [sender, recipient] = [
+    await createCustomer("500.00"),
+    await createCustomer("0", "Mehmet Işık"),
+  ];
   await openForm(app, sender);
   await fillTransferForm(app, recipient.iban);
   await confirmTransfer(app, sender);

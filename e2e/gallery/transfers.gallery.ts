@@ -89,7 +89,7 @@ test("a new customer's empty screens", async ({ app, capture, context }) => {
 test("the hub, recipients and history", async ({ app, capture }) => {
   const sender = await createCustomer("241068.20");
   const relative = await createCustomer("0", "Ayşe Yıldız");
-  const company = await createCompany();
+  const company = await createCustomer("0", LONG_NAME);
   const { token } = await createSession(sender);
   const send = (fields: object) => sendTransfer(token, sender.phone, fields);
   await send({ amount: "27500.00", purpose: "home_rent" });

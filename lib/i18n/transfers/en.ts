@@ -233,6 +233,8 @@ export const en: typeof tr = {
   },
   errors: {
     recipient_not_found: "We could not find an open account with this IBAN.",
+    recipient_name_mismatch:
+      "This name does not match the account holder. Check the name and the IBAN.",
     same_account: "You cannot send to the same account.",
     currency_mismatch: "The recipient's account is in another currency.",
     interbank_requires_try: "Only Turkish lira can be sent to another bank.",

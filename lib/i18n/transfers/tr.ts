@@ -229,6 +229,7 @@ export const tr = {
   },
   errors: {
     recipient_not_found: "Bu IBAN'a ait, transfer alabilen bir hesap bulunamadı.",
+    recipient_name_mismatch: "Bu ad hesap sahibiyle eşleşmiyor. Adı ve IBAN'ı kontrol edin.",
     same_account: "Gönderen ve alıcı hesap aynı olamaz.",
     currency_mismatch: "Alıcı hesabın para birimi farklı.",
     interbank_requires_try: "Başka bankaya yalnızca Türk lirası gönderebilirsiniz.",

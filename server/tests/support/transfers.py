@@ -40,7 +40,7 @@ def create_schedule_draft(client, account, **fields):
     body = {
         "fromAccountId": account.id,
         "toIban": OTHER_BANK_IBAN,
-        "toName": "Mehmet Işık",
+        "toName": client.bank.get_holder_name(fields.get("toIban", OTHER_BANK_IBAN)),
         "amount": "100.00",
         "frequency": "once",
         "startDate": "2027-02-03",

@@ -32,6 +32,7 @@ from kervan.scheduled_transfers.schemas import (
 )
 from kervan.transfers.drafts import plan_transfer
 from kervan.transfers.errors import TransferStatusError
+from kervan.transfers.holder_names import require_holder_name
 from kervan.transfers.schemas import TransferPreviewRequest
 
 MAX_START_DELAY = timedelta(days=366)
@@ -77,6 +78,8 @@ def create_draft(
     plan = plan_transfer(
         transaction, access.account, TransferPreviewRequest.model_validate(request)
     )
+    if request.easy_address is None:
+        require_holder_name(transaction, actor, request.to_iban, request.to_name, field="toName")
     draft = transaction.insert_record(
         ScheduledTransfer(
             customer_id=actor.customer_id,

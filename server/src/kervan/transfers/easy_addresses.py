@@ -13,7 +13,7 @@ from kervan.common.text import mask_name
 from kervan.gateways.payments import EasyAddressEntry
 from kervan.transfers import errors
 from kervan.transfers.banks import get_bank_name
-from kervan.transfers.recipients import count_name_lookup
+from kervan.transfers.holder_names import count_name_lookup
 from kervan.transfers.schemas import EasyAddressRegistrationResponse, RecipientResponse
 
 

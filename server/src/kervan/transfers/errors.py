@@ -1,8 +1,21 @@
-from kervan.common.errors import ConflictError, InvalidRequestError
+from kervan.common.errors import (
+    ConflictError,
+    FailedAttemptError,
+    InvalidRequestError,
+    RateLimitedError,
+)
 
 
 class RecipientNotFoundError(InvalidRequestError):
     code = "recipient_not_found"
+
+
+class RecipientNameMismatchError(FailedAttemptError, InvalidRequestError):
+    code = "recipient_name_mismatch"
+
+
+class NameCheckLimitError(FailedAttemptError, RateLimitedError):
+    """A mismatch past the look-up limit."""
 
 
 class SameAccountError(InvalidRequestError):

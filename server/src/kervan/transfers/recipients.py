@@ -1,7 +1,5 @@
 """Who a user can send to: recent recipients, and the holder behind an IBAN."""
 
-from datetime import timedelta
-
 from sqlalchemy import bindparam, select
 
 from kervan.accounts.service import can_take_payments, find_account_by_iban
@@ -10,14 +8,13 @@ from kervan.auth.models import Customer
 from kervan.auth.policy import list_account_access
 from kervan.common.database.paging import force_index
 from kervan.common.database.transaction import Transaction
-from kervan.common.rate_limits import consume_rate_limit
 from kervan.common.schemas import Page
 from kervan.common.text import mask_name
 from kervan.transfers.banks import get_bank_name, is_own_bank
+from kervan.transfers.holder_names import count_name_lookup
 from kervan.transfers.models import Transfer, TransferStatus
 from kervan.transfers.schemas import IbanLookupResponse, RecipientResponse
 
-LOOKUP_PERIOD = timedelta(hours=1)
 SCANNED_TRANSFER_COUNT = 200
 MAX_RECIPIENT_COUNT = 20
 
@@ -67,8 +64,3 @@ def look_up_iban(transaction: Transaction, actor: Actor, iban: str) -> IbanLooku
     if account is not None and can_take_payments(account):
         masked_name = mask_name(transaction.get_record(Customer, account.customer_id).name)
     return IbanLookupResponse(bank_name=bank_name, is_own_bank=True, masked_name=masked_name)
-
-
-def count_name_lookup(transaction: Transaction, actor: Actor) -> None:
-    limit = transaction.settings.recipient_lookup_limit
-    consume_rate_limit(transaction, "recipient_lookup", actor.user_id, limit, LOOKUP_PERIOD)

@@ -18,6 +18,7 @@ from kervan.transfers.daily_limits import require_transfer_within_daily_limit
 from kervan.transfers.drafts import insert_draft
 from kervan.transfers.errors import TransferStatusError
 from kervan.transfers.execution import get_audit_details
+from kervan.transfers.holder_names import require_holder_name
 from kervan.transfers.models import WAITING_STATUSES, Transfer, TransferStatus
 from kervan.transfers.schemas import (
     TransferDetailResponse,
@@ -44,6 +45,8 @@ def create_draft(
     transaction: Transaction, actor: Actor, request: TransferDraftRequest
 ) -> TransferDetailResponse:
     access = get_payment_access(transaction, actor, request.from_account_id)
+    if request.easy_address is None:
+        require_holder_name(transaction, actor, request.to_iban, request.to_name, field="toName")
     draft = insert_draft(transaction, actor, access.account, request)
     require_transfer_within_daily_limit(transaction, actor, draft)
     response = describe_draft(transaction, actor, access, draft)
