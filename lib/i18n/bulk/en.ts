@@ -60,6 +60,7 @@ export const en: typeof tr = {
     amount_currency: "The amount is in another currency",
     description_too_long: "The description is over 200 characters",
     recipient_not_found: "No open account has this IBAN",
+    recipient_name_mismatch: "The name is not the account holder's",
     same_account: "This is the paying account",
     currency_mismatch: "The recipient's account is in another currency",
     interbank_requires_try: "Only TRY can be sent to another bank",

@@ -58,6 +58,7 @@ export const tr = {
     amount_currency: "Tutar başka bir para biriminde",
     description_too_long: "Açıklama 200 karakterden uzun",
     recipient_not_found: "Bu IBAN'a ait açık hesap yok",
+    recipient_name_mismatch: "Ad, hesap sahibiyle eşleşmiyor",
     same_account: "Ödeme hesabıyla aynı IBAN",
     currency_mismatch: "Alıcı hesabın para birimi farklı",
     interbank_requires_try: "Başka bankaya yalnızca TL gönderilir",

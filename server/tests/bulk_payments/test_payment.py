@@ -79,7 +79,7 @@ def test_two_workers_pay_each_row_once(bank, company, maker):
 
 def test_row_whose_recipient_closed_fails_alone(bank, company, maker):
     recipient = bank.create_individual("0").account
-    content = build_payroll(1) + f"Elif,{recipient.iban},50,".encode()
+    content = build_payroll(1) + f"Elif Yıldız,{recipient.iban},50,".encode()
     submitted = submit_file(maker, company.account, content).json()
     bank.update_record(Account, recipient, status=AccountStatus.CLOSED)
 

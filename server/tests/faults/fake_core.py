@@ -16,6 +16,8 @@ RETURNED_IBAN = build_iban("00062", "1000000002")
 ATM = {"terminalId": "34001", "name": "Kadıköy ATM", "acceptsDeposit": True}
 # An SMS quotes the recipient's name. A marker in it tells one user's parallel codes apart.
 MARKER_PATTERN = re.compile(r"Payee-\d+")
+# A Havale must name the holder, so its amount is the marker.
+AMOUNT_PATTERN = re.compile(r"\d+,\d\d")
 FAULT_WEIGHTS = {
     None: 95.7,
     "error_before_effect": 1.5,
@@ -98,7 +100,8 @@ class FakeCore:
     def _store_code(self, sms):
         marker = MARKER_PATTERN.search(sms["text"])
         if codes := re.findall(r"\b\d{6}\b", sms["text"]):
-            self.codes[sms["to"].removeprefix("+90"), marker and marker[0]] = codes[-1]
+            for key in [marker and marker[0], *AMOUNT_PATTERN.findall(sms["text"])]:
+                self.codes[sms["to"].removeprefix("+90"), key] = codes[-1]
         return {}
 
     def _submit_payment(self, payment):

@@ -10,10 +10,11 @@ from sqlalchemy import select
 
 from dev.merchants import MERCHANTS, build_authorization
 from dev.qr_codes import ATM_CODE, encode_sale_code
-from kervan.auth.models import Role
+from kervan.auth.models import Customer, Role
 from kervan.common.calendar import get_local_date
 from kervan.common.database.models import generate_id
 from kervan.common.money import Currency
+from kervan.ledger.models import Account
 from kervan.payment_controls.models import ApprovalRequest
 from tests.faults.client import RefusedError
 from tests.faults.fake_core import REJECTED_IBAN, RETURNED_IBAN
@@ -63,7 +64,8 @@ async def race_approval(client):
 
     async def prepare_approval(role):
         user = company.users[role]
-        proof = await client.request_proof(user, f"{path}/challenge", transfer["toName"], decision)
+        marker = transfer["amount"].replace(".", ",")
+        proof = await client.request_proof(user, f"{path}/challenge", marker, decision)
         return user, decision | proof
 
     async def approve_transfer(user, body):
@@ -173,9 +175,13 @@ async def _submit_transfer(client, user, account, iban, **fields):
 
 
 async def _submit_draft(client, path, user, account, iban, fields):
-    marker = f"Payee-{next(_marker_numbers)}"
-    body = {"fromAccountId": account.id, "toIban": iban, "toName": marker, **fields}
-    draft = await client.post(user, f"{path}/drafts", body | {"amount": _choose_amount(client)})
+    # The prime step gives 19,800 consecutive drafts different amounts from 2.00 to 199.99.
+    amount = Decimal(200 + next(_marker_numbers) * 7919 % 19_800).scaleb(-2)
+    select_name = select(Customer.name).join(Account).where(Account.iban == iban)
+    [(name,)] = await client.cluster.fetch_rows(select_name) or [("Mehmet Işık",)]
+    body = {"fromAccountId": account.id, "toIban": iban, "toName": name, **fields}
+    draft = await client.post(user, f"{path}/drafts", body | {"amount": amount})
+    marker = draft["amount"].replace(".", ",")
     proof = await client.request_proof(user, f"{path}/drafts/{draft['id']}/challenge", marker)
     return await client.post_idempotent(user, path, {"draftId": draft["id"], **proof})
 

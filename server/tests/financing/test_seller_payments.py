@@ -50,7 +50,7 @@ def process_rejection(bank):
 def test_seller_at_kervan_receives_the_whole_amount(bank, customer):
     seller = bank.create_company("0")
 
-    create_loan(bank, customer, seller_iban=seller.account.iban)
+    create_loan(bank, customer, seller_iban=seller.account.iban, seller_name=seller.customer.name)
 
     assert bank.get_balance(seller.account) == "100000.00"
 
@@ -80,7 +80,9 @@ def test_gateway_timeout_is_retried_with_the_same_reference(bank, customer, monk
 
 def test_closed_seller_account_opens_no_loan(bank, customer):
     seller = bank.create_company("0")
-    offer = create_offer(bank, customer, seller_iban=seller.account.iban)
+    offer = create_offer(
+        bank, customer, seller_iban=seller.account.iban, seller_name=seller.customer.name
+    )
     bank.update_record(Account, seller.account, status=AccountStatus.CLOSED)
 
     response = accept_offer(bank.sign_in(customer.user), offer)

@@ -50,7 +50,9 @@ def test_detail_counts_other_installments_against_income(bank, customer, staff):
 
 def test_detail_names_the_holder_of_a_kervan_seller_account(bank, customer, staff):
     seller = bank.create_individual(name="Kemal Usta")
-    application = create_application(bank, customer, seller_iban=seller.account.iban)
+    application = create_application(
+        bank, customer, seller_iban=seller.account.iban, seller_name=seller.customer.name
+    )
 
     text = get_page_text(staff.get(f"/staff/financing/{application.id}"))
 

@@ -17,6 +17,7 @@ from dev.databases import create_databases, get_stand_in_url
 from dev.gateways.sms import list_sent_sms
 from dev.services import DevServices
 from dev.store import StandInStore
+from kervan.auth.models import Customer
 from kervan.auth.sessions import start_session
 from kervan.common.database.migrations import migrate_database
 from kervan.common.database.transaction import Transaction
@@ -71,6 +72,11 @@ class Bank:
     def get_account(self, account):
         return self.run_function(Transaction.get_record, Account, account.id)
 
+    def get_holder_name(self, iban):
+        names = select(Customer.name).join(Account).where(Account.iban == iban)
+        row = self.run_function(Transaction.fetch_one, names)
+        return row.name if row else "Mehmet Işık"
+
     def get_balance(self, account):
         return str(self.get_account(account).balance)
 
@@ -119,7 +125,11 @@ class UserClient:
         return self.bank.build_proof(self.post(challenge_path, json), self.user.phone)
 
     def create_draft(self, account, amount, to_iban=OTHER_BANK_IBAN, **fields):
-        body = {"fromAccountId": account.id, "toIban": to_iban, "toName": "Mehmet Işık"}
+        body = {
+            "fromAccountId": account.id,
+            "toIban": to_iban,
+            "toName": self.bank.get_holder_name(to_iban),
+        }
         return self.post("/transfers/drafts", {**body, "amount": amount, **fields})
 
     def prepare_transfer(self, account, amount, to_iban=OTHER_BANK_IBAN, **fields):

@@ -23,6 +23,7 @@ from kervan.common.schemas import normalize_line
 from kervan.ledger.models import Account
 from kervan.transfers.banks import is_own_bank
 from kervan.transfers.drafts import plan_transfer_to
+from kervan.transfers.holder_names import find_name_mismatches
 from kervan.transfers.schemas import TransferPreviewRequest
 
 
@@ -53,6 +54,7 @@ def _insert_draft(
     source = _get_source_account(transaction, actor, account_id)
     bulk_payment_id = generate_id()
     rows = _price_rows(transaction, source, bulk_payment_id, parsed)
+    _mark_name_mismatches(transaction, actor, rows)
     valid_rows = [row for row in rows if row.problem is None]
     _mark_repeated_rows(valid_rows)
     bulk_payment = transaction.insert_record(
@@ -106,6 +108,17 @@ def _price_rows(
             )
         )
     return rows
+
+
+def _mark_name_mismatches(
+    transaction: Transaction, actor: Actor, rows: list[BulkPaymentRow]
+) -> None:
+    payable_rows = [row for row in rows if row.problem is None]
+    recipients = {(row.iban, row.name) for row in payable_rows}
+    mismatches = find_name_mismatches(transaction, actor, recipients)
+    for row in payable_rows:
+        if (row.iban, row.name) in mismatches:
+            row.problem, row.fee = RowProblem.RECIPIENT_NAME_MISMATCH, ZERO
 
 
 def _mark_repeated_rows(rows: list[BulkPaymentRow]) -> None:

@@ -29,8 +29,9 @@ class RowProblem(StrEnum):
     AMOUNT_AMBIGUOUS = "amount_ambiguous"
     AMOUNT_CURRENCY = "amount_currency"
     DESCRIPTION_TOO_LONG = "description_too_long"
-    # These four are the transfer errors of the same code.
+    # These five are the transfer errors of the same code.
     RECIPIENT_NOT_FOUND = "recipient_not_found"
+    RECIPIENT_NAME_MISMATCH = "recipient_name_mismatch"
     SAME_ACCOUNT = "same_account"
     CURRENCY_MISMATCH = "currency_mismatch"
     INTERBANK_REQUIRES_TRY = "interbank_requires_try"

@@ -3,6 +3,7 @@
 import math
 from datetime import datetime, timedelta
 
+from sqlalchemy import bindparam, select
 from sqlalchemy.dialects.mysql import insert
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -22,6 +23,7 @@ class RateLimitWindow(Entity, kw_only=True):
 
 
 ENSURE_WINDOW = insert(RateLimitWindow).on_duplicate_key_update(id=RateLimitWindow.id)
+SELECT_WINDOW = select(RateLimitWindow).where(RateLimitWindow.id == bindparam("window_id"))
 
 
 def consume_rate_limit(
@@ -37,7 +39,21 @@ def consume_rate_limit(
     elif window.use_count < limit:
         transaction.update_record(RateLimitWindow, window, use_count=window.use_count + 1)
     else:
-        raise RateLimitedError(
-            f"name={name} reached limit={limit}",
-            retry_after_seconds=math.ceil((window.expires_at - now).total_seconds()),
-        )
+        raise _build_error(name, limit, window.expires_at - now)
+
+
+def require_unused_rate_limit(
+    transaction: Transaction, name: str, subject: str, limit: int
+) -> None:
+    """Raise if `limit` is used up, and count nothing."""
+    window_id = hash_with_key(transaction.settings, name, subject)
+    window = transaction.fetch_one(SELECT_WINDOW, window_id=window_id)
+    if window is not None and window.expires_at > transaction.now and window.use_count >= limit:
+        raise _build_error(name, limit, window.expires_at - transaction.now)
+
+
+def _build_error(name: str, limit: int, remaining_time: timedelta) -> RateLimitedError:
+    return RateLimitedError(
+        f"name={name} reached limit={limit}",
+        retry_after_seconds=math.ceil(remaining_time.total_seconds()),
+    )

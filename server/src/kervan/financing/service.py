@@ -22,6 +22,7 @@ from kervan.financing.seller_payments import require_payable_seller
 from kervan.loans.products import build_agreed_schedule, get_max_term_months, get_published_pricing
 from kervan.loans.schedule import build_schedule
 from kervan.loans.schemas import ScheduleRowResponse
+from kervan.transfers.holder_names import require_holder_name
 from kervan.transfers.models import Transfer, TransferStatus
 
 
@@ -31,6 +32,9 @@ def submit_application(
     """Store the application at today's published rate, which its offer keeps."""
     _require_valid_terms(transaction.settings, request, actor.is_corporate)
     require_payable_seller(transaction, actor.customer_id, request.seller_iban)
+    require_holder_name(
+        transaction, actor, request.seller_iban, request.seller_name, field="sellerName"
+    )
     _require_below_open_application_limit(transaction, actor.customer_id)
 
     pricing = get_published_pricing(transaction, request.product, actor.is_corporate)
