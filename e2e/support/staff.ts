@@ -14,8 +14,12 @@ interface StaffUser {
 const DESKTOP_VIEWPORT = { width: 1280, height: 860 };
 
 /** Creates a staff user, and returns a desktop page of their own at the console's sign-in. */
-export async function openStaffSignIn(browser: Browser, apiUrl = API_URL) {
-  const response = await fetch(`${apiUrl}/dev/staff-users`, { method: "POST" });
+export async function openStaffSignIn(browser: Browser, apiUrl = API_URL, name?: string) {
+  const response = await fetch(`${apiUrl}/dev/staff-users`, {
+    method: "POST",
+    headers: { "Content-Type": "application/json" },
+    body: JSON.stringify({ name }),
+  });
   const user: StaffUser = await response.json();
   const page = await browser.newPage({ baseURL: user.consoleUrl, viewport: DESKTOP_VIEWPORT });
   await page.goto("/staff");
@@ -53,11 +57,28 @@ export async function readLatestCode(apiUrl: string, phone: string): Promise<str
 }
 
 /** Returns the Turkish console, signed in as a new staff user. Close the page after use. */
-export async function openStaffConsole(browser: Browser, apiUrl = API_URL): Promise<Page> {
-  const { page, user } = await openStaffSignIn(browser, apiUrl);
+export async function openStaffConsole(
+  browser: Browser,
+  apiUrl = API_URL,
+  name?: string,
+): Promise<Page> {
+  const { page, user } = await openStaffSignIn(browser, apiUrl, name);
   await submitStaffPassword(page, user);
   await fillConsoleFields(page, { otp_code: await readLatestCode(apiUrl, user.phone) });
   await submitConsoleForm(page, "/sign-in/code");
   await expect(page.getByRole("button", { name: "Güvenli Çıkış" })).toBeVisible();
   return page;
+}
+
+/** Approves the request that `requesterPage` shows, as another staff user. */
+export async function approveAsSecondEmployee(
+  browser: Browser,
+  requesterPage: Page,
+  apiUrl = API_URL,
+): Promise<void> {
+  const page = await openStaffConsole(browser, apiUrl, "Kerem Yalçın");
+  await page.goto(requesterPage.url());
+  await submitConsoleForm(page, "/approve");
+  await expect(page.getByRole("status")).toHaveText("Talep onaylandı ve uygulandı.");
+  await page.close();
 }

@@ -1,5 +1,6 @@
 """Builds staff users for the seed, the /dev routes and the tests."""
 
+from collections.abc import Sequence
 from functools import cache
 
 from dev.factories import generate_phone
@@ -7,18 +8,28 @@ from kervan.auth.passwords import hash_password_sync
 from kervan.common.crypto import generate_digits
 from kervan.common.services import Services
 from kervan.staff import users
-from kervan.staff.models import StaffUser
+from kervan.staff.models import StaffRole, StaffUser
 
 STAFF_NAME = "Deniz Aksoy"
+SECOND_STAFF_NAME = "Kerem Yalçın"
 STAFF_PASSWORD = "kervan-console-2027!"
 
 
-def create_staff_user(services: Services, profile: users.StaffProfile | None = None) -> StaffUser:
-    profile = profile or users.StaffProfile(
-        username=f"agent{generate_digits(8)}", name=STAFF_NAME, phone=generate_phone()
+def build_staff_profile(
+    roles: Sequence[StaffRole] = (), name: str = STAFF_NAME
+) -> users.StaffProfile:
+    """Without `roles`, the profile has every role."""
+    return users.StaffProfile(
+        username=f"agent{generate_digits(8)}",
+        name=name,
+        phone=generate_phone(),
+        roles=list(roles or StaffRole),
     )
+
+
+def create_staff_user(services: Services, profile: users.StaffProfile | None = None) -> StaffUser:
     return services.run_in_transaction_sync(
-        users.create_staff_user, profile, _get_password_hash(services)
+        users.create_staff_user, profile or build_staff_profile(), _get_password_hash(services)
     )
 
 

@@ -2,9 +2,15 @@ from fastapi import APIRouter, Request
 
 from dev import staff
 from dev.routes import DevAppServices
-from kervan.common.schemas import Schema
+from kervan.common.schemas import Name, Schema
+from kervan.staff.models import StaffRole
 
 router = APIRouter()
+
+
+class StaffUserRequest(Schema):
+    name: Name = staff.STAFF_NAME
+    roles: tuple[StaffRole, ...] = tuple(StaffRole)
 
 
 class StaffUserResponse(Schema):
@@ -15,8 +21,11 @@ class StaffUserResponse(Schema):
 
 
 @router.post("/staff-users")
-def create_staff_user(request: Request, services: DevAppServices) -> StaffUserResponse:
-    user = staff.create_staff_user(services)
+def create_staff_user(
+    request: Request, services: DevAppServices, body: StaffUserRequest | None = None
+) -> StaffUserResponse:
+    body = body or StaffUserRequest()
+    user = staff.create_staff_user(services, staff.build_staff_profile(body.roles, body.name))
     return StaffUserResponse(
         username=user.username,
         password=staff.STAFF_PASSWORD,

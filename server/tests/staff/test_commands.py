@@ -60,3 +60,17 @@ def test_deactivated_user_cannot_sign_in(bank):
     run_command(["deactivate-staff-user", "deniz"])
 
     assert submit_password(bank, PASSWORD) == 401
+
+
+def test_created_user_has_only_the_named_roles(bank):
+    run_command([*CREATE_ARGUMENTS, "--role=support", "--role=credit"])
+
+    assert bank.list_records(StaffUser)[0].roles == ["support", "credit"]
+
+
+def test_roles_are_replaced(bank):
+    run_command(CREATE_ARGUMENTS)
+
+    run_command(["set-staff-roles", "deniz", "auditor"])
+
+    assert bank.list_records(StaffUser)[0].roles == ["auditor"]

@@ -5,10 +5,11 @@ from dataclasses import dataclass, field
 from html import unescape
 from http.cookies import SimpleCookie
 
-from dev.staff import create_staff_user
+from dev.staff import SECOND_STAFF_NAME, STAFF_NAME, build_staff_profile, create_staff_user
 from kervan.common.crypto import hash_with_key
 from kervan.staff.console import LANGUAGE_COOKIE, SESSION_COOKIE
 from kervan.staff.sessions import start_staff_session
+from kervan.staff_approvals.models import StaffApproval, StaffApprovalStatus
 
 
 @dataclass
@@ -48,12 +49,29 @@ class StaffClient:
         return self.get(response.headers["location"])
 
 
-def sign_in_staff(bank):
-    """Return an English-language client of a new staff user. It is signed in for 30 minutes."""
-    user = create_staff_user(bank.services)
+def sign_in_staff(bank, *roles, name=STAFF_NAME):
+    """Return an English-language client of a new staff user, with every role by default.
+
+    It is signed in for 30 minutes.
+    """
+    user = create_staff_user(bank.services, build_staff_profile(roles, name))
     client = StaffClient(bank, user)
     client.cookies[SESSION_COOKIE] = bank.run_function(start_staff_session, user)
     return client
+
+
+def get_pending_approval_path(bank):
+    """Return the page of the newest pending request."""
+    approvals = bank.list_records(
+        StaffApproval, StaffApproval.status == StaffApprovalStatus.PENDING
+    )
+    return f"/staff/approvals/{max(approval.id for approval in approvals)}"
+
+
+def decide_as_second_employee(bank, action="approve", **fields):
+    """Approve or reject the newest pending request as a new staff user. 303 means success."""
+    second_employee = sign_in_staff(bank, name=SECOND_STAFF_NAME)
+    return second_employee.post(f"{get_pending_approval_path(bank)}/{action}", **fields)
 
 
 def get_page_text(response):

@@ -8,6 +8,7 @@ from kervan.auth.passwords import hash_password_sync
 from kervan.common.errors import ApiError
 from kervan.common.services import create_production_services
 from kervan.staff import users
+from kervan.staff.models import StaffRole
 
 commands = typer.Typer()
 
@@ -23,15 +24,30 @@ def create_staff_user(
     name: Annotated[str, typer.Option(help="Full name.")],
     phone: Annotated[str, typer.Option(help="Mobile number that receives one-time codes.")],
     password: PasswordPrompt,
+    roles: Annotated[
+        list[StaffRole] | None,
+        typer.Option("--role", help="Repeat it for several roles. Without it, every role."),
+    ] = None,
 ) -> None:
     """Create an account for the staff console. Asks for its password."""
     services = create_production_services()
     with _report_errors():
-        profile = users.StaffProfile(username=username, name=name, phone=phone)
+        profile = users.StaffProfile(
+            username=username, name=name, phone=phone, roles=roles or list(StaffRole)
+        )
         users.validate_staff_password(password, username)
         password_hash = hash_password_sync(services.settings, password)
         services.run_in_transaction_sync(users.create_staff_user, profile, password_hash)
-    typer.echo(f"Created the staff user {username}.")
+    typer.echo(f"Created the staff user {username} with the roles {', '.join(profile.roles)}.")
+
+
+@commands.command()
+def set_staff_roles(username: str, roles: list[StaffRole]) -> None:
+    """Replace a staff user's roles. It applies from their next request."""
+    services = create_production_services()
+    with _report_errors():
+        services.run_in_transaction_sync(users.set_staff_roles, username, roles)
+    typer.echo(f"{username} now has the roles {', '.join(roles)}.")
 
 
 @commands.command()

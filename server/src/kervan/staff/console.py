@@ -3,7 +3,7 @@
 import hmac
 from collections.abc import Callable, Iterator, Mapping
 from contextlib import contextmanager
-from typing import Annotated, Concatenate, ParamSpec, TypeVar
+from typing import Annotated, Any, Concatenate, ParamSpec, TypeVar
 from urllib.parse import quote, unquote
 
 from fastapi import Depends, Request, Response
@@ -16,17 +16,21 @@ from kervan.common.errors import ApiError, ForbiddenError, InvalidRequestError, 
 from kervan.common.services import Services
 from kervan.common.text import Language, LocalizedText
 from kervan.staff import texts
+from kervan.staff.approvals.kinds import ApprovalKind
 from kervan.staff.forms import FormState
 from kervan.staff.models import StaffUser
 from kervan.staff.page import StaffPage
+from kervan.staff.policy import ROLE_NAMES, can_change, can_read
 from kervan.staff.sessions import renew_staff_session
 from kervan.staff.templating import get_environment
+from kervan.staff_approvals.models import StaffApproval
 
 P = ParamSpec("P")
 ResultT = TypeVar("ResultT")
 FormT = TypeVar("FormT", bound=BaseModel)
 
 ROOT_PATH = "/staff"
+APPROVALS_PATH = f"{ROOT_PATH}/approvals"
 SESSION_COOKIE = "staff_session"
 LANGUAGE_COOKIE = "staff_language"
 NOTICE_COOKIE = "staff_notice"
@@ -86,8 +90,8 @@ class ConsoleRequest:
         except NotFoundError:
             raise
         except ApiError as error:
-            fallback = texts.INVALID_FORM if self.form.field_errors else texts.REFUSED_ACTION
-            self.form.error = {**texts.ERROR_TEXTS, **error_texts}.get(error.code, fallback)
+            text = texts.get_error_text(error, error_texts)
+            self.form.error = texts.INVALID_FORM if self.form.field_errors else text
             self.form.status = error.status
 
     def render_page(self, template_name: str, **context: object) -> Response:
@@ -124,7 +128,13 @@ class StaffRequest(ConsoleRequest):
 
     def list_pages(self) -> list[StaffPage]:
         pages: list[StaffPage] = self.request.app.state.staff_pages
-        return pages
+        return [page for page in pages if can_read(self.user, page.router.roles)]
+
+    def get_approval_kinds(self) -> dict[str, ApprovalKind[Any]]:
+        return {kind.name: kind for kind in self.request.app.state.approval_kinds}
+
+    def redirect_to_approval(self, approval: StaffApproval) -> Response:
+        return self.redirect_to(f"{APPROVALS_PATH}/{approval.id}", texts.APPROVAL_REQUESTED)
 
     async def run_action(
         self,
@@ -137,7 +147,12 @@ class StaffRequest(ConsoleRequest):
 
     def render_page(self, template_name: str, **context: object) -> Response:
         return super().render_page(
-            template_name, staff_user=self.user, menu_items=self.list_pages(), **context
+            template_name,
+            staff_user=self.user,
+            role_names=ROLE_NAMES,
+            has_role=lambda *roles: can_change(self.user, roles),
+            menu_items=self.list_pages(),
+            **context,
         )
 
 

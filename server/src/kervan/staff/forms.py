@@ -5,12 +5,13 @@ from dataclasses import dataclass, field
 from datetime import timedelta
 from typing import Annotated
 
-from pydantic import BeforeValidator
+from pydantic import BeforeValidator, Field
 
 from kervan.common.database.transaction import Transaction
 from kervan.common.errors import ConflictError, RateLimitedError
 from kervan.common.money import NonNegativeAmount, PositiveAmount
 from kervan.common.rate_limits import consume_rate_limit
+from kervan.common.schemas import NormalizedLine, Schema
 from kervan.common.text import LocalizedText
 
 
@@ -45,3 +46,8 @@ def normalize_typed_amount(text: str) -> str:
 
 TypedAmount = Annotated[NonNegativeAmount, BeforeValidator(normalize_typed_amount)]
 TypedPositiveAmount = Annotated[PositiveAmount, BeforeValidator(normalize_typed_amount)]
+Reason = Annotated[NormalizedLine, Field(min_length=1, max_length=200)]
+
+
+class ReasonForm(Schema):
+    reason: Reason

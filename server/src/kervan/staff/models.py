@@ -1,10 +1,19 @@
 from datetime import datetime
+from enum import StrEnum
 
-from sqlalchemy import ForeignKey
+from sqlalchemy import JSON, ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
 from kervan.common.database.models import Entity, TextColumn
 from kervan.common.text import Language
+
+
+class StaffRole(StrEnum):
+    SUPPORT = "support"
+    ONBOARDING = "onboarding"
+    CREDIT = "credit"
+    OPERATIONS = "operations"
+    AUDITOR = "auditor"
 
 
 class StaffUser(Entity, kw_only=True):
@@ -13,6 +22,8 @@ class StaffUser(Entity, kw_only=True):
     username: Mapped[str] = mapped_column(unique=True)
     name: Mapped[TextColumn]
     phone: Mapped[str]
+    # The values of their StaffRole members.
+    roles: Mapped[list[str]] = mapped_column(JSON)
     # The language of their SMS messages: the one they last signed in with.
     language: Mapped[Language] = mapped_column(default=Language.TR)
     password_hash: Mapped[TextColumn]

@@ -1,8 +1,16 @@
+from collections.abc import Collection
 from dataclasses import dataclass
 
 from fastapi import APIRouter
 
 from kervan.common.text import LocalizedText
+from kervan.staff.models import StaffRole
+
+
+class PageRouter(APIRouter):
+    """Built by `create_page_router`."""
+
+    roles: Collection[StaffRole]
 
 
 @dataclass(frozen=True, slots=True)
@@ -10,7 +18,7 @@ class StaffPage:
     """An entry of the console's menu and its routes. `kervan.internal_api` lists every page."""
 
     title: LocalizedText
-    router: APIRouter
+    router: PageRouter
 
     @property
     def path(self) -> str:

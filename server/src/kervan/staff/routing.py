@@ -4,7 +4,7 @@ from collections.abc import Callable, Coroutine
 from typing import Any
 
 import structlog
-from fastapi import APIRouter, Depends, Request, Response
+from fastapi import Depends, Request, Response
 from fastapi.exceptions import RequestValidationError
 from fastapi.routing import APIRoute
 
@@ -16,7 +16,10 @@ from kervan.common.errors import (
 )
 from kervan.common.http.problems import OUTAGE_ERRORS
 from kervan.staff import texts
-from kervan.staff.console import ROOT_PATH, ConsoleRequest, read_staff_request
+from kervan.staff.console import ROOT_PATH, ConsoleRequest, SignedInStaff
+from kervan.staff.models import StaffRole
+from kervan.staff.page import PageRouter
+from kervan.staff.policy import require_access
 
 SIGN_IN_PATH = f"{ROOT_PATH}/sign-in"
 SECURITY_HEADERS = {
@@ -40,12 +43,12 @@ class ConsoleRoute(APIRoute):
             except UnauthenticatedError:
                 response = ConsoleRequest(request).redirect_to(SIGN_IN_PATH)
             except ApiError as error:
-                response = _render_error(request, type(error))
+                response = _render_error(request, error)
             except RequestValidationError:
-                response = _render_error(request, NotFoundError)
+                response = _render_error(request, NotFoundError("Page", request.url.path))
             except OUTAGE_ERRORS as error:
                 logger.error("dependency_unavailable", exc_info=error)
-                response = _render_error(request, ServiceUnavailableError)
+                response = _render_error(request, ServiceUnavailableError("a dependency is down"))
             for name, value in SECURITY_HEADERS.items():
                 response.headers.setdefault(name, value)
             return response
@@ -53,15 +56,21 @@ class ConsoleRoute(APIRoute):
         return handle_console_request
 
 
-def create_page_router(path: str) -> APIRouter:
-    """Every route of the returned router needs a session, and a CSRF token unless it is a GET."""
-    return APIRouter(
-        prefix=path, route_class=ConsoleRoute, dependencies=[Depends(read_staff_request)]
-    )
+def create_page_router(path: str, *roles: StaffRole) -> PageRouter:
+    """Every route needs a session and one of `roles`, and a CSRF token unless it is a GET.
+
+    An auditor can send every GET, so a GET changes nothing but the audit trail.
+    """
+
+    async def require_role(staff: SignedInStaff) -> None:
+        require_access(staff.user, roles, is_change=staff.request.method != "GET")
+
+    router = PageRouter(prefix=path, route_class=ConsoleRoute, dependencies=[Depends(require_role)])
+    router.roles = roles
+    return router
 
 
-def _render_error(request: Request, error_type: type[ApiError]) -> Response:
+def _render_error(request: Request, error: ApiError) -> Response:
     console = ConsoleRequest(request)
-    console.form.status = error_type.status
-    message = texts.ERROR_TEXTS.get(error_type.code, texts.REFUSED_ACTION)
-    return console.render_page("error.html", message=message)
+    console.form.status = error.status
+    return console.render_page("error.html", message=texts.get_error_text(error))

@@ -1,6 +1,11 @@
 """Error texts that every page shares. A page passes its own to `capture_errors`."""
 
+from collections.abc import Mapping
+
+from kervan.common.errors import ApiError
 from kervan.common.text import LocalizedText
+from kervan.staff.errors import ConsoleError
+from kervan.staff_approvals.queue import ApprovalPendingError
 
 REQUIRED_FIELD = LocalizedText("Bu alanı doldurun.", "Fill in this field.")
 INVALID_FIELD = LocalizedText("Bu değer geçerli değil.", "This value is not valid.")
@@ -10,6 +15,14 @@ REFUSED_ACTION = LocalizedText(
     "That could not be done. Check the current state of the record.",
 )
 INVALID_AMOUNT = LocalizedText("Tutarı 1.250,75 biçiminde yazın.", "Enter the amount as 1,250.75.")
+APPROVAL_REQUESTED = LocalizedText(
+    "Talep oluşturuldu. İkinci bir çalışan onayladığında uygulanır.",
+    "Request created. It takes effect when a second employee approves it.",
+)
+APPROVAL_PENDING = LocalizedText(
+    "Bunun için zaten onay bekleyen bir talep var. Onaylar sayfasına bakın.",
+    "A request for this already awaits approval. See the Approvals page.",
+)
 INVALID_CODE = LocalizedText("Kod 6 haneli olmalı.", "The code has 6 digits.")
 
 # By field name. Any other field gets INVALID_FIELD.
@@ -50,3 +63,11 @@ ERROR_TEXTS = {
         "A connected system did not answer. Check the record and try again.",
     ),
 }
+
+
+def get_error_text(error: ApiError, page_texts: Mapping[str, LocalizedText] = {}) -> LocalizedText:
+    if isinstance(error, ConsoleError):
+        return error.text
+    if isinstance(error, ApprovalPendingError):
+        return APPROVAL_PENDING
+    return {**ERROR_TEXTS, **page_texts}.get(error.code, REFUSED_ACTION)

@@ -2,7 +2,7 @@
 
 from typing import Annotated
 
-from pydantic import AfterValidator, StringConstraints
+from pydantic import AfterValidator, Field, StringConstraints
 from sqlalchemy import select
 
 from kervan.common.audit import record_audit_event
@@ -14,7 +14,7 @@ from kervan.common.schemas import Name, Schema
 from kervan.common.settings import Settings
 from kervan.common.text import fold_for_search
 from kervan.login.attempts import clear_attempts
-from kervan.staff.models import StaffUser
+from kervan.staff.models import StaffRole, StaffUser
 from kervan.staff.sessions import end_staff_sessions
 
 MIN_PASSWORD_LENGTH = 14
@@ -29,6 +29,7 @@ class StaffProfile(Schema):
     username: Annotated[str, StringConstraints(pattern="^[a-z][a-z0-9._-]{2,39}$")]
     name: Name
     phone: Phone
+    roles: list[StaffRole] = Field(default_factory=lambda: list(StaffRole), min_length=1)
 
 
 def validate_staff_password(password: str, username: str) -> None:
@@ -58,7 +59,7 @@ def create_staff_user(
     user = transaction.insert_record(
         StaffUser(**profile.model_dump(), password_hash=password_hash, created_at=transaction.now)
     )
-    _record_command(transaction, "staff_user.created", user)
+    _record_command(transaction, "staff_user.created", user, roles=",".join(profile.roles))
     return user
 
 
@@ -69,6 +70,12 @@ def replace_staff_password(transaction: Transaction, username: str, password_has
     clear_attempts(transaction, get_staff_counter_id(transaction.settings, username))
     end_staff_sessions(transaction, user)
     _record_command(transaction, "staff_user.password_reset", user)
+
+
+def set_staff_roles(transaction: Transaction, username: str, roles: list[StaffRole]) -> None:
+    user = _get_staff_user(transaction, username)
+    transaction.update_record(StaffUser, user, roles=list(roles))
+    _record_command(transaction, "staff_user.roles_set", user, roles=",".join(roles))
 
 
 def deactivate_staff_user(transaction: Transaction, username: str) -> None:
@@ -84,5 +91,12 @@ def _get_staff_user(transaction: Transaction, username: str) -> StaffUser:
     return user
 
 
-def _record_command(transaction: Transaction, action: str, user: StaffUser) -> None:
-    record_audit_event(transaction, action, actor_id=None, customer_id=None, subject_id=user.id)
+def _record_command(transaction: Transaction, action: str, user: StaffUser, **details: str) -> None:
+    record_audit_event(
+        transaction,
+        action,
+        actor_id=None,
+        customer_id=None,
+        subject_id=user.id,
+        details=details or None,
+    )

@@ -12,6 +12,7 @@ from kervan.gateways.cards import CardIssueRequest
 from kervan.staff import customers
 from kervan.staff.console import SignedInStaff
 from kervan.staff.page import StaffPage
+from kervan.staff.policy import WORKING_ROLES
 from kervan.staff.routing import create_page_router
 
 PATH = "/staff/customers"
@@ -29,7 +30,7 @@ ERROR_TEXTS = {
     )
 }
 
-router = create_page_router(PATH)
+router = create_page_router(PATH, *WORKING_ROLES)
 PAGE = StaffPage(LocalizedText("Müşteriler", "Customers"), router)
 
 

@@ -12,6 +12,7 @@ from kervan.common.text import LocalizedText
 from kervan.gold_orders import fulfilment
 from kervan.gold_orders.models import GoldOrderStatus
 from kervan.staff.console import SignedInStaff
+from kervan.staff.models import StaffRole
 from kervan.staff.page import StaffPage
 from kervan.staff.routing import create_page_router
 
@@ -41,7 +42,7 @@ class AdvanceForm(BaseModel):
     delivery_code: Annotated[SixDigits, BeforeValidator(lambda text: "".join(text.split()))] = ""
 
 
-router = create_page_router(PATH)
+router = create_page_router(PATH, StaffRole.OPERATIONS)
 PAGE = StaffPage(LocalizedText("Altın siparişleri", "Gold orders"), router)
 
 

@@ -170,3 +170,23 @@ iframe {
   border-radius: 8px;
   background: var(--brand);
 }
+.tabs {
+  display: flex;
+  gap: 24px;
+  overflow-x: auto;
+  border-bottom: 1px solid var(--border);
+}
+.tabs a {
+  padding: 12px 0 10px;
+  border-bottom: 2px solid transparent;
+  color: var(--muted);
+  text-decoration: none;
+  white-space: nowrap;
+}
+.tabs a:hover,
+.tabs a[aria-current] {
+  color: var(--text);
+}
+.tabs a[aria-current] {
+  border-color: var(--primary);
+}

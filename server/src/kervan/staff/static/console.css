@@ -101,8 +101,9 @@ dd,
   top: 0;
   display: flex;
   flex-direction: column;
-  gap: 32px;
+  gap: 24px;
   height: 100vh;
+  overflow-y: auto;
   padding: 28px 16px 16px;
   background: var(--brand);
   color: #fff;
@@ -114,10 +115,10 @@ dd,
 }
 .sidebar nav {
   display: grid;
-  gap: 4px;
+  gap: 2px;
 }
 .sidebar nav a {
-  padding: 11px 12px;
+  padding: 9px 12px;
   border-radius: 6px;
   color: #ffffffd0;
   text-decoration: none;
@@ -149,6 +150,7 @@ dd,
   line-height: 1.2;
   text-decoration: none;
 }
+.sidebar footer small,
 .brand small {
   display: block;
   color: #ffffffc0;

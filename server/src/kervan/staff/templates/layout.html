@@ -11,6 +11,7 @@
     </nav>
     <footer>
       <strong>{{ staff_user.name }}</strong>
+      <small>{% for role in staff_user.roles %}{{ role_names[role] }}{{ ", " if not loop.last }}{% endfor %}</small>
       {# After a refused form, `path` is an address that only takes POST. #}
       {{ ui.language_switch("/staff" if submitted_form.action else path) }}
       {{ ui.action_button("/staff/sign-out", t("Güvenli Çıkış", "Sign out"), "link") }}

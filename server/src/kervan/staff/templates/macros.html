@@ -96,6 +96,15 @@ name="{{ name }}"{{ " required" if required }}{% if name in form.field_errors %}
 <span class="badge {{ tone }}">{{ label }}</span>
 {%- endmacro %}
 
+{# `items` is a list of (address, label, is_current). #}
+{% macro tabs(items) %}
+<nav class="tabs" aria-label="{{ t('Bölümler', 'Sections') }}">
+  {% for address, label, is_current in items %}
+  <a href="{{ address }}"{% if is_current %} aria-current="page"{% endif %}>{{ label }}</a>
+  {% endfor %}
+</nav>
+{% endmacro %}
+
 {% macro empty(title, hint) %}
 <div class="empty"><strong>{{ title }}</strong><p class="muted">{{ hint }}</p></div>
 {% endmacro %}

@@ -1,0 +1,1 @@
+"""The second employee's side of `kervan.staff_approvals`."""

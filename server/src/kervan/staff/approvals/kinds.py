@@ -1,0 +1,72 @@
+"""What defines a kind of request. `kervan.internal_api` lists every kind."""
+
+from collections.abc import Awaitable, Callable, Mapping, Sequence
+from dataclasses import dataclass, field
+from typing import Any, Generic, TypeVar
+
+from pydantic import BaseModel
+
+from kervan.common.database.transaction import Transaction
+from kervan.common.services import Services
+from kervan.common.text import LocalizedText
+from kervan.staff.models import StaffRole, StaffUser
+from kervan.staff.policy import require_access
+from kervan.staff_approvals.models import StaffApproval
+from kervan.staff_approvals.queue import request_staff_approval
+
+PayloadT = TypeVar("PayloadT", bound=BaseModel)
+# Each row is a label and its value.
+DetailRows = Sequence[tuple[LocalizedText, str | LocalizedText]]
+
+
+@dataclass(frozen=True, slots=True)
+class Decision(Generic[PayloadT]):
+    approval: StaffApproval
+    payload: PayloadT
+    decider: StaffUser
+    # The result of the kind's `prepare`.
+    prepared: Any = None
+
+
+@dataclass(frozen=True, slots=True, kw_only=True)
+class ApprovalKind(Generic[PayloadT]):
+    name: str
+    title: LocalizedText
+    # Both the requesting and the deciding employee need it.
+    role: StaffRole
+    payload_type: type[PayloadT]
+    # Also runs for a closed request, so a previous value comes from the payload.
+    describe: Callable[[Transaction, PayloadT], DetailRows]
+    # Re-checks everything and makes the change. An ApiError leaves the request pending.
+    apply: Callable[[Transaction, Decision[PayloadT]], None]
+    # Runs before the transaction of `apply`, for a gateway call or a password hash. It can run
+    # more than once for a request, so a gateway call takes `approval.id` as its reference.
+    prepare: Callable[[Services, Decision[PayloadT]], Awaitable[object]] | None = None
+    # Runs when the request is rejected or withdrawn in the console.
+    discard: Callable[[Transaction, Decision[PayloadT]], None] | None = None
+    # The text for each error code that `apply` can raise.
+    error_texts: Mapping[str, LocalizedText] = field(default_factory=dict)
+
+    def request_approval(
+        self,
+        transaction: Transaction,
+        staff_user: StaffUser,
+        payload: PayloadT,
+        *,
+        subject_id: str,
+        customer_id: str | None,
+        reason: str = "",
+    ) -> StaffApproval:
+        require_access(staff_user, [self.role], is_change=True)
+        return request_staff_approval(
+            transaction,
+            self.name,
+            payload,
+            subject_id=subject_id,
+            customer_id=customer_id,
+            staff_user_id=staff_user.id,
+            reason=reason,
+        )
+
+    def read_payload(self, approval: StaffApproval) -> PayloadT:
+        return self.payload_type.model_validate(approval.payload, by_alias=False, by_name=True)
