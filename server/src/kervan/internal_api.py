@@ -1,5 +1,7 @@
 """The app for the bank's own network: core-service callbacks, the staff console and metrics."""
 
+from typing import Any
+
 from fastapi import APIRouter, FastAPI
 
 from kervan.auth.client_address import ClientAddressMiddleware
@@ -9,8 +11,9 @@ from kervan.common.logs import configure_logging
 from kervan.common.services import Services, create_production_services
 from kervan.metrics.internal_router import router as metrics_router
 from kervan.qr.internal_router import router as qr_router
+from kervan.staff.approvals.kinds import ApprovalKind
 from kervan.staff.page import StaffPage
-from kervan.staff.pages import customers, financing, gold_orders, onboarding
+from kervan.staff.pages import approvals, customers, financing, gold_orders, onboarding
 from kervan.staff.shell import router as staff_shell_router
 from kervan.transfers.internal_router import router as transfers_router
 
@@ -20,7 +23,11 @@ STAFF_PAGES: list[StaffPage] = [
     financing.PAGE,
     gold_orders.PAGE,
     customers.PAGE,
+    approvals.PAGE,
 ]
+
+# The changes that a second employee approves.
+APPROVAL_KINDS: list[ApprovalKind[Any]] = []
 
 ROUTERS: list[APIRouter] = [
     cards_router,
@@ -37,6 +44,7 @@ def create_internal_api(services: Services) -> FastAPI:
     app.add_middleware(ClientAddressMiddleware)
     app.state.services = services
     app.state.staff_pages = STAFF_PAGES
+    app.state.approval_kinds = APPROVAL_KINDS
     return app
 
 

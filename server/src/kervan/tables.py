@@ -29,6 +29,7 @@ import kervan.rates.models
 import kervan.saved_transactions.models
 import kervan.scheduled_transfers.models
 import kervan.staff.models
+import kervan.staff_approvals.models
 import kervan.trading.models
 import kervan.transfers.models
 from kervan.common.database.models import Base

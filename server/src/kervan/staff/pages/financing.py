@@ -11,7 +11,7 @@ from kervan.financing.errors import ApplicationStatusError
 from kervan.financing.models import UNDECIDED_STATUSES, FinancingStatus
 from kervan.staff.audit import record_staff_action
 from kervan.staff.console import SignedInStaff
-from kervan.staff.models import StaffUser
+from kervan.staff.models import StaffRole, StaffUser
 from kervan.staff.page import StaffPage
 from kervan.staff.routing import create_page_router
 
@@ -36,7 +36,7 @@ ERROR_TEXTS = {
     )
 }
 
-router = create_page_router(PATH)
+router = create_page_router(PATH, StaffRole.CREDIT)
 PAGE = StaffPage(LocalizedText("Finansman", "Financing"), router)
 
 

@@ -12,6 +12,7 @@ from kervan.onboarding.models import CallRole, IdCardSide, OnboardingRejection
 from kervan.onboarding.schemas import CallJoinResponse, CallSignal
 from kervan.staff import onboarding_cases
 from kervan.staff.console import SignedInStaff
+from kervan.staff.models import StaffRole
 from kervan.staff.page import StaffPage
 from kervan.staff.routing import create_page_router
 
@@ -43,7 +44,7 @@ APPROVAL_ERROR_TEXTS = {
     ),
 }
 
-router = create_page_router(PATH)
+router = create_page_router(PATH, StaffRole.ONBOARDING)
 PAGE = StaffPage(LocalizedText("Müşteri edinimi", "Onboarding"), router)
 
 
