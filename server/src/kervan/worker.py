@@ -1,17 +1,16 @@
 """Delivers the outbox and runs the timed jobs."""
 
-from concurrent.futures import Future, ThreadPoolExecutor
-from datetime import datetime
+from concurrent.futures import ThreadPoolExecutor
 from threading import Event
-
-import structlog
 
 from kervan.approvals import jobs as approvals_jobs
 from kervan.bulk_payments import jobs as bulk_payments_jobs
 from kervan.cards import jobs as cards_jobs
 from kervan.common.jobs import clean_up
-from kervan.common.jobs.outbox import OutboxHandler, deliver_due_messages
-from kervan.common.jobs.timed_jobs import TimedJob
+from kervan.common.jobs.consumers import OutboxHandler, QueueConsumer
+from kervan.common.jobs.outbox import Queue, Topic
+from kervan.common.jobs.record_jobs import Job, RecordJob
+from kervan.common.jobs.scheduler import run_job, run_jobs_until_stopped
 from kervan.common.services import Services
 from kervan.financing import jobs as financing_jobs
 from kervan.gold_orders import jobs as gold_orders_jobs
@@ -35,7 +34,7 @@ AUTOMATIC_PAYMENTS: list[AutomaticPayments] = [
     SCHEDULED_TRANSFERS,
 ]
 
-TIMED_JOBS: list[TimedJob] = [
+TIMED_JOBS: list[Job] = [
     create_collection_job(AUTOMATIC_PAYMENTS),
     *clean_up.TIMED_JOBS,
     *approvals_jobs.TIMED_JOBS,
@@ -57,54 +56,34 @@ TIMED_JOBS: list[TimedJob] = [
     *transfers_jobs.TIMED_JOBS,
 ]
 
-OUTBOX_HANDLERS: dict[str, OutboxHandler] = {
+OUTBOX_HANDLERS: dict[Topic, OutboxHandler] = {
     **notifications_jobs.OUTBOX_HANDLERS,
     **onboarding_jobs.OUTBOX_HANDLERS,
     **qr_jobs.OUTBOX_HANDLERS,
     **transfers_jobs.OUTBOX_HANDLERS,
 }
 
-IDLE_SECONDS = 0.25
-JOB_THREAD_COUNT = 4
-logger = structlog.get_logger()
-
 
 class Worker:
     def __init__(self, services: Services) -> None:
         self._services = services
-        self._next_run_times: dict[TimedJob, datetime] = {}
-        self._job_runs: dict[TimedJob, Future[None]] = {}
+        handlers = {topic.name: handler for topic, handler in OUTBOX_HANDLERS.items()}
+        handlers |= {
+            job.name: job.handle_message for job in TIMED_JOBS if isinstance(job, RecordJob)
+        }
+        self._consumers = [QueueConsumer(services, queue, handlers) for queue in Queue]
 
     def run_until_stopped(self, stop_event: Event) -> None:
-        """Jobs run on their own threads, so a long one delays neither the outbox nor the rest."""
-        with ThreadPoolExecutor(JOB_THREAD_COUNT) as executor:
-            while not stop_event.is_set():
-                try:
-                    self._start_due_jobs(executor)
-                    message_count = self.deliver_messages()
-                except Exception as error:
-                    logger.error("worker_cycle_failed", exc_info=error)
-                    message_count = 0
-                if message_count == 0:
-                    stop_event.wait(IDLE_SECONDS)
+        with ThreadPoolExecutor(len(self._consumers)) as executor:
+            for consumer in self._consumers:
+                executor.submit(consumer.run_until_stopped, stop_event)
+            run_jobs_until_stopped(self._services, TIMED_JOBS, stop_event)
 
     def deliver_messages(self) -> int:
-        return deliver_due_messages(self._services, OUTBOX_HANDLERS)
+        """Empty one queue after another, and return the number of attempts."""
+        return sum(consumer.deliver_due_messages() for consumer in self._consumers)
 
     def run_each_job_once(self) -> None:
         for job in TIMED_JOBS:
-            self._run_job(job)
-
-    def _start_due_jobs(self, executor: ThreadPoolExecutor) -> None:
-        now = self._services.clock.get_time()
-        for job in TIMED_JOBS:
-            is_running = job in self._job_runs and not self._job_runs[job].done()
-            if not is_running and self._next_run_times.get(job, now) <= now:
-                self._next_run_times[job] = now + job.interval
-                self._job_runs[job] = executor.submit(self._run_job, job)
-
-    def _run_job(self, job: TimedJob) -> None:
-        try:
-            job.function(self._services)
-        except Exception as error:
-            logger.error("job_failed", job=job.function.__name__, exc_info=error)
+            run = job.run_to_completion if isinstance(job, RecordJob) else job.run
+            run_job(self._services, job.name, run)

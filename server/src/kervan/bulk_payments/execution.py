@@ -1,12 +1,18 @@
-"""Pays an authorised file. Each row commits alone, so a restart resumes at the next one."""
+"""Pays an authorised file. Its rows commit in small batches, so a restart resumes at the next."""
 
-from kervan.auth.actor import load_actor
+from collections.abc import Sequence
+
+from sqlalchemy import bindparam, select
+
+from kervan.auth.actor import Actor, load_actor
 from kervan.bulk_payments.drafts import get_row_problem
 from kervan.bulk_payments.models import BulkPayment, BulkPaymentRow, BulkPaymentStatus
+from kervan.common.calendar import get_local_date
+from kervan.common.database.savepoints import roll_back_on_refusal
 from kervan.common.database.transaction import Transaction
 from kervan.common.errors import ApiError
 from kervan.common.money import ZERO
-from kervan.common.services import Services
+from kervan.common.references import derive_reference
 from kervan.common.text import LocalizedText
 from kervan.ledger.holds import place_hold, reduce_hold
 from kervan.ledger.models import Account, SubjectType
@@ -18,6 +24,19 @@ from kervan.transfers.drafts import insert_draft
 from kervan.transfers.execution import execute_transfer
 from kervan.transfers.models import Transfer
 from kervan.transfers.schemas import TransferDraftRequest
+
+# The paying account stays locked during a batch.
+BATCH_ROW_COUNT = 20
+SELECT_WAITING_ROWS = (
+    select(BulkPaymentRow)
+    .where(
+        BulkPaymentRow.bulk_payment_id == bindparam("bulk_payment_id"),
+        BulkPaymentRow.transfer_id.is_(None),
+        BulkPaymentRow.problem.is_(None),
+    )
+    .order_by(BulkPaymentRow.number)
+    .limit(BATCH_ROW_COUNT)
+)
 
 COMPLETED_TITLE = LocalizedText(tr="Toplu ödemeniz işlendi", en="Your bulk payment was processed")
 COMPLETED_BODY = LocalizedText(
@@ -41,57 +60,85 @@ def start_processing(transaction: Transaction, bulk_payment: BulkPayment) -> Bul
     )
 
 
-def process_row(services: Services, row_id: str) -> None:
-    try:
-        services.run_in_transaction_sync(_pay_row, row_id)
-    except ApiError as error:
-        services.run_in_transaction_sync(_fail_row, row_id, error)
+def pay_next_rows(transaction: Transaction, bulk_payment_id: str) -> bool:
+    """Pay one batch of rows, and return whether to go on with the next."""
+    bulk_payment = transaction.get_record(BulkPayment, bulk_payment_id, lock=True)
+    if bulk_payment.status is not BulkPaymentStatus.PROCESSING:
+        return False
+    transaction.get_record(Account, bulk_payment.account_id, lock=True)
+    waiting_rows = transaction.fetch_all(SELECT_WAITING_ROWS, bulk_payment_id=bulk_payment_id)
+    rows = _skip_rows_of_locked_accounts(transaction, waiting_rows)
+    if not rows:
+        return False
+    total = sum(((row.amount or ZERO) + row.fee for row in rows), ZERO)
+    reduce_hold(transaction, str(bulk_payment.hold_id), total)
+    maker = load_actor(transaction, bulk_payment.maker_id)
+    for row in rows:
+        try:
+            with roll_back_on_refusal(transaction):
+                _pay_row(transaction, maker, bulk_payment, row)
+        except ApiError as error:
+            release_limit(transaction, bulk_payment.id, row.amount)
+            transaction.update_record(BulkPaymentRow, row, problem=get_row_problem(error))
+    return _count_processed_rows(transaction, bulk_payment, len(rows))
 
 
-def _pay_row(transaction: Transaction, row_id: str) -> None:
-    claim = _claim_row(transaction, row_id)
-    if claim is None:
-        return
-    bulk_payment, row = claim
+def _skip_rows_of_locked_accounts(
+    transaction: Transaction, rows: Sequence[BulkPaymentRow]
+) -> list[BulkPaymentRow]:
+    """Lock the recipients without waiting, since a wait would keep the rest of them locked."""
+    recipients = select(Account.id, Account.iban).where(
+        Account.iban.in_({row.iban for row in rows})
+    )
+    ibans_by_id = dict(transaction.execute(recipients).all())
+    lock_free = (
+        select(Account.id).where(Account.id.in_(ibans_by_id)).with_for_update(skip_locked=True)
+    )
+    free_ids = set(transaction.execute(lock_free).scalars())
+    locked_ibans = {iban for account_id, iban in ibans_by_id.items() if account_id not in free_ids}
+    return [row for row in rows if row.iban not in locked_ibans]
+
+
+def _pay_row(
+    transaction: Transaction,
+    maker: Actor,
+    bulk_payment: BulkPayment,
+    row: BulkPaymentRow,
+) -> None:
+    source = transaction.get_record(Account, bulk_payment.account_id)
     request = TransferDraftRequest(
-        from_account_id=bulk_payment.account_id,
+        from_account_id=source.id,
         to_iban=row.iban,
         to_name=row.name,
         amount=row.amount or ZERO,
         description=row.description,
     )
-    maker = load_actor(transaction, bulk_payment.maker_id)
-    source = transaction.get_record(Account, bulk_payment.account_id)
     draft = insert_draft(transaction, maker, source, request)
     if draft.fee > row.fee:
         raise DraftChangedError(f"fee={draft.fee} exceeds the previewed fee={row.fee}")
-    approved = transaction.update_record(Transfer, draft, approver_id=bulk_payment.approver_id)
+    upload_date = get_local_date(bulk_payment.created_at)
+    approved = transaction.update_record(
+        Transfer,
+        draft,
+        approver_id=bulk_payment.approver_id,
+        reference=derive_reference(upload_date, bulk_payment.id, str(row.number)),
+    )
     transfer = execute_transfer(transaction, approved)
     transaction.update_record(BulkPaymentRow, row, transfer_id=transfer.id)
 
 
-def _fail_row(transaction: Transaction, row_id: str, error: ApiError) -> None:
-    if claim := _claim_row(transaction, row_id):
-        bulk_payment, row = claim
-        release_limit(transaction, bulk_payment.id, row.amount)
-        transaction.update_record(BulkPaymentRow, row, problem=get_row_problem(error))
-
-
-def _claim_row(transaction: Transaction, row_id: str) -> tuple[BulkPayment, BulkPaymentRow] | None:
-    """Free the row's share of the hold and count it. None if another worker has processed it."""
-    row = transaction.get_record(BulkPaymentRow, row_id, lock=True)
-    if row.transfer_id is not None or row.problem is not None:
-        return None
-    bulk_payment = transaction.get_record(BulkPayment, row.bulk_payment_id, lock=True)
-    reduce_hold(transaction, str(bulk_payment.hold_id), (row.amount or ZERO) + row.fee)
-    processed_count = bulk_payment.processed_count + 1
-    is_last_row = processed_count == bulk_payment.payment_count
-    status = BulkPaymentStatus.COMPLETED if is_last_row else BulkPaymentStatus.PROCESSING
+def _count_processed_rows(
+    transaction: Transaction, bulk_payment: BulkPayment, row_count: int
+) -> bool:
+    """Return whether rows are left."""
+    processed_count = bulk_payment.processed_count + row_count
+    is_complete = processed_count == bulk_payment.payment_count
+    status = BulkPaymentStatus.COMPLETED if is_complete else BulkPaymentStatus.PROCESSING
     transaction.update_record(
         BulkPayment, bulk_payment, processed_count=processed_count, status=status
     )
-    if is_last_row:
+    if is_complete:
         body = COMPLETED_BODY.fill_template(file=bulk_payment.file_name, count=str(processed_count))
         notice = Notice(COMPLETED_TITLE, body, NotificationTarget.BULK_PAYMENT, bulk_payment.id)
         notify_users(transaction, [bulk_payment.maker_id], notice)
-    return bulk_payment, row
+    return not is_complete

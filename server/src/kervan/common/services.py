@@ -4,7 +4,7 @@ import asyncio
 from collections.abc import Callable
 from typing import Concatenate, ParamSpec, TypeVar
 
-from anyio import CapacityLimiter, to_thread
+from anyio import CapacityLimiter
 from sqlalchemy import Connection
 from sqlalchemy.exc import DBAPIError
 
@@ -14,6 +14,7 @@ from kervan.common.database.transaction import SmsMessage, Transaction, is_deadl
 from kervan.common.errors import FailedAttemptError
 from kervan.common.settings import Settings
 from kervan.common.settings.runtime import GatewaySettings
+from kervan.common.thread_pools import ThreadPool
 from kervan.gateways import Gateways, create_http_gateways
 from kervan.gateways.http import HttpService
 
@@ -32,6 +33,9 @@ class Services:
         self.gateways = gateways
         self.engine = create_database_engine(settings)
         self.request_engine = create_request_engine(settings)
+        self.image_pool = ThreadPool("image", thread_count=1, max_waiting_count=15)
+        self.spreadsheet_pool = ThreadPool("spreadsheet", thread_count=1, max_waiting_count=15)
+        self.sms_pool = ThreadPool("SMS", thread_count=32, max_waiting_count=64)
         self.password_limiter = CapacityLimiter(PASSWORD_THREAD_COUNT)
 
     async def run_in_transaction(
@@ -53,7 +57,7 @@ class Services:
                 lambda transaction: function(transaction, *args, **kwargs),
             )
         if sms_messages:
-            await to_thread.run_sync(self._send_sms_messages, sms_messages)
+            await self.sms_pool.run_function(self._send_sms_messages, sms_messages)
         return result
 
     def run_in_transaction_sync(

@@ -8,6 +8,11 @@ from pydantic.alias_generators import to_camel
 class GatewayError(Exception):
     """No usable answer came. The request may or may not have taken effect."""
 
+    def __init__(self, message: str, status: int | None = None) -> None:
+        super().__init__(message)
+        # The HTTP status of an error response.
+        self.status = status
+
 
 class GatewayMessage(BaseModel):
     model_config = ConfigDict(
@@ -32,6 +37,9 @@ class HttpService:
         json = None if body is None else body.model_dump(mode="json")
         try:
             return self._client.request(method, path, json=json).raise_for_status().content
+        except httpx2.HTTPStatusError as error:
+            status = error.response.status_code
+            raise GatewayError(f"{method} {path} failed with status={status}", status) from error
         except httpx2.HTTPError as error:
             raise GatewayError(f"{method} {path} failed with {type(error).__name__}") from error
 

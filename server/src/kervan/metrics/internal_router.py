@@ -7,6 +7,7 @@ from sqlalchemy import func, select
 from kervan.common.database.transaction import Transaction
 from kervan.common.http.app import AppServices
 from kervan.common.jobs.outbox import OutboxMessage
+from kervan.common.jobs.parking import IS_PARKED
 from kervan.ledger.models import LedgerCheck
 from kervan.rates.models import CurrentRate
 
@@ -26,11 +27,13 @@ def _collect_metrics(transaction: Transaction) -> CollectorRegistry:
         Gauge(name, description, namespace="kervan", registry=registry).set(value)
 
     message_count, oldest_time = transaction.execute(
-        select(func.count(), func.min(OutboxMessage.created_at))
+        select(func.count(), func.min(OutboxMessage.created_at)).where(~IS_PARKED)
     ).one()
     outbox_age = transaction.now - (oldest_time or transaction.now)
     add_gauge("outbox_messages", "Messages not yet delivered", message_count)
     add_gauge("outbox_age_seconds", "Age of the oldest of them", outbox_age.total_seconds())
+    parked_count = transaction.execute(select(func.count()).where(IS_PARKED)).scalar_one()
+    add_gauge("outbox_parked_messages", "Messages that wait for staff", parked_count)
 
     quoted_at = transaction.execute(select(func.min(CurrentRate.quoted_at))).scalar()
     if quoted_at is not None:

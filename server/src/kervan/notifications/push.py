@@ -9,13 +9,17 @@ from kervan.auth.models import User
 from kervan.common.crypto import hash_token
 from kervan.common.database.models import JsonObject
 from kervan.common.database.transaction import Transaction
-from kervan.common.jobs.outbox import enqueue_messages
+from kervan.common.jobs.outbox import (
+    Queue,
+    Topic,
+    enqueue_messages,
+)
 from kervan.common.services import Services
 from kervan.gateways.push import PushMessage
 from kervan.notifications.models import Notification, PushDevice
 from kervan.notifications.schemas import PushDeviceRequest
 
-PUSH_TOPIC = "push.send"
+PUSH_TOPIC = Topic("push.send", Queue.PUSH)
 BATCH_SIZE = 500
 MAX_PUSH_AGE = timedelta(days=1)
 

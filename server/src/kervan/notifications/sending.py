@@ -7,12 +7,12 @@ from sqlalchemy import and_, bindparam, func, insert, or_, select
 from kervan.auth.models import Permission, User
 from kervan.common.database.models import generate_id
 from kervan.common.database.transaction import Transaction
-from kervan.common.jobs.outbox import enqueue_message
+from kervan.common.jobs.outbox import Queue, Topic, enqueue_message
 from kervan.common.text import LocalizedText
 from kervan.ledger.models import Account
 from kervan.notifications.models import Notification, NotificationTarget
 
-SMS_TOPIC = "sms.send"
+SMS_TOPIC = Topic("sms.send", Queue.SMS)
 
 NOTICE_COLUMNS = (
     Notification.title,

@@ -4,7 +4,8 @@ from sqlalchemy import Select, and_, delete, func, select
 
 from kervan.common.calendar import get_local_date
 from kervan.common.database.transaction import Transaction
-from kervan.common.jobs.timed_jobs import TimedJob, delete_in_batches, process_each_record
+from kervan.common.jobs.record_jobs import DueRecords, Job, RecordJob
+from kervan.common.jobs.timed_jobs import TimedJob, delete_in_batches
 from kervan.common.money import Currency
 from kervan.common.services import Services
 from kervan.participation.maturity import settle_matured_term
@@ -29,13 +30,12 @@ def import_unit_values(services: Services) -> None:
         services.run_in_transaction_sync(store_unit_values, {day: values})
 
 
-def settle_matured_terms(services: Services) -> None:
+def _select_matured_terms(transaction: Transaction) -> DueRecords:
     """A term waits until the unit value of its maturity date is published."""
-    today = get_local_date(services.clock.get_time())
-    due_ids = (
-        _select_due_terms(today)
-        .with_only_columns(ParticipationTerm.participation_id)
-        .join(Participation)
+    return (
+        _select_due_terms(get_local_date(transaction.now))
+        .with_only_columns(ParticipationTerm.participation_id, Participation.account_id)
+        .join_from(ParticipationTerm, Participation)
         .join(
             UnitValue,
             and_(
@@ -45,7 +45,6 @@ def settle_matured_terms(services: Services) -> None:
             ),
         )
     )
-    process_each_record(services, due_ids, settle_matured_term)
 
 
 def delete_abandoned_drafts(services: Services) -> None:
@@ -78,8 +77,11 @@ def _list_missing_days(transaction: Transaction) -> list[date]:
     return sorted(days - set(transaction.execute(complete_days).scalars()), reverse=True)
 
 
-TIMED_JOBS = [
+MATURITY_JOB = RecordJob(
+    "participation.settle", _select_matured_terms, settle_matured_term, INTERVAL
+)
+TIMED_JOBS: list[Job] = [
     TimedJob(import_unit_values, INTERVAL),
-    TimedJob(settle_matured_terms, INTERVAL),
+    MATURITY_JOB,
     TimedJob(delete_abandoned_drafts, timedelta(hours=1)),
 ]

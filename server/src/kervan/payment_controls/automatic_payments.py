@@ -8,8 +8,7 @@ from sqlalchemy import Select, select, union
 
 from kervan.common.calendar import ISTANBUL
 from kervan.common.database.transaction import Transaction
-from kervan.common.jobs.timed_jobs import TimedJob, process_each_record
-from kervan.common.services import Services
+from kervan.common.jobs.record_jobs import DueRecords, RecordJob
 from kervan.common.settings import Settings
 
 
@@ -31,15 +30,20 @@ def get_latest_due_date(settings: Settings, now: datetime) -> date:
     return local.date() if is_today_due else local.date() - timedelta(days=1)
 
 
-def create_collection_job(kinds: Sequence[AutomaticPayments]) -> TimedJob:
-    def collect_automatic_payments(services: Services) -> None:
-        due_date = get_latest_due_date(services.settings, services.clock.get_time())
-
-        def collect_from_account(transaction: Transaction, account_id: str) -> None:
-            for kind in kinds:
-                kind.collect(transaction, account_id, due_date)
-
+def create_collection_job(kinds: Sequence[AutomaticPayments]) -> RecordJob:
+    def select_due_accounts(transaction: Transaction) -> DueRecords:
+        due_date = get_latest_due_date(transaction.settings, transaction.now)
         accounts = union(*(kind.select_account_ids(due_date) for kind in kinds)).subquery()
-        process_each_record(services, select(accounts.c[0]).distinct(), collect_from_account)
+        return select(accounts.c[0].label("record_id"), accounts.c[0]).distinct()
 
-    return TimedJob(collect_automatic_payments, timedelta(seconds=30))
+    def collect_from_account(transaction: Transaction, account_id: str) -> None:
+        due_date = get_latest_due_date(transaction.settings, transaction.now)
+        for kind in kinds:
+            kind.collect(transaction, account_id, due_date)
+
+    return RecordJob(
+        "automatic_payments.collect",
+        select_due_accounts,
+        collect_from_account,
+        timedelta(seconds=30),
+    )

@@ -18,6 +18,8 @@ from kervan.common.text import fold_for_search
 DELIMITERS = ",;\t|"
 ENCODINGS = ["utf_8", "utf_16", "cp1254"]
 ZIP_SIGNATURE = b"PK\x03\x04"
+# Above any file limit, so that a file somewhat too large gets the error that names its limit.
+MAX_SPREADSHEET_UPLOAD_BYTE_COUNT = 7 * 1024 * 1024
 MAX_HEADER_ROW_NUMBER = 50
 MAX_SHEET_COLUMN_COUNT = 50
 MAX_SHEET_ROW_NUMBER = 100_000

@@ -17,6 +17,8 @@ from kervan.common.errors import InvalidRequestError
 from kervan.common.settings import Settings
 
 MAX_IMAGE_BYTE_COUNT = 5 * 1024 * 1024
+# Fits the largest image in base64.
+MAX_IMAGE_UPLOAD_BYTE_COUNT = 7 * 1024 * 1024
 MAX_IMAGE_PIXEL_COUNT = 25_000_000
 JPEG_QUALITY = 85
 
@@ -37,7 +39,7 @@ class StoredFile(Entity, kw_only=True):
 
 
 def reencode_image(content: bytes, max_side: int, *, square: bool = False) -> bytes:
-    """Return an upright JPEG with no metadata. Call it in a thread, outside any transaction."""
+    """Return an upright JPEG with no metadata. Call it through `Services.image_pool`."""
     if len(content) > MAX_IMAGE_BYTE_COUNT:
         raise ImageTooLargeError(f"byte_count={len(content)} exceeds {MAX_IMAGE_BYTE_COUNT}")
     try:

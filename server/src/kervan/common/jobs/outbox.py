@@ -1,98 +1,98 @@
-"""Effects outside the database, committed with their cause and delivered at least once."""
+"""Work that is committed with its cause, and that a worker carries out at least once."""
 
-from collections.abc import Callable, Mapping, Sequence
-from datetime import datetime, timedelta
+from collections.abc import Sequence
+from dataclasses import dataclass
+from datetime import datetime
+from enum import StrEnum
 
-import structlog
-from sqlalchemy import bindparam, delete, select, update
+from sqlalchemy import Index
 from sqlalchemy.orm import Mapped, mapped_column
 
-from kervan.common.database.models import Entity, JsonObject
+from kervan.common.database.models import Entity, JsonObject, TextColumn
 from kervan.common.database.transaction import Transaction
-from kervan.common.services import Services
 
-# A handler raises to have its message retried, and must be safe to run twice.
-OutboxHandler = Callable[[Services, JsonObject], None]
+NO_ACCOUNT_ID = ""
 
-BATCH_SIZE = 10
-LEASE = timedelta(seconds=90)
-MAX_BACKOFF_SECONDS = 600
-logger = structlog.get_logger()
+
+class Queue(StrEnum):
+    """Each queue has its own threads, so a backlog or a hung gateway delays no other queue."""
+
+    PAYMENTS = "payments"
+    BATCH_PAYMENTS = "batch_payments"
+    SMS = "sms"
+    PUSH = "push"
+    # These two hold the records of a `RecordJob`.
+    DUE_RECORDS = "due_records"
+    BULK_FILES = "bulk_files"
+
+
+@dataclass(frozen=True, slots=True)
+class Topic:
+    # Stored with each message, so it never changes.
+    name: str
+    queue: Queue
+
+
+@dataclass(frozen=True, slots=True)
+class PaymentSubject:
+    """The payment that a message submits."""
+
+    id: str
+    account_id: str
+    reference: str
 
 
 class OutboxMessage(Entity, kw_only=True):
     __tablename__ = "outbox_messages"
+    __table_args__ = (Index("ix_outbox_due", "parked_at", "queue", "account_id", "available_at"),)
 
+    queue: Mapped[Queue] = mapped_column(server_default=Queue.PAYMENTS)
     topic: Mapped[str]
     payload: Mapped[JsonObject]
+    # The accounts of a queue take turns, and an account's users are told of a parked message.
+    account_id: Mapped[str] = mapped_column(default=NO_ACCOUNT_ID, server_default=NO_ACCOUNT_ID)
+    # The payment, or the record of a `RecordJob`.
+    subject_id: Mapped[str | None] = mapped_column(default=None, index=True)
+    reference: Mapped[str | None] = mapped_column(default=None)
     attempt_count: Mapped[int] = mapped_column(default=0)
+    # The type of the last attempt's error, and the HTTP status if a gateway answered.
+    error_type: Mapped[TextColumn | None] = mapped_column(default=None)
+    error_status: Mapped[int | None] = mapped_column(default=None)
     created_at: Mapped[datetime]
-    available_at: Mapped[datetime] = mapped_column(index=True)
+    available_at: Mapped[datetime]
+    # A parked message is not delivered until staff retry it.
+    parked_at: Mapped[datetime | None] = mapped_column(default=None)
+    customer_notified_at: Mapped[datetime | None] = mapped_column(default=None)
 
 
-SELECT_DUE_MESSAGES = (
-    select(OutboxMessage)
-    # A sort would lock every due message, and leave none for the other workers.
-    .with_hint(OutboxMessage, "FORCE INDEX (ix_outbox_messages_available_at)")
-    .where(OutboxMessage.available_at <= bindparam("now"))
-    .order_by(OutboxMessage.available_at)
-    .limit(BATCH_SIZE)
-    .with_for_update(skip_locked=True)
-)
-UPDATE_MESSAGES = update(OutboxMessage).where(
-    OutboxMessage.id.in_(bindparam("message_ids", expanding=True))
-)
-DELETE_MESSAGE = delete(OutboxMessage).where(OutboxMessage.id == bindparam("message_id"))
-
-
-def enqueue_message(transaction: Transaction, topic: str, **payload: str) -> None:
+def enqueue_message(transaction: Transaction, topic: Topic, **payload: str) -> None:
     enqueue_messages(transaction, topic, [payload])
 
 
-def enqueue_messages(transaction: Transaction, topic: str, payloads: Sequence[JsonObject]) -> None:
-    now = transaction.now
-    transaction.insert_records(
-        [
-            OutboxMessage(topic=topic, payload=payload, created_at=now, available_at=now)
-            for payload in payloads
-        ]
-    )
+def enqueue_messages(
+    transaction: Transaction, topic: Topic, payloads: Sequence[JsonObject]
+) -> None:
+    transaction.insert_records([build_message(transaction, topic, item) for item in payloads])
 
 
-def deliver_due_messages(services: Services, handlers: Mapping[str, OutboxHandler]) -> int:
-    """Deliver one batch and return its size."""
-    messages = services.run_in_transaction_sync(_lease_due_messages)
-    for message in messages:
-        try:
-            handlers[message.topic](services, message.payload)
-        except Exception as error:
-            logger.warning(
-                "outbox_delivery_failed", topic=message.topic, id=message.id, exc_info=error
-            )
-            services.run_in_transaction_sync(_schedule_retry, message)
-        else:
-            services.run_in_transaction_sync(
-                Transaction.execute, DELETE_MESSAGE, message_id=message.id
-            )
-    return len(messages)
+def enqueue_payment(
+    transaction: Transaction, topic: Topic, subject: PaymentSubject, **payload: str
+) -> None:
+    """A payment that a job makes is a batch payment, which never delays one made in the app."""
+    message = build_message(transaction, topic, payload)
+    message.subject_id = subject.id
+    message.account_id = subject.account_id
+    message.reference = subject.reference
+    if transaction.is_batch:
+        message.queue = Queue.BATCH_PAYMENTS
+    transaction.insert_record(message)
 
 
-def _lease_due_messages(transaction: Transaction) -> Sequence[OutboxMessage]:
-    """Hide a batch from other workers. If this one dies, it reappears after `LEASE`."""
-    messages = transaction.fetch_all(SELECT_DUE_MESSAGES, now=transaction.now)
-    if messages:
-        message_ids = [message.id for message in messages]
-        transaction.execute(
-            UPDATE_MESSAGES, message_ids=message_ids, available_at=transaction.now + LEASE
-        )
-    return messages
-
-
-def _schedule_retry(transaction: Transaction, message: OutboxMessage) -> None:
-    backoff = timedelta(seconds=min(2**message.attempt_count, MAX_BACKOFF_SECONDS))
-    transaction.update_record(
-        OutboxMessage,
-        message,
-        attempt_count=message.attempt_count + 1,
-        available_at=transaction.now + backoff,
+def build_message(transaction: Transaction, topic: Topic, payload: JsonObject) -> OutboxMessage:
+    return OutboxMessage(
+        queue=topic.queue,
+        topic=topic.name,
+        payload=payload,
+        created_at=transaction.now,
+        available_at=transaction.now,
     )

@@ -25,6 +25,7 @@ class RuntimeSettings(DatabaseSettings):
     database_timeout_seconds: float = Field(
         10, description="Time a request may wait for a connection, and then for its transaction"
     )
+    request_body_timeout_seconds: float = Field(10, description="Time a request body may stall")
     max_in_flight_requests: int = Field(300, description="Requests a process holds before a 503")
     max_in_flight_password_requests: int = Field(32, description="The same, for password checks")
     address_requests_per_second: int = Field(200, description="Per client address and process")
