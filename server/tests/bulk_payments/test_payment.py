@@ -1,7 +1,7 @@
 import pytest
 
 from kervan.auth.models import Role
-from kervan.bulk_payments.jobs import pay_waiting_rows
+from kervan.bulk_payments.jobs import PAYMENT_JOB
 from kervan.bulk_payments.models import BulkPayment
 from kervan.common.money import Currency
 from kervan.ledger.models import Account, AccountStatus
@@ -70,7 +70,7 @@ def test_submission_holds_the_whole_total(bank, company, maker):
 def test_two_workers_pay_each_row_once(bank, company, maker):
     submit_file(maker, company.account, build_payroll(20))
 
-    run_in_parallel(pay_waiting_rows, [bank.services] * 2)
+    run_in_parallel(PAYMENT_JOB.run_to_completion, [bank.services] * 2)
 
     assert len(bank.list_records(Transfer)) == 20
     assert bank.get_balance(company.account) == "97832.60"

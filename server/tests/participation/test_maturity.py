@@ -1,7 +1,7 @@
 import pytest
 
 from dev.gateways.pools import PoolStandIn
-from kervan.participation.jobs import settle_matured_terms
+from kervan.participation.jobs import MATURITY_JOB
 from tests.support.accounts import open_participation, publish_unit_value
 from tests.support.bank import run_in_parallel
 
@@ -80,7 +80,7 @@ def test_payout_shows_its_working(bank, read_account):
 def test_parallel_workers_settle_once(bank, read_account, unit_value, expected):
     advance_to_maturity(bank, unit_value)
 
-    run_in_parallel(lambda _: settle_matured_terms(bank.services), range(4))
+    run_in_parallel(lambda _: MATURITY_JOB.run_to_completion(bank.services), range(4))
 
     assert read_account()["balance"] == expected
     assert len(read_account("/participation/payouts")["items"]) == 1

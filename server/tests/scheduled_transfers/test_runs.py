@@ -29,7 +29,7 @@ def maker(bank, company):
     return bank.sign_in(company.users[Role.MAKER])
 
 
-run_scheduled_transfers = create_collection_job(AUTOMATIC_PAYMENTS).function
+run_scheduled_transfers = create_collection_job(AUTOMATIC_PAYMENTS).run_to_completion
 
 
 def run_job_at(bank, local_time):
@@ -96,7 +96,7 @@ def test_crash_after_the_debit_pays_once_on_the_retry(bank, owner, client, monke
         patch.setattr(runs, "record_run", raise_crash)
         run_job_at(bank, FIRST_RUN_TIME)
 
-    run_job_at(bank, FIRST_RUN_TIME)
+    run_job_at(bank, "2027-02-03T12:00")
 
     assert bank.get_balance(owner.account) == "891.63"
 

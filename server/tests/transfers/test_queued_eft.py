@@ -1,6 +1,6 @@
 import pytest
 
-from kervan.transfers.jobs import send_queued_transfers
+from kervan.transfers.jobs import QUEUED_TRANSFER_JOB
 from kervan.transfers.models import Transfer
 from tests.support.bank import get_error, run_in_parallel
 from tests.support.transfers import list_core_payments, list_notification_titles, set_local_time
@@ -40,7 +40,7 @@ def test_worker_leaves_it_until_eft_opens(bank, queued):
 def test_parallel_workers_send_it_once(bank, sender, queued):
     set_local_time(bank, "2027-03-12T08:30")
 
-    run_in_parallel(lambda _: send_queued_transfers(bank.services), range(4))
+    run_in_parallel(lambda _: QUEUED_TRANSFER_JOB.run_to_completion(bank.services), range(4))
     bank.run_worker()
 
     assert get_funds(bank, sender.account) == ("291.63", "0.00")
@@ -87,7 +87,7 @@ def test_cancelling_while_the_worker_sends_has_one_outcome(bank, sender, queued)
     set_local_time(bank, "2027-03-12T08:30")
     actions = [
         lambda: cancel_transfer(bank, sender.user, queued),
-        lambda: send_queued_transfers(bank.services),
+        lambda: QUEUED_TRANSFER_JOB.run_to_completion(bank.services),
     ]
 
     run_in_parallel(lambda action: action(), actions)

@@ -9,7 +9,7 @@ from kervan.auth.models import User
 from kervan.common.calendar import get_local_date, get_start_of_day
 from kervan.common.database.transaction import Transaction
 from kervan.ledger.models import Account
-from kervan.participation.jobs import settle_matured_terms
+from kervan.participation.jobs import MATURITY_JOB
 from kervan.participation.opening import create_draft, open_participation
 from kervan.participation.pools import store_unit_values
 from kervan.participation.rules import ParticipationTermMonths, get_maturity_date
@@ -57,4 +57,4 @@ def list_events(context: SeedContext) -> Iterator[SeedEvent]:
         )
         while (day := get_maturity_date(day, term_months)) <= last_day:
             payout_time = get_start_of_day(day) + timedelta(minutes=1)
-            yield SeedEvent(payout_time, partial(settle_matured_terms, services))
+            yield SeedEvent(payout_time, partial(MATURITY_JOB.run_to_completion, services))

@@ -4,17 +4,15 @@ from sqlalchemy import select
 
 from kervan.approvals.decisions import expire_request
 from kervan.common.database.transaction import Transaction
-from kervan.common.jobs.timed_jobs import TimedJob, process_each_record
-from kervan.common.services import Services
+from kervan.common.jobs.record_jobs import DueRecords, Job, RecordJob
 from kervan.payment_controls.models import ApprovalRequest, ApprovalStatus
 
 
-def expire_overdue_requests(services: Services) -> None:
-    overdue_ids = select(ApprovalRequest.id).where(
+def _select_overdue_requests(transaction: Transaction) -> DueRecords:
+    return select(ApprovalRequest.id).where(
         ApprovalRequest.status == ApprovalStatus.PENDING,
-        ApprovalRequest.expires_at <= services.clock.get_time(),
+        ApprovalRequest.expires_at <= transaction.now,
     )
-    process_each_record(services, overdue_ids, _expire_request_by_id)
 
 
 def _expire_request_by_id(transaction: Transaction, approval_id: str) -> None:
@@ -23,4 +21,8 @@ def _expire_request_by_id(transaction: Transaction, approval_id: str) -> None:
         expire_request(transaction, request)
 
 
-TIMED_JOBS = [TimedJob(expire_overdue_requests, timedelta(minutes=1))]
+TIMED_JOBS: list[Job] = [
+    RecordJob(
+        "approvals.expire", _select_overdue_requests, _expire_request_by_id, timedelta(minutes=1)
+    )
+]

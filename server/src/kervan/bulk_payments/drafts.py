@@ -2,7 +2,6 @@
 
 from decimal import Decimal
 
-from anyio import to_thread
 from fastapi import UploadFile
 from sqlalchemy import select
 
@@ -31,7 +30,9 @@ async def upload_file(
     caller: Caller, account_id: str, file_name: str, file: UploadFile
 ) -> BulkPaymentResponse:
     source = await caller.run_action(Capability.PAY, _get_source_account, account_id)
-    rows = await to_thread.run_sync(parse_payment_file, await file.read(), source.currency)
+    rows = await caller.services.spreadsheet_pool.run_function(
+        parse_payment_file, await file.read(), source.currency
+    )
     if not rows:
         raise FileEmptyError("the file has only a total row")
     file_name = normalize_line(file_name)[:MAX_NAME_LENGTH]

@@ -13,6 +13,8 @@ from kervan.bulk_payments.schemas import (
     BulkRowsRequest,
 )
 from kervan.common.database.paging import PageQuery
+from kervan.common.files.spreadsheets import MAX_SPREADSHEET_UPLOAD_BYTE_COUNT
+from kervan.common.http.admission import accept_upload
 from kervan.common.schemas import ID_PATTERN, Page, PathId
 
 router = APIRouter(prefix="/bulk-payments", tags=["bulk payments"])
@@ -24,6 +26,7 @@ async def list_bulk_payments(page: PageQuery, caller: SignedInCaller) -> Page[Bu
 
 
 @router.post("/drafts")
+@accept_upload(MAX_SPREADSHEET_UPLOAD_BYTE_COUNT)
 async def upload_bulk_payment_file(
     account_id: Annotated[str, Form(alias="accountId", pattern=ID_PATTERN)],
     file: UploadFile,

@@ -3,8 +3,7 @@ from datetime import timedelta
 from sqlalchemy import select
 
 from kervan.common.database.transaction import Transaction
-from kervan.common.jobs.timed_jobs import TimedJob, process_each_record
-from kervan.common.services import Services
+from kervan.common.jobs.record_jobs import DueRecords, Job, RecordJob
 from kervan.financing.models import FinancingApplication, FinancingStatus
 from kervan.financing.review import change_status
 from kervan.financing.seller_payments import SETTLEMENT_ACCOUNT_ID, reclaim_failed_payment
@@ -22,17 +21,11 @@ SELECT_FAILED_PAYMENT_IDS = (
 )
 
 
-def expire_offers(services: Services) -> None:
-    expired_ids = select(FinancingApplication.id).where(
+def _select_expired_offers(transaction: Transaction) -> DueRecords:
+    return select(FinancingApplication.id).where(
         FinancingApplication.status == FinancingStatus.APPROVED,
-        FinancingApplication.offer_expires_at <= services.clock.get_time(),
+        FinancingApplication.offer_expires_at <= transaction.now,
     )
-    process_each_record(services, expired_ids, _expire_offer)
-
-
-def cancel_unpaid_sales(services: Services) -> None:
-    """A sale whose seller was not paid did not take place, so the customer owes nothing."""
-    process_each_record(services, SELECT_FAILED_PAYMENT_IDS, _cancel_unpaid_sale)
 
 
 def _expire_offer(transaction: Transaction, application_id: str) -> None:
@@ -44,6 +37,7 @@ def _expire_offer(transaction: Transaction, application_id: str) -> None:
 
 
 def _cancel_unpaid_sale(transaction: Transaction, application_id: str) -> None:
+    """A sale whose seller was not paid did not take place, so the customer owes nothing."""
     sale = transaction.get_record(FinancingApplication, application_id, lock=True)
     if sale.status is FinancingStatus.ACCEPTED and sale.loan_id is not None:
         cancel_loan(transaction, sale.loan_id)
@@ -53,7 +47,14 @@ def _cancel_unpaid_sale(transaction: Transaction, application_id: str) -> None:
         )
 
 
-TIMED_JOBS = [
-    TimedJob(expire_offers, timedelta(minutes=1)),
-    TimedJob(cancel_unpaid_sales, timedelta(seconds=15)),
+TIMED_JOBS: list[Job] = [
+    RecordJob(
+        "financing.expire_offer", _select_expired_offers, _expire_offer, timedelta(minutes=1)
+    ),
+    RecordJob(
+        "financing.cancel_unpaid_sale",
+        lambda _: SELECT_FAILED_PAYMENT_IDS,
+        _cancel_unpaid_sale,
+        timedelta(seconds=15),
+    ),
 ]

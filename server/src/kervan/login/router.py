@@ -6,6 +6,7 @@ from kervan.auth.schemas import ChallengeResponse, OtpProof, UserResponse
 from kervan.auth.sessions import renew_session
 from kervan.auth.users import describe_user
 from kervan.common.database.paging import PageQuery
+from kervan.common.http.admission import use_password_queue
 from kervan.common.http.app import AppServices
 from kervan.common.schemas import Page
 from kervan.login import history, password_change, service
@@ -20,6 +21,7 @@ router = APIRouter(prefix="/auth", tags=["sign-in"])
 
 
 @router.post("/login")
+@use_password_queue
 async def start_login(body: LoginRequest, services: AppServices) -> ChallengeResponse:
     return await service.start_login(services, body)
 
@@ -49,6 +51,7 @@ async def log_out(caller: SignedInCaller) -> None:
 
 
 @router.post("/password", status_code=204)
+@use_password_queue
 async def change_password(body: PasswordChangeRequest, caller: SignedInCaller) -> None:
     await password_change.change_password(caller, body)
 

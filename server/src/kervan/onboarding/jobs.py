@@ -1,10 +1,10 @@
 from datetime import timedelta
 
-from sqlalchemy import ColumnElement, Select, and_, or_, select
+from sqlalchemy import ColumnElement, and_, or_, select
 
 from kervan.common.database.models import JsonObject
 from kervan.common.database.transaction import Transaction
-from kervan.common.jobs.timed_jobs import TimedJob, process_each_record
+from kervan.common.jobs.record_jobs import DueRecords, Job, RecordJob
 from kervan.common.services import Services
 from kervan.gateways.push import PushMessage
 from kervan.onboarding.assignment import end_missed_call, record_case_event
@@ -14,7 +14,6 @@ from kervan.onboarding.notices import PUSH_TOPIC
 
 # How long a case may wait in the queue, or stay with an agent, before it goes back to scheduling.
 CALL_TIMEOUT = timedelta(hours=2)
-BATCH_SIZE = 500
 DELETABLE_STATUSES = sorted(set(OnboardingStatus) - {OnboardingStatus.APPROVED})
 
 
@@ -22,38 +21,40 @@ def deliver_push(services: Services, payload: JsonObject) -> None:
     services.gateways.push.send_push(PushMessage.model_validate(payload))
 
 
-def end_timed_out_calls(services: Services) -> None:
-    cutoff = services.clock.get_time() - CALL_TIMEOUT
-    condition = or_(
+def _build_timed_out_condition(transaction: Transaction) -> ColumnElement[bool]:
+    cutoff = transaction.now - CALL_TIMEOUT
+    return or_(
         OnboardingCase.call_due_at <= cutoff,
         and_(OnboardingCase.agent_id.is_not(None), OnboardingCase.updated_at <= cutoff),
     )
 
-    def end_call(transaction: Transaction, case_id: str) -> None:
-        if case := _lock_matching_case(transaction, case_id, condition):
-            end_missed_call(transaction, None, case)
 
-    process_each_record(services, _select_case_ids(condition), end_call)
+def _select_timed_out_calls(transaction: Transaction) -> DueRecords:
+    return select(OnboardingCase.id).where(_build_timed_out_condition(transaction))
 
 
-def delete_abandoned_cases(services: Services) -> None:
+def _end_timed_out_call(transaction: Transaction, case_id: str) -> None:
+    if case := _lock_matching_case(transaction, case_id, _build_timed_out_condition(transaction)):
+        end_missed_call(transaction, None, case)
+
+
+def _build_abandoned_condition(transaction: Transaction) -> ColumnElement[bool]:
     """An approved case stays, as the bank's record of how the customer was identified."""
-    retention = timedelta(days=services.settings.onboarding_retention_days)
-    condition = and_(
+    retention = timedelta(days=transaction.settings.onboarding_retention_days)
+    return and_(
         OnboardingCase.status.in_(DELETABLE_STATUSES),
-        OnboardingCase.updated_at <= services.clock.get_time() - retention,
+        OnboardingCase.updated_at <= transaction.now - retention,
     )
 
-    def delete_abandoned_case(transaction: Transaction, case_id: str) -> None:
-        if case := _lock_matching_case(transaction, case_id, condition):
-            delete_case(transaction, case)
-            record_case_event(transaction, None, "onboarding_case.deleted", case)
 
-    process_each_record(services, _select_case_ids(condition), delete_abandoned_case)
+def _select_abandoned_cases(transaction: Transaction) -> DueRecords:
+    return select(OnboardingCase.id).where(_build_abandoned_condition(transaction))
 
 
-def _select_case_ids(condition: ColumnElement[bool]) -> Select[str]:
-    return select(OnboardingCase.id).where(condition).limit(BATCH_SIZE)
+def _delete_abandoned_case(transaction: Transaction, case_id: str) -> None:
+    if case := _lock_matching_case(transaction, case_id, _build_abandoned_condition(transaction)):
+        delete_case(transaction, case)
+        record_case_event(transaction, None, "onboarding_case.deleted", case)
 
 
 def _lock_matching_case(
@@ -64,7 +65,14 @@ def _lock_matching_case(
 
 
 OUTBOX_HANDLERS = {PUSH_TOPIC: deliver_push}
-TIMED_JOBS = [
-    TimedJob(end_timed_out_calls, timedelta(minutes=1)),
-    TimedJob(delete_abandoned_cases, timedelta(minutes=10)),
+TIMED_JOBS: list[Job] = [
+    RecordJob(
+        "onboarding.end_call", _select_timed_out_calls, _end_timed_out_call, timedelta(minutes=1)
+    ),
+    RecordJob(
+        "onboarding.delete_case",
+        _select_abandoned_cases,
+        _delete_abandoned_case,
+        timedelta(minutes=10),
+    ),
 ]

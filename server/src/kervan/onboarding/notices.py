@@ -2,12 +2,12 @@
 
 from kervan.common.database.models import generate_id
 from kervan.common.database.transaction import Transaction
-from kervan.common.jobs.outbox import enqueue_message
+from kervan.common.jobs.outbox import Queue, Topic, enqueue_message
 from kervan.common.text import LocalizedText
 from kervan.notifications.sending import enqueue_sms
 from kervan.onboarding.models import OnboardingCase
 
-PUSH_TOPIC = "onboarding.push"
+PUSH_TOPIC = Topic("onboarding.push", Queue.PUSH)
 
 CALL_READY = LocalizedText(
     tr="Sıra sizde. Görüntülü görüşmeye uygulamadan katılın.",

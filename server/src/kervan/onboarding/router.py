@@ -1,9 +1,9 @@
-from anyio import to_thread
 from fastapi import APIRouter
 
 from kervan.auth.client_address import client_address
 from kervan.auth.schemas import ChallengeResponse, OtpProof
-from kervan.common.files.storage import reencode_image
+from kervan.common.files.storage import MAX_IMAGE_UPLOAD_BYTE_COUNT, reencode_image
+from kervan.common.http.admission import accept_upload
 from kervan.common.http.app import AppServices
 from kervan.common.http.networks import get_subscriber_network
 from kervan.onboarding import call_routes, calls, drafts, scheduling
@@ -53,11 +53,14 @@ async def withdraw_onboarding_case(applicant: CaseApplicant) -> None:
 
 
 @router.put("/case/id-images/{side}")
+@accept_upload(MAX_IMAGE_UPLOAD_BYTE_COUNT)
 async def save_id_image(
     side: IdCardSide, body: IdImageRequest, applicant: CaseApplicant
 ) -> OnboardingCaseResponse:
     await applicant.run_action(drafts.reserve_upload)
-    jpeg = await to_thread.run_sync(reencode_image, body.image_base64, MAX_ID_IMAGE_SIDE)
+    jpeg = await applicant.services.image_pool.run_function(
+        reencode_image, body.image_base64, MAX_ID_IMAGE_SIDE
+    )
     return await applicant.change_case(drafts.save_id_image, side, jpeg)
 
 

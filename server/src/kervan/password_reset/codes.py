@@ -13,6 +13,7 @@ from kervan.auth.schemas import OtpProof
 from kervan.auth.users import find_user
 from kervan.common.crypto import generate_token, hash_token
 from kervan.common.database.transaction import SmsMessage, Transaction
+from kervan.common.errors import ServiceUnavailableError
 from kervan.common.rate_limits import consume_rate_limit
 from kervan.common.services import Services
 from kervan.common.text import Language, LocalizedText
@@ -62,13 +63,13 @@ def create_reset_challenge(
     return PasswordResetChallengeResponse.model_validate(challenge), sms if user else None
 
 
-def deliver_reset_code(services: Services, sms: SmsMessage | None) -> None:
+async def deliver_reset_code(services: Services, sms: SmsMessage | None) -> None:
     """Runs after the response, so the gateway's delay or failure reveals no identifier."""
     if sms is None:
         return
     try:
-        services.gateways.sms.send_sms(sms.phone, sms.text)
-    except GatewayError as error:
+        await services.sms_pool.run_function(services.gateways.sms.send_sms, sms.phone, sms.text)
+    except (GatewayError, ServiceUnavailableError) as error:
         logger.error("reset_code_not_sent", exc_info=error)
 
 

@@ -1,6 +1,7 @@
 from fastapi import APIRouter, BackgroundTasks
 
 from kervan.auth.schemas import OtpProof
+from kervan.common.http.admission import use_password_queue
 from kervan.common.http.app import AppServices
 from kervan.login.schemas import Identity
 from kervan.password_reset import codes, service
@@ -38,6 +39,7 @@ async def verify_password_reset_identity(
 
 
 @router.post("/completion", status_code=204)
+@use_password_queue
 async def complete_password_reset(
     body: PasswordResetCompletionRequest, services: AppServices
 ) -> None:

@@ -3,6 +3,8 @@ from fastapi import APIRouter, Response, UploadFile
 from kervan.auth.caller import SignedInCaller
 from kervan.auth.policy import Capability
 from kervan.auth.schemas import UserResponse
+from kervan.common.files.storage import MAX_IMAGE_UPLOAD_BYTE_COUNT
+from kervan.common.http.admission import accept_upload
 from kervan.profiles import service
 from kervan.profiles.schemas import ProfileUpdateRequest
 
@@ -19,6 +21,7 @@ async def update_profile(body: ProfileUpdateRequest, caller: SignedInCaller) -> 
 
 
 @router.post("/photo")
+@accept_upload(MAX_IMAGE_UPLOAD_BYTE_COUNT)
 async def upload_profile_photo(photo: UploadFile, caller: SignedInCaller) -> UserResponse:
     """Take a JPEG, PNG or WebP image of at most 5 MB, and store it as a square JPEG."""
     return await service.upload_photo(caller, photo)

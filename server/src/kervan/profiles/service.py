@@ -1,4 +1,3 @@
-from anyio import to_thread
 from fastapi import UploadFile
 
 from kervan.auth.actor import Actor
@@ -33,7 +32,9 @@ async def upload_photo(caller: Caller, photo: UploadFile) -> UserResponse:
     # Decoding is costly, so the caller is checked before it as well as after.
     await caller.run_action(Capability.MANAGE_PROFILE, lambda _transaction, _actor: None)
     content = await photo.read(MAX_IMAGE_BYTE_COUNT + 1)
-    jpeg = await to_thread.run_sync(lambda: reencode_image(content, PHOTO_SIDE, square=True))
+    jpeg = await caller.services.image_pool.run_function(
+        reencode_image, content, PHOTO_SIDE, square=True
+    )
     return await caller.run_action(Capability.MANAGE_PROFILE, replace_photo, jpeg)
 
 

@@ -6,12 +6,12 @@ from sqlalchemy.exc import IntegrityError
 
 from kervan.auth.actor import Actor, record_user_action
 from kervan.cards.categories import SpendingCategory
-from kervan.cards.models import CardChannel
+from kervan.cards.models import Card, CardChannel
 from kervan.cards.notices import notify_card_transaction
 from kervan.cards.purchases import Charge, charge_card, refund_purchase
 from kervan.common.database.transaction import Transaction
 from kervan.common.errors import InvalidRequestError
-from kervan.common.jobs.outbox import enqueue_message
+from kervan.common.jobs.outbox import PaymentSubject, enqueue_payment
 from kervan.ledger.models import PostingKind
 from kervan.qr import sessions
 from kervan.qr.errors import QrCodeUsedError
@@ -46,7 +46,9 @@ def pay_merchant(
         purchase_id=purchase.id,
         completed_at=transaction.now,
     )
-    enqueue_message(transaction, sessions.SUBMIT_ORDER_TOPIC, session_id=session.id)
+    card = transaction.get_record(Card, purchase.card_id)
+    subject = PaymentSubject(session.id, card.account_id, session.reference)
+    enqueue_payment(transaction, sessions.SUBMIT_ORDER_TOPIC, subject, session_id=session.id)
     record_user_action(
         transaction,
         actor,

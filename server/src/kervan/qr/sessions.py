@@ -12,6 +12,7 @@ from kervan.auth.policy import Capability
 from kervan.common.crypto import hash_with_key
 from kervan.common.database.transaction import Transaction
 from kervan.common.errors import NotFoundError
+from kervan.common.jobs.outbox import Queue, Topic
 from kervan.common.rate_limits import consume_rate_limit
 from kervan.common.references import generate_reference
 from kervan.common.services import Services
@@ -22,7 +23,7 @@ from kervan.qr.karekod import CHECKSUM_LENGTH, CodeFormat, parse_code
 from kervan.qr.models import QrSession, QrSessionKind, QrSessionStatus
 from kervan.qr.schemas import QrSessionResponse
 
-SUBMIT_ORDER_TOPIC = "qr.submit_order"
+SUBMIT_ORDER_TOPIC = Topic("qr.submit_order", Queue.PAYMENTS)
 SELECT_PAID_SESSION = select(QrSession).where(QrSession.paid_payload_hash == bindparam("hash"))
 
 SCANNED_SESSIONS = DraftKind(

@@ -4,7 +4,7 @@ from kervan.accounts.closing import reopen_account
 from kervan.common.audit import record_audit_event
 from kervan.common.calendar import get_local_date
 from kervan.common.database.transaction import Transaction
-from kervan.common.jobs.outbox import enqueue_message
+from kervan.common.jobs.outbox import PaymentSubject, Queue, Topic, enqueue_payment
 from kervan.ledger.holds import capture_hold, place_hold
 from kervan.ledger.journal import Line, post_journal_entry, reverse_journal_entry
 from kervan.ledger.models import BankAccount, PostingKind, SubjectType
@@ -12,7 +12,7 @@ from kervan.payment_controls.limits import release_limit
 from kervan.transfers import notices, terms
 from kervan.transfers.models import Transfer, TransferStatus
 
-SUBMIT_PAYMENT_TOPIC = "transfer.submit"
+SUBMIT_PAYMENT_TOPIC = Topic("transfer.submit", Queue.PAYMENTS)
 
 
 def execute_transfer(transaction: Transaction, transfer: Transfer) -> Transfer:
@@ -90,7 +90,8 @@ def _build_lines(transfer: Transfer) -> list[Line]:
 
 def _mark_as_sent(transaction: Transaction, transfer: Transfer, entry_id: str) -> Transfer:
     if transfer.to_account_id is None:
-        enqueue_message(transaction, SUBMIT_PAYMENT_TOPIC, transfer_id=transfer.id)
+        subject = PaymentSubject(transfer.id, transfer.from_account_id, transfer.reference)
+        enqueue_payment(transaction, SUBMIT_PAYMENT_TOPIC, subject, transfer_id=transfer.id)
     elif not transfer.is_own_account:
         notices.notify_money_received(
             transaction,

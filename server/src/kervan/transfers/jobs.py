@@ -5,11 +5,11 @@ from sqlalchemy import delete, select
 from kervan.common.calendar import get_local_date
 from kervan.common.database.models import JsonObject
 from kervan.common.database.transaction import Transaction
+from kervan.common.jobs.record_jobs import DueRecords, Job, RecordJob
 from kervan.common.jobs.timed_jobs import (
     UNUSED_DRAFT_RETENTION,
     TimedJob,
     delete_in_batches,
-    process_each_record,
 )
 from kervan.common.services import Services
 from kervan.gateways.payments import InterbankPayment
@@ -29,14 +29,13 @@ def submit_payment(services: Services, payload: JsonObject) -> None:
         services.run_in_transaction_sync(_fail_transfer_by_id, transfer.id, result.reason)
 
 
-def send_queued_transfers(services: Services) -> None:
-    now = services.clock.get_time()
-    if services.run_in_transaction_sync(must_wait_for_eft_hours, TransferType.EFT):
-        return
-    due_ids = select(Transfer.id).where(
-        Transfer.status == TransferStatus.QUEUED, Transfer.execution_date <= get_local_date(now)
+def _select_due_transfers(transaction: Transaction) -> DueRecords | None:
+    if must_wait_for_eft_hours(transaction, TransferType.EFT):
+        return None
+    return select(Transfer.id, Transfer.from_account_id, Transfer.reference).where(
+        Transfer.status == TransferStatus.QUEUED,
+        Transfer.execution_date <= get_local_date(transaction.now),
     )
-    process_each_record(services, due_ids, _send_queued_transfer_by_id)
 
 
 def delete_unused_transfer_drafts(services: Services) -> None:
@@ -54,7 +53,13 @@ def _send_queued_transfer_by_id(transaction: Transaction, transfer_id: str) -> N
 
 
 OUTBOX_HANDLERS = {SUBMIT_PAYMENT_TOPIC: submit_payment}
-TIMED_JOBS = [
-    TimedJob(send_queued_transfers, timedelta(seconds=15)),
+QUEUED_TRANSFER_JOB = RecordJob(
+    "transfer.send_queued",
+    _select_due_transfers,
+    _send_queued_transfer_by_id,
+    timedelta(seconds=15),
+)
+TIMED_JOBS: list[Job] = [
+    QUEUED_TRANSFER_JOB,
     TimedJob(delete_unused_transfer_drafts, timedelta(hours=1)),
 ]

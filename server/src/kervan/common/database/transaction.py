@@ -57,6 +57,8 @@ class Transaction:
     now: datetime
     sms_messages: list[SmsMessage] = field(default_factory=list)
     has_written_records: bool = False
+    # True while a job processes a record, so no customer is waiting for the result.
+    is_batch: bool = False
 
     def execute(
         self, statement: Executable, /, **parameters: object

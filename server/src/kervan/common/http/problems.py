@@ -20,7 +20,10 @@ from kervan.common.schemas import Schema
 from kervan.gateways.http import GatewayError
 
 PROBLEM_MEDIA_TYPE = "application/problem+json"
-STATUS_ERROR_CODES = {error.status: error.code for error in (NotFoundError, RequestTooLargeError)}
+STATUS_ERROR_CODES = {
+    error.status: error.code
+    for error in (NotFoundError, RequestTooLargeError, ServiceUnavailableError)
+}
 OUTAGE_ERRORS = (OperationalError, InterfaceError, ConnectionError, TimeoutError, GatewayError)
 logger = structlog.get_logger()
 
