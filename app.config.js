@@ -1,5 +1,7 @@
 const BRAND_COLOR = "#073B37";
 const permissionTexts = require("./assets/locales/en.json").ios;
+// Each store refuses an upload whose build number it has already seen.
+const buildNumber = process.env.BUILD_NUMBER ?? "1";
 
 module.exports = {
   name: "Kervan",
@@ -14,6 +16,7 @@ module.exports = {
   locales: { tr: "./assets/locales/tr.json", en: "./assets/locales/en.json" },
   ios: {
     bundleIdentifier: "com.kervankatilim.mobile",
+    buildNumber,
     infoPlist: {
       CFBundleAllowMixedLocalizations: true,
       // Plain HTTP only on the local network, where a development build finds its servers.
@@ -24,6 +27,7 @@ module.exports = {
   },
   android: {
     package: "com.kervankatilim.mobile",
+    versionCode: Number(buildNumber),
     allowBackup: false,
     googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     adaptiveIcon: { foregroundImage: "./assets/adaptive-icon.png", backgroundColor: BRAND_COLOR },
@@ -37,6 +41,8 @@ module.exports = {
     ],
   },
   plugins: [
+    // iOS 27 ends an app that was built with its SDK and has no scene life cycle.
+    ["expo-build-properties", { ios: { enableSceneSupport: true } }],
     [
       "expo-splash-screen",
       { image: "./assets/splash-icon.png", imageWidth: 96, backgroundColor: BRAND_COLOR },
@@ -62,7 +68,8 @@ module.exports = {
         locationWhenInUsePermission: permissionTexts.NSLocationWhenInUseUsageDescription,
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
-        motionUsagePermission: false,
+        // The module links Core Motion, so the App Store demands this text.
+        motionUsagePermission: permissionTexts.NSMotionUsageDescription,
       },
     ],
     ["expo-local-authentication", { faceIDPermission: permissionTexts.NSFaceIDUsageDescription }],

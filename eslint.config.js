@@ -29,6 +29,15 @@ function restrictImports(directories, forbiddenDirectories) {
           { object: "Intl", property: "RelativeTimeFormat" },
         ].map((entry) => ({ ...entry, message: "Hermes does not have it." })),
         { object: "Intl", property: "NumberFormat", message: "Use utils/money." },
+        { property: "localeCompare", message: "It is slow on Hermes. Use one Intl.Collator." },
+      ],
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector:
+            "Property[key.name='flexGrow'] ~ Property[key.name='flexShrink'], Property[key.name='flexShrink'] ~ Property[key.name='flexGrow']",
+          message: "Yoga gives such a child a basis of 0, so its row never wraps. Use maxWidth.",
+        },
       ],
     },
   };

@@ -12,3 +12,24 @@ test("the storage permission that the camera needs before Android 10 is not bloc
     "android.permission.WRITE_EXTERNAL_STORAGE",
   );
 });
+
+function getPluginOptions(name) {
+  return config.plugins.find(([pluginName]) => pluginName === name)[1];
+}
+
+test("the iOS build has the scene life cycle", () => {
+  expect(getPluginOptions("expo-build-properties").ios.enableSceneSupport).toBe(true);
+});
+
+test("the iOS build has the motion text that the App Store demands", () => {
+  expect(getPluginOptions("expo-location").motionUsagePermission).toContain("motion");
+});
+
+test("BUILD_NUMBER numbers both builds", () => {
+  jest.replaceProperty(process, "env", { ...process.env, BUILD_NUMBER: "42" });
+  jest.resetModules();
+
+  const { ios, android } = require("../app.config");
+
+  expect([ios.buildNumber, android.versionCode]).toEqual(["42", 42]);
+});

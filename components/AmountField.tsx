@@ -1,3 +1,4 @@
+import { useRef } from "react";
 import { useWindowDimensions } from "react-native";
 
 import { useFormat } from "@/lib/i18n/useFormat";
@@ -33,6 +34,14 @@ export function AmountField({ currency, value, onChangeText, onBlur, ...props }:
     lineWidth,
   );
   const scaling = { maxFontSizeMultiplier: Math.min(fittingScale, MAX_INPUT_FONT_SCALE) };
+  const unformattedText = useRef<string>(undefined);
+
+  function handleTextChange(text: string) {
+    const formatted = formatAmountInput(value, text, language, unformattedText.current);
+    unformattedText.current = formatted === text ? undefined : text;
+    onChangeText(formatted);
+  }
+
   return (
     <TextField
       inputMode="decimal"
@@ -55,8 +64,9 @@ export function AmountField({ currency, value, onChangeText, onBlur, ...props }:
       }
       {...scaling}
       value={value}
-      onChangeText={(text) => onChangeText(formatAmountInput(value, text, language))}
+      onChangeText={handleTextChange}
       onBlur={(event) => {
+        unformattedText.current = undefined;
         // Shows how the text was read, before anything is sent.
         const amount = parseAmount(value, language);
         if (amount !== null && formatNumber(amount) !== value) onChangeText(formatNumber(amount));

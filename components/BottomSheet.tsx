@@ -11,6 +11,7 @@ import { IconButton } from "./IconButton";
 import { DiscardQuestion, SheetContext, useSheetControls } from "./SheetDiscardGuard";
 import { Row, Stack } from "./Stack";
 import { Text } from "./Text";
+import { SheetShownContext } from "./useAutoFocus";
 
 export interface BottomSheetProps extends PropsWithChildren {
   title: string;
@@ -23,6 +24,8 @@ export interface BottomSheetProps extends PropsWithChildren {
 export function BottomSheet({ title, isOpen, onClose, onDismissed, children }: BottomSheetProps) {
   const [hasInput, setHasInput] = useState(false);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const [isShown, setIsShown] = useState(false);
+  if (isShown && !isOpen) setIsShown(false);
   // The input is gone once the sheet has closed, and the question goes with it.
   if (isConfirmingDiscard && !hasInput) setIsConfirmingDiscard(false);
 
@@ -50,11 +53,12 @@ export function BottomSheet({ title, isOpen, onClose, onDismissed, children }: B
       aria-label={title}
       visible={isOpen}
       onRequestClose={requestClose}
+      onShow={() => setIsShown(true)}
       onDismiss={onDismissed}
     >
       <SheetContext value={{ setHasInput, requestClose }}>
         <SheetContent title={title} isConfirmingDiscard={isConfirmingDiscard} onDiscard={onClose}>
-          {children}
+          <SheetShownContext value={isShown}>{children}</SheetShownContext>
         </SheetContent>
       </SheetContext>
     </Modal>

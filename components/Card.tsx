@@ -74,6 +74,6 @@ const useStyles = createStyles((colors) => ({
   padded: { padding: space.lg, gap: space.lg },
   divider: { height: 1, backgroundColor: colors.border },
   header: { minHeight: 48, flexWrap: "wrap", rowGap: 0, paddingHorizontal: space.lg },
-  title: { flexGrow: 1, flexShrink: 1, paddingVertical: space.md },
+  title: { flexGrow: 1, paddingVertical: space.md },
   seeAll: { flexDirection: "row", alignItems: "center", gap: space.xs },
 }));

@@ -1,4 +1,4 @@
-import { TextInput, type TextInputProps, View } from "react-native";
+import { Platform, TextInput, type TextInputProps, View } from "react-native";
 
 import { createStyles } from "@/styles/theme";
 import { radius, space } from "@/styles/tokens";
@@ -50,7 +50,9 @@ export function CodeInput({
         aria-label={label}
         {...nativeInputProps}
         autoFocus
-        caretHidden
+        // Android offers Paste only at a visible cursor, so there it is transparent instead.
+        caretHidden={Platform.OS !== "android"}
+        cursorColor="transparent"
         inputMode="numeric"
         value={value}
         onChangeText={(text) => onChangeText(readCode(text, value, length))}

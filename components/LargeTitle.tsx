@@ -20,5 +20,5 @@ export function LargeTitle({ title, accessory }: { title: string; accessory?: Re
 
 const styles = StyleSheet.create({
   row: { minHeight: size.touchTarget, flexWrap: "wrap" },
-  title: { flexGrow: 1, flexShrink: 1 },
+  title: { flexGrow: 1 },
 });

@@ -115,6 +115,6 @@ const styles = StyleSheet.create({
   compactBody: { flexDirection: "column", flexWrap: "nowrap", alignItems: "flex-start" },
   compactTitles: { maxWidth: "100%" },
   compactValues: { maxWidth: "100%", alignItems: "flex-start" },
-  titles: { flexGrow: 1, flexShrink: 1 },
+  titles: { flexGrow: 1, maxWidth: "100%" },
   values: { alignItems: "flex-end", marginLeft: "auto" },
 });

@@ -1,5 +1,10 @@
 import type { ReactNode } from "react";
-import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from "react-native";
+import {
+  Platform,
+  Text as NativeText,
+  StyleSheet,
+  type TextProps as NativeTextProps,
+} from "react-native";
 
 import { useWindowSize } from "@/lib/windowSize";
 import { getFittingFontScale } from "@/styles/textFit";
@@ -29,6 +34,14 @@ function useMaxFontScale(variant: TextVariant, children: ReactNode): number {
   return fontSize >= typography.heading.fontSize ? Math.min(scale, MAX_HEADING_FONT_SCALE) : scale;
 }
 
+/** Android caps the font size at `maxFontScale`, but scales the line height without a limit. */
+function useCappedLineHeight(variant: TextVariant, maxFontScale: number) {
+  const { fontScale } = useWindowSize();
+  // From API 34, Android's own non-linear scaling keeps large lines short.
+  const isUncapped = Platform.OS === "android" && Platform.Version < 34 && fontScale > maxFontScale;
+  return isUncapped && { lineHeight: (typography[variant].lineHeight * maxFontScale) / fontScale };
+}
+
 export function Text({
   variant = "body",
   color = "text",
@@ -39,12 +52,17 @@ export function Text({
 }: TextProps) {
   const colorStyles = useColorStyles();
   const maxFontScale = useMaxFontScale(variant, props.children);
+  const cappedLineHeight = useCappedLineHeight(
+    variant,
+    props.maxFontSizeMultiplier ?? maxFontScale,
+  );
   return (
     <NativeText
       maxFontSizeMultiplier={maxFontScale}
       style={[
         styles.text,
         styles[variant],
+        cappedLineHeight,
         colorStyles[color],
         align && styles[align],
         tabular && styles.tabular,

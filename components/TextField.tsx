@@ -6,6 +6,7 @@ import { createStyles } from "@/styles/theme";
 import { radius, size, space, typography } from "@/styles/tokens";
 
 import { Text } from "./Text";
+import { useAutoFocus } from "./useAutoFocus";
 import { useNativeInputProps } from "./useNativeInputProps";
 
 /** An input has one line, so its text grows less than other text. */
@@ -62,10 +63,13 @@ export function TextField({
   trailing,
   onFocus,
   onBlur,
+  autoFocus,
+  ref,
   ...props
 }: TextFieldProps) {
   const styles = useFieldStyles();
   const nativeInputProps = useNativeInputProps();
+  const focusProps = useAutoFocus(autoFocus, ref);
   const [isFocused, setIsFocused] = useState(false);
   return (
     <FieldFrame label={label} error={error} hint={hint} isOptional={isOptional}>
@@ -77,6 +81,7 @@ export function TextField({
           aria-label={label}
           maxFontSizeMultiplier={MAX_INPUT_FONT_SCALE}
           {...nativeInputProps}
+          {...focusProps}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);

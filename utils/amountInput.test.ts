@@ -42,3 +42,9 @@ test.each([
 test("digits are grouped as they are typed", () => {
   expect(typeKeys("1234567", "tr")).toBe("1.234.567");
 });
+
+test("a second backspace that arrives before the regrouped value still removes one digit", () => {
+  const afterFirst = formatAmountInput("25.000", "25.00", "tr");
+
+  expect(formatAmountInput(afterFirst, "25.0", "tr", "25.00")).toBe("250");
+});

@@ -28,9 +28,19 @@ export function parseAmount(text: string, language: Language): string | null {
 /**
  * Regroups the digits after a keystroke. Any other edit, such as a paste or a typed group
  * separator, stays as it is for `parseAmount` to read.
+ *
+ * `unformatted` is the text that the last keystroke regrouped. A native input that is typed into
+ * quickly discards the regrouped value, so the next keystroke edits that text instead.
  */
-export function formatAmountInput(previous: string, next: string, language: Language): string {
-  const isKeystroke = isDigitInsertion(previous, next) || isDeletion(previous, next);
+export function formatAmountInput(
+  previous: string,
+  next: string,
+  language: Language,
+  unformatted = previous,
+): string {
+  const isKeystroke = [previous, unformatted].some(
+    (text) => isDigitInsertion(text, next) || isDeletion(text, next),
+  );
   const isPreviousGrouped = regroupDigits(previous, language) === previous;
   return isKeystroke && isPreviousGrouped ? (regroupDigits(next, language) ?? next) : next;
 }

@@ -2,12 +2,14 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
+import { Platform } from "react-native";
 
 import { navigationRef } from "@/lib/navigation";
 import { useSessionStore } from "@/lib/session/store";
 import { type Theme, useTheme } from "@/styles/theme";
 import { fonts, typography } from "@/styles/tokens";
 
+import { SwipeBackGuard } from "./SwipeBackGuard";
 import { Tabs } from "./Tabs";
 import type { StackScreenDefinition } from "./definitions";
 import { screenDefinitions } from "./registry";
@@ -29,6 +31,11 @@ function buildNavigationTheme({ scheme, colors }: Theme) {
   };
 }
 
+/** A large title's header is transparent by default, and only iOS 26 blurs the rows under it. */
+function needsOpaqueHeader(): boolean {
+  return Platform.OS === "ios" && parseInt(Platform.Version, 10) < 26;
+}
+
 export function RootNavigator() {
   const { t } = useTranslation();
   const theme = useTheme();
@@ -41,7 +48,11 @@ export function RootNavigator() {
   return (
     <NavigationContainer ref={navigationRef} theme={navigationTheme}>
       <Stack.Navigator
+        screenLayout={({ children }) => <SwipeBackGuard>{children}</SwipeBackGuard>}
         screenOptions={{
+          headerStyle: needsOpaqueHeader()
+            ? { backgroundColor: theme.colors.background }
+            : undefined,
           // iOS 26 would otherwise take a drag on a chart or on the card carousel for a swipe back.
           fullScreenGestureEnabled: false,
           headerShadowVisible: false,

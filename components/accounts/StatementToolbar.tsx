@@ -65,6 +65,6 @@ export function StatementToolbar({ filter, onChange, onOpenFilter }: StatementTo
 
 const styles = StyleSheet.create({
   row: { flexWrap: "wrap", alignItems: "stretch" },
-  search: { flexGrow: 1, flexShrink: 1, flexBasis: 170 },
+  search: { flexGrow: 1, maxWidth: "100%", flexBasis: 170 },
   fullWidth: { flexBasis: "100%" },
 });

@@ -65,5 +65,5 @@ export function CurrencyConverter({ header }: { header: ReactNode }) {
 const styles = StyleSheet.create({
   // The swap button moves under the two fields when they need the whole width.
   pair: { flexWrap: "wrap", justifyContent: "center" },
-  currencies: { flexGrow: 1, flexShrink: 1, flexBasis: CURRENCIES_MIN_WIDTH },
+  currencies: { flexGrow: 1, maxWidth: "100%", flexBasis: CURRENCIES_MIN_WIDTH },
 });

@@ -143,6 +143,6 @@ function FinancingEstimate({ product }: { product: Product }) {
 
 const styles = StyleSheet.create({
   fields: { flexWrap: "wrap", alignItems: "flex-start" },
-  field: { flexGrow: 1, flexShrink: 1, flexBasis: 136 },
+  field: { flexGrow: 1, maxWidth: "100%", flexBasis: 136 },
   fullWidth: { flexBasis: "100%" },
 });

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, View } from "react-native";
 
@@ -17,6 +17,11 @@ import { useCompactLayout } from "@/lib/useCompactLayout";
 import { createStyles } from "@/styles/theme";
 import { radius, size, space } from "@/styles/tokens";
 
+function listCityOptions(cities: Directory["cities"]) {
+  const names = cities.map(({ name }) => name).sort(new Intl.Collator("tr").compare);
+  return names.map((name) => ({ value: name, title: name }));
+}
+
 /** Chooses between a city and the device's position, and explains a position that is missing. */
 export function OriginPicker({ origin, cities }: { origin: Origin; cities: Directory["cities"] }) {
   const { t } = useTranslation();
@@ -26,9 +31,7 @@ export function OriginPicker({ origin, cities }: { origin: Origin; cities: Direc
   const [isPickingCity, setIsPickingCity] = useState(false);
   const [lookupStatus, setLookupStatus] = useState<PositionResult["status"] | "running">();
   const originName = origin.cityName ?? t("map.nearMe");
-  const options = cities
-    .map(({ name }) => ({ value: name, title: name }))
-    .sort((a, b) => a.title.localeCompare(b.title, "tr"));
+  const options = useMemo(() => listCityOptions(cities), [cities]);
 
   async function locateDevice() {
     setLookupStatus("running");

@@ -13,16 +13,20 @@ const PROBE_TIMEOUT_MILLISECONDS = 2000;
 export const crashReports: CrashReportsAdapter = {
   startReporting(apiKey) {
     if (!apiKey) return;
-    Bugsnag.start({
-      apiKey,
-      logger: null,
-      autoTrackSessions: false,
-      enabledBreadcrumbTypes: [],
-      maxBreadcrumbs: 0,
-      // Metadata holds whatever was thrown, when that was not an Error.
-      redactedKeys: [/.*/],
-      onError: [removePersonalData, checkReachability],
-    });
+    try {
+      Bugsnag.start({
+        apiKey,
+        logger: null,
+        autoTrackSessions: false,
+        enabledBreadcrumbTypes: [],
+        maxBreadcrumbs: 0,
+        // Metadata holds whatever was thrown, when that was not an Error.
+        redactedKeys: [/.*/],
+        onError: [removePersonalData, checkReachability],
+      });
+    } catch {
+      // Bugsnag reads its device id from the Keystore, which can throw. The app runs without it.
+    }
   },
 
   reportError(error) {

@@ -1,11 +1,12 @@
 import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
 
+import { NetworkError } from "@/lib/api/errors";
 import type { Schemas } from "@/lib/api/types";
 import { i18n } from "@/lib/i18n";
 
 export interface NotificationsAdapter {
-  /** Asks for permission if it can. Resolves to null when the phone cannot receive a push. */
+  /** Asks for permission if it can. Resolves to null without it, and rejects if no token came. */
   requestPushDevice(): Promise<Schemas["PushDeviceRequest"] | null>;
   /** `title` can appear on the lock screen. */
   showNotification(content: { notificationId: string; title: string }): Promise<void>;
@@ -44,8 +45,10 @@ export const notifications: NotificationsAdapter = {
     }
     if (!(await Notifications.requestPermissionsAsync()).granted) return null;
     // It rejects when APNs or FCM is unreachable, and on a phone without Google Play services.
-    const token = await Notifications.getDevicePushTokenAsync().catch(() => null);
-    return token && { platform, deviceToken: token.data };
+    const token = await Notifications.getDevicePushTokenAsync().catch((cause: unknown) => {
+      throw new NetworkError("No push token was received", { cause });
+    });
+    return { platform, deviceToken: token.data };
   },
 
   async showNotification({ notificationId, title }) {

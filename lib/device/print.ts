@@ -1,4 +1,5 @@
 import { printToFileAsync } from "expo-print";
+import { Platform } from "react-native";
 
 export interface PrintAdapter {
   /** Lays `html` out on A4 pages and returns the PDF's URI. */
@@ -8,11 +9,13 @@ export interface PrintAdapter {
 const A4_POINTS = { width: 595, height: 842 };
 /** iOS takes its margins from here, and Android from the document's `@page` rule. */
 const MARGIN_POINTS = { top: 36, right: 36, bottom: 36, left: 36 };
+/** Keeps a WebKit that honours `@page` from adding the document's margins to those. */
+const NO_PAGE_MARGINS = "<style>@page { margin: 0 !important; }</style>";
 
 export const print: PrintAdapter = {
   async printToPdf(html) {
     const { uri } = await printToFileAsync({
-      html,
+      html: Platform.OS === "ios" ? html + NO_PAGE_MARGINS : html,
       ...A4_POINTS,
       margins: MARGIN_POINTS,
       // Unset, Android's WebView scales the text by the phone's font size.

@@ -4,7 +4,9 @@ import { useErrorReporter } from "@/lib/api/useErrorReporter";
 import { useIsOffline } from "@/lib/network";
 import { useApi, useDevice } from "@/lib/services";
 
-/** Registers this phone's push token after sign-in, and retries a failure on reconnection. */
+const RETRY_MILLISECONDS = 60_000;
+
+/** Registers this phone's push token after sign-in, and tries again until that has succeeded. */
 export function usePushRegistration(): void {
   const api = useApi();
   const { notifications } = useDevice();
@@ -14,9 +16,13 @@ export function usePushRegistration(): void {
 
   useEffect(() => {
     if (isOffline || isComplete) return;
-    notifications
-      .requestPushDevice()
-      .then((body) => body && api.PUT("/notifications/device", { body }))
-      .then(() => setIsComplete(true), reportError);
+    async function registerDevice() {
+      const device = await notifications.requestPushDevice();
+      if (device) await api.PUT("/notifications/device", { body: device });
+      setIsComplete(true);
+    }
+    registerDevice().catch(reportError);
+    const timer = setInterval(() => registerDevice().catch(reportError), RETRY_MILLISECONDS);
+    return () => clearInterval(timer);
   }, [api, notifications, isOffline, isComplete, reportError]);
 }
