@@ -1,0 +1,104 @@
+"""The core service's own books, kept from what it was sent and what it called back."""
+
+from collections.abc import Sequence
+from datetime import date
+from decimal import Decimal
+
+from dev.gateways.base import StandIn
+from kervan.common.calendar import get_local_date
+from kervan.common.database.models import JsonObject
+from kervan.gateways.movements import Movement, MovementCancellation, MovementChannel
+
+MOVEMENTS = "movements"
+# By reference: whether the first of a submission and a cancellation was the submission.
+OUTCOMES = "movement_outcomes"
+ATM_ORDER_KINDS = "atm_order_kinds"
+
+
+class MovementStandIn(StandIn):
+    def list_movements(self, day: date) -> list[Movement]:
+        return [Movement.model_validate(entry) for entry in self.list_entries(day)]
+
+    def search_movements(self, references: Sequence[str]) -> list[Movement]:
+        entries = filter(None, self.store.list_values(MOVEMENTS))
+        return [
+            Movement.model_validate(item) for item in entries if item["reference"] in references
+        ]
+
+    def cancel_movement(self, reference: str) -> MovementCancellation:
+        outcome = self.store.add_value(OUTCOMES, reference, {"status": "cancelled"})
+        return MovementCancellation.model_validate(outcome)
+
+    def list_entries(self, day: date) -> list[JsonObject]:
+        """An entry is a movement with its `key` and `day`. A deleted one is stored empty."""
+        return [item for item in self.store.list_values(MOVEMENTS) if item.get("day") == str(day)]
+
+    def record_movement(
+        self,
+        reference: str,
+        channel: MovementChannel,
+        amount: Decimal,
+        currency: str = "TRY",
+        key: str | None = None,
+    ) -> None:
+        """Book today's movement once for each `key`, which defaults to `reference`."""
+        entry = {
+            "key": key or reference,
+            "day": str(get_local_date(self.clock.get_time())),
+            "reference": reference,
+            "channel": channel,
+            "amount": str(amount),
+            "currency": currency,
+        }
+        self.store.add_value(MOVEMENTS, entry["key"], entry)
+
+    def change_amount(self, key: str, amount: Decimal) -> None:
+        if entry := self.store.find_value(MOVEMENTS, key):
+            self.store.save_value(MOVEMENTS, key, entry | {"amount": str(amount)})
+
+    def delete_movement(self, key: str) -> None:
+        self.store.save_value(MOVEMENTS, key, {})
+
+    def record_payment(self, reference: str, channel: MovementChannel, amount: Decimal) -> bool:
+        """Book a payment that Kervan submitted, and return False if it was cancelled first."""
+        is_paid = self.store.add_value(OUTCOMES, reference, {"status": "paid"})["status"] == "paid"
+        if is_paid:
+            self.record_movement(reference, channel, -amount)
+        return bool(is_paid)
+
+    def record_order(self, reference: str, kind: str, amount: Decimal) -> bool:
+        """An ATM order moves no money until its completion callback."""
+        if kind == "merchant":
+            return self.record_payment(reference, MovementChannel.CARD, amount)
+        self.store.add_value(ATM_ORDER_KINDS, reference, {"kind": kind})
+        return True
+
+    def record_callback(self, path: str, payload: JsonObject, answer: JsonObject) -> None:
+        """Book the movement of a callback that Kervan answered with a 2xx and `answer`."""
+        if answer.get("status") in ("rejected", "declined"):
+            return
+        reference, amount = payload.get("reference", ""), Decimal(payload.get("amount") or 0)
+        match path.removeprefix("/core/").split("/"):
+            case ["payments", "incoming"]:
+                self.record_movement(reference, MovementChannel.INTERBANK, amount)
+            case ["payments", "returns"]:
+                self._record_return(reference)
+            case ["card-authorizations"]:
+                self.record_movement(reference, MovementChannel.CARD, -amount)
+            case ["card-refunds"]:
+                self.record_movement(reference, MovementChannel.CARD, amount)
+            case ["atm-sessions", session_reference, "completed"]:
+                self._record_atm_completion(session_reference, amount)
+            case ["branch-cash"]:
+                change = amount if payload["kind"] == "deposit" else -amount
+                self.record_movement(reference, MovementChannel.BRANCH, change, payload["currency"])
+
+    def _record_return(self, reference: str) -> None:
+        if payment := self.store.find_value(MOVEMENTS, reference):
+            amount, key = -Decimal(payment["amount"]), f"{reference}/return"
+            self.record_movement(reference, MovementChannel.INTERBANK, amount, key=key)
+
+    def _record_atm_completion(self, reference: str, amount: Decimal) -> None:
+        if order := self.store.find_value(ATM_ORDER_KINDS, reference):
+            change = amount if order["kind"] == "atm_deposit" else -amount
+            self.record_movement(reference, MovementChannel.ATM, change)

@@ -1,0 +1,27 @@
+{% set bank_accounts = {
+  "cash": t("Kasa", "Cash"),
+  "fees": t("Ücret gelirleri", "Fee income"),
+  "tax": t("Ödenecek vergiler", "Taxes payable"),
+  "clearing": t("Bankalararası takas", "Interbank clearing"),
+  "card_settlement": t("Kart takası", "Card settlement"),
+  "fx_position": t("Döviz ve maden pozisyonu", "Currency and metal position"),
+  "gold_stock": t("Külçe altın stoku", "Gold bar stock"),
+  "participation_pool": t("Katılma havuzu", "Participation pool"),
+  "financing_receivable": t("Finansman alacakları", "Financing receivable"),
+  "financing_profit": t("Finansman kâr payı gelirleri", "Financing profit"),
+} %}
+{% set account_types = {
+  "current": t("Cari hesaplar", "Current accounts"),
+  "commercial": t("Ticari hesaplar", "Commercial accounts"),
+  "participation": t("Katılma hesapları", "Participation accounts"),
+  "metal": t("Kıymetli maden hesapları", "Precious metal accounts"),
+  "credit_card": t("Kredi kartları", "Credit cards"),
+  "settlement": t("Satıcı ödemeleri ara hesabı", "Seller payments in transit"),
+} %}
+{% set currencies = {
+  "TRY": t("Türk lirası", "Turkish lira"),
+  "USD": t("ABD doları", "US dollar"),
+  "EUR": t("Euro", "Euro"),
+  "XAU": t("Altın (gram)", "Gold (grams)"),
+  "XAG": t("Gümüş (gram)", "Silver (grams)"),
+} %}
