@@ -4,13 +4,14 @@ import json
 
 import httpx2
 
+from dev.gateways.movements import MovementStandIn
+from dev.services import DevServices
 from kervan.common.database.models import JsonObject
 from kervan.common.http.callbacks import sign_callback
-from kervan.common.services import Services
 
 
 def post_signed_callback(
-    services: Services, client: httpx2.Client, path: str, payload: JsonObject
+    services: DevServices, client: httpx2.Client, path: str, payload: JsonObject
 ) -> httpx2.Response:
     """`client` addresses the internal app."""
     body = json.dumps(payload).encode()
@@ -20,4 +21,8 @@ def post_signed_callback(
         "X-Timestamp": str(timestamp),
         "X-Signature": sign_callback(services.settings, timestamp, path, body),
     }
-    return client.post(path, content=body, headers=headers)
+    response = client.post(path, content=body, headers=headers)
+    if response.is_success:
+        answer = response.json() if response.content else {}
+        MovementStandIn(services.store, services.clock).record_callback(path, payload, answer)
+    return response

@@ -1,4 +1,5 @@
 from dev.gateways.cards import CardStandIn
+from dev.gateways.movements import MovementStandIn
 from dev.gateways.payments import PaymentStandIn
 from dev.gateways.pools import PoolStandIn
 from dev.gateways.push import PushStandIn
@@ -15,6 +16,7 @@ def create_stand_in_gateways(store: StandInStore, clock: Clock) -> Gateways:
         sms=SmsStandIn(store, clock),
         push=PushStandIn(store, clock),
         payments=PaymentStandIn(store, clock),
+        movements=MovementStandIn(store, clock),
         rates=RateStandIn(store, clock),
         pools=PoolStandIn(store, clock),
         cards=CardStandIn(store, clock),

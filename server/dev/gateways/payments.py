@@ -1,7 +1,9 @@
 from dev.gateways.base import StandIn
+from dev.gateways.movements import MovementStandIn
 from kervan.common.crypto import hash_token
 from kervan.common.identifiers import get_bank_code
 from kervan.common.settings import Settings
+from kervan.gateways.movements import MovementChannel
 from kervan.gateways.payments import (
     EasyAddressEntry,
     EasyAddressRegistration,
@@ -23,7 +25,11 @@ class PaymentStandIn(StandIn):
             entry = self.resolve_easy_address(payment.easy_address)
             if entry is None or entry.iban != payment.to_iban:
                 return PaymentResult(status="rejected", reason="name_mismatch")
-        return PaymentResult(status="accepted")
+        movements = MovementStandIn(self.store, self.clock)
+        is_paid = movements.record_payment(
+            payment.reference, MovementChannel.INTERBANK, payment.amount
+        )
+        return PaymentResult(status="accepted" if is_paid else "rejected")
 
     def resolve_easy_address(self, address: str) -> EasyAddressEntry | None:
         value = self.store.find_value("easy_addresses", hash_token(address))

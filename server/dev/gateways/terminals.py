@@ -1,6 +1,7 @@
 from typing import Literal
 
 from dev.gateways.base import StandIn
+from dev.gateways.movements import MovementStandIn
 from dev.qr_codes import ATM_CODE, BAKERY_CODE, BAKERY_SHORT_CODE, WITHDRAWAL_ONLY_ATM_CODE
 from dev.store import StandInStore
 from kervan.gateways.terminals import (
@@ -42,7 +43,9 @@ class TerminalStandIn(StandIn):
 
     def submit_order(self, order: TerminalOrder) -> OrderResult:
         self.store.add_value(ORDERS, order.reference, order.model_dump(mode="json"))
-        return OrderResult(status="accepted")
+        movements = MovementStandIn(self.store, self.clock)
+        is_accepted = movements.record_order(order.reference, order.kind, order.amount)
+        return OrderResult(status="accepted" if is_accepted else "rejected")
 
     def cancel_atm_session(self, reference: str) -> CancellationResult:
         return record_atm_outcome(self.store, reference, "cancelled")

@@ -15,6 +15,7 @@ from dev import factories
 from dev.clocks import FrozenClock
 from dev.discovery import import_submodules
 from dev.seed.context import SeedContext, SeedEvent
+from dev.seed.core_movements import copy_movements_to_core
 from dev.services import DevServices
 from dev.store import StandInStore
 from kervan.auth.models import Customer, User
@@ -53,6 +54,7 @@ def seed_database(url: URL, store: StandInStore) -> None:
         clock.time = event.time
         event.action()
     services.run_in_transaction_sync(_assign_logins, context)
+    copy_movements_to_core(context)
     services.engine.dispose()
 
 

@@ -16,13 +16,17 @@ from kervan.common.services import create_production_services
 from kervan.common.settings.runtime import DatabaseSettings
 from kervan.ledger.commands import commands as ledger_commands
 from kervan.locations.commands import commands as locations_commands
+from kervan.reconciliation.commands import commands as reconciliation_commands
 from kervan.staff.commands import commands as staff_commands
+from kervan.trial_balance.commands import commands as trial_balance_commands
 from kervan.worker import Worker
 
 cli = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
 cli.add_typer(ledger_commands)
 cli.add_typer(locations_commands)
+cli.add_typer(reconciliation_commands)
 cli.add_typer(staff_commands)
+cli.add_typer(trial_balance_commands)
 
 
 @cli.command("migrate")

@@ -5,6 +5,7 @@ from typing import Any
 from fastapi import APIRouter, FastAPI
 
 from kervan.auth.client_address import ClientAddressMiddleware
+from kervan.branch_cash.internal_router import router as branch_cash_router
 from kervan.cards.internal_router import router as cards_router
 from kervan.common.http.app import create_web_app
 from kervan.common.logs import configure_logging
@@ -12,8 +13,20 @@ from kervan.common.services import Services, create_production_services
 from kervan.metrics.internal_router import router as metrics_router
 from kervan.qr.internal_router import router as qr_router
 from kervan.staff.approvals.kinds import ApprovalKind
+from kervan.staff.holiday_changes import HOLIDAY_DECLARATION, HOLIDAY_REVOCATION
 from kervan.staff.page import StaffPage
-from kervan.staff.pages import approvals, customers, financing, gold_orders, onboarding
+from kervan.staff.pages import (
+    approvals,
+    customers,
+    financing,
+    financing_rates,
+    gold_orders,
+    holidays,
+    onboarding,
+    reconciliation,
+    trial_balance,
+)
+from kervan.staff.rate_changes import RATE_CHANGE
 from kervan.staff.shell import router as staff_shell_router
 from kervan.transfers.internal_router import router as transfers_router
 
@@ -24,12 +37,21 @@ STAFF_PAGES: list[StaffPage] = [
     gold_orders.PAGE,
     customers.PAGE,
     approvals.PAGE,
+    reconciliation.PAGE,
+    trial_balance.PAGE,
+    financing_rates.PAGE,
+    holidays.PAGE,
 ]
 
 # The changes that a second employee approves.
-APPROVAL_KINDS: list[ApprovalKind[Any]] = []
+APPROVAL_KINDS: list[ApprovalKind[Any]] = [
+    HOLIDAY_DECLARATION,
+    HOLIDAY_REVOCATION,
+    RATE_CHANGE,
+]
 
 ROUTERS: list[APIRouter] = [
+    branch_cash_router,
     cards_router,
     metrics_router,
     qr_router,

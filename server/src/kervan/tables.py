@@ -3,6 +3,7 @@
 from sqlalchemy import MetaData
 
 import kervan.auth.models
+import kervan.branch_cash.models
 import kervan.bulk_payments.models
 import kervan.cards.models
 import kervan.common.audit
@@ -32,6 +33,7 @@ import kervan.staff.models
 import kervan.staff_approvals.models
 import kervan.trading.models
 import kervan.transfers.models
+import kervan.trial_balance.models
 from kervan.common.database.models import Base
 
 

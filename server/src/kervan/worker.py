@@ -28,6 +28,7 @@ from kervan.scheduled_transfers import jobs as scheduled_transfers_jobs
 from kervan.scheduled_transfers.runs import SCHEDULED_TRANSFERS
 from kervan.trading import jobs as trading_jobs
 from kervan.transfers import jobs as transfers_jobs
+from kervan.trial_balance import jobs as trial_balance_jobs
 
 # An account that is short of funds pays them in this order.
 AUTOMATIC_PAYMENTS: list[AutomaticPayments] = [
@@ -54,6 +55,7 @@ TIMED_JOBS: list[Job] = [
     *scheduled_transfers_jobs.TIMED_JOBS,
     *trading_jobs.TIMED_JOBS,
     *transfers_jobs.TIMED_JOBS,
+    *trial_balance_jobs.TIMED_JOBS,
 ]
 
 OUTBOX_HANDLERS: dict[Topic, OutboxHandler] = {

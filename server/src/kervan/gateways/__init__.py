@@ -4,6 +4,7 @@ from dataclasses import dataclass
 
 from kervan.gateways.cards import CardGateway, HttpCardGateway
 from kervan.gateways.http import HttpService
+from kervan.gateways.movements import HttpMovementGateway, MovementGateway
 from kervan.gateways.payments import HttpPaymentGateway, PaymentGateway
 from kervan.gateways.pools import HttpPoolGateway, PoolGateway
 from kervan.gateways.push import HttpPushGateway, PushGateway
@@ -17,6 +18,7 @@ class Gateways:
     sms: SmsGateway
     push: PushGateway
     payments: PaymentGateway
+    movements: MovementGateway
     rates: RateGateway
     pools: PoolGateway
     cards: CardGateway
@@ -28,6 +30,7 @@ def create_http_gateways(sms: HttpService, push: HttpService, core: HttpService)
         sms=HttpSmsGateway(sms),
         push=HttpPushGateway(push),
         payments=HttpPaymentGateway(core),
+        movements=HttpMovementGateway(core),
         rates=HttpRateGateway(core),
         pools=HttpPoolGateway(core),
         cards=HttpCardGateway(core),

@@ -77,6 +77,7 @@ class SubjectType(StrEnum):
     LOAN_REPAYMENT = "loan_repayment"
     BULK_PAYMENT = "bulk_payment"
     BRANCH_DEPOSIT = "branch_deposit"
+    BRANCH_CASH = "branch_cash"
 
 
 class HoldStatus(StrEnum):
@@ -114,6 +115,8 @@ class Posting(Base, kw_only=True):
     __table_args__ = (
         Index("uq_postings_statement", "account_id", "posted_at", unique=True),
         Index("ix_postings_kind", "account_id", "kind", "posted_at"),
+        Index(None, "bank_account", "posted_at"),
+        Index(None, "subject_id"),
     )
 
     id: Mapped[int] = mapped_column(BigInteger, primary_key=True, init=False)

@@ -37,6 +37,10 @@ INVALID_FIELD_TEXTS = {
         "Cep telefonunu 05XX XXX XX XX biçiminde yazın.",
         "Enter the mobile number as 05XX XXX XX XX.",
     ),
+    "monthly_percent": LocalizedText(
+        "Oranı 3,49 biçiminde yazın. En fazla %20 olabilir.",
+        "Enter the rate as 3.49. It can be at most 20%.",
+    ),
     "otp_code": INVALID_CODE,
     "delivery_code": INVALID_CODE,
     "transaction_limit": INVALID_AMOUNT,

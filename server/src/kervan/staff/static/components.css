@@ -142,6 +142,37 @@ td {
   padding-right: 0;
   text-align: end;
 }
+.numeric {
+  text-align: end;
+  white-space: nowrap;
+}
+.ledger td {
+  padding-block: 8px;
+}
+.ledger thead .numeric {
+  width: 18%;
+}
+.ledger tbody th {
+  padding-top: 16px;
+  text-align: start;
+}
+.ledger tfoot {
+  border-top: 2px solid var(--control-border);
+  font-weight: 600;
+}
+.balance-side {
+  display: inline-block;
+  width: 2.2ch;
+  text-align: start;
+}
+.key-figures {
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(150px, 1fr));
+  gap: 16px;
+}
+.key-figures .card {
+  gap: 2px;
+}
 .amount {
   font-size: 32px;
   font-weight: 700;
