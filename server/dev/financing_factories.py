@@ -7,10 +7,10 @@ from kervan.common.database.transaction import Transaction
 from kervan.common.identifiers import build_iban
 from kervan.financing import offers, review, service
 from kervan.financing.models import FinancingApplication
-from kervan.financing.schemas import FinancingApplicationRequest
+from kervan.financing.schemas import CollectionChoice, FinancingApplicationRequest
 from kervan.loans import repayments
 from kervan.loans.models import FinancingProduct, Loan
-from kervan.loans.schemas import RepaymentDraftRequest, RepaymentSubmitRequest
+from kervan.loans.schemas import RepaymentOrWithdrawalRequest, RepaymentSubmitRequest
 
 STAFF_ID = "development"
 SELLER_IBAN = build_iban("00205", "8841207735")
@@ -62,14 +62,26 @@ def create_offer(
 
 
 def create_loan(
-    transaction: Transaction, user_id: str, request: FinancingApplicationRequest
+    transaction: Transaction,
+    user_id: str,
+    request: FinancingApplicationRequest,
+    has_collection: bool = True,
 ) -> Loan:
+    """Without `has_collection`, collection is undecided, as for a loan that predates it."""
     offer = create_offer(transaction, user_id, request)
-    accepted = offers.execute_offer(transaction, load_actor(transaction, user_id), offer)
-    return transaction.get_record(Loan, str(accepted.loan_id))
+    actor = load_actor(transaction, user_id)
+    accepted = offers.execute_offer(transaction, actor, offer, CollectionChoice())
+    loan = transaction.get_record(Loan, str(accepted.loan_id))
+    if has_collection:
+        return loan
+    return transaction.update_record(
+        Loan, loan, collection_account_id=None, collection_user_id=None
+    )
 
 
-def repay_loan(transaction: Transaction, user_id: str, request: RepaymentDraftRequest) -> None:
+def repay_loan(
+    transaction: Transaction, user_id: str, request: RepaymentOrWithdrawalRequest
+) -> None:
     actor = load_actor(transaction, user_id)
     draft = repayments.create_draft(transaction, actor, request)
     repayments.submit_draft(transaction, actor, RepaymentSubmitRequest(draft_id=draft.id))

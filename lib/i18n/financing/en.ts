@@ -74,6 +74,7 @@ export const en: typeof tr = {
     accepted: "Offer acceptance",
   },
   errors: {
+    financing_in_arrears: "You can apply again once your overdue installments are paid.",
     financing_amount_too_low: "The amount is below the minimum for financing.",
     financing_amount_above_price: "The financing amount cannot exceed the purchase price.",
     financing_price_too_high: "A vehicle at this price cannot be financed.",

@@ -72,6 +72,7 @@ export const tr = {
     accepted: "Teklifin kabulü",
   },
   errors: {
+    financing_in_arrears: "Gecikmiş taksitlerinizi ödedikten sonra yeniden başvurabilirsiniz.",
     financing_amount_too_low: "Tutar, finansman alt sınırının altında.",
     financing_amount_above_price: "Finansman tutarı satış fiyatını aşamaz.",
     financing_price_too_high: "Bu fiyattaki bir taşıt için finansman verilemiyor.",

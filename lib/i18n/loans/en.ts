@@ -103,6 +103,11 @@ export const en: typeof tr = {
     },
   },
   errors: {
+    withdrawal_unavailable:
+      "The right of withdrawal has ended. You can still pay off the financing.",
+    account_collects_financing:
+      "Financing installments are collected from this account. Choose another account for them first.",
+    loan_not_repaid: "The closure letter is issued once the financing is repaid.",
     loan_closed: "This financing is closed, so there is nothing to pay.",
     installment_count_too_high: "Installments left to pay: {{unpaidCount}}.",
     installment_already_paid: "This installment is already paid. Check the schedule.",

@@ -104,6 +104,10 @@ export const tr = {
     },
   },
   errors: {
+    withdrawal_unavailable: "Cayma süresi doldu. Finansmanı yine de erken kapatabilirsiniz.",
+    account_collects_financing:
+      "Finansman taksitleri bu hesaptan ödeniyor. Önce taksitler için başka bir hesap seçin.",
+    loan_not_repaid: "Kapanış yazısı, finansman ödendiğinde düzenlenir.",
     loan_closed: "Bu finansman kapanmış; ödenecek taksit yok.",
     installment_count_too_high: "Ödenecek yalnızca {{unpaidCount}} taksit kaldı.",
     installment_already_paid: "Bu taksit zaten ödenmiş. Ödeme planını kontrol edin.",

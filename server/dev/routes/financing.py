@@ -40,6 +40,10 @@ class DevFinancingRequest(DevCustomerReference):
         )
 
 
+class DevLoanRequest(DevFinancingRequest):
+    has_collection: bool = True
+
+
 class DevDecisionRequest(DevCustomerReference):
     reject_reason: Name | None = None
 
@@ -49,10 +53,12 @@ class DevRecordResponse(Schema):
 
 
 @router.post("/loans")
-def create_loan(body: DevFinancingRequest, services: DevAppServices) -> DevRecordResponse:
+def create_loan(body: DevLoanRequest, services: DevAppServices) -> DevRecordResponse:
     user = services.run_in_transaction_sync(_get_signatory, body)
     request = body.build_application()
-    loan = services.run_in_transaction_sync(factories.create_loan, user.id, request)
+    loan = services.run_in_transaction_sync(
+        factories.create_loan, user.id, request, body.has_collection
+    )
     return DevRecordResponse(id=loan.id)
 
 

@@ -3,12 +3,13 @@ from datetime import datetime
 from kervan.auth.models import Role
 from kervan.common.calendar import ISTANBUL
 from tests.support.bank import get_error
-from tests.support.financing import create_loan, repay_loan
+from tests.support.financing import create_loan, repay_loan, set_local_time
 
 
 def test_list_shows_the_remaining_principal_and_the_next_installment(bank):
     customer = bank.create_individual("50000.00")
     loan = create_loan(bank, customer)
+    set_local_time(bank, "2027-03-01 10:00")
     client = bank.sign_in(customer.user)
     repay_loan(client, loan, customer.account)
 
@@ -57,3 +58,14 @@ def test_installment_is_overdue_from_the_day_after_its_due_date(bank):
 
     assert detail["isOverdue"]
     assert [row["status"] for row in detail["schedule"][:3]] == ["paid", "overdue", "upcoming"]
+
+
+def test_list_shows_all_arrears(bank):
+    customer = bank.create_individual()
+    create_loan(bank, customer)
+    set_local_time(bank, "2027-05-03 10:00")
+
+    [item] = bank.sign_in(customer.user).get("/loans").json()["items"]
+
+    # The third installment is due today, so it is not overdue yet.
+    assert (item["overdueInstallmentCount"], item["overdueAmount"]) == (2, "22803.70")

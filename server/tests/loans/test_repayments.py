@@ -10,6 +10,7 @@ from tests.support.financing import (
     create_repayment_draft,
     prepare_repayment,
     repay_loan,
+    set_local_time,
     sum_postings,
 )
 
@@ -23,12 +24,14 @@ def customer(bank):
 
 @pytest.fixture
 def loan(bank, customer):
-    """Twelve installments of 11,401.85, the last one 11,401.77."""
-    return create_loan(bank, customer)
+    """Twelve installments of 11,401.85, the last one 11,401.77. The first three are due."""
+    loan = create_loan(bank, customer)
+    set_local_time(bank, "2027-05-03 10:00")
+    return loan
 
 
 @pytest.fixture
-def client(bank, customer):
+def client(bank, customer, loan):
     return bank.sign_in(customer.user)
 
 

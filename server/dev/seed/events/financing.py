@@ -13,7 +13,7 @@ from kervan.common.identifiers import build_iban
 from kervan.financing.schemas import FinancingApplicationRequest
 from kervan.ledger.models import Account
 from kervan.loans.models import FinancingProduct, Loan
-from kervan.loans.schemas import RepaymentDraftRequest
+from kervan.loans.schemas import RepaymentOrWithdrawalRequest
 
 COMPANY_INCOME = Decimal(450_000)
 MACHINERY = factories.build_request(Decimal(600_000), 24, monthly_income=COMPANY_INCOME)
@@ -55,7 +55,7 @@ def repay_next_installment(
     loan_id = transaction.execute(
         select(Loan.id).where(Loan.customer_id == user.customer_id, Loan.seller_name == seller_name)
     ).scalar_one()
-    request = RepaymentDraftRequest(loan_id=loan_id, account_id=account.id)
+    request = RepaymentOrWithdrawalRequest(loan_id=loan_id, account_id=account.id)
     factories.repay_loan(transaction, user.id, request)
 
 

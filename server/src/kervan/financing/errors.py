@@ -29,6 +29,10 @@ class TooManyApplicationsError(ConflictError):
     code = "too_many_financing_applications"
 
 
+class ArrearsError(ConflictError):
+    code = "financing_in_arrears"
+
+
 class ApplicationStatusError(ConflictError):
     code = "financing_already_processed"
 

@@ -4,16 +4,22 @@ from datetime import datetime
 
 from kervan.auth.actor import Actor
 from kervan.auth.challenges import consume_challenge, send_challenge
-from kervan.auth.schemas import ChallengeResponse, OtpProof
+from kervan.auth.schemas import ChallengeResponse
 from kervan.common.database.transaction import Transaction
 from kervan.common.money import Currency, localize_money
 from kervan.common.text import LocalizedText
 from kervan.financing import service
 from kervan.financing.errors import OfferExpiredError
 from kervan.financing.models import FinancingApplication, FinancingStatus
-from kervan.financing.schemas import FinancingApplicationDetailResponse
+from kervan.financing.schemas import (
+    CollectionChoice,
+    FinancingApplicationDetailResponse,
+    OfferAcceptanceRequest,
+)
 from kervan.financing.seller_payments import pay_seller
+from kervan.loans.collection_accounts import find_default_account_id, set_collection_account
 from kervan.loans.lifecycle import open_loan
+from kervan.loans.models import Loan
 
 CHALLENGE_PURPOSE = "financing_offer"
 CHALLENGE_ACTION = LocalizedText(
@@ -42,20 +48,25 @@ def send_offer_challenge(
 
 
 def accept_offer(
-    transaction: Transaction, actor: Actor, application_id: str, proof: OtpProof
+    transaction: Transaction, actor: Actor, application_id: str, request: OfferAcceptanceRequest
 ) -> FinancingApplicationDetailResponse:
     offer = _lock_open_offer(transaction, actor, application_id)
     consume_challenge(
-        transaction, proof, purpose=CHALLENGE_PURPOSE, owner_id=actor.user_id, subject=offer.id
+        transaction, request, purpose=CHALLENGE_PURPOSE, owner_id=actor.user_id, subject=offer.id
     )
-    return service.describe_application(transaction, execute_offer(transaction, actor, offer))
+    accepted = execute_offer(transaction, actor, offer, request)
+    return service.describe_application(transaction, accepted)
 
 
 def execute_offer(
-    transaction: Transaction, actor: Actor, offer: FinancingApplication
+    transaction: Transaction,
+    actor: Actor,
+    offer: FinancingApplication,
+    collection: CollectionChoice,
 ) -> FinancingApplication:
     """The caller has locked `offer` and checked the one-time code."""
     loan = open_loan(transaction, offer)
+    _apply_collection_choice(transaction, actor, loan, collection)
     transfer = pay_seller(transaction, actor, loan, offer.seller_iban)
     accepted = transaction.update_record(
         FinancingApplication,
@@ -67,6 +78,16 @@ def execute_offer(
     )
     service.record_application_action(transaction, actor, accepted)
     return accepted
+
+
+def _apply_collection_choice(
+    transaction: Transaction, actor: Actor, loan: Loan, choice: CollectionChoice
+) -> None:
+    """If `actor` can pay from no TRY account, the loan's collection stays undecided."""
+    if not choice.collect_automatically:
+        set_collection_account(transaction, actor, loan, None)
+    elif account_id := choice.collection_account_id or find_default_account_id(transaction, actor):
+        set_collection_account(transaction, actor, loan, account_id)
 
 
 def _lock_open_offer(

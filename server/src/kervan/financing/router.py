@@ -2,7 +2,7 @@ from fastapi import APIRouter
 
 from kervan.auth.caller import IdempotencyKey, SignedInCaller
 from kervan.auth.policy import Capability
-from kervan.auth.schemas import ChallengeResponse, OtpProof
+from kervan.auth.schemas import ChallengeResponse
 from kervan.common.database.paging import PageQuery
 from kervan.common.schemas import Page, PathId
 from kervan.financing import offers, service
@@ -10,6 +10,7 @@ from kervan.financing.schemas import (
     FinancingApplicationDetailResponse,
     FinancingApplicationRequest,
     FinancingApplicationResponse,
+    OfferAcceptanceRequest,
 )
 
 router = APIRouter(tags=["financing"])
@@ -62,7 +63,10 @@ async def send_financing_challenge(
 
 @router.post("/financing/{id}/accept")
 async def accept_financing_offer(
-    application_id: PathId, body: OtpProof, idempotency_key: IdempotencyKey, caller: SignedInCaller
+    application_id: PathId,
+    body: OfferAcceptanceRequest,
+    idempotency_key: IdempotencyKey,
+    caller: SignedInCaller,
 ) -> FinancingApplicationDetailResponse:
     return await caller.run_idempotent_action(
         Capability.ACCEPT_FINANCING,

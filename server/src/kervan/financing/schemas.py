@@ -2,9 +2,10 @@ from datetime import date, datetime
 
 from pydantic import Field
 
+from kervan.auth.schemas import OtpProof
 from kervan.common.identifiers import Iban
 from kervan.common.money import Amount, PositiveAmount, Rate
-from kervan.common.schemas import Name, Schema
+from kervan.common.schemas import Id, Name, Schema
 from kervan.financing.models import FinancingStatus
 from kervan.loans.models import FinancingProduct
 from kervan.loans.schemas import MonthCount, ScheduleRowResponse
@@ -18,6 +19,16 @@ class FinancingApplicationRequest(Schema):
     amount: PositiveAmount
     term_months: MonthCount
     monthly_income: PositiveAmount = Field(alias="income")
+
+
+class CollectionChoice(Schema):
+    collect_automatically: bool = True
+    # Defaults to the oldest TRY account that the user can pay from.
+    collection_account_id: Id | None = None
+
+
+class OfferAcceptanceRequest(OtpProof, CollectionChoice):
+    pass
 
 
 class FinancingApplicationResponse(Schema):

@@ -20,6 +20,7 @@ from kervan.financing.schemas import (
 )
 from kervan.financing.seller_payments import require_payable_seller
 from kervan.loans.products import build_agreed_schedule, get_max_term_months, get_published_pricing
+from kervan.loans.queries import sum_customer_arrears
 from kervan.loans.schedule import build_schedule
 from kervan.loans.schemas import ScheduleRowResponse
 from kervan.transfers.holder_names import require_holder_name
@@ -30,6 +31,8 @@ def submit_application(
     transaction: Transaction, actor: Actor, request: FinancingApplicationRequest
 ) -> FinancingApplicationDetailResponse:
     """Store the application at today's published rate, which its offer keeps."""
+    if arrears := sum_customer_arrears(transaction, actor.customer_id):
+        raise errors.ArrearsError(f"the customer has overdue_amount={arrears}")
     _require_valid_terms(transaction.settings, request, actor.is_corporate)
     require_payable_seller(transaction, actor.customer_id, request.seller_iban)
     require_holder_name(

@@ -23,3 +23,15 @@ class RepaymentPendingError(ConflictError):
 
 class RepaymentStatusError(ConflictError):
     code = "repayment_already_processed"
+
+
+class WithdrawalUnavailableError(ConflictError):
+    code = "withdrawal_unavailable"
+
+
+class CollectionAccountError(ConflictError):
+    code = "account_collects_financing"
+
+
+class LoanNotRepaidError(ConflictError):
+    code = "loan_not_repaid"

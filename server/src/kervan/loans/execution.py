@@ -1,12 +1,26 @@
 """Moves a repayment's money. The caller has locked the repayment, and then its loan."""
 
+from sqlalchemy import bindparam, select
+
 from kervan.common.database.transaction import Transaction
 from kervan.common.money import Currency
 from kervan.ledger.journal import Line, post_journal_entry
 from kervan.ledger.models import BankAccount, PostingKind, SubjectType
 from kervan.loans.errors import InstallmentPaidError, LoanClosedError
-from kervan.loans.models import Loan, LoanRepayment, LoanStatus, RepaymentStatus
+from kervan.loans.models import (
+    Loan,
+    LoanInstallment,
+    LoanRepayment,
+    LoanStatus,
+    RepaymentKind,
+    RepaymentStatus,
+)
+from kervan.loans.notices import notify_closed
 from kervan.payment_controls.limits import release_limit
+
+SELECT_DUE_DATE = select(LoanInstallment.due_date).where(
+    LoanInstallment.loan_id == bindparam("loan_id"), LoanInstallment.number == bindparam("number")
+)
 
 
 def require_active_loan(loan: Loan) -> None:
@@ -30,8 +44,21 @@ def execute_repayment(
 ) -> LoanRepayment:
     _post_repayment(transaction, loan, repayment, repayment.account_id, PostingKind.LOAN_REPAYMENT)
     paid_count = loan.paid_installment_count + repayment.installment_count
-    status = LoanStatus.REPAID if paid_count == loan.term_months else LoanStatus.ACTIVE
-    transaction.update_record(Loan, loan, paid_installment_count=paid_count, status=status)
+    next_due_date = transaction.execute(
+        SELECT_DUE_DATE, loan_id=loan.id, number=paid_count + 1
+    ).scalar()
+    transaction.update_record(
+        Loan,
+        loan,
+        paid_installment_count=paid_count,
+        remaining_principal=loan.remaining_principal - repayment.principal,
+        next_due_date=next_due_date,
+        status=LoanStatus.ACTIVE if next_due_date else LoanStatus.REPAID,
+        closed_at=None if next_due_date else transaction.now,
+        is_withdrawn=repayment.kind is RepaymentKind.WITHDRAWAL,
+    )
+    if next_due_date is None:
+        notify_closed(transaction, loan)
     return transaction.update_record(
         LoanRepayment, repayment, status=RepaymentStatus.PAID, paid_at=transaction.now
     )

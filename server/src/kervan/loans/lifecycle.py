@@ -10,7 +10,7 @@ from kervan.accounts.service import can_take_payments
 from kervan.common.business_days import BusinessCalendar, load_business_calendar
 from kervan.common.calendar import get_local_date
 from kervan.common.database.transaction import Transaction
-from kervan.common.money import Currency
+from kervan.common.money import ZERO, Currency
 from kervan.common.references import generate_reference
 from kervan.ledger.models import Account
 from kervan.loans import queries
@@ -22,6 +22,7 @@ from kervan.loans.products import build_agreed_schedule
 
 def open_loan(transaction: Transaction, terms: FinancingTerms) -> Loan:
     """Store the loan and its schedule. The caller pays the seller in the same transaction."""
+    today, calendar = get_local_date(transaction.now), load_business_calendar(transaction)
     loan = transaction.insert_record(
         Loan(
             customer_id=terms.customer_id,
@@ -34,10 +35,11 @@ def open_loan(transaction: Transaction, terms: FinancingTerms) -> Loan:
             kkdf_rate=terms.kkdf_rate,
             bsmv_rate=terms.bsmv_rate,
             reference=generate_reference(transaction.now),
+            remaining_principal=terms.principal,
+            next_due_date=_get_due_date(calendar, today, 1),
             created_at=transaction.now,
         )
     )
-    today, calendar = get_local_date(transaction.now), load_business_calendar(transaction)
     transaction.insert_records(
         [
             LoanInstallment(
@@ -69,7 +71,16 @@ def cancel_loan(transaction: Transaction, loan_id: str) -> None:
         is_open = repayment.account_id in open_account_ids
         account_id = repayment.account_id if is_open else open_account_ids[0]
         refund_repayment(transaction, loan, repayment, account_id)
-    transaction.update_record(Loan, loan, status=LoanStatus.CANCELLED, paid_installment_count=0)
+    transaction.update_record(
+        Loan,
+        loan,
+        status=LoanStatus.CANCELLED,
+        paid_installment_count=0,
+        remaining_principal=ZERO,
+        next_due_date=None,
+        closed_at=transaction.now,
+        is_withdrawn=False,
+    )
 
 
 def _get_due_date(calendar: BusinessCalendar, opening_date: date, installment_number: int) -> date:

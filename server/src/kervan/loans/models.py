@@ -31,6 +31,14 @@ class RepaymentStatus(StrEnum):
     REFUNDED = "refunded"
 
 
+class RepaymentKind(StrEnum):
+    INSTALLMENTS = "installments"
+    COLLECTION = "collection"
+    # Both pay all remaining installments before the last one is due, at the same price.
+    PAYOFF = "payoff"
+    WITHDRAWAL = "withdrawal"
+
+
 class FinancingTerms(Entity, kw_only=True):
     """The terms of a murabaha sale, in TRY. An application fixes them and its loan keeps them."""
 
@@ -52,11 +60,26 @@ class Loan(FinancingTerms, kw_only=True):
     """Installments are paid in order, so `paid_installment_count` says which ones are paid."""
 
     __tablename__ = "loans"
-    __table_args__ = (Index(None, "customer_id", "status"),)
+    __table_args__ = (Index(None, "customer_id", "status"), Index(None, "status", "next_due_date"))
 
     reference: Mapped[str] = mapped_column(unique=True)
     status: Mapped[LoanStatus] = mapped_column(default=LoanStatus.ACTIVE)
     paid_installment_count: Mapped[int] = mapped_column(default=0)
+    # After a prepayment this is below the schedule's `remaining`.
+    remaining_principal: Mapped[Decimal] = mapped_column(server_default="0")
+    # Of the first unpaid installment. None once the loan is closed.
+    next_due_date: Mapped[date | None]
+    closed_at: Mapped[datetime | None] = mapped_column(default=None)
+    is_withdrawn: Mapped[bool] = mapped_column(default=False, server_default="0")
+    # None while automatic collection is off.
+    collection_account_id: Mapped[str | None] = mapped_column(
+        ForeignKey("accounts.id"), index=True, default=None
+    )
+    # The user who last turned collection on or off. None until the customer has chosen.
+    collection_user_id: Mapped[str | None] = mapped_column(ForeignKey("users.id"), default=None)
+    # The last installments that were announced as upcoming and as missed.
+    reminded_installment_number: Mapped[int] = mapped_column(default=0, server_default="0")
+    missed_installment_number: Mapped[int] = mapped_column(default=0, server_default="0")
 
 
 class LoanInstallment(Base, kw_only=True):
@@ -94,6 +117,16 @@ class LoanRepayment(Entity, kw_only=True):
     principal: Mapped[Decimal]
     profit: Mapped[Decimal]
     tax: Mapped[Decimal]
+    kind: Mapped[RepaymentKind] = mapped_column(server_default=RepaymentKind.INSTALLMENTS)
+    # The installments' scheduled total less `amount`.
+    rebate: Mapped[Decimal] = mapped_column(server_default="0")
+    # The part of `amount` that had already fallen due on `priced_on`.
+    due_amount: Mapped[Decimal] = mapped_column(server_default="0")
+    # Of the period that was running on `priced_on`. Both are 0 if nothing is paid ahead.
+    elapsed_day_count: Mapped[int] = mapped_column(server_default="0")
+    period_day_count: Mapped[int] = mapped_column(server_default="0")
+    # None for a repayment that was created before rebates existed.
+    priced_on: Mapped[date | None]
     reference: Mapped[str] = mapped_column(unique=True)
     status: Mapped[RepaymentStatus] = mapped_column(default=RepaymentStatus.DRAFT)
     approver_id: Mapped[str | None] = mapped_column(ForeignKey("users.id"), default=None)

@@ -41,10 +41,13 @@ def get_max_term_months(
     )
 
 
+def get_agreed_pricing(terms: FinancingTerms) -> Pricing:
+    """Return the rates stored in `terms`, whatever is published today."""
+    return Pricing(terms.monthly_profit_rate, terms.kkdf_rate, terms.bsmv_rate)
+
+
 def build_agreed_schedule(terms: FinancingTerms) -> list[ScheduleRow]:
-    """Use the rates stored in `terms`, whatever is published today."""
-    pricing = Pricing(terms.monthly_profit_rate, terms.kkdf_rate, terms.bsmv_rate)
-    return build_schedule(terms.principal, terms.term_months, pricing)
+    return build_schedule(terms.principal, terms.term_months, get_agreed_pricing(terms))
 
 
 def _get_tier_months(tiers: list[tuple[Decimal, int]], value: Decimal, default: int) -> int:

@@ -1,5 +1,7 @@
 """A customer's repayment, from the draft to its submission."""
 
+from dataclasses import asdict
+
 from sqlalchemy import select
 
 from kervan.auth.actor import Actor, record_user_action
@@ -12,17 +14,21 @@ from kervan.auth.policy import (
 from kervan.common.database.paging import PageRequest, fetch_page
 from kervan.common.database.transaction import Transaction
 from kervan.common.errors import ForbiddenError, NotFoundError
-from kervan.common.money import ZERO, Currency
+from kervan.common.money import Currency
 from kervan.common.references import generate_reference
 from kervan.common.schemas import Page
 from kervan.ledger.accounts import require_funds
 from kervan.loans import errors, execution, queries
 from kervan.loans.approval import PENDING_REPAYMENTS, withdraw_repayment
-from kervan.loans.models import Loan, LoanRepayment, RepaymentStatus
-from kervan.loans.schemas import RepaymentDraftRequest, RepaymentResponse, RepaymentSubmitRequest
-from kervan.payment_controls.approval_requests import (
-    require_eligible_approvers,
+from kervan.loans.collection_accounts import get_repayment_access
+from kervan.loans.models import Loan, LoanRepayment, RepaymentKind, RepaymentStatus
+from kervan.loans.schemas import (
+    RepaymentOrWithdrawalRequest,
+    RepaymentResponse,
+    RepaymentSubmitRequest,
 )
+from kervan.loans.service import find_withdrawal_deadline
+from kervan.payment_controls.approval_requests import require_eligible_approvers
 from kervan.payment_controls.dispatch import execute_or_request_approval
 from kervan.payment_controls.drafts import DraftKind, get_default_expiry_time, lock_draft
 from kervan.payment_controls.limits import exceeds_limit
@@ -38,20 +44,18 @@ REPAYMENT_DRAFTS = DraftKind(
 
 
 def create_draft(
-    transaction: Transaction, actor: Actor, request: RepaymentDraftRequest
+    transaction: Transaction, actor: Actor, request: RepaymentOrWithdrawalRequest
 ) -> RepaymentResponse:
     loan = queries.get_own_loan(transaction, actor, request.loan_id)
-    access = get_payment_access(transaction, actor, request.account_id)
-    if access.account.currency is not Currency.TRY:
-        raise errors.RepaymentCurrencyError(
-            f"the account has currency={access.account.currency}", field="accountId"
-        )
+    access = get_repayment_access(transaction, actor, request.account_id)
     execution.require_active_loan(loan)
     _require_no_pending_repayment(transaction, loan)
 
     draft = _build_draft(transaction, actor, loan, request)
     require_funds(access.account, draft.amount)
-    response = _describe_repayment(transaction, actor, access, transaction.insert_record(draft))
+    response = _build_repayment_response(
+        transaction, actor, access, transaction.insert_record(draft)
+    )
     if response.will_need_approval:
         require_eligible_approvers(transaction, actor, draft.account_id)
     return response
@@ -79,7 +83,7 @@ def cancel_repayment(
     transaction: Transaction, actor: Actor, repayment_id: str
 ) -> RepaymentResponse:
     repayment = transaction.get_record(LoanRepayment, repayment_id)
-    _get_repayment_access(transaction, actor, repayment)
+    _get_read_access(transaction, actor, repayment)
     if repayment.maker_id != actor.user_id:
         raise ForbiddenError(f"only its maker can cancel repayment_id={repayment_id}")
     cancelled = withdraw_repayment(transaction, repayment_id)
@@ -92,8 +96,8 @@ def get_repayment(transaction: Transaction, actor: Actor, repayment_id: str) -> 
     # The lock waits for a submission in progress, so a client that lost its response learns the
     # outcome rather than the state before it.
     repayment = transaction.get_record(LoanRepayment, repayment_id, lock=True)
-    access = _get_repayment_access(transaction, actor, repayment)
-    return _describe_repayment(transaction, actor, access, repayment)
+    access = _get_read_access(transaction, actor, repayment)
+    return _build_repayment_response(transaction, actor, access, repayment)
 
 
 def list_repayments(
@@ -114,7 +118,7 @@ def list_repayments(
     return Page[RepaymentResponse](items=items, next_cursor=next_cursor)
 
 
-def _get_repayment_access(
+def _get_read_access(
     transaction: Transaction, actor: Actor, repayment: LoanRepayment
 ) -> AccountAccess:
     try:
@@ -125,30 +129,43 @@ def _get_repayment_access(
 
 
 def _build_draft(
-    transaction: Transaction, actor: Actor, loan: Loan, request: RepaymentDraftRequest
+    transaction: Transaction, actor: Actor, loan: Loan, request: RepaymentOrWithdrawalRequest
 ) -> LoanRepayment:
-    schedule = transaction.fetch_all(queries.SELECT_SCHEDULE, loan_id=loan.id)
-    unpaid = schedule[loan.paid_installment_count :]
-    if request.installment_count > len(unpaid):
+    quote = queries.quote_loan(transaction, loan)
+    unpaid_count = len(quote.unpaid_installments)
+    count = unpaid_count if request.is_withdrawal else request.installment_count
+    if count > unpaid_count:
         raise errors.InstallmentCountError(
-            f"installment_count={request.installment_count} exceeds unpaid_count={len(unpaid)}",
+            f"installment_count={count} exceeds unpaid_count={unpaid_count}",
             field="installmentCount",
-            values={"unpaidCount": str(len(unpaid))},
+            values={"unpaidCount": str(unpaid_count)},
         )
-    rows = unpaid[: request.installment_count]
+    price = quote.price_repayment(count)
+    if request.is_withdrawal:
+        _require_withdrawal_right(transaction, loan)
+        kind = RepaymentKind.WITHDRAWAL
+    elif count == unpaid_count and price.period_day_count:
+        kind = RepaymentKind.PAYOFF
+    else:
+        kind = RepaymentKind.INSTALLMENTS
     return LoanRepayment(
         loan_id=loan.id,
         account_id=request.account_id,
         maker_id=actor.user_id,
-        first_installment_number=rows[0].number,
-        installment_count=len(rows),
-        amount=sum((row.amount for row in rows), ZERO),
-        principal=sum((row.principal for row in rows), ZERO),
-        profit=sum((row.profit for row in rows), ZERO),
-        tax=sum((row.kkdf + row.bsmv for row in rows), ZERO),
+        kind=kind,
+        first_installment_number=loan.paid_installment_count + 1,
+        installment_count=count,
         reference=generate_reference(transaction.now),
         created_at=transaction.now,
+        **asdict(price),
     )
+
+
+def _require_withdrawal_right(transaction: Transaction, loan: Loan) -> None:
+    if find_withdrawal_deadline(transaction, loan) is None:
+        raise errors.WithdrawalUnavailableError(
+            f"loan_id={loan.id} is commercial or past its withdrawal period"
+        )
 
 
 def _require_no_pending_repayment(transaction: Transaction, loan: Loan) -> None:
@@ -156,7 +173,7 @@ def _require_no_pending_repayment(transaction: Transaction, loan: Loan) -> None:
         raise errors.RepaymentPendingError(f"loan_id={loan.id} has a repayment pending approval")
 
 
-def _describe_repayment(
+def _build_repayment_response(
     transaction: Transaction, actor: Actor, access: AccountAccess, repayment: LoanRepayment
 ) -> RepaymentResponse:
     response = RepaymentResponse.model_validate(repayment)

@@ -4,11 +4,14 @@ from kervan.auth.caller import IdempotencyKey, SignedInCaller
 from kervan.auth.policy import Capability
 from kervan.common.database.paging import PageQuery
 from kervan.common.schemas import Page, PathId
-from kervan.loans import repayments, service
+from kervan.common.text import Language
+from kervan.loans import closure_letters, collection_accounts, repayments, service
 from kervan.loans.schemas import (
+    CollectionRequest,
+    LegalDocument,
     LoanDetailResponse,
     LoanResponse,
-    RepaymentDraftRequest,
+    RepaymentOrWithdrawalRequest,
     RepaymentResponse,
     RepaymentSubmitRequest,
 )
@@ -26,6 +29,25 @@ async def get_loan(loan_id: PathId, caller: SignedInCaller) -> LoanDetailRespons
     return await caller.run_action(Capability.VIEW, service.get_loan, loan_id)
 
 
+@router.put("/loans/{id}/collection")
+async def change_loan_collection(
+    loan_id: PathId, body: CollectionRequest, caller: SignedInCaller
+) -> LoanDetailResponse:
+    """Collection needs no approval and has no limit, so only a signatory can order it."""
+    return await caller.run_action(
+        Capability.ACCEPT_FINANCING, collection_accounts.change_collection, loan_id, body
+    )
+
+
+@router.get("/loans/{id}/closure-letter")
+async def get_loan_closure_letter(
+    loan_id: PathId, caller: SignedInCaller, language: Language = Language.TR
+) -> LegalDocument:
+    return await caller.run_action(
+        Capability.VIEW, closure_letters.get_closure_letter, loan_id, language
+    )
+
+
 @router.get("/loans/{id}/repayments")
 async def list_loan_repayments(
     loan_id: PathId, page: PageQuery, caller: SignedInCaller
@@ -35,7 +57,7 @@ async def list_loan_repayments(
 
 @router.post("/loan-repayments/drafts")
 async def create_loan_repayment_draft(
-    body: RepaymentDraftRequest, caller: SignedInCaller
+    body: RepaymentOrWithdrawalRequest, caller: SignedInCaller
 ) -> RepaymentResponse:
     return await caller.run_action(Capability.PAY, repayments.create_draft, body)
 

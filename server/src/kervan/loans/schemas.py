@@ -5,7 +5,7 @@ from pydantic import Field
 
 from kervan.common.money import Amount, Rate
 from kervan.common.schemas import Id, Schema
-from kervan.loans.models import FinancingProduct, LoanStatus, RepaymentStatus
+from kervan.loans.models import FinancingProduct, LoanStatus, RepaymentKind, RepaymentStatus
 
 MAX_TERM_MONTHS = 120
 MonthCount = Annotated[int, Field(ge=1, le=MAX_TERM_MONTHS)]
@@ -24,6 +24,8 @@ class ScheduleRowResponse(Schema):
 class LoanInstallmentResponse(ScheduleRowResponse):
     due_date: date
     status: Literal["paid", "overdue", "upcoming", "cancelled"] = "upcoming"
+    # What paying it today costs. None unless it is unpaid.
+    amount_today: Amount | None = None
 
 
 class LoanResponse(Schema):
@@ -43,21 +45,43 @@ class LoanResponse(Schema):
     next_due_date: date | None = Field(alias="nextDue")
     next_amount: Amount | None
     is_overdue: bool
+    overdue_amount: Amount
+    overdue_installment_count: int
     has_pending_repayment: bool
+    # `undecided` until the customer has turned collection on or off.
+    collection_status: Literal["on", "off", "undecided"]
+    is_withdrawn: bool
     created_at: datetime
+    closed_at: datetime | None
 
 
 class LoanDetailResponse(LoanResponse):
     total_amount: Amount
     # The unpaid installments, with their profit and tax.
     unpaid_amount: Amount
+    # What closes the loan today.
+    payoff_amount: Amount
+    # None also if the user cannot see the account.
+    collection_account_id: str | None
+    # The last day of a consumer's right of withdrawal, while it lasts.
+    withdrawal_deadline: date | None
     schedule: list[LoanInstallmentResponse]
+
+
+class CollectionRequest(Schema):
+    # None turns collection off.
+    account_id: Id | None
 
 
 class RepaymentDraftRequest(Schema):
     loan_id: Id
     account_id: Id
     installment_count: MonthCount = 1
+
+
+class RepaymentOrWithdrawalRequest(RepaymentDraftRequest):
+    # Pays all remaining installments, whatever `installment_count` is.
+    is_withdrawal: bool | None = None
 
 
 class RepaymentSubmitRequest(Schema):
@@ -76,9 +100,40 @@ class RepaymentResponse(Schema):
     principal: Amount
     profit: Amount
     tax: Amount
+    kind: RepaymentKind
+    rebate: Amount
+    due_amount: Amount
+    elapsed_day_count: int
+    period_day_count: int
     status: RepaymentStatus
     reject_reason: str | None
     created_at: datetime
     paid_at: datetime | None
     # False unless the status is `draft`.
     will_need_approval: bool = False
+
+
+class DocumentFact(Schema):
+    label: str
+    value: str
+
+
+class DocumentSection(Schema):
+    heading: str
+    text: str
+
+
+class DocumentTable(Schema):
+    heading: str
+    columns: list[str]
+    rows: list[list[str]]
+
+
+class LegalDocument(Schema):
+    """A contract or letter in one language, with every value already formatted."""
+
+    title: str
+    reference: str
+    facts: list[DocumentFact]
+    sections: list[DocumentSection]
+    table: DocumentTable | None = None

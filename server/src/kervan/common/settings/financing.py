@@ -42,3 +42,5 @@ class FinancingSettings(BaseSettings):
     min_financing_amount: Decimal = Field(Decimal("1000.00"), description="Smallest financing")
     max_open_application_count: int = Field(3, description="Open applications per customer")
     financing_offer_ttl_days: int = Field(14, description="Time in which an offer can be accepted")
+    financing_withdrawal_days: int = Field(14, description="A consumer's time to withdraw")
+    installment_reminder_days: int = Field(3, description="Notice before an installment is due")

@@ -1,0 +1,21 @@
+"""Collection, contracts, closure letters and an application's documents."""
+
+from tests.permissions import access
+from tests.permissions.route_case import RouteCase, build_request
+from tests.support import financing
+
+
+def prepare_closure_letter(scenario):
+    loan = financing.create_loan(scenario.bank, scenario.company, amount="1000.00")
+    financing.repay_loan(scenario.admin, loan, scenario.account, loan.term_months)
+    return build_request(loan.id)
+
+
+CASES = [
+    RouteCase(
+        "PUT /loans/{id}/collection",
+        access.COMPANY_SIGNATORIES,
+        lambda scenario: build_request(scenario.loan.id, json={"accountId": None}),
+    ),
+    RouteCase("GET /loans/{id}/closure-letter", access.COMPANY_READERS, prepare_closure_letter),
+]
