@@ -19,6 +19,7 @@ from kervan.companies.router import router as companies_router
 from kervan.financing.router import router as financing_router
 from kervan.gold_orders.account_closing import require_no_open_gold_order
 from kervan.gold_orders.router import router as gold_orders_router
+from kervan.loans.collection_accounts import require_no_collection
 from kervan.loans.router import router as loans_router
 from kervan.locations.router import router as locations_router
 from kervan.login.router import router as login_router
@@ -43,6 +44,7 @@ CLOSING_RULES = ClosingRules(
         require_no_open_gold_order,
         require_no_running_term,
         require_no_active_schedule,
+        require_no_collection,
     ],
     moves=[
         move_debit_cards,

@@ -16,6 +16,7 @@ from kervan.financing import jobs as financing_jobs
 from kervan.gold_orders import jobs as gold_orders_jobs
 from kervan.ledger import jobs as ledger_jobs
 from kervan.loans import jobs as loans_jobs
+from kervan.loans.collection import LOAN_INSTALLMENTS
 from kervan.login import jobs as login_jobs
 from kervan.notifications import jobs as notifications_jobs
 from kervan.onboarding import jobs as onboarding_jobs
@@ -32,6 +33,7 @@ from kervan.trial_balance import jobs as trial_balance_jobs
 
 # An account that is short of funds pays them in this order.
 AUTOMATIC_PAYMENTS: list[AutomaticPayments] = [
+    LOAN_INSTALLMENTS,
     SCHEDULED_TRANSFERS,
 ]
 

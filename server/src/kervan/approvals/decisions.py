@@ -49,6 +49,8 @@ def approve_request(
     _require_maker_permission(transaction, request)
     subjects = HANDLERS[request.kind].subjects
     subjects.approve_subject(transaction, request.subject_id, approver.user_id)
+    # Executing a repayment prices it again, which changes the request's amount.
+    request = transaction.get_record(ApprovalRequest, request.id)
     return _close_request(transaction, request, ApprovalStatus.APPROVED, approver)
 
 

@@ -1,10 +1,11 @@
 """The permission table. A new route needs a RouteCase in one of these modules."""
 
-from tests.permissions.cases import accounts, companies, identity, markets, payments
+from tests.permissions.cases import accounts, companies, financing, identity, markets, payments
 
 CASE_GROUPS = {
     "accounts": accounts.CASES,
     "companies": companies.CASES,
+    "financing": financing.CASES,
     "identity": identity.CASES,
     "markets": markets.CASES,
     "payments": payments.CASES,
