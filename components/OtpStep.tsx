@@ -4,7 +4,10 @@ import { ActivityIndicator, StyleSheet } from "react-native";
 
 import { hasErrorCode } from "@/lib/api/errors";
 import type { OtpProof } from "@/lib/api/types";
-import { type Challenge, forgetChallenge, useChallenge } from "@/lib/auth/useChallenge";
+import type { Action } from "@/lib/api/useAction";
+import { useIsPhoneActive } from "@/lib/auth/activations";
+import type { ReviewedValues } from "@/lib/auth/signingText";
+import { type Challenge, markChallengeAsTried, useChallenge } from "@/lib/auth/useChallenge";
 import { useCountdown, useHasExpired } from "@/lib/useCountdown";
 import { size } from "@/styles/tokens";
 import { formatCountdown } from "@/utils/dates";
@@ -17,6 +20,7 @@ import { Screen } from "./Screen";
 import { Row, Stack } from "./Stack";
 import { StepHeading } from "./StepHeading";
 import { Text } from "./Text";
+import { SignatureStep } from "./auth/SignatureStep";
 
 const CODE_LENGTH = 6;
 
@@ -24,24 +28,46 @@ export interface OtpStepProps extends PropsWithChildren {
   /** Identifies what the code authorises, such as a draft's id. */
   subjectKey: string;
   requestChallenge: () => Promise<Challenge>;
-  /** Called once, when the sixth digit arrives. It must not reject. */
+  /** Called with the sixth digit, or with the signature. It must not reject. */
   onSubmit: (proof: OtpProof) => Promise<void>;
   error: unknown;
   /** Stands above the title, such as the progress of a flow. */
   header?: ReactNode;
+  /** The amount and recipient that the review showed, or null while they load. */
+  reviewed?: ReviewedValues | null;
 }
 
-/** The whole one-time code screen. Its children summarise what is being confirmed. */
-export function OtpStep({
+/**
+ * The whole confirmation screen: a one-time code, or a signature on the active phone. Its children
+ * summarise what is being confirmed.
+ */
+export function OtpStep({ subjectKey, requestChallenge, reviewed = {}, ...props }: OtpStepProps) {
+  const { challenge, sending, renewChallenge } = useChallenge(subjectKey, requestChallenge);
+  const isPhoneActive = useIsPhoneActive();
+  const isSigned = challenge ? Boolean(challenge.signingText) : isPhoneActive;
+  return isSigned ? (
+    <SignatureStep
+      {...props}
+      challenge={challenge}
+      sending={sending}
+      renewChallenge={renewChallenge}
+      reviewed={reviewed}
+    />
+  ) : (
+    <CodeStep {...props} subjectKey={subjectKey} challenge={challenge} sending={sending} />
+  );
+}
+
+function CodeStep({
   subjectKey,
-  requestChallenge,
+  challenge,
+  sending,
   onSubmit,
   error,
   header,
   children,
-}: OtpStepProps) {
+}: Omit<OtpStepProps, "requestChallenge"> & { challenge?: Challenge; sending: Action<[]> }) {
   const { t } = useTranslation();
-  const { challenge, sending } = useChallenge(subjectKey, requestChallenge);
   const [code, setCode] = useState("");
   const [triedChallengeId, setTriedChallengeId] = useState<string>();
   const isSubmitting = code.length === CODE_LENGTH;
@@ -56,7 +82,7 @@ export function OtpStep({
     if (isSubmitting || isSpent || !challenge) return;
     setCode(otpCode);
     if (otpCode.length < CODE_LENGTH) return;
-    forgetChallenge(subjectKey);
+    markChallengeAsTried(subjectKey);
     setTriedChallengeId(challenge.challengeId);
     await onSubmit({ challengeId: challenge.challengeId, otpCode });
     setCode("");
@@ -79,7 +105,7 @@ export function OtpStep({
       {challenge && (
         <Stack gap="xs">
           <CodeInput
-            label={t("auth.otp.title")}
+            label={t("auth.otp.label")}
             length={CODE_LENGTH}
             autoComplete="one-time-code"
             textContentType="oneTimeCode"

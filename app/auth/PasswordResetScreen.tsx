@@ -17,7 +17,7 @@ import { buildIdentity, IdentifierFields } from "@/components/auth/IdentifierFie
 import { IdentityQuestionForm } from "@/components/auth/IdentityQuestionForm";
 import { NewPasswordForm } from "@/components/auth/NewPasswordForm";
 import { hasErrorCode } from "@/lib/api/errors";
-import { RESET_CHALLENGE_KEY, usePasswordReset } from "@/lib/auth/usePasswordReset";
+import { usePasswordReset } from "@/lib/auth/usePasswordReset";
 import { getErrorMessage } from "@/lib/i18n/errorMessage";
 import { useStepBack } from "@/lib/navigation";
 import { space } from "@/styles/tokens";
@@ -84,7 +84,7 @@ export function PasswordResetScreen({ navigation, route }: ScreenProps<"Password
     case "code":
       return (
         <OtpStep
-          subjectKey={RESET_CHALLENGE_KEY}
+          subjectKey={reset.getChallengeKey()}
           header={progress}
           requestChallenge={reset.requestChallenge}
           onSubmit={reset.confirmCode.run}

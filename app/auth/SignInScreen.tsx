@@ -14,7 +14,7 @@ import { getData } from "@/lib/api/client";
 import { hasErrorCode } from "@/lib/api/errors";
 import type { OtpProof } from "@/lib/api/types";
 import { useAction } from "@/lib/api/useAction";
-import { rememberChallenge } from "@/lib/auth/useChallenge";
+import { obtainChallenge } from "@/lib/auth/useChallenge";
 import { getErrorMessage } from "@/lib/i18n/errorMessage";
 import { useStepBack } from "@/lib/navigation";
 import { confirmLanguage } from "@/lib/preferences";
@@ -57,7 +57,7 @@ export function SignInScreen({ navigation, route }: ScreenProps<"SignIn">) {
   );
   const checkPassword = useAction(
     async () => {
-      rememberChallenge(CHALLENGE_KEY, await requestChallenge());
+      await obtainChallenge(CHALLENGE_KEY, requestChallenge);
       checkCode.clearError();
       setIsCodeStep(true);
     },

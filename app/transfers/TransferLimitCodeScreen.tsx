@@ -18,16 +18,17 @@ export function TransferLimitCodeScreen({ navigation, route }: ScreenProps<"Tran
   const user = useUser();
   const { limit } = route.params;
   const change = useAction(async (proof: OtpProof) => {
-    await api.PUT("/transfer-limit", { body: { limit, proof } });
-    showToast(t("transfers.limit.changed"));
+    const { pendingRise } = await getData(api.PUT("/transfer-limit", { body: { limit, proof } }));
+    showToast(t(pendingRise ? "transfers.limit.riseConfirmed" : "transfers.limit.changed"));
     navigation.goBack();
   });
 
-  const value = limit ? formatMoney(limit, "TRY") : t("transfers.limit.unlimited");
+  const value = formatMoney(limit, "TRY");
   return (
     <OtpStep
       subjectKey={`transfer-limit/${user?.id}/${limit}`}
       requestChallenge={() => getData(api.POST("/transfer-limit/challenge", { body: { limit } }))}
+      reviewed={{ amount: limit, currency: "TRY" }}
       onSubmit={change.run}
       error={change.error}
     >

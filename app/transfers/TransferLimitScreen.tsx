@@ -2,7 +2,7 @@ import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import type { ScreenProps } from "@/app/navigation/definitions";
-import { ErrorBanner } from "@/components/Banner";
+import { Banner, ErrorBanner } from "@/components/Banner";
 import { Card } from "@/components/Card";
 import { FormDiscardGuard } from "@/components/DiscardGuard";
 import { FormAmountField } from "@/components/FormFields";
@@ -15,22 +15,26 @@ import { LimitUsageCard } from "@/components/transfers/LimitUsageCard";
 import { hasErrorCode } from "@/lib/api/errors";
 import { useAction } from "@/lib/api/useAction";
 import { useApiQuery } from "@/lib/api/useApiQuery";
+import { useConfiguration } from "@/lib/api/useConfiguration";
 import { useFormat } from "@/lib/i18n/useFormat";
 import { useApi } from "@/lib/services";
 import { showToast } from "@/lib/toast";
 import { parseAmount } from "@/utils/amountInput";
+import { Decimal } from "@/utils/money";
 
 export function TransferLimitScreen({ navigation }: ScreenProps<"TransferLimit">) {
   const { t } = useTranslation();
-  const { language, formatNumber } = useFormat();
+  const { language, formatDate, formatMoney, formatNumber } = useFormat();
   const api = useApi();
   const query = useApiQuery("/transfer-limit", {});
+  const maximum = useConfiguration().maxDailyTransferLimit;
   const currentLimit = query.data?.limit;
   const { control, handleSubmit } = useForm({
     values: { limit: currentLimit ? formatNumber(currentLimit) : "" },
   });
 
   const change = useAction(async (limit: string | null) => {
+    if (limit === null) return;
     try {
       await api.PUT("/transfer-limit", { body: { limit } });
       showToast(t("transfers.limit.changed"));
@@ -40,6 +44,11 @@ export function TransferLimitScreen({ navigation }: ScreenProps<"TransferLimit">
     }
   });
 
+  function validateLimit(limit: string) {
+    if (new Decimal(limit).lte(Decimal.max(maximum, currentLimit ?? 0))) return;
+    return t("auth.errors.limit_above_maximum", { maximum: formatMoney(maximum, "TRY") });
+  }
+
   const footer = query.data && (
     <>
       <ErrorBanner error={change.error} />
@@ -48,13 +57,6 @@ export function TransferLimitScreen({ navigation }: ScreenProps<"TransferLimit">
         isLoading={change.isRunning}
         onPress={handleSubmit(({ limit }) => change.run(parseAmount(limit, language)))}
       />
-      {currentLimit && (
-        <MoneyButton
-          variant="text"
-          label={t("transfers.limit.remove")}
-          onPress={() => change.run(null)}
-        />
-      )}
     </>
   );
   return (
@@ -63,6 +65,15 @@ export function TransferLimitScreen({ navigation }: ScreenProps<"TransferLimit">
         {(usage) => (
           <>
             <LimitUsageCard {...usage} />
+            {usage.pendingRise && (
+              <Banner
+                icon="time-outline"
+                message={t("transfers.limit.pendingRise", {
+                  amount: formatMoney(usage.pendingRise.limit, "TRY"),
+                  time: formatDate(usage.pendingRise.effectiveAt, "dateTime"),
+                })}
+              />
+            )}
             <Card>
               <FormAmountField
                 control={control}
@@ -70,6 +81,7 @@ export function TransferLimitScreen({ navigation }: ScreenProps<"TransferLimit">
                 label={t("transfers.limit.field")}
                 hint={t("transfers.limit.hint")}
                 currency="TRY"
+                validate={validateLimit}
               />
             </Card>
             <Text variant="caption" color="textMuted">

@@ -2,7 +2,6 @@ import { useTranslation } from "react-i18next";
 
 import { Card } from "@/components/Card";
 import { LargeAmount } from "@/components/LargeAmount";
-import { ListRow } from "@/components/ListRow";
 import { Overline } from "@/components/Overline";
 import { ProgressBar } from "@/components/ProgressBar";
 import { Row, Stack } from "@/components/Stack";
@@ -16,13 +15,6 @@ export function LimitUsageCard({ limit, remaining, usedToday }: Schemas["Transfe
   const { formatMoney } = useFormat();
   const usage = t("transfers.limit.used", { amount: formatMoney(usedToday, "TRY") });
 
-  if (limit === null || remaining === null) {
-    return (
-      <Card flush>
-        <ListRow icon="speedometer-outline" title={t("transfers.limit.none")} subtitle={usage} />
-      </Card>
-    );
-  }
   return (
     <Card>
       <Stack>

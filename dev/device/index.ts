@@ -17,6 +17,7 @@ import { qrScanner } from "./qrScanner";
 import { screenPrivacy } from "./screenPrivacy";
 import { secureStorage } from "./secureStorage";
 import { share } from "./share";
+import { signingKeys } from "./signingKeys";
 import { systemSettings } from "./systemSettings";
 import { webBrowser } from "./webBrowser";
 
@@ -39,6 +40,7 @@ export const standInDevice: Device = {
   screenPrivacy,
   secureStorage,
   share,
+  signingKeys,
   systemSettings,
   webBrowser,
 };

@@ -1,49 +1,77 @@
 import { useEffect, useEffectEvent, useState } from "react";
 
+import { hasErrorCode } from "@/lib/api/errors";
 import { getServerTime } from "@/lib/api/serverClock";
 import type { Schemas } from "@/lib/api/types";
 import { useAction } from "@/lib/api/useAction";
 import { useSessionStore } from "@/lib/session/store";
 
-/** A password reset names no phone. */
-export type Challenge = Schemas["PasswordResetChallengeResponse"] & { maskedPhone?: string };
+/** A password reset names no phone and is never signed. */
+export type Challenge = Schemas["PasswordResetChallengeResponse"] &
+  Partial<Schemas["ChallengeResponse"]>;
 
-// Codes that were sent and not tried yet, so that coming back to the step sends no second SMS.
-const unusedChallenges = new Map<string, Challenge>();
+type RequestChallenge = () => Promise<Challenge>;
+
+// The latest code of each subject, so that coming back to the step sends no second SMS.
+const sentCodes = new Map<string, { challenge: Challenge; isTried: boolean }>();
 
 useSessionStore.subscribe(({ session }) => {
-  if (!session) unusedChallenges.clear();
+  if (!session) sentCodes.clear();
 });
 
-export function rememberChallenge(subjectKey: string, challenge: Challenge): void {
-  unusedChallenges.set(subjectKey, challenge);
-}
-
 export function forgetChallenge(subjectKey: string): void {
-  unusedChallenges.delete(subjectKey);
+  sentCodes.delete(subjectKey);
 }
 
-function findLiveChallenge(subjectKey: string): Challenge | undefined {
-  const challenge = unusedChallenges.get(subjectKey);
-  return challenge && Date.parse(challenge.expiresAt) > getServerTime() ? challenge : undefined;
+export function markChallengeAsTried(subjectKey: string): void {
+  const sentCode = sentCodes.get(subjectKey);
+  if (sentCode) sentCode.isTried = true;
 }
 
-/** Requests a one-time code on mount, unless one for `subjectKey` is still live. */
-export function useChallenge(subjectKey: string, requestChallenge: () => Promise<Challenge>) {
-  const [challenge, setChallenge] = useState(() => findLiveChallenge(subjectKey));
-  const sending = useAction(
-    async () => {
-      const sent = await requestChallenge();
-      rememberChallenge(subjectKey, sent);
-      setChallenge(sent);
-    },
-    { changesData: false },
-  );
+export function hasChallengeExpired(challenge: Challenge): boolean {
+  return Date.parse(challenge.expiresAt) <= getServerTime();
+}
 
-  const sendFirstCode = useEffectEvent(() => {
+/** Requests a challenge. While the server refuses a second SMS, returns the code already sent. */
+export async function obtainChallenge(subjectKey: string, requestChallenge: RequestChallenge) {
+  const challenge = await requestChallenge().catch((error: unknown) => {
+    const previous = sentCodes.get(subjectKey)?.challenge;
+    if (hasErrorCode(error, "rate_limited") && previous && !hasChallengeExpired(previous)) {
+      return previous;
+    }
+    throw error;
+  });
+  return rememberChallenge(subjectKey, challenge);
+}
+
+export function rememberChallenge(subjectKey: string, challenge: Challenge): Challenge {
+  if (challenge.signingText) sentCodes.delete(subjectKey);
+  else sentCodes.set(subjectKey, { challenge, isTried: false });
+  return challenge;
+}
+
+function findUntriedChallenge(subjectKey: string): Challenge | undefined {
+  const { challenge, isTried } = sentCodes.get(subjectKey) ?? {};
+  return challenge && !isTried && !hasChallengeExpired(challenge) ? challenge : undefined;
+}
+
+/** Requests a challenge on mount, unless a code for `subjectKey` is live and untried. */
+export function useChallenge(subjectKey: string, requestChallenge: RequestChallenge) {
+  const [challenge, setChallenge] = useState(() => findUntriedChallenge(subjectKey));
+
+  async function renewChallenge(): Promise<Challenge> {
+    const renewed = challenge
+      ? rememberChallenge(subjectKey, await requestChallenge())
+      : await obtainChallenge(subjectKey, requestChallenge);
+    setChallenge(renewed);
+    return renewed;
+  }
+
+  const sending = useAction(renewChallenge, { changesData: false });
+  const sendFirstChallenge = useEffectEvent(() => {
     if (!challenge) void sending.run();
   });
-  useEffect(() => sendFirstCode(), []);
+  useEffect(() => sendFirstChallenge(), []);
 
-  return { challenge, sending };
+  return { challenge, sending, renewChallenge };
 }

@@ -7,11 +7,10 @@ import { useAction } from "@/lib/api/useAction";
 import { playResultHaptic } from "@/lib/haptics";
 import { useApi } from "@/lib/services";
 
-import { rememberChallenge } from "./useChallenge";
+import { obtainChallenge } from "./useChallenge";
 
 export type IdentityAnswer = Omit<Schemas["IdentityAnswerRequest"], "resetToken">;
 
-export const RESET_CHALLENGE_KEY = "password-reset";
 const READ_ONLY = { changesData: false };
 
 /** The steps of getting a password. Each action moves on to the next step when it succeeds. */
@@ -22,10 +21,11 @@ export function usePasswordReset(getIdentity: () => Schemas["Identity"]) {
   );
   const [resetToken, setResetToken] = useState("");
 
+  const getChallengeKey = () => `password-reset/${JSON.stringify(getIdentity())}`;
   const requestChallenge = () => getData(api.POST("/auth/password/reset", { body: getIdentity() }));
 
   const sendCode = useAction(async () => {
-    rememberChallenge(RESET_CHALLENGE_KEY, await requestChallenge());
+    await obtainChallenge(getChallengeKey(), requestChallenge);
     setStep("code");
   }, READ_ONLY);
 
@@ -58,6 +58,7 @@ export function usePasswordReset(getIdentity: () => Schemas["Identity"]) {
   return {
     step,
     finalError,
+    getChallengeKey,
     requestChallenge,
     sendCode,
     confirmCode,

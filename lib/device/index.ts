@@ -15,6 +15,7 @@ import { qrScanner } from "./qrScanner";
 import { screenPrivacy } from "./screenPrivacy";
 import { secureStorage } from "./secureStorage";
 import { share } from "./share";
+import { signingKeys } from "./signingKeys";
 import { systemSettings } from "./systemSettings";
 import { webBrowser } from "./webBrowser";
 
@@ -37,6 +38,7 @@ export const phoneDevice = {
   screenPrivacy,
   secureStorage,
   share,
+  signingKeys,
   systemSettings,
   webBrowser,
 };

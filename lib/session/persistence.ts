@@ -2,6 +2,7 @@ import { AppState } from "react-native";
 
 import { eraseCustomerCache, subscribeToFetches } from "@/lib/api/cache";
 import { isPublicKey } from "@/lib/api/keys";
+import { loadActivations } from "@/lib/auth/activations";
 import type { Device } from "@/lib/device";
 import { usePreferences } from "@/lib/preferences";
 
@@ -81,6 +82,7 @@ export function startPersistence(
   });
 
   enqueueTask(storage.loadPublicCache);
+  enqueueTask(() => loadActivations(device));
   enqueueTask(restoreSession);
   enqueueTask(async () => onRestored());
 

@@ -32,7 +32,8 @@ export const en: typeof tr = {
     hidePassword: "Hide password",
   },
   otp: {
-    title: "One-time code",
+    title: "Confirmation",
+    label: "One-time code",
     heading: "Enter the code",
     sending: "Sending your code…",
     sent: "We sent a 6-digit code to {{phone}}.",
@@ -42,6 +43,23 @@ export const en: typeof tr = {
     timedOut: "The code has expired. Request a new one.",
     noAttemptsLeft: "No attempts are left for this code. Request a new one.",
     timeLeft: "{{time}} left",
+  },
+  signing: {
+    heading: "Confirm to continue",
+    message: "This phone is active, so no SMS code is needed.",
+    actionLabel: "You are confirming",
+    confirm: "Confirm",
+    prompt: "Confirm this action",
+    mismatch:
+      "The details from the bank do not match what you reviewed. Nothing was confirmed; go back and start again.",
+    changed: "The details have changed. Check them and confirm again.",
+    biometricsFailed: "We could not verify that it is you. Try again.",
+    keyMissing: "This phone's key is missing. Remove the phone in Profile and activate it again.",
+  },
+  securityReasons: {
+    password_reset: "your password was reset",
+    phone_change: "your phone number changed",
+    other_device: "another phone signed in",
   },
   reset: {
     title: "Get a password",
@@ -109,6 +127,11 @@ export const en: typeof tr = {
     restart: "Restart",
   },
   errors: {
+    security_period_active: "Because {{securityReason}}, you cannot do this until {{lockedUntil}}.",
+    security_period_limit_exceeded:
+      "Because {{securityReason}}, you can spend only {{remaining}} more until {{lockedUntil}}. Recipients you paid before are exempt.",
+    cash_limit_exceeded: "You have {{remaining}} left of today's cash limit.",
+    limit_above_maximum: "The daily limit can be at most {{maximum}}.",
     current_password_wrong:
       "Your current password is incorrect. Attempts\u00a0left:\u00a0{{attemptsLeft}}.",
     password_too_simple: "Do not use repeated or sequential digits.",

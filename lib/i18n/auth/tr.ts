@@ -30,7 +30,8 @@ export const tr = {
     hidePassword: "Şifreyi gizle",
   },
   otp: {
-    title: "Onay kodu",
+    title: "Onay",
+    label: "Onay kodu",
     heading: "Kodu girin",
     sending: "Kod gönderiliyor…",
     sent: "{{phone}} numaralı telefonunuza 6 haneli bir kod gönderdik.",
@@ -40,6 +41,24 @@ export const tr = {
     timedOut: "Kodun süresi doldu. Yeni bir kod isteyin.",
     noAttemptsLeft: "Bu kod için deneme hakkınız kalmadı. Yeni bir kod isteyin.",
     timeLeft: "Kalan süre {{time}}",
+  },
+  signing: {
+    heading: "İşlemi onaylayın",
+    message: "Bu telefon etkin olduğu için SMS kodu gerekmez.",
+    actionLabel: "Onayladığınız işlem",
+    confirm: "Onayla",
+    prompt: "İşlemi onaylayın",
+    mismatch:
+      "Bankadan gelen bilgiler incelediğiniz işlemle eşleşmiyor. İşlem onaylanmadı; geri dönüp yeniden başlayın.",
+    changed: "İşlemin bilgileri değişti. Kontrol edip yeniden onaylayın.",
+    biometricsFailed: "Kimliğiniz doğrulanamadı. Yeniden deneyin.",
+    keyMissing:
+      "Bu telefonun anahtarı bulunamadı. Profil sayfasından telefonu kaldırıp yeniden etkinleştirin.",
+  },
+  securityReasons: {
+    password_reset: "Şifreniz yenilendiği",
+    phone_change: "Telefon numaranız değiştiği",
+    other_device: "Başka bir telefondan giriş yapıldığı",
   },
   reset: {
     title: "Şifre Al",
@@ -109,6 +128,12 @@ export const tr = {
     restart: "Yeniden başlat",
   },
   errors: {
+    security_period_active:
+      "{{securityReason}} için bu işlemi {{lockedUntil}} tarihine kadar yapamazsınız.",
+    security_period_limit_exceeded:
+      "{{securityReason}} için {{lockedUntil}} tarihine kadar en fazla {{remaining}} daha harcayabilirsiniz. Daha önce para gönderdiğiniz alıcılar bu sınırın dışındadır.",
+    cash_limit_exceeded: "Günlük nakit çekim limitinizden {{remaining}} kaldı.",
+    limit_above_maximum: "Günlük limit en fazla {{maximum}} olabilir.",
     current_password_wrong: "Mevcut şifreniz hatalı. {{attemptsLeft}} deneme hakkınız kaldı.",
     password_too_simple: "Tekrar eden veya ardışık rakamlar kullanmayın.",
     password_is_birth_date: "Şifreniz doğum tarihiniz olamaz.",

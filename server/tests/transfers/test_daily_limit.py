@@ -6,6 +6,8 @@ from kervan.accounts.service import create_account
 from kervan.auth.models import Role
 from kervan.common.money import Currency
 from tests.support.bank import get_error, run_in_parallel
+from tests.support.devices import activate_phone
+from tests.support.identity import reset_password
 from tests.support.markets import publish_prices
 from tests.support.transfers import set_local_time
 
@@ -95,13 +97,71 @@ def test_raising_or_removing_without_a_code_is_refused(client, limit):
     assert get_error(set_limit(client, limit)) == (422, "limit_code_required")
 
 
-@pytest.mark.parametrize("limit", ["200.00", None])
-def test_code_raises_or_removes_the_limit(client, limit):
+def raise_limit(client, limit):
+    return set_limit(client, limit, request_limit_proof(client, limit))
+
+
+def raise_limit_with_phone(client, limit):
+    phone = activate_phone(client)
+    challenge = client.post("/transfer-limit/challenge", {"limit": limit})
+    return set_limit(client, limit, phone.sign_challenge(challenge))
+
+
+def get_limit_after(bank, user, hours):
+    bank.clock.advance_time(hours=hours)
+    return bank.sign_in(user).get("/transfer-limit").json()["limit"]
+
+
+def test_default_limit_refuses_a_larger_transfer(bank):
+    sender = bank.create_individual("600000.00")
+
+    response = bank.sign_in(sender.user).create_draft(sender.account, "500000.01")
+
+    assert get_error(response) == LIMIT_EXCEEDED
+
+
+@pytest.mark.parametrize(("hours", "expected"), [(23.9, "500000.00"), (24, "600000.00")])
+def test_rise_confirmed_by_sms_takes_effect_after_24_hours(bank, sender, client, hours, expected):
+    raise_limit(client, "600000.00")
+
+    assert get_limit_after(bank, sender.user, hours) == expected
+
+
+def test_rise_from_the_active_phone_takes_effect_at_once(client):
+    assert raise_limit_with_phone(client, "600000.00").json()["limit"] == "600000.00"
+
+
+def test_rise_from_the_active_phone_waits_for_the_security_period(bank, sender):
+    reset_password(bank, sender.user)
+
+    response = raise_limit_with_phone(bank.sign_in(sender.user), "600000.00")
+
+    assert response.json()["limit"] == "500000.00"
+
+
+def test_pending_rise_waits_for_a_later_security_period(bank, sender, client):
+    raise_limit(client, "600000.00")
+    bank.clock.advance_time(hours=12)
+    reset_password(bank, sender.user)
+
+    assert get_limit_after(bank, sender.user, hours=13) == "500000.00"
+
+
+def test_lowering_cancels_a_pending_rise(bank, sender, client):
+    raise_limit(client, "600000.00")
     set_limit(client, "100.00")
 
-    response = set_limit(client, limit, request_limit_proof(client, limit))
+    assert get_limit_after(bank, sender.user, hours=25) == "100.00"
 
-    assert response.json()["limit"] == limit
+
+def test_null_asks_for_the_highest_limit(client):
+    assert raise_limit(client, None).json()["pendingRise"]["limit"] == "5000000.00"
+
+
+def test_limit_above_the_maximum_is_refused(client):
+    response = client.post("/transfer-limit/challenge", {"limit": "5000000.01"})
+
+    assert get_error(response) == (422, "limit_above_maximum")
 
 
 def test_code_for_one_limit_does_not_set_another(client):

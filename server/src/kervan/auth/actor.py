@@ -1,12 +1,22 @@
 from dataclasses import dataclass
+from datetime import datetime
 from typing import Any
 
 from sqlalchemy import Row, bindparam, select
 
-from kervan.auth.models import Customer, Role, User
+from kervan.auth.models import Customer, Role, SecurityPeriodReason, User
 from kervan.common.audit import record_audit_event
 from kervan.common.database.transaction import Transaction
 from kervan.common.text import Language
+
+
+@dataclass(frozen=True, slots=True)
+class SecurityPeriod:
+    """The time after a possible account takeover, in which little money can leave."""
+
+    reason: SecurityPeriodReason
+    started_at: datetime
+    ends_at: datetime
 
 
 @dataclass(frozen=True, slots=True)
@@ -21,6 +31,10 @@ class Actor:
     is_active: bool
     customer_id: str
     customer_name: str
+    # It may have ended. `get_security_period` returns a running one.
+    latest_security_period: SecurityPeriod | None = None
+    # Set in a session from the user's active phone.
+    device_id: str | None = None
 
     @property
     def is_corporate(self) -> bool:
@@ -35,13 +49,19 @@ SELECT_ACTORS = select(
     User.role,
     User.is_active,
     User.customer_id,
+    User.security_period_reason,
+    User.security_period_started_at,
+    User.security_period_ends_at,
     Customer.name.label("customer_name"),
 ).join(Customer)
 SELECT_ACTOR = SELECT_ACTORS.where(User.id == bindparam("user_id"))
 
 
-def build_actor(row: Row[*tuple[Any, ...]]) -> Actor:
+def build_actor(row: Row[*tuple[Any, ...]], device_id: str | None = None) -> Actor:
     """`row` has the columns of SELECT_ACTORS."""
+    period = row.security_period_reason and SecurityPeriod(
+        row.security_period_reason, row.security_period_started_at, row.security_period_ends_at
+    )
     return Actor(
         user_id=row.id,
         name=row.name,
@@ -51,6 +71,8 @@ def build_actor(row: Row[*tuple[Any, ...]]) -> Actor:
         is_active=row.is_active,
         customer_id=row.customer_id,
         customer_name=row.customer_name,
+        latest_security_period=period,
+        device_id=device_id,
     )
 
 

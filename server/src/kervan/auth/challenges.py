@@ -1,25 +1,27 @@
-"""One-time codes, sent by SMS and stored only as keyed hashes."""
+"""Confirmations: a code by SMS, stored only as a keyed hash, or a text that a phone signs."""
 
 import hmac
 import math
+import re
 from datetime import timedelta
 from typing import Protocol
 
 from sqlalchemy import bindparam, delete, select
 
-from kervan.auth.actor import Actor
+from kervan.auth.actor import Actor, load_actor, record_user_action
 from kervan.auth.client_address import client_address
 from kervan.auth.errors import OtpExpiredError, OtpInvalidError
-from kervan.auth.models import Challenge
+from kervan.auth.models import Challenge, Device
 from kervan.auth.schemas import ChallengeResponse, OtpProof
 from kervan.auth.sessions import revoke_access
+from kervan.auth.signatures import verify_signature
 from kervan.common.crypto import generate_digits, hash_with_key
-from kervan.common.database.models import generate_id
 from kervan.common.database.transaction import SmsMessage, Transaction
 from kervan.common.errors import RateLimitedError
 from kervan.common.http.networks import get_subscriber_network
 from kervan.common.identifiers import mask_phone
 from kervan.common.rate_limits import consume_rate_limit
+from kervan.common.schemas import ID_PATTERN, normalize_line
 from kervan.common.text import Language, LocalizedText
 
 SMS_LIMIT_PERIOD = timedelta(hours=1)
@@ -28,7 +30,11 @@ SMS_TEMPLATE = LocalizedText(
     tr="Kervan: {action} için onay kodunuz {code}. Bu kodu kimseyle paylaşmayın.",
     en="Kervan: your code to {action} is {code}. Never share it.",
 )
+# The app parses these three lines, and shows the second before it signs.
+SIGNING_TEMPLATE = "Kervan {purpose}\n{action}\n{challenge_id}"
+NO_COOLDOWN = timedelta()
 
+SELECT_DEVICE = select(Device).where(Device.id == bindparam("device_id"))
 LOCK_CHALLENGE = (
     select(Challenge).where(Challenge.id == bindparam("challenge_id")).with_for_update()
 )
@@ -60,11 +66,14 @@ def send_challenge(
     subject: str,
     action: LocalizedText,
 ) -> ChallengeResponse:
-    """Send a new code for `subject`, replacing the previous one.
+    """Issue a new challenge for `subject`, replacing the previous one.
 
+    An Actor in a session from the active phone gets a text to sign, and anyone else an SMS.
     `subject` is the id of an immutable record, or the full text of what is being authorised.
     `action` completes SMS_TEMPLATE, and names the amount and recipient where there are any.
     """
+    if isinstance(recipient, Actor) and recipient.device_id is not None:
+        return _create_signing_challenge(transaction, recipient, purpose, subject, action)
     challenge, sms = create_challenge(
         transaction, recipient, purpose=purpose, owner_id=owner_id, subject=subject, action=action
     )
@@ -81,47 +90,23 @@ def create_challenge(
     subject: str,
     action: LocalizedText,
 ) -> tuple[ChallengeResponse, SmsMessage]:
-    """`send_challenge` for a caller that delivers the SMS itself."""
+    """Create a one-time code for a caller that delivers the SMS itself."""
     settings = transaction.settings
-    subject_hash = hash_with_key(settings, "challenge_subject", subject)
-    previous = transaction.fetch_one(
-        LOCK_SUBJECT_CHALLENGE, purpose=purpose, owner_id=owner_id, subject_hash=subject_hash
-    )
+    challenge = _build_challenge(transaction, purpose, owner_id, subject)
     cooldown = timedelta(seconds=settings.otp_resend_cooldown_seconds)
-    if previous is not None:
-        wait_seconds = math.ceil((previous.created_at + cooldown - transaction.now).total_seconds())
-        if wait_seconds > 0 and not previous.is_used:
-            raise RateLimitedError("the last code is too recent", retry_after_seconds=wait_seconds)
-        transaction.execute(delete(Challenge).where(Challenge.id == previous.id))
-
-    challenge_id = generate_id()
+    _delete_previous_challenge(transaction, challenge, cooldown)
     code = generate_digits(6)
-    challenge = transaction.insert_record(
-        Challenge(
-            id=challenge_id,
-            purpose=purpose,
-            owner_id=owner_id,
-            subject_hash=subject_hash,
-            code_hash=hash_with_key(settings, challenge_id, code),
-            created_at=transaction.now,
-            expires_at=transaction.now + timedelta(seconds=settings.otp_ttl_seconds),
-        )
-    )
+    challenge.code_hash = hash_with_key(settings, challenge.id, code)
+    transaction.insert_record(challenge)
     _consume_sms_limits(transaction, recipient, purpose)
     text = SMS_TEMPLATE.fill_template(action=action, code=code).get_text(recipient.language)
-    response = ChallengeResponse(
-        challenge_id=challenge_id,
-        expires_at=challenge.expires_at,
-        resend_at=transaction.now + cooldown,
-        masked_phone=mask_phone(recipient.phone),
-    )
-    return response, SmsMessage(recipient.phone, text)
+    return _build_response(challenge, recipient, cooldown), SmsMessage(recipient.phone, text)
 
 
 def consume_challenge(
     transaction: Transaction, proof: OtpProof, *, purpose: str, owner_id: str | None, subject: str
 ) -> Challenge:
-    """Use up the code, or raise. `owner_id` is None only when the code identifies the owner."""
+    """Use up the challenge, or raise. `owner_id` is None only when it identifies the owner."""
     transaction.require_no_written_records()
     settings = transaction.settings
     challenge = transaction.fetch_one(LOCK_CHALLENGE, challenge_id=proof.challenge_id)
@@ -136,18 +121,108 @@ def consume_challenge(
     ):
         raise OtpExpiredError(f"challenge_id={proof.challenge_id} is not usable", field="otpCode")
 
-    code_hash = hash_with_key(settings, challenge.id, proof.otp_code)
-    if not hmac.compare_digest(challenge.code_hash, code_hash):
+    if challenge.device_id is None:
+        is_valid = _verify_code(transaction, challenge, proof.otp_code)
+    else:
+        is_valid = _verify_and_audit_signature(transaction, challenge, subject, proof.signature)
+    if not is_valid:
         failed_attempt_count = challenge.failed_attempt_count + 1
         transaction.update_record(Challenge, challenge, failed_attempt_count=failed_attempt_count)
         if owner_id is not None:
             _count_wrong_code(transaction, owner_id)
         raise OtpInvalidError(
-            "otp_code is wrong",
+            "otp_code or signature is wrong",
             field="otpCode",
             attempts_left=settings.max_otp_attempt_count - failed_attempt_count,
         )
     return transaction.update_record(Challenge, challenge, is_used=True)
+
+
+def _build_challenge(
+    transaction: Transaction, purpose: str, owner_id: str, subject: str
+) -> Challenge:
+    return Challenge(
+        purpose=purpose,
+        owner_id=owner_id,
+        subject_hash=hash_with_key(transaction.settings, "challenge_subject", subject),
+        created_at=transaction.now,
+        expires_at=transaction.now + timedelta(seconds=transaction.settings.otp_ttl_seconds),
+    )
+
+
+def _build_response(
+    challenge: Challenge, recipient: SmsRecipient, cooldown: timedelta
+) -> ChallengeResponse:
+    return ChallengeResponse(
+        challenge_id=challenge.id,
+        expires_at=challenge.expires_at,
+        resend_at=challenge.created_at + cooldown,
+        masked_phone=mask_phone(recipient.phone),
+        signing_text=challenge.signing_text,
+    )
+
+
+def _delete_previous_challenge(
+    transaction: Transaction, challenge: Challenge, cooldown: timedelta
+) -> None:
+    """Raise if an unused code for the same subject was sent less than `cooldown` ago."""
+    previous = transaction.fetch_one(
+        LOCK_SUBJECT_CHALLENGE,
+        purpose=challenge.purpose,
+        owner_id=challenge.owner_id,
+        subject_hash=challenge.subject_hash,
+    )
+    if previous is None:
+        return
+    wait_seconds = math.ceil((previous.created_at + cooldown - transaction.now).total_seconds())
+    if cooldown and wait_seconds > 0 and previous.code_hash and not previous.is_used:
+        raise RateLimitedError("the last code is too recent", retry_after_seconds=wait_seconds)
+    transaction.execute(delete(Challenge).where(Challenge.id == previous.id))
+
+
+def _create_signing_challenge(
+    transaction: Transaction, actor: Actor, purpose: str, subject: str, action: LocalizedText
+) -> ChallengeResponse:
+    challenge = _build_challenge(transaction, purpose, actor.user_id, subject)
+    _delete_previous_challenge(transaction, challenge, NO_COOLDOWN)
+    challenge.device_id = actor.device_id
+    challenge.signing_text = SIGNING_TEMPLATE.format(
+        purpose=purpose,
+        action=normalize_line(action.get_text(actor.language)).removesuffix(","),
+        challenge_id=challenge.id,
+    )
+    transaction.insert_record(challenge)
+    return _build_response(challenge, actor, NO_COOLDOWN)
+
+
+def _verify_code(transaction: Transaction, challenge: Challenge, code: str | None) -> bool:
+    if code is None or challenge.code_hash is None:
+        return False
+    code_hash = hash_with_key(transaction.settings, challenge.id, code)
+    return hmac.compare_digest(challenge.code_hash, code_hash)
+
+
+def _verify_and_audit_signature(
+    transaction: Transaction, challenge: Challenge, subject: str, signature: str | None
+) -> bool:
+    """The audit event holds the key too, so it can be verified after the device is removed."""
+    device = transaction.fetch_one(SELECT_DEVICE, device_id=challenge.device_id)
+    if device is None or challenge.signing_text is None:
+        raise OtpExpiredError(f"device_id={challenge.device_id} is not active", field="otpCode")
+    text = challenge.signing_text
+    if signature is None or not verify_signature(device.public_key, text, signature):
+        return False
+    record_user_action(
+        transaction,
+        load_actor(transaction, device.user_id),
+        "confirmation.signed",
+        subject if re.fullmatch(ID_PATTERN, subject) else None,
+        deviceId=device.id,
+        publicKey=device.public_key,
+        signingText=text,
+        signature=signature,
+    )
+    return True
 
 
 def _count_wrong_code(transaction: Transaction, owner_id: str) -> None:

@@ -20,6 +20,10 @@ class OtpExpiredError(InvalidRequestError):
     code = "otp_expired"
 
 
+class SecurityPeriodActiveError(ConflictError):
+    code = "security_period_active"
+
+
 class AccountNotUsableError(ConflictError):
     code = "account_not_usable"
 

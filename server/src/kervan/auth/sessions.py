@@ -11,24 +11,31 @@ from kervan.common.database.transaction import Transaction
 from kervan.common.errors import UnauthenticatedError
 
 SELECT_SESSION = (
-    SELECT_ACTORS.add_columns(User.temporary_password_issued_at)
+    SELECT_ACTORS.add_columns(User.temporary_password_issued_at, UserSession.device_id)
     .join(UserSession)
     .where(
         UserSession.id == bindparam("token_hash"),
         UserSession.renewed_at > bindparam("idle_cutoff"),
+        UserSession.created_at > bindparam("age_cutoff"),
         User.is_active,
     )
 )
 
 
-def start_session(transaction: Transaction, user_id: str) -> str:
+def start_session(transaction: Transaction, user_id: str, device_id: str | None = None) -> str:
     """End the user's previous session and return the token of a new one."""
     transaction.get_record(User, user_id, lock=True)
     end_sessions(transaction, user_id)
     token = generate_token()
     now = transaction.now
     transaction.insert_record(
-        UserSession(id=hash_token(token), user_id=user_id, created_at=now, renewed_at=now)
+        UserSession(
+            id=hash_token(token),
+            user_id=user_id,
+            created_at=now,
+            renewed_at=now,
+            device_id=device_id,
+        )
     )
     return token
 
@@ -54,14 +61,17 @@ def renew_session(transaction: Transaction, actor: Actor) -> None:
 
 def authorize_token(transaction: Transaction, token: str, capability: Capability) -> Actor:
     """Return the user of a live session, if that user has `capability`."""
-    idle_cutoff = transaction.now - timedelta(seconds=transaction.settings.session_idle_seconds)
+    now, settings = transaction.now, transaction.settings
     row = transaction.execute(
-        SELECT_SESSION, token_hash=hash_token(token), idle_cutoff=idle_cutoff
+        SELECT_SESSION,
+        token_hash=hash_token(token),
+        idle_cutoff=now - timedelta(seconds=settings.session_idle_seconds),
+        age_cutoff=now - timedelta(seconds=settings.session_max_seconds),
     ).one_or_none()
     if row is None:
         raise UnauthenticatedError("the session token is unknown or has expired")
     if row.temporary_password_issued_at and capability is not Capability.MANAGE_SESSION:
         raise PasswordChangeRequiredError("the temporary password must be changed first")
-    actor = build_actor(row)
+    actor = build_actor(row, row.device_id)
     require_capability(actor, capability)
     return actor

@@ -1,9 +1,10 @@
 from sqlalchemy import select
 
 from kervan.auth.actor import load_actor
-from kervan.auth.models import Customer, CustomerKind, PreviousPassword, User
+from kervan.auth.models import Customer, CustomerKind, PreviousPassword, SecurityPeriodReason, User
 from kervan.auth.policy import ROLE_CAPABILITIES, Capability, list_account_access
 from kervan.auth.schemas import UserResponse
+from kervan.auth.security_period import start_security_period
 from kervan.auth.sessions import revoke_access
 from kervan.common.crypto import generate_digits, hash_with_key
 from kervan.common.database.transaction import Transaction
@@ -35,8 +36,10 @@ def change_phone(transaction: Transaction, user: User, phone: str) -> User:
     """Change the phone on someone else's word, without letting them reset the password."""
     revoke_access(transaction, user.id)
     # Until a user has chosen a password, the first phone was no better proven than this one.
-    has_proven_phone = _has_chosen_password(transaction, user)
+    has_proven_phone = has_chosen_password(transaction, user)
     recovery_phone = (user.recovery_phone or user.phone) if has_proven_phone else None
+    if has_proven_phone:
+        start_security_period(transaction, user.id, SecurityPeriodReason.PHONE_CHANGE)
     return transaction.update_record(User, user, phone=phone, recovery_phone=recovery_phone)
 
 
@@ -79,7 +82,7 @@ def describe_user(transaction: Transaction, user_id: str) -> UserResponse:
     )
 
 
-def _has_chosen_password(transaction: Transaction, user: User) -> bool:
+def has_chosen_password(transaction: Transaction, user: User) -> bool:
     if user.password_hash is not None and user.temporary_password_issued_at is None:
         return True
     previous = select(PreviousPassword).where(PreviousPassword.user_id == user.id).limit(1)

@@ -6,7 +6,7 @@ from pydantic import AfterValidator, Field, StringConstraints
 from kervan.auth.schemas import SixDigits, UserResponse
 from kervan.auth.users import NATIONAL_ID_LENGTH
 from kervan.common.identifiers import validate_national_id
-from kervan.common.schemas import Schema
+from kervan.common.schemas import Id, Schema
 from kervan.login.models import SignInOutcome
 
 
@@ -29,6 +29,9 @@ class Identity(Schema):
 
 class LoginRequest(Identity):
     password: SixDigits
+    device_id: Id | None = Field(
+        None, description="The user's active phone signs in place of an SMS. Another id is ignored."
+    )
 
 
 class SessionResponse(Schema):

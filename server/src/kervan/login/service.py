@@ -1,7 +1,8 @@
+from dataclasses import replace
 from datetime import timedelta
 
 from kervan.auth.actor import Actor, load_actor, record_user_action
-from kervan.auth.challenges import consume_challenge, send_challenge
+from kervan.auth.challenges import SmsRecipient, consume_challenge, send_challenge
 from kervan.auth.errors import OtpExpiredError, OtpInvalidError
 from kervan.auth.models import Challenge, User
 from kervan.auth.passwords import verify_password
@@ -11,6 +12,7 @@ from kervan.auth.users import describe_user, find_user
 from kervan.common.database.transaction import Transaction
 from kervan.common.services import Services
 from kervan.common.text import LocalizedText
+from kervan.devices.service import find_device, handle_sms_sign_in
 from kervan.login.attempts import (
     LOGIN,
     clear_attempts,
@@ -40,14 +42,17 @@ async def start_login(services: Services, request: LoginRequest) -> ChallengeRes
             attempts_left=get_attempts_left(services.settings, counter),
         )
     await services.run_in_transaction(clear_attempts, counter.id)
-    return await services.run_in_transaction(_send_login_challenge, user)
+    return await services.run_in_transaction(_send_login_challenge, user, request.device_id)
 
 
 def complete_login(transaction: Transaction, proof: OtpProof) -> SessionResponse:
-    user = transaction.get_record(User, _consume_login_challenge(transaction, proof), lock=True)
+    challenge = _consume_login_challenge(transaction, proof)
+    user = transaction.get_record(User, challenge.owner_id, lock=True)
     if not user.is_active:
         raise OtpExpiredError(f"challenge_id={proof.challenge_id} is not usable", field="otpCode")
-    if user.recovery_phone is not None:
+    if challenge.device_id is None:
+        handle_sms_sign_in(transaction, user.id)
+    if challenge.device_id is None and user.recovery_phone is not None:
         # The password and the code together prove that the new phone is the user's own.
         transaction.update_record(User, user, recovery_phone=None)
 
@@ -55,7 +60,7 @@ def complete_login(transaction: Transaction, proof: OtpProof) -> SessionResponse
     record_sign_in(transaction, user.id, SignInOutcome.SUCCEEDED)
     record_user_action(transaction, load_actor(transaction, user.id), "session.started", None)
     return SessionResponse(
-        token=start_session(transaction, user.id),
+        token=start_session(transaction, user.id, challenge.device_id),
         user=describe_user(transaction, user.id),
         last_sign_in_at=last_sign_in_at,
         failed_attempt_count=failed_attempt_count,
@@ -74,7 +79,9 @@ def _reserve_login_attempt(
     return user, reserve_attempt(transaction, counter_id)
 
 
-def _send_login_challenge(transaction: Transaction, verified_user: User) -> ChallengeResponse:
+def _send_login_challenge(
+    transaction: Transaction, verified_user: User, device_id: str | None
+) -> ChallengeResponse:
     user = transaction.get_record(User, verified_user.id, lock=True)
     if user.password_hash != verified_user.password_hash:
         raise InvalidCredentialsError("the password changed while it was being verified")
@@ -82,17 +89,18 @@ def _send_login_challenge(transaction: Transaction, verified_user: User) -> Chal
     lifetime = timedelta(hours=transaction.settings.temporary_password_ttl_hours)
     if issued_at is not None and issued_at + lifetime <= transaction.now:
         raise TemporaryPasswordExpiredError(f"the password expired at {issued_at + lifetime}")
+    device = find_device(transaction, user.id) if device_id else None
+    recipient: SmsRecipient = user
+    if device is not None and device.id == device_id:
+        recipient = replace(load_actor(transaction, user.id), device_id=device.id)
     return send_challenge(
-        transaction, user, purpose=LOGIN, owner_id=user.id, subject=LOGIN, action=LOGIN_ACTION
+        transaction, recipient, purpose=LOGIN, owner_id=user.id, subject=LOGIN, action=LOGIN_ACTION
     )
 
 
-def _consume_login_challenge(transaction: Transaction, proof: OtpProof) -> str:
-    """Return the id of the user who is signing in."""
+def _consume_login_challenge(transaction: Transaction, proof: OtpProof) -> Challenge:
     try:
-        return consume_challenge(
-            transaction, proof, purpose=LOGIN, owner_id=None, subject=LOGIN
-        ).owner_id
+        return consume_challenge(transaction, proof, purpose=LOGIN, owner_id=None, subject=LOGIN)
     except OtpInvalidError:
         user_id = transaction.get_record(Challenge, proof.challenge_id).owner_id
         record_sign_in(transaction, user_id, SignInOutcome.WRONG_CODE)

@@ -2,11 +2,12 @@
 
 from sqlalchemy import delete, select
 
-from kervan.auth.models import User
+from kervan.auth.models import SecurityPeriodReason, User
 from kervan.auth.password_rules import hash_new_password
 from kervan.auth.passwords import list_recent_password_hashes
+from kervan.auth.security_period import start_security_period
 from kervan.auth.sessions import revoke_access
-from kervan.auth.users import hash_id_card_serial
+from kervan.auth.users import has_chosen_password, hash_id_card_serial
 from kervan.cards.issuing import hash_card_digits
 from kervan.cards.models import Card
 from kervan.common.crypto import hash_token
@@ -94,4 +95,6 @@ def _save_password(transaction: Transaction, reset_token: str, password_hash: st
     transaction.execute(delete(PasswordReset).where(PasswordReset.id == reset.id))
     clear_attempts(transaction, get_user_counter_id(transaction.settings, LOGIN, user.id))
     revoke_access(transaction, user.id)
+    if has_chosen_password(transaction, user):
+        start_security_period(transaction, user.id, SecurityPeriodReason.PASSWORD_RESET)
     set_chosen_password(transaction, user, password_hash, "password.reset")

@@ -1,6 +1,7 @@
-"""The limit that an individual sets on what leaves for other people's accounts in one day."""
+"""An individual's limit on what leaves for other people's accounts in one day."""
 
-from datetime import date
+from dataclasses import dataclass
+from datetime import date, timedelta
 from decimal import Decimal
 
 from sqlalchemy import bindparam, func, select
@@ -9,27 +10,37 @@ from sqlalchemy.dialects.mysql import insert
 from kervan.auth.actor import Actor, record_user_action
 from kervan.auth.challenges import consume_challenge, send_challenge
 from kervan.auth.schemas import ChallengeResponse
+from kervan.auth.security_period import get_security_period
 from kervan.common.calendar import get_local_date
 from kervan.common.database.transaction import Transaction
-from kervan.common.errors import ForbiddenError, ServiceUnavailableError
-from kervan.common.money import ZERO, Currency, localize_money, round_amount
+from kervan.common.errors import ForbiddenError, InvalidRequestError
+from kervan.common.money import ZERO, Currency, localize_money
 from kervan.common.text import LocalizedText
-from kervan.rates.current import get_valuation_rates
+from kervan.notifications.sending import Notice, notify_users
+from kervan.payment_controls.personal_limits import convert_to_try
 from kervan.transfers.errors import DailyTransferLimitError, LimitCodeRequiredError
 from kervan.transfers.models import DailyTransferLimit, Transfer, TransferStatus
-from kervan.transfers.schemas import TransferLimitChangeRequest, TransferLimitResponse
+from kervan.transfers.schemas import (
+    PendingLimitRise,
+    TransferLimitChangeRequest,
+    TransferLimitResponse,
+)
 
 CHALLENGE_PURPOSE = "transfer_limit"
 RAISE_ACTION = LocalizedText(
-    tr="günlük transfer limitinizi {amount} yapmak",
+    tr="Günlük transfer limitinizi {amount} yapmak",
     en="raise your daily transfer limit to {amount}",
 )
-REMOVE_ACTION = LocalizedText(
-    tr="günlük transfer limitinizi kaldırmak", en="remove your daily transfer limit"
+RISE_TITLE = LocalizedText(tr="Limit artışı onaylandı", en="A limit rise was confirmed")
+RISE_BODY = LocalizedText(
+    tr="Günlük transfer limitinizin {amount} olması onaylandı. "
+    "Bu işlemi siz yapmadıysanız limitinizi düşürün ve hemen bize ulaşın.",
+    en="A daily transfer limit of {amount} was confirmed. "
+    "If this was not you, lower your limit and contact us at once.",
 )
 
 SELECT_LIMIT = select(DailyTransferLimit).where(DailyTransferLimit.id == bindparam("customer_id"))
-LOCK_LIMIT = SELECT_LIMIT.with_for_update()
+# It locks the row, which makes parallel transfers see each other's amounts.
 ENSURE_LIMIT = insert(DailyTransferLimit).on_duplicate_key_update(id=DailyTransferLimit.id)
 SELECT_DAY_TOTALS = (
     select(Transfer.currency, func.sum(Transfer.amount).label("total"))
@@ -43,15 +54,33 @@ SELECT_DAY_TOTALS = (
 )
 
 
+class LimitAboveMaximumError(InvalidRequestError):
+    code = "limit_above_maximum"
+
+
+@dataclass(frozen=True, slots=True)
+class CurrentLimit:
+    amount: Decimal
+    is_default: bool
+    pending_rise: PendingLimitRise | None = None
+
+
 def require_within_daily_limit(
-    transaction: Transaction, actor: Actor, amount: Decimal, currency: Currency, day: date
+    transaction: Transaction,
+    actor: Actor,
+    amount: Decimal,
+    currency: Currency,
+    day: date,
+    *,
+    is_exempt_from_default: bool = False,
 ) -> None:
-    """The limit's row stays locked, which makes parallel transfers see each other's amounts."""
-    limit = transaction.fetch_one(LOCK_LIMIT, customer_id=actor.customer_id)
-    if limit is None or limit.amount is None:
+    if actor.is_corporate:
+        return
+    limit = _load_limit(transaction, actor)
+    if limit.is_default and is_exempt_from_default:
         return
     remaining = max(limit.amount - _calculate_usage(transaction, actor, day), ZERO)
-    if _convert_to_try(transaction, {currency: amount}) > remaining:
+    if convert_to_try(transaction, {currency: amount}) > remaining:
         raise DailyTransferLimitError(
             f"amount={amount} {currency} exceeds remaining={remaining} TRY on day={day}",
             field="amount",
@@ -60,65 +89,119 @@ def require_within_daily_limit(
 
 
 def require_transfer_within_daily_limit(
-    transaction: Transaction, actor: Actor, draft: Transfer
+    transaction: Transaction, actor: Actor, draft: Transfer, *, is_exempt_from_default: bool = False
 ) -> None:
-    if not draft.is_own_account:
-        require_within_daily_limit(
-            transaction, actor, draft.amount, draft.currency, draft.execution_date
-        )
+    if draft.is_own_account or actor.is_corporate:
+        return
+    transaction.execute(ENSURE_LIMIT, id=actor.customer_id, amount=None)
+    require_within_daily_limit(
+        transaction,
+        actor,
+        draft.amount,
+        draft.currency,
+        draft.execution_date,
+        is_exempt_from_default=is_exempt_from_default,
+    )
 
 
 def get_limit(transaction: Transaction, actor: Actor) -> TransferLimitResponse:
     _require_individual(actor)
-    record = transaction.fetch_one(SELECT_LIMIT, customer_id=actor.customer_id)
-    limit = record.amount if record else None
+    limit = _load_limit(transaction, actor)
     usage = _calculate_usage(transaction, actor, get_local_date(transaction.now))
-    remaining = None if limit is None else max(limit - usage, ZERO)
-    return TransferLimitResponse(limit=limit, used_today=usage, remaining=remaining)
+    return TransferLimitResponse(
+        limit=limit.amount,
+        used_today=usage,
+        remaining=max(limit.amount - usage, ZERO),
+        pending_rise=limit.pending_rise,
+    )
 
 
 def send_limit_challenge(
-    transaction: Transaction, actor: Actor, limit: Decimal | None
+    transaction: Transaction, actor: Actor, requested_limit: Decimal | None
 ) -> ChallengeResponse:
     _require_individual(actor)
-    action = (
-        REMOVE_ACTION
-        if limit is None
-        else RAISE_ACTION.fill_template(amount=localize_money(limit, Currency.TRY))
-    )
+    limit = requested_limit or transaction.settings.max_daily_transfer_limit
+    _require_at_most_maximum(transaction, limit)
     return send_challenge(
         transaction,
         actor,
         purpose=CHALLENGE_PURPOSE,
         owner_id=actor.user_id,
         subject=str(limit),
-        action=action,
+        action=RAISE_ACTION.fill_template(amount=localize_money(limit, Currency.TRY)),
     )
 
 
 def set_limit(
     transaction: Transaction, actor: Actor, request: TransferLimitChangeRequest
 ) -> TransferLimitResponse:
+    """Any change replaces a pending rise."""
     _require_individual(actor)
+    limit = request.limit or transaction.settings.max_daily_transfer_limit
     transaction.execute(ENSURE_LIMIT, id=actor.customer_id, amount=None)
-    record = transaction.get_record(DailyTransferLimit, actor.customer_id, lock=True)
-    if record.amount is not None and (request.limit is None or request.limit > record.amount):
-        if request.proof is None:
-            raise LimitCodeRequiredError(f"going above limit={record.amount} needs a proof")
-        consume_challenge(
-            transaction,
-            request.proof,
-            purpose=CHALLENGE_PURPOSE,
-            owner_id=actor.user_id,
-            subject=str(request.limit),
-        )
-    transaction.update_record(DailyTransferLimit, record, amount=request.limit)
-    if request.limit is None:
-        record_user_action(transaction, actor, "transfer_limit.removed", None)
-    else:
-        details = {"amount": str(request.limit), "currency": Currency.TRY}
-        record_user_action(transaction, actor, "transfer_limit.changed", None, **details)
+    current = _load_limit(transaction, actor)
+    if current.pending_rise and current.pending_rise.limit == limit:
+        return get_limit(transaction, actor)
+    rise = _confirm_rise(transaction, actor, limit, request) if limit > current.amount else None
+    unchanged_amount = None if current.is_default else current.amount
+    transaction.update_record(
+        DailyTransferLimit,
+        transaction.get_record(DailyTransferLimit, actor.customer_id),
+        amount=unchanged_amount if rise else limit,
+        pending_amount=rise.limit if rise else None,
+        pending_effective_at=rise.effective_at if rise else None,
+    )
+    details = {"amount": str(limit), "currency": Currency.TRY}
+    record_user_action(transaction, actor, "transfer_limit.changed", None, **details)
     return get_limit(transaction, actor)
+
+
+def _confirm_rise(
+    transaction: Transaction, actor: Actor, limit: Decimal, request: TransferLimitChangeRequest
+) -> PendingLimitRise:
+    _require_at_most_maximum(transaction, limit)
+    if request.proof is None:
+        raise LimitCodeRequiredError(f"raising the limit to limit={limit} needs a proof")
+    consume_challenge(
+        transaction,
+        request.proof,
+        purpose=CHALLENGE_PURPOSE,
+        owner_id=actor.user_id,
+        subject=str(limit),
+    )
+    body = RISE_BODY.fill_template(amount=localize_money(limit, Currency.TRY))
+    notify_users(transaction, [actor.user_id], Notice(RISE_TITLE, body))
+    delay_hours = 0 if actor.device_id else transaction.settings.limit_rise_delay_hours
+    return PendingLimitRise(
+        limit=limit, effective_at=transaction.now + timedelta(hours=delay_hours)
+    )
+
+
+def _load_limit(transaction: Transaction, actor: Actor) -> CurrentLimit:
+    """A rise that falls due in a security period waits until the period ends."""
+    record = transaction.fetch_one(SELECT_LIMIT, customer_id=actor.customer_id)
+    chosen_amount = record.amount if record else None
+    amount = chosen_amount or transaction.settings.default_daily_transfer_limit
+    if record is None or record.pending_amount is None or record.pending_effective_at is None:
+        return CurrentLimit(amount, chosen_amount is None)
+    effective_at = record.pending_effective_at
+    period = get_security_period(transaction, actor)
+    if period and period.started_at <= effective_at:
+        effective_at = max(effective_at, period.ends_at)
+    if effective_at <= transaction.now:
+        return CurrentLimit(record.pending_amount, is_default=False)
+    rise = PendingLimitRise(limit=record.pending_amount, effective_at=effective_at)
+    return CurrentLimit(amount, chosen_amount is None, rise)
+
+
+def _require_at_most_maximum(transaction: Transaction, limit: Decimal) -> None:
+    maximum = transaction.settings.max_daily_transfer_limit
+    if limit > maximum:
+        raise LimitAboveMaximumError(
+            f"limit={limit} exceeds maximum={maximum}",
+            field="limit",
+            values={"maximum": str(maximum), "currency": Currency.TRY},
+        )
 
 
 def _require_individual(actor: Actor) -> None:
@@ -128,11 +211,4 @@ def _require_individual(actor: Actor) -> None:
 
 def _calculate_usage(transaction: Transaction, actor: Actor, day: date) -> Decimal:
     rows = transaction.execute(SELECT_DAY_TOTALS, customer_id=actor.customer_id, day=day)
-    return _convert_to_try(transaction, {row.currency: row.total for row in rows})
-
-
-def _convert_to_try(transaction: Transaction, amounts: dict[Currency, Decimal]) -> Decimal:
-    rates = get_valuation_rates(transaction)
-    if unpriced := amounts.keys() - rates.keys():
-        raise ServiceUnavailableError(f"no rate is known for currencies={sorted(unpriced)}")
-    return round_amount(sum((rates[item] * amount for item, amount in amounts.items()), ZERO))
+    return convert_to_try(transaction, {row.currency: row.total for row in rows})

@@ -15,6 +15,9 @@ class ConfigurationResponse(Schema):
     fast_limit: Amount
     atm_note_size: int
     session_idle_seconds: int
+    max_daily_transfer_limit: Amount
+    qr_confirmation_threshold: Amount
+    min_app_version: str | None
 
 
 @router.get("/configuration", response_model=ConfigurationResponse)

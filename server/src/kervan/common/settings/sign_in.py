@@ -1,3 +1,5 @@
+from decimal import Decimal
+
 from pydantic import Field
 from pydantic_settings import BaseSettings
 
@@ -7,6 +9,7 @@ class SignInSettings(BaseSettings):
     login_lock_hours: int = Field(24, description="Length of the sign-in lock")
     temporary_password_ttl_hours: int = Field(36, description="Life of a temporary password")
     session_idle_seconds: int = Field(300, description="Inactivity that ends a session")
+    session_max_seconds: int = Field(12 * 3600, description="Longest life of a session")
     otp_ttl_seconds: int = Field(180, description="Life of a one-time code")
     max_otp_attempt_count: int = Field(3, description="Attempts allowed for a one-time code")
     daily_wrong_otp_limit: int = Field(
@@ -25,3 +28,29 @@ class SignInSettings(BaseSettings):
         600, description="Codes of one purpose an hour requested from one client address"
     )
     sign_in_history_days: int = Field(365, description="Retention of the sign-in history")
+    min_app_version: str | None = Field(
+        None,
+        pattern=r"^[0-9]+\.[0-9]+\.[0-9]+$",
+        description="Oldest app version, such as 1.2.0, that is not asked to update",
+    )
+    security_period_hours: int = Field(
+        24, description="Length of the period after a reset, a new number or another phone"
+    )
+    security_period_limit: Decimal = Field(
+        Decimal("10000.00"), description="Most that can leave in a security period, in TRY"
+    )
+    default_daily_transfer_limit: Decimal = Field(
+        Decimal("500000.00"), description="An individual's daily limit until they change it, in TRY"
+    )
+    max_daily_transfer_limit: Decimal = Field(
+        Decimal("5000000.00"), description="Highest daily limit that an individual can set, in TRY"
+    )
+    limit_rise_delay_hours: int = Field(
+        24, description="Wait before a rise that the active phone did not confirm takes effect"
+    )
+    daily_cash_limit: Decimal = Field(
+        Decimal("25000.00"), description="ATM cash a day for one customer, in TRY"
+    )
+    qr_confirmation_threshold: Decimal = Field(
+        Decimal("5000.00"), description="Largest QR payment or withdrawal without confirmation"
+    )

@@ -1,0 +1,42 @@
+import { type Currency, formatNumber } from "@/utils/money";
+
+/** What the review screen showed. The phone signs only a text that names all of it. */
+export interface ReviewedValues {
+  amount?: string;
+  currency?: Currency;
+  recipient?: string;
+  iban?: string;
+}
+
+/** The server's units, in Turkish and in English. */
+const UNITS: Record<Currency, { tr: string; en: string }> = {
+  TRY: { tr: "TL", en: "TRY" },
+  USD: { tr: "USD", en: "USD" },
+  EUR: { tr: "EUR", en: "EUR" },
+  XAU: { tr: "gr altın", en: "g of gold" },
+  XAG: { tr: "gr gümüş", en: "g of silver" },
+};
+
+/** Returns null unless `text` is the three lines `Kervan <purpose>`, the action and `challengeId`. */
+export function parseSigningText(text: string, challengeId: string) {
+  const [, purpose, action, id] = /^Kervan (\S+)\n(.+)\n(\S+)$/.exec(text) ?? [];
+  return purpose && action && id === challengeId ? { purpose, action } : null;
+}
+
+export function matchesReview(action: string, reviewed: ReviewedValues): boolean {
+  const { amount, currency, recipient, iban } = reviewed;
+  return (
+    (!amount || containsAmount(action, amount, currency)) &&
+    (!recipient || action.includes(recipient)) &&
+    (!iban || action.includes(`···${iban.slice(-4)}`))
+  );
+}
+
+/** The text is in the user's saved language, which can lag behind the app's. */
+function containsAmount(action: string, amount: string, currency: Currency | undefined): boolean {
+  return (["tr", "en"] as const).some((language) => {
+    const unit = currency ? UNITS[currency][language] : "";
+    // The leading space keeps 250,00 from matching 1.250,00.
+    return ` ${action}`.includes(` ${formatNumber(amount, language)} ${unit}`);
+  });
+}

@@ -1,0 +1,58 @@
+"""How a transfer counts in a security period, which exempts the recipients paid before it."""
+
+from collections.abc import Collection
+from datetime import datetime
+
+from sqlalchemy import select
+
+from kervan.auth.actor import Actor
+from kervan.auth.security_period import get_security_period
+from kervan.common.database.transaction import Transaction
+from kervan.common.money import ZERO
+from kervan.payment_controls.payments import Payment, PaymentKind
+from kervan.payment_controls.personal_limits import (
+    exceeds_security_period,
+    require_personal_limits,
+)
+from kervan.transfers.models import Transfer, TransferStatus
+
+
+def list_known_ibans(transaction: Transaction, actor: Actor, ibans: Collection[str]) -> set[str]:
+    """Return the `ibans` that were paid before the running security period, if there is one."""
+    period = get_security_period(transaction, actor)
+    if period is None:
+        return set()
+    statement = select(Transfer.to_iban).where(
+        Transfer.customer_id == actor.customer_id,
+        Transfer.to_iban.in_(ibans),
+        Transfer.status == TransferStatus.SENT,
+        Transfer.sent_at < period.started_at,
+    )
+    return set(transaction.execute(statement.distinct()).scalars())
+
+
+def build_transfer_payment(
+    transaction: Transaction, actor: Actor, draft: Transfer, instructed_at: datetime | None = None
+) -> Payment:
+    is_exempt = draft.is_own_account or list_known_ibans(transaction, actor, [draft.to_iban])
+    return Payment(
+        PaymentKind.TRANSFER,
+        draft.id,
+        draft.amount,
+        draft.fee,
+        draft.to_name,
+        exempt_amount=draft.amount if is_exempt else ZERO,
+        instructed_at=instructed_at,
+    )
+
+
+def is_above_period_limit(transaction: Transaction, actor: Actor, draft: Transfer) -> bool:
+    payment = build_transfer_payment(transaction, actor, draft)
+    return exceeds_security_period(transaction, actor, draft.currency, payment)
+
+
+def require_within_period_limit(transaction: Transaction, actor: Actor, draft: Transfer) -> None:
+    """Refuse an individual's draft early. A company user's goes to approval instead."""
+    if not actor.is_corporate:
+        payment = build_transfer_payment(transaction, actor, draft)
+        require_personal_limits(transaction, actor, draft.currency, payment)
