@@ -87,6 +87,9 @@ module.exports = {
       fastLimit: "100000.00",
       atmNoteSize: 10,
       sessionIdleSeconds: 300,
+      maxDailyTransferLimit: "5000000.00",
+      qrConfirmationThreshold: "5000.00",
+      minAppVersion: null,
     },
   },
 };

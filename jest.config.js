@@ -4,6 +4,7 @@ const UNTRANSPILED_PACKAGES = [
   "@react-navigation",
   "@shopify/flash-list",
   "@bugsnag",
+  "@noble",
   "@?expo",
   "kdbush",
   "ky",

@@ -42,6 +42,7 @@ export function TransferCodeScreen({ navigation, route }: ScreenProps<"TransferC
     <DraftCodeStep
       action={action}
       subjectKey={draftId}
+      reviewed={draft ? { ...draft, recipient: draft.toName, iban: draft.toIban } : null}
       renewLabel={t("common.staleDraft.renew")}
       onRenew={renewDraft}
       requestChallenge={() =>

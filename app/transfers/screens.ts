@@ -10,7 +10,7 @@ export type TransfersRoutes = {
   TransferHistory: undefined;
   TransferLimit: undefined;
   /** Null removes the limit. */
-  TransferLimitCode: { limit: string | null };
+  TransferLimitCode: { limit: string };
   EasyAddress: undefined;
 };
 

@@ -50,6 +50,9 @@ export function createInMemoryApi() {
       fastLimit: "100000.00",
       atmNoteSize: 10,
       sessionIdleSeconds: 300,
+      maxDailyTransferLimit: "5000000.00",
+      qrConfirmationThreshold: "5000.00",
+      minAppVersion: null,
     }),
   );
   for (const createRoutes of routeFactories) app.route("/", createRoutes(state));

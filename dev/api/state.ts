@@ -63,6 +63,7 @@ export function buildChallenge(): Schemas["ChallengeResponse"] {
     expiresAt: new Date(Date.now() + 180_000).toISOString(),
     resendAt: new Date(Date.now() + 30_000).toISOString(),
     maskedPhone: "0532 ··· ·· 18",
+    signingText: null,
   };
 }
 

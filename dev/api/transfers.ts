@@ -87,9 +87,9 @@ export function createTransfersRoutes() {
     .get("/transfers/:id", () => respondWith<TransferDetail>(transfer))
     .get("/transfer-limit", () =>
       respondWith<Schemas["TransferLimitResponse"]>({
-        limit: null,
+        limit: "500000.00",
         usedToday: "0.00",
-        remaining: null,
+        remaining: "500000.00",
       }),
     )
     .get("/recipients", () => respondWithPage<Schemas["RecipientResponse"]>([RECIPIENT]))

@@ -25,6 +25,7 @@ export function getErrorMessage(error: unknown): string {
   return translate(`${domain}.errors.${errorCode}`, {
     replace: {
       ...formatValues(values ?? {}, language),
+      securityReason: translate(`auth.securityReasons.${values?.securityReason}`, {}),
       attemptsLeft,
       retryAfterSeconds,
       retryAfter: formatWait(retryAfterSeconds ?? 0),

@@ -173,18 +173,17 @@ export const en: typeof tr = {
   },
   limit: {
     title: "Daily transfer limit",
-    none: "No limit set",
     remaining: "Left today",
     used: "Sent today {{amount}}",
     current: "Limit {{amount}}",
     field: "Daily limit",
-    hint: "Lowering it applies immediately. Raising or removing it needs a code.",
+    hint: "Lowering it applies immediately. A rise applies at once from your active phone, or after 24 hours with an SMS code.",
     scope:
       "The limit covers Havale, EFT and FAST transfers to other people, scheduled ones included, and resets at midnight. Transfers between your own accounts and card spending do not count.",
     save: "Save limit",
-    remove: "Remove limit",
     next: "New daily limit",
-    unlimited: "No limit",
+    pendingRise: "Your daily limit becomes {{amount}} on {{time}}.",
+    riseConfirmed: "Your limit rise is confirmed.",
     changed: "Daily limit updated.",
   },
   types: {

@@ -169,18 +169,17 @@ export const tr = {
   },
   limit: {
     title: "Günlük transfer limiti",
-    none: "Limit belirlemediniz",
     remaining: "Bugün kalan",
     used: "Bugün gönderilen {{amount}}",
     current: "Limit {{amount}}",
     field: "Günlük limit",
-    hint: "Daha düşük bir limit hemen geçerli olur. Limiti yükseltmek veya kaldırmak için onay kodu gerekir.",
+    hint: "Daha düşük bir limit hemen geçerli olur. Artış, etkin telefonunuzdan onaylanırsa hemen, SMS koduyla 24 saat sonra geçerli olur.",
     scope:
       "Limit, başkalarına yaptığınız Havale, EFT ve FAST transferlerini ve talimatlarınızı kapsar; her gece yarısı yenilenir. Kendi hesaplarınız arasındaki transferler ve kart harcamaları sayılmaz.",
     save: "Limiti kaydet",
-    remove: "Limiti kaldır",
     next: "Yeni günlük limit",
-    unlimited: "Limitsiz",
+    pendingRise: "Günlük limitiniz {{time}} tarihinde {{amount}} olacak.",
+    riseConfirmed: "Limit artışınız onaylandı.",
     changed: "Günlük limitiniz güncellendi.",
   },
   types: {

@@ -16,6 +16,7 @@ from kervan.common.http.configuration import router as configuration_router
 from kervan.common.logs import configure_logging
 from kervan.common.services import Services, create_production_services
 from kervan.companies.router import router as companies_router
+from kervan.devices.router import router as devices_router
 from kervan.financing.router import router as financing_router
 from kervan.gold_orders.account_closing import require_no_open_gold_order
 from kervan.gold_orders.router import router as gold_orders_router
@@ -59,6 +60,7 @@ ROUTERS: list[APIRouter] = [
     cards_router,
     companies_router,
     configuration_router,
+    devices_router,
     financing_router,
     gold_orders_router,
     loans_router,

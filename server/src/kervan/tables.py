@@ -25,6 +25,7 @@ import kervan.onboarding.models
 import kervan.participation.models
 import kervan.password_reset.models
 import kervan.payment_controls.models
+import kervan.payment_controls.outflows
 import kervan.qr.models
 import kervan.rates.models
 import kervan.saved_transactions.models

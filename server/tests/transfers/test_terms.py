@@ -2,6 +2,7 @@ import pytest
 
 from kervan.common.money import Currency
 from tests.support.bank import get_error
+from tests.support.markets import publish_prices
 from tests.support.transfers import preview_transfer, set_local_time
 
 
@@ -29,6 +30,7 @@ def test_havale_fee_is_half_rounded_up(bank, sender, client, amount, fee):
 
 
 def test_havale_in_another_currency_is_free(bank, sender, client):
+    publish_prices(bank, USD=("50", "51"))
     iban = bank.create_individual().accounts[Currency.USD].iban
 
     preview = preview_transfer(client, sender.accounts[Currency.USD], "100.00", iban).json()

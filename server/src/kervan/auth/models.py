@@ -2,7 +2,7 @@ from datetime import date, datetime
 from decimal import Decimal
 from enum import StrEnum
 
-from sqlalchemy import ForeignKey, UniqueConstraint
+from sqlalchemy import ForeignKey, Text, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from kervan.common.database.models import Base, Entity, TextColumn
@@ -20,6 +20,12 @@ class Role(StrEnum):
     MAKER = "maker"
     APPROVER = "approver"
     VIEWER = "viewer"
+
+
+class SecurityPeriodReason(StrEnum):
+    PASSWORD_RESET = "password_reset"
+    PHONE_CHANGE = "phone_change"
+    OTHER_DEVICE = "other_device"
 
 
 class Customer(Entity, kw_only=True):
@@ -60,6 +66,10 @@ class User(Entity, kw_only=True):
     temporary_password_issued_at: Mapped[datetime | None] = mapped_column(default=None)
     photo_file_id: Mapped[str | None] = mapped_column(ForeignKey("stored_files.id"), default=None)
     is_active: Mapped[bool] = mapped_column(default=True)
+    # The latest security period. All three are set together.
+    security_period_reason: Mapped[SecurityPeriodReason | None] = mapped_column(default=None)
+    security_period_started_at: Mapped[datetime | None] = mapped_column(default=None)
+    security_period_ends_at: Mapped[datetime | None] = mapped_column(default=None)
     # Counts the changes to a company user, so that a save from a stale form is refused.
     version: Mapped[int] = mapped_column(default=1, server_default="1")
     # The admins who added a company user and entered the current phone. None for the bank.
@@ -91,6 +101,18 @@ class Permission(Base, kw_only=True):
     approval_limit: Mapped[Decimal | None] = mapped_column(default=None)
 
 
+class Device(Entity, kw_only=True):
+    """The user's active phone, whose signature replaces a one-time code."""
+
+    __tablename__ = "devices"
+
+    user_id: Mapped[str] = mapped_column(ForeignKey("users.id"), unique=True)
+    name: Mapped[TextColumn]
+    # Base64 of a P-256 key in SPKI DER.
+    public_key: Mapped[TextColumn]
+    activated_at: Mapped[datetime]
+
+
 class UserSession(Entity, kw_only=True):
     """`id` is the hash of the session token."""
 
@@ -99,10 +121,12 @@ class UserSession(Entity, kw_only=True):
     user_id: Mapped[str] = mapped_column(ForeignKey("users.id"), unique=True)
     created_at: Mapped[datetime]
     renewed_at: Mapped[datetime]
+    # Set for a session from the active phone.
+    device_id: Mapped[str | None] = mapped_column(default=None)
 
 
 class Challenge(Entity, kw_only=True):
-    """A one-time code. It is valid only for its purpose, owner and subject."""
+    """A one-time code or a text to sign. It is valid only for its purpose, owner and subject."""
 
     __tablename__ = "challenges"
     __table_args__ = (UniqueConstraint("owner_id", "purpose", "subject_hash"),)
@@ -111,7 +135,10 @@ class Challenge(Entity, kw_only=True):
     # A user, a staff user or an onboarding case.
     owner_id: Mapped[str]
     subject_hash: Mapped[str]
-    code_hash: Mapped[str]
+    # Either `code_hash` is set, or `device_id` and `signing_text` are.
+    code_hash: Mapped[str | None] = mapped_column(default=None)
+    device_id: Mapped[str | None] = mapped_column(default=None)
+    signing_text: Mapped[str | None] = mapped_column(Text, default=None)
     failed_attempt_count: Mapped[int] = mapped_column(default=0)
     is_used: Mapped[bool] = mapped_column(default=False)
     created_at: Mapped[datetime]

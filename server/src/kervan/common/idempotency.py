@@ -18,7 +18,15 @@ from kervan.common.schemas import Schema
 ResponseT = TypeVar("ResponseT", bound=Schema)
 
 # A retry may carry a newer one-time code and is still the same request.
-FIELDS_OUTSIDE_FINGERPRINT = {"challenge_id", "otp_code", "pin", "password", "id_card_serial"}
+FIELDS_OUTSIDE_FINGERPRINT = {
+    "challenge_id",
+    "otp_code",
+    "signature",
+    "proof",
+    "pin",
+    "password",
+    "id_card_serial",
+}
 # Marks a key that was closed before any request used it. No keyed hash equals it.
 CLOSED_FINGERPRINT = "closed"
 

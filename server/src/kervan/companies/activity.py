@@ -17,6 +17,7 @@ def list_activity(
 ) -> Page[ActivityResponse]:
     statement = select(AuditEvent).where(
         AuditEvent.customer_id == actor.customer_id,
+        AuditEvent.action != "confirmation.signed",
         ~AuditEvent.action.startswith(BANK_ONLY_ACTION_PREFIX),
     )
     events, next_cursor = fetch_page(

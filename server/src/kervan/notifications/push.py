@@ -2,10 +2,10 @@
 
 from datetime import timedelta
 
-from sqlalchemy import bindparam, delete, or_, select, true, update
+from sqlalchemy import bindparam, delete, exists, or_, select, true, update
 
 from kervan.auth.actor import Actor
-from kervan.auth.models import User
+from kervan.auth.models import Device, User
 from kervan.common.crypto import hash_token
 from kervan.common.database.models import JsonObject
 from kervan.common.database.transaction import Transaction
@@ -23,6 +23,7 @@ PUSH_TOPIC = Topic("push.send", Queue.PUSH)
 BATCH_SIZE = 500
 MAX_PUSH_AGE = timedelta(days=1)
 
+HAS_ACTIVE_PHONE = select(exists().where(Device.user_id == bindparam("user_id")))
 LOCK_PENDING_IDS = (
     select(Notification.id)
     .where(Notification.is_push_pending == true())
@@ -51,6 +52,18 @@ SELECT_DELIVERABLE = (
 def register_device(transaction: Transaction, actor: Actor, request: PushDeviceRequest) -> None:
     """Replace the user's previous device, and the previous user of this device."""
     transaction.get_record(User, actor.user_id, lock=True)
+    if (
+        actor.device_id is None
+        and transaction.execute(HAS_ACTIVE_PHONE, user_id=actor.user_id).scalar()
+    ):
+        # Warnings must keep reaching the active phone. The token's previous user still loses it.
+        transaction.execute(
+            delete(PushDevice).where(
+                PushDevice.id == hash_token(request.device_token),
+                PushDevice.user_id != actor.user_id,
+            )
+        )
+        return
     device_id = hash_token(request.device_token)
     transaction.execute(
         delete(PushDevice).where(

@@ -13,7 +13,9 @@ from kervan.common.money import ZERO
 from kervan.ledger.accounts import lock_open_account
 from kervan.payment_controls.errors import LimitExceededError
 from kervan.payment_controls.models import DailyUsage, LimitReservation
+from kervan.payment_controls.outflows import release_outflow
 from kervan.payment_controls.payments import Payment
+from kervan.payment_controls.personal_limits import require_personal_limits, reserve_personal_limits
 
 LOCK_RESERVATION = (
     select(LimitReservation).where(LimitReservation.id == bindparam("subject_id")).with_for_update()
@@ -43,10 +45,12 @@ def reserve_limit(
 ) -> bool:
     """Count `payment` against today's limit. False means it needs approval and is uncounted."""
     if not actor.is_corporate:
-        return True
+        return reserve_personal_limits(transaction, actor, access.account.currency, payment)
     # The lock makes parallel payments from this account see each other's usage.
     lock_open_account(transaction, access.account.id)
     if exceeds_limit(transaction, actor, access, payment.amount):
+        return False
+    if not reserve_personal_limits(transaction, actor, access.account.currency, payment):
         return False
     reservation = LimitReservation(
         id=payment.subject_id,
@@ -65,6 +69,7 @@ def require_within_limit(
 ) -> None:
     """`reserve_limit` for a payment that cannot wait for approval."""
     if not reserve_limit(transaction, actor, access, payment):
+        require_personal_limits(transaction, actor, access.account.currency, payment)
         raise LimitExceededError(
             f"amount={payment.amount} exceeds the limit of user_id={actor.user_id}"
         )
@@ -72,6 +77,7 @@ def require_within_limit(
 
 def release_limit(transaction: Transaction, subject_id: str, amount: Decimal | None = None) -> None:
     """Uncount `amount`, by default all, of a payment that was cancelled, refused or returned."""
+    release_outflow(transaction, subject_id, amount)
     reservation = transaction.fetch_one(LOCK_RESERVATION, subject_id=subject_id)
     if reservation is None:
         return

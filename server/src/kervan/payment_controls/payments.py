@@ -1,4 +1,5 @@
 from dataclasses import dataclass
+from datetime import datetime
 from decimal import Decimal
 from enum import StrEnum
 
@@ -28,3 +29,8 @@ class Payment:
     amount: Decimal
     fee: Decimal = ZERO
     counterparty: str = ""
+    # The part of `amount` that a security period does not count, because it stays with the
+    # customer or goes to a recipient who was paid before the period.
+    exempt_amount: Decimal = ZERO
+    # Set for an automatic payment: when the user gave the standing instruction.
+    instructed_at: datetime | None = None

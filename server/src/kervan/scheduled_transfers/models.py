@@ -55,6 +55,8 @@ class ScheduledTransfer(Entity, kw_only=True):
     start_date: Mapped[date]
     end_date: Mapped[date | None]
     status: Mapped[ScheduleStatus] = mapped_column(default=ScheduleStatus.DRAFT)
+    # Set for a schedule that is older than the default daily limit.
+    is_exempt_from_default_limit: Mapped[bool] = mapped_column(default=False, server_default="0")
     # Runs so far, skipped and failed ones included.
     run_count: Mapped[int] = mapped_column(default=0)
     # None once the schedule is completed or cancelled.

@@ -111,5 +111,8 @@ class DailyTransferLimit(Entity, kw_only=True):
 
     __tablename__ = "daily_transfer_limits"
 
-    # None once the customer has removed the limit.
+    # None while the default applies.
     amount: Mapped[Decimal | None]
+    # A rise that replaces `amount` at `pending_effective_at`.
+    pending_amount: Mapped[Decimal | None] = mapped_column(default=None)
+    pending_effective_at: Mapped[datetime | None] = mapped_column(default=None)

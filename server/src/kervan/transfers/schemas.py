@@ -2,7 +2,7 @@ from datetime import date, datetime
 from enum import StrEnum
 from typing import Literal
 
-from pydantic import computed_field
+from pydantic import Field, computed_field
 
 from kervan.auth.schemas import OtpProof
 from kervan.common.database.paging import PageRequest
@@ -133,19 +133,25 @@ class EasyAddressRegistrationResponse(Schema):
 
 
 class TransferLimitRequest(Schema):
-    # None removes the limit.
+    # None asks for the highest limit.
     limit: PositiveAmount | None
 
 
 class TransferLimitChangeRequest(TransferLimitRequest):
-    # Needed to raise or remove a limit.
+    # Needed to raise the limit.
     proof: OtpProof | None = None
 
 
+class PendingLimitRise(Schema):
+    limit: Amount
+    effective_at: datetime
+
+
 class TransferLimitResponse(Schema):
-    limit: Amount | None
+    limit: Amount
     used_today: Amount
-    remaining: Amount | None
+    remaining: Amount
+    pending_rise: PendingLimitRise | None = Field(None, exclude_if=lambda rise: rise is None)
 
 
 class IncomingPaymentRequest(Schema):

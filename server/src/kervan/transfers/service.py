@@ -19,6 +19,7 @@ from kervan.transfers.drafts import insert_draft
 from kervan.transfers.errors import TransferStatusError
 from kervan.transfers.execution import get_audit_details
 from kervan.transfers.holder_names import require_holder_name
+from kervan.transfers.known_recipients import is_above_period_limit, require_within_period_limit
 from kervan.transfers.models import WAITING_STATUSES, Transfer, TransferStatus
 from kervan.transfers.schemas import (
     TransferDetailResponse,
@@ -49,6 +50,7 @@ def create_draft(
         require_holder_name(transaction, actor, request.to_iban, request.to_name, field="toName")
     draft = insert_draft(transaction, actor, access.account, request)
     require_transfer_within_daily_limit(transaction, actor, draft)
+    require_within_period_limit(transaction, actor, draft)
     response = describe_draft(transaction, actor, access, draft)
     if response.will_need_approval:
         require_eligible_approvers(transaction, actor, draft.from_account_id)
@@ -108,6 +110,9 @@ def describe_draft(
     response = describe_transfer(transaction, draft)
     response.will_be_queued = terms.must_wait_for_eft_hours(transaction, draft.type)
     response.will_need_approval = exceeds_limit(transaction, actor, access, draft.amount)
+    response.will_need_approval |= actor.is_corporate and is_above_period_limit(
+        transaction, actor, draft
+    )
     return response
 
 
