@@ -163,5 +163,5 @@ def test_queue_lists_only_the_kinds_of_the_role(bank, requester):
 def test_both_employees_are_audited(bank, requester):
     decide_as_second_employee(bank)
 
-    events = bank.list_records(AuditEvent, AuditEvent.action.startswith("staff_approval."))
+    events = bank.list_records(AuditEvent, AuditEvent.action.startswith("staff.approval_"))
     assert len({event.actor_id for event in events}) == 2

@@ -43,7 +43,7 @@ def request_staff_approval(
         if is_duplicate_key(error):
             raise ApprovalPendingError(f"pending_key={approval.pending_key} exists") from error
         raise
-    _record_event(transaction, approval, "staff_approval.requested", staff_user_id or user_id)
+    _record_event(transaction, approval, "staff.approval_requested", staff_user_id or user_id)
     return approval
 
 
@@ -71,7 +71,7 @@ def close_approval(
     rejection_reason: str | None = None,
 ) -> StaffApproval:
     """`approval` is pending and locked."""
-    _record_event(transaction, approval, f"staff_approval.{status}", actor_id)
+    _record_event(transaction, approval, f"staff.approval_{status}", actor_id)
     return transaction.update_record(
         StaffApproval,
         approval,

@@ -221,3 +221,25 @@ iframe {
 .tabs a[aria-current] {
   border-color: var(--primary);
 }
+.message {
+  display: grid;
+  gap: 4px;
+  justify-self: start;
+  max-width: 88%;
+  padding: 12px 16px;
+  border-radius: 8px;
+  background: var(--fill);
+}
+.message p {
+  white-space: pre-line;
+  overflow-wrap: anywhere;
+}
+.message.from-bank {
+  justify-self: end;
+  background: color-mix(in srgb, var(--primary) 12%, transparent);
+}
+@media (min-width: 1100px) {
+  .columns.wide-first {
+    grid-template-columns: minmax(0, 3fr) minmax(0, 2fr);
+  }
+}

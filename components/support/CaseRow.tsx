@@ -1,0 +1,35 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+
+import { Badge } from "@/components/Badge";
+import { ListRow } from "@/components/ListRow";
+import { useFormat } from "@/lib/i18n/useFormat";
+import type { CaseSummary } from "@/lib/support/cases";
+
+const STATE_TONES = {
+  open: "warning",
+  answered: "positive",
+  upheld: "positive",
+  declined: "info",
+} as const;
+
+export function CaseBadge({ supportCase: { status, outcome } }: { supportCase: CaseSummary }) {
+  const { t } = useTranslation();
+  const state = status === "open" ? status : (outcome ?? status);
+  return <Badge label={t(`support.states.${state}`)} tone={STATE_TONES[state]} />;
+}
+
+export function CaseRow({ supportCase }: { supportCase: CaseSummary }) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormat();
+  const navigation = useNavigation();
+  return (
+    <ListRow
+      title={t(`support.topics.${supportCase.topic}`)}
+      subtitle={formatDate(supportCase.createdAt, "dateTime")}
+      valueCaption={<CaseBadge supportCase={supportCase} />}
+      trailing={null}
+      onPress={() => navigation.navigate("SupportCase", { caseId: supportCase.id })}
+    />
+  );
+}

@@ -1,0 +1,27 @@
+import { useTranslation } from "react-i18next";
+
+import { ListCard } from "@/components/Card";
+import { ListRow } from "@/components/ListRow";
+import type { Schemas } from "@/lib/api/types";
+import { useFormat } from "@/lib/i18n/useFormat";
+
+export function CaseTransactionCard({
+  kind,
+  amount,
+  currency,
+  counterparty,
+  date,
+}: Schemas["CaseTransactionResponse"]) {
+  const { t } = useTranslation();
+  const { formatDate, formatMoney } = useFormat();
+  return (
+    <ListCard>
+      <ListRow
+        icon="receipt-outline"
+        title={counterparty || t(`accounts.kinds.${kind}`)}
+        subtitle={formatDate(date, "dateTime")}
+        value={formatMoney(amount, currency, { signed: true })}
+      />
+    </ListCard>
+  );
+}

@@ -1,0 +1,10 @@
+import * as Linking from "expo-linking";
+
+export interface DialerAdapter {
+  /** Hands `phone` to the phone app. Rejects on a device that cannot call. */
+  dialNumber(phone: string): Promise<unknown>;
+}
+
+export const dialer: DialerAdapter = {
+  dialNumber: (phone) => Linking.openURL(`tel:${phone.replaceAll(" ", "")}`),
+};

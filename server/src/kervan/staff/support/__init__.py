@@ -1,0 +1,1 @@
+"""What support staff do for a customer."""
