@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { getErrorMessage } from "@/lib/i18n/errorMessage";
+import { isHelpError, showHelp } from "@/lib/support/help";
 import { getTint, type Tone, useTheme } from "@/styles/theme";
 import { radius, space } from "@/styles/tokens";
 
@@ -38,10 +39,17 @@ export function Banner({ message, tone = "info", icon, action }: BannerProps) {
   );
 }
 
+/** For a `message` that sends the customer to the bank. */
+export function HelpBanner(props: Omit<BannerProps, "action">) {
+  const { t } = useTranslation();
+  return <Banner action={{ label: t("support.help.open"), onPress: showHelp }} {...props} />;
+}
+
 /** Shows nothing without an `error`. */
 export function ErrorBanner({ error, onRetry }: { error: unknown; onRetry?: () => void }) {
   const { t } = useTranslation();
   if (!error) return null;
+  if (isHelpError(error)) return <HelpBanner tone="negative" message={getErrorMessage(error)} />;
   const action = onRetry && { label: t("common.retry"), onPress: () => onRetry() };
   return <Banner tone="negative" message={getErrorMessage(error)} action={action} />;
 }

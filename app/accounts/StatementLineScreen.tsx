@@ -60,6 +60,14 @@ export function StatementLineScreen({ navigation, route }: ScreenProps<"Statemen
           </QueryView>
         )}
       </QueryView>
+      {line.data && (
+        <Button
+          variant="text"
+          icon="flag-outline"
+          label={t("support.form.fromTransaction")}
+          onPress={() => navigation.navigate("SupportCaseForm", { line: { accountId, lineId } })}
+        />
+      )}
     </Screen>
   );
 }

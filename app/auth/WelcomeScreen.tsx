@@ -22,6 +22,7 @@ const PUBLIC_LINKS = [
   { route: "Map", icon: "location-outline", label: "auth.welcome.map" },
   { route: "Rates", icon: "trending-up-outline", label: "auth.welcome.rates" },
   { route: "Calculators", icon: "calculator-outline", label: "auth.welcome.calculators" },
+  { route: "Help", icon: "help-circle-outline", label: "support.help.title" },
 ] as const;
 
 function toggleLanguage() {

@@ -115,6 +115,12 @@ export function useMenuSections() {
           isVisible: !isCorporate,
         },
         { route: "Map", icon: "location-outline", label: "common.menu.map", isVisible: true },
+        {
+          route: "Help",
+          icon: "help-circle-outline",
+          label: "support.help.title",
+          isVisible: true,
+        },
       ],
     },
   ] as const;

@@ -17,6 +17,7 @@ import { profileScreens } from "@/app/profile/screens";
 import { qrScreens } from "@/app/qr/screens";
 import { savedScreens } from "@/app/saved/screens";
 import { scheduledScreens } from "@/app/scheduled/screens";
+import { supportScreens } from "@/app/support/screens";
 import { transfersScreens } from "@/app/transfers/screens";
 import { zakatScreens } from "@/app/zakat/screens";
 
@@ -41,6 +42,7 @@ export const screenDefinitions = [
   ...qrScreens,
   ...savedScreens,
   ...scheduledScreens,
+  ...supportScreens,
   ...transfersScreens,
   ...zakatScreens,
 ];

@@ -18,6 +18,7 @@ import type { ProfileRoutes } from "@/app/profile/screens";
 import type { QrRoutes } from "@/app/qr/screens";
 import type { SavedRoutes } from "@/app/saved/screens";
 import type { ScheduledRoutes } from "@/app/scheduled/screens";
+import type { SupportRoutes } from "@/app/support/screens";
 import type { TransfersRoutes } from "@/app/transfers/screens";
 import type { ZakatRoutes } from "@/app/zakat/screens";
 
@@ -48,6 +49,7 @@ export type RootRoutes = { Tabs: NavigatorScreenParams<TabRoutes> | undefined } 
   QrRoutes &
   SavedRoutes &
   ScheduledRoutes &
+  SupportRoutes &
   TransfersRoutes &
   ZakatRoutes;
 

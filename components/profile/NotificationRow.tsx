@@ -20,6 +20,8 @@ const TARGET_ICONS: Record<NonNullable<Notification["target"]>, IconName> = {
   financing: "document-text-outline",
   card: "card-outline",
   gold_order: "cube-outline",
+  support_case: "chatbubbles-outline",
+  help: "shield-checkmark-outline",
   rate: "trending-up-outline",
   scheduled_transfer: "calendar-outline",
   bulk_payment: "albums-outline",

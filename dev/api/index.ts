@@ -47,6 +47,7 @@ export function createInMemoryApi() {
   app.get("/configuration", () =>
     respondWith<Schemas["ConfigurationResponse"]>({
       bankCode: "09990",
+      supportPhone: "0850 000 00 00",
       fastLimit: "100000.00",
       atmNoteSize: 10,
       sessionIdleSeconds: 300,

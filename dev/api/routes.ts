@@ -19,6 +19,7 @@ import { createQrRoutes } from "./qr";
 import { createSavedRoutes } from "./saved";
 import { createScheduledRoutes } from "./scheduled";
 import type { BankState } from "./state";
+import { createSupportRoutes } from "./support";
 import { createTransfersRoutes } from "./transfers";
 import { createZakatRoutes } from "./zakat";
 
@@ -41,6 +42,7 @@ export const routeFactories: ((state: BankState) => Hono)[] = [
   createQrRoutes,
   createSavedRoutes,
   createScheduledRoutes,
+  createSupportRoutes,
   createTransfersRoutes,
   createZakatRoutes,
 ];

@@ -5,6 +5,7 @@ import { biometrics } from "./biometrics";
 import { cipher } from "./cipher";
 import { crashReports } from "./crashReports";
 import { datePicker } from "./datePicker";
+import { dialer } from "./dialer";
 import { documentPicker } from "./documentPicker";
 import { files } from "./files";
 import { idCamera } from "./idCamera";
@@ -28,6 +29,7 @@ export const standInDevice: Device = {
   cipher,
   crashReports,
   datePicker,
+  dialer,
   documentPicker,
   files,
   idCamera,

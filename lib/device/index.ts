@@ -3,6 +3,7 @@ import { biometrics } from "./biometrics";
 import { cipher } from "./cipher";
 import { crashReports } from "./crashReports";
 import { datePicker } from "./datePicker";
+import { dialer } from "./dialer";
 import { documentPicker } from "./documentPicker";
 import { files } from "./files";
 import { idCamera } from "./idCamera";
@@ -26,6 +27,7 @@ export const phoneDevice = {
   cipher,
   crashReports,
   datePicker,
+  dialer,
   documentPicker,
   files,
   idCamera,

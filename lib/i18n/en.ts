@@ -17,6 +17,7 @@ import { en as profile } from "./profile/en";
 import { en as qr } from "./qr/en";
 import { en as saved } from "./saved/en";
 import { en as scheduled } from "./scheduled/en";
+import { en as support } from "./support/en";
 import { en as transfers } from "./transfers/en";
 import { en as zakat } from "./zakat/en";
 
@@ -40,6 +41,7 @@ export const en = {
   qr,
   saved,
   scheduled,
+  support,
   transfers,
   zakat,
 };

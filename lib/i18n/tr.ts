@@ -17,6 +17,7 @@ import { tr as profile } from "./profile/tr";
 import { tr as qr } from "./qr/tr";
 import { tr as saved } from "./saved/tr";
 import { tr as scheduled } from "./scheduled/tr";
+import { tr as support } from "./support/tr";
 import { tr as transfers } from "./transfers/tr";
 import { tr as zakat } from "./zakat/tr";
 
@@ -40,6 +41,7 @@ export const tr = {
   qr,
   saved,
   scheduled,
+  support,
   transfers,
   zakat,
 };

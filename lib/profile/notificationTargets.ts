@@ -22,6 +22,8 @@ export function findDestination(
     financing: { name: "FinancingDetail", params: { financingId: id } },
     card: { name: "Cards", params: { cardId: id } },
     gold_order: { name: "GoldOrderDetail", params: { goldOrderId: id } },
+    support_case: { name: "SupportCase", params: { caseId: id } },
+    help: { name: "Help", params: undefined },
     rate: { name: "RateDetail", params: { currency: id as Currency } },
     scheduled_transfer: { name: "ScheduledTransferDetail", params: { scheduledTransferId: id } },
     bulk_payment: { name: "BulkPaymentDetail", params: { bulkPaymentId: id } },

@@ -21,6 +21,7 @@ class DevServices(Services):
             hash_key=DEVELOPMENT_SECRET,
             encryption_key=DEVELOPMENT_SECRET,
             core_callback_secret=DEVELOPMENT_SECRET,
+            support_phone="0850 000 00 00",
             # Every request comes from one address here, at any hour.
             address_requests_per_second=UNLIMITED,
             hourly_signed_out_sms_limit=UNLIMITED,

@@ -36,6 +36,7 @@ from kervan.rates.router import router as rates_router
 from kervan.saved_transactions.router import router as saved_transactions_router
 from kervan.scheduled_transfers.account_closing import require_no_active_schedule
 from kervan.scheduled_transfers.router import router as scheduled_transfers_router
+from kervan.support_cases.router import router as support_cases_router
 from kervan.trading.router import router as trading_router
 from kervan.transfers.router import router as transfers_router
 from kervan.zakat.router import router as zakat_router
@@ -76,6 +77,7 @@ ROUTERS: list[APIRouter] = [
     rates_router,
     saved_transactions_router,
     scheduled_transfers_router,
+    support_cases_router,
     trading_router,
     transfers_router,
     zakat_router,

@@ -24,19 +24,22 @@ from kervan.staff.pages import (
     holidays,
     onboarding,
     reconciliation,
+    support_cases,
     trial_balance,
 )
 from kervan.staff.rate_changes import RATE_CHANGE
 from kervan.staff.shell import router as staff_shell_router
+from kervan.staff.support.disputes import DISPUTE_UPHOLDING
 from kervan.transfers.internal_router import router as transfers_router
 
 # In the order of the console's menu.
 STAFF_PAGES: list[StaffPage] = [
+    customers.PAGE,
+    support_cases.PAGE,
+    approvals.PAGE,
     onboarding.PAGE,
     financing.PAGE,
     gold_orders.PAGE,
-    customers.PAGE,
-    approvals.PAGE,
     reconciliation.PAGE,
     trial_balance.PAGE,
     financing_rates.PAGE,
@@ -45,6 +48,7 @@ STAFF_PAGES: list[StaffPage] = [
 
 # The changes that a second employee approves.
 APPROVAL_KINDS: list[ApprovalKind[Any]] = [
+    DISPUTE_UPHOLDING,
     HOLIDAY_DECLARATION,
     HOLIDAY_REVOCATION,
     RATE_CHANGE,

@@ -2,6 +2,7 @@
 
 from sqlalchemy import MetaData
 
+import kervan.auth.access_blocks
 import kervan.auth.models
 import kervan.branch_cash.models
 import kervan.bulk_payments.models
@@ -32,6 +33,7 @@ import kervan.saved_transactions.models
 import kervan.scheduled_transfers.models
 import kervan.staff.models
 import kervan.staff_approvals.models
+import kervan.support_cases.models
 import kervan.trading.models
 import kervan.transfers.models
 import kervan.trial_balance.models

@@ -2,6 +2,7 @@ from datetime import timedelta
 
 from sqlalchemy import bindparam, delete, update
 
+from kervan.auth.access_blocks import require_open_access
 from kervan.auth.actor import SELECT_ACTORS, Actor, build_actor
 from kervan.auth.errors import PasswordChangeRequiredError
 from kervan.auth.models import Challenge, User, UserSession
@@ -25,6 +26,7 @@ SELECT_SESSION = (
 def start_session(transaction: Transaction, user_id: str, device_id: str | None = None) -> str:
     """End the user's previous session and return the token of a new one."""
     transaction.get_record(User, user_id, lock=True)
+    require_open_access(transaction, user_id)
     end_sessions(transaction, user_id)
     token = generate_token()
     now = transaction.now

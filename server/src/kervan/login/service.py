@@ -1,6 +1,7 @@
 from dataclasses import replace
 from datetime import timedelta
 
+from kervan.auth.access_blocks import require_open_access
 from kervan.auth.actor import Actor, load_actor, record_user_action
 from kervan.auth.challenges import SmsRecipient, consume_challenge, send_challenge
 from kervan.auth.errors import OtpExpiredError, OtpInvalidError
@@ -85,6 +86,7 @@ def _send_login_challenge(
     user = transaction.get_record(User, verified_user.id, lock=True)
     if user.password_hash != verified_user.password_hash:
         raise InvalidCredentialsError("the password changed while it was being verified")
+    require_open_access(transaction, user.id)
     issued_at = user.temporary_password_issued_at
     lifetime = timedelta(hours=transaction.settings.temporary_password_ttl_hours)
     if issued_at is not None and issued_at + lifetime <= transaction.now:

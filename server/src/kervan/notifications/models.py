@@ -25,6 +25,8 @@ class NotificationTarget(StrEnum):
     FINANCING = "financing"
     CARD = "card"
     GOLD_ORDER = "gold_order"
+    SUPPORT_CASE = "support_case"
+    HELP = "help"
     RATE = "rate"
     SCHEDULED_TRANSFER = "scheduled_transfer"
     BULK_PAYMENT = "bulk_payment"

@@ -2,6 +2,7 @@
 
 from sqlalchemy import delete, select
 
+from kervan.auth.access_blocks import require_open_access
 from kervan.auth.models import SecurityPeriodReason, User
 from kervan.auth.password_rules import hash_new_password
 from kervan.auth.passwords import list_recent_password_hashes
@@ -62,6 +63,7 @@ def _lock_reset(transaction: Transaction, reset_token: str) -> tuple[PasswordRes
     if reset is not None and reset.expires_at > transaction.now:
         user = transaction.get_record(User, reset.user_id, lock=True)
         if user.is_active and reset.phone == get_reset_phone(user):
+            require_open_access(transaction, user.id)
             return reset, user
     raise PasswordResetExpiredError("reset_token is unknown or has expired")
 

@@ -1,6 +1,14 @@
 """The permission table. A new route needs a RouteCase in one of these modules."""
 
-from tests.permissions.cases import accounts, companies, financing, identity, markets, payments
+from tests.permissions.cases import (
+    accounts,
+    companies,
+    financing,
+    identity,
+    markets,
+    payments,
+    support,
+)
 
 CASE_GROUPS = {
     "accounts": accounts.CASES,
@@ -9,5 +17,6 @@ CASE_GROUPS = {
     "identity": identity.CASES,
     "markets": markets.CASES,
     "payments": payments.CASES,
+    "support": support.CASES,
 }
 ROUTE_CASES = [case for cases in CASE_GROUPS.values() for case in cases]

@@ -12,6 +12,7 @@ class ConfigurationResponse(Schema):
     """The settings that the app needs."""
 
     bank_code: str
+    support_phone: str | None
     fast_limit: Amount
     atm_note_size: int
     session_idle_seconds: int

@@ -8,6 +8,7 @@ from kervan.common.settings.markets import MarketSettings
 from kervan.common.settings.onboarding import OnboardingSettings
 from kervan.common.settings.runtime import RuntimeSettings
 from kervan.common.settings.sign_in import SignInSettings
+from kervan.common.settings.support import SupportSettings
 from kervan.common.settings.transfers import TransferSettings
 from kervan.common.settings.zakat import ZakatSettings
 
@@ -22,6 +23,7 @@ class Settings(
     MarketSettings,
     FinancingSettings,
     OnboardingSettings,
+    SupportSettings,
     ZakatSettings,
 ):
     pass
