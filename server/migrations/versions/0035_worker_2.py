@@ -1,8 +1,11 @@
-"""Reserved."""
+"""Let the daily ledger check start where the last one ended."""
+
+import sqlalchemy as sa
+from alembic import op
 
 revision = "0035"
 down_revision = "0034"
 
 
 def upgrade() -> None:
-    pass
+    op.add_column("ledger_checks", sa.Column("checked_posting_id", sa.BigInteger()))

@@ -3,10 +3,10 @@
 from collections.abc import Sequence
 from datetime import datetime
 from decimal import Decimal
-from functools import lru_cache
+from functools import cache
 from typing import Any
 
-from sqlalchemy import Select, bindparam, select
+from sqlalchemy import CompoundSelect, and_, bindparam, func, literal, select, union_all
 
 from kervan.common.database.transaction import Transaction
 from kervan.common.money import ZERO
@@ -27,32 +27,34 @@ def get_balances_before(
         if account.last_posted_at is not None and account.last_posted_at >= min(times)
     ]
     if changed_ids:
-        parameters: dict[str, object] = {
-            **{f"account_{index}": account_id for index, account_id in enumerate(changed_ids)},
-            **{f"time_{index}": time for index, time in enumerate(times)},
-        }
-        statement = _build_balance_select(len(changed_ids), len(times))
-        values = iter(transaction.execute(statement, **parameters).one())
-        for account_id in changed_ids:
-            balances[account_id] = [next(values) or ZERO for _ in times]
+        balances |= {account_id: [ZERO] * len(times) for account_id in changed_ids}
+        parameters = {f"time_{index}": time for index, time in enumerate(times)}
+        statement = _build_balance_select(len(times))
+        rows = transaction.execute(statement, account_ids=changed_ids, **parameters)
+        for time_index, account_id, balance in rows:
+            balances[account_id][time_index] = balance
     return balances
 
 
-@lru_cache(maxsize=64)
-def _build_balance_select(account_count: int, time_count: int) -> Select[*tuple[Any, ...]]:
-    """One subquery per account and time. MySQL seeks only if both values are constants."""
-    return select(
-        *(
-            select(Posting.balance_after)
+@cache
+def _build_balance_select(time_count: int) -> CompoundSelect[*tuple[Any, ...]]:
+    """One branch per time. MySQL answers each `max` with one index seek per account."""
+    is_selected = Posting.account_id.in_(bindparam("account_ids", expanding=True))
+    branches = []
+    for index in range(time_count):
+        latest = (
+            select(Posting.account_id, func.max(Posting.posted_at).label("posted_at"))
             .with_hint(Posting, STATEMENT_INDEX_HINT)
-            .where(
-                Posting.account_id == bindparam(f"account_{account_index}"),
-                Posting.posted_at < bindparam(f"time_{time_index}"),
-            )
-            .order_by(Posting.posted_at.desc())
-            .limit(1)
-            .scalar_subquery()
-            for account_index in range(account_count)
-            for time_index in range(time_count)
+            .where(is_selected, Posting.posted_at < bindparam(f"time_{index}"))
+            .group_by(Posting.account_id)
+            .subquery()
         )
-    )
+        is_latest = and_(
+            Posting.account_id == latest.c.account_id, Posting.posted_at == latest.c.posted_at
+        )
+        branches.append(
+            select(literal(index), Posting.account_id, Posting.balance_after).join(
+                latest, is_latest
+            )
+        )
+    return union_all(*branches)

@@ -24,6 +24,8 @@ TransactionFunction = Callable[Concatenate[Transaction, P], ResultT]
 
 MAX_DEADLOCK_RETRY_COUNT = 4
 PASSWORD_THREAD_COUNT = 2
+# A job tries a locked record again later, rather than keep other records from its thread.
+JOB_LOCK_WAIT_SECONDS = 2
 
 
 class Services:
@@ -31,8 +33,11 @@ class Services:
         self.settings = settings
         self.clock = clock
         self.gateways = gateways
-        self.engine = create_database_engine(settings)
-        self.request_engine = create_request_engine(settings)
+        self.engine = create_database_engine(settings, JOB_LOCK_WAIT_SECONDS)
+        # MySQL would go on waiting for a lock after the request has timed out.
+        request_lock_wait_seconds = max(1, int(settings.database_timeout_seconds) - 1)
+        self.request_engine = create_request_engine(settings, request_lock_wait_seconds)
+        self._transaction_pool = ThreadPool("transaction", thread_count=4, max_waiting_count=32)
         self.image_pool = ThreadPool("image", thread_count=1, max_waiting_count=15)
         self.spreadsheet_pool = ThreadPool("spreadsheet", thread_count=1, max_waiting_count=15)
         self.sms_pool = ThreadPool("SMS", thread_count=32, max_waiting_count=64)
@@ -59,6 +64,14 @@ class Services:
         if sms_messages:
             await self.sms_pool.run_function(self._send_sms_messages, sms_messages)
         return result
+
+    async def run_long_transaction(
+        self, function: TransactionFunction[P, ResultT], /, *args: P.args, **kwargs: P.kwargs
+    ) -> ResultT:
+        """`run_in_transaction` in a thread, for a `function` that computes over many rows."""
+        return await self._transaction_pool.run_function(
+            self.run_in_transaction_sync, function, *args, **kwargs
+        )
 
     def run_in_transaction_sync(
         self, function: TransactionFunction[P, ResultT], /, *args: P.args, **kwargs: P.kwargs

@@ -1,8 +1,14 @@
+import asyncio
+from functools import cache
+from threading import Thread
 from typing import TypeVar
 
+import anyio
 import httpx2
 from pydantic import BaseModel, ConfigDict, SecretStr, ValidationError
 from pydantic.alias_generators import to_camel
+
+LOOPBACK = "127.0.0.1"
 
 
 class GatewayError(Exception):
@@ -23,24 +29,44 @@ class GatewayMessage(BaseModel):
 MessageT = TypeVar("MessageT", bound=GatewayMessage)
 
 
+@cache
+def _start_event_loop() -> asyncio.AbstractEventLoop:
+    """All gateway calls run on this loop, because only an async call can be cancelled."""
+    loop = asyncio.new_event_loop()
+    Thread(target=loop.run_forever, name="gateways", daemon=True).start()
+    return loop
+
+
 class HttpService:
     """A JSON service behind a bearer token."""
 
     def __init__(self, base_url: str, api_key: SecretStr, timeout_seconds: float) -> None:
-        self._client = httpx2.Client(
+        self._timeout_seconds = timeout_seconds
+        self._loop = _start_event_loop()
+        self._client = httpx2.AsyncClient(
             base_url=base_url,
             headers={"Authorization": f"Bearer {api_key.get_secret_value()}"},
-            timeout=timeout_seconds,
+            # It would apply to each read, so a response that trickles in would never time out.
+            timeout=None,
+            # HTTP_PROXY would receive a loopback call, with its codes and PINs in clear.
+            trust_env=httpx2.URL(base_url).host != LOOPBACK,
         )
 
     def send_request(self, method: str, path: str, body: GatewayMessage | None = None) -> bytes:
+        """Block for at most `timeout_seconds`, from the name lookup to the last byte."""
         json = None if body is None else body.model_dump(mode="json")
+
+        async def send_within_deadline() -> httpx2.Response:
+            with anyio.fail_after(self._timeout_seconds):
+                return await self._client.request(method, path, json=json)
+
         try:
-            return self._client.request(method, path, json=json).raise_for_status().content
+            call = asyncio.run_coroutine_threadsafe(send_within_deadline(), self._loop)
+            return call.result().raise_for_status().content
         except httpx2.HTTPStatusError as error:
             status = error.response.status_code
             raise GatewayError(f"{method} {path} failed with status={status}", status) from error
-        except httpx2.HTTPError as error:
+        except (httpx2.HTTPError, TimeoutError) as error:
             raise GatewayError(f"{method} {path} failed with {type(error).__name__}") from error
 
     def fetch_message(

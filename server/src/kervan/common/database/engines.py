@@ -6,28 +6,39 @@ from typing import Any
 from sqlalchemy import URL, Dialect, Engine, create_engine, event, make_url
 from sqlalchemy.engine.interfaces import DBAPIConnection
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
+from sqlalchemy.util import asbool
 
 from kervan.common.settings.runtime import DatabaseSettings
 
 CONNECTION_RECYCLE_SECONDS = 1800
-CONNECT_ARGUMENTS = {"charset": "utf8mb4", "connect_timeout": 3}
 LOCAL_HOSTS = (None, "localhost", "127.0.0.1", "::1")
+# MySQL's default.
+DEFAULT_LOCK_WAIT_SECONDS = 50
 
 
-def create_database_engine(settings: DatabaseSettings) -> Engine:
+def create_database_engine(
+    settings: DatabaseSettings, lock_wait_seconds: int = DEFAULT_LOCK_WAIT_SECONDS
+) -> Engine:
+    url = make_url(settings.database_url.get_secret_value())
+    context = create_tls_context(url)
+    # PyMySQL would otherwise encrypt without verifying.
+    tls_arguments = {"ssl": context} if context else {"ssl_disabled": True}
     return create_engine(
-        _get_url(settings, "mysql+pymysql"),
-        connect_args=CONNECT_ARGUMENTS,
+        _build_driver_url(url, "mysql+pymysql"),
+        connect_args=_build_connect_arguments(lock_wait_seconds) | tls_arguments,
         **_get_engine_options(settings),
     )
 
 
-def create_request_engine(settings: DatabaseSettings) -> AsyncEngine:
+def create_request_engine(settings: DatabaseSettings, lock_wait_seconds: int) -> AsyncEngine:
     """Its connections belong to the event loop that opens them."""
-    url = _get_url(settings, "mysql+asyncmy")
+    url = make_url(settings.database_url.get_secret_value())
+    context = create_tls_context(url)
+    # Without TLS, MySQL takes a password only under its public key.
+    tls_arguments = {"ssl": context} if context else {"allow_public_key_retrieval": True}
     engine = create_async_engine(
-        url,
-        connect_args=CONNECT_ARGUMENTS | get_default_tls_arguments(url),
+        _build_driver_url(url, "mysql+asyncmy"),
+        connect_args=_build_connect_arguments(lock_wait_seconds) | tls_arguments,
         # A request's own timeout covers its wait for a connection.
         pool_timeout=None,
         **_get_engine_options(settings),
@@ -46,22 +57,38 @@ def _open_connection(
         raise ConnectionResetError("the database reset the connection") from error
 
 
-def get_default_tls_arguments(url: URL) -> dict[str, object]:
-    """Encrypt the connection to another host. Unlike PyMySQL, asyncmy does not unless told to."""
-    if any(name.startswith("ssl_") for name in url.query):
-        return {}
-    if url.host in LOCAL_HOSTS:
-        # Without TLS, MySQL takes a password only under its public key.
-        return {"allow_public_key_retrieval": True}
-    context = ssl.SSLContext(ssl.PROTOCOL_TLS_CLIENT)
-    # MySQL's own certificate is self-signed, so verifying it needs `ssl_ca` in the URL.
-    context.check_hostname = False
-    context.verify_mode = ssl.CERT_NONE
-    return {"ssl": context}
+def create_tls_context(url: URL) -> ssl.SSLContext | None:
+    """Verify another host's certificate, against `ssl_ca` or else the system's authorities.
+
+    The two drivers read the URL's `ssl_` options differently, so both get this context instead.
+    """
+    options = {name: str(value) for name, value in url.query.items() if name.startswith("ssl_")}
+    if asbool(options.get("ssl_disabled", False)) or (url.host in LOCAL_HOSTS and not options):
+        return None
+    context = ssl.create_default_context(
+        cafile=options.get("ssl_ca"), capath=options.get("ssl_capath")
+    )
+    # The certificate that MySQL generates names no host, and fails the strict checks.
+    context.check_hostname = asbool(options.get("ssl_check_hostname", True))
+    context.verify_flags &= ~ssl.VERIFY_X509_STRICT
+    if "ssl_cert" in options:
+        context.load_cert_chain(options["ssl_cert"], options.get("ssl_key"))
+    if "ssl_cipher" in options:
+        context.set_ciphers(options["ssl_cipher"])
+    return context
 
 
-def _get_url(settings: DatabaseSettings, driver_name: str) -> URL:
-    return make_url(settings.database_url.get_secret_value()).set(drivername=driver_name)
+def _build_driver_url(url: URL, driver_name: str) -> URL:
+    tls_option_names = [name for name in url.query if name.startswith("ssl_")]
+    return url.set(drivername=driver_name).difference_update_query(tls_option_names)
+
+
+def _build_connect_arguments(lock_wait_seconds: int) -> dict[str, object]:
+    return {
+        "charset": "utf8mb4",
+        "connect_timeout": 3,
+        "init_command": f"SET innodb_lock_wait_timeout = {lock_wait_seconds}",
+    }
 
 
 def _get_engine_options(settings: DatabaseSettings) -> dict[str, Any]:

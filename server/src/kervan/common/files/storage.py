@@ -46,7 +46,10 @@ def reencode_image(content: bytes, max_side: int, *, square: bool = False) -> by
         original = Image.open(io.BytesIO(content), formats=["JPEG", "PNG", "WEBP"])
         if original.width * original.height > MAX_IMAGE_PIXEL_COUNT:
             raise ImageTooLargeError(f"size={original.size} exceeds {MAX_IMAGE_PIXEL_COUNT} pixels")
-        image = ImageOps.exif_transpose(original).convert("RGB")
+        # A JPEG is decoded at the smallest scale that still covers the result.
+        original.draft("RGB", (max_side, max_side))
+        ImageOps.exif_transpose(original, in_place=True)
+        image = original.convert("RGB")
     except Image.DecompressionBombError as error:
         raise ImageTooLargeError(f"the image exceeds {MAX_IMAGE_PIXEL_COUNT} pixels") from error
     except (OSError, ValueError, SyntaxError) as error:

@@ -1,5 +1,7 @@
 """What the customer app and the internal app share."""
 
+import gc
+import sys
 from collections.abc import AsyncIterator, Sequence
 from contextlib import asynccontextmanager
 from typing import Annotated
@@ -12,6 +14,9 @@ from kervan.common.http.admission import AdmissionMiddleware
 from kervan.common.http.problems import add_problem_handlers
 from kervan.common.http.request_middleware import RequestMiddleware
 from kervan.common.services import Services
+
+# How long a thread that computes may keep the event loop waiting. Python's default is 0.005.
+THREAD_SWITCH_SECONDS = 0.0005
 
 
 async def get_services(request: Request) -> Services:
@@ -32,7 +37,10 @@ async def check_readiness(services: AppServices) -> None:
 
 
 @asynccontextmanager
-async def close_connections_on_shutdown(app: FastAPI) -> AsyncIterator[None]:
+async def manage_process(app: FastAPI) -> AsyncIterator[None]:
+    sys.setswitchinterval(THREAD_SWITCH_SECONDS)
+    # A full collection stops every request, and would spend most of its time on the loaded code.
+    gc.freeze()
     yield
     await app.state.services.request_engine.dispose()
 
@@ -42,7 +50,7 @@ def create_web_app(title: str, routers: Sequence[APIRouter]) -> FastAPI:
         title=title,
         version="1.2.0",
         openapi_url=None,
-        lifespan=close_connections_on_shutdown,
+        lifespan=manage_process,
         generate_unique_id_function=lambda route: route.name,
     )
     add_problem_handlers(app)
