@@ -1,12 +1,6 @@
-from prometheus_client.parser import text_string_to_metric_families
-
 from kervan.common.idempotency import IdempotencyRecord
 from kervan.ledger.models import Account, LedgerCheck
-
-
-def read_metrics(bank):
-    families = text_string_to_metric_families(bank.internal_client.get("/metrics").text)
-    return {family.name: family.samples[0].value for family in families}
+from tests.support.metrics import read_metrics
 
 
 def test_metrics_report_the_age_of_the_outbox(bank):

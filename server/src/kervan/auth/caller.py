@@ -45,6 +45,21 @@ class Caller:
 
         return await self.services.run_in_transaction(run_as_actor)
 
+    async def run_long_action(
+        self,
+        capability: Capability,
+        function: ActorFunction[P, ResultT],
+        /,
+        *args: P.args,
+        **kwargs: P.kwargs,
+    ) -> ResultT:
+        """`run_action` for a `function` that would keep the event loop busy with many rows."""
+        return await self.services.run_long_transaction(
+            lambda transaction: function(
+                transaction, authorize_token(transaction, self.token, capability), *args, **kwargs
+            )
+        )
+
     async def run_idempotent_action(
         self,
         capability: Capability,

@@ -36,7 +36,7 @@ async def upload_file(
     if not rows:
         raise FileEmptyError("the file has only a total row")
     file_name = normalize_line(file_name)[:MAX_NAME_LENGTH]
-    return await caller.run_action(Capability.PAY, _insert_draft, account_id, file_name, rows)
+    return await caller.run_long_action(Capability.PAY, _insert_draft, account_id, file_name, rows)
 
 
 def get_row_problem(error: ApiError) -> RowProblem:

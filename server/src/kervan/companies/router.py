@@ -22,7 +22,7 @@ router = APIRouter(prefix="/company", tags=["company"])
 
 @router.get("/users")
 async def list_company_users(caller: SignedInCaller) -> Page[CompanyUserResponse]:
-    return await caller.run_action(Capability.MANAGE_USERS, service.list_users)
+    return await caller.run_long_action(Capability.MANAGE_USERS, service.list_users)
 
 
 @router.post("/users/challenge")

@@ -157,3 +157,5 @@ class LedgerCheck(Entity, kw_only=True):
     started_at: Mapped[datetime] = mapped_column(index=True)
     # None until it has finished.
     violation_count: Mapped[int | None] = mapped_column(default=None)
+    # If it found no violation, the next check starts after this posting.
+    checked_posting_id: Mapped[int | None] = mapped_column(BigInteger, default=None)
