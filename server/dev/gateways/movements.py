@@ -12,6 +12,7 @@ from kervan.gateways.movements import Movement, MovementCancellation, MovementCh
 MOVEMENTS = "movements"
 # By reference: whether the first of a submission and a cancellation was the submission.
 OUTCOMES = "movement_outcomes"
+CAPTURES = "card_captures"
 ATM_ORDER_KINDS = "atm_order_kinds"
 
 
@@ -83,8 +84,12 @@ class MovementStandIn(StandIn):
                 self.record_movement(reference, MovementChannel.INTERBANK, amount)
             case ["payments", "returns"]:
                 self._record_return(reference)
-            case ["card-authorizations"]:
+            case ["card-authorizations" | "card-captures"] if not payload.get("isPreAuthorization"):
                 self.record_movement(reference, MovementChannel.CARD, -amount)
+                if path.endswith("captures"):
+                    self.store.add_value(CAPTURES, reference, {"reference": reference})
+            case ["card-reversals"]:
+                self._record_reversal(reference, payload["purchaseReference"])
             case ["card-refunds"]:
                 self.record_movement(reference, MovementChannel.CARD, amount)
             case ["atm-sessions", session_reference, "completed"]:
@@ -97,6 +102,13 @@ class MovementStandIn(StandIn):
         if payment := self.store.find_value(MOVEMENTS, reference):
             amount, key = -Decimal(payment["amount"]), f"{reference}/return"
             self.record_movement(reference, MovementChannel.INTERBANK, amount, key=key)
+
+    def _record_reversal(self, reference: str, purchase_reference: str) -> None:
+        """A pre-authorisation booked nothing, and a captured purchase stays."""
+        purchase = self.store.find_value(MOVEMENTS, purchase_reference)
+        if purchase and not self.store.find_value(CAPTURES, purchase_reference):
+            amount, key = -Decimal(purchase["amount"]), f"{purchase_reference}/reversal"
+            self.record_movement(reference, MovementChannel.CARD, amount, key=key)
 
     def _record_atm_completion(self, reference: str, amount: Decimal) -> None:
         if order := self.store.find_value(ATM_ORDER_KINDS, reference):

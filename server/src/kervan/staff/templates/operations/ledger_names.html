@@ -4,6 +4,8 @@
   "tax": t("Ödenecek vergiler", "Taxes payable"),
   "clearing": t("Bankalararası takas", "Interbank clearing"),
   "card_settlement": t("Kart takası", "Card settlement"),
+  "card_receivable": t("Kart alacakları", "Card receivable"),
+  "card_rewards": t("Kart puanı giderleri", "Card rewards"),
   "fx_position": t("Döviz ve maden pozisyonu", "Currency and metal position"),
   "gold_stock": t("Külçe altın stoku", "Gold bar stock"),
   "participation_pool": t("Katılma havuzu", "Participation pool"),

@@ -1,0 +1,61 @@
+"""The parked messages whose money has left the customer's account, and how each is refunded."""
+
+from collections.abc import Callable
+from dataclasses import dataclass
+from decimal import Decimal
+
+from kervan.common.database.transaction import Transaction
+from kervan.common.jobs.outbox import OutboxMessage
+from kervan.qr.merchants import reverse_payment
+from kervan.qr.models import QrSession, QrSessionKind, QrSessionStatus
+from kervan.qr.sessions import SUBMIT_ORDER_TOPIC
+from kervan.transfers.execution import SUBMIT_PAYMENT_TOPIC, fail_transfer
+from kervan.transfers.models import Transfer, TransferStatus
+
+
+@dataclass(frozen=True, slots=True)
+class ParkedPayment:
+    id: str
+    reference: str
+    # In TRY.
+    amount: Decimal
+    recipient_name: str
+    # Takes `id`. It locks the payment, and does nothing if that was refunded in the meantime.
+    refund: Callable[[Transaction, str], None]
+
+
+def find_parked_payment(transaction: Transaction, message: OutboxMessage) -> ParkedPayment | None:
+    find_payment = PAYMENT_FINDERS.get(message.topic)
+    if find_payment is None or message.subject_id is None:
+        return None
+    return find_payment(transaction, message.subject_id)
+
+
+def _find_transfer(transaction: Transaction, transfer_id: str) -> ParkedPayment | None:
+    transfer = transaction.get_record(Transfer, transfer_id)
+    if transfer.status is not TransferStatus.SENT:
+        return None
+    return ParkedPayment(
+        transfer.id, transfer.reference, transfer.amount, transfer.to_name, _refund_transfer
+    )
+
+
+def _refund_transfer(transaction: Transaction, transfer_id: str) -> None:
+    fail_transfer(transaction, transaction.get_record(Transfer, transfer_id, lock=True), None)
+
+
+def _find_merchant_payment(transaction: Transaction, session_id: str) -> ParkedPayment | None:
+    """An ATM order has only a hold, which the session's own timeout releases."""
+    session = transaction.get_record(QrSession, session_id)
+    is_paid = session.kind is QrSessionKind.MERCHANT and session.status is QrSessionStatus.COMPLETED
+    if not is_paid or session.amount is None:
+        return None
+    return ParkedPayment(
+        session.id, session.reference, session.amount, session.name, reverse_payment
+    )
+
+
+PAYMENT_FINDERS: dict[str, Callable[[Transaction, str], ParkedPayment | None]] = {
+    SUBMIT_PAYMENT_TOPIC.name: _find_transfer,
+    SUBMIT_ORDER_TOPIC.name: _find_merchant_payment,
+}
