@@ -3,6 +3,7 @@ from dev.gateways.movements import MovementStandIn
 from kervan.common.crypto import hash_token
 from kervan.common.identifiers import get_bank_code
 from kervan.common.settings import Settings
+from kervan.gateways.http import GatewayError
 from kervan.gateways.movements import MovementChannel
 from kervan.gateways.payments import (
     EasyAddressEntry,
@@ -13,11 +14,15 @@ from kervan.gateways.payments import (
 
 # A payment to an IBAN with this ending is rejected, so that the path can be tried by hand.
 REJECTED_IBAN_ENDING = "000000"
+# A payment to an IBAN with this ending gets an error status, and so is parked.
+FAILING_IBAN_ENDING = "999999"
 OWN_BANK_CODE = Settings.model_fields["bank_code"].default
 
 
 class PaymentStandIn(StandIn):
     def submit_payment(self, payment: InterbankPayment) -> PaymentResult:
+        if payment.to_iban.endswith(FAILING_IBAN_ENDING):
+            raise GatewayError("POST /payments failed with status=422", 422)
         self.store.add_value("payments", payment.reference, payment.model_dump(mode="json"))
         if payment.to_iban.endswith(REJECTED_IBAN_ENDING):
             return PaymentResult(status="rejected", reason="account_closed")

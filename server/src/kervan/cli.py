@@ -8,6 +8,7 @@ from threading import Event
 import typer
 
 from kervan.api import build_api
+from kervan.common.command_errors import ErrorReportingGroup
 from kervan.common.database.engines import create_database_engine
 from kervan.common.database.migrations import migrate_database
 from kervan.common.http.openapi import build_openapi_document
@@ -21,7 +22,12 @@ from kervan.staff.commands import commands as staff_commands
 from kervan.trial_balance.commands import commands as trial_balance_commands
 from kervan.worker import Worker
 
-cli = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
+cli = typer.Typer(
+    cls=ErrorReportingGroup,
+    no_args_is_help=True,
+    add_completion=False,
+    pretty_exceptions_enable=False,
+)
 cli.add_typer(ledger_commands)
 cli.add_typer(locations_commands)
 cli.add_typer(reconciliation_commands)

@@ -8,6 +8,7 @@ from itertools import chain, cycle, islice
 from random import Random
 
 from tests.faults.client import Client, RefusedError
+from tests.faults.core_movements import find_reconciliation_differences
 from tests.faults.history import History
 from tests.faults.invariants import find_violations
 from tests.faults.operations import OPERATION_WEIGHTS
@@ -63,6 +64,7 @@ class BankRun:
         self.cluster.services.engine.dispose()
         with self.cluster.services.engine.connect() as connection:
             violations = find_violations(connection, self.history, core)
+        violations += await find_reconciliation_differences(self.cluster)
         return {
             "duration_seconds": round(time.monotonic() - start_time),
             "operation_count": self.history.operation_count,

@@ -45,11 +45,13 @@ class Client:
             signature = sign_callback(settings, timestamp, path, body)
             return {"X-Timestamp": timestamp, "X-Signature": signature}
 
-        return await self._send_repeatedly(
+        answer = await self._send_repeatedly(
             lambda: self._send_until_answered(
                 [self.cluster.internal_app], path, build_headers, body
             )
         )
+        self.cluster.core.movements.record_callback(path, payload, answer)
+        return answer
 
     async def request_proof(self, user, path, marker=None, payload=None):
         challenge = await self.post(user, path, payload)

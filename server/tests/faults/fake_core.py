@@ -9,6 +9,7 @@ from datetime import UTC, datetime
 
 from dev.gateways.rates import simulate_rates
 from kervan.common.identifiers import build_iban
+from tests.faults.core_movements import CoreMovements
 from tests.faults.http_client import CONNECTION_ERRORS, LOOPBACK, encode_head, read_message
 
 REJECTED_IBAN = build_iban("00062", "1000000001")
@@ -40,6 +41,7 @@ class FakeCore:
         self.merchant_results = {}
         self.atm_outcomes = {}
         self.conflicting_references = []
+        self.movements = CoreMovements()
         self.repeated_payment_count = 0
         # Pairs of path and payload, for the internal app.
         self.callbacks = asyncio.Queue()
@@ -60,7 +62,9 @@ class FakeCore:
         self.authorizations.add(headers["authorization"])
         fault = self._choose_fault(path)
         if fault != "error_before_effect":
-            result = self._handle_request(path, json.loads(body or "{}"))
+            payload = json.loads(body or "{}")
+            result = self._handle_request(path, payload)
+            self.movements.record_request(path, payload, result)
         if fault == "timeout_after_effect":
             await reader.read()
         if fault in ("timeout_after_effect", "disconnect_after_effect") or writer.is_closing():
@@ -90,6 +94,8 @@ class FakeCore:
                 return {"status": self.atm_outcomes.setdefault(reference, "cancelled")}
             case ["atm-codes", "resolve"]:
                 return {"atm": ATM}
+            case ["movements", day_or_search]:
+                return self.movements.answer_query(day_or_search, body)
             case ["rates"]:
                 rates = simulate_rates(datetime.now(UTC))
                 return {"items": [rate.model_dump(mode="json") for rate in rates]}

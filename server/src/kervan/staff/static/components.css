@@ -165,6 +165,12 @@ td {
   width: 2.2ch;
   text-align: start;
 }
+.row-actions {
+  display: flex;
+  justify-content: end;
+  gap: 8px;
+  white-space: nowrap;
+}
 .key-figures {
   display: grid;
   grid-template-columns: repeat(auto-fit, minmax(150px, 1fr));
