@@ -1,8 +1,8 @@
 import { keepDigits } from "./text";
 
-/** Drops the spacing and the optional `+90` or `0`, as the server does. */
+/** Drops the spacing and the optional `+90`, `0090` or `0`, as the server does. */
 function getNationalNumber(text: string): string {
-  return keepDigits(text).replace(/^(90)?0?/, "");
+  return keepDigits(text).replace(/^(0090|90)?0?/, "");
 }
 
 export function validatePhone(text: string): boolean {

@@ -1,36 +1,47 @@
-import { StackActions } from "@react-navigation/native";
+import { StackActions, useNavigation } from "@react-navigation/native";
 import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 import type { View } from "react-native";
 
 import type { ScreenProps } from "@/app/navigation/definitions";
+import { Banner } from "@/components/Banner";
 import { Button } from "@/components/Button";
+import { ButtonRow } from "@/components/ButtonRow";
 import { DetailList } from "@/components/DetailList";
 import { LargeAmount } from "@/components/LargeAmount";
+import { MoneyButton } from "@/components/MoneyButton";
 import { QueryView } from "@/components/QueryView";
 import { ResultHeader } from "@/components/ResultHeader";
 import { ResultSkeleton } from "@/components/ResultSkeleton";
 import { Screen } from "@/components/Screen";
 import { ShareableReceipt, ShareReceiptButton } from "@/components/ShareableReceipt";
 import { getLineIcon } from "@/components/accounts/StatementRow";
-import { useHolderName } from "@/lib/accounts/names";
+import { getAccountLabel, useHolderName } from "@/lib/accounts/names";
 import { findReceiptScreen } from "@/lib/accounts/receipts";
-import type { StatementLine } from "@/lib/accounts/statementFilter";
+import type { StatementLineDetail } from "@/lib/accounts/statementLine";
 import { useAccount } from "@/lib/accounts/useAccount";
 import type { Account } from "@/lib/api/types";
 import { useApiQuery } from "@/lib/api/useApiQuery";
 import { useFormat } from "@/lib/i18n/useFormat";
+import { getTransferInputs } from "@/lib/transfers/useTransfer";
 import { formatIban } from "@/utils/iban";
 import { Decimal } from "@/utils/money";
+
+const POLL_MILLISECONDS = 1000;
 
 export function StatementLineScreen({ navigation, route }: ScreenProps<"StatementLine">) {
   const { t } = useTranslation();
   const { accountId, lineId } = route.params;
   const receiptRef = useRef<View>(null);
   const account = useAccount(accountId);
-  const line = useApiQuery("/accounts/{id}/statements/{lineId}", {
-    path: { id: accountId, lineId },
-  });
+  const line = useApiQuery(
+    "/accounts/{id}/statements/{lineId}",
+    { path: { id: accountId, lineId } },
+    {
+      refreshInterval: (data) => (data?.isAwaitingCore ? POLL_MILLISECONDS : 0),
+      dedupingInterval: POLL_MILLISECONDS / 2,
+    },
+  );
   const receiptScreen = line.data && findReceiptScreen(line.data);
   const isOrder = line.data?.subjectType === "gold_order";
 
@@ -44,7 +55,12 @@ export function StatementLineScreen({ navigation, route }: ScreenProps<"Statemen
           }
         />
       )}
-      <ShareReceiptButton receiptRef={receiptRef} reference={lineId} />
+      <ButtonRow>
+        {line.data.isCounterpartyPayable && account.data?.canInitiate && (
+          <SendButton line={line.data} />
+        )}
+        <ShareReceiptButton fill receiptRef={receiptRef} reference={lineId} />
+      </ButtonRow>
     </>
   );
   return (
@@ -72,8 +88,37 @@ export function StatementLineScreen({ navigation, route }: ScreenProps<"Statemen
   );
 }
 
+/** Opens the transfer form for the line's other party, with the same amount. */
+function SendButton({ line }: { line: StatementLineDetail }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isCredit = new Decimal(line.amount).isPositive();
+  const ownTransfer = useApiQuery(
+    "/transfers/{id}",
+    isCredit ? null : { path: { id: line.subjectId } },
+  ).data;
+  // An own transfer also has its Kolay Adres, type and purpose.
+  const params = ownTransfer
+    ? getTransferInputs(ownTransfer)
+    : {
+        fromAccountId: line.accountId,
+        toIban: line.counterpartyIban ?? undefined,
+        toName: line.counterparty,
+        amount: line.amount,
+      };
+  return (
+    <MoneyButton
+      fill
+      variant="secondary"
+      label={t(isCredit ? "transfers.receipt.sendBack" : "transfers.receipt.resend")}
+      disabled={!isCredit && !ownTransfer}
+      onPress={() => navigation.navigate("TransferForm", params)}
+    />
+  );
+}
+
 /** The balance is left out, because this view is shared with other people. */
-function LineDetails({ line, account }: { line: StatementLine; account: Account }) {
+function LineDetails({ line, account }: { line: StatementLineDetail; account: Account }) {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
   const holderName = useHolderName();
@@ -89,16 +134,29 @@ function LineDetails({ line, account }: { line: StatementLine; account: Account 
       >
         <LargeAmount amount={line.amount} currency={account.currency} signed />
       </ResultHeader>
+      {line.isAwaitingCore && (
+        <Banner icon="sync-outline" message={t("transfers.explanations.in_progress")} />
+      )}
       <DetailList
         details={[
           {
             label: t(`accounts.line.${isTransfer ? transferParty : "counterparty"}`),
             value: line.counterparty,
           },
+          {
+            label: t(isCredit ? "transfers.details.senderIban" : "transfers.form.iban"),
+            value: line.counterpartyIban && formatIban(line.counterpartyIban),
+          },
+          {
+            label: t(isCredit ? "transfers.details.senderBank" : "transfers.details.bank"),
+            value: line.counterpartyBankName,
+          },
           { label: t("accounts.line.description"), value: line.description },
+          { label: t("transfers.details.saleReference"), value: line.saleReference },
+          { label: t("transfers.details.invoiceReference"), value: line.invoiceReference },
           { label: t("common.date"), value: formatDate(line.date, "dateTime") },
           { label: t("accounts.detail.holder"), value: holderName },
-          { label: "IBAN", value: formatIban(account.iban) },
+          { label: t("common.account"), value: getAccountLabel(account, t) },
           { label: t("accounts.line.number"), value: line.id },
         ]}
       />

@@ -1,5 +1,5 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
-import { useEffect, useRef } from "react";
+import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 import type { View } from "react-native";
 
@@ -16,21 +16,25 @@ import { ShareableReceipt, ShareReceiptButton } from "@/components/ShareableRece
 import { PaymentDetails } from "@/components/cards/PaymentDetails";
 import { SessionCountdown } from "@/components/qr/SessionCountdown";
 import { getData } from "@/lib/api/client";
-import { useRefreshCustomerData } from "@/lib/api/refresh";
 import { useAction } from "@/lib/api/useAction";
-import { playResultHaptic } from "@/lib/haptics";
-import { type QrSession, useQrSession } from "@/lib/qr/useQrSession";
+import {
+  isAwaitingTerminal,
+  isAwaitingTill,
+  type QrSession,
+  useQrSession,
+} from "@/lib/qr/useQrSession";
 import { useApi } from "@/lib/services";
 import { useHasExpired } from "@/lib/useCountdown";
+import { useOutcomeEffects } from "@/lib/useOutcomeEffects";
 
-/** Waits for the ATM where there is one, and then shows the receipt. */
+/** Waits for the ATM or the till, and then shows the receipt. */
 export function QrResultScreen({ navigation, route }: ScreenProps<"QrResult">) {
   const { t } = useTranslation();
   const api = useApi();
   const { sessionId } = route.params;
   const query = useQrSession(sessionId);
   const status = query.data?.status;
-  useAtmOutcomeEffects(status);
+  useOutcomeEffects(isAwaitingTerminal(query.data), status === "completed");
   const cancellation = useAction(async () => {
     const params = { path: { id: sessionId } };
     await query.mutate(await getData(api.POST("/qr/sessions/{id}/cancel", { params })));
@@ -55,25 +59,13 @@ export function QrResultScreen({ navigation, route }: ScreenProps<"QrResult">) {
       <QueryView query={query} skeleton={<ResultSkeleton />}>
         {(session) => {
           if (session.status === "confirmed") return <WaitingForAtm session={session} />;
+          if (isAwaitingTill(session)) return <WaitingForTill session={session} />;
           if (session.status === "completed") return <Receipt session={session} />;
           return <UnfinishedSession session={session} />;
         }}
       </QueryView>
     </Screen>
   );
-}
-
-/** The ATM's answer changes the balance without any request from the app. */
-function useAtmOutcomeEffects(status: QrSession["status"] | undefined) {
-  const refreshCustomerData = useRefreshCustomerData();
-  const wasWaiting = useRef(false);
-  useEffect(() => {
-    if (wasWaiting.current && status !== "confirmed") {
-      playResultHaptic(status === "completed" ? "success" : "error");
-      refreshCustomerData();
-    }
-    wasWaiting.current = status === "confirmed";
-  }, [status, refreshCustomerData]);
 }
 
 /** A transfer code never reaches this screen. */
@@ -100,6 +92,23 @@ function WaitingForAtm({ session }: { session: QrSession }) {
       ) : (
         <SessionCountdown session={session} />
       )}
+      <SessionDetails session={session} />
+    </>
+  );
+}
+
+function WaitingForTill({ session }: { session: QrSession }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <ResultHeader
+        tone="info"
+        icon="sync-outline"
+        title={t("qr.result.inProgressTitle")}
+        message={t("qr.result.inProgressMessage")}
+      >
+        {session.amount && <LargeAmount amount={session.amount} currency="TRY" />}
+      </ResultHeader>
       <SessionDetails session={session} />
     </>
   );

@@ -27,7 +27,7 @@ export function ScheduleCodeScreen({ navigation, route }: ScreenProps<"ScheduleC
       id: draftId,
       resultScreen: {
         name: "ScheduledTransferDetail",
-        params: { scheduledTransferId: draftId, isNew: true },
+        params: { scheduledTransferId: draftId, result: "created" },
       },
     },
     (header, proof: OtpProof) =>
@@ -47,6 +47,7 @@ export function ScheduleCodeScreen({ navigation, route }: ScreenProps<"ScheduleC
     <DraftCodeStep
       action={action}
       subjectKey={draftId}
+      reviewed={draft ? { ...draft, recipient: draft.toName, iban: draft.toIban } : null}
       renewLabel={t("common.staleDraft.renew")}
       onRenew={renewDraft}
       requestChallenge={() =>

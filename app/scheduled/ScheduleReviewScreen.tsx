@@ -6,6 +6,7 @@ import { MoneyButton } from "@/components/MoneyButton";
 import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
 import { ScheduleDetails } from "@/components/scheduled/ScheduleDetails";
+import { ScheduleNotices } from "@/components/scheduled/ScheduleNotices";
 import { ReviewAmount } from "@/components/transfers/ReviewAmount";
 import { useSchedule } from "@/lib/scheduled/useSchedules";
 
@@ -30,13 +31,7 @@ export function ScheduleReviewScreen({ navigation, route }: ScreenProps<"Schedul
               currency={draft.currency}
               badgeLabel={t(`scheduled.frequencies.${draft.frequency}`)}
             />
-            {draft.willNeedApproval && (
-              <Banner
-                tone="warning"
-                icon="hourglass-outline"
-                message={t("scheduled.review.needsApproval")}
-              />
-            )}
+            <ScheduleNotices schedule={draft} />
             <Banner message={t("scheduled.review.terms")} />
             <ScheduleDetails schedule={draft} />
           </>

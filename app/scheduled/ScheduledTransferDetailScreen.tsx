@@ -4,12 +4,14 @@ import type { ScreenProps } from "@/app/navigation/definitions";
 import { Badge } from "@/components/Badge";
 import { Button } from "@/components/Button";
 import { LargeAmount } from "@/components/LargeAmount";
+import { MoneyButton } from "@/components/MoneyButton";
 import { QueryView } from "@/components/QueryView";
 import { ResultHeader } from "@/components/ResultHeader";
 import { ResultSkeleton } from "@/components/ResultSkeleton";
 import { Screen } from "@/components/Screen";
 import { ScheduleActions } from "@/components/scheduled/ScheduleActions";
 import { ScheduleDetails } from "@/components/scheduled/ScheduleDetails";
+import { ScheduleNotices } from "@/components/scheduled/ScheduleNotices";
 import { PastRuns, UpcomingRuns } from "@/components/scheduled/ScheduleRuns";
 import { useSchedule } from "@/lib/scheduled/useSchedules";
 
@@ -18,10 +20,10 @@ export function ScheduledTransferDetailScreen({
   route,
 }: ScreenProps<"ScheduledTransferDetail">) {
   const { t } = useTranslation();
-  const { scheduledTransferId, isNew } = route.params;
+  const { scheduledTransferId, result } = route.params;
   const query = useSchedule(scheduledTransferId);
 
-  const footer = isNew ? (
+  const footer = result ? (
     <Button label={t("common.done")} onPress={navigation.goBack} />
   ) : (
     query.data && <ScheduleActions schedule={query.data} />
@@ -32,8 +34,8 @@ export function ScheduledTransferDetailScreen({
         {(schedule) => {
           const { status, frequency } = schedule;
           const tone = status === "active" ? "primary" : "textMuted";
-          const header = isNew
-            ? { title: t("scheduled.detail.created") }
+          const header = result
+            ? { title: t(`scheduled.detail.${result}`) }
             : ({ title: schedule.toName, icon: "calendar-outline", tone } as const);
           return (
             <>
@@ -44,6 +46,15 @@ export function ScheduledTransferDetailScreen({
                   label={`${t(`scheduled.frequencies.${frequency}`)} · ${t(`scheduled.statuses.${status}`)}`}
                 />
               </ResultHeader>
+              <ScheduleNotices schedule={schedule} />
+              {schedule.canChange && !result && (
+                <MoneyButton
+                  variant="secondary"
+                  icon="create-outline"
+                  label={t("scheduled.change.title")}
+                  onPress={() => navigation.navigate("ScheduleAmount", { scheduledTransferId })}
+                />
+              )}
               <UpcomingRuns dates={schedule.upcomingDates} />
               <PastRuns runs={schedule.runs} />
               <ScheduleDetails schedule={schedule} />

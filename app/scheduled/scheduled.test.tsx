@@ -35,9 +35,9 @@ test("a failed run shows its cause", async () => {
 });
 
 test("a user who cannot manage it has no actions", async () => {
-  await renderDetail({ canManage: false });
+  await renderDetail({ canManage: false, canChange: false });
 
-  expect(screen.queryByRole("button", { name: /atla|iptal/ })).not.toBeOnTheScreen();
+  expect(screen.queryByRole("button", { name: /atla|iptal|değiştir/ })).not.toBeOnTheScreen();
 });
 
 test("an expired draft is created again and reviewed", async () => {
@@ -52,4 +52,20 @@ test("an expired draft is created again and reviewed", async () => {
 
   await screen.findByRole("button", { name: "Onayla ve kod gönder" });
   expect(navigationRef.getCurrentRoute().params).toEqual({ draftId: "new-draft" });
+});
+
+test("cancelling warns that a queued EFT will still be sent", async () => {
+  await renderDetail({
+    runs: [{ dueDate: "2027-01-31", transferId: "1", transferStatus: "queued" }],
+  });
+
+  fireEvent.press(screen.getByRole("button", { name: "Talimatı iptal et" }));
+
+  expect(await screen.findByText(/EFT sırada bekliyor/)).toBeOnTheScreen();
+});
+
+test("an amount above the FAST limit warns of business days", async () => {
+  await renderDetail({ waitsForBusinessDay: true });
+
+  expect(screen.getByText(/sonraki iş gününü bekler/)).toBeOnTheScreen();
 });

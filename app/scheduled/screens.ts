@@ -1,11 +1,14 @@
 import type { ScreenDefinition } from "@/app/navigation/definitions";
+import type { Schemas } from "@/lib/api/types";
 
 export type ScheduledRoutes = {
   ScheduledTransfers: undefined;
   ScheduleReview: { draftId: string };
   ScheduleCode: { draftId: string };
-  /** `isNew` shows it as the result of the flow that created it. */
-  ScheduledTransferDetail: { scheduledTransferId: string; isNew?: boolean };
+  /** `result` shows it as the end of the flow that created or changed it. */
+  ScheduledTransferDetail: { scheduledTransferId: string; result?: "created" | "changed" };
+  ScheduleAmount: { scheduledTransferId: string };
+  ScheduleChangeCode: { scheduledTransferId: string; change: Schemas["ScheduleChange"] };
 };
 
 export const scheduledScreens: ScreenDefinition[] = [
@@ -33,5 +36,17 @@ export const scheduledScreens: ScreenDefinition[] = [
     access: "signedIn",
     title: "scheduled.detail.title",
     getComponent: () => require("./ScheduledTransferDetailScreen").ScheduledTransferDetailScreen,
+  },
+  {
+    name: "ScheduleAmount",
+    access: "signedIn",
+    title: "scheduled.change.title",
+    getComponent: () => require("./ScheduleAmountScreen").ScheduleAmountScreen,
+  },
+  {
+    name: "ScheduleChangeCode",
+    access: "signedIn",
+    title: "auth.otp.title",
+    getComponent: () => require("./ScheduleChangeCodeScreen").ScheduleChangeCodeScreen,
   },
 ];

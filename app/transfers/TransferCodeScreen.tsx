@@ -7,11 +7,7 @@ import { getData } from "@/lib/api/client";
 import type { OtpProof } from "@/lib/api/types";
 import { useSubjectAction } from "@/lib/moneyActions/useSubjectAction";
 import { useApi } from "@/lib/services";
-import {
-  getTransferInputs,
-  useCreateTransferDraft,
-  useTransfer,
-} from "@/lib/transfers/useTransfer";
+import { getDraftInputs, useCreateTransferDraft, useTransfer } from "@/lib/transfers/useTransfer";
 
 export function TransferCodeScreen({ navigation, route }: ScreenProps<"TransferCode">) {
   const { t } = useTranslation();
@@ -33,7 +29,7 @@ export function TransferCodeScreen({ navigation, route }: ScreenProps<"TransferC
 
   async function renewDraft() {
     if (!draft) return;
-    const { id } = await createDraft(getTransferInputs(draft));
+    const { id } = await createDraft(getDraftInputs(draft));
     if (navigation.isFocused())
       navigation.popTo("TransferReview", { draftId: id }, { merge: true });
   }

@@ -20,6 +20,7 @@ import { useIsOffline } from "@/lib/network";
 import { useSavedTransactions } from "@/lib/saved/useSavedTransactions";
 import type { TransferFormParams } from "@/lib/transfers/formValues";
 import { buildOwnTransferParams } from "@/lib/transfers/ownAccounts";
+import { useRecipients } from "@/lib/transfers/useRecipients";
 
 const LATEST_TRANSFER_COUNT = 3;
 
@@ -30,7 +31,7 @@ export function TransferHubScreen() {
   const accounts = useAccounts().data ?? [];
   const holderName = useHolderName();
   const saved = useSavedTransactions();
-  const recipients = useApiQuery("/recipients", {});
+  const recipients = useRecipients();
   const transfers = useApiQuery("/transfers", { query: { limit: LATEST_TRANSFER_COUNT } });
   const sources = accounts.filter((account) => account.canInitiate);
   const ownTransferParams = sources
@@ -78,7 +79,7 @@ export function TransferHubScreen() {
           ]}
         />
       </Stack>
-      <RecentRecipients recipients={recipients.data?.items ?? []} sources={sources} />
+      <RecentRecipients recipients={recipients.data ?? []} />
       <SavedShortcuts />
       <Deferred>
         <QueryView query={transfers}>

@@ -14,8 +14,14 @@ import { SaveTransactionButton } from "@/components/saved/SaveTransactionButton"
 import { CancelTransferButton } from "@/components/transfers/CancelTransferButton";
 import { TransferReceipt } from "@/components/transfers/TransferReceipt";
 import { useAccounts } from "@/lib/accounts/useAccounts";
-import { getTransferInputs, type Transfer, useTransfer } from "@/lib/transfers/useTransfer";
+import {
+  getDisplayStatus,
+  getTransferInputs,
+  type Transfer,
+  useTransfer,
+} from "@/lib/transfers/useTransfer";
 import { useCompactLayout } from "@/lib/useCompactLayout";
+import { useOutcomeEffects } from "@/lib/useOutcomeEffects";
 
 const UNSUCCESSFUL_STATUSES: Transfer["status"][] = ["failed", "rejected", "cancelled", "expired"];
 
@@ -23,6 +29,8 @@ export function TransferReceiptScreen({ navigation, route }: ScreenProps<"Transf
   const { t } = useTranslation();
   const query = useTransfer(route.params.transferId);
   const transfer = query.data;
+  const status = transfer && getDisplayStatus(transfer);
+  useOutcomeEffects(status === "in_progress", status === "sent");
   const receiptRef = useRef<View>(null);
   const isCompact = useCompactLayout();
   const canRepeat = useAccounts().data?.some(

@@ -8,13 +8,13 @@ import { Screen } from "@/components/Screen";
 import { ReviewAmount } from "@/components/transfers/ReviewAmount";
 import { TransferDetails } from "@/components/transfers/TransferDetails";
 import { TransferNotices } from "@/components/transfers/TransferNotices";
-import { getTransferInputs, useTransfer } from "@/lib/transfers/useTransfer";
+import { getDraftInputs, useTransfer } from "@/lib/transfers/useTransfer";
 
 export function TransferReviewScreen({ navigation, route }: ScreenProps<"TransferReview">) {
   const { t } = useTranslation();
   const { draftId, isEditable } = route.params;
   const query = useTransfer(draftId);
-  const inputs = query.data && getTransferInputs(query.data);
+  const inputs = query.data && getDraftInputs(query.data);
 
   const footer = inputs && (
     <>

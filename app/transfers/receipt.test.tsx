@@ -54,3 +54,18 @@ test("a returned transfer can be sent again from a prefilled form", async () => 
 
   expect(await screen.findByLabelText("Tutar")).toHaveDisplayValue("200,00");
 });
+
+test("a transfer is in progress until the core service accepts it", async () => {
+  const api = await renderReceipt({ status: "sent", isAccepted: false });
+  expect(screen.getByText("Transfer işleniyor")).toBeOnTheScreen();
+
+  api.setResponse("GET /transfers/transfer", buildTransfer({ status: "sent" }));
+
+  expect(await screen.findByText("Transfer gönderildi", {}, { timeout: 5000 })).toBeOnTheScreen();
+});
+
+test("a receipt shows the Kolay Adres that was used", async () => {
+  await renderReceipt({ status: "sent", easyAddress: "5321234567" });
+
+  expect(screen.getByText("0532 123 45 67")).toBeOnTheScreen();
+});

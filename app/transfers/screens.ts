@@ -8,6 +8,7 @@ export type TransfersRoutes = {
   TransferCode: { draftId: string };
   TransferReceipt: { transferId: string };
   TransferHistory: undefined;
+  Recipients: undefined;
   TransferLimit: undefined;
   /** Null removes the limit. */
   TransferLimitCode: { limit: string };
@@ -43,6 +44,13 @@ export const transfersScreens: ScreenDefinition[] = [
     access: "signedIn",
     title: "transfers.receipt.title",
     getComponent: () => require("./TransferReceiptScreen").TransferReceiptScreen,
+  },
+  {
+    name: "Recipients",
+    access: "signedIn",
+    title: "transfers.recipients.title",
+    hasLargeTitle: true,
+    getComponent: () => require("./RecipientsScreen").RecipientsScreen,
   },
   {
     name: "TransferHistory",

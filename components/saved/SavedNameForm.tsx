@@ -9,17 +9,25 @@ import { SheetDiscardGuard } from "@/components/SheetDiscardGuard";
 import { getErrorField } from "@/lib/api/errors";
 import { useAction } from "@/lib/api/useAction";
 import { getErrorMessage } from "@/lib/i18n/errorMessage";
+import { MAX_NAME_LENGTH } from "@/lib/transfers/formValues";
 
-const MAX_NAME_LENGTH = 100;
+/** The prefix of the translation keys that describe the item. */
+export type NamedItemKind = "saved" | "transfers.recipients";
 
 interface SavedNameFormProps {
+  kind?: NamedItemKind;
   defaultName: string;
   autoFocus?: boolean;
   saveName: (name: string) => Promise<void>;
 }
 
-/** The content of a sheet that names or renames a saved transaction. */
-export function SavedNameForm({ defaultName, autoFocus, saveName }: SavedNameFormProps) {
+/** The content of a sheet that names or renames a saved transaction or a recipient. */
+export function SavedNameForm({
+  kind = "saved",
+  defaultName,
+  autoFocus,
+  saveName,
+}: SavedNameFormProps) {
   const { t } = useTranslation();
   const { control, formState, handleSubmit } = useForm({ defaultValues: { name: defaultName } });
   const submission = useAction(saveName);
@@ -33,8 +41,8 @@ export function SavedNameForm({ defaultName, autoFocus, saveName }: SavedNameFor
         <FormTextField
           control={control}
           name="name"
-          label={t("saved.name")}
-          hint={t("saved.nameHint")}
+          label={t(`${kind}.name`)}
+          hint={t(`${kind}.nameHint`)}
           error={isNameError ? getErrorMessage(submission.error) : undefined}
           maxLength={MAX_NAME_LENGTH}
           autoFocus={autoFocus}

@@ -1,15 +1,14 @@
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, StyleSheet } from "react-native";
 
-import { IconButton } from "@/components/IconButton";
 import { IconTile } from "@/components/IconTile";
 import { ListRow } from "@/components/ListRow";
-import { Stack } from "@/components/Stack";
 import { useFormat } from "@/lib/i18n/useFormat";
 import { useIsOffline } from "@/lib/network";
 import type { SavedTransaction } from "@/lib/saved/useSavedTransactions";
-import { size, space } from "@/styles/tokens";
+import { size } from "@/styles/tokens";
 
+import { EditableRow } from "./EditableRow";
 import { getSavedIcon } from "./savedIcons";
 
 interface SavedRowProps {
@@ -20,34 +19,25 @@ interface SavedRowProps {
 }
 
 export function SavedRow({ saved, isRunning, onRun, onEdit }: SavedRowProps) {
-  const { t } = useTranslation();
   const summary = useSummary(saved);
   const tone = saved.availability === "available" ? undefined : "warning";
   return (
-    <Stack style={styles.row}>
-      <Stack fill>
-        <ListRow
-          leading={
-            isRunning ? (
-              <ActivityIndicator aria-hidden style={styles.spinner} />
-            ) : (
-              <IconTile icon={getSavedIcon(saved)} tone={tone} />
-            )
-          }
-          title={saved.name}
-          subtitle={summary}
-          trailing={null}
-          disabled={useIsOffline()}
-          onPress={onRun}
-        />
-      </Stack>
-      <IconButton
-        icon="ellipsis-horizontal"
-        color="textMuted"
-        label={t("saved.editItem", { name: saved.name })}
-        onPress={onEdit}
+    <EditableRow name={saved.name} onEdit={onEdit}>
+      <ListRow
+        leading={
+          isRunning ? (
+            <ActivityIndicator aria-hidden style={styles.spinner} />
+          ) : (
+            <IconTile icon={getSavedIcon(saved)} tone={tone} />
+          )
+        }
+        title={saved.name}
+        subtitle={summary}
+        trailing={null}
+        disabled={useIsOffline()}
+        onPress={onRun}
       />
-    </Stack>
+    </EditableRow>
   );
 }
 
@@ -69,6 +59,5 @@ function useSummary(saved: SavedTransaction): string {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center", paddingRight: space.xs },
   spinner: { width: size.iconTile, height: size.iconTile },
 });

@@ -41,6 +41,18 @@ export function ScheduleActions({ schedule }: { schedule: ScheduleDetail }) {
     setIsOpen(false);
   });
 
+  /** Cancelling a schedule leaves a run that is already queued or pending as it is. */
+  function buildMessage({ kind, dueDate }: PendingChange): string {
+    const message = t(`scheduled.${kind}.message`, { date: formatDate(dueDate, "longDate") });
+    if (kind === "skip") return message;
+    const warnings = schedule.runs.flatMap((run) =>
+      run.transferStatus === "queued" || run.transferStatus === "pending_approval"
+        ? t(`scheduled.cancel.${run.transferStatus}`, { date: formatDate(run.dueDate) })
+        : [],
+    );
+    return [message, ...warnings].join("\n\n");
+  }
+
   function requestConfirmation(kind: PendingChange["kind"]) {
     change.clearError();
     setPendingChange({ kind, dueDate: schedule.nextDate ?? schedule.startDate });
@@ -72,9 +84,7 @@ export function ScheduleActions({ schedule }: { schedule: ScheduleDetail }) {
           isOpen={isOpen}
           onClose={() => setIsOpen(false)}
           title={t(`scheduled.${pendingChange.kind}.title`)}
-          message={t(`scheduled.${pendingChange.kind}.message`, {
-            date: formatDate(pendingChange.dueDate, "longDate"),
-          })}
+          message={buildMessage(pendingChange)}
           error={change.error}
           confirm={{
             variant: pendingChange.kind === "skip" ? "primary" : "danger",

@@ -4,6 +4,7 @@ import { DetailList } from "@/components/DetailList";
 import { useAccountLabel } from "@/lib/accounts/useAccountLabel";
 import { useFormat } from "@/lib/i18n/useFormat";
 import type { Schedule } from "@/lib/scheduled/useSchedules";
+import { formatEasyAddress } from "@/lib/transfers/easyAddress";
 import { formatIban } from "@/utils/iban";
 
 /** `isBrief` keeps what fits above a keyboard. */
@@ -30,6 +31,10 @@ export function ScheduleDetails({ schedule, isBrief }: { schedule: Schedule; isB
     <DetailList
       details={[
         recipient,
+        {
+          label: t("transfers.recipient.modes.easyAddress"),
+          value: schedule.easyAddress && formatEasyAddress(schedule.easyAddress),
+        },
         { label: t("transfers.details.iban"), value: formatIban(schedule.toIban) },
         { label: t("transfers.details.bank"), value: schedule.toBankName },
         ...terms,

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
 import { ListRow } from "@/components/ListRow";
+import { Text } from "@/components/Text";
 import { useFormat } from "@/lib/i18n/useFormat";
 import type { Schedule } from "@/lib/scheduled/useSchedules";
 import { useCompactLayout } from "@/lib/useCompactLayout";
@@ -17,6 +18,11 @@ export function ScheduleRow({ schedule }: { schedule: Schedule }) {
   const frequency = t(`scheduled.frequencies.${schedule.frequency}`);
   // At large text sizes the date replaces its tile.
   const dateText = isCompact && nextDate && formatDate(nextDate, "dayMonth");
+  const addressWarning = schedule.addressProblem && (
+    <Text variant="caption" color="negative">
+      {t("scheduled.address.stopped")}
+    </Text>
+  );
 
   return (
     <ListRow
@@ -25,7 +31,7 @@ export function ScheduleRow({ schedule }: { schedule: Schedule }) {
       title={schedule.toName}
       subtitle={[dateText, frequency, schedule.description].filter(Boolean).join(" · ")}
       value={formatBalance(schedule.amount, schedule.currency)}
-      valueCaption={status === "active" ? undefined : t(`scheduled.statuses.${status}`)}
+      valueCaption={status === "active" ? addressWarning : t(`scheduled.statuses.${status}`)}
       onPress={() => navigation.navigate("ScheduledTransferDetail", { scheduledTransferId: id })}
     />
   );

@@ -7,6 +7,7 @@ import { ListRow } from "@/components/ListRow";
 import { STATUS_APPEARANCES } from "@/components/transfers/appearances";
 import { useFormat } from "@/lib/i18n/useFormat";
 import type { ScheduleDetail } from "@/lib/scheduled/useSchedules";
+import { getDisplayStatus } from "@/lib/transfers/useTransfer";
 
 /** The error codes of a failed run that have their own text. */
 const FAILURE_CAUSES = [
@@ -16,6 +17,8 @@ const FAILURE_CAUSES = [
   "account_closed",
   "forbidden",
   "no_eligible_approver",
+  "easy_address_not_found",
+  "easy_address_holder_changed",
 ] as const;
 
 export function UpcomingRuns({ dates }: { dates: string[] }) {
@@ -56,11 +59,12 @@ function PastRunRow({ run }: { run: ScheduleDetail["runs"][number] }) {
   const title = formatDate(run.dueDate, "longDate");
 
   if (transferId && transferStatus) {
+    const status = getDisplayStatus({ status: transferStatus, isAccepted: !run.isAwaitingCore });
     return (
       <ListRow
-        leading={<IconTile {...STATUS_APPEARANCES[transferStatus]} />}
+        leading={<IconTile {...STATUS_APPEARANCES[status]} />}
         title={title}
-        subtitle={t(`transfers.statuses.${transferStatus}`)}
+        subtitle={t(`transfers.statuses.${status}`)}
         onPress={() => navigation.navigate("TransferReceipt", { transferId })}
       />
     );
@@ -70,7 +74,7 @@ function PastRunRow({ run }: { run: ScheduleDetail["runs"][number] }) {
       <ListRow
         icon="play-skip-forward-outline"
         title={title}
-        subtitle={t("scheduled.detail.skipped")}
+        subtitle={t(run.errorCode ? "scheduled.detail.overdue" : "scheduled.detail.skipped")}
       />
     );
   }

@@ -11,24 +11,27 @@ import { hasErrorCode } from "@/lib/api/errors";
 import { useAction } from "@/lib/api/useAction";
 import { getErrorMessage } from "@/lib/i18n/errorMessage";
 import { useApi } from "@/lib/services";
-import type { EasyAddressKind, Recipient, TransferFormValues } from "@/lib/transfers/formValues";
+import type { EasyAddressKind } from "@/lib/transfers/easyAddress";
+import type { Recipient, TransferFormValues } from "@/lib/transfers/formValues";
 import { formatPhone } from "@/utils/phone";
 import { keepDigits } from "@/utils/text";
 
 import { RecipientRow } from "./RecipientRow";
 
-const KINDS: EasyAddressKind[] = ["phone", "email", "nationalId"];
+const KINDS: EasyAddressKind[] = ["phone", "email", "national_id", "tax_number"];
 
 const INPUT_PROPS: Record<EasyAddressKind, Partial<TextFieldProps>> = {
   phone: { inputMode: "tel", placeholder: "05•• ••• •• ••" },
   email: { inputMode: "email" },
-  nationalId: { inputMode: "numeric" },
+  national_id: { inputMode: "numeric" },
+  tax_number: { inputMode: "numeric" },
 };
 
 const FORMATTERS: Record<EasyAddressKind, (text: string) => string> = {
   phone: formatPhone,
   email: (text) => text.trim(),
-  nationalId: keepDigits,
+  national_id: keepDigits,
+  tax_number: keepDigits,
 };
 
 interface EasyAddressFieldsProps {
@@ -52,7 +55,7 @@ export function EasyAddressFields({ recipient, onChange, error }: EasyAddressFie
   }).field;
   const lookup = useAction(
     async () => {
-      const body = { easyAddress };
+      const body = { easyAddress, kind };
       onChange(await getData(api.POST("/recipients/easy-address-lookup", { body })));
     },
     { changesData: false },

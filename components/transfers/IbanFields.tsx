@@ -3,10 +3,8 @@ import { useTranslation } from "react-i18next";
 
 import { FormIbanField, FormTextField } from "@/components/FormFields";
 import { hasErrorCode } from "@/lib/api/errors";
-import type { TransferFormValues } from "@/lib/transfers/formValues";
+import { MAX_NAME_LENGTH, type TransferFormValues } from "@/lib/transfers/formValues";
 import { useIbanLookup } from "@/lib/transfers/useIbanLookup";
-
-const MAX_NAME_LENGTH = 100;
 
 export function IbanFields({ error }: { error: string | undefined }) {
   const { t } = useTranslation();

@@ -5,53 +5,45 @@ import { ScrollView, StyleSheet, useWindowDimensions } from "react-native";
 import { ListCard } from "@/components/Card";
 import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
-import type { Account, Schemas } from "@/lib/api/types";
 import { useIsOffline } from "@/lib/network";
+import { type ListedRecipient, useSendToRecipient } from "@/lib/transfers/useRecipients";
 import { MAX_FONT_SCALE } from "@/styles/textFit";
 import { size, space } from "@/styles/tokens";
 
 import { RecipientAvatar } from "./RecipientAvatar";
 
 const ITEM_WIDTH = 84;
+const MAX_ITEM_COUNT = 20;
 
-interface RecentRecipientsProps {
-  recipients: Schemas["RecipientResponse"][];
-  sources: Account[];
-}
-
-export function RecentRecipients({ recipients, sources }: RecentRecipientsProps) {
+export function RecentRecipients({ recipients }: { recipients: ListedRecipient[] }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const sendToRecipient = useSendToRecipient();
   const isOffline = useIsOffline();
   const { fontScale } = useWindowDimensions();
   if (recipients.length === 0) return null;
 
   return (
-    <ListCard title={t("transfers.recipient.groups.recent")}>
+    <ListCard
+      title={t("transfers.recipients.title")}
+      onSeeAll={() => navigation.navigate("Recipients")}
+    >
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.list}
       >
-        {recipients.map(({ iban, name, easyAddress, currency }) => (
+        {recipients.slice(0, MAX_ITEM_COUNT).map((recipient) => (
           <Touchable
-            key={iban}
-            aria-label={t("transfers.hub.sendTo", { name })}
+            key={recipient.iban}
+            aria-label={t("transfers.hub.sendTo", { name: recipient.label ?? recipient.name })}
             disabled={isOffline}
             style={[styles.item, { width: ITEM_WIDTH * Math.min(fontScale, MAX_FONT_SCALE) }]}
-            onPress={() =>
-              navigation.navigate("TransferForm", {
-                recipientMode: "saved",
-                fromAccountId: sources.find((account) => account.currency === currency)?.id,
-                toIban: iban,
-                toName: name,
-                easyAddress,
-              })
-            }
+            onPress={() => sendToRecipient(recipient)}
           >
-            <RecipientAvatar name={name} size={size.control} />
+            <RecipientAvatar name={recipient.name} size={size.control} />
             <Text variant="caption" align="center" numberOfLines={2}>
-              {name}
+              {recipient.label ?? recipient.name}
             </Text>
           </Touchable>
         ))}

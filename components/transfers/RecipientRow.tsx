@@ -1,4 +1,5 @@
 import { ListRow, type ListRowProps } from "@/components/ListRow";
+import { formatEasyAddress } from "@/lib/transfers/easyAddress";
 import type { Recipient } from "@/lib/transfers/formValues";
 import { useCompactLayout } from "@/lib/useCompactLayout";
 import { abbreviateIban } from "@/utils/iban";
@@ -8,14 +9,16 @@ import { RecipientAvatar } from "./RecipientAvatar";
 export function RecipientRow({
   recipient,
   ...props
-}: { recipient: Recipient & { label?: string } } & Partial<ListRowProps>) {
+}: { recipient: Recipient & { label?: string | null } } & Partial<ListRowProps>) {
   const isCompact = useCompactLayout();
-  const ibanText = abbreviateIban(recipient.iban);
+  const { label, name, bankName, easyAddress, iban } = recipient;
+  const address = easyAddress ? formatEasyAddress(easyAddress) : abbreviateIban(iban);
+  const holderName = label && label !== name ? name : null;
   return (
     <ListRow
-      leading={!isCompact && <RecipientAvatar name={recipient.name} />}
-      title={recipient.label ?? recipient.name}
-      subtitle={recipient.bankName ? `${recipient.bankName}\n${ibanText}` : ibanText}
+      leading={!isCompact && <RecipientAvatar name={name} />}
+      title={label ?? name}
+      subtitle={[holderName ?? bankName, address].filter(Boolean).join("\n")}
       {...props}
     />
   );

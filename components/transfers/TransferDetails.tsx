@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import { DetailList } from "@/components/DetailList";
 import { useFormat } from "@/lib/i18n/useFormat";
+import { formatEasyAddress } from "@/lib/transfers/easyAddress";
 import type { Transfer, TransferDetail } from "@/lib/transfers/useTransfer";
 import { formatIban } from "@/utils/iban";
 
@@ -32,10 +33,16 @@ export function TransferDetails({ transfer, isBrief }: TransferDetailsProps) {
     <DetailList
       details={[
         recipient,
+        {
+          label: t("transfers.recipient.modes.easyAddress"),
+          value: transfer.easyAddress && formatEasyAddress(transfer.easyAddress),
+        },
         { label: t("transfers.details.iban"), value: formatIban(transfer.toIban) },
         { label: t("transfers.details.bank"), value: transfer.toBankName },
         ...amounts,
         { label: t("transfers.details.description"), value: transfer.description },
+        { label: t("transfers.details.saleReference"), value: transfer.saleReference },
+        { label: t("transfers.details.invoiceReference"), value: transfer.invoiceReference },
         {
           label: t("transfers.details.purpose"),
           value: t(`transfers.purposes.${transfer.purpose}`),

@@ -7,6 +7,7 @@ import { useUser } from "@/lib/session/store";
 
 const LINKS = [
   { route: "ScheduledTransfers", label: "scheduled", icon: "calendar-outline", userKind: null },
+  { route: "Recipients", label: "recipients", icon: "people-outline", userKind: null },
   { route: "TransferHistory", label: "history", icon: "time-outline", userKind: null },
   { route: "BulkPayments", label: "bulk", icon: "documents-outline", userKind: "corporate" },
   { route: "ReceiveQr", label: "receive", icon: "download-outline", userKind: null },

@@ -8,7 +8,7 @@ import { LargeAmount } from "@/components/LargeAmount";
 import { ResultHeader } from "@/components/ResultHeader";
 import { ShareableReceipt } from "@/components/ShareableReceipt";
 import { useFormat } from "@/lib/i18n/useFormat";
-import type { TransferDetail } from "@/lib/transfers/useTransfer";
+import { getDisplayStatus, type TransferDetail } from "@/lib/transfers/useTransfer";
 
 import { TransferDetails } from "./TransferDetails";
 import { STATUS_APPEARANCES } from "./appearances";
@@ -20,14 +20,15 @@ const RETURN_REASONS = ["account_closed", "account_not_found", "name_mismatch"] 
 export function TransferReceipt({ transfer, ref }: { transfer: TransferDetail; ref: Ref<View> }) {
   const { t } = useTranslation();
   const explanation = useStatusExplanation(transfer);
-  const { tone, icon } = STATUS_APPEARANCES[transfer.status];
+  const status = getDisplayStatus(transfer);
+  const { tone, icon } = STATUS_APPEARANCES[status];
   const type = t(`transfers.types.${transfer.type}`);
 
   return (
     <ShareableReceipt ref={ref}>
-      <ResultHeader title={t(`transfers.headlines.${transfer.status}`)} tone={tone} icon={icon}>
+      <ResultHeader title={t(`transfers.headlines.${status}`)} tone={tone} icon={icon}>
         <LargeAmount amount={transfer.amount} currency={transfer.currency} />
-        <Badge tone={tone} label={`${type} · ${t(`transfers.statuses.${transfer.status}`)}`} />
+        <Badge tone={tone} label={`${type} · ${t(`transfers.statuses.${status}`)}`} />
       </ResultHeader>
       {explanation && <Banner tone={tone} message={explanation} />}
       <TransferDetails transfer={transfer} />
@@ -35,9 +36,11 @@ export function TransferReceipt({ transfer, ref }: { transfer: TransferDetail; r
   );
 }
 
-function useStatusExplanation({ status, executionDate, rejectReason }: TransferDetail) {
+function useStatusExplanation(transfer: TransferDetail) {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
+  const { executionDate, rejectReason } = transfer;
+  const status = getDisplayStatus(transfer);
   switch (status) {
     case "draft":
     case "sent":

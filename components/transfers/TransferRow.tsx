@@ -5,7 +5,7 @@ import { IconTile } from "@/components/IconTile";
 import { ListRow } from "@/components/ListRow";
 import { Text } from "@/components/Text";
 import { useFormat } from "@/lib/i18n/useFormat";
-import type { Transfer } from "@/lib/transfers/useTransfer";
+import { getDisplayStatus, type Transfer } from "@/lib/transfers/useTransfer";
 
 import { PURPOSE_ICONS, STATUS_APPEARANCES } from "./appearances";
 
@@ -14,7 +14,7 @@ export function TransferRow({ transfer, showsDay }: { transfer: Transfer; showsD
   const { t } = useTranslation();
   const { formatBalance, formatDate } = useFormat();
   const navigation = useNavigation();
-  const { status } = transfer;
+  const status = getDisplayStatus(transfer);
   const appearance = STATUS_APPEARANCES[status];
   const time = formatDate(transfer.createdAt, showsDay ? "dayMonth" : "time");
   const sentIcon = transfer.isOwnAccount ? "swap-horizontal" : PURPOSE_ICONS[transfer.purpose];

@@ -1,11 +1,12 @@
 import type { IconName } from "@/components/Icon";
-import type { Transfer } from "@/lib/transfers/useTransfer";
+import type { DisplayStatus, Transfer } from "@/lib/transfers/useTransfer";
 import type { Tone } from "@/styles/theme";
 
-export const STATUS_APPEARANCES: Record<Transfer["status"], { tone: Tone; icon: IconName }> = {
+export const STATUS_APPEARANCES: Record<DisplayStatus, { tone: Tone; icon: IconName }> = {
   draft: { tone: "textMuted", icon: "create-outline" },
   pending_approval: { tone: "warning", icon: "hourglass-outline" },
   queued: { tone: "info", icon: "time-outline" },
+  in_progress: { tone: "info", icon: "sync-outline" },
   sent: { tone: "positive", icon: "checkmark" },
   rejected: { tone: "negative", icon: "close" },
   failed: { tone: "negative", icon: "arrow-undo-outline" },

@@ -23,6 +23,10 @@ export function buildQrSession(overrides: Partial<QrSession> = {}): QrSession {
     createdAt: new Date().toISOString(),
     expiresAt: new Date(Date.now() + 120_000).toISOString(),
     completedAt: null,
+    saleReference: null,
+    invoiceReference: null,
+    isSingleUse: true,
+    isAccepted: overrides.status === "completed",
     ...overrides,
   };
 }
@@ -34,7 +38,9 @@ export function createQrRoutes() {
   return new Hono()
     .post("/qr/sessions", () => changeSession(buildQrSession()))
     .get("/qr/sessions/:id", () => respondWith<QrSession>(session))
-    .post("/qr/sessions/:id/payment", () => changeSession({ status: "completed" }))
+    .post("/qr/sessions/:id/payment", () =>
+      changeSession({ status: "completed", isAccepted: true }),
+    )
     .post("/qr/sessions/:id/cash", () => changeSession({ status: "confirmed" }))
     .post("/qr/sessions/:id/cancel", () => changeSession({ status: "cancelled" }))
     .get("/qr/receive-code", ({ req }) =>

@@ -12,6 +12,8 @@ export const RECIPIENT: Schemas["RecipientResponse"] = {
   bankName: "Türkiye Garanti Bankası",
   currency: "TRY",
   easyAddress: null,
+  isKept: false,
+  label: null,
 };
 
 export function buildTransfer(overrides: Partial<TransferDetail> = {}): TransferDetail {
@@ -42,6 +44,10 @@ export function buildTransfer(overrides: Partial<TransferDetail> = {}): Transfer
     rejectReason: null,
     createdAt: "2027-02-01T07:00:00Z",
     sentAt: null,
+    isAccepted: overrides.status === "sent",
+    qrSessionId: null,
+    saleReference: null,
+    invoiceReference: null,
     willBeQueued: false,
     willNeedApproval: false,
     canCancel: false,
@@ -78,7 +84,7 @@ export function createTransfersRoutes() {
     .post("/transfers", async ({ req }) => {
       const { otpCode } = await req.json<Schemas["TransferSubmitRequest"]>();
       if (otpCode !== OTP_CODE) return respondWithProblem(422, "otp_invalid", { attemptsLeft: 2 });
-      transfer = { ...transfer, status: "sent", sentAt: transfer.createdAt };
+      transfer = { ...transfer, status: "sent", isAccepted: true, sentAt: transfer.createdAt };
       return respondWith<TransferDetail>(transfer);
     })
     .get("/transfers", () =>

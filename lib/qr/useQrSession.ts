@@ -8,11 +8,21 @@ export type AtmOrder = Schemas["AtmConfirmationRequest"];
 
 const POLL_MILLISECONDS = 1000;
 
-function getPollInterval(session: QrSession | undefined): number {
-  return session?.status === "confirmed" ? POLL_MILLISECONDS : 0;
+export function isAwaitingTill(session: QrSession | undefined): boolean {
+  return (
+    session?.kind === "merchant" && session.status === "completed" && session.isAccepted === false
+  );
 }
 
-/** Polls while the session waits for its ATM. */
+export function isAwaitingTerminal(session: QrSession | undefined): boolean {
+  return session?.status === "confirmed" || isAwaitingTill(session);
+}
+
+function getPollInterval(session: QrSession | undefined): number {
+  return isAwaitingTerminal(session) ? POLL_MILLISECONDS : 0;
+}
+
+/** Polls while the session waits for its ATM or till. */
 export function useQrSession(sessionId: string) {
   return useApiQuery(
     "/qr/sessions/{id}",

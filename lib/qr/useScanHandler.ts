@@ -29,7 +29,8 @@ export function useScanHandler(isFromTransferForm: boolean) {
   function openSession(session: QrSession) {
     const { id: sessionId, kind, toIban, name, amount } = session;
     if (kind === "transfer") {
-      openTransferForm({ toIban: toIban ?? undefined, toName: name, amount: amount ?? undefined });
+      const recipient = { toIban: toIban ?? undefined, toName: name };
+      openTransferForm({ ...recipient, amount: amount ?? undefined, qrSessionId: sessionId });
     } else {
       primeQuery("/qr/sessions/{id}", { path: { id: sessionId } }, session);
       navigation.navigate(kind === "merchant" ? "QrMerchant" : "QrAtm", { sessionId });

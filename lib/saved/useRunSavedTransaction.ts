@@ -21,9 +21,16 @@ export function useRunSavedTransaction() {
       const draft = await createDraft(inputs);
       navigation.navigate("TransferReview", { draftId: draft.id, isEditable: true });
     } catch (error) {
-      // The form shows a field error, such as insufficient funds, beside its field.
-      if (getErrorField(error)) navigation.navigate("TransferForm", inputs);
-      else showToast(getErrorMessage(error), "negative");
+      const field = getErrorField(error);
+      if (field === "easyAddress") {
+        // Without the stored IBAN, the user has to look the address up and see its holder.
+        const params = { ...inputs, toIban: undefined, recipientMode: "easyAddress" } as const;
+        navigation.navigate("TransferForm", params);
+      } else if (field) {
+        navigation.navigate("TransferForm", inputs);
+      }
+      // The form's preview shows the errors of these two beside their fields.
+      if (field !== "amount" && field !== "toIban") showToast(getErrorMessage(error), "negative");
     }
   }
 

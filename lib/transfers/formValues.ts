@@ -1,10 +1,11 @@
 import type { Schemas } from "@/lib/api/types";
 import { formatIban, validateIban } from "@/utils/iban";
 
-import type { TransferInputs } from "./useTransfer";
+import { type EasyAddressKind, parseEasyAddress } from "./easyAddress";
+
+export const MAX_NAME_LENGTH = 100;
 
 export type RecipientMode = "iban" | "easyAddress" | "saved";
-export type EasyAddressKind = "phone" | "email" | "nationalId";
 export type TransferType = Schemas["TransferType"];
 export type TransferTiming = "now" | Schemas["ScheduleFrequency"];
 
@@ -16,9 +17,11 @@ export interface Recipient {
 }
 
 /** What a QR code fixes. Its `amount` is in TRY. */
-export type ScannedPayment = Partial<Pick<TransferInputs, "toIban" | "toName" | "amount">>;
+export type ScannedPayment = Partial<
+  Pick<Schemas["NewTransferRequest"], "toIban" | "toName" | "amount" | "qrSessionId">
+>;
 
-export type TransferFormParams = Partial<TransferInputs> & {
+export type TransferFormParams = Partial<Schemas["NewTransferRequest"]> & {
   recipientMode?: RecipientMode;
   timing?: TransferTiming;
   /** Set by the scanner when it returns to a form that is already open. */
@@ -51,6 +54,12 @@ export function getInitialRecipientValues(params: TransferFormParams) {
   }
   const recipient = toIban ? { iban: toIban, name: toName, easyAddress } : null;
   return { recipientMode, toIban: "", toName: "", recipient };
+}
+
+/** The Kolay Adres fields, filled with `address` if there is one. */
+export function getEasyAddressValues(address: string | null | undefined) {
+  const parsed = address ? parseEasyAddress(address) : undefined;
+  return { easyAddressKind: parsed?.kind ?? "phone", easyAddressText: parsed?.text ?? "" };
 }
 
 /** Returns null until the form has a valid IBAN. */

@@ -3,16 +3,17 @@ import { useTranslation } from "react-i18next";
 import { getAccountName, useHolderName } from "@/lib/accounts/names";
 import { useAccounts } from "@/lib/accounts/useAccounts";
 import type { Account } from "@/lib/api/types";
-import { type Query, useApiQuery } from "@/lib/api/useApiQuery";
+import type { Query } from "@/lib/api/useApiQuery";
 import { useSavedTransactions } from "@/lib/saved/useSavedTransactions";
 
 import type { Recipient } from "./formValues";
 import { listOwnDestinations } from "./ownAccounts";
+import { useRecipients } from "./useRecipients";
 
 export interface RecipientGroup {
   kind: "own" | "saved" | "recent";
   /** `label` replaces the recipient's name in a list. */
-  recipients: (Recipient & { label?: string })[];
+  recipients: (Recipient & { label?: string | null })[];
 }
 
 /** The recipients that `source` can send to without typing an IBAN, each IBAN once. */
@@ -21,7 +22,18 @@ export function useRecipientGroups(source: Account): Query<RecipientGroup[]> {
   const holderName = useHolderName();
   const accounts = useAccounts().data ?? [];
   const savedTransactions = useSavedTransactions().data ?? [];
-  const recent = useApiQuery("/recipients", {});
+  const query = useRecipients();
+  const listed = query.data?.filter(({ currency }) => currency === source.currency) ?? [];
+  const savedRecipients = savedTransactions.flatMap(({ kind, payload, currency, name }) =>
+    kind === "transfer" && currency === source.currency
+      ? {
+          iban: payload.toIban,
+          name: payload.toName,
+          easyAddress: payload.easyAddress,
+          label: name,
+        }
+      : [],
+  );
 
   const groups: RecipientGroup[] = [
     {
@@ -32,23 +44,8 @@ export function useRecipientGroups(source: Account): Query<RecipientGroup[]> {
         label: getAccountName(account, t),
       })),
     },
-    {
-      kind: "saved",
-      recipients: savedTransactions.flatMap(({ kind, payload, currency, name }) =>
-        kind === "transfer" && currency === source.currency
-          ? {
-              iban: payload.toIban,
-              name: payload.toName,
-              easyAddress: payload.easyAddress,
-              label: name === payload.toName ? name : `${name} · ${payload.toName}`,
-            }
-          : [],
-      ),
-    },
-    {
-      kind: "recent",
-      recipients: recent.data?.items.filter(({ currency }) => currency === source.currency) ?? [],
-    },
+    { kind: "saved", recipients: [...listed.filter(({ isKept }) => isKept), ...savedRecipients] },
+    { kind: "recent", recipients: listed.filter(({ isKept }) => !isKept) },
   ];
 
   const allRecipients = groups.flatMap((group) => group.recipients);
@@ -58,5 +55,5 @@ export function useRecipientGroups(source: Account): Query<RecipientGroup[]> {
   const listedGroups = groups
     .map(({ kind, recipients }) => ({ kind, recipients: recipients.filter(isListed) }))
     .filter(({ recipients }) => recipients.length > 0);
-  return { ...recent, data: recent.data && listedGroups };
+  return { ...query, data: query.data && listedGroups };
 }

@@ -7,23 +7,49 @@ export type Transfer = Schemas["TransferResponse"];
 export type TransferDetail = Schemas["TransferDetailResponse"];
 export type TransferInputs = Schemas["TransferDraftRequest"];
 
+type NewTransfer = Schemas["NewTransferRequest"];
+export type DisplayStatus = Transfer["status"] | "in_progress";
+
+const POLL_MILLISECONDS = 1000;
+
+/** A `sent` transfer is in progress until the core service has accepted it. */
+export function getDisplayStatus(transfer: Pick<Transfer, "status" | "isAccepted">): DisplayStatus {
+  const { status, isAccepted } = transfer;
+  return status === "sent" && isAccepted === false ? "in_progress" : status;
+}
+
+function getPollInterval(transfer: Transfer | undefined): number {
+  return transfer && getDisplayStatus(transfer) === "in_progress" ? POLL_MILLISECONDS : 0;
+}
+
+/** Polls while the transfer is in progress. */
 export function useTransfer(id: string) {
-  return useApiQuery("/transfers/{id}", { path: { id } });
+  return useApiQuery(
+    "/transfers/{id}",
+    { path: { id } },
+    { refreshInterval: getPollInterval, dedupingInterval: POLL_MILLISECONDS / 2 },
+  );
 }
 
 /** Returns a function that creates a draft and caches it for the review step. */
 export function useCreateTransferDraft() {
   const api = useApi();
   const primeQuery = usePrimeQuery();
-  return async (body: TransferInputs) => {
+  return async (body: NewTransfer) => {
     const draft = await getData(api.POST("/transfers/drafts", { body }));
     primeQuery("/transfers/{id}", { path: { id: draft.id } }, draft);
     return draft;
   };
 }
 
-/** The inputs that repeat `transfer`. `type` is omitted, so the server suggests one again. */
-export function getTransferInputs(transfer: Omit<TransferInputs, "type">): TransferInputs {
+/** The inputs that repeat `transfer`. An EFT stays one; otherwise the server suggests the type. */
+export function getTransferInputs(transfer: TransferInputs): TransferInputs {
   const { fromAccountId, toIban, toName, easyAddress, amount, description, purpose } = transfer;
-  return { fromAccountId, toIban, toName, easyAddress, amount, description, purpose };
+  const type = transfer.type === "eft" ? "eft" : undefined;
+  return { fromAccountId, toIban, toName, easyAddress, amount, description, purpose, type };
+}
+
+/** The inputs that replace an unsubmitted `draft`, which still pays its scanned code. */
+export function getDraftInputs(draft: Transfer): NewTransfer {
+  return { ...getTransferInputs(draft), qrSessionId: draft.qrSessionId };
 }

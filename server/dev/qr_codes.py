@@ -5,11 +5,18 @@ from decimal import Decimal
 from dev.store import StandInStore
 from kervan.common.crypto import generate_digits
 from kervan.common.identifiers import build_iban
-from kervan.qr.intents import CARD_SCHEME_ID, DYNAMIC_CODE, LIRA_CURRENCY_CODE, encode_amount
+from kervan.qr.intents import (
+    CARD_SCHEME_ID,
+    DYNAMIC_CODE,
+    FAST_SCHEME_ID,
+    LIRA_CURRENCY_CODE,
+    encode_amount,
+)
 from kervan.qr.karekod import calculate_checksum, encode_code, encode_fields
 from kervan.qr.receiving import STATIC_CODE, encode_person_code
 
 PRODUCER_CODE = "9990"
+FAST_MERCHANT_IBAN = build_iban("00064", "4482019375")
 DEFAULT_SALE_AMOUNT = Decimal("348.90")
 
 
@@ -45,6 +52,16 @@ def encode_sale_code(amount: Decimal = DEFAULT_SALE_AMOUNT) -> str:
     return encode_merchant_code("Bereket Market", "5411", amount)
 
 
+def encode_fast_sale_code(iban: str, name: str, amount: Decimal) -> str:
+    """A dynamic code that is paid by transfer, with a sale and an invoice reference."""
+    overrides = {
+        "26": None,
+        "30": encode_fields({"00": FAST_SCHEME_ID, "01": iban, "02": "01"}),
+        "62": encode_fields({"01": "FTR2027000412"}),
+    }
+    return encode_merchant_code(name, "5712", amount, overrides)
+
+
 def save_sale_amount(store: StandInStore, amount: Decimal) -> None:
     store.save_value("till", "sale", {"amount": str(amount)})
 
@@ -71,6 +88,7 @@ def list_sample_codes(store: StandInStore) -> dict[str, str]:
         "ATM without deposits": WITHDRAWAL_ONLY_ATM_CODE,
         "Shop till": encode_sale_code(get_sale_amount(store)),
         "Shop sticker without an amount": BAKERY_CODE,
+        "FAST invoice": encode_fast_sale_code(FAST_MERCHANT_IBAN, "Usta Mobilya", Decimal(1850)),
         "Short code": BAKERY_SHORT_CODE,
         "Person": PERSON_CODE,
         "Expired code": EXPIRED_CODE,

@@ -55,6 +55,9 @@ export const en: typeof tr = {
       atm_withdraw: "Cash withdrawn",
       atm_deposit: "Cash deposited",
     },
+    inProgressTitle: "Payment in progress",
+    inProgressMessage:
+      "We are waiting for the till. If it refuses, the amount goes back to your card.",
     expired: "Transaction timed out",
     cancelled: "Transaction cancelled",
     unfinished: {

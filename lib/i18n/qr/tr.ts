@@ -48,6 +48,8 @@ export const tr = {
   },
   result: {
     title: "Karekod işlemi",
+    inProgressTitle: "Ödeme işleniyor",
+    inProgressMessage: "Kasanın onayı bekleniyor. Kasa reddederse tutar kartınıza geri döner.",
     completed: {
       merchant: "Ödeme yapıldı",
       atm_withdraw: "Para çekildi",

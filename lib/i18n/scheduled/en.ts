@@ -55,6 +55,8 @@ export const en: typeof tr = {
       "One code confirms every transfer. The amount and fee must be in your account on the morning it is due; we will notify you if we cannot send it.",
     needsApproval:
       "This amount is above your limit. Each transfer will wait for approval on its day.",
+    waitsForBusinessDay:
+      "The amount is above the FAST limit of {{fastLimit}}, so it goes by EFT. A transfer due on a weekend or holiday waits for the next business day.",
   },
   detail: {
     title: "Scheduled transfer",
@@ -63,6 +65,8 @@ export const en: typeof tr = {
     next: "Next",
     past: "History",
     skipped: "Skipped",
+    changed: "Schedule updated",
+    overdue: "Skipped: over three days late",
   },
   failures: {
     insufficient_funds: "Not sent: insufficient funds",
@@ -72,6 +76,8 @@ export const en: typeof tr = {
     forbidden: "Not sent: no permission",
     no_eligible_approver: "Not sent: nobody could approve it",
     other: "Not sent",
+    easy_address_not_found: "Not sent: the Kolay Adres is not registered",
+    easy_address_holder_changed: "Not sent: the Kolay Adres has a new holder",
   },
   skip: {
     action: "Skip next",
@@ -86,6 +92,24 @@ export const en: typeof tr = {
     message: "Nothing will be sent on {{date}} or after it.",
     confirm: "Yes, cancel it",
     done: "Schedule cancelled.",
+    queued:
+      "The EFT of {{date}} is queued and will still be sent. To stop it, open it under History and cancel it.",
+    pending_approval:
+      "The transfer of {{date}} awaits approval and will be sent if approved. To stop it, open it under History and cancel it.",
+  },
+  change: {
+    title: "Change amount",
+    newAmount: "New amount",
+    same: "This is already the amount.",
+    effect: "The new amount applies from the transfer on {{date}}.",
+  },
+  address: {
+    stopped: "Stopped",
+    removed:
+      "This Kolay Adres is no longer registered. Nothing is sent until it is registered again. You can ask for the recipient's IBAN and set up a new schedule.",
+    holderChanged:
+      "This Kolay Adres now leads to another account, held by {{name}}. Nothing is sent until you confirm. If that is not your recipient, cancel the schedule.",
+    accept: "Pay this recipient from now on",
   },
   errors: {
     schedule_date_invalid:

@@ -53,6 +53,8 @@ export const tr = {
     terms:
       "Sonraki gönderimler için yeniden kod istenmez. Tutar ve işlem ücreti gönderim sabahı hesabınızda olmalıdır; gönderemezsek size bildiririz.",
     needsApproval: "Bu tutar limitinizin üzerinde. Her transfer, günü geldiğinde onaya sunulacak.",
+    waitsForBusinessDay:
+      "Tutar {{fastLimit}} FAST sınırını aştığı için EFT ile gönderilir. Hafta sonuna veya tatile denk gelen gönderim, sonraki iş gününü bekler.",
   },
   detail: {
     title: "Transfer talimatı",
@@ -61,6 +63,8 @@ export const tr = {
     next: "Sıradaki",
     past: "Geçmiş",
     skipped: "Atlandı",
+    changed: "Talimatınız güncellendi",
+    overdue: "Atlandı: üç günden fazla gecikti",
   },
   failures: {
     insufficient_funds: "Gönderilemedi: bakiye yetersiz",
@@ -70,6 +74,8 @@ export const tr = {
     forbidden: "Gönderilemedi: işlem yetkisi yok",
     no_eligible_approver: "Gönderilemedi: onaylayacak kullanıcı yok",
     other: "Gönderilemedi",
+    easy_address_not_found: "Gönderilemedi: Kolay Adres tanımlı değil",
+    easy_address_holder_changed: "Gönderilemedi: Kolay Adresin sahibi değişti",
   },
   skip: {
     action: "Sıradakini atla",
@@ -84,6 +90,24 @@ export const tr = {
     message: "{{date}} ve sonrasında bu talimatla transfer yapılmaz.",
     confirm: "Evet, iptal et",
     done: "Talimat iptal edildi.",
+    queued:
+      "{{date}} tarihli EFT sırada bekliyor ve yine de gönderilecek. Durdurmak için Geçmiş bölümünden açıp iptal edin.",
+    pending_approval:
+      "{{date}} tarihli transfer onay bekliyor ve onaylanırsa gönderilecek. Durdurmak için Geçmiş bölümünden açıp iptal edin.",
+  },
+  change: {
+    title: "Tutarı değiştir",
+    newAmount: "Yeni tutar",
+    same: "Talimatın tutarı zaten bu.",
+    effect: "Yeni tutar {{date}} tarihli gönderimden itibaren geçerli olur.",
+  },
+  address: {
+    stopped: "Durduruldu",
+    removed:
+      "Bu Kolay Adres artık tanımlı değil. Yeniden tanımlanana kadar gönderim yapılmaz; alıcıdan IBAN isteyip yeni talimat verebilirsiniz.",
+    holderChanged:
+      "Bu Kolay Adres artık {{name}} adına başka bir hesaba bağlı. Siz onaylayana kadar gönderim yapılmaz. Alıcı bu kişi değilse talimatı iptal edin.",
+    accept: "Bundan sonra bu alıcıya gönder",
   },
   errors: {
     schedule_date_invalid:

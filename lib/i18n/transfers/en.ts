@@ -32,6 +32,10 @@ export const en: typeof tr = {
         title: "Daily transfer limit",
         subtitle: "Cap how much you can send in a day",
       },
+      recipients: {
+        title: "My recipients",
+        subtitle: "Keep, name or remove recipients",
+      },
     },
   },
   form: {
@@ -74,17 +78,20 @@ export const en: typeof tr = {
     kinds: {
       phone: "Mobile number",
       email: "Email",
-      nationalId: "National ID number",
+      national_id: "National ID number",
+      tax_number: "Tax number",
     },
     labels: {
       phone: "Recipient's mobile number",
       email: "Recipient's email address",
-      nationalId: "Recipient's national ID number",
+      national_id: "Recipient's national ID number",
+      tax_number: "Recipient's tax number",
     },
     invalid: {
       phone: "Enter the number as 0532 123 45 67.",
       email: "This email address is not valid.",
-      nationalId: "This national ID number is not valid.",
+      national_id: "This national ID number is not valid.",
+      tax_number: "This tax number is not valid.",
     },
     find: "Find recipient",
     title: "My Kolay Adres",
@@ -126,10 +133,14 @@ export const en: typeof tr = {
     maker: "Prepared by",
     approvedBy: "Approved by",
     rejectedBy: "Rejected by",
+    senderBank: "Sender's bank",
+    saleReference: "Sale reference",
+    invoiceReference: "Invoice number",
   },
   receipt: {
     title: "Receipt",
     resend: "Send again",
+    sendBack: "Send back",
   },
   explanations: {
     pending_approval:
@@ -140,6 +151,8 @@ export const en: typeof tr = {
     failed: "The amount and the fee are back in your account.",
     cancelled: "No money left the account, and no fee was charged.",
     expired: "It was not approved in time, and no money left the account.",
+    in_progress:
+      "The money has left your account, but the recipient's bank has not confirmed it yet. Do not send it again. If it fails, you get it back with the fee.",
   },
   returnReasons: {
     account_closed: "The recipient's account is closed.",
@@ -170,6 +183,11 @@ export const en: typeof tr = {
     showAll: "Show all",
     emptyTitle: "No transfers yet",
     emptyMessage: "Transfers appear here with their status and receipt.",
+    search: "Search name, description or amount",
+    dates: "Date range",
+    allDates: "Date",
+    clearDates: "Show all dates",
+    noMatch: "No matching transfers",
   },
   limit: {
     title: "Daily transfer limit",
@@ -219,6 +237,7 @@ export const en: typeof tr = {
     failed: "Returned",
     cancelled: "Cancelled",
     expired: "Expired",
+    in_progress: "In progress",
   },
   headlines: {
     draft: "Transfer not sent",
@@ -229,6 +248,20 @@ export const en: typeof tr = {
     failed: "Transfer returned",
     cancelled: "Transfer cancelled",
     expired: "Transfer expired",
+    in_progress: "Transfer in progress",
+  },
+  recipients: {
+    title: "My recipients",
+    add: "Add a recipient",
+    emptyMessage: "Add the people you pay often. Anyone you send money to appears here too.",
+    keepTitle: "Keep this recipient",
+    editTitle: "Edit recipient",
+    name: "Nickname",
+    nameHint: "Only you see it. It is not on the receipt.",
+    deleteTitle: "Remove this recipient?",
+    deleteMessage:
+      "{{name}} leaves your list. Your schedules, saved transactions and receipts stay as they are.",
+    deleted: "Recipient removed.",
   },
   errors: {
     recipient_not_found: "We could not find an open account with this IBAN.",
@@ -245,6 +278,10 @@ export const en: typeof tr = {
     payment_reference_reused: "This reference belongs to another payment.",
     easy_address_not_found:
       "This is not a registered Kolay Adres. Ask the recipient for their IBAN.",
+    easy_address_holder_changed:
+      "This Kolay Adres may now belong to someone else. Find the recipient again and check the name.",
+    too_many_recipients: "You cannot keep more recipients. Remove one first.",
+    qr_code_mismatch: "The recipient and amount must be those of the QR code.",
     easy_address_taken: "Your number is a Kolay Adres at another bank. Remove it there first.",
     daily_transfer_limit_exceeded:
       "This is above your daily transfer limit. You have {{remaining}} left.",

@@ -30,6 +30,10 @@ export const tr = {
         title: "Günlük transfer limiti",
         subtitle: "Transferlerinize üst sınır koyun",
       },
+      recipients: {
+        title: "Alıcılarım",
+        subtitle: "Alıcı kaydedin, adlandırın veya silin",
+      },
     },
   },
   form: {
@@ -72,17 +76,20 @@ export const tr = {
     kinds: {
       phone: "Cep telefonu",
       email: "E-posta",
-      nationalId: "T.C. kimlik numarası",
+      national_id: "T.C. kimlik numarası",
+      tax_number: "Vergi kimlik numarası",
     },
     labels: {
       phone: "Alıcının cep telefonu",
       email: "Alıcının e-posta adresi",
-      nationalId: "Alıcının T.C. kimlik numarası",
+      national_id: "Alıcının T.C. kimlik numarası",
+      tax_number: "Alıcının vergi kimlik numarası",
     },
     invalid: {
       phone: "Numarayı 0532 123 45 67 biçiminde yazın.",
       email: "E-posta adresi geçersiz.",
-      nationalId: "T.C. kimlik numarası geçersiz.",
+      national_id: "T.C. kimlik numarası geçersiz.",
+      tax_number: "Vergi kimlik numarası geçersiz.",
     },
     find: "Alıcıyı bul",
     title: "Kolay Adresim",
@@ -123,10 +130,14 @@ export const tr = {
     maker: "Hazırlayan",
     approvedBy: "Onaylayan",
     rejectedBy: "Reddeden",
+    senderBank: "Gönderen banka",
+    saleReference: "Satış referansı",
+    invoiceReference: "Fatura numarası",
   },
   receipt: {
     title: "Dekont",
     resend: "Yeniden gönder",
+    sendBack: "Geri gönder",
   },
   explanations: {
     pending_approval: "Onay verilene kadar hesaptan para çıkmaz. Sonucu size bildireceğiz.",
@@ -136,6 +147,8 @@ export const tr = {
     failed: "Tutar ve işlem ücreti hesabınıza geri yatırıldı.",
     cancelled: "Hesaptan para çıkmadı, ücret alınmadı.",
     expired: "Süresi içinde onaylanmadı; hesaptan para çıkmadı.",
+    in_progress:
+      "Tutar hesabınızdan çıktı; alıcı bankaya ulaştığı henüz doğrulanmadı. Yeniden göndermeyin. Ulaşmazsa ücretiyle birlikte iade edilir.",
   },
   returnReasons: {
     account_closed: "Alıcının hesabı kapalı.",
@@ -166,6 +179,11 @@ export const tr = {
     showAll: "Tümünü göster",
     emptyTitle: "Henüz transfer yok",
     emptyMessage: "Gönderilen transferler, durumları ve dekontlarıyla burada listelenir.",
+    search: "Alıcı, açıklama veya tutar ara",
+    dates: "Tarih aralığı",
+    allDates: "Tarih",
+    clearDates: "Tüm tarihleri göster",
+    noMatch: "Eşleşen transfer yok",
   },
   limit: {
     title: "Günlük transfer limiti",
@@ -215,6 +233,7 @@ export const tr = {
     failed: "İade edildi",
     cancelled: "İptal edildi",
     expired: "Süresi doldu",
+    in_progress: "İşleniyor",
   },
   headlines: {
     draft: "Transfer gönderilmedi",
@@ -225,6 +244,21 @@ export const tr = {
     failed: "Transfer iade edildi",
     cancelled: "Transfer iptal edildi",
     expired: "Transferin süresi doldu",
+    in_progress: "Transfer işleniyor",
+  },
+  recipients: {
+    title: "Alıcılarım",
+    add: "Alıcı ekle",
+    emptyMessage:
+      "Sık para gönderdiğiniz kişileri ekleyin. Transfer yaptığınız alıcılar da burada görünür.",
+    keepTitle: "Alıcıyı kaydet",
+    editTitle: "Alıcıyı düzenle",
+    name: "Kısa ad",
+    nameHint: "Yalnızca siz görürsünüz; dekontta yer almaz.",
+    deleteTitle: "Alıcı silinsin mi?",
+    deleteMessage:
+      "{{name}} listenizden kalkar. Talimatlarınız, kayıtlı işlemleriniz ve dekontlarınız değişmez.",
+    deleted: "Alıcı silindi.",
   },
   errors: {
     recipient_not_found: "Bu IBAN'a ait, transfer alabilen bir hesap bulunamadı.",
@@ -239,6 +273,10 @@ export const tr = {
     transfer_not_cancellable: "Bu transfer artık iptal edilemez.",
     payment_reference_reused: "Bu referans başka bir ödemeye ait.",
     easy_address_not_found: "Bu adres Kolay Adres olarak tanımlı değil. Alıcıdan IBAN'ını isteyin.",
+    easy_address_holder_changed:
+      "Bu Kolay Adres artık başka birine ait olabilir. Alıcıyı yeniden bulup adını kontrol edin.",
+    too_many_recipients: "Kayıtlı alıcı sınırına ulaştınız. Önce birini silin.",
+    qr_code_mismatch: "Alıcı ve tutar karekoddakiyle aynı olmalıdır.",
     easy_address_taken:
       "Numaranız başka bir bankada Kolay Adres olarak tanımlı. Önce oradan kaldırın.",
     daily_transfer_limit_exceeded:

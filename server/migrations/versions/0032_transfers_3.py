@@ -1,8 +1,30 @@
-"""Reserved."""
+"""Store when a schedule was changed, and what resolving its Kolay Adres found."""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import mysql
 
 revision = "0032"
 down_revision = "0031"
 
 
 def upgrade() -> None:
-    pass
+    op.add_column(
+        "scheduled_transfers", sa.Column("address_resolved_date", sa.Date(), nullable=True)
+    )
+    op.add_column("scheduled_transfers", sa.Column("address_problem", sa.String(32), nullable=True))
+    op.add_column("scheduled_transfers", sa.Column("new_holder_iban", sa.String(64), nullable=True))
+    op.add_column(
+        "scheduled_transfers", sa.Column("new_holder_name", sa.String(255), nullable=True)
+    )
+    op.add_column(
+        "scheduled_transfers", sa.Column("extended_at", mysql.DATETIME(fsp=6), nullable=True)
+    )
+    op.create_table(
+        "iban_holders",
+        sa.Column("id", sa.String(64), primary_key=True),
+        sa.Column("name_hash", sa.String(64), nullable=False),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+        if_not_exists=True,
+    )

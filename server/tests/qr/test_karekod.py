@@ -12,6 +12,7 @@ from kervan.qr import errors
 from kervan.qr.intents import read_intent
 from kervan.qr.karekod import calculate_checksum, encode_code, encode_fields, parse_code
 from kervan.qr.receiving import encode_person_code
+from kervan.transfers.errors import QrCodeExpiredError
 from tests.support.bank import OTHER_BANK_IBAN
 
 NOW = datetime(2027, 2, 1, 10, 0, tzinfo=ISTANBUL)
@@ -72,7 +73,7 @@ def test_expiry_is_in_istanbul_time():
 @pytest.mark.parametrize(
     ("overrides", "expected_error"),
     [
-        ({"51": encode_fields({"07": "270201100000"})}, errors.QrCodeExpiredError),
+        ({"51": encode_fields({"07": "270201100000"})}, QrCodeExpiredError),
         ({"51": encode_fields({"07": "271301100000"})}, errors.QrMalformedError),
         ({"53": "840"}, errors.QrCurrencyUnsupportedError),
         ({"54": "150"}, errors.QrMalformedError),

@@ -1,6 +1,9 @@
+from datetime import date
+
 import pytest
 
 from kervan.auth.models import Role, User
+from kervan.common.references import derive_reference
 from kervan.payment_controls.automatic_payments import create_collection_job
 from kervan.scheduled_transfers import runs
 from kervan.scheduled_transfers.models import ScheduledRun, ScheduledTransfer
@@ -77,14 +80,42 @@ def test_parallel_workers_pay_once(bank, owner, client):
     assert bank.get_balance(owner.account) == "891.63"
 
 
-def test_each_run_missed_in_downtime_happens_once(bank, owner, client):
+def test_only_the_recent_run_is_paid_after_downtime(bank, owner, client):
     create_schedule(client, owner.account, frequency="monthly", startDate="2027-03-31")
 
     run_job_at(bank, "2027-06-01T12:00")
     run_job_at(bank, "2027-06-01T12:01")
 
-    expected_dates = ["2027-03-31", "2027-04-30", "2027-05-31"]
-    assert list_outcomes(bank) == [(day, "submitted") for day in expected_dates]
+    overdue = [("2027-03-31", "run_overdue"), ("2027-04-30", "run_overdue")]
+    assert list_outcomes(bank) == [*overdue, ("2027-05-31", "submitted")]
+
+
+@pytest.mark.parametrize(
+    ("time", "outcome"), [("2027-02-06T23:59", "submitted"), ("2027-02-07T00:00", "run_overdue")]
+)
+def test_run_is_paid_up_to_three_days_late(bank, owner, client, time, outcome):
+    create_schedule(client, owner.account)
+
+    run_job_at(bank, time)
+
+    assert list_outcomes(bank) == [("2027-02-03", outcome)]
+
+
+def test_overdue_runs_share_one_notice(bank, owner, client):
+    create_schedule(client, owner.account, frequency="weekly")
+
+    run_job_at(bank, "2027-03-01T12:00")
+
+    assert list_notification_titles(bank, owner.user) == ["A scheduled transfer was skipped"]
+
+
+def test_reference_is_derived_from_the_schedule_and_its_due_date(bank, owner, client):
+    schedule = create_schedule(client, owner.account)
+
+    run_job_at(bank, "2027-02-05T09:00")
+
+    [transfer] = bank.list_records(Transfer)
+    assert transfer.reference == derive_reference(date(2027, 2, 3), schedule["id"])
 
 
 def test_crash_after_the_debit_pays_once_on_the_retry(bank, owner, client, monkeypatch):

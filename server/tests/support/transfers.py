@@ -4,7 +4,9 @@ from sqlalchemy import update
 
 from kervan.auth.models import Permission
 from kervan.common.calendar import ISTANBUL
+from kervan.common.crypto import hash_token
 from kervan.common.database.transaction import Transaction
+from kervan.gateways.http import GatewayError
 from kervan.ledger.models import Account, AccountStatus
 from tests.support.bank import OTHER_BANK_IBAN
 
@@ -59,3 +61,23 @@ def prepare_schedule(client, account, **fields):
 
 def create_schedule(client, account, **fields):
     return client.post("/scheduled-transfers", prepare_schedule(client, account, **fields)).json()
+
+
+def prepare_schedule_change(client, schedule, **change):
+    path = f"/scheduled-transfers/{schedule['id']}/changes/challenge"
+    return {**change, **client.request_proof(path, change)}
+
+
+def change_schedule(client, schedule, **change):
+    body = prepare_schedule_change(client, schedule, **change)
+    return client.post(f"/scheduled-transfers/{schedule['id']}/changes", body)
+
+
+def set_easy_address(bank, address, iban, holder_name=""):
+    """Overwrite the directory's entry, whichever bank holds it. `iban=None` removes it."""
+    entry = {"address": address, "iban": iban, "holderName": holder_name} if iban else {}
+    bank.services.store.save_value("easy_addresses", hash_token(address), entry)
+
+
+def raise_outage(*_):
+    raise GatewayError("the core service is unreachable")

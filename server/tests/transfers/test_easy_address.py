@@ -4,7 +4,7 @@ from kervan.auth.models import Role
 from kervan.common.money import Currency
 from kervan.gateways.payments import EasyAddressEntry
 from tests.support.bank import OTHER_BANK_IBAN, get_error
-from tests.support.transfers import list_core_payments
+from tests.support.transfers import list_core_payments, set_easy_address
 
 
 def register_at_other_bank(bank, address):
@@ -26,6 +26,9 @@ def register_phone(client, account):
         ("5321234567", "0532 123 45 67"),
         ("5321234567", "+90 (532) 123-45-67"),
         ("isik@example.com", " İsik@Example.COM "),
+        ("5321234567", "0090 532 123 45 67"),
+        ("VKN1234567890", "123 456 7890"),
+        ("VKN5401234565", "vkn 5401234565"),
         ("19090909018", "190 909 090 18"),
     ],
 )
@@ -37,9 +40,23 @@ def test_address_as_typed_resolves_to_a_masked_name(bank, client, address, text)
     assert (recipient["name"], recipient["iban"]) == ("ME**** IŞ****", OTHER_BANK_IBAN)
 
 
-@pytest.mark.parametrize("text", ["", "isik@", "19090909019", "0212 123 45 67", "a" * 255])
+@pytest.mark.parametrize(
+    "text", ["", "isik@", "19090909019", "1234567891", "0212 123 45 67", "a" * 255]
+)
 def test_malformed_address_is_refused(client, text):
     assert get_error(look_up_address(client, text)) == (422, "invalid_request")
+
+
+@pytest.mark.parametrize(
+    ("kind", "name"), [("tax_number", "EG**** AM****"), ("phone", "AL**** ER****")]
+)
+def test_kind_tells_a_tax_number_from_a_phone(bank, client, kind, name):
+    set_easy_address(bank, "VKN5401234565", OTHER_BANK_IBAN, "Ege Ambalaj")
+    set_easy_address(bank, "5401234565", OTHER_BANK_IBAN, "Ali Er")
+
+    body = {"easyAddress": "5401234565", "kind": kind}
+
+    assert client.post("/recipients/easy-address-lookup", body).json()["name"] == name
 
 
 def test_unregistered_address_is_not_found(client):
@@ -54,6 +71,7 @@ def test_failed_lookups_count_towards_the_rate_limit(bank, client):
 
 
 def test_payment_tells_the_core_service_the_address(bank, sender, client):
+    register_at_other_bank(bank, "5321234567")
     client.send_transfer(sender.account, "1.00", toName="ME**** IŞ****", easyAddress="05321234567")
 
     bank.run_worker()

@@ -15,8 +15,7 @@ from kervan.common.database.transaction import Transaction
 from kervan.common.identifiers import build_iban
 from kervan.common.money import Currency
 from kervan.gateways.payments import EasyAddressEntry
-from kervan.ledger.journal import Line, post_journal_entry
-from kervan.ledger.models import Account, BankAccount, PostingKind, SubjectType
+from kervan.ledger.models import Account
 from kervan.saved_transactions.models import SavedKind
 from kervan.saved_transactions.schemas import (
     SavedTradeInputs,
@@ -28,15 +27,24 @@ from kervan.saved_transactions.service import save_transaction
 from kervan.scheduled_transfers import service as schedules
 from kervan.scheduled_transfers.models import ScheduledTransfer, ScheduleFrequency, ScheduleStatus
 from kervan.scheduled_transfers.schemas import ScheduleDraftRequest
+from kervan.transfers import incoming
 from kervan.transfers.approval import dispatch_transfer
 from kervan.transfers.drafts import insert_draft
 from kervan.transfers.models import Transfer, TransferPurpose
-from kervan.transfers.schemas import TransferDraftRequest
+from kervan.transfers.recipients import keep_recipient
+from kervan.transfers.schemas import (
+    IncomingPaymentRequest,
+    KeptRecipientRequest,
+    TransferDraftRequest,
+)
 
 LANDLORD_IBAN = build_iban("00062", "4710062988")
 LANDLORD_EMAIL = "mehmet@example.com"
 BUILDING_IBAN = build_iban("00205", "9315520417")
 SUPPLIER_IBAN = build_iban("00064", "1120348876")
+SUPPLIER_TAX_ADDRESS = "VKN5401234565"
+SENDER_IBANS = {"Marmara Yazılım A.Ş.": build_iban("00046", "8812047731")}
+OTHER_SENDER_IBAN = build_iban("00067", "6620915408")
 SAVED_NAMES = {"Mehmet Işık": "Kira", "Ayşe Yıldız": "Annem", "Ege Ambalaj Ltd. Şti.": "Ambalaj"}
 SCHEDULED_IBANS = {LANDLORD_IBAN, BUILDING_IBAN}
 
@@ -51,15 +59,24 @@ def send_transfer(transaction: Transaction, user: User, request: TransferDraftRe
 def receive_payment(
     transaction: Transaction, account: Account, amount: Decimal, sender: str, description: str
 ) -> None:
-    lines = [
-        Line(account.id, amount, account.currency, PostingKind.EFT, sender, description),
-        Line(BankAccount.CLEARING, -amount, account.currency, PostingKind.EFT),
-    ]
-    post_journal_entry(transaction, SubjectType.INCOMING_PAYMENT, generate_id(), lines)
+    request = IncomingPaymentRequest(
+        reference=generate_id(),
+        type="eft",
+        from_iban=SENDER_IBANS.get(sender, OTHER_SENDER_IBAN),
+        from_name=sender,
+        to_iban=account.iban,
+        amount=amount,
+        description=description,
+    )
+    incoming.receive_payment(transaction, request)
 
 
 def save_for_user(transaction: Transaction, user: User, request: SavedTransactionRequest) -> None:
     save_transaction(transaction, load_actor(transaction, user.id), request)
+
+
+def keep_for_user(transaction: Transaction, user: User, request: KeptRecipientRequest) -> None:
+    keep_recipient(transaction, load_actor(transaction, user.id), request)
 
 
 def schedule_monthly_transfer(
@@ -97,6 +114,7 @@ def _list_easy_addresses(context: SeedContext) -> Iterator[SeedEvent]:
     entries = [
         (context.logins["relative"]["phone"], relative.account.iban, relative.customer.name),
         (LANDLORD_EMAIL, LANDLORD_IBAN, "Mehmet Işık"),
+        (SUPPLIER_TAX_ADDRESS, SUPPLIER_IBAN, "Ege Ambalaj Ltd. Şti."),
     ]
     register = context.services.gateways.payments.register_easy_address
     for address, iban, name in entries:
@@ -147,6 +165,9 @@ def _list_outgoing_payments(context: SeedContext) -> Iterator[SeedEvent]:
                 name=SAVED_NAMES[name], kind=SavedKind.TRANSFER, payload=request
             )
             yield context.create_event(context.end_time, save_for_user, user, saved)
+        if iban == relative_iban:
+            kept = KeptRecipientRequest(iban=iban, name=name, label="Annem")
+            yield context.create_event(context.end_time, keep_for_user, user, kept)
         if iban in SCHEDULED_IBANS:
             yield context.create_event(
                 context.end_time, schedule_monthly_transfer, user, request, day

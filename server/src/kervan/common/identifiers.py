@@ -36,9 +36,9 @@ def validate_national_id(text: str) -> str:
 
 def normalize_phone(text: str) -> str:
     """Return the ten digits of a Turkish mobile number."""
-    match = re.fullmatch(r"(?:\+?90)?0?(5[0-9]{9})", re.sub(r"[\s()\-.]", "", text))
+    match = re.fullmatch(r"(?:(?:\+|00)?90)?0?(5[0-9]{9})", re.sub(r"[\s()\-.]", "", text))
     if match is None:
-        raise ValueError("phone must be 5xxxxxxxxx after an optional +90 or 0")
+        raise ValueError("phone must be 5xxxxxxxxx after an optional +90, 0090 or 0")
     return match[1]
 
 

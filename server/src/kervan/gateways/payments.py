@@ -21,6 +21,9 @@ class InterbankPayment(GatewayMessage):
     amount: Decimal
     purpose: str
     description: str
+    # From the QR code that is paid.
+    sale_reference: str | None = None
+    invoice_reference: str | None = None
 
 
 class PaymentResult(GatewayMessage):

@@ -1,8 +1,5 @@
 from kervan.common.errors import ConflictError, InvalidRequestError
-
-
-class QrCodeError(InvalidRequestError):
-    """The base of every refusal of a scanned code."""
+from kervan.transfers.errors import QrCodeError
 
 
 class QrMalformedError(QrCodeError):
@@ -29,16 +26,8 @@ class QrIbanInvalidError(QrCodeError):
     code = "qr_iban_invalid"
 
 
-class QrCodeExpiredError(QrCodeError):
-    code = "qr_code_expired"
-
-
 class QrCodeUnknownError(QrCodeError):
     code = "qr_code_unknown"
-
-
-class QrCodeUsedError(QrCodeError):
-    code = "qr_code_used"
 
 
 class QrSessionExpiredError(ConflictError):

@@ -2,7 +2,7 @@
 
 import re
 from collections.abc import Mapping
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from datetime import datetime
 from decimal import Decimal
 
@@ -14,9 +14,11 @@ from kervan.common.schemas import normalize_line
 from kervan.qr import errors
 from kervan.qr.karekod import MAX_VALUE_LENGTH, CodeFormat, ParsedCode
 from kervan.qr.models import QrSessionKind
+from kervan.transfers.errors import QrCodeExpiredError
 
 LIRA_CURRENCY_CODE = "949"
 CARD_SCHEME_ID = "TR.COM.BKM"
+FAST_SCHEME_ID = "TR.GOV.TCMB.FAST"
 DYNAMIC_CODE = "12"
 FAST_REFUND_FLOW = "04"
 CARD_REFUND_TYPE = "4"
@@ -37,15 +39,19 @@ class Intent:
     category: SpendingCategory | None = None
     to_iban: str | None = None
     accepts_deposit: bool = False
-    # True for a dynamic merchant code, which stands for one sale.
+    # True for a dynamic code, which stands for one sale.
     is_single_use: bool = False
+    sale_reference: str | None = None
+    invoice_reference: str | None = None
+    code_expires_at: datetime | None = None
 
 
 def read_intent(code: ParsedCode, now: datetime) -> Intent:
     fields = code.fields
     if code.format is CodeFormat.PERSON:
-        _require_unexpired(fields.get("07"), now)
-        return _read_transfer(fields, iban_tag="61.01", name_tag="61.07")
+        expires_at = _read_expiry(fields.get("07"), now)
+        intent = _read_transfer(fields, iban_tag="61.01", name_tag="61.07")
+        return _add_sale(intent, fields, reference_tag="03", expires_at=expires_at)
     if code.format is not CodeFormat.MERCHANT:
         raise errors.QrFormatUnsupportedError(f"format={code.format} names no payee")
 
@@ -53,12 +59,14 @@ def read_intent(code: ParsedCode, now: datetime) -> Intent:
         raise errors.QrCurrencyUnsupportedError(f"tag 53 is not {LIRA_CURRENCY_CODE}")
     if fields.get("30.02") == FAST_REFUND_FLOW or fields.get("26.06") == CARD_REFUND_TYPE:
         raise errors.QrRefundUnsupportedError("the code is for a refund")
-    _require_unexpired(fields.get("51.07"), now)
+    expires_at = _read_expiry(fields.get("51.07"), now)
     if fields.get("26.00") == CARD_SCHEME_ID:
-        return _read_card_payment(fields)
-    if "30.01" in fields:
-        return _read_transfer(fields, iban_tag="30.01", name_tag="59")
-    raise errors.QrFormatUnsupportedError("the code has neither a card nor a FAST template")
+        intent = _read_card_payment(fields)
+    elif fields.get("30.00", FAST_SCHEME_ID) == FAST_SCHEME_ID:
+        intent = _read_transfer(fields, iban_tag="30.01", name_tag="59")
+    else:
+        raise errors.QrFormatUnsupportedError("the code has neither a card nor a FAST template")
+    return _add_sale(intent, fields, reference_tag="51.03", expires_at=expires_at)
 
 
 def read_amount(fields: Fields) -> Decimal | None:
@@ -91,17 +99,30 @@ def _read_card_payment(fields: Fields) -> Intent:
         amount=read_amount(fields),
         city=_read_text(fields, "60") or None,
         category=get_spending_category(int(category_code)),
-        is_single_use=fields.get("01") == DYNAMIC_CODE,
     )
 
 
 def _read_transfer(fields: Fields, *, iban_tag: str, name_tag: str) -> Intent:
+    if iban_tag not in fields:
+        raise errors.QrFormatUnsupportedError(f"tag={iban_tag} is absent, as in a wallet's code")
     try:
-        iban = normalize_iban(fields.get(iban_tag, ""))
+        iban = normalize_iban(fields[iban_tag])
     except ValueError as error:
         raise errors.QrIbanInvalidError(f"tag={iban_tag} has no valid IBAN") from error
     name, amount = _read_name(fields, name_tag), read_amount(fields)
     return Intent(kind=QrSessionKind.TRANSFER, name=name, amount=amount, to_iban=iban)
+
+
+def _add_sale(
+    intent: Intent, fields: Fields, *, reference_tag: str, expires_at: datetime | None
+) -> Intent:
+    return replace(
+        intent,
+        is_single_use=fields.get("01") == DYNAMIC_CODE,
+        sale_reference=_read_text(fields, reference_tag) or None,
+        invoice_reference=_read_text(fields, "62.01") or None,
+        code_expires_at=expires_at,
+    )
 
 
 def _read_text(fields: Fields, tag: str) -> str:
@@ -116,9 +137,10 @@ def _read_name(fields: Fields, tag: str) -> str:
     return name
 
 
-def _require_unexpired(expiry_text: str | None, now: datetime) -> None:
+def _read_expiry(expiry_text: str | None, now: datetime) -> datetime | None:
+    """Raises if it has passed."""
     if expiry_text is None:
-        return
+        return None
     # `strptime` alone would accept one-digit months and days.
     if not re.fullmatch("[0-9]{12}", expiry_text):
         raise errors.QrMalformedError("the expiry is not twelve digits")
@@ -127,4 +149,5 @@ def _require_unexpired(expiry_text: str | None, now: datetime) -> None:
     except ValueError as error:
         raise errors.QrMalformedError(f"expiry={expiry_text} is not a time") from error
     if expires_at <= now:
-        raise errors.QrCodeExpiredError(f"the code expired at {expires_at.isoformat()}")
+        raise QrCodeExpiredError(f"the code expired at {expires_at.isoformat()}")
+    return expires_at

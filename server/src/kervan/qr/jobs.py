@@ -29,11 +29,11 @@ def submit_order(services: Services, payload: JsonObject) -> None:
     if not is_merchant and session.expires_at <= services.clock.get_time():
         return
     order = TerminalOrder.model_validate(session, from_attributes=True)
-    if services.gateways.terminals.submit_order(order).status == "accepted":
-        return
+    is_accepted = services.gateways.terminals.submit_order(order).status == "accepted"
     if is_merchant:
-        services.run_in_transaction_sync(merchants.reverse_payment, session.id)
-    else:
+        settle_payment = merchants.accept_payment if is_accepted else merchants.reverse_payment
+        services.run_in_transaction_sync(settle_payment, session.id)
+    elif not is_accepted:
         services.run_in_transaction_sync(atms.apply_cancellation, session.reference)
 
 

@@ -14,9 +14,9 @@ from kervan.common.errors import InvalidRequestError
 from kervan.common.jobs.outbox import PaymentSubject, enqueue_payment
 from kervan.ledger.models import PostingKind
 from kervan.qr import sessions
-from kervan.qr.errors import QrCodeUsedError
 from kervan.qr.models import QrSession, QrSessionKind, QrSessionStatus
 from kervan.qr.schemas import MerchantPaymentRequest, QrSessionResponse
+from kervan.transfers.errors import QrCodeUsedError
 
 
 def pay_merchant(
@@ -45,6 +45,7 @@ def pay_merchant(
         card_id=purchase.card_id,
         purchase_id=purchase.id,
         completed_at=transaction.now,
+        is_awaiting_till=True,
     )
     card = transaction.get_record(Card, purchase.card_id)
     subject = PaymentSubject(session.id, card.account_id, session.reference)
@@ -61,13 +62,22 @@ def pay_merchant(
     return QrSessionResponse.model_validate(session)
 
 
+def accept_payment(transaction: Transaction, session_id: str) -> None:
+    session = transaction.get_record(QrSession, session_id, lock=True)
+    transaction.update_record(QrSession, session, is_awaiting_till=False)
+
+
 def reverse_payment(transaction: Transaction, session_id: str) -> None:
     """Refund a payment that the merchant's terminal rejected."""
     session = transaction.get_record(QrSession, session_id, lock=True)
     if session.status is QrSessionStatus.COMPLETED and session.purchase_id is not None:
         notify_card_transaction(transaction, refund_purchase(transaction, session.purchase_id))
         transaction.update_record(
-            QrSession, session, status=QrSessionStatus.CANCELLED, paid_payload_hash=None
+            QrSession,
+            session,
+            status=QrSessionStatus.CANCELLED,
+            paid_payload_hash=None,
+            is_awaiting_till=False,
         )
 
 

@@ -57,6 +57,10 @@ class QrSession(Entity, kw_only=True):
     )
     # Set once a single-use code is paid. Being unique, it stops a second payment.
     paid_payload_hash: Mapped[str | None] = mapped_column(unique=True, default=None)
+    sale_reference: Mapped[TextColumn | None] = mapped_column(default=None)
+    invoice_reference: Mapped[TextColumn | None] = mapped_column(default=None)
+    # True while a `completed` merchant payment has no answer from the till.
+    is_awaiting_till: Mapped[bool] = mapped_column(default=False, server_default="0")
     created_at: Mapped[datetime]
     expires_at: Mapped[datetime]
     completed_at: Mapped[datetime | None] = mapped_column(default=None)

@@ -60,6 +60,11 @@ class QrSessionResponse(Schema):
     created_at: datetime
     expires_at: datetime
     completed_at: datetime | None
+    sale_reference: str | None = None
+    invoice_reference: str | None = None
+    is_single_use: bool = False
+    # True once the status is `completed` and the till or the ATM has accepted.
+    is_accepted: bool = False
 
 
 class ReceiveCodeQuery(Schema):

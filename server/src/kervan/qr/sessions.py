@@ -22,6 +22,9 @@ from kervan.qr.intents import Intent, read_intent
 from kervan.qr.karekod import CHECKSUM_LENGTH, CodeFormat, parse_code
 from kervan.qr.models import QrSession, QrSessionKind, QrSessionStatus
 from kervan.qr.schemas import QrSessionResponse
+from kervan.transfers.errors import QrCodeUsedError
+from kervan.transfers.models import ScannedTransferCode
+from kervan.transfers.scanned_codes import require_unpaid_code
 
 SUBMIT_ORDER_TOPIC = Topic("qr.submit_order", Queue.PAYMENTS)
 SELECT_PAID_SESSION = select(QrSession).where(QrSession.paid_payload_hash == bindparam("hash"))
@@ -47,6 +50,9 @@ def get_session(transaction: Transaction, actor: Actor, session_id: str) -> QrSe
     # outcome rather than the state before it.
     session = lock_session(transaction, actor, session_id)
     response = QrSessionResponse.model_validate(session)
+    response.is_accepted = (
+        session.status is QrSessionStatus.COMPLETED and not session.is_awaiting_till
+    )
     if session.status is QrSessionStatus.SCANNED and session.expires_at <= transaction.now:
         response.status = QrSessionStatus.EXPIRED
     return response
@@ -104,14 +110,32 @@ def _resolve_code(services: Services, payload: str) -> tuple[str, Intent]:
 def _insert_session(
     transaction: Transaction, actor: Actor, payload: str, intent: Intent
 ) -> QrSessionResponse:
-    if transaction.fetch_one(SELECT_PAID_SESSION, hash=hash_payload(transaction, payload)):
-        raise errors.QrCodeUsedError("the single-use code is already paid")
+    payload_hash = hash_payload(transaction, payload)
+    if transaction.fetch_one(SELECT_PAID_SESSION, hash=payload_hash):
+        raise QrCodeUsedError("the single-use code is already paid")
+    require_unpaid_code(transaction, payload_hash)
+    values = asdict(intent)
+    code_expires_at = values.pop("code_expires_at")
     session = QrSession(
         user_id=actor.user_id,
         reference=generate_reference(transaction.now),
         payload=payload,
         created_at=transaction.now,
         expires_at=transaction.now + timedelta(seconds=transaction.settings.qr_session_ttl_seconds),
-        **asdict(intent),
+        **values,
     )
+    if intent.to_iban is not None:
+        transaction.insert_record(
+            ScannedTransferCode(
+                id=session.id,
+                user_id=actor.user_id,
+                to_iban=intent.to_iban,
+                amount=intent.amount,
+                sale_reference=intent.sale_reference,
+                invoice_reference=intent.invoice_reference,
+                payload_hash=payload_hash if intent.is_single_use else None,
+                expires_at=code_expires_at,
+                created_at=transaction.now,
+            )
+        )
     return QrSessionResponse.model_validate(transaction.insert_record(session))

@@ -8,6 +8,7 @@ from kervan.common.jobs.timed_jobs import (
     delete_in_batches,
 )
 from kervan.common.services import Services
+from kervan.scheduled_transfers.easy_addresses import resolve_due_easy_addresses
 from kervan.scheduled_transfers.models import ScheduledTransfer, ScheduleStatus
 
 
@@ -20,3 +21,5 @@ def delete_unused_schedule_drafts(services: Services) -> None:
 
 
 TIMED_JOBS = [TimedJob(delete_unused_schedule_drafts, timedelta(hours=1))]
+# The worker lists it before the collection job, whose runs wait for its results.
+ADDRESS_RESOLUTION_JOB = TimedJob(resolve_due_easy_addresses, timedelta(seconds=20))

@@ -29,8 +29,15 @@ class ScheduledRunStatus(StrEnum):
     FAILED = "failed"
 
 
+class AddressProblem(StrEnum):
+    """The values are the error codes of the same refusals of a transfer."""
+
+    NOT_FOUND = "easy_address_not_found"
+    HOLDER_CHANGED = "easy_address_holder_changed"
+
+
 class ScheduledTransfer(Entity, kw_only=True):
-    """The parties, amount and dates never change after the draft; its one code relies on that."""
+    """After the draft, only a new code changes the amount or the holder that is paid."""
 
     __tablename__ = "scheduled_transfers"
     __table_args__ = (
@@ -61,6 +68,13 @@ class ScheduledTransfer(Entity, kw_only=True):
     run_count: Mapped[int] = mapped_column(default=0)
     # None once the schedule is completed or cancelled.
     next_date: Mapped[date | None]
+    # When a change last raised the amount or accepted a new holder.
+    extended_at: Mapped[datetime | None] = mapped_column(default=None)
+    # The day for whose run `easy_address` was last resolved, and what that found.
+    address_resolved_date: Mapped[date | None] = mapped_column(default=None)
+    address_problem: Mapped[AddressProblem | None] = mapped_column(default=None)
+    new_holder_iban: Mapped[str | None] = mapped_column(default=None)
+    new_holder_name: Mapped[TextColumn | None] = mapped_column(default=None)
     created_at: Mapped[datetime]
 
 

@@ -1,5 +1,7 @@
 """Reads the schedules of the accounts that a user can see."""
 
+from decimal import Decimal
+
 from sqlalchemy import Select, bindparam, select
 
 from kervan.auth.actor import Actor
@@ -21,14 +23,15 @@ from kervan.scheduled_transfers.schemas import (
     ScheduledRunResponse,
     ScheduleResponse,
 )
-from kervan.transfers.banks import get_bank_name
-from kervan.transfers.models import Transfer
+from kervan.transfers.banks import get_bank_name, is_own_bank
+from kervan.transfers.models import Transfer, TransferType
+from kervan.transfers.terms import list_transfer_types
 
 UPCOMING_DATE_COUNT = 3
 LISTED_RUN_COUNT = 24
 
 SELECT_LATEST_RUNS = (
-    select(ScheduledRun, Transfer.status.label("transfer_status"))
+    select(ScheduledRun, Transfer.status.label("transfer_status"), Transfer.is_awaiting_core)
     .outerjoin(Transfer)
     .where(ScheduledRun.schedule_id == bindparam("schedule_id"))
     .order_by(ScheduledRun.due_date.desc())
@@ -38,7 +41,7 @@ SELECT_LATEST_RUNS = (
 
 def list_active_schedules(transaction: Transaction, actor: Actor) -> Page[ScheduleResponse]:
     """Return them all, since their count is capped, the soonest first."""
-    statement = _select_visible_schedules(transaction, actor, [ScheduleStatus.ACTIVE])
+    statement = select_visible_schedules(transaction, actor, [ScheduleStatus.ACTIVE])
     schedules = transaction.fetch_all(
         statement.order_by(ScheduledTransfer.next_date, ScheduledTransfer.id)
     )
@@ -51,7 +54,7 @@ def list_ended_schedules(
     transaction: Transaction, actor: Actor, page: PageRequest
 ) -> Page[ScheduleResponse]:
     statuses = [ScheduleStatus.COMPLETED, ScheduleStatus.CANCELLED]
-    statement = _select_visible_schedules(transaction, actor, statuses)
+    statement = select_visible_schedules(transaction, actor, statuses)
     schedules, next_cursor = fetch_page(
         transaction, ScheduledTransfer, statement, page, "ix_scheduled_transfers_customer_id_id"
     )
@@ -80,25 +83,31 @@ def may_manage_schedule(actor: Actor, access: AccountAccess, schedule: Scheduled
     return is_maker or access.can_approve
 
 
+def is_above_limit(access: AccountAccess, amount: Decimal) -> bool:
+    limits = (access.transaction_limit, access.daily_limit)
+    return any(limit is not None and amount > limit for limit in limits)
+
+
 def describe_schedule(
     transaction: Transaction, actor: Actor, access: AccountAccess, schedule: ScheduledTransfer
 ) -> ScheduleDetailResponse:
-    limits = [
-        limit for limit in (access.transaction_limit, access.daily_limit) if limit is not None
-    ]
-    is_above_limit = any(schedule.amount > limit for limit in limits)
+    is_maker = schedule.maker_id == actor.user_id
+    is_internal = is_own_bank(transaction.settings, schedule.to_iban)
+    suggested_type = list_transfer_types(transaction.settings, schedule.amount, is_internal)[0]
     is_active = schedule.status is ScheduleStatus.ACTIVE
     runs = transaction.execute(SELECT_LATEST_RUNS, schedule_id=schedule.id)
     return ScheduleDetailResponse(
         **dict(_summarize_schedule(transaction, schedule)),
         can_manage=is_active and may_manage_schedule(actor, access, schedule),
-        will_need_approval=schedule.maker_id == actor.user_id and is_above_limit,
+        can_change=is_active and is_maker and access.can_initiate,
+        will_need_approval=is_maker and is_above_limit(access, schedule.amount),
+        waits_for_business_day=suggested_type is TransferType.EFT,
         upcoming_dates=list_upcoming_dates(schedule, UPCOMING_DATE_COUNT),
         runs=[ScheduledRunResponse.model_validate(run) for run in runs],
     )
 
 
-def _select_visible_schedules(
+def select_visible_schedules(
     transaction: Transaction, actor: Actor, statuses: list[ScheduleStatus]
 ) -> Select[ScheduledTransfer]:
     account_ids = [access.account.id for access in list_account_access(transaction, actor)]

@@ -1,10 +1,13 @@
 """The dates of a schedule. No I/O."""
 
-from datetime import date, timedelta
+from datetime import date, datetime, timedelta
 
 from dateutil.relativedelta import relativedelta
 
+from kervan.common.calendar import get_local_date
 from kervan.scheduled_transfers.models import ScheduledTransfer, ScheduleFrequency
+
+MAX_RUN_DELAY = timedelta(days=3)
 
 
 def get_run_date(schedule: ScheduledTransfer, run_index: int) -> date | None:
@@ -27,3 +30,17 @@ def list_upcoming_dates(schedule: ScheduledTransfer, max_count: int) -> list[dat
         return []
     indexes = range(schedule.run_count, schedule.run_count + max_count)
     return [run_date for index in indexes if (run_date := get_run_date(schedule, index))]
+
+
+def list_dates_until(schedule: ScheduledTransfer, last_date: date) -> list[date]:
+    dates: list[date] = []
+    run_date = schedule.next_date
+    while run_date is not None and run_date <= last_date:
+        dates.append(run_date)
+        run_date = get_run_date(schedule, schedule.run_count + len(dates))
+    return dates
+
+
+def is_overdue(due_date: date, now: datetime) -> bool:
+    """True for a run that is too late to be paid, and is skipped."""
+    return get_local_date(now) - due_date > MAX_RUN_DELAY

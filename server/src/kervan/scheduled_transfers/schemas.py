@@ -3,19 +3,20 @@ from datetime import date
 from kervan.auth.schemas import OtpProof
 from kervan.common.identifiers import Iban
 from kervan.common.money import Amount, Currency, PositiveAmount
-from kervan.common.schemas import Description, Id, Name, Schema
-from kervan.scheduled_transfers.models import ScheduledRunStatus, ScheduleFrequency, ScheduleStatus
-from kervan.transfers.easy_address_format import EasyAddress
+from kervan.common.schemas import Description, Id, Schema
+from kervan.scheduled_transfers.models import (
+    AddressProblem,
+    ScheduledRunStatus,
+    ScheduleFrequency,
+    ScheduleStatus,
+)
 from kervan.transfers.models import TransferPurpose, TransferStatus
+from kervan.transfers.schemas import PaymentParties
 
 
-class ScheduleDraftRequest(Schema):
+class ScheduleDraftRequest(PaymentParties):
     """It has no type: each run takes the one suggested on its day."""
 
-    from_account_id: Id
-    to_iban: Iban
-    to_name: Name
-    easy_address: EasyAddress | None = None
     amount: PositiveAmount
     description: Description | None = None
     purpose: TransferPurpose | None = None
@@ -26,6 +27,16 @@ class ScheduleDraftRequest(Schema):
 
 class ScheduleSubmitRequest(OtpProof):
     draft_id: Id
+
+
+class ScheduleChange(Schema):
+    amount: PositiveAmount | None = None
+    # Accepts the new holder of the Kolay Adres. It repeats the schedule's `newHolderIban`.
+    new_holder_iban: Iban | None = None
+
+
+class ScheduleChangeRequest(ScheduleChange, OtpProof):
+    pass
 
 
 class ScheduleSkipRequest(Schema):
@@ -50,6 +61,10 @@ class ScheduleResponse(Schema):
     end_date: date | None
     status: ScheduleStatus
     next_date: date | None
+    # Why the last run could not use the Kolay Adres, until it resolves again or is accepted.
+    address_problem: AddressProblem | None = None
+    new_holder_iban: str | None = None
+    new_holder_name: str | None = None
 
 
 class ScheduledRunResponse(Schema):
@@ -57,6 +72,7 @@ class ScheduledRunResponse(Schema):
     status: ScheduledRunStatus
     transfer_id: str | None
     transfer_status: TransferStatus | None
+    is_awaiting_core: bool | None = None
     error_code: str | None
 
 
@@ -64,6 +80,9 @@ class ScheduleDetailResponse(ScheduleResponse):
     can_manage: bool
     # True if the amount is above the maker's limit, so that each run will wait for approval.
     will_need_approval: bool
+    can_change: bool = False
+    # True if the amount is above the FAST limit, so that each run is an EFT.
+    waits_for_business_day: bool = False
     upcoming_dates: list[date]
     # The latest ones, newest first.
     runs: list[ScheduledRunResponse]

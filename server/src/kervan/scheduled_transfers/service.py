@@ -135,7 +135,7 @@ def submit_draft(
     )
     _require_schedule_capacity(transaction, actor)
     schedule = transaction.update_record(ScheduledTransfer, draft, status=ScheduleStatus.ACTIVE)
-    _record_schedule_action(transaction, actor, "created", schedule)
+    record_schedule_action(transaction, actor, "created", schedule)
     return describe_schedule(transaction, actor, access, schedule)
 
 
@@ -146,7 +146,7 @@ def skip_run(
     if schedule.status is not ScheduleStatus.ACTIVE or schedule.next_date != due_date:
         raise errors.ScheduleChangedError(f"due_date={due_date} is not the next run's date")
     schedule = record_run(transaction, schedule, ScheduledRunStatus.SKIPPED)
-    _record_schedule_action(transaction, actor, "skipped", schedule)
+    record_schedule_action(transaction, actor, "skipped", schedule)
     return describe_schedule(transaction, actor, access, schedule)
 
 
@@ -158,7 +158,7 @@ def cancel_schedule(
         schedule = transaction.update_record(
             ScheduledTransfer, schedule, status=ScheduleStatus.CANCELLED, next_date=None
         )
-        _record_schedule_action(transaction, actor, "cancelled", schedule)
+        record_schedule_action(transaction, actor, "cancelled", schedule)
     elif schedule.status is not ScheduleStatus.CANCELLED:
         raise errors.ScheduleChangedError(f"schedule_id={schedule_id} has status={schedule.status}")
     return describe_schedule(transaction, actor, access, schedule)
@@ -200,7 +200,7 @@ def _lock_manageable_schedule(
     return schedule, access
 
 
-def _record_schedule_action(
+def record_schedule_action(
     transaction: Transaction, actor: Actor, verb: str, schedule: ScheduledTransfer
 ) -> None:
     record_user_action(

@@ -6,8 +6,8 @@ from kervan.common.database.transaction import Transaction
 from kervan.common.errors import ForbiddenError, NotFoundError
 from kervan.ledger.holds import release_hold
 from kervan.payment_controls.approval_requests import cancel_approval_request
-from kervan.payment_controls.limits import release_limit
 from kervan.transfers.errors import TransferNotCancellableError
+from kervan.transfers.execution import release_transfer_limit
 from kervan.transfers.models import Transfer, TransferStatus
 from kervan.transfers.schemas import TransferResponse
 from kervan.transfers.service import describe_transfer, record_transfer_action
@@ -38,7 +38,7 @@ def cancel_transfer(transaction: Transaction, actor: Actor, transfer_id: str) ->
         return describe_transfer(transaction, transfer)
     if transfer.status is TransferStatus.QUEUED and transfer.hold_id is not None:
         release_hold(transaction, transfer.hold_id)
-        release_limit(transaction, transfer.id)
+        release_transfer_limit(transaction, transfer)
     elif not is_request_cancelled:
         raise TransferNotCancellableError(f"transfer_id={transfer_id} has status={transfer.status}")
     cancelled = transaction.update_record(Transfer, transfer, status=TransferStatus.CANCELLED)

@@ -1,4 +1,6 @@
-"""Kolay Adres. The core service keeps the directory, so nothing about it is stored here."""
+"""Kolay Adres. The core service keeps the directory."""
+
+from typing import TypeVar
 
 from anyio import to_thread
 
@@ -11,10 +13,19 @@ from kervan.common.identifiers import mask_phone
 from kervan.common.money import Currency
 from kervan.common.text import mask_name
 from kervan.gateways.payments import EasyAddressEntry
+from kervan.ledger.models import Account, AccountStatus
 from kervan.transfers import errors
+from kervan.transfers.account_closing import enqueue_easy_address_move
 from kervan.transfers.banks import get_bank_name
+from kervan.transfers.easy_address_holders import has_same_holder, store_holder
 from kervan.transfers.holder_names import count_name_lookup
-from kervan.transfers.schemas import EasyAddressRegistrationResponse, RecipientResponse
+from kervan.transfers.schemas import (
+    EasyAddressRegistrationResponse,
+    PaymentParties,
+    RecipientResponse,
+)
+
+RequestT = TypeVar("RequestT", bound=PaymentParties)
 
 
 async def look_up_address(caller: Caller, address: str) -> RecipientResponse:
@@ -23,12 +34,26 @@ async def look_up_address(caller: Caller, address: str) -> RecipientResponse:
     entry = await to_thread.run_sync(services.gateways.payments.resolve_easy_address, address)
     if entry is None:
         raise errors.EasyAddressNotFoundError("easy_address has no entry", field="easyAddress")
+    await services.run_in_transaction(store_holder, entry)
     return RecipientResponse(
         iban=entry.iban,
         name=mask_name(entry.holder_name),
         bank_name=get_bank_name(services.settings, entry.iban),
         currency=Currency.TRY,
         easy_address=address,
+    )
+
+
+async def resolve_recipient(caller: Caller, request: RequestT) -> RequestT:
+    """Return `request` with the IBAN that its Kolay Adres leads to now, and that holder's name."""
+    if request.easy_address is None:
+        return request
+    await caller.run_action(Capability.PAY, get_payment_access, request.from_account_id)
+    resolve_address = caller.services.gateways.payments.resolve_easy_address
+    entry = await to_thread.run_sync(resolve_address, request.easy_address)
+    entry = await caller.run_action(Capability.PAY, _require_same_holder, entry, request.to_iban)
+    return request.model_copy(
+        update={"to_iban": entry.iban, "to_name": mask_name(entry.holder_name)}
     )
 
 
@@ -49,7 +74,7 @@ async def register_phone(caller: Caller, account_id: str) -> EasyAddressRegistra
     result = await to_thread.run_sync(gateway.register_easy_address, entry)
     if result.status == "taken":
         raise errors.EasyAddressTakenError("the phone is registered at another bank")
-    await _record_action(caller, "easy_address.registered", account_id)
+    await caller.run_action(Capability.PAY, _record_registration, account_id)
     return EasyAddressRegistrationResponse(
         masked_phone=mask_phone(entry.address), account_id=account_id, is_registered_elsewhere=False
     )
@@ -58,14 +83,34 @@ async def register_phone(caller: Caller, account_id: str) -> EasyAddressRegistra
 async def unregister_phone(caller: Caller) -> None:
     phone = await caller.run_action(Capability.PAY, lambda _, actor: _get_own_phone(actor))
     await to_thread.run_sync(caller.services.gateways.payments.delete_easy_address, phone)
-    await _record_action(caller, "easy_address.deleted", None)
+    await caller.run_action(Capability.PAY, _record_deletion)
 
 
-async def _record_action(caller: Caller, action: str, account_id: str | None) -> None:
-    await caller.run_action(
-        Capability.PAY,
-        lambda transaction, actor: record_user_action(transaction, actor, action, account_id),
+def _require_same_holder(
+    transaction: Transaction, actor: Actor, entry: EasyAddressEntry | None, previous_iban: str
+) -> EasyAddressEntry:
+    """A refusal tells something about the address, so it counts as a look-up."""
+    if entry is not None and has_same_holder(transaction, entry, previous_iban):
+        store_holder(transaction, entry)
+        return entry
+    count_name_lookup(transaction, actor)
+    if entry is None:
+        raise errors.EasyAddressNotFoundError("easy_address has no entry", field="easyAddress")
+    raise errors.EasyAddressHolderChangedError(
+        "easy_address leads to another holder than to_iban's", field="easyAddress"
     )
+
+
+def _record_registration(transaction: Transaction, actor: Actor, account_id: str) -> None:
+    record_user_action(transaction, actor, "easy_address.registered", account_id)
+    # The account can have closed during the gateway call.
+    account = transaction.get_record(Account, account_id, lock=True)
+    if account.status is AccountStatus.CLOSED:
+        enqueue_easy_address_move(transaction, account)
+
+
+def _record_deletion(transaction: Transaction, actor: Actor) -> None:
+    record_user_action(transaction, actor, "easy_address.deleted", None)
 
 
 def _get_own_phone(actor: Actor) -> str:

@@ -46,8 +46,32 @@ class PaymentReferenceReusedError(ConflictError):
     code = "payment_reference_reused"
 
 
-class EasyAddressNotFoundError(InvalidRequestError):
+class EasyAddressNotFoundError(FailedAttemptError, InvalidRequestError):
     code = "easy_address_not_found"
+
+
+class EasyAddressHolderChangedError(FailedAttemptError, InvalidRequestError):
+    code = "easy_address_holder_changed"
+
+
+class TooManyRecipientsError(ConflictError):
+    code = "too_many_recipients"
+
+
+class QrCodeError(InvalidRequestError):
+    """The base of every refusal of a scanned code."""
+
+
+class QrCodeExpiredError(QrCodeError):
+    code = "qr_code_expired"
+
+
+class QrCodeUsedError(QrCodeError):
+    code = "qr_code_used"
+
+
+class QrCodeMismatchError(QrCodeError):
+    code = "qr_code_mismatch"
 
 
 class EasyAddressTakenError(ConflictError):

@@ -43,6 +43,14 @@ def send_queued_transfer(transaction: Transaction, transfer: Transfer) -> None:
     if transfer.status is TransferStatus.QUEUED and transfer.hold_id is not None:
         entry_id = capture_hold(transaction, transfer.hold_id, _build_lines(transfer))
         _mark_as_sent(transaction, transfer, entry_id)
+
+
+def accept_transfer(transaction: Transaction, transfer: Transfer) -> None:
+    """Record the core service's acceptance, once. Only now is a queued EFT announced as sent."""
+    if not transfer.is_awaiting_core:
+        return
+    transaction.update_record(Transfer, transfer, is_awaiting_core=False)
+    if transfer.hold_id is not None:
         notices.notify_queued_transfer_sent(transaction, transfer)
 
 
@@ -52,9 +60,13 @@ def fail_transfer(transaction: Transaction, transfer: Transfer, reason: str | No
         return
     reopen_account(transaction, transfer.from_account_id)
     reverse_journal_entry(transaction, transfer.entry_id)
-    release_limit(transaction, transfer.id)
+    release_transfer_limit(transaction, transfer)
     transaction.update_record(
-        Transfer, transfer, status=TransferStatus.FAILED, reject_reason=reason
+        Transfer,
+        transfer,
+        status=TransferStatus.FAILED,
+        reject_reason=reason,
+        is_awaiting_core=False,
     )
     record_audit_event(
         transaction,
@@ -65,6 +77,13 @@ def fail_transfer(transaction: Transaction, transfer: Transfer, reason: str | No
         details=get_audit_details(transfer),
     )
     notices.notify_transfer_failed(transaction, transfer)
+
+
+def release_transfer_limit(transaction: Transaction, transfer: Transfer) -> None:
+    if transfer.bulk_payment_id is None:
+        release_limit(transaction, transfer.id)
+    else:
+        release_limit(transaction, transfer.bulk_payment_id, transfer.amount)
 
 
 def get_audit_details(transfer: Transfer) -> dict[str, str]:
@@ -106,5 +125,6 @@ def _mark_as_sent(transaction: Transaction, transfer: Transfer, entry_id: str) -
         status=TransferStatus.SENT,
         entry_id=entry_id,
         sent_at=transaction.now,
+        is_awaiting_core=transfer.to_account_id is None,
         execution_date=get_local_date(transaction.now),
     )

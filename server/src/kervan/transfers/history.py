@@ -1,10 +1,15 @@
 """Reads the transfers of the accounts that a user can see."""
 
-from sqlalchemy import select
+import re
+from datetime import timedelta
+from decimal import Decimal
+
+from sqlalchemy import ColumnElement, String, func, or_, select
 
 from kervan.auth.actor import Actor
 from kervan.auth.models import User
 from kervan.auth.policy import get_account_access, list_account_access
+from kervan.common.calendar import get_start_of_day
 from kervan.common.database.paging import fetch_page
 from kervan.common.database.transaction import Transaction
 from kervan.common.errors import NotFoundError
@@ -30,6 +35,17 @@ GROUP_STATUSES = {
     ),
 }
 
+# This collation ignores case and diacritics, and equates the four Turkish forms of `i`.
+SEARCHED_TEXT = func.concat_ws(
+    " ", Transfer.to_name, Transfer.description, Transfer.reference, type_=String
+).collate("utf8mb4_general_ci")
+# In Turkish or English notation: a separator is decimal only before the last one or two digits.
+SEARCHED_AMOUNT = re.compile(
+    "(?P<whole>[0-9]{1,12}|[0-9]{1,3}(?:[.,][0-9]{3}){1,3})(?:[.,](?P<fraction>[0-9]{1,2}))?"
+)
+# Fewer digits, such as an amount's, would occur in many IBANs by chance.
+MIN_IBAN_SEARCH_LENGTH = 8
+
 
 def list_transfers(
     transaction: Transaction, actor: Actor, request: TransferHistoryRequest
@@ -41,6 +57,7 @@ def list_transfers(
         Transfer.status.in_(GROUP_STATUSES[request.group])
         if request.group
         else Transfer.status != TransferStatus.DRAFT,
+        *_build_filters(request),
     )
     # Most transfers are sent. The few in another group are found by their status, then sorted.
     is_rare_group = request.group not in (None, TransferStatusGroup.SENT)
@@ -74,6 +91,27 @@ def get_transfer(
     response.maker_name = names.get(transfer.maker_id)
     response.approver_name = names.get(transfer.approver_id)
     return response
+
+
+def _build_filters(request: TransferHistoryRequest) -> list[ColumnElement[bool]]:
+    filters = []
+    if request.first_day is not None:
+        filters.append(Transfer.created_at >= get_start_of_day(request.first_day))
+    if request.last_day is not None:
+        filters.append(Transfer.created_at < get_start_of_day(request.last_day + timedelta(days=1)))
+    if request.search_text:
+        filters.append(_build_search_filter(request.search_text))
+    return filters
+
+
+def _build_search_filter(text: str) -> ColumnElement[bool]:
+    matches = [SEARCHED_TEXT.contains(text, autoescape=True)]
+    if len(compact := text.replace(" ", "").upper()) >= MIN_IBAN_SEARCH_LENGTH:
+        matches.append(Transfer.to_iban.contains(compact, autoescape=True))
+    if amount := SEARCHED_AMOUNT.fullmatch(text):
+        whole_digits = re.sub("[.,]", "", amount["whole"])
+        matches.append(Transfer.amount == Decimal(f"{whole_digits}.{amount['fraction'] or 0}"))
+    return or_(*matches)
 
 
 def _get_user_names(transaction: Transaction, transfer: Transfer) -> dict[str | None, str]:

@@ -13,8 +13,14 @@ from kervan.common.jobs.timed_jobs import (
 )
 from kervan.common.services import Services
 from kervan.gateways.payments import InterbankPayment
-from kervan.transfers.execution import SUBMIT_PAYMENT_TOPIC, fail_transfer, send_queued_transfer
-from kervan.transfers.models import Transfer, TransferStatus, TransferType
+from kervan.transfers.account_closing import MOVE_EASY_ADDRESS_TOPIC, move_easy_address
+from kervan.transfers.execution import (
+    SUBMIT_PAYMENT_TOPIC,
+    accept_transfer,
+    fail_transfer,
+    send_queued_transfer,
+)
+from kervan.transfers.models import ScannedTransferCode, Transfer, TransferStatus, TransferType
 from kervan.transfers.terms import must_wait_for_eft_hours
 
 
@@ -27,6 +33,8 @@ def submit_payment(services: Services, payload: JsonObject) -> None:
     result = services.gateways.payments.submit_payment(payment)
     if result.status == "rejected":
         services.run_in_transaction_sync(_fail_transfer_by_id, transfer.id, result.reason)
+    else:
+        services.run_in_transaction_sync(_accept_transfer_by_id, transfer.id)
 
 
 def _select_due_transfers(transaction: Transaction) -> DueRecords | None:
@@ -44,6 +52,16 @@ def delete_unused_transfer_drafts(services: Services) -> None:
     delete_in_batches(services, delete(Transfer).where(is_unused))
 
 
+def delete_old_scanned_codes(services: Services) -> None:
+    cutoff = services.clock.get_time() - UNUSED_DRAFT_RETENTION
+    statement = delete(ScannedTransferCode).where(ScannedTransferCode.created_at < cutoff)
+    delete_in_batches(services, statement)
+
+
+def _accept_transfer_by_id(transaction: Transaction, transfer_id: str) -> None:
+    accept_transfer(transaction, transaction.get_record(Transfer, transfer_id, lock=True))
+
+
 def _fail_transfer_by_id(transaction: Transaction, transfer_id: str, reason: str | None) -> None:
     fail_transfer(transaction, transaction.get_record(Transfer, transfer_id, lock=True), reason)
 
@@ -52,7 +70,7 @@ def _send_queued_transfer_by_id(transaction: Transaction, transfer_id: str) -> N
     send_queued_transfer(transaction, transaction.get_record(Transfer, transfer_id, lock=True))
 
 
-OUTBOX_HANDLERS = {SUBMIT_PAYMENT_TOPIC: submit_payment}
+OUTBOX_HANDLERS = {SUBMIT_PAYMENT_TOPIC: submit_payment, MOVE_EASY_ADDRESS_TOPIC: move_easy_address}
 QUEUED_TRANSFER_JOB = RecordJob(
     "transfer.send_queued",
     _select_due_transfers,
@@ -61,5 +79,6 @@ QUEUED_TRANSFER_JOB = RecordJob(
 )
 TIMED_JOBS: list[Job] = [
     QUEUED_TRANSFER_JOB,
+    TimedJob(delete_old_scanned_codes, timedelta(hours=1)),
     TimedJob(delete_unused_transfer_drafts, timedelta(hours=1)),
 ]

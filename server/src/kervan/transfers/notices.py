@@ -3,6 +3,7 @@ from decimal import Decimal
 from kervan.common.database.transaction import Transaction
 from kervan.common.money import Currency, localize_money
 from kervan.common.text import LocalizedText
+from kervan.ledger.models import Account
 from kervan.notifications.models import NotificationTarget
 from kervan.notifications.sending import Notice, notify_account_users
 from kervan.transfers.models import Transfer
@@ -17,6 +18,11 @@ FAILED_BODY = LocalizedText(
 QUEUED_SENT_TITLE = LocalizedText(tr="Bekleyen EFT'niz gönderildi", en="Your queued EFT was sent")
 QUEUED_SENT_BODY = LocalizedText(
     tr="{name} adlı alıcıya {amount} gönderildi.", en="{amount} was sent to {name}."
+)
+ADDRESS_MOVED_TITLE = LocalizedText(tr="Kolay Adresiniz taşındı", en="Your Kolay Adres was moved")
+ADDRESS_MOVED_BODY = LocalizedText(
+    tr="···{closed} hesabı kapandığı için numaranıza gelen para artık ···{open} hesabına yatar.",
+    en="You closed the account ···{closed}, so money sent to your number now goes to ···{open}.",
 )
 
 
@@ -40,3 +46,11 @@ def notify_queued_transfer_sent(transaction: Transaction, transfer: Transfer) ->
     body = QUEUED_SENT_BODY.fill_template(name=transfer.to_name, amount=amount)
     notice = Notice(QUEUED_SENT_TITLE, body, NotificationTarget.TRANSFER, transfer.id)
     notify_account_users(transaction, transfer.from_account_id, notice)
+
+
+def notify_easy_address_moved(
+    transaction: Transaction, closed: Account, replacement: Account
+) -> None:
+    body = ADDRESS_MOVED_BODY.fill_template(closed=closed.iban[-4:], open=replacement.iban[-4:])
+    notice = Notice(ADDRESS_MOVED_TITLE, body, NotificationTarget.ACCOUNT, replacement.id)
+    notify_account_users(transaction, replacement.id, notice)

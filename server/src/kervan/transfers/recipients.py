@@ -1,22 +1,26 @@
-"""Who a user can send to: recent recipients, and the holder behind an IBAN."""
+"""Who a user can send to: kept and recent recipients, and the holder behind an IBAN."""
+
+from collections.abc import Sequence
 
 from sqlalchemy import bindparam, select
 
 from kervan.accounts.service import can_take_payments, find_account_by_iban
 from kervan.auth.actor import Actor
-from kervan.auth.models import Customer
+from kervan.auth.models import Customer, User
 from kervan.auth.policy import list_account_access
 from kervan.common.database.paging import force_index
 from kervan.common.database.transaction import Transaction
 from kervan.common.schemas import Page
-from kervan.common.text import mask_name
+from kervan.common.text import fold_for_search, mask_name
 from kervan.transfers.banks import get_bank_name, is_own_bank
+from kervan.transfers.errors import TooManyRecipientsError
 from kervan.transfers.holder_names import count_name_lookup
-from kervan.transfers.models import Transfer, TransferStatus
-from kervan.transfers.schemas import IbanLookupResponse, RecipientResponse
+from kervan.transfers.models import RecipientEntry, Transfer, TransferStatus
+from kervan.transfers.schemas import IbanLookupResponse, KeptRecipientRequest, RecipientResponse
 
 SCANNED_TRANSFER_COUNT = 200
-MAX_RECIPIENT_COUNT = 20
+MAX_RECENT_COUNT = 20
+MAX_KEPT_COUNT = 200
 
 SELECT_RECENT_TRANSFERS = (
     force_index(select(Transfer), Transfer, "ix_transfers_customer_id")
@@ -29,28 +33,44 @@ SELECT_RECENT_TRANSFERS = (
     .order_by(Transfer.id.desc())
     .limit(SCANNED_TRANSFER_COUNT)
 )
+SELECT_ENTRIES = select(RecipientEntry).where(RecipientEntry.user_id == bindparam("user_id"))
 
 
-def list_recent_recipients(transaction: Transaction, actor: Actor) -> Page[RecipientResponse]:
-    transfers = transaction.fetch_all(
-        SELECT_RECENT_TRANSFERS,
-        customer_id=actor.customer_id,
-        account_ids=[access.account.id for access in list_account_access(transaction, actor)],
-    )
-    latest_transfers: dict[str, Transfer] = {}
-    for transfer in transfers:
-        latest_transfers.setdefault(transfer.to_iban, transfer)
-    items = [
-        RecipientResponse(
-            iban=transfer.to_iban,
-            name=transfer.to_name,
-            bank_name=get_bank_name(transaction.settings, transfer.to_iban),
-            currency=transfer.currency,
-            easy_address=transfer.easy_address,
-        )
-        for transfer in latest_transfers.values()
-    ]
-    return Page[RecipientResponse](items=items[:MAX_RECIPIENT_COUNT])
+def list_recipients(transaction: Transaction, actor: Actor) -> Page[RecipientResponse]:
+    """The kept ones come first, by name, and then the recent ones, the latest first."""
+    entries = transaction.fetch_all(SELECT_ENTRIES, user_id=actor.user_id)
+    kept = [_build_kept_response(transaction, item) for item in entries if item.removed_at is None]
+    kept.sort(key=lambda recipient: fold_for_search(recipient.label or recipient.name))
+    return Page[RecipientResponse](items=kept + _list_recent(transaction, actor, entries))
+
+
+def keep_recipient(
+    transaction: Transaction, actor: Actor, request: KeptRecipientRequest
+) -> RecipientResponse:
+    """Keeping an IBAN again replaces its entry. Its name is checked when it is paid."""
+    entries = _lock_entries(transaction, actor)
+    entry = entries.pop(request.iban, None)
+    if sum(item.removed_at is None for item in entries.values()) >= MAX_KEPT_COUNT:
+        raise TooManyRecipientsError(f"the user already keeps count={MAX_KEPT_COUNT}")
+    if entry is None:
+        entry = transaction.insert_record(RecipientEntry(user_id=actor.user_id, **dict(request)))
+    else:
+        entry = transaction.update_record(RecipientEntry, entry, **dict(request), removed_at=None)
+    return _build_kept_response(transaction, entry)
+
+
+def remove_recipient(transaction: Transaction, actor: Actor, iban: str) -> None:
+    """Hides a kept or recent recipient until the next transfer to it. Safe to repeat."""
+    entries = _lock_entries(transaction, actor)
+    if entry := entries.get(iban):
+        transaction.update_record(RecipientEntry, entry, label=None, removed_at=transaction.now)
+        return
+    for recipient in _list_recent(transaction, actor, list(entries.values())):
+        if recipient.iban == iban:
+            values = dict(KeptRecipientRequest.model_validate(recipient))
+            transaction.insert_record(
+                RecipientEntry(user_id=actor.user_id, **values, removed_at=transaction.now)
+            )
 
 
 def look_up_iban(transaction: Transaction, actor: Actor, iban: str) -> IbanLookupResponse:
@@ -64,3 +84,44 @@ def look_up_iban(transaction: Transaction, actor: Actor, iban: str) -> IbanLooku
     if account is not None and can_take_payments(account):
         masked_name = mask_name(transaction.get_record(Customer, account.customer_id).name)
     return IbanLookupResponse(bank_name=bank_name, is_own_bank=True, masked_name=masked_name)
+
+
+def _list_recent(
+    transaction: Transaction, actor: Actor, entries: Sequence[RecipientEntry]
+) -> list[RecipientResponse]:
+    transfers = transaction.fetch_all(
+        SELECT_RECENT_TRANSFERS,
+        customer_id=actor.customer_id,
+        account_ids=[access.account.id for access in list_account_access(transaction, actor)],
+    )
+    entries_by_iban = {entry.iban: entry for entry in entries}
+    latest_transfers: dict[str, Transfer] = {}
+    for transfer in transfers:
+        entry = entries_by_iban.get(transfer.to_iban)
+        if entry is None or (entry.removed_at and entry.removed_at < transfer.created_at):
+            latest_transfers.setdefault(transfer.to_iban, transfer)
+    return [
+        RecipientResponse(
+            iban=transfer.to_iban,
+            name=transfer.to_name,
+            bank_name=get_bank_name(transaction.settings, transfer.to_iban),
+            currency=transfer.currency,
+            easy_address=transfer.easy_address,
+        )
+        for transfer in list(latest_transfers.values())[:MAX_RECENT_COUNT]
+    ]
+
+
+def _lock_entries(transaction: Transaction, actor: Actor) -> dict[str, RecipientEntry]:
+    """Keyed by IBAN. The user's row is locked, because the list may be empty."""
+    transaction.get_record(User, actor.user_id, lock=True)
+    entries = transaction.fetch_all(SELECT_ENTRIES, user_id=actor.user_id)
+    return {entry.iban: entry for entry in entries}
+
+
+def _build_kept_response(transaction: Transaction, entry: RecipientEntry) -> RecipientResponse:
+    return RecipientResponse(
+        **dict(KeptRecipientRequest.model_validate(entry)),
+        bank_name=get_bank_name(transaction.settings, entry.iban),
+        is_kept=True,
+    )

@@ -1,6 +1,6 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Path, Query
 
 from kervan.auth.caller import IdempotencyKey, SignedInCaller
 from kervan.auth.policy import Capability
@@ -14,6 +14,7 @@ from kervan.transfers import (
     history,
     recipients,
     service,
+    statement_lines,
 )
 from kervan.transfers.schemas import (
     EasyAddressLookupRequest,
@@ -21,9 +22,11 @@ from kervan.transfers.schemas import (
     EasyAddressRegistrationResponse,
     IbanLookupRequest,
     IbanLookupResponse,
+    KeptRecipientRequest,
+    NewTransferRequest,
     RecipientResponse,
+    StatementLineDetailResponse,
     TransferDetailResponse,
-    TransferDraftRequest,
     TransferHistoryRequest,
     TransferLimitChangeRequest,
     TransferLimitRequest,
@@ -35,6 +38,8 @@ from kervan.transfers.schemas import (
 )
 
 router = APIRouter(tags=["transfers"])
+
+PathLineId = Annotated[str, Path(alias="lineId", pattern="^[0-9]{1,18}$")]
 
 
 @router.post("/transfers")
@@ -56,9 +61,10 @@ async def preview_transfer(
 
 @router.post("/transfers/drafts")
 async def create_transfer_draft(
-    body: TransferDraftRequest, caller: SignedInCaller
+    body: NewTransferRequest, caller: SignedInCaller
 ) -> TransferDetailResponse:
-    return await caller.run_action(Capability.PAY, service.create_draft, body)
+    request = await easy_addresses.resolve_recipient(caller, body)
+    return await caller.run_action(Capability.PAY, service.create_draft, request)
 
 
 @router.post("/transfers/drafts/{id}/challenge")
@@ -84,9 +90,29 @@ async def cancel_transfer(transfer_id: PathId, caller: SignedInCaller) -> Transf
     return await caller.run_action(Capability.PAY, cancellation.cancel_transfer, transfer_id)
 
 
+@router.get("/accounts/{id}/statements/{lineId}")
+async def get_statement_line(
+    account_id: PathId, line_id: PathLineId, caller: SignedInCaller
+) -> StatementLineDetailResponse:
+    return await caller.run_action(
+        Capability.VIEW, statement_lines.get_line_detail, account_id, line_id
+    )
+
+
 @router.get("/recipients")
-async def list_recent_recipients(caller: SignedInCaller) -> Page[RecipientResponse]:
-    return await caller.run_action(Capability.PAY, recipients.list_recent_recipients)
+async def list_recipients(caller: SignedInCaller) -> Page[RecipientResponse]:
+    return await caller.run_action(Capability.PAY, recipients.list_recipients)
+
+
+@router.put("/recipients")
+async def keep_recipient(body: KeptRecipientRequest, caller: SignedInCaller) -> RecipientResponse:
+    """Keep or rename the recipient with this IBAN."""
+    return await caller.run_action(Capability.PAY, recipients.keep_recipient, body)
+
+
+@router.post("/recipients/removal", status_code=204)
+async def remove_recipient(body: IbanLookupRequest, caller: SignedInCaller) -> None:
+    await caller.run_action(Capability.PAY, recipients.remove_recipient, body.iban)
 
 
 @router.post("/recipients/iban-lookup")

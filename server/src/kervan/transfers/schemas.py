@@ -2,14 +2,20 @@ from datetime import date, datetime
 from enum import StrEnum
 from typing import Literal
 
-from pydantic import Field, computed_field
+from pydantic import Field, ValidationInfo, computed_field, field_validator
 
+from kervan.accounts.schemas import StatementDate, StatementLine
 from kervan.auth.schemas import OtpProof
 from kervan.common.database.paging import PageRequest
 from kervan.common.identifiers import Iban
 from kervan.common.money import Amount, Currency, PositiveAmount
 from kervan.common.schemas import Description, Id, Name, Schema
-from kervan.transfers.easy_address_format import EasyAddress
+from kervan.transfers.easy_address_format import (
+    EasyAddress,
+    EasyAddressKind,
+    EasyAddressText,
+    normalize_easy_address,
+)
 from kervan.transfers.models import (
     IncomingRejectReason,
     TransferPurpose,
@@ -36,11 +42,22 @@ class TransferPreviewResponse(Schema):
     will_need_approval: bool
 
 
-class TransferDraftRequest(TransferPreviewRequest):
+class PaymentParties(Schema):
+    from_account_id: Id
+    to_iban: Iban
     to_name: Name
+    # When set, `to_iban` is where the address led when the user last saw it.
     easy_address: EasyAddress | None = None
+
+
+class TransferDraftRequest(TransferPreviewRequest, PaymentParties):
     description: Description | None = None
     purpose: TransferPurpose | None = None
+
+
+class NewTransferRequest(TransferDraftRequest):
+    # The session of the scanned code that the transfer pays.
+    qr_session_id: Id | None = None
 
 
 class TransferSubmitRequest(OtpProof):
@@ -71,6 +88,11 @@ class TransferResponse(Schema):
     reject_reason: str | None
     created_at: datetime
     sent_at: datetime | None
+    # True once the status is `sent` and the core service, where it is involved, has accepted.
+    is_accepted: bool = False
+    qr_session_id: str | None = None
+    sale_reference: str | None = None
+    invoice_reference: str | None = None
     # What submitting will lead to. Both are False unless the status is `draft`.
     will_be_queued: bool = False
     will_need_approval: bool = False
@@ -95,7 +117,22 @@ class TransferStatusGroup(StrEnum):
 
 
 class TransferHistoryRequest(PageRequest):
+    """`from` and `to` are Istanbul days, both included."""
+
     group: TransferStatusGroup | None = None
+    first_day: StatementDate | None = Field(None, alias="from")
+    last_day: StatementDate | None = Field(None, alias="to")
+    search_text: Description | None = None
+
+
+class StatementLineDetailResponse(StatementLine):
+    # Set for a Havale, EFT or FAST.
+    counterparty_iban: str | None = None
+    counterparty_bank_name: str | None = None
+    is_counterparty_payable: bool = False
+    is_awaiting_core: bool = False
+    sale_reference: str | None = None
+    invoice_reference: str | None = None
 
 
 class IbanLookupRequest(Schema):
@@ -115,10 +152,27 @@ class RecipientResponse(Schema):
     bank_name: str | None
     currency: Currency
     easy_address: str | None
+    is_kept: bool = False
+    label: str | None = None
+
+
+class KeptRecipientRequest(Schema):
+    iban: Iban
+    name: Name
+    easy_address: EasyAddress | None = None
+    currency: Currency = Currency.TRY
+    label: Name | None = None
 
 
 class EasyAddressLookupRequest(Schema):
-    easy_address: EasyAddress
+    # Tells a tax number that starts with 5 from a mobile number.
+    kind: EasyAddressKind | None = None
+    easy_address: EasyAddressText
+
+    @field_validator("easy_address")
+    @classmethod
+    def normalize_address(cls, text: str, info: ValidationInfo) -> str:
+        return normalize_easy_address(text, info.data.get("kind"))
 
 
 class EasyAddressRegistrationRequest(Schema):

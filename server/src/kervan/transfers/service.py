@@ -21,9 +21,10 @@ from kervan.transfers.execution import get_audit_details
 from kervan.transfers.holder_names import require_holder_name
 from kervan.transfers.known_recipients import is_above_period_limit, require_within_period_limit
 from kervan.transfers.models import WAITING_STATUSES, Transfer, TransferStatus
+from kervan.transfers.scanned_codes import attach_code, claim_code
 from kervan.transfers.schemas import (
+    NewTransferRequest,
     TransferDetailResponse,
-    TransferDraftRequest,
     TransferSubmitRequest,
 )
 
@@ -43,12 +44,15 @@ TRANSFER_DRAFTS = DraftKind(
 
 
 def create_draft(
-    transaction: Transaction, actor: Actor, request: TransferDraftRequest
+    transaction: Transaction, actor: Actor, request: NewTransferRequest
 ) -> TransferDetailResponse:
+    """A Kolay Adres in `request` has been through `resolve_recipient`."""
     access = get_payment_access(transaction, actor, request.from_account_id)
     if request.easy_address is None:
         require_holder_name(transaction, actor, request.to_iban, request.to_name, field="toName")
     draft = insert_draft(transaction, actor, access.account, request)
+    if request.qr_session_id is not None:
+        draft = attach_code(transaction, actor, draft, request.qr_session_id)
     require_transfer_within_daily_limit(transaction, actor, draft)
     require_within_period_limit(transaction, actor, draft)
     response = describe_draft(transaction, actor, access, draft)
@@ -84,6 +88,7 @@ def submit_draft(
         transaction, request, purpose=CHALLENGE_PURPOSE, owner_id=actor.user_id, subject=draft.id
     )
     require_transfer_within_daily_limit(transaction, actor, draft)
+    claim_code(transaction, draft)
     transfer = dispatch_transfer(transaction, actor, access, draft)
     record_transfer_action(transaction, actor, transfer)
     response = describe_transfer(transaction, transfer)
@@ -101,6 +106,7 @@ def record_transfer_action(transaction: Transaction, actor: Actor, transfer: Tra
 def describe_transfer(transaction: Transaction, transfer: Transfer) -> TransferDetailResponse:
     response = TransferDetailResponse.model_validate(transfer)
     response.to_bank_name = get_bank_name(transaction.settings, transfer.to_iban)
+    response.is_accepted = transfer.status is TransferStatus.SENT and not transfer.is_awaiting_core
     return response
 
 

@@ -63,6 +63,12 @@ def prepare_schedule(scenario):
     return build_request(json=transfers.prepare_schedule(scenario.maker, scenario.account))
 
 
+def prepare_schedule_change(scenario):
+    schedule = transfers.create_schedule(scenario.maker, scenario.account)
+    body = transfers.prepare_schedule_change(scenario.maker, schedule, amount="120.00")
+    return build_request(schedule["id"], json=body)
+
+
 def create_schedule(scenario):
     return transfers.create_schedule(scenario.maker, scenario.account, startDate=START_DATE)["id"]
 
@@ -111,6 +117,16 @@ CASES = [
     RouteCase("POST /transfers/{id}/cancel", access.MAKER_CANCELS, prepare_transfer_cancellation),
     RouteCase("GET /recipients", access.PAYING_ROLES),
     RouteCase(
+        "PUT /recipients",
+        access.PAYING_ROLES,
+        lambda scenario: build_request(json={"iban": OTHER_BANK_IBAN, "name": "Mehmet Işık"}),
+    ),
+    RouteCase(
+        "POST /recipients/removal",
+        access.PAYING_ROLES,
+        lambda scenario: build_request(json={"iban": OTHER_BANK_IBAN}),
+    ),
+    RouteCase(
         "POST /recipients/iban-lookup",
         access.PAYING_ROLES,
         lambda scenario: build_request(json={"iban": scenario.account.iban}),
@@ -139,6 +155,14 @@ CASES = [
         "GET /scheduled-transfers/{id}",
         access.ACCOUNT_READERS,
         lambda scenario: build_request(scenario.schedule["id"]),
+    ),
+    RouteCase(
+        "POST /scheduled-transfers/{id}/changes/challenge",
+        access.MAKER_CANCELS,
+        lambda scenario: build_request(create_schedule(scenario), json={"amount": "120.00"}),
+    ),
+    RouteCase(
+        "POST /scheduled-transfers/{id}/changes", access.MAKER_CANCELS, prepare_schedule_change
     ),
     RouteCase(
         "POST /scheduled-transfers/{id}/skip",

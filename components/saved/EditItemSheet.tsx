@@ -1,0 +1,81 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { ErrorBanner } from "@/components/Banner";
+import { BottomSheet } from "@/components/BottomSheet";
+import { Button } from "@/components/Button";
+import { MoneyButton } from "@/components/MoneyButton";
+import { Stack } from "@/components/Stack";
+import { Text } from "@/components/Text";
+import { useAction } from "@/lib/api/useAction";
+import { showToast } from "@/lib/toast";
+
+import { type NamedItemKind, SavedNameForm } from "./SavedNameForm";
+
+export interface SheetProps {
+  isOpen: boolean;
+  onClose: () => void;
+  onDismissed: () => void;
+}
+
+interface EditItemSheetProps extends SheetProps {
+  kind: NamedItemKind;
+  title: string;
+  name: string;
+  saveName: (name: string) => Promise<unknown>;
+  deleteItem: () => Promise<unknown>;
+}
+
+/** Names a saved transaction or a recipient, or deletes it after a confirmation. */
+export function EditItemSheet({
+  kind,
+  title,
+  name,
+  saveName,
+  deleteItem,
+  ...sheet
+}: EditItemSheetProps) {
+  const { t } = useTranslation();
+  const [isDeleting, setIsDeleting] = useState(false);
+
+  async function saveAndClose(newName: string) {
+    await saveName(newName);
+    sheet.onClose();
+  }
+
+  const deletion = useAction(async () => {
+    await deleteItem();
+    sheet.onClose();
+    showToast(t(`${kind}.deleted`));
+  });
+
+  return (
+    <BottomSheet title={isDeleting ? t(`${kind}.deleteTitle`) : title} {...sheet}>
+      {isDeleting ? (
+        <>
+          <Text color="textMuted">{t(`${kind}.deleteMessage`, { name })}</Text>
+          <ErrorBanner error={deletion.error} />
+          <Stack gap="sm">
+            <MoneyButton
+              variant="danger"
+              label={t("saved.deleteConfirm")}
+              isLoading={deletion.isRunning}
+              onPress={deletion.run}
+            />
+            <Button variant="secondary" label={t("common.dismiss")} onPress={sheet.onClose} />
+          </Stack>
+        </>
+      ) : (
+        <>
+          <SavedNameForm kind={kind} defaultName={name} saveName={saveAndClose} />
+          <Button
+            variant="danger"
+            icon="trash-outline"
+            label={t("common.delete")}
+            onPress={() => setIsDeleting(true)}
+          />
+        </>
+      )}
+    </BottomSheet>
+  );
+}

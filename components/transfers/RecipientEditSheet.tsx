@@ -1,0 +1,27 @@
+import { useTranslation } from "react-i18next";
+
+import { EditItemSheet, type SheetProps } from "@/components/saved/EditItemSheet";
+import { useApi } from "@/lib/services";
+import type { ListedRecipient } from "@/lib/transfers/useRecipients";
+
+/** Naming a recent recipient keeps it. */
+export function RecipientEditSheet({
+  recipient,
+  ...sheet
+}: SheetProps & { recipient: ListedRecipient }) {
+  const { t } = useTranslation();
+  const api = useApi();
+  const { iban, name, easyAddress, currency } = recipient;
+  return (
+    <EditItemSheet
+      {...sheet}
+      kind="transfers.recipients"
+      title={t(`transfers.recipients.${recipient.isKept ? "editTitle" : "keepTitle"}`)}
+      name={recipient.label ?? name}
+      saveName={(label) =>
+        api.PUT("/recipients", { body: { iban, name, easyAddress, currency, label } })
+      }
+      deleteItem={() => api.POST("/recipients/removal", { body: { iban } })}
+    />
+  );
+}

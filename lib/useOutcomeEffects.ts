@@ -1,0 +1,17 @@
+import { useEffect, useRef } from "react";
+
+import { useRefreshCustomerData } from "@/lib/api/refresh";
+import { playResultHaptic } from "@/lib/haptics";
+
+/** Signals the end of a wait for another party, whose answer can change the balance. */
+export function useOutcomeEffects(isWaiting: boolean, isSuccessful: boolean): void {
+  const refreshCustomerData = useRefreshCustomerData();
+  const wasWaiting = useRef(false);
+  useEffect(() => {
+    if (wasWaiting.current && !isWaiting) {
+      playResultHaptic(isSuccessful ? "success" : "error");
+      refreshCustomerData();
+    }
+    wasWaiting.current = isWaiting;
+  }, [isWaiting, isSuccessful, refreshCustomerData]);
+}

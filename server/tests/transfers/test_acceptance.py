@@ -1,0 +1,73 @@
+"""A payment is `sent` or `completed` at once, and accepted when the other side answers."""
+
+import pytest
+
+from dev import qr_codes
+from dev.gateways.payments import PaymentStandIn
+from kervan.common.identifiers import build_iban
+from tests.support.qr import pay_merchant, start_session
+from tests.support.transfers import list_notification_titles, raise_outage, set_local_time
+
+
+@pytest.fixture
+def core_outage(monkeypatch):
+    monkeypatch.setattr(PaymentStandIn, "submit_payment", raise_outage)
+    return monkeypatch
+
+
+def get_state(client, transfer):
+    current = client.get(f"/transfers/{transfer['id']}").json()
+    return current["status"], current["isAccepted"]
+
+
+def test_havale_is_accepted_at_once(bank, sender, client):
+    response = client.send_transfer(sender.account, "1.00", bank.create_individual().account.iban)
+
+    assert response.json()["isAccepted"] is True
+
+
+def test_fast_is_unaccepted_while_the_core_is_down(bank, sender, client, core_outage):
+    transfer = client.send_transfer(sender.account, "1.00").json()
+
+    bank.run_worker()
+
+    assert get_state(client, transfer) == ("sent", False)
+
+
+def test_fast_is_accepted_once_the_core_recovers(bank, sender, client, core_outage):
+    transfer = client.send_transfer(sender.account, "1.00").json()
+    bank.run_worker()
+    core_outage.undo()
+    bank.clock.advance_time(seconds=60)
+
+    bank.run_worker()
+
+    assert get_state(client, transfer) == ("sent", True)
+
+
+def test_rejected_fast_is_never_accepted(bank, sender, client):
+    transfer = client.send_transfer(sender.account, "1.00", build_iban("00062", "1000000")).json()
+
+    bank.run_worker()
+
+    assert get_state(client, transfer) == ("failed", False)
+
+
+def test_queued_eft_is_not_announced_as_sent_before_acceptance(bank, sender, core_outage):
+    set_local_time(bank, "2027-03-08T14:00")
+    bank.sign_in(sender.user).send_transfer(sender.account, "1.00", type="eft")
+    set_local_time(bank, "2027-03-12T08:30")
+
+    bank.run_worker()
+
+    assert "Your queued EFT was sent" not in list_notification_titles(bank, sender.user)
+
+
+def test_merchant_payment_is_accepted_when_the_till_answers(bank, sender, client):
+    session = start_session(client, qr_codes.encode_sale_code())
+    paid = pay_merchant(client, session, sender.debit_card).json()
+
+    bank.run_worker()
+
+    answered = client.get(f"/qr/sessions/{session['id']}").json()
+    assert (paid["isAccepted"], answered["isAccepted"]) == (False, True)

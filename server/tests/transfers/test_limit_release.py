@@ -1,0 +1,164 @@
+"""A payment that is cancelled, refused or returned gives its share of the daily limit back."""
+
+from decimal import Decimal
+
+import pytest
+
+from dev import qr_codes
+from dev.gateways.terminals import TerminalStandIn
+from kervan.common.identifiers import build_iban
+from kervan.gateways.terminals import OrderResult
+from kervan.payment_controls.models import DailyUsage
+from tests.support import qr
+from tests.support.bulk_payments import HEADER, submit_file
+from tests.support.cards import create_debit_card, send_refund
+from tests.support.corporate import sign_in_company
+from tests.support.financing import create_loan, repay_loan
+from tests.support.markets import place_gold_order, publish_prices
+from tests.support.transfers import mark_account_closed, set_local_time
+
+REJECTED_IBAN = build_iban("00062", "1000000")
+
+
+@pytest.fixture
+def company(bank):
+    clients = sign_in_company(bank, balance="1000000.00")
+    clients.update_permission(clients.maker, daily_limit=Decimal(10_000))
+    return clients
+
+
+@pytest.fixture
+def withdrawal(company):
+    session = qr.start_session(company.maker, qr_codes.ATM_CODE)
+    qr.confirm_cash(company.maker, session, company.account, "8000.00")
+    return session
+
+
+@pytest.fixture
+def qr_purchase(bank, company):
+    session = qr.start_session(company.admin, qr_codes.encode_sale_code(Decimal(800)))
+    qr.pay_merchant(company.admin, session, create_debit_card(bank, company.account))
+    return session
+
+
+def get_usage(bank):
+    """Raises unless exactly one user has paid from one account."""
+    [usage] = bank.list_records(DailyUsage)
+    return usage.amount
+
+
+def test_withdrawal_can_be_retried_after_its_cancellation(company, withdrawal):
+    company.maker.post(f"/qr/sessions/{withdrawal['id']}/cancel")
+    retry = qr.start_session(company.maker, qr_codes.ATM_CODE)
+
+    assert qr.confirm_cash(company.maker, retry, company.account, "8000.00").status_code == 200
+
+
+def test_repeated_cancellation_releases_once(bank, company, withdrawal):
+    company.maker.send_transfer(company.account, "500.00")
+
+    qr.report_cancellation(bank, withdrawal)
+    qr.report_cancellation(bank, withdrawal)
+
+    assert get_usage(bank) == 500
+
+
+def test_expired_withdrawal_is_released(bank, withdrawal):
+    bank.clock.advance_time(seconds=121)
+
+    bank.run_worker()
+
+    assert get_usage(bank) == 0
+
+
+def test_short_withdrawal_counts_what_was_dispensed(bank, withdrawal):
+    qr.report_completion(bank, withdrawal, "3000.00")
+
+    assert get_usage(bank) == 3000
+
+
+def test_withdrawal_that_the_atm_rejects_is_released(bank, withdrawal, monkeypatch):
+    monkeypatch.setattr(TerminalStandIn, "submit_order", lambda *_: OrderResult(status="rejected"))
+
+    bank.run_worker()
+
+    assert get_usage(bank) == 0
+
+
+def test_purchase_that_the_till_rejects_is_released(bank, qr_purchase, monkeypatch):
+    monkeypatch.setattr(TerminalStandIn, "submit_order", lambda *_: OrderResult(status="rejected"))
+
+    bank.run_worker()
+
+    assert get_usage(bank) == 0
+
+
+def test_partly_refunded_purchase_counts_the_rest(bank, qr_purchase):
+    send_refund(bank, qr_purchase["reference"], "300.00")
+
+    assert get_usage(bank) == 500
+
+
+def test_cancelled_queued_eft_is_released(bank, company):
+    set_local_time(bank, "2027-03-08T14:00")
+    company.sign_in_all()
+    transfer = company.maker.send_transfer(company.account, "8000.00", type="eft").json()
+
+    company.maker.post(f"/transfers/{transfer['id']}/cancel")
+
+    assert get_usage(bank) == 0
+
+
+def test_rejected_transfer_is_released(bank, company):
+    company.maker.send_transfer(company.account, "8000.00", REJECTED_IBAN)
+
+    bank.run_worker()
+
+    assert get_usage(bank) == 0
+
+
+def test_returned_transfer_is_released(bank, company):
+    transfer = company.maker.send_transfer(company.account, "8000.00").json()
+    bank.run_worker()
+
+    bank.send_callback("/core/payments/returns", {"reference": transfer["reference"]})
+
+    assert get_usage(bank) == 0
+
+
+def test_bulk_row_that_cannot_be_paid_is_released(bank, company):
+    employee = bank.create_individual("0")
+    row = f"{employee.customer.name},{employee.account.iban},8000,"
+    submit_file(company.maker, company.account, (HEADER + row).encode())
+    mark_account_closed(bank, employee.account)
+
+    bank.run_worker()
+
+    assert get_usage(bank) == 0
+
+
+def test_bulk_row_that_the_core_rejects_is_released(bank, company):
+    submit_file(company.maker, company.account, f"{HEADER}Ali Er,{REJECTED_IBAN},8000,".encode())
+
+    bank.run_worker()
+
+    assert get_usage(bank) == 0
+
+
+def test_cancelled_gold_order_is_released(bank, company):
+    publish_prices(bank)
+    order = place_gold_order(company.admin, create_debit_card(bank, company.account))
+
+    company.admin.post(f"/gold-orders/{order['id']}/cancel")
+
+    assert get_usage(bank) == 0
+
+
+def test_refunded_repayment_is_released(bank, company):
+    loan = create_loan(bank, company.company, seller_iban=REJECTED_IBAN, amount="50000.00")
+    repay_loan(company.admin, loan, company.account)
+
+    bank.run_worker()
+    bank.run_worker()
+
+    assert get_usage(bank) == 0
