@@ -19,6 +19,7 @@ import {
   DEFAULT_FILTER,
   type StatementLine,
 } from "@/lib/accounts/statementFilter";
+import { buildInitialLineDetail } from "@/lib/accounts/statementLine";
 import { useAccount } from "@/lib/accounts/useAccount";
 import { useApiPages } from "@/lib/api/useApiPages";
 import { usePrimeQuery } from "@/lib/api/useApiQuery";
@@ -51,7 +52,7 @@ export function AccountDetailScreen({ navigation, route }: ScreenProps<"AccountD
 
   function openLine(line: StatementLine) {
     const path = { id: accountId, lineId: line.id };
-    primeQuery("/accounts/{id}/statements/{lineId}", { path }, line);
+    primeQuery("/accounts/{id}/statements/{lineId}", { path }, buildInitialLineDetail(line));
     navigation.navigate("StatementLine", { accountId, lineId: line.id });
   }
 

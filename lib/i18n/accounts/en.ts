@@ -62,7 +62,7 @@ export const en: typeof tr = {
   close: {
     title: "Close account",
     message: "“{{name}}” will be closed and can no longer receive payments. You keep its history.",
-    cardNotice: "Any debit card linked to it moves to your other lira account.",
+    cardNotice: "Any debit card or Kolay Adres linked to it moves to your other lira account.",
     sellBalance: "Sell the balance",
     moveBalance: "Move the balance",
     done: "Account closed.",

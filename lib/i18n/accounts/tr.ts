@@ -61,7 +61,8 @@ export const tr = {
     title: "Hesabı kapat",
     message:
       "“{{name}}” kapatılacak ve bu IBAN'a artık para gönderilemeyecek. Geçmiş hareketleriniz saklanır.",
-    cardNotice: "Bu hesaba bağlı banka kartınız varsa diğer TL hesabınıza bağlanır.",
+    cardNotice:
+      "Bu hesaba bağlı banka kartınız veya Kolay Adresiniz varsa diğer TL hesabınıza bağlanır.",
     sellBalance: "Bakiyeyi sat",
     moveBalance: "Bakiyeyi aktar",
     done: "Hesap kapatıldı.",

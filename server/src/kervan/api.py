@@ -38,6 +38,7 @@ from kervan.scheduled_transfers.account_closing import require_no_active_schedul
 from kervan.scheduled_transfers.router import router as scheduled_transfers_router
 from kervan.support_cases.router import router as support_cases_router
 from kervan.trading.router import router as trading_router
+from kervan.transfers.account_closing import enqueue_easy_address_move
 from kervan.transfers.router import router as transfers_router
 from kervan.zakat.router import router as zakat_router
 
@@ -50,6 +51,7 @@ CLOSING_RULES = ClosingRules(
     ],
     moves=[
         move_debit_cards,
+        enqueue_easy_address_move,
     ],
 )
 

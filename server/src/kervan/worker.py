@@ -38,6 +38,7 @@ AUTOMATIC_PAYMENTS: list[AutomaticPayments] = [
 ]
 
 TIMED_JOBS: list[Job] = [
+    scheduled_transfers_jobs.ADDRESS_RESOLUTION_JOB,
     create_collection_job(AUTOMATIC_PAYMENTS),
     *clean_up.TIMED_JOBS,
     *approvals_jobs.TIMED_JOBS,

@@ -1,6 +1,6 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Path, Query
+from fastapi import APIRouter, Query
 
 from kervan.accounts import assets, service, statements
 from kervan.accounts.schemas import (
@@ -24,8 +24,6 @@ from kervan.ledger.models import AccountStatus
 
 router = APIRouter(tags=["accounts"])
 
-PathLineId = Annotated[str, Path(alias="lineId", pattern="^[0-9]{1,18}$")]
-
 
 @router.get("/accounts")
 async def list_accounts(caller: SignedInCaller) -> Page[AccountResponse]:
@@ -38,15 +36,6 @@ async def list_statement_lines(
 ) -> Page[StatementLine]:
     return await caller.run_action(
         Capability.VIEW, statements.list_statement_lines, account_id, query
-    )
-
-
-@router.get("/accounts/{id}/statements/{lineId}")
-async def get_statement_line(
-    account_id: PathId, line_id: PathLineId, caller: SignedInCaller
-) -> StatementLine:
-    return await caller.run_action(
-        Capability.VIEW, statements.get_statement_line, account_id, line_id
     )
 
 

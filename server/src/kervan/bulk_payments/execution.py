@@ -121,6 +121,7 @@ def _pay_row(
         Transfer,
         draft,
         approver_id=bulk_payment.approver_id,
+        bulk_payment_id=bulk_payment.id,
         reference=derive_reference(upload_date, bulk_payment.id, str(row.number)),
     )
     transfer = execute_transfer(transaction, approved)
