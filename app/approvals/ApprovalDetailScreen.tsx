@@ -14,7 +14,7 @@ import { STATUS_APPEARANCES } from "@/components/approvals/ApprovalStatusBadge";
 import { ApprovalTimeline } from "@/components/approvals/ApprovalTimeline";
 import { DecisionButtons } from "@/components/approvals/DecisionButtons";
 import { APPROVAL_KINDS } from "@/lib/approvals/kinds";
-import { useApproval } from "@/lib/approvals/queries";
+import { type Approval, useApproval } from "@/lib/approvals/queries";
 
 export function ApprovalDetailScreen({ navigation, route }: ScreenProps<"ApprovalDetail">) {
   const { t } = useTranslation();
@@ -23,7 +23,7 @@ export function ApprovalDetailScreen({ navigation, route }: ScreenProps<"Approva
   const subjectScreen = data && APPROVAL_KINDS[data.kind].getSubjectScreen(data.subjectId);
 
   const footer =
-    data?.status === "pending" ? (
+    data?.status === "pending" && data.obstacle !== "already_signed" ? (
       <DecisionButtons approvals={[data]} />
     ) : (
       data && <Button label={t("common.done")} onPress={navigation.goBack} />
@@ -35,11 +35,17 @@ export function ApprovalDetailScreen({ navigation, route }: ScreenProps<"Approva
         {(approval) => (
           <>
             <ResultHeader
-              title={t(`approvals.headlines.${approval.status}`)}
+              title={t(`approvals.headlines.${getHeadline(approval)}`)}
               {...STATUS_APPEARANCES[approval.status]}
             >
               <LargeAmount amount={approval.amount} currency={approval.currency} />
             </ResultHeader>
+            {approval.obstacle && (
+              <Banner
+                tone={approval.obstacle === "already_signed" ? "info" : "warning"}
+                message={t(`approvals.errors.${approval.obstacle}`)}
+              />
+            )}
             {approval.status === "pending" && !approval.hasSufficientFunds && (
               <Banner tone="warning" message={t("approvals.detail.noFunds")} />
             )}
@@ -62,4 +68,9 @@ export function ApprovalDetailScreen({ navigation, route }: ScreenProps<"Approva
       )}
     </Screen>
   );
+}
+
+function getHeadline({ status, obstacle }: Approval) {
+  if (obstacle === null) return status;
+  return obstacle === "already_signed" ? "signed" : "othersApproval";
 }

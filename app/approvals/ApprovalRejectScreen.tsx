@@ -9,8 +9,7 @@ import { MoneyButton } from "@/components/MoneyButton";
 import { Screen } from "@/components/Screen";
 import { DecisionSummary } from "@/components/approvals/DecisionSummary";
 import { ReasonShortcuts } from "@/components/approvals/ReasonShortcuts";
-
-const MAX_REASON_LENGTH = 200;
+import { MAX_REASON_LENGTH } from "@/lib/approvals/queries";
 
 export function ApprovalRejectScreen({ navigation, route }: ScreenProps<"ApprovalReject">) {
   const { t } = useTranslation();

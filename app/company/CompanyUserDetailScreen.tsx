@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { ScreenProps } from "@/app/navigation/definitions";
@@ -8,9 +9,10 @@ import { QueryView } from "@/components/QueryView";
 import { ResultSkeleton } from "@/components/ResultSkeleton";
 import { Screen } from "@/components/Screen";
 import { PermissionList } from "@/components/company/PermissionList";
-import { UserCodeStep } from "@/components/company/UserCodeStep";
+import { UserSubmissionStep } from "@/components/company/UserSubmissionStep";
 import { UserSummary } from "@/components/company/UserSummary";
 import { useAccounts } from "@/lib/accounts/useAccounts";
+import type { Schemas } from "@/lib/api/types";
 import { useUserSubmission } from "@/lib/company/useUserSubmission";
 import { type CompanyUser, useCompanyUser } from "@/lib/company/users";
 import { showToast } from "@/lib/toast";
@@ -20,31 +22,45 @@ export function CompanyUserDetailScreen({ navigation, route }: ScreenProps<"Comp
   const { userId } = route.params;
   const query = useCompanyUser(userId);
   const accounts = useAccounts();
-  const flow = useUserSubmission((saved) =>
-    showToast(t(saved.isActive ? "company.saved.reactivated" : "company.saved.deactivated")),
-  );
+  const flow = useUserSubmission();
+  // The version that the admin acted on, since a refresh can replace `user` during the steps.
+  const [submittedUser, setSubmittedUser] = useState<CompanyUser>();
   const user = query.data;
 
-  function toggleAccess({ name, phone, role, permissions, isActive }: CompanyUser) {
-    void flow.sending.run({
-      userId,
-      body: { name, phone, role, permissions, isActive: !isActive },
-    });
+  function submitChange(shown: CompanyUser, values: Partial<Schemas["CompanyUserChange"]>) {
+    const { name, phone, role, permissions, isActive, version } = shown;
+    setSubmittedUser(shown);
+    const body = { name, phone, role, permissions, isActive, version, ...values };
+    void flow.reviewing.run({ userId, body });
   }
 
-  if (flow.attempt) {
-    return <UserCodeStep flow={flow} attempt={flow.attempt} accounts={accounts.data ?? []} />;
+  function showSavedUser({ isActive, pendingChangeId: changeId }: CompanyUser) {
+    if (changeId) navigation.navigate("CompanyChange", { changeId });
+    else if (isActive === submittedUser?.isActive) showToast(t("company.saved.confirmed"));
+    else showToast(t(isActive ? "company.saved.reactivated" : "company.saved.deactivated"));
+  }
+
+  if (flow.step) {
+    return (
+      <UserSubmissionStep
+        flow={flow}
+        step={flow.step}
+        user={submittedUser}
+        accounts={accounts.data ?? []}
+        onSaved={showSavedUser}
+      />
+    );
   }
   const footer = user?.canEdit && (
     <>
-      <ErrorBanner error={flow.sending.error} />
+      <ErrorBanner error={flow.reviewing.error} />
       <ButtonRow>
         <MoneyButton
           fill
           variant={user.isActive ? "danger" : "secondary"}
           label={t(user.isActive ? "company.detail.deactivate" : "company.detail.reactivate")}
-          isLoading={flow.sending.isRunning}
-          onPress={() => toggleAccess(user)}
+          isLoading={flow.reviewing.isRunning}
+          onPress={() => submitChange(user, { isActive: !user.isActive })}
         />
         <MoneyButton
           fill
@@ -60,7 +76,10 @@ export function CompanyUserDetailScreen({ navigation, route }: ScreenProps<"Comp
       <QueryView query={query} skeleton={<ResultSkeleton />}>
         {(loadedUser) => (
           <>
-            <UserSummary user={loadedUser} />
+            <UserSummary
+              user={loadedUser}
+              onConfirm={() => submitChange(loadedUser, { confirmsIdentity: true })}
+            />
             <QueryView query={accounts}>
               {(items) => <PermissionList grants={loadedUser.permissions} accounts={items} />}
             </QueryView>

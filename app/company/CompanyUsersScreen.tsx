@@ -6,8 +6,10 @@ import { Badge } from "@/components/Badge";
 import { ListRow } from "@/components/ListRow";
 import { ListScreen } from "@/components/ListScreen";
 import { MoneyButton } from "@/components/MoneyButton";
+import { PendingChanges } from "@/components/company/PendingChanges";
 import { UserAvatar } from "@/components/company/UserAvatar";
-import { type CompanyUser, useCompanyUsers } from "@/lib/company/users";
+import { usePendingChanges } from "@/lib/company/changes";
+import { type CompanyUser, isUnconfirmedSigner, useCompanyUsers } from "@/lib/company/users";
 import { useUser } from "@/lib/session/store";
 import { useCompactLayout } from "@/lib/useCompactLayout";
 
@@ -16,6 +18,7 @@ export function CompanyUsersScreen({ navigation }: ScreenProps<"CompanyUsers">) 
   const ownId = useUser()?.id;
   const isCompact = useCompactLayout();
   const query = useCompanyUsers();
+  const pendingChanges = usePendingChanges();
   const activeFirst = useMemo(
     () => query.data && [...query.data].sort((a, b) => Number(b.isActive) - Number(a.isActive)),
     [query.data],
@@ -23,6 +26,9 @@ export function CompanyUsersScreen({ navigation }: ScreenProps<"CompanyUsers">) 
 
   function renderBadge(user: CompanyUser) {
     if (user.id === ownId) return <Badge label={t("company.users.you")} />;
+    if (user.isActive && isUnconfirmedSigner(user)) {
+      return <Badge tone="info" label={t("company.users.unconfirmed")} />;
+    }
     const isInvited = user.isActive && user.hasTemporaryPassword;
     return isInvited ? <Badge tone="warning" label={t("company.users.invited")} /> : undefined;
   }
@@ -30,6 +36,8 @@ export function CompanyUsersScreen({ navigation }: ScreenProps<"CompanyUsers">) 
   return (
     <ListScreen
       query={{ ...query, data: activeFirst }}
+      otherQueries={[pendingChanges]}
+      header={<PendingChanges changes={pendingChanges.data} />}
       getKey={(user) => user.id}
       getGroupTitle={(user) => t(user.isActive ? "company.users.active" : "company.users.inactive")}
       renderItem={(user) => (

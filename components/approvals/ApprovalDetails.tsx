@@ -5,13 +5,16 @@ import { useAccountLabel } from "@/lib/accounts/useAccountLabel";
 import { getKindLabel } from "@/lib/approvals/kinds";
 import type { Approval } from "@/lib/approvals/queries";
 import { useFormat } from "@/lib/i18n/useFormat";
+import { useTradeFormat } from "@/lib/markets/useTradeFormat";
 import { formatIban } from "@/utils/iban";
 
 export function ApprovalDetails({ approval }: { approval: Approval }) {
   const { t } = useTranslation();
   const { formatBalance, formatMoney } = useFormat();
   const accountLabel = useAccountLabel(approval.accountId);
-  const { transfer, currency } = approval;
+  const { formatQuantity } = useTradeFormat();
+  const { transfer, trade, currency } = approval;
+  const isEstimate = approval.status !== "approved";
   return (
     <DetailList
       details={[
@@ -21,9 +24,24 @@ export function ApprovalDetails({ approval }: { approval: Approval }) {
         },
         { label: t("approvals.detail.iban"), value: transfer && formatIban(transfer.toIban) },
         { label: t("approvals.detail.kind"), value: getKindLabel(approval, t) },
-        { label: t("common.amount"), value: formatMoney(approval.amount, currency) },
         {
-          label: t("common.fee"),
+          label: t(
+            isEstimate && !trade?.isToAmountFixed
+              ? "approvals.trade.estimatedReceived"
+              : "approvals.trade.received",
+          ),
+          value: trade && formatQuantity(trade.toAmount, trade.toCurrency),
+        },
+        {
+          label: t(
+            isEstimate && trade?.isToAmountFixed
+              ? "approvals.trade.estimatedAmount"
+              : "common.amount",
+          ),
+          value: formatMoney(approval.amount, currency),
+        },
+        {
+          label: t(trade ? "approvals.trade.tax" : "common.fee"),
           value: approval.kind !== "loan_repayment" && formatMoney(approval.fee, currency),
         },
         { label: t("approvals.detail.description"), value: transfer?.description },

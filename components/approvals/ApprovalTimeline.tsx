@@ -17,7 +17,9 @@ export function ApprovalTimeline({ approval }: { approval: Approval }) {
   const { formatDate } = useFormat();
   const { status, rejectReason, transfer } = approval;
   const time = formatDate(approval.decidedAt ?? approval.expiresAt, "dateTime");
+  const missingCount = approval.requiredApprovalCount - approval.signatures.length;
   const outcomeLines = [
+    status === "pending" && missingCount > 1 && t("approvals.timeline.needsTwo"),
     status === "pending" ? t("approvals.timeline.deadline", { time }) : time,
     rejectReason && t("approvals.timeline.reason", { reason: rejectReason }),
   ];
@@ -28,6 +30,11 @@ export function ApprovalTimeline({ approval }: { approval: Approval }) {
       caption: formatDate(approval.createdAt, "dateTime"),
       state: "done",
     },
+    ...approval.signatures.map<TimelineStep>(({ name, signedAt }) => ({
+      title: t("approvals.timeline.signed", { name }),
+      caption: formatDate(signedAt, "dateTime"),
+      state: "done",
+    })),
     {
       title: t(`approvals.timeline.${status}`, { name: approval.approverName }),
       caption: outcomeLines.filter(Boolean).join("\n"),

@@ -21,7 +21,7 @@ export function DecisionButtons({ approvals }: { approvals: Approval[] }) {
       <MoneyButton
         fill
         label={t("approvals.approve")}
-        disabled={!approvals.some((approval) => approval.hasSufficientFunds)}
+        disabled={!approvals.some((approval) => approval.hasSufficientFunds && !approval.obstacle)}
         onPress={() => navigation.navigate("ApprovalCode", { approvalIds, decision: "approve" })}
       />
     </ButtonRow>

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
 import { Badge } from "@/components/Badge";
+import { Banner } from "@/components/Banner";
 import { Card } from "@/components/Card";
 import { Icon } from "@/components/Icon";
 import { Skeleton } from "@/components/Skeleton";
@@ -33,6 +34,8 @@ export function PendingApprovalCard({ approval, selection }: PendingApprovalCard
   const available = t("common.available", {
     amount: formatBalance(approval.availableBalance, approval.currency),
   });
+  const signerNames = approval.signatures.map(({ name }) => name).join(", ");
+  const isSigned = approval.obstacle === "already_signed";
   const openDetail = () => navigation.navigate("ApprovalDetail", { approvalId: approval.id });
 
   return (
@@ -66,6 +69,13 @@ export function PendingApprovalCard({ approval, selection }: PendingApprovalCard
             {t("approvals.preparedBy", { name: approval.makerName })}
             {` · ${formatRecentTime(approval.createdAt)}`}
           </Text>
+          {approval.requiredApprovalCount > 1 && (
+            <Text variant="caption" color="textMuted">
+              {signerNames
+                ? t("approvals.signedBy", { names: signerNames })
+                : t("approvals.timeline.needsTwo")}
+            </Text>
+          )}
           {accountLabel && (
             <Text variant="caption" color="textMuted">
               {accountLabel}
@@ -76,7 +86,13 @@ export function PendingApprovalCard({ approval, selection }: PendingApprovalCard
           </Text>
         </Stack>
       </Touchable>
-      {!selection && <DecisionButtons approvals={[approval]} />}
+      {approval.obstacle && (
+        <Banner
+          tone={isSigned ? "info" : "warning"}
+          message={t(`approvals.errors.${approval.obstacle}`)}
+        />
+      )}
+      {!selection && !isSigned && <DecisionButtons approvals={[approval]} />}
     </Card>
   );
 }

@@ -9,7 +9,9 @@ import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
 import { Row } from "@/components/Stack";
 import { Text } from "@/components/Text";
+import { PendingChanges } from "@/components/company/PendingChanges";
 import { type Approval, MAX_BATCH_SIZE, usePendingApprovals } from "@/lib/approvals/queries";
+import { usePendingChanges } from "@/lib/company/changes";
 import { playSelectionHaptic } from "@/lib/haptics";
 
 import { DecisionButtons } from "./DecisionButtons";
@@ -26,7 +28,11 @@ interface PendingApprovalsProps {
 export function PendingApprovals({ viewSwitch, onShowHistory }: PendingApprovalsProps) {
   const { t } = useTranslation();
   const query = usePendingApprovals();
+  const pendingChanges = usePendingChanges();
+  const changes = pendingChanges.data?.filter((change) => change.canDecide) ?? [];
   const approvals = query.data ?? [];
+  // A trade is approved alone, at a price of its own.
+  const selectable = approvals.filter((approval) => approval.kind !== "trade");
   const mountedApprovals = useIsInitialRender()
     ? approvals.slice(0, INITIAL_CARD_COUNT)
     : approvals;
@@ -35,7 +41,7 @@ export function PendingApprovals({ viewSwitch, onShowHistory }: PendingApprovals
   const selected = approvals.filter((approval) => selectedIds?.includes(approval.id));
   // Selection mode ends once the selected items have been decided.
   const isSelectionGone = Boolean(selectedIds?.length) && selected.length === 0;
-  const isSelecting = selectedIds !== null && approvals.length > 1 && !isSelectionGone;
+  const isSelecting = selectedIds !== null && selectable.length > 1 && !isSelectionGone;
 
   function selectApprovals(items: Approval[]) {
     playSelectionHaptic();
@@ -51,7 +57,7 @@ export function PendingApprovals({ viewSwitch, onShowHistory }: PendingApprovals
     };
   }
 
-  const selectButton = approvals.length > 1 && (
+  const selectButton = selectable.length > 1 && (
     <Button
       variant="text"
       label={t(isSelecting ? "common.cancel" : "approvals.select")}
@@ -65,7 +71,7 @@ export function PendingApprovals({ viewSwitch, onShowHistory }: PendingApprovals
         <Button
           variant="text"
           label={t("approvals.selectAll")}
-          onPress={() => selectApprovals(approvals)}
+          onPress={() => selectApprovals(selectable)}
         />
       </Row>
       <DecisionButtons approvals={selected} />
@@ -74,14 +80,15 @@ export function PendingApprovals({ viewSwitch, onShowHistory }: PendingApprovals
 
   return (
     <Screen
-      queries={[query]}
+      queries={[query, pendingChanges]}
       header={<LargeTitle title={t("common.tabs.approvals")} accessory={selectButton} />}
       footer={selectionBar}
     >
       {viewSwitch}
+      {!isSelecting && <PendingChanges changes={changes} />}
       <QueryView query={query} skeleton={<PendingApprovalSkeleton />}>
         {() =>
-          approvals.length === 0 ? (
+          approvals.length + changes.length === 0 ? (
             <EmptyState
               icon="checkmark-done-outline"
               title={t("approvals.empty.pendingTitle")}
@@ -89,7 +96,7 @@ export function PendingApprovals({ viewSwitch, onShowHistory }: PendingApprovals
               action={{ label: t("approvals.empty.showHistory"), onPress: onShowHistory }}
             />
           ) : (
-            mountedApprovals.map((approval) => (
+            (isSelecting ? selectable : mountedApprovals).map((approval) => (
               <PendingApprovalCard
                 key={approval.id}
                 approval={approval}

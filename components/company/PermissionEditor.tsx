@@ -42,12 +42,28 @@ export function PermissionEditor({ control, account, index }: PermissionEditorPr
         onChange={changeAccess}
       />
       {canView.value && offered.canApprove && (
-        <SwitchRow
-          icon="checkmark-done-outline"
-          title={t("company.form.canApprove")}
-          isOn={canApprove.value}
-          onChange={canApprove.onChange}
-        />
+        <Stack>
+          <SwitchRow
+            icon="checkmark-done-outline"
+            title={t("company.form.canApprove")}
+            isOn={canApprove.value}
+            onChange={canApprove.onChange}
+          />
+          {canApprove.value && (
+            <Stack style={styles.limits}>
+              <FormAmountField
+                control={control}
+                name={`permissions.${index}.approvalLimit`}
+                currency={account.currency}
+                label={t("company.form.approvalLimit")}
+                hint={t("company.form.approvalLimitHint")}
+                placeholder={t("company.form.noLimit")}
+                isOptional
+                allowsZero
+              />
+            </Stack>
+          )}
+        </Stack>
       )}
       {canView.value && offered.canInitiate && (
         <Stack>

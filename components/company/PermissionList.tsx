@@ -20,7 +20,7 @@ export function PermissionList({ grants, accounts }: PermissionListProps) {
   const { formatMoney } = useFormat();
 
   function describeGrant(grant: PermissionGrant, { currency }: Account): string {
-    const { canInitiate, canApprove, perTxLimit = "0", dailyLimit } = grant;
+    const { canInitiate, canApprove, perTxLimit = "0", dailyLimit, approvalLimit } = grant;
     const lines: string[] = [];
     if (canInitiate && new Decimal(perTxLimit).isZero()) {
       lines.push(t("company.grants.preparesOnly"));
@@ -30,7 +30,13 @@ export function PermissionList({ grants, accounts }: PermissionListProps) {
     if (dailyLimit) {
       lines.push(t("company.grants.dailyLimit", { amount: formatMoney(dailyLimit, currency) }));
     }
-    if (canApprove) lines.push(t("company.grants.approves"));
+    if (canApprove && approvalLimit) {
+      lines.push(
+        t("company.grants.approvesUpTo", { amount: formatMoney(approvalLimit, currency) }),
+      );
+    } else if (canApprove) {
+      lines.push(t("company.grants.approves"));
+    }
     return lines.join("\n") || t("company.grants.viewsOnly");
   }
 

@@ -10,7 +10,7 @@ import {
 } from "@/components/IdentityFields";
 import { SelectField } from "@/components/SelectField";
 import type { UserFormValues } from "@/lib/company/userForm";
-import { ROLES } from "@/lib/company/users";
+import { DEFAULT_GRANTS, type Role, ROLES } from "@/lib/company/users";
 
 interface UserFieldsProps {
   form: UseFormReturn<UserFormValues>;
@@ -18,8 +18,24 @@ interface UserFieldsProps {
   isNewUser: boolean;
 }
 
-export function UserFields({ form: { control, setFocus }, isNewUser }: UserFieldsProps) {
+export function UserFields({ form, isNewUser }: UserFieldsProps) {
   const { t } = useTranslation();
+  const { control, getValues, setFocus, setValue } = form;
+
+  /** Gives every account the role's usual rights, which the admin can then adjust. */
+  function changeRole(role: Role) {
+    if (role === getValues("role")) return;
+    const options = { shouldDirty: true };
+    setValue("role", role, options);
+    for (const [index, { canInitiate }] of getValues("permissions").entries()) {
+      const defaults = DEFAULT_GRANTS[role];
+      // A maker who becomes an approver goes on paying, so that their waiting payments stay.
+      const keepsPaying = canInitiate && !isNewUser;
+      setValue(`permissions.${index}.canInitiate`, defaults.canInitiate || keepsPaying, options);
+      setValue(`permissions.${index}.canApprove`, defaults.canApprove, options);
+    }
+  }
+
   return (
     <Card>
       <FormFullNameField
@@ -57,7 +73,7 @@ export function UserFields({ form: { control, setFocus }, isNewUser }: UserField
             label={t("company.fields.role")}
             hint={t(`company.roleHints.${field.value}`)}
             value={field.value}
-            onChange={field.onChange}
+            onChange={changeRole}
             options={ROLES.map((role) => ({
               value: role,
               title: t(`common.roles.${role}`),

@@ -3,7 +3,7 @@ import { useEffect, useState } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { ErrorBanner } from "@/components/Banner";
+import { Banner, ErrorBanner } from "@/components/Banner";
 import { Deferred } from "@/components/Deferred";
 import { DiscardGuard } from "@/components/DiscardGuard";
 import { MoneyButton } from "@/components/MoneyButton";
@@ -19,56 +19,87 @@ import { useFormat } from "@/lib/i18n/useFormat";
 import { showToast } from "@/lib/toast";
 
 import { PermissionEditor } from "./PermissionEditor";
-import { UserCodeStep } from "./UserCodeStep";
 import { UserFields } from "./UserFields";
+import { FormWaitNotice, UnusedRoleNotice } from "./UserFormNotices";
+import { UserSubmissionStep } from "./UserSubmissionStep";
 
 const SERVER_CHECKED_FIELDS = ["nationalId", "phone"] as const;
 
 /** Adds a user, or edits `user`. */
-export function UserForm({ user, ...props }: { user?: CompanyUser; accounts: Account[] }) {
+export function UserForm(props: { user?: CompanyUser; accounts: Account[] }) {
   const { t } = useTranslation();
   const { language } = useFormat();
   const navigation = useNavigation();
   // The fields are indexed by account, so a refresh must not reorder them.
   const [accounts] = useState(props.accounts);
+  // The save is checked against the version that filled the form, not a later refresh.
+  const [user, setUser] = useState(props.user);
   const form = useForm({
     mode: "onTouched",
     defaultValues: buildFormValues(user, accounts, language),
   });
   const { control, formState, handleSubmit, setError } = form;
-  const flow = useUserSubmission((saved) => {
-    showToast(t(user ? "company.saved.updated" : "company.saved.added"));
-    navigation.dispatch(StackActions.popTo("CompanyUserDetail", { userId: saved.id }));
-  });
+  const flow = useUserSubmission();
   const submit = handleSubmit((values) =>
-    flow.sending.run(buildSubmission(user, values, language)),
+    flow.reviewing.run(buildSubmission(user, values, language)),
   );
   const { isDirty } = formState;
 
-  const { error } = flow.sending;
+  function showSavedUser({ id: userId, pendingChangeId: changeId }: CompanyUser) {
+    if (changeId) return navigation.dispatch(StackActions.replace("CompanyChange", { changeId }));
+    showToast(t(user ? "company.saved.updated" : "company.saved.added"));
+    navigation.dispatch(StackActions.popTo("CompanyUserDetail", { userId }));
+  }
+
+  /** Takes the current version, and keeps what the admin has typed. */
+  function reloadForm(currentUser: CompanyUser) {
+    setUser(currentUser);
+    form.reset(buildFormValues(currentUser, accounts, language), { keepDirtyValues: true });
+  }
+
+  const { error } = flow.reviewing;
   const errorField = SERVER_CHECKED_FIELDS.find((name) => name === getErrorField(error));
   useEffect(() => {
     if (!errorField) return;
     setError(errorField, { message: getErrorMessage(error) }, { shouldFocus: true });
   }, [error, errorField, setError]);
 
-  if (flow.attempt) return <UserCodeStep flow={flow} attempt={flow.attempt} accounts={accounts} />;
+  if (flow.step) {
+    return (
+      <UserSubmissionStep
+        flow={flow}
+        step={flow.step}
+        user={user}
+        accounts={accounts}
+        onSaved={showSavedUser}
+        onReload={reloadForm}
+      />
+    );
+  }
   return (
     <Screen
       footer={
         <>
+          <FormWaitNotice control={control} user={user} />
           {!errorField && <ErrorBanner error={error} />}
           <MoneyButton
             label={t("common.continue")}
             disabled={user !== undefined && !isDirty}
-            isLoading={flow.sending.isRunning}
+            isLoading={flow.reviewing.isRunning}
             onPress={submit}
           />
         </>
       }
     >
+      {user?.isActive === false && (
+        <Banner tone="warning" message={t("company.form.inactiveNotice")} />
+      )}
+      {user?.pendingChangeId && (
+        <Banner tone="warning" message={t("company.form.replacesPending")} />
+      )}
       <UserFields form={form} isNewUser={user === undefined} />
       <Overline role="heading">{t("company.grants.title")}</Overline>
+      <UnusedRoleNotice control={control} />
       <Deferred>
         {accounts.map((account, index) => (
           <PermissionEditor key={account.id} control={control} account={account} index={index} />

@@ -6,15 +6,18 @@ import { Banner } from "@/components/Banner";
 import { DetailList } from "@/components/DetailList";
 import { Row, Stack } from "@/components/Stack";
 import { Text } from "@/components/Text";
-import type { CompanyUser } from "@/lib/company/users";
+import { type CompanyUser, isUnconfirmedSigner } from "@/lib/company/users";
 import { useFormat } from "@/lib/i18n/useFormat";
 import { formatPhone } from "@/utils/phone";
 
+import { PendingChangeBanner } from "./PendingChangeBanner";
 import { UserAvatar } from "./UserAvatar";
 
-export function UserSummary({ user }: { user: CompanyUser }) {
+export function UserSummary({ user, onConfirm }: { user: CompanyUser; onConfirm: () => void }) {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
+  const bankName = t("company.activity.bank");
+  const canConfirm = user.canEdit && user.pendingChangeId === null;
   return (
     <>
       <Stack gap="sm" style={styles.header}>
@@ -28,6 +31,16 @@ export function UserSummary({ user }: { user: CompanyUser }) {
         </Row>
       </Stack>
       {!user.canEdit && <Banner message={t("company.errors.self_edit")} />}
+      <PendingChangeBanner changeId={user.pendingChangeId} />
+      {user.isActive && isUnconfirmedSigner(user) && (
+        <Banner
+          icon="shield-outline"
+          message={t("company.detail.unconfirmed", { names: user.sponsorNames.join(", ") })}
+          action={
+            canConfirm ? { label: t("company.detail.confirm"), onPress: onConfirm } : undefined
+          }
+        />
+      )}
       {user.isActive && user.hasTemporaryPassword && (
         <Banner tone="warning" icon="key-outline" message={t("company.detail.invited")} />
       )}
@@ -36,6 +49,11 @@ export function UserSummary({ user }: { user: CompanyUser }) {
           { label: t("company.fields.nationalId"), value: user.nationalId },
           { label: t("company.fields.phone"), value: formatPhone(user.phone) },
           { label: t("company.fields.addedOn"), value: formatDate(user.createdAt) },
+          { label: t("company.fields.addedBy"), value: user.addedByName },
+          {
+            label: t("company.fields.phoneSetBy"),
+            value: user.phoneSetByName !== user.addedByName && (user.phoneSetByName ?? bankName),
+          },
         ]}
       />
     </>

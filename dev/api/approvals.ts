@@ -3,6 +3,7 @@ import { Hono } from "hono";
 import type { Schemas } from "@/lib/api/types";
 import type { Approval } from "@/lib/approvals/queries";
 
+import { buildQuote } from "./markets";
 import { respondWith, respondWithPage, respondWithProblem } from "./responses";
 import { buildChallenge } from "./state";
 
@@ -24,11 +25,16 @@ export function buildApproval(overrides: Partial<Approval> = {}): Approval {
       purpose: "commercial",
       description: "",
     },
+    trade: null,
     accountId: "try-account",
     availableBalance: "100000.00",
     hasSufficientFunds: true,
     makerId: "maker",
     makerName: "Can Öztürk",
+    requiredApprovalCount: 1,
+    signatures: [],
+    obstacle: null,
+    isLastApproval: true,
     approverName: null,
     rejectReason: null,
     createdAt: "2027-02-01T07:00:00Z",
@@ -43,6 +49,7 @@ export function createApprovalsRoutes() {
     buildApproval(),
     buildApproval({ id: "yarn", amount: "20000.50", counterparty: "Çukurova İplik A.Ş." }),
   ];
+  let quoteCount = 0;
   const listByIds = (ids: string[]) => approvals.filter((approval) => ids.includes(approval.id));
   const listPending = () => approvals.filter((approval) => approval.status === "pending");
   const sendChallenge = () => respondWith<Schemas["ChallengeResponse"]>(buildChallenge());
@@ -80,6 +87,9 @@ export function createApprovalsRoutes() {
       return respondWith<Schemas["BatchDecisionResponse"]>({ results });
     })
     .get("/approvals/:id", ({ req }) => respondWithFirst(listByIds([req.param("id")])))
+    .post("/approvals/:id/quote", () =>
+      respondWith<Schemas["QuoteResponse"]>(buildQuote({ quoteId: `quote-${++quoteCount}` })),
+    )
     .post("/approvals/:id/challenge", sendChallenge)
     .post("/approvals/:id/decision", async ({ req }) =>
       respondWithFirst(decideApprovals([req.param("id")], await req.json())),

@@ -23,6 +23,10 @@ export const APPROVAL_KINDS: Record<Approval["kind"], ApprovalKindDefinition> = 
     label: "approvals.kinds.bulk_payment",
     getSubjectScreen: (bulkPaymentId) => ({ name: "BulkPaymentDetail", params: { bulkPaymentId } }),
   },
+  trade: {
+    label: "approvals.kinds.trade",
+    getSubjectScreen: (tradeId) => ({ name: "TradeReceipt", params: { tradeId } }),
+  },
 };
 
 export function getKindLabel({ kind, transfer }: Approval, t: TFunction): string {

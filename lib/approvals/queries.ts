@@ -1,5 +1,7 @@
 import { useEffect, useEffectEvent } from "react";
 
+import { hasErrorCode } from "@/lib/api/errors";
+import { useRefreshCustomerData } from "@/lib/api/refresh";
 import type { Schemas } from "@/lib/api/types";
 import { type PagedQuery, useApiPages } from "@/lib/api/useApiPages";
 import { type Query, useApiQuery } from "@/lib/api/useApiQuery";
@@ -10,6 +12,7 @@ export type ApprovalDecision = Schemas["ApprovalDecision"];
 
 /** The server refuses a larger batch. */
 export const MAX_BATCH_SIZE = 50;
+export const MAX_REASON_LENGTH = 200;
 const COUNT_REFRESH_MILLISECONDS = 30_000;
 
 export function useApproval(approvalId: string): Query<Approval> {
@@ -24,19 +27,30 @@ export function useApprovalBatch(approvalIds: string[]): Query<Approval[]> {
 /** Undefined while nothing is known to be waiting, which hides a badge. */
 export function usePendingApprovalCount(): number | undefined {
   const canApprove = useCapability("approve");
-  const { data } = useApiQuery("/approvals/summary", canApprove ? {} : null, {
+  const { data, error } = useApiQuery("/approvals/summary", canApprove ? {} : null, {
     refreshInterval: COUNT_REFRESH_MILLISECONDS,
   });
+  useRefreshOnDenial(error);
   return data?.pendingCount || undefined;
 }
 
 /** The pending list, fetched again whenever the polled count changes. */
 export function usePendingApprovals(): PagedQuery<Approval> {
   const query = useApiPages("/approvals", { query: { view: "pending" } });
+  useRefreshOnDenial(query.error);
   const pendingCount = usePendingApprovalCount();
   const refreshLoadedList = useEffectEvent(() => {
     if (query.data) void query.refresh();
   });
   useEffect(() => refreshLoadedList(), [pendingCount]);
   return query;
+}
+
+/** A denial means that the user's role has changed. Reading the user again removes the tab. */
+function useRefreshOnDenial(error: unknown): void {
+  const refreshCustomerData = useRefreshCustomerData();
+  const isDenied = hasErrorCode(error, "forbidden");
+  useEffect(() => {
+    if (isDenied) refreshCustomerData();
+  }, [isDenied, refreshCustomerData]);
 }

@@ -13,7 +13,7 @@ export interface DecisionInput {
   reason?: string;
 }
 
-export function useSingleDecision(approvalId: string, input: DecisionInput) {
+export function useSingleDecision(approvalId: string, input: DecisionInput & { quoteId?: string }) {
   const api = useApi();
   const path = { id: approvalId };
 

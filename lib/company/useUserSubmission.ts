@@ -2,61 +2,75 @@ import { randomUUID } from "expo-crypto";
 import { useState } from "react";
 
 import { type Api, getData } from "@/lib/api/client";
+import { hasErrorCode } from "@/lib/api/errors";
 import type { OtpProof, Schemas } from "@/lib/api/types";
 import { useAction } from "@/lib/api/useAction";
-import { usePrimeQuery } from "@/lib/api/useApiQuery";
-import { rememberChallenge } from "@/lib/auth/useChallenge";
-import { playResultHaptic } from "@/lib/haptics";
+import { obtainChallenge } from "@/lib/auth/useChallenge";
+import type { IdempotencyHeader } from "@/lib/moneyActions/useMoneyAction";
 import { useApi } from "@/lib/services";
 
-import type { CompanyUser } from "./users";
+import { fetchUserPreview, type UserPreview } from "./useUserPreview";
 
 export type UserSubmission =
   | { userId?: undefined; body: Schemas["NewCompanyUser"] }
   | { userId: string; body: Schemas["CompanyUserChange"] };
 
-/** A submission whose code has been sent. `key` is its idempotency key and its code's subject. */
+/** A submission whose code has been sent. `key` is its code's subject. */
 export interface UserAttempt {
   key: string;
   submission: UserSubmission;
+  preview: UserPreview;
 }
 
-/** Adds or changes a user in two steps: `sending` checks the values, `saving` takes the code. */
-export function useUserSubmission(onSaved: (user: CompanyUser) => void) {
+export type SubmissionStep =
+  | { name: "payments"; submission: UserSubmission; preview: UserPreview }
+  | { name: "code"; attempt: UserAttempt }
+  | { name: "stale" };
+
+export type UserSubmissionFlow = ReturnType<typeof useUserSubmission>;
+
+/** Leads from a form to its code, past the list of payments that the change would stop. */
+export function useUserSubmission() {
   const api = useApi();
-  const primeQuery = usePrimeQuery();
-  const [attempt, setAttempt] = useState<UserAttempt>();
-  const [isAwaitingCode, setIsAwaitingCode] = useState(false);
+  const [step, setStep] = useState<SubmissionStep>();
+  const [lastAttempt, setLastAttempt] = useState<UserAttempt>();
 
-  const saving = useAction(async (current: UserAttempt, proof: OtpProof) => {
-    const user = await saveUser(api, current, proof);
-    primeQuery("/company/users/{id}", { path: { id: user.id } }, user);
-    playResultHaptic("success");
-    setAttempt(undefined);
-    setIsAwaitingCode(false);
-    onSaved(user);
-  });
+  async function showCodeStep(submission: UserSubmission, preview: UserPreview) {
+    // Unchanged values keep the code that was already sent for them.
+    const isUnchanged = JSON.stringify(submission) === JSON.stringify(lastAttempt?.submission);
+    const key = lastAttempt && isUnchanged ? lastAttempt.key : randomUUID();
+    try {
+      if (!isUnchanged) await obtainChallenge(key, () => requestUserChallenge(api, submission));
+    } catch (error) {
+      if (!isStaleError(error)) throw error;
+      return setStep({ name: "stale" });
+    }
+    const attempt = { key, submission, preview };
+    setLastAttempt(attempt);
+    setStep({ name: "code", attempt });
+  }
 
-  const sending = useAction(
+  const reviewing = useAction(
     async (submission: UserSubmission) => {
-      // Unchanged values keep the code that was already sent for them.
-      if (JSON.stringify(submission) !== JSON.stringify(attempt?.submission)) {
-        const key = randomUUID();
-        rememberChallenge(key, await requestUserChallenge(api, submission));
-        setAttempt({ key, submission });
-      }
-      saving.clearError();
-      setIsAwaitingCode(true);
+      const preview = await fetchUserPreview(api, submission);
+      if (preview.waitingPayments.length > 0) setStep({ name: "payments", submission, preview });
+      else await showCodeStep(submission, preview);
     },
     { changesData: false },
   );
+  const sending = useAction(showCodeStep, { changesData: false });
 
   return {
+    step,
+    reviewing,
     sending,
-    saving,
-    attempt: isAwaitingCode ? attempt : undefined,
-    leaveCodeStep: () => setIsAwaitingCode(false),
+    leaveStep: () => setStep(undefined),
+    showStaleStep: () => setStep({ name: "stale" }),
   };
+}
+
+export function isStaleError(error: unknown): boolean {
+  return hasErrorCode(error, "company_user_changed");
 }
 
 export function requestUserChallenge(api: Api, { userId, body }: UserSubmission) {
@@ -67,15 +81,17 @@ export function requestUserChallenge(api: Api, { userId, body }: UserSubmission)
   );
 }
 
-function saveUser(api: Api, { key, submission: { userId, body } }: UserAttempt, proof: OtpProof) {
+export function saveUser(
+  api: Api,
+  { userId, body }: UserSubmission,
+  header: IdempotencyHeader,
+  proof: OtpProof,
+) {
   return getData(
     userId === undefined
-      ? api.POST("/company/users", {
-          params: { header: { "Idempotency-Key": key } },
-          body: { ...body, ...proof },
-        })
+      ? api.POST("/company/users", { params: { header }, body: { ...body, ...proof } })
       : api.PUT("/company/users/{id}", {
-          params: { path: { id: userId } },
+          params: { header, path: { id: userId } },
           body: { ...body, ...proof },
         }),
   );

@@ -14,6 +14,7 @@ interface PermissionValues {
   canApprove: boolean;
   transactionLimit: string;
   dailyLimit: string;
+  approvalLimit: string;
 }
 
 export interface UserFormValues {
@@ -38,7 +39,7 @@ export function buildFormValues(
     name: user?.name ?? "",
     phone: user ? formatPhone(user.phone) : "",
     role: user?.role ?? "viewer",
-    permissions: accounts.map(({ id }) => {
+    permissions: accounts.map(({ id, perTxLimit: ownLimit }) => {
       const permission = user?.permissions.find((item) => item.accountId === id);
       return {
         accountId: id,
@@ -47,6 +48,8 @@ export function buildFormValues(
         canApprove: permission?.canApprove ?? false,
         transactionLimit: permission?.canInitiate ? formatLimit(permission.perTxLimit) : "",
         dailyLimit: formatLimit(permission?.dailyLimit),
+        // A new approver starts at the most that the admin can grant alone.
+        approvalLimit: formatLimit(permission?.canApprove ? permission.approvalLimit : ownLimit),
       };
     }),
   };
@@ -68,18 +71,25 @@ export function buildSubmission(
   if (!user) return { body: { ...body, nationalId, idCardSerial } };
   return {
     userId: user.id,
-    body: { ...body, idCardSerial: idCardSerial.trim() || undefined, isActive: user.isActive },
+    body: {
+      ...body,
+      idCardSerial: idCardSerial.trim() || undefined,
+      isActive: user.isActive,
+      version: user.version,
+    },
   };
 }
 
 function buildGrant(values: PermissionValues, role: Role, language: Language): PermissionGrant {
   const canInitiate = values.canInitiate && ROLE_GRANTS[role].canInitiate;
+  const canApprove = values.canApprove && ROLE_GRANTS[role].canApprove;
   const parseLimit = (text: string) => (canInitiate ? parseAmount(text, language) : null);
   return {
     accountId: values.accountId,
     canInitiate,
-    canApprove: values.canApprove && ROLE_GRANTS[role].canApprove,
+    canApprove,
     perTxLimit: parseLimit(values.transactionLimit) ?? "0.00",
     dailyLimit: parseLimit(values.dailyLimit),
+    approvalLimit: canApprove ? parseAmount(values.approvalLimit, language) : null,
   };
 }

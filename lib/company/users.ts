@@ -17,7 +17,7 @@ export const ROLE_GRANTS: Record<Role, Grants> = {
   admin: { canInitiate: true, canApprove: true },
 };
 
-/** The switches that turn on with an account. An approver pays only when the admin says so. */
+/** The switches that turn on with a role or an account. An approver pays only when the admin says so. */
 export const DEFAULT_GRANTS: Record<Role, Grants> = {
   ...ROLE_GRANTS,
   approver: { canInitiate: false, canApprove: true },
@@ -30,4 +30,9 @@ export function useCompanyUsers(): Query<CompanyUser[]> {
 
 export function useCompanyUser(userId: string): Query<CompanyUser> {
   return useApiQuery("/company/users/{id}", { path: { id: userId } });
+}
+
+/** Being unconfirmed restricts only paying and approving, so it says nothing about a viewer. */
+export function isUnconfirmedSigner(user: CompanyUser): boolean {
+  return !user.isConfirmed && user.role !== "viewer";
 }

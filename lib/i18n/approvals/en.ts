@@ -12,7 +12,12 @@ export const en: typeof tr = {
   preparedBy: "Prepared by {{name}}",
   extraFees: "Plus fees",
   noFunds: "Insufficient funds",
-  kinds: { transfer: "Transfer", loan_repayment: "Repayment", bulk_payment: "Bulk payment" },
+  kinds: {
+    trade: "Trade",
+    transfer: "Transfer",
+    loan_repayment: "Repayment",
+    bulk_payment: "Bulk payment",
+  },
   statuses: {
     pending: "Awaiting approval",
     approved: "Approved",
@@ -21,6 +26,8 @@ export const en: typeof tr = {
     expired: "Expired",
   },
   headlines: {
+    signed: "You have signed",
+    othersApproval: "Awaiting approval",
     pending: "Waiting for your approval",
     approved: "Payment approved",
     rejected: "Payment rejected",
@@ -48,6 +55,8 @@ export const en: typeof tr = {
     showSubject: "View payment",
   },
   timeline: {
+    signed: "Signed by {{name}}",
+    needsTwo: "Needs two approvers",
     prepared: "Prepared by {{name}}",
     pending: "Awaiting approval",
     approved: "Approved by {{name}}",
@@ -70,6 +79,9 @@ export const en: typeof tr = {
     },
   },
   codeNotices: {
+    sign_one: "Your signature is recorded. The payment is released after a second approval.",
+    sign_other:
+      "You approve these {{count}} payments. Those that need two approvers wait for the second.",
     approve_one: "Entering the code approves and releases this payment.",
     approve_other: "Entering the code approves and releases these {{count}} payments.",
     reject_one: "Entering the code rejects this payment. Reason: {{reason}}",
@@ -85,7 +97,35 @@ export const en: typeof tr = {
     none: { approve: "No payment was approved", reject: "No payment was rejected" },
     someFailed: "The reason is shown under each payment that did not go through.",
   },
+  signedBy: "Signed by {{names}} · 1 of 2",
+  trade: {
+    submit: "Send for approval",
+    willWait: "This is above your limit. It trades at the rate of the moment it is approved.",
+    paid: "Paid",
+    received: "Received",
+    estimatedReceived: "Received (estimate)",
+    estimatedAmount: "Amount (estimate)",
+    tax: "Exchange tax",
+    makersRate: "Rate when it was sent",
+    headlines: {
+      pending: "Sent for approval",
+      rejected: "Trade rejected",
+      cancelled: "Trade withdrawn",
+      expired: "Approval period ended",
+    },
+    pendingMessage:
+      "It trades at the rate of the moment it is approved, so these amounts can change.",
+    endedMessage: "No money left your account.",
+    withdraw: "Withdraw",
+    withdrawTitle: "Withdraw this trade?",
+    withdrawMessage: "It leaves the list of its approvers.",
+  },
   errors: {
+    approval_limit_exceeded:
+      "This is above your approval limit. Someone with a higher limit has to approve it.",
+    approver_not_independent:
+      "You count as the same person as the user who prepared or signed this. Someone else has to approve it, or the unconfirmed user has to be confirmed.",
+    already_signed: "You have signed. It needs a second approver.",
     self_approval: "Another user has to approve a payment that you prepared.",
     maker_not_permitted:
       "The maker no longer has permission on this account, so the payment can only be rejected.",

@@ -10,7 +10,12 @@ export const tr = {
   preparedBy: "Hazırlayan {{name}}",
   extraFees: "Ayrıca işlem ücreti",
   noFunds: "Bakiye yetersiz",
-  kinds: { transfer: "Transfer", loan_repayment: "Finansman ödemesi", bulk_payment: "Toplu ödeme" },
+  kinds: {
+    trade: "Alım satım",
+    transfer: "Transfer",
+    loan_repayment: "Finansman ödemesi",
+    bulk_payment: "Toplu ödeme",
+  },
   statuses: {
     pending: "Onay bekliyor",
     approved: "Onaylandı",
@@ -19,6 +24,8 @@ export const tr = {
     expired: "Süresi doldu",
   },
   headlines: {
+    signed: "İmzanız alındı",
+    othersApproval: "Onay bekliyor",
     pending: "Onayınızı bekliyor",
     approved: "İşlem onaylandı",
     rejected: "İşlem reddedildi",
@@ -45,6 +52,8 @@ export const tr = {
     showSubject: "İşlemi görüntüle",
   },
   timeline: {
+    signed: "{{name}} imzaladı",
+    needsTwo: "İki onay gerekiyor",
     prepared: "{{name}} hazırladı",
     pending: "Onay bekliyor",
     approved: "{{name}} onayladı",
@@ -67,6 +76,8 @@ export const tr = {
     },
   },
   codeNotices: {
+    sign_one: "İmzanız kaydedilir. Ödeme, ikinci onaydan sonra işleme alınır.",
+    sign_other: "{{count}} ödemeyi onaylıyorsunuz. İki onay gerekenler ikinci onayı bekler.",
     approve_one: "Kodu girdiğinizde ödeme onaylanır ve işleme alınır.",
     approve_other: "Kodu girdiğinizde {{count}} ödeme onaylanır ve işleme alınır.",
     reject_one: "Kodu girdiğinizde ödeme reddedilir. Gerekçe: {{reason}}",
@@ -82,7 +93,33 @@ export const tr = {
     none: { approve: "İşlemler onaylanamadı", reject: "İşlemler reddedilemedi" },
     someFailed: "Tamamlanamayan işlemlerin nedenini aşağıda görebilirsiniz.",
   },
+  signedBy: "{{names}} imzaladı · 1/2 onay",
+  trade: {
+    submit: "Onaya gönder",
+    willWait: "Tutar limitinizi aşıyor. İşlem, onaylandığı andaki kurla yapılır.",
+    paid: "Ödenen",
+    received: "Alınan",
+    estimatedReceived: "Alınan (tahmini)",
+    estimatedAmount: "Tutar (tahmini)",
+    tax: "Kambiyo vergisi",
+    makersRate: "Gönderildiği andaki kur",
+    headlines: {
+      pending: "Onaya gönderildi",
+      rejected: "İşlem reddedildi",
+      cancelled: "İşlem geri çekildi",
+      expired: "Onay süresi doldu",
+    },
+    pendingMessage: "İşlem, onaylandığı andaki kurla yapılır; aşağıdaki tutarlar değişebilir.",
+    endedMessage: "Hesabınızdan para çıkmadı.",
+    withdraw: "Geri çek",
+    withdrawTitle: "İşlem geri çekilsin mi?",
+    withdrawMessage: "Onaylayanların listesinden kalkar.",
+  },
   errors: {
+    approval_limit_exceeded: "Bu tutar onay limitinizi aşıyor. Limiti yeten başka biri onaylamalı.",
+    approver_not_independent:
+      "Bu işlemi hazırlayan veya imzalayan kullanıcıyla aynı kişi sayılıyorsunuz. Başka biri onaylamalı ya da teyitsiz kullanıcı teyit edilmeli.",
+    already_signed: "Siz imzaladınız. İkinci onay bekleniyor.",
     self_approval: "Kendi hazırladığınız işlemi başka bir kullanıcı onaylamalı.",
     maker_not_permitted:
       "Hazırlayan kişinin bu hesaptaki yetkisi kaldırılmış. İşlem onaylanamaz; reddedebilirsiniz.",

@@ -2,6 +2,7 @@ import type { tr } from "./tr";
 
 export const en: typeof tr = {
   users: {
+    unconfirmed: "Unconfirmed",
     add: "Add user",
     active: "Active",
     inactive: "Deactivated",
@@ -11,6 +12,8 @@ export const en: typeof tr = {
     accountCount_other: "{{count}}\u00a0accounts",
   },
   fields: {
+    addedBy: "Added by",
+    phoneSetBy: "Phone entered by",
     name: "Full name",
     nationalId: "National ID",
     phone: "Mobile phone",
@@ -26,6 +29,7 @@ export const en: typeof tr = {
     admin: "Also manages users, accounts and cards.",
   },
   grants: {
+    approvesUpTo: "Approves up to {{amount}}",
     title: "Account permissions",
     none: "Cannot see any account",
     viewsOnly: "View only",
@@ -35,6 +39,11 @@ export const en: typeof tr = {
     approves: "Approves payments",
   },
   detail: {
+    willCloseLater: "Ends once approved",
+    unconfirmed:
+      "{{names}} alone set up this user or their phone. Until a second admin or the bank confirms them, they count as the same person and share those limits.",
+    confirm: "Confirm identity",
+    confirmationNotice: "You confirm that you know this person and that the phone below is theirs.",
     title: "User",
     deactivate: "Deactivate",
     reactivate: "Reactivate",
@@ -43,6 +52,16 @@ export const en: typeof tr = {
       "A temporary password was sent by SMS. If it expires, they can get a new one on the sign-in screen.",
   },
   form: {
+    approvalLimit: "Approval limit",
+    approvalLimitHint: "The largest payment that they can approve.",
+    unusedRole: {
+      canInitiate: "A role alone grants nothing. Turn on the accounts that they will pay from.",
+      canApprove: "A role alone grants nothing. Turn on the accounts that they will approve on.",
+    },
+    unconfirmedNotice:
+      "Until a second admin or the bank confirms this user, they share your limits; together you cannot exceed them.",
+    inactiveNotice: "This user is deactivated. Saving does not reactivate them.",
+    replacesPending: "Saving cancels the change that is waiting for this user.",
     editTitle: "Edit user",
     phoneHint: "The temporary password goes to this number.",
     phoneChangeHint: "Changing it signs them out and notifies the old number.",
@@ -61,12 +80,28 @@ export const en: typeof tr = {
     noLimit: "No limit",
   },
   saved: {
+    confirmed: "User confirmed",
     added: "User added",
     updated: "Changes saved",
     deactivated: "User deactivated",
     reactivated: "User reactivated",
   },
   activity: {
+    filter: "Filter",
+    export: "Export",
+    exporting: "Preparing",
+    fileName: "activity_log",
+    all: "All",
+    category: "Type",
+    categories: {
+      payments: "Payments",
+      approvals: "Approvals",
+      users: "Rights",
+      sign_ins: "Sign-ins",
+      products: "Accounts and products",
+    },
+    noMatchTitle: "Nothing matches",
+    noMatchMessage: "Choose another period, type or user.",
     actor: "By {{name}} · {{time}}",
     bank: "Kervan Katılım",
     unknownAction: "Other activity",
@@ -74,6 +109,22 @@ export const en: typeof tr = {
     emptyMessage: "Your users' sign-ins, payments and approvals are listed here.",
   },
   actions: {
+    company_change: {
+      requested: "Change sent for approval",
+      approved: "Change approved",
+      rejected: "Change rejected",
+      cancelled: "Change cancelled",
+      expired: "Change expired",
+      other: "Change request",
+    },
+    signing_rule: {
+      other: "Signing rule changed",
+    },
+    waiting_payment: {
+      stopped: "Waiting payment stopped",
+      taken_over: "Waiting payment taken over",
+      other: "Waiting payment",
+    },
     account: {
       opened: "Account opened",
       closed: "Account closed",
@@ -82,6 +133,7 @@ export const en: typeof tr = {
       other: "Account activity",
     },
     approval: {
+      signed: "Payment signed",
       approved: "Payment approved",
       rejected: "Payment rejected",
       expired: "Approval period ended",
@@ -133,6 +185,8 @@ export const en: typeof tr = {
       other: "Financing activity",
     },
     fx_trade: {
+      pending_approval: "Trade sent for approval",
+      cancelled: "Trade withdrawn",
       completed: "Currency or metal traded",
       other: "Currency or metal trade",
     },
@@ -184,7 +238,123 @@ export const en: typeof tr = {
       other: "Transfer activity",
     },
   },
+  waitReasons: {
+    higher_limit: "This is more than your own limit.",
+    admin_change: "This change concerns an admin.",
+    user_has_more: "This user has more than you can grant alone.",
+    own_daily_limit: "You have a daily limit on this account.",
+    confirmation: "You cannot confirm a user whom you set up.",
+  },
+  changes: {
+    title: "Change of rights",
+    rule: "Signing rule",
+    newUser: "New user: {{name}}",
+    or: " or ",
+    willWait: "It takes effect once {{names}} approves it.",
+    pendingTitle: "Pending changes",
+    waitsFor: "Waiting for {{names}}",
+    waitsForYou: "{{name}} asks for your approval",
+    hasPending: "A change is waiting for approval.",
+    show: "View the change",
+    vouchNotice:
+      "By approving, you also confirm that this person is not {{name}} and that the phone is theirs.",
+    headlines: {
+      yours: "Waiting for your approval",
+      pending: "Waiting for approval",
+      applied: "Change applied",
+      rejected: "Change rejected",
+      cancelled: "Request cancelled",
+      expired: "Approval period ended",
+    },
+    timeline: {
+      made: "Changed by {{name}}",
+      requested: "Requested by {{name}}",
+      applied: "Approved by {{name}}",
+      rejected: "Rejected by {{name}}",
+      cancelled: "Withdrawn, or replaced by a later change",
+      expired: "Not approved in time",
+    },
+    withdraw: "Withdraw request",
+    withdrawTitle: "Withdraw this request?",
+    withdrawMessage: "The rights stay as they are.",
+    reasonHint: "The admin who asked will see your reason.",
+    reasonRequired: "Enter a reason.",
+    codeNotices: {
+      approve: "Once you confirm, the change takes effect at once.",
+      reject: "The change will be rejected. Reason: {{reason}}",
+    },
+  },
+  differences: {
+    title: "What changes",
+    otherAccount: "Other account",
+    more_one: "+{{count}} more change",
+    more_other: "+{{count}} more changes",
+    values: {
+      true: "Yes",
+      false: "No",
+    },
+    fields: {
+      name: "Full name",
+      phone: "Mobile phone",
+      id_card_serial: "New ID card",
+      role: "Role",
+      is_active: "Has access",
+      is_confirmed: "Identity confirmed",
+      can_view: "Can see the account",
+      can_initiate: "Can make payments",
+      transaction_limit: "Limit per payment",
+      daily_limit: "Daily limit",
+      can_approve: "Can approve",
+      approval_limit: "Approval limit",
+      dual_approval_threshold: "One approver up to",
+    },
+  },
+  stale: {
+    title: "This user has just been changed",
+    message: "Your change was not saved. Review the following first.",
+    reload: "Continue with the current details",
+  },
+  waiting: {
+    title: "They have payments waiting",
+    message:
+      "{{name}} will no longer be able to pay, so these stop. You can take over those within your limit.",
+    kinds: {
+      pending_approval: "Awaiting approval",
+      queued_transfer: "Queued EFT",
+      scheduled_transfer: "Scheduled transfer",
+    },
+    takeOver: "Take over",
+    stops: "Will be stopped",
+    continues: "Continues in your name",
+    cannotTakeOver: "Will be stopped; it is more than you can take over",
+    stopped: "To be stopped",
+    takenOver: "To be taken over",
+    count_one: "{{count}} payment",
+    count_other: "{{count}} payments",
+  },
+  rules: {
+    title: "Signing rules",
+    introduction: "You can require two different people to approve payments above an amount.",
+    single: "One approver is enough",
+    dual: "Two approvers above {{amount}}",
+    require: "Require two approvers",
+    requireHint: "Two different people sign, besides the maker.",
+    threshold: "Above this amount",
+    thresholdHint: "It also binds users whose limit is higher.",
+    tooFewApprovers:
+      "This account lacks two confirmed approvers. Payments above the amount may be impossible until you add one.",
+    looser: "You cannot loosen the rule alone.",
+    emptyTitle: "You cannot see any account",
+    emptyMessage: "Another admin or your branch can give you access to one.",
+  },
   errors: {
+    company_user_changed:
+      "This user has just been changed. Check the current details and try again.",
+    company_change_not_pending: "This request is no longer waiting.",
+    company_change_authority:
+      "Only another admin who holds this authority, or the bank, can decide this change.",
+    take_over_exceeds_limit:
+      "The payments that you chose exceed your limit. Take over fewer of them.",
     self_edit: "Only another admin or your branch can change your own details and permissions.",
     company_user_exists:
       "This person is already a user. If they are deactivated, reactivate them from the list.",

@@ -1,5 +1,6 @@
 export const tr = {
   users: {
+    unconfirmed: "Teyitsiz",
     add: "Kullanıcı ekle",
     active: "Aktif",
     inactive: "Erişimi kapalı",
@@ -9,6 +10,8 @@ export const tr = {
     accountCount_other: "{{count}}\u00a0hesap",
   },
   fields: {
+    addedBy: "Ekleyen",
+    phoneSetBy: "Telefonu giren",
     name: "Ad soyad",
     nationalId: "T.C. kimlik no",
     phone: "Cep telefonu",
@@ -24,6 +27,7 @@ export const tr = {
     admin: "Kullanıcıları, hesapları ve kartları da yönetir.",
   },
   grants: {
+    approvesUpTo: "Onay limiti {{amount}}",
     title: "Hesap yetkileri",
     none: "Hiçbir hesabı göremez",
     viewsOnly: "Yalnızca görüntüler",
@@ -33,6 +37,12 @@ export const tr = {
     approves: "Ödemeleri onaylar",
   },
   detail: {
+    willCloseLater: "Onaylanınca kapatılacak",
+    unconfirmed:
+      "Bu kullanıcıyı veya telefonunu {{names}} tek başına tanımladı. İkinci bir yönetici ya da banka teyit edene kadar onunla aynı kişi sayılır ve onun limitlerini paylaşır.",
+    confirm: "Kimliğini teyit et",
+    confirmationNotice:
+      "Bu kişiyi tanıdığınızı ve aşağıdaki telefonun ona ait olduğunu teyit ediyorsunuz.",
     title: "Kullanıcı",
     deactivate: "Erişimi kapat",
     reactivate: "Erişimi aç",
@@ -41,6 +51,16 @@ export const tr = {
       "Geçici şifresi SMS ile gönderildi. Süresi dolarsa giriş ekranından yeni şifre alabilir.",
   },
   form: {
+    approvalLimit: "Onay limiti",
+    approvalLimitHint: "Onaylayabileceği en yüksek tutar.",
+    unusedRole: {
+      canInitiate: "Rol tek başına yetki vermez. Ödeme yapacağı hesapları aşağıdan açın.",
+      canApprove: "Rol tek başına yetki vermez. Onay vereceği hesapları aşağıdan açın.",
+    },
+    unconfirmedNotice:
+      "İkinci bir yönetici ya da banka teyit edene kadar bu kullanıcı sizin limitlerinizi paylaşır; birlikte limitinizi aşamazsınız.",
+    inactiveNotice: "Bu kullanıcının erişimi kapalı. Kaydetmek erişimi açmaz.",
+    replacesPending: "Kaydederseniz bu kullanıcı için onay bekleyen değişiklik iptal olur.",
     editTitle: "Kullanıcıyı düzenle",
     phoneHint: "Geçici şifre bu numaraya gönderilir.",
     phoneChangeHint: "Numara değişirse oturumu kapanır ve eski numarası bilgilendirilir.",
@@ -59,12 +79,28 @@ export const tr = {
     noLimit: "Sınırsız",
   },
   saved: {
+    confirmed: "Kullanıcı teyit edildi",
     added: "Kullanıcı eklendi",
     updated: "Değişiklikler kaydedildi",
     deactivated: "Erişim kapatıldı",
     reactivated: "Erişim açıldı",
   },
   activity: {
+    filter: "Filtrele",
+    export: "Dışa aktar",
+    exporting: "Hazırlanıyor",
+    fileName: "islem_gunlugu",
+    all: "Tümü",
+    category: "İşlem türü",
+    categories: {
+      payments: "Ödemeler",
+      approvals: "Onaylar",
+      users: "Yetkiler",
+      sign_ins: "Girişler",
+      products: "Hesap ve ürünler",
+    },
+    noMatchTitle: "Eşleşen kayıt yok",
+    noMatchMessage: "Başka bir dönem, işlem türü veya kullanıcı seçin.",
     actor: "Yapan: {{name}} · {{time}}",
     bank: "Kervan Katılım",
     unknownAction: "Diğer işlem",
@@ -72,6 +108,22 @@ export const tr = {
     emptyMessage: "Kullanıcılarınızın girişleri, ödemeleri ve onayları burada listelenir.",
   },
   actions: {
+    company_change: {
+      requested: "Değişiklik onaya gönderildi",
+      approved: "Değişiklik onaylandı",
+      rejected: "Değişiklik reddedildi",
+      cancelled: "Değişiklik talebi iptal edildi",
+      expired: "Değişiklik talebinin süresi doldu",
+      other: "Değişiklik talebi",
+    },
+    signing_rule: {
+      other: "Çift onay kuralı değiştirildi",
+    },
+    waiting_payment: {
+      stopped: "Bekleyen ödeme durduruldu",
+      taken_over: "Bekleyen ödeme devralındı",
+      other: "Bekleyen ödeme",
+    },
     account: {
       opened: "Hesap açıldı",
       closed: "Hesap kapatıldı",
@@ -80,6 +132,7 @@ export const tr = {
       other: "Hesap işlemi",
     },
     approval: {
+      signed: "Ödeme imzalandı",
       approved: "Ödeme onaylandı",
       rejected: "Ödeme reddedildi",
       expired: "Onay süresi doldu",
@@ -131,6 +184,8 @@ export const tr = {
       other: "Finansman işlemi",
     },
     fx_trade: {
+      pending_approval: "Alım satım onaya gönderildi",
+      cancelled: "Alım satım geri çekildi",
       completed: "Döviz veya maden işlemi yapıldı",
       other: "Döviz veya maden işlemi",
     },
@@ -182,7 +237,123 @@ export const tr = {
       other: "Transfer işlemi",
     },
   },
+  waitReasons: {
+    higher_limit: "Verdiğiniz yetki kendi limitinizi aşıyor.",
+    admin_change: "Bu değişiklik bir yöneticiyi ilgilendiriyor.",
+    user_has_more: "Bu kullanıcının yetkisi, tek başınıza verebileceğinizden fazla.",
+    own_daily_limit: "Bu hesapta günlük limitiniz var.",
+    confirmation: "Tanımladığınız kullanıcıyı kendiniz teyit edemezsiniz.",
+  },
+  changes: {
+    title: "Yetki değişikliği",
+    rule: "Çift onay kuralı",
+    newUser: "Yeni kullanıcı: {{name}}",
+    or: " veya ",
+    willWait: "{{names}} onaylayınca geçerli olur.",
+    pendingTitle: "Bekleyen değişiklikler",
+    waitsFor: "{{names}} onayı bekleniyor",
+    waitsForYou: "{{name}} onayınızı bekliyor",
+    hasPending: "Onay bekleyen bir değişiklik var.",
+    show: "Değişikliği gör",
+    vouchNotice:
+      "Onaylarsanız bu kişinin {{name}} olmadığını ve telefonun ona ait olduğunu da teyit etmiş olursunuz.",
+    headlines: {
+      yours: "Onayınızı bekliyor",
+      pending: "Onay bekliyor",
+      applied: "Değişiklik uygulandı",
+      rejected: "Değişiklik reddedildi",
+      cancelled: "Talep iptal edildi",
+      expired: "Onay süresi doldu",
+    },
+    timeline: {
+      made: "{{name}} değiştirdi",
+      requested: "{{name}} talep etti",
+      applied: "{{name}} onayladı",
+      rejected: "{{name}} reddetti",
+      cancelled: "Geri çekildi veya yerini yeni bir değişiklik aldı",
+      expired: "Zamanında onaylanmadı",
+    },
+    withdraw: "Talebi geri çek",
+    withdrawTitle: "Talep geri çekilsin mi?",
+    withdrawMessage: "Yetkiler olduğu gibi kalır.",
+    reasonHint: "Gerekçeniz talebi açan yöneticiye iletilir.",
+    reasonRequired: "Bir gerekçe yazın.",
+    codeNotices: {
+      approve: "Onayladığınızda değişiklik hemen geçerli olur.",
+      reject: "Değişiklik reddedilecek. Gerekçe: {{reason}}",
+    },
+  },
+  differences: {
+    title: "Değişenler",
+    otherAccount: "Diğer hesap",
+    more_one: "+{{count}} değişiklik daha",
+    more_other: "+{{count}} değişiklik daha",
+    values: {
+      true: "Evet",
+      false: "Hayır",
+    },
+    fields: {
+      name: "Ad soyad",
+      phone: "Cep telefonu",
+      id_card_serial: "Yeni kimlik kartı",
+      role: "Rol",
+      is_active: "Erişimi açık",
+      is_confirmed: "Kimliği teyitli",
+      can_view: "Hesabı görebilir",
+      can_initiate: "Ödeme yapabilir",
+      transaction_limit: "İşlem limiti",
+      daily_limit: "Günlük limit",
+      can_approve: "Onay verebilir",
+      approval_limit: "Onay limiti",
+      dual_approval_threshold: "Tek onay sınırı",
+    },
+  },
+  stale: {
+    title: "Bu kullanıcı az önce değiştirildi",
+    message: "Değişikliğiniz kaydedilmedi. Önce aşağıdakileri inceleyin.",
+    reload: "Güncel bilgilerle devam et",
+  },
+  waiting: {
+    title: "Bekleyen ödemeleri var",
+    message:
+      "{{name}} artık ödeme yapamayacağı için bunlar durdurulur. Limitiniz içindekileri devralabilirsiniz.",
+    kinds: {
+      pending_approval: "Onay bekliyor",
+      queued_transfer: "Sıradaki EFT",
+      scheduled_transfer: "Transfer talimatı",
+    },
+    takeOver: "Devral",
+    stops: "Durdurulacak",
+    continues: "Sizin adınıza devam edecek",
+    cannotTakeOver: "Durdurulacak; yetkiniz devralmaya yetmiyor",
+    stopped: "Durdurulacak",
+    takenOver: "Devralacağınız",
+    count_one: "{{count}} ödeme",
+    count_other: "{{count}} ödeme",
+  },
+  rules: {
+    title: "Çift onay",
+    introduction:
+      "Belirlediğiniz tutarı aşan ödemeleri iki farklı kişinin onaylamasını isteyebilirsiniz.",
+    single: "Tek onay yeterli",
+    dual: "{{amount}} üzerinde iki onay",
+    require: "İki onay iste",
+    requireHint: "Hazırlayan dışında iki farklı kişi imzalar.",
+    threshold: "Bu tutarın üzerinde",
+    thresholdHint: "Limiti daha yüksek olan kullanıcılar için de geçerlidir.",
+    tooFewApprovers:
+      "Bu hesapta iki teyitli onaylayan yok. Bir tane daha ekleyene kadar bu tutarı aşan ödemeler yapılamayabilir.",
+    looser: "Kuralı tek başınıza gevşetemezsiniz.",
+    emptyTitle: "Görebildiğiniz bir hesap yok",
+    emptyMessage: "Başka bir yönetici veya şubeniz size hesap yetkisi verebilir.",
+  },
   errors: {
+    company_user_changed:
+      "Bu kullanıcı az önce değiştirildi. Güncel bilgilerine bakıp yeniden deneyin.",
+    company_change_not_pending: "Bu talep artık onay beklemiyor.",
+    company_change_authority:
+      "Bu değişikliği, istenen yetkiye sahip başka bir yönetici veya banka onaylayabilir.",
+    take_over_exceeds_limit: "Devralmak istediğiniz ödemeler limitinizi aşıyor. Daha azını seçin.",
     self_edit:
       "Kendi bilgilerinizi ve yetkilerinizi yalnızca başka bir yönetici veya şubeniz değiştirebilir.",
     company_user_exists:

@@ -161,17 +161,23 @@ def test_funds_spent_while_an_item_waits_stop_it(company):
 
 def test_maker_permission_revoked_while_an_item_waits_stops_it(company):
     request = company.submit_transfer()
+    body = prepare_decision(company.approver, request)
     company.update_permission(company.maker, can_initiate=False)
 
-    assert get_error(send_decision(company.approver, request)) == (409, "maker_not_permitted")
+    response = company.approver.post(f"/approvals/{request.id}/decision", body)
+
+    assert get_error(response) == (409, "maker_not_permitted")
 
 
 @pytest.mark.parametrize("values", [{"is_active": False}, {"role": Role.VIEWER}])
 def test_maker_deactivated_or_demoted_while_an_item_waits_stops_it(bank, company, values):
     request = company.submit_transfer()
+    body = prepare_decision(company.approver, request)
     bank.update_record(User, company.maker.user, **values)
 
-    assert get_error(send_decision(company.approver, request)) == (409, "maker_not_permitted")
+    response = company.approver.post(f"/approvals/{request.id}/decision", body)
+
+    assert get_error(response) == (409, "maker_not_permitted")
 
 
 def test_item_of_a_deactivated_maker_can_be_rejected(bank, company):

@@ -1,8 +1,9 @@
 import pytest
 
 from kervan.auth.passwords import TemporaryPassword, hash_password_sync
+from kervan.companies.bank_changes import set_user_permissions
 from kervan.companies.schemas import NewUserDetails, PermissionGrant
-from kervan.companies.users import create_company, set_user_permissions
+from kervan.companies.users import create_company
 from tests.support.bank import get_error
 from tests.support.corporate import add_user, build_new_user, sign_in_company
 
@@ -36,6 +37,7 @@ def test_new_user_has_only_the_granted_permissions(company):
             "canApprove": False,
             "perTxLimit": "5000.00",
             "dailyLimit": None,
+            "approvalLimit": None,
         }
     ]
 
@@ -128,7 +130,7 @@ def test_first_admin_of_a_new_company_can_sign_in(bank, company):
 def test_staff_replace_the_permissions_of_an_admin(bank, company):
     grant = PermissionGrant(account_id=company.account.id, can_initiate=True, perTxLimit="750")
 
-    bank.run_function(set_user_permissions, company.admin.user.id, [grant])
+    bank.run_function(set_user_permissions, [], company.admin.user.id, [grant])
 
     accounts = company.admin.get("/accounts").json()["items"]
     assert [account["perTxLimit"] for account in accounts] == ["750.00"]

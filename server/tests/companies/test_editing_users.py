@@ -3,6 +3,7 @@ from sqlalchemy import delete
 from dev.factories import PASSWORD
 from kervan.auth.models import Permission, Role, User
 from kervan.common.database.transaction import Transaction
+from kervan.staff_approvals.models import StaffApproval
 from tests.support.bank import get_error, run_in_parallel
 from tests.support.cards import create_credit_card
 from tests.support.corporate import (
@@ -13,6 +14,7 @@ from tests.support.corporate import (
     prepare_change,
     sign_in_company,
 )
+from tests.support.staff import decide_as_second_employee
 
 NEW_PHONE = "5551234567"
 
@@ -56,9 +58,10 @@ def test_role_change_takes_effect_on_the_next_request(company):
 
 
 def list_cards_of_second_admin(bank, company, **changes):
-    change_user(company.admin, company.maker.user.id, role="admin")
+    company.promote_to_admin(company.maker)
     create_credit_card(bank, company.company.customer)
-    change_user(company.admin, company.maker.user.id, **changes)
+    if change_user(company.admin, company.maker.user.id, **changes).json()["pendingChangeId"]:
+        decide_as_second_employee(bank)
     return company.maker.get("/cards").json()["items"]
 
 
@@ -103,7 +106,10 @@ def test_last_admin_stays_when_two_admins_demote_each_other(bank, company):
 
     run_in_parallel(lambda item: item[0].put(f"/company/users/{item[1]}", item[2]), attempts)
 
+    decide_as_second_employee(bank)
+
     assert len(bank.list_records(User, User.role == Role.ADMIN)) == 1
+    assert bank.list_records(StaffApproval, StaffApproval.status == "pending") == []
 
 
 def test_code_for_one_user_cannot_change_another(company):
@@ -193,9 +199,9 @@ def test_corrected_phone_of_a_new_user_receives_the_password_reset_code(bank, co
 
 
 def test_admin_cannot_receive_the_password_reset_code_of_a_user(bank, company):
-    approver = company.approver.user
-    change_user(company.admin, approver.id, phone=NEW_PHONE, idCardSerial="Z99Z99999")
+    maker = company.maker.user
+    change_user(company.admin, maker.id, phone=NEW_PHONE, idCardSerial="Z99Z99999")
 
-    start_password_reset(bank, company, approver.national_id)
+    start_password_reset(bank, company, maker.national_id)
 
     assert bank.list_sms(NEW_PHONE) == []

@@ -4,8 +4,9 @@ from dataclasses import dataclass
 
 from sqlalchemy import update
 
-from dev.factories import generate_national_id, generate_phone
-from kervan.auth.models import Permission, Role
+from dev.factories import PASSWORD, generate_national_id, generate_phone
+from kervan.auth.models import Permission, Role, User
+from kervan.auth.passwords import hash_password_sync
 from kervan.common.database.transaction import Transaction
 from kervan.payment_controls.models import ApprovalRequest
 
@@ -30,6 +31,35 @@ class CompanyClients:
             Permission.user_id == client.user.id, Permission.account_id == self.account.id
         )
         self.bank.run_function(Transaction.execute, statement.values(**values))
+
+    def promote_to_admin(self, client, **permission_values):
+        self.bank.update_record(User, client.user, role=Role.ADMIN)
+        if permission_values:
+            self.update_permission(client, **permission_values)
+        return client
+
+    def add_and_sign_in(self, role="maker", **grant):
+        """Have the admin add a user with `grant` on the TRY account, and sign in as that user."""
+        permissions = [{"accountId": self.account.id, **grant}]
+        response = add_user(
+            self.admin, build_new_user(self.account, role=role, permissions=permissions)
+        )
+        assert response.status_code == 200, response.text
+        return self.sign_in_user(response.json()["id"])
+
+    def sign_in_user(self, user_id):
+        """Sign in as an added user who has chosen a password."""
+        user = self.bank.run_function(Transaction.get_record, User, user_id)
+        password_hash = hash_password_sync(self.bank.services.settings, PASSWORD)
+        self.bank.update_record(
+            User, user, password_hash=password_hash, temporary_password_issued_at=None
+        )
+        return self.bank.sign_in(user)
+
+    def set_dual_approval(self, threshold):
+        path = f"/company/signing-rules/{self.account.id}"
+        body = {"dualApprovalThreshold": threshold}
+        return self.admin.put(path, body | self.admin.request_proof(f"{path}/challenge", body))
 
     def submit_transfer(self, amount="15000.00", client=None, account=None, **fields):
         """Send a transfer that is above the limit, and return its ApprovalRequest."""
@@ -96,3 +126,26 @@ def prepare_change(admin, user_id, **fields):
 
 def change_user(admin, user_id, **fields):
     return admin.put(f"/company/users/{user_id}", prepare_change(admin, user_id, **fields))
+
+
+def prepare_change_decision(admin, change_id, decision="approve", **fields):
+    body = {"decision": decision}
+    return body | admin.request_proof(f"/company/changes/{change_id}/challenge", body) | fields
+
+
+def decide_change(admin, change_id, decision="approve", **fields):
+    body = prepare_change_decision(admin, change_id, decision, **fields)
+    return admin.post(f"/company/changes/{change_id}/decision", body)
+
+
+def preview_change(admin, user_id, **fields):
+    change = build_change(admin, user_id, **fields)
+    return admin.post("/company/users/preview", {"userId": user_id, **change}).json()
+
+
+def get_transfer_status(client, account, amount):
+    """Return the transfer's status, or the error code of its draft."""
+    draft = client.create_draft(account, amount)
+    if draft.status_code != 200:
+        return draft.json()["errorCode"]
+    return client.send_transfer(account, amount).json()["status"]

@@ -4,6 +4,7 @@ from collections.abc import Callable
 from dataclasses import dataclass
 from typing import Any
 
+from kervan.auth.actor import Actor
 from kervan.bulk_payments.approval import PENDING_BULK_PAYMENTS
 from kervan.common.database.transaction import Transaction
 from kervan.loans.approval import PENDING_REPAYMENTS
@@ -11,6 +12,8 @@ from kervan.loans.models import LoanRepayment
 from kervan.notifications.models import NotificationTarget
 from kervan.payment_controls.approval_subjects import ApprovalSubjects
 from kervan.payment_controls.models import ApprovalKind
+from kervan.payment_controls.payments import Payment
+from kervan.trading.approval import PENDING_TRADES, apply_approver_quote
 from kervan.transfers.approval import PENDING_TRANSFERS
 
 
@@ -20,6 +23,8 @@ class ApprovalHandler:
     # What the maker's notification opens; by default the subject itself.
     target: NotificationTarget
     get_target_id: Callable[[Transaction, str], str] = lambda _, subject_id: subject_id
+    # For a kind whose last approver confirms a price. Takes the subject's id and the quote's.
+    apply_quote: Callable[[Transaction, Actor, str, str], Payment] | None = None
 
 
 def _get_loan_id(transaction: Transaction, repayment_id: str) -> str:
@@ -33,5 +38,8 @@ HANDLERS = {
     ),
     ApprovalKind.BULK_PAYMENT: ApprovalHandler(
         PENDING_BULK_PAYMENTS, NotificationTarget.BULK_PAYMENT
+    ),
+    ApprovalKind.TRADE: ApprovalHandler(
+        PENDING_TRADES, NotificationTarget.TRADE, apply_quote=apply_approver_quote
     ),
 }

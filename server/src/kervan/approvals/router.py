@@ -18,6 +18,8 @@ from kervan.auth.caller import IdempotencyKey, SignedInCaller
 from kervan.auth.policy import Capability
 from kervan.auth.schemas import ChallengeResponse
 from kervan.common.schemas import Page, PathId
+from kervan.rates.live import fetch_live_rates
+from kervan.trading.schemas import QuoteResponse
 
 router = APIRouter(tags=["approvals"])
 
@@ -72,6 +74,14 @@ async def send_approval_challenge(
     return await caller.run_action(
         Capability.APPROVE, service.send_decision_challenge, [approval_id], body.decision
     )
+
+
+@router.post("/approvals/{id}/quote")
+async def create_approval_quote(approval_id: PathId, caller: SignedInCaller) -> QuoteResponse:
+    """Price a pending trade. Its last approval carries the `quoteId`."""
+    await caller.run_action(Capability.APPROVE, service.authorize_quote, approval_id)
+    rates = await fetch_live_rates(caller.services)
+    return await caller.run_action(Capability.APPROVE, service.create_quote, approval_id, rates)
 
 
 @router.post("/approvals/{id}/decision")

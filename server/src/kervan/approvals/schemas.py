@@ -9,6 +9,7 @@ from kervan.common.database.paging import PageRequest
 from kervan.common.http.problems import Problem
 from kervan.common.money import Amount, Currency
 from kervan.common.schemas import Description, Id, Schema
+from kervan.payment_controls.approval_rules import ApprovalObstacle
 from kervan.payment_controls.models import ApprovalKind, ApprovalStatus
 from kervan.transfers.models import TransferPurpose, TransferStatus, TransferType
 
@@ -35,7 +36,7 @@ class DecisionChallengeRequest(Schema):
     decision: ApprovalDecision
 
 
-class DecisionRequest(DecisionChallengeRequest, OtpProof):
+class Decision(DecisionChallengeRequest, OtpProof):
     reason: Description | None = None
 
     @model_validator(mode="after")
@@ -43,6 +44,11 @@ class DecisionRequest(DecisionChallengeRequest, OtpProof):
         if self.decision is ApprovalDecision.REJECT and not self.reason:
             raise ValueError("reason is required when decision=reject")
         return self
+
+
+class DecisionRequest(Decision):
+    # From POST /approvals/{id}/quote. The last approval of a trade needs it.
+    quote_id: Id | None = None
 
 
 class ApprovalSelection(Schema):
@@ -53,7 +59,7 @@ class BatchChallengeRequest(ApprovalSelection, DecisionChallengeRequest):
     pass
 
 
-class BatchDecisionRequest(ApprovalSelection, DecisionRequest):
+class BatchDecisionRequest(ApprovalSelection, Decision):
     pass
 
 
@@ -64,6 +70,20 @@ class ApprovalTransfer(Schema):
     fee: Amount
     purpose: TransferPurpose
     description: str
+
+
+class ApprovalTrade(Schema):
+    """Until the trade is made, the amount that is not fixed is that of the maker's quote."""
+
+    to_account_id: str
+    to_amount: Amount
+    to_currency: Currency
+    is_to_amount_fixed: bool
+
+
+class SignatureResponse(Schema):
+    name: str
+    signed_at: datetime
 
 
 class ApprovalResponse(Schema):
@@ -78,11 +98,20 @@ class ApprovalResponse(Schema):
     counterparty: str
     # Set when `kind` is `transfer`.
     transfer: ApprovalTransfer | None
+    # Set when `kind` is `trade`.
+    trade: ApprovalTrade | None
     account_id: str
     available_balance: Amount
     has_sufficient_funds: bool
     maker_id: str
     maker_name: str
+    required_approval_count: int
+    # The approvals before the last, which is `approver_name`'s.
+    signatures: list[SignatureResponse]
+    # Why the caller cannot approve this pending item. They can still reject it.
+    obstacle: ApprovalObstacle | None
+    # The caller's approval would release the payment.
+    is_last_approval: bool
     approver_name: str | None
     reject_reason: str | None
     created_at: datetime

@@ -4,26 +4,38 @@ from collections import defaultdict
 from collections.abc import Sequence
 from decimal import Decimal
 
-from kervan.approvals.decisions import approve_request, reject_request, require_pending
-from kervan.approvals.queries import describe_approvals, get_approvals, lock_requests
+from kervan.approvals.decisions import (
+    approve_request,
+    reject_request,
+    require_no_obstacle,
+    require_pending,
+)
+from kervan.approvals.queries import get_approvals, lock_requests
+from kervan.approvals.responses import build_approval_responses
 from kervan.approvals.schemas import (
     ApprovalDecision,
     ApprovalResponse,
     BatchDecisionRequest,
     BatchDecisionResponse,
     BatchItemResult,
+    Decision,
     DecisionRequest,
 )
+from kervan.approvals.signatures import list_signed_ids, load_rules
 from kervan.auth.actor import Actor
 from kervan.auth.challenges import consume_challenge, send_challenge
 from kervan.auth.schemas import ChallengeResponse
 from kervan.common.database.savepoints import roll_back_on_refusal
 from kervan.common.database.transaction import Transaction
-from kervan.common.errors import ApiError
+from kervan.common.errors import ApiError, NotFoundError
 from kervan.common.http.problems import Problem, build_problem
 from kervan.common.money import Currency, format_money
 from kervan.common.text import LocalizedText, localize_text
-from kervan.payment_controls.models import ApprovalRequest
+from kervan.gateways.rates import FeedRate
+from kervan.payment_controls.models import ApprovalKind, ApprovalRequest
+from kervan.rates.live import consume_quote_limit
+from kervan.trading.approval import create_approver_quote
+from kervan.trading.schemas import QuoteResponse
 
 CHALLENGE_PURPOSE = "approval"
 SINGLE_ITEM = LocalizedText(
@@ -44,6 +56,10 @@ def send_decision_challenge(
     requests = lock_requests(transaction, actor, approval_ids)
     for request in requests:
         require_pending(transaction, request)
+    if decision is ApprovalDecision.APPROVE and len(requests) == 1:
+        # In a batch, an item with an obstacle fails alone at the decision.
+        rules = load_rules(transaction, requests[0])
+        require_no_obstacle(rules, actor, list_signed_ids(transaction, requests[0]))
     return send_challenge(
         transaction,
         actor,
@@ -60,7 +76,20 @@ def decide_approval(
     (request,) = lock_requests(transaction, actor, [approval_id])
     require_pending(transaction, request)
     _consume_decision_challenge(transaction, actor, [request], body)
-    return describe_approvals(transaction, [_apply_decision(transaction, actor, request, body)])[0]
+    decided = _apply_decision(transaction, actor, request, body, body.quote_id)
+    return build_approval_responses(transaction, actor, [decided])[0]
+
+
+def authorize_quote(transaction: Transaction, actor: Actor, approval_id: str) -> None:
+    _lock_pending_trade(transaction, actor, approval_id)
+    consume_quote_limit(transaction, actor)
+
+
+def create_quote(
+    transaction: Transaction, actor: Actor, approval_id: str, rates: Sequence[FeedRate]
+) -> QuoteResponse:
+    request = _lock_pending_trade(transaction, actor, approval_id)
+    return create_approver_quote(transaction, actor, request.subject_id, rates)
 
 
 def decide_batch(
@@ -83,11 +112,25 @@ def decide_batch(
     return BatchDecisionResponse(results=results)
 
 
+def _lock_pending_trade(
+    transaction: Transaction, actor: Actor, approval_id: str
+) -> ApprovalRequest:
+    (request,) = lock_requests(transaction, actor, [approval_id])
+    if request.kind is not ApprovalKind.TRADE:
+        raise NotFoundError("FxTrade", request.subject_id)
+    require_pending(transaction, request)
+    return request
+
+
 def _apply_decision(
-    transaction: Transaction, actor: Actor, request: ApprovalRequest, body: DecisionRequest
+    transaction: Transaction,
+    actor: Actor,
+    request: ApprovalRequest,
+    body: Decision,
+    quote_id: str | None = None,
 ) -> ApprovalRequest:
     if body.decision is ApprovalDecision.APPROVE:
-        return approve_request(transaction, actor, request)
+        return approve_request(transaction, actor, request, quote_id)
     return reject_request(transaction, actor, request, body.reason or "")
 
 
@@ -95,7 +138,7 @@ def _consume_decision_challenge(
     transaction: Transaction,
     actor: Actor,
     requests: Sequence[ApprovalRequest],
-    body: DecisionRequest,
+    body: Decision,
 ) -> None:
     consume_challenge(
         transaction,

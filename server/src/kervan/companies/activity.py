@@ -1,42 +1,102 @@
-from sqlalchemy import select
+from collections.abc import Iterable
+from datetime import timedelta
+from itertools import chain
+
+from sqlalchemy import ColumnElement, Select, or_, select
 
 from kervan.auth.actor import Actor
-from kervan.auth.models import User
 from kervan.common.audit import AuditEvent
-from kervan.common.database.paging import PageRequest, fetch_page
+from kervan.common.calendar import get_start_of_day
+from kervan.common.database.paging import fetch_page
 from kervan.common.database.transaction import Transaction
 from kervan.common.schemas import Page
-from kervan.companies.schemas import ActivityResponse
+from kervan.companies.change_queries import get_visible_currencies
+from kervan.companies.differences import list_differences
+from kervan.companies.models import CompanyChange
+from kervan.companies.schemas import (
+    ActivityCategory,
+    ActivityFilter,
+    ActivityListRequest,
+    ActivityResponse,
+)
+from kervan.companies.users import get_user_names
 
-# These events record that staff looked at a record, which is the bank's own business.
-BANK_ONLY_ACTION_PREFIX = "staff."
+# What staff look at and ask of each other is the bank's own business.
+BANK_ONLY_ACTION_PREFIXES = ("staff.", "staff_approval.")
+# The start of each action. `products` has every action that no other category has.
+CATEGORY_PREFIXES = {
+    ActivityCategory.PAYMENTS: (
+        "transfer.",
+        "scheduled_transfer.",
+        "bulk_payment.",
+        "loan_repayment.",
+        "fx_trade.",
+        "gold_order.",
+        "qr_payment.",
+        "atm_",
+        "bill",
+        "card.debt_paid",
+        "waiting_payment.",
+    ),
+    ActivityCategory.APPROVALS: ("approval.",),
+    ActivityCategory.USERS: ("company_user.", "company_change.", "signing_rule."),
+    ActivityCategory.SIGN_INS: ("session.", "password.", "device."),
+}
 
 
 def list_activity(
-    transaction: Transaction, actor: Actor, page: PageRequest
+    transaction: Transaction, actor: Actor, query: ActivityListRequest
 ) -> Page[ActivityResponse]:
-    statement = select(AuditEvent).where(
-        AuditEvent.customer_id == actor.customer_id,
-        AuditEvent.action != "confirmation.signed",
-        ~AuditEvent.action.startswith(BANK_ONLY_ACTION_PREFIX),
-    )
     events, next_cursor = fetch_page(
-        transaction, AuditEvent, statement, page, "ix_audit_events_customer_id_id"
+        transaction,
+        AuditEvent,
+        _select_events(actor, query),
+        query,
+        "ix_audit_events_customer_id_id",
     )
-    users = transaction.fetch_all(select(User).where(User.customer_id == actor.customer_id))
-    user_names = {user.id: user.name for user in users}
-    items = [_describe_event(event, user_names.get(event.actor_id or "")) for event in events]
+    names = get_user_names(transaction, actor.customer_id)
+    currencies = get_visible_currencies(transaction, actor)
+    change_ids = {(event.details or {}).get("change_id") for event in events} - {None}
+    changes = transaction.fetch_all(select(CompanyChange).where(CompanyChange.id.in_(change_ids)))
+    differences = {change.id: list_differences(change, currencies) for change in changes}
+
+    def build_response(event: AuditEvent) -> ActivityResponse:
+        """The schema picks the details that a customer may see; the rest are for the bank."""
+        details = event.details or {}
+        return ActivityResponse.model_validate(
+            {
+                **details,
+                "id": event.id,
+                "action": event.action,
+                "actor_name": names.get(event.actor_id),
+                "differences": differences.get(details.get("change_id", ""), []),
+                "created_at": event.created_at,
+            }
+        )
+
+    items = [build_response(event) for event in events]
     return Page[ActivityResponse](items=items, next_cursor=next_cursor)
 
 
-def _describe_event(event: AuditEvent, actor_name: str | None) -> ActivityResponse:
-    """The schema picks the details that a customer may see; the rest are for the bank."""
-    return ActivityResponse.model_validate(
-        {
-            **(event.details or {}),
-            "id": event.id,
-            "action": event.action,
-            "actor_name": actor_name,
-            "created_at": event.created_at,
-        }
+def _select_events(actor: Actor, query: ActivityFilter) -> Select[AuditEvent]:
+    statement = select(AuditEvent).where(
+        AuditEvent.customer_id == actor.customer_id,
+        AuditEvent.action != "confirmation.signed",
+        ~_has_prefix(BANK_ONLY_ACTION_PREFIXES),
     )
+    if query.user_id is not None:
+        statement = statement.where(AuditEvent.actor_id == query.user_id)
+    if query.start_date is not None:
+        statement = statement.where(AuditEvent.created_at >= get_start_of_day(query.start_date))
+    if query.end_date is not None:
+        end_time = get_start_of_day(query.end_date + timedelta(days=1))
+        statement = statement.where(AuditEvent.created_at < end_time)
+    if query.category is ActivityCategory.PRODUCTS:
+        statement = statement.where(~_has_prefix(chain(*CATEGORY_PREFIXES.values())))
+    elif query.category is not None:
+        statement = statement.where(_has_prefix(CATEGORY_PREFIXES[query.category]))
+    return statement
+
+
+def _has_prefix(prefixes: Iterable[str]) -> ColumnElement[bool]:
+    return or_(*(AuditEvent.action.startswith(prefix, autoescape=True) for prefix in prefixes))

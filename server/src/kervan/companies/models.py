@@ -33,8 +33,8 @@ class CompanyChange(Entity, kw_only=True):
     # None for bank staff.
     requester_id: Mapped[str | None] = mapped_column(ForeignKey("users.id"))
     # The subject's state before and after: a UserState or a SigningRuleState.
-    old_state: Mapped[JsonObject]
-    new_state: Mapped[JsonObject]
+    old_values: Mapped[JsonObject]
+    new_values: Mapped[JsonObject]
     status: Mapped[CompanyChangeStatus] = mapped_column(default=CompanyChangeStatus.PENDING)
     # The second admin or the staff user. None if the change did not wait.
     decider_id: Mapped[str | None] = mapped_column(default=None)

@@ -1,27 +1,73 @@
+from collections.abc import Sequence
+
 from sqlalchemy import select
 
-from kervan.auth.models import Role, User
+from kervan.auth.models import Customer, Role, User
 from kervan.common.database.transaction import Transaction
 from kervan.common.identifiers import mask_phone
 from kervan.common.text import LocalizedText
+from kervan.companies.models import CompanyChange, CompanyChangeKind, CompanyChangeStatus
+from kervan.ledger.models import Account
 from kervan.notifications.models import NotificationTarget
 from kervan.notifications.sending import Notice, enqueue_sms, notify_users
 
 TITLE = LocalizedText(tr="Şirket kullanıcılarında değişiklik", en="A company user was changed")
 BANK_NAME = "Kervan"
-ADDED_BODY = LocalizedText(
-    tr="{editor}, {name} adlı kullanıcıyı ekledi.", en="{editor} added the user {name}."
-)
 UPDATED_BODY = LocalizedText(
     tr="{editor}, {name} adlı kullanıcının bilgilerini veya yetkilerini güncelledi.",
     en="{editor} changed the details or permissions of {name}.",
 )
-DEACTIVATED_BODY = LocalizedText(
-    tr="{editor}, {name} adlı kullanıcının erişimini kapattı.", en="{editor} deactivated {name}."
+USER_BODIES = {
+    "added": LocalizedText(
+        tr="{editor}, {name} adlı kullanıcıyı ekledi.", en="{editor} added the user {name}."
+    ),
+    "deactivated": LocalizedText(
+        tr="{editor}, {name} adlı kullanıcının erişimini kapattı.",
+        en="{editor} deactivated {name}.",
+    ),
+    "reactivated": LocalizedText(
+        tr="{editor}, {name} adlı kullanıcının erişimini yeniden açtı.",
+        en="{editor} reactivated {name}.",
+    ),
+}
+USER_SUBJECT = LocalizedText(tr="{name} adlı kullanıcı", en="the user {name}")
+RULE_SUBJECT = LocalizedText(
+    tr="···{iban} hesabının çift onay kuralı", en="the signing rule of the account ···{iban}"
 )
-REACTIVATED_BODY = LocalizedText(
-    tr="{editor}, {name} adlı kullanıcının erişimini yeniden açtı.",
-    en="{editor} reactivated {name}.",
+RULE_TITLE = LocalizedText(tr="Çift onay kuralı değişti", en="A signing rule was changed")
+RULE_BODY = LocalizedText(
+    tr="{editor}, {subject} üzerinde değişiklik yaptı.", en="{editor} changed {subject}."
+)
+REQUEST_TITLE = LocalizedText(
+    tr="Onayınızı bekleyen yetki değişikliği var", en="A change of rights needs your approval"
+)
+REQUEST_BODY = LocalizedText(
+    tr="{editor}, {subject} ile ilgili bir değişiklik istedi.",
+    en="{editor} asked for a change to {subject}.",
+)
+OUTCOME_TITLES = {
+    CompanyChangeStatus.APPLIED: LocalizedText(
+        tr="Değişiklik talebiniz onaylandı", en="Your change was approved"
+    ),
+    CompanyChangeStatus.REJECTED: LocalizedText(
+        tr="Değişiklik talebiniz reddedildi", en="Your change was rejected"
+    ),
+    CompanyChangeStatus.CANCELLED: LocalizedText(
+        tr="Değişiklik talebiniz geçersiz kaldı", en="Your change no longer applies"
+    ),
+    CompanyChangeStatus.EXPIRED: LocalizedText(
+        tr="Değişiklik talebinizin süresi doldu", en="Your change was not approved in time"
+    ),
+}
+OUTCOME_BODY = LocalizedText(
+    tr="{subject} ile ilgili talebinizin ayrıntılarını görmek için dokunun.",
+    en="Tap to see your request about {subject}.",
+)
+INVITATION_SMS = LocalizedText(
+    tr="Kervan: {company} kullanıcınız açıldı. Firma numaranız {number}. Şifrenizi uygulamada "
+    "Şifre Al / Şifremi Unuttum adımından belirleyin.",
+    en="Kervan: your {company} user is ready. Your company number is {number}. Choose your "
+    "password in the app, under Get / forgot password.",
 )
 PHONE_CHANGED_SMS = LocalizedText(
     tr="Kervan: {company} kullanıcınızın telefonu {phone} olarak değiştirildi. "
@@ -35,28 +81,45 @@ DEACTIVATED_SMS = LocalizedText(
 )
 
 
-def notify_user_change(
-    transaction: Transaction,
-    user: User,
-    template: LocalizedText,
-    editor_name: str = BANK_NAME,
-    editor_id: str | None = None,
-) -> None:
-    """Notify `user` and every active admin but the editor."""
-    admin_ids = transaction.execute(
-        select(User.id).where(
-            User.customer_id == user.customer_id,
-            User.role == Role.ADMIN,
-            User.is_active,
-            User.id != editor_id,
-            User.id != user.id,
-        )
-    ).scalars()
-    body = template.fill_template(editor=editor_name, name=user.name)
+def get_subject_text(transaction: Transaction, change: CompanyChange) -> LocalizedText:
+    if change.kind is CompanyChangeKind.USER:
+        return USER_SUBJECT.fill_template(name=transaction.get_record(User, change.subject_id).name)
+    iban = transaction.get_record(Account, change.subject_id).iban
+    return RULE_SUBJECT.fill_template(iban=iban[-4:])
+
+
+def notify_user_change(transaction: Transaction, change: CompanyChange, action: str) -> None:
+    """Notify the user and every active admin but the requester."""
+    user = transaction.get_record(User, change.subject_id)
+    body = USER_BODIES.get(action, UPDATED_BODY).fill_template(
+        editor=_get_requester_name(transaction, change), name=user.name
+    )
     notice = Notice(TITLE, body, NotificationTarget.COMPANY_USER, user.id)
-    notify_users(transaction, admin_ids.all(), notice)
+    notify_users(transaction, _list_other_admin_ids(transaction, change), notice)
     # No target: only an admin can open a user's page.
     notify_users(transaction, [user.id], Notice(TITLE, body))
+
+
+def notify_rule_change(transaction: Transaction, change: CompanyChange) -> None:
+    notice = _build_change_notice(transaction, change, RULE_TITLE, RULE_BODY)
+    notify_users(transaction, _list_other_admin_ids(transaction, change), notice)
+
+
+def notify_change_request(
+    transaction: Transaction, change: CompanyChange, approvers: Sequence[User]
+) -> None:
+    notice = _build_change_notice(transaction, change, REQUEST_TITLE, REQUEST_BODY)
+    notify_users(transaction, [admin.id for admin in approvers], notice)
+
+
+def notify_change_outcome(transaction: Transaction, change: CompanyChange) -> None:
+    notice = _build_change_notice(transaction, change, OUTCOME_TITLES[change.status], OUTCOME_BODY)
+    notify_users(transaction, [str(change.requester_id)], notice)
+
+
+def notify_invitation(transaction: Transaction, user: User, company: Customer) -> None:
+    text = INVITATION_SMS.fill_template(company=company.name, number=company.customer_number)
+    enqueue_sms(transaction, user.phone, text.get_text(user.language))
 
 
 def notify_old_phone(transaction: Transaction, user: User, company: str, new_phone: str) -> None:
@@ -68,3 +131,30 @@ def notify_deactivation(transaction: Transaction, user: User, company: str) -> N
     """Use SMS, since the user can no longer read notifications in the app."""
     text = DEACTIVATED_SMS.fill_template(company=company)
     enqueue_sms(transaction, user.phone, text.get_text(user.language))
+
+
+def _build_change_notice(
+    transaction: Transaction, change: CompanyChange, title: LocalizedText, template: LocalizedText
+) -> Notice:
+    body = template.fill_template(
+        editor=_get_requester_name(transaction, change),
+        subject=get_subject_text(transaction, change),
+    )
+    return Notice(title, body, NotificationTarget.COMPANY_CHANGE, change.id)
+
+
+def _get_requester_name(transaction: Transaction, change: CompanyChange) -> str:
+    if change.requester_id is None:
+        return BANK_NAME
+    return transaction.get_record(User, change.requester_id).name
+
+
+def _list_other_admin_ids(transaction: Transaction, change: CompanyChange) -> Sequence[str]:
+    statement = select(User.id).where(
+        User.customer_id == change.customer_id,
+        User.role == Role.ADMIN,
+        User.is_active,
+        User.id != change.requester_id,
+        User.id != change.subject_id,
+    )
+    return transaction.execute(statement).scalars().all()

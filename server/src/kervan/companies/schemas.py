@@ -1,25 +1,35 @@
-from datetime import datetime
-from typing import Annotated
+from datetime import date, datetime
+from enum import StrEnum
+from typing import Annotated, Literal, Self
 
-from pydantic import AfterValidator, Field
+from pydantic import AfterValidator, Field, model_validator
 
 from kervan.auth.models import Role
 from kervan.auth.schemas import OtpProof
+from kervan.common.database.paging import PageRequest
 from kervan.common.identifiers import IdCardSerial, NationalId, Phone
 from kervan.common.money import ZERO, Amount, Currency, NonNegativeAmount
-from kervan.common.schemas import Id, Name, Schema
+from kervan.common.schemas import Description, Id, Name, Schema
+from kervan.companies.models import CompanyChangeKind, CompanyChangeStatus
+from kervan.payment_controls.waiting_payments import WaitingPaymentKind
 
 MAX_GRANT_COUNT = 200
+MAX_TAKE_OVER_COUNT = 5000
 
 
 class PermissionGrant(Schema):
-    """A grant with neither flag lets the user see the account."""
+    """A grant with neither flag lets the user see the account.
+
+    An `approvalLimit` of null means no limit. Left out, it stays as it is, and for a new approver
+    it is the payment limit of the admin who grants it.
+    """
 
     account_id: Id
     can_initiate: bool = False
     can_approve: bool = False
     transaction_limit: NonNegativeAmount = Field(ZERO, alias="perTxLimit")
     daily_limit: NonNegativeAmount | None = None
+    approval_limit: NonNegativeAmount | None = None
 
 
 def _require_distinct_accounts(grants: list[PermissionGrant]) -> list[PermissionGrant]:
@@ -56,6 +66,12 @@ class CompanyUserChange(Schema):
     role: Role
     is_active: bool
     permissions: PermissionGrants
+    # The version that the admin saw. The save is refused if the user has changed since.
+    version: int | None = None
+    # States that the user is not the admin who set them up.
+    confirms_identity: bool | None = None
+    # The user's waiting payments that pass to the admin. The others are stopped.
+    take_over_ids: Annotated[list[Id], Field(max_length=MAX_TAKE_OVER_COUNT)] | None = None
 
 
 class CompanyUserCreateRequest(NewCompanyUser, OtpProof):
@@ -66,16 +82,138 @@ class CompanyUserUpdateRequest(CompanyUserChange, OtpProof):
     pass
 
 
+class UserPreviewRequest(Schema):
+    """The values of a form that decide what saving it would do. `user_id` is None when adding."""
+
+    user_id: Id | None = None
+    phone: Phone | None = None
+    role: Role
+    is_active: bool
+    permissions: PermissionGrants
+    confirms_identity: bool | None = None
+
+
+class WaitReason(StrEnum):
+    HIGHER_LIMIT = "higher_limit"
+    ADMIN_CHANGE = "admin_change"
+    USER_HAS_MORE = "user_has_more"
+    OWN_DAILY_LIMIT = "own_daily_limit"
+    CONFIRMATION = "confirmation"
+
+
+class WaitingPaymentResponse(Schema):
+    kind: WaitingPaymentKind
+    subject_id: str
+    account_id: str
+    counterparty: str
+    amount: Amount
+    currency: Currency
+    due_date: date | None
+    can_take_over: bool
+
+
+class UserPreviewResponse(Schema):
+    # Empty if the change would apply at once.
+    wait_reasons: list[WaitReason]
+    # The admins who could approve it. Without any, it waits for the bank.
+    approver_names: list[str]
+    # The user would trace to the calling admin alone.
+    becomes_unconfirmed: bool
+    # What the change would stop.
+    waiting_payments: list[WaitingPaymentResponse]
+
+
+class ChangedField(StrEnum):
+    NAME = "name"
+    PHONE = "phone"
+    ID_CARD_SERIAL = "id_card_serial"
+    ROLE = "role"
+    IS_ACTIVE = "is_active"
+    IS_CONFIRMED = "is_confirmed"
+    CAN_VIEW = "can_view"
+    CAN_INITIATE = "can_initiate"
+    TRANSACTION_LIMIT = "transaction_limit"
+    DAILY_LIMIT = "daily_limit"
+    CAN_APPROVE = "can_approve"
+    APPROVAL_LIMIT = "approval_limit"
+    DUAL_APPROVAL_THRESHOLD = "dual_approval_threshold"
+
+
+class Difference(Schema):
+    """A value is a text, a decimal string, `true`, `false` or `unlimited`."""
+
+    field: ChangedField
+    # Both are set for a field of one account.
+    account_id: str | None = None
+    currency: Currency | None = None
+    # None if the field did not apply.
+    before: str | None
+    after: str
+
+
+class ChangedUser(Schema):
+    """Whom the approver of a change vouches for."""
+
+    name: str
+    national_id: str
+    phone: str
+    is_new: bool
+
+
+class CompanyChangeResponse(Schema):
+    id: str
+    kind: CompanyChangeKind
+    subject_id: str
+    status: CompanyChangeStatus
+    # Set when `kind` is `user`.
+    user: ChangedUser | None
+    differences: list[Difference]
+    # None for the bank.
+    requester_name: str | None
+    # None for the bank, and if nobody decided.
+    decider_name: str | None
+    # The admins who can approve a pending change. Without any, it waits for the bank.
+    approver_names: list[str]
+    can_decide: bool
+    can_cancel: bool
+    reject_reason: str | None
+    created_at: datetime
+    expires_at: datetime
+    decided_at: datetime | None
+
+
+class ChangeReference(Schema):
+    """The payload of a change in the bank's queue."""
+
+    change_id: str
+
+
+class ChangeChallengeRequest(Schema):
+    decision: Literal["approve", "reject"]
+
+
+class ChangeDecisionRequest(ChangeChallengeRequest, OtpProof):
+    reason: Description | None = None
+
+    @model_validator(mode="after")
+    def require_rejection_reason(self) -> Self:
+        if self.decision == "reject" and not self.reason:
+            raise ValueError("reason is required when decision=reject")
+        return self
+
+
 class PermissionResponse(Schema):
     account_id: str
     can_initiate: bool
     can_approve: bool
     transaction_limit: Amount = Field(alias="perTxLimit")
     daily_limit: Amount | None
+    approval_limit: Amount | None
 
 
 class CompanyUserResponse(Schema):
     id: str
+    version: int
     national_id: str
     name: str
     phone: str
@@ -84,7 +222,56 @@ class CompanyUserResponse(Schema):
     has_temporary_password: bool
     can_edit: bool
     permissions: list[PermissionResponse]
+    # Both are None for the bank.
+    added_by_name: str | None
+    phone_set_by_name: str | None
+    is_confirmed: bool
+    # The admins whose limits bind an unconfirmed user.
+    sponsor_names: list[str]
+    pending_change_id: str | None
     created_at: datetime
+
+
+class SigningRuleChange(Schema):
+    # None lets one approver release any amount.
+    dual_approval_threshold: NonNegativeAmount | None
+
+
+class SigningRuleUpdateRequest(SigningRuleChange, OtpProof):
+    pass
+
+
+class SigningRuleResponse(Schema):
+    account_id: str
+    dual_approval_threshold: Amount | None
+    approver_count: int
+    # The admins who could approve a looser rule. Without any, it waits for the bank.
+    approver_names: list[str]
+    pending_change_id: str | None
+
+
+class ActivityCategory(StrEnum):
+    PAYMENTS = "payments"
+    APPROVALS = "approvals"
+    USERS = "users"
+    SIGN_INS = "sign_ins"
+    PRODUCTS = "products"
+
+
+FilterDate = Annotated[date, Field(ge=date(2000, 1, 1), le=date(2100, 1, 1))]
+
+
+class ActivityFilter(Schema):
+    """Both dates are inclusive, in Istanbul."""
+
+    user_id: Id | None = None
+    category: ActivityCategory | None = None
+    start_date: FilterDate | None = Field(None, alias="from")
+    end_date: FilterDate | None = Field(None, alias="to")
+
+
+class ActivityListRequest(ActivityFilter, PageRequest):
+    pass
 
 
 class ActivityResponse(Schema):
@@ -95,4 +282,7 @@ class ActivityResponse(Schema):
     amount: Amount | None = None
     currency: Currency | None = None
     counterparty: str | None = None
+    # Set for a change to a user or a signing rule, with what it did.
+    change_id: str | None = None
+    differences: list[Difference]
     created_at: datetime

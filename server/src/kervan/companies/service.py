@@ -1,62 +1,71 @@
 """An admin's changes to the company's users, each confirmed by a one-time code."""
 
-from collections import defaultdict
-from collections.abc import Sequence
+from dataclasses import asdict
 
-from sqlalchemy import bindparam, select
-
-from kervan.auth.actor import Actor, load_actor, record_user_action
+from kervan.auth.actor import Actor
 from kervan.auth.challenges import consume_challenge, send_challenge
 from kervan.auth.models import Customer, Role, User
-from kervan.auth.passwords import TemporaryPassword
-from kervan.auth.policy import Capability, list_account_access, require_capability
+from kervan.auth.passwords import TemporaryPassword, issue_temporary_password
 from kervan.auth.schemas import ChallengeResponse, OtpProof
-from kervan.auth.sessions import revoke_access
-from kervan.auth.users import change_phone, hash_id_card_serial
+from kervan.auth.users import hash_id_card_serial
 from kervan.common.database.transaction import Transaction
 from kervan.common.errors import NotFoundError
-from kervan.common.schemas import Page
 from kervan.common.text import LocalizedText
-from kervan.companies import notices, users
-from kervan.companies.errors import PhoneInUseError, SelfEditError, UserExistsError
+from kervan.companies import changes, users
+from kervan.companies.authority import list_user_approvers
+from kervan.companies.errors import SelfEditError, StaleUserError, TakeOverError, UserExistsError
+from kervan.companies.lost_rights import WaitingKinds, can_take_over, lock_affected_payments
 from kervan.companies.schemas import (
     CompanyUserChange,
     CompanyUserCreateRequest,
     CompanyUserResponse,
     CompanyUserUpdateRequest,
     NewCompanyUser,
-    PermissionResponse,
+    UserPreviewRequest,
+    UserPreviewResponse,
+    WaitingPaymentResponse,
 )
-from kervan.ledger.models import AccountStatus
+from kervan.companies.states import UNAPPLIED_VERSION, build_unapplied_state, load_user_state
+from kervan.companies.user_plans import UserPlan, list_grantable_account_ids, plan_user_change
+from kervan.companies.user_queries import get_company_user, get_user
 
 CHALLENGE_PURPOSE = "company_user"
 ADD_ACTION = LocalizedText(tr="{name} adlı kullanıcıyı eklemek", en="add the user {name}")
 UPDATE_ACTION = LocalizedText(tr="{name} adlı kullanıcıyı güncellemek", en="change the user {name}")
 
-SELECT_USERS = select(User).where(User.customer_id == bindparam("customer_id")).order_by(User.id)
 
-
-def list_users(transaction: Transaction, actor: Actor) -> Page[CompanyUserResponse]:
-    company_users = transaction.fetch_all(SELECT_USERS, customer_id=actor.customer_id)
-    return Page[CompanyUserResponse](items=_describe_users(transaction, actor, company_users))
-
-
-def get_user(transaction: Transaction, actor: Actor, user_id: str) -> CompanyUserResponse:
-    return _describe_users(transaction, actor, [_get_company_user(transaction, actor, user_id)])[0]
+def preview_change(
+    transaction: Transaction, actor: Actor, request: UserPreviewRequest, kinds: WaitingKinds
+) -> UserPreviewResponse:
+    user = _get_editable_user(transaction, actor, request.user_id) if request.user_id else None
+    old = load_user_state(transaction, user) if user else build_unapplied_state("", "")
+    requested = old.model_copy(
+        update={
+            "phone": request.phone if user and request.phone else old.phone,
+            "role": request.role,
+            "is_active": request.is_active,
+            "is_confirmed": old.is_confirmed or bool(user and request.confirms_identity),
+        }
+    )
+    plan = plan_user_change(transaction, actor, user, old, requested, request.permissions)
+    requester = transaction.get_record(User, actor.user_id)
+    approvers = list_user_approvers(transaction, requester, request.user_id, old, plan.new)
+    return UserPreviewResponse(
+        wait_reasons=plan.wait_reasons,
+        approver_names=[admin.name for admin in approvers] if plan.wait_reasons else [],
+        becomes_unconfirmed=(old.is_new or old.is_confirmed) and not plan.new.is_confirmed,
+        waiting_payments=_list_waiting_payments(transaction, actor, user, plan, kinds)
+        if user
+        else [],
+    )
 
 
 def send_creation_challenge(
     transaction: Transaction, actor: Actor, details: NewCompanyUser
 ) -> ChallengeResponse:
-    _validate_new_user(transaction, actor, details)
-    return send_challenge(
-        transaction,
-        actor,
-        purpose=CHALLENGE_PURPOSE,
-        owner_id=actor.user_id,
-        subject=_build_subject(details),
-        action=ADD_ACTION.fill_template(name=details.name),
-    )
+    plan = _plan_creation(transaction, actor, details)
+    action = ADD_ACTION.fill_template(name=details.name)
+    return _send_plan_challenge(transaction, actor, details.national_id, plan, action)
 
 
 def create_user(
@@ -64,172 +73,170 @@ def create_user(
     actor: Actor,
     request: CompanyUserCreateRequest,
     temporary: TemporaryPassword,
+    kinds: WaitingKinds,
 ) -> CompanyUserResponse:
-    company = _validate_new_user(transaction, actor, request)
-    consume_challenge(
-        transaction,
-        request,
-        purpose=CHALLENGE_PURPOSE,
-        owner_id=actor.user_id,
-        subject=_build_subject(request),
-    )
-    user = users.insert_user(transaction, company, request, request.role, temporary)
-    account_ids = _list_grantable_account_ids(transaction, actor)
-    users.replace_permissions(transaction, user, account_ids, request.permissions)
-    _report_change(transaction, actor, user, "company_user.added", notices.ADDED_BODY)
-    return get_user(transaction, actor, user.id)
+    """A user whose addition waits is stored without any access until it is approved."""
+    plan = _plan_creation(transaction, actor, request)
+    _consume_plan_challenge(transaction, actor, request.national_id, plan, request)
+    user = _store_unapplied_user(transaction, actor, request)
+    if not plan.wait_reasons:
+        company = transaction.get_record(Customer, actor.customer_id)
+        issue_temporary_password(transaction, user, company.customer_number, temporary)
+    return _submit_plan(transaction, actor, user, plan, kinds)
 
 
 def send_update_challenge(
-    transaction: Transaction, actor: Actor, user_id: str, change: CompanyUserChange
+    transaction: Transaction,
+    actor: Actor,
+    user_id: str,
+    change: CompanyUserChange,
+    kinds: WaitingKinds,
 ) -> ChallengeResponse:
-    user = _validate_change(transaction, actor, user_id, change)
+    user, plan = _plan_update(transaction, actor, user_id, change, kinds)
+    action = UPDATE_ACTION.fill_template(name=user.name)
+    return _send_plan_challenge(transaction, actor, user_id, plan, action)
+
+
+def update_user(
+    transaction: Transaction,
+    actor: Actor,
+    user_id: str,
+    request: CompanyUserUpdateRequest,
+    kinds: WaitingKinds,
+) -> CompanyUserResponse:
+    user, plan = _plan_update(transaction, actor, user_id, request, kinds)
+    _consume_plan_challenge(transaction, actor, user_id, plan, request)
+    return _submit_plan(transaction, actor, user, plan, kinds)
+
+
+def _plan_creation(transaction: Transaction, actor: Actor, details: NewCompanyUser) -> UserPlan:
+    changes.lock_company(transaction, actor)
+    existing = _find_user(transaction, actor, details.national_id)
+    if existing is not None and existing.version != UNAPPLIED_VERSION:
+        raise UserExistsError("the company has a user with this national_id", field="nationalId")
+    users.require_unused_phone(transaction, actor.customer_id, None, details.phone)
+    old = build_unapplied_state(details.name, details.phone)
+    serial_hash = hash_id_card_serial(transaction.settings, details.id_card_serial)
+    requested = old.model_copy(
+        update={"role": details.role, "is_active": True, "id_card_serial_hash": serial_hash}
+    )
+    return plan_user_change(transaction, actor, None, old, requested, details.permissions)
+
+
+def _plan_update(
+    transaction: Transaction,
+    actor: Actor,
+    user_id: str,
+    change: CompanyUserChange,
+    kinds: WaitingKinds,
+) -> tuple[User, UserPlan]:
+    changes.lock_company(transaction, actor)
+    user = _get_editable_user(transaction, actor, user_id)
+    if change.version not in (None, user.version):
+        raise StaleUserError(f"version={change.version} is not the stored version={user.version}")
+    if change.is_active:
+        users.require_unused_phone(transaction, actor.customer_id, user_id, change.phone)
+    old = load_user_state(transaction, user)
+    serial = change.id_card_serial
+    requested = old.model_copy(
+        update={
+            "name": change.name,
+            "phone": change.phone,
+            "role": change.role,
+            "is_active": change.is_active,
+            "is_confirmed": old.is_confirmed or bool(change.confirms_identity),
+            "id_card_serial_hash": serial and hash_id_card_serial(transaction.settings, serial),
+            "take_over_ids": change.take_over_ids or [],
+        }
+    )
+    plan = plan_user_change(transaction, actor, user, old, requested, change.permissions)
+    for payment in _list_waiting_payments(transaction, actor, user, plan, kinds):
+        if payment.subject_id in plan.new.take_over_ids and not payment.can_take_over:
+            raise TakeOverError(f"user_id={actor.user_id} cannot pay amount={payment.amount}")
+    return user, plan
+
+
+def _submit_plan(
+    transaction: Transaction, actor: Actor, user: User, plan: UserPlan, kinds: WaitingKinds
+) -> CompanyUserResponse:
+    change = changes.insert_change(
+        transaction, actor.customer_id, actor.user_id, user.id, plan.old, plan.new
+    )
+    if plan.wait_reasons:
+        changes.request_approval(transaction, change)
+    else:
+        changes.apply_change(transaction, kinds, change)
+    return get_user(transaction, actor, user.id)
+
+
+def _store_unapplied_user(transaction: Transaction, actor: Actor, details: NewCompanyUser) -> User:
+    """A person whose earlier addition was not approved keeps their row."""
+    user = _find_user(transaction, actor, details.national_id) or transaction.insert_record(
+        users.build_user(transaction, actor.customer_id, details, Role.VIEWER)
+    )
+    return transaction.update_record(
+        User,
+        user,
+        version=UNAPPLIED_VERSION,
+        is_active=False,
+        name=details.name,
+        phone=details.phone,
+        added_by_id=actor.user_id,
+        phone_set_by_id=actor.user_id,
+    )
+
+
+def _list_waiting_payments(
+    transaction: Transaction, actor: Actor, user: User, plan: UserPlan, kinds: WaitingKinds
+) -> list[WaitingPaymentResponse]:
+    """Those on accounts that `actor` cannot see stop too, but are not shown."""
+    account_ids = list_grantable_account_ids(transaction, actor)
+    return [
+        WaitingPaymentResponse(
+            **asdict(payment),
+            can_take_over=can_take_over(transaction, actor.user_id, user.id, payment),
+        )
+        for _, payment in lock_affected_payments(transaction, kinds, user.id, plan.old, plan.new)
+        if payment.account_id in account_ids
+    ]
+
+
+def _find_user(transaction: Transaction, actor: Actor, national_id: str) -> User | None:
+    company_users = users.list_company_users(transaction, actor.customer_id)
+    return next((user for user in company_users if user.national_id == national_id), None)
+
+
+def _get_editable_user(transaction: Transaction, actor: Actor, user_id: str) -> User:
+    user = get_company_user(transaction, actor, user_id)
+    if user.id == actor.user_id:
+        raise SelfEditError(f"user_id={user_id} cannot edit their own record")
+    if user.version == UNAPPLIED_VERSION:
+        raise NotFoundError("User", user_id)
+    return user
+
+
+def _send_plan_challenge(
+    transaction: Transaction, actor: Actor, person_id: str, plan: UserPlan, action: LocalizedText
+) -> ChallengeResponse:
     return send_challenge(
         transaction,
         actor,
         purpose=CHALLENGE_PURPOSE,
         owner_id=actor.user_id,
-        subject=_build_subject(change, user_id),
-        action=UPDATE_ACTION.fill_template(name=user.name),
+        subject=_build_subject(person_id, plan),
+        action=action,
     )
 
 
-def update_user(
-    transaction: Transaction, actor: Actor, user_id: str, request: CompanyUserUpdateRequest
-) -> CompanyUserResponse:
-    user = _validate_change(transaction, actor, user_id, request)
-    consume_challenge(
-        transaction,
-        request,
-        purpose=CHALLENGE_PURPOSE,
-        owner_id=actor.user_id,
-        subject=_build_subject(request, user_id),
-    )
-    if request.phone != user.phone:
-        _change_phone(transaction, actor, user, request.phone)
-    if request.id_card_serial is not None:
-        serial_hash = hash_id_card_serial(transaction.settings, request.id_card_serial)
-        transaction.update_record(User, user, id_card_serial_hash=serial_hash)
-    updated = transaction.update_record(
-        User, user, name=request.name, role=request.role, is_active=request.is_active
-    )
-    account_ids = _list_grantable_account_ids(transaction, actor)
-    users.replace_permissions(transaction, updated, account_ids, request.permissions)
-    if updated.role is not Role.ADMIN:
-        # Only staff grant a credit card, and only to admins, so nobody could revoke it later.
-        users.revoke_credit_card_permissions(transaction, updated)
-
-    if updated.is_active == user.is_active:
-        action, template = "company_user.updated", notices.UPDATED_BODY
-    elif updated.is_active:
-        action, template = "company_user.reactivated", notices.REACTIVATED_BODY
-    else:
-        action, template = "company_user.deactivated", notices.DEACTIVATED_BODY
-        revoke_access(transaction, user.id)
-        notices.notify_deactivation(transaction, user, actor.customer_name)
-    _report_change(transaction, actor, updated, action, template)
-    return get_user(transaction, actor, user_id)
-
-
-def _build_subject(request: NewCompanyUser | CompanyUserChange, user_id: str = "") -> str:
-    """Bind the code to every submitted value, so that it confirms no other change."""
-    return user_id + request.model_dump_json(exclude=set(OtpProof.model_fields))
-
-
-def _lock_company(transaction: Transaction, actor: Actor) -> Customer:
-    """Serialise the company's user changes, and check the actor's role again under the lock.
-
-    Admins cannot edit themselves, so this check is what keeps the last admin in place when two
-    admins demote each other at once.
-    """
-    company = transaction.get_record(Customer, actor.customer_id, lock=True)
-    require_capability(load_actor(transaction, actor.user_id), Capability.MANAGE_USERS)
-    return company
-
-
-def _validate_new_user(transaction: Transaction, actor: Actor, details: NewCompanyUser) -> Customer:
-    company = _lock_company(transaction, actor)
-    others = transaction.fetch_all(SELECT_USERS, customer_id=actor.customer_id)
-    if any(other.national_id == details.national_id for other in others):
-        raise UserExistsError("the company has a user with this national_id", field="nationalId")
-    _require_unused_phone(others, details.phone)
-    account_ids = _list_grantable_account_ids(transaction, actor)
-    users.require_grants_within(account_ids, details.permissions)
-    return company
-
-
-def _validate_change(
-    transaction: Transaction, actor: Actor, user_id: str, change: CompanyUserChange
-) -> User:
-    _lock_company(transaction, actor)
-    user = _get_company_user(transaction, actor, user_id)
-    if user.id == actor.user_id:
-        raise SelfEditError(f"user_id={user_id} cannot edit their own record")
-    if change.is_active:
-        company_users = transaction.fetch_all(SELECT_USERS, customer_id=actor.customer_id)
-        others = [other for other in company_users if other.id != user_id]
-        _require_unused_phone(others, change.phone)
-    users.require_grants_within(_list_grantable_account_ids(transaction, actor), change.permissions)
-    return user
-
-
-def _require_unused_phone(others: Sequence[User], phone: str) -> None:
-    if any(other.is_active and other.phone == phone for other in others):
-        raise PhoneInUseError("another active user of the company has this phone", field="phone")
-
-
-def _get_company_user(transaction: Transaction, actor: Actor, user_id: str) -> User:
-    user = transaction.get_record(User, user_id)
-    if user.customer_id != actor.customer_id:
-        raise NotFoundError("User", user_id)
-    return user
-
-
-def _list_grantable_account_ids(transaction: Transaction, actor: Actor) -> set[str]:
-    """An admin grants and revokes only on the open accounts that they can see."""
-    accounts = (access.account for access in list_account_access(transaction, actor))
-    return {account.id for account in accounts if account.status is AccountStatus.OPEN}
-
-
-def _change_phone(transaction: Transaction, actor: Actor, user: User, phone: str) -> None:
-    change_phone(transaction, user, phone)
-    notices.notify_old_phone(transaction, user, actor.customer_name, phone)
-    record_user_action(
-        transaction, actor, "company_user.phone_changed", user.id, counterparty=user.name
-    )
-
-
-def _report_change(
-    transaction: Transaction, actor: Actor, user: User, action: str, template: LocalizedText
+def _consume_plan_challenge(
+    transaction: Transaction, actor: Actor, person_id: str, plan: UserPlan, proof: OtpProof
 ) -> None:
-    notices.notify_user_change(transaction, user, template, actor.name, actor.user_id)
-    record_user_action(
-        transaction, actor, action, user.id, counterparty=user.name, role=str(user.role)
+    subject = _build_subject(person_id, plan)
+    consume_challenge(
+        transaction, proof, purpose=CHALLENGE_PURPOSE, owner_id=actor.user_id, subject=subject
     )
 
 
-def _describe_users(
-    transaction: Transaction, actor: Actor, company_users: Sequence[User]
-) -> list[CompanyUserResponse]:
-    account_ids = _list_grantable_account_ids(transaction, actor)
-    permissions = defaultdict(list)
-    for permission in users.list_permissions(transaction, [user.id for user in company_users]):
-        if permission.account_id in account_ids:
-            permissions[permission.user_id].append(PermissionResponse.model_validate(permission))
-    return [
-        CompanyUserResponse.model_validate(
-            {
-                "id": user.id,
-                "national_id": user.national_id,
-                "name": user.name,
-                "phone": user.phone,
-                "role": user.role,
-                "is_active": user.is_active,
-                "has_temporary_password": user.temporary_password_issued_at is not None,
-                "can_edit": user.id != actor.user_id,
-                "permissions": permissions[user.id],
-                "created_at": user.created_at,
-            }
-        )
-        for user in company_users
-    ]
+def _build_subject(person_id: str, plan: UserPlan) -> str:
+    """Bind the code to every value and to the stored version, so it confirms no other change."""
+    return person_id + plan.new.model_dump_json()

@@ -1,21 +1,21 @@
 from datetime import timedelta
+from decimal import Decimal
 
 from sqlalchemy import select
 
 from kervan.auth.actor import Actor
-from kervan.auth.models import Permission, User
-from kervan.auth.policy import ROLE_CAPABILITIES, Capability
 from kervan.common.database.transaction import Transaction
-from kervan.common.money import localize_money
+from kervan.common.money import ZERO, localize_money
 from kervan.common.text import LocalizedText
 from kervan.ledger.models import Account
 from kervan.notifications.models import NotificationTarget
 from kervan.notifications.sending import Notice, notify_users
+from kervan.payment_controls.approval_rules import ApprovalRules
 from kervan.payment_controls.errors import ApprovalNotPendingError, NoEligibleApproverError
 from kervan.payment_controls.models import ApprovalKind, ApprovalRequest, ApprovalStatus
 from kervan.payment_controls.payments import Payment
+from kervan.payment_controls.signers import load_signers
 
-APPROVING_ROLES = [role for role, items in ROLE_CAPABILITIES.items() if Capability.APPROVE in items]
 NEW_ITEM_TITLE = LocalizedText(tr="Onayınızı bekleyen işlem var", en="An item needs your approval")
 NEW_ITEM_BODY = LocalizedText(
     tr="{maker}, {amount} tutarında bir ödeme hazırladı.",
@@ -24,30 +24,22 @@ NEW_ITEM_BODY = LocalizedText(
 
 
 def require_eligible_approvers(
-    transaction: Transaction, maker: Actor, account_id: str
+    transaction: Transaction, maker: Actor, account_id: str, amount: Decimal = ZERO
 ) -> list[str]:
-    """Return the ids of the users who can approve what `maker` prepares on the account."""
-    statement = (
-        select(User.id)
-        .join(Permission)
-        .where(
-            Permission.account_id == account_id,
-            Permission.can_approve,
-            User.role.in_(APPROVING_ROLES),
-            User.is_active,
-            User.id != maker.user_id,
+    """Return the ids of the users who can approve `maker`'s payment. Raises if they are too few."""
+    rules = ApprovalRules(transaction, load_signers(transaction, account_id), maker.user_id, amount)
+    if not rules.has_enough_approvers():
+        raise NoEligibleApproverError(
+            f"account_id={account_id} lacks required_count={rules.required_count} approvers"
+            f" for amount={amount}"
         )
-    )
-    approver_ids = list(transaction.execute(statement).scalars())
-    if not approver_ids:
-        raise NoEligibleApproverError(f"nobody else can approve on account_id={account_id}")
-    return approver_ids
+    return rules.list_approver_ids()
 
 
 def submit_for_approval(
     transaction: Transaction, maker: Actor, account: Account, kind: ApprovalKind, payment: Payment
 ) -> ApprovalRequest:
-    approver_ids = require_eligible_approvers(transaction, maker, account.id)
+    approver_ids = require_eligible_approvers(transaction, maker, account.id, payment.amount)
     request = transaction.insert_record(
         ApprovalRequest(
             customer_id=maker.customer_id,

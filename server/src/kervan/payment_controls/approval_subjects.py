@@ -16,11 +16,13 @@ class ApprovalSubjects(Generic[EntityT]):
 
     kind: ApprovalKind
     model: type[EntityT]
-    # Has the members PENDING_APPROVAL, REJECTED and EXPIRED.
+    # Has the members PENDING_APPROVAL, REJECTED, CANCELLED and EXPIRED.
     status_type: type[StrEnum]
     status_error_type: type[ApiError]
     # Raises an ApiError if the payment can no longer be made.
     execute_payment: Callable[[Transaction, EntityT], EntityT]
+    # The model's column that holds the maker's id.
+    maker_field: str = "maker_id"
 
     def mark_as_pending(self, transaction: Transaction, draft: EntityT) -> EntityT:
         status = self.status_type["PENDING_APPROVAL"]
@@ -49,3 +51,9 @@ class ApprovalSubjects(Generic[EntityT]):
 
     def expire_subject(self, transaction: Transaction, subject_id: str) -> None:
         self.update_subject(transaction, subject_id, status=self.status_type["EXPIRED"])
+
+    def cancel_subject(self, transaction: Transaction, subject_id: str) -> EntityT:
+        return self.update_subject(transaction, subject_id, status=self.status_type["CANCELLED"])
+
+    def reassign_subject(self, transaction: Transaction, subject_id: str, maker_id: str) -> None:
+        self.update_subject(transaction, subject_id, **{self.maker_field: maker_id})

@@ -1,8 +1,9 @@
 """A company user's payment limits. Every way to pay goes through this module."""
 
+from collections.abc import Iterable
 from decimal import Decimal
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import bindparam, delete, func, or_, select
 from sqlalchemy.dialects.mysql import insert
 
 from kervan.auth.actor import Actor
@@ -12,11 +13,23 @@ from kervan.common.database.transaction import Transaction
 from kervan.common.money import ZERO
 from kervan.ledger.accounts import lock_open_account
 from kervan.payment_controls.errors import LimitExceededError
-from kervan.payment_controls.models import DailyUsage, LimitReservation
+from kervan.payment_controls.models import DailyUsage, LimitReservation, UserSponsor
 from kervan.payment_controls.outflows import release_outflow
 from kervan.payment_controls.payments import Payment
 from kervan.payment_controls.personal_limits import require_personal_limits, reserve_personal_limits
+from kervan.payment_controls.signers import AccountSigners, Signer, load_signers
 
+# An admin shares their daily limit with the unconfirmed users whom they set up.
+SELECT_SHARED_USAGE = select(func.sum(DailyUsage.amount)).where(
+    DailyUsage.account_id == bindparam("account_id"),
+    DailyUsage.day == bindparam("day"),
+    or_(
+        DailyUsage.user_id == bindparam("user_id"),
+        DailyUsage.user_id.in_(
+            select(UserSponsor.user_id).where(UserSponsor.sponsor_id == bindparam("user_id"))
+        ),
+    ),
+)
 LOCK_RESERVATION = (
     select(LimitReservation).where(LimitReservation.id == bindparam("subject_id")).with_for_update()
 )
@@ -26,18 +39,32 @@ def exceeds_limit(
     transaction: Transaction, actor: Actor, access: AccountAccess, amount: Decimal
 ) -> bool:
     """Read-only, for telling the user beforehand. A payment calls `reserve_limit`."""
-    if access.transaction_limit is not None and amount > access.transaction_limit:
-        return True
-    if access.daily_limit is None:
+    if not actor.is_corporate:
         return False
-    usage = transaction.fetch_one(
-        select(DailyUsage).where(
-            DailyUsage.user_id == actor.user_id,
-            DailyUsage.account_id == access.account.id,
-            DailyUsage.day == get_local_date(transaction.now),
-        )
-    )
-    return (usage.amount if usage else ZERO) + amount > access.daily_limit
+    signers = load_signers(transaction, access.account.id)
+    identity_ids = signers.get_signer(actor.user_id).identity_ids
+    return not can_pay_alone(transaction, signers, identity_ids, amount)
+
+
+def can_pay_alone(
+    transaction: Transaction, signers: AccountSigners, user_ids: Iterable[str], amount: Decimal
+) -> bool:
+    """Whether each of the users could pay `amount` now without approval."""
+
+    def is_within_limits(signer: Signer) -> bool:
+        if not signer.can_pay_amount(amount) or signers.get_required_approval_count(amount) > 1:
+            return False
+        if signer.daily_limit is None:
+            return True
+        usage = transaction.execute(
+            SELECT_SHARED_USAGE,
+            user_id=signer.user_id,
+            account_id=signers.account_id,
+            day=get_local_date(transaction.now),
+        ).scalar_one()
+        return (usage or ZERO) + amount <= signer.daily_limit
+
+    return all(is_within_limits(signers.get_signer(user_id)) for user_id in user_ids)
 
 
 def reserve_limit(
@@ -52,15 +79,7 @@ def reserve_limit(
         return False
     if not reserve_personal_limits(transaction, actor, access.account.currency, payment):
         return False
-    reservation = LimitReservation(
-        id=payment.subject_id,
-        user_id=actor.user_id,
-        account_id=access.account.id,
-        day=get_local_date(transaction.now),
-        amount=payment.amount,
-    )
-    transaction.insert_record(reservation)
-    _add_usage(transaction, reservation, payment.amount)
+    record_usage(transaction, payment.subject_id, actor.user_id, access.account.id, payment.amount)
     return True
 
 
@@ -84,6 +103,30 @@ def release_limit(transaction: Transaction, subject_id: str, amount: Decimal | N
     released = reservation.amount if amount is None else min(amount, reservation.amount)
     transaction.update_record(LimitReservation, reservation, amount=reservation.amount - released)
     _add_usage(transaction, reservation, -released)
+
+
+def reassign_limit(
+    transaction: Transaction, subject_id: str, user_id: str, account_id: str, amount: Decimal
+) -> None:
+    """Count a payment against `user_id`, who takes it over, in place of its maker."""
+    release_limit(transaction, subject_id)
+    transaction.execute(delete(LimitReservation).where(LimitReservation.id == subject_id))
+    record_usage(transaction, subject_id, user_id, account_id, amount)
+
+
+def record_usage(
+    transaction: Transaction, subject_id: str, user_id: str, account_id: str, amount: Decimal
+) -> None:
+    """Count a payment against today's limit. The caller has locked the account and checked it."""
+    reservation = LimitReservation(
+        id=subject_id,
+        user_id=user_id,
+        account_id=account_id,
+        day=get_local_date(transaction.now),
+        amount=amount,
+    )
+    transaction.insert_record(reservation)
+    _add_usage(transaction, reservation, amount)
 
 
 def _add_usage(transaction: Transaction, reservation: LimitReservation, change: Decimal) -> None:

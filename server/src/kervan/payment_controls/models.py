@@ -13,6 +13,7 @@ class ApprovalKind(StrEnum):
     TRANSFER = "transfer"
     LOAN_REPAYMENT = "loan_repayment"
     BULK_PAYMENT = "bulk_payment"
+    TRADE = "trade"
 
 
 class ApprovalStatus(StrEnum):

@@ -11,11 +11,15 @@ from kervan.common.money import Currency
 
 class FxTradeStatus(StrEnum):
     QUOTED = "quoted"
+    PENDING_APPROVAL = "pending_approval"
     COMPLETED = "completed"
+    REJECTED = "rejected"
+    CANCELLED = "cancelled"
+    EXPIRED = "expired"
 
 
 class FxTrade(Entity, kw_only=True):
-    """A quote, which becomes the trade when it is used. Its terms never change."""
+    """A quote, which becomes the trade when it is used. Only an approval reprices it."""
 
     __tablename__ = "fx_trades"
     __table_args__ = (Index(None, "status", "expires_at"),)

@@ -12,15 +12,33 @@ from kervan.common.money import MINOR_UNIT, ZERO, Currency
 from kervan.gateways.rates import FeedRate
 from kervan.ledger.accounts import get_available_balance, require_open_account
 from kervan.ledger.models import Account
+from kervan.payment_controls.drafts import DraftKind
 from kervan.payment_controls.limits import exceeds_limit
 from kervan.rates.live import consume_quote_limit, fetch_live_rates, get_fresh_rate
 from kervan.trading import pricing
-from kervan.trading.errors import SameCurrencyError, TradeTooLargeError, TradeTooSmallError
-from kervan.trading.models import FxTrade
+from kervan.trading.errors import (
+    QuoteExpiredError,
+    QuoteUsedError,
+    SameCurrencyError,
+    TradeTooLargeError,
+    TradeTooSmallError,
+)
+from kervan.trading.models import FxTrade, FxTradeStatus
 from kervan.trading.schemas import QuoteRequest, QuoteResponse
 from kervan.trading.terms import describe_terms
 
 MAX_LEG_AMOUNT = Decimal(10**15)
+
+QUOTES = DraftKind(
+    FxTrade,
+    get_owner_id=lambda quote: quote.user_id,
+    is_unsubmitted=lambda quote: (
+        quote.status is FxTradeStatus.QUOTED and quote.pending_trade_id is None
+    ),
+    get_expiry_time=lambda quote, _: quote.expires_at,
+    status_error_type=QuoteUsedError,
+    expiry_error_type=QuoteExpiredError,
+)
 
 
 async def request_quote(caller: Caller, request: QuoteRequest) -> QuoteResponse:
@@ -32,42 +50,53 @@ async def request_quote(caller: Caller, request: QuoteRequest) -> QuoteResponse:
 def create_quote(
     transaction: Transaction, actor: Actor, request: QuoteRequest, rates: Sequence[FeedRate]
 ) -> QuoteResponse:
-    settings, now = transaction.settings, transaction.now
     access, target = get_trade_accounts(
         transaction, actor, request.from_account_id, request.to_account_id
     )
-    source = access.account
+    quote = build_quote(transaction, actor, request, access.account, target.currency, rates)
+    is_above_limit = exceeds_limit(transaction, actor, access, quote.from_amount)
+    return build_quote_response(transaction.insert_record(quote), access.account, is_above_limit)
+
+
+def build_quote(
+    transaction: Transaction,
+    actor: Actor,
+    request: QuoteRequest,
+    source: Account,
+    to_currency: Currency,
+    rates: Sequence[FeedRate],
+) -> FxTrade:
+    settings, now = transaction.settings, transaction.now
     pair = pricing.build_pair(
-        _get_price(transaction, rates, source.currency),
-        _get_price(transaction, rates, target.currency),
+        _get_price(transaction, rates, source.currency), _get_price(transaction, rates, to_currency)
     )
-    is_taxed = source.currency is Currency.TRY and target.currency in settings.fx_tax_currencies
+    is_taxed = source.currency is Currency.TRY and to_currency in settings.fx_tax_currencies
     tax_rate = settings.fx_tax_rate if is_taxed else ZERO
     legs = _calculate_legs(request, source, pair, tax_rate)
-    quote = transaction.insert_record(
-        FxTrade(
-            user_id=actor.user_id,
-            from_account_id=source.id,
-            to_account_id=target.id,
-            from_currency=source.currency,
-            to_currency=target.currency,
-            base_currency=pair.base,
-            buy=pair.buy,
-            sell=pair.sell,
-            from_amount=legs.from_amount,
-            to_amount=legs.to_amount,
-            tax=pricing.calculate_tax(legs.from_amount, tax_rate),
-            tax_rate=tax_rate,
-            quoted_at=now,
-            expires_at=now + timedelta(seconds=settings.quote_ttl_seconds),
-        )
+    return FxTrade(
+        user_id=actor.user_id,
+        from_account_id=source.id,
+        to_account_id=request.to_account_id,
+        from_currency=source.currency,
+        to_currency=to_currency,
+        base_currency=pair.base,
+        buy=pair.buy,
+        sell=pair.sell,
+        from_amount=legs.from_amount,
+        to_amount=legs.to_amount,
+        tax=pricing.calculate_tax(legs.from_amount, tax_rate),
+        tax_rate=tax_rate,
+        is_to_amount_fixed=request.to_amount is not None,
+        quoted_at=now,
+        expires_at=now + timedelta(seconds=settings.quote_ttl_seconds),
     )
+
+
+def build_quote_response(quote: FxTrade, source: Account, is_above_limit: bool) -> QuoteResponse:
     terms = describe_terms(quote)
     shortfall = terms.total - get_available_balance(source)
     return QuoteResponse(
-        **dict(terms),
-        shortfall=shortfall if shortfall > 0 else None,
-        exceeds_limit=exceeds_limit(transaction, actor, access, quote.from_amount),
+        **dict(terms), shortfall=shortfall if shortfall > 0 else None, exceeds_limit=is_above_limit
     )
 
 

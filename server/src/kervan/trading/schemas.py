@@ -43,8 +43,9 @@ class TradeTerms(RateQuoteFields):
 
 
 class QuoteResponse(TradeTerms):
-    # Why the trade would be refused, so that the form can say so beside the price.
+    # What the account lacks, so that the form can say so beside the price.
     shortfall: Amount | None
+    # The trade would wait for approval.
     exceeds_limit: bool
 
 
@@ -56,4 +57,6 @@ class FxTradeResponse(TradeTerms):
     id: str
     status: FxTradeStatus
     reference: str | None
+    reject_reason: str | None
+    can_cancel: bool
     completed_at: datetime | None

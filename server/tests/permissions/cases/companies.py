@@ -2,6 +2,7 @@
 
 from kervan.auth.models import Role
 from tests.permissions import access
+from tests.permissions.cases import signing
 from tests.permissions.route_case import RouteCase, build_request
 from tests.permissions.scenario import ABOVE_MAKER_LIMIT
 from tests.support import corporate, financing
@@ -121,6 +122,7 @@ CASES = [
         ),
     ),
     RouteCase("POST /approvals/batch-decision", access.ACCOUNT_APPROVERS, prepare_batch_decision),
+    *signing.CASES,
     RouteCase("GET /company/users", access.ADMIN_ROLE),
     RouteCase("GET /company/activity", access.ADMIN_ROLE),
     RouteCase(

@@ -1,0 +1,41 @@
+import type { Account } from "@/lib/api/types";
+import type { SubmissionStep, UserSubmissionFlow } from "@/lib/company/useUserSubmission";
+import type { CompanyUser } from "@/lib/company/users";
+
+import { StaleUserStep } from "./StaleUserStep";
+import { UserCodeStep } from "./UserCodeStep";
+import { WaitingPaymentsStep } from "./WaitingPaymentsStep";
+
+interface UserSubmissionStepProps {
+  flow: UserSubmissionFlow;
+  step: SubmissionStep;
+  /** The version that the submission was made from. Undefined when adding a user. */
+  user?: CompanyUser;
+  accounts: Account[];
+  onSaved: (user: CompanyUser) => void;
+  /** Takes the current version, after the admin has seen what changed. */
+  onReload?: (user: CompanyUser) => void;
+}
+
+/** Replaces a form or a user's page from its submission until it is saved. */
+export function UserSubmissionStep({
+  flow,
+  step,
+  user,
+  onReload,
+  ...props
+}: UserSubmissionStepProps) {
+  if (step.name === "code") return <UserCodeStep flow={flow} attempt={step.attempt} {...props} />;
+  if (step.name === "payments") return <WaitingPaymentsStep flow={flow} {...step} />;
+  return (
+    user && (
+      <StaleUserStep
+        staleUser={user}
+        onContinue={(currentUser) => {
+          onReload?.(currentUser);
+          flow.leaveStep();
+        }}
+      />
+    )
+  );
+}

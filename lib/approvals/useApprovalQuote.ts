@@ -1,0 +1,24 @@
+import { useEffect, useEffectEvent, useState } from "react";
+
+import { getData } from "@/lib/api/client";
+import { useAction } from "@/lib/api/useAction";
+import type { Quote } from "@/lib/markets/useQuote";
+import { useApi } from "@/lib/services";
+
+/** A pending trade's price. It changes only when the approver asks for a new one. */
+export function useApprovalQuote(approvalId: string) {
+  const api = useApi();
+  const [quote, setQuote] = useState<Quote>();
+  const quoting = useAction(
+    async () => {
+      const params = { path: { id: approvalId } };
+      setQuote(await getData(api.POST("/approvals/{id}/quote", { params })));
+    },
+    { changesData: false },
+  );
+
+  const requestFirstQuote = useEffectEvent(() => void quoting.run());
+  useEffect(() => requestFirstQuote(), []);
+
+  return { quote, quoting };
+}

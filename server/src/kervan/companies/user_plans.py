@@ -1,0 +1,73 @@
+"""Works out what an admin's request would do to a user, without writing anything."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+
+from kervan.auth.actor import Actor
+from kervan.auth.models import Role, User
+from kervan.auth.policy import list_account_access
+from kervan.auth.security_period import require_no_security_period
+from kervan.common.database.transaction import Transaction
+from kervan.companies import authority, users
+from kervan.companies.schemas import PermissionGrant, WaitReason
+from kervan.companies.states import UserState, load_grants, restrict_grants
+from kervan.ledger.models import AccountStatus
+
+
+@dataclass(frozen=True, slots=True)
+class UserPlan:
+    old: UserState
+    new: UserState
+    wait_reasons: list[WaitReason]
+
+
+def list_grantable_account_ids(transaction: Transaction, actor: Actor) -> set[str]:
+    """An admin grants and revokes only on the open accounts that they can see."""
+    accounts = (access.account for access in list_account_access(transaction, actor))
+    return {account.id for account in accounts if account.status is AccountStatus.OPEN}
+
+
+def plan_user_change(
+    transaction: Transaction,
+    actor: Actor,
+    user: User | None,
+    old: UserState,
+    requested: UserState,
+    grants: Sequence[PermissionGrant],
+) -> UserPlan:
+    """`grants` replace those of `requested` on the accounts that `actor` can see."""
+    account_ids = list_grantable_account_ids(transaction, actor)
+    users.require_grants_within(account_ids, grants)
+    own_grants = load_grants(transaction, actor.user_id, Role.ADMIN)
+    hidden_grants = [grant for key, grant in old.grants.items() if key not in account_ids]
+    completed_grants = [
+        complete_approval_limit(
+            grant, old.grants.get(grant.account_id), own_grants[grant.account_id]
+        )
+        for grant in grants
+    ]
+    all_grants = restrict_grants([*hidden_grants, *completed_grants], requested.role)
+    new = requested.model_copy(update={"grants": all_grants})
+    if authority.is_widening(old, new):
+        require_no_security_period(transaction, actor)
+
+    sponsor_ids = authority.list_sponsor_ids(transaction, user.id if user else None)
+    reasons = authority.list_wait_reasons(
+        own_grants, old, new, is_sponsor=actor.user_id in sponsor_ids
+    )
+    if reasons:
+        new.is_confirmed = True
+    elif new.phone != old.phone:
+        new.is_confirmed = False
+    return UserPlan(old, new, reasons)
+
+
+def complete_approval_limit(
+    grant: PermissionGrant, stored: PermissionGrant | None, own: PermissionGrant | None = None
+) -> PermissionGrant:
+    """Fill in an omitted `approval_limit`. `own` is the granting admin's; staff have none."""
+    if "approval_limit" in grant.model_fields_set:
+        return grant
+    if stored is not None and stored.can_approve:
+        return grant.model_copy(update={"approval_limit": stored.approval_limit})
+    return grant.model_copy(update={"approval_limit": own and own.transaction_limit})

@@ -1,0 +1,82 @@
+"""Who may pay and approve on a company's account, and which of them may be the same person."""
+
+from collections import defaultdict
+from dataclasses import dataclass
+from decimal import Decimal
+
+from sqlalchemy import bindparam, select
+
+from kervan.auth.models import Permission, User
+from kervan.auth.policy import ROLE_CAPABILITIES, Capability
+from kervan.common.database.transaction import Transaction
+from kervan.common.money import ZERO
+from kervan.payment_controls.models import SigningRule, UserSponsor
+
+SELECT_SIGNERS = (
+    select(Permission, User.role, UserSponsor.sponsor_id, SigningRule.dual_approval_threshold)
+    .join(User, User.id == Permission.user_id)
+    .outerjoin(UserSponsor, UserSponsor.user_id == Permission.user_id)
+    .outerjoin(SigningRule, SigningRule.account_id == Permission.account_id)
+    .where(Permission.account_id == bindparam("account_id"), User.is_active)
+)
+
+
+@dataclass(frozen=True, slots=True)
+class Signer:
+    """One user's rights on one account. A limit of None means no limit."""
+
+    user_id: str
+    sponsor_ids: frozenset[str] = frozenset()
+    can_initiate: bool = False
+    can_approve: bool = False
+    transaction_limit: Decimal = ZERO
+    daily_limit: Decimal | None = None
+    approval_limit: Decimal | None = None
+
+    @property
+    def identity_ids(self) -> frozenset[str]:
+        """The people who may be signed in as this user."""
+        return self.sponsor_ids | {self.user_id}
+
+    def can_pay_amount(self, amount: Decimal) -> bool:
+        return self.can_initiate and amount <= self.transaction_limit
+
+    def can_approve_amount(self, amount: Decimal) -> bool:
+        return self.can_approve and (self.approval_limit is None or amount <= self.approval_limit)
+
+
+@dataclass(frozen=True, slots=True)
+class AccountSigners:
+    account_id: str
+    signers_by_id: dict[str, Signer]
+    dual_approval_threshold: Decimal | None
+
+    def get_signer(self, user_id: str) -> Signer:
+        """A user who is deactivated or cannot see the account has no rights."""
+        return self.signers_by_id.get(user_id) or Signer(user_id)
+
+    def get_required_approval_count(self, amount: Decimal) -> int:
+        threshold = self.dual_approval_threshold
+        return 2 if threshold is not None and amount > threshold else 1
+
+
+def load_signers(transaction: Transaction, account_id: str) -> AccountSigners:
+    rows = transaction.execute(SELECT_SIGNERS, account_id=account_id).all()
+    sponsor_ids: dict[str, set[str]] = defaultdict(set)
+    for row in rows:
+        if row.sponsor_id is not None:
+            sponsor_ids[row.user_id].add(row.sponsor_id)
+    signers_by_id = {
+        row.user_id: Signer(
+            user_id=row.user_id,
+            sponsor_ids=frozenset(sponsor_ids[row.user_id]),
+            can_initiate=row.can_initiate and Capability.PAY in ROLE_CAPABILITIES[row.role],
+            can_approve=row.can_approve and Capability.APPROVE in ROLE_CAPABILITIES[row.role],
+            transaction_limit=row.transaction_limit,
+            daily_limit=row.daily_limit,
+            approval_limit=row.approval_limit,
+        )
+        for row in rows
+    }
+    threshold = rows[0].dual_approval_threshold if rows else None
+    return AccountSigners(account_id, signers_by_id, threshold)

@@ -1,0 +1,51 @@
+"""Queued EFTs, for when their maker loses the right to pay."""
+
+from sqlalchemy import select
+
+from kervan.common.database.transaction import Transaction
+from kervan.ledger.holds import release_hold
+from kervan.payment_controls.limits import reassign_limit, release_limit
+from kervan.payment_controls.waiting_payments import (
+    WaitingPayment,
+    WaitingPaymentKind,
+    WaitingPayments,
+)
+from kervan.transfers.models import Transfer, TransferStatus
+
+
+def _lock_queued_transfers(transaction: Transaction, maker_id: str) -> list[WaitingPayment]:
+    statement = (
+        select(Transfer)
+        .with_hint(Transfer, "FORCE INDEX (ix_transfers_status_execution_date)")
+        .where(Transfer.status == TransferStatus.QUEUED, Transfer.maker_id == maker_id)
+    )
+    return [
+        WaitingPayment(
+            WaitingPaymentKind.QUEUED_TRANSFER,
+            transfer.id,
+            transfer.from_account_id,
+            transfer.to_name,
+            transfer.amount,
+            transfer.currency,
+            transfer.execution_date,
+        )
+        for transfer in transaction.fetch_all(statement.with_for_update())
+    ]
+
+
+def _cancel_queued_transfer(transaction: Transaction, transfer_id: str) -> None:
+    transfer = transaction.get_record(Transfer, transfer_id)
+    release_hold(transaction, str(transfer.hold_id))
+    release_limit(transaction, transfer_id)
+    transaction.update_record(Transfer, transfer, status=TransferStatus.CANCELLED)
+
+
+def _reassign_queued_transfer(transaction: Transaction, transfer_id: str, admin_id: str) -> None:
+    transfer = transaction.get_record(Transfer, transfer_id)
+    reassign_limit(transaction, transfer_id, admin_id, transfer.from_account_id, transfer.amount)
+    transaction.update_record(Transfer, transfer, maker_id=admin_id)
+
+
+QUEUED_TRANSFERS = WaitingPayments(
+    _lock_queued_transfers, _cancel_queued_transfer, _reassign_queued_transfer
+)
