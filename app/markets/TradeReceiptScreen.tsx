@@ -12,6 +12,7 @@ import { ResultSkeleton } from "@/components/ResultSkeleton";
 import { Screen } from "@/components/Screen";
 import { ShareableReceipt, ShareReceiptButton } from "@/components/ShareableReceipt";
 import { TradeDetails } from "@/components/markets/TradeDetails";
+import { UnfinishedTrade } from "@/components/markets/UnfinishedTrade";
 import { SaveTransactionButton } from "@/components/saved/SaveTransactionButton";
 import type { Schemas } from "@/lib/api/types";
 import { useApiQuery } from "@/lib/api/useApiQuery";
@@ -50,12 +51,7 @@ export function TradeReceiptScreen({ navigation, route }: ScreenProps<"TradeRece
               <TradeDetails trade={trade} />
             </ShareableReceipt>
           ) : (
-            <ResultHeader
-              icon="close"
-              tone="textMuted"
-              title={t("markets.receipt.unusedTitle")}
-              message={t("markets.receipt.unusedMessage")}
-            />
+            <UnfinishedTrade trade={trade} />
           );
         }}
       </QueryView>

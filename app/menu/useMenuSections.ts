@@ -26,6 +26,12 @@ export function useMenuSections() {
           isVisible: isAllowed("manage_users"),
         },
         {
+          route: "SigningRules",
+          icon: "create-outline",
+          label: "company.rules.title",
+          isVisible: isAllowed("manage_users"),
+        },
+        {
           route: "ActivityLog",
           icon: "list-outline",
           label: "common.menu.activity",

@@ -76,7 +76,6 @@ function LegField({ leg, currency, label }: LegFieldProps) {
     if (isTyped && text && amount === null) return t("common.validation.amountInvalid");
     if (getErrorField(quoting.error) === leg) return getErrorMessage(quoting.error);
     if (leg !== "fromAmount" || !quote) return undefined;
-    if (quote.exceedsLimit) return t("common.errors.limit_exceeded");
     const shortfall = quote.shortfall && formatMoney(quote.shortfall, currency);
     return shortfall ? t("common.errors.insufficient_funds", { shortfall }) : undefined;
   }

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 
-import { ErrorBanner } from "@/components/Banner";
+import { Banner, ErrorBanner } from "@/components/Banner";
 import { CountdownBar } from "@/components/CountdownBar";
 import { MoneyButton } from "@/components/MoneyButton";
 import { Stack } from "@/components/Stack";
@@ -20,8 +20,9 @@ export function TradeFooter() {
   const { quoting, confirmation } = useTrade();
   const { quote } = quoting;
   const { isExpired, isSubmitting } = confirmation;
-  const isTradable = quote !== undefined && !quote.shortfall && !quote.exceedsLimit;
+  const isTradable = quote !== undefined && !quote.shortfall;
   const emptyLabel = t(quoting.isLoading ? "markets.trade.pricing" : "common.confirm");
+  const actionLabel = quote ? formatTradeAction(quote) : emptyLabel;
 
   return (
     <>
@@ -41,6 +42,8 @@ export function TradeFooter() {
       {isTradable &&
         (isExpired ? (
           <ExpiredQuote onRefresh={quoting.refresh} />
+        ) : quote.exceedsLimit ? (
+          <Banner icon="hourglass-outline" message={t("approvals.trade.willWait")} />
         ) : (
           <CountdownBar
             label={t("markets.trade.priceHeld")}
@@ -49,7 +52,7 @@ export function TradeFooter() {
           />
         ))}
       <MoneyButton
-        label={quote ? formatTradeAction(quote) : emptyLabel}
+        label={quote?.exceedsLimit ? t("approvals.trade.submit") : actionLabel}
         disabled={!isTradable || isExpired}
         isLoading={isSubmitting || quoting.isLoading}
         onPress={confirmation.confirmTrade}

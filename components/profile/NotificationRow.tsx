@@ -16,6 +16,8 @@ const TARGET_ICONS: Record<NonNullable<Notification["target"]>, IconName> = {
   transfer: "swap-horizontal-outline",
   approval: "checkmark-done-outline",
   company_user: "people-outline",
+  company_change: "people-outline",
+  trade: "trending-up-outline",
   loan: "document-text-outline",
   financing: "document-text-outline",
   card: "card-outline",

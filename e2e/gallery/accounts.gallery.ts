@@ -230,6 +230,7 @@ test("opening a company's account", async ({ app, capture }) => {
   await app.expectText("Hesap sahibi");
   await capture("OpenAccountReview", "company");
 
+  await app.overrideFields(/^\/accounts(\/\w+)?$/, { perTxLimit: "0.00" });
   await app.pressButton("Hesabı aç");
   await app.expectText("işlem limitiniz 0");
   await capture("AccountOpened", "zero-limit");

@@ -18,6 +18,10 @@ export function findDestination(
     company_user: canManageUsers
       ? { name: "CompanyUserDetail", params: { userId: id } }
       : undefined,
+    company_change: canManageUsers
+      ? { name: "CompanyChange", params: { changeId: id } }
+      : undefined,
+    trade: { name: "TradeReceipt", params: { tradeId: id } },
     loan: { name: "LoanDetail", params: { loanId: id } },
     financing: { name: "FinancingDetail", params: { financingId: id } },
     card: { name: "Cards", params: { cardId: id } },

@@ -7,6 +7,8 @@ import { usePreferences } from "@/lib/preferences";
 import { useApi } from "@/lib/services";
 import { useSessionStore } from "@/lib/session/store";
 
+const ROLE_REFRESH_MILLISECONDS = 60_000;
+
 /** Keeps the session's user current, such as after a role change, and saves the language on it. */
 export function useUserSync(): void {
   const api = useApi();
@@ -15,7 +17,9 @@ export function useUserSync(): void {
   const updateUser = useSessionStore((state) => state.updateUser);
   const savedLanguage = useSessionStore((state) => state.session?.user.lang);
   const lang = usePreferences((state) => (state.isLanguageConfirmed ? state.language : undefined));
-  useApiQuery("/auth/user", {}, { onSuccess: updateUser });
+  const isCorporate = useSessionStore((state) => state.session?.user.kind === "corporate");
+  const refreshInterval = isCorporate ? ROLE_REFRESH_MILLISECONDS : 0;
+  useApiQuery("/auth/user", {}, { onSuccess: updateUser, refreshInterval });
 
   useEffect(() => {
     if (isOffline || !lang || !savedLanguage || lang === savedLanguage) return;

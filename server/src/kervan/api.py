@@ -15,6 +15,7 @@ from kervan.common.http.app import create_web_app
 from kervan.common.http.configuration import router as configuration_router
 from kervan.common.logs import configure_logging
 from kervan.common.services import Services, create_production_services
+from kervan.companies.router import create_user_change_router
 from kervan.companies.router import router as companies_router
 from kervan.devices.router import router as devices_router
 from kervan.financing.router import router as financing_router
@@ -40,6 +41,7 @@ from kervan.support_cases.router import router as support_cases_router
 from kervan.trading.router import router as trading_router
 from kervan.transfers.account_closing import enqueue_easy_address_move
 from kervan.transfers.router import router as transfers_router
+from kervan.waiting_payments import WAITING_PAYMENTS
 from kervan.zakat.router import router as zakat_router
 
 CLOSING_RULES = ClosingRules(
@@ -84,6 +86,7 @@ ROUTERS: list[APIRouter] = [
     transfers_router,
     zakat_router,
     create_closing_router(CLOSING_RULES),
+    create_user_change_router(WAITING_PAYMENTS),
 ]
 
 

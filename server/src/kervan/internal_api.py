@@ -13,6 +13,7 @@ from kervan.common.services import Services, create_production_services
 from kervan.metrics.internal_router import router as metrics_router
 from kervan.qr.internal_router import router as qr_router
 from kervan.staff.approvals.kinds import ApprovalKind
+from kervan.staff.company_changes import COMPANY_CHANGE
 from kervan.staff.holiday_changes import HOLIDAY_DECLARATION, HOLIDAY_REVOCATION
 from kervan.staff.page import StaffPage
 from kervan.staff.pages import (
@@ -50,6 +51,7 @@ STAFF_PAGES: list[StaffPage] = [
 
 # The changes that a second employee approves.
 APPROVAL_KINDS: list[ApprovalKind[Any]] = [
+    COMPANY_CHANGE,
     DISPUTE_UPHOLDING,
     HOLIDAY_DECLARATION,
     HOLIDAY_REVOCATION,

@@ -12,6 +12,7 @@ from kervan.common.jobs.outbox import Queue, Topic
 from kervan.common.jobs.record_jobs import Job, RecordJob
 from kervan.common.jobs.scheduler import run_job, run_jobs_until_stopped
 from kervan.common.services import Services
+from kervan.companies import jobs as companies_jobs
 from kervan.financing import jobs as financing_jobs
 from kervan.gold_orders import jobs as gold_orders_jobs
 from kervan.ledger import jobs as ledger_jobs
@@ -44,6 +45,7 @@ TIMED_JOBS: list[Job] = [
     *approvals_jobs.TIMED_JOBS,
     *bulk_payments_jobs.TIMED_JOBS,
     *cards_jobs.TIMED_JOBS,
+    *companies_jobs.TIMED_JOBS,
     *financing_jobs.TIMED_JOBS,
     *gold_orders_jobs.TIMED_JOBS,
     *ledger_jobs.TIMED_JOBS,

@@ -20,7 +20,7 @@ from kervan.ledger.models import Account
 from kervan.locations.branches import list_branches
 from kervan.trading.quotes import create_quote
 from kervan.trading.schemas import FxTradeRequest, QuoteRequest
-from kervan.trading.service import execute_trade
+from kervan.trading.service import submit_trade
 
 
 def make_trade(
@@ -31,7 +31,7 @@ def make_trade(
         from_account_id=source.id, to_account_id=target.id, from_amount=Decimal(from_amount)
     )
     quote = create_quote(transaction, actor, request, simulate_rates(transaction.now))
-    execute_trade(transaction, actor, FxTradeRequest(quote_id=quote.quote_id))
+    submit_trade(transaction, actor, FxTradeRequest(quote_id=quote.quote_id))
 
 
 def order_gold_bar(transaction: Transaction, user: User, account: Account) -> None:

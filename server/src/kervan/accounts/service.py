@@ -11,7 +11,7 @@ from kervan.accounts.schemas import (
     HoldResponse,
 )
 from kervan.auth.actor import Actor, record_user_action
-from kervan.auth.models import Customer, CustomerKind, Permission, Role, User
+from kervan.auth.models import Customer, CustomerKind
 from kervan.auth.policy import AccountAccess, get_account_access, list_account_access
 from kervan.common.calendar import get_local_date
 from kervan.common.crypto import generate_digits
@@ -24,6 +24,7 @@ from kervan.ledger.accounts import get_available_balance
 from kervan.ledger.models import Account, AccountStatus, AccountType, Hold, HoldStatus
 from kervan.locations.branches import get_branch
 from kervan.locations.models import Location
+from kervan.payment_controls.new_accounts import grant_new_account
 
 SELECT_ACCOUNT_BY_IBAN = select(Account).where(Account.iban == bindparam("iban"))
 SELECT_OPEN_ACCOUNTS = (
@@ -159,7 +160,7 @@ def create_account(
 ) -> Account:
     """Create an empty account, by default the current kind for its customer and currency.
 
-    Each admin of a company gets a Permission for it, with the default limit of zero.
+    Each admin of a company gets a Permission for it.
     """
     customer = transaction.get_record(Customer, customer_id, lock=True)
     account = transaction.insert_record(
@@ -172,15 +173,7 @@ def create_account(
             opened_at=transaction.now,
         )
     )
-    admins = transaction.fetch_all(
-        select(User).where(User.customer_id == customer_id, User.role == Role.ADMIN)
-    )
-    transaction.insert_records(
-        [
-            Permission(user_id=admin.id, account_id=account.id, can_initiate=True, can_approve=True)
-            for admin in admins
-        ]
-    )
+    grant_new_account(transaction, account)
     return account
 
 

@@ -57,7 +57,7 @@ def create_draft(
         transaction, actor, access, transaction.insert_record(draft)
     )
     if response.will_need_approval:
-        require_eligible_approvers(transaction, actor, draft.account_id)
+        require_eligible_approvers(transaction, actor, draft.account_id, draft.amount)
     return response
 
 

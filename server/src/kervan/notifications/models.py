@@ -28,6 +28,8 @@ class NotificationTarget(StrEnum):
     SUPPORT_CASE = "support_case"
     HELP = "help"
     RATE = "rate"
+    TRADE = "trade"
+    COMPANY_CHANGE = "company_change"
     SCHEDULED_TRANSFER = "scheduled_transfer"
     BULK_PAYMENT = "bulk_payment"
 

@@ -102,7 +102,7 @@ def create_draft(
     )
     response = describe_schedule(transaction, actor, access, draft)
     if response.will_need_approval:
-        require_eligible_approvers(transaction, actor, draft.from_account_id)
+        require_eligible_approvers(transaction, actor, draft.from_account_id, draft.amount)
     return response
 
 

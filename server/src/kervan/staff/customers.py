@@ -17,6 +17,7 @@ from kervan.common.errors import NotFoundError
 from kervan.common.money import Currency
 from kervan.common.schemas import Id, Name, Schema
 from kervan.companies import users as company_users
+from kervan.companies.bank_changes import set_user_permissions
 from kervan.companies.schemas import NewUserDetails, PermissionGrant
 from kervan.financing.seller_payments import BANK_CUSTOMER_ID
 from kervan.gateways.cards import IssuedCard
@@ -24,6 +25,7 @@ from kervan.ledger.models import Account
 from kervan.staff.audit import record_staff_action
 from kervan.staff.forms import TypedAmount, TypedPositiveAmount, consume_form_id
 from kervan.staff.models import StaffUser
+from kervan.waiting_payments import WAITING_PAYMENTS
 
 
 class CompanyForm(NewUserDetails):
@@ -169,7 +171,7 @@ def set_admin_permission(
         if account.id != account_id and account.id in overview.permissions_by_account_id
     ]
     grants.append(PermissionGrant(account_id=account_id, **dict(form)))
-    company_users.set_user_permissions(transaction, user_id, grants)
+    set_user_permissions(transaction, WAITING_PAYMENTS, user_id, grants)
     details = {name: str(value) for name, value in form}
     record_staff_action(
         transaction,

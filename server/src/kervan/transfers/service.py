@@ -57,7 +57,7 @@ def create_draft(
     require_within_period_limit(transaction, actor, draft)
     response = describe_draft(transaction, actor, access, draft)
     if response.will_need_approval:
-        require_eligible_approvers(transaction, actor, draft.from_account_id)
+        require_eligible_approvers(transaction, actor, draft.from_account_id, draft.amount)
     return response
 
 
