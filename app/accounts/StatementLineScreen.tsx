@@ -56,9 +56,9 @@ export function StatementLineScreen({ navigation, route }: ScreenProps<"Statemen
         />
       )}
       <ButtonRow>
-        {line.data.isCounterpartyPayable && account.data?.canInitiate && (
-          <SendButton line={line.data} />
-        )}
+        {line.data.isCounterpartyPayable &&
+          !line.data.isAwaitingCore &&
+          account.data?.canInitiate && <SendButton line={line.data} />}
         <ShareReceiptButton fill receiptRef={receiptRef} reference={lineId} />
       </ButtonRow>
     </>

@@ -121,3 +121,19 @@ test("the receive code stays when its field reformats the same amount", async ()
 
   expect(screen.getByRole("button", { name: "Paylaş" })).toBeEnabled();
 });
+
+test("a payment is in progress until the till accepts it", async () => {
+  const api = createInMemoryApi();
+  const setSession = (isAccepted) =>
+    api.setResponse(
+      "GET /qr/sessions/qr-session",
+      buildQrSession({ status: "completed", isAccepted }),
+    );
+  setSession(false);
+  await renderApp({ api, screen: { name: "QrResult", params: { sessionId: "qr-session" } } });
+  await screen.findByText("Ödeme işleniyor");
+
+  setSession(true);
+
+  expect(await screen.findByText("Ödeme yapıldı", {}, { timeout: 5000 })).toBeOnTheScreen();
+});

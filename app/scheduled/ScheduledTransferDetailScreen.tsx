@@ -34,6 +34,10 @@ export function ScheduledTransferDetailScreen({
         {(schedule) => {
           const { status, frequency } = schedule;
           const tone = status === "active" ? "primary" : "textMuted";
+          const isStopped = status === "active" && schedule.addressProblem !== null;
+          const statusText = t(
+            isStopped ? "scheduled.address.stopped" : `scheduled.statuses.${status}`,
+          );
           const header = result
             ? { title: t(`scheduled.detail.${result}`) }
             : ({ title: schedule.toName, icon: "calendar-outline", tone } as const);
@@ -42,8 +46,8 @@ export function ScheduledTransferDetailScreen({
               <ResultHeader {...header}>
                 <LargeAmount amount={schedule.amount} currency={schedule.currency} />
                 <Badge
-                  tone={tone}
-                  label={`${t(`scheduled.frequencies.${frequency}`)} · ${t(`scheduled.statuses.${status}`)}`}
+                  tone={isStopped ? "negative" : tone}
+                  label={`${t(`scheduled.frequencies.${frequency}`)} · ${statusText}`}
                 />
               </ResultHeader>
               <ScheduleNotices schedule={schedule} />

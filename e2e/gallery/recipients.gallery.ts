@@ -59,6 +59,12 @@ test("a refused name and a transfer in progress", async ({ app, capture }) => {
   await app.expectText("Yeniden gönder");
   await capture("StatementLine", "transfer");
 
+  const payment = { ...transfer, kind: "merchant", status: "completed", name: "Bereket Market" };
+  await app.interceptRequests("/qr/sessions/waiting", payment);
+  await app.navigate("QrResult", { sessionId: "waiting" });
+  await app.expectText("Ödeme işleniyor");
+  await capture("QrResult", "awaiting-till");
+
   await app.navigate("TransferHistory");
   await app.fillFields({ "Alıcı, açıklama veya tutar ara": "2.400" });
   await app.expectText("₺2.400,00");

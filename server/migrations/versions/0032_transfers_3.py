@@ -1,4 +1,7 @@
-"""Store when a schedule was changed, and what resolving its Kolay Adres found."""
+"""Store when a schedule was changed, and what resolving its Kolay Adres found.
+
+Also has the worker move each Kolay Adres that still leads to a closed account.
+"""
 
 import sqlalchemy as sa
 from alembic import op
@@ -6,6 +9,15 @@ from sqlalchemy.dialects import mysql
 
 revision = "0032"
 down_revision = "0031"
+
+ENQUEUE_ADDRESS_MOVES = """
+    INSERT IGNORE INTO outbox_messages (id, topic, payload, attempt_count, created_at, available_at)
+    SELECT accounts.id, 'easy_address.move', JSON_OBJECT('account_id', accounts.id), 0,
+        UTC_TIMESTAMP(), accounts.opened_at
+    FROM accounts JOIN customers ON customers.id = accounts.customer_id
+    WHERE accounts.status = 'closed' AND accounts.type = 'current' AND accounts.currency = 'TRY'
+        AND customers.kind = 'individual'
+"""
 
 
 def upgrade() -> None:
@@ -28,3 +40,4 @@ def upgrade() -> None:
         mysql_collate="utf8mb4_bin",
         if_not_exists=True,
     )
+    op.execute(ENQUEUE_ADDRESS_MOVES)

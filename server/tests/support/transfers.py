@@ -1,19 +1,22 @@
 from datetime import UTC, datetime
 
-from sqlalchemy import update
+from alembic.config import Config
+from alembic.script import ScriptDirectory
+from sqlalchemy import text, update
 
 from kervan.auth.models import Permission
 from kervan.common.calendar import ISTANBUL
 from kervan.common.crypto import hash_token
+from kervan.common.database.migrations import ALEMBIC_CONFIG_PATH
 from kervan.common.database.transaction import Transaction
 from kervan.gateways.http import GatewayError
 from kervan.ledger.models import Account, AccountStatus
 from tests.support.bank import OTHER_BANK_IBAN
 
 
-def set_local_time(bank, text):
-    """`text` is an ISO time in Istanbul."""
-    bank.clock.time = datetime.fromisoformat(text).replace(tzinfo=ISTANBUL).astimezone(UTC)
+def set_local_time(bank, iso_time):
+    """`iso_time` is in Istanbul."""
+    bank.clock.time = datetime.fromisoformat(iso_time).replace(tzinfo=ISTANBUL).astimezone(UTC)
 
 
 def mark_account_closed(bank, account):
@@ -81,3 +84,10 @@ def set_easy_address(bank, address, iban, holder_name=""):
 
 def raise_outage(*_):
     raise GatewayError("the core service is unreachable")
+
+
+def run_migration_statement(bank, constant_name):
+    """Run the SQL that a revision defines as `constant_name` against the current schema."""
+    scripts = ScriptDirectory.from_config(Config(ALEMBIC_CONFIG_PATH)).walk_revisions()
+    [module] = [script.module for script in scripts if hasattr(script.module, constant_name)]
+    bank.run_function(Transaction.execute, text(getattr(module, constant_name)))

@@ -1,12 +1,20 @@
 """A payment is `sent` or `completed` at once, and accepted when the other side answers."""
 
 import pytest
+from sqlalchemy import update
 
 from dev import qr_codes
 from dev.gateways.payments import PaymentStandIn
+from kervan.common.database.transaction import Transaction
 from kervan.common.identifiers import build_iban
+from kervan.transfers.models import Transfer
 from tests.support.qr import pay_merchant, start_session
-from tests.support.transfers import list_notification_titles, raise_outage, set_local_time
+from tests.support.transfers import (
+    list_notification_titles,
+    raise_outage,
+    run_migration_statement,
+    set_local_time,
+)
 
 
 @pytest.fixture
@@ -71,3 +79,17 @@ def test_merchant_payment_is_accepted_when_the_till_answers(bank, sender, client
 
     answered = client.get(f"/qr/sessions/{session['id']}").json()
     assert (paid["isAccepted"], answered["isAccepted"]) == (False, True)
+
+
+def test_migration_marks_only_the_payment_that_is_still_in_the_outbox(bank, sender, client):
+    accepted = client.send_transfer(sender.account, "1.00").json()
+    bank.run_worker()
+    unanswered = client.send_transfer(sender.account, "2.00").json()
+    bank.run_function(Transaction.execute, update(Transfer).values(is_awaiting_core=False))
+
+    run_migration_statement(bank, "MARK_UNANSWERED_TRANSFERS")
+
+    assert (get_state(client, accepted), get_state(client, unanswered)) == (
+        ("sent", True),
+        ("sent", False),
+    )

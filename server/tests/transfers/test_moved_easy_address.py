@@ -12,7 +12,9 @@ from tests.support.transfers import (
     create_schedule,
     list_core_payments,
     list_notification_titles,
+    mark_account_closed,
     raise_outage,
+    run_migration_statement,
     set_easy_address,
     set_local_time,
 )
@@ -156,3 +158,14 @@ def test_closing_another_account_leaves_the_address(bank, sender, client):
     bank.run_worker()
 
     assert client.get("/easy-address").json()["accountId"] == linked.id
+
+
+def test_migration_moves_an_address_off_an_account_closed_earlier(bank, sender, client):
+    account = add_account(bank, sender)
+    client.put("/easy-address", {"accountId": account.id})
+    mark_account_closed(bank, account)
+
+    run_migration_statement(bank, "ENQUEUE_ADDRESS_MOVES")
+    bank.run_worker()
+
+    assert client.get("/easy-address").json()["accountId"] == sender.account.id
