@@ -4,6 +4,7 @@ import { IconTile } from "@/components/IconTile";
 import { ListRow } from "@/components/ListRow";
 import type { BulkRow } from "@/lib/bulk/queries";
 import { useFormat } from "@/lib/i18n/useFormat";
+import { getDisplayStatus } from "@/lib/transfers/useTransfer";
 import { abbreviateIban } from "@/utils/iban";
 import type { Currency } from "@/utils/money";
 
@@ -13,7 +14,13 @@ interface BulkRowItemProps {
   onOpenTransfer: (transferId: string) => void;
 }
 
-function getTile({ problem, transferStatus, repeatedRowNumber }: BulkRow) {
+function getTransferStatus({ transferStatus: status, isAwaitingCore }: BulkRow) {
+  return status && getDisplayStatus({ status, isAccepted: !isAwaitingCore });
+}
+
+function getTile(row: BulkRow) {
+  const { problem, repeatedRowNumber } = row;
+  const transferStatus = getTransferStatus(row);
   if (problem || transferStatus === "failed" || transferStatus === "cancelled") {
     return { icon: "alert-circle-outline", tone: "negative" } as const;
   }
@@ -25,7 +32,8 @@ function getTile({ problem, transferStatus, repeatedRowNumber }: BulkRow) {
 export function BulkRowItem({ row, currency, onOpenTransfer }: BulkRowItemProps) {
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
-  const { problem, repeatedRowNumber, transferId, transferStatus } = row;
+  const { problem, repeatedRowNumber, transferId } = row;
+  const transferStatus = getTransferStatus(row);
   const repeatNote = repeatedRowNumber && t("bulk.repeats", { number: repeatedRowNumber });
   const note = problem ? t(`bulk.problems.${problem}`) : repeatNote;
   const rowNumber = t("bulk.rowNumber", { number: row.number });

@@ -17,7 +17,9 @@ from kervan.ledger.accounts import get_available_balance
 from kervan.payment_controls.limits import exceeds_limit
 from kervan.transfers.models import Transfer, TransferStatus
 
-SELECT_ROWS = select(BulkPaymentRow, Transfer.status.label("transfer_status")).outerjoin(Transfer)
+SELECT_ROWS = select(
+    BulkPaymentRow, Transfer.status.label("transfer_status"), Transfer.is_awaiting_core
+).outerjoin(Transfer)
 IS_UNPAID = or_(
     BulkPaymentRow.problem.is_not(None),
     Transfer.status.in_([TransferStatus.FAILED, TransferStatus.CANCELLED]),

@@ -53,3 +53,4 @@ class BulkRowResponse(Schema):
     repeated_row_number: int | None
     transfer_id: str | None
     transfer_status: TransferStatus | None
+    is_awaiting_core: bool | None
