@@ -84,10 +84,11 @@ class MovementStandIn(StandIn):
                 self.record_movement(reference, MovementChannel.INTERBANK, amount)
             case ["payments", "returns"]:
                 self._record_return(reference)
-            case ["card-authorizations" | "card-captures"] if not payload.get("isPreAuthorization"):
+            case ["card-authorizations"] if not payload.get("isPreAuthorization"):
                 self.record_movement(reference, MovementChannel.CARD, -amount)
-                if path.endswith("captures"):
-                    self.store.add_value(CAPTURES, reference, {"reference": reference})
+            case ["card-captures"]:
+                self.record_movement(reference, MovementChannel.CARD, -amount)
+                self.store.add_value(CAPTURES, reference, {"reference": reference})
             case ["card-reversals"]:
                 self._record_reversal(reference, payload["purchaseReference"])
             case ["card-refunds"]:

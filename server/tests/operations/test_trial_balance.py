@@ -9,7 +9,7 @@ from kervan.cli import cli
 from kervan.common.database.transaction import Transaction
 from kervan.common.money import Currency
 from kervan.common.text import Language
-from kervan.ledger.models import AccountType, BankAccount, Posting
+from kervan.ledger.models import Account, AccountType, BankAccount, Posting
 from kervan.staff.templating import get_environment
 from kervan.trial_balance.jobs import aggregate_postings
 from kervan.trial_balance.models import DailyTotal
@@ -85,6 +85,12 @@ def test_later_aggregation_adds_to_the_same_day(bank, customer):
     )
 
 
+def test_settlement_account_is_listed_as_the_banks(bank, customer):
+    bank.update_record(Account, customer.accounts[Currency.USD], type=AccountType.SETTLEMENT)
+
+    assert "2027-02-02,USD,bank,settlement,0.00,0.00,20.00,20.00" in list_csv_lines(bank)
+
+
 def test_command_prints_csv(run_command):
     result = run_command()
 
@@ -116,5 +122,4 @@ def test_export_is_the_same_csv(staff):
 def test_page_has_a_name_for_every_account():
     names = get_environment(Language.TR).get_template("operations/ledger_names.html").module
 
-    assert set(BankAccount) - set(names.bank_accounts) == set()
-    assert set(AccountType) - set(names.account_types) == set()
+    assert {*BankAccount, *AccountType} - {*names.bank_accounts, *names.account_types} == set()

@@ -54,13 +54,6 @@ SOURCES = [
     MovementSource(
         MovementChannel.ATM,
         BankAccount.CASH,
-        SubjectType.CARD_TRANSACTION,
-        CardTransaction,
-        CardTransaction.core_reference,
-    ),
-    MovementSource(
-        MovementChannel.ATM,
-        BankAccount.CASH,
         SubjectType.QR_SESSION,
         QrSession,
         QrSession.reference,

@@ -7,7 +7,7 @@ from sqlalchemy import ColumnElement, Date, Select, String, bindparam, func, sel
 from sqlalchemy.dialects.mysql import insert
 
 from kervan.common.database.transaction import Transaction
-from kervan.ledger.models import Account, Posting
+from kervan.ledger.models import Account, AccountType, Posting
 from kervan.trial_balance.models import AggregationCursor, DailyTotal
 
 CURSOR_ID = "postings"
@@ -37,9 +37,10 @@ def select_posting_totals(condition: ColumnElement[bool]) -> Select[*tuple[Any, 
     """Return a statement with the columns of DailyTotal, for the postings of `condition`."""
     local_time = func.convert_tz(Posting.posted_at, "+00:00", ISTANBUL_OFFSET)
     ledger_account = func.coalesce(Posting.bank_account, Account.type)
+    is_customer_total = Posting.bank_account.is_(None) & (Account.type != AccountType.SETTLEMENT)
     keys = (
         func.date(local_time, type_=Date).label("day"),
-        Posting.bank_account.is_(None).label("is_customer_total"),
+        is_customer_total.label("is_customer_total"),
         type_coerce(ledger_account, String).label("ledger_account"),
         Posting.currency,
     )

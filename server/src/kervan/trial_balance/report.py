@@ -63,7 +63,7 @@ class Balance:
 
 @dataclass(frozen=True, slots=True)
 class CurrencySection:
-    # By BankAccount and by AccountType.
+    # Both are keyed by `DailyTotal.ledger_account`.
     bank_accounts: dict[str, Balance]
     customer_totals: dict[str, Balance]
 

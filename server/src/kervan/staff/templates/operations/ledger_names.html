@@ -11,6 +11,7 @@
   "participation_pool": t("Katılma havuzu", "Participation pool"),
   "financing_receivable": t("Finansman alacakları", "Financing receivable"),
   "financing_profit": t("Finansman kâr payı gelirleri", "Financing profit"),
+  "settlement": t("Satıcı ödemeleri ara hesabı", "Seller payments in transit"),
 } %}
 {% set account_types = {
   "current": t("Cari hesaplar", "Current accounts"),
@@ -18,7 +19,6 @@
   "participation": t("Katılma hesapları", "Participation accounts"),
   "metal": t("Kıymetli maden hesapları", "Precious metal accounts"),
   "credit_card": t("Kredi kartları", "Credit cards"),
-  "settlement": t("Satıcı ödemeleri ara hesabı", "Seller payments in transit"),
 } %}
 {% set currencies = {
   "TRY": t("Türk lirası", "Turkish lira"),

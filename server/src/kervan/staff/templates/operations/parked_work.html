@@ -28,12 +28,12 @@
 {%- endmacro %}
 {% call ui.card() %}
   {% if page.items %}
-  {% call ui.table([t("İş", "Item"), t("Müşteri", "Customer"), t("Neden", "Cause"), t("Takıldığı an", "Parked")] + ([t("İşlem", "Action")] if has_role("operations") else [])) %}
+  {% call ui.table([t("İş", "Item"), t("Müşteri", "Customer"), t("Neden", "Cause")] + ([t("İşlem", "Action")] if has_role("operations") else [])) %}
     {% for item in page.items %}
     {% set message = item.message %}
     {% set item_path = "/staff/parked/" ~ message.id %}
     <tr>
-      <td>
+      <td class="nowrap">
         <strong>{{ topic_names.get(message.topic) or queue_names.get(message.queue, t("Zamanlanmış iş", "Scheduled job")) }}</strong><br>
         <small class="muted">{{ message.reference or message.topic }}</small>
       </td>
@@ -41,11 +41,13 @@
         {% if item.customer %}<a href="/staff/customers/{{ item.customer.id }}">{{ item.customer.name }}</a>{% else %}<span class="muted">—</span>{% endif %}
         {% if item.payment %}<br><small class="muted">{{ item.payment.amount | money("TRY") }} → {{ item.payment.recipient_name }}</small>{% endif %}
       </td>
-      <td>{{ cause(message) }}<br><small class="muted">{{ "HTTP " ~ message.error_status if message.error_status else message.error_type }}</small></td>
-      <td>{{ message.parked_at | datetime }}<br><small class="muted">{{ t("%d deneme", "%d attempts") | format(message.attempt_count) }}</small></td>
+      <td class="nowrap">
+        {{ cause(message) }}<br>
+        <small class="muted">{{ "HTTP " ~ message.error_status if message.error_status else message.error_type }} · {{ message.parked_at | datetime }}</small>
+      </td>
       {% if has_role("operations") %}
       <td>
-        <div class="row-actions">
+        <div class="row-actions nowrap">
           {% if item.payment %}{{ ui.action_button(item_path ~ "/refund", t("İade et", "Refund"), "danger") }}{% endif %}
           {% if item.can_discard %}{{ ui.action_button(item_path ~ "/discard", t("Sil", "Discard"), "danger") }}{% endif %}
           {{ ui.action_button(item_path ~ "/retry", t("Yeniden dene", "Retry"), "secondary") }}
