@@ -169,6 +169,11 @@ td {
   display: flex;
   justify-content: end;
   gap: 8px;
+}
+.row-actions form {
+  display: block;
+}
+.nowrap {
   white-space: nowrap;
 }
 .key-figures {
