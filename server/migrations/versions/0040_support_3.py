@@ -1,8 +1,11 @@
-"""Reserved."""
+"""Index users by national ID and phone, for the console's search."""
+
+from alembic import op
 
 revision = "0040"
 down_revision = "0039"
 
 
 def upgrade() -> None:
-    pass
+    op.create_index(op.f("ix_users_national_id"), "users", ["national_id"])
+    op.create_index(op.f("ix_users_phone"), "users", ["phone"])

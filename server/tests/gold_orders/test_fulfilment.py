@@ -108,3 +108,23 @@ def test_cancellation_racing_preparation_has_one_winner(bank, client, staff, ord
 
     outcome = (get_order(client, order)["status"], bank.get_balance(gold))
     assert outcome in {("cancelled", "25.00"), ("preparing", "15.00")}
+
+
+def cancel_as_staff(staff, order):
+    return staff.post(f"/staff/gold-orders/{order['id']}/cancel", reason="Not collected")
+
+
+@pytest.mark.parametrize("steps", [[], ["preparing"], ["preparing", "ready"]])
+def test_staff_refund_an_order_at_any_step_before_delivery(bank, client, staff, order, gold, steps):
+    for status in steps:
+        advance_order(staff, order, status)
+
+    run_in_parallel(lambda _: cancel_as_staff(staff, order), range(2))
+
+    assert (get_order(client, order)["status"], bank.get_balance(gold)) == ("cancelled", "25.00")
+
+
+def test_delivered_order_is_not_refunded(staff, ready_order):
+    advance_order(staff, ready_order, "delivered", delivery_code=ready_order["deliveryCode"])
+
+    assert cancel_as_staff(staff, ready_order).status_code == 409

@@ -1,69 +1,69 @@
-from decimal import Decimal
+from urllib.parse import unquote
 
 import pytest
 
-from dev.factories import ID_CARD_SERIAL, generate_national_id, generate_phone
-from kervan.auth.models import Customer, Permission, Role
-from kervan.cards.models import Card, CardKind
+from kervan.auth.models import Customer, Role
 from kervan.common.audit import AuditEvent
-from kervan.common.money import Currency
-from kervan.ledger.models import Account
-from tests.support.bank import run_in_parallel
-from tests.support.staff import StaffClient, get_field_value, get_page_text, sign_in_staff
-
-NEW_COMPANY_PATH = "/staff/customers/new-company"
+from kervan.staff.templating import format_iban, format_phone
+from tests.support import cards, financing
+from tests.support.staff import StaffClient, get_page_text
+from tests.support.support_cases import open_support_case
 
 
-@pytest.fixture
-def staff(bank):
-    return sign_in_staff(bank)
-
-
-@pytest.fixture
-def company_fields():
-    return {
-        "form_id": "form-1",
-        "company_name": "Çınar Gıda A.Ş.",
-        "name": "Işıl Çınar",
-        "national_id": generate_national_id(),
-        "id_card_serial": ID_CARD_SERIAL,
-        "phone": generate_phone(),
-        "transaction_limit": "50.000",
-    }
-
-
-def issue_card(staff, customer, limit="25.000"):
-    path = f"/staff/customers/{customer.id}/credit-cards"
-    return staff.post(path, form_id="form-1", holder_name=customer.name, limit=limit)
-
-
-def list_credit_limits(bank):
-    cards = bank.list_records(Card, Card.kind == CardKind.CREDIT)
-    accounts = bank.list_records(Account, Account.id.in_([card.account_id for card in cards]))
-    return [str(account.credit_limit) for account in accounts]
-
-
-def set_permission(staff, user, account, **fields):
-    return staff.post(f"/staff/customers/admins/{user.id}/permissions/{account.id}", **fields)
-
-
-def get_permissions(bank, user):
-    permissions = bank.list_records(Permission, Permission.user_id == user.id)
-    return {permission.account_id: permission for permission in permissions}
+def search(staff, text):
+    return get_page_text(staff.get("/staff/customers", search_text=text))
 
 
 def test_page_needs_a_session(bank):
     assert StaffClient(bank).get("/staff/customers").headers["location"] == "/staff/sign-in"
 
 
-def test_search_finds_a_customer_by_national_id(bank, staff):
-    individual = bank.create_individual(name="Aranan Kişi")
+@pytest.mark.parametrize("text", ["IŞIL", "ışıl", "isil", "İŞİL", "ozturk  ISIL", "çağ"])
+def test_search_finds_a_name_in_any_casing(bank, staff, individual, text):
     bank.create_individual(name="Başka Kişi")
 
-    text = get_page_text(staff.get("/staff/customers", search_text=individual.user.national_id))
+    page = search(staff, text)
 
-    assert "Aranan Kişi" in text
-    assert "Başka Kişi" not in text
+    assert individual.customer.name in page
+    assert "Başka Kişi" not in page
+
+
+@pytest.mark.parametrize(
+    "get_text",
+    [
+        lambda person: person.user.national_id,
+        lambda person: person.customer.customer_number,
+        lambda person: format_phone(person.user.phone),
+        lambda person: f"+90{person.user.phone}",
+        lambda person: format_iban(person.account.iban).lower(),
+    ],
+)
+def test_search_finds_a_number_as_typed(bank, staff, individual, get_text):
+    bank.create_individual(name="Başka Kişi")
+
+    page = search(staff, get_text(individual))
+
+    assert individual.customer.name in page
+    assert "Başka Kişi" not in page
+
+
+def test_search_finds_a_payment_by_its_reference(bank, staff, individual):
+    transfer = bank.sign_in(individual.user).send_transfer(individual.account, "200.00").json()
+
+    page = search(staff, f" {transfer['reference'].lower()} ")
+
+    assert individual.customer.name in page
+    assert "-200.00 TRY" in page
+
+
+def test_search_finds_a_company_by_a_users_name(bank, staff):
+    company = bank.create_company()
+
+    assert company.customer.name in search(staff, company.users[Role.MAKER].name)
+
+
+def test_search_has_no_wildcards(staff, individual):
+    assert "No customer matches" in search(staff, "%")
 
 
 def test_customer_name_stays_text(bank, staff):
@@ -79,113 +79,56 @@ def test_unknown_customer_gets_an_error_page(staff):
     assert "This record was not found." in get_page_text(response)
 
 
-def test_new_company_gets_the_chosen_accounts(bank, staff, company_fields):
-    staff.follow_redirect(staff.post(NEW_COMPANY_PATH, **company_fields, has_usd_account="true"))
-
-    assert {account.currency for account in bank.list_records(Account)} == {"TRY", "USD"}
-
-
-def test_first_admin_gets_the_typed_limit(bank, staff, company_fields):
-    staff.post(NEW_COMPANY_PATH, **company_fields)
-
-    assert [item.transaction_limit for item in bank.list_records(Permission)] == [Decimal(50_000)]
-
-
-def test_first_admin_signs_in_with_the_password_from_the_sms(bank, staff, company_fields):
-    staff.post(NEW_COMPANY_PATH, **company_fields)
-
-    credentials = {
-        "companyNo": bank.list_records(Customer)[0].customer_number,
-        "identifier": company_fields["national_id"],
-        "password": bank.list_sms(company_fields["phone"])[0].otp_code,
-    }
-    assert bank.client.post("/auth/login", json=credentials).status_code == 200
-
-
-def test_double_submission_creates_one_company(bank, staff, company_fields):
-    run_in_parallel(lambda _: staff.post(NEW_COMPANY_PATH, **company_fields), range(2))
-
-    assert len(bank.list_records(Customer)) == 1
-
-
-def test_invalid_field_keeps_what_was_typed(staff, company_fields):
-    response = staff.post(NEW_COMPANY_PATH, **{**company_fields, "national_id": "12345678901"})
-
-    assert 'name="national_id" required aria-invalid="true"' in response.text
-    assert get_field_value(response, "company_name") == "Çınar Gıda A.Ş."
-
-
-def test_permission_change_leaves_the_other_accounts(bank, staff):
+def test_customer_page_shows_each_kind_of_record(bank, staff):
     company = bank.create_company()
-    admin, dollar_account = company.users[Role.ADMIN], company.accounts[Currency.USD]
-    before = get_permissions(bank, admin)
+    maker = bank.sign_in(company.users[Role.MAKER])
+    maker.send_transfer(company.account, "200.00")
+    records = [
+        cards.create_credit_card(bank, company.customer, "50000.00").last_four_digits,
+        financing.create_loan(bank, company, amount="12000.00").reference,
+        open_support_case(maker).json()["reference"],
+        format_iban(company.account.iban),
+        "transfer.sent",
+    ]
 
-    response = set_permission(
-        staff, admin, company.account, can_initiate="true", transaction_limit="1.250,75"
+    page = get_page_text(staff.get(f"/staff/customers/{company.customer.id}"))
+
+    assert [record for record in records if record not in page] == []
+
+
+def test_audit_trail_names_who_viewed_the_customer(staff, individual):
+    page = get_page_text(staff.get(f"/staff/customers/{individual.customer.id}/audit-trail"))
+
+    assert f"staff.customer_viewed – {staff.user.name}" in page
+
+
+def test_statement_continues_on_an_older_page(bank, staff, individual):
+    for _ in range(50):
+        bank.deposit_cash(individual.account, "1.00")
+    first_page = staff.get(f"/staff/accounts/{individual.account.id}").text
+    cursor = unquote(first_page.split("?cursor=")[1].split('"')[0])
+
+    page = get_page_text(staff.get(f"/staff/accounts/{individual.account.id}", cursor=cursor))
+
+    assert ("+1,000.00 TRY" in page, "+1.00 TRY" in page) == (True, False)
+
+
+def test_contact_details_are_saved_and_the_customer_is_told(bank, staff, individual):
+    path = f"/staff/customers/{individual.customer.id}/contact-details"
+
+    staff.post(path, address="Moda Cad. 12", email=" isil@example.com ", reason="Moved")
+
+    [customer] = bank.list_records(Customer)
+    assert (customer.address, customer.email) == ("Moda Cad. 12", "isil@example.com")
+    assert len(bank.list_notifications(individual.user)) == 1
+
+
+def test_previous_address_stays_in_the_audit_trail(bank, staff, individual):
+    bank.update_record(Customer, individual.customer, address="Eski Sok. 1")
+
+    staff.post(
+        f"/staff/customers/{individual.customer.id}/contact-details", address="Yeni", reason="Moved"
     )
 
-    after = get_permissions(bank, admin)
-    assert "Permissions saved." in get_page_text(staff.follow_redirect(response))
-    assert after[company.account.id].transaction_limit == Decimal("1250.75")
-    assert not after[company.account.id].can_approve
-    assert after[dollar_account.id] == before[dollar_account.id]
-
-
-def test_staff_set_only_an_admins_permissions(bank, staff):
-    company = bank.create_company()
-
-    response = set_permission(
-        staff, company.users[Role.MAKER], company.account, transaction_limit="1"
-    )
-
-    assert response.status_code == 404
-
-
-def test_permission_on_another_companys_account_is_refused(bank, staff):
-    admin = bank.create_company().users[Role.ADMIN]
-
-    response = set_permission(staff, admin, bank.create_company().account, transaction_limit="1")
-
-    assert response.status_code == 404
-
-
-@pytest.mark.parametrize("typed_limit", ["1250.75", "1.250,75 TL", "₺1.250,75", "1,250.75"])
-def test_credit_card_gets_the_typed_limit(bank, staff, typed_limit):
-    staff.follow_redirect(issue_card(staff, bank.create_individual().customer, typed_limit))
-
-    assert list_credit_limits(bank) == ["1250.75"]
-
-
-@pytest.mark.parametrize("typed_limit", ["990,098", "0", "-5", "1e3", " ", "9" * 16])
-def test_unclear_limit_issues_no_card(bank, staff, typed_limit):
-    response = issue_card(staff, bank.create_individual().customer, typed_limit)
-
-    assert (response.status_code, list_credit_limits(bank)) == (422, [])
-
-
-def test_double_submission_issues_one_card(bank, staff):
-    customer = bank.create_individual().customer
-
-    run_in_parallel(lambda _: issue_card(staff, customer), range(2))
-
-    assert list_credit_limits(bank) == ["25000.00"]
-
-
-def test_card_issue_is_audited(bank, staff):
-    issue_card(staff, bank.create_individual().customer)
-
-    [event] = bank.list_records(AuditEvent, AuditEvent.actor_id == staff.user.id)
-    assert (event.action, event.details["amount"]) == ("card.issued", "25000.00")
-
-
-def test_invalid_field_names_its_expected_format(staff, company_fields):
-    response = staff.post(NEW_COMPANY_PATH, **{**company_fields, "phone": "212"})
-
-    assert "Enter the mobile number as 05XX XXX XX XX." in get_page_text(response)
-
-
-def test_credit_card_account_is_labelled(bank, staff):
-    customer = bank.create_individual().customer
-    issue_card(staff, customer)
-
-    assert "Credit card account TR" in get_page_text(staff.get(f"/staff/customers/{customer.id}"))
+    [event] = bank.list_records(AuditEvent, AuditEvent.action == "customer.contact_changed")
+    assert event.details["previous_address"] == "Eski Sok. 1"

@@ -1,4 +1,4 @@
-"""What staff do with an order: prepare it, and hand it over against the delivery code."""
+"""What staff do with an order: prepare it, hand it over against the delivery code, or cancel it."""
 
 from collections.abc import Sequence
 
@@ -8,10 +8,12 @@ from kervan.common.audit import record_audit_event
 from kervan.common.database.paging import PageRequest, fetch_page
 from kervan.common.database.transaction import Transaction
 from kervan.common.errors import NotFoundError
+from kervan.common.money import localize_money
 from kervan.common.text import LocalizedText
 from kervan.gold_orders.delivery_codes import verify_delivery_code
 from kervan.gold_orders.errors import GoldOrderStatusError
 from kervan.gold_orders.models import OPEN_STATUSES, GoldOrder, GoldOrderStatus
+from kervan.gold_orders.service import refund_order
 from kervan.notifications.models import NotificationTarget
 from kervan.notifications.sending import Notice, notify_users
 
@@ -42,6 +44,11 @@ BODIES = {
         tr="{grams} gr külçe altınınız teslim edildi.", en="You received your {grams} g of gold."
     ),
 }
+CANCELLED_TITLE = LocalizedText(tr="Siparişiniz iptal edildi", en="Your order was cancelled")
+CANCELLED_BODY = LocalizedText(
+    tr="Külçe altın siparişinizi iptal ettik ve ödediğiniz {amount} tutarını iade ettik.",
+    en="We cancelled your order for gold bars and refunded the {amount} that you paid.",
+)
 
 
 def list_orders(
@@ -87,6 +94,26 @@ def advance_order(
     )
     body = BODIES[status].fill_template(grams=str(order.bar_grams * order.quantity))
     notice = Notice(TITLES[status], body, NotificationTarget.GOLD_ORDER, order.id)
+    notify_users(transaction, [order.user_id], notice)
+
+
+def cancel_open_order(
+    transaction: Transaction, staff_user_id: str, order_id: str, reason: str
+) -> None:
+    order = transaction.get_record(GoldOrder, order_id, lock=True)
+    if order.status not in OPEN_STATUSES:
+        raise GoldOrderStatusError(f"order_id={order_id} has status={order.status}")
+    refund_order(transaction, order)
+    record_audit_event(
+        transaction,
+        "gold_order.cancelled",
+        actor_id=staff_user_id,
+        customer_id=order.customer_id,
+        subject_id=order.id,
+        details={"amount": str(order.amount), "currency": order.currency, "staff_reason": reason},
+    )
+    body = CANCELLED_BODY.fill_template(amount=localize_money(order.amount, order.currency))
+    notice = Notice(CANCELLED_TITLE, body, NotificationTarget.GOLD_ORDER, order.id)
     notify_users(transaction, [order.user_id], notice)
 
 

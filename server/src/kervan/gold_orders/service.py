@@ -83,22 +83,26 @@ def place_order(transaction: Transaction, actor: Actor, draft: GoldOrder) -> Gol
 
 
 def cancel_order(transaction: Transaction, actor: Actor, order_id: str) -> GoldOrderResponse:
-    """Refund exactly what was paid, whatever the price of gold is now."""
     order = lock_visible_order(transaction, actor, order_id)
     if not can_manage_order(actor, order):
         raise ForbiddenError(f"user_id={actor.user_id} cannot cancel order_id={order_id}")
     if order.status is not GoldOrderStatus.PLACED:
         raise GoldOrderStatusError(f"order_id={order_id} has status={order.status}")
+    order = refund_order(transaction, order)
+    _record_action(transaction, actor, order)
+    return describe_order(actor, order)
+
+
+def refund_order(transaction: Transaction, order: GoldOrder) -> GoldOrder:
+    """Cancel a locked, open order, and refund what was paid, whatever gold costs now."""
     if order.card_id:
         refund_purchase(transaction, str(order.payment_id))
     else:
         reverse_journal_entry(transaction, str(order.payment_id))
         release_limit(transaction, order.id)
-    order = transaction.update_record(
+    return transaction.update_record(
         GoldOrder, order, status=GoldOrderStatus.CANCELLED, cancelled_at=transaction.now
     )
-    _record_action(transaction, actor, order)
-    return describe_order(actor, order)
 
 
 def _lock_placeable_draft(transaction: Transaction, actor: Actor, draft_id: str) -> GoldOrder:

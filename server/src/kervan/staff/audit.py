@@ -1,5 +1,8 @@
+from typing import Any
+
 from kervan.common.audit import record_audit_event
 from kervan.common.database.transaction import Transaction
+from kervan.staff.approvals.kinds import Decision
 from kervan.staff.models import StaffUser
 
 
@@ -19,4 +22,19 @@ def record_staff_action(
         customer_id=customer_id,
         subject_id=subject_id,
         details=details,
+    )
+
+
+def record_decision(
+    transaction: Transaction, decision: Decision[Any], action: str, subject_id: str, **details: str
+) -> None:
+    """Record what an approved request changed, as the action of its approver."""
+    approval = decision.approval
+    record_staff_action(
+        transaction,
+        decision.decider,
+        action,
+        subject_id,
+        customer_id=approval.customer_id,
+        details={"approval_id": approval.id, "staff_reason": approval.reason, **details},
     )

@@ -30,6 +30,7 @@ ResultT = TypeVar("ResultT")
 FormT = TypeVar("FormT", bound=BaseModel)
 
 ROOT_PATH = "/staff"
+CUSTOMERS_PATH = f"{ROOT_PATH}/customers"
 APPROVALS_PATH = f"{ROOT_PATH}/approvals"
 SESSION_COOKIE = "staff_session"
 LANGUAGE_COOKIE = "staff_language"

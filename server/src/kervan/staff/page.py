@@ -1,4 +1,4 @@
-from collections.abc import Collection
+from collections.abc import Collection, Sequence
 from dataclasses import dataclass
 
 from fastapi import APIRouter
@@ -19,6 +19,8 @@ class StaffPage:
 
     title: LocalizedText
     router: PageRouter
+    # For actions that need other roles, and for pages below this one. They are matched first.
+    other_routers: Sequence[PageRouter] = ()
 
     @property
     def path(self) -> str:

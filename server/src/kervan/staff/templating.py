@@ -2,6 +2,7 @@
 
 from collections.abc import Callable
 from datetime import date, datetime
+from decimal import Decimal
 from functools import cache, partial
 from pathlib import Path
 from textwrap import wrap
@@ -17,15 +18,21 @@ from kervan.common.text import Language, LocalizedText
 TEMPLATES_DIRECTORY = Path(__file__).parent / "templates"
 
 
+def format_date(day: date, language: Language) -> str:
+    local_day = day.astimezone(ISTANBUL) if isinstance(day, datetime) else day
+    return local_day.strftime("%d.%m.%Y" if language is Language.TR else "%d/%m/%Y")
+
+
+def format_iban(iban: str) -> str:
+    return " ".join(wrap(iban, 4))
+
+
+def format_phone(phone: str) -> str:
+    return f"0{phone[:3]} {phone[3:6]} {phone[6:8]} {phone[8:]}"
+
+
 @cache
 def get_environment(language: Language) -> Environment:
-    date_format = "%d.%m.%Y" if language is Language.TR else "%d/%m/%Y"
-
-    def format_date(day: date) -> str:
-        return (day.astimezone(ISTANBUL) if isinstance(day, datetime) else day).strftime(
-            date_format
-        )
-
     def format_time(moment: datetime) -> str:
         return moment.astimezone(ISTANBUL).strftime("%H:%M")
 
@@ -43,11 +50,12 @@ def get_environment(language: Language) -> Environment:
     filters: dict[str, Callable[..., Any]] = {
         "money": partial(format_money, language=language),
         "number": lambda amount: format_money(amount, Currency.TRY, language).split()[0],
-        "date": format_date,
+        "decimal": Decimal,
+        "date": partial(format_date, language=language),
         "time": format_time,
-        "datetime": lambda moment: f"{format_date(moment)} {format_time(moment)}",
-        "iban": lambda iban: " ".join(wrap(iban, 4)),
-        "phone": lambda phone: f"0{phone[:3]} {phone[3:6]} {phone[6:8]} {phone[8:]}",
+        "datetime": lambda moment: f"{format_date(moment, language)} {format_time(moment)}",
+        "iban": format_iban,
+        "phone": format_phone,
     }
     environment.filters.update(filters)
     environment.globals.update(

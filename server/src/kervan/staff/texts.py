@@ -41,6 +41,13 @@ INVALID_FIELD_TEXTS = {
         "Oranı 3,49 biçiminde yazın. En fazla %20 olabilir.",
         "Enter the rate as 3.49. It can be at most 20%.",
     ),
+    "tax_number": LocalizedText(
+        "10 haneli vergi numarasını kontrol edin.", "Check the 10-digit tax number."
+    ),
+    "email": LocalizedText(
+        "E-postayı ad@ornek.com biçiminde yazın.", "Enter the e-mail as name@example.com."
+    ),
+    "amount": INVALID_AMOUNT,
     "otp_code": INVALID_CODE,
     "delivery_code": INVALID_CODE,
     "transaction_limit": INVALID_AMOUNT,

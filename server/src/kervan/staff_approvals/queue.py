@@ -96,5 +96,5 @@ def _record_event(
         actor_id=actor_id,
         customer_id=approval.customer_id,
         subject_id=approval.id,
-        details={"kind": approval.kind, "reason": approval.reason},
+        details={"kind": approval.kind, "staff_reason": approval.reason},
     )

@@ -1,11 +1,26 @@
-from tests.staff.role_cases import EVERYONE, WORKING
+from tests.staff.role_cases import AUDITOR, EVERYONE, ONBOARDING, SUPPORT
 
 ROLE_CASES = {
     "GET /staff/customers": EVERYONE,
-    "GET /staff/customers/new-company": EVERYONE,
-    "POST /staff/customers/new-company": WORKING,
-    "GET /staff/customers/admins/{id}": EVERYONE,
-    "POST /staff/customers/admins/{id}/permissions/{account_id}": WORKING,
     "GET /staff/customers/{id}": EVERYONE,
-    "POST /staff/customers/{id}/credit-cards": WORKING,
+    "GET /staff/customers/{id}/audit-trail": EVERYONE,
+    "GET /staff/customers/{id}/contact-details": SUPPORT | ONBOARDING | AUDITOR,
+    "POST /staff/customers/{id}/contact-details": SUPPORT | ONBOARDING,
+    "GET /staff/customers/new-individual": ONBOARDING | AUDITOR,
+    "POST /staff/customers/new-individual": ONBOARDING,
+    "GET /staff/customers/new-company": ONBOARDING | AUDITOR,
+    "POST /staff/customers/new-company": ONBOARDING,
+    "GET /staff/customers/{id}/new-admin": ONBOARDING | AUDITOR,
+    "POST /staff/customers/{id}/new-admin": ONBOARDING,
+    "GET /staff/customers/admins/{id}": ONBOARDING | AUDITOR,
+    "POST /staff/customers/admins/{id}/permissions/{account_id}": ONBOARDING,
+    "GET /staff/users/{id}": EVERYONE,
+    "POST /staff/users/{id}/access": SUPPORT,
+    "POST /staff/users/{id}/reopening": SUPPORT,
+    "POST /staff/users/{id}/phone": SUPPORT,
+    "GET /staff/accounts/{id}": EVERYONE,
+    "POST /staff/accounts/{id}/holds": SUPPORT,
+    "POST /staff/accounts/{id}/holds/{hold_id}/release": SUPPORT,
+    "GET /staff/entries/{id}": EVERYONE,
+    "POST /staff/entries/{id}/correction": SUPPORT,
 }

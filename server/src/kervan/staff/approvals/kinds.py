@@ -1,11 +1,12 @@
 """What defines a kind of request. `kervan.internal_api` lists every kind."""
 
 from collections.abc import Awaitable, Callable, Mapping, Sequence
-from dataclasses import dataclass, field
+from dataclasses import dataclass, field, replace
 from typing import Any, Generic, TypeVar
 
 from pydantic import BaseModel
 
+from kervan.auth.passwords import TemporaryPassword, generate_temporary_password
 from kervan.common.database.transaction import Transaction
 from kervan.common.services import Services
 from kervan.common.text import LocalizedText
@@ -70,3 +71,15 @@ class ApprovalKind(Generic[PayloadT]):
 
     def read_payload(self, approval: StaffApproval) -> PayloadT:
         return self.payload_type.model_validate(approval.payload, by_alias=False, by_name=True)
+
+
+async def prepare_temporary_password(services: Services, _: Decision[Any]) -> TemporaryPassword:
+    return await generate_temporary_password(services)
+
+
+def set_approval_customer(
+    transaction: Transaction, decision: Decision[PayloadT], customer_id: str
+) -> Decision[PayloadT]:
+    """Link a request to the customer that it has just created."""
+    approval = transaction.update_record(StaffApproval, decision.approval, customer_id=customer_id)
+    return replace(decision, approval=approval)

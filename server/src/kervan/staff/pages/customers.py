@@ -1,98 +1,75 @@
 from typing import Annotated
 
-from anyio import to_thread
 from fastapi import Query, Response
 
-from kervan.auth.passwords import generate_temporary_password
-from kervan.cards.models import CardKind
 from kervan.common.database.paging import PageRequest
-from kervan.common.schemas import Id, PathId
+from kervan.common.schemas import Id, PathId, normalize_line
 from kervan.common.text import LocalizedText
-from kervan.gateways.cards import CardIssueRequest
 from kervan.staff import customers
-from kervan.staff.console import SignedInStaff
+from kervan.staff.console import CUSTOMERS_PATH, SignedInStaff
+from kervan.staff.models import StaffRole
 from kervan.staff.page import StaffPage
+from kervan.staff.pages import accounts, customer_setup, entries, users
 from kervan.staff.policy import WORKING_ROLES
 from kervan.staff.routing import create_page_router
+from kervan.staff.support import contact_details
+from kervan.staff.support.search import search_customers
 
-PATH = "/staff/customers"
-
-COMPANY_CREATED = LocalizedText(
-    "Şirket oluşturuldu. Yöneticinin geçici şifresi SMS ile gönderildi.",
-    "Company created. The admin's temporary password was sent by SMS.",
+MAX_SEARCH_LENGTH = 100
+DETAILS_SAVED = LocalizedText(
+    "Bilgiler kaydedildi ve müşteriye bildirildi.", "Details saved. The customer was notified."
 )
-PERMISSION_SAVED = LocalizedText("Yetkiler kaydedildi.", "Permissions saved.")
-CARD_ISSUED = LocalizedText("Kredi kartı tanımlandı.", "Credit card issued.")
-ERROR_TEXTS = {
-    "conflict": LocalizedText(
-        "Bu form zaten kaydedildi; yeniden göndermenize gerek yok.",
-        "This form was already saved; there is no need to send it again.",
-    )
-}
 
-router = create_page_router(PATH, *WORKING_ROLES)
-PAGE = StaffPage(LocalizedText("Müşteriler", "Customers"), router)
+router = create_page_router(CUSTOMERS_PATH, *WORKING_ROLES)
+contact_router = create_page_router(CUSTOMERS_PATH, StaffRole.SUPPORT, StaffRole.ONBOARDING)
+PAGE = StaffPage(
+    LocalizedText("Müşteriler", "Customers"),
+    router,
+    [customer_setup.router, contact_router, *users.ROUTERS, *accounts.ROUTERS, *entries.ROUTERS],
+)
 
 
 @router.get("")
 async def show_customers(
     staff: SignedInStaff,
-    search_text: Annotated[str, Query(max_length=64)] = "",
+    search_text: Annotated[str, Query(max_length=MAX_SEARCH_LENGTH)] = "",
     cursor: Id | None = None,
 ) -> Response:
-    items, next_cursor = await staff.services.run_in_transaction(
-        customers.list_customers, search_text, PageRequest(cursor=cursor)
+    search_text = normalize_line(search_text)
+    result = await staff.services.run_in_transaction(
+        search_customers, search_text, PageRequest(cursor=cursor)
     )
-    return staff.render_page(
-        "customers/list.html", customers=items, next_cursor=next_cursor, search_text=search_text
-    )
-
-
-@router.get("/new-company")
-async def show_company_form(staff: SignedInStaff) -> Response:
-    return staff.render_page("customers/new_company.html")
-
-
-@router.post("/new-company")
-async def create_company(staff: SignedInStaff) -> Response:
-    with staff.capture_errors(ERROR_TEXTS):
-        form = staff.parse_form(customers.CompanyForm)
-        temporary = await generate_temporary_password(staff.services)
-        company = await staff.run_action(customers.create_company, form, temporary)
-        return staff.redirect_to(f"{PATH}/{company.id}", COMPANY_CREATED)
-    return await show_company_form(staff)
-
-
-@router.get("/admins/{id}")
-async def show_admin(user_id: PathId, staff: SignedInStaff) -> Response:
-    overview = await staff.services.run_in_transaction(customers.get_admin_overview, user_id)
-    return staff.render_page("customers/admin.html", overview=overview)
-
-
-@router.post("/admins/{id}/permissions/{account_id}")
-async def set_admin_permission(user_id: PathId, account_id: Id, staff: SignedInStaff) -> Response:
-    with staff.capture_errors():
-        form = staff.parse_form(customers.PermissionForm)
-        await staff.run_action(customers.set_admin_permission, user_id, account_id, form)
-        return staff.redirect_to(f"{PATH}/admins/{user_id}", PERMISSION_SAVED)
-    return await show_admin(user_id, staff)
+    return staff.render_page("customers/list.html", result=result, search_text=search_text)
 
 
 @router.get("/{id}")
 async def show_customer(customer_id: PathId, staff: SignedInStaff) -> Response:
     overview = await staff.run_action(customers.view_customer, customer_id)
-    return staff.render_page("customers/detail.html", overview=overview)
+    return staff.render_page(
+        "customers/detail.html", overview=overview, kinds=staff.get_approval_kinds()
+    )
 
 
-@router.post("/{id}/credit-cards")
-async def issue_credit_card(customer_id: PathId, staff: SignedInStaff) -> Response:
-    await staff.services.run_in_transaction(customers.get_customer, customer_id)
-    with staff.capture_errors(ERROR_TEXTS):
-        form = staff.parse_form(customers.CreditCardForm)
-        request = CardIssueRequest(
-            reference=form.form_id, kind=CardKind.CREDIT, holder_name=form.holder_name
-        )
-        issued = await to_thread.run_sync(staff.services.gateways.cards.issue_card, request)
-        await staff.run_action(customers.record_credit_card, customer_id, form, issued)
-        return staff.redirect_to(f"{PATH}/{customer_id}", CARD_ISSUED)
-    return await show_customer(customer_id, staff)
+@router.get("/{id}/audit-trail")
+async def show_audit_trail(
+    customer_id: PathId, staff: SignedInStaff, cursor: Id | None = None
+) -> Response:
+    customer, trail = await staff.run_action(
+        customers.view_audit_trail, customer_id, PageRequest(cursor=cursor)
+    )
+    return staff.render_page("customers/audit_trail.html", customer=customer, trail=trail)
+
+
+@contact_router.get("/{id}/contact-details")
+async def show_contact_form(customer_id: PathId, staff: SignedInStaff) -> Response:
+    customer = await staff.run_action(customers.view_customer_record, customer_id)
+    return staff.render_page("customers/contact_details.html", customer=customer)
+
+
+@contact_router.post("/{id}/contact-details")
+async def save_contact_details(customer_id: PathId, staff: SignedInStaff) -> Response:
+    with staff.capture_errors():
+        form = staff.parse_form(contact_details.ContactForm)
+        await staff.run_action(contact_details.update_contact_details, customer_id, form)
+        return staff.redirect_to(f"{CUSTOMERS_PATH}/{customer_id}", DETAILS_SAVED)
+    return await show_contact_form(customer_id, staff)

@@ -12,6 +12,7 @@ from kervan.common.text import LocalizedText
 from kervan.gold_orders import fulfilment
 from kervan.gold_orders.models import GoldOrderStatus
 from kervan.staff.console import SignedInStaff
+from kervan.staff.forms import ReasonForm
 from kervan.staff.models import StaffRole
 from kervan.staff.page import StaffPage
 from kervan.staff.routing import create_page_router
@@ -20,6 +21,9 @@ PATH = "/staff/gold-orders"
 
 ORDER_UPDATED = LocalizedText(
     "Sipariş güncellendi ve müşteriye bildirildi.", "Order updated. The customer was notified."
+)
+ORDER_CANCELLED = LocalizedText(
+    "Sipariş iptal edildi ve ödeme iade edildi.", "Order cancelled. The payment was refunded."
 )
 ERROR_TEXTS = {
     "gold_order_status_changed": LocalizedText(
@@ -42,7 +46,7 @@ class AdvanceForm(BaseModel):
     delivery_code: Annotated[SixDigits, BeforeValidator(lambda text: "".join(text.split()))] = ""
 
 
-router = create_page_router(PATH, StaffRole.OPERATIONS)
+router = create_page_router(PATH, StaffRole.OPERATIONS, StaffRole.SUPPORT)
 PAGE = StaffPage(LocalizedText("Altın siparişleri", "Gold orders"), router)
 
 
@@ -76,4 +80,15 @@ async def advance_gold_order(order_id: PathId, staff: SignedInStaff) -> Response
             fulfilment.advance_order, staff.user.id, order_id, form.status, form.delivery_code
         )
         return staff.redirect_to(f"{PATH}/{order_id}", ORDER_UPDATED)
+    return await show_gold_order(order_id, staff)
+
+
+@router.post("/{id}/cancel")
+async def cancel_gold_order(order_id: PathId, staff: SignedInStaff) -> Response:
+    with staff.capture_errors(ERROR_TEXTS):
+        reason = staff.parse_form(ReasonForm).reason
+        await staff.services.run_in_transaction(
+            fulfilment.cancel_open_order, staff.user.id, order_id, reason
+        )
+        return staff.redirect_to(f"{PATH}/{order_id}", ORDER_CANCELLED)
     return await show_gold_order(order_id, staff)

@@ -254,3 +254,9 @@ iframe {
     grid-template-columns: minmax(0, 3fr) minmax(0, 2fr);
   }
 }
+.nowrap {
+  white-space: nowrap;
+}
+.card.narrow {
+  max-width: 560px;
+}

@@ -6,7 +6,7 @@
     {{ ui.brand() }}
     <nav aria-label="{{ t('Sayfalar', 'Pages') }}">
       {% for item in menu_items %}
-      <a href="{{ item.path }}" {% if path.startswith(item.path) %}aria-current="page"{% endif %}>{{ item.title }}</a>
+      <a href="{{ item.path }}" {% if (section_path | default(path) ~ '/').startswith(item.path ~ '/') %}aria-current="page"{% endif %}>{{ item.title }}</a>
       {% endfor %}
     </nav>
     <footer>

@@ -63,6 +63,20 @@ name="{{ name }}"{{ " required" if required }}{% if name in form.field_errors %}
 <button class="button {{ variant }}">{{ label }}</button>
 {% endmacro %}
 
+{% macro submit_for_approval(variant="primary") %}
+{{ submit(t("Onaya gönder", "Send for approval"), variant) }}
+{% endmacro %}
+
+{# One of several buttons of a form, which then submits `intent`. #}
+{% macro intent_button(intent, label, variant) %}
+<button class="button {{ variant }}" name="intent" value="{{ intent }}">{{ label }}</button>
+{% endmacro %}
+
+{# A textarea, so that Enter does not press the form's first button. #}
+{% macro reason_field(form) %}
+{{ textarea(form, "reason", t("Gerekçe", "Reason"), hint=t("Denetim kaydına yazılır; müşteri görmez.", "Goes into the audit trail. The customer does not see it.")) }}
+{% endmacro %}
+
 {% macro action_button(action, label, variant="primary") %}
 {% call(_) form(action) %}{{ submit(label, variant) }}{% endcall %}
 {% endmacro %}
@@ -109,9 +123,9 @@ name="{{ name }}"{{ " required" if required }}{% if name in form.field_errors %}
 <div class="empty"><strong>{{ title }}</strong><p class="muted">{{ hint }}</p></div>
 {% endmacro %}
 
-{% macro next_page(cursor, query={}) %}
+{% macro next_page(cursor, query={}, path="") %}
 {% if cursor %}
-<a class="button secondary" href="?{{ dict(query, cursor=cursor) | urlencode }}">{{ t("Daha eski kayıtlar", "Older records") }}</a>
+<a class="button secondary" href="{{ path }}?{{ dict(query, cursor=cursor) | urlencode }}">{{ t("Daha eski kayıtlar", "Older records") }}</a>
 {% endif %}
 {% endmacro %}
 

@@ -13,3 +13,82 @@
 }[account.currency] -}}
 {% endif %}
 {%- endmacro %}
+
+{% set role_names = {
+  "admin": t("Yönetici", "Admin"),
+  "maker": t("Hazırlayan", "Maker"),
+  "approver": t("Onaylayan", "Approver"),
+  "viewer": t("İzleyici", "Viewer"),
+} %}
+
+{% macro posting_kind(kind) -%}
+{{ {
+  "havale": "Havale",
+  "eft": "EFT",
+  "fast": "FAST",
+  "fee": t("Ücret", "Fee"),
+  "tax": t("Vergi", "Tax"),
+  "reversal": t("İade", "Reversal"),
+  "cash_deposit": t("Para yatırma", "Cash deposit"),
+  "cash_withdrawal": t("Para çekme", "Cash withdrawal"),
+  "card_purchase": t("Kart harcaması", "Card purchase"),
+  "card_refund": t("Kart iadesi", "Card refund"),
+  "card_payment": t("Kart borcu ödemesi", "Credit card payment"),
+  "qr_payment": t("Karekodla ödeme", "QR payment"),
+  "fx_trade": t("Alım satım", "Trade"),
+  "gold_order": t("Fiziki altın", "Physical gold"),
+  "participation_deposit": t("Katılma hesabına yatırma", "Participation deposit"),
+  "participation_withdrawal": t("Katılma hesabından çekme", "Participation withdrawal"),
+  "participation_loss": t("Zarar payı", "Share of loss"),
+  "profit_share": t("Kâr payı", "Profit share"),
+  "financing": t("Finansman", "Financing"),
+  "loan_repayment": t("Taksit ödemesi", "Installment payment"),
+}.get(kind, t("Diğer işlem", "Other transaction")) }}
+{%- endmacro %}
+
+{# An action without a name of its own gets its noun's. #}
+{% macro audit_action(action) -%}
+{% set names = {
+  "access": t("Erişim işlemi", "Access"),
+  "access.blocked": t("Erişim kapatıldı", "Access blocked"),
+  "access.unblocked": t("Erişim açıldı", "Access unblocked"),
+  "access.sessions_ended": t("Oturumlar kapatıldı", "Sessions ended"),
+  "access.lock_cleared": t("Giriş kilidi kaldırıldı", "Sign-in lock cleared"),
+  "access.phone_changed": t("Telefon değiştirildi", "Phone changed"),
+  "account": t("Hesap işlemi", "Account"),
+  "account.hold_placed": t("Bloke kondu", "Hold placed"),
+  "account.hold_released": t("Bloke kaldırıldı", "Hold released"),
+  "account.corrected": t("Düzeltme kaydı", "Correction posted"),
+  "approval": t("Şirket içi onay", "Company approval"),
+  "atm_deposit": t("ATM'den para yatırma", "ATM deposit"),
+  "atm_withdraw": t("ATM'den para çekme", "ATM withdrawal"),
+  "bulk_payment": t("Toplu ödeme", "Bulk payment"),
+  "card": t("Kart işlemi", "Card"),
+  "company": t("Şirket kaydı", "Company record"),
+  "company_user": t("Şirket kullanıcısı", "Company user"),
+  "confirmation": t("Telefonla imza", "Signed on the phone"),
+  "customer": t("Müşteri kaydı", "Customer record"),
+  "device": t("Etkin telefon", "Active phone"),
+  "easy_address": "Kolay Adres",
+  "financing": t("Finansman başvurusu", "Financing application"),
+  "fx_trade": t("Alım satım", "Trade"),
+  "gold_order": t("Altın siparişi", "Gold order"),
+  "loan": t("Finansman", "Financing"),
+  "loan_repayment": t("Taksit ödemesi", "Installment payment"),
+  "participation": t("Katılma hesabı", "Participation account"),
+  "password": t("Şifre işlemi", "Password"),
+  "qr_payment": t("Karekodla ödeme", "QR payment"),
+  "scheduled_transfer": t("Transfer talimatı", "Scheduled transfer"),
+  "security_period": t("Güvenlik süresi", "Security period"),
+  "session": t("Giriş", "Sign-in"),
+  "staff": t("Personel görüntüledi", "Viewed by staff") if action.endswith("viewed") else t("Personel işlemi", "Staff action"),
+  "staff.approval_requested": t("Onay istendi", "Approval requested"),
+  "staff.approval_approved": t("Talep onaylandı", "Request approved"),
+  "staff.approval_rejected": t("Talep reddedildi", "Request rejected"),
+  "staff.approval_withdrawn": t("Talep geri çekildi", "Request withdrawn"),
+  "staff.case_answered": t("Destek talebi yanıtlandı", "Support case answered"),
+  "transfer": "Transfer",
+  "transfer_limit": t("Transfer limiti", "Transfer limit"),
+} %}
+{{- names.get(action) or names.get(action.split(".")[0], t("Diğer işlem", "Other activity")) }}
+{%- endmacro %}

@@ -1,7 +1,7 @@
 {% extends "layout.html" %}
 {% import "gold_orders/status.html" as statuses %}
 {% block title %}{{ order.quantity }} × {{ order.bar_grams }} {{ t("gr külçe altın", "g gold bar") }}{% endblock %}
-{% block subtitle %}{{ order.reference }}{% endblock %}
+{% block subtitle %}<a href="/staff/customers/{{ order.customer_id }}">{{ order.recipient_name }}</a> · {{ order.reference }}{% endblock %}
 {% block actions %}{{ ui.badge(statuses.labels[order.status], statuses.tones[order.status]) }}{% endblock %}
 {% block content %}
 <div class="columns">
@@ -17,7 +17,7 @@
     ]) }}
   {% endcall %}
   <div class="stack">
-    {% if order.status in ("placed", "preparing", "ready") %}
+    {% if order.status in ("placed", "preparing", "ready") and has_role("operations", "support") %}
     {% call ui.card(t("Sıradaki adım", "Next step")) %}
       {% call(form) ui.form("/staff/gold-orders/" ~ order.id) %}
         {% if order.status == "placed" %}
@@ -33,6 +33,13 @@
         {{ ui.field(form, "delivery_code", t("Teslimat kodu", "Delivery code"), hint=t("Alıcının kimliğini kontrol edin ve uygulamasındaki kodu isteyin.", "Check the recipient's ID and ask for the code in their app."), inputmode="numeric", autocomplete="off") }}
         {{ ui.submit(t("Teslim et", "Hand over")) }}
         {% endif %}
+      {% endcall %}
+    {% endcall %}
+    {% call ui.card(t("İptal ve iade", "Cancel and refund")) %}
+      {% call(form) ui.form("/staff/gold-orders/" ~ order.id ~ "/cancel") %}
+        <p class="muted">{{ t("Ödenen tutar, altının bugünkü fiyatına bakılmadan aynen iade edilir.", "Exactly what was paid goes back, whatever gold costs today.") }}</p>
+        {{ ui.reason_field(form) }}
+        {{ ui.submit(t("İptal et ve iade et", "Cancel and refund"), "danger") }}
       {% endcall %}
     {% endcall %}
     {% endif %}

@@ -2,7 +2,6 @@
 {% import "support_cases/parts.html" as parts with context %}
 {% set case, user, posting = overview.case, overview.user, overview.posting %}
 {% set customer_path = "/staff/customers/" ~ case.customer_id %}
-{% macro intent_button(intent, label, variant) %}<button class="button {{ variant }}" name="intent" value="{{ intent }}">{{ label }}</button>{% endmacro %}
 {% block title %}{{ parts.topics[case.topic] }}{% endblock %}
 {% block subtitle %}<a href="/staff/support-cases">{{ t("Destek talepleri", "Support cases") }}</a> · {{ case.reference }}{% endblock %}
 {% block actions %}{{ parts.status_badge(case, overview.now) }}{% endblock %}
@@ -24,12 +23,12 @@
       {{ ui.textarea(form, "message", t("Yanıtınız", "Your reply"), hint=t("Müşteri bu metni uygulamada okur; adınızı görmez.", "The customer reads this in the app, without your name."), maxlength=2000) }}
       <div class="row">
         {% if overview.is_undecided_dispute %}
-        {{ intent_button("uphold", t("Kabul için onaya gönder", "Ask to uphold"), "primary") if not overview.pending_upholding }}
-        {{ intent_button("decline", t("İtirazı reddet", "Decline dispute"), "danger") }}
+        {{ ui.intent_button("uphold", t("Kabul için onaya gönder", "Ask to uphold"), "primary") if not overview.pending_upholding }}
+        {{ ui.intent_button("decline", t("İtirazı reddet", "Decline dispute"), "danger") }}
         {% else %}
-        {{ intent_button("answer", t("Yanıtla ve kapat", "Answer and close") if case.status == "open" else t("Gönder", "Send"), "primary") }}
+        {{ ui.intent_button("answer", t("Yanıtla ve kapat", "Answer and close") if case.status == "open" else t("Gönder", "Send"), "primary") }}
         {% endif %}
-        {{ intent_button("update", t("Gönder, açık kalsın", "Send and keep open"), "secondary") if case.status == "open" }}
+        {{ ui.intent_button("update", t("Gönder, açık kalsın", "Send and keep open"), "secondary") if case.status == "open" }}
       </div>
     {% endcall %}
     {% endif %}

@@ -1,0 +1,37 @@
+"""A correction is the opposite of an entry, and has that entry's id as its `subject_id`."""
+
+from collections.abc import Collection, Sequence
+
+from kervan.common.database.transaction import Transaction
+from kervan.ledger.journal import Line, post_journal_entry
+from kervan.ledger.models import BankAccount, Posting, PostingKind, SubjectType
+
+# A correction does not undo what the core service paid or counted, so these keep their postings.
+EXTERNAL_ACCOUNTS = frozenset({BankAccount.CLEARING, BankAccount.CASH})
+
+
+def post_correction(
+    transaction: Transaction, postings: Sequence[Posting], spared_account_ids: Collection[str] = ()
+) -> str:
+    """Reverse `postings`, one whole entry. The caller has locked its accounts and checked it.
+
+    The bank's corrections account stands in for each external account and `spared_account_ids`.
+    """
+
+    def get_account(posting: Posting) -> str | BankAccount:
+        if posting.bank_account in EXTERNAL_ACCOUNTS or posting.account_id in spared_account_ids:
+            return BankAccount.CORRECTIONS
+        return posting.bank_account or str(posting.account_id)
+
+    lines = [
+        Line(
+            get_account(posting),
+            -posting.amount,
+            posting.currency,
+            PostingKind.REVERSAL,
+            posting.counterparty,
+            posting.description,
+        )
+        for posting in postings
+    ]
+    return post_journal_entry(transaction, SubjectType.CORRECTION, postings[0].entry_id, lines)
