@@ -31,7 +31,13 @@ from kervan.staff.pages import (
 )
 from kervan.staff.rate_changes import RATE_CHANGE
 from kervan.staff.shell import router as staff_shell_router
+from kervan.staff.support.access import ACCESS_REOPENING
+from kervan.staff.support.admin_limits import ADMIN_LIMITS
+from kervan.staff.support.companies import NEW_ADMIN, NEW_COMPANY
+from kervan.staff.support.corrections import CORRECTION
 from kervan.staff.support.disputes import DISPUTE_UPHOLDING
+from kervan.staff.support.individuals import NEW_INDIVIDUAL
+from kervan.staff.support.phones import PHONE_CHANGE
 from kervan.transfers.internal_router import router as transfers_router
 
 # In the order of the console's menu.
@@ -51,8 +57,15 @@ STAFF_PAGES: list[StaffPage] = [
 
 # The changes that a second employee approves.
 APPROVAL_KINDS: list[ApprovalKind[Any]] = [
+    ACCESS_REOPENING,
+    ADMIN_LIMITS,
     COMPANY_CHANGE,
+    CORRECTION,
     DISPUTE_UPHOLDING,
+    NEW_ADMIN,
+    NEW_COMPANY,
+    NEW_INDIVIDUAL,
+    PHONE_CHANGE,
     HOLIDAY_DECLARATION,
     HOLIDAY_REVOCATION,
     RATE_CHANGE,
@@ -65,7 +78,7 @@ ROUTERS: list[APIRouter] = [
     qr_router,
     transfers_router,
     staff_shell_router,
-    *(page.router for page in STAFF_PAGES),
+    *(router for page in STAFF_PAGES for router in (*page.other_routers, page.router)),
 ]
 
 

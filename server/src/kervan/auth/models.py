@@ -50,9 +50,9 @@ class User(Entity, kw_only=True):
     __table_args__ = (UniqueConstraint("customer_id", "national_id"),)
 
     customer_id: Mapped[str] = mapped_column(ForeignKey("customers.id"))
-    national_id: Mapped[str]
+    national_id: Mapped[str] = mapped_column(index=True)
     name: Mapped[TextColumn]
-    phone: Mapped[str]
+    phone: Mapped[str] = mapped_column(index=True)
     # The previous phone, after someone else changed it. Password-reset codes go there until the
     # user signs in on the new one.
     recovery_phone: Mapped[str | None] = mapped_column(default=None)

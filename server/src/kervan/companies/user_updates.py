@@ -85,7 +85,7 @@ def _update_sponsors(
 ) -> None:
     if new.is_confirmed:
         transaction.execute(delete(UserSponsor).where(UserSponsor.user_id == change.subject_id))
-    elif old.is_new or old.phone != new.phone:
+    elif change.requester_id and (old.is_new or old.phone != new.phone):
         statement = insert(UserSponsor).values(
             user_id=change.subject_id, sponsor_id=change.requester_id
         )

@@ -4,30 +4,16 @@ from collections.abc import Collection, Iterable, Sequence
 
 from sqlalchemy import bindparam, delete, select
 
-from kervan.accounts.service import create_account
-from kervan.auth.models import Customer, CustomerKind, Permission, Role, User
-from kervan.auth.passwords import TemporaryPassword, issue_temporary_password
-from kervan.auth.users import create_customer, hash_id_card_serial
+from kervan.auth.models import Permission, Role, User
+from kervan.auth.users import hash_id_card_serial
 from kervan.common.database.transaction import Transaction
 from kervan.common.errors import NotFoundError
-from kervan.common.money import Currency
 from kervan.companies.errors import PhoneInUseError
 from kervan.companies.schemas import NewUserDetails, PermissionGrant
 from kervan.companies.states import restrict_grants
 from kervan.ledger.models import Account, AccountStatus, AccountType
 
 SELECT_USERS = select(User).where(User.customer_id == bindparam("customer_id")).order_by(User.id)
-
-
-def create_company(
-    transaction: Transaction, name: str, admin: NewUserDetails, temporary: TemporaryPassword
-) -> tuple[Customer, User]:
-    """Create a company with its first admin and a TRY account."""
-    company = create_customer(transaction, CustomerKind.CORPORATE, name)
-    user = transaction.insert_record(build_user(transaction, company.id, admin, Role.ADMIN))
-    issue_temporary_password(transaction, user, company.customer_number, temporary)
-    create_account(transaction, company.id, Currency.TRY)
-    return company, user
 
 
 def build_user(

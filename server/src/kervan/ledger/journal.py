@@ -21,6 +21,9 @@ TICK = timedelta(microseconds=1)
 
 UPDATE_BALANCE = update(Account).where(Account.id == bindparam("account_id"))
 SELECT_ENTRY = select(Posting).where(Posting.entry_id == bindparam("entry_id")).order_by(Posting.id)
+SELECT_CORRECTION = select(Posting).where(
+    Posting.subject_id == bindparam("entry_id"), Posting.subject_type == SubjectType.CORRECTION
+)
 
 
 @dataclass(frozen=True, slots=True)
@@ -106,6 +109,10 @@ def post_journal_entry(
 def reverse_journal_entry(transaction: Transaction, entry_id: str) -> str:
     """Post the opposite of an entry. The caller's locked record ensures that it happens once."""
     postings = transaction.fetch_all(SELECT_ENTRY, entry_id=entry_id)
+    lock_accounts(transaction, {item.account_id for item in postings if item.account_id})
+    if correction := transaction.fetch_all(SELECT_CORRECTION, entry_id=entry_id):
+        # The customer was already repaid, so the money goes back to the corrections account.
+        postings = [item for item in (*postings, *correction) if item.bank_account]
     lines = [
         Line(
             posting.bank_account or str(posting.account_id),

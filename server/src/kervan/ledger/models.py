@@ -29,6 +29,8 @@ class BankAccount(StrEnum):
     """The bank's own accounts. They have postings but no row, so nothing locks them."""
 
     CASH = "cash"
+    # What the bank paid or took back in a correction, and has not recovered or passed on.
+    CORRECTIONS = "corrections"
     FEES = "fees"
     TAX = "tax"
     CLEARING = "clearing"
@@ -78,6 +80,8 @@ class SubjectType(StrEnum):
     BULK_PAYMENT = "bulk_payment"
     BRANCH_DEPOSIT = "branch_deposit"
     BRANCH_CASH = "branch_cash"
+    CORRECTION = "correction"
+    STAFF_HOLD = "staff_hold"
 
 
 class HoldStatus(StrEnum):

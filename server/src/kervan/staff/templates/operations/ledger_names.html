@@ -1,5 +1,6 @@
 {% set bank_accounts = {
   "cash": t("Kasa", "Cash"),
+  "corrections": t("Düzeltme hesabı", "Corrections"),
   "fees": t("Ücret gelirleri", "Fee income"),
   "tax": t("Ödenecek vergiler", "Taxes payable"),
   "clearing": t("Bankalararası takas", "Interbank clearing"),
