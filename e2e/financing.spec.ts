@@ -4,11 +4,12 @@ import {
   APPLICATION_FIELDS,
   applyForFinancing,
   approveFinancingInConsole,
+  attachPdf,
   createApplication,
   decideApplications,
 } from "./support/financing";
 import { createCustomer } from "./support/server";
-import { openStaffConsole } from "./support/staff";
+import { openStaffConsole, submitConsoleForm } from "./support/staff";
 
 test("an application approved in the console becomes a loan", async ({ app, browser }) => {
   const customer = await createCustomer();
@@ -44,4 +45,38 @@ test("a rejected application shows its reason", async ({ app }) => {
   await app.pressButton(/İhtiyaç finansmanı/);
 
   await app.expectText("Gelir belgesi eksik");
+});
+
+test("a document chosen in the form reaches the staff page", async ({ app, browser }) => {
+  await app.signIn(await createCustomer());
+  await app.navigate("FinancingForm");
+  await app.fillFields(APPLICATION_FIELDS);
+  await attachPdf(app, /Satıcı faturası/, "fatura-şubat.pdf");
+  await app.pressButton("Devam");
+  await app.pressButton("Başvuruyu gönder");
+  await app.expectText("Başvurunuz alındı");
+  const reference = await app.getText(/^[0-9]{6}-[0-9A-Z]{10}$/).innerText();
+
+  const staffPage = await openStaffConsole(browser);
+  await staffPage.goto("/staff/financing");
+  await staffPage.getByRole("row").filter({ hasText: reference }).getByRole("link").click();
+
+  await expect(staffPage.getByText("fatura-şubat.pdf")).toBeVisible();
+});
+
+test("attaching a requested document ends the request", async ({ app, browser }) => {
+  const customer = await createCustomer();
+  const financingId = await createApplication(customer.customerNo);
+  const staffPage = await openStaffConsole(browser);
+  await staffPage.goto(`/staff/financing/${financingId}`);
+  await submitConsoleForm(staffPage, "/review");
+  await staffPage.locator("[name=kind]").selectOption("income_proof");
+  await submitConsoleForm(staffPage, "/request-document");
+  await app.signIn(customer);
+  await app.navigate("FinancingDetail", { financingId });
+  await app.expectText("şu belge gerekiyor: Gelir belgesi");
+
+  await attachPdf(app, /Gelir belgesi/, "bordro.pdf");
+
+  await expect(app.getText("şu belge gerekiyor")).toHaveCount(0);
 });

@@ -22,9 +22,9 @@ test("an individual repays two installments", async ({ app }) => {
 
   await app.expectText("1–2. taksitler");
   await app.pressButton("Tamam");
-  await app.pressButton(/Finansmanlarım/);
   await app.expectText("2/12 taksit ödendi");
   const { items } = await callApi("GET", "/accounts", undefined, token);
+  // Two installments of 11,401.85, discounted by one and by two months.
   expect(items[0].balance).toBe("8855.32");
 });
 
@@ -56,7 +56,7 @@ test("a saved repayment opens the review of the next installment", async ({ app 
   await app.pressButton("Kaydet");
   await app.pressButton("Tamam");
 
-  await app.pressButton(/Kayıtlı İşlemler/);
+  await app.navigate("SavedTransactions");
   await app
     .getButton(/^İhtiyaç finansmanı/)
     .first()
@@ -75,4 +75,23 @@ test("a viewer sees the schedule and no repay button", async ({ app }) => {
 
   await app.expectText("12. taksit");
   await expect(app.getButton("Taksit öde")).toHaveCount(0);
+});
+
+test("a withdrawal on the first day costs the principal and ends in a closure letter", async ({
+  app,
+}) => {
+  const customer = await createCustomer("120000.00");
+  const loanId = await createLoan(customer.customerNo, { amount: "120000", termMonths: 36 });
+  await app.signIn(customer);
+  await app.navigate("LoanDetail", { loanId });
+
+  await app.pressButton(/Cayma hakkını kullan/);
+  await app.pressButton("Devam");
+  await app.expectText("₺147.379,03");
+  await app.pressButton("Ödemeyi onayla");
+  await app.expectText("Finansmanınız kapandı");
+  await app.pressButton("Tamam");
+  await app.pressButton(/Kapanış yazısı/);
+
+  await app.expectText("cayma hakkını");
 });

@@ -90,3 +90,13 @@ test("signing out erases the amounts", async () => {
 
   expect(screen.getByLabelText("Tutar")).toHaveDisplayValue("100");
 });
+
+test("a result is marked until the one for the new input arrives", async () => {
+  await renderApp({ screen: { name: "Calculators", params: { tab: "financing" } } });
+  await screen.findByText("Vergiler dahil taksit");
+
+  fireEvent.changeText(screen.getByLabelText("Tahsis ücreti"), "0,5");
+
+  expect(screen.getByLabelText("Yeniden hesaplanıyor")).toBeOnTheScreen();
+  await waitFor(() => expect(screen.queryByLabelText("Yeniden hesaplanıyor")).toBeNull());
+});

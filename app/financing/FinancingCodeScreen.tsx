@@ -9,7 +9,8 @@ import { useApi } from "@/lib/services";
 
 export function FinancingCodeScreen({ route }: ScreenProps<"FinancingCode">) {
   const api = useApi();
-  const { financingId } = route.params;
+  const { financingId, collectionAccountId } = route.params;
+  const collection = { collectionAccountId, collectAutomatically: collectionAccountId !== null };
   const path = { id: financingId };
   const offer = useApplication(financingId).data;
 
@@ -19,8 +20,13 @@ export function FinancingCodeScreen({ route }: ScreenProps<"FinancingCode">) {
       id: financingId,
       resultScreen: { name: "FinancingDetail", params: { financingId } },
     },
-    (header, body: OtpProof) =>
-      getData(api.POST("/financing/{id}/accept", { params: { header, path }, body })),
+    (header, proof: OtpProof) =>
+      getData(
+        api.POST("/financing/{id}/accept", {
+          params: { header, path },
+          body: { ...proof, ...collection },
+        }),
+      ),
   );
 
   return (

@@ -7,6 +7,7 @@ import { MoneyButton } from "@/components/MoneyButton";
 import { QueryView } from "@/components/QueryView";
 import { ResultSkeleton } from "@/components/ResultSkeleton";
 import { Screen } from "@/components/Screen";
+import { ApplicationDocuments } from "@/components/financing/ApplicationDocuments";
 import { ApplicationHeader } from "@/components/financing/ApplicationHeader";
 import { ApplicationTerms } from "@/components/financing/ApplicationTerms";
 import { ApplicationTimeline } from "@/components/financing/ApplicationTimeline";
@@ -26,20 +27,21 @@ export function FinancingDetailScreen({ navigation, route }: ScreenProps<"Financ
   function renderMainAction(application: ApplicationDetail) {
     const { status, loanId } = application;
     if (status === "approved") {
-      return canAccept ? (
-        <MoneyButton
-          label={t("financing.detail.accept")}
-          onPress={() => navigation.navigate("FinancingCode", { financingId })}
-        />
-      ) : (
-        <Banner message={t("financing.detail.adminOnly")} />
+      return (
+        <>
+          {!canAccept && <Banner message={t("financing.detail.adminOnly")} />}
+          <Button
+            label={t("financing.contract.read")}
+            onPress={() => navigation.navigate("FinancingContract", { financingId })}
+          />
+        </>
       );
     }
     if (status === "accepted" && loanId) {
       return (
         <Button
           label={t("financing.detail.showLoan")}
-          onPress={() => navigation.navigate("LoanDetail", { loanId })}
+          onPress={() => navigation.popTo("LoanDetail", { loanId })}
         />
       );
     }
@@ -61,13 +63,17 @@ export function FinancingDetailScreen({ navigation, route }: ScreenProps<"Financ
           const isOffer = application.status === "approved";
           const isOpen = isOffer || isUndecided(application);
           const timeline = <ApplicationTimeline application={application} />;
+          const canAttach = canApply && (isOpen || application.status === "accepted");
+          const documents = canAttach && <ApplicationDocuments application={application} />;
           return (
             <>
               <ApplicationHeader application={application} />
+              {isUndecided(application) && documents}
               {/* An offer's terms come first: they are what the button accepts. */}
               {!isOffer && timeline}
               <ApplicationTerms terms={application} />
               {isOpen && <ScheduleSheet schedule={application.schedule} />}
+              {!isUndecided(application) && documents}
               {isOffer && timeline}
               {isOpen && canApply && <WithdrawApplicationButton financingId={financingId} />}
             </>

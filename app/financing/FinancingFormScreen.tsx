@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { useTranslation } from "react-i18next";
 
 import type { ScreenProps } from "@/app/navigation/definitions";
 import { FormDiscardGuard } from "@/components/DiscardGuard";
@@ -7,9 +8,13 @@ import { UnknownOutcome } from "@/components/UnknownOutcome";
 import { ApplicationFields } from "@/components/financing/ApplicationFields";
 import { ApplicationFooter } from "@/components/financing/ApplicationFooter";
 import { ApplicationReview } from "@/components/financing/ApplicationReview";
+import { ArrearsNotice } from "@/components/financing/ArrearsNotice";
+import { DocumentsCard } from "@/components/financing/DocumentsCard";
 import { getData } from "@/lib/api/client";
 import { getErrorField } from "@/lib/api/errors";
 import { usePrimeQuery } from "@/lib/api/useApiQuery";
+import { type Attachment, uploadAttachment } from "@/lib/financing/attachments";
+import type { ApplicationDetail } from "@/lib/financing/queries";
 import {
   type ApplicationFormValues,
   type ApplicationRequest,
@@ -21,19 +26,41 @@ import { useFormat } from "@/lib/i18n/useFormat";
 import { isOutcomeUnknown, useMoneyAction } from "@/lib/moneyActions/useMoneyAction";
 import { showResult, useStepBack } from "@/lib/navigation";
 import { useApi } from "@/lib/services";
+import { showToast } from "@/lib/toast";
 
 export function FinancingFormScreen({ route: { params = {} } }: ScreenProps<"FinancingForm">) {
+  const { t } = useTranslation();
   const { language } = useFormat();
   const api = useApi();
   const primeQuery = usePrimeQuery();
   const form = useApplicationForm(params);
   const [requestInReview, setRequestInReview] = useState<ApplicationRequest | null>(null);
+  const [attachments, setAttachments] = useState<Attachment[]>([]);
 
   function showFieldError(error: unknown) {
     const field = getErrorField(error);
     if (field === undefined || !(field in form.getValues())) return;
     form.setError(field as keyof ApplicationFormValues, { message: getErrorMessage(error) });
     setRequestInReview(null);
+  }
+
+  /** The application stands even if a document fails, which its own screen can add again. */
+  async function attachAndShow(submitted: ApplicationDetail) {
+    let application = submitted;
+    for (const attachment of attachments) {
+      try {
+        application = await uploadAttachment(api, submitted.id, attachment);
+      } catch {
+        showToast(t("financing.documents.uploadFailed"), "negative");
+      }
+    }
+    primeQuery("/financing/{id}", { path: { id: submitted.id } }, application);
+    showResult({ name: "FinancingDetail", params: { financingId: submitted.id } });
+  }
+
+  function removeAttachment(attachment: Attachment) {
+    attachment.discard();
+    setAttachments(attachments.filter((other) => other !== attachment));
   }
 
   const submission = useMoneyAction({
@@ -43,10 +70,7 @@ export function FinancingFormScreen({ route: { params = {} } }: ScreenProps<"Fin
         showFieldError(error);
         throw error;
       }),
-    onSuccess: (application) => {
-      primeQuery("/financing/{id}", { path: { id: application.id } }, application);
-      showResult({ name: "FinancingDetail", params: { financingId: application.id } });
-    },
+    onSuccess: (application) => void attachAndShow(application),
   });
   useStepBack(requestInReview !== null && submission.status === "idle", () =>
     setRequestInReview(null),
@@ -68,7 +92,17 @@ export function FinancingFormScreen({ route: { params = {} } }: ScreenProps<"Fin
       }
     >
       <FormDiscardGuard control={form.control} />
-      <ApplicationFields form={form} />
+      <ArrearsNotice />
+      <ApplicationFields form={form}>
+        <DocumentsCard
+          documents={attachments.map((attachment) => ({
+            ...attachment,
+            onRemove: () => removeAttachment(attachment),
+          }))}
+          emptyHint={t("financing.documents.addLater")}
+          onAttach={(attachment) => setAttachments((others) => [...others, attachment])}
+        />
+      </ApplicationFields>
     </Screen>
   );
 }

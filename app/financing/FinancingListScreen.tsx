@@ -29,10 +29,14 @@ export function FinancingListScreen({ navigation }: ScreenProps<"FinancingList">
           subtitle={formatDate(application.createdAt)}
           value={formatMoney(application.amount, "TRY")}
           valueCaption={
-            <Badge
-              tone={STATUS_APPEARANCES[application.status].tone}
-              label={t(`financing.statuses.${application.status}`)}
-            />
+            application.requestedDocumentKind ? (
+              <Badge tone="warning" label={t("financing.documents.needed")} />
+            ) : (
+              <Badge
+                tone={STATUS_APPEARANCES[application.status].tone}
+                label={t(`financing.statuses.${application.status}`)}
+              />
+            )
           }
           onPress={() => navigation.navigate("FinancingDetail", { financingId: application.id })}
         />

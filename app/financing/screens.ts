@@ -5,7 +5,9 @@ export type FinancingRoutes = {
   FinancingList: undefined;
   FinancingForm: ApplicationPrefill | undefined;
   FinancingDetail: { financingId: string };
-  FinancingCode: { financingId: string };
+  FinancingContract: { financingId: string };
+  /** A null `collectionAccountId` turns collection off; without one, the server chooses. */
+  FinancingCode: { financingId: string; collectionAccountId?: string | null };
 };
 
 export const financingScreens: ScreenDefinition[] = [
@@ -27,6 +29,12 @@ export const financingScreens: ScreenDefinition[] = [
     access: "signedIn",
     title: "financing.detail.title",
     getComponent: () => require("./FinancingDetailScreen").FinancingDetailScreen,
+  },
+  {
+    name: "FinancingContract",
+    access: "signedIn",
+    title: "loans.documents.contract",
+    getComponent: () => require("./FinancingContractScreen").FinancingContractScreen,
   },
   {
     name: "FinancingCode",

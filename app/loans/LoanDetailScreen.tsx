@@ -5,12 +5,15 @@ import type { ScreenProps } from "@/app/navigation/definitions";
 import { AmountHeadline } from "@/components/AmountHeadline";
 import { Banner } from "@/components/Banner";
 import { Card } from "@/components/Card";
+import { ListRow } from "@/components/ListRow";
 import { MoneyButton } from "@/components/MoneyButton";
 import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
 import { SegmentedControl } from "@/components/SegmentedControl";
 import { SkeletonList } from "@/components/Skeleton";
 import { AmountCardSkeleton } from "@/components/accounts/AmountCardSkeleton";
+import { CollectionQuestion } from "@/components/loans/CollectionQuestion";
+import { LoanActions } from "@/components/loans/LoanActions";
 import { LoanProgress } from "@/components/loans/LoanProgress";
 import { LoanTerms } from "@/components/loans/LoanTerms";
 import { NextInstallment } from "@/components/loans/NextInstallment";
@@ -74,6 +77,18 @@ export function LoanDetailScreen({ navigation, route }: ScreenProps<"LoanDetail"
               <Banner tone="warning" message={t("loans.detail.pending")} action={showPending} />
             )}
             {loan.status === "cancelled" && <Banner message={t("loans.detail.cancelled")} />}
+            {loan.isOverdue && <Banner tone="warning" message={t("loans.detail.noLateFee")} />}
+            <CollectionQuestion loans={[loan]} />
+            {loan.status === "active" && <LoanActions loan={loan} />}
+            {loan.status === "repaid" && (
+              <Card flush>
+                <ListRow
+                  icon="ribbon-outline"
+                  title={t("loans.documents.closureLetter")}
+                  onPress={() => navigation.navigate("ClosureLetter", { loanId })}
+                />
+              </Card>
+            )}
             <SegmentedControl
               options={SECTIONS.map((value) => ({ value, label: t(`loans.detail.${value}`) }))}
               value={section}

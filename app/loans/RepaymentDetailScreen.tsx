@@ -13,6 +13,7 @@ import { ResultSkeleton } from "@/components/ResultSkeleton";
 import { Screen } from "@/components/Screen";
 import { ShareableReceipt, ShareReceiptButton } from "@/components/ShareableReceipt";
 import { CancelRepaymentButton } from "@/components/loans/CancelRepaymentButton";
+import { RebateWorking } from "@/components/loans/RebateWorking";
 import { RepaymentDetails } from "@/components/loans/RepaymentDetails";
 import { REPAYMENT_APPEARANCES } from "@/components/loans/appearances";
 import { SaveTransactionButton } from "@/components/saved/SaveTransactionButton";
@@ -24,25 +25,41 @@ export function RepaymentDetailScreen({ navigation, route }: ScreenProps<"Repaym
   const { t } = useTranslation();
   const query = useRepayment(route.params.repaymentId);
   const receiptRef = useRef<View>(null);
+
+  function closeReceipt() {
+    const loanId = route.params.isResult && query.data?.loanId;
+    if (loanId) navigation.popTo("LoanDetail", { loanId });
+    else navigation.goBack();
+  }
+
   const footer = (
     <>
       {query.data && <ReceiptActions repayment={query.data} receiptRef={receiptRef} />}
-      <Button label={t("common.done")} onPress={navigation.goBack} />
+      <Button label={t("common.done")} onPress={closeReceipt} />
     </>
   );
   return (
     <Screen queries={[query]} footer={footer}>
       <QueryView query={query} skeleton={<ResultSkeleton />}>
         {(repayment) => {
-          const { status } = repayment;
+          const { status, kind } = repayment;
+          const hasClosedLoan = status === "paid" && (kind === "payoff" || kind === "withdrawal");
           const appearance = REPAYMENT_APPEARANCES[status];
           return (
             <ShareableReceipt ref={receiptRef}>
-              <ResultHeader title={t(`loans.repayment.headlines.${status}`)} {...appearance}>
+              <ResultHeader
+                title={t(
+                  hasClosedLoan
+                    ? "loans.repayment.closedHeadline"
+                    : `loans.repayment.headlines.${status}`,
+                )}
+                {...appearance}
+              >
                 <LargeAmount amount={repayment.amount} currency="TRY" />
                 <Badge tone={appearance.tone} label={t(`loans.repayment.statuses.${status}`)} />
               </ResultHeader>
               <RepaymentDetails repayment={repayment} />
+              <RebateWorking repayment={repayment} />
             </ShareableReceipt>
           );
         }}

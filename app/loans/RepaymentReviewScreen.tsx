@@ -9,6 +9,7 @@ import { MoneyButton } from "@/components/MoneyButton";
 import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
 import { UnknownOutcome } from "@/components/UnknownOutcome";
+import { RebateWorking } from "@/components/loans/RebateWorking";
 import { RepaymentDetails } from "@/components/loans/RepaymentDetails";
 import { getData } from "@/lib/api/client";
 import { hasErrorCode, isClientError } from "@/lib/api/errors";
@@ -66,7 +67,7 @@ function DraftConfirmation({ draft, onChange, onRenew }: DraftConfirmationProps)
     {
       path: "/loan-repayments/{id}",
       id,
-      resultScreen: { name: "RepaymentDetail", params: { repaymentId: id } },
+      resultScreen: { name: "RepaymentDetail", params: { repaymentId: id, isResult: true } },
     },
     (header) =>
       getData(api.POST("/loan-repayments", { params: { header }, body: { draftId: id } })),
@@ -96,8 +97,17 @@ function DraftConfirmation({ draft, onChange, onRenew }: DraftConfirmationProps)
     <Screen footer={footer}>
       <AmountHeadline label={t("loans.repayment.total")} amount={draft.amount} currency="TRY" />
       {draft.willNeedApproval && (
-        <Banner tone="warning" message={t("loans.repayment.needsApproval")} />
+        <Banner
+          tone="warning"
+          message={[
+            t("loans.repayment.needsApproval"),
+            draft.periodDayCount > 0 && t("loans.early.repricing"),
+          ]
+            .filter(Boolean)
+            .join(" ")}
+        />
       )}
+      <RebateWorking repayment={draft} />
       <RepaymentDetails repayment={draft} />
     </Screen>
   );

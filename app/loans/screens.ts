@@ -4,9 +4,12 @@ import type { RepaymentRequest } from "@/lib/loans/useRepaymentDraft";
 export type LoansRoutes = {
   Loans: undefined;
   LoanDetail: { loanId: string };
-  LoanRepayment: { loanId: string; accountId?: string; installmentCount?: number };
+  LoanRepayment: { loanId: string } & Partial<RepaymentRequest>;
   RepaymentReview: RepaymentRequest;
-  RepaymentDetail: { repaymentId: string };
+  /** `isResult` marks the end of a repayment's flow, from which Done leads to the loan. */
+  RepaymentDetail: { repaymentId: string; isResult?: boolean };
+  LoanCollection: { loanId: string };
+  ClosureLetter: { loanId: string };
 };
 
 export const loansScreens: ScreenDefinition[] = [
@@ -40,5 +43,17 @@ export const loansScreens: ScreenDefinition[] = [
     access: "signedIn",
     title: "loans.repayment.receiptTitle",
     getComponent: () => require("./RepaymentDetailScreen").RepaymentDetailScreen,
+  },
+  {
+    name: "LoanCollection",
+    access: "signedIn",
+    title: "loans.collection.title",
+    getComponent: () => require("./LoanCollectionScreen").LoanCollectionScreen,
+  },
+  {
+    name: "ClosureLetter",
+    access: "signedIn",
+    title: "loans.documents.closureLetter",
+    getComponent: () => require("./ClosureLetterScreen").ClosureLetterScreen,
   },
 ];

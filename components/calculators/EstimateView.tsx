@@ -5,9 +5,12 @@ import { Banner, ErrorBanner } from "@/components/Banner";
 import { AmountCardSkeleton } from "@/components/accounts/AmountCardSkeleton";
 import { isClientError } from "@/lib/api/errors";
 import type { Query } from "@/lib/api/useApiQuery";
+import type { Estimate } from "@/lib/calculators/useEstimates";
+
+import { Recalculating } from "./Recalculating";
 
 interface EstimateViewProps<Data> {
-  query: Query<Data>;
+  query: Query<Data> & Partial<Estimate<Data>>;
   hasInput: boolean;
   children: (data: Data) => ReactNode;
 }
@@ -16,7 +19,11 @@ interface EstimateViewProps<Data> {
 export function EstimateView<Data>({ query, hasInput, children }: EstimateViewProps<Data>) {
   const { t } = useTranslation();
   if (!hasInput) return <Banner tone="textMuted" message={t("calculators.incomplete")} />;
-  if (query.data !== undefined) return children(query.data);
+  if (query.data !== undefined) {
+    return (
+      <Recalculating isActive={query.isCurrent === false}>{children(query.data)}</Recalculating>
+    );
+  }
   if (query.error) {
     const onRetry = isClientError(query.error) ? undefined : query.refresh;
     return <ErrorBanner error={query.error} onRetry={onRetry} />;

@@ -7,7 +7,7 @@ import { Card } from "@/components/Card";
 import { Screen } from "@/components/Screen";
 import { Row, Stack } from "@/components/Stack";
 import { Text } from "@/components/Text";
-import { TextField } from "@/components/TextField";
+import { TextField, type TextFieldProps } from "@/components/TextField";
 import { ProductSelector } from "@/components/financing/ProductSelector";
 import { MAX_MONTHLY_PERCENT, parseMonthlyRate } from "@/lib/calculators/inputs";
 import { selectAmount, useCalculatorStore } from "@/lib/calculators/store";
@@ -68,6 +68,12 @@ export function FinancingCalculator({ header }: { header: ReactNode }) {
             <RateField product={product} />
           </Stack>
         </Row>
+        <PercentField
+          name="financingFeeRateText"
+          label={t("calculators.financing.feeRate")}
+          placeholder="0"
+          hint={t("calculators.financing.feeRateHint")}
+        />
       </Card>
       <FinancingEstimate product={product} />
     </Screen>
@@ -102,19 +108,33 @@ function RateField({ product }: { product: Product }) {
   const publishedRate = usePublishedProfitRate(product, useIsCommercial());
   const rate = publishedRate && formatPercent(publishedRate, RATE_DECIMAL_PLACES);
   const isTyped = text.trim() !== "";
-  const isInvalid = isTyped && parseMonthlyRate(text) === null;
+  return (
+    <PercentField
+      name="financingRateText"
+      label={t("loans.terms.rate")}
+      placeholder={rate?.replace("%", "")}
+      hint={isTyped && rate ? t("calculators.financing.publishedRate", { rate }) : undefined}
+    />
+  );
+}
+
+interface PercentFieldProps extends Pick<TextFieldProps, "label" | "placeholder" | "hint"> {
+  name: "financingRateText" | "financingFeeRateText";
+}
+
+function PercentField({ name, ...props }: PercentFieldProps) {
+  const { t } = useTranslation();
+  const text = useCalculatorStore((inputs) => inputs[name]);
   return (
     <TextField
-      label={t("loans.terms.rate")}
+      {...props}
       inputMode="decimal"
       returnKeyType="done"
-      placeholder={rate?.replace("%", "")}
       trailing={<Text color="textMuted">%</Text>}
       value={text}
-      onChangeText={(value) => useCalculatorStore.setState({ financingRateText: value })}
-      hint={isTyped && rate ? t("calculators.financing.publishedRate", { rate }) : undefined}
+      onChangeText={(value) => useCalculatorStore.setState({ [name]: value })}
       error={
-        isInvalid
+        parseOptionalRate(text) === null
           ? t("calculators.financing.rateInvalid", { maximum: MAX_MONTHLY_PERCENT })
           : undefined
       }
@@ -122,16 +142,21 @@ function RateField({ product }: { product: Product }) {
   );
 }
 
+/** Returns undefined for an empty field, and null for an invalid one. */
+function parseOptionalRate(text: string) {
+  return text.trim() ? parseMonthlyRate(text) : undefined;
+}
+
 function FinancingEstimate({ product }: { product: Product }) {
   const isCommercial = useIsCommercial();
   const inputs = useCalculatorStore();
   const amount = selectAmount(inputs, "financingAmount");
   const termMonths = parseTermMonths(inputs.financingTermText);
-  const rateText = inputs.financingRateText.trim();
-  const monthlyProfitRate = rateText ? parseMonthlyRate(rateText) : undefined;
+  const monthlyProfitRate = parseOptionalRate(inputs.financingRateText);
+  const allocationFeeRate = parseOptionalRate(inputs.financingFeeRateText);
   const input =
-    amount && termMonths && monthlyProfitRate !== null
-      ? { product, amount, termMonths, monthlyProfitRate, isCommercial }
+    amount && termMonths && monthlyProfitRate !== null && allocationFeeRate !== null
+      ? { product, amount, termMonths, monthlyProfitRate, allocationFeeRate, isCommercial }
       : null;
   const estimate = useFinancingEstimate(input);
   return (

@@ -9,6 +9,7 @@ import { SummaryLine } from "@/components/SummaryLine";
 import { ScheduleSheet } from "@/components/loans/ScheduleSheet";
 import type { FinancingEstimate } from "@/lib/calculators/useEstimates";
 import { useFormat } from "@/lib/i18n/useFormat";
+import { Decimal } from "@/utils/money";
 
 import { ScheduleChart } from "./ScheduleChart";
 
@@ -18,7 +19,7 @@ export const FinancingResult = memo(function FinancingResult({
   estimate: FinancingEstimate;
 }) {
   const { t } = useTranslation();
-  const { formatMoney } = useFormat();
+  const { formatMoney, formatPercent } = useFormat();
   const { maxTermMonths, schedule } = estimate;
   return (
     <>
@@ -38,6 +39,16 @@ export const FinancingResult = memo(function FinancingResult({
           <SummaryLine
             label={t("loans.terms.total")}
             value={formatMoney(estimate.totalAmount, "TRY")}
+          />
+          {!new Decimal(estimate.allocationFee).isZero() && (
+            <SummaryLine
+              label={t("calculators.financing.fee")}
+              value={formatMoney(estimate.allocationFee, "TRY")}
+            />
+          )}
+          <SummaryLine
+            label={t("loans.terms.annualCostRate")}
+            value={formatPercent(estimate.annualCostRate)}
           />
         </Stack>
       </Card>

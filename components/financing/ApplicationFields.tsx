@@ -1,3 +1,4 @@
+import type { PropsWithChildren } from "react";
 import { Controller } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
@@ -6,12 +7,18 @@ import { Deferred } from "@/components/Deferred";
 import { FormAmountField, FormIbanField, FormTextField } from "@/components/FormFields";
 import { type ApplicationForm, useIsCommercial } from "@/lib/financing/useApplicationForm";
 
+import { HousingFields } from "./HousingFields";
 import { ProductSelector } from "./ProductSelector";
 import { PurchaseFields } from "./PurchaseFields";
 
 const MAX_SELLER_NAME_LENGTH = 100;
+const MAX_GOODS_DESCRIPTION_LENGTH = 200;
 
-export function ApplicationFields({ form }: { form: ApplicationForm }) {
+/** `children` follow the last field. */
+export function ApplicationFields({
+  form,
+  children,
+}: PropsWithChildren<{ form: ApplicationForm }>) {
   const { t } = useTranslation();
   const isCommercial = useIsCommercial();
   const { control, setFocus } = form;
@@ -22,9 +29,19 @@ export function ApplicationFields({ form }: { form: ApplicationForm }) {
         name="product"
         render={({ field }) => <ProductSelector value={field.value} onChange={field.onChange} />}
       />
+      <HousingFields form={form} />
       <PurchaseFields form={form} />
       <Deferred>
         <Card>
+          <FormTextField
+            isOptional
+            control={control}
+            name="goodsDescription"
+            label={t("financing.form.goods")}
+            maxLength={MAX_GOODS_DESCRIPTION_LENGTH}
+            returnKeyType="next"
+            onSubmitEditing={() => setFocus("sellerIban")}
+          />
           <FormIbanField
             control={control}
             name="sellerIban"
@@ -51,6 +68,7 @@ export function ApplicationFields({ form }: { form: ApplicationForm }) {
             currency="TRY"
           />
         </Card>
+        {children}
       </Deferred>
     </>
   );

@@ -14,14 +14,14 @@ interface ApplicationFooterProps {
 
 export function ApplicationFooter({ form, onContinue }: ApplicationFooterProps) {
   const { t } = useTranslation();
-  const { estimate, limitError } = useFormEstimate(form);
+  const { amount, estimate, limitError } = useFormEstimate(form);
   const submit = form.handleSubmit((values) => {
     if (limitError && estimate.isCurrent) form.setFocus(limitError.field);
     else onContinue(values);
   });
   return (
     <>
-      {!limitError && <InstallmentPreview estimate={estimate} />}
+      {amount !== null && !limitError && <InstallmentPreview estimate={estimate} />}
       <MoneyButton label={t("common.continue")} onPress={submit} />
     </>
   );

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 
+import { Banner } from "@/components/Banner";
 import { LargeAmount } from "@/components/LargeAmount";
 import { ResultHeader } from "@/components/ResultHeader";
 import { Text } from "@/components/Text";
@@ -10,7 +11,7 @@ import { STATUS_APPEARANCES } from "./appearances";
 
 export function ApplicationHeader({ application }: { application: ApplicationDetail }) {
   const { t } = useTranslation();
-  const { formatDate } = useFormat();
+  const { formatDate, formatMoney } = useFormat();
   const { status, offerExpiresAt, sellerPaymentDate, rejectReason } = application;
 
   function getMessage() {
@@ -28,14 +29,26 @@ export function ApplicationHeader({ application }: { application: ApplicationDet
   }
 
   const message = getMessage();
+  const { requestedAmount, requestedTermMonths } = application;
   return (
-    <ResultHeader title={t(`financing.headlines.${status}`)} {...STATUS_APPEARANCES[status]}>
-      <LargeAmount amount={application.amount} currency="TRY" />
-      {message && (
-        <Text variant="secondary" color="textMuted" align="center">
-          {message}
-        </Text>
+    <>
+      <ResultHeader title={t(`financing.headlines.${status}`)} {...STATUS_APPEARANCES[status]}>
+        <LargeAmount amount={application.amount} currency="TRY" />
+        {message && (
+          <Text variant="secondary" color="textMuted" align="center">
+            {message}
+          </Text>
+        )}
+      </ResultHeader>
+      {status === "approved" && requestedAmount !== null && requestedTermMonths !== null && (
+        <Banner
+          tone="warning"
+          message={t("financing.detail.changedOffer", {
+            amount: formatMoney(requestedAmount, "TRY"),
+            term: t("loans.terms.termLength", { count: requestedTermMonths }),
+          })}
+        />
       )}
-    </ResultHeader>
+    </>
   );
 }

@@ -6,8 +6,8 @@ import { MoneyButton } from "@/components/MoneyButton";
 import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
 import { ScheduleSheet } from "@/components/loans/ScheduleSheet";
-import { useFinancingEstimate } from "@/lib/calculators/useEstimates";
 import { type ApplicationRequest, useIsCommercial } from "@/lib/financing/useApplicationForm";
+import { useApplicationEstimate } from "@/lib/financing/useFormEstimate";
 import { useFormat } from "@/lib/i18n/useFormat";
 import type { MoneyAction } from "@/lib/moneyActions/useMoneyAction";
 
@@ -22,15 +22,15 @@ export function ApplicationReview({ request, submission }: ApplicationReviewProp
   const { t } = useTranslation();
   const { formatPercent } = useFormat();
   const isCommercial = useIsCommercial();
-  const { product, amount, termMonths, price } = request;
-  const query = useFinancingEstimate({ product, amount, termMonths, price, isCommercial });
+  const query = useApplicationEstimate(request);
 
   const footer = query.data && (
     <>
       <ErrorBanner error={submission.error} />
       <MoneyButton
         label={t("financing.form.submit")}
-        isLoading={submission.status === "submitting"}
+        // The documents are uploaded after the submission has succeeded.
+        isLoading={submission.status !== "idle"}
         onPress={() => submission.submit(request)}
       />
     </>
@@ -41,6 +41,7 @@ export function ApplicationReview({ request, submission }: ApplicationReviewProp
         {({
           installmentAmountWithTax: installmentAmount,
           totalAmount,
+          annualCostRate,
           monthlyProfitRate,
           schedule,
         }) => (
@@ -59,6 +60,7 @@ export function ApplicationReview({ request, submission }: ApplicationReviewProp
                 isCommercial,
                 installmentAmount,
                 totalAmount,
+                annualCostRate,
                 monthlyProfitRate,
               }}
             />

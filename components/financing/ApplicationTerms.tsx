@@ -5,6 +5,7 @@ import type { Application } from "@/lib/financing/queries";
 import { useFormat } from "@/lib/i18n/useFormat";
 import { getProductName } from "@/lib/loans/names";
 import { formatIban } from "@/utils/iban";
+import { Decimal } from "@/utils/money";
 
 type Terms = Pick<
   Application,
@@ -16,10 +17,12 @@ type Terms = Pick<
   | "monthlyProfitRate"
   | "installmentAmount"
   | "totalAmount"
+  | "annualCostRate"
   | "sellerName"
   | "sellerIban"
   | "income"
-> & { reference?: string };
+> &
+  Partial<Pick<Application, "reference" | "goodsDescription" | "energyClass" | "ownsHome">>;
 
 /** The rows of a review step or an offer. `isBrief` keeps what fits above a keyboard. */
 export function ApplicationTerms({ terms, isBrief }: { terms: Terms; isBrief?: boolean }) {
@@ -37,13 +40,31 @@ export function ApplicationTerms({ terms, isBrief }: { terms: Terms; isBrief?: b
   ];
   if (isBrief) return <DetailList details={[seller, ...costs]} />;
 
+  const { energyClass } = terms;
+  const hasHousingDeclaration =
+    terms.product === "housing" && energyClass !== null && energyClass !== undefined;
   return (
     <DetailList
       title={getProductName(terms, t)}
       details={[
         ...costs,
         { label: t("loans.terms.rate"), value: formatPercent(terms.monthlyProfitRate, 4) },
+        { label: t("loans.terms.annualCostRate"), value: formatPercent(terms.annualCostRate) },
+        { label: t("financing.form.goods"), value: terms.goodsDescription?.trim() },
         { label: t("financing.form.price"), value: formatMoney(terms.price, "TRY") },
+        {
+          label: t("financing.form.downPayment"),
+          value: formatMoney(new Decimal(terms.price).minus(terms.amount).toFixed(2), "TRY"),
+        },
+        {
+          label: t("financing.form.energyClass"),
+          value: hasHousingDeclaration && t(`financing.form.energyClasses.${energyClass}`),
+        },
+        {
+          label: t("financing.form.ownsHome"),
+          value:
+            hasHousingDeclaration && t(`financing.form.ownership.${terms.ownsHome ? "yes" : "no"}`),
+        },
         seller,
         { label: t("financing.form.sellerIban"), value: formatIban(terms.sellerIban) },
         {

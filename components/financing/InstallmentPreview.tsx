@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 import { ErrorBanner } from "@/components/Banner";
 import { Row, Stack } from "@/components/Stack";
 import { Text } from "@/components/Text";
+import { Recalculating } from "@/components/calculators/Recalculating";
 import type { Estimate, FinancingEstimate } from "@/lib/calculators/useEstimates";
 import { useFormat } from "@/lib/i18n/useFormat";
 
@@ -15,17 +16,22 @@ export function InstallmentPreview({ estimate }: { estimate: Estimate<FinancingE
   if (!estimate.data) return null;
   const rate = formatPercent(estimate.data.monthlyProfitRate, 4);
   return (
-    <Row spread accessible aria-live="polite">
-      <Stack style={styles.labels}>
-        <Text variant="label">{t("loans.terms.installment")}</Text>
-        <Text variant="caption" color="textMuted">
-          {t("financing.form.rateWithTax", { rate })}
+    <Recalculating isActive={!estimate.isCurrent}>
+      <Row spread accessible aria-live="polite">
+        <Stack style={styles.labels}>
+          <Text variant="label">{t("loans.terms.installment")}</Text>
+          <Text variant="caption" color="textMuted">
+            {t("financing.form.rateWithTax", { rate })}
+          </Text>
+          <Text variant="caption" color="textMuted">
+            {t("financing.form.annualCost", { rate: formatPercent(estimate.data.annualCostRate) })}
+          </Text>
+        </Stack>
+        <Text variant="figure" tabular>
+          {formatMoney(estimate.data.installmentAmountWithTax, "TRY")}
         </Text>
-      </Stack>
-      <Text variant="figure" tabular>
-        {formatMoney(estimate.data.installmentAmountWithTax, "TRY")}
-      </Text>
-    </Row>
+      </Row>
+    </Recalculating>
   );
 }
 

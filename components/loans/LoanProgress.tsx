@@ -9,12 +9,18 @@ import type { Loan } from "@/lib/loans/queries";
 const STATUS_TONES = {
   overdue: "negative",
   repaid: "positive",
+  withdrawn: "textMuted",
   cancelled: "textMuted",
 } as const;
 
+function getShownStatus(loan: Loan) {
+  if (loan.isOverdue) return "overdue";
+  return loan.isWithdrawn ? "withdrawn" : loan.status;
+}
+
 export function LoanProgress({ loan }: { loan: Loan }) {
   const { t } = useTranslation();
-  const status = loan.isOverdue ? "overdue" : loan.status;
+  const status = getShownStatus(loan);
   const label = t("loans.progress", { paid: loan.paidInstallmentCount, total: loan.termMonths });
   return (
     <Stack gap="sm">

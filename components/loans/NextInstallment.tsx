@@ -5,6 +5,7 @@ import { Text } from "@/components/Text";
 import { useFormat } from "@/lib/i18n/useFormat";
 import type { Loan } from "@/lib/loans/queries";
 
+/** Shows all arrears or, without any, the next installment. */
 export function NextInstallment({ loan }: { loan: Loan }) {
   const { t } = useTranslation();
   const { formatBalance, formatDate } = useFormat();
@@ -12,12 +13,13 @@ export function NextInstallment({ loan }: { loan: Loan }) {
   return (
     <Stack accessible>
       <Text variant="caption" color={loan.isOverdue ? "negative" : "textMuted"}>
-        {t(loan.isOverdue ? "loans.overdueInstallment" : "loans.nextInstallment", {
+        {t(loan.isOverdue ? "loans.arrears" : "loans.nextInstallment", {
+          count: loan.overdueInstallmentCount,
           date: formatDate(loan.nextDue, "dayMonth"),
         })}
       </Text>
       <Text variant="section" tabular>
-        {formatBalance(loan.nextAmount, "TRY")}
+        {formatBalance(loan.isOverdue ? loan.overdueAmount : loan.nextAmount, "TRY")}
       </Text>
     </Stack>
   );

@@ -18,6 +18,10 @@ export function RepaymentDetails({ repayment }: { repayment: Repayment }) {
       details={[
         { label: t("loans.repayment.rejectReason"), value: repayment.rejectReason },
         { label: t("loans.repayment.financing"), value: loan && getProductName(loan, t) },
+        {
+          label: t("loans.repayment.kind"),
+          value: repayment.kind !== "installments" && t(`loans.repayment.kinds.${repayment.kind}`),
+        },
         { label: t("loans.terms.seller"), value: loan?.sellerName },
         { label: t("loans.repayment.installments"), value: getInstallmentRangeName(repayment, t) },
         { label: t("loans.terms.principal"), value: formatMoney(repayment.principal, "TRY") },

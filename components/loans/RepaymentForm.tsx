@@ -8,10 +8,12 @@ import { Banner } from "@/components/Banner";
 import { Card, Divider } from "@/components/Card";
 import { MoneyButton } from "@/components/MoneyButton";
 import { Screen } from "@/components/Screen";
+import { Text } from "@/components/Text";
 import type { Account } from "@/lib/api/types";
 import type { Query } from "@/lib/api/useApiQuery";
 import { useFormat } from "@/lib/i18n/useFormat";
 import type { LoanDetail } from "@/lib/loans/queries";
+import type { RepaymentRequest } from "@/lib/loans/useRepaymentDraft";
 import { Decimal, sumAmounts } from "@/utils/money";
 
 import { InstallmentStepper } from "./InstallmentStepper";
@@ -22,7 +24,7 @@ interface RepaymentFormProps {
   loan: LoanDetail;
   /** At least one. */
   accounts: Account[];
-  prefill: { accountId?: string; installmentCount?: number };
+  prefill: Partial<RepaymentRequest>;
   queries: Query<unknown>[];
 }
 
@@ -31,15 +33,26 @@ export function RepaymentForm({ loan, accounts, prefill, queries }: RepaymentFor
   const { formatMoney } = useFormat();
   const navigation = useNavigation();
   const [accountId, setAccountId] = useState(prefill.accountId);
-  const [chosenCount, setChosenCount] = useState(prefill.installmentCount ?? 1);
+  const [chosenCount, setChosenCount] = useState(
+    prefill.installmentCount ?? Math.max(loan.overdueInstallmentCount, 1),
+  );
 
+  const { isWithdrawal } = prefill;
   const account = accounts.find(({ id }) => id === accountId) ?? accounts[0]!;
   const unpaidInstallments = loan.schedule.slice(loan.paidInstallmentCount);
   const installments = unpaidInstallments.slice(0, chosenCount);
-  const total = sumAmounts(installments.map(({ amount }) => amount));
+  const isClosing = installments.length === unpaidInstallments.length;
+  const prices = installments.map((row) => row.amountToday ?? row.amount);
+  const total = isClosing ? loan.payoffAmount : sumAmounts(prices);
+  const rebate = new Decimal(sumAmounts(installments.map(({ amount }) => amount))).minus(total);
   const shortfall = new Decimal(total).minus(account.available);
   const hasShortfall = shortfall.greaterThan(0);
-  const request = { loanId: loan.id, accountId: account.id, installmentCount: installments.length };
+  const request = {
+    loanId: loan.id,
+    accountId: account.id,
+    installmentCount: installments.length,
+    isWithdrawal,
+  };
 
   const footer = (
     <MoneyButton
@@ -60,13 +73,29 @@ export function RepaymentForm({ loan, accounts, prefill, queries }: RepaymentFor
         onChange={setAccountId}
       />
       <Card>
-        <AmountHeadline label={t("loans.repayment.total")} amount={total} currency="TRY" />
-        <Divider />
-        <InstallmentStepper
-          count={installments.length}
-          maxCount={unpaidInstallments.length}
-          onChange={setChosenCount}
+        <AmountHeadline
+          label={t("loans.repayment.total")}
+          amount={total}
+          currency="TRY"
+          caption={isClosing ? t("loans.early.closes") : undefined}
         />
+        {rebate.greaterThan(0) && (
+          <Banner
+            tone="positive"
+            icon="pricetag-outline"
+            message={t("loans.early.saving", { amount: formatMoney(rebate.toFixed(2), "TRY") })}
+          />
+        )}
+        <Divider />
+        {isWithdrawal ? (
+          <Text variant="secondary">{t("loans.early.withdrawal")}</Text>
+        ) : (
+          <InstallmentStepper
+            count={installments.length}
+            maxCount={unpaidInstallments.length}
+            onChange={setChosenCount}
+          />
+        )}
         {hasShortfall && (
           <Banner
             tone="negative"
@@ -76,7 +105,7 @@ export function RepaymentForm({ loan, accounts, prefill, queries }: RepaymentFor
           />
         )}
       </Card>
-      <ScheduleList schedule={installments} />
+      {!isWithdrawal && <ScheduleList schedule={installments} showsPriceToday={!isClosing} />}
     </Screen>
   );
 }

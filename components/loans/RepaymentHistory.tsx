@@ -39,7 +39,12 @@ export function RepaymentHistory({ query, onOpen }: RepaymentHistoryProps) {
               key={repayment.id}
               leading={<IconTile {...REPAYMENT_APPEARANCES[repayment.status]} />}
               title={getInstallmentRangeName(repayment, t)}
-              subtitle={formatDate(repayment.paidAt ?? repayment.createdAt)}
+              subtitle={[
+                formatDate(repayment.paidAt ?? repayment.createdAt),
+                repayment.kind !== "installments" && t(`loans.repayment.kinds.${repayment.kind}`),
+              ]
+                .filter(Boolean)
+                .join("\n")}
               value={formatMoney(repayment.amount, "TRY")}
               valueCaption={t(`loans.repayment.statuses.${repayment.status}`)}
               onPress={() => onOpen(repayment.id)}

@@ -21,19 +21,34 @@ const INITIAL_ROW_COUNT = 4;
 const PARTS = ["principal", "profit", "kkdf", "bsmv", "remaining"] as const;
 const STATUS_COLORS = { paid: "positive", overdue: "negative", cancelled: "textMuted" } as const;
 
-export function ScheduleList({ schedule }: { schedule: Installment[] }) {
+interface ScheduleListProps {
+  schedule: Installment[];
+  /** Adds what each installment costs if it is paid today. */
+  showsPriceToday?: boolean;
+}
+
+export function ScheduleList({ schedule, showsPriceToday }: ScheduleListProps) {
   const installments = useIsInitialRender() ? schedule.slice(0, INITIAL_ROW_COUNT) : schedule;
   return (
     <ListCard>
       {installments.map((installment) => (
-        <InstallmentRow key={installment.number} installment={installment} />
+        <InstallmentRow
+          key={installment.number}
+          installment={installment}
+          priceToday={showsPriceToday ? installment.amountToday : null}
+        />
       ))}
     </ListCard>
   );
 }
 
+interface InstallmentRowProps {
+  installment: Installment;
+  priceToday: string | null | undefined;
+}
+
 /** Pressing the row shows what the installment consists of. */
-function InstallmentRow({ installment }: { installment: Installment }) {
+function InstallmentRow({ installment, priceToday }: InstallmentRowProps) {
   const { t } = useTranslation();
   const { formatDate, formatMoney } = useFormat();
   const styles = useStyles();
@@ -45,6 +60,11 @@ function InstallmentRow({ installment }: { installment: Installment }) {
         {t(`loans.installmentStatuses.${status}`)}
       </Text>
     );
+  const discountText = priceToday && priceToday !== installment.amount && (
+    <Text variant="captionStrong" color="positive" tabular>
+      {t("loans.early.priceToday", { amount: formatMoney(priceToday, "TRY") })}
+    </Text>
+  );
 
   return (
     <View>
@@ -53,7 +73,7 @@ function InstallmentRow({ installment }: { installment: Installment }) {
         subtitle={dueDate && formatDate(dueDate)}
         value={formatMoney(installment.amount, "TRY")}
         valueColor={status === "paid" || status === "cancelled" ? "textMuted" : "text"}
-        valueCaption={statusText}
+        valueCaption={discountText || statusText}
         trailing={
           <Icon name={isExpanded ? "chevron-up" : "chevron-down"} size={16} color="textMuted" />
         }

@@ -1,9 +1,10 @@
 import { Hono } from "hono";
 
 import type { OtpProof, Schemas } from "@/lib/api/types";
-import type { Application, ApplicationDetail } from "@/lib/financing/queries";
+import type { Application, ApplicationDetail, Contract } from "@/lib/financing/queries";
 
 import { SCHEDULE } from "./calculators";
+import { buildLegalDocument } from "./loans";
 import { respondWith, respondWithPage, respondWithProblem } from "./responses";
 import { buildChallenge, OTP_CODE } from "./state";
 
@@ -22,6 +23,15 @@ export function buildApplication(overrides: Partial<ApplicationDetail> = {}): Ap
     monthlyProfitRate: "0.04",
     installmentAmount: "5393.29",
     totalAmount: "10786.59",
+    annualCostRate: "0.837337",
+    goodsDescription: null,
+    energyClass: null,
+    ownsHome: null,
+    requestedAmount: null,
+    requestedTermMonths: null,
+    requestedDocumentKind: null,
+    requestedDocumentNote: null,
+    documents: [],
     status: "submitted",
     rejectReason: null,
     loanId: null,
@@ -48,6 +58,14 @@ export function createFinancingRoutes() {
     .get("/financing", () => respondWithPage<Application>([application]))
     .post("/financing", () => respondWith<ApplicationDetail>((application = buildApplication())))
     .get("/financing/:id", () => respondWith<ApplicationDetail>(application))
+    .post("/financing/:id/documents", () => respondWith<ApplicationDetail>(application))
+    .get("/financing/:id/contract", () =>
+      respondWith<Contract>({
+        ...buildLegalDocument("Murabaha satış sözleşmesi"),
+        contentHash: "5f".repeat(32),
+        acceptedAt: application.acceptedAt,
+      }),
+    )
     .post("/financing/:id/challenge", () =>
       respondWith<Schemas["ChallengeResponse"]>(buildChallenge()),
     )

@@ -1,6 +1,6 @@
 import { Hono } from "hono";
 
-import type { Loan, LoanDetail, Repayment } from "@/lib/loans/queries";
+import type { LegalDocument, Loan, LoanDetail, Repayment } from "@/lib/loans/queries";
 
 import { SCHEDULE } from "./calculators";
 import { respondWith, respondWithPage } from "./responses";
@@ -29,6 +29,7 @@ export function buildLoan(overrides: Partial<LoanDetail> = {}): LoanDetail {
     isWithdrawn: false,
     withdrawalDeadline: null,
     closedAt: null,
+    financingId: "application",
     payoffAmount: "10000.00",
     createdAt: "2027-02-01T07:00:00Z",
     totalAmount: "10786.59",
@@ -71,11 +72,25 @@ export function buildRepayment(overrides: Partial<Repayment> = {}): Repayment {
   };
 }
 
+export function buildLegalDocument(title: string): LegalDocument {
+  return {
+    title,
+    reference: "270201-4H8N2PX6RC",
+    facts: [{ label: "Satıcı", value: "Ege Makine A.Ş." }],
+    sections: [{ heading: "Satış", text: "Malın bankaya maliyeti 10.000,00 TL." }],
+    table: null,
+  };
+}
+
 export function createLoansRoutes() {
   let repayment = buildRepayment();
   return new Hono()
     .get("/loans", () => respondWithPage<Loan>([buildLoan()]))
     .get("/loans/:id", () => respondWith<LoanDetail>(buildLoan()))
+    .put("/loans/:id/collection", () => respondWith<LoanDetail>(buildLoan()))
+    .get("/loans/:id/closure-letter", () =>
+      respondWith<LegalDocument>(buildLegalDocument("Finansman kapanış yazısı")),
+    )
     .get("/loans/:id/repayments", () => respondWithPage<Repayment>([]))
     .post("/loan-repayments/drafts", () => respondWith<Repayment>((repayment = buildRepayment())))
     .post("/loan-repayments", () => {

@@ -1,13 +1,20 @@
 import { expect } from "../support/app";
 import {
   APPLICATION_FIELDS,
+  attachPdf,
   createApplication,
   createLoan,
   decideApplications,
   LONG_TERMS,
 } from "../support/financing";
-import { test } from "../support/gallery";
+import { captureWebPage, test } from "../support/gallery";
 import { callApi, createCompany, createCustomer } from "../support/server";
+import {
+  approveAsSecondEmployee,
+  fillConsoleFields,
+  openStaffConsole,
+  submitConsoleForm,
+} from "../support/staff";
 
 /** The payment stand-in rejects an IBAN that ends in six zeros. */
 const REJECTED_IBAN = "TR170006200000000001000000";
@@ -41,12 +48,25 @@ test("applying and accepting", async ({ app, capture }) => {
   await decideApplications(customer.customerNo);
   await app.expectText("Teklifiniz hazır");
   await capture("FinancingDetail", "approved");
+  await app.pressButton("Sözleşmeyi oku");
+  await app.expectText("Murabaha satış sözleşmesi");
+  await capture("FinancingContract", "offer");
+  await app.pressButton(/Ödeme planı/);
+  await capture("FinancingContract", "schedule");
+  await app.pressButton("Kapat");
+  await app.getButton("Teklifi kabul et").scrollIntoViewIfNeeded();
+  await capture("FinancingContract", "acceptance");
   await app.pressButton("Teklifi kabul et");
   await app.fillFields({ "Onay kodu": "481" });
   await capture("FinancingCode", "typing");
   await app.enterCode(customer.phone);
   await app.expectText("Finansmanınız başladı");
   await capture("FinancingDetail", "accepted");
+  await app.pressButton("Finansmanı görüntüle");
+  await app.page.getByRole("tab", { name: "Bilgiler" }).click();
+  await app.pressButton(/^Sözleşme/);
+  await app.getText("Belge özeti").scrollIntoViewIfNeeded();
+  await capture("FinancingContract", "accepted");
 });
 
 test("applications in several states", async ({ app, capture }) => {
@@ -167,4 +187,54 @@ test("an application in review, and an expired offer", async ({ app, capture }) 
   });
   await app.expectText("Teklifin süresi doldu");
   await capture("FinancingDetail", "expired");
+});
+
+test("a home's financed share, and documents in the form", async ({ app, capture }) => {
+  await app.signIn(await createCustomer());
+  await app.navigate("FinancingForm", {
+    product: "housing",
+    price: "6000000.00",
+    amount: "4000000.00",
+    termMonths: 120,
+    energyClass: "c",
+    ownsHome: false,
+  });
+  await app.expectText("En fazla ₺4.200.000,00");
+  await capture("FinancingForm", "housing");
+
+  await app.pressButton(/Gelir belgesi/);
+  await app.expectText("Fotoğraf çek");
+  await capture("FinancingForm", "document-sources");
+  await app.pressButton("Kapat");
+  await attachPdf(app, /Satıcı faturası/, "proforma-fatura.pdf");
+  await app.getButton(/Gelir belgesi/).scrollIntoViewIfNeeded();
+  await capture("FinancingForm", "documents");
+});
+
+test("a requested document and a smaller offer", async ({ app, browser, capture }) => {
+  const customer = await createCustomer();
+  const financingId = await createApplication(customer.customerNo);
+  await app.signIn(customer);
+  await app.navigate("FinancingDetail", { financingId });
+  await attachPdf(app, /Satıcı faturası/, "proforma-fatura.pdf");
+  const staffPage = await openStaffConsole(browser);
+  await staffPage.goto(`/staff/financing/${financingId}`);
+  await submitConsoleForm(staffPage, "/review");
+  await staffPage.locator("[name=kind]").selectOption("income_proof");
+  await fillConsoleFields(staffPage, { note: "Son üç ayın bordrosu yeterlidir." });
+  await submitConsoleForm(staffPage, "/request-document");
+  await captureWebPage(staffPage, "StaffFinancing", "document-requested");
+  await app.expectText("şu belge gerekiyor");
+  await capture("FinancingDetail", "document-requested");
+
+  await fillConsoleFields(staffPage, { amount: "90.000", term_months: "18" });
+  await submitConsoleForm(staffPage, "/approve");
+  await captureWebPage(staffPage, "StaffFinancing", "offer-pending");
+  await approveAsSecondEmployee(browser, staffPage);
+  await app.expectText("başvurunuzdan farklı");
+  await app.getText("Teklifiniz hazır").scrollIntoViewIfNeeded();
+  await capture("FinancingDetail", "changed-offer");
+
+  await staffPage.goto("/staff/financing/arrears");
+  await captureWebPage(staffPage, "StaffFinancing", "arrears");
 });

@@ -124,8 +124,13 @@ test("an overdue loan", async ({ app, capture }) => {
   const loanId = await createLoan(customer.customerNo);
   const token = await app.signIn(customer);
   const loan = await callApi("GET", `/loans/${loanId}`, undefined, token);
-  loan.schedule[0].status = "overdue";
-  await app.interceptRequests(`/loans/${loanId}`, { ...loan, isOverdue: true });
+  loan.schedule[0].status = loan.schedule[1].status = "overdue";
+  const arrears = { isOverdue: true, overdueInstallmentCount: 2, overdueAmount: "27364.44" };
+  await app.interceptRequests(`/loans/${loanId}`, {
+    ...loan,
+    ...arrears,
+    withdrawalDeadline: null,
+  });
 
   await app.navigate("LoanDetail", { loanId });
   await app.expectText("Gecikmede");
@@ -146,4 +151,40 @@ test("loans without data", async ({ app, capture }) => {
   await app.navigate("LoanDetail", { loanId: "failing" });
   await app.expectText("Tekrar dene");
   await capture("LoanDetail", "error");
+});
+
+test("automatic payment, and closing early", async ({ app, capture }) => {
+  const customer = await createCustomer("150000.00");
+  const loanId = await createLoan(customer.customerNo, { hasCollection: false });
+  await app.signIn(customer);
+  await app.navigate("LoanDetail", { loanId });
+  await app.expectText("otomatik ödensin mi?");
+  await capture("LoanDetail", "collection-undecided");
+  await app.pressButton("Otomatik ödemeyi ayarla");
+  await app.expectText("Ödeme hesabı");
+  await capture("LoanCollection", "on");
+  await app.pressButton("Kaydet");
+  await app.expectText("Otomatik ödeme açık");
+  await app.getText("Otomatik ödeme açık").waitFor({ state: "hidden" });
+
+  await app.pressButton(/Cayma hakkını kullan/);
+  await app.expectText("sözleşme sona erer");
+  await capture("LoanRepayment", "withdrawal");
+  await app.navigate("LoanDetail", { loanId });
+  await app.pressButton(/Erken kapat/);
+  await app.expectText("Taksit sayısı");
+  await capture("LoanRepayment", "payoff");
+  await app.pressButton("Devam");
+  await app.expectText("Erken ödeme indirimi");
+  await capture("RepaymentReview", "payoff");
+  await app.pressButton("Ödemeyi onayla");
+  await app.expectText("Finansmanınız kapandı");
+  await capture("RepaymentDetail", "payoff");
+
+  await app.pressButton("Tamam");
+  await app.expectText("Kapanış yazısı");
+  await capture("LoanDetail", "repaid");
+  await app.pressButton(/Kapanış yazısı/);
+  await app.expectText("İlgili makama");
+  await capture("ClosureLetter", "loaded");
 });

@@ -1,7 +1,9 @@
 import type { Page } from "@playwright/test";
 
-import { type AppDriver, expect } from "./app";
+import type { AppDriver } from "./app";
+import { API_URL } from "./environment";
 import { callApi, OTHER_BANK_IBAN } from "./server";
+import { approveAsSecondEmployee, submitConsoleForm } from "./staff";
 
 interface FinancingTerms {
   amount?: string;
@@ -9,6 +11,8 @@ interface FinancingTerms {
   product?: "general_goods" | "vehicle" | "housing";
   sellerName?: string;
   sellerIban?: string;
+  /** False leaves a loan's collection undecided. */
+  hasCollection?: boolean;
 }
 
 export const APPLICATION_FIELDS = {
@@ -43,7 +47,6 @@ export async function decideApplications(customerNo: string, rejectReason?: stri
 export async function applyForFinancing(app: AppDriver): Promise<string> {
   await app.page.getByRole("tab", { name: "Menü" }).click();
   await app.pressButton(/Finansman başvurusu/);
-  await app.pressButton("Yeni başvuru");
   await app.fillFields(APPLICATION_FIELDS);
   await app.pressButton("Devam");
   await app.pressButton("Başvuruyu gönder");
@@ -52,17 +55,32 @@ export async function applyForFinancing(app: AppDriver): Promise<string> {
 }
 
 /** `staffPage` is a signed-in console in Turkish. */
-export async function approveFinancingInConsole(staffPage: Page, reference: string): Promise<void> {
+export async function approveFinancingInConsole(
+  staffPage: Page,
+  reference: string,
+  apiUrl = API_URL,
+): Promise<void> {
   await staffPage.goto("/staff/financing");
   await staffPage.getByRole("row").filter({ hasText: reference }).getByRole("link").click();
-  await staffPage.getByRole("button", { name: "İncelemeye al" }).click();
-  await staffPage.getByRole("button", { name: "Onayla" }).click();
-  await expect(staffPage.getByText("Başvuru onaylandı")).toBeVisible();
+  await submitConsoleForm(staffPage, "/review");
+  await submitConsoleForm(staffPage, "/approve");
+  await approveAsSecondEmployee(staffPage.context().browser()!, staffPage, apiUrl);
 }
 
 /** Starts on the application's status, which shows the offer by itself. */
 export async function acceptFinancingOffer(app: AppDriver, phone: string): Promise<void> {
+  await app.pressButton("Sözleşmeyi oku");
   await app.pressButton("Teklifi kabul et");
   await app.enterCode(phone);
   await app.expectText("Finansmanınız başladı");
+}
+
+/** Starts on a screen with the documents card. */
+export async function attachPdf(app: AppDriver, kind: RegExp, name: string): Promise<void> {
+  const fileChooser = app.page.waitForEvent("filechooser");
+  await app.pressButton(kind);
+  await app.pressButton("Dosya seç");
+  const buffer = Buffer.from(`%PDF-1.7\n% ${name}\n%%EOF\n`);
+  await (await fileChooser).setFiles({ name, mimeType: "application/pdf", buffer });
+  await app.expectText(name);
 }

@@ -22,6 +22,7 @@ interface CalculatorInputs extends Record<AmountName, AmountInput> {
   financingTermText: string;
   /** Empty means the published rate. */
   financingRateText: string;
+  financingFeeRateText: string;
   profitShareCurrency: Currency;
   profitShareTermMonths: TermMonths;
 }
@@ -34,6 +35,7 @@ export const useCalculatorStore = create<CalculatorInputs>(() => ({
   financingProduct: "general_goods",
   financingTermText: "12",
   financingRateText: "",
+  financingFeeRateText: "",
   profitShareAmount: { text: "100.000", language: "tr" },
   profitShareCurrency: "TRY",
   profitShareTermMonths: 3,

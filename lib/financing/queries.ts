@@ -1,9 +1,12 @@
 import type { Schemas } from "@/lib/api/types";
 import { useApiPages } from "@/lib/api/useApiPages";
 import { useApiQuery } from "@/lib/api/useApiQuery";
+import { useFormat } from "@/lib/i18n/useFormat";
 
 export type Application = Schemas["FinancingApplicationResponse"];
 export type ApplicationDetail = Schemas["FinancingApplicationDetailResponse"];
+export type Contract = Schemas["ContractResponse"];
+export type DocumentKind = Schemas["DocumentKind"];
 export type Product = Schemas["FinancingProduct"];
 
 const POLL_INTERVAL_MILLISECONDS = 10_000;
@@ -23,4 +26,9 @@ function getPollInterval(application: Application | undefined): number {
 /** Polls while the bank has not decided, so that the decision appears on the open screen. */
 export function useApplication(id: string) {
   return useApiQuery("/financing/{id}", { path: { id } }, { refreshInterval: getPollInterval });
+}
+
+export function useContract(id: string) {
+  const { language } = useFormat();
+  return useApiQuery("/financing/{id}/contract", { path: { id }, query: { language } });
 }

@@ -13,10 +13,15 @@ import { parseTermMonths } from "./term";
 export type ApplicationRequest = Schemas["FinancingApplicationRequest"];
 export type ApplicationPrefill = Partial<ApplicationRequest>;
 
-/** Every field but `product` holds the text as shown. */
-export type ApplicationFormValues = Record<Exclude<keyof ApplicationRequest, "product">, string> & {
+type TextFieldName =
+  "price" | "amount" | "termMonths" | "sellerIban" | "sellerName" | "income" | "goodsDescription";
+
+/** A text field holds its text as shown. A choice is null until it is made. */
+export interface ApplicationFormValues extends Record<TextFieldName, string> {
   product: Product;
-};
+  energyClass: Schemas["EnergyClass"] | null;
+  ownsHome: boolean | null;
+}
 
 export type ApplicationForm = UseFormReturn<ApplicationFormValues>;
 
@@ -39,13 +44,18 @@ export function useApplicationForm(prefill: ApplicationPrefill): ApplicationForm
       sellerIban: formatIban(prefill.sellerIban ?? ""),
       sellerName: prefill.sellerName ?? "",
       income: formatAmount(prefill.income),
+      goodsDescription: prefill.goodsDescription ?? "",
+      energyClass: prefill.energyClass ?? null,
+      ownsHome: prefill.ownsHome ?? null,
     },
   });
 }
 
 export function buildPrefill(application: Application): ApplicationPrefill {
   const { product, price, amount, termMonths, sellerIban, sellerName, income } = application;
-  return { product, price, amount, termMonths, sellerIban, sellerName, income };
+  const { goodsDescription, energyClass, ownsHome } = application;
+  const goods = { product, price, goodsDescription, energyClass, ownsHome };
+  return { ...goods, amount, termMonths, sellerIban, sellerName, income };
 }
 
 /** Returns null while a field is invalid. */

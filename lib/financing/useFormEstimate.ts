@@ -7,40 +7,73 @@ import { useFormat } from "@/lib/i18n/useFormat";
 import { Decimal } from "@/utils/money";
 
 import { parseTermMonths } from "./term";
-import { type ApplicationForm, useIsCommercial } from "./useApplicationForm";
+import {
+  type ApplicationForm,
+  type ApplicationRequest,
+  useIsCommercial,
+} from "./useApplicationForm";
 
 interface LimitError {
   field: "price" | "amount" | "termMonths";
   message: string;
 }
 
+type EstimatedTerms = Pick<
+  ApplicationRequest,
+  "product" | "amount" | "termMonths" | "energyClass" | "ownsHome"
+> & { price: string | null };
+
+export function useApplicationEstimate(terms: EstimatedTerms | null) {
+  const isCommercial = useIsCommercial();
+  return useFinancingEstimate(
+    terms && {
+      product: terms.product,
+      amount: terms.amount,
+      termMonths: terms.termMonths,
+      price: terms.price ?? undefined,
+      energyClass: terms.energyClass ?? undefined,
+      ownsHome: terms.ownsHome ?? undefined,
+      isCommercial,
+    },
+  );
+}
+
 /** The server's estimate for the values typed so far. Its caller renders with each keystroke. */
 export function useFormEstimate({ control }: ApplicationForm) {
   const { t } = useTranslation();
   const { language, formatMoney } = useFormat();
-  const isCommercial = useIsCommercial();
-  const [product, priceText, amountText, termText] = useWatch({
+  const [product, priceText, amountText, termText, energyClass, ownsHome] = useWatch({
     control,
-    name: ["product", "price", "amount", "termMonths"],
+    name: ["product", "price", "amount", "termMonths", "energyClass", "ownsHome"],
   });
   const price = parsePositiveAmount(priceText, language);
   const amount = parsePositiveAmount(amountText, language);
   const termMonths = parseTermMonths(termText);
-  const estimate = useFinancingEstimate(
-    amount && termMonths
-      ? { product, amount, termMonths, price: price ?? undefined, isCommercial }
+  // The price alone already tells the most that can be financed.
+  const estimatedAmount = amount ?? price;
+  const estimate = useApplicationEstimate(
+    estimatedAmount && termMonths
+      ? { product, price, amount: estimatedAmount, termMonths, energyClass, ownsHome }
       : null,
   );
 
   /** The limits depend on several fields and come with the estimate, so they are not field rules. */
   function findLimitError(): LimitError | undefined {
-    if (!amount || !termMonths || !estimate.data) return undefined;
-    const { minAmount, maxTermMonths } = estimate.data;
+    if (!termMonths || !estimate.data) return undefined;
+    const { minAmount, maxAmount, maxTermMonths } = estimate.data;
     if (maxTermMonths === 0) {
       return { field: "price", message: t("financing.errors.financing_price_too_high") };
     }
+    if (!amount) return undefined;
     if (price && new Decimal(amount).greaterThan(price)) {
       return { field: "amount", message: t("financing.errors.financing_amount_above_price") };
+    }
+    if (price && estimate.isCurrent && new Decimal(amount).greaterThan(maxAmount)) {
+      const values = { maxAmount: formatMoney(maxAmount, "TRY") };
+      return {
+        field: "amount",
+        message: t("financing.errors.financing_amount_above_share", values),
+      };
     }
     if (new Decimal(amount).lessThan(minAmount)) {
       const minimum = formatMoney(minAmount, "TRY");
@@ -53,5 +86,5 @@ export function useFormEstimate({ control }: ApplicationForm) {
     return undefined;
   }
 
-  return { estimate, limitError: findLimitError() };
+  return { price, amount, estimate, limitError: findLimitError() };
 }

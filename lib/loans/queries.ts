@@ -1,10 +1,12 @@
 import type { Schemas } from "@/lib/api/types";
 import { useApiPages } from "@/lib/api/useApiPages";
 import { useApiQuery } from "@/lib/api/useApiQuery";
+import { useFormat } from "@/lib/i18n/useFormat";
 
 export type Loan = Schemas["LoanResponse"];
 export type LoanDetail = Schemas["LoanDetailResponse"];
 export type Repayment = Schemas["RepaymentResponse"];
+export type LegalDocument = Schemas["LegalDocument"];
 
 export function useLoans() {
   return useApiPages("/loans", {});
@@ -24,4 +26,9 @@ export function useRepayments(loanId: string) {
 
 export function useRepayment(id: string) {
   return useApiQuery("/loan-repayments/{id}", { path: { id } });
+}
+
+export function useClosureLetter(id: string) {
+  const { language } = useFormat();
+  return useApiQuery("/loans/{id}/closure-letter", { path: { id }, query: { language } });
 }

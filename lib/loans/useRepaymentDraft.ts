@@ -7,7 +7,9 @@ import { useApi } from "@/lib/services";
 
 import type { Repayment } from "./queries";
 
-export type RepaymentRequest = Pick<Repayment, "loanId" | "accountId" | "installmentCount">;
+export type RepaymentRequest = Pick<Repayment, "loanId" | "accountId" | "installmentCount"> & {
+  isWithdrawal?: boolean;
+};
 
 /** Creates a draft when the screen opens. It is never cached: a later visit pays later installments. */
 export function useRepaymentDraft(body: RepaymentRequest): Query<Repayment> {

@@ -27,13 +27,20 @@ def build_request(
 ) -> FinancingApplicationRequest:
     return FinancingApplicationRequest(
         product=product,
-        price=amount * Decimal("1.25") // 1,
+        price=_choose_price(product, amount),
         seller_iban=seller_iban,
         seller_name=seller_name,
         amount=amount,
         term_months=term_months,
         monthly_income=monthly_income,
     )
+
+
+def _choose_price(product: FinancingProduct, amount: Decimal) -> Decimal:
+    """Leave a down payment that a consumer's lowest tiers allow."""
+    if product is FinancingProduct.GENERAL_GOODS:
+        return amount * Decimal("1.25") // 1
+    return amount * (Decimal("1.5") if amount <= 250_000 else 2) // 1
 
 
 def create_application(
@@ -49,7 +56,10 @@ def decide_application(
     """Approve the application, unless `reject_reason` is given."""
     review.start_review(transaction, STAFF_ID, application_id)
     if reject_reason is None:
-        review.approve_application(transaction, STAFF_ID, application_id)
+        application = transaction.get_record(FinancingApplication, application_id)
+        review.approve_application(
+            transaction, STAFF_ID, application_id, application.principal, application.term_months
+        )
     else:
         review.reject_application(transaction, STAFF_ID, application_id, reject_reason)
     return transaction.get_record(FinancingApplication, application_id)

@@ -5,6 +5,7 @@ export const en: typeof tr = {
   tabs: { converter: "Currency", financing: "Financing", profitShare: "Profit share" },
   signIn: "Sign in to continue",
   incomplete: "Enter valid values to see the result.",
+  updating: "Recalculating",
   converter: {
     from: "Convert from",
     to: "Convert to",
@@ -19,6 +20,9 @@ export const en: typeof tr = {
     trade: "Go to Buy / Sell",
   },
   financing: {
+    feeRate: "Allocation fee",
+    feeRateHint: "We charge none. Enter another bank's to compare.",
+    fee: "Allocation fee with BSMV",
     rateInvalid: "Enter a rate from 0 to {{maximum}}.",
     publishedRate: "Our current rate is {{rate}}",
     withoutTax: "Before taxes",

@@ -3,6 +3,7 @@ export const tr = {
   tabs: { converter: "Döviz", financing: "Finansman", profitShare: "Kâr payı" },
   signIn: "Devam etmek için giriş yap",
   incomplete: "Sonucu görmek için geçerli değerler girin.",
+  updating: "Yeniden hesaplanıyor",
   converter: {
     from: "Çevrilecek birim",
     to: "Hedef birim",
@@ -17,6 +18,9 @@ export const tr = {
     trade: "Alım satıma geç",
   },
   financing: {
+    feeRate: "Tahsis ücreti",
+    feeRateHint: "Biz almıyoruz. Karşılaştırmak için başka bankanınkini girin.",
+    fee: "BSMV dahil tahsis ücreti",
     rateInvalid: "0 ile {{maximum}} arasında bir oran girin.",
     publishedRate: "Güncel oranımız {{rate}}",
     withoutTax: "Vergiler hariç",

@@ -70,9 +70,7 @@ def test_invalid_application_is_refused(client, fields, expected_code):
 def test_largest_amount_is_stored(client):
     largest = "999999999999999.99"
 
-    response = submit_application(
-        client, product="housing", price=largest, amount=largest, termMonths=120
-    )
+    response = submit_application(client, price=largest, amount=largest)
 
     assert response.json()["amount"] == largest
 

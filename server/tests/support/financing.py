@@ -10,6 +10,8 @@ from kervan.auth.models import Role
 from kervan.common.calendar import ISTANBUL
 from kervan.ledger.models import Posting
 
+PDF_CONTENT = b"%PDF-1.7\n%%EOF\n"
+
 
 def get_signatory(owner):
     return owner.users[Role.ADMIN] if isinstance(owner, Company) else owner.user
@@ -59,6 +61,14 @@ def build_application_body(**fields):
         "income": "60000.00",
         **fields,
     }
+
+
+def attach_document(client, application, content=PDF_CONTENT, kind="invoice"):
+    return client.post(
+        f"/financing/{application.id}/documents",
+        data={"kind": kind, "fileName": "Fatura ğ.pdf"},
+        files={"file": ("upload", content)},
+    )
 
 
 def accept_offer(client, offer, **fields):

@@ -5,19 +5,19 @@ from pydantic import AfterValidator
 
 from kervan.common.money import Amount, NonNegativeRate, PositiveAmount, Rate
 from kervan.common.schemas import Schema
-from kervan.loans.models import FinancingProduct
+from kervan.loans.models import EnergyClass, FinancingProduct
 from kervan.loans.schemas import MonthCount, ScheduleRowResponse
 
-MAX_MONTHLY_PROFIT_RATE = Decimal("0.2")
+MAX_RATE = Decimal("0.2")
 
 
 def _require_plausible_rate(rate: Decimal) -> Decimal:
-    if rate > MAX_MONTHLY_PROFIT_RATE:
-        raise ValueError(f"rate must be at most {MAX_MONTHLY_PROFIT_RATE}; 0.03 is 3%")
+    if rate > MAX_RATE:
+        raise ValueError(f"rate must be at most {MAX_RATE}; 0.03 is 3%")
     return rate
 
 
-MonthlyProfitRate = Annotated[NonNegativeRate, AfterValidator(_require_plausible_rate)]
+PlausibleRate = Annotated[NonNegativeRate, AfterValidator(_require_plausible_rate)]
 
 
 class FinancingEstimateRequest(Schema):
@@ -25,10 +25,14 @@ class FinancingEstimateRequest(Schema):
     amount: PositiveAmount
     term_months: MonthCount
     # Defaults to the published rate.
-    monthly_profit_rate: MonthlyProfitRate | None = None
-    # The price of the goods, which caps a vehicle's term. Defaults to `amount`.
+    monthly_profit_rate: PlausibleRate | None = None
+    # Another bank's up-front fee, as a fraction of `amount`. It changes only the annual cost rate.
+    allocation_fee_rate: PlausibleRate | None = None
+    # The price of the goods, which caps the amount and a vehicle's term. Defaults to `amount`.
     price: PositiveAmount | None = None
     is_commercial: bool = False
+    energy_class: EnergyClass | None = None
+    owns_home: bool | None = None
 
 
 class FinancingEstimateResponse(Schema):
@@ -40,7 +44,12 @@ class FinancingEstimateResponse(Schema):
     total_amount: Amount
     monthly_profit_rate: Rate
     published_profit_rate: Rate
+    # With its BSMV. It is not part of `total_amount`.
+    allocation_fee: Amount
+    annual_cost_rate: Rate
     # What an application allows. A term of 0 means that the goods cannot be financed.
     min_amount: Amount
+    max_amount: Amount
+    max_share: Rate
     max_term_months: int
     schedule: list[ScheduleRowResponse]

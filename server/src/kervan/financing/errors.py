@@ -9,6 +9,10 @@ class AmountAbovePriceError(InvalidRequestError):
     code = "financing_amount_above_price"
 
 
+class AmountAboveShareError(InvalidRequestError):
+    code = "financing_amount_above_share"
+
+
 class PriceTooHighError(InvalidRequestError):
     code = "financing_price_too_high"
 
@@ -39,3 +43,15 @@ class ApplicationStatusError(ConflictError):
 
 class OfferExpiredError(ConflictError):
     code = "financing_offer_expired"
+
+
+class DocumentUnreadableError(InvalidRequestError):
+    code = "financing_document_unreadable"
+
+
+class DocumentTooLargeError(InvalidRequestError):
+    code = "financing_document_too_large"
+
+
+class TooManyDocumentsError(ConflictError):
+    code = "too_many_financing_documents"

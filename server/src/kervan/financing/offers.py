@@ -9,8 +9,9 @@ from kervan.common.database.transaction import Transaction
 from kervan.common.money import Currency, localize_money
 from kervan.common.text import LocalizedText
 from kervan.financing import service
+from kervan.financing.contracts import find_contract, get_or_create_contract
 from kervan.financing.errors import OfferExpiredError
-from kervan.financing.models import FinancingApplication, FinancingStatus
+from kervan.financing.models import FinancingApplication, FinancingContract, FinancingStatus
 from kervan.financing.schemas import (
     CollectionChoice,
     FinancingApplicationDetailResponse,
@@ -42,7 +43,7 @@ def send_offer_challenge(
         actor,
         purpose=CHALLENGE_PURPOSE,
         owner_id=actor.user_id,
-        subject=offer.id,
+        subject=_build_subject(offer, get_or_create_contract(transaction, offer)),
         action=action,
     )
 
@@ -51,11 +52,12 @@ def accept_offer(
     transaction: Transaction, actor: Actor, application_id: str, request: OfferAcceptanceRequest
 ) -> FinancingApplicationDetailResponse:
     offer = _lock_open_offer(transaction, actor, application_id)
+    subject = _build_subject(offer, find_contract(transaction, offer.id))
     consume_challenge(
-        transaction, request, purpose=CHALLENGE_PURPOSE, owner_id=actor.user_id, subject=offer.id
+        transaction, request, purpose=CHALLENGE_PURPOSE, owner_id=actor.user_id, subject=subject
     )
     accepted = execute_offer(transaction, actor, offer, request)
-    return service.describe_application(transaction, accepted)
+    return service.build_application_response(transaction, accepted)
 
 
 def execute_offer(
@@ -65,7 +67,7 @@ def execute_offer(
     collection: CollectionChoice,
 ) -> FinancingApplication:
     """The caller has locked `offer` and checked the one-time code."""
-    loan = open_loan(transaction, offer)
+    loan = open_loan(transaction, offer, get_or_create_contract(transaction, offer).id)
     _apply_collection_choice(transaction, actor, loan, collection)
     transfer = pay_seller(transaction, actor, loan, offer.seller_iban)
     accepted = transaction.update_record(
@@ -78,6 +80,11 @@ def execute_offer(
     )
     service.record_application_action(transaction, actor, accepted)
     return accepted
+
+
+def _build_subject(offer: FinancingApplication, contract: FinancingContract | None) -> str:
+    """Bind the confirmation to the contract's text. Without a contract, no challenge matches."""
+    return f"{offer.id}/{contract.content_hash if contract else ''}"
 
 
 def _apply_collection_choice(

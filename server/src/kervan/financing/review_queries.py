@@ -12,9 +12,13 @@ from kervan.common.calendar import get_local_date
 from kervan.common.database.paging import PageRequest, fetch_page
 from kervan.common.database.transaction import Transaction
 from kervan.common.money import ZERO
-from kervan.financing.models import FinancingApplication, FinancingStatus
+from kervan.financing.models import FinancingApplication, FinancingDocument, FinancingStatus
+from kervan.financing.service import OFFER_APPROVAL_KIND, SELECT_DOCUMENTS
+from kervan.financing.terms import get_annual_cost_rate, get_max_amount
 from kervan.loans.models import Loan
 from kervan.loans.queries import SELECT_NEXT_INSTALLMENTS
+from kervan.staff_approvals.models import StaffApproval
+from kervan.staff_approvals.queue import find_pending_approval
 from kervan.transfers.banks import get_bank_name
 
 
@@ -35,6 +39,11 @@ class ApplicationOverview:
     # Of the customer's other active loans.
     other_installments_amount: Decimal
     overdue_loan_count: int
+    max_amount: Decimal
+    annual_cost_rate: Decimal
+    documents: Sequence[FinancingDocument]
+    # The offer that waits for a second employee.
+    pending_approval: StaffApproval | None
 
     @property
     def installments_to_income_ratio(self) -> Decimal:
@@ -73,4 +82,8 @@ def get_application_overview(transaction: Transaction, application_id: str) -> A
         seller_account_holder=seller.name if seller else None,
         other_installments_amount=sum((row.amount for row in installments), ZERO),
         overdue_loan_count=sum(row.due_date < today for row in installments),
+        max_amount=get_max_amount(transaction.settings, application),
+        annual_cost_rate=get_annual_cost_rate(application),
+        documents=transaction.fetch_all(SELECT_DOCUMENTS, application_id=application.id),
+        pending_approval=find_pending_approval(transaction, OFFER_APPROVAL_KIND, application.id),
     )

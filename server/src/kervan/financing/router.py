@@ -1,12 +1,18 @@
-from fastapi import APIRouter
+from typing import Annotated
+
+from fastapi import APIRouter, Form, Path, UploadFile
 
 from kervan.auth.caller import IdempotencyKey, SignedInCaller
 from kervan.auth.policy import Capability
 from kervan.auth.schemas import ChallengeResponse
 from kervan.common.database.paging import PageQuery
-from kervan.common.schemas import Page, PathId
-from kervan.financing import offers, service
+from kervan.common.http.admission import accept_upload
+from kervan.common.schemas import ID_PATTERN, Page, PathId
+from kervan.common.text import Language
+from kervan.financing import contracts, documents, offers, service
+from kervan.financing.models import DocumentKind
 from kervan.financing.schemas import (
+    ContractResponse,
     FinancingApplicationDetailResponse,
     FinancingApplicationRequest,
     FinancingApplicationResponse,
@@ -49,6 +55,40 @@ async def cancel_financing_application(
 ) -> FinancingApplicationDetailResponse:
     return await caller.run_action(
         Capability.APPLY_FOR_FINANCING, service.cancel_application, application_id
+    )
+
+
+@router.post("/financing/{id}/documents")
+@accept_upload(documents.MAX_DOCUMENT_BYTE_COUNT)
+async def attach_financing_document(
+    application_id: PathId,
+    kind: Annotated[DocumentKind, Form()],
+    file: UploadFile,
+    caller: SignedInCaller,
+    # Phones percent-encode a part's own file name, or send that of a temporary copy.
+    file_name: Annotated[str, Form(alias="fileName", max_length=255)] = "",
+) -> FinancingApplicationDetailResponse:
+    """Take a PDF, JPEG, PNG or WebP file of at most 5 MB."""
+    return await documents.upload_document(caller, application_id, kind, file_name, file)
+
+
+@router.delete("/financing/{id}/documents/{documentId}")
+async def remove_financing_document(
+    application_id: PathId,
+    document_id: Annotated[str, Path(alias="documentId", pattern=ID_PATTERN)],
+    caller: SignedInCaller,
+) -> FinancingApplicationDetailResponse:
+    return await caller.run_action(
+        Capability.APPLY_FOR_FINANCING, documents.remove_document, application_id, document_id
+    )
+
+
+@router.get("/financing/{id}/contract")
+async def get_financing_contract(
+    application_id: PathId, caller: SignedInCaller, language: Language = Language.TR
+) -> ContractResponse:
+    return await caller.run_action(
+        Capability.VIEW, contracts.get_contract, application_id, language
     )
 
 

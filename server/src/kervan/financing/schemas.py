@@ -1,14 +1,15 @@
 from datetime import date, datetime
+from decimal import Decimal
 
 from pydantic import Field
 
 from kervan.auth.schemas import OtpProof
 from kervan.common.identifiers import Iban
 from kervan.common.money import Amount, PositiveAmount, Rate
-from kervan.common.schemas import Id, Name, Schema
-from kervan.financing.models import FinancingStatus
-from kervan.loans.models import FinancingProduct
-from kervan.loans.schemas import MonthCount, ScheduleRowResponse
+from kervan.common.schemas import Description, Id, Name, Schema
+from kervan.financing.models import DocumentKind, FinancingStatus
+from kervan.loans.models import EnergyClass, FinancingProduct
+from kervan.loans.schemas import LegalDocument, MonthCount, ScheduleRowResponse
 
 
 class FinancingApplicationRequest(Schema):
@@ -19,6 +20,11 @@ class FinancingApplicationRequest(Schema):
     amount: PositiveAmount
     term_months: MonthCount
     monthly_income: PositiveAmount = Field(alias="income")
+    # Names the goods in the contract.
+    goods_description: Description | None = None
+    # Both apply only to a consumer's home. `owns_home` covers a spouse and children under 18.
+    energy_class: EnergyClass | None = None
+    owns_home: bool | None = None
 
 
 class CollectionChoice(Schema):
@@ -45,6 +51,15 @@ class FinancingApplicationResponse(Schema):
     monthly_profit_rate: Rate
     installment_amount: Amount
     total_amount: Amount
+    annual_cost_rate: Rate = Decimal(0)
+    goods_description: str | None
+    energy_class: EnergyClass | None
+    owns_home: bool | None
+    # Both are None unless the offer differs from the application.
+    requested_principal: Amount | None = Field(alias="requestedAmount")
+    requested_term_months: int | None
+    requested_document_kind: DocumentKind | None
+    requested_document_note: str | None
     status: FinancingStatus
     reject_reason: str | None
     loan_id: str | None
@@ -56,7 +71,21 @@ class FinancingApplicationResponse(Schema):
     closed_at: datetime | None
 
 
+class FinancingDocumentResponse(Schema):
+    id: str
+    kind: DocumentKind
+    file_name: str
+    is_pdf: bool
+    created_at: datetime
+
+
+class ContractResponse(LegalDocument):
+    content_hash: str
+    accepted_at: datetime | None
+
+
 class FinancingApplicationDetailResponse(FinancingApplicationResponse):
     schedule: list[ScheduleRowResponse] = Field(default_factory=list)
     # Set while the payment to the seller waits for EFT hours.
     seller_payment_date: date | None = None
+    documents: list[FinancingDocumentResponse] = Field(default_factory=list)

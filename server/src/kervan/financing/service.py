@@ -1,30 +1,46 @@
 """A customer's applications: submitting, reading and cancelling them."""
 
-from sqlalchemy import func, select
+from dataclasses import asdict
+
+from sqlalchemy import bindparam, func, select
 
 from kervan.auth.actor import Actor, record_user_action
 from kervan.auth.models import Customer
 from kervan.common.database.paging import PageRequest, fetch_page
 from kervan.common.database.transaction import Transaction
 from kervan.common.errors import NotFoundError
-from kervan.common.money import ZERO, Currency
+from kervan.common.money import Currency
 from kervan.common.references import generate_reference
 from kervan.common.schemas import Page
-from kervan.common.settings import Settings
-from kervan.financing import errors
-from kervan.financing.models import OPEN_STATUSES, FinancingApplication, FinancingStatus
+from kervan.financing import errors, terms
+from kervan.financing.models import (
+    OPEN_STATUSES,
+    FinancingApplication,
+    FinancingDocument,
+    FinancingStatus,
+)
 from kervan.financing.schemas import (
     FinancingApplicationDetailResponse,
     FinancingApplicationRequest,
     FinancingApplicationResponse,
+    FinancingDocumentResponse,
 )
 from kervan.financing.seller_payments import require_payable_seller
-from kervan.loans.products import build_agreed_schedule, get_max_term_months, get_published_pricing
+from kervan.loans.models import FinancingProduct
+from kervan.loans.products import build_agreed_schedule, get_published_pricing
 from kervan.loans.queries import sum_customer_arrears
-from kervan.loans.schedule import build_schedule
 from kervan.loans.schemas import ScheduleRowResponse
+from kervan.staff_approvals.queue import withdraw_pending_approval
 from kervan.transfers.holder_names import require_holder_name
 from kervan.transfers.models import Transfer, TransferStatus
+
+# The kind of the request with which a second employee confirms an offer.
+OFFER_APPROVAL_KIND = "financing_offer"
+SELECT_DOCUMENTS = (
+    select(FinancingDocument)
+    .where(FinancingDocument.application_id == bindparam("application_id"))
+    .order_by(FinancingDocument.id)
+)
 
 
 def submit_application(
@@ -33,38 +49,18 @@ def submit_application(
     """Store the application at today's published rate, which its offer keeps."""
     if arrears := sum_customer_arrears(transaction, actor.customer_id):
         raise errors.ArrearsError(f"the customer has overdue_amount={arrears}")
-    _require_valid_terms(transaction.settings, request, actor.is_corporate)
+    application = _build_application(transaction, actor, request)
+    terms.require_valid_terms(
+        transaction.settings, application, request.amount, request.term_months
+    )
     require_payable_seller(transaction, actor.customer_id, request.seller_iban)
     require_holder_name(
         transaction, actor, request.seller_iban, request.seller_name, field="sellerName"
     )
     _require_below_open_application_limit(transaction, actor.customer_id)
-
-    pricing = get_published_pricing(transaction, request.product, actor.is_corporate)
-    schedule = build_schedule(request.amount, request.term_months, pricing)
-    application = transaction.insert_record(
-        FinancingApplication(
-            customer_id=actor.customer_id,
-            applicant_id=actor.user_id,
-            reference=generate_reference(transaction.now),
-            product=request.product,
-            is_commercial=actor.is_corporate,
-            price=request.price,
-            seller_iban=request.seller_iban,
-            seller_name=request.seller_name,
-            principal=request.amount,
-            term_months=request.term_months,
-            monthly_income=request.monthly_income,
-            monthly_profit_rate=pricing.monthly_profit_rate,
-            kkdf_rate=pricing.kkdf_rate,
-            bsmv_rate=pricing.bsmv_rate,
-            installment_amount=schedule[0].amount,
-            total_amount=sum((row.amount for row in schedule), ZERO),
-            created_at=transaction.now,
-        )
-    )
+    transaction.insert_record(application)
     record_application_action(transaction, actor, application)
-    return describe_application(transaction, application)
+    return build_application_response(transaction, application)
 
 
 def list_applications(
@@ -76,7 +72,7 @@ def list_applications(
     applications, next_cursor = fetch_page(
         transaction, FinancingApplication, statement, page, "ix_financing_applications_customer_id"
     )
-    items = [FinancingApplicationResponse.model_validate(item) for item in applications]
+    items = [_build_summary(application) for application in applications]
     return Page[FinancingApplicationResponse](items=items, next_cursor=next_cursor)
 
 
@@ -86,7 +82,7 @@ def get_application(
     # The lock waits for an acceptance in progress, so a client that lost its response learns the
     # outcome rather than the state before it.
     application = lock_own_application(transaction, actor, application_id)
-    return describe_application(transaction, application)
+    return build_application_response(transaction, application)
 
 
 def cancel_application(
@@ -95,14 +91,16 @@ def cancel_application(
     """Withdraw an undecided application, or decline an offer."""
     application = lock_own_application(transaction, actor, application_id)
     require_status(application, *OPEN_STATUSES)
+    withdraw_pending_approval(transaction, OFFER_APPROVAL_KIND, application.id, actor.user_id)
     cancelled = transaction.update_record(
         FinancingApplication,
         application,
         status=FinancingStatus.CANCELLED,
         closed_at=transaction.now,
+        requested_document_kind=None,
     )
     record_application_action(transaction, actor, cancelled)
-    return describe_application(transaction, cancelled)
+    return build_application_response(transaction, cancelled)
 
 
 def lock_own_application(
@@ -121,10 +119,14 @@ def require_status(application: FinancingApplication, *expected: FinancingStatus
         )
 
 
-def describe_application(
+def build_application_response(
     transaction: Transaction, application: FinancingApplication
 ) -> FinancingApplicationDetailResponse:
-    response = FinancingApplicationDetailResponse.model_validate(application)
+    response = FinancingApplicationDetailResponse(**dict(_build_summary(application)))
+    response.documents = [
+        FinancingDocumentResponse.model_validate(document)
+        for document in transaction.fetch_all(SELECT_DOCUMENTS, application_id=application.id)
+    ]
     response.schedule = [
         ScheduleRowResponse.model_validate(row) for row in build_agreed_schedule(application)
     ]
@@ -149,27 +151,36 @@ def record_application_action(
     )
 
 
-def _require_valid_terms(
-    settings: Settings, request: FinancingApplicationRequest, is_commercial: bool
-) -> None:
-    amount, price = request.amount, request.price
-    if amount < settings.min_financing_amount:
-        raise errors.AmountTooLowError(
-            f"amount={amount} is below min_amount={settings.min_financing_amount}", field="amount"
-        )
-    if amount > price:
-        raise errors.AmountAbovePriceError(f"amount={amount} exceeds price={price}", field="amount")
-    max_term_months = get_max_term_months(
-        settings, request.product, is_commercial, amount=amount, price=price
+def _build_application(
+    transaction: Transaction, actor: Actor, request: FinancingApplicationRequest
+) -> FinancingApplication:
+    pricing = get_published_pricing(transaction, request.product, actor.is_corporate)
+    is_home = request.product is FinancingProduct.HOUSING and not actor.is_corporate
+    return FinancingApplication(
+        customer_id=actor.customer_id,
+        applicant_id=actor.user_id,
+        reference=generate_reference(transaction.now),
+        product=request.product,
+        is_commercial=actor.is_corporate,
+        price=request.price,
+        goods_description=request.goods_description or None,
+        energy_class=request.energy_class if is_home else None,
+        owns_home=request.owns_home if is_home else None,
+        seller_iban=request.seller_iban,
+        seller_name=request.seller_name,
+        principal=request.amount,
+        term_months=request.term_months,
+        monthly_income=request.monthly_income,
+        created_at=transaction.now,
+        **asdict(pricing),
+        **asdict(terms.calculate_totals(request.amount, request.term_months, pricing)),
     )
-    if max_term_months == 0:
-        raise errors.PriceTooHighError(f"price={price} is above every term tier", field="price")
-    if request.term_months > max_term_months:
-        raise errors.TermTooLongError(
-            f"term_months={request.term_months} exceeds max_term_months={max_term_months}",
-            field="termMonths",
-            values={"maxTermMonths": str(max_term_months)},
-        )
+
+
+def _build_summary(application: FinancingApplication) -> FinancingApplicationResponse:
+    response = FinancingApplicationResponse.model_validate(application)
+    response.annual_cost_rate = terms.get_annual_cost_rate(application)
+    return response
 
 
 def _require_below_open_application_limit(transaction: Transaction, customer_id: str) -> None:

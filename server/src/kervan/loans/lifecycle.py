@@ -20,7 +20,7 @@ from kervan.loans.models import FinancingTerms, Loan, LoanInstallment, LoanStatu
 from kervan.loans.products import build_agreed_schedule
 
 
-def open_loan(transaction: Transaction, terms: FinancingTerms) -> Loan:
+def open_loan(transaction: Transaction, terms: FinancingTerms, contract_id: str) -> Loan:
     """Store the loan and its schedule. The caller pays the seller in the same transaction."""
     today, calendar = get_local_date(transaction.now), load_business_calendar(transaction)
     loan = transaction.insert_record(
@@ -35,6 +35,7 @@ def open_loan(transaction: Transaction, terms: FinancingTerms) -> Loan:
             kkdf_rate=terms.kkdf_rate,
             bsmv_rate=terms.bsmv_rate,
             reference=generate_reference(transaction.now),
+            contract_id=contract_id,
             remaining_principal=terms.principal,
             next_due_date=_get_due_date(calendar, today, 1),
             created_at=transaction.now,

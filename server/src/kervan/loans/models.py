@@ -14,6 +14,14 @@ class FinancingProduct(StrEnum):
     HOUSING = "housing"
 
 
+class EnergyClass(StrEnum):
+    """Of a home, in the order of each tier's shares in the settings."""
+
+    A_OR_B = "a_or_b"
+    C = "c"
+    OTHER = "other"
+
+
 class LoanStatus(StrEnum):
     ACTIVE = "active"
     REPAID = "repaid"
@@ -63,6 +71,8 @@ class Loan(FinancingTerms, kw_only=True):
     __table_args__ = (Index(None, "customer_id", "status"), Index(None, "status", "next_due_date"))
 
     reference: Mapped[str] = mapped_column(unique=True)
+    # The id of its FinancingContract and application. None for a loan that predates contracts.
+    contract_id: Mapped[str | None] = mapped_column(default=None)
     status: Mapped[LoanStatus] = mapped_column(default=LoanStatus.ACTIVE)
     paid_installment_count: Mapped[int] = mapped_column(default=0)
     # After a prepayment this is below the schedule's `remaining`.

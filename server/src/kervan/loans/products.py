@@ -1,12 +1,17 @@
-"""Each product's published rate, taxes and longest term."""
+"""Each product's published rate, taxes, longest term and financed share."""
 
-from decimal import Decimal
+from collections.abc import Sequence
+from decimal import ROUND_DOWN, Decimal
+from typing import TypeVar
 
 from kervan.common.database.transaction import Transaction
+from kervan.common.money import round_amount
 from kervan.common.settings import Settings
-from kervan.loans.models import FinancingProduct, FinancingTerms
+from kervan.loans.models import EnergyClass, FinancingProduct, FinancingTerms
 from kervan.loans.published_rates import get_published_profit_rate
 from kervan.loans.schedule import Pricing, ScheduleRow, build_schedule
+
+ValueT = TypeVar("ValueT")
 
 
 def get_published_pricing(
@@ -35,10 +40,33 @@ def get_max_term_months(
     if product is FinancingProduct.HOUSING:
         return settings.housing_max_term_months
     if product is FinancingProduct.VEHICLE:
-        return _get_tier_months(settings.vehicle_term_tiers, price, default=0)
-    return _get_tier_months(
+        return _get_tier_value(settings.vehicle_term_tiers, price, default=0)
+    return _get_tier_value(
         settings.general_goods_term_tiers, amount, default=settings.general_goods_top_term_months
     )
+
+
+def get_max_share(
+    settings: Settings,
+    product: FinancingProduct,
+    is_commercial: bool,
+    *,
+    price: Decimal,
+    energy_class: EnergyClass | None,
+    owns_home: bool | None,
+) -> Decimal:
+    """Return the share of `price` that can be financed. No energy class counts as the lowest."""
+    if is_commercial or product is FinancingProduct.GENERAL_GOODS:
+        return Decimal(1)
+    if product is FinancingProduct.VEHICLE:
+        return _get_tier_value(settings.vehicle_share_tiers, price, default=Decimal(0))
+    shares = _get_tier_value(settings.housing_share_tiers, price, settings.housing_top_shares)
+    share = dict(zip(EnergyClass, shares, strict=True))[energy_class or EnergyClass.OTHER]
+    return share * settings.second_home_share_factor if owns_home else share
+
+
+def calculate_max_amount(price: Decimal, share: Decimal) -> Decimal:
+    return round_amount(price * share, ROUND_DOWN)
 
 
 def get_agreed_pricing(terms: FinancingTerms) -> Pricing:
@@ -50,5 +78,7 @@ def build_agreed_schedule(terms: FinancingTerms) -> list[ScheduleRow]:
     return build_schedule(terms.principal, terms.term_months, get_agreed_pricing(terms))
 
 
-def _get_tier_months(tiers: list[tuple[Decimal, int]], value: Decimal, default: int) -> int:
-    return next((months for largest, months in tiers if value <= largest), default)
+def _get_tier_value(
+    tiers: Sequence[tuple[Decimal, ValueT]], amount: Decimal, default: ValueT
+) -> ValueT:
+    return next((value for largest, value in tiers if amount <= largest), default)

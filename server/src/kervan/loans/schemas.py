@@ -59,6 +59,8 @@ class LoanDetailResponse(LoanResponse):
     total_amount: Amount
     # The unpaid installments, with their profit and tax.
     unpaid_amount: Amount
+    # The application whose contract was accepted. None for a loan that predates contracts.
+    financing_id: str | None
     # What closes the loan today.
     payoff_amount: Amount
     # None also if the user cannot see the account.

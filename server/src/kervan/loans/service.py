@@ -44,6 +44,7 @@ def get_loan(transaction: Transaction, actor: Actor, loan_id: str) -> LoanDetail
         **dict(build_loan_responses(transaction, [loan])[0]),
         total_amount=sum((row.amount for row in schedule), ZERO),
         unpaid_amount=sum((row.amount for row in unpaid), ZERO),
+        financing_id=loan.contract_id,
         payoff_amount=quote.price_payoff() if unpaid else ZERO,
         collection_account_id=account_id if account_id in visible_ids else None,
         withdrawal_deadline=find_withdrawal_deadline(transaction, loan),

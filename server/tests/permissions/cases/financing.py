@@ -11,7 +11,29 @@ def prepare_closure_letter(scenario):
     return build_request(loan.id)
 
 
+def prepare_attachment(scenario):
+    return build_request(
+        scenario.application.id,
+        data={"kind": "invoice"},
+        files={"file": ("fatura.pdf", financing.PDF_CONTENT)},
+    )
+
+
+def prepare_removal(scenario):
+    documents = financing.attach_document(scenario.maker, scenario.application).json()["documents"]
+    return build_request(scenario.application.id, documents[0]["id"])
+
+
 CASES = [
+    RouteCase("POST /financing/{id}/documents", access.COMPANY_APPLICANTS, prepare_attachment),
+    RouteCase(
+        "DELETE /financing/{id}/documents/{documentId}", access.COMPANY_APPLICANTS, prepare_removal
+    ),
+    RouteCase(
+        "GET /financing/{id}/contract",
+        access.COMPANY_READERS,
+        lambda scenario: build_request(scenario.loan.contract_id),
+    ),
     RouteCase(
         "PUT /loans/{id}/collection",
         access.COMPANY_SIGNATORIES,

@@ -1,7 +1,10 @@
 from decimal import Decimal
 
-from pydantic import Field
+from pydantic import Field, FilePath
 from pydantic_settings import BaseSettings
+
+# By energy class: A or B, C, and any other.
+HousingShares = tuple[Decimal, Decimal, Decimal]
 
 
 class FinancingSettings(BaseSettings):
@@ -37,6 +40,30 @@ class FinancingSettings(BaseSettings):
         ],
         description="Vehicle terms as ascending [largest invoice value, months] pairs",
     )
+    vehicle_share_tiers: list[tuple[Decimal, Decimal]] = Field(
+        [
+            (Decimal(400_000), Decimal("0.7")),
+            (Decimal(800_000), Decimal("0.5")),
+            (Decimal(1_200_000), Decimal("0.3")),
+            (Decimal(2_000_000), Decimal("0.2")),
+        ],
+        description="A vehicle's financed share as ascending [largest price, share] pairs",
+    )
+    housing_share_tiers: list[tuple[Decimal, HousingShares]] = Field(
+        [
+            (Decimal(5_000_000), (Decimal("0.9"), Decimal("0.8"), Decimal("0.7"))),
+            (Decimal(7_000_000), (Decimal("0.8"), Decimal("0.7"), Decimal("0.6"))),
+            (Decimal(10_000_000), (Decimal("0.7"), Decimal("0.6"), Decimal("0.5"))),
+            (Decimal(20_000_000), (Decimal("0.5"), Decimal("0.4"), Decimal("0.3"))),
+        ],
+        description="A home's financed share as ascending [largest value, [A or B, C, other]]",
+    )
+    housing_top_shares: HousingShares = Field(
+        (Decimal("0.4"), Decimal("0.3"), Decimal("0.2")), description="Shares above the last tier"
+    )
+    second_home_share_factor: Decimal = Field(
+        Decimal("0.25"), description="Multiplies the share when the family already owns a home"
+    )
     housing_max_term_months: int = Field(120, description="Longest housing term")
     commercial_max_term_months: int = Field(60, description="Longest term for a company")
     min_financing_amount: Decimal = Field(Decimal("1000.00"), description="Smallest financing")
@@ -44,3 +71,10 @@ class FinancingSettings(BaseSettings):
     financing_offer_ttl_days: int = Field(14, description="Time in which an offer can be accepted")
     financing_withdrawal_days: int = Field(14, description="A consumer's time to withdraw")
     installment_reminder_days: int = Field(3, description="Notice before an installment is due")
+    allocation_fee_bsmv_rate: Decimal = Field(
+        Decimal("0.15"), description="BSMV on the allocation fee that the calculator compares"
+    )
+    max_financing_document_count: int = Field(10, description="Documents per application")
+    financing_contract_template_path: FilePath | None = Field(
+        None, description="A TOML file that replaces the built-in murabaha contract clauses"
+    )

@@ -12,14 +12,27 @@
       <p class="amount">{{ application.principal | money("TRY") }}</p>
       {{ ui.details([
         (t("Mal bedeli", "Purchase price"), application.price | money("TRY")),
+        (t("Mal", "Goods"), application.goods_description or "–"),
+        (t("Finanse edilebilecek en yüksek tutar", "Most that can be financed"), overview.max_amount | money("TRY")),
         (t("Finansmanın bedele oranı", "Financing-to-price ratio"), labels.percent(application.principal / application.price)),
         (t("Vade", "Term"), labels.term(application)),
         (t("Aylık kâr oranı", "Monthly profit rate"), labels.percent(application.monthly_profit_rate)),
+        (t("Yıllık maliyet oranı", "Annual cost rate"), labels.percent(overview.annual_cost_rate)),
         (t("Aylık taksit", "Monthly installment"), application.installment_amount | money("TRY")),
         (t("Toplam ödeme", "Total payable"), application.total_amount | money("TRY")),
         (t("Başvuru", "Submitted"), application.created_at | datetime),
       ]) }}
     {% endcall %}
+    {% if application.product == "housing" and not application.is_commercial %}
+    {% call ui.card(t("Konut beyanı", "Housing declaration")) %}
+      {% set undeclared = t("Beyan edilmedi", "Not declared") %}
+      {{ ui.details([
+        (t("Enerji sınıfı", "Energy class"), {"a_or_b": t("A veya B", "A or B"), "c": "C", "other": t("Diğer", "Other"), none: undeclared}[application.energy_class]),
+        (t("Ailenin konutu var", "The family owns a home"), {true: t("Evet", "Yes"), false: t("Hayır", "No"), none: undeclared}[application.owns_home]),
+      ]) }}
+    {% endcall %}
+    {% endif %}
+    {% include "financing/documents.html" %}
     {% call ui.card(t("Satıcı", "Seller")) %}
       {{ ui.details([
         (t("Beyan edilen ad", "Declared name"), application.seller_name),
@@ -41,12 +54,22 @@
       ]) }}
     {% endcall %}
     {% call ui.card(t("Karar", "Decision")) %}
-      {% if application.status == "submitted" %}
+      {% if application.status in ("submitted", "reviewing") and not has_role("credit") %}
+        <p class="muted">{{ t("Başvuru karar bekliyor.", "The application awaits a decision.") }}</p>
+      {% elif application.status == "submitted" %}
         <p class="muted">{{ t("Müşteriye başvurusunun incelendiği bildirilir.", "The customer is notified that the application is being reviewed.") }}</p>
         {{ ui.action_button(base_path ~ "/review", t("İncelemeye al", "Start review")) }}
       {% elif application.status == "reviewing" %}
-        <p class="muted">{{ t("Onayladığınızda müşteriye teklif iletilir. Satıcıya ödeme, müşteri kabul ettiğinde yapılır.", "Approving sends the customer an offer. The seller is paid when the customer accepts it.") }}</p>
-        {{ ui.action_button(base_path ~ "/approve", t("Onayla", "Approve")) }}
+        {% if overview.pending_approval %}
+        <p class="banner info"><a href="/staff/approvals/{{ overview.pending_approval.id }}">{{ t("Teklif, ikinci çalışanın onayını bekliyor.", "The offer is waiting for a second employee.") }}</a></p>
+        {% else %}
+        <p class="muted">{{ t("Daha düşük bir tutar veya başka bir vade de teklif edebilirsiniz. Teklif, ikinci bir çalışan onayladığında müşteriye iletilir.", "You can also offer a smaller amount or another term. The customer gets the offer once a second employee approves it.") }}</p>
+        {% call(form) ui.form(base_path ~ "/approve") %}
+          {{ ui.field(form, "amount", t("Teklif tutarı (TL)", "Offered amount (TRY)"), [application.principal, overview.max_amount] | min | number, inputmode="decimal") }}
+          {{ ui.field(form, "term_months", t("Vade (ay)", "Term (months)"), application.term_months, type="number", min=1, max=120) }}
+          {{ ui.submit(t("Teklifi onaya gönder", "Send offer for approval")) }}
+        {% endcall %}
+        {% endif %}
         {% call(form) ui.form(base_path ~ "/reject") %}
           {{ ui.textarea(form, "reason", t("Ret gerekçesi", "Rejection reason"), hint=t("Müşteri bu metni görür.", "The customer sees this text."), maxlength=100) }}
           {{ ui.submit(t("Reddet", "Reject"), "danger") }}
@@ -54,6 +77,8 @@
       {% else %}
         {{ ui.details([
           (t("Karar tarihi", "Decided"), application.decided_at and application.decided_at | datetime),
+          (t("Başvurulan tutar", "Amount applied for"), application.requested_principal and application.requested_principal | money("TRY")),
+          (t("Başvurulan vade (ay)", "Term applied for (months)"), application.requested_term_months),
           (t("Ret gerekçesi", "Rejection reason"), application.reject_reason),
           (t("Teklifin son geçerlilik tarihi", "Offer valid until"), application.offer_expires_at and application.offer_expires_at | datetime),
           (t("Kabul", "Accepted"), application.accepted_at and application.accepted_at | datetime),

@@ -28,3 +28,11 @@
 {% macro percent(ratio) -%}
 {{ t("%", "") }}{{ (ratio * 100) | number }}{{ t("", "%") }}
 {%- endmacro %}
+
+{% macro tabs(current) %}
+{{ ui.tabs([
+  ("/staff/financing", t("Bekleyenler", "Waiting"), current == "waiting"),
+  ("/staff/financing?view=decided", t("Sonuçlananlar", "Decided"), current == "decided"),
+  ("/staff/financing/arrears", t("Gecikmeler", "Arrears"), current == "arrears"),
+]) }}
+{% endmacro %}

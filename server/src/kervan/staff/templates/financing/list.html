@@ -2,14 +2,8 @@
 {% import "financing/labels.html" as labels %}
 {% block title %}{{ t("Finansman", "Financing") }}{% endblock %}
 {% block subtitle %}{{ t("Karar bekleyen başvurular", "Applications awaiting a decision") if view == "waiting" else t("Sonuçlanan başvurular", "Decided applications") }}{% endblock %}
-{% block actions %}
-{% if view == "waiting" %}
-<a class="button secondary" href="?view=decided">{{ t("Sonuçlananlar", "Decided") }}</a>
-{% else %}
-<a class="button secondary" href="?view=waiting">{{ t("Bekleyenler", "Waiting") }}</a>
-{% endif %}
-{% endblock %}
 {% block content %}
+{{ labels.tabs(view) }}
 {% call ui.card() %}
   {% if page.applications %}
   {% call ui.table([t("Müşteri", "Customer"), t("Ürün", "Product"), t("Tutar", "Amount"), t("Vade", "Term"), t("Başvuru", "Submitted"), t("Durum", "Status")]) %}
@@ -20,7 +14,7 @@
       <td><strong>{{ application.principal | money("TRY") }}</strong></td>
       <td>{{ labels.term(application) }}</td>
       <td>{{ application.created_at | datetime }}</td>
-      <td>{{ labels.status_badge(application.status) }}</td>
+      <td>{{ ui.badge(t("Belge bekleniyor", "Awaiting a document")) if application.requested_document_kind else labels.status_badge(application.status) }}</td>
     </tr>
     {% endfor %}
   {% endcall %}

@@ -1,0 +1,27 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+
+import { Banner } from "@/components/Banner";
+import type { Loan } from "@/lib/loans/queries";
+import { useCapability } from "@/lib/policies/capabilities";
+
+/** Asks about the first of `loans` whose automatic payment the customer has never decided. */
+export function CollectionQuestion({ loans }: { loans: Loan[] }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const canDecide = useCapability("accept_financing");
+  const loan = loans.find(
+    ({ status, collectionStatus }) => status === "active" && collectionStatus === "undecided",
+  );
+  if (!loan || !canDecide) return null;
+  return (
+    <Banner
+      icon="repeat-outline"
+      message={t("loans.collection.question")}
+      action={{
+        label: t("loans.collection.choose"),
+        onPress: () => navigation.navigate("LoanCollection", { loanId: loan.id }),
+      }}
+    />
+  );
+}
