@@ -77,7 +77,7 @@ test("a stranger becomes a customer of an empty bank and gets financing", async 
   });
 
   await test.step("apply for financing, and accept the approved offer", async () => {
-    await approveFinancingInConsole(staffPage, await applyForFinancing(app));
+    await approveFinancingInConsole(staffPage, await applyForFinancing(app), EMPTY_BANK_URL);
     await acceptFinancingOffer(app, APPLICANT.phone);
   });
   await staffPage.close();

@@ -100,6 +100,12 @@ export function useMenuSections() {
         {
           route: "FinancingList",
           icon: "document-text-outline",
+          label: "financing.list.title",
+          isVisible: isAllowed("apply_for_financing"),
+        },
+        {
+          route: "FinancingForm",
+          icon: "add-circle-outline",
           label: "common.menu.financing",
           isVisible: isAllowed("apply_for_financing"),
         },

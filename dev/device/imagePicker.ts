@@ -1,15 +1,19 @@
 import type { ImagePickerAdapter } from "@/lib/device/imagePicker";
 
-/** The browser's file chooser. The server does the cropping. */
+/** The browser's file chooser. The server does the cropping and resizing. */
+function chooseImage(): Promise<Blob | "cancelled"> {
+  return new Promise((resolve) => {
+    const input = Object.assign(document.createElement("input"), {
+      type: "file",
+      accept: "image/*",
+      onchange: () => resolve(input.files?.[0] ?? "cancelled"),
+      oncancel: () => resolve("cancelled"),
+    });
+    input.click();
+  });
+}
+
 export const imagePicker: ImagePickerAdapter = {
-  pickSquarePhoto: () =>
-    new Promise((resolve) => {
-      const input = Object.assign(document.createElement("input"), {
-        type: "file",
-        accept: "image/*",
-        onchange: () => resolve(input.files?.[0] ?? "cancelled"),
-        oncancel: () => resolve("cancelled"),
-      });
-      input.click();
-    }),
+  pickSquarePhoto: chooseImage,
+  pickPagePhoto: chooseImage,
 };

@@ -84,7 +84,7 @@ for (const language of GALLERY_LANGUAGES) {
 
     await submitConsoleForm(page, "/approve");
     await page.goto(`/staff/financing/${financingId}`);
-    await captureWebPage(page, "StaffFinancing", "approved");
+    await captureWebPage(page, "StaffFinancing", "awaiting-second-employee");
   });
 
   test(`gold orders (${language})`, async ({ staffPage: page }) => {

@@ -12,7 +12,7 @@ import type { StatementDocument } from "./statementDocument";
 import type { StatementLine } from "./statementFilter";
 
 const { colors } = themes.light;
-const STYLE_SHEET = `
+export const STYLE_SHEET = `
   @page { size: A4; margin: 36pt; }
   * { box-sizing: border-box; -webkit-print-color-adjust: exact; }
   body { margin: 0; font: 9pt/1.35 -apple-system, Roboto, sans-serif; color: ${colors.text}; }
@@ -35,12 +35,14 @@ const STYLE_SHEET = `
   .amount { text-align: right; font-variant-numeric: tabular-nums; padding-left: 12pt; }
   .credit { color: ${colors.positive}; }`;
 
-function escapeHtml(text: string): string {
+export function escapeHtml(text: string): string {
   return text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
 }
 
 /** An entry without a value is left out. */
-function renderDefinitions(entries: [label: string, value: string | null | undefined][]): string {
+export function renderDefinitions(
+  entries: [label: string, value: string | null | undefined][],
+): string {
   return entries
     .map(([label, value]) =>
       value ? `<div><dt>${label}</dt><dd>${escapeHtml(value)}</dd></div>` : "",

@@ -7,9 +7,12 @@ export type PhotoSource = "camera" | "library";
 export interface ImagePickerAdapter {
   /** Resolves to a square JPEG far below the server's 5 MB, whatever the original was. */
   pickSquarePhoto(source: PhotoSource): Promise<Blob | "cancelled" | "denied">;
+  /** Resolves to an uncropped JPEG in which a page's text is legible, also far below 5 MB. */
+  pickPagePhoto(source: PhotoSource): Promise<Blob | "cancelled" | "denied">;
 }
 
 const MAX_SIDE = 1024;
+const MAX_PAGE_SIDE = 2340;
 const JPEG_QUALITY = 0.85;
 const PICKER_OPTIONS: ImagePicker.ImagePickerOptions = {
   mediaTypes: "images",
@@ -19,20 +22,29 @@ const PICKER_OPTIONS: ImagePicker.ImagePickerOptions = {
 };
 
 export const imagePicker: ImagePickerAdapter = {
-  async pickSquarePhoto(source) {
-    // The system's photo picker needs no permission.
-    const result = await (source === "camera"
-      ? launchCamera()
-      : ImagePicker.launchImageLibraryAsync(PICKER_OPTIONS));
-    if (result === "denied") return result;
-    const asset = result.assets?.[0];
-    return asset ? cropToSquareJpeg(asset.uri) : "cancelled";
-  },
+  pickSquarePhoto: (source) => pickPhoto(source, PICKER_OPTIONS, cropToSquareJpeg),
+  pickPagePhoto: (source) => pickPhoto(source, { mediaTypes: "images" }, resizeToPageJpeg),
 };
 
-async function launchCamera(): Promise<ImagePicker.ImagePickerResult | "denied"> {
+async function pickPhoto(
+  source: PhotoSource,
+  options: ImagePicker.ImagePickerOptions,
+  convert: (uri: string) => Promise<Blob>,
+) {
+  // The system's photo picker needs no permission.
+  const result = await (source === "camera"
+    ? launchCamera(options)
+    : ImagePicker.launchImageLibraryAsync(options));
+  if (result === "denied") return result;
+  const asset = result.assets?.[0];
+  return asset ? convert(asset.uri) : "cancelled";
+}
+
+async function launchCamera(
+  options: ImagePicker.ImagePickerOptions,
+): Promise<ImagePicker.ImagePickerResult | "denied"> {
   if (!(await ImagePicker.requestCameraPermissionsAsync()).granted) return "denied";
-  return ImagePicker.launchCameraAsync(PICKER_OPTIONS).catch((error: { code?: string }) => {
+  return ImagePicker.launchCameraAsync(options).catch((error: { code?: string }) => {
     // Android 9 and older also ask for the storage permission.
     if (error.code === "ERR_USER_REJECTED_PERMISSIONS") return "denied";
     throw error;
@@ -53,5 +65,15 @@ async function cropToSquareJpeg(uri: string): Promise<Blob> {
     .resize({ width: Math.min(side, MAX_SIDE) })
     .renderAsync();
   const saved = await square.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+  return new File(saved.uri);
+}
+
+async function resizeToPageJpeg(uri: string): Promise<Blob> {
+  const original = await ImageManipulator.manipulate(uri).renderAsync();
+  const scale = Math.min(1, MAX_PAGE_SIDE / Math.max(original.width, original.height));
+  const page = await ImageManipulator.manipulate(original)
+    .resize({ width: Math.round(original.width * scale) })
+    .renderAsync();
+  const saved = await page.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
   return new File(saved.uri);
 }

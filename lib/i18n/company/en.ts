@@ -198,6 +198,11 @@ export const en: typeof tr = {
       cancelled: "Gold order cancelled",
       other: "Gold order activity",
     },
+    loan: {
+      collection_started: "Automatic installment payment set",
+      collection_stopped: "Automatic installment payment turned off",
+      other: "Financing activity",
+    },
     loan_repayment: {
       paid: "Installment paid",
       pending_approval: "Repayment sent for approval",

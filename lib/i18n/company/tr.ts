@@ -197,6 +197,11 @@ export const tr = {
       cancelled: "Altın siparişi iptal edildi",
       other: "Altın siparişi işlemi",
     },
+    loan: {
+      collection_started: "Otomatik taksit ödemesi ayarlandı",
+      collection_stopped: "Otomatik taksit ödemesi kapatıldı",
+      other: "Finansman işlemi",
+    },
     loan_repayment: {
       paid: "Finansman taksidi ödendi",
       pending_approval: "Taksit ödemesi onaya gönderildi",

@@ -14,6 +14,7 @@ from kervan.metrics.internal_router import router as metrics_router
 from kervan.qr.internal_router import router as qr_router
 from kervan.staff.approvals.kinds import ApprovalKind
 from kervan.staff.company_changes import COMPANY_CHANGE
+from kervan.staff.financing_offers import FINANCING_OFFER
 from kervan.staff.holiday_changes import HOLIDAY_DECLARATION, HOLIDAY_REVOCATION
 from kervan.staff.page import StaffPage
 from kervan.staff.pages import (
@@ -61,6 +62,7 @@ APPROVAL_KINDS: list[ApprovalKind[Any]] = [
     ADMIN_LIMITS,
     COMPANY_CHANGE,
     CORRECTION,
+    FINANCING_OFFER,
     DISPUTE_UPHOLDING,
     NEW_ADMIN,
     NEW_COMPANY,
