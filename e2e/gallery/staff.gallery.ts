@@ -1,18 +1,16 @@
-import type { Page } from "@playwright/test";
-
 import { createApplication } from "../support/financing";
-import { captureWebPage, GALLERY_LANGUAGES, test as galleryTest } from "../support/gallery";
+import { captureWebPage, GALLERY_LANGUAGES } from "../support/gallery";
 import { createInvestor, listAccounts } from "../support/markets";
 import { createCase, takeCase } from "../support/onboarding";
 import { callApi, createCustomer, createSession, requestProof } from "../support/server";
 import {
   fillConsoleFields,
-  openStaffConsole,
   openStaffSignIn,
   selectConsoleLanguage,
   submitConsoleForm,
   submitStaffPassword,
 } from "../support/staff";
+import { createConsoleTest } from "../support/staffGallery";
 
 const LONG_NAME = "Muhammed Abdurrahman Karamustafaoğulları";
 // The scenes share one queue, in which a case is taken by its name.
@@ -36,16 +34,8 @@ async function placeGoldOrder(): Promise<string> {
   return (await callApi("POST", "/gold-orders", { draftId: id, ...proof }, token)).id;
 }
 
-// The server renders these pages, so each scene runs once in each language.
 for (const language of GALLERY_LANGUAGES) {
-  const test = galleryTest.extend<{ staffPage: Page }>({
-    staffPage: async ({ browser }, use) => {
-      const page = await openStaffConsole(browser);
-      await selectConsoleLanguage(page, language);
-      await use(page);
-      await page.close();
-    },
-  });
+  const test = createConsoleTest(language);
 
   test(`staff sign-in (${language})`, async ({ browser }) => {
     const { page, user } = await openStaffSignIn(browser);
@@ -97,48 +87,5 @@ for (const language of GALLERY_LANGUAGES) {
     await submitConsoleForm(page, orderId);
     await submitConsoleForm(page, orderId);
     await captureWebPage(page, "StaffGoldOrders", "ready");
-  });
-
-  test(`creating a company (${language})`, async ({ staffPage: page }) => {
-    const admin = await callApi("POST", "/dev/applicants");
-    await page.goto("/staff/customers/new-company");
-    await page.locator("[name=has_usd_account]").check();
-    await fillConsoleFields(page, {
-      company_name: "Çınar Gıda A.Ş.",
-      name: "Işıl Çınar",
-      national_id: "12345678901",
-      id_card_serial: admin.idCardSerial,
-      phone: admin.phone,
-      transaction_limit: "250000",
-    });
-    await submitConsoleForm(page, "/new-company");
-    await captureWebPage(page, "StaffCustomers", "company-invalid");
-
-    await fillConsoleFields(page, { national_id: admin.nationalId });
-    await submitConsoleForm(page, "/new-company");
-    await fillConsoleFields(page, { limit: "75000" });
-    await submitConsoleForm(page, "/credit-cards");
-    await captureWebPage(page, "StaffCustomers", "company");
-
-    await page.locator("a[href*='/admins/']").click();
-    await page.getByRole("heading", { name: "Işıl Çınar" }).waitFor();
-    await captureWebPage(page, "StaffCustomers", "permissions");
-  });
-
-  test(`finding a customer (${language})`, async ({ staffPage: page }) => {
-    const { customerNo } = await createCustomer("123456789012.34", LONG_NAME);
-    await page.goto("/staff/customers");
-    await captureWebPage(page, "StaffCustomers", "list");
-
-    await page.goto("/staff/customers?search_text=1");
-    await captureWebPage(page, "StaffCustomers", "no-match");
-
-    await page.goto(`/staff/customers?search_text=${customerNo}`);
-    await page.getByRole("link", { name: LONG_NAME }).click();
-    await page.getByRole("heading", { name: LONG_NAME }).waitFor();
-    await captureWebPage(page, "StaffCustomers", "individual");
-
-    await page.goto("/staff/customers/unknown");
-    await captureWebPage(page, "StaffError", "not-found");
   });
 }

@@ -82,3 +82,12 @@ export async function approveAsSecondEmployee(
   await expect(page.getByRole("status")).toHaveText("Talep onaylandı ve uygulandı.");
   await page.close();
 }
+
+/** Gives `reason` in the form that has an `intent` button, and presses that button. */
+export async function submitConsoleIntent(page: Page, intent: string, reason: string) {
+  const button = `button[value=${intent}]`;
+  await page.locator(`form:has(${button}) [name=reason]`).fill(reason);
+  const loadEvent = page.waitForEvent("load");
+  await page.locator(button).click();
+  await loadEvent;
+}
