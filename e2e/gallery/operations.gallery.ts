@@ -1,16 +1,11 @@
 import { expect, type Page } from "@playwright/test";
 
-import { captureWebPage, GALLERY_LANGUAGES, test as galleryTest } from "../support/gallery";
+import { captureWebPage, GALLERY_LANGUAGES } from "../support/gallery";
 import { getBankDate, sendFailingPayment, waitForParkedRow } from "../support/operations";
 import { createCustomer, createSession, sendTransfer } from "../support/server";
 import { submitSimulatorForm } from "../support/simulator";
-import {
-  approveAsSecondEmployee,
-  fillConsoleFields,
-  openStaffConsole,
-  selectConsoleLanguage,
-  submitConsoleForm,
-} from "../support/staff";
+import { approveAsSecondEmployee, fillConsoleFields, submitConsoleForm } from "../support/staff";
+import { createConsoleTest } from "../support/staffGallery";
 
 const LONG_NAME = "Muhammed Abdurrahman Karamustafaoğulları";
 // Both languages share one bank, so each changes its own rate and days, months from now.
@@ -26,14 +21,7 @@ async function requestHoliday(page: Page, firstDayOffset: number, name: string):
 }
 
 for (const language of GALLERY_LANGUAGES) {
-  const test = galleryTest.extend<{ staffPage: Page }>({
-    staffPage: async ({ browser }, use) => {
-      const page = await openStaffConsole(browser);
-      await selectConsoleLanguage(page, language);
-      await use(page);
-      await page.close();
-    },
-  });
+  const test = createConsoleTest(language);
 
   test(`trial balance (${language})`, async ({ staffPage: page }) => {
     await page.goto("/staff/trial-balance");
