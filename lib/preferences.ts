@@ -7,12 +7,16 @@ import type { Language } from "@/utils/text";
 
 export interface Preferences {
   language: Language;
-  /** False until the user picks a language or signs in. From then on it is saved on the user. */
-  isLanguageConfirmed: boolean;
+  /** True from the user's choice of a language until it is saved on them. */
+  isLanguageUnsaved: boolean;
   theme: "system" | "light" | "dark";
   areBalancesHidden: boolean;
   /** The user who turned on biometric unlock. */
   biometricUserId: string | null;
+  /** The user whose session started last, and whose choice `areBalancesHidden` is. */
+  lastUserId: string | null;
+  /** The users who closed Home's offer to activate this phone. */
+  activationDeclinedUserIds: string[];
 }
 
 /** Choices that belong to the phone and survive sign-out. Change them with `setState`. */
@@ -20,21 +24,32 @@ export const usePreferences = create<Preferences>()(
   persist(
     (): Preferences => ({
       language: getLocales()[0]?.languageCode === "en" ? "en" : "tr",
-      isLanguageConfirmed: false,
+      isLanguageUnsaved: false,
       theme: "system",
       areBalancesHidden: false,
       biometricUserId: null,
+      lastUserId: null,
+      activationDeclinedUserIds: [],
     }),
     { name: "preferences", version: 1, storage: createJSONStorage(() => AsyncStorage) },
   ),
 );
 
 export function chooseLanguage(language: Language): void {
-  usePreferences.setState({ language, isLanguageConfirmed: true });
+  usePreferences.setState({ language, isLanguageUnsaved: true });
 }
 
-/** At sign-in. Turkish is the server's default, so only a saved English is known to be a choice. */
-export function confirmLanguage(savedLanguage: Language): void {
-  const { language, isLanguageConfirmed } = usePreferences.getState();
-  chooseLanguage(!isLanguageConfirmed && savedLanguage === "en" ? savedLanguage : language);
+/** At sign-in the user's saved language applies, unless they have just chosen another. */
+export function adoptSavedLanguage(language: Language): void {
+  if (!usePreferences.getState().isLanguageUnsaved) usePreferences.setState({ language });
+}
+
+/** Keeps one user's choices from passing to the next. `userId` is undefined at sign-out. */
+export function handleUserChange(userId: string | undefined): void {
+  const { lastUserId } = usePreferences.getState();
+  if (userId === undefined) usePreferences.setState({ isLanguageUnsaved: false });
+  else if (lastUserId === null) usePreferences.setState({ lastUserId: userId });
+  else if (lastUserId !== userId) {
+    usePreferences.setState({ lastUserId: userId, areBalancesHidden: false });
+  }
 }

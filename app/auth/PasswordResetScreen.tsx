@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import type { ScreenProps } from "@/app/navigation/definitions";
-import { Banner, ErrorBanner } from "@/components/Banner";
+import { ErrorBanner, RecoveryBanner } from "@/components/Banner";
 import { Button, type ButtonProps } from "@/components/Button";
 import { DiscardGuard } from "@/components/DiscardGuard";
 import { OtpStep } from "@/components/OtpStep";
@@ -90,7 +90,7 @@ export function PasswordResetScreen({ navigation, route }: ScreenProps<"Password
           onSubmit={reset.confirmCode.run}
           error={reset.confirmCode.error}
         >
-          <Banner message={t("auth.reset.phoneChanged")} />
+          <RecoveryBanner message={t("auth.reset.phoneChanged")} />
         </OtpStep>
       );
     case "question":

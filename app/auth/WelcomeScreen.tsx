@@ -1,7 +1,8 @@
-import { useIsFocused } from "@react-navigation/native";
+import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { StatusBar } from "expo-status-bar";
 import { useTranslation } from "react-i18next";
-import { ScrollView, View } from "react-native";
+import { View } from "react-native";
+import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import type { ScreenProps } from "@/app/navigation/definitions";
@@ -12,11 +13,13 @@ import { Row, Stack } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
 import { BrandBackdrop } from "@/components/auth/BrandBackdrop";
+import { GreetedSignIn } from "@/components/auth/GreetedSignIn";
+import { useGreetedActivation } from "@/lib/auth/activations";
 import { chooseLanguage, usePreferences } from "@/lib/preferences";
 import { useSessionStore } from "@/lib/session/store";
 import { useCompactLayout } from "@/lib/useCompactLayout";
 import { createStyles } from "@/styles/theme";
-import { radius, space } from "@/styles/tokens";
+import { radius, size, space } from "@/styles/tokens";
 
 const PUBLIC_LINKS = [
   { route: "Map", icon: "location-outline", label: "auth.welcome.map" },
@@ -37,12 +40,16 @@ export function WelcomeScreen({ navigation }: ScreenProps<"Welcome">) {
   const isCompact = useCompactLayout();
   const signOutReason = useSessionStore((state) => state.signOutReason);
   const lastUserKind = useSessionStore((state) => state.lastUserKind);
+  const activation = useGreetedActivation();
+  const greeting = activation?.greeting;
 
   return (
     <View style={styles.screen}>
       {isFocused && <StatusBar style="light" />}
       <BrandBackdrop />
-      <ScrollView
+      <KeyboardAwareScrollView
+        bottomOffset={size.touchTarget + space.xl * 2}
+        keyboardShouldPersistTaps="handled"
         contentContainerStyle={[
           styles.content,
           { paddingTop: insets.top, paddingBottom: insets.bottom + space.sm },
@@ -57,10 +64,14 @@ export function WelcomeScreen({ navigation }: ScreenProps<"Welcome">) {
         />
         <Stack gap="sm" style={styles.introduction}>
           <BrandMark size={56} />
-          <Text variant="amount" color="onBrand" role="heading">
-            {t("common.appName")}
+          <Text variant={greeting ? "heading" : "amount"} color="onBrand" role="heading">
+            {greeting ? t("auth.welcome.greeting", { name: greeting.name }) : t("common.appName")}
           </Text>
-          <Text color="onBrandMuted">{t("auth.welcome.tagline")}</Text>
+          <Text color="onBrandMuted">
+            {greeting
+              ? (greeting.companyName ?? t("auth.welcome.greetingHint"))
+              : t("auth.welcome.tagline")}
+          </Text>
         </Stack>
         {signOutReason && signOutReason !== "user" && (
           <Row gap="md" style={styles.notice}>
@@ -82,21 +93,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<"Welcome">) {
             </Stack>
           </Row>
         )}
-        <Button
-          variant="accent"
-          label={t("auth.welcome.individual")}
-          onPress={() => navigation.navigate("SignIn", { kind: "individual" })}
-        />
-        <Button
-          variant="onBrand"
-          label={t("auth.welcome.corporate")}
-          onPress={() => navigation.navigate("SignIn", { kind: "corporate" })}
-        />
-        <Button
-          variant="onBrandText"
-          label={t("auth.welcome.becomeCustomer")}
-          onPress={() => navigation.navigate("Onboarding")}
-        />
+        {activation ? <GreetedSignIn activation={activation} /> : <EntryButtons />}
         <View style={[styles.links, !isCompact && styles.row]}>
           {PUBLIC_LINKS.map(({ route, icon, label }) => (
             <Touchable
@@ -111,8 +108,32 @@ export function WelcomeScreen({ navigation }: ScreenProps<"Welcome">) {
             </Touchable>
           ))}
         </View>
-      </ScrollView>
+      </KeyboardAwareScrollView>
     </View>
+  );
+}
+
+function EntryButtons() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <>
+      <Button
+        variant="accent"
+        label={t("auth.welcome.individual")}
+        onPress={() => navigation.navigate("SignIn", { kind: "individual" })}
+      />
+      <Button
+        variant="onBrand"
+        label={t("auth.welcome.corporate")}
+        onPress={() => navigation.navigate("SignIn", { kind: "corporate" })}
+      />
+      <Button
+        variant="onBrandText"
+        label={t("auth.welcome.becomeCustomer")}
+        onPress={() => navigation.navigate("Onboarding")}
+      />
+    </>
   );
 }
 

@@ -5,7 +5,7 @@ type IdentityParams = { kind: "individual" | "corporate"; identifier?: string; c
 
 export type AuthRoutes = {
   Welcome: undefined;
-  SignIn: IdentityParams;
+  SignIn: IdentityParams & { isPhoneInactive?: boolean };
   PasswordReset: IdentityParams;
   TemporaryPasswordChange: undefined;
   PasswordChange: undefined;

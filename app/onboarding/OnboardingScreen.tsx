@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import type { ScreenProps } from "@/app/navigation/definitions";
 import { EmptyState } from "@/components/EmptyState";
 import { QueryView } from "@/components/QueryView";
 import { ResultSkeleton } from "@/components/ResultSkeleton";
@@ -10,12 +11,13 @@ import { ConsentStep } from "@/components/onboarding/ConsentStep";
 import { IntroStep } from "@/components/onboarding/IntroStep";
 import { hasErrorCode } from "@/lib/api/errors";
 import { useStepBack } from "@/lib/navigation";
-import { type CaseTokenStore, useCaseToken } from "@/lib/onboarding/useCaseToken";
+import { type CasePurpose, type CaseTokenStore, useCaseToken } from "@/lib/onboarding/useCaseToken";
 import { useOnboardingCase } from "@/lib/onboarding/useOnboardingCase";
 
 /** The server's case decides the step, so closing the app loses no progress. */
-export function OnboardingScreen() {
-  const tokenStore = useCaseToken();
+export function OnboardingScreen({ route }: ScreenProps<"Onboarding" | "Recovery">) {
+  const purpose = route.name === "Recovery" ? "recovery" : "new_customer";
+  const tokenStore = useCaseToken(purpose);
   const { token } = tokenStore;
   if (token === undefined) {
     return (
@@ -24,17 +26,23 @@ export function OnboardingScreen() {
       </Screen>
     );
   }
-  if (token === null) return <NewCase onStart={tokenStore.saveToken} />;
+  if (token === null) return <NewCase purpose={purpose} onStart={tokenStore.saveToken} />;
   return <StartedCase token={token} forgetToken={tokenStore.forgetToken} />;
 }
 
-function NewCase({ onStart }: { onStart: CaseTokenStore["saveToken"] }) {
+function NewCase({
+  purpose,
+  onStart,
+}: {
+  purpose: CasePurpose;
+  onStart: CaseTokenStore["saveToken"];
+}) {
   const [isConsentStep, setIsConsentStep] = useState(false);
   useStepBack(isConsentStep, () => setIsConsentStep(false));
   return isConsentStep ? (
-    <ConsentStep onStart={onStart} />
+    <ConsentStep purpose={purpose} onStart={onStart} />
   ) : (
-    <IntroStep onContinue={() => setIsConsentStep(true)} />
+    <IntroStep purpose={purpose} onContinue={() => setIsConsentStep(true)} />
   );
 }
 

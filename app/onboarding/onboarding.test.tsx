@@ -6,7 +6,7 @@ import { standInDevice } from "@/dev/device";
 import { renderApp } from "@/dev/testing/renderApp";
 import { confirmDiscard } from "@/dev/testing/sheets";
 import { navigationRef } from "@/lib/navigation";
-import { CASE_TOKEN_KEY } from "@/lib/onboarding/useCaseToken";
+import { CASE_TOKEN_KEYS } from "@/lib/onboarding/useCaseToken";
 
 const DETAILS = {
   "Ad soyad": "Işıl Çınar",
@@ -17,7 +17,7 @@ const DETAILS = {
 };
 
 async function renderCase(fields, { api = createInMemoryApi(), device, token = CASE_TOKEN } = {}) {
-  if (token) await standInDevice.secureStorage.setItem(CASE_TOKEN_KEY, token);
+  if (token) await standInDevice.secureStorage.setItem(CASE_TOKEN_KEYS.new_customer, token);
   if (fields) api.setResponse("GET /onboarding/case", buildOnboardingCase(fields));
   return renderApp({ api, device, isSignedIn: false, screen: { name: "Onboarding" } });
 }
@@ -195,7 +195,7 @@ test("a failed load keeps the case token", async () => {
   await renderCase(null, { api });
 
   await screen.findByText("Tekrar dene");
-  expect(await standInDevice.secureStorage.getItem(CASE_TOKEN_KEY)).toBe(CASE_TOKEN);
+  expect(await standInDevice.secureStorage.getItem(CASE_TOKEN_KEYS.new_customer)).toBe(CASE_TOKEN);
 });
 
 test("an approved applicant's sign-in starts with their customer number", async () => {

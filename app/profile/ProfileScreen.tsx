@@ -11,6 +11,8 @@ import { Stack } from "@/components/Stack";
 import { BiometricUnlockRow } from "@/components/profile/BiometricUnlockRow";
 import { PreferencesCard } from "@/components/profile/PreferencesCard";
 import { ProfileHeader } from "@/components/profile/ProfileHeader";
+import { useIsPhoneActive } from "@/lib/auth/activations";
+import { useCapability } from "@/lib/policies/capabilities";
 import { useUser } from "@/lib/session/store";
 import { useSignOut } from "@/lib/session/useSignOut";
 
@@ -18,6 +20,8 @@ export function ProfileScreen({ navigation }: ScreenProps<"Profile">) {
   const { t } = useTranslation();
   const user = useUser();
   const signOut = useSignOut();
+  const isPhoneActive = useIsPhoneActive();
+  const canEditContact = useCapability("manage_accounts");
   if (!user) return null;
 
   return (
@@ -29,9 +33,23 @@ export function ProfileScreen({ navigation }: ScreenProps<"Profile">) {
             label: t(user.role ? "profile.companyNumber" : "profile.customerNumber"),
             value: user.customerNo,
           },
-          { label: t("profile.phone"), value: user.maskedPhone },
         ]}
       />
+      <ListCard>
+        <ListRow
+          icon="call-outline"
+          title={t("profile.phone")}
+          subtitle={user.maskedPhone}
+          onPress={user.role ? undefined : () => navigation.navigate("PhoneChange")}
+        />
+        {canEditContact && (
+          <ListRow
+            icon="home-outline"
+            title={t("profile.contact.title")}
+            onPress={() => navigation.navigate("ContactDetails")}
+          />
+        )}
+      </ListCard>
       <Stack gap="sm">
         <Overline role="heading">{t("profile.preferences")}</Overline>
         <PreferencesCard />
@@ -39,6 +57,12 @@ export function ProfileScreen({ navigation }: ScreenProps<"Profile">) {
       <Stack gap="sm">
         <Overline role="heading">{t("profile.security")}</Overline>
         <ListCard>
+          <ListRow
+            icon="phone-portrait-outline"
+            title={t("profile.device.title")}
+            subtitle={t(isPhoneActive ? "profile.device.active.title" : "profile.device.offerHint")}
+            onPress={() => navigation.navigate("ActivePhone")}
+          />
           <ListRow
             icon="key-outline"
             title={t("auth.change.title")}
@@ -49,6 +73,11 @@ export function ProfileScreen({ navigation }: ScreenProps<"Profile">) {
             icon="time-outline"
             title={t("profile.signIns.title")}
             onPress={() => navigation.navigate("SignInHistory")}
+          />
+          <ListRow
+            icon="power-outline"
+            title={t("profile.closeAccess.title")}
+            onPress={() => navigation.navigate("CloseAccess")}
           />
         </ListCard>
       </Stack>

@@ -2,6 +2,10 @@ import type { ScreenDefinition } from "@/app/navigation/definitions";
 
 export type ProfileRoutes = {
   Profile: undefined;
+  ActivePhone: undefined;
+  PhoneChange: undefined;
+  ContactDetails: undefined;
+  CloseAccess: undefined;
   SignInHistory: undefined;
   Notifications: undefined;
 };
@@ -12,6 +16,30 @@ export const profileScreens: ScreenDefinition[] = [
     access: "signedIn",
     title: "profile.title",
     getComponent: () => require("./ProfileScreen").ProfileScreen,
+  },
+  {
+    name: "ActivePhone",
+    access: "signedIn",
+    title: "profile.device.title",
+    getComponent: () => require("./ActivePhoneScreen").ActivePhoneScreen,
+  },
+  {
+    name: "PhoneChange",
+    access: "signedIn",
+    title: "profile.phoneChange.title",
+    getComponent: () => require("./PhoneChangeScreen").PhoneChangeScreen,
+  },
+  {
+    name: "ContactDetails",
+    access: "signedIn",
+    title: "profile.contact.title",
+    getComponent: () => require("./ContactDetailsScreen").ContactDetailsScreen,
+  },
+  {
+    name: "CloseAccess",
+    access: "signedIn",
+    title: "profile.closeAccess.title",
+    getComponent: () => require("./CloseAccessScreen").CloseAccessScreen,
   },
   {
     name: "SignInHistory",

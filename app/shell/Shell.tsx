@@ -19,6 +19,7 @@ import { fontFiles } from "@/styles/tokens";
 
 import { PrivacyCover } from "./PrivacyCover";
 import { SessionGuard } from "./SessionGuard";
+import { UpdateGate } from "./UpdateGate";
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -41,7 +42,9 @@ export function Shell() {
     <QueryProvider>
       <StatusBar style={scheme === "dark" ? "light" : "dark"} />
       <Stack fill aria-hidden={isLocked} onStartShouldSetResponderCapture={observeTouch}>
-        <RootNavigator />
+        <UpdateGate>
+          <RootNavigator />
+        </UpdateGate>
         <ToastHost />
       </Stack>
       <NotificationTaps />

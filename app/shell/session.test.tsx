@@ -41,6 +41,16 @@ async function renderWithBiometrics(isRecognized) {
   return { ...view, verifyUser };
 }
 
+test("a screen reader's press, which sends no touch, counts as activity", async () => {
+  await renderApp();
+  await leaveAppFor(200);
+
+  fireEvent.press(screen.getByRole("button", { name: "Bakiyeleri gizle" }));
+  await leaveAppFor(200);
+
+  expect(getSignOutReason()).toBeNull();
+});
+
 test("staying at the warning restarts the five minutes", async () => {
   await renderApp();
   await leaveAppFor(280);

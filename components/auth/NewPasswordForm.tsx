@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactNode } from "react";
+import { type PropsWithChildren, type ReactNode, useEffect } from "react";
 import { type Control, useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
@@ -10,7 +10,7 @@ import { Icon } from "@/components/Icon";
 import { Screen } from "@/components/Screen";
 import { Row, Stack } from "@/components/Stack";
 import { Text } from "@/components/Text";
-import { getErrorField } from "@/lib/api/errors";
+import { getErrorField, hasErrorCode } from "@/lib/api/errors";
 import type { Schemas } from "@/lib/api/types";
 import type { Action } from "@/lib/api/useAction";
 import { checkPasswordRules } from "@/lib/auth/passwordRules";
@@ -34,11 +34,15 @@ export function NewPasswordForm({
   children,
 }: NewPasswordFormProps) {
   const { t } = useTranslation();
-  const { control, handleSubmit, getValues } = useForm({
+  const { control, handleSubmit, getValues, resetField } = useForm({
     mode: "onTouched",
     defaultValues: { currentPassword: "", newPassword: "", repeatedPassword: "" },
   });
   const errorField = getErrorField(save.error);
+  useEffect(() => {
+    // Sent again by a second tap, a mistyped password would use up another attempt.
+    if (hasErrorCode(save.error, "current_password_wrong")) resetField("currentPassword");
+  }, [save.error, resetField]);
   const getServerError = (field: string) =>
     errorField === field ? getErrorMessage(save.error) : undefined;
   const submit = handleSubmit(({ currentPassword, newPassword }) =>

@@ -4,7 +4,7 @@ import { match } from "ts-pattern";
 import { useStepBack } from "@/lib/navigation";
 import type { Onboarding } from "@/lib/onboarding/useOnboardingCase";
 
-import { ApprovedStatus, RejectedStatus } from "./DecidedStatus";
+import { ApprovedStatus, RecoveredStatus, RejectedStatus } from "./DecidedStatus";
 import { DetailsStep } from "./DetailsStep";
 import { IdPhotoStep } from "./IdPhotoStep";
 import { PendingStatus } from "./PendingStatus";
@@ -31,14 +31,20 @@ export function CaseStep({ onboarding }: { onboarding: Onboarding }) {
       <PhoneStep onboarding={onboarding} onEditDetails={() => setEarlierStep("details")} />
     ))
     .with("schedule", () => <ScheduleStep onboarding={onboarding} onSaved={showCurrentStep} />)
-    .with("booked", "queued", "call_ready", "review", (step) => (
+    .with("booked", "queued", "call_ready", "review", "second_review", (step) => (
       <PendingStatus
         onboarding={onboarding}
         step={step}
         onReschedule={() => setEarlierStep("schedule")}
       />
     ))
-    .with("approved", () => <ApprovedStatus onboarding={onboarding} />)
+    .with("approved", () =>
+      onboarding.case.purpose === "recovery" ? (
+        <RecoveredStatus onboarding={onboarding} />
+      ) : (
+        <ApprovedStatus onboarding={onboarding} />
+      ),
+    )
     .with("rejected", () => <RejectedStatus onboarding={onboarding} />)
     .exhaustive();
 }

@@ -12,6 +12,7 @@ import { getData } from "@/lib/api/client";
 import { useAction } from "@/lib/api/useAction";
 import { useIsOffline } from "@/lib/network";
 import { useAvailability } from "@/lib/onboarding/useAvailability";
+import type { CasePurpose } from "@/lib/onboarding/useCaseToken";
 import { usePreferences } from "@/lib/preferences";
 import { useApi } from "@/lib/services";
 
@@ -23,7 +24,13 @@ const TOPICS = [
   { name: "retention", icon: "time-outline" },
 ] as const;
 
-export function ConsentStep({ onStart }: { onStart: (caseToken: string) => Promise<void> }) {
+export function ConsentStep({
+  purpose,
+  onStart,
+}: {
+  purpose: CasePurpose;
+  onStart: (caseToken: string) => Promise<void>;
+}) {
   const { t } = useTranslation();
   const api = useApi();
   const isOffline = useIsOffline();
@@ -31,7 +38,7 @@ export function ConsentStep({ onStart }: { onStart: (caseToken: string) => Promi
   const availability = useAvailability();
   const [hasConsented, setHasConsented] = useState(false);
   const start = useAction(async () => {
-    const body = { hasConsented: true, lang: language } as const;
+    const body = { hasConsented: true, lang: language, purpose } as const;
     await onStart((await getData(api.POST("/onboarding", { body }))).caseToken);
   });
 
@@ -59,7 +66,11 @@ export function ConsentStep({ onStart }: { onStart: (caseToken: string) => Promi
                 key={name}
                 icon={icon}
                 title={t(`onboarding.consent.${name}`)}
-                subtitle={t(`onboarding.consent.${name}Text`, { retentionDays })}
+                subtitle={
+                  name === "purpose"
+                    ? t("onboarding.consent.purposeText", { context: purpose })
+                    : t(`onboarding.consent.${name}Text`, { retentionDays })
+                }
               />
             ))}
             <SwitchRow

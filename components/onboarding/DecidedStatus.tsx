@@ -11,18 +11,30 @@ import { Screen } from "@/components/Screen";
 import { getServerTime } from "@/lib/api/serverClock";
 import { useFormat } from "@/lib/i18n/useFormat";
 import type { Onboarding } from "@/lib/onboarding/useOnboardingCase";
+import { useUser } from "@/lib/session/store";
+import { formatPhone } from "@/utils/phone";
 
 export function ApprovedStatus({ onboarding }: { onboarding: Onboarding }) {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
-  const { name, customerNo, tempPasswordExpiresAt: expiresAt } = onboarding.case;
+  const {
+    name,
+    customerNo,
+    hasPasswordSmsFailed,
+    tempPasswordExpiresAt: expiresAt,
+  } = onboarding.case;
   const identifier = customerNo ?? undefined;
   const hasExpired = expiresAt !== null && Date.parse(expiresAt) <= getServerTime();
+  const passwordState = hasPasswordSmsFailed
+    ? "passwordFailed"
+    : hasExpired
+      ? "passwordExpired"
+      : "passwordSent";
   return (
     <Screen
       queries={[onboarding.query]}
       footer={
-        hasExpired ? (
+        hasExpired || hasPasswordSmsFailed ? (
           <PasswordResetButton identifier={identifier} />
         ) : (
           <SignInButton identifier={identifier} />
@@ -47,17 +59,42 @@ export function ApprovedStatus({ onboarding }: { onboarding: Onboarding }) {
       {expiresAt && (
         <Banner
           icon="chatbox-outline"
-          tone={hasExpired ? "warning" : "info"}
-          message={t(
-            hasExpired ? "onboarding.approved.passwordExpired" : "onboarding.approved.passwordSent",
-            { time: formatDate(expiresAt, "dateTime") },
-          )}
+          tone={passwordState === "passwordSent" ? "info" : "warning"}
+          message={t(`onboarding.approved.${passwordState}`, {
+            time: formatDate(expiresAt, "dateTime"),
+          })}
         />
       )}
       <ListCard title={t("onboarding.approved.products")}>
         <ListRow icon="wallet-outline" title={t("onboarding.approved.account")} />
         <ListRow icon="card-outline" title={t("onboarding.approved.card")} />
       </ListCard>
+      <Button variant="text" label={t("onboarding.startAnother")} onPress={onboarding.forget} />
+    </Screen>
+  );
+}
+
+export function RecoveredStatus({ onboarding }: { onboarding: Onboarding }) {
+  const { t } = useTranslation();
+  const { nationalId, phone } = onboarding.case;
+  const identifier = nationalId ?? undefined;
+  // A session that the approval has ended lasts in the app until its next request.
+  const footer = !useUser() && (
+    <>
+      <SignInButton identifier={identifier} />
+      <PasswordResetButton variant="secondary" identifier={identifier} />
+    </>
+  );
+  return (
+    <Screen footer={footer}>
+      <ResultHeader
+        title={t("onboarding.recovery.doneTitle")}
+        message={t("onboarding.recovery.doneMessage")}
+      />
+      <DetailList
+        details={[{ label: t("onboarding.details.phone"), value: formatPhone(phone ?? "") }]}
+      />
+      <Banner icon="shield-checkmark-outline" message={t("profile.phoneChange.period")} />
       <Button variant="text" label={t("onboarding.startAnother")} onPress={onboarding.forget} />
     </Screen>
   );

@@ -137,7 +137,7 @@ export function DetailsStep({ onboarding, onSaved, onBack }: DetailsStepProps) {
         <FormPhoneField
           control={control}
           name="phone"
-          label={t("onboarding.details.phone")}
+          label={t("onboarding.details.phone", { context: saved.purpose })}
           autoComplete="tel"
           returnKeyType="done"
           onSubmitEditing={() => submit()}

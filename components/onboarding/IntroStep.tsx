@@ -8,10 +8,17 @@ import { ListRow } from "@/components/ListRow";
 import { Screen } from "@/components/Screen";
 import { Text } from "@/components/Text";
 import { formatOpeningHours, useAvailability } from "@/lib/onboarding/useAvailability";
+import type { CasePurpose } from "@/lib/onboarding/useCaseToken";
 import { createStyles } from "@/styles/theme";
 import { radius, space } from "@/styles/tokens";
 
-export function IntroStep({ onContinue }: { onContinue: () => void }) {
+export function IntroStep({
+  purpose,
+  onContinue,
+}: {
+  purpose: CasePurpose;
+  onContinue: () => void;
+}) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { data: availability } = useAvailability();
@@ -21,22 +28,22 @@ export function IntroStep({ onContinue }: { onContinue: () => void }) {
         <BrandPattern opacity={0.1} />
         <BrandMark size={40} />
         <Text variant="heading" role="heading" color="onBrand" style={styles.heroTitle}>
-          {t("onboarding.intro.title")}
+          {t("onboarding.intro.title", { context: purpose })}
         </Text>
         <Text variant="secondary" color="onBrandMuted">
-          {t("onboarding.intro.message")}
+          {t("onboarding.intro.message", { context: purpose })}
         </Text>
       </View>
       <ListCard title={t("onboarding.intro.needs")}>
         <ListRow
           icon="id-card-outline"
           title={t("onboarding.intro.card")}
-          subtitle={t("onboarding.intro.cardHint")}
+          subtitle={t("onboarding.intro.cardHint", { context: purpose })}
         />
         <ListRow
           icon="phone-portrait-outline"
           title={t("onboarding.intro.phone")}
-          subtitle={t("onboarding.intro.phoneHint")}
+          subtitle={t("onboarding.intro.phoneHint", { context: purpose })}
         />
         <ListRow
           icon="videocam-outline"

@@ -21,6 +21,7 @@ const HEADERS = {
   queued: { icon: "people-outline", tone: "primary" },
   call_ready: { icon: "videocam-outline", tone: "positive" },
   review: { icon: "hourglass-outline", tone: "primary" },
+  second_review: { icon: "shield-checkmark-outline", tone: "primary" },
 } as const;
 
 interface PendingStatusProps {
@@ -49,7 +50,9 @@ export function PendingStatus({ onboarding, step, onReschedule }: PendingStatusP
         isWaiting ? (
           <WaitingActions onboarding={onboarding} step={step} onReschedule={onReschedule} />
         ) : (
-          <JoinCallButton onboarding={onboarding} isRejoin={step === "review"} />
+          step !== "second_review" && (
+            <JoinCallButton onboarding={onboarding} isRejoin={step === "review"} />
+          )
         )
       }
     >
@@ -66,7 +69,7 @@ export function PendingStatus({ onboarding, step, onReschedule }: PendingStatusP
       {queuePosition !== null && (
         <Figure label={t("onboarding.pending.position")} value={String(queuePosition)} />
       )}
-      <CaseTimeline step={step} />
+      <CaseTimeline step={step} purpose={onboarding.case.purpose} />
       {isWaiting && <WithdrawCaseButton onboarding={onboarding} />}
     </Screen>
   );

@@ -2,20 +2,24 @@ import { Hono } from "hono";
 
 import type { OtpProof, Schemas, User } from "@/lib/api/types";
 
+import { buildSigningChallenge } from "./devices";
 import { respondWith, respondWithNothing, respondWithPage, respondWithProblem } from "./responses";
 import { type BankState, buildChallenge, OTP_CODE, PASSWORD } from "./state";
 
 export function createAuthRoutes(state: BankState) {
   return new Hono()
     .post("/auth/login", async ({ req }) => {
-      const { password } = await req.json<Schemas["LoginRequest"]>();
+      const { password, deviceId } = await req.json<Schemas["LoginRequest"]>();
       if (password !== PASSWORD)
         return respondWithProblem(401, "invalid_credentials", { attemptsLeft: 2 });
-      return respondWith<Schemas["ChallengeResponse"]>(buildChallenge());
+      return respondWith<Schemas["ChallengeResponse"]>(
+        deviceId ? buildSigningChallenge("login", "Mobil şube girişi") : buildChallenge(),
+      );
     })
     .post("/auth/otp", async ({ req }) => {
-      const { otpCode } = await req.json<OtpProof>();
-      if (otpCode !== OTP_CODE) return respondWithProblem(422, "otp_invalid", { attemptsLeft: 2 });
+      const { otpCode, signature } = await req.json<OtpProof>();
+      if (!signature && otpCode !== OTP_CODE)
+        return respondWithProblem(422, "otp_invalid", { attemptsLeft: 2 });
       return respondWith<Schemas["SessionResponse"]>({
         token: "token",
         user: state.user,

@@ -12,6 +12,7 @@ export const CASE_TOKEN = "case-token";
 export function buildOnboardingCase(fields: Partial<OnboardingCase> = {}): OnboardingCase {
   return {
     id: "case",
+    purpose: "new_customer",
     status: "draft",
     step: "id_front",
     idImages: [],
@@ -23,6 +24,7 @@ export function buildOnboardingCase(fields: Partial<OnboardingCase> = {}): Onboa
     bookedAt: null,
     queuePosition: null,
     hasMissedCall: false,
+    hasPasswordSmsFailed: false,
     rejectionReason: null,
     customerNo: null,
     tempPasswordIssuedAt: null,

@@ -3,7 +3,7 @@ import { Hono } from "hono";
 import type { Schemas, User } from "@/lib/api/types";
 
 import { respondWith, respondWithNothing, respondWithPage } from "./responses";
-import type { BankState } from "./state";
+import { type BankState, buildChallenge } from "./state";
 
 type Notification = Schemas["NotificationResponse"];
 
@@ -26,7 +26,21 @@ export function createProfileRoutes(state: BankState) {
     return respondWith<User>(state.user);
   }
 
+  const respondWithChallenge = () => respondWith<Schemas["ChallengeResponse"]>(buildChallenge());
+  let contactDetails: Schemas["ContactDetailsResponse"] = { address: null, email: null };
+
   return new Hono()
+    .get("/profile/contact", () => respondWith<typeof contactDetails>(contactDetails))
+    .post("/profile/contact/challenge", respondWithChallenge)
+    .put("/profile/contact", async ({ req }) => {
+      const { address, email = null } = await req.json<Schemas["ContactDetails"]>();
+      contactDetails = { address, email };
+      return respondWith<typeof contactDetails>(contactDetails);
+    })
+    .post("/profile/phone/challenge", respondWithChallenge)
+    .post("/profile/phone/verification", respondWithChallenge)
+    .put("/profile/phone", () => updateUser({ maskedPhone: "0544 ··· ·· 77" }))
+    .post("/profile/access/closure", respondWithNothing)
     .patch("/profile", async ({ req }) => updateUser(await req.json()))
     .post("/profile/photo", () => updateUser({ photoUrl: "/profile/photo?version=1" }))
     .delete("/profile/photo", () => updateUser({ photoUrl: null }))

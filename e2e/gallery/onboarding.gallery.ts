@@ -84,7 +84,7 @@ test("statuses", async ({ app, capture }) => {
 
 test("blocked and failed steps", async ({ app, capture, context, page }) => {
   await resumeCase(app, "deleted");
-  await app.expectText("Başvurunuz silindi");
+  await app.expectText("Bu başvuru kapandı");
   await capture("Onboarding", "deleted");
 
   await page.evaluate(() => localStorage.setItem("idCameraPermission", "denied"));

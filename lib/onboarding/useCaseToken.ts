@@ -1,8 +1,14 @@
 import { useEffect, useState } from "react";
 
+import type { Schemas } from "@/lib/api/types";
 import { useDevice } from "@/lib/services";
 
-export const CASE_TOKEN_KEY = "onboardingCaseToken";
+export type CasePurpose = Schemas["OnboardingPurpose"];
+
+export const CASE_TOKEN_KEYS: Record<CasePurpose, string> = {
+  new_customer: "onboardingCaseToken",
+  recovery: "recoveryCaseToken",
+};
 
 export interface CaseTokenStore {
   /** Undefined while it is being read, and null when this phone has no case. */
@@ -11,22 +17,23 @@ export interface CaseTokenStore {
   forgetToken: () => Promise<void>;
 }
 
-export function useCaseToken(): CaseTokenStore {
+export function useCaseToken(purpose: CasePurpose): CaseTokenStore {
+  const storageKey = CASE_TOKEN_KEYS[purpose];
   const { secureStorage } = useDevice();
   const [token, setToken] = useState<string | null>();
 
   useEffect(() => {
-    secureStorage.getItem(CASE_TOKEN_KEY).then(setToken, () => setToken(null));
-  }, [secureStorage]);
+    secureStorage.getItem(storageKey).then(setToken, () => setToken(null));
+  }, [secureStorage, storageKey]);
 
   return {
     token,
     async saveToken(newToken) {
-      await secureStorage.setItem(CASE_TOKEN_KEY, newToken);
+      await secureStorage.setItem(storageKey, newToken);
       setToken(newToken);
     },
     async forgetToken() {
-      await secureStorage.removeItem(CASE_TOKEN_KEY);
+      await secureStorage.removeItem(storageKey);
       setToken(null);
     },
   };

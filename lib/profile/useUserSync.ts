@@ -16,12 +16,13 @@ export function useUserSync(): void {
   const isOffline = useIsOffline();
   const updateUser = useSessionStore((state) => state.updateUser);
   const savedLanguage = useSessionStore((state) => state.session?.user.lang);
-  const lang = usePreferences((state) => (state.isLanguageConfirmed ? state.language : undefined));
+  const lang = usePreferences((state) => (state.isLanguageUnsaved ? state.language : undefined));
   const isCorporate = useSessionStore((state) => state.session?.user.kind === "corporate");
   const refreshInterval = isCorporate ? ROLE_REFRESH_MILLISECONDS : 0;
   useApiQuery("/auth/user", {}, { onSuccess: updateUser, refreshInterval });
 
   useEffect(() => {
+    if (lang && lang === savedLanguage) usePreferences.setState({ isLanguageUnsaved: false });
     if (isOffline || !lang || !savedLanguage || lang === savedLanguage) return;
     // After a failure the languages still differ, so the next connection or launch tries again.
     api.PATCH("/profile", { body: { lang } }).then(refreshCustomerData, () => undefined);

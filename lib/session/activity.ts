@@ -1,6 +1,8 @@
-/** When the user last touched the app. */
+/** When the user last used the app. */
 
 import Constants from "expo-constants";
+
+import { useSessionStore } from "./store";
 
 export const DEFAULT_IDLE_SECONDS: number =
   Constants.expoConfig?.extra?.defaultConfiguration.sessionIdleSeconds;
@@ -12,6 +14,11 @@ let lastActivity = { wallTime: Date.now(), monotonicTime: performance.now() };
 /** `wallTime` is given only for activity from before a relaunch. */
 export function recordActivity(wallTime = Date.now()): void {
   lastActivity = { wallTime, monotonicTime: performance.now() };
+}
+
+/** For a press or a keystroke. A screen reader and the keyboard send them without any touch. */
+export function recordUserInput(): void {
+  if (!useSessionStore.getState().isLocked) recordActivity();
 }
 
 export function getLastActivityTime(): number {

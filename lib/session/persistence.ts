@@ -4,7 +4,7 @@ import { eraseCustomerCache, subscribeToFetches } from "@/lib/api/cache";
 import { isPublicKey } from "@/lib/api/keys";
 import { loadActivations } from "@/lib/auth/activations";
 import type { Device } from "@/lib/device";
-import { usePreferences } from "@/lib/preferences";
+import { handleUserChange, usePreferences } from "@/lib/preferences";
 
 import { DEFAULT_IDLE_SECONDS, getIdleMilliseconds, recordActivity } from "./activity";
 import { lockSession } from "./lock";
@@ -62,6 +62,7 @@ export function startPersistence(
   }
 
   const unsubscribeFromSession = useSessionStore.subscribe(({ session }, previous) => {
+    if (session?.token !== previous.session?.token) handleUserChange(session?.user.id);
     if (isRestoring || session === previous.session) return;
     if (session?.token !== previous.session?.token) {
       recordActivity();

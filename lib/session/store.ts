@@ -5,7 +5,7 @@ import type { Schemas, User } from "@/lib/api/types";
 type SessionResponse = Schemas["SessionResponse"];
 
 export type Session = Pick<SessionResponse, "token" | "user"> & Partial<SessionResponse>;
-type SignOutReason = "user" | "idle" | "expired" | "locked";
+type SignOutReason = "user" | "idle" | "expired" | "locked" | "closed";
 
 interface SessionState {
   session: Session | null;

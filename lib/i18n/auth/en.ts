@@ -2,6 +2,9 @@ import type { tr } from "./tr";
 
 export const en: typeof tr = {
   welcome: {
+    greeting: "Hello, {{name}}",
+    greetingHint: "Your password is all you need to sign in.",
+    notYou: "Not you?",
     tagline: "Your savings, trade and gold.\nInterest-free, in one app.",
     individual: "Personal sign-in",
     corporate: "Corporate sign-in",
@@ -12,6 +15,9 @@ export const en: typeof tr = {
     otherLanguage: "Türkçe",
   },
   signIn: {
+    phoneInactive:
+      "This phone is no longer active. Enter your password again and continue with an SMS code.",
+    lostNumber: "I no longer have this number",
     title: "Sign in",
     heading: "Welcome",
     individual: "Personal",
@@ -66,7 +72,7 @@ export const en: typeof tr = {
     identityHeading: "Your details",
     identityMessage: "Enter your details to get your first password or replace one you forgot.",
     sendCode: "Send code",
-    phoneChanged: "If your number has changed and no code arrives, contact your branch.",
+    phoneChanged: "If your number or SIM card has changed, no code will arrive.",
     questionHeading: "Verify your identity",
     questionMessage: "Use your ID card or your Kervan card.",
     idCard: "ID card",
@@ -105,6 +111,7 @@ export const en: typeof tr = {
     message: "You signed in with a temporary password. Choose your own to continue.",
   },
   signOutReasons: {
+    closed: "Your mobile access is closed. Contact us to reopen it.",
     locked: "Sign-in is locked after 3 incorrect passwords. You can get a new password.",
     idle: "For your security, we signed you out after a period of inactivity.",
     expired: "Your session has ended. Please sign in again.",
@@ -120,6 +127,12 @@ export const en: typeof tr = {
     unlock: "Unlock",
     usePassword: "Sign in with password",
   },
+  update: {
+    title: "Update Kervan",
+    message:
+      "This version is no longer supported. Install the new one from your app store to continue.",
+    open: "Open the store",
+  },
   crash: {
     title: "Something went wrong",
     message:
@@ -127,6 +140,8 @@ export const en: typeof tr = {
     restart: "Restart",
   },
   errors: {
+    sim_changed: "Your SIM card changed recently, so for your security we did not send a code.",
+    confirmation_required: "This amount needs a confirmation. Go back and try again.",
     security_period_active: "Because {{securityReason}}, you cannot do this until {{lockedUntil}}.",
     security_period_limit_exceeded:
       "Because {{securityReason}}, you can spend only {{remaining}} more until {{lockedUntil}}. Recipients you paid before are exempt.",

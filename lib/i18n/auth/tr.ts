@@ -1,5 +1,8 @@
 export const tr = {
   welcome: {
+    greeting: "Merhaba, {{name}}",
+    greetingHint: "Giriş için şifreniz yeterli.",
+    notYou: "Siz değil misiniz?",
     tagline: "Birikiminiz, ticaretiniz ve altınınız.\nFaizsiz, tek uygulamada.",
     individual: "Bireysel giriş",
     corporate: "Kurumsal giriş",
@@ -10,6 +13,9 @@ export const tr = {
     otherLanguage: "English",
   },
   signIn: {
+    phoneInactive:
+      "Bu telefon artık etkin değil. Şifrenizi yeniden girin ve SMS koduyla devam edin.",
+    lostNumber: "Bu numarayı artık kullanmıyorum",
     title: "Giriş",
     heading: "Hoş geldiniz",
     individual: "Bireysel",
@@ -66,7 +72,7 @@ export const tr = {
     identityMessage:
       "İlk şifrenizi almak veya unuttuğunuz şifreyi yenilemek için bilgilerinizi girin.",
     sendCode: "Kod gönder",
-    phoneChanged: "Numaranız değiştiyse ve kod gelmiyorsa şubenize başvurun.",
+    phoneChanged: "Numaranız veya SIM kartınız değiştiyse kod gelmez.",
     questionHeading: "Kimliğinizi doğrulayın",
     questionMessage: "Kimlik kartınızı veya Kervan kartınızı kullanın.",
     idCard: "Kimlik kartı",
@@ -105,6 +111,7 @@ export const tr = {
     message: "Geçici şifreyle giriş yaptınız. Devam etmek için kendi şifrenizi belirleyin.",
   },
   signOutReasons: {
+    closed: "Mobil erişiminiz kapatıldı. Yeniden açtırmak için bize ulaşın.",
     locked:
       "Şifrenizi 3 kez hatalı girdiğiniz için girişiniz kilitlendi. Yeni şifre alabilirsiniz.",
     idle: "Bir süre işlem yapmadığınız için oturumunuzu güvenle kapattık.",
@@ -121,6 +128,12 @@ export const tr = {
     unlock: "Kilidi aç",
     usePassword: "Şifreyle giriş yap",
   },
+  update: {
+    title: "Kervan'ı güncelleyin",
+    message:
+      "Bu sürüm artık desteklenmiyor. Devam etmek için uygulama mağazasından yeni sürümü yükleyin.",
+    open: "Mağazayı aç",
+  },
   crash: {
     title: "Beklenmeyen bir sorun oluştu",
     message:
@@ -128,6 +141,8 @@ export const tr = {
     restart: "Yeniden başlat",
   },
   errors: {
+    sim_changed: "SIM kartınız yakın zamanda değiştiği için güvenliğiniz gereği kod göndermedik.",
+    confirmation_required: "Bu tutar için onay gerekiyor. Geri dönüp yeniden deneyin.",
     security_period_active:
       "{{securityReason}} için bu işlemi {{lockedUntil}} tarihine kadar yapamazsınız.",
     security_period_limit_exceeded:

@@ -7,6 +7,11 @@ export const en: typeof tr = {
   startAgain: "Apply again",
   startAnother: "Start a new application",
   intro: {
+    title_recovery: "New number or SIM card?",
+    message_recovery:
+      "Prove who you are in a short video call, and your codes will come to your new number.",
+    cardHint_recovery: "You will photograph both sides",
+    phoneHint_recovery: "A code goes to the number you will use from now on",
     title: "Join Kervan without visiting a branch",
     message: "After a short video call, your current account and debit card are ready.",
     needs: "What you need",
@@ -19,6 +24,8 @@ export const en: typeof tr = {
     start: "Start",
   },
   consent: {
+    purposeText_recovery:
+      "To verify your identity and update your number. The photos are stored encrypted, and every viewing is logged.",
     title: "Your personal data",
     message: "Before you start, read how we process your data.",
     data: "What we collect",
@@ -54,6 +61,7 @@ export const en: typeof tr = {
     failedMessage: "Close other apps that use the camera, then try again.",
   },
   details: {
+    phone_recovery: "The mobile number you will use",
     title: "Your details",
     message: "Enter them as they appear on your ID card.",
     name: "Full name",
@@ -91,6 +99,7 @@ export const en: typeof tr = {
     rejected: "Rejected",
   },
   timeline: {
+    decisionHint_recovery: "Your number is updated once a second employee also approves",
     identity: "ID card and details",
     phone: "Phone verification",
     call: "Video call",
@@ -98,6 +107,11 @@ export const en: typeof tr = {
     decisionHint: "Once approved, your temporary password comes by SMS",
   },
   pending: {
+    second_review: {
+      title: "One last check",
+      message:
+        "For your security, a second employee is reviewing your application. We will also send the result by SMS.",
+    },
     position: "Your place in the queue",
     join: "Join the call",
     rejoin: "Rejoin the call",
@@ -128,6 +142,8 @@ export const en: typeof tr = {
     },
   },
   approved: {
+    passwordFailed:
+      "We could not send your temporary password. You can get your own password below.",
     title: "Welcome to Kervan",
     message: "Your application is approved.",
     customerNumber: "Customer number",
@@ -138,12 +154,22 @@ export const en: typeof tr = {
     account: "Turkish lira current account",
     card: "Debit card",
   },
+  recovery: {
+    title: "Recover my access",
+    open: "Verify in a video call",
+    doneTitle: "Your number is verified",
+    doneMessage: "You can sign in with your password. Your codes now come to this number.",
+  },
   existing: {
     title: "You are already a customer",
     message:
       "This national ID already has an account. Sign in, or get a password if you have none.",
   },
   rejected: {
+    not_a_customer: {
+      reason: "No customer has this national ID",
+      advice: "Check your national ID and apply again, or become a customer.",
+    },
     title: "We could not approve your application",
     reason: "Reason",
     id_unreadable: {
@@ -174,10 +200,12 @@ export const en: typeof tr = {
     confirm: "Delete application",
   },
   deleted: {
-    title: "Your application was deleted",
-    message: "It was inactive for a long time, so we deleted it with your photos.",
+    title: "This application is closed",
+    message: "It was completed, replaced by a newer one, or inactive for a long time.",
   },
   errors: {
+    application_already_open:
+      "This national ID has another application in progress. Continue that one, or contact us.",
     onboarding_step_mismatch: "Your application has moved on. Continue from its current step.",
     applicant_underage: "You must be 18 or older to apply.",
     call_center_closed: "We are closed right now. You can book a time.",

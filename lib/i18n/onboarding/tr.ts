@@ -5,6 +5,11 @@ export const tr = {
   startAgain: "Yeniden başvur",
   startAnother: "Yeni başvuru başlat",
   intro: {
+    title_recovery: "Numaranız veya SIM kartınız mı değişti?",
+    message_recovery:
+      "Kısa bir görüntülü görüşmede kimliğinizi doğrulayın; kodlarınız yeni numaranıza gelsin.",
+    cardHint_recovery: "İki yüzünün fotoğrafını çekeceksiniz",
+    phoneHint_recovery: "Bundan sonra kullanacağınız numaraya bir kod gelir",
     title: "Şubeye gitmeden hesabınızı açın",
     message: "Kısa bir görüntülü görüşmenin ardından cari hesabınız ve banka kartınız hazır.",
     needs: "Neler gerekiyor?",
@@ -17,6 +22,8 @@ export const tr = {
     start: "Başla",
   },
   consent: {
+    purposeText_recovery:
+      "Kimliğinizi doğrulamak ve numaranızı güncellemek için. Fotoğraflar şifreli saklanır, her görüntüleme kaydedilir.",
     title: "Kişisel verileriniz",
     message: "Başlamadan önce verilerinizi nasıl işlediğimizi okuyun.",
     data: "Hangi verileri işliyoruz?",
@@ -52,6 +59,7 @@ export const tr = {
     failedMessage: "Kamerayı kullanan diğer uygulamaları kapatıp tekrar deneyin.",
   },
   details: {
+    phone_recovery: "Kullanacağınız cep telefonu",
     title: "Bilgileriniz",
     message: "Kimlik kartınızda yazdığı gibi girin.",
     name: "Ad soyad",
@@ -89,6 +97,7 @@ export const tr = {
     rejected: "Reddedildi",
   },
   timeline: {
+    decisionHint_recovery: "İkinci bir yetkili de onaylayınca numaranız güncellenir",
     identity: "Kimlik ve bilgiler",
     phone: "Telefon doğrulama",
     call: "Görüntülü görüşme",
@@ -96,6 +105,11 @@ export const tr = {
     decisionHint: "Onaylanınca geçici şifreniz SMS ile gelir",
   },
   pending: {
+    second_review: {
+      title: "Son kontrol yapılıyor",
+      message:
+        "Güvenliğiniz için başvurunuzu ikinci bir yetkili inceliyor. Sonucu SMS ile de bildireceğiz.",
+    },
     position: "Sıranız",
     join: "Görüşmeye katıl",
     rejoin: "Görüşmeye yeniden katıl",
@@ -126,6 +140,7 @@ export const tr = {
     },
   },
   approved: {
+    passwordFailed: "Geçici şifrenizi gönderemedik. Aşağıdan kendi şifrenizi alabilirsiniz.",
     title: "Kervan'a hoş geldiniz",
     message: "Başvurunuz onaylandı.",
     customerNumber: "Müşteri no",
@@ -137,12 +152,22 @@ export const tr = {
     account: "TL cari hesap",
     card: "Banka kartı",
   },
+  recovery: {
+    title: "Erişimimi kurtar",
+    open: "Görüntülü görüşmeyle doğrula",
+    doneTitle: "Numaranız doğrulandı",
+    doneMessage: "Şifrenizle giriş yapabilirsiniz. Kodlarınız artık bu numaraya gelir.",
+  },
   existing: {
     title: "Zaten müşterimizsiniz",
     message:
       "Bu kimlik numarasıyla bir hesabınız var. Giriş yapın; şifreniz yoksa hemen alabilirsiniz.",
   },
   rejected: {
+    not_a_customer: {
+      reason: "Bu kimlik numarasıyla müşteri kaydı yok",
+      advice: "Kimlik numaranızı kontrol edip yeniden başvurabilir veya müşterimiz olabilirsiniz.",
+    },
     title: "Başvurunuzu onaylayamadık",
     reason: "Neden",
     id_unreadable: {
@@ -173,10 +198,13 @@ export const tr = {
     confirm: "Başvuruyu sil",
   },
   deleted: {
-    title: "Başvurunuz silindi",
-    message: "Uzun süre işlem görmediği için başvurunuzu ve fotoğraflarınızı sildik.",
+    title: "Bu başvuru kapandı",
+    message:
+      "Sonuçlandığı, yerine yenisi açıldığı veya uzun süre işlem görmediği için artık görüntülenemiyor.",
   },
   errors: {
+    application_already_open:
+      "Bu kimlik numarasıyla süren başka bir başvuru var. O başvurudan devam edin veya bize ulaşın.",
     onboarding_step_mismatch: "Başvurunuzun durumu değişti. Güncel adımdan devam edin.",
     applicant_underage: "Başvuru için 18 yaşını doldurmuş olmalısınız.",
     call_center_closed: "Çalışma saatleri dışındayız. Randevu alabilirsiniz.",

@@ -2,8 +2,10 @@ from fastapi import APIRouter
 
 from dev import onboarding
 from dev.routes import DevAppServices
+from kervan.common.identifiers import NationalId
 from kervan.common.schemas import Name, Schema
 from kervan.common.text import Language
+from kervan.onboarding.models import OnboardingPurpose
 from kervan.onboarding.schemas import ApplicantDetails, OnboardingStep
 
 router = APIRouter()
@@ -13,6 +15,8 @@ class SampleCaseRequest(Schema):
     step: OnboardingStep
     name: Name = "Mert Aydın"
     language: Language = Language.TR
+    purpose: OnboardingPurpose = OnboardingPurpose.NEW_CUSTOMER
+    national_id: NationalId | None = None
 
 
 class SampleCaseResponse(ApplicantDetails):
@@ -29,5 +33,8 @@ def generate_applicant() -> ApplicantDetails:
 @router.post("/onboarding-cases")
 def create_onboarding_case(body: SampleCaseRequest, services: DevAppServices) -> SampleCaseResponse:
     details = onboarding.generate_details(body.name)
-    case = onboarding.create_case(services, body.step, details, language=body.language)
+    details.national_id = body.national_id or details.national_id
+    case = onboarding.create_case(
+        services, body.step, details, language=body.language, purpose=body.purpose
+    )
     return SampleCaseResponse(id=case.id, case_token=case.token, **dict(details))

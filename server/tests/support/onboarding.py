@@ -3,6 +3,7 @@
 from dataclasses import dataclass
 
 from dev.onboarding import create_case
+from kervan.onboarding.models import OnboardingPurpose
 from kervan.onboarding.schemas import OnboardingStep
 
 
@@ -24,15 +25,27 @@ class ApplicantClient:
     def get_case(self):
         return self.send_request("GET").json()
 
+    def verify_phone(self):
+        challenge = self.send_request("POST", "/phone/challenge")
+        proof = self.bank.build_proof(challenge, self.case.details.phone)
+        return self.send_request("POST", "/phone", proof)
+
     def list_sms(self):
         return self.bank.list_sms(self.case.details.phone)
 
 
-def create_applicant(bank, step, details=None, staff=None):
+def create_applicant(bank, step, details=None, staff=None, purpose="new_customer"):
     """`staff` holds or decided the case, at the steps that have an agent."""
     agent_id = staff and staff.user.id
     return ApplicantClient(
-        bank, create_case(bank.services, OnboardingStep(step), details, agent_id)
+        bank,
+        create_case(
+            bank.services,
+            OnboardingStep(step),
+            details,
+            agent_id,
+            purpose=OnboardingPurpose(purpose),
+        ),
     )
 
 

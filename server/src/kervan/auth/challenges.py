@@ -6,10 +6,11 @@ import re
 from datetime import timedelta
 from typing import Protocol
 
-from sqlalchemy import bindparam, delete, select
+from sqlalchemy import bindparam, delete, select, update
 
 from kervan.auth.actor import Actor, load_actor, record_user_action
 from kervan.auth.client_address import client_address
+from kervan.auth.code_messages import build_code_text, get_sim_check_start
 from kervan.auth.errors import OtpExpiredError, OtpInvalidError
 from kervan.auth.models import Challenge, Device
 from kervan.auth.schemas import ChallengeResponse, OtpProof
@@ -26,10 +27,6 @@ from kervan.common.text import Language, LocalizedText
 
 SMS_LIMIT_PERIOD = timedelta(hours=1)
 WRONG_CODE_PERIOD = timedelta(days=1)
-SMS_TEMPLATE = LocalizedText(
-    tr="Kervan: {action} için onay kodunuz {code}. Bu kodu kimseyle paylaşmayın.",
-    en="Kervan: your code to {action} is {code}. Never share it.",
-)
 # The app parses these three lines, and shows the second before it signs.
 SIGNING_TEMPLATE = "Kervan {purpose}\n{action}\n{challenge_id}"
 NO_COOLDOWN = timedelta()
@@ -70,14 +67,14 @@ def send_challenge(
 
     An Actor in a session from the active phone gets a text to sign, and anyone else an SMS.
     `subject` is the id of an immutable record, or the full text of what is being authorised.
-    `action` completes SMS_TEMPLATE, and names the amount and recipient where there are any.
+    `action` completes CODE_TEMPLATE, and names the amount and recipient where there are any.
     """
     if isinstance(recipient, Actor) and recipient.device_id is not None:
         return _create_signing_challenge(transaction, recipient, purpose, subject, action)
     challenge, sms = create_challenge(
         transaction, recipient, purpose=purpose, owner_id=owner_id, subject=subject, action=action
     )
-    transaction.send_sms_after_commit(sms.phone, sms.text)
+    transaction.sms_messages.append(sms)
     return challenge
 
 
@@ -99,8 +96,12 @@ def create_challenge(
     challenge.code_hash = hash_with_key(settings, challenge.id, code)
     transaction.insert_record(challenge)
     _consume_sms_limits(transaction, recipient, purpose)
-    text = SMS_TEMPLATE.fill_template(action=action, code=code).get_text(recipient.language)
-    return _build_response(challenge, recipient, cooldown), SmsMessage(recipient.phone, text)
+    sms = SmsMessage(
+        recipient.phone,
+        build_code_text(action, code, recipient.language),
+        get_sim_check_start(transaction, owner_id, recipient.phone),
+    )
+    return _build_response(challenge, recipient, cooldown), sms
 
 
 def consume_challenge(
@@ -136,6 +137,22 @@ def consume_challenge(
             attempts_left=settings.max_otp_attempt_count - failed_attempt_count,
         )
     return transaction.update_record(Challenge, challenge, is_used=True)
+
+
+def restore_challenge(transaction: Transaction, proof: OtpProof) -> None:
+    """Make a consumed challenge usable again, after the gateway call that it allowed has failed."""
+    transaction.execute(update(Challenge).where(Challenge.id == proof.challenge_id), is_used=False)
+
+
+def has_open_challenge(
+    transaction: Transaction, *, purpose: str, owner_id: str, subject: str
+) -> bool:
+    """Whether a challenge for `subject` was issued and not used. It may have expired."""
+    subject_hash = hash_with_key(transaction.settings, "challenge_subject", subject)
+    challenge = transaction.fetch_one(
+        LOCK_SUBJECT_CHALLENGE, purpose=purpose, owner_id=owner_id, subject_hash=subject_hash
+    )
+    return challenge is not None and not challenge.is_used
 
 
 def _build_challenge(

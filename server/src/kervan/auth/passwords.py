@@ -11,6 +11,7 @@ from argon2 import PasswordHasher
 from argon2.exceptions import VerifyMismatchError
 from sqlalchemy import delete, select
 
+from kervan.auth.attempt_counters import clear_login_lock
 from kervan.auth.models import PreviousPassword, User
 from kervan.auth.sessions import revoke_access
 from kervan.common.crypto import generate_digits, generate_token
@@ -110,6 +111,7 @@ def issue_temporary_password(
     """Replace the user's password and send the new one by SMS after the commit."""
     replace_password(transaction, user, temporary.password_hash, is_temporary=True)
     revoke_access(transaction, user.id)
+    clear_login_lock(transaction, user.id)
     text = TEMPORARY_PASSWORD_SMS.fill_template(
         customer_number=customer_number,
         password=temporary.password,

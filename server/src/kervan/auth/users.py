@@ -40,7 +40,9 @@ def change_phone(transaction: Transaction, user: User, phone: str) -> User:
     recovery_phone = (user.recovery_phone or user.phone) if has_proven_phone else None
     if has_proven_phone:
         start_security_period(transaction, user.id, SecurityPeriodReason.PHONE_CHANGE)
-    return transaction.update_record(User, user, phone=phone, recovery_phone=recovery_phone)
+    return transaction.update_record(
+        User, user, phone=phone, phone_confirmed_at=transaction.now, recovery_phone=recovery_phone
+    )
 
 
 def find_user(transaction: Transaction, identifier: str, company_number: str | None) -> User | None:

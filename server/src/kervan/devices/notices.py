@@ -1,4 +1,5 @@
 from kervan.common.text import LocalizedText
+from kervan.notifications.models import NotificationTarget
 from kervan.notifications.sending import Notice
 
 ACTIVATED = Notice(
@@ -9,6 +10,8 @@ ACTIVATED = Notice(
         en="Your sign-ins and payments are now confirmed on the activated phone. "
         "If this was not you, contact us at once.",
     ),
+    target=NotificationTarget.HELP,
+    target_id="security",
 )
 REMOVED = Notice(
     title=LocalizedText(tr="Etkin telefon kaldırıldı", en="Your active phone was removed"),
@@ -18,6 +21,8 @@ REMOVED = Notice(
         en="Your sign-ins and payments are now confirmed with an SMS code. "
         "If this was not you, contact us at once.",
     ),
+    target=NotificationTarget.HELP,
+    target_id="security",
 )
 OTHER_DEVICE_SIGN_IN = Notice(
     title=LocalizedText(tr="Başka bir telefondan giriş yapıldı", en="Sign-in from another phone"),
@@ -27,4 +32,6 @@ OTHER_DEVICE_SIGN_IN = Notice(
         en="Someone signed in with an SMS code and without your active phone. "
         "If this was not you, change your password and contact us at once.",
     ),
+    target=NotificationTarget.HELP,
+    target_id="security",
 )

@@ -6,16 +6,15 @@ from datetime import timedelta
 from sqlalchemy import delete
 from sqlalchemy.dialects.mysql import insert
 
+from kervan.auth.attempt_counters import AttemptCounter
 from kervan.auth.models import User
 from kervan.common.crypto import hash_with_key
 from kervan.common.database.transaction import Transaction
 from kervan.common.errors import ApiError
 from kervan.common.settings import Settings
 from kervan.login.errors import LoginLockedError
-from kervan.login.models import AttemptCounter
 from kervan.login.schemas import Identity
 
-LOGIN = "login"
 ENSURE_COUNTER = insert(AttemptCounter).on_duplicate_key_update(id=AttemptCounter.id)
 
 

@@ -2,10 +2,11 @@ from datetime import timedelta
 
 from sqlalchemy import delete
 
+from kervan.auth.attempt_counters import AttemptCounter
 from kervan.auth.models import Challenge
 from kervan.common.jobs.timed_jobs import TimedJob, delete_in_batches
 from kervan.common.services import Services
-from kervan.login.models import AttemptCounter, SignInEvent
+from kervan.login.models import SignInEvent
 from kervan.payment_controls.outflows import Outflow
 
 

@@ -13,16 +13,6 @@ class SignInOutcome(StrEnum):
     WRONG_CODE = "wrong_code"
 
 
-class AttemptCounter(Entity, kw_only=True):
-    """Consecutive failed attempts. `id` is a keyed hash of the flow and the identity."""
-
-    __tablename__ = "attempt_counters"
-
-    attempt_count: Mapped[int]
-    locked_until: Mapped[datetime | None]
-    updated_at: Mapped[datetime] = mapped_column(index=True)
-
-
 class SignInEvent(Entity, kw_only=True):
     __tablename__ = "sign_in_events"
     __table_args__ = (Index(None, "user_id", "id"),)

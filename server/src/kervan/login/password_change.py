@@ -1,4 +1,7 @@
+from typing import Literal
+
 from kervan.auth.actor import Actor, load_actor, record_user_action
+from kervan.auth.attempt_counters import LOGIN
 from kervan.auth.caller import Caller
 from kervan.auth.models import User
 from kervan.auth.password_rules import hash_new_password
@@ -10,7 +13,6 @@ from kervan.common.errors import ConflictError, InvalidRequestError
 from kervan.common.services import Services
 from kervan.common.text import LocalizedText
 from kervan.login.attempts import (
-    LOGIN,
     clear_attempts,
     get_attempts_left,
     get_user_counter_id,
@@ -33,7 +35,9 @@ async def change_password(caller: Caller, request: PasswordChangeRequest) -> Non
     services = caller.services
     user, recent_hashes = await caller.run_action(Capability.MANAGE_SESSION, _load_passwords)
     if user.temporary_password_issued_at is None:
-        await _verify_current_password(services, user, request.current_password)
+        outcome = await _check_current_password(services, user, recent_hashes, request)
+        if outcome == "already_changed":
+            return
     password_hash = await hash_new_password(
         services, request.new_password, user.birth_date, recent_hashes
     )
@@ -55,22 +59,36 @@ def _load_passwords(transaction: Transaction, actor: Actor) -> tuple[User, list[
     return user, list_recent_password_hashes(transaction, user)
 
 
-async def _verify_current_password(services: Services, user: User, password: str | None) -> None:
+async def _check_current_password(
+    services: Services, user: User, recent_hashes: list[str], request: PasswordChangeRequest
+) -> Literal["correct", "already_changed"]:
     """Wrong passwords count towards the sign-in lock, which also ends the session."""
-    if password is None:
-        raise InvalidRequestError("current_password is required", field="currentPassword")
+    password = request.current_password
     counter_id = get_user_counter_id(services.settings, LOGIN, user.id)
     counter = await services.run_in_transaction(reserve_attempt, counter_id)
-    if await verify_password(services, user.password_hash, password):
+    is_correct = password and await verify_password(services, user.password_hash, password)
+    if is_correct or await _is_repeated_request(services, recent_hashes, request):
         await services.run_in_transaction(clear_attempts, counter_id)
-        return
+        return "correct" if is_correct else "already_changed"
     if counter.locked_until is not None:
         await services.run_in_transaction(revoke_access, user.id)
+    attempts_left = get_attempts_left(services.settings, counter)
+    if password is None:
+        raise InvalidRequestError("current_password is required", field="currentPassword")
     raise CurrentPasswordWrongError(
-        "current_password is wrong",
-        field="currentPassword",
-        attempts_left=get_attempts_left(services.settings, counter),
+        "current_password is wrong", field="currentPassword", attempts_left=attempts_left
     )
+
+
+async def _is_repeated_request(
+    services: Services, recent_hashes: list[str], request: PasswordChangeRequest
+) -> bool:
+    """Whether `request` is the last change, sent again after its response was lost."""
+    current_hash, previous_hash = [*recent_hashes, None][:2]
+    if not await verify_password(services, current_hash, request.new_password):
+        return False
+    password = request.current_password
+    return password is None or await verify_password(services, previous_hash, password)
 
 
 def _save_password(

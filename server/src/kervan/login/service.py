@@ -3,6 +3,7 @@ from datetime import timedelta
 
 from kervan.auth.access_blocks import require_open_access
 from kervan.auth.actor import Actor, load_actor, record_user_action
+from kervan.auth.attempt_counters import LOGIN, AttemptCounter
 from kervan.auth.challenges import SmsRecipient, consume_challenge, send_challenge
 from kervan.auth.errors import OtpExpiredError, OtpInvalidError
 from kervan.auth.models import Challenge, User
@@ -15,7 +16,6 @@ from kervan.common.services import Services
 from kervan.common.text import LocalizedText
 from kervan.devices.service import find_device, handle_sms_sign_in
 from kervan.login.attempts import (
-    LOGIN,
     clear_attempts,
     get_attempts_left,
     get_counter_id,
@@ -23,8 +23,9 @@ from kervan.login.attempts import (
 )
 from kervan.login.errors import InvalidCredentialsError, TemporaryPasswordExpiredError
 from kervan.login.history import record_sign_in, summarize_sign_ins
-from kervan.login.models import AttemptCounter, SignInOutcome
+from kervan.login.models import SignInOutcome
 from kervan.login.schemas import LoginRequest, SessionResponse
+from kervan.onboarding.cases import revoke_decided_case_tokens
 
 LOGIN_ACTION = LocalizedText(tr="Mobil şube girişi", en="sign in")
 
@@ -57,6 +58,7 @@ def complete_login(transaction: Transaction, proof: OtpProof) -> SessionResponse
         # The password and the code together prove that the new phone is the user's own.
         transaction.update_record(User, user, recovery_phone=None)
 
+    revoke_decided_case_tokens(transaction, user.national_id)
     last_sign_in_at, failed_attempt_count = summarize_sign_ins(transaction, user.id)
     record_sign_in(transaction, user.id, SignInOutcome.SUCCEEDED)
     record_user_action(transaction, load_actor(transaction, user.id), "session.started", None)

@@ -3,7 +3,7 @@
 from collections.abc import Collection
 from typing import Any
 
-from sqlalchemy import bindparam, delete, select
+from sqlalchemy import bindparam, delete, select, update
 
 from kervan.common.crypto import hash_token
 from kervan.common.database.transaction import Transaction
@@ -19,6 +19,19 @@ LOCK_CASE_BY_TOKEN = (
     .where(OnboardingCase.token_hash == bindparam("token_hash"))
     .with_for_update()
 )
+REVOKE_DECIDED_TOKENS = (
+    update(OnboardingCase)
+    .where(
+        OnboardingCase.national_id == bindparam("applicant_national_id"),
+        OnboardingCase.status.in_([OnboardingStatus.APPROVED, OnboardingStatus.REJECTED]),
+    )
+    .values(token_hash=None)
+)
+
+
+def revoke_decided_case_tokens(transaction: Transaction, national_id: str) -> None:
+    """After a sign-in, the next person on the applicant's phone must not read their case."""
+    transaction.execute(REVOKE_DECIDED_TOKENS, applicant_national_id=national_id)
 
 
 def lock_case_by_token(transaction: Transaction, token: str) -> OnboardingCase:
@@ -37,6 +50,8 @@ def get_step(transaction: Transaction, case: OnboardingCase) -> OnboardingStep:
             return OnboardingStep.ID_BACK
         return OnboardingStep.PHONE if case.phone else OnboardingStep.DETAILS
     if case.status is OnboardingStatus.VIDEO_PENDING:
+        if case.submitted_at is not None:
+            return OnboardingStep.SECOND_REVIEW
         if case.agent_id is not None:
             return OnboardingStep.REVIEW if case.call_connected_at else OnboardingStep.CALL_READY
         if case.call_due_at is None:
@@ -88,6 +103,11 @@ def clear_call(transaction: Transaction, case: OnboardingCase, **values: object)
         ["call_due_at", "booking_index", "agent_id", "call_token_hash", "call_link_expires_at"]
     )
     return update_case(transaction, case, **{**cleared, **values})
+
+
+def close_case(transaction: Transaction, case: OnboardingCase, **values: object) -> OnboardingCase:
+    """Write the decision in `values`, and erase what only an open case needs."""
+    return clear_call(transaction, case, encrypted_id_card_serial=None, push_device=None, **values)
 
 
 def delete_case(transaction: Transaction, case: OnboardingCase) -> None:

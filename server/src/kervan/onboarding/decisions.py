@@ -1,8 +1,10 @@
 """An agent's decision on the case that they hold."""
 
+from collections.abc import Awaitable
 from datetime import timedelta
 
 from anyio import to_thread
+from sqlalchemy import update
 from sqlalchemy.exc import IntegrityError
 
 from kervan.accounts.service import create_account
@@ -16,26 +18,46 @@ from kervan.auth.users import create_customer, find_user, hash_id_card_serial
 from kervan.cards.issuing import create_debit_card
 from kervan.cards.models import CardKind
 from kervan.common.database.transaction import Transaction
+from kervan.common.errors import InvalidRequestError, ServiceUnavailableError
 from kervan.common.money import Currency
 from kervan.common.rate_limits import consume_rate_limit
 from kervan.common.services import Services
 from kervan.gateways.cards import CardIssueRequest, IssuedCard
+from kervan.gateways.http import GatewayError
 from kervan.onboarding import cases, notices
 from kervan.onboarding.assignment import lock_agent_case, record_case_event
+from kervan.onboarding.drafts import find_customer_mismatch
 from kervan.onboarding.errors import AlreadyCustomerError, OnboardingStepError
-from kervan.onboarding.models import OnboardingCase, OnboardingRejection, OnboardingStatus
+from kervan.onboarding.models import (
+    OnboardingCase,
+    OnboardingPurpose,
+    OnboardingRejection,
+    OnboardingStatus,
+)
 from kervan.onboarding.schemas import ApplicantDetails, OnboardingStep
 
+CUSTOMER_REASONS = {OnboardingRejection.ALREADY_CUSTOMER, OnboardingRejection.NOT_A_CUSTOMER}
 RESEND_COOLDOWN = timedelta(minutes=1)
 
 
-async def approve_case(services: Services, agent_id: str, case_id: str) -> None:
-    """The card's reference is the case id, so a repeated approval asks for the same card."""
+async def approve_case(services: Services, agent_id: str, case_id: str) -> bool:
+    """Return whether the temporary password was sent.
+
+    The card's reference is the case id, so a repeated approval asks for the same card.
+    """
     _, details = await services.run_in_transaction(_lock_approvable_case, agent_id, case_id)
     request = CardIssueRequest(reference=case_id, kind=CardKind.DEBIT, holder_name=details.name)
     card = await to_thread.run_sync(services.gateways.cards.issue_card, request)
     temporary = await generate_temporary_password(services)
-    await services.run_in_transaction(record_approval, agent_id, case_id, card, temporary)
+    approval = services.run_in_transaction(record_approval, agent_id, case_id, card, temporary)
+    return await _track_password_sms(services, case_id, approval)
+
+
+async def resend_temporary_password(services: Services, agent_id: str, case_id: str) -> bool:
+    """Return whether it was sent."""
+    temporary = await generate_temporary_password(services)
+    replacement = services.run_in_transaction(_replace_password, agent_id, case_id, temporary)
+    return await _track_password_sms(services, case_id, replacement)
 
 
 def record_approval(
@@ -67,21 +89,48 @@ def record_approval(
     account = create_account(transaction, customer.id, Currency.TRY)
     create_debit_card(transaction, account, details.name, card)
     issue_temporary_password(transaction, user, customer.customer_number, temporary)
-    _close_case(transaction, case, status=OnboardingStatus.APPROVED, user_id=user.id)
+    cases.close_case(transaction, case, status=OnboardingStatus.APPROVED, user_id=user.id)
     record_case_event(transaction, agent_id, "onboarding_case.approved", case, user_id=user.id)
     notices.enqueue_push(transaction, case, notices.APPROVED)
+
+
+def list_rejection_reasons(
+    transaction: Transaction, case: OnboardingCase
+) -> list[OnboardingRejection]:
+    """A reason about being a customer is available only when it is true."""
+    mismatch = find_customer_mismatch(transaction, case.purpose, case.national_id or "")
+    return [
+        item for item in OnboardingRejection if item not in CUSTOMER_REASONS or item is mismatch
+    ]
 
 
 def reject_case(
     transaction: Transaction, agent_id: str, case_id: str, reason: OnboardingRejection
 ) -> None:
     case = lock_agent_case(transaction, agent_id, case_id)
-    _close_case(transaction, case, status=OnboardingStatus.REJECTED, rejection_reason=reason)
+    if reason not in list_rejection_reasons(transaction, case):
+        raise InvalidRequestError(
+            f"reason={reason} is not true of case_id={case_id}", field="reason"
+        )
+    cases.close_case(transaction, case, status=OnboardingStatus.REJECTED, rejection_reason=reason)
     record_case_event(transaction, agent_id, "onboarding_case.rejected", case, reason=reason)
     notices.notify_applicant(transaction, case, notices.REJECTED)
 
 
-def resend_temporary_password(
+async def _track_password_sms(services: Services, case_id: str, change: Awaitable[None]) -> bool:
+    """`change` commits before it sends the SMS, so it stands when the gateway fails."""
+    try:
+        await change
+    except (GatewayError, ServiceUnavailableError):
+        statement = update(OnboardingCase).where(OnboardingCase.id == case_id)
+        await services.run_in_transaction(
+            Transaction.execute, statement, has_password_sms_failed=True
+        )
+        return False
+    return True
+
+
+def _replace_password(
     transaction: Transaction, agent_id: str, case_id: str, temporary: TemporaryPassword
 ) -> None:
     """Staff cannot replace a password that the customer has chosen."""
@@ -92,6 +141,7 @@ def resend_temporary_password(
     consume_rate_limit(transaction, "temporary_password_resend", case_id, 1, RESEND_COOLDOWN)
     customer = transaction.get_record(Customer, user.customer_id)
     issue_temporary_password(transaction, user, customer.customer_number, temporary)
+    transaction.update_record(OnboardingCase, case, has_password_sms_failed=False)
     record_case_event(transaction, agent_id, "onboarding_case.password_resent", case)
 
 
@@ -100,11 +150,9 @@ def _lock_approvable_case(
 ) -> tuple[OnboardingCase, ApplicantDetails]:
     case = lock_agent_case(transaction, agent_id, case_id)
     cases.require_step(transaction, case, {OnboardingStep.REVIEW})
+    if case.purpose is not OnboardingPurpose.NEW_CUSTOMER:
+        raise OnboardingStepError(f"case_id={case_id} has purpose={case.purpose}")
     details = cases.read_details(transaction.settings, case)
     if find_user(transaction, details.national_id, None) is not None:
         raise AlreadyCustomerError(f"the national_id of case_id={case_id} has a customer")
     return case, details
-
-
-def _close_case(transaction: Transaction, case: OnboardingCase, **values: object) -> None:
-    cases.clear_call(transaction, case, encrypted_id_card_serial=None, push_device=None, **values)

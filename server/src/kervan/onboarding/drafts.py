@@ -4,6 +4,7 @@ from dataclasses import dataclass
 from datetime import timedelta
 
 from dateutil.relativedelta import relativedelta
+from sqlalchemy import select
 
 from kervan.auth.challenges import consume_challenge, send_challenge
 from kervan.auth.schemas import ChallengeResponse, OtpProof
@@ -15,13 +16,15 @@ from kervan.common.files.storage import create_cipher, delete_file, store_file
 from kervan.common.rate_limits import consume_rate_limit
 from kervan.common.text import Language, LocalizedText
 from kervan.onboarding import cases
-from kervan.onboarding.errors import ApplicantUnderageError
+from kervan.onboarding.errors import ApplicantUnderageError, ApplicationOpenError
 from kervan.onboarding.models import (
     IdCardSide,
     OnboardingCase,
+    OnboardingPurpose,
     OnboardingRejection,
     OnboardingStatus,
 )
+from kervan.onboarding.recovery import list_person_users
 from kervan.onboarding.responses import describe_case
 from kervan.onboarding.scheduling import SCHEDULING_STEPS
 from kervan.onboarding.schemas import (
@@ -34,8 +37,16 @@ from kervan.onboarding.schemas import (
 ADULT_AGE = 18
 HOUR = timedelta(hours=1)
 MAX_UPLOADS_PER_HOUR = 30
+MAX_VERIFICATIONS_PER_HOUR = 10
 PURPOSE = "onboarding_phone"
-VERIFY_ACTION = LocalizedText(tr="Müşteri olma başvurusu", en="apply to become a customer")
+VERIFY_ACTIONS = {
+    OnboardingPurpose.NEW_CUSTOMER: LocalizedText(
+        tr="Müşteri olma başvurusu", en="apply to become a customer"
+    ),
+    OnboardingPurpose.RECOVERY: LocalizedText(
+        tr="Erişim kurtarma başvurusu", en="apply to recover your access"
+    ),
+}
 DETAIL_STEPS = {OnboardingStep.DETAILS, OnboardingStep.PHONE}
 DRAFT_STEPS = {OnboardingStep.ID_FRONT, OnboardingStep.ID_BACK, *DETAIL_STEPS}
 
@@ -47,14 +58,21 @@ class _Recipient:
 
 
 def start_case(
-    transaction: Transaction, language: Language, client_network: str
+    transaction: Transaction,
+    language: Language,
+    client_network: str,
+    purpose: OnboardingPurpose = OnboardingPurpose.NEW_CUSTOMER,
 ) -> OnboardingStartResponse:
     case_limit = transaction.settings.onboarding_cases_per_hour
     consume_rate_limit(transaction, "onboarding_start", client_network, case_limit, HOUR)
     token, now = generate_token(), transaction.now
     case = transaction.insert_record(
         OnboardingCase(
-            token_hash=hash_token(token), language=language, created_at=now, updated_at=now
+            token_hash=hash_token(token),
+            purpose=purpose,
+            language=language,
+            created_at=now,
+            updated_at=now,
         )
     )
     return OnboardingStartResponse(case_token=token, case=describe_case(transaction, case))
@@ -110,24 +128,49 @@ def send_phone_code(transaction: Transaction, case: OnboardingCase) -> Challenge
         purpose=PURPOSE,
         owner_id=case.id,
         subject=phone,
-        action=VERIFY_ACTION,
+        action=VERIFY_ACTIONS[case.purpose],
     )
 
 
 def verify_phone(transaction: Transaction, case: OnboardingCase, proof: OtpProof) -> OnboardingCase:
-    """Freeze the details. Only now is the applicant told that they are a customer already."""
+    """Freeze the details. Only now is the applicant told whether they are a customer."""
     cases.require_step(transaction, case, {OnboardingStep.PHONE})
     details = cases.read_details(transaction.settings, case)
     consume_challenge(transaction, proof, purpose=PURPOSE, owner_id=case.id, subject=details.phone)
-    if find_user(transaction, details.national_id, None) is None:
-        return cases.update_case(transaction, case, status=OnboardingStatus.VIDEO_PENDING)
-    return cases.update_case(
-        transaction,
-        case,
-        status=OnboardingStatus.REJECTED,
-        rejection_reason=OnboardingRejection.ALREADY_CUSTOMER,
-        encrypted_id_card_serial=None,
+    if reason := find_customer_mismatch(transaction, case.purpose, details.national_id):
+        return cases.close_case(
+            transaction, case, status=OnboardingStatus.REJECTED, rejection_reason=reason
+        )
+    _replace_open_cases(transaction, details)
+    return cases.update_case(transaction, case, status=OnboardingStatus.VIDEO_PENDING)
+
+
+def find_customer_mismatch(
+    transaction: Transaction, purpose: OnboardingPurpose, national_id: str
+) -> OnboardingRejection | None:
+    """A new customer must be unknown to the bank, and a recovering one known."""
+    if purpose is OnboardingPurpose.RECOVERY:
+        is_user = bool(list_person_users(transaction, national_id))
+        return None if is_user else OnboardingRejection.NOT_A_CUSTOMER
+    is_customer = find_user(transaction, national_id, None) is not None
+    return OnboardingRejection.ALREADY_CUSTOMER if is_customer else None
+
+
+def _replace_open_cases(transaction: Transaction, details: ApplicantDetails) -> None:
+    """Keep one open case a national ID. A stranger can neither cancel a call nor block for long."""
+    # Its row lock also serialises parallel verifications of the national ID.
+    consume_rate_limit(
+        transaction, "onboarding_person", details.national_id, MAX_VERIFICATIONS_PER_HOUR, HOUR
     )
+    statement = select(OnboardingCase).where(
+        OnboardingCase.national_id == details.national_id,
+        OnboardingCase.status == OnboardingStatus.VIDEO_PENDING,
+    )
+    for other in transaction.fetch_all(statement.with_for_update()):
+        steps = SCHEDULING_STEPS if other.phone == details.phone else {OnboardingStep.SCHEDULE}
+        if cases.get_step(transaction, other) not in steps:
+            raise ApplicationOpenError("the national_id has another open case")
+        cases.delete_case(transaction, other)
 
 
 def save_push_device(

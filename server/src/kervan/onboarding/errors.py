@@ -19,5 +19,11 @@ class CallSlotUnavailableError(ConflictError):
     code = "call_slot_unavailable"
 
 
+class ApplicationOpenError(ConflictError):
+    """The national ID has another application that waits for its call or its decision."""
+
+    code = "application_already_open"
+
+
 class AlreadyCustomerError(ConflictError):
     code = "already_customer"

@@ -11,6 +11,8 @@ from kervan.onboarding.assignment import end_missed_call, record_case_event
 from kervan.onboarding.cases import delete_case
 from kervan.onboarding.models import OnboardingCase, OnboardingStatus
 from kervan.onboarding.notices import PUSH_TOPIC
+from kervan.onboarding.recovery import APPROVAL_KIND_NAME
+from kervan.staff_approvals.queue import withdraw_pending_approval
 
 # How long a case may wait in the queue, or stay with an agent, before it goes back to scheduling.
 CALL_TIMEOUT = timedelta(hours=2)
@@ -53,6 +55,7 @@ def _select_abandoned_cases(transaction: Transaction) -> DueRecords:
 
 def _delete_abandoned_case(transaction: Transaction, case_id: str) -> None:
     if case := _lock_matching_case(transaction, case_id, _build_abandoned_condition(transaction)):
+        withdraw_pending_approval(transaction, APPROVAL_KIND_NAME, case.id, None)
         delete_case(transaction, case)
         record_case_event(transaction, None, "onboarding_case.deleted", case)
 

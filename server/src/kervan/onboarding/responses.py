@@ -13,6 +13,7 @@ def describe_case(transaction: Transaction, case: OnboardingCase) -> OnboardingC
     is_queued = step is OnboardingStep.QUEUED
     response = OnboardingCaseResponse(
         id=case.id,
+        purpose=case.purpose,
         status=case.status,
         step=step,
         id_images=list(get_file_ids(case)),
@@ -24,6 +25,7 @@ def describe_case(transaction: Transaction, case: OnboardingCase) -> OnboardingC
         booked_at=None if case.booking_index is None else case.call_due_at,
         queue_position=get_queue_position(transaction, case) if is_queued else None,
         has_missed_call=case.has_missed_call,
+        has_password_sms_failed=case.has_password_sms_failed,
         rejection_reason=case.rejection_reason,
     )
     if case.user_id is not None:

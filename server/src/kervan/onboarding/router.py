@@ -39,7 +39,9 @@ async def start_onboarding(
 ) -> OnboardingStartResponse:
     """`caseToken` is returned only here. Every other route takes it in `X-Case-Token`."""
     network = get_subscriber_network(client_address.get() or "")
-    return await services.run_in_transaction(drafts.start_case, body.language, network)
+    return await services.run_in_transaction(
+        drafts.start_case, body.language, network, body.purpose
+    )
 
 
 @router.get("/case")

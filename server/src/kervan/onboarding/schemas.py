@@ -7,7 +7,12 @@ from pydantic import AwareDatetime, Base64Bytes, Field, StringConstraints
 from kervan.common.identifiers import IdCardSerial, NationalId, Phone
 from kervan.common.schemas import Id, Name, Schema
 from kervan.common.text import Language
-from kervan.onboarding.models import IdCardSide, OnboardingRejection, OnboardingStatus
+from kervan.onboarding.models import (
+    IdCardSide,
+    OnboardingPurpose,
+    OnboardingRejection,
+    OnboardingStatus,
+)
 
 MAX_SDP_LENGTH = 50_000
 
@@ -26,11 +31,14 @@ class OnboardingStep(StrEnum):
     REVIEW = "review"
     APPROVED = "approved"
     REJECTED = "rejected"
+    # A recovery, between REVIEW and its decision.
+    SECOND_REVIEW = "second_review"
 
 
 class OnboardingStartRequest(Schema):
     has_consented: Literal[True]
     language: Language = Field(Language.TR, alias="lang")
+    purpose: OnboardingPurpose = OnboardingPurpose.NEW_CUSTOMER
 
 
 class IdImageRequest(Schema):
@@ -56,6 +64,7 @@ class ApplicantDevice(Schema):
 
 class OnboardingCaseResponse(Schema):
     id: str
+    purpose: OnboardingPurpose
     status: OnboardingStatus
     step: OnboardingStep
     id_images: list[IdCardSide]
@@ -67,6 +76,7 @@ class OnboardingCaseResponse(Schema):
     booked_at: datetime | None
     queue_position: int | None
     has_missed_call: bool
+    has_password_sms_failed: bool
     rejection_reason: OnboardingRejection | None
     customer_number: str | None = Field(None, alias="customerNo")
     temporary_password_issued_at: datetime | None = Field(None, alias="tempPasswordIssuedAt")

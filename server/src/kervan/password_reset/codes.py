@@ -68,7 +68,9 @@ async def deliver_reset_code(services: Services, sms: SmsMessage | None) -> None
     if sms is None:
         return
     try:
-        await services.sms_pool.run_function(services.gateways.sms.send_sms, sms.phone, sms.text)
+        await services.sms_pool.run_function(
+            services.gateways.sms.send_sms, sms.phone, sms.text, sms.sim_unchanged_since
+        )
     except (GatewayError, ServiceUnavailableError) as error:
         logger.error("reset_code_not_sent", exc_info=error)
 

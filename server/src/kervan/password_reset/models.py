@@ -3,7 +3,7 @@ from datetime import datetime
 from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
-from kervan.common.database.models import Entity
+from kervan.common.database.models import Entity, TextColumn
 
 
 class PasswordReset(Entity, kw_only=True):
@@ -15,4 +15,6 @@ class PasswordReset(Entity, kw_only=True):
     # Where the code went. The reset is void once reset codes go elsewhere.
     phone: Mapped[str]
     is_identity_verified: Mapped[bool] = mapped_column(default=False)
+    # Set once the reset is complete, so that a repeated request is recognised.
+    password_hash: Mapped[TextColumn | None] = mapped_column(default=None)
     expires_at: Mapped[datetime]

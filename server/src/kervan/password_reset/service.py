@@ -1,11 +1,14 @@
 """The steps after the one-time code: the identity question, then the new password."""
 
-from sqlalchemy import delete, select
+from datetime import timedelta
+
+from sqlalchemy import select
 
 from kervan.auth.access_blocks import require_open_access
+from kervan.auth.attempt_counters import clear_login_lock
 from kervan.auth.models import SecurityPeriodReason, User
 from kervan.auth.password_rules import hash_new_password
-from kervan.auth.passwords import list_recent_password_hashes
+from kervan.auth.passwords import list_recent_password_hashes, verify_password
 from kervan.auth.security_period import start_security_period
 from kervan.auth.sessions import revoke_access
 from kervan.auth.users import has_chosen_password, hash_id_card_serial
@@ -16,7 +19,6 @@ from kervan.common.database.transaction import Transaction
 from kervan.common.errors import ForbiddenError
 from kervan.common.services import Services
 from kervan.login.attempts import (
-    LOGIN,
     clear_attempts,
     get_attempts_left,
     get_user_counter_id,
@@ -31,6 +33,8 @@ from kervan.password_reset.errors import (
 )
 from kervan.password_reset.models import PasswordReset
 from kervan.password_reset.schemas import IdentityAnswerRequest, PasswordResetCompletionRequest
+
+REPEAT_GRACE_PERIOD = timedelta(hours=1)
 
 
 def verify_identity(transaction: Transaction, request: IdentityAnswerRequest) -> None:
@@ -49,6 +53,10 @@ def verify_identity(transaction: Transaction, request: IdentityAnswerRequest) ->
 
 
 async def complete_reset(services: Services, request: PasswordResetCompletionRequest) -> None:
+    completed_hash = await services.run_in_transaction(_find_completed_hash, request.reset_token)
+    if completed_hash and await verify_password(services, completed_hash, request.new_password):
+        # The response to the first request was lost.
+        return
     user, recent_hashes = await services.run_in_transaction(_load_passwords, request.reset_token)
     password_hash = await hash_new_password(
         services, request.new_password, user.birth_date, recent_hashes
@@ -56,11 +64,25 @@ async def complete_reset(services: Services, request: PasswordResetCompletionReq
     await services.run_in_transaction(_save_password, request.reset_token, password_hash)
 
 
+def _find_completed_hash(transaction: Transaction, reset_token: str) -> str | None:
+    """Return the hash that the reset stored, if it is still the user's password."""
+    statement = (
+        select(PasswordReset.password_hash)
+        .join(User)
+        .where(
+            PasswordReset.id == hash_token(reset_token),
+            PasswordReset.password_hash == User.password_hash,
+            PasswordReset.expires_at > transaction.now - REPEAT_GRACE_PERIOD,
+        )
+    )
+    return transaction.execute(statement).scalar()
+
+
 def _lock_reset(transaction: Transaction, reset_token: str) -> tuple[PasswordReset, User]:
     reset = transaction.fetch_one(
         select(PasswordReset).where(PasswordReset.id == hash_token(reset_token)).with_for_update()
     )
-    if reset is not None and reset.expires_at > transaction.now:
+    if reset is not None and reset.password_hash is None and reset.expires_at > transaction.now:
         user = transaction.get_record(User, reset.user_id, lock=True)
         if user.is_active and reset.phone == get_reset_phone(user):
             require_open_access(transaction, user.id)
@@ -94,8 +116,8 @@ def _load_passwords(transaction: Transaction, reset_token: str) -> tuple[User, l
 
 def _save_password(transaction: Transaction, reset_token: str, password_hash: str) -> None:
     reset, user = _lock_reset(transaction, reset_token)
-    transaction.execute(delete(PasswordReset).where(PasswordReset.id == reset.id))
-    clear_attempts(transaction, get_user_counter_id(transaction.settings, LOGIN, user.id))
+    transaction.update_record(PasswordReset, reset, password_hash=password_hash)
+    clear_login_lock(transaction, user.id)
     revoke_access(transaction, user.id)
     if has_chosen_password(transaction, user):
         start_security_period(transaction, user.id, SecurityPeriodReason.PASSWORD_RESET)

@@ -1,6 +1,8 @@
 from fastapi import UploadFile
 
+from kervan.auth.access_blocks import BlockOrigin
 from kervan.auth.actor import Actor
+from kervan.auth.blocking import block_access
 from kervan.auth.caller import Caller
 from kervan.auth.models import User
 from kervan.auth.policy import Capability
@@ -15,9 +17,15 @@ from kervan.common.files.storage import (
     reencode_image,
     store_file,
 )
+from kervan.common.text import LocalizedText
+from kervan.notifications.sending import enqueue_sms
 from kervan.profiles.schemas import ProfileUpdateRequest
 
 PHOTO_SIDE = 512
+ACCESS_CLOSED_SMS = LocalizedText(
+    tr="Kervan: Mobil erişiminiz isteğiniz üzerine kapatıldı. Yeniden açtırmak için bize ulaşın.",
+    en="Kervan: your mobile access was closed at your request. Contact us to reopen it.",
+)
 
 
 def update_profile(
@@ -46,6 +54,13 @@ def replace_photo(transaction: Transaction, actor: Actor, jpeg: bytes | None) ->
     if user.photo_file_id is not None:
         delete_file(transaction, user.photo_file_id)
     return describe_user(transaction, user.id)
+
+
+def close_access(transaction: Transaction, actor: Actor) -> None:
+    """It needs no confirmation, because a victim of fraud may have no working factor."""
+    user = transaction.get_record(User, actor.user_id)
+    if block_access(transaction, user, BlockOrigin.CUSTOMER, actor_id=user.id):
+        enqueue_sms(transaction, user.phone, ACCESS_CLOSED_SMS.get_text(user.language))
 
 
 def read_photo(transaction: Transaction, actor: Actor) -> bytes:

@@ -13,8 +13,16 @@ from kervan.common.errors import ForbiddenError, NotFoundError
 from kervan.common.files.storage import read_file
 from kervan.onboarding import assignment
 from kervan.onboarding.cases import get_file_ids
-from kervan.onboarding.models import IdCardSide, OnboardingCase, OnboardingStatus
+from kervan.onboarding.decisions import list_rejection_reasons
+from kervan.onboarding.models import (
+    IdCardSide,
+    OnboardingCase,
+    OnboardingPurpose,
+    OnboardingRejection,
+    OnboardingStatus,
+)
 from kervan.onboarding.queue import SELECT_QUEUE, count_waiting_cases
+from kervan.onboarding.recovery import list_person_users
 from kervan.onboarding.responses import describe_case
 from kervan.onboarding.schemas import OnboardingCaseResponse
 from kervan.staff.models import StaffUser
@@ -37,6 +45,9 @@ class CaseOverview:
     case: OnboardingCaseResponse
     # The customer with the case's national ID, whether this case created them or not.
     user: User | None
+    # For a recovery, the users whose phone it would change.
+    recovering_users: Sequence[User]
+    rejection_reasons: list[OnboardingRejection]
 
 
 def get_queue_overview(
@@ -73,22 +84,29 @@ def view_case(transaction: Transaction, agent: StaffUser, case_id: str) -> CaseO
     case = _get_visible_case(transaction, agent, case_id)
     assignment.record_case_event(transaction, agent.id, "onboarding_case.viewed", case)
     user = find_user(transaction, case.national_id, None) if case.national_id else None
-    return CaseOverview(describe_case(transaction, case), user)
+    is_recovery = case.purpose is OnboardingPurpose.RECOVERY
+    return CaseOverview(
+        describe_case(transaction, case),
+        user,
+        list_person_users(transaction, case.national_id or "") if is_recovery else [],
+        list_rejection_reasons(transaction, case),
+    )
 
 
 def view_id_image(
     transaction: Transaction, agent: StaffUser, case_id: str, side: IdCardSide
 ) -> bytes:
     case = _get_visible_case(transaction, agent, case_id)
-    if case.agent_id != agent.id:
-        raise ForbiddenError(f"case_id={case_id} is not held by agent_id={agent.id}")
+    if case.status in DECIDED_STATUSES:
+        raise ForbiddenError(f"case_id={case_id} is decided, so its images are closed")
     assignment.record_case_event(transaction, agent.id, "id_image.viewed", case, side=side)
     return read_file(transaction, get_file_ids(case)[side])
 
 
 def _get_visible_case(transaction: Transaction, agent: StaffUser, case_id: str) -> OnboardingCase:
-    """An agent sees the case that they hold, and decided ones."""
+    """An agent sees the case that they hold, those in a second review, and decided ones."""
     case = transaction.get_record(OnboardingCase, case_id)
-    if case.agent_id != agent.id and case.status not in DECIDED_STATUSES:
+    is_own_or_submitted = case.agent_id == agent.id or case.submitted_at is not None
+    if not is_own_or_submitted and case.status not in DECIDED_STATUSES:
         raise NotFoundError("OnboardingCase", case_id)
     return case

@@ -28,6 +28,9 @@ class SignInSettings(BaseSettings):
         600, description="Codes of one purpose an hour requested from one client address"
     )
     sign_in_history_days: int = Field(365, description="Retention of the sign-in history")
+    sim_distrust_days: int = Field(
+        90, description="Days after a SIM change in which it gets no code"
+    )
     min_app_version: str | None = Field(
         None,
         pattern=r"^[0-9]+\.[0-9]+\.[0-9]+$",

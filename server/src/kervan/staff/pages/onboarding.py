@@ -2,7 +2,6 @@ from typing import Annotated, Literal
 
 from fastapi import Query, Response
 
-from kervan.auth.passwords import generate_temporary_password
 from kervan.common.database.paging import PageRequest
 from kervan.common.schemas import Id, PathId, Schema
 from kervan.common.text import LocalizedText
@@ -13,6 +12,7 @@ from kervan.onboarding.schemas import CallJoinResponse, CallSignal
 from kervan.staff import onboarding_cases
 from kervan.staff.console import SignedInStaff
 from kervan.staff.models import StaffRole
+from kervan.staff.onboarding_recovery import request_recovery_approval
 from kervan.staff.page import StaffPage
 from kervan.staff.routing import create_page_router
 
@@ -83,7 +83,7 @@ async def take_case(staff: SignedInStaff) -> Response:
 @router.get("/{id}")
 async def show_case(case_id: PathId, staff: SignedInStaff) -> Response:
     overview = await staff.run_action(onboarding_cases.view_case, case_id)
-    return staff.render_page("onboarding/case.html", case=overview.case, user=overview.user)
+    return staff.render_page("onboarding/case.html", case=overview.case, overview=overview)
 
 
 @router.get("/{id}/id-images/{side}")
@@ -96,8 +96,18 @@ async def show_id_image(case_id: PathId, side: IdCardSide, staff: SignedInStaff)
 async def approve_case(case_id: PathId, staff: SignedInStaff) -> Response:
     with staff.capture_errors(APPROVAL_ERROR_TEXTS):
         staff.parse_form(ApprovalForm)
-        await decisions.approve_case(staff.services, staff.user.id, case_id)
-        return staff.redirect_to(f"{PATH}/{case_id}", APPROVED)
+        is_sent = await decisions.approve_case(staff.services, staff.user.id, case_id)
+        return staff.redirect_to(f"{PATH}/{case_id}", APPROVED if is_sent else None)
+    return await show_case(case_id, staff)
+
+
+@router.post("/{id}/recover")
+async def request_recovery(case_id: PathId, staff: SignedInStaff) -> Response:
+    with staff.capture_errors(APPROVAL_ERROR_TEXTS):
+        staff.parse_form(ApprovalForm)
+        return staff.redirect_to_approval(
+            await staff.run_action(request_recovery_approval, case_id)
+        )
     return await show_case(case_id, staff)
 
 
@@ -121,11 +131,8 @@ async def release_case(case_id: PathId, staff: SignedInStaff) -> Response:
 @router.post("/{id}/temporary-password")
 async def resend_temporary_password(case_id: PathId, staff: SignedInStaff) -> Response:
     with staff.capture_errors():
-        temporary = await generate_temporary_password(staff.services)
-        await staff.services.run_in_transaction(
-            decisions.resend_temporary_password, staff.user.id, case_id, temporary
-        )
-        return staff.redirect_to(f"{PATH}/{case_id}", PASSWORD_SENT)
+        is_sent = await decisions.resend_temporary_password(staff.services, staff.user.id, case_id)
+        return staff.redirect_to(f"{PATH}/{case_id}", PASSWORD_SENT if is_sent else None)
     return await show_case(case_id, staff)
 
 

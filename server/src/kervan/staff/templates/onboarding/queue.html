@@ -17,7 +17,7 @@
     {% call ui.table([t("Ad soyad", "Name"), t("Dil", "Language"), t("Saat", "Since"), t("İşlem", "Action")]) %}
       {% for case in overview.waiting_cases %}
       <tr>
-        <td><strong>{{ case.name }}</strong> {{ ui.badge(t("Randevulu", "Booked"), "info") if case.booking_index is not none }}</td>
+        <td><strong>{{ case.name }}</strong> {{ ui.badge(t("Kurtarma", "Recovery"), "warning") if case.purpose == "recovery" }} {{ ui.badge(t("Randevulu", "Booked"), "info") if case.booking_index is not none }}</td>
         <td>{{ languages[case.language] }}</td>
         <td>{{ case.call_due_at | time }}</td>
         <td>
@@ -39,7 +39,7 @@
     {% if overview.booked_cases %}
     {% call ui.table([t("Ad soyad", "Name"), t("Dil", "Language"), t("Zaman", "Time")]) %}
       {% for case in overview.booked_cases %}
-      <tr><td><strong>{{ case.name }}</strong></td><td>{{ languages[case.language] }}</td><td>{{ case.call_due_at | datetime }}</td></tr>
+      <tr><td><strong>{{ case.name }}</strong> {{ ui.badge(t("Kurtarma", "Recovery"), "warning") if case.purpose == "recovery" }}</td><td>{{ languages[case.language] }}</td><td>{{ case.call_due_at | datetime }}</td></tr>
       {% endfor %}
     {% endcall %}
     {% else %}

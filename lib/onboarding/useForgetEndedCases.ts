@@ -1,0 +1,27 @@
+import { useEffect } from "react";
+
+import { hasErrorCode } from "@/lib/api/errors";
+import { useErrorReporter } from "@/lib/api/useErrorReporter";
+import { useServices } from "@/lib/services";
+
+import { CASE_TOKEN_KEYS } from "./useCaseToken";
+
+/** A sign-in ends that person's decided cases on the server. Another person's open case stays. */
+export function useForgetEndedCases(): void {
+  const { api, device } = useServices();
+  const reportError = useErrorReporter();
+
+  useEffect(() => {
+    async function forgetCaseIfEnded(storageKey: string) {
+      const token = await device.secureStorage.getItem(storageKey);
+      if (token === null) return;
+      try {
+        await api.GET("/onboarding/case", { params: { header: { "X-Case-Token": token } } });
+      } catch (error) {
+        if (!hasErrorCode(error, "not_found")) throw error;
+        await device.secureStorage.removeItem(storageKey);
+      }
+    }
+    Promise.all(Object.values(CASE_TOKEN_KEYS).map(forgetCaseIfEnded)).catch(reportError);
+  }, [api, device, reportError]);
+}
