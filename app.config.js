@@ -17,6 +17,7 @@ module.exports = {
   ios: {
     bundleIdentifier: "com.kervankatilim.mobile",
     buildNumber,
+    appStoreUrl: process.env.APP_STORE_URL,
     infoPlist: {
       CFBundleAllowMixedLocalizations: true,
       // Plain HTTP only on the local network, where a development build finds its servers.
@@ -28,6 +29,7 @@ module.exports = {
   android: {
     package: "com.kervankatilim.mobile",
     versionCode: Number(buildNumber),
+    playStoreUrl: "https://play.google.com/store/apps/details?id=com.kervankatilim.mobile",
     allowBackup: false,
     googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     adaptiveIcon: { foregroundImage: "./assets/adaptive-icon.png", backgroundColor: BRAND_COLOR },

@@ -1,7 +1,9 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { hasErrorCode } from "@/lib/api/errors";
 import { getErrorMessage } from "@/lib/i18n/errorMessage";
+import { navigationRef } from "@/lib/navigation";
 import { isHelpError, showHelp } from "@/lib/support/help";
 import { getTint, type Tone, useTheme } from "@/styles/theme";
 import { radius, space } from "@/styles/tokens";
@@ -45,11 +47,20 @@ export function HelpBanner(props: Omit<BannerProps, "action">) {
   return <Banner action={{ label: t("support.help.open"), onPress: showHelp }} {...props} />;
 }
 
+/** For a `message` about a phone number that cannot receive a code. */
+export function RecoveryBanner(props: Omit<BannerProps, "action">) {
+  const { t } = useTranslation();
+  const onPress = () => navigationRef.navigate("Recovery");
+  return <Banner action={{ label: t("onboarding.recovery.open"), onPress }} {...props} />;
+}
+
 /** Shows nothing without an `error`. */
 export function ErrorBanner({ error, onRetry }: { error: unknown; onRetry?: () => void }) {
   const { t } = useTranslation();
   if (!error) return null;
   if (isHelpError(error)) return <HelpBanner tone="negative" message={getErrorMessage(error)} />;
+  if (hasErrorCode(error, "sim_changed"))
+    return <RecoveryBanner tone="negative" message={getErrorMessage(error)} />;
   const action = onRetry && { label: t("common.retry"), onPress: () => onRetry() };
   return <Banner tone="negative" message={getErrorMessage(error)} action={action} />;
 }

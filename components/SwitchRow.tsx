@@ -1,6 +1,7 @@
 import { Pressable, StyleSheet, Switch, View } from "react-native";
 
 import { playSelectionHaptic } from "@/lib/haptics";
+import { recordUserInput } from "@/lib/session/activity";
 import { useTheme } from "@/styles/theme";
 import { space } from "@/styles/tokens";
 
@@ -16,6 +17,7 @@ export function SwitchRow({ isOn, onChange, disabled, ...props }: SwitchRowProps
   const { colors } = useTheme();
 
   function changeValue(value: boolean) {
+    recordUserInput();
     playSelectionHaptic();
     onChange(value);
   }

@@ -6,6 +6,7 @@ import {
   type ViewStyle,
 } from "react-native";
 
+import { recordUserInput } from "@/lib/session/activity";
 import { opacity, size } from "@/styles/tokens";
 
 export interface TouchableProps extends Omit<PressableProps, "style"> {
@@ -13,11 +14,15 @@ export interface TouchableProps extends Omit<PressableProps, "style"> {
 }
 
 /** The base of every control: a button role, a 44-point target and a pressed look. */
-export function Touchable({ style, disabled, ...props }: TouchableProps) {
+export function Touchable({ style, disabled, onPress, ...props }: TouchableProps) {
   return (
     <Pressable
       role="button"
       disabled={disabled}
+      onPress={(event) => {
+        recordUserInput();
+        onPress?.(event);
+      }}
       style={({ pressed }) => [
         styles.target,
         style,

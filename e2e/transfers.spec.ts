@@ -193,7 +193,7 @@ test("an own daily limit stops a larger transfer", async ({ app }) => {
   await app.expectText("Kalan limitiniz ₺100,00");
 });
 
-test("raising the daily limit takes a code", async ({ app }) => {
+test("a rise confirmed by SMS waits", async ({ app }) => {
   const customer = await createCustomer();
   await callApi("PUT", "/transfer-limit", { limit: "100.00" }, await app.signIn(customer));
   await app.navigate("TransferLimit");

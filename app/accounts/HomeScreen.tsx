@@ -12,6 +12,7 @@ import { AmountCardSkeleton } from "@/components/accounts/AmountCardSkeleton";
 import { AssetsCard } from "@/components/accounts/AssetsCard";
 import { HomeActions } from "@/components/accounts/HomeActions";
 import { HomeHeader } from "@/components/accounts/HomeHeader";
+import { ActivationOffer } from "@/components/profile/ActivationOffer";
 import { SignInNotice } from "@/components/profile/SignInNotice";
 import { SavedShortcuts } from "@/components/saved/SavedShortcuts";
 import { UpcomingTransfers } from "@/components/scheduled/UpcomingTransfers";
@@ -50,6 +51,7 @@ export function HomeScreen() {
         </QueryView>
       )}
       <HomeActions />
+      <ActivationOffer userId={user.id} />
       <QueryView query={homeAccounts}>
         {(items) =>
           items.length === 0 ? (

@@ -30,6 +30,7 @@ export function GoldOrderCodeScreen({ route }: ScreenProps<"GoldOrderCode">) {
     <MoneyCodeStep
       action={action}
       subjectKey={draftId}
+      reviewed={draft ? { amount: draft.amount, currency: draft.currency } : null}
       requestChallenge={() =>
         getData(api.POST("/gold-orders/drafts/{id}/challenge", { params: { path } }))
       }

@@ -9,12 +9,14 @@ import { Screen } from "@/components/Screen";
 import { GoldOrderDetails } from "@/components/gold/GoldOrderDetails";
 import { GoldOrderHeader } from "@/components/gold/GoldOrderHeader";
 import { ExpiredQuote } from "@/components/markets/ExpiredQuote";
+import { useIsPhoneActive } from "@/lib/auth/activations";
 import { buildRepeatRequest, useDraftCreation } from "@/lib/gold/drafts";
 import { useGoldOrder } from "@/lib/gold/useGoldOrder";
 import { useHasExpired } from "@/lib/useCountdown";
 
 export function GoldOrderReviewScreen({ navigation, route }: ScreenProps<"GoldOrderReview">) {
   const { t } = useTranslation();
+  const isPhoneActive = useIsPhoneActive();
   const { draftId } = route.params;
   const query = useGoldOrder(draftId);
   const draft = query.data;
@@ -39,7 +41,7 @@ export function GoldOrderReviewScreen({ navigation, route }: ScreenProps<"GoldOr
         )
       )}
       <MoneyButton
-        label={t("gold.review.confirm")}
+        label={t(isPhoneActive ? "common.continue" : "gold.review.confirm")}
         disabled={isExpired}
         onPress={() => navigation.navigate("GoldOrderCode", { draftId })}
       />

@@ -17,6 +17,7 @@ import { SkeletonList } from "@/components/Skeleton";
 import { UnknownOutcome } from "@/components/UnknownOutcome";
 import { CardPicker } from "@/components/cards/CardPicker";
 import { CATEGORY_ICONS } from "@/components/cards/categories";
+import { QrCodeStep } from "@/components/qr/QrCodeStep";
 import { SessionFooter } from "@/components/qr/SessionFooter";
 import { getData } from "@/lib/api/client";
 import type { Schemas } from "@/lib/api/types";
@@ -25,7 +26,8 @@ import type { BankCard } from "@/lib/cards/useCards";
 import { useControlledCards } from "@/lib/cards/useControlledCards";
 import { useFormat } from "@/lib/i18n/useFormat";
 import { isOutcomeUnknown } from "@/lib/moneyActions/useMoneyAction";
-import { useQrConfirmation, useQrSession } from "@/lib/qr/useQrSession";
+import { useStepBack } from "@/lib/navigation";
+import { useNeedsConfirmation, useQrConfirmation, useQrSession } from "@/lib/qr/useQrSession";
 import { useApi } from "@/lib/services";
 import { parseAmount } from "@/utils/amountInput";
 
@@ -51,12 +53,19 @@ export function QrMerchantScreen({ route }: ScreenProps<"QrMerchant">) {
     getData(api.POST("/qr/sessions/{id}/payment", { params, body })),
   );
 
+  const needsConfirmation = useNeedsConfirmation();
+  const [amountToConfirm, setAmountToConfirm] = useState<string>();
+  useStepBack(Boolean(amountToConfirm) && action.status === "idle", () =>
+    setAmountToConfirm(undefined),
+  );
+
   async function submitPayment(values: { amount: string }) {
     if (!card) return;
     setCardId(card.id);
     setSubmittedCardId(card.id);
     const amount = session.data?.amount ?? parseAmount(values.amount, language);
-    await action.submit({ cardId: card.id, amount });
+    if (amount && needsConfirmation(amount)) setAmountToConfirm(amount);
+    else await action.submit({ cardId: card.id, amount });
   }
 
   function unfreezeCard({ id }: BankCard) {
@@ -66,6 +75,25 @@ export function QrMerchantScreen({ route }: ScreenProps<"QrMerchant">) {
   }
 
   if (isOutcomeUnknown(action)) return <UnknownOutcome action={action} />;
+  if (amountToConfirm && session.data && card) {
+    const payment = { cardId: card.id, amount: amountToConfirm };
+    return (
+      <QrCodeStep
+        session={session.data}
+        amount={payment.amount}
+        action={action}
+        onSubmit={(proof) => action.submit({ ...payment, proof })}
+      >
+        <ResultHeader
+          tone="primary"
+          icon={CATEGORY_ICONS[session.data.category ?? "other"]}
+          title={session.data.name}
+        >
+          <LargeAmount amount={payment.amount} currency="TRY" />
+        </ResultHeader>
+      </QrCodeStep>
+    );
+  }
   const error = submittedCardId === card?.id ? action.error : undefined;
   const footer = session.data && card && (
     <SessionFooter session={session.data} action={{ status: action.status, error }}>

@@ -10,6 +10,7 @@ import { MoneyButton } from "@/components/MoneyButton";
 import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
 import { ScheduleDetails } from "@/components/scheduled/ScheduleDetails";
+import { useIsPhoneActive } from "@/lib/auth/activations";
 import { useFormat } from "@/lib/i18n/useFormat";
 import { useSchedule } from "@/lib/scheduled/useSchedules";
 import { parseAmount } from "@/utils/amountInput";
@@ -17,6 +18,7 @@ import { Decimal } from "@/utils/money";
 
 export function ScheduleAmountScreen({ navigation, route }: ScreenProps<"ScheduleAmount">) {
   const { t } = useTranslation();
+  const isPhoneActive = useIsPhoneActive();
   const { language, formatDate } = useFormat();
   const { scheduledTransferId } = route.params;
   const query = useSchedule(scheduledTransferId);
@@ -28,7 +30,10 @@ export function ScheduleAmountScreen({ navigation, route }: ScreenProps<"Schedul
   });
 
   const footer = query.data && (
-    <MoneyButton label={t("transfers.review.confirm")} onPress={openCodeStep} />
+    <MoneyButton
+      label={t(isPhoneActive ? "common.continue" : "transfers.review.confirm")}
+      onPress={openCodeStep}
+    />
   );
   return (
     <Screen queries={[query]} footer={footer}>

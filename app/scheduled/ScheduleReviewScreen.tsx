@@ -8,16 +8,18 @@ import { Screen } from "@/components/Screen";
 import { ScheduleDetails } from "@/components/scheduled/ScheduleDetails";
 import { ScheduleNotices } from "@/components/scheduled/ScheduleNotices";
 import { ReviewAmount } from "@/components/transfers/ReviewAmount";
+import { useIsPhoneActive } from "@/lib/auth/activations";
 import { useSchedule } from "@/lib/scheduled/useSchedules";
 
 export function ScheduleReviewScreen({ navigation, route }: ScreenProps<"ScheduleReview">) {
   const { t } = useTranslation();
+  const isPhoneActive = useIsPhoneActive();
   const { draftId } = route.params;
   const query = useSchedule(draftId);
 
   const footer = query.data && (
     <MoneyButton
-      label={t("transfers.review.confirm")}
+      label={t(isPhoneActive ? "common.continue" : "transfers.review.confirm")}
       onPress={() => navigation.navigate("ScheduleCode", { draftId })}
     />
   );

@@ -55,6 +55,14 @@ export function FraudHelpScreen({ navigation }: ScreenProps<"FraudHelp">) {
             }
           />
         )}
+        {isSignedIn && (
+          <ListRow
+            icon="power-outline"
+            title={t("profile.closeAccess.title")}
+            subtitle={t("profile.closeAccess.effects.signIn")}
+            onPress={() => navigation.navigate("CloseAccess")}
+          />
+        )}
       </ListCard>
       <Banner tone="warning" icon="lock-closed-outline" message={t("support.fraud.warning")} />
     </Screen>

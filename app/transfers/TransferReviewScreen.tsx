@@ -8,10 +8,12 @@ import { Screen } from "@/components/Screen";
 import { ReviewAmount } from "@/components/transfers/ReviewAmount";
 import { TransferDetails } from "@/components/transfers/TransferDetails";
 import { TransferNotices } from "@/components/transfers/TransferNotices";
+import { useIsPhoneActive } from "@/lib/auth/activations";
 import { getDraftInputs, useTransfer } from "@/lib/transfers/useTransfer";
 
 export function TransferReviewScreen({ navigation, route }: ScreenProps<"TransferReview">) {
   const { t } = useTranslation();
+  const isPhoneActive = useIsPhoneActive();
   const { draftId, isEditable } = route.params;
   const query = useTransfer(draftId);
   const inputs = query.data && getDraftInputs(query.data);
@@ -19,7 +21,7 @@ export function TransferReviewScreen({ navigation, route }: ScreenProps<"Transfe
   const footer = inputs && (
     <>
       <MoneyButton
-        label={t("transfers.review.confirm")}
+        label={t(isPhoneActive ? "common.continue" : "transfers.review.confirm")}
         onPress={() => navigation.navigate("TransferCode", { draftId })}
       />
       {isEditable && (

@@ -5,6 +5,7 @@ import { ErrorBanner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { ButtonRow } from "@/components/ButtonRow";
 import { MoneyButton } from "@/components/MoneyButton";
+import { useIsPhoneActive } from "@/lib/auth/activations";
 import type { BulkPayment } from "@/lib/bulk/queries";
 import { useFileUpload } from "@/lib/bulk/useFileUpload";
 
@@ -12,6 +13,7 @@ import { CancelBulkPaymentButton } from "./CancelBulkPaymentButton";
 
 export function BulkActions({ bulkPayment }: { bulkPayment: BulkPayment }) {
   const { t } = useTranslation();
+  const isPhoneActive = useIsPhoneActive();
   const navigation = useNavigation();
   const { id: bulkPaymentId, status, invalidCount, shortfall } = bulkPayment;
 
@@ -28,7 +30,7 @@ export function BulkActions({ bulkPayment }: { bulkPayment: BulkPayment }) {
   }
   return (
     <MoneyButton
-      label={t("transfers.review.confirm")}
+      label={t(isPhoneActive ? "common.continue" : "transfers.review.confirm")}
       onPress={() => navigation.navigate("BulkPaymentCode", { bulkPaymentId })}
     />
   );

@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Badge } from "@/components/Badge";
@@ -11,9 +12,15 @@ import { PaymentDetails } from "@/components/cards/PaymentDetails";
 import { getData } from "@/lib/api/client";
 import { isOutcomeUnknown } from "@/lib/moneyActions/useMoneyAction";
 import { useStepBack } from "@/lib/navigation";
-import { type AtmOrder, type QrSession, useQrConfirmation } from "@/lib/qr/useQrSession";
+import {
+  type AtmOrder,
+  type QrSession,
+  useNeedsConfirmation,
+  useQrConfirmation,
+} from "@/lib/qr/useQrSession";
 import { useApi } from "@/lib/services";
 
+import { QrCodeStep } from "./QrCodeStep";
 import { SessionFooter } from "./SessionFooter";
 
 interface AtmReviewProps {
@@ -28,9 +35,27 @@ export function AtmReview({ session, order, onBack }: AtmReviewProps) {
   const action = useQrConfirmation(session.id, (params, body: AtmOrder) =>
     getData(api.POST("/qr/sessions/{id}/cash", { params, body })),
   );
-  useStepBack(action.status === "idle", onBack);
+  const needsCode = useNeedsConfirmation()(order.amount) && order.kind === "atm_withdraw";
+  const [isCodeStep, setIsCodeStep] = useState(false);
+  useStepBack(action.status === "idle", isCodeStep ? () => setIsCodeStep(false) : onBack);
 
   if (isOutcomeUnknown(action)) return <UnknownOutcome action={action} />;
+  if (isCodeStep) {
+    return (
+      <QrCodeStep
+        session={session}
+        amount={order.amount}
+        action={action}
+        onSubmit={(proof) => action.submit({ ...order, proof })}
+      >
+        <LargeAmount amount={order.amount} currency="TRY" />
+        <PaymentDetails
+          counterparty={{ label: t("qr.atm.name"), value: session.name }}
+          accountId={order.accountId}
+        />
+      </QrCodeStep>
+    );
+  }
   return (
     <Screen
       footer={
@@ -38,7 +63,7 @@ export function AtmReview({ session, order, onBack }: AtmReviewProps) {
           <MoneyButton
             label={t(`qr.atm.${order.kind}.confirm`)}
             isLoading={action.status === "submitting"}
-            onPress={() => action.submit(order)}
+            onPress={() => (needsCode ? setIsCodeStep(true) : action.submit(order))}
           />
         </SessionFooter>
       }

@@ -7,6 +7,7 @@ import { createBulkRoutes } from "./bulk";
 import { createCalculatorsRoutes } from "./calculators";
 import { createCardsRoutes } from "./cards";
 import { createCompanyRoutes } from "./company";
+import { createDevicesRoutes } from "./devices";
 import { createFinancingRoutes } from "./financing";
 import { createGoldRoutes } from "./gold";
 import { createLoansRoutes } from "./loans";
@@ -31,6 +32,7 @@ export const routeFactories: ((state: BankState) => Hono)[] = [
   createCalculatorsRoutes,
   createCardsRoutes,
   createCompanyRoutes,
+  createDevicesRoutes,
   createFinancingRoutes,
   createGoldRoutes,
   createLoansRoutes,

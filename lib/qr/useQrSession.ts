@@ -1,7 +1,9 @@
 import type { Schemas } from "@/lib/api/types";
 import { useApiQuery } from "@/lib/api/useApiQuery";
+import { useConfiguration } from "@/lib/api/useConfiguration";
 import type { IdempotencyHeader } from "@/lib/moneyActions/useMoneyAction";
 import { useSubjectAction } from "@/lib/moneyActions/useSubjectAction";
+import { Decimal } from "@/utils/money";
 
 export type QrSession = Schemas["QrSessionResponse"];
 export type AtmOrder = Schemas["AtmConfirmationRequest"];
@@ -29,6 +31,12 @@ export function useQrSession(sessionId: string) {
     { path: { id: sessionId } },
     { refreshInterval: getPollInterval, dedupingInterval: POLL_MILLISECONDS / 2 },
   );
+}
+
+/** Returns whether a merchant payment or a withdrawal of an amount needs `QrCodeStep`. */
+export function useNeedsConfirmation(): (amount: string) => boolean {
+  const { qrConfirmationThreshold } = useConfiguration();
+  return (amount) => new Decimal(amount).greaterThan(qrConfirmationThreshold);
 }
 
 /** The money action that confirms a session and then shows its result. */

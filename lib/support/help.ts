@@ -5,6 +5,7 @@ import { navigationRef } from "@/lib/navigation";
 export const HELP_ERROR_CODES = [
   "access_blocked",
   "access_closed",
+  "application_already_open",
   "limit_exceeded",
   "no_eligible_approver",
   "self_edit",

@@ -12,8 +12,13 @@ from kervan.common.database.models import generate_id
 from kervan.common.database.transaction import Transaction
 from kervan.common.services import Services
 from kervan.common.text import Language
-from kervan.onboarding import assignment, cases, decisions, drafts, scheduling
-from kervan.onboarding.models import IdCardSide, OnboardingRejection, OnboardingStatus
+from kervan.onboarding import assignment, cases, decisions, drafts, recovery, scheduling
+from kervan.onboarding.models import (
+    IdCardSide,
+    OnboardingPurpose,
+    OnboardingRejection,
+    OnboardingStatus,
+)
 from kervan.onboarding.schemas import ApplicantDetails, OnboardingStep
 
 TEMPORARY_PASSWORD = "380417"
@@ -61,6 +66,7 @@ def create_case(
     details: ApplicantDetails | None = None,
     agent_id: str | None = None,
     language: Language = Language.TR,
+    purpose: OnboardingPurpose = OnboardingPurpose.NEW_CUSTOMER,
 ) -> SampleCase:
     """Skip only the phone code and the call itself."""
     details = details or generate_details()
@@ -71,7 +77,7 @@ def create_case(
         return ORDERED_STEPS.index(step) > ORDERED_STEPS.index(earlier_step)
 
     def advance_case(transaction: Transaction) -> SampleCase:
-        token = drafts.start_case(transaction, language, generate_id()).case_token
+        token = drafts.start_case(transaction, language, generate_id(), purpose).case_token
         case = cases.lock_case_by_token(transaction, token)
         for side in IdCardSide:
             if is_past(OnboardingStep(f"id_{side}")):
@@ -89,6 +95,8 @@ def create_case(
             assignment.take_case(transaction, agent_id, case.id)
         if is_past(OnboardingStep.CALL_READY):
             cases.update_case(transaction, case, call_connected_at=transaction.now)
+        if step is OnboardingStep.SECOND_REVIEW:
+            recovery.submit_recovery(transaction, agent_id, case.id)
         if step is OnboardingStep.APPROVED:
             card = factories.generate_issued_card()
             decisions.record_approval(transaction, agent_id, case.id, card, temporary)

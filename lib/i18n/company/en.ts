@@ -125,6 +125,10 @@ export const en: typeof tr = {
       taken_over: "Waiting payment taken over",
       other: "Waiting payment",
     },
+    contact_details: { other: "Address or e-mail changed" },
+    device: { activated: "Phone activated", removed: "Active phone removed" },
+    phone: { other: "Phone number changed" },
+    security_period: { other: "Payments limited for security" },
     account: {
       opened: "Account opened",
       closed: "Account closed",

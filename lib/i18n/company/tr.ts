@@ -124,6 +124,10 @@ export const tr = {
       taken_over: "Bekleyen ödeme devralındı",
       other: "Bekleyen ödeme",
     },
+    contact_details: { other: "Adres veya e-posta değişti" },
+    device: { activated: "Telefon etkinleştirildi", removed: "Etkin telefon kaldırıldı" },
+    phone: { other: "Telefon numarası değişti" },
+    security_period: { other: "Ödemeler güvenlik için sınırlandı" },
     account: {
       opened: "Hesap açıldı",
       closed: "Hesap kapatıldı",

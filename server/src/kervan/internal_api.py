@@ -16,6 +16,7 @@ from kervan.staff.approvals.kinds import ApprovalKind
 from kervan.staff.company_changes import COMPANY_CHANGE
 from kervan.staff.financing_offers import FINANCING_OFFER
 from kervan.staff.holiday_changes import HOLIDAY_DECLARATION, HOLIDAY_REVOCATION
+from kervan.staff.onboarding_recovery import ACCESS_RECOVERY
 from kervan.staff.page import StaffPage
 from kervan.staff.pages import (
     approvals,
@@ -68,6 +69,7 @@ APPROVAL_KINDS: list[ApprovalKind[Any]] = [
     NEW_COMPANY,
     NEW_INDIVIDUAL,
     PHONE_CHANGE,
+    ACCESS_RECOVERY,
     HOLIDAY_DECLARATION,
     HOLIDAY_REVOCATION,
     RATE_CHANGE,

@@ -24,6 +24,7 @@ from kervan.onboarding import jobs as onboarding_jobs
 from kervan.participation import jobs as participation_jobs
 from kervan.payment_controls import jobs as payment_controls_jobs
 from kervan.payment_controls.automatic_payments import AutomaticPayments, create_collection_job
+from kervan.profiles import jobs as profiles_jobs
 from kervan.qr import jobs as qr_jobs
 from kervan.rates import jobs as rates_jobs
 from kervan.scheduled_transfers import jobs as scheduled_transfers_jobs
@@ -66,6 +67,7 @@ TIMED_JOBS: list[Job] = [
 OUTBOX_HANDLERS: dict[Topic, OutboxHandler] = {
     **notifications_jobs.OUTBOX_HANDLERS,
     **onboarding_jobs.OUTBOX_HANDLERS,
+    **profiles_jobs.OUTBOX_HANDLERS,
     **qr_jobs.OUTBOX_HANDLERS,
     **transfers_jobs.OUTBOX_HANDLERS,
 }

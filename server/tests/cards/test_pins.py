@@ -85,6 +85,17 @@ def test_core_service_outage_reports_no_change(
     assert bank.list_notifications(holder.user) == []
 
 
+def test_code_still_works_after_a_core_service_outage(client, credit_card, proof, monkeypatch):
+    def raise_timeout(*_):
+        raise GatewayError("timeout")
+
+    with monkeypatch.context() as outage:
+        outage.setattr(CardStandIn, "set_pin", raise_timeout)
+        set_pin(client, credit_card, proof)
+
+    assert set_pin(client, credit_card, proof).is_success
+
+
 def test_pin_is_in_neither_the_database_nor_the_logs(bank, client, credit_card, proof):
     with capture_logs() as log_entries:
         set_pin(client, credit_card, proof)

@@ -29,7 +29,7 @@ def test_sms_is_posted_with_an_international_number_and_the_api_key():
             "method": "POST",
             "path": "/messages",
             "authorization": "Bearer test-key",
-            "body": {"to": "+905320000018", "text": "Merhaba"},
+            "body": {"to": "+905320000018", "text": "Merhaba", "encoding": "gsm7-tr"},
         }
     ]
 

@@ -17,6 +17,7 @@ from tests.support import accounts, cards, financing, markets, transfers
 from tests.support.bank import UserClient
 from tests.support.bulk_payments import build_payroll, submit_file
 from tests.support.corporate import CompanyClients
+from tests.support.profiles import restore_user_access
 
 MAKER_LIMIT = "10000.00"
 ABOVE_MAKER_LIMIT = "15000.00"
@@ -77,6 +78,7 @@ class Scenario:
         options["headers"] = self.build_headers(caller) | options["headers"]
         response = self.bank.client.request(case.method, case.format_path(request), **options)
         if case.ends_session and client.user is not None:
+            restore_user_access(self.bank, client.user)
             client.token = self.bank.sign_in(client.user).token
         return response
 

@@ -53,6 +53,8 @@ class User(Entity, kw_only=True):
     national_id: Mapped[str] = mapped_column(index=True)
     name: Mapped[TextColumn]
     phone: Mapped[str] = mapped_column(index=True)
+    # When `phone` was last set or proven. None means `created_at`.
+    phone_confirmed_at: Mapped[datetime | None] = mapped_column(default=None)
     # The previous phone, after someone else changed it. Password-reset codes go there until the
     # user signs in on the new one.
     recovery_phone: Mapped[str | None] = mapped_column(default=None)

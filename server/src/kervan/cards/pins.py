@@ -4,7 +4,7 @@ from anyio import to_thread
 
 from kervan.auth.actor import Actor, record_user_action
 from kervan.auth.caller import Caller
-from kervan.auth.challenges import consume_challenge, send_challenge
+from kervan.auth.challenges import consume_challenge, restore_challenge, send_challenge
 from kervan.auth.policy import Capability
 from kervan.auth.schemas import ChallengeResponse
 from kervan.cards.access import get_card_access
@@ -14,6 +14,7 @@ from kervan.cards.notices import notify_pin_changed
 from kervan.cards.schemas import CardPinRequest
 from kervan.common.database.transaction import Transaction
 from kervan.common.text import LocalizedText
+from kervan.gateways.http import GatewayError
 
 CHALLENGE_PURPOSE = "card_pin"
 CHALLENGE_ACTION = LocalizedText(
@@ -45,7 +46,11 @@ async def change_pin(caller: Caller, card_id: str, request: CardPinRequest) -> N
     actor, card = await caller.run_action(
         Capability.MANAGE_CARDS, _authorize_pin_change, card_id, request
     )
-    await to_thread.run_sync(services.gateways.cards.set_pin, card.card_token, request.pin)
+    try:
+        await to_thread.run_sync(services.gateways.cards.set_pin, card.card_token, request.pin)
+    except GatewayError:
+        await services.run_in_transaction(restore_challenge, request)
+        raise
     # The PIN has changed by now, so it is recorded even if the session has ended meanwhile.
     await services.run_in_transaction(_record_pin_change, actor, card)
 

@@ -60,6 +60,10 @@ class ConflictError(ApiError):
     code = "conflict"
 
 
+class SimChangedError(ConflictError):
+    code = "sim_changed"
+
+
 class RequestTooLargeError(ApiError):
     status = 413
     code = "request_too_large"

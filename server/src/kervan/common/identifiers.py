@@ -7,6 +7,15 @@ from pydantic import AfterValidator, StringConstraints
 from stdnum.iso7064 import mod_97_10
 from stdnum.tr import tckimlik
 
+EMAIL_PATTERN = r"[a-z0-9._%+'\-]+@[a-z0-9\-]+(\.[a-z0-9\-]+)+"
+
+
+def normalize_email(text: str) -> str:
+    email = text.strip().replace("İ", "i").lower()
+    if not re.fullmatch(EMAIL_PATTERN, email):
+        raise ValueError("e-mail address must have the form name@example.com")
+    return email
+
 
 def build_iban(bank_code: str, account_number: str) -> str:
     bban = f"{bank_code}0{account_number:0>16}"

@@ -11,12 +11,13 @@ from sqlalchemy.exc import DBAPIError
 from kervan.common.clock import Clock, SystemClock
 from kervan.common.database.engines import create_database_engine, create_request_engine
 from kervan.common.database.transaction import SmsMessage, Transaction, is_deadlock
-from kervan.common.errors import FailedAttemptError
+from kervan.common.errors import FailedAttemptError, SimChangedError
 from kervan.common.settings import Settings
 from kervan.common.settings.runtime import GatewaySettings
 from kervan.common.thread_pools import ThreadPool
 from kervan.gateways import Gateways, create_http_gateways
 from kervan.gateways.http import HttpService
+from kervan.gateways.sms import SimCheckError
 
 P = ParamSpec("P")
 ResultT = TypeVar("ResultT")
@@ -111,7 +112,10 @@ class Services:
 
     def _send_sms_messages(self, sms_messages: list[SmsMessage]) -> None:
         for message in sms_messages:
-            self.gateways.sms.send_sms(message.phone, message.text)
+            try:
+                self.gateways.sms.send_sms(message.phone, message.text, message.sim_unchanged_since)
+            except SimCheckError as error:
+                raise SimChangedError("the code was not sent, because the SIM changed") from error
 
 
 def create_production_services() -> Services:

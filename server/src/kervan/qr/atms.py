@@ -21,6 +21,7 @@ from kervan.ledger.models import BankAccount, PostingKind, SubjectType
 from kervan.payment_controls.limits import release_limit, require_within_limit
 from kervan.payment_controls.payments import Payment, PaymentKind
 from kervan.qr import errors, sessions
+from kervan.qr.confirmation import require_confirmation
 from kervan.qr.models import QrSession, QrSessionKind, QrSessionStatus
 from kervan.qr.notices import notify_cash_moved
 from kervan.qr.schemas import AtmConfirmationRequest, QrSessionResponse
@@ -45,6 +46,7 @@ def confirm_session(
     kind, amount, hold_id = QrSessionKind(request.kind), request.amount, None
     if kind is QrSessionKind.ATM_WITHDRAW:
         _require_whole_notes(transaction, amount)
+        require_confirmation(transaction, actor, session, amount, request.proof)
         payment = Payment(PaymentKind.ATM_WITHDRAWAL, session.id, amount, counterparty=session.name)
         require_within_limit(transaction, actor, access, payment)
         hold_id = place_hold(

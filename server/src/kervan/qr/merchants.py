@@ -14,6 +14,7 @@ from kervan.common.errors import InvalidRequestError
 from kervan.common.jobs.outbox import PaymentSubject, enqueue_payment
 from kervan.ledger.models import PostingKind
 from kervan.qr import sessions
+from kervan.qr.confirmation import require_confirmation
 from kervan.qr.models import QrSession, QrSessionKind, QrSessionStatus
 from kervan.qr.schemas import MerchantPaymentRequest, QrSessionResponse
 from kervan.transfers.errors import QrCodeUsedError
@@ -34,6 +35,7 @@ def pay_merchant(
         # The merchant's refund names the purchase by this reference.
         core_reference=session.reference,
     )
+    require_confirmation(transaction, actor, session, charge.amount, request.proof)
     purchase = charge_card(transaction, actor, request.card_id, charge)
     if session.is_single_use:
         session = _claim_code(transaction, session)

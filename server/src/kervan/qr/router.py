@@ -4,11 +4,14 @@ from fastapi import APIRouter, Query
 
 from kervan.auth.caller import IdempotencyKey, SignedInCaller
 from kervan.auth.policy import Capability
+from kervan.auth.schemas import ChallengeResponse
 from kervan.common.schemas import PathId
 from kervan.qr import atms, merchants, receiving, sessions
+from kervan.qr.confirmation import send_session_challenge
 from kervan.qr.schemas import (
     AtmConfirmationRequest,
     MerchantPaymentRequest,
+    QrChallengeRequest,
     QrScanRequest,
     QrSessionResponse,
     ReceiveCodeQuery,
@@ -27,6 +30,13 @@ async def start_qr_session(body: QrScanRequest, caller: SignedInCaller) -> QrSes
 @router.get("/qr/sessions/{id}")
 async def get_qr_session(session_id: PathId, caller: SignedInCaller) -> QrSessionResponse:
     return await caller.run_action(Capability.VIEW, sessions.get_session, session_id)
+
+
+@router.post("/qr/sessions/{id}/challenge")
+async def send_qr_challenge(
+    session_id: PathId, body: QrChallengeRequest, caller: SignedInCaller
+) -> ChallengeResponse:
+    return await caller.run_action(Capability.PAY, send_session_challenge, session_id, body.amount)
 
 
 @router.post("/qr/sessions/{id}/payment")

@@ -4,6 +4,7 @@ from typing import Annotated, Literal
 
 from pydantic import AfterValidator, StringConstraints
 
+from kervan.auth.schemas import OtpProof
 from kervan.cards.categories import SpendingCategory
 from kervan.common.money import Amount, PositiveAmount
 from kervan.common.schemas import Id, Schema
@@ -30,6 +31,12 @@ class AtmConfirmationRequest(Schema):
     kind: Literal["atm_withdraw", "atm_deposit"]
     account_id: Id
     amount: CodeAmount
+    # Needed for a withdrawal above the confirmation threshold.
+    proof: OtpProof | None = None
+
+
+class QrChallengeRequest(Schema):
+    amount: CodeAmount
 
 
 class MerchantPaymentRequest(Schema):
@@ -37,6 +44,8 @@ class MerchantPaymentRequest(Schema):
 
     card_id: Id
     amount: CodeAmount | None = None
+    # Needed above the confirmation threshold.
+    proof: OtpProof | None = None
 
 
 class AtmCompletionRequest(Schema):

@@ -4,6 +4,7 @@ from typing import Annotated
 
 from pydantic import StringConstraints
 
+from kervan.auth.attempt_counters import AttemptCounter
 from kervan.auth.challenges import consume_challenge, send_challenge
 from kervan.auth.passwords import verify_password
 from kervan.auth.schemas import ChallengeResponse, OtpProof
@@ -13,7 +14,6 @@ from kervan.common.services import Services
 from kervan.common.text import Language, LocalizedText
 from kervan.login.attempts import clear_attempts, reserve_attempt
 from kervan.login.errors import InvalidCredentialsError, LoginLockedError
-from kervan.login.models import AttemptCounter
 from kervan.staff.audit import record_staff_action
 from kervan.staff.models import StaffUser
 from kervan.staff.sessions import end_staff_sessions, start_staff_session

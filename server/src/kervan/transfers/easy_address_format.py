@@ -7,9 +7,8 @@ from typing import Annotated
 from pydantic import AfterValidator, StringConstraints
 from stdnum.tr import vkn
 
-from kervan.common.identifiers import normalize_phone, validate_national_id
+from kervan.common.identifiers import normalize_email, normalize_phone, validate_national_id
 
-EMAIL_PATTERN = r"[a-z0-9._%+'\-]+@[a-z0-9\-]+(\.[a-z0-9\-]+)+"
 # A tax number has ten digits, as a mobile number does, so its address has a prefix.
 TAX_NUMBER_PREFIX = "VKN"
 
@@ -46,10 +45,7 @@ def _infer_kind(compact: str) -> EasyAddressKind:
 
 
 def _normalize_email(text: str) -> str:
-    email = text.replace("İ", "i").lower()
-    if not re.fullmatch(EMAIL_PATTERN, email):
-        raise ValueError("e-mail address must have the form name@example.com")
-    return email
+    return normalize_email(text)
 
 
 def _normalize_tax_number(compact: str) -> str:

@@ -7,6 +7,7 @@ from tests.permissions.cases import (
     identity,
     markets,
     payments,
+    profiles,
     support,
 )
 
@@ -17,6 +18,7 @@ CASE_GROUPS = {
     "identity": identity.CASES,
     "markets": markets.CASES,
     "payments": payments.CASES,
+    "profiles": profiles.CASES,
     "support": support.CASES,
 }
 ROUTE_CASES = [case for cases in CASE_GROUPS.values() for case in cases]

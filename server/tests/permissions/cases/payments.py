@@ -200,6 +200,11 @@ CASES = [
         access.MAKER_READS,
         lambda scenario: build_request(scan_code(scenario, ATM_CODE)),
     ),
+    RouteCase(
+        "POST /qr/sessions/{id}/challenge",
+        access.MAKER_CHANGES,
+        lambda scenario: build_request(scan_code(scenario, ATM_CODE), json={"amount": "6000.00"}),
+    ),
     RouteCase("POST /qr/sessions/{id}/payment", access.MAKER_CHANGES, prepare_merchant_payment),
     RouteCase("POST /qr/sessions/{id}/cash", access.MAKER_CHANGES, prepare_cash),
     RouteCase("POST /qr/sessions/{id}/cancel", access.MAKER_CHANGES, prepare_cash_cancellation),

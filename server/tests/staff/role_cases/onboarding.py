@@ -6,6 +6,7 @@ ROLE_CASES = {
     "GET /staff/onboarding/{id}": ONBOARDING | AUDITOR,
     "GET /staff/onboarding/{id}/id-images/{side}": ONBOARDING | AUDITOR,
     "POST /staff/onboarding/{id}/approve": ONBOARDING,
+    "POST /staff/onboarding/{id}/recover": ONBOARDING,
     "POST /staff/onboarding/{id}/reject": ONBOARDING,
     "POST /staff/onboarding/{id}/release": ONBOARDING,
     "POST /staff/onboarding/{id}/temporary-password": ONBOARDING,

@@ -42,6 +42,7 @@ def is_duplicate_key(error: DBAPIError) -> bool:
 class SmsMessage:
     phone: str
     text: str
+    sim_unchanged_since: datetime | None = None
 
 
 @dataclass(slots=True)

@@ -49,7 +49,7 @@ def reencode_image(content: bytes, max_side: int, *, square: bool = False) -> by
         # A JPEG is decoded at the smallest scale that still covers the result.
         original.draft("RGB", (max_side, max_side))
         ImageOps.exif_transpose(original, in_place=True)
-        image = original.convert("RGB")
+        image = _convert_to_rgb(original)
     except Image.DecompressionBombError as error:
         raise ImageTooLargeError(f"the image exceeds {MAX_IMAGE_PIXEL_COUNT} pixels") from error
     except (OSError, ValueError, SyntaxError) as error:
@@ -63,6 +63,16 @@ def reencode_image(content: bytes, max_side: int, *, square: bool = False) -> by
     output = io.BytesIO()
     image.save(output, "JPEG", quality=JPEG_QUALITY)
     return output.getvalue()
+
+
+def _convert_to_rgb(image: Image.Image) -> Image.Image:
+    """JPEG has no alpha channel, so transparent pixels become white."""
+    if not image.has_transparency_data:
+        return image.convert("RGB")
+    foreground = image.convert("RGBA")
+    result = Image.new("RGB", image.size, "white")
+    result.paste(foreground, mask=foreground)
+    return result
 
 
 def create_cipher(settings: Settings) -> Fernet:

@@ -14,6 +14,7 @@ from kervan.auth.access_blocks import (
     find_access_block,
     list_access_blocks,
 )
+from kervan.auth.attempt_counters import LOGIN, AttemptCounter
 from kervan.auth.blocking import block_access, unblock_access
 from kervan.auth.models import Customer, Device, User, UserSession
 from kervan.auth.sessions import revoke_access
@@ -21,8 +22,8 @@ from kervan.common.database.paging import PageRequest
 from kervan.common.database.transaction import Transaction
 from kervan.common.text import LocalizedText
 from kervan.devices.service import find_device
-from kervan.login.attempts import LOGIN, clear_attempts, get_user_counter_id
-from kervan.login.models import AttemptCounter, SignInEvent
+from kervan.login.attempts import clear_attempts, get_user_counter_id
+from kervan.login.models import SignInEvent
 from kervan.password_reset.codes import PASSWORD_RESET
 from kervan.staff.approvals.kinds import ApprovalKind, Decision, DetailRows
 from kervan.staff.audit import record_staff_action
