@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Timeline, type TimelineStep } from "@/components/Timeline";
 import type { Approval } from "@/lib/approvals/queries";
 import { useFormat } from "@/lib/i18n/useFormat";
+import { getDisplayStatus } from "@/lib/transfers/useTransfer";
 
 const OUTCOME_STATES: Record<Approval["status"], TimelineStep["state"]> = {
   pending: "current",
@@ -42,10 +43,12 @@ export function ApprovalTimeline({ approval }: { approval: Approval }) {
     },
   ];
   if (status === "approved" && transfer) {
-    const waitingState = transfer.status === "queued" ? "current" : "failed";
+    const transferStatus = getDisplayStatus({ ...transfer, isAccepted: !transfer.isAwaitingCore });
+    const waitingState =
+      transferStatus === "queued" || transferStatus === "in_progress" ? "current" : "failed";
     steps.push({
-      title: t(`transfers.headlines.${transfer.status}`),
-      state: transfer.status === "sent" ? "done" : waitingState,
+      title: t(`transfers.headlines.${transferStatus}`),
+      state: transferStatus === "sent" ? "done" : waitingState,
     });
   }
   return <Timeline steps={steps} />;

@@ -20,6 +20,7 @@ export function buildApproval(overrides: Partial<Approval> = {}): Approval {
     transfer: {
       type: "fast",
       status: "pending_approval",
+      isAwaitingCore: false,
       toIban: "TR060006200000471006298814",
       fee: "16.76",
       purpose: "commercial",

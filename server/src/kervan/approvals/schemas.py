@@ -66,6 +66,7 @@ class BatchDecisionRequest(ApprovalSelection, Decision):
 class ApprovalTransfer(Schema):
     type: TransferType
     status: TransferStatus
+    is_awaiting_core: bool = False
     to_iban: str
     fee: Amount
     purpose: TransferPurpose
