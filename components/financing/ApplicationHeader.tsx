@@ -25,6 +25,7 @@ export function ApplicationHeader({ application }: { application: ApplicationDet
         date: formatDate(sellerPaymentDate, "weekday"),
       });
     }
+    if (application.isSellerPaymentPending) return t("financing.detail.paymentPending");
     return rejectReason ?? undefined;
   }
 

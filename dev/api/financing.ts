@@ -43,6 +43,7 @@ export function buildApplication(overrides: Partial<ApplicationDetail> = {}): Ap
     closedAt: null,
     schedule: SCHEDULE,
     sellerPaymentDate: null,
+    isSellerPaymentPending: false,
     ...overrides,
   };
 }

@@ -161,7 +161,7 @@ test("automatic payment, and closing early", async ({ app, capture }) => {
   await app.expectText("otomatik ödensin mi?");
   await capture("LoanDetail", "collection-undecided");
   await app.pressButton("Otomatik ödemeyi ayarla");
-  await app.expectText("Ödeme hesabı");
+  await app.expectText("Taksitleri otomatik öde");
   await capture("LoanCollection", "on");
   await app.pressButton("Kaydet");
   await app.expectText("Otomatik ödeme açık");

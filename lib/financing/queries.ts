@@ -19,11 +19,13 @@ export function useApplications() {
   return useApiPages("/financing", {});
 }
 
-function getPollInterval(application: Application | undefined): number {
-  return application && isUndecided(application) ? POLL_INTERVAL_MILLISECONDS : 0;
+function getPollInterval(application: ApplicationDetail | undefined): number {
+  return application && (isUndecided(application) || application.isSellerPaymentPending)
+    ? POLL_INTERVAL_MILLISECONDS
+    : 0;
 }
 
-/** Polls while the bank has not decided, so that the decision appears on the open screen. */
+/** Polls until the bank has decided or paid, so that the result appears on the open screen. */
 export function useApplication(id: string) {
   return useApiQuery("/financing/{id}", { path: { id } }, { refreshInterval: getPollInterval });
 }

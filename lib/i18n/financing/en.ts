@@ -50,6 +50,7 @@ export const en: typeof tr = {
     showLoan: "View financing",
     applyAgain: "Apply again",
     validUntil: "The offer is valid until {{date}}.",
+    paymentPending: "The payment to the seller is in progress.",
     paymentQueued: "The seller will be paid during EFT hours on {{date}}.",
   },
   contract: {

@@ -48,6 +48,7 @@ export const tr = {
     showLoan: "Finansmanı görüntüle",
     applyAgain: "Yeniden başvur",
     validUntil: "Teklif {{date}} tarihine kadar geçerli.",
+    paymentPending: "Satıcıya ödeme devam ediyor.",
     paymentQueued: "Satıcıya ödeme {{date}} günü EFT saatlerinde yapılacak.",
   },
   contract: {

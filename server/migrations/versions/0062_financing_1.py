@@ -31,6 +31,10 @@ def upgrade() -> None:
     op.create_foreign_key(
         "fk_loans_collection_user_id", "loans", "users", ["collection_user_id"], ["id"]
     )
+    fill_loan_columns()
+
+
+def fill_loan_columns() -> None:
     op.execute(
         """
         UPDATE loans

@@ -78,6 +78,16 @@ def test_gateway_timeout_is_retried_with_the_same_reference(bank, customer, monk
     assert list_core_payments(bank) == [(loan.reference, "100000.00")]
 
 
+def test_payment_is_pending_until_the_core_service_accepts_it(bank, customer):
+    path = f"/financing/{create_loan(bank, customer).contract_id}"
+    client = bank.sign_in(customer.user)
+    assert client.get(path).json()["isSellerPaymentPending"]
+
+    bank.run_worker()
+
+    assert not client.get(path).json()["isSellerPaymentPending"]
+
+
 def test_closed_seller_account_opens_no_loan(bank, customer):
     seller = bank.create_company("0")
     offer = create_offer(

@@ -137,6 +137,15 @@ def test_arrears_are_grouped_by_the_oldest_unpaid_installment(bank, customer):
     assert f"{loan.reference} General goods 22,803.70 TRY 2 32" in text
 
 
+def test_customer_page_shows_the_arrears(bank, customer):
+    create_loan(bank, customer)
+    set_local_time(bank, "2027-04-02 10:00")
+
+    page = sign_in_staff(bank).get(f"/staff/customers/{customer.customer.id}")
+
+    assert "Overdue installments: 22,803.70 TRY" in get_page_text(page)
+
+
 def test_rejection_stores_its_reason(bank, staff, path_in_review):
     staff.post(f"{path_in_review}/reject", reason="Gelir belgesi\r\neksik")
 

@@ -32,6 +32,14 @@ APPLIANCES = factories.build_request(
     "Yılmaz Beyaz Eşya",
     build_iban("00209", "3307718254"),
 )
+# Repaid by the end of the seed, so it has a closure letter.
+BICYCLE = factories.build_request(
+    Decimal(4_500),
+    3,
+    FinancingProduct.GENERAL_GOODS,
+    "Pedal Bisiklet",
+    build_iban("00205", "4409172653"),
+)
 CAR = factories.build_request(
     Decimal(320_000),
     36,
@@ -65,10 +73,11 @@ def list_loan_events(
     account: Account,
     request: FinancingApplicationRequest,
     age: relativedelta,
+    has_collection: bool,
 ) -> Iterator[SeedEvent]:
     """Open a loan `age` ago, and pay each installment that has fallen due since."""
     opened_at = context.end_time - age
-    yield context.create_event(opened_at, factories.create_loan, user.id, request)
+    yield context.create_event(opened_at, factories.create_loan, user.id, request, has_collection)
     for number in range(1, request.term_months + 1):
         paid_at = opened_at + relativedelta(months=number)
         yield context.create_event(
@@ -80,12 +89,14 @@ def list_events(context: SeedContext) -> Iterator[SeedEvent]:
     individual, company = context.individual, context.company
     admin, maker = company.users[Role.ADMIN], company.users[Role.MAKER]
     loans = [
-        (admin, company.account, MACHINERY, relativedelta(months=6, days=24)),
-        (admin, company.account, VAN, relativedelta(months=3, days=12)),
-        (individual.user, individual.account, APPLIANCES, relativedelta(months=4, days=18)),
+        (admin, company.account, MACHINERY, relativedelta(months=6, days=24), True),
+        (admin, company.account, VAN, relativedelta(months=3, days=12), True),
+        (individual.user, individual.account, BICYCLE, relativedelta(months=4, days=25), True),
+        # The app asks whether to collect this one.
+        (individual.user, individual.account, APPLIANCES, relativedelta(months=4, days=18), False),
     ]
-    for user, account, request, age in loans:
-        yield from list_loan_events(context, user, account, request, age)
+    for user, account, request, age, has_collection in loans:
+        yield from list_loan_events(context, user, account, request, age, has_collection)
 
     # An offer to accept, a repayment to approve, and an application for the staff console.
     yesterday = context.end_time - timedelta(days=1)

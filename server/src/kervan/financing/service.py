@@ -134,6 +134,7 @@ def build_application_response(
         transfer = transaction.get_record(Transfer, application.transfer_id)
         if transfer.status is TransferStatus.QUEUED:
             response.seller_payment_date = transfer.execution_date
+        response.is_seller_payment_pending = transfer.is_awaiting_core
     return response
 
 

@@ -20,15 +20,9 @@ from kervan.loans.schemas import LoanDetailResponse, LoanInstallmentResponse, Lo
 
 
 def list_loans(transaction: Transaction, actor: Actor, page: PageRequest) -> Page[LoanResponse]:
-    return list_customer_loans(transaction, actor.customer_id, page)
-
-
-def list_customer_loans(
-    transaction: Transaction, customer_id: str, page: PageRequest
-) -> Page[LoanResponse]:
-    statement = select(Loan).where(Loan.customer_id == customer_id)
+    statement = select(Loan).where(Loan.customer_id == actor.customer_id)
     loans, next_cursor = fetch_page(transaction, Loan, statement, page, "ix_loans_customer_id")
-    items = build_loan_responses(transaction, loans)
+    items = _build_loan_responses(transaction, loans)
     return Page[LoanResponse](items=items, next_cursor=next_cursor)
 
 
@@ -41,7 +35,7 @@ def get_loan(transaction: Transaction, actor: Actor, loan_id: str) -> LoanDetail
     visible_ids = [access.account.id for access in list_account_access(transaction, actor)]
     account_id = loan.collection_account_id
     return LoanDetailResponse(
-        **dict(build_loan_responses(transaction, [loan])[0]),
+        **dict(_build_loan_responses(transaction, [loan])[0]),
         total_amount=sum((row.amount for row in schedule), ZERO),
         unpaid_amount=sum((row.amount for row in unpaid), ZERO),
         financing_id=loan.contract_id,
@@ -60,7 +54,7 @@ def find_withdrawal_deadline(transaction: Transaction, loan: Loan) -> date | Non
     return deadline if has_right and get_local_date(transaction.now) <= deadline else None
 
 
-def build_loan_responses(transaction: Transaction, loans: Sequence[Loan]) -> list[LoanResponse]:
+def _build_loan_responses(transaction: Transaction, loans: Sequence[Loan]) -> list[LoanResponse]:
     loan_ids = [loan.id for loan in loans]
     installments = transaction.fetch_all(queries.SELECT_NEXT_INSTALLMENTS, loan_ids=loan_ids)
     next_amounts = {installment.loan_id: installment.amount for installment in installments}
