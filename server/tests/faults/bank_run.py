@@ -11,6 +11,7 @@ from tests.faults.client import Client, RefusedError
 from tests.faults.core_movements import find_reconciliation_differences
 from tests.faults.history import History
 from tests.faults.invariants import find_violations
+from tests.faults.loans import create_overdue_loans, record_collections, stop_collection
 from tests.faults.operations import OPERATION_WEIGHTS
 from tests.faults.payroll import interrupt_payroll
 from tests.faults.settlement import backdate_schedules, settle_work
@@ -48,6 +49,7 @@ class BankRun:
     async def execute(self):
         """Return the run's figures. `violations` is empty if no invariant was broken."""
         start_time, core = time.monotonic(), self.cluster.core
+        create_overdue_loans(self.cluster.services, self.customers, self.history)
         core.injects_faults = True
         async with asyncio.TaskGroup() as tasks:
             senders = [
@@ -57,12 +59,14 @@ class BankRun:
             clients = [self._create_client(index) for index in range(self.plan.client_count)]
             await asyncio.wait([tasks.create_task(self._run_client(item)) for item in clients])
             paid_count = await killer
+            await stop_collection(self.cluster)
             await settle_work(self.cluster)
             for sender in senders:
                 sender.cancel()
         # The pool may hold connections to a killed server.
         self.cluster.services.engine.dispose()
         with self.cluster.services.engine.connect() as connection:
+            record_collections(connection, self.history)
             violations = find_violations(connection, self.history, core)
         violations += await find_reconciliation_differences(self.cluster)
         return {

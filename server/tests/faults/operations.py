@@ -18,6 +18,7 @@ from kervan.ledger.models import Account
 from kervan.payment_controls.models import ApprovalRequest
 from tests.faults.client import RefusedError
 from tests.faults.fake_core import REJECTED_IBAN, RETURNED_IBAN
+from tests.faults.loans import repay_loan
 from tests.support.bank import OTHER_BANK_IBAN
 
 SCHEDULE_RUN_COUNT = 3
@@ -167,6 +168,7 @@ OPERATION_WEIGHTS = {
     pay_by_qr: 4,
     use_atm: 4,
     schedule_transfer: 1,
+    repay_loan: 3,
 }
 
 

@@ -19,6 +19,7 @@ from kervan.financing.models import FinancingApplication
 from kervan.financing.seller_payments import BANK_CUSTOMER_ID
 from kervan.ledger.models import Account
 from kervan.loans.models import Loan
+from kervan.loans.queries import sum_customer_arrears
 from kervan.login.models import SignInEvent
 from kervan.staff.approvals.queries import ApprovalSummary, summarize_approvals
 from kervan.staff.audit import record_staff_action
@@ -50,6 +51,7 @@ class CustomerOverview:
     # Each card with its credit limit, which is zero for a debit card.
     cards: list[tuple[Card, Decimal]]
     loans: Sequence[Loan]
+    overdue_amount: Decimal
     applications: Sequence[FinancingApplication]
     cases: Sequence[SupportCase]
     approvals: list[ApprovalSummary]
@@ -87,6 +89,7 @@ def view_customer(
             for card in _list_all(transaction, Card, customer_id)
         ],
         loans=_list_recent(transaction, Loan, customer_id, "ix_loans_customer_id"),
+        overdue_amount=sum_customer_arrears(transaction, customer_id),
         applications=_list_recent(
             transaction, FinancingApplication, customer_id, "ix_financing_applications_customer_id"
         ),

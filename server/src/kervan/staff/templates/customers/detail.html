@@ -38,6 +38,9 @@
       {% endcall %}
     {% endcall %}
     {% call ui.card(t("Finansman", "Financing")) %}
+      {% if overview.overdue_amount %}
+      <p class="banner warning">{{ t("Gecikmiş taksitler:", "Overdue installments:") }} {{ overview.overdue_amount | money("TRY") }}</p>
+      {% endif %}
       {% set applications = overview.applications | rejectattr("loan_id") | list %}
       {% if overview.loans or applications %}
       {% call ui.table([t("Ürün", "Product"), t("Tutar", "Amount"), t("Durum", "Status")]) %}
