@@ -1,6 +1,5 @@
 """The long run: `python -m tests.faults --seed N`. See docs/fault-testing.md."""
 
-import asyncio
 import json
 import shutil
 import tempfile
@@ -29,20 +28,19 @@ def print_figures(name, figures):
 
 
 async def run_bank_stage(cluster, customers, mysql, plan):
-    figures = await BankRun(cluster, customers, plan, [mysql, *cluster.processes]).execute()
+    run = BankRun(cluster, customers, plan, [mysql, *cluster.processes])
+    figures = await run.execute()
     print_figures("bank", figures)
     if figures["violations"]:
         raise typer.Exit(1)
-    backup_figures = await asyncio.to_thread(
-        check_backup_and_restore, mysql, cluster.environment, mysql.log_directory
-    )
-    print_figures("backup", backup_figures)
+    print_figures("backup", await check_backup_and_restore(run.create_client(0), mysql))
 
 
 async def run_resilience_stage(cluster, customers, mysql):
     checks = ResilienceChecks(cluster, customers, mysql)
     for check in (
         checks.check_oversized_bodies,
+        checks.check_stalled_bodies,
         checks.check_overload,
         checks.check_sign_in_burst,
         checks.check_database_outage,

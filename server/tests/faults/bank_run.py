@@ -18,6 +18,8 @@ from tests.faults.settlement import backdate_schedules, settle_work
 from tests.faults.waiting import wait_until
 
 CALLBACK_SENDER_COUNT = 8
+# The push gateway hangs throughout, and payments hang in one of this many periods between kills.
+HUNG_PAYMENT_PERIOD_COUNT = 5
 
 
 @dataclass(frozen=True)
@@ -56,7 +58,7 @@ class BankRun:
                 tasks.create_task(self._send_callbacks()) for _ in range(CALLBACK_SENDER_COUNT)
             ]
             killer = tasks.create_task(self._kill_processes())
-            clients = [self._create_client(index) for index in range(self.plan.client_count)]
+            clients = [self.create_client(index) for index in range(self.plan.client_count)]
             await asyncio.wait([tasks.create_task(self._run_client(item)) for item in clients])
             paid_count = await killer
             await stop_collection(self.cluster)
@@ -83,7 +85,7 @@ class BankRun:
             "violations": violations,
         }
 
-    def _create_client(self, index):
+    def create_client(self, index):
         random = Random(f"{self.plan.seed}/{index}")
         return Client(self.cluster, self.customers, self.history, random, f"192.0.2.{index + 1}")
 
@@ -98,16 +100,18 @@ class BankRun:
                 self.history.acknowledged_counts[operation.__name__] += 1
 
     async def _send_callbacks(self):
-        client, callbacks = self._create_client(0), self.cluster.core.callbacks
+        client, callbacks = self.create_client(0), self.cluster.core.callbacks
         while True:
             await client.post_callback(*await callbacks.get())
             callbacks.task_done()
 
     async def _kill_processes(self):
         """Spread the kills over the operations. The clients go on until the last one."""
-        paid_count = await interrupt_payroll(self._create_client(0), self.plan.payroll_row_count)
+        paid_count = await interrupt_payroll(self.create_client(0), self.plan.payroll_row_count)
         self.kill_counts.update(worker.name for worker in self.cluster.workers)
         for index in range(1, self.plan.kill_count + 1):
+            hung_paths = ["/payments"] if index % HUNG_PAYMENT_PERIOD_COUNT == 1 else []
+            self.cluster.core.hung_paths = {"/notifications", *hung_paths}
             await self._wait_for_operations(
                 self.plan.operation_count * index // (self.plan.kill_count + 1)
             )

@@ -67,19 +67,26 @@ class Cluster:
 
 
 @asynccontextmanager
-async def run_cluster(url, seed, log_directory):
+async def create_cluster(url, seed, log_directory):
+    """Yield a cluster whose processes are not started yet."""
     create_databases(url, drop_existing=True)
     core = FakeCore(Random(f"{seed}/core"))
     await core.start()
     cluster = Cluster(url, core, log_directory)
     migrate_database(cluster.services.engine)
     try:
-        await asyncio.gather(*(process.start() for process in cluster.processes))
         yield cluster
     finally:
         await asyncio.gather(*(process.stop() for process in cluster.processes))
         core.server.close()
         cluster.services.engine.dispose()
+
+
+@asynccontextmanager
+async def run_cluster(url, seed, log_directory):
+    async with create_cluster(url, seed, log_directory) as cluster:
+        await asyncio.gather(*(process.start() for process in cluster.processes))
+        yield cluster
 
 
 def _build_environment(settings, core_url):

@@ -5,6 +5,8 @@ from decimal import Decimal
 
 from dev import factories
 from kervan.auth.sessions import start_session
+from kervan.common.crypto import hash_token
+from kervan.notifications.models import DevicePlatform, PushDevice
 
 INDIVIDUAL_COUNT = 4
 OPENING_BALANCE = Decimal("5000.00")
@@ -31,4 +33,13 @@ def create_customers(services):
     users = [item.user for item in individuals]
     users += [*company.users.values(), *employer.users.values()]
     tokens = {user.id: services.run_in_transaction_sync(start_session, user.id) for user in users}
+    for user in users:
+        services.run_in_transaction_sync(_register_push_device, user.id)
     return Customers(individuals, company, employer, tokens)
+
+
+def _register_push_device(transaction, user_id):
+    device = PushDevice(
+        id=hash_token(user_id), user_id=user_id, platform=DevicePlatform.IOS, device_token=user_id
+    )
+    transaction.insert_record(device)

@@ -3,6 +3,7 @@
 import asyncio
 import json
 import re
+import time
 from collections import Counter
 from contextlib import suppress
 from datetime import UTC, datetime
@@ -33,11 +34,15 @@ class FakeCore:
     def __init__(self, random):
         self.random = random
         self.injects_faults = False
+        # A request to one of these has no effect and gets no response.
+        self.hung_paths = set()
+        self.latency_seconds = 0
         self.fault_counts = Counter()
         self.authorizations = set()
         self.codes = {}
         # By reference.
         self.payments = {}
+        self.payment_times = {}
         self.merchant_results = {}
         self.atm_outcomes = {}
         self.conflicting_references = []
@@ -60,6 +65,11 @@ class FakeCore:
         """Return whether the connection stays open."""
         (_, path, _), headers, body = await read_message(reader)
         self.authorizations.add(headers["authorization"])
+        if path in self.hung_paths:
+            self.fault_counts["hang"] += 1
+            await reader.read()
+            return False
+        await asyncio.sleep(self.latency_seconds)
         fault = self._choose_fault(path)
         if fault != "error_before_effect":
             payload = json.loads(body or "{}")
@@ -86,6 +96,8 @@ class FakeCore:
         match path.strip("/").split("/"):
             case ["messages"]:
                 return self._store_code(body)
+            case ["notifications"]:
+                return {"status": "accepted"}
             case ["payments"]:
                 return self._submit_payment(body)
             case ["terminal-orders"]:
@@ -112,6 +124,7 @@ class FakeCore:
 
     def _submit_payment(self, payment):
         reference = payment["reference"]
+        self.payment_times.setdefault(reference, time.monotonic())
         self.repeated_payment_count += reference in self.payments
         if self.payments.setdefault(reference, payment) != payment:
             self.conflicting_references.append(reference)

@@ -4,6 +4,7 @@ import asyncio
 from contextlib import suppress
 from datetime import UTC, datetime, timedelta
 from decimal import Decimal
+from functools import partial
 from itertools import count
 
 from sqlalchemy import select
@@ -177,6 +178,12 @@ async def _submit_transfer(client, user, account, iban, **fields):
 
 
 async def _submit_draft(client, path, user, account, iban, fields):
+    submit_draft = await prepare_draft(client, path, user, account, iban, fields)
+    return await submit_draft()
+
+
+async def prepare_draft(client, path, user, account, iban, fields):
+    """Create a draft and get its code. Return the function that submits it."""
     # The prime step gives 19,800 consecutive drafts different amounts from 2.00 to 199.99.
     amount = Decimal(200 + next(_marker_numbers) * 7919 % 19_800).scaleb(-2)
     select_name = select(Customer.name).join(Account).where(Account.iban == iban)
@@ -185,7 +192,7 @@ async def _submit_draft(client, path, user, account, iban, fields):
     draft = await client.post(user, f"{path}/drafts", body | {"amount": amount})
     marker = draft["amount"].replace(".", ",")
     proof = await client.request_proof(user, f"{path}/drafts/{draft['id']}/challenge", marker)
-    return await client.post_idempotent(user, path, {"draftId": draft["id"], **proof})
+    return partial(client.post_idempotent, user, path, {"draftId": draft["id"], **proof})
 
 
 def _choose_individual(client):

@@ -1,6 +1,7 @@
 """A bulk payment whose workers are both killed part-way."""
 
 import asyncio
+from functools import partial
 
 import httpx2
 from sqlalchemy import select
@@ -13,10 +14,8 @@ from tests.support.bulk_payments import build_payroll
 
 async def interrupt_payroll(client, row_count):
     """Return how many rows had been paid when the workers died."""
-    cluster, employer = client.cluster, client.customers.employer
-    admin = employer.users[Role.ADMIN]
-    path = f"/bulk-payments/{await _upload_payroll(client, admin, employer.account, row_count)}"
-    proof = await client.request_proof(admin, f"{path}/challenge")
+    cluster = client.cluster
+    submit_payroll = await prepare_payroll(client, client.customers.employer, row_count)
 
     async def get_paid_count():
         [(paid_count,)] = await cluster.fetch_rows(select(BulkPayment.processed_count))
@@ -30,7 +29,7 @@ async def interrupt_payroll(client, row_count):
     with cluster.services.engine.connect() as connection:
         # The lock keeps the workers from finishing before the kill, however late that is.
         connection.execute(select_ids.where(BulkPaymentRow.id == last_row_id).with_for_update())
-        await client.post_idempotent(admin, f"{path}/submit", proof)
+        await submit_payroll()
         await wait_until(is_part_way, "a quarter of the payroll is paid")
         await asyncio.gather(*(worker.stop() for worker in cluster.workers))
     paid_count = await get_paid_count()
@@ -38,13 +37,22 @@ async def interrupt_payroll(client, row_count):
     return paid_count
 
 
-async def _upload_payroll(client, user, account, row_count):
+async def prepare_payroll(client, company, row_count):
+    """Upload a file and get its code. Return the function that submits it."""
+    admin = company.users[Role.ADMIN]
+    draft = await upload_payroll(client, admin, company.account, build_payroll(row_count))
+    path = f"/bulk-payments/{draft['id']}"
+    proof = await client.request_proof(admin, f"{path}/challenge")
+    return partial(client.post_idempotent, admin, f"{path}/submit", proof)
+
+
+async def upload_payroll(client, user, account, content):
     form = httpx2.Request(
         "POST",
         "/",
         data={"accountId": account.id},
-        files={"file": ("payroll.csv", build_payroll(row_count))},
+        files={"file": ("payroll.csv", content)},
     )
     headers = {"Content-Type": form.headers["Content-Type"]}
     response = await client.send_as_user(user, "/bulk-payments/drafts", form.read(), headers)
-    return response.body["id"]
+    return response.body

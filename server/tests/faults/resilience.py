@@ -20,6 +20,7 @@ PHASE_SECONDS = 5
 OVERLOAD_FACTOR = 10
 SIGN_INS_PER_SECOND = 200
 UPLOAD_COUNT = 50
+STALLED_BODY_COUNT = 400
 CHUNK = b"10000\r\n" + b" " * 0x10000 + b"\r\n"
 # 64 MiB a body.
 CHUNK_COUNT = 1024
@@ -91,6 +92,21 @@ class ResilienceChecks:
         growth = memory_after - memory_before
         assert growth <= MAX_MEMORY_GROWTH_MEGABYTES, f"memory grew by megabytes={growth}"
         return {"megabytes_before": memory_before, "megabytes_after": memory_after}
+
+    async def check_stalled_bodies(self):
+        start_time, stalled = time.monotonic(), []
+        for _ in range(STALLED_BODY_COUNT):
+            reader, writer = await asyncio.open_connection(LOOPBACK, self.api.pool.port)
+            headers = {"Host": LOOPBACK, "Content-Type": "application/json", "Content-Length": 100}
+            writer.write(encode_head("POST /auth/login HTTP/1.1", headers) + b"{")
+            stalled.append((reader, writer))
+        sign_in, read = await self._sign_in_as_stranger(), await self._read_accounts()
+        assert (sign_in.status, read.status) == (401, 200), (sign_in, read)
+        for reader, writer in stalled:
+            (_, status, *_), _, _ = await read_message(reader)
+            writer.close()
+            assert status == "408", f"a stalled body got status={status}"
+        return {"timeout_seconds": round(time.monotonic() - start_time)}
 
     async def check_graceful_shutdown(self):
         """A request that waits for a row lock when SIGTERM arrives still gets its answer."""

@@ -68,6 +68,7 @@ def test_blocked_account_takes_one_thread_of_a_job_queue(bank):
 
 def test_accounts_take_turns(bank, monkeypatch):
     monkeypatch.setitem(consumers.THREAD_COUNTS, Queue.BATCH_PAYMENTS, 1)
+    monkeypatch.setattr(consumers, "MESSAGES_PER_THREAD", 1)
     enqueue_for_accounts(bank, Queue.BATCH_PAYMENTS, "aaaabbc")
     delivered = []
 

@@ -8,11 +8,11 @@ from kervan.ledger.models import Account, Hold, HoldStatus, Posting
 IS_UNCHECKED = Posting.id > bindparam("checked_posting_id")
 
 _earlier = aliased(Posting)
-# Left to itself, the optimizer sometimes sorts all of an account's postings.
+# Without the hint and the index's whole order, MySQL sorts all of an account's postings.
 _select_latest_balance = (
     select(_earlier.balance_after)
     .with_hint(_earlier, "FORCE INDEX (uq_postings_statement)")
-    .order_by(_earlier.posted_at.desc())
+    .order_by(_earlier.account_id.desc(), _earlier.posted_at.desc())
     .limit(1)
 )
 _posted_balance = func.coalesce(

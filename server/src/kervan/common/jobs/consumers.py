@@ -1,7 +1,7 @@
 """Claims the messages of one queue and delivers them. The accounts in it take turns."""
 
 from collections.abc import Callable, Collection, Mapping, Sequence
-from concurrent.futures import FIRST_COMPLETED, Future, ThreadPoolExecutor, wait
+from concurrent.futures import Future, ThreadPoolExecutor, wait
 from datetime import timedelta
 from threading import Event
 
@@ -29,6 +29,8 @@ THREAD_COUNTS = {
 }
 # Their handlers lock the account. With one thread an account, a locked one delays no other.
 SERIAL_QUEUES = (Queue.DUE_RECORDS, Queue.BULK_FILES)
+# A batch shares the cost of its claim. One thread must finish this many within `LEASE`.
+MESSAGES_PER_THREAD = 3
 # A claimed message reappears after this time, in case its worker has died.
 LEASE = timedelta(seconds=30)
 POLL_SECONDS = 0.2
@@ -74,7 +76,7 @@ class QueueConsumer:
                     logger.error("worker_cycle_failed", queue=self._queue, exc_info=error)
                     stop_event.wait(POLL_SECONDS)
                 if deliveries:
-                    wait(deliveries, POLL_SECONDS, FIRST_COMPLETED)
+                    wait(deliveries, POLL_SECONDS)
                 else:
                     stop_event.wait(POLL_SECONDS)
         self._services.run_in_transaction_sync(_record_results, deliveries)
@@ -89,7 +91,7 @@ class QueueConsumer:
         return message_count
 
     def _run_cycle(self, executor: ThreadPoolExecutor, deliveries: Deliveries) -> int:
-        """Record what has finished, start a delivery on each free thread, and return how many."""
+        """Record what has finished, claim a batch in its place, and return its size."""
         finished = {future: message for future, message in deliveries.items() if future.done()}
         running = [message for future, message in deliveries.items() if future not in finished]
 
@@ -111,8 +113,8 @@ class QueueConsumer:
         """Go on after the account that was served last, and start over after the last account."""
         is_serial = self._queue in SERIAL_QUEUES
         excluded_ids = {message.account_id for message in running} if is_serial else set()
-        free_thread_count = THREAD_COUNTS[self._queue] - len(running)
-        if free_thread_count == 0:
+        free_count = MESSAGES_PER_THREAD * THREAD_COUNTS[self._queue] - len(running)
+        if free_count == 0:
             return []
 
         def lock_messages(first_id: str, excluded: set[str]) -> Sequence[OutboxMessage]:
@@ -123,7 +125,7 @@ class QueueConsumer:
                 first_account_id=first_id,
                 excluded_account_ids=list(excluded),
                 now=transaction.now,
-                limit=free_thread_count,
+                limit=free_count,
             )
 
         messages: Sequence[OutboxMessage] = []
