@@ -20,6 +20,8 @@ def _describe_exception(_logger: WrappedLogger, _method: str, event: EventDict) 
 
 
 def configure_logging(level: int = logging.INFO, file: TextIO = sys.stdout) -> None:
+    # It would log the text of each MySQL warning, which can quote a value.
+    logging.getLogger("asyncmy").setLevel(logging.ERROR)
     structlog.configure(
         processors=[
             structlog.contextvars.merge_contextvars,
