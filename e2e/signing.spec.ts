@@ -90,8 +90,7 @@ test("a payment above the account's threshold needs two approvers", async ({ app
 test("a trade above the limit is approved at a fresh quote", async ({ app }) => {
   const { maker, approver } = (await createCompany()).users;
   await app.signIn(maker);
-  await app.navigate("Trade");
-  await app.page.getByRole("textbox").filter({ visible: true }).first().fill("500");
+  await app.navigate("Trade", { toCurrency: "USD", toAmount: "500" });
   await app.pressButton("Onaya gönder");
   await app.expectText("Onaya gönderildi");
 

@@ -101,5 +101,8 @@ function CodeStep({ approvals, input, action, requestChallenge, children }: Code
 function getReviewedValues(approvals: Approval[]): ReviewedValues {
   const [first] = approvals;
   if (!first || approvals.length > 1) return sumByCurrency(approvals)[0] ?? {};
-  return { amount: first.amount, currency: first.currency, recipient: first.counterparty };
+  const { amount, currency, counterparty: recipient, trade } = first;
+  return trade?.isToAmountFixed
+    ? { amount: trade.toAmount, currency: trade.toCurrency, recipient }
+    : { amount, currency, recipient };
 }

@@ -22,12 +22,12 @@ export function ApprovalDetailScreen({ navigation, route }: ScreenProps<"Approva
   const { data } = query;
   const subjectScreen = data && APPROVAL_KINDS[data.kind].getSubjectScreen(data.subjectId);
 
-  const footer =
-    data?.status === "pending" && data.obstacle !== "already_signed" ? (
-      <DecisionButtons approvals={[data]} />
-    ) : (
-      data && <Button label={t("common.done")} onPress={navigation.goBack} />
-    );
+  const isUndecided = data?.status === "pending" && data.obstacle !== "already_signed";
+  const footer = isUndecided ? (
+    <DecisionButtons approvals={[data]} />
+  ) : (
+    data && <Button label={t("common.done")} onPress={navigation.goBack} />
+  );
 
   return (
     <Screen queries={[query]} footer={footer}>
@@ -40,19 +40,16 @@ export function ApprovalDetailScreen({ navigation, route }: ScreenProps<"Approva
             >
               <LargeAmount amount={approval.amount} currency={approval.currency} />
             </ResultHeader>
-            {approval.obstacle && (
-              <Banner
-                tone={approval.obstacle === "already_signed" ? "info" : "warning"}
-                message={t(`approvals.errors.${approval.obstacle}`)}
-              />
+            {approval.obstacle && isUndecided && (
+              <Banner tone="warning" message={t(`approvals.errors.${approval.obstacle}`)} />
             )}
             {approval.status === "pending" && !approval.hasSufficientFunds && (
               <Banner tone="warning" message={t("approvals.detail.noFunds")} />
             )}
             {/* A pending payment's details come first: they are what the buttons decide. */}
-            {approval.status !== "pending" && <ApprovalTimeline approval={approval} />}
+            {!isUndecided && <ApprovalTimeline approval={approval} />}
             <ApprovalDetails approval={approval} />
-            {approval.status === "pending" && <ApprovalTimeline approval={approval} />}
+            {isUndecided && <ApprovalTimeline approval={approval} />}
           </>
         )}
       </QueryView>

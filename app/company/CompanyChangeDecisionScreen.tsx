@@ -28,7 +28,9 @@ export function CompanyChangeDecisionScreen({ route }: ScreenProps<"CompanyChang
 
   if (decision === "approve" || reason !== undefined) {
     const onBack = decision === "reject" ? () => setReason(undefined) : undefined;
-    return <DecisionCodeStep {...{ changeId, decision, reason, onBack }} />;
+    return (
+      <DecisionCodeStep changeId={changeId} decision={decision} reason={reason} onBack={onBack} />
+    );
   }
   const submit = handleSubmit((values) => setReason(values.reason));
   return (
@@ -44,7 +46,7 @@ export function CompanyChangeDecisionScreen({ route }: ScreenProps<"CompanyChang
           returnKeyType="done"
         />
       </Card>
-      <LoadedSummary changeId={changeId} />
+      <LoadedSummary changeId={changeId} isRejecting />
       <FormDiscardGuard control={control} />
     </Screen>
   );
@@ -91,12 +93,16 @@ function DecisionCodeStep({ changeId, decision, reason, onBack }: DecisionCodeSt
         tone={decision === "approve" ? "primary" : "warning"}
         message={t(`company.changes.codeNotices.${decision}`, { reason })}
       />
-      <LoadedSummary changeId={changeId} />
+      <LoadedSummary changeId={changeId} isRejecting={decision === "reject"} />
     </MoneyCodeStep>
   );
 }
 
-function LoadedSummary({ changeId }: { changeId: string }) {
+function LoadedSummary({ changeId, isRejecting }: { changeId: string; isRejecting: boolean }) {
   const query = useCompanyChange(changeId);
-  return <QueryView query={query}>{(change) => <ChangeSummary change={change} />}</QueryView>;
+  return (
+    <QueryView query={query}>
+      {(change) => <ChangeSummary change={change} isRejecting={isRejecting} />}
+    </QueryView>
+  );
 }

@@ -14,12 +14,13 @@ export function ApprovalDetails({ approval }: { approval: Approval }) {
   const accountLabel = useAccountLabel(approval.accountId);
   const { formatQuantity } = useTradeFormat();
   const { transfer, trade, currency } = approval;
+  const subjectKey = trade ? "pair" : "subject";
   const isEstimate = approval.status !== "approved";
   return (
     <DetailList
       details={[
         {
-          label: t(transfer ? "approvals.detail.recipient" : "approvals.detail.subject"),
+          label: t(`approvals.detail.${transfer ? "recipient" : subjectKey}`),
           value: approval.counterparty,
         },
         { label: t("approvals.detail.iban"), value: transfer && formatIban(transfer.toIban) },

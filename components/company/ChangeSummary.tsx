@@ -7,28 +7,38 @@ import { formatPhone } from "@/utils/phone";
 
 import { DifferenceList } from "./DifferenceList";
 
-/** Whom a change is about, and what it does. */
-export function ChangeSummary({ change }: { change: CompanyChange }) {
+/** What a change does, and whom it is about. */
+export function ChangeSummary({
+  change,
+  isRejecting,
+}: {
+  change: CompanyChange;
+  isRejecting?: boolean;
+}) {
   const { t } = useTranslation();
-  const { user } = change;
+  const { user, differences } = change;
+  const isVouching =
+    user?.isNew || differences.some(({ field }) => field === "phone" || field === "is_confirmed");
+  const identity = user && (
+    <DetailList
+      details={[
+        { label: t("company.fields.name"), value: user.name },
+        { label: t("company.fields.nationalId"), value: user.nationalId },
+        { label: t("company.fields.phone"), value: formatPhone(user.phone) },
+      ]}
+    />
+  );
   return (
     <>
-      {user && change.canDecide && (
+      {isVouching && change.canDecide && !isRejecting && (
         <Banner
           icon="shield-checkmark-outline"
           message={t("company.changes.vouchNotice", { name: change.requesterName })}
         />
       )}
-      {user && (
-        <DetailList
-          details={[
-            { label: t("company.fields.name"), value: user.name },
-            { label: t("company.fields.nationalId"), value: user.nationalId },
-            { label: t("company.fields.phone"), value: formatPhone(user.phone) },
-          ]}
-        />
-      )}
-      <DifferenceList title={t("company.differences.title")} differences={change.differences} />
+      {isVouching && identity}
+      <DifferenceList title={t("company.differences.title")} differences={differences} />
+      {!isVouching && identity}
     </>
   );
 }

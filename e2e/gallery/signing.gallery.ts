@@ -4,10 +4,16 @@ import {
   PACKAGING_PAYMENT,
   YARN_PAYMENT,
 } from "../support/corporate";
-import { test } from "../support/gallery";
+import { captureWebPage, GALLERY_LANGUAGES, test } from "../support/gallery";
 import { selectOption } from "../support/markets";
 import { createCompany, createSession, sendTransfer } from "../support/server";
-import { changeUser, createCompanyWithTwoAdmins, requireTwoApprovers } from "../support/signing";
+import {
+  changeUser,
+  createCompanyWithTwoAdmins,
+  openBankRequest,
+  requireTwoApprovers,
+} from "../support/signing";
+import { selectConsoleLanguage } from "../support/staff";
 
 const APPROVALS_TAB = { screen: "ApprovalsTab" } as const;
 
@@ -127,12 +133,11 @@ test("a trade above the limit", async ({ app, capture, page }) => {
     expiresAt: new Date(Date.now() + 600_000).toISOString(),
   });
   await app.signIn(maker);
-  await app.navigate("Trade");
-  await page.getByRole("textbox").filter({ visible: true }).first().fill("500");
+  await app.navigate("Trade", { toCurrency: "USD", toAmount: "500" });
   await app.getButton("Onaya gönder").waitFor();
   await capture("Trade", "needs-approval");
 
-  await page.getByRole("textbox").filter({ visible: true }).first().fill("600");
+  await app.fillFields({ Alacağınız: "600" });
   await app.pressButton("Onaya gönder");
   await app.expectText("Onaya gönderildi");
   await capture("TradeReceipt", "pending-approval");
@@ -143,3 +148,14 @@ test("a trade above the limit", async ({ app, capture, page }) => {
   await page.getByText(/^\$1 = /).waitFor();
   await capture("ApprovalCode", "trade");
 });
+
+for (const language of GALLERY_LANGUAGES) {
+  test(`a change that the bank decides, ${language}`, async ({ browser }) => {
+    const { admin, approver } = (await createCompany()).users;
+    await changeUser(admin, "Murat Demir", { role: "admin", permissions: [] });
+    const page = await openBankRequest(browser, approver.nationalId);
+    await selectConsoleLanguage(page, language);
+    await captureWebPage(page, "StaffApproval", "company-change");
+    await page.close();
+  });
+}

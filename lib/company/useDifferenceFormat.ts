@@ -17,6 +17,8 @@ export function useDifferenceFormat() {
     if (field === "name") return value;
     if (field === "phone") return formatPhone(value);
     if (field === "role") return t(`common.roles.${value as Role}`);
+    if (field === "is_active")
+      return t(`company.differences.${value === "true" ? "opened" : "closed"}`);
     if (value === "unlimited") return t("company.form.noLimit");
     if (value === "true" || value === "false") return t(`company.differences.values.${value}`);
     return currency ? formatMoney(value, currency) : value;

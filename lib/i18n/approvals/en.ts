@@ -44,6 +44,7 @@ export const en: typeof tr = {
   detail: {
     title: "Approval details",
     recipient: "Recipient",
+    pair: "Pair",
     subject: "Payment",
     iban: "IBAN",
     kind: "Type",
@@ -101,9 +102,9 @@ export const en: typeof tr = {
   trade: {
     submit: "Send for approval",
     willWait: "This is above your limit. It trades at the rate of the moment it is approved.",
-    paid: "Paid",
-    received: "Received",
-    estimatedReceived: "Received (estimate)",
+    paid: "Total",
+    received: "In exchange for",
+    estimatedReceived: "In exchange for (estimate)",
     estimatedAmount: "Amount (estimate)",
     tax: "Exchange tax",
     makersRate: "Rate when it was sent",
@@ -116,7 +117,7 @@ export const en: typeof tr = {
     pendingMessage:
       "It trades at the rate of the moment it is approved, so these amounts can change.",
     endedMessage: "No money left your account.",
-    withdraw: "Withdraw",
+    withdraw: "Withdraw request",
     withdrawTitle: "Withdraw this trade?",
     withdrawMessage: "It leaves the list of its approvers.",
   },

@@ -42,6 +42,7 @@ export const tr = {
   detail: {
     title: "Onay detayı",
     recipient: "Alıcı",
+    pair: "Parite",
     subject: "Ödeme",
     iban: "IBAN",
     kind: "İşlem türü",
@@ -97,9 +98,9 @@ export const tr = {
   trade: {
     submit: "Onaya gönder",
     willWait: "Tutar limitinizi aşıyor. İşlem, onaylandığı andaki kurla yapılır.",
-    paid: "Ödenen",
-    received: "Alınan",
-    estimatedReceived: "Alınan (tahmini)",
+    paid: "Toplam",
+    received: "Karşılığı",
+    estimatedReceived: "Karşılığı (tahmini)",
     estimatedAmount: "Tutar (tahmini)",
     tax: "Kambiyo vergisi",
     makersRate: "Gönderildiği andaki kur",

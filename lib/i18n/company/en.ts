@@ -295,6 +295,8 @@ export const en: typeof tr = {
   },
   differences: {
     title: "What changes",
+    opened: "Active",
+    closed: "Deactivated",
     otherAccount: "Other account",
     more_one: "+{{count}} more change",
     more_other: "+{{count}} more changes",
@@ -307,7 +309,7 @@ export const en: typeof tr = {
       phone: "Mobile phone",
       id_card_serial: "New ID card",
       role: "Role",
-      is_active: "Has access",
+      is_active: "Access",
       is_confirmed: "Identity confirmed",
       can_view: "Can see the account",
       can_initiate: "Can make payments",
@@ -324,7 +326,7 @@ export const en: typeof tr = {
     reload: "Continue with the current details",
   },
   waiting: {
-    title: "They have payments waiting",
+    title: "Waiting payments",
     message:
       "{{name}} will no longer be able to pay, so these stop. You can take over those within your limit.",
     kinds: {

@@ -294,6 +294,8 @@ export const tr = {
   },
   differences: {
     title: "Değişenler",
+    opened: "Açık",
+    closed: "Kapalı",
     otherAccount: "Diğer hesap",
     more_one: "+{{count}} değişiklik daha",
     more_other: "+{{count}} değişiklik daha",
@@ -306,7 +308,7 @@ export const tr = {
       phone: "Cep telefonu",
       id_card_serial: "Yeni kimlik kartı",
       role: "Rol",
-      is_active: "Erişimi açık",
+      is_active: "Erişim",
       is_confirmed: "Kimliği teyitli",
       can_view: "Hesabı görebilir",
       can_initiate: "Ödeme yapabilir",
@@ -323,7 +325,7 @@ export const tr = {
     reload: "Güncel bilgilerle devam et",
   },
   waiting: {
-    title: "Bekleyen ödemeleri var",
+    title: "Bekleyen ödemeler",
     message:
       "{{name}} artık ödeme yapamayacağı için bunlar durdurulur. Limitiniz içindekileri devralabilirsiniz.",
     kinds: {

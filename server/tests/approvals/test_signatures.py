@@ -11,6 +11,7 @@ from tests.support.corporate import (
     prepare_decision,
     send_decision,
 )
+from tests.support.transfers import create_schedule
 
 THRESHOLD = "20000.00"
 
@@ -165,3 +166,9 @@ def test_second_admin_approves_the_removal_of_the_rule(company, dual_request):
     decide_change(second_admin, company.set_dual_approval(None).json()["pendingChangeId"])
 
     assert send_decision(company.admin, dual_request).json()["status"] == "approved"
+
+
+def test_schedule_says_beforehand_that_the_rule_will_hold_it(company):
+    company.set_dual_approval("1.00")
+
+    assert create_schedule(company.maker, company.account)["willNeedApproval"]

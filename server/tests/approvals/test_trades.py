@@ -125,3 +125,9 @@ def test_taken_over_trade_runs_in_the_admins_name(company, pending_trade):
     item = send_decision(company.approver, pending_trade, quoteId=quote["quoteId"]).json()
 
     assert item["status"] == "approved"
+
+
+def test_code_names_the_amount_that_the_fresh_quote_keeps(bank, company, pending_trade):
+    prepare_decision(company.approver, pending_trade)
+
+    assert "500,00 USD tutarındaki USD/TRY" in bank.list_sms(company.approver.user.phone)[0].text

@@ -29,17 +29,22 @@ from kervan.common.database.savepoints import roll_back_on_refusal
 from kervan.common.database.transaction import Transaction
 from kervan.common.errors import ApiError, NotFoundError
 from kervan.common.http.problems import Problem, build_problem
-from kervan.common.money import Currency, format_money
+from kervan.common.money import Currency, format_money, localize_money
 from kervan.common.text import LocalizedText, localize_text
 from kervan.gateways.rates import FeedRate
 from kervan.payment_controls.models import ApprovalKind, ApprovalRequest
 from kervan.rates.live import consume_quote_limit
 from kervan.trading.approval import create_approver_quote
+from kervan.trading.models import FxTrade
 from kervan.trading.schemas import QuoteResponse
 
 CHALLENGE_PURPOSE = "approval"
 SINGLE_ITEM = LocalizedText(
     tr="{counterparty} adına {total} tutarındaki ödemeyi", en="{total} for {counterparty}"
+)
+# Names the amount that the maker typed. The other one is that of the approver's quote.
+SINGLE_TRADE = LocalizedText(
+    tr="{total} tutarındaki {pair} işlemini", en="the {pair} trade of {total}"
 )
 SEVERAL_ITEMS = LocalizedText(
     tr="Toplam {total} tutarındaki {count} ödemeyi", en="{count} payments totalling {total}"
@@ -66,7 +71,7 @@ def send_decision_challenge(
         purpose=CHALLENGE_PURPOSE,
         owner_id=actor.user_id,
         subject=_build_subject(requests, decision),
-        action=ACTIONS[decision].fill_template(items=_describe_items(requests)),
+        action=ACTIONS[decision].fill_template(items=_describe_items(transaction, requests)),
     )
 
 
@@ -153,7 +158,17 @@ def _build_subject(requests: Sequence[ApprovalRequest], decision: ApprovalDecisi
     return ",".join([decision, *(request.id for request in requests)])
 
 
-def _describe_items(requests: Sequence[ApprovalRequest]) -> LocalizedText:
+def _describe_items(transaction: Transaction, requests: Sequence[ApprovalRequest]) -> LocalizedText:
+    if len(requests) == 1 and requests[0].kind is ApprovalKind.TRADE:
+        trade = transaction.get_record(FxTrade, requests[0].subject_id)
+        amount, currency = (
+            (trade.to_amount, trade.to_currency)
+            if trade.is_to_amount_fixed
+            else (trade.from_amount, trade.from_currency)
+        )
+        return SINGLE_TRADE.fill_template(
+            total=localize_money(amount, currency), pair=requests[0].counterparty
+        )
     totals: dict[Currency, Decimal] = defaultdict(Decimal)
     for request in requests:
         totals[request.currency] += request.amount

@@ -40,7 +40,7 @@ CATEGORY_PREFIXES = {
     ),
     ActivityCategory.APPROVALS: ("approval.",),
     ActivityCategory.USERS: ("company_user.", "company_change.", "signing_rule."),
-    ActivityCategory.SIGN_INS: ("session.", "password.", "device."),
+    ActivityCategory.SIGN_INS: ("session.", "password.", "device.", "access.", "security_period."),
 }
 
 

@@ -46,6 +46,21 @@ def exceeds_limit(
     return not can_pay_alone(transaction, signers, identity_ids, amount)
 
 
+def always_exceeds_limit(
+    transaction: Transaction, actor: Actor, account_id: str, amount: Decimal
+) -> bool:
+    """`exceeds_limit` for a payment on a later day, whose other payments are unknown."""
+    if not actor.is_corporate:
+        return False
+    signers = load_signers(transaction, account_id)
+    identities = map(signers.get_signer, signers.get_signer(actor.user_id).identity_ids)
+    return signers.get_required_approval_count(amount) > 1 or any(
+        not signer.can_pay_amount(amount)
+        or (signer.daily_limit is not None and amount > signer.daily_limit)
+        for signer in identities
+    )
+
+
 def can_pay_alone(
     transaction: Transaction, signers: AccountSigners, user_ids: Iterable[str], amount: Decimal
 ) -> bool:
