@@ -18,6 +18,7 @@ from kervan.common.money import Currency
 from kervan.ledger.models import Account
 from kervan.payment_controls.models import ApprovalRequest
 from tests.faults.client import RefusedError
+from tests.faults.company_operations import race_trade_approval
 from tests.faults.fake_core import REJECTED_IBAN, RETURNED_IBAN
 from tests.faults.loans import repay_loan
 from tests.support.bank import OTHER_BANK_IBAN
@@ -163,6 +164,7 @@ OPERATION_WEIGHTS = {
     send_fast: 8,
     queue_and_cancel_eft: 3,
     race_approval: 3,
+    race_trade_approval: 2,
     trade_currency: 10,
     purchase_by_card: 39,
     receive_payment: 18,

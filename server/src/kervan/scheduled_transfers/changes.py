@@ -12,9 +12,10 @@ from kervan.common.errors import ForbiddenError
 from kervan.common.money import localize_money
 from kervan.common.text import LocalizedText
 from kervan.payment_controls.approval_requests import require_eligible_approvers
+from kervan.payment_controls.limits import always_exceeds_limit
 from kervan.scheduled_transfers.errors import ScheduleChangedError
 from kervan.scheduled_transfers.models import ScheduledTransfer, ScheduleStatus
-from kervan.scheduled_transfers.queries import describe_schedule, is_above_limit, lock_schedule
+from kervan.scheduled_transfers.queries import describe_schedule, lock_schedule
 from kervan.scheduled_transfers.schemas import (
     ScheduleChange,
     ScheduleChangeRequest,
@@ -117,8 +118,8 @@ def _plan_change(
             raise ScheduleChangedError("new_holder_iban is not where the address now leads")
         to_iban, to_name = change.new_holder_iban, schedule.new_holder_name
     amount = change.amount or schedule.amount
-    if is_above_limit(access, amount):
-        require_eligible_approvers(transaction, actor, schedule.from_account_id)
+    if always_exceeds_limit(transaction, actor, schedule.from_account_id, amount):
+        require_eligible_approvers(transaction, actor, schedule.from_account_id, amount)
     request = TransferPreviewRequest(
         from_account_id=schedule.from_account_id, to_iban=to_iban, amount=amount
     )

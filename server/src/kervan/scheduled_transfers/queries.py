@@ -1,7 +1,5 @@
 """Reads the schedules of the accounts that a user can see."""
 
-from decimal import Decimal
-
 from sqlalchemy import Select, bindparam, select
 
 from kervan.auth.actor import Actor
@@ -16,6 +14,7 @@ from kervan.common.database.paging import PageRequest, fetch_page
 from kervan.common.database.transaction import Transaction
 from kervan.common.errors import NotFoundError
 from kervan.common.schemas import Page
+from kervan.payment_controls.limits import always_exceeds_limit
 from kervan.scheduled_transfers.models import ScheduledRun, ScheduledTransfer, ScheduleStatus
 from kervan.scheduled_transfers.recurrence import list_upcoming_dates
 from kervan.scheduled_transfers.schemas import (
@@ -83,11 +82,6 @@ def may_manage_schedule(actor: Actor, access: AccountAccess, schedule: Scheduled
     return is_maker or access.can_approve
 
 
-def is_above_limit(access: AccountAccess, amount: Decimal) -> bool:
-    limits = (access.transaction_limit, access.daily_limit)
-    return any(limit is not None and amount > limit for limit in limits)
-
-
 def describe_schedule(
     transaction: Transaction, actor: Actor, access: AccountAccess, schedule: ScheduledTransfer
 ) -> ScheduleDetailResponse:
@@ -100,7 +94,8 @@ def describe_schedule(
         **dict(_summarize_schedule(transaction, schedule)),
         can_manage=is_active and may_manage_schedule(actor, access, schedule),
         can_change=is_active and is_maker and access.can_initiate,
-        will_need_approval=is_maker and is_above_limit(access, schedule.amount),
+        will_need_approval=is_maker
+        and always_exceeds_limit(transaction, actor, schedule.from_account_id, schedule.amount),
         waits_for_business_day=suggested_type is TransferType.EFT,
         upcoming_dates=list_upcoming_dates(schedule, UPCOMING_DATE_COUNT),
         runs=[ScheduledRunResponse.model_validate(run) for run in runs],
