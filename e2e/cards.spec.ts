@@ -10,7 +10,7 @@ test("a purchase shows in the limit, the spending and the installments", async (
   await app.expectText("₺4.100,00");
   await app.expectText(/^Alışveriş$/);
 
-  await app.pressButton("Taksitler");
+  await app.pressButton(/^Gelecek taksitler/);
 
   await app.expectText("Taksit 3/3");
 });

@@ -4,9 +4,10 @@ import type { ScreenProps } from "@/app/navigation/definitions";
 import { AmountHeadline } from "@/components/AmountHeadline";
 import { Card } from "@/components/Card";
 import { EmptyState } from "@/components/EmptyState";
+import { IconTile } from "@/components/IconTile";
 import { ListRow } from "@/components/ListRow";
 import { ListScreen } from "@/components/ListScreen";
-import { CATEGORY_ICONS } from "@/components/cards/categories";
+import { CATEGORY_TILES } from "@/components/cards/categories";
 import type { Schemas } from "@/lib/api/types";
 import { useApiQuery } from "@/lib/api/useApiQuery";
 import { useFormat } from "@/lib/i18n/useFormat";
@@ -52,7 +53,7 @@ export function CardInstallmentsScreen({ navigation, route }: ScreenProps<"CardI
       }
       renderItem={(installment) => (
         <ListRow
-          icon={CATEGORY_ICONS[installment.category]}
+          leading={<IconTile {...CATEGORY_TILES[installment.category]} />}
           title={installment.merchantName}
           subtitle={t("cards.installments.position", {
             index: installment.index,

@@ -18,12 +18,12 @@ import { getData } from "@/lib/api/client";
 import { getErrorField } from "@/lib/api/errors";
 import { useAction } from "@/lib/api/useAction";
 import { usePrimeQuery } from "@/lib/api/useApiQuery";
+import { getDefaultPayment } from "@/lib/cards/paymentChoices";
 import { useCards } from "@/lib/cards/useCards";
 import { getErrorMessage } from "@/lib/i18n/errorMessage";
 import { useFormat } from "@/lib/i18n/useFormat";
 import { useApi } from "@/lib/services";
 import { parseAmount } from "@/utils/amountInput";
-import { Decimal } from "@/utils/money";
 
 export function CardPaymentScreen({ navigation, route }: ScreenProps<"CardPayment">) {
   const { t } = useTranslation();
@@ -33,8 +33,9 @@ export function CardPaymentScreen({ navigation, route }: ScreenProps<"CardPaymen
   const { cardId } = route.params;
   const cards = useCards();
   const { accounts, account, setAccountId } = useLiraAccountSelection();
-  const dueDebt = cards.data?.find(({ id }) => id === cardId)?.dueDebt;
-  const defaultAmount = dueDebt && !new Decimal(dueDebt).isZero() ? formatNumber(dueDebt) : "";
+  const paidCard = cards.data?.find(({ id }) => id === cardId);
+  const defaultPayment = paidCard && getDefaultPayment(paidCard);
+  const defaultAmount = defaultPayment ? formatNumber(defaultPayment) : "";
   const form = useForm({ mode: "onTouched", defaultValues: { amount: defaultAmount } });
 
   const draftCreation = useAction(

@@ -3,22 +3,25 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { ScreenProps } from "@/app/navigation/definitions";
-import { ActionTiles } from "@/components/ActionTiles";
+import { Button } from "@/components/Button";
 import { Deferred } from "@/components/Deferred";
 import { EmptyState } from "@/components/EmptyState";
 import { IconButton } from "@/components/IconButton";
 import { LargeTitle } from "@/components/LargeTitle";
 import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
+import { Row } from "@/components/Stack";
+import { AmountDueCard } from "@/components/cards/AmountDueCard";
+import { CardActions } from "@/components/cards/CardActions";
 import { CardBalances } from "@/components/cards/CardBalances";
 import { CardCarousel, CardCarouselSkeleton } from "@/components/cards/CardCarousel";
+import { CardMenu } from "@/components/cards/CardMenu";
+import { CardNotices } from "@/components/cards/CardNotices";
+import { CardRequests } from "@/components/cards/CardRequests";
 import { RecentTransactions } from "@/components/cards/RecentTransactions";
 import { SpendingSummary } from "@/components/cards/SpendingSummary";
 import { useApiQuery } from "@/lib/api/useApiQuery";
-import type { BankCard } from "@/lib/cards/useCards";
 import { useControlledCards } from "@/lib/cards/useControlledCards";
-import { playSelectionHaptic } from "@/lib/haptics";
-import { useIsOffline } from "@/lib/network";
 import { useCapability } from "@/lib/policies/capabilities";
 
 const RECENT_TRANSACTION_COUNT = 5;
@@ -26,14 +29,27 @@ const RECENT_TRANSACTION_COUNT = 5;
 export function CardsTabScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const scanButton = useCapability("pay") && (
-    <IconButton
-      icon="qr-code-outline"
-      label={t("qr.scan.title")}
-      onPress={() => navigation.navigate("QrScan")}
-    />
+  const canPay = useCapability("pay");
+  const canManage = useCapability("manage_cards");
+  const buttons = (
+    <Row>
+      {canManage && (
+        <IconButton
+          icon="add"
+          label={t("cards.new.title")}
+          onPress={() => navigation.navigate("NewCard")}
+        />
+      )}
+      {canPay && (
+        <IconButton
+          icon="qr-code-outline"
+          label={t("qr.scan.title")}
+          onPress={() => navigation.navigate("QrScan")}
+        />
+      )}
+    </Row>
   );
-  return <CardsOverview header={<LargeTitle title={t("cards.title")} accessory={scanButton} />} />;
+  return <CardsOverview header={<LargeTitle title={t("cards.title")} accessory={buttons} />} />;
 }
 
 export function CardsScreen({ route }: ScreenProps<"Cards">) {
@@ -44,6 +60,7 @@ export function CardsScreen({ route }: ScreenProps<"Cards">) {
 function CardsOverview({ header, initialCardId }: { header?: ReactNode; initialCardId?: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const canManage = useCapability("manage_cards");
   const { cards, changeControls } = useControlledCards();
   const [cardId, setCardId] = useState(initialCardId);
   const card = cards.data?.find((item) => item.id === cardId) ?? cards.data?.[0];
@@ -53,14 +70,23 @@ function CardsOverview({ header, initialCardId }: { header?: ReactNode; initialC
     "/cards/{id}/transactions",
     path && { path, query: { limit: RECENT_TRANSACTION_COUNT } },
   );
+  const applications = useApiQuery(
+    "/card-applications",
+    canManage ? { query: { limit: 1 } } : null,
+  );
+  const orders = useApiQuery("/card-orders", canManage ? {} : null);
+  const newCard = { label: t("cards.new.title"), onPress: () => navigation.navigate("NewCard") };
 
   return (
-    <Screen header={header} queries={[cards, spending, transactions]}>
+    <Screen header={header} queries={[cards, spending, transactions, applications, orders]}>
+      <CardRequests latestApplication={applications.data?.items[0]} orders={orders.data?.items} />
       <QueryView query={cards} skeleton={<CardCarouselSkeleton />}>
         {(items) =>
           card ? (
             <>
               <CardCarousel cards={items} selectedCard={card} onSelect={setCardId} />
+              <CardNotices card={card} />
+              {card.billing && <AmountDueCard cardId={card.id} billing={card.billing} />}
               <CardActions
                 card={card}
                 onToggleFreeze={() => changeControls(card.id, { frozen: !card.frozen })}
@@ -75,62 +101,20 @@ function CardsOverview({ header, initialCardId }: { header?: ReactNode; initialC
                 <QueryView query={transactions}>
                   {(page) => <RecentTransactions cardId={card.id} items={page.items} />}
                 </QueryView>
+                {card.canManage && card.status !== "closed" && <CardMenu card={card} />}
+                {canManage && !header && <Button variant="secondary" icon="add" {...newCard} />}
               </Deferred>
             </>
           ) : (
             <EmptyState
               icon="card-outline"
               title={t("cards.empty.title")}
-              message={t("cards.empty.message")}
-              action={{ label: t("cards.empty.action"), onPress: () => navigation.navigate("Map") }}
+              message={canManage ? t("cards.empty.message") : undefined}
+              action={canManage ? newCard : undefined}
             />
           )
         }
       </QueryView>
     </Screen>
-  );
-}
-
-function CardActions({ card, onToggleFreeze }: { card: BankCard; onToggleFreeze: () => void }) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const isOffline = useIsOffline();
-  const params = { cardId: card.id };
-  return (
-    <ActionTiles
-      actions={[
-        card.canManage && {
-          icon: card.frozen ? "sunny-outline" : "snow-outline",
-          label: t(card.frozen ? "cards.actions.unfreeze" : "cards.actions.freeze"),
-          disabled: isOffline,
-          onPress: () => {
-            playSelectionHaptic();
-            onToggleFreeze();
-          },
-        },
-        card.canManage && {
-          icon: "keypad-outline",
-          label: t("cards.actions.pin"),
-          disabled: isOffline,
-          onPress: () => navigation.navigate("CardPin", params),
-        },
-        card.canManage && {
-          icon: "options-outline",
-          label: t("cards.actions.controls"),
-          onPress: () => navigation.navigate("CardControls", params),
-        },
-        card.kind === "credit"
-          ? {
-              icon: "calendar-outline",
-              label: t("cards.actions.installments"),
-              onPress: () => navigation.navigate("CardInstallments", params),
-            }
-          : {
-              icon: "list-outline",
-              label: t("cards.actions.transactions"),
-              onPress: () => navigation.navigate("CardTransactions", params),
-            },
-      ]}
-    />
   );
 }

@@ -66,7 +66,7 @@ test("a user who cannot manage the card gets no controls", async () => {
 
   await renderApp({ api, screen: buildDestination("Cards") });
 
-  await screen.findByRole("button", { name: "Taksitler" });
+  await screen.findByRole("button", { name: "Ekstreler" });
   expect(screen.queryByRole("button", { name: /Dondur|Şifre|Tercihler/ })).toBeNull();
 });
 

@@ -11,6 +11,22 @@ export type CardsRoutes = {
   CardPayment: { cardId: string };
   CardPaymentReview: { draftId: string };
   CardPaymentReceipt: { paymentId: string };
+  CardStatements: { cardId: string };
+  CardStatement: { statementId: string };
+  CardBilling: { cardId: string };
+  CardPoints: { cardId: string };
+  CardCreditBalance: { cardId: string };
+  NewCard: undefined;
+  CardApplication: undefined;
+  CardLimitIncrease: { cardId: string };
+  DebitCardOrder: undefined;
+  NewVirtualCard: undefined;
+  VirtualCardSettings: { cardId: string };
+  CardNumber: { cardId: string };
+  CardActivation: { cardId: string };
+  CardLimit: { cardId: string };
+  CardLoss: { cardId: string };
+  CardDispute: { transactionId: string };
 };
 
 export const cardsScreens: ScreenDefinition[] = [
@@ -71,5 +87,102 @@ export const cardsScreens: ScreenDefinition[] = [
     access: "signedIn",
     title: "cards.payment.receiptTitle",
     getComponent: () => require("./CardPaymentReceiptScreen").CardPaymentReceiptScreen,
+  },
+  {
+    name: "CardStatements",
+    access: "signedIn",
+    title: "cards.statements.title",
+    hasLargeTitle: true,
+    getComponent: () => require("./CardStatementsScreen").CardStatementsScreen,
+  },
+  {
+    name: "CardStatement",
+    access: "signedIn",
+    title: "cards.statements.detailTitle",
+    getComponent: () => require("./CardStatementScreen").CardStatementScreen,
+  },
+  {
+    name: "CardBilling",
+    access: "signedIn",
+    title: "cards.billing.title",
+    getComponent: () => require("./CardBillingScreen").CardBillingScreen,
+  },
+  {
+    name: "CardPoints",
+    access: "signedIn",
+    title: "cards.points.title",
+    getComponent: () => require("./CardPointsScreen").CardPointsScreen,
+  },
+  {
+    name: "CardCreditBalance",
+    access: "signedIn",
+    title: "cards.creditBalance.title",
+    getComponent: () => require("./CardCreditBalanceScreen").CardCreditBalanceScreen,
+  },
+  {
+    name: "NewCard",
+    access: "signedIn",
+    title: "cards.new.title",
+    getComponent: () => require("./NewCardScreen").NewCardScreen,
+  },
+  {
+    name: "CardApplication",
+    access: "signedIn",
+    title: "cards.application.title",
+    getComponent: () => require("./CardApplicationScreen").CardApplicationScreen,
+  },
+  {
+    name: "CardLimitIncrease",
+    access: "signedIn",
+    title: "cards.application.increaseTitle",
+    getComponent: () => require("./CardApplicationScreen").CardApplicationScreen,
+  },
+  {
+    name: "DebitCardOrder",
+    access: "signedIn",
+    title: "cards.order.title",
+    getComponent: () => require("./DebitCardOrderScreen").DebitCardOrderScreen,
+  },
+  {
+    name: "NewVirtualCard",
+    access: "signedIn",
+    title: "cards.virtual.createTitle",
+    getComponent: () => require("./NewVirtualCardScreen").NewVirtualCardScreen,
+  },
+  {
+    name: "VirtualCardSettings",
+    access: "signedIn",
+    title: "cards.virtual.editTitle",
+    getComponent: () => require("./VirtualCardSettingsScreen").VirtualCardSettingsScreen,
+  },
+  {
+    name: "CardNumber",
+    access: "signedIn",
+    title: "cards.number.title",
+    getComponent: () => require("./CardNumberScreen").CardNumberScreen,
+  },
+  {
+    name: "CardActivation",
+    access: "signedIn",
+    title: "cards.activation.title",
+    getComponent: () => require("./CardActivationScreen").CardActivationScreen,
+  },
+  {
+    name: "CardLimit",
+    access: "signedIn",
+    title: "cards.limitChange.title",
+    getComponent: () => require("./CardLimitScreen").CardLimitScreen,
+  },
+  {
+    name: "CardLoss",
+    access: "signedIn",
+    title: "cards.loss.title",
+    getComponent: () => require("./CardLossScreen").CardLossScreen,
+  },
+  {
+    name: "CardDispute",
+    access: "signedIn",
+    title: "cards.dispute.title",
+    getComponent: () => require("./CardDisputeScreen").CardDisputeScreen,
   },
 ];

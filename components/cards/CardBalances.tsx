@@ -4,7 +4,9 @@ import { StyleSheet } from "react-native";
 
 import { ListCard } from "@/components/Card";
 import { Icon } from "@/components/Icon";
+import { ListRow } from "@/components/ListRow";
 import { MoneyButton } from "@/components/MoneyButton";
+import { ProgressBar } from "@/components/ProgressBar";
 import { Row, Stack } from "@/components/Stack";
 import { SummaryLine } from "@/components/SummaryLine";
 import { Text } from "@/components/Text";
@@ -25,7 +27,8 @@ export function CardBalances({ card }: { card: BankCard }) {
   const canPay = useCapability("pay");
   const navigation = useNavigation();
   const isCompact = useCompactLayout();
-  const { limit, debt, dueDebt } = card;
+  const { limit, debt, dueDebt, virtual } = card;
+  const creditBalance = card.billing?.creditBalance ?? "0";
   const available = formatBalance(card.available, "TRY");
   const isStacked = isCompact || available.length > MAX_INLINE_AMOUNT_LENGTH;
   const params = { cardId: card.id };
@@ -33,12 +36,15 @@ export function CardBalances({ card }: { card: BankCard }) {
   return (
     <ListCard>
       <Row spread style={styles.row}>
-        <Figure label={t(`cards.available.${card.kind}`)} value={available} />
-        {card.kind === "credit" && (
+        <Figure
+          label={t(virtual ? "cards.virtual.available" : `cards.available.${card.kind}`)}
+          value={available}
+        />
+        {card.billing && (
           <Figure
             align={isStacked ? undefined : "right"}
             label={t("cards.rewardPoints")}
-            value={formatNumber(new Decimal(card.rewardPoints).floor().toFixed(), 0)}
+            value={formatNumber(card.rewardPoints)}
           />
         )}
       </Row>
@@ -62,6 +68,19 @@ export function CardBalances({ card }: { card: BankCard }) {
           )}
         </Row>
       )}
+      {!new Decimal(creditBalance).isZero() && (
+        <ListRow
+          title={t("cards.creditBalance.title")}
+          subtitle={card.canManage ? t("cards.creditBalance.hint") : undefined}
+          value={formatBalance(creditBalance, "TRY")}
+          valueColor="positive"
+          trailing={card.canManage && <Icon name="chevron-forward" size={14} color="textMuted" />}
+          onPress={
+            card.canManage ? () => navigation.navigate("CardCreditBalance", params) : undefined
+          }
+        />
+      )}
+      {virtual && <MonthlyUsage {...virtual} />}
       {upcomingDebt.greaterThan(0) && (
         <Touchable
           style={styles.row}
@@ -79,6 +98,23 @@ export function CardBalances({ card }: { card: BankCard }) {
         </Touchable>
       )}
     </ListCard>
+  );
+}
+
+function MonthlyUsage({ monthlySpending, monthlyLimit }: NonNullable<BankCard["virtual"]>) {
+  const { t } = useTranslation();
+  const { formatBalance } = useFormat();
+  const label = t("cards.virtual.usage", {
+    spent: formatBalance(monthlySpending, "TRY"),
+    limit: formatBalance(monthlyLimit, "TRY"),
+  });
+  return (
+    <Stack gap="sm" style={styles.row}>
+      <Text variant="caption" color="textMuted" tabular>
+        {label}
+      </Text>
+      <ProgressBar label={label} ratio={Decimal.div(monthlySpending, monthlyLimit).toNumber()} />
+    </Stack>
   );
 }
 

@@ -4,7 +4,7 @@ import { Pressable, ScrollView, useWindowDimensions, View } from "react-native";
 
 import { Skeleton, SkeletonList } from "@/components/Skeleton";
 import { Row, Stack } from "@/components/Stack";
-import { getCardName } from "@/lib/cards/names";
+import { getCardName, getCardStateLabel } from "@/lib/cards/names";
 import type { BankCard } from "@/lib/cards/useCards";
 import { playSelectionHaptic } from "@/lib/haptics";
 import { createStyles } from "@/styles/theme";
@@ -66,7 +66,9 @@ export function CardCarousel({ cards, selectedCard, onSelect }: CardCarouselProp
             key={card.id}
             role="tab"
             aria-selected={card === selectedCard}
-            aria-label={getCardName(card, t) + (card.frozen ? `, ${t("cards.frozen")}` : "")}
+            aria-label={[getCardName(card, t), getCardStateLabel(card, t)]
+              .filter(Boolean)
+              .join(", ")}
             onPress={() => scrollToCard(card, true)}
             style={{ width: cardWidth }}
           >

@@ -6,6 +6,7 @@ import { BrandMark, BrandPattern } from "@/components/Brand";
 import { Icon } from "@/components/Icon";
 import { Row, Stack } from "@/components/Stack";
 import { Text, type TextProps } from "@/components/Text";
+import { formatExpiry, getCardStateLabel } from "@/lib/cards/names";
 import type { BankCard } from "@/lib/cards/useCards";
 import { useCompactLayout } from "@/lib/useCompactLayout";
 import { createStyles, themes } from "@/styles/theme";
@@ -19,16 +20,25 @@ const { light, dark } = themes;
 const GRADIENTS = {
   credit: [light.colors.brandLight, light.colors.brand],
   debit: [dark.colors.raised, dark.colors.surface],
+  virtual: [light.colors.indigo, light.colors.brand],
   frozen: [light.colors.info, light.colors.textMuted],
+  unusable: [light.colors.textMuted, dark.colors.raised],
 } as const;
 const TOP_LEFT = { x: 0, y: 0 };
 const BOTTOM_RIGHT = { x: 1, y: 1 };
+
+function getFaceName(card: BankCard): keyof typeof GRADIENTS {
+  if (card.status !== "active" || card.restriction === "card_expired") return "unusable";
+  if (card.frozen) return "frozen";
+  return card.virtual ? "virtual" : card.kind;
+}
 
 export function CardFace({ card }: { card: BankCard }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const isCompact = useCompactLayout();
-  const [startColor, endColor] = GRADIENTS[card.frozen ? "frozen" : card.kind];
+  const [startColor, endColor] = GRADIENTS[getFaceName(card)];
+  const stateLabel = getCardStateLabel(card, t);
   return (
     <LinearGradient
       colors={[startColor, endColor]}
@@ -50,12 +60,18 @@ export function CardFace({ card }: { card: BankCard }) {
           <Stack fill>
             {!isCompact && <FaceText variant="section">{t("common.appName")}</FaceText>}
           </Stack>
-          <FaceText variant="caption">{t(`cards.kinds.${card.kind}`)}</FaceText>
+          <FaceText variant="caption">
+            {t(card.virtual ? "cards.virtual.kind" : `cards.kinds.${card.kind}`)}
+          </FaceText>
         </Row>
-        {card.frozen && (
-          <Row style={styles.frozenBadge}>
-            <Icon name="snow" size={18} color="onBrand" />
-            <FaceText variant="label">{t("cards.frozen")}</FaceText>
+        {stateLabel && (
+          <Row style={styles.stateBadge}>
+            <Icon
+              name={getFaceName(card) === "frozen" ? "snow" : "lock-closed"}
+              size={18}
+              color="onBrand"
+            />
+            <FaceText variant="label">{stateLabel}</FaceText>
           </Row>
         )}
         <Stack gap="xs">
@@ -68,10 +84,10 @@ export function CardFace({ card }: { card: BankCard }) {
               numberOfLines={isCompact ? undefined : 2}
               style={styles.spacedText}
             >
-              {convertToUpperCase(card.holderName, "tr")}
+              {convertToUpperCase(card.virtual?.name ?? card.holderName, "tr")}
             </FaceText>
             <FaceText variant="caption" tabular style={styles.expiry}>
-              {`${String(card.expiryMonth).padStart(2, "0")}/${String(card.expiryYear).slice(-2)}`}
+              {formatExpiry(card)}
             </FaceText>
           </Row>
         </Stack>
@@ -98,7 +114,7 @@ const useStyles = createStyles((colors) => ({
   text: { flexShrink: 1 },
   expiry: { flexShrink: 0 },
   spacedText: { letterSpacing: 1.2 },
-  frozenBadge: {
+  stateBadge: {
     alignSelf: "flex-start",
     paddingHorizontal: space.md,
     paddingVertical: 6,

@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import type { Option } from "@/components/OptionSheet";
 import { PickerCard } from "@/components/PickerCard";
-import { getCardName } from "@/lib/cards/names";
+import { getCardName, getCardStateLabel } from "@/lib/cards/names";
 import type { BankCard } from "@/lib/cards/useCards";
 import { useFormat } from "@/lib/i18n/useFormat";
 
@@ -19,9 +19,9 @@ export function CardPicker({ label, cards, cardId, onChange }: CardPickerProps) 
   const options = cards.map((card): Option<string> => ({
     value: card.id,
     title: getCardName(card, t),
-    subtitle: card.frozen
-      ? t("cards.frozen")
-      : t("common.available", { amount: formatBalance(card.available, "TRY") }),
+    subtitle:
+      getCardStateLabel(card, t) ??
+      t("common.available", { amount: formatBalance(card.available, "TRY") }),
     icon: card.frozen ? "snow-outline" : "card-outline",
   }));
   return (

@@ -1,19 +1,20 @@
 import type { TFunction } from "i18next";
 import { useTranslation } from "react-i18next";
 
+import { IconTile } from "@/components/IconTile";
 import { ListRow } from "@/components/ListRow";
+import { formatOriginalAmount, getTransactionTitle } from "@/lib/cards/names";
 import { useFormat } from "@/lib/i18n/useFormat";
 
-import { CATEGORY_ICONS } from "./categories";
 import {
   APPEARANCES,
   type CardTransaction,
   getSignedAmount,
-  getTitle,
+  getTile,
 } from "./transactionAppearance";
 
 function getSummary(item: CardTransaction, t: TFunction): string | false {
-  if (item.kind === "debt_payment") return false;
+  if (!item.merchantName) return false;
   if (item.kind !== "purchase") return t(`cards.transactions.kinds.${item.kind}`);
   return item.installmentCount > 1
     ? t("cards.installments.count", { installmentCount: item.installmentCount })
@@ -24,23 +25,23 @@ interface CardTransactionRowProps {
   item: CardTransaction;
   /** `time` is for a list that is grouped by day. */
   dateStyle: "time" | "dayMonth";
-  onPress: () => void;
+  onPress?: () => void;
 }
 
 export function CardTransactionRow({ item, dateStyle, onPress }: CardTransactionRowProps) {
   const { t } = useTranslation();
-  const { formatBalance, formatDate } = useFormat();
-  const { icon, color } = APPEARANCES[item.kind];
+  const { language, formatBalance, formatDate } = useFormat();
   const { amount, signed } = getSignedAmount(item);
   return (
     <ListRow
-      icon={icon ?? CATEGORY_ICONS[item.category ?? "other"]}
-      title={getTitle(item, t)}
+      leading={<IconTile {...getTile(item)} />}
+      title={getTransactionTitle(item, t)}
       subtitle={[getSummary(item, t), formatDate(item.createdAt, dateStyle)]
         .filter(Boolean)
         .join(" · ")}
       value={formatBalance(amount, "TRY", { signed })}
-      valueColor={color}
+      valueColor={APPEARANCES[item.kind].color}
+      valueCaption={formatOriginalAmount(item, language)}
       onPress={onPress}
     />
   );

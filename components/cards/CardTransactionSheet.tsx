@@ -4,17 +4,15 @@ import { useTranslation } from "react-i18next";
 
 import { Banner } from "@/components/Banner";
 import { BottomSheet } from "@/components/BottomSheet";
+import { Button } from "@/components/Button";
 import { DetailList } from "@/components/DetailList";
 import { LargeAmount } from "@/components/LargeAmount";
+import { useAfterDismissal } from "@/components/useAfterDismissal";
+import { formatOriginalAmount, getTransactionTitle } from "@/lib/cards/names";
 import { useFormat } from "@/lib/i18n/useFormat";
 import { Decimal } from "@/utils/money";
 
-import {
-  APPEARANCES,
-  type CardTransaction,
-  getSignedAmount,
-  getTitle,
-} from "./transactionAppearance";
+import { APPEARANCES, type CardTransaction, getSignedAmount } from "./transactionAppearance";
 
 /** The declines that the holder can prevent in the card's controls. */
 const CONTROLLED_REASONS: CardTransaction["declineReason"][] = [
@@ -34,25 +32,34 @@ interface CardTransactionSheetProps {
 /** Opens when it is mounted. */
 export function CardTransactionSheet({ cardId, item, onDismissed }: CardTransactionSheetProps) {
   const { t } = useTranslation();
-  const { formatDate, formatMoney, formatNumber } = useFormat();
+  const { language, formatDate, formatMoney, formatNumber } = useFormat();
   const navigation = useNavigation();
-  const [state, setState] = useState<"open" | "closed" | "openingControls">("open");
+  const [isOpen, setIsOpen] = useState(true);
+  const { deferCallback, runDeferred } = useAfterDismissal();
+  const { disputeCaseId: caseId, disputeStatus, holdExpiresAt } = item;
   const isRefund = item.kind === "refund";
-  const controlsAction = {
-    label: t("cards.controls.title"),
-    onPress: () => setState("openingControls"),
-  };
+  const controlsAction = buildAction(t("cards.controls.title"), () =>
+    navigation.navigate("CardControls", { cardId }),
+  );
+
+  function buildAction(label: string, navigate: () => void) {
+    function closeAndNavigate() {
+      deferCallback(navigate);
+      setIsOpen(false);
+    }
+    return { label, onPress: closeAndNavigate };
+  }
 
   function handleDismissal() {
     onDismissed();
-    if (state === "openingControls") navigation.navigate("CardControls", { cardId });
+    runDeferred();
   }
 
   return (
     <BottomSheet
-      title={getTitle(item, t)}
-      isOpen={state === "open"}
-      onClose={() => setState("closed")}
+      title={getTransactionTitle(item, t)}
+      isOpen={isOpen}
+      onClose={() => setIsOpen(false)}
       onDismissed={handleDismissal}
     >
       <LargeAmount currency="TRY" color={APPEARANCES[item.kind].color} {...getSignedAmount(item)} />
@@ -63,6 +70,34 @@ export function CardTransactionSheet({ cardId, item, onDismissed }: CardTransact
           action={CONTROLLED_REASONS.includes(item.declineReason) ? controlsAction : undefined}
         />
       )}
+      {holdExpiresAt && (
+        <Banner
+          icon="time-outline"
+          message={t("cards.transactions.pendingNote", {
+            date: formatDate(holdExpiresAt, "longDate"),
+          })}
+        />
+      )}
+      {!new Decimal(item.uncollectedAmount).isZero() && (
+        <Banner
+          tone="warning"
+          message={t("cards.transactions.uncollectedNote", {
+            amount: formatMoney(item.uncollectedAmount, "TRY"),
+          })}
+        />
+      )}
+      {disputeStatus && (
+        <Banner
+          message={t(`cards.dispute.statuses.${disputeStatus}`)}
+          action={
+            caseId
+              ? buildAction(t("cards.dispute.view"), () =>
+                  navigation.navigate("SupportCase", { caseId }),
+                )
+              : undefined
+          }
+        />
+      )}
       <DetailList
         details={[
           {
@@ -70,6 +105,17 @@ export function CardTransactionSheet({ cardId, item, onDismissed }: CardTransact
             value: t(`cards.transactions.kinds.${item.kind}`),
           },
           { label: t("common.date"), value: formatDate(item.createdAt, "dateTime") },
+          {
+            label: t("cards.statements.originalAmount"),
+            value: formatOriginalAmount(item, language),
+          },
+          {
+            label: t("cards.transactions.authorizedAmount"),
+            value:
+              item.authorizedAmount &&
+              item.authorizedAmount !== item.amount &&
+              formatMoney(item.authorizedAmount, "TRY"),
+          },
           {
             label: t("cards.transactions.category"),
             value: item.category && t(`cards.categories.${item.category}`),
@@ -95,6 +141,14 @@ export function CardTransactionSheet({ cardId, item, onDismissed }: CardTransact
           },
         ]}
       />
+      {item.canDispute && (
+        <Button
+          variant="secondary"
+          {...buildAction(t("cards.dispute.action"), () =>
+            navigation.navigate("CardDispute", { transactionId: item.id }),
+          )}
+        />
+      )}
     </BottomSheet>
   );
 }

@@ -5,10 +5,10 @@ import { ListCard } from "@/components/Card";
 import { Icon } from "@/components/Icon";
 import { ListRow } from "@/components/ListRow";
 import { getCardName } from "@/lib/cards/names";
+import { listPaymentChoices } from "@/lib/cards/paymentChoices";
 import type { BankCard } from "@/lib/cards/useCards";
 import { useFormat } from "@/lib/i18n/useFormat";
 import { parseAmount } from "@/utils/amountInput";
-import { Decimal } from "@/utils/money";
 
 interface DebtChoicesProps {
   card: BankCard;
@@ -19,17 +19,15 @@ interface DebtChoicesProps {
 export function DebtChoices({ card, form }: DebtChoicesProps) {
   const { t } = useTranslation();
   const { language, formatMoney, formatNumber } = useFormat();
-  // Without upcoming installments the two figures are the same.
-  const names = card.dueDebt === card.debt ? (["debt"] as const) : (["dueDebt", "debt"] as const);
+  const choices = listPaymentChoices(card);
   const selectedName = useWatch({
     control: form.control,
     compute: ({ amount }) =>
-      names.find((name) => card[name] === parseAmount(amount, language)) ?? null,
+      choices.find((choice) => choice.amount === parseAmount(amount, language))?.name ?? null,
   });
   return (
     <ListCard title={getCardName(card, t)}>
-      {names.map((name) => {
-        const debt = card[name] ?? "0";
+      {choices.map(({ name, amount }) => {
         const isSelected = name === selectedName;
         return (
           <ListRow
@@ -45,9 +43,8 @@ export function DebtChoices({ card, form }: DebtChoicesProps) {
             }
             title={t(`cards.payment.${name}.title`)}
             subtitle={t(`cards.payment.${name}.hint`)}
-            value={formatMoney(debt, "TRY")}
-            disabled={new Decimal(debt).isZero()}
-            onPress={() => form.setValue("amount", formatNumber(debt), { shouldValidate: true })}
+            value={formatMoney(amount, "TRY")}
+            onPress={() => form.setValue("amount", formatNumber(amount), { shouldValidate: true })}
           />
         );
       })}

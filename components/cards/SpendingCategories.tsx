@@ -2,26 +2,18 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { IconTile } from "@/components/IconTile";
 import { ListRow } from "@/components/ListRow";
-import { Row } from "@/components/Stack";
-import { Text } from "@/components/Text";
 import type { Schemas } from "@/lib/api/types";
 import { useFormat } from "@/lib/i18n/useFormat";
-import { type ColorName, createStyles, useTheme } from "@/styles/theme";
+import { createStyles, useTheme } from "@/styles/theme";
 import { radius } from "@/styles/tokens";
 import { Decimal } from "@/utils/money";
 
-import { CATEGORY_ICONS } from "./categories";
+import { CATEGORY_TILES } from "./categories";
 
 export type MonthlySpending = Schemas["MonthlySpendingResponse"];
 type CategorySpending = Schemas["CategorySpendingResponse"];
-
-/** By rank, largest category first. The smaller ones share the colour of the track. */
-const RANK_COLORS: ColorName[] = ["primary", "brandAccent", "info", "negative", "textMuted"];
-
-function getRankColor(rank: number): ColorName {
-  return RANK_COLORS[rank] ?? "border";
-}
 
 function getShare(item: CategorySpending, spending: MonthlySpending) {
   return new Decimal(item.amount).dividedBy(spending.total);
@@ -33,12 +25,12 @@ export function CategoryBar({ spending }: { spending: MonthlySpending }) {
   const { colors } = useTheme();
   return (
     <View aria-hidden style={[styles.bar, spending.categories.length === 0 && styles.emptyBar]}>
-      {spending.categories.map((item, rank) => (
+      {spending.categories.map((item) => (
         <View
           key={item.category}
           style={{
             flex: getShare(item, spending).times(100).toNumber(),
-            backgroundColor: colors[getRankColor(rank)],
+            backgroundColor: colors[CATEGORY_TILES[item.category].tone],
           }}
         />
       ))}
@@ -56,27 +48,18 @@ interface CategoryRowProps {
 export function CategoryRow({ cardId, spending, item }: CategoryRowProps) {
   const { t } = useTranslation();
   const { formatBalance, formatPercent } = useFormat();
-  const styles = useStyles();
   const navigation = useNavigation();
-  const color = useTheme().colors[getRankColor(spending.categories.indexOf(item))];
   const filter = { cardId, month: spending.month, category: item.category };
   return (
     <ListRow
-      icon={CATEGORY_ICONS[item.category]}
+      leading={<IconTile {...CATEGORY_TILES[item.category]} />}
       title={t(`cards.categories.${item.category}`)}
       subtitle={t(
         item.transactionCount === 1 ? "cards.spending.onePurchase" : "cards.spending.purchases",
         { purchaseCount: item.transactionCount },
       )}
       value={formatBalance(item.amount, "TRY")}
-      valueCaption={
-        <Row gap="xs">
-          <View style={[styles.dot, { backgroundColor: color }]} />
-          <Text variant="caption" color="textMuted" tabular>
-            {formatPercent(getShare(item, spending).toFixed(), 0)}
-          </Text>
-        </Row>
-      }
+      valueCaption={formatPercent(getShare(item, spending).toFixed(), 0)}
       onPress={() => navigation.navigate("CardTransactions", filter)}
     />
   );
@@ -85,5 +68,4 @@ export function CategoryRow({ cardId, spending, item }: CategoryRowProps) {
 const useStyles = createStyles((colors) => ({
   bar: { height: 10, flexDirection: "row", gap: 2, borderRadius: radius.round, overflow: "hidden" },
   emptyBar: { backgroundColor: colors.fill },
-  dot: { width: 8, height: 8, borderRadius: radius.round },
 }));

@@ -1,22 +1,59 @@
-import type { TFunction } from "i18next";
-
 import type { IconName } from "@/components/Icon";
 import type { Schemas } from "@/lib/api/types";
-import type { ColorName } from "@/styles/theme";
+import type { ColorName, Tone } from "@/styles/theme";
+
+import { CATEGORY_TILES } from "./categories";
 
 export type CardTransaction = Schemas["CardTransactionResponse"];
 
-export const APPEARANCES: Record<CardTransaction["kind"], { icon?: IconName; color: ColorName }> = {
-  purchase: { color: "text" },
-  declined: { icon: "close-circle-outline", color: "textMuted" },
-  refund: { icon: "arrow-undo-outline", color: "positive" },
-  debt_payment: { icon: "checkmark-done-outline", color: "positive" },
+interface Appearance {
+  /** Without it, the transaction has its category's tile. */
+  tile?: { icon: IconName; tone: Tone };
+  color: ColorName;
+  direction?: "debit" | "credit";
+}
+
+export const APPEARANCES: Record<CardTransaction["kind"], Appearance> = {
+  purchase: { color: "text", direction: "debit" },
+  pending: {
+    tile: { icon: "time-outline", tone: "warning" },
+    color: "textMuted",
+    direction: "debit",
+  },
+  released: { tile: { icon: "lock-open-outline", tone: "textMuted" }, color: "textMuted" },
+  declined: { tile: { icon: "close-circle-outline", tone: "textMuted" }, color: "textMuted" },
+  cash_withdrawal: {
+    tile: { icon: "cash-outline", tone: "olive" },
+    color: "text",
+    direction: "debit",
+  },
+  balance_transfer: {
+    tile: { icon: "wallet-outline", tone: "info" },
+    color: "text",
+    direction: "debit",
+  },
+  refund: {
+    tile: { icon: "arrow-undo-outline", tone: "positive" },
+    color: "positive",
+    direction: "credit",
+  },
+  debt_payment: {
+    tile: { icon: "checkmark-done-outline", tone: "positive" },
+    color: "positive",
+    direction: "credit",
+  },
+  point_redemption: {
+    tile: { icon: "star-outline", tone: "warning" },
+    color: "positive",
+    direction: "credit",
+  },
 };
 
-export function getTitle(item: CardTransaction, t: TFunction): string {
-  return item.merchantName || t(`cards.transactions.kinds.${item.kind}`);
+export function getTile({ kind, category }: Pick<CardTransaction, "kind" | "category">) {
+  return APPEARANCES[kind].tile ?? CATEGORY_TILES[category ?? "other"];
 }
 
 export function getSignedAmount({ kind, amount }: CardTransaction) {
-  return { amount: kind === "purchase" ? `-${amount}` : amount, signed: kind !== "declined" };
+  const { direction } = APPEARANCES[kind];
+  return { amount: direction === "debit" ? `-${amount}` : amount, signed: direction !== undefined };
 }

@@ -1,4 +1,10 @@
-import { issueCreditCard, LONG_NAME, makePurchase, openCardsTab } from "../support/cards";
+import {
+  getFirstCard,
+  issueCreditCard,
+  LONG_NAME,
+  makePurchase,
+  openCardsTab,
+} from "../support/cards";
 import { test } from "../support/gallery";
 import { callApi, createCompany, createCustomer } from "../support/server";
 
@@ -20,10 +26,6 @@ async function createCardHolder() {
   const cardToken = await issueCreditCard(customer, "85000");
   for (const purchase of PURCHASES) await makePurchase(cardToken, ...purchase);
   return customer;
-}
-
-async function getFirstCardId(token: string): Promise<string> {
-  return (await callApi("GET", "/cards", undefined, token)).items[0].id;
 }
 
 test("my cards", async ({ app, page, capture }) => {
@@ -58,7 +60,7 @@ test("my cards", async ({ app, page, capture }) => {
 
 test("a card's history", async ({ app, capture }) => {
   const token = await app.signIn(await createCardHolder());
-  const cardId = await getFirstCardId(token);
+  const cardId = (await getFirstCard(token)).id;
   const path = `/cards/${cardId}/spending`;
   // Earlier months would need the server's clock, which the other tests share.
   const spending = await callApi("GET", path, undefined, token);
@@ -84,7 +86,7 @@ test("a card's history", async ({ app, capture }) => {
 test("an unused card", async ({ app, capture }) => {
   const customer = await createCustomer();
   await issueCreditCard(customer);
-  const cardId = await getFirstCardId(await app.signIn(customer));
+  const cardId = (await getFirstCard(await app.signIn(customer))).id;
   await app.navigate("CardSpending", { cardId });
   await app.expectText("Seçilen ayda harcama yok");
   await capture("CardSpending", "empty");
@@ -119,7 +121,7 @@ test("an unused card", async ({ app, capture }) => {
 });
 
 test("paying card debt", async ({ app, page, capture }) => {
-  const cardId = await getFirstCardId(await app.signIn(await createCardHolder()));
+  const cardId = (await getFirstCard(await app.signIn(await createCardHolder()))).id;
   await app.navigate("CardPayment", { cardId });
   await app.fillFields({ Tutar: "40.000" });
   await app.pressButton("Devam");

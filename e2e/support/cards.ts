@@ -1,4 +1,4 @@
-import type { AppDriver } from "./app";
+import { type AppDriver, expect } from "./app";
 import { callApi, type Customer } from "./server";
 import { submitSimulatorForm } from "./simulator";
 
@@ -27,4 +27,34 @@ export function makePurchase(
 
 export async function openCardsTab(app: AppDriver): Promise<void> {
   await app.navigate("Tabs", { screen: "CardsTab" });
+}
+
+/** Gives the customer a card with a statement of 10,000 TRY, cut `statementAgeDays` ago. */
+export async function issueBilledCard(
+  { customerNo }: Customer,
+  statementAgeDays = 3,
+): Promise<string> {
+  const body = { customerNo, statementAgeDays, address: "Moda Caddesi 12/4, Kadıköy, İstanbul" };
+  return (await callApi("POST", "/dev/credit-cards", body)).cardToken;
+}
+
+export function sendCardMessage(
+  message: string,
+  cardToken: string,
+  amount: string,
+  reference: string,
+) {
+  const fields = { card_token: cardToken, merchant: "hotel", amount, message, reference };
+  return submitSimulatorForm("cards/purchase", fields);
+}
+
+export async function getFirstCard(token: string) {
+  return (await callApi("GET", "/cards", undefined, token)).items[0];
+}
+
+/** Waits for the worker to ship the first card's replacement, and returns the digits on it. */
+export async function waitForShippedDigits(token: string): Promise<string> {
+  await expect.poll(async () => (await getFirstCard(token)).order?.status).toBe("shipped");
+  const { order } = await getFirstCard(token);
+  return (await callApi("GET", `/dev/issued-cards/${order.id}`)).lastSixDigits;
 }

@@ -1,7 +1,44 @@
 import type { TFunction } from "i18next";
 
+import type { Schemas } from "@/lib/api/types";
+import { Decimal, formatNumber } from "@/utils/money";
+import type { Language } from "@/utils/text";
+
 import type { BankCard } from "./useCards";
 
+type Line = Schemas["CardStatementLineResponse"];
+
 export function getCardName(card: BankCard, t: TFunction): string {
-  return `${t(`cards.kinds.${card.kind}`)} ····\u00a0${card.lastFourDigits}`;
+  return `${card.virtual?.name ?? t(`cards.kinds.${card.kind}`)} ····\u00a0${card.lastFourDigits}`;
+}
+
+/** Names the state in which the card itself cannot pay, if it is in one. */
+export function getCardStateLabel(card: BankCard, t: TFunction): string | undefined {
+  if (card.status !== "active") return t(`cards.statuses.${card.status}`);
+  if (card.restriction === "card_expired") return t("cards.statuses.expired");
+  return card.frozen ? t("cards.frozen") : undefined;
+}
+
+export function formatExpiry(card: BankCard): string {
+  return `${String(card.expiryMonth).padStart(2, "0")}/${String(card.expiryYear).slice(-2)}`;
+}
+
+export function getTransactionTitle(item: Pick<Line, "kind" | "merchantName">, t: TFunction) {
+  return item.merchantName || t(`cards.transactions.kinds.${item.kind}`);
+}
+
+export function getInstallmentLabel(line: Line, t: TFunction): string | undefined {
+  if (line.installmentIndex === null) return undefined;
+  const { installmentIndex: index, installmentCount } = line;
+  return t("cards.installments.position", { index, installmentCount });
+}
+
+/** A foreign merchant's own amount, which has three decimal places in a few currencies. */
+export function formatOriginalAmount(
+  { originalAmount, originalCurrency }: Pick<Line, "originalAmount" | "originalCurrency">,
+  language: Language,
+): string | undefined {
+  if (originalAmount === null) return undefined;
+  const decimalPlaces = Math.max(2, new Decimal(originalAmount).decimalPlaces());
+  return `${formatNumber(originalAmount, language, decimalPlaces)}\u00a0${originalCurrency}`;
 }

@@ -1,6 +1,10 @@
+import { en as billing } from "./billing/en";
+import { en as lifecycle } from "./lifecycle/en";
 import type { tr } from "./tr";
 
 export const en: typeof tr = {
+  ...billing,
+  ...lifecycle,
   title: "My cards",
   card: "Card",
   frozen: "Frozen",
@@ -18,17 +22,16 @@ export const en: typeof tr = {
   },
   empty: {
     title: "You have no cards",
-    message: "You can apply for a debit or credit card at your nearest branch.",
-    action: "Find a branch",
+    message: "You can order a debit card or apply for a credit card.",
   },
   actions: {
     freeze: "Freeze",
     unfreeze: "Unfreeze",
     pin: "PIN",
     controls: "Controls",
-    installments: "Plans",
     transactions: "Activity",
     payDebt: "Pay card",
+    statements: "Statements",
   },
   controls: {
     title: "Card controls",
@@ -102,7 +105,16 @@ export const en: typeof tr = {
       declined: "Declined",
       refund: "Refund",
       debt_payment: "Card payment",
+      pending: "Pending",
+      released: "Hold released",
+      cash_withdrawal: "Cash withdrawal",
+      point_redemption: "Points used",
+      balance_transfer: "Moved to account",
     },
+    authorizedAmount: "Amount first held",
+    pendingNote:
+      "The amount is on hold. Unless the merchant confirms it, the hold ends on {{date}}.",
+    uncollectedNote: "Your account was {{amount}} short. It will be taken when money arrives.",
   },
   payment: {
     title: "Pay your card",
@@ -120,6 +132,18 @@ export const en: typeof tr = {
     debt: {
       title: "Full balance",
       hint: "Includes future installments",
+    },
+    minimum: {
+      title: "Minimum payment",
+      hint: "The rest carries over at no cost",
+    },
+    overdue: {
+      title: "Overdue amount",
+      hint: "The last statement's minimum",
+    },
+    statement: {
+      title: "Statement balance",
+      hint: "What is left of the latest statement",
     },
   },
   categories: {
@@ -141,6 +165,7 @@ export const en: typeof tr = {
     online: "Online",
     qr: "QR code",
     app: "Kervan app",
+    atm: "ATM",
   },
   declineReasons: {
     card_frozen: "Declined because the card was frozen.",
@@ -150,6 +175,16 @@ export const en: typeof tr = {
     installments_unavailable: "This card does not allow that many installments.",
     insufficient_funds: "Declined because the balance or limit was too low.",
     account_closed: "Declined because the card's account was closed.",
+    card_closed: "Declined because the card was closed.",
+    card_not_activated: "Declined because the card was not activated.",
+    card_expired: "Declined because the card had expired.",
+    card_suspended: "Declined after three missed minimum payments in a row.",
+    payment_overdue: "Declined because the minimum payment was overdue.",
+    merchant_not_permitted: "As a participation bank, we decline betting and liquor merchants.",
+    channel_unavailable: "This card cannot be used that way.",
+    cash_limit_exceeded: "Declined because it was above your daily cash limit.",
+    spending_limit_exceeded: "Declined because it was above the virtual card's monthly limit.",
+    already_reversed: "The merchant cancelled this purchase.",
   },
   errors: {
     card_frozen: "This card is frozen. Unfreeze it or choose another card to pay.",
@@ -157,5 +192,27 @@ export const en: typeof tr = {
     payment_exceeds_debt: "The amount cannot be more than you owe.",
     debt_payment_closed: "This payment has timed out or was already made. Check your card balance.",
     refund_exceeds_purchase: "A refund cannot be more than the purchase.",
+    card_closed: "This card is closed. Choose another card.",
+    card_not_activated: "Activate this card before you use it.",
+    card_expired: "This card has expired. Choose another card.",
+    card_suspended: "This card is suspended until its whole statement is paid.",
+    card_payment_overdue: "This card's minimum payment is overdue. Pay it and try again.",
+    card_spending_limit_exceeded: "The amount is above the virtual card's monthly limit.",
+    merchant_not_permitted: "As a participation bank, we cannot pay this kind of merchant.",
+    card_feature_unavailable: "This is not available for this card.",
+    not_enough_points: "You do not have that many points.",
+    no_credit_balance: "The money on your card has changed. Check the current amount.",
+    card_not_settled:
+      "Before closing the card, pay its balance or move your money off it, and wait for pending purchases.",
+    wrong_card_digits: "Those digits do not match your new card. Check them and try again.",
+    card_already_exists: "You already have a card for this account.",
+    too_many_virtual_cards: "This card cannot have more virtual cards. Close one first.",
+    card_application_pending: "You already have an application in review.",
+    card_application_closed: "This application has been decided in the meantime.",
+    card_limit_above_income: "With this income the law allows a limit of up to {{limit}}.",
+    card_limit_not_higher: "Enter an amount above your current limit.",
+    card_limit_out_of_range:
+      "The new limit must be between what you have used and your current limit.",
+    purchase_not_disputable: "This purchase can no longer be disputed, or already has been.",
   },
 };

@@ -1,4 +1,9 @@
+import { tr as billing } from "./billing/tr";
+import { tr as lifecycle } from "./lifecycle/tr";
+
 export const tr = {
+  ...billing,
+  ...lifecycle,
   title: "Kartlarım",
   card: "Kart",
   frozen: "Donduruldu",
@@ -16,17 +21,16 @@ export const tr = {
   },
   empty: {
     title: "Kartınız yok",
-    message: "Banka veya kredi kartı için en yakın şubemize başvurabilirsiniz.",
-    action: "Şube bul",
+    message: "Banka kartı isteyebilir ya da kredi kartına başvurabilirsiniz.",
   },
   actions: {
     freeze: "Dondur",
     unfreeze: "Kartı aç",
     pin: "Şifre",
     controls: "Tercihler",
-    installments: "Taksitler",
     transactions: "İşlemler",
     payDebt: "Borç öde",
+    statements: "Ekstreler",
   },
   controls: {
     title: "Kart tercihleri",
@@ -100,7 +104,16 @@ export const tr = {
       declined: "Reddedildi",
       refund: "İade",
       debt_payment: "Borç ödemesi",
+      pending: "Provizyonda",
+      released: "Provizyon kaldırıldı",
+      cash_withdrawal: "Para çekme",
+      point_redemption: "Puan kullanımı",
+      balance_transfer: "Hesaba aktarım",
     },
+    authorizedAmount: "Provizyon tutarı",
+    pendingNote:
+      "Tutar bloke edildi. İş yeri kesin tutarı bildirmezse bloke {{date}} tarihinde kalkar.",
+    uncollectedNote: "Hesabınız {{amount}} eksik kaldı. Bu tutar, hesaba para geldiğinde alınacak.",
   },
   payment: {
     title: "Kart borcu ödeme",
@@ -118,6 +131,18 @@ export const tr = {
     debt: {
       title: "Toplam borç",
       hint: "Gelecek taksitler dahil",
+    },
+    minimum: {
+      title: "Asgari ödeme",
+      hint: "Kalanı ek maliyetsiz devreder",
+    },
+    overdue: {
+      title: "Geciken ödeme",
+      hint: "Önceki ekstrenin asgari ödemesi",
+    },
+    statement: {
+      title: "Dönem borcu",
+      hint: "Son ekstreden kalan",
     },
   },
   categories: {
@@ -139,6 +164,7 @@ export const tr = {
     online: "İnternet",
     qr: "Karekod",
     app: "Kervan Mobil",
+    atm: "ATM",
   },
   declineReasons: {
     card_frozen: "Kart dondurulmuş olduğu için reddedildi.",
@@ -148,6 +174,17 @@ export const tr = {
     installments_unavailable: "Bu kart bu taksit sayısına uygun değil.",
     insufficient_funds: "Bakiye veya limit yetersiz olduğu için reddedildi.",
     account_closed: "Kartın bağlı olduğu hesap kapalı olduğu için reddedildi.",
+    card_closed: "Kart kapalı olduğu için reddedildi.",
+    card_not_activated: "Kart etkinleştirilmediği için reddedildi.",
+    card_expired: "Kartın süresi dolduğu için reddedildi.",
+    card_suspended: "Üst üste üç asgari ödeme geciktiği için reddedildi.",
+    payment_overdue: "Asgari ödeme geciktiği için reddedildi.",
+    merchant_not_permitted:
+      "Katılım bankacılığı ilkeleri gereği şans oyunu ve içki satan iş yerlerinde kart kullanılamaz.",
+    channel_unavailable: "Bu kart bu tür işlemde kullanılamaz.",
+    cash_limit_exceeded: "Günlük nakit çekim limiti aşıldığı için reddedildi.",
+    spending_limit_exceeded: "Sanal kartın aylık limiti aşıldığı için reddedildi.",
+    already_reversed: "İşlem iş yeri tarafından iptal edildi.",
   },
   errors: {
     card_frozen: "Bu kart dondurulmuş. Ödemek için kartı açın veya başka bir kart seçin.",
@@ -156,5 +193,27 @@ export const tr = {
     debt_payment_closed:
       "Bu ödemenin süresi dolmuş veya ödeme zaten yapılmış. Kart borcunuzu kontrol edin.",
     refund_exceeds_purchase: "İade, harcama tutarından fazla olamaz.",
+    card_closed: "Bu kart kapalı. Başka bir kart seçin.",
+    card_not_activated: "Bu kartı kullanmadan önce etkinleştirin.",
+    card_expired: "Bu kartın süresi dolmuş. Başka bir kart seçin.",
+    card_suspended: "Bu kart, dönem borcunun tamamı ödenene kadar kapalı.",
+    card_payment_overdue: "Bu kartın asgari ödemesi gecikmiş. Ödedikten sonra yeniden deneyin.",
+    card_spending_limit_exceeded: "Tutar, sanal kartın aylık limitini aşıyor.",
+    merchant_not_permitted: "Katılım bankacılığı ilkeleri gereği bu iş yerine ödeme yapılamaz.",
+    card_feature_unavailable: "Bu işlem bu kartta yapılamaz.",
+    not_enough_points: "Bu kadar puanınız yok.",
+    no_credit_balance: "Karttaki paranız değişti. Güncel tutarı kontrol edin.",
+    card_not_settled:
+      "Kartı kapatmadan önce borcunu ödeyin ya da karttaki parayı aktarın; provizyondaki işlemler de sonuçlanmış olmalı.",
+    wrong_card_digits: "Haneler yeni kartınızla eşleşmiyor. Kontrol edip yeniden girin.",
+    card_already_exists: "Bu hesap için zaten bir kartınız var.",
+    too_many_virtual_cards: "Bu karta daha fazla sanal kart eklenemez. Önce birini kapatın.",
+    card_application_pending: "İncelenen bir başvurunuz zaten var.",
+    card_application_closed: "Bu başvuru bu arada sonuçlandı.",
+    card_limit_above_income: "Bu gelirle yasal olarak en fazla {{limit}} limit isteyebilirsiniz.",
+    card_limit_not_higher: "Mevcut limitinizden yüksek bir tutar girin.",
+    card_limit_out_of_range:
+      "Yeni limit, borcunuz ve provizyonlarınızla mevcut limitiniz arasında olmalı.",
+    purchase_not_disputable: "Bu harcamaya artık itiraz edilemez ya da zaten itiraz edilmiş.",
   },
 };

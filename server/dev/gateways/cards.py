@@ -1,9 +1,14 @@
+from random import Random
+
+from stdnum import luhn
+
 from dev.gateways.base import StandIn
 from kervan.common.crypto import generate_digits
 from kervan.common.database.models import generate_id
-from kervan.gateways.cards import CardIssueRequest, IssuedCard
+from kervan.gateways.cards import CardIssueRequest, CardSecrets, IssuedCard
 
 VALIDITY_YEARS = 5
+TROY_PREFIX = "9792"
 
 
 class CardStandIn(StandIn):
@@ -15,10 +20,29 @@ class CardStandIn(StandIn):
             expiry_month=now.month,
             expiry_year=now.year + VALIDITY_YEARS,
         )
-        stored = self.store.add_value("cards", request.reference, card.model_dump())
-        return IssuedCard.model_validate(stored)
+        stored = self.store.add_value(
+            "cards", request.reference, {**request.model_dump(), **card.model_dump()}
+        )
+        issued = IssuedCard.model_validate(stored)
+        self.store.save_value("card_tokens", issued.card_token, issued.model_dump())
+        return issued
 
     def set_pin(self, card_token: str, pin: str) -> None:
         """Records when the PIN changed. The store is a database, so it does not get the PIN."""
         change = {"changed_at": self.clock.get_time().isoformat()}
         self.store.save_value("pin_changes", card_token, change)
+
+    def close_card(self, card_token: str) -> None:
+        closure = {"closed_at": self.clock.get_time().isoformat()}
+        self.store.save_value("card_closures", card_token, closure)
+
+    def fetch_secrets(self, card_token: str) -> CardSecrets:
+        """Derived from the token, because the store must not hold a card number either."""
+        card = IssuedCard.model_validate(self.store.find_value("card_tokens", card_token))
+        random = Random(card_token)
+        prefix = f"{TROY_PREFIX}{random.randrange(10**5):05}"
+        numbers = (f"{prefix}{digit}{card.last_six_digits}" for digit in range(10))
+        return CardSecrets(
+            card_number=next(filter(luhn.is_valid, numbers)),
+            security_code=f"{random.randrange(1000):03}",
+        )

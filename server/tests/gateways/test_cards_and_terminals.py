@@ -1,4 +1,5 @@
 from decimal import Decimal
+from traceback import format_exception
 
 import pytest
 
@@ -55,3 +56,25 @@ def test_order_amount_is_sent_as_a_decimal_string():
 def test_unrecognised_cancellation_answer_is_not_a_cancellation():
     with serve_json({"status": "pending"}) as (service, _), pytest.raises(GatewayError):
         HttpTerminalGateway(service).cancel_atm_session("R1")
+
+
+def test_closure_names_the_token():
+    with serve_json() as (service, requests):
+        HttpCardGateway(service).close_card("T1")
+
+    assert (requests[0]["method"], requests[0]["path"]) == ("POST", "/cards/T1/closure")
+
+
+def test_card_secrets_come_from_the_core_service():
+    with serve_json({"cardNumber": "9792000000000003", "securityCode": "042"}) as (service, _):
+        secrets = HttpCardGateway(service).fetch_secrets("T1")
+
+    assert (secrets.card_number, secrets.security_code) == ("9792000000000003", "042")
+
+
+def test_malformed_card_secrets_stay_out_of_the_traceback():
+    answer = {"cardNumber": "9792000000000003"}
+    with serve_json(answer) as (service, _), pytest.raises(GatewayError) as error:
+        HttpCardGateway(service).fetch_secrets("T1")
+
+    assert "9792" not in "".join(format_exception(error.value))

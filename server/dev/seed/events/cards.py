@@ -8,15 +8,24 @@ from dev.merchants import MERCHANTS, build_authorization
 from dev.seed.context import SeedContext, SeedEvent
 from kervan.auth.actor import load_actor
 from kervan.auth.models import Role
-from kervan.cards import authorizations, debt_payments
-from kervan.cards.authorizations import CardAuthorizationRequest, CardRefundRequest
-from kervan.cards.issuing import create_credit_card, create_debit_card
+from kervan.cards import authorizations, debt_payments, settlement
+from kervan.cards.arrears import find_latest_statement, get_remaining_debt
+from kervan.cards.issuing import build_card, create_credit_card, create_debit_card
+from kervan.cards.messages import CardAuthorizationRequest, CardRefundRequest
 from kervan.cards.models import Card
+from kervan.cards.periods import MAX_CUT_OFF_DAY
 from kervan.cards.schemas import DebtPaymentDraftRequest, DebtPaymentSubmitRequest
-from kervan.cards.service import list_cards
+from kervan.cards.statement_cycle import close_ended_periods
+from kervan.cards.statement_schemas import CutOffDayRequest
+from kervan.cards.statements import set_cut_off_day
+from kervan.common.calendar import get_local_date
 from kervan.common.database.transaction import Transaction
+from kervan.gateways.cards import CardIssueRequest
+from kervan.ledger.models import Account
 
 CREDIT_LIMIT = Decimal(150_000)
+# Days from a cut-off on which its due date can fall, around the longest holiday.
+DUE_DAY_COUNTS = range(10, 20)
 # Merchant, days of the month, and the smallest and largest amount.
 MonthlyPurchases = list[tuple[str, tuple[int, ...], int, int]]
 CREDIT_PURCHASES: MonthlyPurchases = [
@@ -66,8 +75,23 @@ def list_events(context: SeedContext) -> Iterator[SeedEvent]:
         request = _build_request(credit_card, merchant, Decimal(amount), installment_count)
         yield _create_purchase_event(context, context.end_time - timedelta(days=age_days), request)
     yield from _list_returned_purchase(context, credit_card)
-    for time in context.list_monthly_times(day=2, hour=8, minute=40):
-        yield context.create_event(time, _pay_due_debt, context, credit_card)
+    yield from _list_trip_purchases(context, credit_card)
+    yield from _list_statement_events(context, credit_card)
+    virtual_card_time = context.end_time - timedelta(days=20)
+    yield context.create_event(virtual_card_time, _add_virtual_card, context, credit_card)
+
+
+def _list_statement_events(context: SeedContext, card: Card) -> Iterator[SeedEvent]:
+    """The last cut-off was a few days ago, whatever today's date."""
+    cut_off_day = min(get_local_date(context.end_time - timedelta(days=4)).day, MAX_CUT_OFF_DAY)
+    actor = context.services.run_in_transaction_sync(load_actor, context.individual.user.id)
+    request = CutOffDayRequest(cut_off_day=cut_off_day)
+    yield context.create_event(context.start_time, set_cut_off_day, actor, card.id, request)
+    for time in context.list_monthly_times(cut_off_day, hour=9, minute=5):
+        yield context.create_event(time + timedelta(days=1), close_ended_periods, card.id)
+        for day_count in DUE_DAY_COUNTS:
+            payment_time = time + timedelta(days=day_count)
+            yield context.create_event(payment_time, _pay_statement, context, card)
 
 
 def _list_monthly_purchases(
@@ -92,7 +116,7 @@ def _list_returned_purchase(context: SeedContext, card: Card) -> Iterator[SeedEv
     )
     yield _create_purchase_event(context, context.end_time - timedelta(days=6), purchase)
     refund_time = context.end_time - timedelta(days=2)
-    yield context.create_event(refund_time, authorizations.apply_refund, refund)
+    yield context.create_event(refund_time, settlement.apply_refund, refund)
 
 
 def _build_request(
@@ -108,16 +132,47 @@ def _create_purchase_event(
     return context.create_event(time, authorizations.authorize_purchase, request)
 
 
-def _pay_due_debt(transaction: Transaction, context: SeedContext, card: Card) -> None:
-    actor = load_actor(transaction, context.individual.user.id)
-    due_debt = next(
-        item.due_debt for item in list_cards(transaction, actor).items if item.id == card.id
+def _list_trip_purchases(context: SeedContext, card: Card) -> Iterator[SeedEvent]:
+    """A stay abroad on the latest statement, and a hotel's hold that is still pending."""
+    abroad_time = context.end_time - timedelta(days=35)
+    yield context.create_event(abroad_time - timedelta(days=1), _allow_use_abroad, card)
+    yield _create_purchase_event(
+        context, abroad_time, _build_request(card, "hotel_abroad", Decimal("6816.00"))
     )
-    if due_debt:
-        request = DebtPaymentDraftRequest(
-            card_id=card.id, from_account_id=context.individual.account.id, amount=due_debt
-        )
-        draft = debt_payments.create_payment_draft(transaction, actor, request)
-        debt_payments.submit_payment(
-            transaction, actor, DebtPaymentSubmitRequest(draft_id=draft.id)
-        )
+    hold = _build_request(card, "hotel", Decimal("4500.00"))
+    hold.is_pre_authorization = True
+    yield _create_purchase_event(context, context.end_time - timedelta(days=1), hold)
+
+
+def _allow_use_abroad(transaction: Transaction, card: Card) -> None:
+    transaction.update_record(Card, card, is_abroad_enabled=True)
+
+
+def _add_virtual_card(transaction: Transaction, context: SeedContext, primary: Card) -> None:
+    request = CardIssueRequest(
+        reference=f"seed-{primary.id}",
+        kind=primary.kind,
+        holder_name=primary.holder_name,
+        is_virtual=True,
+    )
+    issued = context.services.gateways.cards.issue_card(request)
+    account = transaction.get_record(Account, primary.account_id)
+    card = build_card(transaction, account, primary.holder_name, issued, primary_card_id=primary.id)
+    card.name, card.monthly_spending_limit = "Abonelikler", Decimal(2_500)
+    transaction.insert_record(card)
+
+
+def _pay_statement(transaction: Transaction, context: SeedContext, card: Card) -> None:
+    """Pays on the due date, so that the latest statement is usually still open."""
+    statement = find_latest_statement(transaction, card.id)
+    today = get_local_date(transaction.now)
+    if statement is None or statement.due_date != today or not get_remaining_debt(statement):
+        return
+    actor = load_actor(transaction, context.individual.user.id)
+    request = DebtPaymentDraftRequest(
+        card_id=card.id,
+        from_account_id=context.individual.account.id,
+        amount=get_remaining_debt(statement),
+    )
+    draft = debt_payments.create_payment_draft(transaction, actor, request)
+    debt_payments.submit_payment(transaction, actor, DebtPaymentSubmitRequest(draft_id=draft.id))

@@ -1,11 +1,13 @@
 from sqlalchemy import update
 
-from kervan.cards.models import Card
+from kervan.cards.models import Card, CardOrder, CardPaymentInstruction
 from kervan.common.database.transaction import Transaction
 from kervan.ledger.models import Account
 
 
 def move_debit_cards(transaction: Transaction, account: Account, replacement: Account) -> None:
-    """A debit card outlives its account."""
-    statement = update(Card).where(Card.account_id == account.id).values(account_id=replacement.id)
-    transaction.execute(statement)
+    """A debit card, its order and a credit card's automatic payment outlive their account."""
+    for model in (Card, CardOrder, CardPaymentInstruction):
+        transaction.execute(
+            update(model).where(model.account_id == account.id).values(account_id=replacement.id)
+        )

@@ -1,128 +1,163 @@
-"""Answers the core service, which asks for each card purchase and reports each refund."""
+"""Answers the core service, which asks for each card purchase and cash withdrawal."""
 
-from typing import Literal
+from datetime import timedelta
 
-from pydantic import Field
-from sqlalchemy import bindparam, select
+from sqlalchemy import select
 
-from kervan.cards.categories import get_spending_category
+from kervan.cards.messages import (
+    HOME_COUNTRY_CODE,
+    SELECT_EARLY_MESSAGES,
+    CardAuthorizationRequest,
+    CardAuthorizationResponse,
+    build_charge,
+    build_reference_conflict,
+    find_card_transaction,
+    lock_card_by_token,
+)
 from kervan.cards.models import (
     Card,
     CardChannel,
     CardKind,
+    CardOrder,
+    CardOrderStatus,
     CardTransaction,
     CardTransactionKind,
     DeclineReason,
 )
 from kervan.cards.notices import notify_card_transaction
-from kervan.cards.purchases import Charge, build_card_transaction, post_purchase, refund_purchase
+from kervan.cards.purchases import Charge, insert_card_transaction, post_purchase
+from kervan.cards.restrictions import exceeds_spending_limit, load_restriction
+from kervan.cards.settlement import apply_early_refunds
 from kervan.common.database.transaction import Transaction
-from kervan.common.errors import ConflictError, NotFoundError
-from kervan.common.money import PositiveAmount
-from kervan.common.schemas import Id, Name, Schema
+from kervan.common.settings import Settings
 from kervan.ledger.accounts import get_available_balance
-from kervan.ledger.models import Account, AccountStatus
-
-HOME_COUNTRY_CODE = "TR"
-
-LOCK_CARD_BY_TOKEN = select(Card).where(Card.card_token == bindparam("token")).with_for_update()
-SELECT_BY_CORE_REFERENCE = select(CardTransaction).where(
-    CardTransaction.core_reference == bindparam("reference")
+from kervan.ledger.holds import place_hold
+from kervan.ledger.models import Account, AccountStatus, SubjectType
+from kervan.payment_controls.personal_limits import (
+    CashLimitError,
+    SecurityPeriodLimitError,
+    reserve_card_cash,
 )
-
-
-class CardAuthorizationRequest(Schema):
-    reference: Id
-    card_token: Id
-    amount: PositiveAmount
-    merchant_name: Name
-    merchant_category_code: str = Field(pattern="^[0-9]{4}$")
-    country_code: str = Field(HOME_COUNTRY_CODE, pattern="^[A-Z]{2}$")
-    channel: Literal["chip", "contactless", "online"]
-    installment_count: int = Field(1, ge=1, le=99)
-
-
-class CardAuthorizationResponse(Schema):
-    status: Literal["approved", "declined"]
-    decline_reason: DeclineReason | None
-
-
-class CardRefundRequest(Schema):
-    reference: Id
-    purchase_reference: Id
-    amount: PositiveAmount
 
 
 def authorize_purchase(
     transaction: Transaction, request: CardAuthorizationRequest
 ) -> CardAuthorizationResponse:
     """A repeated `request.reference` gets its first answer, even if the card has changed since."""
-    card = transaction.fetch_one(LOCK_CARD_BY_TOKEN, token=request.card_token)
-    if card is None:
-        raise NotFoundError("Card", request.card_token)
-    record = transaction.fetch_one(SELECT_BY_CORE_REFERENCE, reference=request.reference)
+    card = lock_card_by_token(transaction, request.card_token)
+    record = find_card_transaction(transaction, card, request.reference)
     if record is None:
         record = _decide_purchase(transaction, card, request)
         notify_card_transaction(transaction, record)
-    elif (record.card_id, record.amount) != (card.id, request.amount) or record.channel is None:
-        raise ConflictError(f"reference={request.reference} belongs to another transaction")
+        apply_early_refunds(transaction, record)
+    elif not _is_same_purchase(record, request):
+        raise build_reference_conflict(request.reference)
     return CardAuthorizationResponse(
         status="declined" if record.decline_reason else "approved",
         decline_reason=record.decline_reason,
     )
 
 
-def apply_refund(transaction: Transaction, request: CardRefundRequest) -> None:
-    purchase = transaction.fetch_one(SELECT_BY_CORE_REFERENCE, reference=request.purchase_reference)
-    if purchase is None:
-        raise NotFoundError("CardTransaction", request.purchase_reference)
-    # The lock makes a parallel repeat wait, and then find the first refund.
-    transaction.get_record(Card, purchase.card_id, lock=True)
-    refund = transaction.fetch_one(SELECT_BY_CORE_REFERENCE, reference=request.reference)
-    if refund is None:
-        refund = refund_purchase(transaction, purchase.id, request.amount, request.reference)
-        notify_card_transaction(transaction, refund)
-    elif (refund.kind, refund.amount) != (CardTransactionKind.REFUND, request.amount):
-        raise ConflictError(f"reference={request.reference} belongs to another transaction")
+def _is_same_purchase(record: CardTransaction, request: CardAuthorizationRequest) -> bool:
+    if record.is_captured and record.authorized_amount is None:
+        # The capture overtook its pre-authorisation.
+        return True
+    authorized_amount = record.authorized_amount or record.amount
+    return record.channel is not None and authorized_amount == request.amount
 
 
 def _decide_purchase(
     transaction: Transaction, card: Card, request: CardAuthorizationRequest
 ) -> CardTransaction:
-    charge = Charge(
-        amount=request.amount,
-        merchant_name=request.merchant_name,
-        category=get_spending_category(int(request.merchant_category_code)),
-        channel=CardChannel(request.channel),
-        installment_count=request.installment_count,
-        core_reference=request.reference,
+    charge = build_charge(request)
+    reason = (
+        _find_card_reason(transaction, card, request)
+        or _find_usage_reason(transaction.settings, card, request)
+        or _find_amount_reason(transaction, card, request)
+        or _reserve_cash(transaction, card, charge)
     )
-    decline_reason = _find_decline_reason(transaction, card, request)
-    if decline_reason is None:
-        return post_purchase(transaction, card, charge)
-    declined = build_card_transaction(transaction, card, charge, CardTransactionKind.DECLINED)
-    declined.decline_reason = decline_reason
-    return transaction.insert_record(declined)
+    record = insert_card_transaction(transaction, card, charge)
+    if request.is_pre_authorization:
+        record = transaction.update_record(CardTransaction, record, authorized_amount=record.amount)
+    if reason is not None:
+        return transaction.update_record(
+            CardTransaction, record, kind=CardTransactionKind.DECLINED, decline_reason=reason
+        )
+    if request.is_pre_authorization:
+        return _hold_amount(transaction, card, record)
+    return post_purchase(transaction, card, record, charge)
 
 
-def _find_decline_reason(
+def _hold_amount(transaction: Transaction, card: Card, record: CardTransaction) -> CardTransaction:
+    hold_id = place_hold(
+        transaction,
+        SubjectType.CARD_TRANSACTION,
+        record.id,
+        card.account_id,
+        record.amount,
+        record.merchant_name,
+    )
+    expires_at = transaction.now + timedelta(days=transaction.settings.card_hold_days)
+    return transaction.update_record(
+        CardTransaction, record, hold_id=hold_id, hold_expires_at=expires_at
+    )
+
+
+def _find_card_reason(
     transaction: Transaction, card: Card, request: CardAuthorizationRequest
 ) -> DeclineReason | None:
-    account = transaction.get_record(Account, card.account_id, lock=True)
+    early_messages = transaction.fetch_all(SELECT_EARLY_MESSAGES, reference=request.reference)
+    if any(message.refund_amount is None for message in early_messages):
+        return DeclineReason.ALREADY_REVERSED
+    if request.card_token == card.card_token:
+        return load_restriction(transaction, card)
+    order = transaction.fetch_one(
+        select(CardOrder).where(CardOrder.card_token == request.card_token)
+    )
+    is_shipped = order is not None and order.status is CardOrderStatus.SHIPPED
+    return DeclineReason.CARD_NOT_ACTIVATED if is_shipped else DeclineReason.CARD_CLOSED
+
+
+def _find_usage_reason(
+    settings: Settings, card: Card, request: CardAuthorizationRequest
+) -> DeclineReason | None:
     is_credit = card.kind is CardKind.CREDIT
-    max_installment_count = transaction.settings.max_card_installment_count if is_credit else 1
-    if account.status is not AccountStatus.OPEN:
-        return DeclineReason.ACCOUNT_CLOSED
-    if card.is_frozen:
-        return DeclineReason.CARD_FROZEN
+    if request.merchant_category_code in settings.prohibited_merchant_category_codes:
+        return DeclineReason.MERCHANT_NOT_PERMITTED
+    if request.channel == "atm" and (is_credit or request.is_pre_authorization):
+        return DeclineReason.CHANNEL_UNAVAILABLE
+    if request.channel != "online" and card.primary_card_id is not None:
+        return DeclineReason.CHANNEL_UNAVAILABLE
     if request.channel == "online" and not card.is_online_enabled:
         return DeclineReason.ONLINE_DISABLED
     if request.channel == "contactless" and not card.is_contactless_enabled:
         return DeclineReason.CONTACTLESS_DISABLED
     if request.country_code != HOME_COUNTRY_CODE and not card.is_abroad_enabled:
         return DeclineReason.ABROAD_DISABLED
-    if request.installment_count > max_installment_count:
+    if request.installment_count > (settings.max_card_installment_count if is_credit else 1):
         return DeclineReason.INSTALLMENTS_UNAVAILABLE
+    return None
+
+
+def _find_amount_reason(
+    transaction: Transaction, card: Card, request: CardAuthorizationRequest
+) -> DeclineReason | None:
+    if exceeds_spending_limit(transaction, card, request.amount):
+        return DeclineReason.SPENDING_LIMIT_EXCEEDED
+    account = transaction.get_record(Account, card.account_id, lock=True)
+    if account.status is not AccountStatus.OPEN:
+        return DeclineReason.ACCOUNT_CLOSED
     if request.amount > get_available_balance(account):
         return DeclineReason.INSUFFICIENT_FUNDS
+    return None
+
+
+def _reserve_cash(transaction: Transaction, card: Card, charge: Charge) -> DeclineReason | None:
+    """Count a withdrawal against the daily cash limit, which ATM QR codes share."""
+    if charge.channel is not CardChannel.ATM:
+        return None
+    try:
+        reserve_card_cash(transaction, card.customer_id, charge.id, charge.amount)
+    except (CashLimitError, SecurityPeriodLimitError):
+        return DeclineReason.CASH_LIMIT_EXCEEDED
     return None

@@ -5,12 +5,11 @@ from decimal import Decimal
 
 from kervan.auth.actor import Actor, record_user_action
 from kervan.cards import installments
-from kervan.cards.access import get_card_access, get_lira_payment_access
+from kervan.cards.access import get_card_access, get_lira_payment_access, is_primary_credit_card
+from kervan.cards.balances import post_card_credit
 from kervan.cards.errors import DebtPaymentClosedError, PaymentExceedsDebtError
 from kervan.cards.models import (
     Card,
-    CardKind,
-    CardTransaction,
     CardTransactionKind,
     DebtPayment,
     DebtPaymentStatus,
@@ -25,8 +24,8 @@ from kervan.common.errors import NotFoundError
 from kervan.common.money import ZERO, Currency
 from kervan.common.references import generate_reference
 from kervan.ledger.accounts import lock_accounts, require_funds
-from kervan.ledger.journal import Line, post_journal_entry
-from kervan.ledger.models import Account, PostingKind, SubjectType
+from kervan.ledger.journal import Line
+from kervan.ledger.models import Account, PostingKind
 from kervan.payment_controls.drafts import DraftKind, lock_draft
 from kervan.payment_controls.errors import LimitExceededError
 from kervan.payment_controls.limits import exceeds_limit, require_within_limit
@@ -51,7 +50,7 @@ def create_payment_draft(
     source = get_lira_payment_access(transaction, actor, request.from_account_id)
     if exceeds_limit(transaction, actor, source, request.amount):
         raise LimitExceededError(f"amount={request.amount} exceeds the user's limit")
-    _require_debt(card_access.card, card_access.account_access.account, request.amount)
+    require_debt(card_access.card, card_access.account_access.account, request.amount)
     require_funds(source.account, request.amount)
     draft = DebtPayment(
         user_id=actor.user_id,
@@ -68,21 +67,31 @@ def submit_payment(
     transaction: Transaction, actor: Actor, request: DebtPaymentSubmitRequest
 ) -> DebtPaymentResponse:
     draft = lock_draft(transaction, actor, DEBT_PAYMENT_DRAFTS, request.draft_id)
+    return DebtPaymentResponse.model_validate(execute_payment(transaction, actor, draft))
+
+
+def execute_payment(transaction: Transaction, actor: Actor, draft: DebtPayment) -> DebtPayment:
     card = get_card_access(transaction, actor, draft.card_id, lock=True).card
     source = get_lira_payment_access(transaction, actor, draft.from_account_id)
     accounts = lock_accounts(transaction, [card.account_id, draft.from_account_id])
     require_within_limit(
         transaction, actor, source, Payment(PaymentKind.CARD_DEBT_PAYMENT, draft.id, draft.amount)
     )
-    _require_debt(card, accounts[card.account_id], draft.amount)
-    _post_payment(transaction, card, draft)
+    require_debt(card, accounts[card.account_id], draft.amount)
+    debit = Line(
+        draft.from_account_id,
+        -draft.amount,
+        Currency.TRY,
+        PostingKind.CARD_PAYMENT,
+        get_card_label(card),
+    )
+    post_card_credit(transaction, card, CardTransactionKind.DEBT_PAYMENT, debit)
     record_user_action(
         transaction, actor, "card.debt_paid", card.id, amount=str(draft.amount), currency="TRY"
     )
-    payment = transaction.update_record(
+    return transaction.update_record(
         DebtPayment, draft, status=DebtPaymentStatus.COMPLETED, completed_at=transaction.now
     )
-    return DebtPaymentResponse.model_validate(payment)
 
 
 def get_payment(transaction: Transaction, actor: Actor, payment_id: str) -> DebtPaymentResponse:
@@ -98,26 +107,11 @@ def _lock_payment(transaction: Transaction, actor: Actor, payment_id: str) -> De
     return payment
 
 
-def _require_debt(card: Card, card_account: Account, amount: Decimal) -> None:
-    debt = installments.get_debt(card_account) if card.kind is CardKind.CREDIT else ZERO
+def require_debt(card: Card, card_account: Account, amount: Decimal) -> None:
+    debt = installments.get_debt(card_account) if is_primary_credit_card(card) else ZERO
     if amount > debt:
         raise PaymentExceedsDebtError(f"amount={amount} exceeds debt={debt}", field="amount")
 
 
-def _post_payment(transaction: Transaction, card: Card, payment: DebtPayment) -> None:
-    record = transaction.insert_record(
-        CardTransaction(
-            card_id=card.id,
-            kind=CardTransactionKind.DEBT_PAYMENT,
-            amount=payment.amount,
-            month=installments.get_current_month(transaction),
-            created_at=transaction.now,
-        )
-    )
-    kind, card_label = PostingKind.CARD_PAYMENT, f"Kervan ···· {card.last_four_digits}"
-    lines = [
-        Line(payment.from_account_id, -payment.amount, Currency.TRY, kind, card_label),
-        Line(card.account_id, payment.amount, Currency.TRY, kind),
-    ]
-    post_journal_entry(transaction, SubjectType.CARD_TRANSACTION, record.id, lines)
-    installments.settle_prepaid_installments(transaction, card)
+def get_card_label(card: Card) -> str:
+    return f"Kervan ···· {card.last_four_digits}"

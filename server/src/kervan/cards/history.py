@@ -4,7 +4,9 @@ from dateutil.relativedelta import relativedelta
 from sqlalchemy import bindparam, func, select
 
 from kervan.auth.actor import Actor
-from kervan.cards.access import get_card_access
+from kervan.auth.policy import Capability, has_capability
+from kervan.cards.access import get_card_access, get_card_record
+from kervan.cards.disputes import is_disputable
 from kervan.cards.installments import SELECT_UPCOMING, get_current_month
 from kervan.cards.models import CardTransaction, CardTransactionKind
 from kervan.cards.schemas import (
@@ -22,6 +24,9 @@ from kervan.common.schemas import Page
 
 SPENDING_MONTH_COUNT = 12
 
+IS_SPENDING = (CardTransaction.kind == CardTransactionKind.PURCHASE) & (
+    CardTransaction.refunded_amount < CardTransaction.amount
+)
 _net_amount = func.sum(CardTransaction.amount - CardTransaction.refunded_amount).label("amount")
 SELECT_SPENDING = (
     select(
@@ -33,8 +38,7 @@ SELECT_SPENDING = (
     .where(
         CardTransaction.card_id == bindparam("card_id"),
         CardTransaction.month >= bindparam("first_month"),
-        CardTransaction.kind == CardTransactionKind.PURCHASE,
-        CardTransaction.refunded_amount < CardTransaction.amount,
+        IS_SPENDING,
     )
     .group_by(CardTransaction.month, CardTransaction.category)
     .order_by(_net_amount.desc(), CardTransaction.category)
@@ -54,10 +58,17 @@ def list_card_transactions(
         index_name = "ix_card_transactions_card_id_month_id"
         statement = statement.where(CardTransaction.month == query.month.replace(day=1))
     if query.category is not None:
-        statement = statement.where(CardTransaction.category == query.category)
+        statement = statement.where(CardTransaction.category == query.category, IS_SPENDING)
     records, next_cursor = fetch_page(transaction, CardTransaction, statement, query, index_name)
-    items = [CardTransactionResponse.model_validate(record) for record in records]
+    items = [_build_transaction_response(transaction, actor, record) for record in records]
     return Page[CardTransactionResponse](items=items, next_cursor=next_cursor)
+
+
+def get_card_transaction(
+    transaction: Transaction, actor: Actor, record_id: str
+) -> CardTransactionResponse:
+    record = get_card_record(transaction, actor, CardTransaction, record_id)
+    return _build_transaction_response(transaction, actor, record)
 
 
 def list_monthly_spending(
@@ -86,3 +97,13 @@ def list_upcoming_installments(
     rows = transaction.execute(SELECT_UPCOMING_WITH_PURCHASE, card_id=card_id, today=today)
     items = [CardInstallmentResponse.model_validate(dict(row)) for row in rows.mappings()]
     return Page[CardInstallmentResponse](items=items)
+
+
+def _build_transaction_response(
+    transaction: Transaction, actor: Actor, record: CardTransaction
+) -> CardTransactionResponse:
+    response = CardTransactionResponse.model_validate(record)
+    can_manage = has_capability(actor, Capability.MANAGE_CARDS)
+    response.can_dispute = can_manage and is_disputable(transaction, record)
+    response.dispute_case_id = record.dispute_case_id if can_manage else None
+    return response

@@ -1,7 +1,7 @@
 """A purchase takes its whole amount from the limit at once; installments say when it is due."""
 
 from collections.abc import Iterable
-from datetime import date
+from datetime import date, timedelta
 from decimal import ROUND_DOWN, Decimal
 
 from dateutil.relativedelta import relativedelta
@@ -26,7 +26,7 @@ SELECT_UPCOMING_TOTALS = (
 )
 SELECT_LATEST_FIRST = (
     select(Installment)
-    .where(Installment.purchase_id == bindparam("purchase_id"))
+    .where(Installment.purchase_id == bindparam("purchase_id"), IS_UPCOMING)
     .order_by(Installment.index.desc())
 )
 
@@ -47,19 +47,20 @@ def get_upcoming_totals(transaction: Transaction, card_ids: Iterable[str]) -> di
     return {row.card_id: row.total for row in rows}
 
 
-def create_installments(transaction: Transaction, purchase: CardTransaction) -> None:
-    """The first is due on the day of the purchase, and the last absorbs the rounding."""
+def create_installments(
+    transaction: Transaction, card: Card, purchase: CardTransaction, first_date: date
+) -> None:
+    """Bill `purchase` to the primary `card` monthly. The last installment absorbs the rounding."""
     count = purchase.installment_count
     regular_amount = round_amount(purchase.amount / count, ROUND_DOWN)
     last_amount = purchase.amount - regular_amount * (count - 1)
-    purchase_date = get_local_date(purchase.created_at)
     transaction.insert_records(
         [
             Installment(
-                card_id=purchase.card_id,
+                card_id=card.id,
                 purchase_id=purchase.id,
                 index=index,
-                due_date=purchase_date + relativedelta(months=index - 1),
+                due_date=_get_due_date(card, first_date, index),
                 amount=last_amount if index == count else regular_amount,
             )
             for index in range(1, count + 1)
@@ -67,27 +68,55 @@ def create_installments(transaction: Transaction, purchase: CardTransaction) -> 
     )
 
 
-def cancel_installments(transaction: Transaction, purchase_id: str, amount: Decimal) -> None:
-    """Take a refunded `amount` off the purchase's installments, latest first."""
-    installments = transaction.fetch_all(SELECT_LATEST_FIRST, purchase_id=purchase_id)
-    _reduce_installments(transaction, installments, amount)
+def cancel_installments(
+    transaction: Transaction, purchase_id: str, amount: Decimal, today: date
+) -> Decimal:
+    """Take up to `amount` off the upcoming installments, latest first, and return how much."""
+    installments = transaction.fetch_all(SELECT_LATEST_FIRST, purchase_id=purchase_id, today=today)
+    reductions = _reduce_installments(transaction, installments, amount)
+    return sum((reduction for _, reduction in reductions), ZERO)
 
 
-def settle_prepaid_installments(transaction: Transaction, card: Card) -> None:
-    """Call after crediting the locked `card`: what exceeds the due debt pays the earliest ones."""
-    today = get_local_date(transaction.now)
+def settle_prepaid_installments(transaction: Transaction, card: Card, today: date) -> None:
+    """Call after crediting the locked `card`: what exceeds the due debt pays the earliest ones.
+
+    The paid part falls due `today`, so that the statement bills it beside its payment.
+    """
     installments = transaction.fetch_all(SELECT_UPCOMING, card_id=card.id, today=today)
     debt = get_debt(transaction.get_record(Account, card.account_id))
     prepaid_amount = sum((installment.amount for installment in installments), ZERO) - debt
-    _reduce_installments(transaction, installments, prepaid_amount)
+    transaction.insert_records(
+        [
+            Installment(
+                card_id=card.id,
+                purchase_id=installment.purchase_id,
+                index=installment.index,
+                due_date=today,
+                amount=amount,
+            )
+            for installment, amount in _reduce_installments(
+                transaction, installments, prepaid_amount
+            )
+        ]
+    )
+
+
+def _get_due_date(card: Card, first_date: date, index: int) -> date:
+    due_date = first_date + relativedelta(months=index - 1)
+    # February can pull the date back to the cut-off day, into the previous installment's period.
+    is_in_previous_period = due_date.day <= card.cut_off_day < first_date.day
+    return due_date + timedelta(days=1) if is_in_previous_period else due_date
 
 
 def _reduce_installments(
     transaction: Transaction, installments: Iterable[Installment], amount: Decimal
-) -> None:
+) -> list[tuple[Installment, Decimal]]:
+    reductions = []
     for installment in installments:
         if amount <= 0:
-            return
+            break
         reduction = min(amount, installment.amount)
         transaction.update_record(Installment, installment, amount=installment.amount - reduction)
+        reductions.append((installment, reduction))
         amount -= reduction
+    return reductions

@@ -1,10 +1,12 @@
 from fastapi import APIRouter
 
-from kervan.cards import authorizations
-from kervan.cards.authorizations import (
+from kervan.cards import authorizations, settlement
+from kervan.cards.messages import (
     CardAuthorizationRequest,
     CardAuthorizationResponse,
+    CardPurchaseMessage,
     CardRefundRequest,
+    CardReversalRequest,
 )
 from kervan.common.http.app import AppServices
 from kervan.common.http.callbacks import SIGNED_CALLBACK
@@ -19,6 +21,16 @@ async def authorize_card_purchase(
     return await services.run_in_transaction(authorizations.authorize_purchase, body)
 
 
+@router.post("/card-captures", status_code=204)
+async def capture_card_purchase(body: CardPurchaseMessage, services: AppServices) -> None:
+    await services.run_in_transaction(settlement.apply_capture, body)
+
+
+@router.post("/card-reversals", status_code=204)
+async def reverse_card_purchase(body: CardReversalRequest, services: AppServices) -> None:
+    await services.run_in_transaction(settlement.apply_reversal, body)
+
+
 @router.post("/card-refunds", status_code=204)
 async def refund_card_purchase(body: CardRefundRequest, services: AppServices) -> None:
-    await services.run_in_transaction(authorizations.apply_refund, body)
+    await services.run_in_transaction(settlement.apply_refund, body)

@@ -8,9 +8,9 @@ from kervan.auth.challenges import consume_challenge, restore_challenge, send_ch
 from kervan.auth.policy import Capability
 from kervan.auth.schemas import ChallengeResponse
 from kervan.cards.access import get_card_access
-from kervan.cards.errors import WeakPinError
-from kervan.cards.models import Card
-from kervan.cards.notices import notify_pin_changed
+from kervan.cards.errors import CardFeatureUnavailableError, WeakPinError
+from kervan.cards.models import Card, CardStatus
+from kervan.cards.notices import PIN_CHANGED, notify_card_users
 from kervan.cards.schemas import CardPinRequest
 from kervan.common.database.transaction import Transaction
 from kervan.common.text import LocalizedText
@@ -30,7 +30,7 @@ def is_weak_pin(pin: str) -> bool:
 
 
 def send_pin_challenge(transaction: Transaction, actor: Actor, card_id: str) -> ChallengeResponse:
-    card = get_card_access(transaction, actor, card_id).card
+    card = _get_card_with_pin(transaction, actor, card_id)
     return send_challenge(
         transaction,
         actor,
@@ -55,10 +55,17 @@ async def change_pin(caller: Caller, card_id: str, request: CardPinRequest) -> N
     await services.run_in_transaction(_record_pin_change, actor, card)
 
 
+def _get_card_with_pin(transaction: Transaction, actor: Actor, card_id: str) -> Card:
+    card = get_card_access(transaction, actor, card_id).card
+    if card.status is not CardStatus.ACTIVE or card.primary_card_id is not None:
+        raise CardFeatureUnavailableError(f"card_id={card_id} is not an active physical card")
+    return card
+
+
 def _authorize_pin_change(
     transaction: Transaction, actor: Actor, card_id: str, request: CardPinRequest
 ) -> tuple[Actor, Card]:
-    card = get_card_access(transaction, actor, card_id).card
+    card = _get_card_with_pin(transaction, actor, card_id)
     if is_weak_pin(request.pin):
         raise WeakPinError("pin has four equal or consecutive digits", field="pin")
     consume_challenge(
@@ -69,4 +76,4 @@ def _authorize_pin_change(
 
 def _record_pin_change(transaction: Transaction, actor: Actor, card: Card) -> None:
     record_user_action(transaction, actor, "card.pin_changed", card.id)
-    notify_pin_changed(transaction, card)
+    notify_card_users(transaction, card, PIN_CHANGED)

@@ -5,7 +5,7 @@ from fastapi import APIRouter, Query
 from kervan.auth.caller import IdempotencyKey, SignedInCaller
 from kervan.auth.policy import Capability
 from kervan.auth.schemas import ChallengeResponse
-from kervan.cards import debt_payments, history, pins, service
+from kervan.cards import billing_router, debt_payments, history, lifecycle_router, pins, service
 from kervan.cards.schemas import (
     CardControlsRequest,
     CardInstallmentResponse,
@@ -21,6 +21,8 @@ from kervan.cards.schemas import (
 from kervan.common.schemas import Page, PathId
 
 router = APIRouter(tags=["cards"])
+router.include_router(billing_router.router)
+router.include_router(lifecycle_router.router)
 
 
 @router.get("/cards")
@@ -42,6 +44,13 @@ async def list_card_transactions(
     card_id: PathId, query: Annotated[CardTransactionFilter, Query()], caller: SignedInCaller
 ) -> Page[CardTransactionResponse]:
     return await caller.run_action(Capability.VIEW, history.list_card_transactions, card_id, query)
+
+
+@router.get("/card-transactions/{id}")
+async def get_card_transaction(
+    record_id: PathId, caller: SignedInCaller
+) -> CardTransactionResponse:
+    return await caller.run_action(Capability.VIEW, history.get_card_transaction, record_id)
 
 
 @router.get("/cards/{id}/spending")

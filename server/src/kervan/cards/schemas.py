@@ -5,21 +5,34 @@ from pydantic import Field, StrictBool, StringConstraints
 
 from kervan.auth.schemas import OtpProof
 from kervan.cards.categories import SpendingCategory
+from kervan.cards.lifecycle_schemas import CardOrderResponse
 from kervan.cards.models import (
     CardChannel,
     CardKind,
+    CardStatus,
     CardTransactionKind,
     DebtPaymentStatus,
     DeclineReason,
+    DisputeStatus,
 )
+from kervan.cards.statement_schemas import CardBillingResponse
 from kervan.common.database.paging import PageRequest
 from kervan.common.money import Amount, PositiveAmount
 from kervan.common.schemas import Id, Schema
 
 
+class VirtualCardResponse(Schema):
+    primary_card_id: str
+    name: str
+    monthly_limit: Amount
+    monthly_spending: Amount
+
+
 class CardResponse(Schema):
     id: str
     kind: CardKind
+    status: CardStatus
+    restriction: DeclineReason | None = Field(description="Why the card cannot pay now.")
     account_id: str | None = Field(description="The account that a debit card spends from.")
     holder_name: str
     masked_pan: str
@@ -35,6 +48,9 @@ class CardResponse(Schema):
     is_contactless_enabled: bool = Field(alias="contactlessOn")
     is_frozen: bool = Field(alias="frozen")
     reward_points: Amount
+    billing: CardBillingResponse | None = Field(description="Set for a primary credit card.")
+    virtual: VirtualCardResponse | None
+    order: CardOrderResponse | None = Field(description="The physical card that is on its way.")
     can_pay: bool
     can_manage: bool
 
@@ -54,7 +70,9 @@ class CardPinRequest(OtpProof):
 
 class CardTransactionFilter(PageRequest):
     month: date | None = Field(None, description="Any day of the month.")
-    category: SpendingCategory | None = None
+    category: SpendingCategory | None = Field(
+        None, description="Selects the purchases that the category's spending counts."
+    )
 
 
 class CardTransactionResponse(Schema):
@@ -67,7 +85,15 @@ class CardTransactionResponse(Schema):
     installment_count: int
     reward_points: Amount
     refunded_amount: Amount
+    original_amount: Amount | None = Field(description="In a foreign merchant's own currency.")
+    original_currency: str | None
+    authorized_amount: Amount | None = Field(description="What a pre-authorisation first held.")
+    hold_expires_at: datetime | None
+    uncollected_amount: Amount = Field(description="Taken from the account when money arrives.")
     decline_reason: DeclineReason | None
+    dispute_status: DisputeStatus | None
+    dispute_case_id: str | None
+    can_dispute: bool = False
     created_at: datetime
 
 

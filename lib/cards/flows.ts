@@ -1,0 +1,12 @@
+import { StackActions } from "@react-navigation/native";
+
+import { navigationRef, showResult } from "@/lib/navigation";
+import { showToast } from "@/lib/toast";
+
+/** Ends a flow on My Cards, with `cardId` selected, and confirms it with `message`. */
+export function finishCardFlow(message: string, cardId?: string): void {
+  const routeNames = navigationRef.getRootState()?.routes.map((route) => route.name) ?? [];
+  if (routeNames.includes("Cards")) navigationRef.dispatch(StackActions.popTo("Cards", { cardId }));
+  else showResult({ name: "Cards", params: { cardId } });
+  showToast(message);
+}

@@ -1,0 +1,105 @@
+from datetime import date
+from decimal import Decimal
+
+import pytest
+
+from kervan.auth.actor import load_actor
+from kervan.auth.models import Role, User
+from kervan.cards.upcoming import list_upcoming_payments
+from tests.support import cards
+from tests.support.cards import get_card, list_notice_titles, pay_card, run_worker_on
+
+DUE_DATE = "2027-03-12"
+
+
+@pytest.fixture
+def instruct(holder, sign_in, billed_card):
+    def save_instruction(mode):
+        body = {"mode": mode, "accountId": holder.account.id}
+        sign_in().put(f"/cards/{billed_card.id}/automatic-payment", body).raise_for_status()
+
+    return save_instruction
+
+
+@pytest.mark.parametrize(("mode", "expected"), [("minimum", "800.00"), ("full", "0.00")])
+def test_due_date_takes_the_instructed_amount_once(bank, holder, instruct, mode, expected):
+    instruct(mode)
+
+    run_worker_on(bank, DUE_DATE)
+    bank.run_worker()
+
+    assert bank.get_balance(holder.account) == expected
+
+
+def test_nothing_is_taken_before_the_due_date(bank, holder, instruct):
+    instruct("full")
+
+    run_worker_on(bank, "2027-03-11")
+
+    assert bank.get_balance(holder.account) == "1000.00"
+
+
+def test_manual_payment_lowers_the_automatic_one(bank, holder, sign_in, billed_card, instruct):
+    instruct("minimum")
+    pay_card(sign_in(), billed_card, holder.account, "150.00")
+
+    run_worker_on(bank, DUE_DATE)
+
+    assert bank.get_balance(holder.account) == "800.00"
+
+
+def test_rest_is_taken_when_money_arrives(bank, holder, sign_in, billed_card, instruct):
+    instruct("full")
+    cards.authorize_purchase(bank, holder.debit_card, "700.00")
+    run_worker_on(bank, DUE_DATE)
+
+    bank.deposit_cash(holder.account, "750.00")
+    run_worker_on(bank, "2027-03-16")
+
+    debt = get_card(sign_in(), billed_card)["debt"]
+    assert (debt, bank.get_balance(holder.account)) == ("0.00", "50.00")
+
+
+def test_shortage_is_reported_once(bank, holder, instruct):
+    instruct("full")
+    cards.authorize_purchase(bank, holder.debit_card, "1000.00")
+
+    run_worker_on(bank, DUE_DATE)
+    bank.deposit_cash(holder.account, "1.00")
+    bank.run_worker()
+
+    assert list_notice_titles(bank, holder.user).count("Automatic card payment fell short") == 1
+
+
+def test_cancelled_instruction_takes_nothing(bank, holder, sign_in, billed_card, instruct):
+    instruct("full")
+    sign_in().delete(f"/cards/{billed_card.id}/automatic-payment")
+
+    run_worker_on(bank, DUE_DATE)
+
+    assert bank.get_balance(holder.account) == "1000.00"
+
+
+def test_instruction_of_a_removed_admin_takes_nothing(bank):
+    company = bank.create_company("5000.00")
+    admin = company.users[Role.ADMIN]
+    card = cards.create_credit_card(bank, company.customer)
+    cards.authorize_purchase(bank, card, "1000.00")
+    body = {"mode": "full", "accountId": company.account.id}
+    bank.sign_in(admin).put(f"/cards/{card.id}/automatic-payment", body).raise_for_status()
+    run_worker_on(bank, "2027-03-02")
+    bank.update_record(User, admin, is_active=False)
+
+    run_worker_on(bank, DUE_DATE)
+
+    assert bank.get_balance(company.account) == "5000.00"
+
+
+def test_statement_is_an_upcoming_payment(bank, holder, instruct):
+    instruct("minimum")
+    actor = bank.run_function(load_actor, holder.user.id)
+
+    [payment] = bank.run_function(list_upcoming_payments, actor, date(2027, 3, 31))
+
+    expected = (date.fromisoformat(DUE_DATE), Decimal(200), True)
+    assert (payment.due_date, payment.amount, payment.is_automatic) == expected
