@@ -25,6 +25,11 @@ const lightColors = {
   negative: "#B3261E",
   warning: "#865300",
   info: "#1B5FA0",
+  orange: "#A14208",
+  olive: "#55650A",
+  indigo: "#4349B8",
+  purple: "#7A35AE",
+  pink: "#AD2468",
   border: "rgba(0, 0, 0, 0.08)",
   fill: "rgba(0, 0, 0, 0.05)",
 };
@@ -42,6 +47,11 @@ const darkColors: Colors = {
   negative: "#FF8A80",
   warning: "#F0BC5E",
   info: "#7DB8F2",
+  orange: "#FFA46B",
+  olive: "#BACD5E",
+  indigo: "#A5AAFF",
+  purple: "#D2A2F7",
+  pink: "#FA93C4",
   border: "rgba(255, 255, 255, 0.1)",
   fill: "rgba(255, 255, 255, 0.07)",
 };
@@ -49,7 +59,18 @@ const darkColors: Colors = {
 export type Colors = typeof lightColors;
 export type ColorName = keyof Colors;
 /** The colours that have a tint, for badges and banners. */
-export type Tone = "primary" | "positive" | "negative" | "warning" | "info" | "textMuted";
+export type Tone =
+  | "primary"
+  | "positive"
+  | "negative"
+  | "warning"
+  | "info"
+  | "textMuted"
+  | "orange"
+  | "olive"
+  | "indigo"
+  | "purple"
+  | "pink";
 
 export interface Theme {
   scheme: "light" | "dark";

@@ -16,7 +16,7 @@ import { Screen } from "@/components/Screen";
 import { SkeletonList } from "@/components/Skeleton";
 import { UnknownOutcome } from "@/components/UnknownOutcome";
 import { CardPicker } from "@/components/cards/CardPicker";
-import { CATEGORY_ICONS } from "@/components/cards/categories";
+import { CATEGORY_TILES } from "@/components/cards/categories";
 import { QrCodeStep } from "@/components/qr/QrCodeStep";
 import { SessionFooter } from "@/components/qr/SessionFooter";
 import { getData } from "@/lib/api/client";
@@ -86,7 +86,7 @@ export function QrMerchantScreen({ route }: ScreenProps<"QrMerchant">) {
       >
         <ResultHeader
           tone="primary"
-          icon={CATEGORY_ICONS[session.data.category ?? "other"]}
+          icon={CATEGORY_TILES[session.data.category ?? "other"].icon}
           title={session.data.name}
         >
           <LargeAmount amount={payment.amount} currency="TRY" />
@@ -112,7 +112,7 @@ export function QrMerchantScreen({ route }: ScreenProps<"QrMerchant">) {
           <>
             <ResultHeader
               tone="primary"
-              icon={CATEGORY_ICONS[category ?? "other"]}
+              icon={CATEGORY_TILES[category ?? "other"].icon}
               title={name}
               message={city ?? undefined}
             >

@@ -4,6 +4,7 @@ from dataclasses import dataclass
 from decimal import Decimal
 
 from kervan.common.database.models import JsonObject, generate_id
+from kervan.common.money import round_amount
 
 
 @dataclass(frozen=True, slots=True)
@@ -12,6 +13,9 @@ class Merchant:
     category_code: str
     channel: str = "contactless"
     country_code: str = "TR"
+    # A foreign merchant's currency, and its price in TRY.
+    currency: str | None = None
+    rate: Decimal = Decimal(1)
 
 
 MERCHANTS = {
@@ -30,7 +34,10 @@ MERCHANTS = {
     "furniture": Merchant("Ceviz Mobilya", "5712", "chip"),
     "airline": Merchant("Turna Havayolları", "4511", "online"),
     "stationery": Merchant("Divit Ofis", "5943", "online"),
-    "hotel_abroad": Merchant("Hotel Baščaršija", "7011", "chip", "BA"),
+    "hotel_abroad": Merchant("Hotel Baščaršija", "7011", "chip", "BA", "BAM", Decimal("28.40")),
+    "hotel": Merchant("Kapadokya Taş Konak", "7011", "chip"),
+    "atm": Merchant("Moda ATM", "6011", "atm"),
+    "betting": Merchant("Altılı Bayi", "7995", "online"),
 }
 
 
@@ -38,7 +45,12 @@ def build_authorization(
     card_token: str, merchant: Merchant, amount: Decimal, installment_count: int = 1
 ) -> JsonObject:
     """The body of the core service's authorisation callback."""
+    foreign_fields = {
+        "originalAmount": str(round_amount(amount / merchant.rate)),
+        "originalCurrency": merchant.currency,
+    }
     return {
+        **(foreign_fields if merchant.currency else {}),
         "reference": generate_id(),
         "cardToken": card_token,
         "amount": str(amount),

@@ -13,6 +13,7 @@ from kervan.common.services import Services, create_production_services
 from kervan.metrics.internal_router import router as metrics_router
 from kervan.qr.internal_router import router as qr_router
 from kervan.staff.approvals.kinds import ApprovalKind
+from kervan.staff.card_limits import CARD_LIMIT
 from kervan.staff.company_changes import COMPANY_CHANGE
 from kervan.staff.financing_offers import FINANCING_OFFER
 from kervan.staff.holiday_changes import HOLIDAY_DECLARATION, HOLIDAY_REVOCATION
@@ -20,6 +21,7 @@ from kervan.staff.onboarding_recovery import ACCESS_RECOVERY
 from kervan.staff.page import StaffPage
 from kervan.staff.pages import (
     approvals,
+    cards,
     customers,
     financing,
     financing_rates,
@@ -49,6 +51,7 @@ STAFF_PAGES: list[StaffPage] = [
     approvals.PAGE,
     onboarding.PAGE,
     financing.PAGE,
+    cards.PAGE,
     gold_orders.PAGE,
     parked_work.PAGE,
     reconciliation.PAGE,
@@ -61,6 +64,7 @@ STAFF_PAGES: list[StaffPage] = [
 APPROVAL_KINDS: list[ApprovalKind[Any]] = [
     ACCESS_REOPENING,
     ADMIN_LIMITS,
+    CARD_LIMIT,
     COMPANY_CHANGE,
     CORRECTION,
     FINANCING_OFFER,

@@ -6,6 +6,8 @@ from threading import Event
 from kervan.approvals import jobs as approvals_jobs
 from kervan.bulk_payments import jobs as bulk_payments_jobs
 from kervan.cards import jobs as cards_jobs
+from kervan.cards.automatic_payments import CARD_STATEMENTS
+from kervan.cards.balances import CARD_SHORTFALLS
 from kervan.common.jobs import clean_up
 from kervan.common.jobs.consumers import OutboxHandler, QueueConsumer
 from kervan.common.jobs.outbox import Queue, Topic
@@ -36,6 +38,8 @@ from kervan.trial_balance import jobs as trial_balance_jobs
 # An account that is short of funds pays them in this order.
 AUTOMATIC_PAYMENTS: list[AutomaticPayments] = [
     LOAN_INSTALLMENTS,
+    CARD_SHORTFALLS,
+    CARD_STATEMENTS,
     SCHEDULED_TRANSFERS,
 ]
 
@@ -65,6 +69,7 @@ TIMED_JOBS: list[Job] = [
 ]
 
 OUTBOX_HANDLERS: dict[Topic, OutboxHandler] = {
+    **cards_jobs.OUTBOX_HANDLERS,
     **notifications_jobs.OUTBOX_HANDLERS,
     **onboarding_jobs.OUTBOX_HANDLERS,
     **profiles_jobs.OUTBOX_HANDLERS,

@@ -11,7 +11,7 @@ from kervan.auth.policy import list_account_access
 from kervan.common.calendar import get_local_date, get_start_of_day
 from kervan.common.database.transaction import Transaction
 from kervan.common.money import ZERO, Currency, round_amount
-from kervan.ledger.models import Account, AccountStatus
+from kervan.ledger.models import Account, AccountStatus, AccountType
 from kervan.rates.current import get_valuation_rates
 from kervan.rates.history import get_daily_valuation_rates
 
@@ -20,12 +20,15 @@ PERIOD_DAY_COUNTS = {AssetPeriod.MONTH: 30, AssetPeriod.QUARTER: 90, AssetPeriod
 
 
 def get_assets(transaction: Transaction, actor: Actor, period: AssetPeriod) -> AssetsResponse:
-    accounts = [access.account for access in list_account_access(transaction, actor)]
+    accesses = list_account_access(transaction, actor, with_credit_cards=True)
+    accounts = [access.account for access in accesses]
     rates = get_valuation_rates(transaction)
     values = [
         AccountValue(account_id=account.id, value=_calculate_value(account, account.balance, rates))
         for account in accounts
-        if account.status is AccountStatus.OPEN and account.currency in rates
+        if account.status is AccountStatus.OPEN
+        and account.currency in rates
+        and (account.type is not AccountType.CREDIT_CARD or account.balance > 0)
     ]
     total = sum((item.value for item in values), ZERO)
     today = get_local_date(transaction.now)
@@ -67,4 +70,5 @@ def _list_past_totals(
 def _calculate_value(
     account: Account, balance: Decimal, rates: Mapping[Currency, Decimal]
 ) -> Decimal:
-    return round_amount(balance * rates.get(account.currency, ZERO))
+    """A credit card's debt is no asset, but its positive balance is."""
+    return round_amount(max(balance, ZERO) * rates.get(account.currency, ZERO))

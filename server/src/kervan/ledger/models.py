@@ -35,6 +35,8 @@ class BankAccount(StrEnum):
     TAX = "tax"
     CLEARING = "clearing"
     CARD_SETTLEMENT = "card_settlement"
+    CARD_RECEIVABLE = "card_receivable"
+    CARD_REWARDS = "card_rewards"
     FX_POSITION = "fx_position"
     GOLD_STOCK = "gold_stock"
     PARTICIPATION_POOL = "participation_pool"

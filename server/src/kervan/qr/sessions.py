@@ -9,6 +9,7 @@ from sqlalchemy import bindparam, select
 from kervan.auth.actor import Actor
 from kervan.auth.caller import Caller
 from kervan.auth.policy import Capability
+from kervan.cards.restrictions import require_permitted_merchant
 from kervan.common.crypto import hash_with_key
 from kervan.common.database.transaction import Transaction
 from kervan.common.errors import NotFoundError
@@ -94,6 +95,7 @@ def _resolve_code(services: Services, payload: str) -> tuple[str, Intent]:
             raise errors.QrCodeUnknownError("the core service does not know the short code")
         payload, code = full_payload, parse_code(full_payload)
     if code.format is not CodeFormat.ATM:
+        require_permitted_merchant(services.settings, code.fields.get("52"))
         return payload, read_intent(code, services.clock.get_time())
 
     atm = terminals.resolve_atm_code(payload).atm

@@ -4,6 +4,7 @@ from sqlalchemy import bindparam, select
 from sqlalchemy.dialects.mysql import insert
 
 from kervan.accounts.service import can_take_payments, find_account_by_iban
+from kervan.cards.credit_operations import is_payable_card_account, record_incoming_payment
 from kervan.common.database.models import generate_id
 from kervan.common.database.transaction import Transaction
 from kervan.common.errors import NotFoundError
@@ -73,7 +74,8 @@ def _get_reject_reason(account: Account | None) -> IncomingRejectReason | None:
         return IncomingRejectReason.ACCOUNT_NOT_FOUND
     if account.status is AccountStatus.CLOSED:
         return IncomingRejectReason.ACCOUNT_CLOSED
-    if account.currency is not Currency.TRY or not can_take_payments(account):
+    is_payable = can_take_payments(account) or is_payable_card_account(account)
+    if account.currency is not Currency.TRY or not is_payable:
         return IncomingRejectReason.ACCOUNT_NOT_ELIGIBLE
     return None
 
@@ -85,4 +87,7 @@ def _credit_account(transaction: Transaction, account: Account, payment: Incomin
         Line(BankAccount.CLEARING, -amount, currency, kind),
     ]
     post_journal_entry(transaction, SubjectType.INCOMING_PAYMENT, payment.id, lines)
-    notify_money_received(transaction, account.id, payment.from_name, amount, currency)
+    if is_payable_card_account(account):
+        record_incoming_payment(transaction, account.id, amount, payment.from_name)
+    else:
+        notify_money_received(transaction, account.id, payment.from_name, amount, currency)

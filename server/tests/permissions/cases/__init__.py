@@ -2,6 +2,7 @@
 
 from tests.permissions.cases import (
     accounts,
+    cards,
     companies,
     financing,
     identity,
@@ -13,6 +14,7 @@ from tests.permissions.cases import (
 
 CASE_GROUPS = {
     "accounts": accounts.CASES,
+    "cards": cards.CASES,
     "companies": companies.CASES,
     "financing": financing.CASES,
     "identity": identity.CASES,

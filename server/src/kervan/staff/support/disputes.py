@@ -5,6 +5,7 @@ from pydantic import BaseModel
 from kervan.common.database.transaction import Transaction
 from kervan.common.text import LocalizedText
 from kervan.staff.approvals.kinds import ApprovalKind, Decision, DetailRows
+from kervan.staff.card_disputes import CARD_DISPUTE
 from kervan.staff.errors import ActionRefusedError
 from kervan.staff.models import StaffRole, StaffUser
 from kervan.staff.support.dispute_kind import DisputeKind
@@ -13,7 +14,7 @@ from kervan.staff_approvals.queue import withdraw_pending_approval
 from kervan.support_cases.answers import answer_case
 from kervan.support_cases.models import DisputeOutcome, SupportCase
 
-DISPUTE_KINDS: list[DisputeKind] = []
+DISPUTE_KINDS: list[DisputeKind] = [CARD_DISPUTE]
 
 NOT_UNDECIDED = LocalizedText(
     "Bu talepte karara bağlanacak bir itiraz yok.", "This case has no dispute left to decide."
