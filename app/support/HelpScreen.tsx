@@ -62,7 +62,7 @@ export function HelpScreen({ navigation }: ScreenProps<"Help">) {
             icon="phone-portrait-outline"
             title={t("support.help.newNumber")}
             subtitle={t("support.help.newNumberHint")}
-            onPress={() => navigation.navigate("Map")}
+            onPress={() => navigation.navigate("Recovery")}
           />
         </ListCard>
       )}

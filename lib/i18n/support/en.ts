@@ -15,7 +15,7 @@ export const en: typeof tr = {
     cannotSignIn: "Cannot sign in?",
     passwordHint: "If you forgot your password or sign-in is locked",
     newNumber: "My number changed",
-    newNumberHint: "Bring your ID to a branch and we will update it",
+    newNumberHint: "We check your ID in a video call and update it",
   },
   fraud: {
     title: "Report fraud",

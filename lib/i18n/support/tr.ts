@@ -13,7 +13,7 @@ export const tr = {
     cannotSignIn: "Giriş yapamıyor musunuz?",
     passwordHint: "Şifrenizi unuttuysanız veya girişiniz kilitlendiyse",
     newNumber: "Numaram değişti",
-    newNumberHint: "Kimliğinizle bir şubeye gelin, numaranızı güncelleyelim",
+    newNumberHint: "Kimliğinizi görüntülü görüşmede doğrulayıp güncelleyelim",
   },
   fraud: {
     title: "Dolandırıcılık bildir",
@@ -21,10 +21,10 @@ export const tr = {
     heading: "Önce paranızı koruyalım",
     message: "En hızlısı bizi aramanız. Erişiminizi hemen kapatabiliriz.",
     call: "Hemen arayın",
-    cards: "Kartlarınızı kapatın",
+    cards: "Kartlarınızı dondurun",
     cardsHint: "Dilediğiniz zaman yeniden açabilirsiniz",
     password: "Şifrenizi değiştirin",
-    passwordHint: "Başkası öğrenmiş olabilirse",
+    passwordHint: "Başkasının öğrendiğini düşünüyorsanız",
     warning:
       "Kervan sizden şifrenizi veya SMS kodunuzu asla istemez; paranızı “güvenli bir hesaba” göndermenizi de söylemez.",
     write: "Yazılı bildirim gönder",
@@ -66,7 +66,7 @@ export const tr = {
   detail: {
     title: "Talep",
     reference: "Talep no {{reference}}",
-    deadline: "Mesajınızı aldık. En geç {{time}} itibarıyla yanıtlayıp size bildireceğiz.",
+    deadline: "Mesajınızı aldık. {{time}} tarihine kadar yanıtlayıp size bildireceğiz.",
     overdue: "Yanıtımız gecikti, özür dileriz. Yanıtladığımızda size bildireceğiz.",
     urgent: "Acilse hemen arayın",
     reply: "Mesaj yaz",

@@ -165,3 +165,8 @@ def test_both_employees_are_audited(bank, requester):
 
     events = bank.list_records(AuditEvent, AuditEvent.action.startswith("staff.approval_"))
     assert len({event.actor_id for event in events}) == 2
+
+
+def test_menu_counts_only_the_requests_that_the_employee_can_decide(bank, requester):
+    assert "Approvals 1 waiting" in get_page_text(sign_in_staff(bank).get("/staff/customers"))
+    assert "Approvals 1 waiting" not in get_page_text(requester.get("/staff/customers"))

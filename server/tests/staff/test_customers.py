@@ -127,8 +127,20 @@ def test_previous_address_stays_in_the_audit_trail(bank, staff, individual):
     bank.update_record(Customer, individual.customer, address="Eski Sok. 1")
 
     staff.post(
-        f"/staff/customers/{individual.customer.id}/contact-details", address="Yeni", reason="Moved"
+        f"/staff/customers/{individual.customer.id}/contact-details",
+        address="Yeni Sok. 2",
+        shown_address="Eski Sok. 1",
+        reason="Moved",
     )
 
-    [event] = bank.list_records(AuditEvent, AuditEvent.action == "customer.contact_changed")
+    [event] = bank.list_records(AuditEvent, AuditEvent.action == "contact_details.changed")
     assert event.details["previous_address"] == "Eski Sok. 1"
+
+
+def test_stale_form_does_not_overwrite_a_newer_address(bank, staff, individual):
+    bank.update_record(Customer, individual.customer, address="Yeni Sok. 2")
+    path = f"/staff/customers/{individual.customer.id}/contact-details"
+
+    response = staff.post(path, address="Eski Sok. 1", shown_address="Eski Sok. 1", reason="E-mail")
+
+    assert response.status_code == 409

@@ -160,3 +160,13 @@ def test_phone_that_changed_meanwhile_is_not_overwritten(bank, staff, user):
     bank.update_record(User, user, phone=generate_phone())
 
     assert decide_as_second_employee(bank).status_code == 409
+
+
+def test_previous_number_stops_being_an_easy_address(bank, staff, individual, user):
+    assert bank.sign_in(user).put("/easy-address", {"accountId": individual.account.id}).is_success
+    staff.post(f"/staff/users/{user.id}/phone", phone=generate_phone(), reason="New line")
+
+    decide_as_second_employee(bank)
+    bank.run_worker()
+
+    assert bank.services.gateways.payments.resolve_easy_address(user.phone) is None

@@ -152,3 +152,13 @@ def test_reply_reopens_an_answered_case_with_a_new_deadline(bank, individual, ca
     case = bank.sign_in(individual.user).post(path, {"message": "Çözülmedi."}).json()
 
     assert (case["status"], get_time_left(bank, case)) == ("open", timedelta(hours=4))
+
+
+def test_menu_counts_the_open_cases(bank, case_id):
+    assert "Support cases 1 waiting" in get_page_text(sign_in_staff(bank).get("/staff/customers"))
+
+
+def test_missed_deadline_appears_in_the_metrics(bank, case_id):
+    bank.clock.time += timedelta(hours=5)
+
+    assert "kervan_support_cases_overdue 1.0" in bank.internal_client.get("/metrics").text

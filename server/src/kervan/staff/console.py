@@ -126,6 +126,18 @@ class ConsoleRequest:
 
 class StaffRequest(ConsoleRequest):
     user: StaffUser
+    # By page path.
+    waiting_counts: dict[str, int]
+
+    def load_session(self, transaction: Transaction) -> None:
+        self.user = renew_staff_session(transaction, self.session_token)
+        kinds = self.get_approval_kinds().values()
+        kind_names = [kind.name for kind in kinds if can_change(self.user, [kind.role])]
+        self.waiting_counts = {
+            page.path: page.count_waiting(transaction, self.user, kind_names)
+            for page in self.list_pages()
+            if page.count_waiting
+        }
 
     def list_pages(self) -> list[StaffPage]:
         pages: list[StaffPage] = self.request.app.state.staff_pages
@@ -152,6 +164,8 @@ class StaffRequest(ConsoleRequest):
             staff_user=self.user,
             role_names=ROLE_NAMES,
             has_role=lambda *roles: can_change(self.user, roles),
+            can_read=lambda *roles: can_read(self.user, roles),
+            waiting_counts=self.waiting_counts,
             menu_items=self.list_pages(),
             **context,
         )
@@ -165,7 +179,7 @@ async def read_console_request(request: Request) -> ConsoleRequest:
 
 async def read_staff_request(request: Request) -> StaffRequest:
     staff = StaffRequest(request)
-    staff.user = await staff.services.run_in_transaction(renew_staff_session, staff.session_token)
+    await staff.services.run_in_transaction(staff.load_session)
     await staff.read_form()
     return staff
 

@@ -44,6 +44,7 @@ INVALID_FIELD_TEXTS = {
     "tax_number": LocalizedText(
         "10 haneli vergi numarasını kontrol edin.", "Check the 10-digit tax number."
     ),
+    "address": LocalizedText("Adresin tamamını yazın.", "Enter the whole address."),
     "email": LocalizedText(
         "E-postayı ad@ornek.com biçiminde yazın.", "Enter the e-mail as name@example.com."
     ),

@@ -1,6 +1,7 @@
 from collections.abc import Sequence
+from datetime import datetime
 
-from sqlalchemy import select
+from sqlalchemy import func, select
 
 from kervan.auth.actor import Actor
 from kervan.common.database.paging import PageRequest, fetch_page
@@ -8,7 +9,7 @@ from kervan.common.database.transaction import Transaction
 from kervan.common.errors import NotFoundError
 from kervan.common.schemas import Page
 from kervan.ledger.models import Posting
-from kervan.support_cases.models import SupportCase, SupportMessage
+from kervan.support_cases.models import CaseStatus, SupportCase, SupportMessage
 from kervan.support_cases.schemas import (
     CaseTransactionResponse,
     SupportCaseResponse,
@@ -56,6 +57,13 @@ def build_case_response(transaction: Transaction, case: SupportCase) -> SupportC
             for message in list_messages(transaction, case.id)
         ],
     )
+
+
+def count_open_cases(transaction: Transaction, due_before: datetime | None = None) -> int:
+    statement = select(func.count()).where(SupportCase.status == CaseStatus.OPEN)
+    if due_before is not None:
+        statement = statement.where(SupportCase.due_at < due_before)
+    return int(transaction.execute(statement).scalar_one())
 
 
 def find_case_posting(transaction: Transaction, case: SupportCase) -> Posting | None:

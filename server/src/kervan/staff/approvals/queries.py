@@ -2,12 +2,13 @@ from collections.abc import Collection, Sequence
 from dataclasses import dataclass
 from typing import Any
 
-from sqlalchemy import select
+from sqlalchemy import func, select
 
 from kervan.auth.models import Customer
 from kervan.common.database.paging import PageRequest, fetch_page
 from kervan.common.database.transaction import Transaction
 from kervan.staff.approvals.kinds import ApprovalKind, DetailRows
+from kervan.staff.models import StaffUser
 from kervan.staff.names import get_actor_names
 from kervan.staff_approvals.models import StaffApproval, StaffApprovalStatus
 
@@ -30,6 +31,17 @@ def list_approvals(
     )
     approvals, next_cursor = fetch_page(transaction, StaffApproval, statement, page)
     return summarize_approvals(transaction, approvals), next_cursor
+
+
+def count_decidable_approvals(
+    transaction: Transaction, staff_user: StaffUser, kind_names: Collection[str]
+) -> int:
+    statement = select(func.count()).where(
+        StaffApproval.status == StaffApprovalStatus.PENDING,
+        StaffApproval.kind.in_(kind_names),
+        StaffApproval.staff_user_id.is_distinct_from(staff_user.id),
+    )
+    return int(transaction.execute(statement).scalar_one())
 
 
 def describe_approval(

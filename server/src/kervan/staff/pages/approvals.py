@@ -20,7 +20,9 @@ REJECTED = LocalizedText("Talep reddedildi.", "Request rejected.")
 WITHDRAWN = LocalizedText("Talep geri çekildi.", "Request withdrawn.")
 
 router = create_page_router(APPROVALS_PATH, *WORKING_ROLES)
-PAGE = StaffPage(LocalizedText("Onaylar", "Approvals"), router)
+PAGE = StaffPage(
+    LocalizedText("Onaylar", "Approvals"), router, count_waiting=queries.count_decidable_approvals
+)
 
 
 @router.get("")

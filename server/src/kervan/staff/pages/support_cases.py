@@ -9,12 +9,17 @@ from kervan.staff.page import StaffPage
 from kervan.staff.routing import create_page_router
 from kervan.staff.support import cases
 from kervan.support_cases.models import CaseStatus
+from kervan.support_cases.queries import count_open_cases
 
 PATH = "/staff/support-cases"
 REPLY_SENT = LocalizedText("Yanıt müşteriye iletildi.", "The reply was sent to the customer.")
 
 router = create_page_router(PATH, StaffRole.SUPPORT)
-PAGE = StaffPage(LocalizedText("Destek talepleri", "Support cases"), router)
+PAGE = StaffPage(
+    LocalizedText("Destek talepleri", "Support cases"),
+    router,
+    count_waiting=lambda transaction, *_: count_open_cases(transaction),
+)
 
 
 @router.get("")

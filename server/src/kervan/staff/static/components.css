@@ -185,7 +185,7 @@ td {
   gap: 2px;
 }
 .amount {
-  font-size: 32px;
+  font-size: 26px;
   font-weight: 700;
   letter-spacing: -0.02em;
 }

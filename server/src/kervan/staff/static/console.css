@@ -118,6 +118,10 @@ dd,
   gap: 2px;
 }
 .sidebar nav a {
+  display: flex;
+  align-items: center;
+  justify-content: space-between;
+  gap: 8px;
   padding: 9px 12px;
   border-radius: 6px;
   color: #ffffffd0;
@@ -130,6 +134,23 @@ dd,
 }
 .sidebar nav a[aria-current] {
   color: var(--brand-accent);
+}
+.count {
+  position: relative;
+  min-width: 22px;
+  padding: 2px 7px;
+  border-radius: 99px;
+  background: var(--brand-accent);
+  color: var(--brand);
+  font-size: 12px;
+  text-align: center;
+}
+.visually-hidden {
+  position: absolute;
+  width: 1px;
+  height: 1px;
+  overflow: hidden;
+  clip-path: inset(50%);
 }
 .sidebar footer {
   display: grid;

@@ -18,6 +18,7 @@ from kervan.common.text import LocalizedText
 from kervan.companies.schemas import NewUserDetails, PermissionGrant
 from kervan.companies.states import build_unapplied_state, load_user_state
 from kervan.companies.users import list_company_users, replace_permissions
+from kervan.profiles.schemas import ContactDetails
 from kervan.staff.approvals.kinds import (
     ApprovalKind,
     Decision,
@@ -33,7 +34,6 @@ from kervan.staff.models import StaffRole, StaffUser
 from kervan.staff.support import labels
 from kervan.staff.support.company_users import apply_bank_change
 from kervan.staff.support.contact_details import (
-    ContactDetails,
     TaxNumber,
     require_unused_tax_number,
 )

@@ -2,16 +2,16 @@
 
 from typing import Annotated
 
-from pydantic import AfterValidator, Field, StringConstraints
+from pydantic import AfterValidator, StringConstraints
 from sqlalchemy import select
 from stdnum.tr import tckimlik, vkn
 
 from kervan.auth.models import Customer, CustomerKind, Role, User
 from kervan.common.database.transaction import Transaction
-from kervan.common.schemas import NormalizedLine, Schema
 from kervan.common.text import LocalizedText
 from kervan.notifications.models import NotificationTarget
 from kervan.notifications.sending import Notice, notify_users
+from kervan.profiles.schemas import ContactDetails
 from kervan.staff.audit import record_staff_action
 from kervan.staff.customers import get_customer
 from kervan.staff.errors import ActionRefusedError
@@ -22,6 +22,10 @@ NOTICE_TITLE = LocalizedText("Bilgileriniz güncellendi", "Your details were upd
 NOTICE_BODY = LocalizedText(
     "Bankada kayıtlı iletişim bilgileriniz güncellendi. Bilginiz yoksa hemen bize ulaşın.",
     "Your contact details at the bank were updated. If you did not ask, contact us at once.",
+)
+STALE_FORM = LocalizedText(
+    "Bilgiler bu arada değişti. Müşteri sayfasından kontrol edip yeniden kaydedin.",
+    "The details changed in the meantime. Check them on the customer page, and save again.",
 )
 TAX_NUMBER_TAKEN = LocalizedText(
     "Bu vergi numarası başka bir müşteriye ait.", "This tax number belongs to another customer."
@@ -37,20 +41,13 @@ def normalize_tax_number(text: str) -> str:
 
 
 TaxNumber = Annotated[str, StringConstraints(max_length=64), AfterValidator(normalize_tax_number)]
-Address = Annotated[NormalizedLine, Field(min_length=1, max_length=255)]
-Email = Annotated[
-    str,
-    StringConstraints(strip_whitespace=True, max_length=254, pattern=r"^[^@\s]+@[^@\s]+\.[^@\s]+$"),
-]
-
-
-class ContactDetails(Schema):
-    address: Address
-    email: Email | None = None
 
 
 class ContactForm(ContactDetails, ReasonForm):
     tax_number: TaxNumber | None = None
+    # The address and e-mail that the page showed.
+    shown_address: str | None = None
+    shown_email: str | None = None
 
 
 def require_unused_tax_number(
@@ -65,6 +62,8 @@ def update_contact_details(
     transaction: Transaction, staff_user: StaffUser, customer_id: str, form: ContactForm
 ) -> None:
     customer = get_customer(transaction, customer_id, lock=True)
+    if (customer.address, customer.email) != (form.shown_address, form.shown_email):
+        raise ActionRefusedError(f"the details of customer_id={customer_id} changed", STALE_FORM)
     tax_number = customer.tax_number
     if form.tax_number and customer.kind is CustomerKind.CORPORATE:
         require_unused_tax_number(transaction, form.tax_number, customer_id)
@@ -75,9 +74,7 @@ def update_contact_details(
     record_staff_action(
         transaction,
         staff_user,
-        "company.contact_changed"
-        if customer.kind is CustomerKind.CORPORATE
-        else "customer.contact_changed",
+        "contact_details.changed",
         customer_id,
         customer_id=customer_id,
         details={

@@ -16,19 +16,19 @@ from kervan.common.text import Language, LocalizedText, localize_text
 from kervan.notifications.sending import enqueue_sms
 from kervan.onboarding.drafts import ADULT_AGE
 from kervan.onboarding.schemas import ApplicantDetails
+from kervan.profiles.schemas import ContactDetails
 from kervan.staff.approvals.kinds import ApprovalKind, Decision, DetailRows, set_approval_customer
 from kervan.staff.audit import record_decision
 from kervan.staff.errors import ActionRefusedError
 from kervan.staff.models import StaffRole, StaffUser
 from kervan.staff.support import labels
-from kervan.staff.support.contact_details import ContactDetails
 from kervan.staff.templating import format_date, format_phone
 from kervan.staff_approvals.models import StaffApproval
 
 WELCOME_SMS = LocalizedText(
     "Kervan'a hoş geldiniz. Müşteri numaranız {customer_number}. Şifrenizi uygulamadaki Şifre Al "
     "adımından, kimlik kartınızla belirleyin.",
-    "Welcome to Kervan. Your customer number is {customer_number}. Set your password under Get "
+    "Welcome to Kervan. Your customer number is {customer_number}. Choose Get or reset "
     "password in the app, with your ID card at hand.",
 )
 ALREADY_CUSTOMER = LocalizedText(

@@ -7,10 +7,12 @@ from kervan.auth.passwords import issue_temporary_password
 from kervan.auth.users import change_phone, has_chosen_password
 from kervan.common.database.transaction import Transaction
 from kervan.common.identifiers import Phone, mask_phone
+from kervan.common.jobs.outbox import enqueue_message
 from kervan.common.text import LocalizedText
 from kervan.companies.errors import PhoneInUseError
 from kervan.companies.states import load_user_state
 from kervan.notifications.sending import enqueue_sms
+from kervan.profiles.jobs import DELETE_EASY_ADDRESS_TOPIC
 from kervan.staff.approvals.kinds import (
     ApprovalKind,
     Decision,
@@ -84,6 +86,9 @@ def _apply_change(transaction: Transaction, decision: Decision[PhoneChange]) -> 
     if user.role is None:
         change_phone(transaction, user, payload.phone)
         enqueue_sms(transaction, user.phone, f"Kervan: {body.get_text(user.language)}")
+        enqueue_message(
+            transaction, DELETE_EASY_ADDRESS_TOPIC, phone=user.phone, customer_id=customer.id
+        )
     else:
         old = load_user_state(transaction, user)
         apply_bank_change(transaction, user, old, old.model_copy(update={"phone": payload.phone}))

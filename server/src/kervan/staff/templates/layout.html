@@ -6,7 +6,7 @@
     {{ ui.brand() }}
     <nav aria-label="{{ t('Sayfalar', 'Pages') }}">
       {% for item in menu_items %}
-      <a href="{{ item.path }}" {% if (section_path | default(path) ~ '/').startswith(item.path ~ '/') %}aria-current="page"{% endif %}>{{ item.title }}</a>
+      <a href="{{ item.path }}" {% if (section_path | default(path) ~ '/').startswith(item.path ~ '/') %}aria-current="page"{% endif %}>{{ item.title }}{% if waiting_counts.get(item.path) %} <span class="count">{{ waiting_counts[item.path] }}<span class="visually-hidden"> {{ t("bekliyor", "waiting") }}</span></span>{% endif %}</a>
       {% endfor %}
     </nav>
     <footer>

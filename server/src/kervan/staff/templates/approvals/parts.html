@@ -13,8 +13,9 @@
 {% macro approval_table(items, kinds) %}
 {% call ui.table([t("Talep", "Request"), t("Müşteri", "Customer"), t("Talep eden", "Requested by"), t("Tarih", "Date"), t("Durum", "Status")]) %}
   {% for item in items %}
+  {% set kind = kinds[item.approval.kind] %}
   <tr>
-    <td><a href="/staff/approvals/{{ item.approval.id }}">{{ kinds[item.approval.kind].title }}</a></td>
+    <td>{% if can_read(kind.role) %}<a href="/staff/approvals/{{ item.approval.id }}">{{ kind.title }}</a>{% else %}{{ kind.title }}{% endif %}</td>
     <td>{{ item.customer_name or "–" }}</td>
     <td>{{ item.requester_name }}{% if item.approval.staff_user_id == staff_user.id %} <span class="muted">({{ t("siz", "you") }})</span>{% endif %}</td>
     <td>{{ item.approval.created_at | datetime }}</td>

@@ -11,8 +11,8 @@
     {{ ui.checkbox(form, "can_initiate", t("Ödeme yapabilir", "Can make payments"), permission and permission.can_initiate) }}
     {{ ui.checkbox(form, "can_approve", t("Onay verebilir", "Can approve"), permission and permission.can_approve) }}
     {{ ui.field(form, "transaction_limit", t("İşlem limiti", "Limit per payment"), permission.transaction_limit | number if permission else "0", inputmode="decimal") }}
-    {{ ui.field(form, "daily_limit", t("Günlük limit (isteğe bağlı)", "Daily limit (optional)"), permission.daily_limit | number if permission and permission.daily_limit is not none else "", required=false, inputmode="decimal") }}
-    {{ ui.field(form, "approval_limit", t("Onay limiti (isteğe bağlı)", "Approval limit (optional)"), permission.approval_limit | number if permission and permission.approval_limit is not none else "", required=false, inputmode="decimal") }}
+    {{ ui.field(form, "daily_limit", t("Günlük limit", "Daily limit"), permission.daily_limit | number if permission and permission.daily_limit is not none else "", required=false, placeholder=t("Sınırsız", "No limit"), inputmode="decimal") }}
+    {{ ui.field(form, "approval_limit", t("Onay limiti", "Approval limit"), permission.approval_limit | number if permission and permission.approval_limit is not none else "", required=false, placeholder=t("Sınırsız", "No limit"), inputmode="decimal") }}
     {{ ui.submit_for_approval() }}
   {% endcall %}
 {% endcall %}

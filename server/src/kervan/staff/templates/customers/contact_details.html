@@ -4,6 +4,8 @@
 {% block subtitle %}{{ parts.customer_link(customer) }} · {{ t("Telefon, kullanıcının sayfasından değiştirilir.", "A phone is changed on the user's page.") }}{% endblock %}
 {% block content %}
 {% call(form) ui.form("/staff/customers/" ~ customer.id ~ "/contact-details", "card narrow") %}
+  <input type="hidden" name="shown_address" value="{{ customer.address or '' }}">
+  <input type="hidden" name="shown_email" value="{{ customer.email or '' }}">
   {% if customer.kind == "corporate" %}
   {{ ui.field(form, "tax_number", t("Vergi no", "Tax number"), customer.tax_number or "", inputmode="numeric", autocomplete="off") }}
   {% endif %}

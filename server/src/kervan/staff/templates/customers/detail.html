@@ -46,7 +46,7 @@
       {% call ui.table([t("Ürün", "Product"), t("Tutar", "Amount"), t("Durum", "Status")]) %}
         {% for application in applications %}
         <tr>
-          <td>{% if has_role("credit") %}<a href="/staff/financing/{{ application.id }}">{{ financing_labels.product_name(application) }}</a>{% else %}{{ financing_labels.product_name(application) }}{% endif %}<br><small class="muted">{{ t("Başvuru", "Application") }} {{ application.reference }}</small></td>
+          <td>{% if can_read("credit") %}<a href="/staff/financing/{{ application.id }}">{{ financing_labels.product_name(application) }}</a>{% else %}{{ financing_labels.product_name(application) }}{% endif %}<br><small class="muted">{{ t("Başvuru", "Application") }} {{ application.reference }}</small></td>
           <td class="nowrap">{{ application.principal | money("TRY") }}</td>
           <td>{{ financing_labels.status_badge(application.status) }}</td>
         </tr>
@@ -91,7 +91,7 @@
     {% call ui.card(t("Son girişler", "Recent sign-ins")) %}{{ parts.sign_in_table(overview.sign_ins, overview.user_names if is_company else none) }}{% endcall %}
   </div>
 </div>
-{% if overview.cases %}
+{% if overview.cases and can_read("support") %}
 {% call ui.card(t("Destek talepleri", "Support cases")) %}{{ case_parts.case_table(overview.cases, overview.user_names, overview.now) }}{% endcall %}
 {% endif %}
 {% if overview.approvals %}

@@ -67,6 +67,8 @@
   "company": t("Şirket kaydı", "Company record"),
   "company_user": t("Şirket kullanıcısı", "Company user"),
   "confirmation": t("Telefonla imza", "Signed on the phone"),
+  "contact_details": t("İletişim bilgileri", "Contact details"),
+  "company_change": t("Şirket yetki değişikliği", "Change of rights"),
   "customer": t("Müşteri kaydı", "Customer record"),
   "device": t("Etkin telefon", "Active phone"),
   "easy_address": "Kolay Adres",

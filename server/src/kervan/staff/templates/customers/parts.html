@@ -74,6 +74,6 @@
 {% endmacro %}
 
 {% macro contact_fields(form, address="", email="") %}
-{{ ui.field(form, "address", t("Adres", "Address"), address, maxlength=255, autocomplete="off") }}
+{{ ui.field(form, "address", t("Adres", "Address"), address, maxlength=250, autocomplete="off") }}
 {{ ui.field(form, "email", t("E-posta (isteğe bağlı)", "E-mail (optional)"), email, "email", required=false, maxlength=254, autocomplete="off") }}
 {% endmacro %}
