@@ -14,6 +14,7 @@ import { useAccounts } from "@/lib/accounts/useAccounts";
 import type { Account } from "@/lib/api/types";
 import { type SigningRule, useSigningRules } from "@/lib/company/changes";
 import { useFormat } from "@/lib/i18n/useFormat";
+import { showHelp } from "@/lib/support/help";
 
 export function SigningRulesScreen({ navigation }: ScreenProps<"SigningRules">) {
   const { t } = useTranslation();
@@ -54,6 +55,7 @@ export function SigningRulesScreen({ navigation }: ScreenProps<"SigningRules">) 
               icon="wallet-outline"
               title={t("company.rules.emptyTitle")}
               message={t("company.rules.emptyMessage")}
+              action={{ label: t("support.help.open"), onPress: showHelp }}
             />
           ) : (
             <>

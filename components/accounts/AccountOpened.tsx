@@ -1,7 +1,7 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
-import { Banner } from "@/components/Banner";
+import { HelpBanner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { DetailList } from "@/components/DetailList";
 import { QueryView } from "@/components/QueryView";
@@ -38,7 +38,7 @@ export function AccountOpened({ accountId }: { accountId: string }) {
   return (
     <Screen queries={[query]} footer={footer}>
       <ResultHeader title={t("accounts.open.openedTitle")} />
-      {hasZeroLimit && <Banner tone="warning" message={t("accounts.open.zeroLimit")} />}
+      {hasZeroLimit && <HelpBanner tone="warning" message={t("accounts.open.zeroLimit")} />}
       <QueryView query={query}>
         {(account) => (
           <DetailList

@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { Badge } from "@/components/Badge";
-import { Banner } from "@/components/Banner";
+import { Banner, HelpBanner } from "@/components/Banner";
 import { DetailList } from "@/components/DetailList";
 import { Row, Stack } from "@/components/Stack";
 import { Text } from "@/components/Text";
@@ -30,7 +30,7 @@ export function UserSummary({ user, onConfirm }: { user: CompanyUser; onConfirm:
           {!user.isActive && <Badge tone="negative" label={t("company.users.inactive")} />}
         </Row>
       </Stack>
-      {!user.canEdit && <Banner message={t("company.errors.self_edit")} />}
+      {!user.canEdit && <HelpBanner message={t("company.errors.self_edit")} />}
       <PendingChangeBanner changeId={user.pendingChangeId} />
       {user.isActive && isUnconfirmedSigner(user) && (
         <Banner

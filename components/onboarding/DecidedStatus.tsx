@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
-import { Banner } from "@/components/Banner";
+import { Banner, HelpBanner } from "@/components/Banner";
 import { Button, type ButtonProps } from "@/components/Button";
 import { ListCard } from "@/components/Card";
 import { DetailList } from "@/components/DetailList";
@@ -145,7 +145,7 @@ export function RejectedStatus({ onboarding }: { onboarding: Onboarding }) {
           },
         ]}
       />
-      <Banner message={t(`onboarding.rejected.${reason}.advice`)} />
+      <HelpBanner message={t(`onboarding.rejected.${reason}.advice`)} />
     </Screen>
   );
 }

@@ -66,6 +66,10 @@ class Client:
         }
         return await self._send_until_answered(self.cluster.apis, path, lambda: headers, body)
 
+    async def send_to_internal_app(self, path, headers, body):
+        processes = [self.cluster.internal_app]
+        return await self._send_until_answered(processes, path, lambda: headers, body)
+
     async def _send_repeatedly(self, send):
         """Sometimes drop the first response, or send the request twice at once."""
         draw = self.random.random()

@@ -4,9 +4,11 @@ from dataclasses import dataclass
 from decimal import Decimal
 
 from dev import factories
+from dev.staff import create_staff_user
 from kervan.auth.sessions import start_session
 from kervan.common.crypto import hash_token
 from kervan.notifications.models import DevicePlatform, PushDevice
+from kervan.staff.sessions import start_staff_session
 
 INDIVIDUAL_COUNT = 4
 OPENING_BALANCE = Decimal("5000.00")
@@ -22,6 +24,8 @@ class Customers:
     employer: factories.Company
     # By user id.
     tokens: dict
+    # The console sessions of two employees.
+    staff_tokens: list
 
 
 def create_customers(services):
@@ -35,7 +39,11 @@ def create_customers(services):
     tokens = {user.id: services.run_in_transaction_sync(start_session, user.id) for user in users}
     for user in users:
         services.run_in_transaction_sync(_register_push_device, user.id)
-    return Customers(individuals, company, employer, tokens)
+    staff_tokens = [
+        services.run_in_transaction_sync(start_staff_session, create_staff_user(services))
+        for _ in range(2)
+    ]
+    return Customers(individuals, company, employer, tokens, staff_tokens)
 
 
 def _register_push_device(transaction, user_id):

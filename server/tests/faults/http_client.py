@@ -43,12 +43,13 @@ class ConnectionPool:
             if writer.is_closing():
                 raise ConnectionResetError(f"port={self.port} closed an idle connection")
             writer.write(encode_head(f"{method} {path} HTTP/1.1", headers) + body)
-            (_, status, *_), _, content = await read_message(reader)
+            (_, status, *_), response_headers, content = await read_message(reader)
         except BaseException:
             writer.close()
             raise
         self._idle_connections.append((reader, writer))
-        return Response(int(status), json.loads(content or "{}"))
+        is_json = "json" in response_headers.get("content-type", "") and content
+        return Response(int(status), json.loads(content) if is_json else {})
 
     def close(self):
         while self._idle_connections:

@@ -19,6 +19,7 @@ from kervan.ledger.models import Account
 from kervan.payment_controls.models import ApprovalRequest
 from tests.faults.client import RefusedError
 from tests.faults.company_operations import race_trade_approval
+from tests.faults.corrections import correct_transfer
 from tests.faults.fake_core import REJECTED_IBAN, RETURNED_IBAN
 from tests.faults.loans import repay_loan
 from tests.support.bank import OTHER_BANK_IBAN
@@ -39,6 +40,14 @@ async def send_fast(client):
     [iban] = client.random.choices([OTHER_BANK_IBAN, REJECTED_IBAN, RETURNED_IBAN], [8, 1, 1])
     transfer = await _submit_transfer(client, sender.user, sender.account, iban)
     client.history.record_sent_transfer(transfer)
+
+
+async def correct_fast(client):
+    sender = _choose_individual(client)
+    iban = client.random.choice([OTHER_BANK_IBAN, RETURNED_IBAN])
+    transfer = await _submit_transfer(client, sender.user, sender.account, iban)
+    client.history.record_sent_transfer(transfer)
+    await correct_transfer(client, transfer)
 
 
 async def queue_and_cancel_eft(client):
@@ -161,7 +170,8 @@ async def schedule_transfer(client):
 
 OPERATION_WEIGHTS = {
     send_havale: 10,
-    send_fast: 8,
+    send_fast: 6,
+    correct_fast: 2,
     queue_and_cancel_eft: 3,
     race_approval: 3,
     race_trade_approval: 2,

@@ -20,6 +20,7 @@ from kervan.login.attempts import (
 )
 from kervan.login.errors import CurrentPasswordWrongError
 from kervan.login.schemas import PasswordChangeRequest
+from kervan.notifications.models import NotificationTarget
 from kervan.notifications.sending import Notice, enqueue_sms, notify_users
 
 CHANGED_NOTICE = Notice(
@@ -28,6 +29,8 @@ CHANGED_NOTICE = Notice(
         tr="Mobil şube şifreniz değiştirildi. Bu işlemi siz yapmadıysanız hemen bize ulaşın.",
         en="Your mobile branch password was changed. If this was not you, contact us at once.",
     ),
+    target=NotificationTarget.HELP,
+    target_id="security",
 )
 
 

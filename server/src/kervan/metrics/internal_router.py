@@ -10,6 +10,7 @@ from kervan.common.jobs.outbox import OutboxMessage
 from kervan.common.jobs.parking import IS_PARKED
 from kervan.ledger.models import LedgerCheck
 from kervan.rates.models import CurrentRate
+from kervan.support_cases.queries import count_open_cases
 
 router = APIRouter()
 
@@ -34,6 +35,9 @@ def _collect_metrics(transaction: Transaction) -> CollectorRegistry:
     add_gauge("outbox_age_seconds", "Age of the oldest of them", outbox_age.total_seconds())
     parked_count = transaction.execute(select(func.count()).where(IS_PARKED)).scalar_one()
     add_gauge("outbox_parked_messages", "Messages that wait for staff", parked_count)
+
+    overdue_count = count_open_cases(transaction, due_before=transaction.now)
+    add_gauge("support_cases_overdue", "Open cases past their deadline", overdue_count)
 
     quoted_at = transaction.execute(select(func.min(CurrentRate.quoted_at))).scalar()
     if quoted_at is not None:

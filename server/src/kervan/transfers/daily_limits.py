@@ -16,6 +16,7 @@ from kervan.common.database.transaction import Transaction
 from kervan.common.errors import ForbiddenError, InvalidRequestError
 from kervan.common.money import ZERO, Currency, localize_money
 from kervan.common.text import LocalizedText
+from kervan.notifications.models import NotificationTarget
 from kervan.notifications.sending import Notice, notify_users
 from kervan.payment_controls.personal_limits import convert_to_try
 from kervan.transfers.errors import DailyTransferLimitError, LimitCodeRequiredError
@@ -170,7 +171,9 @@ def _confirm_rise(
         subject=str(limit),
     )
     body = RISE_BODY.fill_template(amount=localize_money(limit, Currency.TRY))
-    notify_users(transaction, [actor.user_id], Notice(RISE_TITLE, body))
+    notify_users(
+        transaction, [actor.user_id], Notice(RISE_TITLE, body, NotificationTarget.HELP, "security")
+    )
     delay_hours = 0 if actor.device_id else transaction.settings.limit_rise_delay_hours
     return PendingLimitRise(
         limit=limit, effective_at=transaction.now + timedelta(hours=delay_hours)
