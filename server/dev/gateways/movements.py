@@ -12,7 +12,8 @@ from kervan.gateways.movements import Movement, MovementCancellation, MovementCh
 MOVEMENTS = "movements"
 # By reference: whether the first of a submission and a cancellation was the submission.
 OUTCOMES = "movement_outcomes"
-CAPTURES = "card_captures"
+# By purchase reference: the first capture or reversal.
+FINAL_CARD_MESSAGES = "final_card_messages"
 ATM_ORDER_KINDS = "atm_order_kinds"
 
 
@@ -88,7 +89,7 @@ class MovementStandIn(StandIn):
                 self.record_movement(reference, MovementChannel.CARD, -amount)
             case ["card-captures"]:
                 self.record_movement(reference, MovementChannel.CARD, -amount)
-                self.store.add_value(CAPTURES, reference, {"reference": reference})
+                self.store.add_value(FINAL_CARD_MESSAGES, reference, {"id": reference})
             case ["card-reversals"]:
                 self._record_reversal(reference, payload["purchaseReference"])
             case ["card-refunds"]:
@@ -107,9 +108,9 @@ class MovementStandIn(StandIn):
     def _record_reversal(self, reference: str, purchase_reference: str) -> None:
         """A pre-authorisation booked nothing, and a captured purchase stays."""
         purchase = self.store.find_value(MOVEMENTS, purchase_reference)
-        if purchase and not self.store.find_value(CAPTURES, purchase_reference):
-            amount, key = -Decimal(purchase["amount"]), f"{purchase_reference}/reversal"
-            self.record_movement(reference, MovementChannel.CARD, amount, key=key)
+        first = self.store.add_value(FINAL_CARD_MESSAGES, purchase_reference, {"id": reference})
+        if purchase and first["id"] == reference:
+            self.record_movement(reference, MovementChannel.CARD, -Decimal(purchase["amount"]))
 
     def _record_atm_completion(self, reference: str, amount: Decimal) -> None:
         if order := self.store.find_value(ATM_ORDER_KINDS, reference):

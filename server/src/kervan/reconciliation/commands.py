@@ -11,8 +11,8 @@ from kervan.reconciliation.service import reconcile_day
 commands = typer.Typer()
 
 
-@commands.command()
-def reconcile(day: DayOption = None) -> None:
+@commands.command("reconcile")
+def print_reconciliation(day: DayOption = None) -> None:
     """Match a day, by default yesterday, with the core service's movements.
 
     Exits with status 1 on a difference, and with 2 if the core service does not answer.
