@@ -1,3 +1,4 @@
+import { useEffect } from "react";
 import useSWR, { type KeyedMutator, type SWRConfiguration, useSWRConfig } from "swr";
 
 import { useApi } from "@/lib/services";
@@ -50,6 +51,11 @@ export function useApiQuery<Path extends GetPath>(
     },
     { ...options, refreshInterval },
   );
+  useEffect(() => {
+    // SWR skips a key that it fetched in the last two seconds, even if a sign-out erased the result.
+    const state = key === null ? undefined : cache.get(key);
+    if (state && state.data === undefined && !state.error && !state.isValidating) void mutate();
+  }, [key, cache, mutate]);
   const updatedAt = key === null ? undefined : getFetchTime(key);
   return { data, error, updatedAt, refresh: () => mutate(), mutate };
 }
