@@ -10,6 +10,7 @@ from sqlalchemy import select
 
 from kervan.auth.access_blocks import list_access_blocks
 from kervan.auth.models import Customer, User
+from kervan.cards.balances import get_credit_limit
 from kervan.cards.models import Card
 from kervan.common.audit import AuditEvent
 from kervan.common.database.paging import PageRequest, fetch_page
@@ -85,7 +86,7 @@ def view_customer(
         blocked_user_ids={block.user_id for block in blocks},
         accounts=accounts,
         cards=[
-            (card, accounts_by_id[card.account_id].credit_limit)
+            (card, get_credit_limit(card, accounts_by_id[card.account_id]))
             for card in _list_all(transaction, Card, customer_id)
         ],
         loans=_list_recent(transaction, Loan, customer_id, "ix_loans_customer_id"),

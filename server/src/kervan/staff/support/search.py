@@ -6,7 +6,16 @@ from dataclasses import dataclass
 from functools import cache
 from typing import Any
 
-from sqlalchemy import ColumnElement, CompoundSelect, and_, bindparam, null, select, union_all
+from sqlalchemy import (
+    ColumnElement,
+    CompoundSelect,
+    and_,
+    bindparam,
+    null,
+    select,
+    union,
+    union_all,
+)
 from sqlalchemy.orm import InstrumentedAttribute
 
 from kervan.auth.models import Customer, User
@@ -22,6 +31,8 @@ REFERENCE_COLUMN_NAMES = ("reference", "core_reference")
 # Like `fold_for_search`, it equates i, ı, İ and I, and ignores the other diacritics.
 NAME_COLLATION = "utf8mb4_general_ci"
 MAX_POSTING_COUNT = 20
+# A text with fewer digits is a name, such as a company's `1923 Gıda`.
+MIN_NUMBER_DIGIT_COUNT = 5
 
 
 @dataclass(frozen=True, slots=True)
@@ -34,16 +45,19 @@ class SearchResult:
 
 def search_customers(transaction: Transaction, text: str, page: PageRequest) -> SearchResult:
     statement = select(Customer).where(Customer.id != BANK_CUSTOMER_ID)
-    postings: Sequence[Posting] = []
-    customer_ids: set[str] = set()
-    if any(character.isdigit() for character in text):
-        postings, customer_ids = _find_by_reference(transaction, "".join(text.split()))
+    postings, customer_ids = _find_by_reference(transaction, "".join(text.split()))
+    if customer_ids or sum(character.isdigit() for character in text) >= MIN_NUMBER_DIGIT_COUNT:
         customer_ids |= _find_by_number(transaction, text)
-    if customer_ids:
         statement = statement.where(Customer.id.in_(customer_ids))
     elif words := fold_for_search(text).split():
-        users = select(User.customer_id).where(_match_name(User.name, words))
-        statement = statement.where(_match_name(Customer.name, words) | Customer.id.in_(users))
+        # An individual's name is their user's.
+        matches = union(
+            select(User.customer_id).where(_match_name(User.name, words)),
+            select(Customer.id).where(
+                Customer.national_id.is_(None), _match_name(Customer.name, words)
+            ),
+        ).subquery()
+        statement = statement.join(matches, matches.c.customer_id == Customer.id)
     return SearchResult(*fetch_page(transaction, Customer, statement, page), postings)
 
 

@@ -7,6 +7,14 @@
 {% set customer = overview.customer %}
 {% set base_path = "/staff/customers/" ~ customer.id %}
 {% set is_company = customer.kind == "corporate" %}
+{% macro card_badge(card) -%}
+{{ {
+  "active": ui.badge(t("Dondurulmuş", "Frozen"), "info") if card.is_frozen else "",
+  "inactive": ui.badge(t("Etkinleştirilmedi", "Not activated"), "warning"),
+  "lost": ui.badge(t("Kayıp", "Lost"), "negative"),
+  "closed": ui.badge(t("Kapalı", "Closed")),
+}[card.status] }}
+{%- endmacro %}
 {% block title %}{{ customer.name }}{% endblock %}
 {% block subtitle %}{{ t("Müşteri no", "Customer number") }} {{ customer.customer_number }} · {{ t("Kurumsal", "Corporate") if is_company else t("Bireysel", "Individual") }}{% endblock %}
 {% block actions %}
@@ -79,8 +87,8 @@
       {% call ui.table([t("Kart", "Card"), "Limit"]) %}
         {% for card, limit in overview.cards %}
         <tr>
-          <td>{{ t("Kredi kartı", "Credit card") if card.kind == "credit" else t("Banka kartı", "Debit card") }}{% if card.is_frozen %} {{ ui.badge(t("Dondurulmuş", "Frozen"), "info") }}{% endif %}<br><small class="muted">···· {{ card.last_four_digits }} · {{ card.holder_name }}</small></td>
-          <td class="nowrap">{{ limit | money("TRY") if card.kind == "credit" else "–" }}</td>
+          <td>{{ t("Sanal kart", "Virtual card") if card.primary_card_id else t("Kredi kartı", "Credit card") if card.kind == "credit" else t("Banka kartı", "Debit card") }} {{ card_badge(card) }}<br><small class="muted">···· {{ card.last_four_digits }} · {{ card.holder_name }}</small></td>
+          <td class="nowrap">{{ limit | money("TRY") if card.kind == "credit" and not card.primary_card_id else "–" }}</td>
         </tr>
         {% endfor %}
       {% endcall %}
