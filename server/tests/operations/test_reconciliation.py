@@ -7,6 +7,7 @@ from typer.testing import CliRunner
 from dev import qr_codes
 from dev.gateways.movements import MovementStandIn
 from dev.gateways.payments import REJECTED_IBAN_ENDING
+from dev.merchants import MERCHANTS, build_authorization
 from kervan.cli import cli
 from kervan.common.identifiers import build_iban
 from kervan.gateways.http import GatewayError
@@ -48,6 +49,26 @@ def refund_card_purchase(bank, customer):
     return "C2"
 
 
+def capture_pre_authorization(bank, customer):
+    authorize_purchase(bank, customer.debit_card, "300.00", reference="C1", isPreAuthorization=True)
+    capture = build_authorization(customer.debit_card.card_token, MERCHANTS["fuel"], Decimal(100))
+    bank.send_callback("/core/card-captures", capture | {"reference": "C1"})
+    return "C1"
+
+
+def reverse_card_purchase(bank, customer):
+    reversal = {"reference": "C2", "cardToken": customer.debit_card.card_token}
+    purchase_reference = purchase_by_card(bank, customer)
+    bank.send_callback("/core/card-reversals", reversal | {"purchaseReference": purchase_reference})
+    return "C2"
+
+
+def withdraw_by_card(bank, customer):
+    fields = {"reference": "C1", "channel": "atm", "merchantCategoryCode": "6011"}
+    authorize_purchase(bank, customer.debit_card, "100.00", **fields)
+    return "C1"
+
+
 def start_qr_payment(bank, customer):
     client = bank.sign_in(customer.user)
     session = start_session(client, qr_codes.encode_sale_code(Decimal("100.00")))
@@ -86,6 +107,9 @@ each_movement = pytest.mark.parametrize(
         receive_payment,
         purchase_by_card,
         refund_card_purchase,
+        capture_pre_authorization,
+        reverse_card_purchase,
+        withdraw_by_card,
         pay_by_qr,
         withdraw_at_atm,
         deposit_at_atm,
