@@ -11,6 +11,7 @@ import { MoneyButton } from "@/components/MoneyButton";
 import { OtpStep } from "@/components/OtpStep";
 import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
+import { FormAddressField } from "@/components/profile/FormAddressField";
 import { getData } from "@/lib/api/client";
 import type { Schemas } from "@/lib/api/types";
 import { useAction } from "@/lib/api/useAction";
@@ -19,8 +20,7 @@ import { useStepBack } from "@/lib/navigation";
 import { useApi } from "@/lib/services";
 import { showToast } from "@/lib/toast";
 
-const MIN_ADDRESS_LENGTH = 10;
-const MAX_LENGTH = 250;
+const MAX_EMAIL_LENGTH = 250;
 const EMAIL_PATTERN = /^[\wİ.%+'-]+@[a-zİ0-9-]+(\.[a-zİ0-9-]+)+$/i;
 
 export function ContactDetailsScreen({ navigation }: ScreenProps<"ContactDetails">) {
@@ -71,21 +71,7 @@ export function ContactDetailsScreen({ navigation }: ScreenProps<"ContactDetails
       <QueryView query={query}>
         {() => (
           <Card>
-            <FormTextField
-              control={control}
-              name="address"
-              label={t("profile.contact.address")}
-              hint={t("profile.contact.addressHint")}
-              autoComplete="street-address"
-              multiline
-              numberOfLines={3}
-              maxLength={MAX_LENGTH}
-              validate={(text) =>
-                text.trim().length < MIN_ADDRESS_LENGTH
-                  ? t("profile.contact.addressShort")
-                  : undefined
-              }
-            />
+            <FormAddressField control={control} name="address" />
             <FormTextField
               control={control}
               name="email"
@@ -95,7 +81,7 @@ export function ContactDetailsScreen({ navigation }: ScreenProps<"ContactDetails
               autoComplete="email"
               autoCapitalize="none"
               autoCorrect={false}
-              maxLength={MAX_LENGTH}
+              maxLength={MAX_EMAIL_LENGTH}
               format={(text) => text.trim()}
               validate={(text) =>
                 EMAIL_PATTERN.test(text) ? undefined : t("profile.contact.emailInvalid")

@@ -28,7 +28,7 @@ export function TransferLimitScreen({ navigation }: ScreenProps<"TransferLimit">
   const api = useApi();
   const query = useApiQuery("/transfer-limit", {});
   const maximum = useConfiguration().maxDailyTransferLimit;
-  const currentLimit = query.data?.limit;
+  const currentLimit = query.data?.pendingRise?.limit ?? query.data?.limit;
   const { control, handleSubmit } = useForm({
     values: { limit: currentLimit ? formatNumber(currentLimit) : "" },
   });

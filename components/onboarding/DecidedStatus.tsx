@@ -67,7 +67,15 @@ export function ApprovedStatus({ onboarding }: { onboarding: Onboarding }) {
       )}
       <ListCard title={t("onboarding.approved.products")}>
         <ListRow icon="wallet-outline" title={t("onboarding.approved.account")} />
-        <ListRow icon="card-outline" title={t("onboarding.approved.card")} />
+        <ListRow
+          icon="card-outline"
+          title={t("onboarding.approved.card")}
+          subtitle={t(
+            onboarding.case.address
+              ? "onboarding.approved.cardOrdered"
+              : "onboarding.approved.cardNeedsAddress",
+          )}
+        />
       </ListCard>
       <Button variant="text" label={t("onboarding.startAnother")} onPress={onboarding.forget} />
     </Screen>

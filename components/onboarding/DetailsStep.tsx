@@ -16,6 +16,7 @@ import {
 } from "@/components/IdentityFields";
 import { ListRow } from "@/components/ListRow";
 import { Screen } from "@/components/Screen";
+import { FormAddressField } from "@/components/profile/FormAddressField";
 import { getServerTime } from "@/lib/api/serverClock";
 import { useAction } from "@/lib/api/useAction";
 import { useIsOffline } from "@/lib/network";
@@ -54,6 +55,7 @@ export function DetailsStep({ onboarding, onSaved, onBack }: DetailsStepProps) {
       idCardSerial: saved.idCardSerial ?? "",
       birthDate: convertToBirthDateInput(saved.birthDate ?? ""),
       phone: formatPhone(saved.phone ?? ""),
+      address: saved.address ?? "",
     },
   });
   // The retake is shown from here, so that the form keeps what was typed.
@@ -63,7 +65,11 @@ export function DetailsStep({ onboarding, onSaved, onBack }: DetailsStepProps) {
   const save = useAction(
     async () => {
       const values = getValues();
-      await onboarding.saveDetails({ ...values, birthDate: parseBirthDate(values.birthDate)! });
+      await onboarding.saveDetails({
+        ...values,
+        birthDate: parseBirthDate(values.birthDate)!,
+        address: values.address.trim() || null,
+      });
       onSaved();
     },
     { changesData: false },
@@ -142,6 +148,9 @@ export function DetailsStep({ onboarding, onSaved, onBack }: DetailsStepProps) {
           returnKeyType="done"
           onSubmitEditing={() => submit()}
         />
+        {saved.purpose === "new_customer" && (
+          <FormAddressField control={control} name="address" isOptional />
+        )}
       </Card>
       <ListCard>
         {SIDES.map((side) => (

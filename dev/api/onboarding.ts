@@ -21,6 +21,7 @@ export function buildOnboardingCase(fields: Partial<OnboardingCase> = {}): Onboa
     birthDate: null,
     idCardSerial: null,
     phone: null,
+    address: null,
     bookedAt: null,
     queuePosition: null,
     hasMissedCall: false,

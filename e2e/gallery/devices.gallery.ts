@@ -79,6 +79,7 @@ test("a large withdrawal and a pending limit rise", async ({ app, capture }) => 
   await app.pressButton("Limiti kaydet");
   await app.enterCode(customer.phone);
   await app.expectText("₺750.000,00 olacak");
+  await app.getText("Limit artışınız onaylandı").waitFor({ state: "hidden" });
   await capture("TransferLimit", "pending-rise");
   await scanCode(app, "ATM");
   await app.fillFields({ Tutar: "6.000" });

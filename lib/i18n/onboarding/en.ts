@@ -13,7 +13,7 @@ export const en: typeof tr = {
     cardHint_recovery: "You will photograph both sides",
     phoneHint_recovery: "A code goes to the number you will use from now on",
     title: "Join Kervan without visiting a branch",
-    message: "After a short video call, your current account and debit card are ready.",
+    message: "After a short video call, your current account opens and your debit card is ordered.",
     needs: "What you need",
     card: "Your Turkish ID card",
     cardHint: "You must be 18 or older",
@@ -150,9 +150,11 @@ export const en: typeof tr = {
     passwordSent:
       "We sent your temporary password by SMS. It is valid until {{time}}. You will choose your own at first sign-in.",
     passwordExpired: "Your temporary password expired on {{time}}. You can get a new one below.",
-    products: "Ready to use",
+    products: "Your products",
     account: "Turkish lira current account",
     card: "Debit card",
+    cardOrdered: "It is sent to your address. Activate it in the app when it arrives.",
+    cardNeedsAddress: "It is sent once you add your address in Profile.",
   },
   recovery: {
     title: "Recover my access",

@@ -1,4 +1,4 @@
-"""Add recovery by video call, and end the tokens of cases whose customer has signed in."""
+"""Add recovery and an address to cases, and end the tokens of customers who have signed in."""
 
 import sqlalchemy as sa
 from alembic import op
@@ -13,6 +13,7 @@ def upgrade() -> None:
     op.add_column("password_resets", sa.Column("password_hash", sa.String(length=255)))
     for column in (
         sa.Column("purpose", sa.String(length=32), nullable=False, server_default="new_customer"),
+        sa.Column("address", sa.String(length=255)),
         sa.Column("submitted_at", mysql.DATETIME(fsp=6)),
         sa.Column("has_password_sms_failed", sa.Boolean(), nullable=False, server_default="0"),
     ):

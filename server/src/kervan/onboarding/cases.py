@@ -88,6 +88,7 @@ def read_details(settings: Settings, case: OnboardingCase) -> ApplicantDetails:
             "birth_date": case.birth_date,
             "id_card_serial": read_id_card_serial(settings, case),
             "phone": case.phone,
+            "address": case.address,
         }
     )
 

@@ -3,7 +3,6 @@
 from collections.abc import Awaitable
 from datetime import timedelta
 
-from anyio import to_thread
 from sqlalchemy import update
 from sqlalchemy.exc import IntegrityError
 
@@ -15,14 +14,12 @@ from kervan.auth.passwords import (
     issue_temporary_password,
 )
 from kervan.auth.users import create_customer, find_user, hash_id_card_serial
-from kervan.cards.issuing import create_debit_card
-from kervan.cards.models import CardKind
+from kervan.cards.orders import order_new_card
 from kervan.common.database.transaction import Transaction
 from kervan.common.errors import InvalidRequestError, ServiceUnavailableError
 from kervan.common.money import Currency
 from kervan.common.rate_limits import consume_rate_limit
 from kervan.common.services import Services
-from kervan.gateways.cards import CardIssueRequest, IssuedCard
 from kervan.gateways.http import GatewayError
 from kervan.onboarding import cases, notices
 from kervan.onboarding.assignment import lock_agent_case, record_case_event
@@ -41,15 +38,9 @@ RESEND_COOLDOWN = timedelta(minutes=1)
 
 
 async def approve_case(services: Services, agent_id: str, case_id: str) -> bool:
-    """Return whether the temporary password was sent.
-
-    The card's reference is the case id, so a repeated approval asks for the same card.
-    """
-    _, details = await services.run_in_transaction(_lock_approvable_case, agent_id, case_id)
-    request = CardIssueRequest(reference=case_id, kind=CardKind.DEBIT, holder_name=details.name)
-    card = await to_thread.run_sync(services.gateways.cards.issue_card, request)
+    """Return whether the temporary password was sent."""
     temporary = await generate_temporary_password(services)
-    approval = services.run_in_transaction(record_approval, agent_id, case_id, card, temporary)
+    approval = services.run_in_transaction(record_approval, agent_id, case_id, temporary)
     return await _track_password_sms(services, case_id, approval)
 
 
@@ -64,7 +55,6 @@ def record_approval(
     transaction: Transaction,
     agent_id: str,
     case_id: str,
-    card: IssuedCard,
     temporary: TemporaryPassword,
 ) -> None:
     case, details = _lock_approvable_case(transaction, agent_id, case_id)
@@ -87,7 +77,8 @@ def record_approval(
         )
     )
     account = create_account(transaction, customer.id, Currency.TRY)
-    create_debit_card(transaction, account, details.name, card)
+    transaction.update_record(Customer, customer, address=details.address)
+    order_new_card(transaction, account, details.name)
     issue_temporary_password(transaction, user, customer.customer_number, temporary)
     cases.close_case(transaction, case, status=OnboardingStatus.APPROVED, user_id=user.id)
     record_case_event(transaction, agent_id, "onboarding_case.approved", case, user_id=user.id)

@@ -116,6 +116,7 @@ def save_details(
         birth_date=details.birth_date,
         encrypted_id_card_serial=cipher.encrypt(details.id_card_serial.encode()).decode(),
         phone=details.phone,
+        address=details.address,
     )
 
 

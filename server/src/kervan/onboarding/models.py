@@ -68,6 +68,7 @@ class OnboardingCase(Entity, kw_only=True):
     # The agent compares it with the card. It is erased with the decision.
     encrypted_id_card_serial: Mapped[TextColumn | None] = mapped_column(default=None)
     phone: Mapped[str | None] = mapped_column(default=None)
+    address: Mapped[TextColumn | None] = mapped_column(default=None)
 
     # Set while the case waits: the start of its slot, or the time at which it joined the queue.
     call_due_at: Mapped[datetime | None] = mapped_column(default=None)

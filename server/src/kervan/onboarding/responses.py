@@ -22,6 +22,7 @@ def describe_case(transaction: Transaction, case: OnboardingCase) -> OnboardingC
         birth_date=case.birth_date,
         id_card_serial=read_id_card_serial(transaction.settings, case),
         phone=case.phone,
+        address=case.address,
         booked_at=None if case.booking_index is None else case.call_due_at,
         queue_position=get_queue_position(transaction, case) if is_queued else None,
         has_missed_call=case.has_missed_call,

@@ -13,6 +13,7 @@ from kervan.onboarding.models import (
     OnboardingRejection,
     OnboardingStatus,
 )
+from kervan.profiles.schemas import Address
 
 MAX_SDP_LENGTH = 50_000
 
@@ -51,6 +52,7 @@ class ApplicantDetails(Schema):
     birth_date: date = Field(ge=date(1900, 1, 1))
     id_card_serial: IdCardSerial
     phone: Phone
+    address: Address | None = Field(None, description="The debit card waits until there is one")
 
 
 class CallBookingRequest(Schema):
@@ -73,6 +75,7 @@ class OnboardingCaseResponse(Schema):
     birth_date: date | None
     id_card_serial: str | None
     phone: str | None
+    address: str | None
     booked_at: datetime | None
     queue_position: int | None
     has_missed_call: bool

@@ -26,7 +26,7 @@
   (t("T.C. kimlik no", "National ID"), case.national_id),
   (t("Doğum tarihi", "Date of birth"), case.birth_date | date),
   (t("Doğrulanmış telefon", "Verified phone"), case.phone | phone),
-] %}
+] + ([(t("Adres", "Address"), case.address)] if case.address else []) %}
 {% if case.status == "video_pending" %}
 {% if is_submitted %}<p class="banner warning">{{ t("İkinci bir çalışanın onayını bekliyor.", "Waiting for a second employee's approval.") }}</p>{% endif %}
 {% if is_recovery %}
