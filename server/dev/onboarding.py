@@ -57,6 +57,7 @@ def generate_details(name: str = "Mert Aydın") -> ApplicantDetails:
         birth_date=factories.BIRTH_DATE,
         id_card_serial=factories.ID_CARD_SERIAL,
         phone=factories.generate_phone(),
+        address="Caferağa Mah. Moda Cad. 12/4, Kadıköy, İstanbul",
     )
 
 
@@ -98,8 +99,7 @@ def create_case(
         if step is OnboardingStep.SECOND_REVIEW:
             recovery.submit_recovery(transaction, agent_id, case.id)
         if step is OnboardingStep.APPROVED:
-            card = factories.generate_issued_card()
-            decisions.record_approval(transaction, agent_id, case.id, card, temporary)
+            decisions.record_approval(transaction, agent_id, case.id, temporary)
         if step is OnboardingStep.REJECTED:
             decisions.reject_case(transaction, agent_id, case.id, OnboardingRejection.ID_UNREADABLE)
         return SampleCase(case.id, token, details)
