@@ -11,7 +11,12 @@ import { MoneyCodeStep } from "./MoneyCodeStep";
 import { ResultHeader } from "./ResultHeader";
 import { Screen } from "./Screen";
 
-const STALE_DRAFT_CODES = ["draft_changed", "draft_expired", "bulk_payment_expired"] as const;
+const STALE_DRAFT_CODES = [
+  "draft_changed",
+  "draft_expired",
+  "bulk_payment_expired",
+  "quote_expired",
+] as const;
 
 interface DraftCodeStepProps extends ComponentProps<typeof MoneyCodeStep> {
   renewLabel: string;

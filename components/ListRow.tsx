@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { useCompactLayout } from "@/lib/useCompactLayout";
 import { useWindowSize } from "@/lib/windowSize";
 import { estimateLongestWordWidth } from "@/styles/textFit";
-import type { ColorName } from "@/styles/theme";
+import type { ColorName, Tone } from "@/styles/theme";
 import { size, space, typography } from "@/styles/tokens";
 
 import { Icon, type IconName } from "./Icon";
@@ -24,6 +24,8 @@ export interface ListRowProps extends Pick<
   title: string;
   subtitle?: string;
   icon?: IconName;
+  /** The tint of `icon`. */
+  tone?: Tone;
   /** Replaces the icon tile. */
   leading?: ReactNode;
   value?: string;
@@ -39,6 +41,7 @@ export function ListRow({
   title,
   subtitle,
   icon,
+  tone = "primary",
   leading,
   value,
   valueColor,
@@ -54,7 +57,7 @@ export function ListRow({
   const hasChevron = onPress && value === undefined && trailing === undefined;
   const content = (
     <>
-      {leading ?? (icon && <IconTile icon={icon} />)}
+      {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
       <View style={[styles.body, isCompact && styles.compactBody]}>
         <View style={isCompact ? styles.compactTitles : [styles.titles, titlesStyle]}>
           <Text variant="rowTitle" numberOfLines={isCompact ? undefined : MAX_TITLE_LINE_COUNT}>

@@ -17,7 +17,7 @@ test("a rate alert notifies when the price is reached", async ({ app }) => {
   await callApi("POST", "/dev/rates", { prices: { USD: ["42", "44"] } });
 
   await app.navigate("Notifications");
-  await app.expectText("Dolar hedefinize yükseldi: 43,00 TL.");
+  await app.expectText("Dolar hedefinize yükseldi: 42,00 TL. Güncel kur 43,00 TL.");
 });
 
 test("a failed feed shows the last rates and gives no quote", async ({ app }) => {

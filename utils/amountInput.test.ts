@@ -1,4 +1,4 @@
-import { formatAmountInput, parseAmount } from "./amountInput";
+import { formatAmountInput, parseAmount, parsePrice } from "./amountInput";
 
 function typeKeys(keys, language) {
   return [...keys].reduce(
@@ -47,4 +47,15 @@ test("a second backspace that arrives before the regrouped value still removes o
   const afterFirst = formatAmountInput("25.000", "25.00", "tr");
 
   expect(formatAmountInput(afterFirst, "25.0", "tr", "25.00")).toBe("250");
+});
+
+test.each([
+  ["48.4050", "48.4050"],
+  ["48,4050", "48.4050"],
+  ["48,405", "48.405"],
+  ["6.000", "6000.00"],
+  ["6.011,4025", "6011.4025"],
+  ["48,40501", null],
+])("the price %s in Turkish is %s", (text, expected) => {
+  expect(parsePrice(text, "tr")).toBe(expected);
 });

@@ -25,6 +25,17 @@ export function parseAmount(text: string, language: Language): string | null {
   return new Decimal(`${digits || 0}.${fraction || 0}`).toFixed(2);
 }
 
+/** `parseAmount` for a unit price, which can have four decimals. */
+export function parsePrice(text: string, language: Language): string | null {
+  const match = /^(.*([.,])[0-9]{2})([0-9]{1,2})$/.exec(text.replace(CURRENCY_MARKS, ""));
+  const [, amountText = "", separator, extraDigits = ""] = match ?? [];
+  // Three digits after the language's group separator are thousands.
+  const hasExtraDecimals = extraDigits.length === 2 || separator === SEPARATORS[language].decimal;
+  if (!hasExtraDecimals) return parseAmount(text, language);
+  const amount = parseAmount(amountText, language);
+  return amount && amount + extraDigits;
+}
+
 /**
  * Regroups the digits after a keystroke. Any other edit, such as a paste or a typed group
  * separator, stays as it is for `parseAmount` to read.

@@ -15,7 +15,7 @@ import { ResultHeader } from "@/components/ResultHeader";
 import { ResultSkeleton } from "@/components/ResultSkeleton";
 import { Screen } from "@/components/Screen";
 import { ShareableReceipt, ShareReceiptButton } from "@/components/ShareableReceipt";
-import { getLineIcon } from "@/components/accounts/StatementRow";
+import { getLineTile } from "@/components/accounts/StatementRow";
 import { getAccountLabel, useHolderName } from "@/lib/accounts/names";
 import { findReceiptScreen } from "@/lib/accounts/receipts";
 import type { StatementLineDetail } from "@/lib/accounts/statementLine";
@@ -128,7 +128,7 @@ function LineDetails({ line, account }: { line: StatementLineDetail; account: Ac
   return (
     <>
       <ResultHeader
-        icon={getLineIcon(line)}
+        icon={getLineTile(line).icon}
         tone={isCredit ? "positive" : "primary"}
         title={t(`accounts.kinds.${line.kind}`)}
       >

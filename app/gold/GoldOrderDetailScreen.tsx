@@ -1,8 +1,7 @@
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { ScreenProps } from "@/app/navigation/definitions";
-import { ErrorBanner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { ConfirmSheet } from "@/components/ConfirmSheet";
 import { MoneyButton } from "@/components/MoneyButton";
@@ -15,6 +14,7 @@ import { GoldOrderDetails } from "@/components/gold/GoldOrderDetails";
 import { GoldOrderHeader } from "@/components/gold/GoldOrderHeader";
 import { GoldOrderTimeline } from "@/components/gold/GoldOrderTimeline";
 import { getData } from "@/lib/api/client";
+import { getErrorMessage } from "@/lib/i18n/errorMessage";
 import { useFormat } from "@/lib/i18n/useFormat";
 import { usePolledQuery } from "@/lib/markets/usePolledQuery";
 import { isOutcomeUnknown, useMoneyAction } from "@/lib/moneyActions/useMoneyAction";
@@ -40,6 +40,11 @@ export function GoldOrderDetailScreen({ navigation, route }: ScreenProps<"GoldOr
     onSuccess: () => showToast(t("gold.detail.cancelledToast")),
   });
 
+  // A banner would stay after the order has moved on.
+  useEffect(() => {
+    if (cancellation.error) showToast(getErrorMessage(cancellation.error), "negative");
+  }, [cancellation.error]);
+
   async function cancelOrder() {
     setIsConfirming(false);
     await cancellation.submit();
@@ -48,12 +53,7 @@ export function GoldOrderDetailScreen({ navigation, route }: ScreenProps<"GoldOr
   }
 
   if (isOutcomeUnknown(cancellation)) return <UnknownOutcome action={cancellation} />;
-  const footer = (isNew || cancellation.error !== undefined) && (
-    <>
-      <ErrorBanner error={cancellation.error} />
-      {isNew && <Button label={t("common.done")} onPress={navigation.goBack} />}
-    </>
-  );
+  const footer = isNew && <Button label={t("common.done")} onPress={navigation.goBack} />;
   return (
     <Screen queries={[query]} footer={footer}>
       <QueryView query={query}>

@@ -4,6 +4,7 @@ import { createInMemoryApi } from "@/dev/api";
 import { buildGoldOrder } from "@/dev/api/gold";
 import { buildUser, OTP_CODE } from "@/dev/api/state";
 import { renderApp } from "@/dev/testing/renderApp";
+import { tr } from "@/lib/i18n/tr";
 
 const DRAFT = { draftId: "gold-order" };
 
@@ -84,4 +85,14 @@ test("a placed order is confirmed above its tracking", async () => {
   fireEvent.changeText(await screen.findByLabelText("Onay kodu"), OTP_CODE);
 
   expect(await screen.findByText("Siparişiniz alındı")).toBeOnTheScreen();
+});
+
+test("a price that expires on the code screen can be renewed there", async () => {
+  const { api } = await renderApp({ screen: { name: "GoldOrderCode", params: DRAFT } });
+  api.injectFault("POST /gold-orders", { status: 410, problem: { errorCode: "quote_expired" } });
+  fireEvent.changeText(await screen.findByLabelText("Onay kodu"), OTP_CODE);
+
+  fireEvent.press(await screen.findByRole("button", { name: tr.common.staleDraft.renew }));
+
+  await waitFor(() => expect(api.listRequests("POST /gold-orders/drafts")).toHaveLength(1));
 });

@@ -18,7 +18,7 @@ import { StaleRatesBanner } from "@/components/markets/StaleRatesBanner";
 import { useFormat } from "@/lib/i18n/useFormat";
 import { useRateAlerts } from "@/lib/markets/useRateAlerts";
 import {
-  PRICE_FORMAT,
+  getPriceFormat,
   type QuotedCurrency,
   type RateRange,
   useRateHistory,
@@ -45,9 +45,12 @@ export function RateDetailScreen({ navigation, route }: ScreenProps<"RateDetail"
   const canSetAlert = useCapability("manage_profile");
   const rate = rates.data?.find((item) => item.currency === currency);
   const name = t(`common.currencyNames.${currency}`);
-  const mids = history.data?.map((point) => point.mid) ?? [];
-  const formatExtreme = (extreme: "min" | "max") =>
-    mids.length > 0 && formatMoney(Decimal[extreme](...mids).toFixed(), "TRY", PRICE_FORMAT);
+  const points = history.data ?? [];
+  function formatExtreme(extreme: "min" | "max", field: "low" | "high") {
+    if (points.length === 0) return undefined;
+    const price = Decimal[extreme](...points.map((point) => point[field])).toFixed();
+    return formatMoney(price, "TRY", getPriceFormat(price));
+  }
 
   useLayoutEffect(() => navigation.setOptions({ title: name }), [navigation, name]);
 
@@ -95,8 +98,8 @@ export function RateDetailScreen({ navigation, route }: ScreenProps<"RateDetail"
               <RateAlertList alerts={alerts.data?.filter((item) => item.currency === currency)} />
               <DetailList
                 details={[
-                  { label: t("markets.detail.high"), value: formatExtreme("max") },
-                  { label: t("markets.detail.low"), value: formatExtreme("min") },
+                  { label: t("markets.detail.high"), value: formatExtreme("max", "high") },
+                  { label: t("markets.detail.low"), value: formatExtreme("min", "low") },
                   { label: t("markets.detail.updatedAt"), value: formatRecentTime(rate.at) },
                 ]}
               />

@@ -22,6 +22,7 @@ import {
   getTradedAsset,
   getTradeMode,
   hasUnknownAccount,
+  pickSellableAsset,
   type TradeMode,
   type TradePreset,
 } from "@/lib/markets/tradeSelection";
@@ -57,7 +58,11 @@ function LoadedTrade({ preset, accounts, query }: LoadedTradeProps) {
   const mode = getTradeMode(pair);
 
   function changeMode(nextMode: TradeMode) {
-    if (nextMode !== mode) changePair(buildTradePair(nextMode, getTradedAsset(pair)));
+    if (nextMode === mode) return;
+    const asset = getTradedAsset(pair);
+    changePair(
+      buildTradePair(nextMode, nextMode === "sell" ? pickSellableAsset(accounts, asset) : asset),
+    );
   }
 
   return (

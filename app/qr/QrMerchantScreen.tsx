@@ -47,8 +47,6 @@ export function QrMerchantScreen({ route }: ScreenProps<"QrMerchant">) {
     defaultValues: { amount: "" },
   });
 
-  // A refusal of one card says nothing about the next, or about the same card once it is unfrozen.
-  const [submittedCardId, setSubmittedCardId] = useState<string>();
   const action = useQrConfirmation(sessionId, (params, body: Schemas["MerchantPaymentRequest"]) =>
     getData(api.POST("/qr/sessions/{id}/payment", { params, body })),
   );
@@ -62,15 +60,18 @@ export function QrMerchantScreen({ route }: ScreenProps<"QrMerchant">) {
   async function submitPayment(values: { amount: string }) {
     if (!card) return;
     setCardId(card.id);
-    setSubmittedCardId(card.id);
     const amount = session.data?.amount ?? parseAmount(values.amount, language);
     if (amount && needsConfirmation(amount)) setAmountToConfirm(amount);
     else await action.submit({ cardId: card.id, amount });
   }
 
-  function unfreezeCard({ id }: BankCard) {
+  function selectCard(id: string) {
     setCardId(id);
-    setSubmittedCardId(undefined);
+    action.clearError();
+  }
+
+  function unfreezeCard({ id }: BankCard) {
+    selectCard(id);
     changeControls(id, { frozen: false });
   }
 
@@ -94,9 +95,8 @@ export function QrMerchantScreen({ route }: ScreenProps<"QrMerchant">) {
       </QrCodeStep>
     );
   }
-  const error = submittedCardId === card?.id ? action.error : undefined;
   const footer = session.data && card && (
-    <SessionFooter session={session.data} action={{ status: action.status, error }}>
+    <SessionFooter session={session.data} action={action}>
       <PayButton
         control={control}
         codeAmount={session.data.amount}
@@ -123,6 +123,7 @@ export function QrMerchantScreen({ route }: ScreenProps<"QrMerchant">) {
                 <FormAmountField
                   control={control}
                   name="amount"
+                  onChange={action.clearError}
                   currency="TRY"
                   label={t("common.amount")}
                 />
@@ -138,7 +139,7 @@ export function QrMerchantScreen({ route }: ScreenProps<"QrMerchant">) {
               label={t("qr.merchant.card")}
               cards={payableCards}
               cardId={card.id}
-              onChange={setCardId}
+              onChange={selectCard}
             />
           ) : (
             <EmptyState

@@ -4,6 +4,7 @@ import { createInMemoryApi } from "@/dev/api";
 import { buildCard } from "@/dev/api/cards";
 import { buildQrSession } from "@/dev/api/qr";
 import { renderApp } from "@/dev/testing/renderApp";
+import { tr } from "@/lib/i18n/tr";
 import { navigationRef } from "@/lib/navigation";
 
 const SESSION_ROUTE = "GET /qr/sessions/qr-session";
@@ -136,4 +137,17 @@ test("a payment is in progress until the till accepts it", async () => {
   setSession(true);
 
   expect(await screen.findByText("Ödeme yapıldı", {}, { timeout: 5000 })).toBeOnTheScreen();
+});
+
+test("a refusal of an amount goes when the amount is edited", async () => {
+  const { api } = await openSession("QrMerchant", { amount: null });
+  const problem = { errorCode: "card_frozen" };
+  api.injectFault("POST /qr/sessions/qr-session/payment", { status: 409, problem });
+  fireEvent.changeText(await screen.findByLabelText("Tutar"), "12,5");
+  fireEvent.press(await screen.findByRole("button", { name: "₺12,50 öde" }));
+  await screen.findByText(tr.cards.errors.card_frozen);
+
+  fireEvent(screen.getByLabelText("Tutar"), "change");
+
+  expect(screen.queryByText(tr.cards.errors.card_frozen)).toBeNull();
 });

@@ -14,6 +14,7 @@ import { Text } from "@/components/Text";
 import { AmountCardSkeleton } from "@/components/accounts/AmountCardSkeleton";
 import { ZakatBreakdown } from "@/components/zakat/ZakatBreakdown";
 import { ZakatSummary } from "@/components/zakat/ZakatSummary";
+import { useFormat } from "@/lib/i18n/useFormat";
 import { useDebouncedValues, useHasPendingAmount } from "@/lib/useDebouncedValues";
 import { OUTSIDE_FIELDS, type OutsideTexts, useZakat } from "@/lib/zakat/useZakat";
 
@@ -33,6 +34,7 @@ const SKELETON = (
 
 export function ZakatScreen() {
   const { t } = useTranslation();
+  const { formatDate } = useFormat();
   const form = useForm({ mode: "onTouched", defaultValues: EMPTY_TEXTS });
   const { control } = form;
   const texts = useDebouncedValues(form);
@@ -69,7 +71,9 @@ export function ZakatScreen() {
                 />
               ))}
             </Card>
-            <Banner message={t("zakat.disclaimer")} />
+            <Banner
+              message={t("zakat.disclaimer", { time: formatDate(zakat.ratesAt, "dateTime") })}
+            />
           </>
         )}
       </QueryView>

@@ -15,6 +15,7 @@ import type { Schemas } from "@/lib/api/types";
 import { useFormat } from "@/lib/i18n/useFormat";
 import { usePreferences } from "@/lib/preferences";
 import { space } from "@/styles/tokens";
+import { Decimal } from "@/utils/money";
 
 type AssetPeriod = Schemas["AssetPeriod"];
 
@@ -29,7 +30,7 @@ interface AssetsCardProps {
 /** The total and its history chart. Touching the chart shows the selected day's total. */
 export function AssetsCard({ assets, period, onPeriodChange }: AssetsCardProps) {
   const { t } = useTranslation();
-  const { formatDate } = useFormat();
+  const { formatBalance, formatDate } = useFormat();
   const areBalancesHidden = usePreferences((state) => state.areBalancesHidden);
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -56,6 +57,13 @@ export function AssetsCard({ assets, period, onPeriodChange }: AssetsCardProps) 
           </Touchable>
         </Row>
         <LargeAmount amount={point?.total ?? assets.total} currency="TRY" isBalance={!point} />
+        {!point && !new Decimal(assets.undeliveredGoldGrams).isZero() && (
+          <Text variant="caption" color="textMuted">
+            {t("accounts.assets.undeliveredGold", {
+              grams: formatBalance(assets.undeliveredGoldGrams, "XAU"),
+            })}
+          </Text>
+        )}
         {unpricedNames.length > 0 && (
           <Text variant="caption" color="warning">
             {t("accounts.assets.unpriced", { currencies: unpricedNames.join(", ") })}

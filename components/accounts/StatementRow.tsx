@@ -4,32 +4,43 @@ import type { IconName } from "@/components/Icon";
 import { ListRow } from "@/components/ListRow";
 import type { StatementLine } from "@/lib/accounts/statementFilter";
 import { useFormat } from "@/lib/i18n/useFormat";
+import type { Tone } from "@/styles/theme";
 import { type Currency, Decimal } from "@/utils/money";
 
+interface Tile {
+  icon: IconName;
+  tone: Tone;
+}
+
 /** Transfers have none: their arrow follows the direction. */
-const KIND_ICONS: Partial<Record<StatementLine["kind"], IconName>> = {
-  fee: "receipt-outline",
-  tax: "receipt-outline",
-  reversal: "arrow-undo-outline",
-  cash_deposit: "cash-outline",
-  cash_withdrawal: "cash-outline",
-  card_purchase: "cart-outline",
-  card_refund: "arrow-undo-outline",
-  card_payment: "card-outline",
-  qr_payment: "qr-code-outline",
-  fx_trade: "repeat-outline",
-  gold_order: "cube-outline",
-  participation_deposit: "leaf-outline",
-  participation_withdrawal: "leaf-outline",
-  participation_loss: "trending-down-outline",
-  profit_share: "leaf-outline",
-  financing: "calendar-outline",
-  loan_repayment: "calendar-outline",
+const KIND_TILES: Partial<Record<StatementLine["kind"], Tile>> = {
+  fee: { icon: "receipt-outline", tone: "textMuted" },
+  tax: { icon: "receipt-outline", tone: "textMuted" },
+  reversal: { icon: "arrow-undo-outline", tone: "info" },
+  cash_deposit: { icon: "cash-outline", tone: "olive" },
+  cash_withdrawal: { icon: "cash-outline", tone: "olive" },
+  card_purchase: { icon: "cart-outline", tone: "pink" },
+  card_refund: { icon: "arrow-undo-outline", tone: "info" },
+  card_payment: { icon: "card-outline", tone: "indigo" },
+  qr_payment: { icon: "qr-code-outline", tone: "pink" },
+  fx_trade: { icon: "repeat-outline", tone: "purple" },
+  gold_order: { icon: "cube-outline", tone: "warning" },
+  participation_deposit: { icon: "leaf-outline", tone: "primary" },
+  participation_withdrawal: { icon: "leaf-outline", tone: "primary" },
+  participation_loss: { icon: "trending-down-outline", tone: "negative" },
+  profit_share: { icon: "leaf-outline", tone: "positive" },
+  financing: { icon: "calendar-outline", tone: "orange" },
+  loan_repayment: { icon: "calendar-outline", tone: "orange" },
 };
 
-export function getLineIcon(line: StatementLine): IconName {
+export function getLineTile(line: StatementLine): Tile {
   const isCredit = new Decimal(line.amount).isPositive();
-  return KIND_ICONS[line.kind] ?? (isCredit ? "arrow-down-outline" : "arrow-up-outline");
+  return (
+    KIND_TILES[line.kind] ??
+    (isCredit
+      ? { icon: "arrow-down-outline", tone: "positive" }
+      : { icon: "arrow-up-outline", tone: "primary" })
+  );
 }
 
 interface StatementRowProps {
@@ -49,7 +60,7 @@ export function StatementRow({ line, currency, onPress }: StatementRowProps) {
 
   return (
     <ListRow
-      icon={getLineIcon(line)}
+      {...getLineTile(line)}
       title={title}
       subtitle={[detail, formatDate(line.date, "time")].filter(Boolean).join(" · ")}
       value={formatBalance(line.amount, currency, { signed: true })}

@@ -8,7 +8,7 @@ import type { Query } from "@/lib/api/useApiQuery";
 import { convertAmount } from "@/lib/calculators/conversion";
 import { selectAmount, useCalculatorStore } from "@/lib/calculators/store";
 import { useFormat } from "@/lib/i18n/useFormat";
-import { PRICE_FORMAT, type Rate } from "@/lib/markets/useRates";
+import { getPriceFormat, type Rate } from "@/lib/markets/useRates";
 
 import { EstimateView } from "./EstimateView";
 
@@ -33,7 +33,7 @@ function Conversion({ amount, rates }: { amount: string; rates: Rate[] }) {
     const side = rate.currency === from ? "buy" : "sell";
     return {
       label: t(`calculators.converter.${side}`, { name: rate.currency }),
-      value: formatMoney(rate[side], "TRY", PRICE_FORMAT),
+      value: formatMoney(rate[side], "TRY", getPriceFormat(rate[side])),
     };
   });
   const oldestTime = Math.min(...usedRates.map((rate) => Date.parse(rate.at)));

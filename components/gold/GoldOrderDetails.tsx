@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { DetailList } from "@/components/DetailList";
 import type { GoldOrder } from "@/lib/gold/useGoldOrder";
 import { useFormat } from "@/lib/i18n/useFormat";
-import { PRICE_FORMAT } from "@/lib/markets/useRates";
+import { getPriceFormat } from "@/lib/markets/useRates";
 
 /** `isBrief` keeps what a one-time code authorises: the bars, their destination and the amount. */
 export function GoldOrderDetails({ order, isBrief }: { order: GoldOrder; isBrief?: boolean }) {
@@ -27,7 +27,7 @@ export function GoldOrderDetails({ order, isBrief }: { order: GoldOrder; isBrief
         { label: t("gold.form.payment"), value: !isBrief && source },
         {
           label: t("gold.detail.gramPrice"),
-          value: !isBrief && gramPrice && formatMoney(gramPrice, "TRY", PRICE_FORMAT),
+          value: !isBrief && gramPrice && formatMoney(gramPrice, "TRY", getPriceFormat(gramPrice)),
         },
         {
           label: t("common.total"),

@@ -8,6 +8,7 @@ import { SegmentedControl } from "@/components/SegmentedControl";
 import { SkeletonList } from "@/components/Skeleton";
 import { Text } from "@/components/Text";
 import { CardPicker } from "@/components/cards/CardPicker";
+import { StaleRatesBanner } from "@/components/markets/StaleRatesBanner";
 import type { GoldPayment } from "@/lib/gold/useGoldPayment";
 import { useFormat } from "@/lib/i18n/useFormat";
 import { useRates } from "@/lib/markets/useRates";
@@ -114,6 +115,7 @@ function CardSource({ payment: { cards, sourceId }, grams, onSelect }: SourcePro
         cardId={sourceId}
         onChange={onSelect}
       />
+      <StaleRatesBanner rates={rate && [rate]} />
       {rate && (
         <Text variant="caption" color="textMuted">
           {t("gold.form.estimate", {

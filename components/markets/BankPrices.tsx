@@ -4,7 +4,7 @@ import { StyleSheet } from "react-native";
 import { Row, Stack } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { useFormat } from "@/lib/i18n/useFormat";
-import { PRICE_FORMAT, type Rate } from "@/lib/markets/useRates";
+import { getPriceFormat, type Rate } from "@/lib/markets/useRates";
 import { useCompactLayout } from "@/lib/useCompactLayout";
 import { space } from "@/styles/tokens";
 
@@ -24,7 +24,7 @@ export function BankPrices({ prices }: { prices: Pick<Rate, "buy" | "sell"> | un
             {label}
           </Text>
           <Text variant="rowTitle" align={align} tabular>
-            {price ? formatMoney(price, "TRY", PRICE_FORMAT) : "–"}
+            {price ? formatMoney(price, "TRY", getPriceFormat(price)) : "–"}
           </Text>
         </Stack>
       ))}

@@ -6,15 +6,15 @@ import { AmountChips } from "@/components/AmountChips";
 import { ErrorBanner } from "@/components/Banner";
 import { BottomSheet } from "@/components/BottomSheet";
 import { Card } from "@/components/Card";
-import { FormAmountField } from "@/components/FormFields";
+import { FormTextField } from "@/components/FormFields";
 import { MoneyButton } from "@/components/MoneyButton";
 import { getData } from "@/lib/api/client";
 import { useAction } from "@/lib/api/useAction";
 import { useFormat } from "@/lib/i18n/useFormat";
-import { PRICE_FORMAT, type Rate } from "@/lib/markets/useRates";
+import { getPriceFormat, type Rate } from "@/lib/markets/useRates";
 import { useApi } from "@/lib/services";
 import { showToast } from "@/lib/toast";
-import { parseAmount } from "@/utils/amountInput";
+import { parsePrice } from "@/utils/amountInput";
 import { Decimal } from "@/utils/money";
 
 const SUGGESTED_CHANGES = ["-0.05", "-0.01", "0.01", "0.05"];
@@ -43,7 +43,7 @@ export function RateAlertButton({ rate, pickedPrice, onClose }: RateAlertButtonP
   const applyChange = (change: string) => Decimal.add(1, change).times(rate.mid).toFixed();
 
   const creation = useAction(async (values: { price: string }) => {
-    const price = parseAmount(values.price, language);
+    const price = parsePrice(values.price, language);
     if (!price) return;
     const body = { currency: rate.currency, direction: getDirection(price, rate), price } as const;
     await getData(api.POST("/rate-alerts", { body }));
@@ -108,15 +108,21 @@ export function RateAlertButton({ rate, pickedPrice, onClose }: RateAlertButtonP
 function PriceField({ control, rate }: { control: Control<{ price: string }>; rate: Rate }) {
   const { t } = useTranslation();
   const { language, formatMoney } = useFormat();
-  const price = parseAmount(useWatch({ control, name: "price" }), language);
+  const price = parsePrice(useWatch({ control, name: "price" }), language);
   return (
-    <FormAmountField
+    <FormTextField
       control={control}
       name="price"
-      currency="TRY"
+      inputMode="decimal"
+      textSize="large"
+      validate={(text) =>
+        new Decimal(parsePrice(text, language) ?? 0).isZero()
+          ? t("common.validation.amountInvalid")
+          : undefined
+      }
       label={t("markets.alerts.price")}
       hint={t(`markets.alerts.hints.${getDirection(price, rate)}`, {
-        mid: formatMoney(rate.mid, "TRY", PRICE_FORMAT),
+        mid: formatMoney(rate.mid, "TRY", getPriceFormat(rate.mid)),
       })}
     />
   );

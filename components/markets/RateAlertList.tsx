@@ -13,6 +13,7 @@ import type { RateAlert } from "@/lib/markets/useRateAlerts";
 import { useIsOffline } from "@/lib/network";
 import { useApi } from "@/lib/services";
 import { showToast } from "@/lib/toast";
+import { Decimal } from "@/utils/money";
 
 /** Shows nothing without alerts. */
 export const RateAlertList = memo(function RateAlertList({
@@ -41,7 +42,9 @@ export const RateAlertList = memo(function RateAlertList({
         {alerts.map(({ id, currency, direction, price }) => {
           const name = t(`markets.assetNames.${currency}`);
           const condition = t(`markets.alerts.conditions.${direction}`, {
-            price: formatMoney(price, "TRY"),
+            price: formatMoney(price, "TRY", {
+              decimalPlaces: new Decimal(price).decimalPlaces() > 2 ? 4 : 2,
+            }),
           });
           return (
             <ListRow

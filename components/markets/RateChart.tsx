@@ -11,7 +11,7 @@ import { Row, Stack } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import type { Query } from "@/lib/api/useApiQuery";
 import { useFormat } from "@/lib/i18n/useFormat";
-import { PRICE_FORMAT, type Rate, type RatePoint, type RateRange } from "@/lib/markets/useRates";
+import { getPriceFormat, type Rate, type RatePoint, type RateRange } from "@/lib/markets/useRates";
 import { space } from "@/styles/tokens";
 import { Decimal } from "@/utils/money";
 
@@ -51,7 +51,7 @@ export function RateChart({ rate, range, history, onPickPrice }: RateChartProps)
       <Stack gap="xs" style={styles.headline}>
         <Overline>{t("markets.detail.mid", { pair: rate.pair })}</Overline>
         <Text variant="title" tabular>
-          {formatMoney(displayed.mid, "TRY", PRICE_FORMAT)}
+          {formatMoney(displayed.mid, "TRY", getPriceFormat(displayed.mid))}
         </Text>
         <Row style={styles.caption}>
           <RateChange isBadge change={rangeChange} />

@@ -12,18 +12,15 @@ import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
 import type { Query } from "@/lib/api/useApiQuery";
 import { useFormat } from "@/lib/i18n/useFormat";
-import { PRICE_FORMAT, QUOTED_CURRENCIES, type Rate } from "@/lib/markets/useRates";
+import { getPriceFormat, QUOTED_CURRENCIES, type Rate } from "@/lib/markets/useRates";
 import { useCompactLayout } from "@/lib/useCompactLayout";
 import { size, space } from "@/styles/tokens";
-import { Decimal } from "@/utils/money";
 
 import { NoRates } from "./NoRates";
 import { RateChange, useChangeAppearance } from "./RateChange";
 
 const PRICE_COLUMN_WIDTH = 74;
 const MIN_WIDTH_FOR_TILE = 360;
-/** From this price up, two decimals keep a column narrow. */
-const LARGE_PRICE = 1000;
 
 export function RateList({ query }: { query: Query<Rate[]> }) {
   const { t } = useTranslation();
@@ -76,9 +73,7 @@ function RateRow({ rate }: { rate: Rate }) {
   const isCompact = useCompactLayout();
   const columnStyle = useColumnStyle();
   const change = useChangeAppearance(rate.change);
-  const decimalPlaces = new Decimal(rate.mid).lessThan(LARGE_PRICE)
-    ? PRICE_FORMAT.decimalPlaces
-    : 2;
+  const { decimalPlaces } = getPriceFormat(rate.mid);
   const [buy, sell] = [rate.buy, rate.sell].map((price) => formatNumber(price, decimalPlaces));
   const name = t(`markets.assetNames.${rate.currency}`);
   const prices = [`${t("markets.bankBuys")} ${buy}`, `${t("markets.bankSells")} ${sell}`];

@@ -83,6 +83,7 @@ export function createAccountsRoutes(state: BankState) {
     .get("/assets", () =>
       respondWith<Schemas["AssetsResponse"]>({
         total: "486120.45",
+        undeliveredGoldGrams: "0.00",
         unpricedCurrencies: [],
         accounts: [],
         history: [

@@ -79,8 +79,14 @@ export function createMarketsRoutes() {
     .get("/rates/:currency/history", ({ req }) => {
       const prices = PRICES[req.param("currency") as QuotedCurrency];
       return respondWithPage<RatePoint>([
-        { ...prices, mid: prices.buy, at: "2027-02-01T06:45:00Z" },
-        { ...prices, at: "2027-02-01T07:00:00Z" },
+        {
+          ...prices,
+          mid: prices.buy,
+          low: prices.buy,
+          high: prices.buy,
+          at: "2027-02-01T06:45:00Z",
+        },
+        { ...prices, low: prices.mid, high: prices.sell, at: "2027-02-01T07:00:00Z" },
       ]);
     })
     .post("/quotes", () => respondWith<Quote>(buildQuote({ quoteId: `quote-${++quoteCount}` })))

@@ -19,6 +19,7 @@ export function createZakatRoutes() {
       yearAgo: null,
       rate: "0.025",
       amount: "15000.00",
+      ratesAt: "2027-02-01T07:00:00Z",
     }),
   );
 }

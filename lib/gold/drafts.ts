@@ -5,18 +5,23 @@ import { useApi } from "@/lib/services";
 
 import type { BarGrams, GoldOrder, GoldOrderRequest } from "./useGoldOrder";
 
-/** Has the server check and price an order, and hands the draft's id to `onCreated`. */
-export function useDraftCreation(onCreated: (draftId: string) => void) {
+/** Returns the function that has the server check and price an order. */
+export function useCreateGoldDraft(): (body: GoldOrderRequest) => Promise<GoldOrder> {
   const api = useApi();
   const primeQuery = usePrimeQuery();
-  return useAction(
-    async (body: GoldOrderRequest) => {
-      const draft = await getData(api.POST("/gold-orders/drafts", { body }));
-      primeQuery("/gold-orders/{id}", { path: { id: draft.id } }, draft);
-      onCreated(draft.id);
-    },
-    { changesData: false },
-  );
+  return async (body) => {
+    const draft = await getData(api.POST("/gold-orders/drafts", { body }));
+    primeQuery("/gold-orders/{id}", { path: { id: draft.id } }, draft);
+    return draft;
+  };
+}
+
+/** `useCreateGoldDraft` as an action that hands the draft's id to `onCreated`. */
+export function useDraftCreation(onCreated: (draftId: string) => void) {
+  const createDraft = useCreateGoldDraft();
+  return useAction(async (body: GoldOrderRequest) => onCreated((await createDraft(body)).id), {
+    changesData: false,
+  });
 }
 
 /** Returns the request that prices `draft` again. */

@@ -1,6 +1,6 @@
 import { buildAccount, createBankState } from "@/dev/api/state";
 
-import { pickAccount, resolvePresetPair } from "./tradeSelection";
+import { pickSellableAsset, pickAccount, resolvePresetPair } from "./tradeSelection";
 
 test.each([
   [{}, { from: "TRY", to: "XAU" }],
@@ -26,4 +26,14 @@ test("the default account is the first that has money in it", () => {
   ];
 
   expect(pickAccount(accounts, undefined).id).toBe("funded");
+});
+
+test("selling opens on an asset that can be sold", () => {
+  const accounts = [
+    { currency: "XAU", type: "metal", balance: "0.00", canInitiate: true },
+    { currency: "EUR", type: "participation", balance: "900.00", canInitiate: true },
+    { currency: "USD", type: "current", balance: "5.00", canInitiate: true },
+  ];
+
+  expect(pickSellableAsset(accounts, "XAU")).toBe("USD");
 });

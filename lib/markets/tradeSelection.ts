@@ -58,6 +58,14 @@ export function listHoldings(accounts: Account[]): Account[] {
   );
 }
 
+/** Returns `preferred` if there is some of it to sell, or else the first asset that has. */
+export function pickSellableAsset(accounts: Account[], preferred: Currency): Currency {
+  const currencies = listHoldings(accounts)
+    .filter((account) => account.canInitiate && account.type !== "participation")
+    .map((account) => account.currency);
+  return currencies.includes(preferred) ? preferred : (currencies[0] ?? preferred);
+}
+
 export function listSourceAccounts(accounts: Account[], currency: Currency): Account[] {
   return accounts.filter((account) => account.currency === currency && account.canInitiate);
 }

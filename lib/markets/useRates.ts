@@ -1,5 +1,6 @@
 import type { Schemas } from "@/lib/api/types";
 import type { Query } from "@/lib/api/useApiQuery";
+import { Decimal } from "@/utils/money";
 
 import { usePolledQuery } from "./usePolledQuery";
 
@@ -9,7 +10,12 @@ export type RateRange = Schemas["RateRange"];
 export type QuotedCurrency = Rate["currency"];
 
 export const QUOTED_CURRENCIES: QuotedCurrency[] = ["USD", "EUR", "XAU", "XAG"];
-export const PRICE_FORMAT = { decimalPlaces: 4 };
+const MIN_LARGE_PRICE = 100;
+
+/** A currency's price has four decimals, and one as large as gold's has two. */
+export function getPriceFormat(price: string): { decimalPlaces: number } {
+  return { decimalPlaces: new Decimal(price).lessThan(MIN_LARGE_PRICE) ? 4 : 2 };
+}
 
 /** The latest rates, refreshed every 30 seconds while the calling screen is visible. */
 export function useRates(): Query<Rate[]> {

@@ -4,7 +4,7 @@ import { useFormat } from "@/lib/i18n/useFormat";
 import type { Currency } from "@/utils/money";
 
 import type { Quote } from "./useQuote";
-import { PRICE_FORMAT } from "./useRates";
+import { getPriceFormat } from "./useRates";
 
 export type UnitPrice = Pick<Quote, "baseCurrency" | "counterCurrency" | "price">;
 type TradeLegs = Pick<Quote, "fromAmount" | "fromCurrency" | "toAmount" | "toCurrency">;
@@ -23,7 +23,7 @@ export function useTradeFormat() {
   /** Such as `1 gr altın = $124,9122`. */
   function formatUnitPrice({ baseCurrency, counterCurrency, price }: UnitPrice): string {
     const unit = formatQuantity("1", baseCurrency, 0);
-    return `${unit} = ${formatQuantity(price, counterCurrency, PRICE_FORMAT.decimalPlaces)}`;
+    return `${unit} = ${formatQuantity(price, counterCurrency, getPriceFormat(price).decimalPlaces)}`;
   }
 
   /** Such as `2,00 gr altın al`. */

@@ -40,6 +40,8 @@ export interface MoneyAction<Input = void> {
   error: unknown;
   submit: (input: Input) => Promise<void>;
   checkOutcome: () => Promise<void>;
+  /** Call it when the input that was refused has changed. */
+  clearError: () => void;
 }
 
 /** A request that has been sent, until its outcome is known. */
@@ -160,6 +162,7 @@ export function useMoneyAction<Result, Input = void>({
     error: state.error,
     submit: (input) => runExclusively(() => sendAction(input)),
     checkOutcome,
+    clearError: () => setState((current) => (current.error ? { status: "idle" } : current)),
   };
 }
 

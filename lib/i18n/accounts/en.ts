@@ -21,6 +21,7 @@ export const en: typeof tr = {
     chart: "Chart of total assets, {{period}}",
     changePeriod: "Chart period: {{period}}",
     periods: { month: "1 month", quarter: "3 months", year: "1 year" },
+    undeliveredGold: "Includes {{grams}} of gold awaiting delivery.",
     unpriced: "Excluded until a rate is available: {{currencies}}",
   },
   list: {

@@ -19,6 +19,7 @@ export const tr = {
     chart: "Toplam varlık grafiği, {{period}}",
     changePeriod: "Grafik dönemi: {{period}}",
     periods: { month: "1 ay", quarter: "3 ay", year: "1 yıl" },
+    undeliveredGold: "Teslimat bekleyen {{grams}} altın dahil.",
     unpriced: "Kur bilgisi alınamadığı için toplama dahil değil: {{currencies}}",
   },
   list: {

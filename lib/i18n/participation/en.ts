@@ -57,7 +57,8 @@ export const en: typeof tr = {
   },
   breakdown: {
     title: "How it is calculated",
-    explanation: "Your principal buys units in the pool. Your share is units × unit value.",
+    explanation:
+      "Your principal buys units in the pool. Your share is units × unit value. The sharing ratio is already in the unit value, so it is not applied again.",
     forfeited: "No profit was paid, because the money was withdrawn early.",
     unitValueOn: "Unit value ({{date}})",
     units: "Units",

@@ -55,7 +55,7 @@ export const tr = {
   breakdown: {
     title: "Nasıl hesaplandı?",
     explanation:
-      "Anaparanızla havuzdan birim alırsınız. Payınız, birim sayısı ile birim değerin çarpımıdır.",
+      "Anaparanızla havuzdan birim alırsınız. Payınız, birim sayısı ile birim değerin çarpımıdır. Paylaşım oranı birim değere zaten yansıtılmıştır; ayrıca uygulanmaz.",
     forfeited: "Vadeden önce çekildiği için kâr payı ödenmedi.",
     unitValueOn: "Birim değer ({{date}})",
     units: "Birim sayısı",

@@ -20,7 +20,7 @@ export const en: typeof tr = {
   nisab: "Nisab · {{grams}} gold",
   share: "Zakat · {{rate}}",
   disclaimer:
-    "This is an estimate at today's buying rates. You may want to ask a scholar about your own situation.",
+    "This is an estimate at the bank's buying rates of {{time}}. You may want to ask a scholar about your own situation.",
   outsideTitle: "Other assets and debts",
   fields: {
     outsideMoney: "Cash and other banks",

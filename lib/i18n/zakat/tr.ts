@@ -17,7 +17,7 @@ export const tr = {
   nisab: "Nisap · {{grams}} altın",
   share: "Zekât · {{rate}}",
   disclaimer:
-    "Bu tutar, bugünkü banka alış kurlarıyla yapılmış bir tahmindir. Kendi durumunuz için bir uzmana danışabilirsiniz.",
+    "Bu tutar, {{time}} tarihli banka alış kurlarıyla yapılmış bir tahmindir. Kendi durumunuz için bir uzmana danışabilirsiniz.",
   outsideTitle: "Diğer varlık ve borçlarınız",
   fields: {
     outsideMoney: "Nakit ve diğer bankalar",

@@ -6,6 +6,7 @@ from kervan.accounts.closing import ClosingRules
 from kervan.accounts.closing_router import create_closing_router
 from kervan.accounts.router import router as accounts_router
 from kervan.approvals.router import router as approvals_router
+from kervan.assets.router import router as assets_router
 from kervan.auth.client_address import ClientAddressMiddleware
 from kervan.bulk_payments.router import router as bulk_payments_router
 from kervan.calculators.router import router as calculators_router
@@ -60,6 +61,7 @@ CLOSING_RULES = ClosingRules(
 ROUTERS: list[APIRouter] = [
     accounts_router,
     approvals_router,
+    assets_router,
     bulk_payments_router,
     calculators_router,
     cards_router,

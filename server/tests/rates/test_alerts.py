@@ -25,15 +25,15 @@ def test_alert_above_notifies_when_the_mid_price_reaches_it(bank, client):
 
     publish_prices(bank, USD=("41", "43"))
 
-    assert list_messages(client) == ["Dolar hedefinize yükseldi: 42,00 TL."]
+    assert list_messages(client) == ["Dolar hedefinize yükseldi: 42,00 TL. Güncel kur 42,00 TL."]
 
 
 def test_alert_below_notifies_when_the_mid_price_passes_it(bank, client):
-    create_alert(client, "below", "38.5")
+    create_alert(client, "below", "38.4050")
 
     publish_prices(bank, USD=("36", "38"))
 
-    assert list_messages(client) == ["Dolar hedefinize düştü: 37,00 TL."]
+    assert list_messages(client) == ["Dolar hedefinize düştü: 38,4050 TL. Güncel kur 37,00 TL."]
 
 
 def test_alert_waits_while_its_price_is_not_reached(bank, client):

@@ -1,3 +1,4 @@
+from datetime import timedelta
 from decimal import Decimal
 
 import pytest
@@ -74,3 +75,12 @@ def test_company_user_gets_no_estimate(bank):
     client = bank.sign_in(bank.create_company().users[Role.ADMIN])
 
     assert get_error(client.get("/zakat")) == (403, "forbidden")
+
+
+def test_estimate_names_the_time_of_rates_that_have_stopped(bank):
+    publish_prices(bank, **PRICES)
+    bank.clock.time += timedelta(days=3)
+
+    zakat = bank.sign_in(bank.create_individual().user).get("/zakat").json()
+
+    assert zakat["ratesAt"] == "2027-02-01T07:00:00Z"

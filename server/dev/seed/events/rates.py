@@ -4,16 +4,18 @@ from functools import partial
 from dev.gateways.rates import simulate_rates
 from dev.seed.context import SeedContext, SeedEvent
 from kervan.common.database.transaction import Transaction
-from kervan.rates.history import SERIES, store_samples
+from kervan.rates.history import SERIES, delete_expired_samples, store_samples
 from kervan.rates.jobs import refresh_rates
 
 
 def store_rate_history(transaction: Transaction) -> None:
-    for chart_range, series in SERIES.items():
-        period_count = series.duration // series.period
-        times = [transaction.now - index * series.period for index in range(period_count, 0, -1)]
-        rates = [rate for time in times for rate in simulate_rates(time)]
-        store_samples(transaction, rates, [chart_range])
+    times = {
+        transaction.now - index * series.period
+        for series in SERIES.values()
+        for index in range(1, series.duration // series.period + 1)
+    }
+    store_samples(transaction, [rate for time in sorted(times) for rate in simulate_rates(time)])
+    delete_expired_samples(transaction)
 
 
 def list_events(context: SeedContext) -> Iterator[SeedEvent]:

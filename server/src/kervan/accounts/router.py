@@ -2,14 +2,12 @@ from typing import Annotated
 
 from fastapi import APIRouter, Query
 
-from kervan.accounts import assets, service, statements
+from kervan.accounts import service, statements
 from kervan.accounts.schemas import (
     AccountDetailResponse,
     AccountOpenRequest,
     AccountRenameRequest,
     AccountResponse,
-    AssetPeriod,
-    AssetsResponse,
     HoldResponse,
     StatementFilter,
     StatementLine,
@@ -86,10 +84,3 @@ async def list_holds(
 @router.get("/closed-accounts")
 async def list_closed_accounts(caller: SignedInCaller) -> Page[AccountResponse]:
     return await caller.run_action(Capability.VIEW, service.list_accounts, AccountStatus.CLOSED)
-
-
-@router.get("/assets")
-async def get_assets(
-    caller: SignedInCaller, period: AssetPeriod = AssetPeriod.MONTH
-) -> AssetsResponse:
-    return await caller.run_action(Capability.VIEW, assets.get_assets, period)

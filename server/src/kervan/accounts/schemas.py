@@ -1,5 +1,4 @@
 from datetime import date, datetime
-from enum import StrEnum
 from typing import Annotated, Literal
 
 from pydantic import Field
@@ -90,28 +89,3 @@ class StatementSummaryResponse(Schema):
     closing_balance: Amount
     line_count: int
     cursor: str = Field(description="Paging from here returns exactly the lines that were counted")
-
-
-class AssetPeriod(StrEnum):
-    MONTH = "month"
-    QUARTER = "quarter"
-    YEAR = "year"
-
-
-class AccountValue(Schema):
-    account_id: str
-    value: Amount
-
-
-class AssetHistoryPoint(Schema):
-    day: date = Field(alias="date")
-    total: Amount
-
-
-class AssetsResponse(Schema):
-    """Every amount is in TRY, at the bank's buying rate."""
-
-    total: Amount
-    unpriced_currencies: list[Currency] = Field(description="Held, but without a rate to count at")
-    accounts: list[AccountValue]
-    history: list[AssetHistoryPoint]

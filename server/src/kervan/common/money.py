@@ -35,16 +35,18 @@ def round_amount(value: Decimal, rounding: str = ROUND_HALF_UP) -> Decimal:
     return value.quantize(MINOR_UNIT, rounding)
 
 
-def format_money(amount: Decimal, currency: Currency, language: Language) -> str:
+def format_money(
+    amount: Decimal, currency: Currency, language: Language, decimal_places: int = 2
+) -> str:
     """Format `amount` for a customer to read, as in `1.234,56 TL`."""
-    number = f"{amount:,.2f}"
+    number = f"{amount:,.{decimal_places}f}"
     if language is Language.TR:
         number = number.translate(_TURKISH_SEPARATORS)
     return f"{number} {_UNIT_NAMES[language].get(currency, currency)}"
 
 
-def localize_money(amount: Decimal, currency: Currency) -> LocalizedText:
-    return localize_text(lambda language: format_money(amount, currency, language))
+def localize_money(amount: Decimal, currency: Currency, decimal_places: int = 2) -> LocalizedText:
+    return localize_text(lambda language: format_money(amount, currency, language, decimal_places))
 
 
 def _parse_decimal(value: object, pattern: str) -> Decimal:

@@ -23,10 +23,12 @@ BATCH_SIZE = 200
 TITLE = LocalizedText(tr="Kur alarmı", en="Rate alert")
 BODIES = {
     RateAlertDirection.ABOVE: LocalizedText(
-        tr="{name} hedefinize yükseldi: {price}.", en="{name} rose to your target: {price}."
+        tr="{name} hedefinize yükseldi: {target}. Güncel kur {price}.",
+        en="{name} rose to your target of {target}, and is now {price}.",
     ),
     RateAlertDirection.BELOW: LocalizedText(
-        tr="{name} hedefinize düştü: {price}.", en="{name} fell to your target: {price}."
+        tr="{name} hedefinize düştü: {target}. Güncel kur {price}.",
+        en="{name} fell to your target of {target}, and is now {price}.",
     ),
 }
 CURRENCY_NAMES = {
@@ -90,7 +92,8 @@ def send_due_alerts(transaction: Transaction) -> int:
     for alert in alerts:
         body = BODIES[alert.direction].fill_template(
             name=CURRENCY_NAMES[alert.currency],
-            price=localize_money(round_amount(mids[alert.currency]), Currency.TRY),
+            target=_localize_price(alert.price, alert.currency),
+            price=_localize_price(mids[alert.currency], alert.currency),
         )
         notice = Notice(TITLE, body, NotificationTarget.RATE, alert.currency)
         notifications.append(build_notification(transaction, alert.user_id, notice))
@@ -98,6 +101,12 @@ def send_due_alerts(transaction: Transaction) -> int:
         transaction.insert_records(notifications)
         transaction.execute(DELETE_ALERTS, alert_ids=[alert.id for alert in alerts])
     return len(alerts)
+
+
+def _localize_price(price: Decimal, currency: Currency) -> LocalizedText:
+    is_whole_kurus = round_amount(price) == price
+    decimal_places = 2 if is_whole_kurus or currency is Currency.XAU else 4
+    return localize_money(price, Currency.TRY, decimal_places)
 
 
 def _build_reached_condition(currency: Currency, mid: Decimal) -> ColumnElement[bool]:

@@ -10,7 +10,7 @@ from kervan.common.money import Currency
 from kervan.common.schemas import Page
 from kervan.gateways.rates import FeedRate
 from kervan.rates.history import get_closing_rates, store_samples
-from kervan.rates.models import CurrentRate, RateRange, RateSample
+from kervan.rates.models import CurrentRate, RateSample
 from kervan.rates.prices import QUOTED_CURRENCIES, calculate_mid, is_rate_stale, round_rate
 from kervan.rates.schemas import RateResponse
 
@@ -36,7 +36,7 @@ def store_current_rates(transaction: Transaction, rates: list[FeedRate]) -> None
     if new_rates:
         rows = [rate.model_dump(by_alias=False) for rate in new_rates]
         transaction.connection.execute(UPSERT_CURRENT_RATE, rows)
-        store_samples(transaction, new_rates, RateRange)
+        store_samples(transaction, new_rates)
 
 
 def get_current_rates(transaction: Transaction) -> dict[Currency, CurrentRate]:

@@ -1,12 +1,12 @@
 """Past rates, downsampled as they are written, so that a chart reads at most 366 rows."""
 
 from bisect import bisect_right
-from collections.abc import Collection, Iterable
+from collections.abc import Collection
 from dataclasses import dataclass
 from datetime import date, datetime, timedelta
 from decimal import Decimal
 
-from sqlalchemy import bindparam, delete, select
+from sqlalchemy import bindparam, delete, func, select
 from sqlalchemy.dialects.mysql import insert
 
 from kervan.common.calendar import get_local_date, get_start_of_day
@@ -37,7 +37,11 @@ MAX_FEED_GAP = timedelta(days=14)
 
 _insert = insert(RateSample)
 UPSERT_SAMPLE = _insert.on_duplicate_key_update(
-    buy=_insert.inserted.buy, sell=_insert.inserted.sell, quoted_at=_insert.inserted.quoted_at
+    buy=_insert.inserted.buy,
+    sell=_insert.inserted.sell,
+    quoted_at=_insert.inserted.quoted_at,
+    low=func.least(RateSample.low, _insert.inserted.low),
+    high=func.greatest(RateSample.high, _insert.inserted.high),
 )
 _IS_IN_SERIES = (
     RateSample.chart_range == bindparam("chart_range"),
@@ -53,10 +57,8 @@ DELETE_SAMPLES = delete(RateSample).where(
 )
 
 
-def store_samples(
-    transaction: Transaction, rates: Collection[FeedRate], chart_ranges: Iterable[RateRange]
-) -> None:
-    """Make each of `rates` the value of its period. `rates` is not empty."""
+def store_samples(transaction: Transaction, rates: Collection[FeedRate]) -> None:
+    """Make each of `rates` the value of its period in every series. `rates` is not empty."""
     rows = [
         {
             "chart_range": chart_range,
@@ -64,9 +66,11 @@ def store_samples(
             "period_start": _get_period_start(rate.quoted_at, SERIES[chart_range].period),
             "buy": rate.buy,
             "sell": rate.sell,
+            "low": calculate_mid(rate.buy, rate.sell),
+            "high": calculate_mid(rate.buy, rate.sell),
             "quoted_at": rate.quoted_at,
         }
-        for chart_range in chart_ranges
+        for chart_range in RateRange
         for rate in rates
     ]
     transaction.connection.execute(UPSERT_SAMPLE, rows)
@@ -99,6 +103,8 @@ def list_rate_points(
             buy=sample.buy,
             sell=sample.sell,
             mid=calculate_mid(sample.buy, sample.sell),
+            low=sample.low,
+            high=sample.high,
         )
         for sample in samples
     ]

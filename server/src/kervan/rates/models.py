@@ -39,6 +39,9 @@ class RateSample(Base, kw_only=True):
     chart_range: Mapped[RateRange] = mapped_column(primary_key=True)
     currency: Mapped[Currency] = mapped_column(primary_key=True)
     period_start: Mapped[datetime] = mapped_column(primary_key=True)
+    # The extremes of the mid price in the period.
+    low: Mapped[RateColumn] = mapped_column(server_default="0")
+    high: Mapped[RateColumn] = mapped_column(server_default="0")
     buy: Mapped[RateColumn]
     sell: Mapped[RateColumn]
     quoted_at: Mapped[datetime]

@@ -36,6 +36,9 @@ class RatePointResponse(Schema):
     buy: Rate
     sell: Rate
     mid: Rate
+    # The extremes of `mid` in the period that ends with this point.
+    low: Rate
+    high: Rate
 
 
 class RateAlertRequest(Schema):

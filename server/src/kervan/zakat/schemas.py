@@ -1,4 +1,4 @@
-from datetime import date
+from datetime import date, datetime
 
 from kervan.common.money import ZERO, Amount, Currency, NonNegativeAmount, Rate
 from kervan.common.schemas import Schema
@@ -40,5 +40,7 @@ class ZakatResponse(Schema):
     meets_nisab: bool
     # None if the rate history does not reach back a lunar year.
     year_ago: ZakatYearAgo | None
+    # When the oldest of the rates that value the holdings was quoted.
+    rates_at: datetime
     rate: Rate
     amount: Amount

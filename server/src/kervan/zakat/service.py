@@ -13,9 +13,10 @@ from kervan.common.calendar import get_local_date, get_start_of_day
 from kervan.common.database.transaction import Transaction
 from kervan.common.errors import ForbiddenError
 from kervan.common.money import ZERO, Currency, round_amount
+from kervan.gold_orders.holdings import list_undelivered_grams
 from kervan.ledger.models import Account
 from kervan.loans.models import Loan, LoanInstallment, LoanStatus
-from kervan.rates.current import get_valuation_rates
+from kervan.rates.current import get_current_rates, get_valuation_rates
 from kervan.rates.errors import RatesUnavailableError
 from kervan.rates.history import get_daily_valuation_rates
 from kervan.zakat.schemas import ZakatHolding, ZakatRequest, ZakatResponse, ZakatYearAgo
@@ -45,7 +46,8 @@ def estimate_zakat(transaction: Transaction, actor: Actor, request: ZakatRequest
 
     today = get_local_date(transaction.now)
     accounts = transaction.fetch_all(SELECT_ALL_ACCOUNTS, customer_id=actor.customer_id)
-    holdings = _list_holdings(accounts, rates)
+    [gold_grams] = list_undelivered_grams(transaction, accounts, [transaction.now])
+    holdings = _list_holdings(accounts, gold_grams, rates)
     # Only a credit card's account can be negative.
     card_debt = sum((-account.balance for account in accounts if account.balance < 0), ZERO)
     due_installments = transaction.execute(
@@ -70,6 +72,7 @@ def estimate_zakat(transaction: Transaction, actor: Actor, request: ZakatRequest
         nisab=nisab,
         meets_nisab=meets_nisab,
         year_ago=_describe_past_day(transaction, accounts, today - LUNAR_YEAR),
+        rates_at=min(rate.quoted_at for rate in get_current_rates(transaction).values()),
         rate=ZAKAT_RATE,
         # Rounded up, so that the estimate never falls short of the obligation.
         amount=round_amount(net_assets * ZAKAT_RATE, ROUND_UP) if meets_nisab else ZERO,
@@ -77,9 +80,10 @@ def estimate_zakat(transaction: Transaction, actor: Actor, request: ZakatRequest
 
 
 def _list_holdings(
-    accounts: Sequence[Account], rates: dict[Currency, Decimal]
+    accounts: Sequence[Account], undelivered_gold_grams: Decimal, rates: dict[Currency, Decimal]
 ) -> list[ZakatHolding]:
     balances: dict[Currency, Decimal] = defaultdict(Decimal)
+    balances[Currency.XAU] = undelivered_gold_grams
     for account in accounts:
         balances[account.currency] += max(account.balance, ZERO)
     return [
@@ -101,11 +105,11 @@ def _describe_past_day(
     rates = get_daily_valuation_rates(transaction, [day])[day]
     if rates.keys() != set(Currency):
         return None
-    balances = get_balances_before(
-        transaction, accounts, [get_start_of_day(day + timedelta(days=1))]
-    )
+    day_end = get_start_of_day(day + timedelta(days=1))
+    balances = get_balances_before(transaction, accounts, [day_end])
+    [gold_grams] = list_undelivered_grams(transaction, accounts, [day_end])
     values = (round_amount(balances[item.id][0] * rates[item.currency]) for item in accounts)
-    net_assets = sum(values, ZERO)
+    net_assets = sum(values, round_amount(gold_grams * rates[Currency.XAU]))
     nisab = _calculate_nisab(transaction, rates)
     return ZakatYearAgo(
         day=day, net_assets=net_assets, nisab=nisab, meets_nisab=net_assets >= nisab

@@ -5,12 +5,13 @@ from datetime import date, timedelta
 from decimal import Decimal
 
 from kervan.accounts.balance_history import get_balances_before
-from kervan.accounts.schemas import AccountValue, AssetHistoryPoint, AssetPeriod, AssetsResponse
+from kervan.assets.schemas import AccountValue, AssetHistoryPoint, AssetPeriod, AssetsResponse
 from kervan.auth.actor import Actor
 from kervan.auth.policy import list_account_access
 from kervan.common.calendar import get_local_date, get_start_of_day
 from kervan.common.database.transaction import Transaction
 from kervan.common.money import ZERO, Currency, round_amount
+from kervan.gold_orders.holdings import list_undelivered_grams
 from kervan.ledger.models import Account, AccountStatus, AccountType
 from kervan.rates.current import get_valuation_rates
 from kervan.rates.history import get_daily_valuation_rates
@@ -30,13 +31,15 @@ def get_assets(transaction: Transaction, actor: Actor, period: AssetPeriod) -> A
         and account.currency in rates
         and (account.type is not AccountType.CREDIT_CARD or account.balance > 0)
     ]
-    total = sum((item.value for item in values), ZERO)
+    [gold_grams] = list_undelivered_grams(transaction, accounts, [transaction.now])
+    total = sum((item.value for item in values), _calculate_gold_value(gold_grams, rates))
     today = get_local_date(transaction.now)
     history = _list_past_totals(transaction, accounts, _list_sample_days(today, period), rates)
     return AssetsResponse(
         total=total,
         unpriced_currencies=sorted({item.currency for item in accounts if item.balance} - {*rates}),
         accounts=values,
+        undelivered_gold_grams=gold_grams,
         history=[*history, AssetHistoryPoint(day=today, total=total)],
     )
 
@@ -58,13 +61,19 @@ def _list_past_totals(
     day_ends = [get_start_of_day(day + timedelta(days=1)) for day in days]
     balances = get_balances_before(transaction, accounts, day_ends)
     daily_rates = get_daily_valuation_rates(transaction, days)
+    gold_grams = list_undelivered_grams(transaction, accounts, day_ends)
     points = []
     for index, day in enumerate(days):
         # Today's rate stands in on days before a currency's recorded history begins.
         rates = current_rates | daily_rates[day]
         values = (_calculate_value(item, balances[item.id][index], rates) for item in accounts)
-        points.append(AssetHistoryPoint(day=day, total=sum(values, ZERO)))
+        total = sum(values, _calculate_gold_value(gold_grams[index], rates))
+        points.append(AssetHistoryPoint(day=day, total=total))
     return points
+
+
+def _calculate_gold_value(grams: Decimal, rates: Mapping[Currency, Decimal]) -> Decimal:
+    return round_amount(grams * rates.get(Currency.XAU, ZERO))
 
 
 def _calculate_value(
