@@ -1,18 +1,12 @@
 import { expect, test } from "./support/app";
 import { createCompanyWithPayments, decideAsAdmin, PACKAGING_PAYMENT } from "./support/corporate";
-import { selectOption } from "./support/markets";
 import { createCompany } from "./support/server";
-import { changeUser, createCompanyWithTwoAdmins } from "./support/signing";
+import { changeUser, createCompanyWithTwoAdmins, fillViewerPromotion } from "./support/signing";
 
 test("more authority than an admin has waits for the second admin", async ({ app, browser }) => {
   const { users, secondAdmin } = await createCompanyWithTwoAdmins(browser);
   await app.signIn(users.admin);
-  await app.navigate("CompanyUsers");
-  await app.pressButton(/Selin Kaya/);
-  await app.pressButton("Düzenle");
-  await app.pressButton("Rol: İzleyici");
-  await selectOption(app, /Onaylayan/);
-  await app.getField("Onay limiti").first().fill("2.000.000");
+  await fillViewerPromotion(app, "2.000.000,00");
   await app.expectText("Murat Demir onaylayınca geçerli olur.");
   await app.pressButton("Devam");
   await app.enterCode(users.admin.phone);

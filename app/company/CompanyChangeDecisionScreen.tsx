@@ -62,6 +62,7 @@ interface DecisionCodeStepProps {
 function DecisionCodeStep({ changeId, decision, reason, onBack }: DecisionCodeStepProps) {
   const { t } = useTranslation();
   const api = useApi();
+  const change = useCompanyChange(changeId).data;
   const path = { id: changeId };
   const action = useSubjectAction(
     {
@@ -83,6 +84,7 @@ function DecisionCodeStep({ changeId, decision, reason, onBack }: DecisionCodeSt
     <MoneyCodeStep
       action={action}
       subjectKey={`${decision},${changeId}`}
+      reviewed={change ? { recipient: change.user?.name } : null}
       requestChallenge={() =>
         getData(
           api.POST("/company/changes/{id}/challenge", { params: { path }, body: { decision } }),

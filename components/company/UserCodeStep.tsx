@@ -25,11 +25,13 @@ import { WaitNotice } from "./WaitNotice";
 interface UserCodeStepProps {
   flow: UserSubmissionFlow;
   attempt: UserAttempt;
+  /** The stored name of a user who is being changed, which the confirmation names. */
+  storedName?: string;
   accounts: Account[];
   onSaved: (user: CompanyUser) => void;
 }
 
-export function UserCodeStep({ flow, attempt, accounts, onSaved }: UserCodeStepProps) {
+export function UserCodeStep({ flow, attempt, storedName, accounts, onSaved }: UserCodeStepProps) {
   const api = useApi();
   const primeQuery = usePrimeQuery();
   const action = useMoneyAction({
@@ -41,6 +43,8 @@ export function UserCodeStep({ flow, attempt, accounts, onSaved }: UserCodeStepP
       onSaved(user);
     },
   });
+  // As the server stores it.
+  const typedName = attempt.submission.body.name.normalize().trim().replace(/\s+/g, " ");
   useStepBack(action.status === "idle", flow.leaveStep);
 
   const showStaleStep = useEffectEvent(flow.showStaleStep);
@@ -52,6 +56,7 @@ export function UserCodeStep({ flow, attempt, accounts, onSaved }: UserCodeStepP
     <MoneyCodeStep
       action={action}
       subjectKey={attempt.key}
+      reviewed={{ recipient: storedName ?? typedName }}
       requestChallenge={() => requestUserChallenge(api, attempt.submission)}
     >
       <AttemptSummary attempt={attempt} accounts={accounts} onChange={flow.leaveStep} />

@@ -25,7 +25,8 @@ export function UserSubmissionStep({
   onReload,
   ...props
 }: UserSubmissionStepProps) {
-  if (step.name === "code") return <UserCodeStep flow={flow} attempt={step.attempt} {...props} />;
+  if (step.name === "code")
+    return <UserCodeStep flow={flow} attempt={step.attempt} storedName={user?.name} {...props} />;
   if (step.name === "payments") return <WaitingPaymentsStep flow={flow} {...step} />;
   return (
     user && (

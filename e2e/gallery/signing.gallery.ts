@@ -5,11 +5,11 @@ import {
   YARN_PAYMENT,
 } from "../support/corporate";
 import { captureWebPage, GALLERY_LANGUAGES, test } from "../support/gallery";
-import { selectOption } from "../support/markets";
 import { createCompany, createSession, sendTransfer } from "../support/server";
 import {
   changeUser,
   createCompanyWithTwoAdmins,
+  fillViewerPromotion,
   openBankRequest,
   requireTwoApprovers,
 } from "../support/signing";
@@ -20,12 +20,7 @@ const APPROVALS_TAB = { screen: "ApprovalsTab" } as const;
 test("a change that waits", async ({ app, browser, capture }) => {
   const { users, secondAdmin } = await createCompanyWithTwoAdmins(browser);
   await app.signIn(users.admin);
-  await app.navigate("CompanyUsers");
-  await app.pressButton(/Selin Kaya/);
-  await app.pressButton("Düzenle");
-  await app.pressButton("Rol: İzleyici");
-  await selectOption(app, /Onaylayan/);
-  await app.getField("Onay limiti").first().fill("2.000.000,00");
+  await fillViewerPromotion(app, "2.000.000,00");
   await app.expectText("onaylayınca geçerli olur");
   await capture("CompanyUserEdit", "will-wait");
 

@@ -1,5 +1,7 @@
 import { type Browser, expect } from "@playwright/test";
 
+import type { AppDriver } from "./app";
+import { selectOption } from "./markets";
 import { callApi, createCompany, createSession, type Credentials, requestProof } from "./server";
 import { openStaffConsole, submitConsoleForm } from "./staff";
 
@@ -47,4 +49,14 @@ export async function createCompanyWithTwoAdmins(browser: Browser) {
   await expect(page.getByRole("status")).toHaveText("Talep onaylandı ve uygulandı.");
   await page.close();
   return { ...company, secondAdmin: approver };
+}
+
+/** Fills the form that makes the viewer, Selin Kaya, an approver of the TRY account. */
+export async function fillViewerPromotion(app: AppDriver, approvalLimit: string): Promise<void> {
+  await app.navigate("CompanyUsers");
+  await app.pressButton(/Selin Kaya/);
+  await app.pressButton("Düzenle");
+  await app.pressButton("Rol: İzleyici");
+  await selectOption(app, /Onaylayan/);
+  await app.getField("Onay limiti").first().fill(approvalLimit);
 }

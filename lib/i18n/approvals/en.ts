@@ -101,7 +101,7 @@ export const en: typeof tr = {
   signedBy: "Signed by {{names}} · 1 of 2",
   trade: {
     submit: "Send for approval",
-    willWait: "This is above your limit. It trades at the rate of the moment it is approved.",
+    willWait: "Above your limit: priced when approved.",
     paid: "Total",
     received: "In exchange for",
     estimatedReceived: "In exchange for (estimate)",

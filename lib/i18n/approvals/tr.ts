@@ -97,7 +97,7 @@ export const tr = {
   signedBy: "{{names}} imzaladı · 1/2 onay",
   trade: {
     submit: "Onaya gönder",
-    willWait: "Tutar limitinizi aşıyor. İşlem, onaylandığı andaki kurla yapılır.",
+    willWait: "Limit üstü: onay anındaki kurla yapılır.",
     paid: "Toplam",
     received: "Karşılığı",
     estimatedReceived: "Karşılığı (tahmini)",

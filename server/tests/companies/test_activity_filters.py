@@ -5,7 +5,7 @@ import pytest
 
 from kervan.auth.models import User
 from kervan.common.audit import record_audit_event
-from kervan.common.database.paging import MAX_PAGE_SIZE
+from kervan.companies.activity_export import EXPORT_PAGE_SIZE
 from tests.support.corporate import change_user, send_decision
 
 
@@ -97,10 +97,10 @@ def test_exported_name_cannot_become_a_formula(company):
 
 def test_export_spans_several_pages(bank, company):
     def record_events(transaction):
-        for _ in range(MAX_PAGE_SIZE + 1):
+        for _ in range(EXPORT_PAGE_SIZE + 1):
             customer_id = company.company.customer.id
             record_audit_event(transaction, "card.updated", actor_id=None, customer_id=customer_id)
 
     bank.run_function(record_events)
 
-    assert len(export_rows(company)[1:]) == MAX_PAGE_SIZE + 1
+    assert len(export_rows(company)[1:]) == EXPORT_PAGE_SIZE + 1

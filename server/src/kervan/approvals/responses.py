@@ -17,7 +17,7 @@ from kervan.ledger.accounts import get_available_balance
 from kervan.ledger.models import Account
 from kervan.payment_controls.approval_rules import ApprovalObstacle, ApprovalRules
 from kervan.payment_controls.models import ApprovalRequest, ApprovalSignature, ApprovalStatus
-from kervan.payment_controls.signers import load_signers
+from kervan.payment_controls.signers import load_signers_by_account
 from kervan.trading.models import FxTrade
 from kervan.transfers.models import Transfer
 
@@ -40,7 +40,7 @@ def build_approval_responses(
     transaction: Transaction, actor: Actor, requests: Sequence[ApprovalRequest]
 ) -> list[ApprovalResponse]:
     accounts = _fetch_by_id(transaction, Account, {item.account_id for item in requests})
-    signers = {account_id: load_signers(transaction, account_id) for account_id in accounts}
+    signers = load_signers_by_account(transaction, accounts)
     subject_ids = {item.subject_id for item in requests}
     transfers = _fetch_by_id(transaction, Transfer, subject_ids)
     trades = _fetch_by_id(transaction, FxTrade, subject_ids)

@@ -7,7 +7,6 @@ from collections.abc import AsyncIterator, Iterable, Sequence
 from kervan.auth.caller import Caller
 from kervan.auth.policy import Capability
 from kervan.common.calendar import ISTANBUL
-from kervan.common.database.paging import MAX_PAGE_SIZE
 from kervan.common.text import Language
 from kervan.companies.activity import list_activity
 from kervan.companies.notices import BANK_NAME
@@ -18,6 +17,7 @@ from kervan.companies.schemas import (
     Difference,
 )
 
+EXPORT_PAGE_SIZE = 2000
 HEADINGS = {
     Language.TR: [
         "Tarih",
@@ -42,7 +42,9 @@ async def stream_activity_file(
     caller: Caller, activity_filter: ActivityFilter, language: Language
 ) -> AsyncIterator[str]:
     yield BYTE_ORDER_MARK + _format_rows([HEADINGS[language]], language)
-    query = ActivityListRequest(**dict(activity_filter), limit=MAX_PAGE_SIZE)
+    query = ActivityListRequest(**dict(activity_filter))
+    # Set afterwards, because it is above the most that a client may ask for.
+    query.limit = EXPORT_PAGE_SIZE
     while True:
         page = await caller.run_long_action(Capability.MANAGE_USERS, list_activity, query)
         yield _format_rows((_build_row(event, language) for event in page.items), language)

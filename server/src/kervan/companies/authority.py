@@ -1,17 +1,18 @@
 """Nobody creates authority that they lack: which changes wait, and who can approve them."""
 
-from collections.abc import Collection, Mapping
+from collections import defaultdict
+from collections.abc import Collection, Mapping, Sequence
+from dataclasses import dataclass
 from decimal import Decimal
 
 from sqlalchemy import select
 
-from kervan.auth.models import Role, User
+from kervan.auth.models import Permission, Role, User
 from kervan.common.database.transaction import Transaction
 from kervan.companies.models import CompanyChange, CompanyChangeKind
 from kervan.companies.schemas import PermissionGrant, WaitReason
-from kervan.companies.states import UserState, load_grants
+from kervan.companies.states import UserState, restrict_grants
 from kervan.payment_controls.models import UserSponsor
-from kervan.payment_controls.signers import load_signers
 
 Grants = Mapping[str, PermissionGrant]
 
@@ -49,50 +50,65 @@ def is_looser_limit(old_limit: Decimal | None, new_limit: Decimal | None) -> boo
     return old_limit is not None and (new_limit is None or new_limit > old_limit)
 
 
-def list_change_approvers(transaction: Transaction, change: CompanyChange) -> list[User]:
-    """Return the admins who can approve `change`. Without any, bank staff decide it."""
-    requester = transaction.get_record(User, str(change.requester_id))
-    if change.kind is CompanyChangeKind.SIGNING_RULE:
-        return list_rule_approvers(transaction, requester, change.subject_id)
-    old, new = map(UserState.model_validate, (change.old_values, change.new_values))
-    return list_user_approvers(transaction, requester, change.subject_id, old, new)
+@dataclass(frozen=True, slots=True)
+class CompanyAdmins:
+    """A company's active admins and their rights. The bank decides what none can approve."""
+
+    admins: Sequence[User]
+    # By admin id.
+    grants: Mapping[str, Grants]
+    # By user id.
+    sponsor_ids: Mapping[str | None, Collection[str]]
+
+    def list_change_approvers(self, change: CompanyChange) -> list[User]:
+        if change.kind is CompanyChangeKind.SIGNING_RULE:
+            return self.list_rule_approvers(change.requester_id, change.subject_id)
+        old, new = map(UserState.model_validate, (change.old_values, change.new_values))
+        return self.list_user_approvers(change.requester_id, change.subject_id, old, new)
+
+    def list_user_approvers(
+        self, requester_id: str | None, user_id: str | None, old: UserState, new: UserState
+    ) -> list[User]:
+        """Approval confirms the user, so one of the two admins must not be their sponsor."""
+        excluded_ids = {requester_id, user_id}
+        if self.is_sponsor(requester_id, user_id):
+            excluded_ids.update(self.sponsor_ids[user_id])
+        needed = [*_list_raised_grants(old, new), *_list_handed_over_grants(old, new)]
+        return [
+            admin
+            for admin in self.admins
+            if admin.id not in excluded_ids
+            and all(_holds_grant(self.grants[admin.id], grant) for grant in needed)
+        ]
+
+    def list_rule_approvers(self, requester_id: str | None, account_id: str) -> list[User]:
+        return [
+            admin
+            for admin in self.admins
+            if admin.id != requester_id
+            and (grant := self.grants[admin.id].get(account_id))
+            and grant.can_approve
+        ]
+
+    def is_sponsor(self, admin_id: str | None, user_id: str | None) -> bool:
+        return admin_id in self.sponsor_ids.get(user_id, ())
 
 
-def list_user_approvers(
-    transaction: Transaction, requester: User, user_id: str | None, old: UserState, new: UserState
-) -> list[User]:
-    """Approval confirms the user, so one of the two admins must not be their sponsor."""
-    sponsor_ids = list_sponsor_ids(transaction, user_id)
-    excluded_ids = {user_id, *sponsor_ids} if requester.id in sponsor_ids else {user_id}
-    needed = [*_list_raised_grants(old, new), *_list_handed_over_grants(old, new)]
-
-    def holds_authority(admin: User) -> bool:
-        own_grants = load_grants(transaction, admin.id, Role.ADMIN)
-        return all(_holds_grant(own_grants, grant) for grant in needed)
-
-    admins = _list_other_admins(transaction, requester)
-    return [admin for admin in admins if admin.id not in excluded_ids and holds_authority(admin)]
-
-
-def list_rule_approvers(transaction: Transaction, requester: User, account_id: str) -> list[User]:
-    signers = load_signers(transaction, account_id)
-    admins = _list_other_admins(transaction, requester)
-    return [admin for admin in admins if signers.get_signer(admin.id).can_approve]
-
-
-def list_sponsor_ids(transaction: Transaction, user_id: str | None) -> Collection[str]:
-    statement = select(UserSponsor.sponsor_id).where(UserSponsor.user_id == user_id)
-    return set(transaction.execute(statement).scalars())
-
-
-def _list_other_admins(transaction: Transaction, admin: User) -> Collection[User]:
-    statement = select(User).where(
-        User.customer_id == admin.customer_id,
-        User.role == Role.ADMIN,
-        User.is_active,
-        User.id != admin.id,
-    )
-    return transaction.fetch_all(statement.order_by(User.id))
+def load_admins(transaction: Transaction, customer_id: str) -> CompanyAdmins:
+    is_admin = (User.customer_id == customer_id) & (User.role == Role.ADMIN) & User.is_active
+    admins = transaction.fetch_all(select(User).where(is_admin).order_by(User.id))
+    grants: dict[str, dict[str, PermissionGrant]] = {admin.id: {} for admin in admins}
+    for permission in transaction.fetch_all(
+        select(Permission).where(Permission.user_id.in_(grants))
+    ):
+        grants[permission.user_id] |= restrict_grants(
+            [PermissionGrant.model_validate(permission)], Role.ADMIN
+        )
+    sponsor_ids: dict[str | None, set[str]] = defaultdict(set)
+    select_sponsors = select(UserSponsor).join(User, User.id == UserSponsor.user_id)
+    for row in transaction.fetch_all(select_sponsors.where(User.customer_id == customer_id)):
+        sponsor_ids[row.user_id].add(row.sponsor_id)
+    return CompanyAdmins(admins, grants, sponsor_ids)
 
 
 def _is_admin_change(old: UserState, new: UserState) -> bool:

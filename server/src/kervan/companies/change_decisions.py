@@ -8,7 +8,7 @@ from kervan.common.database.transaction import Transaction
 from kervan.common.errors import ForbiddenError
 from kervan.common.text import LocalizedText
 from kervan.companies import changes
-from kervan.companies.authority import list_change_approvers
+from kervan.companies.authority import load_admins
 from kervan.companies.change_queries import get_change, get_company_change
 from kervan.companies.errors import ChangeAuthorityError
 from kervan.companies.lost_rights import WaitingKinds
@@ -82,7 +82,8 @@ def _lock_decidable_change(
     changes.lock_company(transaction, actor)
     change = get_company_change(transaction, actor, change_id)
     changes.require_pending(transaction, change)
-    if all(admin.id != actor.user_id for admin in list_change_approvers(transaction, change)):
+    approvers = load_admins(transaction, actor.customer_id).list_change_approvers(change)
+    if all(admin.id != actor.user_id for admin in approvers):
         raise ChangeAuthorityError(f"user_id={actor.user_id} cannot decide change_id={change_id}")
     if decision == "approve":
         require_no_security_period(transaction, actor)

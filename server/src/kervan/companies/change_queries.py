@@ -9,13 +9,13 @@ from kervan.common.database.transaction import Transaction
 from kervan.common.errors import NotFoundError
 from kervan.common.money import Currency
 from kervan.common.schemas import Page
-from kervan.companies.authority import list_change_approvers
+from kervan.companies.authority import load_admins
 from kervan.companies.changes import get_current_status, select_pending_changes
 from kervan.companies.differences import list_differences
-from kervan.companies.models import CompanyChange, CompanyChangeKind, CompanyChangeStatus
+from kervan.companies.models import CompanyChange, CompanyChangeStatus
 from kervan.companies.schemas import ChangedUser, CompanyChangeResponse
 from kervan.companies.states import UserState
-from kervan.companies.users import get_user_names
+from kervan.companies.users import list_company_users
 
 MAX_HISTORY_COUNT = 50
 
@@ -61,12 +61,11 @@ def get_visible_currencies(transaction: Transaction, actor: Actor) -> dict[str, 
     return {access.account.id: access.account.currency for access in accesses}
 
 
-def get_changed_user(transaction: Transaction, change: CompanyChange) -> ChangedUser | None:
-    if change.kind is not CompanyChangeKind.USER:
-        return None
+def build_changed_user(change: CompanyChange, user: User) -> ChangedUser:
     new = UserState.model_validate(change.new_values)
-    national_id = transaction.get_record(User, change.subject_id).national_id
-    return ChangedUser(name=new.name, national_id=national_id, phone=new.phone, is_new=new.is_new)
+    return ChangedUser(
+        name=new.name, national_id=user.national_id, phone=new.phone, is_new=new.is_new
+    )
 
 
 def _fetch_pending_changes(transaction: Transaction, customer_id: str) -> Sequence[CompanyChange]:
@@ -77,19 +76,22 @@ def _fetch_pending_changes(transaction: Transaction, customer_id: str) -> Sequen
 def _build_page(
     transaction: Transaction, actor: Actor, changes: Sequence[CompanyChange]
 ) -> Page[CompanyChangeResponse]:
-    names = get_user_names(transaction, actor.customer_id)
+    users = {user.id: user for user in list_company_users(transaction, actor.customer_id)}
+    names: dict[str | None, str] = {user.id: user.name for user in users.values()}
+    admins = load_admins(transaction, actor.customer_id)
     currencies = get_visible_currencies(transaction, actor)
 
     def build_response(change: CompanyChange) -> CompanyChangeResponse:
         status = get_current_status(transaction, change)
         is_pending = status is CompanyChangeStatus.PENDING
-        approvers = list_change_approvers(transaction, change) if is_pending else []
+        approvers = admins.list_change_approvers(change) if is_pending else []
+        user = users.get(change.subject_id)
         return CompanyChangeResponse(
             id=change.id,
             kind=change.kind,
             subject_id=change.subject_id,
             status=status,
-            user=get_changed_user(transaction, change),
+            user=build_changed_user(change, user) if user else None,
             differences=list_differences(change, currencies),
             requester_name=names.get(change.requester_id),
             decider_name=names.get(change.decider_id),

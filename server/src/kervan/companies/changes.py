@@ -10,7 +10,7 @@ from kervan.auth.policy import Capability, require_capability
 from kervan.common.audit import record_audit_event
 from kervan.common.database.transaction import Transaction
 from kervan.companies import notices
-from kervan.companies.authority import list_change_approvers
+from kervan.companies.authority import load_admins
 from kervan.companies.errors import ChangeNotPendingError
 from kervan.companies.lost_rights import WaitingKinds
 from kervan.companies.models import CompanyChange, CompanyChangeKind, CompanyChangeStatus
@@ -82,7 +82,8 @@ def insert_change(
 
 
 def request_approval(transaction: Transaction, change: CompanyChange) -> None:
-    notices.notify_change_request(transaction, change, list_change_approvers(transaction, change))
+    approvers = load_admins(transaction, change.customer_id).list_change_approvers(change)
+    notices.notify_change_request(transaction, change, approvers)
     _record_change(transaction, change, "company_change.requested", change.requester_id)
     _refer_changes_to_bank(transaction, change.customer_id)
 
@@ -149,9 +150,10 @@ def close_change(
 def _refer_changes_to_bank(transaction: Transaction, customer_id: str) -> None:
     """Queue each pending change that no admin can approve, as after its approver is removed."""
     statement = select_pending_changes(transaction).where(CompanyChange.customer_id == customer_id)
+    admins = load_admins(transaction, customer_id)
     for change in transaction.fetch_all(statement):
         is_queued = find_pending_approval(transaction, STAFF_APPROVAL_KIND, change.id) is not None
-        if not is_queued and not list_change_approvers(transaction, change):
+        if not is_queued and not admins.list_change_approvers(change):
             request_staff_approval(
                 transaction,
                 STAFF_APPROVAL_KIND,

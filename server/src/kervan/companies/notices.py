@@ -7,6 +7,7 @@ from kervan.common.database.transaction import Transaction
 from kervan.common.identifiers import mask_phone
 from kervan.common.text import LocalizedText
 from kervan.companies.models import CompanyChange, CompanyChangeKind, CompanyChangeStatus
+from kervan.companies.states import UserState
 from kervan.ledger.models import Account
 from kervan.notifications.models import NotificationTarget
 from kervan.notifications.sending import Notice, enqueue_sms, notify_users
@@ -83,7 +84,7 @@ DEACTIVATED_SMS = LocalizedText(
 
 def get_subject_text(transaction: Transaction, change: CompanyChange) -> LocalizedText:
     if change.kind is CompanyChangeKind.USER:
-        return USER_SUBJECT.fill_template(name=transaction.get_record(User, change.subject_id).name)
+        return USER_SUBJECT.fill_template(name=UserState.model_validate(change.new_values).name)
     iban = transaction.get_record(Account, change.subject_id).iban
     return RULE_SUBJECT.fill_template(iban=iban[-4:])
 

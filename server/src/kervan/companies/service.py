@@ -12,7 +12,7 @@ from kervan.common.database.transaction import Transaction
 from kervan.common.errors import NotFoundError
 from kervan.common.text import LocalizedText
 from kervan.companies import changes, users
-from kervan.companies.authority import list_user_approvers
+from kervan.companies.authority import load_admins
 from kervan.companies.errors import SelfEditError, StaleUserError, TakeOverError, UserExistsError
 from kervan.companies.lost_rights import WaitingKinds, can_take_over, lock_affected_payments
 from kervan.companies.schemas import (
@@ -48,8 +48,8 @@ def preview_change(
         }
     )
     plan = plan_user_change(transaction, actor, user, old, requested, request.permissions)
-    requester = transaction.get_record(User, actor.user_id)
-    approvers = list_user_approvers(transaction, requester, request.user_id, old, plan.new)
+    admins = load_admins(transaction, actor.customer_id)
+    approvers = admins.list_user_approvers(actor.user_id, request.user_id, old, plan.new)
     return UserPreviewResponse(
         wait_reasons=plan.wait_reasons,
         approver_names=[admin.name for admin in approvers] if plan.wait_reasons else [],

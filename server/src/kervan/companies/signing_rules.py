@@ -2,7 +2,6 @@
 
 from kervan.auth.actor import Actor
 from kervan.auth.challenges import consume_challenge, send_challenge
-from kervan.auth.models import User
 from kervan.auth.policy import get_account_access
 from kervan.auth.schemas import ChallengeResponse
 from kervan.auth.security_period import require_no_security_period
@@ -11,7 +10,7 @@ from kervan.common.money import localize_money
 from kervan.common.schemas import Page
 from kervan.common.text import LocalizedText
 from kervan.companies import changes
-from kervan.companies.authority import is_looser_limit, list_rule_approvers
+from kervan.companies.authority import is_looser_limit, load_admins
 from kervan.companies.change_queries import get_pending_change_ids
 from kervan.companies.schemas import (
     SigningRuleChange,
@@ -22,7 +21,7 @@ from kervan.companies.states import SigningRuleState
 from kervan.companies.user_plans import list_grantable_account_ids
 from kervan.ledger.accounts import require_open_account
 from kervan.ledger.models import Account
-from kervan.payment_controls.signers import load_signers
+from kervan.payment_controls.signers import load_signers, load_signers_by_account
 
 CHALLENGE_PURPOSE = "signing_rule"
 SET_ACTION = LocalizedText(
@@ -102,12 +101,13 @@ def _authorize_change(
 def _build_rule_responses(
     transaction: Transaction, actor: Actor, account_ids: list[str]
 ) -> list[SigningRuleResponse]:
-    admin = transaction.get_record(User, actor.user_id)
+    admins = load_admins(transaction, actor.customer_id)
+    signers_by_account = load_signers_by_account(transaction, account_ids)
     pending_change_ids = get_pending_change_ids(transaction, actor.customer_id)
 
     def build_response(account_id: str) -> SigningRuleResponse:
-        signers = load_signers(transaction, account_id)
-        second_admins = list_rule_approvers(transaction, admin, account_id)
+        signers = signers_by_account[account_id]
+        second_admins = admins.list_rule_approvers(actor.user_id, account_id)
         return SigningRuleResponse(
             account_id=account_id,
             dual_approval_threshold=signers.dual_approval_threshold,

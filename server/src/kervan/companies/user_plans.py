@@ -4,13 +4,13 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 
 from kervan.auth.actor import Actor
-from kervan.auth.models import Role, User
+from kervan.auth.models import User
 from kervan.auth.policy import list_account_access
 from kervan.auth.security_period import require_no_security_period
 from kervan.common.database.transaction import Transaction
 from kervan.companies import authority, users
 from kervan.companies.schemas import PermissionGrant, WaitReason
-from kervan.companies.states import UserState, load_grants, restrict_grants
+from kervan.companies.states import UserState, restrict_grants
 from kervan.ledger.models import AccountStatus
 
 
@@ -38,11 +38,12 @@ def plan_user_change(
     """`grants` replace those of `requested` on the accounts that `actor` can see."""
     account_ids = list_grantable_account_ids(transaction, actor)
     users.require_grants_within(account_ids, grants)
-    own_grants = load_grants(transaction, actor.user_id, Role.ADMIN)
+    admins = authority.load_admins(transaction, actor.customer_id)
+    own_grants = admins.grants.get(actor.user_id, {})
     hidden_grants = [grant for key, grant in old.grants.items() if key not in account_ids]
     completed_grants = [
         complete_approval_limit(
-            grant, old.grants.get(grant.account_id), own_grants[grant.account_id]
+            grant, old.grants.get(grant.account_id), own_grants.get(grant.account_id)
         )
         for grant in grants
     ]
@@ -51,10 +52,8 @@ def plan_user_change(
     if authority.is_widening(old, new):
         require_no_security_period(transaction, actor)
 
-    sponsor_ids = authority.list_sponsor_ids(transaction, user.id if user else None)
-    reasons = authority.list_wait_reasons(
-        own_grants, old, new, is_sponsor=actor.user_id in sponsor_ids
-    )
+    is_sponsor = user is not None and admins.is_sponsor(actor.user_id, user.id)
+    reasons = authority.list_wait_reasons(own_grants, old, new, is_sponsor=is_sponsor)
     if reasons:
         new.is_confirmed = True
     elif new.phone != old.phone:

@@ -1,10 +1,12 @@
 """Who may pay and approve on a company's account, and which of them may be the same person."""
 
 from collections import defaultdict
+from collections.abc import Collection, Sequence
 from dataclasses import dataclass
 from decimal import Decimal
+from typing import Any
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import Row, bindparam, select
 
 from kervan.auth.models import Permission, User
 from kervan.auth.policy import ROLE_CAPABILITIES, Capability
@@ -17,7 +19,7 @@ SELECT_SIGNERS = (
     .join(User, User.id == Permission.user_id)
     .outerjoin(UserSponsor, UserSponsor.user_id == Permission.user_id)
     .outerjoin(SigningRule, SigningRule.account_id == Permission.account_id)
-    .where(Permission.account_id == bindparam("account_id"), User.is_active)
+    .where(Permission.account_id.in_(bindparam("account_ids", expanding=True)), User.is_active)
 )
 
 
@@ -61,7 +63,23 @@ class AccountSigners:
 
 
 def load_signers(transaction: Transaction, account_id: str) -> AccountSigners:
-    rows = transaction.execute(SELECT_SIGNERS, account_id=account_id).all()
+    return load_signers_by_account(transaction, [account_id])[account_id]
+
+
+def load_signers_by_account(
+    transaction: Transaction, account_ids: Collection[str]
+) -> dict[str, AccountSigners]:
+    rows = transaction.execute(SELECT_SIGNERS, account_ids=list(account_ids)).all()
+    return {
+        account_id: _build_signers(
+            account_id, [row for row in rows if row.account_id == account_id]
+        )
+        for account_id in account_ids
+    }
+
+
+def _build_signers(account_id: str, rows: Sequence[Row[*tuple[Any, ...]]]) -> AccountSigners:
+    """`rows` has the columns of SELECT_SIGNERS, once for each sponsor of a user."""
     sponsor_ids: dict[str, set[str]] = defaultdict(set)
     for row in rows:
         if row.sponsor_id is not None:

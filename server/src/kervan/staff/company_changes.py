@@ -2,15 +2,16 @@
 
 from decimal import Decimal
 
+from kervan.auth.models import User
 from kervan.common.database.transaction import Transaction
 from kervan.common.money import localize_money
 from kervan.common.text import LocalizedText
 from kervan.companies import changes
 from kervan.companies.bank_changes import lock_change
-from kervan.companies.change_queries import get_changed_user
+from kervan.companies.change_queries import build_changed_user
 from kervan.companies.differences import UNLIMITED, list_differences
 from kervan.companies.errors import ChangeNotPendingError, PhoneInUseError
-from kervan.companies.models import CompanyChange, CompanyChangeStatus
+from kervan.companies.models import CompanyChange, CompanyChangeKind, CompanyChangeStatus
 from kervan.companies.schemas import ChangedField, ChangeReference, Difference
 from kervan.companies.users import list_company_accounts
 from kervan.staff.approvals.kinds import ApprovalKind, Decision, DetailRows
@@ -61,7 +62,8 @@ def _describe_change(transaction: Transaction, reference: ChangeReference) -> De
     accounts = list_company_accounts(transaction, change.customer_id)
     labels = {account.id: f"{account.currency} ···{account.iban[-4:]}" for account in accounts}
     rows: list[tuple[LocalizedText, str | LocalizedText]] = []
-    if user := get_changed_user(transaction, change):
+    if change.kind is CompanyChangeKind.USER:
+        user = build_changed_user(change, transaction.get_record(User, change.subject_id))
         rows += [
             (CHECK, CHECK_TEXT),
             (NEW_USER if user.is_new else USER, user.name),
