@@ -3,7 +3,7 @@ import {
   callApi,
   createCustomer,
   createSession,
-  requestProof,
+  getLatestCode,
   sendTransfer,
 } from "./support/server";
 import {
@@ -103,7 +103,10 @@ test("a person who joins at the branch can use Get password", async ({ app, brow
   await approveAsSecondEmployee(browser, staffPage);
   await staffPage.close();
 
-  const proof = await requestProof("/auth/password/reset", phone, { identifier: nationalId });
+  const { challengeId } = await callApi("POST", "/auth/password/reset", { identifier: nationalId });
+  // The server sends this code after its response.
+  await expect(() => getLatestCode(phone)).toPass();
+  const proof = { challengeId, otpCode: await getLatestCode(phone) };
   const { resetToken } = await callApi("POST", "/auth/password/reset/otp", proof);
   await callApi("POST", "/auth/password/reset/identity", { resetToken, idCardSerial });
   await callApi("POST", "/auth/password/reset/completion", { resetToken, newPassword: "295813" });

@@ -54,7 +54,7 @@ export const en: typeof tr = {
     noSecrets: "Do not include your password, an SMS code or your card number.",
     placeholders: {
       fraud: "What happened, and when did you notice?",
-      transaction: "Which transaction, and what went wrong?",
+      transaction: "What went wrong?",
       complaint: "What should we put right?",
       question: "How can we help?",
     },

@@ -57,7 +57,7 @@ export const tr = {
     noSecrets: "Şifrenizi, SMS kodunuzu veya kart numaranızı yazmayın.",
     placeholders: {
       fraud: "Ne oldu, ne zaman fark ettiniz?",
-      transaction: "Hangi işlemde ne ters gitti?",
+      transaction: "Ne ters gitti?",
       complaint: "Neyi düzeltmemizi istersiniz?",
       question: "Nasıl yardımcı olabiliriz?",
     },
