@@ -1,3 +1,4 @@
+import { readSharedFile } from "./support/accounts";
 import { expect, test } from "./support/app";
 import {
   issueBilledCard,
@@ -83,4 +84,17 @@ test("an application waits for review", async ({ app }) => {
   await app.pressButton("Başvur");
 
   await app.expectText("İstenen limit ₺40.000,00");
+});
+
+test("a statement's PDF lists each purchase", async ({ app, context }) => {
+  const customer = await createCustomer();
+  await issueBilledCard(customer);
+  await app.signIn(customer);
+  await openCardsTab(app);
+  await app.pressButton("Ekstreyi gör");
+  const printPage = await context.newPage();
+
+  await printPage.setContent(await readSharedFile(app, "PDF paylaş"));
+
+  await expect(printPage.locator("tbody tr")).toHaveCount(4);
 });

@@ -47,6 +47,7 @@ export function CardTransactionsScreen({ route }: ScreenProps<"CardTransactions"
       />
       {openItem && (
         <CardTransactionSheet
+          key={openItem.id}
           cardId={cardId}
           item={openItem}
           onDismissed={() => setOpenItem(undefined)}

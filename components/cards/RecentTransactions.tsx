@@ -37,6 +37,7 @@ export function RecentTransactions({
       </ListCard>
       {openItem && (
         <CardTransactionSheet
+          key={openItem.id}
           cardId={cardId}
           item={openItem}
           onDismissed={() => setOpenItem(undefined)}

@@ -48,6 +48,7 @@ export const CARD_STATEMENT: Schemas["CardStatementDetailResponse"] = {
       transactionId: "card-purchase",
       kind: "purchase",
       date: "2027-01-12",
+      purchaseDate: null,
       amount: "250.00",
       merchantName: "Café Central",
       category: "dining",

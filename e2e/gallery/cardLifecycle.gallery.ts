@@ -35,6 +35,7 @@ test("a card's statement", async ({ app, page, capture }) => {
   await app.pressButton(/^Otomatik ödeme/);
   await app.getText("Dönem borcunun tamamı").click();
   await app.getButton(/^Otomatik ödeme: Dönem/).waitFor();
+  await app.getText("Ayar kaydedildi").waitFor({ state: "hidden" });
   await capture("CardBilling", "automatic");
   await app.navigate("CardPoints", { cardId });
   await app.expectText("Puanlarınız");
@@ -87,6 +88,7 @@ test("new cards", async ({ app, capture }) => {
   await capture("NewVirtualCard", "filled");
   await app.pressButton("Kartı oluştur");
   await app.expectText("Bu ay harcanabilir");
+  await app.getText("Sanal kartınız hazır").waitFor({ state: "hidden" });
   await capture("Cards", "virtual");
   await app.pressButton("Ad ve limit");
   await app.expectText("Her ayın başında");
@@ -95,6 +97,7 @@ test("new cards", async ({ app, capture }) => {
   await app.pressButton("Numara");
   await app.enterCode(customer.phone);
   await app.expectText("Güvenlik kodu");
+  await app.getText("Sanal kart güncellendi").waitFor({ state: "hidden" });
   await capture("CardNumber", "shown");
 
   await app.navigate("DebitCardOrder");
@@ -105,6 +108,7 @@ test("new cards", async ({ app, capture }) => {
   await capture("CardApplication", "filled");
   await app.pressButton("Başvur");
   await app.expectText("İnceleniyor");
+  await app.getText("Başvurunuz alındı").waitFor({ state: "hidden" });
   await capture("Cards", "application-pending");
 });
 
@@ -124,6 +128,7 @@ test("a pending purchase and its dispute", async ({ app, capture }) => {
   await app.expectText("Tutar bloke edildi");
   await capture("CardTransactions", "pending");
   await app.pressButton("Kapat");
+  await app.getButton("Kapat").waitFor({ state: "detached" });
   await app.pressButton(/3\.450,00/);
   await app.pressButton("Harcamaya itiraz et");
   await app.fillFields({ "Ne oldu?": "Odanın ücreti 3.000 TL idi; minibarı kullanmadım." });
@@ -131,7 +136,7 @@ test("a pending purchase and its dispute", async ({ app, capture }) => {
 });
 
 test("money left on a card", async ({ app, capture }) => {
-  const customer = await createCustomer();
+  const customer = await createCustomer("5000.00");
   const cardToken = await issueCreditCard(customer);
   await sendCardMessage("capture", cardToken, "840", cardToken);
   const token = await app.signIn(customer);

@@ -42,4 +42,8 @@ def upgrade() -> None:
     op.create_foreign_key(
         op.f("fk_cards_primary_card_id"), "cards", "cards", ["primary_card_id"], ["id"]
     )
+    fill_new_columns()
+
+
+def fill_new_columns() -> None:
     op.execute("UPDATE cards SET cut_off_day = LEAST(DAY(created_at + INTERVAL 3 HOUR), 28)")

@@ -58,6 +58,7 @@ def upgrade() -> None:
         sa.Column("billed_amount", sa.Numeric(20, 2), nullable=False, server_default="0"),
     )
     op.add_column("card_transactions", sa.Column("billing_date", sa.Date(), nullable=True))
+    op.add_column("card_transactions", sa.Column("purchase_date", sa.Date(), nullable=True))
     op.create_index(
         op.f("ix_card_transactions_card_id_billing_date"),
         "card_transactions",
@@ -76,6 +77,10 @@ def upgrade() -> None:
         ["uncollected_amount"],
         unique=False,
     )
+    fill_new_columns()
+
+
+def fill_new_columns() -> None:
     op.execute(
         "UPDATE card_transactions record JOIN cards card ON card.id = record.card_id"
         " SET record.billing_date = DATE(record.created_at + INTERVAL 3 HOUR),"

@@ -92,3 +92,4 @@ def upgrade() -> None:
         ["next_reminder_date"],
         unique=False,
     )
+    op.create_index(op.f("ix_card_statements_card_id_id"), "card_statements", ["card_id", "id"])

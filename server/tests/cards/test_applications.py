@@ -115,3 +115,11 @@ def test_branch_application_needs_a_second_employee_too(bank, holder, client):
     bank.run_worker()
 
     assert [card["limit"] for card in list_credit_cards(client)] == ["9000.00"]
+
+
+def test_application_page_shows_the_legal_cap(bank, client):
+    path = f"/staff/cards/{submit_application(client).json()['id']}"
+
+    page_text = get_page_text(sign_in_staff(bank).get(path))
+
+    assert "Legal cap at this income 60,000.00 TRY" in page_text

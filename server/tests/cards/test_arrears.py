@@ -4,11 +4,13 @@ from dev.qr_codes import encode_sale_code
 from tests.support import qr
 from tests.support.bank import get_error
 from tests.support.cards import (
+    authorize_purchase,
     get_decline_reason,
     list_notice_titles,
     list_statements,
     pay_card,
     run_worker_on,
+    send_refund,
     set_date,
 )
 from tests.support.staff import get_page_text, sign_in_staff
@@ -30,6 +32,24 @@ def test_paying_the_minimum_ends_the_declines(bank, holder, sign_in, billed_card
     pay_card(sign_in(), billed_card, holder.account, amount)
 
     assert get_decline_reason(bank, billed_card) == expected
+
+
+def test_refund_of_a_billed_purchase_pays_the_minimum(bank, billed_card):
+    send_refund(bank, "P1", "200.00")
+
+    run_worker_on(bank, "2027-04-02")
+
+    assert get_decline_reason(bank, billed_card) is None
+
+
+@pytest.mark.parametrize("day", ["2027-03-20", "2027-04-02"])
+def test_refund_of_a_later_purchase_does_not_pay_the_minimum(bank, billed_card, day):
+    authorize_purchase(bank, billed_card, "900.00", reference="P2")
+    send_refund(bank, "P2", "900.00")
+
+    run_worker_on(bank, day)
+
+    assert get_decline_reason(bank, billed_card) == "payment_overdue"
 
 
 def test_new_statement_does_not_end_the_declines(bank, billed_card):

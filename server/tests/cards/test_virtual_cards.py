@@ -1,6 +1,10 @@
+from unittest.mock import Mock
+
 import pytest
 from stdnum import luhn
 
+from dev.gateways.cards import CardStandIn
+from kervan.gateways.http import GatewayError
 from tests.support import cards
 from tests.support.bank import get_error, get_wrong_code
 from tests.support.cards import authorize_purchase, get_card, get_decline_reason
@@ -79,3 +83,13 @@ def test_physical_cards_number_is_never_shown(client, credit_card):
     response = client.post(f"/cards/{credit_card.id}/number/challenge")
 
     assert get_error(response) == (409, "card_feature_unavailable")
+
+
+def test_code_stays_usable_when_the_core_service_fails(monkeypatch, client, virtual_card):
+    path = f"/cards/{virtual_card.id}/number"
+    proof = client.request_proof(f"{path}/challenge")
+    with monkeypatch.context() as patch:
+        patch.setattr(CardStandIn, "fetch_secrets", Mock(side_effect=GatewayError("timeout")))
+        failure = client.post(path, proof)
+
+    assert (failure.status_code, client.post(path, proof).status_code) == (503, 200)

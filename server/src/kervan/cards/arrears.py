@@ -71,6 +71,11 @@ def is_suspended(settings: Settings, statement: CardStatement, today: date) -> b
     return missed_count >= settings.card_suspension_missed_count
 
 
+def is_statement_credit(statement: CardStatement, purchase_date: date | None) -> bool:
+    """Every credit pays `statement`, except the refund of a purchase made after its cut-off."""
+    return purchase_date is None or purchase_date <= statement.cut_off_date
+
+
 def record_statement_payment(
     transaction: Transaction, statement: CardStatement, amount: Decimal, payment_date: date
 ) -> CardStatement:

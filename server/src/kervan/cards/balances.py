@@ -7,7 +7,11 @@ from decimal import Decimal
 from sqlalchemy import Select, select
 
 from kervan.cards import installments
-from kervan.cards.arrears import find_latest_statement, record_statement_payment
+from kervan.cards.arrears import (
+    find_latest_statement,
+    is_statement_credit,
+    record_statement_payment,
+)
 from kervan.cards.models import Card, CardKind, CardTransaction, CardTransactionKind
 from kervan.cards.periods import get_billing_date
 from kervan.common.database.transaction import Transaction
@@ -35,7 +39,7 @@ def post_card_credit(
     record = insert_credit(transaction, card, kind, amount)
     lines = [source, Line(card.account_id, amount, Currency.TRY, PostingKind.CARD_PAYMENT)]
     post_journal_entry(transaction, SubjectType.CARD_TRANSACTION, record.id, lines)
-    apply_credit(transaction, card, amount)
+    apply_credit(transaction, card, record)
     return record
 
 
@@ -60,11 +64,12 @@ def insert_credit(
     )
 
 
-def apply_credit(transaction: Transaction, card: Card, billed_amount: Decimal) -> None:
-    """Call after crediting the primary credit `card`. `billed_amount` pays its statement."""
+def apply_credit(transaction: Transaction, card: Card, credit: CardTransaction) -> None:
+    """Call after posting `credit` to the account of the primary credit `card`."""
     billing_date = get_billing_date(transaction, card)
-    if statement := find_latest_statement(transaction, card.id):
-        record_statement_payment(transaction, statement, billed_amount, billing_date)
+    statement = find_latest_statement(transaction, card.id)
+    if statement and is_statement_credit(statement, credit.purchase_date):
+        record_statement_payment(transaction, statement, -credit.billed_amount, billing_date)
     installments.settle_prepaid_installments(transaction, card, billing_date)
     reduce_over_limit_amount(transaction, card)
 

@@ -93,5 +93,5 @@ def record_incoming_payment(
     if card is None:
         return
     record = insert_credit(transaction, card, CardTransactionKind.DEBT_PAYMENT, amount, sender_name)
-    apply_credit(transaction, card, amount)
+    apply_credit(transaction, card, record)
     notify_card_transaction(transaction, record)

@@ -200,6 +200,8 @@ class CardTransaction(Entity, kw_only=True):
     # What it adds to the statement that covers `billing_date`. Installments are billed apart.
     billed_amount: Mapped[Decimal] = mapped_column(default=ZERO)
     billing_date: Mapped[date | None] = mapped_column(default=None)
+    # For a refund, the `billing_date` of its purchase.
+    purchase_date: Mapped[date | None] = mapped_column(default=None)
     # The first day of the Istanbul month of `created_at`.
     month: Mapped[date]
     created_at: Mapped[datetime]
@@ -241,6 +243,7 @@ class CardStatement(Entity, kw_only=True):
     __tablename__ = "card_statements"
     __table_args__ = (
         UniqueConstraint("card_id", "cut_off_date"),
+        Index(None, "card_id", "id"),
         Index(None, "card_id", "is_latest"),
         Index(None, "is_latest", "due_date"),
     )

@@ -176,12 +176,13 @@ def _bill_refund(
 ) -> None:
     """Only what does not cancel an upcoming installment is a credit on the statement."""
     refund.billing_date = get_billing_date(transaction, card)
+    refund.purchase_date = purchase.billing_date
     cancelled_amount = installments.cancel_installments(
         transaction, purchase.id, refund.amount, refund.billing_date
     )
     refund.billed_amount = cancelled_amount - refund.amount
     transaction.update_record(Card, card, reward_points=card.reward_points - refund.reward_points)
-    balances.apply_credit(transaction, card, -refund.billed_amount)
+    balances.apply_credit(transaction, card, refund)
 
 
 def _calculate_reward_points(transaction: Transaction, purchase: CardTransaction) -> Decimal:

@@ -103,14 +103,17 @@ def _close_period(
         created_at=transaction.now,
     )
     if previous := arrears.find_latest_statement(transaction, card.id):
-        _carry_arrears(transaction, previous, statement)
+        _carry_arrears(transaction, previous, statement, lines)
     if not statement.minimum_payment:
         statement.minimum_paid_date = cut_off_date
     return _apply_later_credits(transaction, transaction.insert_record(statement), later_lines)
 
 
 def _carry_arrears(
-    transaction: Transaction, previous: CardStatement, statement: CardStatement
+    transaction: Transaction,
+    previous: CardStatement,
+    statement: CardStatement,
+    lines: Sequence[CardStatementLineResponse],
 ) -> None:
     """Retire `previous` as it stood at the cut-off, and add what it left to `statement`."""
     previous = transaction.update_record(
@@ -118,7 +121,7 @@ def _carry_arrears(
         previous,
         is_latest=False,
         next_reminder_date=None,
-        paid_amount=statement.credit_total,
+        paid_amount=_sum_credits(_list_payments(previous, lines)),
     )
     day = statement.cut_off_date + ONE_DAY
     statement.carried_missed_count = arrears.count_missed_minimums(
@@ -133,12 +136,21 @@ def _apply_later_credits(
     transaction: Transaction, statement: CardStatement, lines: Sequence[CardStatementLineResponse]
 ) -> CardStatement:
     """Count what was paid between the cut-off and the worker's run."""
-    for line in lines:
-        if line.amount < 0:
-            statement = arrears.record_statement_payment(
-                transaction, statement, -line.amount, line.date
-            )
+    for line in _list_payments(statement, lines):
+        statement = arrears.record_statement_payment(
+            transaction, statement, -line.amount, line.date
+        )
     return statement
+
+
+def _list_payments(
+    statement: CardStatement, later_lines: Sequence[CardStatementLineResponse]
+) -> list[CardStatementLineResponse]:
+    return [
+        line
+        for line in later_lines
+        if line.amount < 0 and arrears.is_statement_credit(statement, line.purchase_date)
+    ]
 
 
 def _calculate_minimum(settings: Settings, limit: Decimal, debt: Decimal) -> Decimal:

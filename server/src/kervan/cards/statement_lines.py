@@ -14,6 +14,7 @@ _dates = (bindparam("first_date", type_=Date), bindparam("last_date", type_=Date
 _purchase_columns = (
     CardTransaction.id.label("transaction_id"),
     CardTransaction.kind,
+    CardTransaction.purchase_date,
     CardTransaction.merchant_name,
     CardTransaction.category,
     CardTransaction.installment_count,

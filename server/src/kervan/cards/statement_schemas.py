@@ -42,6 +42,7 @@ class CardStatementLineResponse(Schema):
     transaction_id: str
     kind: CardTransactionKind
     date: dt.date
+    purchase_date: dt.date | None = Field(description="For a refund, the date of its purchase.")
     amount: Amount = Field(description="Negative for a credit.")
     merchant_name: str
     category: SpendingCategory | None

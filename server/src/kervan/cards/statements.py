@@ -33,7 +33,7 @@ def list_statements(
     get_card_access(transaction, actor, card_id)
     query = select(CardStatement).where(CardStatement.card_id == card_id)
     statements, next_cursor = fetch_page(
-        transaction, CardStatement, query, page, "uq_card_statements_card_id_cut_off_date"
+        transaction, CardStatement, query, page, "ix_card_statements_card_id_id"
     )
     today = get_local_date(transaction.now)
     items = [build_statement_response(statement, today) for statement in statements]

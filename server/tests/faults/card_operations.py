@@ -1,0 +1,27 @@
+"""Card messages that arrive at once, so the server sees them in any order."""
+
+import asyncio
+from decimal import Decimal
+
+from dev.merchants import MERCHANTS, build_authorization
+from kervan.common.database.models import generate_id
+from tests.faults.client import RefusedError
+
+
+async def race_capture_and_reversal(client):
+    """The capture is posted whichever comes first, and the hold ends either way."""
+    owner = client.random.choice(client.customers.individuals)
+    amount = Decimal(client.random.randrange(200, 20_000)).scaleb(-2)
+    hold = build_authorization(owner.debit_card.card_token, MERCHANTS["hotel"], amount)
+    result = await client.post_callback(
+        "/core/card-authorizations", hold | {"isPreAuthorization": True}
+    )
+    if result["status"] == "declined":
+        raise RefusedError(result["declineReason"])
+    final_amount = amount - 1
+    reversal = {"reference": generate_id(), "purchaseReference": hold["reference"]}
+    await asyncio.gather(
+        client.post_callback("/core/card-captures", hold | {"amount": final_amount}),
+        client.post_callback("/core/card-reversals", hold | reversal),
+    )
+    client.history.record_change(hold["reference"], owner.account.id, -final_amount)
