@@ -17,6 +17,7 @@ from kervan.common.database.models import generate_id
 from kervan.common.money import Currency
 from kervan.ledger.models import Account
 from kervan.payment_controls.models import ApprovalRequest
+from tests.faults.card_operations import race_capture_and_reversal
 from tests.faults.client import RefusedError
 from tests.faults.company_operations import race_trade_approval
 from tests.faults.corrections import correct_transfer
@@ -177,6 +178,7 @@ OPERATION_WEIGHTS = {
     race_trade_approval: 2,
     trade_currency: 10,
     purchase_by_card: 39,
+    race_capture_and_reversal: 4,
     receive_payment: 18,
     pay_by_qr: 4,
     use_atm: 4,
