@@ -1,3 +1,4 @@
+import { readSharedFile } from "./support/accounts";
 import { expect, test } from "./support/app";
 import {
   acceptFinancingOffer,
@@ -79,4 +80,21 @@ test("attaching a requested document ends the request", async ({ app, browser })
   await attachPdf(app, /Gelir belgesi/, "bordro.pdf");
 
   await expect(app.getText("şu belge gerekiyor")).toHaveCount(0);
+});
+
+test("the contract's PDF holds the seller's name as text and the whole schedule", async ({
+  app,
+  context,
+}) => {
+  const customer = await createCustomer();
+  const financingId = await createApplication(customer.customerNo, { sellerName: "<b>A&B</b>" });
+  await decideApplications(customer.customerNo);
+  await app.signIn(customer);
+  await app.navigate("FinancingContract", { financingId });
+  const printPage = await context.newPage();
+
+  await printPage.setContent(await readSharedFile(app, "PDF olarak paylaş"));
+
+  await expect(printPage.locator("tbody tr")).toHaveCount(12);
+  await expect(printPage.getByText("<b>A&B</b>")).toHaveCount(2);
 });

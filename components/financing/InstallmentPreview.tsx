@@ -7,11 +7,14 @@ import { Text } from "@/components/Text";
 import { Recalculating } from "@/components/calculators/Recalculating";
 import type { Estimate, FinancingEstimate } from "@/lib/calculators/useEstimates";
 import { useFormat } from "@/lib/i18n/useFormat";
+import { useCompactLayout } from "@/lib/useCompactLayout";
 
 /** The installment for the form as it stands. It sits above the main button. */
 export function InstallmentPreview({ estimate }: { estimate: Estimate<FinancingEstimate> }) {
   const { t } = useTranslation();
   const { formatMoney, formatPercent } = useFormat();
+  // At large text sizes the rates would cover the form. The review states them.
+  const showsRates = !useCompactLayout();
   if (estimate.error) return <ErrorBanner error={estimate.error} onRetry={estimate.refresh} />;
   if (!estimate.data) return null;
   const rate = formatPercent(estimate.data.monthlyProfitRate, 4);
@@ -20,12 +23,18 @@ export function InstallmentPreview({ estimate }: { estimate: Estimate<FinancingE
       <Row spread accessible aria-live="polite">
         <Stack style={styles.labels}>
           <Text variant="label">{t("loans.terms.installment")}</Text>
-          <Text variant="caption" color="textMuted">
-            {t("financing.form.rateWithTax", { rate })}
-          </Text>
-          <Text variant="caption" color="textMuted">
-            {t("financing.form.annualCost", { rate: formatPercent(estimate.data.annualCostRate) })}
-          </Text>
+          {showsRates && (
+            <>
+              <Text variant="caption" color="textMuted">
+                {t("financing.form.rateWithTax", { rate })}
+              </Text>
+              <Text variant="caption" color="textMuted">
+                {t("financing.form.annualCost", {
+                  rate: formatPercent(estimate.data.annualCostRate),
+                })}
+              </Text>
+            </>
+          )}
         </Stack>
         <Text variant="figure" tabular>
           {formatMoney(estimate.data.installmentAmountWithTax, "TRY")}

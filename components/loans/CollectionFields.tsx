@@ -1,10 +1,13 @@
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { AccountPicker } from "@/components/AccountPicker";
 import { Banner } from "@/components/Banner";
 import { Card } from "@/components/Card";
 import { SwitchRow } from "@/components/SwitchRow";
+import { Text } from "@/components/Text";
 import type { Account } from "@/lib/api/types";
+import { space } from "@/styles/tokens";
 
 interface CollectionFieldsProps {
   accounts: Account[];
@@ -22,10 +25,12 @@ export function CollectionFields({ accounts, accountId, onChange }: CollectionFi
       <Card flush>
         <SwitchRow
           title={t("loans.collection.switch")}
-          subtitle={t("loans.collection.explanation")}
           isOn={accountId !== null}
           onChange={(isOn) => onChange(isOn ? firstAccount.id : null)}
         />
+        <Text variant="caption" color="textMuted" style={styles.explanation}>
+          {t("loans.collection.explanation")}
+        </Text>
       </Card>
       {accountId !== null && (
         <AccountPicker
@@ -38,3 +43,7 @@ export function CollectionFields({ accounts, accountId, onChange }: CollectionFi
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  explanation: { paddingHorizontal: space.lg, paddingBottom: space.lg },
+});

@@ -75,7 +75,7 @@ export const en: typeof tr = {
   installmentStatuses: { paid: "Paid", overdue: "Overdue", cancelled: "Cancelled" },
   collection: {
     title: "Automatic payment",
-    switch: "Pay installments automatically",
+    switch: "Autopay",
     explanation:
       "Each installment is collected on its due date, or when money arrives if the account is short. The account is never overdrawn.",
     arrears: "The overdue {{amount}} is collected right away, as far as the balance allows.",
