@@ -56,3 +56,17 @@ test("a wide HEIC photo becomes its centre square as a JPEG", async () => {
   });
   expect(photo.uri).toBe("file:///square.jpeg");
 });
+
+test("a tall page photo is scaled down whole", async () => {
+  ImagePicker.launchImageLibraryAsync.mockResolvedValue({ assets: [{ uri: "file:///page.heic" }] });
+  const saveAsync = async () => ({ uri: "file:///page.jpeg" });
+  const context = {
+    resize: jest.fn().mockReturnThis(),
+    renderAsync: async () => ({ width: 3000, height: 4000, saveAsync }),
+  };
+  ImageManipulator.manipulate.mockReturnValue(context);
+
+  await imagePicker.pickPagePhoto("library");
+
+  expect(context.resize).toHaveBeenCalledWith({ width: 1755 });
+});
