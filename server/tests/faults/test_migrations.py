@@ -5,10 +5,11 @@ import pytest
 from alembic import command
 from alembic.config import Config
 from alembic.script import ScriptDirectory
-from sqlalchemy import JSON, MetaData, create_engine, event
+from sqlalchemy import JSON, MetaData, create_engine, event, literal, select
 
 from dev.databases import create_databases, get_database_url
 from kervan.common.database.migrations import ALEMBIC_CONFIG_PATH, migrate_database
+from kervan.common.jobs.outbox import OutboxMessage
 
 # Every key is "1" or 1, so a row satisfies its foreign keys.
 VALUES_BY_TYPE = {
@@ -91,3 +92,28 @@ def test_migration_interrupted_after_any_statement_can_be_run_again(engine):
     assert len(interrupted_statements) >= len(list_revisions())
     # Raises if the schema differs from the models.
     command.check(Config(ALEMBIC_CONFIG_PATH, attributes={"engine": engine}))
+
+
+def test_stored_outbox_messages_get_their_queue_and_payment(engine):
+    migrate_database(engine, "0023")
+    rows_by_table = {}
+    populate_new_tables(engine, rows_by_table)
+    [table] = [table for table in rows_by_table if table.name == "outbox_messages"]
+    messages = [
+        {"id": "push", "topic": "push.send", "payload": '{"notification_id": "1"}'},
+        {"id": "transfer", "topic": "transfer.submit", "payload": '{"transfer_id": "1"}'},
+    ]
+    with engine.begin() as connection:
+        connection.execute(table.delete())
+        for message in messages:
+            payload = literal(message["payload"])
+            connection.execute(
+                table.insert().values(build_row(table) | message | {"payload": payload})
+            )
+
+    migrate_database(engine)
+
+    columns = select(OutboxMessage.queue, OutboxMessage.subject_id, OutboxMessage.account_id)
+    with engine.connect() as connection:
+        rows = connection.execute(columns.order_by(OutboxMessage.id)).all()
+    assert rows == [("push", None, ""), ("payments", "1", "1")]

@@ -16,6 +16,7 @@ from kervan.common.settings import Settings
 from kervan.common.settings.runtime import GatewaySettings
 from kervan.common.thread_pools import ThreadPool
 from kervan.gateways import Gateways, create_http_gateways
+from kervan.gateways.background_loop import BackgroundLoop
 from kervan.gateways.http import HttpService
 from kervan.gateways.sms import SimCheckError
 
@@ -78,11 +79,16 @@ class Services:
         self, function: TransactionFunction[P, ResultT], /, *args: P.args, **kwargs: P.kwargs
     ) -> ResultT:
         """`run_in_transaction` on the calling thread, with no timeout, for jobs and commands."""
-        result, sms_messages = self._commit_and_close(
-            self.engine.connect(), lambda transaction: function(transaction, *args, **kwargs)
+        result, sms_messages = self._commit_blocking(
+            lambda transaction: function(transaction, *args, **kwargs)
         )
         self._send_sms_messages(sms_messages)
         return result
+
+    def _commit_blocking(
+        self, function: Callable[[Transaction], ResultT]
+    ) -> tuple[ResultT, list[SmsMessage]]:
+        return self._commit_and_close(self.engine.connect(), function)
 
     def _commit_and_close(
         self, connection: Connection, function: Callable[[Transaction], ResultT]
@@ -118,7 +124,28 @@ class Services:
                 raise SimChangedError("the code was not sent, because the SIM changed") from error
 
 
-def create_production_services() -> Services:
+class WorkerServices(Services):
+    """Runs the transactions of all threads on one event loop.
+
+    Threads that each drive a blocking connection lose a third of their time waiting for the GIL.
+    """
+
+    def __init__(self, settings: Settings, clock: Clock, gateways: Gateways) -> None:
+        super().__init__(settings, clock, gateways)
+        self._async_engine = create_request_engine(settings, JOB_LOCK_WAIT_SECONDS)
+        self._loop = BackgroundLoop()
+
+    def _commit_blocking(
+        self, function: Callable[[Transaction], ResultT]
+    ) -> tuple[ResultT, list[SmsMessage]]:
+        async def commit() -> tuple[ResultT, list[SmsMessage]]:
+            connection = await self._async_engine.connect()
+            return await connection.run_sync(self._commit_and_close, function)
+
+        return self._loop.run_coroutine(commit())
+
+
+def create_production_services(services_type: type[Services] = Services) -> Services:
     """Build the services from the environment. A missing URL or secret raises an error."""
     settings = GatewaySettings()
     timeout = settings.gateway_timeout_seconds
@@ -127,4 +154,4 @@ def create_production_services() -> Services:
         push=HttpService(settings.push_url, settings.push_api_key, timeout),
         core=HttpService(settings.core_url, settings.core_api_key, timeout),
     )
-    return Services(Settings(), SystemClock(), gateways)
+    return services_type(Settings(), SystemClock(), gateways)

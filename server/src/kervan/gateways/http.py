@@ -1,12 +1,11 @@
-import asyncio
-from functools import cache
-from threading import Thread
 from typing import TypeVar
 
 import anyio
 import httpx2
 from pydantic import BaseModel, ConfigDict, SecretStr, ValidationError
 from pydantic.alias_generators import to_camel
+
+from kervan.gateways.background_loop import BackgroundLoop
 
 LOOPBACK = "127.0.0.1"
 
@@ -29,20 +28,12 @@ class GatewayMessage(BaseModel):
 MessageT = TypeVar("MessageT", bound=GatewayMessage)
 
 
-@cache
-def _start_event_loop() -> asyncio.AbstractEventLoop:
-    """All gateway calls run on this loop, because only an async call can be cancelled."""
-    loop = asyncio.new_event_loop()
-    Thread(target=loop.run_forever, name="gateways", daemon=True).start()
-    return loop
-
-
 class HttpService:
     """A JSON service behind a bearer token."""
 
     def __init__(self, base_url: str, api_key: SecretStr, timeout_seconds: float) -> None:
         self._timeout_seconds = timeout_seconds
-        self._loop = _start_event_loop()
+        self._loop = BackgroundLoop()
         self._client = httpx2.AsyncClient(
             base_url=base_url,
             headers={"Authorization": f"Bearer {api_key.get_secret_value()}"},
@@ -61,8 +52,8 @@ class HttpService:
                 return await self._client.request(method, path, json=json)
 
         try:
-            call = asyncio.run_coroutine_threadsafe(send_within_deadline(), self._loop)
-            return call.result().raise_for_status().content
+            # Only an async call can be cancelled.
+            return self._loop.run_coroutine(send_within_deadline()).raise_for_status().content
         except httpx2.HTTPStatusError as error:
             status = error.response.status_code
             raise GatewayError(f"{method} {path} failed with status={status}", status) from error

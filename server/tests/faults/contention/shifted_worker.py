@@ -5,7 +5,7 @@ from datetime import UTC, datetime, timedelta
 from threading import Event
 
 from kervan.common.logs import configure_logging
-from kervan.common.services import create_production_services
+from kervan.common.services import WorkerServices, create_production_services
 from kervan.worker import Worker
 
 START_TIME = datetime(2027, 2, 3, 7, tzinfo=UTC)
@@ -21,6 +21,6 @@ class ShiftedClock:
 
 if __name__ == "__main__":
     configure_logging()
-    services = create_production_services()
+    services = create_production_services(WorkerServices)
     services.clock = ShiftedClock()
     Worker(services).run_until_stopped(Event())

@@ -92,4 +92,4 @@ def _is_transient(error: BaseException) -> bool:
     if isinstance(error, GatewayError):
         is_client_error = error.status is not None and 400 <= error.status < 500
         return not is_client_error or error.status in TRANSIENT_CLIENT_STATUSES
-    return isinstance(error, OperationalError | InterfaceError | TimeoutError)
+    return isinstance(error, OperationalError | InterfaceError | OSError)

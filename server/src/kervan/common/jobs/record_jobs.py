@@ -18,6 +18,7 @@ from kervan.common.services import Services
 # Selects a record's id. A job that moves money adds the account's id, and then any reference.
 DueRecords = Select[*tuple[Any, ...]]
 
+INSERT_BATCH_SIZE = 500
 # Two workers may find the same record, which has the same message id for both.
 INSERT_NEW_MESSAGES = insert(OutboxMessage).prefix_with("IGNORE")
 
@@ -61,10 +62,12 @@ class RecordJob:
             return
         queued = select(OutboxMessage.subject_id).where(OutboxMessage.topic == self.name)
         queued_ids = set(transaction.execute(queued).scalars())
-        messages = [
-            self._build_message(transaction, *row) for row in rows if row[0] not in queued_ids
-        ]
-        transaction.execute_many(INSERT_NEW_MESSAGES, messages)
+        new_rows = [row for row in rows if row[0] not in queued_ids]
+        # Other transactions run between the batches.
+        for start in range(0, len(new_rows), INSERT_BATCH_SIZE):
+            batch = new_rows[start : start + INSERT_BATCH_SIZE]
+            messages = [self._build_message(transaction, *row) for row in batch]
+            transaction.execute_many(INSERT_NEW_MESSAGES, messages)
 
     def _build_message(
         self,

@@ -1,0 +1,20 @@
+import asyncio
+from collections.abc import Coroutine
+from threading import Thread, current_thread
+from typing import TypeVar
+
+ResultT = TypeVar("ResultT")
+
+
+class BackgroundLoop:
+    """An event loop on its own thread, through which blocking code makes async calls."""
+
+    def __init__(self) -> None:
+        self._loop = asyncio.new_event_loop()
+        self._thread = Thread(target=self._loop.run_forever, daemon=True)
+        self._thread.start()
+
+    def run_coroutine(self, coroutine: Coroutine[object, object, ResultT]) -> ResultT:
+        if current_thread() is self._thread:
+            raise RuntimeError("a call from the loop's own thread would wait for itself")
+        return asyncio.run_coroutine_threadsafe(coroutine, self._loop).result()
