@@ -13,7 +13,7 @@ from kervan.common.database.engines import create_database_engine
 from kervan.common.database.migrations import migrate_database
 from kervan.common.http.openapi import build_openapi_document
 from kervan.common.logs import configure_logging
-from kervan.common.services import create_production_services
+from kervan.common.services import WorkerServices, create_production_services
 from kervan.common.settings.runtime import DatabaseSettings
 from kervan.ledger.commands import commands as ledger_commands
 from kervan.locations.commands import commands as locations_commands
@@ -48,7 +48,7 @@ def run_worker() -> None:
     stop_event = Event()
     for signal_number in (signal.SIGTERM, signal.SIGINT):
         signal.signal(signal_number, lambda *_: stop_event.set())
-    Worker(create_production_services()).run_until_stopped(stop_event)
+    Worker(create_production_services(WorkerServices)).run_until_stopped(stop_event)
 
 
 @cli.command()
