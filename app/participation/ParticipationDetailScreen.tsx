@@ -11,6 +11,7 @@ import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
 import { AmountCardSkeleton } from "@/components/accounts/AmountCardSkeleton";
 import { useAccountHeader } from "@/components/accounts/useAccountHeader";
+import { MaturityInstructionCard } from "@/components/participation/MaturityInstructionCard";
 import { PayoutRow } from "@/components/participation/PayoutRow";
 import { TermBreakdown } from "@/components/participation/TermBreakdown";
 import { TermCard } from "@/components/participation/TermCard";
@@ -80,6 +81,7 @@ export function ParticipationDetailScreen({
           },
         ]}
       />
+      <MaturityInstructionCard accountId={accountId} detail={detail} />
       <UnitValueCard points={detail.unitValues} />
     </>
   ) : (

@@ -82,3 +82,14 @@ test("a withdrawal cannot be confirmed offline", async () => {
 
   expect(button).toBeDisabled();
 });
+
+test("a maturity instruction is saved with the account that receives the money", async () => {
+  const { api } = await openScreen("ParticipationDetail");
+  fireEvent.press(await screen.findByRole("button", { name: "Vade sonunda: Tamamını yenile" }));
+
+  fireEvent.press(await screen.findByText("Kâr payını aktar"));
+
+  await screen.findByRole("button", { name: "Vade sonunda: Kâr payını aktar" });
+  const [{ body }] = api.listRequests(`PUT ${PATH}/instruction`);
+  expect(body).toEqual({ instruction: "pay_out_profit", toAccountId: "try-account" });
+});

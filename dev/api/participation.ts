@@ -55,6 +55,8 @@ export function createParticipationRoutes(state: BankState) {
     branchId: null,
     currency: "TRY",
     termMonths: 1,
+    maturityInstruction: "renew_all",
+    payoutAccountId: null,
     openingAmount: "10200.00",
     toAccountId: null,
     payoutAmount: null,
@@ -87,6 +89,14 @@ export function createParticipationRoutes(state: BankState) {
         ],
       }),
     )
+    .put("/accounts/:id/participation/instruction", async ({ req }) => {
+      const { instruction, toAccountId = null } =
+        await req.json<Schemas["MaturityInstructionRequest"]>();
+      return updateParticipation({
+        maturityInstruction: instruction,
+        payoutAccountId: toAccountId,
+      });
+    })
     .get("/accounts/:id/participation/payouts", () => respondWithPage<Term>([]))
     .get("/accounts/:id/participation/withdrawal", () =>
       respondWith<Schemas["WithdrawalQuoteResponse"]>({

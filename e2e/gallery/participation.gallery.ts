@@ -28,6 +28,13 @@ test("opening a participation account", async ({ app, capture }) => {
   await app.pressButton("Hesaba git");
   await app.expectText("İlk vadeniz sürüyor");
   await capture("ParticipationDetail", "first-term");
+
+  await app.pressButton(/^Vade sonunda/);
+  await app.expectText("Kâr payını aktar");
+  await capture("ParticipationDetail", "instructions");
+  await app.pressButton(/^Kâr payını aktar/);
+  await app.getButton("Vade sonunda: Kâr payını aktar").waitFor();
+  await capture("ParticipationDetail", "profit-paid-out");
 });
 
 test("payouts and early withdrawal", async ({ app, capture }) => {

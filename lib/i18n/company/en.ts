@@ -217,6 +217,7 @@ export const en: typeof tr = {
       opened: "Participation account opened",
       renewed: "Participation account renewed",
       withdrawn: "Withdrawal from participation account",
+      instructed: "Maturity instruction changed",
       other: "Participation account activity",
     },
     password: {

@@ -213,6 +213,7 @@ export const tr = {
       other: "Taksit ödemesi",
     },
     participation: {
+      instructed: "Vade sonu talimatı değiştirildi",
       opened: "Katılma hesabı açıldı",
       renewed: "Katılma hesabı yenilendi",
       withdrawn: "Katılma hesabından para çekildi",

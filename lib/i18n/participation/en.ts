@@ -33,7 +33,7 @@ export const en: typeof tr = {
   review: {
     source: "Paid from",
     renewal:
-      "At maturity the net profit is added and the term renews. If you withdraw earlier, you earn no profit.",
+      "At maturity the net profit is added and the term renews, unless you choose otherwise on the account. If you withdraw earlier, you earn no profit.",
   },
   result: {
     withdrawnTitle: "Withdrawal complete",
@@ -54,6 +54,21 @@ export const en: typeof tr = {
     profit: "Net profit share",
     loss: "Share of loss",
     withdrawn: "Withdrawn early",
+  },
+  instruction: {
+    label: "At maturity",
+    saved: "Your instruction is saved. You can change it until maturity.",
+    titles: {
+      renew_all: "Renew all",
+      pay_out_profit: "Pay out the profit",
+      close: "Close the account",
+    },
+    effects: {
+      renew_all: "The principal and the net profit start a new term.",
+      pay_out_profit:
+        "The net profit goes to your current account, and the principal starts a new term.",
+      close: "The principal and the net profit go to your current account.",
+    },
   },
   breakdown: {
     title: "How it is calculated",
@@ -80,6 +95,8 @@ export const en: typeof tr = {
     confirm: "Withdraw and close",
   },
   errors: {
+    account_receives_maturity_payout:
+      "A participation account pays into this account at maturity. Change its instruction first.",
     participation_below_minimum: "A participation account needs at least {{minimum}}.",
     participation_withdrawal_account_invalid: "Choose an open current account in this currency.",
     participation_status_conflict: "This transaction has already been completed.",

@@ -30,7 +30,7 @@ export const tr = {
   review: {
     source: "Kaynak hesap",
     renewal:
-      "Vade sonunda net kâr payı hesaba eklenir ve vade yenilenir. Vadeden önce çekerseniz kâr payı alamazsınız.",
+      "Başka bir talimat vermezseniz vade sonunda net kâr payı hesaba eklenir ve vade yenilenir. Vadeden önce çekerseniz kâr payı alamazsınız.",
   },
   result: {
     withdrawnTitle: "Paranız hesabınıza aktarıldı",
@@ -51,6 +51,20 @@ export const tr = {
     profit: "Net kâr payı",
     loss: "Zarar payı",
     withdrawn: "Vadeden önce çekildi",
+  },
+  instruction: {
+    label: "Vade sonunda",
+    saved: "Talimatınız kaydedildi. Vadeye kadar değiştirebilirsiniz.",
+    titles: {
+      renew_all: "Tamamını yenile",
+      pay_out_profit: "Kâr payını aktar",
+      close: "Hesabı kapat",
+    },
+    effects: {
+      renew_all: "Anapara ve net kâr payı yeni vadeye başlar.",
+      pay_out_profit: "Net kâr payı cari hesabınıza geçer, anapara yeni vadeye başlar.",
+      close: "Anapara ve net kâr payı cari hesabınıza geçer.",
+    },
   },
   breakdown: {
     title: "Nasıl hesaplandı?",
@@ -76,6 +90,8 @@ export const tr = {
     confirm: "Çek ve hesabı kapat",
   },
   errors: {
+    account_receives_maturity_payout:
+      "Bir katılma hesabı vade sonunda bu hesaba ödeme yapacak. Önce talimatını değiştirin.",
     participation_below_minimum: "Katılma hesabı en az {{minimum}} ile açılır.",
     participation_withdrawal_account_invalid: "Aynı para biriminde açık bir cari hesap seçin.",
     participation_status_conflict: "Bu işlem daha önce tamamlanmış.",

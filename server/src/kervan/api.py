@@ -28,7 +28,7 @@ from kervan.locations.router import router as locations_router
 from kervan.login.router import router as login_router
 from kervan.notifications.router import router as notifications_router
 from kervan.onboarding.router import router as onboarding_router
-from kervan.participation.account_closing import require_no_running_term
+from kervan.participation.account_closing import require_no_maturity_payout, require_no_running_term
 from kervan.participation.router import router as participation_router
 from kervan.password_reset.router import router as password_reset_router
 from kervan.payment_controls.router import router as payment_controls_router
@@ -49,6 +49,7 @@ CLOSING_RULES = ClosingRules(
     checks=[
         require_no_open_gold_order,
         require_no_running_term,
+        require_no_maturity_payout,
         require_no_active_schedule,
         require_no_collection,
     ],

@@ -27,3 +27,7 @@ class MaturityPendingError(ConflictError):
 
 class UnitValueUnavailableError(ServiceUnavailableError):
     code = "unit_value_unavailable"
+
+
+class AccountReceivesPayoutError(ConflictError):
+    code = "account_receives_maturity_payout"

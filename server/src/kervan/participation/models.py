@@ -17,6 +17,12 @@ class ParticipationStatus(StrEnum):
     WITHDRAWN = "withdrawn"
 
 
+class MaturityInstruction(StrEnum):
+    RENEW_ALL = "renew_all"
+    PAY_OUT_PROFIT = "pay_out_profit"
+    CLOSE = "close"
+
+
 class ParticipationTermStatus(StrEnum):
     ACTIVE = "active"
     MATURED = "matured"
@@ -52,7 +58,14 @@ class Participation(Entity, kw_only=True):
     account_id: Mapped[str | None] = mapped_column(
         ForeignKey("accounts.id"), unique=True, default=None
     )
-    # Both are set once it is withdrawn.
+    maturity_instruction: Mapped[MaturityInstruction] = mapped_column(
+        default=MaturityInstruction.RENEW_ALL, server_default=MaturityInstruction.RENEW_ALL.value
+    )
+    # Receives what the instruction pays out. None for RENEW_ALL.
+    payout_account_id: Mapped[str | None] = mapped_column(
+        ForeignKey("accounts.id"), index=True, default=None
+    )
+    # Both are set once it is withdrawn, early or at maturity.
     to_account_id: Mapped[str | None] = mapped_column(ForeignKey("accounts.id"), default=None)
     payout_amount: Mapped[Decimal | None] = mapped_column(default=None)
     created_at: Mapped[datetime]

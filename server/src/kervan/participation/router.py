@@ -7,8 +7,9 @@ from kervan.auth.policy import Capability
 from kervan.common.database.paging import PageQuery
 from kervan.common.http.app import AppServices
 from kervan.common.schemas import Page, PathId
-from kervan.participation import estimates, opening, queries, withdrawal
+from kervan.participation import estimates, instructions, opening, queries, withdrawal
 from kervan.participation.schemas import (
+    MaturityInstructionRequest,
     ParticipationDetailResponse,
     ParticipationDraftRequest,
     ParticipationMaturity,
@@ -74,6 +75,15 @@ async def get_participation_detail(
     account_id: PathId, caller: SignedInCaller
 ) -> ParticipationDetailResponse:
     return await caller.run_action(Capability.VIEW, queries.get_participation_detail, account_id)
+
+
+@router.put("/accounts/{id}/participation/instruction")
+async def set_maturity_instruction(
+    account_id: PathId, body: MaturityInstructionRequest, caller: SignedInCaller
+) -> ParticipationResponse:
+    return await caller.run_action(
+        Capability.MANAGE_ACCOUNTS, instructions.set_instruction, account_id, body
+    )
 
 
 @router.get("/accounts/{id}/participation/payouts")

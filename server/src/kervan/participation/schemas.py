@@ -4,7 +4,11 @@ from pydantic import Field
 
 from kervan.common.money import Amount, Currency, NonNegativeAmount, PositiveAmount, Rate
 from kervan.common.schemas import Id, Schema
-from kervan.participation.models import ParticipationStatus, ParticipationTermStatus
+from kervan.participation.models import (
+    MaturityInstruction,
+    ParticipationStatus,
+    ParticipationTermStatus,
+)
 from kervan.participation.rules import ParticipationTermMonths
 
 
@@ -50,6 +54,11 @@ class ParticipationOpenRequest(Schema):
     draft_id: Id
 
 
+class MaturityInstructionRequest(Schema):
+    instruction: MaturityInstruction
+    to_account_id: Id | None = Field(None, description="Default: the account that funded it")
+
+
 class ParticipationResponse(Schema):
     id: str
     status: ParticipationStatus
@@ -59,6 +68,8 @@ class ParticipationResponse(Schema):
     currency: Currency
     term_months: ParticipationTermMonths
     opening_amount: Amount
+    maturity_instruction: MaturityInstruction
+    payout_account_id: str | None = Field(description="Receives what the instruction pays out")
     to_account_id: str | None = Field(description="Set once it is withdrawn")
     payout_amount: Amount | None = Field(description="Set once it is withdrawn")
     estimate: ProfitShareEstimate | None = Field(None, description="Set for a draft")

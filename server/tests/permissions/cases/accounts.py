@@ -122,6 +122,13 @@ CASES = [
     RouteCase(
         "POST /accounts/{id}/participation/withdrawal", access.ACCOUNT_MANAGERS, prepare_withdrawal
     ),
+    RouteCase(
+        "PUT /accounts/{id}/participation/instruction",
+        access.ACCOUNT_MANAGERS,
+        lambda scenario: build_request(
+            scenario.participation["accountId"], json={"instruction": "renew_all"}
+        ),
+    ),
     RouteCase("GET /cards", access.SIGNED_IN),
     RouteCase("GET /cards/{id}/transactions", access.ACCOUNT_READERS, name_card),
     RouteCase("GET /cards/{id}/spending", access.ACCOUNT_READERS, name_card),
