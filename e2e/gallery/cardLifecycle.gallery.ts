@@ -1,3 +1,4 @@
+import { readSharedFile } from "../support/accounts";
 import {
   getFirstCard,
   issueBilledCard,
@@ -6,7 +7,7 @@ import {
   sendCardMessage,
   waitForShippedDigits,
 } from "../support/cards";
-import { test } from "../support/gallery";
+import { SCREENSHOT_DIRECTORY, test } from "../support/gallery";
 import { callApi, createCustomer } from "../support/server";
 
 test("a card's statement", async ({ app, page, capture }) => {
@@ -27,6 +28,13 @@ test("a card's statement", async ({ app, page, capture }) => {
   await capture("CardStatement", "unpaid");
   await app.getText("Sonraki son ödeme tarihi").scrollIntoViewIfNeeded();
   await capture("CardStatement", "scrolled");
+  const printPage = await page.context().newPage();
+  await printPage.setContent(await readSharedFile(app, "PDF paylaş"));
+  await printPage.pdf({
+    path: `${SCREENSHOT_DIRECTORY}/card-statement.pdf`,
+    preferCSSPageSize: true,
+  });
+  await printPage.close();
   await app.pressButton("Öde");
   await page.getByRole("radio", { name: /Asgari ödeme/ }).click();
   await capture("CardPayment", "minimum");

@@ -20,7 +20,7 @@ def list_credit_cards(client):
 
 
 @pytest.fixture(autouse=True)
-def address(bank, holder):
+def set_holder_address(bank, holder):
     cards.set_address(bank, holder.customer)
 
 

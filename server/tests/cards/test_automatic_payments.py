@@ -13,17 +13,17 @@ DUE_DATE = "2027-03-12"
 
 
 @pytest.fixture
-def instruct(holder, sign_in, billed_card):
-    def save_instruction(mode):
+def save_instruction(holder, sign_in, billed_card):
+    def put_instruction(mode):
         body = {"mode": mode, "accountId": holder.account.id}
         sign_in().put(f"/cards/{billed_card.id}/automatic-payment", body).raise_for_status()
 
-    return save_instruction
+    return put_instruction
 
 
 @pytest.mark.parametrize(("mode", "expected"), [("minimum", "800.00"), ("full", "0.00")])
-def test_due_date_takes_the_instructed_amount_once(bank, holder, instruct, mode, expected):
-    instruct(mode)
+def test_due_date_takes_the_instructed_amount_once(bank, holder, save_instruction, mode, expected):
+    save_instruction(mode)
 
     run_worker_on(bank, DUE_DATE)
     bank.run_worker()
@@ -31,16 +31,16 @@ def test_due_date_takes_the_instructed_amount_once(bank, holder, instruct, mode,
     assert bank.get_balance(holder.account) == expected
 
 
-def test_nothing_is_taken_before_the_due_date(bank, holder, instruct):
-    instruct("full")
+def test_nothing_is_taken_before_the_due_date(bank, holder, save_instruction):
+    save_instruction("full")
 
     run_worker_on(bank, "2027-03-11")
 
     assert bank.get_balance(holder.account) == "1000.00"
 
 
-def test_manual_payment_lowers_the_automatic_one(bank, holder, sign_in, billed_card, instruct):
-    instruct("minimum")
+def test_manual_payment_is_not_taken_again(bank, holder, sign_in, billed_card, save_instruction):
+    save_instruction("minimum")
     pay_card(sign_in(), billed_card, holder.account, "150.00")
 
     run_worker_on(bank, DUE_DATE)
@@ -48,8 +48,8 @@ def test_manual_payment_lowers_the_automatic_one(bank, holder, sign_in, billed_c
     assert bank.get_balance(holder.account) == "800.00"
 
 
-def test_rest_is_taken_when_money_arrives(bank, holder, sign_in, billed_card, instruct):
-    instruct("full")
+def test_rest_is_taken_when_money_arrives(bank, holder, sign_in, billed_card, save_instruction):
+    save_instruction("full")
     cards.authorize_purchase(bank, holder.debit_card, "700.00")
     run_worker_on(bank, DUE_DATE)
 
@@ -60,8 +60,8 @@ def test_rest_is_taken_when_money_arrives(bank, holder, sign_in, billed_card, in
     assert (debt, bank.get_balance(holder.account)) == ("0.00", "50.00")
 
 
-def test_shortage_is_reported_once(bank, holder, instruct):
-    instruct("full")
+def test_shortage_is_reported_once(bank, holder, save_instruction):
+    save_instruction("full")
     cards.authorize_purchase(bank, holder.debit_card, "1000.00")
 
     run_worker_on(bank, DUE_DATE)
@@ -71,8 +71,8 @@ def test_shortage_is_reported_once(bank, holder, instruct):
     assert list_notice_titles(bank, holder.user).count("Automatic card payment fell short") == 1
 
 
-def test_cancelled_instruction_takes_nothing(bank, holder, sign_in, billed_card, instruct):
-    instruct("full")
+def test_cancelled_instruction_takes_nothing(bank, holder, sign_in, billed_card, save_instruction):
+    save_instruction("full")
     sign_in().delete(f"/cards/{billed_card.id}/automatic-payment")
 
     run_worker_on(bank, DUE_DATE)
@@ -95,8 +95,8 @@ def test_instruction_of_a_removed_admin_takes_nothing(bank):
     assert bank.get_balance(company.account) == "5000.00"
 
 
-def test_statement_is_an_upcoming_payment(bank, holder, instruct):
-    instruct("minimum")
+def test_statement_is_an_upcoming_payment(bank, holder, save_instruction):
+    save_instruction("minimum")
     actor = bank.run_function(load_actor, holder.user.id)
 
     [payment] = bank.run_function(list_upcoming_payments, actor, date(2027, 3, 31))

@@ -15,7 +15,7 @@ from tests.support.cards import (
 
 
 @pytest.fixture(autouse=True)
-def address(bank, holder):
+def set_holder_address(bank, holder):
     cards.set_address(bank, holder.customer)
 
 

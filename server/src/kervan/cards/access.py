@@ -9,8 +9,9 @@ from kervan.auth.actor import Actor
 from kervan.auth.errors import AccountNotUsableError
 from kervan.auth.policy import AccountAccess, get_payment_access, list_account_access
 from kervan.cards.errors import CardFeatureUnavailableError
-from kervan.cards.models import Card, CardKind, CardStatement, CardStatus, CardTransaction
+from kervan.cards.models import Card, CardKind, CardStatus, CardTransaction
 from kervan.cards.restrictions import require_usable_card
+from kervan.cards.statement_models import CardStatement
 from kervan.common.database.transaction import Transaction
 from kervan.common.errors import ForbiddenError, NotFoundError
 from kervan.common.money import Currency

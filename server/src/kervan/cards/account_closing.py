@@ -1,6 +1,8 @@
 from sqlalchemy import update
 
-from kervan.cards.models import Card, CardOrder, CardPaymentInstruction
+from kervan.cards.lifecycle_models import CardOrder
+from kervan.cards.models import Card
+from kervan.cards.statement_models import CardPaymentInstruction
 from kervan.common.database.transaction import Transaction
 from kervan.ledger.models import Account
 

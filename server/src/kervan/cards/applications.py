@@ -13,8 +13,9 @@ from kervan.cards.access import get_credit_card_access
 from kervan.cards.arrears import find_latest_statement, is_suspended
 from kervan.cards.balances import get_credit_limit
 from kervan.cards.issuing import create_credit_account
+from kervan.cards.lifecycle_models import CardApplication, CardApplicationStatus
 from kervan.cards.lifecycle_schemas import CardApplicationRequest, CardApplicationResponse
-from kervan.cards.models import Card, CardApplication, CardApplicationStatus
+from kervan.cards.models import Card
 from kervan.cards.restrictions import require_open_card
 from kervan.common.calendar import get_local_date
 from kervan.common.database.paging import PageRequest, fetch_page

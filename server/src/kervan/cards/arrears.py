@@ -7,7 +7,7 @@ from decimal import Decimal
 
 from sqlalchemy import bindparam, select, true
 
-from kervan.cards.models import CardStatement
+from kervan.cards.statement_models import CardStatement
 from kervan.common.database.transaction import Transaction
 from kervan.common.money import ZERO
 from kervan.common.settings import Settings

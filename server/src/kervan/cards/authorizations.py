@@ -4,6 +4,7 @@ from datetime import timedelta
 
 from sqlalchemy import select
 
+from kervan.cards.lifecycle_models import CardOrder, CardOrderStatus
 from kervan.cards.messages import (
     HOME_COUNTRY_CODE,
     SELECT_EARLY_MESSAGES,
@@ -18,8 +19,6 @@ from kervan.cards.models import (
     Card,
     CardChannel,
     CardKind,
-    CardOrder,
-    CardOrderStatus,
     CardTransaction,
     CardTransactionKind,
     DeclineReason,

@@ -10,14 +10,13 @@ from kervan.cards import statement_notices
 from kervan.cards.access import get_credit_card_access, get_lira_payment_access
 from kervan.cards.arrears import find_latest_statement, get_remaining_debt, get_remaining_minimum
 from kervan.cards.debt_payments import execute_payment
-from kervan.cards.models import (
+from kervan.cards.models import Card, DebtPayment
+from kervan.cards.notices import notify_card_users
+from kervan.cards.statement_models import (
     AutomaticPaymentMode,
-    Card,
     CardPaymentInstruction,
     CardStatement,
-    DebtPayment,
 )
-from kervan.cards.notices import notify_card_users
 from kervan.cards.statement_schemas import PaymentInstructionRequest
 from kervan.common.database.savepoints import roll_back_on_refusal
 from kervan.common.database.transaction import Transaction

@@ -4,16 +4,9 @@ from sqlalchemy import delete, select
 
 from kervan.auth.models import Customer
 from kervan.cards import lifecycle, orders, settlement, statement_cycle
-from kervan.cards.models import (
-    Card,
-    CardKind,
-    CardOrder,
-    CardOrderStatus,
-    CardStatement,
-    CardTransaction,
-    DebtPayment,
-    DebtPaymentStatus,
-)
+from kervan.cards.lifecycle_models import CardOrder, CardOrderStatus
+from kervan.cards.models import Card, CardKind, CardTransaction, DebtPayment, DebtPaymentStatus
+from kervan.cards.statement_models import CardStatement
 from kervan.common.database.transaction import Transaction
 from kervan.common.jobs.consumers import OutboxHandler
 from kervan.common.jobs.outbox import Topic

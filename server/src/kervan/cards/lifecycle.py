@@ -14,20 +14,19 @@ from kervan.cards.access import (
 )
 from kervan.cards.automatic_payments import remove_instruction
 from kervan.cards.balances import get_credit_limit
+from kervan.cards.lifecycle_models import (
+    CardApplication,
+    CardApplicationStatus,
+    CardOrder,
+    CardOrderReason,
+)
 from kervan.cards.lifecycle_schemas import (
     CardLimitRequest,
     CardLossRequest,
     CardOrderResponse,
     DebitCardOrderRequest,
 )
-from kervan.cards.models import (
-    Card,
-    CardApplication,
-    CardApplicationStatus,
-    CardOrder,
-    CardOrderReason,
-    CardStatus,
-)
+from kervan.cards.models import Card, CardStatus
 from kervan.cards.restrictions import require_open_card
 from kervan.common.calendar import get_local_date
 from kervan.common.database.transaction import Transaction

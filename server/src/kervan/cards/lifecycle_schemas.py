@@ -3,7 +3,8 @@ from typing import Annotated, Literal
 
 from pydantic import Field, StringConstraints
 
-from kervan.cards.models import CardApplicationStatus, CardKind, CardOrderReason, CardOrderStatus
+from kervan.cards.lifecycle_models import CardApplicationStatus, CardOrderReason, CardOrderStatus
+from kervan.cards.models import CardKind
 from kervan.common.money import Amount, PositiveAmount
 from kervan.common.schemas import Id, Name, Schema
 

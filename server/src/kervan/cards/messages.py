@@ -8,14 +8,8 @@ from sqlalchemy import bindparam, select
 
 from kervan.cards.access import lock_card
 from kervan.cards.categories import get_spending_category
-from kervan.cards.models import (
-    Card,
-    CardChannel,
-    CardOrder,
-    CardTransaction,
-    DeclineReason,
-    EarlyCardMessage,
-)
+from kervan.cards.lifecycle_models import CardOrder
+from kervan.cards.models import Card, CardChannel, CardTransaction, DeclineReason, EarlyCardMessage
 from kervan.cards.purchases import Charge
 from kervan.common.database.transaction import Transaction
 from kervan.common.errors import ConflictError, NotFoundError

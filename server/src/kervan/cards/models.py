@@ -2,7 +2,7 @@ from datetime import date, datetime
 from decimal import Decimal
 from enum import StrEnum
 
-from sqlalchemy import ForeignKey, Index, UniqueConstraint
+from sqlalchemy import ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
 from kervan.cards.categories import SpendingCategory
@@ -23,11 +23,6 @@ class CardStatus(StrEnum):
     # Reported lost or stolen. Activating its replacement makes it active again.
     LOST = "lost"
     CLOSED = "closed"
-
-
-class AutomaticPaymentMode(StrEnum):
-    MINIMUM = "minimum"
-    FULL = "full"
 
 
 class CardChannel(StrEnum):
@@ -83,27 +78,6 @@ class DisputeStatus(StrEnum):
 class DebtPaymentStatus(StrEnum):
     DRAFT = "draft"
     COMPLETED = "completed"
-
-
-class CardOrderReason(StrEnum):
-    NEW = "new"
-    LOST = "lost"
-    STOLEN = "stolen"
-    RENEWAL = "renewal"
-
-
-class CardOrderStatus(StrEnum):
-    REQUESTED = "requested"
-    SHIPPED = "shipped"
-    ACTIVATED = "activated"
-    CANCELLED = "cancelled"
-
-
-class CardApplicationStatus(StrEnum):
-    PENDING = "pending"
-    APPROVED = "approved"
-    REJECTED = "rejected"
-    WITHDRAWN = "withdrawn"
 
 
 class Card(Entity, kw_only=True):
@@ -237,58 +211,6 @@ class DebtPayment(Entity, kw_only=True):
     completed_at: Mapped[datetime | None] = mapped_column(default=None)
 
 
-class CardStatement(Entity, kw_only=True):
-    """A closed period. Its lines are the transactions and installments that are dated in it."""
-
-    __tablename__ = "card_statements"
-    __table_args__ = (
-        UniqueConstraint("card_id", "cut_off_date"),
-        Index(None, "card_id", "id"),
-        Index(None, "card_id", "is_latest"),
-        Index(None, "is_latest", "due_date"),
-    )
-
-    card_id: Mapped[str] = mapped_column(ForeignKey("cards.id"))
-    period_start_date: Mapped[date]
-    cut_off_date: Mapped[date]
-    due_date: Mapped[date]
-    next_cut_off_date: Mapped[date]
-    next_due_date: Mapped[date]
-    holder_name: Mapped[TextColumn]
-    address: Mapped[TextColumn | None]
-    last_four_digits: Mapped[str]
-    credit_limit: Mapped[Decimal]
-    # The two debts are negative when the card holds the customer's money.
-    opening_debt: Mapped[Decimal]
-    charge_total: Mapped[Decimal]
-    credit_total: Mapped[Decimal]
-    closing_debt: Mapped[Decimal]
-    minimum_payment: Mapped[Decimal]
-    # The previous minimum's unpaid part, which is overdue from `carried_arrears_date` on.
-    carried_arrears: Mapped[Decimal] = mapped_column(default=ZERO)
-    carried_arrears_date: Mapped[date | None] = mapped_column(default=None)
-    # Minimums missed in a row before this one.
-    carried_missed_count: Mapped[int] = mapped_column(default=0)
-    # Payments, refunds and points since the cut-off.
-    paid_amount: Mapped[Decimal] = mapped_column(default=ZERO)
-    minimum_paid_date: Mapped[date | None] = mapped_column(default=None)
-    # Only the latest statement can be paid: it carries what the earlier ones left.
-    is_latest: Mapped[bool] = mapped_column(default=True)
-    next_reminder_date: Mapped[date | None] = mapped_column(index=True, default=None)
-    has_automatic_payment_failed: Mapped[bool] = mapped_column(default=False)
-    created_at: Mapped[datetime]
-
-
-class CardPaymentInstruction(Entity, kw_only=True):
-    """Pays a credit card's statements automatically. `id` is the card's."""
-
-    __tablename__ = "card_payment_instructions"
-
-    user_id: Mapped[str] = mapped_column(ForeignKey("users.id"), index=True)
-    account_id: Mapped[str] = mapped_column(ForeignKey("accounts.id"), index=True)
-    mode: Mapped[AutomaticPaymentMode]
-
-
 class EarlyCardMessage(Entity, kw_only=True):
     """A refund or a reversal that arrived before the purchase that it refers to was posted."""
 
@@ -299,47 +221,3 @@ class EarlyCardMessage(Entity, kw_only=True):
     # None for a reversal.
     refund_amount: Mapped[Decimal | None]
     created_at: Mapped[datetime]
-
-
-class CardOrder(Entity, kw_only=True):
-    """One physical card, from its request until its holder activates it."""
-
-    __tablename__ = "card_orders"
-
-    customer_id: Mapped[str] = mapped_column(ForeignKey("customers.id"), index=True)
-    account_id: Mapped[str] = mapped_column(ForeignKey("accounts.id"), index=True)
-    # None until the core service has issued a new card.
-    card_id: Mapped[str | None] = mapped_column(ForeignKey("cards.id"), index=True, default=None)
-    kind: Mapped[CardKind]
-    holder_name: Mapped[TextColumn]
-    reason: Mapped[CardOrderReason]
-    status: Mapped[CardOrderStatus] = mapped_column(index=True, default=CardOrderStatus.REQUESTED)
-    # Set when it is shipped, as are the card's details.
-    address: Mapped[TextColumn | None] = mapped_column(default=None)
-    card_token: Mapped[str | None] = mapped_column(unique=True, default=None)
-    last_four_digits: Mapped[str] = mapped_column(default="")
-    last_six_digits_hash: Mapped[str] = mapped_column(default="")
-    expiry_month: Mapped[int] = mapped_column(default=0)
-    expiry_year: Mapped[int] = mapped_column(default=0)
-    # The token that its activation replaced, for which messages can still arrive.
-    replaced_card_token: Mapped[str | None] = mapped_column(index=True, default=None)
-    created_at: Mapped[datetime]
-
-
-class CardApplication(Entity, kw_only=True):
-    """A request for a credit card or, with `card_id`, for a higher limit."""
-
-    __tablename__ = "card_applications"
-    __table_args__ = (Index(None, "status", "id"),)
-
-    customer_id: Mapped[str] = mapped_column(ForeignKey("customers.id"), index=True)
-    card_id: Mapped[str | None] = mapped_column(ForeignKey("cards.id"), index=True)
-    holder_name: Mapped[TextColumn]
-    requested_limit: Mapped[Decimal]
-    monthly_income: Mapped[Decimal]
-    status: Mapped[CardApplicationStatus] = mapped_column(default=CardApplicationStatus.PENDING)
-    verified_income: Mapped[Decimal | None] = mapped_column(default=None)
-    approved_limit: Mapped[Decimal | None] = mapped_column(default=None)
-    rejection_reason: Mapped[TextColumn | None] = mapped_column(default=None)
-    created_at: Mapped[datetime]
-    decided_at: Mapped[datetime | None] = mapped_column(default=None)

@@ -10,8 +10,9 @@ from kervan.auth.models import Customer
 from kervan.cards import errors, notices
 from kervan.cards.access import get_card_access
 from kervan.cards.issuing import build_card, get_card_kind, hash_card_digits
+from kervan.cards.lifecycle_models import CardOrder, CardOrderReason, CardOrderStatus
 from kervan.cards.lifecycle_schemas import CardActivationRequest
-from kervan.cards.models import Card, CardOrder, CardOrderReason, CardOrderStatus, CardStatus
+from kervan.cards.models import Card, CardStatus
 from kervan.common.database.models import JsonObject
 from kervan.common.database.transaction import Transaction
 from kervan.common.jobs.outbox import Queue, Topic, enqueue_message

@@ -13,12 +13,12 @@ from kervan.cards.installments import get_current_month
 from kervan.cards.models import (
     Card,
     CardKind,
-    CardStatement,
     CardStatus,
     CardTransaction,
     CardTransactionKind,
     DeclineReason,
 )
+from kervan.cards.statement_models import CardStatement
 from kervan.common.calendar import get_local_date
 from kervan.common.database.transaction import Transaction
 from kervan.common.errors import ApiError

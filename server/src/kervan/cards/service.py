@@ -19,12 +19,14 @@ from kervan.cards.arrears import get_latest_statements
 from kervan.cards.automatic_payments import get_instructions
 from kervan.cards.balances import get_credit_balance, get_credit_limit
 from kervan.cards.installments import get_debt, get_upcoming_totals
+from kervan.cards.lifecycle_models import CardOrder
 from kervan.cards.lifecycle_schemas import CardOrderResponse
-from kervan.cards.models import Card, CardKind, CardOrder, CardPaymentInstruction, CardStatement
+from kervan.cards.models import Card, CardKind
 from kervan.cards.orders import IS_OPEN
 from kervan.cards.periods import get_open_period
 from kervan.cards.restrictions import find_restriction, get_monthly_totals
 from kervan.cards.schemas import CardControlsRequest, CardResponse, VirtualCardResponse
+from kervan.cards.statement_models import CardPaymentInstruction, CardStatement
 from kervan.cards.statement_schemas import CardBillingResponse, PaymentInstructionResponse
 from kervan.cards.statements import build_statement_response
 from kervan.common.calendar import get_local_date

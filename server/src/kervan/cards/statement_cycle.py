@@ -7,9 +7,10 @@ from decimal import ROUND_UP, Decimal
 from kervan.auth.models import Customer
 from kervan.cards import arrears, statement_notices
 from kervan.cards.balances import get_credit_limit
-from kervan.cards.models import Card, CardStatement, CardStatus
+from kervan.cards.models import Card, CardStatus
 from kervan.cards.periods import ONE_DAY, get_cut_off_date, get_due_date, get_open_period
 from kervan.cards.statement_lines import list_lines
+from kervan.cards.statement_models import CardStatement
 from kervan.cards.statement_schemas import CardStatementLineResponse
 from kervan.common.business_days import BusinessCalendar, load_business_calendar
 from kervan.common.calendar import get_local_date

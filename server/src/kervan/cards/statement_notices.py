@@ -1,8 +1,9 @@
 from decimal import Decimal
 
 from kervan.cards.arrears import get_remaining_debt, get_remaining_minimum
-from kervan.cards.models import Card, CardStatement
+from kervan.cards.models import Card
 from kervan.cards.notices import CardNotice, notify_card_users
+from kervan.cards.statement_models import CardStatement
 from kervan.common.database.transaction import Transaction
 from kervan.common.money import Currency, localize_money
 from kervan.common.text import LocalizedText

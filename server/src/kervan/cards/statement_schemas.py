@@ -4,8 +4,9 @@ from enum import StrEnum
 from pydantic import Field, StrictInt
 
 from kervan.cards.categories import SpendingCategory
-from kervan.cards.models import AutomaticPaymentMode, CardTransactionKind
+from kervan.cards.models import CardTransactionKind
 from kervan.cards.periods import MAX_CUT_OFF_DAY
+from kervan.cards.statement_models import AutomaticPaymentMode
 from kervan.common.money import Amount, PositiveAmount
 from kervan.common.schemas import Id, Schema
 

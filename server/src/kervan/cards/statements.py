@@ -7,10 +7,11 @@ from sqlalchemy import select
 from kervan.auth.actor import Actor, record_user_action
 from kervan.cards import arrears
 from kervan.cards.access import get_card_access, get_card_record, get_credit_card_access
-from kervan.cards.models import Card, CardStatement
+from kervan.cards.models import Card
 from kervan.cards.periods import ONE_DAY, get_cut_off_date, get_open_period
 from kervan.cards.restrictions import require_open_card
 from kervan.cards.statement_lines import list_lines
+from kervan.cards.statement_models import CardStatement
 from kervan.cards.statement_schemas import (
     CardStatementDetailResponse,
     CardStatementResponse,

@@ -5,7 +5,8 @@ from dataclasses import dataclass
 from sqlalchemy import select, true
 
 from kervan.cards import arrears
-from kervan.cards.models import Card, CardStatement
+from kervan.cards.models import Card
+from kervan.cards.statement_models import CardStatement
 from kervan.common.calendar import get_local_date
 from kervan.common.database.paging import PageRequest, fetch_page
 from kervan.common.database.transaction import Transaction

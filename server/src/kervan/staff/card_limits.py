@@ -9,8 +9,9 @@ from sqlalchemy import select
 from kervan.auth.models import Customer
 from kervan.cards import applications, errors
 from kervan.cards.balances import get_credit_limit
+from kervan.cards.lifecycle_models import CardApplication, CardApplicationStatus
 from kervan.cards.lifecycle_schemas import CardApplicationRequest
-from kervan.cards.models import Card, CardApplication, CardApplicationStatus
+from kervan.cards.models import Card
 from kervan.common.database.paging import PageRequest, fetch_page
 from kervan.common.database.transaction import Transaction
 from kervan.common.money import Amount, Currency, localize_money

@@ -2,8 +2,10 @@
 
 from datetime import timedelta
 
-from kervan.cards.models import Card, CardApplication, CardApplicationStatus, CardStatement
+from kervan.cards.lifecycle_models import CardApplication, CardApplicationStatus
+from kervan.cards.models import Card
 from kervan.cards.statement_cycle import close_ended_periods
+from kervan.cards.statement_models import CardStatement
 from kervan.common.calendar import get_local_date
 from tests.permissions import access
 from tests.permissions.route_case import RouteCase, build_request
