@@ -6,7 +6,9 @@ import kervan.auth.access_blocks
 import kervan.auth.models
 import kervan.branch_cash.models
 import kervan.bulk_payments.models
+import kervan.cards.lifecycle_models
 import kervan.cards.models
+import kervan.cards.statement_models
 import kervan.common.audit
 import kervan.common.business_days
 import kervan.common.files.storage

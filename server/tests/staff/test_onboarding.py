@@ -4,7 +4,7 @@ import pytest
 
 from dev.onboarding import generate_details
 from kervan.auth.models import Customer, User
-from kervan.cards.models import CardOrder
+from kervan.cards.lifecycle_models import CardOrder
 from kervan.common.audit import AuditEvent
 from kervan.ledger.models import Account
 from tests.support.bank import get_error, run_in_parallel
