@@ -1,3 +1,4 @@
+import { goBack } from "../support/corporate";
 import { test } from "../support/gallery";
 import {
   callApi,
@@ -62,6 +63,7 @@ test("inbox and sign-in history", async ({ app, capture }) => {
   await capture("HomeTab", "failed-sign-in");
   await app.navigate("Notifications");
   await app.pressButton(/^Okunmadı, Şifreniz/);
+  await goBack(app);
   await app.getButton(/^Şifreniz/).waitFor();
   await capture("Notifications", "default");
   await app.navigate("SignInHistory");

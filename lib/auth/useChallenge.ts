@@ -19,10 +19,6 @@ useSessionStore.subscribe(({ session }) => {
   if (!session) sentCodes.clear();
 });
 
-export function forgetChallenge(subjectKey: string): void {
-  sentCodes.delete(subjectKey);
-}
-
 export function markChallengeAsTried(subjectKey: string): void {
   const sentCode = sentCodes.get(subjectKey);
   if (sentCode) sentCode.isTried = true;
