@@ -32,6 +32,7 @@ export function BulkPaymentCodeScreen({
     <DraftCodeStep
       action={action}
       subjectKey={path.id}
+      reviewed={draft ? { amount: draft.amount, currency: draft.currency } : null}
       renewLabel={t("bulk.uploadAgain")}
       onRenew={() => navigation.popTo("BulkPayments")}
       requestChallenge={() =>

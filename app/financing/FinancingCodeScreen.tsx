@@ -33,6 +33,16 @@ export function FinancingCodeScreen({ route }: ScreenProps<"FinancingCode">) {
     <MoneyCodeStep
       action={action}
       subjectKey={financingId}
+      reviewed={
+        offer
+          ? {
+              amount: offer.amount,
+              currency: "TRY",
+              recipient: offer.sellerName,
+              iban: offer.sellerIban,
+            }
+          : null
+      }
       requestChallenge={() => getData(api.POST("/financing/{id}/challenge", { params: { path } }))}
     >
       {offer && <ApplicationTerms terms={offer} isBrief />}
