@@ -123,3 +123,9 @@ def test_application_page_shows_the_legal_cap(bank, client):
     page_text = get_page_text(sign_in_staff(bank).get(path))
 
     assert "Legal cap at this income 60,000.00 TRY" in page_text
+
+
+def test_console_menu_counts_waiting_applications(bank, client):
+    submit_application(client)
+
+    assert "Cards 1" in get_page_text(sign_in_staff(bank).get("/staff/cards/arrears"))

@@ -70,7 +70,7 @@ def transfer_credit_balance(
     ]
     post_journal_entry(transaction, SubjectType.CARD_TRANSACTION, record.id, lines)
     record_user_action(
-        transaction, actor, "card.updated", card.id, amount=str(amount), currency="TRY"
+        transaction, actor, "card.balance_moved", card.id, amount=str(amount), currency="TRY"
     )
     return CardTransactionResponse.model_validate(transaction.insert_record(record))
 

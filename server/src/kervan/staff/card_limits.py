@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from decimal import Decimal
 
-from sqlalchemy import select
+from sqlalchemy import func, select
 
 from kervan.auth.models import Customer
 from kervan.cards import applications, errors
@@ -77,6 +77,11 @@ class ApplicationOverview:
     max_limit: Decimal | None
     pending_approval: StaffApproval | None
     overdue_cards: list[OverdueCard]
+
+
+def count_pending_applications(transaction: Transaction) -> int:
+    query = select(func.count()).where(CardApplication.status == CardApplicationStatus.PENDING)
+    return int(transaction.execute(query).scalar_one())
 
 
 def list_applications(

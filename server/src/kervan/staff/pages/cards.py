@@ -23,7 +23,11 @@ REJECTED = LocalizedText(
 )
 
 router = create_page_router(PATH, StaffRole.CREDIT)
-PAGE = StaffPage(LocalizedText("Kartlar", "Cards"), router)
+PAGE = StaffPage(
+    LocalizedText("Kartlar", "Cards"),
+    router,
+    count_waiting=lambda transaction, *_: card_limits.count_pending_applications(transaction),
+)
 
 
 @router.get("")
