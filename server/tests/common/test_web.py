@@ -16,7 +16,7 @@ def callback_client(bank):
     app = FastAPI()
     app.state.services = bank.services
     add_problem_handlers(app)
-    app.add_api_route("/callback", lambda: "ok", methods=["POST"], dependencies=[SIGNED_CALLBACK])
+    app.add_api_route("/callback", lambda: {}, methods=["POST"], dependencies=[SIGNED_CALLBACK])
     return TestClient(app)
 
 

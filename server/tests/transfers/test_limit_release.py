@@ -27,11 +27,17 @@ def company(bank):
     return clients
 
 
+def confirm_withdrawal(company):
+    session = qr.start_session(company.maker, qr_codes.ATM_CODE)
+    path = f"/qr/sessions/{session['id']}"
+    proof = company.maker.request_proof(f"{path}/challenge", {"amount": "8000.00"})
+    body = {"kind": "atm_withdraw", "accountId": company.account.id, "amount": "8000.00"}
+    return company.maker.post(f"{path}/cash", {**body, "proof": proof})
+
+
 @pytest.fixture
 def withdrawal(company):
-    session = qr.start_session(company.maker, qr_codes.ATM_CODE)
-    qr.confirm_cash(company.maker, session, company.account, "8000.00")
-    return session
+    return confirm_withdrawal(company).raise_for_status().json()
 
 
 @pytest.fixture
@@ -49,9 +55,8 @@ def get_usage(bank):
 
 def test_withdrawal_can_be_retried_after_its_cancellation(company, withdrawal):
     company.maker.post(f"/qr/sessions/{withdrawal['id']}/cancel")
-    retry = qr.start_session(company.maker, qr_codes.ATM_CODE)
 
-    assert qr.confirm_cash(company.maker, retry, company.account, "8000.00").status_code == 200
+    assert confirm_withdrawal(company).status_code == 200
 
 
 def test_repeated_cancellation_releases_once(bank, company, withdrawal):

@@ -29,7 +29,7 @@ def list_undelivered_grams(
         SELECT_ORDERS_OPEN_SINCE, account_ids=[account.id for account in accounts], since=min(times)
     )
     return [
-        sum((order.bar_grams * order.quantity for order in orders if _is_open(order, time)), ZERO)
+        ZERO + sum(order.bar_grams * order.quantity for order in orders if _is_open(order, time))
         for time in times
     ]
 

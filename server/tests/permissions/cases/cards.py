@@ -21,10 +21,11 @@ def create_card(scenario):
 
 
 def build_card_case(route, body=None):
+    options = {} if body is None else {"json": body}
     return RouteCase(
         route,
         access.ACCOUNT_MANAGERS,
-        lambda scenario: build_request(create_card(scenario).id, json=body),
+        lambda scenario: build_request(create_card(scenario).id, **options),
     )
 
 

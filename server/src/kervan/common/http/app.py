@@ -48,7 +48,7 @@ async def manage_process(app: FastAPI) -> AsyncIterator[None]:
 def create_web_app(title: str, routers: Sequence[APIRouter]) -> FastAPI:
     app = FastAPI(
         title=title,
-        version="1.2.0",
+        version="1.3.0",
         openapi_url=None,
         lifespan=manage_process,
         generate_unique_id_function=lambda route: route.name,
