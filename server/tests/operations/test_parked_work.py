@@ -135,6 +135,27 @@ def test_payment_that_the_core_made_is_closed_without_a_refund(bank, staff, cust
     assert bank.get_balance(customer.account) == "891.63"
 
 
+def test_transfer_that_the_core_made_is_no_longer_in_progress(bank, staff, payment):
+    core = bank.services.gateways.movements
+    core.record_payment(payment.reference, MovementChannel.INTERBANK, Decimal("100.00"))
+
+    send_action(staff, payment, "refund")
+
+    assert [transfer.is_awaiting_core for transfer in bank.list_records(Transfer)] == [False]
+
+
+def test_qr_payment_that_the_core_made_is_no_longer_in_progress(bank, staff, customer, client):
+    session = start_session(client, qr_codes.encode_sale_code(Decimal("150.50")))
+    pay_merchant(client, session, customer.debit_card)
+    [message] = park_messages(bank, TerminalStandIn, "submit_order")
+    core = bank.services.gateways.movements
+    core.record_payment(message.reference, MovementChannel.CARD, Decimal("150.50"))
+
+    send_action(staff, message, "refund")
+
+    assert client.get(f"/qr/sessions/{session['id']}").json()["isAccepted"] is True
+
+
 def test_nothing_is_refunded_while_the_core_does_not_answer(bank, staff, customer, payment):
     with fail_calls(MovementStandIn, "cancel_movement"):
         page_text = get_page_text(send_action(staff, payment, "refund"))

@@ -58,6 +58,10 @@ def test_other_or_partial_name_does_not_match(typed_name):
     assert not is_holder_name(typed_name, "Ayşe Nur Yıldız", is_company=False)
 
 
+def test_prefix_padded_to_the_truncated_length_does_not_match():
+    assert not is_holder_name("Ay".ljust(25, "."), "Ayşe Nur Yıldız", is_company=False)
+
+
 @pytest.mark.parametrize(
     ("typed_name", "is_match"),
     [

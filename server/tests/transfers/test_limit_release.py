@@ -9,6 +9,8 @@ from dev.gateways.terminals import TerminalStandIn
 from kervan.common.identifiers import build_iban
 from kervan.gateways.terminals import OrderResult
 from kervan.payment_controls.models import DailyUsage
+from kervan.transfers.models import Transfer, TransferStatus
+from kervan.transfers.waiting_payments import QUEUED_TRANSFERS
 from tests.support import qr
 from tests.support.bulk_payments import HEADER, submit_file
 from tests.support.cards import create_debit_card, send_refund
@@ -165,5 +167,18 @@ def test_refunded_repayment_is_released(bank, company):
 
     bank.run_worker()
     bank.run_worker()
+
+    assert get_usage(bank) == 0
+
+
+def test_queued_bulk_row_that_is_stopped_is_released(bank, company):
+    set_local_time(bank, "2027-03-08T18:00")
+    company.sign_in_all()
+    row = f"Ali Er,{build_iban('00062', '71')},150000,"
+    submit_file(company.admin, company.account, (HEADER + row).encode())
+    bank.run_worker()
+    [transfer] = bank.list_records(Transfer, Transfer.status == TransferStatus.QUEUED)
+
+    bank.run_function(QUEUED_TRANSFERS.stop_payment, transfer.id)
 
     assert get_usage(bank) == 0

@@ -6,10 +6,10 @@ from decimal import Decimal
 
 from kervan.common.database.transaction import Transaction
 from kervan.common.jobs.outbox import OutboxMessage
-from kervan.qr.merchants import reverse_payment
+from kervan.qr.merchants import accept_payment, reverse_payment
 from kervan.qr.models import QrSession, QrSessionKind, QrSessionStatus
 from kervan.qr.sessions import SUBMIT_ORDER_TOPIC
-from kervan.transfers.execution import SUBMIT_PAYMENT_TOPIC, fail_transfer
+from kervan.transfers.execution import SUBMIT_PAYMENT_TOPIC, accept_transfer, fail_transfer
 from kervan.transfers.models import Transfer, TransferStatus
 
 
@@ -22,6 +22,8 @@ class ParkedPayment:
     recipient_name: str
     # Takes `id`. It locks the payment, and does nothing if that was refunded in the meantime.
     refund: Callable[[Transaction, str], None]
+    # Takes `id`. It records that the core service paid, which ends the "in progress" status.
+    accept: Callable[[Transaction, str], None]
 
 
 def find_parked_payment(transaction: Transaction, message: OutboxMessage) -> ParkedPayment | None:
@@ -36,12 +38,21 @@ def _find_transfer(transaction: Transaction, transfer_id: str) -> ParkedPayment 
     if transfer.status is not TransferStatus.SENT:
         return None
     return ParkedPayment(
-        transfer.id, transfer.reference, transfer.amount, transfer.to_name, _refund_transfer
+        transfer.id,
+        transfer.reference,
+        transfer.amount,
+        transfer.to_name,
+        _refund_transfer,
+        _accept_transfer,
     )
 
 
 def _refund_transfer(transaction: Transaction, transfer_id: str) -> None:
     fail_transfer(transaction, transaction.get_record(Transfer, transfer_id, lock=True), None)
+
+
+def _accept_transfer(transaction: Transaction, transfer_id: str) -> None:
+    accept_transfer(transaction, transaction.get_record(Transfer, transfer_id, lock=True))
 
 
 def _find_merchant_payment(transaction: Transaction, session_id: str) -> ParkedPayment | None:
@@ -51,7 +62,7 @@ def _find_merchant_payment(transaction: Transaction, session_id: str) -> ParkedP
     if not is_paid or session.amount is None:
         return None
     return ParkedPayment(
-        session.id, session.reference, session.amount, session.name, reverse_payment
+        session.id, session.reference, session.amount, session.name, reverse_payment, accept_payment
     )
 
 

@@ -116,6 +116,7 @@ def _settle_payment(
     if is_cancelled:
         payment.refund(transaction, payment.id)
     else:
+        payment.accept(transaction, payment.id)
         body = PAID_BODY.fill_template(reference=payment.reference)
         notice = Notice(PAID_TITLE, body, NotificationTarget.ACCOUNT, message.account_id)
         notify_account_users(transaction, message.account_id, notice)

@@ -6,6 +6,8 @@ from kervan.common.text import fold_for_search
 
 # TR Karekod cuts a name to 25 or 26 characters, and the last of them can be a dropped space.
 TRUNCATED_NAME_LENGTHS = range(24, 27)
+# Without it, a short prefix padded with punctuation would pass as a truncated name.
+MIN_TRUNCATED_LETTER_COUNT = 14
 # Folded words that end a company's name, as in "San. ve Tic. Ltd. Şti." and "A.Ş.".
 COMPANY_SUFFIX = re.compile(
     "( (a s|as|anonim|ltd|limited|sti|ltdsti|sirketi|san|sanayi|tic|ticaret|ve))+$"
@@ -18,7 +20,10 @@ def is_holder_name(typed_name: str, holder_name: str, *, is_company: bool) -> bo
     typed, holder = "".join(typed_words), "".join(holder_words)
     if not typed:
         return False
-    if typed == holder or (len(typed_name) in TRUNCATED_NAME_LENGTHS and holder.startswith(typed)):
+    is_truncated = (
+        len(typed_name) in TRUNCATED_NAME_LENGTHS and len(typed) >= MIN_TRUNCATED_LETTER_COUNT
+    )
+    if typed == holder or (is_truncated and holder.startswith(typed)):
         return True
     if is_company:
         return _remove_company_suffix(typed_words) == _remove_company_suffix(holder_words)

@@ -58,6 +58,8 @@ class TransferDraftRequest(TransferPreviewRequest, PaymentParties):
 class NewTransferRequest(TransferDraftRequest):
     # The session of the scanned code that the transfer pays.
     qr_session_id: Id | None = None
+    # Identifies the scanned code when `qr_session_id` is absent.
+    sale_reference: str | None = Field(default=None, max_length=99)
 
 
 class TransferSubmitRequest(OtpProof):

@@ -21,7 +21,7 @@ from kervan.transfers.execution import get_audit_details
 from kervan.transfers.holder_names import require_holder_name
 from kervan.transfers.known_recipients import is_above_period_limit, require_within_period_limit
 from kervan.transfers.models import WAITING_STATUSES, Transfer, TransferStatus
-from kervan.transfers.scanned_codes import attach_code, claim_code
+from kervan.transfers.scanned_codes import attach_code, claim_code, find_scanned_code
 from kervan.transfers.schemas import (
     NewTransferRequest,
     TransferDetailResponse,
@@ -51,8 +51,8 @@ def create_draft(
     if request.easy_address is None:
         require_holder_name(transaction, actor, request.to_iban, request.to_name, field="toName")
     draft = insert_draft(transaction, actor, access.account, request)
-    if request.qr_session_id is not None:
-        draft = attach_code(transaction, actor, draft, request.qr_session_id)
+    if code := find_scanned_code(transaction, actor, request):
+        draft = attach_code(transaction, draft, code)
     require_transfer_within_daily_limit(transaction, actor, draft)
     require_within_period_limit(transaction, actor, draft)
     response = describe_draft(transaction, actor, access, draft)

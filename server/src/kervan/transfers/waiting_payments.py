@@ -4,12 +4,13 @@ from sqlalchemy import select
 
 from kervan.common.database.transaction import Transaction
 from kervan.ledger.holds import release_hold
-from kervan.payment_controls.limits import reassign_limit, release_limit
+from kervan.payment_controls.limits import reassign_limit
 from kervan.payment_controls.waiting_payments import (
     WaitingPayment,
     WaitingPaymentKind,
     WaitingPayments,
 )
+from kervan.transfers.execution import release_transfer_limit
 from kervan.transfers.models import Transfer, TransferStatus
 
 
@@ -36,7 +37,7 @@ def _lock_queued_transfers(transaction: Transaction, maker_id: str) -> list[Wait
 def _cancel_queued_transfer(transaction: Transaction, transfer_id: str) -> None:
     transfer = transaction.get_record(Transfer, transfer_id)
     release_hold(transaction, str(transfer.hold_id))
-    release_limit(transaction, transfer_id)
+    release_transfer_limit(transaction, transfer)
     transaction.update_record(Transfer, transfer, status=TransferStatus.CANCELLED)
 
 

@@ -18,6 +18,7 @@ ROLE_CASES = {
     "POST /staff/users/{id}/access": SUPPORT,
     "POST /staff/users/{id}/reopening": SUPPORT,
     "POST /staff/users/{id}/phone": SUPPORT,
+    "POST /staff/users/{id}/waiting-payments/{subject_id}/stop": SUPPORT,
     "GET /staff/accounts/{id}": EVERYONE,
     "POST /staff/accounts/{id}/holds": SUPPORT,
     "POST /staff/accounts/{id}/holds/{hold_id}/release": SUPPORT,

@@ -4,10 +4,11 @@ from kervan.common.database.paging import PageRequest
 from kervan.common.schemas import Id, PathId
 from kervan.common.text import LocalizedText
 from kervan.staff.console import SignedInStaff
+from kervan.staff.forms import ReasonForm
 from kervan.staff.models import StaffRole
 from kervan.staff.policy import WORKING_ROLES
 from kervan.staff.routing import create_page_router
-from kervan.staff.support import access, phones
+from kervan.staff.support import access, phones, waiting_payments
 
 PATH = "/staff/users"
 SIGN_IN_PAGE_SIZE = 20
@@ -17,6 +18,7 @@ NOTICES = {
     "end_sessions": LocalizedText("Oturumlar kapatıldı.", "Sessions ended."),
     "clear_lock": LocalizedText("Giriş kilidi kaldırıldı.", "Sign-in lock cleared."),
 }
+PAYMENT_STOPPED = LocalizedText("Ödeme durduruldu.", "Payment stopped.")
 
 router = create_page_router(PATH, *WORKING_ROLES)
 support_router = create_page_router(PATH, StaffRole.SUPPORT)
@@ -56,4 +58,13 @@ async def request_phone_change(user_id: PathId, staff: SignedInStaff) -> Respons
         form = staff.parse_form(phones.PhoneForm)
         approval = await staff.run_action(phones.request_phone_change, user_id, form)
         return staff.redirect_to_approval(approval)
+    return await show_user(user_id, staff)
+
+
+@support_router.post("/{id}/waiting-payments/{subject_id}/stop")
+async def stop_waiting_payment(user_id: PathId, subject_id: Id, staff: SignedInStaff) -> Response:
+    with staff.capture_errors():
+        reason = staff.parse_form(ReasonForm).reason
+        await staff.run_action(waiting_payments.stop_waiting_payment, user_id, subject_id, reason)
+        return staff.redirect_to(f"{PATH}/{user_id}", PAYMENT_STOPPED)
     return await show_user(user_id, staff)

@@ -25,6 +25,7 @@ from kervan.devices.service import find_device
 from kervan.login.attempts import clear_attempts, get_user_counter_id
 from kervan.login.models import SignInEvent
 from kervan.password_reset.codes import PASSWORD_RESET
+from kervan.payment_controls.waiting_payments import WaitingPayment
 from kervan.staff.approvals.kinds import ApprovalKind, Decision, DetailRows
 from kervan.staff.audit import record_staff_action
 from kervan.staff.customers import list_sign_ins
@@ -34,6 +35,7 @@ from kervan.staff.models import StaffRole, StaffUser
 from kervan.staff.names import get_actor_names
 from kervan.staff.support import labels
 from kervan.staff.support.notices import notify_by_app_and_sms
+from kervan.staff.support.waiting_payments import list_stoppable_payments
 from kervan.staff_approvals.models import StaffApproval
 
 NOTICE_TITLE = LocalizedText("Mobil erişiminizde değişiklik", "A change to your mobile access")
@@ -90,6 +92,7 @@ class UserOverview:
     locked_until: datetime | None
     has_session: bool
     device: Device | None
+    stoppable_payments: list[WaitingPayment]
     sign_ins: Sequence[SignInEvent]
     next_cursor: str | None
 
@@ -113,6 +116,7 @@ def view_user(
         locked_until=_find_lock_end(transaction, user),
         has_session=session is not None and session.renewed_at > idle_cutoff,
         device=find_device(transaction, user_id),
+        stoppable_payments=list_stoppable_payments(transaction, user),
         sign_ins=sign_ins,
         next_cursor=next_cursor,
     )

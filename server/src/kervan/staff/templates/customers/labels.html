@@ -91,6 +91,8 @@
   "staff.case_answered": t("Destek talebi yanıtlandı", "Support case answered"),
   "transfer": "Transfer",
   "transfer_limit": t("Transfer limiti", "Transfer limit"),
+  "waiting_payment": t("Bekleyen ödeme", "Waiting payment"),
+  "waiting_payment.stopped": t("Bekleyen ödeme durduruldu", "Waiting payment stopped"),
 } %}
 {{- names.get(action) or names.get(action.split(".")[0], t("Diğer işlem", "Other activity")) }}
 {%- endmacro %}

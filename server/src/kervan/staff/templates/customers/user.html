@@ -26,6 +26,25 @@
         (t("Kilidin bitişi", "Locked until"), overview.locked_until and overview.locked_until | datetime),
       ] | selectattr(1)) }}
     {% endcall %}
+    {% for payment in overview.stoppable_payments %}
+    {% call ui.card({
+      "queued_transfer": t("Sırada bekleyen EFT", "Queued EFT"),
+      "scheduled_transfer": t("Transfer talimatı", "Scheduled transfer"),
+      "pending_approval": t("Onay bekleyen ödeme", "Payment awaiting approval"),
+    }.get(payment.kind, t("Bekleyen ödeme", "Waiting payment"))) %}
+      {{ ui.details([
+        (t("Alıcı", "Recipient"), payment.counterparty),
+        (t("Tutar", "Amount"), payment.amount | money(payment.currency)),
+        (t("Ödeme tarihi", "Due on"), payment.due_date and payment.due_date | date),
+      ] | selectattr(1)) }}
+      {% if has_role("support") %}
+      {% call(form) ui.form(base_path ~ "/waiting-payments/" ~ payment.subject_id ~ "/stop") %}
+        {{ ui.reason_field(form) }}
+        {{ ui.submit(t("Ödemeyi durdur", "Stop payment"), "danger") }}
+      {% endcall %}
+      {% endif %}
+    {% endcall %}
+    {% endfor %}
     {% call ui.card(t("Girişler", "Sign-ins")) %}
       {{ parts.sign_in_table(overview.sign_ins) }}
       {{ ui.next_page(overview.next_cursor) }}
@@ -34,7 +53,7 @@
   {% if has_role("support") %}
   <div class="stack">
     {% call ui.card(t("Erişim", "Access")) %}
-      <p class="muted">{{ t("Hemen uygulanır ve müşteriye SMS ile bildirilir. Kartlar ve talimatlar çalışmaya devam eder.", "Applies at once, and the customer is told by SMS. Cards and standing orders keep working.") }}</p>
+      <p class="muted">{{ t("Hemen uygulanır ve müşteriye SMS ile bildirilir. Kartlar ve talimatlar çalışmaya devam eder; erişim kapalıyken bekleyen ödemeleri bu sayfadan durdurabilirsiniz.", "Applies at once, and the customer is told by SMS. Cards and standing orders keep working; while access is blocked, you can stop waiting payments on this page.") }}</p>
       {% call(form) ui.form(base_path ~ "/access") %}
         {{ ui.reason_field(form) }}
         <div class="row">
