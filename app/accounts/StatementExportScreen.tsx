@@ -12,6 +12,7 @@ import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
 import { Row } from "@/components/Stack";
 import { Text } from "@/components/Text";
+import { StatementFiles } from "@/components/accounts/StatementFiles";
 import { StatementFilterSheet } from "@/components/accounts/StatementFilterSheet";
 import { getAccountName } from "@/lib/accounts/names";
 import type { ExportProgress } from "@/lib/accounts/statementDocument";
@@ -46,14 +47,7 @@ export function StatementExportScreen({ route: { params } }: ScreenProps<"Statem
         icon="document-text-outline"
         label={t("accounts.export.pdf")}
         disabled={disabled}
-        onPress={() => statementExport.run(account, "pdf")}
-      />
-      <Button
-        variant="secondary"
-        icon="grid-outline"
-        label={t("accounts.export.csv")}
-        disabled={disabled}
-        onPress={() => statementExport.run(account, "csv")}
+        onPress={() => statementExport.run(account)}
       />
     </>
   );
@@ -104,6 +98,7 @@ export function StatementExportScreen({ route: { params } }: ScreenProps<"Statem
           }
         </QueryView>
       )}
+      {account && <StatementFiles account={account} filter={filter} />}
       <StatementFilterSheet
         isOpen={isFilterOpen}
         filter={filter}

@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import type { ScreenProps } from "@/app/navigation/definitions";
 import { DraftCodeStep } from "@/components/DraftCodeStep";
+import { DuplicateNotice } from "@/components/bulk/BulkNotices";
 import { BulkTotals } from "@/components/bulk/BulkTotals";
 import { getData } from "@/lib/api/client";
 import type { OtpProof } from "@/lib/api/types";
@@ -31,7 +32,7 @@ export function BulkPaymentCodeScreen({
   return (
     <DraftCodeStep
       action={action}
-      subjectKey={path.id}
+      subjectKey={`${path.id}/${draft?.editCount ?? 0}`}
       reviewed={draft ? { amount: draft.amount, currency: draft.currency } : null}
       renewLabel={t("bulk.uploadAgain")}
       onRenew={() => navigation.popTo("BulkPayments")}
@@ -39,6 +40,7 @@ export function BulkPaymentCodeScreen({
         getData(api.POST("/bulk-payments/{id}/challenge", { params: { path } }))
       }
     >
+      {draft && <DuplicateNotice bulkPayment={draft} />}
       {draft && <BulkTotals bulkPayment={draft} />}
     </DraftCodeStep>
   );

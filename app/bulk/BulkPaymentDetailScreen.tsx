@@ -2,45 +2,89 @@ import { useEffect, useEffectEvent, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { ScreenProps } from "@/app/navigation/definitions";
+import { Button } from "@/components/Button";
 import { EmptyState } from "@/components/EmptyState";
 import { ListScreen } from "@/components/ListScreen";
 import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
 import { SegmentedControl } from "@/components/SegmentedControl";
 import { BulkActions } from "@/components/bulk/BulkActions";
+import { BulkOptions } from "@/components/bulk/BulkOptions";
 import { BulkRowItem } from "@/components/bulk/BulkRowItem";
 import { BulkSummary } from "@/components/bulk/BulkSummary";
+import { FileReadingCard } from "@/components/bulk/FileReadingCard";
 import { useRefreshCustomerData } from "@/lib/api/refresh";
 import { useApiPages } from "@/lib/api/useApiPages";
-import { useBulkPayment } from "@/lib/bulk/queries";
+import type { Query } from "@/lib/api/useApiQuery";
+import { type BulkPayment, useBulkPayment, useOptionsAction } from "@/lib/bulk/queries";
 
-export function BulkPaymentDetailScreen({ navigation, route }: ScreenProps<"BulkPaymentDetail">) {
+type DetailProps = ScreenProps<"BulkPaymentDetail">;
+
+const ROW_REFRESH_INTERVAL_MILLISECONDS = 2000;
+
+export function BulkPaymentDetailScreen({ navigation, route }: DetailProps) {
   const { t } = useTranslation();
-  const { bulkPaymentId } = route.params;
-  const query = useBulkPayment(bulkPaymentId);
+  const query = useBulkPayment(route.params.bulkPaymentId);
   const bulkPayment = query.data;
-  const [chosenFilter, setChosenFilter] = useState<"all" | "flagged">();
-  const flaggedCount = (bulkPayment?.unpaidCount ?? 0) + (bulkPayment?.repeatedCount ?? 0);
-  const filter =
-    chosenFilter ?? (flaggedCount > 0 && bulkPayment?.status === "draft" ? "flagged" : "all");
-  const rows = useApiPages("/bulk-payments/{id}/rows", {
-    path: { id: bulkPaymentId },
-    query: { needsAttention: filter === "flagged" },
-  });
 
   // The worker has changed the rows and the balance by the time processing ends.
   const refreshCustomerData = useEffectEvent(useRefreshCustomerData());
   const isProcessing = bulkPayment?.status === "processing";
   useEffect(() => (isProcessing ? () => refreshCustomerData() : undefined), [isProcessing]);
 
-  if (!bulkPayment) {
-    return (
-      <Screen queries={[query]}>
-        <QueryView query={query}>{() => null}</QueryView>
-      </Screen>
-    );
+  if (bulkPayment?.canViewRows) {
+    return <FileWithRows bulkPayment={bulkPayment} query={query} navigation={navigation} />;
   }
+  return (
+    <Screen
+      queries={[query]}
+      footer={bulkPayment && <BulkActions bulkPayment={bulkPayment} isSaving={false} />}
+    >
+      <QueryView query={query}>
+        {(payroll) => (
+          <>
+            <BulkSummary bulkPayment={payroll} />
+            <EmptyState
+              icon="lock-closed-outline"
+              title={t("bulk.confidentialTitle")}
+              message={t("bulk.confidentialMessage")}
+            />
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
 
+interface FileWithRowsProps extends Pick<DetailProps, "navigation"> {
+  bulkPayment: BulkPayment;
+  query: Query<BulkPayment>;
+}
+
+function FileWithRows({ bulkPayment, query, navigation }: FileWithRowsProps) {
+  const { t } = useTranslation();
+  const { id: bulkPaymentId, status, reading, nextRowNumber } = bulkPayment;
+  const optionsAction = useOptionsAction(bulkPaymentId);
+  const [chosenFilter, setChosenFilter] = useState<"all" | "flagged">();
+  const flaggedCount = bulkPayment.unpaidCount + bulkPayment.repeatedCount;
+  const defaultFilter = status === "draft" ? "flagged" : "all";
+  const filter = flaggedCount > 0 ? (chosenFilter ?? defaultFilter) : "all";
+  const rows = useApiPages("/bulk-payments/{id}/rows", {
+    path: { id: bulkPaymentId },
+    query: { needsAttention: filter === "flagged" },
+  });
+  const openRow = (number: number) => navigation.navigate("BulkRow", { bulkPaymentId, number });
+
+  // A row's status changes until the other bank has accepted it.
+  const refreshRows = useEffectEvent(rows.refresh);
+  const isChanging = status === "processing" || rows.data?.some((row) => row.isAwaitingCore);
+  useEffect(() => {
+    if (!isChanging) return;
+    const timer = setInterval(() => refreshRows(), ROW_REFRESH_INTERVAL_MILLISECONDS);
+    return () => clearInterval(timer);
+  }, [isChanging]);
+
+  const isUndecided = status === "draft" || status === "pending_approval";
   return (
     <ListScreen
       query={rows}
@@ -48,6 +92,18 @@ export function BulkPaymentDetailScreen({ navigation, route }: ScreenProps<"Bulk
       header={
         <>
           <BulkSummary bulkPayment={bulkPayment} />
+          {status === "draft" && <BulkOptions draft={bulkPayment} action={optionsAction} />}
+          {reading && isUndecided && (
+            <FileReadingCard bulkPayment={bulkPayment} reading={reading} />
+          )}
+          {nextRowNumber !== null && (
+            <Button
+              variant="secondary"
+              icon="person-add-outline"
+              label={t("bulk.row.add")}
+              onPress={() => openRow(nextRowNumber)}
+            />
+          )}
           {flaggedCount > 0 && (
             <SegmentedControl
               options={[
@@ -65,11 +121,11 @@ export function BulkPaymentDetailScreen({ navigation, route }: ScreenProps<"Bulk
         <BulkRowItem
           row={row}
           currency={bulkPayment.currency}
-          onOpenTransfer={(transferId) => navigation.navigate("TransferReceipt", { transferId })}
+          onPress={() => openRow(row.number)}
         />
       )}
       empty={<EmptyState icon="checkmark" title={t("common.noResults")} />}
-      footer={<BulkActions bulkPayment={bulkPayment} />}
+      footer={<BulkActions bulkPayment={bulkPayment} isSaving={optionsAction.isRunning} />}
     />
   );
 }

@@ -23,13 +23,14 @@ export function BulkPaymentsScreen({ navigation }: ScreenProps<"BulkPayments">) 
     <ListScreen
       query={history}
       otherQueries={[accounts]}
-      header={<UploadCard accounts={sources} onUploaded={openDetail} />}
+      header={<UploadCard accounts={sources} />}
       getKey={(item) => item.id}
       getGroupTitle={() => t("bulk.history")}
       renderItem={(item) => (
         <ListRow
+          icon={item.isPayroll ? "lock-closed-outline" : "documents-outline"}
           title={item.fileName}
-          subtitle={`${t("bulk.payments", { count: item.paymentCount })} · ${formatDate(item.createdAt, "dayMonth")}`}
+          subtitle={`${t("bulk.payments", { count: item.paymentCount })} · ${formatDate(item.paymentDate ?? item.createdAt, "dayMonth")}`}
           value={formatBalance(item.amount, item.currency)}
           valueCaption={<BulkStatusBadge status={item.status} />}
           onPress={() => openDetail(item.id)}

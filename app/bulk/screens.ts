@@ -3,6 +3,8 @@ import type { ScreenDefinition } from "@/app/navigation/definitions";
 export type BulkRoutes = {
   BulkPayments: undefined;
   BulkPaymentDetail: { bulkPaymentId: string };
+  BulkColumns: undefined;
+  BulkRow: { bulkPaymentId: string; number: number };
   BulkPaymentCode: { bulkPaymentId: string };
 };
 
@@ -19,6 +21,18 @@ export const bulkScreens: ScreenDefinition[] = [
     access: "signedIn",
     title: "bulk.title",
     getComponent: () => require("./BulkPaymentDetailScreen").BulkPaymentDetailScreen,
+  },
+  {
+    name: "BulkColumns",
+    access: "signedIn",
+    title: "bulk.columns.title",
+    getComponent: () => require("./BulkColumnsScreen").BulkColumnsScreen,
+  },
+  {
+    name: "BulkRow",
+    access: "signedIn",
+    title: "bulk.row.title",
+    getComponent: () => require("./BulkRowScreen").BulkRowScreen,
   },
   {
     name: "BulkPaymentCode",

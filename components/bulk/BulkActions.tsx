@@ -5,43 +5,79 @@ import { ErrorBanner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { ButtonRow } from "@/components/ButtonRow";
 import { MoneyButton } from "@/components/MoneyButton";
+import { getData } from "@/lib/api/client";
+import { useAction } from "@/lib/api/useAction";
 import { useIsPhoneActive } from "@/lib/auth/activations";
-import type { BulkPayment } from "@/lib/bulk/queries";
-import { useFileUpload } from "@/lib/bulk/useFileUpload";
+import { type BulkPayment, isDatedAhead, useShowDraft } from "@/lib/bulk/queries";
+import { getUploadTarget, useFileUpload } from "@/lib/bulk/useFileUpload";
+import { useApi } from "@/lib/services";
 
 import { CancelBulkPaymentButton } from "./CancelBulkPaymentButton";
 
-export function BulkActions({ bulkPayment }: { bulkPayment: BulkPayment }) {
+interface BulkActionsProps {
+  bulkPayment: BulkPayment;
+  /** An option is being saved, so the draft is not yet what the user chose. */
+  isSaving: boolean;
+}
+
+export function BulkActions({ bulkPayment, isSaving }: BulkActionsProps) {
   const { t } = useTranslation();
   const isPhoneActive = useIsPhoneActive();
   const navigation = useNavigation();
   const { id: bulkPaymentId, status, invalidCount, shortfall } = bulkPayment;
 
-  if (status !== "draft") {
-    return (
-      <ButtonRow>
-        {bulkPayment.canCancel && <CancelBulkPaymentButton bulkPaymentId={bulkPaymentId} />}
-        <Button fill label={t("common.done")} onPress={navigation.goBack} />
-      </ButtonRow>
-    );
-  }
-  if (invalidCount > 0 || shortfall !== null) {
-    return <ReplaceFileButton accountId={bulkPayment.accountId} />;
+  if (status !== "draft") return <SubmittedActions bulkPayment={bulkPayment} />;
+  const lacksFunds = shortfall !== null && !isDatedAhead(bulkPayment);
+  if (invalidCount > 0 || lacksFunds || bulkPayment.lacksApprovers) {
+    return <ReplaceFileButton draft={bulkPayment} />;
   }
   return (
     <MoneyButton
       label={t(isPhoneActive ? "common.continue" : "transfers.review.confirm")}
+      disabled={isSaving}
       onPress={() => navigation.navigate("BulkPaymentCode", { bulkPaymentId })}
     />
   );
 }
 
-function ReplaceFileButton({ accountId }: { accountId: string }) {
+function SubmittedActions({ bulkPayment }: { bulkPayment: BulkPayment }) {
   const { t } = useTranslation();
+  const api = useApi();
   const navigation = useNavigation();
-  const upload = useFileUpload((bulkPaymentId) =>
-    navigation.dispatch(StackActions.replace("BulkPaymentDetail", { bulkPaymentId })),
+  const showDraft = useShowDraft();
+  const repeat = useAction(
+    async () => {
+      const params = { path: { id: bulkPayment.id } };
+      const draft = await getData(api.POST("/bulk-payments/{id}/repeat", { params }));
+      showDraft(draft);
+      navigation.dispatch(StackActions.replace("BulkPaymentDetail", { bulkPaymentId: draft.id }));
+    },
+    { changesData: false },
   );
+  return (
+    <>
+      <ErrorBanner error={repeat.error} />
+      <ButtonRow>
+        {bulkPayment.canCancel && <CancelBulkPaymentButton bulkPaymentId={bulkPayment.id} />}
+        {bulkPayment.canRepeat && (
+          <MoneyButton
+            fill
+            variant="secondary"
+            icon="repeat-outline"
+            label={t("bulk.repeat")}
+            isLoading={repeat.isRunning}
+            onPress={repeat.run}
+          />
+        )}
+        <Button fill label={t("common.done")} onPress={navigation.goBack} />
+      </ButtonRow>
+    </>
+  );
+}
+
+function ReplaceFileButton({ draft }: { draft: BulkPayment }) {
+  const { t } = useTranslation();
+  const upload = useFileUpload("replace");
   return (
     <>
       <ErrorBanner error={upload.error} />
@@ -49,7 +85,7 @@ function ReplaceFileButton({ accountId }: { accountId: string }) {
         icon="document-attach-outline"
         label={t("bulk.pickAnotherFile")}
         isLoading={upload.isRunning}
-        onPress={() => upload.run(accountId)}
+        onPress={() => upload.run(getUploadTarget(draft))}
       />
     </>
   );

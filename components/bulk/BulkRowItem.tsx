@@ -2,25 +2,20 @@ import { useTranslation } from "react-i18next";
 
 import { IconTile } from "@/components/IconTile";
 import { ListRow } from "@/components/ListRow";
-import type { BulkRow } from "@/lib/bulk/queries";
+import { type BulkRow, getRowTransferStatus } from "@/lib/bulk/queries";
 import { useFormat } from "@/lib/i18n/useFormat";
-import { getDisplayStatus } from "@/lib/transfers/useTransfer";
 import { abbreviateIban } from "@/utils/iban";
 import type { Currency } from "@/utils/money";
 
 interface BulkRowItemProps {
   row: BulkRow;
   currency: Currency;
-  onOpenTransfer: (transferId: string) => void;
-}
-
-function getTransferStatus({ transferStatus: status, isAwaitingCore }: BulkRow) {
-  return status && getDisplayStatus({ status, isAccepted: !isAwaitingCore });
+  onPress: () => void;
 }
 
 function getTile(row: BulkRow) {
   const { problem, repeatedRowNumber } = row;
-  const transferStatus = getTransferStatus(row);
+  const transferStatus = getRowTransferStatus(row);
   if (problem || transferStatus === "failed" || transferStatus === "cancelled") {
     return { icon: "alert-circle-outline", tone: "negative" } as const;
   }
@@ -29,11 +24,11 @@ function getTile(row: BulkRow) {
   return { icon: transferStatus ? "time-outline" : "person-outline" } as const;
 }
 
-export function BulkRowItem({ row, currency, onOpenTransfer }: BulkRowItemProps) {
+export function BulkRowItem({ row, currency, onPress }: BulkRowItemProps) {
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
-  const { problem, repeatedRowNumber, transferId } = row;
-  const transferStatus = getTransferStatus(row);
+  const { problem, repeatedRowNumber } = row;
+  const transferStatus = getRowTransferStatus(row);
   const repeatNote = repeatedRowNumber && t("bulk.repeats", { number: repeatedRowNumber });
   const note = problem ? t(`bulk.problems.${problem}`) : repeatNote;
   const rowNumber = t("bulk.rowNumber", { number: row.number });
@@ -44,7 +39,7 @@ export function BulkRowItem({ row, currency, onOpenTransfer }: BulkRowItemProps)
       subtitle={note ? `${rowNumber} · ${note}` : abbreviateIban(row.iban)}
       value={row.amount ? formatMoney(row.amount, currency) : undefined}
       valueCaption={transferStatus ? t(`transfers.statuses.${transferStatus}`) : undefined}
-      onPress={transferId ? () => onOpenTransfer(transferId) : undefined}
+      onPress={onPress}
     />
   );
 }

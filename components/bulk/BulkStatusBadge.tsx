@@ -7,6 +7,8 @@ import type { Tone } from "@/styles/theme";
 const TONES: Record<BulkPayment["status"], Tone> = {
   draft: "info",
   pending_approval: "warning",
+  scheduled: "info",
+  failed: "negative",
   processing: "info",
   completed: "positive",
   rejected: "negative",

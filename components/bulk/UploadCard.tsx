@@ -18,15 +18,14 @@ import { BYTE_ORDER_MARK } from "@/utils/text";
 interface UploadCardProps {
   /** The accounts that the user may pay from. */
   accounts: Account[];
-  onUploaded: (draftId: string) => void;
 }
 
-export function UploadCard({ accounts, onUploaded }: UploadCardProps) {
+export function UploadCard({ accounts }: UploadCardProps) {
   const { t } = useTranslation();
   const device = useDevice();
   const [chosenId, setChosenId] = useState<string>();
   const accountId = chosenId ?? accounts[0]?.id;
-  const upload = useFileUpload(onUploaded);
+  const upload = useFileUpload("push");
   const shareTemplate = useAction(
     () =>
       shareCsv(device, t("bulk.templateName"), `${BYTE_ORDER_MARK}${t("bulk.templateHeader")}\r\n`),
@@ -57,7 +56,7 @@ export function UploadCard({ accounts, onUploaded }: UploadCardProps) {
             icon="document-attach-outline"
             label={t("bulk.pickFile")}
             isLoading={upload.isRunning}
-            onPress={() => upload.run(accountId)}
+            onPress={() => upload.run({ accountId })}
           />
           <Button
             variant="secondary"

@@ -1,4 +1,10 @@
-import { PAYROLL, uploadFile } from "../support/bulk";
+import {
+  DOUBTFUL_PAYROLL,
+  PAYROLL,
+  pickAmountColumn,
+  turnOnOption,
+  uploadFile,
+} from "../support/bulk";
 import { decideAsAdmin } from "../support/corporate";
 import { test } from "../support/gallery";
 import { createCompany, OTHER_BANK_IBAN } from "../support/server";
@@ -10,8 +16,8 @@ test("a bulk payment from file to results", async ({ app, capture }) => {
   await app.expectText("Henüz toplu ödeme yok");
   await capture("BulkPayments", "empty");
 
-  await uploadFile(app, ["ad;iban"]);
-  await app.expectText("Başlık satırında");
+  await uploadFile(app, [...PAYROLL.slice(0, 2), `"${PAYROLL[2]}`, ...PAYROLL.slice(3)]);
+  await app.expectText("kapanmamış");
   await capture("BulkPayments", "unreadable-file");
 
   await uploadFile(app, [...PAYROLL, ...PAYROLL.slice(2, 3), "Ali Kurt;TR12 3456;900;"]);
@@ -97,4 +103,49 @@ test("a bulk payment in progress", async ({ app, capture }) => {
   await app.expectText("2 / 3 ödeme işlendi");
   await capture("BulkPaymentDetail", "processing");
   await app.page.unrouteAll({ behavior: "wait" });
+});
+
+test("a dated payroll, from its columns to a viewer's screen", async ({ app, capture }) => {
+  const { admin, viewer } = (await createCompany("500000.00")).users;
+  await app.signIn(admin);
+  await app.navigate("BulkPayments");
+  await uploadFile(app, DOUBTFUL_PAYROLL);
+  await app.expectText("Hangi sütunun");
+  await capture("BulkColumns", "doubtful-amount");
+
+  await pickAmountColumn(app);
+  await turnOnOption(app, "Maaş ödemesi");
+  await turnOnOption(app, "İleri tarihte öde");
+  await capture("BulkPaymentDetail", "dated-payroll");
+
+  await app.pressButton(/dışarıda bırakıldı/);
+  await app.expectText("Toplam satırı");
+  await capture("BulkPaymentDetail", "rows-left-out");
+  await app.pressButton("Kapat");
+  await app.getButton("Alıcı ekle").scrollIntoViewIfNeeded();
+  await capture("BulkPaymentDetail", "file-reading");
+
+  await app.pressButton(/Şükrü Işık/);
+  await app.getButton("Listeden çıkar").waitFor();
+  await capture("BulkRow", "editing");
+  await app.pressButton("Kaydet");
+
+  await app.pressButton("Onayla ve kod gönder");
+  await app.enterCode(admin.phone);
+  await app.expectText("Planlandı");
+  await capture("BulkPaymentDetail", "scheduled");
+  await app.pressButton(/Şükrü Işık/);
+  await app.expectText("Alıcı adı");
+  await capture("BulkRow", "submitted");
+
+  await app.navigate("BulkPayments");
+  await uploadFile(app, DOUBTFUL_PAYROLL);
+  await app.expectText("iki kez ödenir");
+  await capture("BulkPaymentDetail", "duplicate");
+
+  await app.signIn(viewer);
+  await app.navigate("BulkPayments");
+  await app.pressButton(/Planlandı/);
+  await app.expectText("Maaşlar gizlidir");
+  await capture("BulkPaymentDetail", "confidential");
 });

@@ -1,4 +1,4 @@
-import type { AppDriver } from "./app";
+import { type AppDriver, expect } from "./app";
 import { OTHER_BANK_IBAN } from "./server";
 
 export const PAYROLL = [
@@ -14,4 +14,25 @@ export async function uploadFile(app: AppDriver, lines: string[]): Promise<void>
   await app.pressButton(/dosya seç/i);
   const buffer = Buffer.from(lines.join("\r\n"));
   await (await fileChooser).setFiles({ name: "ocak-maaş.csv", mimeType: "text/csv", buffer });
+}
+
+/** Two of its columns could be the amount. */
+export const DOUBTFUL_PAYROLL = [
+  "Şubat bordrosu",
+  "Sıra;Adı;Soyadı;IBAN Numarası;Net Maaş;Ödenecek Tutar",
+  `1;Şükrü;Işık;${OTHER_BANK_IBAN};42.500,00;40.000,00`,
+  "2;Gülşen;Çağlar;TR330006100519786457841326;38.250,75;38.250,75",
+  "TOPLAM;;;;80.750,75;78.250,75",
+];
+
+export async function pickAmountColumn(app: AppDriver): Promise<void> {
+  await app.pressButton(/^Tutar:/);
+  await app.page.getByRole("radio", { name: /Ödenecek Tutar/ }).click();
+  await app.pressButton("Önizlemeyi aç");
+  await app.expectText("₺78.250,75");
+}
+
+export async function turnOnOption(app: AppDriver, name: string): Promise<void> {
+  await app.page.getByRole("switch", { name }).click();
+  await expect(app.page.getByRole("switch", { name })).toBeChecked();
 }

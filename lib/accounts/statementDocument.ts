@@ -10,7 +10,7 @@ export interface ExportProgress {
   lineCount: number;
 }
 
-/** Everything that a PDF or CSV shows. */
+/** Everything that a PDF shows. */
 export interface StatementDocument {
   account: AccountDetail;
   holderName: string;

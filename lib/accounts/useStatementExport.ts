@@ -4,16 +4,15 @@ import { useTranslation } from "react-i18next";
 import { useAction } from "@/lib/api/useAction";
 import { useFormat } from "@/lib/i18n/useFormat";
 import { useServices } from "@/lib/services";
-import { shareCsv, sharePdf } from "@/lib/sharing";
+import { sharePdf } from "@/lib/sharing";
 
 import { useHolderName } from "./names";
-import { buildStatementCsv } from "./statementCsv";
 import { type ExportProgress, fetchStatementDocument } from "./statementDocument";
 import type { StatementFilter } from "./statementFilter";
 import { buildStatementHtml } from "./statementHtml";
 import type { AccountDetail } from "./useAccount";
 
-/** Builds and shares a statement. Leaving the screen cancels it. */
+/** Builds and shares a PDF statement. Leaving the screen cancels it. */
 export function useStatementExport(filter: StatementFilter) {
   const { t } = useTranslation();
   const { language } = useFormat();
@@ -24,7 +23,7 @@ export function useStatementExport(filter: StatementFilter) {
   useEffect(() => () => abortController.current?.abort(), []);
 
   const action = useAction(
-    async (account: AccountDetail, format: "pdf" | "csv") => {
+    async (account: AccountDetail) => {
       setProgress(null);
       abortController.current = new AbortController();
       const { signal } = abortController.current;
@@ -33,9 +32,7 @@ export function useStatementExport(filter: StatementFilter) {
       if (!statement) return;
       const { from, to } = statement.query;
       const name = [t("accounts.export.fileName"), account.iban.slice(-4), from, to].join("_");
-      await (format === "pdf"
-        ? sharePdf(device, name, buildStatementHtml(statement, t, language))
-        : shareCsv(device, name, buildStatementCsv(statement, t, language)));
+      await sharePdf(device, name, buildStatementHtml(statement, t, language));
     },
     { changesData: false },
   );

@@ -1,5 +1,10 @@
+import { getToday } from "@/lib/accounts/statementFilter";
+import { getData } from "@/lib/api/client";
 import type { Schemas } from "@/lib/api/types";
-import { useApiQuery } from "@/lib/api/useApiQuery";
+import { useAction } from "@/lib/api/useAction";
+import { useApiQuery, usePrimeQuery } from "@/lib/api/useApiQuery";
+import { useApi } from "@/lib/services";
+import { getDisplayStatus } from "@/lib/transfers/useTransfer";
 
 const PROGRESS_INTERVAL_MILLISECONDS = 1000;
 
@@ -16,5 +21,35 @@ export function useBulkPayment(id: string) {
     "/bulk-payments/{id}",
     { path: { id } },
     { refreshInterval: getRefreshInterval, dedupingInterval: 0 },
+  );
+}
+
+/** The server's rule: only a file that is due now needs its funds. */
+export function isDatedAhead({ paymentDate }: Pick<BulkPayment, "paymentDate">): boolean {
+  return paymentDate !== null && paymentDate > getToday();
+}
+
+export function getRowTransferStatus({ transferStatus: status, isAwaitingCore }: BulkRow) {
+  return status && getDisplayStatus({ status, isAccepted: !isAwaitingCore });
+}
+
+/** Returns the function that shows a draft as an edit has left it. */
+export function useShowDraft() {
+  const primeQuery = usePrimeQuery();
+  return (draft: BulkPayment) =>
+    primeQuery("/bulk-payments/{id}", { path: { id: draft.id } }, draft);
+}
+
+export type OptionsAction = ReturnType<typeof useOptionsAction>;
+
+export function useOptionsAction(id: string) {
+  const api = useApi();
+  const showDraft = useShowDraft();
+  return useAction(
+    async (body: Schemas["BulkOptionsRequest"]) =>
+      showDraft(
+        await getData(api.PUT("/bulk-payments/{id}/options", { params: { path: { id } }, body })),
+      ),
+    { changesData: false },
   );
 }

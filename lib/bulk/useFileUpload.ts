@@ -1,37 +1,109 @@
-import { getData } from "@/lib/api/client";
-import { ApiError } from "@/lib/api/errors";
+import { StackActions, useNavigation } from "@react-navigation/native";
+import { create } from "zustand";
+
+import { type Api, getData } from "@/lib/api/client";
+import { ApiError, hasErrorCode } from "@/lib/api/errors";
+import type { Schemas } from "@/lib/api/types";
 import { useAction } from "@/lib/api/useAction";
 import { usePrimeQuery } from "@/lib/api/useApiQuery";
+import type { PickedDocument } from "@/lib/device/documentPicker";
 import { useApi, useDevice } from "@/lib/services";
+
+import type { BulkPayment } from "./queries";
 
 const MAX_FILE_BYTE_COUNT = 2 * 1024 * 1024;
 
-/** Picks a payment file and uploads it as a draft, whose id goes to `onUploaded`. */
-export function useFileUpload(onUploaded: (draftId: string) => void) {
-  const api = useApi();
-  const { documentPicker } = useDevice();
-  const primeQuery = usePrimeQuery();
+export type ColumnField = Schemas["ColumnField"];
+export type FileLayout = Schemas["FileLayoutResponse"];
+export type ColumnIndexes = Partial<Record<ColumnField, number>>;
 
-  async function uploadFile(accountId: string) {
+interface UploadTarget {
+  accountId: string;
+  /** Those of the draft that the file replaces. */
+  options?: Schemas["BulkOptionsRequest"];
+}
+
+export interface PickedFile extends UploadTarget {
+  document: PickedDocument;
+}
+
+/** The file whose columns the user is picking. Its screen discards it. */
+export const useColumnPicking = create<{ file?: PickedFile; layout?: FileLayout }>(() => ({}));
+
+export function endColumnPicking(): void {
+  useColumnPicking.getState().file?.document.discard();
+  useColumnPicking.setState({}, true);
+}
+
+/** A file that replaces `draft` keeps its account and options. */
+export function getUploadTarget({ accountId, isPayroll, paymentDate }: BulkPayment): UploadTarget {
+  return { accountId, options: { isPayroll, paymentDate } };
+}
+
+export function fetchLayout(api: Api, file: PickedFile, sheetName?: string): Promise<FileLayout> {
+  return getData(api.POST("/bulk-payments/layouts", { body: buildForm(file, { sheetName }) }));
+}
+
+/** Returns the function that uploads a file as a draft, and resolves to the draft's id. */
+export function useDraftUpload() {
+  const api = useApi();
+  const primeQuery = usePrimeQuery();
+  return async (file: PickedFile, fields: { sheetName?: string; columns?: string } = {}) => {
+    const body = buildForm(file, { ...fields, fileName: file.document.name });
+    let draft = await getData(api.POST("/bulk-payments/drafts", { body }));
+    const params = { path: { id: draft.id } };
+    if (file.options) {
+      draft = await getData(api.PUT("/bulk-payments/{id}/options", { params, body: file.options }));
+    }
+    primeQuery("/bulk-payments/{id}", params, draft);
+    return draft.id;
+  };
+}
+
+/** Picks a payment file and opens its preview, or first its columns if they are in doubt. */
+export function useFileUpload(transition: "push" | "replace") {
+  const api = useApi();
+  const navigation = useNavigation();
+  const { documentPicker } = useDevice();
+  const uploadDraft = useDraftUpload();
+
+  async function openPreview(file: PickedFile): Promise<boolean> {
+    try {
+      const bulkPaymentId = await uploadDraft(file);
+      navigation.dispatch(StackActions[transition]("BulkPaymentDetail", { bulkPaymentId }));
+      return true;
+    } catch (error) {
+      if (hasErrorCode(error, "file_header_invalid")) return false;
+      throw error;
+    }
+  }
+
+  async function uploadFile(target: UploadTarget, { picksColumns = false } = {}) {
     const document = await documentPicker.pickDocument();
     if (!document) return;
+    const file = { ...target, document };
     try {
       // The upload reads the whole file into memory, so a large one must not get that far.
       if (document.content.size > MAX_FILE_BYTE_COUNT) {
         throw new ApiError({ title: "", detail: "", status: 422, errorCode: "file_too_large" });
       }
-      const form = new FormData();
-      form.append("accountId", accountId);
-      form.append("fileName", document.name);
-      form.append("file", document.content);
-      // The generated type describes a file as a string.
-      const draft = await getData(api.POST("/bulk-payments/drafts", { body: form as never }));
-      primeQuery("/bulk-payments/{id}", { path: { id: draft.id } }, draft);
-      onUploaded(draft.id);
+      if (!picksColumns && (await openPreview(file))) return;
+      useColumnPicking.setState({ file, layout: await fetchLayout(api, file) });
+      navigation.dispatch(StackActions[transition]("BulkColumns"));
     } finally {
-      document.discard();
+      if (useColumnPicking.getState().file !== file) document.discard();
     }
   }
 
   return useAction(uploadFile, { changesData: false });
+}
+
+/** The generated type describes a file as a string, so the form is cast. */
+function buildForm(file: PickedFile, fields: Record<string, string | undefined>): never {
+  const form = new FormData();
+  for (const [name, value] of Object.entries({ accountId: file.accountId, ...fields })) {
+    if (value !== undefined) form.append(name, value);
+  }
+  form.append("file", file.document.content);
+  return form as never;
 }

@@ -20,8 +20,10 @@ export const en: typeof tr = {
   paymentCount: "Payments",
   fees: "Fees",
   progress: "{{done}} of {{total}} payments processed",
-  invalidRows_one: "{{count}} row has an error. Correct the file and upload it again.",
-  invalidRows_other: "{{count}} rows have errors. Correct the file and upload it again.",
+  invalidRows_one:
+    "{{count}} row has an error. Tap a row below to correct it, or upload the file again.",
+  invalidRows_other:
+    "{{count}} rows have errors. Tap a row below to correct it, or upload the file again.",
   repeatedRows_one:
     "{{count}} row repeats an earlier IBAN and amount. If you continue, both are paid.",
   repeatedRows_other:
@@ -38,9 +40,83 @@ export const en: typeof tr = {
   unnamed: "No name",
   cancel: "Cancel payment",
   cancelTitle: "Cancel this bulk payment?",
-  cancelMessage: "It leaves the approval list and nothing is paid.",
+  cancelMessage: "Nothing on the list is paid.",
   cancelConfirm: "Yes, cancel it",
+  kind: "Type",
+  paymentDate: "Payment date",
+  repeat: "Repeat",
+  lacksApprovers:
+    "Too few users can approve this amount. Ask your admin to update the approval rights.",
+  awaitingFunds:
+    "You are {{amount}} short. It is paid by itself if the money arrives within 3 days of its date.",
+  shortfallByDate: "You are {{amount}} short today. Top up the account by the payment date.",
+  failed:
+    "This list could not be paid on its date, and no money left your account. Repeat it to send it again.",
+  hiddenRows_one: "{{count}} row is hidden or filtered out in the file, and will not be paid.",
+  hiddenRows_other: "{{count}} rows are hidden or filtered out in the file, and will not be paid.",
+  totalDiffers: "The file's total row shows {{amount}}, which is not the amount to be paid.",
+  duplicate:
+    "The same IBANs and amounts were submitted on {{date}} in {{fileName}}. If you continue, they are paid twice.",
+  openDuplicate: "Open the other list",
+  confidentialTitle: "Salaries are confidential",
+  confidentialMessage:
+    "Only its maker, its approvers and users with the right to see salaries can see the rows.",
+  fields: {
+    name: "Name",
+    surname: "Surname",
+    iban: "IBAN",
+    amount: "Amount",
+    currency: "Currency",
+    description: "Description",
+  },
+  options: {
+    payroll: "Payroll",
+    payrollHint: "The statement shows one sum, and no names or salaries.",
+    later: "Pay on a later date",
+    dateHint:
+      "The money leaves on that day. If funds are short it waits 3 days, and is never paid in part.",
+  },
+  columns: {
+    title: "Pick the columns",
+    message: "Tell us which column is which. We remember it for files with the same headings.",
+    none: "Not in the file",
+    sample: "First value: {{sample}}",
+    confirm: "Open the preview",
+  },
+  reading: {
+    title: "Read from the file",
+    sheet: "Sheet",
+    unreadColumns: "Columns not read",
+    unreadSheets: "Sheets not read",
+    skipped_one: "{{count}} row was left out",
+    skipped_other: "{{count}} rows were left out",
+    skippedTitle: "Rows left out",
+    moreSkipped: "And {{number}} more.",
+    change: "Change the sheet or columns",
+    changeHint: "You choose the file again first.",
+  },
+  skipReasons: {
+    hidden: "Hidden or filtered out",
+    above_header: "Above the header",
+    repeated_header: "Repeated header",
+    total: "Total row",
+    note: "No IBAN or amount",
+  },
+  row: {
+    title: "Payment row",
+    number: "Row",
+    status: "Status",
+    receipt: "Open the receipt",
+    add: "Add a recipient",
+    save: "Save",
+    remove: "Remove from the list",
+    removeTitle: "Remove this row?",
+    removeMessage: "{{name}} will not be paid by this list.",
+    removeConfirm: "Yes, remove it",
+  },
   statuses: {
+    scheduled: "Scheduled",
+    failed: "Not paid",
     draft: "Preview",
     pending_approval: "Awaiting approval",
     processing: "Processing",
@@ -57,6 +133,7 @@ export const en: typeof tr = {
     iban_invalid: "The IBAN is not valid",
     amount_invalid: "The amount is not valid",
     amount_ambiguous: "The amount is ambiguous; write it with decimals, like 15000.00",
+    amount_rounded: "The cell holds more than it shows; show its decimals",
     amount_currency: "The amount is in another currency",
     description_too_long: "The description is over 200 characters",
     recipient_not_found: "No open account has this IBAN",
@@ -68,7 +145,10 @@ export const en: typeof tr = {
   },
   errors: {
     file_unreadable: "We could not read the file. Save it as XLSX or CSV and try again.",
-    file_header_invalid: "The header row needs the columns Name, IBAN and Amount, once each.",
+    file_header_invalid: "Pick one column each for the name, the IBAN and the amount.",
+    file_quote_unclosed:
+      "Row {{rowNumber}} has a quotation mark that is not closed. Remove it and upload again.",
+    bulk_payment_date_invalid: "The payment date must be within the next 60 days.",
     file_empty: "The file has no payment rows.",
     file_too_large: "A file can have up to 5,000 rows and 2 MB. Split it, or save it as CSV.",
     bulk_payment_already_processed: "This bulk payment has already been processed.",

@@ -18,8 +18,10 @@ export const tr = {
   paymentCount: "Ödeme sayısı",
   fees: "İşlem ücretleri",
   progress: "{{done}} / {{total}} ödeme işlendi",
-  invalidRows_one: "{{count}} satırda hata var. Dosyayı düzeltip yeniden yükleyin.",
-  invalidRows_other: "{{count}} satırda hata var. Dosyayı düzeltip yeniden yükleyin.",
+  invalidRows_one:
+    "{{count}} satırda hata var. Aşağıda satıra dokunup düzeltin veya dosyayı yeniden yükleyin.",
+  invalidRows_other:
+    "{{count}} satırda hata var. Aşağıda satıra dokunup düzeltin veya dosyayı yeniden yükleyin.",
   repeatedRows_one:
     "{{count}} satırın IBAN'ı ve tutarı önceki bir satırla aynı. Devam ederseniz ikisi de ödenir.",
   repeatedRows_other:
@@ -36,9 +38,82 @@ export const tr = {
   unnamed: "Adsız alıcı",
   cancel: "Ödemeyi iptal et",
   cancelTitle: "Toplu ödeme iptal edilsin mi?",
-  cancelMessage: "Liste onaydan kaldırılır ve hiçbir ödeme gönderilmez.",
+  cancelMessage: "Listedeki hiçbir ödeme gönderilmez.",
   cancelConfirm: "Evet, iptal et",
+  kind: "Tür",
+  paymentDate: "Ödeme tarihi",
+  repeat: "Tekrarla",
+  lacksApprovers:
+    "Bu tutarı onaylayabilecek yeterli kullanıcı yok. Yöneticinizden onay yetkilerini güncellemesini isteyin.",
+  awaitingFunds:
+    "{{amount}} eksik. Ödeme tarihinden sonraki 3 gün içinde para gelirse kendiliğinden ödenir.",
+  shortfallByDate: "Şu an {{amount}} eksik. Ödeme tarihine kadar hesabı tamamlayın.",
+  failed:
+    "Liste ödeme tarihinde ödenemedi; hesabınızdan para çıkmadı. Tekrarlayarak yeniden gönderebilirsiniz.",
+  hiddenRows_one: "Dosyada gizlenmiş veya filtrelenmiş {{count}} satır var; ödenmeyecek.",
+  hiddenRows_other: "Dosyada gizlenmiş veya filtrelenmiş {{count}} satır var; ödenmeyecek.",
+  totalDiffers: "Dosyadaki toplam satırı {{amount}} gösteriyor; ödenecek tutar bundan farklı.",
+  duplicate:
+    "Aynı IBAN'lar ve tutarlar {{date}} tarihinde {{fileName}} ile gönderildi. Devam ederseniz iki kez ödenir.",
+  openDuplicate: "Diğer listeyi aç",
+  confidentialTitle: "Maaşlar gizlidir",
+  confidentialMessage:
+    "Satırları yalnızca hazırlayan, onaylayanlar ve maaş görme yetkisi olanlar görür.",
+  fields: {
+    name: "Alıcı adı",
+    surname: "Soyadı",
+    iban: "IBAN",
+    amount: "Tutar",
+    currency: "Para birimi",
+    description: "Açıklama",
+  },
+  options: {
+    payroll: "Maaş ödemesi",
+    payrollHint: "Ekstrede toplu görünür; adlar ve maaşlar gizli kalır.",
+    later: "İleri tarihte öde",
+    dateHint: "Para o gün çekilir. Bakiye yetmezse 3 gün beklenir; kısmi ödeme yapılmaz.",
+  },
+  columns: {
+    title: "Sütunları seç",
+    message: "Hangi sütunun ne olduğunu seçin. Aynı başlıklı dosyalarda seçiminizi hatırlarız.",
+    none: "Dosyada yok",
+    sample: "İlk değer: {{sample}}",
+    confirm: "Önizlemeyi aç",
+  },
+  reading: {
+    title: "Dosyadan okunanlar",
+    sheet: "Sayfa",
+    unreadColumns: "Okunmayan sütunlar",
+    unreadSheets: "Okunmayan sayfalar",
+    skipped_one: "{{count}} satır dışarıda bırakıldı",
+    skipped_other: "{{count}} satır dışarıda bırakıldı",
+    skippedTitle: "Dışarıda kalanlar",
+    moreSkipped: "Ve {{number}} satır daha.",
+    change: "Sayfayı veya sütunları değiştir",
+    changeHint: "Dosyayı yeniden seçmeniz istenir.",
+  },
+  skipReasons: {
+    hidden: "Gizli veya filtrelenmiş",
+    above_header: "Başlığın üstünde",
+    repeated_header: "Yinelenen başlık",
+    total: "Toplam satırı",
+    note: "IBAN ve tutar yok",
+  },
+  row: {
+    title: "Ödeme satırı",
+    number: "Satır",
+    status: "Durum",
+    receipt: "Dekontu aç",
+    add: "Alıcı ekle",
+    save: "Kaydet",
+    remove: "Listeden çıkar",
+    removeTitle: "Satır çıkarılsın mı?",
+    removeMessage: "{{name}} bu listeyle ödeme almayacak.",
+    removeConfirm: "Evet, çıkar",
+  },
   statuses: {
+    scheduled: "Planlandı",
+    failed: "Ödenemedi",
     draft: "Önizleme",
     pending_approval: "Onay bekliyor",
     processing: "İşleniyor",
@@ -55,6 +130,7 @@ export const tr = {
     iban_invalid: "IBAN geçersiz",
     amount_invalid: "Tutar geçersiz",
     amount_ambiguous: "Tutar belirsiz; 15.000,00 gibi kuruşuyla yazın",
+    amount_rounded: "Hücredeki tutar görünenden farklı; kuruşları gösterin",
     amount_currency: "Tutar başka bir para biriminde",
     description_too_long: "Açıklama 200 karakterden uzun",
     recipient_not_found: "Bu IBAN'a ait açık hesap yok",
@@ -66,7 +142,10 @@ export const tr = {
   },
   errors: {
     file_unreadable: "Dosya okunamadı. XLSX veya CSV olarak kaydedip tekrar deneyin.",
-    file_header_invalid: "Başlık satırında Ad, IBAN ve Tutar sütunları birer kez yer almalı.",
+    file_header_invalid: "Ad, IBAN ve tutar için birer sütun seçin.",
+    file_quote_unclosed:
+      "{{rowNumber}}. satırda kapanmamış bir tırnak işareti var. Silip yeniden yükleyin.",
+    bulk_payment_date_invalid: "Ödeme tarihi önümüzdeki 60 gün içinde olmalı.",
     file_empty: "Dosyada ödeme satırı yok.",
     file_too_large:
       "Dosya en fazla 5.000 satır ve 2 MB olabilir. Dosyayı bölün veya CSV olarak kaydedin.",

@@ -1,8 +1,16 @@
-"""Reserved."""
+"""Marks a payroll's transfers, and the users who may see salaries."""
+
+import sqlalchemy as sa
+from alembic import op
 
 revision = "0055"
 down_revision = "0054"
 
 
 def upgrade() -> None:
-    pass
+    op.add_column(
+        "transfers", sa.Column("is_payroll", sa.Boolean(), server_default="0", nullable=False)
+    )
+    op.add_column(
+        "users", sa.Column("can_view_salaries", sa.Boolean(), server_default="0", nullable=False)
+    )

@@ -4,12 +4,8 @@ import zipfile
 import pytest
 import xlsxwriter
 
-from kervan.common.files.spreadsheets import (
-    FileHeaderError,
-    FileTooLargeError,
-    TableFormat,
-    read_table,
-)
+from kervan.common.files.sheets import FileHeaderError, FileTooLargeError
+from kervan.common.files.spreadsheets import TableFormat, read_table
 
 FORMAT = TableFormat({"ad": "name"}, ["name"], max_row_count=5000, max_byte_count=2 * 1024 * 1024)
 

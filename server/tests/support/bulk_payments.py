@@ -24,14 +24,29 @@ def build_workbook(rows):
     return output.getvalue()
 
 
-def upload_file(client, account, content):
+def upload_file(client, account, content, **fields):
     return client.post(
         "/bulk-payments/drafts",
-        data={"accountId": account.id},
+        data={"accountId": account.id, **fields},
         files={"file": ("maaş.csv", content)},
     )
 
 
-def submit_file(client, account, content):
-    path = f"/bulk-payments/{upload_file(client, account, content).json()['id']}"
+def submit_draft(client, draft):
+    path = f"/bulk-payments/{draft['id']}"
     return client.post(f"{path}/submit", client.request_proof(f"{path}/challenge"))
+
+
+def submit_file(client, account, content, **fields):
+    return submit_draft(client, upload_file(client, account, content, **fields).json())
+
+
+def submit_dated_payroll(client, account, content, payment_date):
+    draft = upload_file(client, account, content).json()
+    options = {"isPayroll": True, "paymentDate": payment_date}
+    client.put(f"/bulk-payments/{draft['id']}/options", options).raise_for_status()
+    return submit_draft(client, draft).json()
+
+
+def list_rows(client, bulk_payment):
+    return client.get(f"/bulk-payments/{bulk_payment['id']}/rows").json()["items"]

@@ -1,7 +1,7 @@
 """What an approver's decision does to a bulk payment in `pending_approval`."""
 
 from kervan.bulk_payments.errors import BulkPaymentStatusError
-from kervan.bulk_payments.execution import start_processing
+from kervan.bulk_payments.execution import start_file
 from kervan.bulk_payments.models import BulkPayment, BulkPaymentStatus
 from kervan.payment_controls.approval_subjects import ApprovalSubjects
 from kervan.payment_controls.models import ApprovalKind
@@ -11,5 +11,5 @@ PENDING_BULK_PAYMENTS = ApprovalSubjects(
     BulkPayment,
     BulkPaymentStatus,
     BulkPaymentStatusError,
-    start_processing,
+    start_file,
 )

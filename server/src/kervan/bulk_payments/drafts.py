@@ -1,24 +1,23 @@
-"""Stores an uploaded file as a draft, with every row checked and priced."""
+"""Stores rows as a draft, with every row checked and priced."""
 
+from collections.abc import Sequence
+from dataclasses import dataclass
 from decimal import Decimal
+from typing import TypedDict
 
-from fastapi import UploadFile
 from sqlalchemy import select
 
 from kervan.auth.actor import Actor
-from kervan.auth.caller import Caller
-from kervan.auth.policy import Capability, get_payment_access
-from kervan.bulk_payments.file_format import MAX_NAME_LENGTH, ParsedRow, parse_payment_file
+from kervan.auth.policy import get_payment_access
+from kervan.bulk_payments.file_format import ParsedRow
 from kervan.bulk_payments.models import BulkPayment, BulkPaymentRow, RowProblem
-from kervan.bulk_payments.queries import describe_bulk_payment
-from kervan.bulk_payments.schemas import BulkPaymentResponse
+from kervan.bulk_payments.queries import build_bulk_response
+from kervan.bulk_payments.schemas import BulkPaymentResponse, FileReading
 from kervan.common.database.models import generate_id
 from kervan.common.database.transaction import Transaction
 from kervan.common.errors import ApiError, ForbiddenError
-from kervan.common.files.spreadsheets import FileEmptyError
 from kervan.common.money import ZERO
 from kervan.common.references import generate_reference
-from kervan.common.schemas import normalize_line
 from kervan.ledger.models import Account
 from kervan.transfers.banks import is_own_bank
 from kervan.transfers.drafts import plan_transfer_to
@@ -26,62 +25,91 @@ from kervan.transfers.holder_names import find_name_mismatches
 from kervan.transfers.schemas import TransferPreviewRequest
 
 
-async def upload_file(
-    caller: Caller, account_id: str, file_name: str, file: UploadFile
-) -> BulkPaymentResponse:
-    source = await caller.run_action(Capability.PAY, _get_source_account, account_id)
-    rows = await caller.services.spreadsheet_pool.run_function(
-        parse_payment_file, await file.read(), source.currency
-    )
-    if not rows:
-        raise FileEmptyError("the file has only a total row")
-    file_name = normalize_line(file_name)[:MAX_NAME_LENGTH]
-    return await caller.run_long_action(Capability.PAY, _insert_draft, account_id, file_name, rows)
+@dataclass(frozen=True, slots=True)
+class DraftContent:
+    account_id: str
+    file_name: str
+    rows: list[ParsedRow]
+    is_payroll: bool
+    reading: FileReading | None = None
+
+
+class Totals(TypedDict):
+    payment_count: int
+    invalid_count: int
+    repeated_count: int
+    amount: Decimal
+    fee: Decimal
 
 
 def get_row_problem(error: ApiError) -> RowProblem:
     return RowProblem(error.code) if error.code in set(RowProblem) else RowProblem.NOT_PAYABLE
 
 
-def _get_source_account(transaction: Transaction, actor: Actor, account_id: str) -> Account:
+def get_source_account(transaction: Transaction, actor: Actor, account_id: str) -> Account:
     if not actor.is_corporate:
         raise ForbiddenError("bulk payments are for companies only")
     return get_payment_access(transaction, actor, account_id).account
 
 
-def _insert_draft(
-    transaction: Transaction, actor: Actor, account_id: str, file_name: str, parsed: list[ParsedRow]
+def insert_draft(
+    transaction: Transaction, actor: Actor, content: DraftContent
 ) -> BulkPaymentResponse:
-    source = _get_source_account(transaction, actor, account_id)
+    source = get_source_account(transaction, actor, content.account_id)
     bulk_payment_id = generate_id()
-    rows = _price_rows(transaction, source, bulk_payment_id, parsed)
-    _mark_name_mismatches(transaction, actor, rows)
-    valid_rows = [row for row in rows if row.problem is None]
-    _mark_repeated_rows(valid_rows)
+    rows = build_rows(transaction, actor, source, bulk_payment_id, content.rows)
+    repeated_numbers = find_repeated_rows(rows)
+    for row in rows:
+        row.repeated_row_number = repeated_numbers.get(row.number)
     bulk_payment = transaction.insert_record(
         BulkPayment(
             id=bulk_payment_id,
             customer_id=actor.customer_id,
             account_id=source.id,
             maker_id=actor.user_id,
-            file_name=file_name,
+            file_name=content.file_name,
             reference=generate_reference(transaction.now),
             currency=source.currency,
-            payment_count=len(valid_rows),
-            invalid_count=len(rows) - len(valid_rows),
-            repeated_count=sum(row.repeated_row_number is not None for row in valid_rows),
-            amount=sum((row.amount or ZERO for row in valid_rows), ZERO),
-            fee=sum((row.fee for row in valid_rows), ZERO),
+            is_payroll=content.is_payroll,
+            reading=content.reading.model_dump(mode="json") if content.reading else None,
             created_at=transaction.now,
+            **calculate_totals(rows),
         )
     )
     transaction.insert_records(rows)
-    return describe_bulk_payment(transaction, actor, bulk_payment)
+    return build_bulk_response(transaction, actor, bulk_payment)
 
 
-def _price_rows(
-    transaction: Transaction, source: Account, bulk_payment_id: str, parsed: list[ParsedRow]
+def calculate_totals(rows: Sequence[BulkPaymentRow]) -> Totals:
+    valid_rows = [row for row in rows if row.problem is None]
+    return Totals(
+        payment_count=len(valid_rows),
+        invalid_count=len(rows) - len(valid_rows),
+        repeated_count=len(find_repeated_rows(rows)),
+        amount=sum((row.amount or ZERO for row in valid_rows), ZERO),
+        fee=sum((row.fee for row in valid_rows), ZERO),
+    )
+
+
+def find_repeated_rows(rows: Sequence[BulkPaymentRow]) -> dict[int, int]:
+    """Return, by row number, the earlier row with the same IBAN and amount."""
+    first_numbers: dict[tuple[str, Decimal | None], int] = {}
+    numbers = {
+        row.number: first_numbers.setdefault((row.iban, row.amount), row.number)
+        for row in rows
+        if row.problem is None
+    }
+    return {number: first for number, first in numbers.items() if first != number}
+
+
+def build_rows(
+    transaction: Transaction,
+    actor: Actor,
+    source: Account,
+    bulk_payment_id: str,
+    parsed: list[ParsedRow],
 ) -> list[BulkPaymentRow]:
+    """Price and check each row. The name check must precede any write of the transaction."""
     own_bank_ibans = {row.iban for row in parsed if is_own_bank(transaction.settings, row.iban)}
     accounts = transaction.fetch_all(select(Account).where(Account.iban.in_(own_bank_ibans)))
     accounts_by_iban = {account.iban: account for account in accounts}
@@ -108,6 +136,7 @@ def _price_rows(
                 problem=problem,
             )
         )
+    _mark_name_mismatches(transaction, actor, rows)
     return rows
 
 
@@ -120,11 +149,3 @@ def _mark_name_mismatches(
     for row in payable_rows:
         if (row.iban, row.name) in mismatches:
             row.problem, row.fee = RowProblem.RECIPIENT_NAME_MISMATCH, ZERO
-
-
-def _mark_repeated_rows(rows: list[BulkPaymentRow]) -> None:
-    first_numbers: dict[tuple[str, Decimal | None], int] = {}
-    for row in rows:
-        first_number = first_numbers.setdefault((row.iban, row.amount), row.number)
-        if first_number != row.number:
-            row.repeated_row_number = first_number

@@ -11,3 +11,7 @@ class BulkPaymentExpiredError(ConflictError):
 
 class BulkPaymentInvalidRowsError(InvalidRequestError):
     code = "bulk_payment_has_invalid_rows"
+
+
+class PaymentDateError(InvalidRequestError):
+    code = "bulk_payment_date_invalid"

@@ -1,12 +1,14 @@
 """Pays an authorised file. Its rows commit in small batches, so a restart resumes at the next."""
 
 from collections.abc import Sequence
+from decimal import Decimal
 
 from sqlalchemy import bindparam, select
 
 from kervan.auth.actor import Actor, load_actor
 from kervan.bulk_payments.drafts import get_row_problem
 from kervan.bulk_payments.models import BulkPayment, BulkPaymentRow, BulkPaymentStatus
+from kervan.bulk_payments.payment_dates import is_dated_ahead
 from kervan.common.calendar import get_local_date
 from kervan.common.database.savepoints import roll_back_on_refusal
 from kervan.common.database.transaction import Transaction
@@ -14,15 +16,16 @@ from kervan.common.errors import ApiError
 from kervan.common.money import ZERO
 from kervan.common.references import derive_reference
 from kervan.common.text import LocalizedText
+from kervan.ledger.accounts import lock_open_account
 from kervan.ledger.holds import place_hold, reduce_hold
 from kervan.ledger.models import Account, SubjectType
 from kervan.notifications.models import NotificationTarget
 from kervan.notifications.sending import Notice, notify_users
-from kervan.payment_controls.errors import DraftChangedError
 from kervan.payment_controls.limits import release_limit
 from kervan.transfers.drafts import insert_draft
 from kervan.transfers.execution import execute_transfer
-from kervan.transfers.models import Transfer
+from kervan.transfers.models import Transfer, TransferPurpose
+from kervan.transfers.payroll_funds import debit_payroll, refund_payroll
 from kervan.transfers.schemas import TransferDraftRequest
 
 # The paying account stays locked during a batch.
@@ -45,19 +48,37 @@ COMPLETED_BODY = LocalizedText(
 )
 
 
-def start_processing(transaction: Transaction, bulk_payment: BulkPayment) -> BulkPayment:
-    """Hold the whole total, so that no row can run out of funds."""
-    hold_id = place_hold(
-        transaction,
-        SubjectType.BULK_PAYMENT,
-        bulk_payment.id,
-        bulk_payment.account_id,
-        bulk_payment.amount + bulk_payment.fee,
-        bulk_payment.file_name,
-    )
+def start_file(transaction: Transaction, bulk_payment: BulkPayment) -> BulkPayment:
+    """Schedule an authorised file, or secure its whole total so that no row can lack funds."""
+    account = lock_open_account(transaction, bulk_payment.account_id)
+    if is_dated_ahead(transaction, bulk_payment):
+        return transaction.update_record(
+            BulkPayment, bulk_payment, status=BulkPaymentStatus.SCHEDULED
+        )
+    amount, fee, file_name = bulk_payment.amount, bulk_payment.fee, bulk_payment.file_name
+    hold_id = None
+    if bulk_payment.is_payroll:
+        debit_payroll(transaction, bulk_payment.id, account, amount, fee, file_name)
+    else:
+        hold_id = place_hold(
+            transaction,
+            SubjectType.BULK_PAYMENT,
+            bulk_payment.id,
+            account.id,
+            amount + fee,
+            file_name,
+        )
     return transaction.update_record(
         BulkPayment, bulk_payment, status=BulkPaymentStatus.PROCESSING, hold_id=hold_id
     )
+
+
+def get_audit_details(bulk_payment: BulkPayment) -> dict[str, str]:
+    return {
+        "amount": str(bulk_payment.amount),
+        "currency": bulk_payment.currency,
+        "counterparty": bulk_payment.file_name,
+    }
 
 
 def pay_next_rows(transaction: Transaction, bulk_payment_id: str) -> bool:
@@ -70,9 +91,10 @@ def pay_next_rows(transaction: Transaction, bulk_payment_id: str) -> bool:
     rows = _skip_rows_of_locked_accounts(transaction, waiting_rows)
     if not rows:
         return False
-    total = sum(((row.amount or ZERO) + row.fee for row in rows), ZERO)
-    reduce_hold(transaction, str(bulk_payment.hold_id), total)
+    if bulk_payment.hold_id is not None:
+        reduce_hold(transaction, bulk_payment.hold_id, _sum_rows(rows))
     maker = load_actor(transaction, bulk_payment.maker_id)
+    refused_rows = []
     for row in rows:
         try:
             with roll_back_on_refusal(transaction):
@@ -80,7 +102,16 @@ def pay_next_rows(transaction: Transaction, bulk_payment_id: str) -> bool:
         except ApiError as error:
             release_limit(transaction, bulk_payment.id, row.amount)
             transaction.update_record(BulkPaymentRow, row, problem=get_row_problem(error))
+            refused_rows.append(row)
+    if bulk_payment.is_payroll and refused_rows:
+        refund_payroll(
+            transaction, bulk_payment.id, bulk_payment.account_id, _sum_rows(refused_rows)
+        )
     return _count_processed_rows(transaction, bulk_payment, len(rows))
+
+
+def _sum_rows(rows: Sequence[BulkPaymentRow]) -> Decimal:
+    return sum(((row.amount or ZERO) + row.fee for row in rows), ZERO)
 
 
 def _skip_rows_of_locked_accounts(
@@ -112,14 +143,15 @@ def _pay_row(
         to_name=row.name,
         amount=row.amount or ZERO,
         description=row.description,
+        purpose=TransferPurpose.EMPLOYEE if bulk_payment.is_payroll else None,
     )
-    draft = insert_draft(transaction, maker, source, request)
-    if draft.fee > row.fee:
-        raise DraftChangedError(f"fee={draft.fee} exceeds the previewed fee={row.fee}")
+    draft = insert_draft(transaction, maker, source, request, is_payroll=bulk_payment.is_payroll)
     upload_date = get_local_date(bulk_payment.created_at)
     approved = transaction.update_record(
         Transfer,
         draft,
+        # The previewed fee holds, even if the tariff has changed before the payment date.
+        fee=row.fee,
         approver_id=bulk_payment.approver_id,
         bulk_payment_id=bulk_payment.id,
         reference=derive_reference(upload_date, bulk_payment.id, str(row.number)),

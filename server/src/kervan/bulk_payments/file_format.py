@@ -1,65 +1,33 @@
-"""Turns a payment file into rows, each with its values or the cause of its problem."""
+"""Turns a payment sheet into rows, each with its values or the cause of its problem."""
 
 import re
+from contextlib import suppress
 from dataclasses import dataclass
 from decimal import Decimal
 
+from kervan.bulk_payments.amounts import RowError, create_amount_parser, find_currency_code
+from kervan.bulk_payments.layouts import PaymentSheet, get_cell, has_iban
 from kervan.bulk_payments.models import RowProblem
-from kervan.common.files.spreadsheets import Cell, TableFormat, TableRow, build_key, read_table
+from kervan.bulk_payments.schemas import (
+    ColumnField,
+    ColumnIndexes,
+    FileReading,
+    ReadColumn,
+    SkippedRow,
+    SkipReason,
+)
+from kervan.common.files.sheets import SheetRow
+from kervan.common.files.spreadsheets import build_key, has_cells_beyond, normalize_cell
 from kervan.common.identifiers import normalize_iban
-from kervan.common.money import Currency, round_amount
+from kervan.common.money import ZERO, Currency
 
 MAX_NAME_LENGTH = 100
 MAX_DESCRIPTION_LENGTH = 200
 MAX_SHOWN_IBAN_LENGTH = 64
-MAX_ROW_AMOUNT = Decimal(10**13)
-HEADINGS = {
-    "name": [
-        "name",
-        "recipient",
-        "full name",
-        "ad",
-        "adı",
-        "isim",
-        "ad soyad",
-        "adı soyadı",
-        "alıcı",
-        "alıcı adı",
-        "unvan",
-        "ad soyad unvan",
-    ],
-    "iban": ["iban", "iban no", "alıcı iban", "recipient iban"],
-    "amount": ["amount", "tutar", "tutarı", "tutar tl", "tutar try", "amount try", "miktar"],
-    "description": ["description", "açıklama"],
-}
-PAYMENT_FILE = TableFormat(
-    columns_by_key={build_key(item): name for name, items in HEADINGS.items() for item in items},
-    required_columns=["name", "iban", "amount"],
-    max_row_count=5000,
-    max_byte_count=2 * 1024 * 1024,
-)
-TOTAL_ROW_KEYS = {"toplam", "geneltoplam", "total"}
-CURRENCY_MARKS = {
-    Currency.TRY: "₺|TL|TRY",
-    Currency.USD: r"\$|USD",
-    Currency.EUR: "€|EUR",
-    Currency.XAU: "GR?|XAU",
-    Currency.XAG: "GR?|XAG",
-}
-ANY_CURRENCY_MARK = re.compile("|".join(CURRENCY_MARKS.values()))
+MAX_LISTED_SKIPPED_ROW_COUNT = 100
+TOTAL_LABEL = re.compile("(genel|ara|sayfa|grand|sub|net)?(toplam|total|yekun).{0,20}")
 # The replacement character, and what UTF-8 Turkish letters become when read as Windows text.
 GARBLED_TEXT = re.compile("\ufffd|[ÃÄÅ][§‡±°Ÿ¶–¼œ]")
-AMOUNT_PATTERNS = {
-    ",": re.compile(r"([0-9]+|[1-9][0-9]{0,2}(\.[0-9]{3})+)(,[0-9]{1,2})?"),
-    ".": re.compile(r"([0-9]+|[1-9][0-9]{0,2}(,[0-9]{3})+)(\.[0-9]{1,2})?"),
-}
-LONE_SEPARATOR = re.compile(r"[0-9]{1,3}([.,])[0-9]{3}")
-
-
-class RowError(Exception):
-    def __init__(self, problem: RowProblem) -> None:
-        super().__init__(problem)
-        self.problem = problem
 
 
 @dataclass(slots=True)
@@ -72,53 +40,135 @@ class ParsedRow:
     problem: RowProblem | None = None
 
 
-@dataclass(frozen=True, slots=True)
-class FileConventions:
-    currency: Currency
-    is_comma_delimited: bool
-    # The separators that the file's unambiguous amounts put before their decimals.
-    decimal_separators: set[str]
-
-
-def parse_payment_file(content: bytes, currency: Currency) -> list[ParsedRow]:
-    table = read_table(content, PAYMENT_FILE)
-    amount_texts = (row.cells["amount"] for row in table.rows)
-    endings = (
-        re.search(r"([.,])[0-9]{1,2}\D*$", text) for text in amount_texts if isinstance(text, str)
+def parse_payment_rows(
+    sheet: PaymentSheet, columns: ColumnIndexes, currency: Currency
+) -> tuple[list[ParsedRow], FileReading]:
+    parser = _RowParser(sheet, columns, currency)
+    rows: list[ParsedRow] = []
+    skipped = [(row, SkipReason.ABOVE_HEADER) for row in sheet.rows_above_header]
+    total, stated_total = ZERO, None
+    for row in sheet.rows:
+        reason = parser.find_skip_reason(row, total)
+        if reason is None:
+            rows.append(parser.parse_row(row))
+            total += rows[-1].amount or ZERO
+            stated_total = None
+            continue
+        skipped.append((row, reason))
+        if reason is SkipReason.TOTAL:
+            stated_total = parser.find_amount(row) or stated_total
+    read_columns = [
+        ReadColumn(field=field, index=columns[field], heading=sheet.headings[columns[field]])
+        for field in ColumnField
+        if field in columns
+    ]
+    # A hidden payee matters more than a title, so the list is cut from the other end.
+    listed = sorted(skipped, key=lambda item: item[1] is not SkipReason.HIDDEN)
+    return rows, FileReading(
+        sheet_name=sheet.name,
+        unread_sheet_names=[name for name in sheet.sheet_names if name != sheet.name],
+        columns=read_columns,
+        unread_headings=[
+            heading
+            for index, heading in enumerate(sheet.headings)
+            if heading and index not in columns.values()
+        ],
+        skipped_rows=[
+            SkippedRow(number=row.number, reason=reason, text=_summarize_row(row))
+            for row, reason in listed[:MAX_LISTED_SKIPPED_ROW_COUNT]
+        ],
+        skipped_row_count=len(skipped),
+        hidden_row_count=sum(reason is SkipReason.HIDDEN for _, reason in skipped),
+        stated_total=stated_total,
     )
-    conventions = FileConventions(
-        currency, table.delimiter == ",", {item[1] for item in endings if item}
-    )
-    return [_parse_row(row, conventions) for row in table.rows if not _is_total_row(row)]
 
 
-def _is_total_row(row: TableRow) -> bool:
-    return build_key(f"{row.cells['name']}{row.cells['iban']}") in TOTAL_ROW_KEYS
+class _RowParser:
+    def __init__(self, sheet: PaymentSheet, columns: ColumnIndexes, currency: Currency) -> None:
+        self._sheet = sheet
+        self._columns = columns
+        self._amount_index = columns[ColumnField.AMOUNT]
+        amount_cells = (get_cell(row, self._amount_index) for row in sheet.rows)
+        self._amounts = create_amount_parser(currency, amount_cells)
 
+    def find_skip_reason(self, row: SheetRow, running_total: Decimal) -> SkipReason | None:
+        """A row with an IBAN, in any column, is never skipped unless it is hidden."""
+        if row.is_hidden:
+            return SkipReason.HIDDEN
+        iban = self._get_text(row, ColumnField.IBAN)
+        if has_iban(iban):
+            return None
+        texts = [str(value) for value in row.values if value]
+        if any(map(has_iban, texts)):
+            return None
+        if iban and iban == self._sheet.headings[self._columns[ColumnField.IBAN]]:
+            return SkipReason.REPEATED_HEADER
+        name, amount = (
+            self._get_text(row, item) for item in (ColumnField.NAME, ColumnField.AMOUNT)
+        )
+        # `Toplam` in the description of a payee who lacks an IBAN is no label.
+        labels = [name, iban, texts[0]] if name and texts else texts
+        if any(TOTAL_LABEL.fullmatch(build_key(label)) for label in labels):
+            return SkipReason.TOTAL
+        if not iban and not re.search("[0-9]", amount):
+            return SkipReason.NOTE
+        is_unlabelled_total = not name and not iban and self.find_amount(row) == running_total
+        return SkipReason.TOTAL if is_unlabelled_total else None
 
-def _parse_row(row: TableRow, conventions: FileConventions) -> ParsedRow:
-    name, iban, description = (str(row.cells[key]) for key in ("name", "iban", "description"))
-    parsed = ParsedRow(
-        row.number,
-        name[:MAX_NAME_LENGTH],
-        iban[:MAX_SHOWN_IBAN_LENGTH],
-        description[:MAX_DESCRIPTION_LENGTH],
-    )
-    try:
-        if row.has_extra_cells:
+    def find_amount(self, row: SheetRow) -> Decimal | None:
+        with suppress(RowError):
+            return self._parse_amount(row)
+        return None
+
+    def parse_row(self, row: SheetRow) -> ParsedRow:
+        name, iban = self._get_full_name(row), self._get_text(row, ColumnField.IBAN)
+        description = self._get_text(row, ColumnField.DESCRIPTION)
+        parsed = ParsedRow(
+            row.number,
+            name[:MAX_NAME_LENGTH],
+            iban[:MAX_SHOWN_IBAN_LENGTH],
+            description[:MAX_DESCRIPTION_LENGTH],
+        )
+        try:
+            self._check_cell_boundaries(row)
+            self._check_currency(row)
+            parsed.amount = self._parse_amount(row)
+            _check_texts(name, description)
+            parsed.iban = normalize_iban(iban)
+        except RowError as error:
+            parsed.problem = error.problem
+        except ValueError:
+            parsed.problem = RowProblem.IBAN_INVALID
+        return parsed
+
+    def _get_text(self, row: SheetRow, field: ColumnField) -> str:
+        return str(get_cell(row, self._columns.get(field)))
+
+    def _get_full_name(self, row: SheetRow) -> str:
+        name, surname = (
+            self._get_text(row, item) for item in (ColumnField.NAME, ColumnField.SURNAME)
+        )
+        return name if name.endswith(f" {surname}") else f"{name} {surname}".strip()
+
+    def _parse_amount(self, row: SheetRow) -> Decimal:
+        number_format = row.number_formats.get(self._amount_index, "General")
+        return self._amounts.parse_amount(get_cell(row, self._amount_index), number_format)
+
+    def _check_cell_boundaries(self, row: SheetRow) -> None:
+        if has_cells_beyond(row, len(self._sheet.headings)):
             raise RowError(RowProblem.EXTRA_CELLS)
-        # `1250,75` without quotes, in a comma-delimited file, spills into the next column.
-        spills = re.fullmatch("[0-9.]+,[0-9]{1,2}", f"{row.cells['amount']},{description}")
-        if spills and conventions.is_comma_delimited and not re.search(r"\.[0-9]{1,2},", spills[0]):
+        if self._sheet.delimiter != ",":
+            return
+        # `1250,75` without quotes spills into the next column.
+        joined = f"{get_cell(row, self._amount_index)},{get_cell(row, self._amount_index + 1)}"
+        if re.fullmatch("[0-9.]+,[0-9]{1,2}", joined) and not re.search(r"\.[0-9]{1,2},", joined):
             raise RowError(RowProblem.AMOUNT_AMBIGUOUS)
-        parsed.amount = _parse_amount(row.cells["amount"], conventions)
-        _check_texts(name, description)
-        parsed.iban = normalize_iban(iban)
-    except RowError as error:
-        parsed.problem = error.problem
-    except ValueError:
-        parsed.problem = RowProblem.IBAN_INVALID
-    return parsed
+
+    def _check_currency(self, row: SheetRow) -> None:
+        self._amounts.require_own_currency(self._sheet.headings[self._amount_index])
+        text = self._get_text(row, ColumnField.CURRENCY)
+        if text and find_currency_code(text) != self._amounts.currency:
+            raise RowError(RowProblem.AMOUNT_CURRENCY)
 
 
 def _check_texts(name: str, description: str) -> None:
@@ -132,27 +182,6 @@ def _check_texts(name: str, description: str) -> None:
         raise RowError(RowProblem.DESCRIPTION_TOO_LONG)
 
 
-def _parse_amount(cell: Cell, conventions: FileConventions) -> Decimal:
-    # A spreadsheet keeps 15 digits; the rest is floating-point noise.
-    amount = (
-        _parse_amount_text(cell, conventions) if isinstance(cell, str) else Decimal(f"{cell:.15g}")
-    )
-    if not amount.is_finite() or not 0 < amount < MAX_ROW_AMOUNT or round_amount(amount) != amount:
-        raise RowError(RowProblem.AMOUNT_INVALID)
-    return round_amount(amount)
-
-
-def _parse_amount_text(cell: str, conventions: FileConventions) -> Decimal:
-    text = re.sub(CURRENCY_MARKS[conventions.currency], "", cell.upper()).strip()
-    text = re.sub(r"(?<=[0-9])[ '’](?=[0-9]{3}\b)", "", text)
-    if ANY_CURRENCY_MARK.fullmatch(text.strip("0123456789., ")):
-        raise RowError(RowProblem.AMOUNT_CURRENCY)
-    # `15.000` is fifteen thousand only if the rest of the file writes its decimals with a comma.
-    lone = LONE_SEPARATOR.fullmatch(text)
-    if lone and conventions.decimal_separators != {".", ","} - {lone[1]}:
-        raise RowError(RowProblem.AMOUNT_AMBIGUOUS)
-    for decimal_separator, pattern in AMOUNT_PATTERNS.items():
-        if pattern.fullmatch(text):
-            whole, _, decimals = text.partition(decimal_separator)
-            return Decimal(f"{re.sub('[.,]', '', whole)}.{decimals or 0}")
-    raise RowError(RowProblem.AMOUNT_INVALID)
+def _summarize_row(row: SheetRow) -> str:
+    text = " · ".join(str(value) for value in row.values if value)
+    return str(normalize_cell(text[:MAX_DESCRIPTION_LENGTH]))

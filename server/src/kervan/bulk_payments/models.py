@@ -1,22 +1,26 @@
-from datetime import datetime
+from datetime import date, datetime
 from decimal import Decimal
 from enum import StrEnum
 
 from sqlalchemy import ForeignKey, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
-from kervan.common.database.models import Entity, TextColumn
+from kervan.common.database.models import Base, Entity, JsonObject, TextColumn
 from kervan.common.money import ZERO, Currency
 
 
 class BulkPaymentStatus(StrEnum):
     DRAFT = "draft"
     PENDING_APPROVAL = "pending_approval"
+    # Authorised, and waiting for its payment date or for funds.
+    SCHEDULED = "scheduled"
     PROCESSING = "processing"
     COMPLETED = "completed"
     REJECTED = "rejected"
     CANCELLED = "cancelled"
     EXPIRED = "expired"
+    # It could not start on its payment date or in the days after it.
+    FAILED = "failed"
 
 
 class RowProblem(StrEnum):
@@ -27,6 +31,7 @@ class RowProblem(StrEnum):
     IBAN_INVALID = "iban_invalid"
     AMOUNT_INVALID = "amount_invalid"
     AMOUNT_AMBIGUOUS = "amount_ambiguous"
+    AMOUNT_ROUNDED = "amount_rounded"
     AMOUNT_CURRENCY = "amount_currency"
     DESCRIPTION_TOO_LONG = "description_too_long"
     # These five are the transfer errors of the same code.
@@ -39,10 +44,14 @@ class RowProblem(StrEnum):
 
 
 class BulkPayment(Entity, kw_only=True):
-    """An uploaded file. The counts and totals are those of its preview, and never change."""
+    """An uploaded file. Its rows, counts and totals change only while it is a draft."""
 
     __tablename__ = "bulk_payments"
-    __table_args__ = (Index(None, "status", "created_at"), Index(None, "customer_id", "id"))
+    __table_args__ = (
+        Index(None, "status", "created_at"),
+        Index(None, "customer_id", "id"),
+        Index(None, "customer_id", "amount", "created_at"),
+    )
 
     customer_id: Mapped[str] = mapped_column(ForeignKey("customers.id"))
     account_id: Mapped[str] = mapped_column(ForeignKey("accounts.id"))
@@ -57,7 +66,17 @@ class BulkPayment(Entity, kw_only=True):
     fee: Mapped[Decimal]
     status: Mapped[BulkPaymentStatus] = mapped_column(default=BulkPaymentStatus.DRAFT)
     processed_count: Mapped[int] = mapped_column(default=0)
-    # Covers the rows that are not processed yet.
+    is_payroll: Mapped[bool] = mapped_column(default=False, server_default="0")
+    # None pays it as soon as it is authorised.
+    payment_date: Mapped[date | None] = mapped_column(default=None)
+    # True once its users have been told that the account could not cover it on its date.
+    is_awaiting_funds: Mapped[bool] = mapped_column(default=False, server_default="0")
+    # A FileReading. None for a repeat of an earlier file.
+    reading: Mapped[JsonObject | None] = mapped_column(default=None)
+    # Counts the edits of a draft, so that a code confirms only the version that it was sent for.
+    edit_count: Mapped[int] = mapped_column(default=0, server_default="0")
+    edited_at: Mapped[datetime | None] = mapped_column(default=None)
+    # Covers the rows that are not processed yet. A payroll is debited instead.
     hold_id: Mapped[str | None] = mapped_column(ForeignKey("holds.id"), default=None)
     approver_id: Mapped[str | None] = mapped_column(ForeignKey("users.id"), default=None)
     reject_reason: Mapped[TextColumn | None] = mapped_column(default=None)
@@ -81,3 +100,14 @@ class BulkPaymentRow(Entity, kw_only=True):
     # The earlier row with the same IBAN and amount.
     repeated_row_number: Mapped[int | None] = mapped_column(default=None)
     transfer_id: Mapped[str | None] = mapped_column(ForeignKey("transfers.id"), default=None)
+
+
+class ColumnChoice(Base, kw_only=True):
+    """The columns that a company's user picked for files with the same headings."""
+
+    __tablename__ = "column_choices"
+
+    customer_id: Mapped[str] = mapped_column(ForeignKey("customers.id"), primary_key=True)
+    headings_hash: Mapped[str] = mapped_column(primary_key=True)
+    # ColumnIndexes.
+    column_indexes: Mapped[JsonObject]

@@ -1,20 +1,24 @@
 from sqlalchemy import func, or_, select
 
 from kervan.auth.actor import Actor
-from kervan.auth.policy import get_account_access, list_account_access
+from kervan.auth.policy import AccountAccess, get_account_access, list_account_access
+from kervan.bulk_payments.access import can_view_rows, get_visible_file, require_row_access
+from kervan.bulk_payments.duplicates import find_duplicate
 from kervan.bulk_payments.models import BulkPayment, BulkPaymentRow, BulkPaymentStatus
+from kervan.bulk_payments.payments import needs_approval
 from kervan.bulk_payments.schemas import (
     BulkPaymentResponse,
     BulkPaymentSummary,
     BulkRowResponse,
     BulkRowsRequest,
+    FileReading,
 )
 from kervan.common.database.paging import PageRequest, fetch_page
 from kervan.common.database.transaction import Transaction
-from kervan.common.errors import NotFoundError
 from kervan.common.schemas import Page
 from kervan.ledger.accounts import get_available_balance
-from kervan.payment_controls.limits import exceeds_limit
+from kervan.payment_controls.approval_rules import ApprovalRules
+from kervan.payment_controls.signers import load_signers
 from kervan.transfers.models import Transfer, TransferStatus
 
 SELECT_ROWS = select(
@@ -25,6 +29,11 @@ IS_UNPAID = or_(
     Transfer.status.in_([TransferStatus.FAILED, TransferStatus.CANCELLED]),
 )
 COUNT_UNPAID_ROWS = select(func.count(BulkPaymentRow.id)).outerjoin(Transfer).where(IS_UNPAID)
+UNSTARTED_STATUSES = (
+    BulkPaymentStatus.DRAFT,
+    BulkPaymentStatus.PENDING_APPROVAL,
+    BulkPaymentStatus.SCHEDULED,
+)
 
 
 def list_bulk_payments(
@@ -39,7 +48,7 @@ def list_bulk_payments(
     records, next_cursor = fetch_page(
         transaction, BulkPayment, statement, page, "ix_bulk_payments_customer_id_id"
     )
-    items = [BulkPaymentSummary.model_validate(record) for record in records]
+    items = [_build_summary(transaction, actor, record) for record in records]
     return Page[BulkPaymentSummary](items=items, next_cursor=next_cursor)
 
 
@@ -47,14 +56,14 @@ def get_bulk_payment(
     transaction: Transaction, actor: Actor, bulk_payment_id: str
 ) -> BulkPaymentResponse:
     # The lock waits for a submission in progress, so a lost response is resolved correctly.
-    bulk_payment = _get_visible_record(transaction, actor, bulk_payment_id, lock=True)
-    return describe_bulk_payment(transaction, actor, bulk_payment)
+    bulk_payment = get_visible_file(transaction, actor, bulk_payment_id, lock=True)
+    return build_bulk_response(transaction, actor, bulk_payment)
 
 
 def list_rows(
     transaction: Transaction, actor: Actor, bulk_payment_id: str, request: BulkRowsRequest
 ) -> Page[BulkRowResponse]:
-    _get_visible_record(transaction, actor, bulk_payment_id, lock=False)
+    require_row_access(transaction, actor, get_visible_file(transaction, actor, bulk_payment_id))
     statement = SELECT_ROWS.where(
         BulkPaymentRow.bulk_payment_id == bulk_payment_id,
         BulkPaymentRow.number > int(request.cursor),
@@ -69,32 +78,65 @@ def list_rows(
     return Page[BulkRowResponse](items=items, next_cursor=next_cursor)
 
 
-def describe_bulk_payment(
+def build_bulk_response(
     transaction: Transaction, actor: Actor, bulk_payment: BulkPayment
 ) -> BulkPaymentResponse:
     access = get_account_access(transaction, actor, bulk_payment.account_id)
-    is_draft = bulk_payment.status is BulkPaymentStatus.DRAFT
-    is_waiting = bulk_payment.status is BulkPaymentStatus.PENDING_APPROVAL
+    status = bulk_payment.status
+    is_draft = status is BulkPaymentStatus.DRAFT
+    has_row_access = can_view_rows(transaction, actor, bulk_payment)
     total = bulk_payment.amount + bulk_payment.fee
     shortfall = total - get_available_balance(access.account)
+    is_short = shortfall > 0 and (is_draft or status is BulkPaymentStatus.SCHEDULED)
+    will_need_approval = is_draft and needs_approval(transaction, actor, access, bulk_payment)
+    duplicate = (
+        find_duplicate(transaction, actor, bulk_payment) if status in UNSTARTED_STATUSES else None
+    )
+    reading = bulk_payment.reading if has_row_access else None
     count_unpaid = COUNT_UNPAID_ROWS.where(BulkPaymentRow.bulk_payment_id == bulk_payment.id)
     return BulkPaymentResponse(
-        **dict(BulkPaymentSummary.model_validate(bulk_payment)),
+        **dict(_build_summary(transaction, actor, bulk_payment)),
         total=total,
         unpaid_count=transaction.execute(count_unpaid).scalar_one(),
-        can_cancel=is_waiting and bulk_payment.maker_id == actor.user_id,
-        will_need_approval=is_draft
-        and exceeds_limit(transaction, actor, access, bulk_payment.amount),
-        shortfall=shortfall if is_draft and shortfall > 0 else None,
+        can_cancel=can_cancel_file(actor, access, bulk_payment),
+        can_view_rows=has_row_access,
+        can_repeat=has_row_access and access.can_initiate and status not in UNSTARTED_STATUSES,
+        reading=FileReading.model_validate(reading) if reading else None,
+        duplicate_of=_build_summary(transaction, actor, duplicate) if duplicate else None,
+        shortfall=shortfall if is_short else None,
+        edit_count=bulk_payment.edit_count,
+        will_need_approval=will_need_approval,
+        lacks_approvers=will_need_approval and _lacks_approvers(transaction, bulk_payment),
+        next_row_number=_get_next_row_number(transaction, bulk_payment) if is_draft else None,
     )
 
 
-def _get_visible_record(
-    transaction: Transaction, actor: Actor, bulk_payment_id: str, *, lock: bool
-) -> BulkPayment:
-    record = transaction.get_record(BulkPayment, bulk_payment_id, lock=lock)
-    is_others_draft = record.status is BulkPaymentStatus.DRAFT and record.maker_id != actor.user_id
-    visible_ids = {access.account.id for access in list_account_access(transaction, actor)}
-    if is_others_draft or record.account_id not in visible_ids:
-        raise NotFoundError("BulkPayment", bulk_payment_id)
-    return record
+def can_cancel_file(actor: Actor, access: AccountAccess, bulk_payment: BulkPayment) -> bool:
+    """An approver can stop a scheduled file too, but rejects a pending one."""
+    is_maker = bulk_payment.maker_id == actor.user_id
+    if bulk_payment.status is BulkPaymentStatus.SCHEDULED:
+        return is_maker or access.can_approve
+    return is_maker and bulk_payment.status is BulkPaymentStatus.PENDING_APPROVAL
+
+
+def _build_summary(
+    transaction: Transaction, actor: Actor, bulk_payment: BulkPayment
+) -> BulkPaymentSummary:
+    summary = BulkPaymentSummary.model_validate(bulk_payment)
+    if summary.reject_reason and not can_view_rows(transaction, actor, bulk_payment):
+        summary.reject_reason = None
+    return summary
+
+
+def _lacks_approvers(transaction: Transaction, draft: BulkPayment) -> bool:
+    signers = load_signers(transaction, draft.account_id)
+    return not ApprovalRules(
+        transaction, signers, draft.maker_id, draft.amount
+    ).has_enough_approvers()
+
+
+def _get_next_row_number(transaction: Transaction, draft: BulkPayment) -> int:
+    statement = select(func.max(BulkPaymentRow.number)).where(
+        BulkPaymentRow.bulk_payment_id == draft.id
+    )
+    return (transaction.execute(statement).scalar() or 0) + 1

@@ -1,23 +1,34 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Form, Query, UploadFile
+from fastapi import APIRouter, Form, Path, Query, UploadFile
+from pydantic import TypeAdapter, ValidationError
 
 from kervan.auth.caller import IdempotencyKey, SignedInCaller
 from kervan.auth.policy import Capability
 from kervan.auth.schemas import ChallengeResponse, OtpProof
-from kervan.bulk_payments import drafts, queries, service
+from kervan.bulk_payments import editing, queries, service, uploads
 from kervan.bulk_payments.schemas import (
+    BulkOptionsRequest,
     BulkPaymentResponse,
     BulkPaymentSummary,
+    BulkRowRequest,
     BulkRowResponse,
     BulkRowsRequest,
+    ColumnIndexes,
+    FileLayoutResponse,
 )
 from kervan.common.database.paging import PageQuery
+from kervan.common.errors import InvalidRequestError
 from kervan.common.files.spreadsheets import MAX_SPREADSHEET_UPLOAD_BYTE_COUNT
 from kervan.common.http.admission import accept_upload
 from kervan.common.schemas import ID_PATTERN, Page, PathId
 
 router = APIRouter(prefix="/bulk-payments", tags=["bulk payments"])
+
+AccountIdField = Annotated[str, Form(alias="accountId", pattern=ID_PATTERN)]
+SheetNameField = Annotated[str | None, Form(alias="sheetName", max_length=255)]
+RowNumber = Annotated[int, Path(ge=1, le=999_999)]
+COLUMN_INDEXES = TypeAdapter(ColumnIndexes)
 
 
 @router.get("")
@@ -28,14 +39,41 @@ async def list_bulk_payments(page: PageQuery, caller: SignedInCaller) -> Page[Bu
 @router.post("/drafts")
 @accept_upload(MAX_SPREADSHEET_UPLOAD_BYTE_COUNT)
 async def upload_bulk_payment_file(
-    account_id: Annotated[str, Form(alias="accountId", pattern=ID_PATTERN)],
+    account_id: AccountIdField,
     file: UploadFile,
     caller: SignedInCaller,
     # Phones percent-encode a part's own file name, or send that of a temporary copy.
     file_name: Annotated[str, Form(alias="fileName", max_length=255)] = "",
+    is_payroll: Annotated[bool, Form(alias="isPayroll")] = False,
+    sheet_name: SheetNameField = None,
+    columns: Annotated[str | None, Form(max_length=255)] = None,
 ) -> BulkPaymentResponse:
-    """Preview a CSV or XLSX file of at most 5,000 rows and 2 MiB. No money moves."""
-    return await drafts.upload_file(caller, account_id, file_name or file.filename or "", file)
+    """Preview a CSV or XLSX file of at most 5,000 rows and 2 MiB. No money moves.
+
+    `columns` is JSON such as `{"name": 0, "iban": 2, "amount": 5}`, and is remembered for the
+    file's headings.
+    """
+    try:
+        picked_columns = COLUMN_INDEXES.validate_json(columns) if columns else None
+    except ValidationError as error:
+        raise InvalidRequestError("columns must map fields to indexes", field="columns") from error
+    upload = uploads.Upload(account_id, await file.read(), sheet_name)
+    return await uploads.upload_file(
+        caller, upload, file_name or file.filename or "", picked_columns, is_payroll=is_payroll
+    )
+
+
+@router.post("/layouts")
+@accept_upload(MAX_SPREADSHEET_UPLOAD_BYTE_COUNT)
+async def inspect_bulk_payment_file(
+    account_id: AccountIdField,
+    file: UploadFile,
+    caller: SignedInCaller,
+    sheet_name: SheetNameField = None,
+) -> FileLayoutResponse:
+    """List a file's sheets and columns for the user to pick from. Nothing is stored."""
+    upload = uploads.Upload(account_id, await file.read(), sheet_name)
+    return await uploads.inspect_file(caller, upload)
 
 
 @router.get("/{id}")
@@ -48,6 +86,36 @@ async def list_bulk_payment_rows(
     bulk_payment_id: PathId, query: Annotated[BulkRowsRequest, Query()], caller: SignedInCaller
 ) -> Page[BulkRowResponse]:
     return await caller.run_action(Capability.VIEW, queries.list_rows, bulk_payment_id, query)
+
+
+@router.put("/{id}/rows/{number}")
+async def put_bulk_payment_row(
+    draft_id: PathId, number: RowNumber, body: BulkRowRequest, caller: SignedInCaller
+) -> BulkPaymentResponse:
+    """Replace a row of a draft, or add one under its `nextRowNumber`."""
+    return await caller.run_long_action(Capability.PAY, editing.put_row, draft_id, number, body)
+
+
+@router.delete("/{id}/rows/{number}")
+async def remove_bulk_payment_row(
+    draft_id: PathId, number: RowNumber, caller: SignedInCaller
+) -> BulkPaymentResponse:
+    return await caller.run_long_action(Capability.PAY, editing.remove_row, draft_id, number)
+
+
+@router.put("/{id}/options")
+async def set_bulk_payment_options(
+    draft_id: PathId, body: BulkOptionsRequest, caller: SignedInCaller
+) -> BulkPaymentResponse:
+    return await caller.run_action(Capability.PAY, editing.set_options, draft_id, body)
+
+
+@router.post("/{id}/repeat")
+async def repeat_bulk_payment(
+    bulk_payment_id: PathId, caller: SignedInCaller
+) -> BulkPaymentResponse:
+    """Copy a submitted file into a new draft. No money moves."""
+    return await caller.run_long_action(Capability.PAY, editing.repeat_file, bulk_payment_id)
 
 
 @router.post("/{id}/challenge")
@@ -75,5 +143,5 @@ async def submit_bulk_payment(
 async def cancel_bulk_payment(
     bulk_payment_id: PathId, caller: SignedInCaller
 ) -> BulkPaymentResponse:
-    """Withdraw a file that is waiting for approval."""
+    """Withdraw a file that is waiting for approval or for its payment date."""
     return await caller.run_action(Capability.PAY, service.cancel_bulk_payment, bulk_payment_id)

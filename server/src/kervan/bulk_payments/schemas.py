@@ -1,12 +1,91 @@
-from datetime import datetime
+from datetime import date, datetime
+from enum import StrEnum
 
 from pydantic import Field
 
 from kervan.bulk_payments.models import BulkPaymentStatus, RowProblem
 from kervan.common.database.paging import DEFAULT_PAGE_SIZE, MAX_PAGE_SIZE
-from kervan.common.money import Amount, Currency
-from kervan.common.schemas import Schema
+from kervan.common.identifiers import Iban
+from kervan.common.money import Amount, Currency, PositiveAmount
+from kervan.common.schemas import Description, Name, Schema
 from kervan.transfers.models import TransferStatus
+
+
+class ColumnField(StrEnum):
+    NAME = "name"
+    SURNAME = "surname"
+    IBAN = "iban"
+    AMOUNT = "amount"
+    CURRENCY = "currency"
+    DESCRIPTION = "description"
+
+
+# The zero-based column of each field that is read.
+ColumnIndexes = dict[ColumnField, int]
+
+
+class SkipReason(StrEnum):
+    HIDDEN = "hidden"
+    ABOVE_HEADER = "above_header"
+    REPEATED_HEADER = "repeated_header"
+    TOTAL = "total"
+    # It has neither an IBAN nor an amount.
+    NOTE = "note"
+
+
+class SkippedRow(Schema):
+    number: int
+    reason: SkipReason
+    text: str
+
+
+class ReadColumn(Schema):
+    field: ColumnField
+    index: int
+    heading: str
+
+
+class FileReading(Schema):
+    """What was read of a file, and what was left out."""
+
+    # None for a CSV file.
+    sheet_name: str | None
+    unread_sheet_names: list[str]
+    columns: list[ReadColumn]
+    unread_headings: list[str]
+    # At most 100 of `skipped_row_count`, hidden rows first.
+    skipped_rows: list[SkippedRow]
+    skipped_row_count: int
+    hidden_row_count: int
+    # The amount of the total row below the last payee.
+    stated_total: Amount | None
+
+
+class LayoutColumn(Schema):
+    index: int
+    heading: str
+    # The column's first value.
+    sample: str
+    # None if the column is not read, or is in doubt.
+    field: ColumnField | None
+
+
+class FileLayoutResponse(Schema):
+    sheet_name: str | None
+    sheet_names: list[str]
+    columns: list[LayoutColumn]
+
+
+class BulkOptionsRequest(Schema):
+    is_payroll: bool
+    payment_date: date | None
+
+
+class BulkRowRequest(Schema):
+    name: Name
+    iban: Iban
+    amount: PositiveAmount
+    description: Description = ""
 
 
 class BulkPaymentSummary(Schema):
@@ -22,8 +101,12 @@ class BulkPaymentSummary(Schema):
     processed_count: int
     amount: Amount
     fee: Amount
-    reject_reason: str | None
+    is_payroll: bool
+    payment_date: date | None
+    is_awaiting_funds: bool
     created_at: datetime
+    # None for a user who cannot see a payroll's rows, since it may name an employee.
+    reject_reason: str | None
 
 
 class BulkPaymentResponse(BulkPaymentSummary):
@@ -31,9 +114,19 @@ class BulkPaymentResponse(BulkPaymentSummary):
     # Rows that could not be paid, or whose transfer came back or was cancelled.
     unpaid_count: int
     can_cancel: bool
-    # These two describe a draft.
-    will_need_approval: bool
+    can_view_rows: bool
+    can_repeat: bool
+    reading: FileReading | None
+    # A recent file with the same IBANs and amounts. Set until this one starts.
+    duplicate_of: BulkPaymentSummary | None
+    # Set for a draft and for a scheduled file. Only a file that is due now is refused for it.
     shortfall: Amount | None
+    # The rest describe a draft.
+    edit_count: int
+    will_need_approval: bool
+    lacks_approvers: bool
+    # The number under which a row can be added.
+    next_row_number: int | None
 
 
 class BulkRowsRequest(Schema):

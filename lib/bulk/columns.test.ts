@@ -1,0 +1,12 @@
+import { assignColumn, getColumnName } from "./columns";
+
+test.each([
+  [0, "Tutar", "A · Tutar"],
+  [26, "", "AA"],
+])("column %i is named as in a spreadsheet", (index, heading, expected) => {
+  expect(getColumnName({ index, heading })).toBe(expected);
+});
+
+test("a column that is picked again leaves its earlier field", () => {
+  expect(assignColumn({ name: 0, description: 2 }, "amount", 2)).toEqual({ name: 0, amount: 2 });
+});
