@@ -1,14 +1,24 @@
 import { Platform, type View } from "react-native";
 
 import type { Device } from "@/lib/device";
+import type { FileContent } from "@/lib/device/files";
 import type { SharedFileType } from "@/lib/device/share";
 
 // Each function takes the file's name without its extension.
 
-export function shareCsv(device: Device, name: string, text: string): Promise<void> {
-  return shareTemporaryFile(device, name, "csv", (fileName) =>
-    device.files.writeTemporaryFile(fileName, text),
+export function shareContent(
+  device: Device,
+  name: string,
+  type: SharedFileType,
+  content: FileContent,
+): Promise<void> {
+  return shareTemporaryFile(device, name, type, (fileName) =>
+    device.files.writeTemporaryFile(fileName, content),
   );
+}
+
+export function shareCsv(device: Device, name: string, text: string): Promise<void> {
+  return shareContent(device, name, "csv", text);
 }
 
 export function sharePdf(device: Device, name: string, html: string): Promise<void> {

@@ -22,6 +22,7 @@ const ALL_KINDS: Kind[] = [
   "participation_deposit",
   "participation_withdrawal",
   "loan_repayment",
+  "payroll",
   "fee",
   "tax",
   "reversal",

@@ -30,6 +30,7 @@ const KIND_TILES: Partial<Record<StatementLine["kind"], Tile>> = {
   participation_loss: { icon: "trending-down-outline", tone: "negative" },
   profit_share: { icon: "leaf-outline", tone: "positive" },
   financing: { icon: "calendar-outline", tone: "orange" },
+  payroll: { icon: "people-outline", tone: "orange" },
   loan_repayment: { icon: "calendar-outline", tone: "orange" },
 };
 

@@ -103,6 +103,10 @@ function AttemptSummary({ attempt, accounts, onChange }: AttemptSummaryProps) {
           { label: t("company.fields.phone"), value: formatPhone(body.phone) },
           { label: t("company.fields.role"), value: t(`common.roles.${body.role}`) },
           {
+            label: t("company.differences.fields.can_view_salaries"),
+            value: body.canViewSalaries && t("company.differences.values.true"),
+          },
+          {
             label: t("company.fields.access"),
             value:
               !isActive &&

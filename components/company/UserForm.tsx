@@ -19,6 +19,7 @@ import { useFormat } from "@/lib/i18n/useFormat";
 import { showToast } from "@/lib/toast";
 
 import { PermissionEditor } from "./PermissionEditor";
+import { SalaryRightField } from "./SalaryRightField";
 import { UserFields } from "./UserFields";
 import { FormWaitNotice, UnusedRoleNotice } from "./UserFormNotices";
 import { UserSubmissionStep } from "./UserSubmissionStep";
@@ -105,6 +106,7 @@ export function UserForm(props: { user?: CompanyUser; accounts: Account[] }) {
           <PermissionEditor key={account.id} control={control} account={account} index={index} />
         ))}
       </Deferred>
+      <SalaryRightField control={control} />
       <DiscardGuard hasInput={isDirty} />
     </Screen>
   );

@@ -48,6 +48,10 @@ export function UserSummary({ user, onConfirm }: { user: CompanyUser; onConfirm:
         details={[
           { label: t("company.fields.nationalId"), value: user.nationalId },
           { label: t("company.fields.phone"), value: formatPhone(user.phone) },
+          {
+            label: t("company.differences.fields.can_view_salaries"),
+            value: user.canViewSalaries && t("company.differences.values.true"),
+          },
           { label: t("company.fields.addedOn"), value: formatDate(user.createdAt) },
           { label: t("company.fields.addedBy"), value: user.addedByName },
           {

@@ -19,6 +19,7 @@ export function buildCompanyUser(overrides: Partial<CompanyUser> = {}): CompanyU
     isActive: true,
     hasTemporaryPassword: false,
     canEdit: true,
+    canViewSalaries: false,
     permissions: [
       {
         accountId: "try-account",

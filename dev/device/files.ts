@@ -1,21 +1,22 @@
-import type { FilesAdapter } from "@/lib/device/files";
+import type { FileContent, FilesAdapter } from "@/lib/device/files";
 
-/** The text of each file, by URI. */
-export const storedFiles = new Map<string, string>();
+/** The content of each file, by URI. */
+export const storedFiles = new Map<string, FileContent>();
 
 const TEMPORARY_DIRECTORY = "memory://shared/";
 
-export function storeFile(uri: string, text: string): string {
-  storedFiles.set(uri, text);
+export function storeFile(uri: string, content: FileContent): string {
+  storedFiles.set(uri, content);
   return uri;
 }
 
 export const files: FilesAdapter = {
-  writeTemporaryFile: async (fileName, text) => storeFile(TEMPORARY_DIRECTORY + fileName, text),
+  writeTemporaryFile: async (fileName, content) =>
+    storeFile(TEMPORARY_DIRECTORY + fileName, content),
   async moveToTemporaryFile(uri, fileName) {
-    const text = storedFiles.get(uri) ?? "";
+    const content = storedFiles.get(uri) ?? "";
     storedFiles.delete(uri);
-    return storeFile(TEMPORARY_DIRECTORY + fileName, text);
+    return storeFile(TEMPORARY_DIRECTORY + fileName, content);
   },
   async deleteTemporaryFiles() {
     for (const uri of storedFiles.keys()) {

@@ -1,17 +1,18 @@
 import { Platform } from "react-native";
 
+import type { FileContent } from "@/lib/device/files";
 import type { ShareAdapter, SharedFileType } from "@/lib/device/share";
 
 import { storedFiles, storeFile } from "./files";
 
 /** Everything shared so far, for a Jest test to read. */
-export const sharedItems: { fileName: string; text: string }[] = [];
+export const sharedItems: { fileName: string; text: FileContent }[] = [];
 
 /** A stand-in's PDF holds HTML and its PNG holds the view's text. */
-const DOWNLOAD_SUFFIXES: Record<SharedFileType, string> = { pdf: ".html", csv: "", png: ".txt" };
+const DOWNLOAD_SUFFIXES: Partial<Record<SharedFileType, string>> = { pdf: ".html", png: ".txt" };
 
 /** In the browser preview, sharing is a download. */
-function deliverItem(fileName: string, text: string, downloadSuffix = ""): void {
+function deliverItem(fileName: string, text: FileContent, downloadSuffix = ""): void {
   sharedItems.push({ fileName, text });
   if (Platform.OS !== "web") return;
   const link = document.createElement("a");

@@ -12,6 +12,7 @@ interface WireResponse {
   status: number;
   headers: Iterable<[string, string]>;
   text(): Promise<string>;
+  arrayBuffer?(): Promise<ArrayBuffer>;
 }
 
 export const nativeNetwork = {
@@ -34,6 +35,9 @@ class NativeResponse {
   }
   text() {
     return wireResponses.get(this)?.text();
+  }
+  arrayBuffer() {
+    return wireResponses.get(this)?.arrayBuffer?.();
   }
   addListener() {}
 }

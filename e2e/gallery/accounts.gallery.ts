@@ -174,7 +174,7 @@ test("export", async ({ app, capture, context }) => {
   await printPage.close();
 
   await app.interceptRequests(STATEMENT_PATH, "hang");
-  await app.pressButton("CSV olarak paylaş");
+  await app.pressButton("PDF olarak paylaş");
   await app.expectText("Ekstre hazırlanıyor");
   await capture("StatementExport", "preparing");
 });

@@ -19,7 +19,7 @@ export async function selectOption(app: AppDriver, field: string, option: RegExp
 }
 
 /** Presses a share button and returns the text of the file that the stand-in delivers. */
-export async function readSharedFile(app: AppDriver, button: string): Promise<string> {
+export async function readSharedFile(app: AppDriver, button: string | RegExp): Promise<string> {
   const download = app.page.waitForEvent("download");
   await app.pressButton(button);
   return readFile(await (await download).path(), "utf8");

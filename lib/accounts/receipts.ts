@@ -15,6 +15,7 @@ export function findReceiptScreen(line: StatementLine): Destination | null {
     .with("transfer", () =>
       isSenderSide ? { name: "TransferReceipt", params: { transferId: id } } : null,
     )
+    .with("bulk_payment", () => ({ name: "BulkPaymentDetail", params: { bulkPaymentId: id } }))
     .with("fx_trade", () => ({ name: "TradeReceipt", params: { tradeId: id } }))
     .with("gold_order", () => ({ name: "GoldOrderDetail", params: { goldOrderId: id } }))
     .otherwise(() => null);

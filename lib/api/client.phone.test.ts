@@ -64,6 +64,21 @@ test("a JSON response is parsed", async () => {
   expect(await getData(api.GET("/auth/user"))).toEqual({ name: "Işık" });
 });
 
+test("a workbook's bytes arrive unchanged", async () => {
+  const bytes = Uint8Array.of(0x50, 0x4b, 0xff, 0x00, 0xc5);
+  const type = "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet";
+  const headers = [["Content-Type", type]];
+  nativeNetwork.send.mockResolvedValue({
+    status: 200,
+    headers,
+    arrayBuffer: async () => bytes.buffer,
+  });
+
+  const buffer = await getData(api.GET("/statement-export", { parseAs: "arrayBuffer" }));
+
+  expect([...new Uint8Array(buffer)]).toEqual([...bytes]);
+});
+
 test("a 204 response has no data", async () => {
   respondWith(204, "");
 

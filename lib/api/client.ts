@@ -54,7 +54,9 @@ export async function getData<Body>(request: Promise<{ data?: Body }>): Promise<
 /** ky's timeout ends when its fetch resolves, and the phone's fetch never times a body out. */
 async function bufferResponse(response: Response): Promise<Response> {
   const { status, statusText, headers } = response;
-  return new Response((await response.text()) || null, { status, statusText, headers });
+  const isBinary = headers.get("Content-Type")?.includes("spreadsheetml");
+  const body = isBinary ? await response.arrayBuffer() : await response.text();
+  return new Response(body || null, { status, statusText, headers });
 }
 
 function getToken(): string | undefined {

@@ -40,9 +40,9 @@ export function useUserPreview(submission: UserSubmission): UserPreview | undefi
 }
 
 function buildPreviewRequest({ userId, body }: UserSubmission): Schemas["UserPreviewRequest"] {
-  const { role, permissions } = body;
-  if (userId === undefined) return { role, permissions, isActive: true };
+  const { role, permissions, canViewSalaries } = body;
+  if (userId === undefined) return { role, permissions, canViewSalaries, isActive: true };
   const { isActive, confirmsIdentity } = body;
   const phone = validatePhone(body.phone) ? body.phone : undefined;
-  return { userId, role, permissions, isActive, confirmsIdentity, phone };
+  return { userId, role, permissions, canViewSalaries, isActive, confirmsIdentity, phone };
 }

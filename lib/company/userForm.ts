@@ -23,6 +23,7 @@ export interface UserFormValues {
   name: string;
   phone: string;
   role: Role;
+  canViewSalaries: boolean;
   /** One entry for each account, in the accounts' order. */
   permissions: PermissionValues[];
 }
@@ -39,6 +40,7 @@ export function buildFormValues(
     name: user?.name ?? "",
     phone: user ? formatPhone(user.phone) : "",
     role: user?.role ?? "viewer",
+    canViewSalaries: user?.canViewSalaries ?? false,
     permissions: accounts.map(({ id, perTxLimit: ownLimit }) => {
       const permission = user?.permissions.find((item) => item.accountId === id);
       return {
@@ -57,7 +59,7 @@ export function buildFormValues(
 
 export function buildSubmission(
   user: CompanyUser | undefined,
-  { nationalId, idCardSerial, name, phone, role, permissions }: UserFormValues,
+  { nationalId, idCardSerial, name, phone, role, canViewSalaries, permissions }: UserFormValues,
   language: Language,
 ): UserSubmission {
   const grants = permissions
@@ -67,7 +69,7 @@ export function buildSubmission(
   const unlistedGrants = (user?.permissions ?? []).filter(
     ({ accountId }) => !permissions.some((values) => values.accountId === accountId),
   );
-  const body = { name, phone, role, permissions: [...grants, ...unlistedGrants] };
+  const body = { name, phone, role, canViewSalaries, permissions: [...grants, ...unlistedGrants] };
   if (!user) return { body: { ...body, nationalId, idCardSerial } };
   return {
     userId: user.id,

@@ -1,9 +1,11 @@
 import { Directory, File, Paths } from "expo-file-system";
 
+export type FileContent = string | Uint8Array<ArrayBuffer>;
+
 /** Temporary files, which exist only to be shared. */
 export interface FilesAdapter {
-  /** Writes `text` as UTF-8 and returns the file's URI. */
-  writeTemporaryFile(fileName: string, text: string): Promise<string>;
+  /** Writes `content`, a text as UTF-8, and returns the file's URI. */
+  writeTemporaryFile(fileName: string, content: FileContent): Promise<string>;
   /** Takes over a file that another module made, and returns its new URI. */
   moveToTemporaryFile(uri: string, fileName: string): Promise<string>;
   /** Also deletes the copies that the camera, the pickers and printing have left. */
@@ -21,10 +23,10 @@ function prepareFile(fileName: string): File {
 }
 
 export const files: FilesAdapter = {
-  async writeTemporaryFile(fileName, text) {
+  async writeTemporaryFile(fileName, content) {
     const file = prepareFile(fileName);
     file.create({ overwrite: true });
-    file.write(text);
+    file.write(content);
     return file.uri;
   },
   async moveToTemporaryFile(uri, fileName) {

@@ -5,6 +5,11 @@ import { captureRef } from "react-native-view-shot";
 const FILE_TYPES = {
   pdf: { mimeType: "application/pdf", UTI: "com.adobe.pdf" },
   csv: { mimeType: "text/csv", UTI: "public.comma-separated-values-text" },
+  xlsx: {
+    mimeType: "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet",
+    UTI: "org.openxmlformats.spreadsheetml.sheet",
+  },
+  sta: { mimeType: "text/plain", UTI: "public.plain-text" },
   png: { mimeType: "image/png", UTI: "public.png" },
 };
 

@@ -60,6 +60,7 @@ export const en: typeof tr = {
     },
     unconfirmedNotice:
       "Until a second admin or the bank confirms this user, they share your limits; together you cannot exceed them.",
+    salariesHint: "Every name and amount in the payrolls of the accounts they can see.",
     inactiveNotice: "This user is deactivated. Saving does not reactivate them.",
     replacesPending: "Saving cancels the change that is waiting for this user.",
     editTitle: "Edit user",
@@ -152,6 +153,8 @@ export const en: typeof tr = {
       other: "ATM withdrawal",
     },
     bulk_payment: {
+      scheduled: "Bulk payment scheduled",
+      failed: "Bulk payment was not made",
       processing: "Bulk payment started",
       pending_approval: "Bulk payment sent for approval",
       cancelled: "Bulk payment cancelled",
@@ -261,6 +264,7 @@ export const en: typeof tr = {
     },
   },
   waitReasons: {
+    salary_access: "You do not have the right to see salaries yourself.",
     higher_limit: "This is more than your own limit.",
     admin_change: "This change concerns an admin.",
     user_has_more: "This user has more than you can grant alone.",
@@ -324,6 +328,7 @@ export const en: typeof tr = {
       role: "Role",
       is_active: "Access",
       is_confirmed: "Identity confirmed",
+      can_view_salaries: "Can see salaries",
       can_view: "Can see the account",
       can_initiate: "Can make payments",
       transaction_limit: "Limit per payment",
@@ -345,6 +350,7 @@ export const en: typeof tr = {
     kinds: {
       pending_approval: "Awaiting approval",
       queued_transfer: "Queued EFT",
+      bulk_payment: "Bulk payment",
       scheduled_transfer: "Scheduled transfer",
     },
     takeOver: "Take over",

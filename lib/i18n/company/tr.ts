@@ -59,6 +59,7 @@ export const tr = {
     },
     unconfirmedNotice:
       "İkinci bir yönetici ya da banka teyit edene kadar bu kullanıcı sizin limitlerinizi paylaşır; birlikte limitinizi aşamazsınız.",
+    salariesHint: "Görebildiği hesaplardaki maaş listelerinde tüm adları ve tutarları görür.",
     inactiveNotice: "Bu kullanıcının erişimi kapalı. Kaydetmek erişimi açmaz.",
     replacesPending: "Kaydederseniz bu kullanıcı için onay bekleyen değişiklik iptal olur.",
     editTitle: "Kullanıcıyı düzenle",
@@ -151,6 +152,8 @@ export const tr = {
       other: "ATM'den para çekme",
     },
     bulk_payment: {
+      scheduled: "Toplu ödeme planlandı",
+      failed: "Toplu ödeme yapılamadı",
       processing: "Toplu ödeme başlatıldı",
       pending_approval: "Toplu ödeme onaya gönderildi",
       cancelled: "Toplu ödeme iptal edildi",
@@ -260,6 +263,7 @@ export const tr = {
     },
   },
   waitReasons: {
+    salary_access: "Maaşları görme yetkisi sizde yok.",
     higher_limit: "Verdiğiniz yetki kendi limitinizi aşıyor.",
     admin_change: "Bu değişiklik bir yöneticiyi ilgilendiriyor.",
     user_has_more: "Bu kullanıcının yetkisi, tek başınıza verebileceğinizden fazla.",
@@ -323,6 +327,7 @@ export const tr = {
       role: "Rol",
       is_active: "Erişim",
       is_confirmed: "Kimliği teyitli",
+      can_view_salaries: "Maaşları görebilir",
       can_view: "Hesabı görebilir",
       can_initiate: "Ödeme yapabilir",
       transaction_limit: "İşlem limiti",
@@ -344,6 +349,7 @@ export const tr = {
     kinds: {
       pending_approval: "Onay bekliyor",
       queued_transfer: "Sıradaki EFT",
+      bulk_payment: "Toplu ödeme",
       scheduled_transfer: "Transfer talimatı",
     },
     takeOver: "Devral",

@@ -8,6 +8,7 @@ from kervan.accounts.router import router as accounts_router
 from kervan.approvals.router import router as approvals_router
 from kervan.assets.router import router as assets_router
 from kervan.auth.client_address import ClientAddressMiddleware
+from kervan.bulk_payments.account_closing import require_no_open_bulk_payment
 from kervan.bulk_payments.router import router as bulk_payments_router
 from kervan.calculators.router import router as calculators_router
 from kervan.cards.account_closing import move_debit_cards
@@ -38,6 +39,7 @@ from kervan.rates.router import router as rates_router
 from kervan.saved_transactions.router import router as saved_transactions_router
 from kervan.scheduled_transfers.account_closing import require_no_active_schedule
 from kervan.scheduled_transfers.router import router as scheduled_transfers_router
+from kervan.statement_exports.router import router as statement_exports_router
 from kervan.support_cases.router import router as support_cases_router
 from kervan.trading.router import router as trading_router
 from kervan.transfers.account_closing import enqueue_easy_address_move
@@ -51,6 +53,7 @@ CLOSING_RULES = ClosingRules(
         require_no_running_term,
         require_no_maturity_payout,
         require_no_active_schedule,
+        require_no_open_bulk_payment,
         require_no_collection,
     ],
     moves=[
@@ -84,6 +87,7 @@ ROUTERS: list[APIRouter] = [
     rates_router,
     saved_transactions_router,
     scheduled_transfers_router,
+    statement_exports_router,
     support_cases_router,
     trading_router,
     transfers_router,

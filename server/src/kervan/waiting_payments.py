@@ -1,6 +1,7 @@
 """Everything that stops, or passes to an admin, when a company user loses the right to pay."""
 
 from kervan.approvals.waiting_payments import PENDING_APPROVALS
+from kervan.bulk_payments.waiting_payments import WAITING_BULK_PAYMENTS
 from kervan.payment_controls.waiting_payments import WaitingPayments
 from kervan.scheduled_transfers.waiting_payments import ACTIVE_SCHEDULES
 from kervan.transfers.waiting_payments import QUEUED_TRANSFERS
@@ -9,4 +10,5 @@ WAITING_PAYMENTS: list[WaitingPayments] = [
     PENDING_APPROVALS,
     QUEUED_TRANSFERS,
     ACTIVE_SCHEDULES,
+    WAITING_BULK_PAYMENTS,
 ]

@@ -5,6 +5,7 @@ from threading import Event
 
 from kervan.approvals import jobs as approvals_jobs
 from kervan.bulk_payments import jobs as bulk_payments_jobs
+from kervan.bulk_payments.scheduling import DATED_BULK_PAYMENTS
 from kervan.cards import jobs as cards_jobs
 from kervan.cards.automatic_payments import CARD_STATEMENTS
 from kervan.cards.balances import CARD_SHORTFALLS
@@ -41,6 +42,7 @@ AUTOMATIC_PAYMENTS: list[AutomaticPayments] = [
     CARD_SHORTFALLS,
     CARD_STATEMENTS,
     SCHEDULED_TRANSFERS,
+    DATED_BULK_PAYMENTS,
 ]
 
 TIMED_JOBS: list[Job] = [

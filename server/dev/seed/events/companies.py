@@ -41,6 +41,7 @@ def _add_second_admin(
             role=Role.ADMIN,
             id_card_serial_hash=first_admin.id_card_serial_hash,
             password_hash=first_admin.password_hash,
+            can_view_salaries=True,
             created_at=transaction.now,
         )
     )

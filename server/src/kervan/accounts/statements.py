@@ -59,7 +59,7 @@ def list_statement_lines(
     transaction: Transaction, actor: Actor, account_id: str, request: StatementPageRequest
 ) -> Page[StatementLine]:
     account = get_account_access(transaction, actor, account_id).account
-    time_range = _get_time_range(transaction, account, request)
+    time_range = get_time_range(transaction, account, request)
     if request.cursor is not None:
         time_range = TimeRange(time_range.start, min(time_range.end, _parse_cursor(request.cursor)))
     statement, parameters = _prepare_query(account, time_range, request, request.limit + 1)
@@ -89,7 +89,7 @@ def summarize_statement(
 ) -> StatementSummaryResponse:
     """The balances are the account's own at both ends of the range, whatever else is filtered."""
     account = get_account_access(transaction, actor, account_id).account
-    time_range = _get_time_range(transaction, account, request)
+    time_range = get_time_range(transaction, account, request)
     max_count = transaction.settings.max_statement_export_line_count
     statement, parameters = _prepare_query(account, time_range, request, max_count + 1)
     count_lines = select(func.count()).select_from(
@@ -111,7 +111,7 @@ def summarize_statement(
     )
 
 
-def _get_time_range(
+def get_time_range(
     transaction: Transaction, account: Account, request: StatementFilter
 ) -> TimeRange:
     """Without `from` the range is the account's whole life, or one year for a search."""

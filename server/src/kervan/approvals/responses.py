@@ -12,6 +12,8 @@ from kervan.approvals.schemas import (
 from kervan.approvals.signatures import fetch_signatures
 from kervan.auth.actor import Actor
 from kervan.auth.models import User
+from kervan.bulk_payments.models import BulkPayment
+from kervan.bulk_payments.payment_dates import is_dated_ahead
 from kervan.common.database.transaction import EntityT, Transaction
 from kervan.ledger.accounts import get_available_balance
 from kervan.ledger.models import Account
@@ -44,6 +46,9 @@ def build_approval_responses(
     subject_ids = {item.subject_id for item in requests}
     transfers = _fetch_by_id(transaction, Transfer, subject_ids)
     trades = _fetch_by_id(transaction, FxTrade, subject_ids)
+    files = _fetch_by_id(transaction, BulkPayment, subject_ids)
+    # These need their funds only on their payment date.
+    dated_ids = {item.id for item in files.values() if is_dated_ahead(transaction, item)}
     signatures = fetch_signatures(transaction, [item.id for item in requests])
     users = transaction.fetch_all(select(User).where(User.customer_id == actor.customer_id))
     names = {user.id: user.name for user in users}
@@ -68,7 +73,8 @@ def build_approval_responses(
             trade=ApprovalTrade.model_validate(trade) if trade else None,
             account_id=request.account_id,
             available_balance=available_balance,
-            has_sufficient_funds=request.amount + request.fee <= available_balance,
+            has_sufficient_funds=request.subject_id in dated_ids
+            or request.amount + request.fee <= available_balance,
             maker_id=request.maker_id,
             maker_name=names[request.maker_id],
             required_approval_count=progress.required_count,

@@ -72,6 +72,8 @@ class User(Entity, kw_only=True):
     security_period_reason: Mapped[SecurityPeriodReason | None] = mapped_column(default=None)
     security_period_started_at: Mapped[datetime | None] = mapped_column(default=None)
     security_period_ends_at: Mapped[datetime | None] = mapped_column(default=None)
+    # Shows a company user the rows of every payroll on the accounts that they can see.
+    can_view_salaries: Mapped[bool] = mapped_column(default=False, server_default="0")
     # Counts the changes to a company user, so that a save from a stale form is refused.
     version: Mapped[int] = mapped_column(default=1, server_default="1")
     # The admins who added a company user and entered the current phone. None for the bank.

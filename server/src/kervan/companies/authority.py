@@ -38,11 +38,18 @@ def is_widening(old: UserState, new: UserState) -> bool:
     """Whether the change gives anyone access or rights that they did not have."""
     return (
         bool(_list_raised_grants(old, new))
+        or passes_on_salaries(old, new)
         or new.phone != old.phone
         or (new.is_active and not old.is_active)
         or (new.is_confirmed and not old.is_confirmed)
         or (new.role is Role.ADMIN and old.role is not Role.ADMIN)
     )
+
+
+def passes_on_salaries(old: UserState, new: UserState) -> bool:
+    """Whether the change grants the right to see salaries, or hands over a user who has it."""
+    is_handed_over = new.phone != old.phone or (new.is_active and not old.is_active)
+    return new.can_view_salaries and (is_handed_over or not old.can_view_salaries)
 
 
 def is_looser_limit(old_limit: Decimal | None, new_limit: Decimal | None) -> bool:
@@ -78,6 +85,7 @@ class CompanyAdmins:
             admin
             for admin in self.admins
             if admin.id not in excluded_ids
+            and (admin.can_view_salaries or not passes_on_salaries(old, new))
             and all(_holds_grant(self.grants[admin.id], grant) for grant in needed)
         ]
 

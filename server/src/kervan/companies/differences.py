@@ -22,7 +22,10 @@ def list_differences(change: CompanyChange, currencies: Mapping[str, Currency]) 
 
     old, new = map(UserState.model_validate, (change.old_values, change.new_values))
     if old.is_new:
-        differences = _compare_values({}, {ChangedField.ROLE: new.role})
+        values: FieldValues = {ChangedField.ROLE: new.role}
+        if new.can_view_salaries:
+            values[ChangedField.CAN_VIEW_SALARIES] = _format_flag(True)
+        differences = _compare_values({}, values)
     else:
         differences = _compare_values(_get_user_values(old), _get_user_values(new))
     for account_id, currency in currencies.items():
@@ -60,6 +63,7 @@ def _get_user_values(state: UserState) -> FieldValues:
         ChangedField.ROLE: state.role,
         ChangedField.IS_ACTIVE: _format_flag(state.is_active),
         ChangedField.IS_CONFIRMED: _format_flag(state.is_confirmed),
+        ChangedField.CAN_VIEW_SALARIES: _format_flag(state.can_view_salaries),
     }
     if state.id_card_serial_hash is not None:
         values[ChangedField.ID_CARD_SERIAL] = _format_flag(True)

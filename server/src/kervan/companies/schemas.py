@@ -55,6 +55,7 @@ class NewUserDetails(Schema):
 class NewCompanyUser(NewUserDetails):
     role: Role
     permissions: PermissionGrants
+    can_view_salaries: bool | None = None
 
 
 class CompanyUserChange(Schema):
@@ -66,6 +67,8 @@ class CompanyUserChange(Schema):
     role: Role
     is_active: bool
     permissions: PermissionGrants
+    # Left out, it stays as it is.
+    can_view_salaries: bool | None = None
     # The version that the admin saw. The save is refused if the user has changed since.
     version: int | None = None
     # States that the user is not the admin who set them up.
@@ -90,6 +93,7 @@ class UserPreviewRequest(Schema):
     role: Role
     is_active: bool
     permissions: PermissionGrants
+    can_view_salaries: bool | None = None
     confirms_identity: bool | None = None
 
 
@@ -99,6 +103,7 @@ class WaitReason(StrEnum):
     USER_HAS_MORE = "user_has_more"
     OWN_DAILY_LIMIT = "own_daily_limit"
     CONFIRMATION = "confirmation"
+    SALARY_ACCESS = "salary_access"
 
 
 class WaitingPaymentResponse(Schema):
@@ -130,6 +135,7 @@ class ChangedField(StrEnum):
     ROLE = "role"
     IS_ACTIVE = "is_active"
     IS_CONFIRMED = "is_confirmed"
+    CAN_VIEW_SALARIES = "can_view_salaries"
     CAN_VIEW = "can_view"
     CAN_INITIATE = "can_initiate"
     TRANSACTION_LIMIT = "transaction_limit"
@@ -221,6 +227,7 @@ class CompanyUserResponse(Schema):
     is_active: bool
     has_temporary_password: bool
     can_edit: bool
+    can_view_salaries: bool
     permissions: list[PermissionResponse]
     # Both are None for the bank.
     added_by_name: str | None

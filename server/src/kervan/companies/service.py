@@ -47,7 +47,9 @@ def preview_change(
             "is_confirmed": old.is_confirmed or bool(user and request.confirms_identity),
         }
     )
-    plan = plan_user_change(transaction, actor, user, old, requested, request.permissions)
+    plan = plan_user_change(
+        transaction, actor, user, old, requested, request.permissions, request.can_view_salaries
+    )
     admins = load_admins(transaction, actor.customer_id)
     approvers = admins.list_user_approvers(actor.user_id, request.user_id, old, plan.new)
     return UserPreviewResponse(
@@ -120,7 +122,9 @@ def _plan_creation(transaction: Transaction, actor: Actor, details: NewCompanyUs
     requested = old.model_copy(
         update={"role": details.role, "is_active": True, "id_card_serial_hash": serial_hash}
     )
-    return plan_user_change(transaction, actor, None, old, requested, details.permissions)
+    return plan_user_change(
+        transaction, actor, None, old, requested, details.permissions, details.can_view_salaries
+    )
 
 
 def _plan_update(
@@ -149,7 +153,9 @@ def _plan_update(
             "take_over_ids": change.take_over_ids or [],
         }
     )
-    plan = plan_user_change(transaction, actor, user, old, requested, change.permissions)
+    plan = plan_user_change(
+        transaction, actor, user, old, requested, change.permissions, change.can_view_salaries
+    )
     for payment in _list_waiting_payments(transaction, actor, user, plan, kinds):
         if payment.subject_id in plan.new.take_over_ids and not payment.can_take_over:
             raise TakeOverError(f"user_id={actor.user_id} cannot pay amount={payment.amount}")

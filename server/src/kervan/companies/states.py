@@ -25,6 +25,7 @@ class UserState(Schema):
     role: Role
     is_active: bool
     is_confirmed: bool
+    can_view_salaries: bool = False
     # By account id, on every open account.
     grants: dict[str, PermissionGrant]
     # These two are set only in a new state.
@@ -63,6 +64,7 @@ def load_user_state(transaction: Transaction, user: User) -> UserState:
         role=user.role,
         is_active=user.is_active,
         is_confirmed=not transaction.execute(has_sponsor).scalar_one(),
+        can_view_salaries=user.can_view_salaries,
         grants=load_grants(transaction, user.id, user.role),
     )
 

@@ -34,6 +34,7 @@ def plan_user_change(
     old: UserState,
     requested: UserState,
     grants: Sequence[PermissionGrant],
+    can_view_salaries: bool | None = None,
 ) -> UserPlan:
     """`grants` replace those of `requested` on the accounts that `actor` can see."""
     account_ids = list_grantable_account_ids(transaction, actor)
@@ -49,11 +50,16 @@ def plan_user_change(
     ]
     all_grants = restrict_grants([*hidden_grants, *completed_grants], requested.role)
     new = requested.model_copy(update={"grants": all_grants})
+    if can_view_salaries is not None:
+        new.can_view_salaries = can_view_salaries
     if authority.is_widening(old, new):
         require_no_security_period(transaction, actor)
 
     is_sponsor = user is not None and admins.is_sponsor(actor.user_id, user.id)
     reasons = authority.list_wait_reasons(own_grants, old, new, is_sponsor=is_sponsor)
+    admin = transaction.get_record(User, actor.user_id)
+    if authority.passes_on_salaries(old, new) and not admin.can_view_salaries:
+        reasons.append(WaitReason.SALARY_ACCESS)
     if reasons:
         new.is_confirmed = True
     elif new.phone != old.phone:

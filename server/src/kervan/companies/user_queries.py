@@ -60,6 +60,7 @@ def _build_user_responses(
             is_active=user.is_active,
             has_temporary_password=user.temporary_password_issued_at is not None,
             can_edit=user.id != actor.user_id and user.version != UNAPPLIED_VERSION,
+            can_view_salaries=user.can_view_salaries,
             permissions=permissions[user.id],
             added_by_name=names.get(user.added_by_id),
             phone_set_by_name=names.get(user.phone_set_by_id),

@@ -63,6 +63,7 @@ def _update_details(
         name=new.name,
         role=new.role,
         is_active=new.is_active,
+        can_view_salaries=new.can_view_salaries,
         phone_set_by_id=phone_set_by_id,
         id_card_serial_hash=new.id_card_serial_hash or user.id_card_serial_hash,
     )

@@ -32,6 +32,8 @@ class BankAccount(StrEnum):
     # What the bank paid or took back in a correction, and has not recovered or passed on.
     CORRECTIONS = "corrections"
     FEES = "fees"
+    # Payrolls that were debited, and whose rows are not paid or refunded yet.
+    PAYROLL = "payroll"
     TAX = "tax"
     CLEARING = "clearing"
     CARD_SETTLEMENT = "card_settlement"
@@ -48,6 +50,8 @@ class PostingKind(StrEnum):
     HAVALE = "havale"
     EFT = "eft"
     FAST = "fast"
+    PAYROLL = "payroll"
+    PAYROLL_REFUND = "payroll_refund"
     FEE = "fee"
     TAX = "tax"
     REVERSAL = "reversal"

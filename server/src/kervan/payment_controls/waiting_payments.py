@@ -14,6 +14,7 @@ class WaitingPaymentKind(StrEnum):
     PENDING_APPROVAL = "pending_approval"
     QUEUED_TRANSFER = "queued_transfer"
     SCHEDULED_TRANSFER = "scheduled_transfer"
+    BULK_PAYMENT = "bulk_payment"
 
 
 @dataclass(frozen=True, slots=True)

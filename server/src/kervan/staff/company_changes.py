@@ -29,6 +29,7 @@ FIELD_NAMES = {
     ChangedField.CAN_INITIATE: LocalizedText("Ödeme yapar", "Pays"),
     ChangedField.TRANSACTION_LIMIT: LocalizedText("İşlem limiti", "Limit per payment"),
     ChangedField.DAILY_LIMIT: LocalizedText("Günlük limit", "Daily limit"),
+    ChangedField.CAN_VIEW_SALARIES: LocalizedText("Maaşları görür", "Sees salaries"),
     ChangedField.CAN_APPROVE: LocalizedText("Onay verir", "Approves"),
     ChangedField.APPROVAL_LIMIT: LocalizedText("Onay limiti", "Approval limit"),
     ChangedField.DUAL_APPROVAL_THRESHOLD: LocalizedText("Tek onay sınırı", "One approver up to"),

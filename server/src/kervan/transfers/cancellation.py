@@ -4,10 +4,10 @@ from kervan.auth.actor import Actor
 from kervan.auth.policy import AccountAccess, Capability, get_account_access, has_capability
 from kervan.common.database.transaction import Transaction
 from kervan.common.errors import ForbiddenError, NotFoundError
-from kervan.ledger.holds import release_hold
 from kervan.payment_controls.approval_requests import cancel_approval_request
+from kervan.payment_controls.salaries import can_view_payroll
 from kervan.transfers.errors import TransferNotCancellableError
-from kervan.transfers.execution import release_transfer_limit
+from kervan.transfers.execution import cancel_queued_transfer
 from kervan.transfers.models import Transfer, TransferStatus
 from kervan.transfers.schemas import TransferResponse
 from kervan.transfers.service import describe_transfer, record_transfer_action
@@ -20,11 +20,23 @@ def may_cancel_transfer(actor: Actor, access: AccountAccess, transfer: Transfer)
     return access.can_approve and transfer.status is not TransferStatus.PENDING_APPROVAL
 
 
+def get_transfer_access(
+    transaction: Transaction, actor: Actor, transfer: Transfer
+) -> AccountAccess:
+    """Return the access to the paying account. Raises unless `actor` may see the transfer."""
+    if transfer.customer_id != actor.customer_id or (
+        transfer.is_payroll
+        and not can_view_payroll(
+            transaction, actor, str(transfer.bulk_payment_id), transfer.maker_id
+        )
+    ):
+        raise NotFoundError("Transfer", transfer.id)
+    return get_account_access(transaction, actor, transfer.from_account_id)
+
+
 def cancel_transfer(transaction: Transaction, actor: Actor, transfer_id: str) -> TransferResponse:
     transfer = transaction.get_record(Transfer, transfer_id)
-    if transfer.customer_id != actor.customer_id:
-        raise NotFoundError("Transfer", transfer_id)
-    access = get_account_access(transaction, actor, transfer.from_account_id)
+    access = get_transfer_access(transaction, actor, transfer)
     if not may_cancel_transfer(actor, access, transfer):
         raise ForbiddenError(f"user_id={actor.user_id} cannot cancel transfer_id={transfer_id}")
 
@@ -36,11 +48,11 @@ def cancel_transfer(transaction: Transaction, actor: Actor, transfer_id: str) ->
 
     if transfer.status is TransferStatus.CANCELLED:
         return describe_transfer(transaction, transfer)
-    if transfer.status is TransferStatus.QUEUED and transfer.hold_id is not None:
-        release_hold(transaction, transfer.hold_id)
-        release_transfer_limit(transaction, transfer)
-    elif not is_request_cancelled:
+    if transfer.status is TransferStatus.QUEUED:
+        cancelled = cancel_queued_transfer(transaction, transfer)
+    elif is_request_cancelled:
+        cancelled = transaction.update_record(Transfer, transfer, status=TransferStatus.CANCELLED)
+    else:
         raise TransferNotCancellableError(f"transfer_id={transfer_id} has status={transfer.status}")
-    cancelled = transaction.update_record(Transfer, transfer, status=TransferStatus.CANCELLED)
     record_transfer_action(transaction, actor, cancelled)
     return describe_transfer(transaction, cancelled)

@@ -5,12 +5,13 @@ from kervan.common.audit import record_audit_event
 from kervan.common.calendar import get_local_date
 from kervan.common.database.transaction import Transaction
 from kervan.common.jobs.outbox import PaymentSubject, Queue, Topic, enqueue_payment
-from kervan.ledger.holds import capture_hold, place_hold
+from kervan.ledger.holds import capture_hold, place_hold, release_hold
 from kervan.ledger.journal import Line, post_journal_entry, reverse_journal_entry
 from kervan.ledger.models import BankAccount, PostingKind, SubjectType
 from kervan.payment_controls.limits import release_limit
 from kervan.transfers import notices, terms
 from kervan.transfers.models import Transfer, TransferStatus
+from kervan.transfers.payroll_funds import refund_payroll
 
 SUBMIT_PAYMENT_TOPIC = Topic("transfer.submit", Queue.PAYMENTS)
 
@@ -18,18 +19,18 @@ SUBMIT_PAYMENT_TOPIC = Topic("transfer.submit", Queue.PAYMENTS)
 def execute_transfer(transaction: Transaction, transfer: Transfer) -> Transfer:
     """Send the transfer now, or queue an EFT that is outside its hours."""
     if not terms.must_wait_for_eft_hours(transaction, transfer.type):
-        lines = _build_lines(transfer)
-        entry_id = post_journal_entry(transaction, SubjectType.TRANSFER, transfer.id, lines)
-        return _mark_as_sent(transaction, transfer, entry_id)
+        return _post_transfer(transaction, transfer)
 
-    hold_id = place_hold(
-        transaction,
-        SubjectType.TRANSFER,
-        transfer.id,
-        transfer.from_account_id,
-        transfer.amount + transfer.fee,
-        transfer.to_name,
-    )
+    hold_id = None
+    if not transfer.is_payroll:
+        hold_id = place_hold(
+            transaction,
+            SubjectType.TRANSFER,
+            transfer.id,
+            transfer.from_account_id,
+            transfer.amount + transfer.fee,
+            transfer.to_name,
+        )
     return transaction.update_record(
         Transfer,
         transfer,
@@ -40,9 +41,21 @@ def execute_transfer(transaction: Transaction, transfer: Transfer) -> Transfer:
 
 
 def send_queued_transfer(transaction: Transaction, transfer: Transfer) -> None:
-    if transfer.status is TransferStatus.QUEUED and transfer.hold_id is not None:
+    if transfer.status is not TransferStatus.QUEUED:
+        return
+    if transfer.hold_id is None:
+        _post_transfer(transaction, transfer)
+    else:
         entry_id = capture_hold(transaction, transfer.hold_id, _build_lines(transfer))
         _mark_as_sent(transaction, transfer, entry_id)
+
+
+def cancel_queued_transfer(transaction: Transaction, transfer: Transfer) -> Transfer:
+    if transfer.hold_id is not None:
+        release_hold(transaction, transfer.hold_id)
+    _refund_payroll_row(transaction, transfer)
+    release_transfer_limit(transaction, transfer)
+    return transaction.update_record(Transfer, transfer, status=TransferStatus.CANCELLED)
 
 
 def accept_transfer(transaction: Transaction, transfer: Transfer) -> None:
@@ -60,6 +73,7 @@ def fail_transfer(transaction: Transaction, transfer: Transfer, reason: str | No
         return
     reopen_account(transaction, transfer.from_account_id)
     reverse_journal_entry(transaction, transfer.entry_id)
+    _refund_payroll_row(transaction, transfer)
     release_transfer_limit(transaction, transfer)
     transaction.update_record(
         Transfer,
@@ -87,6 +101,8 @@ def release_transfer_limit(transaction: Transaction, transfer: Transfer) -> None
 
 
 def get_audit_details(transfer: Transfer) -> dict[str, str]:
+    if transfer.is_payroll:
+        return {}
     return {
         "amount": str(transfer.amount),
         "currency": transfer.currency,
@@ -94,9 +110,21 @@ def get_audit_details(transfer: Transfer) -> dict[str, str]:
     }
 
 
+def _refund_payroll_row(transaction: Transaction, transfer: Transfer) -> None:
+    if transfer.is_payroll:
+        total = transfer.amount + transfer.fee
+        refund_payroll(transaction, str(transfer.bulk_payment_id), transfer.from_account_id, total)
+
+
+def _post_transfer(transaction: Transaction, transfer: Transfer) -> Transfer:
+    lines = _build_lines(transfer)
+    entry_id = post_journal_entry(transaction, SubjectType.TRANSFER, transfer.id, lines)
+    return _mark_as_sent(transaction, transfer, entry_id)
+
+
 def _build_lines(transfer: Transfer) -> list[Line]:
     kind = PostingKind(transfer.type)
-    source = transfer.from_account_id
+    source = BankAccount.PAYROLL if transfer.is_payroll else transfer.from_account_id
     destination = transfer.to_account_id or BankAccount.CLEARING
     currency, description = transfer.currency, transfer.description
     return [

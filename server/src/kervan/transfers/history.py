@@ -8,13 +8,12 @@ from sqlalchemy import ColumnElement, String, func, or_, select
 
 from kervan.auth.actor import Actor
 from kervan.auth.models import User
-from kervan.auth.policy import get_account_access, list_account_access
+from kervan.auth.policy import list_account_access
 from kervan.common.calendar import get_start_of_day
 from kervan.common.database.paging import fetch_page
 from kervan.common.database.transaction import Transaction
-from kervan.common.errors import NotFoundError
 from kervan.common.schemas import Page
-from kervan.transfers.cancellation import may_cancel_transfer
+from kervan.transfers.cancellation import get_transfer_access, may_cancel_transfer
 from kervan.transfers.models import WAITING_STATUSES, Transfer, TransferStatus
 from kervan.transfers.schemas import (
     TransferDetailResponse,
@@ -54,6 +53,7 @@ def list_transfers(
     statement = select(Transfer).where(
         Transfer.customer_id == actor.customer_id,
         Transfer.from_account_id.in_(account_ids),
+        ~Transfer.is_payroll,
         Transfer.status.in_(GROUP_STATUSES[request.group])
         if request.group
         else Transfer.status != TransferStatus.DRAFT,
@@ -77,9 +77,7 @@ def get_transfer(
     # The lock waits for a submission in progress, so a client that lost its response learns the
     # outcome rather than the state before it.
     transfer = transaction.get_record(Transfer, transfer_id, lock=True)
-    if transfer.customer_id != actor.customer_id:
-        raise NotFoundError("Transfer", transfer_id)
-    access = get_account_access(transaction, actor, transfer.from_account_id)
+    access = get_transfer_access(transaction, actor, transfer)
     response = (
         describe_draft(transaction, actor, access, transfer)
         if transfer.status is TransferStatus.DRAFT

@@ -86,6 +86,8 @@ class Transfer(Entity, kw_only=True):
     is_awaiting_core: Mapped[bool] = mapped_column(default=False, server_default="0")
     # The bulk payment that the transfer is a row of, and whose limit reservation covers it.
     bulk_payment_id: Mapped[str | None] = mapped_column(default=None)
+    # A payroll's row is paid from BankAccount.PAYROLL, and few of the company's users see it.
+    is_payroll: Mapped[bool] = mapped_column(default=False, server_default="0")
     # These three come from the QR code that the transfer pays.
     qr_session_id: Mapped[str | None] = mapped_column(default=None)
     sale_reference: Mapped[TextColumn | None] = mapped_column(default=None)

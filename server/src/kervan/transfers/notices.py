@@ -15,6 +15,10 @@ FAILED_BODY = LocalizedText(
     tr="{name} adlı alıcıya gönderdiğiniz {amount}, işlem ücretiyle birlikte hesabınıza döndü.",
     en="The {amount} you sent to {name} is back in your account, with its fee.",
 )
+PAYROLL_FAILED_BODY = LocalizedText(
+    tr="Bir maaş ödemesi, işlem ücretiyle birlikte hesabınıza döndü.",
+    en="A payroll payment is back in your account, with its fee.",
+)
 QUEUED_SENT_TITLE = LocalizedText(tr="Bekleyen EFT'niz gönderildi", en="Your queued EFT was sent")
 QUEUED_SENT_BODY = LocalizedText(
     tr="{name} adlı alıcıya {amount} gönderildi.", en="{amount} was sent to {name}."
@@ -38,6 +42,9 @@ def notify_transfer_failed(transaction: Transaction, transfer: Transfer) -> None
     amount = localize_money(transfer.amount, transfer.currency)
     body = FAILED_BODY.fill_template(name=transfer.to_name, amount=amount)
     notice = Notice(FAILED_TITLE, body, NotificationTarget.TRANSFER, transfer.id)
+    if transfer.is_payroll:
+        target = NotificationTarget.BULK_PAYMENT
+        notice = Notice(FAILED_TITLE, PAYROLL_FAILED_BODY, target, transfer.bulk_payment_id)
     notify_account_users(transaction, transfer.from_account_id, notice)
 
 

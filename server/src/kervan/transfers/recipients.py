@@ -29,6 +29,7 @@ SELECT_RECENT_TRANSFERS = (
         Transfer.from_account_id.in_(bindparam("account_ids", expanding=True)),
         Transfer.status.in_([TransferStatus.SENT, TransferStatus.QUEUED]),
         ~Transfer.is_own_account,
+        ~Transfer.is_payroll,
     )
     .order_by(Transfer.id.desc())
     .limit(SCANNED_TRANSFER_COUNT)

@@ -3,14 +3,13 @@
 from sqlalchemy import select
 
 from kervan.common.database.transaction import Transaction
-from kervan.ledger.holds import release_hold
 from kervan.payment_controls.limits import reassign_limit
 from kervan.payment_controls.waiting_payments import (
     WaitingPayment,
     WaitingPaymentKind,
     WaitingPayments,
 )
-from kervan.transfers.execution import release_transfer_limit
+from kervan.transfers.execution import cancel_queued_transfer
 from kervan.transfers.models import Transfer, TransferStatus
 
 
@@ -18,7 +17,11 @@ def _lock_queued_transfers(transaction: Transaction, maker_id: str) -> list[Wait
     statement = (
         select(Transfer)
         .with_hint(Transfer, "FORCE INDEX (ix_transfers_status_execution_date)")
-        .where(Transfer.status == TransferStatus.QUEUED, Transfer.maker_id == maker_id)
+        .where(
+            Transfer.status == TransferStatus.QUEUED,
+            Transfer.maker_id == maker_id,
+            ~Transfer.is_payroll,
+        )
     )
     return [
         WaitingPayment(
@@ -35,10 +38,7 @@ def _lock_queued_transfers(transaction: Transaction, maker_id: str) -> list[Wait
 
 
 def _cancel_queued_transfer(transaction: Transaction, transfer_id: str) -> None:
-    transfer = transaction.get_record(Transfer, transfer_id)
-    release_hold(transaction, str(transfer.hold_id))
-    release_transfer_limit(transaction, transfer)
-    transaction.update_record(Transfer, transfer, status=TransferStatus.CANCELLED)
+    cancel_queued_transfer(transaction, transaction.get_record(Transfer, transfer_id))
 
 
 def _reassign_queued_transfer(transaction: Transaction, transfer_id: str, admin_id: str) -> None:

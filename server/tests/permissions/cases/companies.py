@@ -2,7 +2,7 @@
 
 from kervan.auth.models import Role
 from tests.permissions import access
-from tests.permissions.cases import signing
+from tests.permissions.cases import payroll, signing
 from tests.permissions.route_case import RouteCase, build_request
 from tests.permissions.scenario import ABOVE_MAKER_LIMIT
 from tests.support import corporate, financing
@@ -140,6 +140,7 @@ CASES = [
         "POST /company/users/{id}/challenge", access.ACCOUNT_GRANTORS, prepare_change_challenge
     ),
     RouteCase("PUT /company/users/{id}", access.ACCOUNT_GRANTORS, prepare_change),
+    *payroll.CASES,
     RouteCase("GET /bulk-payments", access.SIGNED_IN),
     RouteCase("GET /bulk-payments/{id}", access.ACCOUNT_READERS, name_bulk_payment),
     RouteCase("GET /bulk-payments/{id}/rows", access.ACCOUNT_READERS, name_bulk_payment),

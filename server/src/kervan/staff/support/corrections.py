@@ -12,7 +12,7 @@ from kervan.common.money import ZERO, localize_money
 from kervan.common.text import LocalizedText, localize_text
 from kervan.ledger.corrections import post_correction
 from kervan.ledger.errors import InsufficientFundsError
-from kervan.ledger.models import PostingKind, SubjectType
+from kervan.ledger.models import BankAccount, PostingKind, SubjectType
 from kervan.notifications.models import NotificationTarget
 from kervan.notifications.sending import Notice, notify_account_users
 from kervan.staff.approvals.kinds import ApprovalKind, Decision, DetailRows
@@ -120,6 +120,7 @@ def _find_refusal(entry: Entry) -> LocalizedText | None:
     is_correctable = (
         posting.subject_type in CORRECTABLE_SUBJECT_TYPES
         and posting.kind is not PostingKind.REVERSAL
+        and all(item.bank_account is not BankAccount.PAYROLL for item in entry.postings)
         and all(account.type in PAYABLE_TYPES for account in entry.accounts.values())
     )
     if not is_correctable:

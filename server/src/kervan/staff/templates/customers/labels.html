@@ -40,6 +40,8 @@
   "participation_deposit": t("Katılma hesabına yatırma", "Participation deposit"),
   "participation_withdrawal": t("Katılma hesabından çekme", "Participation withdrawal"),
   "participation_loss": t("Zarar payı", "Share of loss"),
+  "payroll": t("Maaş ödemesi", "Payroll"),
+  "payroll_refund": t("Maaş iadesi", "Payroll refund"),
   "profit_share": t("Kâr payı", "Profit share"),
   "financing": t("Finansman", "Financing"),
   "loan_repayment": t("Taksit ödemesi", "Installment payment"),

@@ -2,6 +2,7 @@
   "cash": t("Kasa", "Cash"),
   "corrections": t("Düzeltme hesabı", "Corrections"),
   "fees": t("Ücret gelirleri", "Fee income"),
+  "payroll": t("Maaş ödemeleri ara hesabı", "Payrolls in transit"),
   "tax": t("Ödenecek vergiler", "Taxes payable"),
   "clearing": t("Bankalararası takas", "Interbank clearing"),
   "card_settlement": t("Kart takası", "Card settlement"),
