@@ -52,6 +52,7 @@ export function CardNumberScreen({ route }: ScreenProps<"CardNumber">) {
     return (
       <OtpStep
         subjectKey={`card-number/${cardId}`}
+        reviewed={card ? { details: [card.lastFourDigits] } : null}
         requestChallenge={() => getData(api.POST("/cards/{id}/number/challenge", { params }))}
         onSubmit={fetching.run}
         error={fetching.error}

@@ -50,6 +50,7 @@ export function CardPinScreen({ navigation, route }: ScreenProps<"CardPin">) {
   return (
     <OtpStep
       subjectKey={`card-pin/${cardId}`}
+      reviewed={card ? { details: [card.lastFourDigits] } : null}
       requestChallenge={() => getData(api.POST("/cards/{id}/pin/challenge", { params }))}
       onSubmit={(proof) => savePin.run({ ...proof, pin })}
       error={savePin.error}

@@ -45,6 +45,7 @@ export function ContactDetailsScreen({ navigation }: ScreenProps<"ContactDetails
     return (
       <OtpStep
         subjectKey={`contact/${JSON.stringify(details)}`}
+        reviewed={{ details: [details.address, details.email ?? ""] }}
         requestChallenge={() => getData(api.POST("/profile/contact/challenge", { body: details }))}
         onSubmit={(proof) => change.run({ ...details, ...proof })}
         error={change.error}
@@ -61,7 +62,10 @@ export function ContactDetailsScreen({ navigation }: ScreenProps<"ContactDetails
 
   const submit = handleSubmit(({ address, email }) => {
     change.clearError();
-    setDetails({ address: address.trim(), email: email || null });
+    setDetails({
+      address: address.trim(),
+      email: email.replaceAll("İ", "i").toLowerCase() || null,
+    });
   });
   const footer = query.data && (
     <MoneyButton label={t("common.continue")} disabled={!formState.isDirty} onPress={submit} />

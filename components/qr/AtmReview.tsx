@@ -10,6 +10,7 @@ import { Row } from "@/components/Stack";
 import { UnknownOutcome } from "@/components/UnknownOutcome";
 import { PaymentDetails } from "@/components/cards/PaymentDetails";
 import { getData } from "@/lib/api/client";
+import { useIsPhoneActive } from "@/lib/auth/activations";
 import { isOutcomeUnknown } from "@/lib/moneyActions/useMoneyAction";
 import { useStepBack } from "@/lib/navigation";
 import {
@@ -36,6 +37,7 @@ export function AtmReview({ session, order, onBack }: AtmReviewProps) {
     getData(api.POST("/qr/sessions/{id}/cash", { params, body })),
   );
   const needsCode = useNeedsConfirmation()(order.amount) && order.kind === "atm_withdraw";
+  const isSigned = useIsPhoneActive() && needsCode;
   const [isCodeStep, setIsCodeStep] = useState(false);
   useStepBack(action.status === "idle", isCodeStep ? () => setIsCodeStep(false) : onBack);
 
@@ -61,7 +63,7 @@ export function AtmReview({ session, order, onBack }: AtmReviewProps) {
       footer={
         <SessionFooter session={session} action={action}>
           <MoneyButton
-            label={t(`qr.atm.${order.kind}.confirm`)}
+            label={t(isSigned ? "common.continue" : `qr.atm.${order.kind}.confirm`)}
             isLoading={action.status === "submitting"}
             onPress={() => (needsCode ? setIsCodeStep(true) : action.submit(order))}
           />

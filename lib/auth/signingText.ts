@@ -6,6 +6,8 @@ export interface ReviewedValues {
   currency?: Currency;
   recipient?: string;
   iban?: string;
+  /** Any other values, such as a card's last digits or a new address. */
+  details?: string[];
 }
 
 /** The server's units, in Turkish and in English. */
@@ -24,12 +26,18 @@ export function parseSigningText(text: string, challengeId: string) {
 }
 
 export function matchesReview(action: string, reviewed: ReviewedValues): boolean {
-  const { amount, currency, recipient, iban } = reviewed;
+  const { amount, currency, recipient = "", iban, details = [] } = reviewed;
   return (
     (!amount || containsAmount(action, amount, currency)) &&
-    (!recipient || action.includes(recipient)) &&
+    [recipient, ...details].every((text) => action.includes(normalizeLine(text))) &&
     (!iban || action.includes(`···${iban.slice(-4)}`))
   );
+}
+
+/** The server reduces the action to printable NFC text with single spaces. */
+function normalizeLine(text: string): string {
+  const printable = text.replace(/\s/g, " ").replace(/\p{C}/gu, "");
+  return printable.normalize("NFC").replace(/ +/g, " ").trim();
 }
 
 /** The text is in the user's saved language, which can lag behind the app's. */

@@ -83,10 +83,10 @@ export const en: typeof tr = {
     sign_one: "Your signature is recorded. The payment is released after a second approval.",
     sign_other:
       "You approve these {{count}} payments. Those that need two approvers wait for the second.",
-    approve_one: "Entering the code approves and releases this payment.",
-    approve_other: "Entering the code approves and releases these {{count}} payments.",
-    reject_one: "Entering the code rejects this payment. Reason: {{reason}}",
-    reject_other: "Entering the code rejects these {{count}} payments. Reason: {{reason}}",
+    approve_one: "Your confirmation approves and releases this payment.",
+    approve_other: "Your confirmation approves and releases these {{count}} payments.",
+    reject_one: "Your confirmation rejects this payment. Reason: {{reason}}",
+    reject_other: "Your confirmation rejects these {{count}} payments. Reason: {{reason}}",
   },
   results: {
     title: "Result",

@@ -79,10 +79,10 @@ export const tr = {
   codeNotices: {
     sign_one: "İmzanız kaydedilir. Ödeme, ikinci onaydan sonra işleme alınır.",
     sign_other: "{{count}} ödemeyi onaylıyorsunuz. İki onay gerekenler ikinci onayı bekler.",
-    approve_one: "Kodu girdiğinizde ödeme onaylanır ve işleme alınır.",
-    approve_other: "Kodu girdiğinizde {{count}} ödeme onaylanır ve işleme alınır.",
-    reject_one: "Kodu girdiğinizde ödeme reddedilir. Gerekçe: {{reason}}",
-    reject_other: "Kodu girdiğinizde {{count}} ödeme reddedilir. Gerekçe: {{reason}}",
+    approve_one: "Doğrulamanızın ardından ödeme onaylanır ve işleme alınır.",
+    approve_other: "Doğrulamanızın ardından {{count}} ödeme onaylanır ve işleme alınır.",
+    reject_one: "Doğrulamanızın ardından ödeme reddedilir. Gerekçe: {{reason}}",
+    reject_other: "Doğrulamanızın ardından {{count}} ödeme reddedilir. Gerekçe: {{reason}}",
   },
   results: {
     title: "Sonuç",

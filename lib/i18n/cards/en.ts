@@ -63,7 +63,7 @@ export const en: typeof tr = {
     },
     repeat: {
       title: "Repeat PIN",
-      hint: "Enter the same 4 digits again. We will then send a code to your phone.",
+      hint: "Enter the same 4 digits again.",
     },
     mismatch: "The PINs do not match. Please start again.",
     savedTitle: "Your PIN has been changed",
@@ -184,6 +184,7 @@ export const en: typeof tr = {
     channel_unavailable: "This card cannot be used that way.",
     cash_limit_exceeded: "Declined because it was above your daily cash limit.",
     spending_limit_exceeded: "Declined because it was above the virtual card's monthly limit.",
+    user_limit_exceeded: "Declined because it was above the limit of the admin who got this card.",
     already_reversed: "The merchant cancelled this purchase.",
   },
   errors: {
@@ -199,6 +200,7 @@ export const en: typeof tr = {
     card_payment_overdue: "This card's minimum payment is overdue. Pay it and try again.",
     card_spending_limit_exceeded: "The amount is above the virtual card's monthly limit.",
     merchant_not_permitted: "As a participation bank, we cannot pay this kind of merchant.",
+    card_of_another_user: "Only the admin who created this card can see its number.",
     card_feature_unavailable: "This is not available for this card.",
     not_enough_points: "You do not have that many points.",
     no_credit_balance: "The money on your card has changed. Check the current amount.",

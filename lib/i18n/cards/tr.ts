@@ -62,7 +62,7 @@ export const tr = {
     },
     repeat: {
       title: "Şifre tekrarı",
-      hint: "Doğrulamak için aynı 4 haneyi yeniden girin. Ardından telefonunuza bir kod göndereceğiz.",
+      hint: "Doğrulamak için aynı 4 haneyi yeniden girin.",
     },
     mismatch: "Şifreler aynı değil. Baştan girin.",
     savedTitle: "Kart şifreniz değişti",
@@ -184,6 +184,7 @@ export const tr = {
     channel_unavailable: "Bu kart bu tür işlemde kullanılamaz.",
     cash_limit_exceeded: "Günlük nakit çekim limiti aşıldığı için reddedildi.",
     spending_limit_exceeded: "Sanal kartın aylık limiti aşıldığı için reddedildi.",
+    user_limit_exceeded: "Kartı alan yöneticinin limiti aşıldığı için reddedildi.",
     already_reversed: "İşlem iş yeri tarafından iptal edildi.",
   },
   errors: {
@@ -200,6 +201,7 @@ export const tr = {
     card_payment_overdue: "Bu kartın asgari ödemesi gecikmiş. Ödedikten sonra yeniden deneyin.",
     card_spending_limit_exceeded: "Tutar, sanal kartın aylık limitini aşıyor.",
     merchant_not_permitted: "Katılım bankacılığı ilkeleri gereği bu iş yerine ödeme yapılamaz.",
+    card_of_another_user: "Bu kartın numarasını yalnızca kartı oluşturan yönetici görebilir.",
     card_feature_unavailable: "Bu işlem bu kartta yapılamaz.",
     not_enough_points: "Bu kadar puanınız yok.",
     no_credit_balance: "Karttaki paranız değişti. Güncel tutarı kontrol edin.",

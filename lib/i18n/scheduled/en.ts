@@ -52,7 +52,7 @@ export const en: typeof tr = {
   review: {
     title: "Review schedule",
     terms:
-      "One code confirms every transfer. The amount and fee must be in your account on the morning it is due; we will notify you if we cannot send it.",
+      "One confirmation covers every transfer. The amount and fee must be in your account on the morning it is due; we will notify you if we cannot send it.",
     needsApproval:
       "This amount is above your limit. Each transfer will wait for approval on its day.",
     waitsForBusinessDay:

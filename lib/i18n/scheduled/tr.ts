@@ -51,7 +51,7 @@ export const tr = {
   review: {
     title: "Talimatı onaylayın",
     terms:
-      "Sonraki gönderimler için yeniden kod istenmez. Tutar ve işlem ücreti gönderim sabahı hesabınızda olmalıdır; gönderemezsek size bildiririz.",
+      "Sonraki gönderimler için yeniden onay istenmez. Tutar ve işlem ücreti gönderim sabahı hesabınızda olmalıdır; gönderemezsek size bildiririz.",
     needsApproval: "Bu tutar limitinizin üzerinde. Her transfer, günü geldiğinde onaya sunulacak.",
     waitsForBusinessDay:
       "Tutar {{fastLimit}} FAST sınırını aştığı için EFT ile gönderilir. Hafta sonuna veya tatile denk gelen gönderim, sonraki iş gününü bekler.",

@@ -1,8 +1,11 @@
-"""Reserved."""
+"""Store the admin whose limits apply to a company's debit card."""
+
+import sqlalchemy as sa
+from alembic import op
 
 revision = "0029"
 down_revision = "0028"
 
 
 def upgrade() -> None:
-    pass
+    op.add_column("cards", sa.Column("limit_user_id", sa.String(length=64)))

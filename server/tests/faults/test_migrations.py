@@ -5,11 +5,12 @@ import pytest
 from alembic import command
 from alembic.config import Config
 from alembic.script import ScriptDirectory
-from sqlalchemy import JSON, MetaData, create_engine, event, literal, select
+from sqlalchemy import JSON, MetaData, create_engine, event, literal, select, update
 
 from dev.databases import create_databases, get_database_url
 from kervan.common.database.migrations import ALEMBIC_CONFIG_PATH, migrate_database
 from kervan.common.jobs.outbox import OutboxMessage
+from kervan.scheduled_transfers.models import ScheduledTransfer
 
 # Every key is "1" or 1, so a row satisfies its foreign keys.
 VALUES_BY_TYPE = {
@@ -117,3 +118,16 @@ def test_stored_outbox_messages_get_their_queue_and_payment(engine):
     with engine.connect() as connection:
         rows = connection.execute(columns.order_by(OutboxMessage.id)).all()
     assert rows == [("push", None, ""), ("payments", "1", "1")]
+
+
+@pytest.mark.parametrize(("status", "expected"), [("active", True), ("draft", False)])
+def test_only_a_running_schedule_is_exempt_from_the_default_limit(engine, status, expected):
+    migrate_database(engine, "0023")
+    populate_new_tables(engine, {})
+    with engine.begin() as connection:
+        connection.execute(update(ScheduledTransfer).values(status=status))
+
+    migrate_database(engine)
+
+    with engine.connect() as connection:
+        assert connection.scalar(select(ScheduledTransfer.is_exempt_from_default_limit)) is expected

@@ -8,7 +8,8 @@ from kervan.approvals.errors import OBSTACLE_ERRORS
 from kervan.approvals.handlers import HANDLERS
 from kervan.approvals.responses import get_current_status
 from kervan.approvals.signatures import list_signed_ids, load_rules
-from kervan.auth.actor import Actor
+from kervan.auth.actor import Actor, load_actor
+from kervan.auth.security_period import get_security_period, require_no_security_period
 from kervan.common.audit import record_audit_event
 from kervan.common.database.transaction import Transaction
 from kervan.common.money import localize_money
@@ -60,6 +61,12 @@ def require_no_obstacle(rules: ApprovalRules, approver: Actor, signed_ids: list[
             f"user_id={approver.user_id} cannot approve amount={rules.amount}"
             f" of maker_id={rules.maker_id}: {obstacle}"
         )
+    # Whoever has just taken over both users must not approve their own excess.
+    transaction = rules.transaction
+    if get_security_period(transaction, approver) and get_security_period(
+        transaction, load_actor(transaction, rules.maker_id)
+    ):
+        require_no_security_period(transaction, approver)
 
 
 def approve_request(

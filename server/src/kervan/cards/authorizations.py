@@ -4,6 +4,7 @@ from datetime import timedelta
 
 from sqlalchemy import select
 
+from kervan.cards.company_limits import exceeds_user_limit, record_card_usage
 from kervan.cards.lifecycle_models import CardOrder, CardOrderStatus
 from kervan.cards.messages import (
     HOME_COUNTRY_CODE,
@@ -82,6 +83,7 @@ def _decide_purchase(
         return transaction.update_record(
             CardTransaction, record, kind=CardTransactionKind.DECLINED, decline_reason=reason
         )
+    record_card_usage(transaction, card, record.id, record.amount)
     if request.is_pre_authorization:
         return _hold_amount(transaction, card, record)
     return post_purchase(transaction, card, record, charge)
@@ -148,6 +150,8 @@ def _find_amount_reason(
         return DeclineReason.ACCOUNT_CLOSED
     if request.amount > get_available_balance(account):
         return DeclineReason.INSUFFICIENT_FUNDS
+    if exceeds_user_limit(transaction, card, request.amount):
+        return DeclineReason.USER_LIMIT_EXCEEDED
     return None
 
 

@@ -101,3 +101,7 @@ class LimitOutOfRangeError(InvalidRequestError):
 
 class NotDisputableError(ConflictError):
     code = "purchase_not_disputable"
+
+
+class CardOfAnotherUserError(ConflictError):
+    code = "card_of_another_user"

@@ -66,6 +66,7 @@ class DeclineReason(StrEnum):
     CHANNEL_UNAVAILABLE = "channel_unavailable"
     CASH_LIMIT_EXCEEDED = "cash_limit_exceeded"
     SPENDING_LIMIT_EXCEEDED = "spending_limit_exceeded"
+    USER_LIMIT_EXCEEDED = "user_limit_exceeded"
     ALREADY_REVERSED = "already_reversed"
 
 
@@ -115,6 +116,8 @@ class Card(Entity, kw_only=True):
     )
     name: Mapped[TextColumn | None] = mapped_column(default=None)
     monthly_spending_limit: Mapped[Decimal | None] = mapped_column(default=None)
+    # The admin who activated or created a company's debit card. See `company_limits.py`.
+    limit_user_id: Mapped[str | None] = mapped_column(default=None)
     # The part of the account's `credit_limit` that only covers a capture above the real limit.
     over_limit_amount: Mapped[Decimal] = mapped_column(default=ZERO)
     cut_off_day: Mapped[int] = mapped_column(default=1)

@@ -9,6 +9,7 @@ from kervan.auth.actor import Actor, record_user_action
 from kervan.auth.models import Customer
 from kervan.cards import errors, notices
 from kervan.cards.access import get_card_access
+from kervan.cards.company_limits import get_limit_user_id
 from kervan.cards.issuing import build_card, get_card_kind, hash_card_digits
 from kervan.cards.lifecycle_models import CardOrder, CardOrderReason, CardOrderStatus
 from kervan.cards.lifecycle_schemas import CardActivationRequest
@@ -85,6 +86,7 @@ def activate_card(
         card,
         status=CardStatus.ACTIVE,
         is_frozen=False,
+        limit_user_id=get_limit_user_id(actor, card),
         card_token=order.card_token,
         last_four_digits=order.last_four_digits,
         last_six_digits_hash=order.last_six_digits_hash,

@@ -7,6 +7,7 @@ from kervan.auth.caller import Caller
 from kervan.auth.challenges import consume_challenge, restore_challenge, send_challenge
 from kervan.auth.policy import Capability
 from kervan.auth.schemas import ChallengeResponse
+from kervan.auth.security_period import require_no_security_period
 from kervan.cards.access import get_card_access
 from kervan.cards.errors import CardFeatureUnavailableError, WeakPinError
 from kervan.cards.models import Card, CardStatus
@@ -59,6 +60,8 @@ def _get_card_with_pin(transaction: Transaction, actor: Actor, card_id: str) -> 
     card = get_card_access(transaction, actor, card_id).card
     if card.status is not CardStatus.ACTIVE or card.primary_card_id is not None:
         raise CardFeatureUnavailableError(f"card_id={card_id} is not an active physical card")
+    # A stolen card's digits can reset the password, and the period does not count purchases.
+    require_no_security_period(transaction, actor)
     return card
 
 

@@ -26,6 +26,7 @@ from kervan.cards.purchases import insert_card_transaction, post_purchase, refun
 from kervan.common.database.transaction import Transaction
 from kervan.common.errors import ConflictError, NotFoundError
 from kervan.ledger.holds import release_hold
+from kervan.payment_controls.limits import release_limit
 
 logger = structlog.get_logger()
 
@@ -115,6 +116,7 @@ def _release_purchase(transaction: Transaction, card: Card, record: CardTransact
     if record.hold_id is None:
         return
     release_hold(transaction, record.hold_id)
+    release_limit(transaction, record.id)
     balances.reduce_over_limit_amount(transaction, get_primary_card(transaction, card))
     released = transaction.update_record(
         CardTransaction,

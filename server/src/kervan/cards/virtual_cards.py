@@ -11,6 +11,7 @@ from kervan.auth.schemas import ChallengeResponse, OtpProof
 from kervan.auth.security_period import require_no_security_period
 from kervan.cards import errors, notices
 from kervan.cards.access import CardAccess, get_card_access
+from kervan.cards.company_limits import get_limit_user_id
 from kervan.cards.issuing import build_card
 from kervan.cards.lifecycle_schemas import CardSecretsResponse, VirtualCardRequest
 from kervan.cards.models import Card, CardStatus
@@ -71,8 +72,7 @@ def update_virtual_card(
 def send_number_challenge(
     transaction: Transaction, actor: Actor, card_id: str
 ) -> ChallengeResponse:
-    card = _lock_virtual_card(transaction, actor, card_id)
-    require_no_security_period(transaction, actor)
+    card = _lock_displayable_card(transaction, actor, card_id)
     return send_challenge(
         transaction,
         actor,
@@ -128,6 +128,7 @@ def _insert_virtual_card(
         transaction, account, primary.card.holder_name, issued, primary_card_id=card_id
     )
     card.name, card.monthly_spending_limit = request.name, request.monthly_limit
+    card.limit_user_id = get_limit_user_id(actor, card)
     transaction.insert_record(card)
     record_user_action(transaction, actor, "card.virtual_created", card.id)
     notices.notify_card_users(transaction, card, notices.VIRTUAL_CARD_CREATED)
@@ -142,11 +143,19 @@ def _lock_virtual_card(transaction: Transaction, actor: Actor, card_id: str) -> 
     return card
 
 
+def _lock_displayable_card(transaction: Transaction, actor: Actor, card_id: str) -> Card:
+    """With the number of another admin's card, `actor` could spend within that admin's limits."""
+    card = _lock_virtual_card(transaction, actor, card_id)
+    if card.limit_user_id not in (None, actor.user_id):
+        raise errors.CardOfAnotherUserError(f"user_id={actor.user_id} did not create the card")
+    require_no_security_period(transaction, actor)
+    return card
+
+
 def _authorize_display(
     transaction: Transaction, actor: Actor, card_id: str, proof: OtpProof
 ) -> Card:
-    card = _lock_virtual_card(transaction, actor, card_id)
-    require_no_security_period(transaction, actor)
+    card = _lock_displayable_card(transaction, actor, card_id)
     consume_challenge(
         transaction, proof, purpose=CHALLENGE_PURPOSE, owner_id=actor.user_id, subject=card.id
     )

@@ -12,6 +12,7 @@ from kervan.companies.errors import TakeOverError
 from kervan.companies.lost_rights import WaitingKinds, settle_waiting_payments
 from kervan.companies.models import CompanyChange
 from kervan.companies.states import UserState, load_user_state
+from kervan.devices.service import delete_device
 from kervan.payment_controls.models import UserSponsor
 
 
@@ -26,6 +27,9 @@ def apply_user_change(transaction: Transaction, kinds: WaitingKinds, change: Com
     user = _update_details(transaction, company, user, change, new)
     _update_permissions(transaction, user, current, old, new)
     _update_sponsors(transaction, change, old, new)
+    if new.phone != old.phone and not old.is_confirmed:
+        # The active phone may be a sponsor's, who could sign in with it despite the new number.
+        delete_device(transaction, user.id)
     updated = load_user_state(transaction, user).model_copy(
         update={"take_over_ids": new.take_over_ids}
     )

@@ -5,6 +5,7 @@ from datetime import datetime
 from kervan.auth.actor import Actor
 from kervan.auth.challenges import consume_challenge, send_challenge
 from kervan.auth.schemas import ChallengeResponse
+from kervan.auth.security_period import require_no_security_period
 from kervan.common.database.transaction import Transaction
 from kervan.common.money import Currency, localize_money
 from kervan.common.text import LocalizedText
@@ -104,6 +105,8 @@ def _lock_open_offer(
     service.require_status(offer, FinancingStatus.APPROVED, FinancingStatus.EXPIRED)
     if _has_expired(offer, transaction.now):
         raise OfferExpiredError(f"the offer expired at offer_expires_at={offer.offer_expires_at}")
+    # The bank pays the seller, so the period's limit would not count this payment.
+    require_no_security_period(transaction, actor)
     return offer
 
 

@@ -17,7 +17,7 @@ from kervan.profiles.schemas import (
 
 CHALLENGE_PURPOSE = "contact_details"
 CHANGE_ACTION = LocalizedText(
-    tr="Adres ve e-posta değişikliği", en="change your address and e-mail"
+    tr="İletişim bilgilerinizi {details} yapmak", en="use {details} as your contact details"
 )
 CHANGED_NOTICE = Notice(
     title=LocalizedText(tr="İletişim bilgileriniz değişti", en="Your contact details changed"),
@@ -45,7 +45,9 @@ def send_contact_challenge(
         purpose=CHALLENGE_PURPOSE,
         owner_id=actor.user_id,
         subject=_build_subject(details),
-        action=CHANGE_ACTION,
+        action=CHANGE_ACTION.fill_template(
+            details=" / ".join(filter(None, [details.address, details.email]))
+        ),
     )
 
 
