@@ -20,7 +20,7 @@ test("a queued EFT shows its date", async () => {
 test("an unknown return reason is never shown raw", async () => {
   await renderReceipt({ status: "failed", rejectReason: "AC04" });
 
-  expect(screen.getByText(/^Alıcı banka transferi kabul etmedi/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Transfer alıcıya ulaştırılamadı/)).toBeOnTheScreen();
 });
 
 test("a rejected transfer shows the approver's reason", async () => {

@@ -8,6 +8,7 @@ import { BottomSheet } from "@/components/BottomSheet";
 import { Card } from "@/components/Card";
 import { FormTextField } from "@/components/FormFields";
 import { MoneyButton } from "@/components/MoneyButton";
+import { Text } from "@/components/Text";
 import { getData } from "@/lib/api/client";
 import { useAction } from "@/lib/api/useAction";
 import { useFormat } from "@/lib/i18n/useFormat";
@@ -15,7 +16,7 @@ import { getPriceFormat, type Rate } from "@/lib/markets/useRates";
 import { useApi } from "@/lib/services";
 import { showToast } from "@/lib/toast";
 import { parsePrice } from "@/utils/amountInput";
-import { Decimal } from "@/utils/money";
+import { Decimal, getCurrencyAffixes } from "@/utils/money";
 
 const SUGGESTED_CHANGES = ["-0.05", "-0.01", "0.01", "0.05"];
 const DEFAULT_CHANGE = "0.01";
@@ -115,6 +116,7 @@ function PriceField({ control, rate }: { control: Control<{ price: string }>; ra
       name="price"
       inputMode="decimal"
       textSize="large"
+      leading={<Text variant="figure">{getCurrencyAffixes("TRY", language).prefix}</Text>}
       validate={(text) =>
         new Decimal(parsePrice(text, language) ?? 0).isZero()
           ? t("common.validation.amountInvalid")

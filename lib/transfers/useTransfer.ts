@@ -11,6 +11,7 @@ type NewTransfer = Schemas["NewTransferRequest"];
 export type DisplayStatus = Transfer["status"] | "in_progress";
 
 const POLL_MILLISECONDS = 1000;
+const WAITING_POLL_MILLISECONDS = 10_000;
 
 /** A `sent` transfer is in progress until the core service has accepted it. */
 export function getDisplayStatus(transfer: Pick<Transfer, "status" | "isAccepted">): DisplayStatus {
@@ -19,10 +20,12 @@ export function getDisplayStatus(transfer: Pick<Transfer, "status" | "isAccepted
 }
 
 function getPollInterval(transfer: Transfer | undefined): number {
-  return transfer && getDisplayStatus(transfer) === "in_progress" ? POLL_MILLISECONDS : 0;
+  const status = transfer && getDisplayStatus(transfer);
+  if (status === "in_progress") return POLL_MILLISECONDS;
+  return status === "queued" || status === "pending_approval" ? WAITING_POLL_MILLISECONDS : 0;
 }
 
-/** Polls while the transfer is in progress. */
+/** Polls until the transfer's status is final. */
 export function useTransfer(id: string) {
   return useApiQuery(
     "/transfers/{id}",

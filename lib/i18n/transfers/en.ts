@@ -158,7 +158,7 @@ export const en: typeof tr = {
     account_closed: "The recipient's account is closed.",
     account_not_found: "The recipient's account was not found.",
     name_mismatch: "The name did not match the account.",
-    other: "The recipient's bank did not accept the transfer.",
+    other: "The transfer could not be delivered.",
   },
   cancel: {
     action: "Cancel transfer",

@@ -154,7 +154,7 @@ export const tr = {
     account_closed: "Alıcının hesabı kapalı.",
     account_not_found: "Alıcının hesabı bulunamadı.",
     name_mismatch: "Alıcı adı hesapla eşleşmedi.",
-    other: "Alıcı banka transferi kabul etmedi.",
+    other: "Transfer alıcıya ulaştırılamadı.",
   },
   cancel: {
     action: "Transferi iptal et",
