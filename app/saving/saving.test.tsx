@@ -1,0 +1,75 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+
+import { createInMemoryApi } from "@/dev/api";
+import { buildSavingOrder } from "@/dev/api/saving";
+import { renderApp } from "@/dev/testing/renderApp";
+
+const params = { orderId: "saving-order" };
+
+async function renderOrder(overrides) {
+  const api = createInMemoryApi();
+  api.setResponse("GET /saving-orders/saving-order", buildSavingOrder(overrides));
+  await renderApp({ api, screen: { name: "SavingOrder", params } });
+  await screen.findByText("İlk alım");
+  return api;
+}
+
+async function renderEditForm(api = createInMemoryApi()) {
+  await renderApp({ api, screen: { name: "SavingOrderEdit", params } });
+  await screen.findByLabelText("Her alımın tutarı");
+  return api;
+}
+
+test("a goal that is nearly reached does not show 100%", async () => {
+  await renderOrder({ progress: { quantity: "19.99", cost: "119940.00", averageCost: "6000" } });
+
+  expect(screen.getByText("%99")).toBeOnTheScreen();
+});
+
+test("a skipped run shows its cause", async () => {
+  const run = { id: "1", dueDate: "2027-01-05", status: "skipped" };
+
+  await renderOrder({ runs: [{ ...run, errorCode: "price_above_maximum" }] });
+
+  expect(screen.getByText("Atlandı: fiyat sınırınızın üzerindeydi")).toBeOnTheScreen();
+});
+
+test("a user who cannot manage the order has no actions", async () => {
+  await renderOrder({ canManage: false, canChange: false });
+
+  expect(screen.queryByRole("button", { name: /atla|iptal|düzenle/ })).not.toBeOnTheScreen();
+});
+
+test("skipping names the run that was on screen", async () => {
+  const api = await renderOrder();
+  fireEvent.press(screen.getByRole("button", { name: "Sıradakini atla" }));
+
+  fireEvent.press(await screen.findByRole("button", { name: "Evet, atla" }));
+
+  await screen.findByText("Sıradaki alım atlandı.");
+  const [request] = api.listRequests("POST /saving-orders/saving-order/skip");
+  expect(request.body).toEqual({ dueDate: "2027-02-05" });
+});
+
+test("switching to a quantity sends no amount and keeps the other terms", async () => {
+  const api = await renderEditForm();
+  fireEvent.press(screen.getByRole("tab", { name: "Miktarla" }));
+  fireEvent.changeText(screen.getByLabelText("Her alımın miktarı"), "1,5");
+
+  fireEvent.press(screen.getByRole("button", { name: "Kaydet" }));
+
+  await screen.findByText("Birikim güncellendi.");
+  const [request] = api.listRequests("PUT /saving-orders/saving-order");
+  const expected = { quantity: "1.50", maxPrice: "6500.00", name: "Umre", goalQuantity: "20.00" };
+  expect(request.body).toEqual(expected);
+});
+
+test("a refused change is shown and keeps the form", async () => {
+  const api = await renderEditForm();
+  const problem = { errorCode: "saving_goal_reached", fieldErrors: [{ field: "goalQuantity" }] };
+  api.injectFault("PUT /saving-orders/saving-order", { status: 422, problem });
+
+  fireEvent.press(screen.getByRole("button", { name: "Kaydet" }));
+
+  expect(await screen.findByText(/biriken miktardan büyük olmalı/)).toBeOnTheScreen();
+});

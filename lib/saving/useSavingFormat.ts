@@ -1,0 +1,23 @@
+import { useTranslation } from "react-i18next";
+
+import { useFormat } from "@/lib/i18n/useFormat";
+import { getPriceFormat } from "@/lib/markets/useRates";
+import { useTradeFormat } from "@/lib/markets/useTradeFormat";
+import type { Currency } from "@/utils/money";
+
+import type { SavingOrder, SavingTerms } from "./useSavingOrders";
+
+export function useSavingFormat() {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormat();
+  const { formatQuantity } = useTradeFormat();
+
+  return {
+    formatPrice: (price: string) => formatMoney(price, "TRY", getPriceFormat(price)),
+    formatName: ({ name, currency }: Pick<SavingOrder, "name" | "currency">) =>
+      name || t(`common.currencyNames.${currency}`),
+    /** What one run spends or buys. */
+    formatRunSize: ({ amount, quantity }: SavingTerms, currency: Currency) =>
+      quantity ? formatQuantity(quantity, currency) : formatMoney(amount ?? "0", "TRY"),
+  };
+}

@@ -1,0 +1,1 @@
+"""Standing orders that buy gold, silver or currency with TRY."""

@@ -1,0 +1,188 @@
+"""Reads the saving orders that are paid from the accounts that a user can see."""
+
+from collections import defaultdict
+from collections.abc import Mapping, Sequence
+from decimal import Decimal
+
+from sqlalchemy import Select, bindparam, func, select
+
+from kervan.auth.actor import Actor
+from kervan.auth.policy import (
+    AccountAccess,
+    Capability,
+    get_account_access,
+    has_capability,
+    list_account_access,
+)
+from kervan.common.database.paging import PageRequest, fetch_page
+from kervan.common.database.transaction import Transaction
+from kervan.common.errors import NotFoundError
+from kervan.common.money import round_amount
+from kervan.common.schemas import Page
+from kervan.payment_controls.automatic_payments import get_latest_due_date
+from kervan.payment_controls.limits import always_exceeds_limit
+from kervan.rates.current import get_current_rates
+from kervan.rates.models import CurrentRate
+from kervan.rates.prices import is_rate_stale, round_rate
+from kervan.saving_orders.estimates import count_runs_to_goal, estimate_run, get_run_date
+from kervan.saving_orders.models import SavingOrder, SavingOrderStatus, SavingRun
+from kervan.saving_orders.schemas import (
+    NO_PROGRESS,
+    SavingOrderDetailResponse,
+    SavingOrderResponse,
+    SavingPlan,
+    SavingProgress,
+    SavingRunResponse,
+)
+from kervan.trading.models import FxTrade, FxTradeStatus
+
+LISTED_RUN_COUNT = 24
+
+SELECT_TOTALS = (
+    select(
+        SavingRun.order_id, func.sum(FxTrade.to_amount), func.sum(FxTrade.from_amount + FxTrade.tax)
+    )
+    .join(FxTrade)
+    .where(
+        SavingRun.order_id.in_(bindparam("order_ids", expanding=True)),
+        FxTrade.status == FxTradeStatus.COMPLETED,
+    )
+    .group_by(SavingRun.order_id)
+)
+SELECT_LATEST_RUNS = (
+    select(
+        SavingRun,
+        FxTrade.status.label("trade_status"),
+        FxTrade.sell.label("price"),
+        FxTrade.to_amount.label("quantity"),
+        (FxTrade.from_amount + FxTrade.tax).label("total"),
+    )
+    .outerjoin(FxTrade)
+    .where(SavingRun.order_id == bindparam("order_id"))
+    .order_by(SavingRun.due_date.desc())
+    .limit(LISTED_RUN_COUNT)
+)
+
+
+def list_active_orders(transaction: Transaction, actor: Actor) -> Page[SavingOrderResponse]:
+    """Return them all, since their count is capped, the soonest first."""
+    orders = fetch_active_orders(transaction, actor)
+    return Page[SavingOrderResponse](items=_build_summaries(transaction, orders))
+
+
+def list_ended_orders(
+    transaction: Transaction, actor: Actor, page: PageRequest
+) -> Page[SavingOrderResponse]:
+    statement = _select_visible_orders(transaction, actor).where(
+        SavingOrder.status != SavingOrderStatus.ACTIVE
+    )
+    orders, next_cursor = fetch_page(
+        transaction, SavingOrder, statement, page, "ix_saving_orders_customer_id_id"
+    )
+    items = _build_summaries(transaction, orders)
+    return Page[SavingOrderResponse](items=items, next_cursor=next_cursor)
+
+
+def get_order(transaction: Transaction, actor: Actor, order_id: str) -> SavingOrderDetailResponse:
+    order, access = lock_order(transaction, actor, order_id)
+    return build_order_response(transaction, actor, access, order)
+
+
+def fetch_active_orders(transaction: Transaction, actor: Actor) -> Sequence[SavingOrder]:
+    return transaction.fetch_all(
+        _select_visible_orders(transaction, actor)
+        .where(SavingOrder.status == SavingOrderStatus.ACTIVE)
+        .order_by(SavingOrder.next_date, SavingOrder.id)
+    )
+
+
+def fetch_progress(
+    transaction: Transaction, orders: Sequence[SavingOrder]
+) -> Mapping[str, SavingProgress]:
+    """Key by order id. It is read from the trades, so one that is approved later counts too."""
+    progress: dict[str, SavingProgress] = defaultdict(lambda: NO_PROGRESS)
+    totals = transaction.execute(SELECT_TOTALS, order_ids=[order.id for order in orders])
+    for order_id, quantity, cost in totals:
+        average_cost = round_rate(cost / quantity)
+        progress[order_id] = SavingProgress(quantity=quantity, cost=cost, average_cost=average_cost)
+    return progress
+
+
+def is_goal_reached(transaction: Transaction, order: SavingOrder) -> bool:
+    if order.goal_quantity is None:
+        return False
+    return fetch_progress(transaction, [order])[order.id].quantity >= order.goal_quantity
+
+
+def lock_order(
+    transaction: Transaction, actor: Actor, order_id: str
+) -> tuple[SavingOrder, AccountAccess]:
+    order = transaction.get_record(SavingOrder, order_id, lock=True)
+    if order.customer_id != actor.customer_id:
+        raise NotFoundError("SavingOrder", order_id)
+    return order, get_account_access(transaction, actor, order.from_account_id)
+
+
+def can_manage_order(actor: Actor, access: AccountAccess, order: SavingOrder) -> bool:
+    is_maker = order.maker_id == actor.user_id and has_capability(actor, Capability.PAY)
+    return is_maker or access.can_approve
+
+
+def build_plan(
+    transaction: Transaction,
+    actor: Actor,
+    order: SavingOrder,
+    rate: CurrentRate,
+    saved_quantity: Decimal,
+) -> SavingPlan:
+    estimate = estimate_run(transaction.settings, order, rate)
+    run_count = count_runs_to_goal(order, saved_quantity, estimate.quantity)
+    goal_date = get_run_date(order, order.run_count + run_count - 1) if run_count else None
+    return SavingPlan(
+        estimate=estimate,
+        estimated_goal_date=goal_date,
+        will_need_approval=order.maker_id == actor.user_id
+        and always_exceeds_limit(
+            transaction, actor, order.from_account_id, estimate.total - estimate.tax
+        ),
+    )
+
+
+def build_order_response(
+    transaction: Transaction, actor: Actor, access: AccountAccess, order: SavingOrder
+) -> SavingOrderDetailResponse:
+    [summary] = _build_summaries(transaction, [order])
+    saved_quantity = summary.progress.quantity
+    rate = get_current_rates(transaction)[order.currency]
+    is_active = order.status is SavingOrderStatus.ACTIVE
+    latest_due_date = get_latest_due_date(transaction.settings, transaction.now)
+    is_due = order.next_date is not None and order.next_date <= latest_due_date
+    runs = transaction.execute(SELECT_LATEST_RUNS, order_id=order.id)
+    return SavingOrderDetailResponse(
+        **dict(summary),
+        plan=build_plan(transaction, actor, order, rate, saved_quantity) if is_active else None,
+        current_value=round_amount(saved_quantity * rate.buy),
+        is_waiting_for_rate=is_due and is_rate_stale(transaction, rate.quoted_at),
+        can_manage=is_active and can_manage_order(actor, access, order),
+        can_change=is_active and order.maker_id == actor.user_id and access.can_initiate,
+        runs=[SavingRunResponse.model_validate(run) for run in runs],
+    )
+
+
+def _select_visible_orders(transaction: Transaction, actor: Actor) -> Select[SavingOrder]:
+    account_ids = [access.account.id for access in list_account_access(transaction, actor)]
+    return select(SavingOrder).where(
+        SavingOrder.customer_id == actor.customer_id, SavingOrder.from_account_id.in_(account_ids)
+    )
+
+
+def _build_summaries(
+    transaction: Transaction, orders: Sequence[SavingOrder]
+) -> list[SavingOrderResponse]:
+    progress = fetch_progress(transaction, orders)
+    return [
+        SavingOrderResponse.model_validate(order).model_copy(
+            update={"progress": progress[order.id]}
+        )
+        for order in orders
+    ]
