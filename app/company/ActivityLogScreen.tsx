@@ -34,6 +34,7 @@ const ICONS: Record<string, IconName> = {
   participation: "leaf-outline",
   password: "key-outline",
   qr_payment: "qr-code-outline",
+  saving_order: "trending-up-outline",
   scheduled_transfer: "repeat-outline",
   session: "log-in-outline",
   signing_rule: "people-outline",

@@ -86,6 +86,12 @@ const RelatedLinks = memo(function RelatedLinks() {
   return (
     <ListCard>
       <ListRow
+        icon="trending-up-outline"
+        title={t("saving.title")}
+        subtitle={t("saving.hint")}
+        onPress={() => navigation.navigate("SavingOrders")}
+      />
+      <ListRow
         icon="cube-outline"
         title={t("common.menu.gold")}
         subtitle={t("markets.goldHint")}

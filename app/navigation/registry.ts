@@ -16,6 +16,7 @@ import { participationScreens } from "@/app/participation/screens";
 import { profileScreens } from "@/app/profile/screens";
 import { qrScreens } from "@/app/qr/screens";
 import { savedScreens } from "@/app/saved/screens";
+import { savingScreens } from "@/app/saving/screens";
 import { scheduledScreens } from "@/app/scheduled/screens";
 import { supportScreens } from "@/app/support/screens";
 import { transfersScreens } from "@/app/transfers/screens";
@@ -41,6 +42,7 @@ export const screenDefinitions = [
   ...profileScreens,
   ...qrScreens,
   ...savedScreens,
+  ...savingScreens,
   ...scheduledScreens,
   ...supportScreens,
   ...transfersScreens,

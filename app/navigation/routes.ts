@@ -17,6 +17,7 @@ import type { ParticipationRoutes } from "@/app/participation/screens";
 import type { ProfileRoutes } from "@/app/profile/screens";
 import type { QrRoutes } from "@/app/qr/screens";
 import type { SavedRoutes } from "@/app/saved/screens";
+import type { SavingRoutes } from "@/app/saving/screens";
 import type { ScheduledRoutes } from "@/app/scheduled/screens";
 import type { SupportRoutes } from "@/app/support/screens";
 import type { TransfersRoutes } from "@/app/transfers/screens";
@@ -48,6 +49,7 @@ export type RootRoutes = { Tabs: NavigatorScreenParams<TabRoutes> | undefined } 
   ProfileRoutes &
   QrRoutes &
   SavedRoutes &
+  SavingRoutes &
   ScheduledRoutes &
   SupportRoutes &
   TransfersRoutes &

@@ -25,6 +25,7 @@ const TARGET_ICONS: Record<NonNullable<Notification["target"]>, IconName> = {
   support_case: "chatbubbles-outline",
   help: "shield-checkmark-outline",
   rate: "trending-up-outline",
+  saving_order: "trending-up-outline",
   scheduled_transfer: "calendar-outline",
   bulk_payment: "albums-outline",
 };

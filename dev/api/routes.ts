@@ -18,6 +18,7 @@ import { createParticipationRoutes } from "./participation";
 import { createProfileRoutes } from "./profile";
 import { createQrRoutes } from "./qr";
 import { createSavedRoutes } from "./saved";
+import { createSavingRoutes } from "./saving";
 import { createScheduledRoutes } from "./scheduled";
 import type { BankState } from "./state";
 import { createSupportRoutes } from "./support";
@@ -43,6 +44,7 @@ export const routeFactories: ((state: BankState) => Hono)[] = [
   createProfileRoutes,
   createQrRoutes,
   createSavedRoutes,
+  createSavingRoutes,
   createScheduledRoutes,
   createSupportRoutes,
   createTransfersRoutes,

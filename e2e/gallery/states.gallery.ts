@@ -5,6 +5,7 @@ import { createCustomer, OTHER_BANK_IBAN } from "../support/server";
 import { fillTransferForm } from "../support/transfers";
 
 const SCREENS = [
+  { screen: "SavingOrders", path: "/saving-orders", text: "Henüz birikim talimatınız yok" },
   { screen: "SavedTransactions", path: "/saved-transactions", text: "Kayıtlı işleminiz yok" },
   { screen: "ScheduledTransfers", path: "/scheduled-transfers", text: "Aktif talimatınız yok" },
   { screen: "TransferLimit", path: "/transfer-limit", text: "Limit belirlemediniz" },

@@ -16,6 +16,7 @@ import { en as participation } from "./participation/en";
 import { en as profile } from "./profile/en";
 import { en as qr } from "./qr/en";
 import { en as saved } from "./saved/en";
+import { en as saving } from "./saving/en";
 import { en as scheduled } from "./scheduled/en";
 import { en as support } from "./support/en";
 import { en as transfers } from "./transfers/en";
@@ -40,6 +41,7 @@ export const en = {
   profile,
   qr,
   saved,
+  saving,
   scheduled,
   support,
   transfers,

@@ -16,6 +16,7 @@ import { tr as participation } from "./participation/tr";
 import { tr as profile } from "./profile/tr";
 import { tr as qr } from "./qr/tr";
 import { tr as saved } from "./saved/tr";
+import { tr as saving } from "./saving/tr";
 import { tr as scheduled } from "./scheduled/tr";
 import { tr as support } from "./support/tr";
 import { tr as transfers } from "./transfers/tr";
@@ -40,6 +41,7 @@ export const tr = {
   profile,
   qr,
   saved,
+  saving,
   scheduled,
   support,
   transfers,

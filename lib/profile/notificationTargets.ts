@@ -29,6 +29,7 @@ export function findDestination(
     support_case: { name: "SupportCase", params: { caseId: id } },
     help: { name: "Help", params: undefined },
     rate: { name: "RateDetail", params: { currency: id as Currency } },
+    saving_order: { name: "SavingOrder", params: { orderId: id } },
     scheduled_transfer: { name: "ScheduledTransferDetail", params: { scheduledTransferId: id } },
     bulk_payment: { name: "BulkPaymentDetail", params: { bulkPaymentId: id } },
   };

@@ -176,7 +176,7 @@ export const en: typeof tr = {
     account_has_hold:
       "This account has an amount on hold. Try again once that transaction completes.",
     account_has_pending_item:
-      "A pending transaction or scheduled transfer uses this account. Finish or cancel it first.",
+      "A pending transaction or a standing order uses this account. Finish or cancel it first.",
     account_has_gold_order: "A gold order paid from this account has not been delivered yet.",
     last_try_account: "This is your last lira account, so it cannot be closed.",
     statement_range_invalid: "Choose a date range of one year or less.",

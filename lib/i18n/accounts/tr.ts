@@ -176,7 +176,7 @@ export const tr = {
     account_has_balance: "Hesabı kapatabilmeniz için bakiyesinin sıfır olması gerekir.",
     account_has_hold: "Hesapta bloke tutar var. İlgili işlem sonuçlanınca tekrar deneyin.",
     account_has_pending_item:
-      "Bu hesaba bağlı bekleyen bir işlem veya transfer talimatı var. Tamamlanmasını bekleyin ya da iptal edin.",
+      "Bu hesaba bağlı bekleyen bir işlem veya talimat var. Tamamlanmasını bekleyin ya da iptal edin.",
     account_has_gold_order: "Bu hesaptan ödenen altın siparişi henüz teslim edilmedi.",
     last_try_account: "Bu hesap son TL hesabınız olduğu için kapatılamaz.",
     statement_range_invalid: "En fazla 1 yıllık bir tarih aralığı seçin.",

@@ -244,6 +244,13 @@ export const en: typeof tr = {
       completed: "Paid by QR code",
       other: "QR payment",
     },
+    saving_order: {
+      created: "Saving order created",
+      changed: "Saving order changed",
+      skipped: "Regular purchase skipped",
+      cancelled: "Saving order cancelled",
+      other: "Saving order activity",
+    },
     scheduled_transfer: {
       created: "Transfer scheduled",
       skipped: "Scheduled payment skipped",
@@ -352,6 +359,7 @@ export const en: typeof tr = {
       queued_transfer: "Queued EFT",
       bulk_payment: "Bulk payment",
       scheduled_transfer: "Scheduled transfer",
+      saving_order: "Saving order",
     },
     takeOver: "Take over",
     stops: "Will be stopped",

@@ -243,6 +243,13 @@ export const tr = {
       completed: "Karekodla ödeme yapıldı",
       other: "Karekodla ödeme",
     },
+    saving_order: {
+      created: "Birikim talimatı verildi",
+      changed: "Birikim talimatı değiştirildi",
+      skipped: "Birikimin bir alımı atlandı",
+      cancelled: "Birikim talimatı iptal edildi",
+      other: "Birikim talimatı işlemi",
+    },
     scheduled_transfer: {
       created: "Transfer talimatı verildi",
       skipped: "Talimatın bir ödemesi atlandı",
@@ -351,6 +358,7 @@ export const tr = {
       queued_transfer: "Sıradaki EFT",
       bulk_payment: "Toplu ödeme",
       scheduled_transfer: "Transfer talimatı",
+      saving_order: "Birikim talimatı",
     },
     takeOver: "Devral",
     stops: "Durdurulacak",

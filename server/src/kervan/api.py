@@ -37,6 +37,8 @@ from kervan.profiles.router import router as profiles_router
 from kervan.qr.router import router as qr_router
 from kervan.rates.router import router as rates_router
 from kervan.saved_transactions.router import router as saved_transactions_router
+from kervan.saving_orders.account_closing import require_no_saving_order
+from kervan.saving_orders.router import router as saving_orders_router
 from kervan.scheduled_transfers.account_closing import require_no_active_schedule
 from kervan.scheduled_transfers.router import router as scheduled_transfers_router
 from kervan.statement_exports.router import router as statement_exports_router
@@ -54,6 +56,7 @@ CLOSING_RULES = ClosingRules(
         require_no_maturity_payout,
         require_no_active_schedule,
         require_no_open_bulk_payment,
+        require_no_saving_order,
         require_no_collection,
     ],
     moves=[
@@ -86,6 +89,7 @@ ROUTERS: list[APIRouter] = [
     qr_router,
     rates_router,
     saved_transactions_router,
+    saving_orders_router,
     scheduled_transfers_router,
     statement_exports_router,
     support_cases_router,

@@ -32,6 +32,7 @@ import kervan.payment_controls.outflows
 import kervan.qr.models
 import kervan.rates.models
 import kervan.saved_transactions.models
+import kervan.saving_orders.models
 import kervan.scheduled_transfers.models
 import kervan.staff.models
 import kervan.staff_approvals.models

@@ -30,6 +30,7 @@ from kervan.payment_controls.automatic_payments import AutomaticPayments, create
 from kervan.profiles import jobs as profiles_jobs
 from kervan.qr import jobs as qr_jobs
 from kervan.rates import jobs as rates_jobs
+from kervan.saving_orders.runs import SAVING_ORDERS
 from kervan.scheduled_transfers import jobs as scheduled_transfers_jobs
 from kervan.scheduled_transfers.runs import SCHEDULED_TRANSFERS
 from kervan.trading import jobs as trading_jobs
@@ -43,9 +44,12 @@ AUTOMATIC_PAYMENTS: list[AutomaticPayments] = [
     CARD_STATEMENTS,
     SCHEDULED_TRANSFERS,
     DATED_BULK_PAYMENTS,
+    SAVING_ORDERS,
 ]
 
 TIMED_JOBS: list[Job] = [
+    # Before the collection job, whose saving orders wait for a fresh rate.
+    *rates_jobs.TIMED_JOBS,
     scheduled_transfers_jobs.ADDRESS_RESOLUTION_JOB,
     create_collection_job(AUTOMATIC_PAYMENTS),
     *clean_up.TIMED_JOBS,
@@ -63,7 +67,6 @@ TIMED_JOBS: list[Job] = [
     *participation_jobs.TIMED_JOBS,
     *payment_controls_jobs.TIMED_JOBS,
     *qr_jobs.TIMED_JOBS,
-    *rates_jobs.TIMED_JOBS,
     *scheduled_transfers_jobs.TIMED_JOBS,
     *trading_jobs.TIMED_JOBS,
     *transfers_jobs.TIMED_JOBS,

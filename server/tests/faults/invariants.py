@@ -14,6 +14,7 @@ from kervan.scheduled_transfers.models import ScheduledRun
 from kervan.transfers.models import IncomingPayment, Transfer
 from kervan.transfers.schemas import TransferResponse
 from tests.faults.operations import SCHEDULE_RUN_COUNT
+from tests.faults.saving_orders import record_saving_runs
 
 # The refund of a QR payment that the terminal rejected has no reference of its own.
 QR_REFUNDS = "qr_refunds"
@@ -54,6 +55,7 @@ def find_violations(connection, history, core):
         return dict(connection.execute(statement).all())
 
     _record_core_outcomes(history, core)
+    record_saving_runs(connection, history)
     for row in connection.execute(SELECT_WORKER_TRANSFERS):
         transfer = TransferResponse.model_validate(row)
         history.record_sent_transfer(transfer.model_dump(mode="json", by_alias=True))

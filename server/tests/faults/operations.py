@@ -23,6 +23,7 @@ from tests.faults.company_operations import race_trade_approval
 from tests.faults.corrections import correct_transfer
 from tests.faults.fake_core import REJECTED_IBAN, RETURNED_IBAN
 from tests.faults.loans import repay_loan
+from tests.faults.saving_orders import create_saving_order
 from tests.support.bank import OTHER_BANK_IBAN
 
 SCHEDULE_RUN_COUNT = 3
@@ -183,6 +184,7 @@ OPERATION_WEIGHTS = {
     pay_by_qr: 4,
     use_atm: 4,
     schedule_transfer: 1,
+    create_saving_order: 2,
     repay_loan: 3,
 }
 

@@ -11,6 +11,7 @@ from kervan.common.jobs.outbox import OutboxMessage
 from kervan.common.jobs.parking import SELECT_PARKED_MESSAGES
 from kervan.qr.models import QrSession, QrSessionStatus
 from kervan.scheduled_transfers.models import ScheduledTransfer, ScheduleStatus
+from tests.faults.saving_orders import HAS_UNSTARTED_ORDER, backdate_saving_orders
 from tests.faults.waiting import wait_until
 
 SELECT_HAS_WORK = select(
@@ -18,6 +19,7 @@ SELECT_HAS_WORK = select(
     | exists().where(QrSession.status == QrSessionStatus.CONFIRMED)
     | exists().where(BulkPayment.status == BulkPaymentStatus.PROCESSING)
     | exists().where(ScheduledTransfer.status == ScheduleStatus.ACTIVE)
+    | HAS_UNSTARTED_ORDER
 )
 
 
@@ -32,6 +34,7 @@ async def backdate_schedules(cluster):
     await cluster.execute_statement(
         update(ScheduledTransfer).where(is_active, is_new).values(dates)
     )
+    await backdate_saving_orders(cluster)
 
 
 async def settle_work(cluster):

@@ -35,6 +35,7 @@ RELAXED_SETTINGS = {
     "max_quotes_per_minute": UNLIMITED,
     "max_rate_alert_count": UNLIMITED,
     "max_saved_transaction_count": UNLIMITED,
+    "max_saving_order_count": UNLIMITED,
     "max_scheduled_transfer_count": UNLIMITED,
     "recipient_lookup_limit": UNLIMITED,
 }

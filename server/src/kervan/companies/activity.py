@@ -28,6 +28,7 @@ CATEGORY_PREFIXES = {
     ActivityCategory.PAYMENTS: (
         "transfer.",
         "scheduled_transfer.",
+        "saving_order.",
         "bulk_payment.",
         "loan_repayment.",
         "fx_trade.",

@@ -31,6 +31,7 @@ class NotificationTarget(StrEnum):
     TRADE = "trade"
     COMPANY_CHANGE = "company_change"
     SCHEDULED_TRANSFER = "scheduled_transfer"
+    SAVING_ORDER = "saving_order"
     BULK_PAYMENT = "bulk_payment"
 
 

@@ -15,6 +15,7 @@ class WaitingPaymentKind(StrEnum):
     QUEUED_TRANSFER = "queued_transfer"
     SCHEDULED_TRANSFER = "scheduled_transfer"
     BULK_PAYMENT = "bulk_payment"
+    SAVING_ORDER = "saving_order"
 
 
 @dataclass(frozen=True, slots=True)

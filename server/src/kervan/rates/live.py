@@ -1,4 +1,4 @@
-"""Rates read from the core service for one quote. The stored ones are never traded at."""
+"""Rates read from the core service for one quote. A user never trades at the stored ones."""
 
 from collections.abc import Sequence
 from datetime import timedelta

@@ -27,7 +27,7 @@ def execute_trade(transaction: Transaction, trade: FxTrade) -> FxTrade:
         FxTrade,
         trade,
         status=FxTradeStatus.COMPLETED,
-        reference=generate_reference(now),
+        reference=trade.reference or generate_reference(now),
         completed_at=now,
     )
 

@@ -9,6 +9,7 @@ from kervan.auth.errors import AccountNotUsableError
 from kervan.auth.policy import AccountAccess, Capability, get_account_access, get_payment_access
 from kervan.common.database.transaction import Transaction
 from kervan.common.money import MINOR_UNIT, ZERO, Currency
+from kervan.common.settings import Settings
 from kervan.gateways.rates import FeedRate
 from kervan.ledger.accounts import get_available_balance, require_open_account
 from kervan.ledger.models import Account
@@ -70,8 +71,7 @@ def build_quote(
     pair = pricing.build_pair(
         _get_price(transaction, rates, source.currency), _get_price(transaction, rates, to_currency)
     )
-    is_taxed = source.currency is Currency.TRY and to_currency in settings.fx_tax_currencies
-    tax_rate = settings.fx_tax_rate if is_taxed else ZERO
+    tax_rate = get_tax_rate(settings, source.currency, to_currency)
     legs = _calculate_legs(request, source, pair, tax_rate)
     return FxTrade(
         user_id=actor.user_id,
@@ -90,6 +90,11 @@ def build_quote(
         quoted_at=now,
         expires_at=now + timedelta(seconds=settings.quote_ttl_seconds),
     )
+
+
+def get_tax_rate(settings: Settings, from_currency: Currency, to_currency: Currency) -> Decimal:
+    is_taxed = from_currency is Currency.TRY and to_currency in settings.fx_tax_currencies
+    return settings.fx_tax_rate if is_taxed else ZERO
 
 
 def build_quote_response(quote: FxTrade, source: Account, is_above_limit: bool) -> QuoteResponse:

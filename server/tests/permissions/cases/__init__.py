@@ -9,6 +9,7 @@ from tests.permissions.cases import (
     markets,
     payments,
     profiles,
+    saving_orders,
     support,
 )
 
@@ -21,6 +22,7 @@ CASE_GROUPS = {
     "markets": markets.CASES,
     "payments": payments.CASES,
     "profiles": profiles.CASES,
+    "saving_orders": saving_orders.CASES,
     "support": support.CASES,
 }
 ROUTE_CASES = [case for cases in CASE_GROUPS.values() for case in cases]

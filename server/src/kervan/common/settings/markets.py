@@ -19,4 +19,5 @@ class MarketSettings(BaseSettings):
     max_delivery_code_attempt_count: int = Field(
         5, description="Delivery codes that staff may try for one order in an hour"
     )
+    max_saving_order_count: int = Field(20, description="Active saving orders of one customer")
     max_rate_alert_count: int = Field(20, description="Active rate alerts of one user")

@@ -83,6 +83,7 @@
   "password": t("Şifre işlemi", "Password"),
   "qr_payment": t("Karekodla ödeme", "QR payment"),
   "scheduled_transfer": t("Transfer talimatı", "Scheduled transfer"),
+  "saving_order": t("Düzenli birikim", "Saving order"),
   "security_period": t("Güvenlik süresi", "Security period"),
   "session": t("Giriş", "Sign-in"),
   "staff": t("Personel görüntüledi", "Viewed by staff") if action.endswith("viewed") else t("Personel işlemi", "Staff action"),
