@@ -162,6 +162,8 @@ export const en: typeof tr = {
       "The right of withdrawal has ended. You can still pay off the financing.",
     account_collects_financing:
       "Financing installments are collected from this account. Choose another account for them first.",
+    collection_above_limit:
+      "You cannot pay an installment from this account without approval. Leave automatic payment off, or ask an admin with a higher limit.",
     loan_not_repaid: "The closure letter is issued once the financing is repaid.",
     loan_closed: "This financing is closed, so there is nothing to pay.",
     installment_count_too_high: "Installments left to pay: {{unpaidCount}}.",

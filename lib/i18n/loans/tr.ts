@@ -158,6 +158,8 @@ export const tr = {
     withdrawal_unavailable: "Cayma süresi doldu. Finansmanı yine de erken kapatabilirsiniz.",
     account_collects_financing:
       "Finansman taksitleri bu hesaptan ödeniyor. Önce taksitler için başka bir hesap seçin.",
+    collection_above_limit:
+      "Bu hesaptan bir taksiti onaysız ödeyemezsiniz. Otomatik ödemeyi kapalı bırakın veya limiti daha yüksek bir yöneticiye başvurun.",
     loan_not_repaid: "Kapanış yazısı, finansman ödendiğinde düzenlenir.",
     loan_closed: "Bu finansman kapanmış; ödenecek taksit yok.",
     installment_count_too_high: "Ödenecek yalnızca {{unpaidCount}} taksit kaldı.",

@@ -12,13 +12,13 @@ from dev.factories import generate_issued_card
 from dev.merchants import MERCHANTS, build_authorization
 from dev.qr_codes import list_sample_codes
 from dev.routes import DevAppServices
+from dev.time_skips import close_periods_on_time
 from kervan.auth.models import Customer
 from kervan.cards.authorizations import authorize_purchase
 from kervan.cards.issuing import create_credit_card
 from kervan.cards.messages import CardAuthorizationRequest
 from kervan.cards.models import Card
 from kervan.cards.periods import MAX_CUT_OFF_DAY
-from kervan.cards.statement_cycle import close_ended_periods
 from kervan.common.calendar import get_local_date
 from kervan.common.database.transaction import Transaction
 from kervan.common.errors import NotFoundError
@@ -104,5 +104,5 @@ def _create_billed_card(
             card.card_token, MERCHANTS[merchant], Decimal(amount), installment_count
         )
         authorize_purchase(past, CardAuthorizationRequest.model_validate(payload))
-    close_ended_periods(transaction, card.id)
+    close_periods_on_time(transaction, card.id, transaction.now)
     return card

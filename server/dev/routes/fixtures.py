@@ -7,9 +7,9 @@ from fastapi import APIRouter
 from pydantic import Field
 
 from dev import factories
-from dev.clocks import OffsetClock
 from dev.gateways.sms import SentSms, list_sent_sms
 from dev.routes import DevAppServices
+from dev.time_skips import skip_time
 from kervan.auth.models import Role, User
 from kervan.common.identifiers import Phone
 from kervan.common.money import NonNegativeAmount
@@ -83,7 +83,7 @@ def list_sms(services: DevAppServices, phone: Phone | None = None) -> Page[SentS
 
 @router.post("/clock")
 def advance_clock(body: ClockRequest, services: DevAppServices) -> ClockResponse:
-    OffsetClock(services.store).advance_time(body.advance_seconds)
+    skip_time(services, body.advance_seconds)
     return ClockResponse(now=services.clock.get_time())
 
 

@@ -12,6 +12,7 @@ from tests.support.cards import (
     run_worker_on,
     send_refund,
     set_date,
+    skip_to_date,
 )
 from tests.support.staff import get_page_text, sign_in_staff
 
@@ -71,7 +72,7 @@ def test_overdue_card_cannot_pay_by_qr(bank, sign_in, billed_card):
 def test_three_missed_minimums_suspend_the_card_until_all_is_paid(
     bank, holder, sign_in, billed_card, amount, expected
 ):
-    run_worker_on(bank, "2027-05-20")
+    skip_to_date(bank, "2027-05-20")
 
     pay_card(sign_in(), billed_card, holder.account, amount)
 
@@ -79,7 +80,7 @@ def test_three_missed_minimums_suspend_the_card_until_all_is_paid(
 
 
 def test_suspension_outlasts_a_minimum_paid_on_time(bank, holder, sign_in, billed_card):
-    run_worker_on(bank, "2027-06-02")
+    skip_to_date(bank, "2027-06-02")
     pay_card(sign_in(), billed_card, holder.account, "500.00")
 
     run_worker_on(bank, "2027-07-02")
@@ -88,16 +89,16 @@ def test_suspension_outlasts_a_minimum_paid_on_time(bank, holder, sign_in, bille
 
 
 def test_minimum_paid_on_time_resets_the_count(bank, holder, sign_in, billed_card):
-    run_worker_on(bank, "2027-05-02")
+    skip_to_date(bank, "2027-05-02")
     pay_card(sign_in(), billed_card, holder.account, "200.00")
 
-    run_worker_on(bank, "2027-06-20")
+    skip_to_date(bank, "2027-06-20")
 
     assert get_decline_reason(bank, billed_card) == "payment_overdue"
 
 
 def test_suspended_card_cannot_ask_for_a_higher_limit(bank, sign_in, billed_card):
-    run_worker_on(bank, "2027-05-20")
+    skip_to_date(bank, "2027-05-20")
     body = {"cardId": billed_card.id, "requestedLimit": "9000.00", "monthlyIncome": "50000.00"}
 
     assert get_error(sign_in().post("/card-applications", body)) == (409, "card_suspended")

@@ -48,7 +48,32 @@ def test_manual_payment_is_not_taken_again(bank, holder, sign_in, billed_card, s
     assert bank.get_balance(holder.account) == "800.00"
 
 
-def test_rest_is_taken_when_money_arrives(bank, holder, sign_in, billed_card, save_instruction):
+@pytest.mark.parametrize("day", [DUE_DATE, "2027-04-02"])
+def test_statement_that_does_not_fit_is_not_partly_paid(bank, holder, save_instruction, day):
+    save_instruction("full")
+    cards.authorize_purchase(bank, holder.debit_card, "0.01")
+
+    run_worker_on(bank, day)
+    bank.run_worker()
+
+    assert bank.get_balance(holder.account) == "999.99"
+
+
+def test_overdue_statement_is_paid_whole_after_the_next_cut_off(
+    bank, holder, billed_card, save_instruction
+):
+    save_instruction("full")
+    cards.authorize_purchase(bank, holder.debit_card, "700.00")
+    cards.authorize_purchase(bank, billed_card, "40.00")
+    run_worker_on(bank, "2027-04-02")
+
+    bank.deposit_cash(holder.account, "750.00")
+    bank.run_worker()
+
+    assert bank.get_balance(holder.account) == "50.00"
+
+
+def test_statement_is_paid_when_money_arrives(bank, holder, sign_in, billed_card, save_instruction):
     save_instruction("full")
     cards.authorize_purchase(bank, holder.debit_card, "700.00")
     run_worker_on(bank, DUE_DATE)
@@ -68,7 +93,7 @@ def test_shortage_is_reported_once(bank, holder, save_instruction):
     bank.deposit_cash(holder.account, "1.00")
     bank.run_worker()
 
-    assert list_notice_titles(bank, holder.user).count("Automatic card payment fell short") == 1
+    assert list_notice_titles(bank, holder.user).count("Automatic card payment not made") == 1
 
 
 def test_cancelled_instruction_takes_nothing(bank, holder, sign_in, billed_card, save_instruction):

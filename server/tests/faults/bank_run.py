@@ -7,6 +7,7 @@ from dataclasses import dataclass
 from itertools import chain, cycle, islice
 from random import Random
 
+from tests.faults import card_statements
 from tests.faults.client import Client, RefusedError
 from tests.faults.core_movements import find_reconciliation_differences
 from tests.faults.history import History
@@ -14,7 +15,7 @@ from tests.faults.invariants import find_violations
 from tests.faults.loans import create_overdue_loans, record_collections, stop_collection
 from tests.faults.operations import OPERATION_WEIGHTS
 from tests.faults.payroll import interrupt_payroll
-from tests.faults.settlement import backdate_schedules, settle_work
+from tests.faults.settlement import backdate_schedules, settle_work, wait_until_settled
 from tests.faults.waiting import wait_until
 
 CALLBACK_SENDER_COUNT = 8
@@ -52,6 +53,7 @@ class BankRun:
         """Return the run's figures. `violations` is empty if no invariant was broken."""
         start_time, core = time.monotonic(), self.cluster.core
         create_overdue_loans(self.cluster.services, self.customers, self.history)
+        card_statements.create_overdue_cards(self.cluster.services, self.customers, self.history)
         core.injects_faults = True
         async with asyncio.TaskGroup() as tasks:
             senders = [
@@ -63,12 +65,15 @@ class BankRun:
             paid_count = await killer
             await stop_collection(self.cluster)
             await settle_work(self.cluster)
+            await card_statements.stop_automatic_payments(self.cluster)
+            await wait_until_settled(self.cluster)
             for sender in senders:
                 sender.cancel()
         # The pool may hold connections to a killed server.
         self.cluster.services.engine.dispose()
         with self.cluster.services.engine.connect() as connection:
             record_collections(connection, self.history)
+            card_statements.record_automatic_payments(connection, self.history)
             violations = find_violations(connection, self.history, core)
         violations += await find_reconciliation_differences(self.cluster)
         return {

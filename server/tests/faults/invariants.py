@@ -6,13 +6,14 @@ from decimal import Decimal
 from sqlalchemy import case, func, or_, select
 
 from kervan.bulk_payments.models import BulkPaymentRow
-from kervan.cards.models import CardTransaction
-from kervan.ledger.models import Account, Posting, SubjectType
+from kervan.cards.models import CardTransaction, CardTransactionKind
+from kervan.ledger.models import Account, AccountType, Posting, SubjectType
 from kervan.ledger.verification import find_ledger_violations
 from kervan.qr.models import QrSession
 from kervan.scheduled_transfers.models import ScheduledRun
 from kervan.transfers.models import IncomingPayment, Transfer
 from kervan.transfers.schemas import TransferResponse
+from tests.faults.card_statements import CARD_PAYMENTS
 from tests.faults.operations import SCHEDULE_RUN_COUNT
 from tests.faults.saving_orders import record_saving_runs
 
@@ -23,7 +24,11 @@ _reference = func.coalesce(
     IncomingPayment.reference,
     QrSession.reference,
     CardTransaction.core_reference,
-    case((CardTransaction.id.is_not(None), QR_REFUNDS), else_=Posting.subject_id),
+    case(
+        (CardTransaction.kind == CardTransactionKind.DEBT_PAYMENT, CARD_PAYMENTS),
+        (CardTransaction.id.is_not(None), QR_REFUNDS),
+        else_=Posting.subject_id,
+    ),
 ).label("operation_reference")
 SELECT_CHANGES = (
     select(_reference, Posting.account_id, func.sum(Posting.amount))
@@ -44,7 +49,11 @@ SELECT_WORKER_TRANSFERS = select(Transfer).where(
 SELECT_CURRENCY_TOTALS = select(Posting.currency, func.sum(Posting.amount)).group_by(
     Posting.currency
 )
-SELECT_OVERDRAFTS = select(Posting.id, Posting.balance_after).where(Posting.balance_after < 0)
+SELECT_OVERDRAFTS = (
+    select(Posting.id, Posting.balance_after)
+    .join(Account, Account.id == Posting.account_id)
+    .where(Posting.balance_after < 0, Account.type != AccountType.CREDIT_CARD)
+)
 SELECT_RUN_COUNTS = select(ScheduledRun.schedule_id, func.count()).group_by(
     ScheduledRun.schedule_id
 )

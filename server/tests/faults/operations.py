@@ -18,6 +18,7 @@ from kervan.common.money import Currency
 from kervan.ledger.models import Account
 from kervan.payment_controls.models import ApprovalRequest
 from tests.faults.card_operations import race_capture_and_reversal
+from tests.faults.card_statements import pay_card_statement
 from tests.faults.client import RefusedError
 from tests.faults.company_operations import race_trade_approval
 from tests.faults.corrections import correct_transfer
@@ -186,6 +187,7 @@ OPERATION_WEIGHTS = {
     schedule_transfer: 1,
     create_saving_order: 2,
     repay_loan: 3,
+    pay_card_statement: 3,
 }
 
 

@@ -11,6 +11,7 @@ from kervan.common.jobs.outbox import OutboxMessage
 from kervan.common.jobs.parking import SELECT_PARKED_MESSAGES
 from kervan.qr.models import QrSession, QrSessionStatus
 from kervan.scheduled_transfers.models import ScheduledTransfer, ScheduleStatus
+from tests.faults.card_statements import HAS_CARD_WORK
 from tests.faults.saving_orders import HAS_UNSTARTED_ORDER, backdate_saving_orders
 from tests.faults.waiting import wait_until
 
@@ -20,6 +21,7 @@ SELECT_HAS_WORK = select(
     | exists().where(BulkPayment.status == BulkPaymentStatus.PROCESSING)
     | exists().where(ScheduledTransfer.status == ScheduleStatus.ACTIVE)
     | HAS_UNSTARTED_ORDER
+    | HAS_CARD_WORK
 )
 
 

@@ -3,6 +3,7 @@ from decimal import Decimal
 from uuid import uuid4
 
 from dev.factories import generate_issued_card
+from dev.time_skips import close_all_periods_on_time
 from kervan.auth.models import Customer
 from kervan.cards import issuing
 from kervan.cards.models import Card
@@ -99,6 +100,12 @@ def set_date(bank, iso_date):
 def run_worker_on(bank, iso_date):
     set_date(bank, iso_date)
     bank.run_worker()
+
+
+def skip_to_date(bank, iso_date):
+    """Unlike `run_worker_on`, the worker was up meanwhile and closed each period on time."""
+    set_date(bank, iso_date)
+    close_all_periods_on_time(bank.services, bank.clock.time)
 
 
 def set_address(bank, customer, address=ADDRESS):

@@ -53,7 +53,7 @@ export const en: typeof tr = {
     hint: "Automatic payment, cut-off day, IBAN",
     automatic: "Automatic payment",
     automaticHint:
-      "Taken from your account on the due date. If it is short, the rest is paid when money arrives.",
+      "Taken from your account on the due date. If the balance is short, nothing is taken until it covers the whole amount.",
     modes: {
       off: "Off",
       minimum: "The minimum",

@@ -51,7 +51,7 @@ export const tr = {
     hint: "Otomatik ödeme, kesim günü, IBAN",
     automatic: "Otomatik ödeme",
     automaticHint:
-      "Son ödeme günü hesabınızdan alınır. Bakiye yetmezse kalanı para geldiğinde ödenir.",
+      "Son ödeme günü hesabınızdan alınır. Bakiye yetmezse, tutarın tamamına yettiğinde ödenir.",
     modes: {
       off: "Kapalı",
       minimum: "Asgari tutar",

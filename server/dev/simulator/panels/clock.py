@@ -2,10 +2,10 @@ from typing import Annotated, Any
 
 from fastapi import APIRouter, Form, Request, Response
 
-from dev.clocks import OffsetClock
 from dev.routes import DevAppServices
 from dev.services import DevServices
 from dev.simulator.panel import Panel, PanelRoute, redirect_to_panel
+from dev.time_skips import skip_time
 from kervan.transfers.models import TransferType
 from kervan.transfers.terms import get_execution_date, must_wait_for_eft_hours
 
@@ -39,7 +39,7 @@ def advance_simulator_clock(
     request: Request,
     services: DevAppServices,
 ) -> Response:
-    OffsetClock(services.store).advance_time(minutes * 60)
+    skip_time(services, minutes * 60)
     return redirect_to_panel(request, f"The clock moved forward by {minutes:,} minutes.")
 
 

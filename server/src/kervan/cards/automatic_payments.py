@@ -1,9 +1,9 @@
-"""Pays a statement on its due date with what the account has, and the rest when money arrives."""
+"""Pays a statement on its due date, or as soon after it as the account covers the whole amount."""
 
 from datetime import date
 from decimal import Decimal
 
-from sqlalchemy import Select, case, delete, false, select, true
+from sqlalchemy import ColumnElement, Select, case, delete, false, func, select, true
 
 from kervan.auth.actor import Actor, load_actor, record_user_action
 from kervan.cards import statement_notices
@@ -26,9 +26,17 @@ from kervan.ledger.accounts import get_available_balance, lock_accounts, lock_op
 from kervan.ledger.models import Account
 from kervan.payment_controls.automatic_payments import AutomaticPayments
 
-_target_amount = case(
-    (CardPaymentInstruction.mode == AutomaticPaymentMode.FULL, CardStatement.closing_debt),
-    else_=CardStatement.minimum_payment,
+_is_full = CardPaymentInstruction.mode == AutomaticPaymentMode.FULL
+_target_amount = case((_is_full, CardStatement.closing_debt), else_=CardStatement.minimum_payment)
+# What the instruction did not pay of an overdue previous statement.
+_carried_amount = case(
+    (
+        _is_full & (CardStatement.carried_arrears > 0),
+        func.greatest(
+            CardStatement.carried_arrears, CardStatement.opening_debt - CardStatement.credit_total
+        ),
+    ),
+    else_=CardStatement.carried_arrears,
 )
 
 
@@ -69,20 +77,22 @@ def get_instructed_amount(instruction: CardPaymentInstruction, statement: CardSt
     return get_remaining_debt(statement) if is_full else get_remaining_minimum(statement)
 
 
+def _build_due_amount(latest_due_date: date) -> ColumnElement[Decimal]:
+    is_due = CardStatement.due_date <= latest_due_date
+    return case((is_due, _target_amount), else_=_carried_amount) - CardStatement.paid_amount
+
+
 def _select_due_account_ids(latest_due_date: date) -> Select[str]:
+    due_amount = _build_due_amount(latest_due_date)
     return (
         select(CardPaymentInstruction.account_id)
         .join(CardStatement, CardStatement.card_id == CardPaymentInstruction.id)
         .join(Account, Account.id == CardPaymentInstruction.account_id)
         .where(
             CardStatement.is_latest == true(),
-            (
-                (CardStatement.due_date <= latest_due_date)
-                & (CardStatement.paid_amount < _target_amount)
-            )
-            | (CardStatement.paid_amount < CardStatement.carried_arrears),
+            due_amount > 0,
             (CardStatement.has_automatic_payment_failed == false())
-            | (Account.balance > Account.blocked),
+            | (due_amount <= Account.balance - Account.blocked),
         )
     )
 
@@ -113,19 +123,24 @@ def _collect_statement(transaction: Transaction, card: Card, latest_due_date: da
     statement = find_latest_statement(transaction, card.id)
     if instruction is None or statement is None:
         return
-    due_amount = (
-        get_instructed_amount(instruction, statement)
-        if statement.due_date <= latest_due_date
-        else statement.carried_arrears - statement.paid_amount
-    )
+    amount = transaction.execute(
+        select(_build_due_amount(latest_due_date))
+        .join_from(
+            CardStatement,
+            CardPaymentInstruction,
+            CardPaymentInstruction.id == CardStatement.card_id,
+        )
+        .where(CardStatement.id == statement.id)
+    ).scalar_one()
+    if amount <= 0:
+        return
     accounts = lock_accounts(transaction, [card.account_id, instruction.account_id])
-    amount = min(due_amount, get_available_balance(accounts[instruction.account_id]))
-    if amount > 0:
+    if amount <= get_available_balance(accounts[instruction.account_id]):
         _pay_statement(transaction, card, instruction, statement, amount)
-    if amount < due_amount and not statement.has_automatic_payment_failed:
+    elif not statement.has_automatic_payment_failed:
         transaction.update_record(CardStatement, statement, has_automatic_payment_failed=True)
         statement_notices.notify_amount(
-            transaction, card, statement_notices.AUTOMATIC_PAYMENT_SHORT, due_amount - amount
+            transaction, card, statement_notices.AUTOMATIC_PAYMENT_SHORT, amount
         )
 
 

@@ -63,6 +63,16 @@ def _get_following_cut_off(
     return get_cut_off_date(card.cut_off_day, earliest_date + ONE_DAY)
 
 
+def _choose_due_date(
+    transaction: Transaction, calendar: BusinessCalendar, cut_off_date: date
+) -> date:
+    """A statement that closes after its reminder's date counts its days to pay from today."""
+    settings, today = transaction.settings, get_local_date(transaction.now)
+    due_date = get_due_date(settings, calendar, cut_off_date)
+    is_late = (due_date - today).days < settings.card_reminder_days
+    return get_due_date(settings, calendar, today) if is_late else due_date
+
+
 def _close_period(
     transaction: Transaction,
     card: Card,
@@ -82,7 +92,7 @@ def _close_period(
 
     closing_debt = opening_debt + _sum_amounts(lines)
     limit = get_credit_limit(card, account)
-    due_date = get_due_date(settings, calendar, cut_off_date)
+    due_date = _choose_due_date(transaction, calendar, cut_off_date)
     next_cut_off_date = _get_following_cut_off(settings, card, cut_off_date, calendar)
     statement = CardStatement(
         card_id=card.id,

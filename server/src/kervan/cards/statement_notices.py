@@ -36,11 +36,12 @@ AUTOMATIC_PAYMENT_MADE = CardNotice(
     ),
 )
 AUTOMATIC_PAYMENT_SHORT = CardNotice(
-    LocalizedText(tr="Otomatik kart ödemesi eksik kaldı", en="Automatic card payment fell short"),
+    LocalizedText(tr="Otomatik kart ödemesi yapılamadı", en="Automatic card payment not made"),
     LocalizedText(
-        tr="{digits} ile biten kart için hesabınızda {amount} eksik. Para geldiğinde ödenecek.",
-        en="Your account is {amount} short for the card ending in {digits}. "
-        "It will be paid when money arrives.",
+        tr="Bakiyeniz, {digits} ile biten kartın {amount} tutarındaki ödemesine yetmedi. "
+        "Yettiğinde tamamı ödenecek.",
+        en="Your balance does not cover {amount} for the card ending in {digits}. "
+        "It will be paid as soon as it does.",
     ),
 )
 AUTOMATIC_PAYMENT_CANCELLED = CardNotice(

@@ -91,10 +91,12 @@ def _build_subject(offer: FinancingApplication, contract: FinancingContract | No
 def _apply_collection_choice(
     transaction: Transaction, actor: Actor, loan: Loan, choice: CollectionChoice
 ) -> None:
-    """If `actor` can pay from no TRY account, the loan's collection stays undecided."""
+    """If `actor` can pay an installment alone from no account, collection stays undecided."""
     if not choice.collect_automatically:
         set_collection_account(transaction, actor, loan, None)
-    elif account_id := choice.collection_account_id or find_default_account_id(transaction, actor):
+    elif account_id := choice.collection_account_id or find_default_account_id(
+        transaction, actor, loan
+    ):
         set_collection_account(transaction, actor, loan, account_id)
 
 

@@ -14,6 +14,7 @@ from kervan.loans.execution import require_active_loan
 from kervan.loans.models import Loan, LoanStatus
 from kervan.loans.schemas import CollectionRequest, LoanDetailResponse
 from kervan.loans.service import get_loan
+from kervan.payment_controls.limits import always_exceeds_limit
 
 
 def get_repayment_access(transaction: Transaction, actor: Actor, account_id: str) -> AccountAccess:
@@ -25,11 +26,16 @@ def get_repayment_access(transaction: Transaction, actor: Actor, account_id: str
     return access
 
 
-def find_default_account_id(transaction: Transaction, actor: Actor) -> str | None:
-    """Return the oldest TRY account that `actor` can pay from."""
+def find_default_account_id(transaction: Transaction, actor: Actor, loan: Loan) -> str | None:
+    """Return the oldest TRY account from which `actor` can pay an installment of `loan` alone."""
     for access in list_account_access(transaction, actor):
         account = access.account
-        if access.can_initiate and account.currency is Currency.TRY and can_take_payments(account):
+        is_usable = account.currency is Currency.TRY and can_take_payments(account)
+        if (
+            is_usable
+            and access.can_initiate
+            and not _needs_approval(transaction, actor, loan, account.id)
+        ):
             return account.id
     return None
 
@@ -52,6 +58,10 @@ def set_collection_account(
     if account_id is not None:
         get_repayment_access(transaction, actor, account_id)
         lock_open_account(transaction, account_id)
+        if _needs_approval(transaction, actor, loan, account_id):
+            raise errors.CollectionLimitError(
+                f"an installment of loan_id={loan.id} exceeds the limit of user_id={actor.user_id}"
+            )
     transaction.update_record(
         Loan, loan, collection_account_id=account_id, collection_user_id=actor.user_id
     )
@@ -63,3 +73,8 @@ def require_no_collection(transaction: Transaction, account: Account) -> None:
     )
     if transaction.execute(select(has_loan)).scalar_one():
         raise errors.CollectionAccountError(f"account_id={account.id} pays a loan's installments")
+
+
+def _needs_approval(transaction: Transaction, actor: Actor, loan: Loan, account_id: str) -> bool:
+    amount = max(row.amount for row in queries.quote_loan(transaction, loan).unpaid_installments)
+    return always_exceeds_limit(transaction, actor, account_id, amount)

@@ -33,5 +33,9 @@ class CollectionAccountError(ConflictError):
     code = "account_collects_financing"
 
 
+class CollectionLimitError(ConflictError):
+    code = "collection_above_limit"
+
+
 class LoanNotRepaidError(ConflictError):
     code = "loan_not_repaid"

@@ -33,7 +33,7 @@ async def get_loan(loan_id: PathId, caller: SignedInCaller) -> LoanDetailRespons
 async def change_loan_collection(
     loan_id: PathId, body: CollectionRequest, caller: SignedInCaller
 ) -> LoanDetailResponse:
-    """Collection needs no approval and has no limit, so only a signatory can order it."""
+    """Collection needs no approval, so only a signatory within their own limit can order it."""
     return await caller.run_action(
         Capability.ACCEPT_FINANCING, collection_accounts.change_collection, loan_id, body
     )
