@@ -14,9 +14,18 @@ export type ApprovalDecision = Schemas["ApprovalDecision"];
 export const MAX_BATCH_SIZE = 50;
 export const MAX_REASON_LENGTH = 200;
 const COUNT_REFRESH_MILLISECONDS = 30_000;
+const POLL_MILLISECONDS = 1000;
 
+/** Polls while the approved transfer is in progress. */
 export function useApproval(approvalId: string): Query<Approval> {
-  return useApiQuery("/approvals/{id}", { path: { id: approvalId } });
+  return useApiQuery(
+    "/approvals/{id}",
+    { path: { id: approvalId } },
+    {
+      refreshInterval: (approval) => (approval?.transfer?.isAwaitingCore ? POLL_MILLISECONDS : 0),
+      dedupingInterval: POLL_MILLISECONDS / 2,
+    },
+  );
 }
 
 export function useApprovalBatch(approvalIds: string[]): Query<Approval[]> {
