@@ -5,21 +5,28 @@ import { useTranslation } from "react-i18next";
 import { ListCard } from "@/components/Card";
 import { Deferred } from "@/components/Deferred";
 import { EmptyState } from "@/components/EmptyState";
+import { ListRow } from "@/components/ListRow";
 import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
 import { AccountRow } from "@/components/accounts/AccountRow";
 import { AmountCardSkeleton } from "@/components/accounts/AmountCardSkeleton";
 import { AssetsCard } from "@/components/accounts/AssetsCard";
+import { AwaitingCard } from "@/components/accounts/AwaitingCard";
 import { HomeActions } from "@/components/accounts/HomeActions";
 import { HomeHeader } from "@/components/accounts/HomeHeader";
 import { ActivationOffer } from "@/components/profile/ActivationOffer";
 import { SignInNotice } from "@/components/profile/SignInNotice";
 import { SavedShortcuts } from "@/components/saved/SavedShortcuts";
-import { UpcomingTransfers } from "@/components/scheduled/UpcomingTransfers";
+import { RecentActivity } from "@/components/search/RecentActivity";
+import { NextPayments } from "@/components/upcoming/NextPayments";
+import { ShortfallBanner } from "@/components/upcoming/ShortfallBanner";
 import { sortByPriority, useAccountOverview, useAssets } from "@/lib/accounts/useAccountOverview";
 import { useRefreshCustomerData } from "@/lib/api/refresh";
 import type { Schemas } from "@/lib/api/types";
+import { useIsOffline } from "@/lib/network";
+import { useCapability } from "@/lib/policies/capabilities";
 import { useUser } from "@/lib/session/store";
+import { useUpcomingPayments } from "@/lib/upcoming/queries";
 
 const MAX_ACCOUNT_ROW_COUNT = 4;
 
@@ -31,6 +38,9 @@ export function HomeScreen() {
   const [period, setPeriod] = useState<Schemas["AssetPeriod"]>("month");
   const assets = useAssets(period);
   const accounts = useAccountOverview();
+  const upcoming = useUpcomingPayments();
+  const canOpenAccount = useCapability("manage_accounts");
+  const isOffline = useIsOffline();
   if (!user) return null;
 
   // A pull also refreshes the cards that load their own data.
@@ -45,6 +55,8 @@ export function HomeScreen() {
   return (
     <Screen header={<HomeHeader user={user} />} queries={[homeAccounts, assets]}>
       <SignInNotice />
+      {user.kind === "corporate" && <AwaitingCard />}
+      <ShortfallBanner projection={upcoming.data?.accounts[0]} />
       {!hasFailed && accounts.data?.length !== 0 && (
         <QueryView isInline query={assets} skeleton={<AmountCardSkeleton />}>
           {(data) => <AssetsCard assets={data} period={period} onPeriodChange={setPeriod} />}
@@ -70,13 +82,27 @@ export function HomeScreen() {
                 .map((account) => (
                   <AccountRow key={account.id} account={account} />
                 ))}
+              {canOpenAccount && (
+                <ListRow
+                  icon="add-outline"
+                  title={t("accounts.home.openAccount")}
+                  aria-label={t("accounts.home.openAccount")}
+                  disabled={isOffline}
+                  onPress={() => navigation.navigate("OpenAccount")}
+                />
+              )}
             </ListCard>
           )
         }
       </QueryView>
       <Deferred>
+        {!hasFailed && (
+          <QueryView isInline query={upcoming} skeleton={null}>
+            {({ items }) => <NextPayments payments={items} />}
+          </QueryView>
+        )}
         <SavedShortcuts />
-        <UpcomingTransfers />
+        <RecentActivity />
       </Deferred>
     </Screen>
   );

@@ -7,6 +7,7 @@ import { LargeTitle } from "@/components/LargeTitle";
 import { ListRow } from "@/components/ListRow";
 import { Screen } from "@/components/Screen";
 import { Avatar } from "@/components/profile/Avatar";
+import { SearchButton } from "@/components/search/SearchButton";
 import { useUser } from "@/lib/session/store";
 import { useSignOut } from "@/lib/session/useSignOut";
 import { useCompactLayout } from "@/lib/useCompactLayout";
@@ -37,6 +38,7 @@ export function MenuScreen() {
   );
   return (
     <Screen header={<LargeTitle title={t("common.tabs.menu")} accessory={signOutButton} />}>
+      <SearchButton />
       <ListCard>
         <ListRow
           leading={!isCompact && <Avatar user={user} size={size.iconTile} />}
@@ -50,16 +52,8 @@ export function MenuScreen() {
           onPress={() => navigation.navigate("Notifications")}
         />
       </ListCard>
-      {sections.map(({ title, entries }) => (
-        <MenuSection
-          key={title}
-          title={t(`common.menu.${title}`)}
-          entries={entries.map(({ route, icon, label }) => ({
-            icon,
-            label: t(label),
-            onPress: () => navigation.navigate(route),
-          }))}
-        />
+      {sections.map(({ title, ...section }) => (
+        <MenuSection key={title} title={t(`common.menu.${title}`)} {...section} />
       ))}
     </Screen>
   );

@@ -1,13 +1,16 @@
+import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
-import { Card, ListCard } from "@/components/Card";
-import type { IconName } from "@/components/Icon";
+import { Card } from "@/components/Card";
 import { IconTile } from "@/components/IconTile";
-import { ListRow } from "@/components/ListRow";
 import { Overline } from "@/components/Overline";
 import { Stack } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
+import { ActionList } from "@/components/search/ActionList";
+import { type ActionId, ACTIONS } from "@/lib/menu/actions";
+import { openDestination } from "@/lib/navigation";
+import type { Tone } from "@/styles/theme";
 import { space } from "@/styles/tokens";
 
 /** Fits the longest one-word label, "Finansmanlarım". */
@@ -16,43 +19,40 @@ const MIN_COLUMN_COUNT = 3;
 
 interface MenuSectionProps {
   title: string;
-  entries: { icon: IconName; label: string; onPress: () => void }[];
+  tone: Tone;
+  actionIds: ActionId[];
 }
 
 /** A titled grid of links. It becomes a list on a narrow screen, at large text sizes or with one entry. */
-export function MenuSection({ title, entries }: MenuSectionProps) {
+export function MenuSection({ title, tone, actionIds }: MenuSectionProps) {
+  const { t } = useTranslation();
   const { width, fontScale } = useWindowDimensions();
   const gridWidth = width - 2 * space.screen;
   const minColumnWidth = MIN_COLUMN_WIDTH * fontScale;
   const columnCount = Math.floor(gridWidth / minColumnWidth);
+  if (columnCount < MIN_COLUMN_COUNT || actionIds.length === 1) {
+    return <ActionList title={title} tone={tone} actionIds={actionIds} />;
+  }
   return (
     <Stack gap="sm">
       <Overline role="heading">{title}</Overline>
-      {columnCount < MIN_COLUMN_COUNT || entries.length === 1 ? (
-        <ListCard>
-          {entries.map(({ label, ...props }) => (
-            <ListRow key={label} title={label} {...props} />
+      <Card flush>
+        <View style={styles.grid}>
+          {actionIds.map((id) => (
+            <Touchable
+              key={id}
+              aria-label={t(ACTIONS[id].label)}
+              onPress={() => openDestination(ACTIONS[id].destination)}
+              style={[styles.entry, { width: `${Math.floor(100 / columnCount)}%` }]}
+            >
+              <IconTile icon={ACTIONS[id].icon} tone={tone} />
+              <Text variant="caption" align="center" style={{ maxWidth: minColumnWidth }}>
+                {t(ACTIONS[id].label)}
+              </Text>
+            </Touchable>
           ))}
-        </ListCard>
-      ) : (
-        <Card flush>
-          <View style={styles.grid}>
-            {entries.map(({ icon, label, onPress }) => (
-              <Touchable
-                key={label}
-                aria-label={label}
-                onPress={onPress}
-                style={[styles.entry, { width: `${Math.floor(100 / columnCount)}%` }]}
-              >
-                <IconTile icon={icon} tone="primary" />
-                <Text variant="caption" align="center" style={{ maxWidth: minColumnWidth }}>
-                  {label}
-                </Text>
-              </Touchable>
-            ))}
-          </View>
-        </Card>
-      )}
+        </View>
+      </Card>
     </Stack>
   );
 }

@@ -26,7 +26,7 @@ export function HomeHeader({ user }: { user: User }) {
   const areBalancesHidden = usePreferences((state) => state.areBalancesHidden);
   const isCompact = useCompactLayout();
   return (
-    <Row gap="xs" style={[styles.header, isCompact && styles.compactHeader]}>
+    <Row style={[styles.header, isCompact && styles.compactHeader]}>
       <Touchable
         accessibilityHint={t("common.menu.profile")}
         onPress={() => navigation.navigate("Profile")}
@@ -43,6 +43,12 @@ export function HomeHeader({ user }: { user: User }) {
         </Stack>
       </Touchable>
       <IconButton
+        icon="search-outline"
+        color="text"
+        label={t("search.title")}
+        onPress={() => navigation.navigate("Search")}
+      />
+      <IconButton
         icon={areBalancesHidden ? "eye-off-outline" : "eye-outline"}
         color="text"
         label={t(areBalancesHidden ? "accounts.home.showBalances" : "accounts.home.hideBalances")}
@@ -55,7 +61,7 @@ export function HomeHeader({ user }: { user: User }) {
 
 const styles = StyleSheet.create({
   // Lines the last icon, not its touch target, up with the cards.
-  header: { marginRight: -space.sm },
+  header: { gap: 0, marginRight: -space.sm },
   profile: { flex: 1, flexDirection: "row", alignItems: "center", gap: space.md },
   // At large text sizes the name takes a full line, below the buttons.
   compactHeader: { flexWrap: "wrap-reverse", justifyContent: "flex-end" },

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useDebouncedCallback } from "use-debounce";
 
+import { Banner } from "@/components/Banner";
 import { Chip, ChipGroup } from "@/components/Chip";
 import { SearchField } from "@/components/SearchField";
 import { Row } from "@/components/Stack";
@@ -16,9 +17,15 @@ interface StatementToolbarProps {
   filter: StatementFilter;
   onChange: (filter: StatementFilter) => void;
   onOpenFilter: () => void;
+  onSearchAllTime: (searchText: string) => void;
 }
 
-export function StatementToolbar({ filter, onChange, onOpenFilter }: StatementToolbarProps) {
+export function StatementToolbar({
+  filter,
+  onChange,
+  onOpenFilter,
+  onSearchAllTime,
+}: StatementToolbarProps) {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
   const isCompact = useCompactLayout();
@@ -49,6 +56,13 @@ export function StatementToolbar({ filter, onChange, onOpenFilter }: StatementTo
         </View>
         <Chip icon="options-outline" label={periodName} onPress={onOpenFilter} />
       </Row>
+      {filter.searchText?.trim() ? (
+        <Banner
+          icon="time-outline"
+          message={t("search.periodNotice", { period: periodName })}
+          action={{ label: t("search.searchAllTime"), onPress: () => onSearchAllTime(searchText) }}
+        />
+      ) : null}
       {kind && (
         <ChipGroup>
           <Chip

@@ -1,0 +1,23 @@
+import type { ScreenDefinition } from "@/app/navigation/definitions";
+
+export type SearchRoutes = {
+  /** The parameters continue a statement's search over all time. */
+  Search: { searchText: string; accountId: string } | undefined;
+  RecentActivity: undefined;
+};
+
+export const searchScreens: ScreenDefinition[] = [
+  {
+    name: "Search",
+    access: "signedIn",
+    title: "search.title",
+    getComponent: () => require("./SearchScreen").SearchScreen,
+  },
+  {
+    name: "RecentActivity",
+    access: "signedIn",
+    title: "search.activity.title",
+    hasLargeTitle: true,
+    getComponent: () => require("./RecentActivityScreen").RecentActivityScreen,
+  },
+];

@@ -1,0 +1,90 @@
+import { useTranslation } from "react-i18next";
+
+import { ErrorBanner } from "@/components/Banner";
+import { Button } from "@/components/Button";
+import { ListCard } from "@/components/Card";
+import { EmptyState } from "@/components/EmptyState";
+import { Overline } from "@/components/Overline";
+import { QueryView } from "@/components/QueryView";
+import { Stack } from "@/components/Stack";
+import { RecipientRow } from "@/components/transfers/RecipientRow";
+import { useApiQuery } from "@/lib/api/useApiQuery";
+import { useIsOffline } from "@/lib/network";
+import { useCapability } from "@/lib/policies/capabilities";
+import { findActions, findRecipients } from "@/lib/search/matching";
+import { useTransactions } from "@/lib/search/useTransactions";
+import { useUser } from "@/lib/session/store";
+import { useSendToRecipient } from "@/lib/transfers/useRecipients";
+
+import { ActionList } from "./ActionList";
+import { ActivityRow } from "./ActivityRow";
+
+const MAX_SHORTCUT_COUNT = 4;
+
+/** With `accountId`, only that account's transactions are searched. */
+export function SearchResults(filter: { searchText: string; accountId?: string }) {
+  const { t } = useTranslation();
+  const user = useUser();
+  const isOffline = useIsOffline();
+  const sendToRecipient = useSendToRecipient();
+  const allRecipients = useApiQuery("/recipients", useCapability("pay") ? {} : null).data?.items;
+  const transactions = useTransactions(filter);
+  const shortcutText = filter.accountId ? "" : filter.searchText;
+  const actionIds = findActions(shortcutText, user).slice(0, MAX_SHORTCUT_COUNT);
+  const recipients = findRecipients(shortcutText, allRecipients ?? []).slice(0, MAX_SHORTCUT_COUNT);
+  const hasNoTransactions = transactions.data?.length === 0;
+
+  if (hasNoTransactions && actionIds.length + recipients.length === 0) {
+    return (
+      <EmptyState
+        icon="search-outline"
+        title={t("common.noResults")}
+        message={t("search.noResultsMessage")}
+      />
+    );
+  }
+  return (
+    <>
+      <ActionList title={t("search.actions")} actionIds={actionIds} />
+      {recipients.length > 0 && (
+        <Stack gap="sm">
+          <Overline role="heading">{t("search.recipients")}</Overline>
+          <ListCard>
+            {recipients.map((recipient) => (
+              <RecipientRow
+                key={recipient.iban}
+                recipient={recipient}
+                disabled={isOffline}
+                onPress={() => sendToRecipient(recipient)}
+              />
+            ))}
+          </ListCard>
+        </Stack>
+      )}
+      {!hasNoTransactions && (
+        <Stack gap="sm">
+          <Overline role="heading">{t("search.transactions")}</Overline>
+          <QueryView isInline query={transactions}>
+            {(lines) => (
+              <>
+                <ListCard>
+                  {lines.map((line) => (
+                    <ActivityRow key={line.id} line={line} />
+                  ))}
+                </ListCard>
+                <ErrorBanner error={transactions.error} onRetry={transactions.refresh} />
+                {transactions.hasMore && (
+                  <Button
+                    variant="secondary"
+                    label={t("search.showMore")}
+                    onPress={transactions.loadMore}
+                  />
+                )}
+              </>
+            )}
+          </QueryView>
+        </Stack>
+      )}
+    </>
+  );
+}

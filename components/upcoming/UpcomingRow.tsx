@@ -1,0 +1,52 @@
+import { useTranslation } from "react-i18next";
+
+import { Badge } from "@/components/Badge";
+import { ListRow, type ListRowProps } from "@/components/ListRow";
+import { getToday } from "@/lib/accounts/statementFilter";
+import { useFormat } from "@/lib/i18n/useFormat";
+import { QUOTED_CURRENCIES } from "@/lib/markets/useRates";
+import { openDestination } from "@/lib/navigation";
+import { useCapability } from "@/lib/policies/capabilities";
+import { getPaymentDestination } from "@/lib/upcoming/destinations";
+import type { UpcomingPayment } from "@/lib/upcoming/queries";
+
+const KIND_TILES: Record<UpcomingPayment["kind"], Pick<ListRowProps, "icon" | "tone">> = {
+  financing_installment: { icon: "cash-outline", tone: "orange" },
+  card_statement: { icon: "card-outline", tone: "indigo" },
+  bill: { icon: "receipt-outline", tone: "info" },
+  scheduled_transfer: { icon: "calendar-outline", tone: "primary" },
+  payroll: { icon: "people-outline", tone: "purple" },
+  saving_order: { icon: "trending-up-outline", tone: "warning" },
+};
+
+/** `detail` follows the kind in the subtitle. */
+export function UpcomingRow({ payment, detail }: { payment: UpcomingPayment; detail?: string }) {
+  const { t } = useTranslation();
+  const { formatBalance } = useFormat();
+  const { kind, currency, shortfall, isAutomatic } = payment;
+  const isPayable = useCapability("pay") && !isAutomatic;
+
+  // A saving order without a name is listed as its currency pair.
+  const savedCurrency = QUOTED_CURRENCIES.find((item) => payment.counterparty === `${item}/TRY`);
+
+  function getCaption() {
+    if (shortfall !== null) {
+      const amount = formatBalance(shortfall, currency);
+      return <Badge tone="negative" label={t("upcoming.short", { amount })} />;
+    }
+    if (payment.dueDate < getToday()) return <Badge tone="warning" label={t("upcoming.overdue")} />;
+    if (isPayable) return <Badge label={t("upcoming.pay")} />;
+    return isAutomatic ? t("upcoming.automatic") : undefined;
+  }
+
+  return (
+    <ListRow
+      {...KIND_TILES[kind]}
+      title={savedCurrency ? t(`common.currencyNames.${savedCurrency}`) : payment.counterparty}
+      subtitle={[t(`upcoming.kinds.${kind}`), detail].filter(Boolean).join(" · ")}
+      value={formatBalance(payment.amount, currency)}
+      valueCaption={getCaption()}
+      onPress={() => openDestination(getPaymentDestination(payment, isPayable))}
+    />
+  );
+}

@@ -1,0 +1,49 @@
+import type { Account, Schemas } from "@/lib/api/types";
+import type { Destination } from "@/lib/navigation";
+import { listOwnDestinations } from "@/lib/transfers/ownAccounts";
+import { Decimal } from "@/utils/money";
+
+import type { UpcomingPayment } from "./queries";
+
+/** With `isPaying`, the screen on which the item is paid by hand; otherwise its details. */
+export function getPaymentDestination(payment: UpcomingPayment, isPaying: boolean): Destination {
+  const id = payment.subjectId;
+  const destinations: Record<UpcomingPayment["kind"], Destination> = {
+    financing_installment: {
+      name: isPaying ? "LoanRepayment" : "LoanDetail",
+      params: { loanId: id },
+    },
+    card_statement: { name: isPaying ? "CardPayment" : "Cards", params: { cardId: id } },
+    bill: { name: "Accounts", params: undefined },
+    scheduled_transfer: { name: "ScheduledTransferDetail", params: { scheduledTransferId: id } },
+    payroll: { name: "BulkPaymentDetail", params: { bulkPaymentId: id } },
+    saving_order: { name: "Accounts", params: undefined },
+  };
+  return destinations[payment.kind];
+}
+
+/**
+ * A transfer of the shortfall from the fullest own account that can spare it. Without one, the
+ * code and IBAN by which money comes in from elsewhere.
+ */
+export function getFundingDestination(
+  account: Account,
+  { amount }: Schemas["AccountShortfall"],
+  accounts: Account[],
+  holderName: string,
+): Destination {
+  const [source] = listOwnDestinations(accounts, account)
+    .filter((other) => other.canInitiate && new Decimal(other.available).gte(amount))
+    .sort((left, right) => new Decimal(right.available).comparedTo(left.available));
+  if (!source) return { name: "ReceiveQr", params: { accountId: account.id } };
+  return {
+    name: "TransferForm",
+    params: {
+      recipientMode: "saved",
+      fromAccountId: source.id,
+      toIban: account.iban,
+      toName: holderName,
+      amount,
+    },
+  };
+}
