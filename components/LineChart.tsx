@@ -18,6 +18,8 @@ interface LineChartProps {
   label: string;
   height?: number;
   tone?: Tone;
+  /** Keeps zero in view, as a dashed line from which the area is filled. */
+  hasZeroLine?: boolean;
   /** Receives the index under the finger, and null when it lifts. */
   onSelect?: (index: number | null) => void;
 }
@@ -28,11 +30,16 @@ export function LineChart({
   label,
   height = 64,
   tone = "primary",
+  hasZeroLine = false,
   onSelect,
 }: LineChartProps) {
-  const color = useTheme().colors[tone];
+  const { colors } = useTheme();
+  const color = colors[tone];
   const [width, setWidth] = useState(0);
-  const offsets = useMemo(() => scaleValues(values, height), [values, height]);
+  const { offsets, baseline } = useMemo(() => {
+    const scaled = scaleValues(hasZeroLine ? [...values, "0"] : values, height);
+    return { offsets: scaled.slice(0, values.length), baseline: scaled[values.length] ?? height };
+  }, [values, height, hasZeroLine]);
   const step = width / Math.max(1, offsets.length - 1);
   const line = offsets
     .map((y, index) => `${index ? "L" : "M"}${(index * step).toFixed(1)} ${y.toFixed(1)}`)
@@ -73,7 +80,10 @@ export function LineChart({
       >
         {offsets.length > 1 && width > 0 && (
           <Svg width={width} height={height}>
-            <Path d={`${line}V${height}H0Z`} fill={getTint(color)} />
+            <Path d={`${line}V${baseline}H0Z`} fill={getTint(color)} />
+            {hasZeroLine && (
+              <Path d={`M0 ${baseline}H${width}`} stroke={colors.textMuted} strokeDasharray="4 4" />
+            )}
             <Path d={line} fill="none" stroke={color} strokeWidth={2} strokeLinejoin="round" />
           </Svg>
         )}

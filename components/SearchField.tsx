@@ -12,6 +12,7 @@ const MAX_SEARCH_LENGTH = 100;
 interface SearchFieldProps {
   label: string;
   value: string;
+  autoFocus?: boolean;
   onChangeText: (text: string) => void;
 }
 

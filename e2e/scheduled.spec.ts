@@ -21,7 +21,7 @@ test("a monthly transfer is scheduled with one code and shows on Home", async ({
 
   await app.expectText("Talimatınız alındı");
   await app.pressButton("Tamam");
-  await app.expectText("Yaklaşan transferler");
+  await app.expectText("Yaklaşan ödemeler");
 });
 
 test("a one-off transfer is scheduled for a chosen date", async ({ app }) => {

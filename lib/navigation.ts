@@ -1,4 +1,5 @@
 import {
+  CommonActions,
   createNavigationContainerRef,
   type NavigationAction,
   StackActions,
@@ -37,4 +38,9 @@ export function useBackInterceptor(
     if (action.type === "GO_BACK" || action.type === "POP") onBack(action);
     else navigation.dispatch(action);
   });
+}
+
+/** Opens `destination` above the current screen. The tabs are returned to, never stacked. */
+export function openDestination({ name, params }: Destination): void {
+  navigationRef.dispatch(CommonActions.navigate(name, params, { pop: name === "Tabs" }));
 }

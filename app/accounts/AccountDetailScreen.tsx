@@ -74,7 +74,12 @@ export function AccountDetailScreen({ navigation, route }: ScreenProps<"AccountD
             {account.status === "closed" && <Banner message={t("accounts.detail.closedNotice")} />}
             <BalanceCard account={account} />
             <AccountActions account={account} filter={filter} />
-            <StatementToolbar filter={filter} onChange={setFilter} onOpenFilter={openFilter} />
+            <StatementToolbar
+              filter={filter}
+              onChange={setFilter}
+              onOpenFilter={openFilter}
+              onSearchAllTime={(searchText) => navigation.push("Search", { searchText, accountId })}
+            />
           </>
         }
         empty={

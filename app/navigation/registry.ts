@@ -18,8 +18,10 @@ import { qrScreens } from "@/app/qr/screens";
 import { savedScreens } from "@/app/saved/screens";
 import { savingScreens } from "@/app/saving/screens";
 import { scheduledScreens } from "@/app/scheduled/screens";
+import { searchScreens } from "@/app/search/screens";
 import { supportScreens } from "@/app/support/screens";
 import { transfersScreens } from "@/app/transfers/screens";
+import { upcomingScreens } from "@/app/upcoming/screens";
 import { zakatScreens } from "@/app/zakat/screens";
 
 // The first screen of each access level is where it starts, so `auth` comes first.
@@ -44,7 +46,9 @@ export const screenDefinitions = [
   ...savedScreens,
   ...savingScreens,
   ...scheduledScreens,
+  ...searchScreens,
   ...supportScreens,
   ...transfersScreens,
+  ...upcomingScreens,
   ...zakatScreens,
 ];

@@ -19,8 +19,10 @@ import type { QrRoutes } from "@/app/qr/screens";
 import type { SavedRoutes } from "@/app/saved/screens";
 import type { SavingRoutes } from "@/app/saving/screens";
 import type { ScheduledRoutes } from "@/app/scheduled/screens";
+import type { SearchRoutes } from "@/app/search/screens";
 import type { SupportRoutes } from "@/app/support/screens";
 import type { TransfersRoutes } from "@/app/transfers/screens";
+import type { UpcomingRoutes } from "@/app/upcoming/screens";
 import type { ZakatRoutes } from "@/app/zakat/screens";
 
 export type TabRoutes = {
@@ -51,8 +53,10 @@ export type RootRoutes = { Tabs: NavigatorScreenParams<TabRoutes> | undefined } 
   SavedRoutes &
   SavingRoutes &
   ScheduledRoutes &
+  SearchRoutes &
   SupportRoutes &
   TransfersRoutes &
+  UpcomingRoutes &
   ZakatRoutes;
 
 declare global {

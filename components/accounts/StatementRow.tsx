@@ -47,10 +47,12 @@ export function getLineTile(line: StatementLine): Tile {
 interface StatementRowProps {
   line: StatementLine;
   currency: Currency;
+  /** Replaces the balance under the amount. */
+  caption?: string;
   onPress: () => void;
 }
 
-export function StatementRow({ line, currency, onPress }: StatementRowProps) {
+export function StatementRow({ line, currency, caption, onPress }: StatementRowProps) {
   const { t } = useTranslation();
   const { formatBalance, formatDate } = useFormat();
   const kindName = t(`accounts.kinds.${line.kind}`);
@@ -66,7 +68,7 @@ export function StatementRow({ line, currency, onPress }: StatementRowProps) {
       subtitle={[detail, formatDate(line.date, "time")].filter(Boolean).join(" · ")}
       value={formatBalance(line.amount, currency, { signed: true })}
       valueColor={new Decimal(line.amount).isPositive() ? "positive" : "text"}
-      valueCaption={formatBalance(line.balanceAfter, currency)}
+      valueCaption={caption ?? formatBalance(line.balanceAfter, currency)}
       onPress={onPress}
     />
   );

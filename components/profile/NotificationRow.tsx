@@ -23,6 +23,7 @@ const TARGET_ICONS: Record<NonNullable<Notification["target"]>, IconName> = {
   card: "card-outline",
   gold_order: "cube-outline",
   support_case: "chatbubbles-outline",
+  upcoming_payments: "alarm-outline",
   help: "shield-checkmark-outline",
   rate: "trending-up-outline",
   saving_order: "trending-up-outline",

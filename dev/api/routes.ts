@@ -10,6 +10,7 @@ import { createCompanyRoutes } from "./company";
 import { createDevicesRoutes } from "./devices";
 import { createFinancingRoutes } from "./financing";
 import { createGoldRoutes } from "./gold";
+import { createHomeRoutes } from "./home";
 import { createLoansRoutes } from "./loans";
 import { createMapRoutes } from "./map";
 import { createMarketsRoutes } from "./markets";
@@ -36,6 +37,7 @@ export const routeFactories: ((state: BankState) => Hono)[] = [
   createDevicesRoutes,
   createFinancingRoutes,
   createGoldRoutes,
+  createHomeRoutes,
   createLoansRoutes,
   createMapRoutes,
   createMarketsRoutes,

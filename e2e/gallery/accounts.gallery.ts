@@ -57,7 +57,7 @@ test("home with shortcuts and schedules", async ({ app, capture }) => {
   await saveTransfer(token, "Aidat", { purpose: "dues" });
   await createSchedule(token, customer.phone, 12, { amount: "27500.00", description: "Kira" });
   await app.signIn(customer);
-  await app.getButton(/Her ay · Kira/).scrollIntoViewIfNeeded();
+  await app.getButton(/Transfer · .*Otomatik/).scrollIntoViewIfNeeded();
   await capture("HomeTab", "shortcuts");
 });
 

@@ -18,8 +18,10 @@ import { en as qr } from "./qr/en";
 import { en as saved } from "./saved/en";
 import { en as saving } from "./saving/en";
 import { en as scheduled } from "./scheduled/en";
+import { en as search } from "./search/en";
 import { en as support } from "./support/en";
 import { en as transfers } from "./transfers/en";
+import { en as upcoming } from "./upcoming/en";
 import { en as zakat } from "./zakat/en";
 
 export const en = {
@@ -43,7 +45,9 @@ export const en = {
   saved,
   saving,
   scheduled,
+  search,
   support,
   transfers,
+  upcoming,
   zakat,
 };

@@ -18,8 +18,10 @@ import { tr as qr } from "./qr/tr";
 import { tr as saved } from "./saved/tr";
 import { tr as saving } from "./saving/tr";
 import { tr as scheduled } from "./scheduled/tr";
+import { tr as search } from "./search/tr";
 import { tr as support } from "./support/tr";
 import { tr as transfers } from "./transfers/tr";
+import { tr as upcoming } from "./upcoming/tr";
 import { tr as zakat } from "./zakat/tr";
 
 export const tr = {
@@ -43,7 +45,9 @@ export const tr = {
   saved,
   saving,
   scheduled,
+  search,
   support,
   transfers,
+  upcoming,
   zakat,
 };

@@ -27,6 +27,7 @@ export function findDestination(
     card: { name: "Cards", params: { cardId: id } },
     gold_order: { name: "GoldOrderDetail", params: { goldOrderId: id } },
     support_case: { name: "SupportCase", params: { caseId: id } },
+    upcoming_payments: { name: "UpcomingPayments", params: { accountId: id } },
     help: { name: "Help", params: undefined },
     rate: { name: "RateDetail", params: { currency: id as Currency } },
     saving_order: { name: "SavingOrder", params: { orderId: id } },

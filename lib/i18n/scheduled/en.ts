@@ -2,7 +2,6 @@ import type { tr } from "./tr";
 
 export const en: typeof tr = {
   title: "Scheduled transfers",
-  upcoming: "Upcoming transfers",
   create: "New scheduled transfer",
   lists: {
     active: {

@@ -1,6 +1,5 @@
 export const tr = {
   title: "Transfer talimatları",
-  upcoming: "Yaklaşan transferler",
   create: "Yeni talimat",
   lists: {
     active: {

@@ -8,6 +8,8 @@ export const en: typeof tr = {
     latest: "Recent transfers",
     sendTo: "Send to {{name}}",
     links: {
+      bills: { title: "Bills", subtitle: "Bills, top-ups and donations" },
+      upcoming: { title: "Upcoming payments", subtitle: "The next 45 days" },
       scheduled: {
         title: "Scheduled transfers",
         subtitle: "Future and recurring transfers",

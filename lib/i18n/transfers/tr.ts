@@ -6,6 +6,8 @@ export const tr = {
     latest: "Son transferler",
     sendTo: "{{name}} adlı alıcıya gönder",
     links: {
+      bills: { title: "Faturalar", subtitle: "Fatura, TL yükleme ve bağış" },
+      upcoming: { title: "Yaklaşan ödemeler", subtitle: "Önümüzdeki 45 gün" },
       scheduled: {
         title: "Transfer talimatları",
         subtitle: "İleri tarihli ve düzenli transferler",

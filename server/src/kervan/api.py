@@ -5,6 +5,7 @@ from fastapi import APIRouter, FastAPI
 from kervan.accounts.closing import ClosingRules
 from kervan.accounts.closing_router import create_closing_router
 from kervan.accounts.router import router as accounts_router
+from kervan.activity.router import router as activity_router
 from kervan.approvals.router import router as approvals_router
 from kervan.assets.router import router as assets_router
 from kervan.auth.client_address import ClientAddressMiddleware
@@ -46,6 +47,7 @@ from kervan.support_cases.router import router as support_cases_router
 from kervan.trading.router import router as trading_router
 from kervan.transfers.account_closing import enqueue_easy_address_move
 from kervan.transfers.router import router as transfers_router
+from kervan.upcoming_payments.router import router as upcoming_payments_router
 from kervan.waiting_payments import WAITING_PAYMENTS
 from kervan.zakat.router import router as zakat_router
 
@@ -67,6 +69,7 @@ CLOSING_RULES = ClosingRules(
 
 ROUTERS: list[APIRouter] = [
     accounts_router,
+    activity_router,
     approvals_router,
     assets_router,
     bulk_payments_router,
@@ -95,6 +98,7 @@ ROUTERS: list[APIRouter] = [
     support_cases_router,
     trading_router,
     transfers_router,
+    upcoming_payments_router,
     zakat_router,
     create_closing_router(CLOSING_RULES),
     create_user_change_router(WAITING_PAYMENTS),

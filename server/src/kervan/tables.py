@@ -40,6 +40,7 @@ import kervan.support_cases.models
 import kervan.trading.models
 import kervan.transfers.models
 import kervan.trial_balance.models
+import kervan.upcoming_payments.models
 from kervan.common.database.models import Base
 
 

@@ -36,6 +36,7 @@ from kervan.scheduled_transfers.runs import SCHEDULED_TRANSFERS
 from kervan.trading import jobs as trading_jobs
 from kervan.transfers import jobs as transfers_jobs
 from kervan.trial_balance import jobs as trial_balance_jobs
+from kervan.upcoming_payments import jobs as upcoming_payments_jobs
 
 # An account that is short of funds pays them in this order.
 AUTOMATIC_PAYMENTS: list[AutomaticPayments] = [
@@ -71,6 +72,7 @@ TIMED_JOBS: list[Job] = [
     *trading_jobs.TIMED_JOBS,
     *transfers_jobs.TIMED_JOBS,
     *trial_balance_jobs.TIMED_JOBS,
+    *upcoming_payments_jobs.TIMED_JOBS,
 ]
 
 OUTBOX_HANDLERS: dict[Topic, OutboxHandler] = {

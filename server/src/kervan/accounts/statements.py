@@ -10,6 +10,7 @@ from sqlalchemy import Select, String, bindparam, cast, func, select
 
 from kervan.accounts.balance_history import STATEMENT_INDEX_HINT, get_balances_before
 from kervan.accounts.errors import StatementRangeError, StatementTooLongError
+from kervan.accounts.line_search import build_line_match
 from kervan.accounts.schemas import (
     StatementFilter,
     StatementLine,
@@ -22,7 +23,6 @@ from kervan.common.calendar import get_local_date, get_start_of_day
 from kervan.common.database.transaction import Transaction
 from kervan.common.errors import NotFoundError
 from kervan.common.schemas import Page
-from kervan.common.text import fold_for_search
 from kervan.ledger.journal import TICK
 from kervan.ledger.models import Account, Posting
 
@@ -134,19 +134,20 @@ def get_time_range(
 def _prepare_query(
     account: Account, time_range: TimeRange, request: StatementFilter, row_limit: int
 ) -> tuple[Select[*tuple[Any, ...]], dict[str, object]]:
-    search_text = fold_for_search(request.search_text or "")
-    return _build_page_select(request.kind is not None, bool(search_text)), {
+    statement = _build_page_select(request.kind is not None)
+    if request.search_text:
+        statement = statement.where(build_line_match(request.search_text))
+    return statement, {
         "account_id": account.id,
         "start": time_range.start,
         "end": time_range.end,
         "kind": request.kind,
-        "search_text": search_text,
         "row_limit": row_limit,
     }
 
 
 @cache
-def _build_page_select(has_kind: bool, has_search: bool) -> Select[*tuple[Any, ...]]:
+def _build_page_select(has_kind: bool) -> Select[*tuple[Any, ...]]:
     statement = (
         SELECT_LINES.with_hint(Posting, KIND_INDEX_HINT if has_kind else STATEMENT_INDEX_HINT)
         .where(Posting.posted_at >= bindparam("start"), Posting.posted_at < bindparam("end"))
@@ -155,9 +156,6 @@ def _build_page_select(has_kind: bool, has_search: bool) -> Select[*tuple[Any, .
     )
     if has_kind:
         statement = statement.where(Posting.kind == bindparam("kind"))
-    if has_search:
-        # INSTR has no wildcards, so `%` and `_` match only themselves.
-        statement = statement.where(func.instr(Posting.search_text, bindparam("search_text")) > 0)
     return statement
 
 

@@ -27,6 +27,7 @@ class NotificationTarget(StrEnum):
     GOLD_ORDER = "gold_order"
     SUPPORT_CASE = "support_case"
     HELP = "help"
+    UPCOMING_PAYMENTS = "upcoming_payments"
     RATE = "rate"
     TRADE = "trade"
     COMPANY_CHANGE = "company_change"

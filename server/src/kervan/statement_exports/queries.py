@@ -8,6 +8,7 @@ from typing import NamedTuple
 from sqlalchemy import and_, bindparam, case, func, select
 
 from kervan.accounts.balance_history import STATEMENT_INDEX_HINT, get_balances_before
+from kervan.accounts.line_search import build_line_match
 from kervan.accounts.statements import KIND_INDEX_HINT, MAX_RANGE, TimeRange, get_time_range
 from kervan.auth.actor import Actor
 from kervan.auth.policy import get_account_access, list_account_access
@@ -16,7 +17,7 @@ from kervan.bulk_payments.models import BulkPayment
 from kervan.cards.models import CardTransaction, DebtPayment
 from kervan.common.calendar import get_local_date
 from kervan.common.database.transaction import Transaction
-from kervan.common.text import Language, fold_for_search
+from kervan.common.text import Language
 from kervan.gold_orders.models import GoldOrder
 from kervan.ledger.models import Account, AccountStatus, Posting, PostingKind, SubjectType
 from kervan.loans.models import Loan, LoanRepayment
@@ -133,8 +134,8 @@ def list_movements(
     statement = SELECT_MOVEMENTS.with_hint(Posting, hint)
     if request.kind:
         statement = statement.where(Posting.kind == request.kind)
-    if search_text := fold_for_search(request.search_text or ""):
-        statement = statement.where(func.instr(Posting.search_text, search_text) > 0)
+    if request.search_text:
+        statement = statement.where(build_line_match(request.search_text))
     rows = transaction.execute(
         statement,
         account_id=account_id,

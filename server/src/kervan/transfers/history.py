@@ -1,8 +1,6 @@
 """Reads the transfers of the accounts that a user can see."""
 
-import re
 from datetime import timedelta
-from decimal import Decimal
 
 from sqlalchemy import ColumnElement, String, func, or_, select
 
@@ -13,6 +11,7 @@ from kervan.common.calendar import get_start_of_day
 from kervan.common.database.paging import fetch_page
 from kervan.common.database.transaction import Transaction
 from kervan.common.schemas import Page
+from kervan.common.searched_amounts import build_amount_match
 from kervan.transfers.cancellation import get_transfer_access, may_cancel_transfer
 from kervan.transfers.models import WAITING_STATUSES, Transfer, TransferStatus
 from kervan.transfers.schemas import (
@@ -38,10 +37,6 @@ GROUP_STATUSES = {
 SEARCHED_TEXT = func.concat_ws(
     " ", Transfer.to_name, Transfer.description, Transfer.reference, type_=String
 ).collate("utf8mb4_general_ci")
-# In Turkish or English notation: a separator is decimal only before the last one or two digits.
-SEARCHED_AMOUNT = re.compile(
-    "(?P<whole>[0-9]{1,12}|[0-9]{1,3}(?:[.,][0-9]{3}){1,3})(?:[.,](?P<fraction>[0-9]{1,2}))?"
-)
 # Fewer digits, such as an amount's, would occur in many IBANs by chance.
 MIN_IBAN_SEARCH_LENGTH = 8
 
@@ -103,12 +98,12 @@ def _build_filters(request: TransferHistoryRequest) -> list[ColumnElement[bool]]
 
 
 def _build_search_filter(text: str) -> ColumnElement[bool]:
-    matches = [SEARCHED_TEXT.contains(text, autoescape=True)]
+    matches = [
+        SEARCHED_TEXT.contains(text, autoescape=True),
+        build_amount_match(Transfer.amount, text),
+    ]
     if len(compact := text.replace(" ", "").upper()) >= MIN_IBAN_SEARCH_LENGTH:
         matches.append(Transfer.to_iban.contains(compact, autoescape=True))
-    if amount := SEARCHED_AMOUNT.fullmatch(text):
-        whole_digits = re.sub("[.,]", "", amount["whole"])
-        matches.append(Transfer.amount == Decimal(f"{whole_digits}.{amount['fraction'] or 0}"))
     return or_(*matches)
 
 
