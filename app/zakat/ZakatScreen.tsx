@@ -92,14 +92,11 @@ function SendButton({ control, texts, amount }: SendButtonProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const hasPendingAmount = useHasPendingAmount(control, texts);
-  const description = t("zakat.transferDescription");
   return (
     <MoneyButton
       label={t("zakat.send")}
       disabled={amount === undefined || hasPendingAmount}
-      onPress={() =>
-        navigation.navigate("TransferForm", { amount, purpose: "donation", description })
-      }
+      onPress={() => navigation.navigate("Billers", { kind: "donation", zakatAmount: amount })}
     />
   );
 }

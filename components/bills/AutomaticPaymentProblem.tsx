@@ -1,0 +1,26 @@
+import { useTranslation } from "react-i18next";
+
+import { Banner } from "@/components/Banner";
+import type { BillSubscription } from "@/lib/bills/queries";
+import { useFormat } from "@/lib/i18n/useFormat";
+import { Decimal } from "@/utils/money";
+
+/** Says why the first bill that the instruction has not paid, or will not pay, is left. */
+export function AutomaticPaymentProblem({ subscription }: { subscription: BillSubscription }) {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormat();
+  const cap = subscription.automaticPayment?.cap;
+  const bill = subscription.bills.find(
+    (item) => !item.paymentId && (item.errorCode || !item.willBePaidAutomatically),
+  );
+  if (!cap || !bill) return null;
+
+  let message: string = t("bills.subscription.notPaid");
+  if (new Decimal(bill.amount).greaterThan(cap)) {
+    message = t("bills.subscription.aboveCap", { cap: formatMoney(cap, "TRY") });
+  } else if (bill.willBePaidAutomatically) {
+    const isShort = bill.errorCode === "insufficient_funds";
+    message = t(`bills.subscription.${isShort ? "waitsForFunds" : "waitsForBiller"}`);
+  }
+  return <Banner tone="warning" message={message} />;
+}
