@@ -14,15 +14,19 @@ interface AccountPickerProps {
   onChange: (accountId: string) => void;
 }
 
-export function AccountPicker({ label, accounts, accountId, onChange }: AccountPickerProps) {
+export function useAccountOptions(accounts: AccountPickerProps["accounts"]) {
   const { t } = useTranslation();
   const { formatBalance } = useFormat();
-  const options = accounts.map((account) => ({
+  return accounts.map((account) => ({
     value: account.id,
     title: getAccountLabel(account, t),
     subtitle: t("common.available", { amount: formatBalance(account.available, account.currency) }),
     leading: <IconTile currency={account.currency} />,
   }));
+}
+
+export function AccountPicker({ label, accounts, accountId, onChange }: AccountPickerProps) {
+  const options = useAccountOptions(accounts);
   return (
     <PickerCard
       label={label}

@@ -8,6 +8,7 @@ test("zakat on bank and outside money leads to a prefilled transfer", async ({ a
   await app.expectText("₺250.000,00");
 
   await app.pressButton("Zekâtımı gönder");
+  await app.pressButton("Başka bir IBAN'a gönder");
 
   await expect(app.getField("Tutar")).toHaveValue("250.000,00");
 });

@@ -22,6 +22,8 @@ const ICONS: Record<string, IconName> = {
   approval: "checkmark-done-outline",
   "approval.expired": "time-outline",
   "approval.rejected": "close-outline",
+  bill_payment: "receipt-outline",
+  bill_subscription: "receipt-outline",
   bulk_payment: "documents-outline",
   card: "card-outline",
   company: "business-outline",

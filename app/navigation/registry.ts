@@ -1,6 +1,7 @@
 import { accountsScreens } from "@/app/accounts/screens";
 import { approvalsScreens } from "@/app/approvals/screens";
 import { authScreens } from "@/app/auth/screens";
+import { billsScreens } from "@/app/bills/screens";
 import { bulkScreens } from "@/app/bulk/screens";
 import { calculatorsScreens } from "@/app/calculators/screens";
 import { cardsScreens } from "@/app/cards/screens";
@@ -29,6 +30,7 @@ export const screenDefinitions = [
   ...authScreens,
   ...accountsScreens,
   ...approvalsScreens,
+  ...billsScreens,
   ...bulkScreens,
   ...calculatorsScreens,
   ...cardsScreens,

@@ -3,6 +3,7 @@ import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { AccountsRoutes } from "@/app/accounts/screens";
 import type { ApprovalsRoutes } from "@/app/approvals/screens";
 import type { AuthRoutes } from "@/app/auth/screens";
+import type { BillsRoutes } from "@/app/bills/screens";
 import type { BulkRoutes } from "@/app/bulk/screens";
 import type { CalculatorsRoutes } from "@/app/calculators/screens";
 import type { CardsRoutes } from "@/app/cards/screens";
@@ -37,6 +38,7 @@ export type TabRoutes = {
 export type RootRoutes = { Tabs: NavigatorScreenParams<TabRoutes> | undefined } & AccountsRoutes &
   ApprovalsRoutes &
   AuthRoutes &
+  BillsRoutes &
   BulkRoutes &
   CalculatorsRoutes &
   CardsRoutes &

@@ -11,6 +11,8 @@ const COMMON_KINDS: Kind[] = ["havale", "fast", "eft", "card_purchase"];
 const ALL_KINDS: Kind[] = [
   ...COMMON_KINDS,
   "qr_payment",
+  "bill_payment",
+  "donation",
   "card_payment",
   "card_refund",
   "cash_withdrawal",

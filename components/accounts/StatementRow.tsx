@@ -22,6 +22,8 @@ const KIND_TILES: Partial<Record<StatementLine["kind"], Tile>> = {
   card_purchase: { icon: "cart-outline", tone: "pink" },
   card_refund: { icon: "arrow-undo-outline", tone: "info" },
   card_payment: { icon: "card-outline", tone: "indigo" },
+  bill_payment: { icon: "receipt-outline", tone: "indigo" },
+  donation: { icon: "heart-outline", tone: "pink" },
   qr_payment: { icon: "qr-code-outline", tone: "pink" },
   fx_trade: { icon: "repeat-outline", tone: "purple" },
   gold_order: { icon: "cube-outline", tone: "warning" },

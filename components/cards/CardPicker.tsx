@@ -13,10 +13,10 @@ interface CardPickerProps {
   onChange: (cardId: string) => void;
 }
 
-export function CardPicker({ label, cards, cardId, onChange }: CardPickerProps) {
+export function useCardOptions(cards: BankCard[]) {
   const { t } = useTranslation();
   const { formatBalance } = useFormat();
-  const options = cards.map((card): Option<string> => ({
+  return cards.map((card): Option<string> => ({
     value: card.id,
     title: getCardName(card, t),
     subtitle:
@@ -24,6 +24,10 @@ export function CardPicker({ label, cards, cardId, onChange }: CardPickerProps) 
       t("common.available", { amount: formatBalance(card.available, "TRY") }),
     icon: card.frozen ? "snow-outline" : "card-outline",
   }));
+}
+
+export function CardPicker({ label, cards, cardId, onChange }: CardPickerProps) {
+  const options = useCardOptions(cards);
   return (
     <PickerCard
       label={label}

@@ -27,6 +27,8 @@ const TARGET_ICONS: Record<NonNullable<Notification["target"]>, IconName> = {
   help: "shield-checkmark-outline",
   rate: "trending-up-outline",
   saving_order: "trending-up-outline",
+  bill_payment: "receipt-outline",
+  bill_subscription: "receipt-outline",
   scheduled_transfer: "calendar-outline",
   bulk_payment: "albums-outline",
 };

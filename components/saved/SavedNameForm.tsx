@@ -12,7 +12,7 @@ import { getErrorMessage } from "@/lib/i18n/errorMessage";
 import { MAX_NAME_LENGTH } from "@/lib/transfers/formValues";
 
 /** The prefix of the translation keys that describe the item. */
-export type NamedItemKind = "saved" | "transfers.recipients";
+export type NamedItemKind = "saved" | "transfers.recipients" | "bills.subscription";
 
 interface SavedNameFormProps {
   kind?: NamedItemKind;

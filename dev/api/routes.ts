@@ -3,6 +3,7 @@ import type { Hono } from "hono";
 import { createAccountsRoutes } from "./accounts";
 import { createApprovalsRoutes } from "./approvals";
 import { createAuthRoutes } from "./auth";
+import { createBillsRoutes } from "./bills";
 import { createBulkRoutes } from "./bulk";
 import { createCalculatorsRoutes } from "./calculators";
 import { createCardsRoutes } from "./cards";
@@ -30,6 +31,7 @@ export const routeFactories: ((state: BankState) => Hono)[] = [
   createAccountsRoutes,
   createApprovalsRoutes,
   createAuthRoutes,
+  createBillsRoutes,
   createBulkRoutes,
   createCalculatorsRoutes,
   createCardsRoutes,

@@ -23,6 +23,10 @@ export const APPROVAL_KINDS: Record<Approval["kind"], ApprovalKindDefinition> = 
     label: "approvals.kinds.bulk_payment",
     getSubjectScreen: (bulkPaymentId) => ({ name: "BulkPaymentDetail", params: { bulkPaymentId } }),
   },
+  bill_payment: {
+    label: "approvals.kinds.bill_payment",
+    getSubjectScreen: (paymentId) => ({ name: "BillReceipt", params: { paymentId } }),
+  },
   trade: {
     label: "approvals.kinds.trade",
     getSubjectScreen: (tradeId) => ({ name: "TradeReceipt", params: { tradeId } }),

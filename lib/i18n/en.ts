@@ -1,6 +1,7 @@
 import { en as accounts } from "./accounts/en";
 import { en as approvals } from "./approvals/en";
 import { en as auth } from "./auth/en";
+import { en as bills } from "./bills/en";
 import { en as bulk } from "./bulk/en";
 import { en as calculators } from "./calculators/en";
 import { en as cards } from "./cards/en";
@@ -28,6 +29,7 @@ export const en = {
   accounts,
   approvals,
   auth,
+  bills,
   bulk,
   calculators,
   cards,

@@ -1,6 +1,7 @@
 import { tr as accounts } from "./accounts/tr";
 import { tr as approvals } from "./approvals/tr";
 import { tr as auth } from "./auth/tr";
+import { tr as bills } from "./bills/tr";
 import { tr as bulk } from "./bulk/tr";
 import { tr as calculators } from "./calculators/tr";
 import { tr as cards } from "./cards/tr";
@@ -28,6 +29,7 @@ export const tr = {
   accounts,
   approvals,
   auth,
+  bills,
   bulk,
   calculators,
   cards,

@@ -32,6 +32,8 @@ export function findDestination(
     rate: { name: "RateDetail", params: { currency: id as Currency } },
     saving_order: { name: "SavingOrder", params: { orderId: id } },
     scheduled_transfer: { name: "ScheduledTransferDetail", params: { scheduledTransferId: id } },
+    bill_payment: { name: "BillReceipt", params: { paymentId: id } },
+    bill_subscription: { name: "BillSubscription", params: { subscriptionId: id } },
     bulk_payment: { name: "BulkPaymentDetail", params: { bulkPaymentId: id } },
   };
   return destinations[target];

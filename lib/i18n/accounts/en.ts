@@ -167,6 +167,8 @@ export const en: typeof tr = {
     card_purchase: "Card purchase",
     card_refund: "Card refund",
     card_payment: "Credit card payment",
+    bill_payment: "Bill payment",
+    donation: "Donation",
     qr_payment: "QR payment",
     fx_trade: "Trade",
     gold_order: "Physical gold",

@@ -168,6 +168,8 @@ export const tr = {
     card_purchase: "Kart harcaması",
     card_refund: "Kart iadesi",
     card_payment: "Kart borcu ödemesi",
+    bill_payment: "Kurum ödemesi",
+    donation: "Bağış",
     qr_payment: "Karekod",
     fx_trade: "Alım satım",
     gold_order: "Fiziki altın",

@@ -15,6 +15,7 @@ export const en: typeof tr = {
   kinds: {
     trade: "Trade",
     transfer: "Transfer",
+    bill_payment: "Bill payment",
     loan_repayment: "Repayment",
     bulk_payment: "Bulk payment",
   },

@@ -13,6 +13,7 @@ export const tr = {
   kinds: {
     trade: "Alım satım",
     transfer: "Transfer",
+    bill_payment: "Kurum ödemesi",
     loan_repayment: "Finansman ödemesi",
     bulk_payment: "Toplu ödeme",
   },

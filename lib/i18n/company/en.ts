@@ -203,6 +203,20 @@ export const en: typeof tr = {
       payment_failed: "Payment to the seller failed",
       other: "Financing activity",
     },
+    bill_payment: {
+      in_progress: "Biller paid",
+      pending_approval: "Bill payment sent for approval",
+      cancelled: "Bill payment withdrawn",
+      refunded: "Bill payment refunded",
+      other: "Bill payment activity",
+    },
+    bill_subscription: {
+      saved: "Bill saved",
+      removed: "Saved bill deleted",
+      automatic_payment_set: "Automatic bill payment set",
+      automatic_payment_stopped: "Automatic bill payment stopped",
+      other: "Saved bill activity",
+    },
     fx_trade: {
       pending_approval: "Trade sent for approval",
       cancelled: "Trade withdrawn",
@@ -358,6 +372,7 @@ export const en: typeof tr = {
       pending_approval: "Awaiting approval",
       queued_transfer: "Queued EFT",
       bulk_payment: "Bulk payment",
+      automatic_bill: "Automatic bill payment",
       scheduled_transfer: "Scheduled transfer",
       saving_order: "Saving order",
     },

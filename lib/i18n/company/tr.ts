@@ -202,6 +202,20 @@ export const tr = {
       payment_failed: "Satıcıya ödeme yapılamadı",
       other: "Finansman işlemi",
     },
+    bill_payment: {
+      in_progress: "Kurum ödemesi yapıldı",
+      pending_approval: "Kurum ödemesi onaya gönderildi",
+      cancelled: "Kurum ödemesi geri çekildi",
+      refunded: "Kurum ödemesi iade edildi",
+      other: "Kurum ödemesi işlemi",
+    },
+    bill_subscription: {
+      saved: "Fatura kaydedildi",
+      removed: "Kayıtlı fatura silindi",
+      automatic_payment_set: "Otomatik fatura ödemesi ayarlandı",
+      automatic_payment_stopped: "Otomatik fatura ödemesi durduruldu",
+      other: "Kayıtlı fatura işlemi",
+    },
     fx_trade: {
       pending_approval: "Alım satım onaya gönderildi",
       cancelled: "Alım satım geri çekildi",
@@ -357,6 +371,7 @@ export const tr = {
       pending_approval: "Onay bekliyor",
       queued_transfer: "Sıradaki EFT",
       bulk_payment: "Toplu ödeme",
+      automatic_bill: "Otomatik fatura ödemesi",
       scheduled_transfer: "Transfer talimatı",
       saving_order: "Birikim talimatı",
     },

@@ -1,3 +1,4 @@
+from dev.gateways.billers import BillerStandIn
 from dev.gateways.cards import CardStandIn
 from dev.gateways.movements import MovementStandIn
 from dev.gateways.payments import PaymentStandIn
@@ -21,4 +22,5 @@ def create_stand_in_gateways(store: StandInStore, clock: Clock) -> Gateways:
         pools=PoolStandIn(store, clock),
         cards=CardStandIn(store, clock),
         terminals=TerminalStandIn(store, clock),
+        billers=BillerStandIn(store, clock),
     )

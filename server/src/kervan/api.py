@@ -9,6 +9,8 @@ from kervan.activity.router import router as activity_router
 from kervan.approvals.router import router as approvals_router
 from kervan.assets.router import router as assets_router
 from kervan.auth.client_address import ClientAddressMiddleware
+from kervan.bills.instructions import require_no_bill_instruction
+from kervan.bills.router import router as bills_router
 from kervan.bulk_payments.account_closing import require_no_open_bulk_payment
 from kervan.bulk_payments.router import router as bulk_payments_router
 from kervan.calculators.router import router as calculators_router
@@ -60,6 +62,7 @@ CLOSING_RULES = ClosingRules(
         require_no_open_bulk_payment,
         require_no_saving_order,
         require_no_collection,
+        require_no_bill_instruction,
     ],
     moves=[
         move_debit_cards,
@@ -72,6 +75,7 @@ ROUTERS: list[APIRouter] = [
     activity_router,
     approvals_router,
     assets_router,
+    bills_router,
     bulk_payments_router,
     calculators_router,
     cards_router,

@@ -4,6 +4,7 @@ from sqlalchemy import MetaData
 
 import kervan.auth.access_blocks
 import kervan.auth.models
+import kervan.bills.models
 import kervan.branch_cash.models
 import kervan.bulk_payments.models
 import kervan.cards.lifecycle_models

@@ -1,6 +1,7 @@
 """Everything that stops, or passes to an admin, when a company user loses the right to pay."""
 
 from kervan.approvals.waiting_payments import PENDING_APPROVALS
+from kervan.bills.instructions import BILL_INSTRUCTIONS
 from kervan.bulk_payments.waiting_payments import WAITING_BULK_PAYMENTS
 from kervan.payment_controls.waiting_payments import WaitingPayments
 from kervan.saving_orders.waiting_payments import ACTIVE_SAVING_ORDERS
@@ -13,4 +14,5 @@ WAITING_PAYMENTS: list[WaitingPayments] = [
     ACTIVE_SCHEDULES,
     WAITING_BULK_PAYMENTS,
     ACTIVE_SAVING_ORDERS,
+    BILL_INSTRUCTIONS,
 ]

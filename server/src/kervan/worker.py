@@ -4,6 +4,8 @@ from concurrent.futures import ThreadPoolExecutor
 from threading import Event
 
 from kervan.approvals import jobs as approvals_jobs
+from kervan.bills import jobs as bills_jobs
+from kervan.bills.automatic_payments import AUTOMATIC_BILLS
 from kervan.bulk_payments import jobs as bulk_payments_jobs
 from kervan.bulk_payments.scheduling import DATED_BULK_PAYMENTS
 from kervan.cards import jobs as cards_jobs
@@ -43,6 +45,7 @@ AUTOMATIC_PAYMENTS: list[AutomaticPayments] = [
     LOAN_INSTALLMENTS,
     CARD_SHORTFALLS,
     CARD_STATEMENTS,
+    AUTOMATIC_BILLS,
     SCHEDULED_TRANSFERS,
     DATED_BULK_PAYMENTS,
     SAVING_ORDERS,
@@ -52,9 +55,11 @@ TIMED_JOBS: list[Job] = [
     # Before the collection job, whose saving orders wait for a fresh rate.
     *rates_jobs.TIMED_JOBS,
     scheduled_transfers_jobs.ADDRESS_RESOLUTION_JOB,
+    bills_jobs.BILL_CHECK_JOB,
     create_collection_job(AUTOMATIC_PAYMENTS),
     *clean_up.TIMED_JOBS,
     *approvals_jobs.TIMED_JOBS,
+    *bills_jobs.TIMED_JOBS,
     *bulk_payments_jobs.TIMED_JOBS,
     *cards_jobs.TIMED_JOBS,
     *companies_jobs.TIMED_JOBS,
@@ -76,6 +81,7 @@ TIMED_JOBS: list[Job] = [
 ]
 
 OUTBOX_HANDLERS: dict[Topic, OutboxHandler] = {
+    **bills_jobs.OUTBOX_HANDLERS,
     **cards_jobs.OUTBOX_HANDLERS,
     **notifications_jobs.OUTBOX_HANDLERS,
     **onboarding_jobs.OUTBOX_HANDLERS,

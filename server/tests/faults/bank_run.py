@@ -8,6 +8,7 @@ from itertools import chain, cycle, islice
 from random import Random
 
 from tests.faults import card_statements
+from tests.faults.bills import record_bill_payments, stop_bill_instructions
 from tests.faults.client import Client, RefusedError
 from tests.faults.core_movements import find_reconciliation_differences
 from tests.faults.history import History
@@ -64,6 +65,7 @@ class BankRun:
             await asyncio.wait([tasks.create_task(self._run_client(item)) for item in clients])
             paid_count = await killer
             await stop_collection(self.cluster)
+            await stop_bill_instructions(self.cluster)
             await settle_work(self.cluster)
             await card_statements.stop_automatic_payments(self.cluster)
             await wait_until_settled(self.cluster)
@@ -74,6 +76,7 @@ class BankRun:
         with self.cluster.services.engine.connect() as connection:
             record_collections(connection, self.history)
             card_statements.record_automatic_payments(connection, self.history)
+            record_bill_payments(connection, self.history, core)
             violations = find_violations(connection, self.history, core)
         violations += await find_reconciliation_differences(self.cluster)
         return {

@@ -32,6 +32,8 @@ LIFTED_LIMITS = (
     "SESSION_MAX_SECONDS",
     "DEFAULT_DAILY_TRANSFER_LIMIT",
     "DAILY_CASH_LIMIT",
+    "BILL_LOOKUPS_PER_HOUR",
+    "MAX_BILL_SUBSCRIPTIONS",
 )
 # EFT hours of zero length queue every EFT, whatever the day and hour of the run.
 EFT_TIMES = ("EFT_OPENING_TIME", "EFT_CLOSING_TIME", "EFT_HALF_DAY_CLOSING_TIME")

@@ -14,13 +14,16 @@ from tests.faults.processes import KERVAN_COMMAND
 
 
 class MemoryStore:
-    """The part of StandInStore that MovementStandIn uses. It outlives a killed MySQL."""
+    """The part of StandInStore that the stand-ins use. It outlives a killed MySQL."""
 
     def __init__(self):
         self._collections = defaultdict(dict)
 
     def add_value(self, collection, name, value):
         return self._collections[collection].setdefault(name, value)
+
+    def save_value(self, collection, name, value):
+        self._collections[collection][name] = value
 
     def find_value(self, collection, name):
         return self._collections[collection].get(name)

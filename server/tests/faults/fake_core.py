@@ -8,8 +8,10 @@ from collections import Counter
 from contextlib import suppress
 from datetime import UTC, datetime
 
+from dev.gateways.billers import BillerStandIn
 from dev.gateways.rates import simulate_rates
 from kervan.common.identifiers import build_iban
+from kervan.gateways.billers import BillerPayment
 from tests.faults.core_movements import CoreMovements
 from tests.faults.http_client import CONNECTION_ERRORS, LOOPBACK, encode_head, read_message
 
@@ -47,6 +49,7 @@ class FakeCore:
         self.atm_outcomes = {}
         self.conflicting_references = []
         self.movements = CoreMovements()
+        self.billers = BillerStandIn(self.movements.store, self.movements.clock)
         self.repeated_payment_count = 0
         # Pairs of path and payload, for the internal app.
         self.callbacks = asyncio.Queue()
@@ -108,6 +111,14 @@ class FakeCore:
                 return {"atm": ATM}
             case ["movements", day_or_search]:
                 return self.movements.answer_query(day_or_search, body)
+            case ["billers"]:
+                billers = self.billers.list_billers()
+                return {"items": [biller.model_dump(mode="json") for biller in billers]}
+            case ["subscribers", "resolve"]:
+                found = self.billers.find_subscriber(body["billerId"], body["subscriberNumber"])
+                return {"subscriber": found.model_dump(mode="json")}
+            case ["bill-payments"]:
+                return self.billers.submit_payment(BillerPayment.model_validate(body)).model_dump()
             case ["rates"]:
                 rates = simulate_rates(datetime.now(UTC))
                 return {"items": [rate.model_dump(mode="json") for rate in rates]}

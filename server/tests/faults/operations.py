@@ -17,6 +17,7 @@ from kervan.common.database.models import generate_id
 from kervan.common.money import Currency
 from kervan.ledger.models import Account
 from kervan.payment_controls.models import ApprovalRequest
+from tests.faults.bills import pay_bill
 from tests.faults.card_operations import race_capture_and_reversal
 from tests.faults.card_statements import pay_card_statement
 from tests.faults.client import RefusedError
@@ -188,6 +189,7 @@ OPERATION_WEIGHTS = {
     create_saving_order: 2,
     repay_loan: 3,
     pay_card_statement: 3,
+    pay_bill: 3,
 }
 
 

@@ -43,6 +43,7 @@ ADMIN_ROLE =            build_row(401, 403, OK,  403, 403, 403, OK,  OK)
 INDIVIDUALS =           build_row(401, OK,  403, 403, 403, 403, 403, 403)
 # Routes that name a record of the company as a whole.
 COMPANY_READERS =       build_row(401, 404, 404, OK,  OK,  OK,  OK,  OK)
+COMPANY_PAYERS =        build_row(401, 404, 404, 403, OK,  OK,  OK,  OK)
 COMPANY_APPLICANTS =    build_row(401, 404, 404, 403, OK,  403, OK,  OK)
 COMPANY_SIGNATORIES =   build_row(401, 404, 404, 403, 403, 403, OK,  OK)
 COMPANY_ADMINS =        build_row(401, 403, 404, 403, 403, 403, OK,  OK)

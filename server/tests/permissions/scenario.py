@@ -24,9 +24,11 @@ ABOVE_MAKER_LIMIT = "15000.00"
 # The clock stands still, so these would otherwise depend on how many requests came before.
 RELAXED_SETTINGS = {
     "otp_resend_cooldown_seconds": 0,
+    "bill_lookups_per_hour": UNLIMITED,
     "daily_support_message_limit": UNLIMITED,
     "daily_wrong_otp_limit": UNLIMITED,
     "hourly_password_reset_limit": UNLIMITED,
+    "max_bill_subscriptions": UNLIMITED,
     "max_failed_login_count": UNLIMITED,
     "max_otp_attempt_count": UNLIMITED,
     "max_open_account_count": UNLIMITED,

@@ -5,6 +5,7 @@ from dataclasses import dataclass
 from typing import Any
 
 from kervan.auth.actor import Actor
+from kervan.bills.execution import PENDING_BILL_PAYMENTS
 from kervan.bulk_payments.approval import PENDING_BULK_PAYMENTS
 from kervan.common.database.transaction import Transaction
 from kervan.loans.approval import PENDING_REPAYMENTS
@@ -38,6 +39,9 @@ HANDLERS = {
     ),
     ApprovalKind.BULK_PAYMENT: ApprovalHandler(
         PENDING_BULK_PAYMENTS, NotificationTarget.BULK_PAYMENT
+    ),
+    ApprovalKind.BILL_PAYMENT: ApprovalHandler(
+        PENDING_BILL_PAYMENTS, NotificationTarget.BILL_PAYMENT
     ),
     ApprovalKind.TRADE: ApprovalHandler(
         PENDING_TRADES, NotificationTarget.TRADE, apply_quote=apply_approver_quote

@@ -149,9 +149,14 @@ def create_production_services(services_type: type[Services] = Services) -> Serv
     """Build the services from the environment. A missing URL or secret raises an error."""
     settings = GatewaySettings()
     timeout = settings.gateway_timeout_seconds
+    core = HttpService(settings.core_url, settings.core_api_key, timeout)
+    billers = core
+    if settings.biller_url and settings.biller_api_key:
+        billers = HttpService(settings.biller_url, settings.biller_api_key, timeout)
     gateways = create_http_gateways(
         sms=HttpService(settings.sms_url, settings.sms_api_key, timeout),
         push=HttpService(settings.push_url, settings.push_api_key, timeout),
-        core=HttpService(settings.core_url, settings.core_api_key, timeout),
+        core=core,
+        billers=billers,
     )
     return services_type(Settings(), SystemClock(), gateways)

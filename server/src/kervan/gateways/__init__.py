@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 
+from kervan.gateways.billers import BillerGateway, HttpBillerGateway
 from kervan.gateways.cards import CardGateway, HttpCardGateway
 from kervan.gateways.http import HttpService
 from kervan.gateways.movements import HttpMovementGateway, MovementGateway
@@ -23,9 +24,12 @@ class Gateways:
     pools: PoolGateway
     cards: CardGateway
     terminals: TerminalGateway
+    billers: BillerGateway
 
 
-def create_http_gateways(sms: HttpService, push: HttpService, core: HttpService) -> Gateways:
+def create_http_gateways(
+    sms: HttpService, push: HttpService, core: HttpService, billers: HttpService
+) -> Gateways:
     return Gateways(
         sms=HttpSmsGateway(sms),
         push=HttpPushGateway(push),
@@ -35,4 +39,5 @@ def create_http_gateways(sms: HttpService, push: HttpService, core: HttpService)
         pools=HttpPoolGateway(core),
         cards=HttpCardGateway(core),
         terminals=HttpTerminalGateway(core),
+        billers=HttpBillerGateway(billers),
     )

@@ -18,6 +18,7 @@ class MovementChannel(StrEnum):
     CARD = "card"
     ATM = "atm"
     BRANCH = "branch"
+    BILL = "bill"
 
 
 class Movement(GatewayMessage):

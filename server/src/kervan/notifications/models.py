@@ -26,6 +26,8 @@ class NotificationTarget(StrEnum):
     CARD = "card"
     GOLD_ORDER = "gold_order"
     SUPPORT_CASE = "support_case"
+    BILL_PAYMENT = "bill_payment"
+    BILL_SUBSCRIPTION = "bill_subscription"
     HELP = "help"
     UPCOMING_PAYMENTS = "upcoming_payments"
     RATE = "rate"

@@ -12,6 +12,7 @@ from kervan.common.money import Currency
 class ApprovalKind(StrEnum):
     TRANSFER = "transfer"
     LOAN_REPAYMENT = "loan_repayment"
+    BILL_PAYMENT = "bill_payment"
     BULK_PAYMENT = "bulk_payment"
     TRADE = "trade"
 

@@ -9,6 +9,7 @@ from kervan.common.money import ZERO
 class PaymentKind(StrEnum):
     TRANSFER = "transfer"
     BULK_PAYMENT = "bulk_payment"
+    BILL_PAYMENT = "bill_payment"
     LOAN_REPAYMENT = "loan_repayment"
     TRADE = "trade"
     GOLD_ORDER = "gold_order"

@@ -13,6 +13,7 @@ from kervan.common.money import Currency
 class WaitingPaymentKind(StrEnum):
     PENDING_APPROVAL = "pending_approval"
     QUEUED_TRANSFER = "queued_transfer"
+    AUTOMATIC_BILL = "automatic_bill"
     SCHEDULED_TRANSFER = "scheduled_transfer"
     BULK_PAYMENT = "bulk_payment"
     SAVING_ORDER = "saving_order"

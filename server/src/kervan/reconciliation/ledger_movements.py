@@ -7,6 +7,7 @@ from datetime import date, timedelta
 from sqlalchemy import ColumnElement, and_, exists, select, true
 from sqlalchemy.orm import InstrumentedAttribute
 
+from kervan.bills.models import BillPayment, BillPaymentStatus
 from kervan.branch_cash.models import BranchCashTransaction
 from kervan.cards.models import CardTransaction
 from kervan.common.calendar import get_start_of_day
@@ -27,7 +28,14 @@ class MovementSource:
     subject_type: SubjectType
     model: type[Entity]
     reference: InstrumentedAttribute[str] | InstrumentedAttribute[str | None]
+    # Leaves out a record whose postings the core service did not book.
+    condition: ColumnElement[bool] | None = None
 
+
+# Its refund has no reference, and the core service booked neither of the two.
+IS_REJECTED_QR_PAYMENT = exists().where(
+    QrSession.purchase_id == CardTransaction.id, QrSession.status == QrSessionStatus.CANCELLED
+)
 
 SOURCES = [
     MovementSource(
@@ -50,6 +58,7 @@ SOURCES = [
         SubjectType.CARD_TRANSACTION,
         CardTransaction,
         CardTransaction.core_reference,
+        ~IS_REJECTED_QR_PAYMENT,
     ),
     MovementSource(
         MovementChannel.ATM,
@@ -65,12 +74,23 @@ SOURCES = [
         BranchCashTransaction,
         BranchCashTransaction.reference,
     ),
+    MovementSource(
+        MovementChannel.BILL,
+        BankAccount.BILLERS,
+        SubjectType.BILL_PAYMENT,
+        BillPayment,
+        BillPayment.reference,
+    ),
+    MovementSource(
+        MovementChannel.BILL,
+        BankAccount.BILLERS,
+        SubjectType.CARD_TRANSACTION,
+        BillPayment,
+        BillPayment.reference,
+        # A card's refund is a separate CardTransaction, which has no reference.
+        BillPayment.status != BillPaymentStatus.REFUNDED,
+    ),
 ]
-
-# Its refund has no reference, and the core service booked neither of the two.
-IS_REJECTED_QR_PAYMENT = exists().where(
-    QrSession.purchase_id == CardTransaction.id, QrSession.status == QrSessionStatus.CANCELLED
-)
 
 
 def list_ledger_movements(transaction: Transaction, day: date) -> list[Movement]:
@@ -100,7 +120,7 @@ def _fetch_movements(
             Posting.bank_account == source.bank_account,
             Posting.subject_type == source.subject_type,
             source.reference.is_not(None),
-            ~IS_REJECTED_QR_PAYMENT if source.model is CardTransaction else true(),
+            true() if source.condition is None else source.condition,
         )
     )
     # The bank's account takes the opposite side of the customer's.

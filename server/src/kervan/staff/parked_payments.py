@@ -4,8 +4,12 @@ from collections.abc import Callable
 from dataclasses import dataclass
 from decimal import Decimal
 
+from kervan.bills import execution as bill_execution
+from kervan.bills.models import BillPayment, BillPaymentStatus
 from kervan.common.database.transaction import Transaction
 from kervan.common.jobs.outbox import OutboxMessage
+from kervan.gateways import Gateways
+from kervan.gateways.movements import MovementCancellation
 from kervan.qr.merchants import accept_payment, reverse_payment
 from kervan.qr.models import QrSession, QrSessionKind, QrSessionStatus
 from kervan.qr.sessions import SUBMIT_ORDER_TOPIC
@@ -24,6 +28,10 @@ class ParkedPayment:
     refund: Callable[[Transaction, str], None]
     # Takes `id`. It records that the core service paid, which ends the "in progress" status.
     accept: Callable[[Transaction, str], None]
+    # Takes `reference`, and stops the payment at the service that it was submitted to.
+    cancel: Callable[[Gateways, str], MovementCancellation] = lambda gateways, reference: (
+        gateways.movements.cancel_movement(reference)
+    )
 
 
 def find_parked_payment(transaction: Transaction, message: OutboxMessage) -> ParkedPayment | None:
@@ -66,7 +74,23 @@ def _find_merchant_payment(transaction: Transaction, session_id: str) -> ParkedP
     )
 
 
+def _find_bill_payment(transaction: Transaction, payment_id: str) -> ParkedPayment | None:
+    payment = transaction.get_record(BillPayment, payment_id)
+    if payment.status is not BillPaymentStatus.IN_PROGRESS:
+        return None
+    return ParkedPayment(
+        payment.id,
+        payment.reference,
+        payment.amount,
+        payment.biller_name,
+        bill_execution.refund_payment,
+        bill_execution.accept_payment,
+        lambda gateways, reference: gateways.billers.cancel_payment(reference),
+    )
+
+
 PAYMENT_FINDERS: dict[str, Callable[[Transaction, str], ParkedPayment | None]] = {
     SUBMIT_PAYMENT_TOPIC.name: _find_transfer,
     SUBMIT_ORDER_TOPIC.name: _find_merchant_payment,
+    bill_execution.SUBMIT_BILL_PAYMENT_TOPIC.name: _find_bill_payment,
 }

@@ -100,9 +100,7 @@ async def refund_item(services: Services, staff_user: StaffUser, message_id: str
     Returns whether it was refunded. A GatewayError leaves the message parked.
     """
     payment = await services.run_in_transaction(_get_payment, message_id)
-    result = await to_thread.run_sync(
-        services.gateways.movements.cancel_movement, payment.reference
-    )
+    result = await to_thread.run_sync(payment.cancel, services.gateways, payment.reference)
     is_cancelled = result.status == "cancelled"
     await services.run_in_transaction(_settle_payment, staff_user, message_id, is_cancelled)
     return is_cancelled

@@ -2,6 +2,7 @@
 
 from tests.permissions.cases import (
     accounts,
+    bills,
     cards,
     companies,
     financing,
@@ -16,6 +17,7 @@ from tests.permissions.cases import (
 
 CASE_GROUPS = {
     "accounts": accounts.CASES,
+    "bills": bills.CASES,
     "cards": cards.CASES,
     "companies": companies.CASES,
     "financing": financing.CASES,

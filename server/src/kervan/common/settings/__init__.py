@@ -1,6 +1,7 @@
 """Every server setting. Each is read from the environment variable of the same name."""
 
 from kervan.common.settings.accounts import AccountSettings
+from kervan.common.settings.bills import BillSettings
 from kervan.common.settings.cards import CardSettings
 from kervan.common.settings.companies import CompanySettings
 from kervan.common.settings.financing import FinancingSettings
@@ -18,6 +19,7 @@ class Settings(
     SignInSettings,
     AccountSettings,
     TransferSettings,
+    BillSettings,
     CompanySettings,
     CardSettings,
     MarketSettings,

@@ -1,6 +1,6 @@
-from typing import Annotated
+from typing import Annotated, Self
 
-from pydantic import Field, SecretStr
+from pydantic import Field, SecretStr, model_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 Secret = Annotated[SecretStr, Field(min_length=32)]
@@ -40,4 +40,14 @@ class GatewaySettings(BaseSettings):
     push_api_key: SecretStr = Field(description="Bearer token for the push gateway")
     core_url: GatewayUrl = Field(description="Base URL of the core service")
     core_api_key: SecretStr = Field(description="Bearer token for the core service")
+    biller_url: GatewayUrl | None = Field(
+        None, description="Base URL of the biller gateway, if the core service does not serve it"
+    )
+    biller_api_key: SecretStr | None = Field(None, description="Bearer token for `BILLER_URL`")
     gateway_timeout_seconds: int = Field(5, description="Timeout of each gateway request")
+
+    @model_validator(mode="after")
+    def require_complete_biller_settings(self) -> Self:
+        if bool(self.biller_url) != bool(self.biller_api_key):
+            raise ValueError("BILLER_URL and BILLER_API_KEY must be set together")
+        return self

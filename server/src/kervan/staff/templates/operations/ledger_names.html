@@ -5,6 +5,7 @@
   "payroll": t("Maaş ödemeleri ara hesabı", "Payrolls in transit"),
   "tax": t("Ödenecek vergiler", "Taxes payable"),
   "clearing": t("Bankalararası takas", "Interbank clearing"),
+  "billers": t("Kurum tahsilatları", "Biller collections"),
   "card_settlement": t("Kart takası", "Card settlement"),
   "card_receivable": t("Kart alacakları", "Card receivable"),
   "card_rewards": t("Kart puanı giderleri", "Card rewards"),

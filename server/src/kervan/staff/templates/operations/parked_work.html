@@ -8,6 +8,7 @@
 {% endblock %}
 {% block content %}
 {% set topic_names = {
+  "bill_payment.submit": t("Kurum ödemesi", "Bill payment"),
   "transfer.submit": t("EFT veya FAST", "EFT or FAST"),
   "transfer.send_queued": t("Sıradaki EFT", "Queued EFT"),
   "qr.submit_order": t("Karekodlu işlem", "QR transaction"),

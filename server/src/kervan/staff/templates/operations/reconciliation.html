@@ -5,6 +5,7 @@
 {% block actions %}{{ parts.day_picker(day, today) }}{% endblock %}
 {% block content %}
 {% set channels = {
+  "bill": t("Kurum ödemesi", "Bill payment"),
   "interbank": t("EFT ve FAST", "EFT and FAST"),
   "card": t("Kart", "Card"),
   "atm": "ATM",
