@@ -2,8 +2,9 @@
 
 from collections.abc import Callable
 from datetime import datetime
-from typing import TypeVar
+from typing import Any, TypeVar
 
+from pydantic import ValidationError
 from sqlalchemy import ForeignKey, String, bindparam, select
 from sqlalchemy.dialects.mysql import MEDIUMTEXT, insert
 from sqlalchemy.exc import IntegrityError
@@ -27,6 +28,17 @@ FIELDS_OUTSIDE_FINGERPRINT = {
     "password",
     "id_card_serial",
 }
+# Added to released routes. A request that omits them keeps the fingerprint that it had before.
+FIELDS_OUTSIDE_FINGERPRINT_UNLESS_SET = {
+    "approval_limit",
+    "can_view_salaries",
+    "collect_automatically",
+    "collection_account_id",
+    "energy_class",
+    "goods_description",
+    "owns_home",
+    "quote_id",
+}
 # Marks a key that was closed before any request used it. No keyed hash equals it.
 CLOSED_FINGERPRINT = "closed"
 
@@ -37,6 +49,14 @@ class IdempotencyKeyReusedError(InvalidRequestError):
 
 class IdempotencyKeyClosedError(ConflictError):
     code = "idempotency_key_closed"
+
+
+class OutdatedResponseError(Exception):
+    """The stored response has an earlier release's schema. The client gets it unchanged."""
+
+    def __init__(self, response_body: str) -> None:
+        super().__init__("the stored response does not match the current schema")
+        self.response_body = response_body
 
 
 class IdempotencyRecord(Base, kw_only=True):
@@ -78,7 +98,20 @@ def close_key(transaction: Transaction, user_id: str, idempotency_key: str) -> s
 
 
 def describe_request(path: str, body: Schema | None) -> str:
-    return path + (body.model_dump_json(exclude=FIELDS_OUTSIDE_FINGERPRINT) if body else "")
+    if body is None:
+        return path
+    exclusions = _build_exclusions(body) | dict.fromkeys(FIELDS_OUTSIDE_FINGERPRINT, True)
+    return path + body.model_dump_json(exclude=exclusions)
+
+
+def _build_exclusions(value: object) -> dict[Any, Any]:
+    """Return pydantic's `exclude` argument for the unset fields of `value`, at any depth."""
+    if isinstance(value, list):
+        return {index: _build_exclusions(item) for index, item in enumerate(value)}
+    if not isinstance(value, Schema):
+        return {}
+    unset_names = FIELDS_OUTSIDE_FINGERPRINT_UNLESS_SET - value.model_fields_set
+    return {name: name in unset_names or _build_exclusions(item) for name, item in value}
 
 
 def execute_once(
@@ -125,5 +158,8 @@ def execute_once(
             raise IdempotencyKeyReusedError(
                 f"idempotency_key={idempotency_key} was used with another request"
             ) from None
-        return response_type.model_validate_json(record.response_body)
+        try:
+            return response_type.model_validate_json(record.response_body)
+        except ValidationError as error:
+            raise OutdatedResponseError(record.response_body) from error
     return response

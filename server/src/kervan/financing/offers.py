@@ -6,8 +6,10 @@ from kervan.auth.actor import Actor
 from kervan.auth.challenges import consume_challenge, send_challenge
 from kervan.auth.schemas import ChallengeResponse
 from kervan.auth.security_period import require_no_security_period
+from kervan.common.calendar import get_local_date
 from kervan.common.database.transaction import Transaction
 from kervan.common.money import Currency, localize_money
+from kervan.common.references import derive_reference
 from kervan.common.text import LocalizedText
 from kervan.financing import service
 from kervan.financing.contracts import find_contract, get_or_create_contract
@@ -68,7 +70,9 @@ def execute_offer(
     collection: CollectionChoice,
 ) -> FinancingApplication:
     """The caller has locked `offer` and checked the one-time code."""
-    loan = open_loan(transaction, offer, get_or_create_contract(transaction, offer).id)
+    # An offer that a restore has reopened must not pay its seller under a second reference.
+    reference = derive_reference(get_local_date(offer.created_at), offer.id)
+    loan = open_loan(transaction, offer, get_or_create_contract(transaction, offer).id, reference)
     _apply_collection_choice(transaction, actor, loan, collection)
     transfer = pay_seller(transaction, actor, loan, offer.seller_iban)
     accepted = transaction.update_record(

@@ -11,7 +11,6 @@ from kervan.common.business_days import BusinessCalendar, load_business_calendar
 from kervan.common.calendar import get_local_date
 from kervan.common.database.transaction import Transaction
 from kervan.common.money import ZERO, Currency
-from kervan.common.references import generate_reference
 from kervan.ledger.models import Account
 from kervan.loans import queries
 from kervan.loans.approval import withdraw_repayment
@@ -20,7 +19,9 @@ from kervan.loans.models import FinancingTerms, Loan, LoanInstallment, LoanStatu
 from kervan.loans.products import build_agreed_schedule
 
 
-def open_loan(transaction: Transaction, terms: FinancingTerms, contract_id: str) -> Loan:
+def open_loan(
+    transaction: Transaction, terms: FinancingTerms, contract_id: str, reference: str
+) -> Loan:
     """Store the loan and its schedule. The caller pays the seller in the same transaction."""
     today, calendar = get_local_date(transaction.now), load_business_calendar(transaction)
     loan = transaction.insert_record(
@@ -34,7 +35,7 @@ def open_loan(transaction: Transaction, terms: FinancingTerms, contract_id: str)
             monthly_profit_rate=terms.monthly_profit_rate,
             kkdf_rate=terms.kkdf_rate,
             bsmv_rate=terms.bsmv_rate,
-            reference=generate_reference(transaction.now),
+            reference=reference,
             contract_id=contract_id,
             remaining_principal=terms.principal,
             next_due_date=_get_due_date(calendar, today, 1),

@@ -4,11 +4,14 @@ from collections.abc import Callable, Sequence
 from dataclasses import dataclass
 from datetime import date, datetime, timedelta
 
-from sqlalchemy import Select, select, union
+from sqlalchemy import Select, func, select, union
 
 from kervan.common.calendar import ISTANBUL
+from kervan.common.database.models import JsonObject
 from kervan.common.database.transaction import Transaction
+from kervan.common.jobs.parking import is_transient_error
 from kervan.common.jobs.record_jobs import DueRecords, RecordJob
+from kervan.common.services import Services
 from kervan.common.settings import Settings
 
 
@@ -30,20 +33,53 @@ def get_latest_due_date(settings: Settings, now: datetime) -> date:
     return local.date() if is_today_due else local.date() - timedelta(days=1)
 
 
+@dataclass(frozen=True)
+class CollectionJob(RecordJob):
+    """Collects all kinds in one transaction, and each in its own if one of them has a defect."""
+
+    kinds: tuple[AutomaticPayments, ...] = ()
+
+    def handle_message(self, services: Services, payload: JsonObject) -> bool | None:
+        try:
+            return super().handle_message(services, payload)
+        except Exception as error:
+            if not is_transient_error(error):
+                for kind in self.kinds:
+                    _collect_kind_alone(services, kind, payload["record_id"])
+            raise
+
+
 def create_collection_job(kinds: Sequence[AutomaticPayments]) -> RecordJob:
     def select_due_accounts(transaction: Transaction) -> DueRecords:
         due_date = get_latest_due_date(transaction.settings, transaction.now)
         accounts = union(*(kind.select_account_ids(due_date) for kind in kinds)).subquery()
-        return select(accounts.c[0].label("record_id"), accounts.c[0]).distinct()
+        # The id includes the date, so that a parked collection does not block the next day's.
+        record_id = func.concat(accounts.c[0], f"/{due_date}")
+        return select(record_id, accounts.c[0]).distinct()
 
-    def collect_from_account(transaction: Transaction, account_id: str) -> None:
-        due_date = get_latest_due_date(transaction.settings, transaction.now)
-        for kind in kinds:
-            kind.collect(transaction, account_id, due_date)
-
-    return RecordJob(
+    return CollectionJob(
         "automatic_payments.collect",
         select_due_accounts,
-        collect_from_account,
+        lambda transaction, record_id: _collect_kinds(transaction, kinds, record_id),
         timedelta(seconds=30),
+        kinds=tuple(kinds),
     )
+
+
+def _collect_kinds(
+    transaction: Transaction, kinds: Sequence[AutomaticPayments], record_id: str
+) -> None:
+    transaction.is_batch = True
+    account_id, _, _ = record_id.partition("/")
+    due_date = get_latest_due_date(transaction.settings, transaction.now)
+    for kind in kinds:
+        kind.collect(transaction, account_id, due_date)
+
+
+def _collect_kind_alone(services: Services, kind: AutomaticPayments, record_id: str) -> None:
+    """Only a transient error is raised, so that no later kind overtakes one that can be paid."""
+    try:
+        services.run_in_transaction_sync(_collect_kinds, [kind], record_id)
+    except Exception as error:
+        if is_transient_error(error):
+            raise

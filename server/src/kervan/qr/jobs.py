@@ -1,10 +1,11 @@
 from datetime import timedelta
 
-import structlog
-from sqlalchemy import bindparam, delete, select
+from sqlalchemy import delete, exists, select
 
 from kervan.common.database.models import JsonObject
 from kervan.common.database.transaction import Transaction
+from kervan.common.jobs.outbox import OutboxMessage, PaymentSubject, Queue, Topic, enqueue_payment
+from kervan.common.jobs.record_jobs import DueRecords, Job, RecordJob
 from kervan.common.jobs.timed_jobs import UNUSED_DRAFT_RETENTION, TimedJob, delete_in_batches
 from kervan.common.services import Services
 from kervan.gateways.terminals import TerminalOrder
@@ -12,11 +13,7 @@ from kervan.qr import atms, merchants
 from kervan.qr.models import QrSession, QrSessionKind, QrSessionStatus
 from kervan.qr.sessions import SUBMIT_ORDER_TOPIC
 
-logger = structlog.get_logger()
-
-SELECT_OVERDUE_SESSIONS = select(QrSession).where(
-    QrSession.status == QrSessionStatus.CONFIRMED, QrSession.expires_at <= bindparam("now")
-)
+CANCEL_SESSION_TOPIC = Topic("qr.cancel_atm_session", Queue.BATCH_PAYMENTS)
 
 
 def submit_order(services: Services, payload: JsonObject) -> None:
@@ -37,16 +34,27 @@ def submit_order(services: Services, payload: JsonObject) -> None:
         services.run_in_transaction_sync(atms.apply_cancellation, session.reference)
 
 
-def cancel_overdue_atm_sessions(services: Services) -> None:
-    """A session whose cancellation fails keeps its hold and is tried again on the next run."""
-    overdue_sessions = services.run_in_transaction_sync(
-        Transaction.fetch_all, SELECT_OVERDUE_SESSIONS, now=services.clock.get_time()
+def cancel_atm_session(services: Services, payload: JsonObject) -> None:
+    """The session keeps its hold until the core service confirms that no cash was dispensed."""
+    atms.request_cancellation(services, payload["reference"])
+
+
+def _select_overdue_sessions(transaction: Transaction) -> DueRecords:
+    is_cancellation_queued = exists().where(
+        OutboxMessage.topic == CANCEL_SESSION_TOPIC.name, OutboxMessage.subject_id == QrSession.id
     )
-    for session in overdue_sessions:
-        try:
-            atms.request_cancellation(services, session.reference)
-        except Exception as error:
-            logger.warning("atm_cancellation_failed", session_id=session.id, exc_info=error)
+    return select(QrSession.id, QrSession.account_id, QrSession.reference).where(
+        QrSession.status == QrSessionStatus.CONFIRMED,
+        QrSession.expires_at <= transaction.now,
+        ~is_cancellation_queued,
+    )
+
+
+def _enqueue_cancellation(transaction: Transaction, session_id: str) -> None:
+    session = transaction.get_record(QrSession, session_id, lock=True)
+    if session.status is QrSessionStatus.CONFIRMED:
+        subject = PaymentSubject(session.id, str(session.account_id), session.reference)
+        enqueue_payment(transaction, CANCEL_SESSION_TOPIC, subject, reference=session.reference)
 
 
 def delete_unused_sessions(services: Services) -> None:
@@ -55,8 +63,13 @@ def delete_unused_sessions(services: Services) -> None:
     delete_in_batches(services, delete(QrSession).where(is_unused))
 
 
-OUTBOX_HANDLERS = {SUBMIT_ORDER_TOPIC: submit_order}
-TIMED_JOBS = [
-    TimedJob(cancel_overdue_atm_sessions, timedelta(seconds=2)),
+OUTBOX_HANDLERS = {SUBMIT_ORDER_TOPIC: submit_order, CANCEL_SESSION_TOPIC: cancel_atm_session}
+TIMED_JOBS: list[Job] = [
+    RecordJob(
+        "qr.cancel_overdue_atm_sessions",
+        _select_overdue_sessions,
+        _enqueue_cancellation,
+        timedelta(seconds=2),
+    ),
     TimedJob(delete_unused_sessions, timedelta(hours=1)),
 ]

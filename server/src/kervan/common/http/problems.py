@@ -16,6 +16,7 @@ from kervan.common.errors import (
     RequestTooLargeError,
     ServiceUnavailableError,
 )
+from kervan.common.idempotency import OutdatedResponseError
 from kervan.common.schemas import Schema
 from kervan.gateways.http import GatewayError
 
@@ -73,6 +74,10 @@ def add_problem_handlers(app: FastAPI) -> None:
     @app.exception_handler(ApiError)
     async def handle_api_error(_: Request, error: ApiError) -> Response:
         return render_problem(build_problem(error))
+
+    @app.exception_handler(OutdatedResponseError)
+    async def replay_outdated_response(_: Request, error: OutdatedResponseError) -> Response:
+        return Response(error.response_body, media_type="application/json")
 
     @app.exception_handler(RequestValidationError)
     async def handle_validation_error(_: Request, error: RequestValidationError) -> Response:

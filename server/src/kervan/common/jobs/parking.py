@@ -32,7 +32,7 @@ logger = structlog.get_logger()
 
 def record_failure(transaction: Transaction, message: OutboxMessage, error: BaseException) -> None:
     attempt_count = message.attempt_count + 1
-    if _is_transient(error):
+    if is_transient_error(error):
         is_old = transaction.now - message.created_at >= MAX_OUTAGE_DURATION
         must_park = is_old and attempt_count >= MIN_OUTAGE_ATTEMPT_COUNT
     else:
@@ -88,7 +88,7 @@ def discard_parked_message(transaction: Transaction, message_id: str) -> OutboxM
     return message
 
 
-def _is_transient(error: BaseException) -> bool:
+def is_transient_error(error: BaseException) -> bool:
     if isinstance(error, GatewayError):
         is_client_error = error.status is not None and 400 <= error.status < 500
         return not is_client_error or error.status in TRANSIENT_CLIENT_STATUSES

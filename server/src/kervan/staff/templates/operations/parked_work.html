@@ -12,6 +12,7 @@
   "transfer.submit": t("EFT veya FAST", "EFT or FAST"),
   "transfer.send_queued": t("Sıradaki EFT", "Queued EFT"),
   "qr.submit_order": t("Karekodlu işlem", "QR transaction"),
+  "qr.cancel_atm_session": t("ATM işleminin iptali", "ATM cancellation"),
   "automatic_payments.collect": t("Otomatik ödemeler", "Automatic payments"),
   "participation.settle": t("Katılma hesabı vadesi", "Participation maturity"),
 } %}
