@@ -1,4 +1,5 @@
 import { expect, test } from "./support/app";
+import { createCompanyWithPayments, YARN_PAYMENT } from "./support/corporate";
 import { callApi, createCustomer, createSession, sendTransfer } from "./support/server";
 import { confirmTransfer, createSchedule } from "./support/transfers";
 
@@ -6,7 +7,11 @@ test("a shortfall on Home is covered from another account", async ({ app }) => {
   const customer = await createCustomer("5000.00");
   const { token } = await createSession(customer);
   const account = await callApi("POST", "/accounts", { currency: "TRY" }, token);
-  await createSchedule(token, customer.phone, 5, { fromAccountId: account.id, amount: "1200.00" });
+  await createSchedule(token, customer.phone, 5, {
+    fromAccountId: account.id,
+    amount: "1200.00",
+    frequency: "once",
+  });
   await app.signIn(customer);
   await app.expectText("bakiye yetmeyecek");
 
@@ -42,4 +47,14 @@ test("a statement's search for an amount continues over all time", async ({ app 
   await app.pressButton(/Mehmet Işık.*27\.500,00/);
 
   await app.expectText("Yeniden gönder");
+});
+
+test("an approver opens a waiting payment from Home", async ({ app }) => {
+  const company = await createCompanyWithPayments([YARN_PAYMENT]);
+  await app.signIn(company.users.approver);
+  await app.expectText("Onayınızı bekleyenler");
+
+  await app.pressButton(/^Çukurova İplik/);
+
+  await app.expectText("Onay detayı");
 });

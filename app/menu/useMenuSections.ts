@@ -18,16 +18,26 @@ const SECTIONS: Section[] = [
   {
     title: "payments",
     tone: "primary",
-    actionIds: ["upcoming", "scheduled", "qr", "saved", "history", "easyAddress", "limit"],
+    actionIds: [
+      "bills",
+      "topUp",
+      "upcoming",
+      "scheduled",
+      "qr",
+      "saved",
+      "history",
+      "easyAddress",
+      "limit",
+    ],
   },
   {
     title: "banking",
     tone: "indigo",
     actionIds: ["accounts", "activity", "cards", "openAccount", "newCard"],
   },
-  { title: "saving", tone: "warning", actionIds: ["gold", "rates"] },
+  { title: "saving", tone: "warning", actionIds: ["saving", "gold", "rates"] },
   { title: "financingSection", tone: "orange", actionIds: ["loans", "applications", "financing"] },
-  { title: "tools", tone: "info", actionIds: ["calculators", "zakat", "map", "help"] },
+  { title: "tools", tone: "info", actionIds: ["calculators", "zakat", "donate", "map", "help"] },
 ];
 
 /** Returns the menu's sections with only the entries that the user can use. */

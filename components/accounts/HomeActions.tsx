@@ -6,7 +6,7 @@ import { openDestination } from "@/lib/navigation";
 import { useIsOffline } from "@/lib/network";
 import { useCapability } from "@/lib/policies/capabilities";
 
-const PAYER_ACTION_IDS = ["send", "qr", "trade"] as const;
+const PAYER_ACTION_IDS = ["send", "bills", "qr", "trade"] as const;
 const VIEWER_ACTION_IDS = ["statement", "history", "upcoming", "bulk"] as const;
 
 export function HomeActions() {

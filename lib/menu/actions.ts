@@ -21,6 +21,29 @@ export const ACTIONS = {
     label: "transfers.form.title",
     capability: "pay",
   },
+  bills: {
+    destination: { name: "Bills", params: undefined },
+    icon: "receipt-outline",
+    label: "bills.title",
+  },
+  payBill: {
+    destination: { name: "Billers", params: { kind: "bill" } },
+    icon: "flash-outline",
+    label: "bills.actions.bill",
+    capability: "pay",
+  },
+  topUp: {
+    destination: { name: "Billers", params: { kind: "top_up" } },
+    icon: "phone-portrait-outline",
+    label: "bills.actions.top_up",
+    capability: "pay",
+  },
+  donate: {
+    destination: { name: "Billers", params: { kind: "donation" } },
+    icon: "heart-outline",
+    label: "bills.actions.donation",
+    capability: "pay",
+  },
   accounts: {
     destination: { name: "Accounts", params: undefined },
     icon: "wallet-outline",
@@ -114,6 +137,11 @@ export const ACTIONS = {
     icon: "repeat-outline",
     label: "search.labels.trade",
     capability: "pay",
+  },
+  saving: {
+    destination: { name: "SavingOrders", params: undefined },
+    icon: "trending-up-outline",
+    label: "saving.title",
   },
   rates: {
     destination: { name: "Rates", params: undefined },

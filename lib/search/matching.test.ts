@@ -19,6 +19,8 @@ test.each([
   ["şifre", "password"],
   ["SIFREMI unuttum", "password"],
   ["password", "password"],
+  ["fatura", "bills"],
+  ["elektrik faturası", "bills"],
   ["havale", "send"],
   ["dolar bozdur", "trade"],
   ["zekat", "zakat"],

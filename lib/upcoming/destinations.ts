@@ -14,10 +14,10 @@ export function getPaymentDestination(payment: UpcomingPayment, isPaying: boolea
       params: { loanId: id },
     },
     card_statement: { name: isPaying ? "CardPayment" : "Cards", params: { cardId: id } },
-    bill: { name: "Accounts", params: undefined },
+    bill: { name: "BillSubscription", params: { subscriptionId: id } },
     scheduled_transfer: { name: "ScheduledTransferDetail", params: { scheduledTransferId: id } },
     payroll: { name: "BulkPaymentDetail", params: { bulkPaymentId: id } },
-    saving_order: { name: "Accounts", params: undefined },
+    saving_order: { name: "SavingOrder", params: { orderId: id } },
   };
   return destinations[payment.kind];
 }
@@ -35,7 +35,11 @@ export function getFundingDestination(
   const [source] = listOwnDestinations(accounts, account)
     .filter((other) => other.canInitiate && new Decimal(other.available).gte(amount))
     .sort((left, right) => new Decimal(right.available).comparedTo(left.available));
-  if (!source) return { name: "ReceiveQr", params: { accountId: account.id } };
+  if (!source) {
+    // A QR code is for TRY only.
+    const name = account.currency === "TRY" ? "ReceiveQr" : "AccountDetail";
+    return { name, params: { accountId: account.id } };
+  }
   return {
     name: "TransferForm",
     params: {

@@ -23,6 +23,10 @@ export const en: typeof tr = {
   },
   keywords: {
     send: "send money transfer wire pay someone",
+    bills: "bill subscription automatic payment autopay utilities electricity water gas internet",
+    payBill: "utilities electricity water gas internet phone social security invoice",
+    topUp: "prepaid phone mobile toll tag recharge",
+    donate: "zakat charity give sadaqah",
     accounts: "balance money accounts close current",
     iban: "iban account number copy share",
     statement: "statement export download pdf excel csv mt940",
@@ -41,6 +45,7 @@ export const en: typeof tr = {
     easyAddress: "alias easy address phone number email",
     limit: "daily limit raise lower cash",
     trade: "exchange currency dollar euro gold silver buy sell convert fx",
+    saving: "save savings goal regular gold currency standing order",
     rates: "exchange rate dollar euro gold silver price market alert",
     gold: "gold bar bullion delivery order",
     loans: "loan installment repay debt schedule payoff",

@@ -21,6 +21,10 @@ export const tr = {
   },
   keywords: {
     send: "havale eft fast transfer virman para yolla gönderme yatır iban'a",
+    bills: "fatura abonelik otomatik ödeme talimatı elektrik su doğalgaz internet",
+    payBill: "elektrik su doğalgaz gaz internet telefon sgk bağkur prim kurum abone",
+    topUp: "kontör hgs otoyol geçiş faturasız hat yükleme",
+    donate: "zekât fitre sadaka kurban vakıf dernek yardım",
     accounts: "bakiye param hesaplar hesabım kapat vadesiz cari",
     iban: "iban numaram hesap numarası kopyala paylaş",
     statement: "ekstre hesap özeti döküm pdf excel csv mt940 indir",
@@ -39,6 +43,7 @@ export const tr = {
     easyAddress: "kolas kolay adres telefon numarası e-posta",
     limit: "günlük limit artır düşür nakit",
     trade: "döviz dolar euro avro altın gümüş al sat bozdur usd eur",
+    saving: "birikim hedef kumbara düzenli altın döviz biriktir talimat",
     rates: "kur döviz dolar euro altın gümüş fiyatı piyasa alarm",
     gold: "külçe gram altın teslimat sipariş",
     loans: "taksit öde ödeme planı borç erken kapama",

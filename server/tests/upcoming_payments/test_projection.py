@@ -92,6 +92,16 @@ def test_card_is_paid_before_an_older_schedule_of_its_day(
     assert (shortfalls, bank.get_balance(owner.account)) == ([None, "100.00"], "300.00")
 
 
+def test_worker_too_skips_a_card_that_does_not_fit(bank, owner, billed_card, schedule_transfer):
+    schedule_transfer("400.00", "2027-03-12")
+    turn_on_automatic_payment(bank, owner, billed_card)
+
+    shortfalls = list_fields(bank, owner, "shortfall")
+    run_worker_on(bank, "2027-03-12")
+
+    assert (shortfalls, bank.get_balance(owner.account)) == (["200.00", None], "600.00")
+
+
 def test_viewer_sees_the_company_installments(bank):
     company = bank.create_company()
     create_loan(bank, company)
