@@ -7,7 +7,7 @@ import { openDestination } from "@/lib/navigation";
 import { useUser } from "@/lib/session/store";
 
 const GROUPS = [
-  { tone: "info", actionIds: ["bulk", "scheduled", "upcoming"] },
+  { tone: "info", actionIds: ["bills", "bulk", "scheduled", "upcoming"] },
   { tone: "primary", actionIds: ["recipients", "history", "receive", "easyAddress", "limit"] },
 ] as const;
 

@@ -13,7 +13,7 @@ export const tr = {
     statement: "Ekstreler",
     history: "Transferler",
     upcoming: "Ödemeler",
-    bulk: "Toplu ödeme",
+    bulk: "Maaşlar",
     awaitingYou: "Onayınızı bekleyenler",
     waitingTransfers: "Bekleyen transferler",
     openAccount: "Hesap aç",
