@@ -1,5 +1,6 @@
 """Delivers the outbox and runs the timed jobs."""
 
+import gc
 from concurrent.futures import ThreadPoolExecutor
 from threading import Event
 
@@ -101,6 +102,8 @@ class Worker:
         self._consumers = [QueueConsumer(services, queue, handlers) for queue in Queue]
 
     def run_until_stopped(self, stop_event: Event) -> None:
+        # A full collection would spend most of its time on the loaded code.
+        gc.freeze()
         with ThreadPoolExecutor(len(self._consumers)) as executor:
             for consumer in self._consumers:
                 executor.submit(consumer.run_until_stopped, stop_event)

@@ -1,15 +1,15 @@
 """A failure that is parked stops no other payment, and none is retried for ever."""
 
-from dataclasses import replace
-
 import pytest
+from sqlalchemy import select
 
 from dev import qr_codes
 from dev.gateways.terminals import TerminalStandIn
 from kervan.common.jobs.outbox import OutboxMessage
 from kervan.common.jobs.parking import IS_PARKED
 from kervan.gateways.http import GatewayError
-from kervan.payment_controls.automatic_payments import create_collection_job
+from kervan.payment_controls.automatic_payments import AutomaticPayments, create_collection_job
+from kervan.scheduled_transfers.models import ScheduledTransfer
 from kervan.scheduled_transfers.runs import SCHEDULED_TRANSFERS
 from kervan.transfers.models import Transfer
 from tests.support.qr import confirm_cash, start_session
@@ -33,7 +33,10 @@ def collect_after_failing_kind(bank, local_time, error):
     def raise_error(*_):
         raise error
 
-    failing_kind = replace(SCHEDULED_TRANSFERS, collect=raise_error)
+    # It pays nothing, so the account stays due for it.
+    failing_kind = AutomaticPayments(
+        lambda _: select(ScheduledTransfer.from_account_id), raise_error
+    )
     job = create_collection_job([failing_kind, SCHEDULED_TRANSFERS])
     set_local_time(bank, local_time)
     for _ in range(3):

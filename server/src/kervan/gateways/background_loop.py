@@ -1,7 +1,14 @@
 import asyncio
+import sys
 from collections.abc import Coroutine
 from threading import Thread, current_thread
 from typing import TypeVar
+
+# `uvicorn[standard]` installs uvloop, which does not run on Windows.
+if sys.platform == "win32":
+    from asyncio import new_event_loop
+else:
+    from uvloop import new_event_loop
 
 ResultT = TypeVar("ResultT")
 
@@ -10,7 +17,7 @@ class BackgroundLoop:
     """An event loop on its own thread, through which blocking code makes async calls."""
 
     def __init__(self) -> None:
-        self._loop = asyncio.new_event_loop()
+        self._loop = new_event_loop()
         self._thread = Thread(target=self._loop.run_forever, daemon=True)
         self._thread.start()
 

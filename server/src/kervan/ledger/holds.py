@@ -3,11 +3,19 @@
 from collections.abc import Sequence
 from decimal import Decimal
 
+from sqlalchemy import bindparam, update
+
 from kervan.common.database.transaction import Transaction
 from kervan.ledger.accounts import lock_accounts, require_funds, require_open_account
 from kervan.ledger.errors import LedgerInvariantError
 from kervan.ledger.journal import Line, post_journal_entry
 from kervan.ledger.models import Account, BankAccount, Hold, HoldStatus, SubjectType
+
+REDUCE_BLOCKED = (
+    update(Account)
+    .where(Account.id == bindparam("account_id"))
+    .values(blocked=Account.blocked - bindparam("amount"))
+)
 
 
 def place_hold(
@@ -46,8 +54,7 @@ def reduce_hold(transaction: Transaction, hold_id: str, amount: Decimal) -> None
     if amount == hold.amount:
         release_hold(transaction, hold_id)
         return
-    account = transaction.get_record(Account, hold.account_id, lock=True)
-    transaction.update_record(Account, account, blocked=account.blocked - amount)
+    transaction.execute(REDUCE_BLOCKED, account_id=hold.account_id, amount=amount)
     transaction.update_record(Hold, hold, amount=hold.amount - amount)
 
 
@@ -63,6 +70,5 @@ def _close_hold(transaction: Transaction, hold_id: str, status: HoldStatus) -> H
     hold = transaction.get_record(Hold, hold_id, lock=True)
     if hold.status is not HoldStatus.ACTIVE:
         raise LedgerInvariantError(f"hold_id={hold_id} already has status={hold.status}")
-    account = transaction.get_record(Account, hold.account_id, lock=True)
-    transaction.update_record(Account, account, blocked=account.blocked - hold.amount)
+    transaction.execute(REDUCE_BLOCKED, account_id=hold.account_id, amount=hold.amount)
     return transaction.update_record(Hold, hold, status=status)

@@ -3,8 +3,9 @@
 from collections.abc import Callable, Sequence
 from dataclasses import dataclass
 from datetime import date, datetime, timedelta
+from functools import lru_cache
 
-from sqlalchemy import Select, func, select, union
+from sqlalchemy import Select, bindparam, func, select, union
 
 from kervan.common.calendar import ISTANBUL
 from kervan.common.database.models import JsonObject
@@ -22,7 +23,7 @@ class AutomaticPayments:
     # Selects the paying accounts that `collect` would change something for. An item that failed
     # for lack of funds is selected again only once its account can pay it.
     select_account_ids: Callable[[date], Select[str]]
-    # Pays one account's due items, oldest first. It records a refused item and goes on.
+    # Pays a selected account's due items, oldest first. It records a refused item and goes on.
     collect: Callable[[Transaction, str, date], None]
 
 
@@ -72,7 +73,7 @@ def _collect_kinds(
     transaction.is_batch = True
     account_id, _, _ = record_id.partition("/")
     due_date = get_latest_due_date(transaction.settings, transaction.now)
-    for kind in kinds:
+    for kind in _list_due_kinds(transaction, kinds, account_id, due_date):
         kind.collect(transaction, account_id, due_date)
 
 
@@ -83,3 +84,24 @@ def _collect_kind_alone(services: Services, kind: AutomaticPayments, record_id: 
     except Exception as error:
         if is_transient_error(error):
             raise
+
+
+def _list_due_kinds(
+    transaction: Transaction, kinds: Sequence[AutomaticPayments], account_id: str, due_date: date
+) -> list[AutomaticPayments]:
+    """Most accounts have one kind due, so one statement saves a query for each other kind."""
+    statement = _select_due_flags(tuple(kinds), due_date)
+    due_flags = transaction.execute(statement, paying_account_id=account_id).one()
+    return [kind for kind, is_due in zip(kinds, due_flags, strict=True) if is_due]
+
+
+@lru_cache(maxsize=1)
+def _select_due_flags(
+    kinds: tuple[AutomaticPayments, ...], due_date: date
+) -> Select[*tuple[bool, ...]]:
+    due_flags = []
+    for kind in kinds:
+        account_ids = kind.select_account_ids(due_date)
+        is_paying_account = account_ids.selected_columns[0] == bindparam("paying_account_id")
+        due_flags.append(account_ids.where(is_paying_account).exists())
+    return select(*due_flags)

@@ -1,8 +1,9 @@
 """Turns a due date into a transfer. A run and the move to the next date commit together."""
 
 from datetime import date
+from functools import lru_cache
 
-from sqlalchemy import ColumnElement, Select, and_, or_, select
+from sqlalchemy import ColumnElement, Select, and_, bindparam, or_, select
 
 from kervan.auth.actor import load_actor
 from kervan.auth.policy import get_payment_access
@@ -35,14 +36,8 @@ def select_due_account_ids(latest_due_date: date) -> Select[str]:
 
 def execute_due_runs(transaction: Transaction, account_id: str, latest_due_date: date) -> None:
     """A schedule has more than one due run only after worker downtime."""
-    lock_oldest_due = (
-        select(ScheduledTransfer)
-        .where(ScheduledTransfer.from_account_id == account_id, _build_due_filter(latest_due_date))
-        .order_by(ScheduledTransfer.next_date, ScheduledTransfer.id)
-        .limit(1)
-        .with_for_update()
-    )
-    while schedule := transaction.fetch_one(lock_oldest_due):
+    lock_oldest_due = _build_oldest_due_lock(latest_due_date)
+    while schedule := transaction.fetch_one(lock_oldest_due, account_id=account_id):
         if is_overdue(_get_due_date(schedule), transaction.now):
             _skip_overdue_runs(transaction, schedule)
         else:
@@ -78,6 +73,18 @@ def record_run(
         run_count=schedule.run_count + 1,
         next_date=next_date,
         status=ScheduleStatus.ACTIVE if next_date else ScheduleStatus.COMPLETED,
+    )
+
+
+@lru_cache(maxsize=1)
+def _build_oldest_due_lock(latest_due_date: date) -> Select[ScheduledTransfer]:
+    return (
+        select(ScheduledTransfer)
+        .where(ScheduledTransfer.from_account_id == bindparam("account_id"))
+        .where(_build_due_filter(latest_due_date))
+        .order_by(ScheduledTransfer.next_date, ScheduledTransfer.id)
+        .limit(1)
+        .with_for_update()
     )
 
 

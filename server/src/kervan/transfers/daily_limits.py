@@ -41,7 +41,7 @@ RISE_BODY = LocalizedText(
 )
 
 SELECT_LIMIT = select(DailyTransferLimit).where(DailyTransferLimit.id == bindparam("customer_id"))
-# It locks the row, which makes parallel transfers see each other's amounts.
+LOCK_LIMIT = SELECT_LIMIT.with_for_update()
 ENSURE_LIMIT = insert(DailyTransferLimit).on_duplicate_key_update(id=DailyTransferLimit.id)
 SELECT_DAY_TOTALS = (
     select(Transfer.currency, func.sum(Transfer.amount).label("total"))
@@ -67,26 +67,11 @@ class CurrentLimit:
 
 
 def require_within_daily_limit(
-    transaction: Transaction,
-    actor: Actor,
-    amount: Decimal,
-    currency: Currency,
-    day: date,
-    *,
-    is_exempt_from_default: bool = False,
+    transaction: Transaction, actor: Actor, amount: Decimal, currency: Currency, day: date
 ) -> None:
-    if actor.is_corporate:
-        return
-    limit = _load_limit(transaction, actor)
-    if limit.is_default and is_exempt_from_default:
-        return
-    remaining = max(limit.amount - _calculate_usage(transaction, actor, day), ZERO)
-    if convert_to_try(transaction, {currency: amount}) > remaining:
-        raise DailyTransferLimitError(
-            f"amount={amount} {currency} exceeds remaining={remaining} TRY on day={day}",
-            field="amount",
-            values={"remaining": str(remaining), "currency": Currency.TRY},
-        )
+    if not actor.is_corporate:
+        limit = _load_limit(transaction, actor)
+        _require_remaining_limit(transaction, actor, limit, amount, currency, day)
 
 
 def require_transfer_within_daily_limit(
@@ -94,14 +79,11 @@ def require_transfer_within_daily_limit(
 ) -> None:
     if draft.is_own_account or actor.is_corporate:
         return
-    transaction.execute(ENSURE_LIMIT, id=actor.customer_id, amount=None)
-    require_within_daily_limit(
-        transaction,
-        actor,
-        draft.amount,
-        draft.currency,
-        draft.execution_date,
-        is_exempt_from_default=is_exempt_from_default,
+    limit = _lock_limit(transaction, actor)
+    if limit.is_default and is_exempt_from_default:
+        return
+    _require_remaining_limit(
+        transaction, actor, limit, draft.amount, draft.currency, draft.execution_date
     )
 
 
@@ -139,8 +121,7 @@ def set_limit(
     """Any change replaces a pending rise."""
     _require_individual(actor)
     limit = request.limit or transaction.settings.max_daily_transfer_limit
-    transaction.execute(ENSURE_LIMIT, id=actor.customer_id, amount=None)
-    current = _load_limit(transaction, actor)
+    current = _lock_limit(transaction, actor)
     if current.pending_rise and current.pending_rise.limit == limit:
         return get_limit(transaction, actor)
     rise = _confirm_rise(transaction, actor, limit, request) if limit > current.amount else None
@@ -181,8 +162,23 @@ def _confirm_rise(
 
 
 def _load_limit(transaction: Transaction, actor: Actor) -> CurrentLimit:
-    """A rise that falls due in a security period waits until the period ends."""
     record = transaction.fetch_one(SELECT_LIMIT, customer_id=actor.customer_id)
+    return _get_current_limit(transaction, actor, record)
+
+
+def _lock_limit(transaction: Transaction, actor: Actor) -> CurrentLimit:
+    """The lock makes parallel transfers see each other's amounts. The first one creates its row."""
+    record = transaction.fetch_one(LOCK_LIMIT, customer_id=actor.customer_id)
+    if record is None:
+        transaction.execute(ENSURE_LIMIT, id=actor.customer_id, amount=None)
+        record = transaction.fetch_one(LOCK_LIMIT, customer_id=actor.customer_id)
+    return _get_current_limit(transaction, actor, record)
+
+
+def _get_current_limit(
+    transaction: Transaction, actor: Actor, record: DailyTransferLimit | None
+) -> CurrentLimit:
+    """A rise that falls due in a security period waits until the period ends."""
     chosen_amount = record.amount if record else None
     amount = chosen_amount or transaction.settings.default_daily_transfer_limit
     if record is None or record.pending_amount is None or record.pending_effective_at is None:
@@ -195,6 +191,23 @@ def _load_limit(transaction: Transaction, actor: Actor) -> CurrentLimit:
         return CurrentLimit(record.pending_amount, is_default=False)
     rise = PendingLimitRise(limit=record.pending_amount, effective_at=effective_at)
     return CurrentLimit(amount, chosen_amount is None, rise)
+
+
+def _require_remaining_limit(
+    transaction: Transaction,
+    actor: Actor,
+    limit: CurrentLimit,
+    amount: Decimal,
+    currency: Currency,
+    day: date,
+) -> None:
+    remaining = max(limit.amount - _calculate_usage(transaction, actor, day), ZERO)
+    if convert_to_try(transaction, {currency: amount}) > remaining:
+        raise DailyTransferLimitError(
+            f"amount={amount} {currency} exceeds remaining={remaining} TRY on day={day}",
+            field="amount",
+            values={"remaining": str(remaining), "currency": Currency.TRY},
+        )
 
 
 def _require_at_most_maximum(transaction: Transaction, limit: Decimal) -> None:

@@ -1,4 +1,6 @@
-"""Moves a transfer's money. Every function takes a transfer that its caller has locked."""
+"""Moves a transfer's money. A function takes a locked transfer, unless it says otherwise."""
+
+from sqlalchemy import bindparam, update
 
 from kervan.accounts.closing import reopen_account
 from kervan.common.audit import record_audit_event
@@ -14,6 +16,11 @@ from kervan.transfers.models import Transfer, TransferStatus
 from kervan.transfers.payroll_funds import refund_payroll
 
 SUBMIT_PAYMENT_TOPIC = Topic("transfer.submit", Queue.PAYMENTS)
+RECORD_ACCEPTANCE = (
+    update(Transfer)
+    .where(Transfer.id == bindparam("transfer_id"), Transfer.is_awaiting_core)
+    .values(is_awaiting_core=False)
+)
 
 
 def execute_transfer(transaction: Transaction, transfer: Transfer) -> Transfer:
@@ -59,11 +66,12 @@ def cancel_queued_transfer(transaction: Transaction, transfer: Transfer) -> Tran
 
 
 def accept_transfer(transaction: Transaction, transfer: Transfer) -> None:
-    """Record the core service's acceptance, once. Only now is a queued EFT announced as sent."""
-    if not transfer.is_awaiting_core:
-        return
-    transaction.update_record(Transfer, transfer, is_awaiting_core=False)
-    if transfer.hold_id is not None:
+    """Record the core service's acceptance, once. Only now is a queued EFT announced as sent.
+
+    `transfer` needs no lock: the update skips one that was accepted or failed since it was read.
+    """
+    was_awaiting_core = transaction.execute(RECORD_ACCEPTANCE, transfer_id=transfer.id).rowcount
+    if was_awaiting_core and transfer.hold_id is not None:
         notices.notify_queued_transfer_sent(transaction, transfer)
 
 

@@ -34,7 +34,7 @@ def submit_payment(services: Services, payload: JsonObject) -> None:
     if result.status == "rejected":
         services.run_in_transaction_sync(_fail_transfer_by_id, transfer.id, result.reason)
     else:
-        services.run_in_transaction_sync(_accept_transfer_by_id, transfer.id)
+        services.run_in_transaction_sync(accept_transfer, transfer)
 
 
 def _select_due_transfers(transaction: Transaction) -> DueRecords | None:
@@ -56,10 +56,6 @@ def delete_old_scanned_codes(services: Services) -> None:
     cutoff = services.clock.get_time() - UNUSED_DRAFT_RETENTION
     statement = delete(ScannedTransferCode).where(ScannedTransferCode.created_at < cutoff)
     delete_in_batches(services, statement)
-
-
-def _accept_transfer_by_id(transaction: Transaction, transfer_id: str) -> None:
-    accept_transfer(transaction, transaction.get_record(Transfer, transfer_id, lock=True))
 
 
 def _fail_transfer_by_id(transaction: Transaction, transfer_id: str, reason: str | None) -> None:

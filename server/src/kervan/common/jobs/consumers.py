@@ -24,7 +24,7 @@ THREAD_COUNTS = {
     Queue.BATCH_PAYMENTS: 16,
     Queue.SMS: 4,
     Queue.PUSH: 8,
-    Queue.DUE_RECORDS: 4,
+    Queue.DUE_RECORDS: 8,
     Queue.BULK_FILES: 3,
 }
 # Their handlers lock the account. With one thread an account, a locked one delays no other.
@@ -71,11 +71,12 @@ class QueueConsumer:
         with ThreadPoolExecutor(THREAD_COUNTS[self._queue]) as executor:
             while not stop_event.is_set():
                 try:
-                    self._run_cycle(executor, deliveries)
+                    message_count = self._run_cycle(executor, deliveries)
                 except Exception as error:
                     logger.error("worker_cycle_failed", queue=self._queue, exc_info=error)
                     stop_event.wait(POLL_SECONDS)
-                if deliveries:
+                    continue
+                if deliveries and not self._should_accumulate(message_count):
                     wait(deliveries, POLL_SECONDS)
                 else:
                     stop_event.wait(POLL_SECONDS)
@@ -89,6 +90,10 @@ class QueueConsumer:
             while self._run_cycle(executor, deliveries):
                 message_count += len(wait(deliveries).done)
         return message_count
+
+    def _should_accumulate(self, message_count: int) -> bool:
+        """Claiming a job's payments one by one would slow that job, and nobody waits for them."""
+        return self._queue is Queue.BATCH_PAYMENTS and message_count < THREAD_COUNTS[self._queue]
 
     def _run_cycle(self, executor: ThreadPoolExecutor, deliveries: Deliveries) -> int:
         """Record what has finished, claim a batch in its place, and return its size."""
