@@ -84,6 +84,7 @@ function FileWithRows({ bulkPayment, query, navigation }: FileWithRowsProps) {
     return () => clearInterval(timer);
   }, [isChanging]);
 
+  const isValidDraft = status === "draft" && bulkPayment.invalidCount === 0;
   const isUndecided = status === "draft" || status === "pending_approval";
   return (
     <ListScreen
@@ -92,11 +93,11 @@ function FileWithRows({ bulkPayment, query, navigation }: FileWithRowsProps) {
       header={
         <>
           <BulkSummary bulkPayment={bulkPayment} />
-          {status === "draft" && <BulkOptions draft={bulkPayment} action={optionsAction} />}
+          {isValidDraft && <BulkOptions draft={bulkPayment} action={optionsAction} />}
           {reading && isUndecided && (
             <FileReadingCard bulkPayment={bulkPayment} reading={reading} />
           )}
-          {nextRowNumber !== null && (
+          {isValidDraft && nextRowNumber !== null && (
             <Button
               variant="secondary"
               icon="person-add-outline"

@@ -24,21 +24,26 @@ export function FileReadingCard({ bulkPayment, reading }: FileReadingCardProps) 
   const upload = useFileUpload("replace");
   const { skippedRows, skippedRowCount } = reading;
   const isDraft = bulkPayment.status === "draft";
+  // The rows with errors need the space, so what was read then takes one line.
+  const isExpanded = bulkPayment.invalidCount === 0;
+  const summary = [reading.sheetName, ...reading.columns.map(getColumnName)].filter(Boolean);
 
   return (
     <>
-      <DetailList
-        title={t("bulk.reading.title")}
-        details={[
-          { label: t("bulk.reading.sheet"), value: reading.sheetName },
-          ...reading.columns.map((column) => ({
-            label: t(`bulk.fields.${column.field}`),
-            value: getColumnName(column),
-          })),
-          { label: t("bulk.reading.unreadColumns"), value: reading.unreadHeadings.join(", ") },
-          { label: t("bulk.reading.unreadSheets"), value: reading.unreadSheetNames.join(", ") },
-        ]}
-      />
+      {isExpanded && (
+        <DetailList
+          title={t("bulk.reading.title")}
+          details={[
+            { label: t("bulk.reading.sheet"), value: reading.sheetName },
+            ...reading.columns.map((column) => ({
+              label: t(`bulk.fields.${column.field}`),
+              value: getColumnName(column),
+            })),
+            { label: t("bulk.reading.unreadColumns"), value: reading.unreadHeadings.join(", ") },
+            { label: t("bulk.reading.unreadSheets"), value: reading.unreadSheetNames.join(", ") },
+          ]}
+        />
+      )}
       {(skippedRowCount > 0 || isDraft) && (
         <ListCard>
           {skippedRowCount > 0 && (
@@ -52,7 +57,7 @@ export function FileReadingCard({ bulkPayment, reading }: FileReadingCardProps) 
             <ListRow
               icon="grid-outline"
               title={t("bulk.reading.change")}
-              subtitle={t("bulk.reading.changeHint")}
+              subtitle={isExpanded ? t("bulk.reading.changeHint") : summary.join(", ")}
               disabled={upload.isRunning}
               onPress={() => upload.run(getUploadTarget(bulkPayment), { picksColumns: true })}
             />

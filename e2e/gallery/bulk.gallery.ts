@@ -149,3 +149,11 @@ test("a dated payroll, from its columns to a viewer's screen", async ({ app, cap
   await app.expectText("Maaşlar gizlidir");
   await capture("BulkPaymentDetail", "confidential");
 });
+
+test("an admin grants the right to see salaries without having it", async ({ app, capture }) => {
+  await app.signIn((await createCompany()).users.admin);
+  await app.navigate("CompanyUserAdd");
+  await turnOnOption(app, "Maaşları görebilir");
+  await app.expectText("Kervan Katılım onaylayınca");
+  await capture("CompanyUserAdd", "salary-right");
+});

@@ -153,6 +153,16 @@ def test_open_sheet_is_read_and_the_other_is_named():
     assert (reading.sheet_name, reading.unread_sheet_names) == ("Şubat", ["Ocak"])
 
 
+def test_open_sheet_is_chosen_even_if_only_another_has_known_headings():
+    def add_february(workbook, _):
+        sheet = workbook.add_worksheet("Şubat")
+        sheet.write_row(0, 0, ["Kim", "Nereye", "Kaç"])
+        sheet.write_row(1, 0, ["Can", IBAN, 7])
+        sheet.activate()
+
+    assert read_payment_sheet(build_sheet(add_february)).name == "Şubat"
+
+
 @pytest.mark.parametrize(
     ("number", "number_format", "expected"),
     [
@@ -179,7 +189,7 @@ def test_workbook_number_is_read_as_it_is_shown(number, number_format, expected)
     [
         f"Adı;Soyadı;IBAN;Tutar;Açıklama\nŞükrü;Işık;{IBAN};1250,75;Ocak maaşı",
         "Sıra;Personel Adı Soyadı;IBAN Numarası;Brüt Maaş;Net Maaş;Döviz Cinsi;Açıklama\n"
-        f"1;Şükrü Işık;{IBAN};2.000,00;1.250,75;TL;Ocak maaşı\nTOPLAM;;;2.000,00;1.250,75;;\n"
+        f"1;Şükrü Işık;{IBAN};2.000,00;1.250,75;T.L.;Ocak maaşı\nTOPLAM;;;2.000,00;1.250,75;;\n"
         "Hazırlayan: Ayşe;;;;;;",
         f"{HEADER}Şükrü Işık,{IBAN},1250.75,Ocak maaşı\n{HEADER},,1250.75,",
         f'Ad;IBAN;Tutar;Açıklama\nŞükrü Işık;{IBAN};1250,75;"Ocak\nmaaşı"',

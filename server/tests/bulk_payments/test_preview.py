@@ -1,5 +1,7 @@
 import json
+from datetime import timedelta
 
+from kervan.auth.models import SecurityPeriodReason, User
 from tests.support.bank import OTHER_BANK_IBAN as IBAN
 from tests.support.bank import get_error
 from tests.support.bulk_payments import (
@@ -10,17 +12,18 @@ from tests.support.bulk_payments import (
     submit_file,
     upload_file,
 )
+from tests.support.corporate import sign_in_company
 
 TWO_AMOUNTS = f"Ad;IBAN;Net Maaş;Ödenecek Tutar\nAli;{IBAN};900,00;700,00".encode()
 PICKED_COLUMNS = json.dumps({"name": 0, "iban": 1, "amount": 3})
 
 
-def upload(clients, content, **fields):
+def upload_as_maker(clients, content, **fields):
     return upload_file(clients.maker, clients.account, content, **fields)
 
 
 def test_doubtful_column_is_named_and_not_guessed(clients):
-    response = upload(clients, TWO_AMOUNTS)
+    response = upload_as_maker(clients, TWO_AMOUNTS)
 
     assert get_error(response) == (422, "file_header_invalid")
     assert response.json()["detail"].endswith("amount")
@@ -43,19 +46,21 @@ def test_layout_offers_each_column_with_a_sample(clients):
 
 
 def test_picked_columns_are_remembered_for_the_headings(clients):
-    upload(clients, TWO_AMOUNTS, columns=PICKED_COLUMNS)
+    upload_as_maker(clients, TWO_AMOUNTS, columns=PICKED_COLUMNS)
 
-    assert upload(clients, TWO_AMOUNTS.replace(b"700", b"650")).json()["amount"] == "650.00"
+    assert (
+        upload_as_maker(clients, TWO_AMOUNTS.replace(b"700", b"650")).json()["amount"] == "650.00"
+    )
 
 
 def test_file_without_a_header_pays_its_first_row_too(clients):
     content = f"Ali;{IBAN};x;5,00\nVeli;{IBAN};y;6,00".encode()
 
-    assert upload(clients, content, columns=PICKED_COLUMNS).json()["amount"] == "11.00"
+    assert upload_as_maker(clients, content, columns=PICKED_COLUMNS).json()["amount"] == "11.00"
 
 
 def test_column_outside_the_file_is_refused(clients):
-    response = upload(clients, TWO_AMOUNTS, columns='{"name": 0, "iban": 1, "amount": -1}')
+    response = upload_as_maker(clients, TWO_AMOUNTS, columns='{"name": 0, "iban": 1, "amount": -1}')
 
     assert get_error(response) == (422, "file_header_invalid")
 
@@ -64,7 +69,7 @@ def test_same_payments_in_another_order_are_flagged(clients):
     lines = [f"Ali,{IBAN},5,\n", f"Veli,{IBAN},6,\n"]
     first = submit_file(clients.admin, clients.account, (HEADER + "".join(lines)).encode()).json()
 
-    draft = upload(clients, (HEADER + "".join(reversed(lines))).encode()).json()
+    draft = upload_as_maker(clients, (HEADER + "".join(reversed(lines))).encode()).json()
 
     assert draft["duplicateOf"]["id"] == first["id"]
 
@@ -74,14 +79,32 @@ def test_next_months_unchanged_file_is_not_flagged(bank, clients):
     bank.clock.advance_time(days=28)
     clients.sign_in_all()
 
-    assert upload(clients, build_payroll(2)).json()["duplicateOf"] is None
+    assert upload_as_maker(clients, build_payroll(2)).json()["duplicateOf"] is None
 
 
 def test_preview_says_that_nobody_can_approve(clients):
     for approver in (clients.admin, clients.approver):
         clients.update_permission(approver, approval_limit=1)
 
-    assert upload(clients, build_payroll(3, "5000.00")).json()["lacksApprovers"] is True
+    assert upload_as_maker(clients, build_payroll(3, "5000.00")).json()["lacksApprovers"] is True
+
+
+def test_security_period_counts_only_new_recipients(bank):
+    clients = sign_in_company(bank, balance="900000.00", maker_limit="900000.00")
+    submit_file(clients.maker, clients.account, build_payroll(1), isPayroll=True)
+    bank.run_worker()
+    bank.clock.advance_time(minutes=1)
+    bank.update_record(
+        User,
+        clients.maker.user,
+        security_period_reason=SecurityPeriodReason.PASSWORD_RESET,
+        security_period_started_at=bank.clock.time,
+        security_period_ends_at=bank.clock.time + timedelta(hours=24),
+    )
+
+    drafts = [upload_as_maker(clients, build_payroll(count, "90000.00")).json() for count in (1, 2)]
+
+    assert [draft["willNeedApproval"] for draft in drafts] == [False, True]
 
 
 def test_repeated_file_is_paid_as_edited(bank, clients):
@@ -105,7 +128,7 @@ def test_repeated_file_is_paid_as_edited(bank, clients):
 
 
 def test_edit_voids_the_code_that_was_sent_before_it(clients):
-    path = f"/bulk-payments/{upload(clients, build_payroll(2)).json()['id']}"
+    path = f"/bulk-payments/{upload_as_maker(clients, build_payroll(2)).json()['id']}"
     proof = clients.maker.request_proof(f"{path}/challenge")
     clients.maker.put(f"{path}/rows/2", {"name": "Can", "iban": IBAN, "amount": "9000.00"})
 
@@ -113,7 +136,7 @@ def test_edit_voids_the_code_that_was_sent_before_it(clients):
 
 
 def test_edited_row_gets_the_holder_name_check(bank, clients):
-    draft = upload(clients, build_payroll(1)).json()
+    draft = upload_as_maker(clients, build_payroll(1)).json()
     row = {"name": "Başka Biri", "iban": bank.create_individual().account.iban, "amount": "5.00"}
 
     clients.maker.put(f"/bulk-payments/{draft['id']}/rows/2", row)

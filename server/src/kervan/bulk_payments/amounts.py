@@ -105,5 +105,5 @@ def create_amount_parser(currency: Currency, cells: Iterable[Cell]) -> AmountPar
 
 def find_currency_code(text: str) -> str | None:
     """Return the ISO code of a `text` that is only the name of a currency."""
-    match = CURRENCY_PATTERN.fullmatch(fold_for_search(text).strip())
+    match = CURRENCY_PATTERN.fullmatch(fold_for_search(text).replace(".", "").strip())
     return match.lastgroup if match else None

@@ -132,9 +132,12 @@ def get_cell(row: SheetRow, index: int | None) -> spreadsheets.Cell:
 def _choose_sheet(sheets: Sequence[Sheet]) -> _Candidate:
     candidates = []
     for sheet in sheets:
-        candidates.append(_find_header(sheet))
-        if candidates[-1].score[:2] == (len(REQUIRED_FIELDS), True):
-            break
+        candidate = _find_header(sheet)
+        field_count, has_payee, _ = candidate.score
+        # Unknown headings are no reason to pay another worksheet than the open one.
+        if has_payee and (sheet.name is not None or field_count == len(REQUIRED_FIELDS)):
+            return candidate
+        candidates.append(candidate)
     if not candidates:
         raise FileEmptyError("the file has no such visible sheet")
     return max(candidates, key=lambda candidate: candidate.score)

@@ -12,6 +12,7 @@ from kervan.accounts.line_search import build_line_match
 from kervan.accounts.statements import KIND_INDEX_HINT, MAX_RANGE, TimeRange, get_time_range
 from kervan.auth.actor import Actor
 from kervan.auth.policy import get_account_access, list_account_access
+from kervan.bills.models import BillPayment
 from kervan.branch_cash.models import BranchCashTransaction
 from kervan.bulk_payments.models import BulkPayment
 from kervan.cards.models import CardTransaction, DebtPayment
@@ -34,6 +35,7 @@ REFERENCE_COLUMNS = [
     (SubjectType.BULK_PAYMENT, BulkPayment.reference),
     (SubjectType.CARD_TRANSACTION, CardTransaction.core_reference),
     (SubjectType.CARD_TRANSACTION, DebtPayment.reference),
+    (SubjectType.BILL_PAYMENT, BillPayment.reference),
     (SubjectType.QR_SESSION, QrSession.reference),
     (SubjectType.FX_TRADE, FxTrade.reference),
     (SubjectType.GOLD_ORDER, GoldOrder.reference),

@@ -40,6 +40,8 @@ KIND_NAMES = {
     PostingKind.CARD_PURCHASE: LocalizedText("Kart harcaması", "Card purchase"),
     PostingKind.CARD_REFUND: LocalizedText("Kart iadesi", "Card refund"),
     PostingKind.CARD_PAYMENT: LocalizedText("Kart borcu ödemesi", "Credit card payment"),
+    PostingKind.BILL_PAYMENT: LocalizedText("Kurum ödemesi", "Bill payment"),
+    PostingKind.DONATION: LocalizedText("Bağış", "Donation"),
     PostingKind.QR_PAYMENT: LocalizedText("Karekod", "QR payment"),
     PostingKind.FX_TRADE: LocalizedText("Alım satım", "Trade"),
     PostingKind.GOLD_ORDER: LocalizedText("Fiziki altın", "Physical gold"),
