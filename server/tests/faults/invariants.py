@@ -7,7 +7,7 @@ from sqlalchemy import case, func, or_, select
 
 from kervan.bulk_payments.models import BulkPaymentRow
 from kervan.cards.models import CardTransaction, CardTransactionKind
-from kervan.ledger.models import Account, AccountType, Posting, SubjectType
+from kervan.ledger.models import Account, AccountType, BankAccount, Posting, SubjectType
 from kervan.ledger.verification import find_ledger_violations
 from kervan.qr.models import QrSession
 from kervan.scheduled_transfers.models import ScheduledRun
@@ -49,6 +49,7 @@ SELECT_WORKER_TRANSFERS = select(Transfer).where(
 SELECT_CURRENCY_TOTALS = select(Posting.currency, func.sum(Posting.amount)).group_by(
     Posting.currency
 )
+SELECT_PAYROLL_TOTALS = SELECT_CURRENCY_TOTALS.where(Posting.bank_account == BankAccount.PAYROLL)
 SELECT_OVERDRAFTS = (
     select(Posting.id, Posting.balance_after)
     .join(Account, Account.id == Posting.account_id)
@@ -68,6 +69,10 @@ def find_violations(connection, history, core):
     for row in connection.execute(SELECT_WORKER_TRANSFERS):
         transfer = TransferResponse.model_validate(row)
         history.record_sent_transfer(transfer.model_dump(mode="json", by_alias=True))
+        if row.is_payroll:
+            # The account has one debit for the whole file.
+            change = history.changes.pop((row.reference, row.from_account_id), 0)
+            history.record_change(row.bulk_payment_id, row.from_account_id, change)
 
     changes = {(key, account): total for key, account, total in connection.execute(SELECT_CHANGES)}
     payments = {
@@ -78,6 +83,7 @@ def find_violations(connection, history, core):
     run_counts = dict.fromkeys(history.schedule_ids, SCHEDULE_RUN_COUNT)
     comparisons = {
         "currency total": ({}, fetch_mapping(SELECT_CURRENCY_TOTALS)),
+        "payroll in transit": ({}, fetch_mapping(SELECT_PAYROLL_TOTALS)),
         "overdraft": ({}, fetch_mapping(SELECT_OVERDRAFTS)),
         "balance change": (history.changes, changes),
         "blocked": (history.holds, fetch_mapping(select(Account.id, Account.blocked))),

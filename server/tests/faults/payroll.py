@@ -15,7 +15,9 @@ from tests.support.bulk_payments import build_payroll
 async def interrupt_payroll(client, row_count):
     """Return how many rows had been paid when the workers died."""
     cluster = client.cluster
-    submit_payroll = await prepare_payroll(client, client.customers.employer, row_count)
+    submit_payroll = await prepare_payroll(
+        client, client.customers.employer, row_count, is_payroll=True
+    )
 
     async def get_paid_count():
         [(paid_count,)] = await cluster.fetch_rows(select(BulkPayment.processed_count))
@@ -37,20 +39,22 @@ async def interrupt_payroll(client, row_count):
     return paid_count
 
 
-async def prepare_payroll(client, company, row_count):
+async def prepare_payroll(client, company, row_count, is_payroll=False):
     """Upload a file and get its code. Return the function that submits it."""
     admin = company.users[Role.ADMIN]
-    draft = await upload_payroll(client, admin, company.account, build_payroll(row_count))
+    draft = await upload_payroll(
+        client, admin, company.account, build_payroll(row_count), is_payroll
+    )
     path = f"/bulk-payments/{draft['id']}"
     proof = await client.request_proof(admin, f"{path}/challenge")
     return partial(client.post_idempotent, admin, f"{path}/submit", proof)
 
 
-async def upload_payroll(client, user, account, content):
+async def upload_payroll(client, user, account, content, is_payroll=False):
     form = httpx2.Request(
         "POST",
         "/",
-        data={"accountId": account.id},
+        data={"accountId": account.id, "isPayroll": is_payroll},
         files={"file": ("payroll.csv", content)},
     )
     headers = {"Content-Type": form.headers["Content-Type"]}
