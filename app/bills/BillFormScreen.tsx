@@ -1,11 +1,11 @@
 import { useState } from "react";
 
 import type { ScreenProps } from "@/app/navigation/definitions";
-import { QueryScreen } from "@/components/bills/QueryScreen";
 import { AmountForm } from "@/components/bills/AmountForm";
 import { BillerHeader } from "@/components/bills/BillerHeader";
 import { DraftFormScreen } from "@/components/bills/DraftFormScreen";
 import { OpenBills } from "@/components/bills/OpenBills";
+import { QueryScreen } from "@/components/bills/QueryScreen";
 import { SaveSubscriptionButton } from "@/components/bills/SaveSubscriptionButton";
 import { useSubscriber } from "@/lib/bills/queries";
 

@@ -23,6 +23,7 @@ from tests.support.bills import (
 )
 from tests.support.cards import list_notice_titles, run_worker_on
 from tests.support.corporate import change_user, send_decision
+from tests.support.identity import reset_password
 
 DUE_DATE = "2027-02-10"
 NEW_BILL = "You have a new bill"
@@ -122,6 +123,25 @@ def test_bill_without_funds_is_reported_once_and_blocks_nothing(bank, customer, 
 
     assert list_amounts(bank) == ["300.00"]
     assert list_notice_titles(bank, customer.user).count(NOT_PAID) == 1
+
+
+def test_missing_funds_are_announced_two_days_ahead(bank, customer, subscription):
+    create_bill(bank, "1500.00")
+
+    run_worker_on(bank, "2027-02-08")
+
+    assert "Not enough money for a coming payment" in list_notice_titles(bank, customer.user)
+
+
+def test_security_period_lets_an_earlier_instruction_pay(bank, customer, subscription, monkeypatch):
+    monkeypatch.setattr(bank.services.settings, "security_period_limit", 100)
+    bank.clock.advance_time(minutes=1)
+    reset_password(bank, customer.user)
+    create_bill(bank, due_date="2027-02-01")
+
+    bank.run_worker()
+
+    assert list_amounts(bank) == ["300.00"]
 
 
 def test_bill_without_funds_is_paid_when_money_arrives(bank, customer, subscription):
