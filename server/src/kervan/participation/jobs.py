@@ -20,7 +20,9 @@ from kervan.participation.pools import store_unit_values
 from kervan.participation.rules import ParticipationTermMonths
 
 POOL_COUNT = len(Currency) * len(ParticipationTermMonths)
-INTERVAL = timedelta(seconds=15)
+IMPORT_INTERVAL = timedelta(seconds=15)
+# Shorter, since a term becomes due only after an import.
+SETTLEMENT_INTERVAL = timedelta(seconds=5)
 DRAFT_RETENTION = timedelta(days=1)
 
 
@@ -78,10 +80,10 @@ def _list_missing_days(transaction: Transaction) -> list[date]:
 
 
 MATURITY_JOB = RecordJob(
-    "participation.settle", _select_matured_terms, settle_matured_term, INTERVAL
+    "participation.settle", _select_matured_terms, settle_matured_term, SETTLEMENT_INTERVAL
 )
 TIMED_JOBS: list[Job] = [
-    TimedJob(import_unit_values, INTERVAL),
+    TimedJob(import_unit_values, IMPORT_INTERVAL),
     MATURITY_JOB,
     TimedJob(delete_abandoned_drafts, timedelta(hours=1)),
 ]
