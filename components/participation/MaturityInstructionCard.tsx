@@ -58,7 +58,7 @@ export function MaturityInstructionCard({ accountId, detail }: MaturityInstructi
         value={instruction}
         onChange={(value) => saving.run({ instruction: value, toAccountId: target?.id })}
       />
-      {payoutAccountId && target && (
+      {target && target.id === payoutAccountId && (
         <FieldFrame label={t("participation.withdrawal.target")}>
           <AccountPicker
             label={t("participation.withdrawal.target")}

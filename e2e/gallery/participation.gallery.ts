@@ -32,7 +32,7 @@ test("opening a participation account", async ({ app, capture }) => {
   await app.pressButton(/^Vade sonunda/);
   await app.expectText("Kâr payını aktar");
   await capture("ParticipationDetail", "instructions");
-  await app.pressButton(/^Kâr payını aktar/);
+  await app.page.getByRole("radio", { name: /^Kâr payını aktar/ }).click();
   await app.getButton("Vade sonunda: Kâr payını aktar").waitFor();
   await capture("ParticipationDetail", "profit-paid-out");
 });

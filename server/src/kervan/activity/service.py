@@ -20,8 +20,6 @@ from kervan.ledger.models import Account, AccountType, Posting, PostingKind
 
 # The lines of one account that a search request compares.
 MAX_SEARCHED_LINE_COUNT = 5000
-# A debt payment is listed once, on the account that paid it.
-CREDIT_CARD_KINDS = (PostingKind.CARD_PURCHASE, PostingKind.CARD_REFUND, PostingKind.QR_PAYMENT)
 
 
 class Position(NamedTuple):
@@ -109,7 +107,8 @@ def _fetch_newest_lines(
     for account in accounts:
         branch = _select_newest(account, conditions).limit(row_limit)
         if account.type is AccountType.CREDIT_CARD:
-            branch = branch.where(Posting.kind.in_(CREDIT_CARD_KINDS))
+            # A debt payment is listed once, on the account that paid it.
+            branch = branch.where(Posting.kind != PostingKind.CARD_PAYMENT)
         branches.append(branch)
     lines = union_all(*branches).subquery()
     return transaction.execute(

@@ -9,7 +9,13 @@ import structlog
 from sqlalchemy import delete, select, update
 
 from kervan.bills import notices
-from kervan.bills.models import Bill, BillInstruction, BillSubscription, derive_bill_id
+from kervan.bills.models import (
+    Bill,
+    BillInstruction,
+    BillPayment,
+    BillSubscription,
+    derive_bill_id,
+)
 from kervan.bills.open_bills import BillState, fetch_bills, fetch_instructions, load_bill_states
 from kervan.common.calendar import ISTANBUL, get_local_date
 from kervan.common.database.transaction import Transaction
@@ -44,6 +50,17 @@ def check_subscription(services: Services, subscription: BillSubscription) -> No
         return
     open_bills = subscriber.bills if subscriber else []
     services.run_in_transaction_sync(record_check, subscription.id, open_bills)
+
+
+def request_bill_check(transaction: Transaction, payment_id: str) -> None:
+    """Make the check of a rejected payment's bill due now, since the stored bill may be stale."""
+    subscription_id = transaction.execute(
+        select(Bill.subscription_id)
+        .join(BillPayment, BillPayment.bill_id == Bill.id)
+        .where(BillPayment.id == payment_id)
+    ).scalar_one_or_none()
+    if subscription_id and (subscription := find_locked_subscription(transaction, subscription_id)):
+        transaction.update_record(BillSubscription, subscription, next_check_at=transaction.now)
 
 
 def record_check(

@@ -3,7 +3,7 @@ from datetime import timedelta
 from sqlalchemy import delete
 
 from kervan.auth.models import Customer
-from kervan.bills.checks import check_due_subscriptions
+from kervan.bills.checks import check_due_subscriptions, request_bill_check
 from kervan.bills.execution import SUBMIT_BILL_PAYMENT_TOPIC, accept_payment, refund_payment
 from kervan.bills.models import BillPayment, BillPaymentStatus
 from kervan.common.database.models import JsonObject
@@ -20,6 +20,7 @@ def submit_bill_payment(services: Services, payload: JsonObject) -> None:
     result = services.gateways.billers.submit_payment(message)
     if result.status == "rejected":
         services.run_in_transaction_sync(refund_payment, payment_id, result.reason)
+        services.run_in_transaction_sync(request_bill_check, payment_id)
     else:
         services.run_in_transaction_sync(accept_payment, payment_id)
 
