@@ -3,6 +3,7 @@ from datetime import date
 import pytest
 
 from kervan.auth.actor import load_actor
+from kervan.auth.models import User
 from kervan.bulk_payments.account_closing import require_no_open_bulk_payment
 from kervan.bulk_payments.models import BulkPayment
 from kervan.bulk_payments.upcoming import list_upcoming_payments
@@ -110,6 +111,7 @@ def test_approver_cancels_a_scheduled_file(bank, clients):
 @pytest.mark.parametrize(("is_taken_over", "expected"), [(False, "cancelled"), (True, "completed")])
 def test_removed_makers_file_stops_unless_taken_over(bank, clients, is_taken_over, expected):
     payroll = schedule_payroll(clients)
+    bank.update_record(User, clients.admin.user, can_view_salaries=True)
     take_over_ids = [payroll["id"]] if is_taken_over else []
 
     corporate.change_user(

@@ -3,6 +3,7 @@
 from sqlalchemy import delete, select
 
 from kervan.approvals.handlers import HANDLERS
+from kervan.bulk_payments.models import BulkPayment
 from kervan.common.database.transaction import Transaction
 from kervan.payment_controls.approval_requests import cancel_approval_request
 from kervan.payment_controls.models import ApprovalRequest, ApprovalSignature, ApprovalStatus
@@ -19,6 +20,11 @@ def _lock_pending_requests(transaction: Transaction, maker_id: str) -> list[Wait
         ApprovalRequest.expires_at > transaction.now,
         ApprovalRequest.maker_id == maker_id,
     )
+    requests = transaction.fetch_all(statement.with_for_update())
+    select_payrolls = select(BulkPayment.id).where(
+        BulkPayment.id.in_([request.subject_id for request in requests]), BulkPayment.is_payroll
+    )
+    payroll_ids = set(transaction.execute(select_payrolls).scalars())
     return [
         WaitingPayment(
             WaitingPaymentKind.PENDING_APPROVAL,
@@ -27,8 +33,9 @@ def _lock_pending_requests(transaction: Transaction, maker_id: str) -> list[Wait
             request.counterparty,
             request.amount,
             request.currency,
+            payroll_id=request.subject_id if request.subject_id in payroll_ids else None,
         )
-        for request in transaction.fetch_all(statement.with_for_update())
+        for request in requests
     ]
 
 

@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from decimal import Decimal
 
 from kervan.bulk_payments.amounts import RowError, create_amount_parser, find_currency_code
-from kervan.bulk_payments.layouts import PaymentSheet, get_cell, has_iban
+from kervan.bulk_payments.layouts import PaymentSheet, find_stated_currency, get_cell, has_iban
 from kervan.bulk_payments.models import RowProblem
 from kervan.bulk_payments.schemas import (
     ColumnField,
@@ -25,6 +25,7 @@ MAX_NAME_LENGTH = 100
 MAX_DESCRIPTION_LENGTH = 200
 MAX_SHOWN_IBAN_LENGTH = 64
 MAX_LISTED_SKIPPED_ROW_COUNT = 100
+MAX_CURRENCY_NAME_LENGTH = 20
 TOTAL_LABEL = re.compile("(genel|ara|sayfa|grand|sub|net)?(toplam|total|yekun).{0,20}")
 # The replacement character, and what UTF-8 Turkish letters become when read as Windows text.
 GARBLED_TEXT = re.compile("\ufffd|[ÃÄÅ][§‡±°Ÿ¶–¼œ]")
@@ -90,6 +91,10 @@ class _RowParser:
         self._amount_index = columns[ColumnField.AMOUNT]
         amount_cells = (get_cell(row, self._amount_index) for row in sheet.rows)
         self._amounts = create_amount_parser(currency, amount_cells)
+        # `Net (TL)` settles the currency, whatever the unread columns hold.
+        heading_words = re.split(r"[\s()]", sheet.headings[self._amount_index])
+        self._has_currency_heading = any(map(find_currency_code, heading_words))
+        self._stated_currency = find_stated_currency(sheet)
 
     def find_skip_reason(self, row: SheetRow, running_total: Decimal) -> SkipReason | None:
         """A row with an IBAN, in any column, is never skipped unless it is hidden."""
@@ -101,7 +106,7 @@ class _RowParser:
         texts = [str(value) for value in row.values if value]
         if any(map(has_iban, texts)):
             return None
-        if iban and iban == self._sheet.headings[self._columns[ColumnField.IBAN]]:
+        if iban and self._repeats_header(row):
             return SkipReason.REPEATED_HEADER
         name, amount = (
             self._get_text(row, item) for item in (ColumnField.NAME, ColumnField.AMOUNT)
@@ -110,7 +115,8 @@ class _RowParser:
         labels = [name, iban, texts[0]] if name and texts else texts
         if any(TOTAL_LABEL.fullmatch(build_key(label)) for label in labels):
             return SkipReason.TOTAL
-        if not iban and not re.search("[0-9]", amount):
+        # A header's second line, such as `(USD)`, applies to every amount below it.
+        if not iban and not re.search("[0-9]", amount) and not self._is_foreign_currency(amount):
             return SkipReason.NOTE
         is_unlabelled_total = not name and not iban and self.find_amount(row) == running_total
         return SkipReason.TOTAL if is_unlabelled_total else None
@@ -144,6 +150,18 @@ class _RowParser:
     def _get_text(self, row: SheetRow, field: ColumnField) -> str:
         return str(get_cell(row, self._columns.get(field)))
 
+    def _repeats_header(self, row: SheetRow) -> bool:
+        """False for a second table's header, whose amount or currency column can differ."""
+        return all(
+            build_key(self._get_text(row, field)) == build_key(self._sheet.headings[index])
+            for field, index in self._columns.items()
+        )
+
+    def _is_foreign_currency(self, text: str) -> bool:
+        if len(text) > MAX_CURRENCY_NAME_LENGTH:
+            return False
+        return find_currency_code(text.strip("() ")) not in (None, self._amounts.currency)
+
     def _get_full_name(self, row: SheetRow) -> str:
         name, surname = (
             self._get_text(row, item) for item in (ColumnField.NAME, ColumnField.SURNAME)
@@ -169,6 +187,14 @@ class _RowParser:
         text = self._get_text(row, ColumnField.CURRENCY)
         if text and find_currency_code(text) != self._amounts.currency:
             raise RowError(RowProblem.AMOUNT_CURRENCY)
+        if not text and not self._has_currency_heading:
+            unread_texts = (
+                value
+                for index, value in enumerate(row.values)
+                if value and isinstance(value, str) and index not in self._columns.values()
+            )
+            if any(map(self._is_foreign_currency, (self._stated_currency, *unread_texts))):
+                raise RowError(RowProblem.AMOUNT_CURRENCY)
 
 
 def _check_texts(name: str, description: str) -> None:

@@ -4,7 +4,7 @@ import hashlib
 import re
 from collections.abc import Sequence
 from dataclasses import dataclass, replace
-from itertools import islice
+from itertools import islice, pairwise
 
 from kervan.bulk_payments.amounts import find_currency_code
 from kervan.bulk_payments.schemas import ColumnField, ColumnIndexes
@@ -40,7 +40,7 @@ HEADING_PATTERNS = {
         f"(odeme|transfer|payment)?{_AMOUNT}{{1,4}}(tl|try|usd|eur|gr)?"
     ),
     ColumnField.CURRENCY: re.compile(
-        "(doviz|para)(cinsi|birimi|kodu|turu)?|pb|currency(code)?|ccy"
+        "(doviz|para)(cinsi|birimi|kodu|turu|tipi)?|pb|currency(code)?|ccy"
     ),
     ColumnField.DESCRIPTION: re.compile("(odeme|payment)?(aciklama(si)?|description)"),
 }
@@ -111,7 +111,20 @@ def detect_columns(sheet: PaymentSheet) -> ColumnIndexes:
 def list_unsettled_fields(sheet: PaymentSheet, columns: ColumnIndexes) -> list[ColumnField]:
     """Return the fields that are required or in doubt, and that `columns` lacks."""
     needed = {*REQUIRED_FIELDS, *map(find_field, sheet.headings)}
+    if ColumnField.NAME in columns and _has_unheaded_text(sheet, columns[ColumnField.NAME] + 1):
+        # One merged heading can span the name and the surname.
+        needed.add(ColumnField.SURNAME)
     return [field for field in ColumnField if field in needed and field not in columns]
+
+
+def find_stated_currency(sheet: PaymentSheet) -> str:
+    """Return the text that follows a label such as `Döviz Cinsi:` above the header, if any."""
+    for row in sheet.rows_above_header:
+        texts = [text for text in ":".join(_list_texts(row)).split(":") if text.strip()]
+        for label, text in pairwise(texts):
+            if not row.is_hidden and find_field(label) is ColumnField.CURRENCY:
+                return text
+    return ""
 
 
 def find_field(heading: str) -> ColumnField | None:
@@ -182,6 +195,11 @@ def _blank_hidden_columns(row: SheetRow) -> SheetRow:
     hidden_indexes = row.hidden_column_indexes
     values = [None if index in hidden_indexes else value for index, value in enumerate(row.values)]
     return replace(row, values=values)
+
+
+def _has_unheaded_text(sheet: PaymentSheet, index: int) -> bool:
+    is_unheaded = index < len(sheet.headings) and not sheet.headings[index]
+    return is_unheaded and any(str(get_cell(row, index)).isalpha() for row in sheet.rows)
 
 
 def _has_only_currencies(rows: Sequence[SheetRow], index: int) -> bool:

@@ -39,6 +39,7 @@ def _lock_waiting_files(transaction: Transaction, maker_id: str) -> list[Waiting
             amounts[item.id],
             item.currency,
             item.payment_date,
+            payroll_id=item.id if item.is_payroll else None,
         )
         for item in files
     ]

@@ -2,6 +2,7 @@
 
 from collections.abc import Iterator, Sequence
 
+from kervan.auth.actor import load_actor
 from kervan.common.audit import record_audit_event
 from kervan.common.database.transaction import Transaction
 from kervan.companies.models import CompanyChange
@@ -9,6 +10,7 @@ from kervan.companies.states import UserState
 from kervan.ledger.accounts import lock_accounts
 from kervan.payment_controls.approval_rules import ApprovalRules
 from kervan.payment_controls.limits import can_pay_alone
+from kervan.payment_controls.salaries import can_view_payroll
 from kervan.payment_controls.signers import load_signers
 from kervan.payment_controls.waiting_payments import (
     WaitingPayment,
@@ -36,6 +38,11 @@ def lock_affected_payments(
 def can_take_over(
     transaction: Transaction, admin_id: str, maker_id: str, payment: WaitingPayment
 ) -> bool:
+    """A payroll's maker sees its rows, so only an admin who already sees them can take it over."""
+    if payment.payroll_id is not None and not can_view_payroll(
+        transaction, load_actor(transaction, admin_id), payment.payroll_id, maker_id
+    ):
+        return False
     signers = load_signers(transaction, payment.account_id)
     if not can_pay_alone(transaction, signers, [admin_id], payment.amount):
         return False

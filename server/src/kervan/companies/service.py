@@ -158,7 +158,7 @@ def _plan_update(
     )
     for payment in _list_waiting_payments(transaction, actor, user, plan, kinds):
         if payment.subject_id in plan.new.take_over_ids and not payment.can_take_over:
-            raise TakeOverError(f"user_id={actor.user_id} cannot pay amount={payment.amount}")
+            raise TakeOverError(f"subject_id={payment.subject_id} cannot be taken over")
     return user, plan
 
 

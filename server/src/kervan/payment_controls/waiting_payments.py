@@ -30,6 +30,8 @@ class WaitingPayment:
     amount: Decimal
     currency: Currency
     due_date: date | None = None
+    # The id of the bulk payment, if it is a payroll.
+    payroll_id: str | None = None
 
 
 @dataclass(frozen=True, slots=True)
