@@ -10,12 +10,10 @@ import { ReviewAmount } from "@/components/transfers/ReviewAmount";
 import { getData } from "@/lib/api/client";
 import { isOutcomeUnknown, useMoneyAction } from "@/lib/moneyActions/useMoneyAction";
 import { showResult } from "@/lib/navigation";
-import { useSavingFormat } from "@/lib/saving/useSavingFormat";
 import { useApi } from "@/lib/services";
 
 export function SavingOrderReviewScreen({ route }: ScreenProps<"SavingOrderReview">) {
   const { t } = useTranslation();
-  const { formatName } = useSavingFormat();
   const api = useApi();
   const { request, currency, plan } = route.params;
 
@@ -27,7 +25,6 @@ export function SavingOrderReviewScreen({ route }: ScreenProps<"SavingOrderRevie
   });
   if (isOutcomeUnknown(action)) return <UnknownOutcome action={action} />;
 
-  const name = formatName({ name: request.name ?? "", currency });
   const footer = (
     <>
       <ErrorBanner error={action.error} />
@@ -43,12 +40,12 @@ export function SavingOrderReviewScreen({ route }: ScreenProps<"SavingOrderRevie
       <ReviewAmount
         amount={request.amount ?? plan.estimate.quantity}
         currency={request.amount ? "TRY" : currency}
-        badgeLabel={`${name} · ${t(`saving.frequencies.${request.frequency}`)}`}
+        badgeLabel={`${t(`common.currencyNames.${currency}`)} · ${t(`saving.frequencies.${request.frequency}`)}`}
       />
       <PlanNotices plan={plan} />
+      <Banner message={t("saving.review.terms")} />
       <TermsDetails terms={request} currency={currency} />
       <PlanDetails plan={plan} currency={currency} />
-      <Banner message={t("saving.review.terms")} />
     </Screen>
   );
 }

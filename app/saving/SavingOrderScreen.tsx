@@ -61,8 +61,8 @@ export function SavingOrderScreen({ navigation, route }: ScreenProps<"SavingOrde
                 onPress={() => navigation.navigate("SavingOrderEdit", { orderId })}
               />
             )}
-            {order.plan && <PlanDetails plan={order.plan} currency={order.currency} />}
             <SavingRuns order={order} />
+            {order.plan && <PlanDetails plan={order.plan} currency={order.currency} />}
           </>
         )}
       </QueryView>

@@ -10,7 +10,7 @@ async function renderOrder(overrides) {
   const api = createInMemoryApi();
   api.setResponse("GET /saving-orders/saving-order", buildSavingOrder(overrides));
   await renderApp({ api, screen: { name: "SavingOrder", params } });
-  await screen.findByText("İlk alım");
+  await screen.findByText("Sıradaki alım");
   return api;
 }
 

@@ -71,12 +71,15 @@ export function TermsDetails({ terms, currency, nextDate }: TermsDetailsProps) {
   return (
     <DetailList
       details={[
-        { label: t("saving.terms.nextDate"), value: nextDate && formatDate(nextDate, "longDate") },
+        { label: t("saving.terms.name"), value: terms.name },
         {
           label: t(`saving.frequencies.${terms.frequency}`),
           value: formatRunSize(terms, currency),
         },
-        { label: t("saving.terms.startDate"), value: formatDate(terms.startDate, "longDate") },
+        {
+          label: t(nextDate ? "saving.terms.nextDate" : "saving.terms.startDate"),
+          value: formatDate(nextDate ?? terms.startDate, "longDate"),
+        },
         { label: t("saving.terms.maxPrice"), value: maxPrice && formatPrice(maxPrice) },
         {
           label: t("saving.terms.goal"),

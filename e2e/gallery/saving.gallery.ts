@@ -15,7 +15,7 @@ test("starting a saving order", async ({ app, capture }) => {
   await selectTab(app, "Altın");
   await app.fillFields({ "Her alımın tutarı": "5" });
   await app.pressButton("Devam");
-  await app.expectText(/En az/i);
+  await app.expectText("Bu işlem için en az");
   await capture("SavingOrderForm", "too-small");
 
   await app.fillFields({ "Her alımın tutarı": "5000", "Birikimin adı": "Umre", Hedef: "20" });
