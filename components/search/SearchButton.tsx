@@ -6,6 +6,7 @@ import { Stack } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { useFieldStyles } from "@/components/TextField";
 import { Touchable } from "@/components/Touchable";
+import { useCompactLayout } from "@/lib/useCompactLayout";
 import { useTheme } from "@/styles/theme";
 import { space } from "@/styles/tokens";
 
@@ -15,15 +16,16 @@ export function SearchButton() {
   const navigation = useNavigation();
   const styles = useFieldStyles();
   const { colors } = useTheme();
+  const label = t(useCompactLayout() ? "search.title" : "search.field");
   return (
     <Touchable
-      aria-label={t("search.field")}
+      aria-label={label}
       onPress={() => navigation.navigate("Search")}
       style={[styles.box, { gap: space.sm, backgroundColor: colors.surface }]}
     >
       <Icon name="search-outline" color="textMuted" />
       <Stack fill>
-        <Text color="textMuted">{t("search.field")}</Text>
+        <Text color="textMuted">{label}</Text>
       </Stack>
     </Touchable>
   );
