@@ -27,8 +27,6 @@ def list_upcoming_payments(
         .where(Loan.customer_id == actor.customer_id, LoanInstallment.due_date <= end_date)
         .order_by(LoanInstallment.due_date, Loan.id)
     ).all()
-    if not rows:
-        return []
     visible_ids = {access.account.id for access in list_account_access(transaction, actor)}
     return [
         UpcomingPayment(
