@@ -49,6 +49,21 @@ test("without another account, the shortfall leads to the account's IBAN", async
   expect(navigationRef.getCurrentRoute().name).toBe("ReceiveQr");
 });
 
+test("an account that needs its money for its own payments is not offered", async () => {
+  const api = createInMemoryApi();
+  api.state.accounts.push(buildAccount({ id: "rent", available: "9000.00" }));
+  const balances = [{ date: "2999-01-15", balance: "100.00" }];
+  const accounts = [
+    PROJECTION,
+    { ...PROJECTION, accountId: "rent", balances, firstShortfall: null },
+  ];
+  api.setResponse("GET /upcoming-payments", { items: [CARD_STATEMENT], accounts });
+
+  await renderApp({ api });
+
+  expect(await screen.findByText("Hesaba para getir")).toBeOnTheScreen();
+});
+
 test.each([
   [false, "CardPayment"],
   [true, "Cards"],

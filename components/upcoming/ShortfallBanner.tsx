@@ -9,13 +9,14 @@ import { openDestination } from "@/lib/navigation";
 import { useIsOffline } from "@/lib/network";
 import { useCapability } from "@/lib/policies/capabilities";
 import { getFundingDestination } from "@/lib/upcoming/destinations";
-import type { AccountProjection } from "@/lib/upcoming/queries";
+import { type AccountProjection, useUpcomingPayments } from "@/lib/upcoming/queries";
 
 /** The first day on which the account runs short. Shows nothing if there is none. */
 export function ShortfallBanner({ projection }: { projection: AccountProjection | undefined }) {
   const { t } = useTranslation();
   const { formatBalance, formatDate } = useFormat();
   const accounts = useAccounts().data ?? [];
+  const projections = useUpcomingPayments().data?.accounts ?? [];
   const holderName = useHolderName();
   const canPay = useCapability("pay");
   const isOffline = useIsOffline();
@@ -23,7 +24,7 @@ export function ShortfallBanner({ projection }: { projection: AccountProjection 
   const shortfall = projection?.firstShortfall;
   if (!account || !shortfall) return null;
 
-  const destination = getFundingDestination(account, shortfall, accounts, holderName);
+  const destination = getFundingDestination(account, shortfall, accounts, projections, holderName);
   const action = {
     label: t(destination.name === "TransferForm" ? "upcoming.moveMoney" : "upcoming.receiveMoney"),
     onPress: () => openDestination(destination),

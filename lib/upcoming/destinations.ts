@@ -3,7 +3,7 @@ import type { Destination } from "@/lib/navigation";
 import { listOwnDestinations } from "@/lib/transfers/ownAccounts";
 import { Decimal } from "@/utils/money";
 
-import type { UpcomingPayment } from "./queries";
+import type { AccountProjection, UpcomingPayment } from "./queries";
 
 /** With `isPaying`, the screen on which the item is paid by hand; otherwise its details. */
 export function getPaymentDestination(payment: UpcomingPayment, isPaying: boolean): Destination {
@@ -23,18 +23,24 @@ export function getPaymentDestination(payment: UpcomingPayment, isPaying: boolea
 }
 
 /**
- * A transfer of the shortfall from the fullest own account that can spare it. Without one, the
- * code and IBAN by which money comes in from elsewhere.
+ * A transfer of the shortfall from the own account that has most left after its own payments.
+ * If none can spare it, the code and IBAN by which money comes in from elsewhere.
  */
 export function getFundingDestination(
   account: Account,
   { amount }: Schemas["AccountShortfall"],
   accounts: Account[],
+  projections: AccountProjection[],
   holderName: string,
 ): Destination {
+  function getSpareAmount({ id, available }: Account) {
+    const projection = projections.find(({ accountId }) => accountId === id);
+    return new Decimal(projection?.balances.at(-1)?.balance ?? available);
+  }
+
   const [source] = listOwnDestinations(accounts, account)
-    .filter((other) => other.canInitiate && new Decimal(other.available).gte(amount))
-    .sort((left, right) => new Decimal(right.available).comparedTo(left.available));
+    .filter((other) => other.canInitiate && getSpareAmount(other).gte(amount))
+    .sort((left, right) => getSpareAmount(right).comparedTo(getSpareAmount(left)));
   if (!source) {
     // A QR code is for TRY only.
     const name = account.currency === "TRY" ? "ReceiveQr" : "AccountDetail";

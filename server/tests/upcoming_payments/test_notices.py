@@ -75,6 +75,16 @@ def test_shortfall_from_later_spending_is_announced_that_day(bank, owner, schedu
     assert len(list_notices(bank, owner)) == 1
 
 
+def test_schedule_added_after_the_morning_check_is_announced(bank, owner, schedule_transfer):
+    schedule_transfer("100.00", "2027-02-10")
+    run_worker_at(bank, "2027-02-08T09:00")
+    schedule_transfer("1500.00", "2027-02-09")
+
+    run_worker_at(bank, "2027-02-08T13:15")
+
+    assert len(list_notices(bank, owner)) == 1
+
+
 def test_each_month_has_its_own_notice(bank, owner, schedule_transfer):
     schedule_transfer("1500.00", "2027-02-10", frequency="monthly")
 
@@ -90,7 +100,7 @@ def test_job_leaves_out_a_customer_with_nothing_due_soon(bank, schedule_transfer
     assert list_users_to_check(bank) == []
 
 
-def test_job_leaves_out_a_user_who_was_checked_today(bank, schedule_transfer):
+def test_job_leaves_out_a_user_who_was_just_checked(bank, schedule_transfer):
     schedule_transfer("1500.00", "2027-02-10")
 
     run_worker_at(bank, "2027-02-08T09:00")

@@ -22,6 +22,8 @@ from kervan.upcoming_payments.service import project_until
 from kervan.upcoming_payments.sources import select_due_customer_ids
 
 NOTICE_PERIOD = timedelta(days=2)
+# A new hold or instruction leaves no posting, so only a repeated check finds its shortfall.
+MAX_CHECK_AGE = timedelta(hours=4)
 INSERT_FIRST_CHECK = insert(ShortfallCheck).prefix_with("IGNORE")
 
 SHORTFALL_TITLE = LocalizedText(
@@ -34,9 +36,10 @@ SHORTFALL_BODY = LocalizedText(
 
 
 def select_users_to_check(transaction: Transaction) -> DueRecords:
-    """A user with an item coming is checked once a day, and again after money has moved."""
+    """A user with an item due is checked each morning, after a posting, and at MAX_CHECK_AGE."""
     today = get_latest_due_date(transaction.settings, transaction.now)
     day_start = datetime.combine(today, transaction.settings.scheduled_transfer_time, ISTANBUL)
+    stale_before = max(day_start, transaction.now - MAX_CHECK_AGE)
     customers = select_due_customer_ids(today, today + NOTICE_PERIOD).subquery()
     has_money_moved = exists().where(
         Account.customer_id == User.customer_id, Account.last_posted_at >= ShortfallCheck.checked_at
@@ -48,7 +51,9 @@ def select_users_to_check(transaction: Transaction) -> DueRecords:
         .where(
             User.is_active,
             or_(
-                ShortfallCheck.id.is_(None), ShortfallCheck.checked_at < day_start, has_money_moved
+                ShortfallCheck.id.is_(None),
+                ShortfallCheck.checked_at < stale_before,
+                has_money_moved,
             ),
         )
     )
