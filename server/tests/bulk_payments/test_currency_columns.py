@@ -31,6 +31,8 @@ def test_foreign_currency_in_an_unread_column_is_an_error():
         ("Para Birimi: EUR", "amount_currency"),
         ("Döviz Cinsi;TL", None),
         ("Kur;USD;43,10", None),
+        ("USD MAAŞ LİSTESİ", "amount_currency"),
+        ("EUR Lojistik A.Ş.", None),
     ],
 )
 def test_currency_label_above_the_header_applies_to_the_rows(line, expected):

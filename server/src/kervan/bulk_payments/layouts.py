@@ -44,6 +44,8 @@ HEADING_PATTERNS = {
     ),
     ColumnField.DESCRIPTION: re.compile("(odeme|payment)?(aciklama(si)?|description)"),
 }
+# As in `USD MAAŞ LİSTESİ`. A company name or an exchange rate does not match.
+TITLE_CURRENCY = re.compile(r"\b(USD|EUR|GBP)\b\W*(?i:maa[şs]|bordro|[öo]deme|payroll|salar)")
 IBAN_START = re.compile("tr[0-9]{10}")
 
 
@@ -118,13 +120,15 @@ def list_unsettled_fields(sheet: PaymentSheet, columns: ColumnIndexes) -> list[C
 
 
 def find_stated_currency(sheet: PaymentSheet) -> str:
-    """Return the text that follows a label such as `Döviz Cinsi:` above the header, if any."""
-    for row in sheet.rows_above_header:
+    """Return the currency after a label such as `Döviz Cinsi:`, or in the title, if any."""
+    visible_rows = [row for row in sheet.rows_above_header if not row.is_hidden]
+    for row in visible_rows:
         texts = [text for text in ":".join(_list_texts(row)).split(":") if text.strip()]
         for label, text in pairwise(texts):
-            if not row.is_hidden and find_field(label) is ColumnField.CURRENCY:
+            if find_field(label) is ColumnField.CURRENCY:
                 return text
-    return ""
+    cells = (text for row in visible_rows for text in _list_texts(row))
+    return next((match[1] for text in cells if (match := TITLE_CURRENCY.search(text))), "")
 
 
 def find_field(heading: str) -> ColumnField | None:

@@ -1,8 +1,0 @@
-"""Reserved."""
-
-revision = "0036"
-down_revision = "0035"
-
-
-def upgrade() -> None:
-    pass

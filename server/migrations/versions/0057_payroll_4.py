@@ -1,8 +1,0 @@
-"""Reserved."""
-
-revision = "0057"
-down_revision = "0056"
-
-
-def upgrade() -> None:
-    pass

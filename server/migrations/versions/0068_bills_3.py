@@ -1,8 +1,0 @@
-"""Reserved."""
-
-revision = "0068"
-down_revision = "0067"
-
-
-def upgrade() -> None:
-    pass

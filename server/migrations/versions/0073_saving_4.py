@@ -1,8 +1,0 @@
-"""Reserved."""
-
-revision = "0073"
-down_revision = "0072"
-
-
-def upgrade() -> None:
-    pass
