@@ -16,14 +16,23 @@ const CURRENCY_MARKS: Record<Currency, string> = {
   XAG: "Ag",
 };
 
+const CURRENCY_TONES: Record<Currency, Tone> = {
+  TRY: "primary",
+  USD: "positive",
+  EUR: "info",
+  XAU: "warning",
+  XAG: "textMuted",
+};
+
 type IconTileProps = ({ icon: IconName } | { currency: Currency }) & { tone?: Tone };
 
 /** The square at the start of a row. It is decoration, so it gives its width to large text. */
-export function IconTile({ tone, ...props }: IconTileProps) {
+export function IconTile(props: IconTileProps) {
   const { colors } = useTheme();
   const isCompact = useCompactLayout();
   if (isCompact) return null;
 
+  const tone = props.tone ?? ("currency" in props ? CURRENCY_TONES[props.currency] : undefined);
   const backgroundColor = tone ? getTint(colors[tone]) : colors.fill;
   return (
     <View aria-hidden style={[styles.tile, { backgroundColor }]}>

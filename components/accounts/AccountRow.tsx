@@ -21,7 +21,11 @@ export function AccountRow({ account }: { account: AccountOverview }) {
   return (
     <ListRow
       leading={
-        isParticipation ? <IconTile icon="leaf-outline" /> : <IconTile currency={currency} />
+        isParticipation ? (
+          <IconTile icon="leaf-outline" tone="olive" />
+        ) : (
+          <IconTile currency={currency} />
+        )
       }
       title={getAccountName(account, t)}
       subtitle={
