@@ -35,17 +35,21 @@ MESSAGES_PER_THREAD = 3
 LEASE = timedelta(seconds=30)
 POLL_SECONDS = 0.2
 
+IS_DUE = (
+    OutboxMessage.parked_at.is_(None),
+    OutboxMessage.queue == bindparam("queue"),
+    OutboxMessage.available_at <= bindparam("now"),
+    OutboxMessage.topic.in_(bindparam("topics", expanding=True)),
+)
+SELECT_DUE_MESSAGE = select(OutboxMessage).where(*IS_DUE).limit(1)
 LOCK_DUE_MESSAGES = (
     select(OutboxMessage)
     # A sort would lock every due message, and leave none for the other workers.
     .with_hint(OutboxMessage, "FORCE INDEX (ix_outbox_due)")
     .where(
-        OutboxMessage.parked_at.is_(None),
-        OutboxMessage.queue == bindparam("queue"),
+        *IS_DUE,
         OutboxMessage.account_id >= bindparam("first_account_id"),
         OutboxMessage.account_id.not_in(bindparam("excluded_account_ids", expanding=True)),
-        OutboxMessage.available_at <= bindparam("now"),
-        OutboxMessage.topic.in_(bindparam("topics", expanding=True)),
     )
     .order_by(OutboxMessage.account_id, OutboxMessage.available_at)
     .limit(bindparam("limit"))
@@ -87,9 +91,20 @@ class QueueConsumer:
         deliveries: Deliveries = {}
         message_count = 0
         with ThreadPoolExecutor(1) as executor:
-            while self._run_cycle(executor, deliveries):
+            while self._run_cycle(executor, deliveries) or self._has_due_message():
                 message_count += len(wait(deliveries).done)
         return message_count
+
+    def _has_due_message(self) -> bool:
+        """Two simultaneous claims can each skip a message that the other has briefly locked."""
+        message = self._services.run_in_transaction_sync(
+            Transaction.fetch_one,
+            SELECT_DUE_MESSAGE,
+            queue=self._queue,
+            topics=list(self._handlers),
+            now=self._services.clock.get_time(),
+        )
+        return message is not None
 
     def _should_accumulate(self, message_count: int) -> bool:
         """Claiming a job's payments one by one would slow that job, and nobody waits for them."""
