@@ -73,7 +73,7 @@ test("an expired quote offers a new price", async () => {
 test("a demoted approver loses the Approvals tab", async () => {
   const api = createApiWithItem();
   await renderApp({ api });
-  const tab = await screen.findByLabelText(/Onaylar/);
+  const tab = await screen.findByText("Onaylar");
   api.state.user = buildUser({
     kind: "corporate",
     role: "viewer",
@@ -83,5 +83,5 @@ test("a demoted approver loses the Approvals tab", async () => {
 
   await act(async () => fireEvent.press(tab));
 
-  await waitFor(() => expect(screen.queryByLabelText(/Onaylar/)).toBeNull());
+  await waitFor(() => expect(screen.queryAllByText("Onaylar")).toHaveLength(0));
 });
