@@ -17,7 +17,7 @@ test("the worker pays the profit share at maturity", async ({ app }) => {
     .not.toBe("10000.00");
   await app.page.evaluate(() => localStorage.clear());
   await app.signIn(customer);
-  await app.pressButton(/^Katılma hesabı/);
+  await app.pressButton(/^Katılma hesabı Vadeye/);
   await app.pressButton(/^Net kâr payı/);
   await app.expectText("Stopaj (%17,5)");
 });

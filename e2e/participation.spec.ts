@@ -14,7 +14,7 @@ test("opening moves the amount out of the current account", async ({ app }) => {
 
 test("early withdrawal shows its cost, then closes the account", async ({ app }) => {
   await app.signIn(await createSaver());
-  await app.pressButton(/^Katılma hesabı/);
+  await app.pressButton(/^Katılma hesabı Vadeye/);
   await app.pressButton("Vadeyi boz");
   await app.expectText(/kâr payını alamazsınız/);
 
@@ -22,5 +22,5 @@ test("early withdrawal shows its cost, then closes the account", async ({ app })
 
   await app.expectText("Paranız hesabınıza aktarıldı");
   await app.pressButton("Tamam");
-  await expect(app.getButton(/^Katılma hesabı/)).toBeHidden();
+  await expect(app.getButton(/^Katılma hesabı Vadeye/)).toBeHidden();
 });

@@ -40,7 +40,7 @@ test("opening a participation account", async ({ app, capture }) => {
 test("payouts and early withdrawal", async ({ app, capture }) => {
   const saver = await createSaver();
   await app.signIn(saver);
-  await app.pressButton(/^Katılma hesabı/);
+  await app.pressButton(/^Katılma hesabı Vadeye/);
   await app.expectText("GEÇMİŞ VADELER");
   await capture("ParticipationDetail", "loaded");
 
@@ -70,7 +70,7 @@ test("a pool at a loss", async ({ app, capture }) => {
     payoutAmount: "248759.50",
   });
   await app.signIn(await createSaver());
-  await app.pressButton(/^Katılma hesabı/);
+  await app.pressButton(/^Katılma hesabı Vadeye/);
   await app.pressButton("Vadeyi boz");
   await app.expectText("Havuz şu an zararda");
   await capture("ParticipationWithdrawal", "loss");
@@ -79,7 +79,7 @@ test("a pool at a loss", async ({ app, capture }) => {
 test("a slow load", async ({ app, capture }) => {
   await app.interceptRequests(/\/participation$/, "hang");
   await app.signIn(await createSaver());
-  await app.pressButton(/^Katılma hesabı/);
+  await app.pressButton(/^Katılma hesabı Vadeye/);
   await app.getButton("Hesap işlemleri").waitFor();
   await capture("ParticipationDetail", "loading");
 });
@@ -87,7 +87,7 @@ test("a slow load", async ({ app, capture }) => {
 test("a failed load", async ({ app, capture }) => {
   await app.interceptRequests(/\/participation$/, "fail");
   await app.signIn(await createSaver());
-  await app.pressButton(/^Katılma hesabı/);
+  await app.pressButton(/^Katılma hesabı Vadeye/);
   await app.expectText("hizmet veremiyoruz");
   await capture("ParticipationDetail", "error");
 });
