@@ -126,6 +126,8 @@ def build_rows(
                 problem = get_row_problem(error)
         rows.append(
             BulkPaymentRow(
+                # A random id would release the GIL for each row, which starves the event loop.
+                id=f"{bulk_payment_id}{item.number:08}",
                 bulk_payment_id=bulk_payment_id,
                 number=item.number,
                 name=item.name,
