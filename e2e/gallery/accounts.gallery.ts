@@ -230,7 +230,8 @@ test("opening a company's account", async ({ app, capture }) => {
   await app.expectText("Hesap sahibi");
   await capture("OpenAccountReview", "company");
 
-  await app.overrideFields(/^\/accounts(\/\w+)?$/, { perTxLimit: "0.00" });
+  // An account that the list lacks is drawn from its own route.
+  await app.overrideFields(/^\/accounts(\/\w+)?$/, { perTxLimit: "0.00", items: [] });
   await app.pressButton("Hesabı aç");
   await app.expectText("işlem limitiniz 0");
   await capture("AccountOpened", "zero-limit");

@@ -8,7 +8,7 @@ const SCREENS = [
   { screen: "SavingOrders", path: "/saving-orders", text: "Henüz birikim talimatınız yok" },
   { screen: "SavedTransactions", path: "/saved-transactions", text: "Kayıtlı işleminiz yok" },
   { screen: "ScheduledTransfers", path: "/scheduled-transfers", text: "Aktif talimatınız yok" },
-  { screen: "TransferLimit", path: "/transfer-limit", text: "Limit belirlemediniz" },
+  { screen: "TransferLimit", path: "/transfer-limit", text: "₺500.000,00" },
   { screen: "EasyAddress", path: "/easy-address", text: "Tanımlı değil" },
   { screen: "GoldOrders", path: "/gold-orders", text: "Henüz siparişiniz yok" },
 ] as const;
