@@ -203,3 +203,18 @@ def test_payment_returned_days_later_cancels_the_sale(bank, customer):
 
     assert bank.list_records(Loan)[0].status == "cancelled"
     assert sum_postings(bank, BankAccount.FINANCING_RECEIVABLE) == "0.00"
+
+
+def test_buyer_is_told_once_when_the_payment_to_the_seller_is_parked(bank, customer, monkeypatch):
+    def refuse_payment(*_):
+        raise GatewayError("POST /payments failed with status=400", 400)
+
+    monkeypatch.setattr(type(bank.services.gateways.payments), "submit_payment", refuse_payment)
+    create_loan(bank, customer)
+
+    for _ in range(6):
+        bank.run_worker()
+        bank.clock.advance_time(minutes=10)
+
+    titles = [item.title["en"] for item in bank.list_notifications(customer.user)]
+    assert titles.count("A transaction is delayed") == 1

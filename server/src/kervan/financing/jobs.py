@@ -4,7 +4,9 @@ from sqlalchemy import select
 
 from kervan.common.database.transaction import Transaction
 from kervan.common.jobs.record_jobs import DueRecords, Job, RecordJob
+from kervan.common.jobs.timed_jobs import TimedJob
 from kervan.financing.models import FinancingApplication, FinancingStatus
+from kervan.financing.parked_sales import announce_parked_seller_payments
 from kervan.financing.review import change_status
 from kervan.financing.seller_payments import SETTLEMENT_ACCOUNT_ID, reclaim_failed_payment
 from kervan.loans.lifecycle import cancel_loan
@@ -48,6 +50,7 @@ def _cancel_unpaid_sale(transaction: Transaction, application_id: str) -> None:
 
 
 TIMED_JOBS: list[Job] = [
+    TimedJob(announce_parked_seller_payments, timedelta(seconds=30)),
     RecordJob(
         "financing.expire_offer", _select_expired_offers, _expire_offer, timedelta(minutes=1)
     ),

@@ -2,13 +2,14 @@
 
 from collections import defaultdict
 
-from sqlalchemy import update
+from sqlalchemy import exists, update
 
 from kervan.common.database.transaction import Transaction
 from kervan.common.jobs.outbox import NO_ACCOUNT_ID, OutboxMessage
 from kervan.common.jobs.parking import SELECT_PARKED_MESSAGES
 from kervan.common.services import Services
 from kervan.common.text import LocalizedText
+from kervan.ledger.models import Account, AccountType
 from kervan.notifications.models import NotificationTarget
 from kervan.notifications.sending import Notice, notify_account_users
 
@@ -27,8 +28,15 @@ ACCOUNT_BODY = LocalizedText(
 )
 
 LOCK_UNANNOUNCED_MESSAGES = SELECT_PARKED_MESSAGES.where(
-    OutboxMessage.account_id != NO_ACCOUNT_ID, OutboxMessage.customer_notified_at.is_(None)
+    OutboxMessage.customer_notified_at.is_(None)
 ).with_for_update(skip_locked=True)
+# The bank's own account has no user. `financing` tells the buyer about its payments.
+IS_FROM_SETTLEMENT_ACCOUNT = exists().where(
+    Account.id == OutboxMessage.account_id, Account.type == AccountType.SETTLEMENT
+)
+LOCK_CUSTOMER_MESSAGES = LOCK_UNANNOUNCED_MESSAGES.where(
+    OutboxMessage.account_id != NO_ACCOUNT_ID, ~IS_FROM_SETTLEMENT_ACCOUNT
+)
 
 
 def announce_parked_payments(services: Services) -> None:
@@ -38,7 +46,7 @@ def announce_parked_payments(services: Services) -> None:
 def _announce_by_account(transaction: Transaction) -> None:
     """The rows of a bulk payment are parked together, and share one notice."""
     messages_by_account_id: defaultdict[str, list[OutboxMessage]] = defaultdict(list)
-    for message in transaction.fetch_all(LOCK_UNANNOUNCED_MESSAGES):
+    for message in transaction.fetch_all(LOCK_CUSTOMER_MESSAGES):
         messages_by_account_id[message.account_id].append(message)
     for account_id, messages in messages_by_account_id.items():
         reference = messages[0].reference if len(messages) == 1 else None
