@@ -48,7 +48,7 @@ module.exports = defineConfig([
   expoConfig,
   {
     rules: {
-      // TypeScript checks all of these, much faster.
+      // `tsc` reports the same errors in less time.
       "import/namespace": "off",
       "import/no-unresolved": "off",
       "import/export": "off",
@@ -66,7 +66,8 @@ module.exports = defineConfig([
     settings: { "import/internal-regex": "^@/" },
   },
   { files: ["*.js", "dev/*.js"], languageOptions: { globals: { __dirname: "readonly" } } },
-  // A screen module is evaluated when it is first shown, and a device adapter when it is chosen.
+  // These files use `require` to load screens on first display, and device adapters only when
+  // selected.
   {
     files: ["app/*/screens.ts", "dev/index.tsx", "dev/testing/*", ...TEST_FILES],
     rules: { "@typescript-eslint/no-require-imports": "off" },

@@ -7,7 +7,7 @@ import { Appearance, AppRegistry, Platform } from "react-native";
 import { OTP_CODE, PASSWORD } from "@/dev/api/state";
 import { nativeNetwork } from "@/dev/testing/phoneNetwork";
 
-// These load after the phone's network stack.
+// `require` loads these modules after `phoneNetwork` has installed the network globals.
 const { createInMemoryApi, IN_MEMORY_API_URL } = require("@/dev/api");
 const { phoneDevice } = require("@/lib/device");
 const { usePreferences } = require("@/lib/preferences");
@@ -15,7 +15,7 @@ const { useSessionStore } = require("@/lib/session/store");
 
 const mockKeychain = new Map();
 
-// Native modules that jest-expo leaves out, or whose mock returns nothing.
+// Mocks the native modules that jest-expo omits, or whose mock returns undefined.
 jest.mock("expo-crypto/build/aes/ExpoCryptoAES", () =>
   require("expo-crypto/build/aes/ExpoCryptoAES.web"),
 );

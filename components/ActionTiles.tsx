@@ -15,7 +15,7 @@ export interface TileAction {
   disabled?: boolean;
 }
 
-/** Up to four shortcuts in a row. `false` stands for one that the user may not see. */
+/** Renders up to four shortcuts in a row. A `false` entry in `actions` is skipped. */
 export function ActionTiles({ actions }: { actions: (TileAction | false)[] }) {
   const styles = useStyles();
   const isCompact = useCompactLayout();
@@ -54,6 +54,6 @@ const useStyles = createStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  // Two share a line, unless their labels need more.
+  // Two tiles fit in a row. A tile with a longer label takes the full width.
   wideTile: { flexBasis: "auto", minWidth: "48%", maxWidth: "100%", paddingHorizontal: space.sm },
 }));

@@ -7,7 +7,7 @@ interface AmountChipsProps {
   onSelect: (amount: string) => void;
 }
 
-/** Suggested amounts that share the width under an amount field. */
+/** Renders suggested amounts as a row of equal-width chips under an amount field. */
 export function AmountChips({ options, onSelect }: AmountChipsProps) {
   return (
     <ChipGroup>

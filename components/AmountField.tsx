@@ -10,14 +10,14 @@ import { type Currency, getCurrencyAffixes } from "@/utils/money";
 import { Text } from "./Text";
 import { MAX_INPUT_FONT_SCALE, TextField, type TextFieldProps } from "./TextField";
 
-/** What fits a 320-point screen at the large size. */
+/** The character count that fits a 320-point screen at the large font size. */
 const MAX_LARGE_TEXT_LENGTH = 15;
-/** The padding of the screen, a card and the field. */
+/** The total horizontal padding of the screen, a card and the field, in points. */
 const FIELD_INSET = 110;
 
 export interface AmountFieldProps extends TextFieldProps {
   currency: Currency;
-  /** The text as shown; read it with `parseAmount`. */
+  /** The localized text in the input. `parseAmount` converts it to a decimal string. */
   value: string;
   onChangeText: (text: string) => void;
 }
@@ -67,7 +67,7 @@ export function AmountField({ currency, value, onChangeText, onBlur, ...props }:
       onChangeText={handleTextChange}
       onBlur={(event) => {
         unformattedText.current = undefined;
-        // Shows how the text was read, before anything is sent.
+        // Reformats the text on blur, so that the user sees the parsed amount before submitting.
         const amount = parseAmount(value, language);
         if (amount !== null && formatNumber(amount) !== value) onChangeText(formatNumber(amount));
         onBlur?.(event);

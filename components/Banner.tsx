@@ -41,20 +41,22 @@ export function Banner({ message, tone = "info", icon, action }: BannerProps) {
   );
 }
 
-/** For a `message` that sends the customer to the bank. */
+/** A banner with a link to Help, for a `message` that asks the customer to contact the bank. */
 export function HelpBanner(props: Omit<BannerProps, "action">) {
   const { t } = useTranslation();
   return <Banner action={{ label: t("support.help.open"), onPress: showHelp }} {...props} />;
 }
 
-/** For a `message` about a phone number that cannot receive a code. */
+/**
+ * A banner with a link to Recovery, for a `message` about a phone that cannot receive SMS codes.
+ */
 export function RecoveryBanner(props: Omit<BannerProps, "action">) {
   const { t } = useTranslation();
   const onPress = () => navigationRef.navigate("Recovery");
   return <Banner action={{ label: t("onboarding.recovery.open"), onPress }} {...props} />;
 }
 
-/** Shows nothing without an `error`. */
+/** Renders the translated `error`, or nothing when `error` is unset. */
 export function ErrorBanner({ error, onRetry }: { error: unknown; onRetry?: () => void }) {
   const { t } = useTranslation();
   if (!error) return null;

@@ -48,7 +48,7 @@ function renderSheetWithInput() {
 
 beforeAll(() => i18n.changeLanguage("en"));
 
-test("a sheet without input closes at once", () => {
+test("a sheet without input closes without a confirmation", () => {
   render(<NameSheet />);
 
   pressButton("Close");
@@ -68,7 +68,7 @@ test.each([
   expect(screen.getByText(QUESTION)).toBeOnTheScreen();
 });
 
-test("declining the question keeps the input", () => {
+test("cancelling the discard confirmation keeps the input", () => {
   renderSheetWithInput();
   pressButton("Close");
 
@@ -87,7 +87,7 @@ test("a discarded sheet opens again with an empty form", () => {
   expect(screen.getByLabelText("Name")).toHaveDisplayValue("");
 });
 
-test("saving closes the sheet without the question", () => {
+test("saving closes the sheet without the discard confirmation", () => {
   renderSheetWithInput();
 
   pressButton("Save");

@@ -8,7 +8,7 @@ import { createStyles } from "@/styles/theme";
 import { radius, space } from "@/styles/tokens";
 
 import { IconButton } from "./IconButton";
-import { DiscardQuestion, SheetContext, useSheetControls } from "./SheetDiscardGuard";
+import { DiscardConfirmation, SheetContext, useSheetControls } from "./SheetDiscardGuard";
 import { Row, Stack } from "./Stack";
 import { Text } from "./Text";
 import { SheetShownContext } from "./useAutoFocus";
@@ -17,7 +17,9 @@ export interface BottomSheetProps extends PropsWithChildren {
   title: string;
   isOpen: boolean;
   onClose: () => void;
-  /** Runs once the sheet is gone. Open another sheet, a share dialog or a screen only from here. */
+  /**
+   * Called after the sheet is dismissed. Present another sheet, dialog or screen only from here.
+   */
   onDismissed?: () => void;
 }
 
@@ -26,17 +28,17 @@ export function BottomSheet({ title, isOpen, onClose, onDismissed, children }: B
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const [isShown, setIsShown] = useState(false);
   if (isShown && !isOpen) setIsShown(false);
-  // The input is gone once the sheet has closed, and the question goes with it.
+  // Closing the sheet unmounts its form, so the discard confirmation is reset too.
   if (isConfirmingDiscard && !hasInput) setIsConfirmingDiscard(false);
 
   function requestClose() {
     if (!hasInput) return onClose();
     Keyboard.dismiss();
-    // A second request, made while the question shows, returns to the input.
+    // A close request during the discard confirmation cancels it and shows the form again.
     setIsConfirmingDiscard(!isConfirmingDiscard);
   }
 
-  // Android's Modal has no `onDismiss`, and needs no wait.
+  // Android's Modal never calls `onDismiss`, so `onDismissed` is called when `isOpen` turns false.
   const wasOpen = useRef(isOpen);
   const notifyDismissed = useEffectEvent(() => onDismissed?.());
   useEffect(() => {
@@ -71,7 +73,7 @@ interface SheetContentProps extends PropsWithChildren {
   onDiscard: () => void;
 }
 
-/** Mounted only while the sheet is visible, so a closed sheet costs its screen almost nothing. */
+/** Mounted only while the sheet is visible, so that a closed sheet runs none of these hooks. */
 function SheetContent({ title, isConfirmingDiscard, onDiscard, children }: SheetContentProps) {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -101,8 +103,8 @@ function SheetContent({ title, isConfirmingDiscard, onDiscard, children }: Sheet
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + space.lg }]}
         >
-          {/* The question takes the content's place, since iOS presents one Modal at a time. */}
-          {isConfirmingDiscard && <DiscardQuestion onDiscard={onDiscard} />}
+          {/* The confirmation replaces the content, because iOS presents one Modal at a time. */}
+          {isConfirmingDiscard && <DiscardConfirmation onDiscard={onDiscard} />}
           <Stack gap="lg" style={isConfirmingDiscard && styles.hidden}>
             {children}
           </Stack>

@@ -24,7 +24,7 @@ export interface ButtonProps extends Pick<TouchableProps, "disabled" | "style"> 
   variant?: keyof typeof LABEL_COLORS;
   icon?: IconName;
   isLoading?: boolean;
-  /** Shares a `ButtonRow` equally with its siblings. */
+  /** Gives the button the same width as its siblings in a `ButtonRow`. */
   fill?: boolean;
 }
 

@@ -3,7 +3,7 @@ import { StyleSheet } from "react-native";
 
 import { Row } from "./Stack";
 
-/** `fill` buttons side by side. At large text sizes each takes a line of its own. */
+/** Lays out `fill` buttons side by side. They wrap to one per line at large font scales. */
 export function ButtonRow({ children }: PropsWithChildren) {
   return <Row style={styles.row}>{children}</Row>;
 }

@@ -10,7 +10,7 @@ import { Row } from "./Stack";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
-/** A flat bordered surface. It pads and spaces its children unless `flush`. */
+/** A flat bordered surface. `flush` removes its padding and the gap between its children. */
 export function Card({ flush, style, ...props }: ViewProps & { flush?: boolean }) {
   const styles = useStyles();
   return <View style={[styles.card, !flush && styles.padded, style]} {...props} />;

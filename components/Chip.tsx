@@ -12,7 +12,7 @@ interface ChipProps {
   label: string;
   onPress: () => void;
   icon?: IconName;
-  /** Makes the chip a filter or a choice rather than an action. */
+  /** When defined, the chip is a toggle with a selected state. Otherwise it is a plain button. */
   isSelected?: boolean;
   disabled?: boolean;
 }

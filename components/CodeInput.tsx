@@ -18,7 +18,9 @@ interface CodeInputProps extends Pick<
   hasError?: boolean;
 }
 
-/** One box a digit, over a single real input so that autofill and paste arrive whole. */
+/**
+ * Draws one box per digit over a single TextInput, which receives autofill and paste in one event.
+ */
 export function CodeInput({
   label,
   length,
@@ -50,7 +52,8 @@ export function CodeInput({
         aria-label={label}
         {...nativeInputProps}
         autoFocus
-        // Android offers Paste only at a visible cursor, so there it is transparent instead.
+        // Android offers Paste only when the caret is enabled, so there it is made transparent
+        // instead.
         caretHidden={Platform.OS !== "android"}
         cursorColor="transparent"
         inputMode="numeric"
@@ -63,7 +66,10 @@ export function CodeInput({
   );
 }
 
-/** A paste replaces what was typed, and may be the whole SMS, which ends with the code. */
+/**
+ * Extracts the code from `text`. Pasted text replaces `previous`, and may be a whole SMS that ends
+ * with the code.
+ */
 function readCode(text: string, previous: string, length: number): string {
   const isAppended = text.startsWith(previous) && text.length >= previous.length + length;
   const inserted = isAppended ? text.slice(previous.length) : text;

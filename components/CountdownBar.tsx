@@ -9,7 +9,7 @@ import { ProgressBar } from "./ProgressBar";
 import { Row, Stack } from "./Stack";
 import { Text } from "./Text";
 
-/** The bar takes the warning colour for this last share of the time. */
+/** The bar has the warning colour once the remaining fraction of the time falls to this ratio. */
 const WARNING_RATIO = 1 / 6;
 const SECONDS_PER_MINUTE = 60;
 

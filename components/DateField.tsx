@@ -10,10 +10,10 @@ import { Text } from "./Text";
 import { FieldFrame, useFieldStyles } from "./TextField";
 import { Touchable } from "./Touchable";
 
-/** Dates are `YYYY-MM-DD` days. */
+/** All dates are `YYYY-MM-DD` strings. */
 interface DateFieldProps {
   label: string;
-  /** Never empty: iOS reports no tap on the day that its calendar opens with. */
+  /** Must not be empty, because the iOS picker emits no change for its initially selected date. */
   value: string;
   onChange: (day: string) => void;
   minimumDate?: string;

@@ -1,11 +1,11 @@
 import { type PropsWithChildren, useDeferredValue, useEffect, useEffectEvent } from "react";
 
-/** True for a component's first render. React then renders it again without blocking the screen. */
+/** Returns true on the first render, and false on the deferred render that follows it. */
 export function useIsInitialRender(): boolean {
   return useDeferredValue(false, true);
 }
 
-/** Mounts its children after the rest of the screen. Put it last, so that nothing shifts. */
+/** Mounts its children in a deferred render. It must be the last child, to avoid a layout shift. */
 export function Deferred({ onMount, children }: PropsWithChildren<{ onMount?: () => void }>) {
   const isInitialRender = useIsInitialRender();
   const notifyMounted = useEffectEvent(() => onMount?.());

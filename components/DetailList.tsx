@@ -10,7 +10,7 @@ const LONG_VALUE_LENGTH = 28;
 
 export interface Detail {
   label: string;
-  /** A detail without a value is left out. */
+  /** A row with a falsy `value` is not rendered. */
   value: string | null | undefined | false;
   color?: ColorName;
 }

@@ -5,14 +5,14 @@ import { renderApp } from "@/dev/testing/renderApp";
 import { confirmDiscard } from "@/dev/testing/sheets";
 import { navigationRef } from "@/lib/navigation";
 
-async function openQuestion() {
+async function openDiscardConfirmation() {
   await renderApp({ screen: { name: "TransferForm" } });
   fireEvent.changeText(await screen.findByLabelText("Tutar"), "200");
   await act(async () => navigationRef.goBack());
 }
 
 test("the screen stays until its sheet is dismissed, which Android does at once", async () => {
-  await openQuestion();
+  await openDiscardConfirmation();
 
   await act(async () => fireEvent.press(screen.getByRole("button", { name: "Sil ve çık" })));
 
@@ -21,7 +21,7 @@ test("the screen stays until its sheet is dismissed, which Android does at once"
 });
 
 test("discarding leaves the screen", async () => {
-  await openQuestion();
+  await openDiscardConfirmation();
 
   await confirmDiscard();
 

@@ -10,13 +10,18 @@ import { useAfterDismissal } from "./useAfterDismissal";
 
 interface DiscardGuardProps {
   hasInput: boolean;
-  /** Says what leaving costs, where that is more than the typed text. */
+  /** Replaces the default confirmation text when leaving discards more than the form's input. */
   message?: string;
-  /** For a form that is one step of its screen: going back calls this and stays on the screen. */
+  /**
+   * When set, back navigation calls this instead of removing the screen. For multi-step screens.
+   */
   onStepBack?: () => void;
 }
 
-/** Asks before going back from a form that has input. Finishing the flow passes freely. */
+/**
+ * Asks for confirmation on back navigation while `hasInput` is true. `showResult` is not
+ * intercepted.
+ */
 export function DiscardGuard({ hasInput, message, onStepBack }: DiscardGuardProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -55,7 +60,7 @@ interface FormDiscardGuardProps<Values extends FieldValues> extends Pick<
   "onStepBack"
 > {
   control: Control<Values>;
-  /** The only field that counts as input. By default every field does. */
+  /** Restricts the dirty check to this field. By default it covers every field. */
   name?: keyof Values & string;
 }
 

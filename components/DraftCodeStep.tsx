@@ -20,11 +20,13 @@ const STALE_DRAFT_CODES = [
 
 interface DraftCodeStepProps extends ComponentProps<typeof MoneyCodeStep> {
   renewLabel: string;
-  /** Leads to a new draft. A rejection is shown above the button. */
+  /**
+   * Creates a new draft or returns to the form. If it rejects, the error is shown above the button.
+   */
   onRenew: () => Promise<void> | void;
 }
 
-/** `MoneyCodeStep` for a draft that can expire or change, after which no code can confirm it. */
+/** Wraps `MoneyCodeStep`, and offers `onRenew` instead once the draft has expired or changed. */
 export function DraftCodeStep({ renewLabel, onRenew, ...props }: DraftCodeStepProps) {
   const { t } = useTranslation();
   const [challengeError, setChallengeError] = useState<unknown>();
@@ -58,7 +60,7 @@ export function DraftCodeStep({ renewLabel, onRenew, ...props }: DraftCodeStepPr
         title={t("common.staleDraft.title")}
         message={getErrorMessage(staleError)}
       />
-      {/* The summary of a changed draft would show the old fee. */}
+      {/* The summary is hidden for `draft_changed`, because its fee is outdated. */}
       {!hasErrorCode(staleError, "draft_changed") && props.children}
     </Screen>
   );

@@ -13,7 +13,7 @@ interface EmptyStateProps {
   title: string;
   message?: string;
   action?: ButtonProps;
-  /** Colours the icon as an error and announces the message. */
+  /** Uses the error colour for the icon, and announces `message` to screen readers. */
   isError?: boolean;
 }
 

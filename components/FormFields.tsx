@@ -19,7 +19,7 @@ import { TextField, type TextFieldProps, useFieldStyles } from "./TextField";
 
 /** A formatted IBAN's width as a multiple of the font size. */
 const IBAN_WIDTH_RATIO = 18;
-/** The padding and borders of the screen, a card and the field. */
+/** The total horizontal padding and border width of the screen, a card and the field, in points. */
 const FIELD_INSET = 100;
 
 interface ControlledProps<Values extends FieldValues> {
@@ -57,7 +57,10 @@ interface FormTextFieldProps<Values extends FieldValues>
   requiredMessage?: string;
 }
 
-/** Required unless `isOptional`. Text beyond `maxLength` is an error, so a paste is never cut. */
+/**
+ * A text field that is required unless `isOptional`. Exceeding `maxLength` is a validation error,
+ * so pasted text is never truncated.
+ */
 export function FormTextField<Values extends FieldValues>({
   control,
   name,
@@ -87,13 +90,13 @@ export function FormTextField<Values extends FieldValues>({
   );
 }
 
-/** Holds the formatted text; the API accepts it as it is. */
+/** Stores the IBAN with its spaces, a format that the API accepts. */
 export function FormIbanField<Values extends FieldValues>(props: FormTextFieldProps<Values>) {
   const { t } = useTranslation();
   const styles = useFieldStyles();
   const isCompact = useCompactLayout();
   const fittingSize = (useWindowDimensions().width - FIELD_INSET) / IBAN_WIDTH_RATIO;
-  // Large text cannot fit an IBAN on one line, so it keeps its size and scrolls.
+  // In the compact layout no legible size fits an IBAN, so the input scrolls instead of shrinking.
   const fullSize = typography.secondary.fontSize;
   const fontSize = isCompact ? fullSize : Math.min(fullSize, fittingSize);
   return (
@@ -116,7 +119,9 @@ type FormAmountFieldProps<Values extends FieldValues> = Omit<
 > &
   ControlledProps<Values> & { allowsZero?: boolean };
 
-/** Holds the text as shown; read it with `parseAmount`. `validate` receives the parsed amount. */
+/**
+ * Stores the localized text, which `parseAmount` converts. `validate` receives the parsed amount.
+ */
 export function FormAmountField<Values extends FieldValues>({
   control,
   name,

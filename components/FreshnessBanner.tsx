@@ -6,7 +6,7 @@ import { useIsOffline } from "@/lib/network";
 
 import { Banner } from "./Banner";
 
-/** Says that the app is offline or that a refresh failed, and how old the data on screen is. */
+/** Shows the age of the data of `queries` while the app is offline or after a failed refresh. */
 export function FreshnessBanner({ queries }: { queries: Query<unknown>[] }) {
   const { t } = useTranslation();
   const { formatRecentTime } = useFormat();

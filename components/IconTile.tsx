@@ -26,7 +26,9 @@ const CURRENCY_TONES: Record<Currency, Tone> = {
 
 type IconTileProps = ({ icon: IconName } | { currency: Currency }) & { tone?: Tone };
 
-/** The square at the start of a row. It is decoration, so it gives its width to large text. */
+/**
+ * The tinted icon square at the start of a row. It is decorative, so the compact layout omits it.
+ */
 export function IconTile(props: IconTileProps) {
   const { colors } = useTheme();
   const isCompact = useCompactLayout();

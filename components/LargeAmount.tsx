@@ -9,7 +9,7 @@ import { type Currency, SEPARATORS } from "@/utils/money";
 
 import { Text } from "./Text";
 
-/** A digit's width as a share of the font size. */
+/** A digit's width divided by the font size. */
 const DIGIT_WIDTH_RATIO = 0.58;
 const HORIZONTAL_PADDING = 80;
 const DECIMALS_SCALE = 0.6;
@@ -17,14 +17,16 @@ const DECIMALS_SCALE = 0.6;
 interface LargeAmountProps {
   amount: string;
   currency: Currency;
-  /** A balance obeys "hide balances". */
+  /** Masks the amount while the `areBalancesHidden` preference is set. */
   isBalance?: boolean;
   signed?: boolean;
   color?: ColorName;
   align?: "center";
 }
 
-/** The headline amount: smaller muted decimals, shrunk to fit one line, rolling when it changes. */
+/**
+ * Renders an amount with smaller decimals, shrinks it to fit one line, and animates its changes.
+ */
 export function LargeAmount({
   amount,
   currency,

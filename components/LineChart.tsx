@@ -12,13 +12,15 @@ const DOT_SIZE = 12;
 const NO_SELECTION = -1;
 
 interface LineChartProps {
-  /** Decimal strings at equal steps. They become floats for drawing only. */
+  /** Evenly spaced decimal strings. They are converted to floats only for drawing. */
   values: string[];
   /** Describes the chart to a screen reader. */
   label: string;
   height?: number;
   tone?: Tone;
-  /** Keeps zero in view, as a dashed line from which the area is filled. */
+  /**
+   * Includes zero in the vertical range, as a dashed line and as the baseline of the filled area.
+   */
   hasZeroLine?: boolean;
   /** Receives the index under the finger, and null when it lifts. */
   onSelect?: (index: number | null) => void;
@@ -95,7 +97,7 @@ export function LineChart({
   );
 }
 
-/** Returns each value's distance from the top. A flat series runs through the middle. */
+/** Returns each value's y coordinate. A constant series is centred vertically. */
 function scaleValues(values: string[], height: number): number[] {
   const numbers = values.map(Number);
   const minimum = Math.min(...numbers);

@@ -27,7 +27,7 @@ interface OptionListProps<Value> {
   onChange: (value: Value) => void;
 }
 
-/** Picks one option. A long list gets a search field. */
+/** A sheet for selecting one of `options`, with a search field when the list is long. */
 export function OptionSheet<Value extends string | number>({
   options,
   value,
@@ -47,7 +47,7 @@ export function OptionSheet<Value extends string | number>({
   );
 }
 
-/** Mounted with the open sheet, so each visit starts with an empty search. */
+/** Mounted only while the sheet is open, so the search text is reset on each opening. */
 function OptionList<Value extends string | number>({
   options,
   value,

@@ -28,10 +28,10 @@ export interface OtpStepProps extends PropsWithChildren {
   /** Identifies what the code authorises, such as a draft's id. */
   subjectKey: string;
   requestChallenge: () => Promise<Challenge>;
-  /** Called with the sixth digit, or with the signature. It must not reject. */
+  /** Called when the sixth digit is entered or the signature is created. It must not reject. */
   onSubmit: (proof: OtpProof) => Promise<void>;
   error: unknown;
-  /** Stands above the title, such as the progress of a flow. */
+  /** Rendered above the title, for example a `StepProgress`. */
   header?: ReactNode;
   /** The amount and recipient that the review showed, or null while they load. */
   reviewed?: ReviewedValues | null;
@@ -93,7 +93,7 @@ function CodeStep({
     void sending.run();
   }
 
-  function describeChallenge() {
+  function getChallengeMessage() {
     if (!challenge) return sending.error ? undefined : t("auth.otp.sending");
     const phone = challenge.maskedPhone?.replaceAll(" ", "\u00a0");
     return phone ? t("auth.otp.sent", { phone }) : t("auth.otp.sentIfKnown");
@@ -101,7 +101,7 @@ function CodeStep({
 
   return (
     <Screen header={header}>
-      <StepHeading title={t("auth.otp.heading")} message={describeChallenge()} />
+      <StepHeading title={t("auth.otp.heading")} message={getChallengeMessage()} />
       {challenge && (
         <Stack gap="xs">
           <CodeInput

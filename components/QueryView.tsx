@@ -12,12 +12,12 @@ import { SkeletonList } from "./Skeleton";
 interface QueryViewProps<Data> {
   query: Query<Data>;
   skeleton?: ReactNode;
-  /** For a small part of a screen, whose error is a banner rather than a card. */
+  /** Renders an error as a banner instead of a full error state, for a small part of a screen. */
   isInline?: boolean;
   children: (data: Data) => ReactNode;
 }
 
-/** Shows a read's data, or else its skeleton, its denial or its error with a retry. */
+/** Renders `query` as its data, a skeleton, a permission-denied state or an error with a retry. */
 export function QueryView<Data>({
   query,
   skeleton = <SkeletonList />,

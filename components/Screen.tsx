@@ -12,13 +12,16 @@ import { ScreenFooter } from "./ScreenFooter";
 import { useRefreshControl } from "./useRefreshControl";
 import { useScreenInsets } from "./useScreenInsets";
 
-/** At large text sizes, a taller footer above the keyboard would leave no room for the field. */
-const MAX_STICKY_FOOTER_SHARE = 0.25;
+/**
+ * The largest fraction of the window height at which the footer stays above the keyboard. A taller
+ * footer would cover the focused field.
+ */
+const MAX_STICKY_FOOTER_RATIO = 0.25;
 
 interface ScreenProps extends PropsWithChildren {
-  /** The screen's reads: they get pull to refresh, and the offline banner shows their age. */
+  /** The queries that pull to refresh revalidates, and whose age the offline banner shows. */
   queries?: Query<unknown>[];
-  /** Stands above the offline banner, such as a tab's `LargeTitle`. */
+  /** Rendered above the offline banner, for example a tab's `LargeTitle`. */
   header?: ReactNode;
   /** The main action. It stays above the keyboard. */
   footer?: ReactNode;
@@ -31,7 +34,7 @@ export function Screen({ queries = [], header, footer, children }: ScreenProps) 
   const refreshControl = useRefreshControl(queries);
   const [footerHeight, setFooterHeight] = useState(0);
   const { height } = useWindowDimensions();
-  const isFooterSticky = !useCompactLayout() || footerHeight <= height * MAX_STICKY_FOOTER_SHARE;
+  const isFooterSticky = !useCompactLayout() || footerHeight <= height * MAX_STICKY_FOOTER_RATIO;
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>

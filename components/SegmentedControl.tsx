@@ -56,7 +56,7 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.fill,
   },
   segment: { flexGrow: 1, padding: 3 },
-  // Left out at large text sizes, so that the segments wrap and their words stay whole.
+  // Not applied in the compact layout, so that segments wrap instead of breaking their words.
   equalSegment: { flexBasis: 0 },
   thumb: {
     flexGrow: 1,

@@ -14,12 +14,13 @@ import { Button, type ButtonProps } from "./Button";
 import { Row } from "./Stack";
 import { Text } from "./Text";
 
-/** The part of a `Screen` that `ShareReceiptButton` shares as an image, over the bank's name. */
+/** Wraps the content that `ShareReceiptButton` captures as an image, and adds the bank's name. */
 export function ShareableReceipt({ ref, children }: PropsWithChildren<{ ref: Ref<View> }>) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    // Android cannot capture a view that it has flattened away.
+    // `collapsable={false}` prevents view flattening, because Android cannot capture a flattened
+    // view.
     <View ref={ref} collapsable={false} style={styles.receipt}>
       {children}
       <Row style={styles.brand}>
@@ -66,7 +67,8 @@ export function ShareReceiptButton({ receiptRef, reference, ...props }: ShareRec
 }
 
 const useStyles = createStyles((colors) => ({
-  // The image gets margins of its own, which the screen's padding absorbs.
+  // Padding gives the image a margin. The equal negative margin keeps the on-screen layout
+  // unchanged.
   receipt: {
     gap: space.lg,
     paddingHorizontal: space.screen,

@@ -18,7 +18,10 @@ export function useSheetControls(): SheetControls {
   return controls;
 }
 
-/** While `hasInput`, the user is asked before the sheet closes. `isOpen={false}` passes freely. */
+/**
+ * Asks for confirmation before the user closes the sheet while `hasInput` is true. Setting `isOpen`
+ * to false is not intercepted.
+ */
 export function SheetDiscardGuard({ hasInput }: { hasInput: boolean }) {
   const { setHasInput } = useSheetControls();
   useEffect(() => {
@@ -28,14 +31,14 @@ export function SheetDiscardGuard({ hasInput }: { hasInput: boolean }) {
   return null;
 }
 
-/** Closes the sheet as its backdrop does, so `SheetDiscardGuard` applies. */
+/** Requests a close in the same way as a backdrop tap, so `SheetDiscardGuard` can intercept it. */
 export function SheetCancelButton({ label }: { label?: string }) {
   const { t } = useTranslation();
   const { requestClose } = useSheetControls();
   return <Button variant="secondary" label={label ?? t("common.dismiss")} onPress={requestClose} />;
 }
 
-export function DiscardQuestion({ onDiscard }: { onDiscard: () => void }) {
+export function DiscardConfirmation({ onDiscard }: { onDiscard: () => void }) {
   const { t } = useTranslation();
   return (
     <>

@@ -9,12 +9,12 @@ interface StackProps extends ViewProps {
   fill?: boolean;
 }
 
-/** Children in a column. */
+/** Lays out its children in a column. */
 export function Stack({ gap, fill, style, ...props }: StackProps) {
   return <View style={[gap && gapStyles[gap], fill && styles.fill, style]} {...props} />;
 }
 
-/** Children in a row, centred vertically. `spread` pushes them to the two ends. */
+/** Lays out its children in a row, centred vertically. `spread` applies `space-between`. */
 export function Row({ spread, style, gap = "sm", ...props }: StackProps & { spread?: boolean }) {
   return <Stack gap={gap} style={[styles.row, spread && styles.spread, style]} {...props} />;
 }

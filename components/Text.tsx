@@ -11,9 +11,9 @@ import { getFittingFontScale } from "@/styles/textFit";
 import { type ColorName, createStyles, mapStyles } from "@/styles/theme";
 import { type TextVariant, typography } from "@/styles/tokens";
 
-/** Text that is already large grows less. */
+/** Headings have a lower font scale limit than body text. */
 const MAX_HEADING_FONT_SCALE = 1.4;
-/** The screen's and a card's padding, and one icon beside the text. */
+/** The horizontal padding of the screen and a card, plus the width of one icon, in points. */
 const LINE_INSET = 110;
 
 export interface TextProps extends NativeTextProps {
@@ -24,11 +24,13 @@ export interface TextProps extends NativeTextProps {
   tabular?: boolean;
 }
 
-/** Large text stops growing where its longest word, such as an amount, would no longer fit a line. */
+/**
+ * Returns the `maxFontSizeMultiplier` at which the longest word of `children` still fits a line.
+ */
 function useMaxFontScale(variant: TextVariant, children: ReactNode): number {
   const { width, fontScale } = useWindowSize();
   const { fontSize } = typography[variant];
-  // Text at its normal size has nothing to limit, so it is not measured.
+  // The limit has no effect when `fontScale` is at most 1, so the measurement is skipped.
   const text = fontScale > 1 && typeof children === "string" ? children : "";
   const scale = getFittingFontScale(text, fontSize, width - LINE_INSET);
   return fontSize >= typography.heading.fontSize ? Math.min(scale, MAX_HEADING_FONT_SCALE) : scale;
@@ -37,7 +39,7 @@ function useMaxFontScale(variant: TextVariant, children: ReactNode): number {
 /** Android caps the font size at `maxFontScale`, but scales the line height without a limit. */
 function useCappedLineHeight(variant: TextVariant, maxFontScale: number) {
   const { fontScale } = useWindowSize();
-  // From API 34, Android's own non-linear scaling keeps large lines short.
+  // From API 34, non-linear font scaling already limits the line height.
   const isUncapped = Platform.OS === "android" && Platform.Version < 34 && fontScale > maxFontScale;
   return isUncapped && { lineHeight: (typography[variant].lineHeight * maxFontScale) / fontScale };
 }

@@ -9,7 +9,7 @@ import { Text } from "./Text";
 import { useAutoFocus } from "./useAutoFocus";
 import { useNativeInputProps } from "./useNativeInputProps";
 
-/** An input has one line, so its text grows less than other text. */
+/** Inputs cannot wrap, so their font scale limit is lower than that of other text. */
 export const MAX_INPUT_FONT_SCALE = 1.6;
 
 interface FieldFrameProps {

@@ -10,7 +10,7 @@ import { Icon } from "./Icon";
 import { Text } from "./Text";
 
 const VISIBLE_MILLISECONDS = 4000;
-/** Android's, the taller of the two. The toast leaves the title and the back button visible. */
+/** The header height on Android, which exceeds that of iOS. The toast is positioned below it. */
 const HEADER_HEIGHT = 56;
 const ICONS = {
   positive: "checkmark-circle",

@@ -13,7 +13,7 @@ export interface TouchableProps extends Omit<PressableProps, "style"> {
   style?: StyleProp<ViewStyle>;
 }
 
-/** The base of every control: a button role, a 44-point target and a pressed look. */
+/** The base of every control. It sets the button role, a 44-point target and the pressed style. */
 export function Touchable({ style, disabled, onPress, ...props }: TouchableProps) {
   return (
     <Pressable

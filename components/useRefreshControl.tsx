@@ -4,7 +4,7 @@ import { RefreshControl } from "react-native";
 import type { Query } from "@/lib/api/useApiQuery";
 import { useTheme } from "@/styles/theme";
 
-/** Returns a scroll view's pull-to-refresh control, or nothing without `queries`. */
+/** Returns a pull-to-refresh control for `queries`, or undefined when `queries` is empty. */
 export function useRefreshControl(queries: Query<unknown>[]) {
   const { colors } = useTheme();
   const [isRefreshing, setIsRefreshing] = useState(false);

@@ -6,11 +6,13 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 interface ScreenInsets {
   top: number;
   bottom: number;
-  /** The part of `bottom` that a scroll view's content needs as padding. iOS adds it by itself. */
+  /**
+   * The bottom padding for scroll content. It excludes the inset that iOS applies automatically.
+   */
   scrollBottom: number;
 }
 
-/** A tab has no header but has the tab bar; a pushed screen has a header and no tab bar. */
+/** Returns the safe-area insets that the tab bar or the header does not already cover. */
 export function useScreenInsets(): ScreenInsets {
   const { top, bottom } = useSafeAreaInsets();
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;

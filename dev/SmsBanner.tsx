@@ -11,7 +11,7 @@ interface Sms {
   text: string;
 }
 
-/** Shows each new message of the SMS stand-in for a while, as a phone would. A tap hides it. */
+/** Shows each new message of the SMS stand-in as a temporary banner. A tap dismisses it. */
 export function SmsBanner({ apiUrl }: { apiUrl: string }) {
   const [sms, setSms] = useState<Sms>();
 

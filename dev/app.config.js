@@ -1,4 +1,4 @@
-// The development project: a development build of the app loads it, and so does a browser.
+// The Expo config of the dev entry point, used by development builds and the browser preview.
 const { version, extra } = require("../app.config");
 
 module.exports = {

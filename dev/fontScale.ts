@@ -1,9 +1,12 @@
 import { Dimensions, type TextProps } from "react-native";
 
-/** A layout change mounts more rows, whose text needs scaling in turn. */
+/** Scaling can mount more list rows, whose text needs another pass. */
 const LAYOUT_PASS_COUNT = 3;
 
-/** The part of React's tree that is read here: react-native-web drops the scaling props. */
+/**
+ * The fields read from React's fiber tree, because react-native-web omits scaling props from the
+ * DOM.
+ */
 interface Fiber {
   child: Fiber | null;
   sibling: Fiber | null;
@@ -27,7 +30,7 @@ function getRootFiber(): Fiber {
   return properties.find(([key]) => key.startsWith("__reactContainer"))![1].stateNode.current;
 }
 
-/** Leaves out what has no `maxFontSizeMultiplier`: icons, and the stand-in for the native header. */
+/** Yields the texts with a `maxFontSizeMultiplier`. Icons and the preview's header have none. */
 function* listScalableTexts(parent: Fiber, inheritedScale?: number): Generator<ScalableText> {
   for (let fiber = parent.child; fiber; fiber = fiber.sibling) {
     const { allowFontScaling, maxFontSizeMultiplier } = fiber.memoizedProps ?? {};
@@ -56,7 +59,8 @@ function scaleTextElements(fontScale: number): void {
 }
 
 function reportFontScale(fontScale: number): void {
-  // The resize makes a new dimensions object, and React renders with it only after this listener.
+  // A resize creates a new dimensions object. This listener sets its `fontScale` before React
+  // renders.
   const subscription = Dimensions.addEventListener("change", ({ window }) => {
     window.fontScale = fontScale;
   });
@@ -69,7 +73,7 @@ function reportFontScale(fontScale: number): void {
  * `fontScale`, and each mounted text grows up to its `maxFontSizeMultiplier`.
  */
 export async function setFontScale(fontScale: number): Promise<void> {
-  // A viewport change that is still on its way would report a scale of 1.
+  // Waits for a pending viewport change, which would reset `fontScale` to 1.
   await waitForPaint();
   reportFontScale(fontScale);
   for (let pass = 0; pass < LAYOUT_PASS_COUNT; pass++) {

@@ -28,7 +28,7 @@ const NEW_PASSWORD = "830514";
 
 test.describe.configure({ timeout: 300_000 });
 
-test("a stranger becomes a customer of an empty bank and gets financing", async ({
+test("an applicant becomes a customer on an empty database and gets financing", async ({
   app,
   browser,
 }) => {

@@ -13,7 +13,9 @@ async function signInOnActivePhone(app: AppDriver, customer: Customer) {
   await activatePhone(app, customer);
 }
 
-/** The action is shown only if the server's text matches what the app reviewed. */
+/**
+ * Signs the action, which the app displays only if the server's text matches the reviewed values.
+ */
 async function signAction(app: AppDriver) {
   await app.expectText("Onayladığınız işlem");
   await app.pressButton("Onayla");

@@ -17,7 +17,10 @@ export type Destination = {
   [Name in keyof Routes]: { name: Name; params: Routes[Name] };
 }[keyof Routes];
 
-/** Ends a flow: replaces its screens with `destination`, from which going back leads to the tabs. */
+/**
+ * Pops the stack to the tabs and opens `destination`, so that back navigation skips the finished
+ * flow.
+ */
 export function showResult(destination: Destination): void {
   navigationRef.dispatch(StackActions.popToTop());
   navigationRef.dispatch(StackActions.push(destination.name, destination.params));
@@ -28,7 +31,9 @@ export function useStepBack(isActive: boolean, showPreviousStep: () => void): vo
   useBackInterceptor(isActive, () => showPreviousStep());
 }
 
-/** While `isActive`, hands a back button or gesture to `onBack`. Finishing a flow passes freely. */
+/**
+ * While `isActive`, calls `onBack` for a back button or gesture. `showResult` is not intercepted.
+ */
 export function useBackInterceptor(
   isActive: boolean,
   onBack: (action: NavigationAction) => void,
@@ -40,7 +45,9 @@ export function useBackInterceptor(
   });
 }
 
-/** Opens `destination` above the current screen. The tabs are returned to, never stacked. */
+/**
+ * Navigates to `destination`. For `Tabs` it pops to the existing route instead of pushing another.
+ */
 export function openDestination({ name, params }: Destination): void {
   navigationRef.dispatch(CommonActions.navigate(name, params, { pop: name === "Tabs" }));
 }

@@ -8,7 +8,7 @@ const PROBE_INTERVAL_MILLISECONDS = 3000;
 
 interface NetworkState {
   isConnected: boolean;
-  /** Whether the last request got an answer. */
+  /** Whether the last request received a response. */
   isApiReachable: boolean;
 }
 
@@ -26,14 +26,17 @@ export function useIsOffline(): boolean {
 }
 
 /**
- * NetInfo's own probe would call a third party; only the API's answers matter here. An entry point
- * calls this first: Bugsnag starts NetInfo too, and configuring it drops every earlier listener.
+ * Disables NetInfo's reachability check, which would call a third party. Call it before Bugsnag
+ * starts, because `NetInfo.configure` removes all existing listeners.
  */
 export function disableReachabilityProbe(): void {
   NetInfo.configure({ reachabilityShouldRun: () => false });
 }
 
-/** Follows the connection, and probes the API while it is not answering. */
+/**
+ * Tracks connectivity, and polls `/health` while the device is connected but the API is
+ * unreachable.
+ */
 export function useNetworkMonitor(api: Api): void {
   const needsProbe = useNetworkStore((state) => state.isConnected && !state.isApiReachable);
 

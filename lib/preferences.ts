@@ -7,19 +7,19 @@ import type { Language } from "@/utils/text";
 
 export interface Preferences {
   language: Language;
-  /** True from the user's choice of a language until it is saved on them. */
+  /** True after the user selects a language, until the server has stored it in their profile. */
   isLanguageUnsaved: boolean;
   theme: "system" | "light" | "dark";
   areBalancesHidden: boolean;
   /** The user who turned on biometric unlock. */
   biometricUserId: string | null;
-  /** The user whose session started last, and whose choice `areBalancesHidden` is. */
+  /** The user of the most recent session. `areBalancesHidden` belongs to this user. */
   lastUserId: string | null;
   /** The users who closed Home's offer to activate this phone. */
   activationDeclinedUserIds: string[];
 }
 
-/** Choices that belong to the phone and survive sign-out. Change them with `setState`. */
+/** Device-level preferences, which persist after sign-out. Change them with `setState`. */
 export const usePreferences = create<Preferences>()(
   persist(
     (): Preferences => ({
@@ -39,12 +39,12 @@ export function chooseLanguage(language: Language): void {
   usePreferences.setState({ language, isLanguageUnsaved: true });
 }
 
-/** At sign-in the user's saved language applies, unless they have just chosen another. */
+/** Applies the profile's `language` at sign-in, unless `isLanguageUnsaved` is set. */
 export function adoptSavedLanguage(language: Language): void {
   if (!usePreferences.getState().isLanguageUnsaved) usePreferences.setState({ language });
 }
 
-/** Keeps one user's choices from passing to the next. `userId` is undefined at sign-out. */
+/** Resets the per-user preferences when the user changes. `userId` is undefined at sign-out. */
 export function handleUserChange(userId: string | undefined): void {
   const { lastUserId } = usePreferences.getState();
   if (userId === undefined) usePreferences.setState({ isLanguageUnsaved: false });

@@ -3,7 +3,10 @@ import { useEffect, useState } from "react";
 import type { CameraPermission } from "@/lib/device/cameraPermission";
 import { useAppStateListener } from "@/lib/session/useAppStateListener";
 
-/** Asks once. Returns whether the camera may be used, or undefined until that is known. */
+/**
+ * Requests the permission on mount. Returns whether it is granted, or undefined while that is
+ * unknown.
+ */
 export function useCameraPermission(camera: CameraPermission): boolean | undefined {
   const [isGranted, setIsGranted] = useState<boolean>();
 
@@ -11,8 +14,9 @@ export function useCameraPermission(camera: CameraPermission): boolean | undefin
     camera.requestPermission().then(setIsGranted, () => setIsGranted(false));
   }, [camera]);
 
-  // Picks up a change made in the settings. It only reads: Android's dialog also ends in
-  // `active`, so asking here would ask again after each refusal.
+  // Detects a change made in the system settings. It does not request the permission, because
+  // closing Android's permission dialog also emits `active`, which would repeat the request after
+  // each denial.
   useAppStateListener((state) => {
     if (state === "active") void camera.hasPermission().then(setIsGranted);
   });

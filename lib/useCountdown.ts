@@ -13,12 +13,14 @@ function getSecondsLeft(deadline: string | undefined): number {
   return deadline ? Math.max(0, Math.ceil((Date.parse(deadline) - getServerTime()) / 1000)) : 0;
 }
 
-/** Seconds until a server `deadline`. It renders every second, so use it in a small component. */
+/**
+ * Returns the seconds until `deadline` by the server's clock. The caller re-renders every second.
+ */
 export function useCountdown(deadline: string | undefined): number {
   return useSyncExternalStore(subscribeToTicks, () => getSecondsLeft(deadline));
 }
 
-/** Renders once, when `deadline` passes. */
+/** Returns whether `deadline` has passed. The caller re-renders only when the result changes. */
 export function useHasExpired(deadline: string | undefined): boolean {
   return useSyncExternalStore(
     subscribeToTicks,

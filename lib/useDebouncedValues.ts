@@ -7,7 +7,7 @@ import { parseAmount } from "@/utils/amountInput";
 
 const DEBOUNCE_MILLISECONDS = 300;
 
-/** A form's values as of the last pause in typing. A keystroke does not render the caller. */
+/** Returns the form's values, debounced. A keystroke does not re-render the caller. */
 export function useDebouncedValues<Values extends FieldValues>({
   getValues,
   subscribe,

@@ -3,7 +3,7 @@ import { useEffect, useRef } from "react";
 import { useRefreshCustomerData } from "@/lib/api/refresh";
 import { playResultHaptic } from "@/lib/haptics";
 
-/** Signals the end of a wait for another party, whose answer can change the balance. */
+/** Plays the result haptic and revalidates the queries when `isWaiting` turns false. */
 export function useOutcomeEffects(isWaiting: boolean, isSuccessful: boolean): void {
   const refreshCustomerData = useRefreshCustomerData();
   const wasWaiting = useRef(false);

@@ -11,7 +11,10 @@ export function WindowSizeProvider({ children }: PropsWithChildren) {
   return <WindowSizeContext value={windowSize}>{children}</WindowSizeContext>;
 }
 
-/** For parts that a screen has many of. `useWindowDimensions` costs each caller a subscription. */
+/**
+ * Reads the window size from a context, which avoids the per-caller subscription of
+ * `useWindowDimensions`.
+ */
 export function useWindowSize(): WindowSize {
   return use(WindowSizeContext);
 }

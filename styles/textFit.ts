@@ -1,11 +1,11 @@
-/** Inter's advance widths as a share of the font size, rounded up from its semi-bold weight. */
+/** Inter SemiBold's advance widths divided by the font size, rounded up. */
 const CHARACTER_CLASSES = [
   { pattern: /[ıijlIİ.,:'·\u00a0]/, width: 0.3 },
   { pattern: /[frt()]/, width: 0.4 },
   { pattern: /[mwMW%@]/, width: 0.94 },
   { pattern: /[a-zçğöşüâîû]/, width: 0.6 },
 ];
-/** Capitals, digits and symbols. */
+/** The width ratio of capitals, digits and symbols. */
 const DEFAULT_CHARACTER_WIDTH = 0.68;
 
 export const MAX_FONT_SCALE = 2;

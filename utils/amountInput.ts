@@ -16,7 +16,7 @@ export function parseAmount(text: string, language: Language): string | null {
   const groups = whole.split(/[.,]/);
   if (groups.length > 1) {
     if (!/^[1-9][0-9]{0,2}([.,])[0-9]{3}(\1[0-9]{3})*$/.test(whole)) return null;
-    // In Turkish, `990,098` is either a foreign grouping or three decimals.
+    // In Turkish, `990,098` could be English digit grouping or three decimal places.
     const isAmbiguous = groups.length === 2 && fraction === undefined;
     if (isAmbiguous && whole.includes(SEPARATORS[language].decimal)) return null;
   }
@@ -38,10 +38,9 @@ export function parsePrice(text: string, language: Language): string | null {
 
 /**
  * Regroups the digits after a keystroke. Any other edit, such as a paste or a typed group
- * separator, stays as it is for `parseAmount` to read.
- *
- * `unformatted` is the text that the last keystroke regrouped. A native input that is typed into
- * quickly discards the regrouped value, so the next keystroke edits that text instead.
+ * separator, is returned unchanged for `parseAmount`. `unformatted` is the previous keystroke's
+ * text before regrouping: during fast typing, a native input discards the regrouped value, so the
+ * next keystroke edits `unformatted` instead.
  */
 export function formatAmountInput(
   previous: string,

@@ -22,7 +22,7 @@ const DATE_STYLES = {
 
 export type DateStyle = keyof typeof DATE_STYLES | "dateTime";
 
-// Building a formatter is slow on Android.
+// Cached, because constructing an `Intl.DateTimeFormat` is slow on Android.
 const formatters = new Map<string, Intl.DateTimeFormat>();
 
 export function formatDate(moment: Moment, language: Language, style: DateStyle = "date"): string {
@@ -50,7 +50,9 @@ export function shiftDay(day: string, dayCount: number): string {
   return formatISO(addDays(parseISO(day), dayCount), { representation: "date" });
 }
 
-/** Exact for `YYYY-MM-DD` days, which parse as UTC midnight. */
+/**
+ * Returns the day count from `fromDay` to `toDay`. Both parse as UTC midnight, so it is an integer.
+ */
 export function countDays(fromDay: string, toDay: string): number {
   return (Date.parse(toDay) - Date.parse(fromDay)) / DAY_MILLISECONDS;
 }

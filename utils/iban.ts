@@ -1,4 +1,4 @@
-/** Accepts an IBAN as people paste it: any case or spacing, `IBAN:` in front, no `TR`. */
+/** Normalizes a pasted IBAN, which may have any case or spacing, an `IBAN:` prefix, or no `TR`. */
 export function normalizeIban(text: string): string {
   const compact = text
     .toUpperCase()

@@ -1,4 +1,6 @@
-/** A Turkish keyboard's capital of `i` is `İ`, which no serial has. */
+/**
+ * Upper-cases a serial, and maps the `İ` of a Turkish keyboard to `I`, because serials are ASCII.
+ */
 export function formatIdCardSerial(text: string): string {
   return text.replace(/\s/g, "").toUpperCase().replace(/İ/g, "I");
 }

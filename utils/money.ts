@@ -16,7 +16,7 @@ const SYMBOLS: Partial<Record<Currency, string>> = { TRY: "₺", USD: "$", EUR: 
 const GRAM_UNITS = { tr: "gr", en: "g" };
 const MINUS = "−";
 
-/** Returns what stands before and after a number: a symbol for money, a unit for a metal. */
+/** Returns the prefix and suffix of an amount: a symbol for a currency, a unit for a metal. */
 export function getCurrencyAffixes(currency: Currency, language: Language) {
   const symbol = SYMBOLS[currency];
   return { prefix: symbol ?? "", suffix: symbol ? "" : `\u00a0${GRAM_UNITS[language]}` };

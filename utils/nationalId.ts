@@ -6,7 +6,7 @@ export function validateNationalId(text: string): boolean {
     indexes.reduce((sum, index) => sum + Number(text[index]), 0);
   const oddSum = sumDigits([0, 2, 4, 6, 8]);
   const evenSum = sumDigits([1, 3, 5, 7]);
-  // Adding 9 × evenSum equals subtracting it modulo 10, and keeps `%` away from negative numbers.
+  // Adding 9 × evenSum equals subtracting it modulo 10, and keeps the operand of `%` non-negative.
   const tenthDigit = (7 * oddSum + 9 * evenSum) % 10;
   const eleventhDigit = (oddSum + evenSum + tenthDigit) % 10;
   return text.endsWith(`${tenthDigit}${eleventhDigit}`);

@@ -9,7 +9,10 @@ export function validatePhone(text: string): boolean {
   return /^5[0-9]{9}$/.test(getNationalNumber(text));
 }
 
-/** Writes a mobile number, whole or half typed, as `0532 123 45 67`. Other text stays as it is. */
+/**
+ * Formats a complete or partial mobile number as `0532 123 45 67`, and returns other text
+ * unchanged.
+ */
 export function formatPhone(text: string): string {
   const match = /^(5[0-9]{0,2})([0-9]{0,3})([0-9]{0,2})([0-9]*)$/.exec(getNationalNumber(text));
   return match ? `0${match.slice(1).filter(Boolean).join(" ")}` : text;

@@ -1,6 +1,8 @@
 export type Language = "tr" | "en";
 
-/** Upper-cases by the app's language. `toLocaleUpperCase` would follow the phone's. */
+/**
+ * Upper-cases `text` by the rules of `language`. `toLocaleUpperCase` would use the device locale.
+ */
 export function convertToUpperCase(text: string, language: Language): string {
   return (language === "tr" ? text.replace(/i/g, "İ") : text).toUpperCase();
 }
@@ -24,5 +26,7 @@ export function keepDigits(text: string): string {
   return text.replace(/[^0-9]/g, "");
 }
 
-/** Starts a CSV file. Without it, Excel reads the system's code page and garbles Turkish letters. */
+/**
+ * The prefix of a CSV file. Without it, Excel decodes with the system code page instead of UTF-8.
+ */
 export const BYTE_ORDER_MARK = "\ufeff";

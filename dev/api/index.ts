@@ -17,17 +17,17 @@ const STATUS_ERROR_CODES: Record<number, Schemas["ErrorCode"]> = {
 };
 
 export interface Fault {
-  /** Answers with this error status and does not run the route. */
+  /** Responds with this error status without running the route handler. */
   status?: number;
   problem?: Partial<Schemas["Problem"]>;
-  /** Holds the response back for this many milliseconds, or until the promise settles. */
+  /** Delays the response by this many milliseconds, or until the promise settles. */
   delay?: number | Promise<unknown>;
   /** Fails like a dropped connection, before or after the route has run. */
   lose?: "request" | "response";
 }
 
 export interface RecordedRequest {
-  /** Such as `POST /transfers`. */
+  /** The method and path, such as `POST /transfers`. */
   route: string;
   url: string;
   headers: Headers;

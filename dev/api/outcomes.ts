@@ -6,7 +6,9 @@ import { respondWith, respondWithProblem } from "./responses";
 
 type Outcome = Schemas["OutcomeResponse"];
 
-/** Stores each success under its idempotency key, and answers `POST /outcomes` from them. */
+/**
+ * Stores each successful response by idempotency key, and serves `POST /outcomes` from that store.
+ */
 export function createOutcomeMiddleware(): MiddlewareHandler {
   const outcomes = new Map<string, Outcome>();
   return async (context, next) => {

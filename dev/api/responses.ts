@@ -1,6 +1,8 @@
 import type { Schemas } from "@/lib/api/types";
 
-/** Name the generated type as `Body`, so that the stand-in cannot drift from the real API. */
+/**
+ * Returns `body` as JSON. Pass a generated type as `Body`, so that `tsc` checks it against the API.
+ */
 export function respondWith<Body>(body: NoInfer<Body>): Response {
   return new Response(JSON.stringify(body), { headers: { "Content-Type": "application/json" } });
 }

@@ -3,7 +3,7 @@ import type { Account, Schemas, User } from "@/lib/api/types";
 export const PASSWORD = "147258";
 export const OTP_CODE = "012345";
 
-/** The data that several domains read. A domain keeps the rest inside its route factory. */
+/** The state that several domains share. Domain-specific state lives in each route factory. */
 export interface BankState {
   user: User;
   accounts: Account[];

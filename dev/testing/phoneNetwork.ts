@@ -16,7 +16,7 @@ interface WireResponse {
 }
 
 export const nativeNetwork = {
-  /** Stands for URLSession and OkHttp. It resolves when the response's headers have arrived. */
+  /** Mocks URLSession and OkHttp. It resolves when the response headers have arrived. */
   send: jest.fn<Promise<WireResponse>, [WireRequest]>(),
   cancel: jest.fn(),
 };
@@ -68,7 +68,8 @@ jest.doMock("expo/src/winter/fetch/ExpoFetchModule", () => ({
 }));
 jest.dontMock("expo/src/winter/FormData");
 
-// The order of a phone's launch. ky inspects the globals when it loads, so import this file first.
+// Installs the globals in the order of an app launch. ky reads them on load, so import this file
+// first.
 require("react-native/Libraries/Core/setUpXHR");
 // In Jest, React Native's lazy `Blob` stays undefined if the fetch polyfill is the first to read it.
 globalThis.Blob = require("react-native/Libraries/Blob/Blob").default;

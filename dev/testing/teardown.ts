@@ -1,7 +1,7 @@
 import { cleanupAsync } from "@testing-library/react-native/pure";
 
-// The library's own cleanup first yields to the event loop, where a timer of the app that is still
-// mounted would update it outside `act`.
+// The automatic cleanup yields to the event loop before unmounting, where an app timer could update
+// state outside `act`.
 process.env.RNTL_SKIP_AUTO_CLEANUP = "true";
 afterEach(cleanupAsync);
 

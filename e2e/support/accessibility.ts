@@ -8,7 +8,7 @@ const CONTROL_SELECTOR = [
   "a[href], button, select, textarea, input",
   "[role=button], [role=link], [role=tab], [role=radio], [role=checkbox]",
 ].join();
-// The phone draws its own switch and header back button; the browser's are only stand-ins.
+// Excluded, because on a phone the switch and the header's back button are native controls.
 const PLATFORM_CONTROL_SELECTOR = "[role=switch], [aria-label$=', back'], a[aria-label='Go back']";
 
 /** Returns one line for each element with a serious or critical axe finding. */

@@ -5,7 +5,9 @@ import type { RootRoutes } from "@/app/navigation/routes";
 import { API_PORT, API_URL } from "./environment";
 import { createSession, type Credentials, getLatestCode } from "./server";
 
-/** Drives the app as a user does. Screens below the top one stay mounted, hence `visible`. */
+/**
+ * Drives the app through its UI. Locators filter by `visible`, because lower screens stay mounted.
+ */
 export class AppDriver {
   constructor(readonly page: Page) {}
 
@@ -76,7 +78,10 @@ export class AppDriver {
     await expect(this.getText(text)).toBeVisible();
   }
 
-  /** Makes requests to `pathname` hang, fail with 503, or answer with a body. Returns the undo. */
+  /**
+   * Makes requests to `pathname` hang, return 503 or return a body. Returns a function that removes
+   * the route.
+   */
   async interceptRequests(pathname: string | RegExp, outcome: "hang" | "fail" | object) {
     const isMatch = (url: URL) =>
       url.origin === API_URL &&
@@ -89,7 +94,9 @@ export class AppDriver {
     return () => this.page.unroute(isMatch);
   }
 
-  /** Makes the server refuse requests to `pathname` with `errorCode`. Returns the undo. */
+  /**
+   * Makes requests to `pathname` fail with `errorCode`. Returns a function that removes the route.
+   */
   async refuseRequests(pathname: RegExp, errorCode: string) {
     const isMatch = (url: URL) => url.origin === API_URL && pathname.test(url.pathname);
     const headers = { "Access-Control-Allow-Origin": "*" };
@@ -99,7 +106,9 @@ export class AppDriver {
     return () => this.page.unroute(isMatch);
   }
 
-  /** Replaces `fields` in the server's responses to `pathname`, for a state that passes quickly. */
+  /**
+   * Overrides `fields` in the responses to `pathname`, to hold a transient state for a screenshot.
+   */
   async overrideFields(pathname: RegExp, fields: object): Promise<void> {
     await this.page.route(
       (url) => url.origin === API_URL && pathname.test(url.pathname),

@@ -11,7 +11,9 @@ export async function issueBill(amount: string, number = generateNumber(), dueDa
   return number;
 }
 
-/** The stand-in refuses payments for a number that ends in 1111. */
+/**
+ * Returns a random subscriber number. The biller stand-in rejects payments when `ending` is 1111.
+ */
 export function generateNumber(ending = "2468"): string {
   return `${Math.floor(100_000 + Math.random() * 900_000)}${ending}`;
 }

@@ -16,7 +16,7 @@ export async function uploadFile(app: AppDriver, lines: string[]): Promise<void>
   await (await fileChooser).setFiles({ name: "ocak-maaş.csv", mimeType: "text/csv", buffer });
 }
 
-/** Two of its columns could be the amount. */
+/** A payroll file in which two columns match the amount heading. */
 export const DOUBTFUL_PAYROLL = [
   "Şubat bordrosu",
   "Sıra;Adı;Soyadı;IBAN Numarası;Net Maaş;Ödenecek Tutar",

@@ -2,7 +2,7 @@ import { type AppDriver, expect } from "./app";
 import { callApi, type Customer } from "./server";
 import { submitSimulatorForm } from "./simulator";
 
-/** Forty characters. */
+/** A name of 40 characters. */
 export const LONG_NAME = "Abdurrahman Selahattin Küçükkaraosmanlar";
 
 /** Returns the card's token. */
@@ -29,7 +29,7 @@ export async function openCardsTab(app: AppDriver): Promise<void> {
   await app.navigate("Tabs", { screen: "CardsTab" });
 }
 
-/** Gives the customer a card with a statement of 10,000 TRY, cut `statementAgeDays` ago. */
+/** Issues a card with a statement of 10,000 TRY that closed `statementAgeDays` ago. */
 export async function issueBilledCard(
   { customerNo }: Customer,
   statementAgeDays = 3,

@@ -26,7 +26,7 @@ export async function signInWithForm(app: AppDriver, user: Credentials): Promise
   await submitPassword(app, user);
 }
 
-/** Opens Recovery on a phone that holds a case of `nationalId` at `step`. */
+/** Creates a recovery case of `nationalId` at `step`, stores its token, and opens Recovery. */
 export async function resumeRecovery(app: AppDriver, nationalId: string, step: string) {
   const name = `Aday ${crypto.randomUUID().slice(0, 8)}`;
   const body = { step, name, nationalId, purpose: "recovery" };

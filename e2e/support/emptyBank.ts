@@ -26,7 +26,7 @@ async function checkReadiness(): Promise<boolean> {
   return response?.ok ?? false;
 }
 
-/** Here `app` talks to a second server, whose database is freshly migrated and holds no seed. */
+/** Connects `app` to a second server, whose database is migrated but not seeded. */
 export const test = appTest.extend({
   app: async ({ app }, use) => {
     const command = `-C server run python -m dev --port ${PORT} --database-suffix _e2e_empty --reset --no-seed`;

@@ -11,7 +11,7 @@ interface FinancingTerms {
   product?: "general_goods" | "vehicle" | "housing";
   sellerName?: string;
   sellerIban?: string;
-  /** False leaves a loan's collection undecided. */
+  /** When false, the loan has no automatic collection setting. */
   hasCollection?: boolean;
 }
 
@@ -29,7 +29,7 @@ export const LONG_TERMS = {
   sellerName: "Güneydoğu Anadolu Tekstil İhracatçı A.Ş.",
 };
 
-/** `customerNo` is an individual's or a company's. Returns the loan's id. */
+/** Creates a loan for the individual or company with `customerNo`, and returns its id. */
 export async function createLoan(customerNo: string, terms: FinancingTerms = {}): Promise<string> {
   return (await callApi("POST", "/dev/loans", { customerNo, ...terms })).id;
 }
@@ -43,7 +43,7 @@ export async function decideApplications(customerNo: string, rejectReason?: stri
   await callApi("POST", "/dev/financing/decisions", { customerNo, rejectReason });
 }
 
-/** Starts on a tab of an individual and ends on the application's status. Returns its reference. */
+/** Applies as an individual from any tab, ends on the status screen, and returns the reference. */
 export async function applyForFinancing(app: AppDriver): Promise<string> {
   await app.page.getByRole("tab", { name: "Menü" }).click();
   await app.pressButton(/Finansman başvurusu/);
@@ -54,7 +54,7 @@ export async function applyForFinancing(app: AppDriver): Promise<string> {
   return app.getText(/^[0-9]{6}-[0-9A-Z]{10}$/).innerText();
 }
 
-/** `staffPage` is a signed-in console in Turkish. */
+/** Approves the application in `staffPage`, which must be signed in and in Turkish. */
 export async function approveFinancingInConsole(
   staffPage: Page,
   reference: string,
@@ -67,7 +67,7 @@ export async function approveFinancingInConsole(
   await approveAsSecondEmployee(staffPage.context().browser()!, staffPage, apiUrl);
 }
 
-/** Starts on the application's status, which shows the offer by itself. */
+/** Accepts the offer. The application's status screen must be open. */
 export async function acceptFinancingOffer(app: AppDriver, phone: string): Promise<void> {
   await app.pressButton("Sözleşmeyi oku");
   await app.pressButton("Teklifi kabul et");
@@ -75,7 +75,7 @@ export async function acceptFinancingOffer(app: AppDriver, phone: string): Promi
   await app.expectText("Finansmanınız başladı");
 }
 
-/** Starts on a screen with the documents card. */
+/** Uploads a PDF named `name`. The open screen must have the documents card. */
 export async function attachPdf(app: AppDriver, kind: RegExp, name: string): Promise<void> {
   const fileChooser = app.page.waitForEvent("filechooser");
   await app.pressButton(kind);

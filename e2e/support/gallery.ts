@@ -9,7 +9,7 @@ export const SCREENSHOT_DIRECTORY = "screenshots";
 
 const IPHONE_INSETS = { top: 47, bottom: 34 };
 const MAX_PHONE_WIDTH = 430;
-// Asks for a tab stop in each scrolling element, which a phone scrolls by touch.
+// This axe rule requires keyboard focus in scroll containers, which does not apply to a phone.
 const KEYBOARD_RULES = ["scrollable-region-focusable"];
 const DEFAULT_VARIANT = "light-tr";
 const DEFAULT_VARIANTS = [
@@ -72,7 +72,7 @@ async function applyAppVariant(page: Page, variant: string, phoneWidth: number) 
   );
 }
 
-/** Photographs and audits a page of the staff console or the call, in its language and each theme. */
+/** Takes a screenshot of a staff console or call page in each theme, and audits it. */
 export async function captureWebPage(page: Page, screen: string, state: string): Promise<void> {
   const language = await page.locator("html").getAttribute("lang");
   for (const colorScheme of ["dark", "light"] as const) {
@@ -83,7 +83,10 @@ export async function captureWebPage(page: Page, screen: string, state: string):
   }
 }
 
-/** `capture(screen, state)` photographs and audits the app in each variant. `screen` is a route name. */
+/**
+ * `capture(screen, state)` takes a screenshot in each variant and audits it. `screen` is a route
+ * name.
+ */
 export const test = appTest.extend<{ capture: Capture }>({
   capture: async ({ page }, use) => {
     const devTools = await page.context().newCDPSession(page);

@@ -17,7 +17,7 @@ export function createCase(step: Schemas["OnboardingStep"], name?: string, langu
   });
 }
 
-/** Opens Onboarding on a phone that holds `caseToken`. */
+/** Stores `caseToken` on the device and opens Onboarding. */
 export async function resumeCase(app: AppDriver, caseToken: string): Promise<void> {
   await app.open();
   await app.page.evaluate(
@@ -47,7 +47,7 @@ export async function fillDetails(app: AppDriver, applicant: Applicant): Promise
   });
 }
 
-/** Tests share the queue, so this takes the case by its applicant's name. */
+/** Claims the case of the applicant `name`, because parallel tests share the queue. */
 export async function takeCase(staffPage: Page, name: string): Promise<void> {
   await staffPage.goto("/staff/onboarding");
   await staffPage.getByRole("row", { name }).getByRole("button").click();
@@ -68,7 +68,7 @@ export async function expectCallState(call: Page | FrameLocator, state: string):
   await expect(call.locator("body")).toHaveAttribute("data-state", state);
 }
 
-/** Passes once the other side's camera has delivered new frames. */
+/** Asserts that the remote video's frame count increases. */
 export async function expectVideoFrames(call: Page | FrameLocator): Promise<void> {
   const countFrames = () =>
     call

@@ -4,7 +4,7 @@ import { createSession, type Customer, sendTransfer } from "./server";
 import { getBankTime } from "./transfers";
 
 const DAY_MILLISECONDS = 24 * 60 * 60 * 1000;
-// The core service's stand-in answers a payment to it with an error status.
+// The core service stand-in returns an error status for payments to this IBAN.
 const FAILING_IBAN = "TR760006400000000001999999";
 
 /** Returns the bank's date in `dayCount` days, as YYYY-MM-DD. */

@@ -1,7 +1,7 @@
 import { type AppDriver, expect } from "./app";
 import { submitSimulatorForm } from "./simulator";
 
-/** Plays the ATM's side of the session whose waiting screen is open. */
+/** Completes the displayed QR session through the ATM simulator. */
 export async function completeAtmSession(app: AppDriver, amount: string): Promise<void> {
   const reference = await app.getText(/^[0-9]{6}-[0-9A-Z]{10}$/).innerText();
   expect(await submitSimulatorForm("terminals/complete", { reference, amount })).toContain(

@@ -4,7 +4,7 @@ import { listAccounts } from "./markets";
 import { callApi } from "./server";
 import { getBankTime } from "./transfers";
 
-/** By default it buys 5,000 TRY of gold every month from tomorrow. */
+/** Creates a saving order, by default for 5,000 TRY of gold each month from tomorrow. */
 export async function createSavingOrder(token: string, fields: object = {}, currency = "XAU") {
   const accounts = await listAccounts(token);
   const body = {

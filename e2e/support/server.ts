@@ -63,7 +63,10 @@ export async function listSms(phone: string): Promise<{ text: string; otpCode: s
   return (await callApi("GET", `/dev/sms?phone=${phone}`)).items;
 }
 
-/** Skips notices, which the worker sends from the outbox and so can arrive after a later code. */
+/**
+ * Returns the latest code sent to `phone`. Messages without a code are skipped, because the worker
+ * can deliver them after a newer code.
+ */
 export async function getLatestCode(phone: string): Promise<string> {
   const otpCode = (await listSms(phone)).find((sms) => sms.otpCode !== null)?.otpCode;
   if (!otpCode) throw new Error(`No code was sent to phone=${phone}`);
@@ -104,7 +107,9 @@ export async function sendTransfer(token: string, phone: string, fields: object)
   return callApi("POST", "/transfers", { draftId: draft.id, ...proof }, token);
 }
 
-/** Only for a `.clock.spec.ts` file. */
+/**
+ * Advances the shared server clock, which ends all sessions. Use it only in `.clock.spec.ts` files.
+ */
 export async function advanceClock(advanceSeconds: number): Promise<void> {
   await callApi("POST", "/dev/clock", { advanceSeconds });
 }

@@ -13,7 +13,7 @@ interface StaffUser {
 
 const DESKTOP_VIEWPORT = { width: 1280, height: 860 };
 
-/** Creates a staff user, and returns a desktop page of their own at the console's sign-in. */
+/** Creates a staff user, and returns a new desktop page at the console's sign-in form. */
 export async function openStaffSignIn(browser: Browser, apiUrl = API_URL, name?: string) {
   const response = await fetch(`${apiUrl}/dev/staff-users`, {
     method: "POST",
@@ -26,7 +26,7 @@ export async function openStaffSignIn(browser: Browser, apiUrl = API_URL, name?:
   return { page, user };
 }
 
-/** The console opens in Turkish. */
+/** Switches the console from its default, Turkish, to `language`. */
 export async function selectConsoleLanguage(page: Page, language: Language): Promise<void> {
   if (language === "en") await page.getByRole("button", { name: "English" }).click();
   await expect(page.locator("html")).toHaveAttribute("lang", language);
@@ -83,7 +83,7 @@ export async function approveAsSecondEmployee(
   await page.close();
 }
 
-/** Gives `reason` in the form that has an `intent` button, and presses that button. */
+/** Fills in `reason` and submits the form with the button whose value is `intent`. */
 export async function submitConsoleIntent(page: Page, intent: string, reason: string) {
   const button = `button[value=${intent}]`;
   await page.locator(`form:has(${button}) [name=reason]`).fill(reason);

@@ -25,7 +25,7 @@ export function findTextLayoutViolations(page: Page): Promise<string[]> {
       return isClipped && element.scrollWidth > element.clientWidth + TOLERANCE_POINTS;
     }
 
-    /** A name that has filled the several lines it is allowed ends in an ellipsis by design. */
+    /** Returns true for a multi-line text at its line limit, where an ellipsis is intended. */
     function isClamped(element: Element): boolean {
       const hasLineLimit = getComputedStyle(element).webkitLineClamp !== "none";
       return hasLineLimit && element.scrollHeight > element.clientHeight + TOLERANCE_POINTS;
@@ -33,7 +33,8 @@ export function findTextLayoutViolations(page: Page): Promise<string[]> {
 
     /** Checks each ancestor up to the first that scrolls or is placed outside the flow. */
     function isOutsideAncestor(element: Element): boolean {
-      // A nested text is inside its parent by construction, and a count badge is outside by design.
+      // Skips nested texts, which cannot overflow their parent, and badges, which overflow
+      // intentionally.
       const ownStyle = getComputedStyle(element);
       if (ownStyle.display === "inline" || ownStyle.position === "absolute") return false;
       const box = element.getBoundingClientRect();

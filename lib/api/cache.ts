@@ -4,7 +4,10 @@ import { unstable_serialize as serializePagedKey } from "swr/infinite";
 import { isInScope, isPublicKey } from "./keys";
 import { getServerTime } from "./serverClock";
 
-/** Encrypted and in base64, this still fits the 2 MB that Android reads as one row. */
+/**
+ * After encryption and base64 encoding, this length stays under Android's 2 MB AsyncStorage row
+ * limit.
+ */
 const MAX_SNAPSHOT_LENGTH = 700_000;
 
 interface SnapshotEntry {
@@ -16,7 +19,7 @@ interface SnapshotEntry {
 
 /** SWR's cache. */
 export const queryCache = new Map<string, State>();
-/** In the order of fetching, the most recent last. */
+/** The last fetch time of each key, in insertion order with the most recent last. */
 const fetchTimes = new Map<string, number>();
 const fetchListeners = new Set<(key: string) => void>();
 
@@ -47,7 +50,7 @@ export function eraseWholeCache(): void {
   fetchTimes.clear();
 }
 
-/** Returns the most recently fetched reads of `scope` as JSON. */
+/** Serializes the most recently fetched queries of `scope` as JSON. */
 export function createSnapshot(scope: string): string {
   const entries: string[] = [];
   let length = 0;
@@ -63,7 +66,10 @@ export function createSnapshot(scope: string): string {
   return `[${entries.reverse().join(",")}]`;
 }
 
-/** Call it before SWR mounts, since it notifies no hook. A list comes back with its first page. */
+/**
+ * Loads `snapshot` into the cache without notifying hooks, so it must run before SWR mounts. A
+ * paged list is restored with its first page only.
+ */
 export function restoreSnapshot(snapshot: string): void {
   for (const { key, fetchTime, data, isPaged } of JSON.parse(snapshot) as SnapshotEntry[]) {
     queryCache.set(key, { data });

@@ -22,7 +22,7 @@ export function createApi(apiUrl: string, fetch: typeof globalThis.fetch): Api {
   });
 
   async function sendRequest(request: Request): Promise<Response> {
-    // A request that brings its own credential has nothing to do with the session.
+    // A request with its own `Authorization` header is independent of the session token.
     const token = request.headers.has("Authorization") ? undefined : getToken();
     if (token) request.headers.set("Authorization", `Bearer ${token}`);
 
@@ -51,7 +51,7 @@ export async function getData<Body>(request: Promise<{ data?: Body }>): Promise<
   return (await request).data as Body;
 }
 
-/** ky's timeout ends when its fetch resolves, and the phone's fetch never times a body out. */
+/** Reads the whole body within ky's timeout, which otherwise covers only the response headers. */
 async function bufferResponse(response: Response): Promise<Response> {
   const { status, statusText, headers } = response;
   const isBinary = headers.get("Content-Type")?.includes("spreadsheetml");
@@ -67,7 +67,7 @@ async function readError(response: Response): Promise<ApiError> {
   if (response.headers.get("Content-Type")?.includes("problem+json")) {
     return new ApiError(await response.json());
   }
-  // A proxy's own error page.
+  // The body is not a problem document, for example a proxy's HTML error page.
   return new ApiError({
     title: response.statusText,
     status: response.status,

@@ -1,6 +1,6 @@
 import type { Schemas } from "./types";
 
-/** The server answered with an error status. */
+/** The server responded with an error status. */
 export class ApiError extends Error {
   override name = "ApiError";
 
@@ -9,17 +9,20 @@ export class ApiError extends Error {
   }
 }
 
-/** No answer came, so the request may or may not have taken effect. */
+/** No response arrived, so the request may or may not have been executed. */
 export class NetworkError extends Error {
   override name = "NetworkError";
 }
 
-/** The request got no answer and was not executed, so it can be sent again. */
+/**
+ * No response arrived, and the server confirmed that the request was not executed. It can be
+ * retried.
+ */
 export class NotExecutedError extends Error {
   override name = "NotExecutedError";
 }
 
-/** The answer belongs to a session that has since ended, and is discarded. */
+/** The response belongs to a session that has since ended, and is discarded. */
 export class SessionChangedError extends Error {
   override name = "SessionChangedError";
 }
@@ -33,7 +36,7 @@ export function isClientError(error: unknown): error is ApiError {
   return error instanceof ApiError && error.problem.status < 500;
 }
 
-/** Returns the request field that a refusal is about. */
+/** Returns the first field name in the `fieldErrors` of an `ApiError`. */
 export function getErrorField(error: unknown): string | undefined {
   return error instanceof ApiError ? error.problem.fieldErrors?.[0]?.field : undefined;
 }

@@ -1,8 +1,11 @@
-/** Paths whose answers are the same for everybody. They stay cached after sign-out. */
+/** Paths whose responses do not depend on the user. They stay cached after sign-out. */
 const PUBLIC_PATH_PATTERN = /^\/(configuration|rates|locations|branches|calculators)(\/|$)/;
 export const PUBLIC_SCOPE = "public";
 
-/** A customer's keys start with their user id, so no other user can be served from them. */
+/**
+ * Builds a cache key. A non-public key is scoped by `userId`, so that users never share cache
+ * entries.
+ */
 export function buildQueryKey(userId: string | undefined, path: string, params: object): string {
   const scope = PUBLIC_PATH_PATTERN.test(path) ? PUBLIC_SCOPE : (userId ?? "anonymous");
   return `${scope}|${path}|${JSON.stringify(params)}`;

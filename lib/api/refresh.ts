@@ -4,10 +4,13 @@ import { create } from "zustand";
 
 import { isPublicKey } from "./keys";
 
-/** Counts refreshes for paged lists, which SWR's key filter does not reach. */
+/**
+ * Incremented on each refresh. Paged lists observe it, because SWR's `mutate` filter skips their
+ * keys.
+ */
 export const useRefreshCount = create(() => 0);
 
-/** The one invalidation rule: after any change, every read of customer data is fetched again. */
+/** Returns a function that revalidates every non-public query. Each mutation calls it. */
 export function useRefreshCustomerData(): () => void {
   const { mutate } = useSWRConfig();
   return useCallback(() => {

@@ -4,7 +4,7 @@ export function synchronizeServerClock(serverTime: number): void {
   offsetMilliseconds = serverTime - Date.now();
 }
 
-/** Returns the server's time in epoch milliseconds, however the phone's clock is set. */
+/** Returns the server's time in epoch milliseconds, independent of the device clock's offset. */
 export function getServerTime(): number {
   return Date.now() + offsetMilliseconds;
 }

@@ -11,7 +11,10 @@ export interface Action<Arguments extends unknown[]> {
   clearError: () => void;
 }
 
-/** Runs a request that moves no money, with a double-tap guard, and refreshes the reads after it. */
+/**
+ * Runs a mutation that moves no money, ignores calls while it runs, and then revalidates the
+ * queries.
+ */
 export function useAction<Arguments extends unknown[]>(
   perform: (...args: Arguments) => Promise<unknown>,
   { changesData = true } = {},

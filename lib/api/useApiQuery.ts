@@ -9,7 +9,7 @@ import { type Api, getData } from "./client";
 import { buildQueryKey } from "./keys";
 import type { GetParameters, GetPath, GetResponse } from "./types";
 
-/** What a screen needs to show any read in any state. */
+/** The state of a GET request, as `QueryView` and `Screen` consume it. */
 export interface Query<Data> {
   data: Data | undefined;
   error: unknown;
@@ -27,7 +27,10 @@ export function useUserId(): string | undefined {
   return useSessionStore((state) => state.session?.user.id);
 }
 
-/** Reads `path`, cached data first. With `params` null it reads nothing. */
+/**
+ * Fetches `path`, and returns cached data while revalidating. With `params` null it sends no
+ * request.
+ */
 export function useApiQuery<Path extends GetPath>(
   path: Path,
   params: GetParameters<Path> | null,

@@ -4,7 +4,7 @@ import { useDevice } from "@/lib/services";
 
 import { ApiError, NetworkError, NotExecutedError, SessionChangedError } from "./errors";
 
-// The server logs its own failures, and a lost connection is no defect.
+// Not reported: the server logs its own errors, and a network failure is not an app defect.
 const EXPECTED_ERROR_TYPES = [ApiError, NetworkError, NotExecutedError, SessionChangedError];
 
 /** Returns the function that sends a handled error to the crash reports, unless it is expected. */

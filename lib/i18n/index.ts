@@ -17,7 +17,7 @@ export const i18n = createInstance();
 void i18n.use(initReactI18next).init({
   lng: usePreferences.getState().language,
   resources: { tr: { translation: tr }, en: { translation: en } },
-  // React renders text as text, so HTML escaping would show `&amp;`.
+  // React does not interpret HTML, so escaping would display `&amp;` literally.
   interpolation: { escapeValue: false },
   initAsync: false,
 });

@@ -25,7 +25,7 @@ export function useFormat() {
     const countDaysAgo = (moment: Moment) =>
       countDays(getIstanbulDay(moment), getIstanbulDay(getServerTime()));
 
-    /** "Today", "Yesterday", or the date. */
+    /** Returns the translation of "Today" or "Yesterday", or else the date. */
     function formatDay(moment: Moment): string {
       const daysAgo = countDaysAgo(moment);
       if (daysAgo === 0) return t("common.today");
@@ -35,7 +35,7 @@ export function useFormat() {
       return formatDate(moment, language, isThisYear ? "weekday" : "longDate");
     }
 
-    /** The time alone for today, and with its day otherwise. */
+    /** Returns the time, preceded by the day unless `moment` is today. */
     function formatRecentTime(moment: Moment): string {
       const time = formatDate(moment, language, "time");
       const daysAgo = countDaysAgo(moment);
@@ -52,7 +52,7 @@ export function useFormat() {
       formatDate: (moment: Moment, style?: DateStyle) => formatDate(moment, language, style),
       formatMoney: (amount: string, currency: Currency, options?: MoneyFormatOptions) =>
         formatMoney(amount, currency, language, options),
-      /** `formatMoney` that obeys "hide balances". */
+      /** Like `formatMoney`, but returns a mask while `areBalancesHidden` is set. */
       formatBalance: (amount: string, currency: Currency, options?: MoneyFormatOptions) =>
         areBalancesHidden ? HIDDEN_AMOUNT : formatMoney(amount, currency, language, options),
       formatNumber: (value: string, decimalPlaces?: number) =>
