@@ -1,12 +1,17 @@
 import { View } from "react-native";
 
 import { useCompactLayout } from "@/lib/useCompactLayout";
+import { useWindowSize } from "@/lib/windowSize";
+import { estimateLongestWordWidth } from "@/styles/textFit";
 import { createStyles } from "@/styles/theme";
-import { radius, space } from "@/styles/tokens";
+import { radius, space, typography } from "@/styles/tokens";
 
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
+
+/** A tile's horizontal padding and borders, in points. */
+const TILE_INSET = 6;
 
 export interface TileAction {
   icon: IconName;
@@ -15,11 +20,21 @@ export interface TileAction {
   disabled?: boolean;
 }
 
+/** Returns whether equal-width tiles fit one row without a line break inside a word. */
+function useFitsOneRow(actions: TileAction[]): boolean {
+  const { width, fontScale } = useWindowSize();
+  const isCompact = useCompactLayout();
+  const labels = actions.map(({ label }) => label).join(" ");
+  const wordWidth = estimateLongestWordWidth(labels, typography.captionStrong.fontSize * fontScale);
+  const rowWidth = actions.length * (wordWidth + TILE_INSET + space.sm) - space.sm;
+  return !isCompact && rowWidth <= width - 2 * space.screen;
+}
+
 /** Renders up to four shortcuts in a row. A `false` entry in `actions` is skipped. */
 export function ActionTiles({ actions }: { actions: (TileAction | false)[] }) {
   const styles = useStyles();
-  const isCompact = useCompactLayout();
   const visibleActions = actions.filter((action) => action !== false);
+  const fitsOneRow = useFitsOneRow(visibleActions);
   if (visibleActions.length === 0) return null;
   return (
     <View style={styles.row}>
@@ -27,7 +42,7 @@ export function ActionTiles({ actions }: { actions: (TileAction | false)[] }) {
         <Touchable
           key={label}
           aria-label={label}
-          style={[styles.tile, isCompact && styles.wideTile]}
+          style={[styles.tile, !fitsOneRow && styles.wideTile]}
           {...props}
         >
           <Icon name={icon} size={22} color="primary" />
