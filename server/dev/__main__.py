@@ -30,7 +30,7 @@ def run_dev_server(
     reset: Annotated[bool, typer.Option(help="Drop the database first.")] = False,
     seed: Annotated[bool, typer.Option(help="Fill an empty database with sample data.")] = True,
     audit_log: Annotated[
-        Path | None, typer.Option(help="Write the full log here, and record every secret.")
+        Path | None, typer.Option(help="Write the full log here and record each secret.")
     ] = None,
 ) -> None:
     if audit_log:

@@ -9,7 +9,7 @@ LOOPBACK_ORIGIN_PATTERN = r"http://(localhost|127\.0\.0\.1)(:[0-9]+)?"
 
 
 def create_dev_api(services: DevServices, internal_url: str) -> FastAPI:
-    """The customer API, plus the /dev routes and CORS for the browser preview."""
+    """Creates the customer API with the /dev routes and with CORS for the browser preview."""
     app = create_api(services)
     app.state.internal_url = internal_url
     for module in import_submodules("dev.routes"):

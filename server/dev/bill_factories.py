@@ -32,7 +32,7 @@ def create_subscription(
     instruction: BillInstructionRequest | None = None,
     holder_name: str = DEFAULT_HOLDER_NAME,
 ) -> BillSubscription:
-    """Save a subscriber who has no bills yet."""
+    """Creates a subscriber without bills at the biller stand-in, and a subscription to it."""
     get_stand_in(services).update_subscriber(biller_id, subscriber_number, holderName=holder_name)
     subscriber = FoundSubscriber(
         get_biller(biller_id), subscriber_number, mask_name(holder_name), []
@@ -52,7 +52,7 @@ def create_subscription(
 def issue_bill(
     services: DevServices, biller_id: str, subscriber_number: str, amount: Decimal, due_date: date
 ) -> OpenBill:
-    """Issue a bill at the biller, and let the bank see it without waiting for its daily check."""
+    """Issues a bill at the biller stand-in and runs the daily subscription check immediately."""
     bill = get_stand_in(services).issue_bill(biller_id, subscriber_number, amount, due_date)
     check_subscriptions(services, biller_id, subscriber_number)
     return bill

@@ -1,4 +1,4 @@
-"""Sends the core service's side of a callback."""
+"""Sends signed callbacks to the internal app, as the core service does."""
 
 import json
 
@@ -13,7 +13,7 @@ from kervan.common.http.callbacks import sign_callback
 def post_signed_callback(
     services: DevServices, client: httpx2.Client, path: str, payload: JsonObject
 ) -> httpx2.Response:
-    """`client` addresses the internal app."""
+    """Posts `payload` to the internal app through `client`, and records the resulting movement."""
     body = json.dumps(payload).encode()
     timestamp = int(services.clock.get_time().timestamp())
     headers = {
@@ -23,6 +23,6 @@ def post_signed_callback(
     }
     response = client.post(path, content=body, headers=headers)
     if response.is_success:
-        answer = response.json() if response.content else {}
-        MovementStandIn(services.store, services.clock).record_callback(path, payload, answer)
+        result = response.json() if response.content else {}
+        MovementStandIn(services.store, services.clock).record_callback(path, payload, result)
     return response

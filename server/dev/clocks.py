@@ -6,7 +6,7 @@ from dev.store import StandInStore
 
 @dataclass(slots=True)
 class FrozenClock:
-    """Stands still until it is set. For tests and the seed."""
+    """A clock for tests and the seed, whose `time` changes only when it is set or advanced."""
 
     time: datetime
 

@@ -19,7 +19,7 @@ def get_stand_in_url(url: URL) -> URL:
 
 
 def create_databases(url: URL, *, drop_existing: bool) -> None:
-    """Create the product's database at `url` and the stand-ins' beside it."""
+    """Creates the product's database at `url`, and the stand-in database on the same server."""
     engine = create_engine(url._replace(database=None), poolclass=NullPool)
     with engine.connect() as connection:
         for database_url in (url, get_stand_in_url(url)):

@@ -34,7 +34,7 @@ COMPANY_USER_NAMES = {
     Role.VIEWER: "Selin Kaya",
 }
 
-# By password. Argon2 would otherwise take most of a test run's time.
+# Caches the hash of each password, because Argon2 would otherwise dominate a test run's time.
 _password_hashes: dict[str, str] = {}
 
 
@@ -88,7 +88,7 @@ def deposit_cash(transaction: Transaction, account: Account, amount: Decimal) ->
 def create_individual(
     services: Services, balance: Decimal, name: str = "Elif Yıldız"
 ) -> Individual:
-    """Create a customer with a funded TRY account, empty USD and XAU accounts and a debit card."""
+    """Creates a customer with a funded TRY account, empty USD and XAU accounts and a debit card."""
 
     def insert_rows(transaction: Transaction) -> Individual:
         national_id = generate_national_id()
@@ -106,7 +106,7 @@ def create_individual(
 def create_company(
     services: Services, balance: Decimal, maker_limit: Decimal, name: str = "Anadolu Tekstil A.Ş."
 ) -> Company:
-    """Create a company with one user of each role, a funded TRY account and empty USD and EUR."""
+    """Creates a company with one user per role and TRY, USD and EUR accounts. TRY has `balance`."""
 
     def insert_rows(transaction: Transaction) -> Company:
         customer = create_customer(transaction, CustomerKind.CORPORATE, name)

@@ -1,4 +1,4 @@
-"""Takes an application through its stages for the seed, the /dev routes and the tests."""
+"""Builds financing applications, offers and loans for the seed, the /dev routes and the tests."""
 
 from decimal import Decimal
 
@@ -27,7 +27,7 @@ def build_request(
 ) -> FinancingApplicationRequest:
     return FinancingApplicationRequest(
         product=product,
-        price=_choose_price(product, amount),
+        price=_calculate_price(product, amount),
         seller_iban=seller_iban,
         seller_name=seller_name,
         amount=amount,
@@ -36,8 +36,8 @@ def build_request(
     )
 
 
-def _choose_price(product: FinancingProduct, amount: Decimal) -> Decimal:
-    """Leave a down payment that a consumer's lowest tiers allow."""
+def _calculate_price(product: FinancingProduct, amount: Decimal) -> Decimal:
+    """Returns a price high enough that `amount` is within the product's maximum financed share."""
     if product is FinancingProduct.GENERAL_GOODS:
         return amount * Decimal("1.25") // 1
     return amount * (Decimal("1.5") if amount <= 250_000 else 2) // 1
@@ -53,7 +53,7 @@ def create_application(
 def decide_application(
     transaction: Transaction, application_id: str, reject_reason: str | None = None
 ) -> FinancingApplication:
-    """Approve the application, unless `reject_reason` is given."""
+    """Approves the application, or rejects it if `reject_reason` is given."""
     review.start_review(transaction, STAFF_ID, application_id)
     if reject_reason is None:
         application = transaction.get_record(FinancingApplication, application_id)
@@ -77,7 +77,7 @@ def create_loan(
     request: FinancingApplicationRequest,
     has_collection: bool = True,
 ) -> Loan:
-    """Without `has_collection`, collection is undecided, as for a loan that predates it."""
+    """Creates a loan. If `has_collection` is False, its automatic collection is left unset."""
     offer = create_offer(transaction, user_id, request)
     actor = load_actor(transaction, user_id)
     accepted = offers.execute_offer(transaction, actor, offer, CollectionChoice())

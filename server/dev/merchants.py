@@ -13,7 +13,7 @@ class Merchant:
     category_code: str
     channel: str = "contactless"
     country_code: str = "TR"
-    # A foreign merchant's currency, and its price in TRY.
+    # A foreign merchant has a `currency`, and `rate` is the TRY price of one unit of it.
     currency: str | None = None
     rate: Decimal = Decimal(1)
 
@@ -44,7 +44,7 @@ MERCHANTS = {
 def build_authorization(
     card_token: str, merchant: Merchant, amount: Decimal, installment_count: int = 1
 ) -> JsonObject:
-    """The body of the core service's authorisation callback."""
+    """Builds the body of the core service's card authorisation callback."""
     foreign_fields = {
         "originalAmount": str(round_amount(amount / merchant.rate)),
         "originalCurrency": merchant.currency,

@@ -22,7 +22,7 @@ def get_column_types(model: TypeInfo) -> dict[str, Type]:
 
 
 def build_signature(context: MethodSigContext) -> FunctionLike:
-    """Replace `**values` with one optional argument a column, if the call names its model."""
+    """Replaces `**values` with one optional argument per column if the model is a class name."""
     signature = context.default_signature
     model = context.args[0][0]
     if not isinstance(model, RefExpr) or not isinstance(model.node, TypeInfo):
@@ -43,5 +43,5 @@ class UpdateRecordPlugin(Plugin):
 
 
 def plugin(_version: str) -> type[Plugin]:
-    """mypy looks up the entry point by this name."""
+    """Returns the plugin class. mypy requires the entry point to have this name."""
     return UpdateRecordPlugin

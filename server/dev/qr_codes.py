@@ -1,4 +1,4 @@
-"""The codes on the simulator's ATMs and tills."""
+"""Builds the QR payloads of the simulator's ATMs and shop tills."""
 
 from decimal import Decimal
 
@@ -26,7 +26,7 @@ def encode_merchant_code(
     amount: Decimal | None,
     overrides: dict[str, str | None] | None = None,
 ) -> str:
-    """A code with `amount` is dynamic and has a new reference. `overrides` replaces tags."""
+    """Encodes a static code or, with `amount`, a dynamic one. `overrides` replaces tags."""
     reference = None if amount is None else generate_digits(12)
     fields = {
         "00": "01",
@@ -53,7 +53,7 @@ def encode_sale_code(amount: Decimal = DEFAULT_SALE_AMOUNT) -> str:
 
 
 def encode_fast_sale_code(iban: str, name: str, amount: Decimal) -> str:
-    """A dynamic code that is paid by transfer, with a sale and an invoice reference."""
+    """Encodes a dynamic code that is paid by FAST and has a sale and an invoice reference."""
     overrides = {
         "26": None,
         "30": encode_fields({"00": FAST_SCHEME_ID, "01": iban, "02": "01"}),
@@ -82,7 +82,7 @@ EXPIRED_CODE = encode_merchant_code(
 
 
 def list_sample_codes(store: StandInStore) -> dict[str, str]:
-    """Payloads by label. The till's code is new on each call, because it can be paid only once."""
+    """Returns payloads by label. Dynamic codes are single-use, so each call generates new ones."""
     return {
         "ATM": ATM_CODE,
         "ATM without deposits": WITHDRAWAL_ONLY_ATM_CODE,

@@ -22,7 +22,7 @@ class DevServices(Services):
             encryption_key=DEVELOPMENT_SECRET,
             core_callback_secret=DEVELOPMENT_SECRET,
             support_phone="0850 000 00 00",
-            # Every request comes from one address here, at any hour.
+            # Development requests come from one IP address at any hour, so these limits are off.
             address_requests_per_second=UNLIMITED,
             hourly_signed_out_sms_limit=UNLIMITED,
             hourly_signed_in_sms_limit=UNLIMITED,

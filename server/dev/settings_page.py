@@ -25,7 +25,7 @@ The table is generated from `server/src/kervan/common/settings/`. After changing
 
 
 def list_setting_rows() -> list[list[str]]:
-    """Return one row a setting: the required ones first, then each class's in its own order."""
+    """Returns one row per setting: the required ones first, then the rest in declaration order."""
     classes = [GatewaySettings, *Settings.__bases__]
     fields = {
         name: field

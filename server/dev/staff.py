@@ -18,7 +18,7 @@ STAFF_PASSWORD = "kervan-console-2027!"
 def build_staff_profile(
     roles: Sequence[StaffRole] = (), name: str = STAFF_NAME
 ) -> users.StaffProfile:
-    """Without `roles`, the profile has every role."""
+    """Builds a profile with a random username and `roles`, or every role if `roles` is empty."""
     return users.StaffProfile(
         username=f"agent{generate_digits(8)}",
         name=name,

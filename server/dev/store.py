@@ -1,4 +1,4 @@
-"""The stand-ins' state, in a database of its own that every process shares."""
+"""Stores the stand-ins' state in a separate database that all development processes share."""
 
 from typing import Any
 
@@ -50,7 +50,7 @@ class StandInStore:
             )
 
     def add_value(self, collection: str, name: str, value: JsonObject) -> JsonObject:
-        """Store `value` unless `name` exists, and return the stored value."""
+        """Stores `value` unless `name` exists, and returns the stored value."""
         with self.engine.connect() as connection:
             connection.execute(ADD_RECORD, {"collection": collection, "name": name, "value": value})
         return self.find_value(collection, name) or value
@@ -60,7 +60,7 @@ class StandInStore:
         return values[0] if values else None
 
     def list_values(self, collection: str) -> list[JsonObject]:
-        """Return the newest first."""
+        """Returns the values of `collection`, most recently inserted first."""
         return self._select_values(records.c.collection == collection)
 
     def _select_values(self, *conditions: Any) -> list[JsonObject]:

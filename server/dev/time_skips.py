@@ -1,4 +1,4 @@
-"""Moves the development clock, and closes card periods as a running worker would have."""
+"""Advances the development clock, and closes the card periods that end in the skipped time."""
 
 from dataclasses import replace
 from datetime import UTC, datetime, timedelta
@@ -21,7 +21,7 @@ def skip_time(services: DevServices, seconds: int) -> None:
 
 
 def close_periods_on_time(transaction: Transaction, card_id: str, end_time: datetime) -> None:
-    """Close each period on the morning after its cut-off, so that its due date is not postponed."""
+    """Closes each period on the morning after its cut-off, to keep its due date unchanged."""
     while cut_off_date := transaction.get_record(Card, card_id, lock=True).next_cut_off_date:
         closing_time = datetime.combine(
             cut_off_date + ONE_DAY, transaction.settings.scheduled_transfer_time, ISTANBUL
@@ -32,7 +32,11 @@ def close_periods_on_time(transaction: Transaction, card_id: str, end_time: date
 
 
 def close_all_periods_on_time(services: Services, end_time: datetime) -> None:
-    """Call before the clock jumps to `end_time`, or the worker takes the jump for downtime."""
+    """Closes every card's periods up to `end_time`.
+
+    Call it before advancing the clock. Otherwise the worker closes them late, as after downtime,
+    and postpones their due dates.
+    """
     query = select(Card.id).where(Card.next_cut_off_date < get_local_date(end_time))
     with services.engine.connect() as connection:
         card_ids = connection.scalars(query).all()

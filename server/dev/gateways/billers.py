@@ -1,4 +1,4 @@
-"""Fictional billers. A number that is new to one becomes a subscriber with a sample bill."""
+"""Fictional billers. The first lookup of a number creates a subscriber with a sample bill."""
 
 from datetime import date, timedelta
 from decimal import Decimal
@@ -14,11 +14,11 @@ from kervan.gateways.payments import PaymentResult
 
 SUBSCRIBERS = "bill_subscribers"
 PAYMENTS = "bill_payments"
-# By bill: the reference of the payment that settled it.
+# Maps each settled bill to the reference of the payment that settled it.
 SETTLEMENTS = "bill_settlements"
 PAID_ELSEWHERE = "elsewhere"
 DEFAULT_HOLDER_NAME = "Elif Yıldız"
-# A subscriber number with one of these endings lets its path be tried by hand.
+# Subscriber number suffixes that trigger a failed lookup, a rejected payment and a gateway error.
 UNKNOWN_NUMBER_ENDING = "0000"
 REFUSED_NUMBER_ENDING = "1111"
 FAILING_NUMBER_ENDING = "9999"
@@ -98,7 +98,7 @@ class BillerStandIn(StandIn):
         ]
 
     def update_subscriber(self, biller_id: str, subscriber_number: str, **values: object) -> None:
-        """Write `values` to the subscriber, who is created without bills if they are new."""
+        """Merges `values` into the subscriber's record, creating it without bills if absent."""
         record = self._get_subscriber_record(biller_id, subscriber_number)
         self.store.save_value(SUBSCRIBERS, f"{biller_id}/{subscriber_number}", record | values)
 
@@ -120,13 +120,13 @@ class BillerStandIn(StandIn):
         bill_number: str,
         reference: str = PAID_ELSEWHERE,
     ) -> bool:
-        """Return False if another payment settled the bill first."""
+        """Marks the bill as settled by `reference`. Returns False if another payment did first."""
         key = f"{biller_id}/{subscriber_number}/{bill_number}"
         settlement = self.store.add_value(SETTLEMENTS, key, {"reference": reference})
         return bool(settlement["reference"] == reference)
 
     def _settle_payment(self, payment: BillerPayment) -> str | None:
-        """Return the reason for a refusal, or None once the payment is booked."""
+        """Records the payment and returns None, or returns the reason for rejecting it."""
         number, reference = payment.subscriber_number or "", payment.reference
         if number.endswith(REFUSED_NUMBER_ENDING):
             return "subscription_closed"

@@ -28,7 +28,7 @@ class CardStandIn(StandIn):
         return issued
 
     def set_pin(self, card_token: str, pin: str) -> None:
-        """Records when the PIN changed. The store is a database, so it does not get the PIN."""
+        """Records only the time of the change, because a PIN must never reach a database."""
         change = {"changed_at": self.clock.get_time().isoformat()}
         self.store.save_value("pin_changes", card_token, change)
 
@@ -37,7 +37,7 @@ class CardStandIn(StandIn):
         self.store.save_value("card_closures", card_token, closure)
 
     def fetch_secrets(self, card_token: str) -> CardSecrets:
-        """Derived from the token, because the store must not hold a card number either."""
+        """Derives the card number and security code from `card_token`, so neither is stored."""
         card = IssuedCard.model_validate(self.store.find_value("card_tokens", card_token))
         random = Random(card_token)
         prefix = f"{TROY_PREFIX}{random.randrange(10**5):05}"

@@ -1,4 +1,4 @@
-"""The core service's own books, kept from what it was sent and what it called back."""
+"""The core service's list of movements, built from submitted payments and accepted callbacks."""
 
 from collections.abc import Sequence
 from datetime import date
@@ -10,9 +10,9 @@ from kervan.common.database.models import JsonObject
 from kervan.gateways.movements import Movement, MovementCancellation, MovementChannel
 
 MOVEMENTS = "movements"
-# By reference: whether the first of a submission and a cancellation was the submission.
+# Maps a payment's reference to "paid" or "cancelled", whichever request arrived first.
 OUTCOMES = "movement_outcomes"
-# By purchase reference: the first capture or reversal.
+# Maps a purchase's reference to its first capture or reversal message.
 FINAL_CARD_MESSAGES = "final_card_messages"
 ATM_ORDER_KINDS = "atm_order_kinds"
 
@@ -32,7 +32,7 @@ class MovementStandIn(StandIn):
         return MovementCancellation.model_validate(outcome)
 
     def list_entries(self, day: date) -> list[JsonObject]:
-        """An entry is a movement with its `key` and `day`. A deleted one is stored empty."""
+        """Returns the stored movements of `day`. A deleted one is `{}`, so it never matches."""
         return [item for item in self.store.list_values(MOVEMENTS) if item.get("day") == str(day)]
 
     def record_movement(
@@ -43,7 +43,7 @@ class MovementStandIn(StandIn):
         currency: str = "TRY",
         key: str | None = None,
     ) -> None:
-        """Book today's movement once for each `key`, which defaults to `reference`."""
+        """Records a movement dated today, at most once per `key`, which defaults to `reference`."""
         entry = {
             "key": key or reference,
             "day": str(get_local_date(self.clock.get_time())),
@@ -62,22 +62,22 @@ class MovementStandIn(StandIn):
         self.store.save_value(MOVEMENTS, key, {})
 
     def record_payment(self, reference: str, channel: MovementChannel, amount: Decimal) -> bool:
-        """Book a payment that Kervan submitted, and return False if it was cancelled first."""
+        """Records a payment that Kervan submitted. Returns False if it was cancelled first."""
         is_paid = self.store.add_value(OUTCOMES, reference, {"status": "paid"})["status"] == "paid"
         if is_paid:
             self.record_movement(reference, channel, -amount)
         return bool(is_paid)
 
     def record_order(self, reference: str, kind: str, amount: Decimal) -> bool:
-        """An ATM order moves no money until its completion callback."""
+        """Records a merchant order as a payment. An ATM order's movement comes on completion."""
         if kind == "merchant":
             return self.record_payment(reference, MovementChannel.CARD, amount)
         self.store.add_value(ATM_ORDER_KINDS, reference, {"kind": kind})
         return True
 
-    def record_callback(self, path: str, payload: JsonObject, answer: JsonObject) -> None:
-        """Book the movement of a callback that Kervan answered with a 2xx and `answer`."""
-        if answer.get("status") in ("rejected", "declined"):
+    def record_callback(self, path: str, payload: JsonObject, result: JsonObject) -> None:
+        """Records the movement of a callback whose response was a 2xx with the body `result`."""
+        if result.get("status") in ("rejected", "declined"):
             return
         reference, amount = payload.get("reference", ""), Decimal(payload.get("amount") or 0)
         match path.removeprefix("/core/").split("/"):
@@ -106,7 +106,7 @@ class MovementStandIn(StandIn):
             self.record_movement(reference, MovementChannel.INTERBANK, amount, key=key)
 
     def _record_reversal(self, reference: str, purchase_reference: str) -> None:
-        """A pre-authorisation booked nothing, and a captured purchase stays."""
+        """Records the opposite movement, unless the purchase has none or was captured first."""
         purchase = self.store.find_value(MOVEMENTS, purchase_reference)
         first = self.store.add_value(FINAL_CARD_MESSAGES, purchase_reference, {"id": reference})
         if purchase and first["id"] == reference:

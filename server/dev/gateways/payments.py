@@ -12,9 +12,9 @@ from kervan.gateways.payments import (
     PaymentResult,
 )
 
-# A payment to an IBAN with this ending is rejected, so that the path can be tried by hand.
+# A payment to an IBAN with this suffix is rejected, so that a rejection can be tested manually.
 REJECTED_IBAN_ENDING = "000000"
-# A payment to an IBAN with this ending gets an error status, and so is parked.
+# A payment to an IBAN with this suffix fails with HTTP 422, so its outbox message is parked.
 FAILING_IBAN_ENDING = "999999"
 OWN_BANK_CODE = Settings.model_fields["bank_code"].default
 

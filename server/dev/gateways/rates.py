@@ -22,7 +22,7 @@ BUY_AND_SELL_PRICES = {
 DAILY_VOLATILITIES = {"USD": 0.002, "EUR": 0.003, "XAU": 0.005, "XAG": 0.008}
 ANNUAL_TREND = 0.22
 SECONDS_PER_DAY = 86_400
-# From 30 seconds to three months.
+# The noise's step sizes range from 30 seconds to three months.
 STEP_SECONDS = [30 * 4**exponent for exponent in range(10)]
 PRICE_PRECISION = Decimal("0.0001")
 
@@ -46,7 +46,7 @@ def set_feed_outage(store: StandInStore, is_active: bool) -> None:
 
 
 def pin_prices(store: StandInStore, prices: dict[str, tuple[str, str]]) -> None:
-    """Hold each currency in `prices` at its buy and sell price. The others follow the walk."""
+    """Fixes the (buy, sell) price of each currency in `prices`. Others follow the random walk."""
     values = {currency: {"buy": buy, "sell": sell} for currency, (buy, sell) in prices.items()}
     store.save_value("rates", "pinned", values)
 
@@ -62,20 +62,20 @@ def simulate_rates(time: datetime) -> list[FeedRate]:
 
 
 def _get_log_price(currency: str, time: datetime) -> float:
-    """Sum noise at every step size, scaled by its square root as Brownian motion is."""
+    """Returns the trend plus noise at each step size, scaled by the step's square root."""
     seconds = (time - ANCHOR_TIME).total_seconds()
     noise = 0.0
     for step_seconds in STEP_SECONDS:
         index, remainder = divmod(seconds, step_seconds)
-        start = _draw_step(currency, step_seconds, int(index))
-        end = _draw_step(currency, step_seconds, int(index) + 1)
+        start = _generate_noise(currency, step_seconds, int(index))
+        end = _generate_noise(currency, step_seconds, int(index) + 1)
         value = start + (end - start) * remainder / step_seconds
         noise += value * math.sqrt(step_seconds / SECONDS_PER_DAY)
-    # The arc tangent keeps prices plausible on any date.
+    # The arc tangent bounds the trend, so that prices stay plausible far from ANCHOR_TIME.
     trend = ANNUAL_TREND * math.atan(seconds / SECONDS_PER_DAY / 365)
     return trend + noise * DAILY_VOLATILITIES[currency]
 
 
 @lru_cache(maxsize=1024)
-def _draw_step(currency: str, step_seconds: int, index: int) -> float:
+def _generate_noise(currency: str, step_seconds: int, index: int) -> float:
     return Random(f"{currency}/{step_seconds}/{index}").uniform(-1, 1)

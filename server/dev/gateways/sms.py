@@ -40,6 +40,6 @@ def record_sim_change(store: StandInStore, phone: str, time: datetime) -> None:
 
 
 def list_sent_sms(store: StandInStore, phone: str | None) -> list[SentSms]:
-    """Return the messages to `phone`, newest first, or the single latest one to anybody."""
+    """Returns the messages to `phone`, newest first, or the latest message if `phone` is None."""
     values = store.list_values(f"sms/{phone}" if phone else "sms")
     return [SentSms.model_validate(value) for value in values]

@@ -25,7 +25,7 @@ OTHER_ATM = Atm(terminal_id="00000", name="Ortak ATM", accepts_deposit=True)
 def record_atm_outcome(
     store: StandInStore, reference: str, status: Literal["cancelled", "completed"]
 ) -> CancellationResult:
-    """The first outcome of a session stands, so an ATM never pays out a cancelled one."""
+    """Stores `status` unless the session has an outcome already, and returns the stored outcome."""
     outcome = store.add_value(ATM_OUTCOMES, reference, {"reference": reference, "status": status})
     return CancellationResult.model_validate(outcome)
 

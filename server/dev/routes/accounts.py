@@ -1,4 +1,4 @@
-"""A customer with a past, for tests of the statement and of participation accounts."""
+"""Creates customers with account history, for tests of statements and participation accounts."""
 
 from datetime import timedelta
 from decimal import Decimal
@@ -26,7 +26,7 @@ from kervan.participation.rules import ParticipationTermMonths
 router = APIRouter()
 
 ACCOUNT_AGE = timedelta(days=79)
-# Shorter than any month, so that the app's default filter shows every line.
+# This is shorter than any month, so that the app's default filter includes every line.
 STATEMENT_AGE = timedelta(days=27)
 PAYMENTS = [
     ("-386.50", PostingKind.QR_PAYMENT, "Çınar Market", ""),
@@ -50,7 +50,7 @@ class SaverResponse(Credentials):
 
 @router.post("/savers")
 def create_saver(body: SaverRequest, services: DevAppServices) -> SaverResponse:
-    """Create a customer with statement lines, a hold, gold and a deposit that has paid twice."""
+    """Creates a customer with statement lines, a hold, gold and a deposit that matured twice."""
     now = services.clock.get_time()
     clock = FrozenClock(now - ACCOUNT_AGE)
     past_services = DevServices(services.engine.url, services.store, clock)

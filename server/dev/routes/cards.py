@@ -1,4 +1,4 @@
-"""Gives a test a credit card, and the browser's scanner the simulator's codes."""
+"""Creates credit cards for tests, and lists the sample QR payloads for the preview's scanner."""
 
 from dataclasses import replace
 from datetime import timedelta
@@ -26,7 +26,7 @@ from kervan.common.money import PositiveAmount
 from kervan.common.schemas import Id, Name, Schema
 from kervan.gateways.cards import IssuedCard
 
-# 10,000.00 is billed. Merchant, amount and installment count.
+# Each tuple is (merchant, amount, installment_count). The first statement totals 10,000.00.
 STATEMENT_PURCHASES = [
     ("market", "1840.50", 1),
     ("electronics", "9000.00", 3),
@@ -40,7 +40,7 @@ router = APIRouter()
 class CreditCardRequest(Schema):
     customer_no: Id
     limit: PositiveAmount = Decimal(50_000)
-    # Gives the card sample purchases, on a statement that was cut this many days ago.
+    # If set, STATEMENT_PURCHASES are billed on a statement whose cut-off was this many days ago.
     statement_age_days: int | None = Field(None, ge=2, le=27)
     address: Name | None = None
 
@@ -70,7 +70,7 @@ def issue_credit_card(body: CreditCardRequest, services: DevAppServices) -> Cred
 
 @router.get("/issued-cards/{order_id}")
 def get_issued_card(order_id: Id, services: DevAppServices) -> IssuedCard:
-    """What the holder reads on the card when it arrives."""
+    """Returns the card issued for `order_id`, whose last six digits activate it."""
     card = services.store.find_value("cards", order_id)
     if card is None:
         raise NotFoundError("IssuedCard", order_id)

@@ -1,4 +1,4 @@
-"""Gives a test a loan, and the bank's decision on an application without the staff console."""
+"""Creates loans and applications for tests, and decides applications without the staff console."""
 
 from decimal import Decimal
 
@@ -23,7 +23,7 @@ router = APIRouter()
 
 
 class DevCustomerReference(Schema):
-    # An individual's or a company's.
+    # Accepts an individual's customer number or a company number.
     customer_number: str = Field(alias="customerNo")
 
 
@@ -72,7 +72,7 @@ def create_application(body: DevFinancingRequest, services: DevAppServices) -> D
 
 @router.post("/financing/decisions", status_code=204)
 def decide_applications(body: DevDecisionRequest, services: DevAppServices) -> None:
-    """Decide each of the customer's submitted applications."""
+    """Approves or rejects each of the customer's submitted applications."""
     user = services.run_in_transaction_sync(_get_signatory, body)
     statement = select(FinancingApplication).where(
         FinancingApplication.customer_id == user.customer_id,

@@ -1,4 +1,4 @@
-"""Gives a test its own customers, their SMS messages and control of the clock."""
+"""Creates customers and companies for tests, lists sent SMS messages and advances the clock."""
 
 from datetime import datetime
 from decimal import Decimal

@@ -1,4 +1,4 @@
-"""Gives a test customer a temporary password, a notification or a new SIM."""
+"""Creates a temporary password, a notification or a SIM change for a test's customer."""
 
 from fastapi import APIRouter
 

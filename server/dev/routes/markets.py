@@ -1,4 +1,4 @@
-"""Lets a test or a developer move prices and take the rate feed down."""
+"""Lets a test or a developer fix prices and simulate an outage of the rate feed."""
 
 from fastapi import APIRouter
 from pydantic import Field
@@ -14,10 +14,10 @@ router = APIRouter()
 
 
 class RateFeedRequest(Schema):
-    """An empty request returns the feed to its random walk."""
+    """Overrides of the rate feed. An empty request restores the random walk."""
 
     is_down: bool = False
-    # Buy and sell.
+    # Maps a currency to its (buy, sell) price.
     prices: dict[QuotedCurrency, tuple[PositiveRate, PositiveRate]] = Field(default_factory=dict)
 
 

@@ -1,4 +1,4 @@
-"""Prints, as JSON, what a recording server saw and where any of it is stored in clear."""
+"""Prints a JSON report of the recorded secrets that occur in plain text in the database or log."""
 
 import json
 import re
@@ -17,7 +17,8 @@ from dev.store import StandInStore
 from kervan.tables import load_metadata
 
 CARD_NUMBER = re.compile("[2-69][0-9]{15}")
-# Four public digits can equal a PIN by chance, and a request's id can look like a card number.
+# These columns and patterns are skipped: four public digits can equal a PIN by chance, and a
+# request ID can pass as a card number.
 PUBLIC_DIGIT_COLUMNS = {
     "cards.last_four_digits",
     "gold_orders.source_last_digits",
@@ -37,7 +38,7 @@ def list_column_texts(connection: Connection) -> Iterator[tuple[str, str]]:
 def _format_value(value: object) -> str:
     if isinstance(value, bytes):
         return value.decode(errors="replace")
-    # No secret is a number or a date, whose digits could equal a code by chance.
+    # Numbers and dates are skipped: they hold no secret, and their digits could equal a code.
     return str(value) if isinstance(value, str | dict | list) else ""
 
 

@@ -1,4 +1,4 @@
-"""Which values are secret, and how they are recognised in a text."""
+"""Defines the secret JSON fields and the patterns that find their values in text."""
 
 import re
 
@@ -20,12 +20,12 @@ SECRET_FIELD_NAMES = {
 }
 NATIONAL_ID_FIELD_NAMES = {"nationalId", "identifier"}
 JSON_STRING_FIELD = re.compile(r'"(\w+)": ?"([^"]+)"')
-# Whole words are compared, so that digits inside an id or an amount are not taken for a code.
+# Whole words are compared, so that digits inside an ID or an amount do not match a code.
 WORD = re.compile(r"[\w!-]+(?:[.,][0-9]+)*")
 
 
 def list_sms_codes(store: StandInStore) -> list[str]:
-    """One-time codes and temporary passwords."""
+    """Returns the one-time codes and temporary passwords of all sent SMS messages."""
     statement = select(records.c.value).where(records.c.collection.startswith("sms/"))
     with store.engine.connect() as connection:
         return [sms["otpCode"] for sms in connection.scalars(statement) if sms["otpCode"]]

@@ -13,7 +13,7 @@ from kervan.staff.console import SESSION_COOKIE
 
 COLLECTION = "recorded_fields"
 RECORDED_FIELD_NAMES = SECRET_FIELD_NAMES | NATIONAL_ID_FIELD_NAMES
-# In a header, a cookie or the fragment of a call link.
+# Matches a token in a header, a cookie or the URL fragment of a call link.
 TOKEN = re.compile(rf"(?:Bearer |x-case-token: |x-call-token: |{SESSION_COOKIE}=|#)([\w-]{{40,}})")
 FORM_PASSWORD = re.compile(r"(?:^|[&\n])password=([^&\n]+)")
 
@@ -27,16 +27,16 @@ class RecordingMiddleware:
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
         parts = [b"%s: %s" % header for header in scope.get("headers", [])]
 
-        async def receive_and_keep() -> Message:
+        async def receive_and_record() -> Message:
             message = await receive()
             parts.append(message.get("body", b""))
             return message
 
-        async def keep_and_send(message: Message) -> None:
+        async def record_and_send(message: Message) -> None:
             parts.append(message.get("body", b""))
             await send(message)
 
-        await self.app(scope, receive_and_keep, keep_and_send)
+        await self.app(scope, receive_and_record, record_and_send)
         fields = set(_find_fields(b"\n".join(parts).decode(errors="replace")))
         for name, value in fields - self._recorded_fields:
             self.store.add_value(COLLECTION, hash_token(name + value), {name: value})

@@ -1,7 +1,7 @@
-"""A year of activity, posted through the product's own code.
+"""Seeds one year of activity by calling the product's own services.
 
 Each module in `events/` has `list_events(context)`. The events of all modules run in time order
-with the clock set to each one's time, so every statement has true running balances.
+with the clock set to each event's time, so that every statement has correct running balances.
 """
 
 import json
@@ -27,7 +27,7 @@ HISTORY_LENGTH = timedelta(days=365)
 
 
 def seed_database(url: URL, store: StandInStore) -> None:
-    """Do nothing if the database already has a customer."""
+    """Creates the sample customers and their history, unless the database has a customer."""
     end_time = datetime.now(UTC)
     clock = FrozenClock(end_time - HISTORY_LENGTH)
     services = DevServices(url, store, clock)

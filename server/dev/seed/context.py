@@ -39,12 +39,12 @@ class SeedContext:
         *args: P.args,
         **kwargs: P.kwargs,
     ) -> SeedEvent:
-        """Return an event that runs `function` in a transaction at `event_time`."""
+        """Returns an event that runs `function` in a transaction at `event_time`."""
         run = self.services.run_in_transaction_sync
         return SeedEvent(event_time, partial(run, function, *args, **kwargs))
 
     def list_monthly_times(self, day: int, hour: int, minute: int = 0) -> Iterator[datetime]:
-        """Yield that Istanbul day and time of each month in the history."""
+        """Yields `day` at `hour`:`minute`, Istanbul time, for each month of the seeded period."""
         first = datetime.combine(get_local_date(self.start_time), time(hour, minute), ISTANBUL)
         for moment in rrule(MONTHLY, dtstart=first, until=self.end_time, bymonthday=day):
             if moment > self.start_time:

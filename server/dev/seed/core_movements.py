@@ -1,4 +1,4 @@
-"""Gives the core service's stand-in the seeded history, which was posted without it."""
+"""Copies the seeded ledger movements to the core service's stand-in, so that both reconcile."""
 
 from datetime import timedelta
 

@@ -1,4 +1,4 @@
-"""What a panel of the simulator is built from."""
+"""Defines the types and helpers that the simulator's panels share."""
 
 from collections.abc import Callable, Coroutine, Iterator
 from dataclasses import dataclass
@@ -27,7 +27,7 @@ class Panel:
 
 
 class PanelRoute(APIRoute):
-    """Shows a refused form on its panel, where the API would answer with JSON."""
+    """Redirects a validation or API error to the form's panel instead of returning it as JSON."""
 
     def get_route_handler(self) -> Callable[[Request], Coroutine[Any, Any, Response]]:
         handle_request = super().get_route_handler()
@@ -45,7 +45,7 @@ class PanelRoute(APIRoute):
 
 
 def redirect_to_panel(request: Request, message: str, *, is_error: bool = False) -> Response:
-    """Return to the panel whose form sent `request`, with `message` above it."""
+    """Redirects to the panel whose form sent `request`, with `message` in its banner."""
     panel_name = request.url.path.removeprefix(f"{SIMULATOR_PATH}/").partition("/")[0]
     query = urlencode({"panel": panel_name, "error" if is_error else "message": message})
     return RedirectResponse(f"{SIMULATOR_PATH}?{query}", status_code=303)
@@ -56,5 +56,5 @@ def get_internal_client(request: Request) -> Iterator[httpx2.Client]:
         yield client
 
 
-# For `post_signed_callback`.
+# Provides the `client` argument of `post_signed_callback`.
 InternalClient = Annotated[httpx2.Client, Depends(get_internal_client)]

@@ -1,4 +1,4 @@
-"""The company's export income, and the maker's payments that went to an approver."""
+"""Seeds the company's export income and the maker's payments that require approval."""
 
 from collections.abc import Iterator
 from datetime import timedelta

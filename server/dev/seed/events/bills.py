@@ -1,4 +1,4 @@
-"""Saved bills of the individual and the company: three months paid, and one bill open."""
+"""Seeds bill subscriptions, each with three paid bills and one open bill."""
 
 from collections.abc import Iterator
 from dataclasses import dataclass
@@ -35,7 +35,7 @@ class SeededBill:
     number: str
     name: str
     typical_amount: int
-    # From the end of the history to the open bill's due date.
+    # The open bill is due this many days after `SeedContext.end_time`.
     due_day_count: int
     cap: int | None = None
 
@@ -56,7 +56,7 @@ COMPANY_BILLS = [
 def pay_past_bill(
     transaction: Transaction, user: User, account: Account, seeded: SeededBill, bill: OpenBill
 ) -> None:
-    """The biller stand-in never sees it, like the other payments of the history."""
+    """Pays `bill` and deletes its outbox message, so that the biller stand-in is not called."""
     actor = load_actor(transaction, user.id)
     [subscription] = transaction.fetch_all(
         select(BillSubscription).where(BillSubscription.subscriber_number == seeded.number)

@@ -24,9 +24,9 @@ from kervan.gateways.cards import CardIssueRequest
 from kervan.ledger.models import Account
 
 CREDIT_LIMIT = Decimal(150_000)
-# Days from a cut-off on which its due date can fall, around the longest holiday.
+# A due date is 10 days after the cut-off, or up to 19 if the longest holiday postpones it.
 DUE_DAY_COUNTS = range(10, 20)
-# Merchant, days of the month, and the smallest and largest amount.
+# Each tuple is (merchant, days of the month, minimum amount, maximum amount).
 MonthlyPurchases = list[tuple[str, tuple[int, ...], int, int]]
 CREDIT_PURCHASES: MonthlyPurchases = [
     ("market", (1, 7, 14, 21, 27), 1_600, 3_400),
@@ -44,7 +44,7 @@ COMPANY_PURCHASES: MonthlyPurchases = [
     ("fuel", (1,), 3_000, 4_500),
     ("stationery", (9,), 900, 6_000),
 ]
-# Days before the end of the history, merchant, amount and installment count.
+# Each tuple is (days before `SeedContext.end_time`, merchant, amount, installment count).
 INSTALLMENT_PURCHASES = [
     (250, "airline", "14460.00", 3),
     (128, "furniture", "38900.00", 9),
@@ -82,7 +82,7 @@ def list_events(context: SeedContext) -> Iterator[SeedEvent]:
 
 
 def _list_statement_events(context: SeedContext, card: Card) -> Iterator[SeedEvent]:
-    """The last cut-off was a few days ago, whatever today's date."""
+    """Yields monthly cut-offs and payments, with the latest cut-off a few days before today."""
     cut_off_day = min(get_local_date(context.end_time - timedelta(days=4)).day, MAX_CUT_OFF_DAY)
     actor = context.services.run_in_transaction_sync(load_actor, context.individual.user.id)
     request = CutOffDayRequest(cut_off_day=cut_off_day)
@@ -133,7 +133,7 @@ def _create_purchase_event(
 
 
 def _list_trip_purchases(context: SeedContext, card: Card) -> Iterator[SeedEvent]:
-    """A stay abroad on the latest statement, and a hotel's hold that is still pending."""
+    """Yields a foreign-currency purchase and a hotel pre-authorisation that is still pending."""
     abroad_time = context.end_time - timedelta(days=35)
     yield context.create_event(abroad_time - timedelta(days=1), _allow_use_abroad, card)
     yield _create_purchase_event(
@@ -163,7 +163,7 @@ def _add_virtual_card(transaction: Transaction, context: SeedContext, primary: C
 
 
 def _pay_statement(transaction: Transaction, context: SeedContext, card: Card) -> None:
-    """Pays on the due date, so that the latest statement is usually still open."""
+    """Pays the latest statement if it is due today, so the newest one usually stays unpaid."""
     statement = find_latest_statement(transaction, card.id)
     today = get_local_date(transaction.now)
     if statement is None or statement.due_date != today or not get_remaining_debt(statement):

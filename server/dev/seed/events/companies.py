@@ -1,4 +1,4 @@
-"""The company's second admin, a rule on two approvers, and a change that waits for an admin."""
+"""Seeds the company's second admin, a dual-approval rule and a pending user change."""
 
 from collections.abc import Iterator
 from datetime import timedelta

@@ -32,7 +32,7 @@ APPLIANCES = factories.build_request(
     "Yılmaz Beyaz Eşya",
     build_iban("00209", "3307718254"),
 )
-# Repaid by the end of the seed, so it has a closure letter.
+# This loan is fully repaid within the seeded period, so it has a closure letter.
 BICYCLE = factories.build_request(
     Decimal(4_500),
     3,
@@ -75,7 +75,7 @@ def list_loan_events(
     age: relativedelta,
     has_collection: bool,
 ) -> Iterator[SeedEvent]:
-    """Open a loan `age` ago, and pay each installment that has fallen due since."""
+    """Yields events that open a loan `age` before `end_time` and pay each installment when due."""
     opened_at = context.end_time - age
     yield context.create_event(opened_at, factories.create_loan, user.id, request, has_collection)
     for number in range(1, request.term_months + 1):
@@ -92,13 +92,13 @@ def list_events(context: SeedContext) -> Iterator[SeedEvent]:
         (admin, company.account, MACHINERY, relativedelta(months=6, days=24), True),
         (admin, company.account, VAN, relativedelta(months=3, days=12), True),
         (individual.user, individual.account, BICYCLE, relativedelta(months=4, days=25), True),
-        # The app asks whether to collect this one.
+        # This loan's automatic collection is unset, so the app offers to enable it.
         (individual.user, individual.account, APPLIANCES, relativedelta(months=4, days=18), False),
     ]
     for user, account, request, age, has_collection in loans:
         yield from list_loan_events(context, user, account, request, age, has_collection)
 
-    # An offer to accept, a repayment to approve, and an application for the staff console.
+    # Leaves an offer to accept, a repayment to approve and an application for staff to review.
     yesterday = context.end_time - timedelta(days=1)
     yield context.create_event(yesterday, factories.create_offer, individual.user.id, CAR)
     yield context.create_event(

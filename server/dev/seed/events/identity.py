@@ -1,4 +1,4 @@
-"""Sign-in history, a mostly read inbox, and a customer whose temporary password has expired."""
+"""Seeds sign-in history, read notifications and a customer with an expired temporary password."""
 
 from collections.abc import Iterator
 from datetime import timedelta
@@ -17,7 +17,7 @@ from kervan.notifications.models import Notification
 
 TEMPORARY_PASSWORD_AGE = timedelta(hours=37)
 UNREAD_PERIOD = timedelta(days=14)
-# From the range that RFC 5737 reserves for documentation.
+# This address is in a range that RFC 5737 reserves for documentation.
 CLIENT_ADDRESS = "203.0.113.24"
 SIGN_INS = (
     (timedelta(days=12, hours=3), SignInOutcome.SUCCEEDED),

@@ -23,7 +23,7 @@ from kervan.trading.schemas import FxTradeRequest, QuoteRequest
 from kervan.trading.service import submit_trade
 
 
-def make_trade(
+def execute_trade(
     transaction: Transaction, user: User, source: Account, target: Account, from_amount: int
 ) -> None:
     actor = load_actor(transaction, user.id)
@@ -59,16 +59,16 @@ def list_events(context: SeedContext) -> Iterator[SeedEvent]:
     user, accounts = context.individual.user, context.individual.accounts
     lira, dollars, gold = (accounts[item] for item in (Currency.TRY, Currency.USD, Currency.XAU))
     for time in context.list_monthly_times(day=2, hour=12, minute=40):
-        yield context.create_event(time, make_trade, user, lira, gold, 22_000)
+        yield context.create_event(time, execute_trade, user, lira, gold, 22_000)
     for time in context.list_monthly_times(day=4, hour=15, minute=10):
-        yield context.create_event(time, make_trade, user, lira, dollars, 12_000)
+        yield context.create_event(time, execute_trade, user, lira, dollars, 12_000)
     arbitrage_time = context.start_time + timedelta(days=200)
-    yield context.create_event(arbitrage_time, make_trade, user, dollars, gold, 400)
+    yield context.create_event(arbitrage_time, execute_trade, user, dollars, gold, 400)
 
     company = context.company
     admin, euros = company.users[Role.ADMIN], company.accounts[Currency.EUR]
     for time in context.list_monthly_times(day=10, hour=14, minute=25):
-        yield context.create_event(time, make_trade, admin, company.account, euros, 40_000)
+        yield context.create_event(time, execute_trade, admin, company.account, euros, 40_000)
 
     order_time = context.end_time - timedelta(days=75)
     yield context.create_event(order_time, order_gold_bar, user, gold)

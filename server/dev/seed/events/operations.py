@@ -31,7 +31,7 @@ def list_events(context: SeedContext) -> Iterator[SeedEvent]:
 
 
 def _publish_past_rates(transaction: Transaction) -> None:
-    """The latest rate of each category equals its setting."""
+    """Inserts a history of published rates. The latest rate of each category equals its setting."""
     settings, today = transaction.settings, get_local_date(transaction.now)
     changes = [
         (RateCategory.VEHICLE, Decimal("0.0349"), 150),

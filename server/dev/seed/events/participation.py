@@ -19,7 +19,7 @@ from kervan.participation.schemas import (
     ParticipationResponse,
 )
 
-# The day of the history, the amount and the term of each deposit.
+# Each tuple is (days after `SeedContext.start_time`, amount, term).
 DEPOSITS = [
     (12, Decimal(250_000), ParticipationTermMonths.ONE),
     (160, Decimal(100_000), ParticipationTermMonths.THREE),

@@ -1,4 +1,4 @@
-"""The company's last payroll, and the next one, which waits for its date."""
+"""Seeds one paid payroll of the company and one that is scheduled for a future date."""
 
 from collections.abc import Iterator
 from datetime import date, timedelta

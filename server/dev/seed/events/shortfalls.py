@@ -1,4 +1,4 @@
-"""A second account for the individual and for the company, which cannot pay a coming transfer."""
+"""Seeds an individual and a company account whose balances are below their scheduled transfers."""
 
 from collections.abc import Iterator
 from datetime import timedelta

@@ -1,4 +1,4 @@
-"""The individual's contact details, an answered case, and an open one from their relative."""
+"""Seeds contact details, one answered support case and one open support case."""
 
 from collections.abc import Iterator
 from datetime import timedelta

@@ -71,11 +71,13 @@ def receive_payment(
     incoming.receive_payment(transaction, request)
 
 
-def save_for_user(transaction: Transaction, user: User, request: SavedTransactionRequest) -> None:
+def add_saved_transaction(
+    transaction: Transaction, user: User, request: SavedTransactionRequest
+) -> None:
     save_transaction(transaction, load_actor(transaction, user.id), request)
 
 
-def keep_for_user(transaction: Transaction, user: User, request: KeptRecipientRequest) -> None:
+def add_recipient(transaction: Transaction, user: User, request: KeptRecipientRequest) -> None:
     keep_recipient(transaction, load_actor(transaction, user.id), request)
 
 
@@ -106,7 +108,9 @@ def list_events(context: SeedContext) -> Iterator[SeedEvent]:
         to_amount=Decimal(1),
     )
     trade = SavedTradeRequest(name="1 gr altın", kind=SavedKind.FX, payload=payload)
-    yield context.create_event(context.end_time, save_for_user, context.individual.user, trade)
+    yield context.create_event(
+        context.end_time, add_saved_transaction, context.individual.user, trade
+    )
 
 
 def _list_easy_addresses(context: SeedContext) -> Iterator[SeedEvent]:
@@ -164,10 +168,10 @@ def _list_outgoing_payments(context: SeedContext) -> Iterator[SeedEvent]:
             saved = SavedTransferRequest(
                 name=SAVED_NAMES[name], kind=SavedKind.TRANSFER, payload=request
             )
-            yield context.create_event(context.end_time, save_for_user, user, saved)
+            yield context.create_event(context.end_time, add_saved_transaction, user, saved)
         if iban == relative_iban:
             kept = KeptRecipientRequest(iban=iban, name=name, label="Annem")
-            yield context.create_event(context.end_time, keep_for_user, user, kept)
+            yield context.create_event(context.end_time, add_recipient, user, kept)
         if iban in SCHEDULED_IBANS:
             yield context.create_event(
                 context.end_time, schedule_monthly_transfer, user, request, day

@@ -53,7 +53,7 @@ def pay_bill_elsewhere(
     services: DevAppServices,
 ) -> Response:
     bill_factories.get_stand_in(services).settle_bill(biller_id, subscriber_number, bill_number)
-    return redirect_to_panel(request, "Paid elsewhere. Kervan learns of it at its next check.")
+    return redirect_to_panel(request, "Paid elsewhere. The next bill check will detect it.")
 
 
 @router.post("/outages")

@@ -1,4 +1,4 @@
-"""A teller's desk."""
+"""Simulates cash deposits and withdrawals at a branch."""
 
 from typing import Annotated, Any
 

@@ -46,7 +46,7 @@ def load_context(services: DevServices) -> dict[str, Any]:
 
 
 @router.post("/purchase")
-def make_card_purchase(
+def send_purchase_callback(
     card_token: Annotated[Id, Form()],
     merchant: Annotated[Id, Form()],
     amount: Annotated[PositiveAmount, Form()],
@@ -57,7 +57,7 @@ def make_card_purchase(
     message: Annotated[str, Form()] = "authorization",
     reference: Annotated[str, Form()] = "",
 ) -> Response:
-    """Send one message of a purchase. Reuse `reference` to repeat or reorder them."""
+    """Sends one callback of a purchase. Reusing `reference` repeats or reorders its callbacks."""
     if merchant not in MERCHANTS:
         raise NotFoundError("Merchant", merchant)
     purchase = build_authorization(card_token, MERCHANTS[merchant], amount, installment_count)
@@ -73,7 +73,7 @@ def make_card_purchase(
 
 
 @router.post("/refund")
-def make_card_refund(
+def send_refund_callback(
     purchase_reference: Annotated[Id, Form()],
     amount: Annotated[PositiveAmount, Form()],
     request: Request,

@@ -1,4 +1,4 @@
-"""The core service's daily list, which can be falsified to try a reconciliation."""
+"""Edits the core service's daily movement list, to produce reconciliation differences."""
 
 from decimal import Decimal
 from typing import Annotated, Any

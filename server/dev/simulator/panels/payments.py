@@ -1,4 +1,4 @@
-"""Other banks: they send payments, return ours, and register Kolay Adres entries."""
+"""Simulates other banks: incoming payments, returned payments and Kolay Adres registrations."""
 
 from typing import Annotated, Any, Literal
 
