@@ -4,6 +4,8 @@ import { createInMemoryApi } from "@/dev/api";
 import { buildTransfer } from "@/dev/api/transfers";
 import { renderApp } from "@/dev/testing/renderApp";
 
+const CORRECTED_FIELDS = { status: "sent", correctedAt: "2027-02-03T09:30:00Z" };
+
 async function renderReceipt(overrides, api = createInMemoryApi()) {
   api.setResponse("GET /transfers/transfer", buildTransfer(overrides));
   await renderApp({ api, screen: { name: "TransferReceipt", params: { transferId: "transfer" } } });
@@ -62,6 +64,28 @@ test("a transfer is in progress until the core service accepts it", async () => 
   api.setResponse("GET /transfers/transfer", buildTransfer({ status: "sent" }));
 
   expect(await screen.findByText("Transfer gönderildi", {}, { timeout: 5000 })).toBeOnTheScreen();
+});
+
+test("the receipt of a corrected transfer says that it was reversed", async () => {
+  await renderReceipt(CORRECTED_FIELDS);
+
+  expect(screen.getByText("Transfer geri alındı")).toBeOnTheScreen();
+  expect(screen.queryByText(/gönderildi/i)).not.toBeOnTheScreen();
+});
+
+test("the history row of a corrected transfer says that it was reversed", async () => {
+  const api = createInMemoryApi();
+  api.setResponse("GET /transfers", { items: [buildTransfer(CORRECTED_FIELDS)], nextCursor: null });
+
+  await renderApp({ api, screen: { name: "TransferHistory" } });
+
+  expect(await screen.findByText("Geri alındı")).toBeOnTheScreen();
+});
+
+test("a transfer that is returned after its correction is shown as returned", async () => {
+  await renderReceipt({ ...CORRECTED_FIELDS, status: "failed" });
+
+  expect(screen.getByText("Transfer iade edildi")).toBeOnTheScreen();
 });
 
 test("a receipt shows the Kolay Adres that was used", async () => {

@@ -55,11 +55,15 @@ function PastRunRow({ run }: { run: ScheduleDetail["runs"][number] }) {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
   const navigation = useNavigation();
-  const { transferId, transferStatus } = run;
+  const { transferId, transferStatus, correctedAt } = run;
   const title = formatDate(run.dueDate, "longDate");
 
   if (transferId && transferStatus) {
-    const status = getDisplayStatus({ status: transferStatus, isAccepted: !run.isAwaitingCore });
+    const status = getDisplayStatus({
+      status: transferStatus,
+      isAccepted: !run.isAwaitingCore,
+      correctedAt,
+    });
     return (
       <ListRow
         leading={<IconTile {...STATUS_APPEARANCES[status]} />}

@@ -62,6 +62,10 @@ export function TransferDetails({ transfer, isBrief }: TransferDetailsProps) {
           label: t("transfers.details.valueDate"),
           value: hasValueDate && formatDate(transfer.executionDate),
         },
+        {
+          label: t("transfers.details.reversedAt"),
+          value: transfer.correctedAt && formatDate(transfer.correctedAt, "dateTime"),
+        },
         { label: t("common.reference"), value: isSubmitted && transfer.reference },
       ]}
     />

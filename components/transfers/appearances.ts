@@ -8,6 +8,7 @@ export const STATUS_APPEARANCES: Record<DisplayStatus, { tone: Tone; icon: IconN
   queued: { tone: "info", icon: "time-outline" },
   in_progress: { tone: "info", icon: "sync-outline" },
   sent: { tone: "positive", icon: "checkmark" },
+  reversed: { tone: "warning", icon: "arrow-undo-outline" },
   rejected: { tone: "negative", icon: "close" },
   failed: { tone: "negative", icon: "arrow-undo-outline" },
   cancelled: { tone: "textMuted", icon: "close" },

@@ -45,6 +45,7 @@ export function buildTransfer(overrides: Partial<TransferDetail> = {}): Transfer
     createdAt: "2027-02-01T07:00:00Z",
     sentAt: null,
     isAccepted: overrides.status === "sent",
+    correctedAt: null,
     qrSessionId: null,
     saleReference: null,
     invoiceReference: null,

@@ -3,7 +3,7 @@ import logins from "@/dev/logins.json";
 
 import { generateNumber, issueBill, lookUpNumber } from "../support/bills";
 import { test } from "../support/gallery";
-import { callApi, createCustomer } from "../support/server";
+import { callApi, createCompany, createCustomer, createSession } from "../support/server";
 
 test("paying a bill", async ({ app, capture }) => {
   const customer = await createCustomer("25000.00");
@@ -83,4 +83,67 @@ test("the seeded individual's bills", async ({ app, capture }) => {
   await app.navigate("BillHistory");
   await app.expectText("Sarnıç Su");
   await capture("BillHistory", "loaded");
+});
+
+test("a company's bill above its maker's limit", async ({ app, capture }) => {
+  const { maker } = (await createCompany()).users;
+  await app.signIn(maker);
+  await lookUpNumber(app, await issueBill("48260.90"));
+  await capture("BillForm", "company");
+  await app.pressButton("Devam");
+  await app.expectText("limitinizi aşıyor");
+  await capture("BillReview", "needs-approval");
+  await app.pressButton("Onayla ve kod gönder");
+  await app.enterCode(maker.phone);
+  await app.expectText("Onaya gönderildi");
+  await capture("BillReceipt", "pending-approval");
+  await app.pressButton("Geri çek");
+  await capture("BillReceipt", "cancel-sheet");
+});
+
+test("a company viewer's bills", async ({ app, capture }) => {
+  const { maker, viewer } = (await createCompany()).users;
+  const { token } = await createSession(maker);
+  const subscriberNumber = await issueBill("48260.90");
+  const body = { billerId: "lodos-elektrik", subscriberNumber, name: "Fabrika elektrik" };
+  await callApi("POST", "/bill-subscriptions", body, token);
+  await app.signIn(viewer);
+  await app.navigate("Bills");
+  await app.expectText("Fabrika elektrik");
+  await capture("Bills", "company-viewer");
+  await app.pressButton(/^Fabrika elektrik/);
+  await app.expectText("Ödenecek faturalar");
+  await capture("BillSubscription", "company-viewer");
+});
+
+test("bills that are loading or fail to load", async ({ app, capture }) => {
+  await app.signIn(await createCustomer());
+  await app.interceptRequests("/bill-subscriptions", "hang");
+  await app.navigate("Bills");
+  await capture("Bills", "loading");
+  await app.interceptRequests("/billers", "hang");
+  await app.pressButton("Fatura öde");
+  await capture("Billers", "loading");
+  await app.interceptRequests("/bills/lookup", "fail");
+  await app.navigate("BillForm", { billerId: "lodos-elektrik", subscriberNumber: "4002183765" });
+  await app.expectText("Tekrar dene");
+  await capture("BillForm", "error");
+  await app.navigate("BillHistory");
+  await app.expectText("Henüz ödeme yok");
+  await capture("BillHistory", "empty");
+});
+
+test("bills while offline", async ({ app, capture, context }) => {
+  await app.signIn(logins.individual);
+  await app.navigate("Bills");
+  await app.expectText("Son ödemeler");
+  await context.setOffline(true);
+  await app.expectText("Çevrimdışısınız");
+  await capture("Bills", "offline");
+  await context.setOffline(false);
+
+  await lookUpNumber(app, await issueBill("812.45"));
+  await context.setOffline(true);
+  await app.expectText("Çevrimdışısınız");
+  await capture("BillForm", "offline");
 });

@@ -225,3 +225,20 @@ test("Kolay Adres and the daily limit", async ({ app, capture }) => {
   await app.expectText("Tekrar gönder");
   await capture("TransferLimitCode", "raise");
 });
+
+test("a transfer that staff reversed", async ({ app, capture }) => {
+  const sender = await createCustomer("41068.20");
+  const { token } = await createSession(sender);
+  const sent = await sendTransfer(token, sender.phone, { amount: "2400.00" });
+  // A correction needs two staff users, so the responses are stubbed.
+  const transfer = { ...sent, isAccepted: true, correctedAt: sent.createdAt };
+  await app.interceptRequests("/transfers", { items: [transfer], nextCursor: null });
+  await app.interceptRequests(`/transfers/${transfer.id}`, transfer);
+  await app.signIn(sender);
+  await app.navigate("TransferHistory");
+  await app.expectText("Geri alındı");
+  await capture("TransferHistory", "reversed");
+  await app.pressButton(/Geri alındı/);
+  await app.expectText("Transfer geri alındı");
+  await capture("TransferReceipt", "reversed");
+});

@@ -8,15 +8,22 @@ export type TransferDetail = Schemas["TransferDetailResponse"];
 export type TransferInputs = Schemas["TransferDraftRequest"];
 
 type NewTransfer = Schemas["NewTransferRequest"];
-export type DisplayStatus = Transfer["status"] | "in_progress";
+export type DisplayStatus = Transfer["status"] | "in_progress" | "reversed";
 
 const POLL_MILLISECONDS = 1000;
 const WAITING_POLL_MILLISECONDS = 10_000;
 
-/** A `sent` transfer is in progress until the core service has accepted it. */
-export function getDisplayStatus(transfer: Pick<Transfer, "status" | "isAccepted">): DisplayStatus {
-  const { status, isAccepted } = transfer;
-  return status === "sent" && isAccepted === false ? "in_progress" : status;
+/**
+ * Returns `status`, except that `sent` becomes `reversed` after a staff correction, and
+ * `in_progress` until the core service accepts the transfer.
+ */
+export function getDisplayStatus(
+  transfer: Pick<Transfer, "status" | "isAccepted"> & { correctedAt?: string | null },
+): DisplayStatus {
+  const { status, isAccepted, correctedAt } = transfer;
+  if (status !== "sent") return status;
+  if (correctedAt) return "reversed";
+  return isAccepted === false ? "in_progress" : "sent";
 }
 
 function getPollInterval(transfer: Transfer | undefined): number {

@@ -138,6 +138,7 @@ export const en: typeof tr = {
     senderBank: "Sender's bank",
     saleReference: "Sale reference",
     invoiceReference: "Invoice number",
+    reversedAt: "Reversed on",
   },
   receipt: {
     title: "Receipt",
@@ -155,6 +156,8 @@ export const en: typeof tr = {
     expired: "It was not approved in time, and no money left the account.",
     in_progress:
       "The money has left your account, but the recipient's bank has not confirmed it yet. Do not send it again. If it fails, you get it back with the fee.",
+    reversed:
+      "The bank reversed this transfer with a correction. The amount and any fee were returned to the sending account.",
   },
   returnReasons: {
     account_closed: "The recipient's account is closed.",
@@ -240,6 +243,7 @@ export const en: typeof tr = {
     cancelled: "Cancelled",
     expired: "Expired",
     in_progress: "In progress",
+    reversed: "Reversed",
   },
   headlines: {
     draft: "Transfer not sent",
@@ -251,6 +255,7 @@ export const en: typeof tr = {
     cancelled: "Transfer cancelled",
     expired: "Transfer expired",
     in_progress: "Transfer in progress",
+    reversed: "Transfer reversed",
   },
   recipients: {
     title: "My recipients",

@@ -135,6 +135,7 @@ export const tr = {
     senderBank: "Gönderen banka",
     saleReference: "Satış referansı",
     invoiceReference: "Fatura numarası",
+    reversedAt: "Geri alma tarihi",
   },
   receipt: {
     title: "Dekont",
@@ -151,6 +152,8 @@ export const tr = {
     expired: "Süresi içinde onaylanmadı; hesaptan para çıkmadı.",
     in_progress:
       "Tutar hesabınızdan çıktı; alıcı bankaya ulaştığı henüz doğrulanmadı. Yeniden göndermeyin. Ulaşmazsa ücretiyle birlikte iade edilir.",
+    reversed:
+      "Bu transfer bankamızca düzeltme kaydıyla geri alındı. Tutar ve varsa işlem ücreti gönderen hesaba iade edildi.",
   },
   returnReasons: {
     account_closed: "Alıcının hesabı kapalı.",
@@ -236,6 +239,7 @@ export const tr = {
     cancelled: "İptal edildi",
     expired: "Süresi doldu",
     in_progress: "İşleniyor",
+    reversed: "Geri alındı",
   },
   headlines: {
     draft: "Transfer gönderilmedi",
@@ -247,6 +251,7 @@ export const tr = {
     cancelled: "Transfer iptal edildi",
     expired: "Transferin süresi doldu",
     in_progress: "Transfer işleniyor",
+    reversed: "Transfer geri alındı",
   },
   recipients: {
     title: "Alıcılarım",

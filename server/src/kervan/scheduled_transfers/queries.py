@@ -23,6 +23,7 @@ from kervan.scheduled_transfers.schemas import (
     ScheduleResponse,
 )
 from kervan.transfers.banks import get_bank_name, is_own_bank
+from kervan.transfers.corrections import fetch_correction_times
 from kervan.transfers.models import Transfer, TransferType
 from kervan.transfers.terms import list_transfer_types
 
@@ -30,7 +31,12 @@ UPCOMING_DATE_COUNT = 3
 LISTED_RUN_COUNT = 24
 
 SELECT_LATEST_RUNS = (
-    select(ScheduledRun, Transfer.status.label("transfer_status"), Transfer.is_awaiting_core)
+    select(
+        ScheduledRun,
+        Transfer.status.label("transfer_status"),
+        Transfer.is_awaiting_core,
+        Transfer.entry_id,
+    )
     .outerjoin(Transfer)
     .where(ScheduledRun.schedule_id == bindparam("schedule_id"))
     .order_by(ScheduledRun.due_date.desc())
@@ -89,7 +95,6 @@ def describe_schedule(
     is_internal = is_own_bank(transaction.settings, schedule.to_iban)
     suggested_type = list_transfer_types(transaction.settings, schedule.amount, is_internal)[0]
     is_active = schedule.status is ScheduleStatus.ACTIVE
-    runs = transaction.execute(SELECT_LATEST_RUNS, schedule_id=schedule.id)
     return ScheduleDetailResponse(
         **dict(_summarize_schedule(transaction, schedule)),
         can_manage=is_active and may_manage_schedule(actor, access, schedule),
@@ -98,7 +103,7 @@ def describe_schedule(
         and always_exceeds_limit(transaction, actor, schedule.from_account_id, schedule.amount),
         waits_for_business_day=suggested_type is TransferType.EFT,
         upcoming_dates=list_upcoming_dates(schedule, UPCOMING_DATE_COUNT),
-        runs=[ScheduledRunResponse.model_validate(run) for run in runs],
+        runs=_list_latest_runs(transaction, schedule.id),
     )
 
 
@@ -111,6 +116,17 @@ def select_visible_schedules(
         ScheduledTransfer.status.in_(statuses),
         ScheduledTransfer.from_account_id.in_(account_ids),
     )
+
+
+def _list_latest_runs(transaction: Transaction, schedule_id: str) -> list[ScheduledRunResponse]:
+    rows = transaction.execute(SELECT_LATEST_RUNS, schedule_id=schedule_id).all()
+    correction_times = fetch_correction_times(transaction, [row.entry_id for row in rows])
+    runs = []
+    for row in rows:
+        run = ScheduledRunResponse.model_validate(row)
+        run.corrected_at = correction_times.get(row.entry_id)
+        runs.append(run)
+    return runs
 
 
 def _summarize_schedule(transaction: Transaction, schedule: ScheduledTransfer) -> ScheduleResponse:

@@ -1,4 +1,4 @@
-from datetime import date
+from datetime import date, datetime
 
 from kervan.auth.schemas import OtpProof
 from kervan.common.identifiers import Iban
@@ -73,6 +73,8 @@ class ScheduledRunResponse(Schema):
     transfer_id: str | None
     transfer_status: TransferStatus | None
     is_awaiting_core: bool | None = None
+    # When a staff correction reversed the run's transfer.
+    corrected_at: datetime | None = None
     error_code: str | None
 
 

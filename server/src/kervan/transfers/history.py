@@ -13,6 +13,7 @@ from kervan.common.database.transaction import Transaction
 from kervan.common.schemas import Page
 from kervan.common.searched_amounts import build_amount_match
 from kervan.transfers.cancellation import get_transfer_access, may_cancel_transfer
+from kervan.transfers.corrections import fetch_correction_times
 from kervan.transfers.models import WAITING_STATUSES, Transfer, TransferStatus
 from kervan.transfers.schemas import (
     TransferDetailResponse,
@@ -60,9 +61,12 @@ def list_transfers(
         "ix_transfers_from_account_id_status" if is_rare_group else "ix_transfers_customer_id"
     )
     transfers, next_cursor = fetch_page(transaction, Transfer, statement, request, index_name)
-    items: list[TransferResponse] = [
-        describe_transfer(transaction, transfer) for transfer in transfers
-    ]
+    correction_times = fetch_correction_times(transaction, [item.entry_id for item in transfers])
+    items: list[TransferResponse] = []
+    for transfer in transfers:
+        response = describe_transfer(transaction, transfer)
+        response.corrected_at = correction_times.get(transfer.entry_id)
+        items.append(response)
     return Page[TransferResponse](items=items, next_cursor=next_cursor)
 
 
@@ -78,6 +82,8 @@ def get_transfer(
         if transfer.status is TransferStatus.DRAFT
         else describe_transfer(transaction, transfer)
     )
+    correction_times = fetch_correction_times(transaction, [transfer.entry_id])
+    response.corrected_at = correction_times.get(transfer.entry_id)
     names = _get_user_names(transaction, transfer) if actor.is_corporate else {}
     is_waiting = transfer.status in WAITING_STATUSES
     response.can_cancel = is_waiting and may_cancel_transfer(actor, access, transfer)

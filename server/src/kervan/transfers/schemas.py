@@ -92,6 +92,8 @@ class TransferResponse(Schema):
     sent_at: datetime | None
     # True once the status is `sent` and the core service, where it is involved, has accepted.
     is_accepted: bool = False
+    # When a staff correction refunded the amount and the fee. It does not change `status`.
+    corrected_at: datetime | None = None
     qr_session_id: str | None = None
     sale_reference: str | None = None
     invoice_reference: str | None = None

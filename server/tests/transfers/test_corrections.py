@@ -1,0 +1,88 @@
+"""A transfer that staff reversed with a correction has `correctedAt` wherever it is read."""
+
+import pytest
+
+from kervan.transfers.models import Transfer
+from tests.support.staff import decide_as_second_employee, sign_in_staff
+from tests.support.statements import record_statements
+from tests.support.transfers import create_schedule, set_local_time
+
+
+@pytest.fixture
+def transfer(bank, sender, client):
+    sent = client.send_transfer(sender.account, "200.00").json()
+    bank.run_worker()
+    return sent
+
+
+def request_correction(bank, transfer_id):
+    [transfer] = bank.list_records(Transfer, Transfer.id == transfer_id)
+    sign_in_staff(bank).post(f"/staff/entries/{transfer.entry_id}/correction", reason="Fraud")
+
+
+def correct_transfer(bank, transfer_id):
+    request_correction(bank, transfer_id)
+    decide_as_second_employee(bank)
+
+
+def get_transfer(client, transfer_id):
+    return client.get(f"/transfers/{transfer_id}").json()
+
+
+def test_detail_has_the_correction_time_and_keeps_its_status(bank, client, transfer):
+    set_local_time(bank, "2027-02-03T12:30")
+
+    correct_transfer(bank, transfer["id"])
+
+    detail = get_transfer(bank.sign_in(client.user), transfer["id"])
+    assert (detail["status"], detail["correctedAt"]) == ("sent", "2027-02-03T09:30:00Z")
+
+
+def test_havale_has_a_correction_time(bank, sender, client):
+    recipient_iban = bank.create_individual().account.iban
+    havale = client.send_transfer(sender.account, "200.00", recipient_iban).json()
+
+    correct_transfer(bank, havale["id"])
+
+    assert get_transfer(client, havale["id"])["correctedAt"] is not None
+
+
+def test_history_marks_only_the_corrected_transfer(bank, sender, client, transfer):
+    client.send_transfer(sender.account, "1.00")
+
+    correct_transfer(bank, transfer["id"])
+
+    items = client.get("/transfers").json()["items"]
+    assert [item["id"] for item in items if item["correctedAt"]] == [transfer["id"]]
+
+
+def test_unapproved_correction_does_not_mark_the_transfer(bank, client, transfer):
+    request_correction(bank, transfer["id"])
+
+    assert get_transfer(client, transfer["id"])["correctedAt"] is None
+
+
+def test_returned_transfer_is_not_marked_as_corrected(bank, client, transfer):
+    bank.send_callback("/core/payments/returns", {"reference": transfer["reference"]})
+
+    detail = get_transfer(client, transfer["id"])
+    assert (detail["status"], detail["correctedAt"]) == ("failed", None)
+
+
+def test_scheduled_run_has_its_transfers_correction_time(bank, sender, client):
+    schedule = create_schedule(client, sender.account)
+    set_local_time(bank, "2027-02-03T09:00")
+    bank.run_worker()
+    [transfer] = bank.list_records(Transfer)
+
+    correct_transfer(bank, transfer.id)
+
+    detail = bank.sign_in(sender.user).get(f"/scheduled-transfers/{schedule['id']}").json()
+    assert detail["runs"][0]["correctedAt"] is not None
+
+
+def test_sending_a_transfer_does_not_query_corrections(bank, sender, client):
+    with record_statements(bank) as statements:
+        client.send_transfer(sender.account, "200.00").raise_for_status()
+
+    assert [text for text in statements if "corrected_at" in text] == []
