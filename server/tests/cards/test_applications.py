@@ -24,7 +24,7 @@ def set_holder_address(bank, holder):
     cards.set_address(bank, holder.customer)
 
 
-def test_two_employees_issue_an_inactive_card(bank, client):
+def test_approval_by_two_employees_issues_an_inactive_card(bank, client):
     propose_limit(bank, submit_application(client))
 
     decide_as_second_employee(bank)
@@ -34,7 +34,7 @@ def test_two_employees_issue_an_inactive_card(bank, client):
     assert (card["limit"], card["status"]) == ("40000.00", "inactive")
 
 
-def test_one_employee_issues_nothing(bank, client):
+def test_approval_by_one_employee_issues_no_card(bank, client):
     propose_limit(bank, submit_application(client))
 
     bank.run_worker()
@@ -50,7 +50,7 @@ def test_approval_raises_the_limit(bank, client, credit_card):
     assert cards.get_card(client, credit_card)["limit"] == "25000.00"
 
 
-def test_staff_cannot_grant_more_than_was_asked(bank, client):
+def test_staff_cannot_approve_more_than_the_requested_limit(bank, client):
     response = propose_limit(bank, submit_application(client), limit="40.001")
 
     assert "cannot be higher than the customer asked for" in get_page_text(response)
@@ -81,7 +81,7 @@ def test_second_pending_application_is_refused(client):
     assert get_error(submit_application(client)) == (409, "card_application_pending")
 
 
-def test_withdrawal_takes_the_proposal_out_of_the_queue(bank, client):
+def test_withdrawal_removes_the_pending_staff_approval(bank, client):
     application = submit_application(client)
     approval_path = propose_limit(bank, application).headers["location"]
 
@@ -99,7 +99,7 @@ def test_customer_reads_the_rejection_reason(bank, client):
     assert application["rejectionReason"] == "Gelir belgesi eksik"
 
 
-def test_staff_see_a_waiting_application(bank, holder, client):
+def test_staff_page_lists_a_pending_application(bank, holder, client):
     submit_application(client)
 
     page_text = get_page_text(sign_in_staff(bank).get("/staff/cards"))
@@ -125,7 +125,7 @@ def test_application_page_shows_the_legal_cap(bank, client):
     assert "Legal cap at this income 60,000.00 TRY" in page_text
 
 
-def test_console_menu_counts_waiting_applications(bank, client):
+def test_console_menu_counts_pending_applications(bank, client):
     submit_application(client)
 
     assert "Cards 1" in get_page_text(sign_in_staff(bank).get("/staff/cards/arrears"))

@@ -20,14 +20,18 @@ from tests.support.staff import get_page_text, sign_in_staff
 @pytest.mark.parametrize(
     ("day", "expected"), [("2027-03-14", None), ("2027-03-15", "payment_overdue")]
 )
-def test_minimum_declines_purchases_once_three_days_overdue(bank, billed_card, day, expected):
+def test_purchase_is_declined_when_the_minimum_is_three_days_overdue(
+    bank, billed_card, day, expected
+):
     set_date(bank, day)
 
     assert get_decline_reason(bank, billed_card) == expected
 
 
 @pytest.mark.parametrize(("amount", "expected"), [("199.99", "payment_overdue"), ("200.00", None)])
-def test_paying_the_minimum_ends_the_declines(bank, holder, sign_in, billed_card, amount, expected):
+def test_purchase_is_approved_after_the_overdue_minimum_is_paid(
+    bank, holder, sign_in, billed_card, amount, expected
+):
     set_date(bank, "2027-03-20")
 
     pay_card(sign_in(), billed_card, holder.account, amount)
@@ -53,7 +57,7 @@ def test_refund_of_a_later_purchase_does_not_pay_the_minimum(bank, billed_card, 
     assert get_decline_reason(bank, billed_card) == "payment_overdue"
 
 
-def test_new_statement_does_not_end_the_declines(bank, billed_card):
+def test_overdue_card_stays_declined_after_a_new_statement(bank, billed_card):
     run_worker_on(bank, "2027-04-02")
 
     assert get_decline_reason(bank, billed_card) == "payment_overdue"
@@ -79,7 +83,7 @@ def test_three_missed_minimums_suspend_the_card_until_all_is_paid(
     assert get_decline_reason(bank, billed_card) == expected
 
 
-def test_suspension_outlasts_a_minimum_paid_on_time(bank, holder, sign_in, billed_card):
+def test_card_stays_suspended_after_a_minimum_is_paid_on_time(bank, holder, sign_in, billed_card):
     skip_to_date(bank, "2027-06-02")
     pay_card(sign_in(), billed_card, holder.account, "500.00")
 
@@ -88,7 +92,7 @@ def test_suspension_outlasts_a_minimum_paid_on_time(bank, holder, sign_in, bille
     assert get_decline_reason(bank, billed_card) == "card_suspended"
 
 
-def test_minimum_paid_on_time_resets_the_count(bank, holder, sign_in, billed_card):
+def test_minimum_paid_on_time_resets_the_missed_count(bank, holder, sign_in, billed_card):
     skip_to_date(bank, "2027-05-02")
     pay_card(sign_in(), billed_card, holder.account, "200.00")
 
@@ -97,14 +101,14 @@ def test_minimum_paid_on_time_resets_the_count(bank, holder, sign_in, billed_car
     assert get_decline_reason(bank, billed_card) == "payment_overdue"
 
 
-def test_suspended_card_cannot_ask_for_a_higher_limit(bank, sign_in, billed_card):
+def test_limit_increase_for_a_suspended_card_is_rejected(bank, sign_in, billed_card):
     skip_to_date(bank, "2027-05-20")
     body = {"cardId": billed_card.id, "requestedLimit": "9000.00", "monthlyIncome": "50000.00"}
 
     assert get_error(sign_in().post("/card-applications", body)) == (409, "card_suspended")
 
 
-def test_each_reminder_comes_once(bank, holder, billed_card):
+def test_each_reminder_is_sent_once(bank, holder, billed_card):
     for day in (8, 9, 10, 12, 13, 14):
         run_worker_on(bank, f"2027-03-{day:02}")
 

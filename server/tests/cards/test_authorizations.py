@@ -33,7 +33,9 @@ def test_credit_purchase_uses_the_limit(bank, client, credit_card):
         ({}, {"installmentCount": 13}, "installments_unavailable"),
     ],
 )
-def test_controls_decide_a_purchase(bank, client, credit_card, controls, purchase, expected_reason):
+def test_card_controls_determine_the_authorization_result(
+    bank, client, credit_card, controls, purchase, expected_reason
+):
     client.patch(f"/cards/{credit_card.id}", controls)
 
     answer = authorize_purchase(bank, credit_card, "100.00", **purchase).json()
@@ -62,7 +64,7 @@ def test_card_of_a_closed_account_is_declined(bank, holder):
     assert answer["declineReason"] == "account_closed"
 
 
-def test_last_installment_absorbs_the_rounding(bank, client, credit_card):
+def test_last_installment_includes_the_rounding_remainder(bank, client, credit_card):
     authorize_purchase(bank, credit_card, "1000.00", installmentCount=3)
 
     expected = [("2027-03-01", "333.33"), ("2027-04-01", "333.34")]

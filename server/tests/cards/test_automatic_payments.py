@@ -22,7 +22,9 @@ def save_instruction(holder, sign_in, billed_card):
 
 
 @pytest.mark.parametrize(("mode", "expected"), [("minimum", "800.00"), ("full", "0.00")])
-def test_due_date_takes_the_instructed_amount_once(bank, holder, save_instruction, mode, expected):
+def test_instructed_amount_is_debited_once_on_the_due_date(
+    bank, holder, save_instruction, mode, expected
+):
     save_instruction(mode)
 
     run_worker_on(bank, DUE_DATE)
@@ -31,7 +33,7 @@ def test_due_date_takes_the_instructed_amount_once(bank, holder, save_instructio
     assert bank.get_balance(holder.account) == expected
 
 
-def test_nothing_is_taken_before_the_due_date(bank, holder, save_instruction):
+def test_nothing_is_debited_before_the_due_date(bank, holder, save_instruction):
     save_instruction("full")
 
     run_worker_on(bank, "2027-03-11")
@@ -39,7 +41,9 @@ def test_nothing_is_taken_before_the_due_date(bank, holder, save_instruction):
     assert bank.get_balance(holder.account) == "1000.00"
 
 
-def test_manual_payment_is_not_taken_again(bank, holder, sign_in, billed_card, save_instruction):
+def test_manually_paid_amount_is_not_debited_again(
+    bank, holder, sign_in, billed_card, save_instruction
+):
     save_instruction("minimum")
     pay_card(sign_in(), billed_card, holder.account, "150.00")
 
@@ -49,7 +53,7 @@ def test_manual_payment_is_not_taken_again(bank, holder, sign_in, billed_card, s
 
 
 @pytest.mark.parametrize("day", [DUE_DATE, "2027-04-02"])
-def test_statement_that_does_not_fit_is_not_partly_paid(bank, holder, save_instruction, day):
+def test_statement_above_the_balance_is_not_partly_paid(bank, holder, save_instruction, day):
     save_instruction("full")
     cards.authorize_purchase(bank, holder.debit_card, "0.01")
 
@@ -59,7 +63,7 @@ def test_statement_that_does_not_fit_is_not_partly_paid(bank, holder, save_instr
     assert bank.get_balance(holder.account) == "999.99"
 
 
-def test_overdue_statement_is_paid_whole_after_the_next_cut_off(
+def test_overdue_statement_is_paid_in_full_after_the_next_cut_off(
     bank, holder, billed_card, save_instruction
 ):
     save_instruction("full")
@@ -85,7 +89,7 @@ def test_statement_is_paid_when_money_arrives(bank, holder, sign_in, billed_card
     assert (debt, bank.get_balance(holder.account)) == ("0.00", "50.00")
 
 
-def test_shortage_is_reported_once(bank, holder, save_instruction):
+def test_insufficient_funds_are_notified_once(bank, holder, save_instruction):
     save_instruction("full")
     cards.authorize_purchase(bank, holder.debit_card, "1000.00")
 
@@ -96,7 +100,7 @@ def test_shortage_is_reported_once(bank, holder, save_instruction):
     assert list_notice_titles(bank, holder.user).count("Automatic card payment not made") == 1
 
 
-def test_cancelled_instruction_takes_nothing(bank, holder, sign_in, billed_card, save_instruction):
+def test_cancelled_instruction_debits_nothing(bank, holder, sign_in, billed_card, save_instruction):
     save_instruction("full")
     sign_in().delete(f"/cards/{billed_card.id}/automatic-payment")
 
@@ -105,7 +109,7 @@ def test_cancelled_instruction_takes_nothing(bank, holder, sign_in, billed_card,
     assert bank.get_balance(holder.account) == "1000.00"
 
 
-def test_instruction_of_a_removed_admin_takes_nothing(bank):
+def test_instruction_of_a_removed_admin_debits_nothing(bank):
     company = bank.create_company("5000.00")
     admin = company.users[Role.ADMIN]
     card = cards.create_credit_card(bank, company.customer)

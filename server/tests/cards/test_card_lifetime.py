@@ -1,4 +1,4 @@
-"""Whole histories of one card, held to what its statements must add up to."""
+"""Runs long event sequences on one card and checks the invariants of its statements."""
 
 from collections import Counter
 from datetime import date, timedelta
@@ -15,12 +15,12 @@ from tests.support import cards
 
 
 def list_statement_details(client, card):
-    """Oldest first."""
+    """Returns the card's statement details, oldest first."""
     items = client.get(f"/cards/{card.id}/statements", limit=200).json()["items"]
     return [client.get(f"/card-statements/{item['id']}").json() for item in reversed(items)]
 
 
-def test_card_runs_for_fourteen_months(bank):
+def test_statements_stay_consistent_over_fourteen_months(bank):
     cards.set_date(bank, "2027-02-02")
     holder = bank.create_individual("50000.00")
     cards.set_address(bank, holder.customer)
@@ -63,12 +63,12 @@ events = st.one_of(
     st.tuples(st.just("payment"), amounts, st.none()),
     st.tuples(st.just("cut_off_day"), st.none(), st.integers(1, 28)),
 )
-# Days since the previous event, whether the worker has run, and the event.
+# Each step is (days since the previous event, whether the worker runs first, event).
 histories = st.lists(st.tuples(st.integers(0, 25), st.booleans(), events), min_size=4, max_size=14)
 
 
-def play_history(bank, holder, card, history):
-    """Return each purchase's amount less its refunds, by reference, and the total paid."""
+def apply_events(bank, holder, card, history):
+    """Returns each purchase's amount less its refunds, by reference, and the total paid."""
     net_amounts, paid_amount = {}, Decimal(0)
     for day_count, has_worker_run, (kind, amount, number) in history:
         bank.clock.advance_time(days=day_count)
@@ -96,7 +96,7 @@ def play_history(bank, holder, card, history):
 def test_statements_add_up_and_bill_each_purchase_once(bank, holder, history):
     cards.set_date(bank, "2027-01-30")
     card = cards.create_credit_card(bank, holder.customer)
-    net_amounts, paid_amount = play_history(bank, holder, card, history)
+    net_amounts, paid_amount = apply_events(bank, holder, card, history)
 
     bank.clock.advance_time(days=230)
     bank.run_function(close_ended_periods, card.id)

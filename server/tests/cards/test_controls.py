@@ -22,7 +22,7 @@ def test_debit_card_has_the_available_balance_of_its_account(client, holder):
     assert (card["available"], card["limit"], card["debt"]) == ("1000.00", None, None)
 
 
-def test_change_leaves_the_other_controls_alone(client, credit_card):
+def test_changing_one_control_keeps_the_others(client, credit_card):
     client.patch(f"/cards/{credit_card.id}", {"abroadOn": True})
     client.patch(f"/cards/{credit_card.id}", {"frozen": True})
 

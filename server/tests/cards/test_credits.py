@@ -7,14 +7,14 @@ from tests.support.cards import authorize_purchase, get_card, list_statements
 
 @pytest.fixture
 def refunded_card(bank, holder, client, credit_card):
-    """Holds 300.00 of the customer's money, whose account has 700.00."""
+    """A card with a positive balance of 300.00. The holder's account has 700.00."""
     authorize_purchase(bank, credit_card, "300.00", reference="P1")
     cards.pay_card(client, credit_card, holder.account, "300.00")
     cards.send_refund(bank, "P1", "300.00")
     return credit_card
 
 
-def test_refund_beyond_the_debt_is_the_customers_money(client, refunded_card):
+def test_refund_above_the_debt_creates_a_credit_balance(client, refunded_card):
     assert get_card(client, refunded_card)["billing"]["creditBalance"] == "300.00"
 
 

@@ -9,7 +9,7 @@ from tests.support.cards import authorize_purchase, get_card, list_installments
 
 @pytest.fixture
 def create_draft(bank, holder, client, credit_card):
-    """The card owes 900.00 in three installments."""
+    """Returns a function that creates a draft for a card with 900.00 of debt in 3 installments."""
     authorize_purchase(bank, credit_card, "900.00", installmentCount=3)
 
     def post_draft(amount, **fields):
@@ -101,7 +101,7 @@ def test_draft_expires_after_ten_minutes(bank, holder, create_draft):
     assert get_error(response) == (409, "debt_payment_closed")
 
 
-def test_outcome_can_be_read_afterwards(client, create_draft):
+def test_submitted_payment_is_returned_as_completed(client, create_draft):
     payment = submit_draft(client, create_draft("100.00")).json()
 
     assert client.get(f"/card-payments/{payment['id']}").json() == payment

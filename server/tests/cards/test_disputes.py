@@ -18,7 +18,7 @@ def decide_dispute(bank, case, action):
     sign_in_staff(bank).post(path, intent=action, message="İncelendi.", message_count="1")
 
 
-def test_dispute_is_answered_within_twenty_days(open_dispute):
+def test_dispute_case_is_due_in_twenty_days(open_dispute):
     assert open_dispute().json()["dueAt"].startswith("2027-02-21")
 
 
@@ -34,7 +34,7 @@ def test_old_purchase_cannot_be_disputed(bank, open_dispute):
     assert get_error(open_dispute()) == (409, "purchase_not_disputable")
 
 
-def test_upheld_dispute_refunds_what_the_merchant_has_not(bank, holder, open_dispute):
+def test_upheld_dispute_refunds_the_unrefunded_amount(bank, holder, open_dispute):
     decide_dispute(bank, open_dispute(), "uphold")
     cards.send_refund(bank, "P1", "100.00")
 

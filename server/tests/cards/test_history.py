@@ -29,7 +29,7 @@ def test_spending_lists_categories_largest_first(bank, client, credit_card):
     }
 
 
-def test_spending_leaves_out_refunds_and_declined_purchases(bank, client, credit_card):
+def test_spending_excludes_refunds_and_declined_purchases(bank, client, credit_card):
     authorize_purchase(bank, credit_card, "100.00", reference="P1")
     authorize_purchase(bank, credit_card, "9000.00")
     send_refund(bank, "P1", "30.00")

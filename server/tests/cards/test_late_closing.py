@@ -13,7 +13,7 @@ from tests.support.cards import (
 
 @pytest.fixture
 def unbilled_card(bank, credit_card):
-    """Its cut-off is on 1 March, and its regular due date on 12 March."""
+    """A card whose cut-off is on 1 March and whose regular due date is 12 March."""
     authorize_purchase(bank, credit_card, "1000.00")
     return credit_card
 

@@ -40,13 +40,13 @@ def test_card_is_declined_until_it_is_activated(bank, shipped_card):
     assert get_decline_reason(bank, shipped_card) == "card_not_activated"
 
 
-def test_activated_card_pays(bank, client, shipped_card):
+def test_activated_card_is_approved(bank, client, shipped_card):
     activate_newest_card(bank, client, shipped_card.id)
 
     assert get_decline_reason(bank, shipped_card) is None
 
 
-def test_activation_digits_cannot_be_guessed(bank, client, shipped_card):
+def test_activation_attempts_are_rate_limited(bank, client, shipped_card):
     wrong_digits = f"{(int(get_newest_issued_card(bank)['lastSixDigits']) + 1) % 10**6:06}"
     path = f"/cards/{shipped_card.id}/activate"
 
@@ -75,7 +75,7 @@ def test_lost_card_is_closed_at_the_core_service(bank, client, credit_card):
     assert bank.services.store.find_value("card_closures", credit_card.card_token) is not None
 
 
-def test_lost_cards_digits_are_forgotten(bank, client, credit_card):
+def test_loss_report_clears_the_digits_hash(bank, client, credit_card):
     report_loss(client, credit_card)
 
     assert bank.list_records(Card, Card.id == credit_card.id)[0].last_six_digits_hash == ""
@@ -95,7 +95,7 @@ def test_replacement_keeps_debt_installments_and_points(client, replacement):
     assert (card["debt"], card["dueDebt"], card["rewardPoints"]) == ("900.00", "300.00", "2.25")
 
 
-def test_only_the_replacement_pays(bank, credit_card, replacement):
+def test_only_the_replacement_token_is_approved(bank, credit_card, replacement):
     reasons = [get_decline_reason(bank, card) for card in (credit_card, replacement)]
 
     assert reasons == ["card_closed", None]
@@ -107,7 +107,7 @@ def test_capture_on_the_lost_number_is_posted(bank, client, credit_card, replace
     assert get_card(client, replacement)["debt"] == "1000.00"
 
 
-def test_replacement_waits_for_an_address(bank, holder, client, credit_card):
+def test_replacement_is_not_shipped_without_an_address(bank, holder, client, credit_card):
     cards.set_address(bank, holder.customer, None)
     report_loss(client, credit_card)
     bank.run_worker()
@@ -151,7 +151,7 @@ def test_card_is_renewed_once_45_days_before_it_expires(bank, expiring_card, day
     assert len(bank.services.store.list_values("cards")) == expected_count
 
 
-def test_old_card_works_while_its_renewal_is_on_the_way(bank, expiring_card):
+def test_old_card_is_approved_until_its_renewal_is_activated(bank, expiring_card):
     cards.run_worker_on(bank, "2027-02-20")
 
     assert get_decline_reason(bank, expiring_card) is None
@@ -185,7 +185,7 @@ def test_lower_limit_applies_at_once(bank, client, credit_card):
 
 
 @pytest.mark.parametrize("limit", ["499.99", "5000.01"])
-def test_limit_stays_between_the_debt_and_itself(bank, client, credit_card, limit):
+def test_new_limit_must_be_between_the_debt_and_the_current_limit(bank, client, credit_card, limit):
     authorize_purchase(bank, credit_card, "500.00")
 
     response = client.put(f"/cards/{credit_card.id}/limit", {"limit": limit})

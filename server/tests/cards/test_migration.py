@@ -1,4 +1,4 @@
-"""Rows that the previous release wrote have the new columns' defaults when the revisions run."""
+"""Tests the revisions' backfills on rows whose new columns still have their default values."""
 
 import pytest
 from alembic.config import Config

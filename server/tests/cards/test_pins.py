@@ -32,7 +32,7 @@ def list_stored_values(bank):
                 yield from row
 
 
-def test_pin_goes_to_the_core_service(client, credit_card, proof, sent_pins):
+def test_pin_is_sent_to_the_core_service(client, credit_card, proof, sent_pins):
     response = set_pin(client, credit_card, proof)
 
     assert response.status_code == 204
@@ -62,7 +62,7 @@ def test_wrong_code_sends_no_pin(client, credit_card, proof, sent_pins):
     assert sent_pins == []
 
 
-def test_code_for_one_card_does_not_serve_another(client, holder, proof):
+def test_code_for_one_card_is_invalid_for_another(client, holder, proof):
     assert get_error(set_pin(client, holder.debit_card, proof)) == (422, "otp_expired")
 
 
@@ -100,7 +100,7 @@ def test_pin_is_in_neither_the_database_nor_the_logs(bank, client, credit_card, 
     with capture_logs() as log_entries:
         set_pin(client, credit_card, proof)
 
-    # The quotes keep the same digits inside a random id from matching.
+    # The quotes prevent a match with the same digits inside a random id.
     recorded_text = repr([*list_stored_values(bank), *log_entries])
     assert log_entries
     assert f"'{PIN}'" not in recorded_text

@@ -12,7 +12,7 @@ def test_full_refund_reverses_debt_installments_and_points(bank, client, credit_
     assert list_installments(client, credit_card) == []
 
 
-def test_partial_refund_comes_off_the_latest_installments(bank, client, credit_card):
+def test_partial_refund_reduces_the_latest_installments(bank, client, credit_card):
     authorize_purchase(bank, credit_card, "900.00", reference="P1", installmentCount=3)
 
     send_refund(bank, "P1", "400.00")
@@ -20,7 +20,7 @@ def test_partial_refund_comes_off_the_latest_installments(bank, client, credit_c
     assert list_installments(client, credit_card) == [("2027-03-01", "200.00")]
 
 
-def test_partial_refunds_take_back_exactly_the_points_earned(bank, client, credit_card):
+def test_partial_refunds_reverse_exactly_the_points_earned(bank, client, credit_card):
     authorize_purchase(bank, credit_card, "100.00", reference="P1")
 
     for amount in ("33.33", "33.33", "33.34"):
@@ -53,7 +53,7 @@ def test_parallel_repeats_credit_once(bank, holder):
     assert bank.get_balance(holder.account) == "910.00"
 
 
-def test_frozen_card_takes_a_refund(bank, holder, client):
+def test_frozen_card_can_be_refunded(bank, holder, client):
     authorize_purchase(bank, holder.debit_card, "100.00", reference="P1")
     client.patch(f"/cards/{holder.debit_card.id}", {"frozen": True})
 

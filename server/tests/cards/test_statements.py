@@ -55,7 +55,7 @@ def test_due_date_on_a_sunday_moves_to_monday(bank, sign_in, credit_card):
 
 
 @pytest.mark.parametrize(("limit", "expected"), [("100000.00", "200.01"), ("100000.01", "400.01")])
-def test_minimum_follows_the_limit(bank, holder, sign_in, limit, expected):
+def test_minimum_payment_rate_depends_on_the_limit(bank, holder, sign_in, limit, expected):
     card = cards.create_credit_card(bank, holder.customer, limit)
     authorize_purchase(bank, card, "1000.01")
 
@@ -64,7 +64,7 @@ def test_minimum_follows_the_limit(bank, holder, sign_in, limit, expected):
     assert list_statements(sign_in(), card)[0]["minimumPayment"] == expected
 
 
-def test_purchase_after_the_cut_off_waits_for_the_next_statement(bank, sign_in, credit_card):
+def test_purchase_after_the_cut_off_is_on_the_next_statement(bank, sign_in, credit_card):
     set_date(bank, "2027-03-02")
     authorize_purchase(bank, credit_card, "50.00")
 
@@ -99,7 +99,7 @@ def test_payment_before_a_late_closing_counts_towards_the_statement(
     assert list_statements(sign_in(), credit_card)[0]["status"] == "minimum_paid"
 
 
-def test_carried_debt_earns_nothing(bank, holder, sign_in, billed_card):
+def test_carried_debt_accrues_no_charge(bank, holder, sign_in, billed_card):
     pay_card(sign_in(), billed_card, holder.account, "200.00")
 
     run_worker_on(bank, "2027-04-02")
@@ -145,7 +145,7 @@ def test_chosen_cut_off_day_moves_the_open_period(client, credit_card):
     assert get_card(client, credit_card)["billing"]["nextCutOffDate"] == "2027-02-15"
 
 
-def test_new_cut_off_day_waits_until_the_last_statement_is_due(sign_in, billed_card):
+def test_new_cut_off_date_is_after_the_latest_due_date(sign_in, billed_card):
     sign_in().put(f"/cards/{billed_card.id}/cut-off-day", {"cutOffDay": 5})
 
     assert get_card(sign_in(), billed_card)["billing"]["nextCutOffDate"] == "2027-04-05"
@@ -167,7 +167,7 @@ def test_debit_card_has_no_cut_off_day(holder, client):
 
 @pytest.fixture
 def upgraded_card(bank, credit_card):
-    """Has owed 2,000.00 for 150 days when the upgraded worker first runs."""
+    """A card without a statement period whose debt of 2,000.00 is 150 days old."""
     authorize_purchase(bank, credit_card, "2000.00")
     bank.update_record(Card, credit_card, period_start_date=None, next_cut_off_date=None)
     set_date(bank, "2027-07-05")
@@ -175,11 +175,11 @@ def upgraded_card(bank, credit_card):
     return credit_card
 
 
-def test_upgrade_makes_nobody_overdue(bank, upgraded_card):
+def test_card_with_old_debt_is_not_overdue_after_the_upgrade(bank, upgraded_card):
     assert cards.get_decline_reason(bank, upgraded_card) is None
 
 
-def test_upgraded_card_joins_at_its_next_cut_off_with_its_debt(bank, sign_in, upgraded_card):
+def test_first_statement_after_the_upgrade_carries_the_old_debt(bank, sign_in, upgraded_card):
     run_worker_on(bank, "2027-08-02")
 
     [statement] = list_statements(sign_in(), upgraded_card)

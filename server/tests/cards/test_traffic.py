@@ -85,7 +85,7 @@ def test_capture_above_the_balance_is_collected_when_money_arrives(bank, holder)
     assert bank.get_balance(holder.account) == "300.00"
 
 
-def test_refund_of_an_uncollected_capture_returns_only_what_was_taken(bank, holder):
+def test_refund_of_an_uncollected_capture_returns_only_the_collected_amount(bank, holder):
     send_capture(bank, holder.debit_card, "1200.00", "H1")
 
     cards.send_refund(bank, "H1", "1200.00")
@@ -138,7 +138,7 @@ def test_debit_card_withdraws_cash(bank, holder, client):
     assert (record["kind"], bank.get_balance(holder.account)) == ("cash_withdrawal", "800.00")
 
 
-def test_credit_card_gives_no_cash(bank, credit_card):
+def test_cash_withdrawal_with_a_credit_card_is_declined(bank, credit_card):
     assert get_decline_reason(bank, credit_card, channel="atm") == "channel_unavailable"
 
 

@@ -44,7 +44,7 @@ def test_changed_limit_applies_at_once(bank, client, virtual_card):
     assert get_decline_reason(bank, virtual_card, channel="online") == "spending_limit_exceeded"
 
 
-def test_virtual_card_has_no_chip(bank, virtual_card):
+def test_chip_purchase_with_a_virtual_card_is_declined(bank, virtual_card):
     assert get_decline_reason(bank, virtual_card) == "channel_unavailable"
 
 

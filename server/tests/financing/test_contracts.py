@@ -31,7 +31,7 @@ def replace_template(bank, tmp_path, monkeypatch):
     )
 
 
-def read_contract(bank, owner, offer):
+def get_contract(bank, owner, offer):
     return bank.sign_in(get_signatory(owner)).get(f"/financing/{offer.id}/contract", language="en")
 
 
@@ -39,8 +39,7 @@ def test_contract_states_the_cost_the_profit_and_the_price(bank, customer):
     offer = create_offer(bank, customer, term_months=1)
 
     facts = {
-        item["label"]: item["value"]
-        for item in read_contract(bank, customer, offer).json()["facts"]
+        item["label"]: item["value"] for item in get_contract(bank, customer, offer).json()["facts"]
     }
 
     assert [facts["Bank's cost"], facts["Bank's profit"], facts["Deferred sale price"]] == [
@@ -51,7 +50,7 @@ def test_contract_states_the_cost_the_profit_and_the_price(bank, customer):
 
 
 def test_contract_has_a_row_for_each_installment(bank, customer):
-    contract = read_contract(bank, customer, create_offer(bank, customer)).json()
+    contract = get_contract(bank, customer, create_offer(bank, customer)).json()
 
     assert len(contract["table"]["rows"]) == 12
 
@@ -60,12 +59,12 @@ def test_companys_contract_has_no_right_of_withdrawal(bank):
     company = bank.create_company()
 
     assert (
-        "Right of withdrawal" not in read_contract(bank, company, create_offer(bank, company)).text
+        "Right of withdrawal" not in get_contract(bank, company, create_offer(bank, company)).text
     )
 
 
 def test_undecided_application_has_no_contract(bank, customer):
-    response = read_contract(bank, customer, create_application(bank, customer))
+    response = get_contract(bank, customer, create_application(bank, customer))
 
     assert get_error(response) == (404, "not_found")
 
@@ -73,7 +72,7 @@ def test_undecided_application_has_no_contract(bank, customer):
 def test_bank_can_replace_the_template(bank, customer, replace_template):
     replace_template()
 
-    contract = read_contract(bank, customer, create_offer(bank, customer, seller_name="${cost}"))
+    contract = get_contract(bank, customer, create_offer(bank, customer, seller_name="${cost}"))
 
     assert contract.json()["sections"] == [
         {"heading": "Price", "text": "${cost} is paid 100,000.00 TRY"}
@@ -85,7 +84,7 @@ def test_new_template_leaves_an_offers_contract_unchanged(bank, customer, replac
 
     replace_template()
 
-    assert read_contract(bank, customer, offer).json()["title"] == "Murabaha sale contract"
+    assert get_contract(bank, customer, offer).json()["title"] == "Murabaha sale contract"
 
 
 def test_confirmation_is_bound_to_the_contracts_text(bank, customer):
@@ -105,4 +104,4 @@ def test_offer_that_predates_contracts_gets_one_and_keeps_it(bank, customer):
 
     accept_offer(bank.sign_in(customer.user), offer)
 
-    assert read_contract(bank, customer, offer).json()["acceptedAt"] == "2027-02-01T07:00:00Z"
+    assert get_contract(bank, customer, offer).json()["acceptedAt"] == "2027-02-01T07:00:00Z"

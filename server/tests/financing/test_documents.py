@@ -109,7 +109,7 @@ def test_document_of_a_decided_application_cannot_be_removed(bank, customer, cli
     assert get_error(response) == (409, "financing_already_processed")
 
 
-def test_customer_is_told_which_document_is_needed(bank, customer, application, staff):
+def test_customer_is_notified_of_the_requested_document(bank, customer, application, staff):
     request_income_proof(staff, application)
 
     bodies = [item.body["en"] for item in bank.list_notifications(customer.user)]
@@ -119,7 +119,9 @@ def test_customer_is_told_which_document_is_needed(bank, customer, application, 
 @pytest.mark.parametrize(
     ("kind", "expected"), [("income_proof", None), ("invoice", "income_proof")]
 )
-def test_only_the_requested_kind_ends_a_request(application, client, staff, kind, expected):
+def test_only_the_requested_kind_clears_a_document_request(
+    application, client, staff, kind, expected
+):
     request_income_proof(staff, application)
 
     response = attach_document(client, application, kind=kind)

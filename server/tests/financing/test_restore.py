@@ -7,7 +7,7 @@ from tests.support.transfers import list_core_payments
 
 
 def accept_and_roll_back(transaction, user, offer):
-    """Return the reference of an acceptance that the database then loses, as in a restore."""
+    """Accepts the offer, rolls back as a database restore would, and returns the reference."""
     actor = load_actor(transaction, user.id)
     accepted = execute_offer(transaction, actor, offer, CollectionChoice())
     reference = transaction.get_record(Loan, accepted.loan_id).reference

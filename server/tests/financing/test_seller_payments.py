@@ -42,7 +42,7 @@ def get_settlement_account(bank):
 
 
 def process_rejection(bank):
-    """The first run submits the payment and the second cancels the sale."""
+    """Runs the worker twice: to submit the payment, and then to cancel the sale."""
     bank.run_worker()
     bank.run_worker()
 
@@ -131,7 +131,7 @@ def test_customer_can_neither_see_nor_cancel_the_queued_payment(bank, customer):
     assert get_error(client.post(f"/transfers/{transfer.id}/cancel")) == (404, "not_found")
 
 
-def test_settlement_account_takes_no_transfer(bank, customer):
+def test_transfer_to_the_settlement_account_is_rejected(bank, customer):
     create_loan(bank, customer)
     client = bank.sign_in(customer.user)
 
@@ -158,7 +158,7 @@ def test_rejected_payment_cancels_the_sale(bank, customer):
     assert client.get("/financing").json()["items"][0]["status"] == "payment_failed"
 
 
-def test_cancelled_sale_leaves_every_balance_as_it_was(bank, customer):
+def test_cancelled_sale_restores_every_balance(bank, customer):
     loan = create_loan(bank, customer, seller_iban=REJECTED_IBAN)
     repay_loan(bank.sign_in(customer.user), loan, customer.account, 2)
 
@@ -205,11 +205,15 @@ def test_payment_returned_days_later_cancels_the_sale(bank, customer):
     assert sum_postings(bank, BankAccount.FINANCING_RECEIVABLE) == "0.00"
 
 
-def test_buyer_is_told_once_when_the_payment_to_the_seller_is_parked(bank, customer, monkeypatch):
-    def refuse_payment(*_):
+def test_buyer_is_notified_once_when_the_payment_to_the_seller_is_parked(
+    bank, customer, monkeypatch
+):
+    def raise_gateway_error(*_):
         raise GatewayError("POST /payments failed with status=400", 400)
 
-    monkeypatch.setattr(type(bank.services.gateways.payments), "submit_payment", refuse_payment)
+    monkeypatch.setattr(
+        type(bank.services.gateways.payments), "submit_payment", raise_gateway_error
+    )
     create_loan(bank, customer)
 
     for _ in range(6):

@@ -11,7 +11,7 @@ from tests.support.financing import accept_offer, build_application_body, create
 FULL_PRICE_VEHICLE = build_application_body(product="vehicle", price="100000.00")
 
 
-def estimate(bank, **params):
+def get_estimate(bank, **params):
     params = {"product": "general_goods", "amount": "100000.00", "termMonths": 12, **params}
     return bank.client.get("/calculators/financing", params=params).json()
 
@@ -27,7 +27,7 @@ def estimate(bank, **params):
     ],
 )
 def test_vehicle_share_falls_with_the_price(bank, price, expected):
-    assert estimate(bank, product="vehicle", price=price)["maxAmount"] == expected
+    assert get_estimate(bank, product="vehicle", price=price)["maxAmount"] == expected
 
 
 @pytest.mark.parametrize(
@@ -43,7 +43,7 @@ def test_vehicle_share_falls_with_the_price(bank, price, expected):
 def test_housing_share_follows_value_class_and_ownership(
     bank, price, energy_class, owns_home, expected
 ):
-    result = estimate(
+    result = get_estimate(
         bank, product="housing", price=price, energyClass=energy_class, ownsHome=owns_home
     )
 
@@ -82,11 +82,11 @@ def test_approved_offer_above_the_share_stays_valid(bank):
 
 
 def test_annual_cost_rate_compounds_the_monthly_rate_with_taxes(bank):
-    assert float(estimate(bank)["annualCostRate"]) == pytest.approx(1.05187**12 - 1, abs=1e-6)
+    assert float(get_estimate(bank)["annualCostRate"]) == pytest.approx(1.05187**12 - 1, abs=1e-6)
 
 
 def test_allocation_fee_and_its_bsmv_raise_the_annual_cost_rate(bank):
-    result = estimate(bank, termMonths=1, monthlyProfitRate="0", allocationFeeRate="0.005")
+    result = get_estimate(bank, termMonths=1, monthlyProfitRate="0", allocationFeeRate="0.005")
 
     # (100,000 ÷ 99,425)^12 − 1
     assert (result["allocationFee"], result["annualCostRate"]) == ("575.00", "0.071650")
@@ -95,7 +95,7 @@ def test_allocation_fee_and_its_bsmv_raise_the_annual_cost_rate(bank):
 @pytest.mark.parametrize("amount", ["0.01", "999999999999999.99"])
 @pytest.mark.parametrize("rate", ["0", "0.2"])
 def test_annual_cost_rate_exists_for_extreme_input(bank, amount, rate):
-    result = estimate(
+    result = get_estimate(
         bank, amount=amount, termMonths=120, monthlyProfitRate=rate, allocationFeeRate="0.2"
     )
 
@@ -108,4 +108,4 @@ def test_offer_states_its_annual_cost_rate(bank):
 
     [offer] = bank.sign_in(customer.user).get("/financing").json()["items"]
 
-    assert offer["annualCostRate"] == estimate(bank)["annualCostRate"]
+    assert offer["annualCostRate"] == get_estimate(bank)["annualCostRate"]

@@ -33,7 +33,7 @@ def get_application(bank):
     return application
 
 
-def test_waiting_list_leaves_out_decided_applications(bank, customer, staff):
+def test_undecided_list_excludes_decided_applications(bank, customer, staff):
     waiting = create_application(bank, customer)
     decided = create_offer(bank, customer)
 
@@ -69,7 +69,7 @@ def test_seller_name_is_escaped(bank, customer, staff):
     assert "&lt;b&gt;A&amp;B&lt;/b&gt;" in staff.get(f"/staff/financing/{application.id}").text
 
 
-def test_one_employee_alone_makes_no_offer(bank, staff, path_in_review):
+def test_approval_by_one_employee_creates_no_offer(bank, staff, path_in_review):
     staff.post(f"{path_in_review}/approve")
 
     assert get_application(bank).status == "reviewing"
@@ -109,7 +109,7 @@ def test_offer_outside_the_limits_is_refused(staff, path_in_review, fields, expe
     assert expected_text in get_page_text(staff.post(f"{path_in_review}/approve", **fields))
 
 
-def test_undecided_application_above_the_share_cannot_be_offered_whole(bank, customer, staff):
+def test_application_above_the_share_cannot_be_offered_in_full(bank, customer, staff):
     application = create_application(bank, customer, product=FinancingProduct.VEHICLE)
     bank.update_record(FinancingApplication, application, price=Decimal(100_000))
     staff.post(f"/staff/financing/{application.id}/review")

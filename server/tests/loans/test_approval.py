@@ -24,7 +24,7 @@ def company(bank):
 
 @pytest.fixture
 def loan(bank, company, monkeypatch):
-    """Twelve installments of 7,500.00."""
+    """A loan with twelve installments of 7,500.00."""
     monkeypatch.setattr(bank.services.settings, "commercial_profit_rate", Decimal(0))
     return create_loan(bank, company, amount="90000.00")
 
@@ -48,7 +48,7 @@ def test_repayment_within_the_limit_is_paid(company, loan, maker):
     assert repay_loan(maker, loan, company.account).json()["status"] == "paid"
 
 
-def test_draft_above_the_limit_announces_approval(company, loan, maker):
+def test_draft_above_the_limit_sets_will_need_approval(company, loan, maker):
     assert create_repayment_draft(maker, loan, company.account, 2).json()["willNeedApproval"]
 
 

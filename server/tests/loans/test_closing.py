@@ -27,18 +27,18 @@ def loan(bank, customer):
     return create_loan(bank, customer)
 
 
-def withdraw(bank, customer, loan):
+def withdraw_from_loan(bank, customer, loan):
     return repay_loan(bank.sign_in(customer.user), loan, customer.account, isWithdrawal=True)
 
 
-def read_letter(bank, customer, loan):
+def get_closure_letter(bank, customer, loan):
     return bank.sign_in(customer.user).get(f"/loans/{loan.id}/closure-letter", language="en")
 
 
 def test_withdrawal_on_day_14_repays_the_principal_and_the_accrued_profit(bank, customer, loan):
     set_local_time(bank, "2027-02-15 23:59")
 
-    repayment = withdraw(bank, customer, loan).json()
+    repayment = withdraw_from_loan(bank, customer, loan).json()
 
     assert (repayment["kind"], repayment["amount"]) == ("withdrawal", "102593.50")
 
@@ -64,22 +64,22 @@ def test_company_cannot_withdraw(bank):
 def test_closure_letter_confirms_a_payoff(bank, customer, loan):
     repay_loan(bank.sign_in(customer.user), loan, customer.account, 12)
 
-    [section] = read_letter(bank, customer, loan).json()["sections"]
+    [section] = get_closure_letter(bank, customer, loan).json()["sections"]
 
     assert f"repaid financing {loan.reference} in full on 01/02/2027" in section["text"]
 
 
 def test_closure_letter_names_a_withdrawal(bank, customer, loan):
-    withdraw(bank, customer, loan)
+    withdraw_from_loan(bank, customer, loan)
 
-    assert "withdrew from financing" in read_letter(bank, customer, loan).text
+    assert "withdrew from financing" in get_closure_letter(bank, customer, loan).text
 
 
 def test_active_loan_has_no_closure_letter(bank, customer, loan):
-    assert get_error(read_letter(bank, customer, loan)) == (409, "loan_not_repaid")
+    assert get_error(get_closure_letter(bank, customer, loan)) == (409, "loan_not_repaid")
 
 
-def test_financing_runs_through_collection_a_missed_month_a_prepayment_and_payoff(bank):
+def test_loan_is_repaid_after_collection_a_missed_month_a_prepayment_and_payoff(bank):
     customer = bank.create_individual("12000.00")
     loan = create_loan(bank, customer)
     run_worker_at(bank, "2027-02-26 10:00")

@@ -30,7 +30,7 @@ FIRST_DUE_TIME = "2027-03-01 10:00"
 
 @pytest.fixture
 def customer(bank):
-    """Has enough for two installments of 11,401.85."""
+    """A customer whose balance covers two installments of 11,401.85."""
     return bank.create_individual("25000.00")
 
 
@@ -76,7 +76,7 @@ def test_nothing_is_collected_before_the_due_date(bank, customer, loan):
     assert get_paid_count(bank, customer, loan) == 0
 
 
-def test_downtime_is_caught_up_as_far_as_the_funds_reach(bank, customer, loan):
+def test_installments_due_during_downtime_are_collected_up_to_the_balance(bank, customer, loan):
     run_worker_at(bank, "2027-06-10 10:00")
 
     assert bank.get_balance(customer.account) == "2196.30"
@@ -114,17 +114,18 @@ def test_collection_and_a_manual_repayment_pay_an_installment_once(bank, custome
     client = bank.sign_in(customer.user)
     body = prepare_repayment(client, loan, customer.account)
 
-    def collect():
+    def run_collection():
         bank.run_function(collect_installments, customer.account.id, FIRST_DUE_DATE)
 
     run_in_parallel(
-        lambda task: task(), [collect, lambda: client.post("/loan-repayments", body), collect]
+        lambda task: task(),
+        [run_collection, lambda: client.post("/loan-repayments", body), run_collection],
     )
 
     assert bank.get_balance(customer.account) == "13598.15"
 
 
-def test_collection_waits_for_a_pending_repayment(bank):
+def test_collection_is_skipped_while_a_repayment_is_pending(bank):
     company = bank.create_company()
     loan = create_loan(bank, company)
     set_local_time(bank, "2027-02-28 10:00")
@@ -135,7 +136,7 @@ def test_collection_waits_for_a_pending_repayment(bank):
     assert bank.get_balance(company.account) == "100000.00"
 
 
-def test_collection_outlives_the_admin_who_ordered_it(bank):
+def test_collection_continues_after_its_admin_is_deactivated(bank):
     company = bank.create_company()
     create_loan(bank, company, amount="12000.00")
     bank.update_record(User, company.users[Role.ADMIN], is_active=False)
@@ -190,7 +191,7 @@ def test_collection_account_cannot_be_closed(bank, customer, loan):
     assert get_error(response) == (409, "account_collects_financing")
 
 
-def test_reminder_comes_once_three_days_before(bank, customer, loan):
+def test_reminder_is_sent_once_three_days_before_the_due_date(bank, customer, loan):
     run_worker_at(bank, "2027-02-25 10:00")
     assert list_loan_notices(bank, customer.user) == []
 
@@ -202,7 +203,7 @@ def test_reminder_comes_once_three_days_before(bank, customer, loan):
     assert "01/03/2027" in body
 
 
-def test_missed_installments_without_collection_are_announced_once_in_total(bank, customer):
+def test_missed_installments_without_collection_send_one_notification(bank, customer):
     create_loan(bank, customer, has_collection=False)
 
     run_worker_at(bank, "2027-04-02 10:00")

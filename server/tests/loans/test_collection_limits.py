@@ -1,4 +1,4 @@
-"""Collection needs no approval, so only an admin who could pay an installment alone orders it."""
+"""Collection needs no approval, so each installment must be within the ordering admin's limit."""
 
 from decimal import Decimal
 
@@ -17,7 +17,7 @@ def company(bank):
 
 @pytest.fixture
 def admin(bank, company):
-    """Can pay 5,000.00 alone. An installment of 100,000.00 over 12 months is above that."""
+    """An admin whose limit of 5,000.00 is below one installment of 100,000.00 over 12 months."""
     user = company.users[Role.ADMIN]
     statement = (
         update(Permission)

@@ -56,7 +56,7 @@ def test_payoff_adds_the_profit_and_taxes_of_the_elapsed_days(customer, loan, cl
     assert (payoff["amount"], payoff["profit"], payoff["tax"]) == ("102593.50", "1995.00", "598.50")
 
 
-def test_draft_shows_the_working(customer, loan, client):
+def test_draft_includes_the_rebate_calculation(customer, loan, client):
     draft = create_repayment_draft(client, loan, customer.account, 12).json()
 
     assert (draft["elapsedDayCount"], draft["periodDayCount"]) == (15, 30)

@@ -14,7 +14,7 @@ from kervan.loans.products import build_agreed_schedule
 
 OPENING_DATE = date(2027, 1, 31)
 TAX_RATES = st.sampled_from([("0.15", "0.15"), ("0", "0.05"), ("0", "0")])
-# The days to wait, and the installments to pay then.
+# Each payment is (days since the previous payment, installment count).
 PAYMENTS = st.tuples(st.sampled_from([0, 1, 15, 28, 30, 31, 75, 400]), st.integers(1, 40))
 
 
@@ -34,8 +34,8 @@ def draw_loan(draw):
     )
 
 
-def pay_in_order(loan, payments):
-    """Return the schedule and the price of each payment. A last one pays whatever is left."""
+def apply_payments(loan, payments):
+    """Returns the schedule and the price of each payment, with a final payoff of any remainder."""
     schedule = [
         SimpleNamespace(due_date=OPENING_DATE + relativedelta(months=row.number), **asdict(row))
         for row in build_agreed_schedule(loan)
@@ -56,7 +56,7 @@ any_order = given(draw_loan(), st.lists(PAYMENTS, max_size=12))
 @settings(max_examples=300)
 @any_order
 def test_payments_repay_exactly_the_principal(loan, payments):
-    _, prices = pay_in_order(loan, payments)
+    _, prices = apply_payments(loan, payments)
 
     assert sum(price.principal for price in prices) == loan.principal
 
@@ -64,7 +64,7 @@ def test_payments_repay_exactly_the_principal(loan, payments):
 @settings(max_examples=300)
 @any_order
 def test_payments_cost_no_more_than_the_schedule(loan, payments):
-    schedule, prices = pay_in_order(loan, payments)
+    schedule, prices = apply_payments(loan, payments)
 
     assert sum(price.amount for price in prices) <= sum(row.amount for row in schedule)
 
@@ -72,6 +72,6 @@ def test_payments_cost_no_more_than_the_schedule(loan, payments):
 @settings(max_examples=300)
 @any_order
 def test_no_part_of_a_payment_is_negative(loan, payments):
-    _, prices = pay_in_order(loan, payments)
+    _, prices = apply_payments(loan, payments)
 
     assert min(min(price.principal, price.profit, price.tax) for price in prices) >= 0

@@ -42,7 +42,7 @@ def test_repayment_debits_the_next_installment(bank, customer, loan, client):
     assert bank.get_balance(customer.account) == BALANCE_AFTER_ONE_INSTALLMENT
 
 
-def test_repayment_books_profit_and_tax_apart(bank, customer, loan, client):
+def test_repayment_posts_profit_and_tax_to_separate_accounts(bank, customer, loan, client):
     repay_loan(client, loan, customer.account)
 
     assert sum_postings(bank, BankAccount.FINANCING_PROFIT) == "3990.00"
@@ -71,7 +71,7 @@ def test_repaid_loan_leaves_no_receivable(bank, customer, loan, client):
     assert sum_postings(bank, BankAccount.FINANCING_RECEIVABLE) == "0.00"
 
 
-def test_repaid_loan_takes_no_repayment(customer, loan, client):
+def test_repayment_of_a_repaid_loan_is_rejected(customer, loan, client):
     repay_loan(client, loan, customer.account, 12)
 
     assert get_error(create_repayment_draft(client, loan, customer.account)) == (409, "loan_closed")
@@ -144,7 +144,7 @@ def test_another_customers_loan_cannot_be_repaid(bank, customer, client):
     assert get_error(response) == (404, "not_found")
 
 
-def test_history_leaves_out_drafts(customer, loan, client):
+def test_history_excludes_drafts(customer, loan, client):
     paid = repay_loan(client, loan, customer.account).json()
     create_repayment_draft(client, loan, customer.account)
 

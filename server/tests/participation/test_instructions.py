@@ -13,7 +13,7 @@ def saver(bank):
 
 @pytest.fixture
 def account_id(bank, saver):
-    """100 units at 102."""
+    """The id of a participation account with 100 units bought at a unit value of 102."""
     return open_participation(bank, saver)
 
 
@@ -53,7 +53,7 @@ def test_maturity_follows_the_instruction(
     assert (account["status"], account["balance"], bank.get_balance(saver.account)) == expected
 
 
-def test_last_instruction_before_maturity_counts(bank, saver, set_instruction):
+def test_latest_instruction_applies_at_maturity(bank, saver, set_instruction):
     set_instruction("close")
     set_instruction("renew_all")
 

@@ -15,7 +15,7 @@ def individual(bank):
 
 @pytest.fixture
 def read_account(bank, individual):
-    """Open 100 units at 102 and return a function that reads a path under their account."""
+    """Opens an account with 100 units at 102 and returns a function that GETs a path under it."""
     account_id = open_participation(bank, individual)
     return lambda path="": bank.sign_in(individual.user).get(f"/accounts/{account_id}{path}").json()
 
@@ -59,7 +59,7 @@ def test_account_renews_with_its_new_balance(bank, read_account):
     )
 
 
-def test_payout_shows_its_working(bank, read_account):
+def test_payout_includes_its_calculation(bank, read_account):
     advance_to_maturity(bank, "104")
     bank.run_worker()
 
@@ -104,7 +104,7 @@ def test_late_worker_pays_each_missed_term_at_its_own_maturity_date(bank, read_a
     assert [payout["valuationDate"] for payout in payouts] == ["2027-04-01", "2027-03-01"]
 
 
-def test_payout_waits_for_the_unit_value_of_its_day(bank, read_account, monkeypatch):
+def test_payout_is_deferred_until_its_unit_value_is_published(bank, read_account, monkeypatch):
     monkeypatch.setattr(PoolStandIn, "fetch_unit_values", lambda self, day: [])
     bank.clock.advance_time(days=TERM_DAY_COUNT)
 
@@ -113,7 +113,7 @@ def test_payout_waits_for_the_unit_value_of_its_day(bank, read_account, monkeypa
     assert read_account("/participation/payouts")["items"] == []
 
 
-def test_customer_is_told_the_net_profit(bank, individual, read_account):
+def test_customer_is_notified_of_the_net_profit(bank, individual, read_account):
     advance_to_maturity(bank, "104")
 
     bank.run_worker()

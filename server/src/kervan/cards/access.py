@@ -1,4 +1,4 @@
-"""Who may see and use a card. A company user needs a Permission for the card's account."""
+"""Access checks for cards. A company user needs a Permission for the card's account."""
 
 from dataclasses import dataclass
 from typing import TypeVar
@@ -33,7 +33,7 @@ class CardAccess:
 
 
 def list_card_access(transaction: Transaction, actor: Actor) -> list[CardAccess]:
-    """Return the cards that `actor` can see, credit cards first and virtual cards last."""
+    """Returns the cards that `actor` can see, credit cards first and virtual cards last."""
     accesses = _get_access_by_account_id(transaction, actor)
     cards = transaction.fetch_all(SELECT_CARDS, customer_id=actor.customer_id)
     return [
@@ -56,7 +56,10 @@ def get_card_access(
 def get_card_record(
     transaction: Transaction, actor: Actor, model: type[CardRecordT], record_id: str
 ) -> CardRecordT:
-    """Return a record of a card that `actor` can see. The error does not name another's card."""
+    """Returns a record of a card that `actor` can see.
+
+    The NotFoundError names `record_id`, so it does not reveal another customer's card id.
+    """
     record = transaction.get_record(model, record_id)
     card = transaction.get_record(Card, record.card_id)
     if card.account_id not in _get_access_by_account_id(transaction, actor):
@@ -65,7 +68,7 @@ def get_card_record(
 
 
 def get_card_payment_access(transaction: Transaction, actor: Actor, card_id: str) -> CardAccess:
-    """Lock and return a card that `actor` may pay with, or raise."""
+    """Locks and returns the card. Raises unless `actor` may pay with it and it is unrestricted."""
     access = get_card_access(transaction, actor, card_id, lock=True)
     if not access.account_access.can_initiate:
         raise ForbiddenError(f"user_id={actor.user_id} cannot pay with card_id={card_id}")
@@ -74,7 +77,7 @@ def get_card_payment_access(transaction: Transaction, actor: Actor, card_id: str
 
 
 def get_credit_card_access(transaction: Transaction, actor: Actor, card_id: str) -> CardAccess:
-    """Lock and return a card that has statements and a limit of its own, or raise."""
+    """Locks and returns the card. Raises unless it is a primary credit card."""
     access = get_card_access(transaction, actor, card_id, lock=True)
     if not is_primary_credit_card(access.card):
         raise CardFeatureUnavailableError(f"card_id={card_id} is not a primary credit card")
@@ -86,7 +89,7 @@ def is_primary_credit_card(card: Card) -> bool:
 
 
 def lock_card(transaction: Transaction, card_id: str) -> Card:
-    """Lock the card and then, for a virtual card, its primary card. Accounts are locked after."""
+    """Locks the card and then its primary card, if any. The caller locks accounts afterwards."""
     card = transaction.get_record(Card, card_id, lock=True)
     if card.primary_card_id is not None:
         transaction.get_record(Card, card.primary_card_id, lock=True)
@@ -94,14 +97,14 @@ def lock_card(transaction: Transaction, card_id: str) -> Card:
 
 
 def get_primary_card(transaction: Transaction, card: Card) -> Card:
-    """Read the current state of the card that `card` is billed to, which may be `card` itself."""
+    """Reloads the card that `card` is billed to: its primary card, or `card` itself."""
     return transaction.get_record(Card, card.primary_card_id or card.id)
 
 
 def get_lira_payment_access(
     transaction: Transaction, actor: Actor, account_id: str
 ) -> AccountAccess:
-    """`get_payment_access` for card debt and ATM cash, which are always in TRY."""
+    """Returns the payment access to a TRY account, which card debt and ATM cash require."""
     access = get_payment_access(transaction, actor, account_id)
     if access.account.currency is not Currency.TRY:
         raise AccountNotUsableError(f"account_id={account_id} is not in TRY")
@@ -109,7 +112,7 @@ def get_lira_payment_access(
 
 
 def _is_listed(card: Card, account: Account) -> bool:
-    """A late capture or refund brings a closed credit card back until its balance is settled."""
+    """Returns False for a closed card, unless a late capture or refund left it a balance."""
     has_balance = is_primary_credit_card(card) and account.balance != 0
     return card.status is not CardStatus.CLOSED or has_balance
 

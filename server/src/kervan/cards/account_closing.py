@@ -8,7 +8,7 @@ from kervan.ledger.models import Account
 
 
 def move_debit_cards(transaction: Transaction, account: Account, replacement: Account) -> None:
-    """A debit card, its order and a credit card's automatic payment outlive their account."""
+    """Moves the debit cards, card orders and payment instructions of `account` to `replacement`."""
     for model in (Card, CardOrder, CardPaymentInstruction):
         transaction.execute(
             update(model).where(model.account_id == account.id).values(account_id=replacement.id)

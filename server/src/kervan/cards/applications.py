@@ -63,7 +63,7 @@ def submit_application(
 def insert_application(
     transaction: Transaction, customer_id: str, holder_name: str, request: CardApplicationRequest
 ) -> CardApplication:
-    """A customer has one pending application at a time."""
+    """Inserts the application. Raises if the customer already has a pending one."""
     transaction.get_record(Customer, customer_id, lock=True)
     has_pending = exists().where(
         CardApplication.customer_id == customer_id,
@@ -97,7 +97,7 @@ def list_applications(
 
 
 def withdraw_application(transaction: Transaction, actor: Actor, application_id: str) -> None:
-    """Withdrawing it again succeeds."""
+    """Withdraws a pending application. Does nothing if it is already withdrawn."""
     application = transaction.get_record(CardApplication, application_id, lock=True)
     if application.customer_id != actor.customer_id:
         raise NotFoundError("CardApplication", application_id)
@@ -108,7 +108,7 @@ def withdraw_application(transaction: Transaction, actor: Actor, application_id:
 def close_application(
     transaction: Transaction, application_id: str, actor_id: str, rejection_reason: str | None
 ) -> CardApplication:
-    """Reject it or, without `rejection_reason`, withdraw it."""
+    """Rejects the application, or withdraws it if `rejection_reason` is None."""
     application = lock_pending_application(transaction, application_id)
     withdraw_pending_approval(transaction, APPROVAL_KIND_NAME, application_id, actor_id)
     if rejection_reason:
@@ -172,7 +172,7 @@ def require_grantable_limit(
 def calculate_max_limit(
     transaction: Transaction, application: CardApplication, income: Decimal
 ) -> Decimal | None:
-    """What `income` allows beside the person's other cards. A company has no such cap."""
+    """Returns the cap for `income` minus the other cards' limits, or None for a company."""
     customer = transaction.get_record(Customer, application.customer_id)
     if customer.kind is CustomerKind.CORPORATE:
         return None

@@ -1,4 +1,4 @@
-"""What is left to pay of a statement, and what follows from not paying it."""
+"""A statement's unpaid amounts, its arrears, and the card's suspension after missed minimums."""
 
 from collections.abc import Iterable
 from dataclasses import dataclass
@@ -56,7 +56,10 @@ def find_arrears(statement: CardStatement, today: date) -> Arrears | None:
 
 
 def count_missed_minimums(settings: Settings, statement: CardStatement, today: date) -> int:
-    """Count those in a row. Once they suspend the card, only the whole debt resets the count."""
+    """Returns the number of consecutive missed minimum payments.
+
+    Once the count suspends the card, only paying the statement's whole debt resets it.
+    """
     paid_date = statement.minimum_paid_date
     is_paid_on_time = paid_date is not None and paid_date <= statement.due_date
     is_missed = today > statement.due_date and not is_paid_on_time
@@ -72,7 +75,11 @@ def is_suspended(settings: Settings, statement: CardStatement, today: date) -> b
 
 
 def is_statement_credit(statement: CardStatement, purchase_date: date | None) -> bool:
-    """Every credit pays `statement`, except the refund of a purchase made after its cut-off."""
+    """Returns whether a credit counts as a payment of `statement`.
+
+    Only the refund of a purchase made after the cut-off does not. `purchase_date` is None for a
+    credit that is not a refund.
+    """
     return purchase_date is None or purchase_date <= statement.cut_off_date
 
 

@@ -1,4 +1,4 @@
-"""Answers the core service, which asks for each card purchase and cash withdrawal."""
+"""Approves or declines the core service's requests for card purchases and cash withdrawals."""
 
 from datetime import timedelta
 
@@ -43,7 +43,10 @@ from kervan.payment_controls.personal_limits import (
 def authorize_purchase(
     transaction: Transaction, request: CardAuthorizationRequest
 ) -> CardAuthorizationResponse:
-    """A repeated `request.reference` gets its first answer, even if the card has changed since."""
+    """Approves or declines a purchase.
+
+    A repeated `request.reference` returns the stored decision, even if the card has changed.
+    """
     card = lock_card_by_token(transaction, request.card_token)
     record = find_card_transaction(transaction, card, request.reference)
     if record is None:
@@ -60,7 +63,7 @@ def authorize_purchase(
 
 def _is_same_purchase(record: CardTransaction, request: CardAuthorizationRequest) -> bool:
     if record.is_captured and record.authorized_amount is None:
-        # The capture overtook its pre-authorisation.
+        # The capture arrived before its pre-authorisation, so no authorised amount is stored.
         return True
     authorized_amount = record.authorized_amount or record.amount
     return record.channel is not None and authorized_amount == request.amount
@@ -71,9 +74,9 @@ def _decide_purchase(
 ) -> CardTransaction:
     charge = build_charge(request)
     reason = (
-        _find_card_reason(transaction, card, request)
-        or _find_usage_reason(transaction.settings, card, request)
-        or _find_amount_reason(transaction, card, request)
+        _find_card_decline_reason(transaction, card, request)
+        or _find_usage_decline_reason(transaction.settings, card, request)
+        or _find_amount_decline_reason(transaction, card, request)
         or _reserve_cash(transaction, card, charge)
     )
     record = insert_card_transaction(transaction, card, charge)
@@ -104,7 +107,7 @@ def _hold_amount(transaction: Transaction, card: Card, record: CardTransaction) 
     )
 
 
-def _find_card_reason(
+def _find_card_decline_reason(
     transaction: Transaction, card: Card, request: CardAuthorizationRequest
 ) -> DeclineReason | None:
     early_messages = transaction.fetch_all(SELECT_EARLY_MESSAGES, reference=request.reference)
@@ -119,7 +122,7 @@ def _find_card_reason(
     return DeclineReason.CARD_NOT_ACTIVATED if is_shipped else DeclineReason.CARD_CLOSED
 
 
-def _find_usage_reason(
+def _find_usage_decline_reason(
     settings: Settings, card: Card, request: CardAuthorizationRequest
 ) -> DeclineReason | None:
     is_credit = card.kind is CardKind.CREDIT
@@ -140,7 +143,7 @@ def _find_usage_reason(
     return None
 
 
-def _find_amount_reason(
+def _find_amount_decline_reason(
     transaction: Transaction, card: Card, request: CardAuthorizationRequest
 ) -> DeclineReason | None:
     if exceeds_spending_limit(transaction, card, request.amount):
@@ -156,7 +159,7 @@ def _find_amount_reason(
 
 
 def _reserve_cash(transaction: Transaction, card: Card, charge: Charge) -> DeclineReason | None:
-    """Count a withdrawal against the daily cash limit, which ATM QR codes share."""
+    """Counts a withdrawal against the daily cash limit, which ATM QR withdrawals also use."""
     if charge.channel is not CardChannel.ATM:
         return None
     try:

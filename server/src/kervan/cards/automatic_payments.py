@@ -28,7 +28,7 @@ from kervan.payment_controls.automatic_payments import AutomaticPayments
 
 _is_full = CardPaymentInstruction.mode == AutomaticPaymentMode.FULL
 _target_amount = case((_is_full, CardStatement.closing_debt), else_=CardStatement.minimum_payment)
-# What the instruction did not pay of an overdue previous statement.
+# The previous statement's overdue amount: its unpaid minimum, or its unpaid debt in FULL mode.
 _carried_amount = case(
     (
         _is_full & (CardStatement.carried_arrears > 0),
@@ -118,7 +118,10 @@ CARD_STATEMENTS = AutomaticPayments(_select_due_account_ids, _collect_statements
 
 
 def _collect_statement(transaction: Transaction, card: Card, latest_due_date: date) -> None:
-    """Raises if the instruction's user could not make this payment by hand."""
+    """Pays the due amount if the account covers it, and otherwise notifies the holder once.
+
+    Raises ApiError if the instruction's user could not make the same payment manually.
+    """
     instruction = get_instructions(transaction, [card.id]).get(card.id)
     statement = find_latest_statement(transaction, card.id)
     if instruction is None or statement is None:

@@ -1,4 +1,4 @@
-"""What follows any change to a card's balance, and amounts that its account could not cover."""
+"""Card credits, over-limit amounts, and the collection of captures that exceeded a balance."""
 
 from collections.abc import Sequence
 from datetime import date
@@ -27,14 +27,14 @@ def get_credit_limit(card: Card, account: Account) -> Decimal:
 
 
 def get_credit_balance(account: Account) -> Decimal:
-    """The customer's own money on a credit card, less what pending purchases need."""
+    """Returns a credit card account's positive balance minus its holds."""
     return max(ZERO, account.balance - account.blocked)
 
 
 def post_card_credit(
     transaction: Transaction, card: Card, kind: CardTransactionKind, source: Line
 ) -> CardTransaction:
-    """Credit the locked, primary credit `card` with what `source` debits."""
+    """Credits the locked primary credit `card` with the amount that `source` debits."""
     amount = -source.amount
     record = insert_credit(transaction, card, kind, amount)
     lines = [source, Line(card.account_id, amount, Currency.TRY, PostingKind.CARD_PAYMENT)]
@@ -65,7 +65,10 @@ def insert_credit(
 
 
 def apply_credit(transaction: Transaction, card: Card, credit: CardTransaction) -> None:
-    """Call after posting `credit` to the account of the primary credit `card`."""
+    """Applies `credit` to the latest statement, the installments and the over-limit amount.
+
+    The caller has already posted `credit` to the account of the primary credit `card`.
+    """
     billing_date = get_billing_date(transaction, card)
     statement = find_latest_statement(transaction, card.id)
     if statement and is_statement_credit(statement, credit.purchase_date):
@@ -75,9 +78,10 @@ def apply_credit(transaction: Transaction, card: Card, credit: CardTransaction) 
 
 
 def cover_shortfall(transaction: Transaction, card: Card, amount: Decimal) -> Decimal:
-    """Prepare the primary `card` for a capture of `amount`, which the bank cannot refuse.
+    """Returns the part of a capture of `amount` that the primary `card`'s account cannot pay.
 
-    A credit card goes over its limit. For a debit card, return what remains to be collected.
+    The bank cannot decline a capture. For a credit card, the shortfall is added to
+    `over_limit_amount` and the result is zero.
     """
     account = transaction.get_record(Account, card.account_id, lock=True)
     shortfall = max(ZERO, amount - get_available_balance(account))
@@ -89,7 +93,10 @@ def cover_shortfall(transaction: Transaction, card: Card, amount: Decimal) -> De
 
 
 def reduce_over_limit_amount(transaction: Transaction, card: Card) -> None:
-    """Call after freeing some of the primary `card`'s limit, so that the excess is not spent."""
+    """Reduces `over_limit_amount` by the available balance, so that it cannot be spent.
+
+    Call it after a credit or a released hold on the primary `card`'s account.
+    """
     if card.over_limit_amount:
         account = transaction.get_record(Account, card.account_id, lock=True)
         reduction = min(card.over_limit_amount, get_available_balance(account))
@@ -97,7 +104,7 @@ def reduce_over_limit_amount(transaction: Transaction, card: Card) -> None:
 
 
 def collect_shortfalls(transaction: Transaction, account_id: str, _: date | None = None) -> None:
-    """Take what the account has for its debit cards' uncollected captures, oldest first."""
+    """Debits the available balance for the account's uncollected captures, oldest first."""
     account = transaction.get_record(Account, account_id, lock=True)
     available_amount = get_available_balance(account)
     for purchase in _list_uncollected_purchases(transaction, account_id):

@@ -22,7 +22,7 @@ router = APIRouter()
 async def list_card_statements(
     card_id: PathId, page: PageQuery, caller: SignedInCaller
 ) -> Page[CardStatementResponse]:
-    """Newest first."""
+    """Lists the card's statements, newest first."""
     return await caller.run_action(Capability.VIEW, statements.list_statements, card_id, page)
 
 

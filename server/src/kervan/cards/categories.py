@@ -18,7 +18,7 @@ class SpendingCategory(StrEnum):
     OTHER = "other"
 
 
-# The first match wins, so the broad retail range is last.
+# The first matching category applies, so the broad retail range is last.
 CATEGORY_CODES: dict[SpendingCategory, Container[int]] = {
     SpendingCategory.GROCERIES: range(5411, 5500),
     SpendingCategory.DINING: range(5811, 5815),

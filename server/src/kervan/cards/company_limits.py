@@ -1,6 +1,7 @@
-"""An admin can get a company's debit card alone, so it spends only within that admin's limits.
+"""Applies an admin's payment limits to the company debit cards that they activated or created.
 
-A credit card is bounded by the limit that the bank granted.
+Getting a debit card needs no approval, so the card would otherwise bypass those limits. A credit
+card is bounded by the limit that the bank granted.
 """
 
 from decimal import Decimal
@@ -13,12 +14,15 @@ from kervan.payment_controls.signers import load_signers
 
 
 def get_limit_user_id(actor: Actor, card: Card) -> str | None:
-    """Return `limit_user_id` for a `card` that `actor` activates or creates."""
+    """Returns `limit_user_id` for a `card` that `actor` activates or creates."""
     return actor.user_id if actor.is_corporate and card.kind is CardKind.DEBIT else None
 
 
 def exceeds_user_limit(transaction: Transaction, card: Card, amount: Decimal) -> bool:
-    """The caller has locked the card's account."""
+    """Returns whether `amount` exceeds the limits of `card.limit_user_id`.
+
+    The caller has locked the card's account.
+    """
     if card.limit_user_id is None:
         return False
     signers = load_signers(transaction, card.account_id)

@@ -1,4 +1,4 @@
-"""Points spent on a credit card's debt, payments from other banks, and its positive balance."""
+"""A credit card's point redemptions, payments from other banks and positive balance transfers."""
 
 from decimal import Decimal
 
@@ -76,7 +76,7 @@ def transfer_credit_balance(
 
 
 def is_payable_card_account(account: Account) -> bool:
-    """A closed credit card has no limit, and takes a payment only while it has a debt."""
+    """Returns whether `account` belongs to a credit card that is open or still has a debt."""
     is_in_use = account.credit_limit > 0 or account.balance < 0
     return account.type is AccountType.CREDIT_CARD and is_in_use
 
@@ -84,7 +84,7 @@ def is_payable_card_account(account: Account) -> bool:
 def record_incoming_payment(
     transaction: Transaction, account_id: str, amount: Decimal, sender_name: str
 ) -> None:
-    """Call after posting a payment from another bank to a credit card's account."""
+    """Records a payment from another bank that the caller has posted to a credit card's account."""
     card = transaction.fetch_one(
         select(Card)
         .where(Card.account_id == account_id, Card.primary_card_id.is_(None))

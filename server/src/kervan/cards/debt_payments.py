@@ -1,4 +1,4 @@
-"""Paying a credit card's debt from an account: a draft, then its one execution."""
+"""Pays a credit card's debt from an account, through a draft that executes at most once."""
 
 from datetime import timedelta
 from decimal import Decimal
@@ -95,8 +95,8 @@ def execute_payment(transaction: Transaction, actor: Actor, draft: DebtPayment) 
 
 
 def get_payment(transaction: Transaction, actor: Actor, payment_id: str) -> DebtPaymentResponse:
-    # The lock waits for a submission in progress, so a client that lost its response learns the
-    # outcome rather than the state before it.
+    # The lock blocks until a concurrent submission commits, so a client that lost its response
+    # reads the final status.
     return DebtPaymentResponse.model_validate(_lock_payment(transaction, actor, payment_id))
 
 

@@ -1,4 +1,4 @@
-"""A disputed purchase becomes a support case. Upholding it refunds what is not refunded yet."""
+"""Disputes of purchases. Each is a support case; upholding it refunds the unrefunded amount."""
 
 from datetime import timedelta
 
@@ -17,7 +17,10 @@ from kervan.support_cases.service import open_case
 
 
 def is_disputable(transaction: Transaction, record: CardTransaction) -> bool:
-    """What the bank itself sold, such as gold, is cancelled where it was ordered."""
+    """Returns whether `record` is a recent, undisputed merchant purchase with an amount to refund.
+
+    A purchase from the bank itself, such as gold, is cancelled through its order instead.
+    """
     max_age = timedelta(days=transaction.settings.card_dispute_days)
     return (
         record.bank_account is BankAccount.CARD_SETTLEMENT

@@ -74,7 +74,10 @@ def get_card_transaction(
 def list_monthly_spending(
     transaction: Transaction, actor: Actor, card_id: str
 ) -> Page[MonthlySpendingResponse]:
-    """Newest month first. A refund lowers the month of its purchase, so no total is negative."""
+    """Returns the spending by category of each month, newest first.
+
+    A refund is subtracted in the month of its purchase, so no total is negative.
+    """
     get_card_access(transaction, actor, card_id)
     current_month = get_current_month(transaction)
     months = [current_month - relativedelta(months=age) for age in range(SPENDING_MONTH_COUNT)]

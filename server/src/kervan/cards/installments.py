@@ -1,4 +1,4 @@
-"""A purchase takes its whole amount from the limit at once; installments say when it is due."""
+"""Card installments. A purchase uses the limit in full at once and is billed monthly."""
 
 from collections.abc import Iterable
 from datetime import date, timedelta
@@ -36,7 +36,7 @@ def get_current_month(transaction: Transaction) -> date:
 
 
 def get_debt(account: Account) -> Decimal:
-    """A refund of a purchase that is already paid leaves a positive balance, and no debt."""
+    """Returns the debt, or zero if the balance is positive, as after a paid purchase's refund."""
     return max(ZERO, -account.balance)
 
 
@@ -50,7 +50,7 @@ def get_upcoming_totals(transaction: Transaction, card_ids: Iterable[str]) -> di
 def create_installments(
     transaction: Transaction, card: Card, purchase: CardTransaction, first_date: date
 ) -> None:
-    """Bill `purchase` to the primary `card` monthly. The last installment absorbs the rounding."""
+    """Creates monthly installments on the primary `card`. The last has the rounding remainder."""
     count = purchase.installment_count
     regular_amount = round_amount(purchase.amount / count, ROUND_DOWN)
     last_amount = purchase.amount - regular_amount * (count - 1)
@@ -71,16 +71,17 @@ def create_installments(
 def cancel_installments(
     transaction: Transaction, purchase_id: str, amount: Decimal, today: date
 ) -> Decimal:
-    """Take up to `amount` off the upcoming installments, latest first, and return how much."""
+    """Reduces the upcoming installments by up to `amount`, latest first. Returns the reduction."""
     installments = transaction.fetch_all(SELECT_LATEST_FIRST, purchase_id=purchase_id, today=today)
     reductions = _reduce_installments(transaction, installments, amount)
     return sum((reduction for _, reduction in reductions), ZERO)
 
 
 def settle_prepaid_installments(transaction: Transaction, card: Card, today: date) -> None:
-    """Call after crediting the locked `card`: what exceeds the due debt pays the earliest ones.
+    """Applies a credit that exceeds the due debt to the earliest upcoming installments.
 
-    The paid part falls due `today`, so that the statement bills it beside its payment.
+    The caller has locked and credited `card`. The paid part becomes an installment due `today`, so
+    that one statement lists both it and the payment.
     """
     installments = transaction.fetch_all(SELECT_UPCOMING, card_id=card.id, today=today)
     debt = get_debt(transaction.get_record(Account, card.account_id))
@@ -103,7 +104,8 @@ def settle_prepaid_installments(transaction: Transaction, card: Card, today: dat
 
 def _get_due_date(card: Card, first_date: date, index: int) -> date:
     due_date = first_date + relativedelta(months=index - 1)
-    # February can pull the date back to the cut-off day, into the previous installment's period.
+    # A short month can clamp `due_date` to the cut-off day, which is in the previous installment's
+    # period.
     is_in_previous_period = due_date.day <= card.cut_off_day < first_date.day
     return due_date + timedelta(days=1) if is_in_previous_period else due_date
 

@@ -21,14 +21,14 @@ def hash_card_digits(settings: Settings, last_six_digits: str) -> str:
 def create_debit_card(
     transaction: Transaction, account: Account, holder_name: str, issued: IssuedCard
 ) -> Card:
-    """For a card that its holder already has."""
+    """Inserts an active debit card, without an order or an activation."""
     return transaction.insert_record(build_card(transaction, account, holder_name, issued))
 
 
 def create_credit_card(
     transaction: Transaction, customer_id: str, limit: Decimal, holder_name: str, issued: IssuedCard
 ) -> Card:
-    """For a card that its holder already has."""
+    """Inserts an active credit card and its account, without an order or an activation."""
     account = create_credit_account(transaction, customer_id, limit)
     return transaction.insert_record(build_card(transaction, account, holder_name, issued))
 
@@ -52,7 +52,7 @@ def build_card(
     status: CardStatus = CardStatus.ACTIVE,
     primary_card_id: str | None = None,
 ) -> Card:
-    """A credit card's first period is a month, or up to three days less."""
+    """Returns an unsaved Card. A credit card's first period is a month, or up to 3 days less."""
     today = get_local_date(transaction.now)
     card = Card(
         customer_id=account.customer_id,

@@ -27,7 +27,10 @@ def delete_unused_payment_drafts(services: Services) -> None:
 
 
 def _select_ended_periods(transaction: Transaction) -> DueRecords:
-    """A period closes at the hour of automatic payments, so that no notice comes at midnight."""
+    """Selects the credit cards whose period has ended or is not set.
+
+    A period closes at the hour of automatic payments, so that no notification is sent at midnight.
+    """
     today = get_latest_due_date(transaction.settings, transaction.now)
     return select(Card.id).where(
         Card.kind == CardKind.CREDIT,
@@ -67,7 +70,7 @@ TIMED_JOBS: list[Job] = [
     RecordJob(
         "cards.renew", lifecycle.select_renewable_card_ids, lifecycle.renew_card, timedelta(hours=1)
     ),
-    RecordJob("cards.dispatch", _select_addressed_orders, orders.dispatch_waiting_order, MINUTE),
+    RecordJob("cards.dispatch", _select_addressed_orders, orders.dispatch_addressed_order, MINUTE),
     TimedJob(delete_unused_payment_drafts, timedelta(hours=1)),
 ]
 OUTBOX_HANDLERS: dict[Topic, OutboxHandler] = {

@@ -39,7 +39,7 @@ from kervan.ledger.models import Account
 def order_debit_card(
     transaction: Transaction, actor: Actor, request: DebitCardOrderRequest
 ) -> CardOrderResponse:
-    """A person has one physical card for an account."""
+    """Orders a debit card. Raises if `actor` has a physical card or an order for the account."""
     get_lira_payment_access(transaction, actor, request.account_id)
     account = lock_open_account(transaction, request.account_id)
     has_card = exists().where(
@@ -61,19 +61,19 @@ def order_debit_card(
 def report_loss(
     transaction: Transaction, actor: Actor, card_id: str, request: CardLossRequest
 ) -> CardOrderResponse:
-    """Close the card's number at once and order another. A card still on its way is cancelled."""
+    """Closes the card's number, cancels any open order for it and orders a replacement."""
     card = get_card_access(transaction, actor, card_id, lock=True).card
     require_open_card(card)
     if card.primary_card_id is not None:
         raise errors.CardFeatureUnavailableError(f"card_id={card_id} is virtual")
-    _close_number(transaction, card, CardStatus.LOST)
+    _close_card_number(transaction, card, CardStatus.LOST)
     order = orders.order_replacement(transaction, card, CardOrderReason(request.reason))
     record_user_action(transaction, actor, "card.reported_lost", card.id, reason=request.reason)
     return CardOrderResponse.model_validate(order)
 
 
 def close_card(transaction: Transaction, actor: Actor, card_id: str) -> None:
-    """Its virtual cards close with it. Closing a closed card succeeds."""
+    """Closes the card and its virtual cards. Does nothing if it is already closed."""
     card = get_card_access(transaction, actor, card_id, lock=True).card
     if card.status is CardStatus.CLOSED:
         return
@@ -83,7 +83,7 @@ def close_card(transaction: Transaction, actor: Actor, card_id: str) -> None:
         select(Card).where(Card.primary_card_id == card.id, Card.status != CardStatus.CLOSED)
     )
     for closed_card in (*virtual_cards, card):
-        _close_number(transaction, closed_card, CardStatus.CLOSED)
+        _close_card_number(transaction, closed_card, CardStatus.CLOSED)
     record_user_action(transaction, actor, "card.closed", card.id)
 
 
@@ -106,7 +106,7 @@ def lower_limit(
 
 
 def select_renewable_card_ids(transaction: Transaction) -> Select[str]:
-    """Selects the cards whose last day, a month's last, is at most `card_renewal_days` away."""
+    """Selects the physical cards that expire within `card_renewal_days` and have no open order."""
     renewal_days = timedelta(days=transaction.settings.card_renewal_days + 1)
     limit_date = get_local_date(transaction.now) + renewal_days
     return select(Card.id).where(
@@ -119,7 +119,7 @@ def select_renewable_card_ids(transaction: Transaction) -> Select[str]:
 
 
 def renew_card(transaction: Transaction, card_id: str) -> None:
-    """The old card works until the new one is activated, or until it expires."""
+    """Orders a renewal. The old card works until it expires or the new one is activated."""
     card = transaction.get_record(Card, card_id, lock=True)
     if transaction.execute(
         select_renewable_card_ids(transaction).where(Card.id == card_id)
@@ -128,7 +128,7 @@ def renew_card(transaction: Transaction, card_id: str) -> None:
 
 
 def _close_credit_line(transaction: Transaction, card: Card) -> None:
-    """The account stays open without a limit, since a capture or a refund can still arrive."""
+    """Sets the credit limit to zero. The account stays open for a late capture or refund."""
     account = transaction.get_record(Account, card.account_id, lock=True)
     if account.balance or account.blocked:
         raise errors.CardNotSettledError(
@@ -146,7 +146,7 @@ def _close_credit_line(transaction: Transaction, card: Card) -> None:
     )
 
 
-def _close_number(transaction: Transaction, card: Card, status: CardStatus) -> None:
+def _close_card_number(transaction: Transaction, card: Card, status: CardStatus) -> None:
     orders.cancel_open_order(transaction, card)
     transaction.update_record(Card, card, status=status, last_six_digits_hash="")
     enqueue_message(transaction, orders.CLOSE_TOPIC, card_token=card.card_token)

@@ -45,14 +45,14 @@ class CardOrder(Entity, kw_only=True):
     holder_name: Mapped[TextColumn]
     reason: Mapped[CardOrderReason]
     status: Mapped[CardOrderStatus] = mapped_column(index=True, default=CardOrderStatus.REQUESTED)
-    # Set when it is shipped, as are the card's details.
+    # Set when the order is sent to the core service. The card's details are set when it ships.
     address: Mapped[TextColumn | None] = mapped_column(default=None)
     card_token: Mapped[str | None] = mapped_column(unique=True, default=None)
     last_four_digits: Mapped[str] = mapped_column(default="")
     last_six_digits_hash: Mapped[str] = mapped_column(default="")
     expiry_month: Mapped[int] = mapped_column(default=0)
     expiry_year: Mapped[int] = mapped_column(default=0)
-    # The token that its activation replaced, for which messages can still arrive.
+    # The card's token before this order was activated. Messages can still arrive for it.
     replaced_card_token: Mapped[str | None] = mapped_column(index=True, default=None)
     created_at: Mapped[datetime]
 

@@ -48,7 +48,10 @@ async def withdraw_card_application(application_id: PathId, caller: SignedInCall
 
 @router.get("/card-orders")
 async def list_card_orders(caller: SignedInCaller) -> Page[CardOrderResponse]:
-    """The new cards that are not issued yet. Any other open order is in its card's `order`."""
+    """Lists the orders of new cards that are not issued yet.
+
+    Any other open order is returned in its card's `order` field.
+    """
     return await caller.run_action(MANAGE, service.list_unissued_orders)
 
 

@@ -83,7 +83,10 @@ class CardRefundRequest(Schema):
 
 
 def lock_card_by_token(transaction: Transaction, token: str) -> Card:
-    """`token` can also be the card's earlier or next one. The lock serialises its messages."""
+    """Locks and returns the card whose current, replaced or not yet activated token is `token`.
+
+    The lock serialises the card's messages.
+    """
     card_id = (
         transaction.execute(SELECT_CARD_ID, token=token).scalar()
         or transaction.execute(SELECT_ORDERED_CARD_ID, token=token).scalar()

@@ -1,4 +1,4 @@
-"""A physical card's way to its holder: requested, issued and shipped, then activated."""
+"""Orders of physical cards, with the statuses requested, shipped and activated."""
 
 import hmac
 from datetime import timedelta
@@ -37,7 +37,10 @@ def order_new_card(transaction: Transaction, account: Account, holder_name: str)
 
 
 def order_replacement(transaction: Transaction, card: Card, reason: CardOrderReason) -> CardOrder:
-    """Without an address the order waits, and the holder is asked for one."""
+    """Orders a replacement for `card`.
+
+    If the customer has no address, the order stays `requested` and the holder is asked for one.
+    """
     account = transaction.get_record(Account, card.account_id)
     order = _insert_order(transaction, account, card.holder_name, reason, card.id)
     order = _dispatch_order(transaction, order)
@@ -46,7 +49,7 @@ def order_replacement(transaction: Transaction, card: Card, reason: CardOrderRea
     return order
 
 
-def dispatch_waiting_order(transaction: Transaction, order_id: str) -> None:
+def dispatch_addressed_order(transaction: Transaction, order_id: str) -> None:
     order = transaction.get_record(CardOrder, order_id, lock=True)
     if order.status is CardOrderStatus.REQUESTED and order.address is None:
         _dispatch_order(transaction, order)
@@ -66,7 +69,7 @@ def cancel_open_order(transaction: Transaction, card: Card) -> None:
 def activate_card(
     transaction: Transaction, actor: Actor, card_id: str, request: CardActivationRequest
 ) -> None:
-    """The digits prove that the card has arrived. Repeating an activation succeeds."""
+    """Activates the shipped card if `last_six_digits` match. A repeated activation succeeds."""
     card = get_card_access(transaction, actor, card_id, lock=True).card
     digits_hash = hash_card_digits(transaction.settings, request.last_six_digits)
     order = find_open_order(transaction, card)

@@ -16,7 +16,7 @@ ONE_DAY = timedelta(days=1)
 
 
 def get_cut_off_date(cut_off_day: int, earliest_date: date) -> date:
-    """Return the first date on or after `earliest_date` that has `cut_off_day`."""
+    """Returns the first date on or after `earliest_date` that has `cut_off_day`."""
     cut_off_date = earliest_date.replace(day=cut_off_day)
     return cut_off_date if cut_off_date >= earliest_date else cut_off_date + relativedelta(months=1)
 
@@ -28,7 +28,10 @@ def get_due_date(settings: Settings, calendar: BusinessCalendar, cut_off_date: d
 
 
 def get_open_period(card: Card, today: date) -> tuple[date, date]:
-    """A card that has not joined the cycle is in the month that ends at its next cut-off."""
+    """Returns the first and last day of the card's open period.
+
+    A card without a stored period gets the month that ends at its next cut-off date.
+    """
     if card.period_start_date is not None and card.next_cut_off_date is not None:
         return card.period_start_date, card.next_cut_off_date
     cut_off_date = get_cut_off_date(card.cut_off_day, today)
@@ -36,6 +39,9 @@ def get_open_period(card: Card, today: date) -> tuple[date, date]:
 
 
 def get_billing_date(transaction: Transaction, card: Card) -> date:
-    """Today, unless today's period was closed while this transaction waited for `card`'s lock."""
+    """Returns today, or the start of the open period if that is later.
+
+    The worker can close today's period while this transaction waits for `card`'s lock.
+    """
     today = get_local_date(transaction.now)
     return max(today, card.period_start_date or today)

@@ -1,4 +1,4 @@
-"""Setting a PIN. It passes straight to the core service; not even a hash of it is kept."""
+"""PIN changes. The PIN is sent to the core service; neither it nor its hash is stored here."""
 
 from anyio import to_thread
 
@@ -60,7 +60,8 @@ def _get_card_with_pin(transaction: Transaction, actor: Actor, card_id: str) -> 
     card = get_card_access(transaction, actor, card_id).card
     if card.status is not CardStatus.ACTIVE or card.primary_card_id is not None:
         raise CardFeatureUnavailableError(f"card_id={card_id} is not an active physical card")
-    # A stolen card's digits can reset the password, and the period does not count purchases.
+    # A thief can reset the password with a card's digits, and the security period's limit does not
+    # apply to purchases.
     require_no_security_period(transaction, actor)
     return card
 

@@ -42,7 +42,7 @@ class Charge:
 def charge_card(
     transaction: Transaction, actor: Actor, card_id: str, charge: Charge
 ) -> CardTransaction:
-    """Pay as `actor`. Checks ownership, permission, the card's restrictions, limits and funds."""
+    """Charges the card after checking `actor`'s access and its restrictions, limits and funds."""
     access = get_card_payment_access(transaction, actor, card_id)
     if exceeds_spending_limit(transaction, access.card, charge.amount):
         raise SpendingLimitExceededError(f"amount={charge.amount} exceeds the card's own limit")
@@ -57,7 +57,7 @@ def charge_card(
 def insert_card_transaction(
     transaction: Transaction, card: Card, charge: Charge
 ) -> CardTransaction:
-    """Record `charge` as pending. The caller then posts it, holds its amount or declines it."""
+    """Inserts `charge` as pending. The caller then posts it, holds its amount or declines it."""
     return transaction.insert_record(
         CardTransaction(
             id=charge.id,
@@ -84,7 +84,7 @@ def post_purchase(
     charge: Charge,
     uncollected_amount: Decimal = ZERO,
 ) -> CardTransaction:
-    """Debit the locked `card`, and turn `record` into a purchase with installments and points."""
+    """Debits the locked `card`, and updates `record` to a purchase with installments and points."""
     kind = charge.posting_kind
     debited_amount = charge.amount - uncollected_amount
     lines = [
@@ -113,7 +113,7 @@ def refund_purchase(
     amount: Decimal | None = None,
     core_reference: str | None = None,
 ) -> CardTransaction:
-    """Return `amount`, by default the whole purchase, and reverse its installments and points."""
+    """Refunds `amount` (default: the whole purchase) and reverses its installments and points."""
     card = lock_card(transaction, transaction.get_record(CardTransaction, purchase_id).card_id)
     purchase = transaction.get_record(CardTransaction, purchase_id, lock=True)
     amount = purchase.amount if amount is None else amount
@@ -158,7 +158,7 @@ def _bill_purchase(
     has_installments = purchase.installment_count > 1
     if has_installments:
         installments.create_installments(transaction, card, purchase, billing_date)
-        # A positive balance on the card pays the first ones.
+        # A positive balance on the card pays the earliest installments.
         installments.settle_prepaid_installments(transaction, card, billing_date)
     points = _calculate_reward_points(transaction, purchase)
     transaction.update_record(Card, card, reward_points=card.reward_points + points)
@@ -174,7 +174,7 @@ def _bill_purchase(
 def _bill_refund(
     transaction: Transaction, card: Card, purchase: CardTransaction, refund: CardTransaction
 ) -> None:
-    """Only what does not cancel an upcoming installment is a credit on the statement."""
+    """Cancels upcoming installments with `refund`, and bills the remainder as a credit."""
     refund.billing_date = get_billing_date(transaction, card)
     refund.purchase_date = purchase.billing_date
     cancelled_amount = installments.cancel_installments(

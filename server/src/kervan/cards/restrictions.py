@@ -1,4 +1,4 @@
-"""Why a card cannot pay, at a terminal or in the app."""
+"""Restrictions that prevent a card from paying, at a terminal or in the app."""
 
 from collections.abc import Iterable
 from datetime import date
@@ -48,14 +48,17 @@ SELECT_MONTHLY_TOTALS = (
 
 
 def get_expiry_date(card: Card) -> date:
-    """The last day on which `card` works."""
+    """Returns the last day on which `card` is valid."""
     return date(card.expiry_year, card.expiry_month, 1) + relativedelta(day=31)
 
 
 def find_restriction(
     settings: Settings, card: Card, statement: CardStatement | None, today: date
 ) -> DeclineReason | None:
-    """`statement` is the latest one of the card that `card` is billed to."""
+    """Returns the reason why `card` cannot pay `today`, or None.
+
+    `statement` is the latest statement of the card that `card` is billed to.
+    """
     if card.status in (CardStatus.LOST, CardStatus.CLOSED):
         return DeclineReason.CARD_CLOSED
     if card.status is CardStatus.INACTIVE:

@@ -57,7 +57,7 @@ async def get_card_transaction(
 async def list_card_spending(
     card_id: PathId, caller: SignedInCaller
 ) -> Page[MonthlySpendingResponse]:
-    """Spending by category in each of the last twelve months, newest first."""
+    """Lists the spending by category in each of the last twelve months, newest first."""
     return await caller.run_action(Capability.VIEW, history.list_monthly_spending, card_id)
 
 
@@ -65,7 +65,7 @@ async def list_card_spending(
 async def list_card_installments(
     card_id: PathId, caller: SignedInCaller
 ) -> Page[CardInstallmentResponse]:
-    """The installments that are not yet due, earliest first."""
+    """Lists the installments that are not yet due, earliest first."""
     return await caller.run_action(Capability.VIEW, history.list_upcoming_installments, card_id)
 
 

@@ -38,7 +38,7 @@ from kervan.ledger.accounts import get_available_balance
 
 @dataclass(frozen=True, slots=True)
 class _CardRecords:
-    """What a list of cards needs beyond their rows, each by card id and from one query."""
+    """The related records of a list of cards. Each is keyed by card id and loaded in one query."""
 
     today: date
     upcoming_totals: dict[str, Decimal]

@@ -32,7 +32,7 @@ logger = structlog.get_logger()
 
 
 def apply_capture(transaction: Transaction, message: CardPurchaseMessage) -> None:
-    """Post the final amount, which the card network has settled whatever became of its hold."""
+    """Posts the final amount. The card network has settled it, even if the hold was released."""
     card = lock_card_by_token(transaction, message.card_token)
     record = find_card_transaction(transaction, card, message.reference)
     charge = build_charge(message)
@@ -67,7 +67,7 @@ def apply_capture(transaction: Transaction, message: CardPurchaseMessage) -> Non
 
 
 def apply_reversal(transaction: Transaction, request: CardReversalRequest) -> None:
-    """Undo an authorisation. A captured purchase stays, since only a refund returns it."""
+    """Reverses an authorisation. A captured purchase is unchanged: only a refund reverses it."""
     card = lock_card_by_token(transaction, request.card_token)
     record = find_card_transaction(transaction, card, request.purchase_reference)
     if record is None:
@@ -76,7 +76,7 @@ def apply_reversal(transaction: Transaction, request: CardReversalRequest) -> No
         _release_purchase(transaction, card, record)
     elif record.bank_account and not record.is_captured and record.refunded_amount < record.amount:
         amount = record.amount - record.refunded_amount
-        _refund_once(transaction, card, record, request.reference, amount)
+        _refund_idempotently(transaction, card, record, request.reference, amount)
 
 
 def apply_refund(transaction: Transaction, request: CardRefundRequest) -> None:
@@ -86,11 +86,14 @@ def apply_refund(transaction: Transaction, request: CardRefundRequest) -> None:
     if purchase is None or is_awaiting_capture:
         _store_early_message(transaction, request, request.amount)
     else:
-        _refund_once(transaction, card, purchase, request.reference, request.amount)
+        _refund_idempotently(transaction, card, purchase, request.reference, request.amount)
 
 
 def apply_early_refunds(transaction: Transaction, purchase: CardTransaction) -> None:
-    """A refund above the purchase stays stored, and the daily reconciliation reports it."""
+    """Posts the refunds that arrived before `purchase`.
+
+    A refund that exceeds the purchase stays stored, and the daily reconciliation reports it.
+    """
     if purchase.bank_account is None:
         return
     refundable_amount = purchase.amount
@@ -137,7 +140,7 @@ def _lock_refunded_card(transaction: Transaction, request: CardRefundRequest) ->
     return lock_card(transaction, purchase.card_id)
 
 
-def _refund_once(
+def _refund_idempotently(
     transaction: Transaction, card: Card, purchase: CardTransaction, reference: str, amount: Decimal
 ) -> None:
     refund = find_card_transaction(transaction, card, reference)

@@ -1,4 +1,4 @@
-"""Closes a credit card's periods, and reminds its holder of what is due."""
+"""Closes a credit card's statement periods and sends the payment reminders."""
 
 from collections.abc import Iterable, Sequence
 from datetime import date, timedelta
@@ -22,7 +22,10 @@ from kervan.payment_controls.automatic_payments import get_latest_due_date
 
 
 def close_ended_periods(transaction: Transaction, card_id: str) -> None:
-    """More than one has ended only after worker downtime. A card without a period gets one."""
+    """Creates a statement for each ended period and stores the dates of the open period.
+
+    More than one period has ended only after worker downtime.
+    """
     card = transaction.get_record(Card, card_id, lock=True)
     today = get_local_date(transaction.now)
     start_date, cut_off_date = get_open_period(card, today)
@@ -57,16 +60,19 @@ def send_reminder(transaction: Transaction, card_id: str) -> None:
 def _get_following_cut_off(
     settings: Settings, card: Card, cut_off_date: date, calendar: BusinessCalendar
 ) -> date:
-    """After a change of day, a statement still falls due before the next one is cut."""
+    """Returns the cut-off date that follows `cut_off_date`.
+
+    If `cut_off_day` has changed, the result is after the due date of the current statement.
+    """
     due_date = get_due_date(settings, calendar, cut_off_date)
     earliest_date = cut_off_date if cut_off_date.day == card.cut_off_day else due_date
     return get_cut_off_date(card.cut_off_day, earliest_date + ONE_DAY)
 
 
-def _choose_due_date(
+def _calculate_due_date(
     transaction: Transaction, calendar: BusinessCalendar, cut_off_date: date
 ) -> date:
-    """A statement that closes after its reminder's date counts its days to pay from today."""
+    """Returns the due date, counted from today if fewer than `card_reminder_days` would remain."""
     settings, today = transaction.settings, get_local_date(transaction.now)
     due_date = get_due_date(settings, calendar, cut_off_date)
     is_late = (due_date - today).days < settings.card_reminder_days
@@ -92,7 +98,7 @@ def _close_period(
 
     closing_debt = opening_debt + _sum_amounts(lines)
     limit = get_credit_limit(card, account)
-    due_date = _choose_due_date(transaction, calendar, cut_off_date)
+    due_date = _calculate_due_date(transaction, calendar, cut_off_date)
     next_cut_off_date = _get_following_cut_off(settings, card, cut_off_date, calendar)
     statement = CardStatement(
         card_id=card.id,
@@ -126,7 +132,7 @@ def _carry_arrears(
     statement: CardStatement,
     lines: Sequence[CardStatementLineResponse],
 ) -> None:
-    """Retire `previous` as it stood at the cut-off, and add what it left to `statement`."""
+    """Stores `previous`'s paid amount at the cut-off and carries its arrears into `statement`."""
     previous = transaction.update_record(
         CardStatement,
         previous,
@@ -146,7 +152,7 @@ def _carry_arrears(
 def _apply_later_credits(
     transaction: Transaction, statement: CardStatement, lines: Sequence[CardStatementLineResponse]
 ) -> CardStatement:
-    """Count what was paid between the cut-off and the worker's run."""
+    """Records the payments that were made between the cut-off and the closing of the period."""
     for line in _list_payments(statement, lines):
         statement = arrears.record_statement_payment(
             transaction, statement, -line.amount, line.date

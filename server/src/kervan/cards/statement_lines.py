@@ -1,4 +1,4 @@
-"""The transactions and installments that a range of dates bills to a primary credit card."""
+"""Statement lines: the transactions and installments billed to a primary credit card."""
 
 from datetime import date
 from typing import Any
@@ -49,7 +49,7 @@ SELECT_LINES: CompoundSelect[*tuple[Any, ...]] = union_all(
 def list_lines(
     transaction: Transaction, card_id: str, first_date: date, last_date: date = date.max
 ) -> list[CardStatementLineResponse]:
-    """Oldest first. The lines of a closed period never change."""
+    """Returns the lines in the date range, oldest first. A closed period's lines never change."""
     card_ids = transaction.execute(SELECT_BILLED_CARD_IDS, card_id=card_id).scalars().all()
     rows = transaction.execute(
         SELECT_LINES, card_id=card_id, card_ids=card_ids, first_date=first_date, last_date=last_date

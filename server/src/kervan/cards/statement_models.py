@@ -37,7 +37,7 @@ class CardStatement(Entity, kw_only=True):
     address: Mapped[TextColumn | None]
     last_four_digits: Mapped[str]
     credit_limit: Mapped[Decimal]
-    # The two debts are negative when the card holds the customer's money.
+    # `opening_debt` and `closing_debt` are negative when the card has a positive balance.
     opening_debt: Mapped[Decimal]
     charge_total: Mapped[Decimal]
     credit_total: Mapped[Decimal]
@@ -46,12 +46,12 @@ class CardStatement(Entity, kw_only=True):
     # The previous minimum's unpaid part, which is overdue from `carried_arrears_date` on.
     carried_arrears: Mapped[Decimal] = mapped_column(default=ZERO)
     carried_arrears_date: Mapped[date | None] = mapped_column(default=None)
-    # Minimums missed in a row before this one.
+    # The number of consecutive missed minimum payments before this statement.
     carried_missed_count: Mapped[int] = mapped_column(default=0)
     # Payments, refunds and points since the cut-off.
     paid_amount: Mapped[Decimal] = mapped_column(default=ZERO)
     minimum_paid_date: Mapped[date | None] = mapped_column(default=None)
-    # Only the latest statement can be paid: it carries what the earlier ones left.
+    # Only the latest statement can be paid, since it includes the unpaid debt of earlier ones.
     is_latest: Mapped[bool] = mapped_column(default=True)
     next_reminder_date: Mapped[date | None] = mapped_column(index=True, default=None)
     has_automatic_payment_failed: Mapped[bool] = mapped_column(default=False)
@@ -59,7 +59,7 @@ class CardStatement(Entity, kw_only=True):
 
 
 class CardPaymentInstruction(Entity, kw_only=True):
-    """Pays a credit card's statements automatically. `id` is the card's."""
+    """An instruction to pay a credit card's statements automatically. `id` is the card's id."""
 
     __tablename__ = "card_payment_instructions"
 

@@ -16,7 +16,7 @@ class CardStatementStatus(StrEnum):
     MINIMUM_PAID = "minimum_paid"
     PAID = "paid"
     OVERDUE = "overdue"
-    # What was left of it is part of the next statement.
+    # The unpaid debt is included in the next statement.
     CARRIED_OVER = "carried_over"
 
 

@@ -1,4 +1,4 @@
-"""A credit card's statements as its holder reads them, and the choice of the cut-off day."""
+"""Reads a credit card's statements and changes its cut-off day."""
 
 from datetime import date, timedelta
 
@@ -62,7 +62,11 @@ def get_statement(
 def set_cut_off_day(
     transaction: Transaction, actor: Actor, card_id: str, request: CutOffDayRequest
 ) -> None:
-    """The open period moves to the new day where it can. Otherwise the next one does."""
+    """Changes the cut-off day.
+
+    The open period ends on the new day unless it has already ended or would exceed
+    MAX_PERIOD_LENGTH. In those cases the change applies from the next period.
+    """
     card = get_credit_card_access(transaction, actor, card_id).card
     require_open_card(card)
     today = get_local_date(transaction.now)

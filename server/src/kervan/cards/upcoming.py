@@ -14,7 +14,10 @@ from kervan.payment_controls.upcoming_payments import UpcomingPayment, UpcomingP
 def list_upcoming_payments(
     transaction: Transaction, actor: Actor, end_date: date
 ) -> list[UpcomingPayment]:
-    """Each card's latest statement. Past its due date, only an unpaid minimum is listed."""
+    """Returns a payment for each card's latest statement that is due by `end_date`.
+
+    Without a payment instruction, a statement past its due date lists only its unpaid minimum.
+    """
     cards = {access.card.id: access.card for access in list_card_access(transaction, actor)}
     instructions = get_instructions(transaction, list(cards))
     today = get_local_date(transaction.now)

@@ -1,4 +1,4 @@
-"""Virtual cards. A number passes from the core service to the app, and is kept nowhere."""
+"""Virtual cards. A card number is relayed from the core service to the app and is not stored."""
 
 from anyio import to_thread
 from sqlalchemy import func, select
@@ -35,8 +35,11 @@ CHALLENGE_ACTION = LocalizedText(
 async def create_virtual_card(
     caller: Caller, idempotency_key: str, card_id: str, request: VirtualCardRequest
 ) -> CardResponse:
-    """A repeated request has the same reference, so the core service issues one card."""
-    actor, primary = await caller.run_action(Capability.MANAGE_CARDS, _get_primary, card_id)
+    """Issues a virtual card.
+
+    The gateway reference is derived from `idempotency_key`, so a retry issues no second card.
+    """
+    actor, primary = await caller.run_action(Capability.MANAGE_CARDS, _lock_primary_card, card_id)
     issue_request = CardIssueRequest(
         reference=hash_token(f"{actor.user_id}/{idempotency_key}"),
         kind=primary.card.kind,
@@ -98,7 +101,9 @@ async def fetch_secrets(caller: Caller, card_id: str, proof: OtpProof) -> CardSe
     )
 
 
-def _get_primary(transaction: Transaction, actor: Actor, card_id: str) -> tuple[Actor, CardAccess]:
+def _lock_primary_card(
+    transaction: Transaction, actor: Actor, card_id: str
+) -> tuple[Actor, CardAccess]:
     access = get_card_access(transaction, actor, card_id, lock=True)
     require_open_card(access.card)
     if access.card.primary_card_id is not None:
@@ -115,7 +120,7 @@ def _insert_virtual_card(
     request: VirtualCardRequest,
     issued: IssuedCard,
 ) -> CardResponse:
-    _, primary = _get_primary(transaction, actor, card_id)
+    _, primary = _lock_primary_card(transaction, actor, card_id)
     open_count = transaction.execute(
         select(func.count()).where(
             Card.primary_card_id == card_id, Card.status != CardStatus.CLOSED
@@ -144,7 +149,11 @@ def _lock_virtual_card(transaction: Transaction, actor: Actor, card_id: str) -> 
 
 
 def _lock_displayable_card(transaction: Transaction, actor: Actor, card_id: str) -> Card:
-    """With the number of another admin's card, `actor` could spend within that admin's limits."""
+    """Locks and returns a virtual card whose number `actor` may see.
+
+    Another admin's card is excluded, since `actor` could use it to spend within that admin's
+    limits.
+    """
     card = _lock_virtual_card(transaction, actor, card_id)
     if card.limit_user_id not in (None, actor.user_id):
         raise errors.CardOfAnotherUserError(f"user_id={actor.user_id} did not create the card")

@@ -1,4 +1,4 @@
-"""Writes an offer's murabaha contract: its terms, the template's clauses and the schedule."""
+"""Renders an offer's murabaha contract: its terms, the template's clauses and the schedule."""
 
 import tomllib
 from collections.abc import Sequence
@@ -20,7 +20,7 @@ from kervan.loans.schedule import ScheduleRow
 from kervan.loans.schemas import DocumentSection, DocumentTable, LegalDocument
 
 DEFAULT_TEMPLATE_PATH = Path(__file__).with_name("contract_template.toml")
-# By placeholder, in the order in which the contract lists its terms.
+# Keyed by template placeholder, in the order in which the contract lists its terms.
 TERM_LABELS = {
     "customer": texts.CUSTOMER,
     "goods": texts.GOODS,
@@ -59,7 +59,7 @@ class ContractTemplate(BaseModel, extra="forbid"):
     sections: list[TemplateSection]
 
 
-def write_contract(
+def render_contract(
     settings: Settings, offer: FinancingApplication, customer_name: str
 ) -> dict[Language, LegalDocument]:
     path = settings.financing_contract_template_path or DEFAULT_TEMPLATE_PATH

@@ -1,4 +1,4 @@
-"""Stores an offer's contract once, so that a later template cannot change what was read."""
+"""Stores an offer's contract once, so that a template change does not alter existing contracts."""
 
 import hashlib
 import json
@@ -10,7 +10,7 @@ from kervan.auth.models import Customer
 from kervan.common.database.transaction import Transaction
 from kervan.common.errors import NotFoundError
 from kervan.common.text import Language
-from kervan.financing.contract_text import write_contract
+from kervan.financing.contract_text import render_contract
 from kervan.financing.models import FinancingApplication, FinancingContract, FinancingStatus
 from kervan.financing.schemas import ContractResponse
 from kervan.financing.service import lock_own_application
@@ -24,13 +24,15 @@ def find_contract(transaction: Transaction, application_id: str) -> FinancingCon
 def get_or_create_contract(
     transaction: Transaction, offer: FinancingApplication
 ) -> FinancingContract:
-    """`offer` is locked. One that predates contracts gets its own when it is first needed."""
+    """Returns the contract of the locked `offer`, and renders it first if none is stored."""
     if contract := find_contract(transaction, offer.id):
         return contract
     customer = transaction.get_record(Customer, offer.customer_id)
     documents = {
         language.value: document.model_dump()
-        for language, document in write_contract(transaction.settings, offer, customer.name).items()
+        for language, document in render_contract(
+            transaction.settings, offer, customer.name
+        ).items()
     }
     content_hash = hashlib.sha256(json.dumps(documents, sort_keys=True).encode()).hexdigest()
     return transaction.insert_record(

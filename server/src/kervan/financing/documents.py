@@ -40,8 +40,10 @@ class Attachment:
 async def upload_document(
     caller: Caller, application_id: str, kind: DocumentKind, file_name: str, file: UploadFile
 ) -> FinancingApplicationDetailResponse:
-    # Decoding is costly, so the caller is checked before it as well as after.
-    await caller.run_action(Capability.APPLY_FOR_FINANCING, _lock_attachable, application_id)
+    # Decoding an image is expensive, so access is checked before it as well as when storing.
+    await caller.run_action(
+        Capability.APPLY_FOR_FINANCING, _lock_attachable_application, application_id
+    )
     content = await file.read(MAX_DOCUMENT_BYTE_COUNT + 1)
     content = await caller.services.image_pool.run_function(_prepare_content, content)
     attachment = Attachment(kind, normalize_line(file_name)[:MAX_FILE_NAME_LENGTH], content)
@@ -53,8 +55,8 @@ async def upload_document(
 def attach_document(
     transaction: Transaction, actor: Actor, application_id: str, attachment: Attachment
 ) -> FinancingApplicationDetailResponse:
-    """The same content is stored once for a kind, so the request is safe to repeat."""
-    application = _lock_attachable(transaction, actor, application_id)
+    """Stores the attachment. A repeat with the same `kind` and content stores nothing."""
+    application = _lock_attachable_application(transaction, actor, application_id)
     documents = transaction.fetch_all(service.SELECT_DOCUMENTS, application_id=application.id)
     content_hash = hashlib.sha256(attachment.content).hexdigest()
     if (attachment.kind, content_hash) in {(item.kind, item.content_hash) for item in documents}:
@@ -83,7 +85,7 @@ def attach_document(
 def remove_document(
     transaction: Transaction, actor: Actor, application_id: str, document_id: str
 ) -> FinancingApplicationDetailResponse:
-    """The documents on which a decision was made stay. Removing a removed one succeeds."""
+    """Deletes a document of an undecided application. Does nothing for an unknown `document_id`."""
     application = service.lock_own_application(transaction, actor, application_id)
     service.require_status(application, *UNDECIDED_STATUSES)
     for document in transaction.fetch_all(service.SELECT_DOCUMENTS, application_id=application.id):
@@ -95,17 +97,20 @@ def remove_document(
     return service.build_application_response(transaction, application)
 
 
-def _lock_attachable(
+def _lock_attachable_application(
     transaction: Transaction, actor: Actor, application_id: str
 ) -> FinancingApplication:
-    """A seller often issues the invoice only after the payment, so an accepted one takes it too."""
+    """Locks an application that is open or accepted.
+
+    A seller often issues the invoice only after the payment, which follows the acceptance.
+    """
     application = service.lock_own_application(transaction, actor, application_id)
     service.require_status(application, *OPEN_STATUSES, FinancingStatus.ACCEPTED)
     return application
 
 
 def _prepare_content(content: bytes) -> bytes:
-    """Return a PDF as it is, and a photo as a JPEG without metadata."""
+    """Returns a PDF unchanged, and an image re-encoded as a JPEG without metadata."""
     if len(content) > MAX_DOCUMENT_BYTE_COUNT:
         raise errors.DocumentTooLargeError(f"the file exceeds {MAX_DOCUMENT_BYTE_COUNT} bytes")
     if content.startswith(PDF_SIGNATURE):

@@ -39,7 +39,7 @@ def _expire_offer(transaction: Transaction, application_id: str) -> None:
 
 
 def _cancel_unpaid_sale(transaction: Transaction, application_id: str) -> None:
-    """A sale whose seller was not paid did not take place, so the customer owes nothing."""
+    """Cancels the loan of an accepted application whose payment to the seller failed."""
     sale = transaction.get_record(FinancingApplication, application_id, lock=True)
     if sale.status is FinancingStatus.ACCEPTED and sale.loan_id is not None:
         cancel_loan(transaction, sale.loan_id)

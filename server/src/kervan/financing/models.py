@@ -32,7 +32,7 @@ OPEN_STATUSES = (*UNDECIDED_STATUSES, FinancingStatus.APPROVED)
 
 
 class FinancingApplication(FinancingTerms, kw_only=True):
-    """Staff can change the amount and the term until the offer is made. Nothing changes after."""
+    """An application for financing. Staff can change its amount and term until they approve it."""
 
     __tablename__ = "financing_applications"
     __table_args__ = (Index(None, "status", "id"), Index(None, "customer_id", "status"))
@@ -44,10 +44,10 @@ class FinancingApplication(FinancingTerms, kw_only=True):
     # Both are None unless the applicant declared them for a home.
     energy_class: Mapped[EnergyClass | None] = mapped_column(default=None)
     owns_home: Mapped[bool | None] = mapped_column(default=None)
-    # What was applied for. Both are None unless the offer differs from it.
+    # The amount and term in the application. Both are None unless the offer differs from them.
     requested_principal: Mapped[Decimal | None] = mapped_column(default=None)
     requested_term_months: Mapped[int | None] = mapped_column(default=None)
-    # The document that staff are waiting for.
+    # The document that staff have requested and the customer has not attached yet.
     requested_document_kind: Mapped[DocumentKind | None] = mapped_column(default=None)
     requested_document_note: Mapped[TextColumn | None] = mapped_column(default=None)
     seller_iban: Mapped[str]
@@ -89,6 +89,6 @@ class FinancingContract(Entity, kw_only=True):
 
     # A LegalDocument for each language.
     documents: Mapped[JsonObject]
-    # The SHA-256 of `documents`, to which the confirmation is bound.
+    # The SHA-256 of `documents`. It is part of the subject of the acceptance challenge.
     content_hash: Mapped[str]
     created_at: Mapped[datetime]

@@ -93,7 +93,7 @@ def _notify_applicants(
     title: LocalizedText,
     body: LocalizedText,
 ) -> None:
-    """Notify the applicant and, in a company, the admins, who alone can accept an offer."""
+    """Notifies the applicant and, in a company, the admins, since only they can accept an offer."""
     user_ids = transaction.execute(
         select(User.id).where(
             User.customer_id == application.customer_id,

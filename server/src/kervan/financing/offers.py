@@ -69,8 +69,9 @@ def execute_offer(
     offer: FinancingApplication,
     collection: CollectionChoice,
 ) -> FinancingApplication:
-    """The caller has locked `offer` and checked the one-time code."""
-    # An offer that a restore has reopened must not pay its seller under a second reference.
+    """Opens the loan and pays the seller. The caller has locked `offer` and verified the code."""
+    # The reference is derived from the offer, so that accepting it again after a database restore
+    # does not pay the seller twice.
     reference = derive_reference(get_local_date(offer.created_at), offer.id)
     loan = open_loan(transaction, offer, get_or_create_contract(transaction, offer).id, reference)
     _apply_collection_choice(transaction, actor, loan, collection)
@@ -88,14 +89,21 @@ def execute_offer(
 
 
 def _build_subject(offer: FinancingApplication, contract: FinancingContract | None) -> str:
-    """Bind the confirmation to the contract's text. Without a contract, no challenge matches."""
+    """Returns the challenge subject, which includes the contract's hash.
+
+    If `contract` is None, the subject matches no challenge.
+    """
     return f"{offer.id}/{contract.content_hash if contract else ''}"
 
 
 def _apply_collection_choice(
     transaction: Transaction, actor: Actor, loan: Loan, choice: CollectionChoice
 ) -> None:
-    """If `actor` can pay an installment alone from no account, collection stays undecided."""
+    """Sets the loan's collection account from `choice`.
+
+    Collection stays undecided if `choice` names no account and `actor` has none from which they can
+    pay an installment without approval.
+    """
     if not choice.collect_automatically:
         set_collection_account(transaction, actor, loan, None)
     elif account_id := choice.collection_account_id or find_default_account_id(
@@ -111,12 +119,12 @@ def _lock_open_offer(
     service.require_status(offer, FinancingStatus.APPROVED, FinancingStatus.EXPIRED)
     if _has_expired(offer, transaction.now):
         raise OfferExpiredError(f"the offer expired at offer_expires_at={offer.offer_expires_at}")
-    # The bank pays the seller, so the period's limit would not count this payment.
+    # The bank pays the seller, so the security period's limit would not apply to this payment.
     require_no_security_period(transaction, actor)
     return offer
 
 
 def _has_expired(offer: FinancingApplication, now: datetime) -> bool:
-    """The worker sets the status some time after `offer_expires_at`."""
+    """Checks `offer_expires_at` as well as the status, which the worker updates with a delay."""
     is_past_deadline = offer.offer_expires_at is not None and offer.offer_expires_at <= now
     return is_past_deadline or offer.status is FinancingStatus.EXPIRED

@@ -1,4 +1,4 @@
-"""Tells a buyer that the bank's payment to their seller has been parked."""
+"""Notifies the buyer when the outbox message for the payment to their seller has been parked."""
 
 from kervan.common.database.transaction import Transaction
 from kervan.common.jobs.outbox import OutboxMessage

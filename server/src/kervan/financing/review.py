@@ -1,4 +1,4 @@
-"""What bank staff do with an application."""
+"""Staff actions on a financing application."""
 
 from dataclasses import asdict
 from datetime import timedelta
@@ -32,7 +32,7 @@ def start_review(transaction: Transaction, staff_id: str, application_id: str) -
 def request_document(
     transaction: Transaction, staff_id: str, application_id: str, kind: DocumentKind, note: str
 ) -> None:
-    """The request replaces an earlier one, and ends when a document of `kind` is attached."""
+    """Requests a document, replacing any earlier request. Attaching one of `kind` clears it."""
     application = transaction.update_record(
         FinancingApplication,
         _lock_application_in_review(transaction, application_id),
@@ -46,7 +46,7 @@ def request_document(
 def lock_offerable_application(
     transaction: Transaction, application_id: str, amount: Decimal, term_months: int
 ) -> FinancingApplication:
-    """Raise unless `amount` over `term_months` can be offered today."""
+    """Locks the application. Raises unless it is in review and the given terms are valid."""
     application = _lock_application_in_review(transaction, application_id)
     require_valid_terms(transaction.settings, application, amount, term_months)
     return application
@@ -55,7 +55,7 @@ def lock_offerable_application(
 def approve_application(
     transaction: Transaction, staff_id: str, application_id: str, amount: Decimal, term_months: int
 ) -> None:
-    """Make the offer and store its contract. The rate stays that of the application."""
+    """Creates the offer and stores its contract. The profit rate stays that of the application."""
     application = lock_offerable_application(transaction, application_id, amount, term_months)
     is_changed = (amount, term_months) != (application.principal, application.term_months)
     offer = change_status(
@@ -99,7 +99,7 @@ def change_status(
     status: FinancingStatus,
     **values: Any,
 ) -> FinancingApplication:
-    """Store, audit and announce a change that the bank made. `staff_id` is None for the worker."""
+    """Updates the status, audits it and notifies the customer. `staff_id` is None for a job."""
     changed = transaction.update_record(FinancingApplication, application, status=status, **values)
     _record_event(transaction, staff_id, changed, f"financing.{status}")
     notify_status_change(transaction, changed)

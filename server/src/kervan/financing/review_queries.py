@@ -1,4 +1,4 @@
-"""What bank staff read before they decide an application."""
+"""Queries for the staff console's financing pages."""
 
 from collections.abc import Sequence
 from dataclasses import dataclass
@@ -36,13 +36,13 @@ class ApplicationOverview:
     seller_bank_name: str | None
     # Known only for an account at Kervan.
     seller_account_holder: str | None
-    # Of the customer's other active loans.
+    # The sum of the next installments of the customer's other active loans.
     other_installments_amount: Decimal
     overdue_loan_count: int
     max_amount: Decimal
     annual_cost_rate: Decimal
     documents: Sequence[FinancingDocument]
-    # The offer that waits for a second employee.
+    # The proposed offer that is pending a second employee's approval.
     pending_approval: StaffApproval | None
 
     @property

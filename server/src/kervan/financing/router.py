@@ -65,10 +65,11 @@ async def attach_financing_document(
     kind: Annotated[DocumentKind, Form()],
     file: UploadFile,
     caller: SignedInCaller,
-    # Phones percent-encode a part's own file name, or send that of a temporary copy.
+    # The name is a separate field because phones percent-encode the multipart file name, or send
+    # the name of a temporary copy.
     file_name: Annotated[str, Form(alias="fileName", max_length=255)] = "",
 ) -> FinancingApplicationDetailResponse:
-    """Take a PDF, JPEG, PNG or WebP file of at most 5 MB."""
+    """Attaches a PDF, JPEG, PNG or WebP file of at most 5 MB."""
     return await documents.upload_document(caller, application_id, kind, file_name, file)
 
 

@@ -86,7 +86,7 @@ class ContractResponse(LegalDocument):
 
 class FinancingApplicationDetailResponse(FinancingApplicationResponse):
     schedule: list[ScheduleRowResponse] = Field(default_factory=list)
-    # Set while the payment to the seller waits for EFT hours.
+    # Set while the payment to the seller is queued outside EFT hours.
     seller_payment_date: date | None = None
     # True until the core service has accepted the payment to the seller.
     is_seller_payment_pending: bool = False

@@ -32,7 +32,10 @@ SETTLEMENT_ACCOUNT_NUMBER = "1"
 
 
 def require_payable_seller(transaction: Transaction, customer_id: str, seller_iban: str) -> None:
-    """Only a Kervan IBAN can be checked before the payment is sent."""
+    """Raises if `seller_iban` is a Kervan account that is the applicant's or cannot receive TRY.
+
+    An IBAN at another bank cannot be checked before the payment is sent.
+    """
     if not is_own_bank(transaction.settings, seller_iban):
         return
     account = find_account_by_iban(transaction, seller_iban)
@@ -43,7 +46,7 @@ def require_payable_seller(transaction: Transaction, customer_id: str, seller_ib
 
 
 def pay_seller(transaction: Transaction, actor: Actor, loan: Loan, seller_iban: str) -> Transfer:
-    """Send the loan's principal, free of charge. The loan's reference is the payment's too."""
+    """Transfers the loan's principal to the seller, without a fee and with the loan's reference."""
     require_payable_seller(transaction, loan.customer_id, seller_iban)
     source = _get_or_create_settlement_account(transaction)
     plan = plan_transfer(
@@ -78,7 +81,7 @@ def pay_seller(transaction: Transaction, actor: Actor, loan: Loan, seller_iban: 
 
 
 def reclaim_failed_payment(transaction: Transaction, loan_id: str, amount: Decimal) -> None:
-    """Clear the receivable with the money that a failed transfer put back."""
+    """Clears the receivable with the amount that the failed transfer returned."""
     _post_to_settlement_account(transaction, loan_id, -amount)
 
 

@@ -34,7 +34,7 @@ from kervan.staff_approvals.queue import withdraw_pending_approval
 from kervan.transfers.holder_names import require_holder_name
 from kervan.transfers.models import Transfer, TransferStatus
 
-# The kind of the request with which a second employee confirms an offer.
+# The staff approval kind with which a second employee confirms an offer.
 OFFER_APPROVAL_KIND = "financing_offer"
 SELECT_DOCUMENTS = (
     select(FinancingDocument)
@@ -46,7 +46,7 @@ SELECT_DOCUMENTS = (
 def submit_application(
     transaction: Transaction, actor: Actor, request: FinancingApplicationRequest
 ) -> FinancingApplicationDetailResponse:
-    """Store the application at today's published rate, which its offer keeps."""
+    """Stores the application with today's published rate, which also applies to its offer."""
     if arrears := sum_customer_arrears(transaction, actor.customer_id):
         raise errors.ArrearsError(f"the customer has overdue_amount={arrears}")
     application = _build_application(transaction, actor, request)
@@ -79,8 +79,8 @@ def list_applications(
 def get_application(
     transaction: Transaction, actor: Actor, application_id: str
 ) -> FinancingApplicationDetailResponse:
-    # The lock waits for an acceptance in progress, so a client that lost its response learns the
-    # outcome rather than the state before it.
+    # The lock blocks until a concurrent acceptance commits, so a client that lost its response
+    # reads the final status.
     application = lock_own_application(transaction, actor, application_id)
     return build_application_response(transaction, application)
 
@@ -88,7 +88,7 @@ def get_application(
 def cancel_application(
     transaction: Transaction, actor: Actor, application_id: str
 ) -> FinancingApplicationDetailResponse:
-    """Withdraw an undecided application, or decline an offer."""
+    """Withdraws an undecided application, or declines an offer."""
     application = lock_own_application(transaction, actor, application_id)
     require_status(application, *OPEN_STATUSES)
     withdraw_pending_approval(transaction, OFFER_APPROVAL_KIND, application.id, actor.user_id)
@@ -185,7 +185,7 @@ def _build_summary(application: FinancingApplication) -> FinancingApplicationRes
 
 
 def _require_below_open_application_limit(transaction: Transaction, customer_id: str) -> None:
-    # The lock makes parallel submissions count each other.
+    # The lock serialises concurrent submissions, so that `open_count` is accurate.
     transaction.get_record(Customer, customer_id, lock=True)
     open_count = transaction.execute(
         select(func.count()).where(

@@ -52,7 +52,7 @@ def get_max_amount(settings: Settings, application: FinancingApplication) -> Dec
 def require_valid_terms(
     settings: Settings, application: FinancingApplication, amount: Decimal, term_months: int
 ) -> None:
-    """Raise unless the goods of `application` can be financed with `amount` over `term_months`."""
+    """Raises unless the goods of `application` can be financed with `amount` over `term_months`."""
     price = application.price
     if amount < settings.min_financing_amount:
         raise errors.AmountTooLowError(

@@ -10,7 +10,7 @@ TOLERANCE = Decimal("1e-12")
 def calculate_annual_cost_rate(
     net_principal: Decimal, installments: Sequence[Decimal], estimated_monthly_rate: Decimal
 ) -> Decimal:
-    """Return (1 + m)^12 − 1, where m is the monthly internal rate of return of `installments`.
+    """Returns (1 + m)^12 − 1, where m is the monthly internal rate of return of `installments`.
 
     Newton's method finds the discount factor 1 ÷ (1 + m). The present value is convex in it, so
     any positive start converges.

@@ -1,4 +1,4 @@
-"""A repayment in `pending_approval`: its price follows the date until it is decided."""
+"""Repayments in `pending_approval`, which are repriced daily until they are decided."""
 
 from dataclasses import asdict
 
@@ -15,7 +15,7 @@ from kervan.payment_controls.models import ApprovalKind, ApprovalRequest
 
 
 def _lock_loan_and_execute(transaction: Transaction, repayment: LoanRepayment) -> LoanRepayment:
-    """A draft keeps the price that its maker reviewed; an approved repayment takes today's."""
+    """Executes a draft at its stored price, or an approved repayment at today's price."""
     loan = lock_payable_loan(transaction, repayment)
     if repayment.status is RepaymentStatus.PENDING_APPROVAL:
         repayment = _update_price(transaction, loan, repayment)
@@ -32,7 +32,7 @@ PENDING_REPAYMENTS = ApprovalSubjects(
 
 
 def withdraw_repayment(transaction: Transaction, repayment_id: str) -> LoanRepayment:
-    """Cancel the repayment together with its approval request."""
+    """Cancels the repayment and its approval request."""
     cancel_approval_request(transaction, repayment_id)
     return PENDING_REPAYMENTS.update_subject(
         transaction, repayment_id, status=RepaymentStatus.CANCELLED
@@ -40,8 +40,8 @@ def withdraw_repayment(transaction: Transaction, repayment_id: str) -> LoanRepay
 
 
 def reprice_pending_repayment(transaction: Transaction, repayment_id: str) -> None:
-    """Show approvers the amount that an approval would pay today."""
-    # The locks are taken in the order of a decision.
+    """Updates the repayment and its approval request to today's price."""
+    # Locks the request before the repayment, as an approval does, to avoid a deadlock.
     transaction.execute(
         select(ApprovalRequest.id)
         .where(ApprovalRequest.subject_id == repayment_id)

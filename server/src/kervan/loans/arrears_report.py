@@ -17,7 +17,7 @@ from kervan.loans.models import Loan, LoanInstallment, LoanStatus
 from kervan.loans.queries import IS_UNPAID_INSTALLMENT, Arrears, get_arrears
 
 AgeGroup = Literal["all", "1-30", "31-60", "61-90", "over-90"]
-# The fewest and the most days overdue.
+# The minimum and maximum days overdue, both inclusive.
 AGE_RANGES: dict[AgeGroup, tuple[int, int | None]] = {
     "1-30": (1, 30),
     "31-60": (31, 60),

@@ -1,4 +1,4 @@
-"""Collects due installments from the account that the customer named."""
+"""Collects due installments from each loan's `collection_account_id`."""
 
 from dataclasses import asdict
 from datetime import date
@@ -22,8 +22,8 @@ from kervan.loans.models import (
     RepaymentKind,
     RepaymentStatus,
 )
-from kervan.loans.notices import notify_collected
-from kervan.loans.reminders import announce_missed, select_loan_ids_due_by
+from kervan.loans.notices import notify_collected_installment
+from kervan.loans.reminders import notify_missed_installments, select_loan_ids_due_by
 from kervan.payment_controls.automatic_payments import AutomaticPayments
 
 
@@ -36,39 +36,42 @@ def select_due_account_ids(latest_due_date: date) -> Select[str]:
             LoanRepayment.status == RepaymentStatus.PENDING_APPROVAL,
         ),
     )
-    is_unannounced = LoanInstallment.number > Loan.missed_installment_number
+    needs_missed_notice = LoanInstallment.number > Loan.missed_installment_number
     return (
         select_loan_ids_due_by(latest_due_date)
         .join(Account, Account.id == Loan.collection_account_id)
-        .where(or_(is_collectable, is_unannounced))
+        .where(or_(is_collectable, needs_missed_notice))
         .with_only_columns(Account.id, maintain_column_froms=True)
     )
 
 
 def collect_installments(transaction: Transaction, account_id: str, latest_due_date: date) -> None:
-    """Pay whole installments, the oldest first. The loans' locks exclude a manual repayment."""
+    """Pays due installments in full, oldest first.
+
+    Locking each loan prevents a concurrent manual repayment of the same installment.
+    """
     select_due_loans = select(Loan).where(
         Loan.collection_account_id == account_id,
         Loan.status == LoanStatus.ACTIVE,
         Loan.next_due_date <= latest_due_date,
     )
-    refused_ids: set[str] = set()
+    failed_loan_ids: set[str] = set()
     while loan := transaction.fetch_one(
-        select_due_loans.where(Loan.id.not_in(refused_ids))
+        select_due_loans.where(Loan.id.not_in(failed_loan_ids))
         .order_by(Loan.next_due_date, Loan.id)
         .limit(1)
         .with_for_update()
     ):
         if not _collect_next_installment(transaction, loan, account_id):
-            refused_ids.add(loan.id)
-            announce_missed(transaction, loan, latest_due_date)
+            failed_loan_ids.add(loan.id)
+            notify_missed_installments(transaction, loan, latest_due_date)
 
 
 LOAN_INSTALLMENTS = AutomaticPayments(select_due_account_ids, collect_installments)
 
 
 def _collect_next_installment(transaction: Transaction, loan: Loan, account_id: str) -> bool:
-    """Return False if the account cannot pay it, or a repayment that covers it awaits approval."""
+    """Pays the next installment. Returns False if that fails or a repayment awaits approval."""
     if queries.find_pending_repayment(transaction, loan.id) is not None:
         return False
     quote = queries.quote_loan(transaction, loan)
@@ -89,7 +92,7 @@ def _collect_next_installment(transaction: Transaction, loan: Loan, account_id: 
             execute_repayment(transaction, loan, transaction.insert_record(repayment))
     except ApiError:
         return False
-    notify_collected(transaction, loan, repayment.amount, row.number)
+    notify_collected_installment(transaction, loan, repayment.amount, row.number)
     record_audit_event(
         transaction,
         "loan_repayment.paid",

@@ -1,4 +1,4 @@
-"""Which account, if any, a loan's installments are collected from."""
+"""Selects and changes the account that a loan's installments are collected from."""
 
 from sqlalchemy import exists, select
 
@@ -27,7 +27,7 @@ def get_repayment_access(transaction: Transaction, actor: Actor, account_id: str
 
 
 def find_default_account_id(transaction: Transaction, actor: Actor, loan: Loan) -> str | None:
-    """Return the oldest TRY account from which `actor` can pay an installment of `loan` alone."""
+    """Returns the oldest TRY account from which `actor` can pay an installment of `loan` alone."""
     for access in list_account_access(transaction, actor):
         account = access.account
         is_usable = account.currency is Currency.TRY and can_take_payments(account)
@@ -54,7 +54,11 @@ def change_collection(
 def set_collection_account(
     transaction: Transaction, actor: Actor, loan: Loan, account_id: str | None
 ) -> None:
-    """None turns collection off. The order is the customer's, so it outlives `actor`."""
+    """Sets the collection account.
+
+    An `account_id` of None turns collection off. The setting belongs to the customer, so it stays
+    in effect if `actor` is deactivated.
+    """
     if account_id is not None:
         get_repayment_access(transaction, actor, account_id)
         lock_open_account(transaction, account_id)

@@ -1,4 +1,4 @@
-"""Prices a repayment on a given day, without profit for time that has not passed. No I/O."""
+"""Prices a repayment on a given day, charging profit only for the elapsed days. No I/O."""
 
 from collections.abc import Sequence
 from dataclasses import dataclass
@@ -25,7 +25,7 @@ class Period:
 
 @dataclass(frozen=True, slots=True)
 class RepaymentPrice:
-    """Its fields are columns of LoanRepayment."""
+    """The price of a repayment. Each field is a column of LoanRepayment."""
 
     amount: Decimal
     principal: Decimal
@@ -50,7 +50,12 @@ class LoanQuote:
         self.unpaid_installments = schedule[loan.paid_installment_count :]
 
     def price_installment(self, row: LoanInstallment) -> Decimal:
-        """amount × (1 + i × d ÷ D) ÷ (1 + i)^m, or the scheduled amount once `row` is due."""
+        """Returns today's price of `row`, which is its scheduled amount once it is due.
+
+        Before that it is amount × (1 + i × d ÷ D) ÷ (1 + i)^m, where i is the monthly rate with
+        taxes, d of the running period's D days have elapsed, and m is the number of due dates from
+        today up to and including `row`'s.
+        """
         period = self._period
         if period is None or row.number < period.number:
             return row.amount
@@ -65,17 +70,19 @@ class LoanQuote:
             max_rounding = MAX_ROUNDING_PER_INSTALLMENT * loan.term_months
             is_rounding = abs(amount - loan.remaining_principal) <= max_rounding
             return loan.remaining_principal if is_rounding else amount
-        due_amount = sum((row.amount for row in self._filter_due(self.unpaid_installments)), ZERO)
+        due_amount = sum(
+            (row.amount for row in self._filter_due_installments(self.unpaid_installments)), ZERO
+        )
         amount = due_amount + self._get_period_principal() + sum(self._get_accrued_charges())
         return max(amount, loan.remaining_principal)
 
     def price_repayment(self, installment_count: int) -> RepaymentPrice:
-        """Price the first `installment_count` unpaid installments; all of them are a payoff.
+        """Prices the first `installment_count` unpaid installments, as a payoff if that is all.
 
         The amount pays the profit and taxes accrued so far, and the rest repays principal.
         """
         rows = self.unpaid_installments[:installment_count]
-        due_rows = self._filter_due(rows)
+        due_rows = self._filter_due_installments(rows)
         period = self._period if len(due_rows) < len(rows) else None
         owed_principal = self._loan.remaining_principal
         if len(rows) == len(self.unpaid_installments):
@@ -97,18 +104,18 @@ class LoanQuote:
             priced_on=self._day,
         )
 
-    def _filter_due(self, rows: Sequence[LoanInstallment]) -> list[LoanInstallment]:
+    def _filter_due_installments(self, rows: Sequence[LoanInstallment]) -> list[LoanInstallment]:
         return [row for row in rows if row.due_date <= self._day]
 
     def _get_period_principal(self) -> Decimal:
-        """Return the scheduled principal at the start of the running period."""
+        """Returns the scheduled principal at the start of the running period."""
         if self._period is None:
             return ZERO
         row = self._schedule[self._period.number - 1]
         return row.principal + row.remaining
 
     def _get_accrued_charges(self) -> tuple[Decimal, Decimal]:
-        """Return the profit and the taxes for the elapsed days of the running period."""
+        """Returns the profit and the taxes for the elapsed days of the running period."""
         period, pricing = self._period, self._pricing
         if period is None:
             return ZERO, ZERO
@@ -120,7 +127,11 @@ class LoanQuote:
     def _get_profit_part(
         self, charges: Decimal, due_rows: Sequence[LoanInstallment], *, is_ahead: bool
     ) -> Decimal:
-        """Split `charges` as the schedule does or, after a prepayment, by the tax rates."""
+        """Returns the profit in `charges`, which is the sum of profit and taxes.
+
+        If a prepayment has made `charges` differ from the schedule, the tax rates determine the
+        split.
+        """
         profit, tax = self._get_accrued_charges() if is_ahead else (ZERO, ZERO)
         profit += sum(row.profit for row in due_rows)
         tax += sum(row.kkdf + row.bsmv for row in due_rows)
@@ -132,7 +143,7 @@ class LoanQuote:
 def _find_running_period(
     opening_date: date, schedule: Sequence[LoanInstallment], day: date
 ) -> Period | None:
-    """Return None from the last due date on."""
+    """Returns the period that contains `day`, or None on and after the last due date."""
     start_date = opening_date
     for row in schedule:
         if day < row.due_date:

@@ -1,4 +1,4 @@
-"""Moves a repayment's money. The caller has locked the repayment, and then its loan."""
+"""Posts and refunds repayments. The caller has locked the repayment, and then its loan."""
 
 from sqlalchemy import bindparam, select
 
@@ -15,7 +15,7 @@ from kervan.loans.models import (
     RepaymentKind,
     RepaymentStatus,
 )
-from kervan.loans.notices import notify_closed
+from kervan.loans.notices import notify_loan_closed
 from kervan.payment_controls.limits import release_limit
 
 SELECT_DUE_DATE = select(LoanInstallment.due_date).where(
@@ -29,7 +29,7 @@ def require_active_loan(loan: Loan) -> None:
 
 
 def lock_payable_loan(transaction: Transaction, repayment: LoanRepayment) -> Loan:
-    """Raises unless `repayment` starts at the first unpaid installment, so none is paid twice."""
+    """Locks the loan. Raises if it is closed or `repayment`'s first installment is already paid."""
     loan = transaction.get_record(Loan, repayment.loan_id, lock=True)
     if repayment.first_installment_number <= loan.paid_installment_count:
         raise InstallmentPaidError(
@@ -58,7 +58,7 @@ def execute_repayment(
         is_withdrawn=repayment.kind is RepaymentKind.WITHDRAWAL,
     )
     if next_due_date is None:
-        notify_closed(transaction, loan)
+        notify_loan_closed(transaction, loan)
     return transaction.update_record(
         LoanRepayment, repayment, status=RepaymentStatus.PAID, paid_at=transaction.now
     )
@@ -67,14 +67,14 @@ def execute_repayment(
 def refund_repayment(
     transaction: Transaction, loan: Loan, repayment: LoanRepayment, account_id: str
 ) -> None:
-    """`account_id` differs from the paying account if that one has been closed since."""
+    """Refunds `repayment` to `account_id`, which is the paying account unless that is closed."""
     _post_repayment(transaction, loan, repayment, account_id, PostingKind.REVERSAL)
     release_limit(transaction, repayment.id)
     transaction.update_record(LoanRepayment, repayment, status=RepaymentStatus.REFUNDED)
 
 
 def format_counterparty(loan: Loan, repayment: LoanRepayment) -> str:
-    """Name the loan and its installments, as in `Ege Makine A.Ş. · 7–9/24`."""
+    """Returns the seller and the installment numbers, as in `Ege Makine A.Ş. · 7–9/24`."""
     first = repayment.first_installment_number
     last = first + repayment.installment_count - 1
     numbers = f"{first}–{last}" if last > first else f"{first}"

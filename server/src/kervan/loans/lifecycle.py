@@ -22,7 +22,7 @@ from kervan.loans.products import build_agreed_schedule
 def open_loan(
     transaction: Transaction, terms: FinancingTerms, contract_id: str, reference: str
 ) -> Loan:
-    """Store the loan and its schedule. The caller pays the seller in the same transaction."""
+    """Stores the loan and its schedule. The caller pays the seller in the same transaction."""
     today, calendar = get_local_date(transaction.now), load_business_calendar(transaction)
     loan = transaction.insert_record(
         Loan(
@@ -54,7 +54,7 @@ def open_loan(
 
 
 def cancel_loan(transaction: Transaction, loan_id: str) -> None:
-    """Refund every installment that was paid, and withdraw a repayment that awaits approval."""
+    """Cancels the loan, refunds its paid repayments and withdraws any that awaits approval."""
     loan = transaction.get_record(Loan, loan_id, lock=True)
     pending_repayment = queries.find_pending_repayment(transaction, loan.id)
     if pending_repayment is not None:

@@ -15,7 +15,7 @@ class FinancingProduct(StrEnum):
 
 
 class EnergyClass(StrEnum):
-    """Of a home, in the order of each tier's shares in the settings."""
+    """A home's energy class. The order matches the shares of each housing tier in the settings."""
 
     A_OR_B = "a_or_b"
     C = "c"
@@ -42,13 +42,13 @@ class RepaymentStatus(StrEnum):
 class RepaymentKind(StrEnum):
     INSTALLMENTS = "installments"
     COLLECTION = "collection"
-    # Both pay all remaining installments before the last one is due, at the same price.
+    # PAYOFF and WITHDRAWAL pay all remaining installments before the last is due, at one price.
     PAYOFF = "payoff"
     WITHDRAWAL = "withdrawal"
 
 
 class FinancingTerms(Entity, kw_only=True):
-    """The terms of a murabaha sale, in TRY. An application fixes them and its loan keeps them."""
+    """The terms of a murabaha sale, in TRY. They are copied from the application to its loan."""
 
     __abstract__ = True
 
@@ -65,7 +65,7 @@ class FinancingTerms(Entity, kw_only=True):
 
 
 class Loan(FinancingTerms, kw_only=True):
-    """Installments are paid in order, so `paid_installment_count` says which ones are paid."""
+    """A loan. Installments are paid in order, so `paid_installment_count` identifies them."""
 
     __tablename__ = "loans"
     __table_args__ = (Index(None, "customer_id", "status"), Index(None, "status", "next_due_date"))
@@ -77,7 +77,7 @@ class Loan(FinancingTerms, kw_only=True):
     paid_installment_count: Mapped[int] = mapped_column(default=0)
     # After a prepayment this is below the schedule's `remaining`.
     remaining_principal: Mapped[Decimal] = mapped_column(server_default="0")
-    # Of the first unpaid installment. None once the loan is closed.
+    # The due date of the first unpaid installment. None once the loan is closed.
     next_due_date: Mapped[date | None]
     closed_at: Mapped[datetime | None] = mapped_column(default=None)
     is_withdrawn: Mapped[bool] = mapped_column(default=False, server_default="0")
@@ -87,7 +87,7 @@ class Loan(FinancingTerms, kw_only=True):
     )
     # The user who last turned collection on or off. None until the customer has chosen.
     collection_user_id: Mapped[str | None] = mapped_column(ForeignKey("users.id"), default=None)
-    # The last installments that were announced as upcoming and as missed.
+    # The numbers of the last installments with a reminder and with a missed-payment notification.
     reminded_installment_number: Mapped[int] = mapped_column(default=0, server_default="0")
     missed_installment_number: Mapped[int] = mapped_column(default=0, server_default="0")
 
@@ -109,7 +109,7 @@ class LoanInstallment(Base, kw_only=True):
 
 
 class LoanRepayment(Entity, kw_only=True):
-    """Pays `installment_count` installments from `first_installment_number`, and no others."""
+    """A payment of `installment_count` installments, starting at `first_installment_number`."""
 
     __tablename__ = "loan_repayments"
     __table_args__ = (
@@ -132,7 +132,7 @@ class LoanRepayment(Entity, kw_only=True):
     rebate: Mapped[Decimal] = mapped_column(server_default="0")
     # The part of `amount` that had already fallen due on `priced_on`.
     due_amount: Mapped[Decimal] = mapped_column(server_default="0")
-    # Of the period that was running on `priced_on`. Both are 0 if nothing is paid ahead.
+    # The days of the period that contains `priced_on`. Both are 0 if nothing is paid early.
     elapsed_day_count: Mapped[int] = mapped_column(server_default="0")
     period_day_count: Mapped[int] = mapped_column(server_default="0")
     # None for a repayment that was created before rebates existed.

@@ -44,7 +44,9 @@ CLOSED_BODY = LocalizedText(
 )
 
 
-def notify_upcoming(transaction: Transaction, loan: Loan, amount: Decimal, due_date: date) -> None:
+def notify_upcoming_installment(
+    transaction: Transaction, loan: Loan, amount: Decimal, due_date: date
+) -> None:
     body = UPCOMING_COLLECTION_BODY if loan.collection_account_id else UPCOMING_MANUAL_BODY
     _notify_payers(
         transaction,
@@ -56,20 +58,22 @@ def notify_upcoming(transaction: Transaction, loan: Loan, amount: Decimal, due_d
     )
 
 
-def notify_collected(transaction: Transaction, loan: Loan, amount: Decimal, number: int) -> None:
+def notify_collected_installment(
+    transaction: Transaction, loan: Loan, amount: Decimal, number: int
+) -> None:
     money = localize_money(amount, Currency.TRY)
     _notify_payers(
         transaction, loan, COLLECTED_TITLE, COLLECTED_BODY, amount=money, number=str(number)
     )
 
 
-def notify_missed(transaction: Transaction, loan: Loan, unpaid_amount: Decimal) -> None:
+def notify_unpaid_amount(transaction: Transaction, loan: Loan, unpaid_amount: Decimal) -> None:
     body = MISSED_COLLECTION_BODY if loan.collection_account_id else MISSED_MANUAL_BODY
     money = localize_money(unpaid_amount, Currency.TRY)
     _notify_payers(transaction, loan, MISSED_TITLE, body, amount=money)
 
 
-def notify_closed(transaction: Transaction, loan: Loan) -> None:
+def notify_loan_closed(transaction: Transaction, loan: Loan) -> None:
     _notify_payers(transaction, loan, CLOSED_TITLE, CLOSED_BODY)
 
 
@@ -80,7 +84,7 @@ def _notify_payers(
     template: LocalizedText,
     **values: str | LocalizedText,
 ) -> None:
-    """Notify the individual, or each of a company's users but its viewers."""
+    """Notifies the individual customer, or every active company user who is not a viewer."""
     user_ids = transaction.execute(
         select(User.id).where(
             User.customer_id == loan.customer_id,

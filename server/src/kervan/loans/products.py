@@ -34,7 +34,7 @@ def get_max_term_months(
     amount: Decimal,
     price: Decimal,
 ) -> int:
-    """Return 0 for a vehicle whose `price` is above the last tier, which cannot be financed."""
+    """Returns the longest term, or 0 for a vehicle whose `price` is above the last tier."""
     if is_commercial:
         return settings.commercial_max_term_months
     if product is FinancingProduct.HOUSING:
@@ -55,7 +55,7 @@ def get_max_share(
     energy_class: EnergyClass | None,
     owns_home: bool | None,
 ) -> Decimal:
-    """Return the share of `price` that can be financed. No energy class counts as the lowest."""
+    """Returns the share of `price` that can be financed. No `energy_class` counts as OTHER."""
     if is_commercial or product is FinancingProduct.GENERAL_GOODS:
         return Decimal(1)
     if product is FinancingProduct.VEHICLE:
@@ -70,7 +70,7 @@ def calculate_max_amount(price: Decimal, share: Decimal) -> Decimal:
 
 
 def get_agreed_pricing(terms: FinancingTerms) -> Pricing:
-    """Return the rates stored in `terms`, whatever is published today."""
+    """Returns the rates stored in `terms`, which can differ from today's published rates."""
     return Pricing(terms.monthly_profit_rate, terms.kkdf_rate, terms.bsmv_rate)
 
 

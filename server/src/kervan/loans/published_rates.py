@@ -21,7 +21,7 @@ class RateCategory(StrEnum):
 
 
 class PublishedRate(Entity, kw_only=True):
-    """Rows are never changed. Of two with one `effective_date`, the later row applies."""
+    """An immutable rate. Of two rows with the same `effective_date`, the later one applies."""
 
     __tablename__ = "published_rates"
     __table_args__ = (Index(None, "category", "effective_date"),)
@@ -51,7 +51,7 @@ def get_published_profit_rate(
 
 
 def get_effective_rate(transaction: Transaction, category: RateCategory, day: date) -> Decimal:
-    """The setting of `category` applies until its first published rate takes effect."""
+    """Returns the latest rate published for `day`, or the rate in the settings if there is none."""
     rate = transaction.fetch_one(SELECT_EFFECTIVE_RATE, category=category, day=day)
     if rate is not None:
         return rate.monthly_profit_rate

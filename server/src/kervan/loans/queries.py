@@ -12,7 +12,7 @@ from kervan.common.money import ZERO
 from kervan.loans.early_payment import LoanQuote
 from kervan.loans.models import Loan, LoanInstallment, LoanRepayment, LoanStatus, RepaymentStatus
 
-# Joins a loan to the installments that it still owes.
+# Joins an active loan to its unpaid installments.
 IS_UNPAID_INSTALLMENT = and_(
     LoanInstallment.loan_id == Loan.id,
     Loan.status == LoanStatus.ACTIVE,
@@ -74,7 +74,7 @@ def get_own_loan(
 
 
 def find_pending_repayment(transaction: Transaction, loan_id: str) -> LoanRepayment | None:
-    """A loan has at most one."""
+    """Returns the loan's repayment in `pending_approval`. There is at most one."""
     return transaction.fetch_one(
         SELECT_REPAYMENTS_BY_STATUS, loan_id=loan_id, status=RepaymentStatus.PENDING_APPROVAL
     )
@@ -86,7 +86,7 @@ def quote_loan(transaction: Transaction, loan: Loan) -> LoanQuote:
 
 
 def get_arrears(transaction: Transaction, loans: Sequence[Loan]) -> dict[str, Arrears]:
-    """Return the arrears of the overdue ones among `loans`, by loan id."""
+    """Returns the arrears by loan id. A loan that is not overdue has no entry."""
     today = get_local_date(transaction.now)
     rows = transaction.execute(SELECT_ARREARS, loan_ids=[loan.id for loan in loans], today=today)
     return {loan_id: Arrears(count, amount) for loan_id, count, amount in rows}

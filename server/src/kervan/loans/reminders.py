@@ -1,4 +1,4 @@
-"""Announces each installment once before its due date, and once if it is missed."""
+"""Notifies the customer once before each installment's due date, and once if it is missed."""
 
 from collections.abc import Sequence
 from datetime import date, timedelta
@@ -15,7 +15,7 @@ from kervan.payment_controls.automatic_payments import get_latest_due_date
 
 
 def select_loan_ids_due_by(last_date: date) -> Select[str]:
-    """Select a loan's id once for each of its unpaid installments due by `last_date`."""
+    """Selects a loan's id once for each of its unpaid installments due by `last_date`."""
     return (
         select(Loan.id)
         .join(LoanInstallment, IS_UNPAID_INSTALLMENT)
@@ -26,7 +26,7 @@ def select_loan_ids_due_by(last_date: date) -> Select[str]:
 def select_loans_to_remind(transaction: Transaction) -> DueRecords:
     today = _get_notice_date(transaction)
     return (
-        select_loan_ids_due_by(_get_last_reminded_date(transaction))
+        select_loan_ids_due_by(_get_reminder_window_end(transaction))
         .where(LoanInstallment.due_date > today)
         .where(LoanInstallment.number > Loan.reminded_installment_number)
     )
@@ -35,14 +35,17 @@ def select_loans_to_remind(transaction: Transaction) -> DueRecords:
 def send_reminder(transaction: Transaction, loan_id: str) -> None:
     loan = transaction.get_record(Loan, loan_id, lock=True)
     today = _get_notice_date(transaction)
-    for row in _list_unpaid_installments(transaction, loan, _get_last_reminded_date(transaction)):
+    for row in _list_unpaid_installments(transaction, loan, _get_reminder_window_end(transaction)):
         if row.due_date > today and row.number > loan.reminded_installment_number:
-            notices.notify_upcoming(transaction, loan, row.amount, row.due_date)
+            notices.notify_upcoming_installment(transaction, loan, row.amount, row.due_date)
             transaction.update_record(Loan, loan, reminded_installment_number=row.number)
 
 
 def select_overdue_loans(transaction: Transaction) -> DueRecords:
-    """Select the loans without collection. A failed collection is announced on its due date."""
+    """Selects the overdue loans without automatic collection that need a notification.
+
+    A failed automatic collection sends its own notification on the due date.
+    """
     return (
         select_loan_ids_due_by(_get_notice_date(transaction) - timedelta(days=1))
         .where(Loan.collection_account_id.is_(None))
@@ -53,23 +56,26 @@ def select_overdue_loans(transaction: Transaction) -> DueRecords:
 
 def send_overdue_notice(transaction: Transaction, loan_id: str) -> None:
     loan = transaction.get_record(Loan, loan_id, lock=True)
-    announce_missed(transaction, loan, _get_notice_date(transaction) - timedelta(days=1))
+    notify_missed_installments(transaction, loan, _get_notice_date(transaction) - timedelta(days=1))
 
 
-def announce_missed(transaction: Transaction, loan: Loan, last_date: date) -> None:
-    """Name the total unpaid by `last_date`, if it has a new installment. `loan` is locked."""
+def notify_missed_installments(transaction: Transaction, loan: Loan, last_date: date) -> None:
+    """Notifies the payers of the total that is unpaid and due by `last_date`.
+
+    Does nothing if the last of those installments was already reported. `loan` is locked.
+    """
     rows = _list_unpaid_installments(transaction, loan, last_date)
     if rows and rows[-1].number > loan.missed_installment_number:
-        notices.notify_missed(transaction, loan, sum((row.amount for row in rows), ZERO))
+        notices.notify_unpaid_amount(transaction, loan, sum((row.amount for row in rows), ZERO))
         transaction.update_record(Loan, loan, missed_installment_number=rows[-1].number)
 
 
 def _get_notice_date(transaction: Transaction) -> date:
-    """The date changes at collection time, so that no notice arrives at midnight."""
+    """Returns the date, which advances at collection time so that nothing is sent at midnight."""
     return get_latest_due_date(transaction.settings, transaction.now)
 
 
-def _get_last_reminded_date(transaction: Transaction) -> date:
+def _get_reminder_window_end(transaction: Transaction) -> date:
     notice_period = timedelta(days=transaction.settings.installment_reminder_days)
     return _get_notice_date(transaction) + notice_period
 

@@ -64,7 +64,7 @@ def create_draft(
 def submit_draft(
     transaction: Transaction, actor: Actor, request: RepaymentSubmitRequest
 ) -> RepaymentResponse:
-    """Pay the draft, or leave it for approval if it is above the maker's limit."""
+    """Pays the draft, or requests approval if it exceeds the maker's limit."""
     draft = lock_draft(transaction, actor, REPAYMENT_DRAFTS, request.draft_id)
     access = get_payment_access(transaction, actor, draft.account_id)
     loan = execution.lock_payable_loan(transaction, draft)
@@ -93,8 +93,8 @@ def cancel_repayment(
 
 
 def get_repayment(transaction: Transaction, actor: Actor, repayment_id: str) -> RepaymentResponse:
-    # The lock waits for a submission in progress, so a client that lost its response learns the
-    # outcome rather than the state before it.
+    # The lock blocks until a concurrent submission commits, so a client that lost its response
+    # reads the final status.
     repayment = transaction.get_record(LoanRepayment, repayment_id, lock=True)
     access = _get_read_access(transaction, actor, repayment)
     return _build_repayment_response(transaction, actor, access, repayment)
@@ -103,7 +103,7 @@ def get_repayment(transaction: Transaction, actor: Actor, repayment_id: str) -> 
 def list_repayments(
     transaction: Transaction, actor: Actor, loan_id: str, page: PageRequest
 ) -> Page[RepaymentResponse]:
-    """List the submitted repayments from the accounts that `actor` can see."""
+    """Lists the submitted repayments from the accounts that `actor` can see."""
     loan = queries.get_own_loan(transaction, actor, loan_id)
     account_ids = [access.account.id for access in list_account_access(transaction, actor)]
     statement = select(LoanRepayment).where(
@@ -124,7 +124,7 @@ def _get_read_access(
     try:
         return get_account_access(transaction, actor, repayment.account_id)
     except NotFoundError:
-        # The account's own error would reveal its id, and that the repayment exists.
+        # The account's NotFoundError would reveal the account id, and that the repayment exists.
         raise NotFoundError("LoanRepayment", repayment.id) from None
 
 

@@ -33,7 +33,10 @@ async def get_loan(loan_id: PathId, caller: SignedInCaller) -> LoanDetailRespons
 async def change_loan_collection(
     loan_id: PathId, body: CollectionRequest, caller: SignedInCaller
 ) -> LoanDetailResponse:
-    """Collection needs no approval, so only a signatory within their own limit can order it."""
+    """Sets the account for automatic collection, or turns collection off.
+
+    A collection needs no approval, so each installment must be within the caller's own limit.
+    """
     return await caller.run_action(
         Capability.ACCEPT_FINANCING, collection_accounts.change_collection, loan_id, body
     )

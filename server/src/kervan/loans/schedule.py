@@ -1,4 +1,4 @@
-"""The one schedule calculation, used by loans, applications and the calculator. No I/O."""
+"""The schedule calculation that loans, applications and the calculator share. No I/O."""
 
 from dataclasses import dataclass
 from decimal import Decimal
@@ -8,7 +8,7 @@ from kervan.common.money import ZERO, round_amount
 
 @dataclass(frozen=True, slots=True)
 class Pricing:
-    """0.03 is 3%. KKDF and BSMV are levied on the profit."""
+    """Rates as fractions (0.03 is 3%). The KKDF and BSMV taxes are levied on the profit."""
 
     monthly_profit_rate: Decimal
     kkdf_rate: Decimal
@@ -32,14 +32,14 @@ class ScheduleRow:
 
 
 def calculate_installment(principal: Decimal, term_months: int, monthly_rate: Decimal) -> Decimal:
-    """P·r / (1 − (1 + r)^−n), or P / n at a zero rate."""
+    """Returns the annuity payment P·r / (1 − (1 + r)^−n), or P / n if `monthly_rate` is zero."""
     if monthly_rate == 0:
         return round_amount(principal / term_months)
     return round_amount(principal * monthly_rate / (1 - (1 + monthly_rate) ** -term_months))
 
 
 def build_schedule(principal: Decimal, term_months: int, pricing: Pricing) -> list[ScheduleRow]:
-    """Return equal installments that repay exactly `principal`. The last one absorbs rounding."""
+    """Returns equal installments that repay exactly `principal`, the last with the remainder."""
     installment = calculate_installment(principal, term_months, pricing.monthly_rate_with_tax)
     rows = []
     remaining = principal
@@ -48,7 +48,8 @@ def build_schedule(principal: Decimal, term_months: int, pricing: Pricing) -> li
         kkdf = round_amount(profit * pricing.kkdf_rate)
         bsmv = round_amount(profit * pricing.bsmv_rate)
         charges = profit + kkdf + bsmv
-        # With a tiny principal or an extreme rate, rounding can pass either bound.
+        # With a tiny principal or an extreme rate, rounding can make `installment - charges`
+        # negative or larger than `remaining`.
         repaid = min(max(installment - charges, ZERO), remaining)
         if number == term_months:
             repaid = remaining

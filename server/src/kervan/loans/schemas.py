@@ -24,7 +24,7 @@ class ScheduleRowResponse(Schema):
 class LoanInstallmentResponse(ScheduleRowResponse):
     due_date: date
     status: Literal["paid", "overdue", "upcoming", "cancelled"] = "upcoming"
-    # What paying it today costs. None unless it is unpaid.
+    # The price of the installment if it is paid today. None unless it is unpaid.
     amount_today: Amount | None = None
 
 
@@ -61,11 +61,11 @@ class LoanDetailResponse(LoanResponse):
     unpaid_amount: Amount
     # The application whose contract was accepted. None for a loan that predates contracts.
     financing_id: str | None
-    # What closes the loan today.
+    # The amount that pays off the loan today.
     payoff_amount: Amount
-    # None also if the user cannot see the account.
+    # None if collection is off or the user cannot see the account.
     collection_account_id: str | None
-    # The last day of a consumer's right of withdrawal, while it lasts.
+    # The last day of a consumer's right of withdrawal. None once it has passed.
     withdrawal_deadline: date | None
     schedule: list[LoanInstallmentResponse]
 
@@ -82,7 +82,7 @@ class RepaymentDraftRequest(Schema):
 
 
 class RepaymentOrWithdrawalRequest(RepaymentDraftRequest):
-    # Pays all remaining installments, whatever `installment_count` is.
+    # If true, all remaining installments are paid and `installment_count` is ignored.
     is_withdrawal: bool | None = None
 
 

@@ -47,7 +47,7 @@ def get_loan(transaction: Transaction, actor: Actor, loan_id: str) -> LoanDetail
 
 
 def find_withdrawal_deadline(transaction: Transaction, loan: Loan) -> date | None:
-    """Return the last day on which the customer can withdraw, or None if they cannot today."""
+    """Returns the last day on which the customer can withdraw, or None if they cannot today."""
     period = timedelta(days=transaction.settings.financing_withdrawal_days)
     deadline = get_local_date(loan.created_at) + period
     has_right = loan.status is LoanStatus.ACTIVE and not loan.is_commercial

@@ -14,7 +14,10 @@ from kervan.payment_controls.upcoming_payments import UpcomingPayment, UpcomingP
 def list_upcoming_payments(
     transaction: Transaction, actor: Actor, end_date: date
 ) -> list[UpcomingPayment]:
-    """A collection account that `actor` cannot see is left unnamed."""
+    """Returns the unpaid installments due by `end_date`.
+
+    `account_id` is None if `actor` cannot see the collection account.
+    """
     rows = transaction.execute(
         select(
             Loan.id,

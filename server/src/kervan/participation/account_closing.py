@@ -8,7 +8,7 @@ from kervan.participation.models import Participation, ParticipationStatus
 
 
 def require_no_running_term(transaction: Transaction, account: Account) -> None:
-    """Only a withdrawal ends the running term, even if losses have left no balance."""
+    """Raises for a participation account, which closes only by withdrawal or at maturity."""
     if account.type is AccountType.PARTICIPATION:
         raise AccountHasPendingItemError(f"account_id={account.id} has a running term")
 

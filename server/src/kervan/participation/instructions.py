@@ -1,10 +1,10 @@
-"""What happens to a participation account at maturity. It can change until that day."""
+"""Sets a participation account's maturity instruction, which can change until the maturity date."""
 
 from kervan.auth.actor import Actor, record_user_action
 from kervan.common.database.transaction import Transaction
 from kervan.participation.models import MaturityInstruction, Participation
 from kervan.participation.payouts import lock_payout_account, require_payout_permission
-from kervan.participation.queries import describe_participation, get_account_participation
+from kervan.participation.queries import build_participation_response, get_account_participation
 from kervan.participation.schemas import MaturityInstructionRequest, ParticipationResponse
 from kervan.participation.withdrawal import get_running_term
 
@@ -32,4 +32,4 @@ def set_instruction(
         participation.id,
         instruction=request.instruction,
     )
-    return describe_participation(transaction, participation)
+    return build_participation_response(transaction, participation)

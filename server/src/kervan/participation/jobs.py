@@ -21,7 +21,7 @@ from kervan.participation.rules import ParticipationTermMonths
 
 POOL_COUNT = len(Currency) * len(ParticipationTermMonths)
 IMPORT_INTERVAL = timedelta(seconds=15)
-# Shorter, since a term becomes due only after an import.
+# Shorter than IMPORT_INTERVAL, so that a term is settled soon after its unit value is imported.
 SETTLEMENT_INTERVAL = timedelta(seconds=5)
 DRAFT_RETENTION = timedelta(days=1)
 
@@ -33,7 +33,7 @@ def import_unit_values(services: Services) -> None:
 
 
 def _select_matured_terms(transaction: Transaction) -> DueRecords:
-    """A term waits until the unit value of its maturity date is published."""
+    """Selects the matured terms for whose maturity date a unit value is stored."""
     return (
         _select_due_terms(get_local_date(transaction.now))
         .with_only_columns(ParticipationTerm.participation_id, Participation.account_id)
@@ -65,7 +65,11 @@ def _select_due_terms(today: date) -> Select[ParticipationTerm]:
 
 
 def _list_missing_days(transaction: Transaction) -> list[date]:
-    """Deposits need today, estimates the start of their window, and payouts their maturity."""
+    """Returns the days whose unit values are needed and incomplete, newest first.
+
+    Deposits need today's values, estimates the first day of the rate window, and payouts their
+    maturity date.
+    """
     today = get_local_date(transaction.now)
     window_start = today - timedelta(days=transaction.settings.pool_rate_window_days)
     maturity_dates = _select_due_terms(today).with_only_columns(ParticipationTerm.maturity_date)

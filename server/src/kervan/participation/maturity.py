@@ -36,7 +36,10 @@ LOSS_BODY = LocalizedText(
 
 
 def settle_matured_term(transaction: Transaction, participation_id: str) -> None:
-    """End the running term if it is due, and follow the instruction. A late run prices the same."""
+    """Ends the running term if it is due, and applies the maturity instruction.
+
+    The term is priced at its maturity date, so a late run gives the same result.
+    """
     participation = transaction.get_record(Participation, participation_id, lock=True)
     term = get_latest_term(transaction, participation)
     is_due = term.maturity_date <= get_local_date(transaction.now)

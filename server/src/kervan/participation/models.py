@@ -30,7 +30,7 @@ class ParticipationTermStatus(StrEnum):
 
 
 class UnitValue(Base, kw_only=True):
-    """What one unit of a pool is worth on `day`. There is a pool per currency and term."""
+    """The value of one unit of a pool on `day`. There is a pool per currency and term."""
 
     __tablename__ = "pool_unit_values"
 
@@ -61,7 +61,7 @@ class Participation(Entity, kw_only=True):
     maturity_instruction: Mapped[MaturityInstruction] = mapped_column(
         default=MaturityInstruction.RENEW_ALL, server_default=MaturityInstruction.RENEW_ALL.value
     )
-    # Receives what the instruction pays out. None for RENEW_ALL.
+    # The account that the maturity instruction pays to. None for RENEW_ALL.
     payout_account_id: Mapped[str | None] = mapped_column(
         ForeignKey("accounts.id"), index=True, default=None
     )

@@ -9,7 +9,7 @@ from kervan.ledger.models import AccountType, PostingKind, SubjectType
 from kervan.locations.branches import get_branch
 from kervan.participation.errors import ParticipationDraftExpiredError, ParticipationStatusError
 from kervan.participation.models import Participation, ParticipationStatus
-from kervan.participation.queries import describe_participation
+from kervan.participation.queries import build_participation_response
 from kervan.participation.schemas import (
     ParticipationDraftRequest,
     ParticipationOpenRequest,
@@ -50,8 +50,8 @@ def create_draft(
         opening_amount=request.amount,
         created_at=transaction.now,
     )
-    # The estimate in the response refuses an amount below the minimum.
-    response = describe_participation(transaction, draft)
+    # Building the response's estimate raises BelowMinimumError for an amount below the minimum.
+    response = build_participation_response(transaction, draft)
     transaction.insert_record(draft)
     return response
 
@@ -78,4 +78,4 @@ def open_participation(
     record_user_action(
         transaction, actor, "participation.opened", draft.id, amount=str(amount), currency=currency
     )
-    return describe_participation(transaction, participation)
+    return build_participation_response(transaction, participation)

@@ -22,7 +22,7 @@ def require_payout_permission(transaction: Transaction, actor: Actor, account_id
 def lock_payout_account(
     transaction: Transaction, actor: Actor, participation: Participation, to_account_id: str
 ) -> None:
-    """Raises unless `actor` can see the account and it can take the payout."""
+    """Locks both accounts. Raises unless `actor` can see `to_account_id` and it can be paid."""
     get_account_access(transaction, actor, to_account_id)
     target = lock_accounts(transaction, [str(participation.account_id), to_account_id])[
         to_account_id

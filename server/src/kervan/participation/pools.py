@@ -48,7 +48,7 @@ def store_unit_values(
 
 
 def get_latest_unit_value(transaction: Transaction, pool: Pool, day: date) -> UnitValue:
-    """Return the value of `day`, or the last one before it. For display, not for pricing."""
+    """Returns the value of `day`, or the last one before it. Use `get_unit_value` for pricing."""
     unit_value = transaction.fetch_one(
         SELECT_LATEST, currency=pool.currency, term_months=pool.term_months, day=day
     )
@@ -77,7 +77,7 @@ def list_unit_values(
 
 
 def get_past_annual_rate(transaction: Transaction, pool: Pool) -> Decimal:
-    """Return the pool's recent growth before withholding, as a simple annual rate."""
+    """Returns the pool's recent growth before withholding, as a simple annual rate."""
     latest = get_latest_unit_value(transaction, pool, get_local_date(transaction.now))
     window = timedelta(days=transaction.settings.pool_rate_window_days)
     earlier = get_latest_unit_value(transaction, pool, latest.day - window)

@@ -1,4 +1,4 @@
-"""What a customer reads about a participation."""
+"""Builds the responses for a customer's participation accounts."""
 
 from datetime import date, timedelta
 from decimal import Decimal
@@ -49,18 +49,18 @@ def get_account_participation(
 def get_participation(
     transaction: Transaction, actor: Actor, participation_id: str
 ) -> schemas.ParticipationResponse:
-    # The lock waits for a request in progress, so a client that lost its response learns the
-    # outcome rather than the state before it.
+    # The lock blocks until a concurrent opening or withdrawal commits, so a client that lost its
+    # response reads the final status.
     participation = transaction.get_record(Participation, participation_id, lock=True)
     if participation.customer_id != actor.customer_id:
         raise NotFoundError("Participation", participation_id)
     get_account_access(
         transaction, actor, participation.account_id or participation.from_account_id
     )
-    return describe_participation(transaction, participation)
+    return build_participation_response(transaction, participation)
 
 
-def describe_participation(
+def build_participation_response(
     transaction: Transaction, participation: Participation
 ) -> schemas.ParticipationResponse:
     response = schemas.ParticipationResponse.model_validate(participation)
@@ -100,16 +100,16 @@ def get_participation_detail(
         day = min(get_local_date(transaction.now), term.maturity_date)
         latest = get_latest_unit_value(transaction, pool, day)
         profit = calculate_term_profit(term, latest.value)
-        current_term = _describe_term(term, latest.day, latest.value, profit)
+        current_term = _build_term_response(term, latest.day, latest.value, profit)
     else:
-        current_term = _describe_ended_term(term)
+        current_term = _build_ended_term_response(term)
 
-    # A term that has just begun would give the chart a single point.
+    # The range covers at least the rate window, so that a new term's chart has more than one point.
     last_day = current_term.valuation_date
     window = timedelta(days=transaction.settings.pool_rate_window_days)
     values = list_unit_values(transaction, pool, min(term.start_date, last_day - window), last_day)
     return schemas.ParticipationDetailResponse(
-        **dict(describe_participation(transaction, participation)),
+        **dict(build_participation_response(transaction, participation)),
         days_to_maturity=_count_days_until(transaction, term.maturity_date),
         current_term=current_term,
         unit_values=[schemas.UnitValuePoint.model_validate(item) for item in values],
@@ -132,7 +132,7 @@ def list_payouts(
         "ix_participation_terms_participation_id_id",
     )
     return Page[schemas.ParticipationTermResponse](
-        items=[_describe_ended_term(term) for term in terms], next_cursor=next_cursor
+        items=[_build_ended_term_response(term) for term in terms], next_cursor=next_cursor
     )
 
 
@@ -140,14 +140,14 @@ def _count_days_until(transaction: Transaction, day: date) -> int:
     return max((day - get_local_date(transaction.now)).days, 0)
 
 
-def _describe_ended_term(term: ParticipationTerm) -> schemas.ParticipationTermResponse:
+def _build_ended_term_response(term: ParticipationTerm) -> schemas.ParticipationTermResponse:
     if term.closing_date is None or term.closing_unit_value is None:
         raise ValueError(f"term_id={term.id} has not ended")
     profit = Profit(term.gross_profit, term.withholding)
-    return _describe_term(term, term.closing_date, term.closing_unit_value, profit)
+    return _build_term_response(term, term.closing_date, term.closing_unit_value, profit)
 
 
-def _describe_term(
+def _build_term_response(
     term: ParticipationTerm, valuation_date: date, unit_value: Decimal, profit: Profit
 ) -> schemas.ParticipationTermResponse:
     return schemas.ParticipationTermResponse(

@@ -94,7 +94,7 @@ def apply_withholding(gross_profit: Decimal, withholding_rate: Decimal) -> Profi
 
 
 def forfeit_profit(profit: Profit) -> Profit:
-    """An early withdrawal earns no profit and bears any loss."""
+    """Returns the result of an early withdrawal: any loss in `profit`, but no gain."""
     return Profit(min(profit.gross, ZERO), ZERO)
 
 

@@ -29,7 +29,7 @@ class ProfitShareRequest(Schema):
 
 
 class ProfitShareEstimate(ParticipationProductResponse):
-    """What the pool's past performance would give. Neither profit nor principal is guaranteed."""
+    """An estimate from the pool's past performance. Neither profit nor principal is guaranteed."""
 
     amount: Amount
     maturity_date: date

@@ -61,7 +61,7 @@ def end_term(
     term: ParticipationTerm,
     closing_date: date,
 ) -> Profit:
-    """Post the term's result to its account. Before maturity that is a loss or nothing."""
+    """Ends `term` and posts its profit or loss. Before maturity, only a loss is posted."""
     unit_value = get_unit_value(transaction, get_pool(participation), closing_date)
     is_mature = closing_date >= term.maturity_date
     profit = calculate_term_profit(term, unit_value)

@@ -1,4 +1,4 @@
-"""Early withdrawal: the whole balance leaves, and the account closes."""
+"""Early withdrawal, which pays out the whole balance and closes the account."""
 
 from kervan.auth.actor import Actor, record_user_action
 from kervan.common.calendar import get_local_date
@@ -12,7 +12,7 @@ from kervan.participation.payouts import (
     require_payout_permission,
 )
 from kervan.participation.pools import get_unit_value
-from kervan.participation.queries import describe_participation, get_account_participation
+from kervan.participation.queries import build_participation_response, get_account_participation
 from kervan.participation.rules import forfeit_profit
 from kervan.participation.schemas import (
     ParticipationResponse,
@@ -61,14 +61,15 @@ def withdraw_participation(
         amount=str(amount),
         currency=participation.currency,
     )
-    return describe_participation(transaction, participation)
+    return build_participation_response(transaction, participation)
 
 
 def get_running_term(transaction: Transaction, participation: Participation) -> ParticipationTerm:
     if participation.status is not ParticipationStatus.OPEN:
         raise errors.ParticipationStatusError(f"participation_id={participation.id} is withdrawn")
     term = get_latest_term(transaction, participation)
-    # The customer has earned this term's profit, and must not forfeit it to a late worker.
+    # The term has matured but the worker has not settled it. A withdrawal now would bypass the
+    # settlement of its profit.
     if term.maturity_date <= get_local_date(transaction.now):
         raise errors.MaturityPendingError(f"term_id={term.id} has matured and is not settled yet")
     return term
