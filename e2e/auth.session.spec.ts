@@ -56,10 +56,7 @@ test("signing out leaves no customer data in storage", async ({ app, page }) => 
   await expect.poll(() => readStorage(page)).not.toMatch(/cache\/customer|secure\/session/);
 });
 
-test("five idle minutes bring a warning and then the sign-out with its reason", async ({
-  app,
-  page,
-}) => {
+test("five idle minutes show a warning, then sign out with the reason", async ({ app, page }) => {
   await page.clock.install();
   await app.signIn(await createCustomer("500.00"));
   await app.expectText("₺500,00");

@@ -25,7 +25,7 @@ async function expectHome({ page }: AppDriver) {
   await expect(page.getByRole("tab", { name: /Menü/ })).toBeVisible();
 }
 
-/** Ends on Welcome, and returns the number of codes that the user has been sent. */
+/** Activates the phone, signs out, and returns the number of SMS codes sent to `user`. */
 async function activateAndSignOut(app: AppDriver, user: Credentials) {
   await app.signIn(user);
   await activatePhone(app, user);
@@ -67,7 +67,7 @@ test("an approval on an activated phone needs no SMS", async ({ app }) => {
   expect(await countCodes(approver.phone)).toBe(codeCount);
 });
 
-test("a sign-in from another phone limits what can leave, and says why", async ({ app }) => {
+test("a sign-in from another phone caps transfers and shows the reason", async ({ app }) => {
   const customer = await createCustomer("50000.00");
   await activateAndSignOut(app, customer);
 
@@ -79,7 +79,7 @@ test("a sign-in from another phone limits what can leave, and says why", async (
   await app.expectText(/Başka bir telefondan giriş yapıldığı için .* en fazla ₺10\.000,00/);
 });
 
-test("a withdrawal above 5,000 takes a code", async ({ app }) => {
+test("a withdrawal above 5,000 requires a code", async ({ app }) => {
   const customer = await createCustomer("50000.00");
   await app.signIn(customer);
   await scanCode(app, "ATM");
@@ -127,7 +127,7 @@ test("an address changes with a code", async ({ app }) => {
   });
 });
 
-test("closed access refuses sign-in", async ({ app }) => {
+test("closed access rejects sign-in", async ({ app }) => {
   const customer = await createCustomer();
   await app.signIn(customer);
   await app.navigate("CloseAccess");

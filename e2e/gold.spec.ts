@@ -11,7 +11,7 @@ async function confirmOrder(app: AppDriver, customer: Customer) {
   await app.getButton("Siparişi iptal et").waitFor();
 }
 
-test("a bar is ordered from an account and handed over against the delivery code", async ({
+test("a bar is ordered from an account and delivered against the delivery code", async ({
   app,
   browser,
 }) => {
@@ -28,7 +28,7 @@ test("a bar is ordered from an account and handed over against the delivery code
   await openOrderInConsole(staffPage, order.reference);
   await staffPage.getByRole("button", { name: "Hazırlamaya başla" }).click();
   await staffPage.getByRole("button", { name: "Teslime hazır" }).click();
-  // The tracking screen finds the new status by itself.
+  // The tracking screen polls every 30 seconds, so the code appears without a manual refresh.
   const deliveryCode = await app.getText(/^[0-9]{3} [0-9]{3}$/).innerText({ timeout: 45_000 });
   await staffPage.getByLabel("Teslimat kodu").fill(deliveryCode);
   await staffPage.getByRole("button", { name: "Teslim et" }).click();

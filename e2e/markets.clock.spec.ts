@@ -2,7 +2,7 @@ import { test } from "./support/app";
 import { createInvestor } from "./support/markets";
 import { advanceClock, callApi } from "./support/server";
 
-// These change the rate feed, which every test shares.
+// These tests change the rate feed, which all tests share, so each one resets it.
 test.afterEach(() => callApi("POST", "/dev/rates", {}));
 
 test("a rate alert notifies when the price is reached", async ({ app }) => {

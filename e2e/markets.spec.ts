@@ -41,7 +41,7 @@ test("a quote starts at 30 seconds on a phone whose clock is ten minutes fast", 
   await app.expectText(/^(30|2[0-9]) sn$/);
 });
 
-test("a saved trade takes a fresh quote and trades again", async ({ app }) => {
+test("a saved trade requests a new quote and trades again", async ({ app }) => {
   const token = await app.signIn(await createInvestor());
   await app.navigate("Trade", { toAmount: "2" });
   await app.pressButton(BUY_GOLD);
@@ -87,7 +87,7 @@ test("arbitrage opens the missing account without leaving the form", async ({ ap
   expect((await listAccounts(token)).EUR?.balance).toBe("100.00");
 });
 
-test("the chart follows the finger, signed out", async ({ app }) => {
+test("dragging on the chart shows the selected date, signed out", async ({ app }) => {
   await app.open();
   await app.pressButton("Kurlar");
   await app.pressButton(/^Dolar,/);

@@ -15,7 +15,7 @@ export function PasswordChangeScreen({ navigation }: ScreenProps<"PasswordChange
   const api = useApi();
   const save = useAction(async (body: Schemas["PasswordChangeRequest"]) => {
     await api.POST("/auth/password", { body }).catch((error: unknown) => {
-      // The server has ended the session too.
+      // The server ends the session when it locks sign-in, so the app does the same.
       if (hasErrorCode(error, "login_locked")) useSessionStore.getState().endSession("locked");
       throw error;
     });

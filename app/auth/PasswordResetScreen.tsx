@@ -36,7 +36,7 @@ export function PasswordResetScreen({ navigation, route }: ScreenProps<"Password
     label: t("auth.reset.backToSignIn"),
     onPress: () => navigation.popTo("SignIn", { kind, ...buildIdentity(kind, form.getValues()) }),
   };
-  // Leaving after the code costs another SMS, however little has been typed.
+  // Always asks before leaving, even with empty fields, because a restart needs a new SMS code.
   const discardGuard = <DiscardGuard hasInput message={t("auth.reset.discardMessage")} />;
   const progress = <StepProgress steps={STEPS} step={step} style={styles.progress} />;
 

@@ -29,7 +29,7 @@ export function SignInScreen({ navigation, route }: ScreenProps<"SignIn">) {
       ...buildIdentity(kind, form.getValues()),
       password: form.getValues("password"),
     }),
-    onPasswordRefused: () => form.resetField("password"),
+    onPasswordRejected: () => form.resetField("password"),
     onCodeSent: () => setIsCodeStep(true),
   });
 

@@ -1,5 +1,4 @@
-import { useIsFocused, useNavigation } from "@react-navigation/native";
-import { StatusBar } from "expo-status-bar";
+import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
@@ -36,7 +35,6 @@ export function WelcomeScreen({ navigation }: ScreenProps<"Welcome">) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const isFocused = useIsFocused();
   const isCompact = useCompactLayout();
   const signOutReason = useSessionStore((state) => state.signOutReason);
   const lastUserKind = useSessionStore((state) => state.lastUserKind);
@@ -45,7 +43,6 @@ export function WelcomeScreen({ navigation }: ScreenProps<"Welcome">) {
 
   return (
     <View style={styles.screen}>
-      {isFocused && <StatusBar style="light" />}
       <BrandBackdrop />
       <KeyboardAwareScrollView
         bottomOffset={size.touchTarget + space.xl * 2}

@@ -46,7 +46,7 @@ test.each([
   expect(api.listRequests("POST /auth/password/reset/otp")[0].body.otpCode).toBe(OTP_CODE);
 });
 
-test("sending again is off during the cooldown", async () => {
+test("resend is disabled during the cooldown", async () => {
   await openCodeStep();
 
   expect(screen.getByText(/^Tekrar gönder \(\d+ sn\)$/)).toBeOnTheScreen();
@@ -76,7 +76,7 @@ test("going back from the code keeps the typed identity", async () => {
   expect(await screen.findByDisplayValue("10482730")).toBeOnTheScreen();
 });
 
-test("going back after the code asks first", async () => {
+test("going back after the code opens the discard confirmation", async () => {
   await openQuestionStep();
 
   await goBack();
@@ -84,7 +84,7 @@ test("going back after the code asks first", async () => {
   expect(await screen.findByText(/baştan başlamanız gerekir/)).toBeOnTheScreen();
 });
 
-test("confirming the question leaves the reset", async () => {
+test("confirming the discard leaves the reset", async () => {
   await openQuestionStep();
   await goBack();
 
@@ -93,7 +93,7 @@ test("confirming the question leaves the reset", async () => {
   expect(navigationRef.getCurrentRoute().name).toBe("Welcome");
 });
 
-test("a finished reset hands its identity to sign-in", async () => {
+test("a completed reset prefills the identifier on sign-in", async () => {
   await openQuestionStep();
   await typeText("Kimlik kartı seri numarası", "a12b34567");
   await pressButton("Devam");
@@ -126,18 +126,21 @@ test.each([
   ["121212", "121212", "Tekrar eden veya ardışık rakamlar kullanmayın."],
   ["567890", "567890", "Tekrar eden veya ardışık rakamlar kullanmayın."],
   ["583920", "583921", "Şifreler aynı değil."],
-])("%s repeated as %s is refused before any request", async (password, repeated, expectedText) => {
-  const api = createInMemoryApi();
-  api.state.user.mustChangePassword = true;
-  await renderApp({ api });
+])(
+  "%s repeated as %s fails validation without a request",
+  async (password, repeated, expectedText) => {
+    const api = createInMemoryApi();
+    api.state.user.mustChangePassword = true;
+    await renderApp({ api });
 
-  await typeText("Yeni şifre", password);
-  await typeText("Yeni şifre (tekrar)", repeated);
-  await pressButton("Şifreyi kaydet");
+    await typeText("Yeni şifre", password);
+    await typeText("Yeni şifre (tekrar)", repeated);
+    await pressButton("Şifreyi kaydet");
 
-  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
-  expect(api.listRequests("POST /auth/password")).toEqual([]);
-});
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+    expect(api.listRequests("POST /auth/password")).toEqual([]);
+  },
+);
 
 test("the lock notice on Welcome opens the reset for the user's kind", async () => {
   const api = createInMemoryApi();

@@ -1,6 +1,6 @@
 import type { ScreenDefinition } from "@/app/navigation/definitions";
 
-/** What the user has typed so far travels between sign-in and the password reset. */
+/** The typed identity, passed between the sign-in and password reset screens. */
 type IdentityParams = { kind: "individual" | "corporate"; identifier?: string; companyNo?: string };
 
 export type AuthRoutes = {

@@ -60,7 +60,7 @@ test.each([
   expect(usePreferences.getState().areBalancesHidden).toBe(expected);
 });
 
-test("sign-in deletes the token of a case that the server has ended", async () => {
+test("sign-in deletes the token of an onboarding case that is no longer open", async () => {
   await secureStorage.setItem(CASE_TOKEN_KEYS.new_customer, "ended");
 
   await renderApp();
@@ -70,7 +70,7 @@ test("sign-in deletes the token of a case that the server has ended", async () =
   );
 });
 
-test("sign-in keeps another person's open case", async () => {
+test("sign-in keeps the token of another person's open onboarding case", async () => {
   await secureStorage.setItem(CASE_TOKEN_KEYS.new_customer, CASE_TOKEN);
 
   const { api } = await renderApp();
@@ -90,7 +90,7 @@ test("going back and continuing shows the field for the code already sent", asyn
   expect(await screen.findByLabelText("Onay kodu")).toBeOnTheScreen();
 });
 
-test("a second tap on Save does not send a refused current password again", async () => {
+test("a second tap on Save does not send a rejected current password again", async () => {
   const { api } = await renderApp({ screen: { name: "PasswordChange" } });
   const fieldErrors = [{ field: "currentPassword", detail: "" }];
   const problem = { errorCode: "current_password_wrong", attemptsLeft: 2, fieldErrors };

@@ -40,7 +40,7 @@ export function GoldOrderDetailScreen({ navigation, route }: ScreenProps<"GoldOr
     onSuccess: () => showToast(t("gold.detail.cancelledToast")),
   });
 
-  // A banner would stay after the order has moved on.
+  // Shows the error as a toast, because a banner would remain after the order's status changes.
   useEffect(() => {
     if (cancellation.error) showToast(getErrorMessage(cancellation.error), "negative");
   }, [cancellation.error]);
@@ -48,7 +48,7 @@ export function GoldOrderDetailScreen({ navigation, route }: ScreenProps<"GoldOr
   async function cancelOrder() {
     setIsConfirming(false);
     await cancellation.submit();
-    // After a refusal too: staff may have started preparing the order.
+    // Also refreshes after an error, because staff may have started preparing the order.
     await query.refresh();
   }
 

@@ -88,7 +88,7 @@ export function GoldOrderFormScreen({ navigation }: ScreenProps<"GoldOrderForm">
   );
 }
 
-/** The delivery fields and their errors can be scrolled out of view. */
+/** Repeats the validation error in the footer, because the delivery fields may be off screen. */
 function IncompleteDeliveryBanner({ control }: { control: Control<DeliveryValues> }) {
   const { t } = useTranslation();
   const { isSubmitted, isValid } = useFormState({ control });

@@ -14,7 +14,7 @@ function renderWithOrder(overrides, destination) {
   return renderApp({ api, screen: destination });
 }
 
-test("the form names the gold that the account lacks", async () => {
+test("the form shows the shortfall in grams", async () => {
   await renderApp({ screen: { name: "GoldOrderForm" } });
 
   fireEvent.press(await screen.findByRole("radio", { name: "5 gr" }));
@@ -32,7 +32,7 @@ test("an order without a destination is not sent", async () => {
   expect(api.listRequests("POST /gold-orders/drafts")).toEqual([]);
 });
 
-test("an expired summary is priced again with the same choices", async () => {
+test("refreshing an expired draft requests the same terms", async () => {
   const expiresAt = "2025-01-10T09:30:00Z";
   const { api } = await renderWithOrder({ expiresAt }, { name: "GoldOrderReview", params: DRAFT });
 
@@ -51,7 +51,7 @@ test("an expired summary is priced again with the same choices", async () => {
   );
 });
 
-test("a lost response still leads to the tracking screen", async () => {
+test("a lost response still opens the tracking screen", async () => {
   const { api } = await renderApp({ screen: { name: "GoldOrderCode", params: DRAFT } });
   api.injectFault("POST /gold-orders", { lose: "response" });
 
@@ -79,7 +79,7 @@ test("a viewer cannot start an order", async () => {
   expect(screen.queryByRole("button", { name: "Sipariş ver" })).toBeNull();
 });
 
-test("a placed order is confirmed above its tracking", async () => {
+test("a placed order shows the success header", async () => {
   await renderApp({ screen: { name: "GoldOrderCode", params: DRAFT } });
 
   fireEvent.changeText(await screen.findByLabelText("Onay kodu"), OTP_CODE);

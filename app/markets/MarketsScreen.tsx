@@ -49,7 +49,7 @@ export function MarketsScreen() {
   );
 }
 
-/** Selling starts from `heldCurrency`, so that the form opens on an account with a balance. */
+/** Sell preselects `heldCurrency`, so that the form opens on an account with a balance. */
 const TradeActions = memo(function TradeActions({ heldCurrency }: { heldCurrency?: Currency }) {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -55,13 +55,13 @@ export function TradeReceiptScreen({ navigation, route }: ScreenProps<"TradeRece
           );
         }}
       </QueryView>
-      {/* At large text sizes these would make the footer cover the receipt. */}
+      {/* In the compact layout, these actions would make the footer cover the receipt. */}
       {isCompact && actions}
     </Screen>
   );
 }
 
-/** Saves the quantity of the asset. A repeat takes the other leg from a fresh quote. */
+/** Saves the trade with the asset's quantity. A repeat gets the other amount from a new quote. */
 function SaveTradeButton({ trade }: { trade: Schemas["FxTradeResponse"] }) {
   const { formatTradeAction } = useTradeFormat();
   const { fromAccountId, toAccountId, fromAmount, toAmount } = trade;

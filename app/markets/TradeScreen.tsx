@@ -33,7 +33,7 @@ const MODES: TradeMode[] = ["buy", "sell", "arbitrage"];
 
 export function TradeScreen({ route: { params = {} } }: ScreenProps<"Trade">) {
   const query = useAccounts();
-  // The form reads its preset once, and needs the accounts to do so.
+  // `LoadedTrade` resolves `preset` against the accounts on mount, so they must be loaded first.
   return query.data ? (
     <LoadedTrade key={JSON.stringify(params)} preset={params} accounts={query.data} query={query} />
   ) : (

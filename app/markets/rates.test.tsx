@@ -29,7 +29,7 @@ test("rates refresh every 30 seconds", async () => {
   expect(api.listRequests("GET /rates")).toHaveLength(3);
 });
 
-test("rates do not refresh under another screen", async () => {
+test("rates do not refresh while their screen is unfocused", async () => {
   const api = await renderRates();
   await act(async () => navigationRef.dispatch({ type: "PUSH", payload: { name: "Welcome" } }));
 
@@ -68,7 +68,7 @@ test("a viewer sees a rate without trade buttons", async () => {
   expect(screen.queryByRole("button", { name: "Al" })).toBeNull();
 });
 
-test("a target under the rate sets an alert for a fall", async () => {
+test("a target below the mid rate creates an alert with direction=below", async () => {
   const { api } = await renderApp({ screen: DOLLAR_DETAIL });
   fireEvent.press(await screen.findByRole("button", { name: "Alarm kur" }));
   fireEvent.changeText(await screen.findByLabelText("Hedef kur"), "47,5");

@@ -36,7 +36,7 @@ test("an amount in one leg fills in the other and the tax", async () => {
   expect(api.listRequests("POST /quotes").map(({ body }) => body)).toEqual([SAVED_TRADE]);
 });
 
-test("going back with a typed amount asks first", async () => {
+test("going back with a typed amount opens the discard confirmation", async () => {
   await renderTrade();
   fireEvent.changeText(await screen.findByLabelText("Alacağınız"), "2");
 
@@ -45,7 +45,7 @@ test("going back with a typed amount asks first", async () => {
   expect(await screen.findByText("Girdiğiniz bilgiler silinsin mi?")).toBeOnTheScreen();
 });
 
-test("going back from a saved trade's own amount does not ask", async () => {
+test("going back with an unchanged preset amount needs no confirmation", async () => {
   await renderTrade(SAVED_TRADE);
   await findConfirmButton();
 
@@ -62,7 +62,7 @@ test("an ambiguous amount is a field error", async () => {
   expect(screen.getByText("Tutarı 1.250,75 biçiminde yazın.")).toBeOnTheScreen();
 });
 
-test("changing the amount withdraws the previous quote at once", async () => {
+test("changing the amount discards the previous quote immediately", async () => {
   await renderTrade(SAVED_TRADE);
   await findConfirmButton();
 
@@ -125,7 +125,7 @@ test("a double tap trades once", async () => {
   expect(api.listRequests("POST /fx-trades")).toHaveLength(1);
 });
 
-test("a lost response still leads to the receipt", async () => {
+test("a lost response still opens the receipt", async () => {
   const { api } = await renderTrade(SAVED_TRADE);
   api.injectFault("POST /fx-trades", { lose: "response" });
 
@@ -143,7 +143,7 @@ test("a quote cannot be confirmed offline", async () => {
   await waitFor(() => expect(button).toBeDisabled());
 });
 
-test("a saved trade whose account is gone does not apply its amount to another asset", async () => {
+test("a saved trade whose account is closed does not apply its amount to another asset", async () => {
   await renderTrade({ ...SAVED_TRADE, toAccountId: "closed-account", toAmount: "500.00" });
 
   expect(await screen.findByLabelText("Alacağınız")).toHaveDisplayValue("");

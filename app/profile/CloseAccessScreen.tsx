@@ -5,7 +5,7 @@ import { ConfirmButton } from "@/components/ConfirmButton";
 import { ListRow } from "@/components/ListRow";
 import { ResultHeader } from "@/components/ResultHeader";
 import { Screen } from "@/components/Screen";
-import { forgetGreeting } from "@/lib/auth/activations";
+import { clearGreeting } from "@/lib/auth/activations";
 import { useServices } from "@/lib/services";
 import { useSessionStore } from "@/lib/session/store";
 
@@ -22,7 +22,7 @@ export function CloseAccessScreen() {
   async function closeAccess() {
     await api.POST("/profile/access/closure");
     useSessionStore.getState().endSession("closed");
-    await forgetGreeting(device);
+    await clearGreeting(device);
   }
 
   const footer = (

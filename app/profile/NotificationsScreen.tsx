@@ -28,7 +28,7 @@ export function NotificationsScreen({ navigation }: ScreenProps<"Notifications">
   const markAllRead = useAction(() => api.POST("/notifications/read"));
 
   function openNotification(notification: Notification) {
-    // After a failure the item simply stays unread.
+    // A failed request is ignored: the notification stays unread.
     if (!notification.isRead) markRead(notification.id).catch(() => undefined);
     const destination = findDestination(notification, user);
     if (destination)

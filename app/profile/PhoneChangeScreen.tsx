@@ -25,7 +25,7 @@ import { keepDigits } from "@/utils/text";
 
 const STEPS = ["number", "confirmation", "verification"] as const;
 
-/** The user's present factor confirms the change, and then a code to the new number proves it. */
+/** Changes the phone number: the user confirms it, then enters a code sent to the new number. */
 export function PhoneChangeScreen({ navigation }: ScreenProps<"PhoneChange">) {
   const { t } = useTranslation();
   const api = useApi();

@@ -98,7 +98,7 @@ test("sign-in does not sign the text of a payment", async () => {
   expect(api.listRequests("POST /auth/otp")).toEqual([]);
 });
 
-test("'Not you?' forgets the greeting and keeps the phone active", async () => {
+test("'Not you?' clears the greeting and keeps the phone active", async () => {
   const api = await relaunchSignedOut();
 
   await pressButton("Siz değil misiniz?");
@@ -133,7 +133,7 @@ test("an activation whose response was lost is completed when the screen opens a
   expect(await screen.findByText("Merhaba, Elif Yıldız")).toBeOnTheScreen();
 });
 
-test("Home's offer can be closed", async () => {
+test("the activation offer on Home can be dismissed", async () => {
   await renderApp();
 
   await pressButton("Öneriyi kapat");

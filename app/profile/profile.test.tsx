@@ -5,7 +5,7 @@ import { usePreferences } from "@/lib/preferences";
 
 const PROFILE = { name: "Profile" };
 
-test("a denied camera is explained with a link to the settings", async () => {
+test("a denied camera permission shows a link to the settings", async () => {
   await renderApp({
     screen: PROFILE,
     device: { imagePicker: { pickSquarePhoto: async () => "denied" } },
@@ -19,7 +19,7 @@ test("a denied camera is explained with a link to the settings", async () => {
   expect(await screen.findByRole("button", { name: "Ayarları aç" })).toBeOnTheScreen();
 });
 
-test("biometric unlock stays off when the sensor refuses the user", async () => {
+test("biometric unlock stays off when verification fails", async () => {
   const biometrics = { checkAvailability: async () => true, verifyUser: async () => false };
   await renderApp({ screen: PROFILE, device: { biometrics } });
 

@@ -35,7 +35,7 @@ test("a lost response still opens the case once", async () => {
   expect(api.listRequests("POST /support-cases")).toHaveLength(1);
 });
 
-test("a refused message stays in the form", async () => {
+test("a rejected message stays in the form", async () => {
   const { api } = await renderApp({ screen: { name: "SupportCaseForm" } });
   api.injectFault("POST /support-cases", { status: 429, problem: { errorCode: "rate_limited" } });
 
@@ -45,7 +45,7 @@ test("a refused message stays in the form", async () => {
   expect(screen.getByDisplayValue("Kartım gelmedi.")).toBeOnTheScreen();
 });
 
-test("a case past its deadline apologises", async () => {
+test("a case past its deadline shows the overdue banner", async () => {
   const api = createInMemoryApi();
   api.setResponse("GET /support-cases/case", buildSupportCase({ dueAt: "2020-01-01T00:00:00Z" }));
 

@@ -4,7 +4,7 @@ import { StyleSheet } from "react-native";
 import { BrandPattern } from "@/components/Brand";
 import { useTheme } from "@/styles/theme";
 
-/** The star tiling, which fades downwards into a parent of the brand's colour. */
+/** Draws the star pattern, fading downwards. The parent's background must be `colors.brand`. */
 export function BrandBackdrop() {
   const { colors } = useTheme();
   return (

@@ -4,14 +4,14 @@ import { useTranslation } from "react-i18next";
 
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
-import { type Activation, forgetGreeting } from "@/lib/auth/activations";
+import { type Activation, clearGreeting } from "@/lib/auth/activations";
 import { useSignIn } from "@/lib/auth/useSignIn";
 import { useDevice } from "@/lib/services";
 
 import { PasswordField } from "./PasswordField";
 import { SignInError } from "./SignInError";
 
-/** Welcome's sign-in for the user whose active phone this is. It asks only for the password. */
+/** The password-only sign-in form on Welcome, for the user who activated this phone. */
 export function GreetedSignIn({ activation }: { activation: Activation }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -26,7 +26,7 @@ export function GreetedSignIn({ activation }: { activation: Activation }) {
   });
   const { checkPassword } = useSignIn({
     getCredentials: () => ({ ...identity, ...getValues() }),
-    onPasswordRefused: () => resetField("password"),
+    onPasswordRejected: () => resetField("password"),
     onCodeSent: () => navigation.navigate("SignIn", { kind, ...identity, isPhoneInactive: true }),
   });
 
@@ -63,7 +63,7 @@ export function GreetedSignIn({ activation }: { activation: Activation }) {
       <Button
         variant="onBrand"
         label={t("auth.welcome.notYou")}
-        onPress={() => void forgetGreeting(device)}
+        onPress={() => void clearGreeting(device)}
       />
     </>
   );

@@ -28,7 +28,7 @@ interface IdentifierFieldsProps extends PropsWithChildren {
   onChangeKind: (kind: User["kind"]) => void;
 }
 
-/** Says who the user is, inside a `FormProvider`. Its children are further fields of the card. */
+/** Renders the identity fields, then `children` in the same card. Requires a `FormProvider`. */
 export function IdentifierFields({ kind, onChangeKind, children }: IdentifierFieldsProps) {
   const { t } = useTranslation();
   const { control, clearErrors } = useFormContext<IdentityValues>();

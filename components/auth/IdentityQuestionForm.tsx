@@ -17,7 +17,7 @@ import { keepDigits } from "@/utils/text";
 
 const CARD_DIGIT_COUNT = 6;
 
-/** The whole screen that asks for the ID card's serial or a bank card's last digits. */
+/** A full-screen form that asks for the ID card's serial or a bank card's last six digits. */
 export function IdentityQuestionForm({
   verify,
   children,

@@ -26,7 +26,7 @@ interface NewPasswordFormProps extends PropsWithChildren {
   secondaryAction?: ReactNode;
 }
 
-/** The whole screen for choosing a password. Its children stand above the fields. */
+/** A full-screen form for choosing a password. `children` are rendered above the fields. */
 export function NewPasswordForm({
   save,
   asksCurrentPassword,
@@ -40,7 +40,7 @@ export function NewPasswordForm({
   });
   const errorField = getErrorField(save.error);
   useEffect(() => {
-    // Sent again by a second tap, a mistyped password would use up another attempt.
+    // Clears the wrong password, so that a second tap does not use another attempt.
     if (hasErrorCode(save.error, "current_password_wrong")) resetField("currentPassword");
   }, [save.error, resetField]);
   const getServerError = (field: string) =>
@@ -75,7 +75,7 @@ export function NewPasswordForm({
           control={control}
           name="newPassword"
           label={t("auth.password.new")}
-          // `new-password` would make iOS suggest one with letters.
+          // With `new-password`, iOS would suggest a password that contains letters.
           autoComplete="off"
           error={getServerError("newPassword")}
           onChange={save.clearError}

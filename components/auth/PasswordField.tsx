@@ -39,5 +39,5 @@ export function PasswordField<Values extends FieldValues>({
   );
 }
 
-// The button's own padding replaces the field's.
+// The negative margin cancels the field's padding, because the button has its own.
 const styles = StyleSheet.create({ toggle: { marginRight: -space.md } });

@@ -18,7 +18,7 @@ import { useDevice } from "@/lib/services";
 import { useUser } from "@/lib/session/store";
 
 interface SignatureStepProps extends PropsWithChildren {
-  /** Undefined while it loads. */
+  /** Undefined while the challenge loads. */
   challenge: Challenge | undefined;
   sending: Action<[]>;
   renewChallenge: () => Promise<Challenge>;
@@ -29,7 +29,7 @@ interface SignatureStepProps extends PropsWithChildren {
   header?: ReactNode;
 }
 
-const readAction = ({ signingText, challengeId }: Challenge) =>
+const getSigningAction = ({ signingText, challengeId }: Challenge) =>
   parseSigningText(signingText ?? "", challengeId)?.action;
 
 /** Shows the action that the active phone will sign, and signs it at one tap. */
@@ -48,23 +48,27 @@ export function SignatureStep({
   const userId = useUser()?.id;
   const usesBiometrics = usePreferences((state) => state.biometricUserId === userId);
   const [signedChallengeId, setSignedChallengeId] = useState<string>();
-  const [obstacle, setObstacle] = useState<"biometricsFailed" | "keyMissing" | "changed">();
-  const action = challenge && readAction(challenge);
+  const [failureReason, setFailureReason] = useState<
+    "biometricsFailed" | "keyMissing" | "changed"
+  >();
+  const action = challenge && getSigningAction(challenge);
   const isMismatch = challenge && reviewed && !(action && matchesReview(action, reviewed));
 
   const confirmation = useAction(
     async () => {
       if (!challenge || !userId) return;
-      setObstacle(undefined);
+      setFailureReason(undefined);
       const prompt = { promptMessage: t("auth.signing.prompt"), cancelLabel: t("common.cancel") };
       if (usesBiometrics && !(await biometrics.verifyUser(prompt))) {
-        return setObstacle("biometricsFailed");
+        return setFailureReason("biometricsFailed");
       }
-      const isSpent = challenge.challengeId === signedChallengeId || hasChallengeExpired(challenge);
-      const current = isSpent ? await renewChallenge() : challenge;
-      if (!current.signingText || readAction(current) !== action) return setObstacle("changed");
+      const isUsedOrExpired =
+        challenge.challengeId === signedChallengeId || hasChallengeExpired(challenge);
+      const current = isUsedOrExpired ? await renewChallenge() : challenge;
+      if (!current.signingText || getSigningAction(current) !== action)
+        return setFailureReason("changed");
       const signature = await signingKeys.signText(userId, current.signingText);
-      if (signature === null) return setObstacle("keyMissing");
+      if (signature === null) return setFailureReason("keyMissing");
       setSignedChallengeId(current.challengeId);
       await onSubmit({ challengeId: current.challengeId, signature });
     },
@@ -85,8 +89,10 @@ export function SignatureStep({
       <StepHeading title={t("auth.signing.heading")} message={t("auth.signing.message")} />
       <ErrorBanner error={sending.error} onRetry={sending.run} />
       {isMismatch && <Banner tone="negative" message={t("auth.signing.mismatch")} />}
-      {obstacle && <Banner tone="negative" message={t(`auth.signing.${obstacle}`)} />}
-      {!confirmation.isRunning && !obstacle && <ErrorBanner error={confirmation.error ?? error} />}
+      {failureReason && <Banner tone="negative" message={t(`auth.signing.${failureReason}`)} />}
+      {!confirmation.isRunning && !failureReason && (
+        <ErrorBanner error={confirmation.error ?? error} />
+      )}
       {action && !isMismatch && (
         <Card>
           <Row gap="md">

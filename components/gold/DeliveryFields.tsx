@@ -93,7 +93,7 @@ export function DeliveryFields({ control }: { control: Control<DeliveryValues> }
   );
 }
 
-/** A courier sets out from a branch, so these are the cities that it reaches. */
+/** Returns the cities that have a branch, because couriers deliver only within those. */
 function listCities(branches: Schemas["BranchResponse"][]): string[] {
   return [...new Set(branches.map((branch) => branch.city))].sort(new Intl.Collator("tr").compare);
 }

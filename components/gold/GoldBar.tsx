@@ -6,7 +6,7 @@ import { fonts } from "@/styles/tokens";
 
 const ASPECT_RATIO = 0.6;
 
-/** A minted bar, engraved with the bank's star and name and with its weight. */
+/** Draws a gold bar with the bank's logo, its name and the weight in `grams`. */
 export function GoldBar({ grams, height }: { grams: number; height: number }) {
   const { colors } = useTheme();
   const sheenId = useId().replace(/\W/g, "");

@@ -5,7 +5,7 @@ import type { GoldOrder } from "@/lib/gold/useGoldOrder";
 import { useFormat } from "@/lib/i18n/useFormat";
 import { getPriceFormat } from "@/lib/markets/useRates";
 
-/** `isBrief` keeps what a one-time code authorises: the bars, their destination and the amount. */
+/** Lists an order's terms. `isBrief` shows only the bars, the destination and the amount. */
 export function GoldOrderDetails({ order, isBrief }: { order: GoldOrder; isBrief?: boolean }) {
   const { t } = useTranslation();
   const { formatMoney } = useFormat();

@@ -15,7 +15,7 @@ interface HoldingListProps {
   rates: Rate[] | undefined;
 }
 
-/** Each holding with what the bank would pay for it now. */
+/** Lists each holding with its value in TRY at the bank's current buy price. */
 export function HoldingList({ holdings, rates = [] }: HoldingListProps) {
   const { t } = useTranslation();
   const { formatBalance } = useFormat();

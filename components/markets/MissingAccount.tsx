@@ -10,7 +10,7 @@ import { useApi } from "@/lib/services";
 import { showToast } from "@/lib/toast";
 import type { Currency } from "@/utils/money";
 
-/** Opens the account that a trade pays into, without leaving the form. */
+/** Offers to open the trade's missing target account without leaving the form. */
 export function MissingAccount({ currency }: { currency: Currency }) {
   const { t } = useTranslation();
   const api = useApi();
@@ -27,7 +27,7 @@ export function MissingAccount({ currency }: { currency: Currency }) {
   const action = isOutcomeUnknown(opening)
     ? { label: t("common.outcome.check"), onPress: opening.checkOutcome }
     : { label: t(`markets.trade.openAccount.${currency}`), onPress: () => opening.submit() };
-  // Busy after success too, until the refreshed list replaces this card.
+  // Keeps loading after success, until the refreshed account list unmounts this component.
   const isLoading = opening.status !== "idle" && opening.status !== "unknown";
 
   return (

@@ -28,12 +28,12 @@ interface RateAlertButtonProps {
   onClose: () => void;
 }
 
-/** An alert waits on the side that the rate is not on. */
+/** Returns "below" if `price` is under the current mid rate, and otherwise "above". */
 function getDirection(price: string | null, rate: Rate) {
   return price && new Decimal(price).lessThan(rate.mid) ? "below" : "above";
 }
 
-/** The form lives outside its sheet, so that closing the sheet keeps a typed price. */
+/** Holds the form state outside the sheet, so that closing the sheet keeps a typed price. */
 export function RateAlertButton({ rate, pickedPrice, onClose }: RateAlertButtonProps) {
   const { t } = useTranslation();
   const { language, formatMoney, formatNumber, formatPercent } = useFormat();

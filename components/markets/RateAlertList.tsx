@@ -15,7 +15,7 @@ import { useApi } from "@/lib/services";
 import { showToast } from "@/lib/toast";
 import { Decimal } from "@/utils/money";
 
-/** Shows nothing without alerts. */
+/** Lists `alerts` with a delete button each. Renders nothing if there are none. */
 export const RateAlertList = memo(function RateAlertList({
   alerts,
 }: {
@@ -28,7 +28,7 @@ export const RateAlertList = memo(function RateAlertList({
 
   const deletion = useAction(async (id: string) => {
     await api.DELETE("/rate-alerts/{id}", { params: { path: { id } } }).catch((error: unknown) => {
-      // It fired in the meantime.
+      // `not_found` means that the alert has already fired, which deletes it.
       if (!hasErrorCode(error, "not_found")) throw error;
     });
     showToast(t("markets.alerts.deleted"));

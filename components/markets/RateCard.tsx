@@ -20,7 +20,7 @@ interface RateCardProps {
   onPress: () => void;
 }
 
-/** One asset with its last 24 hours and the bank's two prices. */
+/** Shows one asset with its 24-hour chart and the bank's buy and sell prices. */
 export function RateCard({ currency, rate, prices = rate, ...action }: RateCardProps) {
   const { t } = useTranslation();
   const points = useRateHistory(currency, "day").data ?? [];

@@ -11,10 +11,10 @@ const TRENDS = {
   down: { arrow: "▼ ", tone: "negative" },
   flat: { arrow: "", tone: "textMuted" },
 } as const;
-/** Those of a percentage with two decimals. */
+/** A ratio with four decimals is a percentage with two. */
 const RATIO_DECIMAL_PLACES = 4;
 
-/** Returns how a ratio of change is drawn and how it is read aloud. */
+/** Returns the tone, text and accessibility label for the ratio `change`. */
 export function useChangeAppearance(change: string | null) {
   const { t } = useTranslation();
   const { formatPercent } = useFormat();

@@ -24,11 +24,11 @@ interface RateChartProps {
   rate: Rate;
   range: RateRange;
   history: Query<RatePoint[]>;
-  /** Receives the price at which the finger left the chart. */
+  /** Called with the selected mid price when a drag on the chart ends. */
   onPickPrice: (price: string) => void;
 }
 
-/** The headline follows the finger, and otherwise shows the current rate. */
+/** Shows the selected point's prices during a drag, and otherwise the current rate. */
 export function RateChart({ rate, range, history, onPickPrice }: RateChartProps) {
   const { t } = useTranslation();
   const { formatDate, formatMoney } = useFormat();

@@ -5,7 +5,7 @@ import { useFormat } from "@/lib/i18n/useFormat";
 import type { Rate } from "@/lib/markets/useRates";
 import { useIsOffline } from "@/lib/network";
 
-/** Says that the bank's own feed has stopped. Being offline is `Screen`'s banner. */
+/** Warns that the rate feed is stale. Hidden offline, where `Screen` shows its own banner. */
 export function StaleRatesBanner({ rates }: { rates: Rate[] | undefined }) {
   const { t } = useTranslation();
   const { formatRecentTime } = useFormat();

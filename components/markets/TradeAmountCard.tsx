@@ -17,7 +17,7 @@ import { type Currency, Decimal } from "@/utils/money";
 
 import { useTrade } from "./TradeProvider";
 
-/** Either leg takes the amount, and the quote fills in the other. */
+/** Renders both amount fields. The user types in either one, and the quote fills the other. */
 export function TradeAmountCard({ source, target }: { source: Account; target: Account }) {
   const { t } = useTranslation();
   const { formatBalance } = useFormat();

@@ -15,7 +15,7 @@ export function TradeDetails({ trade }: { trade: Schemas["FxTradeResponse"] }) {
   const { fromCurrency, completedAt } = trade;
   const isBuying = fromCurrency === "TRY";
 
-  function describeAccount(accountId: string) {
+  function findAccountLabel(accountId: string) {
     const account = accounts?.find(({ id }) => id === accountId);
     return account && getAccountLabel(account, t);
   }
@@ -33,8 +33,8 @@ export function TradeDetails({ trade }: { trade: Schemas["FxTradeResponse"] }) {
           value: isBuying && formatMoney(trade.tax, fromCurrency),
         },
         { label: t("common.total"), value: isBuying && formatMoney(trade.total, fromCurrency) },
-        { label: t("markets.trade.source"), value: describeAccount(trade.fromAccountId) },
-        { label: t("markets.trade.target"), value: describeAccount(trade.toAccountId) },
+        { label: t("markets.trade.source"), value: findAccountLabel(trade.fromAccountId) },
+        { label: t("markets.trade.target"), value: findAccountLabel(trade.toAccountId) },
         { label: t("common.date"), value: completedAt && formatDate(completedAt, "dateTime") },
         { label: t("common.reference"), value: trade.reference },
       ]}

@@ -12,7 +12,7 @@ import { useTradeFormat } from "@/lib/markets/useTradeFormat";
 import { ExpiredQuote } from "./ExpiredQuote";
 import { useTrade } from "./TradeProvider";
 
-/** The review: the tax, the total and what is traded stay in sight with the keyboard open. */
+/** Shows the tax, the total and the confirm button, which stay visible above the keyboard. */
 export function TradeFooter() {
   const { t } = useTranslation();
   const { formatMoney, formatPercent } = useFormat();

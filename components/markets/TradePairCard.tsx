@@ -29,7 +29,7 @@ interface TradePairCardProps {
   onChange: (pair: TradePair) => void;
 }
 
-/** What is traded and at what price: one asset against TRY, or the two of an arbitrage. */
+/** Shows the traded asset and its price in TRY, or both assets and their cross rate. */
 export function TradePairCard(props: TradePairCardProps) {
   return <PairCard {...props} quote={useTrade().quoting.quote} />;
 }

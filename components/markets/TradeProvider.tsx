@@ -17,7 +17,7 @@ interface TradeProviderProps extends PropsWithChildren {
   preset: PresetAmount;
 }
 
-/** Holds the amount and its quote, so that a keystroke renders only the callers of `useTrade`. */
+/** Holds the amount and its quote, so that a keystroke re-renders only `useTrade` consumers. */
 export function TradeProvider({ accounts, preset, children }: TradeProviderProps) {
   const tradeAmount = useTradeAmount(accounts, preset);
   const confirmation = useTradeConfirmation(tradeAmount.quoting.quote);

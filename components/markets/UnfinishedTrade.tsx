@@ -12,7 +12,7 @@ import { useApi } from "@/lib/services";
 
 type Trade = Schemas["FxTradeResponse"];
 
-/** A trade that has moved no money: it waits for approval, or never took place. */
+/** Shows a trade that moved no money: unsubmitted, pending, rejected, cancelled or expired. */
 export function UnfinishedTrade({ trade }: { trade: Trade }) {
   const { t } = useTranslation();
   const api = useApi();

@@ -10,7 +10,7 @@ import { useIsPhoneActive } from "@/lib/auth/activations";
 import { usePreferences } from "@/lib/preferences";
 import { space } from "@/styles/tokens";
 
-/** Home's offer to activate this phone, until the user does or closes it. */
+/** Offers on Home to activate this phone, until the user activates it or dismisses the offer. */
 export function ActivationOffer({ userId }: { userId: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();

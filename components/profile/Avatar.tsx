@@ -17,7 +17,7 @@ interface AvatarProps {
   size?: number;
 }
 
-/** The initials show until the photo has loaded, and when it cannot. */
+/** Shows the user's photo, or their initials while it loads, is missing or fails to load. */
 export function Avatar({ user: { name, photoUrl }, size = 44 }: AvatarProps) {
   const { apiUrl } = useServices();
   const token = useSessionStore((state) => state.session?.token);

@@ -7,7 +7,7 @@ import { OptionSheet } from "@/components/OptionSheet";
 import { SwitchRow } from "@/components/SwitchRow";
 import { chooseLanguage, usePreferences } from "@/lib/preferences";
 
-// Each in its own language, so that it can be found from the other.
+// These are not translated, so that a user can find their language whichever one is active.
 const LANGUAGE_NAMES = { tr: "Türkçe", en: "English" };
 const THEME_ICONS = {
   system: "phone-portrait-outline",

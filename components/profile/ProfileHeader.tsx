@@ -16,7 +16,7 @@ import { radius, size, space } from "@/styles/tokens";
 import { Avatar } from "./Avatar";
 import { PhotoSheet } from "./PhotoSheet";
 
-/** The user's name under their photo, which a press changes. */
+/** Shows the user's photo and name. Pressing the photo opens the sheet that changes it. */
 export function ProfileHeader({ user }: { user: User }) {
   const { t } = useTranslation();
   const styles = useStyles();

@@ -8,7 +8,7 @@ import { Text } from "@/components/Text";
 import { useFormat } from "@/lib/i18n/useFormat";
 import { useSessionStore } from "@/lib/session/store";
 
-/** The sign-in before this one, and any failed attempts between the two. */
+/** Shows the time of the previous sign-in and the number of failed attempts since then. */
 export function SignInNotice() {
   const { t } = useTranslation();
   const { formatRecentTime } = useFormat();

@@ -5,7 +5,7 @@ import { useConfiguration } from "@/lib/api/useConfiguration";
 import { useDevice } from "@/lib/services";
 import { showToast } from "@/lib/toast";
 
-/** Until the bank's number is known, the row points to the one on the customer's card. */
+/** Dials `supportPhone`. Without that setting, refers to the number on the customer's card. */
 export function CallBankRow({ title }: { title: string }) {
   const { t } = useTranslation();
   const { dialer } = useDevice();

@@ -14,12 +14,12 @@ import { MessageField } from "./MessageField";
 
 interface MessageFormScreenProps extends PropsWithChildren {
   action: MoneyAction<{ message: string }>;
-  /** What the message is about, above the form. */
+  /** The transaction or earlier message that this one refers to, rendered above the form. */
   context: ReactNode;
   placeholder?: string;
 }
 
-/** Writes and sends one message to the bank. `children` are the fields above it. */
+/** A full-screen form that sends one message. `children` are rendered above the message field. */
 export function MessageFormScreen({
   action,
   context,

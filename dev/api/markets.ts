@@ -37,7 +37,7 @@ export function buildRates(overrides: Partial<Rate> = {}): Rate[] {
   }));
 }
 
-/** Always for two grams of gold, issued at `time`. */
+/** Builds a quote for buying 2 g of gold, issued at `time`. */
 export function buildQuote(overrides: Partial<Quote> = {}, time = Date.now()): Quote {
   return {
     ...PRICES.XAU,

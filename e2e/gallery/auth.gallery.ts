@@ -19,7 +19,7 @@ test("welcome and sign-in", async ({ app, capture }) => {
   await capture("SignIn", "missing-fields");
 });
 
-test("refused sign-ins", async ({ app, capture }) => {
+test("rejected sign-ins", async ({ app, capture }) => {
   const { customerNo, password } = logins.temporaryPassword;
   await app.open();
   await app.pressButton("Bireysel giriş");
@@ -78,7 +78,7 @@ test("password reset", async ({ app, capture }) => {
   await app.fillFields({ "Yeni şifre": "230490", "Yeni şifre (tekrar)": "230490" });
   await app.pressButton("Şifreyi kaydet");
   await app.expectText("doğum tarihiniz olamaz");
-  await capture("PasswordReset", "4-refused-password");
+  await capture("PasswordReset", "4-rejected-password");
   await app.fillFields({ "Yeni şifre": "583920", "Yeni şifre (tekrar)": "583920" });
   await app.pressButton("Şifreyi kaydet");
   await app.expectText("Şifreniz hazır");
@@ -103,7 +103,7 @@ test("password reset that is locked", async ({ app, capture }) => {
 test("idle warning and sign-out", async ({ app, page, capture }) => {
   await page.clock.install();
   await app.signIn(await createCustomer("500.00"));
-  // A request that is still in flight would time out during the jump.
+  // Waits for Home to load, because a request in flight would time out during `fastForward`.
   await app.expectText("TOPLAM VARLIK");
   await app.expectText("Cari hesap");
   await page.clock.fastForward("04:30");

@@ -1,4 +1,4 @@
-/** The users for whom this phone is the active one. They are kept in secure storage. */
+/** The users who have activated this phone, persisted in secure storage. */
 
 import { create } from "zustand";
 
@@ -11,7 +11,7 @@ const STORAGE_KEY = "activations";
 export interface Activation extends Pick<User, "kind" | "customerNo" | "nationalId"> {
   userId: string;
   deviceId: string;
-  /** Set for the one user whom Welcome greets. */
+  /** Set only for the user whose name Welcome displays. */
   greeting: Pick<User, "name" | "companyName"> | null;
 }
 
@@ -30,7 +30,7 @@ async function storeActivations({ secureStorage }: Device, items: Activation[]):
   await secureStorage.setItem(STORAGE_KEY, JSON.stringify(items));
 }
 
-/** `user` becomes the one whom Welcome greets. */
+/** Stores the activation and makes `user` the only one whose name Welcome displays. */
 export function saveActivation(device: Device, user: User, deviceId: string): Promise<void> {
   const { id: userId, kind, customerNo, nationalId, name, companyName } = user;
   const others = listActivations().filter((item) => item.userId !== userId);
@@ -47,8 +47,8 @@ export async function deleteActivation(device: Device, userId: string): Promise<
   await device.signingKeys.deleteKey(userId);
 }
 
-/** The phone stays active, so its user still signs in without an SMS. */
-export function forgetGreeting(device: Device): Promise<void> {
+/** Removes the name from Welcome. The activation remains, so sign-in still needs no SMS. */
+export function clearGreeting(device: Device): Promise<void> {
   return storeActivations(
     device,
     listActivations().map((item) => ({ ...item, greeting: null })),
@@ -67,7 +67,7 @@ export function useGreetedActivation(): Activation | undefined {
   return useActivationStore(({ items }) => items.find((item) => item.greeting));
 }
 
-/** Whether this phone is the signed-in user's active one. */
+/** Returns whether the signed-in user has activated this phone. */
 export function useIsPhoneActive(): boolean {
   const userId = useSessionStore((state) => state.session?.user.id);
   return useActivationStore(({ items }) => items.some((item) => item.userId === userId));

@@ -1,7 +1,7 @@
 const PASSWORD_LENGTH = 6;
 const SEQUENCES = ["012345678901234", "987654321098765"];
 
-/** The rules that need no personal data. The server checks them again, with the rest. */
+/** Checks the rules that need no personal data. The server checks these and the others. */
 export function checkPasswordRules(password: string) {
   const length = password.length === PASSWORD_LENGTH;
   return {

@@ -3,7 +3,7 @@ import { bytesToHex, concatBytes, hexToBytes } from "@noble/curves/utils.js";
 
 import type { SecureStorageAdapter } from "@/lib/device/secureStorage";
 
-/** One P-256 key a user. Public keys are SPKI DER and signatures DER, both in base64. */
+/** Holds one P-256 key per user. Public keys are SPKI DER and signatures DER, both in base64. */
 export interface SigningKeysAdapter {
   /** Creates the key pair on first use. */
   getPublicKey(userId: string): Promise<string>;

@@ -1,6 +1,6 @@
 import { type Currency, formatNumber } from "@/utils/money";
 
-/** What the review screen showed. The phone signs only a text that names all of it. */
+/** The values shown on the review screen. The phone signs only a text that contains them all. */
 export interface ReviewedValues {
   amount?: string;
   currency?: Currency;
@@ -10,7 +10,7 @@ export interface ReviewedValues {
   details?: string[];
 }
 
-/** The server's units, in Turkish and in English. */
+/** The unit names that the server writes in a signing text, per language. */
 const UNITS: Record<Currency, { tr: string; en: string }> = {
   TRY: { tr: "TL", en: "TRY" },
   USD: { tr: "USD", en: "USD" },
@@ -34,13 +34,13 @@ export function matchesReview(action: string, reviewed: ReviewedValues): boolean
   );
 }
 
-/** The server reduces the action to printable NFC text with single spaces. */
+/** Normalises `text` as the server does the action: printable NFC text with single spaces. */
 function normalizeLine(text: string): string {
   const printable = text.replace(/\s/g, " ").replace(/\p{C}/gu, "");
   return printable.normalize("NFC").replace(/ +/g, " ").trim();
 }
 
-/** The text is in the user's saved language, which can lag behind the app's. */
+/** Checks both languages, because the language saved on the server can lag behind the app's. */
 function containsAmount(action: string, amount: string, currency: Currency | undefined): boolean {
   return (["tr", "en"] as const).some((language) => {
     const unit = currency ? UNITS[currency][language] : "";

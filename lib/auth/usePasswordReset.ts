@@ -13,7 +13,7 @@ export type IdentityAnswer = Omit<Schemas["IdentityAnswerRequest"], "resetToken"
 
 const READ_ONLY = { changesData: false };
 
-/** The steps of getting a password. Each action moves on to the next step when it succeeds. */
+/** Holds the state of a password reset. Each action advances `step` when it succeeds. */
 export function usePasswordReset(getIdentity: () => Schemas["Identity"]) {
   const api = useApi();
   const [step, setStep] = useState<"identity" | "code" | "question" | "password" | "done">(
@@ -50,7 +50,7 @@ export function usePasswordReset(getIdentity: () => Schemas["Identity"]) {
     setStep("identity");
   }
 
-  /** An error after which this reset cannot go on. */
+  /** An error that ends this reset: it has expired or is locked. */
   const finalError = [verifyIdentity.error, savePassword.error].find((error) =>
     hasErrorCode(error, "password_reset_expired", "password_reset_locked"),
   );

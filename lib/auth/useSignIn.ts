@@ -10,20 +10,20 @@ import { deleteActivation, findActivation, saveActivation } from "./activations"
 import { parseSigningText } from "./signingText";
 import { type Challenge, obtainChallenge } from "./useChallenge";
 
-/** The refusals that only a new password ends. */
+/** The sign-in errors for which the app offers a password reset. */
 export const RESET_ERROR_CODES = ["login_locked", "temporary_password_expired"] as const;
 const READ_ONLY = { changesData: false };
 
 interface SignInOptions {
   getCredentials: () => Omit<Schemas["LoginRequest"], "deviceId">;
-  /** Clears the field, because a second tap would use up another attempt. */
-  onPasswordRefused: () => void;
-  /** This phone is not the user's active one, so a code was sent. */
+  /** Must clear the password field, so that a second tap does not use another attempt. */
+  onPasswordRejected: () => void;
+  /** Called when the server has sent an SMS code, because this phone is not the active one. */
   onCodeSent: () => void;
 }
 
-/** Checks the password. The active phone then signs by itself, and any other asks for a code. */
-export function useSignIn({ getCredentials, onPasswordRefused, onCodeSent }: SignInOptions) {
+/** Checks the password, then signs the challenge on an active phone or calls `onCodeSent`. */
+export function useSignIn({ getCredentials, onPasswordRejected, onCodeSent }: SignInOptions) {
   const { api, device } = useServices();
 
   function getChallengeKey() {
@@ -35,7 +35,7 @@ export function useSignIn({ getCredentials, onPasswordRefused, onCodeSent }: Sig
     const credentials = getCredentials();
     const body = { ...credentials, deviceId: findActivation(credentials)?.deviceId };
     return getData(api.POST("/auth/login", { body })).catch((error: unknown) => {
-      if (hasErrorCode(error, "invalid_credentials", ...RESET_ERROR_CODES)) onPasswordRefused();
+      if (hasErrorCode(error, "invalid_credentials", ...RESET_ERROR_CODES)) onPasswordRejected();
       throw error;
     });
   }
@@ -47,7 +47,7 @@ export function useSignIn({ getCredentials, onPasswordRefused, onCodeSent }: Sig
     useSessionStore.getState().startSession(session);
   }
 
-  /** Nothing is shown before this signature, so the text must be a sign-in's. */
+  /** Signs only a text whose purpose is `login`, because the user does not review it first. */
   async function signChallenge(userId: string, { signingText, challengeId }: Challenge) {
     if (!signingText) return null;
     if (parseSigningText(signingText, challengeId)?.purpose !== "login") {
@@ -64,7 +64,7 @@ export function useSignIn({ getCredentials, onPasswordRefused, onCodeSent }: Sig
       const signature = await signChallenge(activation.userId, challenge);
       const { challengeId } = challenge;
       if (signature) return startSession({ challengeId, signature }, activation.deviceId);
-      // The phone was removed or replaced, or has lost its key.
+      // The server no longer lists this phone as active, or its signing key is missing.
       await deleteActivation(device, activation.userId);
     }
     checkCode.clearError();

@@ -5,7 +5,7 @@ import { useApi } from "@/lib/services";
 
 import type { BarGrams, GoldOrder, GoldOrderRequest } from "./useGoldOrder";
 
-/** Returns the function that has the server check and price an order. */
+/** Returns a function that creates an order draft, which the server validates and prices. */
 export function useCreateGoldDraft(): (body: GoldOrderRequest) => Promise<GoldOrder> {
   const api = useApi();
   const primeQuery = usePrimeQuery();
@@ -16,7 +16,7 @@ export function useCreateGoldDraft(): (body: GoldOrderRequest) => Promise<GoldOr
   };
 }
 
-/** `useCreateGoldDraft` as an action that hands the draft's id to `onCreated`. */
+/** Wraps `useCreateGoldDraft` in an action that passes the draft's id to `onCreated`. */
 export function useDraftCreation(onCreated: (draftId: string) => void) {
   const createDraft = useCreateGoldDraft();
   return useAction(async (body: GoldOrderRequest) => onCreated((await createDraft(body)).id), {
@@ -24,7 +24,7 @@ export function useDraftCreation(onCreated: (draftId: string) => void) {
   });
 }
 
-/** Returns the request that prices `draft` again. */
+/** Builds a request for a new draft with the same terms as `draft`, at the current price. */
 export function buildRepeatRequest(draft: GoldOrder): GoldOrderRequest {
   const { source, sourceId, qty: quantity, delivery, branchId, city, address } = draft;
   const destination = delivery === "branch" ? { branchId } : { city, address };

@@ -8,7 +8,7 @@ import { listSourceAccounts, pickAccount } from "@/lib/markets/tradeSelection";
 
 export type GoldPayment = ReturnType<typeof useGoldPayment>;
 
-/** What can pay for an order, and which of them is chosen. */
+/** Returns the XAU accounts and cards that can pay for an order, and the selected one. */
 export function useGoldPayment() {
   const accountsQuery = useAccounts();
   const cardsQuery = useCards();

@@ -3,7 +3,7 @@ import { Decimal } from "@/utils/money";
 import type { Rate } from "./useRates";
 import type { UnitPrice } from "./useTradeFormat";
 
-/** The indicative price of the more valuable asset, shown until the server's quote replaces it. */
+/** Estimates the unit price of the more valuable asset, for display until a quote arrives. */
 export function estimateCrossRate(sold: Rate, bought: Rate): UnitPrice {
   const isSellingBase = new Decimal(sold.mid).greaterThan(bought.mid);
   const [base, counter] = isSellingBase ? [sold, bought] : [bought, sold];

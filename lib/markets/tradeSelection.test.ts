@@ -19,7 +19,7 @@ test.each([
   expect(resolvePresetPair(preset, createBankState().accounts)).toEqual(expectedPair);
 });
 
-test("the default account is the first that has money in it", () => {
+test("the default account is the first with available funds", () => {
   const accounts = [
     buildAccount({ id: "empty", available: "0.00" }),
     buildAccount({ id: "funded" }),

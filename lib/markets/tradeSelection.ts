@@ -4,7 +4,7 @@ import { type Currency, Decimal } from "@/utils/money";
 export type TradeMode = "buy" | "sell" | "arbitrage";
 export type TradeLeg = "fromAmount" | "toAmount";
 
-/** What another screen can open the trade form with. */
+/** The route parameters that prefill the trade form. */
 export interface TradePreset {
   fromAccountId?: string;
   toAccountId?: string;
@@ -26,7 +26,7 @@ export function getTradeMode({ from, to }: TradePair): TradeMode {
   return to === "TRY" ? "sell" : "arbitrage";
 }
 
-/** The currency or metal that the trade is about: what is bought, unless that is TRY. */
+/** Returns the currency or metal that is bought, or the one that is sold for TRY. */
 export function getTradedAsset({ from, to }: TradePair): Currency {
   return to === "TRY" ? from : to;
 }
@@ -37,7 +37,7 @@ export function buildTradePair(mode: TradeMode, asset: Currency): TradePair {
   return { from: asset === "USD" ? "EUR" : "USD", to: asset };
 }
 
-/** Completes a preset that names one side, or none, with TRY or gold. */
+/** Returns the preset's pair. A missing side defaults to TRY, or to gold opposite TRY. */
 export function resolvePresetPair(preset: TradePreset, accounts: Account[]): TradePair {
   const from = findAccount(accounts, preset.fromAccountId)?.currency ?? preset.fromCurrency;
   const to = findAccount(accounts, preset.toAccountId)?.currency ?? preset.toCurrency;
@@ -46,19 +46,19 @@ export function resolvePresetPair(preset: TradePreset, accounts: Account[]): Tra
   return to ? { from: getOpposite(to), to } : buildTradePair("buy", DEFAULT_ASSET);
 }
 
-/** True when a saved trade names an account that is gone, so its amount has lost its currency. */
+/** Returns whether `preset` names an account not in `accounts`, whose currency is unknown. */
 export function hasUnknownAccount(preset: TradePreset, accounts: Account[]): boolean {
   return [preset.fromAccountId, preset.toAccountId].some((id) => id && !findAccount(accounts, id));
 }
 
-/** The accounts that hold some currency or metal. */
+/** Returns the non-TRY accounts with a non-zero balance. */
 export function listHoldings(accounts: Account[]): Account[] {
   return accounts.filter(
     ({ currency, balance }) => currency !== "TRY" && !new Decimal(balance).isZero(),
   );
 }
 
-/** Returns `preferred` if there is some of it to sell, or else the first asset that has. */
+/** Returns `preferred` if it has a sellable balance, or else the first asset that has one. */
 export function pickSellableAsset(accounts: Account[], preferred: Currency): Currency {
   const currencies = listHoldings(accounts)
     .filter((account) => account.canInitiate && account.type !== "participation")
@@ -77,7 +77,7 @@ export function listTargetAccounts(accounts: Account[], currency: Currency): Acc
   );
 }
 
-/** Returns the chosen account, or else the first that has money in it, or else the first. */
+/** Returns the account `chosenId`, or else the first with available funds, or else the first. */
 export function pickAccount(accounts: Account[], chosenId: string | undefined) {
   return (
     findAccount(accounts, chosenId) ??

@@ -7,7 +7,7 @@ import { useApiQuery } from "@/lib/api/useApiQuery";
 
 const REFRESH_MILLISECONDS = 30_000;
 
-/** A read that refreshes every 30 seconds while its screen is visible. SWR pauses it offline. */
+/** Runs a query that refreshes every 30 seconds while its screen is focused and online. */
 export function usePolledQuery<Path extends GetPath>(
   path: Path,
   params: GetParameters<Path> | null,

@@ -16,8 +16,9 @@ interface QuoteState {
 }
 
 /**
- * The quote for `request`, never that of an earlier one. Null asks nothing.
- * It bypasses SWR: a cached or revalidated quote would change the price under the user's thumb.
+ * Returns the quote for the current `request`, never for an earlier one. A null `request` sends
+ * nothing. It bypasses SWR, because revalidation could change the price just before the user
+ * confirms it.
  */
 export function useQuote(request: Schemas["QuoteRequest"] | null): QuoteState {
   const api = useApi();

@@ -5,7 +5,7 @@ import { usePolledQuery } from "./usePolledQuery";
 
 export type RateAlert = Schemas["RateAlertResponse"];
 
-/** The user's waiting alerts. It polls with the rates, since an alert goes when it fires. */
+/** Returns the user's alerts. It polls, because the server deletes an alert when it fires. */
 export function useRateAlerts(): Query<RateAlert[]> {
   const isSignedIn = useUserId() !== undefined;
   const query = usePolledQuery("/rate-alerts", isSignedIn ? {} : null);

@@ -12,12 +12,12 @@ export type QuotedCurrency = Rate["currency"];
 export const QUOTED_CURRENCIES: QuotedCurrency[] = ["USD", "EUR", "XAU", "XAG"];
 const MIN_LARGE_PRICE = 100;
 
-/** A currency's price has four decimals, and one as large as gold's has two. */
+/** Returns four decimals for a price below MIN_LARGE_PRICE, and two otherwise (gold in TRY). */
 export function getPriceFormat(price: string): { decimalPlaces: number } {
   return { decimalPlaces: new Decimal(price).lessThan(MIN_LARGE_PRICE) ? 4 : 2 };
 }
 
-/** The latest rates, refreshed every 30 seconds while the calling screen is visible. */
+/** Returns the latest rates, refreshed every 30 seconds while the calling screen is focused. */
 export function useRates(): Query<Rate[]> {
   const query = usePolledQuery("/rates", {});
   return { ...query, data: query.data?.items };

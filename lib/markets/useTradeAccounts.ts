@@ -13,7 +13,7 @@ import {
 
 export type TradeAccounts = ReturnType<typeof useTradeAccounts>;
 
-/** The pair of a trade, and the accounts that can take each side of it. */
+/** Holds the trade's currency pair and the eligible and selected accounts for each side. */
 export function useTradeAccounts(preset: TradePreset, accounts: Account[]) {
   const [selection, setSelection] = useState(() =>
     selectAccounts(accounts, resolvePresetPair(preset, accounts), {
@@ -37,7 +37,7 @@ export function useTradeAccounts(preset: TradePreset, accounts: Account[]) {
   };
 }
 
-/** The defaults are stored, so that a change of balance cannot swap an account under a quote. */
+/** Resolves default accounts to ids, so that a balance change cannot switch the selection. */
 function selectAccounts(
   accounts: Account[],
   pair: TradePair,

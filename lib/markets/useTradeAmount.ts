@@ -10,7 +10,7 @@ import type { TradeAccounts } from "./useTradeAccounts";
 
 export type PresetAmount = Pick<TradePreset, TradeLeg>;
 
-/** It names a currency and not a leg, so that "2 g" survives a switch from buying to selling. */
+/** Stores a currency, not a leg, so that "2 g" is kept when the user switches from buy to sell. */
 interface TradeInput {
   currency: Currency;
   text: string;
@@ -26,7 +26,7 @@ function getInputField(
   return currency === pair.to && !isUsingAll ? "toAmount" : undefined;
 }
 
-/** The amount that the user set, and the server's quote for it. */
+/** Holds the entered amount and fetches the server's quote for it. */
 export function useTradeAmount({ pair, source, target }: TradeAccounts, preset: PresetAmount) {
   const { language, formatNumber } = useFormat();
   const [presetInput] = useState((): TradeInput => {

@@ -12,7 +12,7 @@ import type { Quote } from "./useQuote";
 
 export type TradeConfirmation = ReturnType<typeof useTradeConfirmation>;
 
-/** Trades `quote` exactly once, and shows its receipt. */
+/** Submits `quote` exactly once and shows its receipt. */
 export function useTradeConfirmation(quote: Quote | undefined) {
   const api = useApi();
   const navigation = useNavigation();
@@ -26,12 +26,13 @@ export function useTradeConfirmation(quote: Quote | undefined) {
     send: (header) => getData(api.POST("/fx-trades", { params: { header }, body: { quoteId } })),
     onSuccess: (trade) => {
       primeQuery("/fx-trades/{id}", { path: { id: quoteId } }, trade);
-      // Not `showResult`: a gold order that sent the user here to buy gold is waiting underneath.
+      // Replaces only this screen, unlike `showResult`, so that a gold order form below it in the
+      // stack is kept.
       navigation.dispatch(StackActions.replace(resultScreen.name, resultScreen.params));
     },
   });
 
-  // A refusal is about one quote, and goes away with it.
+  // An error applies only to the submitted quote, so a new quote hides it.
   const error = submittedQuoteId === quoteId ? action.error : undefined;
   const isExpiredOnServer = hasErrorCode(error, "quote_expired");
   const isExpired = useHasExpired(quote?.expiresAt) || isExpiredOnServer;

@@ -13,20 +13,20 @@ export function useTradeFormat() {
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
 
-  /** Like `formatMoney`, but grams say of what: `2,00 gr altın`. */
+  /** Formats like `formatMoney`, and adds the metal's name to grams: `2,00 gr altın`. */
   function formatQuantity(amount: string, currency: Currency, decimalPlaces?: number): string {
     const text = formatMoney(amount, currency, { decimalPlaces });
     const isMetal = currency === "XAU" || currency === "XAG";
     return isMetal ? t(`markets.metalQuantities.${currency}`, { amount: text }) : text;
   }
 
-  /** Such as `1 gr altın = $124,9122`. */
+  /** Formats the price of one unit, such as `1 gr altın = $124,91`. */
   function formatUnitPrice({ baseCurrency, counterCurrency, price }: UnitPrice): string {
     const unit = formatQuantity("1", baseCurrency, 0);
     return `${unit} = ${formatQuantity(price, counterCurrency, getPriceFormat(price).decimalPlaces)}`;
   }
 
-  /** Such as `2,00 gr altın al`. */
+  /** Formats the trade as a button label, such as `2,00 gr altın al`. */
   function formatTradeAction(legs: TradeLegs): string {
     return legs.toCurrency === "TRY"
       ? t("markets.trade.sell", { quantity: formatQuantity(legs.fromAmount, legs.fromCurrency) })

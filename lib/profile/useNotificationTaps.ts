@@ -37,7 +37,7 @@ export function useNotificationTaps(): void {
         .then((notification) =>
           findDestination(notification, useSessionStore.getState().session?.user),
         )
-        // Offline, or the item is another user's.
+        // Falls back to the inbox when offline or when the notification belongs to another user.
         .catch(() => undefined)
         .then((destination) => navigateTo(destination ?? INBOX));
     }

@@ -4,7 +4,7 @@ import { useApiQuery } from "@/lib/api/useApiQuery";
 import { useApi } from "@/lib/services";
 
 export function useUnreadCount(): number {
-  // `useInboxAlerts` does the fetching.
+  // Reads the cache only, because `useInboxAlerts` already polls this route.
   const { data } = useApiQuery("/notifications/unread", {}, { revalidateOnMount: false });
   return data?.unreadCount ?? 0;
 }

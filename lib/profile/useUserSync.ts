@@ -9,7 +9,7 @@ import { useSessionStore } from "@/lib/session/store";
 
 const ROLE_REFRESH_MILLISECONDS = 60_000;
 
-/** Keeps the session's user current, such as after a role change, and saves the language on it. */
+/** Refreshes the session's user, such as after a role change, and saves a changed language. */
 export function useUserSync(): void {
   const api = useApi();
   const refreshCustomerData = useRefreshCustomerData();

@@ -1,4 +1,4 @@
-/** When the user last used the app. */
+/** Tracks the time of the user's last activity, for the idle timeout. */
 
 import Constants from "expo-constants";
 
@@ -6,17 +6,17 @@ import { useSessionStore } from "./store";
 
 export const DEFAULT_IDLE_SECONDS: number =
   Constants.expoConfig?.extra?.defaultConfiguration.sessionIdleSeconds;
-/** Network time corrects a phone's clock by less than this. */
+/** The largest backward clock step that is treated as a network time correction. */
 const CLOCK_CORRECTION_MILLISECONDS = 5000;
 
 let lastActivity = { wallTime: Date.now(), monotonicTime: performance.now() };
 
-/** `wallTime` is given only for activity from before a relaunch. */
+/** Records activity now, or at `wallTime` when a session is restored after a relaunch. */
 export function recordActivity(wallTime = Date.now()): void {
   lastActivity = { wallTime, monotonicTime: performance.now() };
 }
 
-/** For a press or a keystroke. A screen reader and the keyboard send them without any touch. */
+/** Records a press or keystroke, for which a screen reader or keyboard sends no touch event. */
 export function recordUserInput(): void {
   if (!useSessionStore.getState().isLocked) recordActivity();
 }
@@ -26,8 +26,9 @@ export function getLastActivityTime(): number {
 }
 
 /**
- * The monotonic clock stops while the phone sleeps and the wall clock can be set back, so the
- * larger reading counts. After a step back the time asleep is unknown, and taken as endless.
+ * Returns the larger of the monotonic and wall clock idle times, because the first stops while the
+ * phone sleeps and the second can be set back. If the wall clock was set back, the idle time is
+ * unknown and the result is Infinity.
  */
 export function getIdleMilliseconds(): number {
   const wallElapsed = Date.now() - lastActivity.wallTime;

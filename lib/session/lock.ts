@@ -5,7 +5,10 @@ import { usePreferences } from "@/lib/preferences";
 import { useSessionStore } from "./store";
 import { useAppStateListener } from "./useAppStateListener";
 
-/** Android reports a permission or share dialog as the background, so a short absence is free. */
+/**
+ * The background time that causes no lock. Android reports a permission or share dialog as the
+ * background state.
+ */
 const GRACE_MILLISECONDS = 15_000;
 
 /** Locks the session if its user has turned on biometric unlock. */
@@ -23,7 +26,7 @@ export function unlockSession(): void {
 export function useLockAfterBackground(): void {
   const backgroundTime = useRef<number | null>(null);
   useAppStateListener((state) => {
-    // An absence that begins while locked is the biometric prompt itself.
+    // Ignores the background state while locked, because the biometric prompt itself causes it.
     if (state === "background" && !useSessionStore.getState().isLocked) {
       backgroundTime.current = Date.now();
     } else if (state === "active" && backgroundTime.current !== null) {

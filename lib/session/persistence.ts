@@ -15,7 +15,10 @@ const SAVE_DELAY_MILLISECONDS = 500;
 
 type Task = () => Promise<unknown>;
 
-/** Restores the session and the cache, calls `onRestored`, then keeps both stored until stopped. */
+/**
+ * Restores the session and cache, calls `onRestored`, then persists their changes. Returns a
+ * function that stops it.
+ */
 export function startPersistence(
   device: Device,
   onRestored: () => void,
@@ -27,7 +30,7 @@ export function startPersistence(
   let queue: Promise<unknown> = Promise.resolve();
   let isRestoring = false;
 
-  // One task at a time, so that a slow save cannot land after the erasure that follows it.
+  // Runs tasks in sequence, so that a slow save cannot finish after the erasure that follows it.
   function enqueueTask(task: Task) {
     queue = queue.then(task).catch(onError);
   }
@@ -45,7 +48,7 @@ export function startPersistence(
   }
 
   async function restoreSession() {
-    // The lock depends on a preference.
+    // `lockSession` reads the `biometricUserId` preference, so preferences must be loaded first.
     if (!usePreferences.persist.hasHydrated()) await usePreferences.persist.rehydrate();
     const stored = await storage.loadSession();
     if (!stored) return;

@@ -1,4 +1,4 @@
-/** What survives a relaunch: the session in secure storage, and the cached reads beside it. */
+/** Persists the session in secure storage and the query caches in AsyncStorage. */
 
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import Constants from "expo-constants";
@@ -11,7 +11,7 @@ import { getLastActivityTime } from "./activity";
 import type { Session } from "./store";
 
 const SESSION_KEY = "session";
-// Another version of the app may expect other response shapes.
+// Caches are tagged with the app version, because another version may expect other responses.
 const APP_VERSION = Constants.expoConfig?.version ?? "";
 const PUBLIC_CACHE_KEY = "cache/public";
 const CUSTOMER_CACHE_KEY = "cache/customer";
@@ -19,7 +19,10 @@ const CUSTOMER_CACHE_KEY = "cache/customer";
 interface StoredSession {
   session: Session;
   lastActivityTime: number;
-  /** Each session has its own, so the cache is unreadable from the moment the session is erased. */
+  /**
+   * The customer cache's encryption key. It is per session, so erasing it makes the cache
+   * unreadable.
+   */
   cacheKey: string;
 }
 

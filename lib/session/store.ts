@@ -9,7 +9,7 @@ type SignOutReason = "user" | "idle" | "expired" | "locked" | "closed";
 
 interface SessionState {
   session: Session | null;
-  /** True while a live session waits for biometric unlock. */
+  /** True while a valid session requires biometric unlock. */
   isLocked: boolean;
   signOutReason: SignOutReason | null;
   /** The kind of the user whose session ended last. */

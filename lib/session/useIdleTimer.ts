@@ -17,8 +17,8 @@ const WARNING_SECONDS = 30;
 const RENEWAL_INTERVAL_MILLISECONDS = 20_000;
 
 /**
- * Signs an idle user out, and renews the server's timer after a touch and never otherwise.
- * `warningSeconds` is the time left during the last 30 s, and null before.
+ * Signs an idle user out, and renews the server's session only after user activity.
+ * `warningSeconds` is the time left during the last 30 s, and null before that.
  */
 export function useIdleTimer() {
   const api = useApi();
@@ -29,13 +29,13 @@ export function useIdleTimer() {
   const renewedActivityTime = useRef(getLastActivityTime());
   const nextRenewalTime = useRef(0);
 
-  function renewIfTouched() {
+  function renewSessionIfActive() {
     const activityTime = getLastActivityTime();
     if (activityTime === renewedActivityTime.current) return;
     nextRenewalTime.current = performance.now() + RENEWAL_INTERVAL_MILLISECONDS;
     api.POST("/auth/session/renew").then(
       () => (renewedActivityTime.current = activityTime),
-      // The next interval tries again.
+      // A failure is ignored, because the next interval retries.
       () => undefined,
     );
   }
@@ -44,7 +44,7 @@ export function useIdleTimer() {
     const secondsLeft = Math.ceil(sessionIdleSeconds - getIdleMilliseconds() / 1000);
     if (secondsLeft <= 0) return signOut();
     setWarningSeconds(secondsLeft <= WARNING_SECONDS ? secondsLeft : null);
-    if (performance.now() >= nextRenewalTime.current) renewIfTouched();
+    if (performance.now() >= nextRenewalTime.current) renewSessionIfActive();
   }
 
   const handleTick = useEffectEvent(checkIdleTime);
@@ -52,8 +52,10 @@ export function useIdleTimer() {
     const timer = setInterval(() => handleTick(), TICK_MILLISECONDS);
     return () => clearInterval(timer);
   }, []);
-  // Timers stop in the background.
-  useAppStateListener((state) => (state === "background" ? renewIfTouched() : checkIdleTime()));
+  // Timers stop in the background, so it renews on leaving and checks the idle time on return.
+  useAppStateListener((state) =>
+    state === "background" ? renewSessionIfActive() : checkIdleTime(),
+  );
 
   function extendSession() {
     recordActivity();

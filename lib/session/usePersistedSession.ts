@@ -5,7 +5,7 @@ import { useDevice } from "@/lib/services";
 
 import { startPersistence } from "./persistence";
 
-/** Returns true once the stored session and cache are back, or have proved unreadable. */
+/** Returns true once restoring the stored session and cache has succeeded or failed. */
 export function usePersistedSession(): boolean {
   const device = useDevice();
   const reportError = useErrorReporter();

@@ -1,7 +1,7 @@
 import { hasErrorCode } from "@/lib/api/errors";
 import { navigationRef } from "@/lib/navigation";
 
-/** The errors whose text sends the customer to the bank. */
+/** The error codes whose message tells the customer to contact the bank. */
 export const HELP_ERROR_CODES = [
   "access_blocked",
   "access_closed",

@@ -1,6 +1,6 @@
 import { useUser } from "@/lib/session/store";
 
-/** Help is public, and offers only the screens that exist at this level. */
+/** Returns the session's access level, so that Help links only to screens registered for it. */
 export function useAccessLevel(): "signedOut" | "passwordChange" | "signedIn" {
   const user = useUser();
   if (!user) return "signedOut";

@@ -68,11 +68,11 @@ def test_signing_text_names_the_action_amount_and_recipient(owner, client, phone
     ]
 
 
-def test_signature_of_another_key_is_refused(owner, client, phone):
+def test_signature_of_another_key_returns_otp_invalid(owner, client, phone):
     assert get_error(send_signed_transfer(client, Phone(), owner.account)) == (422, "otp_invalid")
 
 
-def test_signature_of_another_challenge_is_refused(owner, client, phone):
+def test_signature_of_another_challenge_returns_otp_invalid(owner, client, phone):
     signed_proof = phone.sign_challenge(request_transfer_challenge(client, owner.account, "1")[1])
     draft_id, challenge = request_transfer_challenge(client, owner.account, "1")
     body = signed_proof | {"draftId": draft_id, "challengeId": challenge.json()["challengeId"]}
@@ -80,7 +80,7 @@ def test_signature_of_another_challenge_is_refused(owner, client, phone):
     assert get_error(client.post("/transfers", body)) == (422, "otp_invalid")
 
 
-def test_code_does_not_answer_a_signing_challenge(owner, client, phone):
+def test_code_for_a_signing_challenge_returns_otp_invalid(owner, client, phone):
     draft_id, challenge = request_transfer_challenge(client, owner.account, "1")
     body = {"draftId": draft_id, "challengeId": challenge.json()["challengeId"]}
 
@@ -113,7 +113,7 @@ def test_device_of_another_user_gets_an_sms_challenge(bank, phone):
     assert response.json()["signingText"] is None
 
 
-def test_removed_phone_cannot_answer_an_earlier_challenge(owner, client, phone):
+def test_signature_of_a_removed_phone_returns_otp_expired(owner, client, phone):
     draft_id, challenge = request_transfer_challenge(client, owner.account, "1")
     client.delete(f"/devices/{phone.id}")
 
@@ -147,20 +147,20 @@ def test_code_for_one_key_does_not_activate_another(client):
 
 
 @pytest.mark.parametrize("public_key", ["", "AAAA", "not base64"])
-def test_invalid_public_key_is_refused(client, public_key):
+def test_invalid_public_key_is_rejected(client, public_key):
     response = client.post("/devices/challenge", {"name": "Phone", "publicKey": public_key})
 
     assert get_error(response) == (422, "invalid_request")
 
 
-def test_sign_in_from_another_phone_warns_the_user(bank, owner, phone):
+def test_sign_in_from_another_phone_notifies_the_user(bank, owner, phone):
     sign_in_with_sms(bank, owner.user)
 
     titles = [item.title["en"] for item in bank.list_notifications(owner.user)]
     assert "Sign-in from another phone" in titles
 
 
-def test_another_phone_does_not_take_over_push_messages(bank, owner, client, phone):
+def test_another_phone_does_not_replace_the_push_token(bank, owner, client, phone):
     client.put("/notifications/device", {"platform": "ios", "deviceToken": "active"})
 
     other_client = sign_in_with_sms(bank, owner.user)

@@ -35,11 +35,11 @@ def create_large_draft(client, owner):
     return client.create_draft(owner.account, "10000.01")
 
 
-def draw_cash(bank, owner, subject_id, amount):
+def withdraw_cash(bank, owner, subject_id, amount):
     bank.run_function(reserve_card_cash, owner.customer.id, subject_id, Decimal(amount))
 
 
-def test_refusal_says_why_until_when_and_what_remains(bank, owner):
+def test_limit_error_has_reason_end_time_and_remaining_amount(bank, owner):
     client = sign_in_after_reset(bank, owner.user)
     client.send_transfer(owner.account, "6000.00")
 
@@ -74,7 +74,7 @@ def test_recipient_paid_before_the_period_is_exempt(bank, owner):
     assert client.send_transfer(owner.account, "50000.00").json()["status"] == "sent"
 
 
-def test_recipient_paid_during_the_period_stays_unknown_when_it_is_extended(bank, owner):
+def test_recipient_paid_during_the_period_is_not_exempt_after_an_extension(bank, owner):
     activate_phone(bank.sign_in(owner.user))
     sign_in_with_sms(bank, owner.user).send_transfer(owner.account, "1.00")
     bank.clock.advance_time(minutes=1)
@@ -111,7 +111,7 @@ def test_first_password_starts_no_period(bank, owner):
     assert create_large_draft(sign_in_after_reset(bank, owner.user), owner).status_code == 200
 
 
-def test_excess_of_a_company_user_goes_to_approval(bank):
+def test_company_transfer_above_the_period_limit_is_pending_approval(bank):
     company = bank.create_company(maker_limit="50000.00")
     number = company.customer.customer_number
     maker = sign_in_after_reset(bank, company.users[Role.MAKER], companyNo=number)
@@ -123,19 +123,19 @@ def test_card_cash_counts_in_the_period(bank, owner):
     sign_in_after_reset(bank, owner.user).send_transfer(owner.account, "6000.00")
 
     with pytest.raises(SecurityPeriodLimitError):
-        draw_cash(bank, owner, "first", "4010.00")
+        withdraw_cash(bank, owner, "first", "4010.00")
 
 
-def test_cash_above_the_daily_limit_is_refused(bank, owner):
-    draw_cash(bank, owner, "first", "25000.00")
+def test_cash_above_the_daily_limit_is_rejected(bank, owner):
+    withdraw_cash(bank, owner, "first", "25000.00")
 
     with pytest.raises(CashLimitError):
-        draw_cash(bank, owner, "second", "10.00")
+        withdraw_cash(bank, owner, "second", "10.00")
 
 
-def test_cash_that_was_not_dispensed_is_uncounted(bank, owner):
-    draw_cash(bank, owner, "first", "25000.00")
+def test_undispensed_cash_is_released_from_the_daily_limit(bank, owner):
+    withdraw_cash(bank, owner, "first", "25000.00")
     bank.run_function(release_limit, "first", Decimal("100.00"))
 
     with pytest.raises(CashLimitError, match=r"remaining=100\.00"):
-        draw_cash(bank, owner, "second", "110.00")
+        withdraw_cash(bank, owner, "second", "110.00")

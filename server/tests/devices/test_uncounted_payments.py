@@ -1,4 +1,4 @@
-"""A security period refuses what would let money leave without being counted."""
+"""A security period denies actions that would move money outside its spending cap."""
 
 import pytest
 
@@ -39,7 +39,7 @@ def test_pin_cannot_be_changed(bank, owner, client):
 
 
 @pytest.mark.parametrize(("is_maker_in_period", "expected_status"), [(False, 200), (True, 409)])
-def test_approver_in_a_period_needs_a_maker_who_is_not(bank, is_maker_in_period, expected_status):
+def test_approval_fails_only_if_maker_is_in_a_period_too(bank, is_maker_in_period, expected_status):
     company = sign_in_company(bank)
     request = company.submit_transfer()
     for client in [company.approver, company.maker] if is_maker_in_period else [company.approver]:

@@ -25,7 +25,7 @@ def company(bank):
 
 @pytest.fixture
 def company_gold(bank, company):
-    """The maker's limit on it is 10 g."""
+    """An XAU account with 100 g, on which the maker's limit is 10 g."""
     account = open_account(bank, company.customer, Currency.XAU, "100")
     bank.run_function(grant_role_permissions, company.users, account, 10)
     return account
@@ -41,13 +41,13 @@ def test_account_pays_bar_grams_times_quantity(bank, client, gold):
     assert (order["status"], bank.get_balance(gold)) == ("placed", "15.00")
 
 
-def test_branch_order_carries_the_branchs_address(client, gold, branch):
+def test_branch_order_has_the_branch_address(client, gold, branch):
     order = place_gold_order(client, gold, delivery="branch", branchId=branch.id)
 
     assert (order["branchName"], order["address"]) == (branch.name, branch.address)
 
 
-def test_account_must_hold_the_whole_weight(client, gold):
+def test_order_above_the_gold_balance_returns_insufficient_funds(client, gold):
     response = create_gold_draft(client, gold, barGrams=10, qty=3)
 
     assert get_error(response) == (422, "insufficient_funds")
@@ -69,7 +69,7 @@ def test_account_must_be_in_gold(client, buyer):
         {"delivery": "branch"},
     ],
 )
-def test_invalid_order_is_refused(client, gold, fields):
+def test_invalid_order_is_rejected(client, gold, fields):
     assert create_gold_draft(client, gold, **fields).status_code == 422
 
 
@@ -81,7 +81,7 @@ def test_sms_names_the_bars_and_the_destination(bank, client, gold):
     assert "2 x 5 gr külçe siparişi (teslimat: İstanbul, Moda Cad. No: 12" in text
 
 
-def test_wrong_code_places_nothing(bank, client, gold):
+def test_wrong_code_leaves_the_balance_unchanged(bank, client, gold):
     body = prepare_gold_order(client, gold)
 
     response = client.post("/gold-orders", body | {"otpCode": get_wrong_code(body["otpCode"])})
@@ -107,7 +107,7 @@ def test_card_is_charged_the_quoted_price_rounded_up(bank, client, buyer):
     assert (order["amount"], bank.get_balance(buyer.account)) == ("60114.02", "39885.98")
 
 
-def test_expired_price_answers_410(bank, client, buyer):
+def test_expired_draft_returns_410(bank, client, buyer):
     body = prepare_gold_order(client, buyer.debit_card)
     bank.clock.advance_time(seconds=301)
 
@@ -116,20 +116,20 @@ def test_expired_price_answers_410(bank, client, buyer):
     assert get_error(response) == (410, "quote_expired")
 
 
-def test_card_frozen_after_the_summary_is_refused(bank, client, buyer):
+def test_card_frozen_after_the_summary_is_rejected(bank, client, buyer):
     body = prepare_gold_order(client, buyer.debit_card)
     bank.update_record(Card, buyer.debit_card, is_frozen=True)
 
     assert get_error(client.post("/gold-orders", body)) == (409, "card_frozen")
 
 
-def test_credit_card_obeys_its_limit(bank, client, buyer):
+def test_order_above_the_credit_card_limit_returns_insufficient_funds(bank, client, buyer):
     card = create_credit_card(bank, buyer.customer, limit="60114.01")
 
     assert get_error(create_gold_draft(client, card)) == (422, "insufficient_funds")
 
 
-def test_failed_feed_stops_card_orders_only(bank, client, buyer, gold):
+def test_feed_outage_rejects_only_card_orders(bank, client, buyer, gold):
     set_feed_outage(bank.services.store, True)
 
     assert get_error(create_gold_draft(client, buyer.debit_card)) == (503, "rates_unavailable")
@@ -160,7 +160,7 @@ def test_account_with_an_open_order_cannot_be_closed(client, gold):
     assert get_error(client.post(f"/accounts/{gold.id}/close")) == (409, "account_has_gold_order")
 
 
-def test_list_leaves_out_drafts(client, gold):
+def test_list_excludes_drafts(client, gold):
     order = place_gold_order(client, gold)
     create_gold_draft(client, gold)
 
@@ -175,7 +175,7 @@ def test_another_customer_can_neither_read_nor_cancel_an_order(bank, client, gol
     assert cancel_order(other_client, order).status_code == 404
 
 
-def test_order_above_a_makers_limit_is_refused(bank, company, company_gold):
+def test_order_above_a_makers_limit_is_rejected(bank, company, company_gold):
     maker = bank.sign_in(company.users[Role.MAKER])
 
     assert get_error(create_gold_draft(maker, company_gold, qty=3)) == (403, "limit_exceeded")

@@ -48,7 +48,7 @@ def test_history_lists_each_outcome_newest_first(bank, individual):
     assert [item["outcome"] for item in items] == ["succeeded", "wrong_code", "wrong_password"]
 
 
-def test_history_leaves_out_other_users(bank, individual):
+def test_history_excludes_other_users(bank, individual):
     complete_login(bank, bank.create_individual())
 
     assert bank.sign_in(individual.user).get("/auth/sign-ins").json()["items"] == []

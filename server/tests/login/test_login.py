@@ -13,7 +13,7 @@ def individual(bank):
     return bank.create_individual()
 
 
-def test_password_and_code_give_a_working_token(bank, individual):
+def test_password_and_code_return_a_valid_token(bank, individual):
     token = bank.client.post("/auth/otp", json=request_login_proof(bank, individual)).json()[
         "token"
     ]
@@ -49,7 +49,7 @@ def test_third_wrong_password_locks_sign_in(bank, individual):
     assert [response.status_code for response in responses] == [401, 401, 423]
 
 
-def test_lock_refuses_the_right_password_under_either_identifier(bank, individual):
+def test_lock_rejects_the_correct_password_under_either_identifier(bank, individual):
     lock_identifier(bank, individual.customer.customer_number)
 
     assert get_error(post_login(bank, individual.user.national_id)) == (423, "login_locked")
@@ -63,7 +63,7 @@ def test_lock_lasts_24_hours(bank, individual, seconds_early, expected_status):
     assert post_login(bank, individual.customer.customer_number).status_code == expected_status
 
 
-def test_right_password_resets_the_failed_attempts(bank, individual):
+def test_correct_password_resets_the_failed_attempt_count(bank, individual):
     number = individual.customer.customer_number
     post_login(bank, number, WRONG_PASSWORD)
     post_login(bank, number, WRONG_PASSWORD)
@@ -72,7 +72,7 @@ def test_right_password_resets_the_failed_attempts(bank, individual):
     assert post_login(bank, number, WRONG_PASSWORD).json()["attemptsLeft"] == 2
 
 
-def test_unknown_identifier_gets_the_same_answers_as_a_known_one(bank, individual):
+def test_unknown_identifier_gets_the_same_responses_as_a_known_one(bank, individual):
     known = lock_identifier(bank, individual.customer.customer_number)
     unknown = lock_identifier(bank, "999")
 
@@ -95,7 +95,7 @@ def test_20_parallel_wrong_passwords_get_three_guesses(bank, individual, monkeyp
     assert Counter(response.status_code for response in responses) == {401: 2, 423: 18}
 
 
-def test_code_works_once(bank, individual):
+def test_code_is_single_use(bank, individual):
     proof = request_login_proof(bank, individual)
     bank.client.post("/auth/otp", json=proof)
 
@@ -109,7 +109,7 @@ def test_code_expires_after_180_seconds(bank, individual):
     assert get_error(bank.client.post("/auth/otp", json=proof)) == (422, "otp_expired")
 
 
-def test_three_wrong_codes_spend_the_challenge(bank, individual):
+def test_three_wrong_codes_invalidate_the_challenge(bank, individual):
     proof = request_login_proof(bank, individual)
     for _ in range(3):
         bank.client.post("/auth/otp", json={**proof, "otpCode": get_wrong_code(proof["otpCode"])})
@@ -162,7 +162,7 @@ def test_user_deactivated_after_the_password_step_gets_no_session(bank, individu
     assert get_error(bank.client.post("/auth/otp", json=proof)) == (422, "otp_expired")
 
 
-def test_user_without_a_password_gets_the_answers_of_an_unknown_one(bank, individual):
+def test_user_without_a_password_gets_the_response_of_an_unknown_one(bank, individual):
     bank.update_record(User, individual.user, password_hash=None)
 
     known = post_login(bank, individual.customer.customer_number)
@@ -170,5 +170,5 @@ def test_user_without_a_password_gets_the_answers_of_an_unknown_one(bank, indivi
     assert known.json() == post_login(bank, "999").json()
 
 
-def test_national_id_with_a_wrong_checksum_is_refused(bank):
+def test_national_id_with_a_wrong_checksum_is_rejected(bank):
     assert get_error(post_login(bank, "10000000147")) == (422, "invalid_request")

@@ -28,7 +28,7 @@ def test_new_password_replaces_the_old_one(bank, client):
     assert post_login(bank, client.user.national_id, NEW_PASSWORD).status_code == 200
 
 
-def test_session_survives_the_change(client):
+def test_session_stays_valid_after_the_change(client):
     change_password(client)
 
     assert client.get("/accounts").status_code == 200
@@ -59,12 +59,12 @@ def test_third_wrong_current_password_locks_sign_in_and_ends_the_session(bank, c
 
 
 @pytest.mark.parametrize("password", ["000000", "121212", "407407", "123456", "654321", "567890"])
-def test_repeated_or_sequential_digits_are_refused(client, password):
+def test_repeated_or_sequential_digits_are_rejected(client, password):
     assert get_error(change_password(client, password)) == (422, "password_too_simple")
 
 
 @pytest.mark.parametrize("password", ["230490", "900423", "041990"])
-def test_birth_date_is_refused(client, password):
+def test_birth_date_is_rejected(client, password):
     assert get_error(change_password(client, password)) == (422, "password_is_birth_date")
 
 
@@ -74,7 +74,7 @@ def test_password_must_be_six_ascii_digits(client, password):
 
 
 @pytest.mark.parametrize(("change_count", "expected_status"), [(0, 422), (2, 422), (3, 204)])
-def test_only_the_last_three_passwords_are_refused(client, change_count, expected_status):
+def test_only_the_last_three_passwords_are_rejected(client, change_count, expected_status):
     current_password = PASSWORD
     for new_password in ["583921", "583922", "583923"][:change_count]:
         change_password(client, new_password, current_password)
@@ -90,7 +90,7 @@ def test_change_cancels_a_sign_in_begun_with_the_old_password(bank, individual, 
     assert get_error(bank.client.post("/auth/otp", json=proof)) == (422, "otp_expired")
 
 
-def test_user_is_told_of_the_change_by_sms(bank, client):
+def test_change_sends_an_sms_to_the_user(bank, client):
     change_password(client)
     bank.run_worker()
 

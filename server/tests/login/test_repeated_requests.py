@@ -4,7 +4,7 @@ from tests.support.bank import get_error
 from tests.support.identity import NEW_PASSWORD, WRONG_PASSWORD
 
 
-def test_repeated_password_change_succeeds_and_locks_nothing(bank):
+def test_repeated_password_change_succeeds_without_a_lockout(bank):
     client = bank.sign_in(bank.create_individual().user)
     body = {"currentPassword": PASSWORD, "newPassword": NEW_PASSWORD}
 
@@ -22,7 +22,7 @@ def test_repeated_change_of_a_temporary_password_succeeds(bank):
     assert client.post("/auth/password", {"newPassword": NEW_PASSWORD}).status_code == 204
 
 
-def test_wrong_current_password_is_not_taken_for_a_repeat(bank):
+def test_wrong_current_password_is_not_treated_as_a_retry(bank):
     client = bank.sign_in(bank.create_individual().user)
     body = {"currentPassword": WRONG_PASSWORD, "newPassword": PASSWORD}
 

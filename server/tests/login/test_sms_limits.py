@@ -17,7 +17,7 @@ def set_limit(bank, monkeypatch):
     return lambda name, limit: monkeypatch.setattr(bank.services.settings, name, limit)
 
 
-def test_resend_within_the_cooldown_says_when_to_retry(bank, individual):
+def test_resend_within_the_cooldown_returns_retry_after(bank, individual):
     post_login(bank, individual.user.national_id)
     bank.clock.advance_time(seconds=10)
 
@@ -52,14 +52,14 @@ def test_phone_limit_ends_after_an_hour(bank, individual, set_limit):
     assert post_login(bank, individual.user.national_id).status_code == 200
 
 
-def test_address_over_its_limit_is_refused_for_any_phone(bank, individual, set_limit):
+def test_address_over_its_limit_is_rejected_for_any_phone(bank, individual, set_limit):
     set_limit("hourly_address_sms_limit", 1)
     complete_login(bank, bank.create_individual())
 
     assert get_error(post_login(bank, individual.user.national_id)) == (429, "rate_limited")
 
 
-def test_reset_codes_do_not_use_up_sign_in_codes(bank, individual, set_limit):
+def test_reset_codes_do_not_count_towards_the_sign_in_limit(bank, individual, set_limit):
     set_limit("hourly_signed_out_sms_limit", 1)
     start_reset(bank, individual.user.national_id)
 

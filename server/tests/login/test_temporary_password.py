@@ -19,7 +19,7 @@ def individual(bank):
     return individual
 
 
-def test_sign_in_just_before_36_hours_asks_for_a_change(bank, individual):
+def test_sign_in_just_before_36_hours_requires_a_change(bank, individual):
     bank.clock.advance_time(hours=36, seconds=-1)
 
     response = complete_login(bank, individual, TEMPORARY_PASSWORD)
@@ -44,20 +44,20 @@ def test_wrong_password_does_not_reveal_the_expiry(bank, individual):
 
 
 @pytest.mark.parametrize("path", ["/accounts", "/notifications", "/auth/sign-ins"])
-def test_nothing_else_is_allowed_before_the_change(bank, individual, path):
+def test_other_routes_return_403_before_the_change(bank, individual, path):
     response = bank.sign_in(individual.user).get(path)
 
     assert get_error(response) == (403, "password_change_required")
 
 
-def test_change_lifts_the_restriction(bank, individual):
+def test_other_routes_are_allowed_after_the_change(bank, individual):
     client = bank.sign_in(individual.user)
     client.post("/auth/password", {"newPassword": NEW_PASSWORD})
 
     assert client.get("/accounts").status_code == 200
 
 
-def test_temporary_password_cannot_be_kept(bank, individual):
+def test_temporary_password_cannot_be_the_new_password(bank, individual):
     client = bank.sign_in(individual.user)
 
     response = client.post("/auth/password", {"newPassword": TEMPORARY_PASSWORD})

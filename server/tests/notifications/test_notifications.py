@@ -88,7 +88,7 @@ def test_notification_of_another_user_is_not_found(client, other_client):
     assert other_client.post(f"/notifications/{send_notification(client)}/read").status_code == 404
 
 
-def test_push_holds_the_title_and_no_body(bank, client):
+def test_push_contains_the_title_and_no_body(bank, client):
     register_device(client)
     notification_id = send_notification(client)
 

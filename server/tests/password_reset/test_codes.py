@@ -20,7 +20,7 @@ def company(bank):
     return bank.create_company()
 
 
-def describe_response(response):
+def normalize_response(response):
     return response.status_code, {**response.json(), "challengeId": None}
 
 
@@ -31,7 +31,7 @@ def start_company_reset(bank, company, user):
 def test_unknown_identifier_gets_the_same_challenge(bank, user):
     known, unknown = start_reset(bank, user.national_id), start_reset(bank, UNKNOWN_NUMBER)
 
-    assert describe_response(unknown) == describe_response(known)
+    assert normalize_response(unknown) == normalize_response(known)
 
 
 def test_unknown_identifier_sends_no_sms(bank):
@@ -40,7 +40,7 @@ def test_unknown_identifier_sends_no_sms(bank):
     assert bank.list_sms(None) == []
 
 
-def test_unknown_identifier_gets_the_same_answer_to_a_wrong_code(bank, user):
+def test_unknown_identifier_gets_the_same_response_to_a_wrong_code(bank, user):
     proof = bank.build_proof(start_reset(bank, user.national_id), user.phone)
     unknown_id = start_reset(bank, UNKNOWN_NUMBER).json()["challengeId"]
     wrong_code = get_wrong_code(proof["otpCode"])
@@ -50,14 +50,14 @@ def test_unknown_identifier_gets_the_same_answer_to_a_wrong_code(bank, user):
         for item in (proof["challengeId"], unknown_id)
     )
 
-    assert describe_response(unknown) == describe_response(known)
+    assert normalize_response(unknown) == normalize_response(known)
 
 
-def test_unknown_identifier_meets_the_same_cooldown_and_limit(bank, user):
+def test_unknown_identifier_has_the_same_cooldown_and_limit(bank, user):
     known, unknown = [], []
     for _ in range(12):
-        known.append(describe_response(start_reset(bank, user.national_id)))
-        unknown.append(describe_response(start_reset(bank, UNKNOWN_NUMBER)))
+        known.append(normalize_response(start_reset(bank, user.national_id)))
+        unknown.append(normalize_response(start_reset(bank, UNKNOWN_NUMBER)))
         bank.clock.advance_time(seconds=15)
 
     assert unknown == known
@@ -79,7 +79,7 @@ def test_reset_code_does_not_sign_in(bank, user):
     assert get_error(bank.client.post("/auth/otp", json=proof)) == (422, "otp_expired")
 
 
-def test_code_goes_to_the_proven_phone_however_often_an_admin_changes_it(bank, company):
+def test_code_goes_to_the_verified_phone_after_two_admin_changes(bank, company):
     maker = company.users[Role.MAKER]
     changed_maker = bank.run_function(change_phone, maker, "5550009999")
     bank.run_function(change_phone, changed_maker, NEW_PHONE)

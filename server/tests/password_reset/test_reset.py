@@ -92,7 +92,7 @@ def test_third_wrong_answer_locks_the_flow(bank, user):
 
 
 @pytest.mark.parametrize(("seconds_early", "expected_status"), [(1, 423), (0, 204)])
-def test_lock_holds_for_24_hours_across_resets(bank, user, seconds_early, expected_status):
+def test_lock_lasts_24_hours_across_resets(bank, user, seconds_early, expected_status):
     lock_reset(bank, user)
     bank.clock.advance_time(hours=24, seconds=-seconds_early)
 
@@ -116,7 +116,7 @@ def test_identity_question_cannot_be_skipped(bank, user):
     assert complete_reset(bank, request_reset_token(bank, user)).status_code == 403
 
 
-def test_reset_token_works_once(bank, user):
+def test_reset_token_is_single_use(bank, user):
     token = request_verified_token(bank, user)
     complete_reset(bank, token)
 
@@ -130,14 +130,14 @@ def test_reset_token_expires_after_ten_minutes(bank, user):
     assert get_error(complete_reset(bank, token)) == (410, "password_reset_expired")
 
 
-def test_deactivated_user_cannot_finish(bank, user):
+def test_deactivated_user_cannot_complete_the_reset(bank, user):
     token = request_verified_token(bank, user)
     bank.update_record(User, user, is_active=False)
 
     assert get_error(complete_reset(bank, token)) == (410, "password_reset_expired")
 
 
-def test_refused_password_can_be_corrected(bank, user):
+def test_rejected_password_can_be_corrected(bank, user):
     token = request_verified_token(bank, user)
 
     assert get_error(complete_reset(bank, token, PASSWORD)) == (422, "password_recently_used")

@@ -32,7 +32,7 @@ def test_confirmed_details_are_saved(client):
     assert client.get("/profile/contact").json() == CONTACT_DETAILS
 
 
-def test_details_are_accepted_as_people_type_them(client):
+def test_address_and_email_are_normalized(client):
     typed = {"address": " Moda Cad. 12/4,\nKadıköy, İstanbul", "email": " ELİF@example.com "}
 
     response = client.put("/profile/contact", prepare_contact_change(client, typed))
@@ -46,7 +46,7 @@ def test_code_for_one_address_does_not_save_another(client):
     assert get_error(client.put("/profile/contact", body)) == (422, "otp_expired")
 
 
-def test_address_waits_for_the_security_period(bank, owner):
+def test_address_change_in_a_security_period_returns_409(bank, owner):
     reset_password(bank, owner.user)
 
     response = bank.sign_in(owner.user).post("/profile/contact/challenge", CONTACT_DETAILS)
@@ -102,14 +102,14 @@ def test_phone_change_starts_a_security_period(owner, client):
     assert problem["values"]["securityReason"] == "phone_change"
 
 
-def test_former_number_is_warned(bank, owner, client):
+def test_phone_change_sends_an_sms_to_the_former_number(bank, owner, client):
     client.put("/profile/phone", prepare_phone_change(client))
     bank.run_worker()
 
     assert "numaranız değiştirildi" in bank.list_sms(owner.user.phone)[0].text
 
 
-def test_former_number_stops_being_an_easy_address(bank, owner, client):
+def test_phone_change_deletes_the_former_easy_address(bank, owner, client):
     assert client.put("/easy-address", {"accountId": owner.account.id}).status_code == 200
     client.put("/profile/phone", prepare_phone_change(client))
     bank.run_worker()
@@ -117,7 +117,7 @@ def test_former_number_stops_being_an_easy_address(bank, owner, client):
     assert bank.services.gateways.payments.resolve_easy_address(owner.user.phone) is None
 
 
-def test_closed_access_ends_the_session_and_refuses_sign_in(bank, owner, client):
+def test_closed_access_ends_the_session_and_rejects_sign_in(bank, owner, client):
     client.post("/profile/access/closure")
 
     assert client.get("/auth/user").status_code == 401

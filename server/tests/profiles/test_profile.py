@@ -62,7 +62,7 @@ def test_rotated_photo_is_stored_upright(client):
     assert photo.getpixel((90, 10)) > 200 > photo.getpixel((10, 90))
 
 
-def test_photo_loses_its_location(client):
+def test_photo_exif_location_is_removed(client):
     exif = Image.Exif()
     exif[ExifTags.IFD.GPSInfo] = {ExifTags.GPS.GPSLatitude: (41, 0, 0)}
     upload_photo(client, encode_image(Image.new("RGB", (100, 100)), exif=exif))
@@ -70,25 +70,25 @@ def test_photo_loses_its_location(client):
     assert dict(download_photo(client).getexif()) == {}
 
 
-def test_photo_over_5_mb_is_refused(client):
+def test_photo_over_5_mb_is_rejected(client):
     response = upload_photo(client, bytes(MAX_IMAGE_BYTE_COUNT + 1))
 
     assert get_error(response) == (422, "image_too_large")
 
 
-def test_small_file_with_a_huge_pixel_count_is_refused(client):
+def test_small_file_with_a_huge_pixel_count_is_rejected(client):
     response = upload_photo(client, encode_image(Image.new("1", (6_000, 6_000)), "PNG"))
 
     assert get_error(response) == (422, "image_too_large")
 
 
-def test_heic_bytes_named_jpg_are_refused(client):
+def test_heic_bytes_named_jpg_are_rejected(client):
     response = upload_photo(client, b"\x00\x00\x00\x18ftypheic\x00\x00\x00\x00mif1heic")
 
     assert get_error(response) == (422, "image_unreadable")
 
 
-def test_refused_upload_keeps_the_photo(client):
+def test_rejected_upload_keeps_the_photo(client):
     photo_url = upload_photo(client).json()["photoUrl"]
     upload_photo(client, b"not an image")
 
@@ -102,14 +102,14 @@ def test_new_photo_deletes_the_previous_file(bank, client):
     assert len(bank.list_records(StoredFile)) == 1
 
 
-def test_removed_photo_is_gone(client):
+def test_removed_photo_returns_404(client):
     upload_photo(client)
 
     assert client.delete("/profile/photo").json()["photoUrl"] is None
     assert client.get("/profile/photo").status_code == 404
 
 
-def test_photo_url_gives_another_user_nothing(bank, client):
+def test_photo_url_returns_404_for_another_user(bank, client):
     photo_url = upload_photo(client).json()["photoUrl"]
 
     assert bank.sign_in(bank.create_individual().user).get(photo_url).status_code == 404

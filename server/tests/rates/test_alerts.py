@@ -36,7 +36,7 @@ def test_alert_below_notifies_when_the_mid_price_passes_it(bank, client):
     assert list_messages(client) == ["Dolar hedefinize düştü: 38,4050 TL. Güncel kur 37,00 TL."]
 
 
-def test_alert_waits_while_its_price_is_not_reached(bank, client):
+def test_alert_is_kept_while_its_price_is_not_reached(bank, client):
     create_alert(client, "above", "42")
 
     publish_prices(bank, USD=("41", "42.9"))
@@ -71,7 +71,7 @@ def test_deleted_alert_does_not_notify(bank, client):
 
 
 @pytest.mark.parametrize(("direction", "price"), [("above", "40"), ("below", "40.01")])
-def test_price_that_is_already_reached_is_refused(client, direction, price):
+def test_price_that_is_already_reached_is_rejected(client, direction, price):
     assert get_error(create_alert(client, direction, price)) == (422, "rate_alert_already_reached")
 
 

@@ -75,14 +75,14 @@ def test_currency_that_the_bank_does_not_trade_is_ignored(bank):
     assert [rate["pair"] for rate in bank.client.get("/rates").json()["items"]] == ["USD/TRY"]
 
 
-def test_unchanged_rates_answer_304(bank):
+def test_unchanged_rates_return_304(bank):
     bank.run_worker()
     etag = bank.client.get("/rates").headers["ETag"]
 
     assert bank.client.get("/rates", headers={"If-None-Match": etag}).status_code == 304
 
 
-def test_changed_rates_answer_200_to_an_old_etag(bank):
+def test_changed_rates_return_200_for_an_old_etag(bank):
     bank.run_worker()
     etag = bank.client.get("/rates").headers["ETag"]
 

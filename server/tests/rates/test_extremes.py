@@ -32,7 +32,7 @@ def test_extremes_include_prices_between_two_points(bank, chart_range):
     assert get_extremes(bank, chart_range) == (35, 55)
 
 
-def test_migration_gives_a_month_the_extremes_that_its_day_recorded(bank):
+def test_migration_backfills_month_extremes_from_day_samples(bank):
     publish_mids(bank, [55, 35, 41], timedelta(minutes=15))
     bank.run_function(Transaction.execute, update(RateSample).values(low=0, high=0))
     revision = ScriptDirectory.from_config(Config(ALEMBIC_CONFIG_PATH)).get_revision("0026").module

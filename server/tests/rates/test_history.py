@@ -37,7 +37,7 @@ def test_range_has_a_bounded_number_of_points(bank, chart_range, point_count):
     assert len(list_buy_prices(bank, chart_range)) == point_count
 
 
-def test_worker_deletes_samples_that_no_chart_needs(bank):
+def test_worker_deletes_expired_samples(bank):
     bank.run_worker()
     bank.clock.advance_time(days=3)
 
@@ -47,7 +47,7 @@ def test_worker_deletes_samples_that_no_chart_needs(bank):
 
 
 @pytest.mark.parametrize("path", ["TRY/history?range=day", "USD/history?range=decade"])
-def test_unknown_currency_or_range_is_refused(bank, path):
+def test_unknown_currency_or_range_is_rejected(bank, path):
     assert bank.client.get(f"/rates/{path}").status_code == 422
 
 
@@ -60,7 +60,7 @@ def test_day_closes_at_midnight_in_istanbul(bank):
     assert get_usd_valuation(bank, date(2027, 2, 1)) == 30
 
 
-def test_day_without_a_rate_takes_the_close_before_it(bank):
+def test_day_without_a_rate_uses_the_previous_close(bank):
     publish_prices(bank, USD=("30", "40"))
 
     assert get_usd_valuation(bank, date(2027, 2, 5)) == 30

@@ -31,13 +31,15 @@ def get_first_line(client, account):
     return {"accountId": account.id, "lineId": line["id"]}
 
 
-def get_time_left(bank, case):
+def get_time_to_deadline(bank, case):
     return datetime.fromisoformat(case["dueAt"]) - bank.clock.time
 
 
 @pytest.mark.parametrize(("topic", "hours"), [("fraud", 4), ("complaint", 72)])
-def test_deadline_follows_the_topic(bank, client, topic, hours):
-    assert get_time_left(bank, open_support_case(client, topic).json()) == timedelta(hours=hours)
+def test_deadline_depends_on_the_topic(bank, client, topic, hours):
+    assert get_time_to_deadline(bank, open_support_case(client, topic).json()) == timedelta(
+        hours=hours
+    )
 
 
 def test_case_shows_its_transaction(client, individual):
@@ -46,7 +48,7 @@ def test_case_shows_its_transaction(client, individual):
     assert case.json()["transaction"]["amount"] == "1000.00"
 
 
-def test_another_customers_transaction_is_refused(bank, client):
+def test_another_customers_transaction_is_rejected(bank, client):
     other = bank.create_individual()
     line = get_first_line(bank.sign_in(other.user), other.account)
 
@@ -67,7 +69,7 @@ def test_pasted_message_keeps_its_paragraphs(client):
 
 
 @pytest.mark.parametrize("message", [" \n ", "x" * 2001])
-def test_blank_or_long_message_is_refused(client, message):
+def test_blank_or_long_message_is_rejected(client, message):
     assert get_error(open_support_case(client, message=message)) == (422, "invalid_request")
 
 
@@ -99,7 +101,7 @@ def test_queue_marks_a_missed_deadline(bank, case_id):
     assert "Overdue" in get_page_text(sign_in_staff(bank).get("/staff/support-cases"))
 
 
-def test_customers_text_stays_text_in_the_console(bank, client):
+def test_customer_message_is_html_escaped_in_the_console(bank, client):
     case_id = open_support_case(client, message="<b>x</b>").json()["id"]
 
     assert "&lt;b&gt;x" in sign_in_staff(bank).get(f"/staff/support-cases/{case_id}").text
@@ -119,7 +121,7 @@ def test_answer_notifies_the_customer(bank, individual, case_id):
     assert [item.target_id for item in bank.list_notifications(individual.user)] == [case_id]
 
 
-def test_blocked_customer_learns_of_the_answer_by_sms(bank, individual, case_id):
+def test_answer_sends_an_sms_to_a_blocked_customer(bank, individual, case_id):
     staff = sign_in_staff(bank)
     bank.run_function(block_access, individual.user, BlockOrigin.STAFF, actor_id=staff.user.id)
 
@@ -135,7 +137,7 @@ def test_update_leaves_the_case_open(bank, case_id):
     assert bank.list_records(SupportCase)[0].status == "open"
 
 
-def test_answer_from_a_stale_page_is_refused_and_kept(bank, client, case_id):
+def test_answer_from_a_stale_page_returns_409_and_keeps_the_text(bank, client, case_id):
     client.post(f"/support-cases/{case_id}/messages", {"message": "Bir tane daha var."})
 
     response = reply_as_staff(sign_in_staff(bank), case_id)
@@ -151,7 +153,7 @@ def test_reply_reopens_an_answered_case_with_a_new_deadline(bank, individual, ca
     path = f"/support-cases/{case_id}/messages"
     case = bank.sign_in(individual.user).post(path, {"message": "Çözülmedi."}).json()
 
-    assert (case["status"], get_time_left(bank, case)) == ("open", timedelta(hours=4))
+    assert (case["status"], get_time_to_deadline(bank, case)) == ("open", timedelta(hours=4))
 
 
 def test_menu_counts_the_open_cases(bank, case_id):

@@ -1,4 +1,4 @@
-"""What every kind of dispute shares, tested with a kind that records its calls."""
+"""Behaviour common to all disputes, tested with a DisputeKind that records its calls."""
 
 import pytest
 
@@ -44,7 +44,7 @@ def test_second_employee_upholds(bank, case_id, calls):
     assert (calls, bank.list_records(SupportCase)[0].outcome) == (["uphold"], "upheld")
 
 
-def test_declining_withdraws_a_pending_upholding(bank, case_id, calls):
+def test_declining_withdraws_a_pending_uphold_request(bank, case_id, calls):
     staff = sign_in_staff(bank)
     reply_as_staff(staff, case_id, "uphold")
 

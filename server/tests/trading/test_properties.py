@@ -19,7 +19,7 @@ currency_pairs = st.permutations(list(Currency)).map(lambda currencies: currenci
 
 @st.composite
 def price_tables(draw):
-    """Includes a spread of zero, where only the rounding protects the bank."""
+    """Generate prices for each currency, including zero spreads, which isolate the rounding."""
     table = {Currency.TRY: pricing.TRY_PRICE}
     for currency in QUOTED_CURRENCIES:
         buy = draw(st.decimals("1", "20000", places=6))
@@ -43,7 +43,7 @@ def test_no_sequence_of_trades_at_fixed_rates_gains_money(table, route, start_am
             holdings[source] -= legs.from_amount
             holdings[target] += legs.to_amount
 
-    # Remainders left in other currencies count too.
+    # The final value includes the remainders left in intermediate currencies.
     final_value = sum(Fraction(held) * Fraction(table[item].buy) for item, held in holdings.items())
     assert final_value <= Fraction(start_amount) * Fraction(table[route[0]].buy)
 

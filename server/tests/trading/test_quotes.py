@@ -41,7 +41,7 @@ def test_selling_for_a_lira_amount_pays_out_the_whole_gram_fraction(client, lira
     assert get_amounts(response) == ("0.02", "0.00", "119.26")
 
 
-def test_silver_carries_no_tax(bank, trader, client, lira):
+def test_buying_silver_has_no_tax(bank, trader, client, lira):
     silver = open_account(bank, trader.customer, Currency.XAG)
 
     assert request_quote(client, lira, silver, toAmount="10").json()["tax"] == "0.00"
@@ -54,24 +54,24 @@ def test_arbitrage_shows_the_cross_rate_and_has_no_tax(client, dollars, gold):
     assert (quote["fromAmount"], quote["tax"]) == ("150.29", "0.00")
 
 
-def test_use_all_leaves_room_for_the_tax(bank, client, lira, dollars):
+def test_use_all_reserves_the_tax(bank, client, lira, dollars):
     confirm_quote(client, request_quote(client, lira, dollars, useAll=True))
 
     assert (bank.get_balance(lira), bank.get_balance(dollars)) == ("0.05", "486.83")
 
 
-def test_quote_above_the_balance_names_the_shortfall(client, lira, dollars):
+def test_quote_above_the_balance_returns_the_shortfall(client, lira, dollars):
     assert request_quote(client, lira, dollars, toAmount="500").json()["shortfall"] == "541.00"
 
 
-def test_amount_that_buys_nothing_names_the_minimum(client, lira, gold):
+def test_amount_too_small_returns_the_minimum(client, lira, gold):
     response = request_quote(client, lira, gold, fromAmount="60.11")
 
     assert get_error(response) == (422, "trade_too_small")
     assert response.json()["values"] == {"minimum": "60.12", "currency": "TRY"}
 
 
-def test_largest_amount_is_refused_without_overflow(client, lira, gold):
+def test_largest_amount_is_rejected_without_overflow(client, lira, gold):
     response = request_quote(client, lira, gold, toAmount="999999999999999.99")
 
     assert get_error(response) == (422, "trade_too_large")
@@ -91,7 +91,7 @@ def test_request_needs_exactly_one_valid_amount(client, lira, gold, amount):
     assert get_error(request_quote(client, lira, gold, **amount)) == (422, "invalid_request")
 
 
-def test_accounts_in_one_currency_are_refused(client, lira):
+def test_accounts_in_one_currency_are_rejected(client, lira):
     response = request_quote(client, lira, lira, fromAmount="1")
 
     assert get_error(response) == (422, "trade_same_currency")
@@ -109,7 +109,7 @@ def test_another_customers_account_cannot_receive_a_trade(bank, client, lira):
     assert request_quote(client, lira, other_gold, toAmount="1").status_code == 404
 
 
-def test_viewer_gets_no_quote(bank):
+def test_quote_for_a_viewer_returns_403(bank):
     company = bank.create_company()
     client = bank.sign_in(company.users[Role.VIEWER])
 
@@ -124,7 +124,7 @@ def test_price_comes_from_the_core_service_and_not_the_stored_rate(bank, client,
     assert request_quote(client, lira, dollars, toAmount="1").json()["fromAmount"] == "51.00"
 
 
-def test_failed_feed_gives_no_quote(bank, client, lira, dollars):
+def test_quote_during_a_feed_outage_returns_503(bank, client, lira, dollars):
     set_feed_outage(bank.services.store, True)
 
     response = request_quote(client, lira, dollars, toAmount="1")
@@ -132,7 +132,7 @@ def test_failed_feed_gives_no_quote(bank, client, lira, dollars):
     assert get_error(response) == (503, "rates_unavailable")
 
 
-def test_stale_feed_gives_no_quote(bank, client, lira, dollars, monkeypatch):
+def test_quote_with_stale_rates_returns_503(bank, client, lira, dollars, monkeypatch):
     stale_rates = simulate_rates(bank.clock.time - timedelta(seconds=61))
     monkeypatch.setattr(bank.services.gateways.rates, "fetch_rates", lambda: stale_rates)
 

@@ -36,7 +36,7 @@ def test_arbitrage_leaves_the_lira_account_untouched(bank, client, lira, dollars
     assert balances == ["20000.00", "49.71", "1.00"]
 
 
-def test_quoted_price_holds_for_29_seconds(bank, client, lira, dollars):
+def test_quoted_price_is_valid_after_29_seconds(bank, client, lira, dollars):
     quote = request_quote(client, lira, dollars, toAmount="10")
     bank.clock.advance_time(seconds=29)
     publish_prices(bank, USD=("50", "51"))
@@ -44,7 +44,7 @@ def test_quoted_price_holds_for_29_seconds(bank, client, lira, dollars):
     assert confirm_quote(client, quote).json()["fromAmount"] == "410.00"
 
 
-def test_expired_quote_answers_410(bank, client, lira, dollars):
+def test_expired_quote_returns_410(bank, client, lira, dollars):
     quote = request_quote(client, lira, dollars, toAmount="10")
     bank.clock.advance_time(seconds=31)
 

@@ -1,4 +1,4 @@
-"""A block stops a user's sign-in and password reset. `blocking.py` adds and removes one."""
+"""Access blocks, which deny sign-in and password reset. `blocking.py` adds and removes them."""
 
 from collections.abc import Collection, Sequence
 from datetime import datetime
@@ -18,14 +18,14 @@ class BlockOrigin(StrEnum):
 
 
 class AccessBlock(Entity, kw_only=True):
-    """Each origin has its own row, so that removing the bank's block leaves the customer's."""
+    """One row per user and origin, so removing a staff block keeps the customer's own block."""
 
     __tablename__ = "access_blocks"
     __table_args__ = (UniqueConstraint("user_id", "origin"),)
 
     user_id: Mapped[str] = mapped_column(ForeignKey("users.id"))
     origin: Mapped[BlockOrigin]
-    # The user or staff user who blocked it.
+    # The id of the user or staff user who created the block.
     actor_id: Mapped[str]
     reason: Mapped[TextColumn]
     created_at: Mapped[datetime]
@@ -53,7 +53,11 @@ def find_access_block(
 
 
 def require_open_access(transaction: Transaction, user_id: str) -> None:
-    """Call it with the user locked, and only once the caller has proven a factor of that user."""
+    """Raise if the user has an access block.
+
+    The caller must hold the user's row lock and must have verified the password or a one-time code,
+    because the error reveals that the user exists.
+    """
     origins = {block.origin for block in list_access_blocks(transaction, [user_id])}
     if BlockOrigin.STAFF in origins:
         raise AccessBlockedError(f"staff blocked user_id={user_id}")

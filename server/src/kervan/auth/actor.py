@@ -12,7 +12,7 @@ from kervan.common.text import Language
 
 @dataclass(frozen=True, slots=True)
 class SecurityPeriod:
-    """The time after a possible account takeover, in which little money can leave."""
+    """A period after a possible account takeover, during which outgoing payments are capped."""
 
     reason: SecurityPeriodReason
     started_at: datetime
@@ -31,9 +31,9 @@ class Actor:
     is_active: bool
     customer_id: str
     customer_name: str
-    # It may have ended. `get_security_period` returns a running one.
+    # May already have ended. `get_security_period` returns it only while it is active.
     latest_security_period: SecurityPeriod | None = None
-    # Set in a session from the user's active phone.
+    # Set only when the session was started on the user's active phone.
     device_id: str | None = None
 
     @property
@@ -58,7 +58,7 @@ SELECT_ACTOR = SELECT_ACTORS.where(User.id == bindparam("user_id"))
 
 
 def build_actor(row: Row[*tuple[Any, ...]], device_id: str | None = None) -> Actor:
-    """`row` has the columns of SELECT_ACTORS."""
+    """Build an Actor from a `row` that has the columns of SELECT_ACTORS."""
     period = row.security_period_reason and SecurityPeriod(
         row.security_period_reason, row.security_period_started_at, row.security_period_ends_at
     )

@@ -1,4 +1,4 @@
-"""Blocks and unblocks a user's access. The caller checks who may, and notifies the user."""
+"""Blocks and unblocks a user's access. The caller authorises the action and notifies the user."""
 
 from sqlalchemy import delete
 
@@ -12,7 +12,7 @@ from kervan.common.database.transaction import Transaction
 def block_access(
     transaction: Transaction, user: User, origin: BlockOrigin, *, actor_id: str, reason: str = ""
 ) -> bool:
-    """End the user's session and refuse new ones. Return False if `origin` already blocks it."""
+    """End the user's session and deny new ones. Return False if `origin` already has a block."""
     transaction.get_record(User, user.id, lock=True)
     if find_access_block(transaction, user.id, origin) is not None:
         return False
@@ -57,6 +57,7 @@ def _record_event(
         actor_id=actor_id,
         customer_id=user.customer_id,
         subject_id=user.id,
-        # A company's activity log shows `reason`, and this one is for the bank only.
+        # The key is `staff_reason`, because a company's activity log displays `reason` and this
+        # text is for staff only.
         details={"counterparty": user.name, "origin": origin, "staff_reason": reason},
     )

@@ -1,4 +1,4 @@
-"""How a route runs a service function for the signed-in user."""
+"""The FastAPI dependency that runs a service function for the signed-in user."""
 
 from collections.abc import Callable
 from dataclasses import dataclass
@@ -53,7 +53,7 @@ class Caller:
         *args: P.args,
         **kwargs: P.kwargs,
     ) -> ResultT:
-        """`run_action` for a `function` that would keep the event loop busy with many rows."""
+        """Like `run_action`, but for a slow `function` that would block the event loop."""
         return await self.services.run_long_transaction(
             lambda transaction: function(
                 transaction, authorize_token(transaction, self.token, capability), *args, **kwargs
@@ -70,7 +70,7 @@ class Caller:
         *args: P.args,
         **kwargs: P.kwargs,
     ) -> ResponseT:
-        """`run_action` for a request that moves money or opens something.
+        """Like `run_action`, but run `function` at most once for each `idempotency_key`.
 
         The path and the first Schema in `args`, which is the request body, identify the request.
         """

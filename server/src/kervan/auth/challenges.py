@@ -1,4 +1,4 @@
-"""Confirmations: a code by SMS, stored only as a keyed hash, or a text that a phone signs."""
+"""Confirmation challenges: an SMS code stored as a keyed hash, or a text that the phone signs."""
 
 import hmac
 import math
@@ -27,7 +27,7 @@ from kervan.common.text import Language, LocalizedText
 
 SMS_LIMIT_PERIOD = timedelta(hours=1)
 WRONG_CODE_PERIOD = timedelta(days=1)
-# The app parses these three lines, and shows the second before it signs.
+# The app parses these three lines and displays `action` before it signs.
 SIGNING_TEMPLATE = "Kervan {purpose}\n{action}\n{challenge_id}"
 NO_COOLDOWN = timedelta()
 
@@ -65,9 +65,9 @@ def send_challenge(
 ) -> ChallengeResponse:
     """Issue a new challenge for `subject`, replacing the previous one.
 
-    An Actor in a session from the active phone gets a text to sign, and anyone else an SMS.
-    `subject` is the id of an immutable record, or the full text of what is being authorised.
-    `action` completes CODE_TEMPLATE, and names the amount and recipient where there are any.
+    An Actor with a `device_id` gets a text to sign. Any other recipient gets an SMS code. `subject`
+    is the id of an immutable record, or the full text of the values being authorised. `action`
+    fills CODE_TEMPLATE and names the amount and the payee, if there are any.
     """
     if isinstance(recipient, Actor) and recipient.device_id is not None:
         return _create_signing_challenge(transaction, recipient, purpose, subject, action)
@@ -107,7 +107,10 @@ def create_challenge(
 def consume_challenge(
     transaction: Transaction, proof: OtpProof, *, purpose: str, owner_id: str | None, subject: str
 ) -> Challenge:
-    """Use up the challenge, or raise. `owner_id` is None only when it identifies the owner."""
+    """Verify `proof` and mark its challenge as used, or raise.
+
+    Pass `owner_id=None` only before sign-in, where the challenge itself identifies the owner.
+    """
     transaction.require_no_written_records()
     settings = transaction.settings
     challenge = transaction.fetch_one(LOCK_CHALLENGE, challenge_id=proof.challenge_id)
@@ -140,14 +143,14 @@ def consume_challenge(
 
 
 def restore_challenge(transaction: Transaction, proof: OtpProof) -> None:
-    """Make a consumed challenge usable again, after the gateway call that it allowed has failed."""
+    """Mark a consumed challenge as unused, after the gateway call that it authorised failed."""
     transaction.execute(update(Challenge).where(Challenge.id == proof.challenge_id), is_used=False)
 
 
-def has_open_challenge(
+def has_unused_challenge(
     transaction: Transaction, *, purpose: str, owner_id: str, subject: str
 ) -> bool:
-    """Whether a challenge for `subject` was issued and not used. It may have expired."""
+    """Return whether an unused challenge exists for `subject`, expired or not."""
     subject_hash = hash_with_key(transaction.settings, "challenge_subject", subject)
     challenge = transaction.fetch_one(
         LOCK_SUBJECT_CHALLENGE, purpose=purpose, owner_id=owner_id, subject_hash=subject_hash
@@ -182,7 +185,7 @@ def _build_response(
 def _delete_previous_challenge(
     transaction: Transaction, challenge: Challenge, cooldown: timedelta
 ) -> None:
-    """Raise if an unused code for the same subject was sent less than `cooldown` ago."""
+    """Delete the subject's previous challenge, or raise if its code is unused and in `cooldown`."""
     previous = transaction.fetch_one(
         LOCK_SUBJECT_CHALLENGE,
         purpose=challenge.purpose,
@@ -193,7 +196,10 @@ def _delete_previous_challenge(
         return
     wait_seconds = math.ceil((previous.created_at + cooldown - transaction.now).total_seconds())
     if cooldown and wait_seconds > 0 and previous.code_hash and not previous.is_used:
-        raise RateLimitedError("the last code is too recent", retry_after_seconds=wait_seconds)
+        raise RateLimitedError(
+            f"the resend cooldown ends in wait_seconds={wait_seconds}",
+            retry_after_seconds=wait_seconds,
+        )
     transaction.execute(delete(Challenge).where(Challenge.id == previous.id))
 
 
@@ -222,7 +228,10 @@ def _verify_code(transaction: Transaction, challenge: Challenge, code: str | Non
 def _verify_and_audit_signature(
     transaction: Transaction, challenge: Challenge, subject: str, signature: str | None
 ) -> bool:
-    """The audit event holds the key too, so it can be verified after the device is removed."""
+    """Verify `signature` and, if it is valid, record it in an audit event.
+
+    The event includes the public key, so it stays verifiable after the device is removed.
+    """
     device = transaction.fetch_one(SELECT_DEVICE, device_id=challenge.device_id)
     if device is None or challenge.signing_text is None:
         raise OtpExpiredError(f"device_id={challenge.device_id} is not active", field="otpCode")
@@ -243,7 +252,10 @@ def _verify_and_audit_signature(
 
 
 def _count_wrong_code(transaction: Transaction, owner_id: str) -> None:
-    """Each new code brings new attempts, so a stolen session could otherwise guess without end."""
+    """Count a wrong code, and end the owner's session above `daily_wrong_otp_limit`.
+
+    Each new code has its own attempts, so a stolen session could otherwise guess indefinitely.
+    """
     limit = transaction.settings.daily_wrong_otp_limit
     try:
         consume_rate_limit(transaction, "wrong_otp", owner_id, limit, WRONG_CODE_PERIOD)
@@ -252,7 +264,7 @@ def _count_wrong_code(transaction: Transaction, owner_id: str) -> None:
 
 
 def _consume_sms_limits(transaction: Transaction, recipient: SmsRecipient, purpose: str) -> None:
-    """Each purpose is counted apart, so that a flood of reset codes cannot block sign-in."""
+    """Count the SMS per `purpose`, so that a flood of reset codes cannot block sign-in."""
     settings = transaction.settings
     phone_limit = (
         settings.hourly_signed_in_sms_limit

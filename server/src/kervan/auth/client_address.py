@@ -11,7 +11,10 @@ client_address: ContextVar[str | None] = ContextVar("client_address", default=No
 
 
 class ClientAddressMiddleware:
-    """Behind a proxy, uvicorn's FORWARDED_ALLOW_IPS decides which X-Forwarded-For is trusted."""
+    """Sets `client_address` for each request.
+
+    Behind a proxy, uvicorn's FORWARDED_ALLOW_IPS decides which X-Forwarded-For is trusted.
+    """
 
     def __init__(self, app: ASGIApp) -> None:
         self.app = app

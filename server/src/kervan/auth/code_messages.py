@@ -27,7 +27,7 @@ SELECT_PHONE_CONFIRMATION_TIME = select(
 
 
 def build_code_text(action: LocalizedText, code: str, language: Language) -> str:
-    """Fit one SMS part: leave out the warning first, then shorten `action`."""
+    """Build a text that fits one SMS part: omit WARNING first, then truncate `action`."""
     action_text = action.get_text(language)
     template = CODE_TEMPLATE.get_text(language)
     text = template.format(action=action_text, code=code)
@@ -38,16 +38,22 @@ def build_code_text(action: LocalizedText, code: str, language: Language) -> str
 
 
 def get_sim_check_start(transaction: Transaction, owner_id: str, phone: str) -> datetime | None:
-    """Return the time after which a SIM change refuses a code. None unless `phone` is a user's."""
+    """Return the time from which the SMS gateway checks `phone` for a SIM change.
+
+    Return None, which skips the check, if `phone` is not a number of the user `owner_id`.
+    """
     confirmed_at: datetime | None = transaction.execute(
         SELECT_PHONE_CONFIRMATION_TIME, user_id=owner_id, phone=phone
     ).scalar()
-    distrust_start = transaction.now - timedelta(days=transaction.settings.sim_distrust_days)
-    return confirmed_at and max(confirmed_at, distrust_start)
+    earliest_start = transaction.now - timedelta(days=transaction.settings.sim_distrust_days)
+    return confirmed_at and max(confirmed_at, earliest_start)
 
 
 def _shorten_action(action: str, septet_count: int) -> str:
-    """Cut the longest text between two numbers, which is a name, so that amounts stay whole."""
+    """Truncate `action` to `septet_count`, keeping amounts intact where possible.
+
+    It shortens the longest segment between two numbers, which is normally a name.
+    """
     segments = NUMBER_WORD.split(action)
     while count_septets("".join(segments)) > septet_count:
         index = max(range(0, len(segments), 2), key=lambda index: len(segments[index]))

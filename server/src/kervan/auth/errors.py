@@ -15,7 +15,7 @@ class OtpInvalidError(FailedAttemptError, InvalidRequestError):
 
 
 class OtpExpiredError(InvalidRequestError):
-    """The code timed out, was replaced, was used, or has no attempts left."""
+    """The code expired, was replaced, was already used, or has no attempts left."""
 
     code = "otp_expired"
 

@@ -36,7 +36,7 @@ class Customer(Entity, kw_only=True):
     kind: Mapped[CustomerKind]
     customer_number: Mapped[str] = mapped_column(unique=True)
     name: Mapped[TextColumn]
-    # Set for an individual, who can be a customer only once.
+    # Set only for an individual. One national ID has at most one individual customer.
     national_id: Mapped[str | None] = mapped_column(unique=True, default=None)
     # Set for a company.
     tax_number: Mapped[str | None] = mapped_column(unique=True, default=None)
@@ -53,10 +53,10 @@ class User(Entity, kw_only=True):
     national_id: Mapped[str] = mapped_column(index=True)
     name: Mapped[TextColumn]
     phone: Mapped[str] = mapped_column(index=True)
-    # When `phone` was last set or proven. None means `created_at`.
+    # When `phone` was last set or verified. None means `created_at`.
     phone_confirmed_at: Mapped[datetime | None] = mapped_column(default=None)
-    # The previous phone, after someone else changed it. Password-reset codes go there until the
-    # user signs in on the new one.
+    # The previous number, after an admin or staff changed `phone`. Password reset codes go to it
+    # until the user signs in with a code sent to the new number.
     recovery_phone: Mapped[str | None] = mapped_column(default=None)
     # None for an individual.
     role: Mapped[Role | None] = mapped_column(default=None)
@@ -72,18 +72,18 @@ class User(Entity, kw_only=True):
     security_period_reason: Mapped[SecurityPeriodReason | None] = mapped_column(default=None)
     security_period_started_at: Mapped[datetime | None] = mapped_column(default=None)
     security_period_ends_at: Mapped[datetime | None] = mapped_column(default=None)
-    # Shows a company user the rows of every payroll on the accounts that they can see.
+    # Lets a company user view the payroll rows of every account that is visible to them.
     can_view_salaries: Mapped[bool] = mapped_column(default=False, server_default="0")
-    # Counts the changes to a company user, so that a save from a stale form is refused.
+    # Incremented on each change to a company user, so that a save from a stale form is rejected.
     version: Mapped[int] = mapped_column(default=1, server_default="1")
-    # The admins who added a company user and entered the current phone. None for the bank.
+    # The ids of the admins who added this company user and who set `phone`. None if staff did.
     added_by_id: Mapped[str | None] = mapped_column(default=None)
     phone_set_by_id: Mapped[str | None] = mapped_column(default=None)
     created_at: Mapped[datetime]
 
 
 class PreviousPassword(Entity, kw_only=True):
-    """A replaced password that the user chose, kept so that it is not chosen again."""
+    """The hash of an earlier user-chosen password, stored to prevent its reuse."""
 
     __tablename__ = "previous_passwords"
 

@@ -1,4 +1,4 @@
-"""What a user may choose as a password."""
+"""The validation rules for a new password."""
 
 from datetime import date
 from itertools import pairwise
@@ -30,11 +30,11 @@ async def hash_new_password(
 
 
 def _is_repeated(password: str) -> bool:
-    """Such as 111111, 121212 or 407407."""
+    """Return whether `password` repeats a block, such as 111111, 121212 or 407407."""
     return password in (password[:2] * 3, password[:3] * 2)
 
 
 def _is_sequential(password: str) -> bool:
-    """Such as 123456, 654321 or 567890."""
+    """Return whether `password` counts up or down, such as 123456, 654321 or 567890."""
     steps = {(int(second) - int(first)) % 10 for first, second in pairwise(password)}
     return steps in ({1}, {9})

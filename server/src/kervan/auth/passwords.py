@@ -42,7 +42,7 @@ def _apply_pepper(settings: Settings, password: str) -> bytes:
 
 
 @cache
-def _get_decoy_hash() -> str:
+def _get_dummy_hash() -> str:
     return HASHER.hash(generate_token())
 
 
@@ -52,7 +52,7 @@ def hash_password_sync(settings: Settings, password: str) -> str:
 
 def _verify_password_sync(settings: Settings, password_hash: str | None, password: str) -> bool:
     try:
-        return HASHER.verify(password_hash or _get_decoy_hash(), _apply_pepper(settings, password))
+        return HASHER.verify(password_hash or _get_dummy_hash(), _apply_pepper(settings, password))
     except VerifyMismatchError:
         return False
 
@@ -64,7 +64,7 @@ async def hash_password(services: Services, password: str) -> str:
 
 
 async def verify_password(services: Services, password_hash: str | None, password: str) -> bool:
-    """A missing `password_hash` takes as long as a wrong password."""
+    """Verify `password`. If `password_hash` is None, check a dummy hash to take equal time."""
     return await to_thread.run_sync(
         _verify_password_sync,
         services.settings,
@@ -80,7 +80,7 @@ async def generate_temporary_password(services: Services) -> TemporaryPassword:
 
 
 def list_recent_password_hashes(transaction: Transaction, user: User) -> list[str]:
-    """Return the last passwords that the user chose, and the temporary one if it is current."""
+    """Return the hashes of the current password and the latest user-chosen ones, newest first."""
     hashes = [user.password_hash] if user.password_hash else []
     hashes += [previous.password_hash for previous in _list_previous_passwords(transaction, user)]
     is_temporary = user.temporary_password_issued_at is not None
@@ -94,9 +94,9 @@ def replace_password(
         transaction.insert_record(
             PreviousPassword(user_id=user.id, password_hash=user.password_hash)
         )
-        surplus = _list_previous_passwords(transaction, user)[RECENT_PASSWORD_COUNT:]
-        surplus_ids = [previous.id for previous in surplus]
-        transaction.execute(delete(PreviousPassword).where(PreviousPassword.id.in_(surplus_ids)))
+        excess_passwords = _list_previous_passwords(transaction, user)[RECENT_PASSWORD_COUNT:]
+        excess_ids = [previous.id for previous in excess_passwords]
+        transaction.execute(delete(PreviousPassword).where(PreviousPassword.id.in_(excess_ids)))
     transaction.update_record(
         User,
         user,
@@ -121,6 +121,6 @@ def issue_temporary_password(
 
 
 def _list_previous_passwords(transaction: Transaction, user: User) -> Sequence[PreviousPassword]:
-    """Return the newest first."""
+    """Return the user's previous passwords, newest first."""
     statement = select(PreviousPassword).where(PreviousPassword.user_id == user.id)
     return transaction.fetch_all(statement.order_by(PreviousPassword.id.desc()))

@@ -1,4 +1,4 @@
-"""The one permission policy. Whatever it does not grant is denied."""
+"""The permission policy. It denies every action that it does not grant."""
 
 from dataclasses import dataclass
 from decimal import Decimal

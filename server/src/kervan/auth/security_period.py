@@ -16,23 +16,26 @@ def get_security_period(transaction: Transaction, actor: Actor) -> SecurityPerio
 def start_security_period(
     transaction: Transaction, user_id: str, reason: SecurityPeriodReason
 ) -> None:
-    """Extend a running period, so that a recipient paid during it stays unknown."""
+    """Start a security period, or extend the active one.
+
+    An extension keeps `started_at`, so a recipient first paid during the period is still capped.
+    """
     user = transaction.get_record(User, user_id, lock=True)
     actor = load_actor(transaction, user_id)
-    running_period = get_security_period(transaction, actor)
+    active_period = get_security_period(transaction, actor)
     duration = timedelta(hours=transaction.settings.security_period_hours)
     transaction.update_record(
         User,
         user,
         security_period_reason=reason,
-        security_period_started_at=running_period.started_at if running_period else transaction.now,
+        security_period_started_at=active_period.started_at if active_period else transaction.now,
         security_period_ends_at=transaction.now + duration,
     )
     record_user_action(transaction, actor, "security_period.started", user_id, reason=reason)
 
 
 def require_no_security_period(transaction: Transaction, actor: Actor) -> None:
-    """Guard an action that must wait until after the period, such as showing a card number."""
+    """Raise during a security period. It guards actions such as showing a card number."""
     if period := get_security_period(transaction, actor):
         raise SecurityPeriodActiveError(
             f"the security period of user_id={actor.user_id} ends at {period.ends_at}",

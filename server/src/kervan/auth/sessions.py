@@ -51,7 +51,7 @@ def cancel_challenges(transaction: Transaction, user_id: str) -> None:
 
 
 def revoke_access(transaction: Transaction, user_id: str) -> None:
-    """End the user's session and any sign-in that is waiting for its code."""
+    """End the user's session and delete their challenges, including that of a pending sign-in."""
     end_sessions(transaction, user_id)
     cancel_challenges(transaction, user_id)
 
@@ -62,7 +62,7 @@ def renew_session(transaction: Transaction, actor: Actor) -> None:
 
 
 def authorize_token(transaction: Transaction, token: str, capability: Capability) -> Actor:
-    """Return the user of a live session, if that user has `capability`."""
+    """Return the Actor of the session `token`. Raise if it expired or lacks `capability`."""
     now, settings = transaction.now, transaction.settings
     row = transaction.execute(
         SELECT_SESSION,

@@ -33,12 +33,15 @@ def hash_id_card_serial(settings: Settings, serial: str) -> str:
 
 
 def change_phone(transaction: Transaction, user: User, phone: str) -> User:
-    """Change the phone on someone else's word, without letting them reset the password."""
+    """Change the user's phone at the request of an admin or staff.
+
+    Reset codes keep going to `recovery_phone`, so the requester cannot reset the password.
+    """
     revoke_access(transaction, user.id)
-    # Until a user has chosen a password, the first phone was no better proven than this one.
-    has_proven_phone = has_chosen_password(transaction, user)
-    recovery_phone = (user.recovery_phone or user.phone) if has_proven_phone else None
-    if has_proven_phone:
+    # The old number is unverified until the user has chosen a password, so it is not kept.
+    has_verified_phone = has_chosen_password(transaction, user)
+    recovery_phone = (user.recovery_phone or user.phone) if has_verified_phone else None
+    if has_verified_phone:
         start_security_period(transaction, user.id, SecurityPeriodReason.PHONE_CHANGE)
     return transaction.update_record(
         User, user, phone=phone, phone_confirmed_at=transaction.now, recovery_phone=recovery_phone
@@ -46,7 +49,7 @@ def change_phone(transaction: Transaction, user: User, phone: str) -> User:
 
 
 def find_user(transaction: Transaction, identifier: str, company_number: str | None) -> User | None:
-    """Find an active user by what they type at sign-in."""
+    """Find an active user by national ID or customer number, and `company_number` if given."""
     statement = select(User).join(Customer).where(User.is_active)
     if company_number is not None:
         statement = statement.where(
@@ -63,7 +66,7 @@ def find_user(transaction: Transaction, identifier: str, company_number: str | N
     return transaction.fetch_one(statement)
 
 
-def describe_user(transaction: Transaction, user_id: str) -> UserResponse:
+def build_user_response(transaction: Transaction, user_id: str) -> UserResponse:
     user = transaction.get_record(User, user_id)
     customer = transaction.get_record(Customer, user.customer_id)
     is_corporate = customer.kind is CustomerKind.CORPORATE
@@ -92,7 +95,7 @@ def has_chosen_password(transaction: Transaction, user: User) -> bool:
 
 
 def _list_usable_capabilities(transaction: Transaction, user: User) -> list[Capability]:
-    """Leave out paying and approving where no account permission allows them."""
+    """Return the role's capabilities, without PAY and APPROVE if no account permits them."""
     capabilities = set(ROLE_CAPABILITIES[user.role])
     accesses = list_account_access(transaction, load_actor(transaction, user.id))
     if not any(access.can_initiate for access in accesses):

@@ -24,7 +24,7 @@ async def send_device_challenge(body: NewDevice, caller: SignedInCaller) -> Chal
 
 @router.post("")
 async def activate_device(body: DeviceActivationRequest, caller: SignedInCaller) -> DeviceResponse:
-    """Make this phone the user's active one, in place of any other."""
+    """Register this phone as the user's active phone, replacing any other."""
     return await caller.run_action(Capability.MANAGE_PROFILE, service.activate_device, body)
 
 

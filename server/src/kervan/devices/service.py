@@ -1,4 +1,4 @@
-"""The one active phone of a user."""
+"""Activation and removal of a user's active phone. A user has at most one."""
 
 from dataclasses import replace
 
@@ -36,7 +36,7 @@ def list_devices(transaction: Transaction, actor: Actor) -> Page[DeviceResponse]
 def send_activation_challenge(
     transaction: Transaction, actor: Actor, request: NewDevice
 ) -> ChallengeResponse:
-    """Always an SMS, also in a session from the active phone."""
+    """Send the activation code by SMS, even if the session is from the active phone."""
     return send_challenge(
         transaction,
         replace(actor, device_id=None),
@@ -50,7 +50,7 @@ def send_activation_challenge(
 def activate_device(
     transaction: Transaction, actor: Actor, request: DeviceActivationRequest
 ) -> DeviceResponse:
-    """The session becomes one from the active phone. A repeat returns the same device."""
+    """Activate the phone and bind the session to it. A repeated request returns the same device."""
     transaction.get_record(User, actor.user_id, lock=True)
     previous = find_device(transaction, actor.user_id)
     if previous and previous.id == actor.device_id and previous.public_key == request.public_key:
@@ -90,13 +90,13 @@ def remove_device(transaction: Transaction, actor: Actor, device_id: str) -> Non
 
 
 def delete_device(transaction: Transaction, user_id: str) -> None:
-    """A session from that phone continues with SMS codes."""
+    """Delete the user's active phone. Its session stays valid and falls back to SMS codes."""
     transaction.execute(delete(Device).where(Device.user_id == user_id))
     _set_session_device(transaction, user_id, None)
 
 
 def handle_sms_sign_in(transaction: Transaction, user_id: str) -> None:
-    """If the sign-in bypassed an active phone, warn that phone and start a security period."""
+    """Start a security period and notify the user, if they have an active phone."""
     if find_device(transaction, user_id) is not None:
         start_security_period(transaction, user_id, SecurityPeriodReason.OTHER_DEVICE)
         notify_users(transaction, [user_id], notices.OTHER_DEVICE_SIGN_IN)

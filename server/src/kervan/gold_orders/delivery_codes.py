@@ -1,4 +1,4 @@
-"""The code that the customer shows at the handover. It is derived from the order, never stored."""
+"""The code that the customer presents at delivery. It is derived from the order and not stored."""
 
 import hmac
 from datetime import timedelta
@@ -20,7 +20,11 @@ def derive_delivery_code(settings: Settings, order: GoldOrder) -> str:
 
 
 def verify_delivery_code(transaction: Transaction, order: GoldOrder, delivery_code: str) -> None:
-    """Call it before any other write: a wrong code commits the transaction to count the attempt."""
+    """Raise if `delivery_code` is wrong.
+
+    Call it before any other write, because a wrong code commits the transaction to count the
+    attempt.
+    """
     settings = transaction.settings
     attempt_limit = settings.max_delivery_code_attempt_count
     consume_rate_limit(transaction, "gold_delivery", order.id, attempt_limit, ATTEMPT_PERIOD)

@@ -1,4 +1,4 @@
-"""The summary of an order, with the price that a card will be charged."""
+"""Order drafts, which fix the terms and, for a card payment, the price."""
 
 from collections.abc import Sequence
 from dataclasses import dataclass
@@ -16,7 +16,7 @@ from kervan.common.references import generate_reference
 from kervan.gateways.rates import FeedRate
 from kervan.gold_orders.errors import GoldQuantityError
 from kervan.gold_orders.models import GoldDelivery, GoldOrder, GoldOrderSource
-from kervan.gold_orders.queries import describe_order
+from kervan.gold_orders.queries import build_gold_order_response
 from kervan.gold_orders.schemas import GoldOrderDraftRequest, GoldOrderResponse
 from kervan.ledger.accounts import require_funds
 from kervan.locations.branches import get_branch
@@ -82,7 +82,7 @@ def create_draft(
         created_at=now,
         expires_at=now + timedelta(seconds=settings.gold_draft_ttl_seconds),
     )
-    return describe_order(actor, transaction.insert_record(draft))
+    return build_gold_order_response(actor, transaction.insert_record(draft))
 
 
 def get_payment_source(

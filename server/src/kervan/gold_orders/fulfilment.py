@@ -1,4 +1,4 @@
-"""What staff do with an order: prepare it, hand it over against the delivery code, or cancel it."""
+"""Staff actions on an order: prepare it, deliver it against the delivery code, or cancel it."""
 
 from collections.abc import Sequence
 
@@ -77,10 +77,10 @@ def advance_order(
     status: GoldOrderStatus,
     delivery_code: str = "",
 ) -> None:
-    """Move the order one step, to `status`. Only `delivered` takes `delivery_code`."""
+    """Advance the order to `status`, its next one. Only `delivered` requires `delivery_code`."""
     order = transaction.get_record(GoldOrder, order_id, lock=True)
     if order.status is not PREVIOUS_STATUSES.get(status):
-        raise GoldOrderStatusError(f"status={order.status} does not lead to status={status}")
+        raise GoldOrderStatusError(f"status={order.status} cannot change to status={status}")
     if status is GoldOrderStatus.DELIVERED:
         verify_delivery_code(transaction, order, delivery_code)
 

@@ -1,4 +1,4 @@
-"""Gold that is paid for belongs to the customer, although no account holds it until delivery."""
+"""Gold that is paid for but undelivered. It is in no account, but counts as a customer asset."""
 
 from collections.abc import Sequence
 from datetime import datetime

@@ -19,15 +19,15 @@ def list_orders(
     orders, next_cursor = fetch_page(
         transaction, GoldOrder, statement, page, "ix_gold_orders_customer_id_id"
     )
-    items = [describe_order(actor, order) for order in orders]
+    items = [build_gold_order_response(actor, order) for order in orders]
     return Page[GoldOrderResponse](items=items, next_cursor=next_cursor)
 
 
 def get_order(transaction: Transaction, actor: Actor, order_id: str) -> GoldOrderResponse:
-    # The lock waits for a submission in progress, so a client that lost its response learns the
-    # outcome rather than the state before it.
+    # The lock waits for a submission in progress, so a client that lost the response reads the
+    # final status.
     order = lock_visible_order(transaction, actor, order_id)
-    response = describe_order(actor, order)
+    response = build_gold_order_response(actor, order)
     if order.status is GoldOrderStatus.READY and order.user_id == actor.user_id:
         response.delivery_code = derive_delivery_code(transaction.settings, order)
     return response
@@ -46,7 +46,7 @@ def can_manage_order(actor: Actor, order: GoldOrder) -> bool:
     return is_responsible and has_capability(actor, Capability.PAY)
 
 
-def describe_order(actor: Actor, order: GoldOrder) -> GoldOrderResponse:
+def build_gold_order_response(actor: Actor, order: GoldOrder) -> GoldOrderResponse:
     response = GoldOrderResponse.model_validate(order)
     response.source_id = order.card_id or order.account_id
     response.can_cancel = order.status is GoldOrderStatus.PLACED and can_manage_order(actor, order)
@@ -54,7 +54,10 @@ def describe_order(actor: Actor, order: GoldOrder) -> GoldOrderResponse:
 
 
 def _select_visible_orders(actor: Actor, condition: ColumnElement[bool]) -> Select[GoldOrder]:
-    """A company user sees their own orders and those paid from an account that they can see."""
+    """Select the customer's orders that match `condition` and are visible to `actor`.
+
+    A company user sees their own orders and those paid from an account that they can see.
+    """
     statement = select(GoldOrder).where(GoldOrder.customer_id == actor.customer_id, condition)
     if not actor.is_corporate:
         return statement

@@ -17,7 +17,7 @@ class GoldOrderOptionsResponse(Schema):
 
 
 class GoldOrderDraftRequest(Schema):
-    """Takes `branch_id` for a branch, and `city` and `address` for an address."""
+    """`delivery=branch` requires `branchId`. `delivery=address` requires `city` and `address`."""
 
     source: GoldOrderSource
     source_id: Id

@@ -1,4 +1,4 @@
-"""What a customer does with an order: place it with a one-time code, and cancel it."""
+"""Customer actions on an order: place it with a confirmation, and cancel it."""
 
 from kervan.auth.actor import Actor, record_user_action
 from kervan.auth.challenges import consume_challenge, send_challenge
@@ -13,7 +13,11 @@ from kervan.common.text import LocalizedText
 from kervan.gold_orders.drafts import get_payment_source
 from kervan.gold_orders.errors import GoldOrderStatusError
 from kervan.gold_orders.models import GoldOrder, GoldOrderStatus
-from kervan.gold_orders.queries import can_manage_order, describe_order, lock_visible_order
+from kervan.gold_orders.queries import (
+    build_gold_order_response,
+    can_manage_order,
+    lock_visible_order,
+)
 from kervan.gold_orders.schemas import GoldOrderResponse, GoldOrderSubmitRequest
 from kervan.ledger.journal import Line, post_journal_entry, reverse_journal_entry
 from kervan.ledger.models import BankAccount, PostingKind, SubjectType
@@ -28,7 +32,7 @@ CHALLENGE_ACTION = LocalizedText(
     tr="{amount} karşılığı {bars} gr külçe siparişi (teslimat: {destination})",
     en="order {bars} g of gold bars for {amount} (delivery: {destination})",
 )
-# Enough of an address to recognise it, within the length of an SMS.
+# Keeps the address recognisable while the text still fits in an SMS.
 MAX_DESTINATION_LENGTH = 48
 
 GOLD_ORDER_DRAFTS = DraftKind(
@@ -67,7 +71,7 @@ def submit_draft(
     consume_challenge(
         transaction, request, purpose=CHALLENGE_PURPOSE, owner_id=actor.user_id, subject=draft.id
     )
-    return describe_order(actor, place_order(transaction, actor, draft))
+    return build_gold_order_response(actor, place_order(transaction, actor, draft))
 
 
 def place_order(transaction: Transaction, actor: Actor, draft: GoldOrder) -> GoldOrder:
@@ -90,11 +94,11 @@ def cancel_order(transaction: Transaction, actor: Actor, order_id: str) -> GoldO
         raise GoldOrderStatusError(f"order_id={order_id} has status={order.status}")
     order = refund_order(transaction, order)
     _record_action(transaction, actor, order)
-    return describe_order(actor, order)
+    return build_gold_order_response(actor, order)
 
 
 def refund_order(transaction: Transaction, order: GoldOrder) -> GoldOrder:
-    """Cancel a locked, open order, and refund what was paid, whatever gold costs now."""
+    """Cancel a locked, open order and refund the amount paid, regardless of the current price."""
     if order.card_id:
         refund_purchase(transaction, str(order.payment_id))
     else:

@@ -1,5 +1,8 @@
-"""The sign-in lock. An attempt is counted before the password is checked, so that parallel
-requests get no more guesses than sequential ones."""
+"""The lockout after repeated failed attempts.
+
+An attempt is counted before the password is checked, so that parallel requests get no more guesses
+than sequential ones.
+"""
 
 from datetime import timedelta
 
@@ -19,7 +22,7 @@ ENSURE_COUNTER = insert(AttemptCounter).on_duplicate_key_update(id=AttemptCounte
 
 
 def get_counter_id(settings: Settings, flow: str, identity: Identity, user: User | None) -> str:
-    """An unknown identity gets a counter too, so that it locks like a known one."""
+    """Return the counter's id. An unknown identity has one too, so it locks like a known user."""
     if user is not None:
         return get_user_counter_id(settings, flow, user.id)
     return hash_with_key(settings, flow, f"{identity.company_number}/{identity.identifier}")
@@ -32,7 +35,10 @@ def get_user_counter_id(settings: Settings, flow: str, user_id: str) -> str:
 def reserve_attempt(
     transaction: Transaction, counter_id: str, locked_error: type[ApiError] = LoginLockedError
 ) -> AttemptCounter:
-    """Count an attempt as failed until `clear_attempts` says otherwise. Raise while locked."""
+    """Count an attempt as failed in advance, or raise `locked_error` while locked.
+
+    After a successful attempt, the caller must call `clear_attempts`.
+    """
     now, settings = transaction.now, transaction.settings
     transaction.execute(ENSURE_COUNTER, id=counter_id, attempt_count=0, updated_at=now)
     counter = transaction.get_record(AttemptCounter, counter_id, lock=True)
@@ -53,7 +59,7 @@ def reserve_attempt(
 def get_attempts_left(
     settings: Settings, counter: AttemptCounter, locked_error: type[ApiError] = LoginLockedError
 ) -> int:
-    """Return what remains after the reserved attempt has failed. Raise if nothing does."""
+    """Return the number of attempts left after a failure. Raise `locked_error` if none is left."""
     if counter.locked_until is not None:
         raise locked_error("too many failed attempts", locked_until=counter.locked_until)
     return settings.max_failed_login_count - counter.attempt_count

@@ -17,7 +17,8 @@ class SignInEvent(Entity, kw_only=True):
     __tablename__ = "sign_in_events"
     __table_args__ = (Index(None, "user_id", "id"),)
 
-    # None for an unknown identifier, which is recorded so that it takes as long as a known one.
+    # None for an unknown identifier. Its attempt is stored too, so that the response time does not
+    # reveal whether the identifier exists.
     user_id: Mapped[str | None] = mapped_column(ForeignKey("users.id"))
     outcome: Mapped[SignInOutcome]
     client_address: Mapped[str | None]

@@ -50,7 +50,7 @@ async def change_password(caller: Caller, request: PasswordChangeRequest) -> Non
 def set_chosen_password(
     transaction: Transaction, user: User, password_hash: str, audit_action: str
 ) -> None:
-    """Store a password that the user chose, and tell them in case it was someone else."""
+    """Store a user-chosen password, and notify the user in case the change was unauthorised."""
     replace_password(transaction, user, password_hash)
     record_user_action(transaction, load_actor(transaction, user.id), audit_action, user.id)
     notify_users(transaction, [user.id], CHANGED_NOTICE)
@@ -65,7 +65,7 @@ def _load_passwords(transaction: Transaction, actor: Actor) -> tuple[User, list[
 async def _check_current_password(
     services: Services, user: User, recent_hashes: list[str], request: PasswordChangeRequest
 ) -> Literal["correct", "already_changed"]:
-    """Wrong passwords count towards the sign-in lock, which also ends the session."""
+    """Verify `current_password`. A wrong one counts towards the lockout, which ends the session."""
     password = request.current_password
     counter_id = get_user_counter_id(services.settings, LOGIN, user.id)
     counter = await services.run_in_transaction(reserve_attempt, counter_id)
@@ -86,7 +86,7 @@ async def _check_current_password(
 async def _is_repeated_request(
     services: Services, recent_hashes: list[str], request: PasswordChangeRequest
 ) -> bool:
-    """Whether `request` is the last change, sent again after its response was lost."""
+    """Return whether `request` is a retry of the last change, whose response was lost."""
     current_hash, previous_hash = [*recent_hashes, None][:2]
     if not await verify_password(services, current_hash, request.new_password):
         return False

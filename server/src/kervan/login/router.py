@@ -4,7 +4,7 @@ from kervan.auth.caller import SignedInCaller
 from kervan.auth.policy import Capability
 from kervan.auth.schemas import ChallengeResponse, OtpProof, UserResponse
 from kervan.auth.sessions import renew_session
-from kervan.auth.users import describe_user
+from kervan.auth.users import build_user_response
 from kervan.common.database.paging import PageQuery
 from kervan.common.http.admission import use_password_queue
 from kervan.common.http.app import AppServices
@@ -35,7 +35,7 @@ async def complete_login(body: OtpProof, services: AppServices) -> SessionRespon
 async def get_current_user(caller: SignedInCaller) -> UserResponse:
     return await caller.run_action(
         Capability.MANAGE_SESSION,
-        lambda transaction, actor: describe_user(transaction, actor.user_id),
+        lambda transaction, actor: build_user_response(transaction, actor.user_id),
     )
 
 

@@ -10,7 +10,7 @@ from kervan.auth.models import Challenge, User
 from kervan.auth.passwords import verify_password
 from kervan.auth.schemas import ChallengeResponse, OtpProof
 from kervan.auth.sessions import end_sessions, start_session
-from kervan.auth.users import describe_user, find_user
+from kervan.auth.users import build_user_response, find_user
 from kervan.common.database.transaction import Transaction
 from kervan.common.services import Services
 from kervan.common.text import LocalizedText
@@ -55,7 +55,7 @@ def complete_login(transaction: Transaction, proof: OtpProof) -> SessionResponse
     if challenge.device_id is None:
         handle_sms_sign_in(transaction, user.id)
     if challenge.device_id is None and user.recovery_phone is not None:
-        # The password and the code together prove that the new phone is the user's own.
+        # The password and the SMS code together verify that the new number belongs to the user.
         transaction.update_record(User, user, recovery_phone=None)
 
     revoke_decided_case_tokens(transaction, user.national_id)
@@ -64,7 +64,7 @@ def complete_login(transaction: Transaction, proof: OtpProof) -> SessionResponse
     record_user_action(transaction, load_actor(transaction, user.id), "session.started", None)
     return SessionResponse(
         token=start_session(transaction, user.id, challenge.device_id),
-        user=describe_user(transaction, user.id),
+        user=build_user_response(transaction, user.id),
         last_sign_in_at=last_sign_in_at,
         failed_attempt_count=failed_attempt_count,
     )

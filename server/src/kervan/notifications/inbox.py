@@ -34,7 +34,7 @@ def list_notifications(
     notifications, next_cursor = fetch_page(
         transaction, Notification, statement, page, "ix_notifications_user_id_id"
     )
-    items = [_describe_notification(actor, notification) for notification in notifications]
+    items = [_build_notification_response(actor, notification) for notification in notifications]
     return Page(items=items, next_cursor=next_cursor)
 
 
@@ -42,7 +42,7 @@ def summarize_unread(transaction: Transaction, actor: Actor) -> UnreadNotificati
     newest = transaction.fetch_all(SELECT_NEWEST_UNREAD, reader_id=actor.user_id)
     return UnreadNotificationsResponse(
         unread_count=transaction.execute(COUNT_UNREAD, reader_id=actor.user_id).scalar_one(),
-        newest_items=[_describe_notification(actor, notification) for notification in newest],
+        newest_items=[_build_notification_response(actor, notification) for notification in newest],
     )
 
 
@@ -51,7 +51,7 @@ def mark_read(transaction: Transaction, actor: Actor, notification_id: str) -> N
     if notification.user_id != actor.user_id:
         raise NotFoundError("Notification", notification_id)
     read_at = notification.read_at or transaction.now
-    return _describe_notification(
+    return _build_notification_response(
         actor, transaction.update_record(Notification, notification, read_at=read_at)
     )
 
@@ -60,7 +60,7 @@ def mark_all_read(transaction: Transaction, actor: Actor) -> None:
     transaction.execute(UPDATE_UNREAD, reader_id=actor.user_id, read_at=transaction.now)
 
 
-def _describe_notification(actor: Actor, notification: Notification) -> NotificationResponse:
+def _build_notification_response(actor: Actor, notification: Notification) -> NotificationResponse:
     return NotificationResponse(
         id=notification.id,
         title=notification.title[actor.language],

@@ -43,19 +43,19 @@ class Notification(Entity, kw_only=True):
     __table_args__ = (Index(None, "user_id", "id"), Index(None, "user_id", "read_at"))
 
     user_id: Mapped[str] = mapped_column(ForeignKey("users.id"))
-    # Both are keyed by language.
+    # `title` and `body` map a language code to the text.
     title: Mapped[JsonObject]
     body: Mapped[JsonObject]
     target: Mapped[NotificationTarget | None]
     target_id: Mapped[str | None]
     created_at: Mapped[datetime]
     read_at: Mapped[datetime | None] = mapped_column(default=None)
-    # The worker queues the push, which saves a statement in every transaction that notifies.
+    # The worker enqueues the push later, which saves one INSERT in each notifying transaction.
     is_push_pending: Mapped[bool] = mapped_column(default=True, index=True)
 
 
 class PushDevice(Entity, kw_only=True):
-    """The phone on which a user last signed in. `id` is the hash of `device_token`."""
+    """The phone that receives a user's pushes. `id` is the hash of `device_token`."""
 
     __tablename__ = "push_devices"
 

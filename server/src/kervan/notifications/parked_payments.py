@@ -1,4 +1,4 @@
-"""Tells an account's users that a payment has been parked."""
+"""Notifies an account's users when the outbox message of a payment has been parked."""
 
 from collections import defaultdict
 
@@ -30,7 +30,8 @@ ACCOUNT_BODY = LocalizedText(
 LOCK_UNANNOUNCED_MESSAGES = SELECT_PARKED_MESSAGES.where(
     OutboxMessage.customer_notified_at.is_(None)
 ).with_for_update(skip_locked=True)
-# The bank's own account has no user. `financing` tells the buyer about its payments.
+# A settlement account belongs to the bank and has no users. The `financing` package notifies the
+# buyer about payments from it.
 IS_FROM_SETTLEMENT_ACCOUNT = exists().where(
     Account.id == OutboxMessage.account_id, Account.type == AccountType.SETTLEMENT
 )
@@ -40,11 +41,11 @@ LOCK_CUSTOMER_MESSAGES = LOCK_UNANNOUNCED_MESSAGES.where(
 
 
 def announce_parked_payments(services: Services) -> None:
-    services.run_in_transaction_sync(_announce_by_account)
+    services.run_in_transaction_sync(_notify_by_account)
 
 
-def _announce_by_account(transaction: Transaction) -> None:
-    """The rows of a bulk payment are parked together, and share one notice."""
+def _notify_by_account(transaction: Transaction) -> None:
+    """Send one notice per account, because the rows of a bulk payment are parked together."""
     messages_by_account_id: defaultdict[str, list[OutboxMessage]] = defaultdict(list)
     for message in transaction.fetch_all(LOCK_CUSTOMER_MESSAGES):
         messages_by_account_id[message.account_id].append(message)

@@ -50,13 +50,14 @@ SELECT_DELIVERABLE = (
 
 
 def register_device(transaction: Transaction, actor: Actor, request: PushDeviceRequest) -> None:
-    """Replace the user's previous device, and the previous user of this device."""
+    """Register the push token, replacing the user's old token and the token's old user."""
     transaction.get_record(User, actor.user_id, lock=True)
     if (
         actor.device_id is None
         and transaction.execute(HAS_ACTIVE_PHONE, user_id=actor.user_id).scalar()
     ):
-        # Warnings must keep reaching the active phone. The token's previous user still loses it.
+        # The user has another active phone, which must keep receiving security warnings. So the
+        # token is not registered, and is only detached from its previous user.
         transaction.execute(
             delete(PushDevice).where(
                 PushDevice.id == hash_token(request.device_token),
@@ -86,7 +87,7 @@ def queue_pending_pushes(services: Services) -> None:
 
 
 def deliver_push(services: Services, payload: JsonObject) -> None:
-    """The message is built anew at each attempt, so a retry never reaches a former device."""
+    """Send one push. Each attempt reloads the token, so a retry never reaches a replaced device."""
     for message in services.run_in_transaction_sync(_build_messages, [payload["notification_id"]]):
         if services.gateways.push.send_push(message).status == "unregistered":
             statement = delete(PushDevice).where(PushDevice.id == hash_token(message.device_token))

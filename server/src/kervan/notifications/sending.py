@@ -23,7 +23,7 @@ NOTICE_COLUMNS = (
 )
 SELECT_ACCOUNT_NOTIFICATIONS = (
     select(
-        # The rows share one generated id, so the random end of each user's id makes them unique.
+        # All rows share `id_prefix`, so the random suffix of each user's id makes their ids unique.
         func.concat(bindparam("id_prefix"), func.right(User.id, 16)),
         User.id,
         *(bindparam(column.key, type_=column.type) for column in NOTICE_COLUMNS),
@@ -36,7 +36,7 @@ SELECT_ACCOUNT_NOTIFICATIONS = (
         or_(User.role.is_(None), Permission.user_id.is_not(None)),
     )
 )
-# Under READ COMMITTED this locks none of the rows that it selects.
+# Under READ COMMITTED, INSERT ... SELECT does not lock the selected rows.
 INSERT_ACCOUNT_NOTIFICATIONS = insert(Notification).from_select(
     [Notification.id, Notification.user_id, *NOTICE_COLUMNS], SELECT_ACCOUNT_NOTIFICATIONS
 )
@@ -44,7 +44,7 @@ INSERT_ACCOUNT_NOTIFICATIONS = insert(Notification).from_select(
 
 @dataclass(frozen=True, slots=True)
 class Notice:
-    """`title` appears on the lock screen, so it holds no amount and no name. `body` may."""
+    """A notification's content. `title` appears on the lock screen: put no amount or name in it."""
 
     title: LocalizedText
     body: LocalizedText
@@ -73,7 +73,7 @@ def notify_account_users(transaction: Transaction, account_id: str, notice: Noti
 
 
 def enqueue_sms(transaction: Transaction, phone: str, text: str) -> None:
-    """Send an SMS through the outbox. `text` is stored, so it holds no secret."""
+    """Send an SMS through the outbox. `text` is stored there, so it must contain no secret."""
     enqueue_message(transaction, SMS_TOPIC, phone=phone, text=text)
 
 

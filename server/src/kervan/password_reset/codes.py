@@ -1,4 +1,4 @@
-"""The first two steps, in which an unknown identifier must look exactly like a known one."""
+"""Sending and confirming a reset code. Responses must not reveal whether an identifier exists."""
 
 from dataclasses import dataclass
 from datetime import timedelta
@@ -41,7 +41,7 @@ def get_reset_phone(user: User) -> str:
 def create_reset_challenge(
     transaction: Transaction, identity: Identity
 ) -> tuple[PasswordResetChallengeResponse, SmsMessage | None]:
-    """An unknown identity gets a real challenge, whose code is sent to nobody."""
+    """Create the challenge and its SMS. An unknown `identity` gets a challenge but no SMS."""
     settings = transaction.settings
     user = find_user(transaction, identity.identifier, identity.company_number)
     identity_hash = get_counter_id(settings, PASSWORD_RESET, identity, user)
@@ -64,7 +64,7 @@ def create_reset_challenge(
 
 
 async def deliver_reset_code(services: Services, sms: SmsMessage | None) -> None:
-    """Runs after the response, so the gateway's delay or failure reveals no identifier."""
+    """Send `sms` after the response, so a gateway delay or error cannot reveal a known user."""
     if sms is None:
         return
     try:

@@ -2,7 +2,7 @@ from kervan.common.errors import ApiError, FailedAttemptError, InvalidRequestErr
 
 
 class PasswordResetExpiredError(ApiError):
-    """The reset timed out, was replaced, or is already complete."""
+    """The reset expired, was replaced, or is already complete."""
 
     status = 410
     code = "password_reset_expired"

@@ -9,7 +9,7 @@ from kervan.common.schemas import Id, Schema
 
 
 class PasswordResetChallengeResponse(Schema):
-    """It has no `maskedPhone`, which would reveal that the identifier exists."""
+    """A challenge without `maskedPhone`, which would reveal that the identifier exists."""
 
     challenge_id: str
     expires_at: datetime

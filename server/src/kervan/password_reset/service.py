@@ -55,7 +55,7 @@ def verify_identity(transaction: Transaction, request: IdentityAnswerRequest) ->
 async def complete_reset(services: Services, request: PasswordResetCompletionRequest) -> None:
     completed_hash = await services.run_in_transaction(_find_completed_hash, request.reset_token)
     if completed_hash and await verify_password(services, completed_hash, request.new_password):
-        # The response to the first request was lost.
+        # This is a retry of a completed reset whose response was lost.
         return
     user, recent_hashes = await services.run_in_transaction(_load_passwords, request.reset_token)
     password_hash = await hash_new_password(
@@ -100,7 +100,7 @@ def _is_answer_correct(
             Card.last_six_digits_hash == hash_card_digits(settings, request.card_last_six_digits),
         )
         if user.role is not None:
-            # A colleague's company card says nothing about who is asking.
+            # Only the user's own company card proves their identity; a colleague's card does not.
             cards = cards.where(Card.holder_name == user.name)
         return transaction.fetch_one(cards.limit(1)) is not None
     serial = request.id_card_serial
@@ -110,7 +110,7 @@ def _is_answer_correct(
 def _load_passwords(transaction: Transaction, reset_token: str) -> tuple[User, list[str]]:
     reset, user = _lock_reset(transaction, reset_token)
     if not reset.is_identity_verified:
-        raise ForbiddenError("the identity question of this reset is unanswered")
+        raise ForbiddenError("reset_token has is_identity_verified=False")
     return user, list_recent_password_hashes(transaction, user)
 
 

@@ -1,4 +1,4 @@
-"""The customer's address and e-mail. Cards are delivered there, so a change is confirmed."""
+"""The customer's address and e-mail. A change needs confirmation, since cards are mailed there."""
 
 from kervan.auth.actor import Actor, record_user_action
 from kervan.auth.challenges import consume_challenge, send_challenge
@@ -54,7 +54,7 @@ def send_contact_challenge(
 def change_contact_details(
     transaction: Transaction, actor: Actor, request: ContactDetailsChangeRequest
 ) -> ContactDetailsResponse:
-    """A repeated request changes nothing and succeeds."""
+    """Store the confirmed details. A repeated request succeeds without changing anything."""
     customer = transaction.get_record(Customer, actor.customer_id, lock=True)
     if (customer.address, customer.email) != (request.address, request.email):
         require_no_security_period(transaction, actor)

@@ -10,7 +10,7 @@ DELETE_EASY_ADDRESS_TOPIC = Topic("profile.delete_easy_address", Queue.PAYMENTS)
 
 
 def delete_easy_address(services: Services, payload: JsonObject) -> None:
-    """Stop a customer's former number from leading to their account, as it may be reassigned."""
+    """Delete the Kolay Adres of a customer's former number, which the operator may reassign."""
     entry = services.gateways.payments.resolve_easy_address(payload["phone"])
     if entry is None:
         return

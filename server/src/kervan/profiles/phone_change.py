@@ -1,15 +1,15 @@
-"""A new phone number: the user's present factor confirms it, then a code sent to it proves it."""
+"""Phone number change: the user confirms it, then enters a code sent to the new number."""
 
 from dataclasses import replace
 
 from kervan.auth.actor import Actor, load_actor, record_user_action
-from kervan.auth.challenges import consume_challenge, has_open_challenge, send_challenge
+from kervan.auth.challenges import consume_challenge, has_unused_challenge, send_challenge
 from kervan.auth.errors import OtpExpiredError
 from kervan.auth.models import SecurityPeriodReason, User
 from kervan.auth.schemas import ChallengeResponse, UserResponse
 from kervan.auth.security_period import require_no_security_period, start_security_period
 from kervan.auth.sessions import cancel_challenges
-from kervan.auth.users import describe_user
+from kervan.auth.users import build_user_response
 from kervan.common.database.transaction import Transaction
 from kervan.common.errors import ForbiddenError, InvalidRequestError
 from kervan.common.jobs.outbox import enqueue_message
@@ -58,10 +58,13 @@ def send_change_challenge(transaction: Transaction, actor: Actor, phone: str) ->
 def send_new_phone_code(
     transaction: Transaction, actor: Actor, request: NewPhoneCodeRequest
 ) -> ChallengeResponse:
-    """An earlier code to the new number shows that the change is confirmed already."""
+    """Verify `request.proof` and send a code to the new number.
+
+    A resend needs no proof, because an unused code for that number implies an earlier one.
+    """
     _require_individual(actor)
     user_id, phone = actor.user_id, request.phone
-    if not has_open_challenge(
+    if not has_unused_challenge(
         transaction, purpose=NEW_PHONE_PURPOSE, owner_id=user_id, subject=phone
     ):
         if request.proof is None:
@@ -82,7 +85,7 @@ def send_new_phone_code(
 def complete_phone_change(
     transaction: Transaction, actor: Actor, request: PhoneChangeRequest
 ) -> UserResponse:
-    """A repeated request changes nothing and succeeds."""
+    """Verify the new number's code and store the number. A repeated request also succeeds."""
     _require_individual(actor)
     user = transaction.get_record(User, actor.user_id, lock=True)
     if user.phone != request.phone:
@@ -90,11 +93,11 @@ def complete_phone_change(
             transaction, request, purpose=NEW_PHONE_PURPOSE, owner_id=user.id, subject=request.phone
         )
         set_proven_phone(transaction, user, request.phone)
-    return describe_user(transaction, user.id)
+    return build_user_response(transaction, user.id)
 
 
 def set_proven_phone(transaction: Transaction, user: User, phone: str) -> None:
-    """Store a number that the locked `user` has proven. It can be the same number on a new SIM."""
+    """Store a verified `phone` for the locked `user`. It may be the same number on a new SIM."""
     transaction.update_record(
         User, user, phone=phone, phone_confirmed_at=transaction.now, recovery_phone=None
     )

@@ -69,7 +69,7 @@ async def change_contact_details(
 
 @router.post("/phone/challenge")
 async def send_phone_change_challenge(body: NewPhone, caller: SignedInCaller) -> ChallengeResponse:
-    """The active phone, or else the current number, confirms the change."""
+    """Request confirmation of the change from the active phone, or else the current number."""
     return await caller.run_action(
         Capability.MANAGE_PROFILE, phone_change.send_change_challenge, body.phone
     )
@@ -94,5 +94,5 @@ async def change_own_phone(body: PhoneChangeRequest, caller: SignedInCaller) -> 
 
 @router.post("/access/closure", status_code=204)
 async def close_mobile_access(caller: SignedInCaller) -> None:
-    """End the session and refuse sign-in until the bank reopens it at the user's request."""
+    """End the session and deny sign-in until staff reopen access at the user's request."""
     await caller.run_action(Capability.MANAGE_PROFILE, service.close_access)

@@ -7,7 +7,7 @@ from kervan.auth.caller import Caller
 from kervan.auth.models import User
 from kervan.auth.policy import Capability
 from kervan.auth.schemas import UserResponse
-from kervan.auth.users import describe_user
+from kervan.auth.users import build_user_response
 from kervan.common.database.transaction import Transaction
 from kervan.common.errors import NotFoundError
 from kervan.common.files.storage import (
@@ -21,7 +21,7 @@ from kervan.common.text import LocalizedText
 from kervan.notifications.sending import enqueue_sms
 from kervan.profiles.schemas import ProfileUpdateRequest
 
-PHOTO_SIDE = 512
+PHOTO_SIZE_PIXELS = 512
 ACCESS_CLOSED_SMS = LocalizedText(
     tr="Kervan: Mobil erişiminiz isteğiniz üzerine kapatıldı. Yeniden açtırmak için bize ulaşın.",
     en="Kervan: your mobile access was closed at your request. Contact us to reopen it.",
@@ -33,31 +33,32 @@ def update_profile(
 ) -> UserResponse:
     user = transaction.get_record(User, actor.user_id)
     transaction.update_record(User, user, language=request.language)
-    return describe_user(transaction, user.id)
+    return build_user_response(transaction, user.id)
 
 
 async def upload_photo(caller: Caller, photo: UploadFile) -> UserResponse:
-    # Decoding is costly, so the caller is checked before it as well as after.
+    # Decoding is expensive, so the caller is authorised before it as well as when storing the
+    # photo.
     await caller.run_action(Capability.MANAGE_PROFILE, lambda _transaction, _actor: None)
     content = await photo.read(MAX_IMAGE_BYTE_COUNT + 1)
     jpeg = await caller.services.image_pool.run_function(
-        reencode_image, content, PHOTO_SIDE, square=True
+        reencode_image, content, PHOTO_SIZE_PIXELS, square=True
     )
     return await caller.run_action(Capability.MANAGE_PROFILE, replace_photo, jpeg)
 
 
 def replace_photo(transaction: Transaction, actor: Actor, jpeg: bytes | None) -> UserResponse:
-    """Remove the photo if `jpeg` is None."""
+    """Replace the user's photo with `jpeg`, or remove it if `jpeg` is None."""
     user = transaction.get_record(User, actor.user_id, lock=True)
     file_id = None if jpeg is None else store_file(transaction, jpeg)
     transaction.update_record(User, user, photo_file_id=file_id)
     if user.photo_file_id is not None:
         delete_file(transaction, user.photo_file_id)
-    return describe_user(transaction, user.id)
+    return build_user_response(transaction, user.id)
 
 
 def close_access(transaction: Transaction, actor: Actor) -> None:
-    """It needs no confirmation, because a victim of fraud may have no working factor."""
+    """Block the user's own access. It needs no code, as a fraud victim may have lost the phone."""
     user = transaction.get_record(User, actor.user_id)
     if block_access(transaction, user, BlockOrigin.CUSTOMER, actor_id=user.id):
         enqueue_sms(transaction, user.phone, ACCESS_CLOSED_SMS.get_text(user.language))

@@ -1,4 +1,4 @@
-"""One notification when a mid price reaches the price that a user chose."""
+"""Rate alerts, which notify a user once when the mid price reaches their target."""
 
 from decimal import Decimal
 
@@ -54,7 +54,7 @@ def list_alerts(transaction: Transaction, actor: Actor) -> Page[RateAlertRespons
 def create_alert(
     transaction: Transaction, actor: Actor, request: RateAlertRequest
 ) -> RateAlertResponse:
-    # The lock keeps parallel requests from passing the count or creating the same alert twice.
+    # The lock stops parallel requests from exceeding `max_rate_alert_count` or creating duplicates.
     transaction.get_record(User, actor.user_id, lock=True)
     alerts = transaction.fetch_all(SELECT_USER_ALERTS, user_id=actor.user_id)
     requested_values = (request.currency, request.direction, request.price)

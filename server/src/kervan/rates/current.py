@@ -23,7 +23,7 @@ UPSERT_CURRENT_RATE = _insert.on_duplicate_key_update(
 
 
 def store_current_rates(transaction: Transaction, rates: list[FeedRate]) -> None:
-    """Store `rates` and add them to the history. A slow worker's older rate is dropped."""
+    """Store `rates` and add them to the history, ignoring any older than the stored rate."""
     stored_times = {
         rate.currency.value: rate.quoted_at for rate in transaction.fetch_all(LOCK_CURRENT_RATES)
     }
@@ -44,7 +44,7 @@ def get_current_rates(transaction: Transaction) -> dict[Currency, CurrentRate]:
 
 
 def get_valuation_rates(transaction: Transaction) -> dict[Currency, Decimal]:
-    """Return what the bank pays in TRY for one unit. A currency never quoted is absent."""
+    """Return the bank's buy price in TRY for each currency, omitting those never quoted."""
     rates = transaction.fetch_all(SELECT_CURRENT_RATES)
     return {Currency.TRY: Decimal(1)} | {rate.currency: rate.buy for rate in rates}
 
@@ -54,14 +54,14 @@ def list_rates(transaction: Transaction) -> Page[RateResponse]:
     yesterday = get_local_date(transaction.now) - timedelta(days=1)
     closing_rates = get_closing_rates(transaction, [yesterday])[yesterday]
     items = [
-        _describe_rate(transaction, rates[currency], closing_rates.get(currency))
+        _build_rate_response(transaction, rates[currency], closing_rates.get(currency))
         for currency in QUOTED_CURRENCIES
         if currency in rates
     ]
     return Page[RateResponse](items=items)
 
 
-def _describe_rate(
+def _build_rate_response(
     transaction: Transaction, rate: CurrentRate, close: RateSample | None
 ) -> RateResponse:
     mid = calculate_mid(rate.buy, rate.sell)

@@ -22,7 +22,7 @@ from kervan.rates.schemas import RatePointResponse
 @dataclass(frozen=True, slots=True)
 class Series:
     duration: timedelta
-    # Divides a day, so that periods line up with midnight in Istanbul.
+    # Must divide 24 hours evenly, so that periods align with midnight in Istanbul.
     period: timedelta
 
 
@@ -32,7 +32,7 @@ SERIES = {
     RateRange.MONTH: Series(timedelta(days=30), timedelta(hours=6)),
     RateRange.YEAR: Series(timedelta(days=365), timedelta(days=1)),
 }
-# How far back a closing rate is looked for when the feed published none on a day.
+# How far to search back for a closing rate when the feed published none on a day.
 MAX_FEED_GAP = timedelta(days=14)
 
 _insert = insert(RateSample)
@@ -58,7 +58,7 @@ DELETE_SAMPLES = delete(RateSample).where(
 
 
 def store_samples(transaction: Transaction, rates: Collection[FeedRate]) -> None:
-    """Make each of `rates` the value of its period in every series. `rates` is not empty."""
+    """Upsert each of `rates` as the latest sample of every series. `rates` must not be empty."""
     rows = [
         {
             "chart_range": chart_range,
@@ -77,7 +77,7 @@ def store_samples(transaction: Transaction, rates: Collection[FeedRate]) -> None
 
 
 def delete_expired_samples(transaction: Transaction) -> None:
-    """Keep twice each range's duration, which bounds the table at about 4,600 rows."""
+    """Delete samples older than twice their range, which bounds the table at about 5,300 rows."""
     for chart_range, series in SERIES.items():
         transaction.execute(
             DELETE_SAMPLES,
@@ -114,7 +114,7 @@ def list_rate_points(
 def get_closing_rates(
     transaction: Transaction, days: Collection[date]
 ) -> dict[date, dict[Currency, RateSample]]:
-    """Return each day's last rates, with one statement. A gap takes the close before it."""
+    """Return the closing rates of each of `days`. A day without rates uses the previous close."""
     if not days:
         return {}
     samples = transaction.fetch_all(
@@ -137,7 +137,7 @@ def get_closing_rates(
 def get_daily_valuation_rates(
     transaction: Transaction, days: Collection[date]
 ) -> dict[date, dict[Currency, Decimal]]:
-    """`get_valuation_rates` at the end of each of `days`. A currency not yet quoted is absent."""
+    """Return the closing buy prices in TRY for each of `days`, omitting unquoted currencies."""
     return {
         day: {Currency.TRY: Decimal(1)} | {currency: rate.buy for currency, rate in rates.items()}
         for day, rates in get_closing_rates(transaction, days).items()

@@ -1,4 +1,4 @@
-"""Rates read from the core service for one quote. A user never trades at the stored ones."""
+"""Live rates, fetched from the core service for each quote. Stored rates are never traded."""
 
 from collections.abc import Sequence
 from datetime import timedelta
@@ -25,7 +25,9 @@ async def fetch_live_rates(services: Services) -> list[FeedRate]:
     try:
         return await to_thread.run_sync(services.gateways.rates.fetch_rates)
     except GatewayError as error:
-        raise RatesUnavailableError(f"the core service gave no rates: {error}") from error
+        raise RatesUnavailableError(
+            f"fetching rates from the core service failed: {error}"
+        ) from error
 
 
 def get_fresh_rate(

@@ -21,7 +21,7 @@ class RateAlertDirection(StrEnum):
 
 
 class CurrentRate(Base, kw_only=True):
-    """The latest price in TRY of one unit of `currency`. `buy` and `sell` are the bank's side."""
+    """The bank's latest buy and sell prices in TRY for one unit of `currency`."""
 
     __tablename__ = "current_rates"
 
@@ -39,7 +39,7 @@ class RateSample(Base, kw_only=True):
     chart_range: Mapped[RateRange] = mapped_column(primary_key=True)
     currency: Mapped[Currency] = mapped_column(primary_key=True)
     period_start: Mapped[datetime] = mapped_column(primary_key=True)
-    # The extremes of the mid price in the period.
+    # The lowest and highest mid price in the period.
     low: Mapped[RateColumn] = mapped_column(server_default="0")
     high: Mapped[RateColumn] = mapped_column(server_default="0")
     buy: Mapped[RateColumn]
@@ -48,7 +48,7 @@ class RateSample(Base, kw_only=True):
 
 
 class RateAlert(Entity, kw_only=True):
-    """Waits for the mid price of `currency` to reach `price`, and is deleted when it does."""
+    """A user's target `price` for `currency`. It is deleted when the mid price reaches it."""
 
     __tablename__ = "rate_alerts"
     __table_args__ = (Index(None, "currency", "direction", "price"),)

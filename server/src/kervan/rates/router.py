@@ -23,7 +23,7 @@ router = APIRouter(tags=["rates"])
 
 @router.get("/rates", response_model=Page[RateResponse])
 async def list_rates(request: Request, services: AppServices) -> Response:
-    """The last rates received. Answers 304 when `If-None-Match` has the current ETag."""
+    """Return the latest stored rates, or 304 if `If-None-Match` has the current ETag."""
     return render_public_json(request, await services.run_in_transaction(current.list_rates))
 
 
@@ -34,7 +34,7 @@ async def list_rate_history(
     request: Request,
     services: AppServices,
 ) -> Response:
-    """The points of one chart, oldest first."""
+    """Return the price history for `range`, oldest first."""
     points = await services.run_in_transaction(history.list_rate_points, currency, chart_range)
     return render_public_json(request, points)
 
@@ -46,7 +46,7 @@ async def list_rate_alerts(caller: SignedInCaller) -> Page[RateAlertResponse]:
 
 @router.post("/rate-alerts")
 async def create_rate_alert(body: RateAlertRequest, caller: SignedInCaller) -> RateAlertResponse:
-    """Repeating a request returns the alert that it created."""
+    """Create an alert. A repeated request returns the existing alert."""
     return await caller.run_action(Capability.MANAGE_PROFILE, alerts.create_alert, body)
 
 

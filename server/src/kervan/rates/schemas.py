@@ -11,7 +11,7 @@ QuotedCurrency = Literal[Currency.USD, Currency.EUR, Currency.XAU, Currency.XAG]
 
 
 class RateQuoteFields(Schema):
-    """`buy` and `sell` are the bank's side: its prices for one unit of the first of `pair`."""
+    """`buy` and `sell` are the bank's prices for one unit of the first currency in `pair`."""
 
     pair: str
     buy: Rate
@@ -26,7 +26,7 @@ class RateResponse(RateQuoteFields):
     """An indicative rate. Only a `quote_id` from POST /quotes can be traded."""
 
     currency: QuotedCurrency
-    # Of `mid` since the previous day's close, as a fraction: 0.0084 is 0.84%.
+    # The change of `mid` since the previous day's close, as a fraction: 0.0084 is 0.84%.
     change: Rate | None
     is_stale: bool
 
@@ -36,7 +36,7 @@ class RatePointResponse(Schema):
     buy: Rate
     sell: Rate
     mid: Rate
-    # The extremes of `mid` in the period that ends with this point.
+    # The lowest and highest `mid` in the period that ends with this point.
     low: Rate
     high: Rate
 

@@ -1,4 +1,4 @@
-"""The bank's side of a case. Each function takes a case that its caller has locked."""
+"""Staff actions on a support case. The caller must hold the case's row lock."""
 
 from kervan.auth.access_blocks import list_access_blocks
 from kervan.auth.models import User
@@ -22,7 +22,7 @@ BLOCKED_USER_SMS = LocalizedText(
 
 
 def send_reply(transaction: Transaction, case: SupportCase, staff_user_id: str, text: str) -> None:
-    """Write to the customer and leave the case as it is."""
+    """Add a staff message and notify the user, without changing the case's status."""
     transaction.insert_record(
         SupportMessage(
             case_id=case.id, staff_user_id=staff_user_id, text=text, created_at=transaction.now
@@ -44,7 +44,7 @@ def answer_case(
     text: str,
     outcome: DisputeOutcome | None = None,
 ) -> None:
-    """Write to the customer and take the case out of the queue."""
+    """Add a staff message, notify the user and set the case's status to `answered`."""
     send_reply(transaction, case, staff_user_id, text)
     transaction.update_record(
         SupportCase,

@@ -18,7 +18,7 @@ class CaseTopic(StrEnum):
 
 
 class CaseStatus(StrEnum):
-    # The bank owes an answer by `due_at`.
+    # Staff must answer by `due_at`.
     OPEN = "open"
     ANSWERED = "answered"
 
@@ -29,7 +29,7 @@ class DisputeOutcome(StrEnum):
 
 
 class SupportCase(Entity, kw_only=True):
-    """Only `user_id` sees it in the app, since a report can be about a colleague."""
+    """A support request. Only the user `user_id` can see it, since it may concern a colleague."""
 
     __tablename__ = "support_cases"
     __table_args__ = (
@@ -44,7 +44,7 @@ class SupportCase(Entity, kw_only=True):
     topic: Mapped[CaseTopic]
     # The statement line that the case is about.
     posting_id: Mapped[int | None] = mapped_column(BigInteger)
-    # The disputed record, whose type follows from `topic`.
+    # The id of the disputed record. `topic` determines its table.
     subject_id: Mapped[str | None]
     status: Mapped[CaseStatus] = mapped_column(default=CaseStatus.OPEN)
     outcome: Mapped[DisputeOutcome | None] = mapped_column(default=None)

@@ -1,4 +1,4 @@
-"""The customer's side of a case. `answers.py` has the bank's."""
+"""Customer actions on a support case. Staff actions are in `answers.py`."""
 
 from datetime import datetime, timedelta
 
@@ -42,7 +42,7 @@ def open_case(
     subject_id: str | None = None,
     posting_id: int | None = None,
 ) -> SupportCase:
-    """The caller has checked that `actor` can see `subject_id` and `posting_id`."""
+    """Create a case. The caller must check that `actor` can see `subject_id` and `posting_id`."""
     case = transaction.insert_record(
         SupportCase(
             reference=generate_reference(transaction.now),
@@ -62,7 +62,7 @@ def open_case(
 def reply_to_case(
     transaction: Transaction, actor: Actor, case_id: str, request: SupportMessageRequest
 ) -> SupportCaseResponse:
-    """A reply reopens an answered case with a new deadline. An open case keeps its own."""
+    """Add the user's message. An answered case reopens with a new `due_at`."""
     case = get_own_case(transaction, actor, case_id, lock=True)
     _add_customer_message(transaction, case, request.message)
     if case.status is CaseStatus.ANSWERED:

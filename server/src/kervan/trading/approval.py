@@ -1,4 +1,4 @@
-"""A trade that waits for approval holds no price. Its last approver confirms a fresh quote."""
+"""Approval of trades. A pending trade has no valid price; the last approver confirms a new one."""
 
 from collections.abc import Sequence
 from dataclasses import replace
@@ -16,7 +16,7 @@ from kervan.trading.execution import execute_trade
 from kervan.trading.models import FxTrade, FxTradeStatus
 from kervan.trading.quotes import QUOTES, build_quote, build_quote_response
 from kervan.trading.schemas import QuoteRequest, QuoteResponse
-from kervan.trading.terms import describe_terms
+from kervan.trading.terms import build_trade_terms
 
 PENDING_TRADES = ApprovalSubjects(
     ApprovalKind.TRADE, FxTrade, FxTradeStatus, QuoteUsedError, execute_trade, maker_field="user_id"
@@ -24,14 +24,14 @@ PENDING_TRADES = ApprovalSubjects(
 
 
 def build_payment(trade: FxTrade) -> Payment:
-    pair = describe_terms(trade).pair
+    pair = build_trade_terms(trade).pair
     return Payment(PaymentKind.TRADE, trade.id, trade.from_amount, trade.tax, pair)
 
 
 def create_approver_quote(
     transaction: Transaction, approver: Actor, trade_id: str, rates: Sequence[FeedRate]
 ) -> QuoteResponse:
-    """Price again the one amount that the maker asked for."""
+    """Create a quote for the approver, keeping the amount that the maker entered."""
     trade = transaction.get_record(FxTrade, trade_id)
     request = QuoteRequest(
         from_account_id=trade.from_account_id,
@@ -48,7 +48,7 @@ def create_approver_quote(
 def apply_approver_quote(
     transaction: Transaction, approver: Actor, trade_id: str, quote_id: str
 ) -> Payment:
-    """Give the pending trade the terms of `approver`'s quote for it."""
+    """Copy the terms of `approver`'s quote `quote_id` to the pending trade."""
     quotes_of_trade = replace(
         QUOTES, is_unsubmitted=lambda quote: quote.pending_trade_id == trade_id
     )

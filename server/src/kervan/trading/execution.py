@@ -1,4 +1,4 @@
-"""Moves a trade's money. The caller has locked the trade."""
+"""Posts a trade to the ledger. The caller must hold the trade's row lock."""
 
 from kervan.auth.actor import load_actor, record_user_action
 from kervan.common.database.transaction import Transaction
@@ -9,7 +9,7 @@ from kervan.ledger.models import BankAccount, PostingKind, SubjectType
 from kervan.trading.errors import QuoteExpiredError
 from kervan.trading.models import FxTrade, FxTradeStatus
 from kervan.trading.quotes import get_trade_accounts
-from kervan.trading.terms import describe_terms
+from kervan.trading.terms import build_trade_terms
 
 
 def execute_trade(transaction: Transaction, trade: FxTrade) -> FxTrade:
@@ -36,14 +36,14 @@ def get_audit_details(trade: FxTrade) -> dict[str, str]:
     return {
         "amount": str(trade.from_amount),
         "currency": trade.from_currency,
-        "counterparty": describe_terms(trade).pair,
+        "counterparty": build_trade_terms(trade).pair,
     }
 
 
 def _build_lines(trade: FxTrade) -> list[Line]:
-    """The bank's position takes the other side of each leg, so each currency balances alone."""
+    """Build the journal lines. FX_POSITION offsets each leg, so each currency sums to zero."""
     kind, paid, received = PostingKind.FX_TRADE, trade.from_currency, trade.to_currency
-    pair = describe_terms(trade).pair
+    pair = build_trade_terms(trade).pair
     return [
         Line(trade.from_account_id, -trade.from_amount, paid, kind, pair),
         Line(BankAccount.FX_POSITION, trade.from_amount, paid, kind),

@@ -19,7 +19,7 @@ class FxTradeStatus(StrEnum):
 
 
 class FxTrade(Entity, kw_only=True):
-    """A quote, which becomes the trade when it is used. Only an approval reprices it."""
+    """A quote, and the trade once it is submitted. Its price changes only on approval."""
 
     __tablename__ = "fx_trades"
     __table_args__ = (Index(None, "status", "expires_at"),)
@@ -29,19 +29,19 @@ class FxTrade(Entity, kw_only=True):
     to_account_id: Mapped[str] = mapped_column(ForeignKey("accounts.id"))
     from_currency: Mapped[Currency]
     to_currency: Mapped[Currency]
-    # The one of the two currencies that `buy` and `sell` price.
+    # The currency, `from_currency` or `to_currency`, whose unit price `buy` and `sell` give.
     base_currency: Mapped[Currency]
     buy: Mapped[RateColumn]
     sell: Mapped[RateColumn]
     from_amount: Mapped[Decimal]
     to_amount: Mapped[Decimal]
-    # In `from_currency`, on top of `from_amount`.
+    # Charged in `from_currency`, in addition to `from_amount`.
     tax: Mapped[Decimal]
     tax_rate: Mapped[RateColumn]
-    # Which of the two amounts the user asked for. A fresh quote keeps that one.
+    # True if the user entered `to_amount`, not `from_amount`. A requote keeps the entered amount.
     is_to_amount_fixed: Mapped[bool] = mapped_column(default=False, server_default="0")
     status: Mapped[FxTradeStatus] = mapped_column(default=FxTradeStatus.QUOTED)
-    # Set on an approver's quote: the pending trade that it prices.
+    # Set only on an approver's quote: the id of the pending trade that it reprices.
     pending_trade_id: Mapped[str | None] = mapped_column(default=None)
     approver_id: Mapped[str | None] = mapped_column(ForeignKey("users.id"), default=None)
     reject_reason: Mapped[TextColumn | None] = mapped_column(default=None)

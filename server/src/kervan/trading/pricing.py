@@ -1,4 +1,4 @@
-"""Trade arithmetic. It is exact, and every rounding goes the bank's way by under one minor unit."""
+"""Exact trade arithmetic. Each leg is rounded in the bank's favour, by less than one minor unit."""
 
 import math
 from dataclasses import dataclass
@@ -38,7 +38,7 @@ TRY_PRICE = Price(Currency.TRY, Decimal(1), Decimal(1))
 
 
 def build_pair(first: Price, second: Price) -> Pair:
-    """A cross rate is that of two trades through TRY, so no route is cheaper than another."""
+    """Build the pair. A cross rate equals two trades through TRY, so no route is cheaper."""
     counter, base = sorted((first, second), key=lambda price: price.buy + price.sell)
     return Pair(
         base.currency,

@@ -26,7 +26,7 @@ from kervan.trading.errors import (
 )
 from kervan.trading.models import FxTrade, FxTradeStatus
 from kervan.trading.schemas import QuoteRequest, QuoteResponse
-from kervan.trading.terms import describe_terms
+from kervan.trading.terms import build_trade_terms
 
 MAX_LEG_AMOUNT = Decimal(10**15)
 
@@ -98,7 +98,7 @@ def get_tax_rate(settings: Settings, from_currency: Currency, to_currency: Curre
 
 
 def build_quote_response(quote: FxTrade, source: Account, is_above_limit: bool) -> QuoteResponse:
-    terms = describe_terms(quote)
+    terms = build_trade_terms(quote)
     shortfall = terms.total - get_available_balance(source)
     return QuoteResponse(
         **dict(terms), shortfall=shortfall if shortfall > 0 else None, exceeds_limit=is_above_limit

@@ -18,7 +18,7 @@ async def create_quote(body: QuoteRequest, caller: SignedInCaller) -> QuoteRespo
 async def create_fx_trade(
     body: FxTradeRequest, idempotency_key: IdempotencyKey, caller: SignedInCaller
 ) -> FxTradeResponse:
-    """Trade at the quote. Above the user's limit the status is `pending_approval` instead."""
+    """Execute the quote. Above the user's limit, the trade gets the status `pending_approval`."""
     return await caller.run_idempotent_action(
         Capability.PAY, idempotency_key, FxTradeResponse, service.submit_trade, body
     )
@@ -26,11 +26,11 @@ async def create_fx_trade(
 
 @router.get("/fx-trades/{id}")
 async def get_fx_trade(trade_id: PathId, caller: SignedInCaller) -> FxTradeResponse:
-    """A trade has the id of its quote, and the status `quoted` until that is used."""
+    """Return a trade by its quote's id. The status is `quoted` until the quote is submitted."""
     return await caller.run_action(Capability.VIEW, service.get_trade, trade_id)
 
 
 @router.post("/fx-trades/{id}/cancel")
 async def cancel_fx_trade(trade_id: PathId, caller: SignedInCaller) -> FxTradeResponse:
-    """Withdraw a trade that waits for approval."""
+    """Cancel a trade that is pending approval."""
     return await caller.run_action(Capability.PAY, service.cancel_trade, trade_id)

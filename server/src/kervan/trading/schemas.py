@@ -10,7 +10,7 @@ from kervan.trading.models import FxTradeStatus
 
 
 class QuoteRequest(Schema):
-    """Takes exactly one of `from_amount` (before tax), `to_amount` and `use_all`."""
+    """Requires exactly one of `fromAmount` (before tax), `toAmount` and `useAll`."""
 
     from_account_id: Id
     to_account_id: Id
@@ -32,7 +32,7 @@ class TradeTerms(RateQuoteFields):
     to_currency: Currency
     base_currency: Currency
     counter_currency: Currency
-    # The one of `buy` and `sell` that applies.
+    # The applied price: `buy` if the user sells the base currency, otherwise `sell`.
     price: Rate
     from_amount: Amount
     to_amount: Amount
@@ -43,9 +43,9 @@ class TradeTerms(RateQuoteFields):
 
 
 class QuoteResponse(TradeTerms):
-    # What the account lacks, so that the form can say so beside the price.
+    # The amount by which `total` exceeds the available balance, or None if it does not.
     shortfall: Amount | None
-    # The trade would wait for approval.
+    # True if the trade exceeds the user's limit and would need approval.
     exceeds_limit: bool
 
 

@@ -11,14 +11,15 @@ from kervan.trading.execution import get_audit_details
 from kervan.trading.models import FxTrade, FxTradeStatus
 from kervan.trading.quotes import QUOTES, get_trade_accounts
 from kervan.trading.schemas import FxTradeRequest, FxTradeResponse
-from kervan.trading.terms import describe_terms
+from kervan.trading.terms import build_trade_terms
 
 
 def submit_trade(
     transaction: Transaction, actor: Actor, request: FxTradeRequest
 ) -> FxTradeResponse:
     quote = lock_draft(transaction, actor, QUOTES, request.quote_id)
-    # Both at once, in id order: the limit check would otherwise lock the source first.
+    # Locks both accounts in id order to avoid a deadlock. The limit check would otherwise lock the
+    # source account first.
     lock_accounts(transaction, [quote.from_account_id, quote.to_account_id])
     access, _ = get_trade_accounts(transaction, actor, quote.from_account_id, quote.to_account_id)
     require_funds(access.account, quote.from_amount + quote.tax)
@@ -26,21 +27,22 @@ def submit_trade(
         transaction, actor, access, PENDING_TRADES, quote, build_payment(quote)
     )
     if trade.status is FxTradeStatus.PENDING_APPROVAL:
-        # The maker's price must not be usable by an approval that follows within seconds.
+        # Expires the maker's price, so that even an immediate approval needs a new quote.
         trade = transaction.update_record(FxTrade, trade, expires_at=transaction.now)
         _record_trade_action(transaction, actor, trade)
     return _build_trade_response(actor, trade)
 
 
 def get_trade(transaction: Transaction, actor: Actor, trade_id: str) -> FxTradeResponse:
-    # The lock waits for a trade in progress, so a client that lost its response learns the outcome.
+    # The lock waits for a submission in progress, so a client that lost the response reads the
+    # final status.
     trade = transaction.get_record(FxTrade, trade_id, lock=True)
     _require_visible(transaction, actor, trade)
     return _build_trade_response(actor, trade)
 
 
 def cancel_trade(transaction: Transaction, actor: Actor, trade_id: str) -> FxTradeResponse:
-    """Cancelling a cancelled trade succeeds, so the request is safe to repeat."""
+    """Cancel a pending trade. It is idempotent: an already cancelled trade is returned as is."""
     trade = transaction.get_record(FxTrade, trade_id)
     _require_visible(transaction, actor, trade)
     if trade.user_id != actor.user_id:
@@ -66,7 +68,7 @@ def _record_trade_action(transaction: Transaction, actor: Actor, trade: FxTrade)
 def _build_trade_response(actor: Actor, trade: FxTrade) -> FxTradeResponse:
     is_pending = trade.status is FxTradeStatus.PENDING_APPROVAL
     return FxTradeResponse(
-        **dict(describe_terms(trade)),
+        **dict(build_trade_terms(trade)),
         id=trade.id,
         status=trade.status,
         reference=trade.reference,

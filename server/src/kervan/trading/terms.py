@@ -3,7 +3,7 @@ from kervan.trading.models import FxTrade
 from kervan.trading.schemas import TradeTerms
 
 
-def describe_terms(trade: FxTrade) -> TradeTerms:
+def build_trade_terms(trade: FxTrade) -> TradeTerms:
     is_selling_base = trade.from_currency is trade.base_currency
     counter_currency = trade.to_currency if is_selling_base else trade.from_currency
     return TradeTerms(
