@@ -38,7 +38,7 @@ test("a saved bill is deleted", async ({ app }) => {
   await app.expectText("Kayıtlı faturanız yok");
 });
 
-test("a payment that the biller refuses is refunded", async ({ app }) => {
+test("a payment that the biller rejects is refunded", async ({ app }) => {
   const customer = await createCustomer("1000.00");
   const token = await app.signIn(customer);
   await lookUpNumber(app, await issueBill("412.60", generateNumber("1111")));

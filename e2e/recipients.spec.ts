@@ -2,7 +2,7 @@ import { expect, test } from "./support/app";
 import { callApi, createCustomer, createSession, sendTransfer } from "./support/server";
 import { confirmTransfer, createSchedule, fillTransferForm } from "./support/transfers";
 
-test("a Havale is paid only once its name is the holder's", async ({ app }) => {
+test("a Havale succeeds only after its name matches the holder", async ({ app }) => {
   const [sender, recipient] = [
     await createCustomer("500.00"),
     await createCustomer("0", "Burak Şahin"),

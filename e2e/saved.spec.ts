@@ -10,7 +10,7 @@ async function openEditSheet(app: AppDriver) {
   await app.pressButton("Kira: düzenle");
 }
 
-test("Saved transaction", async ({ app }) => {
+test("a transfer saved from its receipt opens a prefilled review", async ({ app }) => {
   const sender = await createCustomer("500.00");
   await app.signIn(sender);
   await app.pressButton("Gönder");

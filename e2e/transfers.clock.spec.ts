@@ -11,7 +11,7 @@ import { chooseOption, confirmTransfer, fillTransferForm, getBankTime } from "./
 
 const DAY_MILLISECONDS = 24 * 60 * 60 * 1000;
 
-/** Moves to the next moment that has this Istanbul `time`, on `day` or after it. */
+/** Advances the server clock to the next Istanbul `time`, on or after `day`. */
 async function advanceClockTo(time: string, day?: string) {
   const now = await getBankTime();
   let target = Date.parse(`${day ?? now.toISOString().slice(0, 10)}T${time}+03:00`);

@@ -22,7 +22,7 @@ async function openForm(app: AppDriver, sender: Credentials) {
   await app.pressButton("Gönder");
 }
 
-test("FAST suggestion", async ({ app }) => {
+test("FAST is suggested for a small transfer to another bank", async ({ app }) => {
   const sender = await createCustomer("500.00");
   await openForm(app, sender);
   await fillTransferForm(app, OTHER_BANK_IBAN);
@@ -33,7 +33,7 @@ test("FAST suggestion", async ({ app }) => {
   await app.expectText("FAST · Gönderildi");
 });
 
-test("a request that arrives after the app reported it as not sent is refused", async ({
+test("a request that arrives after the app reported it as not sent is rejected", async ({
   app,
   page,
 }) => {
@@ -64,7 +64,7 @@ test("Home shows the new balance after a Havale", async ({ app }) => {
   await app.expectText("₺295,81");
 });
 
-test("the statement shows a new transfer without a pull", async ({ app }) => {
+test("the statement shows a new transfer without a manual refresh", async ({ app }) => {
   const sender = await createCustomer("500.00");
   await app.signIn(sender);
   await app.pressButton(/Cari hesap/);
@@ -112,7 +112,7 @@ test("the receipt is shared as an image", async ({ app, page }) => {
   expect((await download).suggestedFilename()).toContain(`${transfer.reference}.png`);
 });
 
-test("a maker is told that a transfer will wait, follows it and cancels it", async ({ app }) => {
+test("a maker submits a transfer for approval, reopens it and cancels it", async ({ app }) => {
   const { maker } = (await createCompany("100000.00", "10000.00")).users;
   await openForm(app, maker);
   await fillTransferForm(app, OTHER_BANK_IBAN, "15000");
@@ -180,7 +180,7 @@ test("a transfer to a Kolay Adres reaches its account", async ({ app }) => {
   expect((await getAccount()).balance).toBe("200.00");
 });
 
-test("an own daily limit stops a larger transfer", async ({ app }) => {
+test("a transfer above the customer's daily limit is rejected", async ({ app }) => {
   await app.signIn(await createCustomer("500.00"));
   await app.navigate("TransferLimit");
   await app.fillFields({ "Günlük limit": "100" });
@@ -193,7 +193,7 @@ test("an own daily limit stops a larger transfer", async ({ app }) => {
   await app.expectText("Kalan limitiniz ₺100,00");
 });
 
-test("a rise confirmed by SMS waits", async ({ app }) => {
+test("a limit increase confirmed by SMS stays pending", async ({ app }) => {
   const customer = await createCustomer();
   await callApi("PUT", "/transfer-limit", { limit: "100.00" }, await app.signIn(customer));
   await app.navigate("TransferLimit");

@@ -60,7 +60,7 @@ export function BillReceiptScreen({ navigation, route }: ScreenProps<"BillReceip
       <QueryView query={query} skeleton={<ResultSkeleton />}>
         {(loaded) => <BillReceipt ref={receiptRef} payment={loaded} />}
       </QueryView>
-      {/* At large text sizes it would make the footer cover the receipt. */}
+      {/* At large text sizes the button scrolls, so that the footer does not cover the receipt. */}
       {isCompact && saveButton}
     </Screen>
   );

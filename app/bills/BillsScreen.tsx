@@ -18,7 +18,7 @@ const ACTIONS = [
   { kind: "donation", icon: "heart-outline" },
 ] as const;
 
-/** A subscription without an open bill sorts last. */
+/** Returns the earliest due date as a sort key. A subscription without an open bill sorts last. */
 function getDueTime({ bills: [firstBill] }: BillSubscription): number {
   return firstBill ? Date.parse(firstBill.dueDate) : Number.MAX_SAFE_INTEGER;
 }

@@ -33,7 +33,7 @@ test("a number of the wrong length is not sent", async () => {
   expect(api.listRequests("POST /bills/lookup")).toEqual([]);
 });
 
-test("a pasted number leads to the masked holder", async () => {
+test("looking up a pasted number shows the masked holder", async () => {
   await renderApp({ screen: LOOKUP });
   await typeText("Sözleşme numarası", "4002 183-765");
 
@@ -56,7 +56,7 @@ test("the zakat estimate is drafted as zakat", async () => {
   );
 });
 
-test("a lost response still leads to the receipt", async () => {
+test("the receipt opens after a lost response", async () => {
   const params = { draftId: "bill-payment" };
   const { api } = await renderApp({ screen: { name: "BillCode", params } });
   api.injectFault("POST /bill-payments", { lose: "response" });
@@ -66,7 +66,7 @@ test("a lost response still leads to the receipt", async () => {
   expect(await screen.findByText("Ödeme tamamlandı")).toBeOnTheScreen();
 });
 
-test("a refund's receipt gives the biller's reason", async () => {
+test("a refund's receipt shows the biller's reason", async () => {
   const payment = buildBillPayment({ status: "refunded", rejectReason: "already_paid" });
   const destination = { name: "BillReceipt", params: { paymentId: payment.id } };
 

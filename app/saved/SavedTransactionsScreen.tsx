@@ -15,7 +15,7 @@ export function SavedTransactionsScreen({ navigation }: ScreenProps<"SavedTransa
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const query = useSavedTransactions();
-  const { runSaved, runningId, unavailableSheetProps } = useRunSavedTransaction();
+  const { runSavedTransaction, runningId, unavailableSheetProps } = useRunSavedTransaction();
   const [editor, setEditor] = useState<{ saved: SavedTransaction; isOpen: boolean }>();
 
   return (
@@ -27,7 +27,7 @@ export function SavedTransactionsScreen({ navigation }: ScreenProps<"SavedTransa
           <SavedRow
             saved={saved}
             isRunning={saved.id === runningId}
-            onRun={() => runSaved(saved)}
+            onRun={() => runSavedTransaction(saved)}
             onEdit={() => setEditor({ saved, isOpen: true })}
           />
         )}

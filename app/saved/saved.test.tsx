@@ -13,7 +13,7 @@ async function renderList(overrides, api = createInMemoryApi()) {
   return { api, row: screen.getAllByRole("button", { name: /Kira/ })[0] };
 }
 
-test("a closed source account gets a clear message and no draft", async () => {
+test("a closed source account shows a message and creates no draft", async () => {
   const { api, row } = await renderList({ availability: "account_closed" });
 
   fireEvent.press(row);
@@ -22,7 +22,7 @@ test("a closed source account gets a clear message and no draft", async () => {
   expect(api.listRequests("POST /transfers/drafts")).toEqual([]);
 });
 
-test("missing funds open the prefilled form with the inline error", async () => {
+test("insufficient funds open the prefilled form with the inline error", async () => {
   const { api, row } = await renderList();
   const problem = { errorCode: "insufficient_funds", fieldErrors: [{ field: "amount" }] };
   api.injectFault("POST /transfers/drafts", { status: 422, problem });
@@ -61,7 +61,7 @@ test.each([
   );
 });
 
-test("nothing can be run offline", async () => {
+test("saved transactions are disabled offline", async () => {
   await renderList();
 
   await setConnection(false);
@@ -69,7 +69,7 @@ test("nothing can be run offline", async () => {
   expect(screen.getAllByRole("button", { name: /Kira/ })[0]).toBeDisabled();
 });
 
-test("a name that is taken stays in the field with its error", async () => {
+test("a duplicate name stays in the field with its error", async () => {
   const { api } = await renderList();
   const problem = { errorCode: "saved_name_taken", fieldErrors: [{ field: "name" }] };
   api.injectFault("PATCH /saved-transactions/saved", { status: 422, problem });
@@ -82,7 +82,7 @@ test("a name that is taken stays in the field with its error", async () => {
   expect(screen.getByLabelText("İşlem adı")).toHaveDisplayValue("Annem");
 });
 
-test("closing the sheet with a changed name asks first", async () => {
+test("closing the sheet with a changed name asks for confirmation", async () => {
   await renderList();
   fireEvent.press(screen.getByRole("button", { name: "Kira: düzenle" }));
   fireEvent.changeText(await screen.findByLabelText("İşlem adı"), "Annem");

@@ -40,7 +40,7 @@ test("a user who cannot manage the order has no actions", async () => {
   expect(screen.queryByRole("button", { name: /atla|iptal|düzenle/ })).not.toBeOnTheScreen();
 });
 
-test("skipping names the run that was on screen", async () => {
+test("skipping sends the dueDate of the displayed run", async () => {
   const api = await renderOrder();
   fireEvent.press(screen.getByRole("button", { name: "Sıradakini atla" }));
 
@@ -64,7 +64,7 @@ test("switching to a quantity sends no amount and keeps the other terms", async 
   expect(request.body).toEqual(expected);
 });
 
-test("a refused change is shown and keeps the form", async () => {
+test("a field error from the server is shown in the form", async () => {
   const api = await renderEditForm();
   const problem = { errorCode: "saving_goal_reached", fieldErrors: [{ field: "goalQuantity" }] };
   api.injectFault("PUT /saving-orders/saving-order", { status: 422, problem });

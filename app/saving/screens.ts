@@ -6,7 +6,7 @@ export type SavingRoutes = {
   SavingOrders: undefined;
   SavingOrderForm: { currency?: Currency } | undefined;
   SavingOrderReview: { request: SavingOrderRequest; currency: Currency; plan: SavingPlan };
-  /** `isNew` shows it as the end of the flow that created it. */
+  /** `isNew` shows the success header and a Done button after the order is created. */
   SavingOrder: { orderId: string; isNew?: boolean };
   SavingOrderEdit: { orderId: string };
 };

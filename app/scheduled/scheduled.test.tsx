@@ -14,7 +14,7 @@ async function renderDetail(overrides) {
   return api;
 }
 
-test("skipping names the run that was on screen", async () => {
+test("skipping sends the dueDate of the displayed run", async () => {
   const api = await renderDetail();
   api.setResponse("POST /scheduled-transfers/schedule/skip", buildSchedule());
   fireEvent.press(screen.getByRole("button", { name: "Sıradakini atla" }));
@@ -34,7 +34,7 @@ test("a failed run shows its cause", async () => {
   expect(screen.getByText("Gönderilemedi: bakiye yetersiz")).toBeOnTheScreen();
 });
 
-test("a user who cannot manage it has no actions", async () => {
+test("a user who cannot manage the schedule has no actions", async () => {
   await renderDetail({ canManage: false, canChange: false });
 
   expect(screen.queryByRole("button", { name: /atla|iptal|değiştir/ })).not.toBeOnTheScreen();

@@ -5,7 +5,7 @@ export type ScheduledRoutes = {
   ScheduledTransfers: undefined;
   ScheduleReview: { draftId: string };
   ScheduleCode: { draftId: string };
-  /** `result` shows it as the end of the flow that created or changed it. */
+  /** `result` shows the success header and a Done button after a creation or a change. */
   ScheduledTransferDetail: { scheduledTransferId: string; result?: "created" | "changed" };
   ScheduleAmount: { scheduledTransferId: string };
   ScheduleChangeCode: { scheduledTransferId: string; change: Schemas["ScheduleChange"] };

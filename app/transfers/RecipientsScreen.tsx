@@ -23,7 +23,7 @@ export function RecipientsScreen() {
   const isOffline = useIsOffline();
   const [editor, setEditor] = useState<{ recipient: ListedRecipient; isOpen: boolean }>();
   const [isAdding, setIsAdding] = useState(false);
-  const stopAdding = () => setIsAdding(false);
+  const closeAddSheet = () => setIsAdding(false);
 
   return (
     <>
@@ -61,8 +61,8 @@ export function RecipientsScreen() {
           />
         }
       />
-      <BottomSheet title={t("transfers.recipients.add")} isOpen={isAdding} onClose={stopAdding}>
-        <NewRecipientForm onSaved={stopAdding} />
+      <BottomSheet title={t("transfers.recipients.add")} isOpen={isAdding} onClose={closeAddSheet}>
+        <NewRecipientForm onSaved={closeAddSheet} />
       </BottomSheet>
       {editor && (
         <RecipientEditSheet

@@ -71,7 +71,7 @@ export function TransferReceiptScreen({ navigation, route }: ScreenProps<"Transf
       <QueryView query={query} skeleton={<ResultSkeleton />}>
         {(loaded) => <TransferReceipt ref={receiptRef} transfer={loaded} />}
       </QueryView>
-      {/* At large text sizes these would make the footer cover the receipt. */}
+      {/* At large text sizes the buttons scroll, so that the footer does not cover the receipt. */}
       {isCompact && receiptButtons}
     </Screen>
   );

@@ -45,7 +45,7 @@ test("a pasted IBAN is accepted whole and shows its bank", async () => {
   expect(input).toHaveDisplayValue("TR06 0006 2000 0047 1006 2988 14");
 });
 
-test("a rate-limited look-up does not block the transfer", async () => {
+test("a rate-limited lookup does not block the transfer", async () => {
   const api = createInMemoryApi();
   const problem = { errorCode: "rate_limited" };
   api.injectFault("POST /recipients/iban-lookup", { status: 429, problem });
@@ -55,7 +55,7 @@ test("a rate-limited look-up does not block the transfer", async () => {
   expect((await submitForm(api)).toName).toBe("Mehmet Işık");
 });
 
-test("missing funds show beside the amount", async () => {
+test("a shortfall is shown beside the amount", async () => {
   const api = createInMemoryApi();
   api.setResponse("POST /transfers/preview", buildPreview({ shortfall: "3948.56" }));
 
@@ -107,7 +107,7 @@ test("editing a Kolay Adres discards the recipient that was found", async () => 
   expect(screen.queryByText("ME**** IŞ****")).not.toBeOnTheScreen();
 });
 
-test("a form without a chosen recipient says so", async () => {
+test("submitting without a recipient shows a field error", async () => {
   await renderForm({ recipientMode: "saved", amount: "200.00" });
 
   await pressButton("Devam");
@@ -115,7 +115,7 @@ test("a form without a chosen recipient says so", async () => {
   expect(await screen.findByText("Bir alıcı seçin.")).toBeOnTheScreen();
 });
 
-test("going back with a typed Kolay Adres asks first", async () => {
+test("going back with a typed Kolay Adres asks for confirmation", async () => {
   await renderForm({ recipientMode: "easyAddress" });
   fireEvent.changeText(await screen.findByLabelText("Alıcının cep telefonu"), "0532");
 
@@ -136,7 +136,7 @@ test("editing the amount clears the server's error for it", async () => {
   expect(screen.queryByText(/Bakiye yetersiz/)).not.toBeOnTheScreen();
 });
 
-test("the FAST hint names the server's limit", async () => {
+test("the FAST hint shows the server's limit", async () => {
   const api = createInMemoryApi();
   const configuration = { fastLimit: "250000.00", atmNoteSize: 10, sessionIdleSeconds: 300 };
   api.setResponse("GET /configuration", configuration);

@@ -12,7 +12,7 @@ const NO_MONEY_MOVED = /hesabınızdan para çıkmadı/;
 beforeEach(() => jest.useFakeTimers());
 
 async function advanceSeconds(seconds) {
-  // Each poll is scheduled by a render, so time passes in steps.
+  // Each poll is scheduled by a render, so the timers advance one second at a time.
   for (let second = 0; second < seconds; second++) {
     await act(() => jest.advanceTimersByTimeAsync(1000));
   }
@@ -45,7 +45,7 @@ test("a lost request is reported as not sent as soon as the server closes its ke
   expect(await screen.findByText(NO_MONEY_MOVED)).toBeOnTheScreen();
 });
 
-test("a request is never reported as failed while the server cannot be asked", async () => {
+test("the outcome stays unknown while the server is unreachable", async () => {
   const { api } = await submitTransfer("*", { lose: "request" });
 
   await advanceSeconds(90);
@@ -54,7 +54,7 @@ test("a request is never reported as failed while the server cannot be asked", a
   expect(api.listRequests("POST /transfers")).toHaveLength(1);
 });
 
-test.each([404, 429])("a %i from the outcome route proves nothing", async (status) => {
+test.each([404, 429])("a %i from the outcome route leaves the outcome unknown", async (status) => {
   const { api } = await submitUnansweredTransfer("*", "response");
   api.injectFault("POST /outcomes", { status });
 
@@ -63,7 +63,7 @@ test.each([404, 429])("a %i from the outcome route proves nothing", async (statu
   expect(screen.getByText(UNKNOWN_TITLE)).toBeOnTheScreen();
 });
 
-test("a 429 for a request that the phone repeated ends in the receipt", async () => {
+test("a 429 for an automatically retried request ends in the receipt", async () => {
   const { api } = await renderApp({ screen: CODE_SCREEN });
   const input = await screen.findByLabelText("Onay kodu");
   api.injectFault("POST /transfers", { status: 429 });
@@ -121,7 +121,7 @@ test("an unknown outcome is resolved to the receipt after a restart", async () =
   expect(await screen.findByText("Transfer gönderildi")).toBeOnTheScreen();
 });
 
-test("a recovered transfer is never drawn from its cached draft", async () => {
+test("a recovered transfer is never rendered from its cached draft", async () => {
   const { api } = await submitUnansweredTransfer("*", "response");
   api.injectFault("GET /transfers/transfer", { delay: 4000 });
   await act(async () => navigationRef.goBack());

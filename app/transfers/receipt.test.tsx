@@ -37,7 +37,7 @@ test("a user who cannot cancel has no cancel button", async () => {
   expect(screen.queryByRole("button", { name: "Transferi iptal et" })).not.toBeOnTheScreen();
 });
 
-test("a cancellation that comes too late shows the transfer as sent", async () => {
+test("a cancellation after the transfer was sent shows the transfer as sent", async () => {
   const api = await renderReceipt({ status: "queued", canCancel: true });
   const problem = { errorCode: "transfer_not_cancellable" };
   api.injectFault("POST /transfers/transfer/cancel", { status: 409, problem });

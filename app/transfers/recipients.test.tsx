@@ -21,7 +21,7 @@ async function getDraftBody(api) {
   return api.listRequests("POST /transfers/drafts")[0].body;
 }
 
-test("a listed recipient whose name is refused can be corrected", async () => {
+test("a name mismatch for a listed recipient opens the name field", async () => {
   const problem = { errorCode: "recipient_name_mismatch", fieldErrors: [{ field: "toName" }] };
 
   await submitForm({ recipientMode: "saved" }, problem);
@@ -42,7 +42,7 @@ test("a Kolay Adres with a new holder has to be looked up again", async () => {
   expect(screen.getByLabelText("Alıcının vergi kimlik numarası")).toHaveDisplayValue("5401234565");
 });
 
-test("a draft names the scanned code that it pays", async () => {
+test("a draft includes the qrSessionId of its scanned code", async () => {
   const api = await submitForm({ qrSessionId: "qr-session" });
 
   expect((await getDraftBody(api)).qrSessionId).toBe("qr-session");
@@ -59,7 +59,7 @@ test("an EFT that is sent again stays an EFT", async () => {
   expect((await getDraftBody(api)).type).toBe("eft");
 });
 
-test("money that came in can be sent back to its sender", async () => {
+test("an incoming payment can be sent back to its sender", async () => {
   const api = createInMemoryApi();
   api.setResponse("GET /accounts/try-account/statements/1", {
     ...buildStatementLine({ amount: "70.00" }),

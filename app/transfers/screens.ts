@@ -3,14 +3,13 @@ import type { TransferFormParams } from "@/lib/transfers/formValues";
 
 export type TransfersRoutes = {
   TransferForm: TransferFormParams | undefined;
-  /** `isEditable` is for a review that has no form behind it to go back to. */
+  /** `isEditable` shows an edit button, for a review with no form below it on the stack. */
   TransferReview: { draftId: string; isEditable?: boolean };
   TransferCode: { draftId: string };
   TransferReceipt: { transferId: string };
   TransferHistory: undefined;
   Recipients: undefined;
   TransferLimit: undefined;
-  /** Null removes the limit. */
   TransferLimitCode: { limit: string };
   EasyAddress: undefined;
 };

@@ -14,7 +14,7 @@ async function pressButton(name) {
   await act(async () => fireEvent.press(button));
 }
 
-/** Confirms a saved transaction's review, where `route` answers with `errorCode`. */
+/** Confirms a saved transaction's review, with `route` set to fail with `errorCode`. */
 async function confirmReview(route, errorCode) {
   const api = createInMemoryApi();
   const newDraft = buildTransfer({ id: "new-draft", fee: "16.76" });
@@ -48,7 +48,7 @@ test("a draft that changed at submission leads to a review with the new fee", as
   expect(await screen.findByText("₺16,76")).toBeOnTheScreen();
 });
 
-test("the new draft takes the stale one's review", async () => {
+test("the new draft's review replaces the stale one on the stack", async () => {
   await confirmReview(CHALLENGE_ROUTE, "draft_changed");
 
   await pressButton(RENEW_BUTTON);

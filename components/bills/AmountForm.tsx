@@ -20,7 +20,7 @@ interface AmountFormProps extends Omit<ComponentProps<typeof DraftFormScreen>, "
   zakatAmount?: string;
 }
 
-/** A top-up or a donation, whose amount the customer chooses. */
+/** The form for a top-up or a donation, in which the customer enters the amount. */
 export function AmountForm({
   biller,
   subscriberNumber,

@@ -5,7 +5,7 @@ import type { BillSubscription } from "@/lib/bills/queries";
 import { useFormat } from "@/lib/i18n/useFormat";
 import { Decimal } from "@/utils/money";
 
-/** Says why the first bill that the instruction has not paid, or will not pay, is left. */
+/** Explains why automatic payment failed for, or will skip, the earliest affected bill. */
 export function AutomaticPaymentProblem({ subscription }: { subscription: BillSubscription }) {
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
@@ -19,8 +19,8 @@ export function AutomaticPaymentProblem({ subscription }: { subscription: BillSu
   if (new Decimal(bill.amount).greaterThan(cap)) {
     message = t("bills.subscription.aboveCap", { cap: formatMoney(cap, "TRY") });
   } else if (bill.willBePaidAutomatically) {
-    const isShort = bill.errorCode === "insufficient_funds";
-    message = t(`bills.subscription.${isShort ? "waitsForFunds" : "waitsForBiller"}`);
+    const isInsufficientFunds = bill.errorCode === "insufficient_funds";
+    message = t(`bills.subscription.${isInsufficientFunds ? "waitsForFunds" : "waitsForBiller"}`);
   }
   return <Banner tone="warning" message={message} />;
 }

@@ -9,7 +9,7 @@ import { useFormat } from "@/lib/i18n/useFormat";
 
 interface BillPaymentDetailsProps {
   payment: BillPayment;
-  /** Only what a code confirms. */
+  /** Shows only the biller, the subscriber number and the amount, for the code screen. */
   isBrief?: boolean;
 }
 

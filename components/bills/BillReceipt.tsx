@@ -13,7 +13,7 @@ import type { BillPayment } from "@/lib/bills/queries";
 import { BillPaymentDetails } from "./BillPaymentDetails";
 import { STATUS_APPEARANCES } from "./appearances";
 
-/** The biller's reasons that have their own text. */
+/** The biller's rejection reasons that have a translation. */
 const REFUND_REASONS = ["already_paid", "amount_changed", "subscription_closed"] as const;
 
 /** The part of the receipt screen that is shared as an image. */

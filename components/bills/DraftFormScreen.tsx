@@ -16,11 +16,11 @@ interface DraftFormScreenProps extends PropsWithChildren {
   query: Query<unknown>;
   /** Resolves to undefined while a field is invalid. Omitted when there is nothing to pay. */
   buildRequest?: () => Promise<BillDraftRequest | undefined>;
-  /** Stands under the source. */
+  /** Rendered below the payment source picker. */
   saveButton?: ReactNode;
 }
 
-/** What every biller's form shares: the source, and the button that leads to the review. */
+/** The layout of every payment form: `children`, the source picker and the submit button. */
 export function DraftFormScreen({
   query,
   buildRequest,

@@ -12,12 +12,12 @@ import { BillStatus } from "./BillStatus";
 
 interface OpenBillsProps {
   bills: Bill[];
-  /** With it the bills are radio buttons. */
+  /** If set, the rows are radio buttons and this bill is the selected one. */
   selectedNumber?: string;
   onSelect?: (billNumber: string) => void;
 }
 
-/** A bill that has a payment opens its receipt. */
+/** Lists open bills. Pressing a bill that has a `paymentId` opens that payment's receipt. */
 export function OpenBills({ bills, selectedNumber, onSelect }: OpenBillsProps) {
   const { t } = useTranslation();
   const { formatDate, formatMoney } = useFormat();

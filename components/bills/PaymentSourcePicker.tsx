@@ -13,7 +13,7 @@ interface PaymentSourcePickerProps {
   onChange: () => void;
 }
 
-/** Accounts and cards in one list. */
+/** A picker that lists accounts and cards together. */
 export function PaymentSourcePicker({ source, onChange }: PaymentSourcePickerProps) {
   const { t } = useTranslation();
   const options = [...useAccountOptions(source.accounts), ...useCardOptions(source.cards)];

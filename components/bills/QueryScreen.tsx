@@ -2,7 +2,7 @@ import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
 import type { Query } from "@/lib/api/useApiQuery";
 
-/** The skeleton or the error of a form whose default values come from `query`. */
+/** Shows the loading or error state of `query`, until a form's default values have loaded. */
 export function QueryScreen({ query }: { query: Query<unknown> }) {
   return (
     <Screen queries={[query]}>

@@ -16,7 +16,7 @@ interface SaveSubscriptionButtonProps {
   subscriberNumber: string;
 }
 
-/** Saves the number under a name, and from then on opens it. */
+/** Saves the subscriber number under a name or, if it is already saved, opens its subscription. */
 export function SaveSubscriptionButton({ billerName, ...subscriber }: SaveSubscriptionButtonProps) {
   const { t } = useTranslation();
   const api = useApi();

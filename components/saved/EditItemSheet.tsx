@@ -26,7 +26,7 @@ interface EditItemSheetProps extends SheetProps {
   deleteItem: () => Promise<unknown>;
 }
 
-/** Names a saved transaction or a recipient, or deletes it after a confirmation. */
+/** Renames a saved transaction, recipient or subscription, or deletes it after a confirmation. */
 export function EditItemSheet({
   kind,
   title,

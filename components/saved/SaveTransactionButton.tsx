@@ -17,7 +17,7 @@ interface SaveTransactionButtonProps {
   fill?: boolean;
 }
 
-/** A receipt's "Save transaction". Renders nothing without the `pay` capability. */
+/** The save button on a receipt. Renders nothing without the `pay` capability. */
 export function SaveTransactionButton({
   transaction,
   defaultName,

@@ -21,7 +21,7 @@ interface SavedNameFormProps {
   saveName: (name: string) => Promise<void>;
 }
 
-/** The content of a sheet that names or renames a saved transaction or a recipient. */
+/** The form in a sheet that names a saved transaction, recipient or subscription. */
 export function SavedNameForm({
   kind = "saved",
   defaultName,

@@ -46,7 +46,7 @@ function useSummary(saved: SavedTransaction): string {
   const { formatMoney } = useFormat();
   const { availability, kind, payload } = saved;
   if (availability !== "available") return t(`saved.unavailable.${availability}.title`);
-  // Only an unavailable transaction lacks its currencies.
+  // The currencies are null only for an unavailable transaction, which has returned above.
   const [currency, toCurrency] = [saved.currency ?? "TRY", saved.toCurrency ?? "TRY"];
 
   if (kind === "transfer") return `${formatMoney(payload.amount, currency)} · ${payload.toName}`;

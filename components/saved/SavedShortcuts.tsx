@@ -24,7 +24,7 @@ export function SavedShortcuts() {
   const navigation = useNavigation();
   const query = useSavedTransactions();
   const isOffline = useIsOffline();
-  const { runSaved, runningId, unavailableSheetProps } = useRunSavedTransaction();
+  const { runSavedTransaction, runningId, unavailableSheetProps } = useRunSavedTransaction();
   if (!useCapability("pay")) return null;
 
   return (
@@ -44,7 +44,7 @@ export function SavedShortcuts() {
                     icon={getSavedIcon(saved)}
                     label={saved.name}
                     disabled={isOffline || saved.id === runningId}
-                    onPress={() => runSaved(saved)}
+                    onPress={() => runSavedTransaction(saved)}
                   />
                 ))}
               </ChipGroup>

@@ -7,7 +7,7 @@ import { useFormat } from "@/lib/i18n/useFormat";
 import type { SavingOrder } from "@/lib/saving/useSavingOrders";
 import { Decimal } from "@/utils/money";
 
-/** Absent for an order without a goal. */
+/** Shows the progress towards `goalQuantity`. Renders nothing for an order without a goal. */
 export function GoalProgress({ order }: { order: SavingOrder }) {
   const { t } = useTranslation();
   const { formatBalance, formatPercent } = useFormat();

@@ -10,7 +10,7 @@ import type { SavingOrderDetail } from "@/lib/saving/useSavingOrders";
 
 import { GoalProgress } from "./GoalProgress";
 
-/** What the order has bought so far, and at what cost. */
+/** Shows the quantity that the order has bought, its cost and its current value. */
 export function ProgressCard({ order }: { order: SavingOrderDetail }) {
   const { t } = useTranslation();
   const { formatBalance } = useFormat();

@@ -8,7 +8,7 @@ import { useSavingFormat } from "@/lib/saving/useSavingFormat";
 import type { SavingOrderDetail } from "@/lib/saving/useSavingOrders";
 import type { Currency } from "@/utils/money";
 
-/** The error codes of a run that have their own text. */
+/** The error codes of a run that have a translation. */
 const CAUSES = [
   "price_above_maximum",
   "run_overdue",

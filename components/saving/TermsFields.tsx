@@ -19,7 +19,7 @@ interface FieldsProps {
   currency: Currency;
 }
 
-/** How much each run buys, and up to which price. */
+/** The fields for each run's amount or quantity, and for the maximum price. */
 export function PurchaseFields({ control, currency }: FieldsProps) {
   const { t } = useTranslation();
   const { language } = useFormat();

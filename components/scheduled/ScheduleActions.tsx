@@ -14,7 +14,7 @@ import { showToast } from "@/lib/toast";
 
 interface PendingChange {
   kind: "skip" | "cancel";
-  /** Fixed when the sheet opens, so a refresh cannot change which run is skipped. */
+  /** Captured when the sheet opens, so a refresh cannot change which run is skipped. */
   dueDate: string;
 }
 
@@ -41,7 +41,7 @@ export function ScheduleActions({ schedule }: { schedule: ScheduleDetail }) {
     setIsOpen(false);
   });
 
-  /** Cancelling a schedule leaves a run that is already queued or pending as it is. */
+  /** Builds the sheet's message. It warns that cancelling does not stop a queued or pending run. */
   function buildMessage({ kind, dueDate }: PendingChange): string {
     const message = t(`scheduled.${kind}.message`, { date: formatDate(dueDate, "longDate") });
     if (kind === "skip") return message;

@@ -7,7 +7,7 @@ import type { Schedule } from "@/lib/scheduled/useSchedules";
 import { formatEasyAddress } from "@/lib/transfers/easyAddress";
 import { formatIban } from "@/utils/iban";
 
-/** `isBrief` keeps what fits above a keyboard. */
+/** `isBrief` shows only the recipient, amount, frequency and date, which fit above the keyboard. */
 export function ScheduleDetails({ schedule, isBrief }: { schedule: Schedule; isBrief?: boolean }) {
   const { t } = useTranslation();
   const { formatMoney, formatDate } = useFormat();

@@ -9,7 +9,7 @@ import { useFormat } from "@/lib/i18n/useFormat";
 import type { ScheduleDetail } from "@/lib/scheduled/useSchedules";
 import { getDisplayStatus } from "@/lib/transfers/useTransfer";
 
-/** The error codes of a failed run that have their own text. */
+/** The error codes of a failed run that have a translation. */
 const FAILURE_CAUSES = [
   "insufficient_funds",
   "daily_transfer_limit_exceeded",

@@ -40,7 +40,7 @@ interface EasyAddressFieldsProps {
   error: string | undefined;
 }
 
-/** Looks an address up on request, not on each key press, because look-ups are rate-limited. */
+/** Looks up an address on request, not on each key press, because lookups are rate-limited. */
 export function EasyAddressFields({ recipient, onChange, error }: EasyAddressFieldsProps) {
   const { t } = useTranslation();
   const api = useApi();
@@ -89,7 +89,7 @@ export function EasyAddressFields({ recipient, onChange, error }: EasyAddressFie
         label={t(`transfers.easyAddress.labels.${kind}`)}
         value={easyAddress}
         onChangeText={(text) => changeAddress(FORMATTERS[kind](text))}
-        // The response must match the displayed address.
+        // Editing is blocked during a lookup, so that its result matches the displayed address.
         readOnly={lookup.isRunning}
         error={lookup.error ? lookupMessage : error}
         autoCapitalize="none"

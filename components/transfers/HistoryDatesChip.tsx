@@ -11,7 +11,7 @@ import { type DayRange, getDayRange, getToday } from "@/lib/accounts/statementFi
 import { useFormat } from "@/lib/i18n/useFormat";
 
 interface DatesProps {
-  /** Undefined is all time. */
+  /** Undefined means that there is no date filter. */
   range: DayRange | undefined;
   onChange: (range: DayRange | undefined) => void;
 }
@@ -43,7 +43,7 @@ export function HistoryDatesChip({ range, onChange }: DatesProps) {
   );
 }
 
-/** Mounted with the open sheet, so its state starts from the applied range. */
+/** Mounts each time the sheet opens, so its state starts from the applied range. */
 function DatesForm({ range: appliedRange, onChange }: DatesProps) {
   const { t } = useTranslation();
   const [range, setRange] = useState(appliedRange ?? getDayRange({ period: "month" }));

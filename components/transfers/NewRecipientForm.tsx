@@ -12,7 +12,7 @@ import { MAX_NAME_LENGTH } from "@/lib/transfers/formValues";
 
 const EMPTY_VALUES = { iban: "", name: "", label: "" };
 
-/** The content of the sheet that keeps a recipient who has not been paid yet. */
+/** The form in the sheet that saves a recipient without sending a transfer. */
 export function NewRecipientForm({ onSaved }: { onSaved: () => void }) {
   const { t } = useTranslation();
   const api = useApi();

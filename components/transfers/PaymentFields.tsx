@@ -9,7 +9,7 @@ import { usePricedValues, useTransferPreview } from "@/lib/transfers/useTransfer
 import { RecipientCard } from "./RecipientCard";
 import { TransferAmountCard } from "./TransferAmountCard";
 
-/** True for a server error that `PaymentFields` shows beside its field. */
+/** Returns true for a server error that `PaymentFields` shows beside its field. */
 export function isPaymentFieldError(error: unknown): boolean {
   const field = getErrorField(error);
   return field === "toIban" || field === "amount";

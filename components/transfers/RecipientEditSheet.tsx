@@ -4,7 +4,7 @@ import { EditItemSheet, type SheetProps } from "@/components/saved/EditItemSheet
 import { useApi } from "@/lib/services";
 import type { ListedRecipient } from "@/lib/transfers/useRecipients";
 
-/** Naming a recent recipient keeps it. */
+/** Renames or removes a recipient. Naming a recent recipient also saves it. */
 export function RecipientEditSheet({
   recipient,
   ...sheet

@@ -99,5 +99,5 @@ export function RecipientPicker({ source, recipient, onChange, error }: Recipien
   );
 }
 
-// Takes most of the outer card's padding, which large text needs.
+// Extends into the outer card's padding, to leave more width for large text.
 const styles = StyleSheet.create({ wideCard: { marginHorizontal: -space.md } });

@@ -8,7 +8,7 @@ import { formatIban } from "@/utils/iban";
 
 interface TransferDetailsProps {
   transfer: Transfer & Partial<TransferDetail>;
-  /** Keeps what fits above a keyboard. */
+  /** Shows only the recipient and the amounts, which fit above the keyboard. */
   isBrief?: boolean;
 }
 

@@ -13,7 +13,7 @@ import { getDisplayStatus, type TransferDetail } from "@/lib/transfers/useTransf
 import { TransferDetails } from "./TransferDetails";
 import { STATUS_APPEARANCES } from "./appearances";
 
-/** The core service's reasons that have their own text. */
+/** The core service's return reasons that have a translation. */
 const RETURN_REASONS = ["account_closed", "account_not_found", "name_mismatch"] as const;
 
 /** The part of the receipt screen that is shared as an image. */

@@ -9,7 +9,7 @@ import { getDisplayStatus, type Transfer } from "@/lib/transfers/useTransfer";
 
 import { PURPOSE_ICONS, STATUS_APPEARANCES } from "./appearances";
 
-/** `showsDay` is for a list that is not grouped by day. */
+/** `showsDay` shows the date instead of the time, for a list that is not grouped by day. */
 export function TransferRow({ transfer, showsDay }: { transfer: Transfer; showsDay?: boolean }) {
   const { t } = useTranslation();
   const { formatBalance, formatDate } = useFormat();

@@ -15,7 +15,7 @@ export const STATUS_APPEARANCES: Record<DisplayStatus, { tone: Tone; icon: IconN
   expired: { tone: "textMuted", icon: "time-outline" },
 };
 
-/** In the order of the purpose picker. */
+/** The key order is the order of the purpose picker's options. */
 export const PURPOSE_ICONS: Record<Transfer["purpose"], IconName> = {
   personal: "person-outline",
   home_rent: "home-outline",

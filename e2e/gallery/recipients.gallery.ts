@@ -27,7 +27,7 @@ test("kept and recent recipients", async ({ app, capture }) => {
   await capture("Recipients", "keep-sheet");
 });
 
-test("a refused name and a transfer in progress", async ({ app, capture }) => {
+test("a name mismatch and a transfer in progress", async ({ app, capture }) => {
   const [sender, recipient] = [
     await createCustomer("41068.20"),
     await createCustomer("0", "Burak Şahin"),
@@ -87,7 +87,7 @@ test("changing a schedule", async ({ app, capture }) => {
   await app.expectText("Talimatınız güncellendi");
   await capture("ScheduledTransferDetail", "changed");
 
-  // A run needs the clock to move, so the answer is replaced.
+  // A real run requires advancing the shared clock, so the response is stubbed.
   const errorCode = "easy_address_holder_changed";
   await app.interceptRequests("/scheduled-transfers/stopped", {
     ...schedule,

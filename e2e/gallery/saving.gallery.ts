@@ -29,12 +29,12 @@ test("starting a saving order", async ({ app, capture }) => {
   await capture("SavingOrder", "created");
 });
 
-test("following saving orders", async ({ app, capture }) => {
+test("existing saving orders", async ({ app, capture }) => {
   const token = await app.signIn(await createCustomer("41068.20"));
   const terms = { name: "Umre", goalQuantity: "20", maxPrice: "9500" };
   const dollarTerms = { amount: null, quantity: "50", frequency: "weekly" };
   const dollars = await createSavingOrder(token, dollarTerms, "USD");
-  // Past runs take months, so the responses are replaced.
+  // Real runs require advancing the shared clock, so the responses are stubbed.
   const trade = { status: "submitted", tradeId: "id", tradeStatus: "completed" };
   const gold = {
     ...(await createSavingOrder(token, terms)),

@@ -19,11 +19,11 @@ test("scheduling a transfer", async ({ app, capture }) => {
   await app.expectText("Sıklık");
   await capture("ScheduleReview", "loaded");
 
-  const stopRefusing = await app.refuseRequests(/\/challenge$/, "draft_expired");
+  const removeErrorStub = await app.refuseRequests(/\/challenge$/, "draft_expired");
   await app.pressButton("Onayla ve kod gönder");
   await app.expectText("Onay süresi doldu");
   await capture("ScheduleCode", "draft-expired");
-  await stopRefusing();
+  await removeErrorStub();
   await app.pressButton("Yeniden gözden geçir");
 
   await app.pressButton("Onayla ve kod gönder");
@@ -35,15 +35,15 @@ test("scheduling a transfer", async ({ app, capture }) => {
   await capture("ScheduledTransferDetail", "created");
 });
 
-test("following schedules", async ({ app, capture }) => {
+test("existing schedules", async ({ app, capture }) => {
   const customer = await createCustomer("41068.20");
   const { token } = await createSession(customer);
-  const schedule = (dayCount: number, fields: object) =>
+  const addSchedule = (dayCount: number, fields: object) =>
     createSchedule(token, customer.phone, dayCount, fields);
-  const rent = await schedule(12, { amount: "27500.00", description: "Kira" });
-  await schedule(3, { toName: "Ayşe Yıldız", amount: "1500.00", frequency: "weekly" });
-  await schedule(40, { toName: "Çınar Sitesi Yönetimi", amount: "2400.00", frequency: "once" });
-  const ended = await schedule(5, { toName: "Deniz Spor Kulübü", amount: "900.00" });
+  const rent = await addSchedule(12, { amount: "27500.00", description: "Kira" });
+  await addSchedule(3, { toName: "Ayşe Yıldız", amount: "1500.00", frequency: "weekly" });
+  await addSchedule(40, { toName: "Çınar Sitesi Yönetimi", amount: "2400.00", frequency: "once" });
+  const ended = await addSchedule(5, { toName: "Deniz Spor Kulübü", amount: "900.00" });
   await callApi("POST", `/scheduled-transfers/${ended.id}/cancel`, undefined, token);
 
   await app.signIn(customer);
@@ -54,7 +54,7 @@ test("following schedules", async ({ app, capture }) => {
   await app.expectText("Deniz Spor Kulübü");
   await capture("ScheduledTransfers", "ended");
 
-  // Past runs take months, so the answer is replaced.
+  // Real runs require advancing the shared clock, so the response is stubbed.
   const runs = [
     { dueDate: "2026-12-22", status: "submitted", transferId: "id", transferStatus: "sent" },
     { dueDate: "2026-11-22", status: "failed", errorCode: "insufficient_funds" },

@@ -67,11 +67,11 @@ test("a new customer's empty screens", async ({ app, capture, context }) => {
   await app.expectText("Sık yaptığınız bir transferi");
   await capture("TransferTab", "empty");
 
-  const stopFailing = await app.interceptRequests("/transfers", "fail");
+  const removeErrorStub = await app.interceptRequests("/transfers", "fail");
   await app.navigate("TransferHistory");
   await app.expectText("Tekrar dene");
   await capture("TransferHistory", "error");
-  await stopFailing();
+  await removeErrorStub();
   await app.pressButton("Tekrar dene");
   await app.expectText("Henüz transfer yok");
   await capture("TransferHistory", "empty");
@@ -91,16 +91,16 @@ test("the hub, recipients and history", async ({ app, capture }) => {
   const relative = await createCustomer("0", "Ayşe Yıldız");
   const company = await createCustomer("0", LONG_NAME);
   const { token } = await createSession(sender);
-  const send = (fields: object) => sendTransfer(token, sender.phone, fields);
-  await send({ amount: "27500.00", purpose: "home_rent" });
-  await send({
+  const sendFromCustomer = (fields: object) => sendTransfer(token, sender.phone, fields);
+  await sendFromCustomer({ amount: "27500.00", purpose: "home_rent" });
+  await sendFromCustomer({
     amount: "98400.00",
     toIban: company.iban,
     toName: LONG_NAME,
     purpose: "commercial",
   });
-  const returned = await send({ amount: "1250.00" });
-  await send({ amount: "5000.00", toIban: relative.iban, toName: "Ayşe Yıldız" });
+  const returned = await sendFromCustomer({ amount: "1250.00" });
+  await sendFromCustomer({ amount: "5000.00", toIban: relative.iban, toName: "Ayşe Yıldız" });
   await submitPaymentsPanel("return", { reference: returned.reference, reason: "name_mismatch" });
   await saveTransfer(token, "Kira", { purpose: "home_rent" });
   await submitPaymentsPanel("easy-address", { address: relative.phone, holderName: "Deniz Aksoy" });
@@ -159,7 +159,7 @@ test("a transfer to an own account", async ({ app, capture }) => {
   await capture("TransferForm", "own-account");
 });
 
-test("a transfer that waits", async ({ app, capture }) => {
+test("a transfer that is pending, queued or rejected", async ({ app, capture }) => {
   const { maker } = (await createCompany("999999999999.00")).users;
   const token = await app.signIn(maker);
   await app.navigate("TransferForm");
@@ -184,7 +184,7 @@ test("a transfer that waits", async ({ app, capture }) => {
   await app.expectText("Transfer iptal edildi");
   await capture("TransferReceipt", "cancelled");
 
-  // These two depend on the hour and on a second user, so the answer is replaced.
+  // `queued` depends on the time of day and `rejected` on a second user, so both are stubbed.
   const [transfer] = (await callApi("GET", "/transfers", undefined, token)).items;
   const variants = {
     queued: { canCancel: true, executionDate: "2027-03-12" },

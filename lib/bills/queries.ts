@@ -15,7 +15,7 @@ export type BillDraftRequest = Schemas["BillPaymentDraftRequest"];
 type SubscriberRequest = Schemas["SubscriberRequest"];
 
 const POLL_MILLISECONDS = 1000;
-// Each lookup reaches the biller and counts against the user's hourly limit.
+// Each lookup calls the biller gateway and counts against the user's hourly rate limit.
 const LOOKUP_OPTIONS = { revalidateOnFocus: false, shouldRetryOnError: false };
 
 export function useBillers() {
@@ -23,7 +23,7 @@ export function useBillers() {
   return { ...query, data: query.data?.items };
 }
 
-/** One biller of the cached list, which is where the user chose it. */
+/** Returns one biller from the cached `/billers` list. There is no route for a single biller. */
 export function useBiller(id: string) {
   const query = useBillers();
   return { ...query, data: query.data?.find((biller) => biller.id === id) };
@@ -56,7 +56,7 @@ function buildLookupKey(userId: string | undefined, request: SubscriberRequest):
   return buildQueryKey(userId, "/bills/lookup", { billerId, subscriberNumber });
 }
 
-/** A read that is sent as a POST, which keeps the subscriber number out of the URL. */
+/** Fetches a subscriber's bills with a POST, so that the subscriber number is not in the URL. */
 export function useSubscriber(body: SubscriberRequest): Query<Subscriber> {
   const api = useApi();
   const { data, error, mutate } = useSWR(

@@ -6,7 +6,7 @@ import { useCards } from "@/lib/cards/useCards";
 
 export type PaymentSource = ReturnType<typeof usePaymentSource>;
 
-/** The accounts and cards that can pay a biller, and the chosen one, by default the first. */
+/** Returns the accounts and cards that can pay a biller, and the selection (default: the first). */
 export function usePaymentSource() {
   const accountsQuery = useLiraAccounts();
   const accounts = accountsQuery.data ?? [];

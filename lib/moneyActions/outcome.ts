@@ -5,10 +5,13 @@ import type { Schemas } from "@/lib/api/types";
 import type { PendingAction } from "./pendingActions";
 
 export const OUTCOME_POLL_MILLISECONDS = 5000;
-/** The server checks the key before it answers with these, so they prove that nothing changed. */
-const FINAL_REFUSAL_STATUSES = [404, 409, 410, 413, 422, 423];
+/**
+ * The server checks the idempotency key before it returns these statuses, so they prove that the
+ * request was not executed.
+ */
+const DEFINITIVE_ERROR_STATUSES = [404, 409, 410, 413, 422, 423];
 
-/** Returns undefined while the server cannot be reached. */
+/** Fetches the outcome of an action. Returns undefined if the request fails for any reason. */
 export function fetchOutcome(
   api: Api,
   { idempotencyKey, sentAt }: PendingAction,
@@ -18,9 +21,12 @@ export function fetchOutcome(
   return getData(api.POST("/outcomes", { params, body })).catch(() => undefined);
 }
 
-/** A 401, 403 or 429 is not final: it can answer the phone's own retry of an executed request. */
-export function isFinalRefusal(error: unknown): boolean {
-  return error instanceof ApiError && FINAL_REFUSAL_STATUSES.includes(error.problem.status);
+/**
+ * Returns true if `error` proves that the request was not executed. A 401, 403 or 429 does not: it
+ * can be the response to the HTTP stack's automatic retry of an executed request.
+ */
+export function isDefinitiveClientError(error: unknown): boolean {
+  return error instanceof ApiError && DEFINITIVE_ERROR_STATUSES.includes(error.problem.status);
 }
 
 /** Returns the error to show for a request that failed with `error` and was not executed. */

@@ -12,12 +12,12 @@ type CreatedRecordScreen = {
   [Name in keyof Routes]: { name: Name; idParameter: keyof NonNullable<Routes[Name]> };
 }[keyof Routes];
 
-/** What an action executes or creates. */
+/** The record that an action executes or creates. */
 export interface ActionSubject {
   /** The GET route, with an `{id}`, of a record that exists beforehand, such as a draft. */
   path?: GetPath;
   id?: string;
-  /** The screen that shows the result when the action's own screen is gone. */
+  /** The screen that shows the result if the screen that sent the action has unmounted. */
   resultScreen: Destination | CreatedRecordScreen;
 }
 
@@ -29,8 +29,8 @@ export interface PendingAction {
   sentAt: number;
 }
 
-/** The idempotency keys of actions whose own screen is resolving them. */
-export const watchedKeys = new Set<string>();
+/** The idempotency keys that a mounted `useMoneyAction` is resolving. Recovery skips them. */
+export const activeIdempotencyKeys = new Set<string>();
 
 export function savePendingAction(action: PendingAction): Promise<void> {
   return AsyncStorage.setItem(KEY_PREFIX + action.idempotencyKey, JSON.stringify(action));

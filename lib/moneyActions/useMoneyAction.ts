@@ -15,7 +15,7 @@ import { useApi } from "@/lib/services";
 import {
   fetchOutcome,
   getNotExecutedError,
-  isFinalRefusal,
+  isDefinitiveClientError,
   OUTCOME_POLL_MILLISECONDS,
 } from "./outcome";
 import {
@@ -23,7 +23,7 @@ import {
   type PendingAction,
   removePendingAction,
   savePendingAction,
-  watchedKeys,
+  activeIdempotencyKeys,
 } from "./pendingActions";
 
 export type IdempotencyHeader = { "Idempotency-Key": string };
@@ -40,11 +40,11 @@ export interface MoneyAction<Input = void> {
   error: unknown;
   submit: (input: Input) => Promise<void>;
   checkOutcome: () => Promise<void>;
-  /** Call it when the input that was refused has changed. */
+  /** Clears `error`. Call it when the user edits the input that caused the error. */
   clearError: () => void;
 }
 
-/** A request that has been sent, until its outcome is known. */
+/** A request that was sent and whose outcome is not known yet. */
 interface Attempt {
   action: PendingAction;
   error?: unknown;
@@ -54,7 +54,10 @@ type State<Result> =
   | { status: "succeeded"; result: Result; error?: undefined }
   | { status: Exclude<MoneyAction["status"], "succeeded">; error?: unknown };
 
-/** Sends a change that cannot be repeated safely. Only the server can call it failed. */
+/**
+ * Sends a non-repeatable request with an idempotency key. After an ambiguous error it polls
+ * `/outcomes`, and reports a failure only if the server confirms that nothing was executed.
+ */
 export function useMoneyAction<Result, Input = void>({
   subject,
   send,
@@ -65,7 +68,7 @@ export function useMoneyAction<Result, Input = void>({
   const refreshCustomerData = useRefreshCustomerData();
   const reportError = useErrorReporter();
   const [state, setState] = useState<State<Result>>({ status: "idle" });
-  // Refs, because the second tap of a double tap arrives before the next render.
+  // These are refs, because the second tap of a double tap arrives before the next render.
   const isBusy = useRef(false);
   const attempt = useRef<Attempt>(undefined);
   const isMounted = useRef(true);
@@ -75,7 +78,7 @@ export function useMoneyAction<Result, Input = void>({
     attempt.current = undefined;
     if (action) {
       await removePendingAction(action);
-      watchedKeys.delete(action.idempotencyKey);
+      activeIdempotencyKeys.delete(action.idempotencyKey);
     }
     playResultHaptic(finalState.status === "succeeded" ? "success" : "error");
     setState(finalState);
@@ -83,7 +86,7 @@ export function useMoneyAction<Result, Input = void>({
 
   async function handleSuccess(result: Result) {
     refreshCustomerData();
-    // A screen that has closed cannot show the result, so the recovery hook does.
+    // After an unmount the action stays stored, and `usePendingActionRecovery` shows the result.
     if (isMounted.current) await finishAttempt({ status: "succeeded", result });
   }
 
@@ -104,14 +107,14 @@ export function useMoneyAction<Result, Input = void>({
     if (getIsOffline(useNetworkStore.getState())) return handleFailure(new NetworkError("Offline"));
     const action = { userId, idempotencyKey: randomUUID(), subject, sentAt: getServerTime() };
     attempt.current = { action };
-    watchedKeys.add(action.idempotencyKey);
+    activeIdempotencyKeys.add(action.idempotencyKey);
     setState({ status: "submitting" });
     try {
       await savePendingAction(action);
       await handleSuccess(await send({ "Idempotency-Key": action.idempotencyKey }, input));
     } catch (error) {
       reportError(error);
-      if (isFinalRefusal(error)) return handleFailure(error);
+      if (isDefinitiveClientError(error)) return handleFailure(error);
       attempt.current = { action, error };
       await resolveOutcome(attempt.current);
     }
@@ -138,7 +141,8 @@ export function useMoneyAction<Result, Input = void>({
 
   const notifySuccess = useEffectEvent(onSuccess);
   useEffect(() => {
-    // After the render, when leaving the screen is allowed again.
+    // `onSuccess` runs in an effect, because `usePreventRemove` blocks navigation until this
+    // render.
     if (state.status === "succeeded") notifySuccess(state.result);
   }, [state]);
 
@@ -153,7 +157,7 @@ export function useMoneyAction<Result, Input = void>({
     isMounted.current = true;
     return () => {
       isMounted.current = false;
-      if (attempt.current) watchedKeys.delete(attempt.current.action.idempotencyKey);
+      if (attempt.current) activeIdempotencyKeys.delete(attempt.current.action.idempotencyKey);
     };
   }, []);
 

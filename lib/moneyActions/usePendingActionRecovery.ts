@@ -15,7 +15,7 @@ import {
   listPendingActions,
   type PendingAction,
   removePendingAction,
-  watchedKeys,
+  activeIdempotencyKeys,
 } from "./pendingActions";
 
 /** Resolves the actions that a restart, a sign-out or leaving their screen interrupted. */
@@ -31,7 +31,7 @@ export function usePendingActionRecovery(): void {
     const outcome = await fetchOutcome(api, action);
     if (!outcome) return;
     if (outcome.response) {
-      // The cached record is still unexecuted, and would be drawn as a failed payment.
+      // Clears the cached draft, which the result screen would otherwise show as not sent.
       if (subject.path && subject.id)
         primeQuery(subject.path, { path: { id: subject.id } }, undefined);
       const { name, params } = getResultDestination(subject, outcome.response);
@@ -48,20 +48,20 @@ export function usePendingActionRecovery(): void {
   useEffect(() => {
     if (!userId || isOffline) return;
     let isResolving = false;
-    const resolveAll = async () => {
-      // A slow read must not overlap the next round, or the result would open twice.
+    const resolvePendingActions = async () => {
+      // Polls must not overlap, or the result screen would open twice.
       if (isResolving) return;
       isResolving = true;
       try {
         for (const action of await listPendingActions(userId)) {
-          if (!watchedKeys.has(action.idempotencyKey)) await resolveAction(action);
+          if (!activeIdempotencyKeys.has(action.idempotencyKey)) await resolveAction(action);
         }
       } finally {
         isResolving = false;
       }
     };
-    void resolveAll();
-    const timer = setInterval(resolveAll, OUTCOME_POLL_MILLISECONDS);
+    void resolvePendingActions();
+    const timer = setInterval(resolvePendingActions, OUTCOME_POLL_MILLISECONDS);
     return () => clearInterval(timer);
   }, [userId, isOffline]);
 }

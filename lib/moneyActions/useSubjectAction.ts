@@ -4,7 +4,7 @@ import { type Destination, showResult } from "@/lib/navigation";
 
 import { type IdempotencyHeader, type MoneyAction, useMoneyAction } from "./useMoneyAction";
 
-/** A money action that returns its executed `subject`, and ends the flow on `subject.resultScreen`. */
+/** A `useMoneyAction` that caches its response as `subject` and opens `subject.resultScreen`. */
 export function useSubjectAction<Path extends GetPath, Input = void>(
   subject: { path: Path; id: string; resultScreen: Destination },
   send: (header: IdempotencyHeader, input: Input) => Promise<GetResponse<Path>>,

@@ -9,7 +9,7 @@ import { type TransferInputs, useCreateTransferDraft } from "@/lib/transfers/use
 
 import type { SavedTransaction } from "./useSavedTransactions";
 
-/** Opens a saved transaction at its review step, priced today. */
+/** Opens a saved transaction at its review step, with the current fee or rate. */
 export function useRunSavedTransaction() {
   const navigation = useNavigation();
   const createDraft = useCreateTransferDraft();
@@ -23,13 +23,13 @@ export function useRunSavedTransaction() {
     } catch (error) {
       const field = getErrorField(error);
       if (field === "easyAddress") {
-        // Without the stored IBAN, the user has to look the address up and see its holder.
+        // Omitting `toIban` makes the user look up the address again and see its current holder.
         const params = { ...inputs, toIban: undefined, recipientMode: "easyAddress" } as const;
         navigation.navigate("TransferForm", params);
       } else if (field) {
         navigation.navigate("TransferForm", inputs);
       }
-      // The form's preview shows the errors of these two beside their fields.
+      // The form shows `amount` and `toIban` errors inline, so they need no toast.
       if (field !== "amount" && field !== "toIban") showToast(getErrorMessage(error), "negative");
     }
   }
@@ -51,7 +51,7 @@ export function useRunSavedTransaction() {
   );
 
   return {
-    runSaved: action.run,
+    runSavedTransaction: action.run,
     runningId: action.isRunning ? selected?.id : undefined,
     unavailableSheetProps: {
       saved: selected,

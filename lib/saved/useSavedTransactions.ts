@@ -8,10 +8,10 @@ type SavedRequest =
   Schemas["SavedTransferRequest"] | Schemas["SavedTradeRequest"] | Schemas["SavedRepaymentRequest"];
 type WithoutName<Request> = Request extends unknown ? Omit<Request, "name"> : never;
 
-/** A kind and its payload. */
+/** The `kind` and `payload` of a saved transaction, without its `name`. */
 export type SavedInputs = WithoutName<SavedRequest>;
 
-/** Reads nothing for a user who cannot pay. */
+/** Fetches the saved transactions. Sends no request for a user without the `pay` capability. */
 export function useSavedTransactions(): Query<SavedTransaction[]> {
   const query = useApiQuery("/saved-transactions", useCapability("pay") ? {} : null);
   return { ...query, data: query.data?.items };

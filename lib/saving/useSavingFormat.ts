@@ -16,7 +16,7 @@ export function useSavingFormat() {
     formatPrice: (price: string) => formatMoney(price, "TRY", getPriceFormat(price)),
     formatName: ({ name, currency }: Pick<SavingOrder, "name" | "currency">) =>
       name || t(`common.currencyNames.${currency}`),
-    /** What one run spends or buys. */
+    /** Formats the quantity that one run buys, or the TRY amount that it spends. */
     formatRunSize: ({ amount, quantity }: SavingTerms, currency: Currency) =>
       quantity ? formatQuantity(quantity, currency) : formatMoney(amount ?? "0", "TRY"),
   };

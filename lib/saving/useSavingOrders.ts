@@ -7,7 +7,7 @@ export type SavingOrderRequest = Schemas["SavingOrderRequest"];
 export type SavingPlan = Schemas["SavingPlan"];
 export type SavingTerms = Schemas["SavingTerms"];
 
-/** The soonest first. */
+/** Returns the active orders, sorted by `nextDate`. */
 export function useActiveSavingOrders(): Query<SavingOrder[]> {
   const query = useApiQuery("/saving-orders", {});
   return { ...query, data: query.data?.items };

@@ -9,7 +9,7 @@ import { Decimal } from "@/utils/money";
 
 import type { SavingOrder, SavingTerms } from "./useSavingOrders";
 
-/** The texts as shown. `basis` names the one of `amount` and `quantity` that is sent. */
+/** The fields' raw input. `basis` selects whether `amount` or `quantity` is sent. */
 export interface TermsValues {
   basis: "amount" | "quantity";
   amount: string;
@@ -21,7 +21,7 @@ export interface TermsValues {
 
 const SERVER_CHECKED_FIELDS = ["amount", "quantity", "goalQuantity"] as const;
 
-/** The form of a new order, or of `order`. A refusal that names a field is shown beside it. */
+/** Returns the form for a new order, or for `order`. A field error from `send` is shown inline. */
 export function useTermsForm(send: (terms: SavingTerms) => Promise<void>, order?: SavingOrder) {
   const { language, formatNumber } = useFormat();
   const formatValue = (value: string | null | undefined) =>

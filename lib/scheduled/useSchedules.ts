@@ -7,7 +7,7 @@ import { getTransferInputs } from "@/lib/transfers/useTransfer";
 export type Schedule = Schemas["ScheduleResponse"];
 export type ScheduleDetail = Schemas["ScheduleDetailResponse"];
 
-/** The soonest first. */
+/** Returns the active schedules, sorted by `nextDate`. */
 export function useActiveSchedules(): Query<Schedule[]> {
   const query = useApiQuery("/scheduled-transfers", {});
   return { ...query, data: query.data?.items };
@@ -28,7 +28,7 @@ export function useCreateScheduleDraft() {
   };
 }
 
-/** The inputs that create `schedule` again. */
+/** Returns the inputs that recreate `schedule`. */
 export function getScheduleInputs(schedule: Schedule): Schemas["ScheduleDraftRequest"] {
   const { frequency, startDate, endDate } = schedule;
   return { ...getTransferInputs(schedule), frequency, startDate, endDate };

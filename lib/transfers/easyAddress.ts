@@ -6,7 +6,7 @@ export type EasyAddressKind = Schemas["EasyAddressKind"];
 const TAX_NUMBER_PREFIX = "VKN";
 const NATIONAL_ID_LENGTH = 11;
 
-/** Splits an address, as the server returns it, into the form's two values. */
+/** Parses a normalized address from the server into its kind and its display text. */
 export function parseEasyAddress(address: string): { kind: EasyAddressKind; text: string } {
   if (address.includes("@")) return { kind: "email", text: address };
   if (address.startsWith(TAX_NUMBER_PREFIX)) {

@@ -16,7 +16,7 @@ export interface Recipient {
   easyAddress?: string | null;
 }
 
-/** What a QR code fixes. Its `amount` is in TRY. */
+/** The transfer fields that a scanned QR code provides. `amount` is in TRY. */
 export type ScannedPayment = Partial<
   Pick<Schemas["NewTransferRequest"], "toIban" | "toName" | "amount" | "qrSessionId">
 >;
@@ -32,7 +32,7 @@ export interface TransferFormValues {
   recipientMode: RecipientMode;
   toIban: string;
   toName: string;
-  /** Found by Kolay Adres or picked from a list. The `iban` mode uses the two fields above. */
+  /** The result of a Kolay Adres lookup or a list selection. Null in the `iban` mode. */
   recipient: Recipient | null;
   easyAddressKind: EasyAddressKind;
   easyAddressText: string;
@@ -56,13 +56,13 @@ export function getInitialRecipientValues(params: TransferFormParams) {
   return { recipientMode, toIban: "", toName: "", recipient };
 }
 
-/** The Kolay Adres fields, filled with `address` if there is one. */
+/** Returns the form's Kolay Adres values, filled from `address` if it is set. */
 export function getEasyAddressValues(address: string | null | undefined) {
   const parsed = address ? parseEasyAddress(address) : undefined;
   return { easyAddressKind: parsed?.kind ?? "phone", easyAddressText: parsed?.text ?? "" };
 }
 
-/** Returns null until the form has a valid IBAN. */
+/** Returns the form's recipient, or null if none is selected or the typed IBAN is invalid. */
 export function getRecipient(
   values: Pick<TransferFormValues, "recipientMode" | "toIban" | "toName" | "recipient">,
 ): Recipient | null {

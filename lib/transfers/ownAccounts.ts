@@ -2,7 +2,7 @@ import type { Account } from "@/lib/api/types";
 
 import type { TransferFormParams } from "./formValues";
 
-/** The other accounts of the same customer that `source` can send to. */
+/** Returns the customer's other accounts that `source` can send to. */
 export function listOwnDestinations(accounts: Account[], source: Account): Account[] {
   return accounts.filter(
     ({ id, currency, type }) =>
@@ -10,7 +10,7 @@ export function listOwnDestinations(accounts: Account[], source: Account): Accou
   );
 }
 
-/** The form's parameters for a transfer from `source` to an own account, or null if there is none. */
+/** Returns the form parameters for a transfer to an own account, or null if there is none. */
 export function buildOwnTransferParams(
   accounts: Account[],
   source: Account,

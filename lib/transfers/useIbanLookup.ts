@@ -4,7 +4,10 @@ import { getData } from "@/lib/api/client";
 import { useApi } from "@/lib/services";
 import { normalizeIban, validateIban } from "@/utils/iban";
 
-/** The bank and masked holder of a complete IBAN. Look-ups are rate-limited, so none repeats. */
+/**
+ * Fetches a valid IBAN's bank and masked holder. Lookups are rate-limited, so the result is never
+ * revalidated.
+ */
 export function useIbanLookup(text: string) {
   const api = useApi();
   const { data, error } = useSWRImmutable(

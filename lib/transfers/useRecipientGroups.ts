@@ -16,7 +16,7 @@ export interface RecipientGroup {
   recipients: (Recipient & { label?: string | null })[];
 }
 
-/** The recipients that `source` can send to without typing an IBAN, each IBAN once. */
+/** Returns the own, saved and recent recipients that `source` can pay, deduplicated by IBAN. */
 export function useRecipientGroups(source: Account): Query<RecipientGroup[]> {
   const { t } = useTranslation();
   const holderName = useHolderName();

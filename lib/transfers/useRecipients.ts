@@ -6,7 +6,7 @@ import { type Query, useApiQuery } from "@/lib/api/useApiQuery";
 
 export type ListedRecipient = Schemas["RecipientResponse"];
 
-/** The kept recipients, and then the recent ones. */
+/** Returns the saved recipients, followed by the recent ones. */
 export function useRecipients(): Query<ListedRecipient[]> {
   const query = useApiQuery("/recipients", {});
   return { ...query, data: query.data?.items };

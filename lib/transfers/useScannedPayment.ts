@@ -8,7 +8,7 @@ import type { ScannedPayment, TransferFormValues } from "./formValues";
 
 const AS_USER_INPUT = { shouldDirty: true, shouldValidate: true };
 
-/** Writes each new `payment` into `form` and keeps the values that it does not fix. */
+/** Copies each new `payment` into `form`, leaving the other fields unchanged. */
 export function useScannedPayment(
   form: UseFormReturn<TransferFormValues>,
   payment: ScannedPayment | undefined,

@@ -52,14 +52,17 @@ export function useCreateTransferDraft() {
   };
 }
 
-/** The inputs that repeat `transfer`. An EFT stays one; otherwise the server suggests the type. */
+/**
+ * Returns the inputs that repeat `transfer`. Only the type `eft` is preserved; otherwise the server
+ * suggests one.
+ */
 export function getTransferInputs(transfer: TransferInputs): TransferInputs {
   const { fromAccountId, toIban, toName, easyAddress, amount, description, purpose } = transfer;
   const type = transfer.type === "eft" ? "eft" : undefined;
   return { fromAccountId, toIban, toName, easyAddress, amount, description, purpose, type };
 }
 
-/** The inputs that replace an unsubmitted `draft`, which still pays its scanned code. */
+/** Returns the inputs that recreate an unsubmitted `draft`, including its `qrSessionId`. */
 export function getDraftInputs(draft: Transfer): NewTransfer {
   return { ...getTransferInputs(draft), qrSessionId: draft.qrSessionId };
 }

@@ -23,7 +23,10 @@ import {
 } from "./formValues";
 import { useCreateTransferDraft } from "./useTransfer";
 
-/** The transfer form and its submission. It watches no value, so typing does not render its caller. */
+/**
+ * Returns the transfer form and its submission. It watches no field, so typing does not re-render
+ * the caller.
+ */
 export function useTransferForm(params: TransferFormParams, source: Account | undefined) {
   const navigation = useNavigation();
   const { language } = useFormat();
@@ -31,7 +34,10 @@ export function useTransferForm(params: TransferFormParams, source: Account | un
   const createScheduleDraft = useCreateScheduleDraft();
   const form = useForm({ mode: "onTouched", defaultValues: useInitialValues(params) });
 
-  /** Moves to the fields in which the user can correct `recipient`. False for any other error. */
+  /**
+   * Switches to the fields where `recipient` can be corrected, and shows `error` there. Returns
+   * false if `error` is not about `toName` or `easyAddress`.
+   */
   function showRecipientError(error: unknown, recipient: Recipient): boolean {
     const field = getErrorField(error);
     if (field !== "toName" && field !== "easyAddress") return false;

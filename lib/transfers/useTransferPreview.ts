@@ -17,7 +17,7 @@ const DEBOUNCE_MILLISECONDS = 300;
 export type TransferPreview = Schemas["TransferPreviewResponse"];
 type PreviewRequest = Schemas["TransferPreviewRequest"];
 
-/** The transfer form's values that the server prices. The caller renders when one of them changes. */
+/** Returns the form values that the preview depends on. The caller re-renders when one changes. */
 export function usePricedValues() {
   const { language } = useFormat();
   const { control } = useFormContext<TransferFormValues>();

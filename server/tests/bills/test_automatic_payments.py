@@ -67,7 +67,7 @@ def test_code_confirms_only_the_cap_that_it_was_sent_for(bank, customer, client)
     assert bank.list_records(BillInstruction) == []
 
 
-def test_daily_check_announces_a_new_bill_once(bank, customer, subscription):
+def test_daily_check_notifies_about_a_new_bill_once(bank, customer, subscription):
     stand_in = get_stand_in(bank.services)
     stand_in.issue_bill(BILLER_ID, SUBSCRIBER_NUMBER, Decimal("300.00"), date(2027, 2, 10))
 
@@ -87,7 +87,7 @@ def test_bill_is_paid_once_on_its_due_date(bank, customer, subscription):
     assert list_notice_titles(bank, customer.user) == [NEW_BILL, "Your bill was paid"]
 
 
-def test_bill_above_the_cap_is_announced_and_reminded_but_not_paid(bank, customer, subscription):
+def test_bill_above_the_cap_gets_two_notifications_and_no_payment(bank, customer, subscription):
     bank.deposit_cash(customer.account, "5000.00")
     create_bill(bank, "2000.01")
 
@@ -106,7 +106,7 @@ def test_bill_paid_elsewhere_is_not_paid_again(bank, subscription):
     assert list_amounts(bank) == []
 
 
-def test_bill_paid_by_hand_is_not_paid_again(bank, customer, client, subscription):
+def test_bill_paid_manually_is_not_paid_again(bank, customer, client, subscription):
     pay_bill(client, create_bill(bank), accountId=customer.account.id)
 
     run_worker_on(bank, DUE_DATE)
@@ -125,7 +125,7 @@ def test_bill_without_funds_is_reported_once_and_blocks_nothing(bank, customer, 
     assert list_notice_titles(bank, customer.user).count(NOT_PAID) == 1
 
 
-def test_missing_funds_are_announced_two_days_ahead(bank, customer, subscription):
+def test_insufficient_funds_notification_is_sent_two_days_ahead(bank, customer, subscription):
     create_bill(bank, "1500.00")
 
     run_worker_on(bank, "2027-02-08")
@@ -133,7 +133,9 @@ def test_missing_funds_are_announced_two_days_ahead(bank, customer, subscription
     assert "Not enough money for a coming payment" in list_notice_titles(bank, customer.user)
 
 
-def test_security_period_lets_an_earlier_instruction_pay(bank, customer, subscription, monkeypatch):
+def test_instruction_created_before_a_security_period_is_exempt(
+    bank, customer, subscription, monkeypatch
+):
     monkeypatch.setattr(bank.services.settings, "security_period_limit", 100)
     bank.clock.advance_time(minutes=1)
     reset_password(bank, customer.user)
@@ -144,7 +146,7 @@ def test_security_period_lets_an_earlier_instruction_pay(bank, customer, subscri
     assert list_amounts(bank) == ["300.00"]
 
 
-def test_bill_without_funds_is_paid_when_money_arrives(bank, customer, subscription):
+def test_bill_without_funds_is_paid_after_a_deposit(bank, customer, subscription):
     create_bill(bank, "1500.00")
     run_worker_on(bank, DUE_DATE)
     bank.deposit_cash(customer.account, "500.00")
@@ -154,7 +156,7 @@ def test_bill_without_funds_is_paid_when_money_arrives(bank, customer, subscript
     assert bank.get_balance(customer.account) == "0.00"
 
 
-def test_refused_bill_is_refunded_and_not_tried_again(bank, customer):
+def test_rejected_bill_is_refunded_and_not_retried(bank, customer):
     create_subscription(bank, customer.user, customer.account, number="4002181111")
     create_bill(bank, number="4002181111")
 
@@ -165,7 +167,7 @@ def test_refused_bill_is_refunded_and_not_tried_again(bank, customer):
     assert bank.get_balance(customer.account) == "1000.00"
 
 
-def test_outage_on_the_due_date_is_reported_and_waited_out(bank, customer, subscription):
+def test_outage_on_the_due_date_notifies_and_delays_the_payment(bank, customer, subscription):
     create_bill(bank)
     set_outage(bank, True)
     run_worker_on(bank, DUE_DATE)
@@ -222,7 +224,7 @@ def test_company_bill_above_the_limit_waits_for_one_approval(bank, company):
 
 
 @pytest.mark.parametrize(("is_taken_over", "expected"), [(False, []), (True, ["300.00"])])
-def test_removed_user_leaves_no_instruction(bank, company, is_taken_over, expected):
+def test_removed_users_instruction_pays_only_if_reassigned(bank, company, is_taken_over, expected):
     saved = create_subscription(bank, company.maker.user, company.account)
     create_bill(bank)
     take_over_ids = [saved.id] if is_taken_over else []
@@ -233,7 +235,7 @@ def test_removed_user_leaves_no_instruction(bank, company, is_taken_over, expect
     assert list_amounts(bank) == expected
 
 
-def test_upcoming_payments_tell_automatic_bills_from_others(bank, customer, subscription):
+def test_upcoming_payments_mark_only_automatic_bills(bank, customer, subscription):
     create_bill(bank, "300.00")
     create_bill(bank, "2500.00", "2027-02-12")
     create_bill(bank, "100.00", "2027-03-01")

@@ -45,7 +45,7 @@ def test_billers_are_read_with_their_number_format():
     assert result.subscriber_number_format.max_length == 10
 
 
-def test_subscriber_number_travels_in_the_body():
+def test_subscriber_number_is_sent_in_the_body():
     with serve_json({"subscriber": {"holderName": "Elif", "bills": [BILL]}}) as (service, requests):
         subscriber = find_subscriber(service)
 
@@ -61,7 +61,7 @@ def test_unusable_bill_amount_is_a_gateway_error(amount):
         find_subscriber(service)
 
 
-def test_refusal_is_a_result():
+def test_rejection_is_returned_as_a_result():
     with serve_json({"status": "rejected", "reason": "already_paid"}) as (service, requests):
         result = submit_payment(service)
 
@@ -70,7 +70,7 @@ def test_refusal_is_a_result():
 
 
 @pytest.mark.parametrize("behaviour", [{"status": 500}, {"hang": True}, {"response": {}}])
-def test_failure_is_never_a_refusal(behaviour):
+def test_server_error_or_timeout_raises_gateway_error(behaviour):
     with serve_json(**behaviour) as (service, _), pytest.raises(GatewayError):
         submit_payment(service)
 

@@ -13,7 +13,7 @@ def test_search_finds_a_bill_paid_by_credit_card(bank, customer, client):
     assert [(line["amount"], line["cardId"]) for line in lines] == [("-300.00", card.id)]
 
 
-def test_bill_refused_as_already_paid_is_no_longer_upcoming(bank, customer, client):
+def test_bill_rejected_as_already_paid_is_no_longer_upcoming(bank, customer, client):
     create_subscription(bank, customer.user)
     bill = create_bill(bank)
     pay_bill(client, bill, accountId=customer.account.id).raise_for_status()

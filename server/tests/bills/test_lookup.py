@@ -54,16 +54,16 @@ def test_lookup_shows_the_masked_holder_and_the_open_bills(bank, client):
         ("turna-mobil", "0532 418 27 36", "5324182736"),
     ],
 )
-def test_number_is_read_as_people_type_it(client, biller_id, text, expected):
+def test_typed_subscriber_number_is_normalized(client, biller_id, text, expected):
     assert look_up_bills(client, text, biller_id).json()["subscriberNumber"] == expected
 
 
 @pytest.mark.parametrize("text", ["", "400218376", "40021837651", "400218376x", "400218376٥"])
-def test_malformed_number_is_refused(client, text):
+def test_malformed_number_is_rejected(client, text):
     assert get_error(look_up_bills(client, text)) == (422, "subscriber_number_invalid")
 
 
-def test_unknown_subscriber_is_refused(client):
+def test_unknown_subscriber_is_rejected(client):
     assert get_error(look_up_bills(client, "4002180000")) == (422, "subscriber_not_found")
 
 

@@ -27,7 +27,7 @@ from tests.support.corporate import send_decision
 from tests.support.identity import reset_password
 from tests.support.staff import sign_in_staff
 
-REFUSED_NUMBER = "4002181111"
+REJECTED_NUMBER = "4002181111"
 FAILING_NUMBER = "4002189999"
 TOP_UP = {"billerId": "turna-hazir", "subscriberNumber": "5324182736"}
 
@@ -71,9 +71,9 @@ def test_credit_card_pays_a_bill(bank, customer, client):
     assert get_card_balance(bank, card) == "-300.00"
 
 
-def test_refused_payment_is_refunded_with_a_notice(bank, customer, client):
-    bill = create_bill(bank, number=REFUSED_NUMBER)
-    pay_bill(client, bill, REFUSED_NUMBER, accountId=customer.account.id)
+def test_rejected_payment_is_refunded_with_a_notice(bank, customer, client):
+    bill = create_bill(bank, number=REJECTED_NUMBER)
+    pay_bill(client, bill, REJECTED_NUMBER, accountId=customer.account.id)
 
     bank.run_worker()
 
@@ -91,7 +91,7 @@ def test_bill_paid_elsewhere_after_the_debit_is_refunded_to_the_card(bank, custo
     assert (list_statuses(bank), get_card_balance(bank, card)) == (["refunded"], "0.00")
 
 
-def test_bill_paid_elsewhere_takes_no_draft(bank, customer, client):
+def test_draft_for_a_bill_paid_elsewhere_is_rejected(bank, customer, client):
     bill = create_bill(bank)
     pay_elsewhere(bank, bill)
 
@@ -102,7 +102,7 @@ def test_bill_paid_elsewhere_takes_no_draft(bank, customer, client):
     assert get_error(response) == (409, "bill_not_open")
 
 
-def test_two_users_who_pay_one_bill_at_once_are_debited_once(bank, company):
+def test_parallel_payments_of_one_bill_debit_once(bank, company):
     draft = build_bill_draft(create_bill(bank), accountId=company.account.id)
     requests = [
         (user, prepare_bill_payment(user, draft)) for user in (company.maker, company.admin)
@@ -141,13 +141,13 @@ def test_lost_gateway_response_pays_once(bank, customer, client, monkeypatch):
         ("100.00", Currency.USD, "account_not_usable"),
     ],
 )
-def test_invalid_top_up_is_refused(customer, client, amount, currency, expected):
+def test_invalid_top_up_is_rejected(customer, client, amount, currency, expected):
     body = TOP_UP | {"amount": amount, "accountId": customer.accounts[currency].id}
 
     assert client.post("/bill-payments/drafts", body).json()["errorCode"] == expected
 
 
-def test_zakat_reaches_the_charity_as_zakat(bank, customer, client):
+def test_zakat_flag_is_sent_to_the_biller(bank, customer, client):
     body = {"billerId": "bir-lokma", "amount": "250.00", "isZakat": True}
     draft = body | {"accountId": customer.account.id}
     client.post("/bill-payments", prepare_bill_payment(client, draft))
@@ -182,7 +182,7 @@ def test_bill_above_the_limit_is_paid_once_approved(bank, company):
     assert bank.get_balance(company.account) == "85000.00"
 
 
-def test_card_frozen_while_waiting_stops_the_approval(bank, company):
+def test_approval_fails_if_the_card_was_frozen_while_pending(bank, company):
     card = create_debit_card(bank, company.account)
     payment = pay_bill(company.maker, create_bill(bank, "15000.00"), cardId=card.id).json()
     bank.update_record(Card, card, is_frozen=True)
@@ -192,7 +192,7 @@ def test_card_frozen_while_waiting_stops_the_approval(bank, company):
     assert response.json()["errorCode"] == "card_frozen"
 
 
-def test_cancelled_request_frees_its_bill(bank, company):
+def test_bill_is_payable_after_its_pending_payment_is_cancelled(bank, company):
     bill = create_bill(bank, "15000.00")
     payment = pay_bill(company.maker, bill, accountId=company.account.id).json()
 
@@ -204,8 +204,8 @@ def test_cancelled_request_frees_its_bill(bank, company):
 
 def test_refund_releases_the_daily_limit(bank, company):
     company.update_permission(company.maker, daily_limit=300)
-    refused_bill = create_bill(bank, number=REFUSED_NUMBER)
-    pay_bill(company.maker, refused_bill, REFUSED_NUMBER, accountId=company.account.id)
+    rejected_bill = create_bill(bank, number=REJECTED_NUMBER)
+    pay_bill(company.maker, rejected_bill, REJECTED_NUMBER, accountId=company.account.id)
     bank.run_worker()
 
     response = pay_bill(company.maker, create_bill(bank), accountId=company.account.id)
@@ -223,7 +223,7 @@ def test_staff_refund_a_parked_payment(bank, customer, client):
     assert (list_statuses(bank), bank.get_balance(customer.account)) == (["refunded"], "1000.00")
 
 
-def test_parked_payment_that_the_biller_took_becomes_paid(bank, customer, client):
+def test_parked_payment_that_the_biller_accepted_becomes_paid(bank, customer, client):
     bill = create_bill(bank, number=FAILING_NUMBER)
     pay_bill(client, bill, FAILING_NUMBER, accountId=customer.account.id)
     message = park_payment(bank)
@@ -235,7 +235,7 @@ def test_parked_payment_that_the_biller_took_becomes_paid(bank, customer, client
     assert (list_statuses(bank), bank.get_balance(customer.account)) == (["paid"], "700.00")
 
 
-@pytest.mark.parametrize("number", ["4002183765", REFUSED_NUMBER])
+@pytest.mark.parametrize("number", ["4002183765", REJECTED_NUMBER])
 @pytest.mark.parametrize("is_card", [False, True])
 def test_payment_reconciles(bank, customer, client, number, is_card):
     source = {"cardId": customer.debit_card.id} if is_card else {"accountId": customer.account.id}

@@ -26,7 +26,7 @@ def create_order(company, **fields):
 
 
 def execute_run(bank, company, order, local_time="2027-02-03 09:00"):
-    """Return the order as it is afterwards."""
+    """Runs the worker at `local_time`, and returns the updated order."""
     run_worker_at(bank, local_time)
     company.sign_in_all()
     return company.admin.get(f"/saving-orders/{order['id']}").json()
@@ -86,7 +86,7 @@ def test_removed_makers_order_is_cancelled(bank, company):
     assert read_order(bank, company.admin.user, order)["status"] == "cancelled"
 
 
-def test_taken_over_order_keeps_buying(bank, company):
+def test_reassigned_order_continues_to_run(bank, company):
     order = create_order(company)
     change_user(company.admin, company.maker.user.id, isActive=False, takeOverIds=[order["id"]])
 

@@ -28,13 +28,13 @@ def test_preview_estimates_the_run_that_reaches_the_goal(client, saver):
         ({"quantity": "999999999999999"}, "trade_too_large"),
     ],
 )
-def test_invalid_order_is_refused(client, saver, fields, error_code):
+def test_invalid_order_is_rejected(client, saver, fields, error_code):
     response = client.post("/saving-orders", build_order_body(saver, **fields))
 
     assert get_error(response) == (422, error_code)
 
 
-def test_amount_and_quantity_exclude_each_other(client, saver):
+def test_amount_and_quantity_are_mutually_exclusive(client, saver):
     body = build_order_body(saver, amount="100.00", quantity="1.00")
 
     assert client.post("/saving-orders", body).status_code == 422

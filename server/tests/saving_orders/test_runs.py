@@ -15,7 +15,7 @@ from tests.support.saving_orders import create_saving_order, list_saving_notices
 FIRST_RUN, SECOND_RUN, THIRD_RUN = "2027-02-03 09:00", "2027-02-10 09:00", "2027-02-17 09:00"
 
 
-def test_weight_is_bought_at_the_price_of_the_run(bank, client, saver, gold):
+def test_quantity_is_bought_at_the_price_of_the_run(bank, client, saver, gold):
     create_saving_order(client, saver)
     publish_prices(bank, XAU=("5900", "6000"))
 
@@ -78,7 +78,7 @@ def test_monthly_order_returns_to_the_31st(bank, client, saver):
 
 
 @pytest.mark.parametrize(("max_price", "expected"), [("5000", "1.00"), ("4999.9999", "0.00")])
-def test_highest_price_is_inclusive(bank, client, saver, gold, max_price, expected):
+def test_max_price_is_inclusive(bank, client, saver, gold, max_price, expected):
     create_saving_order(client, saver, maxPrice=max_price)
 
     run_worker_at(bank, FIRST_RUN)
@@ -86,7 +86,7 @@ def test_highest_price_is_inclusive(bank, client, saver, gold, max_price, expect
     assert bank.get_balance(gold) == expected
 
 
-def test_run_above_the_highest_price_is_announced(bank, client, saver):
+def test_run_above_max_price_sends_a_notification(bank, client, saver):
     create_saving_order(client, saver, name="Umre", maxPrice="4800")
 
     run_worker_at(bank, FIRST_RUN)
@@ -140,7 +140,7 @@ def test_only_the_latest_run_is_made_after_downtime(bank, client, saver):
     ]
 
 
-def test_run_without_funds_is_announced_once(bank, client, saver):
+def test_run_without_funds_notifies_once(bank, client, saver):
     create_saving_order(client, saver, name="Umre", quantity="4.00")
 
     run_worker_at(bank, FIRST_RUN)
@@ -151,7 +151,7 @@ def test_run_without_funds_is_announced_once(bank, client, saver):
     ]
 
 
-def test_older_order_is_paid_first_and_a_refused_one_blocks_nothing(bank, client, saver, gold):
+def test_orders_run_oldest_first_and_continue_after_a_failure(bank, client, saver, gold):
     for quantity in ("3.00", "2.00", "0.50"):
         create_saving_order(client, saver, quantity=quantity)
 

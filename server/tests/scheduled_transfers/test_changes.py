@@ -33,7 +33,7 @@ def test_next_run_pays_the_new_amount(bank, owner, client, schedule):
     assert bank.get_balance(owner.account) == "791.63"
 
 
-def test_fee_estimate_follows_the_amount(client, schedule):
+def test_amount_change_recalculates_the_fee_estimate(client, schedule):
     assert change_schedule(client, schedule, amount="9000.00").json()["estimatedFee"] == "16.76"
 
 
@@ -73,7 +73,7 @@ def test_amount_above_the_fast_limit_waits_for_a_business_day(owner, client, amo
     assert draft.json()["waitsForBusinessDay"] is expected
 
 
-def test_upcoming_payments_are_each_run_with_its_fee(bank, owner, schedule):
+def test_upcoming_payments_list_each_run_with_its_fee(bank, owner, schedule):
     actor = bank.run_function(load_actor, owner.user.id)
 
     payments = bank.run_function(list_upcoming_payments, actor, date(2027, 2, 10))

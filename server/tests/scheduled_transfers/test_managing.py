@@ -17,7 +17,7 @@ def skip_run(client, schedule):
     return client.post(f"{PATH}/{schedule['id']}/skip", {"dueDate": schedule["nextDate"]})
 
 
-def test_sms_names_the_amount_the_recipient_and_the_frequency(bank, owner, client):
+def test_sms_contains_the_amount_the_recipient_and_the_frequency(bank, owner, client):
     prepare_schedule(client, owner.account, frequency="monthly")
 
     expected = "Mehmet Işık (···2988) adlı alıcıya 03.02.2027 tarihinden itibaren her ay 100,00 TL"
@@ -51,7 +51,7 @@ def test_draft_expires(bank, owner, client):
         {"endDate": "9999-12-31"},
     ],
 )
-def test_date_out_of_range_is_refused(owner, client, dates):
+def test_date_out_of_range_is_rejected(owner, client, dates):
     response = create_schedule_draft(client, owner.account, frequency="weekly", **dates)
 
     assert get_error(response) == (422, "schedule_date_invalid")
@@ -102,11 +102,11 @@ def test_cancelled_schedule_moves_to_the_ended_list(owner, client):
 
 
 @pytest.mark.parametrize(("method", "suffix"), [("GET", ""), ("POST", "/cancel")])
-def test_another_customer_cannot_reach_it(bank, owner, client, method, suffix):
+def test_another_customers_schedule_returns_not_found(bank, owner, client, method, suffix):
     schedule = create_schedule(client, owner.account)
-    stranger = bank.sign_in(bank.create_individual().user)
+    other_client = bank.sign_in(bank.create_individual().user)
 
-    response = stranger.send_request(method, f"{PATH}/{schedule['id']}{suffix}")
+    response = other_client.send_request(method, f"{PATH}/{schedule['id']}{suffix}")
 
     assert get_error(response) == (404, "not_found")
 
@@ -124,7 +124,7 @@ def test_only_an_approver_cancels_a_colleagues_schedule(bank, creator, canceller
     assert response.status_code == status
 
 
-def test_active_schedule_keeps_its_account_from_closing(bank, owner, client):
+def test_account_with_an_active_schedule_cannot_close(bank, owner, client):
     account = bank.run_function(create_account, owner.customer.id, Currency.TRY)
     create_schedule(client, account)
 

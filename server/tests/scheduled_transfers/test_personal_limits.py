@@ -16,7 +16,7 @@ def get_first_run_error(bank):
     return bank.list_records(ScheduledRun)[0].error_code
 
 
-def schedule_above_the_default(bank, owner, client, *, is_exempt):
+def create_schedule_above_default_limit(bank, owner, client, *, is_exempt):
     create_schedule(client, owner.account)
     (schedule,) = bank.list_records(ScheduledTransfer)
     bank.update_record(
@@ -28,13 +28,13 @@ def schedule_above_the_default(bank, owner, client, *, is_exempt):
     ("is_exempt", "expected"), [(True, None), (False, "daily_transfer_limit_exceeded")]
 )
 def test_only_an_exempt_schedule_exceeds_the_default(bank, owner, client, is_exempt, expected):
-    schedule_above_the_default(bank, owner, client, is_exempt=is_exempt)
+    create_schedule_above_default_limit(bank, owner, client, is_exempt=is_exempt)
 
     assert get_first_run_error(bank) == expected
 
 
 def test_exempt_schedule_obeys_a_limit_that_the_customer_set(bank, owner, client):
-    schedule_above_the_default(bank, owner, client, is_exempt=True)
+    create_schedule_above_default_limit(bank, owner, client, is_exempt=True)
     client.put("/transfer-limit", {"limit": "1000.00"})
 
     assert get_first_run_error(bank) == "daily_transfer_limit_exceeded"

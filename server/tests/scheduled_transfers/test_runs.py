@@ -45,7 +45,7 @@ def list_outcomes(bank):
     return [(run.due_date.isoformat(), run.error_code or run.status) for run in records]
 
 
-def test_nothing_runs_before_its_time(bank, owner, client):
+def test_schedule_does_not_run_before_its_due_time(bank, owner, client):
     create_schedule(client, owner.account)
 
     run_job_at(bank, "2027-02-03T08:59")
@@ -61,7 +61,7 @@ def test_draft_never_runs(bank, owner, client):
     assert list_outcomes(bank) == []
 
 
-def test_worker_pays_a_one_off_and_completes_it(bank, owner, client):
+def test_worker_pays_and_completes_a_one_off_schedule(bank, owner, client):
     create_schedule(client, owner.account)
     set_local_time(bank, FIRST_RUN_TIME)
 
@@ -120,7 +120,7 @@ def test_reference_is_derived_from_the_schedule_and_its_due_date(bank, owner, cl
 
 def test_crash_after_the_debit_pays_once_on_the_retry(bank, owner, client, monkeypatch):
     def raise_crash(*_, **__):
-        raise RuntimeError("the worker died")
+        raise RuntimeError("simulated worker crash")
 
     create_schedule(client, owner.account)
     with monkeypatch.context() as patch:

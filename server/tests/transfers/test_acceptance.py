@@ -1,4 +1,4 @@
-"""A payment is `sent` or `completed` at once, and accepted when the other side answers."""
+"""A payment is `sent` or `completed` immediately, and `isAccepted` once its gateway responds."""
 
 import pytest
 from sqlalchemy import update
@@ -23,12 +23,12 @@ def core_outage(monkeypatch):
     return monkeypatch
 
 
-def get_state(client, transfer):
+def get_status_and_acceptance(client, transfer):
     current = client.get(f"/transfers/{transfer['id']}").json()
     return current["status"], current["isAccepted"]
 
 
-def test_havale_is_accepted_at_once(bank, sender, client):
+def test_havale_is_accepted_immediately(bank, sender, client):
     response = client.send_transfer(sender.account, "1.00", bank.create_individual().account.iban)
 
     assert response.json()["isAccepted"] is True
@@ -39,7 +39,7 @@ def test_fast_is_unaccepted_while_the_core_is_down(bank, sender, client, core_ou
 
     bank.run_worker()
 
-    assert get_state(client, transfer) == ("sent", False)
+    assert get_status_and_acceptance(client, transfer) == ("sent", False)
 
 
 def test_fast_is_accepted_once_the_core_recovers(bank, sender, client, core_outage):
@@ -50,7 +50,7 @@ def test_fast_is_accepted_once_the_core_recovers(bank, sender, client, core_outa
 
     bank.run_worker()
 
-    assert get_state(client, transfer) == ("sent", True)
+    assert get_status_and_acceptance(client, transfer) == ("sent", True)
 
 
 def test_rejected_fast_is_never_accepted(bank, sender, client):
@@ -58,10 +58,10 @@ def test_rejected_fast_is_never_accepted(bank, sender, client):
 
     bank.run_worker()
 
-    assert get_state(client, transfer) == ("failed", False)
+    assert get_status_and_acceptance(client, transfer) == ("failed", False)
 
 
-def test_queued_eft_is_not_announced_as_sent_before_acceptance(bank, sender, core_outage):
+def test_queued_eft_sends_no_notification_before_acceptance(bank, sender, core_outage):
     set_local_time(bank, "2027-03-08T14:00")
     bank.sign_in(sender.user).send_transfer(sender.account, "1.00", type="eft")
     set_local_time(bank, "2027-03-12T08:30")
@@ -71,7 +71,7 @@ def test_queued_eft_is_not_announced_as_sent_before_acceptance(bank, sender, cor
     assert "Your queued EFT was sent" not in list_notification_titles(bank, sender.user)
 
 
-def test_merchant_payment_is_accepted_when_the_till_answers(bank, sender, client):
+def test_merchant_payment_is_accepted_when_the_terminal_responds(bank, sender, client):
     session = start_session(client, qr_codes.encode_sale_code())
     paid = pay_merchant(client, session, sender.debit_card).json()
 
@@ -89,7 +89,10 @@ def test_migration_marks_only_the_payment_that_is_still_in_the_outbox(bank, send
 
     run_migration_statement(bank, "MARK_UNANSWERED_TRANSFERS")
 
-    assert (get_state(client, accepted), get_state(client, unanswered)) == (
+    assert (
+        get_status_and_acceptance(client, accepted),
+        get_status_and_acceptance(client, unanswered),
+    ) == (
         ("sent", True),
         ("sent", False),
     )

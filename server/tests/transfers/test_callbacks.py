@@ -34,7 +34,7 @@ def test_incoming_payment_credits_the_account(bank, sender):
     assert bank.get_balance(sender.account) == "750.50"
 
 
-def test_parallel_repeats_credit_and_notify_once(bank, sender):
+def test_parallel_duplicate_callbacks_credit_and_notify_once(bank, sender):
     payment = build_payment(sender.account.iban)
 
     responses = run_in_parallel(lambda _: bank.send_callback(INCOMING_PATH, payment), range(8))
@@ -44,7 +44,7 @@ def test_parallel_repeats_credit_and_notify_once(bank, sender):
     assert list_notification_titles(bank, sender.user) == ["You received money"]
 
 
-def test_reference_of_another_payment_is_refused(bank, sender):
+def test_reused_reference_returns_conflict(bank, sender):
     bank.send_callback(INCOMING_PATH, build_payment(sender.account.iban))
 
     response = bank.send_callback(INCOMING_PATH, build_payment(sender.account.iban, amount="1.00"))
@@ -73,7 +73,7 @@ def test_payment_to_a_dollar_account_is_rejected(bank, sender):
     assert response.json() == {"status": "rejected", "reason": "account_not_eligible"}
 
 
-def test_repeat_after_the_account_closed_is_still_accepted(bank, sender):
+def test_duplicate_callback_after_account_closing_is_still_accepted(bank, sender):
     payment = build_payment(sender.account.iban)
     bank.send_callback(INCOMING_PATH, payment)
     mark_account_closed(bank, sender.account)
@@ -82,7 +82,7 @@ def test_repeat_after_the_account_closed_is_still_accepted(bank, sender):
 
 
 @pytest.mark.parametrize("path", [INCOMING_PATH, RETURNS_PATH])
-def test_unsigned_callback_is_refused(bank, sender, path):
+def test_unsigned_callback_is_rejected(bank, sender, path):
     response = bank.internal_client.post(path, json=build_payment(sender.account.iban))
 
     assert get_error(response) == (401, "unauthenticated")
@@ -107,7 +107,7 @@ def test_parallel_returns_refund_and_notify_once(bank, sender, client):
     assert list_notification_titles(bank, sender.user) == ["Your transfer was returned"]
 
 
-def test_return_reaches_a_customer_who_closed_the_source_account(bank, sender, client):
+def test_return_reopens_and_credits_a_closed_source_account(bank, sender, client):
     transfer = client.send_transfer(sender.account, "491.63").json()
     mark_account_closed(bank, sender.account)
 

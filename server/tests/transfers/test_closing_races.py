@@ -1,4 +1,4 @@
-"""Nothing stays attached to an account that closes at the same moment."""
+"""Closing an account concurrently with another request leaves no active record on the account."""
 
 import pytest
 
@@ -14,8 +14,8 @@ from tests.support.transfers import mark_account_closed, prepare_schedule
 RACE_COUNT = 8
 
 
-def race_closing(client, account, submit):
-    """Return how many of the two requests succeeded."""
+def count_successes_in_closing_race(client, account, submit):
+    """Runs `submit` and the account closing concurrently, and returns the number that succeeded."""
     requests = [submit, lambda: client.post(f"/accounts/{account.id}/close")]
     responses = run_in_parallel(lambda send_request: send_request(), requests)
     return sum(response.status_code == 200 for response in responses)
@@ -26,7 +26,12 @@ def test_either_the_schedule_or_the_closing_succeeds(bank, sender, client, race_
     account = add_account(bank, sender)
     body = prepare_schedule(client, account)
 
-    assert race_closing(client, account, lambda: client.post("/scheduled-transfers", body)) == 1
+    assert (
+        count_successes_in_closing_race(
+            client, account, lambda: client.post("/scheduled-transfers", body)
+        )
+        == 1
+    )
 
 
 @pytest.mark.parametrize("race_index", range(RACE_COUNT))
@@ -36,14 +41,14 @@ def test_either_the_pending_approval_or_the_closing_succeeds(bank, race_index):
     body = company.maker.prepare_transfer(company.account, "15000.00")
     company.admin.send_transfer(company.account, "20000.00", other_account.iban)
 
-    success_count = race_closing(
+    success_count = count_successes_in_closing_race(
         company.admin, company.account, lambda: company.maker.post("/transfers", body)
     )
 
     assert success_count == 1
 
 
-def test_schedule_drafted_before_the_closing_is_refused(bank, sender, client):
+def test_schedule_drafted_before_the_closing_is_rejected(bank, sender, client):
     account = add_account(bank, sender)
     body = prepare_schedule(client, account)
     client.post(f"/accounts/{account.id}/close")

@@ -22,7 +22,7 @@ def request_limit_proof(client, limit):
     return client.request_proof("/transfer-limit/challenge", {"limit": limit})
 
 
-def test_usage_leaves_out_the_fee(sender, client):
+def test_usage_excludes_the_fee(sender, client):
     set_limit(client, "100.00")
     client.send_transfer(sender.account, "60.00")
 
@@ -30,7 +30,7 @@ def test_usage_leaves_out_the_fee(sender, client):
     assert client.get("/transfer-limit").json() == expected
 
 
-def test_transfer_above_the_remaining_limit_is_refused(sender, client):
+def test_transfer_above_the_remaining_limit_is_rejected(sender, client):
     set_limit(client, "100.00")
     client.send_transfer(sender.account, "60.00")
 
@@ -56,7 +56,7 @@ def test_parallel_transfers_stay_within_the_limit(sender, client):
     assert Counter(response.status_code for response in responses) == {200: 4, 422: 6}
 
 
-def test_limit_starts_again_at_midnight_in_istanbul(bank, sender, client):
+def test_usage_resets_at_midnight_in_istanbul(bank, sender, client):
     set_limit(client, "100.00")
     client.send_transfer(sender.account, "100.00")
     set_local_time(bank, "2027-02-02T00:00")
@@ -84,24 +84,24 @@ def test_another_currency_counts_at_its_try_value(bank, sender, client):
     assert get_error(response) == LIMIT_EXCEEDED
 
 
-def test_lowering_needs_no_code(client):
+def test_decreasing_the_limit_requires_no_code(client):
     set_limit(client, "100.00")
 
     assert set_limit(client, "50.00").json()["limit"] == "50.00"
 
 
 @pytest.mark.parametrize("limit", ["100.01", None])
-def test_raising_or_removing_without_a_code_is_refused(client, limit):
+def test_increasing_the_limit_without_a_code_is_rejected(client, limit):
     set_limit(client, "100.00")
 
     assert get_error(set_limit(client, limit)) == (422, "limit_code_required")
 
 
-def raise_limit(client, limit):
+def increase_limit(client, limit):
     return set_limit(client, limit, request_limit_proof(client, limit))
 
 
-def raise_limit_with_phone(client, limit):
+def increase_limit_with_phone(client, limit):
     phone = activate_phone(client)
     challenge = client.post("/transfer-limit/challenge", {"limit": limit})
     return set_limit(client, limit, phone.sign_challenge(challenge))
@@ -112,7 +112,7 @@ def get_limit_after(bank, user, hours):
     return bank.sign_in(user).get("/transfer-limit").json()["limit"]
 
 
-def test_default_limit_refuses_a_larger_transfer(bank):
+def test_transfer_above_the_default_limit_is_rejected(bank):
     sender = bank.create_individual("600000.00")
 
     response = bank.sign_in(sender.user).create_draft(sender.account, "500000.01")
@@ -121,44 +121,44 @@ def test_default_limit_refuses_a_larger_transfer(bank):
 
 
 @pytest.mark.parametrize(("hours", "expected"), [(23.9, "500000.00"), (24, "600000.00")])
-def test_rise_confirmed_by_sms_takes_effect_after_24_hours(bank, sender, client, hours, expected):
-    raise_limit(client, "600000.00")
+def test_increase_by_sms_takes_effect_after_24_hours(bank, sender, client, hours, expected):
+    increase_limit(client, "600000.00")
 
     assert get_limit_after(bank, sender.user, hours) == expected
 
 
-def test_rise_from_the_active_phone_takes_effect_at_once(client):
-    assert raise_limit_with_phone(client, "600000.00").json()["limit"] == "600000.00"
+def test_increase_from_the_active_phone_takes_effect_immediately(client):
+    assert increase_limit_with_phone(client, "600000.00").json()["limit"] == "600000.00"
 
 
-def test_rise_from_the_active_phone_waits_for_the_security_period(bank, sender):
+def test_increase_from_the_active_phone_is_delayed_by_a_security_period(bank, sender):
     reset_password(bank, sender.user)
 
-    response = raise_limit_with_phone(bank.sign_in(sender.user), "600000.00")
+    response = increase_limit_with_phone(bank.sign_in(sender.user), "600000.00")
 
     assert response.json()["limit"] == "500000.00"
 
 
-def test_pending_rise_waits_for_a_later_security_period(bank, sender, client):
-    raise_limit(client, "600000.00")
+def test_pending_increase_is_delayed_by_a_later_security_period(bank, sender, client):
+    increase_limit(client, "600000.00")
     bank.clock.advance_time(hours=12)
     reset_password(bank, sender.user)
 
     assert get_limit_after(bank, sender.user, hours=13) == "500000.00"
 
 
-def test_lowering_cancels_a_pending_rise(bank, sender, client):
-    raise_limit(client, "600000.00")
+def test_decreasing_the_limit_cancels_a_pending_increase(bank, sender, client):
+    increase_limit(client, "600000.00")
     set_limit(client, "100.00")
 
     assert get_limit_after(bank, sender.user, hours=25) == "100.00"
 
 
-def test_null_asks_for_the_highest_limit(client):
-    assert raise_limit(client, None).json()["pendingRise"]["limit"] == "5000000.00"
+def test_null_requests_the_maximum_limit(client):
+    assert increase_limit(client, None).json()["pendingRise"]["limit"] == "5000000.00"
 
 
-def test_limit_above_the_maximum_is_refused(client):
+def test_limit_above_the_maximum_is_rejected(client):
     response = client.post("/transfer-limit/challenge", {"limit": "5000000.01"})
 
     assert get_error(response) == (422, "limit_above_maximum")

@@ -43,14 +43,14 @@ def test_address_as_typed_resolves_to_a_masked_name(bank, client, address, text)
 @pytest.mark.parametrize(
     "text", ["", "isik@", "19090909019", "1234567891", "0212 123 45 67", "a" * 255]
 )
-def test_malformed_address_is_refused(client, text):
+def test_malformed_address_is_rejected(client, text):
     assert get_error(look_up_address(client, text)) == (422, "invalid_request")
 
 
 @pytest.mark.parametrize(
     ("kind", "name"), [("tax_number", "EG**** AM****"), ("phone", "AL**** ER****")]
 )
-def test_kind_tells_a_tax_number_from_a_phone(bank, client, kind, name):
+def test_kind_distinguishes_a_tax_number_from_a_phone(bank, client, kind, name):
     set_easy_address(bank, "VKN5401234565", OTHER_BANK_IBAN, "Ege Ambalaj")
     set_easy_address(bank, "5401234565", OTHER_BANK_IBAN, "Ali Er")
 
@@ -70,7 +70,7 @@ def test_failed_lookups_count_towards_the_rate_limit(bank, client):
     assert get_error(look_up_address(client, "5321234567")) == (429, "rate_limited")
 
 
-def test_payment_tells_the_core_service_the_address(bank, sender, client):
+def test_payment_to_the_core_service_includes_the_address(bank, sender, client):
     register_at_other_bank(bank, "5321234567")
     client.send_transfer(sender.account, "1.00", toName="ME**** IŞ****", easyAddress="05321234567")
 
@@ -79,7 +79,7 @@ def test_payment_tells_the_core_service_the_address(bank, sender, client):
     assert list_core_payments(bank)[0]["easyAddress"] == "5321234567"
 
 
-def test_registered_phone_leads_to_the_account(bank, sender, client):
+def test_registered_phone_resolves_to_the_account(bank, sender, client):
     register_phone(client, sender.account)
 
     recipient = look_up_address(bank.sign_in(bank.create_individual().user), sender.user.phone)
@@ -87,7 +87,7 @@ def test_registered_phone_leads_to_the_account(bank, sender, client):
     assert recipient.json()["iban"] == sender.account.iban
 
 
-def test_registration_names_its_account(sender, client):
+def test_registration_returns_its_account_id(sender, client):
     register_phone(client, sender.account)
 
     assert client.get("/easy-address").json()["accountId"] == sender.account.id
@@ -107,11 +107,11 @@ def test_phone_registered_at_another_bank_is_taken(bank, sender, client):
     assert get_error(register_phone(client, sender.account)) == (409, "easy_address_taken")
 
 
-def test_phone_cannot_lead_to_another_customers_account(bank, client):
+def test_phone_cannot_be_registered_to_another_customers_account(bank, client):
     assert get_error(register_phone(client, bank.create_individual().account)) == (404, "not_found")
 
 
-def test_phone_cannot_lead_to_a_dollar_account(sender, client):
+def test_phone_cannot_be_registered_to_a_usd_account(sender, client):
     response = register_phone(client, sender.accounts[Currency.USD])
 
     assert get_error(response) == (422, "interbank_requires_try")

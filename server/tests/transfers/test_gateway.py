@@ -28,7 +28,7 @@ def test_payment_is_posted_with_a_decimal_string():
     assert (requests[0]["path"], requests[0]["body"]["amount"]) == ("/payments", "200.00")
 
 
-def test_overlong_rejection_reason_is_cut():
+def test_overlong_rejection_reason_is_truncated():
     with serve_json({"status": "rejected", "reason": "x" * 1000}) as (service, _):
         result = HttpPaymentGateway(service).submit_payment(PAYMENT)
 

@@ -79,7 +79,7 @@ def test_waiting_group_has_only_the_pending_item(company, maker, pending):
     assert list_amounts(maker, group="waiting") == ["15000.00"]
 
 
-def test_maker_sees_that_a_pending_item_can_be_cancelled(maker, pending):
+def test_pending_transfer_is_cancellable_for_its_maker(maker, pending):
     detail = maker.get(f"/transfers/{pending['id']}").json()
 
     assert (detail["canCancel"], detail["makerName"]) == (True, "Can Öztürk")

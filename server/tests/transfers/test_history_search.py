@@ -30,7 +30,7 @@ def test_search_finds_the_transfer(client, text):
     assert list_names(client, searchText=text) == ["İlkay Işık"]
 
 
-def test_search_reads_a_decimal_comma(client):
+def test_search_parses_a_decimal_comma(client):
     assert list_names(client, searchText="27,5") == ["Deniz Aksoy"]
 
 

@@ -79,12 +79,12 @@ def test_company_matches_without_its_legal_form(typed_name, is_match):
     assert is_holder_name(typed_name, holder_name, is_company=True) is is_match
 
 
-def test_havale_to_another_name_is_refused_and_stores_nothing(bank, create_draft):
+def test_havale_to_another_name_is_rejected_and_stores_nothing(bank, create_draft):
     assert get_error(create_draft("Zeynep Kaya")) == MISMATCH
     assert bank.list_records(Transfer) == []
 
 
-def test_refusal_does_not_reveal_the_holder(create_draft):
+def test_mismatch_error_does_not_reveal_the_holder(create_draft):
     assert "burak" not in create_draft("Zeynep Kaya").text.lower()
 
 
@@ -102,7 +102,7 @@ def test_mismatches_count_as_lookups(client, recipient, create_draft, limit):
     assert get_error(look_up_iban(client, recipient.account)) == RATE_LIMITED
 
 
-def test_guess_past_the_limit_is_not_confirmed(create_draft, limit):
+def test_correct_name_is_rate_limited_after_too_many_mismatches(create_draft, limit):
     for _ in range(limit):
         create_draft("Zeynep Kaya")
 
@@ -116,7 +116,7 @@ def test_lookups_alone_do_not_block_a_payment(client, recipient, create_draft, l
     assert create_draft("Burak Şahin").status_code == 200
 
 
-def test_new_schedule_to_another_name_is_refused(sender, client, recipient):
+def test_new_schedule_to_another_name_is_rejected(sender, client, recipient):
     response = create_schedule_draft(
         client, sender.account, toIban=recipient.account.iban, toName="Zeynep Kaya"
     )
@@ -134,7 +134,7 @@ def test_authorised_schedule_is_not_checked_again(bank, sender, client, recipien
     assert bank.get_balance(recipient.account) == "100.00"
 
 
-def test_financing_seller_with_another_name_is_refused(client, recipient):
+def test_financing_seller_with_another_name_is_rejected(client, recipient):
     body = build_application_body(sellerIban=recipient.account.iban, sellerName="Zeynep Kaya")
 
     assert get_error(client.post("/financing", body)) == MISMATCH

@@ -22,7 +22,7 @@ def test_kept_recipient_replaces_its_recent_entry(sender, client):
     assert list_recipients(client) == [("Ev sahibi", True)]
 
 
-def test_keeping_again_renames(client):
+def test_saving_the_same_iban_again_replaces_its_label(client):
     keep_recipient(client, label="Ev sahibi")
 
     keep_recipient(client, label="Mehmet Bey")
@@ -39,7 +39,7 @@ def test_removed_recipient_is_not_listed_as_recent(sender, client):
     assert list_recipients(client) == []
 
 
-def test_removed_recent_recipient_returns_with_the_next_transfer(bank, sender, client):
+def test_removed_recipient_is_listed_again_after_a_new_transfer(bank, sender, client):
     client.send_transfer(sender.account, "1.00")
     remove_recipient(client)
     assert list_recipients(client) == []
@@ -50,7 +50,7 @@ def test_removed_recent_recipient_returns_with_the_next_transfer(bank, sender, c
     assert list_recipients(client) == [(None, False)]
 
 
-def test_kept_recipient_is_the_users_own(bank, client):
+def test_kept_recipient_is_not_listed_for_another_user(bank, client):
     keep_recipient(client)
 
     assert list_recipients(bank.sign_in(bank.create_individual().user)) == []

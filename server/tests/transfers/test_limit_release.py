@@ -1,4 +1,4 @@
-"""A payment that is cancelled, refused or returned gives its share of the daily limit back."""
+"""A cancelled, rejected or returned payment releases its daily limit reservation."""
 
 from decimal import Decimal
 
@@ -50,7 +50,7 @@ def qr_purchase(bank, company):
 
 
 def get_usage(bank):
-    """Raises unless exactly one user has paid from one account."""
+    """Returns the amount of the only `DailyUsage` row. Raises unless there is exactly one."""
     [usage] = bank.list_records(DailyUsage)
     return usage.amount
 
@@ -78,7 +78,7 @@ def test_expired_withdrawal_is_released(bank, withdrawal):
     assert get_usage(bank) == 0
 
 
-def test_short_withdrawal_counts_what_was_dispensed(bank, withdrawal):
+def test_partial_withdrawal_counts_the_dispensed_amount(bank, withdrawal):
     qr.report_completion(bank, withdrawal, "3000.00")
 
     assert get_usage(bank) == 3000
@@ -92,7 +92,7 @@ def test_withdrawal_that_the_atm_rejects_is_released(bank, withdrawal, monkeypat
     assert get_usage(bank) == 0
 
 
-def test_purchase_that_the_till_rejects_is_released(bank, qr_purchase, monkeypatch):
+def test_purchase_that_the_terminal_rejects_is_released(bank, qr_purchase, monkeypatch):
     monkeypatch.setattr(TerminalStandIn, "submit_order", lambda *_: OrderResult(status="rejected"))
 
     bank.run_worker()
@@ -100,7 +100,7 @@ def test_purchase_that_the_till_rejects_is_released(bank, qr_purchase, monkeypat
     assert get_usage(bank) == 0
 
 
-def test_partly_refunded_purchase_counts_the_rest(bank, qr_purchase):
+def test_partially_refunded_purchase_counts_the_remainder(bank, qr_purchase):
     send_refund(bank, qr_purchase["reference"], "300.00")
 
     assert get_usage(bank) == 500

@@ -49,13 +49,13 @@ def list_error_codes(bank):
     return [run.error_code for run in bank.list_records(ScheduledRun)]
 
 
-def test_draft_follows_the_address_to_the_holders_new_iban(bank, sender, client, looked_up):
+def test_draft_uses_the_same_holders_new_iban(bank, sender, client, looked_up):
     set_easy_address(bank, ADDRESS, NEW_IBAN, "MEHMET IŞIK")
 
     assert client.create_draft(sender.account, "1.00", **RECIPIENT).json()["toIban"] == NEW_IBAN
 
 
-def test_draft_stops_for_another_holder_with_the_same_mask(bank, sender, client, looked_up):
+def test_draft_fails_for_another_holder_with_the_same_mask(bank, sender, client, looked_up):
     set_easy_address(bank, ADDRESS, NEW_IBAN, "Melek Işıl")
 
     response = client.create_draft(sender.account, "1.00", **RECIPIENT)
@@ -63,7 +63,7 @@ def test_draft_stops_for_another_holder_with_the_same_mask(bank, sender, client,
     assert get_error(response) == (422, "easy_address_holder_changed")
 
 
-def test_draft_stops_for_a_removed_address(bank, sender, client, looked_up):
+def test_draft_fails_for_a_removed_address(bank, sender, client, looked_up):
     set_easy_address(bank, ADDRESS, None)
 
     response = client.create_draft(sender.account, "1.00", **RECIPIENT)
@@ -77,7 +77,7 @@ def test_draft_takes_its_name_from_the_directory(sender, client, looked_up):
     assert draft.json()["toName"] == "ME**** IŞ****"
 
 
-def test_draft_stops_for_a_namesake_at_kervan(bank, sender, client):
+def test_draft_fails_for_another_kervan_customer_with_the_same_name(bank, sender, client):
     previous, namesake = bank.create_individual(), bank.create_individual()
     set_easy_address(bank, ADDRESS, namesake.account.iban, namesake.customer.name)
 
@@ -86,7 +86,7 @@ def test_draft_stops_for_a_namesake_at_kervan(bank, sender, client):
     assert get_error(response) == (422, "easy_address_holder_changed")
 
 
-def test_run_follows_the_address(bank, schedule):
+def test_run_pays_the_same_holders_new_iban(bank, schedule):
     set_easy_address(bank, ADDRESS, NEW_IBAN, "Mehmet Işık")
 
     run_worker_on(bank, "2027-02-03")
@@ -122,7 +122,7 @@ def test_accepted_new_holder_is_paid_by_the_next_run(bank, sender, schedule):
     assert list_paid_ibans(bank) == [NEW_IBAN]
 
 
-def test_change_cannot_name_an_iban_that_the_address_does_not_lead_to(client, schedule):
+def test_change_rejects_an_iban_that_the_address_does_not_resolve_to(client, schedule):
     path = f"/scheduled-transfers/{schedule['id']}/changes/challenge"
 
     assert get_error(client.post(path, {"newHolderIban": NEW_IBAN})) == (409, "schedule_changed")
@@ -150,7 +150,7 @@ def test_closing_its_account_moves_the_address_and_notifies(bank, sender, client
     assert list_notification_titles(bank, sender.user) == ["Your Kolay Adres was moved"]
 
 
-def test_closing_another_account_leaves_the_address(bank, sender, client):
+def test_closing_another_account_does_not_move_the_address(bank, sender, client):
     linked, closed = add_account(bank, sender), add_account(bank, sender)
     client.put("/easy-address", {"accountId": linked.id})
 

@@ -12,7 +12,7 @@ def queued(bank, sender):
     return bank.sign_in(sender.user).send_transfer(sender.account, "200.00", type="eft").json()
 
 
-def get_funds(bank, account):
+def get_balance_and_blocked(bank, account):
     current = bank.get_account(account)
     return str(current.balance), str(current.blocked)
 
@@ -26,10 +26,10 @@ def test_eft_on_the_eve_of_a_holiday_is_queued_for_12_march(queued):
 
 
 def test_queued_eft_holds_the_amount_and_the_fee(bank, sender, queued):
-    assert get_funds(bank, sender.account) == ("500.00", "208.37")
+    assert get_balance_and_blocked(bank, sender.account) == ("500.00", "208.37")
 
 
-def test_worker_leaves_it_until_eft_opens(bank, queued):
+def test_queued_eft_is_not_sent_before_eft_hours(bank, queued):
     set_local_time(bank, "2027-03-12T08:29")
 
     bank.run_worker()
@@ -37,17 +37,17 @@ def test_worker_leaves_it_until_eft_opens(bank, queued):
     assert list_core_payments(bank) == []
 
 
-def test_parallel_workers_send_it_once(bank, sender, queued):
+def test_parallel_workers_send_a_queued_eft_once(bank, sender, queued):
     set_local_time(bank, "2027-03-12T08:30")
 
     run_in_parallel(lambda _: QUEUED_TRANSFER_JOB.run_to_completion(bank.services), range(4))
     bank.run_worker()
 
-    assert get_funds(bank, sender.account) == ("291.63", "0.00")
+    assert get_balance_and_blocked(bank, sender.account) == ("291.63", "0.00")
     assert [payment["reference"] for payment in list_core_payments(bank)] == [queued["reference"]]
 
 
-def test_sending_it_notifies_the_customer(bank, sender, queued):
+def test_sending_a_queued_eft_notifies_the_customer(bank, sender, queued):
     set_local_time(bank, "2027-03-12T08:30")
 
     bank.run_worker()
@@ -59,7 +59,7 @@ def test_cancelling_releases_the_hold(bank, sender, queued):
     response = cancel_transfer(bank, sender.user, queued)
 
     assert response.json()["status"] == "cancelled"
-    assert get_funds(bank, sender.account) == ("500.00", "0.00")
+    assert get_balance_and_blocked(bank, sender.account) == ("500.00", "0.00")
 
 
 def test_cancelling_twice_succeeds(bank, sender, queued):
@@ -77,7 +77,7 @@ def test_sent_eft_cannot_be_cancelled(bank, sender, queued):
     assert get_error(response) == (409, "transfer_not_cancellable")
 
 
-def test_another_customer_cannot_cancel_it(bank, queued):
+def test_another_customer_cannot_cancel_a_queued_eft(bank, queued):
     response = cancel_transfer(bank, bank.create_individual().user, queued)
 
     assert get_error(response) == (404, "not_found")
@@ -92,5 +92,8 @@ def test_cancelling_while_the_worker_sends_has_one_outcome(bank, sender, queued)
 
     run_in_parallel(lambda action: action(), actions)
 
-    outcome = (bank.list_records(Transfer)[0].status, *get_funds(bank, sender.account))
+    outcome = (
+        bank.list_records(Transfer)[0].status,
+        *get_balance_and_blocked(bank, sender.account),
+    )
     assert outcome in [("cancelled", "500.00", "0.00"), ("sent", "291.63", "0.00")]

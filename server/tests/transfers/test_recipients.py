@@ -8,7 +8,7 @@ def look_up_iban(client, iban):
     return client.post("/recipients/iban-lookup", {"iban": iban})
 
 
-def use_up_lookups(bank, client):
+def exhaust_lookup_limit(bank, client):
     for _ in range(bank.services.settings.recipient_lookup_limit):
         look_up_iban(client, UNKNOWN_KERVAN_IBAN)
 
@@ -34,13 +34,13 @@ def test_unlisted_bank_code_has_no_bank_name(client):
 
 
 def test_lookups_of_unknown_accounts_count_towards_the_rate_limit(bank, sender, client):
-    use_up_lookups(bank, client)
+    exhaust_lookup_limit(bank, client)
 
     assert get_error(look_up_iban(client, sender.account.iban)) == (429, "rate_limited")
 
 
 def test_rate_limit_does_not_cover_other_banks(bank, client):
-    use_up_lookups(bank, client)
+    exhaust_lookup_limit(bank, client)
 
     assert look_up_iban(client, OTHER_BANK_IBAN).status_code == 200
 

@@ -62,7 +62,7 @@ def test_rejected_payment_returns_the_amount_and_the_fee(bank, sender, client):
     assert bank.get_balance(sender.account) == "500.00"
 
 
-def test_amount_plus_fee_above_the_balance_is_refused(sender, client):
+def test_amount_plus_fee_above_the_balance_is_rejected(sender, client):
     response = client.create_draft(sender.account, "495.00")
 
     assert get_error(response) == (422, "insufficient_funds")
@@ -70,11 +70,11 @@ def test_amount_plus_fee_above_the_balance_is_refused(sender, client):
 
 
 @pytest.mark.parametrize("amount", [0.005, 5, "0.005", "1e3", "-5", "0", "NaN", "١٢", "5\n", ""])
-def test_malformed_amount_is_refused(sender, client, amount):
+def test_malformed_amount_is_rejected(sender, client, amount):
     assert get_error(client.create_draft(sender.account, amount)) == (422, "invalid_request")
 
 
-def test_sms_names_the_amount_and_the_recipient(bank, sender, client):
+def test_sms_contains_the_amount_and_the_recipient(bank, sender, client):
     client.prepare_transfer(sender.account, "200.00")
 
     assert (
@@ -111,7 +111,7 @@ def test_repeated_idempotency_key_debits_once(bank, sender, client):
     assert bank.get_balance(sender.account) == "291.63"
 
 
-def test_idempotency_key_with_another_body_is_refused(bank, sender, client):
+def test_idempotency_key_with_another_body_is_rejected(bank, sender, client):
     first = client.prepare_transfer(sender.account, "100.00")
     second = client.prepare_transfer(sender.account, "200.00")
     client.post("/transfers", first, idempotency_key="key-1")
@@ -138,7 +138,7 @@ def test_draft_expires_after_ten_minutes(bank, sender, client):
     assert get_error(response) == (409, "draft_expired")
 
 
-def test_draft_whose_date_changed_is_refused(bank, sender):
+def test_draft_whose_date_changed_is_rejected(bank, sender):
     bank.clock.time = datetime(2027, 2, 1, 16, 59, tzinfo=ISTANBUL)
     client = bank.sign_in(sender.user)
     body = client.prepare_transfer(sender.account, "200.00", type="eft")
@@ -172,7 +172,7 @@ def test_viewer_cannot_create_a_draft(bank):
     assert get_error(response) == (403, "forbidden")
 
 
-def test_bare_nan_amount_is_refused(bank, sender, client):
+def test_bare_nan_amount_is_rejected(bank, sender, client):
     body = f'{{"fromAccountId": "{sender.account.id}", "amount": NaN}}'
     headers = {"Authorization": f"Bearer {client.token}", "Content-Type": "application/json"}
 
@@ -203,7 +203,7 @@ def test_lost_response_is_recovered_by_reading_the_draft(sender, client):
     assert recovered == original
 
 
-def test_draft_above_limit_says_it_will_need_approval(bank):
+def test_draft_above_limit_sets_will_need_approval(bank):
     company = bank.create_company(maker_limit="10000.00")
 
     draft = bank.sign_in(company.users[Role.MAKER]).create_draft(company.account, "10000.01")

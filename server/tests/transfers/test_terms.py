@@ -47,19 +47,19 @@ def test_fast_is_suggested_up_to_its_limit(sender, client, amount, expected_type
     assert (preview["type"], preview["availableTypes"]) == (expected_types[0], expected_types)
 
 
-def test_fast_above_its_limit_is_refused(sender, client):
+def test_fast_above_its_limit_is_rejected(sender, client):
     response = preview_transfer(client, sender.account, "100000.01", type="fast")
 
     assert get_error(response) == (422, "transfer_type_unavailable")
 
 
-def test_only_try_goes_to_another_bank(sender, client):
+def test_non_try_transfer_to_another_bank_is_rejected(sender, client):
     response = preview_transfer(client, sender.accounts[Currency.USD], "1.00")
 
     assert get_error(response) == (422, "interbank_requires_try")
 
 
-def test_havale_between_currencies_is_refused(sender, client):
+def test_havale_between_currencies_is_rejected(sender, client):
     response = preview_transfer(client, sender.account, "1.00", sender.accounts[Currency.USD].iban)
 
     assert get_error(response) == (422, "currency_mismatch")
@@ -87,7 +87,9 @@ def test_shortfall_counts_the_fee_and_the_blocked_amount(bank, sender):
         ("2027-04-23T11:00", True, "2027-04-26"),
     ],
 )
-def test_eft_follows_its_hours(bank, sender, local_time, is_queued, execution_date):
+def test_eft_execution_date_depends_on_eft_hours(
+    bank, sender, local_time, is_queued, execution_date
+):
     set_local_time(bank, local_time)
 
     preview = preview_transfer(bank.sign_in(sender.user), sender.account, "1.00", type="eft").json()

@@ -1,4 +1,4 @@
-"""Pays a bill on its due date, once the biller has confirmed that day that it is still open."""
+"""Pays a bill on its due date, after that day's check has confirmed that it is still open."""
 
 from datetime import date
 
@@ -71,8 +71,8 @@ def _collect_bill(transaction: Transaction, subscription: BillSubscription, bill
         return
     transaction.update_record(Bill, bill, error_code=error_code)
     if error_code is not None:
-        is_short = error_code == InsufficientFundsError.code
-        template = notices.FUNDS_SHORT if is_short else notices.NOT_PAID
+        is_insufficient_funds = error_code == InsufficientFundsError.code
+        template = notices.INSUFFICIENT_FUNDS if is_insufficient_funds else notices.NOT_PAID
         notices.notify_about_bill(transaction, subscription, instruction, bill, template)
 
 
@@ -82,7 +82,7 @@ def _submit_payment(
     instruction: BillInstruction,
     bill: Bill,
 ) -> None:
-    """Apply every check of a payment that the instruction's maker would make by hand today."""
+    """Submits the payment as the instruction's maker, with that user's permissions and limits."""
     maker = load_actor(transaction, instruction.maker_id)
     access = get_lira_payment_access(transaction, maker, instruction.account_id)
     draft = BillPayment(

@@ -1,4 +1,4 @@
-"""Asks the biller gateway for billers and subscribers. None of this runs in a transaction."""
+"""Fetches billers and subscribers from the biller gateway, outside any transaction."""
 
 import re
 from dataclasses import dataclass
@@ -52,7 +52,7 @@ async def list_billers(caller: Caller, request: BillerListRequest) -> Page[Bille
 
 
 async def fetch_biller(caller: Caller, biller_id: str) -> Biller:
-    """The start of a lookup. It authorises the caller and counts against their lookup limit."""
+    """Returns the biller, after authorizing the caller and consuming their lookup rate limit."""
     await caller.run_action(Capability.PAY, _count_lookup)
     billers = await to_thread.run_sync(caller.services.gateways.billers.list_billers)
     biller = next((item for item in billers if item.id == biller_id), None)
@@ -73,7 +73,10 @@ async def fetch_subscriber(caller: Caller, biller: Biller, typed_number: str) ->
 
 
 def normalize_subscriber_number(biller: Biller, text: str) -> str:
-    """Accept the separators that bills print, and a phone number's country or trunk prefix."""
+    """Returns the digits of `text`, without separators or a phone's country or trunk prefix.
+
+    Raises if the result does not match the biller's number format.
+    """
     number_format = biller.subscriber_number_format
     if number_format is None:
         raise SubscriberNumberError(f"biller_id={biller.id} has no subscribers", field="billerId")

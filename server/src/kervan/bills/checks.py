@@ -1,4 +1,4 @@
-"""Asks the biller for each subscription's open bills once a day, and announces what is new."""
+"""Fetches each subscription's open bills once a day, and notifies about new and changed ones."""
 
 from collections.abc import Sequence
 from concurrent.futures import ThreadPoolExecutor
@@ -25,7 +25,8 @@ from kervan.gateways.billers import OpenBill
 from kervan.gateways.http import GatewayError
 from kervan.payment_controls.automatic_payments import get_latest_due_date
 
-# The check precedes the day's automatic payments, so that bills keep their rank in the order.
+# The check runs this long before automatic payments, so that an account's bills are confirmed in
+# time to be paid before its scheduled transfers.
 CHECK_LEAD_TIME = timedelta(hours=1)
 CHECK_RETRY_DELAY = timedelta(minutes=10)
 CHECK_BATCH_SIZE = 100
@@ -53,7 +54,7 @@ def check_subscription(services: Services, subscription: BillSubscription) -> No
 
 
 def request_bill_check(transaction: Transaction, payment_id: str) -> None:
-    """Make the check of a rejected payment's bill due now, since the stored bill may be stale."""
+    """Schedules an immediate check after a rejected payment, since the stored bill may be stale."""
     subscription_id = transaction.execute(
         select(Bill.subscription_id)
         .join(BillPayment, BillPayment.bill_id == Bill.id)
@@ -66,7 +67,7 @@ def request_bill_check(transaction: Transaction, payment_id: str) -> None:
 def record_check(
     transaction: Transaction, subscription_id: str, open_bills: Sequence[OpenBill]
 ) -> None:
-    """Store the biller's answer, announce new and changed bills, and remind of those due soon."""
+    """Stores `open_bills`, notifies about new and changed bills, and sends due date reminders."""
     subscription = find_locked_subscription(transaction, subscription_id)
     if subscription is None:
         return
@@ -84,7 +85,7 @@ def record_check(
         if needs_reminder:
             transaction.update_record(Bill, bill, is_reminded=True)
         if bill.id in changed_ids:
-            template = _get_announcement(state, instruction)
+            template = _select_new_bill_notice(state, instruction)
             notices.notify_about_bill(transaction, subscription, instruction, bill, template)
         elif needs_reminder:
             notices.notify_about_bill(
@@ -95,7 +96,7 @@ def record_check(
 def store_open_bills(
     transaction: Transaction, subscription: BillSubscription, open_bills: Sequence[OpenBill]
 ) -> set[str]:
-    """Replace the locked subscription's bills, and return the ids of the new and changed ones."""
+    """Replaces the locked subscription's bills, and returns the ids of the new and changed ones."""
     stored_bills = {bill.id: bill for bill in fetch_bills(transaction, [subscription.id])}
     bills = {
         bill.id: bill for bill in (build_bill(subscription, open_bill) for open_bill in open_bills)
@@ -142,7 +143,10 @@ def build_bill(subscription: BillSubscription, open_bill: OpenBill) -> Bill:
 def find_locked_subscription(
     transaction: Transaction, subscription_id: str
 ) -> BillSubscription | None:
-    """Its lock also guards its instruction and its bills. None if it was removed meanwhile."""
+    """Locks and returns the subscription, or returns None if it was deleted.
+
+    The lock also guards the subscription's instruction and bills.
+    """
     statement = select(BillSubscription).where(BillSubscription.id == subscription_id)
     return transaction.fetch_one(statement.with_for_update())
 
@@ -169,7 +173,7 @@ def _lease_due_subscriptions(transaction: Transaction) -> Sequence[BillSubscript
 
 
 def _record_failed_check(transaction: Transaction, subscription_id: str) -> None:
-    """An unconfirmed bill is not paid, so its customer is told once when it falls due."""
+    """Notifies once about each due automatic bill, which is not paid until a check succeeds."""
     subscription = find_locked_subscription(transaction, subscription_id)
     if subscription is None:
         return
@@ -193,7 +197,9 @@ def _load_unpaid_states(
     return instructions.get(subscription.id), [item for item in states if not item.active_payment]
 
 
-def _get_announcement(state: BillState, instruction: BillInstruction | None) -> notices.BillNotice:
+def _select_new_bill_notice(
+    state: BillState, instruction: BillInstruction | None
+) -> notices.BillNotice:
     if state.will_be_paid_automatically:
         return notices.NEW_AUTOMATIC_BILL
     is_above_cap = instruction is not None and state.bill.amount > instruction.cap

@@ -1,4 +1,4 @@
-"""A customer's payment, from the draft to the one-time code that submits it."""
+"""Creates a bill payment draft, sends its challenge and submits it."""
 
 from decimal import Decimal
 
@@ -45,7 +45,7 @@ BILL_PAYMENT_DRAFTS = DraftKind(
 
 
 async def request_draft(caller: Caller, request: BillPaymentDraftRequest) -> BillPaymentResponse:
-    """A bill's amount comes from the biller, never from the request."""
+    """Creates a draft. A bill's amount is read from the biller, never from `request`."""
     biller = await fetch_biller(caller, request.biller_id)
     subscriber = None
     if biller.kind is not BillerKind.DONATION:
@@ -139,7 +139,9 @@ def _get_open_bill(
     subscriber: FoundSubscriber | None, request: BillPaymentDraftRequest
 ) -> OpenBill:
     if request.bill_number is None or request.amount is not None:
-        raise InvalidRequestError("a bill takes bill_number and no amount", field="billNumber")
+        raise InvalidRequestError(
+            "kind=bill requires bill_number and forbids amount", field="billNumber"
+        )
     for bill in subscriber.bills if subscriber else []:
         if bill.bill_number == request.bill_number:
             return bill
@@ -165,7 +167,11 @@ def _get_chosen_amount(biller: Biller, request: BillPaymentDraftRequest) -> Deci
 
 
 def _require_no_active_payment(transaction: Transaction, draft: BillPayment) -> None:
-    """An early refusal. `BillPayment.debited_bill_id` is what stops two parallel payments."""
+    """Raises if the bill already has an active payment.
+
+    This check takes no lock: the unique index on `BillPayment.debited_bill_id` prevents two
+    concurrent debits.
+    """
     if draft.bill_id is None:
         return
     has_payment = exists().where(
@@ -178,7 +184,7 @@ def _require_no_active_payment(transaction: Transaction, draft: BillPayment) -> 
 def _check_limits(
     transaction: Transaction, actor: Actor, access: AccountAccess, draft: BillPayment
 ) -> bool:
-    """Return whether `draft` will need approval. Raises if it could not be submitted at all."""
+    """Returns whether `draft` will need approval. Raises if it could not be submitted at all."""
     payment = build_limited_payment(draft)
     if not actor.is_corporate:
         require_personal_limits(transaction, actor, Currency.TRY, payment)

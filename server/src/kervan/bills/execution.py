@@ -1,4 +1,4 @@
-"""Moves a bill payment's money. A function that takes a payment expects it to be locked."""
+"""Debits and refunds bill payments. A caller that passes a `BillPayment` must hold its lock."""
 
 from datetime import datetime
 
@@ -32,7 +32,7 @@ SUBMIT_BILL_PAYMENT_TOPIC = Topic("bill_payment.submit", Queue.PAYMENTS)
 
 
 def execute_payment(transaction: Transaction, payment: BillPayment) -> BillPayment:
-    """Debit the account or card, and queue the payment for the biller."""
+    """Debits the account or card, and enqueues the payment for the biller."""
     try:
         payment = transaction.update_record(
             BillPayment,
@@ -95,7 +95,7 @@ def accept_payment(transaction: Transaction, payment_id: str) -> None:
 
 
 def refund_payment(transaction: Transaction, payment_id: str, reason: str | None = None) -> None:
-    """Give back a payment that the biller did not take, once."""
+    """Refunds an `in_progress` payment that the biller did not accept. Idempotent."""
     payment = transaction.get_record(BillPayment, payment_id, lock=True)
     if payment.status is not BillPaymentStatus.IN_PROGRESS:
         return
@@ -124,7 +124,7 @@ def refund_payment(transaction: Transaction, payment_id: str, reason: str | None
 
 
 def record_payment_action(transaction: Transaction, actor: Actor, payment: BillPayment) -> None:
-    """Audit that `actor` gave `payment` its present status."""
+    """Records an audit event whose action is named after the current status of `payment`."""
     action = f"bill_payment.{payment.status}"
     record_user_action(transaction, actor, action, payment.id, **_get_audit_details(payment))
 
@@ -152,11 +152,13 @@ def _debit_account(transaction: Transaction, payment: BillPayment) -> str:
 
 
 def _charge_card(transaction: Transaction, payment: BillPayment, card_id: str) -> None:
-    """The card is checked again, since it may have been frozen while an approver decided."""
+    """Checks the card again and charges it. It may have been frozen during an approval."""
     card = lock_card(transaction, card_id)
     require_usable_card(transaction, card)
     if exceeds_spending_limit(transaction, card, payment.amount):
-        raise SpendingLimitExceededError(f"amount={payment.amount} exceeds the card's own limit")
+        raise SpendingLimitExceededError(
+            f"amount={payment.amount} exceeds the spending limit of card_id={card_id}"
+        )
     is_donation = payment.kind is BillerKind.DONATION
     charge = Charge(
         payment.amount,

@@ -1,4 +1,4 @@
-"""Reads submitted payments, and withdraws one that waits for approval."""
+"""Reads submitted payments, and cancels one that is pending approval."""
 
 from sqlalchemy import select
 
@@ -42,7 +42,7 @@ def get_payment(transaction: Transaction, actor: Actor, payment_id: str) -> Bill
 
 
 def cancel_payment(transaction: Transaction, actor: Actor, payment_id: str) -> BillPaymentResponse:
-    """Cancelling a cancelled payment succeeds, so the request is safe to repeat."""
+    """Cancels a payment that is pending approval. Idempotent."""
     payment = _get_visible_payment(transaction, actor, payment_id)
     if payment.maker_id != actor.user_id:
         raise ForbiddenError(f"user_id={actor.user_id} cannot cancel payment_id={payment_id}")

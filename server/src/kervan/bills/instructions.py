@@ -81,7 +81,10 @@ def save_instruction(
     subscription: BillSubscription,
     request: BillInstructionRequest,
 ) -> None:
-    """Replace the locked subscription's instruction. A bill that failed before is tried again."""
+    """Replaces the locked subscription's instruction.
+
+    It also clears the `error_code` of each bill, so that failed payments are retried.
+    """
     lock_open_account(transaction, request.account_id)
     _delete_instruction(transaction, subscription.id)
     transaction.insert_record(

@@ -14,7 +14,11 @@ from kervan.gateways.billers import BillerPayment
 
 
 def submit_bill_payment(services: Services, payload: JsonObject) -> None:
-    """A GatewayError leaves the payment in progress; the outbox retries with its reference."""
+    """Submits a payment to the biller and records the result.
+
+    After a GatewayError the status remains `in_progress`, and the outbox retries with the same
+    reference.
+    """
     payment_id = payload["payment_id"]
     message = services.run_in_transaction_sync(_load_biller_payment, payment_id)
     result = services.gateways.billers.submit_payment(message)
@@ -48,5 +52,5 @@ def _load_biller_payment(transaction: Transaction, payment_id: str) -> BillerPay
 
 OUTBOX_HANDLERS = {SUBMIT_BILL_PAYMENT_TOPIC: submit_bill_payment}
 TIMED_JOBS = [TimedJob(delete_unused_bill_payment_drafts, timedelta(hours=1))]
-# The worker lists it before the collection job, whose bills wait for its results.
+# The worker runs this before the collection job, which pays only bills that a check has confirmed.
 BILL_CHECK_JOB = TimedJob(check_due_subscriptions, timedelta(seconds=20))

@@ -48,7 +48,7 @@ REMINDER = BillNotice(
         en="{name}: {amount}, due on {date}. It will not be paid automatically.",
     ),
 )
-FUNDS_SHORT = BillNotice(
+INSUFFICIENT_FUNDS = BillNotice(
     NOT_PAID_TITLE,
     LocalizedText(
         tr="{name}: {amount} için bakiyeniz yetmedi. Hesaba para geldiğinde ödeyeceğiz.",
@@ -91,7 +91,7 @@ def notify_about_bill(
     bill: Bill,
     template: BillNotice,
 ) -> None:
-    """Notify the paying account's users, or without an instruction every user who can pay."""
+    """Notifies the users of the instruction's account or, without one, every user who can pay."""
     body = template.body.fill_template(
         name=subscription.name,
         amount=localize_money(bill.amount, Currency.TRY),

@@ -1,4 +1,4 @@
-"""The state of a bill at this bank: its payments, and whether its instruction will pay it."""
+"""Loads each open bill's active payment, and whether its instruction will pay it."""
 
 from collections.abc import Collection, Sequence
 from dataclasses import dataclass
@@ -17,9 +17,9 @@ from kervan.common.database.transaction import Transaction
 from kervan.common.errors import ServiceUnavailableError
 from kervan.ledger.errors import InsufficientFundsError
 
-# After any other failure the customer pays the bill by hand.
+# An automatic payment is retried only after these errors. After any other it must be paid manually.
 RETRIED_ERROR_CODES = (InsufficientFundsError.code, ServiceUnavailableError.code)
-# An automatic payment that was refused, rejected or left to expire is not made again.
+# An earlier automatic payment blocks a new one, even if it was refunded, rejected or expired.
 BLOCKS_AUTOMATIC_PAYMENT = or_(BillPayment.status.in_(ACTIVE_STATUSES), BillPayment.is_automatic)
 HAS_BLOCKING_PAYMENT = exists().where(BillPayment.bill_id == Bill.id, BLOCKS_AUTOMATIC_PAYMENT)
 
@@ -27,7 +27,7 @@ HAS_BLOCKING_PAYMENT = exists().where(BillPayment.bill_id == Bill.id, BLOCKS_AUT
 @dataclass(frozen=True, slots=True)
 class BillState:
     bill: Bill
-    # Waits for approval or for the biller.
+    # The payment with status `pending_approval` or `in_progress`, if there is one.
     active_payment: BillPayment | None
     will_be_paid_automatically: bool
 
@@ -35,7 +35,7 @@ class BillState:
 def load_bill_states(
     transaction: Transaction, bills: Sequence[Bill], instructions: dict[str, BillInstruction]
 ) -> list[BillState]:
-    """Return the states of those `bills` that are not paid, the earliest due date first."""
+    """Returns the states of the unpaid `bills`, ordered by due date."""
     payments = transaction.fetch_all(
         select(BillPayment).where(
             BillPayment.bill_id.in_([bill.id for bill in bills]), BLOCKS_AUTOMATIC_PAYMENT
@@ -49,7 +49,7 @@ def load_bill_states(
             bill,
             active_payments.get(bill.id),
             bill.id not in blocked_ids
-            and _is_covered(bill, instructions.get(bill.subscription_id)),
+            and _is_covered_by_instruction(bill, instructions.get(bill.subscription_id)),
         )
         for bill in sorted(bills, key=lambda bill: (bill.due_date, bill.bill_number))
         if bill.id not in paid_ids
@@ -75,6 +75,6 @@ def build_bill_response(state: BillState) -> BillResponse:
     return response
 
 
-def _is_covered(bill: Bill, instruction: BillInstruction | None) -> bool:
+def _is_covered_by_instruction(bill: Bill, instruction: BillInstruction | None) -> bool:
     is_retried = bill.error_code is None or bill.error_code in RETRIED_ERROR_CODES
     return instruction is not None and bill.amount <= instruction.cap and is_retried

@@ -35,7 +35,7 @@ async def list_billers(
 
 @router.post("/bills/lookup")
 async def look_up_bills(body: SubscriberRequest, caller: SignedInCaller) -> SubscriberResponse:
-    """Ask the biller for a subscriber's open bills. The number stays out of the URL."""
+    """Returns a subscriber's open bills. It is a POST so that the number is not in the URL."""
     biller = await billers.fetch_biller(caller, body.biller_id)
     subscriber = await billers.fetch_subscriber(caller, biller, body.subscriber_number)
     return await caller.run_action(Capability.PAY, subscriptions.record_lookup, subscriber)

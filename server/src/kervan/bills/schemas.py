@@ -10,7 +10,7 @@ from kervan.common.money import Amount, PositiveAmount
 from kervan.common.schemas import Description, Id, Name, Schema
 from kervan.gateways.billers import BillerCategory, BillerKind, SubscriberNumberKind
 
-# As typed or pasted. The biller's format decides what is valid.
+# The raw input. `normalize_subscriber_number` validates a subscriber number for its biller.
 TypedNumber = Annotated[str, Field(max_length=64)]
 
 
@@ -45,7 +45,7 @@ class BillResponse(Schema):
     bill_number: str
     amount: Amount
     due_date: date
-    # Set while a payment waits for approval or for the biller.
+    # Both are set while the bill has a `pending_approval` or `in_progress` payment.
     payment_id: str | None = None
     payment_status: BillPaymentStatus | None = None
     will_be_paid_automatically: bool = False
@@ -100,7 +100,7 @@ class BillSubscriptionResponse(Schema):
 
 
 class BillPaymentDraftRequest(Schema):
-    """A bill takes `billNumber`. A top-up and a donation take `amount`."""
+    """A bill requires `billNumber`. A top-up or a donation requires `amount`."""
 
     biller_id: Id
     subscriber_number: TypedNumber | None = None

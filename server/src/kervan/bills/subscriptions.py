@@ -1,4 +1,4 @@
-"""Looks a subscriber number up, and keeps it under a name."""
+"""Looks up subscriber numbers, and saves, renames and deletes subscriptions."""
 
 from collections.abc import Sequence
 
@@ -32,7 +32,7 @@ from kervan.gateways.billers import BillerKind
 def record_lookup(
     transaction: Transaction, actor: Actor, subscriber: FoundSubscriber
 ) -> SubscriberResponse:
-    """A lookup of a saved number also serves as its subscription's check."""
+    """Builds the lookup response. For a saved number, it also stores the bills as a check does."""
     saved = _find_subscription(transaction, actor, subscriber)
     if saved is None:
         unsaved = _build_subscription(transaction, actor, subscriber, subscriber.biller.name)
@@ -56,8 +56,8 @@ def record_lookup(
 def save_subscription(
     transaction: Transaction, actor: Actor, subscriber: FoundSubscriber, name: str
 ) -> BillSubscriptionResponse:
-    """Saving a saved number renames it, so the request is safe to repeat."""
-    # The lock makes parallel requests see each other's subscriptions.
+    """Saves the number, or renames it if it is already saved. Idempotent."""
+    # The lock serializes concurrent requests for the duplicate check and the count limit.
     transaction.get_record(Customer, actor.customer_id, lock=True)
     if saved := _find_subscription(transaction, actor, subscriber):
         return rename_subscription(transaction, actor, saved.id, name)
@@ -80,7 +80,7 @@ def rename_subscription(
 
 
 def remove_subscription(transaction: Transaction, actor: Actor, subscription_id: str) -> None:
-    """Its automatic payment ends with it. Its payments stay in the history."""
+    """Deletes the subscription with its instruction and bills, but not its payments."""
     subscription = lock_managed_subscription(transaction, actor, subscription_id)
     transaction.execute(delete(BillInstruction).where(BillInstruction.id == subscription_id))
     transaction.execute(delete(Bill).where(Bill.subscription_id == subscription_id))
@@ -118,7 +118,9 @@ def lock_managed_subscription(
 ) -> BillSubscription:
     subscription = get_own_subscription(transaction, actor, subscription_id, lock=True)
     instruction = fetch_instructions(transaction, [subscription_id]).get(subscription_id)
-    if not _can_manage(actor, instruction, _get_accesses(transaction, actor)):
+    if not _can_manage_subscription(
+        actor, instruction, _get_access_by_account_id(transaction, actor)
+    ):
         raise ForbiddenError(
             f"user_id={actor.user_id} cannot manage subscription_id={subscription_id}"
         )
@@ -154,7 +156,7 @@ def _build_responses(
     subscription_ids = [subscription.id for subscription in subscriptions]
     instructions = fetch_instructions(transaction, subscription_ids)
     states = load_bill_states(transaction, fetch_bills(transaction, subscription_ids), instructions)
-    accesses = _get_accesses(transaction, actor)
+    accesses = _get_access_by_account_id(transaction, actor)
 
     def build_instruction_response(instruction: BillInstruction) -> BillInstructionResponse:
         account_id = instruction.account_id if instruction.account_id in accesses else None
@@ -177,13 +179,13 @@ def _build_responses(
                 if state.bill.subscription_id == subscription.id
             ],
             automatic_payment=build_instruction_response(instruction) if instruction else None,
-            can_manage=_can_manage(actor, instruction, accesses),
+            can_manage=_can_manage_subscription(actor, instruction, accesses),
         )
 
     return [build_response(subscription) for subscription in subscriptions]
 
 
-def _can_manage(
+def _can_manage_subscription(
     actor: Actor, instruction: BillInstruction | None, accesses: dict[str, AccountAccess]
 ) -> bool:
     if instruction is None:
@@ -192,7 +194,7 @@ def _can_manage(
     return access is not None and (access.can_initiate or access.can_approve)
 
 
-def _get_accesses(transaction: Transaction, actor: Actor) -> dict[str, AccountAccess]:
+def _get_access_by_account_id(transaction: Transaction, actor: Actor) -> dict[str, AccountAccess]:
     return {access.account.id: access for access in list_account_access(transaction, actor)}
 
 

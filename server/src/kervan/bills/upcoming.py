@@ -13,7 +13,7 @@ from kervan.payment_controls.upcoming_payments import UpcomingPayment, UpcomingP
 def list_upcoming_payments(
     transaction: Transaction, actor: Actor, end_date: date
 ) -> list[UpcomingPayment]:
-    """The open bills of saved subscriptions. `subject_id` is the subscription's id."""
+    """Returns the subscriptions' bills due by `end_date`. `subject_id` is the subscription's id."""
     names = {item.id: item.name for item in fetch_subscriptions(transaction, actor)}
     if not names:
         return []

@@ -1,4 +1,4 @@
-"""An order's dates, and what its runs would buy at the latest known price."""
+"""Calculates an order's run dates, and estimates its runs at the latest stored rate."""
 
 import math
 from datetime import date, timedelta
@@ -18,7 +18,11 @@ GOAL_HORIZON_RUN_COUNTS = {SavingFrequency.WEEKLY: 50 * 52, SavingFrequency.MONT
 
 
 def get_run_date(order: SavingOrder, run_index: int) -> date:
-    """Months count from `start_date`, so the 31st comes back after a short month's last day."""
+    """Returns the date of the run at `run_index`.
+
+    Months are added to `start_date`, so an order on the 31st returns to the 31st after a shorter
+    month.
+    """
     if order.frequency is SavingFrequency.WEEKLY:
         return order.start_date + timedelta(weeks=run_index)
     return order.start_date + relativedelta(months=run_index)
@@ -29,7 +33,7 @@ def format_counterparty(order: SavingOrder) -> str:
 
 
 def calculate_budget(settings: Settings, order: SavingOrder) -> Decimal | None:
-    """Return what a run may pay before tax, or None if the order fixes its quantity."""
+    """Returns the maximum pre-tax cost of a run, or None if the order has a fixed `quantity`."""
     if order.amount is None:
         return None
     tax_rate = get_tax_rate(settings, Currency.TRY, order.currency)
@@ -55,14 +59,14 @@ def estimate_run(settings: Settings, order: SavingOrder, rate: CurrentRate) -> S
 
 
 def estimate_debit(settings: Settings, order: SavingOrder, rate: CurrentRate) -> Decimal:
-    """Return the TRY that the account should hold for one run."""
+    """Returns the TRY amount that one run is expected to debit, including tax."""
     return order.amount or estimate_run(settings, order, rate).total
 
 
 def count_runs_to_goal(
     order: SavingOrder, saved_quantity: Decimal, run_quantity: Decimal
 ) -> int | None:
-    """Return None if the order has no goal, or would not reach it within 50 years."""
+    """Returns the number of runs left, or None without a goal or if it takes over 50 years."""
     if order.goal_quantity is None or not run_quantity:
         return None
     run_count = max(math.ceil((order.goal_quantity - saved_quantity) / run_quantity), 0)

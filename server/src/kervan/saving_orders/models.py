@@ -28,7 +28,7 @@ class SavingRunStatus(StrEnum):
 
 
 class SavingOrder(Entity, kw_only=True):
-    """An instruction to trade at the price of each run. It fixes no price."""
+    """A recurring purchase. Each run trades at the rate that is current when it executes."""
 
     __tablename__ = "saving_orders"
     __table_args__ = (
@@ -41,9 +41,9 @@ class SavingOrder(Entity, kw_only=True):
     maker_id: Mapped[str] = mapped_column(ForeignKey("users.id"))
     from_account_id: Mapped[str] = mapped_column(ForeignKey("accounts.id"))
     to_account_id: Mapped[str] = mapped_column(ForeignKey("accounts.id"))
-    # What is bought. `quantity` and `goal_quantity` are in its unit.
+    # The currency or metal that is bought. `quantity` and `goal_quantity` are in its unit.
     currency: Mapped[Currency]
-    # Exactly one is set. `amount` is in TRY and includes the tax.
+    # Exactly one of `amount` and `quantity` is set. `amount` is in TRY and includes the tax.
     amount: Mapped[Decimal | None]
     quantity: Mapped[Decimal | None]
     max_price: Mapped[RateColumn | None]
@@ -52,7 +52,7 @@ class SavingOrder(Entity, kw_only=True):
     frequency: Mapped[SavingFrequency]
     start_date: Mapped[date]
     status: Mapped[SavingOrderStatus] = mapped_column(default=SavingOrderStatus.ACTIVE)
-    # Runs so far, skipped and failed ones included.
+    # The number of past runs, including skipped and failed ones.
     run_count: Mapped[int] = mapped_column(default=0)
     # None once the order has ended.
     next_date: Mapped[date | None]

@@ -16,8 +16,8 @@ from kervan.scheduled_transfers.notices import NO_PERMISSION, UNKNOWN_CAUSE
 from kervan.trading.errors import TradeTooSmallError
 from kervan.trading.models import FxTrade
 
-BOUGHT_TITLE = LocalizedText(tr="Düzenli alımınız yapıldı", en="Your regular purchase was made")
-BOUGHT_BODY = LocalizedText(
+PURCHASE_TITLE = LocalizedText(tr="Düzenli alımınız yapıldı", en="Your regular purchase was made")
+PURCHASE_BODY = LocalizedText(
     tr="{name}: {total} karşılığında {quantity} alındı.", en="{name}: {total} bought {quantity}."
 )
 GOAL_TITLE = LocalizedText(tr="Birikim hedefinize ulaştınız", en="You reached your saving goal")
@@ -54,10 +54,10 @@ CAUSES = {
 PRICE_DECIMAL_PLACES = 4
 
 
-def notify_bought(transaction: Transaction, order: SavingOrder, trade: FxTrade) -> None:
+def notify_purchase_completed(transaction: Transaction, order: SavingOrder, trade: FxTrade) -> None:
     total = localize_money(trade.from_amount + trade.tax, Currency.TRY)
     quantity = localize_money(trade.to_amount, order.currency)
-    _notify_users(transaction, order, BOUGHT_TITLE, BOUGHT_BODY, total=total, quantity=quantity)
+    _notify_users(transaction, order, PURCHASE_TITLE, PURCHASE_BODY, total=total, quantity=quantity)
 
 
 def notify_goal_reached(transaction: Transaction, order: SavingOrder, goal: Decimal) -> None:

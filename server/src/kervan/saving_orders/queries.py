@@ -65,7 +65,7 @@ SELECT_LATEST_RUNS = (
 
 
 def list_active_orders(transaction: Transaction, actor: Actor) -> Page[SavingOrderResponse]:
-    """Return them all, since their count is capped, the soonest first."""
+    """Returns all active orders by `next_date`. Their count is capped, so there is one page."""
     orders = fetch_active_orders(transaction, actor)
     return Page[SavingOrderResponse](items=_build_summaries(transaction, orders))
 
@@ -99,7 +99,10 @@ def fetch_active_orders(transaction: Transaction, actor: Actor) -> Sequence[Savi
 def fetch_progress(
     transaction: Transaction, orders: Sequence[SavingOrder]
 ) -> Mapping[str, SavingProgress]:
-    """Key by order id. It is read from the trades, so one that is approved later counts too."""
+    """Returns each order's progress, keyed by order id.
+
+    It sums the completed trades, so a trade that was approved after its run is included.
+    """
     progress: dict[str, SavingProgress] = defaultdict(lambda: NO_PROGRESS)
     totals = transaction.execute(SELECT_TOTALS, order_ids=[order.id for order in orders])
     for order_id, quantity, cost in totals:

@@ -31,7 +31,7 @@ async def list_ended_saving_orders(
 
 @router.post("/preview")
 async def preview_saving_order(body: SavingOrderRequest, caller: SignedInCaller) -> SavingPlan:
-    """Check an order and estimate its runs. Nothing is stored."""
+    """Validates an order and estimates its runs without storing anything."""
     return await caller.run_action(Capability.PAY, service.preview_order, body)
 
 
@@ -53,7 +53,7 @@ async def get_saving_order(order_id: PathId, caller: SignedInCaller) -> SavingOr
 async def change_saving_order(
     order_id: PathId, body: SavingTerms, caller: SignedInCaller
 ) -> SavingOrderDetailResponse:
-    """Replace the terms. An absent field is cleared."""
+    """Replaces the order's terms. An omitted field is cleared."""
     return await caller.run_action(Capability.PAY, service.change_order, order_id, body)
 
 

@@ -1,7 +1,7 @@
-"""Turns a due date into a trade. A run and the move to the next date commit together.
+"""Executes the due runs of saving orders. A run and the new `next_date` commit together.
 
-A transaction calls no gateway, so a run is priced from the feed as `refresh_rates` last stored it,
-under the same age limit as a quote in the app.
+Gateways are never called inside a transaction, so a run uses the rate that `refresh_rates` last
+stored, with the same maximum age as a quote in the app.
 """
 
 from datetime import date
@@ -38,7 +38,7 @@ def select_due_account_ids(latest_due_date: date) -> Select[str]:
 
 
 def execute_due_runs(transaction: Transaction, account_id: str, latest_due_date: date) -> None:
-    """An order whose rate is stale stays due, and holds up no other."""
+    """Executes the account's due runs. An order with a stale rate stays due and blocks no other."""
     lock_due_orders = (
         _select_due_orders(latest_due_date)
         .where(SavingOrder.from_account_id == account_id)
@@ -68,7 +68,7 @@ def record_run(
     trade_id: str | None = None,
     error_code: str | None = None,
 ) -> SavingOrder:
-    """Store the outcome of the next run, and return `order` moved on to the one after it."""
+    """Stores the result of the next run, and returns `order` with `next_date` advanced."""
     run = SavingRun(
         order_id=order.id,
         due_date=_get_due_date(order),
@@ -111,7 +111,7 @@ def _complete_if_goal_reached(transaction: Transaction, order: SavingOrder) -> b
 
 
 def _skip_overdue_runs(transaction: Transaction, order: SavingOrder) -> SavingOrder:
-    """One notice covers all of the order's overdue runs."""
+    """Records each overdue run as skipped, and sends one notification for all of them."""
     first_date, first_index = _get_due_date(order), order.run_count
     while is_overdue(_get_due_date(order), transaction.now):
         order = record_run(
@@ -136,12 +136,12 @@ def _execute_run(transaction: Transaction, order: SavingOrder, rate: CurrentRate
         return
     order = record_run(transaction, order, SavingRunStatus.SUBMITTED, trade_id=trade.id)
     if trade.status is FxTradeStatus.COMPLETED:
-        notices.notify_bought(transaction, order, trade)
+        notices.notify_purchase_completed(transaction, order, trade)
         _complete_if_goal_reached(transaction, order)
 
 
 def _submit_trade(transaction: Transaction, order: SavingOrder, rate: CurrentRate) -> FxTrade:
-    """Apply every check of a trade that the maker would make by hand now."""
+    """Submits the trade as the order's maker, with that user's permissions and limits."""
     maker = load_actor(transaction, order.maker_id)
     source = get_payment_access(transaction, maker, order.from_account_id).account
     request = QuoteRequest(

@@ -10,7 +10,7 @@ from kervan.trading.models import FxTradeStatus
 
 
 class SavingTerms(Schema):
-    """Takes exactly one of `amount` (TRY, tax included) and `quantity`."""
+    """Requires exactly one of `amount` (TRY, tax included) and `quantity`."""
 
     amount: PositiveAmount | None = None
     quantity: PositiveAmount | None = None
@@ -37,7 +37,7 @@ class SavingSkipRequest(Schema):
 
 
 class SavingEstimate(Schema):
-    """One run at the latest known price."""
+    """The estimate for one run at the latest stored rate."""
 
     price: Rate
     quantity: Amount
@@ -48,12 +48,15 @@ class SavingEstimate(Schema):
 
 
 class SavingProgress(Schema):
-    """The order's completed trades. Later sales from the account do not reduce it."""
+    """The totals of the order's completed trades.
+
+    Later sales from the account do not reduce them.
+    """
 
     quantity: Amount
     # In TRY, tax included.
     cost: Amount
-    # `cost` for one unit. None before the first trade.
+    # `cost` divided by `quantity`. None before the first trade.
     average_cost: Rate | None
 
 
@@ -62,7 +65,7 @@ NO_PROGRESS = SavingProgress(quantity=ZERO, cost=ZERO, average_cost=None)
 
 class SavingPlan(Schema):
     estimate: SavingEstimate
-    # The run that reaches the goal at the latest known price. None beyond 50 years.
+    # The date of the run that reaches the goal at the latest stored rate. None beyond 50 years.
     estimated_goal_date: date | None
     will_need_approval: bool
 
@@ -100,11 +103,11 @@ class SavingRunResponse(Schema):
 class SavingOrderDetailResponse(SavingOrderResponse):
     # None once the order has ended.
     plan: SavingPlan | None
-    # What the bank would pay now for `progress.quantity`.
+    # The TRY value of `progress.quantity` at the bank's current buying rate.
     current_value: Amount
-    # The run is due, and waits for a fresh rate.
+    # True if a run is due but the stored rate is stale.
     is_waiting_for_rate: bool
     can_manage: bool
     can_change: bool
-    # The latest first.
+    # Ordered by `due_date`, newest first.
     runs: list[SavingRunResponse]

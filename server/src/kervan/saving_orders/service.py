@@ -47,8 +47,9 @@ def preview_order(
 def create_order(
     transaction: Transaction, actor: Actor, request: SavingOrderRequest
 ) -> SavingOrderDetailResponse:
-    """Funds are not checked: they need to be there only on the day of each run."""
-    # Access is checked before the lock, and again under it, when neither account can close.
+    """Creates an order. Funds are checked at each run, not here."""
+    # This checks access before locking. `_build_order` checks again under the lock, which prevents
+    # either account from being closed concurrently.
     get_trade_accounts(transaction, actor, request.from_account_id, request.to_account_id)
     lock_accounts(transaction, [request.from_account_id, request.to_account_id])
     order, access = _build_order(transaction, actor, request)
@@ -60,10 +61,10 @@ def create_order(
 def change_order(
     transaction: Transaction, actor: Actor, order_id: str, terms: SavingTerms
 ) -> SavingOrderDetailResponse:
-    """Only the maker changes the terms, since each run counts against their limits."""
+    """Replaces the terms. Only the maker can, because each run counts against their limits."""
     order, _ = queries.lock_order(transaction, actor, order_id)
     if order.maker_id != actor.user_id:
-        raise ForbiddenError(f"user_id={actor.user_id} did not make order_id={order_id}")
+        raise ForbiddenError(f"user_id={actor.user_id} is not the maker of order_id={order_id}")
     access = get_payment_access(transaction, actor, order.from_account_id)
     _require_active(order)
     order = transaction.update_record(SavingOrder, order, **dict(terms))
@@ -90,7 +91,7 @@ def skip_run(
 def cancel_order(
     transaction: Transaction, actor: Actor, order_id: str
 ) -> SavingOrderDetailResponse:
-    """Cancelling a cancelled order succeeds, so the request is safe to repeat."""
+    """Cancels an active order. Idempotent."""
     order, access = _lock_manageable_order(transaction, actor, order_id)
     if order.status is not SavingOrderStatus.CANCELLED:
         _require_active(order)
@@ -115,7 +116,9 @@ def _build_order(
         )
     count = transaction.execute(COUNT_ACTIVE_ORDERS, customer_id=actor.customer_id).scalar_one()
     if count >= transaction.settings.max_saving_order_count:
-        raise errors.TooManySavingOrdersError(f"the customer already has active_count={count}")
+        raise errors.TooManySavingOrdersError(
+            f"customer_id={actor.customer_id} already has active_count={count}"
+        )
     order = SavingOrder(
         **dict(request),
         customer_id=actor.customer_id,
@@ -128,7 +131,7 @@ def _build_order(
 
 
 def _validate_terms(transaction: Transaction, actor: Actor, order: SavingOrder) -> SavingPlan:
-    """Raise if a run at the latest known price would be refused. The plan counts no progress."""
+    """Returns the plan with zero progress. Raises if a run at the latest stored rate would fail."""
     rate = get_current_rates(transaction).get(order.currency)
     if rate is None:
         raise RatesUnavailableError(f"no rate is known for currency={order.currency}")

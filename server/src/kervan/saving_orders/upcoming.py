@@ -15,7 +15,10 @@ from kervan.scheduled_transfers.recurrence import is_overdue
 def list_upcoming_payments(
     transaction: Transaction, actor: Actor, end_date: date
 ) -> list[UpcomingPayment]:
-    """A fixed quantity is priced at the latest known rate. Runs past the goal are left out."""
+    """Returns the runs due by `end_date`, omitting those after the goal is expected to be reached.
+
+    A fixed `quantity` is priced at the latest stored rate.
+    """
     orders = fetch_active_orders(transaction, actor)
     if not orders:
         return []

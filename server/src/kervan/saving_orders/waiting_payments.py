@@ -1,4 +1,4 @@
-"""Active saving orders, for when their maker loses the right to pay."""
+"""Lists, cancels and reassigns the saving orders of a maker who loses payment permission."""
 
 from sqlalchemy import select
 

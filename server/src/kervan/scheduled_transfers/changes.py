@@ -15,7 +15,7 @@ from kervan.payment_controls.approval_requests import require_eligible_approvers
 from kervan.payment_controls.limits import always_exceeds_limit
 from kervan.scheduled_transfers.errors import ScheduleChangedError
 from kervan.scheduled_transfers.models import ScheduledTransfer, ScheduleStatus
-from kervan.scheduled_transfers.queries import describe_schedule, lock_schedule
+from kervan.scheduled_transfers.queries import build_schedule_detail_response, lock_schedule
 from kervan.scheduled_transfers.schemas import (
     ScheduleChange,
     ScheduleChangeRequest,
@@ -43,7 +43,7 @@ class ChangePlan:
 
     @property
     def challenge_subject(self) -> str:
-        """Includes the current amount, so another change in between invalidates the code."""
+        """Includes the current amount, so that a concurrent amount change invalidates the code."""
         return f"{self.schedule.id} {self.schedule.amount} {self.to_iban} {self.amount:.2f}"
 
 
@@ -91,7 +91,7 @@ def change_schedule(
             new_holder_name=None,
         )
     if plan.amount > plan.schedule.amount or plan.to_iban != plan.schedule.to_iban:
-        # Personal limits treat it as a new instruction, so a change cannot bypass them.
+        # Personal limits treat the schedule as new from now on, so a change cannot bypass them.
         schedule = transaction.update_record(
             ScheduledTransfer,
             schedule,
@@ -99,23 +99,30 @@ def change_schedule(
             is_exempt_from_default_limit=False,
         )
     record_schedule_action(transaction, actor, "changed", schedule)
-    return describe_schedule(transaction, actor, plan.access, schedule)
+    return build_schedule_detail_response(transaction, actor, plan.access, schedule)
 
 
 def _plan_change(
     transaction: Transaction, actor: Actor, schedule_id: str, change: ScheduleChange
 ) -> ChangePlan:
-    """Only the maker can change a schedule, because its runs use the maker's limits."""
+    """Validates `change`.
+
+    Only the maker can change a schedule, because its runs use their limits.
+    """
     schedule, _ = lock_schedule(transaction, actor, schedule_id)
     if schedule.maker_id != actor.user_id:
-        raise ForbiddenError(f"user_id={actor.user_id} did not make schedule_id={schedule_id}")
+        raise ForbiddenError(
+            f"user_id={actor.user_id} is not the maker of schedule_id={schedule_id}"
+        )
     access = get_payment_access(transaction, actor, schedule.from_account_id)
     if schedule.status is not ScheduleStatus.ACTIVE:
         raise ScheduleChangedError(f"schedule_id={schedule_id} has status={schedule.status}")
     to_iban, to_name = schedule.to_iban, schedule.to_name
     if change.new_holder_iban is not None:
         if change.new_holder_iban != schedule.new_holder_iban or not schedule.new_holder_name:
-            raise ScheduleChangedError("new_holder_iban is not where the address now leads")
+            raise ScheduleChangedError(
+                f"new_holder_iban does not match that of schedule_id={schedule_id}"
+            )
         to_iban, to_name = change.new_holder_iban, schedule.new_holder_name
     amount = change.amount or schedule.amount
     if always_exceeds_limit(transaction, actor, schedule.from_account_id, amount):

@@ -14,7 +14,8 @@ from kervan.payment_controls.automatic_payments import get_latest_due_date
 from kervan.scheduled_transfers.models import AddressProblem, ScheduledTransfer, ScheduleStatus
 from kervan.transfers.easy_address_holders import has_same_holder, store_holder
 
-# An address that is resolved before its run falls due keeps its turn in the account's order.
+# An address is resolved this long before its run is due, so that the run is not executed after the
+# account's lower-priority automatic payments.
 RESOLUTION_LEAD_TIME = timedelta(minutes=1)
 logger = structlog.get_logger()
 
@@ -30,7 +31,10 @@ SELECT_DUE_SCHEDULES = (
 
 
 def resolve_due_easy_addresses(services: Services) -> None:
-    """A run waits for as long as the core service gives no answer."""
+    """Resolves the address of each due schedule.
+
+    After a GatewayError the run is postponed until a later attempt succeeds or the run is overdue.
+    """
     due_time = services.clock.get_time() + RESOLUTION_LEAD_TIME
     due_date = get_latest_due_date(services.settings, due_time)
     schedules = services.run_in_transaction_sync(

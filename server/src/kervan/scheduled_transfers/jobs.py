@@ -21,5 +21,5 @@ def delete_unused_schedule_drafts(services: Services) -> None:
 
 
 TIMED_JOBS = [TimedJob(delete_unused_schedule_drafts, timedelta(hours=1))]
-# The worker lists it before the collection job, whose runs wait for its results.
+# The worker runs this before the collection job, which skips a run until its address is resolved.
 ADDRESS_RESOLUTION_JOB = TimedJob(resolve_due_easy_addresses, timedelta(seconds=20))

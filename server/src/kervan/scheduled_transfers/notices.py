@@ -60,7 +60,7 @@ CAUSES = {
 def notify_run_failed(
     transaction: Transaction, schedule: ScheduledTransfer, error_code: str
 ) -> None:
-    """Everyone who sees the account is told, since the maker may have left the company."""
+    """Notifies all users of the account, because the maker may have left the company."""
     body = FAILED_BODY.fill_template(
         name=schedule.to_name,
         amount=localize_money(schedule.amount, schedule.currency),

@@ -45,13 +45,13 @@ SELECT_LATEST_RUNS = (
 
 
 def list_active_schedules(transaction: Transaction, actor: Actor) -> Page[ScheduleResponse]:
-    """Return them all, since their count is capped, the soonest first."""
+    """Returns all active schedules by `next_date`. Their count is capped, so there is one page."""
     statement = select_visible_schedules(transaction, actor, [ScheduleStatus.ACTIVE])
     schedules = transaction.fetch_all(
         statement.order_by(ScheduledTransfer.next_date, ScheduledTransfer.id)
     )
     return Page[ScheduleResponse](
-        items=[_summarize_schedule(transaction, item) for item in schedules]
+        items=[_build_schedule_response(transaction, item) for item in schedules]
     )
 
 
@@ -63,7 +63,7 @@ def list_ended_schedules(
     schedules, next_cursor = fetch_page(
         transaction, ScheduledTransfer, statement, page, "ix_scheduled_transfers_customer_id_id"
     )
-    items = [_summarize_schedule(transaction, item) for item in schedules]
+    items = [_build_schedule_response(transaction, item) for item in schedules]
     return Page[ScheduleResponse](items=items, next_cursor=next_cursor)
 
 
@@ -71,7 +71,7 @@ def get_schedule(
     transaction: Transaction, actor: Actor, schedule_id: str
 ) -> ScheduleDetailResponse:
     schedule, access = lock_schedule(transaction, actor, schedule_id)
-    return describe_schedule(transaction, actor, access, schedule)
+    return build_schedule_detail_response(transaction, actor, access, schedule)
 
 
 def lock_schedule(
@@ -83,12 +83,12 @@ def lock_schedule(
     return schedule, get_account_access(transaction, actor, schedule.from_account_id)
 
 
-def may_manage_schedule(actor: Actor, access: AccountAccess, schedule: ScheduledTransfer) -> bool:
+def can_manage_schedule(actor: Actor, access: AccountAccess, schedule: ScheduledTransfer) -> bool:
     is_maker = schedule.maker_id == actor.user_id and has_capability(actor, Capability.PAY)
     return is_maker or access.can_approve
 
 
-def describe_schedule(
+def build_schedule_detail_response(
     transaction: Transaction, actor: Actor, access: AccountAccess, schedule: ScheduledTransfer
 ) -> ScheduleDetailResponse:
     is_maker = schedule.maker_id == actor.user_id
@@ -96,8 +96,8 @@ def describe_schedule(
     suggested_type = list_transfer_types(transaction.settings, schedule.amount, is_internal)[0]
     is_active = schedule.status is ScheduleStatus.ACTIVE
     return ScheduleDetailResponse(
-        **dict(_summarize_schedule(transaction, schedule)),
-        can_manage=is_active and may_manage_schedule(actor, access, schedule),
+        **dict(_build_schedule_response(transaction, schedule)),
+        can_manage=is_active and can_manage_schedule(actor, access, schedule),
         can_change=is_active and is_maker and access.can_initiate,
         will_need_approval=is_maker
         and always_exceeds_limit(transaction, actor, schedule.from_account_id, schedule.amount),
@@ -129,7 +129,9 @@ def _list_latest_runs(transaction: Transaction, schedule_id: str) -> list[Schedu
     return runs
 
 
-def _summarize_schedule(transaction: Transaction, schedule: ScheduledTransfer) -> ScheduleResponse:
+def _build_schedule_response(
+    transaction: Transaction, schedule: ScheduledTransfer
+) -> ScheduleResponse:
     response = ScheduleResponse.model_validate(schedule)
     response.to_bank_name = get_bank_name(transaction.settings, schedule.to_iban)
     return response

@@ -1,4 +1,4 @@
-"""The dates of a schedule. No I/O."""
+"""Calculates the run dates of a schedule. No I/O."""
 
 from datetime import date, datetime, timedelta
 
@@ -11,9 +11,10 @@ MAX_RUN_DELAY = timedelta(days=3)
 
 
 def get_run_date(schedule: ScheduledTransfer, run_index: int) -> date | None:
-    """Return None past the last run.
+    """Returns the date of the run at `run_index`, or None if the schedule ends before it.
 
-    Months count from `start_date`, so the 31st comes back after a short month's last day.
+    Months are added to `start_date`, so a schedule on the 31st returns to the 31st after a shorter
+    month.
     """
     match schedule.frequency:
         case ScheduleFrequency.ONCE:
@@ -42,5 +43,5 @@ def list_dates_until(schedule: ScheduledTransfer, last_date: date) -> list[date]
 
 
 def is_overdue(due_date: date, now: datetime) -> bool:
-    """True for a run that is too late to be paid, and is skipped."""
+    """Returns whether a run is more than MAX_RUN_DELAY late, in which case it is skipped."""
     return get_local_date(now) - due_date > MAX_RUN_DELAY

@@ -1,4 +1,4 @@
-"""Turns a due date into a transfer. A run and the move to the next date commit together."""
+"""Executes the due runs of scheduled transfers. A run and the new `next_date` commit together."""
 
 from datetime import date
 from functools import lru_cache
@@ -35,7 +35,10 @@ def select_due_account_ids(latest_due_date: date) -> Select[str]:
 
 
 def execute_due_runs(transaction: Transaction, account_id: str, latest_due_date: date) -> None:
-    """A schedule has more than one due run only after worker downtime."""
+    """Executes the account's due runs, oldest first.
+
+    A schedule has more than one due run only after worker downtime.
+    """
     lock_oldest_due = _build_oldest_due_lock(latest_due_date)
     while schedule := transaction.fetch_one(lock_oldest_due, account_id=account_id):
         if is_overdue(_get_due_date(schedule), transaction.now):
@@ -55,7 +58,7 @@ def record_run(
     transfer_id: str | None = None,
     error_code: str | None = None,
 ) -> ScheduledTransfer:
-    """Store the outcome of the next run, and return `schedule` moved on to the one after it."""
+    """Stores the result of the next run, and returns `schedule` with `next_date` advanced."""
     transaction.insert_record(
         ScheduledRun(
             schedule_id=schedule.id,
@@ -89,7 +92,7 @@ def _build_oldest_due_lock(latest_due_date: date) -> Select[ScheduledTransfer]:
 
 
 def _build_due_filter(latest_due_date: date) -> ColumnElement[bool]:
-    """A run to a Kolay Adres is due once the address is resolved, or once it is overdue."""
+    """Matches due schedules. One with a Kolay Adres must also be resolved or overdue."""
     return and_(
         ScheduledTransfer.status == ScheduleStatus.ACTIVE,
         ScheduledTransfer.next_date <= latest_due_date,
@@ -108,7 +111,7 @@ def _get_due_date(schedule: ScheduledTransfer) -> date:
 
 
 def _skip_overdue_runs(transaction: Transaction, schedule: ScheduledTransfer) -> None:
-    """One notice covers all of the schedule's overdue runs."""
+    """Records each overdue run as skipped, and sends one notification for all of them."""
     first_date, run_count = _get_due_date(schedule), 0
     while schedule.next_date is not None and is_overdue(schedule.next_date, transaction.now):
         schedule = record_run(
@@ -129,7 +132,7 @@ def _execute_run(transaction: Transaction, schedule: ScheduledTransfer) -> Sched
     if schedule.address_problem is not None:
         return _fail_run(transaction, schedule, schedule.address_problem)
     try:
-        # The savepoint undoes a refused transfer and keeps the lock on the schedule.
+        # The savepoint rolls back a failed transfer and keeps the lock on the schedule.
         with roll_back_on_refusal(transaction):
             transfer = _submit_transfer(transaction, schedule)
     except ApiError as error:
@@ -138,7 +141,7 @@ def _execute_run(transaction: Transaction, schedule: ScheduledTransfer) -> Sched
 
 
 def _submit_transfer(transaction: Transaction, schedule: ScheduledTransfer) -> Transfer:
-    """Apply every check of a transfer that the maker would send by hand today."""
+    """Submits the transfer as the schedule's maker, with that user's permissions and limits."""
     maker = load_actor(transaction, schedule.maker_id)
     access = get_payment_access(transaction, maker, schedule.from_account_id)
     request = TransferDraftRequest.model_validate(schedule)

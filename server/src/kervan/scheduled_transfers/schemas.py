@@ -15,7 +15,7 @@ from kervan.transfers.schemas import PaymentParties
 
 
 class ScheduleDraftRequest(PaymentParties):
-    """It has no type: each run takes the one suggested on its day."""
+    """There is no `type` field: each run uses the type that is suggested when it executes."""
 
     amount: PositiveAmount
     description: Description | None = None
@@ -31,7 +31,7 @@ class ScheduleSubmitRequest(OtpProof):
 
 class ScheduleChange(Schema):
     amount: PositiveAmount | None = None
-    # Accepts the new holder of the Kolay Adres. It repeats the schedule's `newHolderIban`.
+    # Accepts the new holder of the Kolay Adres. It must equal the schedule's `newHolderIban`.
     new_holder_iban: Iban | None = None
 
 
@@ -40,7 +40,7 @@ class ScheduleChangeRequest(ScheduleChange, OtpProof):
 
 
 class ScheduleSkipRequest(Schema):
-    # Names the run, so that a repeated request cannot skip the one after it.
+    # Identifies the run, so that a repeated request cannot skip the following one.
     due_date: date
 
 
@@ -61,7 +61,8 @@ class ScheduleResponse(Schema):
     end_date: date | None
     status: ScheduleStatus
     next_date: date | None
-    # Why the last run could not use the Kolay Adres, until it resolves again or is accepted.
+    # Why the Kolay Adres could not be used. It is cleared when the address resolves to the same
+    # holder again, or when the maker accepts the new holder.
     address_problem: AddressProblem | None = None
     new_holder_iban: str | None = None
     new_holder_name: str | None = None
@@ -86,5 +87,5 @@ class ScheduleDetailResponse(ScheduleResponse):
     # True if the amount is above the FAST limit, so that each run is an EFT.
     waits_for_business_day: bool = False
     upcoming_dates: list[date]
-    # The latest ones, newest first.
+    # The latest runs, newest first.
     runs: list[ScheduledRunResponse]

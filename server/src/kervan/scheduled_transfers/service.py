@@ -1,4 +1,4 @@
-"""A schedule from its draft, through the one code that authorises every run, to its end."""
+"""Drafts, submits, skips and cancels schedules. One code at submission authorizes every run."""
 
 from datetime import date, timedelta
 
@@ -23,7 +23,11 @@ from kervan.scheduled_transfers.models import (
     ScheduleFrequency,
     ScheduleStatus,
 )
-from kervan.scheduled_transfers.queries import describe_schedule, lock_schedule, may_manage_schedule
+from kervan.scheduled_transfers.queries import (
+    build_schedule_detail_response,
+    can_manage_schedule,
+    lock_schedule,
+)
 from kervan.scheduled_transfers.runs import record_run
 from kervan.scheduled_transfers.schemas import (
     ScheduleDetailResponse,
@@ -70,7 +74,7 @@ SCHEDULE_DRAFTS = DraftKind(
 def create_draft(
     transaction: Transaction, actor: Actor, request: ScheduleDraftRequest
 ) -> ScheduleDetailResponse:
-    """Funds are not checked: they need to be there only on the day of each run."""
+    """Validates and stores a draft. Funds are checked at each run, not here."""
     access = get_payment_access(transaction, actor, request.from_account_id)
     end_date = None if request.frequency is ScheduleFrequency.ONCE else request.end_date
     _require_valid_dates(transaction, request.start_date, end_date)
@@ -100,7 +104,7 @@ def create_draft(
             created_at=transaction.now,
         )
     )
-    response = describe_schedule(transaction, actor, access, draft)
+    response = build_schedule_detail_response(transaction, actor, access, draft)
     if response.will_need_approval:
         require_eligible_approvers(transaction, actor, draft.from_account_id, draft.amount)
     return response
@@ -136,7 +140,7 @@ def submit_draft(
     _require_schedule_capacity(transaction, actor)
     schedule = transaction.update_record(ScheduledTransfer, draft, status=ScheduleStatus.ACTIVE)
     record_schedule_action(transaction, actor, "created", schedule)
-    return describe_schedule(transaction, actor, access, schedule)
+    return build_schedule_detail_response(transaction, actor, access, schedule)
 
 
 def skip_run(
@@ -147,7 +151,7 @@ def skip_run(
         raise errors.ScheduleChangedError(f"due_date={due_date} is not the next run's date")
     schedule = record_run(transaction, schedule, ScheduledRunStatus.SKIPPED)
     record_schedule_action(transaction, actor, "skipped", schedule)
-    return describe_schedule(transaction, actor, access, schedule)
+    return build_schedule_detail_response(transaction, actor, access, schedule)
 
 
 def cancel_schedule(
@@ -161,7 +165,7 @@ def cancel_schedule(
         record_schedule_action(transaction, actor, "cancelled", schedule)
     elif schedule.status is not ScheduleStatus.CANCELLED:
         raise errors.ScheduleChangedError(f"schedule_id={schedule_id} has status={schedule.status}")
-    return describe_schedule(transaction, actor, access, schedule)
+    return build_schedule_detail_response(transaction, actor, access, schedule)
 
 
 def _require_valid_dates(transaction: Transaction, start_date: date, end_date: date | None) -> None:
@@ -179,7 +183,9 @@ def _require_valid_dates(transaction: Transaction, start_date: date, end_date: d
 def _require_schedule_capacity(transaction: Transaction, actor: Actor) -> None:
     count = transaction.execute(COUNT_ACTIVE_SCHEDULES, customer_id=actor.customer_id).scalar_one()
     if count >= transaction.settings.max_scheduled_transfer_count:
-        raise errors.TooManySchedulesError(f"the customer already has active_count={count}")
+        raise errors.TooManySchedulesError(
+            f"customer_id={actor.customer_id} already has active_count={count}"
+        )
 
 
 def _lock_submittable_draft(
@@ -195,7 +201,7 @@ def _lock_manageable_schedule(
     transaction: Transaction, actor: Actor, schedule_id: str
 ) -> tuple[ScheduledTransfer, AccountAccess]:
     schedule, access = lock_schedule(transaction, actor, schedule_id)
-    if not may_manage_schedule(actor, access, schedule):
+    if not can_manage_schedule(actor, access, schedule):
         raise ForbiddenError(f"user_id={actor.user_id} cannot change schedule_id={schedule_id}")
     return schedule, access
 

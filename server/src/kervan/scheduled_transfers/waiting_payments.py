@@ -1,4 +1,4 @@
-"""Active schedules, for when their maker loses the right to pay."""
+"""Lists, cancels and reassigns the schedules of a maker who loses payment permission."""
 
 from sqlalchemy import select
 

@@ -1,4 +1,4 @@
-"""Moves a customer's Kolay Adres off an account that closes."""
+"""Moves a customer's Kolay Adres to another account when its account is closed."""
 
 from sqlalchemy import select
 
@@ -18,14 +18,24 @@ MOVE_EASY_ADDRESS_TOPIC = Topic("easy_address.move", Queue.BATCH_PAYMENTS)
 def enqueue_easy_address_move(
     transaction: Transaction, account: Account, _replacement: Account | None = None
 ) -> None:
-    """Only the core service knows where the address leads, so the worker asks it."""
+    """Enqueues the move for an individual.
+
+    The address directory is in the core service, so the worker checks whether `account` is the
+    registered one.
+    """
     if transaction.get_record(Customer, account.customer_id).kind is CustomerKind.INDIVIDUAL:
         enqueue_message(transaction, MOVE_EASY_ADDRESS_TOPIC, account_id=account.id)
 
 
 def move_easy_address(services: Services, payload: JsonObject) -> None:
-    """The oldest open TRY account is chosen now, since the replacement may have closed too."""
-    user, closed, replacement = services.run_in_transaction_sync(_load_move, payload["account_id"])
+    """Re-registers the address to the customer's oldest open TRY account.
+
+    The account is selected when the job runs, because the replacement named at closing may have
+    been closed since.
+    """
+    user, closed, replacement = services.run_in_transaction_sync(
+        _load_user_and_accounts, payload["account_id"]
+    )
     gateway = services.gateways.payments
     entry = gateway.resolve_easy_address(user.phone)
     if entry is None or entry.iban != closed.iban or replacement.id == closed.id:
@@ -35,7 +45,9 @@ def move_easy_address(services: Services, payload: JsonObject) -> None:
         services.run_in_transaction_sync(notify_easy_address_moved, closed, replacement)
 
 
-def _load_move(transaction: Transaction, account_id: str) -> tuple[User, Account, Account]:
+def _load_user_and_accounts(
+    transaction: Transaction, account_id: str
+) -> tuple[User, Account, Account]:
     closed = transaction.get_record(Account, account_id)
     [user] = transaction.fetch_all(select(User).where(User.customer_id == closed.customer_id))
     accounts = list_open_accounts(transaction, closed.customer_id)

@@ -1,4 +1,4 @@
-"""Sends a confirmed transfer, or leaves it for an approver's decision."""
+"""Executes a confirmed transfer, or creates an approval request for it."""
 
 from datetime import datetime
 

@@ -1,4 +1,4 @@
-"""An individual's limit on what leaves for other people's accounts in one day."""
+"""Enforces an individual's daily limit on transfers to other people's accounts."""
 
 from dataclasses import dataclass
 from datetime import date, timedelta
@@ -118,7 +118,10 @@ def send_limit_challenge(
 def set_limit(
     transaction: Transaction, actor: Actor, request: TransferLimitChangeRequest
 ) -> TransferLimitResponse:
-    """Any change replaces a pending rise."""
+    """Sets the limit and discards any other pending increase.
+
+    An increase requires `request.proof`.
+    """
     _require_individual(actor)
     limit = request.limit or transaction.settings.max_daily_transfer_limit
     current = _lock_limit(transaction, actor)
@@ -143,7 +146,7 @@ def _confirm_rise(
 ) -> PendingLimitRise:
     _require_at_most_maximum(transaction, limit)
     if request.proof is None:
-        raise LimitCodeRequiredError(f"raising the limit to limit={limit} needs a proof")
+        raise LimitCodeRequiredError(f"increasing to limit={limit} requires proof")
     consume_challenge(
         transaction,
         request.proof,
@@ -167,7 +170,11 @@ def _load_limit(transaction: Transaction, actor: Actor) -> CurrentLimit:
 
 
 def _lock_limit(transaction: Transaction, actor: Actor) -> CurrentLimit:
-    """The lock makes parallel transfers see each other's amounts. The first one creates its row."""
+    """Locks the customer's limit row, inserting it if it is missing.
+
+    The lock serializes concurrent transfers, so that each one counts the amounts of the earlier
+    ones.
+    """
     record = transaction.fetch_one(LOCK_LIMIT, customer_id=actor.customer_id)
     if record is None:
         transaction.execute(ENSURE_LIMIT, id=actor.customer_id, amount=None)
@@ -178,7 +185,10 @@ def _lock_limit(transaction: Transaction, actor: Actor) -> CurrentLimit:
 def _get_current_limit(
     transaction: Transaction, actor: Actor, record: DailyTransferLimit | None
 ) -> CurrentLimit:
-    """A rise that falls due in a security period waits until the period ends."""
+    """Returns the limit in effect, with any increase that is still pending.
+
+    An increase that becomes due during a security period takes effect when the period ends.
+    """
     chosen_amount = record.amount if record else None
     amount = chosen_amount or transaction.settings.default_daily_transfer_limit
     if record is None or record.pending_amount is None or record.pending_effective_at is None:

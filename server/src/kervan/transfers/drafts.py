@@ -52,7 +52,10 @@ def plan_transfer_to(
     request: TransferPreviewRequest,
     find_account: AccountFinder,
 ) -> TransferPlan:
-    """`plan_transfer` for a caller that has already loaded its recipients' accounts."""
+    """Does the same as `plan_transfer`, but resolves the IBAN with `find_account`.
+
+    This lets a caller use recipient accounts that it has already loaded.
+    """
     settings = transaction.settings
     recipient = _find_recipient(transaction, source, request.to_iban, find_account)
     available_types = terms.list_transfer_types(settings, request.amount, recipient is not None)
@@ -135,16 +138,16 @@ def insert_draft(
 def _find_recipient(
     transaction: Transaction, source: Account, iban: str, find_account: AccountFinder
 ) -> Account | None:
-    """Return the Kervan account behind `iban`, or None for another bank's."""
+    """Returns the Kervan account that has `iban`, or None if `iban` belongs to another bank."""
     if not is_own_bank(transaction.settings, iban):
         if source.currency is not Currency.TRY:
             raise errors.InterbankCurrencyError(
-                f"currency={source.currency} moves only by Havale", field="toIban"
+                f"currency={source.currency} cannot be sent to another bank", field="toIban"
             )
         return None
     recipient = find_account(iban)
     if recipient is None or not can_take_payments(recipient):
-        raise errors.RecipientNotFoundError("no account takes payments at to_iban", field="toIban")
+        raise errors.RecipientNotFoundError("to_iban matches no payable account", field="toIban")
     if recipient.id == source.id:
         raise errors.SameAccountError("to_iban is the source account", field="toIban")
     if recipient.currency is not source.currency:

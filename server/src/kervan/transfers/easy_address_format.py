@@ -1,4 +1,4 @@
-"""A Kolay Adres as a request field: a mobile number, e-mail address, national ID or tax number."""
+"""Validates and normalizes a Kolay Adres: a phone, e-mail address, national ID or tax number."""
 
 import re
 from enum import StrEnum
@@ -9,7 +9,7 @@ from stdnum.tr import vkn
 
 from kervan.common.identifiers import normalize_email, normalize_phone, validate_national_id
 
-# A tax number has ten digits, as a mobile number does, so its address has a prefix.
+# Tax numbers and mobile numbers both have ten digits, so this prefix distinguishes them.
 TAX_NUMBER_PREFIX = "VKN"
 
 
@@ -21,7 +21,10 @@ class EasyAddressKind(StrEnum):
 
 
 def normalize_easy_address(text: str, kind: EasyAddressKind | None = None) -> str:
-    """Without `kind` or the VKN prefix, ten digits that start with 5 are a mobile number."""
+    """Returns the canonical form of `text`, or raises ValueError.
+
+    Without `kind` or the VKN prefix, ten digits that start with 5 are parsed as a mobile number.
+    """
     compact = "".join(text.split())
     match kind or _infer_kind(compact):
         case EasyAddressKind.EMAIL:

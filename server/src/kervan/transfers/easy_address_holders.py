@@ -1,4 +1,4 @@
-"""Follows a Kolay Adres to its current IBAN, as long as that belongs to the same holder."""
+"""Checks whether a Kolay Adres still belongs to the same holder after its IBAN has changed."""
 
 from sqlalchemy import bindparam, select
 from sqlalchemy.dialects.mysql import insert
@@ -21,7 +21,11 @@ def store_holder(transaction: Transaction, entry: EasyAddressEntry) -> None:
 
 
 def has_same_holder(transaction: Transaction, entry: EasyAddressEntry, previous_iban: str) -> bool:
-    """False too if the holder of `previous_iban` is unknown: a masked name proves nothing."""
+    """Returns whether `entry.iban` and `previous_iban` have the same holder.
+
+    Returns False if no name hash is stored for another bank's `previous_iban`, because different
+    holders can have the same masked name.
+    """
     if entry.iban == previous_iban:
         return True
     name_hash = _hash_name(transaction, entry.holder_name)

@@ -1,4 +1,4 @@
-"""Kolay Adres. The core service keeps the directory."""
+"""Resolves and registers Kolay Adres entries in the core service's directory."""
 
 from typing import TypeVar
 
@@ -45,7 +45,7 @@ async def look_up_address(caller: Caller, address: str) -> RecipientResponse:
 
 
 async def resolve_recipient(caller: Caller, request: RequestT) -> RequestT:
-    """Return `request` with the IBAN that its Kolay Adres leads to now, and that holder's name."""
+    """Returns `request` with the current IBAN and masked holder name of its Kolay Adres."""
     if request.easy_address is None:
         return request
     await caller.run_action(Capability.PAY, get_payment_access, request.from_account_id)
@@ -89,7 +89,10 @@ async def unregister_phone(caller: Caller) -> None:
 def _require_same_holder(
     transaction: Transaction, actor: Actor, entry: EasyAddressEntry | None, previous_iban: str
 ) -> EasyAddressEntry:
-    """A refusal tells something about the address, so it counts as a look-up."""
+    """Returns `entry`, or raises if it is missing or its holder is not that of `previous_iban`.
+
+    Either error reveals information about the address, so it counts against the lookup rate limit.
+    """
     if entry is not None and has_same_holder(transaction, entry, previous_iban):
         store_holder(transaction, entry)
         return entry
@@ -97,13 +100,13 @@ def _require_same_holder(
     if entry is None:
         raise errors.EasyAddressNotFoundError("easy_address has no entry", field="easyAddress")
     raise errors.EasyAddressHolderChangedError(
-        "easy_address leads to another holder than to_iban's", field="easyAddress"
+        "the holder of easy_address is not the holder of to_iban", field="easyAddress"
     )
 
 
 def _record_registration(transaction: Transaction, actor: Actor, account_id: str) -> None:
     record_user_action(transaction, actor, "easy_address.registered", account_id)
-    # The account can have closed during the gateway call.
+    # The account may have been closed during the gateway call.
     account = transaction.get_record(Account, account_id, lock=True)
     if account.status is AccountStatus.CLOSED:
         enqueue_easy_address_move(transaction, account)
@@ -114,7 +117,10 @@ def _record_deletion(transaction: Transaction, actor: Actor) -> None:
 
 
 def _get_own_phone(actor: Actor) -> str:
-    """The phone that every sign-in verifies. A company user's phone is not the company's."""
+    """Returns the phone number that sign-in verified.
+
+    Raises for a company user, whose phone number does not belong to the company.
+    """
     if actor.is_corporate:
         raise ForbiddenError("only an individual can register a Kolay Adres")
     return actor.phone
@@ -123,7 +129,7 @@ def _get_own_phone(actor: Actor) -> str:
 def _get_phone_and_account_ids(
     transaction: Transaction, actor: Actor
 ) -> tuple[str, dict[str, str]]:
-    """The account ids are keyed by IBAN."""
+    """Returns the actor's phone number and a mapping from IBAN to account id."""
     phone = _get_own_phone(actor)
     accounts = [access.account for access in list_account_access(transaction, actor)]
     return phone, {account.iban: account.id for account in accounts}

@@ -15,7 +15,7 @@ class RecipientNameMismatchError(FailedAttemptError, InvalidRequestError):
 
 
 class NameCheckLimitError(FailedAttemptError, RateLimitedError):
-    """A mismatch past the look-up limit."""
+    """Raised for a name mismatch that exceeds the lookup rate limit."""
 
 
 class SameAccountError(InvalidRequestError):
@@ -59,7 +59,7 @@ class TooManyRecipientsError(ConflictError):
 
 
 class QrCodeError(InvalidRequestError):
-    """The base of every refusal of a scanned code."""
+    """Base class of the errors for a scanned code that cannot be paid."""
 
 
 class QrCodeExpiredError(QrCodeError):

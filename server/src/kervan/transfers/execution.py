@@ -1,4 +1,7 @@
-"""Moves a transfer's money. A function takes a locked transfer, unless it says otherwise."""
+"""Posts, queues and refunds transfers.
+
+The caller must hold the lock on `transfer`, unless a function's docstring says otherwise.
+"""
 
 from sqlalchemy import bindparam, update
 
@@ -24,7 +27,7 @@ RECORD_ACCEPTANCE = (
 
 
 def execute_transfer(transaction: Transaction, transfer: Transfer) -> Transfer:
-    """Send the transfer now, or queue an EFT that is outside its hours."""
+    """Posts the transfer, or queues it if it is an EFT outside EFT hours."""
     if not terms.must_wait_for_eft_hours(transaction, transfer.type):
         return _post_transfer(transaction, transfer)
 
@@ -66,9 +69,9 @@ def cancel_queued_transfer(transaction: Transaction, transfer: Transfer) -> Tran
 
 
 def accept_transfer(transaction: Transaction, transfer: Transfer) -> None:
-    """Record the core service's acceptance, once. Only now is a queued EFT announced as sent.
+    """Records the core service's acceptance, and notifies the customer if the EFT was queued.
 
-    `transfer` needs no lock: the update skips one that was accepted or failed since it was read.
+    `transfer` needs no lock: the UPDATE matches no row once `is_awaiting_core` is false.
     """
     was_awaiting_core = transaction.execute(RECORD_ACCEPTANCE, transfer_id=transfer.id).rowcount
     if was_awaiting_core and transfer.hold_id is not None:
@@ -76,7 +79,7 @@ def accept_transfer(transaction: Transaction, transfer: Transfer) -> None:
 
 
 def fail_transfer(transaction: Transaction, transfer: Transfer, reason: str | None) -> None:
-    """Give back the amount and the fee of a payment that was rejected or returned, once."""
+    """Refunds the amount and the fee of a rejected or returned transfer. Idempotent."""
     if transfer.status is not TransferStatus.SENT or transfer.entry_id is None:
         return
     reopen_account(transaction, transfer.from_account_id)

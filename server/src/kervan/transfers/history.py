@@ -12,7 +12,7 @@ from kervan.common.database.paging import fetch_page
 from kervan.common.database.transaction import Transaction
 from kervan.common.schemas import Page
 from kervan.common.searched_amounts import build_amount_match
-from kervan.transfers.cancellation import get_transfer_access, may_cancel_transfer
+from kervan.transfers.cancellation import can_cancel_transfer, get_transfer_access
 from kervan.transfers.corrections import fetch_correction_times
 from kervan.transfers.models import WAITING_STATUSES, Transfer, TransferStatus
 from kervan.transfers.schemas import (
@@ -21,7 +21,7 @@ from kervan.transfers.schemas import (
     TransferResponse,
     TransferStatusGroup,
 )
-from kervan.transfers.service import describe_draft, describe_transfer
+from kervan.transfers.service import build_draft_response, build_transfer_response
 
 GROUP_STATUSES = {
     TransferStatusGroup.WAITING: WAITING_STATUSES,
@@ -38,7 +38,7 @@ GROUP_STATUSES = {
 SEARCHED_TEXT = func.concat_ws(
     " ", Transfer.to_name, Transfer.description, Transfer.reference, type_=String
 ).collate("utf8mb4_general_ci")
-# Fewer digits, such as an amount's, would occur in many IBANs by chance.
+# A shorter digit string, such as an amount, would match many IBANs by chance.
 MIN_IBAN_SEARCH_LENGTH = 8
 
 
@@ -55,7 +55,7 @@ def list_transfers(
         else Transfer.status != TransferStatus.DRAFT,
         *_build_filters(request),
     )
-    # Most transfers are sent. The few in another group are found by their status, then sorted.
+    # Most transfers are `sent`, so the status index plus a sort is faster for the other groups.
     is_rare_group = request.group not in (None, TransferStatusGroup.SENT)
     index_name = (
         "ix_transfers_from_account_id_status" if is_rare_group else "ix_transfers_customer_id"
@@ -64,7 +64,7 @@ def list_transfers(
     correction_times = fetch_correction_times(transaction, [item.entry_id for item in transfers])
     items: list[TransferResponse] = []
     for transfer in transfers:
-        response = describe_transfer(transaction, transfer)
+        response = build_transfer_response(transaction, transfer)
         response.corrected_at = correction_times.get(transfer.entry_id)
         items.append(response)
     return Page[TransferResponse](items=items, next_cursor=next_cursor)
@@ -73,20 +73,20 @@ def list_transfers(
 def get_transfer(
     transaction: Transaction, actor: Actor, transfer_id: str
 ) -> TransferDetailResponse:
-    # The lock waits for a submission in progress, so a client that lost its response learns the
-    # outcome rather than the state before it.
+    # The lock waits for a submission that is still committing, so that a client whose response was
+    # lost reads the result and not the draft.
     transfer = transaction.get_record(Transfer, transfer_id, lock=True)
     access = get_transfer_access(transaction, actor, transfer)
     response = (
-        describe_draft(transaction, actor, access, transfer)
+        build_draft_response(transaction, actor, access, transfer)
         if transfer.status is TransferStatus.DRAFT
-        else describe_transfer(transaction, transfer)
+        else build_transfer_response(transaction, transfer)
     )
     correction_times = fetch_correction_times(transaction, [transfer.entry_id])
     response.corrected_at = correction_times.get(transfer.entry_id)
     names = _get_user_names(transaction, transfer) if actor.is_corporate else {}
     is_waiting = transfer.status in WAITING_STATUSES
-    response.can_cancel = is_waiting and may_cancel_transfer(actor, access, transfer)
+    response.can_cancel = is_waiting and can_cancel_transfer(actor, access, transfer)
     response.maker_name = names.get(transfer.maker_id)
     response.approver_name = names.get(transfer.approver_id)
     return response

@@ -1,6 +1,7 @@
-"""Refuses a name that is not the holder's of a Kervan IBAN, without revealing the holder.
+"""Checks a typed name against the holder of a Kervan IBAN, without revealing the holder.
 
-A mismatch commits its transaction so that it stays counted. Check before writing any record.
+A mismatch error commits the transaction in order to persist the rate limit counters, so run the
+check before writing any record.
 """
 
 from collections.abc import Collection
@@ -32,14 +33,14 @@ SELECT_HOLDERS = (
     )
 )
 
-# An IBAN, and the name that was typed for it.
+# A tuple of an IBAN and the name that was typed for it.
 NamedIban = tuple[str, str]
 
 
 def require_holder_name(
     transaction: Transaction, actor: Actor, iban: str, name: str, *, field: str
 ) -> None:
-    """`field` is the request field that holds `name`."""
+    """Raises unless `name` matches the holder. `field` names the request field in the error."""
     if find_name_mismatches(transaction, actor, [(iban, name)]):
         raise RecipientNameMismatchError(f"{field} is not the holder's name", field=field)
 
@@ -47,14 +48,19 @@ def require_holder_name(
 def find_name_mismatches(
     transaction: Transaction, actor: Actor, recipients: Collection[NamedIban]
 ) -> set[NamedIban]:
-    """Any number of mismatches counts as one look-up. Only payable Kervan IBANs are checked."""
+    """Returns the `recipients` whose name does not match.
+
+    Only payable Kervan IBANs are checked. A call with any number of mismatches counts as one
+    lookup.
+    """
     ibans = {iban for iban, _ in recipients if is_own_bank(transaction.settings, iban)}
     if not ibans:
         return set()
     transaction.require_no_written_records()
     holders = {row.iban: row for row in transaction.execute(SELECT_HOLDERS, ibans=list(ibans))}
     if any(holder.id != actor.customer_id for holder in holders.values()):
-        # Accepting only the right name past the limit would still confirm a guess.
+        # Once the mismatch limit is reached the correct name fails too. Otherwise a success would
+        # confirm a guess.
         limit = transaction.settings.recipient_lookup_limit
         require_unused_rate_limit(transaction, MISMATCH_LIMIT_NAME, actor.user_id, limit)
     mismatches = {
@@ -74,7 +80,10 @@ def count_name_lookup(transaction: Transaction, actor: Actor) -> None:
 
 
 def _count_mismatch(transaction: Transaction, actor: Actor) -> None:
-    """Mismatches also have their own counter, so that look-ups alone never block a payment."""
+    """Increments the mismatch counter and the lookup counter.
+
+    Only the mismatch counter blocks a correct name, so that lookups alone never block a payment.
+    """
     limit = transaction.settings.recipient_lookup_limit
     consume_rate_limit(transaction, MISMATCH_LIMIT_NAME, actor.user_id, limit, LOOKUP_PERIOD)
     try:

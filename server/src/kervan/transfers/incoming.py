@@ -1,4 +1,4 @@
-"""What the core service reports: a payment from another bank, and the return of one of ours."""
+"""Handles the core service's callbacks for incoming payments and returned transfers."""
 
 from sqlalchemy import bindparam, select
 from sqlalchemy.dialects.mysql import insert
@@ -37,7 +37,7 @@ LOCK_SUBMITTED_TRANSFER = (
 def receive_payment(
     transaction: Transaction, request: IncomingPaymentRequest
 ) -> IncomingPaymentResponse:
-    """Credit the payment once. A repeated `reference` gets the first answer."""
+    """Credits the payment once. A repeated `reference` returns the first call's result."""
     account = _lock_account(transaction, request.to_iban)
     payment_id = generate_id()
     transaction.execute(
@@ -49,7 +49,9 @@ def receive_payment(
     )
     [payment] = transaction.fetch_all(SELECT_PAYMENT, reference=request.reference)
     if (payment.to_iban, payment.amount) != (request.to_iban, request.amount):
-        raise PaymentReferenceReusedError(f"reference={request.reference} is another payment's")
+        raise PaymentReferenceReusedError(
+            f"reference={request.reference} was used with another to_iban or amount"
+        )
     if payment.id == payment_id and payment.reject_reason is None and account is not None:
         _credit_account(transaction, account, payment)
     return IncomingPaymentResponse(

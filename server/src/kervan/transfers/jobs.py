@@ -25,7 +25,10 @@ from kervan.transfers.terms import must_wait_for_eft_hours
 
 
 def submit_payment(services: Services, payload: JsonObject) -> None:
-    """A GatewayError leaves the transfer `sent`; the outbox retries with the same reference."""
+    """Submits a transfer to the core service and records the result.
+
+    After a GatewayError the status remains `sent`, and the outbox retries with the same reference.
+    """
     transfer = services.run_in_transaction_sync(
         lambda transaction: transaction.get_record(Transfer, payload["transfer_id"])
     )

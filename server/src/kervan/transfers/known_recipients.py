@@ -1,4 +1,7 @@
-"""How a transfer counts in a security period, which exempts the recipients paid before it."""
+"""Applies the security period's limit to transfers.
+
+Recipients that were paid before the period started are exempt.
+"""
 
 from collections.abc import Collection
 from datetime import datetime
@@ -18,7 +21,7 @@ from kervan.transfers.models import Transfer, TransferStatus
 
 
 def list_known_ibans(transaction: Transaction, actor: Actor, ibans: Collection[str]) -> set[str]:
-    """Return the `ibans` that were paid before the running security period, if there is one."""
+    """Returns the `ibans` that were paid before the current security period, if there is one."""
     period = get_security_period(transaction, actor)
     if period is None:
         return set()
@@ -52,7 +55,10 @@ def is_above_period_limit(transaction: Transaction, actor: Actor, draft: Transfe
 
 
 def require_within_period_limit(transaction: Transaction, actor: Actor, draft: Transfer) -> None:
-    """Refuse an individual's draft early. A company user's goes to approval instead."""
+    """Raises if an individual's draft exceeds the security period's limit.
+
+    A company user's draft is not checked here, because it goes to approval instead.
+    """
     if not actor.is_corporate:
         payment = build_transfer_payment(transaction, actor, draft)
         require_personal_limits(transaction, actor, draft.currency, payment)

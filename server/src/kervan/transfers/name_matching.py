@@ -4,18 +4,18 @@ import re
 
 from kervan.common.text import fold_for_search
 
-# TR Karekod cuts a name to 25 or 26 characters, and the last of them can be a dropped space.
+# TR Karekod truncates a name to 25 or 26 characters. Trimming a trailing space can leave 24.
 TRUNCATED_NAME_LENGTHS = range(24, 27)
-# Without it, a short prefix padded with punctuation would pass as a truncated name.
+# This minimum prevents a short prefix padded with punctuation from matching as a truncated name.
 MIN_TRUNCATED_LETTER_COUNT = 14
-# Folded words that end a company's name, as in "San. ve Tic. Ltd. Şti." and "A.Ş.".
+# Matches a company name's legal suffix, such as "San. ve Tic. Ltd. Şti.", after `fold_for_search`.
 COMPANY_SUFFIX = re.compile(
     "( (a s|as|anonim|ltd|limited|sti|ltdsti|sirketi|san|sanayi|tic|ticaret|ve))+$"
 )
 
 
 def is_holder_name(typed_name: str, holder_name: str, *, is_company: bool) -> bool:
-    """Case, diacritics, punctuation and spacing are ignored."""
+    """Returns whether the names match, ignoring case, diacritics, punctuation and spacing."""
     typed_words, holder_words = split_name(typed_name), split_name(holder_name)
     typed, holder = "".join(typed_words), "".join(holder_words)
     if not typed:
@@ -39,7 +39,10 @@ def _remove_company_suffix(words: list[str]) -> str:
 
 
 def _is_shortened_name(typed: str, holder_words: list[str]) -> bool:
-    """The surname and one given name are required. Another can be left out or be an initial."""
+    """Returns whether `typed` has the surname and at least one full given name.
+
+    Each other given name can be omitted or shortened to its initial.
+    """
     given_names, surname = holder_words[:-1], holder_words[-1:]
     optional_names = [f"(?:{name}|{name[0]})?" for name in given_names]
     patterns = (

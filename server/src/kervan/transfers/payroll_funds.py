@@ -1,6 +1,6 @@
-"""A payroll leaves its account as one sum, and its rows are paid from the bank's transit account.
+"""Debits a payroll as one sum into the bank's transit account, from which its rows are paid.
 
-The account's statement therefore has no row's name, not even for a refund.
+The company's statement therefore shows no employee's name, even for a refund.
 """
 
 from decimal import Decimal
@@ -30,7 +30,7 @@ def debit_payroll(
 def refund_payroll(
     transaction: Transaction, bulk_payment_id: str, account_id: str, total: Decimal
 ) -> None:
-    """`total` is the amounts and fees of rows that are not paid."""
+    """Credits `total`, the amounts and fees of unpaid rows, back to the account."""
     reopen_account(transaction, account_id)
     currency = transaction.get_record(Account, account_id).currency
     lines = [

@@ -1,4 +1,4 @@
-"""Who a user can send to: kept and recent recipients, and the holder behind an IBAN."""
+"""Lists saved and recent recipients, and looks up the holder of an IBAN."""
 
 from collections.abc import Sequence
 
@@ -18,7 +18,7 @@ from kervan.transfers.holder_names import count_name_lookup
 from kervan.transfers.models import RecipientEntry, Transfer, TransferStatus
 from kervan.transfers.schemas import IbanLookupResponse, KeptRecipientRequest, RecipientResponse
 
-SCANNED_TRANSFER_COUNT = 200
+RECENT_TRANSFER_WINDOW_SIZE = 200
 MAX_RECENT_COUNT = 20
 MAX_KEPT_COUNT = 200
 
@@ -32,27 +32,34 @@ SELECT_RECENT_TRANSFERS = (
         ~Transfer.is_payroll,
     )
     .order_by(Transfer.id.desc())
-    .limit(SCANNED_TRANSFER_COUNT)
+    .limit(RECENT_TRANSFER_WINDOW_SIZE)
 )
 SELECT_ENTRIES = select(RecipientEntry).where(RecipientEntry.user_id == bindparam("user_id"))
 
 
 def list_recipients(transaction: Transaction, actor: Actor) -> Page[RecipientResponse]:
-    """The kept ones come first, by name, and then the recent ones, the latest first."""
+    """Returns the saved recipients sorted by name, then the recent ones, newest first."""
     entries = transaction.fetch_all(SELECT_ENTRIES, user_id=actor.user_id)
     kept = [_build_kept_response(transaction, item) for item in entries if item.removed_at is None]
     kept.sort(key=lambda recipient: fold_for_search(recipient.label or recipient.name))
-    return Page[RecipientResponse](items=kept + _list_recent(transaction, actor, entries))
+    return Page[RecipientResponse](
+        items=kept + _list_recent_recipients(transaction, actor, entries)
+    )
 
 
 def keep_recipient(
     transaction: Transaction, actor: Actor, request: KeptRecipientRequest
 ) -> RecipientResponse:
-    """Keeping an IBAN again replaces its entry. Its name is checked when it is paid."""
+    """Saves a recipient, replacing any entry for the same IBAN.
+
+    The name is not checked against the holder until a transfer is drafted.
+    """
     entries = _lock_entries(transaction, actor)
     entry = entries.pop(request.iban, None)
     if sum(item.removed_at is None for item in entries.values()) >= MAX_KEPT_COUNT:
-        raise TooManyRecipientsError(f"the user already keeps count={MAX_KEPT_COUNT}")
+        raise TooManyRecipientsError(
+            f"user_id={actor.user_id} has max_count={MAX_KEPT_COUNT} recipients"
+        )
     if entry is None:
         entry = transaction.insert_record(RecipientEntry(user_id=actor.user_id, **dict(request)))
     else:
@@ -61,12 +68,12 @@ def keep_recipient(
 
 
 def remove_recipient(transaction: Transaction, actor: Actor, iban: str) -> None:
-    """Hides a kept or recent recipient until the next transfer to it. Safe to repeat."""
+    """Hides a saved or recent recipient until the next transfer to it. Idempotent."""
     entries = _lock_entries(transaction, actor)
     if entry := entries.get(iban):
         transaction.update_record(RecipientEntry, entry, label=None, removed_at=transaction.now)
         return
-    for recipient in _list_recent(transaction, actor, list(entries.values())):
+    for recipient in _list_recent_recipients(transaction, actor, list(entries.values())):
         if recipient.iban == iban:
             values = dict(KeptRecipientRequest.model_validate(recipient))
             transaction.insert_record(
@@ -75,7 +82,10 @@ def remove_recipient(transaction: Transaction, actor: Actor, iban: str) -> None:
 
 
 def look_up_iban(transaction: Transaction, actor: Actor, iban: str) -> IbanLookupResponse:
-    """An unknown Kervan IBAN is an answer and not an error, so that its look-up is counted too."""
+    """Returns the bank name and, for a payable Kervan IBAN, the masked holder name.
+
+    An unknown Kervan IBAN is not an error, because an error would roll back the lookup counter.
+    """
     bank_name = get_bank_name(transaction.settings, iban)
     if not is_own_bank(transaction.settings, iban):
         return IbanLookupResponse(bank_name=bank_name, is_own_bank=False, masked_name=None)
@@ -87,7 +97,7 @@ def look_up_iban(transaction: Transaction, actor: Actor, iban: str) -> IbanLooku
     return IbanLookupResponse(bank_name=bank_name, is_own_bank=True, masked_name=masked_name)
 
 
-def _list_recent(
+def _list_recent_recipients(
     transaction: Transaction, actor: Actor, entries: Sequence[RecipientEntry]
 ) -> list[RecipientResponse]:
     transfers = transaction.fetch_all(
@@ -114,7 +124,10 @@ def _list_recent(
 
 
 def _lock_entries(transaction: Transaction, actor: Actor) -> dict[str, RecipientEntry]:
-    """Keyed by IBAN. The user's row is locked, because the list may be empty."""
+    """Returns the user's entries keyed by IBAN.
+
+    It locks the user's row, because there may be no entry to lock.
+    """
     transaction.get_record(User, actor.user_id, lock=True)
     entries = transaction.fetch_all(SELECT_ENTRIES, user_id=actor.user_id)
     return {entry.iban: entry for entry in entries}

@@ -55,7 +55,7 @@ async def submit_transfer(
 async def preview_transfer(
     body: TransferPreviewRequest, caller: SignedInCaller
 ) -> TransferPreviewResponse:
-    """Price a transfer while its form is being filled in. Nothing is stored."""
+    """Returns a transfer's type, fee and execution date without storing anything."""
     return await caller.run_action(Capability.PAY, drafts.preview_transfer, body)
 
 
@@ -86,7 +86,7 @@ async def get_transfer(transfer_id: PathId, caller: SignedInCaller) -> TransferD
 
 @router.post("/transfers/{id}/cancel")
 async def cancel_transfer(transfer_id: PathId, caller: SignedInCaller) -> TransferResponse:
-    """Cancel a queued EFT or a transfer that waits for approval. Repeating it changes nothing."""
+    """Cancels a queued EFT or a transfer that is pending approval. Idempotent."""
     return await caller.run_action(Capability.PAY, cancellation.cancel_transfer, transfer_id)
 
 
@@ -106,7 +106,7 @@ async def list_recipients(caller: SignedInCaller) -> Page[RecipientResponse]:
 
 @router.put("/recipients")
 async def keep_recipient(body: KeptRecipientRequest, caller: SignedInCaller) -> RecipientResponse:
-    """Keep or rename the recipient with this IBAN."""
+    """Saves or renames the recipient with this IBAN."""
     return await caller.run_action(Capability.PAY, recipients.keep_recipient, body)
 
 

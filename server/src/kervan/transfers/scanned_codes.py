@@ -1,4 +1,4 @@
-"""A transfer that pays a scanned QR code carries the code's references, and pays a sale once."""
+"""Links a transfer to the QR code that it pays, and ensures a single-use code is paid once."""
 
 from datetime import timedelta
 
@@ -22,7 +22,7 @@ from kervan.transfers.schemas import NewTransferRequest
 # A cancelled, rejected or returned transfer leaves its code payable.
 PAYING_STATUSES = (*WAITING_STATUSES, TransferStatus.SENT)
 
-# How long after a scan a draft that names no code is taken to pay it.
+# A draft that names no code is matched to a code that was scanned within this period.
 IMPLICIT_MATCH_PERIOD = timedelta(minutes=10)
 
 SELECT_LATEST_SCAN = (
@@ -53,9 +53,10 @@ SELECT_PAYING_TRANSFER = (
 def find_scanned_code(
     transaction: Transaction, actor: Actor, request: NewTransferRequest
 ) -> ScannedTransferCode | None:
-    """Return the code that `request` pays, named by `qr_session_id` or `sale_reference`.
+    """Returns the code that `request` pays, identified by `qr_session_id` or `sale_reference`.
 
-    With neither, it is a single-use code for the same IBAN and amount that was just scanned.
+    If both are absent, returns a recently scanned single-use code with the same IBAN and amount, or
+    None.
     """
     if request.qr_session_id is not None:
         named_code = transaction.get_record(ScannedTransferCode, request.qr_session_id)
@@ -79,9 +80,13 @@ def find_scanned_code(
 
 def attach_code(transaction: Transaction, draft: Transfer, code: ScannedTransferCode) -> Transfer:
     if (draft.to_iban, draft.currency) != (code.to_iban, Currency.TRY):
-        raise errors.QrCodeMismatchError("to_iban or currency is not the code's", field="toIban")
+        raise errors.QrCodeMismatchError(
+            f"to_iban or currency does not match qr_session_id={code.id}", field="toIban"
+        )
     if code.payload_hash is not None and code.amount not in (None, draft.amount):
-        raise errors.QrCodeMismatchError(f"the code is for amount={code.amount}", field="amount")
+        raise errors.QrCodeMismatchError(
+            f"amount={draft.amount} differs from code_amount={code.amount}", field="amount"
+        )
     _require_payable(transaction, code)
     return transaction.update_record(
         Transfer,
@@ -93,7 +98,11 @@ def attach_code(transaction: Transaction, draft: Transfer, code: ScannedTransfer
 
 
 def claim_code(transaction: Transaction, draft: Transfer) -> None:
-    """Call while submitting `draft`. The claim's lock serialises the payments of one code."""
+    """Checks that the code of `draft` is payable and, if it is single-use, claims it.
+
+    Call it while submitting `draft`. The lock on the claim serializes concurrent payments of one
+    code.
+    """
     if draft.qr_session_id is None:
         return
     code = transaction.get_record(ScannedTransferCode, draft.qr_session_id)
@@ -108,13 +117,16 @@ def claim_code(transaction: Transaction, draft: Transfer) -> None:
 
 def require_unpaid_code(transaction: Transaction, payload_hash: str) -> None:
     if transaction.fetch_one(SELECT_PAYING_TRANSFER, payload_hash=payload_hash):
-        raise errors.QrCodeUsedError("a transfer has paid the single-use code")
+        raise errors.QrCodeUsedError(f"payload_hash={payload_hash} already has a transfer")
 
 
 def _find_recent_unpaid_code(
     transaction: Transaction, actor: Actor, request: NewTransferRequest
 ) -> ScannedTransferCode | None:
-    """A paid or expired code is ignored, so that it never blocks an ordinary transfer."""
+    """Returns the latest matching scan, or None if it is paid or expired.
+
+    Such a code must not block an ordinary transfer with the same IBAN and amount.
+    """
     code = transaction.fetch_one(
         SELECT_RECENT_SINGLE_USE_SCAN,
         user_id=actor.user_id,
@@ -134,6 +146,6 @@ def _is_expired(transaction: Transaction, code: ScannedTransferCode) -> bool:
 
 def _require_payable(transaction: Transaction, code: ScannedTransferCode) -> None:
     if _is_expired(transaction, code):
-        raise errors.QrCodeExpiredError(f"the code expired at {code.expires_at}")
+        raise errors.QrCodeExpiredError(f"qr_session_id={code.id} expired at {code.expires_at}")
     if code.payload_hash is not None:
         require_unpaid_code(transaction, code.payload_hash)

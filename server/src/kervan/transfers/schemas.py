@@ -33,7 +33,7 @@ class TransferPreviewRequest(Schema):
 
 class TransferPreviewResponse(Schema):
     type: TransferType
-    # The first is the suggested one.
+    # The first item is the suggested type.
     available_types: list[TransferType]
     fee: Amount
     execution_date: date
@@ -46,7 +46,7 @@ class PaymentParties(Schema):
     from_account_id: Id
     to_iban: Iban
     to_name: Name
-    # When set, `to_iban` is where the address led when the user last saw it.
+    # If set, `to_iban` is the IBAN that the address resolved to when the user last saw it.
     easy_address: EasyAddress | None = None
 
 
@@ -97,7 +97,7 @@ class TransferResponse(Schema):
     qr_session_id: str | None = None
     sale_reference: str | None = None
     invoice_reference: str | None = None
-    # What submitting will lead to. Both are False unless the status is `draft`.
+    # These predict the result of submitting. Both are False unless the status is `draft`.
     will_be_queued: bool = False
     will_need_approval: bool = False
 
@@ -121,7 +121,7 @@ class TransferStatusGroup(StrEnum):
 
 
 class TransferHistoryRequest(PageRequest):
-    """`from` and `to` are Istanbul days, both included."""
+    """`from` and `to` are inclusive dates in Istanbul time."""
 
     group: TransferStatusGroup | None = None
     first_day: StatementDate | None = Field(None, alias="from")
@@ -146,7 +146,7 @@ class IbanLookupRequest(Schema):
 class IbanLookupResponse(Schema):
     bank_name: str | None
     is_own_bank: bool
-    # None for another bank's IBAN, and for a Kervan IBAN that takes no payments.
+    # None for another bank's IBAN, and for a Kervan IBAN that cannot receive payments.
     masked_name: str | None
 
 
@@ -169,7 +169,7 @@ class KeptRecipientRequest(Schema):
 
 
 class EasyAddressLookupRequest(Schema):
-    # Tells a tax number that starts with 5 from a mobile number.
+    # Distinguishes a tax number that starts with 5 from a mobile number.
     kind: EasyAddressKind | None = None
     easy_address: EasyAddressText
 
@@ -186,17 +186,17 @@ class EasyAddressRegistrationRequest(Schema):
 class EasyAddressRegistrationResponse(Schema):
     masked_phone: str
     account_id: str | None
-    # True if the phone leads to an account that is not this customer's, as at another bank.
+    # True if the phone number resolves to an account that is not this customer's.
     is_registered_elsewhere: bool
 
 
 class TransferLimitRequest(Schema):
-    # None asks for the highest limit.
+    # None requests `max_daily_transfer_limit`.
     limit: PositiveAmount | None
 
 
 class TransferLimitChangeRequest(TransferLimitRequest):
-    # Needed to raise the limit.
+    # Required to increase the limit.
     proof: OtpProof | None = None
 
 

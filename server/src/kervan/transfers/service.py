@@ -1,4 +1,4 @@
-"""A customer's transfer, from the draft to the one-time code that submits it."""
+"""Creates a transfer draft, sends its challenge and submits it."""
 
 from kervan.auth.actor import Actor, record_user_action
 from kervan.auth.challenges import consume_challenge, send_challenge
@@ -46,7 +46,7 @@ TRANSFER_DRAFTS = DraftKind(
 def create_draft(
     transaction: Transaction, actor: Actor, request: NewTransferRequest
 ) -> TransferDetailResponse:
-    """A Kolay Adres in `request` has been through `resolve_recipient`."""
+    """Validates and stores a draft. The caller must first pass `request` to `resolve_recipient`."""
     access = get_payment_access(transaction, actor, request.from_account_id)
     if request.easy_address is None:
         require_holder_name(transaction, actor, request.to_iban, request.to_name, field="toName")
@@ -55,7 +55,7 @@ def create_draft(
         draft = attach_code(transaction, draft, code)
     require_transfer_within_daily_limit(transaction, actor, draft)
     require_within_period_limit(transaction, actor, draft)
-    response = describe_draft(transaction, actor, access, draft)
+    response = build_draft_response(transaction, actor, access, draft)
     if response.will_need_approval:
         require_eligible_approvers(transaction, actor, draft.from_account_id, draft.amount)
     return response
@@ -91,29 +91,29 @@ def submit_draft(
     claim_code(transaction, draft)
     transfer = dispatch_transfer(transaction, actor, access, draft)
     record_transfer_action(transaction, actor, transfer)
-    response = describe_transfer(transaction, transfer)
+    response = build_transfer_response(transaction, transfer)
     response.can_cancel = transfer.status in WAITING_STATUSES
     response.maker_name = actor.name if actor.is_corporate else None
     return response
 
 
 def record_transfer_action(transaction: Transaction, actor: Actor, transfer: Transfer) -> None:
-    """Audit that `actor` gave `transfer` its present status."""
+    """Records an audit event whose action is named after the current status of `transfer`."""
     action = f"transfer.{transfer.status}"
     record_user_action(transaction, actor, action, transfer.id, **get_audit_details(transfer))
 
 
-def describe_transfer(transaction: Transaction, transfer: Transfer) -> TransferDetailResponse:
+def build_transfer_response(transaction: Transaction, transfer: Transfer) -> TransferDetailResponse:
     response = TransferDetailResponse.model_validate(transfer)
     response.to_bank_name = get_bank_name(transaction.settings, transfer.to_iban)
     response.is_accepted = transfer.status is TransferStatus.SENT and not transfer.is_awaiting_core
     return response
 
 
-def describe_draft(
+def build_draft_response(
     transaction: Transaction, actor: Actor, access: AccountAccess, draft: Transfer
 ) -> TransferDetailResponse:
-    response = describe_transfer(transaction, draft)
+    response = build_transfer_response(transaction, draft)
     response.will_be_queued = terms.must_wait_for_eft_hours(transaction, draft.type)
     response.will_need_approval = exceeds_limit(transaction, actor, access, draft.amount)
     response.will_need_approval |= actor.is_corporate and is_above_period_limit(
@@ -133,5 +133,7 @@ def _lock_submittable_draft(
     )
     execution_date = terms.get_execution_date(transaction, draft.type)
     if (fee, execution_date) != (draft.fee, draft.execution_date):
-        raise DraftChangedError(f"the terms are now fee={fee}, execution_date={execution_date}")
+        raise DraftChangedError(
+            f"draft_id={draft_id} now has fee={fee}, execution_date={execution_date}"
+        )
     return draft, access

@@ -1,4 +1,4 @@
-"""One statement line, with the other party of a transfer."""
+"""Reads one statement line and, for a transfer, adds the counterparty's details."""
 
 from sqlalchemy import bindparam, select
 

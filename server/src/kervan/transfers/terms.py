@@ -1,4 +1,4 @@
-"""Which type a transfer can take, what it costs and when it leaves."""
+"""Calculates a transfer's valid types, fee and execution date."""
 
 from datetime import date, time
 from decimal import Decimal
@@ -14,7 +14,7 @@ from kervan.transfers.models import TransferType
 def list_transfer_types(
     settings: Settings, amount: Decimal, is_internal: bool
 ) -> list[TransferType]:
-    """Return the valid types, the suggested one first."""
+    """Returns the valid types, the suggested one first."""
     if is_internal:
         return [TransferType.HAVALE]
     if amount <= settings.fast_limit:

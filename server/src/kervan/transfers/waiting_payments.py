@@ -1,4 +1,4 @@
-"""Queued EFTs, for when their maker loses the right to pay."""
+"""Lists, cancels and reassigns the queued EFTs of a maker who loses payment permission."""
 
 from sqlalchemy import select
 
