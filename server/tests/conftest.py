@@ -13,7 +13,7 @@ from kervan.ledger.verification import find_ledger_violations
 from kervan.tables import load_metadata
 from tests.support.bank import run_bank
 
-# A Monday, within EFT hours.
+# This is a Monday, within EFT hours.
 START_TIME = datetime(2027, 2, 1, 10, 0, tzinfo=ISTANBUL)
 
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)

@@ -110,7 +110,7 @@ ROUTERS: list[APIRouter] = [
 
 
 def build_api() -> FastAPI:
-    """Build the routes alone, which is all that the OpenAPI document needs."""
+    """Build the app without services, which the OpenAPI export does not need."""
     app = create_web_app("Kervan API", ROUTERS)
     app.add_middleware(ClientAddressMiddleware)
     return app

@@ -37,7 +37,7 @@ cli.add_typer(trial_balance_commands)
 
 @cli.command("migrate")
 def run_migrations() -> None:
-    """Bring the database at DATABASE_URL to the latest revision."""
+    """Migrate the database at DATABASE_URL to the latest revision."""
     migrate_database(create_database_engine(DatabaseSettings()))
 
 

@@ -1,4 +1,4 @@
-"""Every module that declares a table. The drift test fails when one is missing."""
+"""Imports every module that declares a table. The schema drift test fails if one is missing."""
 
 from sqlalchemy import MetaData
 

@@ -1,4 +1,4 @@
-"""Everything that stops, or passes to an admin, when a company user loses the right to pay."""
+"""The kinds of pending payment that are stopped or reassigned when a user loses payment rights."""
 
 from kervan.approvals.waiting_payments import PENDING_APPROVALS
 from kervan.bills.instructions import BILL_INSTRUCTIONS

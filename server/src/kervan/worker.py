@@ -41,7 +41,7 @@ from kervan.transfers import jobs as transfers_jobs
 from kervan.trial_balance import jobs as trial_balance_jobs
 from kervan.upcoming_payments import jobs as upcoming_payments_jobs
 
-# An account that is short of funds pays them in this order.
+# An account's due payments are collected in this order, which matters when funds are insufficient.
 AUTOMATIC_PAYMENTS: list[AutomaticPayments] = [
     LOAN_INSTALLMENTS,
     CARD_SHORTFALLS,
@@ -53,7 +53,7 @@ AUTOMATIC_PAYMENTS: list[AutomaticPayments] = [
 ]
 
 TIMED_JOBS: list[Job] = [
-    # Before the collection job, whose saving orders wait for a fresh rate.
+    # Rates are refreshed before the collection job, because saving orders need a current rate.
     *rates_jobs.TIMED_JOBS,
     scheduled_transfers_jobs.ADDRESS_RESOLUTION_JOB,
     bills_jobs.BILL_CHECK_JOB,
@@ -102,7 +102,7 @@ class Worker:
         self._consumers = [QueueConsumer(services, queue, handlers) for queue in Queue]
 
     def run_until_stopped(self, stop_event: Event) -> None:
-        # A full collection would spend most of its time on the loaded code.
+        # Exclude the objects created at import from garbage collection, which shortens its pauses.
         gc.freeze()
         with ThreadPoolExecutor(len(self._consumers)) as executor:
             for consumer in self._consumers:
@@ -110,7 +110,7 @@ class Worker:
             run_jobs_until_stopped(self._services, TIMED_JOBS, stop_event)
 
     def deliver_messages(self) -> int:
-        """Empty one queue after another, and return the number of attempts."""
+        """Deliver the due messages of each queue in turn, and return the number of attempts."""
         return sum(consumer.deliver_due_messages() for consumer in self._consumers)
 
     def run_each_job_once(self) -> None:

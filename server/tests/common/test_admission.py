@@ -9,17 +9,17 @@ def post_login_body(bank, content):
     return bank.client.post("/auth/login", content=content, headers=JSON_HEADERS)
 
 
-def test_body_above_the_limit_is_refused(bank):
+def test_body_above_the_limit_is_rejected(bank):
     assert get_error(post_login_body(bank, b" " * 65_537)) == (413, "request_too_large")
 
 
-def test_chunked_body_above_the_limit_is_refused(bank):
+def test_chunked_body_above_the_limit_is_rejected(bank):
     chunks = (b" " * 1024 for _ in range(65))
 
     assert get_error(post_login_body(bank, chunks)) == (413, "request_too_large")
 
 
-def test_deeply_nested_json_is_refused(bank):
+def test_deeply_nested_json_is_rejected(bank):
     assert get_error(post_login_body(bank, b"[" * 30_000 + b"]" * 30_000))[1] == "invalid_request"
 
 
@@ -31,7 +31,7 @@ def test_request_beyond_the_in_flight_limit_gets_503(bank, monkeypatch):
     assert (response.status_code, response.headers["Retry-After"]) == (503, "1")
 
 
-def test_full_sign_in_queue_leaves_signed_in_users_alone(bank, monkeypatch):
+def test_full_password_queue_does_not_affect_signed_in_users(bank, monkeypatch):
     client = bank.sign_in(bank.create_individual().user)
     monkeypatch.setattr(bank.services.settings, "max_in_flight_password_requests", 0)
 
@@ -52,7 +52,7 @@ def test_customer_data_is_never_cached(bank):
 
 
 @pytest.mark.parametrize("path", ["/configuration", "/rates", "/locations"])
-def test_unchanged_public_read_answers_304(bank, path):
+def test_unchanged_public_response_returns_304(bank, path):
     entity_tag = bank.client.get(path).headers["ETag"]
 
     assert bank.client.get(path, headers={"If-None-Match": entity_tag}).status_code == 304

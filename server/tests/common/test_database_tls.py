@@ -23,7 +23,7 @@ def test_certificate_is_still_verified_without_its_host_name():
 
 
 @pytest.mark.parametrize("address", ["127.0.0.1/kervan", "db.example/kervan?ssl_disabled=true"])
-def test_connection_is_plain_only_on_loopback_or_on_request(address):
+def test_tls_is_off_for_loopback_or_with_ssl_disabled(address):
     assert create_context(address) is None
 
 

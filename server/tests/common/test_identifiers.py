@@ -18,7 +18,7 @@ def test_pasted_iban_is_normalized(text):
     assert normalize_iban(text) == IBAN
 
 
-def test_iban_with_wrong_check_digits_is_refused():
+def test_iban_with_wrong_check_digits_is_rejected():
     with pytest.raises(ValueError, match="check digits"):
         normalize_iban("TR340006100519786457841326")
 
@@ -32,7 +32,7 @@ def test_national_id_with_a_negative_intermediate_sum_is_valid():
 
 
 @pytest.mark.parametrize("text", ["12345678901", "01234567840", "1000000014６"])
-def test_invalid_national_id_is_refused(text):
+def test_invalid_national_id_is_rejected(text):
     with pytest.raises(ValueError, match="checksum"):
         validate_national_id(text)
 

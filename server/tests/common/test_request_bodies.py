@@ -38,11 +38,13 @@ def test_stalled_body_times_out(bank, monkeypatch):
 @pytest.mark.parametrize(
     ("method", "path", "expected"), [("POST", "/auth/login", 422), ("GET", "/health", 204)]
 )
-def test_stalled_body_takes_no_slot(bank, monkeypatch, method, path, expected):
+def test_stalled_body_does_not_count_against_the_concurrency_limit(
+    bank, monkeypatch, method, path, expected
+):
     for name in ("max_in_flight_requests", "max_in_flight_password_requests"):
         monkeypatch.setattr(bank.services.settings, name, 1)
 
-    async def send_beside_stalled_body():
+    async def send_while_body_is_stalled():
         client, started = create_client(bank), asyncio.Event()
         stalled = asyncio.create_task(
             client.post("/auth/login", content=stall_body(started), headers=HEADERS)
@@ -52,19 +54,19 @@ def test_stalled_body_takes_no_slot(bank, monkeypatch, method, path, expected):
         stalled.cancel()
         return response
 
-    assert bank.client.portal.call(send_beside_stalled_body).status_code == expected
+    assert bank.client.portal.call(send_while_body_is_stalled).status_code == expected
 
 
 def test_upload_beyond_the_memory_bound_gets_503(bank, monkeypatch):
     client = bank.sign_in(bank.create_individual().user)
-    monkeypatch.setattr(admission, "MAX_HELD_UPLOAD_BYTE_COUNT", 1000)
+    monkeypatch.setattr(admission, "MAX_BUFFERED_UPLOAD_BYTE_COUNT", 1000)
 
     response = client.post("/profile/photo", files={"photo": b"x" * 2000})
 
     assert (response.status_code, response.json()["errorCode"]) == (503, "service_unavailable")
 
 
-def test_full_thread_pool_refuses_a_call():
+def test_full_thread_pool_raises_service_unavailable():
     async def call_beyond_the_bound():
         pool, released = ThreadPool("test", thread_count=1, max_waiting_count=1), Event()
         calls = [asyncio.create_task(pool.run_function(released.wait)) for _ in range(3)]

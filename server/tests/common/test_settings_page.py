@@ -7,7 +7,7 @@ def test_settings_page_is_current():
     assert PAGE_PATH.read_text("utf-8") == render_page(), "run `python -m dev.settings_page`"
 
 
-def test_every_setting_has_a_row_with_a_meaning():
+def test_every_setting_has_a_description():
     names = [*Settings.model_fields, *GatewaySettings.model_fields]
 
     described = [variable for variable, _, meaning in list_setting_rows() if meaning]

@@ -11,7 +11,7 @@ FORMAT = TableFormat({"ad": "name"}, ["name"], max_row_count=5000, max_byte_coun
 
 
 def build_workbook(rows):
-    """Equal texts are stored once, as Excel does."""
+    """Build an XLSX file that uses shared strings, as Excel does."""
     output = io.BytesIO()
     with xlsxwriter.Workbook(output) as workbook:
         sheet = workbook.add_worksheet()
@@ -46,7 +46,7 @@ def test_workbook_of_5000_rows_and_8_columns_is_read():
         (lambda: build_archive("xl/styles.xml", "<xf/>" * 100_001), "style_tag_count"),
     ],
 )
-def test_file_past_a_limit_is_refused(build_content, limit_name):
+def test_file_past_a_limit_is_rejected(build_content, limit_name):
     with pytest.raises(FileTooLargeError, match=limit_name):
         read_table(build_content(), FORMAT)
 

@@ -1,4 +1,4 @@
-"""The pool that serves requests: timeouts, lost connections and deadlocks."""
+"""Timeouts, lost connections and deadlocks on the async engine that serves requests."""
 
 import asyncio
 from contextlib import contextmanager
@@ -67,12 +67,12 @@ def test_timeout_during_a_rollback_releases_the_connection(bank, monkeypatch):
         transaction.execute(select(1))
         raise ValueError("the function failed")
 
-    async def wait_without_end(_):
+    async def wait_forever(_):
         await asyncio.Event().wait()
 
     run_as_request(bank, Transaction.execute, select(1))
     monkeypatch.setattr(bank.services.settings, "database_timeout_seconds", 0.2)
-    monkeypatch.setattr(asyncmy.Connection, "rollback", wait_without_end)
+    monkeypatch.setattr(asyncmy.Connection, "rollback", wait_forever)
 
     with pytest.raises(TimeoutError):
         run_as_request(bank, fail_after_a_statement)
@@ -135,6 +135,6 @@ def test_deadlock_in_a_request_is_retried(bank):
 def test_lock_wait_ends_before_the_request_times_out(bank):
     statement = text("SELECT @@innodb_lock_wait_timeout")
 
-    lock_wait_seconds = run_as_request(bank, Transaction.execute, statement).scalar_one()
+    lock_timeout_seconds = run_as_request(bank, Transaction.execute, statement).scalar_one()
 
-    assert lock_wait_seconds < bank.services.settings.database_timeout_seconds
+    assert lock_timeout_seconds < bank.services.settings.database_timeout_seconds

@@ -20,7 +20,7 @@ def callback_client(bank):
     return TestClient(app)
 
 
-def test_readiness_passes_while_the_database_answers(bank):
+def test_readiness_returns_204_while_the_database_is_reachable(bank):
     assert bank.client.get("/ready").status_code == 204
 
 
@@ -38,7 +38,7 @@ def test_validation_error_does_not_echo_the_input(bank):
     assert "secret!" not in response.text
 
 
-def test_bare_nan_in_a_body_is_refused(bank):
+def test_bare_nan_in_a_body_is_rejected(bank):
     response = bank.client.post(
         "/auth/login", content='{"identifier": NaN}', headers={"Content-Type": "application/json"}
     )
@@ -59,7 +59,7 @@ def test_signed_callback_is_accepted(bank, callback_client):
     assert post_signed_callback(bank.services, callback_client, "/callback", {}).status_code == 200
 
 
-def test_callback_with_a_changed_body_is_refused(bank, callback_client):
+def test_callback_with_a_changed_body_is_rejected(bank, callback_client):
     signed = post_signed_callback(bank.services, callback_client, "/callback", {"a": 1}).request
 
     response = callback_client.post("/callback", content=b'{"a": 2}', headers=signed.headers)
@@ -67,7 +67,7 @@ def test_callback_with_a_changed_body_is_refused(bank, callback_client):
     assert response.status_code == 401
 
 
-def test_callback_replayed_after_the_tolerance_is_refused(bank, callback_client):
+def test_callback_replayed_after_the_tolerance_is_rejected(bank, callback_client):
     signed = post_signed_callback(bank.services, callback_client, "/callback", {}).request
     bank.clock.advance_time(seconds=301)
 

@@ -1,4 +1,4 @@
-"""Carries out the first installation of docs/deployment.md, with a fake core service."""
+"""Runs the "First installation" section of docs/deployment.md against a fake core service."""
 
 import asyncio
 import os
@@ -32,18 +32,18 @@ STAFF_PASSWORD = "a long pass phrase 42"
 
 @dataclass
 class InstalledBank(Bank):
-    """Its clients reach the real processes. `services` only signs callbacks and CSRF tokens."""
+    """A Bank whose clients call real processes. `services` only signs callbacks and CSRF tokens."""
 
     core: FakeCore
     environment: dict
     directory: Path
 
     def get_holder_name(self, iban):
-        """The recipient is at another bank, and the test has no database connection."""
+        """Return a fixed name, because the recipient is at another bank."""
         return "Mehmet Işık"
 
     def read_code(self, phone):
-        """The password reset sends its code after it has answered."""
+        """Wait for the SMS, because a password reset sends its code after the response."""
         return asyncio.run(wait_until(lambda: self.core.codes.pop((phone, None), None), "an SMS"))
 
     def build_proof(self, challenge_response, phone):
@@ -67,7 +67,7 @@ def run_commands(script, environment, directory):
             input=f"{STAFF_PASSWORD}\n" * 2,
             capture_output=True,
             encoding="utf-8",
-            # Without a terminal of its own, a prompt reads standard input.
+            # A new session has no controlling terminal, so the prompt reads standard input.
             start_new_session=True,
         )
         assert result.returncode == 0, f"{line}: {result.stdout}{result.stderr}"
@@ -103,7 +103,7 @@ def install_bank(url, directory):
 
 
 def _create_database(url):
-    """The guide's MySQL user is not created, since the tests may lack the right to."""
+    """Run the guide's CREATE DATABASE only, since the test user may lack CREATE USER."""
     statement = list_code_blocks("sql")[0].splitlines()[0]
     with create_engine(url._replace(database=None), poolclass=NullPool).connect() as connection:
         name = connection.dialect.identifier_preparer.quote_identifier(url.database)
@@ -112,7 +112,7 @@ def _create_database(url):
 
 
 def _build_environment(url, core_url):
-    """Only the guide's variables are set, so a required one that it omits fails the test."""
+    """Set only the guide's variables, so that the test fails if it omits a required one."""
     environment = {"PATH": os.environ["PATH"]}
     for name in re.findall(r"^(\w+)=", list_code_blocks("ini")[0], re.MULTILINE):
         environment[name] = core_url if name.endswith("_URL") else secrets.token_hex(32)
@@ -121,7 +121,7 @@ def _build_environment(url, core_url):
 
 
 def _build_web_processes(environment, directory):
-    """Each gets the guide's command, on a free loopback port."""
+    """Build a process for each uvicorn command of the guide, on a free loopback port."""
     options = shlex.split(re.search('OPTIONS="(.*)"', GUIDE)[1])
     processes = []
     for index, factory in enumerate(re.findall(r"`uvicorn (\S+) \$OPTIONS", GUIDE)):

@@ -1,4 +1,4 @@
-"""The long run: `python -m tests.faults --seed N`. See docs/fault-testing.md."""
+"""The full fault test: `python -m tests.faults --seed N`. See docs/fault-testing.md."""
 
 import json
 import shutil
@@ -66,7 +66,7 @@ async def run_stages(stages, mysql, plan):
 
 def run_fault_tests(
     mysql_bin_directory: Annotated[
-        Path, typer.Option(envvar="MYSQL_BIN_DIRECTORY", exists=True, help="Holds mysqld")
+        Path, typer.Option(envvar="MYSQL_BIN_DIRECTORY", exists=True, help="Directory of mysqld")
     ],
     seed: int = 1,
     operation_count: int = 20_000,

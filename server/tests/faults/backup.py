@@ -1,4 +1,4 @@
-"""Restores a dump that was taken before the workers paid, and lets them pay it again."""
+"""Restores a dump taken before a batch of payments, and checks that none is paid twice."""
 
 import asyncio
 import signal
@@ -66,7 +66,7 @@ async def _submit_due_work(client):
 
 
 async def _pay_due_work(cluster):
-    """Return the number of postings afterwards."""
+    """Run the workers until no work is left, and return the total number of postings."""
     await asyncio.gather(*(worker.start() for worker in cluster.workers))
     await wait_until_settled(cluster)
     await _stop_processes(cluster.workers)

@@ -9,7 +9,7 @@ from random import Random
 
 from tests.faults import card_statements
 from tests.faults.bills import record_bill_payments, stop_bill_instructions
-from tests.faults.client import Client, RefusedError
+from tests.faults.client import BusinessError, Client
 from tests.faults.core_movements import find_reconciliation_differences
 from tests.faults.history import History
 from tests.faults.invariants import find_violations
@@ -20,7 +20,8 @@ from tests.faults.settlement import backdate_schedules, settle_work, wait_until_
 from tests.faults.waiting import wait_until
 
 CALLBACK_SENDER_COUNT = 8
-# The push gateway hangs throughout, and payments hang in one of this many periods between kills.
+# The payment gateway hangs in one of every this many intervals between kills. The push gateway
+# hangs in all of them.
 HUNG_PAYMENT_PERIOD_COUNT = 5
 
 
@@ -29,7 +30,7 @@ class Plan:
     seed: int
     client_count: int
     operation_count: int
-    # The two workers that die during the payroll come on top.
+    # This excludes the two worker kills during the payroll.
     kill_count: int
     payroll_row_count: int
 
@@ -44,7 +45,7 @@ class BankRun:
         random = Random(plan.seed)
         self._kill_targets = list(islice(cycle(kill_targets), plan.kill_count))
         random.shuffle(self._kill_targets)
-        # Every hundred operations hold each kind in its exact proportion.
+        # Each shuffled round contains every kind of operation exactly OPERATION_WEIGHTS times.
         operations = list(Counter(OPERATION_WEIGHTS).elements())
         self._operations = chain.from_iterable(
             iter(lambda: random.sample(operations, len(operations)), None)
@@ -60,10 +61,10 @@ class BankRun:
             senders = [
                 tasks.create_task(self._send_callbacks()) for _ in range(CALLBACK_SENDER_COUNT)
             ]
-            killer = tasks.create_task(self._kill_processes())
+            kill_task = tasks.create_task(self._kill_processes())
             clients = [self.create_client(index) for index in range(self.plan.client_count)]
             await asyncio.wait([tasks.create_task(self._run_client(item)) for item in clients])
-            paid_count = await killer
+            paid_count = await kill_task
             await stop_collection(self.cluster)
             await stop_bill_instructions(self.cluster)
             await settle_work(self.cluster)
@@ -83,7 +84,7 @@ class BankRun:
             "duration_seconds": round(time.monotonic() - start_time),
             "operation_count": self.history.operation_count,
             "acknowledged": dict(self.history.acknowledged_counts),
-            "refused": dict(self.history.refusal_counts),
+            "refused": dict(self.history.business_error_counts),
             "requests": dict(self.history.request_counts),
             "kills": dict(self.kill_counts),
             "gateway_faults": dict(core.fault_counts),
@@ -102,8 +103,8 @@ class BankRun:
             operation = next(self._operations)
             try:
                 await operation(client)
-            except RefusedError as error:
-                self.history.refusal_counts[str(error)] += 1
+            except BusinessError as error:
+                self.history.business_error_counts[str(error)] += 1
             else:
                 self.history.acknowledged_counts[operation.__name__] += 1
 
@@ -114,7 +115,7 @@ class BankRun:
             callbacks.task_done()
 
     async def _kill_processes(self):
-        """Spread the kills over the operations. The clients go on until the last one."""
+        """Kill processes at even intervals of operations. Clients run until the last kill."""
         paid_count = await interrupt_payroll(self.create_client(0), self.plan.payroll_row_count)
         self.kill_counts.update(worker.name for worker in self.cluster.workers)
         for index in range(1, self.plan.kill_count + 1):
@@ -132,7 +133,7 @@ class BankRun:
         return paid_count
 
     async def _wait_for_operations(self, operation_count):
-        # Some progress after each restart, so that a kill always meets requests in flight.
+        # Require new operations after each restart, so that every kill hits in-flight requests.
         minimum = max(operation_count, self.history.operation_count + self.plan.client_count)
         await wait_until(
             lambda: self.history.operation_count >= minimum, f"operation_count={minimum}"

@@ -10,17 +10,18 @@ from dev.gateways.billers import PAYMENTS, REFUSED_NUMBER_ENDING
 from kervan.bills.models import BillInstruction, BillPayment, BillPaymentStatus
 
 BILLER_ID = "lodos-elektrik"
-REFUSAL_PROBABILITY = 0.15
+REJECTION_PROBABILITY = 0.15
 MANUAL_PAYMENT_PROBABILITY = 0.7
 _bill_numbers = count()
 
 
 async def pay_bill(client):
-    """Each bill is overdue and has an instruction, so the workers go for it too."""
+    """Create an overdue bill with automatic payment, and usually race it with a manual payment."""
     owner, index = client.random.choice(client.customers.individuals), next(_bill_numbers)
-    is_refused = client.random.random() < REFUSAL_PROBABILITY
-    number = f"{index:06}{REFUSED_NUMBER_ENDING if is_refused else '2468'}"
-    # The amount marks the code. From 200.00 to 299.99, it is above that of every transfer.
+    is_rejected = client.random.random() < REJECTION_PROBABILITY
+    number = f"{index:06}{REFUSED_NUMBER_ENDING if is_rejected else '2468'}"
+    # The amount identifies the SMS with this payment's code. Its range, 200.00 to 299.99, is above
+    # that of transfers.
     amount, now = Decimal(20_000 + index % 10_000).scaleb(-2), datetime.now(UTC)
     due_date = now.date() - timedelta(days=2)
     bill = client.cluster.core.billers.issue_bill(BILLER_ID, number, amount, due_date)

@@ -1,15 +1,15 @@
-"""Card messages that arrive at once, so the server sees them in any order."""
+"""Concurrent card callbacks, which the server can process in any order."""
 
 import asyncio
 from decimal import Decimal
 
 from dev.merchants import MERCHANTS, build_authorization
 from kervan.common.database.models import generate_id
-from tests.faults.client import RefusedError
+from tests.faults.client import BusinessError
 
 
 async def race_capture_and_reversal(client):
-    """The capture is posted whichever comes first, and the hold ends either way."""
+    """Send a capture and a reversal concurrently. In either order, the capture must be posted."""
     owner = client.random.choice(client.customers.individuals)
     amount = Decimal(client.random.randrange(200, 20_000)).scaleb(-2)
     hold = build_authorization(owner.debit_card.card_token, MERCHANTS["hotel"], amount)
@@ -17,7 +17,7 @@ async def race_capture_and_reversal(client):
         "/core/card-authorizations", hold | {"isPreAuthorization": True}
     )
     if result["status"] == "declined":
-        raise RefusedError(result["declineReason"])
+        raise BusinessError(result["declineReason"])
     final_amount = amount - 1
     reversal = {"reference": generate_id(), "purchaseReference": hold["reference"]}
     await asyncio.gather(

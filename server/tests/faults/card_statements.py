@@ -41,7 +41,7 @@ def create_overdue_cards(services, customers, history):
 
 
 async def pay_card_statement(client):
-    """Also ends the open period and turns automatic payment on, for the workers to find."""
+    """Pay manually, after ending the period and enabling automatic payment for the workers."""
     owner = client.random.choice(client.customers.individuals)
     is_own = (Card.customer_id == owner.customer.id) & (Card.kind == CardKind.CREDIT)
     card_id, card_account_id = client.random.choice(
@@ -69,10 +69,10 @@ async def stop_automatic_payments(cluster):
 
 
 def record_automatic_payments(connection, history):
-    """Add what the workers paid, and a violation for a card whose statements do not add up."""
+    """Record the automatic payments, and a violation for each card with inconsistent statements."""
     cards = select(Card.id, Card.account_id, Card.period_start_date, Account.balance).join(Account)
     for card in connection.execute(cards.where(Card.kind == CardKind.CREDIT)).all():
-        # The overdue statement's remainder is 100 less a multiple of 3, so never MANUAL_AMOUNT.
+        # An automatic payment is 100 minus a multiple of 3, so it never equals MANUAL_AMOUNT.
         automatic_payments = connection.execute(
             select(DebtPayment).where(
                 DebtPayment.card_id == card.id,

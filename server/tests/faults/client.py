@@ -1,4 +1,4 @@
-"""A client that retries until it has a definite answer, and repeats requests on purpose."""
+"""A client that retries until it gets a final response, and deliberately duplicates requests."""
 
 import asyncio
 import json
@@ -18,8 +18,8 @@ DROPPED_RESPONSE_PROBABILITY = 0.04
 PARALLEL_REPEAT_PROBABILITY = 0.02
 
 
-class RefusedError(Exception):
-    """The server answered with a business rule. The argument is its error code."""
+class BusinessError(Exception):
+    """The server rejected the request with a business error. The argument is its error code."""
 
 
 @dataclass
@@ -35,7 +35,9 @@ class Client:
 
     async def post_idempotent(self, user, path, payload):
         headers, body = {"Idempotency-Key": uuid4()}, _encode_json(payload)
-        return await self._send_repeatedly(lambda: self.send_as_user(user, path, body, headers))
+        return await self._send_with_duplicates(
+            lambda: self.send_as_user(user, path, body, headers)
+        )
 
     async def post_callback(self, path, payload):
         body, settings = _encode_json(payload), self.cluster.services.settings
@@ -45,13 +47,11 @@ class Client:
             signature = sign_callback(settings, timestamp, path, body)
             return {"X-Timestamp": timestamp, "X-Signature": signature}
 
-        answer = await self._send_repeatedly(
-            lambda: self._send_until_answered(
-                [self.cluster.internal_app], path, build_headers, body
-            )
+        response_body = await self._send_with_duplicates(
+            lambda: self._send_with_retries([self.cluster.internal_app], path, build_headers, body)
         )
-        self.cluster.core.movements.record_callback(path, payload, answer)
-        return answer
+        self.cluster.core.movements.record_callback(path, payload, response_body)
+        return response_body
 
     async def request_proof(self, user, path, marker=None, payload=None):
         challenge = await self.post(user, path, payload)
@@ -64,31 +64,32 @@ class Client:
             "X-Forwarded-For": self.address,
             **(extra_headers or {}),
         }
-        return await self._send_until_answered(self.cluster.apis, path, lambda: headers, body)
+        return await self._send_with_retries(self.cluster.apis, path, lambda: headers, body)
 
     async def send_to_internal_app(self, path, headers, body):
         processes = [self.cluster.internal_app]
-        return await self._send_until_answered(processes, path, lambda: headers, body)
+        return await self._send_with_retries(processes, path, lambda: headers, body)
 
-    async def _send_repeatedly(self, send):
+    async def _send_with_duplicates(self, send):
         """Sometimes drop the first response, or send the request twice at once."""
-        draw = self.random.random()
-        if draw < DROPPED_RESPONSE_PROBABILITY:
+        random_value = self.random.random()
+        if random_value < DROPPED_RESPONSE_PROBABILITY:
             self.history.request_counts["dropped_response"] += 1
             responses = [await send(), await send()]
-        elif draw < DROPPED_RESPONSE_PROBABILITY + PARALLEL_REPEAT_PROBABILITY:
+        elif random_value < DROPPED_RESPONSE_PROBABILITY + PARALLEL_REPEAT_PROBABILITY:
             self.history.request_counts["parallel_repeat"] += 1
             responses = sorted(await asyncio.gather(send(), send()), key=lambda item: -item.status)
         else:
             responses = [await send()]
         first, last = responses[0], responses[-1]
-        # Funds can arrive between two attempts. Nothing else may change the answer to a success.
+        # A repeat must return the same success, except that funds can arrive after an
+        # `insufficient_funds` error.
         has_success = min(first.status, last.status) < 300
         if has_success and first != last and first.body.get("errorCode") != "insufficient_funds":
-            self.history.violations.append(f"a repeat got {last} after {first}")
+            self.history.violations.append(f"a repeated request returned {last} after {first}")
         return _get_body(last)
 
-    async def _send_until_answered(self, processes, path, build_headers, body):
+    async def _send_with_retries(self, processes, path, build_headers, body):
         counts = self.history.request_counts
 
         async def send_once():
@@ -106,11 +107,11 @@ class Client:
                 return response
             counts[f"status_{response.status}"] += 1
             if response.status != 503:
-                self.history.violations.append(f"path={path} answered {response}")
+                self.history.violations.append(f"path={path} returned {response}")
             await asyncio.sleep(response.body.get("retryAfterSeconds", 1))
             return None
 
-        return await wait_until(send_once, f"path={path} answers")
+        return await wait_until(send_once, f"path={path} responds")
 
 
 def _encode_json(payload):
@@ -123,4 +124,4 @@ def _get_body(response):
     error_code = response.body["errorCode"]
     assert response.status in (409, 410, 422, 429), response
     assert error_code not in ("invalid_request", "idempotency_key_reused"), response
-    raise RefusedError(error_code)
+    raise BusinessError(error_code)

@@ -19,7 +19,7 @@ from tests.faults.waiting import wait_until
 
 API_FACTORY = "kervan.api:create_production_api"
 INTERNAL_FACTORY = "kervan.internal_api:create_production_internal_api"
-LIFTED_LIMITS = (
+DISABLED_LIMITS = (
     "ADDRESS_REQUESTS_PER_SECOND",
     "HOURLY_SIGNED_IN_SMS_LIMIT",
     "HOURLY_SIGNED_OUT_SMS_LIMIT",
@@ -42,7 +42,7 @@ EFT_TIMES = ("EFT_OPENING_TIME", "EFT_CLOSING_TIME", "EFT_HALF_DAY_CLOSING_TIME"
 class Cluster:
     def __init__(self, url, core, log_directory):
         self.core = core
-        # The run's own access to the database, for arranging and checking.
+        # The test's direct database access, for setup and assertions.
         self.services = DevServices(url, StandInStore(get_stand_in_url(url)), SystemClock())
         self.environment = environment = _build_environment(self.services.settings, core.url)
         self.apis = [
@@ -65,7 +65,7 @@ class Cluster:
             with suppress(OperationalError):
                 return [await asyncio.to_thread(self.services.run_in_transaction_sync, function)]
 
-        [result] = await wait_until(run_once, "the database answers")
+        [result] = await wait_until(run_once, "the database responds")
         return result
 
 
@@ -98,7 +98,7 @@ def _build_environment(settings, core_url):
         **{name: getattr(settings, name.lower()).get_secret_value() for name in SECRET_NAMES},
         **{f"{name}_URL": core_url for name in ("SMS", "PUSH", "CORE")},
         **{f"{name}_API_KEY": "unused" for name in ("SMS", "PUSH", "CORE")},
-        **dict.fromkeys(LIFTED_LIMITS, str(UNLIMITED)),
+        **dict.fromkeys(DISABLED_LIMITS, str(UNLIMITED)),
         **dict.fromkeys(EFT_TIMES, "00:00"),
         "DATABASE_URL": settings.database_url.get_secret_value(),
         "GATEWAY_TIMEOUT_SECONDS": "1",

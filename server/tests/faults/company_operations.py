@@ -1,4 +1,4 @@
-"""Operations of a company's users that `operations.py` does not have."""
+"""The approval of a company's trade."""
 
 import asyncio
 from contextlib import suppress
@@ -10,7 +10,7 @@ from sqlalchemy import select
 from kervan.auth.models import Role
 from kervan.common.money import Currency
 from kervan.payment_controls.models import ApprovalRequest
-from tests.faults.client import RefusedError
+from tests.faults.client import BusinessError
 
 _marker_numbers = count()
 
@@ -19,7 +19,8 @@ async def race_trade_approval(client):
     """Two approvers confirm one trade at once, each at their own quote. At most one succeeds."""
     company = client.customers.company
     maker, dollars = company.users[Role.MAKER], company.accounts[Currency.USD]
-    # The amount marks the codes. From 0.10 to 1.99, it is below that of every transfer.
+    # The amount identifies the SMS with this trade's code. Its range, 0.10 to 1.99, is below that
+    # of transfers.
     amount = Decimal(10 + next(_marker_numbers) % 190).scaleb(-2)
     body = {"fromAccountId": company.account.id, "toAccountId": dollars.id, "toAmount": amount}
     maker_quote = await client.post(maker, "/quotes", body)
@@ -34,7 +35,7 @@ async def race_trade_approval(client):
         return user, proof, await client.post(user, f"{path}/quote")
 
     async def approve_trade(user, proof, quote):
-        with suppress(RefusedError):
+        with suppress(BusinessError):
             body = decision | proof | {"quoteId": quote["quoteId"]}
             successes.append(await client.post_idempotent(user, f"{path}/decision", body))
             client.history.record_change(trade["id"], company.account.id, -Decimal(quote["total"]))

@@ -1,4 +1,4 @@
-"""The fake core service's own books, and the reconciliation that ends a run."""
+"""The fake core service's list of movements, and the reconciliation at the end of a run."""
 
 import asyncio
 import subprocess
@@ -14,7 +14,7 @@ from tests.faults.processes import KERVAN_COMMAND
 
 
 class MemoryStore:
-    """The part of StandInStore that the stand-ins use. It outlives a killed MySQL."""
+    """An in-memory subset of StandInStore, which stays available while MySQL is killed."""
 
     def __init__(self):
         self._collections = defaultdict(dict)
@@ -38,7 +38,7 @@ class CoreMovements(MovementStandIn):
         self.first_day = get_local_date(self.clock.get_time())
 
     def record_request(self, path, body, result):
-        """Book a payment or an order that the fake core service answered with `result`."""
+        """Record the movement of a payment or terminal order if `result` accepted it."""
         if path == "/payments" and result["status"] == "accepted":
             self.record_payment(
                 body["reference"], MovementChannel.INTERBANK, Decimal(body["amount"])
@@ -46,7 +46,7 @@ class CoreMovements(MovementStandIn):
         elif path == "/terminal-orders" and result["status"] == "accepted":
             self.record_order(body["reference"], body["kind"], Decimal(body["amount"]))
 
-    def answer_query(self, day_or_search, body):
+    def handle_query(self, day_or_search, body):
         if day_or_search == "search":
             movements = self.search_movements(body["references"])
         else:

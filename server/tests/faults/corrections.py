@@ -1,4 +1,4 @@
-"""A correction that races a second approval and the other bank's return of the same payment."""
+"""A correction that races a duplicate approval and the other bank's return of the same payment."""
 
 import asyncio
 from decimal import Decimal
@@ -14,7 +14,7 @@ from tests.faults.fake_core import RETURNED_IBAN
 
 
 async def correct_transfer(client, transfer):
-    """`transfer` is the API's response to an interbank payment that the history already has."""
+    """Correct `transfer`, an interbank payment's API response that is already in the history."""
     requester, approver = client.customers.staff_tokens
     fetch_rows = client.cluster.fetch_rows
     [(entry_id,)] = await fetch_rows(select(Transfer.entry_id).where(Transfer.id == transfer["id"]))
@@ -31,7 +31,7 @@ async def correct_transfer(client, transfer):
         Decimal(transfer["amount"]) + Decimal(transfer["fee"]),
         transfer["fromAccountId"],
     )
-    # Only an earlier return stops a correction. A later one must not repay the customer again.
+    # Only a return that arrives first prevents the correction. A later one must not refund again.
     if statuses == [StaffApprovalStatus.APPROVED] or not is_returned:
         client.history.record_change(entry_id, account_id, total)
         if is_returned:

@@ -13,7 +13,7 @@ from kervan.staff.sessions import start_staff_session
 INDIVIDUAL_COUNT = 4
 OPENING_BALANCE = Decimal("5000.00")
 PAYROLL_BALANCE = Decimal("900000.00")
-# Below every amount that a client sends, so each of the maker's transfers needs approval.
+# This is below every amount that a client sends, so each transfer of the maker needs approval.
 MAKER_LIMIT = Decimal("1.00")
 
 
@@ -22,7 +22,7 @@ class Customers:
     individuals: list
     company: factories.Company
     employer: factories.Company
-    # By user id.
+    # Session tokens by user id.
     tokens: dict
     # The console sessions of two employees.
     staff_tokens: list

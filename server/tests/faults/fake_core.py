@@ -18,9 +18,10 @@ from tests.faults.http_client import CONNECTION_ERRORS, LOOPBACK, encode_head, r
 REJECTED_IBAN = build_iban("00062", "1000000001")
 RETURNED_IBAN = build_iban("00062", "1000000002")
 ATM = {"terminalId": "34001", "name": "Kadıköy ATM", "acceptsDeposit": True}
-# An SMS quotes the recipient's name. A marker in it tells one user's parallel codes apart.
+# An SMS contains the recipient's name. A marker in the name identifies one of a user's concurrent
+# codes.
 MARKER_PATTERN = re.compile(r"Payee-\d+")
-# A Havale must name the holder, so its amount is the marker.
+# A Havale must use the holder's real name, so its amount is the marker instead.
 AMOUNT_PATTERN = re.compile(r"\d+,\d\d")
 FAULT_WEIGHTS = {
     None: 95.7,
@@ -42,7 +43,7 @@ class FakeCore:
         self.fault_counts = Counter()
         self.authorizations = set()
         self.codes = {}
-        # By reference.
+        # These four are keyed by reference.
         self.payments = {}
         self.payment_times = {}
         self.merchant_results = {}
@@ -51,7 +52,7 @@ class FakeCore:
         self.movements = CoreMovements()
         self.billers = BillerStandIn(self.movements.store, self.movements.clock)
         self.repeated_payment_count = 0
-        # Pairs of path and payload, for the internal app.
+        # The (path, payload) callbacks that are still to be sent to the internal app.
         self.callbacks = asyncio.Queue()
 
     async def start(self):
@@ -110,7 +111,7 @@ class FakeCore:
             case ["atm-codes", "resolve"]:
                 return {"atm": ATM}
             case ["movements", day_or_search]:
-                return self.movements.answer_query(day_or_search, body)
+                return self.movements.handle_query(day_or_search, body)
             case ["billers"]:
                 billers = self.billers.list_billers()
                 return {"items": [biller.model_dump(mode="json") for biller in billers]}
@@ -140,7 +141,7 @@ class FakeCore:
         if self.payments.setdefault(reference, payment) != payment:
             self.conflicting_references.append(reference)
         if payment["toIban"] == RETURNED_IBAN:
-            self._repeat_callback("/core/payments/returns", {"reference": reference})
+            self._enqueue_callback_twice("/core/payments/returns", {"reference": reference})
         return {"status": "rejected" if payment["toIban"] == REJECTED_IBAN else "accepted"}
 
     def _submit_order(self, order):
@@ -152,9 +153,9 @@ class FakeCore:
         if self.atm_outcomes.setdefault(reference, "completed") == "cancelled":
             return "rejected"
         path = f"/core/atm-sessions/{reference}/completed"
-        self._repeat_callback(path, {"amount": order["amount"]})
+        self._enqueue_callback_twice(path, {"amount": order["amount"]})
         return "accepted"
 
-    def _repeat_callback(self, path, payload):
+    def _enqueue_callback_twice(self, path, payload):
         for _ in range(2):
             self.callbacks.put_nowait((path, payload))

@@ -1,4 +1,4 @@
-"""Compares the database with what the clients and the core service were told."""
+"""Compares the database with the clients' history and the fake core service's records."""
 
 from collections import Counter
 from decimal import Decimal

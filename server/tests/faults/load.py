@@ -1,4 +1,4 @@
-"""Generates load on one API process and summarises its answers."""
+"""Generates load on one API process and summarises the responses."""
 
 import asyncio
 import time
@@ -46,7 +46,7 @@ class Samples:
 
 
 async def run_closed_loop(send, client_count, seconds):
-    """Each client sends its next request when it has an answer."""
+    """Run `client_count` clients, each of which sends a request after its previous response."""
     samples, deadline = Samples(), time.monotonic() + seconds
 
     async def run_client():
@@ -58,7 +58,7 @@ async def run_closed_loop(send, client_count, seconds):
 
 
 async def run_open_loop(send, requests_per_second, seconds):
-    """Send at a fixed rate, whatever the answers, over at most MAX_CONNECTION_COUNT connections."""
+    """Send at a fixed rate without awaiting responses, up to MAX_CONNECTION_COUNT at once."""
     samples, start_time, sent_count = Samples(), time.monotonic(), 0
     async with asyncio.TaskGroup() as tasks:
         while (elapsed := time.monotonic() - start_time) < seconds:

@@ -30,7 +30,7 @@ def create_overdue_loans(services, customers, history):
 
 
 async def repay_loan(client):
-    """Also turns collection on, so that the workers go for the same installments."""
+    """Repay an installment manually, after enabling collection so that the workers race it."""
     owner = client.random.choice(client.customers.individuals)
     is_own = Loan.customer_id == owner.customer.id
     [(loan_id,)] = await client.cluster.fetch_rows(select(Loan.id).where(is_own))
@@ -49,7 +49,7 @@ async def stop_collection(cluster):
 
 
 def record_collections(connection, history):
-    """Add what the workers collected, and a violation for a loan whose payments do not add up."""
+    """Record the workers' collections, and a violation for each loan with inconsistent totals."""
     is_collection = LoanRepayment.kind == RepaymentKind.COLLECTION
     for repayment in connection.execute(select(LoanRepayment).where(is_collection)):
         history.record_change(repayment.id, repayment.account_id, -repayment.amount)

@@ -1,4 +1,4 @@
-"""A MySQL server of the run's own, with full durability, so that it can be killed."""
+"""A dedicated MySQL server with full durability, which the test can kill."""
 
 import getpass
 import os

@@ -1,4 +1,4 @@
-"""One function an operation. Each records in the history what the server acknowledged."""
+"""The clients' operations. Each function records in the history what the server acknowledged."""
 
 import asyncio
 from contextlib import suppress
@@ -20,7 +20,7 @@ from kervan.payment_controls.models import ApprovalRequest
 from tests.faults.bills import pay_bill
 from tests.faults.card_operations import race_capture_and_reversal
 from tests.faults.card_statements import pay_card_statement
-from tests.faults.client import RefusedError
+from tests.faults.client import BusinessError
 from tests.faults.company_operations import race_trade_approval
 from tests.faults.corrections import correct_transfer
 from tests.faults.fake_core import REJECTED_IBAN, RETURNED_IBAN
@@ -85,20 +85,20 @@ async def race_approval(client):
         return user, decision | proof
 
     async def approve_transfer(user, body):
-        with suppress(RefusedError):
+        with suppress(BusinessError):
             successes.append(await client.post_idempotent(user, f"{path}/decision", body))
             client.history.record_sent_transfer(transfer, recipient)
 
     async def cancel_transfer():
-        with suppress(RefusedError):
+        with suppress(BusinessError):
             successes.append(await client.post(maker, f"/transfers/{transfer['id']}/cancel"))
 
     approval = await prepare_approval(Role.APPROVER)
     is_cancelled = client.random.random() < 0.5
-    rival = (
+    competing_request = (
         cancel_transfer() if is_cancelled else approve_transfer(*await prepare_approval(Role.ADMIN))
     )
-    await asyncio.gather(approve_transfer(*approval), rival)
+    await asyncio.gather(approve_transfer(*approval), competing_request)
     if len(successes) > 1:
         client.history.violations.append(f"transfer_id={transfer['id']} was decided twice")
 
@@ -106,7 +106,7 @@ async def race_approval(client):
 async def trade_currency(client):
     owner = _choose_individual(client)
     other_account = owner.accounts[client.random.choice([Currency.USD, Currency.XAU])]
-    # At least 0.01 g of gold.
+    # The added 100 TRY buys at least 0.01 g of gold.
     amount = _choose_amount(client) + 100
     if client.random.random() < 0.55:
         source, target, size = owner.account, other_account, {"fromAmount": amount}
@@ -124,7 +124,7 @@ async def purchase_by_card(client):
     body = build_authorization(owner.debit_card.card_token, MERCHANTS["fuel"], amount)
     result = await client.post_callback("/core/card-authorizations", body)
     if result["status"] == "declined":
-        raise RefusedError(result["declineReason"])
+        raise BusinessError(result["declineReason"])
     client.history.record_change(body["reference"], owner.account.id, -amount)
     if client.random.random() < 0.1:
         refund = {"reference": generate_id(), "purchaseReference": body["reference"]}
@@ -133,7 +133,7 @@ async def purchase_by_card(client):
 
 
 async def receive_payment(client):
-    """Brings in a little less than the other operations spend, so that funds run out."""
+    """Credit slightly less on average than the other operations spend, so that funds run out."""
     account, amount = _choose_individual(client).account, _choose_amount(client, 500)
     body = {"reference": generate_id(), "type": "fast", "toIban": account.iban, "amount": amount}
     sender = {"fromIban": OTHER_BANK_IBAN, "fromName": "Mehmet Işık"}

@@ -13,7 +13,7 @@ from tests.support.bulk_payments import build_payroll
 
 
 async def interrupt_payroll(client, row_count):
-    """Return how many rows had been paid when the workers died."""
+    """Kill both workers during a payroll, and return the number of rows paid by then."""
     cluster = client.cluster
     submit_payroll = await prepare_payroll(
         client, client.customers.employer, row_count, is_payroll=True
@@ -23,7 +23,7 @@ async def interrupt_payroll(client, row_count):
         [(paid_count,)] = await cluster.fetch_rows(select(BulkPayment.processed_count))
         return paid_count
 
-    async def is_part_way():
+    async def is_quarter_paid():
         return await get_paid_count() >= row_count // 4
 
     select_ids = select(BulkPaymentRow.id).order_by(BulkPaymentRow.number)
@@ -32,7 +32,7 @@ async def interrupt_payroll(client, row_count):
         # The lock keeps the workers from finishing before the kill, however late that is.
         connection.execute(select_ids.where(BulkPaymentRow.id == last_row_id).with_for_update())
         await submit_payroll()
-        await wait_until(is_part_way, "a quarter of the payroll is paid")
+        await wait_until(is_quarter_paid, "a quarter of the payroll is paid")
         await asyncio.gather(*(worker.stop() for worker in cluster.workers))
     paid_count = await get_paid_count()
     await asyncio.gather(*(worker.start() for worker in cluster.workers))

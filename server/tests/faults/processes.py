@@ -40,7 +40,7 @@ class ChildProcess:
 
     async def start(self):
         self.start_count += 1
-        # The fake core service tells the processes apart by this key.
+        # The fake core service identifies each process by this API key.
         environment = self.environment | {"CORE_API_KEY": self.instance_name}
         with self.log_path.open("w") as log_file:
             self.process = subprocess.Popen(
@@ -86,5 +86,5 @@ class WorkerProcess(ChildProcess):
         self._core = core
 
     def is_ready(self):
-        """A worker fetches the rates as soon as it runs."""
+        """Return whether the worker has called the core service, which it does on start-up."""
         return f"Bearer {self.instance_name}" in self._core.authorizations

@@ -22,7 +22,7 @@ SIGN_INS_PER_SECOND = 200
 UPLOAD_COUNT = 50
 STALLED_BODY_COUNT = 400
 CHUNK = b"10000\r\n" + b" " * 0x10000 + b"\r\n"
-# 64 MiB a body.
+# Each body is 64 MiB.
 CHUNK_COUNT = 1024
 MAX_MEMORY_GROWTH_MEGABYTES = 32
 SELECT_LOCK_WAIT_COUNT = text(
@@ -60,7 +60,7 @@ class ResilienceChecks:
 
     async def check_sign_in_burst(self):
         sign_ins, signed_in = await asyncio.gather(
-            run_open_loop(self._sign_in_as_stranger, SIGN_INS_PER_SECOND, PHASE_SECONDS),
+            run_open_loop(self._sign_in_as_unknown_user, SIGN_INS_PER_SECOND, PHASE_SECONDS),
             run_closed_loop(self._read_accounts, CLIENT_COUNT, PHASE_SECONDS),
         )
         signed_in.require_statuses(200)
@@ -75,7 +75,7 @@ class ResilienceChecks:
         return await self._measure_outage(self.mysql.start)
 
     async def check_frozen_database(self):
-        """The server accepts connections and never answers, as behind a broken network."""
+        """Suspend MySQL, so that it accepts connections but never responds."""
 
         async def resume_database():
             self.mysql.process.send_signal(signal.SIGCONT)
@@ -100,7 +100,7 @@ class ResilienceChecks:
             headers = {"Host": LOOPBACK, "Content-Type": "application/json", "Content-Length": 100}
             writer.write(encode_head("POST /auth/login HTTP/1.1", headers) + b"{")
             stalled.append((reader, writer))
-        sign_in, read = await self._sign_in_as_stranger(), await self._read_accounts()
+        sign_in, read = await self._sign_in_as_unknown_user(), await self._read_accounts()
         assert (sign_in.status, read.status) == (401, 200), (sign_in, read)
         for reader, writer in stalled:
             (_, status, *_), _, _ = await read_message(reader)
@@ -109,7 +109,7 @@ class ResilienceChecks:
         return {"timeout_seconds": round(time.monotonic() - start_time)}
 
     async def check_graceful_shutdown(self):
-        """A request that waits for a row lock when SIGTERM arrives still gets its answer."""
+        """Check that a request waiting for a row lock at SIGTERM still gets its response."""
         account, pool = self.owner.account, self.api.pool
         body = json.dumps({"name": "Birikim"}).encode()
         engine = self.cluster.services.engine
@@ -145,13 +145,13 @@ class ResilienceChecks:
     async def _read_accounts(self):
         return await self.api.pool.send_request("GET", "/accounts", self.headers)
 
-    async def _sign_in_as_stranger(self):
-        """An unknown identity costs a full password hash too, and no lock ends the burst."""
+    async def _sign_in_as_unknown_user(self):
+        """Sign in with a new national ID, which costs a password hash and avoids the lockout."""
         body = json.dumps({"identifier": generate_national_id(), "password": PASSWORD}).encode()
         return await self.api.pool.send_request("POST", "/auth/login", body=body)
 
     async def _send_oversized_body(self):
-        """Keep sending after the refusal, as a careless client does."""
+        """Send the whole body even after the 413, and return the response status."""
         reader, writer = await asyncio.open_connection(LOOPBACK, self.api.pool.port)
         headers = {"Host": LOOPBACK, "Content-Type": "application/json", **self.headers}
         head = encode_head("POST /quotes HTTP/1.1", headers | {"Transfer-Encoding": "chunked"})

@@ -1,4 +1,4 @@
-"""Brings forward the work that waits for the clock, and waits until the workers have done it."""
+"""Makes scheduled work due immediately, and waits until the workers have finished it."""
 
 import signal
 from datetime import UTC, datetime
@@ -47,7 +47,7 @@ async def settle_work(cluster):
     worker = cluster.workers[0]
     exit_status = await worker.stop(signal.SIGTERM)
     assert exit_status == 0, f"SIGTERM ended the worker with exit_status={exit_status}"
-    # Ends the leases of killed workers and the backoff of failed deliveries.
+    # Expire the leases of killed workers and the backoff of failed deliveries.
     await cluster.execute_statement(update(OutboxMessage).values(available_at=datetime.now(UTC)))
     await worker.start()
     await wait_until_settled(cluster)

@@ -9,15 +9,15 @@ from kervan.gateways.terminals import HttpTerminalGateway, TerminalOrder
 from tests.support.http_server import serve_json
 
 
-def describe_request(request):
+def get_request_parts(request):
     return request["method"], request["path"], request["body"]
 
 
-def test_pin_travels_in_the_body():
+def test_pin_is_sent_in_the_body():
     with serve_json() as (service, requests):
         HttpCardGateway(service).set_pin("T1", "7395")
 
-    assert describe_request(requests[0]) == ("PUT", "/cards/T1/pin", {"pin": "7395"})
+    assert get_request_parts(requests[0]) == ("PUT", "/cards/T1/pin", {"pin": "7395"})
 
 
 def test_failed_pin_change_does_not_quote_the_pin():
@@ -27,11 +27,11 @@ def test_failed_pin_change_does_not_quote_the_pin():
     assert "7395" not in str(error.value)
 
 
-def test_unknown_short_code_is_a_result():
+def test_unknown_short_code_returns_a_null_payload():
     with serve_json({"payload": None}) as (service, requests):
         result = HttpTerminalGateway(service).resolve_short_code("99")
 
-    assert describe_request(requests[0]) == ("POST", "/short-codes/resolve", {"payload": "99"})
+    assert get_request_parts(requests[0]) == ("POST", "/short-codes/resolve", {"payload": "99"})
     assert result.payload is None
 
 
@@ -53,12 +53,12 @@ def test_order_amount_is_sent_as_a_decimal_string():
     assert (requests[0]["path"], requests[0]["body"]["amount"]) == ("/terminal-orders", "10.50")
 
 
-def test_unrecognised_cancellation_answer_is_not_a_cancellation():
+def test_unknown_cancellation_status_raises_gateway_error():
     with serve_json({"status": "pending"}) as (service, _), pytest.raises(GatewayError):
         HttpTerminalGateway(service).cancel_atm_session("R1")
 
 
-def test_closure_names_the_token():
+def test_closure_path_contains_the_card_token():
     with serve_json() as (service, requests):
         HttpCardGateway(service).close_card("T1")
 
@@ -73,8 +73,8 @@ def test_card_secrets_come_from_the_core_service():
 
 
 def test_malformed_card_secrets_stay_out_of_the_traceback():
-    answer = {"cardNumber": "9792000000000003"}
-    with serve_json(answer) as (service, _), pytest.raises(GatewayError) as error:
+    response_body = {"cardNumber": "9792000000000003"}
+    with serve_json(response_body) as (service, _), pytest.raises(GatewayError) as error:
         HttpCardGateway(service).fetch_secrets("T1")
 
     assert "9792" not in "".join(format_exception(error.value))

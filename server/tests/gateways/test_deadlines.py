@@ -5,7 +5,7 @@ from kervan.gateways.http import GatewayError
 from tests.support.http_server import serve_json
 
 
-def test_response_that_trickles_in_times_out():
+def test_slowly_streamed_response_times_out():
     with serve_json(trickle=True) as (service, _), pytest.raises(GatewayError, match="Timeout"):
         service.send_request("GET", "/rates")
 

@@ -41,7 +41,7 @@ def test_payment_amount_is_sent_as_a_decimal_string():
     assert requests[0]["body"]["amount"] == "10.50"
 
 
-def test_payment_rejection_is_a_result():
+def test_rejected_payment_returns_its_status_and_reason():
     with serve_json({"status": "rejected", "reason": "account_closed"}) as (service, _):
         result = HttpPaymentGateway(service).submit_payment(PAYMENT)
 
@@ -49,6 +49,6 @@ def test_payment_rejection_is_a_result():
 
 
 @pytest.mark.parametrize("behaviour", [{"status": 500}, {"hang": True}, {"response": {"a": 1}}])
-def test_unusable_answer_raises_gateway_error(behaviour):
+def test_failed_or_invalid_response_raises_gateway_error(behaviour):
     with serve_json(**behaviour) as (service, _), pytest.raises(GatewayError):
         HttpPaymentGateway(service).submit_payment(PAYMENT)

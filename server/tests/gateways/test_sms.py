@@ -26,7 +26,7 @@ def test_characters_outside_the_alphabet_are_replaced():
     assert requests[0]["body"]["text"] == "Işık Kar (...2988) TL5 ?"
 
 
-def test_code_asks_for_the_sim_check():
+def test_sim_unchanged_since_is_sent_to_the_gateway():
     with serve_json() as (service, requests):
         HttpSmsGateway(service).send_sms(PHONE, "Kod", CHECK_START)
 
@@ -34,7 +34,7 @@ def test_code_asks_for_the_sim_check():
 
 
 @pytest.mark.parametrize(("status", "error_type"), [(409, SimCheckError), (500, GatewayError)])
-def test_only_a_conflict_means_a_changed_sim(status, error_type):
+def test_only_status_409_raises_sim_check_error(status, error_type):
     with serve_json(status=status) as (service, _), pytest.raises(GatewayError) as failure:
         HttpSmsGateway(service).send_sms(PHONE, "Kod", CHECK_START)
 

@@ -74,7 +74,7 @@ def test_held_funds_are_not_paid_out(bank, customer):
         (Currency.XAU, {}, "account_not_eligible"),
     ],
 )
-def test_unsuitable_account_is_rejected(bank, customer, currency, fields, reason):
+def test_unknown_or_ineligible_account_is_rejected(bank, customer, currency, fields, reason):
     response = send_branch_cash(bank, customer.accounts[currency], "deposit", "10.00", **fields)
 
     assert response.json() == {"status": "rejected", "reason": reason}
@@ -88,7 +88,7 @@ def test_closed_account_is_rejected(bank, customer):
     assert response.json()["reason"] == "account_closed"
 
 
-def test_simulator_pays_cash_in(bank, customer):
+def test_simulator_deposit_credits_the_account(bank, customer):
     fields = {"iban": customer.account.iban, "kind": "deposit", "amount": "50.00"}
 
     submit_simulator_form(bank, "branch/cash", **fields)

@@ -33,3 +33,15 @@ def test_missing_setting_is_named(name, variable):
 
     assert exit_code == 2
     assert f"{variable}: Field required" in output
+
+
+def test_biller_url_without_its_api_key_is_reported(monkeypatch):
+    for service in ("SMS", "PUSH", "CORE"):
+        monkeypatch.setenv(f"{service}_URL", "http://127.0.0.1")
+        monkeypatch.setenv(f"{service}_API_KEY", "unused")
+    monkeypatch.setenv("BILLER_URL", "http://127.0.0.1")
+
+    exit_code, output = run_command("reconcile", None)
+
+    assert exit_code == 2
+    assert "BILLER_URL and BILLER_API_KEY must be set together" in output

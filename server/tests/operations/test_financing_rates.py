@@ -93,14 +93,14 @@ def test_later_change_for_the_same_date_replaces_the_first(bank, staff):
         ({"effective_date": "2072-02-01"}, "at most one year"),
     ],
 )
-def test_invalid_change_is_refused_and_keeps_the_form(staff, fields, message):
+def test_invalid_change_is_rejected_and_keeps_the_form(staff, fields, message):
     page_text = get_page_text(request_change(staff, **fields))
 
     assert message in page_text
     assert "Committee decision" in page_text
 
 
-def test_approval_after_the_effective_date_is_refused(bank, staff):
+def test_approval_after_the_effective_date_is_rejected(bank, staff):
     request_change(staff)
     bank.clock.advance_time(days=1)
 
@@ -108,7 +108,7 @@ def test_approval_after_the_effective_date_is_refused(bank, staff):
     assert bank.list_records(PublishedRate) == []
 
 
-def test_approval_is_refused_when_the_previous_rate_changed(bank, staff, monkeypatch):
+def test_approval_is_rejected_when_the_previous_rate_changed(bank, staff, monkeypatch):
     request_change(staff)
     override_settings(monkeypatch, bank, general_goods_profit_rate=Decimal("0.03"))
 

@@ -67,7 +67,7 @@ def test_queued_eft_waits_for_the_day_after_the_holiday(bank, queued_eft):
     assert get_transfer(bank) == ("queued", "2027-02-03")
 
 
-def test_queued_eft_leaves_on_a_day_whose_holiday_was_removed(bank, queued_eft):
+def test_queued_eft_is_sent_on_a_day_whose_holiday_was_removed(bank, queued_eft):
     declare_holiday(bank, "2027-02-02")
     remove_holiday(bank)
     set_local_time(bank, "2027-02-02T10:00")
@@ -94,11 +94,11 @@ def test_statutory_half_day_can_become_a_full_day(bank):
         ("2027-04-23", "already a holiday or a weekend"),
     ],
 )
-def test_unsuitable_day_is_refused(bank, day, message):
+def test_past_or_non_business_day_is_rejected(bank, day, message):
     assert message in get_page_text(request_holiday(bank, day))
 
 
-def test_approval_after_the_day_is_refused(bank):
+def test_approval_after_the_day_is_rejected(bank):
     request_holiday(bank, "2027-02-01")
     bank.clock.advance_time(days=1)
 

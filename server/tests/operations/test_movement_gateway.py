@@ -41,7 +41,7 @@ def test_list_follows_the_cursor_to_the_last_page():
         {"response": {"items": [], "nextCursor": "endless"}},
     ],
 )
-def test_unusable_answer_is_an_error_and_not_an_empty_list(server_options):
+def test_failed_or_invalid_list_response_raises_gateway_error(server_options):
     with serve_json(**server_options) as (service, _), pytest.raises(GatewayError):
         HttpMovementGateway(service).list_movements(DAY)
 
@@ -56,7 +56,7 @@ def test_search_sends_its_references_in_the_body():
     )
 
 
-def test_cancellation_names_its_reference():
+def test_cancellation_path_contains_the_reference():
     with serve_json({"status": "paid"}) as (service, requests):
         result = HttpMovementGateway(service).cancel_movement("R1")
 

@@ -156,7 +156,7 @@ def test_qr_payment_that_the_core_made_is_no_longer_in_progress(bank, staff, cus
     assert client.get(f"/qr/sessions/{session['id']}").json()["isAccepted"] is True
 
 
-def test_nothing_is_refunded_while_the_core_does_not_answer(bank, staff, customer, payment):
+def test_nothing_is_refunded_when_the_cancellation_call_fails(bank, staff, customer, payment):
     with fail_calls(MovementStandIn, "cancel_movement"):
         page_text = get_page_text(send_action(staff, payment, "refund"))
 
@@ -165,7 +165,7 @@ def test_nothing_is_refunded_while_the_core_does_not_answer(bank, staff, custome
     assert bank.get_balance(customer.account) == "891.63"
 
 
-def test_parallel_refunds_and_retries_leave_both_sides_equal(bank, staff, customer, payment):
+def test_parallel_refunds_and_retries_reconcile(bank, staff, customer, payment):
     run_in_parallel(lambda action: send_action(staff, payment, action), ["refund", "retry"] * 2)
     bank.run_worker()
 

@@ -274,7 +274,7 @@ def test_command_lists_a_difference_and_exits_1(bank, customer, core, run_comman
     )
 
 
-def test_command_exits_2_when_the_core_does_not_answer(run_command, core_outage):
+def test_command_exits_2_when_the_core_is_unavailable(run_command, core_outage):
     assert run_command().exit_code == 2
 
 

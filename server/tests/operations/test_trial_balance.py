@@ -34,7 +34,7 @@ SECOND_DAY_LINES = [
 
 @pytest.fixture(autouse=True)
 def _post_on_three_days(bank, customer):
-    """The second day's entries lie at its first and last moments."""
+    """Post on three days, with entries at the first and last microsecond of the second day."""
     set_local_time(bank, "2027-02-02T00:00:00")
     bank.sign_in(customer.user).send_transfer(customer.account, "100.00")
     set_local_time(bank, "2027-02-02T23:59:59.999999")
@@ -85,7 +85,7 @@ def test_later_aggregation_adds_to_the_same_day(bank, customer):
     )
 
 
-def test_settlement_account_is_listed_as_the_banks(bank, customer):
+def test_settlement_account_is_listed_with_owner_bank(bank, customer):
     bank.update_record(Account, customer.accounts[Currency.USD], type=AccountType.SETTLEMENT)
 
     assert "2027-02-02,USD,bank,settlement,0.00,0.00,20.00,20.00" in list_csv_lines(bank)

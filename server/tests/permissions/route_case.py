@@ -23,10 +23,10 @@ def build_request(*path_values, **options):
 
 @dataclass(frozen=True)
 class RouteCase:
-    # As in `GET /accounts/{id}`.
+    # The method and path template, such as `GET /accounts/{id}`.
     route: str
     expected_statuses: dict
-    # Takes the Scenario, creates whatever one request uses up, and returns a RouteRequest.
+    # Takes the Scenario, creates the records that one request consumes, and returns a RouteRequest.
     prepare_request: Callable = lambda scenario: RouteRequest()
     ends_session: bool = False
 

@@ -21,7 +21,7 @@ from tests.support.profiles import restore_user_access
 
 MAKER_LIMIT = "10000.00"
 ABOVE_MAKER_LIMIT = "15000.00"
-# The clock stands still, so these would otherwise depend on how many requests came before.
+# The clock is frozen, so these limits would otherwise be reached by the preceding requests.
 RELAXED_SETTINGS = {
     "otp_resend_cooldown_seconds": 0,
     "bill_lookups_per_hour": UNLIMITED,
@@ -74,7 +74,7 @@ class Scenario:
     def send_request(self, case, caller, request):
         client = self.clients[caller]
         if caller is Caller.UNGRANTED_ADMIN:
-            # Opening an account grants it to every admin.
+            # Opening an account grants every admin a Permission, which this caller must not have.
             statement = delete(Permission).where(Permission.user_id == client.user.id)
             self.bank.run_function(Transaction.execute, statement)
         options = {"headers": {}, **request.options}
@@ -86,7 +86,7 @@ class Scenario:
         return response
 
     def build_headers(self, caller):
-        """A caller offers its one token both as a session and as an onboarding case."""
+        """Send the caller's token both as a session token and as an onboarding case token."""
         token = self.clients[caller].token
         headers = {"Idempotency-Key": str(uuid4()), "X-Case-Token": token or "unknown"}
         return headers | ({"Authorization": f"Bearer {token}"} if token else {})

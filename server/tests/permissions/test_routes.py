@@ -10,11 +10,16 @@ OPENAPI_PATH = Path(__file__).parents[2] / "openapi.json"
 
 
 def send_as_every_caller(scenario, case):
-    """The refused callers send the owner's request before the owner does, which proves it valid."""
+    """Return each caller's response.
+
+    The denied callers send the owner's request first. The owner's success afterwards shows that the
+    request was valid.
+    """
     request = scenario.prepare_request(case, case.owner)
-    refused = [caller for caller, status in case.expected_statuses.items() if status != OK]
+    denied_callers = [caller for caller, status in case.expected_statuses.items() if status != OK]
     responses = {
-        caller: scenario.send_request(case, caller, request) for caller in [*refused, case.owner]
+        caller: scenario.send_request(case, caller, request)
+        for caller in [*denied_callers, case.owner]
     }
     for caller in case.expected_statuses:
         if caller not in responses:

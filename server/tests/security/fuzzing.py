@@ -38,7 +38,8 @@ class RouteFuzzer:
         assert response.status_code < 500, ascii(request_input)
         self.operation.validate_response(response)
         if response.is_success and self.case.method != "GET":
-            # The request may have used up its draft or its one-time code.
+            # The request may have consumed its draft or one-time code, so the next one is prepared
+            # anew.
             del self.valid_input
 
 

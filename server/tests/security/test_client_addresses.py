@@ -1,4 +1,4 @@
-"""The app as uvicorn wraps it, called in process from documentation addresses."""
+"""Calls the app in process, behind uvicorn's proxy middleware, with documentation IP addresses."""
 
 from types import SimpleNamespace
 
@@ -38,7 +38,9 @@ def connect_client(bank, app, peer_address):
         (CLIENT_ADDRESS, FORGED_ADDRESS),
     ],
 )
-def test_only_a_configured_proxy_names_the_client(bank, served_app, peer_address, forwarded_for):
+def test_forwarded_for_is_trusted_only_from_a_configured_proxy(
+    bank, served_app, peer_address, forwarded_for
+):
     user = bank.create_individual().user
     client = connect_client(bank, served_app, peer_address)
     client.headers["X-Forwarded-For"] = forwarded_for

@@ -16,7 +16,7 @@ def replace_code(body):
 
 
 def guess_transfer_codes(client, account, guess_count):
-    """Each guess is at the code of a new draft."""
+    """Send `guess_count` wrong codes, each for a new draft."""
     for _ in range(guess_count):
         body = replace_code(client.prepare_transfer(account, "10.00"))
         assert get_error(client.post("/transfers", body)) == (422, "otp_invalid")
@@ -33,7 +33,7 @@ def test_wrong_code_beyond_the_daily_limit_ends_the_session(
     assert client.get("/accounts").status_code == expected_status
 
 
-def test_wrong_reset_codes_of_a_stranger_end_no_session(bank, individual):
+def test_wrong_reset_codes_without_a_session_end_no_session(bank, individual):
     client = bank.sign_in(individual.user)
     proof = bank.build_proof(start_reset(bank, individual.user.national_id), individual.user.phone)
 

@@ -1,4 +1,4 @@
-"""Each field of each valid request, replaced in turn by values at the edges of its kind."""
+"""Replaces each field of each valid request, one at a time, with boundary values of its type."""
 
 import re
 from copy import deepcopy
@@ -19,7 +19,7 @@ NUMBERS = [0, 2**31, 10**30, float("nan")]
 AMOUNTS = ["0", "0.01", "999999999999999.99"]
 DATES = ["0001-01-01", "9999-12-31"]
 TIMES = ["0001-01-01T00:00:00+23:59", "9999-12-31T23:59:59-23:59"]
-# For a field of the valid request, by the pattern of its value.
+# The boundary values for a field of the valid request, by the pattern of its value.
 VALUES_BY_PATTERN = {
     r"[0-9]+\.[0-9]{2}": AMOUNTS,
     "[0-9]{4}-[0-9]{2}-[0-9]{2}": DATES,
@@ -28,7 +28,7 @@ VALUES_BY_PATTERN = {
     "[0-9a-f]{32}": [],
     ".*": TEXTS,
 }
-# For a field that the valid request leaves out, by a fragment of its JSON schema.
+# The boundary values for a field that the valid request omits, by a fragment of its JSON schema.
 VALUES_BY_SCHEMA_FRAGMENT = {
     "integer": NUMBERS,
     "'date'": DATES,
@@ -39,7 +39,7 @@ VALUES_BY_SCHEMA_FRAGMENT = {
 }
 
 
-def list_values_like(example):
+def list_values_for_example(example):
     return next(
         values
         for pattern, values in VALUES_BY_PATTERN.items()
@@ -47,7 +47,7 @@ def list_values_like(example):
     )
 
 
-def list_values_for(schema):
+def list_values_for_schema(schema):
     return next(
         values for fragment, values in VALUES_BY_SCHEMA_FRAGMENT.items() if fragment in str(schema)
     )
@@ -78,10 +78,12 @@ def list_replacements(fuzzer):
     """Return pairs of a key path and an edge value. Uploaded files stay as they are."""
     leaves = list_leaves(fuzzer.valid_input)
     sent_names = {keys[1] for keys, _ in leaves}
-    values_by_keys = {keys: list_values_like(value) for keys, value in leaves if keys[0] != "files"}
+    values_by_keys = {
+        keys: list_values_for_example(value) for keys, value in leaves if keys[0] != "files"
+    }
     for keys, schema in get_field_schemas(fuzzer.case).items():
         if keys[1] not in sent_names:
-            values_by_keys[keys] = list_values_for(schema)
+            values_by_keys[keys] = list_values_for_schema(schema)
     return [
         (keys, value)
         for keys, values in values_by_keys.items()
@@ -96,7 +98,7 @@ def replace_value(request_input, keys, value):
 
 
 @pytest.mark.parametrize("group_name", CASE_GROUPS)
-def test_edge_values_get_an_answer_within_the_schema(scenario, subtests, group_name):
+def test_response_to_boundary_values_matches_the_schema(scenario, subtests, group_name):
     cases = CASE_GROUPS[group_name]
     for case in cases:
         with subtests.test(case.route):
@@ -104,7 +106,10 @@ def test_edge_values_get_an_answer_within_the_schema(scenario, subtests, group_n
             for keys, value in list_replacements(fuzzer):
                 fuzzer.check_input(replace_value(fuzzer.valid_input, keys, value))
 
-    with subtests.test("whatever was accepted can be read and processed"), capture_logs() as logs:
+    with (
+        subtests.test("accepted values can be read and processed by the worker"),
+        capture_logs() as logs,
+    ):
         for fuzzer in (RouteFuzzer(scenario, case) for case in cases if case.method == "GET"):
             fuzzer.check_input(fuzzer.valid_input)
         scenario.bank.run_worker()

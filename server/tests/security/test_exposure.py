@@ -1,4 +1,4 @@
-"""Which routes each production app has, and what guards the internal ones."""
+"""Checks the routes of each production app, and the authentication of the internal ones."""
 
 import re
 
@@ -28,7 +28,7 @@ def list_routes(app):
 
 
 def list_internal_routes(bank, path_prefix):
-    """Each path parameter gets the same value."""
+    """Return the protected routes under `path_prefix`, with "1" for each path parameter."""
     routes = list_routes(bank.internal_client.app)
     return [
         (method, re.sub(r"\{\w+\}", "1", path))

@@ -11,7 +11,7 @@ from tests.permissions.cases import CASE_GROUPS
 from tests.security.fuzzing import RouteFuzzer, encode_text
 
 EXAMPLE_COUNT = int(os.environ.get("FUZZ_EXAMPLE_COUNT", 3))
-# Most fields keep their valid value, so that a generated one gets past the checks before it.
+# Most fields keep their valid value, so that a generated value passes the earlier validation.
 KEEPS_VALID_VALUE = st.sampled_from([True, True, False])
 
 
@@ -49,7 +49,7 @@ def check_generated_requests(fuzzer):
 
 
 @pytest.mark.parametrize("group_name", CASE_GROUPS)
-def test_generated_requests_get_an_answer_within_the_schema(scenario, subtests, group_name):
+def test_response_to_generated_requests_matches_the_schema(scenario, subtests, group_name):
     for case in CASE_GROUPS[group_name]:
         with subtests.test(case.route):
             check_generated_requests(RouteFuzzer(scenario, case))

@@ -97,7 +97,7 @@ def test_no_secret_reaches_the_database_or_the_log(recording):
     sql_words = set(WORD.findall(" ".join(recording.sql_texts)))
     log_words = set(WORD.findall(json.dumps(recording.log_lines, default=repr)))
 
-    # The recording holds each kind of secret, and the search finds what is stored in clear.
+    # First check the test itself: every kind of secret was recorded, and plain text is detected.
     assert {name for name, _ in recording.fields} >= SECRET_FIELD_NAMES
     assert national_ids & sql_words
     assert "request" in log_words

@@ -1,4 +1,4 @@
-"""The search that follows the end-to-end run."""
+"""Tests `find_leaks`, which scans the logs and database for secrets after the end-to-end tests."""
 
 from dev.secrets_audit.__main__ import find_leaks
 

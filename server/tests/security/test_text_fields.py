@@ -7,7 +7,7 @@ from kervan.common.schemas import Name, normalize_line
 
 
 @given(st.text() | st.text("e\u0301\u200b\x00 \n"))
-def test_normalised_text_stays_the_same_when_it_is_validated_again(text):
+def test_normalize_line_is_idempotent(text):
     assert normalize_line(normalize_line(text)) == normalize_line(text)
 
 

@@ -37,7 +37,7 @@ RENAMING = ApprovalKind(
     title=LocalizedText("Ad değişikliği", "Renaming"),
     role=StaffRole.SUPPORT,
     payload_type=Renaming,
-    describe=lambda _, payload: [(LocalizedText("Ek", "Suffix"), payload.suffix)],
+    list_rows=lambda _, payload: [(LocalizedText("Ek", "Suffix"), payload.suffix)],
     apply=append_suffix,
     error_texts={"conflict": LocalizedText("Müşteri değişti.", "The customer changed.")},
 )

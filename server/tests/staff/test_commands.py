@@ -38,7 +38,7 @@ def test_weak_password_creates_no_user(bank, password):
     assert bank.list_records(StaffUser) == []
 
 
-def test_taken_username_is_refused():
+def test_taken_username_is_rejected():
     run_command(CREATE_ARGUMENTS)
 
     assert "username=deniz is taken" in run_command(CREATE_ARGUMENTS).output

@@ -23,7 +23,7 @@ def interbank_transfer(bank, client, individual):
 
 @pytest.fixture
 def recipient(bank, client, individual):
-    """Received 200.00 from `individual`."""
+    """A customer who has received 200.00 from `individual`."""
     recipient = bank.create_individual("0.00", name="Mehmet Işık")
     assert client.send_transfer(individual.account, "200.00", recipient.account.iban).is_success
     return recipient
@@ -43,14 +43,14 @@ def return_payment(bank, transfer):
 
 
 def get_bank_balances(bank):
-    """Without the cash that funded the test's accounts."""
+    """Return the non-zero balances of the bank's own accounts, except cash."""
     balances = Counter()
     for posting in bank.list_records(Posting, Posting.bank_account != BankAccount.CASH):
         balances[posting.bank_account] += posting.amount
     return {account: str(balance) for account, balance in balances.items() if balance}
 
 
-def test_one_employee_moves_no_money(bank, staff, recipient):
+def test_unapproved_correction_changes_no_balance(bank, staff, recipient):
     staff.follow_redirect(request_correction(bank, staff))
 
     assert bank.get_balance(recipient.account) == "200.00"
@@ -65,7 +65,7 @@ def test_havale_is_reversed_on_both_accounts(bank, staff, individual, recipient)
     assert bank.get_balance(recipient.account) == "0.00"
 
 
-def test_both_customers_are_told(bank, staff, individual, recipient):
+def test_both_customers_are_notified(bank, staff, individual, recipient):
     request_correction(bank, staff)
 
     decide_as_second_employee(bank)
@@ -81,7 +81,9 @@ def test_recipient_is_not_overdrawn(bank, staff, recipient):
     assert "too little available" in get_page_text(decide_as_second_employee(bank))
 
 
-def test_bank_can_bear_a_havale(bank, staff, individual, recipient):
+def test_correction_borne_by_the_bank_does_not_debit_the_recipient(
+    bank, staff, individual, recipient
+):
     request_correction(bank, staff, is_borne_by_bank="true")
 
     decide_as_second_employee(bank)
@@ -130,14 +132,14 @@ def test_entry_is_corrected_once(bank, staff, interbank_transfer):
     assert request_correction(bank, staff).status_code == 409
 
 
-def test_correction_is_not_corrected(bank, staff, interbank_transfer):
+def test_correction_entry_is_not_correctable(bank, staff, interbank_transfer):
     request_correction(bank, staff)
     decide_as_second_employee(bank)
 
     assert request_correction(bank, staff, SubjectType.CORRECTION).status_code == 409
 
 
-def test_card_purchase_is_left_to_a_dispute(bank, staff, individual):
+def test_card_purchase_is_not_correctable(bank, staff, individual):
     cards.authorize_purchase(bank, cards.create_debit_card(bank, individual.account), "50.00")
 
     assert request_correction(bank, staff, SubjectType.CARD_TRANSACTION).status_code == 409

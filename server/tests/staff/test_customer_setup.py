@@ -64,7 +64,7 @@ def sign_in_with_sms_password(bank, person):
     return bank.client.post("/auth/login", json=credentials)
 
 
-def test_one_employee_creates_no_customer(bank, staff, individual_fields, company_fields):
+def test_unapproved_request_creates_no_customer(bank, staff, individual_fields, company_fields):
     staff.post(NEW_INDIVIDUAL_PATH, **individual_fields)
     staff.post(NEW_COMPANY_PATH, **company_fields)
 
@@ -86,7 +86,7 @@ def test_request_does_not_store_the_id_card_serial(bank, staff, individual_field
     assert ID_CARD_SERIAL not in str(bank.list_records(StaffApproval))
 
 
-def test_minor_is_refused(staff, individual_fields):
+def test_minor_is_rejected(staff, individual_fields):
     response = staff.post(NEW_INDIVIDUAL_PATH, **{**individual_fields, "birth_date": "2009-02-02"})
 
     assert "must be 18 or older" in get_page_text(response)
@@ -125,7 +125,7 @@ def test_first_admin_gets_the_typed_limit(bank, staff, company_fields, typed_lim
         *({"transaction_limit": text} for text in ["990,098", "-5", "1e3", " ", "9" * 16]),
     ],
 )
-def test_invalid_value_requests_nothing(bank, staff, company_fields, change):
+def test_invalid_value_creates_no_approval_request(bank, staff, company_fields, change):
     response = staff.post(NEW_COMPANY_PATH, **{**company_fields, **change})
 
     assert (response.status_code, bank.list_records(StaffApproval)) == (422, [])
@@ -196,7 +196,7 @@ def test_existing_user_is_not_added_as_an_admin(bank, staff, person):
     assert "already has a user" in get_page_text(response)
 
 
-def test_permission_change_leaves_the_other_accounts(bank, staff):
+def test_permission_change_does_not_affect_other_accounts(bank, staff):
     company = bank.create_company()
     admin, dollar_account = company.users[Role.ADMIN], company.accounts[Currency.USD]
     before, path = get_permissions(bank, admin), get_permission_path(admin, company.account)
@@ -209,7 +209,7 @@ def test_permission_change_leaves_the_other_accounts(bank, staff):
     assert after[dollar_account.id] == before[dollar_account.id]
 
 
-def test_limits_of_an_admin_who_was_demoted_meanwhile_stay(bank, staff):
+def test_limit_change_for_a_demoted_admin_returns_409(bank, staff):
     company = bank.create_company()
     admin = company.users[Role.ADMIN]
     staff.post(get_permission_path(admin, company.account), transaction_limit="1")
@@ -225,7 +225,7 @@ def test_staff_set_only_an_admins_permissions(bank, staff):
     assert staff.post(path, transaction_limit="1").status_code == 404
 
 
-def test_permission_on_another_companys_account_is_refused(bank, staff):
+def test_permission_on_another_companys_account_is_rejected(bank, staff):
     path = get_permission_path(
         bank.create_company().users[Role.ADMIN], bank.create_company().account
     )

@@ -10,7 +10,7 @@ from tests.support.staff import StaffClient, get_page_text
 from tests.support.support_cases import open_support_case
 
 
-def search(staff, text):
+def search_customers(staff, text):
     return get_page_text(staff.get("/staff/customers", search_text=text))
 
 
@@ -22,7 +22,7 @@ def test_page_needs_a_session(bank):
 def test_search_finds_a_name_in_any_casing(bank, staff, individual, text):
     bank.create_individual(name="Başka Kişi")
 
-    page = search(staff, text)
+    page = search_customers(staff, text)
 
     assert individual.customer.name in page
     assert "Başka Kişi" not in page
@@ -41,7 +41,7 @@ def test_search_finds_a_name_in_any_casing(bank, staff, individual, text):
 def test_search_finds_a_number_as_typed(bank, staff, individual, get_text):
     bank.create_individual(name="Başka Kişi")
 
-    page = search(staff, get_text(individual))
+    page = search_customers(staff, get_text(individual))
 
     assert individual.customer.name in page
     assert "Başka Kişi" not in page
@@ -50,7 +50,7 @@ def test_search_finds_a_number_as_typed(bank, staff, individual, get_text):
 def test_search_finds_a_payment_by_its_reference(bank, staff, individual):
     transfer = bank.sign_in(individual.user).send_transfer(individual.account, "200.00").json()
 
-    page = search(staff, f" {transfer['reference'].lower()} ")
+    page = search_customers(staff, f" {transfer['reference'].lower()} ")
 
     assert individual.customer.name in page
     assert "-200.00 TRY" in page
@@ -59,14 +59,14 @@ def test_search_finds_a_payment_by_its_reference(bank, staff, individual):
 def test_search_finds_a_company_by_a_users_name(bank, staff):
     company = bank.create_company()
 
-    assert company.customer.name in search(staff, company.users[Role.MAKER].name)
+    assert company.customer.name in search_customers(staff, company.users[Role.MAKER].name)
 
 
 def test_search_has_no_wildcards(staff, individual):
-    assert "No customer matches" in search(staff, "%")
+    assert "No customer matches" in search_customers(staff, "%")
 
 
-def test_customer_name_stays_text(bank, staff):
+def test_customer_name_is_html_escaped(bank, staff):
     customer = bank.create_individual(name="<b>A&B</b>").customer
 
     assert "<b>" not in staff.get(f"/staff/customers/{customer.id}").text
@@ -113,7 +113,7 @@ def test_statement_continues_on_an_older_page(bank, staff, individual):
     assert ("+1,000.00 TRY" in page, "+1.00 TRY" in page) == (True, False)
 
 
-def test_contact_details_are_saved_and_the_customer_is_told(bank, staff, individual):
+def test_contact_details_are_saved_and_the_customer_is_notified(bank, staff, individual):
     path = f"/staff/customers/{individual.customer.id}/contact-details"
 
     staff.post(path, address="Moda Cad. 12", email=" isil@example.com ", reason="Moved")

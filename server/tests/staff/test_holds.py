@@ -47,14 +47,14 @@ def test_release_frees_the_money_once(bank, staff, account):
     assert (statuses, bank.get_account(account).blocked) == ([303, 409], 0)
 
 
-def test_customer_is_told_of_both_steps(bank, staff, individual, account):
+def test_customer_is_notified_of_the_hold_and_its_release(bank, staff, individual, account):
     submit_hold(staff, account)
     submit_release(bank, staff, account)
 
     assert len(bank.list_notifications(individual.user)) == 2
 
 
-def test_payments_hold_is_not_released(bank, staff, account):
+def test_staff_cannot_release_the_hold_of_a_transfer(bank, staff, account):
     bank.run_function(place_hold, SubjectType.TRANSFER, "transfer", account.id, 100, "Mehmet")
 
     assert submit_release(bank, staff, account).status_code == 409

@@ -78,7 +78,7 @@ def test_double_click_takes_one_case(bank, staff):
     assert set(run_in_parallel(take_next_case, [staff] * 2)) == {first.console_path}
 
 
-def test_applicant_is_told_of_their_turn(bank, staff):
+def test_applicant_is_notified_when_an_agent_takes_the_case(bank, staff):
     applicant = create_applicant(bank, "queued")
     applicant.send_request("PUT", "/device", DEVICE)
 
@@ -99,7 +99,7 @@ def test_another_agent_cannot_see_an_open_case(bank, applicant, path):
     assert sign_in_staff(bank).get(applicant.console_path + path).status_code == 404
 
 
-def test_images_are_closed_after_the_decision(staff, applicant):
+def test_id_images_are_forbidden_after_the_decision(staff, applicant):
     approve_case(staff, applicant)
 
     assert staff.get(f"{applicant.console_path}/id-images/front").status_code == 403

@@ -11,7 +11,7 @@ INSERT_STAFF_USER = text(
 )
 
 
-def test_existing_staff_user_keeps_every_page():
+def test_migration_gives_an_existing_staff_user_every_role():
     url = get_database_url("_role_migration")
     create_databases(url, drop_existing=True)
     engine = create_engine(url)

@@ -32,7 +32,7 @@ def test_every_route_has_a_role_case(bank):
 
 
 @pytest.mark.parametrize("role", StaffRole)
-def test_role_reaches_exactly_its_routes(bank, role):
+def test_role_can_access_exactly_its_routes(bank, role):
     staff = sign_in_staff(bank, role)
 
     allowed_routes = {route for route in ROLE_CASES if is_allowed(staff, route)}
@@ -47,7 +47,7 @@ def test_menu_omits_the_pages_of_other_roles(bank):
     assert 'href="/staff/onboarding"' not in page
 
 
-def test_refusal_names_the_role_as_its_cause(bank):
+def test_forbidden_page_explains_the_missing_role(bank):
     response = sign_in_staff(bank, StaffRole.CREDIT).get("/staff/onboarding")
 
     assert "Your role does not allow this." in get_page_text(response)

@@ -139,7 +139,7 @@ def test_deactivation_ends_the_session(bank):
     assert not is_signed_in(staff)
 
 
-def test_form_with_the_csrf_token_of_another_session_is_refused(bank):
+def test_form_with_the_csrf_token_of_another_session_is_rejected(bank):
     staff, other = sign_in_staff(bank), sign_in_staff(bank)
 
     response = staff.post("/staff/sign-out", csrf_token=other.csrf_token)

@@ -100,7 +100,7 @@ def test_cleared_lock_lets_the_user_sign_in(bank, staff, user):
     assert submit_password(bank, user).status_code == 200
 
 
-def test_unblocking_leaves_the_customers_own_closure(bank, staff, user):
+def test_staff_unblock_keeps_the_block_that_the_customer_set(bank, staff, user):
     close_own_access(bank, user)
     change_access(staff, user, "block")
 
@@ -145,7 +145,7 @@ def test_phone_change_warns_the_previous_number(bank, staff, user):
     assert "telefonunuz" in bank.list_sms(user.phone)[0].text
 
 
-def test_phone_change_keeps_reset_codes_on_the_proven_number(bank, staff, user):
+def test_phone_change_keeps_the_previous_number_as_recovery_phone(bank, staff, user):
     phone = generate_phone()
     staff.post(f"/staff/users/{user.id}/phone", phone=phone, reason="New line")
 

@@ -77,18 +77,18 @@ def test_stop_notifies_the_customer(bank, customer, eft, staff):
     assert "A waiting payment was stopped" in list_notification_titles(bank, customer.user)
 
 
-def test_second_stop_is_refused(customer, eft, staff):
+def test_second_stop_is_rejected(customer, eft, staff):
     block_user(staff, customer.user)
     stop_payment(staff, customer.user, eft)
 
     assert stop_payment(staff, customer.user, eft).status_code == 409
 
 
-def test_payment_of_a_user_with_open_access_is_refused(customer, eft, staff):
+def test_payment_of_a_user_with_open_access_is_rejected(customer, eft, staff):
     assert stop_payment(staff, customer.user, eft).status_code == 409
 
 
-def test_another_users_payment_is_refused(bank, eft, staff):
+def test_another_users_payment_is_rejected(bank, eft, staff):
     other_user = bank.create_individual().user
     block_user(staff, other_user)
 

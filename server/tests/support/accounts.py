@@ -48,7 +48,7 @@ def publish_unit_value(bank, value, day_offset=0, currency="TRY", term_months=1)
 
 
 def publish_pool(bank, **pool):
-    """The pool is worth 102 today, 2% more than 30 days ago."""
+    """Publish a unit value of 100 for 30 days ago and 102 for today."""
     publish_unit_value(bank, "100", day_offset=-30, **pool)
     publish_unit_value(bank, "102", **pool)
 

@@ -44,7 +44,7 @@ class Bank:
         return factories.create_company(self.services, Decimal(balance), Decimal(maker_limit))
 
     def sign_in(self, user):
-        """Start a session without the password step. It ends after five minutes on the clock."""
+        """Start a session without a password. It expires after five idle minutes of `clock`."""
         return UserClient(self, user, self.run_function(start_session, user.id))
 
     def run_function(self, function, *args, **kwargs):
@@ -87,7 +87,7 @@ class Bank:
         return self.list_records(Notification, Notification.user_id == user.id)
 
     def build_proof(self, challenge_response, phone):
-        """Return the `challengeId` and `otpCode` that answer a challenge response."""
+        """Return the `challengeId` of `challenge_response` and the latest code sent to `phone`."""
         assert challenge_response.status_code == 200, challenge_response.text
         challenge_id = challenge_response.json()["challengeId"]
         return {"challengeId": challenge_id, "otpCode": self.list_sms(phone)[0].otp_code}

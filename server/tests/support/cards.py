@@ -103,7 +103,7 @@ def run_worker_on(bank, iso_date):
 
 
 def skip_to_date(bank, iso_date):
-    """Unlike `run_worker_on`, the worker was up meanwhile and closed each period on time."""
+    """Move the clock to `iso_date`, closing each card period in between on its cut-off date."""
     set_date(bank, iso_date)
     close_all_periods_on_time(bank.services, bank.clock.time)
 

@@ -48,7 +48,7 @@ class CompanyClients:
         return self.sign_in_user(response.json()["id"])
 
     def sign_in_user(self, user_id):
-        """Sign in as an added user who has chosen a password."""
+        """Give an added user the test password, and sign in as that user."""
         user = self.bank.run_function(Transaction.get_record, User, user_id)
         password_hash = hash_password_sync(self.bank.services.settings, PASSWORD)
         self.bank.update_record(

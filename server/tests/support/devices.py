@@ -33,7 +33,7 @@ def prepare_activation(client, phone):
 
 
 def activate_phone(client):
-    """The session of `client` becomes one from the returned phone."""
+    """Activate and return a new phone, and bind the session of `client` to it."""
     phone = Phone()
     response = client.post("/devices", prepare_activation(client, phone))
     assert response.status_code == 200, response.text

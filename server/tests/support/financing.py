@@ -1,4 +1,4 @@
-"""Arranges applications and loans. An `owner` is an Individual or a Company."""
+"""Creates applications and loans. An `owner` is an Individual or a Company."""
 
 from datetime import UTC, datetime
 from decimal import Decimal

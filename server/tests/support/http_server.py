@@ -12,7 +12,7 @@ from kervan.gateways.http import HttpService
 
 @contextmanager
 def serve_json(response=None, status=200, hang=False, trickle=False):
-    """Yield an HttpService for a server that gives one fixed answer, and its request log."""
+    """Yield an HttpService for a loopback server with one fixed response, and its request log."""
     requests = []
     released = Event()
 

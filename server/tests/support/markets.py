@@ -4,7 +4,7 @@ from kervan.rates.jobs import refresh_rates
 
 
 def publish_prices(bank, **prices):
-    """Hold each named currency at its (buy, sell) price, and record the feed as the worker does."""
+    """Pin each named currency at its (buy, sell) price, and run the worker's rate refresh."""
     pin_prices(bank.services.store, prices)
     refresh_rates(bank.services)
 
@@ -26,7 +26,7 @@ def confirm_quote(client, quote_response, **options):
 
 
 def create_gold_draft(client, payer, **fields):
-    """`payer` is an account or a card. By default it orders two 5 g bars to an address."""
+    """Create a draft paid by an account or card, by default for two 5 g bars to an address."""
     body = {
         "source": "card" if hasattr(payer, "card_token") else "account",
         "sourceId": payer.id,

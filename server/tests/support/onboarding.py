@@ -35,7 +35,7 @@ class ApplicantClient:
 
 
 def create_applicant(bank, step, details=None, staff=None, purpose="new_customer"):
-    """`staff` holds or decided the case, at the steps that have an agent."""
+    """Create a case at `step`. `staff` is its agent, for the steps that have one."""
     agent_id = staff and staff.user.id
     return ApplicantClient(
         bank,

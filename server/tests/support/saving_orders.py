@@ -2,7 +2,7 @@ from kervan.common.money import Currency
 
 
 def build_order_body(owner, currency=Currency.XAU, **fields):
-    """`owner` is an Individual or a Company. By default it buys 1 g of gold every week."""
+    """Return the body of an order for an Individual or a Company, by default 1 g of gold a week."""
     return {
         "fromAccountId": owner.account.id,
         "toAccountId": owner.accounts[currency].id,

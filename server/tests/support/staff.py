@@ -1,4 +1,4 @@
-"""A browser on the staff console."""
+"""An HTTP client for the staff console."""
 
 import re
 from dataclasses import dataclass, field
@@ -14,7 +14,7 @@ from kervan.staff_approvals.models import StaffApproval, StaffApprovalStatus
 
 @dataclass
 class StaffClient:
-    """Keeps its own cookies, so that several staff users can act at once. Follows no redirect."""
+    """Has its own cookies, so that several staff users can act at once. Follows no redirects."""
 
     bank: object
     user: object = None
@@ -61,7 +61,7 @@ def sign_in_staff(bank, *roles, name=STAFF_NAME):
 
 
 def get_pending_approval_path(bank):
-    """Return the page of the newest pending request."""
+    """Return the console path of the newest pending approval request."""
     approvals = bank.list_records(
         StaffApproval, StaffApproval.status == StaffApprovalStatus.PENDING
     )

@@ -15,7 +15,7 @@ from tests.support.bank import OTHER_BANK_IBAN
 
 
 def set_local_time(bank, iso_time):
-    """`iso_time` is in Istanbul."""
+    """Set the clock to `iso_time` in Istanbul."""
     bank.clock.time = datetime.fromisoformat(iso_time).replace(tzinfo=ISTANBUL).astimezone(UTC)
 
 

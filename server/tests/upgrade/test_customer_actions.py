@@ -1,4 +1,4 @@
-"""Users finish through the API what they began under the first release."""
+"""Users complete, through the API, the drafts and requests that the first release stored."""
 
 import pytest
 
@@ -27,7 +27,7 @@ from tests.support.upgrade import (
 )
 
 IS_PENDING = ApprovalRequest.status == "pending"
-# After the half-processed bulk payment has finished.
+# The company's balance after the half-processed bulk payment has finished.
 COMPANY_BALANCE = "99566.52"
 
 

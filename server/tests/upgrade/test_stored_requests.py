@@ -1,4 +1,4 @@
-"""A request that the first release answered gets the same answer, and is not executed again."""
+"""An idempotency key that the first release stored replays its response without executing again."""
 
 import json
 from pathlib import Path

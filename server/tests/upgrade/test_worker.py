@@ -1,4 +1,4 @@
-"""The worker finishes what the first release left waiting."""
+"""The worker completes the pending work that the first release stored."""
 
 from unittest.mock import Mock
 
@@ -29,7 +29,7 @@ def list_core_amounts(bank, sender_name):
     return sorted(payment["amount"] for payment in payments)
 
 
-def test_two_months_of_jobs_leave_no_message_behind(bank, monkeypatch):
+def test_outbox_is_empty_after_two_months_of_jobs(bank, monkeypatch):
     logger = Mock()
     monkeypatch.setattr(scheduler, "logger", logger)
 

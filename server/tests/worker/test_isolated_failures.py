@@ -1,4 +1,4 @@
-"""A failure that is parked stops no other payment, and none is retried for ever."""
+"""A permanently failing payment is parked, and does not block other payments."""
 
 import pytest
 from sqlalchemy import select
@@ -33,7 +33,7 @@ def collect_after_failing_kind(bank, local_time, error):
     def raise_error(*_):
         raise error
 
-    # It pays nothing, so the account stays due for it.
+    # This kind never pays, so the account stays due.
     failing_kind = AutomaticPayments(
         lambda _: select(ScheduledTransfer.from_account_id), raise_error
     )
@@ -44,13 +44,13 @@ def collect_after_failing_kind(bank, local_time, error):
         bank.clock.advance_time(minutes=1)
 
 
-def test_defect_in_one_kind_does_not_stop_the_next_kind(bank, weekly_schedule):
+def test_permanent_error_in_one_kind_does_not_stop_the_next_kind(bank, weekly_schedule):
     collect_after_failing_kind(bank, "2027-02-03T09:00", RuntimeError("a defect"))
 
     assert len(bank.list_records(Transfer)) == 1
 
 
-def test_collection_with_a_defect_is_parked(bank, owner, weekly_schedule):
+def test_collection_with_a_permanent_error_is_parked(bank, owner, weekly_schedule):
     collect_after_failing_kind(bank, "2027-02-03T09:00", RuntimeError("a defect"))
 
     [message] = bank.list_records(OutboxMessage, IS_PARKED)

@@ -50,7 +50,7 @@ def parked_message(bank, transfer, monkeypatch):
     return message
 
 
-def test_parked_message_names_its_payment_and_status(parked_message, transfer):
+def test_parked_message_stores_its_subject_id_and_error_status(parked_message, transfer):
     assert (parked_message.subject_id, parked_message.error_status) == (transfer["id"], 400)
 
 
@@ -64,14 +64,14 @@ def test_parked_payment_stays_debited(bank, owner, parked_message):
     assert bank.get_balance(owner.account) == "891.63"
 
 
-def test_customer_is_told_once(bank, owner, transfer, parked_message):
+def test_customer_is_notified_once(bank, owner, transfer, parked_message):
     run_attempts(bank, 2)
 
     [notice] = list_delay_notices(bank, owner.user)
     assert transfer["reference"] in notice.body["en"]
 
 
-def test_metric_counts_parked_messages_apart(bank, parked_message):
+def test_metrics_count_parked_messages_separately(bank, parked_message):
     metrics = read_metrics(bank)
 
     assert (metrics["kervan_outbox_parked_messages"], metrics["kervan_outbox_messages"]) == (1, 0)

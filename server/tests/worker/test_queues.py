@@ -1,4 +1,4 @@
-"""A handler that must still be running is blocked on an event, so no test depends on time."""
+"""Queue isolation and fairness. Slow handlers block on an Event, so no test depends on timing."""
 
 from concurrent.futures import ThreadPoolExecutor
 from contextlib import contextmanager
@@ -38,8 +38,8 @@ def run_consumers(queue_consumers, stop_event):
             stop_event.set()
 
 
-def deliver_beside_blocked_account(bank, queues):
-    """Return the first account that is delivered while every message of `blocked` hangs."""
+def deliver_while_account_is_blocked(bank, queues):
+    """Return the first account id that is delivered while the handler of `blocked` hangs."""
     stop_event, delivered = Event(), SimpleQueue()
 
     def handle_account(account_id):
@@ -57,16 +57,16 @@ def test_hung_queue_delays_no_other(bank):
     enqueue_for_accounts(bank, Queue.PUSH, ["blocked"] * 20)
     enqueue_for_accounts(bank, Queue.PAYMENTS, ["other"])
 
-    assert deliver_beside_blocked_account(bank, [Queue.PUSH, Queue.PAYMENTS]) == "other"
+    assert deliver_while_account_is_blocked(bank, [Queue.PUSH, Queue.PAYMENTS]) == "other"
 
 
 def test_blocked_account_takes_one_thread_of_a_job_queue(bank):
     enqueue_for_accounts(bank, Queue.DUE_RECORDS, [*["blocked"] * 20, "other"])
 
-    assert deliver_beside_blocked_account(bank, [Queue.DUE_RECORDS]) == "other"
+    assert deliver_while_account_is_blocked(bank, [Queue.DUE_RECORDS]) == "other"
 
 
-def test_accounts_take_turns(bank, monkeypatch):
+def test_accounts_are_delivered_round_robin(bank, monkeypatch):
     monkeypatch.setitem(consumers.THREAD_COUNTS, Queue.BATCH_PAYMENTS, 1)
     monkeypatch.setattr(consumers, "MESSAGES_PER_THREAD", 1)
     enqueue_for_accounts(bank, Queue.BATCH_PAYMENTS, "aaaabbc")

@@ -11,9 +11,11 @@ from kervan.ledger.models import Account
 from tests.support.bulk_payments import HEADER, submit_file
 
 
-def create_job(record_ids, process):
+def create_job(record_ids, process_record):
     due_records = union_all(*(select(literal(item)) for item in record_ids))
-    return RecordJob("test", lambda _: due_records, lambda _, item: process(item), timedelta(0))
+    return RecordJob(
+        "test", lambda _: due_records, lambda _, item: process_record(item), timedelta(0)
+    )
 
 
 def test_record_that_two_workers_find_is_queued_once(bank):
@@ -28,13 +30,13 @@ def test_record_that_two_workers_find_is_queued_once(bank):
 def test_failing_record_is_parked_and_stops_no_other(bank):
     attempts = []
 
-    def process(record_id):
+    def process_record(record_id):
         attempts.append(record_id)
         if record_id == "a":
             raise RuntimeError("a defect")
 
     for _ in range(5):
-        create_job("ab", process).run_to_completion(bank.services)
+        create_job("ab", process_record).run_to_completion(bank.services)
         bank.clock.advance_time(minutes=1)
 
     assert (attempts.count("a"), attempts.count("b")) == (3, 5)

@@ -21,7 +21,10 @@ class BranchCashRejectReason(StrEnum):
 
 
 class BranchCashTransaction(Entity, kw_only=True):
-    """Cash at a teller's desk. A rejected one is kept too, so a repeat gets the same answer."""
+    """A cash deposit or withdrawal at a branch.
+
+    Rejected requests are stored too, so that a repeated `reference` gets the same response.
+    """
 
     __tablename__ = "branch_cash_transactions"
 

@@ -1,4 +1,4 @@
-"""Answers the core service, which asks before a teller takes or hands over cash."""
+"""Handles the callback that the core service sends before a teller accepts or pays out cash."""
 
 from sqlalchemy import bindparam, select
 from sqlalchemy.dialects.mysql import insert
@@ -33,7 +33,7 @@ SELECT_BY_REFERENCE = select(BranchCashTransaction).where(
 
 
 def apply_branch_cash(transaction: Transaction, request: BranchCashRequest) -> BranchCashResponse:
-    """Post the cash once. A repeated `request.reference` gets the first answer."""
+    """Post the transaction once. A repeated `request.reference` returns the first response."""
     account = find_account_by_iban(transaction, request.iban)
     if account is not None:
         account = transaction.get_record(Account, account.id, lock=True)
@@ -47,7 +47,7 @@ def apply_branch_cash(transaction: Transaction, request: BranchCashRequest) -> B
     )
     [cash] = transaction.fetch_all(SELECT_BY_REFERENCE, reference=request.reference)
     if any(getattr(cash, name) != getattr(request, name) for name in IDENTIFYING_FIELDS):
-        raise ConflictError(f"reference={request.reference} belongs to another transaction")
+        raise ConflictError(f"reference={request.reference} was used for another transaction")
     if cash.id == new_id and cash.reject_reason is None and account is not None:
         _post_cash(transaction, account, cash)
     return BranchCashResponse(

@@ -8,12 +8,12 @@ from kervan.common.database.transaction import Transaction
 
 
 class AuditEvent(Entity, kw_only=True):
-    """Who did what, and when. Rows are never changed."""
+    """An append-only record of an action, its actor and its time."""
 
     __tablename__ = "audit_events"
     __table_args__ = (Index(None, "customer_id", "id"),)
 
-    # A user or staff user; None for the worker and the core service.
+    # The id of a user or staff user. It is None for the worker and the core service.
     actor_id: Mapped[str | None]
     customer_id: Mapped[str | None]
     action: Mapped[str]
@@ -31,7 +31,7 @@ def record_audit_event(
     subject_id: str | None = None,
     details: dict[str, str] | None = None,
 ) -> None:
-    """`action` has the form `transfer.sent`. `details` holds no secret."""
+    """Insert an event. `action` has the form `transfer.sent`, and `details` must hold no secret."""
     transaction.insert_record(
         AuditEvent(
             actor_id=actor_id,

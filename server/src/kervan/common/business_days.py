@@ -63,7 +63,7 @@ class BusinessCalendar:
 
 
 def load_business_calendar(transaction: Transaction) -> BusinessCalendar:
-    """Runs one statement, so call it once before a loop."""
+    """Load the declared holidays. This runs a query, so call it outside loops."""
     declared_holidays = transaction.fetch_all(SELECT_DECLARED_HOLIDAYS)
     return BusinessCalendar({holiday.day: holiday for holiday in declared_holidays})
 

@@ -6,8 +6,8 @@ from zoneinfo import ZoneInfo
 ISTANBUL = ZoneInfo("Europe/Istanbul")
 
 
-def get_local_date(moment: datetime) -> date:
-    return moment.astimezone(ISTANBUL).date()
+def get_local_date(timestamp: datetime) -> date:
+    return timestamp.astimezone(ISTANBUL).date()
 
 
 def get_start_of_day(day: date) -> datetime:

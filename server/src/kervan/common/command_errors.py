@@ -1,16 +1,17 @@
-"""Turns a wrong environment into one line of advice, for every `kervan` command."""
+"""Reports a settings or database error of a `kervan` command as a hint, without a traceback."""
 
 from typing import Any
 
 import typer
 from pydantic import ValidationError
+from pydantic_core import ErrorDetails
 from pymysql.constants import ER
 from sqlalchemy.exc import OperationalError, ProgrammingError
 from typer.core import TyperGroup
 
-# Status 1 means that a check ran and found a fault.
+# Exit status 1 is reserved for a check that ran and found a violation.
 ENVIRONMENT_ERROR_STATUS = 2
-DATABASE_ADVICE = {
+DATABASE_ERROR_HINTS = {
     ER.BAD_DB_ERROR: "Create the database first, as docs/deployment.md shows.",
     ER.NO_SUCH_TABLE: "Run `kervan migrate` first.",
 }
@@ -22,12 +23,19 @@ class ErrorReportingGroup(TyperGroup):
             return super().invoke(ctx)
         except (OperationalError, ProgrammingError) as error:
             code = error.orig.args[0] if error.orig else 0
-            advice = DATABASE_ADVICE.get(code, "Check DATABASE_URL.")
-            message = f"MySQL answered {error.orig}. {advice}"
+            hint = DATABASE_ERROR_HINTS.get(code, "Check DATABASE_URL.")
+            message = f"MySQL returned {error.orig}. {hint}"
         except ValidationError as error:
             if not error.title.endswith("Settings"):
                 raise
-            lines = [f"{str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors()]
+            lines = [_format_setting_error(item) for item in error.errors()]
             message = "\n".join([*lines, "docs/settings.md lists every variable."])
         typer.echo(message, err=True)
         raise typer.Exit(ENVIRONMENT_ERROR_STATUS)
+
+
+def _format_setting_error(error: ErrorDetails) -> str:
+    # An error from a validator of several settings has no location.
+    if not error["loc"]:
+        return error["msg"]
+    return f"{str(error['loc'][0]).upper()}: {error['msg']}"

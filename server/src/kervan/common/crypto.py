@@ -19,6 +19,9 @@ def hash_token(token: str) -> str:
 
 
 def hash_with_key(settings: Settings, purpose: str, value: str) -> str:
-    """Hash a guessable `value`. `purpose` keeps equal values of different uses apart."""
+    """Return the HMAC of a low-entropy `value`.
+
+    Equal values hash differently for each `purpose`.
+    """
     key = settings.hash_key.get_secret_value().encode()
     return hmac.new(key, f"{purpose}:{value}".encode(), hashlib.sha256).hexdigest()

@@ -15,7 +15,7 @@ class ProblemExtensions(TypedDict, total=False):
 
 
 class ApiError(Exception):
-    """`detail` is technical English for developers, and names the values involved."""
+    """The base of all API errors. `detail` is for developers and names the values involved."""
 
     codes: ClassVar[set[str]] = set()
     status: ClassVar[int]
@@ -32,7 +32,7 @@ class ApiError(Exception):
 
 
 class FailedAttemptError(ApiError):
-    """A wrong code or answer. Its transaction commits, so that the attempt stays counted."""
+    """A failed verification. The transaction still commits, to persist the attempt counter."""
 
 
 class UnauthenticatedError(ApiError):
@@ -46,7 +46,7 @@ class ForbiddenError(ApiError):
 
 
 class NotFoundError(ApiError):
-    """Also raised for another customer's record, so that the two cannot be told apart."""
+    """The record does not exist or belongs to another customer. Both cases look the same."""
 
     status = 404
     code = "not_found"

@@ -1,4 +1,4 @@
-"""Makes a request safe to repeat: the same key and body replay the first success."""
+"""Idempotency keys: a request with the same key and body replays the first successful response."""
 
 from collections.abc import Callable
 from datetime import datetime
@@ -28,7 +28,8 @@ FIELDS_OUTSIDE_FINGERPRINT = {
     "password",
     "id_card_serial",
 }
-# Added to released routes. A request that omits them keeps the fingerprint that it had before.
+# These fields were added to released routes. They are excluded unless set, so that a request from
+# an older client keeps its stored fingerprint.
 FIELDS_OUTSIDE_FINGERPRINT_UNLESS_SET = {
     "approval_limit",
     "can_view_salaries",
@@ -52,7 +53,7 @@ class IdempotencyKeyClosedError(ConflictError):
 
 
 class OutdatedResponseError(Exception):
-    """The stored response has an earlier release's schema. The client gets it unchanged."""
+    """The stored response has an earlier release's schema, so it is replayed without parsing."""
 
     def __init__(self, response_body: str) -> None:
         super().__init__("the stored response does not match the current schema")
@@ -79,9 +80,10 @@ INSERT_UNLESS_USED = insert(IdempotencyRecord).on_duplicate_key_update(
 
 
 def close_key(transaction: Transaction, user_id: str, idempotency_key: str) -> str | None:
-    """Return the response stored under the key, or None after making the key unusable.
+    """Return the response stored under the key. If there is none, close the key and return None.
 
-    The insert waits for a request that is committing. Any later one collides with it.
+    The INSERT blocks while another transaction is committing the same key. A later request with a
+    closed key fails on the primary key.
     """
     transaction.execute(
         INSERT_UNLESS_USED,
@@ -118,16 +120,16 @@ def execute_once(
     transaction: Transaction,
     user_id: str,
     idempotency_key: str,
-    request_description: str,
+    serialized_request: str,
     response_type: type[ResponseT],
     operation: Callable[[], ResponseT],
 ) -> ResponseT:
     """Run `operation` and store its response in the same transaction.
 
-    A repeat either fails inside `operation` or collides with the stored record. Both cases roll
-    back and return the stored response, so a first request pays for no look-up.
+    A repeated request either fails inside `operation` or violates the record's primary key. Both
+    cases roll back and return the stored response, so a first request needs no SELECT.
     """
-    fingerprint = hash_with_key(transaction.settings, "idempotency", request_description)
+    fingerprint = hash_with_key(transaction.settings, "idempotency", serialized_request)
     try:
         response = operation()
         transaction.insert_record(
@@ -140,7 +142,7 @@ def execute_once(
             )
         )
     except FailedAttemptError:
-        # A wrong one-time code is counted even under a used key.
+        # Re-raise without a rollback, so that a wrong one-time code counts even under a used key.
         raise
     except (ApiError, IntegrityError):
         record = transaction.fetch_one(

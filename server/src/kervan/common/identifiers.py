@@ -27,11 +27,16 @@ def get_bank_code(iban: str) -> str:
 
 
 def normalize_iban(text: str) -> str:
-    """Accept an IBAN as people paste it: any case or spacing, `IBAN:` in front, no `TR`."""
+    """Return the compact IBAN.
+
+    `text` may have any case or spacing, an `IBAN:` prefix or no `TR`.
+    """
     compact = re.sub(r"[\s:.\-\u200b-\u200f\u202a-\u202e\ufeff]", "", text).upper()
     iban = "TR" + compact.replace("İ", "I").removeprefix("IBAN").removeprefix("TR")
     if not re.fullmatch("TR[0-9]{7}0[0-9A-Z]{16}", iban):
-        raise ValueError("iban must be TR, 2 check digits, a 5-digit bank code, 0 and 16 more")
+        raise ValueError(
+            "iban must be TR, 2 check digits, a 5-digit bank code, 0 and 16 characters"
+        )
     if not mod_97_10.is_valid(iban[4:] + iban[:4]):
         raise ValueError("iban has wrong check digits")
     return iban

@@ -9,7 +9,7 @@ import structlog
 from structlog.typing import EventDict, WrappedLogger
 
 
-def _describe_exception(_logger: WrappedLogger, _method: str, event: EventDict) -> EventDict:
+def _sanitize_exception(_logger: WrappedLogger, _method: str, event: EventDict) -> EventDict:
     """Log an exception's type and stack but not its message, which can quote customer data."""
     error = event.pop("exc_info", None)
     if isinstance(error, BaseException):
@@ -20,14 +20,14 @@ def _describe_exception(_logger: WrappedLogger, _method: str, event: EventDict) 
 
 
 def configure_logging(level: int = logging.INFO, file: TextIO = sys.stdout) -> None:
-    # It would log the text of each MySQL warning, which can quote a value.
+    # asyncmy would log the text of each MySQL warning, which can contain customer data.
     logging.getLogger("asyncmy").setLevel(logging.ERROR)
     structlog.configure(
         processors=[
             structlog.contextvars.merge_contextvars,
             structlog.processors.add_log_level,
             structlog.processors.TimeStamper(fmt="iso"),
-            _describe_exception,
+            _sanitize_exception,
             structlog.processors.JSONRenderer(),
         ],
         wrapper_class=structlog.make_filtering_bound_logger(level),

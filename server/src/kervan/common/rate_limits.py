@@ -14,7 +14,7 @@ from kervan.common.errors import RateLimitedError
 
 
 class RateLimitWindow(Entity, kw_only=True):
-    """`id` is a keyed hash of what is limited."""
+    """The use count of one window. `id` is a keyed hash of the limit's name and subject."""
 
     __tablename__ = "rate_limit_windows"
 
@@ -22,7 +22,7 @@ class RateLimitWindow(Entity, kw_only=True):
     expires_at: Mapped[datetime] = mapped_column(index=True)
 
 
-ENSURE_WINDOW = insert(RateLimitWindow).on_duplicate_key_update(id=RateLimitWindow.id)
+INSERT_WINDOW_IF_MISSING = insert(RateLimitWindow).on_duplicate_key_update(id=RateLimitWindow.id)
 SELECT_WINDOW = select(RateLimitWindow).where(RateLimitWindow.id == bindparam("window_id"))
 
 
@@ -32,7 +32,9 @@ def consume_rate_limit(
     """Count one use of `name` by `subject`, and raise once `limit` is used up in `period`."""
     now = transaction.now
     window_id = hash_with_key(transaction.settings, name, subject)
-    transaction.execute(ENSURE_WINDOW, id=window_id, use_count=0, expires_at=now + period)
+    transaction.execute(
+        INSERT_WINDOW_IF_MISSING, id=window_id, use_count=0, expires_at=now + period
+    )
     window = transaction.get_record(RateLimitWindow, window_id, lock=True)
     if window.expires_at <= now:
         transaction.update_record(RateLimitWindow, window, use_count=1, expires_at=now + period)
@@ -45,7 +47,7 @@ def consume_rate_limit(
 def require_unused_rate_limit(
     transaction: Transaction, name: str, subject: str, limit: int
 ) -> None:
-    """Raise if `limit` is used up, and count nothing."""
+    """Raise if `limit` is exhausted, without counting a use."""
     window_id = hash_with_key(transaction.settings, name, subject)
     window = transaction.fetch_one(SELECT_WINDOW, window_id=window_id)
     if window is not None and window.expires_at > transaction.now and window.use_count >= limit:

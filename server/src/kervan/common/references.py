@@ -1,4 +1,4 @@
-"""The reference printed on a receipt, by which the core service recognises a repeated payment."""
+"""Payment references, which receipts show and the core service uses to detect duplicates."""
 
 import hashlib
 import secrets
@@ -6,7 +6,7 @@ from datetime import date, datetime
 
 from kervan.common.calendar import get_local_date
 
-# Without 0, 1, I and O, which are confused when a reference is read out.
+# It omits 0, 1, I and O, which are easily confused.
 REFERENCE_ALPHABET = "23456789ABCDEFGHJKLMNPQRSTUVWXYZ"
 REFERENCE_SUFFIX_LENGTH = 10
 

@@ -41,7 +41,7 @@ def _require_text(text: str) -> str:
 Id = Annotated[str, StringConstraints(pattern=ID_PATTERN)]
 # The `{id}` of a route path.
 PathId = Annotated[str, Path(alias="id", pattern=ID_PATTERN)]
-# Limit the length of this type and not of `str`, because normalisation can lengthen a text.
+# Apply `max_length` to this type and not to `str`, because normalisation can lengthen the text.
 NormalizedLine = Annotated[str, AfterValidator(normalize_line)]
 Name = Annotated[NormalizedLine, Field(max_length=100), AfterValidator(_require_text)]
 Description = Annotated[NormalizedLine, Field(max_length=200)]

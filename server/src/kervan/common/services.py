@@ -1,4 +1,4 @@
-"""What a process is built from, and the only way to run a database transaction."""
+"""The dependencies of a process, and the methods that run every database transaction."""
 
 import asyncio
 from collections.abc import Callable
@@ -26,8 +26,8 @@ TransactionFunction = Callable[Concatenate[Transaction, P], ResultT]
 
 MAX_DEADLOCK_RETRY_COUNT = 4
 PASSWORD_THREAD_COUNT = 2
-# A job tries a locked record again later, rather than keep other records from its thread.
-JOB_LOCK_WAIT_SECONDS = 2
+# A short timeout frees the job's thread for other records. The locked record is retried later.
+JOB_LOCK_TIMEOUT_SECONDS = 2
 
 
 class Services:
@@ -35,10 +35,10 @@ class Services:
         self.settings = settings
         self.clock = clock
         self.gateways = gateways
-        self.engine = create_database_engine(settings, JOB_LOCK_WAIT_SECONDS)
-        # MySQL would go on waiting for a lock after the request has timed out.
-        request_lock_wait_seconds = max(1, int(settings.database_timeout_seconds) - 1)
-        self.request_engine = create_request_engine(settings, request_lock_wait_seconds)
+        self.engine = create_database_engine(settings, JOB_LOCK_TIMEOUT_SECONDS)
+        # The lock timeout is shorter than the request's, or MySQL would keep waiting afterwards.
+        request_lock_timeout_seconds = max(1, int(settings.database_timeout_seconds) - 1)
+        self.request_engine = create_request_engine(settings, request_lock_timeout_seconds)
         self._transaction_pool = ThreadPool("transaction", thread_count=4, max_waiting_count=32)
         self.image_pool = ThreadPool("image", thread_count=1, max_waiting_count=15)
         self.spreadsheet_pool = ThreadPool("spreadsheet", thread_count=1, max_waiting_count=15)
@@ -56,8 +56,9 @@ class Services:
         timeout_seconds = self.settings.database_timeout_seconds
         async with asyncio.timeout(timeout_seconds):
             connection = await self.request_engine.connect()
-        # Cancelling a statement closes its connection. With one timeout for both steps, requests
-        # that had spent their time in the queue would close one connection after another.
+        # The transaction has its own timeout, because cancelling a statement closes its connection.
+        # With a shared timeout, requests that had queued for long would close one connection after
+        # another.
         async with asyncio.timeout(timeout_seconds):
             result, sms_messages = await connection.run_sync(
                 self._commit_and_close,
@@ -70,7 +71,7 @@ class Services:
     async def run_long_transaction(
         self, function: TransactionFunction[P, ResultT], /, *args: P.args, **kwargs: P.kwargs
     ) -> ResultT:
-        """`run_in_transaction` in a thread, for a `function` that computes over many rows."""
+        """Run a transaction in a thread, for a CPU-heavy `function` that would block the loop."""
         return await self._transaction_pool.run_function(
             self.run_in_transaction_sync, function, *args, **kwargs
         )
@@ -78,7 +79,7 @@ class Services:
     def run_in_transaction_sync(
         self, function: TransactionFunction[P, ResultT], /, *args: P.args, **kwargs: P.kwargs
     ) -> ResultT:
-        """`run_in_transaction` on the calling thread, with no timeout, for jobs and commands."""
+        """Run a transaction from blocking code, such as a job or a command. It has no timeout."""
         result, sms_messages = self._commit_blocking(
             lambda transaction: function(transaction, *args, **kwargs)
         )
@@ -93,7 +94,10 @@ class Services:
     def _commit_and_close(
         self, connection: Connection, function: Callable[[Transaction], ResultT]
     ) -> tuple[ResultT, list[SmsMessage]]:
-        """Retry on deadlock. Closing `connection` with `async with` would cost an extra task."""
+        """Run `function` and commit, retrying after a deadlock.
+
+        `connection` is closed here because `async with` would create an extra asyncio task.
+        """
         with connection:
             for _ in range(MAX_DEADLOCK_RETRY_COUNT):
                 try:
@@ -121,7 +125,7 @@ class Services:
             try:
                 self.gateways.sms.send_sms(message.phone, message.text, message.sim_unchanged_since)
             except SimCheckError as error:
-                raise SimChangedError("the code was not sent, because the SIM changed") from error
+                raise SimChangedError("the SMS was not sent because the SIM changed") from error
 
 
 class WorkerServices(Services):
@@ -132,7 +136,7 @@ class WorkerServices(Services):
 
     def __init__(self, settings: Settings, clock: Clock, gateways: Gateways) -> None:
         super().__init__(settings, clock, gateways)
-        self._async_engine = create_request_engine(settings, JOB_LOCK_WAIT_SECONDS)
+        self._async_engine = create_request_engine(settings, JOB_LOCK_TIMEOUT_SECONDS)
         self._loop = BackgroundLoop()
 
     def _commit_blocking(

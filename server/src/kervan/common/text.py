@@ -22,14 +22,14 @@ class LocalizedText:
     def fill_template(self, **values: "str | LocalizedText") -> "LocalizedText":
         """Replace each `{name}` with its value, in both languages."""
 
-        def fill_in(language: Language) -> str:
+        def render_template(language: Language) -> str:
             texts = {
                 name: value.get_text(language) if isinstance(value, LocalizedText) else value
                 for name, value in values.items()
             }
             return self.get_text(language).format(**texts)
 
-        return localize_text(fill_in)
+        return localize_text(render_template)
 
 
 def localize_text(render: Callable[[Language], str]) -> LocalizedText:

@@ -11,7 +11,7 @@ ResultT = TypeVar("ResultT")
 
 
 class ThreadPool:
-    """Runs one kind of blocking work for requests, so that a burst of it delays no other kind."""
+    """A bounded pool for one kind of blocking work, so that a burst of it delays no other kind."""
 
     def __init__(self, name: str, thread_count: int, max_waiting_count: int) -> None:
         self._name = name
@@ -24,7 +24,7 @@ class ThreadPool:
     ) -> ResultT:
         if self._call_count >= self._max_call_count:
             raise ServiceUnavailableError(
-                f"the {self._name} pool holds call_count={self._call_count}", retry_after_seconds=1
+                f"pool={self._name} is full at call_count={self._call_count}", retry_after_seconds=1
             )
         self._call_count += 1
         try:

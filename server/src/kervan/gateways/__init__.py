@@ -1,4 +1,4 @@
-"""The outside services. docs/gateways/ has the HTTP contract of each."""
+"""Adapters for the external services. docs/gateways/ has the HTTP contract of each."""
 
 from dataclasses import dataclass
 

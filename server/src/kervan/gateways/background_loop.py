@@ -23,5 +23,5 @@ class BackgroundLoop:
 
     def run_coroutine(self, coroutine: Coroutine[object, object, ResultT]) -> ResultT:
         if current_thread() is self._thread:
-            raise RuntimeError("a call from the loop's own thread would wait for itself")
+            raise RuntimeError("run_coroutine would deadlock on the event loop's own thread")
         return asyncio.run_coroutine_threadsafe(coroutine, self._loop).result()

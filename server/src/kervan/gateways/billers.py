@@ -25,7 +25,7 @@ class BillerCategory(StrEnum):
 
 
 class BillerKind(StrEnum):
-    """What a biller accepts."""
+    """The kind of payment that a biller accepts."""
 
     BILL = "bill"
     TOP_UP = "top_up"
@@ -41,7 +41,7 @@ class SubscriberNumberKind(StrEnum):
 
 
 class SubscriberNumberFormat(GatewayMessage):
-    """A subscriber number has only digits."""
+    """The type and length of a biller's subscriber numbers, which contain only digits."""
 
     kind: SubscriberNumberKind
     min_length: int = Field(ge=1)
@@ -71,7 +71,7 @@ class SubscriberQuery(GatewayMessage):
 
 
 class OpenBill(GatewayMessage):
-    # A biller never gives one subscriber the same number twice.
+    # It is unique among one subscriber's bills.
     bill_number: str = Field(min_length=1, max_length=64)
     amount: BillerAmount
     due_date: date
@@ -102,15 +102,15 @@ class BillerGateway(Protocol):
     def find_subscriber(self, biller_id: str, subscriber_number: str) -> Subscriber | None: ...
 
     def submit_payment(self, payment: BillerPayment) -> PaymentResult:
-        """A repeated `payment.reference` returns the first result and pays nothing more."""
+        """Submit `payment`. A repeated `reference` returns the first result without paying."""
 
     def cancel_payment(self, reference: str) -> MovementCancellation:
-        """After `cancelled` the service rejects `reference`, even one still in transit."""
+        """Cancel a payment. After `cancelled`, even an in-flight `reference` is rejected."""
 
 
 @dataclass(frozen=True, slots=True)
 class HttpBillerGateway:
-    """A subscriber number is personal data, so it travels in the body and never in the URL."""
+    """Sends subscriber numbers in the body and never in the URL, because they are personal data."""
 
     service: HttpService
 

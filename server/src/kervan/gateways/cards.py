@@ -32,12 +32,12 @@ class CardSecrets(GatewayMessage):
 
 class CardGateway(Protocol):
     def issue_card(self, request: CardIssueRequest) -> IssuedCard:
-        """A repeated `request.reference` returns the same card."""
+        """Issue a card. A repeated `request.reference` returns the same card."""
 
     def set_pin(self, card_token: str, pin: str) -> None: ...
 
     def close_card(self, card_token: str) -> None:
-        """Closing a closed card succeeds."""
+        """Close the card. The call also succeeds for a closed card."""
 
     def fetch_secrets(self, card_token: str) -> CardSecrets: ...
 
@@ -59,5 +59,5 @@ class HttpCardGateway:
         try:
             return self.service.fetch_message(CardSecrets, "GET", f"/cards/{card_token}/secrets")
         except GatewayError as error:
-            # The cause of a malformed answer quotes its body, which must not reach the log.
+            # Drop the chained ValidationError, which quotes the response body with the card number.
             raise GatewayError(str(error)) from None

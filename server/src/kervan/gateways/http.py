@@ -11,7 +11,7 @@ LOOPBACK = "127.0.0.1"
 
 
 class GatewayError(Exception):
-    """No usable answer came. The request may or may not have taken effect."""
+    """The gateway returned no valid response. The request may or may not have taken effect."""
 
     def __init__(self, message: str, status: int | None = None) -> None:
         super().__init__(message)
@@ -29,7 +29,7 @@ MessageT = TypeVar("MessageT", bound=GatewayMessage)
 
 
 class HttpService:
-    """A JSON service behind a bearer token."""
+    """A client for a JSON service that authenticates with a bearer token."""
 
     def __init__(self, base_url: str, api_key: SecretStr, timeout_seconds: float) -> None:
         self._timeout_seconds = timeout_seconds
@@ -37,14 +37,15 @@ class HttpService:
         self._client = httpx2.AsyncClient(
             base_url=base_url,
             headers={"Authorization": f"Bearer {api_key.get_secret_value()}"},
-            # It would apply to each read, so a response that trickles in would never time out.
+            # This timeout applies per read, so it would not end a slow response. `send_request`
+            # sets a total deadline instead.
             timeout=None,
-            # HTTP_PROXY would receive a loopback call, with its codes and PINs in clear.
+            # Ignore HTTP_PROXY for loopback URLs, whose requests carry codes and PINs without TLS.
             trust_env=httpx2.URL(base_url).host != LOOPBACK,
         )
 
     def send_request(self, method: str, path: str, body: GatewayMessage | None = None) -> bytes:
-        """Block for at most `timeout_seconds`, from the name lookup to the last byte."""
+        """Return the response body. `timeout_seconds` covers the whole call, including DNS."""
         json = None if body is None else body.model_dump(mode="json")
 
         async def send_within_deadline() -> httpx2.Response:
@@ -52,7 +53,7 @@ class HttpService:
                 return await self._client.request(method, path, json=json)
 
         try:
-            # Only an async call can be cancelled.
+            # The request is async because a blocking call cannot be cancelled at the deadline.
             return self._loop.run_coroutine(send_within_deadline()).raise_for_status().content
         except httpx2.HTTPStatusError as error:
             status = error.response.status_code
@@ -70,4 +71,6 @@ class HttpService:
         try:
             return message_type.model_validate_json(self.send_request(method, path, body))
         except ValidationError as error:
-            raise GatewayError(f"{method} {path} returned no {message_type.__name__}") from error
+            raise GatewayError(
+                f"{method} {path} returned an invalid {message_type.__name__}"
+            ) from error

@@ -44,13 +44,13 @@ class MovementCancellation(GatewayMessage):
 
 class MovementGateway(Protocol):
     def list_movements(self, day: date) -> list[Movement]:
-        """Return what the core service booked on `day`, in Istanbul time."""
+        """Return the movements that the core service booked on `day`, in Istanbul time."""
 
     def search_movements(self, references: Sequence[str]) -> list[Movement]:
         """Return the movements of at most MAX_SEARCH_REFERENCE_COUNT references, of any day."""
 
     def cancel_movement(self, reference: str) -> MovementCancellation:
-        """After `cancelled` the core service rejects `reference`, even one still in transit."""
+        """Cancel a payment. After `cancelled`, even an in-flight `reference` is rejected."""
 
 
 @dataclass(frozen=True, slots=True)

@@ -21,14 +21,14 @@ class InterbankPayment(GatewayMessage):
     amount: Decimal
     purpose: str
     description: str
-    # From the QR code that is paid.
+    # These two come from the QR code, if the payment was started by scanning one.
     sale_reference: str | None = None
     invoice_reference: str | None = None
 
 
 class PaymentResult(GatewayMessage):
     status: Literal["accepted", "rejected"]
-    # Cut rather than refused: a long reason must not keep the customer's money from coming back.
+    # A long reason is truncated, because a validation error would prevent the customer's refund.
     reason: Annotated[str, AfterValidator(lambda text: text[:MAX_REASON_LENGTH])] | None = None
 
 
@@ -52,20 +52,20 @@ class EasyAddressRegistration(GatewayMessage):
 
 class PaymentGateway(Protocol):
     def submit_payment(self, payment: InterbankPayment) -> PaymentResult:
-        """A repeated `payment.reference` returns the first result and pays nothing more."""
+        """Submit `payment`. A repeated `reference` returns the first result without paying."""
 
     def resolve_easy_address(self, address: str) -> EasyAddressEntry | None: ...
 
     def register_easy_address(self, entry: EasyAddressEntry) -> EasyAddressRegistration:
-        """Replaces this bank's entry for the address. Another bank's entry gives `taken`."""
+        """Create or replace this bank's entry. Return `taken` if another bank has the address."""
 
     def delete_easy_address(self, address: str) -> None:
-        """Does nothing unless this bank registered `address`."""
+        """Delete the entry for `address` if this bank registered it."""
 
 
 @dataclass(frozen=True, slots=True)
 class HttpPaymentGateway:
-    """A Kolay Adres is personal data, so it travels in the body and never in the URL."""
+    """Sends a Kolay Adres in the body and never in the URL, because it is personal data."""
 
     service: HttpService
 

@@ -20,7 +20,7 @@ class PoolUnitValues(GatewayMessage):
 
 class PoolGateway(Protocol):
     def fetch_unit_values(self, day: date) -> list[PoolUnitValue]:
-        """Return the unit values published for `day`, net of the bank's share, or none yet."""
+        """Return the unit values of `day`, net of the bank's share, or [] if unpublished."""
 
 
 @dataclass(frozen=True, slots=True)

@@ -12,7 +12,7 @@ class PushMessage(GatewayMessage):
 
 
 class PushResult(GatewayMessage):
-    """`unregistered` means that APNs or FCM no longer knows the device token."""
+    """`unregistered` means that APNs or FCM reported the device token as invalid."""
 
     status: Literal["accepted", "unregistered"]
 

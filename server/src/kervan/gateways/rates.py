@@ -10,7 +10,7 @@ FeedPrice = Annotated[Decimal, Field(gt=0, max_digits=15, decimal_places=6)]
 
 
 class FeedRate(GatewayMessage):
-    """The price in TRY of one unit of `currency`. `buy` and `sell` are the bank's side."""
+    """The TRY prices at which the bank buys and sells one unit of `currency`."""
 
     currency: str
     buy: FeedPrice
@@ -19,7 +19,7 @@ class FeedRate(GatewayMessage):
 
     @model_validator(mode="after")
     def require_spread(self) -> Self:
-        # With crossed prices, every round trip would gain money.
+        # If `buy` exceeded `sell`, a customer could buy and immediately sell at a profit.
         if self.buy > self.sell:
             raise ValueError(f"buy={self.buy} exceeds sell={self.sell}")
         return self

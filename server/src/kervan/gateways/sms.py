@@ -22,9 +22,9 @@ class SmsRequest(GatewayMessage):
 
 class SmsGateway(Protocol):
     def send_sms(self, phone: str, text: str, sim_unchanged_since: datetime | None = None) -> None:
-        """`phone` is the ten digits of a Turkish mobile number.
+        """Send `text` to `phone`, the ten digits of a Turkish mobile number.
 
-        Raises SimCheckError if its SIM changed after `sim_unchanged_since`.
+        Raises SimCheckError if the SIM changed after `sim_unchanged_since`.
         """
 
 

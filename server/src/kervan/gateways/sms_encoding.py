@@ -9,7 +9,7 @@ BASIC_CHARACTERS = frozenset(
     "@£$¥èéùìòÇ\nØø\rÅåΔ_ΦΓΛΩΠΨΣΘΞÆæßÉ !\"#¤%&'()*+,-./0123456789:;<=>?"
     "¡ABCDEFGHIJKLMNOPQRSTUVWXYZÄÖÑÜ§¿abcdefghijklmnopqrstuvwxyzäöñüà"
 )
-# Each takes two septets.
+# Each of these characters takes two septets.
 SHIFTED_CHARACTERS = frozenset("^{}\\[~]|ĞİŞç€ğış")
 ALPHABET = BASIC_CHARACTERS | SHIFTED_CHARACTERS
 REPLACEMENTS = {
@@ -22,7 +22,7 @@ REPLACEMENTS = {
 
 
 def convert_to_gsm_alphabet(text: str) -> str:
-    """One character outside the alphabet would switch the whole message to UCS-2."""
+    """Replace the characters outside the alphabet, any of which would force UCS-2 encoding."""
     return "".join(map(_convert_character, text))
 
 

@@ -12,7 +12,7 @@ class ScannedCode(GatewayMessage):
 
 
 class ResolvedCode(GatewayMessage):
-    # The full code that a short one stands for; None if it is unknown.
+    # The full QR payload of the short code, or None if the short code is unknown.
     payload: str | None = Field(max_length=1024)
 
 
@@ -28,7 +28,7 @@ class ResolvedAtm(GatewayMessage):
 
 
 class TerminalOrder(GatewayMessage):
-    """What the customer confirmed. `payload` is the code that the terminal showed."""
+    """A confirmed merchant or ATM order. `payload` is the QR code that the terminal showed."""
 
     reference: str
     kind: str
@@ -51,7 +51,7 @@ class TerminalGateway(Protocol):
     def resolve_atm_code(self, payload: str) -> ResolvedAtm: ...
 
     def submit_order(self, order: TerminalOrder) -> OrderResult:
-        """A repeated `order.reference` returns the first result."""
+        """Submit `order`. A repeated `order.reference` returns the first result."""
 
     def cancel_atm_session(self, reference: str) -> CancellationResult:
         """Ask the ATM network to cancel a session that it may already have completed."""

@@ -1,4 +1,4 @@
-"""Prometheus metrics. They are read from the database, so any process reports the whole bank."""
+"""Prometheus metrics. They are read from the database, so every process returns the same values."""
 
 from fastapi import APIRouter, Response
 from prometheus_client import CONTENT_TYPE_LATEST, CollectorRegistry, Gauge, generate_latest
@@ -32,9 +32,11 @@ def _collect_metrics(transaction: Transaction) -> CollectorRegistry:
     ).one()
     outbox_age = transaction.now - (oldest_time or transaction.now)
     add_gauge("outbox_messages", "Messages not yet delivered", message_count)
-    add_gauge("outbox_age_seconds", "Age of the oldest of them", outbox_age.total_seconds())
+    add_gauge(
+        "outbox_age_seconds", "Age of the oldest undelivered message", outbox_age.total_seconds()
+    )
     parked_count = transaction.execute(select(func.count()).where(IS_PARKED)).scalar_one()
-    add_gauge("outbox_parked_messages", "Messages that wait for staff", parked_count)
+    add_gauge("outbox_parked_messages", "Parked messages, which need staff action", parked_count)
 
     overdue_count = count_open_cases(transaction, due_before=transaction.now)
     add_gauge("support_cases_overdue", "Open cases past their deadline", overdue_count)
@@ -42,11 +44,17 @@ def _collect_metrics(transaction: Transaction) -> CollectorRegistry:
     quoted_at = transaction.execute(select(func.min(CurrentRate.quoted_at))).scalar()
     if quoted_at is not None:
         rate_age = transaction.now - quoted_at
-        add_gauge("rate_age_seconds", "Age of the stalest rate", rate_age.total_seconds())
+        add_gauge(
+            "rate_age_seconds", "Age of the oldest current exchange rate", rate_age.total_seconds()
+        )
 
     latest = select(LedgerCheck).order_by(LedgerCheck.started_at.desc()).limit(1)
     if check := transaction.fetch_one(latest):
         check_age = transaction.now - check.started_at
-        add_gauge("ledger_check_age_seconds", "Age of the last check", check_age.total_seconds())
-        add_gauge("ledger_violations", "Violations that it found", check.violation_count or 0)
+        add_gauge(
+            "ledger_check_age_seconds", "Age of the last ledger check", check_age.total_seconds()
+        )
+        add_gauge(
+            "ledger_violations", "Violations in the last ledger check", check.violation_count or 0
+        )
     return registry

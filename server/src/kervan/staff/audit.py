@@ -28,7 +28,7 @@ def record_staff_action(
 def record_decision(
     transaction: Transaction, decision: Decision[Any], action: str, subject_id: str, **details: str
 ) -> None:
-    """Record what an approved request changed, as the action of its approver."""
+    """Record an audit event for an approved request, with the approver as its actor."""
     approval = decision.approval
     record_staff_action(
         transaction,

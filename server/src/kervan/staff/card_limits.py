@@ -73,7 +73,7 @@ class ApplicationOverview:
     application: CardApplication
     customer: Customer
     current_limit: Decimal | None
-    # At the declared income. None for a company.
+    # The highest legal limit for the declared income, or None for a company.
     max_limit: Decimal | None
     pending_approval: StaffApproval | None
     overdue_cards: list[OverdueCard]
@@ -140,7 +140,7 @@ def propose_limit(
 def propose_branch_card(
     transaction: Transaction, staff_user: StaffUser, customer_id: str, form: BranchApplicationForm
 ) -> StaffApproval:
-    """For a customer who applies at a branch."""
+    """Create the application of a customer who applies at a branch, and propose its limit."""
     request = CardApplicationRequest(
         requested_limit=form.limit, monthly_income=form.verified_income
     )
@@ -204,7 +204,7 @@ CARD_LIMIT = ApprovalKind(
     title=LocalizedText("Kredi kartı limiti", "Credit card limit"),
     role=StaffRole.CREDIT,
     payload_type=LimitPayload,
-    describe=_list_detail_rows,
+    list_rows=_list_detail_rows,
     apply=_grant_limit,
     error_texts=ERROR_TEXTS,
 )

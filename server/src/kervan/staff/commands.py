@@ -12,7 +12,7 @@ from kervan.staff.models import StaffRole
 
 commands = typer.Typer()
 
-# Read from the terminal, so that it stays out of the shell history and the process list.
+# The password is prompted for, to keep it out of the shell history and the process list.
 PasswordPrompt = Annotated[
     str, typer.Option(prompt=True, hide_input=True, confirmation_prompt=True, hidden=True)
 ]

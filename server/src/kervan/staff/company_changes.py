@@ -1,4 +1,4 @@
-"""A company admin's change that no second admin can approve, which an employee decides."""
+"""Staff approval of a company admin's change, for a company with no second admin to approve it."""
 
 from decimal import Decimal
 
@@ -58,7 +58,7 @@ ACCOUNT_FIELD = LocalizedText("{field} ({account})", "{field} ({account})")
 TRANSITION = LocalizedText("{before} → {after}", "{before} → {after}")
 
 
-def _describe_change(transaction: Transaction, reference: ChangeReference) -> DetailRows:
+def _list_change_rows(transaction: Transaction, reference: ChangeReference) -> DetailRows:
     change = transaction.get_record(CompanyChange, reference.change_id)
     accounts = list_company_accounts(transaction, change.customer_id)
     labels = {account.id: f"{account.currency} ···{account.iban[-4:]}" for account in accounts}
@@ -106,7 +106,7 @@ COMPANY_CHANGE = ApprovalKind(
     title=LocalizedText("Şirket yetki değişikliği", "Change of a company's rights"),
     role=StaffRole.SUPPORT,
     payload_type=ChangeReference,
-    describe=_describe_change,
+    list_rows=_list_change_rows,
     apply=_approve_change,
     discard=_reject_change,
     error_texts={

@@ -1,4 +1,4 @@
-"""What a console route receives: the request's language, form, CSRF token and staff user."""
+"""The request context of a console route: language, form, CSRF token and staff user."""
 
 import hmac
 from collections.abc import Callable, Iterator, Mapping
@@ -60,7 +60,7 @@ class ConsoleRequest:
         self.form = FormState()
 
     async def read_form(self) -> None:
-        """Read the form of a request that changes something, and check its CSRF token."""
+        """Read the form and verify its CSRF token, unless the method is GET."""
         if self.request.method == "GET":
             return
         data = await self.request.form(max_files=0, max_fields=MAX_FIELD_COUNT)
@@ -85,7 +85,10 @@ class ConsoleRequest:
 
     @contextmanager
     def capture_errors(self, error_texts: Mapping[str, LocalizedText] = {}) -> Iterator[None]:
-        """Keep a refusal in `form`, so that the code after the block shows the page with it."""
+        """Suppress an ApiError and store it in `form`, so that the caller can render it.
+
+        NotFoundError is re-raised.
+        """
         try:
             yield
         except NotFoundError:
@@ -117,7 +120,7 @@ class ConsoleRequest:
         return response
 
     def redirect_to(self, path: str, notice: LocalizedText | None = None) -> Response:
-        """`notice` appears once, on the next page."""
+        """Return a 303 redirect to `path`. The next page shows `notice` once."""
         response = RedirectResponse(path, 303)
         if notice is not None:
             set_cookie(response, NOTICE_COOKIE, quote(notice.get_text(self.language)))
@@ -126,17 +129,17 @@ class ConsoleRequest:
 
 class StaffRequest(ConsoleRequest):
     user: StaffUser
-    # By page path.
-    waiting_counts: dict[str, int]
+    # Maps a page's path to the count that its menu entry shows.
+    pending_counts: dict[str, int]
 
     def load_session(self, transaction: Transaction) -> None:
         self.user = renew_staff_session(transaction, self.session_token)
         kinds = self.get_approval_kinds().values()
         kind_names = [kind.name for kind in kinds if can_change(self.user, [kind.role])]
-        self.waiting_counts = {
-            page.path: page.count_waiting(transaction, self.user, kind_names)
+        self.pending_counts = {
+            page.path: page.count_pending(transaction, self.user, kind_names)
             for page in self.list_pages()
-            if page.count_waiting
+            if page.count_pending
         }
 
     def list_pages(self) -> list[StaffPage]:
@@ -165,7 +168,7 @@ class StaffRequest(ConsoleRequest):
             role_names=ROLE_NAMES,
             has_role=lambda *roles: can_change(self.user, roles),
             can_read=lambda *roles: can_read(self.user, roles),
-            waiting_counts=self.waiting_counts,
+            pending_counts=self.pending_counts,
             menu_items=self.list_pages(),
             **context,
         )
@@ -184,5 +187,5 @@ async def read_staff_request(request: Request) -> StaffRequest:
     return staff
 
 
-Visitor = Annotated[ConsoleRequest, Depends(read_console_request)]
+AnonymousRequest = Annotated[ConsoleRequest, Depends(read_console_request)]
 SignedInStaff = Annotated[StaffRequest, Depends(read_staff_request)]

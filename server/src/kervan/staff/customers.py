@@ -1,4 +1,4 @@
-"""What the customer page reads."""
+"""The queries of the customer page."""
 
 from collections.abc import Sequence
 from dataclasses import dataclass
@@ -33,7 +33,7 @@ OwnedT = TypeVar(
     "OwnedT", User, Account, Card, Loan, FinancingApplication, SupportCase, StaffApproval
 )
 
-RECENT_RECORDS = PageRequest(limit=10)
+RECENT_RECORDS_PAGE = PageRequest(limit=10)
 
 
 @dataclass(frozen=True, slots=True)
@@ -66,7 +66,7 @@ class CustomerOverview:
 
 
 def get_customer(transaction: Transaction, customer_id: str, *, lock: bool = False) -> Customer:
-    """The bank's own row, which owns its settlement account, is not a customer to staff."""
+    """Return the customer. The bank's own row, which owns the settlement account, is a 404."""
     if customer_id == BANK_CUSTOMER_ID:
         raise NotFoundError("Customer", customer_id)
     return transaction.get_record(Customer, customer_id, lock=lock)
@@ -104,7 +104,7 @@ def view_customer(
             ),
         ),
         sign_ins=_list_recent_sign_ins(transaction, users),
-        trail=_get_trail(transaction, customer_id, RECENT_RECORDS, with_views=False),
+        trail=_get_audit_trail(transaction, customer_id, RECENT_RECORDS_PAGE, include_views=False),
         now=transaction.now,
     )
 
@@ -113,7 +113,7 @@ def view_audit_trail(
     transaction: Transaction, staff_user: StaffUser, customer_id: str, page: PageRequest
 ) -> tuple[Customer, AuditTrail]:
     customer = view_customer_record(transaction, staff_user, customer_id)
-    return customer, _get_trail(transaction, customer_id, page, with_views=True)
+    return customer, _get_audit_trail(transaction, customer_id, page, include_views=True)
 
 
 def list_sign_ins(
@@ -142,21 +142,23 @@ def _list_recent(
     transaction: Transaction, model: type[OwnedT], customer_id: str, index_name: str
 ) -> Sequence[OwnedT]:
     statement = select(model).where(model.customer_id == customer_id)
-    return fetch_page(transaction, model, statement, RECENT_RECORDS, index_name)[0]
+    return fetch_page(transaction, model, statement, RECENT_RECORDS_PAGE, index_name)[0]
 
 
 def _list_recent_sign_ins(transaction: Transaction, users: Sequence[User]) -> list[SignInEvent]:
     events = [
-        event for user in users for event in list_sign_ins(transaction, user.id, RECENT_RECORDS)[0]
+        event
+        for user in users
+        for event in list_sign_ins(transaction, user.id, RECENT_RECORDS_PAGE)[0]
     ]
-    return sorted(events, key=lambda event: event.id, reverse=True)[: RECENT_RECORDS.limit]
+    return sorted(events, key=lambda event: event.id, reverse=True)[: RECENT_RECORDS_PAGE.limit]
 
 
-def _get_trail(
-    transaction: Transaction, customer_id: str, page: PageRequest, *, with_views: bool
+def _get_audit_trail(
+    transaction: Transaction, customer_id: str, page: PageRequest, *, include_views: bool
 ) -> AuditTrail:
     statement = select(AuditEvent).where(AuditEvent.customer_id == customer_id)
-    if not with_views:
+    if not include_views:
         statement = statement.where(~AuditEvent.action.endswith("viewed"))
     events, next_cursor = fetch_page(
         transaction, AuditEvent, statement, page, "ix_audit_events_customer_id_id"

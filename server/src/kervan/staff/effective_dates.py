@@ -1,11 +1,11 @@
-"""The date from which a change that staff request applies."""
+"""Validates and formats the effective date of a rate or holiday change."""
 
 from datetime import date, timedelta
 
 from kervan.common.calendar import get_local_date
 from kervan.common.database.transaction import Transaction
 from kervan.common.text import LocalizedText
-from kervan.staff.errors import ActionRefusedError
+from kervan.staff.errors import ActionConflictError
 
 MAX_LEAD_TIME = timedelta(days=366)
 DATE_HAS_PASSED = LocalizedText(
@@ -20,9 +20,9 @@ DATE_TOO_LATE = LocalizedText(
 def require_effective_date(transaction: Transaction, day: date) -> None:
     today = get_local_date(transaction.now)
     if day < today:
-        raise ActionRefusedError(f"day={day} is before today={today}", DATE_HAS_PASSED)
+        raise ActionConflictError(f"day={day} is before today={today}", DATE_HAS_PASSED)
     if day > today + MAX_LEAD_TIME:
-        raise ActionRefusedError(f"day={day} is over a year after today={today}", DATE_TOO_LATE)
+        raise ActionConflictError(f"day={day} is over a year after today={today}", DATE_TOO_LATE)
 
 
 def localize_date(day: date) -> LocalizedText:

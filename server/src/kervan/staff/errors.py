@@ -5,14 +5,14 @@ from kervan.common.text import LocalizedText
 
 
 class ConsoleError(ApiError):
-    """Carries the text that the page shows."""
+    """An error with the localised `text` that the page shows."""
 
     def __init__(self, detail: str, text: LocalizedText) -> None:
         super().__init__(detail)
         self.text = text
 
 
-class ActionRefusedError(ConsoleError, ConflictError):
+class ActionConflictError(ConsoleError, ConflictError):
     """The record's current state does not allow the action."""
 
 

@@ -13,7 +13,7 @@ from kervan.financing.service import OFFER_APPROVAL_KIND
 from kervan.financing.terms import calculate_totals
 from kervan.loans.products import get_agreed_pricing
 from kervan.staff.approvals.kinds import ApprovalKind, Decision, DetailRows
-from kervan.staff.errors import ActionRefusedError
+from kervan.staff.errors import ActionConflictError
 from kervan.staff.models import StaffRole, StaffUser
 from kervan.staff_approvals.models import StaffApproval
 
@@ -54,7 +54,7 @@ def propose_offer(
     amount: Decimal | None,
     term_months: int | None,
 ) -> StaffApproval:
-    """`amount` and `term_months` default to those applied for."""
+    """Request approval of an offer. `amount` and `term_months` default to the application's."""
     application = transaction.get_record(FinancingApplication, application_id)
     payload = OfferPayload(
         application_id=application.id,
@@ -62,7 +62,7 @@ def propose_offer(
         term_months=term_months or application.term_months,
     )
     if payload.amount > application.principal:
-        raise ActionRefusedError(
+        raise ActionConflictError(
             f"amount={amount} exceeds principal={application.principal}", AMOUNT_ABOVE_REQUEST
         )
     review.lock_offerable_application(
@@ -77,7 +77,7 @@ def propose_offer(
     )
 
 
-def _list_offer_details(transaction: Transaction, payload: OfferPayload) -> DetailRows:
+def _list_offer_rows(transaction: Transaction, payload: OfferPayload) -> DetailRows:
     application = transaction.get_record(FinancingApplication, payload.application_id)
     totals = calculate_totals(payload.amount, payload.term_months, get_agreed_pricing(application))
     requested_terms = _localize_terms(
@@ -118,7 +118,7 @@ FINANCING_OFFER = ApprovalKind(
     title=LocalizedText("Finansman teklifi", "Financing offer"),
     role=StaffRole.CREDIT,
     payload_type=OfferPayload,
-    describe=_list_offer_details,
+    list_rows=_list_offer_rows,
     apply=_make_offer,
     error_texts=ERROR_TEXTS,
 )

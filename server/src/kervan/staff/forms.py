@@ -17,7 +17,7 @@ from kervan.common.text import LocalizedText
 
 @dataclass(slots=True)
 class FormState:
-    """What a page needs to show a refused form again, as it was typed."""
+    """The submitted values and errors with which a page renders an invalid form again."""
 
     action: str = ""
     values: dict[str, str] = field(default_factory=dict)
@@ -27,7 +27,7 @@ class FormState:
 
 
 def consume_form_id(transaction: Transaction, form_id: str) -> None:
-    """Let a form that creates something succeed once, however often the browser sends it."""
+    """Mark `form_id` as used, and raise ConflictError if it was already submitted."""
     try:
         consume_rate_limit(transaction, "staff_form", form_id, 1, timedelta(days=1))
     except RateLimitedError as error:
@@ -35,7 +35,10 @@ def consume_form_id(transaction: Transaction, form_id: str) -> None:
 
 
 def normalize_typed_amount(text: str) -> str:
-    """Turn `1.250,75 TL`, `1,250.75` or `12,5` into a decimal string. `990,098` is ambiguous."""
+    """Convert `1.250,75 TL`, `1,250.75` or `12,5` to a decimal string.
+
+    An ambiguous `990,098` becomes `990.098`, which then fails validation.
+    """
     number = re.sub(r"\s|₺|TL|TRY", "", text.upper())
     if re.fullmatch(r"[1-9][0-9]{0,2}(\.[0-9]{3})+(,[0-9]{1,2})?", number):
         number = number.replace(".", "")

@@ -1,4 +1,4 @@
-"""Declaring a holiday and revoking one. Each moves every EFT, so a second employee approves."""
+"""Declares and revokes holidays. Both reschedule queued EFTs, so both need a second approval."""
 
 from datetime import date
 
@@ -10,7 +10,7 @@ from kervan.common.database.transaction import Transaction
 from kervan.common.text import LocalizedText
 from kervan.staff.approvals.kinds import ApprovalKind, Decision, DetailRows
 from kervan.staff.effective_dates import localize_date, require_effective_date
-from kervan.staff.errors import ActionRefusedError
+from kervan.staff.errors import ActionConflictError
 from kervan.staff.models import StaffRole, StaffUser
 from kervan.staff_approvals.models import StaffApproval
 from kervan.transfers.models import Transfer, TransferStatus, TransferType
@@ -55,12 +55,12 @@ def request_revocation(
 
 
 def _require_declarable(transaction: Transaction, holiday: Holiday) -> None:
-    """A half day can still become a full day."""
+    """Raise if the day is already a holiday, unless a half day is being extended to a full day."""
     require_effective_date(transaction, holiday.day)
     calendar = load_business_calendar(transaction)
     repeats_half_day = holiday.is_half_day and calendar.is_half_day(holiday.day)
     if repeats_half_day or not calendar.is_business_day(holiday.day):
-        raise ActionRefusedError(f"day={holiday.day} is already a holiday", ALREADY_HOLIDAY)
+        raise ActionConflictError(f"day={holiday.day} is already a holiday", ALREADY_HOLIDAY)
 
 
 def _declare_holiday(transaction: Transaction, decision: Decision[Holiday]) -> None:
@@ -76,19 +76,19 @@ def _revoke_holiday(transaction: Transaction, decision: Decision[Holiday]) -> No
     holiday_id = decision.approval.subject_id
     statement = delete(DeclaredHoliday).where(DeclaredHoliday.id == holiday_id)
     if not transaction.execute(statement).rowcount:
-        raise ActionRefusedError(f"holiday_id={holiday_id} no longer exists", NOT_DECLARED)
+        raise ActionConflictError(f"holiday_id={holiday_id} no longer exists", NOT_DECLARED)
     _reschedule_queued_transfers(transaction)
 
 
 def _reschedule_queued_transfers(transaction: Transaction) -> None:
-    """Every queued EFT leaves when EFT hours next begin."""
+    """Set the execution date of every queued EFT from the updated business calendar."""
     transaction.execute(
         update(Transfer).where(Transfer.status == TransferStatus.QUEUED),
         execution_date=get_execution_date(transaction, TransferType.EFT),
     )
 
 
-def _describe_holiday(_: Transaction, holiday: Holiday) -> DetailRows:
+def _list_holiday_rows(_: Transaction, holiday: Holiday) -> DetailRows:
     return [
         (LocalizedText("Tarih", "Date"), localize_date(holiday.day)),
         (LocalizedText("Ad", "Name"), holiday.name),
@@ -101,7 +101,7 @@ HOLIDAY_DECLARATION = ApprovalKind(
     title=LocalizedText("Ek tatil", "Extra holiday"),
     role=StaffRole.OPERATIONS,
     payload_type=Holiday,
-    describe=_describe_holiday,
+    list_rows=_list_holiday_rows,
     apply=_declare_holiday,
 )
 HOLIDAY_REVOCATION = ApprovalKind(
@@ -109,6 +109,6 @@ HOLIDAY_REVOCATION = ApprovalKind(
     title=LocalizedText("Ek tatilin kaldırılması", "Removal of an extra holiday"),
     role=StaffRole.OPERATIONS,
     payload_type=Holiday,
-    describe=_describe_holiday,
+    list_rows=_list_holiday_rows,
     apply=_revoke_holiday,
 )

@@ -1,4 +1,4 @@
-"""Staff sign-in: a password, then a one-time code. It locks like a customer's."""
+"""Staff sign-in with a password and a one-time code. The customers' lockout rules apply."""
 
 from typing import Annotated
 
@@ -46,7 +46,7 @@ async def start_staff_login(
 
 
 def complete_staff_login(transaction: Transaction, proof: OtpProof) -> str:
-    """Return the session token."""
+    """Verify the one-time code, start a session and return its token."""
     challenge = consume_challenge(
         transaction, proof, purpose=PURPOSE, owner_id=None, subject=PURPOSE
     )

@@ -22,9 +22,9 @@ class StaffUser(Entity, kw_only=True):
     username: Mapped[str] = mapped_column(unique=True)
     name: Mapped[TextColumn]
     phone: Mapped[str]
-    # The values of their StaffRole members.
+    # A list of StaffRole values.
     roles: Mapped[list[str]] = mapped_column(JSON)
-    # The language of their SMS messages: the one they last signed in with.
+    # The language of the user's SMS messages, which is set at each sign-in.
     language: Mapped[Language] = mapped_column(default=Language.TR)
     password_hash: Mapped[TextColumn]
     is_active: Mapped[bool] = mapped_column(default=True)

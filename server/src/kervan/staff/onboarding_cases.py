@@ -1,4 +1,4 @@
-"""What the Onboarding page reads. Each view of a case or an ID image is audited."""
+"""The queries of the Onboarding page. Each view of a case or an ID image is audited."""
 
 from collections.abc import Sequence
 from dataclasses import dataclass
@@ -43,7 +43,7 @@ class QueueOverview:
 @dataclass(frozen=True, slots=True)
 class CaseOverview:
     case: OnboardingCaseResponse
-    # The customer with the case's national ID, whether this case created them or not.
+    # The user with the case's national ID, whether or not this case created the user.
     user: User | None
     # For a recovery, the users whose phone it would change.
     recovering_users: Sequence[User]
@@ -75,7 +75,7 @@ def get_queue_overview(
 def take_case(
     transaction: Transaction, agent: StaffUser, case_id: str | None
 ) -> OnboardingCase | None:
-    # The lock makes a double click take one case.
+    # Locking the agent's row prevents a double click from assigning two cases.
     transaction.get_record(StaffUser, agent.id, lock=True)
     return assignment.take_case(transaction, agent.id, case_id)
 
@@ -98,13 +98,13 @@ def view_id_image(
 ) -> bytes:
     case = _get_visible_case(transaction, agent, case_id)
     if case.status in DECIDED_STATUSES:
-        raise ForbiddenError(f"case_id={case_id} is decided, so its images are closed")
+        raise ForbiddenError(f"case_id={case_id} is decided, so its ID images are unavailable")
     assignment.record_case_event(transaction, agent.id, "id_image.viewed", case, side=side)
     return read_file(transaction, get_file_ids(case)[side])
 
 
 def _get_visible_case(transaction: Transaction, agent: StaffUser, case_id: str) -> OnboardingCase:
-    """An agent sees the case that they hold, those in a second review, and decided ones."""
+    """Return the case if it is assigned to `agent`, submitted for second review, or decided."""
     case = transaction.get_record(OnboardingCase, case_id)
     is_own_or_submitted = case.agent_id == agent.id or case.submitted_at is not None
     if not is_own_or_submitted and case.status not in DECIDED_STATUSES:

@@ -1,4 +1,4 @@
-"""The second employee's approval of a recovery."""
+"""The approval request for an access recovery, which changes the customer's phone."""
 
 from markupsafe import Markup
 from pydantic import BaseModel
@@ -41,7 +41,7 @@ def request_recovery_approval(
     )
 
 
-def _describe_recovery(_: Transaction, payload: RecoveryPayload) -> DetailRows:
+def _list_recovery_rows(_: Transaction, payload: RecoveryPayload) -> DetailRows:
     link = CASE_LINK.format(case_id=payload.case_id, name=payload.name)
     return [
         (LocalizedText("Başvuru ve kimlik kartı", "Case and ID card"), link),
@@ -63,7 +63,7 @@ ACCESS_RECOVERY = ApprovalKind(
     title=LocalizedText("Erişim kurtarma", "Access recovery"),
     role=StaffRole.ONBOARDING,
     payload_type=RecoveryPayload,
-    describe=_describe_recovery,
+    list_rows=_list_recovery_rows,
     apply=_approve_recovery,
     discard=_reject_recovery,
 )

@@ -9,7 +9,7 @@ from kervan.staff.models import StaffRole, StaffUser
 
 
 class PageRouter(APIRouter):
-    """Built by `create_page_router`."""
+    """A router with the roles that may use it. Create one with `create_page_router`."""
 
     roles: Collection[StaffRole]
 
@@ -20,10 +20,12 @@ class StaffPage:
 
     title: LocalizedText
     router: PageRouter
-    # For actions that need other roles, and for pages below this one. They are matched first.
+    # The routers of sub-pages and of actions that need other roles. They are matched before
+    # `router`.
     other_routers: Sequence[PageRouter] = ()
-    # The number beside the menu entry. It also gets the names of the kinds that the user decides.
-    count_waiting: Callable[[Transaction, StaffUser, Collection[str]], int] | None = None
+    # Returns the count for the menu entry. Its third argument is the names of the approval kinds
+    # that the user can decide.
+    count_pending: Callable[[Transaction, StaffUser, Collection[str]], int] | None = None
 
     @property
     def path(self) -> str:

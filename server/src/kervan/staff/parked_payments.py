@@ -1,4 +1,4 @@
-"""The parked messages whose money has left the customer's account, and how each is refunded."""
+"""Finds the already debited payment behind a parked message, and the functions that settle it."""
 
 from collections.abc import Callable
 from dataclasses import dataclass
@@ -24,11 +24,11 @@ class ParkedPayment:
     # In TRY.
     amount: Decimal
     recipient_name: str
-    # Takes `id`. It locks the payment, and does nothing if that was refunded in the meantime.
+    # Called with `id`. Locks and refunds the payment, unless it was refunded concurrently.
     refund: Callable[[Transaction, str], None]
-    # Takes `id`. It records that the core service paid, which ends the "in progress" status.
+    # Called with `id`. Marks the payment as paid by the core service.
     accept: Callable[[Transaction, str], None]
-    # Takes `reference`, and stops the payment at the service that it was submitted to.
+    # Called with `reference`. Cancels the payment at the service that it was submitted to.
     cancel: Callable[[Gateways, str], MovementCancellation] = lambda gateways, reference: (
         gateways.movements.cancel_movement(reference)
     )
@@ -64,7 +64,7 @@ def _accept_transfer(transaction: Transaction, transfer_id: str) -> None:
 
 
 def _find_merchant_payment(transaction: Transaction, session_id: str) -> ParkedPayment | None:
-    """An ATM order has only a hold, which the session's own timeout releases."""
+    """Return None for an ATM order: it has only a hold, which the session's timeout releases."""
     session = transaction.get_record(QrSession, session_id)
     is_paid = session.kind is QrSessionKind.MERCHANT and session.status is QrSessionStatus.COMPLETED
     if not is_paid or session.amount is None:

@@ -1,4 +1,4 @@
-"""What staff can do with a message or a job's record that the worker has parked."""
+"""Staff actions on parked outbox messages: retry, discard and refund."""
 
 from collections.abc import Sequence
 from dataclasses import dataclass
@@ -18,11 +18,11 @@ from kervan.ledger.models import Account
 from kervan.notifications.models import NotificationTarget
 from kervan.notifications.sending import Notice, notify_account_users
 from kervan.staff.audit import record_staff_action
-from kervan.staff.errors import ActionRefusedError
+from kervan.staff.errors import ActionConflictError
 from kervan.staff.models import StaffUser
 from kervan.staff.parked_payments import ParkedPayment, find_parked_payment
 
-# Dropping one of their messages loses a text, never money.
+# Discarding a message of these queues loses a notification and affects no balance.
 DISCARDABLE_QUEUES = (Queue.SMS, Queue.PUSH)
 
 NO_LONGER_PARKED = LocalizedText(
@@ -75,7 +75,7 @@ def retry_item(transaction: Transaction, staff_user: StaffUser, message_id: str)
 
 
 def retry_all_items(transaction: Transaction, staff_user: StaffUser) -> None:
-    """For the end of a long outage, which parks every payment that waited for it."""
+    """Make every parked message due again, typically after a long gateway outage."""
     result = transaction.execute(
         update(OutboxMessage).where(parking.IS_PARKED),
         parked_at=None,
@@ -89,7 +89,7 @@ def retry_all_items(transaction: Transaction, staff_user: StaffUser) -> None:
 def discard_item(transaction: Transaction, staff_user: StaffUser, message_id: str) -> None:
     message = _lock_message(transaction, message_id)
     if message.queue not in DISCARDABLE_QUEUES:
-        raise ActionRefusedError(f"queue={message.queue} is not discardable", NOT_DISCARDABLE)
+        raise ActionConflictError(f"queue={message.queue} is not discardable", NOT_DISCARDABLE)
     parking.discard_parked_message(transaction, message_id)
     _record_action(transaction, staff_user, "parked_work.discarded", message)
 
@@ -126,7 +126,7 @@ def _get_payment(transaction: Transaction, message_id: str) -> ParkedPayment:
     message = _lock_message(transaction, message_id)
     payment = find_parked_payment(transaction, message)
     if payment is None:
-        raise ActionRefusedError(f"topic={message.topic} has no refund", NOT_REFUNDABLE)
+        raise ActionConflictError(f"topic={message.topic} has no refund", NOT_REFUNDABLE)
     return payment
 
 
@@ -134,7 +134,7 @@ def _lock_message(transaction: Transaction, message_id: str) -> OutboxMessage:
     try:
         return parking.lock_parked_message(transaction, message_id)
     except NotFoundError as error:
-        raise ActionRefusedError(error.detail, NO_LONGER_PARKED) from error
+        raise ActionConflictError(error.detail, NO_LONGER_PARKED) from error
 
 
 def _find_customer(transaction: Transaction, message: OutboxMessage) -> Customer | None:

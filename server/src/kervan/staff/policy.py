@@ -1,4 +1,4 @@
-"""The console's one permission policy. Each router and each approval kind names its roles."""
+"""The console's permission policy. Each router and each approval kind names its roles."""
 
 from collections.abc import Collection
 
@@ -6,8 +6,8 @@ from kervan.common.text import LocalizedText
 from kervan.staff.errors import ActionForbiddenError
 from kervan.staff.models import StaffRole, StaffUser
 
-# The roles that can change something.
-WORKING_ROLES = tuple(role for role in StaffRole if role is not StaffRole.AUDITOR)
+# The roles with write access: all but the read-only auditor.
+WRITE_ROLES = tuple(role for role in StaffRole if role is not StaffRole.AUDITOR)
 ROLE_NAMES = {
     StaffRole.SUPPORT: LocalizedText("Destek", "Support"),
     StaffRole.ONBOARDING: LocalizedText("Müşteri edinimi", "Onboarding"),
@@ -22,11 +22,11 @@ ROLE_REQUIRED = LocalizedText(
 
 
 def can_change(user: StaffUser, roles: Collection[StaffRole]) -> bool:
-    return user.is_active and any(role in user.roles for role in roles if role in WORKING_ROLES)
+    return user.is_active and any(role in user.roles for role in roles if role in WRITE_ROLES)
 
 
 def can_read(user: StaffUser, roles: Collection[StaffRole]) -> bool:
-    """An auditor reads every page."""
+    """Return whether `user` has one of `roles` or is an auditor, who can read every page."""
     return can_change(user, roles) or (user.is_active and StaffRole.AUDITOR in user.roles)
 
 

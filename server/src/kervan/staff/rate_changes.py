@@ -10,7 +10,7 @@ from kervan.common.text import LocalizedText
 from kervan.loans.published_rates import PublishedRate, RateCategory, get_effective_rate
 from kervan.staff.approvals.kinds import ApprovalKind, Decision, DetailRows
 from kervan.staff.effective_dates import localize_date, require_effective_date
-from kervan.staff.errors import ActionRefusedError
+from kervan.staff.errors import ActionConflictError
 from kervan.staff.models import StaffRole, StaffUser
 from kervan.staff_approvals.models import StaffApproval
 
@@ -37,7 +37,7 @@ class RateChange(BaseModel):
 
 
 def localize_rate(rate: Decimal) -> LocalizedText:
-    """Show two decimals of the percentage, and more only if `rate` has them."""
+    """Format `rate` as a percentage with at least two decimal places."""
     percent = (rate * 100).normalize()
     number = f"{percent:.2f}" if round(percent, 2) == percent else f"{percent:f}"
     return LocalizedText(f"%{number.replace('.', ',')}", f"{number}%")
@@ -54,7 +54,7 @@ def request_rate_change(
     require_effective_date(transaction, effective_date)
     previous_rate = get_effective_rate(transaction, category, effective_date)
     if new_rate == previous_rate:
-        raise ActionRefusedError(f"new_rate={new_rate} already applies", RATE_UNCHANGED)
+        raise ActionConflictError(f"new_rate={new_rate} already applies", RATE_UNCHANGED)
     change = RateChange(
         category=category,
         effective_date=effective_date,
@@ -66,7 +66,7 @@ def request_rate_change(
     )
 
 
-def _describe_change(_: Transaction, change: RateChange) -> DetailRows:
+def _list_rate_change_rows(_: Transaction, change: RateChange) -> DetailRows:
     return [
         (LocalizedText("Ürün", "Product"), CATEGORY_NAMES[change.category]),
         (
@@ -83,7 +83,7 @@ def _publish_rate(transaction: Transaction, decision: Decision[RateChange]) -> N
     require_effective_date(transaction, change.effective_date)
     rate = get_effective_rate(transaction, change.category, change.effective_date)
     if rate != change.previous_rate:
-        raise ActionRefusedError(
+        raise ActionConflictError(
             f"previous_rate={change.previous_rate} is now {rate}", RATE_CHANGED
         )
     transaction.insert_record(
@@ -101,6 +101,6 @@ RATE_CHANGE = ApprovalKind(
     title=LocalizedText("Finansman oranı değişikliği", "Financing rate change"),
     role=StaffRole.OPERATIONS,
     payload_type=RateChange,
-    describe=_describe_change,
+    list_rows=_list_rate_change_rows,
     apply=_publish_rate,
 )

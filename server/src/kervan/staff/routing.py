@@ -1,4 +1,4 @@
-"""Console routes answer errors with a page and carry the security headers."""
+"""The console's route class, which renders errors as HTML and adds the security headers."""
 
 from collections.abc import Callable, Coroutine
 from typing import Any
@@ -48,7 +48,9 @@ class ConsoleRoute(APIRoute):
                 response = _render_error(request, NotFoundError("Page", request.url.path))
             except OUTAGE_ERRORS as error:
                 logger.error("dependency_unavailable", exc_info=error)
-                response = _render_error(request, ServiceUnavailableError("a dependency is down"))
+                response = _render_error(
+                    request, ServiceUnavailableError("a dependency is unavailable")
+                )
             for name, value in SECURITY_HEADERS.items():
                 response.headers.setdefault(name, value)
             return response
@@ -57,9 +59,9 @@ class ConsoleRoute(APIRoute):
 
 
 def create_page_router(path: str, *roles: StaffRole) -> PageRouter:
-    """Every route needs a session and one of `roles`, and a CSRF token unless it is a GET.
+    """Create a router that requires a session, one of `roles` and, except for GET, a CSRF token.
 
-    An auditor can send every GET, so a GET changes nothing but the audit trail.
+    An auditor may send any GET, so a GET route must write nothing but audit events.
     """
 
     async def require_role(staff: SignedInStaff) -> None:

@@ -1,4 +1,4 @@
-"""The routes around the pages: sign-in, sign-out, language and static files."""
+"""The console's common routes: sign-in, sign-out, language and static files."""
 
 from pathlib import Path
 from typing import Annotated, Literal
@@ -16,8 +16,8 @@ from kervan.staff.console import (
     LANGUAGE_COOKIE,
     ROOT_PATH,
     SESSION_COOKIE,
+    AnonymousRequest,
     SignedInStaff,
-    Visitor,
     set_cookie,
 )
 from kervan.staff.routing import SIGN_IN_PATH, ConsoleRoute
@@ -54,12 +54,12 @@ async def open_first_page(staff: SignedInStaff) -> Response:
 
 
 @router.get("/sign-in")
-async def show_sign_in(console: Visitor) -> Response:
+async def show_sign_in(console: AnonymousRequest) -> Response:
     return console.render_page("sign_in.html")
 
 
 @router.post("/sign-in")
-async def submit_password(console: Visitor) -> Response:
+async def submit_password(console: AnonymousRequest) -> Response:
     with console.capture_errors(ERROR_TEXTS):
         credentials = console.parse_form(login.StaffCredentials)
         challenge = await login.start_staff_login(console.services, credentials, console.language)
@@ -68,7 +68,7 @@ async def submit_password(console: Visitor) -> Response:
 
 
 @router.post("/sign-in/code")
-async def submit_code(console: Visitor) -> Response:
+async def submit_code(console: AnonymousRequest) -> Response:
     with console.capture_errors(ERROR_TEXTS):
         proof = console.parse_form(OtpProof)
         token = await console.services.run_in_transaction(login.complete_staff_login, proof)
@@ -86,7 +86,7 @@ async def sign_out(staff: SignedInStaff) -> Response:
 
 
 @router.post("/language")
-async def change_language(console: Visitor) -> Response:
+async def change_language(console: AnonymousRequest) -> Response:
     form = console.parse_form(LanguageForm)
     response = console.redirect_to(form.return_path)
     set_cookie(response, LANGUAGE_COOKIE, form.language, LANGUAGE_COOKIE_SECONDS)
@@ -100,5 +100,5 @@ async def get_static_file(name: Literal["console.css", "components.css", "mark.s
 
 @router.get("/static/fonts/{name}")
 async def get_font(name: FontName) -> Response:
-    """The console shares its fonts with the call page."""
+    """Serve a font from the video call page's assets."""
     return get_call_asset(name)

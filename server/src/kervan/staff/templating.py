@@ -23,6 +23,14 @@ def format_date(day: date, language: Language) -> str:
     return local_day.strftime("%d.%m.%Y" if language is Language.TR else "%d/%m/%Y")
 
 
+def format_time(timestamp: datetime) -> str:
+    return timestamp.astimezone(ISTANBUL).strftime("%H:%M")
+
+
+def format_datetime(timestamp: datetime, language: Language) -> str:
+    return f"{format_date(timestamp, language)} {format_time(timestamp)}"
+
+
 def format_iban(iban: str) -> str:
     return " ".join(wrap(iban, 4))
 
@@ -33,9 +41,6 @@ def format_phone(phone: str) -> str:
 
 @cache
 def get_environment(language: Language) -> Environment:
-    def format_time(moment: datetime) -> str:
-        return moment.astimezone(ISTANBUL).strftime("%H:%M")
-
     def localize_value(value: object) -> object:
         return value.get_text(language) if isinstance(value, LocalizedText) else value
 
@@ -53,7 +58,7 @@ def get_environment(language: Language) -> Environment:
         "decimal": Decimal,
         "date": partial(format_date, language=language),
         "time": format_time,
-        "datetime": lambda moment: f"{format_date(moment, language)} {format_time(moment)}",
+        "datetime": partial(format_datetime, language=language),
         "iban": format_iban,
         "phone": format_phone,
     }

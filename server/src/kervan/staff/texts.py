@@ -10,7 +10,7 @@ from kervan.staff_approvals.queue import ApprovalPendingError
 REQUIRED_FIELD = LocalizedText("Bu alanı doldurun.", "Fill in this field.")
 INVALID_FIELD = LocalizedText("Bu değer geçerli değil.", "This value is not valid.")
 INVALID_FORM = LocalizedText("İşaretli alanları düzeltin.", "Correct the marked fields.")
-REFUSED_ACTION = LocalizedText(
+ACTION_FAILED = LocalizedText(
     "İşlem yapılamadı. Kaydın güncel durumunu kontrol edin.",
     "That could not be done. Check the current state of the record.",
 )
@@ -25,7 +25,7 @@ APPROVAL_PENDING = LocalizedText(
 )
 INVALID_CODE = LocalizedText("Kod 6 haneli olmalı.", "The code has 6 digits.")
 
-# By field name. Any other field gets INVALID_FIELD.
+# Error texts by field name. Any other field uses INVALID_FIELD.
 INVALID_FIELD_TEXTS = {
     "national_id": LocalizedText(
         "T.C. kimlik numarası geçersiz.", "The national ID number is not valid."
@@ -59,7 +59,7 @@ INVALID_FIELD_TEXTS = {
     ),
 }
 
-# By error code.
+# Error texts by error code.
 ERROR_TEXTS = {
     "not_found": LocalizedText("Bu kayıt bulunamadı.", "This record was not found."),
     "forbidden": LocalizedText(
@@ -82,4 +82,4 @@ def get_error_text(error: ApiError, page_texts: Mapping[str, LocalizedText] = {}
         return error.text
     if isinstance(error, ApprovalPendingError):
         return APPROVAL_PENDING
-    return {**ERROR_TEXTS, **page_texts}.get(error.code, REFUSED_ACTION)
+    return {**ERROR_TEXTS, **page_texts}.get(error.code, ACTION_FAILED)

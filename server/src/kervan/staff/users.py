@@ -64,7 +64,7 @@ def create_staff_user(
 
 
 def replace_staff_password(transaction: Transaction, username: str, password_hash: str) -> None:
-    """Also clear the sign-in lock and end the session."""
+    """Replace the password hash, clear the sign-in lock and end the session."""
     user = _get_staff_user(transaction, username)
     transaction.update_record(StaffUser, user, password_hash=password_hash)
     clear_attempts(transaction, get_staff_counter_id(transaction.settings, username))

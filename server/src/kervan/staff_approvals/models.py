@@ -27,12 +27,13 @@ class StaffApproval(Entity, kw_only=True):
     # The name of an ApprovalKind, which defines `payload`.
     kind: Mapped[str]
     subject_id: Mapped[str]
-    # `kind/subject_id` while pending, so that a subject has one pending request of a kind.
+    # `kind/subject_id` while pending, else NULL. Its unique index allows one pending request per
+    # kind and subject.
     pending_key: Mapped[str | None] = mapped_column(String(160), unique=True)
     customer_id: Mapped[str | None] = mapped_column(ForeignKey("customers.id"))
     payload: Mapped[JsonObject]
     reason: Mapped[TextColumn]
-    # Exactly one of the two is set.
+    # The requester: exactly one of `staff_user_id` and `user_id` is set.
     staff_user_id: Mapped[str | None] = mapped_column(ForeignKey("staff_users.id"), index=True)
     user_id: Mapped[str | None] = mapped_column(ForeignKey("users.id"), index=True)
     created_at: Mapped[datetime]

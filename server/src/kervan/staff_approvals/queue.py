@@ -1,4 +1,4 @@
-"""Adds requests to the queue. `kervan.staff.approvals` decides them."""
+"""Creates and closes approval requests. `kervan.staff.approvals` decides them."""
 
 from pydantic import BaseModel
 from sqlalchemy import select
@@ -25,7 +25,10 @@ def request_staff_approval(
     user_id: str | None = None,
     reason: str = "",
 ) -> StaffApproval:
-    """The requester is `staff_user_id` or `user_id`. `payload` is stored, so it holds no secret."""
+    """Create a pending request from `staff_user_id` or `user_id`.
+
+    `payload` is stored unencrypted, so it must contain no secret.
+    """
     approval = StaffApproval(
         kind=kind,
         subject_id=subject_id,
@@ -70,7 +73,7 @@ def close_approval(
     actor_id: str | None,
     rejection_reason: str | None = None,
 ) -> StaffApproval:
-    """`approval` is pending and locked."""
+    """Set the final `status` of `approval`, which must be pending and locked by the caller."""
     _record_event(transaction, approval, f"staff.approval_{status}", actor_id)
     return transaction.update_record(
         StaffApproval,

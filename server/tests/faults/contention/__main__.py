@@ -1,4 +1,4 @@
-"""How long one customer waits behind another: `python -m tests.faults.contention [scenario ...]`.
+"""Measures how one customer's load delays others: `python -m tests.faults.contention [name ...]`.
 
 Times are reported and never asserted. docs/performance.md has the current figures.
 """

@@ -28,13 +28,13 @@ ROUND_COUNT = 5
 WAITING_CUSTOMER_COUNT = 10
 DUE_DATE = get_local_date(START_TIME)
 TERM_START_DATE = DUE_DATE.replace(month=DUE_DATE.month - 1)
-# After EFT hours on the day before.
-ARRANGEMENT_TIME = START_TIME - timedelta(hours=12)
+# This is after EFT hours on the previous day, so that EFTs are queued.
+SETUP_TIME = START_TIME - timedelta(hours=12)
 AMOUNT = Decimal("10000.00")
 
 
 async def measure_due_records(client):
-    """Records a second, until the core service has every payment. Each has its own customer."""
+    """Measure records per second until the core service has every payment, one per customer."""
     cluster, figures = client.cluster, {}
     _prepare_cluster(cluster)
     for round_index in range(ROUND_COUNT):
@@ -62,7 +62,7 @@ async def measure_locked_account(client):
 
 def _prepare_cluster(cluster):
     services = cluster.services
-    services.clock = FrozenClock(ARRANGEMENT_TIME)
+    services.clock = FrozenClock(SETUP_TIME)
     services.run_in_transaction_sync(dataset.insert_customers)
     days = (TERM_START_DATE, DUE_DATE)
     unit_values = {day: services.gateways.pools.fetch_unit_values(day) for day in days}

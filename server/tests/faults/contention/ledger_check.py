@@ -1,4 +1,4 @@
-"""The daily check of one day's postings, after a short history and after ten times as much."""
+"""Times the daily ledger check after a short history and after one ten times as long."""
 
 import time
 from datetime import UTC, datetime

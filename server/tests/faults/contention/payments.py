@@ -1,4 +1,4 @@
-"""A customer's FAST behind a hung gateway or a payroll, with one API process and one worker."""
+"""Times a FAST payment during a gateway hang or a payroll, with one API process and one worker."""
 
 import asyncio
 import time
@@ -79,7 +79,7 @@ async def _prepare_fast_payments(client):
 
 
 async def _measure_fast_payments(core, submit_functions):
-    """From sending the request until the core service has the payment."""
+    """Measure the time from each request until the core service receives its payment."""
 
     async def measure_payment(submit):
         start_time = time.monotonic()

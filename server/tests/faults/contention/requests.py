@@ -1,4 +1,4 @@
-"""Requests that compute for long, on one API process."""
+"""Measures the effect of CPU-heavy requests on one API process."""
 
 import asyncio
 import io
@@ -31,7 +31,7 @@ PHOTO_SIZE = (4000, 3000)
 
 
 async def measure_slow_requests(client):
-    """The slowest `GET /accounts` of another customer during each of three slow requests."""
+    """Measure another customer's slowest `GET /accounts` during each CPU-heavy request."""
     cluster, company = client.cluster, client.customers.employer
     admin, reader = company.users[Role.ADMIN], client.customers.individuals[0].user
     cluster.services.run_in_transaction_sync(_enlarge_company, company)
@@ -71,7 +71,7 @@ async def measure_slow_requests(client):
 
 
 async def measure_photos(client):
-    """The process's peak memory, which Linux reports."""
+    """Measure the API process's peak memory (VmHWM, Linux only) during parallel photo uploads."""
     api, user, figures = client.cluster.apis[0], client.customers.individuals[0].user, {}
     photo = Image.frombytes("RGB", (40, 30), os.urandom(3600)).resize(
         PHOTO_SIZE, Image.Resampling.NEAREST

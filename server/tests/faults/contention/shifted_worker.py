@@ -1,4 +1,4 @@
-"""The production worker, with a clock that starts within EFT hours whatever today is."""
+"""The production worker, with a clock that starts at START_TIME, within EFT hours."""
 
 import time
 from datetime import UTC, datetime, timedelta

@@ -5,15 +5,15 @@ from tests.permissions.route_case import RouteCase, build_request
 from tests.support.accounts import add_account, create_participation_draft
 
 
-def name_account(scenario):
+def prepare_account_request(scenario):
     return build_request(scenario.account.id)
 
 
-def name_participation_account(scenario):
+def prepare_participation_request(scenario):
     return build_request(scenario.participation["accountId"])
 
 
-def name_card(scenario):
+def prepare_card_request(scenario):
     return build_request(scenario.credit_card.id)
 
 
@@ -73,9 +73,9 @@ CASES = [
     RouteCase(
         "POST /accounts", access.OPENING_ROLES, lambda _: build_request(json={"currency": "USD"})
     ),
-    RouteCase("GET /accounts/{id}", access.ACCOUNT_READERS, name_account),
-    RouteCase("GET /accounts/{id}/holds", access.ACCOUNT_READERS, name_account),
-    RouteCase("GET /accounts/{id}/statements", access.ACCOUNT_READERS, name_account),
+    RouteCase("GET /accounts/{id}", access.ACCOUNT_READERS, prepare_account_request),
+    RouteCase("GET /accounts/{id}/holds", access.ACCOUNT_READERS, prepare_account_request),
+    RouteCase("GET /accounts/{id}/statements", access.ACCOUNT_READERS, prepare_account_request),
     RouteCase(
         "GET /accounts/{id}/statements/{lineId}", access.ACCOUNT_READERS, prepare_statement_line
     ),
@@ -107,17 +107,17 @@ CASES = [
         lambda scenario: build_request(scenario.participation["id"]),
     ),
     RouteCase(
-        "GET /accounts/{id}/participation", access.ACCOUNT_READERS, name_participation_account
+        "GET /accounts/{id}/participation", access.ACCOUNT_READERS, prepare_participation_request
     ),
     RouteCase(
         "GET /accounts/{id}/participation/payouts",
         access.ACCOUNT_READERS,
-        name_participation_account,
+        prepare_participation_request,
     ),
     RouteCase(
         "GET /accounts/{id}/participation/withdrawal",
         access.ACCOUNT_READERS,
-        name_participation_account,
+        prepare_participation_request,
     ),
     RouteCase(
         "POST /accounts/{id}/participation/withdrawal", access.ACCOUNT_MANAGERS, prepare_withdrawal
@@ -130,15 +130,15 @@ CASES = [
         ),
     ),
     RouteCase("GET /cards", access.SIGNED_IN),
-    RouteCase("GET /cards/{id}/transactions", access.ACCOUNT_READERS, name_card),
-    RouteCase("GET /cards/{id}/spending", access.ACCOUNT_READERS, name_card),
-    RouteCase("GET /cards/{id}/installments", access.ACCOUNT_READERS, name_card),
+    RouteCase("GET /cards/{id}/transactions", access.ACCOUNT_READERS, prepare_card_request),
+    RouteCase("GET /cards/{id}/spending", access.ACCOUNT_READERS, prepare_card_request),
+    RouteCase("GET /cards/{id}/installments", access.ACCOUNT_READERS, prepare_card_request),
     RouteCase(
         "PATCH /cards/{id}",
         access.ACCOUNT_MANAGERS,
         lambda scenario: build_request(scenario.credit_card.id, json={"abroadOn": True}),
     ),
-    RouteCase("POST /cards/{id}/pin/challenge", access.ACCOUNT_MANAGERS, name_card),
+    RouteCase("POST /cards/{id}/pin/challenge", access.ACCOUNT_MANAGERS, prepare_card_request),
     RouteCase("POST /cards/{id}/pin", access.ACCOUNT_MANAGERS, prepare_pin),
     RouteCase(
         "POST /card-payments/drafts",

@@ -1,4 +1,4 @@
-"""A card's statements and life cycle. Most requests use up a card, so each gets a new one."""
+"""A card's statements and life cycle. Most requests change the card, so each gets a new one."""
 
 from datetime import timedelta
 
@@ -29,13 +29,14 @@ def build_card_case(route, body=None):
     )
 
 
-def name_statement(scenario):
+def prepare_statement_request(scenario):
     bank, card = scenario.bank, scenario.credit_card
-    if not bank.list_records(CardStatement):
+    is_latest = (CardStatement.card_id == card.id) & CardStatement.is_latest
+    if not bank.list_records(CardStatement, is_latest):
         day = get_local_date(bank.clock.time) - timedelta(days=1)
         bank.update_record(Card, card, period_start_date=day, next_cut_off_date=day)
         bank.run_function(close_ended_periods, card.id)
-    return build_request(bank.list_records(CardStatement)[0].id)
+    return build_request(bank.list_records(CardStatement, is_latest)[0].id)
 
 
 def prepare_automatic_payment(scenario):
@@ -50,13 +51,15 @@ def prepare_balance_transfer(scenario):
 
 
 def prepare_application(scenario):
-    for application in scenario.bank.list_records(CardApplication):
+    is_pending = CardApplication.status == CardApplicationStatus.PENDING
+    is_own = CardApplication.customer_id == scenario.company.customer.id
+    for application in scenario.bank.list_records(CardApplication, is_pending, is_own):
         status = CardApplicationStatus.WITHDRAWN
         scenario.bank.update_record(CardApplication, application, status=status)
     return build_request(json=APPLICATION)
 
 
-def name_application(scenario):
+def prepare_application_request(scenario):
     prepare_application(scenario)
     return build_request(scenario.admin.post("/card-applications", APPLICATION).json()["id"])
 
@@ -91,7 +94,7 @@ CASES = [
         access.ACCOUNT_READERS,
         lambda scenario: build_request(scenario.credit_card.id),
     ),
-    RouteCase("GET /card-statements/{id}", access.ACCOUNT_READERS, name_statement),
+    RouteCase("GET /card-statements/{id}", access.ACCOUNT_READERS, prepare_statement_request),
     build_card_case("PUT /cards/{id}/cut-off-day", {"cutOffDay": 15}),
     RouteCase(
         "PUT /cards/{id}/automatic-payment", access.ACCOUNT_MANAGERS, prepare_automatic_payment
@@ -108,7 +111,9 @@ CASES = [
     RouteCase("GET /card-applications", access.OPENING_ROLES),
     RouteCase("POST /card-applications", access.OPENING_ROLES, prepare_application),
     RouteCase(
-        "POST /card-applications/{id}/withdraw", access.COMPANY_SIGNATORIES, name_application
+        "POST /card-applications/{id}/withdraw",
+        access.COMPANY_SIGNATORIES,
+        prepare_application_request,
     ),
     RouteCase("GET /card-orders", access.OPENING_ROLES),
     RouteCase("POST /card-orders", access.ACCOUNT_MANAGERS, prepare_debit_card_order),

@@ -9,17 +9,19 @@ from tests.support import corporate, financing
 from tests.support.bulk_payments import build_payroll, submit_file, upload_file
 
 
-def submit_item(scenario):
+def submit_approval_request(scenario):
     return scenario.company_clients.submit_transfer(ABOVE_MAKER_LIMIT)
 
 
 def prepare_decision(scenario):
-    item = submit_item(scenario)
+    item = submit_approval_request(scenario)
     return build_request(item.id, json=corporate.prepare_decision(scenario.client, item))
 
 
 def prepare_batch_decision(scenario):
-    return build_request(json=corporate.prepare_batch(scenario.client, [submit_item(scenario)]))
+    return build_request(
+        json=corporate.prepare_batch(scenario.client, [submit_approval_request(scenario)])
+    )
 
 
 def prepare_new_user(scenario):
@@ -42,7 +44,7 @@ def prepare_change(scenario):
     return build_request(user_id, json=change)
 
 
-def name_bulk_payment(scenario):
+def prepare_bulk_payment_request(scenario):
     return build_request(scenario.bulk_payment["id"])
 
 
@@ -77,7 +79,7 @@ def prepare_acceptance(scenario):
     return build_request(offer.id, json=proof)
 
 
-def name_loan(scenario):
+def prepare_loan_request(scenario):
     return build_request(scenario.loan.id)
 
 
@@ -142,8 +144,8 @@ CASES = [
     RouteCase("PUT /company/users/{id}", access.ACCOUNT_GRANTORS, prepare_change),
     *payroll.CASES,
     RouteCase("GET /bulk-payments", access.SIGNED_IN),
-    RouteCase("GET /bulk-payments/{id}", access.ACCOUNT_READERS, name_bulk_payment),
-    RouteCase("GET /bulk-payments/{id}/rows", access.ACCOUNT_READERS, name_bulk_payment),
+    RouteCase("GET /bulk-payments/{id}", access.ACCOUNT_READERS, prepare_bulk_payment_request),
+    RouteCase("GET /bulk-payments/{id}/rows", access.ACCOUNT_READERS, prepare_bulk_payment_request),
     RouteCase("POST /bulk-payments/drafts", access.ACCOUNT_BULK_PAYERS, prepare_upload),
     RouteCase(
         "POST /bulk-payments/{id}/challenge",
@@ -174,8 +176,8 @@ CASES = [
     RouteCase("POST /financing/{id}/challenge", access.COMPANY_SIGNATORIES, prepare_offer),
     RouteCase("POST /financing/{id}/accept", access.COMPANY_SIGNATORIES, prepare_acceptance),
     RouteCase("GET /loans", access.SIGNED_IN),
-    RouteCase("GET /loans/{id}", access.COMPANY_READERS, name_loan),
-    RouteCase("GET /loans/{id}/repayments", access.COMPANY_READERS, name_loan),
+    RouteCase("GET /loans/{id}", access.COMPANY_READERS, prepare_loan_request),
+    RouteCase("GET /loans/{id}/repayments", access.COMPANY_READERS, prepare_loan_request),
     RouteCase("POST /loan-repayments/drafts", access.ACCOUNT_PAYERS, prepare_repayment_draft),
     RouteCase("POST /loan-repayments", access.MAKER_CHANGES, prepare_repayment),
     RouteCase(

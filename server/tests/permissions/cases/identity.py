@@ -19,7 +19,7 @@ from tests.support.onboarding import create_applicant
 new_passwords = map(str, count(int(identity.NEW_PASSWORD)))
 
 
-def draw_image():
+def create_png():
     output = io.BytesIO()
     Image.new("RGB", (64, 40), "teal").save(output, "PNG")
     return output.getvalue()
@@ -64,11 +64,11 @@ def prepare_reset_completion(scenario):
 
 
 def prepare_photo_upload(_scenario):
-    return build_request(files={"photo": ("photo.png", draw_image())})
+    return build_request(files={"photo": ("photo.png", create_png())})
 
 
 def prepare_photo(scenario):
-    scenario.client.post("/profile/photo", files={"photo": ("photo.png", draw_image())})
+    scenario.client.post("/profile/photo", files={"photo": ("photo.png", create_png())})
     return build_request()
 
 
@@ -90,7 +90,7 @@ def start_case(scenario, step):
     return applicant
 
 
-def precede_with_case(step, prepare_request=lambda _: build_request()):
+def build_case_preparer(step, prepare_request=lambda _: build_request()):
     def prepare_case_request(scenario):
         start_case(scenario, step)
         return prepare_request(scenario)
@@ -99,7 +99,7 @@ def precede_with_case(step, prepare_request=lambda _: build_request()):
 
 
 def prepare_id_image(_scenario):
-    return build_request("front", json={"imageBase64": base64.b64encode(draw_image()).decode()})
+    return build_request("front", json={"imageBase64": base64.b64encode(create_png()).decode()})
 
 
 def prepare_details(_scenario):
@@ -147,35 +147,35 @@ CASES = [
     RouteCase(
         "POST /onboarding", access.PUBLIC, lambda _: build_request(json={"hasConsented": True})
     ),
-    RouteCase("GET /onboarding/case", access.CASE_HOLDER, precede_with_case("phone")),
-    RouteCase("DELETE /onboarding/case", access.CASE_HOLDER, precede_with_case("phone")),
+    RouteCase("GET /onboarding/case", access.CASE_HOLDER, build_case_preparer("phone")),
+    RouteCase("DELETE /onboarding/case", access.CASE_HOLDER, build_case_preparer("phone")),
     RouteCase(
         "PUT /onboarding/case/id-images/{side}",
         access.CASE_HOLDER,
-        precede_with_case("id_front", prepare_id_image),
+        build_case_preparer("id_front", prepare_id_image),
     ),
     RouteCase(
         "PUT /onboarding/case/details",
         access.CASE_HOLDER,
-        precede_with_case("details", prepare_details),
+        build_case_preparer("details", prepare_details),
     ),
     RouteCase(
-        "POST /onboarding/case/phone/challenge", access.CASE_HOLDER, precede_with_case("phone")
+        "POST /onboarding/case/phone/challenge", access.CASE_HOLDER, build_case_preparer("phone")
     ),
     RouteCase("POST /onboarding/case/phone", access.CASE_HOLDER, prepare_phone_code),
     RouteCase(
         "PUT /onboarding/case/device",
         access.CASE_HOLDER,
-        precede_with_case("id_front", prepare_device),
+        build_case_preparer("id_front", prepare_device),
     ),
     RouteCase(
         "PUT /onboarding/case/booking",
         access.CASE_HOLDER,
-        precede_with_case("schedule", prepare_booking),
+        build_case_preparer("schedule", prepare_booking),
     ),
-    RouteCase("DELETE /onboarding/case/booking", access.CASE_HOLDER, precede_with_case("booked")),
-    RouteCase("POST /onboarding/case/queue", access.CASE_HOLDER, precede_with_case("schedule")),
+    RouteCase("DELETE /onboarding/case/booking", access.CASE_HOLDER, build_case_preparer("booked")),
+    RouteCase("POST /onboarding/case/queue", access.CASE_HOLDER, build_case_preparer("schedule")),
     RouteCase(
-        "POST /onboarding/case/call-link", access.CASE_HOLDER, precede_with_case("call_ready")
+        "POST /onboarding/case/call-link", access.CASE_HOLDER, build_case_preparer("call_ready")
     ),
 ]

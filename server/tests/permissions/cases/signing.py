@@ -7,7 +7,7 @@ from tests.permissions.access import Caller
 from tests.permissions.route_case import RouteCase, build_request
 from tests.support import corporate, markets
 
-# Far above every payment of the scenario, so that the rule changes none of them.
+# The threshold exceeds every payment of the scenario, so the rule affects none of them.
 RULE = {"dualApprovalThreshold": "900000000.00"}
 REQUESTER_ONLY = access.COMPANY_ADMINS | {Caller.UNGRANTED_ADMIN: 403}
 
@@ -21,7 +21,7 @@ def request_as_third_admin(scenario):
     return request_new_admin(scenario, scenario.bank.sign_in(scenario.add_user(Role.ADMIN)))
 
 
-def name_own_change(scenario):
+def prepare_own_change(scenario):
     return build_request(request_new_admin(scenario, scenario.admin))
 
 
@@ -59,12 +59,12 @@ CASES = [
         lambda scenario: build_request(scenario.maker.user.id, params={"sinceVersion": 1}),
     ),
     RouteCase("GET /company/changes", access.ADMIN_ROLE),
-    RouteCase("GET /company/changes/{id}", access.COMPANY_ADMINS, name_own_change),
+    RouteCase("GET /company/changes/{id}", access.COMPANY_ADMINS, prepare_own_change),
     RouteCase(
         "POST /company/changes/{id}/challenge", access.COMPANY_ADMINS, prepare_decision_challenge
     ),
     RouteCase("POST /company/changes/{id}/decision", access.COMPANY_ADMINS, prepare_decision),
-    RouteCase("POST /company/changes/{id}/cancel", REQUESTER_ONLY, name_own_change),
+    RouteCase("POST /company/changes/{id}/cancel", REQUESTER_ONLY, prepare_own_change),
     RouteCase("GET /company/signing-rules", access.ADMIN_ROLE),
     RouteCase(
         "POST /company/signing-rules/{id}/challenge",

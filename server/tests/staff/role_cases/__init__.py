@@ -6,8 +6,8 @@ from pkgutil import iter_modules
 from kervan.staff.models import StaffRole
 
 SUPPORT, ONBOARDING, CREDIT, OPERATIONS, AUDITOR = ({role} for role in StaffRole)
-WORKING = SUPPORT | ONBOARDING | CREDIT | OPERATIONS
-EVERYONE = WORKING | AUDITOR
+WRITERS = SUPPORT | ONBOARDING | CREDIT | OPERATIONS
+EVERYONE = WRITERS | AUDITOR
 
 
 def load_role_cases():

@@ -1,9 +1,9 @@
-from tests.staff.role_cases import EVERYONE, WORKING
+from tests.staff.role_cases import EVERYONE, WRITERS
 
 ROLE_CASES = {
     "GET /staff/approvals": EVERYONE,
     "GET /staff/approvals/{id}": EVERYONE,
-    "POST /staff/approvals/{id}/approve": WORKING,
-    "POST /staff/approvals/{id}/reject": WORKING,
-    "POST /staff/approvals/{id}/withdraw": WORKING,
+    "POST /staff/approvals/{id}/approve": WRITERS,
+    "POST /staff/approvals/{id}/reject": WRITERS,
+    "POST /staff/approvals/{id}/withdraw": WRITERS,
 }

@@ -1,4 +1,4 @@
-"""The two connection pools: a blocking one for jobs and commands, and one for web requests."""
+"""Creates the database engines: a blocking one for commands, and an async one for requests."""
 
 import ssl
 from typing import Any
@@ -12,34 +12,34 @@ from kervan.common.settings.runtime import DatabaseSettings
 
 CONNECTION_RECYCLE_SECONDS = 1800
 LOCAL_HOSTS = (None, "localhost", "127.0.0.1", "::1")
-# MySQL's default.
-DEFAULT_LOCK_WAIT_SECONDS = 50
+# This is MySQL's default for `innodb_lock_wait_timeout`.
+DEFAULT_LOCK_TIMEOUT_SECONDS = 50
 
 
 def create_database_engine(
-    settings: DatabaseSettings, lock_wait_seconds: int = DEFAULT_LOCK_WAIT_SECONDS
+    settings: DatabaseSettings, lock_timeout_seconds: int = DEFAULT_LOCK_TIMEOUT_SECONDS
 ) -> Engine:
     url = make_url(settings.database_url.get_secret_value())
     context = create_tls_context(url)
-    # PyMySQL would otherwise encrypt without verifying.
+    # Without `ssl_disabled`, PyMySQL would use TLS without verifying the certificate.
     tls_arguments = {"ssl": context} if context else {"ssl_disabled": True}
     return create_engine(
         _build_driver_url(url, "mysql+pymysql"),
-        connect_args=_build_connect_arguments(lock_wait_seconds) | tls_arguments,
+        connect_args=_build_connect_arguments(lock_timeout_seconds) | tls_arguments,
         **_get_engine_options(settings),
     )
 
 
-def create_request_engine(settings: DatabaseSettings, lock_wait_seconds: int) -> AsyncEngine:
-    """Its connections belong to the event loop that opens them."""
+def create_request_engine(settings: DatabaseSettings, lock_timeout_seconds: int) -> AsyncEngine:
+    """Create the async engine. A connection works only on the event loop that opened it."""
     url = make_url(settings.database_url.get_secret_value())
     context = create_tls_context(url)
-    # Without TLS, MySQL takes a password only under its public key.
+    # Without TLS, MySQL requires the password to be encrypted with the server's public key.
     tls_arguments = {"ssl": context} if context else {"allow_public_key_retrieval": True}
     engine = create_async_engine(
         _build_driver_url(url, "mysql+asyncmy"),
-        connect_args=_build_connect_arguments(lock_wait_seconds) | tls_arguments,
-        # A request's own timeout covers its wait for a connection.
+        connect_args=_build_connect_arguments(lock_timeout_seconds) | tls_arguments,
+        # `run_in_transaction` applies its own timeout to the wait for a connection.
         pool_timeout=None,
         **_get_engine_options(settings),
     )
@@ -53,14 +53,15 @@ def _open_connection(
     try:
         return dialect.connect(*cargs, **cparams)
     except RuntimeError as error:
-        # asyncmy's error for a connection that is reset before its handshake ends.
+        # asyncmy raises RuntimeError when the connection is reset during the handshake.
         raise ConnectionResetError("the database reset the connection") from error
 
 
 def create_tls_context(url: URL) -> ssl.SSLContext | None:
-    """Verify another host's certificate, against `ssl_ca` or else the system's authorities.
+    """Return a context that verifies the server's certificate, or None to connect without TLS.
 
-    The two drivers read the URL's `ssl_` options differently, so both get this context instead.
+    It trusts `ssl_ca`, or the system's certificate authorities if that is not set. PyMySQL and
+    asyncmy parse the URL's `ssl_` options differently, so both receive this context instead.
     """
     options = {name: str(value) for name, value in url.query.items() if name.startswith("ssl_")}
     if asbool(options.get("ssl_disabled", False)) or (url.host in LOCAL_HOSTS and not options):
@@ -68,7 +69,7 @@ def create_tls_context(url: URL) -> ssl.SSLContext | None:
     context = ssl.create_default_context(
         cafile=options.get("ssl_ca"), capath=options.get("ssl_capath")
     )
-    # The certificate that MySQL generates names no host, and fails the strict checks.
+    # MySQL's auto-generated certificate has no host name and fails strict X.509 validation.
     context.check_hostname = asbool(options.get("ssl_check_hostname", True))
     context.verify_flags &= ~ssl.VERIFY_X509_STRICT
     if "ssl_cert" in options:
@@ -83,11 +84,11 @@ def _build_driver_url(url: URL, driver_name: str) -> URL:
     return url.set(drivername=driver_name).difference_update_query(tls_option_names)
 
 
-def _build_connect_arguments(lock_wait_seconds: int) -> dict[str, object]:
+def _build_connect_arguments(lock_timeout_seconds: int) -> dict[str, object]:
     return {
         "charset": "utf8mb4",
         "connect_timeout": 3,
-        "init_command": f"SET innodb_lock_wait_timeout = {lock_wait_seconds}",
+        "init_command": f"SET innodb_lock_wait_timeout = {lock_timeout_seconds}",
     }
 
 

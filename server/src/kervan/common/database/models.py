@@ -13,7 +13,7 @@ from sqlalchemy.orm import DeclarativeBase, Mapped, MappedAsDataclass, mapped_co
 
 
 class UtcDateTime(TypeDecorator[datetime]):
-    """DATETIME(6) that takes aware values and returns them in UTC."""
+    """A DATETIME(6) column that accepts only timezone-aware values and returns them in UTC."""
 
     impl = mysql.DATETIME(fsp=6)
     cache_ok = True
@@ -30,7 +30,7 @@ class UtcDateTime(TypeDecorator[datetime]):
 
 
 class ExactNumeric(TypeDecorator[Decimal]):
-    """DECIMAL that refuses the extra digits which MySQL would round away silently."""
+    """A DECIMAL column that raises on excess decimal places, which MySQL would round silently."""
 
     impl = Numeric
     cache_ok = True

@@ -25,9 +25,9 @@ PageQuery = Annotated[PageRequest, Query()]
 def force_index(
     statement: Select[EntityT], model: type[EntityT], index_name: str
 ) -> Select[EntityT]:
-    """Use it for a customer's rows under `ORDER BY id LIMIT`.
+    """Add a FORCE INDEX hint, for a query of one customer's rows with `ORDER BY id LIMIT`.
 
-    For a customer with many rows, MySQL otherwise walks the primary key through everybody's.
+    Without it, MySQL scans the primary key across all customers if that customer has many rows.
     """
     return statement.with_hint(model, f"FORCE INDEX ({index_name})")
 

@@ -7,10 +7,10 @@ from kervan.common.errors import ApiError
 
 @contextmanager
 def roll_back_on_refusal(transaction: Transaction) -> Iterator[None]:
-    """Undo the block's writes if it raises an ApiError, and keep the rest of the transaction.
+    """Roll back to a savepoint if the block raises an ApiError, and re-raise the error.
 
     `with begin_nested()` would roll back on any error. A deadlock discards the savepoint, so that
-    rollback would fail and hide the deadlock from the retry.
+    rollback would fail and hide the deadlock error from the retry loop.
     """
     savepoint = transaction.connection.begin_nested()
     try:

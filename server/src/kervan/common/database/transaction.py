@@ -58,7 +58,7 @@ class Transaction:
     now: datetime
     sms_messages: list[SmsMessage] = field(default_factory=list)
     has_written_records: bool = False
-    # True while a job processes a record, so no customer is waiting for the result.
+    # True when a job runs this transaction. Its payments then use the `batch_payments` queue.
     is_batch: bool = False
 
     def execute(
@@ -78,7 +78,7 @@ class Transaction:
         return cast(ModelT | None, self.execute(statement, **parameters).one_or_none())
 
     def get_record(self, model: type[EntityT], record_id: str, *, lock: bool = False) -> EntityT:
-        """Return the record, locked until the commit if `lock`. The caller checks its owner."""
+        """Return the record, locked until the commit if `lock`. The caller must check ownership."""
         record = self.fetch_one(_build_select(model, lock), record_id=record_id)
         if record is None:
             raise NotFoundError(model.__name__, record_id)
@@ -96,22 +96,28 @@ class Transaction:
             self.connection.execute(_build_insert(type(records[0])), rows)
 
     def update_record(self, model: type[EntityT], record: EntityT, /, **values: object) -> EntityT:
-        """Write `values` to the row of `record` and return a copy that has them.
+        """Write `values` to the row of `record` and return an updated copy.
 
-        Like a fetched record, the copy has only the columns: an instance of `model` would track
-        each of them for an ORM session.
+        The copy is a plain object, because an instance of `model` would add the overhead of ORM
+        attribute tracking.
         """
         self.has_written_records = True
         self.execute(_build_update(model), record_id=record.id, **values)
         return cast(EntityT, SimpleNamespace(**_get_values(model, record) | values))
 
     def require_no_written_records(self) -> None:
-        """Guard a check that can raise FailedAttemptError, which would commit earlier writes."""
+        """Raise if this transaction has inserted or updated a record.
+
+        Call it before a check that can raise FailedAttemptError, which commits earlier writes.
+        """
         if self.has_written_records:
-            raise RuntimeError("a record was written before the code was checked")
+            raise RuntimeError("a record was written before a check that commits on failure")
 
     def send_sms_after_commit(self, phone: str, text: str) -> None:
-        """Send a secret, which must not be stored. Any other SMS goes through the outbox."""
+        """Send an SMS after the commit without storing it.
+
+        Use the outbox unless `text` is secret.
+        """
         self.sms_messages.append(SmsMessage(phone, text))
 
 

@@ -1,4 +1,4 @@
-"""Writes CSV as a spreadsheet in the user's language expects it."""
+"""Writes CSV with the delimiter and decimal separator of the user's language."""
 
 import csv
 import io
@@ -9,13 +9,13 @@ from kervan.common.text import Language
 
 DELIMITERS = {Language.TR: ";", Language.EN: ","}
 DECIMAL_MARKS = {Language.TR: ",", Language.EN: "."}
-# Without it, Excel reads the file in the system's code page.
+# Without a byte order mark, Excel decodes the file with the system's code page.
 BYTE_ORDER_MARK = "\ufeff"
 FORMULA_PREFIXES = ("=", "+", "-", "@")
 
 
 def format_csv_rows(rows: Iterable[Sequence[object]], language: Language) -> str:
-    """A Decimal stays a number, and a text that starts like a formula stays text."""
+    """Format `rows` as CSV. Text that starts like a formula is escaped with an apostrophe."""
     decimal_mark = DECIMAL_MARKS[language]
 
     def format_cell(value: object) -> str:
@@ -25,7 +25,7 @@ def format_csv_rows(rows: Iterable[Sequence[object]], language: Language) -> str
         return f"'{text}" if text.lstrip().startswith(FORMULA_PREFIXES) else text
 
     buffer = io.StringIO()
-    # Quoting every cell keeps a text in one cell under the other delimiter too.
+    # Every cell is quoted, so that a reader that assumes the other delimiter splits no text.
     writer = csv.writer(buffer, delimiter=DELIMITERS[language], quoting=csv.QUOTE_ALL)
     writer.writerows(map(format_cell, row) for row in rows)
     return buffer.getvalue()

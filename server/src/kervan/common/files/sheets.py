@@ -35,7 +35,7 @@ class FileLimits:
 
     @property
     def max_cell_count(self) -> int:
-        """For all the sheets of a workbook."""
+        """The limit on the total number of cells in all sheets of a workbook."""
         return 60 * self.max_row_count
 
     @property
@@ -44,27 +44,29 @@ class FileLimits:
 
     @property
     def max_text_length(self) -> int:
-        """For all cells. Those of a workbook can share one stored text."""
+        """The limit on the total length of all cells, which in XLSX can repeat a shared string."""
         return 4 * self.max_byte_count
 
 
 @dataclass(frozen=True, slots=True)
 class SheetRow:
-    # As a spreadsheet numbers it.
+    # The 1-based row number that a spreadsheet application shows.
     number: int
     values: Sequence[object]
-    # True if it is hidden or filtered out.
+    # True if the row is hidden or filtered out.
     is_hidden: bool = False
     hidden_column_indexes: Collection[int] = ()
     # The display format of each numeric cell, by column index.
     number_formats: Mapping[int, str] = field(default_factory=dict)
+    # The indexes of the non-empty cells whose font is struck through.
+    struck_column_indexes: Collection[int] = ()
 
 
 @dataclass(frozen=True, slots=True)
 class Sheet:
     """A worksheet, which has a `name`, or a CSV file as split by one `delimiter`."""
 
-    # Each call starts at the first row.
+    # Each call returns a new iterator that starts at the first row.
     read_rows: Callable[[], Iterator[SheetRow]]
     name: str | None = None
     delimiter: str | None = None

@@ -1,4 +1,4 @@
-"""Reads a table from a CSV or XLSX file, as people and spreadsheets save it."""
+"""Reads a table from a CSV or XLSX file, detecting its encoding, delimiter and header row."""
 
 import csv
 import io
@@ -29,33 +29,35 @@ from kervan.common.text import fold_for_search
 DELIMITERS = ",;\t|"
 ENCODINGS = ["utf_8", "utf_16", "cp1254"]
 ZIP_SIGNATURE = b"PK\x03\x04"
-# Above any file limit, so that a file somewhat too large gets the error that names its limit.
+# This exceeds every `max_byte_count`, so that a slightly oversized file gets `file_too_large`
+# instead of a 413.
 MAX_SPREADSHEET_UPLOAD_BYTE_COUNT = 7 * 1024 * 1024
 MAX_HEADER_ROW_NUMBER = 50
 MAX_HEADING_LENGTH = 100
 MAX_CELL_LENGTH = 5000
-# A sheet that is formatted in advance has many of these.
+# A pre-formatted sheet can contain many empty rows.
 MAX_EMPTY_ROW_COUNT = 100_000
-# A line with two delimiters and this many digits is a record, not the second line of a text.
+# Inside a quoted cell, a line with two delimiters and this many digits is treated as a record that
+# an unclosed quote has enclosed.
 MIN_RECORD_DIGIT_COUNT = 10
 
-# A number in an XLSX cell stays a number, because its decimal separator is not in doubt.
+# A numeric XLSX cell is not converted to text, which would make its decimal separator ambiguous.
 Cell = str | float | int
 
 
 @dataclass(frozen=True, slots=True)
 class TableFormat(FileLimits):
-    # Column names by the `build_key` of each heading that they accept.
+    # Maps the normalised form of each accepted heading to its column name.
     columns_by_key: Mapping[str, str]
     required_columns: Collection[str]
 
 
 @dataclass(frozen=True, slots=True)
 class TableRow:
-    # As a spreadsheet numbers it.
+    # The 1-based row number that a spreadsheet application shows.
     number: int
     cells: dict[str, Cell]
-    # True if it has more cells than the header, as an unquoted delimiter causes.
+    # True if the row has more cells than the header, usually because of an unquoted delimiter.
     has_extra_cells: bool
 
 
@@ -67,16 +69,16 @@ class Table:
 
 
 def build_key(text: str) -> str:
-    """Ignore case, diacritics, spaces and punctuation: `Alıcı Adı` is `aliciadi`."""
+    """Remove case, diacritics, spaces and punctuation: `Alıcı Adı` becomes `aliciadi`."""
     return re.sub(r"[\W_]", "", fold_for_search(text))
 
 
 def list_sheets(content: bytes, limits: FileLimits) -> list[Sheet]:
-    """Return a workbook's visible sheets, or one reading of a CSV file for each delimiter."""
+    """Return a workbook's visible sheets or, for a CSV file, one sheet per candidate delimiter."""
     require_at_most("byte_count", len(content), limits.max_byte_count)
     if content.startswith(ZIP_SIGNATURE):
         return list_worksheets(content, limits)
-    # With no sample to score, the first encoding that decodes every byte is chosen.
+    # `steps` and `chunk_size` disable scoring, so the first encoding that decodes the file is used.
     match = from_bytes(content, cp_isolation=ENCODINGS, steps=1, chunk_size=1).best()
     if match is None or "\0" in str(match):
         raise FileUnreadableError("the file is not text in UTF-8, UTF-16 or Windows-1254")
@@ -84,7 +86,7 @@ def list_sheets(content: bytes, limits: FileLimits) -> list[Sheet]:
 
 
 def read_table(content: bytes, table_format: TableFormat) -> Table:
-    """Skip whatever is above the header, and empty rows. The header decides the delimiter."""
+    """Return the non-empty rows below the first header that has all required columns."""
     fewest_missing = list(table_format.required_columns)
     for sheet in list_sheets(content, table_format):
         rows = sheet.read_rows()
@@ -109,7 +111,7 @@ def check_column_count(row: SheetRow) -> None:
 
 
 def list_filled_rows(limits: FileLimits, rows: Iterable[SheetRow]) -> list[SheetRow]:
-    """Check every limit before any cell is normalised, which is the slow step."""
+    """Return the non-empty `rows`. It checks `limits` before the slow normalisation of cells."""
     filled_rows = []
     text_length = 0
     for row in rows:
@@ -155,7 +157,11 @@ def _read_csv_rows(text: str, delimiter: str) -> Iterator[SheetRow]:
 
 
 def _has_enclosed_record(values: Sequence[str], delimiter: str) -> bool:
-    """An unclosed quote is valid CSV if a later quote closes it, so `strict` would not find it."""
+    """Return whether a multi-line cell contains a line that looks like a record.
+
+    This detects an unclosed quote that a later quote closes, which the `strict` mode of
+    `csv.reader` accepts.
+    """
     return any(
         line.count(delimiter) >= 2 and sum(map(str.isdigit, line)) >= MIN_RECORD_DIGIT_COUNT
         for value in values

@@ -1,4 +1,4 @@
-"""Images, re-encoded and stored encrypted. Callers decide who may read one."""
+"""Re-encodes images and stores files encrypted. Callers must check read permission."""
 
 import base64
 import hashlib
@@ -17,7 +17,7 @@ from kervan.common.errors import InvalidRequestError
 from kervan.common.settings import Settings
 
 MAX_IMAGE_BYTE_COUNT = 5 * 1024 * 1024
-# Fits the largest image in base64.
+# This is large enough for MAX_IMAGE_BYTE_COUNT in base64.
 MAX_IMAGE_UPLOAD_BYTE_COUNT = 7 * 1024 * 1024
 MAX_IMAGE_PIXEL_COUNT = 25_000_000
 JPEG_QUALITY = 85
@@ -46,7 +46,7 @@ def reencode_image(content: bytes, max_side: int, *, square: bool = False) -> by
         original = Image.open(io.BytesIO(content), formats=["JPEG", "PNG", "WEBP"])
         if original.width * original.height > MAX_IMAGE_PIXEL_COUNT:
             raise ImageTooLargeError(f"size={original.size} exceeds {MAX_IMAGE_PIXEL_COUNT} pixels")
-        # A JPEG is decoded at the smallest scale that still covers the result.
+        # `draft` decodes a JPEG at the smallest scale that is still at least `max_side`.
         original.draft("RGB", (max_side, max_side))
         ImageOps.exif_transpose(original, in_place=True)
         image = _convert_to_rgb(original)
@@ -66,7 +66,7 @@ def reencode_image(content: bytes, max_side: int, *, square: bool = False) -> by
 
 
 def _convert_to_rgb(image: Image.Image) -> Image.Image:
-    """JPEG has no alpha channel, so transparent pixels become white."""
+    """Convert `image` to RGB. Transparent pixels become white, as JPEG has no alpha channel."""
     if not image.has_transparency_data:
         return image.convert("RGB")
     foreground = image.convert("RGBA")
@@ -81,7 +81,7 @@ def create_cipher(settings: Settings) -> Fernet:
 
 
 def store_file(transaction: Transaction, content: bytes) -> str:
-    """Return the id of the new file."""
+    """Encrypt and store `content`, and return the file's id."""
     encrypted_content = create_cipher(transaction.settings).encrypt(content)
     file = StoredFile(encrypted_content=encrypted_content, created_at=transaction.now)
     return transaction.insert_record(file).id

@@ -1,4 +1,4 @@
-"""Reads the visible sheets of an XLSX file row by row, with what their user has hidden."""
+"""Reads the visible sheets of an XLSX file row by row, and marks hidden rows and columns."""
 
 import io
 import zipfile
@@ -24,7 +24,7 @@ from kervan.common.files.sheets import (
     require_at_most,
 )
 
-# A cell with a formula, or with a text of its own, takes this many XML tags.
+# The number of XML tags in a cell that has a formula or an inline string.
 TAGS_PER_CELL = 8
 MAX_STYLE_TAG_COUNT = 100_000
 MAX_SHEET_COUNT = 24
@@ -55,8 +55,8 @@ class _HiddenCells:
 
 
 def list_worksheets(content: bytes, limits: FileLimits) -> list[Sheet]:
-    """The sheet that was open when the file was saved comes first."""
-    with _report_damage():
+    """Return the visible sheets, with the active sheet first."""
+    with _convert_parse_errors():
         archive = zipfile.ZipFile(io.BytesIO(content))
         _check_workbook_size(archive, limits)
         workbook = load_workbook(io.BytesIO(content), read_only=True, data_only=True)
@@ -70,18 +70,18 @@ def list_worksheets(content: bytes, limits: FileLimits) -> list[Sheet]:
 
 
 @contextmanager
-def _report_damage() -> Iterator[None]:
+def _convert_parse_errors() -> Iterator[None]:
     try:
         yield
     except FileTooLargeError:
         raise
     except Exception as error:
-        # openpyxl has no error type of its own for a damaged file.
+        # openpyxl raises no specific exception type for a corrupt file.
         raise FileUnreadableError("the file is not a readable XLSX workbook") from error
 
 
 def _read_rows(worksheet: Any, archive: zipfile.ZipFile, path: str) -> Iterator[SheetRow]:
-    with _report_damage():
+    with _convert_parse_errors():
         hidden = _HiddenCells()
         parser = expat.ParserCreate(namespace_separator=" ")
         parser.StartElementHandler = hidden.handle_element
@@ -95,8 +95,13 @@ def _read_rows(worksheet: Any, archive: zipfile.ZipFile, path: str) -> Iterator[
                 for index, value in enumerate(values)
                 if value and isinstance(value, int | float)
             }
+            struck_indexes = [
+                index for index, value in enumerate(values) if value and cells[index].font.strike
+            ]
             is_hidden = number in hidden.row_numbers
-            yield SheetRow(number, values, is_hidden, hidden.column_indexes, number_formats)
+            yield SheetRow(
+                number, values, is_hidden, hidden.column_indexes, number_formats, struck_indexes
+            )
 
 
 def _is_hidden(attributes: dict[str, str], size_name: str) -> bool:
@@ -110,7 +115,7 @@ def _get_sheet_paths(archive: zipfile.ZipFile) -> dict[str, str]:
 
 
 def _check_workbook_size(archive: zipfile.ZipFile, limits: FileLimits) -> None:
-    """Counting tags takes a hundredth of the time that parsing them does."""
+    """Check the size limits by counting XML tags, which is about 100 times faster than parsing."""
     tag_counts: Counter[str] = Counter()
     cell_count = 0
     byte_count = sum(item.file_size for item in archive.infolist())

@@ -17,7 +17,8 @@ OutputCell = str | Decimal | date
 MAX_SHEET_ROW_COUNT = 1_048_576
 # Day 0 of a spreadsheet's serial dates.
 EPOCH_ORDINAL = date(1899, 12, 30).toordinal()
-# What XML cannot hold, and the start of a text that Excel would decode as `_x0041_`.
+# Matches the characters that XML forbids, and the underscore of text such as `_x0041_`, which Excel
+# would decode as an escape sequence.
 UNSAFE_TEXT = re.compile("[\x00-\x1f\ufffe\uffff]|_(?=x[0-9A-Fa-f]{4}_)")
 
 DECLARATION = '<?xml version="1.0" encoding="UTF-8" standalone="yes"?>'
@@ -43,7 +44,7 @@ STYLES = (
 
 
 class _ChunkBuffer:
-    """The archive's output. It cannot seek, so the archive never rewrites what was sent."""
+    """A write-only stream for ZipFile. It has no `seek`, so ZipFile never rewrites sent bytes."""
 
     def __init__(self) -> None:
         self._chunks: list[bytes] = []
@@ -58,13 +59,16 @@ class _ChunkBuffer:
     def close(self) -> None:
         pass
 
-    def take_bytes(self) -> bytes:
+    def drain_bytes(self) -> bytes:
         chunks, self._chunks = self._chunks, []
         return b"".join(chunks)
 
 
 class XlsxStream:
-    """Each method returns the file's next bytes. Every text is a string, never a formula."""
+    """Writes an XLSX file incrementally: each public method returns the file's next bytes.
+
+    Text cells are written as inline strings, so they are never evaluated as formulas.
+    """
 
     def __init__(self, sheet_name: str, widths_by_heading: Mapping[str, int]) -> None:
         self._sheet_name = sheet_name
@@ -82,14 +86,14 @@ class XlsxStream:
             self._row_count += 1
             cells = "".join(map(_format_cell, row))
             self._sheet.write(f'<row r="{self._row_count}">{cells}</row>'.encode())
-        return self._buffer.take_bytes()
+        return self._buffer.drain_bytes()
 
     def close(self) -> bytes:
         self._end_sheet()
         for path, xml in _build_package_parts(self._sheet_name, self._sheet_count).items():
             self._archive.writestr(path, DECLARATION + xml)
         self._archive.close()
-        return self._buffer.take_bytes()
+        return self._buffer.drain_bytes()
 
     def _start_sheet(self) -> None:
         self._sheet_count += 1
@@ -155,7 +159,7 @@ def _build_package_parts(sheet_name: str, sheet_count: int) -> dict[str, str]:
 
 
 def _format_relationships(parts: Iterable[tuple[str, str]]) -> str:
-    """`parts` has each target's kind and path."""
+    """Format a relationships part from the `(kind, path)` pairs in `parts`."""
     items = "".join(
         f'<Relationship Id="rId{number}" Type="{RELATIONSHIPS}/{kind}" Target="{path}"/>'
         for number, (kind, path) in enumerate(parts, start=1)

@@ -1,4 +1,4 @@
-"""Refuses a request early when it is too large, too slow, too frequent or one too many."""
+"""Admission control: limits body size, upload time, request rate and concurrent requests."""
 
 import asyncio
 import time
@@ -20,10 +20,11 @@ from kervan.common.settings import Settings
 EndpointT = TypeVar("EndpointT", bound=Callable[..., object])
 
 MAX_BODY_BYTE_COUNT = 64 * 1024
-# A body has `request_body_timeout_seconds`, and further time while it arrives at this rate.
+# The deadline for a body is `request_body_timeout_seconds`, extended by one second per this many
+# bytes received.
 MIN_UPLOAD_BYTES_PER_SECOND = 16 * 1024
-# For all the uploads that a process is receiving or handling.
-MAX_HELD_UPLOAD_BYTE_COUNT = 128 * 1024 * 1024
+# The limit on the total size of the uploads that one process holds in memory.
+MAX_BUFFERED_UPLOAD_BYTE_COUNT = 128 * 1024 * 1024
 RATE_WINDOW_SECONDS = 10
 
 
@@ -37,7 +38,7 @@ _queues: dict[object, RequestQueue] = {}
 
 
 def accept_upload(max_byte_count: int) -> Callable[[EndpointT], EndpointT]:
-    """Let a route's body exceed the usual limit by `max_byte_count`."""
+    """Raise the decorated route's body limit by `max_byte_count`."""
 
     def register_endpoint(endpoint: EndpointT) -> EndpointT:
         _upload_limits[endpoint] = max_byte_count
@@ -47,7 +48,7 @@ def accept_upload(max_byte_count: int) -> Callable[[EndpointT], EndpointT]:
 
 
 def use_password_queue(endpoint: EndpointT) -> EndpointT:
-    """Count a route that hashes a password apart, so that a burst cannot crowd out the rest."""
+    """Give a password-hashing route a separate concurrency limit, so it cannot starve others."""
     _queues[endpoint] = RequestQueue.PASSWORD
     return endpoint
 
@@ -59,7 +60,7 @@ class ProcessLoad:
 
 
 class AdmittedRequest:
-    """Holds a slot in a queue, except while it waits for its body."""
+    """Counts against a queue's concurrency limit, except while the request's body is arriving."""
 
     def __init__(self, load: ProcessLoad, scope: Scope, receive: Receive) -> None:
         self._load = load
@@ -90,11 +91,11 @@ class AdmittedRequest:
         self._load.upload_byte_count -= self._upload_byte_count
 
     async def receive_message(self) -> Message:
-        """A route reads its body after it is matched, so `scope` has the endpoint by now."""
+        """Receive the next ASGI message. Routing has already set `scope["endpoint"]`."""
         if self._is_body_complete:
             return await self._receive()
         self._leave_queue()
-        # FastAPI turns any error but an HTTPException from reading a body into a 400.
+        # FastAPI converts any exception raised while reading a body to a 400, except HTTPException.
         try:
             message = await self._receive_chunk()
             if not message.get("more_body"):
@@ -111,19 +112,21 @@ class AdmittedRequest:
     async def _receive_chunk(self) -> Message:
         upload_limit = _upload_limits.get(self._scope.get("endpoint"), 0)
         limit = MAX_BODY_BYTE_COUNT + upload_limit
-        _require_size(int(Headers(scope=self._scope).get("content-length", 0)), limit)
+        _require_size_within_limit(int(Headers(scope=self._scope).get("content-length", 0)), limit)
         extra_seconds = self._byte_count / MIN_UPLOAD_BYTES_PER_SECOND
         timeout_seconds = self._settings.request_body_timeout_seconds + extra_seconds
         async with asyncio.timeout_at(self._start_time + timeout_seconds):
             message = await self._receive()
         chunk_byte_count = len(message.get("body", b""))
         self._byte_count += chunk_byte_count
-        _require_size(self._byte_count, limit)
+        _require_size_within_limit(self._byte_count, limit)
         if upload_limit:
             self._upload_byte_count += chunk_byte_count
             self._load.upload_byte_count += chunk_byte_count
-            if self._load.upload_byte_count > MAX_HELD_UPLOAD_BYTE_COUNT:
-                raise ServiceUnavailableError(f"uploads exceed {MAX_HELD_UPLOAD_BYTE_COUNT} bytes")
+            if self._load.upload_byte_count > MAX_BUFFERED_UPLOAD_BYTE_COUNT:
+                raise ServiceUnavailableError(
+                    f"uploads exceed {MAX_BUFFERED_UPLOAD_BYTE_COUNT} bytes"
+                )
         return message
 
     def _leave_queue(self) -> None:
@@ -171,8 +174,8 @@ class AdmissionMiddleware:
             )
 
 
-def _require_size(byte_count: int, limit: int) -> None:
-    """Starlette's own limit answers in plain text."""
+def _require_size_within_limit(byte_count: int, limit: int) -> None:
+    """Raise a 413 above `limit`. Starlette's own size limit would respond in plain text."""
     if byte_count > limit:
         detail = f"the body exceeds limit={limit} bytes"
         raise HTTPException(HTTPStatus.REQUEST_ENTITY_TOO_LARGE, detail)

@@ -1,4 +1,4 @@
-"""What the customer app and the internal app share."""
+"""The FastAPI setup that the customer API and the internal app share."""
 
 import gc
 import sys
@@ -15,7 +15,8 @@ from kervan.common.http.problems import add_problem_handlers
 from kervan.common.http.request_middleware import RequestMiddleware
 from kervan.common.services import Services
 
-# How long a thread that computes may keep the event loop waiting. Python's default is 0.005.
+# The longest that a CPU-bound thread holds the GIL while the event loop waits. Python's default is
+# 0.005.
 THREAD_SWITCH_SECONDS = 0.0005
 
 
@@ -37,9 +38,9 @@ async def check_readiness(services: AppServices) -> None:
 
 
 @asynccontextmanager
-async def manage_process(app: FastAPI) -> AsyncIterator[None]:
+async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
     sys.setswitchinterval(THREAD_SWITCH_SECONDS)
-    # A full collection stops every request, and would spend most of its time on the loaded code.
+    # Exclude the objects created at import from garbage collection, which pauses all requests.
     gc.freeze()
     yield
     await app.state.services.request_engine.dispose()
@@ -50,7 +51,7 @@ def create_web_app(title: str, routers: Sequence[APIRouter]) -> FastAPI:
         title=title,
         version="1.3.0",
         openapi_url=None,
-        lifespan=manage_process,
+        lifespan=manage_lifespan,
         generate_unique_id_function=lambda route: route.name,
     )
     add_problem_handlers(app)

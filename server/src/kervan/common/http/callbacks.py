@@ -12,7 +12,7 @@ from kervan.common.settings import Settings
 
 
 def sign_callback(settings: Settings, timestamp: int, path: str, body: bytes) -> str:
-    """The signature covers `path`, so a body signed for one callback is useless for another."""
+    """Return a callback's HMAC. It covers `path`, so it cannot be replayed on another route."""
     key = settings.core_callback_secret.get_secret_value().encode()
     return hmac.new(key, f"{timestamp}.{path}.".encode() + body, hashlib.sha256).hexdigest()
 

@@ -4,7 +4,7 @@ from ipaddress import IPv6Address, IPv6Network
 
 
 def get_subscriber_network(address: str) -> str:
-    """Return the /64 of an IPv6 `address`, since one subscriber holds all of it."""
+    """Return an IPv4 `address` unchanged, and for IPv6 the /64 that one subscriber controls."""
     try:
         ipv6_address = IPv6Address(address)
     except ValueError:

@@ -9,7 +9,7 @@ SCHEMA_REFERENCE = "#/components/schemas/{model}"
 
 
 def build_openapi_document(app: FastAPI) -> dict[str, Any]:
-    """Describe `app`, with `Problem` as the error response of every operation."""
+    """Return the OpenAPI document of `app`, with `Problem` as every operation's error response."""
     document = app.openapi()
     schemas = document["components"]["schemas"]
     schemas.pop("HTTPValidationError", None)

@@ -82,7 +82,7 @@ def add_problem_handlers(app: FastAPI) -> None:
     @app.exception_handler(RequestValidationError)
     async def handle_validation_error(_: Request, error: RequestValidationError) -> Response:
         problem = build_problem(InvalidRequestError("the request does not match its schema"))
-        # The rejected input is left out: it can be a password, or a NaN that JSON cannot hold.
+        # The invalid input is omitted, because it can be a password or a NaN, which JSON lacks.
         problem.field_errors = [
             FieldError(field=".".join(map(str, item["loc"][1:])), detail=item["msg"])
             for item in error.errors()

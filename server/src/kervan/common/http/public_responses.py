@@ -19,9 +19,10 @@ class _CompressedJsonResponse(Response):
 
 
 def render_public_json(request: Request, content: Schema) -> Response:
-    """Answer with an ETag and gzip, or with 304 if `If-None-Match` has that ETag.
+    """Return `content` with an ETag and gzip, or a 304 if `If-None-Match` has that ETag.
 
-    For public data only: the compressed size of a response can reveal a secret in it.
+    Use it only for public data, because the compressed size of a response can reveal a secret in
+    it.
     """
     body = content.model_dump_json().encode()
     entity_tag = f'"{hashlib.sha256(body).hexdigest()[:32]}"'

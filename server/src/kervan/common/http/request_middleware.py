@@ -11,7 +11,7 @@ logger = structlog.get_logger()
 
 
 class RequestMiddleware:
-    """Logs one line a request, answers an unexpected error with 500, and adds common headers."""
+    """Logs each request, converts an unhandled exception to a 500, and adds common headers."""
 
     def __init__(self, app: ASGIApp) -> None:
         self.app = app

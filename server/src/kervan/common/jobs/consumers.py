@@ -1,4 +1,4 @@
-"""Claims the messages of one queue and delivers them. The accounts in it take turns."""
+"""Claims and delivers the messages of one outbox queue, round-robin by account."""
 
 from collections.abc import Callable, Collection, Mapping, Sequence
 from concurrent.futures import Future, ThreadPoolExecutor, wait
@@ -14,8 +14,8 @@ from kervan.common.jobs.outbox import OutboxMessage, Queue
 from kervan.common.jobs.parking import record_failure
 from kervan.common.services import Services
 
-# A handler must be safe to run twice. It raises to have its message retried, and returns True if
-# it has done only a part of the work, to be called again in its account's next turn.
+# A handler must be idempotent. If it raises, its message is retried. It returns True if work
+# remains, and is then called again in the next round.
 OutboxHandler = Callable[[Services, JsonObject], bool | None]
 Deliveries = dict[Future[bool | None], OutboxMessage]
 
@@ -27,12 +27,14 @@ THREAD_COUNTS = {
     Queue.DUE_RECORDS: 8,
     Queue.BULK_FILES: 3,
 }
-# Their handlers lock the account. With one thread an account, a locked one delays no other.
+# The handlers of these queues lock the account row. Each account runs one message at a time, so
+# that a locked account cannot occupy every thread.
 SERIAL_QUEUES = (Queue.DUE_RECORDS, Queue.BULK_FILES)
-# A batch shares the cost of its claim. One thread must finish this many within `LEASE`.
+# Messages are claimed in batches to save queries. A thread must finish this many within
+# `LEASE_DURATION`.
 MESSAGES_PER_THREAD = 3
-# A claimed message reappears after this time, in case its worker has died.
-LEASE = timedelta(seconds=30)
+# A claimed message becomes available again after this time, in case its worker has crashed.
+LEASE_DURATION = timedelta(seconds=30)
 POLL_SECONDS = 0.2
 
 IS_DUE = (
@@ -44,7 +46,8 @@ IS_DUE = (
 SELECT_DUE_MESSAGE = select(OutboxMessage).where(*IS_DUE).limit(1)
 LOCK_DUE_MESSAGES = (
     select(OutboxMessage)
-    # A sort would lock every due message, and leave none for the other workers.
+    # Without this index MySQL sorts the rows, which locks every due message and leaves none for
+    # other workers.
     .with_hint(OutboxMessage, "FORCE INDEX (ix_outbox_due)")
     .where(
         *IS_DUE,
@@ -87,7 +90,7 @@ class QueueConsumer:
         self._services.run_in_transaction_sync(_record_results, deliveries)
 
     def deliver_due_messages(self) -> int:
-        """Deliver one message after another until none is due, and return their count."""
+        """Deliver messages sequentially until none is due, and return the number of attempts."""
         deliveries: Deliveries = {}
         message_count = 0
         with ThreadPoolExecutor(1) as executor:
@@ -96,7 +99,7 @@ class QueueConsumer:
         return message_count
 
     def _has_due_message(self) -> bool:
-        """Two simultaneous claims can each skip a message that the other has briefly locked."""
+        """Check without locking, since SKIP LOCKED can miss a message during a concurrent claim."""
         message = self._services.run_in_transaction_sync(
             Transaction.fetch_one,
             SELECT_DUE_MESSAGE,
@@ -107,11 +110,15 @@ class QueueConsumer:
         return message is not None
 
     def _should_accumulate(self, message_count: int) -> bool:
-        """Claiming a job's payments one by one would slow that job, and nobody waits for them."""
+        """Return whether to sleep until more batch payments are queued.
+
+        Claiming them one by one would slow the job that creates them, and their latency is not
+        critical.
+        """
         return self._queue is Queue.BATCH_PAYMENTS and message_count < THREAD_COUNTS[self._queue]
 
     def _run_cycle(self, executor: ThreadPoolExecutor, deliveries: Deliveries) -> int:
-        """Record what has finished, claim a batch in its place, and return its size."""
+        """Record finished deliveries, start a new batch, and return the batch's size."""
         finished = {future: message for future, message in deliveries.items() if future.done()}
         running = [message for future, message in deliveries.items() if future not in finished]
 
@@ -130,7 +137,7 @@ class QueueConsumer:
     def _claim_messages(
         self, transaction: Transaction, running: Collection[OutboxMessage]
     ) -> Sequence[OutboxMessage]:
-        """Go on after the account that was served last, and start over after the last account."""
+        """Lease due messages, starting after the last claimed account id and wrapping around."""
         is_serial = self._queue in SERIAL_QUEUES
         excluded_ids = {message.account_id for message in running} if is_serial else set()
         free_count = MESSAGES_PER_THREAD * THREAD_COUNTS[self._queue] - len(running)
@@ -157,7 +164,7 @@ class QueueConsumer:
             messages = list({item.account_id: item for item in reversed(messages)}.values())
         if messages:
             message_ids = [message.id for message in messages]
-            lease_end = transaction.now + LEASE
+            lease_end = transaction.now + LEASE_DURATION
             transaction.execute(UPDATE_MESSAGES, message_ids=message_ids, available_at=lease_end)
         return messages
 

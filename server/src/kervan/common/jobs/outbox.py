@@ -1,4 +1,4 @@
-"""Work that is committed with its cause, and that a worker carries out at least once."""
+"""The transactional outbox: a message commits with its cause and is delivered at least once."""
 
 from collections.abc import Sequence
 from dataclasses import dataclass
@@ -28,7 +28,7 @@ class Queue(StrEnum):
 
 @dataclass(frozen=True, slots=True)
 class Topic:
-    # Stored with each message, so it never changes.
+    # The name is stored with each message, so it must never change.
     name: str
     queue: Queue
 
@@ -49,9 +49,9 @@ class OutboxMessage(Entity, kw_only=True):
     queue: Mapped[Queue] = mapped_column(server_default=Queue.PAYMENTS)
     topic: Mapped[str]
     payload: Mapped[JsonObject]
-    # The accounts of a queue take turns, and an account's users are told of a parked message.
+    # Used for round-robin delivery, and to notify the account's users if the message is parked.
     account_id: Mapped[str] = mapped_column(default=NO_ACCOUNT_ID, server_default=NO_ACCOUNT_ID)
-    # The payment, or the record of a `RecordJob`.
+    # The id of the payment, or of the record that a `RecordJob` processes.
     subject_id: Mapped[str | None] = mapped_column(default=None, index=True)
     reference: Mapped[str | None] = mapped_column(default=None)
     attempt_count: Mapped[int] = mapped_column(default=0)
@@ -78,7 +78,7 @@ def enqueue_messages(
 def enqueue_payment(
     transaction: Transaction, topic: Topic, subject: PaymentSubject, **payload: str
 ) -> None:
-    """A payment that a job makes is a batch payment, which never delays one made in the app."""
+    """Enqueue a payment. A job's payment uses the batch queue, so it delays no interactive one."""
     message = build_message(transaction, topic, payload)
     message.subject_id = subject.id
     message.account_id = subject.account_id

@@ -1,4 +1,4 @@
-"""What happens to a message that fails: it is retried with backoff, and in the end parked."""
+"""Retries a failed outbox message with backoff, and parks it for staff after repeated failures."""
 
 from datetime import timedelta
 from http import HTTPStatus
@@ -14,10 +14,10 @@ from kervan.gateways.http import GatewayError
 
 MAX_BACKOFF_SECONDS = 600
 MAX_PERMANENT_ATTEMPT_COUNT = 3
-# An outage parks a message once it has failed this often and is this old.
+# A transient error parks a message only after both this many attempts and MAX_OUTAGE_DURATION.
 MIN_OUTAGE_ATTEMPT_COUNT = 10
 MAX_OUTAGE_DURATION = timedelta(hours=24)
-# These describe the connection or the bank's key, not the message.
+# These 4xx statuses concern the connection or the API key, not the message, so a retry can succeed.
 TRANSIENT_CLIENT_STATUSES = (
     HTTPStatus.UNAUTHORIZED,
     HTTPStatus.FORBIDDEN,
@@ -70,7 +70,7 @@ def lock_parked_message(transaction: Transaction, message_id: str) -> OutboxMess
 
 
 def retry_parked_message(transaction: Transaction, message_id: str) -> OutboxMessage:
-    """Return the message as it was parked. A payment is sent again under the same reference."""
+    """Make a parked message due again with the same reference, and return its previous state."""
     message = lock_parked_message(transaction, message_id)
     transaction.execute(
         update(OutboxMessage).where(OutboxMessage.id == message_id),
@@ -82,7 +82,11 @@ def retry_parked_message(transaction: Transaction, message_id: str) -> OutboxMes
 
 
 def discard_parked_message(transaction: Transaction, message_id: str) -> OutboxMessage:
-    """The caller settles its payment. A job's record that is still due is queued again."""
+    """Delete a parked message and return it.
+
+    The caller must settle its payment. A `RecordJob` enqueues its record again if that is still
+    due.
+    """
     message = lock_parked_message(transaction, message_id)
     transaction.execute(delete(OutboxMessage).where(OutboxMessage.id == message_id))
     return message

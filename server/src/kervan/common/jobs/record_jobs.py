@@ -15,11 +15,12 @@ from kervan.common.jobs.outbox import NO_ACCOUNT_ID, OutboxMessage, Queue
 from kervan.common.jobs.timed_jobs import TimedJob
 from kervan.common.services import Services
 
-# Selects a record's id. A job that moves money adds the account's id, and then any reference.
+# A SELECT of record ids. For a job that moves money, the second column is the account id and an
+# optional third is the payment reference.
 DueRecords = Select[*tuple[Any, ...]]
 
 INSERT_BATCH_SIZE = 500
-# Two workers may find the same record, which has the same message id for both.
+# Two workers can select the same record. They derive the same message id, so IGNORE drops one.
 INSERT_NEW_MESSAGES = insert(OutboxMessage).prefix_with("IGNORE")
 
 
@@ -34,8 +35,8 @@ class RecordJob:
     name: str
     # Returns None while nothing can be due.
     select_due_records: Callable[[Transaction], DueRecords | None]
-    # Locks the record and checks again that it is due, since it may have changed in the queue.
-    # Returns True if it has done only a part, to be called again in its account's next turn.
+    # Must lock the record and check again that it is due, since it can change while queued. Returns
+    # True if work remains, and is then called again in the next round.
     process_record: Callable[[Transaction, str], bool | None]
     interval: timedelta
     queue: Queue = Queue.DUE_RECORDS
@@ -63,7 +64,7 @@ class RecordJob:
         queued = select(OutboxMessage.subject_id).where(OutboxMessage.topic == self.name)
         queued_ids = set(transaction.execute(queued).scalars())
         new_rows = [row for row in rows if row[0] not in queued_ids]
-        # Other transactions run between the batches.
+        # Inserting in batches lets the event loop run other transactions in between.
         for start in range(0, len(new_rows), INSERT_BATCH_SIZE):
             batch = new_rows[start : start + INSERT_BATCH_SIZE]
             messages = [self._build_message(transaction, *row) for row in batch]

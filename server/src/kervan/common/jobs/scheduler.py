@@ -15,7 +15,7 @@ logger = structlog.get_logger()
 
 
 def run_jobs_until_stopped(services: Services, jobs: Sequence[Job], stop_event: Event) -> None:
-    """Each job can have a thread, so one that waits for a gateway or a lock delays no other."""
+    """Run each job at its interval on its own thread, so that a blocked job delays no other."""
     start_times: dict[Job, datetime] = {}
     runs: dict[Job, Future[None]] = {}
     with ThreadPoolExecutor(len(jobs)) as executor:

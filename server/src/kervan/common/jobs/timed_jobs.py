@@ -8,7 +8,7 @@ from kervan.common.database.transaction import Transaction
 from kervan.common.services import Services
 
 DELETE_BATCH_SIZE = 1000
-# The app may still ask whether a draft whose response it lost was executed.
+# Drafts are kept this long because the app can still query the outcome of a lost response.
 UNUSED_DRAFT_RETENTION = timedelta(days=30)
 
 

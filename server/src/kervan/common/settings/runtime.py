@@ -4,7 +4,7 @@ from pydantic import Field, SecretStr, model_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 Secret = Annotated[SecretStr, Field(min_length=32)]
-# Codes and PINs travel over these, so plain HTTP is accepted only for a proxy on the same host.
+# Gateway requests carry codes and PINs, so plain HTTP is accepted only for a loopback proxy.
 GatewayUrl = Annotated[str, Field(pattern=r"^(https://|http://127\.0\.0\.1(:[0-9]+)?(/|$))")]
 
 
@@ -20,15 +20,25 @@ class RuntimeSettings(DatabaseSettings):
     hash_key: Secret = Field(description="Key of the hashes of one-time codes and card digits")
     encryption_key: Secret = Field(description="Key that encrypts stored files")
     core_callback_secret: Secret = Field(description="Key of core-service callback signatures")
-    callback_tolerance_seconds: int = Field(300, description="Greatest age of a signed callback")
-    idempotency_retention_days: int = Field(30, description="Time a response can be replayed")
-    database_timeout_seconds: float = Field(
-        10, description="Time a request may wait for a connection, and then for its transaction"
+    callback_tolerance_seconds: int = Field(300, description="Maximum age of a signed callback")
+    idempotency_retention_days: int = Field(
+        30, description="Retention of the responses stored under idempotency keys"
     )
-    request_body_timeout_seconds: float = Field(10, description="Time a request body may stall")
-    max_in_flight_requests: int = Field(300, description="Requests a process holds before a 503")
-    max_in_flight_password_requests: int = Field(32, description="The same, for password checks")
-    address_requests_per_second: int = Field(200, description="Per client address and process")
+    database_timeout_seconds: float = Field(
+        10, description="Timeout of a request's wait for a connection, and of its transaction"
+    )
+    request_body_timeout_seconds: float = Field(
+        10, description="Base timeout for receiving a request body"
+    )
+    max_in_flight_requests: int = Field(
+        300, description="Maximum concurrent requests per process; further ones get a 503"
+    )
+    max_in_flight_password_requests: int = Field(
+        32, description="Maximum concurrent password-hashing requests per process"
+    )
+    address_requests_per_second: int = Field(
+        200, description="Rate limit per client address and process"
+    )
 
 
 class GatewaySettings(BaseSettings):

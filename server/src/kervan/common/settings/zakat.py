@@ -5,4 +5,6 @@ from pydantic_settings import BaseSettings
 
 
 class ZakatSettings(BaseSettings):
-    nisab_gold_grams: Decimal = Field(Decimal("80.18"), description="The zakat threshold, in gold")
+    nisab_gold_grams: Decimal = Field(
+        Decimal("80.18"), description="The zakat threshold, in grams of gold"
+    )

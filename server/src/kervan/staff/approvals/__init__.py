@@ -1,1 +1,1 @@
-"""The second employee's side of `kervan.staff_approvals`."""
+"""Lists, approves and rejects the requests that `kervan.staff_approvals` stores."""

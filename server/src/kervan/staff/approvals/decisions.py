@@ -5,7 +5,7 @@ from kervan.common.database.transaction import Transaction
 from kervan.common.services import Services
 from kervan.common.text import LocalizedText
 from kervan.staff.approvals.kinds import ApprovalKind, Decision
-from kervan.staff.errors import ActionForbiddenError, ActionRefusedError
+from kervan.staff.errors import ActionConflictError, ActionForbiddenError
 from kervan.staff.models import StaffUser
 from kervan.staff.policy import can_change, require_access
 from kervan.staff_approvals.models import StaffApproval, StaffApprovalStatus
@@ -54,7 +54,9 @@ def withdraw_request(
 ) -> None:
     decision = _lock_pending_request(transaction, staff_user, kind, approval_id)
     if decision.approval.staff_user_id != staff_user.id:
-        raise ActionForbiddenError(f"approval_id={approval_id} is another's", OTHERS_REQUEST)
+        raise ActionForbiddenError(
+            f"approval_id={approval_id} has another requester", OTHERS_REQUEST
+        )
     _discard_request(transaction, kind, decision, StaffApprovalStatus.WITHDRAWN, None)
 
 
@@ -92,7 +94,7 @@ def _lock_for_approval(
     if requester_id and not can_change(
         transaction.get_record(StaffUser, requester_id), [kind.role]
     ):
-        raise ActionRefusedError(
+        raise ActionConflictError(
             f"staff_user_id={requester_id} lacks role={kind.role}", REQUESTER_LOST_ROLE
         )
     return decision
@@ -104,7 +106,9 @@ def _lock_for_decision(
     require_access(transaction.get_record(StaffUser, staff_user.id), [kind.role], is_change=True)
     decision = _lock_pending_request(transaction, staff_user, kind, approval_id)
     if decision.approval.staff_user_id == staff_user.id:
-        raise ActionForbiddenError(f"approval_id={approval_id} is the decider's own", OWN_REQUEST)
+        raise ActionForbiddenError(
+            f"approval_id={approval_id} was requested by the decider", OWN_REQUEST
+        )
     return decision
 
 
@@ -113,7 +117,7 @@ def _lock_pending_request(
 ) -> Decision[Any]:
     approval = transaction.get_record(StaffApproval, approval_id, lock=True)
     if approval.status is not StaffApprovalStatus.PENDING:
-        raise ActionRefusedError(
+        raise ActionConflictError(
             f"approval_id={approval_id} has status={approval.status}", ALREADY_CLOSED
         )
-    return Decision(approval, kind.read_payload(approval), staff_user)
+    return Decision(approval, kind.parse_payload(approval), staff_user)

@@ -1,4 +1,4 @@
-"""What defines a kind of request. `kervan.internal_api` lists every kind."""
+"""The definition of a kind of approval request. `kervan.internal_api` lists every kind."""
 
 from collections.abc import Awaitable, Callable, Mapping, Sequence
 from dataclasses import dataclass, field, replace
@@ -33,19 +33,20 @@ class Decision(Generic[PayloadT]):
 class ApprovalKind(Generic[PayloadT]):
     name: str
     title: LocalizedText
-    # Both the requesting and the deciding employee need it.
+    # Both the requester and the approver need this role.
     role: StaffRole
     payload_type: type[PayloadT]
-    # Also runs for a closed request, so a previous value comes from the payload.
-    describe: Callable[[Transaction, PayloadT], DetailRows]
-    # Re-checks everything and makes the change. An ApiError leaves the request pending.
+    # Builds the rows of the request's page. It also runs for a closed request, so it must read
+    # previous values from the payload and not from the database.
+    list_rows: Callable[[Transaction, PayloadT], DetailRows]
+    # Validates the request again and applies the change. An ApiError leaves the request pending.
     apply: Callable[[Transaction, Decision[PayloadT]], None]
     # Runs before the transaction of `apply`, for a gateway call or a password hash. It can run
     # more than once for a request, so a gateway call takes `approval.id` as its reference.
     prepare: Callable[[Services, Decision[PayloadT]], Awaitable[object]] | None = None
     # Runs when the request is rejected or withdrawn in the console.
     discard: Callable[[Transaction, Decision[PayloadT]], None] | None = None
-    # The text for each error code that `apply` can raise.
+    # Maps each error code that `apply` can raise to the text that the page shows.
     error_texts: Mapping[str, LocalizedText] = field(default_factory=dict)
 
     def request_approval(
@@ -69,7 +70,7 @@ class ApprovalKind(Generic[PayloadT]):
             reason=reason,
         )
 
-    def read_payload(self, approval: StaffApproval) -> PayloadT:
+    def parse_payload(self, approval: StaffApproval) -> PayloadT:
         return self.payload_type.model_validate(approval.payload, by_alias=False, by_name=True)
 
 

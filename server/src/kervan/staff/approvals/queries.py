@@ -44,11 +44,11 @@ def count_decidable_approvals(
     return int(transaction.execute(statement).scalar_one())
 
 
-def describe_approval(
+def load_approval_details(
     transaction: Transaction, kind: ApprovalKind[Any], approval: StaffApproval
 ) -> tuple[ApprovalSummary, DetailRows]:
     [summary] = summarize_approvals(transaction, [approval])
-    return summary, kind.describe(transaction, kind.read_payload(approval))
+    return summary, kind.list_rows(transaction, kind.parse_payload(approval))
 
 
 def summarize_approvals(

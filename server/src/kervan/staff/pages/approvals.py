@@ -11,7 +11,7 @@ from kervan.staff.approvals.kinds import ApprovalKind
 from kervan.staff.console import APPROVALS_PATH, SignedInStaff, StaffRequest
 from kervan.staff.forms import ReasonForm
 from kervan.staff.page import StaffPage
-from kervan.staff.policy import WORKING_ROLES, can_read, require_access
+from kervan.staff.policy import WRITE_ROLES, can_read, require_access
 from kervan.staff.routing import create_page_router
 from kervan.staff_approvals.models import StaffApproval
 
@@ -19,9 +19,9 @@ APPROVED = LocalizedText("Talep onaylandı ve uygulandı.", "Request approved an
 REJECTED = LocalizedText("Talep reddedildi.", "Request rejected.")
 WITHDRAWN = LocalizedText("Talep geri çekildi.", "Request withdrawn.")
 
-router = create_page_router(APPROVALS_PATH, *WORKING_ROLES)
+router = create_page_router(APPROVALS_PATH, *WRITE_ROLES)
 PAGE = StaffPage(
-    LocalizedText("Onaylar", "Approvals"), router, count_waiting=queries.count_decidable_approvals
+    LocalizedText("Onaylar", "Approvals"), router, count_pending=queries.count_decidable_approvals
 )
 
 
@@ -42,7 +42,9 @@ async def show_approvals(
 @router.get("/{id}")
 async def show_approval(approval_id: PathId, staff: SignedInStaff) -> Response:
     approval, kind = await _get_approval(staff, approval_id)
-    item, rows = await staff.services.run_in_transaction(queries.describe_approval, kind, approval)
+    item, rows = await staff.services.run_in_transaction(
+        queries.load_approval_details, kind, approval
+    )
     return staff.render_page("approvals/detail.html", item=item, rows=rows, kind=kind)
 
 

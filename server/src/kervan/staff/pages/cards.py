@@ -26,7 +26,7 @@ router = create_page_router(PATH, StaffRole.CREDIT)
 PAGE = StaffPage(
     LocalizedText("Kartlar", "Cards"),
     router,
-    count_waiting=lambda transaction, *_: card_limits.count_pending_applications(transaction),
+    count_pending=lambda transaction, *_: card_limits.count_pending_applications(transaction),
 )
 
 

@@ -1,4 +1,4 @@
-"""The forms that ask for a new customer, a new admin or an admin's limits."""
+"""The forms that request a new customer, a new admin or a change of an admin's limits."""
 
 from fastapi import Response
 

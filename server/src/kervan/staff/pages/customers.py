@@ -10,7 +10,7 @@ from kervan.staff.console import CUSTOMERS_PATH, SignedInStaff
 from kervan.staff.models import StaffRole
 from kervan.staff.page import StaffPage
 from kervan.staff.pages import accounts, customer_setup, entries, users
-from kervan.staff.policy import WORKING_ROLES
+from kervan.staff.policy import WRITE_ROLES
 from kervan.staff.routing import create_page_router
 from kervan.staff.support import contact_details
 from kervan.staff.support.search import search_customers
@@ -20,7 +20,7 @@ DETAILS_SAVED = LocalizedText(
     "Bilgiler kaydedildi ve müşteriye bildirildi.", "Details saved. The customer was notified."
 )
 
-router = create_page_router(CUSTOMERS_PATH, *WORKING_ROLES)
+router = create_page_router(CUSTOMERS_PATH, *WRITE_ROLES)
 contact_router = create_page_router(CUSTOMERS_PATH, StaffRole.SUPPORT, StaffRole.ONBOARDING)
 PAGE = StaffPage(
     LocalizedText("Müşteriler", "Customers"),

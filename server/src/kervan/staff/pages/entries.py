@@ -3,13 +3,13 @@ from fastapi import Response
 from kervan.common.schemas import PathId
 from kervan.staff.console import SignedInStaff
 from kervan.staff.models import StaffRole
-from kervan.staff.policy import WORKING_ROLES
+from kervan.staff.policy import WRITE_ROLES
 from kervan.staff.routing import create_page_router
 from kervan.staff.support import corrections
 
 PATH = "/staff/entries"
 
-router = create_page_router(PATH, *WORKING_ROLES)
+router = create_page_router(PATH, *WRITE_ROLES)
 support_router = create_page_router(PATH, StaffRole.SUPPORT)
 ROUTERS = [router, support_router]
 

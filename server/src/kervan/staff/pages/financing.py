@@ -82,7 +82,7 @@ async def show_arrears(
 
 @router.get("/documents/{id}")
 async def download_financing_document(document_id: PathId, staff: SignedInStaff) -> Response:
-    """A customer's PDF can hold active content, so it never opens within the console."""
+    """Return the document. A PDF is sent as an attachment, because it can contain scripts."""
     document, content = await staff.run_action(_view_document, document_id)
     if not document.is_pdf:
         return Response(content, media_type="image/jpeg")

@@ -87,12 +87,12 @@ def _load_overview(transaction: Transaction) -> RateOverview:
         today=today,
         current_rates={item: get_effective_rate(transaction, item, today) for item in RateCategory},
         history=[
-            (rate, _get_status(rate, rates[:index], today)) for index, rate in enumerate(rates)
+            (rate, _get_rate_status(rate, rates[:index], today)) for index, rate in enumerate(rates)
         ],
     )
 
 
-def _get_status(rate: PublishedRate, later_rates: Sequence[PublishedRate], today: date) -> str:
+def _get_rate_status(rate: PublishedRate, later_rates: Sequence[PublishedRate], today: date) -> str:
     later_dates = [item.effective_date for item in later_rates if item.category is rate.category]
     if rate.effective_date in later_dates:
         return "replaced"

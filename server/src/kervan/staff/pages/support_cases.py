@@ -18,7 +18,7 @@ router = create_page_router(PATH, StaffRole.SUPPORT)
 PAGE = StaffPage(
     LocalizedText("Destek talepleri", "Support cases"),
     router,
-    count_waiting=lambda transaction, *_: count_open_cases(transaction),
+    count_pending=lambda transaction, *_: count_open_cases(transaction),
 )
 
 

@@ -6,7 +6,7 @@ from kervan.common.text import LocalizedText
 from kervan.staff.console import SignedInStaff
 from kervan.staff.forms import ReasonForm
 from kervan.staff.models import StaffRole
-from kervan.staff.policy import WORKING_ROLES
+from kervan.staff.policy import WRITE_ROLES
 from kervan.staff.routing import create_page_router
 from kervan.staff.support import access, phones, waiting_payments
 
@@ -20,7 +20,7 @@ NOTICES = {
 }
 PAYMENT_STOPPED = LocalizedText("Ödeme durduruldu.", "Payment stopped.")
 
-router = create_page_router(PATH, *WORKING_ROLES)
+router = create_page_router(PATH, *WRITE_ROLES)
 support_router = create_page_router(PATH, StaffRole.SUPPORT)
 ROUTERS = [router, support_router]
 

@@ -1,1 +1,1 @@
-"""What support staff do for a customer."""
+"""Staff actions on customers: setup, access, holds, corrections and support cases."""

@@ -29,7 +29,7 @@ from kervan.payment_controls.waiting_payments import WaitingPayment
 from kervan.staff.approvals.kinds import ApprovalKind, Decision, DetailRows
 from kervan.staff.audit import record_staff_action
 from kervan.staff.customers import list_sign_ins
-from kervan.staff.errors import ActionRefusedError
+from kervan.staff.errors import ActionConflictError
 from kervan.staff.forms import ReasonForm
 from kervan.staff.models import StaffRole, StaffUser
 from kervan.staff.names import get_actor_names
@@ -72,13 +72,13 @@ class AccessForm(ReasonForm):
 
 
 class ReopeningForm(ReasonForm):
-    # How the customer asked.
+    # The channel through which the customer requested the reopening.
     channel: Literal["branch", "phone"]
 
 
 class AccessReopening(BaseModel):
     user_id: str
-    # A later closure is another block, which this request does not cover.
+    # The request covers only this block, not one that the customer creates later.
     block_id: str
     channel: str
 
@@ -132,7 +132,7 @@ def change_access(
         if not change(
             transaction, user, BlockOrigin.STAFF, actor_id=staff_user.id, reason=form.reason
         ):
-            raise ActionRefusedError(f"intent={form.intent} changes nothing", ACCESS_CHANGED)
+            raise ActionConflictError(f"intent={form.intent} changes nothing", ACCESS_CHANGED)
         body = BLOCKED if is_blocking else UNBLOCKED
     elif form.intent == "end_sessions":
         revoke_access(transaction, user_id)
@@ -140,7 +140,7 @@ def change_access(
         body = SESSIONS_ENDED
     else:
         if _find_lock_end(transaction, user) is None:
-            raise ActionRefusedError(f"user_id={user_id} is not locked", ACCESS_CHANGED)
+            raise ActionConflictError(f"user_id={user_id} is not locked", ACCESS_CHANGED)
         for counter_id in _list_counter_ids(transaction, user):
             clear_attempts(transaction, counter_id)
         _record_action(transaction, staff_user, user, "access.lock_cleared", form.reason)
@@ -154,7 +154,7 @@ def request_reopening(
     user = transaction.get_record(User, user_id)
     block = find_access_block(transaction, user_id, BlockOrigin.CUSTOMER)
     if block is None:
-        raise ActionRefusedError(f"user_id={user_id} did not close access", ACCESS_CHANGED)
+        raise ActionConflictError(f"user_id={user_id} did not close access", ACCESS_CHANGED)
     return ACCESS_REOPENING.request_approval(
         transaction,
         staff_user,
@@ -165,7 +165,7 @@ def request_reopening(
     )
 
 
-def _describe_reopening(transaction: Transaction, payload: AccessReopening) -> DetailRows:
+def _list_reopening_rows(transaction: Transaction, payload: AccessReopening) -> DetailRows:
     return [
         (labels.NAME, transaction.get_record(User, payload.user_id).name),
         (LocalizedText("Müşterinin talebi", "The customer asked"), CHANNEL_NAMES[payload.channel]),
@@ -176,7 +176,9 @@ def _reopen_access(transaction: Transaction, decision: Decision[AccessReopening]
     user = transaction.get_record(User, decision.payload.user_id, lock=True)
     block = find_access_block(transaction, user.id, BlockOrigin.CUSTOMER)
     if block is None or block.id != decision.payload.block_id:
-        raise ActionRefusedError(f"block_id={decision.payload.block_id} is gone", ACCESS_CHANGED)
+        raise ActionConflictError(
+            f"block_id={decision.payload.block_id} no longer exists", ACCESS_CHANGED
+        )
     unblock_access(
         transaction,
         user,
@@ -220,6 +222,6 @@ ACCESS_REOPENING = ApprovalKind(
     title=LocalizedText("Erişimin yeniden açılması", "Reopening access"),
     role=StaffRole.SUPPORT,
     payload_type=AccessReopening,
-    describe=_describe_reopening,
+    list_rows=_list_reopening_rows,
     apply=_reopen_access,
 )

@@ -21,7 +21,7 @@ from kervan.notifications.models import NotificationTarget
 from kervan.notifications.sending import Notice, notify_account_users
 from kervan.staff.audit import record_staff_action
 from kervan.staff.customers import get_customer
-from kervan.staff.errors import ActionRefusedError
+from kervan.staff.errors import ActionConflictError
 from kervan.staff.forms import ReasonForm, TypedPositiveAmount, consume_form_id
 from kervan.staff.models import StaffUser
 
@@ -93,7 +93,9 @@ def place_staff_hold(
     consume_form_id(transaction, form.form_id)
     account = transaction.get_record(Account, account_id, lock=True)
     if not can_take_payments(account):
-        raise ActionRefusedError(f"account_id={account_id} takes no staff hold", CANNOT_HOLD)
+        raise ActionConflictError(
+            f"account_id={account_id} does not allow a staff hold", CANNOT_HOLD
+        )
     hold_id = place_hold(
         transaction,
         SubjectType.STAFF_HOLD,
@@ -104,7 +106,7 @@ def place_staff_hold(
     )
     hold = transaction.get_record(Hold, hold_id)
     notice = Notice(PLACED_TITLE, PLACED_BODY, NotificationTarget.HELP, account_id)
-    _report_hold(transaction, staff_user, hold, "account.hold_placed", form.reason, notice)
+    _audit_and_notify(transaction, staff_user, hold, "account.hold_placed", form.reason, notice)
 
 
 def release_staff_hold(
@@ -113,10 +115,10 @@ def release_staff_hold(
     hold = transaction.get_record(Hold, hold_id, lock=True)
     is_staff_hold = hold.account_id == account_id and hold.subject_type is SubjectType.STAFF_HOLD
     if not is_staff_hold or hold.status is not HoldStatus.ACTIVE:
-        raise ActionRefusedError(f"hold_id={hold_id} is no active staff hold", NOT_STAFF_HOLD)
+        raise ActionConflictError(f"hold_id={hold_id} is not an active staff hold", NOT_STAFF_HOLD)
     release_hold(transaction, hold_id)
     notice = Notice(RELEASED_TITLE, RELEASED_BODY, NotificationTarget.ACCOUNT, account_id)
-    _report_hold(transaction, staff_user, hold, "account.hold_released", reason, notice)
+    _audit_and_notify(transaction, staff_user, hold, "account.hold_released", reason, notice)
 
 
 def _list_postings(
@@ -135,7 +137,7 @@ def _list_postings(
     )
 
 
-def _report_hold(
+def _audit_and_notify(
     transaction: Transaction,
     staff_user: StaffUser,
     hold: Hold,

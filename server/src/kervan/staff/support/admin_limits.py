@@ -17,7 +17,7 @@ from kervan.companies.bank_changes import set_user_permissions
 from kervan.companies.schemas import PermissionGrant
 from kervan.ledger.models import Account
 from kervan.staff.approvals.kinds import ApprovalKind, Decision, DetailRows
-from kervan.staff.errors import ActionRefusedError
+from kervan.staff.errors import ActionConflictError
 from kervan.staff.forms import TypedAmount
 from kervan.staff.models import StaffRole, StaffUser
 from kervan.staff.support import labels
@@ -50,7 +50,7 @@ class PermissionForm(Schema):
 
 class AdminLimits(BaseModel):
     user_id: str
-    # None if the admin could not see the account.
+    # None if the admin had no permission on the account.
     previous: PermissionGrant | None
     grant: PermissionGrant
 
@@ -108,7 +108,7 @@ def _get_grants(overview: AdminOverview) -> dict[str, PermissionGrant | None]:
     }
 
 
-def _describe_limits(transaction: Transaction, payload: AdminLimits) -> DetailRows:
+def _list_limit_rows(transaction: Transaction, payload: AdminLimits) -> DetailRows:
     account = transaction.get_record(Account, payload.grant.account_id)
 
     def format_value(grant: PermissionGrant, name: str) -> LocalizedText:
@@ -137,7 +137,7 @@ def _set_limits(transaction: Transaction, decision: Decision[AdminLimits]) -> No
     is_admin = admin.is_active and admin.role is Role.ADMIN
     grants = _get_grants(get_admin_overview(transaction, admin.id)) if is_admin else {}
     if account_id not in grants or grants[account_id] != payload.previous:
-        raise ActionRefusedError(
+        raise ActionConflictError(
             f"the grant on account_id={account_id} changed", PERMISSION_CHANGED
         )
     grants[account_id] = payload.grant
@@ -151,6 +151,6 @@ ADMIN_LIMITS = ApprovalKind(
     title=LocalizedText("Yönetici yetki ve limitleri", "An admin's permissions and limits"),
     role=StaffRole.ONBOARDING,
     payload_type=AdminLimits,
-    describe=_describe_limits,
+    list_rows=_list_limit_rows,
     apply=_set_limits,
 )

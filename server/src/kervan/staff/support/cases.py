@@ -1,4 +1,4 @@
-"""The queue of support cases, and what staff do with one."""
+"""Lists, shows and answers support cases."""
 
 from collections.abc import Sequence
 from dataclasses import dataclass
@@ -16,7 +16,7 @@ from kervan.common.text import LocalizedText
 from kervan.ledger.models import Posting
 from kervan.staff.approvals.kinds import DetailRows
 from kervan.staff.audit import record_staff_action
-from kervan.staff.errors import ActionRefusedError
+from kervan.staff.errors import ActionConflictError
 from kervan.staff.models import StaffUser
 from kervan.staff.names import get_actor_names
 from kervan.staff.support import disputes
@@ -41,7 +41,7 @@ class ReplyForm(Schema):
     # `update` leaves the case open.
     intent: Literal["answer", "update", "uphold", "decline"]
     message: MessageText
-    # How many messages the page showed.
+    # The number of messages that the page showed, which detects a stale form.
     message_count: int
 
 
@@ -92,7 +92,7 @@ def view_case(transaction: Transaction, staff_user: StaffUser, case_id: str) -> 
         posting=find_case_posting(transaction, case),
         messages=messages,
         staff_names=get_actor_names(transaction, {item.staff_user_id for item in messages}),
-        dispute_rows=disputes.describe_dispute(transaction, case),
+        dispute_rows=disputes.list_dispute_rows(transaction, case),
         is_undecided_dispute=disputes.is_undecided_dispute(case),
         pending_upholding=find_pending_approval(
             transaction, disputes.DISPUTE_UPHOLDING.name, case_id
@@ -104,10 +104,10 @@ def view_case(transaction: Transaction, staff_user: StaffUser, case_id: str) -> 
 def submit_reply(
     transaction: Transaction, staff_user: StaffUser, case_id: str, form: ReplyForm
 ) -> StaffApproval | None:
-    """Return the request for a second employee, if the reply needs one."""
+    """Send the reply and return None. For `uphold`, return a pending approval request instead."""
     case = transaction.get_record(SupportCase, case_id, lock=True)
     if len(list_messages(transaction, case_id)) != form.message_count:
-        raise ActionRefusedError(f"message_count={form.message_count} is stale", NEW_MESSAGE)
+        raise ActionConflictError(f"message_count={form.message_count} is stale", NEW_MESSAGE)
     if form.intent == "uphold":
         return disputes.request_upholding(transaction, staff_user, case, form.message)
 
@@ -116,7 +116,7 @@ def submit_reply(
     elif form.intent == "update":
         send_reply(transaction, case, staff_user.id, form.message)
     elif disputes.is_undecided_dispute(case):
-        raise ActionRefusedError(f"case_id={case_id} has no outcome", DISPUTE_NEEDS_DECISION)
+        raise ActionConflictError(f"case_id={case_id} has no outcome", DISPUTE_NEEDS_DECISION)
     else:
         answer_case(transaction, case, staff_user.id, form.message)
     _record_action(transaction, staff_user, case, "staff.case_answered", intent=form.intent)

@@ -1,4 +1,4 @@
-"""A new company with its first admin, and a further admin for an existing one."""
+"""Creates a company with its first admin, or adds an admin to an existing company."""
 
 from decimal import Decimal
 from typing import Self
@@ -28,7 +28,7 @@ from kervan.staff.approvals.kinds import (
 )
 from kervan.staff.audit import record_decision
 from kervan.staff.customers import get_customer
-from kervan.staff.errors import ActionRefusedError
+from kervan.staff.errors import ActionConflictError
 from kervan.staff.forms import ReasonForm, TypedAmount
 from kervan.staff.models import StaffRole, StaffUser
 from kervan.staff.support import labels
@@ -78,7 +78,7 @@ class NewAdmin(BaseModel):
     name: str
     phone: str
     id_card_serial_hash: str
-    # On each TRY account. The others start at zero.
+    # The limit on each TRY account. Accounts in other currencies start with a limit of zero.
     transaction_limit: Decimal
 
     @classmethod
@@ -129,7 +129,7 @@ def get_company(transaction: Transaction, company_id: str) -> Customer:
     return company
 
 
-def _describe_admin(transaction: Transaction, admin: NewAdmin) -> DetailRows:
+def _list_admin_rows(transaction: Transaction, admin: NewAdmin) -> DetailRows:
     return [
         (LocalizedText("Yönetici", "Admin"), admin.name),
         (labels.NATIONAL_ID, admin.national_id),
@@ -138,14 +138,14 @@ def _describe_admin(transaction: Transaction, admin: NewAdmin) -> DetailRows:
     ]
 
 
-def _describe_company(transaction: Transaction, payload: NewCompany) -> DetailRows:
+def _list_company_rows(transaction: Transaction, payload: NewCompany) -> DetailRows:
     return [
         (LocalizedText("Unvan", "Company name"), payload.company_name),
         (LocalizedText("Vergi no", "Tax number"), payload.tax_number),
         (labels.ADDRESS, payload.address),
         (labels.EMAIL, payload.email or labels.NO_VALUE),
         (LocalizedText("Hesaplar", "Accounts"), ", ".join(payload.currencies)),
-        *_describe_admin(transaction, payload.admin),
+        *_list_admin_rows(transaction, payload.admin),
     ]
 
 
@@ -205,7 +205,9 @@ def _insert_admin(
 def _require_new_user(transaction: Transaction, company: Customer, admin: NewAdmin) -> None:
     for user in list_company_users(transaction, company.id):
         if user.national_id == admin.national_id or (user.is_active and user.phone == admin.phone):
-            raise ActionRefusedError(f"user_id={user.id} has this ID or phone", USER_EXISTS)
+            raise ActionConflictError(
+                f"user_id={user.id} has this national_id or phone", USER_EXISTS
+            )
 
 
 NEW_COMPANY = ApprovalKind(
@@ -213,7 +215,7 @@ NEW_COMPANY = ApprovalKind(
     title=LocalizedText("Yeni şirket", "New company"),
     role=StaffRole.ONBOARDING,
     payload_type=NewCompany,
-    describe=_describe_company,
+    list_rows=_list_company_rows,
     prepare=prepare_temporary_password,
     apply=_create_company,
 )
@@ -222,7 +224,7 @@ NEW_ADMIN = ApprovalKind(
     title=LocalizedText("Yeni şirket yöneticisi", "New company admin"),
     role=StaffRole.ONBOARDING,
     payload_type=NewAdmin,
-    describe=_describe_admin,
+    list_rows=_list_admin_rows,
     prepare=prepare_temporary_password,
     apply=_add_admin,
 )

@@ -6,6 +6,9 @@ from kervan.waiting_payments import WAITING_PAYMENTS
 
 
 def apply_bank_change(transaction: Transaction, user: User, old: UserState, new: UserState) -> None:
-    """Change a user of a locked company as an admin's change would, with its notices and log."""
+    """Apply a staff change to a company user, with the notifications and log of an admin's change.
+
+    The caller must hold the lock on the company's row.
+    """
     change = insert_change(transaction, user.customer_id, None, user.id, old, new)
     apply_change(transaction, WAITING_PAYMENTS, change)

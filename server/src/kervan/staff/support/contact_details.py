@@ -14,7 +14,7 @@ from kervan.notifications.sending import Notice, notify_users
 from kervan.profiles.schemas import ContactDetails
 from kervan.staff.audit import record_staff_action
 from kervan.staff.customers import get_customer
-from kervan.staff.errors import ActionRefusedError
+from kervan.staff.errors import ActionConflictError
 from kervan.staff.forms import ReasonForm
 from kervan.staff.models import StaffUser
 
@@ -33,7 +33,7 @@ TAX_NUMBER_TAKEN = LocalizedText(
 
 
 def normalize_tax_number(text: str) -> str:
-    """A company has a 10-digit VKN, and a sole trader uses their national ID."""
+    """Return a valid tax number: a company's 10-digit VKN or a sole trader's national ID."""
     number = "".join(text.split())
     if not number.isascii() or not (vkn.is_valid(number) or tckimlik.is_valid(number)):
         raise ValueError("tax number must be a valid VKN or national ID")
@@ -45,7 +45,7 @@ TaxNumber = Annotated[str, StringConstraints(max_length=64), AfterValidator(norm
 
 class ContactForm(ContactDetails, ReasonForm):
     tax_number: TaxNumber | None = None
-    # The address and e-mail that the page showed.
+    # The address and e-mail that the page showed, which detect a stale form.
     shown_address: str | None = None
     shown_email: str | None = None
 
@@ -55,7 +55,7 @@ def require_unused_tax_number(
 ) -> None:
     holder = transaction.fetch_one(select(Customer).where(Customer.tax_number == tax_number))
     if holder is not None and holder.id != customer_id:
-        raise ActionRefusedError(f"customer_id={holder.id} has this tax_number", TAX_NUMBER_TAKEN)
+        raise ActionConflictError(f"customer_id={holder.id} has this tax_number", TAX_NUMBER_TAKEN)
 
 
 def update_contact_details(
@@ -63,7 +63,7 @@ def update_contact_details(
 ) -> None:
     customer = get_customer(transaction, customer_id, lock=True)
     if (customer.address, customer.email) != (form.shown_address, form.shown_email):
-        raise ActionRefusedError(f"the details of customer_id={customer_id} changed", STALE_FORM)
+        raise ActionConflictError(f"the details of customer_id={customer_id} changed", STALE_FORM)
     tax_number = customer.tax_number
     if form.tax_number and customer.kind is CustomerKind.CORPORATE:
         require_unused_tax_number(transaction, form.tax_number, customer_id)

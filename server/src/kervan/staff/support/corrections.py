@@ -17,7 +17,7 @@ from kervan.notifications.models import NotificationTarget
 from kervan.notifications.sending import Notice, notify_account_users
 from kervan.staff.approvals.kinds import ApprovalKind, Decision, DetailRows
 from kervan.staff.audit import record_staff_action
-from kervan.staff.errors import ActionRefusedError
+from kervan.staff.errors import ActionConflictError
 from kervan.staff.forms import ReasonForm
 from kervan.staff.models import StaffRole, StaffUser
 from kervan.staff.support.entries import Entry, find_payment, load_entry
@@ -26,7 +26,7 @@ from kervan.staff_approvals.models import StaffApproval
 from kervan.staff_approvals.queue import find_pending_approval
 from kervan.transfers.models import IncomingPayment, Transfer
 
-# Any other entry belongs to a record, such as a loan or a card statement, that it would contradict.
+# Reversing any other entry would make its subject, such as a loan or card statement, inconsistent.
 CORRECTABLE_SUBJECT_TYPES = frozenset(
     {
         SubjectType.TRANSFER,
@@ -64,7 +64,7 @@ class CorrectionForm(ReasonForm):
 
 class Correction(BaseModel):
     entry_id: str
-    # The customer accounts that keep what the entry gave them, at the bank's cost.
+    # The customer accounts whose postings are not reversed. The bank bears those amounts.
     spared_account_ids: list[str]
 
 
@@ -72,7 +72,7 @@ class Correction(BaseModel):
 class EntryOverview:
     entry: Entry
     payment: Transfer | IncomingPayment | None
-    refusal: LocalizedText | None
+    ineligibility_reason: LocalizedText | None
     pending_correction: StaffApproval | None
 
 
@@ -85,7 +85,7 @@ def view_entry(transaction: Transaction, staff_user: StaffUser, entry_id: str) -
     return EntryOverview(
         entry=entry,
         payment=find_payment(transaction, entry),
-        refusal=_find_refusal(entry),
+        ineligibility_reason=_find_ineligibility_reason(entry),
         pending_correction=find_pending_approval(transaction, CORRECTION.name, entry_id),
     )
 
@@ -110,12 +110,12 @@ def request_correction(
 
 def _lock_correctable_entry(transaction: Transaction, entry_id: str) -> Entry:
     entry = load_entry(transaction, entry_id, lock=True)
-    if refusal := _find_refusal(entry):
-        raise ActionRefusedError(f"entry_id={entry_id} is not correctable", refusal)
+    if ineligibility_reason := _find_ineligibility_reason(entry):
+        raise ActionConflictError(f"entry_id={entry_id} is not correctable", ineligibility_reason)
     return entry
 
 
-def _find_refusal(entry: Entry) -> LocalizedText | None:
+def _find_ineligibility_reason(entry: Entry) -> LocalizedText | None:
     posting = entry.main_posting
     is_correctable = (
         posting.subject_type in CORRECTABLE_SUBJECT_TYPES
@@ -129,7 +129,7 @@ def _find_refusal(entry: Entry) -> LocalizedText | None:
 
 
 def _calculate_changes(entry: Entry, payload: Correction) -> dict[str, Decimal]:
-    """Return what the correction adds to each customer account."""
+    """Return the balance change of each customer account, by account id."""
     return {
         account_id: -sum(
             (item.amount for item in entry.postings if item.account_id == account_id), ZERO
@@ -139,7 +139,7 @@ def _calculate_changes(entry: Entry, payload: Correction) -> dict[str, Decimal]:
     }
 
 
-def _describe_correction(transaction: Transaction, payload: Correction) -> DetailRows:
+def _list_correction_rows(transaction: Transaction, payload: Correction) -> DetailRows:
     entry = load_entry(transaction, payload.entry_id)
     posting, payment = entry.main_posting, find_payment(transaction, entry)
     posting_day = localize_text(lambda language: format_date(posting.posted_at, language))
@@ -196,7 +196,7 @@ CORRECTION = ApprovalKind(
     title=LocalizedText("Düzeltme kaydı", "Correction"),
     role=StaffRole.SUPPORT,
     payload_type=Correction,
-    describe=_describe_correction,
+    list_rows=_list_correction_rows,
     apply=_apply_correction,
     error_texts={
         InsufficientFundsError.code: LocalizedText(

@@ -8,7 +8,7 @@ from kervan.support_cases.models import CaseTopic, SupportCase
 
 @dataclass(frozen=True, slots=True, kw_only=True)
 class DisputeKind:
-    """A topic whose case ends in a decision. Each function finds its record by `subject_id`."""
+    """A case topic that is upheld or declined. Its functions load `case.subject_id`."""
 
     topic: CaseTopic
     describe: Callable[[Transaction, SupportCase], DetailRows]

@@ -1,4 +1,7 @@
-"""Upholding a dispute moves money, so it waits for a second employee. Declining it does not."""
+"""Decides disputes.
+
+Upholding one moves money, so it needs a second approval; declining does not.
+"""
 
 from pydantic import BaseModel
 
@@ -6,7 +9,7 @@ from kervan.common.database.transaction import Transaction
 from kervan.common.text import LocalizedText
 from kervan.staff.approvals.kinds import ApprovalKind, Decision, DetailRows
 from kervan.staff.card_disputes import CARD_DISPUTE
-from kervan.staff.errors import ActionRefusedError
+from kervan.staff.errors import ActionConflictError
 from kervan.staff.models import StaffRole, StaffUser
 from kervan.staff.support.dispute_kind import DisputeKind
 from kervan.staff_approvals.models import StaffApproval
@@ -34,7 +37,7 @@ def is_undecided_dispute(case: SupportCase) -> bool:
     return find_dispute_kind(case) is not None and case.outcome is None
 
 
-def describe_dispute(transaction: Transaction, case: SupportCase) -> DetailRows:
+def list_dispute_rows(transaction: Transaction, case: SupportCase) -> DetailRows:
     kind = find_dispute_kind(case)
     return kind.describe(transaction, case) if kind else []
 
@@ -63,15 +66,15 @@ def decline_dispute(
 def _require_undecided(case: SupportCase) -> DisputeKind:
     kind = find_dispute_kind(case)
     if kind is None or case.outcome is not None:
-        raise ActionRefusedError(f"case_id={case.id} has no undecided dispute", NOT_UNDECIDED)
+        raise ActionConflictError(f"case_id={case.id} has no undecided dispute", NOT_UNDECIDED)
     return kind
 
 
-def _describe_upholding(transaction: Transaction, payload: UpheldDispute) -> DetailRows:
+def _list_upholding_rows(transaction: Transaction, payload: UpheldDispute) -> DetailRows:
     case = transaction.get_record(SupportCase, payload.case_id)
     return [
         (LocalizedText("Talep no", "Case number"), case.reference),
-        *describe_dispute(transaction, case),
+        *list_dispute_rows(transaction, case),
         (LocalizedText("Müşteriye yanıt", "Answer to the customer"), payload.answer),
     ]
 
@@ -89,6 +92,6 @@ DISPUTE_UPHOLDING = ApprovalKind(
     title=LocalizedText("İtirazın kabulü", "Upholding a dispute"),
     role=StaffRole.SUPPORT,
     payload_type=UpheldDispute,
-    describe=_describe_upholding,
+    list_rows=_list_upholding_rows,
     apply=_uphold_dispute,
 )

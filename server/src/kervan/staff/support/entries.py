@@ -1,4 +1,4 @@
-"""A journal entry with the accounts, customers and records around it."""
+"""Loads a journal entry with its accounts, customers and reversal."""
 
 from collections.abc import Sequence
 from dataclasses import dataclass
@@ -28,7 +28,7 @@ class Entry:
 
     @property
     def main_posting(self) -> Posting:
-        """The first line on a customer account, which is the payer's if that is a customer."""
+        """The first posting on a customer account: the payer's, if the payer is a customer."""
         return next((item for item in self.postings if item.account_id), self.postings[0])
 
     def get_customer(self, posting: Posting) -> Customer | None:
@@ -37,7 +37,7 @@ class Entry:
 
 
 def load_entry(transaction: Transaction, entry_id: str, *, lock: bool = False) -> Entry:
-    """With `lock`, no reversal can be posted to its accounts until the commit."""
+    """Load an entry. `lock` locks its accounts, which prevents a concurrent reversal."""
     postings = transaction.fetch_all(SELECT_ENTRY, entry_id=entry_id)
     if not postings:
         raise NotFoundError("JournalEntry", entry_id)

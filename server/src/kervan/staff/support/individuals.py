@@ -1,4 +1,4 @@
-"""A new individual at the branch. They have no password until they use "Get password"."""
+"""Creates an individual customer at a branch. The customer sets a password with "Get password"."""
 
 from datetime import date
 
@@ -19,7 +19,7 @@ from kervan.onboarding.schemas import ApplicantDetails
 from kervan.profiles.schemas import ContactDetails
 from kervan.staff.approvals.kinds import ApprovalKind, Decision, DetailRows, set_approval_customer
 from kervan.staff.audit import record_decision
-from kervan.staff.errors import ActionRefusedError
+from kervan.staff.errors import ActionConflictError
 from kervan.staff.models import StaffRole, StaffUser
 from kervan.staff.support import labels
 from kervan.staff.templating import format_date, format_phone
@@ -58,9 +58,9 @@ def request_individual(
     transaction: Transaction, staff_user: StaffUser, form: IndividualForm
 ) -> StaffApproval:
     if relativedelta(get_local_date(transaction.now), form.birth_date).years < ADULT_AGE:
-        raise ActionRefusedError(f"birth_date gives an age below {ADULT_AGE}", UNDERAGE)
+        raise ActionConflictError(f"birth_date gives an age below {ADULT_AGE}", UNDERAGE)
     if find_user(transaction, form.national_id, None) is not None:
-        raise ActionRefusedError("national_id has a customer", ALREADY_CUSTOMER)
+        raise ActionConflictError("national_id belongs to an existing customer", ALREADY_CUSTOMER)
     serial_hash = hash_id_card_serial(transaction.settings, form.id_card_serial)
     payload = NewIndividual.model_validate(dict(form, id_card_serial_hash=serial_hash))
     return NEW_INDIVIDUAL.request_approval(
@@ -68,7 +68,7 @@ def request_individual(
     )
 
 
-def _describe_individual(transaction: Transaction, payload: NewIndividual) -> DetailRows:
+def _list_individual_rows(transaction: Transaction, payload: NewIndividual) -> DetailRows:
     return [
         (labels.NAME, payload.name),
         (labels.NATIONAL_ID, payload.national_id),
@@ -89,7 +89,9 @@ def _create_individual(transaction: Transaction, decision: Decision[NewIndividua
             transaction, CustomerKind.INDIVIDUAL, payload.name, payload.national_id
         )
     except IntegrityError as error:
-        raise ActionRefusedError("national_id has a customer", ALREADY_CUSTOMER) from error
+        raise ActionConflictError(
+            "national_id belongs to an existing customer", ALREADY_CUSTOMER
+        ) from error
     transaction.update_record(Customer, customer, address=payload.address, email=payload.email)
     user_values = payload.model_dump(exclude={"address", "email"})
     transaction.insert_record(
@@ -107,6 +109,6 @@ NEW_INDIVIDUAL = ApprovalKind(
     title=LocalizedText("Yeni bireysel müşteri", "New individual"),
     role=StaffRole.ONBOARDING,
     payload_type=NewIndividual,
-    describe=_describe_individual,
+    list_rows=_list_individual_rows,
     apply=_create_individual,
 )

@@ -8,6 +8,6 @@ from kervan.notifications.sending import Notice, enqueue_sms, notify_users
 def notify_by_app_and_sms(
     transaction: Transaction, user: User, title: LocalizedText, body: LocalizedText
 ) -> None:
-    """For a change to a user's access, after which they may be unable to open the app."""
+    """Notify `user` in the app and by SMS, since an access change can prevent them signing in."""
     notify_users(transaction, [user.id], Notice(title, body, NotificationTarget.HELP, user.id))
     enqueue_sms(transaction, user.phone, f"Kervan: {body.get_text(user.language)}")

@@ -1,4 +1,4 @@
-"""Corrects a user's phone. Password-reset codes stay with a phone that the user has proven."""
+"""Changes a user's phone. Password-reset codes still go to the last verified phone."""
 
 from pydantic import BaseModel
 
@@ -20,7 +20,7 @@ from kervan.staff.approvals.kinds import (
     prepare_temporary_password,
 )
 from kervan.staff.audit import record_decision
-from kervan.staff.errors import ActionRefusedError
+from kervan.staff.errors import ActionConflictError
 from kervan.staff.forms import ReasonForm
 from kervan.staff.models import StaffRole, StaffUser
 from kervan.staff.support import labels
@@ -56,7 +56,7 @@ def request_phone_change(
 ) -> StaffApproval:
     user = transaction.get_record(User, user_id)
     if form.phone == user.phone:
-        raise ActionRefusedError(f"user_id={user_id} already has this phone", SAME_PHONE)
+        raise ActionConflictError(f"user_id={user_id} already has this phone", SAME_PHONE)
     return PHONE_CHANGE.request_approval(
         transaction,
         staff_user,
@@ -67,7 +67,7 @@ def request_phone_change(
     )
 
 
-def _describe_change(transaction: Transaction, payload: PhoneChange) -> DetailRows:
+def _list_phone_change_rows(transaction: Transaction, payload: PhoneChange) -> DetailRows:
     return [
         (labels.NAME, transaction.get_record(User, payload.user_id).name),
         (LocalizedText("Eski numara", "Previous number"), format_phone(payload.previous_phone)),
@@ -80,7 +80,7 @@ def _apply_change(transaction: Transaction, decision: Decision[PhoneChange]) -> 
     customer = transaction.get_record(Customer, str(decision.approval.customer_id), lock=True)
     user = transaction.get_record(User, payload.user_id, lock=True)
     if user.phone != payload.previous_phone:
-        raise ActionRefusedError(f"the phone of user_id={user.id} changed", PHONE_CHANGED)
+        raise ActionConflictError(f"the phone of user_id={user.id} changed", PHONE_CHANGED)
 
     body = NOTICE_BODY.fill_template(phone=mask_phone(payload.phone))
     if user.role is None:
@@ -105,7 +105,7 @@ PHONE_CHANGE = ApprovalKind(
     title=LocalizedText("Telefon değişikliği", "Phone change"),
     role=StaffRole.SUPPORT,
     payload_type=PhoneChange,
-    describe=_describe_change,
+    list_rows=_list_phone_change_rows,
     prepare=prepare_temporary_password,
     apply=_apply_change,
     error_texts={

@@ -1,4 +1,4 @@
-"""Finds customers by whatever the caller has at hand."""
+"""Searches customers by name, phone, IBAN, identifying number or payment reference."""
 
 from collections.abc import Sequence
 from contextlib import suppress
@@ -31,7 +31,7 @@ REFERENCE_COLUMN_NAMES = ("reference", "core_reference")
 # Like `fold_for_search`, it equates i, ı, İ and I, and ignores the other diacritics.
 NAME_COLLATION = "utf8mb4_general_ci"
 MAX_POSTING_COUNT = 20
-# A text with fewer digits is a name, such as a company's `1923 Gıda`.
+# A query with fewer digits is searched as a name, such as the company name `1923 Gıda`.
 MIN_NUMBER_DIGIT_COUNT = 5
 
 
@@ -83,7 +83,10 @@ def _find_by_number(transaction: Transaction, text: str) -> set[str]:
 def _find_by_reference(
     transaction: Transaction, reference: str
 ) -> tuple[Sequence[Posting], set[str]]:
-    """Return the payment's lines, and its customers even if no money has moved yet."""
+    """Return the payment's postings and customer ids.
+
+    An unposted payment still has customer ids.
+    """
     records = transaction.execute(
         _build_reference_select(), references=[reference, reference.upper()]
     ).all()
@@ -103,7 +106,7 @@ def _find_by_reference(
 
 @cache
 def _build_reference_select() -> CompoundSelect[*tuple[Any, ...]]:
-    """Search every unique reference column, so that a new kind of payment needs no entry here."""
+    """Build a UNION over every unique reference column, so new payment tables are included."""
     return union_all(
         *(
             select(

@@ -1,4 +1,4 @@
-"""The payments that wait in the name of a blocked user, who cannot sign in to cancel them."""
+"""Lets staff cancel the pending payments of a blocked user, who cannot sign in to do so."""
 
 from collections.abc import Iterator
 
@@ -12,7 +12,7 @@ from kervan.notifications.models import NotificationTarget
 from kervan.notifications.sending import Notice, notify_account_users
 from kervan.payment_controls.waiting_payments import WaitingPayment, WaitingPayments
 from kervan.staff.audit import record_staff_action
-from kervan.staff.errors import ActionRefusedError
+from kervan.staff.errors import ActionConflictError
 from kervan.staff.models import StaffUser
 from kervan.waiting_payments import WAITING_PAYMENTS
 
@@ -38,9 +38,9 @@ def stop_waiting_payment(
     for kind, payment in _lock_stoppable_payments(transaction, user):
         if payment.subject_id == subject_id:
             kind.stop_payment(transaction, subject_id)
-            _report_stop(transaction, staff_user, user, payment, reason)
+            _audit_and_notify(transaction, staff_user, user, payment, reason)
             return
-    raise ActionRefusedError(f"subject_id={subject_id} is not stoppable", NOT_WAITING)
+    raise ActionConflictError(f"subject_id={subject_id} is not stoppable", NOT_WAITING)
 
 
 def _lock_stoppable_payments(
@@ -50,12 +50,13 @@ def _lock_stoppable_payments(
         return
     for kind in WAITING_PAYMENTS:
         for payment in kind.lock_payments(transaction, user.id):
-            # A financing's payment to its seller has the same maker, but the bank's own account.
+            # Skip a financing's payment to its seller: this user created it, but it debits the
+            # bank's account.
             if transaction.get_record(Account, payment.account_id).customer_id == user.customer_id:
                 yield kind, payment
 
 
-def _report_stop(
+def _audit_and_notify(
     transaction: Transaction,
     staff_user: StaffUser,
     user: User,

@@ -1,4 +1,4 @@
-{# The frame of the pages that need no session. #}
+{# The layout of the pages that need no session. #}
 {% extends "base.html" %}
 {% block body %}
 <body class="gate">

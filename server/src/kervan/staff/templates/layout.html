@@ -1,4 +1,4 @@
-{# The frame of every signed-in page. Blocks: title, subtitle, actions, content. #}
+{# The layout of every signed-in page. Blocks: title, subtitle, actions, content. #}
 {% extends "base.html" %}
 {% block body %}
 <body class="console">
@@ -6,13 +6,13 @@
     {{ ui.brand() }}
     <nav aria-label="{{ t('Sayfalar', 'Pages') }}">
       {% for item in menu_items %}
-      <a href="{{ item.path }}" {% if (section_path | default(path) ~ '/').startswith(item.path ~ '/') %}aria-current="page"{% endif %}>{{ item.title }}{% if waiting_counts.get(item.path) %} <span class="count">{{ waiting_counts[item.path] }}<span class="visually-hidden"> {{ t("bekliyor", "waiting") }}</span></span>{% endif %}</a>
+      <a href="{{ item.path }}" {% if (section_path | default(path) ~ '/').startswith(item.path ~ '/') %}aria-current="page"{% endif %}>{{ item.title }}{% if pending_counts.get(item.path) %} <span class="count">{{ pending_counts[item.path] }}<span class="visually-hidden"> {{ t("bekliyor", "waiting") }}</span></span>{% endif %}</a>
       {% endfor %}
     </nav>
     <footer>
       <strong>{{ staff_user.name }}</strong>
       <small>{% for role in staff_user.roles %}{{ role_names[role] }}{{ ", " if not loop.last }}{% endfor %}</small>
-      {# After a refused form, `path` is an address that only takes POST. #}
+      {# After an invalid form, `path` is a POST-only route and cannot be redirected to. #}
       {{ ui.language_switch("/staff" if submitted_form.action else path) }}
       {{ ui.action_button("/staff/sign-out", t("Güvenli Çıkış", "Sign out"), "link") }}
     </footer>

@@ -1,6 +1,6 @@
-{# Available in every page as `ui`. #}
+{# Every page imports these macros as `ui`. #}
 
-{# A POST form. The caller gets its state, which holds the typed values after a refusal. #}
+{# A POST form. The call block receives its FormState, with the submitted values after an error. #}
 {% macro form(action, class="") %}
 <form method="post" action="{{ action }}" class="{{ class }}">
   <input type="hidden" name="csrf_token" value="{{ csrf_token }}">
@@ -8,7 +8,7 @@
 </form>
 {% endmacro %}
 
-{# For a form whose action calls `consume_form_id`. #}
+{# Renders the `form_id` field that the action passes to `consume_form_id`. #}
 {% macro form_id() %}
 <input type="hidden" name="form_id" value="{{ generate_id() }}">
 {% endmacro %}
@@ -67,12 +67,12 @@ name="{{ name }}"{{ " required" if required }}{% if name in form.field_errors %}
 {{ submit(t("Onaya gönder", "Send for approval"), variant) }}
 {% endmacro %}
 
-{# One of several buttons of a form, which then submits `intent`. #}
+{# A submit button that sends `intent`, for a form with several actions. #}
 {% macro intent_button(intent, label, variant) %}
 <button class="button {{ variant }}" name="intent" value="{{ intent }}">{{ label }}</button>
 {% endmacro %}
 
-{# A textarea, so that Enter does not press the form's first button. #}
+{# It is a textarea so that Enter does not submit the form with its first button. #}
 {% macro reason_field(form) %}
 {{ textarea(form, "reason", t("Gerekçe", "Reason"), hint=t("Denetim kaydına yazılır; müşteri görmez.", "Goes into the audit trail. The customer does not see it.")) }}
 {% endmacro %}
@@ -95,7 +95,7 @@ name="{{ name }}"{{ " required" if required }}{% if name in form.field_errors %}
 </dl>
 {% endmacro %}
 
-{# The caller writes the rows. #}
+{# The call block renders the rows. #}
 {% macro table(headings) %}
 <div class="table">
   <table>
@@ -110,7 +110,7 @@ name="{{ name }}"{{ " required" if required }}{% if name in form.field_errors %}
 <span class="badge {{ tone }}">{{ label }}</span>
 {%- endmacro %}
 
-{# `items` is a list of (address, label, is_current). #}
+{# `items` is a list of (URL, label, is_current). #}
 {% macro tabs(items) %}
 <nav class="tabs" aria-label="{{ t('Bölümler', 'Sections') }}">
   {% for address, label, is_current in items %}

@@ -37,8 +37,8 @@
     {% endcall %}
   </div>
   {% call ui.card(t("Düzeltme", "Correction")) %}
-    {% if overview.refusal %}
-    <p class="muted">{{ overview.refusal }}</p>
+    {% if overview.ineligibility_reason %}
+    <p class="muted">{{ overview.ineligibility_reason }}</p>
     {% if entry.reversal_id %}<a class="button secondary" href="/staff/entries/{{ entry.reversal_id }}">{{ t("Ters kaydı aç", "Open the reversal") }}</a>{% endif %}
     {% elif overview.pending_correction %}
     <p class="muted">{{ t("Bir düzeltme ikinci çalışanın onayını bekliyor.", "A correction awaits a second employee.") }}</p>

@@ -50,7 +50,7 @@
 }.get(kind, t("Diğer işlem", "Other transaction")) }}
 {%- endmacro %}
 
-{# An action without a name of its own gets its noun's. #}
+{# An action without its own label uses the label of its prefix, such as `access`. #}
 {% macro audit_action(action) -%}
 {% set names = {
   "access": t("Erişim işlemi", "Access"),

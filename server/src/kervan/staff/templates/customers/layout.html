@@ -1,3 +1,3 @@
-{# The frame of the pages under Customers, whatever their address. #}
+{# The layout of the pages that belong to the Customers menu entry but have another path. #}
 {% extends "layout.html" %}
 {% set section_path = "/staff/customers" %}

@@ -21,7 +21,7 @@
 {% endcall %}
 {% endmacro %}
 
-{# `user_names` is given for a company, whose users share the table. #}
+{# Pass `user_names` for a company, to show which user each row belongs to. #}
 {% macro sign_in_table(events, user_names=none) %}
 {% if events %}
 {% call ui.table([t("Tarih", "Date"), t("IP adresi", "IP address"), t("Sonuç", "Outcome")]) %}

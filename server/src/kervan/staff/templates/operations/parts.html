@@ -7,7 +7,7 @@
 </form>
 {% endmacro %}
 
-{# A child of `<dl class="key-figures">`. #}
+{# Use it inside `<dl class="key-figures">`. #}
 {% macro key_figure(label, value, unit) %}
 <div class="card"><dt class="muted">{{ label }}</dt><dd><span class="amount">{{ value }}</span> <span class="muted">{{ unit }}</span></dd></div>
 {% endmacro %}
