@@ -41,7 +41,10 @@ test("a renamed account keeps its name after going back", async ({ app }) => {
   await expect(app.getButton(/^Tatil birikimi/)).toBeVisible();
 });
 
-test("a cached statement opens again with its first rows and the rest", async ({ app, page }) => {
+test("a statement reopened from the cache mounts the rows after the initial ones", async ({
+  app,
+  page,
+}) => {
   const lines = app.getButton(/ · \d\d:\d\d/);
   await openStatement(app, 60);
   await expect(lines.nth(5)).toBeAttached();
@@ -112,7 +115,7 @@ test("search finds Iğdır from igdir", async ({ app }) => {
   await app.expectText("Iğdır Kuruyemiş");
 });
 
-test("a statement line leads to its transfer's receipt", async ({ app }) => {
+test("a statement line opens its transfer's receipt", async ({ app }) => {
   const customer = await createCustomer();
   await sendTransfer(await app.signIn(customer), customer.phone, { amount: "200.00" });
   await app.pressButton(/^Cari hesap/);

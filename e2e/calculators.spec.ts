@@ -18,16 +18,16 @@ test("the financing calculator works signed out", async ({ app }) => {
 test("the converter works offline from cached rates", async ({ app, context }) => {
   await app.open();
   await app.pressButton("Hesaplama");
-  await app.expectText("USD banka alış");
+  await app.expectText("Amerikan doları alış");
   await context.setOffline(true);
 
   await app.pressButton("Birimlerin yerini değiştir");
 
   await app.expectText("Çevrimdışısınız");
-  await app.expectText("USD banka satış");
+  await app.expectText("Amerikan doları satış");
 });
 
-test("the financing calculator leads to a prefilled application", async ({ app }) => {
+test("the financing calculator opens a prefilled application", async ({ app }) => {
   await app.signIn(await createCustomer());
   await app.navigate("Calculators", { tab: "financing" });
   await app.fillFields({ "Finansman tutarı": "75.000", "Vade (ay)": "18" });
@@ -39,7 +39,7 @@ test("the financing calculator leads to a prefilled application", async ({ app }
   await expect(app.getField("Vade (ay)")).toHaveValue("18");
 });
 
-test("the converter leads to a prefilled trade", async ({ app }) => {
+test("the converter opens a prefilled trade", async ({ app }) => {
   await app.signIn(await createCustomer("10000.00"));
   await app.navigate("Calculators");
   await app.pressButton("Birimlerin yerini değiştir");
@@ -50,7 +50,7 @@ test("the converter leads to a prefilled trade", async ({ app }) => {
   await expect(app.getField("Ödeyeceğiniz")).toHaveValue("2.500,00");
 });
 
-test("the profit-share estimate leads to a prefilled account", async ({ app }) => {
+test("the profit-share estimate opens a prefilled account", async ({ app }) => {
   await app.signIn(await createCustomer("10000.00"));
   await app.navigate("Calculators", { tab: "profitShare" });
   await app.fillFields({ Tutar: "5.000" });
@@ -60,7 +60,7 @@ test("the profit-share estimate leads to a prefilled account", async ({ app }) =
   await expect(app.getField("Açılış tutarı")).toHaveValue("5.000,00");
 });
 
-test("the profit-share estimate names the minimum", async ({ app }) => {
+test("the profit-share estimate shows the minimum amount", async ({ app }) => {
   await app.open();
   await app.navigate("Calculators", { tab: "profitShare" });
   await app.expectText("Brüt kâr payı");

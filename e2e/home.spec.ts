@@ -23,7 +23,7 @@ test("a shortfall on Home is covered from another account", async ({ app }) => {
   await expect(app.getText("bakiye yetmeyecek")).toBeHidden();
 });
 
-test("an action is found from the Menu by an everyday word", async ({ app }) => {
+test("an action is found from the Menu by a synonym", async ({ app }) => {
   await app.signIn(await createCustomer());
   await app.page.getByRole("tab", { name: "Menü" }).click();
   await app.pressButton("İşlem, kişi veya tutar ara");
@@ -49,7 +49,7 @@ test("a statement's search for an amount continues over all time", async ({ app 
   await app.expectText("Yeniden gönder");
 });
 
-test("an approver opens a waiting payment from Home", async ({ app }) => {
+test("an approver opens a pending payment from Home", async ({ app }) => {
   const company = await createCompanyWithPayments([YARN_PAYMENT]);
   await app.signIn(company.users.approver);
   await app.expectText("Onayınızı bekleyenler");

@@ -1,7 +1,7 @@
 import { expect, test } from "./support/app";
 import { createCustomer } from "./support/server";
 
-test("zakat on bank and outside money leads to a prefilled transfer", async ({ app }) => {
+test("the zakat on bank and outside assets prefills a transfer", async ({ app }) => {
   await app.signIn(await createCustomer("9000000.00"));
   await app.navigate("Zakat");
   await app.fillFields({ "Nakit ve diğer bankalar": "1.000.000" });

@@ -5,6 +5,7 @@ import { Banner } from "@/components/Banner";
 import { EmptyState } from "@/components/EmptyState";
 import { ListRow } from "@/components/ListRow";
 import { ListScreen } from "@/components/ListScreen";
+import { LoadError } from "@/components/accounts/LoadError";
 import { useAccount } from "@/lib/accounts/useAccount";
 import type { Schemas } from "@/lib/api/types";
 import { useApiPages } from "@/lib/api/useApiPages";
@@ -14,7 +15,8 @@ export function AccountHoldsScreen({ navigation, route }: ScreenProps<"AccountHo
   const { t } = useTranslation();
   const { formatBalance, formatRecentTime } = useFormat();
   const { accountId } = route.params;
-  const currency = useAccount(accountId).data?.currency;
+  const account = useAccount(accountId);
+  const currency = account.data?.currency;
   const holds = useApiPages("/accounts/{id}/holds", { path: { id: accountId } });
 
   function renderHold({ subjectType, subjectId, ...hold }: Schemas["HoldResponse"]) {
@@ -24,9 +26,11 @@ export function AccountHoldsScreen({ navigation, route }: ScreenProps<"AccountHo
     return (
       <ListRow
         icon={isTransfer ? "time-outline" : "lock-closed-outline"}
+        tone="warning"
         title={hold.counterparty}
-        subtitle={`${t(`accounts.holds.${reason}`)} · ${formatRecentTime(hold.createdAt)}`}
+        subtitle={t(`accounts.holds.${reason}`)}
         value={currency && formatBalance(hold.amount, currency)}
+        valueCaption={formatRecentTime(hold.createdAt)}
         onPress={isTransfer ? openTransfer : undefined}
       />
     );
@@ -37,7 +41,14 @@ export function AccountHoldsScreen({ navigation, route }: ScreenProps<"AccountHo
       query={holds}
       getKey={(hold) => hold.id}
       renderItem={renderHold}
-      header={holds.data?.length ? <Banner message={t("accounts.holds.explanation")} /> : null}
+      header={
+        holds.data?.length ? (
+          <>
+            <LoadError query={account} />
+            <Banner message={t("accounts.holds.explanation")} />
+          </>
+        ) : null
+      }
       empty={
         <EmptyState
           icon="lock-open-outline"

@@ -5,6 +5,7 @@ import { EmptyState } from "@/components/EmptyState";
 import { ListScreen } from "@/components/ListScreen";
 import { MoneyButton } from "@/components/MoneyButton";
 import { AccountRow } from "@/components/accounts/AccountRow";
+import { LoadError } from "@/components/accounts/LoadError";
 import { useAccountOverview } from "@/lib/accounts/useAccountOverview";
 import type { Account } from "@/lib/api/types";
 import { useApiQuery } from "@/lib/api/useApiQuery";
@@ -22,7 +23,7 @@ export function AccountsScreen({ navigation }: ScreenProps<"Accounts">) {
   const canManageAccounts = useCapability("manage_accounts");
   const openAccounts = useAccountOverview();
   const closedAccounts = useApiQuery("/closed-accounts", {});
-  // The two reads refresh separately, so for a moment an account can be in both.
+  // The two queries refresh separately, so a just-closed account can briefly be in both results.
   const closedItems = (closedAccounts.data?.items ?? []).filter(
     (closed) => !openAccounts.data?.some((account) => account.id === closed.id),
   );
@@ -34,6 +35,7 @@ export function AccountsScreen({ navigation }: ScreenProps<"Accounts">) {
     <ListScreen
       query={{ ...openAccounts, data: groupedAccounts }}
       otherQueries={[closedAccounts]}
+      header={accounts && <LoadError query={closedAccounts} title={t("accounts.list.closed")} />}
       getKey={(account) => account.id}
       getGroupTitle={(account) => t(`accounts.list.${getGroup(account)}`)}
       renderItem={(account) => <AccountRow account={account} />}

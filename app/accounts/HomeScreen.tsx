@@ -43,26 +43,26 @@ export function HomeScreen() {
   const isOffline = useIsOffline();
   if (!user) return null;
 
-  // A pull also refreshes the cards that load their own data.
+  // Pull to refresh also reloads the sections that run their own queries.
   function refreshHome() {
     refreshCustomerData();
     return accounts.refresh();
   }
 
-  // When both reads fail, a single error and retry is shown.
+  // If the accounts fail to load, the other sections are hidden, so an outage shows one error.
   const hasFailed = accounts.data === undefined && Boolean(accounts.error);
   const homeAccounts = { ...accounts, refresh: refreshHome };
   return (
     <Screen header={<HomeHeader user={user} />} queries={[homeAccounts, assets]}>
       <SignInNotice />
-      {user.kind === "corporate" && <AwaitingCard />}
-      <ShortfallBanner projection={upcoming.data?.accounts[0]} />
+      {user.kind === "corporate" && !hasFailed && <AwaitingCard />}
       {!hasFailed && accounts.data?.length !== 0 && (
         <QueryView isInline query={assets} skeleton={<AmountCardSkeleton />}>
           {(data) => <AssetsCard assets={data} period={period} onPeriodChange={setPeriod} />}
         </QueryView>
       )}
       <HomeActions />
+      <ShortfallBanner projection={upcoming.data?.accounts[0]} />
       <ActivationOffer userId={user.id} />
       <QueryView query={homeAccounts}>
         {(items) =>
@@ -95,15 +95,13 @@ export function HomeScreen() {
           )
         }
       </QueryView>
-      <Deferred>
-        {!hasFailed && (
-          <QueryView isInline query={upcoming} skeleton={null}>
-            {({ items }) => <NextPayments payments={items} />}
-          </QueryView>
-        )}
-        <SavedShortcuts />
-        <RecentActivity />
-      </Deferred>
+      {!hasFailed && (
+        <Deferred>
+          <NextPayments />
+          <SavedShortcuts />
+          <RecentActivity />
+        </Deferred>
+      )}
     </Screen>
   );
 }

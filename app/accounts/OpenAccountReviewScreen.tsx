@@ -16,7 +16,7 @@ import { useApi } from "@/lib/services";
 import { useUser } from "@/lib/session/store";
 import type { Currency } from "@/utils/money";
 
-/** The type that `POST /accounts` gives the account. */
+/** Returns the account type that `POST /accounts` will assign. */
 function getOpenedType(currency: Currency, isCorporate: boolean) {
   if (currency === "XAU" || currency === "XAG") return "metal";
   return isCorporate ? "commercial" : "current";

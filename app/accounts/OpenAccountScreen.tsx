@@ -27,8 +27,8 @@ export function OpenAccountScreen({ route: { params = {} } }: ScreenProps<"OpenA
   const { form, type, accounts, sources, source, submission } = useOpenAccountForm(params);
   const isParticipation = type === "participation";
 
-  // The participation form is long, so the branch's own error can be out of view.
-  function announceMissingBranch(errors: FieldErrors<OpenAccountValues>) {
+  // The participation form is long, so the branch field's error can be scrolled out of view.
+  function showMissingBranchToast(errors: FieldErrors<OpenAccountValues>) {
     if (isParticipation && errors.branchId)
       showToast(t("accounts.open.branchRequired"), "negative");
   }
@@ -39,7 +39,7 @@ export function OpenAccountScreen({ route: { params = {} } }: ScreenProps<"OpenA
       <MoneyButton
         label={t("common.continue")}
         isLoading={submission.isRunning}
-        onPress={form.handleSubmit(submission.run, announceMissingBranch)}
+        onPress={form.handleSubmit(submission.run, showMissingBranchToast)}
       />
     </>
   );

@@ -12,6 +12,7 @@ import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
 import { Row } from "@/components/Stack";
 import { Text } from "@/components/Text";
+import { LoadError } from "@/components/accounts/LoadError";
 import { StatementFiles } from "@/components/accounts/StatementFiles";
 import { StatementFilterSheet } from "@/components/accounts/StatementFilterSheet";
 import { getAccountName } from "@/lib/accounts/names";
@@ -29,7 +30,8 @@ export function StatementExportScreen({ route: { params } }: ScreenProps<"Statem
   const { t } = useTranslation();
   const { formatBalance, formatDate, formatNumber } = useFormat();
   const isOffline = useIsOffline();
-  const account = useAccount(params.accountId).data;
+  const accountQuery = useAccount(params.accountId);
+  const account = accountQuery.data;
   const [filter, setFilter] = useState(params.filter ?? DEFAULT_FILTER);
   const [isFilterOpen, setIsFilterOpen] = useState(false);
   const query = buildStatementQuery(filter);
@@ -78,7 +80,9 @@ export function StatementExportScreen({ route: { params } }: ScreenProps<"Statem
       ) : (
         <QueryView query={summary}>
           {({ openingBalance, closingBalance, lineCount }) =>
-            account && (
+            !account ? (
+              <LoadError query={accountQuery} />
+            ) : (
               <DetailList
                 details={[
                   { label: t("common.account"), value: getAccountName(account, t) },

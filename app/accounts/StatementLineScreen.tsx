@@ -88,36 +88,37 @@ export function StatementLineScreen({ navigation, route }: ScreenProps<"Statemen
   );
 }
 
-/** Opens the transfer form for the line's other party, with the same amount. */
+/** Opens the transfer form for the line's counterparty, with the same amount. */
 function SendButton({ line }: { line: StatementLineDetail }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isCredit = new Decimal(line.amount).isPositive();
-  const ownTransfer = useApiQuery(
+  const { data: ownTransfer, error } = useApiQuery(
     "/transfers/{id}",
     isCredit ? null : { path: { id: line.subjectId } },
-  ).data;
-  // An own transfer also has its Kolay Adres, type and purpose.
+  );
+  // The sender's transfer record adds the Kolay Adres, type and purpose. If it fails to load, the
+  // line's own fields are used.
   const params = ownTransfer
     ? getTransferInputs(ownTransfer)
     : {
         fromAccountId: line.accountId,
         toIban: line.counterpartyIban ?? undefined,
         toName: line.counterparty,
-        amount: line.amount,
+        amount: new Decimal(line.amount).abs().toFixed(2),
       };
   return (
     <MoneyButton
       fill
       variant="secondary"
       label={t(isCredit ? "transfers.receipt.sendBack" : "transfers.receipt.resend")}
-      disabled={!isCredit && !ownTransfer}
+      disabled={!isCredit && !ownTransfer && !error}
       onPress={() => navigation.navigate("TransferForm", params)}
     />
   );
 }
 
-/** The balance is left out, because this view is shared with other people. */
+/** Omits the balance, because the user can share this view as a receipt. */
 function LineDetails({ line, account }: { line: StatementLineDetail; account: Account }) {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
@@ -127,11 +128,7 @@ function LineDetails({ line, account }: { line: StatementLineDetail; account: Ac
   const transferParty = isCredit ? "sender" : "recipient";
   return (
     <>
-      <ResultHeader
-        icon={getLineTile(line).icon}
-        tone={isCredit ? "positive" : "primary"}
-        title={t(`accounts.kinds.${line.kind}`)}
-      >
+      <ResultHeader {...getLineTile(line)} title={t(`accounts.kinds.${line.kind}`)}>
         <LargeAmount amount={line.amount} currency={account.currency} signed />
       </ResultHeader>
       {line.isAwaitingCore && (

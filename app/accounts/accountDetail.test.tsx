@@ -26,7 +26,7 @@ function buildLines(count) {
   );
 }
 
-async function pickRange(from, to) {
+async function selectRange(from, to) {
   await pressButton("Son 1 ay");
   fireEvent.press(await screen.findByRole("checkbox", { name: "Tarih seç" }));
   for (const [field, day] of [
@@ -57,9 +57,9 @@ test("sharing sends the holder with the IBAN", async () => {
   );
 });
 
-test("chosen days are sent as days, whatever the phone's time zone", async () => {
+test("a custom range is sent as dates without a time zone", async () => {
   const { api } = await openScreen("AccountDetail");
-  await pickRange("2025-01-01", "2025-01-31");
+  await selectRange("2025-01-01", "2025-01-31");
 
   await pressButton("Uygula");
 
@@ -71,7 +71,7 @@ test("chosen days are sent as days, whatever the phone's time zone", async () =>
 test("a range above one year cannot be applied", async () => {
   await openScreen("AccountDetail");
 
-  await pickRange("2024-01-01", "2025-01-02");
+  await selectRange("2024-01-01", "2025-01-02");
 
   expect(screen.getByText("En fazla 1 yıllık bir aralık seçin.")).toBeOnTheScreen();
   expect(screen.getByRole("button", { name: "Uygula" })).toBeDisabled();
@@ -94,7 +94,7 @@ test("a refresh while paging, with new lines, leaves no gap or duplicate", async
   expect(api.listRequests(STATEMENT_ROUTE).length).toBeLessThanOrEqual(5);
 });
 
-test("a statement that fails to load does not look empty", async () => {
+test("a statement that fails to load shows an error instead of the empty state", async () => {
   const api = createInMemoryApi();
   api.injectFault(STATEMENT_ROUTE, { status: 503 });
 
@@ -117,7 +117,7 @@ test("an export above the line limit asks for a shorter range", async () => {
   expect(screen.getByRole("button", { name: "PDF olarak paylaş" })).toBeDisabled();
 });
 
-test("a viewer can neither rename nor close", async () => {
+test("a viewer can neither rename nor close an account", async () => {
   const api = createInMemoryApi();
   api.state.user = buildUser({ kind: "corporate", role: "viewer", capabilities: ["view"] });
 
@@ -127,7 +127,7 @@ test("a viewer can neither rename nor close", async () => {
   expect(screen.queryByText(/Hesabı kapat|adını değiştir/)).toBeNull();
 });
 
-test("cancelling a typed account name asks first", async () => {
+test("cancelling an edited account name asks for confirmation", async () => {
   await openScreen("AccountOptions");
   await pressButton("Hesabın adını değiştir");
   fireEvent.changeText(await screen.findByLabelText("Hesap adı"), "Maaş");
@@ -148,4 +148,36 @@ test("a kind outside the common ones filters the statement", async () => {
   await waitFor(() =>
     expect(api.listRequests(STATEMENT_ROUTE).at(-1).url).toContain("kind=profit_share"),
   );
+});
+
+test("the account list shows an error when the closed accounts fail to load", async () => {
+  const api = createInMemoryApi();
+  api.injectFault("GET /closed-accounts", { status: 503 });
+
+  await renderApp({ api, screen: { name: "Accounts" } });
+
+  expect(await screen.findByRole("heading", { name: "Kapatılan hesaplar" })).toBeOnTheScreen();
+});
+
+test("the export shows an error when its account fails to load", async () => {
+  const api = createInMemoryApi();
+  api.state.accounts = [];
+  api.injectFault("GET /accounts/try-account", { status: 503 });
+
+  await openScreen("StatementExport", api);
+
+  expect(await screen.findByText(/hizmet veremiyoruz/)).toBeOnTheScreen();
+});
+
+test("a debit whose transfer fails to load is resent with the line's amount", async () => {
+  const api = createInMemoryApi();
+  const line = buildStatementLine({ isCounterpartyPayable: true });
+  setStatement(api.state, [line]);
+  api.injectFault("GET /transfers/transfer", { status: 503 });
+  const params = { accountId: "try-account", lineId: line.id };
+  await renderApp({ api, screen: { name: "StatementLine", params } });
+
+  fireEvent.press(await screen.findByRole("button", { name: "Yeniden gönder", disabled: false }));
+
+  expect(await screen.findByDisplayValue("70,00")).toBeOnTheScreen();
 });

@@ -17,7 +17,7 @@ function advanceSeconds(seconds) {
   return act(() => jest.advanceTimersByTimeAsync(seconds * 1000));
 }
 
-/** Returns an API that lists the URLs it is asked for. */
+/** Returns an in-memory API whose `listUrls` returns the requested URLs. */
 function createRecordingApi() {
   const api = createInMemoryApi();
   api.state.accounts.push(PARTICIPATION_ACCOUNT);
@@ -26,8 +26,8 @@ function createRecordingApi() {
   return { ...api, fetch, listUrls };
 }
 
-/** Loads Home, waits until its cache is stored, and closes the app. */
-async function storeHome() {
+/** Loads Home, waits until its cache is stored, and unmounts the app. */
+async function cacheHomeData() {
   const api = createRecordingApi();
   const { unmount } = await renderApp({ api });
   await screen.findByText(MATURITY);
@@ -45,7 +45,7 @@ async function relaunchWithoutResponses() {
 }
 
 test("Home is drawn from a warm cache before any response", async () => {
-  await storeHome();
+  await cacheHomeData();
 
   await relaunchWithoutResponses();
 
@@ -55,7 +55,7 @@ test("Home is drawn from a warm cache before any response", async () => {
 });
 
 test("on a warm cache no request of Home waits for another's response", async () => {
-  const expectedUrls = (await storeHome()).listUrls();
+  const expectedUrls = (await cacheHomeData()).listUrls();
 
   const api = await relaunchWithoutResponses();
 
@@ -63,7 +63,7 @@ test("on a warm cache no request of Home waits for another's response", async ()
 });
 
 test("on a cold cache no request of Home waits for another's response", async () => {
-  const expectedUrls = (await storeHome()).listUrls();
+  const expectedUrls = (await cacheHomeData()).listUrls();
   await AsyncStorage.clear();
   const api = createRecordingApi();
   api.injectFault("*", NO_RESPONSE);

@@ -28,7 +28,7 @@ async function expectOpenedAccount() {
   expect(navigationRef.getCurrentRoute().params).toEqual({ accountId: expect.any(String) });
 }
 
-test("a lost response to opening an account shows it without a second request", async () => {
+test("a lost POST /accounts response is recovered without a second request", async () => {
   const { api } = await renderApp({ screen: REVIEW_SCREEN });
   api.injectFault("POST /accounts", { lose: "response" });
 
@@ -90,7 +90,7 @@ test("a new account with a limit of zero says who can raise it", async () => {
   expect(screen.getByText(/başka bir şirket yöneticisi veya şubeniz/)).toBeOnTheScreen();
 });
 
-test("a new account without a limit mentions none", async () => {
+test("a new account without a limit shows no limit notice", async () => {
   await openResult(null);
 
   expect(screen.queryByText(/limit/)).toBeNull();

@@ -81,7 +81,7 @@ test("an amount is kept after going back", async () => {
   expect(screen.getByLabelText("Tutar")).toHaveDisplayValue("750");
 });
 
-test("signing out erases the amounts", async () => {
+test("signing out resets the amounts", async () => {
   await renderApp({ screen: { name: "Calculators" } });
   fireEvent.changeText(await screen.findByLabelText("Tutar"), "750");
 

@@ -13,7 +13,7 @@ import { openDestination } from "@/lib/navigation";
 import type { Tone } from "@/styles/theme";
 import { space } from "@/styles/tokens";
 
-/** Fits the longest one-word label, "Finansmanlarım". */
+/** The width of the longest one-word label, "Finansmanlarım". */
 const MIN_COLUMN_WIDTH = 100;
 const MIN_COLUMN_COUNT = 3;
 
@@ -23,7 +23,7 @@ interface MenuSectionProps {
   actionIds: ActionId[];
 }
 
-/** A titled grid of links. It becomes a list on a narrow screen, at large text sizes or with one entry. */
+/** Shows a titled grid of links, or a list on a narrow screen, with large text or for one link. */
 export function MenuSection({ title, tone, actionIds }: MenuSectionProps) {
   const { t } = useTranslation();
   const { width, fontScale } = useWindowDimensions();

@@ -1,4 +1,4 @@
-import { useHasLoans } from "@/lib/loans/queries";
+import { useLoans } from "@/lib/loans/queries";
 import { type ActionId, canOpenAction } from "@/lib/menu/actions";
 import { useUser } from "@/lib/session/store";
 import type { Tone } from "@/styles/theme";
@@ -43,7 +43,9 @@ const SECTIONS: Section[] = [
 /** Returns the menu's sections with only the entries that the user can use. */
 export function useMenuSections(): Section[] {
   const user = useUser();
-  const showsLoans = useHasLoans() || user?.kind === "corporate";
+  const loans = useLoans();
+  // After a failed load the entry stays listed, because the user may have loans.
+  const showsLoans = Boolean(loans.data?.length || loans.error) || user?.kind === "corporate";
   const isListed = (id: ActionId) => canOpenAction(user, id) && (id !== "loans" || showsLoans);
   return SECTIONS.map((section) => ({
     ...section,

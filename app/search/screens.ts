@@ -1,7 +1,7 @@
 import type { ScreenDefinition } from "@/app/navigation/definitions";
 
 export type SearchRoutes = {
-  /** The parameters continue a statement's search over all time. */
+  /** A statement passes `searchText` and `accountId` to repeat its search without a date range. */
   Search: { searchText: string; accountId: string } | undefined;
   RecentActivity: undefined;
 };

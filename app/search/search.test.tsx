@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 
 import { createInMemoryApi } from "@/dev/api";
 import { buildStatementLine } from "@/dev/api/accounts";
@@ -27,11 +27,21 @@ test("the search continues past pages without a match", async () => {
   expect(await screen.findByText("Mehmet Işık")).toBeOnTheScreen();
 });
 
-test("a failed search does not look like one without results", async () => {
+test("a failed search shows an error", async () => {
   const api = createInMemoryApi();
   api.injectFault("GET /transactions", { status: 503 });
 
   await renderApp({ api, screen: SEARCH });
+
+  expect(await screen.findByText(/hizmet veremiyoruz/)).toBeOnTheScreen();
+});
+
+test("a failed recipient list shows an error instead of the no-results state", async () => {
+  const api = createInMemoryApi();
+  api.injectFault("GET /recipients", { status: 503 });
+  await renderApp({ api, screen: { name: "Search" } });
+
+  fireEvent.changeText(await screen.findByLabelText("İşlem, kişi veya tutar ara"), "mehmet");
 
   expect(await screen.findByText(/hizmet veremiyoruz/)).toBeOnTheScreen();
 });

@@ -6,6 +6,7 @@ import { Chip } from "@/components/Chip";
 import { ChipScroller } from "@/components/ChipScroller";
 import { EmptyState } from "@/components/EmptyState";
 import { ListScreen } from "@/components/ListScreen";
+import { LoadError } from "@/components/accounts/LoadError";
 import { ProjectionCard } from "@/components/upcoming/ProjectionCard";
 import { ShortfallBanner } from "@/components/upcoming/ShortfallBanner";
 import { UpcomingRow } from "@/components/upcoming/UpcomingRow";
@@ -50,6 +51,7 @@ export function UpcomingPaymentsScreen({ navigation, route }: ScreenProps<"Upcom
       )}
       <ProjectionCard projection={projection} />
       <ShortfallBanner projection={projection} />
+      <LoadError query={accountsQuery} title={t("accounts.home.accounts")} />
     </>
   );
   const scheduleAction = {

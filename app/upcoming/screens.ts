@@ -1,7 +1,7 @@
 import type { ScreenDefinition } from "@/app/navigation/definitions";
 
 export type UpcomingRoutes = {
-  /** `accountId` picks the account whose chart is shown first. */
+  /** `accountId` selects the account whose chart is shown first. */
   UpcomingPayments: { accountId: string } | undefined;
 };
 

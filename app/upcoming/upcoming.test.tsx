@@ -24,14 +24,14 @@ const PROJECTION = {
   firstShortfall: { date: "2999-01-15", amount: "300.00" },
 };
 
-function createShortApi(payment = CARD_STATEMENT) {
+function createApiWithShortfall(payment = CARD_STATEMENT) {
   const api = createInMemoryApi();
   api.setResponse("GET /upcoming-payments", { items: [payment], accounts: [PROJECTION] });
   return api;
 }
 
-test("one tap prepares a transfer of the shortfall from an account that has it", async () => {
-  const api = createShortApi();
+test("the shortfall banner prefills a transfer from an account with enough funds", async () => {
+  const api = createApiWithShortfall();
   api.state.accounts.push(buildAccount({ id: "savings", available: "9000.00" }));
   await renderApp({ api });
 
@@ -41,15 +41,15 @@ test("one tap prepares a transfer of the shortfall from an account that has it",
   expect(navigationRef.getCurrentRoute()).toMatchObject({ name: "TransferForm", params: expected });
 });
 
-test("without another account, the shortfall leads to the account's IBAN", async () => {
-  await renderApp({ api: createShortApi() });
+test("without another account, the shortfall banner opens the receive-money screen", async () => {
+  await renderApp({ api: createApiWithShortfall() });
 
   fireEvent.press(await screen.findByText("Hesaba para getir"));
 
   expect(navigationRef.getCurrentRoute().name).toBe("ReceiveQr");
 });
 
-test("an account that needs its money for its own payments is not offered", async () => {
+test("an account whose projected balance is below the shortfall is not used as the source", async () => {
   const api = createInMemoryApi();
   api.state.accounts.push(buildAccount({ id: "rent", available: "9000.00" }));
   const balances = [{ date: "2999-01-15", balance: "100.00" }];
@@ -68,7 +68,7 @@ test.each([
   [false, "CardPayment"],
   [true, "Cards"],
 ])("an item with isAutomatic=%s opens %s", async (isAutomatic, expectedName) => {
-  await renderApp({ api: createShortApi({ ...CARD_STATEMENT, isAutomatic }) });
+  await renderApp({ api: createApiWithShortfall({ ...CARD_STATEMENT, isAutomatic }) });
 
   fireEvent.press(await screen.findByText("Kervan Kart"));
 
@@ -76,7 +76,7 @@ test.each([
 });
 
 test("hiding balances hides the shortfall", async () => {
-  await renderApp({ api: createShortApi() });
+  await renderApp({ api: createApiWithShortfall() });
   await screen.findByText("₺300,00 eksik");
 
   fireEvent.press(screen.getByRole("button", { name: "Bakiyeleri gizle" }));
@@ -84,11 +84,20 @@ test("hiding balances hides the shortfall", async () => {
   expect(screen.queryAllByText(/₺[38]00/)).toEqual([]);
 });
 
-test("Home says so when the upcoming payments fail to load", async () => {
+test("Home shows an error when the upcoming payments fail to load", async () => {
   const api = createInMemoryApi();
   api.injectFault("GET /upcoming-payments", { status: 503 });
 
   await renderApp({ api });
 
   expect(await screen.findByText(/hizmet veremiyoruz/)).toBeOnTheScreen();
+});
+
+test("the upcoming payments show an error when the accounts fail to load", async () => {
+  const api = createApiWithShortfall();
+  api.injectFault("GET /accounts", { status: 503 });
+
+  await renderApp({ api, screen: { name: "UpcomingPayments" } });
+
+  expect(await screen.findByRole("heading", { name: "Hesaplarım" })).toBeOnTheScreen();
 });

@@ -12,6 +12,7 @@ import { Screen } from "@/components/Screen";
 import { SkeletonList } from "@/components/Skeleton";
 import { Text } from "@/components/Text";
 import { AmountCardSkeleton } from "@/components/accounts/AmountCardSkeleton";
+import { Recalculating } from "@/components/calculators/Recalculating";
 import { ZakatBreakdown } from "@/components/zakat/ZakatBreakdown";
 import { ZakatSummary } from "@/components/zakat/ZakatSummary";
 import { useFormat } from "@/lib/i18n/useFormat";
@@ -38,7 +39,7 @@ export function ZakatScreen() {
   const form = useForm({ mode: "onTouched", defaultValues: EMPTY_TEXTS });
   const { control } = form;
   const texts = useDebouncedValues(form);
-  const { query, isCurrent } = useZakat(texts);
+  const { query, isCurrent, isLoading } = useZakat(texts);
 
   const footer = query.data?.meetsNisab && (
     <SendButton
@@ -53,8 +54,10 @@ export function ZakatScreen() {
       <QueryView query={query} skeleton={SKELETON}>
         {(zakat) => (
           <>
-            <ZakatSummary zakat={zakat} />
-            <ZakatBreakdown zakat={zakat} />
+            <Recalculating isActive={isLoading}>
+              <ZakatSummary zakat={zakat} />
+              <ZakatBreakdown zakat={zakat} />
+            </Recalculating>
             <Card>
               <Text variant="section" role="heading">
                 {t("zakat.outsideTitle")}
@@ -84,7 +87,7 @@ export function ZakatScreen() {
 interface SendButtonProps {
   control: Control<OutsideTexts>;
   texts: OutsideTexts;
-  /** The zakat on `texts`, once the server has calculated it. */
+  /** The zakat amount for `texts`, or undefined until the server has calculated it. */
   amount: string | undefined;
 }
 

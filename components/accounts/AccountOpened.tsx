@@ -13,7 +13,7 @@ import { useFormat } from "@/lib/i18n/useFormat";
 import { formatIban } from "@/utils/iban";
 import { Decimal } from "@/utils/money";
 
-/** The result of opening an account of either type. */
+/** Shows the result screen for a new current or participation account. */
 export function AccountOpened({ accountId }: { accountId: string }) {
   const { t } = useTranslation();
   const { formatMoney } = useFormat();

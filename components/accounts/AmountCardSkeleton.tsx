@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Card } from "@/components/Card";
 import { Skeleton } from "@/components/Skeleton";
 
-/** The skeleton of a card with an overline, a large amount and a chart or details. */
+/** Shows the skeleton of a card with an overline, a large amount and a chart or details. */
 export function AmountCardSkeleton() {
   const { t } = useTranslation();
   return (

@@ -14,6 +14,7 @@ import { Touchable } from "@/components/Touchable";
 import type { Schemas } from "@/lib/api/types";
 import { useFormat } from "@/lib/i18n/useFormat";
 import { usePreferences } from "@/lib/preferences";
+import { useCompactLayout } from "@/lib/useCompactLayout";
 import { space } from "@/styles/tokens";
 import { Decimal } from "@/utils/money";
 
@@ -27,13 +28,14 @@ interface AssetsCardProps {
   onPeriodChange: (period: AssetPeriod) => void;
 }
 
-/** The total and its history chart. Touching the chart shows the selected day's total. */
+/** Shows the total and its history chart. Touching the chart shows the selected day's total. */
 export function AssetsCard({ assets, period, onPeriodChange }: AssetsCardProps) {
   const { t } = useTranslation();
   const { formatBalance, formatDate } = useFormat();
   const areBalancesHidden = usePreferences((state) => state.areBalancesHidden);
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const isCompact = useCompactLayout();
   const point = selectedIndex === null ? undefined : assets.history[selectedIndex];
   const periodName = t(`accounts.assets.periods.${period}`);
   const unpricedNames = assets.unpricedCurrencies.map((item) => t(`common.currencyNames.${item}`));
@@ -41,7 +43,7 @@ export function AssetsCard({ assets, period, onPeriodChange }: AssetsCardProps) 
   return (
     <Card flush>
       <Stack style={styles.summary}>
-        <Row spread style={styles.titleRow}>
+        <Row spread style={[styles.titleRow, isCompact && styles.compactTitleRow]}>
           <Overline style={styles.title}>
             {point ? formatDate(point.date, "longDate") : t("accounts.assets.total")}
           </Overline>
@@ -89,8 +91,9 @@ export function AssetsCard({ assets, period, onPeriodChange }: AssetsCardProps) 
 
 const styles = StyleSheet.create({
   summary: { paddingHorizontal: space.lg, paddingTop: space.xs },
-  // The button's touch target is taller than the row needs to look.
+  // The negative margin offsets the height that the period button's touch target adds to the row.
   titleRow: { marginBottom: -space.md, rowGap: 0, zIndex: 1 },
+  compactTitleRow: { marginBottom: 0 },
   title: { paddingVertical: space.md },
   periodButton: { flexDirection: "row", alignItems: "center", gap: space.xs },
 });

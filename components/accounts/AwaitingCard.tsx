@@ -10,9 +10,14 @@ import { getChangeTitle, usePendingChanges } from "@/lib/company/changes";
 import { useFormat } from "@/lib/i18n/useFormat";
 import { useCapability } from "@/lib/policies/capabilities";
 
+import { LoadError } from "./LoadError";
+
 const MAX_ROW_COUNT = 3;
 
-/** Leads a company's Home. It is absent while nothing waits. */
+/**
+ * Shows an approver the pending requests that they can decide, and other company users the
+ * transfers that are not sent yet. Renders nothing if the list is empty.
+ */
 export function AwaitingCard() {
   return useCapability("approve") ? <AwaitingDecisions /> : <WaitingTransfers />;
 }
@@ -21,8 +26,12 @@ function AwaitingDecisions() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatBalance } = useFormat();
-  const approvals = usePendingApprovals().data?.filter(({ obstacle }) => obstacle === null) ?? [];
-  const changes = usePendingChanges().data?.filter(({ canDecide }) => canDecide) ?? [];
+  const approvalsQuery = usePendingApprovals();
+  const changesQuery = usePendingChanges();
+  const approvals = approvalsQuery.data?.filter(({ obstacle }) => obstacle === null) ?? [];
+  const changes = changesQuery.data?.filter(({ canDecide }) => canDecide) ?? [];
+  const failedQuery = [approvalsQuery, changesQuery].find(({ data, error }) => error && !data);
+  const title = t("accounts.home.awaitingYou");
   const rows = [
     ...approvals.map((approval) => (
       <ListRow
@@ -39,17 +48,18 @@ function AwaitingDecisions() {
       <ListRow
         key={change.id}
         icon="people-outline"
-        tone="warning"
+        tone="purple"
         title={getChangeTitle(change, t)}
         subtitle={t("company.changes.waitsForYou", { name: change.requesterName })}
         onPress={() => navigation.navigate("CompanyChange", { changeId: change.id })}
       />
     )),
   ];
+  if (failedQuery) return <LoadError query={failedQuery} title={title} />;
   if (rows.length === 0) return null;
   return (
     <ListCard
-      title={t("accounts.home.awaitingYou")}
+      title={title}
       onSeeAll={() => navigation.navigate("Tabs", { screen: "ApprovalsTab" })}
     >
       {rows.slice(0, MAX_ROW_COUNT)}
@@ -60,14 +70,12 @@ function AwaitingDecisions() {
 function WaitingTransfers() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const query = { group: "waiting", limit: MAX_ROW_COUNT } as const;
-  const transfers = useApiQuery("/transfers", { query }).data?.items ?? [];
-  if (transfers.length === 0) return null;
+  const query = useApiQuery("/transfers", { query: { group: "waiting", limit: MAX_ROW_COUNT } });
+  const transfers = query.data?.items ?? [];
+  const title = t("accounts.home.waitingTransfers");
+  if (transfers.length === 0) return <LoadError query={query} title={title} />;
   return (
-    <ListCard
-      title={t("accounts.home.waitingTransfers")}
-      onSeeAll={() => navigation.navigate("TransferHistory")}
-    >
+    <ListCard title={title} onSeeAll={() => navigation.navigate("TransferHistory")}>
       {transfers.map((transfer) => (
         <TransferRow key={transfer.id} transfer={transfer} showsDay />
       ))}

@@ -67,7 +67,7 @@ export function CloseAccountSheet({ account, isOpen, onClose }: CloseAccountShee
   );
 }
 
-/** Empties the account by a transfer to an own account or, without one, by a sale. */
+/** Returns the action that empties `account`: a transfer to another own account, or else a sale. */
 function useBalanceAction(account: Account): { label: string; openForm: () => void } {
   const { t } = useTranslation();
   const navigation = useNavigation();

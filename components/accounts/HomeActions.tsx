@@ -7,18 +7,21 @@ import { useIsOffline } from "@/lib/network";
 import { useCapability } from "@/lib/policies/capabilities";
 
 const PAYER_ACTION_IDS = ["send", "bills", "qr", "trade"] as const;
+/** The Approvals tab replaces the Cards tab, so an admin gets a cards tile. Transfer has the QR. */
+const ADMIN_ACTION_IDS = ["send", "bills", "cards", "trade"] as const;
 const VIEWER_ACTION_IDS = ["statement", "history", "upcoming", "bulk"] as const;
 
 export function HomeActions() {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const canPay = useCapability("pay");
+  const payerActionIds = useCapability("approve") ? ADMIN_ACTION_IDS : PAYER_ACTION_IDS;
   return (
     <ActionTiles
-      actions={(canPay ? PAYER_ACTION_IDS : VIEWER_ACTION_IDS).map((id) => ({
+      actions={(canPay ? payerActionIds : VIEWER_ACTION_IDS).map((id) => ({
         icon: ACTIONS[id].icon,
         label: t(`accounts.home.${id}`),
-        disabled: canPay && isOffline,
+        disabled: canPay && isOffline && id !== "cards",
         onPress: () => openDestination(ACTIONS[id].destination),
       }))}
     />

@@ -12,7 +12,11 @@ import { getServerTime } from "@/lib/api/serverClock";
 import type { User } from "@/lib/api/types";
 import { usePreferences } from "@/lib/preferences";
 import { useCompactLayout } from "@/lib/useCompactLayout";
+import { useWindowSize } from "@/lib/windowSize";
 import { space } from "@/styles/tokens";
+
+/** Below this width, divided by the font scale, the avatar would leave the name too little room. */
+const MIN_WIDTH_FOR_AVATAR = 350;
 
 function getTimeOfDay(): "morning" | "day" | "evening" {
   const hour = new Date(getServerTime()).getHours();
@@ -25,6 +29,7 @@ export function HomeHeader({ user }: { user: User }) {
   const navigation = useNavigation();
   const areBalancesHidden = usePreferences((state) => state.areBalancesHidden);
   const isCompact = useCompactLayout();
+  const { width, fontScale } = useWindowSize();
   return (
     <Row style={[styles.header, isCompact && styles.compactHeader]}>
       <Touchable
@@ -32,9 +37,9 @@ export function HomeHeader({ user }: { user: User }) {
         onPress={() => navigation.navigate("Profile")}
         style={[styles.profile, isCompact && styles.compactProfile]}
       >
-        {!isCompact && <Avatar user={user} />}
+        {width / fontScale >= MIN_WIDTH_FOR_AVATAR && <Avatar user={user} />}
         <Stack fill>
-          <Text variant="caption" color="textMuted" numberOfLines={isCompact ? undefined : 1}>
+          <Text variant="caption" color="textMuted">
             {user.companyName ?? t(`accounts.home.greetings.${getTimeOfDay()}`)}
           </Text>
           <Text variant="section" numberOfLines={isCompact ? undefined : 2}>
@@ -60,7 +65,7 @@ export function HomeHeader({ user }: { user: User }) {
 }
 
 const styles = StyleSheet.create({
-  // Lines the last icon, not its touch target, up with the cards.
+  // The negative margin aligns the last icon, instead of its touch target, with the cards' edge.
   header: { gap: 0, marginRight: -space.sm },
   profile: { flex: 1, flexDirection: "row", alignItems: "center", gap: space.md },
   // At large text sizes the name takes a full line, below the buttons.

@@ -10,7 +10,7 @@ import { showToast } from "@/lib/toast";
 import { space } from "@/styles/tokens";
 import { formatIban } from "@/utils/iban";
 
-/** Copies the IBAN without spaces, which every bank's form accepts. */
+/** Shows the IBAN. A press copies it without spaces, the format that every bank's form accepts. */
 export function IbanRow({ iban }: { iban: string }) {
   const { t } = useTranslation();
 

@@ -21,7 +21,7 @@ interface StatementFilesProps {
   filter: StatementFilter;
 }
 
-/** The formats that the server builds, which have no limit on their number of lines. */
+/** Lists the file formats that the server builds. Unlike the PDF, they have no line limit. */
 export function StatementFiles({ account, filter }: StatementFilesProps) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();

@@ -51,7 +51,7 @@ interface FilterFormProps {
   onApply: (filter: StatementFilter) => void;
 }
 
-/** Mounted with the open sheet, so its state starts from the applied filter. */
+/** Mounts each time the sheet opens, so its state is reset to `initialFilter`. */
 function FilterForm({ initialFilter, onApply }: FilterFormProps) {
   const { t } = useTranslation();
   const [filter, setFilter] = useState(initialFilter);

@@ -25,6 +25,7 @@ const ALL_KINDS: Kind[] = [
   "participation_withdrawal",
   "loan_repayment",
   "payroll",
+  "payroll_refund",
   "fee",
   "tax",
   "reversal",

@@ -12,27 +12,33 @@ interface Tile {
   tone: Tone;
 }
 
-/** Transfers have none: their arrow follows the direction. */
-const KIND_TILES: Partial<Record<StatementLine["kind"], Tile>> = {
-  fee: { icon: "receipt-outline", tone: "textMuted" },
-  tax: { icon: "receipt-outline", tone: "textMuted" },
-  reversal: { icon: "arrow-undo-outline", tone: "info" },
-  cash_deposit: { icon: "cash-outline", tone: "olive" },
+const REFUND_TILE: Tile = { icon: "arrow-undo-outline", tone: "positive" };
+
+/** A transfer's tile is null, because it depends on the direction instead of the kind. */
+const KIND_TILES: Record<StatementLine["kind"], Tile | null> = {
+  havale: null,
+  eft: null,
+  fast: null,
+  payroll: { icon: "people-outline", tone: "purple" },
+  payroll_refund: REFUND_TILE,
+  fee: { icon: "pricetag-outline", tone: "orange" },
+  tax: { icon: "business-outline", tone: "indigo" },
+  reversal: REFUND_TILE,
+  cash_deposit: { icon: "cash-outline", tone: "positive" },
   cash_withdrawal: { icon: "cash-outline", tone: "olive" },
   card_purchase: { icon: "cart-outline", tone: "pink" },
-  card_refund: { icon: "arrow-undo-outline", tone: "info" },
+  card_refund: REFUND_TILE,
   card_payment: { icon: "card-outline", tone: "indigo" },
-  bill_payment: { icon: "receipt-outline", tone: "indigo" },
+  bill_payment: { icon: "receipt-outline", tone: "info" },
   donation: { icon: "heart-outline", tone: "pink" },
-  qr_payment: { icon: "qr-code-outline", tone: "pink" },
-  fx_trade: { icon: "repeat-outline", tone: "purple" },
+  qr_payment: { icon: "qr-code-outline", tone: "purple" },
+  fx_trade: { icon: "repeat-outline", tone: "warning" },
   gold_order: { icon: "cube-outline", tone: "warning" },
-  participation_deposit: { icon: "leaf-outline", tone: "primary" },
-  participation_withdrawal: { icon: "leaf-outline", tone: "primary" },
+  participation_deposit: { icon: "leaf-outline", tone: "olive" },
+  participation_withdrawal: { icon: "leaf-outline", tone: "olive" },
   participation_loss: { icon: "trending-down-outline", tone: "negative" },
   profit_share: { icon: "leaf-outline", tone: "positive" },
   financing: { icon: "calendar-outline", tone: "orange" },
-  payroll: { icon: "people-outline", tone: "orange" },
   loan_repayment: { icon: "calendar-outline", tone: "orange" },
 };
 
@@ -58,7 +64,7 @@ export function StatementRow({ line, currency, caption, onPress }: StatementRowP
   const { t } = useTranslation();
   const { formatBalance, formatDate } = useFormat();
   const kindName = t(`accounts.kinds.${line.kind}`);
-  // A charge goes to the bank, not to the counterparty of the payment that caused it.
+  // A fee or tax is titled by its kind, because `counterparty` is the payee of the related payment.
   const isCharge = line.kind === "fee" || line.kind === "tax";
   const [title, detail] =
     isCharge || !line.counterparty ? [kindName, line.counterparty] : [line.counterparty, kindName];

@@ -30,7 +30,7 @@ export function StatementToolbar({
   const { formatDate } = useFormat();
   const isCompact = useCompactLayout();
   const { period, kind } = filter;
-  // The typed text stays here until typing pauses, so that a keystroke does not render the list.
+  // `searchText` is local and debounced, so that a keystroke does not re-render the list.
   const [searchText, setSearchText] = useState(filter.searchText ?? "");
   const applySearch = useDebouncedCallback(
     () => onChange({ ...filter, searchText }),

@@ -32,7 +32,9 @@ function Conversion({ amount, rates }: { amount: string; rates: Rate[] }) {
   const prices = usedRates.map((rate) => {
     const side = rate.currency === from ? "buy" : "sell";
     return {
-      label: t(`calculators.converter.${side}`, { name: rate.currency }),
+      label: t(`calculators.converter.${side}`, {
+        name: t(`common.currencyNames.${rate.currency}`),
+      }),
       value: formatMoney(rate[side], "TRY", getPriceFormat(rate[side])),
     };
   });

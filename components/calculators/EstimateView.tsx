@@ -15,7 +15,7 @@ interface EstimateViewProps<Data> {
   children: (data: Data) => ReactNode;
 }
 
-/** A calculator's result, or what stands in for it. */
+/** Shows a calculator's result, or else a prompt for valid input, an error or a skeleton. */
 export function EstimateView<Data>({ query, hasInput, children }: EstimateViewProps<Data>) {
   const { t } = useTranslation();
   if (!hasInput) return <Banner tone="textMuted" message={t("calculators.incomplete")} />;

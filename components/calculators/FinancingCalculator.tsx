@@ -100,7 +100,7 @@ function TermField() {
   );
 }
 
-/** Shows the published rate as its placeholder, and under it once another rate is typed. */
+/** Shows the published rate as the placeholder, and as the hint once the user types a rate. */
 function RateField({ product }: { product: Product }) {
   const { t } = useTranslation();
   const { formatPercent } = useFormat();

@@ -6,7 +6,7 @@ import { MoneyButton } from "@/components/MoneyButton";
 import { type Capability, hasCapability } from "@/lib/policies/capabilities";
 import { useUser } from "@/lib/session/store";
 
-/** Leads from a calculator to its product, or to sign-in. Nothing without `capability`. */
+/** Opens the product's form, or sign-in if signed out. Hidden from a user without `capability`. */
 export function NextStepButton({ capability, ...props }: ButtonProps & { capability: Capability }) {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -6,7 +6,7 @@ import { Stack } from "@/components/Stack";
 import { useTheme } from "@/styles/theme";
 import { space } from "@/styles/tokens";
 
-/** Dims a result that belongs to earlier input, without moving anything. */
+/** Dims an outdated result and overlays a spinner while `isActive`, without changing the layout. */
 export function Recalculating({ isActive, children }: PropsWithChildren<{ isActive: boolean }>) {
   const { t } = useTranslation();
   const { colors } = useTheme();

@@ -17,9 +17,9 @@ import { radius } from "@/styles/tokens";
 import { sumAmounts } from "@/utils/money";
 
 const HEIGHT = 120;
-/** A bar's share of its slot; the rest is the gap to the next. */
+/** The bar's width divided by `slotWidth`. The remainder is the gap between bars. */
 const BAR_WIDTH_RATIO = 0.72;
-/** From the bottom of a bar to its top. */
+/** The segments are listed from the bottom of a bar to its top. */
 const SERIES = [
   { name: "principal", color: "primary" },
   { name: "profit", color: "brandAccent" },
@@ -33,7 +33,7 @@ function findBarIndex(x: number, slotWidth: number, barCount: number): number {
   return Math.min(barCount - 1, Math.max(0, Math.floor(x / slotWidth)));
 }
 
-/** One stacked bar for each installment. The legend shows the one under the finger, or the totals. */
+/** Draws one stacked bar per installment. The legend shows the selected bar, or else the totals. */
 export function ScheduleChart({ estimate }: { estimate: FinancingEstimate }) {
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
@@ -115,7 +115,7 @@ export function ScheduleChart({ estimate }: { estimate: FinancingEstimate }) {
   );
 }
 
-/** One path for a series' segment in every bar. Amounts become floats for drawing only. */
+/** Builds one SVG path with a series' segment of every bar. Floats are used for drawing only. */
 function buildSeriesPath(bars: Parts[], seriesIndex: number, slotWidth: number): string {
   const sumSeries = (bar: Parts, seriesCount: number) =>
     SERIES.slice(0, seriesCount).reduce((sum, { name }) => sum + Number(bar[name]), 0);

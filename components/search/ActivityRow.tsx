@@ -7,7 +7,7 @@ import { useFormat } from "@/lib/i18n/useFormat";
 import type { ActivityLine } from "@/lib/search/useTransactions";
 import { getIstanbulDay } from "@/utils/dates";
 
-/** A statement line outside its statement, with its date in place of the balance. */
+/** Shows a statement line in a list of several accounts, with its date instead of the balance. */
 export function ActivityRow({ line }: { line: ActivityLine }) {
   const navigation = useNavigation();
   const primeQuery = usePrimeQuery();

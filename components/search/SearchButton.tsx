@@ -10,7 +10,7 @@ import { useCompactLayout } from "@/lib/useCompactLayout";
 import { useTheme } from "@/styles/theme";
 import { space } from "@/styles/tokens";
 
-/** Looks like the search field that it opens. */
+/** Opens the search screen. The button is styled as a search field. */
 export function SearchButton() {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -7,6 +7,7 @@ import { EmptyState } from "@/components/EmptyState";
 import { Overline } from "@/components/Overline";
 import { QueryView } from "@/components/QueryView";
 import { Stack } from "@/components/Stack";
+import { LoadError } from "@/components/accounts/LoadError";
 import { RecipientRow } from "@/components/transfers/RecipientRow";
 import { useApiQuery } from "@/lib/api/useApiQuery";
 import { useIsOffline } from "@/lib/network";
@@ -21,20 +22,23 @@ import { ActivityRow } from "./ActivityRow";
 
 const MAX_SHORTCUT_COUNT = 4;
 
-/** With `accountId`, only that account's transactions are searched. */
+/** Lists matching actions, recipients and transactions, or only the transactions of `accountId`. */
 export function SearchResults(filter: { searchText: string; accountId?: string }) {
   const { t } = useTranslation();
   const user = useUser();
   const isOffline = useIsOffline();
   const sendToRecipient = useSendToRecipient();
-  const allRecipients = useApiQuery("/recipients", useCapability("pay") ? {} : null).data?.items;
+  const searchesRecipients = useCapability("pay") && !filter.accountId;
+  const recipientsQuery = useApiQuery("/recipients", searchesRecipients ? {} : null);
+  const allRecipients = recipientsQuery.data?.items;
   const transactions = useTransactions(filter);
   const shortcutText = filter.accountId ? "" : filter.searchText;
   const actionIds = findActions(shortcutText, user).slice(0, MAX_SHORTCUT_COUNT);
   const recipients = findRecipients(shortcutText, allRecipients ?? []).slice(0, MAX_SHORTCUT_COUNT);
   const hasNoTransactions = transactions.data?.length === 0;
 
-  if (hasNoTransactions && actionIds.length + recipients.length === 0) {
+  const hasNoShortcuts = actionIds.length + recipients.length === 0;
+  if (hasNoTransactions && hasNoShortcuts && (allRecipients || !recipientsQuery.error)) {
     return (
       <EmptyState
         icon="search-outline"
@@ -46,6 +50,7 @@ export function SearchResults(filter: { searchText: string; accountId?: string }
   return (
     <>
       <ActionList title={t("search.actions")} actionIds={actionIds} />
+      <LoadError query={recipientsQuery} title={t("search.recipients")} />
       {recipients.length > 0 && (
         <Stack gap="sm">
           <Overline role="heading">{t("search.recipients")}</Overline>

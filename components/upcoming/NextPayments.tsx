@@ -2,19 +2,22 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
 import { ListCard } from "@/components/Card";
+import { LoadError } from "@/components/accounts/LoadError";
 import { useFormat } from "@/lib/i18n/useFormat";
-import { getPaymentKey, type UpcomingPayment } from "@/lib/upcoming/queries";
+import { getPaymentKey, useUpcomingPayments } from "@/lib/upcoming/queries";
 
 import { UpcomingRow } from "./UpcomingRow";
 
 const MAX_ROW_COUNT = 3;
 
-/** Home's card. It is absent while nothing is coming. */
-export function NextPayments({ payments }: { payments: UpcomingPayment[] }) {
+/** Shows the next upcoming payments on Home, or their load error. Renders nothing without any. */
+export function NextPayments() {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
   const navigation = useNavigation();
-  if (payments.length === 0) return null;
+  const query = useUpcomingPayments();
+  const payments = query.data?.items ?? [];
+  if (payments.length === 0) return <LoadError query={query} title={t("upcoming.title")} />;
   return (
     <ListCard title={t("upcoming.title")} onSeeAll={() => navigation.navigate("UpcomingPayments")}>
       {payments.slice(0, MAX_ROW_COUNT).map((payment) => (

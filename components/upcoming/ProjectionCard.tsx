@@ -15,7 +15,7 @@ import { Decimal } from "@/utils/money";
 
 const CHART_HEIGHT = 112;
 
-/** The balance on the last day, or on the day under the finger. */
+/** Shows the projected balance on the last day, or on the day that is selected in the chart. */
 export function ProjectionCard({ projection }: { projection: AccountProjection }) {
   const { t } = useTranslation();
   const { formatBalance, formatDate } = useFormat();

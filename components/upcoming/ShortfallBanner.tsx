@@ -11,7 +11,7 @@ import { useCapability } from "@/lib/policies/capabilities";
 import { getFundingDestination } from "@/lib/upcoming/destinations";
 import { type AccountProjection, useUpcomingPayments } from "@/lib/upcoming/queries";
 
-/** The first day on which the account runs short. Shows nothing if there is none. */
+/** Shows the date and amount of `projection.firstShortfall`, or nothing if it is null. */
 export function ShortfallBanner({ projection }: { projection: AccountProjection | undefined }) {
   const { t } = useTranslation();
   const { formatBalance, formatDate } = useFormat();

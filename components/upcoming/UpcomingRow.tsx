@@ -11,22 +11,22 @@ import { getPaymentDestination } from "@/lib/upcoming/destinations";
 import type { UpcomingPayment } from "@/lib/upcoming/queries";
 
 const KIND_TILES: Record<UpcomingPayment["kind"], Pick<ListRowProps, "icon" | "tone">> = {
-  financing_installment: { icon: "cash-outline", tone: "orange" },
+  financing_installment: { icon: "calendar-outline", tone: "orange" },
   card_statement: { icon: "card-outline", tone: "indigo" },
   bill: { icon: "receipt-outline", tone: "info" },
-  scheduled_transfer: { icon: "calendar-outline", tone: "primary" },
+  scheduled_transfer: { icon: "paper-plane-outline", tone: "primary" },
   payroll: { icon: "people-outline", tone: "purple" },
   saving_order: { icon: "trending-up-outline", tone: "warning" },
 };
 
-/** `detail` follows the kind in the subtitle. */
+/** Shows one upcoming payment. `detail` is appended to the kind in the subtitle. */
 export function UpcomingRow({ payment, detail }: { payment: UpcomingPayment; detail?: string }) {
   const { t } = useTranslation();
   const { formatBalance } = useFormat();
   const { kind, currency, shortfall, isAutomatic } = payment;
   const isPayable = useCapability("pay") && !isAutomatic;
 
-  // A saving order without a name is listed as its currency pair.
+  // For a saving order without a name, `counterparty` is its currency pair, such as "XAU/TRY".
   const savedCurrency = QUOTED_CURRENCIES.find((item) => payment.counterparty === `${item}/TRY`);
 
   function getCaption() {

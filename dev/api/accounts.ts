@@ -26,7 +26,7 @@ export function buildStatementLine(overrides: Partial<StatementLine> = {}): Stat
   };
 }
 
-/** `lines` are newest first, with falling numeric ids, which serve as cursors. */
+/** Sets the statement. `lines` must have descending numeric IDs, which are the cursors. */
 export function setStatement(state: BankState, lines: StatementLine[]): void {
   statements.set(state, lines);
 }

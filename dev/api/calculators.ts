@@ -5,7 +5,7 @@ import type { FinancingEstimate } from "@/lib/calculators/useEstimates";
 
 import { respondWith } from "./responses";
 
-/** 10,000 over two months at 4%, with both taxes. */
+/** The schedule for 10,000 TRY over two months at 4% a month, with KKDF and BSMV. */
 export const SCHEDULE: Schemas["ScheduleRowResponse"][] = [
   {
     number: 1,

@@ -10,6 +10,7 @@ test("home", async ({ app, capture, context }) => {
   await app.signIn(await createSaver());
   await app.expectText(/^Vadeye/);
   await app.expectText(/^≈/);
+  await app.pressButton("Öneriyi kapat");
   await capture("HomeTab", "loaded");
 
   await app.pressButton(/^Grafik dönemi/);
@@ -48,6 +49,16 @@ for (const [state, outcome] of [
     await capture("AccountDetail", state);
   });
 }
+
+test("home with sections that fail to load", async ({ app, capture }) => {
+  await app.interceptRequests(/^\/(approvals|transactions|upcoming-payments)$/, "fail");
+  await app.signIn((await createCompany()).users.admin);
+  await app.expectText("Onayınızı bekleyenler");
+  await capture("HomeTab", "approvals-error");
+
+  await app.getButton("Tekrar dene").last().scrollIntoViewIfNeeded();
+  await capture("HomeTab", "section-errors");
+});
 
 test("home with shortcuts and schedules", async ({ app, capture }) => {
   const customer = await createCustomer("42318.20");
@@ -121,7 +132,7 @@ test("long name and large amount", async ({ app, capture }) => {
 test("viewer", async ({ app, capture }) => {
   await app.signIn((await createCompany()).users.viewer);
   await app.expectText("TOPLAM VARLIK");
-  await capture("HomeTab", "viewer");
+  await capture("HomeTab", "new-viewer");
   await app.pressButton(/^Ticari hesap/);
   await app.expectText("Para yatırma");
   await capture("AccountDetail", "viewer");
@@ -161,7 +172,7 @@ test("statement", async ({ app, capture }) => {
   await capture("AccountHolds", "loaded");
 });
 
-test("export", async ({ app, capture, context }) => {
+test("statement export", async ({ app, capture, context }) => {
   const { accountId, ...saver } = await createSaver({ lineCount: 200 });
   await app.signIn(saver);
   await app.navigate("StatementExport", { accountId });
@@ -179,7 +190,7 @@ test("export", async ({ app, capture, context }) => {
   await capture("StatementExport", "preparing");
 });
 
-test("options", async ({ app, capture }) => {
+test("account options", async ({ app, capture }) => {
   await app.signIn(await createCustomer());
   await app.pressButton(/^Cari hesap/);
   await app.pressButton("Hesap işlemleri");
@@ -199,7 +210,7 @@ test("options", async ({ app, capture }) => {
   await capture("AccountOptions", "close-refused");
 });
 
-test("opening", async ({ app, capture }) => {
+test("opening an account", async ({ app, capture }) => {
   await app.signIn(await createCustomer());
   await app.pressButton("Hesap aç");
   await selectOption(app, "Para birimi", /Avro/);
@@ -230,14 +241,14 @@ test("opening a company's account", async ({ app, capture }) => {
   await app.expectText("Hesap sahibi");
   await capture("OpenAccountReview", "company");
 
-  // An account that the list lacks is drawn from its own route.
+  // With an empty account list, the screen reads `perTxLimit` from `GET /accounts/{id}`.
   await app.overrideFields(/^\/accounts(\/\w+)?$/, { perTxLimit: "0.00", items: [] });
   await app.pressButton("Hesabı aç");
   await app.expectText("işlem limitiniz 0");
   await capture("AccountOpened", "zero-limit");
 });
 
-test("nothing blocked, too many lines", async ({ app, capture }) => {
+test("no holds, and an export above the line limit", async ({ app, capture }) => {
   const { accountId, ...saver } = await createSaver();
   await app.interceptRequests(/\/holds$/, { items: [], nextCursor: null });
   await app.page.route(/\/statement-summary\?/, (route) =>

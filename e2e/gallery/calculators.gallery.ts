@@ -3,7 +3,7 @@ import { test } from "../support/gallery";
 test("the calculators", async ({ app, capture, context }) => {
   await app.open();
   await app.navigate("Calculators");
-  await app.expectText("USD banka alış");
+  await app.expectText("Amerikan doları alış");
   await capture("Calculators", "converter");
 
   await app.navigate("Calculators", { tab: "profitShare" });

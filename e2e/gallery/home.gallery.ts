@@ -32,7 +32,7 @@ test("an individual's Home, upcoming payments and search", async ({ app, capture
   await capture("Search", "empty");
 });
 
-for (const role of ["approver", "viewer"] as const) {
+for (const role of ["admin", "approver", "viewer"] as const) {
   test(`a company ${role}'s Home`, async ({ app, capture }) => {
     await app.signIn({ ...logins.company.users[role], companyNo: logins.company.companyNo });
     await app.expectText("bakiye yetmeyecek");
@@ -41,7 +41,7 @@ for (const role of ["approver", "viewer"] as const) {
   });
 }
 
-test("nothing upcoming, and a search inside a statement", async ({ app, capture }) => {
+test("no upcoming payments, and a search inside a statement", async ({ app, capture }) => {
   await app.signIn(await createCustomer("27500.00"));
   await app.pressButton(/^Cari hesap/);
   await app.fillFields({ "Hareketlerde ara": "27.500" });

@@ -3,7 +3,7 @@ import type { TFunction } from "i18next";
 import type { Account } from "@/lib/api/types";
 import { useUser } from "@/lib/session/store";
 
-/** The customer's own name for the account, or the name of its kind. */
+/** Returns the account's custom name, or else the default name for its type and currency. */
 export function getAccountName(
   account: Pick<Account, "name" | "type" | "currency">,
   t: TFunction,
@@ -16,7 +16,7 @@ export function getAccountName(
   return t(`common.accountNames.${account.currency}`);
 }
 
-/** The name with the IBAN's last digits, which tells two accounts of one kind apart. */
+/** Returns the name with the IBAN's last four digits, to distinguish accounts with equal names. */
 export function getAccountLabel(
   account: Pick<Account, "name" | "type" | "currency" | "iban">,
   t: TFunction,
@@ -24,7 +24,7 @@ export function getAccountLabel(
   return `${getAccountName(account, t)} ····\u00a0${account.iban.slice(-4)}`;
 }
 
-/** The name on the user's accounts: their company's, or their own. */
+/** Returns the account holder's name: the company's for a company user, and else the user's. */
 export function useHolderName(): string {
   const user = useUser();
   return user?.companyName ?? user?.name ?? "";

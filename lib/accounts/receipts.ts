@@ -5,9 +5,9 @@ import { Decimal } from "@/utils/money";
 
 import type { StatementLine } from "./statementFilter";
 
-/** Returns the screen of the record behind a line, if it has one that this customer can open. */
+/** Returns the screen of the record that caused `line`, or null if the customer cannot open one. */
 export function findReceiptScreen(line: StatementLine): Destination | null {
-  // A transfer belongs to its sender, who sees it debited or returned.
+  // Only the sender can open a transfer, and the sender's line is a debit or a reversal.
   const isSenderSide = new Decimal(line.amount).isNegative() || line.kind === "reversal";
   const id = line.subjectId;
   return match(line.subjectType)

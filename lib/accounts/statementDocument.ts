@@ -10,14 +10,14 @@ export interface ExportProgress {
   lineCount: number;
 }
 
-/** Everything that a PDF shows. */
+/** The data from which the PDF statement is built. */
 export interface StatementDocument {
   account: AccountDetail;
   holderName: string;
   query: ReturnType<typeof buildStatementQuery>;
   openingBalance: string;
   closingBalance: string;
-  /** Oldest first. */
+  /** Sorted oldest first. */
   lines: StatementLine[];
 }
 
@@ -29,7 +29,7 @@ interface FetchOptions {
   onProgress: (progress: ExportProgress) => void;
 }
 
-/** Reads the whole filtered range. Returns null once `signal` is aborted. */
+/** Fetches every page of the filtered range. Returns null if `signal` is aborted. */
 export async function fetchStatementDocument(
   api: Api,
   { account, holderName, filter, signal, onProgress }: FetchOptions,

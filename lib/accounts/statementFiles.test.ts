@@ -39,14 +39,14 @@ describe("PDF", () => {
     expect(html.match(/&#60;b&#62;A&#38;B&#60;\/b&#62;&#60;!--/g)).toHaveLength(5);
   });
 
-  test("it has the opening and closing balances", () => {
+  test("the document shows the opening and closing balances", () => {
     const html = buildFile(buildStatementHtml, "en", {});
 
     expect(html).toMatch(/Opening balance<\/dt><dd>₺500\.00.*Closing balance<\/dt><dd>₺430\.00/s);
   });
 });
 
-describe("reading the range", () => {
+describe("fetchStatementDocument", () => {
   function fetchLongStatement(signal, onProgress) {
     const server = createInMemoryApi();
     const ids = Array.from({ length: 1200 }, (_, index) => String(1200 - index));
@@ -59,7 +59,7 @@ describe("reading the range", () => {
     return fetchStatementDocument(api, { ...options, signal, onProgress });
   }
 
-  test("every page is read, oldest line first", async () => {
+  test("every page is fetched, oldest line first", async () => {
     const { lines } = await fetchLongStatement(new AbortController().signal, jest.fn());
 
     expect([lines.length, lines[0].id]).toEqual([1200, "1"]);

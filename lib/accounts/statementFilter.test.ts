@@ -8,7 +8,7 @@ afterEach(() => jest.restoreAllMocks());
 test.each([
   ["2027-01-31T20:59:59Z", { from: "2026-12-31", to: "2027-01-31" }],
   ["2027-01-31T21:00:00Z", { from: "2027-01-01", to: "2027-02-01" }],
-])("at %s the last month ends on Istanbul's day", (time, expected) => {
+])("at %s the month period ends on the current Istanbul date", (time, expected) => {
   jest.spyOn(Date, "now").mockReturnValue(Date.parse(time));
 
   expect(getDayRange({ period: "month" })).toEqual(expected);
@@ -18,7 +18,7 @@ test.each([
   ["2026-01-31", null],
   ["2026-01-30", "rangeTooLong"],
   ["2027-02-01", "rangeReversed"],
-])("a range from %s to 31 January 2027 has the problem %s", (from, expected) => {
+])("a range from %s to 31 January 2027 has the error %s", (from, expected) => {
   expect(findRangeError({ from, to: "2027-01-31" })).toBe(expected);
 });
 

@@ -9,7 +9,7 @@ import { getIstanbulDay } from "@/utils/dates";
 
 export type StatementLine = Schemas["StatementLine"];
 
-/** Istanbul days, both included. */
+/** An inclusive range of ISO dates in Istanbul time. */
 export interface DayRange {
   from: string;
   to: string;
@@ -25,7 +25,7 @@ const PERIOD_DURATIONS = {
 type Period = keyof typeof PERIOD_DURATIONS;
 
 export interface StatementFilter {
-  /** A period up to today, or a chosen range. */
+  /** A preset period that ends today, or a custom range. */
   period: Period | DayRange;
   kind?: Schemas["PostingKind"];
   searchText?: string;

@@ -39,7 +39,7 @@ export function escapeHtml(text: string): string {
   return text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
 }
 
-/** An entry without a value is left out. */
+/** Renders `entries` as the items of a `<dl>`, omitting those without a value. */
 export function renderDefinitions(
   entries: [label: string, value: string | null | undefined][],
 ): string {

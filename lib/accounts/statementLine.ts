@@ -2,7 +2,7 @@ import type { Schemas } from "@/lib/api/types";
 
 export type StatementLineDetail = Schemas["StatementLineDetailResponse"];
 
-/** A listed line as its screen shows it until the transfer's details have loaded. */
+/** Builds the detail that StatementLineScreen shows for `line` until the full response arrives. */
 export function buildInitialLineDetail(line: Schemas["StatementLine"]): StatementLineDetail {
   return {
     ...line,

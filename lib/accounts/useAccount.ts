@@ -5,7 +5,7 @@ import { useAccounts } from "./useAccounts";
 
 export type AccountDetail = Account & { branchName?: string | null };
 
-/** Home keeps the list fresh, so its entry comes first. A closed account is not in it. */
+/** Returns the account from the `/accounts` list or, if unlisted (closed), from its own route. */
 export function useAccount(id: string): Query<AccountDetail> {
   const detail = useApiQuery("/accounts/{id}", { path: { id } });
   const list = useAccounts();

@@ -13,11 +13,11 @@ export function useAssets(period: Schemas["AssetPeriod"] = "month") {
   return useApiQuery("/assets", { query: { period } }, { keepPreviousData: true });
 }
 
-/** The open accounts. Their TRY values and maturities are added when those reads arrive. */
+/** Returns the open accounts, with `valueInTry` and `daysToMaturity` once their queries resolve. */
 export function useAccountOverview(): Query<AccountOverview[]> {
   const accounts = useAccounts();
   const assets = useAssets();
-  // Requested unconditionally, so that Home needs one round of requests.
+  // This is requested even without participation accounts, so that Home's requests are parallel.
   const maturities = useApiQuery("/participation-maturities", {});
   return {
     ...accounts,
@@ -31,7 +31,7 @@ export function useAccountOverview(): Query<AccountOverview[]> {
   };
 }
 
-/** Orders for Home: TRY payment accounts, participation accounts, other funded ones, empty ones. */
+/** Sorts TRY payment accounts first, then participation, other funded and empty accounts. */
 export function sortByPriority(accounts: AccountOverview[]): AccountOverview[] {
   function getRank({ type, currency, balance }: Account): number {
     if (type === "participation") return 1;

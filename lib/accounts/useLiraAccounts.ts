@@ -2,14 +2,14 @@ import { useState } from "react";
 
 import { useAccounts } from "./useAccounts";
 
-/** The TRY accounts from which the user may pay. */
+/** Returns the TRY accounts from which the user may pay. */
 export function useLiraAccounts() {
   const query = useAccounts();
   const data = query.data?.filter((account) => account.canInitiate && account.currency === "TRY");
   return { ...query, data };
 }
 
-/** `useLiraAccounts` and the selected account, which defaults to the first. */
+/** Returns `useLiraAccounts()` and the selected account, which defaults to the first. */
 export function useLiraAccountSelection() {
   const accounts = useLiraAccounts();
   const [accountId, setAccountId] = useState<string>();

@@ -29,7 +29,7 @@ export interface OpenAccountDefaults extends Partial<Pick<OpenAccountValues, "ty
   termMonths?: number;
 }
 
-/** The form for either type of account. Submitting leads to that type's review screen. */
+/** Holds the form for a current or participation account. Submitting opens its review screen. */
 export function useOpenAccountForm(defaults: OpenAccountDefaults) {
   const { language, formatNumber } = useFormat();
   const api = useApi();
@@ -87,7 +87,7 @@ export function useOpenAccountForm(defaults: OpenAccountDefaults) {
   return { form, type, accounts, sources, source, submission };
 }
 
-/** The branch of the customer's first listed account. */
+/** Returns the branch ID of the customer's first listed account. */
 function useHomeBranchId(): string | null | undefined {
   const id = useAccounts().data?.[0]?.id;
   return useApiQuery("/accounts/{id}", id ? { path: { id } } : null).data?.branchId;

@@ -9,7 +9,7 @@ import { BYTE_ORDER_MARK } from "@/utils/text";
 
 import { buildStatementQuery, getDayRange, type StatementFilter } from "./statementFilter";
 
-/** Downloads the statement that the server builds, and shares it. No account means all of them. */
+/** Downloads and shares a statement file for `account`, or for all accounts if it is undefined. */
 export function useStatementFile(filter: StatementFilter) {
   const { t } = useTranslation();
   const { api, device } = useServices();
@@ -18,7 +18,7 @@ export function useStatementFile(filter: StatementFilter) {
     format: Schemas["ExportFormat"],
     account?: Pick<Account, "id" | "iban">,
   ) {
-    // An MT940 must balance, so it has every movement of the period.
+    // MT940 lines must sum to the closing balance, so `kind` and `searchText` are not applied.
     const range = format === "mt940" ? getDayRange(filter) : buildStatementQuery(filter);
     const params = { query: { ...range, format, accountId: account?.id } };
     const name = [t("accounts.export.fileName"), account?.iban.slice(-4), range.from, range.to]

@@ -30,6 +30,6 @@ test.each([
   expect(parseMonthlyRate(text)).toBe(expected);
 });
 
-test.each(["20,01", "-1", "1e1", "1,23456", ",", "1,2,3"])("the rate %s is refused", (text) => {
+test.each(["20,01", "-1", "1e1", "1,23456", ",", "1,2,3"])("the rate %s is invalid", (text) => {
   expect(parseMonthlyRate(text)).toBeNull();
 });

@@ -4,8 +4,8 @@ import { type Currency, Decimal } from "@/utils/money";
 type Rate = Pick<Schemas["RateResponse"], "currency" | "buy" | "sell">;
 
 /**
- * The bank buys `from` and sells `to`, and rounds down. It runs on the phone so that it works
- * offline; a trade is always priced by the server. Returns null if a rate is missing.
+ * Converts `amount` at the buy rate of `from` and the sell rate of `to`, rounding down. Returns
+ * null if a rate is missing. It runs on the client to work offline; the server prices every trade.
  */
 export function convertAmount(
   amount: string,

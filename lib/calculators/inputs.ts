@@ -9,7 +9,7 @@ export function parsePositiveAmount(text: string, language: Language): string | 
   return amount !== null && new Decimal(amount).greaterThan(0) ? amount : null;
 }
 
-/** Reads `3,99`, `3.99%` or `%3,99` as the ratio `"0.0399"`. A rate has no group separators. */
+/** Parses `3,99`, `3.99%` or `%3,99` as the ratio `"0.0399"`. A rate has no group separators. */
 export function parseMonthlyRate(text: string): string | null {
   const number = text.replace(/[\s%]/g, "").replace(",", ".");
   if (!/^([0-9]+\.?[0-9]{0,4}|\.[0-9]{1,4})$/.test(number)) return null;

@@ -10,7 +10,7 @@ import { parsePositiveAmount } from "./inputs";
 
 export type AmountName = "converterAmount" | "financingAmount" | "profitShareAmount";
 
-/** `100.000` means something else in the other language, so the text keeps its own. */
+/** Stores the input with its language, because `100.000` parses differently in tr and en. */
 interface AmountInput {
   text: string;
   language: Language;
@@ -20,14 +20,14 @@ interface CalculatorInputs extends Record<AmountName, AmountInput> {
   converterPair: { from: Currency; to: Currency };
   financingProduct: Product;
   financingTermText: string;
-  /** Empty means the published rate. */
+  /** If empty, the published rate is used. */
   financingRateText: string;
   financingFeeRateText: string;
   profitShareCurrency: Currency;
   profitShareTermMonths: TermMonths;
 }
 
-/** The inputs outlive a change of tab, going back and signing in. Signing out erases them. */
+/** Keeps the calculators' inputs across navigation and sign-in. Signing out resets them. */
 export const useCalculatorStore = create<CalculatorInputs>(() => ({
   converterAmount: { text: "100", language: "tr" },
   converterPair: { from: "USD", to: "TRY" },

@@ -12,7 +12,7 @@ type EstimateInput<Path extends EstimatePath> =
 export type FinancingEstimate = Schemas["FinancingEstimateResponse"];
 
 export interface Estimate<Data> extends Query<Data> {
-  /** False while `data` still belongs to earlier input. */
+  /** False while `data` is the result for a previous input. */
   isCurrent: boolean;
 }
 
@@ -49,7 +49,7 @@ export function useFinancingEstimate(input: EstimateInput<"/calculators/financin
   return useEstimate("/calculators/financing", input);
 }
 
-/** The rate depends on neither the amount nor the term, so any valid estimate carries it. */
+/** Returns the published rate from a sample estimate. The rate is equal for any amount and term. */
 export function usePublishedProfitRate(
   product: Schemas["FinancingProduct"],
   isCommercial: boolean,

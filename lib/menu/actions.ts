@@ -13,7 +13,7 @@ interface Action {
   userKind?: User["kind"];
 }
 
-/** What the Menu lists and search finds. `search.keywords` has each one's synonyms. */
+/** The actions that the Menu lists and search matches. Their synonyms are in `search.keywords`. */
 export const ACTIONS = {
   send: {
     destination: { name: "TransferForm", params: undefined },

@@ -29,11 +29,11 @@ test.each([
   expect(findActions(text, INDIVIDUAL)[0]).toBe(expectedId);
 });
 
-test("a viewer finds no way to send money", () => {
+test("payment actions are excluded for a viewer", () => {
   expect(findActions("havale", VIEWER)).toEqual([]);
 });
 
-test("an individual finds no company action", () => {
+test("company actions are excluded for an individual", () => {
   expect(findActions("bordro", INDIVIDUAL)).toEqual([]);
 });
 

@@ -5,11 +5,11 @@ import type { ListedRecipient } from "@/lib/transfers/useRecipients";
 import { foldForSearch } from "@/utils/text";
 
 const LANGUAGES = ["tr", "en"];
-/** A shorter word, such as "al", would be the stem of too many others. */
+/** A shorter keyword, such as "al", would be a prefix of too many typed words. */
 const MIN_STEM_LENGTH = 4;
-/** Fewer digits, such as an amount's, would occur in many IBANs by chance. */
+/** A shorter digit string, such as an amount, would match many IBANs by chance. */
 const MIN_ADDRESS_SEARCH_LENGTH = 8;
-/** People search for it, although no screen uses the word. */
+/** Users search for financing by this word, which the translations must not contain. */
 const LOAN_WORD = "kredi";
 const LOAN_ACTION_IDS: ActionId[] = ["loans", "financing", "applications"];
 
@@ -17,15 +17,15 @@ function splitWords(text: string): string[] {
   return foldForSearch(text).match(/[a-z0-9]+/g) ?? [];
 }
 
-/** Each typed word is the start of a word of `text`, or has one as its stem, as "şifremi" does. */
+/** Returns whether each typed word is a prefix of a word in `text` or extends one ("şifremi"). */
 function hasEveryWord(text: string, typedWords: string[]): boolean {
   const words = splitWords(text);
-  const isKnown = (typed: string) =>
+  const hasMatch = (typed: string) =>
     words.some(
       (word) =>
         word.startsWith(typed) || (word.length >= MIN_STEM_LENGTH && typed.startsWith(word)),
     );
-  return typedWords.length > 0 && typedWords.every(isKnown);
+  return typedWords.length > 0 && typedWords.every(hasMatch);
 }
 
 function getLabels(id: ActionId): string {
@@ -37,7 +37,7 @@ function getKeywords(id: ActionId): string {
   return [...keywords, LOAN_ACTION_IDS.includes(id) ? LOAN_WORD : ""].join(" ");
 }
 
-/** The actions that `user` may open, in either language. A match in the label comes first. */
+/** Returns the actions of `user` that match in either language, with label matches first. */
 export function findActions(searchText: string, user: User | undefined): ActionId[] {
   const typedWords = splitWords(searchText);
   const ids = (Object.keys(ACTIONS) as ActionId[]).filter(

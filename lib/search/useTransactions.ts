@@ -7,7 +7,7 @@ export type ActivityLine = Schemas["ActivityLine"];
 
 const PAGE_SIZE = 20;
 
-/** Lines across accounts. The server searches a part of a long history at a time. */
+/** Loads lines of all accounts. A search page can be short, so it loads more until PAGE_SIZE. */
 export function useTransactions(filter: {
   searchText?: string;
   accountId?: string;
@@ -19,6 +19,6 @@ export function useTransactions(filter: {
   useEffect(() => {
     if (isSearching) loadMore();
   }, [isSearching, data]);
-  // Until the oldest line is reached, no result yet is not "no result".
+  // An empty result with more pages to search counts as loading, so `data` stays undefined.
   return { ...query, data: hasMore && data?.length === 0 ? undefined : data };
 }

@@ -5,7 +5,7 @@ import { Decimal } from "@/utils/money";
 
 import type { AccountProjection, UpcomingPayment } from "./queries";
 
-/** With `isPaying`, the screen on which the item is paid by hand; otherwise its details. */
+/** Returns the payment form for `payment` if `isPaying`, and otherwise its detail screen. */
 export function getPaymentDestination(payment: UpcomingPayment, isPaying: boolean): Destination {
   const id = payment.subjectId;
   const destinations: Record<UpcomingPayment["kind"], Destination> = {
@@ -23,8 +23,8 @@ export function getPaymentDestination(payment: UpcomingPayment, isPaying: boolea
 }
 
 /**
- * A transfer of the shortfall from the own account that has most left after its own payments.
- * If none can spare it, the code and IBAN by which money comes in from elsewhere.
+ * Returns a transfer form for the shortfall, from the own account with the highest projected
+ * balance. If no account's projected balance covers it, returns a screen with `account`'s IBAN.
  */
 export function getFundingDestination(
   account: Account,
@@ -33,14 +33,14 @@ export function getFundingDestination(
   projections: AccountProjection[],
   holderName: string,
 ): Destination {
-  function getSpareAmount({ id, available }: Account) {
+  function getProjectedBalance({ id, available }: Account) {
     const projection = projections.find(({ accountId }) => accountId === id);
     return new Decimal(projection?.balances.at(-1)?.balance ?? available);
   }
 
   const [source] = listOwnDestinations(accounts, account)
-    .filter((other) => other.canInitiate && getSpareAmount(other).gte(amount))
-    .sort((left, right) => getSpareAmount(right).comparedTo(getSpareAmount(left)));
+    .filter((other) => other.canInitiate && getProjectedBalance(other).gte(amount))
+    .sort((left, right) => getProjectedBalance(right).comparedTo(getProjectedBalance(left)));
   if (!source) {
     // A QR code is for TRY only.
     const name = account.currency === "TRY" ? "ReceiveQr" : "AccountDetail";

@@ -8,7 +8,7 @@ export function useUpcomingPayments(): Query<Schemas["UpcomingPaymentsResponse"]
   return useApiQuery("/upcoming-payments", {});
 }
 
-/** A schedule or a loan has one item for each date, and a subscription one for each bill. */
+/** Returns a unique list key. `subjectId` alone repeats for each due date or bill of a subject. */
 export function getPaymentKey(payment: UpcomingPayment, payments: UpcomingPayment[]): string {
   return `${payment.subjectId}/${payments.indexOf(payment)}`;
 }

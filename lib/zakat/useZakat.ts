@@ -13,19 +13,26 @@ export const OUTSIDE_FIELDS = [
 export type OutsideTexts = Record<(typeof OUTSIDE_FIELDS)[number], string>;
 export type Zakat = Schemas["ZakatResponse"];
 
-/** `isCurrent` is false while the estimate on screen does not reflect all of `texts`. */
+/**
+ * Fetches the estimate for `texts`, keeping the previous one while `isLoading`. `isCurrent` is
+ * false until the response arrives, and while any of `texts` is not a valid amount.
+ */
 export function useZakat(texts: OutsideTexts) {
   const { language } = useFormat();
   const amounts = OUTSIDE_FIELDS.filter((name) => texts[name].trim()).map((name) => [
     name,
     parseAmount(texts[name], language),
   ]);
-  const readableAmounts = amounts.filter(([, amount]) => amount !== null);
+  const validAmounts = amounts.filter(([, amount]) => amount !== null);
   const query = useApiQuery(
     "/zakat",
-    { query: Object.fromEntries(readableAmounts) },
+    { query: Object.fromEntries(validAmounts) },
     { keepPreviousData: true },
   );
-  const isAnswered = query.updatedAt !== undefined;
-  return { query, isCurrent: isAnswered && readableAmounts.length === amounts.length };
+  const hasResponse = query.updatedAt !== undefined;
+  return {
+    query,
+    isCurrent: hasResponse && validAmounts.length === amounts.length,
+    isLoading: !hasResponse && !query.error,
+  };
 }
