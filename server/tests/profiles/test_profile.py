@@ -119,3 +119,9 @@ def test_viewer_sets_their_own_photo(bank):
     viewer = bank.sign_in(bank.create_company().users[Role.VIEWER])
 
     assert upload_photo(viewer).status_code == 200
+
+
+def test_transparent_photo_gets_a_white_background(client):
+    upload_photo(client, encode_image(Image.new("RGBA", (64, 64), (0, 0, 0, 0)), "PNG"))
+
+    assert download_photo(client).getpixel((0, 0)) == (255, 255, 255)

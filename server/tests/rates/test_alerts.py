@@ -93,3 +93,14 @@ def test_another_user_cannot_delete_an_alert(bank, client):
     other_client = bank.sign_in(bank.create_individual().user)
 
     assert other_client.delete(f"/rate-alerts/{alert['id']}").status_code == 404
+
+
+def test_gold_alert_notification_has_two_decimals(bank, client):
+    publish_prices(bank, XAU=("5900", "6000"))
+    client.post("/rate-alerts", {"currency": "XAU", "direction": "above", "price": "6000.1234"})
+
+    publish_prices(bank, XAU=("6001.1462", "6050.4011"))
+
+    assert list_messages(client) == [
+        "Gram altın hedefinize yükseldi: 6.000,12 TL. Güncel kur 6.025,77 TL."
+    ]
