@@ -8,11 +8,11 @@ import { approveAsSecondEmployee, fillConsoleFields, submitConsoleForm } from ".
 import { createConsoleTest } from "../support/staffGallery";
 
 const LONG_NAME = "Muhammed Abdurrahman Karamustafaoğulları";
-// Both languages share one bank, so each changes its own rate and days, months from now.
+// Both languages use the same database, so each changes a different rate and holiday date.
 const RATE_CATEGORIES = { tr: "vehicle", en: "housing" };
 const FIRST_HOLIDAY_OFFSETS = { tr: 240, en: 270 };
 
-/** Tries one day after another, since a weekend or a statutory holiday is refused. */
+/** Tries consecutive days, because the form rejects weekends and statutory holidays. */
 async function requestHoliday(page: Page, firstDayOffset: number, name: string): Promise<void> {
   for (let offset = firstDayOffset; !page.url().includes("/approvals/"); offset++) {
     await fillConsoleFields(page, { day: await getBankDate(offset), name });

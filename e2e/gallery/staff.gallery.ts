@@ -13,7 +13,7 @@ import {
 import { createConsoleTest } from "../support/staffGallery";
 
 const LONG_NAME = "Muhammed Abdurrahman Karamustafaoğulları";
-// The scenes share one queue, in which a case is taken by its name.
+// Both languages use the same queue and `takeCase` selects by name, so the names must differ.
 const QUEUED_NAMES = { tr: LONG_NAME, en: "Şerife Gülbahar Hacıabdurrahmanoğulları" };
 
 async function placeGoldOrder(): Promise<string> {

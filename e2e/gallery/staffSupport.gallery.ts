@@ -11,6 +11,7 @@ import {
 } from "../support/staff";
 import { createConsoleTest } from "../support/staffGallery";
 import { answerCase, openCase } from "../support/supportCases";
+import { createSchedule } from "../support/transfers";
 
 const LONG_NAME = "Muhammed Abdurrahman Karamustafaoğulları";
 const ADDRESS = "Kızılay Mah. İzmir Cad. No: 8 D: 3, Çankaya, Ankara";
@@ -72,6 +73,19 @@ for (const language of GALLERY_LANGUAGES) {
     await captureWebPage(page, "StaffCustomers", "individual");
     await page.goto(`${page.url()}/audit-trail`);
     await captureWebPage(page, "StaffCustomers", "audit-trail");
+  });
+
+  test(`stopping a blocked user's payment (${language})`, async ({ staffPage: page }) => {
+    const customer = await createCustomer("90000.00");
+    const { token, user } = await createSession(customer);
+    await createSchedule(token, customer.phone, 3, { amount: "48500.00", toName: LONG_NAME });
+    await page.goto(`/staff/users/${user.id}`);
+    await submitConsoleIntent(page, "block", "Dolandırıcılık bildirimi");
+    await captureWebPage(page, "StaffUser", "pending-payment");
+
+    await page.locator('form[action$="/stop"] [name=reason]').fill("Müşteri talimatı tanımıyor");
+    await submitConsoleForm(page, "/stop");
+    await captureWebPage(page, "StaffUser", "payment-stopped");
   });
 
   test(`creating customers (${language})`, async ({ browser, staffPage: page }) => {
