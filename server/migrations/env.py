@@ -45,7 +45,7 @@ def is_applied(inspector: Inspector, statement: object) -> bool:
 def skip_applied_statement(
     connection: Connection, statement: object, multiparams: object, params: object, _options: object
 ) -> tuple[object, object, object]:
-    """Let an interrupted revision run again. MySQL has IF NOT EXISTS only for tables."""
+    """Skip applied DDL, so that a revision can rerun. MySQL has IF NOT EXISTS only for tables."""
     if is_applied(inspect(connection), statement):
         statement = text("DO 0")
     return statement, multiparams, params

@@ -24,7 +24,7 @@ def test_total_values_each_currency_at_the_banks_buying_rate(bank):
     assert get_assets(bank, individual.user)["total"] == "1300.00"
 
 
-def test_currency_without_a_rate_is_reported_rather_than_guessed(bank):
+def test_currency_without_a_rate_is_listed_as_unpriced(bank):
     individual = bank.create_individual("1000.00")
     bank.deposit_cash(individual.accounts[Currency.USD], "10.00")
 

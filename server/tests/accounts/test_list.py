@@ -38,7 +38,7 @@ def test_company_user_sees_only_accounts_with_a_permission(bank):
     assert [item["id"] for item in items] == [company.account.id]
 
 
-def test_256_concurrent_requests_are_all_answered(bank):
+def test_256_concurrent_requests_all_succeed(bank):
     client = bank.sign_in(bank.create_individual().user)
 
     responses = run_in_parallel(lambda _: client.get("/accounts"), range(256))

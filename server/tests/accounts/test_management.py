@@ -58,7 +58,7 @@ def test_branch_defaults_to_that_of_the_oldest_account(bank):
     assert client.get(f"/accounts/{account_id}").json()["branchName"] == "Kadıköy Şubesi"
 
 
-def test_unknown_branch_is_refused(bank):
+def test_unknown_branch_is_rejected(bank):
     client = bank.sign_in(bank.create_individual().user)
 
     response = client.post("/accounts", {"currency": "EUR", "branchId": "unknown"})
@@ -108,7 +108,7 @@ def test_another_customers_account_cannot_be_renamed(bank):
     assert get_error(response) == (404, "not_found")
 
 
-def test_holds_explain_the_blocked_amount(bank):
+def test_hold_list_matches_the_blocked_amount(bank):
     individual = bank.create_individual()
     bank.clock.advance_time(hours=10)
     client = bank.sign_in(individual.user)

@@ -118,18 +118,18 @@ def test_range_of_one_year_is_accepted(bank, individual):
         {"from": "2020-01-01"},
     ],
 )
-def test_long_or_reversed_range_is_refused(bank, individual, query):
+def test_long_or_reversed_range_is_rejected(bank, individual, query):
     assert get_error(get_page(bank, individual, **query)) == (422, "statement_range_invalid")
 
 
 @pytest.mark.parametrize(
     "query", [{"cursor": "x"}, {"cursor": "9" * 30}, {"to": "9999-12-31"}, {"limit": 0}]
 )
-def test_malformed_query_is_refused(bank, individual, query):
+def test_malformed_query_is_rejected(bank, individual, query):
     assert get_error(get_page(bank, individual, **query)) == (422, "invalid_request")
 
 
-def test_line_names_the_transfer_behind_it(bank):
+def test_line_has_the_id_of_its_transfer(bank):
     individual = bank.create_individual()
     transfer = bank.sign_in(individual.user).send_transfer(individual.account, "100.00").json()
     line_id = get_page(bank, individual, kind="fast").json()["items"][0]["id"]
@@ -170,7 +170,7 @@ def test_summary_has_the_balances_at_both_ends_of_the_range(bank, individual, da
     assert (summary["openingBalance"], summary["closingBalance"], summary["lineCount"]) == expected
 
 
-def test_summary_cursor_leaves_out_later_lines(bank, individual):
+def test_summary_cursor_excludes_later_lines(bank, individual):
     post_lines(bank, individual, "counted")
     cursor = get_page(bank, individual, "statement-summary").json()["cursor"]
     post_lines(bank, individual, "later")
@@ -178,7 +178,7 @@ def test_summary_cursor_leaves_out_later_lines(bank, individual):
     assert list_descriptions(bank, individual, cursor=cursor) == ["counted"]
 
 
-def test_summary_above_the_line_limit_states_the_limit(bank, individual, monkeypatch):
+def test_summary_above_the_line_limit_returns_the_limit_in_its_error(bank, individual, monkeypatch):
     monkeypatch.setattr(bank.services.settings, "max_statement_export_line_count", 2)
     post_lines(bank, individual, "1", "2", "3")
 

@@ -17,7 +17,7 @@ def owner(bank):
 
 
 def list_descriptions(bank, user, path="/transactions", **query):
-    """Follows every cursor."""
+    """Return the descriptions of all pages, following `nextCursor`."""
     client, descriptions = bank.sign_in(user), []
     while True:
         page = client.get(path, **query).json()
@@ -50,7 +50,7 @@ def test_paging_keeps_lines_that_share_their_time(bank, owner):
 
 @pytest.mark.parametrize("path", ["/transactions", "/accounts/{id}/statements"])
 @pytest.mark.parametrize("text", AMOUNT_TEXTS)
-def test_amount_is_found_as_people_type_it(bank, owner, path, text):
+def test_amount_search_accepts_each_notation(bank, owner, path, text):
     post_line(bank, owner.account, "30000.00", "Maaş")
     post_line(bank, owner.account, "-27500.00", "Kira")
     post_line(bank, owner.account, "-27.50", "Çay")
@@ -59,14 +59,14 @@ def test_amount_is_found_as_people_type_it(bank, owner, path, text):
     assert list_descriptions(bank, owner.user, path, searchText=text) == ["Kira"]
 
 
-def test_whole_amount_finds_one_with_a_fraction(bank, owner):
+def test_whole_amount_search_matches_an_amount_with_a_fraction(bank, owner):
     post_line(bank, owner.account, "386.50", "Market")
     post_line(bank, owner.account, "387.00", "Eczane")
 
     assert list_descriptions(bank, owner.user, searchText="386") == ["Market"]
 
 
-def test_words_match_in_any_order_and_years_later(bank, owner):
+def test_search_matches_words_in_any_order_in_lines_of_earlier_years(bank, owner):
     post_line(bank, owner.account, "10.00", "Şubat kirası", counterparty="Mehmet Işık")
     bank.clock.time += timedelta(days=1000)
 
@@ -83,7 +83,7 @@ def test_search_continues_past_the_lines_of_one_request(bank, owner, monkeypatch
     assert list_descriptions(bank, owner.user, searchText="kira") == expected
 
 
-def test_credit_card_purchase_names_its_card(bank, owner):
+def test_credit_card_purchase_has_its_card_id(bank, owner):
     card = create_credit_card(bank, owner.customer)
     authorize_purchase(bank, card, "249.90")
 
@@ -92,7 +92,7 @@ def test_credit_card_purchase_names_its_card(bank, owner):
     assert line["cardId"] == card.id
 
 
-def test_account_that_the_user_cannot_see_is_left_out(bank):
+def test_account_without_a_permission_is_excluded(bank):
     company = bank.create_company()
     post_lines(bank, add_account(bank, company), "gizli")
 

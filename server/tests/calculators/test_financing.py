@@ -26,7 +26,7 @@ def test_last_installment_absorbs_rounding(bank):
     assert list_amounts(estimate) == ["10046.21"] * 11 + ["10046.19"]
 
 
-def test_general_goods_carry_kkdf_and_bsmv(bank):
+def test_general_goods_schedule_includes_kkdf_and_bsmv(bank):
     estimate = request_estimate(bank, monthlyProfitRate="0.0399").json()
 
     assert estimate["installmentAmount"] == "10649.04"
@@ -34,7 +34,7 @@ def test_general_goods_carry_kkdf_and_bsmv(bank):
     assert estimate["totalAmount"] == "136822.12"
 
 
-def test_commercial_financing_carries_only_bsmv(bank):
+def test_commercial_schedule_includes_only_bsmv(bank):
     estimate = request_estimate(
         bank, amount="300000", termMonths=24, monthlyProfitRate="0.0195", isCommercial=True
     ).json()
@@ -103,5 +103,5 @@ def test_largest_input_is_computed(bank):
         {"product": "yacht"},
     ],
 )
-def test_invalid_input_is_refused(bank, fields):
+def test_invalid_input_is_rejected(bank, fields):
     assert get_error(request_estimate(bank, **fields)) == (422, "invalid_request")

@@ -9,7 +9,7 @@ from kervan.ledger.verification import find_ledger_violations
 
 @pytest.fixture
 def account(bank):
-    """Has two deposits that a daily check has passed."""
+    """An account with two deposits that a daily check has already verified."""
     account = bank.create_individual("100.00").account
     bank.deposit_cash(account, "20.00")
     run_next_check(bank)
@@ -24,16 +24,16 @@ def run_next_check(bank):
 
 @pytest.fixture
 def corrupt_postings(bank):
-    """Adds 1 to a column of the postings that match, until the test ends."""
+    """Yield a function that adds 1 to a column of the matching postings until the test ends."""
     undo_statements = []
 
-    def corrupt(column, condition):
+    def corrupt_column(column, condition):
         posting_ids = [posting.id for posting in bank.list_records(Posting, condition)]
         statement = update(Posting).where(Posting.id.in_(posting_ids))
         bank.run_function(Transaction.execute, statement.values({column: column + 1}))
         undo_statements.append(statement.values({column: column - 1}))
 
-    yield corrupt
+    yield corrupt_column
     for statement in undo_statements:
         bank.run_function(Transaction.execute, statement)
 

@@ -39,12 +39,12 @@ def invoke_verify_ledger(bank):
     return CliRunner().invoke(cli, ["verify-ledger"], env=environment)
 
 
-def test_unbalanced_entry_is_refused(bank, account):
+def test_unbalanced_entry_is_rejected(bank, account):
     with pytest.raises(LedgerInvariantError):
         post_lines(bank, build_withdrawal(account, "10.00", "9.99"))
 
 
-def test_fraction_of_a_minor_unit_is_refused(bank, account):
+def test_fraction_of_a_minor_unit_is_rejected(bank, account):
     with pytest.raises(Exception, match="decimal places"):
         post_lines(bank, build_withdrawal(account, "0.005"))
 
@@ -80,7 +80,7 @@ def test_reversal_restores_the_balance(bank, account):
     assert bank.get_balance(account) == "100.00"
 
 
-def test_verify_ledger_passes_on_a_sound_ledger(bank, account):
+def test_verify_ledger_passes_on_a_balanced_ledger(bank, account):
     assert invoke_verify_ledger(bank).exit_code == 0
 
 

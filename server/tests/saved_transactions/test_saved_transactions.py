@@ -38,7 +38,7 @@ def list_saved(client):
     return client.get(PATH).json()["items"]
 
 
-def test_saved_transfer_makes_a_draft_with_todays_fee(bank, owner, client, monkeypatch):
+def test_saved_transfer_creates_a_draft_with_the_current_fee(bank, owner, client, monkeypatch):
     save_transfer(client, owner.account)
     settings = bank.services.settings
     monkeypatch.setattr(settings, "transfer_fee_tiers", settings.transfer_fee_tiers[1:])
@@ -48,7 +48,7 @@ def test_saved_transfer_makes_a_draft_with_todays_fee(bank, owner, client, monke
     assert (draft["amount"], draft["fee"]) == ("200.00", "16.76")
 
 
-def test_saved_transfer_above_the_limit_waits_for_approval(bank):
+def test_saved_transfer_above_the_limit_is_pending_approval(bank):
     company = bank.create_company(maker_limit="10000.00")
     maker = bank.sign_in(company.users[Role.MAKER])
     payload = save_transfer(maker, company.account, amount="15000.00").json()["payload"]
@@ -58,7 +58,7 @@ def test_saved_transfer_above_the_limit_waits_for_approval(bank):
     assert response.json()["status"] == "pending_approval"
 
 
-def test_saved_trade_names_both_currencies(owner, client):
+def test_saved_trade_has_both_currencies(owner, client):
     saved = save_trade(client, owner, toAmount="1").json()
 
     assert (saved["currency"], saved["toCurrency"]) == ("TRY", "XAU")
@@ -69,7 +69,7 @@ def test_saved_trade_needs_exactly_one_amount(owner, client, amounts):
     assert get_error(save_trade(client, owner, **amounts)) == (422, "invalid_request")
 
 
-def test_payload_of_another_kind_is_refused(owner, client):
+def test_payload_of_another_kind_is_rejected(owner, client):
     payload = save_transfer(client, owner.account).json()["payload"]
 
     response = client.post(PATH, {"name": "Taksit", "kind": "loan_repay", "payload": payload})
@@ -104,7 +104,7 @@ def test_parallel_repeats_save_once(owner, client):
     assert len(list_saved(client)) == 1
 
 
-def test_name_of_another_saved_transaction_is_refused(owner, client):
+def test_name_of_another_saved_transaction_is_rejected(owner, client):
     save_transfer(client, owner.account)
 
     response = save_transfer(client, owner.account, amount="1.00")
@@ -112,7 +112,7 @@ def test_name_of_another_saved_transaction_is_refused(owner, client):
     assert get_error(response) == (422, "saved_name_taken")
 
 
-def test_count_is_capped(bank, owner, client, monkeypatch):
+def test_saving_above_the_maximum_count_is_rejected(bank, owner, client, monkeypatch):
     monkeypatch.setattr(bank.services.settings, "max_saved_transaction_count", 1)
     save_transfer(client, owner.account)
 
@@ -138,7 +138,7 @@ def test_delete_empties_the_list(owner, client):
 
 
 @pytest.mark.parametrize("method", ["PATCH", "DELETE"])
-def test_another_user_cannot_change_it(bank, owner, client, method):
+def test_another_user_cannot_rename_or_delete_a_saved_transaction(bank, owner, client, method):
     saved_id = save_transfer(client, owner.account).json()["id"]
     stranger = bank.sign_in(bank.create_individual().user)
 

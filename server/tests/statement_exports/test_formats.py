@@ -67,13 +67,13 @@ def test_every_page_is_exported_once(bank, individual, client, monkeypatch):
 
 
 @pytest.mark.parametrize("parameters", [{"kind": "fast"}, {"searchText": "KIRA"}])
-def test_filters_narrow_the_table(individual, client, parameters):
+def test_filters_limit_the_exported_rows(individual, client, parameters):
     client.send_transfer(individual.account, "5.00", description="Kira")
 
     assert [row["Tutar"] for row in read_csv(client, **parameters)] == ["-5,00"]
 
 
-def test_workbook_has_dates_numbers_and_inert_text(individual, client):
+def test_workbook_has_typed_cells_and_no_formula(individual, client):
     client.send_transfer(individual.account, "70.50", description="=A1&<b>")
 
     cells = read_workbook(client).active[3]
@@ -92,7 +92,7 @@ def test_full_sheet_continues_on_another(individual, client, monkeypatch):
     assert [sheet.max_row for sheet in read_workbook(client)] == [3, 2]
 
 
-def test_mt940_movements_lead_from_the_opening_to_the_closing_balance(bank, individual, client):
+def test_mt940_opening_balance_plus_movements_equals_the_closing_balance(bank, individual, client):
     client.send_transfer(individual.account, "70.50")
     bank.deposit_cash(individual.account, "20.00")
 
@@ -142,5 +142,5 @@ def test_export_of_all_accounts_has_each_visible_one(bank):
 @pytest.mark.parametrize(
     "parameters", [{"format": "mt940", "kind": "fee"}, {"format": "csv", "from": "2020-01-01"}]
 )
-def test_bad_request_is_refused_before_the_stream_starts(client, parameters):
+def test_bad_request_is_rejected_before_the_stream_starts(client, parameters):
     assert client.get("/statement-export", **parameters).status_code == 422

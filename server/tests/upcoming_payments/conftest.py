@@ -11,7 +11,7 @@ def owner(bank):
 
 @pytest.fixture
 def schedule_transfer(bank, owner):
-    """Schedules a transfer to an own account, which has no fee."""
+    """Return a function that schedules a transfer to an own account, which has no fee."""
     iban = add_account(bank, owner).iban
 
     def create_free_schedule(amount, start_date, **fields):

@@ -19,7 +19,7 @@ def list_users_to_check(bank):
     )
 
 
-def test_notice_names_the_amount_two_days_before(bank, owner, schedule_transfer):
+def test_notice_with_the_shortfall_is_sent_two_days_before(bank, owner, schedule_transfer):
     schedule_transfer("1500.00", "2027-02-10")
 
     run_worker_at(bank, "2027-02-08T09:00")
@@ -29,7 +29,7 @@ def test_notice_names_the_amount_two_days_before(bank, owner, schedule_transfer)
     assert list_notices(bank, owner) == [expected]
 
 
-def test_no_notice_goes_out_before_that_morning(bank, owner, schedule_transfer):
+def test_no_notice_is_sent_before_collection_time_two_days_ahead(bank, owner, schedule_transfer):
     schedule_transfer("1500.00", "2027-02-10")
 
     run_worker_at(bank, "2027-02-08T08:59")
@@ -37,7 +37,7 @@ def test_no_notice_goes_out_before_that_morning(bank, owner, schedule_transfer):
     assert list_notices(bank, owner) == []
 
 
-def test_notice_goes_out_once(bank, owner, schedule_transfer):
+def test_notice_is_sent_once(bank, owner, schedule_transfer):
     schedule_transfer("1500.00", "2027-02-10")
     schedule_transfer("1200.00", "2027-02-10")
     run_worker_at(bank, "2027-02-08T09:00")
@@ -57,7 +57,7 @@ def test_parallel_workers_send_one_notice(bank, owner, schedule_transfer):
     assert len(list_notices(bank, owner)) == 1
 
 
-def test_payment_that_fits_is_not_announced(bank, owner, schedule_transfer):
+def test_payment_with_sufficient_funds_is_not_announced(bank, owner, schedule_transfer):
     schedule_transfer("1000.00", "2027-02-10")
 
     run_worker_at(bank, "2027-02-08T09:00")
@@ -94,13 +94,13 @@ def test_each_month_has_its_own_notice(bank, owner, schedule_transfer):
     assert len(list_notices(bank, owner)) == 2
 
 
-def test_job_leaves_out_a_customer_with_nothing_due_soon(bank, schedule_transfer):
+def test_job_skips_a_customer_with_nothing_due_soon(bank, schedule_transfer):
     schedule_transfer("1500.00", "2027-02-04")
 
     assert list_users_to_check(bank) == []
 
 
-def test_job_leaves_out_a_user_who_was_just_checked(bank, schedule_transfer):
+def test_job_skips_a_user_who_was_just_checked(bank, schedule_transfer):
     schedule_transfer("1500.00", "2027-02-10")
 
     run_worker_at(bank, "2027-02-08T09:00")

@@ -19,7 +19,7 @@ def list_fields(bank, owner, name):
 
 @pytest.fixture
 def billed_card(bank, owner):
-    """1,200.00 is due on 12 March. The clock is at 2 March."""
+    """A credit card with 1,200.00 due on 12 March. The clock is set to 2 March."""
     card = create_credit_card(bank, owner.customer)
     bank.update_record(Card, card, cut_off_day=1, next_cut_off_date=date(2027, 3, 1))
     authorize_purchase(bank, card, "1200.00")
@@ -39,7 +39,9 @@ def test_items_of_45_days_are_in_date_order(bank, owner, schedule_transfer):
     assert list_fields(bank, owner, "dueDate") == ["2027-02-03", "2027-03-18"]
 
 
-def test_item_that_does_not_fit_takes_nothing_from_later_ones(bank, owner, schedule_transfer):
+def test_item_with_insufficient_funds_does_not_reduce_the_balance_for_later_items(
+    bank, owner, schedule_transfer
+):
     schedule_transfer("600.00", "2027-02-03")
     schedule_transfer("500.00", "2027-02-04")
     schedule_transfer("400.00", "2027-02-05")
@@ -47,7 +49,7 @@ def test_item_that_does_not_fit_takes_nothing_from_later_ones(bank, owner, sched
     assert list_fields(bank, owner, "shortfall") == [None, "100.00", None]
 
 
-def test_first_shortfall_is_what_covers_its_whole_day(bank, owner, schedule_transfer):
+def test_first_shortfall_includes_every_item_of_its_day(bank, owner, schedule_transfer):
     schedule_transfer("1500.00", "2027-02-03")
     schedule_transfer("200.00", "2027-02-03")
 
@@ -64,14 +66,14 @@ def test_balance_is_projected_for_each_day(bank, owner, schedule_transfer):
     assert [point["balance"] for point in account["balances"]] == ["1000.00"] + ["700.00"] * 45
 
 
-def test_money_on_hold_pays_nothing(bank, owner, schedule_transfer):
+def test_held_funds_are_excluded_from_the_projection(bank, owner, schedule_transfer):
     schedule_transfer("1000.00", "2027-02-03")
     authorize_purchase(bank, owner.debit_card, "1.00")
 
     assert list_fields(bank, owner, "shortfall") == ["1.00"]
 
 
-def test_item_without_an_account_counts_against_the_first_lira_account(bank, owner, billed_card):
+def test_item_without_an_account_uses_the_first_try_account(bank, owner, billed_card):
     bank.deposit_cash(add_account(bank, owner), "5000.00")
 
     [item] = get_upcoming(bank, owner.user)["items"]
@@ -92,7 +94,9 @@ def test_card_is_paid_before_an_older_schedule_of_its_day(
     assert (shortfalls, bank.get_balance(owner.account)) == ([None, "100.00"], "300.00")
 
 
-def test_worker_too_skips_a_card_that_does_not_fit(bank, owner, billed_card, schedule_transfer):
+def test_worker_skips_a_card_payment_with_insufficient_funds(
+    bank, owner, billed_card, schedule_transfer
+):
     schedule_transfer("400.00", "2027-03-12")
     turn_on_automatic_payment(bank, owner, billed_card)
 

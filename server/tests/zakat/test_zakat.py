@@ -71,13 +71,13 @@ def test_nisab_a_lunar_year_ago_follows_the_balance_history(bank, old_balance, e
     assert get_zakat(bank, individual)["yearAgo"]["meetsNisab"] is expected
 
 
-def test_company_user_gets_no_estimate(bank):
+def test_estimate_is_forbidden_for_a_company_user(bank):
     client = bank.sign_in(bank.create_company().users[Role.ADMIN])
 
     assert get_error(client.get("/zakat")) == (403, "forbidden")
 
 
-def test_estimate_names_the_time_of_rates_that_have_stopped(bank):
+def test_estimate_returns_the_quote_time_of_stale_rates(bank):
     publish_prices(bank, **PRICES)
     bank.clock.time += timedelta(days=3)
 

@@ -1,4 +1,4 @@
-"""Past balances, read from `balance_after` at a cost that does not grow with the postings."""
+"""Reads past balances from `balance_after`, in a time that does not depend on the posting count."""
 
 from collections.abc import Sequence
 from datetime import datetime
@@ -12,7 +12,7 @@ from kervan.common.database.transaction import Transaction
 from kervan.common.money import ZERO
 from kervan.ledger.models import Account, Posting
 
-# Left to itself, the optimizer sometimes reads the whole account through another index.
+# Without this hint, the optimizer sometimes reads all of an account's postings via another index.
 STATEMENT_INDEX_HINT = "FORCE INDEX (uq_postings_statement)"
 
 
@@ -38,7 +38,7 @@ def get_balances_before(
 
 @cache
 def _build_balance_select(time_count: int) -> CompoundSelect[*tuple[Any, ...]]:
-    """One branch per time. MySQL answers each `max` with one index seek per account."""
+    """Build a UNION with one branch per time. Each `max` takes one index seek per account."""
     is_selected = Posting.account_id.in_(bindparam("account_ids", expanding=True))
     branches = []
     for index in range(time_count):

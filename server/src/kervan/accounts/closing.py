@@ -1,4 +1,4 @@
-"""Closes an account, and reopens one that money returns to."""
+"""Closes an account, and reopens a closed account that receives a return or a refund."""
 
 from collections.abc import Callable, Iterable, Sequence
 from dataclasses import dataclass
@@ -29,11 +29,11 @@ REOPENED_BODY = LocalizedText(
 
 @dataclass(frozen=True, slots=True)
 class ClosingRules:
-    """What the packages whose records refer to an account do when it closes."""
+    """Callbacks of the packages whose records refer to an account. `close_account` runs them."""
 
-    # Each raises an ApiError while its records need the account.
+    # Each raises an ApiError if its package's records prevent the account from closing.
     checks: Sequence[Callable[[Transaction, Account], None]]
-    # Each hands its records from a TRY account to the one that replaces it.
+    # Each moves its package's records from the closing TRY account to its replacement.
     moves: Sequence[Callable[[Transaction, Account, Account], None]]
 
 
@@ -42,13 +42,13 @@ def close_account(
 ) -> AccountDetailResponse:
     """Closing a closed account succeeds, so the request is safe to repeat."""
     get_account_access(transaction, actor, account_id)
-    # Locking them all keeps two requests from each closing one of the last two TRY accounts.
+    # Lock every open account, so that two requests cannot close the last two TRY accounts.
     open_ids = {account.id for account in list_open_accounts(transaction, actor.customer_id)}
     accounts = lock_accounts(transaction, open_ids | {account_id})
     account = accounts.pop(account_id)
     if account.status is AccountStatus.OPEN:
         replacement = _find_replacement(account, accounts.values())
-        _require_unused(transaction, account)
+        _require_empty_and_idle(transaction, account)
         for check in rules.checks:
             check(transaction, account)
         if replacement is not None:
@@ -80,7 +80,7 @@ def reopen_account(transaction: Transaction, account_id: str) -> None:
 
 
 def _find_replacement(account: Account, other_accounts: Iterable[Account]) -> Account | None:
-    """A TRY account needs another to remain, and the oldest replaces it."""
+    """Return the oldest other TRY payment account, or None if `account` needs no replacement."""
     if not _is_try_payment_account(account):
         return None
     replacement = next(filter(_is_try_payment_account, other_accounts), None)
@@ -93,7 +93,7 @@ def _is_try_payment_account(account: Account) -> bool:
     return account.currency is Currency.TRY and can_take_payments(account)
 
 
-def _require_unused(transaction: Transaction, account: Account) -> None:
+def _require_empty_and_idle(transaction: Transaction, account: Account) -> None:
     if account.blocked:
         raise errors.AccountHasHoldError(f"account_id={account.id} has blocked={account.blocked}")
     if account.balance:

@@ -41,7 +41,7 @@ async def list_statement_lines(
 async def summarize_statement(
     account_id: PathId, query: Annotated[StatementFilter, Query()], caller: SignedInCaller
 ) -> StatementSummaryResponse:
-    """Start an export. A range with too many lines is refused."""
+    """Return the balances and line count for an export. A range with too many lines returns 422."""
     return await caller.run_action(
         Capability.VIEW, statements.summarize_statement, account_id, query
     )

@@ -41,7 +41,7 @@ PAYABLE_TYPES = frozenset({AccountType.CURRENT, AccountType.METAL, AccountType.C
 AccountPage = Page[AccountResponse]
 
 
-def describe_account(access: AccountAccess) -> AccountResponse:
+def build_account_response(access: AccountAccess) -> AccountResponse:
     account = access.account
     return AccountResponse.model_validate(
         {
@@ -68,7 +68,9 @@ def list_accounts(
 ) -> Page[AccountResponse]:
     accesses = list_account_access(transaction, actor)
     return AccountPage(
-        items=[describe_account(access) for access in accesses if access.account.status is status]
+        items=[
+            build_account_response(access) for access in accesses if access.account.status is status
+        ]
     )
 
 
@@ -77,7 +79,7 @@ def get_account(transaction: Transaction, actor: Actor, account_id: str) -> Acco
     branch_id = access.account.branch_id
     branch_name = transaction.get_record(Location, branch_id).name if branch_id else None
     return AccountDetailResponse(
-        **dict(describe_account(access)), branch_id=branch_id, branch_name=branch_name
+        **dict(build_account_response(access)), branch_id=branch_id, branch_name=branch_name
     )
 
 
@@ -106,7 +108,7 @@ def open_current_account(
     transaction: Transaction, actor: Actor, request: AccountOpenRequest
 ) -> AccountResponse:
     account = open_account(transaction, actor, request.currency, request.branch_id)
-    return describe_account(get_account_access(transaction, actor, account.id))
+    return build_account_response(get_account_access(transaction, actor, account.id))
 
 
 def open_account(
@@ -116,8 +118,8 @@ def open_account(
     branch_id: str | None,
     account_type: AccountType | None = None,
 ) -> Account:
-    """`create_account` at a customer's own request: limited in number, and audited."""
-    # The lock makes parallel requests count each other's accounts.
+    """Call `create_account` for a user, with `max_open_account_count` and an audit event."""
+    # The customer's lock serializes parallel requests, so that they cannot exceed the limit.
     transaction.get_record(Customer, actor.customer_id, lock=True)
     accounts = list_open_accounts(transaction, actor.customer_id)
     max_count = transaction.settings.max_open_account_count
@@ -138,7 +140,7 @@ def open_account(
 
 
 def list_open_accounts(transaction: Transaction, customer_id: str) -> Sequence[Account]:
-    """Return the customer's open accounts, oldest first, whoever may see them."""
+    """Return the customer's open accounts, oldest first, without checking permissions."""
     return transaction.fetch_all(SELECT_OPEN_ACCOUNTS, customer_id=customer_id)
 
 
@@ -158,7 +160,7 @@ def create_account(
     account_type: AccountType | None = None,
     branch_id: str | None = None,
 ) -> Account:
-    """Create an empty account, by default the current kind for its customer and currency.
+    """Create an empty account, by default the current account type for its customer and currency.
 
     Each admin of a company gets a Permission for it.
     """
@@ -167,7 +169,7 @@ def create_account(
         Account(
             customer_id=customer_id,
             iban=_generate_iban(transaction, customer),
-            type=account_type or _get_current_type(customer, currency),
+            type=account_type or _get_default_account_type(customer, currency),
             currency=currency,
             branch_id=branch_id,
             opened_at=transaction.now,
@@ -177,7 +179,7 @@ def create_account(
     return account
 
 
-def _get_current_type(customer: Customer, currency: Currency) -> AccountType:
+def _get_default_account_type(customer: Customer, currency: Currency) -> AccountType:
     if currency in METALS:
         return AccountType.METAL
     return (
@@ -186,7 +188,7 @@ def _get_current_type(customer: Customer, currency: Currency) -> AccountType:
 
 
 def _generate_iban(transaction: Transaction, customer: Customer) -> str:
-    """The account number is the customer number and six random digits."""
+    """Return an unused IBAN. Its account number is the customer number and six random digits."""
     while True:
         account_number = customer.customer_number + generate_digits(6)
         iban = build_iban(transaction.settings.bank_code, account_number)

@@ -1,4 +1,4 @@
-"""An account's postings, newest first. The cursor is a `posted_at` in microseconds."""
+"""Lists an account's postings, newest first. The cursor is a `posted_at` in microseconds."""
 
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
@@ -51,7 +51,7 @@ LINE_FIELDS = SELECT_LINES.selected_columns.keys()
 @dataclass(frozen=True, slots=True)
 class TimeRange:
     start: datetime
-    # Excluded.
+    # The range excludes `end`.
     end: datetime
 
 
@@ -87,7 +87,7 @@ def get_statement_line(
 def summarize_statement(
     transaction: Transaction, actor: Actor, account_id: str, request: StatementFilter
 ) -> StatementSummaryResponse:
-    """The balances are the account's own at both ends of the range, whatever else is filtered."""
+    """Count the matching lines. The two balances ignore the `kind` and `search_text` filters."""
     account = get_account_access(transaction, actor, account_id).account
     time_range = get_time_range(transaction, account, request)
     max_count = transaction.settings.max_statement_export_line_count
@@ -114,7 +114,7 @@ def summarize_statement(
 def get_time_range(
     transaction: Transaction, account: Account, request: StatementFilter
 ) -> TimeRange:
-    """Without `from` the range is the account's whole life, or one year for a search."""
+    """Return the requested range. Without `from` it has no start, or is one year for a search."""
     first_day = request.first_day
     last_day = request.last_day or get_local_date(transaction.now)
     if first_day is not None and not last_day - MAX_RANGE <= first_day <= last_day:
@@ -124,7 +124,7 @@ def get_time_range(
     if first_day is None and request.search_text:
         first_day = last_day - MAX_RANGE
 
-    # Ending at the newest posting keeps later ones out of a summary and of its pages alike.
+    # The range ends at the newest posting, so a summary and its pages both exclude later postings.
     end = (account.last_posted_at or EPOCH) + TICK
     if request.last_day is not None:
         end = min(end, get_start_of_day(last_day + timedelta(days=1)))

@@ -15,7 +15,7 @@ router = APIRouter(tags=["accounts"])
 async def list_transactions(
     query: Annotated[ActivityRequest, Query()], caller: SignedInCaller
 ) -> Page[ActivityLine]:
-    """Statement lines across accounts and credit cards, newest first and over all time.
+    """List the statement lines of all accounts and credit cards, newest first, with no date limit.
 
     A search reads a bounded number of lines, so a short or empty page can have a `nextCursor`.
     """

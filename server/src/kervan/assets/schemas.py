@@ -27,7 +27,11 @@ class AssetsResponse(Schema):
     """Every amount is in TRY, at the bank's buying rate."""
 
     total: Amount
-    unpriced_currencies: list[Currency] = Field(description="Held, but without a rate to count at")
+    unpriced_currencies: list[Currency] = Field(
+        description="Currencies that have a balance but no rate. The total excludes them"
+    )
     accounts: list[AccountValue]
-    undelivered_gold_grams: Amount = Field(description="Paid for, and counted in the total")
+    undelivered_gold_grams: Amount = Field(
+        description="Ordered gold that is paid for but not delivered. The total includes it"
+    )
     history: list[AssetHistoryPoint]

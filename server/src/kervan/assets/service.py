@@ -1,4 +1,4 @@
-"""The TRY value of the accounts that a user can see, now and over a period."""
+"""Calculates the TRY value of the accounts that a user can see, now and over a period."""
 
 from collections.abc import Mapping, Sequence
 from datetime import date, timedelta
@@ -64,7 +64,7 @@ def _list_past_totals(
     gold_grams = list_undelivered_grams(transaction, accounts, day_ends)
     points = []
     for index, day in enumerate(days):
-        # Today's rate stands in on days before a currency's recorded history begins.
+        # A day before a currency's first recorded rate uses the current rate.
         rates = current_rates | daily_rates[day]
         values = (_calculate_value(item, balances[item.id][index], rates) for item in accounts)
         total = sum(values, _calculate_gold_value(gold_grams[index], rates))
@@ -79,5 +79,5 @@ def _calculate_gold_value(grams: Decimal, rates: Mapping[Currency, Decimal]) -> 
 def _calculate_value(
     account: Account, balance: Decimal, rates: Mapping[Currency, Decimal]
 ) -> Decimal:
-    """A credit card's debt is no asset, but its positive balance is."""
+    """Return the TRY value of `balance`. A negative balance, which is card debt, counts as zero."""
     return round_amount(max(balance, ZERO) * rates.get(account.currency, ZERO))

@@ -13,7 +13,7 @@ MAX_RATE = Decimal("0.2")
 
 def _require_plausible_rate(rate: Decimal) -> Decimal:
     if rate > MAX_RATE:
-        raise ValueError(f"rate must be at most {MAX_RATE}; 0.03 is 3%")
+        raise ValueError(f"rate={rate} must be a fraction of at most {MAX_RATE}; 0.03 is 3%")
     return rate
 
 
@@ -44,10 +44,10 @@ class FinancingEstimateResponse(Schema):
     total_amount: Amount
     monthly_profit_rate: Rate
     published_profit_rate: Rate
-    # With its BSMV. It is not part of `total_amount`.
+    # Includes the BSMV on the fee. It is not part of `total_amount`.
     allocation_fee: Amount
     annual_cost_rate: Rate
-    # What an application allows. A term of 0 means that the goods cannot be financed.
+    # The limits of an application. `max_term_months` is 0 if the goods cannot be financed.
     min_amount: Amount
     max_amount: Amount
     max_share: Rate

@@ -17,7 +17,7 @@ from kervan.loans.schemas import ScheduleRowResponse
 def estimate_financing(
     transaction: Transaction, request: FinancingEstimateRequest
 ) -> FinancingEstimateResponse:
-    """Price any amount and term, also above the limits, which only an application enforces."""
+    """Price any amount and term. The limits are returned, but only an application enforces them."""
     settings = transaction.settings
     amount, term_months = request.amount, request.term_months
     published = get_published_pricing(transaction, request.product, request.is_commercial)

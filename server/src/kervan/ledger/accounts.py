@@ -16,7 +16,7 @@ LOCK_ACCOUNTS = (
 
 
 def lock_accounts(transaction: Transaction, account_ids: Iterable[str]) -> dict[str, Account]:
-    """Lock in id order, which keeps two transactions from waiting for each other."""
+    """Lock the accounts in id order, which prevents deadlocks between transactions."""
     accounts = transaction.fetch_all(LOCK_ACCOUNTS, account_ids=list(account_ids))
     return {account.id: account for account in accounts}
 

@@ -6,7 +6,7 @@ from kervan.common.database.transaction import Transaction
 from kervan.ledger.journal import Line, post_journal_entry
 from kervan.ledger.models import BankAccount, Posting, PostingKind, SubjectType
 
-# A correction does not undo what the core service paid or counted, so these keep their postings.
+# These accounts mirror the core service's movements, which a correction cannot undo.
 EXTERNAL_ACCOUNTS = frozenset({BankAccount.CLEARING, BankAccount.CASH})
 
 
@@ -15,17 +15,17 @@ def post_correction(
 ) -> str:
     """Reverse `postings`, one whole entry. The caller has locked its accounts and checked it.
 
-    The bank's corrections account stands in for each external account and `spared_account_ids`.
+    A posting on EXTERNAL_ACCOUNTS or `spared_account_ids` is reversed on the corrections account.
     """
 
-    def get_account(posting: Posting) -> str | BankAccount:
+    def get_reversal_account(posting: Posting) -> str | BankAccount:
         if posting.bank_account in EXTERNAL_ACCOUNTS or posting.account_id in spared_account_ids:
             return BankAccount.CORRECTIONS
         return posting.bank_account or str(posting.account_id)
 
     lines = [
         Line(
-            get_account(posting),
+            get_reversal_account(posting),
             -posting.amount,
             posting.currency,
             PostingKind.REVERSAL,

@@ -14,4 +14,4 @@ class BalanceLimitError(InvalidRequestError):
 
 
 class LedgerInvariantError(Exception):
-    """A caller's bug. It rolls the transaction back and is answered with 500."""
+    """Signals a bug in the calling code. The transaction rolls back and the API returns 500."""

@@ -14,7 +14,7 @@ CLAIM_CHECK = insert(LedgerCheck).prefix_with("IGNORE")
 SELECT_CHECKPOINT = select(func.max(LedgerCheck.checked_posting_id)).where(
     LedgerCheck.violation_count == 0
 )
-# A recent posting can follow one with a lower id that is not committed yet.
+# Posting ids commit out of order, so the checkpoint only advances to postings of this age.
 MAX_TRANSACTION_DURATION = timedelta(hours=1)
 SELECT_LAST_POSTING_ID = (
     select(Posting.id)
@@ -30,7 +30,7 @@ def check_ledger_daily(services: Services) -> None:
 
 
 def _check_ledger_once(transaction: Transaction) -> None:
-    """The claim commits with the result, so a check that dies is run again."""
+    """Commit the day's row with its result, so that an interrupted check runs again."""
     check = LedgerCheck(id=str(get_local_date(transaction.now)), started_at=transaction.now)
     if transaction.execute(CLAIM_CHECK, id=check.id, started_at=check.started_at).rowcount:
         checkpoint = transaction.execute(SELECT_CHECKPOINT).scalar() or 0

@@ -107,11 +107,11 @@ def post_journal_entry(
 
 
 def reverse_journal_entry(transaction: Transaction, entry_id: str) -> str:
-    """Post the opposite of an entry. The caller's locked record ensures that it happens once."""
+    """Post the opposite of an entry. The caller locks its record to prevent a second reversal."""
     postings = transaction.fetch_all(SELECT_ENTRY, entry_id=entry_id)
     lock_accounts(transaction, {item.account_id for item in postings if item.account_id})
     if correction := transaction.fetch_all(SELECT_CORRECTION, entry_id=entry_id):
-        # The customer was already repaid, so the money goes back to the corrections account.
+        # A correction already repaid the customer, so only the bank's accounts are reversed.
         postings = [item for item in (*postings, *correction) if item.bank_account]
     lines = [
         Line(
@@ -143,5 +143,5 @@ def _require_postable(account: Account, change: Decimal) -> None:
 
 
 def _get_next_posting_time(last_posted_at: datetime | None, now: datetime) -> datetime:
-    """`now` was read before the account was locked, so it can precede `last_posted_at`."""
+    """Return a time after `last_posted_at`. `now` can be earlier, as it is read before the lock."""
     return now if last_posted_at is None else max(now, last_posted_at + TICK)

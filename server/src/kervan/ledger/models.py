@@ -29,7 +29,7 @@ class BankAccount(StrEnum):
     """The bank's own accounts. They have postings but no row, so nothing locks them."""
 
     CASH = "cash"
-    # What the bank paid or took back in a correction, and has not recovered or passed on.
+    # Amounts that the bank paid or took back in corrections and has not yet recovered or paid out.
     CORRECTIONS = "corrections"
     FEES = "fees"
     # Payrolls that were debited, and whose rows are not paid or refunded yet.
@@ -164,12 +164,12 @@ class Hold(Entity, kw_only=True):
 
 
 class LedgerCheck(Entity, kw_only=True):
-    """One scheduled verification. `id` names its period, so only one worker runs it."""
+    """One scheduled verification. `id` is its date, so only one worker runs it each day."""
 
     __tablename__ = "ledger_checks"
 
     started_at: Mapped[datetime] = mapped_column(index=True)
-    # None until it has finished.
+    # None until the check has finished.
     violation_count: Mapped[int | None] = mapped_column(default=None)
-    # If it found no violation, the next check starts after this posting.
+    # If `violation_count` is 0, the next check starts after this posting.
     checked_posting_id: Mapped[int | None] = mapped_column(BigInteger, default=None)

@@ -8,7 +8,7 @@ from kervan.ledger.models import Account, Hold, HoldStatus, Posting
 IS_UNCHECKED = Posting.id > bindparam("checked_posting_id")
 
 _earlier = aliased(Posting)
-# Without the hint and the index's whole order, MySQL sorts all of an account's postings.
+# Without the hint and an ORDER BY on both index columns, MySQL sorts all of an account's postings.
 _select_latest_balance = (
     select(_earlier.balance_after)
     .with_hint(_earlier, "FORCE INDEX (uq_postings_statement)")
@@ -63,7 +63,7 @@ CHECKS = {
             _unchecked.c.balance_after.is_distinct_from(_running_total)
         )
     ),
-    # The check above makes the latest `balance_after` the sum of the account's postings.
+    # If the check above passes, the latest `balance_after` equals the sum of the postings.
     "account_id={} has balance={} but its postings sum to {}": (
         select(Account.id, Account.balance, _posted_balance).where(
             Account.balance != _posted_balance

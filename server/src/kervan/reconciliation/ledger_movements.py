@@ -1,4 +1,4 @@
-"""The ledger's side of a reconciliation: postings, named by the core service's references."""
+"""Reads the ledger's side of a reconciliation: postings with the core service's references."""
 
 from collections.abc import Sequence
 from dataclasses import dataclass
@@ -28,11 +28,11 @@ class MovementSource:
     subject_type: SubjectType
     model: type[Entity]
     reference: InstrumentedAttribute[str] | InstrumentedAttribute[str | None]
-    # Leaves out a record whose postings the core service did not book.
+    # Excludes the records whose postings the core service did not book.
     condition: ColumnElement[bool] | None = None
 
 
-# Its refund has no reference, and the core service booked neither of the two.
+# The core service books neither a rejected QR payment nor its refund, which has no reference.
 IS_REJECTED_QR_PAYMENT = exists().where(
     QrSession.purchase_id == CardTransaction.id, QrSession.status == QrSessionStatus.CANCELLED
 )
@@ -123,7 +123,7 @@ def _fetch_movements(
             true() if source.condition is None else source.condition,
         )
     )
-    # The bank's account takes the opposite side of the customer's.
+    # A Movement has the customer's sign, which is the opposite of the bank account's posting.
     return [
         Movement(
             reference=reference, channel=source.channel, amount=-amount, currency=currency.value

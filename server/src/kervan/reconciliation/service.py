@@ -31,7 +31,7 @@ class Comparison:
 
     @property
     def difference_kind(self) -> DifferenceKind | None:
-        """A payment that was rejected and reversed nets to zero, and so matches no movement."""
+        """Return None if the sides match. A reversed payment nets to zero and needs no movement."""
         if (self.ledger_amount or ZERO) == (self.core_amount or ZERO):
             return None
         if self.core_amount is None:
@@ -44,13 +44,13 @@ class Comparison:
 @dataclass(frozen=True, slots=True)
 class Reconciliation:
     day: date
-    # Of the references that either side has on `day`.
+    # The number of references that either side has on `day`, by channel.
     reference_counts: Counter[MovementChannel]
     differences: list[Comparison]
 
 
 def reconcile_day(services: Services, day: date) -> Reconciliation:
-    """Blocks, and raises GatewayError if the core service does not answer."""
+    """Compare `day` synchronously. Raises GatewayError if the core service does not respond."""
     comparisons = _compare_movements(
         services.run_in_transaction_sync(list_ledger_movements, day),
         services.gateways.movements.list_movements(day),
@@ -59,11 +59,13 @@ def reconcile_day(services: Services, day: date) -> Reconciliation:
     return Reconciliation(
         day=day,
         reference_counts=Counter(item.channel for item in comparisons),
-        differences=_find_lasting_differences(services, unmatched_references),
+        differences=_find_differences_over_all_days(services, unmatched_references),
     )
 
 
-def _find_lasting_differences(services: Services, references: Sequence[str]) -> list[Comparison]:
+def _find_differences_over_all_days(
+    services: Services, references: Sequence[str]
+) -> list[Comparison]:
     """Compare over all days, since the two sides can book one movement on different days."""
     differences = []
     for start in range(0, len(references), MAX_SEARCH_REFERENCE_COUNT):

@@ -14,7 +14,7 @@ class SavedKind(StrEnum):
 
 
 class SavedTransaction(Entity, kw_only=True):
-    """The inputs of a payment. It carries no authority: running it is a new request."""
+    """The inputs of a payment. It grants no permission: each use is a new, authorized request."""
 
     __tablename__ = "saved_transactions"
     __table_args__ = (UniqueConstraint("user_id", "name"),)

@@ -32,7 +32,7 @@ class SavedTransferRequest(SavedNameRequest):
     payload: TransferDraftRequest
 
     def list_account_ids(self) -> list[str]:
-        """The paying account is first."""
+        """Return the payload's account ids, with the paying account first."""
         return [self.payload.from_account_id]
 
 
@@ -67,7 +67,8 @@ class SavedState(Schema):
     id: str
     user_id: str
     availability: SavedAvailability
-    # Of the paying account, and of a trade's receiving one. None if the user no longer sees it.
+    # The currencies of the paying account and of a trade's receiving account. Each is None if the
+    # user can no longer see that account.
     currency: Currency | None
     to_currency: Currency | None
 
@@ -104,7 +105,7 @@ SavedTransactionResponse = Annotated[
 
 
 class SavedTransactionList(Schema):
-    """Whole, since a user's count is capped."""
+    """The list has one page, because `max_saved_transaction_count` limits its length."""
 
     items: list[SavedTransactionResponse]
     next_cursor: None = None

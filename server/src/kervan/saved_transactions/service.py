@@ -36,8 +36,10 @@ SELECT_SAVED = (
 
 def list_saved_transactions(transaction: Transaction, actor: Actor) -> SavedTransactionList:
     records = transaction.fetch_all(SELECT_SAVED, user_id=actor.user_id)
-    accesses = _get_accesses(transaction, actor)
-    return SavedTransactionList(items=[_describe_saved(record, accesses) for record in records])
+    accesses = _get_access_by_account_id(transaction, actor)
+    return SavedTransactionList(
+        items=[_build_saved_response(record, accesses) for record in records]
+    )
 
 
 def save_transaction(
@@ -69,7 +71,7 @@ def save_transaction(
                 created_at=transaction.now,
             )
         )
-    return _describe_saved(record, _get_accesses(transaction, actor))
+    return _build_saved_response(record, _get_access_by_account_id(transaction, actor))
 
 
 def rename_saved_transaction(
@@ -81,7 +83,7 @@ def rename_saved_transaction(
         raise NotFoundError("SavedTransaction", saved_id)
     _require_unused_name(list(records.values()), name)
     renamed = transaction.update_record(SavedTransaction, record, name=name)
-    return _describe_saved(renamed, _get_accesses(transaction, actor))
+    return _build_saved_response(renamed, _get_access_by_account_id(transaction, actor))
 
 
 def delete_saved_transaction(transaction: Transaction, actor: Actor, saved_id: str) -> None:
@@ -93,7 +95,7 @@ def delete_saved_transaction(transaction: Transaction, actor: Actor, saved_id: s
 
 
 def _lock_saved_transactions(transaction: Transaction, actor: Actor) -> Sequence[SavedTransaction]:
-    """The user's row stands for the list, which may still be empty."""
+    """Lock the user's row and return the list. An empty list has no row of its own to lock."""
     transaction.get_record(User, actor.user_id, lock=True)
     return transaction.fetch_all(SELECT_SAVED, user_id=actor.user_id)
 
@@ -103,11 +105,11 @@ def _require_unused_name(records: Sequence[SavedTransaction], name: str) -> None
         raise SavedNameTakenError("another saved transaction has this name", field="name")
 
 
-def _get_accesses(transaction: Transaction, actor: Actor) -> dict[str, AccountAccess]:
+def _get_access_by_account_id(transaction: Transaction, actor: Actor) -> dict[str, AccountAccess]:
     return {access.account.id: access for access in list_account_access(transaction, actor)}
 
 
-def _describe_saved(
+def _build_saved_response(
     record: SavedTransaction, accesses: dict[str, AccountAccess]
 ) -> SavedTransactionResponse:
     request = REQUEST_ADAPTER.validate_python(record, from_attributes=True)

@@ -1,4 +1,4 @@
-"""SWIFT MT940: one message for each account, in the SWIFT character set."""
+"""Writes SWIFT MT940: one message for each account, in the SWIFT character set."""
 
 import re
 import unicodedata
@@ -17,7 +17,7 @@ MAX_DETAIL_LINE_COUNT = 6
 MAX_REFERENCE_LENGTH = 16
 OUTSIDE_CHARACTER_SET = re.compile(r"[^A-Za-z0-9/\-?:().,'+ ]")
 COMBINING_MARKS = re.compile("[\u0300-\u036f]")
-# A text must not look like one of the details' codes.
+# Matches the first slash of text such as `/NAME/`, which a parser would read as a :86: code.
 CODE_START = re.compile("/(?=[A-Z]{4}/)")
 TRANSACTION_TYPES = {
     PostingKind.HAVALE: "NTRF",
@@ -70,26 +70,28 @@ class Mt940Writer(StatementWriter):
             "EREF": movement.reference,
             "REMI": movement.description or self._kind_names[movement.kind],
         }
-        details = "".join(f"/{code}/{_convert_text(text)}" for code, text in values.items() if text)
+        details = "".join(
+            f"/{code}/{_convert_to_swift_text(text)}" for code, text in values.items() if text
+        )
         return (
             f":61:{day}{day[2:]}{mark}{amount}{transaction_type}{reference or 'NONREF'}"
             f"//{movement.id}\r\n:86:{_wrap_details(details)}"
         )
 
 
-def _convert_text(text: str) -> str:
-    """`Şükrü Işık` becomes `Sukru Isik`, and any other foreign character a full stop."""
+def _convert_to_swift_text(text: str) -> str:
+    """Remove diacritics (`Işık` becomes `Isik`) and replace other non-SWIFT characters with `.`."""
     decomposed = unicodedata.normalize("NFKD", text.replace("ı", "i"))
     return CODE_START.sub(".", OUTSIDE_CHARACTER_SET.sub(".", COMBINING_MARKS.sub("", decomposed)))
 
 
 def _wrap_details(details: str) -> str:
-    """A line that starts with `:` would open a field, and one with `-` would end the message."""
+    """Wrap `details`. No line may start with `:` (a new field) or `-` (the end of the message)."""
     lines: list[str] = []
     while details and len(lines) < MAX_DETAIL_LINE_COUNT:
         if details[0] in ":-":
             details = f".{details}"
-        # Readers drop a space at the end of a line, so it moves to the next.
+        # Parsers drop trailing spaces, so a trailing space moves to the next line.
         line = details[:LINE_LENGTH].rstrip() or "."
         lines.append(line)
         details = details[len(line) :]

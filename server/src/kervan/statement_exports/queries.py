@@ -1,4 +1,4 @@
-"""Reads the movements of an export, oldest first, one page to a transaction."""
+"""Reads the movements of an export, oldest first, with one transaction per page."""
 
 from dataclasses import dataclass
 from datetime import date, datetime
@@ -28,7 +28,7 @@ from kervan.trading.models import FxTrade
 from kervan.transfers.models import IncomingPayment, Transfer
 
 PAGE_ROW_COUNT = 2000
-# The column that has the reference on each subject's receipt.
+# For each subject type, the column that holds the reference shown on its receipt.
 REFERENCE_COLUMNS = [
     (SubjectType.TRANSFER, Transfer.reference),
     (SubjectType.INCOMING_PAYMENT, IncomingPayment.reference),
@@ -104,7 +104,7 @@ for _type, _column in REFERENCE_COLUMNS:
 
 
 def plan_export(transaction: Transaction, actor: Actor, request: StatementExportRequest) -> Export:
-    """Fix each account's range and balances, so that a later posting changes neither."""
+    """Read each account's range and balances up front, so that a later posting changes neither."""
     today = get_local_date(transaction.now)
     last_day = request.last_day or today
     first_day = request.first_day or last_day - MAX_RANGE

@@ -45,7 +45,7 @@ async def export_statement(
 async def _stream_file(
     caller: Caller, request: StatementExportRequest, writer: StatementWriter
 ) -> AsyncIterator[bytes]:
-    """No transaction stays open while a slow client reads."""
+    """Read each page in its own transaction, so that none stays open while a slow client reads."""
     yield writer.start_file()
     for statement in writer.export.statements:
         yield writer.start_account(statement)

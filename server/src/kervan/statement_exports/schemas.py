@@ -22,5 +22,7 @@ class StatementExportRequest(StatementFilter):
     @model_validator(mode="after")
     def require_complete_mt940(self) -> Self:
         if self.format is ExportFormat.MT940 and (self.kind or self.search_text):
-            raise ValueError("format=mt940 takes no kind or searchText, since it must balance")
+            raise ValueError(
+                "format=mt940 takes no kind or searchText, because it needs every line"
+            )
         return self

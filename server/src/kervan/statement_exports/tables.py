@@ -1,4 +1,4 @@
-"""The statement as one flat table, in CSV and in XLSX."""
+"""Writes the statement as one flat table, in CSV and in XLSX."""
 
 from collections.abc import Sequence
 
@@ -11,7 +11,7 @@ from kervan.statement_exports.queries import AccountStatement, Export, Movement
 from kervan.statement_exports.writers import StatementWriter
 
 SHEET_NAME = LocalizedText("Hareketler", "Transactions")
-# With each column's width in characters.
+# Each item is a heading and the column's width in characters.
 COLUMNS = [
     (LocalizedText("Tarih", "Date"), 12),
     (LocalizedText("Saat", "Time"), 10),
@@ -89,7 +89,7 @@ class XlsxWriter(StatementWriter):
 
 
 def get_kind_names(export: Export) -> dict[PostingKind, str]:
-    """A kind without a name is shown by its code."""
+    """Return each kind's localized name, or its enum value if KIND_NAMES lacks it."""
     names = {kind: name.get_text(export.language) for kind, name in KIND_NAMES.items()}
     return {kind: kind.value for kind in PostingKind} | names
 

@@ -4,7 +4,7 @@ from kervan.statement_exports.queries import AccountStatement, Export, Movement
 
 
 class StatementWriter:
-    """Builds one format. Each method returns the file's next bytes and keeps no movement."""
+    """Builds one format. Each method returns the file's next bytes and stores no movement."""
 
     media_type: str
     extension: str

@@ -15,7 +15,7 @@ class DailyTotal(Base, kw_only=True):
 
     day: Mapped[date] = mapped_column(primary_key=True)
     is_customer_total: Mapped[bool] = mapped_column(primary_key=True)
-    # A BankAccount or an AccountType. The bank's settlement account is no customer total.
+    # A BankAccount or an AccountType. AccountType.SETTLEMENT has `is_customer_total` False.
     ledger_account: Mapped[str] = mapped_column(primary_key=True)
     currency: Mapped[Currency] = mapped_column(primary_key=True)
     debit_total: Mapped[Decimal] = mapped_column(ExactNumeric(28, 2))

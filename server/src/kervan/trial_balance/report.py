@@ -1,4 +1,4 @@
-"""Each of the bank's accounts and the customers' totals, by currency, for one day."""
+"""Builds one day's trial balance: the bank's accounts and the customers' totals, by currency."""
 
 import csv
 import io
@@ -34,7 +34,7 @@ _totals = (
 )
 _is_on_day = _totals.day == bindparam("day")
 _keys = (_totals.currency, _totals.is_customer_total, _totals.ledger_account)
-# One statement, so the aggregation job cannot move its cursor between the two parts.
+# It is one statement, so that the stored totals and the newer postings come from one snapshot.
 SELECT_LINES = (
     select(
         *_keys,

@@ -1,4 +1,4 @@
-"""Tells each user once, two days ahead, of a day on which an account cannot pay an item."""
+"""Notifies a user once, two days ahead, of each due date on which an account will lack funds."""
 
 from datetime import date, datetime, timedelta
 
@@ -18,11 +18,11 @@ from kervan.notifications.sending import Notice, notify_users
 from kervan.payment_controls.automatic_payments import get_latest_due_date
 from kervan.upcoming_payments.models import ShortfallCheck
 from kervan.upcoming_payments.schemas import AccountProjection
-from kervan.upcoming_payments.service import project_until
+from kervan.upcoming_payments.service import project_upcoming_payments
 from kervan.upcoming_payments.sources import select_due_customer_ids
 
 NOTICE_PERIOD = timedelta(days=2)
-# A new hold or instruction leaves no posting, so only a repeated check finds its shortfall.
+# A new hold or instruction creates no posting, so only a periodic check finds its shortfall.
 MAX_CHECK_AGE = timedelta(hours=4)
 INSERT_FIRST_CHECK = insert(ShortfallCheck).prefix_with("IGNORE")
 
@@ -36,12 +36,12 @@ SHORTFALL_BODY = LocalizedText(
 
 
 def select_users_to_check(transaction: Transaction) -> DueRecords:
-    """A user with an item due is checked each morning, after a posting, and at MAX_CHECK_AGE."""
+    """Select users with a payment due soon: each morning, after a posting and at MAX_CHECK_AGE."""
     today = get_latest_due_date(transaction.settings, transaction.now)
     day_start = datetime.combine(today, transaction.settings.scheduled_transfer_time, ISTANBUL)
     stale_before = max(day_start, transaction.now - MAX_CHECK_AGE)
     customers = select_due_customer_ids(today, today + NOTICE_PERIOD).subquery()
-    has_money_moved = exists().where(
+    has_new_posting = exists().where(
         Account.customer_id == User.customer_id, Account.last_posted_at >= ShortfallCheck.checked_at
     )
     return (
@@ -53,7 +53,7 @@ def select_users_to_check(transaction: Transaction) -> DueRecords:
             or_(
                 ShortfallCheck.id.is_(None),
                 ShortfallCheck.checked_at < stale_before,
-                has_money_moved,
+                has_new_posting,
             ),
         )
     )
@@ -64,20 +64,22 @@ def announce_shortfalls(transaction: Transaction, user_id: str) -> None:
         INSERT_FIRST_CHECK, id=user_id, checked_at=transaction.now, announced_dates={}
     )
     check = transaction.get_record(ShortfallCheck, user_id, lock=True)
-    # The date changes at collection time, so that no notice arrives at midnight.
+    # `today` advances at `scheduled_transfer_time`, so that no notification is sent at midnight.
     today = get_latest_due_date(transaction.settings, transaction.now)
-    upcoming = project_until(transaction, load_actor(transaction, user_id), today + NOTICE_PERIOD)
+    upcoming = project_upcoming_payments(
+        transaction, load_actor(transaction, user_id), today + NOTICE_PERIOD
+    )
     announced_dates = {
         account_id: [day for day in days if date.fromisoformat(day) > today]
         for account_id, days in check.announced_dates.items()
     }
     for projection in upcoming.accounts:
-        known_days = announced_dates.setdefault(projection.account_id, [])
+        announced_days = announced_dates.setdefault(projection.account_id, [])
         for item in upcoming.items:
-            is_coming = item.account_id == projection.account_id and item.due_date > today
-            if is_coming and item.shortfall and item.due_date.isoformat() not in known_days:
+            is_upcoming = item.account_id == projection.account_id and item.due_date > today
+            if is_upcoming and item.shortfall and item.due_date.isoformat() not in announced_days:
                 _notify_shortfall(transaction, user_id, projection, item.due_date)
-                known_days.append(item.due_date.isoformat())
+                announced_days.append(item.due_date.isoformat())
     transaction.update_record(
         ShortfallCheck, check, checked_at=transaction.now, announced_dates=announced_dates
     )

@@ -6,10 +6,10 @@ from kervan.common.database.models import Entity, JsonObject
 
 
 class ShortfallCheck(Entity, kw_only=True):
-    """The latest search for a user's shortfalls. `id` is the user's."""
+    """The latest shortfall check of a user. `id` is the user's id."""
 
     __tablename__ = "shortfall_checks"
 
     checked_at: Mapped[datetime]
-    # By account id, the coming ISO dates whose shortfall the user was told of.
+    # Maps an account id to the future ISO dates for which a shortfall notification was sent.
     announced_dates: Mapped[JsonObject]

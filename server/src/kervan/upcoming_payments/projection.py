@@ -1,4 +1,4 @@
-"""Plays the coming payments against today's balances. No I/O, and no income is assumed."""
+"""Subtracts upcoming payments from the current balances. It does no I/O and assumes no income."""
 
 from collections.abc import Iterable, Sequence
 from dataclasses import asdict
@@ -22,7 +22,10 @@ PAYING_TYPES = (AccountType.CURRENT, AccountType.COMMERCIAL)
 def project_payments(
     payments: Iterable[UpcomingPayment], accounts: Sequence[Account], today: date
 ) -> list[UpcomingPaymentResponse]:
-    """Pay in the worker's order and return in date order. `accounts` are open, oldest first."""
+    """Apply `payments` in the worker's collection order, and return them in date order.
+
+    `accounts` are the open accounts, oldest first.
+    """
     balances = {account.id: get_available_balance(account) for account in accounts}
     default_account_id = next(
         (
@@ -50,7 +53,7 @@ def project_payments(
 def project_account(
     account: Account, items: Sequence[UpcomingPaymentResponse], today: date, end_date: date
 ) -> AccountProjection:
-    """Count every item of the account as paid, so that a negative balance is what it needs."""
+    """Count every item of the account as paid, so that a negative balance is the shortfall."""
     available = get_available_balance(account)
     own_items = [item for item in items if item.account_id == account.id]
     days = [today + timedelta(days=offset) for offset in range((end_date - today).days + 1)]
@@ -76,6 +79,6 @@ def project_account(
 
 
 def _get_payment_order(payment: UpcomingPayment, today: date) -> tuple[date, int, date, str]:
-    """An overdue item competes with today's."""
+    """Return the sort key of `payment`. An overdue payment sorts as if it were due today."""
     kind_index = KIND_ORDER.index(payment.kind)
     return max(payment.due_date, today), kind_index, payment.due_date, payment.subject_id

@@ -10,5 +10,5 @@ router = APIRouter(tags=["upcoming payments"])
 
 @router.get("/upcoming-payments")
 async def list_upcoming_payments(caller: SignedInCaller) -> UpcomingPaymentsResponse:
-    """The overdue items and those of the next 45 days, in date order and on one page."""
+    """List the overdue items and those of the next 45 days, in date order and on one page."""
     return await caller.run_action(Capability.VIEW, service.list_upcoming_payments)

@@ -23,12 +23,14 @@ class UpcomingPaymentResponse(Schema):
 
 class ProjectedBalance(Schema):
     day: date = Field(alias="date")
-    balance: Amount = Field(description="After every item up to this day. It can be negative")
+    balance: Amount = Field(
+        description="The balance after every item up to `date`. It can be negative"
+    )
 
 
 class AccountShortfall(Schema):
     day: date = Field(alias="date")
-    amount: Amount = Field(description="Paying this in covers every item up to `date`")
+    amount: Amount = Field(description="A deposit of this amount covers every item up to `date`")
 
 
 class AccountProjection(Schema):

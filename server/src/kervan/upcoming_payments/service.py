@@ -13,10 +13,12 @@ LISTED_PERIOD = timedelta(days=45)
 
 
 def list_upcoming_payments(transaction: Transaction, actor: Actor) -> UpcomingPaymentsResponse:
-    return project_until(transaction, actor, get_local_date(transaction.now) + LISTED_PERIOD)
+    return project_upcoming_payments(
+        transaction, actor, get_local_date(transaction.now) + LISTED_PERIOD
+    )
 
 
-def project_until(
+def project_upcoming_payments(
     transaction: Transaction, actor: Actor, end_date: date
 ) -> UpcomingPaymentsResponse:
     today = get_local_date(transaction.now)

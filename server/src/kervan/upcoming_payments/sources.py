@@ -1,4 +1,4 @@
-"""The packages that have future payments, listed by name."""
+"""Lists the packages that have upcoming payments."""
 
 from datetime import date
 
@@ -33,7 +33,7 @@ SOURCES: list[UpcomingPaymentSource] = [
 def select_due_customer_ids(first_date: date, last_date: date) -> CompoundSelect[str]:
     """Select every customer who may have an item due in the range, both ends included.
 
-    Each branch reads an index of open records, so finished ones cost nothing.
+    Each branch reads an index of open records, so it reads no finished record.
     """
     return union(
         select(Loan.customer_id).where(

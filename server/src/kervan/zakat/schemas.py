@@ -5,7 +5,7 @@ from kervan.common.schemas import Schema
 
 
 class ZakatRequest(Schema):
-    """What the customer has outside the bank. Everything but the gold is in TRY."""
+    """The customer's assets and debts outside the bank. The gold is in grams, the rest in TRY."""
 
     outside_money: NonNegativeAmount = ZERO
     outside_gold_grams: NonNegativeAmount = ZERO
@@ -40,7 +40,7 @@ class ZakatResponse(Schema):
     meets_nisab: bool
     # None if the rate history does not reach back a lunar year.
     year_ago: ZakatYearAgo | None
-    # When the oldest of the rates that value the holdings was quoted.
+    # The earliest `quoted_at` of the current rates.
     rates_at: datetime
     rate: Rate
     amount: Amount

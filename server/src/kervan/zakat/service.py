@@ -1,4 +1,4 @@
-"""An estimate of zakat from the customer's holdings. All values are in TRY."""
+"""Estimates zakat from the customer's holdings. All values are in TRY."""
 
 from collections import defaultdict
 from collections.abc import Sequence
@@ -42,7 +42,7 @@ def estimate_zakat(transaction: Transaction, actor: Actor, request: ZakatRequest
         raise ForbiddenError("zakat is estimated for individuals only")
     rates = get_valuation_rates(transaction)
     if rates.keys() != set(Currency):
-        raise RatesUnavailableError("no rate has been received for some currency")
+        raise RatesUnavailableError(f"currencies={sorted(set(Currency) - set(rates))} have no rate")
 
     today = get_local_date(transaction.now)
     accounts = transaction.fetch_all(SELECT_ALL_ACCOUNTS, customer_id=actor.customer_id)
@@ -71,7 +71,7 @@ def estimate_zakat(transaction: Transaction, actor: Actor, request: ZakatRequest
         nisab_gold_grams=transaction.settings.nisab_gold_grams,
         nisab=nisab,
         meets_nisab=meets_nisab,
-        year_ago=_describe_past_day(transaction, accounts, today - LUNAR_YEAR),
+        year_ago=_calculate_year_ago_position(transaction, accounts, today - LUNAR_YEAR),
         rates_at=min(rate.quoted_at for rate in get_current_rates(transaction).values()),
         rate=ZAKAT_RATE,
         # Rounded up, so that the estimate never falls short of the obligation.
@@ -99,7 +99,7 @@ def _calculate_nisab(transaction: Transaction, rates: dict[Currency, Decimal]) -
     return round_amount(transaction.settings.nisab_gold_grams * rates[Currency.XAU])
 
 
-def _describe_past_day(
+def _calculate_year_ago_position(
     transaction: Transaction, accounts: Sequence[Account], day: date
 ) -> ZakatYearAgo | None:
     rates = get_daily_valuation_rates(transaction, [day])[day]
