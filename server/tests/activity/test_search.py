@@ -92,6 +92,14 @@ def test_credit_card_purchase_has_its_card_id(bank, owner):
     assert line["cardId"] == card.id
 
 
+def test_card_purchase_has_its_spending_category(bank, owner):
+    authorize_purchase(bank, create_credit_card(bank, owner.customer), "249.90")
+
+    [line] = bank.sign_in(owner.user).get("/transactions", searchText="249,90").json()["items"]
+
+    assert line["category"] == "groceries"
+
+
 def test_account_without_a_permission_is_excluded(bank):
     company = bank.create_company()
     post_lines(bank, add_account(bank, company), "gizli")

@@ -1,6 +1,7 @@
 from pydantic import Field
 
 from kervan.accounts.schemas import StatementLine
+from kervan.cards.categories import SpendingCategory
 from kervan.common.database.paging import DEFAULT_PAGE_SIZE, MAX_PAGE_SIZE
 from kervan.common.money import Currency
 from kervan.common.schemas import Description, Id, Schema
@@ -16,3 +17,4 @@ class ActivityRequest(Schema):
 class ActivityLine(StatementLine):
     currency: Currency
     card_id: str | None = Field(description="Set for a line that a credit card's statement lists")
+    category: SpendingCategory | None = Field(description="Set for a card transaction")

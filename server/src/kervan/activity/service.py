@@ -114,7 +114,7 @@ def _fetch_newest_lines(
         branches.append(branch)
     lines = union_all(*branches).subquery()
     return transaction.execute(
-        select(lines, CardTransaction.card_id)
+        select(lines, CardTransaction.card_id, CardTransaction.category)
         .outerjoin(CardTransaction, CardTransaction.id == lines.c.subject_id)
         .order_by(lines.c.posted_at.desc(), lines.c.id.desc())
         .limit(row_limit)
