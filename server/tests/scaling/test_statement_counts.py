@@ -1,22 +1,10 @@
-import pytest
-
-from benchmarks.operations import add_missing_records, list_route_operations
+from benchmarks.operations import list_route_operations
 from benchmarks.row_copies import copy_history
 from benchmarks.statement_profiles import profile_statements
-from tests.permissions.scenario import RELAXED_SETTINGS, Scenario
 from tests.support.cards import create_debit_card
-from tests.support.onboarding import override_settings
 
 READ_OPERATIONS = [operation for operation in list_route_operations() if operation.is_read]
 WRITE_OPERATIONS = [operation for operation in list_route_operations() if not operation.is_read]
-
-
-@pytest.fixture
-def scenario(bank, monkeypatch):
-    override_settings(monkeypatch, bank, **RELAXED_SETTINGS)
-    scenario = Scenario(bank)
-    add_missing_records(scenario)
-    return scenario
 
 
 def count_statements_by_route(scenario):
@@ -30,7 +18,7 @@ def count_statements_by_route(scenario):
 
 
 def add_rows_to_lists(scenario):
-    """The write routes add accounts, users and open items, and the copies add finished ones."""
+    """Add accounts, users and open records through the write routes, and copy finished records."""
     for operation in WRITE_OPERATIONS:
         operation.prepare_call(scenario)()
     create_debit_card(scenario.bank, scenario.account)
