@@ -76,7 +76,7 @@ test("a hotel's final amount can be disputed", async ({ app }) => {
   await app.expectText("Talep no");
 });
 
-test("an application waits for review", async ({ app }) => {
+test("a submitted application is shown as pending", async ({ app }) => {
   await app.signIn(await createCustomer());
   await app.navigate("CardApplication");
 

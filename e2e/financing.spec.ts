@@ -65,7 +65,7 @@ test("a document chosen in the form reaches the staff page", async ({ app, brows
   await expect(staffPage.getByText("fatura-şubat.pdf")).toBeVisible();
 });
 
-test("attaching a requested document ends the request", async ({ app, browser }) => {
+test("attaching a requested document clears the request", async ({ app, browser }) => {
   const customer = await createCustomer();
   const financingId = await createApplication(customer.customerNo);
   const staffPage = await openStaffConsole(browser);
@@ -82,7 +82,7 @@ test("attaching a requested document ends the request", async ({ app, browser })
   await expect(app.getText("şu belge gerekiyor")).toHaveCount(0);
 });
 
-test("the contract's PDF holds the seller's name as text and the whole schedule", async ({
+test("the contract's PDF has the escaped seller name and the whole schedule", async ({
   app,
   context,
 }) => {

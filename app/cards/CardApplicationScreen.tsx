@@ -10,6 +10,7 @@ import { CardActionScreen } from "@/components/cards/CardActionScreen";
 import { CurrentLimit } from "@/components/cards/CurrentLimit";
 import { getData } from "@/lib/api/client";
 import { useCardAction } from "@/lib/cards/useCardAction";
+import { useServerFieldError } from "@/lib/cards/useServerFieldError";
 import { useFormat } from "@/lib/i18n/useFormat";
 import { useApi } from "@/lib/services";
 import { parseAmount } from "@/utils/amountInput";
@@ -24,7 +25,10 @@ export function CardApplicationScreen({
   const { language } = useFormat();
   const api = useApi();
   const cardId = route.params?.cardId;
-  const { control, handleSubmit } = useForm({ mode: "onTouched", defaultValues: DEFAULT_VALUES });
+  const { control, handleSubmit, setError } = useForm({
+    mode: "onTouched",
+    defaultValues: DEFAULT_VALUES,
+  });
   const action = useCardAction(
     cardId,
     t("cards.application.done"),
@@ -38,9 +42,10 @@ export function CardApplicationScreen({
     },
   );
 
+  const error = useServerFieldError(setError, "requestedLimit", action.error);
   const button = { label: t("cards.application.confirm"), onPress: handleSubmit(action.submit) };
   return (
-    <CardActionScreen action={action} button={button}>
+    <CardActionScreen action={{ ...action, error }} button={button}>
       {cardId && <CurrentLimit cardId={cardId} />}
       <Card>
         <FormAmountField

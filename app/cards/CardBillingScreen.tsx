@@ -8,6 +8,7 @@ import { Screen } from "@/components/Screen";
 import { SelectField } from "@/components/SelectField";
 import { Stack } from "@/components/Stack";
 import { Text } from "@/components/Text";
+import { FieldFrame } from "@/components/TextField";
 import { IbanRow } from "@/components/accounts/IbanRow";
 import { CardView } from "@/components/cards/CardView";
 import { NoLiraAccount } from "@/components/cards/NoLiraAccount";
@@ -38,7 +39,7 @@ interface BillingSettingsProps {
   billing: Schemas["CardBillingResponse"];
 }
 
-/** Each choice is saved when it is made. */
+/** Saves each setting as soon as it changes, so there is no Save button. */
 function BillingSettings({ cardId, billing }: BillingSettingsProps) {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
@@ -71,16 +72,18 @@ function BillingSettings({ cardId, billing }: BillingSettingsProps) {
             saveInstruction(mode, instruction?.accountId ?? accounts.data?.[0]?.id)
           }
         />
+        {instruction && accounts.data && (
+          <FieldFrame label={t("cards.payment.source")}>
+            <AccountPicker
+              label={t("cards.payment.source")}
+              accounts={accounts.data}
+              accountId={instruction.accountId}
+              onChange={(accountId) => saveInstruction(instruction.mode, accountId)}
+            />
+          </FieldFrame>
+        )}
       </Card>
       {accounts.data?.length === 0 && <NoLiraAccount />}
-      {instruction && accounts.data && (
-        <AccountPicker
-          label={t("cards.payment.source")}
-          accounts={accounts.data}
-          accountId={instruction.accountId}
-          onChange={(accountId) => saveInstruction(instruction.mode, accountId)}
-        />
-      )}
       <Card>
         <SelectField
           label={t("cards.billing.cutOffDay")}

@@ -5,6 +5,7 @@ import { AccountPicker } from "@/components/AccountPicker";
 import { AmountHeadline } from "@/components/AmountHeadline";
 import { Card } from "@/components/Card";
 import { QueryView } from "@/components/QueryView";
+import { FieldFrame } from "@/components/TextField";
 import { CardActionScreen } from "@/components/cards/CardActionScreen";
 import { CardView } from "@/components/cards/CardView";
 import { NoLiraAccount } from "@/components/cards/NoLiraAccount";
@@ -58,12 +59,14 @@ export function CardCreditBalanceScreen({ route }: ScreenProps<"CardCreditBalanc
       <QueryView query={accounts}>
         {(items) =>
           account ? (
-            <AccountPicker
-              label={t("cards.creditBalance.target")}
-              accounts={items}
-              accountId={account.id}
-              onChange={setAccountId}
-            />
+            <FieldFrame label={t("cards.creditBalance.target")}>
+              <AccountPicker
+                label={t("cards.creditBalance.target")}
+                accounts={items}
+                accountId={account.id}
+                onChange={setAccountId}
+              />
+            </FieldFrame>
           ) : (
             <NoLiraAccount />
           )

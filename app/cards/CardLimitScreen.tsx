@@ -12,6 +12,7 @@ import { Screen } from "@/components/Screen";
 import { CurrentLimit } from "@/components/cards/CurrentLimit";
 import { useAction } from "@/lib/api/useAction";
 import { finishCardFlow } from "@/lib/cards/flows";
+import { useServerFieldError } from "@/lib/cards/useServerFieldError";
 import { useFormat } from "@/lib/i18n/useFormat";
 import { useApi } from "@/lib/services";
 import { parseAmount } from "@/utils/amountInput";
@@ -21,16 +22,20 @@ export function CardLimitScreen({ navigation, route }: ScreenProps<"CardLimit">)
   const { language } = useFormat();
   const api = useApi();
   const { cardId } = route.params;
-  const { control, handleSubmit } = useForm({ mode: "onTouched", defaultValues: { limit: "" } });
+  const { control, handleSubmit, setError } = useForm({
+    mode: "onTouched",
+    defaultValues: { limit: "" },
+  });
   const lowering = useAction(async (values: { limit: string }) => {
     const body = { limit: parseAmount(values.limit, language) ?? "" };
     await api.PUT("/cards/{id}/limit", { params: { path: { id: cardId } }, body });
     finishCardFlow(t("cards.limitChange.done"), cardId);
   });
 
+  const error = useServerFieldError(setError, "limit", lowering.error);
   const footer = (
     <>
-      <ErrorBanner error={lowering.error} />
+      <ErrorBanner error={error} />
       <MoneyButton
         label={t("cards.limitChange.lower")}
         isLoading={lowering.isRunning}

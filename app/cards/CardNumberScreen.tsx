@@ -27,7 +27,7 @@ interface Display {
   expiresAt: string;
 }
 
-/** The number lives only in this screen's state, and never enters the query cache. */
+/** Stores the card number only in component state, because the query cache is persisted. */
 export function CardNumberScreen({ route }: ScreenProps<"CardNumber">) {
   const { t } = useTranslation();
   const api = useApi();

@@ -17,27 +17,29 @@ export function CardPaymentReceiptScreen({ navigation, route }: ScreenProps<"Car
   const { t } = useTranslation();
   const receiptRef = useRef<View>(null);
   const query = useApiQuery("/card-payments/{id}", { path: { id: route.params.paymentId } });
+  const footer = (
+    <>
+      {query.data && (
+        <ShareReceiptButton receiptRef={receiptRef} reference={query.data.reference} />
+      )}
+      <Button label={t("common.done")} onPress={navigation.goBack} />
+    </>
+  );
   return (
-    <Screen
-      queries={[query]}
-      footer={<Button label={t("common.done")} onPress={navigation.goBack} />}
-    >
+    <Screen queries={[query]} footer={footer}>
       <QueryView query={query} skeleton={<ResultSkeleton />}>
         {(payment) => (
-          <>
-            <ShareableReceipt ref={receiptRef}>
-              <ResultHeader title={t("cards.payment.completed")}>
-                <LargeAmount amount={payment.amount} currency="TRY" />
-              </ResultHeader>
-              <PaymentDetails
-                cardId={payment.cardId}
-                accountId={payment.fromAccountId}
-                completedAt={payment.completedAt}
-                reference={payment.reference}
-              />
-            </ShareableReceipt>
-            <ShareReceiptButton receiptRef={receiptRef} reference={payment.reference} />
-          </>
+          <ShareableReceipt ref={receiptRef}>
+            <ResultHeader title={t("cards.payment.completed")}>
+              <LargeAmount amount={payment.amount} currency="TRY" />
+            </ResultHeader>
+            <PaymentDetails
+              cardId={payment.cardId}
+              accountId={payment.fromAccountId}
+              completedAt={payment.completedAt}
+              reference={payment.reference}
+            />
+          </ShareableReceipt>
         )}
       </QueryView>
     </Screen>

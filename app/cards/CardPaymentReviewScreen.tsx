@@ -1,16 +1,14 @@
 import { useTranslation } from "react-i18next";
 
 import type { ScreenProps } from "@/app/navigation/definitions";
-import { Badge } from "@/components/Badge";
 import { ErrorBanner } from "@/components/Banner";
-import { LargeAmount } from "@/components/LargeAmount";
 import { MoneyButton } from "@/components/MoneyButton";
 import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
-import { Row } from "@/components/Stack";
 import { UnknownOutcome } from "@/components/UnknownOutcome";
 import { DebtAfterPayment } from "@/components/cards/DebtAfterPayment";
 import { PaymentDetails } from "@/components/cards/PaymentDetails";
+import { ReviewAmount } from "@/components/transfers/ReviewAmount";
 import { getData } from "@/lib/api/client";
 import { useApiQuery } from "@/lib/api/useApiQuery";
 import { isOutcomeUnknown } from "@/lib/moneyActions/useMoneyAction";
@@ -49,10 +47,11 @@ export function CardPaymentReviewScreen({ route }: ScreenProps<"CardPaymentRevie
       <QueryView query={query}>
         {(draft) => (
           <>
-            <Row spread>
-              <LargeAmount amount={draft.amount} currency="TRY" />
-              <Badge tone="info" label={t("cards.transactions.kinds.debt_payment")} />
-            </Row>
+            <ReviewAmount
+              amount={draft.amount}
+              currency="TRY"
+              badgeLabel={t("cards.transactions.kinds.debt_payment")}
+            />
             <PaymentDetails cardId={draft.cardId} accountId={draft.fromAccountId} />
             {draft.status === "draft" && (
               <DebtAfterPayment cardId={draft.cardId} amount={draft.amount} />

@@ -10,17 +10,17 @@ import { FormAmountField } from "@/components/FormFields";
 import { MoneyButton } from "@/components/MoneyButton";
 import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
+import { FieldFrame } from "@/components/TextField";
 import { CardView } from "@/components/cards/CardView";
 import { DebtChoices } from "@/components/cards/DebtChoices";
 import { NoLiraAccount } from "@/components/cards/NoLiraAccount";
 import { useLiraAccountSelection } from "@/lib/accounts/useLiraAccounts";
 import { getData } from "@/lib/api/client";
-import { getErrorField } from "@/lib/api/errors";
 import { useAction } from "@/lib/api/useAction";
 import { usePrimeQuery } from "@/lib/api/useApiQuery";
 import { getDefaultPayment } from "@/lib/cards/paymentChoices";
 import { useCards } from "@/lib/cards/useCards";
-import { getErrorMessage } from "@/lib/i18n/errorMessage";
+import { useServerFieldError } from "@/lib/cards/useServerFieldError";
 import { useFormat } from "@/lib/i18n/useFormat";
 import { useApi } from "@/lib/services";
 import { parseAmount } from "@/utils/amountInput";
@@ -42,22 +42,18 @@ export function CardPaymentScreen({ navigation, route }: ScreenProps<"CardPaymen
     async (values: { amount: string }) => {
       const amount = parseAmount(values.amount, language);
       if (!account || !amount) return;
-      try {
-        const body = { cardId, fromAccountId: account.id, amount };
-        const draft = await getData(api.POST("/card-payments/drafts", { body }));
-        primeQuery("/card-payments/{id}", { path: { id: draft.id } }, draft);
-        navigation.navigate("CardPaymentReview", { draftId: draft.id });
-      } catch (error) {
-        if (getErrorField(error) !== "amount") throw error;
-        form.setError("amount", { message: getErrorMessage(error) });
-      }
+      const body = { cardId, fromAccountId: account.id, amount };
+      const draft = await getData(api.POST("/card-payments/drafts", { body }));
+      primeQuery("/card-payments/{id}", { path: { id: draft.id } }, draft);
+      navigation.navigate("CardPaymentReview", { draftId: draft.id });
     },
     { changesData: false },
   );
 
+  const error = useServerFieldError(form.setError, "amount", draftCreation.error);
   const footer = account && (
     <>
-      <ErrorBanner error={draftCreation.error} />
+      <ErrorBanner error={error} />
       <MoneyButton
         label={t("common.continue")}
         isLoading={draftCreation.isRunning}
@@ -83,12 +79,14 @@ export function CardPaymentScreen({ navigation, route }: ScreenProps<"CardPaymen
                   label={t("common.amount")}
                 />
               </Card>
-              <AccountPicker
-                label={t("cards.payment.source")}
-                accounts={items}
-                accountId={account.id}
-                onChange={setAccountId}
-              />
+              <FieldFrame label={t("cards.payment.source")}>
+                <AccountPicker
+                  label={t("cards.payment.source")}
+                  accounts={items}
+                  accountId={account.id}
+                  onChange={setAccountId}
+                />
+              </FieldFrame>
             </>
           ) : (
             <NoLiraAccount />

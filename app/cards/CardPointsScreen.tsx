@@ -11,6 +11,7 @@ import { getData } from "@/lib/api/client";
 import { getCardName } from "@/lib/cards/names";
 import { useCardAction } from "@/lib/cards/useCardAction";
 import { useCards } from "@/lib/cards/useCards";
+import { useServerFieldError } from "@/lib/cards/useServerFieldError";
 import { useFormat } from "@/lib/i18n/useFormat";
 import { useApi } from "@/lib/services";
 import { parseAmount } from "@/utils/amountInput";
@@ -24,7 +25,7 @@ export function CardPointsScreen({ route }: ScreenProps<"CardPoints">) {
   const cards = useCards();
   const card = cards.data?.find(({ id }) => id === cardId);
   const usablePoints = Decimal.min(card?.rewardPoints ?? 0, card?.debt ?? 0).toFixed(2);
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, setError } = useForm({
     mode: "onTouched",
     defaultValues: { amount: formatNumber(usablePoints) },
   });
@@ -40,9 +41,10 @@ export function CardPointsScreen({ route }: ScreenProps<"CardPoints">) {
       ),
   );
 
+  const error = useServerFieldError(setError, "amount", action.error);
   const button = { label: t("cards.points.confirm"), onPress: handleSubmit(action.submit) };
   return (
-    <CardActionScreen action={action} button={button} queries={[cards]}>
+    <CardActionScreen action={{ ...action, error }} button={button} queries={[cards]}>
       <CardView cards={cards} cardId={cardId}>
         {(item) => (
           <DetailList

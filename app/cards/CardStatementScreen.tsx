@@ -16,7 +16,7 @@ import { Row, Stack } from "@/components/Stack";
 import { SummaryLine } from "@/components/SummaryLine";
 import { Text } from "@/components/Text";
 import { StatementStatusBadge } from "@/components/cards/StatementStatusBadge";
-import { APPEARANCES, getTile } from "@/components/cards/transactionAppearance";
+import { APPEARANCES, getTransactionTile } from "@/components/cards/transactionAppearance";
 import { useAction } from "@/lib/api/useAction";
 import { useApiQuery } from "@/lib/api/useApiQuery";
 import { formatOriginalAmount, getInstallmentLabel, getTransactionTitle } from "@/lib/cards/names";
@@ -113,7 +113,7 @@ function StatementContent({ statement }: { statement: CardStatement }) {
           {statement.lines.map((line, index) => (
             <ListRow
               key={index}
-              leading={<IconTile {...getTile(line)} />}
+              leading={<IconTile {...getTransactionTile(line)} />}
               title={getTransactionTitle(line, t)}
               subtitle={[formatDate(line.date, "dayMonth"), getInstallmentLabel(line, t)]
                 .filter(Boolean)

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { AccountPicker } from "@/components/AccountPicker";
 import { Banner } from "@/components/Banner";
 import { QueryView } from "@/components/QueryView";
+import { FieldFrame } from "@/components/TextField";
 import { CardActionScreen } from "@/components/cards/CardActionScreen";
 import { NoLiraAccount } from "@/components/cards/NoLiraAccount";
 import { useLiraAccountSelection } from "@/lib/accounts/useLiraAccounts";
@@ -29,12 +30,14 @@ export function DebitCardOrderScreen() {
         {(items) =>
           account ? (
             <>
-              <AccountPicker
-                label={t("cards.order.account")}
-                accounts={items}
-                accountId={account.id}
-                onChange={setAccountId}
-              />
+              <FieldFrame label={t("cards.order.account")}>
+                <AccountPicker
+                  label={t("cards.order.account")}
+                  accounts={items}
+                  accountId={account.id}
+                  onChange={setAccountId}
+                />
+              </FieldFrame>
               <Banner icon="mail-outline" message={t("cards.order.note")} />
             </>
           ) : (

@@ -3,6 +3,7 @@ import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { QueryView } from "@/components/QueryView";
+import { FieldFrame } from "@/components/TextField";
 import { CardActionScreen } from "@/components/cards/CardActionScreen";
 import { CardPicker } from "@/components/cards/CardPicker";
 import {
@@ -51,12 +52,14 @@ export function NewVirtualCardScreen() {
     <CardActionScreen action={action} button={button} queries={[cards]}>
       <QueryView query={cards}>
         {() => (
-          <CardPicker
-            label={t("cards.virtual.primary")}
-            cards={primaryCards}
-            cardId={primary?.id}
-            onChange={setChosenId}
-          />
+          <FieldFrame label={t("cards.virtual.primary")}>
+            <CardPicker
+              label={t("cards.virtual.primary")}
+              cards={primaryCards}
+              cardId={primary?.id}
+              onChange={setChosenId}
+            />
+          </FieldFrame>
         )}
       </QueryView>
       <VirtualCardFields control={control} />

@@ -9,7 +9,7 @@ import { navigationRef } from "@/lib/navigation";
 const PATCH_ROUTE = "PATCH /cards/credit-card";
 const buildDestination = (name) => ({ name, params: { cardId: "credit-card" } });
 
-/** Testing Library's `toBeChecked` does not know Android's native switch, whose prop is `on`. */
+/** Reads the switch's value. `toBeChecked` ignores `on`, the prop of Android's native switch. */
 function isSwitchOn(label) {
   const { value, on } = screen.getByLabelText(label).props;
   return value ?? on;
@@ -19,7 +19,7 @@ async function enterPin(label, pin) {
   fireEvent.changeText(await screen.findByLabelText(label), pin);
 }
 
-test("a toggle changes before the server answers", async () => {
+test("a toggle changes before the response arrives", async () => {
   const { api } = await renderApp({ screen: buildDestination("CardControls") });
   let releaseResponse;
   api.injectFault(PATCH_ROUTE, { delay: new Promise((resolve) => (releaseResponse = resolve)) });
@@ -39,7 +39,7 @@ test("pressing a switch's label toggles it", async () => {
   expect(isSwitchOn("Yurt dışı kullanımı")).toBe(true);
 });
 
-test("a failed toggle rolls back and says why", async () => {
+test("a failed toggle rolls back and shows the error", async () => {
   const { api } = await renderApp({ screen: buildDestination("CardControls") });
   api.injectFault(PATCH_ROUTE, { status: 503 });
 
@@ -79,7 +79,7 @@ test("debt cannot be paid offline", async () => {
   expect(button).toBeDisabled();
 });
 
-test("a weak PIN is refused before any request", async () => {
+test("a weak PIN is rejected before any request", async () => {
   const { api } = await renderApp({ screen: buildDestination("CardPin") });
 
   await enterPin("Yeni şifre", "1234");
@@ -88,7 +88,7 @@ test("a weak PIN is refused before any request", async () => {
   expect(api.listRequests("POST /cards/credit-card/pin/challenge")).toEqual([]);
 });
 
-test("a mismatched repeat starts the PIN again", async () => {
+test("a mismatched repeat restarts the PIN entry", async () => {
   await renderApp({ screen: buildDestination("CardPin") });
   await enterPin("Yeni şifre", "7395");
 
@@ -120,7 +120,7 @@ test("the spending chart switches to an earlier month", async () => {
   expect(screen.getByRole("heading", { name: "Ocak 2027" })).toBeOnTheScreen();
 });
 
-test("a debt payment whose response is lost still ends in its receipt", async () => {
+test("a debt payment whose response is lost shows its receipt", async () => {
   const { api } = await renderApp({
     screen: { name: "CardPaymentReview", params: { draftId: "card-payment" } },
   });

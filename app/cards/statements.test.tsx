@@ -16,7 +16,7 @@ function renderCardScreen(name, card = BILLED_CARD) {
 
 const buildHtml = (statement) => buildCardStatementHtml(statement, i18n.getFixedT("en"), "en");
 
-test("My Cards says what is due and when", async () => {
+test("My Cards shows the statement's due date", async () => {
   await renderCardScreen("Cards");
 
   expect(await screen.findByText("Son ödeme 4 Şub")).toBeOnTheScreen();
@@ -28,7 +28,7 @@ test("the points total keeps its fraction", async () => {
   expect(await screen.findByText("1.284,75")).toBeOnTheScreen();
 });
 
-test("an overdue card says why it is declined", async () => {
+test("an overdue card shows its restriction", async () => {
   await renderCardScreen("Cards", buildCard({ restriction: "payment_overdue" }));
 
   expect(await screen.findByText(/harcamalar reddediliyor/)).toBeOnTheScreen();
@@ -57,8 +57,27 @@ test("the PDF has both amounts of a foreign purchase", () => {
   expect(buildHtml(CARD_STATEMENT)).toMatch(/4\.50\sEUR<\/td>\s*<td[^>]*>[^<]*250\.00/);
 });
 
-test("a merchant's name stays text in the PDF", () => {
+test("a merchant's name is escaped in the PDF", () => {
   const lines = [{ ...CARD_STATEMENT.lines[0], merchantName: "<img src=x>" }];
 
   expect(buildHtml({ ...CARD_STATEMENT, lines })).not.toContain("<img");
 });
+
+test.each([
+  ["CardLimit", "PUT /cards/credit-card/limit", "limit", "Yeni limit", "Limiti düşür"],
+  ["CardPoints", "POST /cards/credit-card/point-redemptions", "amount", "Tutar", "Borçtan düş"],
+])(
+  "%s clears the server's field error when the field changes",
+  async (name, route, field, label, button) => {
+    const { api } = await renderCardScreen(name);
+    const problem = { errorCode: "payment_exceeds_debt", fieldErrors: [{ field, detail: "" }] };
+    api.injectFault(route, { status: 422, problem });
+    fireEvent.changeText(await screen.findByLabelText(label), "950");
+    fireEvent.press(screen.getByRole("button", { name: button }));
+    await screen.findByText(/kart borcunuzdan fazla olamaz/);
+
+    fireEvent.changeText(screen.getByLabelText(label), "95");
+
+    await waitFor(() => expect(screen.queryByText(/kart borcunuzdan fazla olamaz/)).toBeNull());
+  },
+);

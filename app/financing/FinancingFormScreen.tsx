@@ -44,8 +44,11 @@ export function FinancingFormScreen({ route: { params = {} } }: ScreenProps<"Fin
     setRequestInReview(null);
   }
 
-  /** The application stands even if a document fails, which its own screen can add again. */
-  async function attachAndShow(submitted: ApplicationDetail) {
+  /**
+   * Uploads the attachments and opens the application. A failed upload does not undo the
+   * submission: the user can attach the file again on the detail screen.
+   */
+  async function uploadAttachmentsAndShowResult(submitted: ApplicationDetail) {
     let application = submitted;
     for (const attachment of attachments) {
       try {
@@ -70,7 +73,7 @@ export function FinancingFormScreen({ route: { params = {} } }: ScreenProps<"Fin
         showFieldError(error);
         throw error;
       }),
-    onSuccess: (application) => void attachAndShow(application),
+    onSuccess: (application) => void uploadAttachmentsAndShowResult(application),
   });
   useStepBack(requestInReview !== null && submission.status === "idle", () =>
     setRequestInReview(null),
@@ -78,7 +81,7 @@ export function FinancingFormScreen({ route: { params = {} } }: ScreenProps<"Fin
 
   if (isOutcomeUnknown(submission)) return <UnknownOutcome action={submission} />;
   if (requestInReview) {
-    // A refused field has been shown on the form and corrected since.
+    // A field error belongs to the previous submission, and the form has already shown it.
     const error = getErrorField(submission.error) ? undefined : submission.error;
     return <ApplicationReview request={requestInReview} submission={{ ...submission, error }} />;
   }

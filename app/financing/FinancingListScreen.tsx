@@ -7,7 +7,7 @@ import { ListRow } from "@/components/ListRow";
 import { ListScreen } from "@/components/ListScreen";
 import { MoneyButton } from "@/components/MoneyButton";
 import { STATUS_APPEARANCES } from "@/components/financing/appearances";
-import { PRODUCT_ICONS } from "@/components/loans/appearances";
+import { PRODUCT_TILES } from "@/components/loans/appearances";
 import { useApplications } from "@/lib/financing/queries";
 import { useFormat } from "@/lib/i18n/useFormat";
 import { getProductName } from "@/lib/loans/names";
@@ -24,7 +24,7 @@ export function FinancingListScreen({ navigation }: ScreenProps<"FinancingList">
       getKey={(application) => application.id}
       renderItem={(application) => (
         <ListRow
-          icon={PRODUCT_ICONS[application.product]}
+          {...PRODUCT_TILES[application.product]}
           title={getProductName(application, t)}
           subtitle={formatDate(application.createdAt)}
           value={formatMoney(application.amount, "TRY")}

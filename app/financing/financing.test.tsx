@@ -58,7 +58,7 @@ test.each([
   expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
 });
 
-test("a refused seller returns to the form with its values", async () => {
+test("a seller field error returns to the form with its values", async () => {
   const { api } = await renderApp({ screen: FORM_SCREEN });
   const fieldErrors = [{ field: "sellerIban", detail: "" }];
   const problem = { errorCode: "seller_is_applicant", fieldErrors };
@@ -83,7 +83,7 @@ test("a maker sees an offer but cannot accept it", async () => {
   expect(screen.queryByRole("button", { name: "Teklifi kabul et" })).toBeNull();
 });
 
-test("an acceptance whose response is lost still ends in its result", async () => {
+test("an acceptance whose response is lost shows its result", async () => {
   const { api } = await renderApp({ screen: { name: "FinancingCode", params: OFFER_PARAMS } });
   api.injectFault("POST /financing/application/accept", { lose: "response" });
 
@@ -110,7 +110,7 @@ async function renderFormWithShare() {
   await renderApp({ api, screen: { name: "FinancingForm", params: { product: "vehicle" } } });
 }
 
-test("the price alone shows the most that can be financed", async () => {
+test("a price without an amount shows the maximum financing amount", async () => {
   await renderFormWithShare();
 
   fireEvent.changeText(await screen.findByLabelText("Satış fiyatı"), "12.500");
@@ -164,7 +164,7 @@ test("an offer can be accepted without automatic payment", async () => {
   expect(request.body).toMatchObject({ collectAutomatically: false });
 });
 
-test("an offer with other terms names those that were applied for", async () => {
+test("an offer with other terms shows the requested terms", async () => {
   const api = createInMemoryApi();
   const terms = { status: "approved", requestedAmount: "12000.00", requestedTermMonths: 6 };
   api.setResponse("GET /financing/application", buildApplication(terms));

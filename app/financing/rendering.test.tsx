@@ -11,7 +11,7 @@ beforeEach(() => {
 });
 afterEach(() => textRenders.restore());
 
-/** The first keystroke makes the form dirty, so the second is the one that is recorded. */
+/** Returns the texts that the second keystroke renders. The first also sets `isDirty`. */
 async function listTextsRenderedByKeystroke(label) {
   await renderApp({ screen: { name: "FinancingForm" } });
   const field = await screen.findByLabelText(label);

@@ -6,7 +6,7 @@ export type FinancingRoutes = {
   FinancingForm: ApplicationPrefill | undefined;
   FinancingDetail: { financingId: string };
   FinancingContract: { financingId: string };
-  /** A null `collectionAccountId` turns collection off; without one, the server chooses. */
+  /** A null `collectionAccountId` turns collection off. If undefined, the server selects one. */
   FinancingCode: { financingId: string; collectionAccountId?: string | null };
 };
 

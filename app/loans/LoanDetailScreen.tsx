@@ -35,7 +35,7 @@ export function LoanDetailScreen({ navigation, route }: ScreenProps<"LoanDetail"
 
   const openRepayment = (repaymentId: string) =>
     navigation.navigate("RepaymentDetail", { repaymentId });
-  // It can be on an account that this user does not see.
+  // Undefined if the pending repayment is from an account that this user cannot see.
   const pendingRepayment = repayments.data?.find(({ status }) => status === "pending_approval");
   const showPending = pendingRepayment && {
     label: t("loans.detail.showPending"),

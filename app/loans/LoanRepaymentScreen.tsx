@@ -34,7 +34,7 @@ export function LoanRepaymentScreen({ navigation, route }: ScreenProps<"LoanRepa
               <EmptyState
                 icon={loadedLoan.hasPendingRepayment ? "hourglass-outline" : "alert-circle-outline"}
                 title={t("loans.repayment.refusedTitle")}
-                message={t(getRefusalKey(loadedLoan))}
+                message={t(getUnavailableMessageKey(loadedLoan))}
                 action={showLoan}
               />
             )}
@@ -49,7 +49,7 @@ function isPayable(loan: LoanDetail): boolean {
   return loan.status === "active" && !loan.hasPendingRepayment;
 }
 
-function getRefusalKey(loan: LoanDetail) {
+function getUnavailableMessageKey(loan: LoanDetail) {
   if (loan.hasPendingRepayment) return "loans.errors.repayment_awaiting_approval";
   return isPayable(loan) ? "loans.repayment.noAccount" : "loans.errors.loan_closed";
 }

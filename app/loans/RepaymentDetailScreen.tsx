@@ -13,7 +13,7 @@ import { ResultSkeleton } from "@/components/ResultSkeleton";
 import { Screen } from "@/components/Screen";
 import { ShareableReceipt, ShareReceiptButton } from "@/components/ShareableReceipt";
 import { CancelRepaymentButton } from "@/components/loans/CancelRepaymentButton";
-import { RebateWorking } from "@/components/loans/RebateWorking";
+import { RebateBreakdown } from "@/components/loans/RebateBreakdown";
 import { RepaymentDetails } from "@/components/loans/RepaymentDetails";
 import { REPAYMENT_APPEARANCES } from "@/components/loans/appearances";
 import { SaveTransactionButton } from "@/components/saved/SaveTransactionButton";
@@ -59,7 +59,7 @@ export function RepaymentDetailScreen({ navigation, route }: ScreenProps<"Repaym
                 <Badge tone={appearance.tone} label={t(`loans.repayment.statuses.${status}`)} />
               </ResultHeader>
               <RepaymentDetails repayment={repayment} />
-              <RebateWorking repayment={repayment} />
+              <RebateBreakdown repayment={repayment} />
             </ShareableReceipt>
           );
         }}

@@ -9,7 +9,7 @@ import { MoneyButton } from "@/components/MoneyButton";
 import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
 import { UnknownOutcome } from "@/components/UnknownOutcome";
-import { RebateWorking } from "@/components/loans/RebateWorking";
+import { RebateBreakdown } from "@/components/loans/RebateBreakdown";
 import { RepaymentDetails } from "@/components/loans/RepaymentDetails";
 import { getData } from "@/lib/api/client";
 import { hasErrorCode, isClientError } from "@/lib/api/errors";
@@ -27,9 +27,10 @@ export function RepaymentReviewScreen({ navigation, route }: ScreenProps<"Repaym
   const refreshCustomerData = useRefreshCustomerData();
 
   function showForm() {
-    // A refusal means that the balance or the schedule on the form may be out of date.
+    // After a client error, the cached balance or schedule may be stale.
     refreshCustomerData();
-    // A saved transaction opens this screen without the form under it; `popTo` then replaces it.
+    // A saved transaction opens this screen without the form in the stack. `popTo` then replaces
+    // this screen with the form.
     navigation.popTo("LoanRepayment", route.params);
   }
 
@@ -74,7 +75,7 @@ function DraftConfirmation({ draft, onChange, onRenew }: DraftConfirmationProps)
   );
 
   if (isOutcomeUnknown(action)) return <UnknownOutcome action={action} />;
-  const refusalButton = hasErrorCode(action.error, "draft_expired") ? (
+  const recoveryButton = hasErrorCode(action.error, "draft_expired") ? (
     <MoneyButton label={t("common.staleDraft.renew")} onPress={onRenew} />
   ) : (
     <Button label={t("common.change")} onPress={onChange} />
@@ -83,7 +84,7 @@ function DraftConfirmation({ draft, onChange, onRenew }: DraftConfirmationProps)
     <>
       <ErrorBanner error={action.error} />
       {isClientError(action.error) ? (
-        refusalButton
+        recoveryButton
       ) : (
         <MoneyButton
           label={t(`loans.repayment.${draft.willNeedApproval ? "sendForApproval" : "confirm"}`)}
@@ -107,7 +108,7 @@ function DraftConfirmation({ draft, onChange, onRenew }: DraftConfirmationProps)
             .join(" ")}
         />
       )}
-      <RebateWorking repayment={draft} />
+      <RebateBreakdown repayment={draft} />
       <RepaymentDetails repayment={draft} />
     </Screen>
   );

@@ -44,7 +44,7 @@ test("the list shows a pending repayment instead of the repay button", async () 
   expect(screen.queryByRole("button", { name: "Taksit öde" })).toBeNull();
 });
 
-test("the form names the shortfall for the chosen installments", async () => {
+test("the form shows the shortfall for the chosen installments", async () => {
   await renderApp({ screen: { name: "LoanRepayment", params: { loanId: "loan" } } });
 
   fireEvent.press(await screen.findByRole("button", { name: "Bir taksit artır" }));
@@ -71,7 +71,7 @@ test("a double tap on confirm submits once", async () => {
   expect(api.listRequests("POST /loan-repayments")).toHaveLength(1);
 });
 
-test("a response lost after the commit still ends in the receipt", async () => {
+test("a response lost after the commit shows the receipt", async () => {
   const { api } = await renderApp({ screen: REVIEW_SCREEN });
   api.injectFault("POST /loan-repayments", { lose: "response" });
 
@@ -89,7 +89,7 @@ test("a repayment cannot be confirmed offline", async () => {
   expect(button).toBeDisabled();
 });
 
-test("a refused draft leads to the form", async () => {
+test("a rejected draft offers a return to the form", async () => {
   const api = createInMemoryApi();
   const problem = { errorCode: "installment_count_too_high", values: { unpaidCount: "2" } };
   api.injectFault("POST /loan-repayments/drafts", { status: 422, problem });
@@ -112,7 +112,7 @@ test("an expired draft is created again", async () => {
   expect(api.listRequests("POST /loan-repayments/drafts")).toHaveLength(2);
 });
 
-test("Done on the receipt leads to the financing", async () => {
+test("Done on the receipt opens the loan", async () => {
   await renderApp({ screen: REVIEW_SCREEN });
   fireEvent.press(await findConfirmButton());
 
@@ -121,7 +121,7 @@ test("Done on the receipt leads to the financing", async () => {
   expect(await screen.findByText("0/2 taksit ödendi")).toBeOnTheScreen();
 });
 
-test("the review shows the rebate's working", async () => {
+test("the review shows the rebate's calculation", async () => {
   const api = createInMemoryApi();
   const rebate = { amount: "5259.99", rebate: "133.30", elapsedDayCount: 15, periodDayCount: 30 };
   api.setResponse("POST /loan-repayments/drafts", buildRepayment({ ...rebate, dueAmount: "0.00" }));

@@ -6,7 +6,7 @@ export type LoansRoutes = {
   LoanDetail: { loanId: string };
   LoanRepayment: { loanId: string } & Partial<RepaymentRequest>;
   RepaymentReview: RepaymentRequest;
-  /** `isResult` marks the end of a repayment's flow, from which Done leads to the loan. */
+  /** `isResult` is true at the end of the repayment flow, where Done opens the loan. */
   RepaymentDetail: { repaymentId: string; isResult?: boolean };
   LoanCollection: { loanId: string };
   ClosureLetter: { loanId: string };

@@ -15,7 +15,7 @@ import { useBranches } from "@/lib/accounts/useBranches";
 import { getData } from "@/lib/api/client";
 import { useApiQuery } from "@/lib/api/useApiQuery";
 import { isOutcomeUnknown } from "@/lib/moneyActions/useMoneyAction";
-import { describeTerm } from "@/lib/participation/labels";
+import { formatTermLength } from "@/lib/participation/labels";
 import { useParticipationAction } from "@/lib/participation/useParticipationAction";
 import { useApi } from "@/lib/services";
 
@@ -50,7 +50,7 @@ export function ParticipationReviewScreen({ route }: ScreenProps<"ParticipationR
             <ReviewAmount
               amount={draft.openingAmount}
               currency={draft.currency}
-              badgeLabel={describeTerm(draft.termMonths, t)}
+              badgeLabel={formatTermLength(draft.termMonths, t)}
             />
             <Banner message={t("participation.review.renewal")} />
             <DetailList

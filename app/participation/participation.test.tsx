@@ -42,7 +42,7 @@ test("a viewer cannot withdraw", async () => {
   expect(screen.queryByRole("button", { name: "Vadeyi boz" })).toBeNull();
 });
 
-test("a withdrawal names the profit that it forfeits", async () => {
+test("a withdrawal shows the profit that it forfeits", async () => {
   await openScreen("ParticipationWithdrawal");
 
   expect(await screen.findByText(/biriken ₺82,50 kâr payını alamazsınız/)).toBeOnTheScreen();
@@ -65,7 +65,7 @@ test("a changed payout is shown before the customer confirms again", async () =>
   expect(await screen.findByText("₺10.150,00")).toBeOnTheScreen();
 });
 
-test("a withdrawal whose response is lost still ends in its result", async () => {
+test("a withdrawal whose response is lost shows its result", async () => {
   const { api } = await openScreen("ParticipationWithdrawal");
   api.injectFault(`POST ${PATH}/withdrawal`, { lose: "response" });
 
@@ -92,4 +92,14 @@ test("a maturity instruction is saved with the account that receives the money",
   await screen.findByRole("button", { name: "Vade sonunda: Kâr payını aktar" });
   const [{ body }] = api.listRequests(`PUT ${PATH}/instruction`);
   expect(body).toEqual({ instruction: "pay_out_profit", toAccountId: "try-account" });
+});
+
+test("the opening estimate is marked as outdated after the amount changes", async () => {
+  await renderApp({ screen: { name: "OpenAccount", params: { type: "participation" } } });
+  fireEvent.changeText(await screen.findByLabelText("Açılış tutarı"), "300");
+  await screen.findByText("Tahmini net kâr payı");
+
+  fireEvent.changeText(screen.getByLabelText("Açılış tutarı"), "400");
+
+  expect(screen.getByLabelText("Yeniden hesaplanıyor")).toBeOnTheScreen();
 });

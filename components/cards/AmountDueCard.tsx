@@ -23,7 +23,7 @@ interface AmountDueCardProps {
   billing: Schemas["CardBillingResponse"];
 }
 
-/** What is left of a credit card's latest statement, and when it is due. */
+/** Shows the unpaid amount and the due date of a credit card's latest statement. */
 export function AmountDueCard({ cardId, billing }: AmountDueCardProps) {
   const { t } = useTranslation();
   const { formatBalance, formatDate } = useFormat();

@@ -14,7 +14,7 @@ interface CardActionScreenProps<Input> extends PropsWithChildren {
   queries?: Query<unknown>[];
 }
 
-/** A form whose one button sends `action`, with its error and its unknown outcome. */
+/** Renders a form with one submit button, and the error or unknown outcome of `action`. */
 export function CardActionScreen<Input>({
   action,
   button,

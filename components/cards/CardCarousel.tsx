@@ -25,7 +25,7 @@ function useCardWidth(): number {
   return useWindowDimensions().width - 2 * space.screen;
 }
 
-/** Swipeable card faces. The next card shows at the edge, and a tap also brings it in. */
+/** Shows the card faces in a pager. The next card's edge is visible, and pressing it selects it. */
 export function CardCarousel({ cards, selectedCard, onSelect }: CardCarouselProps) {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -72,7 +72,7 @@ export function CardCarousel({ cards, selectedCard, onSelect }: CardCarouselProp
             onPress={() => scrollToCard(card, true)}
             style={{ width: cardWidth }}
           >
-            <CardFace card={card} />
+            <CardFace fill card={card} />
           </Pressable>
         ))}
       </ScrollView>

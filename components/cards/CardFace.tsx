@@ -15,7 +15,7 @@ import { convertToUpperCase } from "@/utils/text";
 
 export const CARD_ASPECT_RATIO = 1.586;
 
-// A card looks the same in both themes.
+// The gradients are fixed, so that a card looks the same in both themes.
 const { light, dark } = themes;
 const GRADIENTS = {
   credit: [light.colors.brandLight, light.colors.brand],
@@ -33,7 +33,13 @@ function getFaceName(card: BankCard): keyof typeof GRADIENTS {
   return card.virtual ? "virtual" : card.kind;
 }
 
-export function CardFace({ card }: { card: BankCard }) {
+interface CardFaceProps {
+  card: BankCard;
+  /** Stretches the face to its parent's height in the compact layout, where heights differ. */
+  fill?: boolean;
+}
+
+export function CardFace({ card, fill }: CardFaceProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const isCompact = useCompactLayout();
@@ -44,7 +50,7 @@ export function CardFace({ card }: { card: BankCard }) {
       colors={[startColor, endColor]}
       start={TOP_LEFT}
       end={BOTTOM_RIGHT}
-      style={[styles.face, !isCompact && styles.fixedShape]}
+      style={[styles.face, isCompact ? fill && styles.filling : styles.fixedShape]}
     >
       <BrandPattern />
       <LinearGradient
@@ -96,7 +102,9 @@ export function CardFace({ card }: { card: BankCard }) {
   );
 }
 
-/** The text keeps its size while the face keeps its shape. In the compact layout both grow. */
+/**
+ * Scales with the system font size only in the compact layout, where the face has no fixed shape.
+ */
 function FaceText({ style, ...props }: TextProps) {
   const styles = useStyles();
   const isCompact = useCompactLayout();
@@ -108,6 +116,7 @@ function FaceText({ style, ...props }: TextProps) {
 const useStyles = createStyles((colors) => ({
   face: { borderRadius: radius.bankCard, overflow: "hidden" },
   fixedShape: { aspectRatio: CARD_ASPECT_RATIO },
+  filling: { flexGrow: 1 },
   content: { flexGrow: 1, justifyContent: "space-between", padding: space.screen },
   compactContent: { gap: space.lg, padding: space.md },
   holderLine: { flexWrap: "nowrap", alignItems: "flex-end" },

@@ -6,7 +6,7 @@ import { ListRow } from "@/components/ListRow";
 import type { BankCard } from "@/lib/cards/useCards";
 import { Decimal } from "@/utils/money";
 
-/** The less frequent changes to a card, for a user who may make them. */
+/** Lists a card's less frequent actions. The caller checks `card.canManage`. */
 export function CardMenu({ card }: { card: BankCard }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -17,6 +17,7 @@ export function CardMenu({ card }: { card: BankCard }) {
       {card.billing && (
         <ListRow
           icon="repeat-outline"
+          tone="indigo"
           title={t("cards.billing.title")}
           subtitle={t("cards.billing.hint")}
           onPress={() => navigation.navigate("CardBilling", params)}
@@ -25,6 +26,7 @@ export function CardMenu({ card }: { card: BankCard }) {
       {canUsePoints && (
         <ListRow
           icon="star-outline"
+          tone="purple"
           title={t("cards.points.title")}
           onPress={() => navigation.navigate("CardPoints", params)}
         />
@@ -32,6 +34,7 @@ export function CardMenu({ card }: { card: BankCard }) {
       {card.billing && (
         <ListRow
           icon="speedometer-outline"
+          tone="info"
           title={t("cards.limitChange.title")}
           onPress={() => navigation.navigate("CardLimit", params)}
         />
@@ -45,6 +48,7 @@ export function CardMenu({ card }: { card: BankCard }) {
       ) : (
         <ListRow
           icon="warning-outline"
+          tone="negative"
           title={t("cards.loss.title")}
           subtitle={t("cards.loss.hint")}
           onPress={() => navigation.navigate("CardLoss", params)}

@@ -12,7 +12,7 @@ const EXPLAINED_RESTRICTIONS = [
   "payment_overdue",
 ] as const;
 
-/** Why the card cannot pay, and where its next physical card is. */
+/** Shows the card's restriction and the status of its open order. */
 export function CardNotices({ card }: { card: BankCard }) {
   const { t } = useTranslation();
   const restriction = EXPLAINED_RESTRICTIONS.find((reason) => reason === card.restriction);

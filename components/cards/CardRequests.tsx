@@ -23,7 +23,7 @@ interface CardRequestsProps {
   orders: Schemas["CardOrderResponse"][] | undefined;
 }
 
-/** What the customer has asked for and has no card for yet. */
+/** Shows the unissued card orders, and the latest application if pending or recently rejected. */
 export function CardRequests({ latestApplication: application, orders }: CardRequestsProps) {
   const { t } = useTranslation();
   const reason = application && isRecentlyDecided(application) && application.rejectionReason;

@@ -10,7 +10,7 @@ import {
   APPEARANCES,
   type CardTransaction,
   getSignedAmount,
-  getTile,
+  getTransactionTile,
 } from "./transactionAppearance";
 
 function getSummary(item: CardTransaction, t: TFunction): string | false {
@@ -34,7 +34,7 @@ export function CardTransactionRow({ item, dateStyle, onPress }: CardTransaction
   const { amount, signed } = getSignedAmount(item);
   return (
     <ListRow
-      leading={<IconTile {...getTile(item)} />}
+      leading={<IconTile {...getTransactionTile(item)} />}
       title={getTransactionTitle(item, t)}
       subtitle={[getSummary(item, t), formatDate(item.createdAt, dateStyle)]
         .filter(Boolean)

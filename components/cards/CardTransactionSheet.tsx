@@ -14,7 +14,7 @@ import { Decimal } from "@/utils/money";
 
 import { APPEARANCES, type CardTransaction, getSignedAmount } from "./transactionAppearance";
 
-/** The declines that the holder can prevent in the card's controls. */
+/** The decline reasons that the holder can resolve on the card controls screen. */
 const CONTROLLED_REASONS: CardTransaction["declineReason"][] = [
   "card_frozen",
   "online_disabled",

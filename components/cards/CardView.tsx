@@ -12,7 +12,7 @@ interface CardViewProps {
   children: (card: BankCard) => ReactNode;
 }
 
-/** `QueryView` for one card of the list, which a change of permissions can take away. */
+/** Renders one card of `cards`, or an error if the user no longer has access to it. */
 export function CardView({ cards, cardId, children }: CardViewProps) {
   const { t } = useTranslation();
   return (

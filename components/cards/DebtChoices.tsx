@@ -15,7 +15,7 @@ interface DebtChoicesProps {
   form: UseFormReturn<{ amount: string }>;
 }
 
-/** The debts that fill in the amount. The one that equals it is marked. */
+/** Lists the suggested payments as radio rows. The one equal to the form's amount is checked. */
 export function DebtChoices({ card, form }: DebtChoicesProps) {
   const { t } = useTranslation();
   const { language, formatMoney, formatNumber } = useFormat();

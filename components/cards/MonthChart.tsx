@@ -28,7 +28,7 @@ interface MonthChartProps {
   onSelect: (month: string) => void;
 }
 
-/** The selected month's total over a bar for each month. The arrows and the bars both switch it. */
+/** Shows the selected month's total and a bar per month. The arrows and bars select a month. */
 export function MonthChart({ months, selected, onSelect }: MonthChartProps) {
   const { t } = useTranslation();
   const { formatBalance, formatDate } = useFormat();

@@ -12,12 +12,12 @@ interface PaymentDetailsProps {
   counterparty?: Detail;
   cardId?: string | null;
   accountId?: string | null;
-  /** A receipt also has these two. */
+  /** `completedAt` and `reference` are set only for a receipt. */
   completedAt?: string | null;
   reference?: string;
 }
 
-/** The rows of a review step or a receipt, for card debt and QR payments. */
+/** Lists the details on the review step or receipt of a card debt payment or a QR payment. */
 export function PaymentDetails({
   counterparty,
   cardId,

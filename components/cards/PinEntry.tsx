@@ -11,7 +11,7 @@ import { useStepBack } from "@/lib/navigation";
 
 import { PaymentDetails } from "./PaymentDetails";
 
-/** Takes a new PIN twice. */
+/** Asks for a new PIN twice, and calls `onComplete` when both entries match. */
 export function PinEntry({
   cardId,
   onComplete,
@@ -30,7 +30,7 @@ export function PinEntry({
     setFirstPin(undefined);
   });
 
-  function refusePin(key: typeof errorKey) {
+  function rejectPin(key: typeof errorKey) {
     playResultHaptic("error");
     setErrorKey(key);
     setFirstPin(undefined);
@@ -41,10 +41,10 @@ export function PinEntry({
     if (value.length < PIN_LENGTH) return setDigits(value);
     setDigits("");
     if (firstPin === undefined) {
-      if (isWeakPin(value)) refusePin("cards.errors.weak_pin");
+      if (isWeakPin(value)) rejectPin("cards.errors.weak_pin");
       else setFirstPin(value);
     } else if (value === firstPin) onComplete(value);
-    else refusePin("cards.pin.mismatch");
+    else rejectPin("cards.pin.mismatch");
   }
 
   return (

@@ -19,7 +19,7 @@ function getShare(item: CategorySpending, spending: MonthlySpending) {
   return new Decimal(item.amount).dividedBy(spending.total);
 }
 
-/** A stacked bar. The rows below it carry the same figures as text. */
+/** Draws a stacked bar. It is hidden from screen readers, since the rows have the same figures. */
 export function CategoryBar({ spending }: { spending: MonthlySpending }) {
   const styles = useStyles();
   const { colors } = useTheme();
@@ -44,7 +44,7 @@ interface CategoryRowProps {
   item: CategorySpending;
 }
 
-/** Opens the purchases of its category and month. */
+/** Shows a category's total. Pressing it lists that category's purchases in the month. */
 export function CategoryRow({ cardId, spending, item }: CategoryRowProps) {
   const { t } = useTranslation();
   const { formatBalance, formatPercent } = useFormat();

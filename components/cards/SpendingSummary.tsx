@@ -14,7 +14,7 @@ import { CategoryBar, CategoryRow, type MonthlySpending } from "./SpendingCatego
 
 const VISIBLE_CATEGORY_COUNT = 3;
 
-/** One month's largest categories, leading to the full chart. */
+/** Shows a month's largest categories. Pressing the header opens the spending screen. */
 export function SpendingSummary({
   cardId,
   spending,

@@ -7,7 +7,7 @@ import { CATEGORY_TILES } from "./categories";
 export type CardTransaction = Schemas["CardTransactionResponse"];
 
 interface Appearance {
-  /** Without it, the transaction has its category's tile. */
+  /** If undefined, the tile of the transaction's category is used. */
   tile?: { icon: IconName; tone: Tone };
   color: ColorName;
   direction?: "debit" | "credit";
@@ -21,19 +21,19 @@ export const APPEARANCES: Record<CardTransaction["kind"], Appearance> = {
     direction: "debit",
   },
   released: { tile: { icon: "lock-open-outline", tone: "textMuted" }, color: "textMuted" },
-  declined: { tile: { icon: "close-circle-outline", tone: "textMuted" }, color: "textMuted" },
+  declined: { tile: { icon: "close-circle-outline", tone: "negative" }, color: "textMuted" },
   cash_withdrawal: {
     tile: { icon: "cash-outline", tone: "olive" },
     color: "text",
     direction: "debit",
   },
   balance_transfer: {
-    tile: { icon: "wallet-outline", tone: "info" },
+    tile: { icon: "wallet-outline", tone: "primary" },
     color: "text",
     direction: "debit",
   },
   refund: {
-    tile: { icon: "arrow-undo-outline", tone: "positive" },
+    tile: { icon: "arrow-undo-outline", tone: "info" },
     color: "positive",
     direction: "credit",
   },
@@ -43,13 +43,13 @@ export const APPEARANCES: Record<CardTransaction["kind"], Appearance> = {
     direction: "credit",
   },
   point_redemption: {
-    tile: { icon: "star-outline", tone: "warning" },
+    tile: { icon: "star-outline", tone: "purple" },
     color: "positive",
     direction: "credit",
   },
 };
 
-export function getTile({ kind, category }: Pick<CardTransaction, "kind" | "category">) {
+export function getTransactionTile({ kind, category }: Pick<CardTransaction, "kind" | "category">) {
   return APPEARANCES[kind].tile ?? CATEGORY_TILES[category ?? "other"];
 }
 

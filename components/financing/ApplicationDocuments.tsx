@@ -11,7 +11,7 @@ import { showToast } from "@/lib/toast";
 
 import { DocumentsCard } from "./DocumentsCard";
 
-/** The documents of a submitted application, and the one that the bank has asked for. */
+/** Lists a submitted application's documents, and the one that staff have requested. */
 export function ApplicationDocuments({ application }: { application: ApplicationDetail }) {
   const { t } = useTranslation();
   const api = useApi();
@@ -26,7 +26,7 @@ export function ApplicationDocuments({ application }: { application: Application
   );
 
   async function attachDocument(attachment: Attachment) {
-    // A lost response can hide a stored document.
+    // Refreshes after a failure too: the upload may have succeeded with its response lost.
     await uploadAttachment(api, id, attachment).finally(refreshCustomerData);
     showToast(t("financing.documents.attached"));
   }

@@ -14,7 +14,7 @@ import { PurchaseFields } from "./PurchaseFields";
 const MAX_SELLER_NAME_LENGTH = 100;
 const MAX_GOODS_DESCRIPTION_LENGTH = 200;
 
-/** `children` follow the last field. */
+/** Renders the application form's fields, followed by `children`. */
 export function ApplicationFields({
   form,
   children,

@@ -24,7 +24,7 @@ type Terms = Pick<
 > &
   Partial<Pick<Application, "reference" | "goodsDescription" | "energyClass" | "ownsHome">>;
 
-/** The rows of a review step or an offer. `isBrief` keeps what fits above a keyboard. */
+/** Lists the terms of an application or offer. With `isBrief`, the rows fit above the keyboard. */
 export function ApplicationTerms({ terms, isBrief }: { terms: Terms; isBrief?: boolean }) {
   const { t } = useTranslation();
   const { formatMoney, formatPercent } = useFormat();

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Banner } from "@/components/Banner";
 import { useLoans } from "@/lib/loans/queries";
 
-/** Warns before the form is filled that the server will refuse it. */
+/** Warns a customer with an overdue loan that the server will reject a new application. */
 export function ArrearsNotice() {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator, View } from "react-native";
+import { ActivityIndicator, StyleSheet, View } from "react-native";
 
 import { Banner, ErrorBanner } from "@/components/Banner";
 import { BottomSheet } from "@/components/BottomSheet";
@@ -18,6 +18,7 @@ import {
 import type { DocumentKind } from "@/lib/financing/queries";
 import { useDevice } from "@/lib/services";
 import { useTheme } from "@/styles/theme";
+import { space } from "@/styles/tokens";
 
 const KINDS: DocumentKind[] = ["invoice", "income_proof", "other"];
 const SOURCES: { source: AttachmentSource; icon: IconName }[] = [
@@ -29,7 +30,7 @@ const SOURCES: { source: AttachmentSource; icon: IconName }[] = [
 interface ListedDocument {
   kind: DocumentKind;
   name: string;
-  /** Undefined for a document that must stay. */
+  /** Undefined if the document cannot be removed. */
   onRemove: (() => void) | undefined;
 }
 
@@ -41,7 +42,7 @@ interface DocumentsCardProps {
   onAttach: (attachment: Attachment) => Promise<void> | void;
 }
 
-/** A row for each kind of document, which adds one, above the documents of that kind. */
+/** Shows an add row for each document kind, followed by the attached documents of that kind. */
 export function DocumentsCard({
   documents,
   emptyHint,
@@ -141,18 +142,24 @@ function DocumentRow({ document: { name, onRemove } }: { document: ListedDocumen
   const title = name || t("financing.documents.photo");
   return (
     <ListRow
-      leading={<IconTile icon={name ? "document-outline" : "image-outline"} tone="textMuted" />}
+      icon={name ? "document-outline" : "image-outline"}
+      tone="info"
       title={title}
       trailing={
         onRemove && (
-          <IconButton
-            icon="trash-outline"
-            color="textMuted"
-            label={t("financing.documents.remove", { name: title })}
-            onPress={onRemove}
-          />
+          <View style={styles.removeButton}>
+            <IconButton
+              icon="trash-outline"
+              color="textMuted"
+              label={t("financing.documents.remove", { name: title })}
+              onPress={onRemove}
+            />
+          </View>
         )
       }
     />
   );
 }
+
+// Offsets the touch target's padding, so that the icon is aligned with the add icons.
+const styles = StyleSheet.create({ removeButton: { marginRight: -space.md } });

@@ -8,7 +8,7 @@ import { type ApplicationForm, useIsCommercial } from "@/lib/financing/useApplic
 const ENERGY_CLASSES = ["a_or_b", "c", "other"] as const;
 const ANSWERS = ["no", "yes"] as const;
 
-/** What decides the financed share of a consumer's home. Shows nothing for other goods. */
+/** Renders the fields that determine a home's financed share, for consumer housing only. */
 export function HousingFields({ form: { control } }: { form: ApplicationForm }) {
   const { t } = useTranslation();
   const isCommercial = useIsCommercial();

@@ -9,11 +9,11 @@ import type { Estimate, FinancingEstimate } from "@/lib/calculators/useEstimates
 import { useFormat } from "@/lib/i18n/useFormat";
 import { useCompactLayout } from "@/lib/useCompactLayout";
 
-/** The installment for the form as it stands. It sits above the main button. */
+/** Shows the estimated installment for the form's current values, above the submit button. */
 export function InstallmentPreview({ estimate }: { estimate: Estimate<FinancingEstimate> }) {
   const { t } = useTranslation();
   const { formatMoney, formatPercent } = useFormat();
-  // At large text sizes the rates would cover the form. The review states them.
+  // In the compact layout the rates would cover the form. The review step still shows them.
   const showsRates = !useCompactLayout();
   if (estimate.error) return <ErrorBanner error={estimate.error} onRetry={estimate.refresh} />;
   if (!estimate.data) return null;

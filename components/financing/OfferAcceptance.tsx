@@ -8,7 +8,7 @@ import { Text } from "@/components/Text";
 import { CollectionFields } from "@/components/loans/CollectionFields";
 import { useLiraAccounts } from "@/lib/accounts/useLiraAccounts";
 
-/** Ends an offer's contract, so that the button is reached only by scrolling through it. */
+/** Renders the accept button after the contract, so that the user must scroll through the text. */
 export function OfferAcceptance({ financingId }: { financingId: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -14,7 +14,7 @@ import { keepDigits } from "@/utils/text";
 
 import { TermShortcuts } from "./TermShortcuts";
 
-/** The price, the amount and the term, each of which limits the others. */
+/** Renders the price, amount and term fields, whose limits depend on each other. */
 export function PurchaseFields({ form }: { form: ApplicationForm }) {
   const { t } = useTranslation();
   const { formatMoney, formatPercent } = useFormat();

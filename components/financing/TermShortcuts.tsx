@@ -13,7 +13,7 @@ interface TermShortcutsProps {
   onChange: (text: string) => void;
 }
 
-/** The longest common terms that the product allows. */
+/** Offers the longest of `COMMON_TERMS` that do not exceed `maxTermMonths`. */
 export function TermShortcuts({
   value,
   maxTermMonths = DEFAULT_MAX_TERM_MONTHS,

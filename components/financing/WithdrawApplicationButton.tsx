@@ -10,7 +10,7 @@ export function WithdrawApplicationButton({ financingId }: { financingId: string
 
   async function withdrawApplication() {
     await api.POST("/financing/{id}/cancel", { params: { path: { id: financingId } } });
-    // The button ends a long screen, whose new headline is out of sight.
+    // The updated status is scrolled out of view, so a toast confirms the withdrawal.
     showToast(t("financing.detail.withdrawn"));
   }
 

@@ -5,7 +5,7 @@ import { Banner } from "@/components/Banner";
 import type { Loan } from "@/lib/loans/queries";
 import { useCapability } from "@/lib/policies/capabilities";
 
-/** Asks about the first of `loans` whose automatic payment the customer has never decided. */
+/** Prompts for automatic payment on the first active loan whose collection is `undecided`. */
 export function CollectionQuestion({ loans }: { loans: Loan[] }) {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -33,18 +33,22 @@ export function LegalDocumentView({ document }: { document: LegalDocument }) {
   );
 }
 
-/** A phone is too narrow for the table's columns, so each row is a card. */
+/** Shows each row of the schedule as a card, because its columns do not fit a phone's width. */
 function TableSheet({ table }: { table: NonNullable<LegalDocument["table"]> }) {
+  const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   return (
     <Card flush>
       <ListRow icon="calendar-outline" title={table.heading} onPress={() => setIsOpen(true)} />
       <BottomSheet title={table.heading} isOpen={isOpen} onClose={() => setIsOpen(false)}>
-        {table.rows.map((row) => (
-          <Card key={row[0]}>
+        {table.rows.map(([number, ...cells]) => (
+          <Card key={number}>
             <Stack gap="xs">
-              {table.columns.map((label, index) => (
-                <SummaryLine key={label} label={label} value={row[index] ?? ""} />
+              <Text variant="section" role="heading">
+                {t("loans.installmentNumber", { number })}
+              </Text>
+              {table.columns.slice(1).map((label, index) => (
+                <SummaryLine key={label} label={label} value={cells[index] ?? ""} />
               ))}
             </Stack>
           </Card>

@@ -9,7 +9,7 @@ import type { LoanDetail } from "@/lib/loans/queries";
 import { useCanRepay } from "@/lib/loans/useCanRepay";
 import { useCapability } from "@/lib/policies/capabilities";
 
-/** What can be done with an active loan, besides paying its next installment. */
+/** Lists an active loan's actions: automatic payment, early payoff and withdrawal. */
 export function LoanActions({ loan }: { loan: LoanDetail }) {
   const { t } = useTranslation();
   const { formatBalance, formatDate } = useFormat();
@@ -23,6 +23,7 @@ export function LoanActions({ loan }: { loan: LoanDetail }) {
     <ListCard>
       <ListRow
         icon="repeat-outline"
+        tone="indigo"
         title={t("loans.collection.title")}
         subtitle={
           loan.collectionStatus === "on"
@@ -35,6 +36,7 @@ export function LoanActions({ loan }: { loan: LoanDetail }) {
       />
       <ListRow
         icon="flash-outline"
+        tone="positive"
         title={t("loans.early.payoff")}
         subtitle={t("loans.early.priceToday", { amount: formatBalance(loan.payoffAmount, "TRY") })}
         onPress={canClose ? () => navigation.navigate("LoanRepayment", payoff) : undefined}
@@ -42,6 +44,7 @@ export function LoanActions({ loan }: { loan: LoanDetail }) {
       {canClose && loan.withdrawalDeadline && (
         <ListRow
           icon="arrow-undo-outline"
+          tone="orange"
           title={t("loans.early.withdraw")}
           subtitle={t("loans.early.withdrawHint", { date: formatDate(loan.withdrawalDeadline) })}
           onPress={() => navigation.navigate("LoanRepayment", { ...payoff, isWithdrawal: true })}

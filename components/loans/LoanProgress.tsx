@@ -13,14 +13,14 @@ const STATUS_TONES = {
   cancelled: "textMuted",
 } as const;
 
-function getShownStatus(loan: Loan) {
+function getDisplayStatus(loan: Loan) {
   if (loan.isOverdue) return "overdue";
   return loan.isWithdrawn ? "withdrawn" : loan.status;
 }
 
 export function LoanProgress({ loan }: { loan: Loan }) {
   const { t } = useTranslation();
-  const status = getShownStatus(loan);
+  const status = getDisplayStatus(loan);
   const label = t("loans.progress", { paid: loan.paidInstallmentCount, total: loan.termMonths });
   return (
     <Stack gap="sm">

@@ -4,13 +4,13 @@ import { ListRow } from "@/components/ListRow";
 import { getProductName } from "@/lib/loans/names";
 import type { Loan } from "@/lib/loans/queries";
 
-import { PRODUCT_ICONS } from "./appearances";
+import { PRODUCT_TILES } from "./appearances";
 
 export function LoanRow({ loan, onPress }: { loan: Loan; onPress?: () => void }) {
   const { t } = useTranslation();
   return (
     <ListRow
-      icon={PRODUCT_ICONS[loan.product]}
+      {...PRODUCT_TILES[loan.product]}
       title={getProductName(loan, t)}
       subtitle={loan.sellerName}
       onPress={onPress}

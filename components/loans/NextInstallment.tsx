@@ -5,7 +5,7 @@ import { Text } from "@/components/Text";
 import { useFormat } from "@/lib/i18n/useFormat";
 import type { Loan } from "@/lib/loans/queries";
 
-/** Shows all arrears or, without any, the next installment. */
+/** Shows the total overdue amount, or the next installment if nothing is overdue. */
 export function NextInstallment({ loan }: { loan: Loan }) {
   const { t } = useTranslation();
   const { formatBalance, formatDate } = useFormat();

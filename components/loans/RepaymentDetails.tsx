@@ -6,7 +6,7 @@ import { useFormat } from "@/lib/i18n/useFormat";
 import { getInstallmentRangeName, getProductName } from "@/lib/loans/names";
 import { type Repayment, useLoan } from "@/lib/loans/queries";
 
-/** The rows of a review step or a receipt. */
+/** Lists a repayment's details on its review step and its receipt. */
 export function RepaymentDetails({ repayment }: { repayment: Repayment }) {
   const { t } = useTranslation();
   const { formatDate, formatMoney } = useFormat();

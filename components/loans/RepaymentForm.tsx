@@ -22,7 +22,7 @@ import { ScheduleList } from "./ScheduleList";
 
 interface RepaymentFormProps {
   loan: LoanDetail;
-  /** At least one. */
+  /** Must not be empty. */
   accounts: Account[];
   prefill: Partial<RepaymentRequest>;
   queries: Query<unknown>[];

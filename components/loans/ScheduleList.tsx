@@ -13,17 +13,17 @@ import { useFormat } from "@/lib/i18n/useFormat";
 import { createStyles } from "@/styles/theme";
 import { space } from "@/styles/tokens";
 
-/** Only a loan's installment has a due date and a status. */
+/** A schedule row. Only a loan's rows have `dueDate` and `status`; an estimate's rows do not. */
 type Installment = Schemas["ScheduleRowResponse"] & Partial<Schemas["LoanInstallmentResponse"]>;
 
-/** What fills the first viewport. */
+/** The number of rows in the first render, which is enough to fill the viewport. */
 const INITIAL_ROW_COUNT = 4;
 const PARTS = ["principal", "profit", "kkdf", "bsmv", "remaining"] as const;
 const STATUS_COLORS = { paid: "positive", overdue: "negative", cancelled: "textMuted" } as const;
 
 interface ScheduleListProps {
   schedule: Installment[];
-  /** Adds what each installment costs if it is paid today. */
+  /** Also shows each installment's price if it is paid today. */
   showsPriceToday?: boolean;
 }
 
@@ -47,7 +47,7 @@ interface InstallmentRowProps {
   priceToday: string | null | undefined;
 }
 
-/** Pressing the row shows what the installment consists of. */
+/** Pressing the row expands the installment's principal, profit and taxes. */
 function InstallmentRow({ installment, priceToday }: InstallmentRowProps) {
   const { t } = useTranslation();
   const { formatDate, formatMoney } = useFormat();

@@ -2,10 +2,10 @@ import type { IconName } from "@/components/Icon";
 import type { Loan, Repayment } from "@/lib/loans/queries";
 import type { Tone } from "@/styles/theme";
 
-export const PRODUCT_ICONS: Record<Loan["product"], IconName> = {
-  general_goods: "cube-outline",
-  vehicle: "car-outline",
-  housing: "home-outline",
+export const PRODUCT_TILES: Record<Loan["product"], { tone: Tone; icon: IconName }> = {
+  general_goods: { tone: "purple", icon: "cube-outline" },
+  vehicle: { tone: "info", icon: "car-outline" },
+  housing: { tone: "orange", icon: "home-outline" },
 };
 
 export const REPAYMENT_APPEARANCES: Record<Repayment["status"], { tone: Tone; icon: IconName }> = {

@@ -4,15 +4,15 @@ import { useTranslation } from "react-i18next";
 import { AccountPicker } from "@/components/AccountPicker";
 import { Card } from "@/components/Card";
 import { FormAmountField } from "@/components/FormFields";
-import { QueryView } from "@/components/QueryView";
 import { SegmentedControl } from "@/components/SegmentedControl";
 import { FieldFrame } from "@/components/TextField";
+import { EstimateView } from "@/components/calculators/EstimateView";
 import type { OpenAccountValues } from "@/lib/accounts/useOpenAccountForm";
 import type { Account, Schemas } from "@/lib/api/types";
 import { useApiQuery } from "@/lib/api/useApiQuery";
 import { useProfitShareEstimate } from "@/lib/calculators/useEstimates";
 import { useFormat } from "@/lib/i18n/useFormat";
-import { describeSharingRatio, TERM_MONTHS } from "@/lib/participation/labels";
+import { formatSharingRatio, TERM_MONTHS } from "@/lib/participation/labels";
 import { parseAmount } from "@/utils/amountInput";
 import { Decimal } from "@/utils/money";
 
@@ -24,7 +24,7 @@ interface DepositFieldsProps {
   source: Account;
 }
 
-/** The fields that a participation account adds to the form, and its profit estimate. */
+/** Renders the account form's participation fields and the profit estimate. */
 export function DepositFields({ control, sources, source }: DepositFieldsProps) {
   const { t } = useTranslation();
   const { language, formatMoney } = useFormat();
@@ -60,7 +60,7 @@ export function DepositFields({ control, sources, source }: DepositFieldsProps) 
           label={t("participation.term")}
           hint={
             product &&
-            `${t("participation.sharingRatio")}: ${describeSharingRatio(product.sharingRatio, t, language)}`
+            `${t("participation.sharingRatio")}: ${formatSharingRatio(product.sharingRatio, t, language)}`
           }
         >
           <SegmentedControl
@@ -83,7 +83,7 @@ interface DepositEstimateProps {
   product: Schemas["ParticipationProductResponse"];
 }
 
-/** The only part of the form that watches the amount. */
+/** Watches the amount, so that a keystroke does not render the rest of the form. */
 function DepositEstimate({ control, product }: DepositEstimateProps) {
   const { language } = useFormat();
   const amount = parseAmount(useWatch({ control, name: "amount" }), language);
@@ -93,8 +93,8 @@ function DepositEstimate({ control, product }: DepositEstimateProps) {
   if (!canEstimate) return null;
 
   return (
-    <QueryView isInline query={estimate}>
+    <EstimateView hasInput query={estimate}>
       {(data) => <EstimateDetails estimate={data} />}
-    </QueryView>
+    </EstimateView>
   );
 }

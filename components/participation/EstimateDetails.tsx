@@ -5,7 +5,7 @@ import { Stack } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import type { Schemas } from "@/lib/api/types";
 import { useFormat } from "@/lib/i18n/useFormat";
-import { describeSharingRatio } from "@/lib/participation/labels";
+import { formatSharingRatio } from "@/lib/participation/labels";
 
 export function EstimateDetails({ estimate }: { estimate: Schemas["ProfitShareEstimate"] }) {
   const { t } = useTranslation();
@@ -26,7 +26,7 @@ export function EstimateDetails({ estimate }: { estimate: Schemas["ProfitShareEs
           },
           {
             label: t("participation.sharingRatio"),
-            value: describeSharingRatio(estimate.sharingRatio, t, language),
+            value: formatSharingRatio(estimate.sharingRatio, t, language),
           },
           {
             label: t("participation.estimate.annualRate"),

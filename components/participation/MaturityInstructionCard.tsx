@@ -22,7 +22,7 @@ interface MaturityInstructionCardProps {
   detail: Schemas["ParticipationDetailResponse"];
 }
 
-/** A choice is saved at once, since it can be changed again until maturity. */
+/** Saves the instruction without a confirmation, since it can be changed again until maturity. */
 export function MaturityInstructionCard({ accountId, detail }: MaturityInstructionCardProps) {
   const { t } = useTranslation();
   const api = useApi();

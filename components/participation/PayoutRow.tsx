@@ -6,9 +6,9 @@ import { hasLoss, type ParticipationTerm } from "@/lib/participation/labels";
 import type { Currency } from "@/utils/money";
 
 const APPEARANCES = {
-  profit: { icon: "leaf-outline", valueColor: "positive" },
-  loss: { icon: "trending-down-outline", valueColor: "negative" },
-  withdrawn: { icon: "exit-outline", valueColor: "text" },
+  profit: { icon: "leaf-outline", tone: "positive", valueColor: "positive" },
+  loss: { icon: "trending-down-outline", tone: "negative", valueColor: "negative" },
+  withdrawn: { icon: "exit-outline", tone: "warning", valueColor: "text" },
 } as const;
 
 interface PayoutRowProps {

@@ -4,7 +4,7 @@ import { type Detail, DetailList } from "@/components/DetailList";
 import { Text } from "@/components/Text";
 import { useFormat } from "@/lib/i18n/useFormat";
 import {
-  describeSharingRatio,
+  formatSharingRatio,
   hasLoss,
   type ParticipationTerm,
   UNIT_VALUE_DECIMAL_PLACES,
@@ -13,12 +13,12 @@ import type { Currency } from "@/utils/money";
 
 const UNIT_DECIMAL_PLACES = 8;
 
-/** Each step from the principal to the net result, so that the customer can check it. */
+/** Lists each step of the calculation from the principal to the net profit or loss. */
 export function TermBreakdown({ term, currency }: { term: ParticipationTerm; currency: Currency }) {
   const { t } = useTranslation();
   const { language, formatDate, formatMoney, formatNumber, formatPercent } = useFormat();
 
-  const describeUnitValue = (day: string, value: string): Detail => ({
+  const buildUnitValueDetail = (day: string, value: string): Detail => ({
     label: t("participation.breakdown.unitValueOn", { date: formatDate(day) }),
     value: formatNumber(value, UNIT_VALUE_DECIMAL_PLACES),
   });
@@ -50,16 +50,16 @@ export function TermBreakdown({ term, currency }: { term: ParticipationTerm; cur
           { label: t("participation.principal"), value: formatMoney(term.principal, currency) },
           {
             label: t("participation.sharingRatio"),
-            value: describeSharingRatio(term.sharingRatio, t, language),
+            value: formatSharingRatio(term.sharingRatio, t, language),
           },
-          describeUnitValue(term.startDate, term.openingUnitValue),
+          buildUnitValueDetail(term.startDate, term.openingUnitValue),
           {
             label: t("participation.breakdown.units"),
             value: formatNumber(term.units, UNIT_DECIMAL_PLACES),
           },
           ...(term.valuationDate === term.startDate
             ? []
-            : [describeUnitValue(term.valuationDate, term.unitValue)]),
+            : [buildUnitValueDetail(term.valuationDate, term.unitValue)]),
           { label: t("participation.breakdown.claim"), value: formatMoney(term.claim, currency) },
         ]}
       />

@@ -9,10 +9,10 @@ import { Row, Stack } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import type { Schemas } from "@/lib/api/types";
 import { useFormat } from "@/lib/i18n/useFormat";
-import { describeDaysToMaturity, describeTerm, hasLoss } from "@/lib/participation/labels";
+import { describeDaysToMaturity, formatTermLength, hasLoss } from "@/lib/participation/labels";
 import { countDays } from "@/utils/dates";
 
-/** The running term: its principal, the time left and the result so far. */
+/** Shows the running term's principal, remaining days and profit or loss to date. */
 export function TermCard({ detail }: { detail: Schemas["ParticipationDetailResponse"] }) {
   const { t } = useTranslation();
   const { formatBalance, formatDate } = useFormat();
@@ -24,7 +24,7 @@ export function TermCard({ detail }: { detail: Schemas["ParticipationDetailRespo
       <Stack>
         <Row spread>
           <Overline>{t("participation.principal")}</Overline>
-          <Badge label={describeTerm(detail.termMonths, t)} />
+          <Badge label={formatTermLength(detail.termMonths, t)} />
         </Row>
         <LargeAmount amount={term.principal} currency={currency} isBalance />
       </Stack>

@@ -82,6 +82,7 @@ test("an overdue card that is then lost", async ({ app, capture }) => {
   await capture("CardActivation", "wrong-digits");
   await app.fillFields({ "Son 6 hane": digits });
   await app.expectText("Kartınız kullanıma hazır");
+  await app.expectText(digits.slice(-4));
   await capture("CardActivation", "activated");
 });
 
@@ -107,6 +108,8 @@ test("new cards", async ({ app, capture }) => {
   await app.expectText("Güvenlik kodu");
   await app.getText("Sanal kart güncellendi").waitFor({ state: "hidden" });
   await capture("CardNumber", "shown");
+  await app.getText("Kart bilgileri gizlendi").waitFor({ timeout: 40_000 });
+  await capture("CardNumber", "hidden");
 
   await app.navigate("DebitCardOrder");
   await app.expectText("kayıtlı adresinize");
@@ -143,7 +146,7 @@ test("a pending purchase and its dispute", async ({ app, capture }) => {
   await capture("CardDispute", "filled");
 });
 
-test("money left on a card", async ({ app, capture }) => {
+test("a card with a positive balance", async ({ app, capture }) => {
   const customer = await createCustomer("5000.00");
   const cardToken = await issueCreditCard(customer);
   await sendCardMessage("capture", cardToken, "840", cardToken);

@@ -19,6 +19,19 @@ const PURCHASES: [merchant: string, amount: string, installmentCount?: number][]
   ["hotel_abroad", "4200.00"],
   ["fuel", "2518.80"],
 ];
+const CATEGORIES = [
+  "groceries",
+  "dining",
+  "transport",
+  "shopping",
+  "bills",
+  "health",
+  "travel",
+  "education",
+  "entertainment",
+  "gold",
+  "other",
+];
 const EARLIER_TOTALS = ["31420.10", "27310.55", "38950.00", "19875.40", "24160.90"];
 
 async function createCardHolder() {
@@ -62,7 +75,7 @@ test("a card's history", async ({ app, capture }) => {
   const token = await app.signIn(await createCardHolder());
   const cardId = (await getFirstCard(token)).id;
   const path = `/cards/${cardId}/spending`;
-  // Earlier months would need the server's clock, which the other tests share.
+  // The earlier totals are stubbed, because real ones would need a change to the shared clock.
   const spending = await callApi("GET", path, undefined, token);
   EARLIER_TOTALS.forEach((total, index) => (spending.items[index + 1].total = total));
   await app.interceptRequests(path, spending);
@@ -81,6 +94,22 @@ test("a card's history", async ({ app, capture }) => {
   await app.navigate("CardInstallments", { cardId });
   await app.expectText("Taksit 2/6");
   await capture("CardInstallments", "loaded");
+});
+
+test("every spending category", async ({ app, capture }) => {
+  const customer = await createCustomer();
+  await issueCreditCard(customer);
+  const cardId = (await getFirstCard(await app.signIn(customer))).id;
+  const categories = CATEGORIES.map((category, index) => ({
+    category,
+    amount: `${(CATEGORIES.length - index) * 100}.00`,
+    transactionCount: 2,
+  }));
+  const items = [{ month: "2027-01-01", total: "6600.00", categories }];
+  await app.interceptRequests(`/cards/${cardId}/spending`, { items, nextCursor: null });
+  await app.navigate("CardSpending", { cardId });
+  await app.getButton(/^Diğer/).scrollIntoViewIfNeeded();
+  await capture("CardSpending", "all-categories");
 });
 
 test("an unused card", async ({ app, capture }) => {
@@ -102,6 +131,10 @@ test("an unused card", async ({ app, capture }) => {
   await app.expectText("Kart dondurulduğu için");
   await capture("CardControls", "frozen");
   await app.getText("Kartı dondur").click();
+  await app.pressButton("Kartı kapat");
+  await app.expectText("Kart kapatılsın mı?");
+  await capture("CardControls", "confirm-closing");
+  await app.pressButton("Vazgeç");
 
   await app.navigate("CardTransactions", { cardId });
   await app.expectText("Henüz hareket yok");

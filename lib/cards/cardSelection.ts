@@ -4,7 +4,7 @@ export function listPayableCards(cards: BankCard[] = []): BankCard[] {
   return cards.filter((card) => card.canPay && card.status === "active");
 }
 
-/** Returns the chosen card, or else the first that can pay now, or else the first. */
+/** Returns the card with `chosenId`, or the first unrestricted card, or the first card. */
 export function pickCard(cards: BankCard[], chosenId: string | undefined): BankCard | undefined {
   return (
     cards.find(({ id }) => id === chosenId) ??
@@ -13,7 +13,7 @@ export function pickCard(cards: BankCard[], chosenId: string | undefined): BankC
   );
 }
 
-/** The cards that can have a virtual card. */
+/** Returns the cards to which the user can add a virtual card. */
 export function listPrimaryCards(cards: BankCard[] = []): BankCard[] {
   return cards.filter((card) => card.canPay && !card.virtual && card.status !== "closed");
 }

@@ -3,7 +3,7 @@ import { StackActions } from "@react-navigation/native";
 import { navigationRef, showResult } from "@/lib/navigation";
 import { showToast } from "@/lib/toast";
 
-/** Ends a flow on My Cards, with `cardId` selected, and confirms it with `message`. */
+/** Navigates to My Cards with `cardId` selected, and shows `message` in a toast. */
 export function finishCardFlow(message: string, cardId?: string): void {
   const routeNames = navigationRef.getRootState()?.routes.map((route) => route.name) ?? [];
   if (routeNames.includes("Cards")) navigationRef.dispatch(StackActions.popTo("Cards", { cardId }));

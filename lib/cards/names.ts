@@ -12,7 +12,7 @@ export function getCardName(card: BankCard, t: TFunction): string {
   return `${card.virtual?.name ?? t(`cards.kinds.${card.kind}`)} ····\u00a0${card.lastFourDigits}`;
 }
 
-/** Names the state in which the card itself cannot pay, if it is in one. */
+/** Returns the label of an inactive, lost, closed, expired or frozen card, or else undefined. */
 export function getCardStateLabel(card: BankCard, t: TFunction): string | undefined {
   if (card.status !== "active") return t(`cards.statuses.${card.status}`);
   if (card.restriction === "card_expired") return t("cards.statuses.expired");
@@ -33,7 +33,7 @@ export function getInstallmentLabel(line: Line, t: TFunction): string | undefine
   return t("cards.installments.position", { index, installmentCount });
 }
 
-/** A foreign merchant's own amount, which has three decimal places in a few currencies. */
+/** Formats the amount in the merchant's currency. A few currencies have three decimal places. */
 export function formatOriginalAmount(
   { originalAmount, originalCurrency }: Pick<Line, "originalAmount" | "originalCurrency">,
   language: Language,

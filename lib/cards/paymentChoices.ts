@@ -2,7 +2,9 @@ import { Decimal } from "@/utils/money";
 
 import type { BankCard } from "./useCards";
 
-/** The amounts that can be paid, smallest first. Of two equal ones, the better name stays. */
+/**
+ * Returns the suggested payments, smallest first. Of equal amounts, the first in `choices` is kept.
+ */
 export function listPaymentChoices({ billing, dueDebt, debt }: BankCard) {
   const statement = billing?.latestStatement;
   const choices = [
@@ -18,7 +20,7 @@ export function listPaymentChoices({ billing, dueDebt, debt }: BankCard) {
     .sort((first, second) => new Decimal(first.amount).comparedTo(second.amount));
 }
 
-/** The rest of the statement, or else what has been spent since. */
+/** Returns the statement's unpaid amount, or `dueDebt` if that is zero. */
 export function getDefaultPayment({ billing, dueDebt }: BankCard): string | undefined {
   const amounts = [billing?.latestStatement?.remainingDue, dueDebt ?? undefined];
   return amounts.find((amount) => amount !== undefined && !new Decimal(amount).isZero());

@@ -7,7 +7,7 @@ import type { Language } from "@/utils/text";
 
 export type CardStatement = Schemas["CardStatementDetailResponse"];
 
-/** The figures that the law requires of a statement, for both its screen and its PDF. */
+/** Returns the details that a statement must show by law. The screen and the PDF both use them. */
 export function listStatementDetails(
   statement: CardStatement,
   t: TFunction,

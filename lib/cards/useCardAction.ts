@@ -2,7 +2,7 @@ import { type IdempotencyHeader, useMoneyAction } from "@/lib/moneyActions/useMo
 
 import { finishCardFlow } from "./flows";
 
-/** A change that cannot be repeated safely, and whose result shows on My Cards. */
+/** Wraps `useMoneyAction` for a non-idempotent card request that ends on My Cards. */
 export function useCardAction<Input = void>(
   cardId: string | undefined,
   successMessage: string,

@@ -14,7 +14,7 @@ interface ControlChange {
   controls: CardControls;
 }
 
-/** `useCards` whose controls change at once, and roll back if the server does not confirm them. */
+/** Returns the cards with optimistic updates of their controls, which roll back on an error. */
 export function useControlledCards() {
   const api = useApi();
   const query = useApiQuery("/cards", {});

@@ -18,7 +18,7 @@ export interface Attachment extends PickedDocument {
 
 const MAX_BYTE_COUNT = 5 * 1024 * 1024;
 
-/** Opens the camera or a picker, and hands the result to `onPicked`. */
+/** Opens the camera or a picker, and passes the result to `onPicked`. */
 export function useAttachmentPicker(onPicked: (attachment: Attachment) => Promise<void> | void) {
   const { documentPicker, imagePicker } = useDevice();
   const [isCameraDenied, setIsCameraDenied] = useState(false);
@@ -33,7 +33,7 @@ export function useAttachmentPicker(onPicked: (attachment: Attachment) => Promis
   async function pickAttachment(kind: DocumentKind, source: AttachmentSource) {
     const document = await (source === "file" ? documentPicker.pickDocument() : pickPhoto(source));
     if (!document) return;
-    // The upload reads the whole file into memory, so a large one must not get that far.
+    // The size is checked first, because the upload reads the whole file into memory.
     if (document.content.size > MAX_BYTE_COUNT) {
       document.discard();
       const errorCode = "financing_document_too_large";
@@ -45,7 +45,9 @@ export function useAttachmentPicker(onPicked: (attachment: Attachment) => Promis
   return { ...useAction(pickAttachment, { changesData: false }), isCameraDenied };
 }
 
-/** Returns the updated application. The picker's copy is deleted whatever the outcome. */
+/**
+ * Uploads `attachment`, deletes the picker's temporary copy and returns the updated application.
+ */
 export function uploadAttachment(api: Api, financingId: string, attachment: Attachment) {
   const form = new FormData();
   form.append("kind", attachment.kind);

@@ -25,7 +25,7 @@ function getPollInterval(application: ApplicationDetail | undefined): number {
     : 0;
 }
 
-/** Polls until the bank has decided or paid, so that the result appears on the open screen. */
+/** Fetches the application, and polls while its decision or its seller's payment is pending. */
 export function useApplication(id: string) {
   return useApiQuery("/financing/{id}", { path: { id } }, { refreshInterval: getPollInterval });
 }

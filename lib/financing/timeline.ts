@@ -8,7 +8,7 @@ export interface ApplicationStep {
   state: "done" | "current" | "upcoming" | "failed";
 }
 
-/** The steps that have happened, followed by what ended the application or by what is to come. */
+/** Returns the completed steps, followed by the remaining steps or by the one that failed. */
 export function listApplicationSteps(application: Application): ApplicationStep[] {
   const { status, createdAt, reviewStartedAt, decidedAt, acceptedAt, closedAt } = application;
   const isRejected = status === "rejected";

@@ -16,7 +16,7 @@ export type ApplicationPrefill = Partial<ApplicationRequest>;
 type TextFieldName =
   "price" | "amount" | "termMonths" | "sellerIban" | "sellerName" | "income" | "goodsDescription";
 
-/** A text field holds its text as shown. A choice is null until it is made. */
+/** Text fields store their localized text. `energyClass` and `ownsHome` are null until selected. */
 export interface ApplicationFormValues extends Record<TextFieldName, string> {
   product: Product;
   energyClass: Schemas["EnergyClass"] | null;

@@ -38,7 +38,7 @@ export function useApplicationEstimate(terms: EstimatedTerms | null) {
   );
 }
 
-/** The server's estimate for the values typed so far. Its caller renders with each keystroke. */
+/** Fetches the estimate for the form's values. The calling component renders on each keystroke. */
 export function useFormEstimate({ control }: ApplicationForm) {
   const { t } = useTranslation();
   const { language, formatMoney } = useFormat();
@@ -49,7 +49,7 @@ export function useFormEstimate({ control }: ApplicationForm) {
   const price = parsePositiveAmount(priceText, language);
   const amount = parsePositiveAmount(amountText, language);
   const termMonths = parseTermMonths(termText);
-  // The price alone already tells the most that can be financed.
+  // Without an amount, the price is sent instead, so that the estimate returns `maxAmount`.
   const estimatedAmount = amount ?? price;
   const estimate = useApplicationEstimate(
     estimatedAmount && termMonths
@@ -57,7 +57,7 @@ export function useFormEstimate({ control }: ApplicationForm) {
       : null,
   );
 
-  /** The limits depend on several fields and come with the estimate, so they are not field rules. */
+  /** Checks the estimate's limits, which span several fields and so cannot be field rules. */
   function findLimitError(): LimitError | undefined {
     if (!termMonths || !estimate.data) return undefined;
     const { minAmount, maxAmount, maxTermMonths } = estimate.data;

@@ -2,7 +2,7 @@ import { buildLegalDocument } from "@/dev/api/loans";
 
 import { buildLegalDocumentHtml } from "./legalDocumentHtml";
 
-test("markup in any text of a document stays text", () => {
+test("markup in any text of a document is escaped", () => {
   const markup = "<script>";
   const document = {
     ...buildLegalDocument(markup),

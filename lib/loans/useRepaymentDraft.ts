@@ -11,7 +11,10 @@ export type RepaymentRequest = Pick<Repayment, "loanId" | "accountId" | "install
   isWithdrawal?: boolean;
 };
 
-/** Creates a draft when the screen opens. It is never cached: a later visit pays later installments. */
+/**
+ * Creates a draft on mount. The draft is not cached, because the same `body` refers to different
+ * installments after a payment.
+ */
 export function useRepaymentDraft(body: RepaymentRequest): Query<Repayment> {
   const api = useApi();
   const [draft, setDraft] = useState<Repayment>();

@@ -10,7 +10,7 @@ export type ParticipationTerm = Schemas["ParticipationTermResponse"];
 export const TERM_MONTHS: TermMonths[] = [1, 3, 6, 12];
 export const UNIT_VALUE_DECIMAL_PLACES = 6;
 
-export function describeTerm(monthCount: number, t: TFunction): string {
+export function formatTermLength(monthCount: number, t: TFunction): string {
   return monthCount === 1 ? t("participation.oneMonth") : t("participation.months", { monthCount });
 }
 
@@ -19,7 +19,7 @@ export function describeDaysToMaturity(dayCount: number, t: TFunction): string {
   return dayCount === 1 ? t("participation.oneDayLeft") : t("participation.daysLeft", { dayCount });
 }
 
-export function describeSharingRatio(ratio: string, t: TFunction, language: Language): string {
+export function formatSharingRatio(ratio: string, t: TFunction, language: Language): string {
   return t("participation.sharingRatioValue", {
     customer: formatPercent(ratio, language),
     bank: formatPercent(new Decimal(1).minus(ratio).toFixed(), language),

@@ -4,7 +4,7 @@ import { useSubjectAction } from "@/lib/moneyActions/useSubjectAction";
 
 type Participation = Schemas["ParticipationResponse"];
 
-/** A money action that takes a participation out of `currentStatus`, and then shows the result. */
+/** Wraps `useSubjectAction` for opening or withdrawing a participation account. */
 export function useParticipationAction<Input = void>(
   id: string,
   send: (header: IdempotencyHeader, input: Input) => Promise<Participation>,

@@ -81,7 +81,7 @@ export const en: typeof tr = {
     emptyMessage: "Use the arrows to see other months.",
   },
   installments: {
-    title: "Installment plans",
+    title: "Future installments",
     remaining: "Remaining installments",
     count: "{{installmentCount}} installments",
     position: "Installment {{index}} of {{installmentCount}}",
@@ -126,7 +126,7 @@ export const en: typeof tr = {
     remainingDebt: "Left to pay",
     completed: "Card payment made",
     dueDebt: {
-      title: "Due now",
+      title: "Current balance",
       hint: "Excludes future installments",
     },
     debt: {
@@ -143,7 +143,7 @@ export const en: typeof tr = {
     },
     statement: {
       title: "Statement balance",
-      hint: "What is left of the latest statement",
+      hint: "Left on your last statement",
     },
   },
   categories: {

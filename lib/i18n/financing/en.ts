@@ -69,7 +69,7 @@ export const en: typeof tr = {
       other: "Other document",
     },
     add: "Add a photo or PDF",
-    addLater: "Add a photo or PDF, now or later",
+    addLater: "You can also add it later",
     addMore: "Add another page",
     photo: "Photo",
     camera: "Take a photo",

@@ -63,7 +63,7 @@ export const tr = {
     title: "Belgeler",
     kinds: { invoice: "Satıcı faturası", income_proof: "Gelir belgesi", other: "Diğer belge" },
     add: "Fotoğraf veya PDF ekleyin",
-    addLater: "Şimdi veya sonra fotoğraf ya da PDF ekleyin",
+    addLater: "Sonra da ekleyebilirsiniz",
     addMore: "Başka sayfa ekleyin",
     photo: "Fotoğraf",
     camera: "Fotoğraf çek",

@@ -12,7 +12,7 @@ export const en: typeof tr = {
     totalDue: "Statement balance",
     remainingDue: "Left to pay",
     minimum: "Minimum payment",
-    remainingMinimum: "Minimum left",
+
     overdue: "Overdue",
     paid: "Paid since the cut-off",
     summary: "Summary",
@@ -49,7 +49,7 @@ export const en: typeof tr = {
     },
   },
   billing: {
-    title: "Statement and payment",
+    title: "Billing settings",
     hint: "Automatic payment, cut-off day, IBAN",
     automatic: "Automatic payment",
     automaticHint:
@@ -62,15 +62,15 @@ export const en: typeof tr = {
     cutOffDay: "Cut-off day",
     dayOfMonth: "Day {{day}} of each month",
     ibanTitle: "Pay from another bank",
-    ibanHint: "Lira sent to this IBAN comes off your card balance.",
+    ibanHint: "Send lira to this IBAN to pay your card.",
     saved: "Setting saved",
   },
   points: {
     title: "Use points",
     available: "Your points",
     hint: "One point is worth 1 TRY off your card balance.",
-    confirm: "Use on my balance",
-    done: "Your points came off your balance",
+    confirm: "Redeem points",
+    done: "Your points were applied to your balance",
   },
   creditBalance: {
     title: "Your money on the card",

@@ -10,7 +10,7 @@ export const tr = {
     totalDue: "Dönem borcu",
     remainingDue: "Kalan dönem borcu",
     minimum: "Asgari ödeme",
-    remainingMinimum: "Kalan asgari ödeme",
+
     overdue: "Geciken ödeme",
     paid: "Kesimden sonra ödenen",
     summary: "Dönem özeti",

@@ -20,15 +20,15 @@ export const tr = {
     title: "Yeni kart",
     credit: {
       title: "Kredi kartı başvurusu",
-      hint: "Taksitli alışveriş, puan, aidatsız",
+      hint: "Aidatsız; taksit ve puan imkânı",
     },
     debit: {
       title: "Banka kartı iste",
-      hint: "Hesabınızdan harcayın, ATM'den para çekin",
+      hint: "Alışveriş ve para çekme için",
     },
     virtual: {
       title: "Sanal kart oluştur",
-      hint: "İnternet için, kendi limitiyle, hemen hazır",
+      hint: "İnternet alışverişi için hemen hazır",
     },
   },
   order: {

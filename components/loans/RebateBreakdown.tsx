@@ -9,8 +9,8 @@ import type { Repayment } from "@/lib/loans/queries";
 import { space } from "@/styles/tokens";
 import { Decimal, sumAmounts } from "@/utils/money";
 
-/** How the scheduled total became the amount. Shows nothing without a rebate. */
-export function RebateWorking({ repayment }: { repayment: Repayment }) {
+/** Shows how the early payment rebate is calculated, or nothing if there is no rebate. */
+export function RebateBreakdown({ repayment }: { repayment: Repayment }) {
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
   const { amount, rebate, dueAmount, elapsedDayCount: elapsed, periodDayCount: total } = repayment;
