@@ -9,6 +9,7 @@ import { EmptyState } from "@/components/EmptyState";
 import { ListScreen } from "@/components/ListScreen";
 import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
+import { Skeleton, SkeletonList } from "@/components/Skeleton";
 import { AmountCardSkeleton } from "@/components/accounts/AmountCardSkeleton";
 import { useAccountHeader } from "@/components/accounts/useAccountHeader";
 import { MaturityInstructionCard } from "@/components/participation/MaturityInstructionCard";
@@ -23,6 +24,14 @@ import { useFormat } from "@/lib/i18n/useFormat";
 import { useIsOffline } from "@/lib/network";
 import type { ParticipationTerm } from "@/lib/participation/labels";
 import { useCapability } from "@/lib/policies/capabilities";
+
+const SKELETON = (
+  <>
+    <AmountCardSkeleton />
+    <Skeleton height={72} />
+    <SkeletonList />
+  </>
+);
 
 export function ParticipationDetailScreen({
   navigation,
@@ -46,7 +55,7 @@ export function ParticipationDetailScreen({
   if (!detail) {
     return (
       <Screen queries={[query]}>
-        <QueryView query={query} skeleton={<AmountCardSkeleton />}>
+        <QueryView query={query} skeleton={SKELETON}>
           {() => null}
         </QueryView>
       </Screen>

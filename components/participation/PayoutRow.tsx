@@ -20,14 +20,15 @@ interface PayoutRowProps {
 export function PayoutRow({ term, currency, onPress }: PayoutRowProps) {
   const { t } = useTranslation();
   const { formatBalance, formatDate } = useFormat();
-  const maturedOutcome = hasLoss(term) ? "loss" : "profit";
-  const outcome = term.status === "withdrawn" ? "withdrawn" : maturedOutcome;
+  const result = hasLoss(term) ? "loss" : "profit";
+  const outcome = term.status === "withdrawn" ? "withdrawn" : result;
   return (
     <ListRow
       {...APPEARANCES[outcome]}
       title={t(`participation.detail.${outcome}`)}
       subtitle={formatDate(term.valuationDate)}
       value={formatBalance(term.netProfit, currency, { signed: true })}
+      valueCaption={outcome === "withdrawn" ? t(`participation.detail.${result}`) : undefined}
       onPress={onPress}
     />
   );
