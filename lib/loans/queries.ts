@@ -12,10 +12,6 @@ export function useLoans() {
   return useApiPages("/loans", {});
 }
 
-export function useHasLoans(): boolean {
-  return Boolean(useLoans().data?.length);
-}
-
 export function useLoan(id: string | undefined) {
   return useApiQuery("/loans/{id}", id === undefined ? null : { path: { id } });
 }
