@@ -76,7 +76,6 @@ export function BillSubscriptionScreen({ navigation, route }: ScreenProps<"BillS
                 {loaded.kind === "bill" && (
                   <ListRow
                     icon="repeat-outline"
-                    tone={loaded.automaticPayment ? "primary" : "textMuted"}
                     title={t("bills.automatic.title")}
                     subtitle={getAutomaticSummary(loaded)}
                     onPress={
@@ -89,7 +88,7 @@ export function BillSubscriptionScreen({ navigation, route }: ScreenProps<"BillS
                 {loaded.canManage && (
                   <ListRow
                     icon="create-outline"
-                    tone="textMuted"
+                    tone="info"
                     title={t("bills.subscription.edit")}
                     onPress={() => setIsEditing(true)}
                   />

@@ -43,8 +43,8 @@ export function SavingOrderReviewScreen({ route }: ScreenProps<"SavingOrderRevie
         badgeLabel={`${t(`common.currencyNames.${currency}`)} · ${t(`saving.frequencies.${request.frequency}`)}`}
       />
       <PlanNotices plan={plan} />
-      <Banner message={t("saving.review.terms")} />
       <TermsDetails terms={request} currency={currency} />
+      <Banner message={t("saving.review.terms")} />
       <PlanDetails plan={plan} currency={currency} />
     </Screen>
   );

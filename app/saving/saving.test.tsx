@@ -73,3 +73,12 @@ test("a field error from the server is shown in the form", async () => {
 
   expect(await screen.findByText(/biriken miktardan büyük olmalı/)).toBeOnTheScreen();
 });
+
+test("a maximum gold price with four decimals is a field error", async () => {
+  await renderEditForm();
+  fireEvent.changeText(screen.getByDisplayValue("6.500,00"), "6.500,1234");
+
+  fireEvent.press(screen.getByRole("button", { name: "Kaydet" }));
+
+  expect(await screen.findByText(/biçiminde yazın/)).toBeOnTheScreen();
+});

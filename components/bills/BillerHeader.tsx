@@ -1,9 +1,8 @@
-import { StyleSheet } from "react-native";
-
 import { IconTile } from "@/components/IconTile";
 import { Row, Stack } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import type { Biller } from "@/lib/bills/queries";
+import { useCompactLayout } from "@/lib/useCompactLayout";
 
 import { CATEGORY_APPEARANCES } from "./appearances";
 
@@ -14,19 +13,18 @@ interface BillerHeaderProps {
 }
 
 export function BillerHeader({ category, title, captions }: BillerHeaderProps) {
+  const isCompact = useCompactLayout();
   return (
-    <Row>
+    <Row gap="md">
       <IconTile {...CATEGORY_APPEARANCES[category]} />
-      <Stack style={styles.titles}>
+      <Stack fill>
         <Text variant="section" role="heading">
           {title}
         </Text>
         <Text variant="caption" color="textMuted">
-          {captions.join(" · ")}
+          {captions.join(isCompact ? "\n" : " · ")}
         </Text>
       </Stack>
     </Row>
   );
 }
-
-const styles = StyleSheet.create({ titles: { flex: 1 } });

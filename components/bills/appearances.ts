@@ -1,11 +1,5 @@
-import type { IconName } from "@/components/Icon";
+import type { Appearance } from "@/components/transfers/appearances";
 import type { Biller, BillPayment } from "@/lib/bills/queries";
-import type { Tone } from "@/styles/theme";
-
-interface Appearance {
-  icon: IconName;
-  tone: Tone;
-}
 
 export const CATEGORY_APPEARANCES: Record<Biller["category"], Appearance> = {
   electricity: { icon: "flash-outline", tone: "warning" },

@@ -9,7 +9,7 @@ import type { SavedTransaction } from "@/lib/saved/useSavedTransactions";
 import { size } from "@/styles/tokens";
 
 import { EditableRow } from "./EditableRow";
-import { getSavedIcon } from "./savedIcons";
+import { getSavedAppearance } from "./appearances";
 
 interface SavedRowProps {
   saved: SavedTransaction;
@@ -20,7 +20,6 @@ interface SavedRowProps {
 
 export function SavedRow({ saved, isRunning, onRun, onEdit }: SavedRowProps) {
   const summary = useSummary(saved);
-  const tone = saved.availability === "available" ? undefined : "warning";
   return (
     <EditableRow name={saved.name} onEdit={onEdit}>
       <ListRow
@@ -28,7 +27,7 @@ export function SavedRow({ saved, isRunning, onRun, onEdit }: SavedRowProps) {
           isRunning ? (
             <ActivityIndicator aria-hidden style={styles.spinner} />
           ) : (
-            <IconTile icon={getSavedIcon(saved)} tone={tone} />
+            <IconTile {...getSavedAppearance(saved)} />
           )
         }
         title={saved.name}

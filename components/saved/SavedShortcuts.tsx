@@ -14,7 +14,7 @@ import { useSavedTransactions } from "@/lib/saved/useSavedTransactions";
 import { size, space } from "@/styles/tokens";
 
 import { UnavailableSheet } from "./UnavailableSheet";
-import { getSavedIcon } from "./savedIcons";
+import { getSavedAppearance } from "./appearances";
 
 const MAX_SHORTCUT_COUNT = 6;
 
@@ -41,7 +41,7 @@ export function SavedShortcuts() {
                 {items.slice(0, MAX_SHORTCUT_COUNT).map((saved) => (
                   <Chip
                     key={saved.id}
-                    icon={getSavedIcon(saved)}
+                    icon={getSavedAppearance(saved).icon}
                     label={saved.name}
                     disabled={isOffline || saved.id === runningId}
                     onPress={() => runSavedTransaction(saved)}

@@ -4,6 +4,8 @@ import { useTranslation } from "react-i18next";
 import { Card } from "@/components/Card";
 import { FormAmountField, FormTextField } from "@/components/FormFields";
 import { SegmentedControl } from "@/components/SegmentedControl";
+import { Text } from "@/components/Text";
+import { MAX_INPUT_FONT_SCALE } from "@/components/TextField";
 import { useFormat } from "@/lib/i18n/useFormat";
 import { useRates } from "@/lib/markets/useRates";
 import { useSavingFormat } from "@/lib/saving/useSavingFormat";
@@ -22,10 +24,7 @@ interface FieldsProps {
 /** The fields for each run's amount or quantity, and for the maximum price. */
 export function PurchaseFields({ control, currency }: FieldsProps) {
   const { t } = useTranslation();
-  const { language } = useFormat();
-  const { formatPrice } = useSavingFormat();
   const { value: basis, onChange } = useController({ control, name: "basis" }).field;
-  const rate = useRates().data?.find((item) => item.currency === currency);
 
   return (
     <Card>
@@ -42,20 +41,42 @@ export function PurchaseFields({ control, currency }: FieldsProps) {
         label={t(`saving.terms.${basis}`)}
         hint={t(`saving.form.hints.${basis}`)}
       />
-      <FormTextField
-        isOptional
-        control={control}
-        name="maxPrice"
-        inputMode="decimal"
-        label={t("saving.terms.maxPrice")}
-        hint={rate && t("saving.form.hints.maxPrice", { price: formatPrice(rate.sell) })}
-        validate={(text) =>
-          new Decimal(parsePrice(text, language) ?? 0).isZero()
-            ? t("common.validation.amountInvalid")
-            : undefined
-        }
-      />
+      <MaxPriceField control={control} currency={currency} />
     </Card>
+  );
+}
+
+/** Gold is priced to two decimals, like an amount. Other prices can have four. */
+function MaxPriceField({ control, currency }: FieldsProps) {
+  const { t } = useTranslation();
+  const { language } = useFormat();
+  const { formatPrice } = useSavingFormat();
+  const rate = useRates().data?.find((item) => item.currency === currency);
+  const fieldProps = {
+    isOptional: true,
+    control,
+    name: "maxPrice",
+    label: t("saving.terms.maxPrice"),
+    hint: rate && t("saving.form.hints.maxPrice", { price: formatPrice(rate.sell) }),
+  } as const;
+
+  if (currency === "XAU") return <FormAmountField {...fieldProps} currency="TRY" />;
+  return (
+    <FormTextField
+      {...fieldProps}
+      inputMode="decimal"
+      textSize="large"
+      leading={
+        <Text variant="figure" maxFontSizeMultiplier={MAX_INPUT_FONT_SCALE}>
+          ₺
+        </Text>
+      }
+      validate={(text) =>
+        new Decimal(parsePrice(text, language) ?? 0).isZero()
+          ? t("common.validation.amountInvalid")
+          : undefined
+      }
+    />
   );
 }
 

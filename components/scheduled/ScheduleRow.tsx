@@ -28,6 +28,7 @@ export function ScheduleRow({ schedule }: { schedule: Schedule }) {
     <ListRow
       leading={nextDate && !isCompact ? <DateTile day={nextDate} /> : undefined}
       icon={status === "completed" ? "checkmark" : "close"}
+      tone={status === "completed" ? "positive" : "textMuted"}
       title={schedule.toName}
       subtitle={[dateText, frequency, schedule.description].filter(Boolean).join(" · ")}
       value={formatBalance(schedule.amount, schedule.currency)}

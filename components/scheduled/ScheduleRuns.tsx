@@ -2,7 +2,6 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
 import { ListCard } from "@/components/Card";
-import { IconTile } from "@/components/IconTile";
 import { ListRow } from "@/components/ListRow";
 import { STATUS_APPEARANCES } from "@/components/transfers/appearances";
 import { useFormat } from "@/lib/i18n/useFormat";
@@ -30,7 +29,8 @@ export function UpcomingRuns({ dates }: { dates: string[] }) {
       {dates.map((day, index) => (
         <ListRow
           key={day}
-          leading={<IconTile icon="time-outline" tone={index === 0 ? "primary" : undefined} />}
+          icon="time-outline"
+          tone={index === 0 ? "primary" : "info"}
           title={formatDate(day, "longDate")}
           subtitle={index === 0 ? t("scheduled.detail.next") : undefined}
         />
@@ -66,7 +66,7 @@ function PastRunRow({ run }: { run: ScheduleDetail["runs"][number] }) {
     });
     return (
       <ListRow
-        leading={<IconTile {...STATUS_APPEARANCES[status]} />}
+        {...STATUS_APPEARANCES[status]}
         title={title}
         subtitle={t(`transfers.statuses.${status}`)}
         onPress={() => navigation.navigate("TransferReceipt", { transferId })}
@@ -77,6 +77,7 @@ function PastRunRow({ run }: { run: ScheduleDetail["runs"][number] }) {
     return (
       <ListRow
         icon="play-skip-forward-outline"
+        tone="warning"
         title={title}
         subtitle={t(run.errorCode ? "scheduled.detail.overdue" : "scheduled.detail.skipped")}
       />
@@ -85,7 +86,8 @@ function PastRunRow({ run }: { run: ScheduleDetail["runs"][number] }) {
   const cause = FAILURE_CAUSES.find((code) => code === run.errorCode) ?? "other";
   return (
     <ListRow
-      leading={<IconTile icon="alert-circle-outline" tone="negative" />}
+      icon="alert-circle-outline"
+      tone="negative"
       title={title}
       subtitle={t(`scheduled.failures.${cause}`)}
     />

@@ -6,10 +6,10 @@ import { FormTextField } from "@/components/FormFields";
 import { SelectField } from "@/components/SelectField";
 import type { TransferFormValues } from "@/lib/transfers/formValues";
 
-import { PURPOSE_ICONS } from "./appearances";
+import { PURPOSE_APPEARANCES } from "./appearances";
 
 const MAX_DESCRIPTION_LENGTH = 200;
-const PURPOSES = Object.keys(PURPOSE_ICONS) as TransferFormValues["purpose"][];
+const PURPOSES = Object.keys(PURPOSE_APPEARANCES) as TransferFormValues["purpose"][];
 
 export function TransferPurposeCard() {
   const { t } = useTranslation();
@@ -30,7 +30,7 @@ export function TransferPurposeCard() {
         options={PURPOSES.map((purpose) => ({
           value: purpose,
           title: t(`transfers.purposes.${purpose}`),
-          icon: PURPOSE_ICONS[purpose],
+          ...PURPOSE_APPEARANCES[purpose],
         }))}
         value={value}
         onChange={onChange}

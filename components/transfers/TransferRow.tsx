@@ -1,13 +1,14 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
-import { IconTile } from "@/components/IconTile";
 import { ListRow } from "@/components/ListRow";
 import { Text } from "@/components/Text";
 import { useFormat } from "@/lib/i18n/useFormat";
 import { getDisplayStatus, type Transfer } from "@/lib/transfers/useTransfer";
 
-import { PURPOSE_ICONS, STATUS_APPEARANCES } from "./appearances";
+import { PURPOSE_APPEARANCES, STATUS_APPEARANCES } from "./appearances";
+
+const OWN_ACCOUNT_APPEARANCE = { tone: "info", icon: "swap-horizontal" } as const;
 
 /** `showsDay` shows the date instead of the time, for a list that is not grouped by day. */
 export function TransferRow({ transfer, showsDay }: { transfer: Transfer; showsDay?: boolean }) {
@@ -17,11 +18,13 @@ export function TransferRow({ transfer, showsDay }: { transfer: Transfer; showsD
   const status = getDisplayStatus(transfer);
   const appearance = STATUS_APPEARANCES[status];
   const time = formatDate(transfer.createdAt, showsDay ? "dayMonth" : "time");
-  const sentIcon = transfer.isOwnAccount ? "swap-horizontal" : PURPOSE_ICONS[transfer.purpose];
+  const sentAppearance = transfer.isOwnAccount
+    ? OWN_ACCOUNT_APPEARANCE
+    : PURPOSE_APPEARANCES[transfer.purpose];
 
   return (
     <ListRow
-      leading={<IconTile {...(status === "sent" ? { icon: sentIcon } : appearance)} />}
+      {...(status === "sent" ? sentAppearance : appearance)}
       title={transfer.toName}
       subtitle={`${t(`transfers.types.${transfer.type}`)} · ${time}`}
       value={formatBalance(transfer.amount, transfer.currency)}

@@ -2,7 +2,12 @@ import type { IconName } from "@/components/Icon";
 import type { DisplayStatus, Transfer } from "@/lib/transfers/useTransfer";
 import type { Tone } from "@/styles/theme";
 
-export const STATUS_APPEARANCES: Record<DisplayStatus, { tone: Tone; icon: IconName }> = {
+export interface Appearance {
+  tone: Tone;
+  icon: IconName;
+}
+
+export const STATUS_APPEARANCES: Record<DisplayStatus, Appearance> = {
   draft: { tone: "textMuted", icon: "create-outline" },
   pending_approval: { tone: "warning", icon: "hourglass-outline" },
   queued: { tone: "info", icon: "time-outline" },
@@ -16,17 +21,17 @@ export const STATUS_APPEARANCES: Record<DisplayStatus, { tone: Tone; icon: IconN
 };
 
 /** The key order is the order of the purpose picker's options. */
-export const PURPOSE_ICONS: Record<Transfer["purpose"], IconName> = {
-  personal: "person-outline",
-  home_rent: "home-outline",
-  workplace_rent: "storefront-outline",
-  dues: "business-outline",
-  commercial: "briefcase-outline",
-  employee: "people-outline",
-  e_commerce: "cart-outline",
-  investment: "trending-up-outline",
-  education: "school-outline",
-  health: "medkit-outline",
-  donation: "heart-outline",
-  tax: "document-text-outline",
+export const PURPOSE_APPEARANCES: Record<Transfer["purpose"], Appearance> = {
+  personal: { tone: "primary", icon: "person-outline" },
+  home_rent: { tone: "orange", icon: "home-outline" },
+  workplace_rent: { tone: "orange", icon: "storefront-outline" },
+  dues: { tone: "indigo", icon: "business-outline" },
+  commercial: { tone: "info", icon: "briefcase-outline" },
+  employee: { tone: "purple", icon: "people-outline" },
+  e_commerce: { tone: "pink", icon: "cart-outline" },
+  investment: { tone: "positive", icon: "trending-up-outline" },
+  education: { tone: "olive", icon: "school-outline" },
+  health: { tone: "purple", icon: "medkit-outline" },
+  donation: { tone: "pink", icon: "heart-outline" },
+  tax: { tone: "warning", icon: "document-text-outline" },
 };

@@ -49,6 +49,7 @@ test("automatic payment", async ({ app, capture }) => {
   await capture("BillInstructionCode", "typing");
   await app.enterCode(customer.phone);
   await app.expectText("üst limitinizi aşıyor");
+  await app.getText("Otomatik ödeme kaydedildi").waitFor({ state: "hidden" });
   await capture("BillSubscription", "above-cap");
 });
 
@@ -65,7 +66,12 @@ test("a top-up, zakat and a refund", async ({ app, capture }) => {
   await app.expectText("Zekât olarak ilet");
   await capture("DonationForm", "zakat");
 
-  const payment = buildBillPayment({ status: "refunded", rejectReason: "already_paid" });
+  const payment = buildBillPayment({
+    status: "refunded",
+    rejectReason: "already_paid",
+    billNumber: "2027010001",
+    dueDate: "2027-01-20",
+  });
   await app.interceptRequests(`/bill-payments/${payment.id}`, payment);
   await app.navigate("BillReceipt", { paymentId: payment.id });
   await app.expectText("Ödeme iade edildi");

@@ -66,7 +66,9 @@ test("a name mismatch and a transfer in progress", async ({ app, capture }) => {
   await capture("QrResult", "awaiting-till");
 
   await app.navigate("TransferHistory");
+  const searchResponse = app.page.waitForResponse(/searchText=/);
   await app.fillFields({ "Alıcı, açıklama veya tutar ara": "2.400" });
+  await searchResponse;
   await app.expectText("₺2.400,00");
   await capture("TransferHistory", "search");
   await app.pressButton("Tarih");

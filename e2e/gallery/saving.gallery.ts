@@ -12,6 +12,10 @@ test("starting a saving order", async ({ app, capture }) => {
   await app.pressButton("Yeni birikim");
   await selectTab(app, "Gümüş");
   await capture("SavingOrderForm", "no-account");
+  await selectTab(app, "Dolar");
+  await app.fillFields({ "En yüksek fiyat": "48,4050" });
+  await capture("SavingOrderForm", "currency");
+  await app.fillFields({ "En yüksek fiyat": "" });
   await selectTab(app, "Altın");
   await app.fillFields({ "Her alımın tutarı": "5" });
   await app.pressButton("Devam");

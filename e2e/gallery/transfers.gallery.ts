@@ -119,7 +119,7 @@ test("the hub, recipients and history", async ({ app, capture }) => {
   await capture("TransferReceipt", "failed");
 
   await app.navigate("TransferForm");
-  await fillTransferForm(app, relative.iban);
+  await app.fillFields({ "Alıcı IBAN": relative.iban, "Alıcı adı": "Ayşe Yıldız", Tutar: "200" });
   await app.expectText("Hesap sahibi");
   await app.expectText("Önerilen");
   await capture("TransferForm", "havale");
@@ -217,9 +217,9 @@ test("Kolay Adres and the daily limit", async ({ app, capture }) => {
   await capture("TransferLimit", "default");
   await app.fillFields({ "Günlük limit": "20000" });
   await app.pressButton("Limiti kaydet");
-  await app.expectText("BUGÜN KALAN");
-  await capture("TransferLimit", "set");
+  await app.expectText("Limit ₺20.000,00");
   await app.getText("limitiniz güncellendi").waitFor({ state: "hidden" });
+  await capture("TransferLimit", "set");
   await app.fillFields({ "Günlük limit": "750000" });
   await app.pressButton("Limiti kaydet");
   await app.expectText("Tekrar gönder");

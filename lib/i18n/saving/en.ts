@@ -53,7 +53,7 @@ export const en: typeof tr = {
     hints: {
       amount: "Tax is included; we never take more.",
       quantity: "The cost in lira follows that day's price.",
-      maxPrice: "The price is now {{price}}. Above your highest price, that purchase is skipped.",
+      maxPrice: "The price is now {{price}}. We skip a purchase if the price is above your limit.",
       goal: "Purchases stop when you reach it.",
       shortMonths: "In a month without this day, we buy on the last day.",
     },
@@ -65,7 +65,7 @@ export const en: typeof tr = {
     title: "Review order",
     confirm: "Start saving",
     terms:
-      "No price is fixed today. Each purchase is made on the morning of its day at that moment's price. Without enough money it is not made, and we tell you.",
+      "No price is fixed today. Each purchase is made on the morning it is due, at the price at that time. If your balance is too low, we skip it and notify you.",
   },
   plan: {
     title: "One purchase at today's price",

@@ -69,9 +69,9 @@ export const tr = {
   plan: {
     title: "Bugünkü fiyatla bir alım",
     price: "Fiyat",
-    quantity: "Alınan",
+    quantity: "Alınacak",
     tax: "Vergi",
-    total: "Ödenen",
+    total: "Ödenecek",
     goalDate: "Hedefe tahmini varış",
   },
   progress: {

@@ -2,7 +2,7 @@ import type { tr } from "./tr";
 
 export const en: typeof tr = {
   title: "Scheduled transfers",
-  create: "New scheduled transfer",
+  create: "New schedule",
   lists: {
     active: {
       label: "Active",

@@ -96,7 +96,7 @@ export const tr = {
     find: "Alıcıyı bul",
     title: "Kolay Adresim",
     explanation:
-      "Telefon numaranızı bir hesabınıza bağlayın, IBAN paylaşmadan tüm bankalardan para alın.",
+      "Hesabınıza bağlı telefon numaranızla, IBAN paylaşmadan her bankadan para alırsınız.",
     active: "Tanımlı",
     inactive: "Tanımlı değil",
     account: "Paranın geleceği hesap",

@@ -92,7 +92,17 @@ def test_run_above_max_price_sends_a_notification(bank, client, saver):
     run_worker_at(bank, FIRST_RUN)
 
     assert list_saving_notices(bank, saver.user) == [
-        "Umre: the price was 5,000.0000 TRY, above your highest price of 4,800.0000 TRY."
+        "Umre: the price was 5,000.00 TRY, above your highest price of 4,800.00 TRY."
+    ]
+
+
+def test_currency_price_in_a_notification_has_four_decimals(bank, client, saver):
+    create_saving_order(client, saver, Currency.USD, name="Tatil", maxPrice="40.9875")
+
+    run_worker_at(bank, FIRST_RUN)
+
+    assert list_saving_notices(bank, saver.user) == [
+        "Tatil: the price was 41.0000 TRY, above your highest price of 40.9875 TRY."
     ]
 
 

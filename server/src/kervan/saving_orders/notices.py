@@ -52,6 +52,7 @@ CAUSES = {
     NotFoundError.code: NO_PERMISSION,
 }
 PRICE_DECIMAL_PLACES = 4
+GOLD_PRICE_DECIMAL_PLACES = 2
 
 
 def notify_purchase_completed(transaction: Transaction, order: SavingOrder, trade: FxTrade) -> None:
@@ -73,13 +74,15 @@ def notify_run_failed(transaction: Transaction, order: SavingOrder, error_code: 
 def notify_price_too_high(
     transaction: Transaction, order: SavingOrder, price: Decimal, max_price: Decimal
 ) -> None:
+    is_gold = order.currency is Currency.XAU
+    decimal_places = GOLD_PRICE_DECIMAL_PLACES if is_gold else PRICE_DECIMAL_PLACES
     _notify_users(
         transaction,
         order,
         MISSED_TITLE,
         PRICE_BODY,
-        price=localize_money(price, Currency.TRY, PRICE_DECIMAL_PLACES),
-        max_price=localize_money(max_price, Currency.TRY, PRICE_DECIMAL_PLACES),
+        price=localize_money(price, Currency.TRY, decimal_places),
+        max_price=localize_money(max_price, Currency.TRY, decimal_places),
     )
 
 
