@@ -36,7 +36,7 @@ export const en: typeof tr = {
       },
       recipients: {
         title: "My recipients",
-        subtitle: "Keep, name or remove recipients",
+        subtitle: "Save, rename or remove recipients",
       },
     },
   },
