@@ -44,13 +44,22 @@ test("with permission the nearest location is the device's", async ({ app, conte
   await app.expectText(/^Van /);
 });
 
+test("far from any location, the map opens on the nearest pins", async ({ app, context, page }) => {
+  await context.grantPermissions(["geolocation"]);
+  await context.setGeolocation({ latitude: 38.7, longitude: 43.5 });
+
+  await openMap(app);
+
+  await expect(page.getByRole("button", { name: /^Van [^,]*ATM$/ }).first()).toBeVisible();
+});
+
 test("the whole country mounts clusters, not a thousand pins", async ({ app, page }) => {
   const { items } = await callApi("GET", "/locations");
   await openMap(app);
 
   for (let step = 0; step < 11; step += 1) await app.pressButton("Zoom out");
 
-  // The pins follow the last zoom one render later.
+  // The pins update one render after the last zoom.
   await expect.poll(() => countClusteredLocations(page)).toBe(items.length);
   expect(await listPins(page).count()).toBeLessThan(30);
 });

@@ -5,7 +5,7 @@ import { LocationBrowser } from "@/components/map/LocationBrowser";
 import { useApiQuery } from "@/lib/api/useApiQuery";
 import { size } from "@/styles/tokens";
 
-const MAP_SKELETON_HEIGHT = 420;
+const MAP_SKELETON_HEIGHT = 380;
 
 export function MapScreen() {
   const query = useApiQuery("/locations", {});
@@ -15,6 +15,7 @@ export function MapScreen() {
     <>
       <Skeleton height={size.touchTarget} />
       <Skeleton height={size.control} />
+      <Skeleton height={size.touchTarget} />
       <Skeleton height={MAP_SKELETON_HEIGHT} />
       <SkeletonList rowCount={1} />
     </>

@@ -2,6 +2,8 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import * as Location from "expo-location";
 
+import { createInMemoryApi } from "@/dev/api";
+import { buildDirectory } from "@/dev/api/map";
 import { mapView } from "@/dev/device/mapView";
 import { renderApp } from "@/dev/testing/renderApp";
 import { location } from "@/lib/device/location";
@@ -56,7 +58,7 @@ test("with permission the map centres on the device", async () => {
   expect(getMapCenter()).toMatchObject(ANKARA);
 });
 
-test("the chosen city is remembered", async () => {
+test("the chosen city is persisted", async () => {
   await renderMap();
 
   await pressControl("button", "Şehir: İstanbul");
@@ -65,7 +67,7 @@ test("the chosen city is remembered", async () => {
   expect(await AsyncStorage.getItem("map-city")).toContain("Ankara");
 });
 
-test("asking for a denied position links to the settings", async () => {
+test("a denied location permission links to the settings", async () => {
   const systemSettings = { openAppSettings: jest.fn() };
   await renderMap({ systemSettings });
 
@@ -86,8 +88,17 @@ test("the deposit filter keeps only the ATMs that take deposits", async () => {
 test("a phone without a map app gets a message", async () => {
   await renderMap({ mapView: { ...mapView, openDirections: () => Promise.reject(new Error()) } });
 
-  fireEvent.press(await screen.findByLabelText("Kızılay ATM"));
+  fireEvent.press(await screen.findByLabelText("Fatih ATM"));
   await pressControl("button", "Yol tarifi al");
 
   expect(await screen.findByText(/Harita uygulaması açılamadı/)).toBeOnTheScreen();
+});
+
+test("an empty directory offers a retry, not clearing the filters", async () => {
+  const api = createInMemoryApi();
+  api.setResponse("GET /locations", buildDirectory({ items: [] }));
+
+  await renderApp({ api, isSignedIn: false, screen: { name: "Map" }, device: { location } });
+
+  expect(await screen.findByRole("button", { name: "Tekrar dene" })).toBeOnTheScreen();
 });

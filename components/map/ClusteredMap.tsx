@@ -2,51 +2,36 @@ import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions } from "react-native";
 
-import type { Coordinates } from "@/lib/device/location";
 import type { MapMarker } from "@/lib/device/mapView";
 import { createPinIndex, type Pin } from "@/lib/map/clusters";
-import { buildRegionWithRadius } from "@/lib/map/geometry";
 import type { NearbyLocation } from "@/lib/map/nearbyLocations";
+import { buildOpeningRegion } from "@/lib/map/openingRegion";
+import type { Origin } from "@/lib/map/useOrigin";
 import { useDevice } from "@/lib/services";
 
 import { ClusterPin, LocationPin } from "./Pins";
 
-/** The first view is wide enough for this many locations, in a city or far from one. */
-const FITTED_LOCATION_COUNT = 7;
-const MIN_RADIUS_METERS = 500;
-const MARGIN_RATIO = 1.15;
-
 interface ClusteredMapProps {
-  origin: Coordinates;
-  /** Nearest to `origin` first. */
+  origin: Origin;
+  /** Sorted by distance from `origin`. */
   locations: NearbyLocation[];
-  showsUserLocation: boolean;
   onSelect: (location: NearbyLocation) => void;
 }
 
-function fitNearestLocations(origin: Coordinates, locations: NearbyLocation[]) {
-  const distance = locations.slice(0, FITTED_LOCATION_COUNT).at(-1)?.distanceMeters ?? 0;
-  return buildRegionWithRadius(origin, Math.max(distance * MARGIN_RATIO, MIN_RADIUS_METERS));
-}
-
-export function ClusteredMap({
-  origin,
-  locations,
-  showsUserLocation,
-  onSelect,
-}: ClusteredMapProps) {
+export function ClusteredMap({ origin, locations, onSelect }: ClusteredMapProps) {
   const { t } = useTranslation();
   const { MapView } = useDevice().mapView;
   const { width } = useWindowDimensions();
-  const [focus, setFocus] = useState(() => ({
-    origin,
-    region: fitNearestLocations(origin, locations),
-  }));
-  const [visibleRegion, setVisibleRegion] = useState(focus.region);
-  // Only a new origin moves the map; a filter leaves it where the user dragged it.
-  if (focus.origin !== origin) setFocus({ origin, region: fitNearestLocations(origin, locations) });
-
   const listPins = useMemo(() => createPinIndex(locations, width), [locations, width]);
+
+  const buildOpeningFocus = () => ({
+    originCoordinates: origin.coordinates,
+    region: buildOpeningRegion(origin, locations, listPins),
+  });
+  const [focus, setFocus] = useState(buildOpeningFocus);
+  const [visibleRegion, setVisibleRegion] = useState(focus.region);
+  // Only a new origin moves the map. A filter change keeps the region that the user dragged to.
+  if (focus.originCoordinates !== origin.coordinates) setFocus(buildOpeningFocus());
 
   function buildMarker(pin: Pin): MapMarker {
     const { key, latitude, longitude } = pin;
@@ -63,7 +48,7 @@ export function ClusteredMap({
       ...position,
       label: t("map.cluster", { locationCount: pin.locationCount }),
       content: <ClusterPin locationCount={pin.locationCount} />,
-      onPress: () => setFocus({ origin, region: pin.getExpandedRegion() }),
+      onPress: () => setFocus({ ...focus, region: pin.getExpandedRegion() }),
     };
   }
 
@@ -72,7 +57,7 @@ export function ClusteredMap({
       focusRegion={focus.region}
       onRegionChange={setVisibleRegion}
       markers={listPins(visibleRegion).map(buildMarker)}
-      showsUserLocation={showsUserLocation}
+      showsUserLocation={origin.hasPosition}
     />
   );
 }

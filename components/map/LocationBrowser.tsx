@@ -18,6 +18,7 @@ import {
   useNearbyLocations,
 } from "@/lib/map/nearbyLocations";
 import { useOrigin } from "@/lib/map/useOrigin";
+import { useCompactLayout } from "@/lib/useCompactLayout";
 import { createStyles } from "@/styles/theme";
 import { space } from "@/styles/tokens";
 
@@ -36,9 +37,10 @@ export function LocationBrowser({ query, directory }: LocationBrowserProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useScreenInsets();
+  const isCompact = useCompactLayout();
   const [view, setView] = useState<"map" | "list">("map");
   const [filters, setFilters] = useState<LocationFilters>({});
-  // The location outlives `isOpen`, so that the sheet keeps its content while it fades out.
+  // `location` is kept after closing, so that the sheet has content during its exit animation.
   const [sheet, setSheet] = useState<{ location: NearbyLocation; isOpen: boolean }>();
   const origin = useOrigin(directory.cities);
   const locations = useNearbyLocations(directory, origin.coordinates, filters);
@@ -48,13 +50,21 @@ export function LocationBrowser({ query, directory }: LocationBrowserProps) {
   const nearestTitle = origin.cityName
     ? t("map.nearestToCity", { city: origin.cityName })
     : t("map.nearestToYou");
-  const empty = (
-    <EmptyState
-      icon="search-outline"
-      title={t("map.emptyTitle")}
-      action={{ label: t("map.clearFilters"), onPress: () => setFilters({}) }}
-    />
-  );
+  const footerStyle = [styles.footer, { paddingBottom: insets.bottom + space.md }];
+  const empty =
+    directory.items.length === 0 ? (
+      <EmptyState
+        icon="map-outline"
+        title={t("map.noLocations")}
+        action={{ label: t("common.retry"), onPress: query.refresh }}
+      />
+    ) : (
+      <EmptyState
+        icon="search-outline"
+        title={t("map.emptyTitle")}
+        action={{ label: t("map.clearFilters"), onPress: () => setFilters({}) }}
+      />
+    );
 
   return (
     <View style={styles.screen}>
@@ -74,29 +84,22 @@ export function LocationBrowser({ query, directory }: LocationBrowserProps) {
       {view === "map" ? (
         <>
           <View style={styles.map}>
-            <ClusteredMap
-              origin={origin.coordinates}
-              locations={locations}
-              showsUserLocation={origin.hasPosition}
-              onSelect={openSheet}
-            />
+            <ClusteredMap origin={origin} locations={locations} onSelect={openSheet} />
           </View>
-          <Stack gap="sm" style={[styles.nearest, { paddingBottom: insets.bottom + space.md }]}>
-            {nearest ? (
-              <>
-                <Overline role="heading">{nearestTitle}</Overline>
-                <ListCard>
-                  <LocationRow location={nearest} onSelect={openSheet} />
-                </ListCard>
-              </>
-            ) : (
-              empty
-            )}
-          </Stack>
+          {!nearest && <View style={footerStyle}>{empty}</View>}
+          {/* At large text sizes the card would leave no room for the map. The list has the row. */}
+          {nearest && !isCompact && (
+            <Stack gap="sm" style={footerStyle}>
+              <Overline role="heading">{nearestTitle}</Overline>
+              <ListCard>
+                <LocationRow location={nearest} onSelect={openSheet} />
+              </ListCard>
+            </Stack>
+          )}
         </>
       ) : (
         <ListScreen
-          // A new list starts at its top.
+          // Remounting scrolls to the top when the origin or a filter changes.
           key={JSON.stringify([origin.coordinates, filters])}
           query={{ ...query, data: locations }}
           getKey={(location) => location.id}
@@ -120,5 +123,5 @@ const useStyles = createStyles((colors) => ({
     borderBottomWidth: 1,
     borderColor: colors.border,
   },
-  nearest: { paddingHorizontal: space.screen, paddingTop: space.md },
+  footer: { paddingHorizontal: space.screen, paddingTop: space.md },
 }));

@@ -5,7 +5,7 @@ import { ListRow } from "@/components/ListRow";
 import type { NearbyLocation } from "@/lib/map/nearbyLocations";
 import { useLocationText } from "@/lib/map/useLocationText";
 
-import { KIND_ICONS } from "./Pins";
+import { KIND_ICONS, KIND_TONES } from "./Pins";
 
 interface LocationRowProps {
   location: NearbyLocation;
@@ -14,17 +14,12 @@ interface LocationRowProps {
 
 export function LocationRow({ location, onSelect }: LocationRowProps) {
   const { t } = useTranslation();
-  const { describeOpening, formatDistance } = useLocationText();
+  const { formatOpeningStatus, formatDistance } = useLocationText();
   const isDepositAtm = location.kind === "atm" && location.acceptsDeposit;
-  const facts = [describeOpening(location.opening), isDepositAtm && t("map.deposit")];
+  const facts = [formatOpeningStatus(location.opening), isDepositAtm && t("map.deposit")];
   return (
     <ListRow
-      leading={
-        <IconTile
-          icon={KIND_ICONS[location.kind]}
-          tone={location.kind === "branch" ? "warning" : "primary"}
-        />
-      }
+      leading={<IconTile icon={KIND_ICONS[location.kind]} tone={KIND_TONES[location.kind]} />}
       title={location.name}
       subtitle={facts.filter(Boolean).join(" · ")}
       value={formatDistance(location.distanceMeters)}

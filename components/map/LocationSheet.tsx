@@ -15,6 +15,8 @@ import { ALWAYS_OPEN } from "@/lib/map/openingHours";
 import { useLocationText } from "@/lib/map/useLocationText";
 import { useDevice } from "@/lib/services";
 
+import { KIND_TONES } from "./Pins";
+
 interface LocationSheetProps {
   location: NearbyLocation;
   isOpen: boolean;
@@ -24,7 +26,7 @@ interface LocationSheetProps {
 export function LocationSheet({ location, ...props }: LocationSheetProps) {
   const { t } = useTranslation();
   const { mapView } = useDevice();
-  const { describeOpening, formatDistance } = useLocationText();
+  const { formatOpeningStatus, formatDistance } = useLocationText();
   const { name, hours, opening } = location;
   const directions = useAction(() => mapView.openDirections(getCoordinates(location), name), {
     changesData: false,
@@ -34,8 +36,11 @@ export function LocationSheet({ location, ...props }: LocationSheetProps) {
   return (
     <BottomSheet title={name} {...props}>
       <Row style={styles.badges}>
-        <Badge tone="info" label={t(`map.kinds.${location.kind}`)} />
-        <Badge tone={opening.isOpen ? "positive" : "negative"} label={describeOpening(opening)} />
+        <Badge tone={KIND_TONES[location.kind]} label={t(`map.kinds.${location.kind}`)} />
+        <Badge
+          tone={opening.isOpen ? "positive" : "negative"}
+          label={formatOpeningStatus(opening)}
+        />
       </Row>
       <ListCard>
         <ListRow

@@ -22,7 +22,7 @@ function listCityOptions(cities: Directory["cities"]) {
   return names.map((name) => ({ value: name, title: name }));
 }
 
-/** Chooses between a city and the device's position, and explains a position that is missing. */
+/** Selects a city or the device's position. Shows a banner if the position lookup fails. */
 export function OriginPicker({ origin, cities }: { origin: Origin; cities: Directory["cities"] }) {
   const { t } = useTranslation();
   const styles = useStyles();

@@ -11,6 +11,8 @@ export const KIND_ICONS: Record<BankLocation["kind"], IconName> = {
   atm: "cash-outline",
 };
 
+export const KIND_TONES = { branch: "warning", atm: "primary" } as const;
+
 export function LocationPin({ kind }: Pick<BankLocation, "kind">) {
   const styles = useStyles();
   return (

@@ -14,8 +14,10 @@ test("the map", async ({ app, capture, context, page }) => {
   await app.pressButton("Şehir: İstanbul");
   await capture("Map", "city-picker");
   await page.getByRole("radio", { name: "Ankara" }).click();
+  await app.expectText("Ankara merkezine en yakın");
+  await capture("Map", "chosen-city");
   for (let step = 0; step < 7; step += 1) await app.pressButton("Zoom out");
-  await capture("Map", "clusters");
+  await capture("Map", "zoomed-out");
 
   await page.getByRole("tab", { name: "Liste" }).click();
   await app.expectText("Kızılay Şubesi");
@@ -32,12 +34,21 @@ test("the map", async ({ app, capture, context, page }) => {
   await capture("Map", "offline");
 });
 
+test("the map near the device", async ({ app, capture, context }) => {
+  await context.grantPermissions(["geolocation"]);
+  await context.setGeolocation({ latitude: 41.12, longitude: 29.07 });
+  await app.open();
+  await app.navigate("Map");
+  await app.getButton("Şehir: Yakınımda").waitFor();
+  await capture("Map", "near-device");
+});
+
 test("the map without data", async ({ app, capture, page }) => {
   const directory = await callApi("GET", "/locations");
   const states = [
     ["loading", "hang", page.getByRole("progressbar")],
     ["error", "fail", app.getButton("Tekrar dene")],
-    ["empty", { ...directory, items: [] }, app.getButton("Filtreleri temizle")],
+    ["empty", { ...directory, items: [] }, page.getByText("Henüz listelenen şube")],
   ] as const;
   for (const [state, outcome, marker] of states) {
     await app.interceptRequests("/locations", outcome);
@@ -46,4 +57,12 @@ test("the map without data", async ({ app, capture, page }) => {
     await marker.last().waitFor();
     await capture("Map", state);
   }
+
+  const atms = directory.items.filter(({ kind }: { kind: string }) => kind === "atm");
+  await app.interceptRequests("/locations", { ...directory, items: atms });
+  await app.open();
+  await app.navigate("Map");
+  await page.getByRole("checkbox", { name: "Şube" }).click();
+  await app.getButton("Filtreleri temizle").waitFor();
+  await capture("Map", "no-match");
 });

@@ -10,7 +10,7 @@ import type { NearbyLocation } from "./nearbyLocations";
 const TILE_SIZE = 256;
 const CLUSTER_RADIUS_POINTS = 48;
 const MAX_CLUSTER_ZOOM = 18;
-/** Pins this share of the region beyond its edges are mounted, so that a short drag finds them. */
+/** Extends the region by this ratio on each side, so that pins are mounted before a short drag. */
 const OVERSCAN_RATIO = 0.15;
 
 export type Pin = Coordinates & { key: string } & (

@@ -12,7 +12,7 @@ export function getCoordinates({ lat, lng }: { lat: number; lng: number }): Coor
   return { latitude: lat, longitude: lng };
 }
 
-/** The great-circle distance in metres, by the haversine formula. */
+/** Returns the great-circle distance in metres, by the haversine formula. */
 export function measureDistance(from: Coordinates, to: Coordinates): number {
   const calculateHaversine = (degrees: number) => Math.sin(convertToRadians(degrees) / 2) ** 2;
   const cosines =
@@ -23,7 +23,7 @@ export function measureDistance(from: Coordinates, to: Coordinates): number {
   return 2 * EARTH_RADIUS_METERS * Math.asin(Math.sqrt(chord));
 }
 
-/** A region that is square on screen. */
+/** Builds a region that is square on screen. */
 export function buildRegion({ latitude, longitude }: Coordinates, longitudeDelta: number): Region {
   const latitudeDelta = longitudeDelta * Math.cos(convertToRadians(latitude));
   return { latitude, longitude, latitudeDelta, longitudeDelta };

@@ -37,7 +37,7 @@ function offersService(location: BankLocation, service: LocationFilters["service
   return service === undefined || location.kind === service;
 }
 
-/** The locations that pass `filters` at this minute, nearest to `origin` first. */
+/** Returns the locations that match the filters now, sorted by distance from `origin`. */
 export function useNearbyLocations(
   { items, calendar }: Directory,
   origin: Coordinates,

@@ -4,10 +4,10 @@ import { formatDate, getIstanbulDay } from "@/utils/dates";
 export const ALWAYS_OPEN = "24/7";
 const WEEKEND_DAYS = [0, 6];
 
-/** Times are `HH:MM` in Istanbul, which compare as text. */
+/** Times are `HH:MM` in Istanbul, so they can be compared as strings. */
 export interface LocalTime {
   time: string;
-  /** When everything that is not always open closes today at the latest. */
+  /** Today's upper bound on closing times, except for 24/7 locations. `00:00` means closed. */
   latestClosingTime: string;
 }
 

@@ -14,7 +14,7 @@ export function useLocationText() {
     return `${formatNumber(String(meters / 1000), meters < 10_000 ? 1 : 0)}\u00a0km`;
   }
 
-  function describeOpening(opening: OpeningStatus): string {
+  function formatOpeningStatus(opening: OpeningStatus): string {
     if (opening.isOpen) {
       return opening.closesAt
         ? t("map.openUntil", { time: opening.closesAt })
@@ -23,5 +23,5 @@ export function useLocationText() {
     return opening.opensAt ? t("map.closedUntil", { time: opening.opensAt }) : t("map.closed");
   }
 
-  return { formatDistance, describeOpening };
+  return { formatDistance, formatOpeningStatus };
 }

@@ -11,7 +11,7 @@ import type { Directory } from "./nearbyLocations";
 
 const DEFAULT_CITY = { name: "İstanbul", lat: 41.0151, lng: 28.9595 };
 
-/** It belongs to the phone and survives sign-out. */
+/** Stores the selected city for the device, so a sign-out does not clear it. */
 export const useCityStore = create<{ cityName: string }>()(
   persist(() => ({ cityName: DEFAULT_CITY.name }), {
     name: "map-city",
@@ -21,7 +21,7 @@ export const useCityStore = create<{ cityName: string }>()(
 
 export type Origin = ReturnType<typeof useOrigin>;
 
-/** Where the map centres and measures from: the device if it allows that, or the selected city. */
+/** Returns the point that distances are measured from: the device's position or the city. */
 export function useOrigin(cities: Directory["cities"]) {
   const { location } = useDevice();
   const cityName = useCityStore((state) => state.cityName);

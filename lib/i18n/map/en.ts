@@ -25,6 +25,7 @@ export const en: typeof tr = {
   withdrawOnly: "Withdrawals only",
   directions: "Get directions",
   noMapApp: "No map app could be opened. Make sure one is installed on your phone.",
+  noLocations: "No branch or ATM is listed yet",
   emptyTitle: "Nothing matches these filters",
   clearFilters: "Clear filters",
   errors: {},

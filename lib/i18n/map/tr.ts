@@ -23,6 +23,7 @@ export const tr = {
   directions: "Yol tarifi al",
   noMapApp:
     "Harita uygulaması açılamadı. Telefonunuzda bir harita uygulaması olduğundan emin olun.",
+  noLocations: "Henüz listelenen şube veya ATM yok",
   emptyTitle: "Bu filtrelere uyan nokta yok",
   clearFilters: "Filtreleri temizle",
   errors: {},
