@@ -1,6 +1,6 @@
-import { FlashList, type ListRenderItemInfo } from "@shopify/flash-list";
-import { type ReactNode, useState } from "react";
-import { View } from "react-native";
+import { FlashList, type FlashListRef, type ListRenderItemInfo } from "@shopify/flash-list";
+import { createContext, type ReactNode, type RefObject, use, useRef, useState } from "react";
+import { type LayoutChangeEvent, View, type ViewProps } from "react-native";
 
 import type { PagedQuery } from "@/lib/api/useApiPages";
 import type { Query } from "@/lib/api/useApiQuery";
@@ -19,18 +19,34 @@ import { useScreenInsets } from "./useScreenInsets";
 
 interface ListScreenProps<Item> {
   query: Query<Item[]> & Partial<PagedQuery<Item>>;
-  /** The header's reads, which refresh with the list. */
+  /** The queries of `header`. Pulling to refresh reloads them with `query`. */
   otherQueries?: Query<unknown>[];
   getKey: (item: Item) => string;
   /** Returns a `ListRow`; the list draws the card around it. */
   renderItem: (item: Item) => ReactNode;
-  /** Consecutive items with the same title share a card under it, such as a day's lines. */
+  /** Consecutive items with the same title share a card, such as one day's statement lines. */
   getGroupTitle?: (item: Item) => string;
-  /** The rows of the first frame. FlashList measures all that it mounts before it shows any. */
+  /** Limits the rows of the first frame, which FlashList measures before it shows any. */
   initialRowCount?: number;
   header?: ReactNode;
   empty: ReactNode;
   footer?: ReactNode;
+}
+
+type ListRef = RefObject<Pick<FlashListRef<unknown>, "getLayout"> | null>;
+
+const ListRefContext = createContext<ListRef>({ current: null });
+
+/**
+ * Drops a layout event that arrives after the list has shrunk below `index`.
+ * FlashList's `onLayout` throws "index out of bounds" for it (Shopify/flash-list#2291).
+ */
+function CellContainer({ index, onLayout, ...props }: ViewProps & { index: number }) {
+  const listRef = use(ListRefContext);
+  function handleLayout(event: LayoutChangeEvent) {
+    if (listRef.current?.getLayout(index)) onLayout?.(event);
+  }
+  return <View {...props} onLayout={handleLayout} />;
 }
 
 /** A screen that is one long list. Only the visible rows are mounted. */
@@ -49,6 +65,7 @@ export function ListScreen<Item>({
   const insets = useScreenInsets();
   const queries = [query, ...otherQueries];
   const refreshControl = useRefreshControl(queries);
+  const listRef = useRef<FlashListRef<Item>>(null);
   const [showsAllRows, setShowsAllRows] = useState(false);
   const items = query.data ?? [];
   const canLoadMore = query.hasMore && showsAllRows;
@@ -76,33 +93,37 @@ export function ListScreen<Item>({
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
-      <FlashList
-        data={showsAllRows ? items : items.slice(0, initialRowCount)}
-        keyExtractor={getKey}
-        renderItem={renderCell}
-        onEndReached={canLoadMore ? query.loadMore : undefined}
-        maintainVisibleContentPosition={{ disabled: true }}
-        refreshControl={refreshControl}
-        contentInsetAdjustmentBehavior="automatic"
-        automaticallyAdjustKeyboardInsets
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{
-          paddingHorizontal: space.screen,
-          paddingBottom: footer ? 0 : insets.scrollBottom,
-        }}
-        ListHeaderComponent={
-          <Stack gap="lg" style={styles.header}>
-            <FreshnessBanner queries={queries} />
-            {header}
-            {/* Adds the gap above the first row, unless nothing above it is drawn. */}
-            <View />
-          </Stack>
-        }
-        ListEmptyComponent={<QueryView query={query}>{() => empty}</QueryView>}
-        ListFooterComponent={canLoadMore && !query.error ? <SkeletonList rowCount={1} /> : null}
-      />
-      {/* FlashList mutates itself as it renders, so its data must not change in a deferred render. */}
+      <ListRefContext value={listRef}>
+        <FlashList
+          ref={listRef}
+          CellRendererComponent={CellContainer}
+          data={showsAllRows ? items : items.slice(0, initialRowCount)}
+          keyExtractor={getKey}
+          renderItem={renderCell}
+          onEndReached={canLoadMore ? query.loadMore : undefined}
+          maintainVisibleContentPosition={{ disabled: true }}
+          refreshControl={refreshControl}
+          contentInsetAdjustmentBehavior="automatic"
+          automaticallyAdjustKeyboardInsets
+          keyboardDismissMode="on-drag"
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={{
+            paddingHorizontal: space.screen,
+            paddingBottom: footer ? 0 : insets.scrollBottom,
+          }}
+          ListHeaderComponent={
+            <Stack gap="lg" style={styles.header}>
+              <FreshnessBanner queries={queries} />
+              {header}
+              {/* Adds the gap above the first row, if the banner or `header` is rendered. */}
+              <View />
+            </Stack>
+          }
+          ListEmptyComponent={<QueryView query={query}>{() => empty}</QueryView>}
+          ListFooterComponent={canLoadMore && !query.error ? <SkeletonList rowCount={1} /> : null}
+        />
+      </ListRefContext>
+      {/* Uses an effect: FlashList mutates itself in render, so `data` must not be deferred. */}
       <Deferred onMount={() => setShowsAllRows(true)} />
       {footer ? <ScreenFooter>{footer}</ScreenFooter> : null}
     </View>
