@@ -1,13 +1,14 @@
-import { type CameraCapturedPicture, CameraView } from "expo-camera";
+import type { CameraCapturedPicture, CameraView } from "expo-camera";
 import { File } from "expo-file-system";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import { type ComponentType, type Ref, useImperativeHandle, useRef } from "react";
-import { Platform, StyleSheet } from "react-native";
+import { Platform } from "react-native";
 
+import { BackCameraView } from "./BackCameraView";
 import { type CameraPermission, cameraPermission } from "./cameraPermission";
 
 export interface IdCameraHandle {
-  /** Returns what a viewfinder of `aspectRatio`, above 1, shows, as a base64 JPEG. */
+  /** Returns a base64 JPEG, cropped to the viewfinder's `aspectRatio`, which must be above 1. */
   takePhoto(aspectRatio: number): Promise<string>;
 }
 
@@ -18,7 +19,7 @@ export interface ViewfinderProps {
 }
 
 export interface IdCameraAdapter extends CameraPermission {
-  /** Fills its parent with the back camera's picture. */
+  /** Fills its parent with the back camera's preview. */
   Viewfinder: ComponentType<ViewfinderProps>;
 }
 
@@ -26,7 +27,7 @@ const MAX_WIDTH = 1600;
 const JPEG_QUALITY = 0.85;
 
 /**
- * The picture turns with a phone that is held sideways, and the portrait viewfinder does not.
+ * Detects a picture from a phone held sideways, which is rotated relative to the viewfinder.
  * An upright picture has the viewfinder's wide shape on iOS, and the sensor's tall shape on Android.
  */
 function isSideways({ width, height }: CameraCapturedPicture): boolean {
@@ -57,7 +58,7 @@ async function takePhoto(camera: CameraView | null, aspectRatio: number): Promis
     if (!base64) throw new Error("saveAsync returned no base64");
     return base64;
   } finally {
-    // No picture of an ID card stays in the phone's cache.
+    // An ID card's picture must not remain in the cache directory.
     new File(picture.uri).delete();
   }
 }
@@ -67,15 +68,7 @@ function Viewfinder({ ref, onReady, onError }: ViewfinderProps) {
   useImperativeHandle(ref, () => ({
     takePhoto: (aspectRatio) => takePhoto(camera.current, aspectRatio),
   }));
-  return (
-    <CameraView
-      ref={camera}
-      facing="back"
-      onCameraReady={onReady}
-      onMountError={onError}
-      style={StyleSheet.absoluteFill}
-    />
-  );
+  return <BackCameraView ref={camera} onCameraReady={onReady} onMountError={onError} />;
 }
 
 export const idCamera: IdCameraAdapter = { ...cameraPermission, Viewfinder };
