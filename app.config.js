@@ -1,6 +1,6 @@
 const BRAND_COLOR = "#073B37";
 const permissionTexts = require("./assets/locales/en.json").ios;
-// Each store refuses an upload whose build number it has already seen.
+// Both stores reject an upload that repeats a build number.
 const buildNumber = process.env.BUILD_NUMBER ?? "1";
 
 module.exports = {
@@ -20,9 +20,11 @@ module.exports = {
     appStoreUrl: process.env.APP_STORE_URL,
     infoPlist: {
       CFBundleAllowMixedLocalizations: true,
-      // Plain HTTP only on the local network, where a development build finds its servers.
+      // The native stack's `statusBarStyle` needs this. `<StatusBar>` uses a deprecated iOS call.
+      UIViewControllerBasedStatusBarAppearance: true,
+      // Allows plain HTTP only on the local network, for the development servers.
       NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
-      // The share sheet's "Save Image" runs in the app's process.
+      // Required because the share sheet's "Save Image" runs in the app's process.
       NSPhotoLibraryAddUsageDescription: permissionTexts.NSPhotoLibraryAddUsageDescription,
     },
   },
@@ -33,7 +35,7 @@ module.exports = {
     allowBackup: false,
     googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     adaptiveIcon: { foregroundImage: "./assets/adaptive-icon.png", backgroundColor: BRAND_COLOR },
-    // WRITE_EXTERNAL_STORAGE stays: without it the image picker refuses the camera before Android 10.
+    // WRITE_EXTERNAL_STORAGE is not blocked: before Android 10 the image picker's camera needs it.
     blockedPermissions: [
       // The video call runs in the browser, which on Android has permissions of its own.
       "android.permission.RECORD_AUDIO",
@@ -43,7 +45,7 @@ module.exports = {
     ],
   },
   plugins: [
-    // iOS 27 ends an app that was built with its SDK and has no scene life cycle.
+    // iOS 27 terminates an app that was built with its SDK and has no scene life cycle.
     ["expo-build-properties", { ios: { enableSceneSupport: true } }],
     [
       "expo-splash-screen",
@@ -53,7 +55,7 @@ module.exports = {
       "expo-camera",
       {
         cameraPermission: permissionTexts.NSCameraUsageDescription,
-        // iOS's in-app browser shows the video call under the app's camera and microphone texts.
+        // The video call in iOS's in-app browser uses the app's camera and microphone permissions.
         microphonePermission: permissionTexts.NSMicrophoneUsageDescription,
         recordAudioAndroid: false,
       },
@@ -70,7 +72,7 @@ module.exports = {
         locationWhenInUsePermission: permissionTexts.NSLocationWhenInUseUsageDescription,
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
-        // The module links Core Motion, so the App Store demands this text.
+        // The module links Core Motion, so the App Store requires this usage description.
         motionUsagePermission: permissionTexts.NSMotionUsageDescription,
       },
     ],
@@ -84,7 +86,7 @@ module.exports = {
   extra: {
     apiUrl: process.env.API_URL,
     bugsnag: { apiKey: process.env.BUGSNAG_API_KEY },
-    // Used until GET /configuration has answered once.
+    // Applies until the first response of GET /configuration.
     defaultConfiguration: {
       fastLimit: "100000.00",
       atmNoteSize: 10,

@@ -44,16 +44,20 @@ export function RootNavigator() {
     if (!session) return "signedOut";
     return session.user.mustChangePassword ? "passwordChange" : "signedIn";
   });
+  const isLocked = useSessionStore((state) => state.isLocked);
 
   return (
     <NavigationContainer ref={navigationRef} theme={navigationTheme}>
       <Stack.Navigator
         screenLayout={({ children }) => <SwipeBackGuard>{children}</SwipeBackGuard>}
-        screenOptions={{
+        screenOptions={({ route }) => ({
+          // Welcome and the lock screen have the dark brand background in both themes.
+          statusBarStyle:
+            theme.scheme === "dark" || isLocked || route.name === "Welcome" ? "light" : "dark",
           headerStyle: needsOpaqueHeader()
             ? { backgroundColor: theme.colors.background }
             : undefined,
-          // iOS 26 would otherwise take a drag on a chart or on the card carousel for a swipe back.
+          // Otherwise iOS 26 treats a drag on a chart or on the card carousel as a swipe back.
           fullScreenGestureEnabled: false,
           headerShadowVisible: false,
           headerTitleAlign: "center",
@@ -65,12 +69,12 @@ export function RootNavigator() {
             color: theme.colors.text,
           },
           headerLargeTitleStyle: { fontFamily: fonts.bold, color: theme.colors.text },
-        }}
+        })}
       >
         {access === "signedIn" && (
           <Stack.Screen name="Tabs" component={Tabs} options={{ headerShown: false }} />
         )}
-        {/* The key also drops an open public screen when the session starts or ends. */}
+        {/* `navigationKey` also closes an open public screen when the session starts or ends. */}
         <Stack.Group navigationKey={access}>
           {[...listScreens(access), ...listScreens("public")].map((screen) => (
             <Stack.Screen

@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemoveContext, useRoute } from "@react-navigation/native";
 import { type ReactElement, useEffect } from "react";
 
-/** Turns off the swipe while going back is intercepted: iOS would pop the screen and push it again. */
+/** Disables the back swipe during `usePreventRemove`: iOS would pop and re-push the screen. */
 export function SwipeBackGuard({ children }: { children: ReactElement }) {
   const navigation = useNavigation();
   const { key } = useRoute();

@@ -43,7 +43,7 @@ export function Tabs() {
       screenOptions={{
         headerShown: false,
         tabBarInactiveTintColor: colors.textMuted,
-        // Five labels share the width, so larger ones would be cut.
+        // Five labels share the width, so scaled labels would be truncated.
         tabBarAllowFontScaling: false,
         tabBarLabelStyle: typography.tab,
         tabBarBadgeStyle: { fontFamily: typography.badge.fontFamily, color: colors.onPrimary },

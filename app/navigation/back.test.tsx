@@ -27,7 +27,7 @@ test.each(BACK_ACTIONS)("%s cannot leave a payment that is in flight", async (_,
   expect(navigationRef.getCurrentRoute().name).toBe("TransferCode");
 });
 
-test.each(BACK_ACTIONS)("%s leads from a receipt to the tabs", async (_, action) => {
+test.each(BACK_ACTIONS)("%s navigates from a receipt to the tabs", async (_, action) => {
   await submitTransfer();
   await screen.findByText("Transfer gönderildi");
 

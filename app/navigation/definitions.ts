@@ -11,7 +11,7 @@ type ComponentLoader = () => ComponentType;
 
 export interface StackScreenDefinition {
   name: keyof RootRoutes;
-  /** When the screen exists. `public` means signed in or not. */
+  /** The session state in which the screen is registered. `public` means every state. */
   access: "signedOut" | "passwordChange" | "signedIn" | "public";
   /** Without a title, the screen has no header. */
   title?: ParseKeys;

@@ -25,7 +25,7 @@ import { transfersScreens } from "@/app/transfers/screens";
 import { upcomingScreens } from "@/app/upcoming/screens";
 import { zakatScreens } from "@/app/zakat/screens";
 
-// The first screen of each access level is where it starts, so `auth` comes first.
+// The first screen of each access level is its initial route, so `authScreens` comes first.
 export const screenDefinitions = [
   ...authScreens,
   ...accountsScreens,

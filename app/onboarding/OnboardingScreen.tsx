@@ -14,7 +14,7 @@ import { useStepBack } from "@/lib/navigation";
 import { type CasePurpose, type CaseTokenStore, useCaseToken } from "@/lib/onboarding/useCaseToken";
 import { useOnboardingCase } from "@/lib/onboarding/useOnboardingCase";
 
-/** The server's case decides the step, so closing the app loses no progress. */
+/** The step comes from the case on the server, so closing the app loses no progress. */
 export function OnboardingScreen({ route }: ScreenProps<"Onboarding" | "Recovery">) {
   const purpose = route.name === "Recovery" ? "recovery" : "new_customer";
   const tokenStore = useCaseToken(purpose);
@@ -27,7 +27,7 @@ export function OnboardingScreen({ route }: ScreenProps<"Onboarding" | "Recovery
     );
   }
   if (token === null) return <NewCase purpose={purpose} onStart={tokenStore.saveToken} />;
-  return <StartedCase token={token} forgetToken={tokenStore.forgetToken} />;
+  return <StartedCase token={token} clearToken={tokenStore.clearToken} />;
 }
 
 function NewCase({
@@ -46,9 +46,9 @@ function NewCase({
   );
 }
 
-function StartedCase({ token, forgetToken }: { token: string; forgetToken: () => Promise<void> }) {
+function StartedCase({ token, clearToken }: { token: string; clearToken: () => Promise<void> }) {
   const { t } = useTranslation();
-  const { query, onboarding } = useOnboardingCase(token, forgetToken);
+  const { query, onboarding } = useOnboardingCase(token, clearToken);
 
   if (hasErrorCode(query.error, "not_found")) {
     return (
@@ -57,7 +57,7 @@ function StartedCase({ token, forgetToken }: { token: string; forgetToken: () =>
           icon="trash-outline"
           title={t("onboarding.deleted.title")}
           message={t("onboarding.deleted.message")}
-          action={{ label: t("onboarding.startAgain"), onPress: forgetToken }}
+          action={{ label: t("onboarding.startAgain"), onPress: clearToken }}
         />
       </Screen>
     );

@@ -47,7 +47,7 @@ test("no case starts without consent", async () => {
   expect(screen.getByRole("button", { name: "Devam" })).toBeDisabled();
 });
 
-test("a denied camera leads to the settings", async () => {
+test("a denied camera permission links to the settings", async () => {
   const openAppSettings = jest.fn();
   const idCamera = { ...standInDevice.idCamera, requestPermission: async () => false };
   await renderCase(null, { device: { idCamera, systemSettings: { openAppSettings } } });
@@ -57,7 +57,7 @@ test("a denied camera leads to the settings", async () => {
   expect(openAppSettings).toHaveBeenCalled();
 });
 
-test("a failed upload keeps the photo for another try", async () => {
+test("a failed upload keeps the photo for a retry", async () => {
   const { api } = await renderCase(null);
   api.injectFault("PUT /onboarding/case/id-images/front", { status: 503 });
   await pressButton("Fotoğraf çek");
@@ -155,7 +155,7 @@ test("a full slot cannot be chosen", async () => {
   expect(await screen.findByRole("checkbox", { name: "10:00" })).toBeDisabled();
 });
 
-test("a waiting applicant's phone is registered for notifications", async () => {
+test("a queued applicant's phone is registered for notifications", async () => {
   const pushDevice = { platform: "ios", deviceToken: "device" };
   const notifications = {
     ...standInDevice.notifications,

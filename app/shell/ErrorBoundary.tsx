@@ -1,5 +1,4 @@
 import * as SplashScreen from "expo-splash-screen";
-import { StatusBar } from "expo-status-bar";
 import { Component, type PropsWithChildren } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -7,11 +6,11 @@ import { Button } from "@/components/Button";
 import { ResultHeader } from "@/components/ResultHeader";
 import { eraseCaches } from "@/lib/session/storage";
 
-import { CenteredScrollView } from "./CenteredScrollView";
+import { StandaloneScreen } from "./StandaloneScreen";
 
 type ErrorBoundaryProps = PropsWithChildren<{ onError: (error: Error) => void }>;
 
-/** Replaces the app after a render error. Restarting mounts it anew, as a relaunch does. */
+/** Replaces the app after a render error. The restart button remounts the app. */
 export class ErrorBoundary extends Component<ErrorBoundaryProps> {
   override state = { hasError: false };
 
@@ -35,8 +34,7 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps> {
 function CrashScreen({ onRestart }: { onRestart: () => void }) {
   const { t } = useTranslation();
   return (
-    <CenteredScrollView background="background">
-      <StatusBar style="auto" />
+    <StandaloneScreen>
       <ResultHeader
         icon="construct-outline"
         tone="warning"
@@ -44,6 +42,6 @@ function CrashScreen({ onRestart }: { onRestart: () => void }) {
         message={t("auth.crash.message")}
       />
       <Button label={t("auth.crash.restart")} onPress={onRestart} />
-    </CenteredScrollView>
+    </StandaloneScreen>
   );
 }

@@ -1,4 +1,3 @@
-import { StatusBar } from "expo-status-bar";
 import { useEffect, useEffectEvent } from "react";
 import { useTranslation } from "react-i18next";
 import { BackHandler, Keyboard, View } from "react-native";
@@ -19,7 +18,7 @@ import { space } from "@/styles/tokens";
 
 import { Overlay } from "./Overlay";
 
-/** Asks once by itself. After a failure the session stays locked, and the user chooses. */
+/** Prompts for biometrics once on mount. After a failure the user retries or signs out. */
 export function LockScreen() {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -44,7 +43,6 @@ export function LockScreen() {
   return (
     <Overlay label={t("auth.lock.title")} onBack={() => BackHandler.exitApp()}>
       <View style={[styles.screen, { paddingBottom: insets.bottom + space.lg }]}>
-        <StatusBar style="light" />
         <BrandBackdrop />
         <Stack fill gap="xl" style={styles.identity}>
           <BrandMark size={72} />

@@ -4,11 +4,11 @@ import { FullWindowOverlay } from "react-native-screens";
 
 interface OverlayProps extends PropsWithChildren {
   label: string;
-  /** Android's back button. */
+  /** Handles Android's back button. */
   onBack: () => void;
 }
 
-/** Shows its children above everything, open sheets included. iOS refuses a second Modal. */
+/** Renders its children above all views, including sheets. iOS cannot present a second Modal. */
 export function Overlay({ label, onBack, children }: OverlayProps) {
   if (Platform.OS === "ios") return <FullWindowOverlay>{children}</FullWindowOverlay>;
   return (

@@ -9,7 +9,7 @@ import { useDevice } from "@/lib/services";
 import { useAppStateListener } from "@/lib/session/useAppStateListener";
 import { createStyles } from "@/styles/theme";
 
-/** Hides the content while the app is not in front. The screens stay mounted beneath it. */
+/** Hides the content while the app is not active. The screens stay mounted beneath it. */
 export function PrivacyCover() {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -27,7 +27,7 @@ export function PrivacyCover() {
       <BrandMark size={96} />
     </View>
   );
-  // A Modal would close Android's keyboard, and there the system hides open sheets by itself.
+  // On Android a Modal would close the keyboard, and FLAG_SECURE already hides open sheets.
   return Platform.OS === "ios" ? <FullWindowOverlay>{cover}</FullWindowOverlay> : cover;
 }
 

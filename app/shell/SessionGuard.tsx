@@ -1,7 +1,7 @@
 import { useEffect } from "react";
 
 import { navigationRef } from "@/lib/navigation";
-import { useForgetEndedCases } from "@/lib/onboarding/useForgetEndedCases";
+import { useCaseTokenCleanup } from "@/lib/onboarding/useCaseTokenCleanup";
 import { useInboxAlerts } from "@/lib/profile/useInboxAlerts";
 import { usePushRegistration } from "@/lib/profile/usePushRegistration";
 import { useUserSync } from "@/lib/profile/useUserSync";
@@ -13,14 +13,14 @@ import { useIdleTimer } from "@/lib/session/useIdleTimer";
 import { IdleWarning } from "./IdleWarning";
 import { LockScreen } from "./LockScreen";
 
-/** What runs for as long as a session does. */
+/** Runs the idle timer, the lock and the background sync while a session exists. */
 export function SessionGuard() {
   const isLocked = useSessionStore((state) => state.isLocked);
   const hasFullAccess = useSessionStore(({ session }) => !session?.user.mustChangePassword);
   const { warningSeconds, extendSession } = useIdleTimer();
   useLockAfterBackground();
-  useForgetEndedCases();
-  // The tab bar and the native back button are not `Touchable`.
+  useCaseTokenCleanup();
+  // Navigation counts as input: the tab bar and the native back button do not use `Touchable`.
   useEffect(() => navigationRef.addListener("state", recordUserInput), []);
 
   return (

@@ -1,6 +1,5 @@
 import { useFonts } from "expo-font";
 import * as SplashScreen from "expo-splash-screen";
-import { StatusBar } from "expo-status-bar";
 import { useEffect } from "react";
 
 import { RootNavigator } from "@/app/navigation/RootNavigator";
@@ -14,7 +13,6 @@ import { useApi } from "@/lib/services";
 import { recordActivity } from "@/lib/session/activity";
 import { useSessionStore } from "@/lib/session/store";
 import { usePersistedSession } from "@/lib/session/usePersistedSession";
-import { useTheme } from "@/styles/theme";
 import { fontFiles } from "@/styles/tokens";
 
 import { PrivacyCover } from "./PrivacyCover";
@@ -23,9 +21,8 @@ import { UpdateGate } from "./UpdateGate";
 
 void SplashScreen.preventAutoHideAsync();
 
-/** Everything that surrounds the screens. The splash screen stays until it is ready. */
+/** Renders the navigator and its overlays. Hides the splash screen once fonts and session load. */
 export function Shell() {
-  const { scheme } = useTheme();
   const [areFontsLoaded, fontError] = useFonts({ ...fontFiles, ...iconFontFiles });
   const isSessionRestored = usePersistedSession();
   const isReady = (areFontsLoaded || fontError !== null) && isSessionRestored;
@@ -40,8 +37,7 @@ export function Shell() {
   if (!isReady) return null;
   return (
     <QueryProvider>
-      <StatusBar style={scheme === "dark" ? "light" : "dark"} />
-      <Stack fill aria-hidden={isLocked} onStartShouldSetResponderCapture={observeTouch}>
+      <Stack fill aria-hidden={isLocked} onStartShouldSetResponderCapture={recordTouchActivity}>
         <UpdateGate>
           <RootNavigator />
         </UpdateGate>
@@ -54,8 +50,8 @@ export function Shell() {
   );
 }
 
-/** Counts every touch as activity and claims none. The lock screen is outside, so it never counts. */
-function observeTouch(): boolean {
+/** Records a touch as activity without becoming its responder. Lock screen touches are excluded. */
+function recordTouchActivity(): boolean {
   recordActivity();
   return false;
 }

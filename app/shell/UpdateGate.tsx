@@ -10,7 +10,7 @@ import { useAction } from "@/lib/api/useAction";
 import { useApiQuery } from "@/lib/api/useApiQuery";
 import { isOlderVersion } from "@/utils/version";
 
-import { CenteredScrollView } from "./CenteredScrollView";
+import { StandaloneScreen } from "./StandaloneScreen";
 
 /** Replaces the app with a request to update it, if the bank has set a higher minimum version. */
 export function UpdateGate({ children }: PropsWithChildren) {
@@ -29,7 +29,7 @@ function UpdateRequest() {
   const storeUrl = Platform.OS === "ios" ? ios?.appStoreUrl : android?.playStoreUrl;
   const openStore = useAction((url: string) => Linking.openURL(url), { changesData: false });
   return (
-    <CenteredScrollView background="background">
+    <StandaloneScreen>
       <ResultHeader
         icon="cloud-download-outline"
         tone="primary"
@@ -38,6 +38,6 @@ function UpdateRequest() {
       />
       <ErrorBanner error={openStore.error} />
       {storeUrl && <Button label={t("auth.update.open")} onPress={() => openStore.run(storeUrl)} />}
-    </CenteredScrollView>
+    </StandaloneScreen>
   );
 }

@@ -1,4 +1,4 @@
-/** A keystroke renders its field and what depends on the amount, never the screen's frame. */
+/** A keystroke must re-render only its field and the components that depend on the amount. */
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import * as screenModule from "@/components/Screen";
@@ -61,8 +61,8 @@ test.each([
   },
 );
 
-// The first keystroke arms the back guard, and React Navigation then renders each `usePreventRemove`.
-test("typing more of a merchant payment renders the field and the button alone", async () => {
+// The first keystroke enables the back guard, which re-renders every user of `usePreventRemove`.
+test("a further digit of a merchant payment re-renders only the field and the button", async () => {
   await openScreen("QrMerchant", SESSION);
   fireEvent.changeText(await screen.findByLabelText("Tutar"), "5");
 
@@ -71,7 +71,7 @@ test("typing more of a merchant payment renders the field and the button alone",
   expect(textRenders.listTexts().sort()).toEqual(["Tutar", "₺", "₺1,00 öde", "₺12,00 öde"]);
 });
 
-test("typing an alert's price renders that field alone", async () => {
+test("typing an alert's price re-renders only that field", async () => {
   await openScreen("RateDetail", { currency: "USD" });
   fireEvent.press(await screen.findByRole("button", { name: "Alarm kur" }));
   fireEvent.changeText(await screen.findByLabelText("Hedef kur"), "");
@@ -81,7 +81,7 @@ test("typing an alert's price renders that field alone", async () => {
   expect(textRenders.listTexts()).toEqual(["Hedef kur", "₺", expect.stringMatching(/^Orta kur/)]);
 });
 
-test("typing a delivery address does not render the frame", async () => {
+test("typing a delivery address does not re-render the screen", async () => {
   await openScreen("GoldOrderForm");
   fireEvent.press(await screen.findByRole("tab", { name: "Adrese teslim" }));
 

@@ -33,7 +33,7 @@ async function storeInbox() {
   return api;
 }
 
-test("a paged list and its age come back after an offline relaunch", async () => {
+test("a paged list and its age are restored after an offline relaunch", async () => {
   const api = await storeInbox();
   api.injectFault("*", { lose: "request" });
 
@@ -61,7 +61,7 @@ test("a relaunch after five idle minutes erases the session and its cache", asyn
   expect([await readStoredSession(), await readStoredCache()]).toEqual([null, null]);
 });
 
-test("a damaged cache is reported and the session goes on", async () => {
+test("a damaged cache is reported and the session continues", async () => {
   await storeInbox();
   await AsyncStorage.setItem("cache/customer", (await readStoredCache()).slice(0, -8));
   const reportError = jest.fn();
@@ -90,7 +90,7 @@ test("a slow response of the previous user is not cached", async () => {
   expect(JSON.stringify([...queryCache.values()])).not.toContain(NOTIFICATION.body);
 });
 
-test("a render error is reported and replaced by a screen", async () => {
+test("a render error is reported and shows the crash screen", async () => {
   const consoleError = jest.spyOn(console, "error").mockImplementation(() => {});
   const api = createInMemoryApi();
   api.setResponse("GET /notifications", { items: [null], nextCursor: null });

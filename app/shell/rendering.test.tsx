@@ -32,7 +32,7 @@ async function listTextsRenderedByKeystroke(label) {
   return textRenders.listTexts();
 }
 
-test("typing a recipient's name renders that field alone", async () => {
+test("typing a recipient's name re-renders only that field", async () => {
   await openScreen({ name: "TransferForm" }, "Alıcı adı");
 
   expect(await listTextsRenderedByKeystroke("Alıcı adı")).toEqual(["Alıcı adı"]);
@@ -50,13 +50,13 @@ test.each([
   );
 });
 
-test("typing a statement search renders no line", async () => {
+test("typing a statement search re-renders no statement line", async () => {
   await openScreen({ name: "AccountDetail", params: { accountId: "try-account" } }, "Mehmet Işık");
 
   expect(await listTextsRenderedByKeystroke("Hareketlerde ara")).not.toContain("Mehmet Işık");
 });
 
-test("a countdown tick renders the two counters alone", async () => {
+test("a countdown tick re-renders only the two counters", async () => {
   await openScreen({ name: "TransferCode", params: { draftId: "transfer" } }, /^\d\d:\d\d$/);
   textRenders.clear();
 

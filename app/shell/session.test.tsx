@@ -25,7 +25,7 @@ const setAppState = (state) =>
   act(async () => [...appStateListeners].forEach((listener) => listener(state)));
 const getSignOutReason = () => useSessionStore.getState().signOutReason;
 
-/** Moves only the wall clock, as a sleeping phone does. */
+/** Advances the wall clock without running timers, as in a suspended app. */
 async function leaveAppFor(seconds) {
   await setAppState("background");
   jest.setSystemTime(Date.now() + seconds * 1000);
@@ -51,7 +51,7 @@ test("a screen reader's press, which sends no touch, counts as activity", async 
   expect(getSignOutReason()).toBeNull();
 });
 
-test("staying at the warning restarts the five minutes", async () => {
+test("extending the session at the idle warning resets the idle timer", async () => {
   await renderApp();
   await leaveAppFor(280);
 
@@ -102,7 +102,7 @@ test("a network error does not sign the user out", async () => {
   expect(useSessionStore.getState().session).not.toBeNull();
 });
 
-test("a 401 signs the user out and says why", async () => {
+test("a 401 signs the user out and shows the reason", async () => {
   const { api } = await renderApp();
   api.injectFault("*", { status: 401 });
 
@@ -111,7 +111,7 @@ test("a 401 signs the user out and says why", async () => {
   expect(screen.getByText(/Oturumunuz sona erdi/)).toBeOnTheScreen();
 });
 
-test("the content is covered only while the app is not in front", async () => {
+test("the content is covered only while the app is not active", async () => {
   await renderApp();
 
   await setAppState("inactive");
@@ -121,7 +121,7 @@ test("the content is covered only while the app is not in front", async () => {
   expect(screen.queryByRole("img", { name: "Kervan" })).toBeNull();
 });
 
-test("a system dialog brings no biometric prompt", async () => {
+test("a system dialog triggers no biometric prompt", async () => {
   const { verifyUser } = await renderWithBiometrics(true);
 
   await leaveAppFor(5);
@@ -162,7 +162,7 @@ test("the code step survives 100 s in the SMS app", async () => {
   expect(await screen.findByText("01:20")).toBeOnTheScreen();
 });
 
-test("only an item that arrives while the app is open is raised, once and without its body", async () => {
+test("only an inbox item that arrives while the app is open notifies, once and without its body", async () => {
   const showNotification = jest.fn(async () => {});
   const notifications = {
     showNotification,

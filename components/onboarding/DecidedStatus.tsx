@@ -77,7 +77,7 @@ export function ApprovedStatus({ onboarding }: { onboarding: Onboarding }) {
           )}
         />
       </ListCard>
-      <Button variant="text" label={t("onboarding.startAnother")} onPress={onboarding.forget} />
+      <Button variant="text" label={t("onboarding.startAnother")} onPress={onboarding.clearToken} />
     </Screen>
   );
 }
@@ -86,7 +86,7 @@ export function RecoveredStatus({ onboarding }: { onboarding: Onboarding }) {
   const { t } = useTranslation();
   const { nationalId, phone } = onboarding.case;
   const identifier = nationalId ?? undefined;
-  // A session that the approval has ended lasts in the app until its next request.
+  // SignIn is not registered until the app's revoked session ends, at its next request.
   const footer = !useUser() && (
     <>
       <SignInButton identifier={identifier} />
@@ -103,7 +103,7 @@ export function RecoveredStatus({ onboarding }: { onboarding: Onboarding }) {
         details={[{ label: t("onboarding.details.phone"), value: formatPhone(phone ?? "") }]}
       />
       <Banner icon="shield-checkmark-outline" message={t("profile.phoneChange.period")} />
-      <Button variant="text" label={t("onboarding.startAnother")} onPress={onboarding.forget} />
+      <Button variant="text" label={t("onboarding.startAnother")} onPress={onboarding.clearToken} />
     </Screen>
   );
 }
@@ -123,7 +123,7 @@ export function RejectedStatus({ onboarding }: { onboarding: Onboarding }) {
             <Button
               variant="text"
               label={t("onboarding.startAnother")}
-              onPress={onboarding.forget}
+              onPress={onboarding.clearToken}
             />
           </>
         }
@@ -138,7 +138,7 @@ export function RejectedStatus({ onboarding }: { onboarding: Onboarding }) {
     );
   }
   return (
-    <Screen footer={<Button label={t("onboarding.startAgain")} onPress={onboarding.forget} />}>
+    <Screen footer={<Button label={t("onboarding.startAgain")} onPress={onboarding.clearToken} />}>
       <ResultHeader icon="close" tone="negative" title={t("onboarding.rejected.title")} />
       <DetailList
         details={[

@@ -39,7 +39,7 @@ const SIDES = ["front", "back"] as const;
 interface DetailsStepProps {
   onboarding: Onboarding;
   onSaved: () => void;
-  /** Without it, going back leaves the screen. */
+  /** If omitted, going back closes the screen. */
   onBack?: () => void;
 }
 
@@ -58,7 +58,7 @@ export function DetailsStep({ onboarding, onSaved, onBack }: DetailsStepProps) {
       address: saved.address ?? "",
     },
   });
-  // The retake is shown from here, so that the form keeps what was typed.
+  // This component renders the retake, so that the form's state stays mounted.
   const [retakeSide, setRetakeSide] = useState<IdCardSide>();
   const endRetake = () => setRetakeSide(undefined);
 

@@ -7,7 +7,7 @@ import { radius } from "@/styles/tokens";
 export const FRAME_ASPECT_RATIO = 1.3;
 const ID_CARD_ASPECT_RATIO = 1.586;
 
-/** Holds the camera's picture or the photo taken. `hasGuide` outlines where the card belongs. */
+/** Contains the camera preview or the photo. `hasGuide` draws an outline for aligning the card. */
 export function IdFrame({ hasGuide, children }: PropsWithChildren<{ hasGuide: boolean }>) {
   const styles = useStyles();
   return (

@@ -24,7 +24,7 @@ interface IdPhotoStepProps {
   onboarding: Onboarding;
   side: IdCardSide;
   onSaved?: () => void;
-  /** Without it, going back from the camera leaves the screen. */
+  /** If omitted, going back from the camera closes the screen. */
   onBack?: () => void;
 }
 
@@ -35,10 +35,10 @@ export function IdPhotoStep({ onboarding, side, onSaved, onBack }: IdPhotoStepPr
   useStepBack(showPreviousStep !== undefined, () => showPreviousStep?.());
 
   if (photoBase64 === undefined) {
-    return <Capture onboarding={onboarding} side={side} onPhoto={setPhotoBase64} />;
+    return <PhotoCapture onboarding={onboarding} side={side} onPhoto={setPhotoBase64} />;
   }
   return (
-    <Preview
+    <PhotoPreview
       side={side}
       photoBase64={photoBase64}
       onRetake={discardPhoto}
@@ -47,7 +47,7 @@ export function IdPhotoStep({ onboarding, side, onSaved, onBack }: IdPhotoStepPr
   );
 }
 
-function Capture({
+function PhotoCapture({
   onboarding,
   side,
   onPhoto,
@@ -66,14 +66,14 @@ function Capture({
   );
 
   if (isGranted === false || cameraState === "failed") {
-    const problem = isGranted ? "failed" : "denied";
+    const errorKind = isGranted ? "failed" : "denied";
     return (
       <Screen>
         <StepHeader step={side} />
         <EmptyState
           icon="camera-outline"
-          title={t(`onboarding.camera.${problem}Title`)}
-          message={t(`onboarding.camera.${problem}Message`)}
+          title={t(`onboarding.camera.${errorKind}Title`)}
+          message={t(`onboarding.camera.${errorKind}Message`)}
           action={
             isGranted
               ? { label: t("common.retry"), onPress: () => setCameraState("starting") }
@@ -116,14 +116,14 @@ function Capture({
   );
 }
 
-interface PreviewProps {
+interface PhotoPreviewProps {
   side: IdCardSide;
   photoBase64: string;
   onRetake: () => void;
   onUse: () => Promise<void>;
 }
 
-function Preview({ side, photoBase64, onRetake, onUse }: PreviewProps) {
+function PhotoPreview({ side, photoBase64, onRetake, onUse }: PhotoPreviewProps) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const upload = useAction(onUse, { changesData: false });

@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 
 import { Badge } from "@/components/Badge";
 import { Card } from "@/components/Card";
@@ -11,6 +12,7 @@ import { Text } from "@/components/Text";
 import { playResultHaptic } from "@/lib/haptics";
 import { useFormat } from "@/lib/i18n/useFormat";
 import type { Onboarding } from "@/lib/onboarding/useOnboardingCase";
+import { space } from "@/styles/tokens";
 
 import { JoinCallButton, WaitingActions } from "./CallActions";
 import { CaseTimeline } from "./CaseTimeline";
@@ -35,12 +37,12 @@ export function PendingStatus({ onboarding, step, onReschedule }: PendingStatusP
   const { formatDate, formatDay } = useFormat();
   const { bookedAt, queuePosition } = onboarding.case;
 
-  const announceStep = useEffectEvent(() => {
+  const handleStepEntered = useEffectEvent(() => {
     if (step === "call_ready") playResultHaptic("success");
-    // Every change is also sent by SMS, so a failure here loses nothing.
+    // A failed push registration is ignored, because every update is also sent by SMS.
     else onboarding.enableNotifications().catch(() => undefined);
   });
-  useEffect(() => announceStep(), []);
+  useEffect(() => handleStepEntered(), []);
 
   const isWaiting = step === "booked" || step === "queued";
   return (
@@ -61,7 +63,11 @@ export function PendingStatus({ onboarding, step, onReschedule }: PendingStatusP
         title={t(`onboarding.pending.${step}.title`)}
         message={t(`onboarding.pending.${step}.message`)}
       >
-        <Badge tone="warning" label={t("onboarding.status.pending")} />
+        {step !== "call_ready" && (
+          <View style={styles.badge}>
+            <Badge tone="warning" label={t("onboarding.status.pending")} />
+          </View>
+        )}
       </ResultHeader>
       {step === "booked" && bookedAt && (
         <Figure label={formatDay(bookedAt)} value={formatDate(bookedAt, "time")} />
@@ -87,3 +93,5 @@ function Figure({ label, value }: { label: string; value: string }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ badge: { marginTop: space.sm } });

@@ -14,7 +14,7 @@ test.each(["29.02.2001", "31.04.1990", "01.13.1990", "01.01.90", "01.01.1899"])(
   },
 );
 
-test("deleting back to a dot does not bring the digit's dot back", () => {
+test("deleting a dot does not insert it again", () => {
   expect(["23.0", "23.", "23"].map(formatBirthDateInput)).toEqual(["23.0", "23.", "23"]);
 });
 

@@ -3,7 +3,7 @@ import { isExists } from "date-fns/isExists";
 const ADULT_AGE = 18;
 const EARLIEST_YEAR = 1900;
 
-/** Puts the dots of `23.04.1990` in as the digits are typed, and accepts any other separator. */
+/** Inserts the dots of `23.04.1990` during typing, and replaces any other separator with a dot. */
 export function formatBirthDateInput(text: string): string {
   return text
     .trim()
@@ -24,7 +24,7 @@ export function convertToBirthDateInput(day: string): string {
   return day.split("-").reverse().join(".");
 }
 
-/** Both days are `YYYY-MM-DD`. */
+/** `birthDay` and `today` are `YYYY-MM-DD` strings. */
 export function isAdult(birthDay: string, today: string): boolean {
   return birthDay <= `${Number(today.slice(0, 4)) - ADULT_AGE}${today.slice(4)}`;
 }

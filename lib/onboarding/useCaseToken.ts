@@ -14,7 +14,7 @@ export interface CaseTokenStore {
   /** Undefined while it is being read, and null when this phone has no case. */
   token: string | null | undefined;
   saveToken: (token: string) => Promise<void>;
-  forgetToken: () => Promise<void>;
+  clearToken: () => Promise<void>;
 }
 
 export function useCaseToken(purpose: CasePurpose): CaseTokenStore {
@@ -32,7 +32,7 @@ export function useCaseToken(purpose: CasePurpose): CaseTokenStore {
       await secureStorage.setItem(storageKey, newToken);
       setToken(newToken);
     },
-    async forgetToken() {
+    async clearToken() {
       await secureStorage.removeItem(storageKey);
       setToken(null);
     },

@@ -8,7 +8,7 @@ export type IdCardSide = Schemas["IdCardSide"];
 
 const POLL_INTERVAL_MILLISECONDS = 3000;
 
-/** A loaded case, and everything that the applicant can do with it. */
+/** A loaded case and the applicant's actions on it. */
 export interface Onboarding {
   case: OnboardingCase;
   query: Query<OnboardingCase>;
@@ -22,11 +22,11 @@ export interface Onboarding {
   openCall: () => Promise<void>;
   enableNotifications: () => Promise<void>;
   withdraw: () => Promise<void>;
-  /** Leaves the case on the server and lets this phone start another. */
-  forget: () => Promise<void>;
+  /** Removes the stored token, so that another case can start. The server keeps this case. */
+  clearToken: () => Promise<void>;
 }
 
-export function useOnboardingCase(token: string, forgetToken: () => Promise<void>) {
+export function useOnboardingCase(token: string, clearToken: () => Promise<void>) {
   const { api, apiUrl, device } = useServices();
   const params = { header: { "X-Case-Token": token } };
   const query = useApiQuery("/onboarding/case", params, {
@@ -38,7 +38,7 @@ export function useOnboardingCase(token: string, forgetToken: () => Promise<void
     try {
       await query.mutate(await getData(request), { revalidate: false });
     } catch (error) {
-      // The response may have been lost, or an agent may have moved the case on.
+      // The response may have been lost, or an agent may have changed the case's step.
       void query.refresh();
       throw error;
     }
@@ -71,9 +71,9 @@ export function useOnboardingCase(token: string, forgetToken: () => Promise<void
     },
     async withdraw() {
       await api.DELETE("/onboarding/case", { params });
-      await forgetToken();
+      await clearToken();
     },
-    forget: forgetToken,
+    clearToken,
   };
   return { query, onboarding };
 }

@@ -6,13 +6,13 @@ import { useServices } from "@/lib/services";
 
 import { CASE_TOKEN_KEYS } from "./useCaseToken";
 
-/** A sign-in ends that person's decided cases on the server. Another person's open case stays. */
-export function useForgetEndedCases(): void {
+/** Removes the stored case tokens that return 404. A sign-in revokes those of decided cases. */
+export function useCaseTokenCleanup(): void {
   const { api, device } = useServices();
   const reportError = useErrorReporter();
 
   useEffect(() => {
-    async function forgetCaseIfEnded(storageKey: string) {
+    async function removeTokenIfRevoked(storageKey: string) {
       const token = await device.secureStorage.getItem(storageKey);
       if (token === null) return;
       try {
@@ -22,6 +22,6 @@ export function useForgetEndedCases(): void {
         await device.secureStorage.removeItem(storageKey);
       }
     }
-    Promise.all(Object.values(CASE_TOKEN_KEYS).map(forgetCaseIfEnded)).catch(reportError);
+    Promise.all(Object.values(CASE_TOKEN_KEYS).map(removeTokenIfRevoked)).catch(reportError);
   }, [api, device, reportError]);
 }
