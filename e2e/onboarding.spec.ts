@@ -138,3 +138,14 @@ test("the call page explains a denied permission", async ({ app, context }) => {
 
   await expect(callPage.getByText("Kamera ve mikrofon izni gerekli")).toBeVisible();
 });
+
+test("the call page explains that plain HTTP has no camera", async ({ app, context }) => {
+  await resumeCase(app, (await createCase("call_ready")).caseToken);
+  await context.addInitScript(() => {
+    Object.defineProperty(window, "isSecureContext", { value: false });
+  });
+
+  const callPage = await joinCall(app);
+
+  await expect(callPage.getByText("Güvenli bağlantı gerekli")).toBeVisible();
+});

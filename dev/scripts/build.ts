@@ -1,4 +1,4 @@
-// Exports the production Hermes bundles to dist/, and fails if one holds a development module.
+// Exports the production Hermes bundles to dist/, and fails if one contains a development module.
 import { execFileSync } from "node:child_process";
 import { readFileSync, statSync } from "node:fs";
 import path from "node:path";
@@ -35,7 +35,7 @@ for (const [platform, { bundle, assets }] of Object.entries(fileMetadata)) {
   }
   const developmentSources = sources.filter((source) => DEVELOPMENT_SOURCE_PATTERN.test(source));
   if (developmentSources.length > 0) {
-    throw new Error(`The bundle of platform=${platform} holds ${developmentSources.join(", ")}`);
+    throw new Error(`The bundle of platform=${platform} contains ${developmentSources.join(", ")}`);
   }
   const assetPaths = assets.map((asset) => asset.path);
   console.log(

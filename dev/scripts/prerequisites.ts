@@ -1,4 +1,4 @@
-// Ends with one line that names the first missing prerequisite.
+// Exits with a one-line message that names the first missing prerequisite.
 import { spawnSync } from "node:child_process";
 import { existsSync } from "node:fs";
 

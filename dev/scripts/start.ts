@@ -7,6 +7,7 @@ const previewPort = process.env.PREVIEW_PORT ?? "8081";
 
 console.log(`App preview    http://localhost:${previewPort}`);
 console.log("Test logins    dev/README.md");
+if (isLan) console.log("Video call     Unavailable over plain HTTP; see docs/development.md");
 
 const { result } = concurrently(
   [

@@ -17,7 +17,7 @@ const APPLICANT_NAMES = { tr: "Nazlı Karaosmanoğlu", en: "Defne Büyükkaya" }
 async function openCall(page: Page, caseToken: string): Promise<void> {
   const headers = { "X-Case-Token": caseToken };
   const link = await page.request.post(`${API_URL}/onboarding/case/call-link`, { headers });
-  // Two links differ only in their fragment, which alone loads no new page.
+  // Two links differ only in their fragment, and a change of fragment does not reload the page.
   await page.goto("about:blank");
   await page.goto(API_URL + (await link.json()).url);
 }
@@ -72,5 +72,12 @@ for (const language of GALLERY_LANGUAGES) {
     await openCall(page, caseToken);
     await expectCallState(page, "denied");
     await captureWebPage(page, "Call", "denied");
+
+    await page.addInitScript(() => {
+      Object.defineProperty(window, "isSecureContext", { value: false });
+    });
+    await openCall(page, caseToken);
+    await expectCallState(page, "insecure");
+    await captureWebPage(page, "Call", "insecure");
   });
 }

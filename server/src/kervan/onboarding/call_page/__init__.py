@@ -32,7 +32,7 @@ HEADERS = {
 def render_call_page(
     role: CallRole, language: Language, base_path: str, csrf_token: str = ""
 ) -> Response:
-    """`base_path` has the routes `join`, `signal` and `assets/{name}` under it."""
+    """Render the page, which requests `join`, `signal` and `assets/{name}` under `base_path`."""
     html = ENVIRONMENT.get_template("call.html").render(
         role=role,
         language=language,

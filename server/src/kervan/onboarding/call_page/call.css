@@ -136,7 +136,7 @@ section p {
   color: #073b37;
   font-weight: 600;
 }
-/* After the call, the next step is to close the page. */
+/* Rejoin is styled as secondary, because the expected action is to close the page. */
 [data-for="ended"] .start {
   background: #ffffff2e;
   color: #fff;

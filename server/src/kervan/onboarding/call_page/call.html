@@ -29,6 +29,7 @@
       {{ status("starting", t("Kamera açılıyor", "Starting the camera"), t("Sorulduğunda kamera ve mikrofona izin verin.", "Allow the camera and the microphone when asked.")) }}
       {{ status("denied", t("Kamera ve mikrofon izni gerekli", "Camera and microphone access is needed"), t("Tarayıcının site ayarlarından ikisine de izin verin, sonra tekrar deneyin.", "Allow both in the browser's site settings, then try again."), t("Tekrar dene", "Try again")) }}
       {{ status("unavailable", t("Kamera açılamadı", "The camera did not start"), t("Kamerayı veya mikrofonu kullanan diğer uygulamaları kapatıp tekrar deneyin.", "Close other apps that use the camera or microphone, then try again."), t("Tekrar dene", "Try again")) }}
+      {{ status("insecure", t("Güvenli bağlantı gerekli", "A secure connection is needed"), t("Tarayıcı, kamerayı yalnızca HTTPS ile açılan sayfalarda kullandırır. Bu sayfa HTTPS ile açılmadı.", "Browsers allow the camera only on pages opened over HTTPS, and this page was not.")) }}
       {% if is_agent %}
       {{ status("waiting", t("Başvuru sahibi bekleniyor", "Waiting for the applicant"), t("Sırasının geldiği kendisine bildirildi.", "They have been notified that it is their turn.")) }}
       {{ status("ended", t("Başvuru sahibi ayrıldı", "The applicant hung up"), t("Kararınızı verebilirsiniz. Yeniden katılırsa görüşme sürer.", "You can decide now. The call resumes if they rejoin.")) }}

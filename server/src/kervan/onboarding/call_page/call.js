@@ -126,7 +126,7 @@ function showConnectionState(hasPeerLeft) {
     getState() === state &&
     performance.now() - stateStartTime > CONNECT_TIMEOUT_MS;
   if (hasTimedOut) stopCall("dropped");
-  // An applicant who is told that the call has ended must not stay on camera.
+  // The applicant's page says that the call has ended, so it must also stop the camera.
   else if (state === "ended" && role === "applicant") stopCall("ended");
   else showState(state);
 }
@@ -143,7 +143,7 @@ async function pollSignals() {
     if (iceServers !== null) await exchangeSignals();
   } catch (error) {
     if (error instanceof CallClosedError) stopCall("closed");
-    // Media flows directly, so a failed poll does not interrupt a connected call.
+    // Media flows peer to peer, so a failed poll does not interrupt a connected call.
     else if (negotiation && negotiation.connectionState !== "connected") showState("dropped");
   }
   if (getState() !== "closed") setTimeout(pollSignals, POLL_INTERVAL_MS);
@@ -164,5 +164,10 @@ for (const button of document.querySelectorAll(".start")) {
 }
 
 history.replaceState(null, "", location.pathname + location.search);
-startCall().catch(showCallError);
-pollSignals();
+if (window.isSecureContext) {
+  startCall().catch(showCallError);
+  pollSignals();
+} else {
+  // Browsers do not define `navigator.mediaDevices` on plain HTTP, except on loopback.
+  showState("insecure");
+}

@@ -1,5 +1,5 @@
-// One attempt to connect. The applicant offers and the agent answers; each description is sent
-// whole, with its ICE candidates, and names the other side's attempt that it is meant for.
+// Negotiates one WebRTC connection. The applicant offers and the agent answers. Each description
+// includes all its ICE candidates, and is addressed to the other peer's `attemptId`.
 
 const ICE_GATHERING_TIMEOUT_MS = 3000;
 
@@ -13,7 +13,7 @@ export class Negotiation {
     this.options = { isOfferer, iceServers, localStream, onRemoteStream };
   }
 
-  /** Undefined until the other side has arrived. */
+  /** Undefined until the other peer has joined. */
   get connectionState() {
     return this.#connection?.connectionState;
   }
@@ -70,7 +70,7 @@ export class Negotiation {
 
   async #createDescription() {
     const connection = this.#connection;
-    // An unreachable ICE server delays the end of gathering, so use what has been found by then.
+    // An unreachable ICE server delays the end of gathering, so it has a timeout.
     const gathering = new Promise((resolve) => {
       connection.onicecandidate = (event) => event.candidate === null && resolve();
       setTimeout(resolve, ICE_GATHERING_TIMEOUT_MS);
