@@ -57,7 +57,7 @@ export function createOnboardingRoutes() {
     return respondWith<OnboardingCase>(current);
   }
 
-  const schedule = (fields: Partial<OnboardingCase>) =>
+  const scheduleCall = (fields: Partial<OnboardingCase>) =>
     changeCase({ status: "video_pending", bookedAt: null, queuePosition: null, ...fields });
 
   return new Hono()
@@ -84,15 +84,15 @@ export function createOnboardingRoutes() {
     )
     .post("/case/phone", async ({ req }) =>
       (await req.json<OtpProof>()).otpCode === OTP_CODE
-        ? schedule({ step: "schedule" })
+        ? scheduleCall({ step: "schedule" })
         : respondWithProblem(422, "otp_invalid", { attemptsLeft: 2 }),
     )
     .put("/case/booking", async ({ req }) => {
       const { startsAt } = await req.json<Schemas["CallBookingRequest"]>();
-      return schedule({ step: "booked", bookedAt: startsAt });
+      return scheduleCall({ step: "booked", bookedAt: startsAt });
     })
-    .post("/case/queue", () => schedule({ step: "queued", queuePosition: 3 }))
-    .delete("/case/booking", () => schedule({ step: "schedule" }))
+    .post("/case/queue", () => scheduleCall({ step: "queued", queuePosition: 3 }))
+    .delete("/case/booking", () => scheduleCall({ step: "schedule" }))
     .put("/case/device", respondWithNothing)
     .post("/case/call-link", () =>
       respondWith<Schemas["CallLinkResponse"]>({

@@ -1,6 +1,6 @@
 import type { BiometricsAdapter } from "@/lib/device/biometrics";
 
-/** The browser's confirmation dialog plays the sensor. */
+/** Uses the browser's confirmation dialog in place of the sensor. */
 export const biometrics: BiometricsAdapter = {
   checkAvailability: async () => true,
   verifyUser: async ({ promptMessage }) => window.confirm(promptMessage),

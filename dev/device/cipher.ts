@@ -11,7 +11,7 @@ const decodeBase64 = (text: string) =>
 const importKey = (key: string) =>
   crypto.subtle.importKey("raw", decodeBase64(key), "AES-GCM", false, ["encrypt", "decrypt"]);
 
-/** The same cipher through Web Crypto, which both the browser and Node have. */
+/** Implements AES-256-GCM with Web Crypto, which both the browser and Node have. */
 export const cipher: CipherAdapter = {
   generateKey: async () => encodeBase64(generateBytes(KEY_BYTE_COUNT)),
 

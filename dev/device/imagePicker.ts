@@ -1,6 +1,6 @@
 import type { ImagePickerAdapter } from "@/lib/device/imagePicker";
 
-/** The browser's file chooser. The server does the cropping and resizing. */
+/** Opens the browser's file chooser. The server does the cropping and resizing. */
 function chooseImage(): Promise<Blob | "cancelled"> {
   return new Promise((resolve) => {
     const input = Object.assign(document.createElement("input"), {

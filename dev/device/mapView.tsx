@@ -32,7 +32,7 @@ function MapView({ focusRegion, onRegionChange, markers }: MapViewProps) {
   );
   useEffect(() => reportRegion(), [camera, width, height]);
 
-  function rememberTouch({ nativeEvent: { pageX, pageY } }: GestureResponderEvent) {
+  function recordTouch({ nativeEvent: { pageX, pageY } }: GestureResponderEvent) {
     lastTouch.current = { pageX, pageY };
     return false;
   }
@@ -44,7 +44,7 @@ function MapView({ focusRegion, onRegionChange, markers }: MapViewProps) {
 
   function dragMap(event: GestureResponderEvent) {
     const [right, down] = measureDrag(event);
-    rememberTouch(event);
+    recordTouch(event);
     moveCamera({
       latitude: camera.latitude + down * latitudePerPoint,
       longitude: camera.longitude - right * longitudePerPoint,
@@ -61,7 +61,7 @@ function MapView({ focusRegion, onRegionChange, markers }: MapViewProps) {
     <View
       style={styles.map}
       onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setSize(layout)}
-      onStartShouldSetResponderCapture={rememberTouch}
+      onStartShouldSetResponderCapture={recordTouch}
       onMoveShouldSetResponder={(event) => Math.hypot(...measureDrag(event)) > MIN_DRAG_DISTANCE}
       onResponderMove={dragMap}
     >

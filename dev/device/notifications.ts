@@ -4,7 +4,7 @@ import { showToast } from "@/lib/toast";
 export const notifications: NotificationsAdapter = {
   requestPushDevice: async () => ({ platform: "android", deviceToken: "browser" }),
   async showNotification({ title }) {
-    // Under Playwright a toast would cover the screen that is being photographed.
+    // Under Playwright a toast would cover part of a screenshot.
     if (!globalThis.kervanAutomation) showToast(title, "info");
   },
   subscribeToTaps: () => () => {},

@@ -26,7 +26,7 @@ function ScannerView({ onScan }: ScannerViewProps) {
   );
 }
 
-/** Run `localStorage.camera = "denied"` in the browser's console to refuse the permission. */
+/** Run `localStorage.camera = "denied"` in the browser's console to deny the permission. */
 const hasPermission = async () => globalThis.localStorage?.getItem("camera") !== "denied";
 
 export const qrScanner: QrScannerAdapter = {

@@ -5,13 +5,13 @@ import type { ShareAdapter, SharedFileType } from "@/lib/device/share";
 
 import { storedFiles, storeFile } from "./files";
 
-/** Everything shared so far, for a Jest test to read. */
+/** Records each shared item, for assertions in Jest tests. */
 export const sharedItems: { fileName: string; text: FileContent }[] = [];
 
-/** A stand-in's PDF holds HTML and its PNG holds the view's text. */
+/** The stand-ins store HTML for a PDF and plain text for a PNG, so the suffix differs. */
 const DOWNLOAD_SUFFIXES: Partial<Record<SharedFileType, string>> = { pdf: ".html", png: ".txt" };
 
-/** In the browser preview, sharing is a download. */
+/** Records the item, and downloads it in the browser preview. */
 function deliverItem(fileName: string, text: FileContent, downloadSuffix = ""): void {
   sharedItems.push({ fileName, text });
   if (Platform.OS !== "web") return;

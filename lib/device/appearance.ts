@@ -3,7 +3,7 @@ import { Appearance } from "react-native";
 import type { Preferences } from "@/lib/preferences";
 
 export interface AppearanceAdapter {
-  /** Makes the system's own views follow `theme`: keyboards, dialogs, headers and share sheets. */
+  /** Makes native views follow `theme`: keyboards, dialogs, headers and share sheets. */
   applyTheme(theme: Preferences["theme"]): void;
 }
 

@@ -19,7 +19,7 @@ test.each([
   expect(await biometrics.checkAvailability()).toBe(expectedAvailability);
 });
 
-test("a cancelled prompt verifies nobody", async () => {
+test("a cancelled prompt fails the verification", async () => {
   expect(await biometrics.verifyUser(PROMPT)).toBe(false);
 });
 

@@ -1,7 +1,7 @@
 import * as LocalAuthentication from "expo-local-authentication";
 
 export interface BiometricsAdapter {
-  /** Whether a face or fingerprint that is strong enough for banking is enrolled. */
+  /** Resolves to true if a face or fingerprint of level `BIOMETRIC_STRONG` is enrolled. */
   checkAvailability(): Promise<boolean>;
   /** Resolves to false when the check fails or is cancelled. */
   verifyUser(prompt: { promptMessage: string; cancelLabel: string }): Promise<boolean>;

@@ -4,7 +4,7 @@ import { aesDecryptAsync, aesEncryptAsync, AESEncryptionKey, AESSealedData } fro
 export interface CipherAdapter {
   generateKey(): Promise<string>;
   encryptText(text: string, key: string): Promise<string>;
-  /** Rejects if `ciphertext` was altered or made with another key. */
+  /** Rejects if `ciphertext` was altered or encrypted with another key. */
   decryptText(ciphertext: string, key: string): Promise<string>;
 }
 

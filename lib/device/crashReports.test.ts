@@ -30,7 +30,7 @@ function sendReport(error) {
   return new Promise((resolve) => Bugsnag.notify(error, undefined, resolve));
 }
 
-test("nothing starts without a key", () => {
+test("Bugsnag does not start without an API key", () => {
   crashReports.startReporting(undefined);
   crashReports.reportError(new Error("Ignored"));
 

@@ -20,7 +20,7 @@ export const crashReports: CrashReportsAdapter = {
         autoTrackSessions: false,
         enabledBreadcrumbTypes: [],
         maxBreadcrumbs: 0,
-        // Metadata holds whatever was thrown, when that was not an Error.
+        // A thrown value that is not an Error is copied into the metadata.
         redactedKeys: [/.*/],
         onError: [removePersonalData, checkReachability],
       });
@@ -34,7 +34,7 @@ export const crashReports: CrashReportsAdapter = {
   },
 };
 
-/** Keeps each error's class and stack. No pattern could recognise a name in a message. */
+/** Keeps only each error's class and stack, because a message can contain a person's name. */
 function removePersonalData(event: Event): void {
   event.setUser(undefined, undefined, undefined);
   event.device.id = undefined;

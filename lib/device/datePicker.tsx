@@ -20,14 +20,14 @@ export interface CalendarProps {
 }
 
 export interface DatePickerAdapter {
-  /** Open while it is mounted: inline on iOS, and as a dialog on Android. */
+  /** Is shown while mounted: inline on iOS, and as a dialog on Android. */
   Calendar: ComponentType<CalendarProps>;
 }
 
 /** Without a minimum, Android's dialog moves any earlier day to 1 January 1970. */
 const DEFAULT_MINIMUM_DATE = "1900-01-01";
 const MONDAY = 1;
-/** iOS's month grid is 330 points wide whatever its parent is, and a card around it clips it. */
+/** iOS's month grid is 330 points wide in any parent, so a narrower card clips it. */
 const MIN_GRID_WINDOW_WIDTH = 372;
 
 function buildPickerOptions({
@@ -83,7 +83,7 @@ function DialogCalendar(props: CalendarProps) {
   });
   useEffect(() => {
     openDialog();
-    // It rejects when the activity is gone, and the dialog with it.
+    // `dismiss` rejects if the activity was destroyed, which has already closed the dialog.
     return () => void DateTimePickerAndroid.dismiss("date").catch(() => undefined);
   }, []);
   return null;

@@ -1,7 +1,7 @@
 import * as Linking from "expo-linking";
 
 export interface DialerAdapter {
-  /** Hands `phone` to the phone app. Rejects on a device that cannot call. */
+  /** Opens the dialer with `phone`. Rejects on a device that cannot call. */
   dialNumber(phone: string): Promise<unknown>;
 }
 

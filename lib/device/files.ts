@@ -4,16 +4,16 @@ export type FileContent = string | Uint8Array<ArrayBuffer>;
 
 /** Temporary files, which exist only to be shared. */
 export interface FilesAdapter {
-  /** Writes `content`, a text as UTF-8, and returns the file's URI. */
+  /** Writes `content`, encoding a string as UTF-8, and returns the file's URI. */
   writeTemporaryFile(fileName: string, content: FileContent): Promise<string>;
-  /** Takes over a file that another module made, and returns its new URI. */
+  /** Moves the file at `uri` into the temporary directory, and returns its new URI. */
   moveToTemporaryFile(uri: string, fileName: string): Promise<string>;
-  /** Also deletes the copies that the camera, the pickers and printing have left. */
+  /** Deletes the temporary files and the contents of `MODULE_DIRECTORIES`. */
   deleteTemporaryFiles(): Promise<void>;
 }
 
 const SHARED_DIRECTORY = "shared";
-/** Where Expo's modules leave photos, picked documents and PDFs, on both platforms. */
+/** The cache directories in which Expo's modules store photos, picked documents and PDFs. */
 const MODULE_DIRECTORIES = ["Camera", "DocumentPicker", "ImageManipulator", "ImagePicker", "Print"];
 
 function prepareFile(fileName: string): File {

@@ -15,20 +15,20 @@ jest.mock("expo-image-picker", () => ({
   launchImageLibraryAsync: jest.fn(),
 }));
 
-test("a refused camera permission is reported", async () => {
+test("a denied camera permission is reported", async () => {
   ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: false });
 
   expect(await imagePicker.pickSquarePhoto("camera")).toBe("denied");
 });
 
-test("a refused storage permission on Android 9 is reported as a denial", async () => {
+test("a denied storage permission on Android 9 is reported as a denial", async () => {
   ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
   ImagePicker.launchCameraAsync.mockRejectedValue({ code: "ERR_USER_REJECTED_PERMISSIONS" });
 
   expect(await imagePicker.pickSquarePhoto("camera")).toBe("denied");
 });
 
-test("a closed picker is reported", async () => {
+test("a cancelled picker is reported", async () => {
   ImagePicker.launchImageLibraryAsync.mockResolvedValue({ canceled: true, assets: null });
 
   expect(await imagePicker.pickSquarePhoto("library")).toBe("cancelled");
@@ -57,7 +57,7 @@ test("a wide HEIC photo becomes its centre square as a JPEG", async () => {
   expect(photo.uri).toBe("file:///square.jpeg");
 });
 
-test("a tall page photo is scaled down whole", async () => {
+test("a tall page photo is scaled down without cropping", async () => {
   ImagePicker.launchImageLibraryAsync.mockResolvedValue({ assets: [{ uri: "file:///page.heic" }] });
   const saveAsync = async () => ({ uri: "file:///page.jpeg" });
   const context = {

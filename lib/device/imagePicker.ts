@@ -5,9 +5,9 @@ import * as ImagePicker from "expo-image-picker";
 export type PhotoSource = "camera" | "library";
 
 export interface ImagePickerAdapter {
-  /** Resolves to a square JPEG far below the server's 5 MB, whatever the original was. */
+  /** Resolves to a square JPEG of at most `MAX_SIDE` pixels, well below the server's 5 MB. */
   pickSquarePhoto(source: PhotoSource): Promise<Blob | "cancelled" | "denied">;
-  /** Resolves to an uncropped JPEG in which a page's text is legible, also far below 5 MB. */
+  /** Resolves to an uncropped JPEG of at most `MAX_PAGE_SIDE` pixels, so that text is legible. */
   pickPagePhoto(source: PhotoSource): Promise<Blob | "cancelled" | "denied">;
 }
 

@@ -20,14 +20,14 @@ test("a denied permission reads no position", async () => {
   expect(Location.getLastKnownPositionAsync).not.toHaveBeenCalled();
 });
 
-test("a recent position needs no new fix", async () => {
+test("a recent position is used without requesting the current one", async () => {
   Location.getLastKnownPositionAsync.mockResolvedValue({ coords: COORDINATES });
 
   expect(await location.requestPosition()).toEqual({ status: "found", coordinates: COORDINATES });
   expect(Location.getCurrentPositionAsync).not.toHaveBeenCalled();
 });
 
-test("without a recent position it waits for a fix", async () => {
+test("without a recent position the current one is requested", async () => {
   Location.getCurrentPositionAsync.mockResolvedValue({ coords: COORDINATES });
 
   expect(await location.requestPosition()).toEqual({ status: "found", coordinates: COORDINATES });
@@ -39,7 +39,7 @@ test("disabled location services are not a denial", async () => {
   expect(await location.requestPosition()).toEqual({ status: "unavailable" });
 });
 
-test("a permission for the approximate location is not asked for again", async () => {
+test("a permission for the approximate location is not requested again", async () => {
   Location.getForegroundPermissionsAsync.mockResolvedValue({
     granted: true,
     android: { accuracy: "coarse" },

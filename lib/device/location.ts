@@ -11,12 +11,12 @@ export type PositionResult =
   { status: "found"; coordinates: Coordinates } | { status: "denied" | "unavailable" };
 
 export interface LocationAdapter {
-  /** Asks for the permission if it is undecided. It never rejects. */
+  /** Requests the permission if needed, then reads the position. Never rejects. */
   requestPosition(): Promise<PositionResult>;
 }
 
 async function requestPermission(): Promise<boolean> {
-  // On Android every request asks a user who chose "approximate" for the precise location again.
+  // Checks first: on Android each request prompts again if only approximate location is granted.
   if ((await Location.getForegroundPermissionsAsync()).granted) return true;
   return (await Location.requestForegroundPermissionsAsync()).granted;
 }
@@ -31,7 +31,7 @@ export const location: LocationAdapter = {
       const { latitude, longitude } = coords;
       return { status: "found", coordinates: { latitude, longitude } };
     } catch {
-      // Location services are off, or there is no fix.
+      // Location services are off, or no position could be determined.
       return { status: "unavailable" };
     }
   },

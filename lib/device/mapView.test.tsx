@@ -53,7 +53,7 @@ test("a focus that changed before the map was ready is applied once it is", () =
   expect(animateToRegion.mock.calls.map(([region]) => region)).toEqual([focusRegion]);
 });
 
-test("the first region is left to the map, which waits for its layout", () => {
+test("the initial region is not animated to", () => {
   const animateToRegion = jest.spyOn(NativeMapView.prototype, "animateToRegion");
   render(buildMap());
 
@@ -62,7 +62,7 @@ test("the first region is left to the map, which waits for its layout", () => {
   expect(animateToRegion).not.toHaveBeenCalled();
 });
 
-test("a change of theme creates the map anew", () => {
+test("a change of theme remounts the map", () => {
   render(<ThemeContext value={themes.light}>{buildMap()}</ThemeContext>);
   const lightMap = screen.UNSAFE_getByType(NativeMapView).instance;
 
@@ -80,7 +80,7 @@ test("a marker is centred on its coordinates", () => {
   });
 });
 
-test("a marker's content carries its label", () => {
+test("a marker's content has its accessibility label", () => {
   render(buildMap({ markers: [MARKER] }));
 
   expect(screen.getByRole("button", { name: "Moda ATM" })).toBeOnTheScreen();

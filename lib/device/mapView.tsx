@@ -10,7 +10,7 @@ import { size } from "@/styles/tokens";
 import type { Coordinates } from "./location";
 
 const ANIMATION_MILLISECONDS = 350;
-/** For Google Maps. Apple Maps ignores it, and centres a custom marker by default. */
+/** Centres a marker on Google Maps. Apple Maps centres a custom marker by default. */
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 
 export interface Region extends Coordinates {
@@ -27,7 +27,7 @@ export interface MapMarker extends Coordinates {
 }
 
 export interface MapViewProps {
-  /** The map moves here whenever this is a new object. */
+  /** The map animates to this region whenever the object's identity changes. */
   focusRegion: Region;
   onRegionChange: (visibleRegion: Region) => void;
   markers: MapMarker[];
@@ -48,7 +48,7 @@ function MapView({ focusRegion, onRegionChange, markers, showsUserLocation }: Ma
   const duration = useReducedMotion() ? 0 : ANIMATION_MILLISECONDS;
 
   useEffect(() => {
-    // Android throws if it is moved before its first layout, which `initialRegion` waits for.
+    // On Android `animateToRegion` throws before the first layout; `initialRegion` is safe.
     if (isReady && focusRegion !== initialRegion)
       map.current?.animateToRegion(focusRegion, duration);
   }, [focusRegion, initialRegion, isReady, duration]);

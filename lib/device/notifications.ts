@@ -6,7 +6,7 @@ import type { Schemas } from "@/lib/api/types";
 import { i18n } from "@/lib/i18n";
 
 export interface NotificationsAdapter {
-  /** Asks for permission if it can. Resolves to null without it, and rejects if no token came. */
+  /** Requests the permission. Resolves to null if it is denied, and rejects without a token. */
   requestPushDevice(): Promise<Schemas["PushDeviceRequest"] | null>;
   /** `title` can appear on the lock screen. */
   showNotification(content: { notificationId: string; title: string }): Promise<void>;
@@ -17,7 +17,7 @@ export interface NotificationsAdapter {
 const CHANNEL_ID = "default";
 const shownIds = new Set<unknown>();
 
-// While the app is open, an item can arrive both as a push and from the inbox. It shows once.
+// While the app is open, an item can arrive both as a push and from the inbox. It is shown once.
 Notifications.setNotificationHandler({
   async handleNotification({ request }) {
     const notificationId = request.content.data?.notificationId;

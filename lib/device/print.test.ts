@@ -6,7 +6,7 @@ jest.mock("expo-print", () => ({
   printToFileAsync: jest.fn(async () => ({ uri: "file:///cache/Print/1f3a.pdf" })),
 }));
 
-test("a PDF is A4 at its own text size, whatever the phone's font size is", async () => {
+test("a PDF is A4 and ignores the phone's font scale", async () => {
   await print.printToPdf("<p>Statement</p>");
 
   expect(printToFileAsync.mock.lastCall[0]).toMatchObject({

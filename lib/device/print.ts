@@ -9,7 +9,7 @@ export interface PrintAdapter {
 const A4_POINTS = { width: 595, height: 842 };
 /** iOS takes its margins from here, and Android from the document's `@page` rule. */
 const MARGIN_POINTS = { top: 36, right: 36, bottom: 36, left: 36 };
-/** Keeps a WebKit that honours `@page` from adding the document's margins to those. */
+/** Prevents WebKit from adding the document's `@page` margins to `MARGIN_POINTS`. */
 const NO_PAGE_MARGINS = "<style>@page { margin: 0 !important; }</style>";
 
 export const print: PrintAdapter = {
@@ -18,7 +18,7 @@ export const print: PrintAdapter = {
       html: Platform.OS === "ios" ? html + NO_PAGE_MARGINS : html,
       ...A4_POINTS,
       margins: MARGIN_POINTS,
-      // Unset, Android's WebView scales the text by the phone's font size.
+      // Without `textZoom`, Android's WebView scales the text by the phone's font size.
       textZoom: 100,
     });
     return uri;

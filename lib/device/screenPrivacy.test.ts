@@ -15,13 +15,13 @@ const countNativeCalls = () => ({
 
 beforeEach(() => jest.clearAllMocks());
 
-test("each platform gets only the protection that it has", async () => {
+test("each platform calls only its own protection method", async () => {
   await screenPrivacy.hideFromAppSwitcher();
 
   expect(countNativeCalls()).toEqual({ ios: 0, android: 0, [Platform.OS]: 1 });
 });
 
-test("a second call reaches the native module, as a recreated activity needs", async () => {
+test("a second call reaches the native module, for a recreated activity", async () => {
   await screenPrivacy.hideFromAppSwitcher();
 
   await screenPrivacy.hideFromAppSwitcher();

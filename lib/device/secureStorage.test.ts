@@ -7,7 +7,7 @@ jest.mock("expo-secure-store", () => ({
   setItemAsync: jest.fn(),
 }));
 
-test("a value is kept out of backups and other phones", async () => {
+test("a value is stored with WHEN_UNLOCKED_THIS_DEVICE_ONLY", async () => {
   await secureStorage.setItem("session", "value");
 
   expect(SecureStore.setItemAsync).toHaveBeenCalledWith("session", "value", {

@@ -19,7 +19,7 @@ export interface ShareAdapter {
   shareText(text: string): Promise<void>;
   /** Resolves when the share sheet has closed. */
   shareFile(uri: string, type: SharedFileType): Promise<void>;
-  /** Draws `view` into a PNG file and returns its URI. */
+  /** Renders `view` into a PNG file and returns its URI. */
   captureView(view: View): Promise<string>;
 }
 

@@ -1,7 +1,7 @@
 import * as Linking from "expo-linking";
 
 export interface SystemSettingsAdapter {
-  /** Opens the app's own page in the phone's settings, where its permissions are. */
+  /** Opens the app's page in the system settings, which lists its permissions. */
   openAppSettings(): Promise<void>;
 }
 

@@ -1,4 +1,4 @@
-"""Takes an onboarding case to a chosen step, for the seed, the /dev routes and the tests."""
+"""Creates an onboarding case at a given step, for the seed, the /dev routes and the tests."""
 
 import io
 from dataclasses import dataclass
@@ -34,7 +34,7 @@ class SampleCase:
 
 @cache
 def draw_id_card(side: IdCardSide) -> bytes:
-    """Return a JPEG that suggests an ID card and imitates none."""
+    """Return a JPEG of a generic specimen card, which resembles no real ID card."""
     image = Image.new("RGB", (856, 540), "#DCE8EC")
     draw = ImageDraw.Draw(image)
     draw.text((48, 36), f"SPECIMEN / {side.upper()}", "#566664", font_size=40)
@@ -69,7 +69,7 @@ def create_case(
     language: Language = Language.TR,
     purpose: OnboardingPurpose = OnboardingPurpose.NEW_CUSTOMER,
 ) -> SampleCase:
-    """Skip only the phone code and the call itself."""
+    """Create a case at `step` through the domain functions, skipping the SMS code and call."""
     details = details or generate_details()
     agent_id = agent_id or generate_id()
     temporary = _get_temporary_password(services)

@@ -58,11 +58,11 @@ def test_error_names_the_row_and_the_value(old_text, new_text, expected_message)
         parse_locations(SAMPLE.replace(old_text, new_text).encode())
 
 
-def test_every_bad_row_is_reported():
+def test_every_invalid_row_is_reported():
     with pytest.raises(LocationFileError, match=r"row 3: kind.*\nrow 4: kind"):
         parse_locations(SAMPLE.replace(",atm,", ",kiosk,").encode())
 
 
-def test_file_without_rows_is_refused():
+def test_file_without_rows_is_rejected():
     with pytest.raises(LocationFileError, match="no rows"):
         parse_locations(SAMPLE.splitlines()[0].encode())

@@ -39,14 +39,14 @@ def test_update_keeps_the_id(bank, run_import):
     assert list_locations(bank) == [{**original, "name": "Moda Şubesi"}]
 
 
-def test_bad_row_imports_nothing(bank, run_import):
+def test_invalid_row_imports_nothing(bank, run_import):
     result = run_import(SAMPLE.replace("37.1674", "north"))
 
     assert (result.exit_code, list_locations(bank)) == (1, [])
     assert "row 4: latitude='north'" in result.stderr
 
 
-def test_unlisted_locations_stay_by_default(bank, run_import):
+def test_unlisted_locations_stay_active_by_default(bank, run_import):
     run_import(SAMPLE)
 
     run_import(FIRST_ROW_ONLY)
@@ -54,7 +54,7 @@ def test_unlisted_locations_stay_by_default(bank, run_import):
     assert len(list_locations(bank)) == 3
 
 
-def test_unlisted_locations_are_hidden_on_request(bank, run_import):
+def test_unlisted_locations_are_deactivated_on_request(bank, run_import):
     run_import(SAMPLE)
 
     run_import(FIRST_ROW_ONLY, "--deactivate-missing")
@@ -62,7 +62,7 @@ def test_unlisted_locations_are_hidden_on_request(bank, run_import):
     assert [location["name"] for location in list_locations(bank)] == ["Kadıköy Şubesi"]
 
 
-def test_hidden_location_returns_when_it_is_listed_again(bank, run_import):
+def test_inactive_location_is_reactivated_when_it_is_listed_again(bank, run_import):
     run_import(SAMPLE)
     run_import(FIRST_ROW_ONLY, "--deactivate-missing")
 

@@ -88,7 +88,7 @@ def test_page_gets_the_configured_ice_servers(bank, applicant, monkeypatch):
     )
 
 
-def test_each_side_receives_the_others_description(bank, staff, applicant):
+def test_each_peer_receives_the_others_description(bank, staff, applicant):
     token = join_call(applicant)
     post_call(bank, "signal", token, attemptId="a", sdp="offer")
 
@@ -105,7 +105,7 @@ def test_signal_does_not_reach_another_call(bank, staff, applicant):
     assert post_agent_signal(staff, applicant).json()["sdp"] is None
 
 
-def test_silent_side_counts_as_absent(bank, staff, applicant):
+def test_peer_is_absent_after_the_timeout(bank, staff, applicant):
     post_call(bank, "signal", join_call(applicant), attemptId="a")
     bank.clock.time += timedelta(seconds=15)
 
@@ -116,7 +116,7 @@ def test_another_agent_cannot_signal(bank, applicant):
     assert post_agent_signal(sign_in_staff(bank), applicant).status_code == 409
 
 
-def test_call_counts_once_both_sides_are_connected(bank, staff, applicant):
+def test_call_is_recorded_once_both_peers_are_connected(bank, staff, applicant):
     post_agent_signal(staff, applicant, isConnected=True)
     step_with_one_side = applicant.get_case()["step"]
 

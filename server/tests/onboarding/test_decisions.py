@@ -19,7 +19,7 @@ def count_open_cases(bank):
     return len(bank.list_records(OnboardingCase, is_open))
 
 
-def test_first_sign_in_ends_the_case_token(bank):
+def test_first_sign_in_revokes_the_case_token(bank):
     applicant = create_applicant(bank, "approved")
     details = applicant.case.details
     challenge = post_login(bank, details.national_id, TEMPORARY_PASSWORD)
@@ -43,7 +43,7 @@ def test_failed_password_sms_is_shown_to_the_agent_and_the_applicant(bank, monke
     assert applicant.get_case()["hasPasswordSmsFailed"]
 
 
-def test_new_temporary_password_ends_the_sign_in_lock(bank):
+def test_new_temporary_password_clears_the_sign_in_lock(bank):
     applicant = create_applicant(bank, "approved")
     national_id = applicant.case.details.national_id
     lock_identifier(bank, national_id)

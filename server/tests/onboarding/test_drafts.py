@@ -65,7 +65,7 @@ def test_new_cases_are_limited_per_address(bank, monkeypatch):
     assert [start_case(bank).status_code for _ in range(3)] == [200, 200, 429]
 
 
-def test_both_images_lead_to_the_details(bank):
+def test_both_images_advance_the_step_to_details(bank):
     applicant = create_applicant(bank, "id_front")
 
     steps = [upload_image(applicant, side).json()["step"] for side in ("front", "back")]
@@ -81,14 +81,14 @@ def test_retake_deletes_the_previous_image(bank):
     assert len(bank.list_records(StoredFile)) == 1
 
 
-def test_content_that_is_no_image_is_refused(bank):
+def test_non_image_content_is_rejected(bank):
     response = upload_image(create_applicant(bank, "id_front"), "front", b"not an image")
 
     assert get_error(response) == (422, "image_unreadable")
 
 
 @pytest.mark.parametrize("value", ["abc", "ğ", 5, None])
-def test_value_that_is_not_base64_is_refused(bank, value):
+def test_value_that_is_not_base64_is_rejected(bank, value):
     applicant = create_applicant(bank, "id_front")
 
     response = applicant.send_request("PUT", "/id-images/front", {"imageBase64": value})
@@ -102,7 +102,7 @@ def test_details_need_both_images(bank):
     assert get_error(response) == (409, "onboarding_step_mismatch")
 
 
-def test_details_are_accepted_as_people_type_them(bank):
+def test_formatted_details_are_normalized(bank):
     applicant = create_applicant(bank, "details")
 
     case = save_details(
@@ -136,13 +136,13 @@ def test_applicant_is_an_adult_on_their_eighteenth_birthday(bank):
 
 
 @pytest.mark.parametrize("birth_date", ["2009-02-02", "9999-12-31"])
-def test_minor_is_refused(bank, birth_date):
+def test_minor_is_rejected(bank, birth_date):
     response = save_details(create_applicant(bank, "details"), birthDate=birth_date)
 
     assert get_error(response) == (422, "applicant_underage")
 
 
-def test_card_serial_is_not_stored_in_the_clear(bank):
+def test_card_serial_is_not_stored_in_plaintext(bank):
     applicant = create_applicant(bank, "phone")
 
     assert applicant.case.details.id_card_serial not in str(bank.list_records(OnboardingCase))
@@ -156,7 +156,7 @@ def test_code_verifies_the_phone(bank):
     assert (case["status"], case["step"]) == ("video_pending", "schedule")
 
 
-def test_wrong_code_verifies_nothing(bank):
+def test_wrong_code_does_not_verify_the_phone(bank):
     applicant = create_applicant(bank, "phone")
     proof = request_proof(applicant)
 

@@ -27,7 +27,7 @@ CASES = [
 ]
 
 
-def test_used_tokens_end_and_one_case_of_a_person_stays_open():
+def test_upgrade_revokes_used_tokens_and_keeps_one_open_case_per_national_id():
     url = get_database_url("_case_migration")
     create_databases(url, drop_existing=True)
     engine = create_engine(url)

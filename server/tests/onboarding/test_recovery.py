@@ -42,7 +42,7 @@ def test_second_employee_moves_sign_in_codes_to_the_new_number(bank, user):
     assert (has_code(applicant.list_sms()), has_code(bank.list_sms(user.phone))) == (True, False)
 
 
-def test_one_employee_changes_no_number(bank, user):
+def test_number_is_unchanged_before_the_second_approval(bank, user):
     applicant = submit_recovery(bank, user)
 
     post_login(bank, user.national_id)
@@ -109,7 +109,7 @@ def test_changed_sim_gets_no_sign_in_code(bank, user):
     assert (get_error(response), bank.list_sms(user.phone)) == ((409, "sim_changed"), [])
 
 
-def test_changed_sim_gets_no_reset_code_and_the_response_does_not_tell(bank, user):
+def test_changed_sim_gets_no_reset_code_and_an_unchanged_response(bank, user):
     change_sim(bank, user)
 
     response = start_reset(bank, user.national_id)

@@ -65,7 +65,7 @@ def test_booking_needs_a_verified_phone(bank):
         "0001-01-01T00:00:00+14:00",
     ],
 )
-def test_time_that_is_no_future_slot_is_refused(bank, starts_at):
+def test_time_outside_the_future_slots_is_rejected(bank, starts_at):
     response = book_slot(create_applicant(bank, "schedule"), starts_at)
 
     assert get_error(response) == (409, "call_slot_unavailable")
@@ -85,7 +85,7 @@ def test_parallel_bookings_do_not_exceed_the_capacity(bank):
     assert sorted(response.status_code for response in responses) == [200, 200, 409, 409, 409]
 
 
-def test_refused_change_keeps_the_booking(bank):
+def test_rejected_change_keeps_the_booking(bank):
     fill_next_slot(bank)
     applicant = create_applicant(bank, "schedule")
     book_slot(applicant, LATER_SLOT)
@@ -108,7 +108,7 @@ def test_cancelling_returns_to_scheduling(bank, step):
     assert (case["step"], case["bookedAt"], case["queuePosition"]) == ("schedule", None, None)
 
 
-def test_position_advances_when_somebody_ahead_leaves(bank):
+def test_position_advances_when_an_earlier_case_leaves_the_queue(bank):
     first, second = create_applicant(bank, "queued"), create_applicant(bank, "queued")
     position_before = second.get_case()["queuePosition"]
 

@@ -55,7 +55,7 @@ ATM_SITES = ["Çarşı", "Meydan", "Otogar", "Hastane", "Belediye", "AVM", "Kamp
 ATM_COUNT_PER_CITY = 7
 # The branch of the seeded customers' accounts.
 HOME_BRANCH_NAME = "Kadıköy Şubesi"
-# Consecutive locations turn by this angle, so that they spread evenly around the centre.
+# The angle between consecutive locations, which spreads them evenly around the centre.
 GOLDEN_ANGLE_RADIANS = 2.39996
 
 

@@ -1,4 +1,4 @@
-"""The 81 provinces in licence plate order, each with the approximate centre of its seat."""
+"""The 81 provinces in licence plate order, each with the approximate centre of its capital."""
 
 from dataclasses import dataclass
 

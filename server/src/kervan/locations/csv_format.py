@@ -1,4 +1,4 @@
-"""Reads the bank's CSV of branches and ATMs, as a spreadsheet or a person saves it."""
+"""Parses the bank's CSV file of branches and ATMs, with English or Turkish headers."""
 
 import re
 from collections.abc import Callable
@@ -18,8 +18,8 @@ HOURS_PATTERN = r"([0-9]{1,2})[:.]([0-5][0-9]) ?[-–—] ?([0-9]{1,2})[:.]([0-5
 
 
 class LocationFileError(Exception):
-    def __init__(self, problems: list[str]) -> None:
-        super().__init__("\n".join(problems))
+    def __init__(self, error_messages: list[str]) -> None:
+        super().__init__("\n".join(error_messages))
 
 
 def _parse_text(max_length: int, text: str) -> str:
@@ -35,7 +35,7 @@ def _parse_choice(choices: dict[str, ValueT], description: str, text: str) -> Va
 
 
 def _parse_degrees(minimum: int, maximum: int, text: str) -> Decimal:
-    """The range is Türkiye's, which also catches most swapped latitudes and longitudes."""
+    """Parse degrees within Türkiye's range, which also rejects most swapped coordinates."""
     if re.fullmatch(r"\+?[0-9]{1,2}([.,][0-9]{1,20})?([eE]\+?0?[01])?", text):
         degrees = round(Decimal(text.replace(",", ".")), 6)
         if minimum <= degrees <= maximum:
@@ -90,36 +90,38 @@ LOCATION_FILE = TableFormat(
 
 
 def parse_locations(content: bytes) -> list[Location]:
-    """Return every row, or raise with every problem. Rows are numbered as in a spreadsheet."""
+    """Return every row, or raise with all row errors. Row numbers match a spreadsheet's."""
     try:
         rows = read_table(content, LOCATION_FILE).rows
     except ApiError as error:
         raise LocationFileError([error.detail]) from error
 
     locations: list[Location] = []
-    problems: list[str] = []
+    error_messages: list[str] = []
     row_numbers_by_code: dict[str, int] = {}
     for row in rows:
-        values, row_problems = _parse_row(row)
-        if not row_problems:
+        values, row_error_messages = _parse_row(row)
+        if not row_error_messages:
             first_row_number = row_numbers_by_code.setdefault(values["code"], row.number)
             if first_row_number != row.number:
-                row_problems.append(f"code={values['code']!r} is also in row {first_row_number}")
+                row_error_messages.append(
+                    f"code={values['code']!r} is also in row {first_row_number}"
+                )
             locations.append(Location(**values))
-        problems += [f"row {row.number}: {problem}" for problem in row_problems]
-    if problems:
-        raise LocationFileError(problems)
+        error_messages += [f"row {row.number}: {message}" for message in row_error_messages]
+    if error_messages:
+        raise LocationFileError(error_messages)
     return locations
 
 
 def _parse_row(row: TableRow) -> tuple[dict[str, Any], list[str]]:
     if row.has_extra_cells:
         return {}, ["has more cells than the header; quote values that contain the delimiter"]
-    values, problems = {}, []
+    values, error_messages = {}, []
     for column, parse_cell in PARSERS.items():
         text = str(row.cells[column])
         try:
             values[column] = parse_cell(text)
         except ValueError as error:
-            problems.append(f"{column}={text[:80]!r} {error}")
-    return values, problems
+            error_messages.append(f"{column}={text[:80]!r} {error}")
+    return values, error_messages

@@ -1,4 +1,4 @@
-"""Everything the map needs, in one document that the app keeps for offline use."""
+"""Builds the locations, cities and calendar as one response, which the app caches offline."""
 
 from datetime import date, timedelta
 

@@ -7,7 +7,7 @@ from sqlalchemy.dialects.mysql import insert
 from kervan.locations.models import Location
 
 _INSERT = insert(Location)
-# The id stays, because accounts and gold orders refer to it.
+# `id` is not updated, because accounts and gold orders refer to it.
 UPSERT_LOCATION = _INSERT.on_duplicate_key_update(
     {column.name: column for column in _INSERT.inserted if column.name not in ("id", "code")}
 )

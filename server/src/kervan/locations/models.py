@@ -14,7 +14,7 @@ class LocationKind(StrEnum):
 class Location(Entity, kw_only=True):
     __tablename__ = "locations"
 
-    # The bank's own code, which an import matches rows by.
+    # The bank's identifier. An import matches existing rows by it.
     code: Mapped[str] = mapped_column(unique=True)
     kind: Mapped[LocationKind]
     name: Mapped[TextColumn]

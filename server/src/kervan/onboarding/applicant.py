@@ -1,4 +1,4 @@
-"""How a route runs a function on the case whose token the request carries."""
+"""The route dependency that runs a function on the case identified by `X-Case-Token`."""
 
 from collections.abc import Callable
 from dataclasses import dataclass
@@ -36,14 +36,14 @@ class Applicant:
     async def change_case(
         self, function: CaseFunction[P, OnboardingCase], /, *args: P.args, **kwargs: P.kwargs
     ) -> OnboardingCaseResponse:
-        """`run_action` for a function that returns the changed case."""
+        """Run `function`, which returns the changed case, and build that case's response."""
 
-        def describe_change(
+        def change_and_build_response(
             transaction: Transaction, case: OnboardingCase
         ) -> OnboardingCaseResponse:
             return describe_case(transaction, function(transaction, case, *args, **kwargs))
 
-        return await self.run_action(describe_change)
+        return await self.run_action(change_and_build_response)
 
 
 async def get_applicant(

@@ -1,4 +1,4 @@
-"""Gives each waiting case to one agent, and each agent one case at a time."""
+"""Assigns each queued case to one agent. An agent has at most one case at a time."""
 
 from sqlalchemy import bindparam, select
 
@@ -10,7 +10,7 @@ from kervan.onboarding.models import OnboardingCase
 from kervan.onboarding.queue import SELECT_QUEUE
 from kervan.onboarding.schemas import OnboardingStep
 
-# Each agent who asks at the same moment may take one of these first.
+# Several candidates are read, because concurrent agents can take the first ones before the lock.
 CANDIDATE_COUNT = 50
 SELECT_AGENT_CASE = select(OnboardingCase).where(OnboardingCase.agent_id == bindparam("agent_id"))
 
@@ -22,9 +22,9 @@ def find_agent_case(transaction: Transaction, agent_id: str) -> OnboardingCase |
 def take_case(
     transaction: Transaction, agent_id: str, case_id: str | None = None
 ) -> OnboardingCase | None:
-    """Return the case that the agent holds, else take `case_id` or the next one, if it waits."""
-    if held_case := find_agent_case(transaction, agent_id):
-        return held_case
+    """Return the agent's current case, or else assign `case_id` or the next case, if queued."""
+    if assigned_case := find_agent_case(transaction, agent_id):
+        return assigned_case
     statement = SELECT_QUEUE.where(OnboardingCase.id == case_id) if case_id else SELECT_QUEUE
     for candidate in transaction.fetch_all(statement.limit(CANDIDATE_COUNT), now=transaction.now):
         case = transaction.fetch_one(
@@ -40,7 +40,7 @@ def take_case(
 def lock_agent_case(transaction: Transaction, agent_id: str, case_id: str) -> OnboardingCase:
     case = transaction.get_record(OnboardingCase, case_id, lock=True)
     if case.agent_id != agent_id:
-        raise OnboardingStepError(f"case_id={case_id} is not held by agent_id={agent_id}")
+        raise OnboardingStepError(f"case_id={case_id} is not assigned to agent_id={agent_id}")
     return case
 
 
@@ -49,7 +49,7 @@ def release_case(transaction: Transaction, agent_id: str, case_id: str) -> None:
 
 
 def end_missed_call(transaction: Transaction, agent_id: str | None, case: OnboardingCase) -> None:
-    """Send the applicant back to choosing a time. `agent_id` is None for a timeout."""
+    """Return the case to the `schedule` step. `agent_id` is None for a timeout."""
     cases.clear_call(transaction, case, has_missed_call=True, call_connected_at=None)
     record_case_event(transaction, agent_id, "onboarding_case.released", case)
     notices.notify_applicant(transaction, case, notices.CALL_MISSED)

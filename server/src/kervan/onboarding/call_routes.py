@@ -1,4 +1,4 @@
-"""The applicant's call page and the requests that it makes. The app uses none of them."""
+"""Serves the applicant's call page and its requests. Only a browser calls these routes."""
 
 from typing import Annotated
 

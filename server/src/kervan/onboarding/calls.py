@@ -1,4 +1,4 @@
-"""Call links, and WebRTC signalling through the database. Media never passes through here."""
+"""Call links, and WebRTC signalling through the database. Media flows peer to peer."""
 
 from datetime import timedelta
 
@@ -14,7 +14,7 @@ from kervan.onboarding.models import CallPeer, CallRole, OnboardingCase
 from kervan.onboarding.schemas import CallJoinResponse, CallLinkResponse, CallSignal, OnboardingStep
 
 CALL_PATH = "/onboarding/call"
-# A page polls every second, so a side that is silent for this long has gone.
+# A page polls every 0.7 seconds, so a peer without a signal for this long is disconnected.
 PEER_TIMEOUT = timedelta(seconds=15)
 
 LOCK_CALL_CASE = (
@@ -32,7 +32,7 @@ SELECT_OTHER_PEER = select(CallPeer).where(
 
 
 def create_call_link(transaction: Transaction, case: OnboardingCase) -> CallLinkResponse:
-    """The token is in the fragment, which a browser sends to no server and no log."""
+    """Return a URL with the token in its fragment, which browsers do not send to a server."""
     cases.require_step(transaction, case, {OnboardingStep.CALL_READY, OnboardingStep.REVIEW})
     token = generate_token()
     expires_at = transaction.now + timedelta(seconds=transaction.settings.call_link_ttl_seconds)
@@ -44,7 +44,7 @@ def create_call_link(transaction: Transaction, case: OnboardingCase) -> CallLink
 
 
 def join_as_applicant(transaction: Transaction, link_token: str) -> CallJoinResponse:
-    """Exchange the link's token, once, for one that lasts while the agent holds the case."""
+    """Exchange the single-use `link_token` for a token that is valid until the call is cleared."""
     case = transaction.fetch_one(LOCK_CALL_CASE, token_hash=hash_token(link_token))
     if not case or not case.call_link_expires_at or case.call_link_expires_at <= transaction.now:
         raise NotFoundError("CallLink", "X-Call-Token")
@@ -83,7 +83,7 @@ def exchange_agent_signal(
 def _exchange_signal(
     transaction: Transaction, case: OnboardingCase, role: CallRole, signal: CallSignal
 ) -> CallSignal:
-    """Store the signal of `role` and return the other side's, which is empty if it is absent."""
+    """Store the signal of `role` and return the peer's, or an empty one after `PEER_TIMEOUT`."""
     now = transaction.now
     transaction.execute(
         SAVE_SIGNAL, case_id=case.id, role=role, latest_signal=signal.model_dump(), updated_at=now

@@ -30,12 +30,12 @@ REVOKE_DECIDED_TOKENS = (
 
 
 def revoke_decided_case_tokens(transaction: Transaction, national_id: str) -> None:
-    """After a sign-in, the next person on the applicant's phone must not read their case."""
+    """Revoke the tokens at sign-in, so that the phone's next user cannot read these cases."""
     transaction.execute(REVOKE_DECIDED_TOKENS, applicant_national_id=national_id)
 
 
 def lock_case_by_token(transaction: Transaction, token: str) -> OnboardingCase:
-    """An unknown token is 404 and not 401, which would tell the app that a session has ended."""
+    """Raise 404 for an unknown `token`, because the app treats 401 as an ended session."""
     case = transaction.fetch_one(LOCK_CASE_BY_TOKEN, token_hash=hash_token(token))
     if case is None:
         raise NotFoundError("OnboardingCase", "X-Case-Token")
@@ -80,7 +80,7 @@ def read_id_card_serial(settings: Settings, case: OnboardingCase) -> str | None:
 
 
 def read_details(settings: Settings, case: OnboardingCase) -> ApplicantDetails:
-    """Return the details of a case that has them and is not decided."""
+    """Return the applicant's details. `case` must be past the `details` step and undecided."""
     return ApplicantDetails.model_validate(
         {
             "national_id": case.national_id,
@@ -98,7 +98,7 @@ def update_case(transaction: Transaction, case: OnboardingCase, **values: Any) -
 
 
 def clear_call(transaction: Transaction, case: OnboardingCase, **values: object) -> OnboardingCase:
-    """Take the case out of the queue, its slot and its call, and write `values` with that."""
+    """Clear the case's queue entry, booking, agent and call, and also write `values`."""
     transaction.execute(delete(CallPeer).where(CallPeer.case_id == case.id))
     cleared = dict.fromkeys(
         ["call_due_at", "booking_index", "agent_id", "call_token_hash", "call_link_expires_at"]
@@ -107,7 +107,7 @@ def clear_call(transaction: Transaction, case: OnboardingCase, **values: object)
 
 
 def close_case(transaction: Transaction, case: OnboardingCase, **values: object) -> OnboardingCase:
-    """Write the decision in `values`, and erase what only an open case needs."""
+    """Write the decision in `values`, and erase the card serial and the push device."""
     return clear_call(transaction, case, encrypted_id_card_serial=None, push_device=None, **values)
 
 

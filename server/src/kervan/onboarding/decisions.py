@@ -1,4 +1,4 @@
-"""An agent's decision on the case that they hold."""
+"""An agent's approval or rejection of their assigned case."""
 
 from collections.abc import Awaitable
 from datetime import timedelta
@@ -38,14 +38,14 @@ RESEND_COOLDOWN = timedelta(minutes=1)
 
 
 async def approve_case(services: Services, agent_id: str, case_id: str) -> bool:
-    """Return whether the temporary password was sent."""
+    """Approve the case, and return whether the temporary password's SMS was sent."""
     temporary = await generate_temporary_password(services)
     approval = services.run_in_transaction(record_approval, agent_id, case_id, temporary)
     return await _track_password_sms(services, case_id, approval)
 
 
 async def resend_temporary_password(services: Services, agent_id: str, case_id: str) -> bool:
-    """Return whether it was sent."""
+    """Replace the temporary password, and return whether its SMS was sent."""
     temporary = await generate_temporary_password(services)
     replacement = services.run_in_transaction(_replace_password, agent_id, case_id, temporary)
     return await _track_password_sms(services, case_id, replacement)
@@ -88,7 +88,7 @@ def record_approval(
 def list_rejection_reasons(
     transaction: Transaction, case: OnboardingCase
 ) -> list[OnboardingRejection]:
-    """A reason about being a customer is available only when it is true."""
+    """Return the valid reasons. One of `CUSTOMER_REASONS` is included only if it applies."""
     mismatch = find_customer_mismatch(transaction, case.purpose, case.national_id or "")
     return [
         item for item in OnboardingRejection if item not in CUSTOMER_REASONS or item is mismatch
@@ -101,7 +101,7 @@ def reject_case(
     case = lock_agent_case(transaction, agent_id, case_id)
     if reason not in list_rejection_reasons(transaction, case):
         raise InvalidRequestError(
-            f"reason={reason} is not true of case_id={case_id}", field="reason"
+            f"reason={reason} does not apply to case_id={case_id}", field="reason"
         )
     cases.close_case(transaction, case, status=OnboardingStatus.REJECTED, rejection_reason=reason)
     record_case_event(transaction, agent_id, "onboarding_case.rejected", case, reason=reason)
@@ -109,7 +109,7 @@ def reject_case(
 
 
 async def _track_password_sms(services: Services, case_id: str, change: Awaitable[None]) -> bool:
-    """`change` commits before it sends the SMS, so it stands when the gateway fails."""
+    """Await `change`, which commits and then sends the SMS. Flag the case if the SMS fails."""
     try:
         await change
     except (GatewayError, ServiceUnavailableError):
@@ -124,7 +124,7 @@ async def _track_password_sms(services: Services, case_id: str, change: Awaitabl
 def _replace_password(
     transaction: Transaction, agent_id: str, case_id: str, temporary: TemporaryPassword
 ) -> None:
-    """Staff cannot replace a password that the customer has chosen."""
+    """Issue a new temporary password, unless the customer has already chosen a password."""
     case = transaction.get_record(OnboardingCase, case_id)
     user = transaction.get_record(User, case.user_id, lock=True) if case.user_id else None
     if user is None or user.temporary_password_issued_at is None:

@@ -1,4 +1,4 @@
-"""The applicant's steps up to a verified phone."""
+"""The steps of a draft case: ID images, details and phone verification."""
 
 from dataclasses import dataclass
 from datetime import timedelta
@@ -38,7 +38,7 @@ ADULT_AGE = 18
 HOUR = timedelta(hours=1)
 MAX_UPLOADS_PER_HOUR = 30
 MAX_VERIFICATIONS_PER_HOUR = 10
-PURPOSE = "onboarding_phone"
+CHALLENGE_PURPOSE = "onboarding_phone"
 VERIFY_ACTIONS = {
     OnboardingPurpose.NEW_CUSTOMER: LocalizedText(
         tr="Müşteri olma başvurusu", en="apply to become a customer"
@@ -79,7 +79,7 @@ def start_case(
 
 
 def reserve_upload(transaction: Transaction, case: OnboardingCase) -> None:
-    """Run before an image is decoded, which is the costly part."""
+    """Check the step and the upload rate limit. Call it before the costly image decoding."""
     cases.require_step(transaction, case, DRAFT_STEPS)
     consume_rate_limit(transaction, "onboarding_upload", case.id, MAX_UPLOADS_PER_HOUR, HOUR)
 
@@ -126,7 +126,7 @@ def send_phone_code(transaction: Transaction, case: OnboardingCase) -> Challenge
     return send_challenge(
         transaction,
         _Recipient(phone, case.language),
-        purpose=PURPOSE,
+        purpose=CHALLENGE_PURPOSE,
         owner_id=case.id,
         subject=phone,
         action=VERIFY_ACTIONS[case.purpose],
@@ -134,10 +134,12 @@ def send_phone_code(transaction: Transaction, case: OnboardingCase) -> Challenge
 
 
 def verify_phone(transaction: Transaction, case: OnboardingCase, proof: OtpProof) -> OnboardingCase:
-    """Freeze the details. Only now is the applicant told whether they are a customer."""
+    """End the draft. Whether the national ID is a customer's is revealed only after `proof`."""
     cases.require_step(transaction, case, {OnboardingStep.PHONE})
     details = cases.read_details(transaction.settings, case)
-    consume_challenge(transaction, proof, purpose=PURPOSE, owner_id=case.id, subject=details.phone)
+    consume_challenge(
+        transaction, proof, purpose=CHALLENGE_PURPOSE, owner_id=case.id, subject=details.phone
+    )
     if reason := find_customer_mismatch(transaction, case.purpose, details.national_id):
         return cases.close_case(
             transaction, case, status=OnboardingStatus.REJECTED, rejection_reason=reason
@@ -149,7 +151,7 @@ def verify_phone(transaction: Transaction, case: OnboardingCase, proof: OtpProof
 def find_customer_mismatch(
     transaction: Transaction, purpose: OnboardingPurpose, national_id: str
 ) -> OnboardingRejection | None:
-    """A new customer must be unknown to the bank, and a recovering one known."""
+    """Return the rejection for a new applicant who is a customer, or a recovery without a user."""
     if purpose is OnboardingPurpose.RECOVERY:
         is_user = bool(list_person_users(transaction, national_id))
         return None if is_user else OnboardingRejection.NOT_A_CUSTOMER
@@ -158,8 +160,12 @@ def find_customer_mismatch(
 
 
 def _replace_open_cases(transaction: Transaction, details: ApplicantDetails) -> None:
-    """Keep one open case a national ID. A stranger can neither cancel a call nor block for long."""
-    # Its row lock also serialises parallel verifications of the national ID.
+    """Delete the national ID's other `video_pending` case, or raise if it cannot be replaced.
+
+    A case with another phone is replaced only at the `schedule` step, so that a third party who
+    knows the national ID cannot cancel a booked or queued call.
+    """
+    # The rate limit's row lock also serialises parallel verifications of the national ID.
     consume_rate_limit(
         transaction, "onboarding_person", details.national_id, MAX_VERIFICATIONS_PER_HOUR, HOUR
     )
@@ -170,7 +176,7 @@ def _replace_open_cases(transaction: Transaction, details: ApplicantDetails) -> 
     for other in transaction.fetch_all(statement.with_for_update()):
         steps = SCHEDULING_STEPS if other.phone == details.phone else {OnboardingStep.SCHEDULE}
         if cases.get_step(transaction, other) not in steps:
-            raise ApplicationOpenError("the national_id has another open case")
+            raise ApplicationOpenError("national_id has another case with status=video_pending")
         cases.delete_case(transaction, other)
 
 

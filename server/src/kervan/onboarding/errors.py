@@ -20,7 +20,7 @@ class CallSlotUnavailableError(ConflictError):
 
 
 class ApplicationOpenError(ConflictError):
-    """The national ID has another application that waits for its call or its decision."""
+    """The national ID has another case with status `video_pending`."""
 
     code = "application_already_open"
 

@@ -14,7 +14,7 @@ from kervan.onboarding.notices import PUSH_TOPIC
 from kervan.onboarding.recovery import APPROVAL_KIND_NAME
 from kervan.staff_approvals.queue import withdraw_pending_approval
 
-# How long a case may wait in the queue, or stay with an agent, before it goes back to scheduling.
+# A case that is queued, or assigned and unchanged, for this long returns to the `schedule` step.
 CALL_TIMEOUT = timedelta(hours=2)
 DELETABLE_STATUSES = sorted(set(OnboardingStatus) - {OnboardingStatus.APPROVED})
 
@@ -41,7 +41,7 @@ def _end_timed_out_call(transaction: Transaction, case_id: str) -> None:
 
 
 def _build_abandoned_condition(transaction: Transaction) -> ColumnElement[bool]:
-    """An approved case stays, as the bank's record of how the customer was identified."""
+    """Exclude approved cases, which are the bank's record of the customer's identification."""
     retention = timedelta(days=transaction.settings.onboarding_retention_days)
     return and_(
         OnboardingCase.status.in_(DELETABLE_STATUSES),

@@ -10,7 +10,7 @@ from kervan.common.text import Language
 
 class OnboardingPurpose(StrEnum):
     NEW_CUSTOMER = "new_customer"
-    # A user who has lost their number, or whose SIM has changed, proves who they are.
+    # Verifies the identity of a user who has lost their number or changed their SIM card.
     RECOVERY = "recovery"
 
 
@@ -57,7 +57,7 @@ class OnboardingCase(Entity, kw_only=True):
     )
     status: Mapped[OnboardingStatus] = mapped_column(default=OnboardingStatus.DRAFT)
     language: Mapped[Language]
-    # `platform` and `device_token`.
+    # Has the keys `platform` and `device_token`.
     push_device: Mapped[JsonObject | None] = mapped_column(default=None)
 
     front_file_id: Mapped[str | None] = mapped_column(ForeignKey("stored_files.id"), default=None)
@@ -65,24 +65,24 @@ class OnboardingCase(Entity, kw_only=True):
     national_id: Mapped[str | None] = mapped_column(index=True, default=None)
     name: Mapped[TextColumn | None] = mapped_column(default=None)
     birth_date: Mapped[date | None] = mapped_column(default=None)
-    # The agent compares it with the card. It is erased with the decision.
+    # The agent compares it with the ID card. `close_case` erases it.
     encrypted_id_card_serial: Mapped[TextColumn | None] = mapped_column(default=None)
     phone: Mapped[str | None] = mapped_column(default=None)
     address: Mapped[TextColumn | None] = mapped_column(default=None)
 
-    # Set while the case waits: the start of its slot, or the time at which it joined the queue.
+    # The start of the booked slot, or the time of joining the queue. None at other steps.
     call_due_at: Mapped[datetime | None] = mapped_column(default=None)
     # Set for a booking. It is unique within a slot and below the slot's capacity.
     booking_index: Mapped[int | None] = mapped_column(default=None)
     has_missed_call: Mapped[bool] = mapped_column(default=False)
-    # The staff user who holds the case now. The audit trail keeps the earlier ones.
+    # The currently assigned staff user. Earlier assignments are in the audit log.
     agent_id: Mapped[str | None] = mapped_column(unique=True, default=None)
     # The hash of the link's token while `call_link_expires_at` is set, then of the page's token.
     call_token_hash: Mapped[str | None] = mapped_column(unique=True, default=None)
     call_link_expires_at: Mapped[datetime | None] = mapped_column(default=None)
     call_connected_at: Mapped[datetime | None] = mapped_column(default=None)
 
-    # Set once the agent has passed a recovery to a second employee.
+    # Set once the agent has submitted a recovery for a second employee's approval.
     submitted_at: Mapped[datetime | None] = mapped_column(default=None)
     has_password_sms_failed: Mapped[bool] = mapped_column(default=False, server_default="0")
     rejection_reason: Mapped[OnboardingRejection | None] = mapped_column(default=None)
@@ -92,7 +92,7 @@ class OnboardingCase(Entity, kw_only=True):
 
 
 class CallPeer(Base, kw_only=True):
-    """The latest signal of one side of a call, which the other side polls."""
+    """The latest signal of one peer of a call, which the other peer polls."""
 
     __tablename__ = "call_peers"
 

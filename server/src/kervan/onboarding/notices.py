@@ -1,4 +1,4 @@
-"""An applicant has no user yet, so they are told by push to the case's device and by SMS."""
+"""Notifies an applicant, who has no inbox, by SMS and by push to the case's `push_device`."""
 
 from kervan.common.database.models import generate_id
 from kervan.common.database.transaction import Transaction

@@ -1,4 +1,4 @@
-"""The cases that wait for an agent. A booking whose slot has begun goes before the rest."""
+"""Queries for the call queue. Bookings whose slot has begun precede cases without a booking."""
 
 from sqlalchemy import bindparam, func, select
 
@@ -27,6 +27,6 @@ def count_waiting_cases(transaction: Transaction) -> int:
 
 
 def get_queue_position(transaction: Transaction, case: OnboardingCase) -> int:
-    """The next case has position 1."""
+    """Return the position of a queued `case`, starting at 1."""
     result = transaction.execute(SELECT_POSITION, now=transaction.now, case_id=case.id)
     return int(result.scalar_one())

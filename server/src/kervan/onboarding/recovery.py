@@ -1,4 +1,4 @@
-"""Gives a user a new phone number after a video call. Two employees decide it."""
+"""Changes a user's phone number after a video call and the approval of two employees."""
 
 from collections.abc import Sequence
 
@@ -26,13 +26,13 @@ APPROVAL_KIND_NAME = "access_recovery"
 
 
 def list_person_users(transaction: Transaction, national_id: str) -> Sequence[User]:
-    """One person can be an individual customer and a user of several companies."""
+    """Return the active users of `national_id`: an individual's, and one for each company."""
     statement = select(User).where(User.national_id == national_id, User.is_active)
     return transaction.fetch_all(statement.order_by(User.id))
 
 
 def submit_recovery(transaction: Transaction, agent_id: str, case_id: str) -> OnboardingCase:
-    """End the agent's part. The caller requests the second employee's approval."""
+    """Move the case to `second_review`. The caller requests the second employee's approval."""
     case = lock_agent_case(transaction, agent_id, case_id)
     cases.require_step(transaction, case, {OnboardingStep.REVIEW})
     if case.purpose is not OnboardingPurpose.RECOVERY:
@@ -42,7 +42,7 @@ def submit_recovery(transaction: Transaction, agent_id: str, case_id: str) -> On
 
 
 def approve_recovery(transaction: Transaction, decider_id: str, case_id: str) -> None:
-    """The former phone may be in other hands, so it stops being active. Passwords stay."""
+    """Set the new number, and revoke the device and sessions, as the phone may be stolen."""
     case = _lock_submitted_case(transaction, case_id)
     details = cases.read_details(transaction.settings, case)
     users = list_person_users(transaction, details.national_id)

@@ -64,7 +64,7 @@ def get_availability(transaction: Transaction) -> OnboardingAvailabilityResponse
 def book_slot(
     transaction: Transaction, case: OnboardingCase, starts_at: datetime
 ) -> OnboardingCase:
-    """Replace the case's booking or queue entry. The unique key decides a race for a slot."""
+    """Replace the case's booking or queue entry. A unique key limits concurrent bookings."""
     cases.require_step(transaction, case, SCHEDULING_STEPS)
     if starts_at not in list_slot_times(transaction.settings, transaction.now):
         raise CallSlotUnavailableError(f"starts_at={starts_at} is not the start of a future slot")
@@ -83,7 +83,7 @@ def book_slot(
 
 
 def join_queue(transaction: Transaction, case: OnboardingCase) -> OnboardingCase:
-    """Give up any booking. A case that is already in the queue keeps its position."""
+    """Queue the case and cancel its booking. An already queued case keeps its position."""
     cases.require_step(transaction, case, SCHEDULING_STEPS)
     if cases.get_step(transaction, case) is OnboardingStep.QUEUED:
         return case

@@ -19,7 +19,7 @@ MAX_SDP_LENGTH = 50_000
 
 
 class OnboardingStep(StrEnum):
-    """Where the applicant is, in order."""
+    """The applicant's current step. The steps up to `approved` are listed in order."""
 
     ID_FRONT = "id_front"
     ID_BACK = "id_back"
@@ -32,7 +32,7 @@ class OnboardingStep(StrEnum):
     REVIEW = "review"
     APPROVED = "approved"
     REJECTED = "rejected"
-    # A recovery, between REVIEW and its decision.
+    # Only a recovery has this step, between REVIEW and the decision.
     SECOND_REVIEW = "second_review"
 
 
@@ -52,7 +52,7 @@ class ApplicantDetails(Schema):
     birth_date: date = Field(ge=date(1900, 1, 1))
     id_card_serial: IdCardSerial
     phone: Phone
-    address: Address | None = Field(None, description="The debit card waits until there is one")
+    address: Address | None = Field(None, description="The debit card is not shipped without it")
 
 
 class CallBookingRequest(Schema):
@@ -116,11 +116,11 @@ class CallJoinResponse(Schema):
 
 
 class CallSignal(Schema):
-    """One side's whole state, sent with every poll, so that a lost request loses nothing."""
+    """One peer's full state. Every poll sends it, so a lost request needs no retry."""
 
-    # New for each attempt to connect; None while this side has no camera or has hung up.
+    # New for each attempt to connect; None while this peer has no camera or has hung up.
     attempt_id: Id | None = None
-    # The other side's attempt that `sdp` is meant for.
+    # The other peer's `attempt_id` that `sdp` is addressed to.
     peer_attempt_id: Id | None = None
     sdp: Annotated[str, StringConstraints(max_length=MAX_SDP_LENGTH)] | None = None
     is_connected: bool = False
