@@ -23,7 +23,7 @@ test("a payroll file is previewed, confirmed with one code and paid", async ({ a
   await app.expectText("Gönderildi");
 });
 
-test("a file with a bad row is replaced from its preview", async ({ app }) => {
+test("a file with an invalid row is replaced from its preview", async ({ app }) => {
   await app.signIn((await createCompany("500000.00")).users.admin);
   await app.navigate("BulkPayments");
   await uploadFile(app, [...PAYROLL, "Ali Kurt;TR12 3456;900,00;"]);
@@ -34,7 +34,7 @@ test("a file with a bad row is replaced from its preview", async ({ app }) => {
   await expect(app.getButton("Onayla ve kod gönder")).toBeEnabled();
 });
 
-test("a payroll with a doubtful column is paid, repeated and edited", async ({ app }) => {
+test("a payroll with an ambiguous column is paid, repeated and edited", async ({ app }) => {
   const { admin } = (await createCompany("500000.00")).users;
   await app.signIn(admin);
   await app.navigate("BulkPayments");

@@ -3,7 +3,10 @@ import { createCompanyWithPayments, decideAsAdmin, PACKAGING_PAYMENT } from "./s
 import { createCompany } from "./support/server";
 import { changeUser, createCompanyWithTwoAdmins, fillViewerPromotion } from "./support/signing";
 
-test("more authority than an admin has waits for the second admin", async ({ app, browser }) => {
+test("a grant above the admin's limit needs the second admin's approval", async ({
+  app,
+  browser,
+}) => {
   const { users, secondAdmin } = await createCompanyWithTwoAdmins(browser);
   await app.signIn(users.admin);
   await fillViewerPromotion(app, "2.000.000,00");

@@ -26,7 +26,8 @@ interface DecisionProps {
 export function ApprovalCodeScreen({ route }: ScreenProps<"ApprovalCode">) {
   const { approvalIds, ...input } = route.params;
   const query = useApprovalBatch(approvalIds);
-  // The step must not change under a decision in progress, which refreshes the items.
+  // Keeps the first response, because a decision refetches the approvals and a changed value could
+  // unmount the step that is submitting.
   const [approvals, setApprovals] = useState<Approval[]>();
   if (!approvals && query.data) setApprovals(query.data);
 

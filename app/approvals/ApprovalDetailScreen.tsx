@@ -46,7 +46,7 @@ export function ApprovalDetailScreen({ navigation, route }: ScreenProps<"Approva
             {approval.status === "pending" && !approval.hasSufficientFunds && (
               <Banner tone="warning" message={t("approvals.detail.noFunds")} />
             )}
-            {/* A pending payment's details come first: they are what the buttons decide. */}
+            {/* While the user has to decide, the details precede the timeline. */}
             {!isUndecided && <ApprovalTimeline approval={approval} />}
             <ApprovalDetails approval={approval} />
             {isUndecided && <ApprovalTimeline approval={approval} />}

@@ -15,12 +15,12 @@ export function ApprovalRejectScreen({ navigation, route }: ScreenProps<"Approva
   const { t } = useTranslation();
   const { approvalIds } = route.params;
   const { control, handleSubmit, setValue } = useForm({ defaultValues: { reason: "" } });
-  const submit = handleSubmit(({ reason }) =>
+  const submitReason = handleSubmit(({ reason }) =>
     navigation.navigate("ApprovalCode", { approvalIds, decision: "reject", reason }),
   );
 
   return (
-    <Screen footer={<MoneyButton label={t("common.continue")} onPress={submit} />}>
+    <Screen footer={<MoneyButton label={t("common.continue")} onPress={submitReason} />}>
       <Card>
         <FormTextField
           control={control}

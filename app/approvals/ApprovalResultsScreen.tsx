@@ -12,7 +12,7 @@ import { getKindLabel } from "@/lib/approvals/kinds";
 import { useApprovalBatch } from "@/lib/approvals/queries";
 import { getErrorMessage } from "@/lib/i18n/errorMessage";
 
-function getExtent(doneCount: number, itemCount: number) {
+function getSuccessScope(doneCount: number, itemCount: number) {
   if (doneCount === 0) return "none";
   return doneCount === itemCount ? "all" : "some";
 }
@@ -33,7 +33,7 @@ export function ApprovalResultsScreen({ navigation, route }: ScreenProps<"Approv
       <ResultHeader
         icon={failedCount > 0 ? "alert" : "checkmark"}
         tone={failedCount > 0 ? "warning" : "positive"}
-        title={t(`approvals.results.${getExtent(doneCount, itemCount)}.${decision}`, {
+        title={t(`approvals.results.${getSuccessScope(doneCount, itemCount)}.${decision}`, {
           doneCount,
           itemCount,
         })}

@@ -129,7 +129,7 @@ test("a bulk payment shows the fees of its rows", async () => {
   expect(await screen.findByText("₺8.370,00")).toBeOnTheScreen();
 });
 
-test("a batch result says why an item failed", async () => {
+test("a batch result shows the error of a failed item", async () => {
   const { api } = await renderApp({ api: createApproverApi(), screen: TAB });
   const values = { shortfall: "250.00", currency: "TRY" };
   api.setResponse("POST /approvals/batch-decision", {
@@ -149,7 +149,7 @@ test("a batch result says why an item failed", async () => {
   expect(await screen.findByText("Bakiye yetersiz. ₺250,00 eksik.")).toBeOnTheScreen();
 });
 
-test("a failed load does not look empty", async () => {
+test("a failed load shows a retry button and not the empty state", async () => {
   const api = createApproverApi();
   api.injectFault("GET /approvals", { status: 503 });
 

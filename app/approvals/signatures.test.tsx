@@ -34,7 +34,7 @@ test("an item shows who has signed", async () => {
   expect(await screen.findByText("Ece Şahin imzaladı")).toBeOnTheScreen();
 });
 
-test("an item that the user cannot approve says why before any code", async () => {
+test("an item with an obstacle shows its message and disables approval", async () => {
   const api = createApiWithItem({ obstacle: "approval_limit_exceeded" });
 
   await renderApp({ api, screen: DETAIL });
@@ -43,7 +43,7 @@ test("an item that the user cannot approve says why before any code", async () =
   expect(screen.getByRole("button", { name: "Onayla" })).toBeDisabled();
 });
 
-test("a first signature does not promise to release the payment", async () => {
+test("the code step of a first signature says that a second approval is needed", async () => {
   const api = createApiWithItem({ requiredApprovalCount: 2, isLastApproval: false });
 
   await renderApp({ api, screen: CODE });

@@ -27,7 +27,7 @@ export function BulkPaymentDetailScreen({ navigation, route }: DetailProps) {
   const query = useBulkPayment(route.params.bulkPaymentId);
   const bulkPayment = query.data;
 
-  // The worker has changed the rows and the balance by the time processing ends.
+  // Refetches when processing ends, because the worker has updated the rows and the balance.
   const refreshCustomerData = useEffectEvent(useRefreshCustomerData());
   const isProcessing = bulkPayment?.status === "processing";
   useEffect(() => (isProcessing ? () => refreshCustomerData() : undefined), [isProcessing]);
@@ -75,7 +75,7 @@ function FileWithRows({ bulkPayment, query, navigation }: FileWithRowsProps) {
   });
   const openRow = (number: number) => navigation.navigate("BulkRow", { bulkPaymentId, number });
 
-  // A row's status changes until the other bank has accepted it.
+  // Polls the rows while the file is processing or a transfer is awaiting the core service.
   const refreshRows = useEffectEvent(rows.refresh);
   const isChanging = status === "processing" || rows.data?.some((row) => row.isAwaitingCore);
   useEffect(() => {

@@ -13,7 +13,7 @@ import { getRowTransferStatus, useBulkPayment } from "@/lib/bulk/queries";
 import { useFormat } from "@/lib/i18n/useFormat";
 import { formatIban } from "@/utils/iban";
 
-/** One row in full. A draft's row can be edited, and its next number adds one. */
+/** Shows one row. For a draft it shows the edit form, and `nextRowNumber` adds a row. */
 export function BulkRowScreen({ navigation, route }: ScreenProps<"BulkRow">) {
   const { t } = useTranslation();
   const { formatNumber } = useFormat();

@@ -9,14 +9,14 @@ import { ListScreen } from "@/components/ListScreen";
 import { ActivityToolbar } from "@/components/company/ActivityToolbar";
 import type { Schemas } from "@/lib/api/types";
 import { useApiPages } from "@/lib/api/useApiPages";
-import { type ActivityFilter, buildActivityQuery, describeAction } from "@/lib/company/activity";
+import { type ActivityFilter, buildActivityQuery, getActionLabel } from "@/lib/company/activity";
 import { useDifferenceFormat } from "@/lib/company/useDifferenceFormat";
 import { useFormat } from "@/lib/i18n/useFormat";
 
-/** The change's own screen shows the rest. */
+/** A row shows at most this many differences. The CompanyChange screen shows all of them. */
 const MAX_DIFFERENCE_COUNT = 3;
 
-/** By action, or else by its part before the dot. */
+/** Keyed by audit action, or by the part of the action before the dot. */
 const ICONS: Record<string, IconName> = {
   account: "wallet-outline",
   approval: "checkmark-done-outline",
@@ -106,7 +106,7 @@ function ActivityRow({ event }: { event: Schemas["ActivityResponse"] }) {
   return (
     <ListRow
       icon={ICONS[event.action] ?? ICONS[subject] ?? "ellipsis-horizontal"}
-      title={describeAction(event.action, t)}
+      title={getActionLabel(event.action, t)}
       subtitle={[subjectLine, ...differenceLines, actorLine].filter(Boolean).join("\n")}
       onPress={changeId ? () => navigation.navigate("CompanyChange", { changeId }) : undefined}
     />

@@ -32,9 +32,9 @@ export function CompanyChangeDecisionScreen({ route }: ScreenProps<"CompanyChang
       <DecisionCodeStep changeId={changeId} decision={decision} reason={reason} onBack={onBack} />
     );
   }
-  const submit = handleSubmit((values) => setReason(values.reason));
+  const submitReason = handleSubmit((values) => setReason(values.reason));
   return (
-    <Screen footer={<MoneyButton label={t("common.continue")} onPress={submit} />}>
+    <Screen footer={<MoneyButton label={t("common.continue")} onPress={submitReason} />}>
       <Card>
         <FormTextField
           control={control}

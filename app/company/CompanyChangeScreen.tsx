@@ -57,7 +57,7 @@ export function CompanyChangeScreen({ navigation, route }: ScreenProps<"CompanyC
               message={getChangeTitle(change, t)}
               {...STATUS_APPEARANCES[change.status === "applied" ? "approved" : change.status]}
             />
-            {/* For its approver the details come first: they are what the buttons decide. */}
+            {/* While the user has to decide, the details precede the timeline. */}
             {!change.canDecide && <ChangeTimeline change={change} />}
             <ChangeSummary change={change} />
             {change.canDecide && <ChangeTimeline change={change} />}

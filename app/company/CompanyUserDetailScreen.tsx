@@ -23,7 +23,7 @@ export function CompanyUserDetailScreen({ navigation, route }: ScreenProps<"Comp
   const query = useCompanyUser(userId);
   const accounts = useAccounts();
   const flow = useUserSubmission();
-  // The version that the admin acted on, since a refresh can replace `user` during the steps.
+  // Stores the submitted version, because a refetch can replace `user` during the later steps.
   const [submittedUser, setSubmittedUser] = useState<CompanyUser>();
   const user = query.data;
 

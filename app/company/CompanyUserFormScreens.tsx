@@ -8,17 +8,21 @@ import { useCompanyUser } from "@/lib/company/users";
 
 export function CompanyUserAddScreen() {
   const accounts = useAccounts();
-  return accounts.data ? <UserForm accounts={accounts.data} /> : <UnloadedForm query={accounts} />;
+  return accounts.data ? (
+    <UserForm accounts={accounts.data} />
+  ) : (
+    <FormPlaceholder query={accounts} />
+  );
 }
 
 export function CompanyUserEditScreen({ route }: ScreenProps<"CompanyUserEdit">) {
   const accounts = useAccounts();
   const user = useCompanyUser(route.params.userId);
   if (accounts.data && user.data) return <UserForm user={user.data} accounts={accounts.data} />;
-  return <UnloadedForm query={user.data ? accounts : user} />;
+  return <FormPlaceholder query={user.data ? accounts : user} />;
 }
 
-function UnloadedForm({ query }: { query: Query<unknown> }) {
+function FormPlaceholder({ query }: { query: Query<unknown> }) {
   return (
     <Screen queries={[query]}>
       <QueryView query={query}>{() => null}</QueryView>

@@ -52,7 +52,7 @@ export function CompanyUsersScreen({ navigation }: ScreenProps<"CompanyUsers">) 
           onPress={() => navigation.navigate("CompanyUserDetail", { userId: user.id })}
         />
       )}
-      // The list always holds the admin who is reading it.
+      // The list is never empty, because it includes the signed-in admin.
       empty={null}
       footer={
         query.data && (

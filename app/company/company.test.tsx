@@ -4,7 +4,7 @@ import { createInMemoryApi } from "@/dev/api";
 import { buildCompanyUser } from "@/dev/api/company";
 import { OTP_CODE } from "@/dev/api/state";
 import { renderApp } from "@/dev/testing/renderApp";
-import { describeAction } from "@/lib/company/activity";
+import { getActionLabel } from "@/lib/company/activity";
 import { i18n } from "@/lib/i18n";
 
 const ADD = { name: "CompanyUserAdd" };
@@ -65,7 +65,7 @@ test("the code step warns about a user with no account", async () => {
 test.each([
   ["Hazırlayan", { canInitiate: true, canApprove: false }],
   ["Onaylayan", { canInitiate: false, canApprove: true }],
-])("an account that is opened to the role %s starts with %j", async (role, expectedGrants) => {
+])("enabling an account for the role %s preselects %j", async (role, expectedGrants) => {
   const { api } = await renderApp({ screen: ADD });
   await pressControl("Rol: İzleyici");
   await pressControl(new RegExp(role), "radio");
@@ -140,7 +140,7 @@ test("an admin's own page has no edit button", async () => {
   expect(screen.queryByRole("button", { name: "Düzenle" })).toBeNull();
 });
 
-test("a user who is not an admin is told so", async () => {
+test("a 403 shows the permission denied state", async () => {
   const api = createInMemoryApi();
   api.injectFault("GET /company/users", { status: 403 });
 
@@ -149,7 +149,7 @@ test("a user who is not an admin is told so", async () => {
   expect(await screen.findByText("Bu sayfa için yetkiniz yok")).toBeOnTheScreen();
 });
 
-test("the activity log says who did what and when", async () => {
+test("an activity row shows its action, amount, actor and time", async () => {
   await renderApp({ screen: { name: "ActivityLog" } });
 
   expect(await screen.findByText("Ödeme onaylandı")).toBeOnTheScreen();
@@ -161,5 +161,5 @@ test.each([
   ["transfer.archived", "Transfer işlemi"],
   ["vault.opened", "Diğer işlem"],
 ])("the action %s reads as %s", (action, expected) => {
-  expect(describeAction(action, i18n.getFixedT("tr"))).toBe(expected);
+  expect(getActionLabel(action, i18n.getFixedT("tr"))).toBe(expected);
 });

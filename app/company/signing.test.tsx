@@ -62,7 +62,7 @@ async function submitStaleRename(faultyRoute) {
 test.each([
   [["Ece Şahin", "Hakan Aksoy"], "Ece Şahin veya Hakan Aksoy onaylayınca geçerli olur."],
   [[], "Kervan Katılım onaylayınca geçerli olur."],
-])("with the approvers %j the form says beforehand: %s", async (approverNames, expectedText) => {
+])("with the approvers %j the form shows: %s", async (approverNames, expectedText) => {
   const preview = buildUserPreview({ waitReasons: ["higher_limit"], approverNames });
 
   await renderWithResponse(PREVIEW, preview, EDIT);
@@ -70,7 +70,7 @@ test.each([
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
-test("a save that waits ends on its request, not on a success message", async () => {
+test("a save that needs approval opens its pending change and shows no success toast", async () => {
   await renderWithResponse(SAVE, buildCompanyUser({ pendingChangeId: "change" }), EDIT);
 
   await fillField("İşlem limiti", "75.000");
@@ -90,7 +90,7 @@ test("choosing a role gives its rights on the accounts that the user can see", a
   expect(screen.getByLabelText("Onay limiti")).toBeOnTheScreen();
 });
 
-test("a role without any account to use it on gets a hint", async () => {
+test("a role without a matching grant on any account shows a hint", async () => {
   await renderApp({ screen: { name: "CompanyUserAdd" } });
 
   await pressControl("Rol: İzleyici");
@@ -176,7 +176,7 @@ test("the requester of a change cannot approve it", async () => {
   expect(screen.queryByRole("button", { name: "Onayla" })).toBeNull();
 });
 
-test("turning a signing rule off says that it will wait", async () => {
+test("turning a signing rule off shows that it needs approval", async () => {
   const rule = buildSigningRule({
     dualApprovalThreshold: "20000.00",
     approverNames: ["Ece Şahin"],

@@ -31,7 +31,7 @@ import { useNeedsConfirmation, useQrConfirmation, useQrSession } from "@/lib/qr/
 import { useApi } from "@/lib/services";
 import { parseAmount } from "@/utils/amountInput";
 
-/** The form is its own review: the button names the amount that will be sent. */
+/** Has no separate review step, because the pay button shows the amount that will be sent. */
 export function QrMerchantScreen({ route }: ScreenProps<"QrMerchant">) {
   const { t } = useTranslation();
   const { language } = useFormat();

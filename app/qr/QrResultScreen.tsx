@@ -68,7 +68,7 @@ export function QrResultScreen({ navigation, route }: ScreenProps<"QrResult">) {
   );
 }
 
-/** A transfer code never reaches this screen. */
+/** Narrows `kind` for translation keys. A `transfer` session never opens this screen. */
 function getKind(session: QrSession) {
   return session.kind === "transfer" ? "merchant" : session.kind;
 }

@@ -20,7 +20,7 @@ import { useDebouncedValues, useHasPendingAmount } from "@/lib/useDebouncedValue
 import { parseAmount } from "@/utils/amountInput";
 import { Decimal } from "@/utils/money";
 
-/** A code has twelve digits for its amount. */
+/** The amount field of a TR Karekod has twelve digits. */
 const MAX_CODE_AMOUNT = "9999999999.99";
 
 export function ReceiveQrScreen({ route }: ScreenProps<"ReceiveQr">) {
@@ -89,7 +89,7 @@ export function ReceiveQrScreen({ route }: ScreenProps<"ReceiveQr">) {
   );
 }
 
-/** Zero, like an empty field, leaves the amount to the sender. */
+/** Treats zero as no amount, in which case the sender enters one. */
 function readAmount(amount: string | null) {
   if (amount === null) return { errorKey: "common.validation.amountInvalid" } as const;
   const value = new Decimal(amount);
@@ -103,7 +103,7 @@ interface AmountProps {
   values: { amount: string };
 }
 
-/** A code for the previous amount must not stay on screen, where it could be scanned. */
+/** Hides the code while the typed amount is debounced, so that a stale code cannot be scanned. */
 function CurrentCode({ control, values, code }: AmountProps & { code: Query<ReceiveCode> }) {
   const hasPendingAmount = useHasPendingAmount(control, values);
   return <ReceiveCodeCard query={hasPendingAmount ? { ...code, data: undefined } : code} />;

@@ -1,4 +1,4 @@
-/** QR Scan through the real adapters, with only the system's permission answers replaced. */
+/** Tests QrScan with the real adapters. Only the system's permission responses are mocked. */
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { Camera } from "expo-camera";
 import { AppState, Linking } from "react-native";
@@ -22,12 +22,12 @@ function openScanner() {
   return renderApp({ device: { qrScanner, systemSettings }, screen: { name: "QrScan" } });
 }
 
-async function returnToApp() {
+async function emitAppStateActive() {
   const listeners = AppState.addEventListener.mock.calls.filter(([type]) => type === "change");
   await act(async () => listeners.forEach(([, listener]) => listener("active")));
 }
 
-/** Each frame has other corner points, so expo-camera's own throttle lets every one through. */
+/** Varies the corner points of each frame, so that expo-camera's throttle drops none. */
 async function detectCode(data, frameCount = 1) {
   const camera = await screen.findByTestId("camera");
   await act(async () => {
@@ -53,12 +53,12 @@ test("Camera denied", async () => {
   expect(Linking.openSettings).toHaveBeenCalled();
 });
 
-test("a refusal is not followed by a second prompt", async () => {
+test("a denied permission is not requested again when the app becomes active", async () => {
   setPermission(UNDETERMINED, { ...DENIED, canAskAgain: true });
   await openScanner();
   await screen.findByText("Kamera izni gerekli");
 
-  await returnToApp();
+  await emitAppStateActive();
 
   expect(Camera.requestCameraPermissionsAsync).toHaveBeenCalledTimes(1);
 });
@@ -69,12 +69,12 @@ test("permission granted in the settings starts the camera on return", async () 
   await screen.findByText("Kamera izni gerekli");
 
   setPermission(GRANTED);
-  await returnToApp();
+  await emitAppStateActive();
 
   expect(await screen.findByTestId("camera")).toBeOnTheScreen();
 });
 
-test("the torch button lights the camera's torch", async () => {
+test("the torch button sets enableTorch", async () => {
   await openScanner();
   const camera = await screen.findByTestId("camera");
 

@@ -64,7 +64,7 @@ test("a deposit is not limited by the note size or the balance", async () => {
   expect(await screen.findByRole("button", { name: "Onayla ve para yatır" })).toBeOnTheScreen();
 });
 
-test("a withdrawal past its deadline is not called cancelled until the server says so", async () => {
+test("an expired withdrawal shows as awaiting the ATM while its status is confirmed", async () => {
   await openSession("QrResult", {
     ...ATM,
     status: "confirmed",
@@ -74,7 +74,7 @@ test("a withdrawal past its deadline is not called cancelled until the server sa
   expect(await screen.findByText(/ATM'den yanıt bekleniyor/)).toBeOnTheScreen();
 });
 
-test("a withdrawal that was not cached still follows its ATM", async () => {
+test("an uncached confirmed withdrawal is polled until it completes", async () => {
   const { api } = await openSession("QrResult", { ...ATM, status: "confirmed" });
   await screen.findByText("Paranızı ATM'den alın");
 
@@ -93,7 +93,7 @@ test("the receive code is hidden as soon as its amount changes", async () => {
   expect(await screen.findByText("Elif Yıldız · ₺250,00")).toBeOnTheScreen();
 });
 
-test("going back from a receive code with an amount asks first", async () => {
+test("going back from a receive code with an amount asks for confirmation", async () => {
   await renderApp({ screen: { name: "ReceiveQr" } });
   fireEvent.changeText(await screen.findByLabelText("Tutar"), "250");
 
@@ -139,7 +139,7 @@ test("a payment is in progress until the till accepts it", async () => {
   expect(await screen.findByText("Ödeme yapıldı", {}, { timeout: 5000 })).toBeOnTheScreen();
 });
 
-test("a refusal of an amount goes when the amount is edited", async () => {
+test("editing the amount clears the payment error", async () => {
   const { api } = await openSession("QrMerchant", { amount: null });
   const problem = { errorCode: "card_frozen" };
   api.injectFault("POST /qr/sessions/qr-session/payment", { status: 409, problem });

@@ -12,7 +12,7 @@ import type { useApprovalQuote } from "@/lib/approvals/useApprovalQuote";
 import { useTradeFormat } from "@/lib/markets/useTradeFormat";
 import { useHasExpired } from "@/lib/useCountdown";
 
-/** The price that the last approver of a trade confirms. */
+/** Shows the quote that the last approver of a trade confirms. */
 export function ApprovalQuote({ quote, quoting }: ReturnType<typeof useApprovalQuote>) {
   const { t } = useTranslation();
   const { formatQuantity, formatUnitPrice } = useTradeFormat();

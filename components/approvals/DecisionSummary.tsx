@@ -11,7 +11,7 @@ import { Decimal } from "@/utils/money";
 
 import { ApprovalDetails } from "./ApprovalDetails";
 
-/** What a decision covers: one item's details, or several items and their totals. */
+/** Shows the details of one approval, or a list of several with their totals. */
 export function DecisionSummary({ approvalIds }: { approvalIds: string[] }) {
   const query = useApprovalBatch(approvalIds);
   return (

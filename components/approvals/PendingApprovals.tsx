@@ -17,7 +17,7 @@ import { playSelectionHaptic } from "@/lib/haptics";
 import { DecisionButtons } from "./DecisionButtons";
 import { PendingApprovalCard, PendingApprovalSkeleton } from "./PendingApprovalCard";
 
-/** What fills the first viewport. */
+/** The number of cards in the initial render, which is enough to fill the viewport. */
 const INITIAL_CARD_COUNT = 2;
 
 interface PendingApprovalsProps {
@@ -31,7 +31,7 @@ export function PendingApprovals({ viewSwitch, onShowHistory }: PendingApprovals
   const pendingChanges = usePendingChanges();
   const changes = pendingChanges.data?.filter((change) => change.canDecide) ?? [];
   const approvals = query.data ?? [];
-  // A trade is approved alone, at a price of its own.
+  // A trade cannot be in a batch, because its approval needs its own quote.
   const selectable = approvals.filter((approval) => approval.kind !== "trade");
   const mountedApprovals = useIsInitialRender()
     ? approvals.slice(0, INITIAL_CARD_COUNT)
@@ -40,8 +40,8 @@ export function PendingApprovals({ viewSwitch, onShowHistory }: PendingApprovals
   const [selectedIds, setSelectedIds] = useState<string[] | null>(null);
   const selected = approvals.filter((approval) => selectedIds?.includes(approval.id));
   // Selection mode ends once the selected items have been decided.
-  const isSelectionGone = Boolean(selectedIds?.length) && selected.length === 0;
-  const isSelecting = selectedIds !== null && selectable.length > 1 && !isSelectionGone;
+  const isSelectionDecided = Boolean(selectedIds?.length) && selected.length === 0;
+  const isSelecting = selectedIds !== null && selectable.length > 1 && !isSelectionDecided;
 
   function selectApprovals(items: Approval[]) {
     playSelectionHaptic();

@@ -8,7 +8,7 @@ import { MoneyButton } from "@/components/MoneyButton";
 import { getData } from "@/lib/api/client";
 import { useAction } from "@/lib/api/useAction";
 import { useIsPhoneActive } from "@/lib/auth/activations";
-import { type BulkPayment, isDatedAhead, useShowDraft } from "@/lib/bulk/queries";
+import { type BulkPayment, isDatedAhead, useDraftCache } from "@/lib/bulk/queries";
 import { getUploadTarget, useFileUpload } from "@/lib/bulk/useFileUpload";
 import { useApi } from "@/lib/services";
 
@@ -16,7 +16,7 @@ import { CancelBulkPaymentButton } from "./CancelBulkPaymentButton";
 
 interface BulkActionsProps {
   bulkPayment: BulkPayment;
-  /** An option is being saved, so the draft is not yet what the user chose. */
+  /** True while an option is being saved, when the stored draft may still have the old value. */
   isSaving: boolean;
 }
 
@@ -44,12 +44,12 @@ function SubmittedActions({ bulkPayment }: { bulkPayment: BulkPayment }) {
   const { t } = useTranslation();
   const api = useApi();
   const navigation = useNavigation();
-  const showDraft = useShowDraft();
+  const cacheDraft = useDraftCache();
   const repeat = useAction(
     async () => {
       const params = { path: { id: bulkPayment.id } };
       const draft = await getData(api.POST("/bulk-payments/{id}/repeat", { params }));
-      showDraft(draft);
+      cacheDraft(draft);
       navigation.dispatch(StackActions.replace("BulkPaymentDetail", { bulkPaymentId: draft.id }));
     },
     { changesData: false },

@@ -5,7 +5,7 @@ import { Banner } from "@/components/Banner";
 import { type BulkPayment, isDatedAhead } from "@/lib/bulk/queries";
 import { useFormat } from "@/lib/i18n/useFormat";
 
-/** What the user should know of a file, the gravest first. */
+/** Shows a bulk payment's errors, then its warnings. */
 export function BulkNotices({ bulkPayment }: { bulkPayment: BulkPayment }) {
   const { t } = useTranslation();
   const { formatMoney } = useFormat();

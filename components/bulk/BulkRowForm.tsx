@@ -12,7 +12,7 @@ import { MoneyButton } from "@/components/MoneyButton";
 import { Screen } from "@/components/Screen";
 import { getData } from "@/lib/api/client";
 import { useAction } from "@/lib/api/useAction";
-import { type BulkPayment, type BulkRow, useShowDraft } from "@/lib/bulk/queries";
+import { type BulkPayment, type BulkRow, useDraftCache } from "@/lib/bulk/queries";
 import { useFormat } from "@/lib/i18n/useFormat";
 import { useApi } from "@/lib/services";
 import { parseAmount } from "@/utils/amountInput";
@@ -33,11 +33,11 @@ export function BulkRowForm({ draft, number, row }: BulkRowFormProps) {
   const { language } = useFormat();
   const api = useApi();
   const navigation = useNavigation();
-  const showDraft = useShowDraft();
+  const cacheDraft = useDraftCache();
   const [isSaved, setIsSaved] = useState(false);
   const { control, formState, handleSubmit } = useForm<RowValues>({
     mode: "onTouched",
-    // A cached row may be older than the one that then arrives.
+    // `row` can change from a cached value to a fetched one, which must not erase typed input.
     resetOptions: { keepDirtyValues: true },
     values: {
       name: row?.name ?? "",
@@ -46,12 +46,12 @@ export function BulkRowForm({ draft, number, row }: BulkRowFormProps) {
       description: row?.description ?? "",
     },
   });
-  // The guard must have rendered without input before the screen closes.
+  // Goes back in an effect, so that DiscardGuard has already rendered with `hasInput` false.
   useEffect(() => void (isSaved && navigation.goBack()), [isSaved, navigation]);
 
   const params = { path: { id: draft.id, number } };
   async function finishEdit(request: Promise<{ data?: BulkPayment }>) {
-    showDraft(await getData(request));
+    cacheDraft(await getData(request));
     setIsSaved(true);
   }
   const save = useAction((values: RowValues) => {

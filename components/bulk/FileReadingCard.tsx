@@ -17,14 +17,14 @@ interface FileReadingCardProps {
   reading: Schemas["FileReading"];
 }
 
-/** Which sheet and columns were read, and what was left out. */
+/** Shows which sheet and columns were read, and which rows were skipped. */
 export function FileReadingCard({ bulkPayment, reading }: FileReadingCardProps) {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const upload = useFileUpload("replace");
   const { skippedRows, skippedRowCount } = reading;
   const isDraft = bulkPayment.status === "draft";
-  // The rows with errors need the space, so what was read then takes one line.
+  // Collapses to one line if there are invalid rows, so that they appear higher on the screen.
   const isExpanded = bulkPayment.invalidCount === 0;
   const summary = [reading.sheetName, ...reading.columns.map(getColumnName)].filter(Boolean);
 
@@ -59,7 +59,7 @@ export function FileReadingCard({ bulkPayment, reading }: FileReadingCardProps) 
               title={t("bulk.reading.change")}
               subtitle={isExpanded ? t("bulk.reading.changeHint") : summary.join(", ")}
               disabled={upload.isRunning}
-              onPress={() => upload.run(getUploadTarget(bulkPayment), { picksColumns: true })}
+              onPress={() => upload.run(getUploadTarget(bulkPayment), { forceColumnPicker: true })}
             />
           )}
         </ListCard>

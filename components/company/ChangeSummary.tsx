@@ -7,7 +7,7 @@ import { formatPhone } from "@/utils/phone";
 
 import { DifferenceList } from "./DifferenceList";
 
-/** What a change does, and whom it is about. */
+/** Shows a change's differences and the user whom it affects. */
 export function ChangeSummary({
   change,
   isRejecting,
@@ -17,7 +17,7 @@ export function ChangeSummary({
 }) {
   const { t } = useTranslation();
   const { user, differences } = change;
-  const isVouching =
+  const confirmsIdentity =
     user?.isNew || differences.some(({ field }) => field === "phone" || field === "is_confirmed");
   const identity = user && (
     <DetailList
@@ -30,15 +30,15 @@ export function ChangeSummary({
   );
   return (
     <>
-      {isVouching && change.canDecide && !isRejecting && (
+      {confirmsIdentity && change.canDecide && !isRejecting && (
         <Banner
           icon="shield-checkmark-outline"
           message={t("company.changes.vouchNotice", { name: change.requesterName })}
         />
       )}
-      {isVouching && identity}
+      {confirmsIdentity && identity}
       <DifferenceList title={t("company.differences.title")} differences={differences} />
-      {!isVouching && identity}
+      {!confirmsIdentity && identity}
     </>
   );
 }

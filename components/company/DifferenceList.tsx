@@ -6,12 +6,12 @@ import { useAccounts } from "@/lib/accounts/useAccounts";
 import { type Difference, useDifferenceFormat } from "@/lib/company/useDifferenceFormat";
 
 interface DifferenceListProps {
-  /** Stands over the differences that belong to no account. */
+  /** The title of the card for differences without an `accountId`. */
   title?: string;
   differences: Difference[];
 }
 
-/** One card for the user's own details, and one for each account. */
+/** Shows one card for the user's own fields, and one for each account. */
 export function DifferenceList({ title, differences }: DifferenceListProps) {
   const { t } = useTranslation();
   const formatDifference = useDifferenceFormat();

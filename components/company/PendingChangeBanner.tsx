@@ -3,7 +3,9 @@ import { useTranslation } from "react-i18next";
 
 import { Banner } from "@/components/Banner";
 
-/** Leads to the change that a user or a rule waits on. Shows nothing without one. */
+/**
+ * Links to the pending change of a user or a signing rule. Renders nothing if `changeId` is null.
+ */
 export function PendingChangeBanner({ changeId }: { changeId: string | null }) {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -6,7 +6,7 @@ import { IconTile } from "@/components/IconTile";
 import { ListRow } from "@/components/ListRow";
 import { type CompanyChange, formatApprovers, getChangeTitle } from "@/lib/company/changes";
 
-/** Shows nothing without a change. */
+/** Renders nothing if `changes` is empty. */
 export function PendingChanges({ changes = [] }: { changes?: CompanyChange[] }) {
   const { t } = useTranslation();
   const navigation = useNavigation();

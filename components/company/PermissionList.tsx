@@ -14,12 +14,12 @@ interface PermissionListProps {
   accounts: Account[];
 }
 
-/** Says in words what a user may do with each account. */
+/** Lists a user's permissions on each account as sentences. */
 export function PermissionList({ grants, accounts }: PermissionListProps) {
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
 
-  function describeGrant(grant: PermissionGrant, { currency }: Account): string {
+  function formatGrant(grant: PermissionGrant, { currency }: Account): string {
     const { canInitiate, canApprove, perTxLimit = "0", dailyLimit, approvalLimit } = grant;
     const lines: string[] = [];
     if (canInitiate && new Decimal(perTxLimit).isZero()) {
@@ -52,7 +52,7 @@ export function PermissionList({ grants, accounts }: PermissionListProps) {
             key={account.id}
             leading={<IconTile currency={account.currency} />}
             title={getAccountLabel(account, t)}
-            subtitle={describeGrant(grant, account)}
+            subtitle={formatGrant(grant, account)}
           />
         ) : null;
       })}

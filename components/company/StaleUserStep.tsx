@@ -21,7 +21,7 @@ interface StaleUserStepProps {
   onContinue: (currentUser: CompanyUser) => void;
 }
 
-/** Shows what someone else changed since `staleUser` was read. */
+/** Shows the changes that were applied after `staleUser` was fetched. */
 export function StaleUserStep({ staleUser, onContinue }: StaleUserStepProps) {
   const { t } = useTranslation();
   const { formatDate } = useFormat();

@@ -25,7 +25,7 @@ import { WaitNotice } from "./WaitNotice";
 interface UserCodeStepProps {
   flow: UserSubmissionFlow;
   attempt: UserAttempt;
-  /** The stored name of a user who is being changed, which the confirmation names. */
+  /** The stored name of an existing user. The signing text contains it, not the typed name. */
   storedName?: string;
   accounts: Account[];
   onSaved: (user: CompanyUser) => void;
@@ -43,7 +43,7 @@ export function UserCodeStep({ flow, attempt, storedName, accounts, onSaved }: U
       onSaved(user);
     },
   });
-  // As the server stores it.
+  // Normalised as on the server, so that it matches the signing text.
   const typedName = attempt.submission.body.name.normalize().trim().replace(/\s+/g, " ");
   useStepBack(action.status === "idle", flow.leaveStep);
 

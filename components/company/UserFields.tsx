@@ -22,14 +22,14 @@ export function UserFields({ form, isNewUser }: UserFieldsProps) {
   const { t } = useTranslation();
   const { control, getValues, setFocus, setValue } = form;
 
-  /** Gives every account the role's usual rights, which the admin can then adjust. */
+  /** Sets the role's default grants on every account. The admin can then adjust them. */
   function changeRole(role: Role) {
     if (role === getValues("role")) return;
     const options = { shouldDirty: true };
     setValue("role", role, options);
     for (const [index, { canInitiate }] of getValues("permissions").entries()) {
       const defaults = DEFAULT_GRANTS[role];
-      // A maker who becomes an approver goes on paying, so that their waiting payments stay.
+      // An existing user keeps `canInitiate`, because losing it would stop their waiting payments.
       const keepsPaying = canInitiate && !isNewUser;
       setValue(`permissions.${index}.canInitiate`, defaults.canInitiate || keepsPaying, options);
       setValue(`permissions.${index}.canApprove`, defaults.canApprove, options);

@@ -31,9 +31,9 @@ export function UserForm(props: { user?: CompanyUser; accounts: Account[] }) {
   const { t } = useTranslation();
   const { language } = useFormat();
   const navigation = useNavigation();
-  // The fields are indexed by account, so a refresh must not reorder them.
+  // Keeps the initial list, because the fields are indexed by it and a refetch could reorder it.
   const [accounts] = useState(props.accounts);
-  // The save is checked against the version that filled the form, not a later refresh.
+  // Keeps the version that filled the form, so that the server can detect a stale save.
   const [user, setUser] = useState(props.user);
   const form = useForm({
     mode: "onTouched",
@@ -41,7 +41,7 @@ export function UserForm(props: { user?: CompanyUser; accounts: Account[] }) {
   });
   const { control, formState, handleSubmit, setError } = form;
   const flow = useUserSubmission();
-  const submit = handleSubmit((values) =>
+  const submitForm = handleSubmit((values) =>
     flow.reviewing.run(buildSubmission(user, values, language)),
   );
   const { isDirty } = formState;
@@ -52,7 +52,7 @@ export function UserForm(props: { user?: CompanyUser; accounts: Account[] }) {
     navigation.dispatch(StackActions.popTo("CompanyUserDetail", { userId }));
   }
 
-  /** Takes the current version, and keeps what the admin has typed. */
+  /** Resets the form to `currentUser`, except for the fields that the admin has edited. */
   function reloadForm(currentUser: CompanyUser) {
     setUser(currentUser);
     form.reset(buildFormValues(currentUser, accounts, language), { keepDirtyValues: true });
@@ -87,7 +87,7 @@ export function UserForm(props: { user?: CompanyUser; accounts: Account[] }) {
             label={t("common.continue")}
             disabled={user !== undefined && !isDirty}
             isLoading={flow.reviewing.isRunning}
-            onPress={submit}
+            onPress={submitForm}
           />
         </>
       }

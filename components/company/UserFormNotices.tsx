@@ -13,7 +13,7 @@ interface NoticeProps {
   control: Control<UserFormValues>;
 }
 
-/** Says, while the form is filled in, that saving it would wait. */
+/** Warns, as the form is edited, if saving it would need approval. */
 export function FormWaitNotice({ control, user }: NoticeProps & { user?: CompanyUser }) {
   const { language } = useFormat();
   const values = useWatch({ control }) as UserFormValues;
@@ -21,7 +21,7 @@ export function FormWaitNotice({ control, user }: NoticeProps & { user?: Company
   return preview?.waitReasons.length ? <WaitNotice approverNames={preview.approverNames} /> : null;
 }
 
-/** A role alone grants nothing, so this says when no account lets the user use theirs. */
+/** Warns if no account has the grant that the role needs, because a role alone grants nothing. */
 export function UnusedRoleNotice({ control }: NoticeProps) {
   const { t } = useTranslation();
   const [role, permissions] = useWatch({ control, name: ["role", "permissions"] });

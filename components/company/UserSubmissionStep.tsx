@@ -13,11 +13,11 @@ interface UserSubmissionStepProps {
   user?: CompanyUser;
   accounts: Account[];
   onSaved: (user: CompanyUser) => void;
-  /** Takes the current version, after the admin has seen what changed. */
+  /** Called with the current version after the admin has reviewed the concurrent changes. */
   onReload?: (user: CompanyUser) => void;
 }
 
-/** Replaces a form or a user's page from its submission until it is saved. */
+/** Renders the current step of a submission in place of the form or the user detail screen. */
 export function UserSubmissionStep({
   flow,
   step,

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Banner } from "@/components/Banner";
 import { formatApprovers } from "@/lib/company/changes";
 
-/** Says that a change will wait, for whom, and optionally why. */
+/** Shows who has to approve a change, and the `reason` if given. */
 export function WaitNotice({
   approverNames,
   reason,

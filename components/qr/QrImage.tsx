@@ -6,7 +6,7 @@ import { encode } from "uqr";
 import { themes } from "@/styles/theme";
 import { radius } from "@/styles/tokens";
 
-/** ISO/IEC 18004 asks for four empty modules around a code. */
+/** ISO/IEC 18004 requires a margin of four modules around a code. */
 const QUIET_ZONE_MODULE_COUNT = 4;
 // Scanners expect dark modules on a light background, in the dark theme too.
 const { surface, text } = themes.light.colors;

@@ -16,7 +16,7 @@ interface SessionFooterProps extends PropsWithChildren {
   action?: Pick<MoneyAction, "status" | "error">;
 }
 
-/** The countdown over the step's button, which gives way to "Scan again" when time runs out. */
+/** Shows the countdown above `children`, or a "Scan again" button once the session has expired. */
 export function SessionFooter({ session, action, children }: SessionFooterProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -21,7 +21,7 @@ interface ViewfinderProps {
   onToggleTorch: () => void;
 }
 
-/** The frame, hint and torch that lie over the camera's preview. */
+/** Draws the frame, the hint and the torch button over the camera preview. */
 export function Viewfinder({ isReading, isTorchOn, onToggleTorch }: ViewfinderProps) {
   const { t } = useTranslation();
   const styles = useStyles();

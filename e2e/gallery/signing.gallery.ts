@@ -17,7 +17,7 @@ import { selectConsoleLanguage } from "../support/staff";
 
 const APPROVALS_TAB = { screen: "ApprovalsTab" } as const;
 
-test("a change that waits", async ({ app, browser, capture }) => {
+test("a change that needs approval", async ({ app, browser, capture }) => {
   const { users, secondAdmin } = await createCompanyWithTwoAdmins(browser);
   await app.signIn(users.admin);
   await fillViewerPromotion(app, "2.000.000,00");
@@ -123,7 +123,7 @@ test("two approvers", async ({ app, capture, page }) => {
 
 test("a trade above the limit", async ({ app, capture, page }) => {
   const { maker, approver } = (await createCompany()).users;
-  // The quote must outlast the pictures of every variant.
+  // Extends the quote, so that it does not expire before every variant's screenshot is taken.
   await app.overrideFields(/\/quotes?$/, {
     expiresAt: new Date(Date.now() + 600_000).toISOString(),
   });

@@ -33,7 +33,7 @@ export function useApprovalBatch(approvalIds: string[]): Query<Approval[]> {
   return { ...query, data: query.data?.items };
 }
 
-/** Undefined while nothing is known to be waiting, which hides a badge. */
+/** Returns undefined if the count is zero or unknown, which hides the badge. */
 export function usePendingApprovalCount(): number | undefined {
   const canApprove = useCapability("approve");
   const { data, error } = useApiQuery("/approvals/summary", canApprove ? {} : null, {
@@ -43,7 +43,7 @@ export function usePendingApprovalCount(): number | undefined {
   return data?.pendingCount || undefined;
 }
 
-/** The pending list, fetched again whenever the polled count changes. */
+/** Returns the pending approvals, and refetches them whenever the polled count changes. */
 export function usePendingApprovals(): PagedQuery<Approval> {
   const query = useApiPages("/approvals", { query: { view: "pending" } });
   useRefreshOnDenial(query.error);
@@ -55,7 +55,7 @@ export function usePendingApprovals(): PagedQuery<Approval> {
   return query;
 }
 
-/** A denial means that the user's role has changed. Reading the user again removes the tab. */
+/** Refetches the user after a 403, which means that their role changed. That removes the tab. */
 function useRefreshOnDenial(error: unknown): void {
   const refreshCustomerData = useRefreshCustomerData();
   const isDenied = hasErrorCode(error, "forbidden");

@@ -5,7 +5,7 @@ import { useAction } from "@/lib/api/useAction";
 import type { Quote } from "@/lib/markets/useQuote";
 import { useApi } from "@/lib/services";
 
-/** A pending trade's price. It changes only when the approver asks for a new one. */
+/** Requests a quote for a pending trade on mount, and again only on `quoting.run`. */
 export function useApprovalQuote(approvalId: string) {
   const api = useApi();
   const [quote, setQuote] = useState<Quote>();

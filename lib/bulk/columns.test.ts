@@ -7,6 +7,6 @@ test.each([
   expect(getColumnName({ index, heading })).toBe(expected);
 });
 
-test("a column that is picked again leaves its earlier field", () => {
+test("assigning a column unassigns it from its previous field", () => {
   expect(assignColumn({ name: 0, description: 2 }, "amount", 2)).toEqual({ name: 0, amount: 2 });
 });

@@ -17,7 +17,7 @@ export function getSuggestedColumns({ columns }: FileLayout): ColumnIndexes {
   return Object.fromEntries(columns.flatMap(({ field, index }) => (field ? [[field, index]] : [])));
 }
 
-/** A column serves one field, so the field that had it loses it. */
+/** Assigns the column `index` to `field`, and unassigns it from any other field. */
 export function assignColumn(
   columns: ColumnIndexes,
   field: ColumnField,

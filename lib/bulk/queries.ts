@@ -15,7 +15,7 @@ function getRefreshInterval(bulkPayment: BulkPayment | undefined): number {
   return bulkPayment?.status === "processing" ? PROGRESS_INTERVAL_MILLISECONDS : 0;
 }
 
-/** Follows the progress while the rows are being paid. */
+/** Polls while the status is `processing`. */
 export function useBulkPayment(id: string) {
   return useApiQuery(
     "/bulk-payments/{id}",
@@ -24,7 +24,7 @@ export function useBulkPayment(id: string) {
   );
 }
 
-/** The server's rule: only a file that is due now needs its funds. */
+/** Matches the server's `is_dated_ahead`. Such a file needs no funds at submission. */
 export function isDatedAhead({ paymentDate }: Pick<BulkPayment, "paymentDate">): boolean {
   return paymentDate !== null && paymentDate > getToday();
 }
@@ -33,8 +33,8 @@ export function getRowTransferStatus({ transferStatus: status, isAwaitingCore }:
   return status && getDisplayStatus({ status, isAccepted: !isAwaitingCore });
 }
 
-/** Returns the function that shows a draft as an edit has left it. */
-export function useShowDraft() {
+/** Returns a function that writes an edited draft to the query cache. */
+export function useDraftCache() {
   const primeQuery = usePrimeQuery();
   return (draft: BulkPayment) =>
     primeQuery("/bulk-payments/{id}", { path: { id: draft.id } }, draft);
@@ -44,10 +44,10 @@ export type OptionsAction = ReturnType<typeof useOptionsAction>;
 
 export function useOptionsAction(id: string) {
   const api = useApi();
-  const showDraft = useShowDraft();
+  const cacheDraft = useDraftCache();
   return useAction(
     async (body: Schemas["BulkOptionsRequest"]) =>
-      showDraft(
+      cacheDraft(
         await getData(api.PUT("/bulk-payments/{id}/options", { params: { path: { id } }, body })),
       ),
     { changesData: false },

@@ -19,7 +19,7 @@ export type ColumnIndexes = Partial<Record<ColumnField, number>>;
 
 interface UploadTarget {
   accountId: string;
-  /** Those of the draft that the file replaces. */
+  /** The options of the draft that the file replaces. */
   options?: Schemas["BulkOptionsRequest"];
 }
 
@@ -27,7 +27,7 @@ export interface PickedFile extends UploadTarget {
   document: PickedDocument;
 }
 
-/** The file whose columns the user is picking. Its screen discards it. */
+/** Holds the file whose columns are being picked. BulkColumnsScreen discards it on unmount. */
 export const useColumnPicking = create<{ file?: PickedFile; layout?: FileLayout }>(() => ({}));
 
 export function endColumnPicking(): void {
@@ -60,7 +60,7 @@ export function useDraftUpload() {
   };
 }
 
-/** Picks a payment file and opens its preview, or first its columns if they are in doubt. */
+/** Picks and uploads a file. Opens its preview, or the column picker if columns are ambiguous. */
 export function useFileUpload(transition: "push" | "replace") {
   const api = useApi();
   const navigation = useNavigation();
@@ -78,16 +78,16 @@ export function useFileUpload(transition: "push" | "replace") {
     }
   }
 
-  async function uploadFile(target: UploadTarget, { picksColumns = false } = {}) {
+  async function uploadFile(target: UploadTarget, { forceColumnPicker = false } = {}) {
     const document = await documentPicker.pickDocument();
     if (!document) return;
     const file = { ...target, document };
     try {
-      // The upload reads the whole file into memory, so a large one must not get that far.
+      // Checks the size first, because the upload reads the whole file into memory.
       if (document.content.size > MAX_FILE_BYTE_COUNT) {
         throw new ApiError({ title: "", detail: "", status: 422, errorCode: "file_too_large" });
       }
-      if (!picksColumns && (await openPreview(file))) return;
+      if (!forceColumnPicker && (await openPreview(file))) return;
       useColumnPicking.setState({ file, layout: await fetchLayout(api, file) });
       navigation.dispatch(StackActions[transition]("BulkColumns"));
     } finally {

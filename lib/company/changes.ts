@@ -8,7 +8,7 @@ export type CompanyChange = Schemas["CompanyChangeResponse"];
 export type ChangeDecision = Schemas["ChangeChallengeRequest"]["decision"];
 export type SigningRule = Schemas["SigningRuleResponse"];
 
-/** Reads nothing for a user who is not an admin. */
+/** Sends no request unless the user has the `manage_users` capability. */
 export function usePendingChanges(): Query<CompanyChange[]> {
   const query = useApiQuery("/company/changes", useCapability("manage_users") ? {} : null);
   return { ...query, data: query.data?.items };
@@ -28,7 +28,7 @@ export function getChangeTitle({ user }: CompanyChange, t: TFunction): string {
   return user.isNew ? t("company.changes.newUser", { name: user.name }) : user.name;
 }
 
-/** Such as `Murat Demir or Ece Şahin`. Without any admin, the bank decides. */
+/** Joins the names, as in `Murat Demir or Ece Şahin`. Returns the bank's name for an empty list. */
 export function formatApprovers(approverNames: string[], t: TFunction): string {
   return approverNames.join(t("company.changes.or")) || t("company.activity.bank");
 }

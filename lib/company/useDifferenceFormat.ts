@@ -8,7 +8,7 @@ import type { Role } from "./users";
 
 export type Difference = Schemas["Difference"];
 
-/** Returns the function that words one difference, as in `Daily limit` and `₺10,00 → No limit`. */
+/** Returns a function that formats a difference, as in `Daily limit` and `₺10.00 → No limit`. */
 export function useDifferenceFormat() {
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
@@ -26,7 +26,7 @@ export function useDifferenceFormat() {
 
   return (difference: Difference) => {
     const { field, before, after } = difference;
-    // A flag's previous value is its opposite.
+    // Omits the previous value of a boolean, which the new value implies.
     const values =
       before === null || before === "true" || before === "false" ? [after] : [before, after];
     return {

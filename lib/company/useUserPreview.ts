@@ -16,7 +16,7 @@ export function fetchUserPreview(api: Api, submission: UserSubmission): Promise<
   return getData(api.POST("/company/users/preview", { body: buildPreviewRequest(submission) }));
 }
 
-/** What saving `submission` would do. The last answer stays while the next one loads. */
+/** Previews the effects of saving `submission`. Keeps the last response while the next loads. */
 export function useUserPreview(submission: UserSubmission): UserPreview | undefined {
   const api = useApi();
   const [preview, setPreview] = useState<UserPreview>();
@@ -26,9 +26,9 @@ export function useUserPreview(submission: UserSubmission): UserPreview | undefi
     let isCurrent = true;
     const timer = setTimeout(async () => {
       const request = api.POST("/company/users/preview", { body: JSON.parse(json) });
-      // Continuing asks again, and shows a failure then.
-      const answer = await getData(request).catch(() => undefined);
-      if (isCurrent) setPreview(answer);
+      // The error is ignored here, because submitting requests the preview again and reports it.
+      const response = await getData(request).catch(() => undefined);
+      if (isCurrent) setPreview(response);
     }, DEBOUNCE_MILLISECONDS);
     return () => {
       isCurrent = false;

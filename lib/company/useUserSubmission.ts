@@ -15,7 +15,7 @@ export type UserSubmission =
   | { userId?: undefined; body: Schemas["NewCompanyUser"] }
   | { userId: string; body: Schemas["CompanyUserChange"] };
 
-/** A submission whose code has been sent. `key` is its code's subject. */
+/** A submission whose challenge has been sent. `key` is the challenge's subject key. */
 export interface UserAttempt {
   key: string;
   submission: UserSubmission;
@@ -29,14 +29,14 @@ export type SubmissionStep =
 
 export type UserSubmissionFlow = ReturnType<typeof useUserSubmission>;
 
-/** Leads from a form to its code, past the list of payments that the change would stop. */
+/** Runs a submission's steps: the payments that the change would stop, if any, then the code. */
 export function useUserSubmission() {
   const api = useApi();
   const [step, setStep] = useState<SubmissionStep>();
   const [lastAttempt, setLastAttempt] = useState<UserAttempt>();
 
   async function showCodeStep(submission: UserSubmission, preview: UserPreview) {
-    // Unchanged values keep the code that was already sent for them.
+    // An unchanged submission reuses its challenge, so no second code is sent.
     const isUnchanged = JSON.stringify(submission) === JSON.stringify(lastAttempt?.submission);
     const key = lastAttempt && isUnchanged ? lastAttempt.key : randomUUID();
     try {

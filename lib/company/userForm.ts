@@ -50,7 +50,7 @@ export function buildFormValues(
         canApprove: permission?.canApprove ?? false,
         transactionLimit: permission?.canInitiate ? formatLimit(permission.perTxLimit) : "",
         dailyLimit: formatLimit(permission?.dailyLimit),
-        // A new approver starts at the most that the admin can grant alone.
+        // The default for a new approver is the highest limit that the admin can grant alone.
         approvalLimit: formatLimit(permission?.canApprove ? permission.approvalLimit : ownLimit),
       };
     }),

@@ -17,7 +17,9 @@ export const ROLE_GRANTS: Record<Role, Grants> = {
   admin: { canInitiate: true, canApprove: true },
 };
 
-/** The switches that turn on with a role or an account. An approver pays only when the admin says so. */
+/**
+ * The grants that are preselected for a role. An approver does not get `canInitiate` by default.
+ */
 export const DEFAULT_GRANTS: Record<Role, Grants> = {
   ...ROLE_GRANTS,
   approver: { canInitiate: false, canApprove: true },
@@ -32,7 +34,7 @@ export function useCompanyUser(userId: string): Query<CompanyUser> {
   return useApiQuery("/company/users/{id}", { path: { id: userId } });
 }
 
-/** Being unconfirmed restricts only paying and approving, so it says nothing about a viewer. */
+/** Excludes viewers, because being unconfirmed restricts only paying and approving. */
 export function isUnconfirmedSigner(user: CompanyUser): boolean {
   return !user.isConfirmed && user.role !== "viewer";
 }

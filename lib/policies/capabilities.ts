@@ -3,7 +3,7 @@ import { useSessionStore } from "@/lib/session/store";
 
 export type Capability = Schemas["Capability"];
 
-/** The server decides; whatever it has not listed is hidden. */
+/** Returns true only if the server listed `capability` for the user. */
 export function hasCapability(user: User | undefined, capability: Capability): boolean {
   return user?.capabilities.includes(capability) ?? false;
 }

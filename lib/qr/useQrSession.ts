@@ -33,13 +33,13 @@ export function useQrSession(sessionId: string) {
   );
 }
 
-/** Returns whether a merchant payment or a withdrawal of an amount needs `QrCodeStep`. */
+/** Returns a predicate: whether paying or withdrawing `amount` needs `QrCodeStep`. */
 export function useNeedsConfirmation(): (amount: string) => boolean {
   const { qrConfirmationThreshold } = useConfiguration();
   return (amount) => new Decimal(amount).greaterThan(qrConfirmationThreshold);
 }
 
-/** The money action that confirms a session and then shows its result. */
+/** Returns the money action that confirms a session and then opens QrResult. */
 export function useQrConfirmation<Input>(
   sessionId: string,
   send: (

@@ -10,12 +10,12 @@ import type { ScannedPayment } from "@/lib/transfers/formValues";
 
 import type { QrSession } from "./useQrSession";
 
-/** Turns the camera's stream of detections into one session a code, and opens its screen. */
+/** Creates one session for each distinct code that the camera detects, and opens its screen. */
 export function useScanHandler(isFromTransferForm: boolean) {
   const api = useApi();
   const navigation = useNavigation();
   const primeQuery = usePrimeQuery();
-  // A code stays in view after it is refused, and must not be sent again on every frame.
+  // A rejected code stays in the camera's view, and must not be sent again on every frame.
   const sentPayloads = useRef(new Set<string>());
 
   function openTransferForm(scannedPayment: ScannedPayment) {

@@ -68,7 +68,7 @@ def test_item_without_funds_fails_alone(company):
     ]
 
 
-def test_failed_item_keeps_no_trace_of_the_attempt(company):
+def test_failed_item_is_rolled_back(company):
     requests = [company.submit_transfer(amount) for amount in ("60000", "50000")]
 
     company.approver.post(PATH, prepare_batch(company.approver, requests))

@@ -44,7 +44,7 @@ def test_rejection_moves_no_money(bank, company):
     assert bank.get_balance(company.account) == "100000.00"
 
 
-def test_maker_is_told_the_reason_of_a_rejection(bank, company):
+def test_rejection_notifies_the_maker_with_the_reason(bank, company):
     request = company.submit_transfer()
 
     send_decision(company.approver, request, "reject", reason="Fatura {eksik}")
@@ -101,7 +101,7 @@ def test_self_approval_is_refused(company, role, step):
     assert get_error(response) == (403, "self_approval")
 
 
-def test_viewer_cannot_approve_whatever_their_permission_says(company):
+def test_viewer_with_can_approve_cannot_approve(company):
     company.update_permission(company.viewer, can_approve=True)
     request = company.submit_transfer()
 
@@ -124,7 +124,7 @@ def test_two_approvers_at_once_debit_once(bank, company):
     assert bank.get_balance(company.account) == "84983.24"
 
 
-def test_cancellation_racing_with_approval_has_one_winner(bank, company):
+def test_only_one_of_concurrent_cancellation_and_approval_succeeds(bank, company):
     request = company.submit_transfer("15000.00")
     body = prepare_decision(company.approver, request)
     attempts = [
@@ -149,7 +149,7 @@ def test_repeated_request_replays_the_decision(bank, company):
     assert bank.get_balance(company.account) == "84983.24"
 
 
-def test_funds_spent_while_an_item_waits_stop_it(company):
+def test_approval_fails_if_the_funds_were_spent_while_pending(company):
     request = company.submit_transfer("15000.00")
     company.admin.send_transfer(company.account, "90000.00")
 
@@ -159,7 +159,7 @@ def test_funds_spent_while_an_item_waits_stop_it(company):
     assert list_approval_ids(company.approver) == [request.id]
 
 
-def test_maker_permission_revoked_while_an_item_waits_stops_it(company):
+def test_approval_fails_if_the_makers_permission_was_revoked(company):
     request = company.submit_transfer()
     body = prepare_decision(company.approver, request)
     company.update_permission(company.maker, can_initiate=False)
@@ -170,7 +170,7 @@ def test_maker_permission_revoked_while_an_item_waits_stops_it(company):
 
 
 @pytest.mark.parametrize("values", [{"is_active": False}, {"role": Role.VIEWER}])
-def test_maker_deactivated_or_demoted_while_an_item_waits_stops_it(bank, company, values):
+def test_approval_fails_if_the_maker_was_deactivated_or_demoted(bank, company, values):
     request = company.submit_transfer()
     body = prepare_decision(company.approver, request)
     bank.update_record(User, company.maker.user, **values)

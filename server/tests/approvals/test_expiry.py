@@ -7,7 +7,7 @@ def advance_time(bank, company, **duration):
     company.sign_in_all()
 
 
-def test_item_still_waits_just_before_seven_days(bank, company):
+def test_item_is_still_pending_just_before_seven_days(bank, company):
     request = company.submit_transfer()
     advance_time(bank, company, days=7, seconds=-1)
 
@@ -25,7 +25,7 @@ def test_worker_expires_the_transfer_after_seven_days(bank, company):
     assert company.get_transfer(request)["status"] == "expired"
 
 
-def test_maker_is_told_of_the_expiry_once(bank, company):
+def test_expiry_notifies_the_maker_once(bank, company):
     company.submit_transfer()
     advance_time(bank, company, days=7)
 

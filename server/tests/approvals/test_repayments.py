@@ -12,7 +12,7 @@ def loan(bank, company):
 
 @pytest.fixture
 def approval_request(company, loan):
-    """Two installments, which together exceed the maker's limit."""
+    """The request for a repayment of two installments, which together exceed the maker's limit."""
     return company.find_request(repay_loan(company.maker, loan, company.account, 2).json()["id"])
 
 

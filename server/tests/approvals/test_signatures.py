@@ -1,4 +1,4 @@
-"""Approval limits, and the rule on two approvers."""
+"""Tests approval limits and dual approval."""
 
 from decimal import Decimal
 
@@ -16,7 +16,7 @@ from tests.support.transfers import create_schedule
 THRESHOLD = "20000.00"
 
 
-def get_item(client, request):
+def get_approval(client, request):
     return client.get(f"/approvals/{request.id}").json()
 
 
@@ -25,7 +25,7 @@ def request_approval_code(client, request):
 
 
 @pytest.fixture
-def dual_request(company):
+def dual_approval_request(company):
     company.set_dual_approval(THRESHOLD)
     return company.submit_transfer("20000.01")
 
@@ -36,7 +36,7 @@ def dual_request(company):
 def test_approval_limit_is_inclusive(company, limit, expected_obstacle):
     company.update_permission(company.approver, approval_limit=Decimal(limit))
 
-    item = get_item(company.approver, company.submit_transfer("15000.00"))
+    item = get_approval(company.approver, company.submit_transfer("15000.00"))
 
     assert item["obstacle"] == expected_obstacle
 
@@ -59,18 +59,18 @@ def test_approver_whose_limit_is_too_low_is_not_notified(bank, company):
     assert bank.list_notifications(company.approver.user) == []
 
 
-def test_item_of_a_maker_without_the_right_shows_that_before_any_code(company):
+def test_revoked_maker_is_reported_before_a_challenge_is_sent(company):
     request = company.submit_transfer()
     company.update_permission(company.maker, can_initiate=False)
 
-    assert get_item(company.approver, request)["obstacle"] == "maker_not_permitted"
+    assert get_approval(company.approver, request)["obstacle"] == "maker_not_permitted"
     assert get_error(request_approval_code(company.approver, request)) == (
         409,
         "maker_not_permitted",
     )
 
 
-def test_one_approver_releases_the_threshold_itself(company):
+def test_amount_equal_to_the_threshold_needs_one_approver(company):
     company.set_dual_approval(THRESHOLD)
 
     item = send_decision(company.approver, company.submit_transfer(THRESHOLD)).json()
@@ -78,64 +78,69 @@ def test_one_approver_releases_the_threshold_itself(company):
     assert item["status"] == "approved"
 
 
-def test_first_signature_moves_no_money_and_is_shown(bank, company, dual_request):
-    send_decision(company.approver, dual_request)
+def test_first_signature_moves_no_money_and_is_shown(bank, company, dual_approval_request):
+    send_decision(company.approver, dual_approval_request)
 
-    item = get_item(company.admin, dual_request)
+    item = get_approval(company.admin, dual_approval_request)
 
     assert [signature["name"] for signature in item["signatures"]] == ["Murat Demir"]
     assert (item["status"], bank.get_balance(company.account)) == ("pending", "100000.00")
 
 
-def test_second_signature_releases_the_payment(company, dual_request):
-    send_decision(company.approver, dual_request)
+def test_second_signature_releases_the_payment(company, dual_approval_request):
+    send_decision(company.approver, dual_approval_request)
 
-    assert send_decision(company.admin, dual_request).json()["transfer"]["status"] == "sent"
+    assert (
+        send_decision(company.admin, dual_approval_request).json()["transfer"]["status"] == "sent"
+    )
 
 
-def test_approver_cannot_sign_twice(company, dual_request):
-    send_decision(company.approver, dual_request)
+def test_approver_cannot_sign_twice(company, dual_approval_request):
+    send_decision(company.approver, dual_approval_request)
 
-    assert get_error(request_approval_code(company.approver, dual_request)) == (
+    assert get_error(request_approval_code(company.approver, dual_approval_request)) == (
         409,
         "already_signed",
     )
 
 
-def test_signed_item_leaves_the_signers_count(company, dual_request):
-    send_decision(company.approver, dual_request)
+def test_signed_item_is_excluded_from_the_signers_pending_count(company, dual_approval_request):
+    send_decision(company.approver, dual_approval_request)
 
     assert company.approver.get("/approvals/summary").json()["pendingCount"] == 0
 
 
-def test_two_signatures_at_once_pay_once(company, dual_request):
+def test_two_signatures_at_once_pay_once(company, dual_approval_request):
     attempts = [
-        (user, prepare_decision(user, dual_request)) for user in (company.approver, company.admin)
+        (user, prepare_decision(user, dual_approval_request))
+        for user in (company.approver, company.admin)
     ]
 
     responses = run_in_parallel(
-        lambda attempt: attempt[0].post(f"/approvals/{dual_request.id}/decision", attempt[1]),
+        lambda attempt: attempt[0].post(
+            f"/approvals/{dual_approval_request.id}/decision", attempt[1]
+        ),
         attempts,
     )
 
     assert sorted(response.json()["status"] for response in responses) == ["approved", "pending"]
 
 
-def test_signature_of_an_approver_who_lost_the_right_does_not_count(company, dual_request):
-    send_decision(company.approver, dual_request)
+def test_signature_of_an_approver_who_lost_the_right_does_not_count(company, dual_approval_request):
+    send_decision(company.approver, dual_approval_request)
     company.update_permission(company.approver, can_approve=False)
 
-    assert send_decision(company.admin, dual_request).json()["status"] == "pending"
+    assert send_decision(company.admin, dual_approval_request).json()["status"] == "pending"
 
 
-def test_rule_binds_an_item_that_was_already_waiting(company):
+def test_new_rule_applies_to_an_already_pending_item(company):
     request = company.submit_transfer("25000.00")
     company.set_dual_approval(THRESHOLD)
 
     assert send_decision(company.approver, request).json()["status"] == "pending"
 
 
-def test_rule_binds_a_maker_whose_limit_is_higher(company):
+def test_rule_applies_to_a_maker_with_a_higher_limit(company):
     company.update_permission(company.maker, transaction_limit=Decimal(90_000))
     company.set_dual_approval(THRESHOLD)
 
@@ -152,7 +157,7 @@ def test_payment_without_two_approvers_is_refused_at_its_draft(company):
     ("threshold", "expected_threshold"),
     [("19999.99", "19999.99"), ("20000.01", THRESHOLD), (None, THRESHOLD)],
 )
-def test_one_admin_only_tightens_the_rule(company, threshold, expected_threshold):
+def test_one_admin_can_lower_the_threshold_but_not_raise_it(company, threshold, expected_threshold):
     company.set_dual_approval(THRESHOLD)
 
     rule = company.set_dual_approval(threshold).json()
@@ -160,15 +165,15 @@ def test_one_admin_only_tightens_the_rule(company, threshold, expected_threshold
     assert rule["dualApprovalThreshold"] == expected_threshold
 
 
-def test_second_admin_approves_the_removal_of_the_rule(company, dual_request):
+def test_second_admin_approves_the_removal_of_the_rule(company, dual_approval_request):
     second_admin = company.promote_to_admin(company.approver)
 
     decide_change(second_admin, company.set_dual_approval(None).json()["pendingChangeId"])
 
-    assert send_decision(company.admin, dual_request).json()["status"] == "approved"
+    assert send_decision(company.admin, dual_approval_request).json()["status"] == "approved"
 
 
-def test_schedule_says_beforehand_that_the_rule_will_hold_it(company):
+def test_schedule_above_the_threshold_has_will_need_approval(company):
     company.set_dual_approval("1.00")
 
     assert create_schedule(company.maker, company.account)["willNeedApproval"]

@@ -33,7 +33,7 @@ def get_trade(company, request):
     return company.maker.get(f"/fx-trades/{request.subject_id}").json()
 
 
-def test_trade_above_the_limit_waits_and_moves_nothing(bank, company, pending_trade):
+def test_trade_above_the_limit_is_pending_and_moves_no_money(bank, company, pending_trade):
     assert get_trade(company, pending_trade)["status"] == "pending_approval"
     assert bank.get_balance(company.account) == "100000.00"
 
@@ -94,7 +94,7 @@ def test_quote_for_another_trade_is_refused(company, dollars, pending_trade):
     assert get_error(response) == (409, "quote_used")
 
 
-def test_approvers_quote_is_no_trade_of_their_own(company, pending_trade):
+def test_approvers_quote_cannot_confirm_a_separate_trade(company, pending_trade):
     quote = request_quote(company.admin, pending_trade)
 
     response = company.admin.post("/fx-trades", {"quoteId": quote["quoteId"]})

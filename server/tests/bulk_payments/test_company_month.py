@@ -1,4 +1,4 @@
-"""Two admins, a maker and two approvers run February, from a messy payroll to the MT940."""
+"""Tests one month of a company, from uploading an irregular payroll file to the MT940 export."""
 
 import io
 from decimal import Decimal
@@ -13,7 +13,7 @@ from tests.support.bulk_payments import list_rows, submit_draft, upload_file
 IBANS = [build_iban("00062", f"71{index}") for index in range(4)]
 
 
-def build_messy_payroll():
+def build_irregular_payroll():
     rows = [
         ["Şubat 2027 bordrosu"],
         ["Sıra", "Adı", "Soyadı", "IBAN Numarası", "Brüt Maaş", "Net Maaş", "Döviz Cinsi"],
@@ -33,30 +33,32 @@ def build_messy_payroll():
     return output.getvalue()
 
 
-def test_company_runs_a_month(bank):
+def test_edited_payroll_with_two_approvals_and_a_return_matches_the_mt940(bank):
     clients = corporate.sign_in_company(bank, balance="150000.00", maker_limit="10000.00")
-    account, people = clients.account, {}
+    account, extra_clients = clients.account, {}
 
     def advance_time(**duration):
         bank.clock.advance_time(**duration)
         bank.run_worker()
         clients.sign_in_all()
-        people.update({name: bank.sign_in(client.user) for name, client in people.items()})
+        extra_clients.update(
+            {name: bank.sign_in(client.user) for name, client in extra_clients.items()}
+        )
 
     # An approver with more than the first admin's limit needs the second admin.
-    people["admin"] = clients.promote_to_admin(clients.viewer, can_approve=True)
+    extra_clients["admin"] = clients.promote_to_admin(clients.viewer, can_approve=True)
     clients.update_permission(clients.admin, transaction_limit=50000)
     grant = {"accountId": account.id, "canApprove": True, "approvalLimit": "200000.00"}
     new_user = corporate.build_new_user(account, role="approver", permissions=[grant])
     added = corporate.add_user(clients.admin, new_user).json()
-    corporate.decide_change(people["admin"], added["pendingChangeId"]).raise_for_status()
-    people["approver"] = clients.sign_in_user(added["id"])
+    corporate.decide_change(extra_clients["admin"], added["pendingChangeId"]).raise_for_status()
+    extra_clients["approver"] = clients.sign_in_user(added["id"])
     advance_time(minutes=2)
     clients.set_dual_approval("50000.00").raise_for_status()
 
     # The maker corrects the dollar row, and dates the payroll for the 26th.
     advance_time(days=21)
-    draft = upload_file(clients.maker, account, build_messy_payroll(), isPayroll=True).json()
+    draft = upload_file(clients.maker, account, build_irregular_payroll(), isPayroll=True).json()
     assert (draft["invalidCount"], draft["reading"]["hiddenRowCount"]) == (1, 1)
     path = f"/bulk-payments/{draft['id']}"
     clients.maker.put(
@@ -69,10 +71,10 @@ def test_company_runs_a_month(bank):
     request = clients.find_request(payroll["id"])
     corporate.send_decision(clients.approver, request).raise_for_status()
     assert clients.maker.get(path).json()["status"] == "pending_approval"
-    corporate.send_decision(people["approver"], request).raise_for_status()
+    corporate.send_decision(extra_clients["approver"], request).raise_for_status()
     assert clients.maker.get(path).json()["status"] == "scheduled"
 
-    # A supplier is paid meanwhile, and one salary comes back.
+    # A supplier is paid before the payroll date, and the other bank returns one salary.
     advance_time(days=1)
     supplier = clients.maker.send_transfer(account, "4000.00", description="Kumaş").json()
     advance_time(days=3)
@@ -88,7 +90,7 @@ def test_company_runs_a_month(bank):
     advance_time(days=3)
     period = {"from": "2027-02-02", "to": "2027-02-28"}
     text = (
-        people["admin"]
+        extra_clients["admin"]
         .get("/statement-export", format="mt940", accountId=account.id, **period)
         .text
     )

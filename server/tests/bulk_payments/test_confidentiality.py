@@ -50,7 +50,7 @@ def test_rows_have_the_employee_purpose(bank, clients):
     assert [transfer.purpose for transfer in bank.list_records(Transfer)] == ["employee"] * 2
 
 
-def test_no_route_shows_an_employee_to_an_admin_without_the_right(bank, clients):
+def test_no_route_shows_an_employee_to_an_admin_without_salary_access(bank, clients):
     payroll = pay_payroll(clients, ROWS.encode())
     account_path = f"/accounts/{clients.account.id}"
     paths = [
@@ -74,7 +74,7 @@ def test_no_route_shows_an_employee_to_an_admin_without_the_right(bank, clients)
     assert [path for path, text in texts.items() if any(item in text for item in secrets)] == []
 
 
-def test_rows_and_receipts_are_closed_to_an_admin_without_the_right(clients):
+def test_admin_without_salary_access_cannot_read_rows_or_receipts(clients):
     payroll = pay_payroll(clients, build_payroll(1))
     transfer_path = f"/transfers/{list_rows(clients.maker, payroll)[0]['transferId']}"
 
@@ -110,7 +110,7 @@ def test_approver_below_the_total_cannot_open_the_rows_by_rejecting(clients):
 
 
 @pytest.mark.parametrize(("has_right", "expected"), [(True, 200), (False, 403)])
-def test_admin_grants_the_right_alone_only_if_they_have_it(bank, clients, has_right, expected):
+def test_only_an_admin_with_salary_access_grants_it_alone(bank, clients, has_right, expected):
     payroll = pay_payroll(clients, build_payroll(1))
     bank.update_record(User, clients.admin.user, can_view_salaries=has_right)
 
@@ -124,7 +124,7 @@ def test_admin_grants_the_right_alone_only_if_they_have_it(bank, clients, has_ri
     )
 
 
-def test_new_phone_for_a_user_with_the_right_waits(bank, clients):
+def test_new_phone_for_a_user_with_salary_access_needs_approval(bank, clients):
     bank.update_record(User, clients.viewer.user, can_view_salaries=True)
 
     preview = corporate.preview_change(clients.admin, clients.viewer.user.id, phone="+905321112233")
@@ -185,20 +185,20 @@ class TestRowOutsideEftHours:
         pay_payroll(clients, build_payroll(2, "300000.00"))
         return clients
 
-    def test_it_is_sent_next_morning(self, bank, clients):
+    def test_row_is_sent_next_morning(self, bank, clients):
         bank.clock.advance_time(hours=14)
         bank.run_worker()
 
         assert [transfer.status for transfer in bank.list_records(Transfer)] == ["sent"] * 2
         assert get_transit_balance(bank) == 0
 
-    def test_its_makers_removal_lists_the_file_and_no_employee(self, clients):
+    def test_maker_removal_preview_lists_the_file_and_no_employee(self, clients):
         preview = corporate.preview_change(clients.admin, clients.maker.user.id, isActive=False)
 
         [item] = preview["waitingPayments"]
         assert (item["counterparty"], item["amount"]) == ("maaş.csv", "600000.00")
 
-    def test_its_makers_removal_refunds_it(self, bank, clients):
+    def test_maker_removal_refunds_the_row(self, bank, clients):
         corporate.change_user(clients.admin, clients.maker.user.id, isActive=False)
 
         assert (bank.get_balance(clients.account), get_transit_balance(bank)) == ("900000.00", 0)

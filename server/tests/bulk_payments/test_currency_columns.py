@@ -1,4 +1,4 @@
-"""A foreign amount is not paid as lira, wherever the file names its currency."""
+"""Tests that a foreign amount is not paid as TRY, wherever the file states its currency."""
 
 import pytest
 
@@ -8,7 +8,7 @@ from kervan.bulk_payments.schemas import ColumnField
 from kervan.common.money import Currency
 from tests.support.bank import OTHER_BANK_IBAN as IBAN
 
-# As picked for an earlier file with the same headings.
+# Simulates the stored column choice of an earlier file with the same headings.
 COLUMNS = {ColumnField.NAME: 0, ColumnField.IBAN: 1, ColumnField.AMOUNT: 2}
 
 

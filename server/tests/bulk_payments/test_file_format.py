@@ -80,11 +80,11 @@ def test_amount_text_is_read_or_refused(text, expected):
     assert parse_amounts(text) == [expected]
 
 
-def test_other_amounts_settle_a_lone_thousands_separator():
+def test_other_amounts_disambiguate_a_lone_thousands_separator():
     assert parse_amounts("15.000", "20,50") == ["15000.00", "20.50"]
 
 
-def test_decimal_comma_that_spills_into_the_description_is_refused():
+def test_unquoted_decimal_comma_in_a_comma_delimited_file_is_refused():
     assert parse_rows(f"{HEADER}Ali,{IBAN},1250,75".encode())[0][-1] == "amount_ambiguous"
 
 
@@ -124,7 +124,7 @@ def build_sheet(edit_workbook):
     return output.getvalue()
 
 
-def test_hidden_row_is_left_out_and_listed():
+def test_hidden_row_is_skipped_and_listed():
     rows, reading = parse_file(
         build_sheet(lambda _, sheet: sheet.set_row(1, options={"hidden": 1}))
     )
@@ -141,7 +141,7 @@ def test_hidden_column_is_not_read():
     assert [row[2] for row in parse_rows(build_sheet(replace_amounts))] == ["5.00", "6.00"]
 
 
-def test_open_sheet_is_read_and_the_other_is_named():
+def test_active_sheet_is_read_and_the_other_is_listed():
     def add_february(workbook, _):
         sheet = workbook.add_worksheet("Şubat")
         sheet.write_row(0, 0, ["Ad", "IBAN", "Tutar"])
@@ -153,7 +153,7 @@ def test_open_sheet_is_read_and_the_other_is_named():
     assert (reading.sheet_name, reading.unread_sheet_names) == ("Şubat", ["Ocak"])
 
 
-def test_open_sheet_is_chosen_even_if_only_another_has_known_headings():
+def test_active_sheet_is_chosen_even_if_only_another_has_known_headings():
     def add_february(workbook, _):
         sheet = workbook.add_worksheet("Şubat")
         sheet.write_row(0, 0, ["Kim", "Nereye", "Kaç"])
@@ -220,5 +220,5 @@ def test_unclosed_quote_names_its_row(ending, row_count):
         parse_rows(text.encode())
 
 
-def test_payee_without_an_iban_is_an_error_and_not_left_out():
+def test_payee_without_an_iban_is_an_error_and_not_skipped():
     assert parse_rows(f"{HEADER}Ali,,5,Toplam prim".encode())[0][-1] == "iban_invalid"

@@ -33,7 +33,7 @@ def test_preview_has_the_count_total_and_fees(company, maker):
     assert (draft["paymentCount"], draft["amount"], draft["fee"]) == (3, "300.00", "25.11")
 
 
-def test_preview_names_each_bad_row_and_its_cause(company, maker):
+def test_preview_lists_each_invalid_row_with_its_problem(company, maker):
     content = f"{HEADER}Ali,TR00,5,\n\n,{OTHER_BANK_IBAN},5,\nBiz,{company.account.iban},5,"
 
     rows = list_flagged_rows(maker, upload_file(maker, company.account, content.encode()).json())
@@ -53,7 +53,7 @@ def test_preview_marks_a_repeated_row(company, maker):
     assert [(row["number"], row["repeatedRowNumber"]) for row in rows] == [(3, 2)]
 
 
-def test_file_with_a_bad_row_cannot_be_submitted(company, maker):
+def test_file_with_an_invalid_row_cannot_be_submitted(company, maker):
     draft = upload_file(maker, company.account, build_payroll(1) + b"Ali,TR00,5,").json()
 
     response = maker.post(f"/bulk-payments/{draft['id']}/challenge")
@@ -92,7 +92,7 @@ def test_row_whose_recipient_closed_fails_alone(bank, company, maker):
     assert (str(account.balance), account.blocked) == ("99891.63", 0)
 
 
-def test_total_above_the_limit_waits_though_each_row_is_below_it(bank, company, maker):
+def test_total_above_the_limit_needs_approval_though_each_row_is_below_it(bank, company, maker):
     response = submit_file(maker, company.account, build_payroll(3, "5000.00"))
     bank.run_worker()
 
@@ -103,7 +103,7 @@ def test_total_above_the_limit_waits_though_each_row_is_below_it(bank, company, 
 @pytest.mark.parametrize(
     ("decision", "expected"), [("approve", "completed"), ("reject", "rejected")]
 )
-def test_decision_settles_a_waiting_file(bank, company, maker, decision, expected):
+def test_decision_sets_the_status_of_a_pending_file(bank, company, maker, decision, expected):
     submit_file(maker, company.account, build_payroll(3, "5000.00"))
     approver = bank.sign_in(company.users[Role.APPROVER])
 
@@ -113,7 +113,7 @@ def test_decision_settles_a_waiting_file(bank, company, maker, decision, expecte
     assert bank.list_records(BulkPayment)[0].status == expected
 
 
-def test_approver_sees_the_fees_of_a_waiting_file(bank, company, maker):
+def test_approver_sees_the_fees_of_a_pending_file(bank, company, maker):
     waiting = submit_file(maker, company.account, build_payroll(3, "5000.00")).json()
 
     [approval] = bank.sign_in(company.users[Role.APPROVER]).get("/approvals").json()["items"]
@@ -121,7 +121,7 @@ def test_approver_sees_the_fees_of_a_waiting_file(bank, company, maker):
     assert approval["fee"] == waiting["fee"] == "25.11"
 
 
-def test_waiting_file_lacks_funds_when_only_its_fees_are_missing(bank):
+def test_pending_file_lacks_funds_when_only_its_fees_are_missing(bank):
     company = bank.create_company("15030.00", maker_limit="10000.00")
     maker = bank.sign_in(company.users[Role.MAKER])
     submit_file(maker, company.account, build_payroll(3, "5000.00"))
@@ -132,7 +132,7 @@ def test_waiting_file_lacks_funds_when_only_its_fees_are_missing(bank):
     assert (approval["availableBalance"], approval["hasSufficientFunds"]) == ("15011.63", False)
 
 
-def test_maker_cancels_a_waiting_file(company, maker):
+def test_maker_cancels_a_pending_file(company, maker):
     waiting = submit_file(maker, company.account, build_payroll(3, "5000.00")).json()
 
     assert maker.post(f"/bulk-payments/{waiting['id']}/cancel").json()["status"] == "cancelled"

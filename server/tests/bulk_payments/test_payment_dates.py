@@ -19,15 +19,15 @@ def schedule_payroll(clients, amount="100.00"):
     return submit_dated_payroll(clients.maker, clients.account, build_payroll(3, amount), TOMORROW)
 
 
-def run_after(bank, **duration):
-    """Return the status of each file."""
+def run_worker_after(bank, **duration):
+    """Advances the clock, runs the worker and returns the status of each file."""
     bank.clock.advance_time(**duration)
     bank.run_worker()
     return [item.status for item in bank.list_records(BulkPayment)]
 
 
 @pytest.fixture
-def short_clients(bank):
+def underfunded_clients(bank):
     clients = corporate.sign_in_company(bank, balance="300.00")
     schedule_payroll(clients)
     return clients
@@ -36,7 +36,7 @@ def short_clients(bank):
 def test_dated_file_takes_no_funds_before_its_date(bank, clients):
     schedule_payroll(clients)
 
-    assert run_after(bank, hours=1) == ["scheduled"]
+    assert run_worker_after(bank, hours=1) == ["scheduled"]
     account = bank.get_account(clients.account)
     assert (account.balance, account.blocked) == (100000, 0)
 
@@ -44,7 +44,7 @@ def test_dated_file_takes_no_funds_before_its_date(bank, clients):
 def test_dated_file_is_paid_on_its_date(bank, clients):
     schedule_payroll(clients)
 
-    assert (run_after(bank, days=1), bank.get_balance(clients.account)) == (
+    assert (run_worker_after(bank, days=1), bank.get_balance(clients.account)) == (
         ["completed"],
         "99674.89",
     )
@@ -60,19 +60,19 @@ def test_date_outside_the_next_60_days_is_refused(clients, payment_date):
     assert get_error(response) == (422, "bulk_payment_date_invalid")
 
 
-def test_short_account_is_told_once_and_pays_when_funds_arrive(bank, short_clients):
-    assert run_after(bank, days=1) == run_after(bank, hours=1) == ["scheduled"]
-    assert len(bank.list_notifications(short_clients.maker.user)) == 1
+def test_underfunded_file_notifies_once_and_starts_when_funded(bank, underfunded_clients):
+    assert run_worker_after(bank, days=1) == run_worker_after(bank, hours=1) == ["scheduled"]
+    assert len(bank.list_notifications(underfunded_clients.maker.user)) == 1
 
-    bank.deposit_cash(short_clients.account, "25.11")
+    bank.deposit_cash(underfunded_clients.account, "25.11")
 
-    assert run_after(bank, days=1) == ["completed"]
+    assert run_worker_after(bank, days=1) == ["completed"]
 
 
-def test_short_account_pays_nobody_after_three_days(bank, short_clients):
-    run_after(bank, days=1)
+def test_underfunded_file_fails_after_three_days(bank, underfunded_clients):
+    run_worker_after(bank, days=1)
 
-    assert (run_after(bank, days=4), bank.get_balance(short_clients.account)) == (
+    assert (run_worker_after(bank, days=4), bank.get_balance(underfunded_clients.account)) == (
         ["failed"],
         "300.00",
     )
@@ -81,7 +81,7 @@ def test_short_account_pays_nobody_after_three_days(bank, short_clients):
 def test_file_is_not_paid_after_a_month_of_downtime(bank, clients):
     schedule_payroll(clients)
 
-    assert run_after(bank, days=30) == ["failed"]
+    assert run_worker_after(bank, days=30) == ["failed"]
 
 
 def test_files_for_one_date_share_that_days_limit(bank, clients):
@@ -90,7 +90,7 @@ def test_files_for_one_date_share_that_days_limit(bank, clients):
     bank.clock.advance_time(minutes=2)
     schedule_payroll(clients)
 
-    assert sorted(run_after(bank, days=1)) == ["completed", "pending_approval"]
+    assert sorted(run_worker_after(bank, days=1)) == ["completed", "pending_approval"]
 
 
 def test_dated_file_is_approved_before_its_funds_arrive(bank, clients):
@@ -99,13 +99,16 @@ def test_dated_file_is_approved_before_its_funds_arrive(bank, clients):
 
     corporate.send_decision(clients.approver, request)
 
-    assert (approval["hasSufficientFunds"], run_after(bank, hours=1)) == (True, ["scheduled"])
+    assert (approval["hasSufficientFunds"], run_worker_after(bank, hours=1)) == (
+        True,
+        ["scheduled"],
+    )
 
 
 def test_approver_cancels_a_scheduled_file(bank, clients):
     clients.approver.post(f"/bulk-payments/{schedule_payroll(clients)['id']}/cancel")
 
-    assert run_after(bank, days=1) == ["cancelled"]
+    assert run_worker_after(bank, days=1) == ["cancelled"]
 
 
 @pytest.mark.parametrize(("is_taken_over", "expected"), [(False, "cancelled"), (True, "completed")])
@@ -118,7 +121,7 @@ def test_removed_makers_file_stops_unless_taken_over(bank, clients, is_taken_ove
         clients.admin, clients.maker.user.id, isActive=False, takeOverIds=take_over_ids
     )
 
-    assert run_after(bank, days=1) == [expected]
+    assert run_worker_after(bank, days=1) == [expected]
 
 
 def test_scheduled_file_keeps_its_account_open(bank, clients):

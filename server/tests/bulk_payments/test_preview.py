@@ -22,7 +22,7 @@ def upload_as_maker(clients, content, **fields):
     return upload_file(clients.maker, clients.account, content, **fields)
 
 
-def test_doubtful_column_is_named_and_not_guessed(clients):
+def test_ambiguous_column_returns_file_header_invalid(clients):
     response = upload_as_maker(clients, TWO_AMOUNTS)
 
     assert get_error(response) == (422, "file_header_invalid")
@@ -45,7 +45,7 @@ def test_layout_offers_each_column_with_a_sample(clients):
     ]
 
 
-def test_picked_columns_are_remembered_for_the_headings(clients):
+def test_picked_columns_are_reused_for_the_same_headings(clients):
     upload_as_maker(clients, TWO_AMOUNTS, columns=PICKED_COLUMNS)
 
     assert (
@@ -82,7 +82,7 @@ def test_next_months_unchanged_file_is_not_flagged(bank, clients):
     assert upload_as_maker(clients, build_payroll(2)).json()["duplicateOf"] is None
 
 
-def test_preview_says_that_nobody_can_approve(clients):
+def test_preview_without_eligible_approvers_has_lacks_approvers(clients):
     for approver in (clients.admin, clients.approver):
         clients.update_permission(approver, approval_limit=1)
 
@@ -127,7 +127,7 @@ def test_repeated_file_is_paid_as_edited(bank, clients):
     ]
 
 
-def test_edit_voids_the_code_that_was_sent_before_it(clients):
+def test_edit_invalidates_an_earlier_challenge(clients):
     path = f"/bulk-payments/{upload_as_maker(clients, build_payroll(2)).json()['id']}"
     proof = clients.maker.request_proof(f"{path}/challenge")
     clients.maker.put(f"{path}/rows/2", {"name": "Can", "iban": IBAN, "amount": "9000.00"})

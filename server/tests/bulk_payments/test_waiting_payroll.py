@@ -1,4 +1,4 @@
-"""A payroll that waits for its date, for an approver or for EFT hours."""
+"""Tests payrolls that are scheduled, pending approval or queued for EFT hours."""
 
 from decimal import Decimal
 
@@ -28,7 +28,7 @@ def queue_payroll(clients):
 
 
 def request_takeover(clients, subject_id):
-    """Return the status code of the challenge that removes the maker."""
+    """Requests the maker's deactivation with a takeover, and returns the HTTP status."""
     maker_id = clients.maker.user.id
     change = corporate.build_change(
         clients.admin, maker_id, isActive=False, takeOverIds=[subject_id]
@@ -36,13 +36,13 @@ def request_takeover(clients, subject_id):
     return clients.admin.post(f"/company/users/{maker_id}/challenge", change).status_code
 
 
-def test_admin_without_the_right_cannot_take_over_a_dated_payroll(clients):
+def test_admin_without_salary_access_cannot_take_over_a_dated_payroll(clients):
     payroll = submit_dated_payroll(clients.maker, clients.account, build_payroll(3), "2027-02-02")
 
     assert request_takeover(clients, payroll["id"]) == 403
 
 
-def test_admin_without_the_right_cannot_take_over_a_queued_payroll(evening_clients):
+def test_admin_without_salary_access_cannot_take_over_a_queued_payroll(evening_clients):
     payroll = queue_payroll(evening_clients)
 
     assert request_takeover(evening_clients, payroll["id"]) == 403

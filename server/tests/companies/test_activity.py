@@ -9,7 +9,7 @@ def list_activity(client, **params):
     return client.get("/company/activity", **params).json()["items"]
 
 
-def test_activity_says_who_did_what_newest_first(company):
+def test_activity_lists_actor_action_and_amount_newest_first(company):
     send_decision(company.approver, company.submit_transfer("15000.00"))
 
     rows = [

@@ -19,7 +19,7 @@ def export_rows(company, delimiter=";", **params):
     return list(csv.reader(io.StringIO(content.decode("utf-8-sig")), delimiter=delimiter))
 
 
-def test_user_change_says_what_changed(company):
+def test_user_change_lists_its_differences(company):
     permissions = company.admin.get(f"/company/users/{company.maker.user.id}").json()["permissions"]
     permissions[0]["perTxLimit"] = "20000.00"
     change_user(company.admin, company.maker.user.id, permissions=permissions)
@@ -37,7 +37,7 @@ def test_user_change_says_what_changed(company):
     ]
 
 
-def test_filter_by_user(company):
+def test_user_filter_returns_only_that_users_events(company):
     send_decision(company.approver, company.submit_transfer())
 
     assert list_actions(company, userId=company.approver.user.id) == ["approval.approved"]
@@ -52,7 +52,7 @@ def test_filter_by_user(company):
         ("products", "account.opened"),
     ],
 )
-def test_filter_by_category(company, category, expected_action):
+def test_category_filter_returns_only_its_actions(company, category, expected_action):
     send_decision(company.approver, company.submit_transfer())
     change_user(company.admin, company.viewer.user.id, isActive=False)
     company.admin.post("/accounts", {"currency": "TRY"})

@@ -49,7 +49,7 @@ def test_grants_that_the_role_cannot_use_are_dropped(company):
     assert (permission["canInitiate"], permission["canApprove"]) == (False, False)
 
 
-def test_phone_is_accepted_as_people_type_it(company):
+def test_formatted_phone_is_normalised(company):
     new_user = build_new_user(company.account, phone="+90 (555) 123 45 67")
 
     assert add_user(company.admin, new_user).json()["phone"] == "5551234567"

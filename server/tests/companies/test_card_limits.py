@@ -1,4 +1,4 @@
-"""A debit card that an admin gets alone is no way around that admin's limits."""
+"""Tests that an admin's limits also apply to a debit card that they obtained without approval."""
 
 from decimal import Decimal
 
@@ -13,7 +13,7 @@ DECLINED = "user_limit_exceeded"
 
 
 @pytest.fixture(autouse=True)
-def limit_admin(company):
+def lower_admin_limit(company):
     company.update_permission(company.admin, transaction_limit=Decimal(LIMIT))
 
 

@@ -37,7 +37,7 @@ def start_password_reset(bank, company, national_id):
     assert bank.client.post("/auth/password/reset", json=identity).status_code == 200
 
 
-def test_list_holds_the_users_of_the_company_only(bank, company):
+def test_list_contains_only_the_companys_users(bank, company):
     sign_in_company(bank)
 
     users = company.admin.get("/company/users").json()["items"]
@@ -180,7 +180,7 @@ def test_phone_change_sends_no_password_to_the_new_number(bank, company):
     assert bank.list_sms(NEW_PHONE) == []
 
 
-def test_phone_change_voids_a_code_sent_to_the_old_number(bank, company):
+def test_phone_change_invalidates_a_code_sent_to_the_old_number(bank, company):
     maker = company.maker.user
     proof = bank.build_proof(start_login(bank, company, maker), maker.phone)
 

@@ -1,4 +1,4 @@
-"""One person signs in as an admin and as every user whom that admin can set up alone."""
+"""Tests that an admin cannot exceed their limits by signing in as the users they sponsor."""
 
 from decimal import Decimal
 
@@ -34,7 +34,7 @@ def logins(company):
 
 
 def pay_with_every_login(company, logins, recipient, amount):
-    """Each login sends `amount`, and each one approves whatever then waits for it."""
+    """Sends `amount` from each login, then tries to approve every pending request with each."""
     for client in logins:
         if client.create_draft(company.account, amount, recipient.iban).status_code == 200:
             client.send_transfer(company.account, amount, recipient.iban)
@@ -53,7 +53,7 @@ def recipient(bank):
 
 
 @pytest.mark.parametrize(("amount", "expected_total"), [(LIMIT, "200000.00"), ("50000.01", "0.00")])
-def test_no_payment_above_the_admins_limit_leaves(
+def test_no_payment_above_the_admins_limit_is_executed(
     bank, company, logins, recipient, amount, expected_total
 ):
     pay_with_every_login(company, logins, recipient, amount)
@@ -61,7 +61,7 @@ def test_no_payment_above_the_admins_limit_leaves(
     assert bank.get_balance(recipient) == expected_total
 
 
-def test_no_more_than_the_admins_daily_limit_leaves(bank, company, logins, recipient):
+def test_total_paid_stays_within_the_admins_daily_limit(bank, company, logins, recipient):
     company.update_permission(company.admin, daily_limit=Decimal(100_000))
 
     pay_with_every_login(company, logins, recipient, "40000.00")
@@ -69,7 +69,7 @@ def test_no_more_than_the_admins_daily_limit_leaves(bank, company, logins, recip
     assert bank.get_balance(recipient) == "80000.00"
 
 
-def test_no_payment_that_needs_two_approvers_leaves(bank, company, logins, recipient):
+def test_no_payment_that_needs_two_approvers_is_executed(bank, company, logins, recipient):
     company.promote_to_admin(company.viewer, can_approve=True)
     company.set_dual_approval("20000.00")
 
@@ -79,7 +79,7 @@ def test_no_payment_that_needs_two_approvers_leaves(bank, company, logins, recip
 
 
 @pytest.mark.parametrize("role", ["maker", "approver"])
-def test_user_who_is_no_admin_cannot_raise_their_own_limit(company, role):
+def test_non_admin_cannot_raise_their_own_limit(company, role):
     client = getattr(company, role)
     body = company.admin.get(f"/company/users/{client.user.id}").json()
 

@@ -1,4 +1,4 @@
-"""What happens to the payments that wait in the name of a user who loses the right to pay."""
+"""Tests the waiting payments of a user who loses the right to pay."""
 
 from decimal import Decimal
 
@@ -37,7 +37,7 @@ def run_next_morning(bank, company):
     company.sign_in_all()
 
 
-def test_preview_lists_what_is_waiting(company, queued_eft):
+def test_preview_lists_each_kind_of_waiting_payment(company, queued_eft):
     company.submit_transfer("15000.00")
     create_schedule(company.maker, company.account)
 
@@ -48,7 +48,7 @@ def test_preview_lists_what_is_waiting(company, queued_eft):
 
 
 @pytest.mark.parametrize("fields", REVOCATIONS)
-def test_queued_eft_does_not_leave(bank, company, queued_eft, fields):
+def test_revocation_cancels_a_queued_eft(bank, company, queued_eft, fields):
     change_user(company.admin, company.maker.user.id, **fields)
 
     run_next_morning(bank, company)
@@ -63,7 +63,7 @@ def test_change_that_keeps_the_right_stops_nothing(company, queued_eft):
     assert company.admin.get(f"/transfers/{queued_eft['id']}").json()["status"] == "queued"
 
 
-def test_schedule_is_cancelled(company):
+def test_deactivation_cancels_a_schedule(company):
     schedule = create_schedule(company.maker, company.account)
 
     deactivate_maker(company)
@@ -73,7 +73,7 @@ def test_schedule_is_cancelled(company):
     )
 
 
-def test_pending_item_leaves_the_approvers_list(company):
+def test_deactivation_cancels_a_pending_approval(company):
     request = company.submit_transfer()
 
     deactivate_maker(company)
@@ -82,7 +82,7 @@ def test_pending_item_leaves_the_approvers_list(company):
     assert company.get_transfer(request)["status"] == "cancelled"
 
 
-def test_taken_over_eft_leaves(bank, company, queued_eft):
+def test_taken_over_eft_is_sent(bank, company, queued_eft):
     deactivate_maker(company, queued_eft["id"])
 
     run_next_morning(bank, company)

@@ -26,7 +26,7 @@ def test_limit_is_zero_in_a_currency_without_a_rate(company):
     assert open_account(company, "XAG")["perTxLimit"] == "0.00"
 
 
-def test_new_account_is_no_way_around_the_daily_and_approval_limits(company):
+def test_new_account_inherits_the_daily_and_approval_limits(company):
     company.update_permission(company.admin, daily_limit=Decimal(70), approval_limit=Decimal(90))
 
     grant = get_admin_grant(company, open_account(company, "TRY"))
@@ -34,7 +34,7 @@ def test_new_account_is_no_way_around_the_daily_and_approval_limits(company):
     assert (grant["dailyLimit"], grant["approvalLimit"]) == ("70.00", "90.00")
 
 
-def test_new_account_is_no_way_around_the_rule_on_two_approvers(company):
+def test_new_account_inherits_the_signing_rule(company):
     company.set_dual_approval("25000.00")
     account = open_account(company, "TRY")
 

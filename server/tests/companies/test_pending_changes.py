@@ -1,4 +1,4 @@
-"""A change that waits. The admin asks for a limit of 2,000,000, twice their own."""
+"""Tests pending changes. The admin requests a limit of 2,000,000, twice their own."""
 
 from decimal import Decimal
 
@@ -44,7 +44,7 @@ def get_change(company, change_id):
     return company.admin.get(f"/company/changes/{change_id}").json()
 
 
-def list_bank_queue(bank):
+def list_pending_staff_approvals(bank):
     return bank.list_records(StaffApproval, StaffApproval.status == "pending")
 
 
@@ -52,7 +52,7 @@ def request_decision_code(admin, change_id):
     return admin.post(f"/company/changes/{change_id}/challenge", {"decision": "approve"})
 
 
-def test_waiting_change_has_no_effect(company, second_admin):
+def test_pending_change_has_no_effect(company, second_admin):
     request_higher_limit(company)
 
     assert get_maker_limit(company) == "10000.00"
@@ -68,7 +68,7 @@ def test_second_admin_is_notified_and_the_bank_is_not_asked(bank, company, secon
     change_id = request_higher_limit(company)
 
     assert [item.target_id for item in bank.list_notifications(second_admin.user)] == [change_id]
-    assert list_bank_queue(bank) == []
+    assert list_pending_staff_approvals(bank) == []
 
 
 def test_requester_cannot_approve(company, second_admin):
@@ -93,7 +93,7 @@ def test_admin_cannot_approve_their_own_removal(company, second_admin):
     assert request_decision_code(second_admin, user["pendingChangeId"]).status_code == 403
 
 
-def test_rejection_tells_the_requester_why(bank, company, second_admin):
+def test_rejection_stores_the_reason_and_notifies_the_requester(bank, company, second_admin):
     change_id = request_higher_limit(company)
 
     decide_change(second_admin, change_id, "reject", reason="Çok yüksek")
@@ -102,7 +102,7 @@ def test_rejection_tells_the_requester_why(bank, company, second_admin):
     assert [item.target_id for item in bank.list_notifications(company.admin.user)] == [change_id]
 
 
-def test_withdrawal_racing_with_approval_has_one_winner(company, second_admin):
+def test_only_one_of_concurrent_cancellation_and_approval_succeeds(company, second_admin):
     change_id = request_higher_limit(company)
     path = f"/company/changes/{change_id}"
     attempts = [
@@ -115,7 +115,7 @@ def test_withdrawal_racing_with_approval_has_one_winner(company, second_admin):
     assert sorted(response.status_code for response in responses) == [200, 409]
 
 
-def test_later_change_to_the_user_cancels_the_waiting_one(company, second_admin):
+def test_later_change_to_the_user_cancels_the_pending_one(company, second_admin):
     change_id = request_higher_limit(company)
 
     change_user(second_admin, company.maker.user.id, isActive=False)
@@ -128,10 +128,10 @@ def test_change_goes_to_the_bank_when_its_approver_loses_the_authority(bank, com
 
     change_user(company.admin, second_admin.user.id, permissions=[])
 
-    assert [item.subject_id for item in list_bank_queue(bank)] == [change_id]
+    assert [item.subject_id for item in list_pending_staff_approvals(bank)] == [change_id]
 
 
-def test_bank_approves_what_no_admin_can(bank, company):
+def test_staff_approval_applies_a_change_without_an_eligible_admin(bank, company):
     request_higher_limit(company)
 
     decide_as_second_employee(bank)
@@ -156,23 +156,23 @@ def test_banks_rejection_closes_the_change(bank, company):
     assert (change["status"], change["rejectReason"]) == ("rejected", "Sirkülerde yok")
 
 
-def test_withdrawn_change_leaves_the_banks_queue(bank, company):
+def test_cancellation_closes_the_staff_approval(bank, company):
     company.admin.post(f"/company/changes/{request_higher_limit(company)}/cancel")
 
-    assert list_bank_queue(bank) == []
+    assert list_pending_staff_approvals(bank) == []
 
 
-def test_expired_change_leaves_the_banks_queue_and_tells_the_requester(bank, company):
+def test_expiry_closes_the_staff_approval_and_notifies_the_requester(bank, company):
     change_id = request_higher_limit(company)
     bank.clock.advance_time(days=7)
 
     bank.run_worker()
 
-    assert list_bank_queue(bank) == []
+    assert list_pending_staff_approvals(bank) == []
     assert [item.target_id for item in bank.list_notifications(company.admin.user)] == [change_id]
 
 
-def test_approved_new_user_is_told_how_to_get_a_password(bank, company, second_admin):
+def test_approved_new_user_gets_an_invitation_sms(bank, company, second_admin):
     user = add_user(company.admin, build_new_user(company.account, role="admin")).json()
 
     decide_change(second_admin, user["pendingChangeId"])

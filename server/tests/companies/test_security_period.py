@@ -1,4 +1,4 @@
-"""An admin in a security period takes rights away, but gives none."""
+"""Tests that an admin in a security period can revoke rights but cannot grant them."""
 
 import pytest
 
@@ -19,7 +19,7 @@ def test_admin_cannot_add_a_user(company):
     assert response.json()["errorCode"] == "security_period_active"
 
 
-def test_admin_cannot_loosen_the_rule_on_two_approvers(company):
+def test_admin_cannot_remove_a_signing_rule(company):
     company.set_dual_approval("20000.00")
     path = f"/company/signing-rules/{company.account.id}/challenge"
 

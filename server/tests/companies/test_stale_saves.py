@@ -30,7 +30,7 @@ def test_change_between_the_code_and_the_save_is_refused(company, second_admin):
     assert get_error(response) == (409, "company_user_changed")
 
 
-def test_changes_since_a_version_say_who_changed_what(company, second_admin):
+def test_changes_since_a_version_have_the_requester_and_differences(company, second_admin):
     user_id = company.maker.user.id
     version = change_user(company.admin, user_id, name="Can Yılmaz").json()["version"]
     change_user(second_admin, user_id, isActive=False)

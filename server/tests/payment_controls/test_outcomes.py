@@ -72,9 +72,9 @@ def test_key_of_another_user_is_not_revealed(bank, client, sender):
         "/transfers", client.prepare_transfer(sender.account, "1.00"), idempotency_key="key"
     )
 
-    stranger = bank.sign_in(bank.create_individual().user)
+    other_client = bank.sign_in(bank.create_individual().user)
 
-    assert resolve_key(stranger, "key") == {"status": "not_executed", "response": None}
+    assert resolve_key(other_client, "key") == {"status": "not_executed", "response": None}
 
 
 def test_outcome_is_known_after_access_to_the_account_is_lost(bank):
@@ -86,7 +86,7 @@ def test_outcome_is_known_after_access_to_the_account_is_lost(bank):
     assert resolve_key(maker, "key")["status"] == "executed"
 
 
-def test_request_older_than_the_stored_responses_is_not_called_unexecuted(bank, client):
+def test_request_older_than_the_retention_period_is_expired(bank, client):
     sent_at = bank.clock.time - timedelta(days=30)
 
     assert resolve_key(client, "key", sent_at)["status"] == "expired"

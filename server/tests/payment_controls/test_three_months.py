@@ -1,4 +1,4 @@
-"""A household whose five automatic payments all fall due on the 12th, with no tap after setup."""
+"""Tests a customer whose five automatic payments all fall due on the 12th of each month."""
 
 from datetime import date, timedelta
 from decimal import Decimal
@@ -29,7 +29,7 @@ MARCH, APRIL, MAY = (date(2027, month, 12) for month in (3, 4, 5))
 
 
 class Household:
-    """Its account starts empty. Each item costs less than the one that is paid before it."""
+    """A customer with an empty account. Each payment is smaller than the one paid before it."""
 
     def __init__(self, bank):
         set_local_time(bank, "2027-02-12 10:00")
@@ -39,7 +39,7 @@ class Household:
         client, account = bank.sign_in(self.owner.user), self.owner.account
         monthly = {"frequency": "monthly", "startDate": str(MARCH)}
 
-        # Created in reverse, so that age cannot explain the order of payment.
+        # Created in reverse order, so that the test fails if payments run in creation order.
         create_saving_order(client, self.owner, quantity="0.10", **monthly)
         rent = create_schedule(
             client, account, toIban=self.landlord.account.iban, amount="700", **monthly
@@ -65,7 +65,10 @@ class Household:
         bills.create_bill(self.bank, "800.00", due_date)
 
     def run_three_months(self, deposits):
-        """Run the worker twice a day. `deposits` maps a date to the kinds whose cost arrives."""
+        """Runs the worker twice a day.
+
+        `deposits` maps a date to the kinds that are funded on it.
+        """
         day = date(2027, 2, 13)
         while day < MAY + timedelta(days=5):
             set_local_time(self.bank, f"{day} 08:00")
@@ -78,7 +81,7 @@ class Household:
             day += timedelta(days=1)
 
     def list_payments(self):
-        """Return the date and kind of each payment, in the order of the account's statement."""
+        """Returns the date and kind of each payment, in the order of the account's statement."""
         debits = self.bank.list_records(
             Posting, Posting.account_id == self.owner.account.id, Posting.amount < 0
         )
@@ -88,7 +91,7 @@ class Household:
         ]
 
     def get_balances(self):
-        """Return what is left, what the landlord received, and the gold."""
+        """Returns the balances of the owner's TRY account, the landlord and the gold account."""
         accounts = [self.owner.account, self.landlord.account, self.owner.accounts[Currency.XAU]]
         return [self.bank.get_balance(account) for account in accounts]
 
@@ -107,7 +110,7 @@ def test_each_item_is_paid_once_a_month(household):
 
 
 def test_debts_are_paid_once_when_money_arrives_late(household):
-    """April's rent and gold fail on their day, and are not made up for."""
+    """April's rent and gold order fail on their due date, and are not retried."""
     payday = date(2027, 4, 15)
     deposits = {MARCH: ALL_KINDS, APRIL: ["financing"], payday: ["card", "bill"], MAY: ALL_KINDS}
 
@@ -128,7 +131,7 @@ def test_debts_are_paid_once_when_money_arrives_late(household):
         pytest.param(["gold"], id="only-the-last-fits"),
     ],
 )
-def test_short_account_pays_the_first_items_that_fit(bank, household, kinds):
+def test_underfunded_account_pays_in_order_the_items_it_can_cover(bank, household, kinds):
     household.incur_charges(MARCH)
     run_worker_at(bank, "2027-03-03 09:00")
     household.deposit_costs(kinds)

@@ -95,7 +95,7 @@ def test_parallel_confirmations_hold_once(bank, customer, client, session):
     assert get_balance_and_blocked(bank, customer) == ("1000.00", "100.00")
 
 
-def test_merchant_session_gives_no_cash(customer, client):
+def test_merchant_session_cannot_confirm_a_withdrawal(customer, client):
     session = start_session(client, qr_codes.BAKERY_CODE)
 
     response = confirm_cash(client, session, customer.account, "10.00")

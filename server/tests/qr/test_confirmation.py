@@ -31,7 +31,9 @@ def withdraw_cash(client, account, amount, confirmed_amount=None):
         ("atm_deposit", "30000.00", (200, None)),
     ],
 )
-def test_cash_without_a_confirmation(customer, client, kind, amount, expected):
+def test_only_a_withdrawal_above_the_threshold_needs_a_confirmation(
+    customer, client, kind, amount, expected
+):
     session = start_session(client, qr_codes.ATM_CODE)
 
     assert get_error(confirm_cash(client, session, customer.account, amount, kind)) == expected

@@ -60,7 +60,7 @@ def test_fast_template_alone_leads_to_a_transfer():
 
 
 @pytest.mark.parametrize("amount_text", [None, "000000000000"])
-def test_missing_or_zero_amount_is_left_to_the_customer(amount_text):
+def test_missing_or_zero_amount_is_read_as_none(amount_text):
     assert read_payload(build_code({"54": amount_text})).amount is None
 
 
@@ -128,7 +128,7 @@ fuzzed_payloads = st.one_of(
 
 @settings(max_examples=1000)
 @given(fuzzed_payloads)
-def test_any_payload_gives_a_payable_result_or_a_named_refusal(payload):
+def test_any_payload_returns_an_intent_or_raises_qr_code_error(payload):
     with suppress(errors.QrCodeError):
         intent = read_payload(payload)
 

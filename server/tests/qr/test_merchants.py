@@ -131,7 +131,7 @@ def test_static_code_can_be_paid_again(bank, customer, client):
     assert bank.get_balance(customer.account) == "980.00"
 
 
-def test_worker_tells_the_till(bank, customer, client, session):
+def test_worker_sends_the_order_to_the_till(bank, customer, client, session):
     pay_merchant(client, session, customer.debit_card)
 
     bank.run_worker()

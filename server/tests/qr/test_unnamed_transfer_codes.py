@@ -1,4 +1,4 @@
-"""Drafts for a scanned code that omit `qrSessionId`, as the released app's do."""
+"""Tests drafts for a scanned code that omit `qrSessionId`, as older app versions do."""
 
 from decimal import Decimal
 

@@ -1,4 +1,4 @@
-"""Signs a locked, pending item, or moves it to its final status and tells its maker."""
+"""Applies decisions to locked, pending approval requests and notifies their makers."""
 
 from dataclasses import replace
 
@@ -61,7 +61,8 @@ def require_no_obstacle(rules: ApprovalRules, approver: Actor, signed_ids: list[
             f"user_id={approver.user_id} cannot approve amount={rules.amount}"
             f" of maker_id={rules.maker_id}: {obstacle}"
         )
-    # Whoever has just taken over both users must not approve their own excess.
+    # If maker and approver are both in a security period, one attacker may control both users, so
+    # the approval is refused.
     transaction = rules.transaction
     if get_security_period(transaction, approver) and get_security_period(
         transaction, load_actor(transaction, rules.maker_id)
@@ -72,14 +73,17 @@ def require_no_obstacle(rules: ApprovalRules, approver: Actor, signed_ids: list[
 def approve_request(
     transaction: Transaction, approver: Actor, request: ApprovalRequest, quote_id: str | None = None
 ) -> ApprovalRequest:
-    """Sign the item, and pay it at its last approval. If either raises, it stays as it was."""
+    """Records the approval, and executes the payment if it is the last required one.
+
+    An error rolls back both, so the request stays pending.
+    """
     handler = HANDLERS[request.kind]
     if handler.apply_quote is not None and quote_id is not None:
         payment = handler.apply_quote(transaction, approver, request.subject_id, quote_id)
         request = transaction.update_record(
             ApprovalRequest, request, amount=payment.amount, fee=payment.fee
         )
-    # The lock makes the approval see parallel payments' usage and a parallel change of rights.
+    # Locking the account serialises the approval with concurrent payments and permission changes.
     lock_open_account(transaction, request.account_id)
     rules, signed_ids = load_rules(transaction, request), list_signed_ids(transaction, request)
     require_no_obstacle(rules, approver, signed_ids)
@@ -91,7 +95,7 @@ def approve_request(
         _add_signature(transaction, approver, request, rules)
         return request
     handler.subjects.approve_subject(transaction, request.subject_id, approver.user_id)
-    # Executing a repayment prices it again, and the signatures must cover the new amount.
+    # Executing a repayment recalculates its amount, so the rules are checked again for the new one.
     request = transaction.get_record(ApprovalRequest, request.id)
     rules = replace(rules, amount=request.amount)
     require_no_obstacle(rules, approver, earlier_ids)

@@ -1,4 +1,4 @@
-"""What a decision does to each kind of item. A new kind needs one entry in `HANDLERS`."""
+"""Maps each ApprovalKind to its handler. A new kind needs one entry in `HANDLERS`."""
 
 from collections.abc import Callable
 from dataclasses import dataclass
@@ -21,10 +21,10 @@ from kervan.transfers.approval import PENDING_TRANSFERS
 @dataclass(frozen=True, slots=True)
 class ApprovalHandler:
     subjects: ApprovalSubjects[Any]
-    # What the maker's notification opens; by default the subject itself.
+    # The screen that the maker's notification opens. By default its id is the subject's.
     target: NotificationTarget
     get_target_id: Callable[[Transaction, str], str] = lambda _, subject_id: subject_id
-    # For a kind whose last approver confirms a price. Takes the subject's id and the quote's.
+    # Set for a kind whose last approver confirms a quote. Takes `subject_id` and `quote_id`.
     apply_quote: Callable[[Transaction, Actor, str, str], Payment] | None = None
 
 

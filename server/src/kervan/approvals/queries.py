@@ -1,4 +1,4 @@
-"""What an approver can see: others' items on the accounts where they may approve."""
+"""Reads the approval requests that other users made on accounts where the actor can approve."""
 
 from collections.abc import Sequence
 
@@ -35,7 +35,7 @@ def list_approvals(
 
 
 def get_summary(transaction: Transaction, actor: Actor) -> ApprovalSummary:
-    """Leave out the items that `actor` has signed, which wait for someone else."""
+    """Counts the pending requests, except those that `actor` has already signed."""
     has_signed = exists().where(
         ApprovalSignature.approval_id == ApprovalRequest.id,
         ApprovalSignature.user_id == actor.user_id,
@@ -54,8 +54,8 @@ def get_approval(transaction: Transaction, actor: Actor, approval_id: str) -> Ap
 def get_approvals(
     transaction: Transaction, actor: Actor, approval_ids: Sequence[str]
 ) -> Page[ApprovalResponse]:
-    # The lock waits for a decision in progress, so a client that lost its response learns the
-    # outcome rather than the state before it.
+    # The lock waits for a decision in progress, so a client that polls after a lost response reads
+    # the committed outcome.
     requests = lock_requests(transaction, actor, approval_ids)
     return Page[ApprovalResponse](items=build_approval_responses(transaction, actor, requests))
 
@@ -63,7 +63,7 @@ def get_approvals(
 def lock_requests(
     transaction: Transaction, actor: Actor, approval_ids: Sequence[str]
 ) -> Sequence[ApprovalRequest]:
-    """Lock the items in id order, and raise unless `actor` may decide every one of them."""
+    """Locks the requests in id order. Raises unless `actor` may decide all of them."""
     requests = transaction.fetch_all(
         select(ApprovalRequest)
         .where(

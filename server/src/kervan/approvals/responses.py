@@ -33,7 +33,7 @@ class _Progress:
 
 
 def get_current_status(transaction: Transaction, request: ApprovalRequest) -> ApprovalStatus:
-    """An item is expired from `expires_at` on, even before the worker has recorded that."""
+    """Returns EXPIRED from `expires_at` on, even before the worker has stored that status."""
     is_overdue = request.status is ApprovalStatus.PENDING and request.expires_at <= transaction.now
     return ApprovalStatus.EXPIRED if is_overdue else request.status
 
@@ -47,7 +47,7 @@ def build_approval_responses(
     transfers = _fetch_by_id(transaction, Transfer, subject_ids)
     trades = _fetch_by_id(transaction, FxTrade, subject_ids)
     files = _fetch_by_id(transaction, BulkPayment, subject_ids)
-    # These need their funds only on their payment date.
+    # A bulk payment with a future `payment_date` needs no funds until that date.
     dated_ids = {item.id for item in files.values() if is_dated_ahead(transaction, item)}
     signatures = fetch_signatures(transaction, [item.id for item in requests])
     users = transaction.fetch_all(select(User).where(User.customer_id == actor.customer_id))

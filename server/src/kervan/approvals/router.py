@@ -56,7 +56,7 @@ async def send_approval_batch_challenge(
 async def decide_approval_batch(
     body: BatchDecisionRequest, idempotency_key: IdempotencyKey, caller: SignedInCaller
 ) -> BatchDecisionResponse:
-    """Decide several items with one code, oldest first. Each succeeds or fails on its own."""
+    """Decides several requests with one code, oldest first. Each succeeds or fails separately."""
     return await caller.run_idempotent_action(
         Capability.APPROVE, idempotency_key, BatchDecisionResponse, service.decide_batch, body
     )
@@ -78,7 +78,7 @@ async def send_approval_challenge(
 
 @router.post("/approvals/{id}/quote")
 async def create_approval_quote(approval_id: PathId, caller: SignedInCaller) -> QuoteResponse:
-    """Price a pending trade. Its last approval carries the `quoteId`."""
+    """Creates a quote for a pending trade. The last approval must send its `quoteId`."""
     await caller.run_action(Capability.APPROVE, service.authorize_quote, approval_id)
     rates = await fetch_live_rates(caller.services)
     return await caller.run_action(Capability.APPROVE, service.create_quote, approval_id, rates)

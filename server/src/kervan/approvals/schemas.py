@@ -15,7 +15,7 @@ from kervan.transfers.models import TransferPurpose, TransferStatus, TransferTyp
 
 MAX_BATCH_SIZE = 50
 
-# Oldest first, which is the order of locking and of payment.
+# Ids sort by creation time, so requests are locked and paid oldest first.
 ApprovalIds = Annotated[
     list[Id],
     Field(min_length=1, max_length=MAX_BATCH_SIZE),
@@ -74,7 +74,7 @@ class ApprovalTransfer(Schema):
 
 
 class ApprovalTrade(Schema):
-    """Until the trade is made, the amount that is not fixed is that of the maker's quote."""
+    """Until the trade is executed, its non-fixed amount is an estimate from the maker's quote."""
 
     to_account_id: str
     to_amount: Amount
@@ -107,11 +107,11 @@ class ApprovalResponse(Schema):
     maker_id: str
     maker_name: str
     required_approval_count: int
-    # The approvals before the last, which is `approver_name`'s.
+    # The approvals before the last one. `approver_name` names the last approver.
     signatures: list[SignatureResponse]
     # Why the caller cannot approve this pending item. They can still reject it.
     obstacle: ApprovalObstacle | None
-    # The caller's approval would release the payment.
+    # True if the caller's approval would execute the payment.
     is_last_approval: bool
     approver_name: str | None
     reject_reason: str | None

@@ -1,4 +1,4 @@
-"""An approver's decision on one item or on several, confirmed by one code."""
+"""Decides one approval request or a batch of them, confirmed by one challenge."""
 
 from collections import defaultdict
 from collections.abc import Sequence
@@ -42,7 +42,7 @@ CHALLENGE_PURPOSE = "approval"
 SINGLE_ITEM = LocalizedText(
     tr="{counterparty} adına {total} tutarındaki ödemeyi", en="{total} for {counterparty}"
 )
-# Names the amount that the maker typed. The other one is that of the approver's quote.
+# `total` is the amount that the maker fixed. The other amount depends on the approver's quote.
 SINGLE_TRADE = LocalizedText(
     tr="{total} tutarındaki {pair} işlemini", en="the {pair} trade of {total}"
 )
@@ -62,7 +62,8 @@ def send_decision_challenge(
     for request in requests:
         require_pending(transaction, request)
     if decision is ApprovalDecision.APPROVE and len(requests) == 1:
-        # In a batch, an item with an obstacle fails alone at the decision.
+        # A batch skips this check: there, an obstacle fails only its own request, in
+        # `decide_batch`.
         rules = load_rules(transaction, requests[0])
         require_no_obstacle(rules, actor, list_signed_ids(transaction, requests[0]))
     return send_challenge(
@@ -71,7 +72,7 @@ def send_decision_challenge(
         purpose=CHALLENGE_PURPOSE,
         owner_id=actor.user_id,
         subject=_build_subject(requests, decision),
-        action=ACTIONS[decision].fill_template(items=_describe_items(transaction, requests)),
+        action=ACTIONS[decision].fill_template(items=_build_items_text(transaction, requests)),
     )
 
 
@@ -100,7 +101,7 @@ def create_quote(
 def decide_batch(
     transaction: Transaction, actor: Actor, body: BatchDecisionRequest
 ) -> BatchDecisionResponse:
-    """Decide each item in its own savepoint, so that one refusal does not stop the others."""
+    """Decides each request in its own savepoint, so that one ApiError does not undo the others."""
     requests = lock_requests(transaction, actor, body.approval_ids)
     _consume_decision_challenge(transaction, actor, requests, body)
     problems: dict[str, Problem] = {}
@@ -158,7 +159,9 @@ def _build_subject(requests: Sequence[ApprovalRequest], decision: ApprovalDecisi
     return ",".join([decision, *(request.id for request in requests)])
 
 
-def _describe_items(transaction: Transaction, requests: Sequence[ApprovalRequest]) -> LocalizedText:
+def _build_items_text(
+    transaction: Transaction, requests: Sequence[ApprovalRequest]
+) -> LocalizedText:
     if len(requests) == 1 and requests[0].kind is ApprovalKind.TRADE:
         trade = transaction.get_record(FxTrade, requests[0].subject_id)
         amount, currency = (

@@ -1,4 +1,4 @@
-"""The first approvals of items that need two, and the rules as they apply to an item."""
+"""Loads an approval request's rules and its signatures (first approvals of two)."""
 
 from collections import defaultdict
 from collections.abc import Collection
@@ -19,7 +19,7 @@ def load_rules(transaction: Transaction, request: ApprovalRequest) -> ApprovalRu
 def fetch_signatures(
     transaction: Transaction, approval_ids: Collection[str]
 ) -> dict[str, list[ApprovalSignature]]:
-    """Return each item's signatures by its id, oldest first."""
+    """Returns the signatures by approval id, oldest first."""
     statement = select(ApprovalSignature).where(ApprovalSignature.approval_id.in_(approval_ids))
     signatures = defaultdict(list)
     for signature in transaction.fetch_all(statement.order_by(ApprovalSignature.signed_at)):

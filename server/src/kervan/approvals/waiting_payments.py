@@ -1,4 +1,4 @@
-"""Pending items of every kind, for when their maker loses the right to pay."""
+"""Cancels or reassigns the pending approval requests of a maker who loses the right to pay."""
 
 from sqlalchemy import delete, select
 
@@ -46,7 +46,7 @@ def _cancel_request(transaction: Transaction, approval_id: str) -> None:
 
 
 def _reassign_request(transaction: Transaction, approval_id: str, admin_id: str) -> None:
-    """The item stays pending, for someone other than its new maker to approve."""
+    """Makes `admin_id` the maker and deletes the signatures. The request stays pending."""
     request = transaction.get_record(ApprovalRequest, approval_id)
     transaction.execute(
         delete(ApprovalSignature).where(ApprovalSignature.approval_id == approval_id)

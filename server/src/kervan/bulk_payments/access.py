@@ -1,4 +1,4 @@
-"""Who sees a file, and who sees its rows."""
+"""Checks access to a bulk payment and to its rows."""
 
 from kervan.auth.actor import Actor
 from kervan.auth.policy import get_account_access

@@ -1,4 +1,4 @@
-"""Reads an amount as its user sees it in the file."""
+"""Parses amount cells into the values that a spreadsheet displays for them."""
 
 import re
 from collections.abc import Iterable
@@ -11,7 +11,7 @@ from kervan.common.money import Currency, round_amount
 from kervan.common.text import fold_for_search
 
 MAX_ROW_AMOUNT = Decimal(10**13)
-# By ISO code. Each matches text after `fold_for_search`.
+# The pattern of each ISO code's names, matched against the result of `fold_for_search`.
 CURRENCY_NAMES = {
     "TRY": r"₺|tl|try|trl|turk lirasi",
     "USD": r"\$|usd|(abd |amerikan )?dolari?|(us )?dollars?",
@@ -43,7 +43,7 @@ class RowError(Exception):
 @dataclass(frozen=True, slots=True)
 class AmountParser:
     currency: Currency
-    # The separators that the file's unambiguous amounts put before their decimals.
+    # The decimal separators that occur in the file's unambiguous amounts.
     decimal_separators: set[str]
 
     def parse_amount(self, cell: Cell, number_format: str = "General") -> Decimal:
@@ -55,8 +55,8 @@ class AmountParser:
             raise RowError(RowProblem.AMOUNT_INVALID)
         return round_amount(amount)
 
-    def require_own_currency(self, text: str) -> None:
-        """Raise if `text` names a currency other than the account's."""
+    def require_account_currency(self, text: str) -> None:
+        """Raises if `text` names a currency other than the account's."""
         matches = CURRENCY_PATTERN.finditer(fold_for_search(text))
         if any(match.lastgroup != self.currency for match in matches):
             raise RowError(RowProblem.AMOUNT_CURRENCY)
@@ -67,9 +67,10 @@ class AmountParser:
         positive_format = number_format.split(";")[0]
         if not amount.is_finite() or abs(amount) >= MAX_ROW_AMOUNT or "%" in positive_format:
             raise RowError(RowProblem.AMOUNT_INVALID)
-        # `[$€-407]` shows `€`, and `_€` only leaves room for it.
+        # In a number format, `[$€-407]` displays `€`, while `_€` displays only a space of its
+        # width.
         shown_format = re.sub(r"\[\$([^\]-]*)[^\]]*\]|_.|\\", r"\1", positive_format)
-        self.require_own_currency(shown_format)
+        self.require_account_currency(shown_format)
         digits = re.search(r"[0#][0#,]*(?:\.([0#]+))?", re.sub('"[^"]*"', "", shown_format))
         if digits is None:
             return amount
@@ -81,7 +82,7 @@ class AmountParser:
         return shown
 
     def _parse_text(self, cell: str) -> Decimal:
-        self.require_own_currency(cell)
+        self.require_account_currency(cell)
         text = CURRENCY_PATTERN.sub("", fold_for_search(cell)).strip()
         if GRAM_UNIT.search(text) and self.currency not in (Currency.XAU, Currency.XAG):
             raise RowError(RowProblem.AMOUNT_CURRENCY)
@@ -98,12 +99,12 @@ class AmountParser:
 
 
 def create_amount_parser(currency: Currency, cells: Iterable[Cell]) -> AmountParser:
-    """`cells` are all the amounts of the file."""
+    """Creates a parser that infers the decimal separator from `cells`, the file's amount column."""
     endings = (re.search(r"([.,])[0-9]{1,2}\D*$", cell) for cell in cells if isinstance(cell, str))
     return AmountParser(currency, {ending[1] for ending in endings if ending})
 
 
 def find_currency_code(text: str) -> str | None:
-    """Return the ISO code of a `text` that is only the name of a currency."""
+    """Returns the ISO code if all of `text` is a currency name, otherwise None."""
     match = CURRENCY_PATTERN.fullmatch(fold_for_search(text).replace(".", "").strip())
     return match.lastgroup if match else None

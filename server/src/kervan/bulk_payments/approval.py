@@ -1,4 +1,4 @@
-"""What an approver's decision does to a bulk payment in `pending_approval`."""
+"""Defines how approval decisions apply to a bulk payment in `pending_approval`."""
 
 from kervan.bulk_payments.errors import BulkPaymentStatusError
 from kervan.bulk_payments.execution import start_file

@@ -1,4 +1,4 @@
-"""Stores rows as a draft, with every row checked and priced."""
+"""Validates payment rows, calculates their fees and stores them as a draft."""
 
 from collections.abc import Sequence
 from dataclasses import dataclass
@@ -92,7 +92,7 @@ def calculate_totals(rows: Sequence[BulkPaymentRow]) -> Totals:
 
 
 def find_repeated_rows(rows: Sequence[BulkPaymentRow]) -> dict[int, int]:
-    """Return, by row number, the earlier row with the same IBAN and amount."""
+    """Maps the number of each repeated row to that of the first with its IBAN and amount."""
     first_numbers: dict[tuple[str, Decimal | None], int] = {}
     numbers = {
         row.number: first_numbers.setdefault((row.iban, row.amount), row.number)
@@ -109,7 +109,10 @@ def build_rows(
     bulk_payment_id: str,
     parsed: list[ParsedRow],
 ) -> list[BulkPaymentRow]:
-    """Price and check each row. The name check must precede any write of the transaction."""
+    """Validates each row and calculates its fee.
+
+    Must be called before the transaction writes anything, as `find_name_mismatches` requires.
+    """
     own_bank_ibans = {row.iban for row in parsed if is_own_bank(transaction.settings, row.iban)}
     accounts = transaction.fetch_all(select(Account).where(Account.iban.in_(own_bank_ibans)))
     accounts_by_iban = {account.iban: account for account in accounts}

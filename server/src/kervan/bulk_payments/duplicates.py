@@ -27,7 +27,7 @@ PAYING_STATUSES = (
 def find_duplicate(
     transaction: Transaction, actor: Actor, bulk_payment: BulkPayment
 ) -> BulkPayment | None:
-    """The file's name, format, row order and descriptions do not matter."""
+    """Ignores the file's name and format, the order of its rows and their descriptions."""
     account_ids = [access.account.id for access in list_account_access(transaction, actor)]
     statement = (
         force_index(
@@ -45,17 +45,19 @@ def find_duplicate(
         .limit(MAX_CANDIDATE_COUNT)
     )
     for other in transaction.fetch_all(statement):
-        is_near = abs(_get_day(other) - _get_day(bulk_payment)) <= DUPLICATE_PERIOD
-        if is_near and _count_rows(transaction, other) == _count_rows(transaction, bulk_payment):
+        is_near = abs(_get_due_day(other) - _get_due_day(bulk_payment)) <= DUPLICATE_PERIOD
+        if is_near and _count_payments(transaction, other) == _count_payments(
+            transaction, bulk_payment
+        ):
             return other
     return None
 
 
-def _get_day(bulk_payment: BulkPayment) -> date:
+def _get_due_day(bulk_payment: BulkPayment) -> date:
     return bulk_payment.payment_date or get_local_date(bulk_payment.created_at)
 
 
-def _count_rows(transaction: Transaction, bulk_payment: BulkPayment) -> Counter[object]:
+def _count_payments(transaction: Transaction, bulk_payment: BulkPayment) -> Counter[object]:
     statement = select(BulkPaymentRow.iban, BulkPaymentRow.amount).where(
         BulkPaymentRow.bulk_payment_id == bulk_payment.id
     )

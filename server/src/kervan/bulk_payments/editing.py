@@ -1,4 +1,4 @@
-"""Repeats an earlier file as a new draft, and edits a draft. Every edit is safe to repeat."""
+"""Copies an earlier file into a new draft, and edits drafts. Every edit is safe to retry."""
 
 from collections.abc import Sequence
 
@@ -29,7 +29,7 @@ UPDATE_ROW = update(BulkPaymentRow).where(BulkPaymentRow.id == bindparam("row_id
 def repeat_file(
     transaction: Transaction, actor: Actor, bulk_payment_id: str
 ) -> BulkPaymentResponse:
-    """Every row is checked and priced again, those that failed last time included."""
+    """Copies all rows, failed ones included, and validates and prices them again."""
     earlier = get_visible_file(transaction, actor, bulk_payment_id)
     require_row_access(transaction, actor, earlier)
     if earlier.status is BulkPaymentStatus.DRAFT:
@@ -75,7 +75,7 @@ def remove_row(
 
 
 def _lock_editable_draft(transaction: Transaction, actor: Actor, draft_id: str) -> BulkPayment:
-    """An expired draft can be edited too, which renews it."""
+    """Accepts an expired draft too, because an edit restarts its expiry time."""
     draft = transaction.get_record(BulkPayment, draft_id, lock=True)
     if draft.maker_id != actor.user_id:
         raise NotFoundError("BulkPayment", draft_id)

@@ -1,4 +1,4 @@
-"""Pays an authorised file. Its rows commit in small batches, so a restart resumes at the next."""
+"""Pays an authorised file. Rows commit in batches, so a restart resumes at the next batch."""
 
 from collections.abc import Sequence
 from decimal import Decimal
@@ -28,9 +28,9 @@ from kervan.transfers.models import Transfer, TransferPurpose
 from kervan.transfers.payroll_funds import debit_payroll, refund_payroll
 from kervan.transfers.schemas import TransferDraftRequest
 
-# The paying account stays locked during a batch.
+# Kept small because the paying account is locked for the duration of a batch.
 BATCH_ROW_COUNT = 20
-SELECT_WAITING_ROWS = (
+SELECT_UNPROCESSED_ROWS = (
     select(BulkPaymentRow)
     .where(
         BulkPaymentRow.bulk_payment_id == bindparam("bulk_payment_id"),
@@ -49,7 +49,10 @@ COMPLETED_BODY = LocalizedText(
 
 
 def start_file(transaction: Transaction, bulk_payment: BulkPayment) -> BulkPayment:
-    """Schedule an authorised file, or secure its whole total so that no row can lack funds."""
+    """Schedules a file with a future date, or starts paying it.
+
+    Starting holds the total, or debits it for a payroll, so that no row can fail for lack of funds.
+    """
     account = lock_open_account(transaction, bulk_payment.account_id)
     if is_dated_ahead(transaction, bulk_payment):
         return transaction.update_record(
@@ -82,19 +85,21 @@ def get_audit_details(bulk_payment: BulkPayment) -> dict[str, str]:
 
 
 def pay_next_rows(transaction: Transaction, bulk_payment_id: str) -> bool:
-    """Pay one batch of rows, and return whether to go on with the next."""
+    """Pays one batch of rows. Returns True if the next batch should run immediately."""
     bulk_payment = transaction.get_record(BulkPayment, bulk_payment_id, lock=True)
     if bulk_payment.status is not BulkPaymentStatus.PROCESSING:
         return False
     transaction.get_record(Account, bulk_payment.account_id, lock=True)
-    waiting_rows = transaction.fetch_all(SELECT_WAITING_ROWS, bulk_payment_id=bulk_payment_id)
-    rows = _skip_rows_of_locked_accounts(transaction, waiting_rows)
+    unprocessed_rows = transaction.fetch_all(
+        SELECT_UNPROCESSED_ROWS, bulk_payment_id=bulk_payment_id
+    )
+    rows = _skip_rows_of_locked_accounts(transaction, unprocessed_rows)
     if not rows:
         return False
     if bulk_payment.hold_id is not None:
         reduce_hold(transaction, bulk_payment.hold_id, _sum_rows(rows))
     maker = load_actor(transaction, bulk_payment.maker_id)
-    refused_rows = []
+    failed_rows = []
     for row in rows:
         try:
             with roll_back_on_refusal(transaction):
@@ -102,12 +107,12 @@ def pay_next_rows(transaction: Transaction, bulk_payment_id: str) -> bool:
         except ApiError as error:
             release_limit(transaction, bulk_payment.id, row.amount)
             transaction.update_record(BulkPaymentRow, row, problem=get_row_problem(error))
-            refused_rows.append(row)
-    if bulk_payment.is_payroll and refused_rows:
+            failed_rows.append(row)
+    if bulk_payment.is_payroll and failed_rows:
         refund_payroll(
-            transaction, bulk_payment.id, bulk_payment.account_id, _sum_rows(refused_rows)
+            transaction, bulk_payment.id, bulk_payment.account_id, _sum_rows(failed_rows)
         )
-    return _count_processed_rows(transaction, bulk_payment, len(rows))
+    return _record_progress(transaction, bulk_payment, len(rows))
 
 
 def _sum_rows(rows: Sequence[BulkPaymentRow]) -> Decimal:
@@ -117,16 +122,22 @@ def _sum_rows(rows: Sequence[BulkPaymentRow]) -> Decimal:
 def _skip_rows_of_locked_accounts(
     transaction: Transaction, rows: Sequence[BulkPaymentRow]
 ) -> list[BulkPaymentRow]:
-    """Lock the recipients without waiting, since a wait would keep the rest of them locked."""
+    """Locks the recipients' accounts, and returns the rows except those locked by others.
+
+    Waiting for one lock would keep the other accounts locked meanwhile. Skipped rows stay
+    unprocessed, so a later batch pays them.
+    """
     recipients = select(Account.id, Account.iban).where(
         Account.iban.in_({row.iban for row in rows})
     )
     ibans_by_id = dict(transaction.execute(recipients).all())
-    lock_free = (
+    lock_available = (
         select(Account.id).where(Account.id.in_(ibans_by_id)).with_for_update(skip_locked=True)
     )
-    free_ids = set(transaction.execute(lock_free).scalars())
-    locked_ibans = {iban for account_id, iban in ibans_by_id.items() if account_id not in free_ids}
+    available_ids = set(transaction.execute(lock_available).scalars())
+    locked_ibans = {
+        iban for account_id, iban in ibans_by_id.items() if account_id not in available_ids
+    }
     return [row for row in rows if row.iban not in locked_ibans]
 
 
@@ -150,7 +161,7 @@ def _pay_row(
     approved = transaction.update_record(
         Transfer,
         draft,
-        # The previewed fee holds, even if the tariff has changed before the payment date.
+        # The previewed fee applies, even if the tariff has changed since the preview.
         fee=row.fee,
         approver_id=bulk_payment.approver_id,
         bulk_payment_id=bulk_payment.id,
@@ -160,10 +171,8 @@ def _pay_row(
     transaction.update_record(BulkPaymentRow, row, transfer_id=transfer.id)
 
 
-def _count_processed_rows(
-    transaction: Transaction, bulk_payment: BulkPayment, row_count: int
-) -> bool:
-    """Return whether rows are left."""
+def _record_progress(transaction: Transaction, bulk_payment: BulkPayment, row_count: int) -> bool:
+    """Adds `row_count` to `processed_count`. Returns True if unprocessed rows remain."""
     processed_count = bulk_payment.processed_count + row_count
     is_complete = processed_count == bulk_payment.payment_count
     status = BulkPaymentStatus.COMPLETED if is_complete else BulkPaymentStatus.PROCESSING

@@ -1,4 +1,4 @@
-"""Turns a payment sheet into rows, each with its values or the cause of its problem."""
+"""Parses a payment sheet into rows, each with its values and any RowProblem."""
 
 import re
 from contextlib import suppress
@@ -27,7 +27,7 @@ MAX_SHOWN_IBAN_LENGTH = 64
 MAX_LISTED_SKIPPED_ROW_COUNT = 100
 MAX_CURRENCY_NAME_LENGTH = 20
 TOTAL_LABEL = re.compile("(genel|ara|sayfa|grand|sub|net)?(toplam|total|yekun).{0,20}")
-# The replacement character, and what UTF-8 Turkish letters become when read as Windows text.
+# Matches U+FFFD, and Turkish letters in UTF-8 that were decoded as Windows-1252 or 1254.
 GARBLED_TEXT = re.compile("\ufffd|[ÃÄÅ][§‡±°Ÿ¶–¼œ]")
 
 
@@ -63,7 +63,7 @@ def parse_payment_rows(
         for field in ColumnField
         if field in columns
     ]
-    # A hidden payee matters more than a title, so the list is cut from the other end.
+    # Hidden rows sort first, so that truncating the list drops titles and notes before payees.
     listed = sorted(skipped, key=lambda item: item[1] is not SkipReason.HIDDEN)
     return rows, FileReading(
         sheet_name=sheet.name,
@@ -91,13 +91,13 @@ class _RowParser:
         self._amount_index = columns[ColumnField.AMOUNT]
         amount_cells = (get_cell(row, self._amount_index) for row in sheet.rows)
         self._amounts = create_amount_parser(currency, amount_cells)
-        # `Net (TL)` settles the currency, whatever the unread columns hold.
+        # A currency in the amount heading, as in `Net (TL)`, overrides any in the unread columns.
         heading_words = re.split(r"[\s()]", sheet.headings[self._amount_index])
         self._has_currency_heading = any(map(find_currency_code, heading_words))
         self._stated_currency = find_stated_currency(sheet)
 
     def find_skip_reason(self, row: SheetRow, running_total: Decimal) -> SkipReason | None:
-        """A row with an IBAN, in any column, is never skipped unless it is hidden."""
+        """Returns None for a payment row, which includes any visible row that contains an IBAN."""
         if row.is_hidden:
             return SkipReason.HIDDEN
         iban = self._get_text(row, ColumnField.IBAN)
@@ -111,7 +111,8 @@ class _RowParser:
         name, amount = (
             self._get_text(row, item) for item in (ColumnField.NAME, ColumnField.AMOUNT)
         )
-        # `Toplam` in the description of a payee who lacks an IBAN is no label.
+        # A row with a name is a total only by its name, IBAN or first cell, because a payee's
+        # description may start with `Toplam`.
         labels = [name, iban, texts[0]] if name and texts else texts
         if any(TOTAL_LABEL.fullmatch(build_key(label)) for label in labels):
             return SkipReason.TOTAL
@@ -151,7 +152,7 @@ class _RowParser:
         return str(get_cell(row, self._columns.get(field)))
 
     def _repeats_header(self, row: SheetRow) -> bool:
-        """False for a second table's header, whose amount or currency column can differ."""
+        """Returns False for a second table's header with other headings, such as `Tutar (USD)`."""
         return all(
             build_key(self._get_text(row, field)) == build_key(self._sheet.headings[index])
             for field, index in self._columns.items()
@@ -177,13 +178,13 @@ class _RowParser:
             raise RowError(RowProblem.EXTRA_CELLS)
         if self._sheet.delimiter != ",":
             return
-        # `1250,75` without quotes spills into the next column.
+        # In a comma-delimited file, an unquoted `1250,75` is split across two columns.
         joined = f"{get_cell(row, self._amount_index)},{get_cell(row, self._amount_index + 1)}"
         if re.fullmatch("[0-9.]+,[0-9]{1,2}", joined) and not re.search(r"\.[0-9]{1,2},", joined):
             raise RowError(RowProblem.AMOUNT_AMBIGUOUS)
 
     def _check_currency(self, row: SheetRow) -> None:
-        self._amounts.require_own_currency(self._sheet.headings[self._amount_index])
+        self._amounts.require_account_currency(self._sheet.headings[self._amount_index])
         text = self._get_text(row, ColumnField.CURRENCY)
         if text and find_currency_code(text) != self._amounts.currency:
             raise RowError(RowProblem.AMOUNT_CURRENCY)

@@ -10,7 +10,7 @@ from kervan.common.jobs.timed_jobs import TimedJob, delete_in_batches
 from kervan.common.services import Services
 
 DRAFT_RETENTION = timedelta(days=1)
-# Each draft takes up to 5,000 rows with it.
+# Kept small because deleting a draft cascades to up to 5,000 rows.
 DRAFT_BATCH_SIZE = 5
 SELECT_PROCESSING_FILES = select(
     BulkPayment.id, BulkPayment.account_id, BulkPayment.reference

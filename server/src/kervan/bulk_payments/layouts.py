@@ -31,7 +31,8 @@ _AMOUNT = (
     "(tutari?|miktari?|maasi?|ucreti?|net|odenecek|odenen|elegecen|toplami?"
     "|amount|salary|pay|total)"
 )
-# Each matches the whole `build_key` of a heading. An unknown word, such as `Brüt`, rules it out.
+# Each pattern must match the whole `build_key` of a heading, so a heading with an unknown word,
+# such as `Brüt`, matches none.
 HEADING_PATTERNS = {
     ColumnField.IBAN: re.compile("(?!.*(gonderen|borclu|firma|sender|source)).*iban.*"),
     ColumnField.SURNAME: re.compile(f"{_PERSON}?{_SURNAME}"),
@@ -44,7 +45,7 @@ HEADING_PATTERNS = {
     ),
     ColumnField.DESCRIPTION: re.compile("(odeme|payment)?(aciklama(si)?|description)"),
 }
-# As in `USD MAAŞ LİSTESİ`. A company name or an exchange rate does not match.
+# Matches a title such as `USD MAAŞ LİSTESİ`, but not a company name or an exchange rate.
 TITLE_CURRENCY = re.compile(r"\b(USD|EUR|GBP)\b\W*(?i:maa[şs]|bordro|[öo]deme|payroll|salar)")
 IBAN_START = re.compile("tr[0-9]{10}")
 
@@ -55,14 +56,14 @@ class PaymentSheet:
     delimiter: str | None
     # Every sheet that the user can choose.
     sheet_names: list[str]
-    # One for each column. That of a hidden column is empty, as are all without a header row.
+    # One heading per column. It is empty for a hidden column, and if the sheet has no header row.
     headings: list[str]
     rows_above_header: list[SheetRow]
     rows: list[SheetRow]
 
     @property
     def headings_hash(self) -> str | None:
-        """Identifies the layout. None without a header row."""
+        """The hash that identifies the layout, or None if the sheet has no header row."""
         keys = "/".join(map(build_key, self.headings)).rstrip("/")
         return hashlib.sha256(keys.encode()).hexdigest() if keys else None
 
@@ -70,10 +71,10 @@ class PaymentSheet:
 @dataclass(frozen=True, slots=True)
 class _Candidate:
     sheet: Sheet
-    # The first rows, among which the header is.
+    # The rows that were searched for the header.
     top_rows: list[SheetRow]
     header: SheetRow | None
-    # Compares the sheets: recognised required fields, then a payee row, then filled cells.
+    # Ranks the sheets by: recognised required fields, presence of a payee row, most filled cells.
     score: tuple[int, bool, int]
 
 
@@ -96,7 +97,7 @@ def read_payment_sheet(content: bytes, sheet_name: str | None = None) -> Payment
 
 
 def detect_columns(sheet: PaymentSheet) -> ColumnIndexes:
-    """A field that several headings fit is in doubt, and is left out."""
+    """Returns each field's column. Omits an ambiguous field, which several headings match."""
     fields = list(map(find_field, sheet.headings))
     columns = {
         field: index
@@ -110,8 +111,8 @@ def detect_columns(sheet: PaymentSheet) -> ColumnIndexes:
     return columns
 
 
-def list_unsettled_fields(sheet: PaymentSheet, columns: ColumnIndexes) -> list[ColumnField]:
-    """Return the fields that are required or in doubt, and that `columns` lacks."""
+def list_unresolved_fields(sheet: PaymentSheet, columns: ColumnIndexes) -> list[ColumnField]:
+    """Returns the required or ambiguous fields that `columns` lacks."""
     needed = {*REQUIRED_FIELDS, *map(find_field, sheet.headings)}
     if ColumnField.NAME in columns and _has_unheaded_text(sheet, columns[ColumnField.NAME] + 1):
         # One merged heading can span the name and the surname.
@@ -120,7 +121,7 @@ def list_unsettled_fields(sheet: PaymentSheet, columns: ColumnIndexes) -> list[C
 
 
 def find_stated_currency(sheet: PaymentSheet) -> str:
-    """Return the currency after a label such as `Döviz Cinsi:`, or in the title, if any."""
+    """Returns the currency after a label such as `Döviz Cinsi:`, or in the title, if any."""
     visible_rows = [row for row in sheet.rows_above_header if not row.is_hidden]
     for row in visible_rows:
         texts = [text for text in ":".join(_list_texts(row)).split(":") if text.strip()]
@@ -151,7 +152,8 @@ def _choose_sheet(sheets: Sequence[Sheet]) -> _Candidate:
     for sheet in sheets:
         candidate = _find_header(sheet)
         field_count, has_payee, _ = candidate.score
-        # Unknown headings are no reason to pay another worksheet than the open one.
+        # The active worksheet comes first, and is chosen if it has a payee, even with unknown
+        # headings. A CSV reading must also match the headings, which confirms its delimiter.
         if has_payee and (sheet.name is not None or field_count == len(REQUIRED_FIELDS)):
             return candidate
         candidates.append(candidate)
@@ -161,7 +163,7 @@ def _choose_sheet(sheets: Sequence[Sheet]) -> _Candidate:
 
 
 def _find_header(sheet: Sheet) -> _Candidate:
-    """With unknown headings, the header is the row before the first payee."""
+    """Finds the row with the most known headings, or else the row before the first payee."""
     top_rows = list(islice(sheet.read_rows(), spreadsheets.MAX_HEADER_ROW_NUMBER + 1))
     for row in top_rows:
         spreadsheets.check_column_count(row)

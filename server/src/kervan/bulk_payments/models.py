@@ -19,7 +19,7 @@ class BulkPaymentStatus(StrEnum):
     REJECTED = "rejected"
     CANCELLED = "cancelled"
     EXPIRED = "expired"
-    # It could not start on its payment date or in the days after it.
+    # It could not start within MAX_START_DELAY of its payment date.
     FAILED = "failed"
 
 
@@ -34,7 +34,7 @@ class RowProblem(StrEnum):
     AMOUNT_ROUNDED = "amount_rounded"
     AMOUNT_CURRENCY = "amount_currency"
     DESCRIPTION_TOO_LONG = "description_too_long"
-    # These five are the transfer errors of the same code.
+    # The next five values equal the error codes of a single transfer.
     RECIPIENT_NOT_FOUND = "recipient_not_found"
     RECIPIENT_NAME_MISMATCH = "recipient_name_mismatch"
     SAME_ACCOUNT = "same_account"
@@ -67,16 +67,16 @@ class BulkPayment(Entity, kw_only=True):
     status: Mapped[BulkPaymentStatus] = mapped_column(default=BulkPaymentStatus.DRAFT)
     processed_count: Mapped[int] = mapped_column(default=0)
     is_payroll: Mapped[bool] = mapped_column(default=False, server_default="0")
-    # None pays it as soon as it is authorised.
+    # If None, payment starts as soon as the file is authorised.
     payment_date: Mapped[date | None] = mapped_column(default=None)
-    # True once its users have been told that the account could not cover it on its date.
+    # True once the account's users have been notified of insufficient funds on `payment_date`.
     is_awaiting_funds: Mapped[bool] = mapped_column(default=False, server_default="0")
-    # A FileReading. None for a repeat of an earlier file.
+    # A serialised FileReading. None for a copy made by `repeat_file`.
     reading: Mapped[JsonObject | None] = mapped_column(default=None)
     # Counts the edits of a draft, so that a code confirms only the version that it was sent for.
     edit_count: Mapped[int] = mapped_column(default=0, server_default="0")
     edited_at: Mapped[datetime | None] = mapped_column(default=None)
-    # Covers the rows that are not processed yet. A payroll is debited instead.
+    # The hold for the unprocessed rows. None for a payroll, whose total is debited at the start.
     hold_id: Mapped[str | None] = mapped_column(ForeignKey("holds.id"), default=None)
     approver_id: Mapped[str | None] = mapped_column(ForeignKey("users.id"), default=None)
     reject_reason: Mapped[TextColumn | None] = mapped_column(default=None)
@@ -97,7 +97,7 @@ class BulkPaymentRow(Entity, kw_only=True):
     description: Mapped[TextColumn]
     fee: Mapped[Decimal] = mapped_column(default=ZERO)
     problem: Mapped[RowProblem | None] = mapped_column(default=None)
-    # The earlier row with the same IBAN and amount.
+    # The number of the first row with the same IBAN and amount.
     repeated_row_number: Mapped[int | None] = mapped_column(default=None)
     transfer_id: Mapped[str | None] = mapped_column(ForeignKey("transfers.id"), default=None)
 
@@ -109,5 +109,5 @@ class ColumnChoice(Base, kw_only=True):
 
     customer_id: Mapped[str] = mapped_column(ForeignKey("customers.id"), primary_key=True)
     headings_hash: Mapped[str] = mapped_column(primary_key=True)
-    # ColumnIndexes.
+    # A serialised ColumnIndexes.
     column_indexes: Mapped[JsonObject]

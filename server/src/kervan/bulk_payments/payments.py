@@ -1,4 +1,4 @@
-"""How a file counts against its maker's limits."""
+"""Builds the Payment by which a file counts against its maker's limits."""
 
 from datetime import datetime
 

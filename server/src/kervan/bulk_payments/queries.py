@@ -55,7 +55,8 @@ def list_bulk_payments(
 def get_bulk_payment(
     transaction: Transaction, actor: Actor, bulk_payment_id: str
 ) -> BulkPaymentResponse:
-    # The lock waits for a submission in progress, so a lost response is resolved correctly.
+    # The lock waits for a submission in progress, so a client that polls after a lost response
+    # reads the committed outcome.
     bulk_payment = get_visible_file(transaction, actor, bulk_payment_id, lock=True)
     return build_bulk_response(transaction, actor, bulk_payment)
 
@@ -87,7 +88,7 @@ def build_bulk_response(
     has_row_access = can_view_rows(transaction, actor, bulk_payment)
     total = bulk_payment.amount + bulk_payment.fee
     shortfall = total - get_available_balance(access.account)
-    is_short = shortfall > 0 and (is_draft or status is BulkPaymentStatus.SCHEDULED)
+    has_shortfall = shortfall > 0 and (is_draft or status is BulkPaymentStatus.SCHEDULED)
     will_need_approval = is_draft and needs_approval(transaction, actor, access, bulk_payment)
     duplicate = (
         find_duplicate(transaction, actor, bulk_payment) if status in UNSTARTED_STATUSES else None
@@ -103,7 +104,7 @@ def build_bulk_response(
         can_repeat=has_row_access and access.can_initiate and status not in UNSTARTED_STATUSES,
         reading=FileReading.model_validate(reading) if reading else None,
         duplicate_of=_build_summary(transaction, actor, duplicate) if duplicate else None,
-        shortfall=shortfall if is_short else None,
+        shortfall=shortfall if has_shortfall else None,
         edit_count=bulk_payment.edit_count,
         will_need_approval=will_need_approval,
         lacks_approvers=will_need_approval and _lacks_approvers(transaction, bulk_payment),
@@ -112,7 +113,7 @@ def build_bulk_response(
 
 
 def can_cancel_file(actor: Actor, access: AccountAccess, bulk_payment: BulkPayment) -> bool:
-    """An approver can stop a scheduled file too, but rejects a pending one."""
+    """Allows the maker, and for a scheduled file also any approver of the account."""
     is_maker = bulk_payment.maker_id == actor.user_id
     if bulk_payment.status is BulkPaymentStatus.SCHEDULED:
         return is_maker or access.can_approve

@@ -48,9 +48,9 @@ async def upload_bulk_payment_file(
     sheet_name: SheetNameField = None,
     columns: Annotated[str | None, Form(max_length=255)] = None,
 ) -> BulkPaymentResponse:
-    """Preview a CSV or XLSX file of at most 5,000 rows and 2 MiB. No money moves.
+    """Previews a CSV or XLSX file of at most 5,000 rows and 2 MiB. No money moves.
 
-    `columns` is JSON such as `{"name": 0, "iban": 2, "amount": 5}`, and is remembered for the
+    `columns` is JSON such as `{"name": 0, "iban": 2, "amount": 5}`, and is stored for the
     file's headings.
     """
     try:
@@ -71,7 +71,7 @@ async def inspect_bulk_payment_file(
     caller: SignedInCaller,
     sheet_name: SheetNameField = None,
 ) -> FileLayoutResponse:
-    """List a file's sheets and columns for the user to pick from. Nothing is stored."""
+    """Lists a file's sheets and columns for the user to pick from. Nothing is stored."""
     upload = uploads.Upload(account_id, await file.read(), sheet_name)
     return await uploads.inspect_file(caller, upload)
 
@@ -92,7 +92,7 @@ async def list_bulk_payment_rows(
 async def put_bulk_payment_row(
     draft_id: PathId, number: RowNumber, body: BulkRowRequest, caller: SignedInCaller
 ) -> BulkPaymentResponse:
-    """Replace a row of a draft, or add one under its `nextRowNumber`."""
+    """Replaces a row of a draft, or adds one if `number` is the draft's `nextRowNumber`."""
     return await caller.run_long_action(Capability.PAY, editing.put_row, draft_id, number, body)
 
 
@@ -114,7 +114,7 @@ async def set_bulk_payment_options(
 async def repeat_bulk_payment(
     bulk_payment_id: PathId, caller: SignedInCaller
 ) -> BulkPaymentResponse:
-    """Copy a submitted file into a new draft. No money moves."""
+    """Copies a submitted file into a new draft. No money moves."""
     return await caller.run_long_action(Capability.PAY, editing.repeat_file, bulk_payment_id)
 
 
@@ -143,5 +143,5 @@ async def submit_bulk_payment(
 async def cancel_bulk_payment(
     bulk_payment_id: PathId, caller: SignedInCaller
 ) -> BulkPaymentResponse:
-    """Withdraw a file that is waiting for approval or for its payment date."""
+    """Cancels a file whose status is `pending_approval` or `scheduled`."""
     return await caller.run_action(Capability.PAY, service.cancel_bulk_payment, bulk_payment_id)

@@ -1,4 +1,7 @@
-"""Starts dated files. One holds no funds until then, and is paid whole or not at all."""
+"""Starts scheduled files.
+
+A file holds no funds before its date, and starts only if fully funded.
+"""
 
 from datetime import date, timedelta
 
@@ -24,12 +27,15 @@ from kervan.payment_controls.automatic_payments import AutomaticPayments
 from kervan.payment_controls.dispatch import execute_or_request_approval
 from kervan.payment_controls.limits import release_limit
 
-# After this, whether for lack of funds or for worker downtime, it may have been paid another way.
+# A file that starts later than this, for lack of funds or after worker downtime, fails instead,
+# because the company may have paid its recipients another way.
 MAX_START_DELAY = timedelta(days=3)
 IS_SCHEDULED = BulkPayment.status == BulkPaymentStatus.SCHEDULED
 
-SHORT_TITLE = LocalizedText(tr="Toplu ödeme bakiye bekliyor", en="A bulk payment needs funds")
-SHORT_BODY = LocalizedText(
+AWAITING_FUNDS_TITLE = LocalizedText(
+    tr="Toplu ödeme bakiye bekliyor", en="A bulk payment needs funds"
+)
+AWAITING_FUNDS_BODY = LocalizedText(
     tr="{file} için hesapta {amount} olmalı. {days} gün içinde para gelirse kendiliğinden ödenir.",
     en="{file} needs {amount} in the account. It is paid by itself if that arrives in {days} days.",
 )
@@ -76,7 +82,7 @@ def start_due_files(transaction: Transaction, account_id: str, latest_due_date: 
             with roll_back_on_refusal(transaction):
                 _start_due_file(transaction, bulk_payment)
         except InsufficientFundsError:
-            _wait_for_funds(transaction, bulk_payment)
+            _mark_awaiting_funds(transaction, bulk_payment)
         except ApiError:
             _fail_file(transaction, bulk_payment)
 
@@ -94,7 +100,7 @@ def close_scheduled_file(
 
 
 def _start_due_file(transaction: Transaction, bulk_payment: BulkPayment) -> None:
-    """A file that nobody approved counts against its maker's limits of the day it is paid."""
+    """Starts the file. Unless it was approved, it counts against its maker's limits for today."""
     maker = load_actor(transaction, bulk_payment.maker_id)
     access = get_payment_access(transaction, maker, bulk_payment.account_id)
     due = transaction.update_record(BulkPayment, bulk_payment, is_awaiting_funds=False)
@@ -108,15 +114,15 @@ def _start_due_file(transaction: Transaction, bulk_payment: BulkPayment) -> None
     _record_status(transaction, started, maker.user_id)
 
 
-def _wait_for_funds(transaction: Transaction, bulk_payment: BulkPayment) -> None:
+def _mark_awaiting_funds(transaction: Transaction, bulk_payment: BulkPayment) -> None:
     if bulk_payment.is_awaiting_funds:
         return
     transaction.update_record(BulkPayment, bulk_payment, is_awaiting_funds=True)
     total = localize_money(bulk_payment.amount + bulk_payment.fee, bulk_payment.currency)
-    body = SHORT_BODY.fill_template(
+    body = AWAITING_FUNDS_BODY.fill_template(
         file=bulk_payment.file_name, amount=total, days=str(MAX_START_DELAY.days)
     )
-    _notify_account(transaction, bulk_payment, SHORT_TITLE, body)
+    _notify_account(transaction, bulk_payment, AWAITING_FUNDS_TITLE, body)
 
 
 def _fail_file(transaction: Transaction, bulk_payment: BulkPayment) -> None:

@@ -29,7 +29,7 @@ class SkipReason(StrEnum):
     ABOVE_HEADER = "above_header"
     REPEATED_HEADER = "repeated_header"
     TOTAL = "total"
-    # It has neither an IBAN nor an amount.
+    # The row has neither an IBAN nor an amount.
     NOTE = "note"
 
 
@@ -46,7 +46,7 @@ class ReadColumn(Schema):
 
 
 class FileReading(Schema):
-    """What was read of a file, and what was left out."""
+    """Lists the sheet and columns that were read, and the rows that were skipped."""
 
     # None for a CSV file.
     sheet_name: str | None
@@ -66,7 +66,7 @@ class LayoutColumn(Schema):
     heading: str
     # The column's first value.
     sample: str
-    # None if the column is not read, or is in doubt.
+    # None if the column is not read or is ambiguous.
     field: ColumnField | None
 
 
@@ -111,7 +111,7 @@ class BulkPaymentSummary(Schema):
 
 class BulkPaymentResponse(BulkPaymentSummary):
     total: Amount
-    # Rows that could not be paid, or whose transfer came back or was cancelled.
+    # Counts the rows with a problem, and those whose transfer failed or was cancelled.
     unpaid_count: int
     can_cancel: bool
     can_view_rows: bool
@@ -119,9 +119,10 @@ class BulkPaymentResponse(BulkPaymentSummary):
     reading: FileReading | None
     # A recent file with the same IBANs and amounts. Set until this one starts.
     duplicate_of: BulkPaymentSummary | None
-    # Set for a draft and for a scheduled file. Only a file that is due now is refused for it.
+    # The missing funds of a draft or a scheduled file. They block submission only if the file is
+    # not dated in the future.
     shortfall: Amount | None
-    # The rest describe a draft.
+    # The remaining fields apply only to a draft.
     edit_count: int
     will_need_approval: bool
     lacks_approvers: bool

@@ -1,4 +1,4 @@
-"""What a maker does with a draft: ask for a code, submit it, or withdraw it before it starts."""
+"""Sends a draft's challenge, submits the draft, and cancels a file that has not started."""
 
 from datetime import datetime, timedelta
 
@@ -78,12 +78,12 @@ def submit_bulk_payment(
     )
     if is_dated_ahead(transaction, draft) and not needs_approval(transaction, actor, access, draft):
         # Its limit is reserved on its payment date.
-        return _finish_action(transaction, actor, start_file(transaction, draft))
+        return _audit_and_build_response(transaction, actor, start_file(transaction, draft))
     payment = build_bulk_payment(transaction, actor, draft)
     bulk_payment = execute_or_request_approval(
         transaction, actor, access, PENDING_BULK_PAYMENTS, draft, payment
     )
-    return _finish_action(transaction, actor, bulk_payment)
+    return _audit_and_build_response(transaction, actor, bulk_payment)
 
 
 def cancel_bulk_payment(
@@ -93,12 +93,12 @@ def cancel_bulk_payment(
     if bulk_payment.status is BulkPaymentStatus.SCHEDULED:
         cancelled = _cancel_scheduled_file(transaction, actor, bulk_payment_id)
     elif bulk_payment.maker_id == actor.user_id:
-        # The request is locked before its subject, as an approver does.
+        # Locks the request before the bulk payment, as a decision does, to avoid a deadlock.
         cancel_approval_request(transaction, bulk_payment_id)
         cancelled = PENDING_BULK_PAYMENTS.cancel_subject(transaction, bulk_payment_id)
     else:
         raise NotFoundError("BulkPayment", bulk_payment_id)
-    return _finish_action(transaction, actor, cancelled)
+    return _audit_and_build_response(transaction, actor, cancelled)
 
 
 def _cancel_scheduled_file(
@@ -117,7 +117,7 @@ def _build_subject(draft: BulkPayment) -> str:
     return f"{draft.id}/{draft.edit_count}"
 
 
-def _finish_action(
+def _audit_and_build_response(
     transaction: Transaction, actor: Actor, bulk_payment: BulkPayment
 ) -> BulkPaymentResponse:
     action = f"bulk_payment.{bulk_payment.status}"

@@ -1,4 +1,4 @@
-"""Reads an uploaded file with the columns that were detected, picked or remembered."""
+"""Reads an uploaded file with columns that are detected, picked by the user or stored earlier."""
 
 from dataclasses import dataclass
 
@@ -44,11 +44,11 @@ async def upload_file(
 ) -> BulkPaymentResponse:
     source, sheet = await _read_sheet(caller, upload)
     if picked_columns is None:
-        columns, unsettled_fields = await _suggest_columns(caller, sheet)
+        columns, unresolved_fields = await _suggest_columns(caller, sheet)
     else:
-        columns, unsettled_fields = picked_columns, _list_invalid_picks(sheet, picked_columns)
-    if unsettled_fields:
-        raise FileHeaderError(f"columns are missing or in doubt: {', '.join(unsettled_fields)}")
+        columns, unresolved_fields = picked_columns, _list_invalid_fields(sheet, picked_columns)
+    if unresolved_fields:
+        raise FileHeaderError(f"columns are missing or ambiguous: {', '.join(unresolved_fields)}")
     rows, reading = await caller.services.spreadsheet_pool.run_function(
         parse_payment_rows, sheet, columns, source.currency
     )
@@ -85,15 +85,15 @@ async def _read_sheet(caller: Caller, upload: Upload) -> tuple[Account, PaymentS
 async def _suggest_columns(
     caller: Caller, sheet: PaymentSheet
 ) -> tuple[ColumnIndexes, list[ColumnField]]:
-    """Return the columns, and the fields that the user still has to pick."""
-    remembered = await caller.run_action(Capability.PAY, _find_choice, sheet.headings_hash)
-    if remembered is not None and not _list_invalid_picks(sheet, remembered):
-        return remembered, []
+    """Returns the columns, and the fields that the user still has to pick."""
+    stored_columns = await caller.run_action(Capability.PAY, _find_choice, sheet.headings_hash)
+    if stored_columns is not None and not _list_invalid_fields(sheet, stored_columns):
+        return stored_columns, []
     columns = await caller.services.spreadsheet_pool.run_function(layouts.detect_columns, sheet)
-    return columns, layouts.list_unsettled_fields(sheet, columns)
+    return columns, layouts.list_unresolved_fields(sheet, columns)
 
 
-def _list_invalid_picks(sheet: PaymentSheet, columns: ColumnIndexes) -> list[ColumnField]:
+def _list_invalid_fields(sheet: PaymentSheet, columns: ColumnIndexes) -> list[ColumnField]:
     indexes = list(columns.values())
     return [field for field in layouts.REQUIRED_FIELDS if field not in columns] + [
         field

@@ -1,4 +1,4 @@
-"""Dated files and a payroll's queued EFTs, for when their maker loses the right to pay."""
+"""Cancels or reassigns the scheduled files and queued payroll EFTs of a maker who cannot pay."""
 
 from collections import defaultdict
 from collections.abc import Sequence
@@ -22,7 +22,7 @@ from kervan.transfers.models import Transfer, TransferStatus
 
 
 def _lock_waiting_files(transaction: Transaction, maker_id: str) -> list[WaitingPayment]:
-    """A payroll's queued rows are one item, so that the list shows no name or salary."""
+    """Groups a payroll's queued transfers into one item, which shows no name or salary."""
     scheduled = select(BulkPayment).where(IS_SCHEDULED, BulkPayment.maker_id == maker_id)
     amounts: defaultdict[str, Decimal] = defaultdict(Decimal)
     for bulk_payment in transaction.fetch_all(scheduled.with_for_update()):

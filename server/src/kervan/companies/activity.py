@@ -21,9 +21,9 @@ from kervan.companies.schemas import (
 )
 from kervan.companies.users import get_user_names
 
-# What staff look at and ask of each other is the bank's own business.
+# Internal staff actions, such as viewing a customer, are hidden from the company.
 BANK_ONLY_ACTION_PREFIXES = ("staff.", "staff_approval.")
-# The start of each action. `products` has every action that no other category has.
+# The action prefixes of each category. `products` covers the actions that match none of them.
 CATEGORY_PREFIXES = {
     ActivityCategory.PAYMENTS: (
         "transfer.",
@@ -62,7 +62,7 @@ def list_activity(
     differences = {change.id: list_differences(change, currencies) for change in changes}
 
     def build_response(event: AuditEvent) -> ActivityResponse:
-        """The schema picks the details that a customer may see; the rest are for the bank."""
+        """Exposes only the keys of `details` that ActivityResponse declares."""
         details = event.details or {}
         return ActivityResponse.model_validate(
             {

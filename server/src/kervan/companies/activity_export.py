@@ -1,4 +1,4 @@
-"""The activity log as a CSV file, read one page to a transaction."""
+"""Streams the activity log as CSV, reading each page in its own transaction."""
 
 from collections.abc import AsyncIterator
 
@@ -36,7 +36,7 @@ async def stream_activity_file(
 ) -> AsyncIterator[str]:
     yield BYTE_ORDER_MARK + format_csv_rows([HEADINGS[language]], language)
     query = ActivityListRequest(**dict(activity_filter))
-    # Set afterwards, because it is above the most that a client may ask for.
+    # Assigned after validation, because EXPORT_PAGE_SIZE exceeds the maximum of `limit`.
     query.limit = EXPORT_PAGE_SIZE
     while True:
         page = await caller.run_long_action(Capability.MANAGE_USERS, list_activity, query)

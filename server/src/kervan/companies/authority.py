@@ -1,4 +1,7 @@
-"""Nobody creates authority that they lack: which changes wait, and who can approve them."""
+"""Decides which user changes need a second approval, and which admins can give it.
+
+An admin acting alone cannot grant more than their own permissions.
+"""
 
 from collections import defaultdict
 from collections.abc import Collection, Mapping, Sequence
@@ -20,25 +23,25 @@ Grants = Mapping[str, PermissionGrant]
 def list_wait_reasons(
     own_grants: Grants, old: UserState, new: UserState, *, is_sponsor: bool
 ) -> list[WaitReason]:
-    """Return why an admin with `own_grants` cannot make the change alone."""
+    """Returns why an admin with `own_grants` cannot make the change alone."""
     raised = _list_raised_grants(old, new)
     conditions = {
         WaitReason.ADMIN_CHANGE: _is_admin_change(old, new),
         WaitReason.HIGHER_LIMIT: not all(_can_grant_alone(own_grants, item) for item in raised),
         WaitReason.OWN_DAILY_LIMIT: any(_has_daily_limit(own_grants, item) for item in raised),
         WaitReason.USER_HAS_MORE: not all(
-            _can_grant_alone(own_grants, item) for item in _list_handed_over_grants(old, new)
+            _can_grant_alone(own_grants, item) for item in _list_grants_of_new_holder(old, new)
         ),
         WaitReason.CONFIRMATION: is_sponsor and new.is_confirmed and not old.is_confirmed,
     }
     return [reason for reason, applies in conditions.items() if applies]
 
 
-def is_widening(old: UserState, new: UserState) -> bool:
-    """Whether the change gives anyone access or rights that they did not have."""
+def expands_access(old: UserState, new: UserState) -> bool:
+    """Returns whether the change gives anyone access or rights that they did not have."""
     return (
         bool(_list_raised_grants(old, new))
-        or passes_on_salaries(old, new)
+        or grants_salary_access(old, new)
         or new.phone != old.phone
         or (new.is_active and not old.is_active)
         or (new.is_confirmed and not old.is_confirmed)
@@ -46,20 +49,23 @@ def is_widening(old: UserState, new: UserState) -> bool:
     )
 
 
-def passes_on_salaries(old: UserState, new: UserState) -> bool:
-    """Whether the change grants the right to see salaries, or hands over a user who has it."""
-    is_handed_over = new.phone != old.phone or (new.is_active and not old.is_active)
-    return new.can_view_salaries and (is_handed_over or not old.can_view_salaries)
+def grants_salary_access(old: UserState, new: UserState) -> bool:
+    """Returns whether the change gives salary access to a user or to a new holder of their login.
+
+    A new phone and a reactivation both count as a new holder.
+    """
+    has_new_holder = new.phone != old.phone or (new.is_active and not old.is_active)
+    return new.can_view_salaries and (has_new_holder or not old.can_view_salaries)
 
 
 def is_looser_limit(old_limit: Decimal | None, new_limit: Decimal | None) -> bool:
-    """None means no limit."""
+    """Returns whether `new_limit` is above `old_limit`. None means unlimited."""
     return old_limit is not None and (new_limit is None or new_limit > old_limit)
 
 
 @dataclass(frozen=True, slots=True)
 class CompanyAdmins:
-    """A company's active admins and their rights. The bank decides what none can approve."""
+    """A company's active admins and their grants. Staff decide a change that none can approve."""
 
     admins: Sequence[User]
     # By admin id.
@@ -76,17 +82,21 @@ class CompanyAdmins:
     def list_user_approvers(
         self, requester_id: str | None, user_id: str | None, old: UserState, new: UserState
     ) -> list[User]:
-        """Approval confirms the user, so one of the two admins must not be their sponsor."""
+        """Returns the admins who can approve the change.
+
+        Approval also confirms the user, so the requester and the approver must not both be sponsors
+        of that user.
+        """
         excluded_ids = {requester_id, user_id}
         if self.is_sponsor(requester_id, user_id):
             excluded_ids.update(self.sponsor_ids[user_id])
-        needed = [*_list_raised_grants(old, new), *_list_handed_over_grants(old, new)]
+        needed = [*_list_raised_grants(old, new), *_list_grants_of_new_holder(old, new)]
         return [
             admin
             for admin in self.admins
             if admin.id not in excluded_ids
-            and (admin.can_view_salaries or not passes_on_salaries(old, new))
-            and all(_holds_grant(self.grants[admin.id], grant) for grant in needed)
+            and (admin.can_view_salaries or not grants_salary_access(old, new))
+            and all(_can_approve_grant(self.grants[admin.id], grant) for grant in needed)
         ]
 
     def list_rule_approvers(self, requester_id: str | None, account_id: str) -> list[User]:
@@ -120,13 +130,16 @@ def load_admins(transaction: Transaction, customer_id: str) -> CompanyAdmins:
 
 
 def _is_admin_change(old: UserState, new: UserState) -> bool:
-    """An admin's new phone counts too: whoever holds it can lock that admin out."""
+    """Returns whether the change affects an admin's role, active status or phone.
+
+    The phone counts because the holder of the new number can lock that admin out.
+    """
     is_admin = Role.ADMIN in (old.role, new.role)
     return is_admin and (old.role, old.is_active, old.phone) != (new.role, new.is_active, new.phone)
 
 
 def _list_raised_grants(old: UserState, new: UserState) -> list[PermissionGrant]:
-    """Return each grant that gains something, with only the flags whose part has risen."""
+    """Returns the new or raised grants. Each keeps only the flags that were added or raised."""
     raised = []
     for account_id, grant in new.grants.items():
         before = old.grants.get(account_id, PermissionGrant(account_id=account_id))
@@ -139,8 +152,11 @@ def _list_raised_grants(old: UserState, new: UserState) -> list[PermissionGrant]
     return raised
 
 
-def _list_handed_over_grants(old: UserState, new: UserState) -> list[PermissionGrant]:
-    """A new phone or a reactivation hands all that the user has to whoever holds the phone."""
+def _list_grants_of_new_holder(old: UserState, new: UserState) -> list[PermissionGrant]:
+    """Returns all of the user's grants if the phone changes or the user is reactivated.
+
+    In both cases the holder of the phone gains every permission of the user.
+    """
     is_reactivation = new.is_active and not old.is_active and not old.is_new
     return list(new.grants.values()) if is_reactivation or new.phone != old.phone else []
 
@@ -150,19 +166,22 @@ def _can_grant_alone(own_grants: Grants, grant: PermissionGrant) -> bool:
     return (
         own is not None
         and _can_grant_payments(own, grant)
-        and (not grant.can_approve or _could_pay_approvals(own, grant))
+        and (not grant.can_approve or _can_pay_approval_limit(own, grant))
     )
 
 
-def _holds_grant(own_grants: Grants, grant: PermissionGrant) -> bool:
-    """A second admin also passes on the approval limit that they hold themselves."""
+def _can_approve_grant(own_grants: Grants, grant: PermissionGrant) -> bool:
+    """Returns whether an admin with `own_grants` can approve `grant` as the second admin.
+
+    Unlike in `_can_grant_alone`, the admin's own `approval_limit` also counts.
+    """
     own = own_grants.get(grant.account_id)
     return (
         own is not None
         and _can_grant_payments(own, grant)
         and (
             not grant.can_approve
-            or _could_pay_approvals(own, grant)
+            or _can_pay_approval_limit(own, grant)
             or _covers_approvals(own, grant)
         )
     )
@@ -174,11 +193,11 @@ def _has_daily_limit(own_grants: Grants, grant: PermissionGrant) -> bool:
 
 
 def _can_grant_payments(own: PermissionGrant, grant: PermissionGrant) -> bool:
-    """With a limit of zero, a user only prepares payments."""
+    """Always allows a `transaction_limit` of zero, with which every payment needs approval."""
     return not (grant.can_initiate and grant.transaction_limit) or _covers_payments(own, grant)
 
 
-def _could_pay_approvals(own: PermissionGrant, grant: PermissionGrant) -> bool:
+def _can_pay_approval_limit(own: PermissionGrant, grant: PermissionGrant) -> bool:
     return own.daily_limit is None and not is_looser_limit(
         own.transaction_limit, grant.approval_limit
     )

@@ -1,4 +1,4 @@
-"""What bank staff do to a company's users. The console has checked the staff user's rights."""
+"""Applies staff changes to a company's users. The caller has authorised the staff user."""
 
 from collections.abc import Sequence
 
@@ -14,7 +14,7 @@ from kervan.companies.user_plans import complete_approval_limit
 
 
 def lock_change(transaction: Transaction, change_id: str) -> CompanyChange:
-    """A change is locked through its company."""
+    """Locks the company's row, which guards all of its changes, and reads the change again."""
     customer_id = transaction.get_record(CompanyChange, change_id).customer_id
     transaction.get_record(Customer, customer_id, lock=True)
     return transaction.get_record(CompanyChange, change_id)

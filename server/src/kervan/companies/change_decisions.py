@@ -1,4 +1,4 @@
-"""A second admin's decision on a pending change, and its withdrawal by the first."""
+"""Approves or rejects a pending change for a second admin, or cancels it for its requester."""
 
 from kervan.auth.actor import Actor
 from kervan.auth.challenges import consume_challenge, send_challenge
@@ -65,7 +65,7 @@ def decide_change(
 
 
 def cancel_change(transaction: Transaction, actor: Actor, change_id: str) -> CompanyChangeResponse:
-    """Cancelling a cancelled change succeeds, so the request is safe to repeat."""
+    """Cancels the change. An already cancelled change succeeds, so the request is idempotent."""
     changes.lock_company(transaction, actor)
     change = get_company_change(transaction, actor, change_id)
     if change.requester_id != actor.user_id:

@@ -25,14 +25,14 @@ def list_pending_changes(transaction: Transaction, actor: Actor) -> Page[Company
 
 
 def get_pending_change_ids(transaction: Transaction, customer_id: str) -> dict[str, str]:
-    """Return each pending change's id by its subject's."""
+    """Maps `subject_id` to the id of the subject's pending change."""
     return {item.subject_id: item.id for item in _fetch_pending_changes(transaction, customer_id)}
 
 
 def list_user_changes(
     transaction: Transaction, actor: Actor, user_id: str, since_version: int
 ) -> Page[CompanyChangeResponse]:
-    """Return the changes that were applied to `since_version` and later ones, oldest first."""
+    """Returns the changes that were applied to `since_version` and later ones, oldest first."""
     user = transaction.get_record(User, user_id)
     if user.customer_id != actor.customer_id:
         raise NotFoundError("User", user_id)

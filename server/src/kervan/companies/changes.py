@@ -1,4 +1,4 @@
-"""A change from its request to its end. Every function's caller has locked the company."""
+"""Creates, applies and closes company changes. Callers must first call `lock_company`."""
 
 from datetime import timedelta
 
@@ -30,7 +30,7 @@ State = UserState | SigningRuleState
 
 
 def lock_company(transaction: Transaction, actor: Actor) -> Customer:
-    """Serialise the company's changes, and check the actor's role again under the lock."""
+    """Serialises the company's changes and checks the actor's role again under the lock."""
     company = transaction.get_record(Customer, actor.customer_id, lock=True)
     require_capability(load_actor(transaction, actor.user_id), Capability.MANAGE_USERS)
     return company
@@ -44,7 +44,7 @@ def select_pending_changes(transaction: Transaction) -> Select[CompanyChange]:
 
 
 def get_current_status(transaction: Transaction, change: CompanyChange) -> CompanyChangeStatus:
-    """A change is expired from `expires_at` on, even before the worker has recorded that."""
+    """Returns EXPIRED from `expires_at` on, even before the worker has stored that status."""
     is_pending = change.status is CompanyChangeStatus.PENDING
     is_overdue = is_pending and change.expires_at <= transaction.now
     return CompanyChangeStatus.EXPIRED if is_overdue else change.status
@@ -64,7 +64,7 @@ def insert_change(
     old: State,
     new: State,
 ) -> CompanyChange:
-    """Store a pending change, which replaces the one that the subject has."""
+    """Inserts a pending change, and cancels any earlier pending change of `subject_id`."""
     _cancel_changes(transaction, customer_id, CompanyChange.subject_id == subject_id, requester_id)
     is_user = isinstance(new, UserState)
     return transaction.insert_record(
@@ -85,7 +85,7 @@ def request_approval(transaction: Transaction, change: CompanyChange) -> None:
     approvers = load_admins(transaction, change.customer_id).list_change_approvers(change)
     notices.notify_change_request(transaction, change, approvers)
     _record_change(transaction, change, "company_change.requested", change.requester_id)
-    _refer_changes_to_bank(transaction, change.customer_id)
+    _request_staff_approvals(transaction, change.customer_id)
 
 
 def apply_change(
@@ -94,7 +94,7 @@ def apply_change(
     change: CompanyChange,
     decider_id: str | None = None,
 ) -> CompanyChange:
-    """`decider_id` is the second admin or the staff user who approved a change that waited."""
+    """Applies the change. `decider_id` is its approver, or None if it needed no approval."""
     change = transaction.update_record(
         CompanyChange,
         change,
@@ -117,7 +117,7 @@ def apply_change(
     if new.role is not Role.ADMIN or not new.is_active:
         is_their_request = CompanyChange.requester_id == change.subject_id
         _cancel_changes(transaction, change.customer_id, is_their_request, change.requester_id)
-    _refer_changes_to_bank(transaction, change.customer_id)
+    _request_staff_approvals(transaction, change.customer_id)
     action = get_user_action(old, new)
     notices.notify_user_change(transaction, change, action)
     _record_change(transaction, change, f"company_user.{action}", change.requester_id)
@@ -131,7 +131,7 @@ def close_change(
     decider_id: str | None,
     reject_reason: str | None = None,
 ) -> CompanyChange:
-    """End a pending change without applying it."""
+    """Ends a pending change without applying it."""
     change = transaction.update_record(
         CompanyChange,
         change,
@@ -147,8 +147,8 @@ def close_change(
     return change
 
 
-def _refer_changes_to_bank(transaction: Transaction, customer_id: str) -> None:
-    """Queue each pending change that no admin can approve, as after its approver is removed."""
+def _request_staff_approvals(transaction: Transaction, customer_id: str) -> None:
+    """Requests staff approval for each pending change that no admin can approve."""
     statement = select_pending_changes(transaction).where(CompanyChange.customer_id == customer_id)
     admins = load_admins(transaction, customer_id)
     for change in transaction.fetch_all(statement):

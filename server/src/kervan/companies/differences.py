@@ -1,4 +1,4 @@
-"""What a change did, field by field."""
+"""Lists the field-level differences between a change's old and new values."""
 
 from collections.abc import Mapping
 from decimal import Decimal
@@ -14,7 +14,7 @@ FieldValues = dict[ChangedField, str]
 
 
 def list_differences(change: CompanyChange, currencies: Mapping[str, Currency]) -> list[Difference]:
-    """`currencies` has the accounts that the reader can see. The others are left out."""
+    """Omits accounts that are not in `currencies`, which holds those that the reader can see."""
     if change.kind is CompanyChangeKind.SIGNING_RULE:
         old_rule, new_rule = map(_get_rule_values, (change.old_values, change.new_values))
         currency = currencies.get(change.subject_id)
@@ -42,7 +42,7 @@ def _compare_values(
     account_id: str | None = None,
     currency: Currency | None = None,
 ) -> list[Difference]:
-    """A field that `after` lacks went with its flag, which says enough."""
+    """Ignores fields that `after` lacks: a limit is absent only when its flag is off."""
     return [
         Difference(
             field=field,

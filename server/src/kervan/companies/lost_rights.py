@@ -1,4 +1,4 @@
-"""Stops the payments that wait in a user's name on accounts that they can no longer pay from."""
+"""Stops or reassigns a user's waiting payments on accounts that they can no longer pay from."""
 
 from collections.abc import Iterator, Sequence
 
@@ -27,7 +27,8 @@ def lock_affected_payments(
     lost_account_ids = _list_payable_account_ids(old) - _list_payable_account_ids(new)
     if not lost_account_ids:
         return
-    # A payment in progress holds its account's lock, so it is either listed or sees the change.
+    # A payment in progress holds its account's lock, so it either commits before the listing below
+    # or runs after the permission change.
     lock_accounts(transaction, lost_account_ids)
     for kind in kinds:
         for payment in kind.lock_payments(transaction, user_id):
@@ -38,7 +39,10 @@ def lock_affected_payments(
 def can_take_over(
     transaction: Transaction, admin_id: str, maker_id: str, payment: WaitingPayment
 ) -> bool:
-    """A payroll's maker sees its rows, so only an admin who already sees them can take it over."""
+    """Returns whether `admin_id` can become the payment's maker.
+
+    A payroll's maker can see its rows, so the admin must already have access to them.
+    """
     if payment.payroll_id is not None and not can_view_payroll(
         transaction, load_actor(transaction, admin_id), payment.payroll_id, maker_id
     ):
@@ -59,7 +63,7 @@ def settle_waiting_payments(
     old: UserState,
     new: UserState,
 ) -> set[str]:
-    """Stop each affected payment or pass it to the requester. Return the ids of those stopped."""
+    """Stops each affected payment or reassigns it to the requester. Returns the stopped ids."""
     maker_id, admin_id = change.subject_id, change.requester_id
     stopped_ids = set()
     for kind, payment in lock_affected_payments(transaction, kinds, maker_id, old, new):

@@ -28,7 +28,7 @@ class CompanyChange(Entity, kw_only=True):
 
     customer_id: Mapped[str] = mapped_column(ForeignKey("customers.id"))
     kind: Mapped[CompanyChangeKind]
-    # A user or an account. It has at most one pending change.
+    # The id of a user or an account, which has at most one pending change.
     subject_id: Mapped[str] = mapped_column(index=True)
     # None for bank staff.
     requester_id: Mapped[str | None] = mapped_column(ForeignKey("users.id"))
@@ -36,7 +36,7 @@ class CompanyChange(Entity, kw_only=True):
     old_values: Mapped[JsonObject]
     new_values: Mapped[JsonObject]
     status: Mapped[CompanyChangeStatus] = mapped_column(default=CompanyChangeStatus.PENDING)
-    # The second admin or the staff user. None if the change did not wait.
+    # Who approved, rejected or cancelled the change. None if it applied at once or expired.
     decider_id: Mapped[str | None] = mapped_column(default=None)
     reject_reason: Mapped[TextColumn | None] = mapped_column(default=None)
     created_at: Mapped[datetime]

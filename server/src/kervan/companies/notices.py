@@ -90,14 +90,14 @@ def get_subject_text(transaction: Transaction, change: CompanyChange) -> Localiz
 
 
 def notify_user_change(transaction: Transaction, change: CompanyChange, action: str) -> None:
-    """Notify the user and every active admin but the requester."""
+    """Notifies the user and every active admin but the requester."""
     user = transaction.get_record(User, change.subject_id)
     body = USER_BODIES.get(action, UPDATED_BODY).fill_template(
         editor=_get_requester_name(transaction, change), name=user.name
     )
     notice = Notice(TITLE, body, NotificationTarget.COMPANY_USER, user.id)
     notify_users(transaction, _list_other_admin_ids(transaction, change), notice)
-    # No target: only an admin can open a user's page.
+    # This notice has no target, because only an admin can open the user detail screen.
     notify_users(transaction, [user.id], Notice(TITLE, body))
 
 
@@ -129,7 +129,7 @@ def notify_old_phone(transaction: Transaction, user: User, company: str, new_pho
 
 
 def notify_deactivation(transaction: Transaction, user: User, company: str) -> None:
-    """Use SMS, since the user can no longer read notifications in the app."""
+    """Uses SMS, since the user can no longer read notifications in the app."""
     text = DEACTIVATED_SMS.fill_template(company=company)
     enqueue_sms(transaction, user.phone, text.get_text(user.language))
 

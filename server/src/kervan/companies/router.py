@@ -38,7 +38,7 @@ from kervan.companies.schemas import (
     UserPreviewResponse,
 )
 
-# Released apps save a user without a key.
+# The key is optional because older app versions update a user without one.
 OptionalIdempotencyKey = Annotated[
     str | None, Header(alias="Idempotency-Key", pattern="^[!-~]{1,128}$")
 ]
@@ -74,7 +74,7 @@ async def list_company_user_changes(
     since_version: Annotated[int, Query(alias="sinceVersion", ge=0)],
     caller: SignedInCaller,
 ) -> Page[CompanyChangeResponse]:
-    """What has changed since `sinceVersion`, oldest first."""
+    """Lists the changes applied since `sinceVersion`, oldest first."""
     return await caller.run_action(
         MANAGE_USERS, change_queries.list_user_changes, user_id, since_version
     )
@@ -82,7 +82,7 @@ async def list_company_user_changes(
 
 @router.get("/changes")
 async def list_company_changes(caller: SignedInCaller) -> Page[CompanyChangeResponse]:
-    """The changes that wait for a second admin or for the bank."""
+    """Lists the changes that are pending approval by a second admin or by the bank."""
     return await caller.run_action(MANAGE_USERS, change_queries.list_pending_changes)
 
 
@@ -126,7 +126,10 @@ async def update_signing_rule(
     idempotency_key: IdempotencyKey,
     caller: SignedInCaller,
 ) -> SigningRuleResponse:
-    """`id` is the account's. A looser rule waits, under `pendingChangeId`."""
+    """Sets the rule of the account `id`.
+
+    A looser rule needs approval and sets `pendingChangeId`.
+    """
     return await caller.run_idempotent_action(
         MANAGE_USERS,
         idempotency_key,
@@ -156,21 +159,24 @@ async def export_company_activity(
 
 
 def create_user_change_router(kinds: WaitingKinds) -> APIRouter:
-    """The routes that can take a right away, and with it stop the payments of `kinds`."""
+    """Creates the routes that can revoke a permission, which stops waiting payments of `kinds`."""
     change_router = APIRouter(prefix="/company", tags=["company"])
 
     @change_router.post("/users/preview")
     async def preview_company_user_change(
         body: UserPreviewRequest, caller: SignedInCaller
     ) -> UserPreviewResponse:
-        """Whether saving would wait and for whom, and which payments it would stop."""
+        """Returns whether saving needs approval, who can approve, and which payments it stops."""
         return await caller.run_action(MANAGE_USERS, service.preview_change, body, kinds)
 
     @change_router.post("/users")
     async def create_company_user(
         body: CompanyUserCreateRequest, idempotency_key: IdempotencyKey, caller: SignedInCaller
     ) -> CompanyUserResponse:
-        """Add a user, who gets a temporary password by SMS, unless `pendingChangeId` is set."""
+        """Adds a user and sends a temporary password by SMS, unless the addition needs approval.
+
+        In that case the response has a `pendingChangeId`.
+        """
         await caller.services.run_in_transaction(authorize_token, caller.token, MANAGE_USERS)
         temporary = await generate_temporary_password(caller.services)
         return await caller.run_idempotent_action(
@@ -198,7 +204,10 @@ def create_user_change_router(kinds: WaitingKinds) -> APIRouter:
         caller: SignedInCaller,
         idempotency_key: OptionalIdempotencyKey = None,
     ) -> CompanyUserResponse:
-        """Edit, deactivate, reactivate or confirm a user. With `pendingChangeId` set, it waits."""
+        """Edits, deactivates, reactivates or confirms a user.
+
+        If the change needs approval, the response has a `pendingChangeId`.
+        """
         if idempotency_key is None:
             return await caller.run_action(MANAGE_USERS, service.update_user, user_id, body, kinds)
         return await caller.run_idempotent_action(

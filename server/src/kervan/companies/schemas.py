@@ -18,10 +18,10 @@ MAX_TAKE_OVER_COUNT = 5000
 
 
 class PermissionGrant(Schema):
-    """A grant with neither flag lets the user see the account.
+    """A user's permission on one account. With neither flag, it allows only viewing.
 
-    An `approvalLimit` of null means no limit. Left out, it stays as it is, and for a new approver
-    it is the payment limit of the admin who grants it.
+    An `approvalLimit` of null means no limit. If it is omitted, an existing approver keeps the
+    stored limit, and a new approver gets the granting admin's `perTxLimit`.
     """
 
     account_id: Id
@@ -59,7 +59,7 @@ class NewCompanyUser(NewUserDetails):
 
 
 class CompanyUserChange(Schema):
-    """The user's whole new state. Without `id_card_serial` the stored one stays."""
+    """The user's complete new state. Omitting `idCardSerial` keeps the stored serial."""
 
     id_card_serial: IdCardSerial | None = None
     name: Name
@@ -67,13 +67,13 @@ class CompanyUserChange(Schema):
     role: Role
     is_active: bool
     permissions: PermissionGrants
-    # Left out, it stays as it is.
+    # None keeps the stored value.
     can_view_salaries: bool | None = None
     # The version that the admin saw. The save is refused if the user has changed since.
     version: int | None = None
-    # States that the user is not the admin who set them up.
+    # True if the admin attests that the user is a different person from their sponsor.
     confirms_identity: bool | None = None
-    # The user's waiting payments that pass to the admin. The others are stopped.
+    # The ids of the waiting payments to reassign to the admin. The others are stopped.
     take_over_ids: Annotated[list[Id], Field(max_length=MAX_TAKE_OVER_COUNT)] | None = None
 
 
@@ -86,7 +86,7 @@ class CompanyUserUpdateRequest(CompanyUserChange, OtpProof):
 
 
 class UserPreviewRequest(Schema):
-    """The values of a form that decide what saving it would do. `user_id` is None when adding."""
+    """The form values that determine the effects of saving. `userId` is null for a new user."""
 
     user_id: Id | None = None
     phone: Phone | None = None
@@ -120,11 +120,11 @@ class WaitingPaymentResponse(Schema):
 class UserPreviewResponse(Schema):
     # Empty if the change would apply at once.
     wait_reasons: list[WaitReason]
-    # The admins who could approve it. Without any, it waits for the bank.
+    # The admins who could approve the change. If empty, the bank decides it.
     approver_names: list[str]
-    # The user would trace to the calling admin alone.
+    # True if the change would make the user unconfirmed, with the calling admin as sponsor.
     becomes_unconfirmed: bool
-    # What the change would stop.
+    # The payments that the change would stop.
     waiting_payments: list[WaitingPaymentResponse]
 
 
@@ -158,7 +158,7 @@ class Difference(Schema):
 
 
 class ChangedUser(Schema):
-    """Whom the approver of a change vouches for."""
+    """The user whose identity the approver of a change confirms."""
 
     name: str
     national_id: str
@@ -174,11 +174,11 @@ class CompanyChangeResponse(Schema):
     # Set when `kind` is `user`.
     user: ChangedUser | None
     differences: list[Difference]
-    # None for the bank.
+    # None if bank staff made the change.
     requester_name: str | None
-    # None for the bank, and if nobody decided.
+    # None if bank staff decided, or if nobody did.
     decider_name: str | None
-    # The admins who can approve a pending change. Without any, it waits for the bank.
+    # The admins who can approve a pending change. If empty, the bank decides it.
     approver_names: list[str]
     can_decide: bool
     can_cancel: bool
@@ -189,7 +189,7 @@ class CompanyChangeResponse(Schema):
 
 
 class ChangeReference(Schema):
-    """The payload of a change in the bank's queue."""
+    """The payload of a change's StaffApproval."""
 
     change_id: str
 
@@ -229,11 +229,11 @@ class CompanyUserResponse(Schema):
     can_edit: bool
     can_view_salaries: bool
     permissions: list[PermissionResponse]
-    # Both are None for the bank.
+    # Each is None if bank staff did it.
     added_by_name: str | None
     phone_set_by_name: str | None
     is_confirmed: bool
-    # The admins whose limits bind an unconfirmed user.
+    # The admins whose limits also apply to an unconfirmed user.
     sponsor_names: list[str]
     pending_change_id: str | None
     created_at: datetime
@@ -252,7 +252,7 @@ class SigningRuleResponse(Schema):
     account_id: str
     dual_approval_threshold: Amount | None
     approver_count: int
-    # The admins who could approve a looser rule. Without any, it waits for the bank.
+    # The admins who could approve a looser rule. If empty, the bank decides it.
     approver_names: list[str]
     pending_change_id: str | None
 
@@ -289,7 +289,7 @@ class ActivityResponse(Schema):
     amount: Amount | None = None
     currency: Currency | None = None
     counterparty: str | None = None
-    # Set for a change to a user or a signing rule, with what it did.
+    # Both are set only for a change to a user or a signing rule.
     change_id: str | None = None
     differences: list[Difference]
     created_at: datetime

@@ -1,4 +1,4 @@
-"""An admin's changes to the company's users, each confirmed by a one-time code."""
+"""Adds and updates company users for an admin. Each change is confirmed by a challenge."""
 
 from dataclasses import asdict
 
@@ -77,7 +77,7 @@ def create_user(
     temporary: TemporaryPassword,
     kinds: WaitingKinds,
 ) -> CompanyUserResponse:
-    """A user whose addition waits is stored without any access until it is approved."""
+    """Adds the user. If that needs approval, the user is stored inactive until it is given."""
     plan = _plan_creation(transaction, actor, request)
     _consume_plan_challenge(transaction, actor, request.national_id, plan, request)
     user = _store_unapplied_user(transaction, actor, request)
@@ -176,7 +176,7 @@ def _submit_plan(
 
 
 def _store_unapplied_user(transaction: Transaction, actor: Actor, details: NewCompanyUser) -> User:
-    """A person whose earlier addition was not approved keeps their row."""
+    """Stores the user as inactive, reusing the row of an earlier addition that was not approved."""
     user = _find_user(transaction, actor, details.national_id) or transaction.insert_record(
         users.build_user(transaction, actor.customer_id, details, Role.VIEWER)
     )
@@ -195,7 +195,7 @@ def _store_unapplied_user(transaction: Transaction, actor: Actor, details: NewCo
 def _list_waiting_payments(
     transaction: Transaction, actor: Actor, user: User, plan: UserPlan, kinds: WaitingKinds
 ) -> list[WaitingPaymentResponse]:
-    """Those on accounts that `actor` cannot see stop too, but are not shown."""
+    """Omits the payments on accounts that `actor` cannot see, although they are stopped too."""
     account_ids = list_grantable_account_ids(transaction, actor)
     return [
         WaitingPaymentResponse(
@@ -244,5 +244,5 @@ def _consume_plan_challenge(
 
 
 def _build_subject(person_id: str, plan: UserPlan) -> str:
-    """Bind the code to every value and to the stored version, so it confirms no other change."""
+    """Binds the code to every value and to the stored version, so it confirms no other change."""
     return person_id + plan.new.model_dump_json()

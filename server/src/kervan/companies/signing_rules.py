@@ -1,4 +1,4 @@
-"""An account's rule on two approvers. One admin tightens it; loosening it needs a second."""
+"""Manages dual approval thresholds. Raising or removing one needs a second admin's approval."""
 
 from kervan.auth.actor import Actor
 from kervan.auth.challenges import consume_challenge, send_challenge

@@ -1,4 +1,4 @@
-"""What a CompanyChange stores of its subject, before and after."""
+"""Defines the states that a CompanyChange stores in `old_values` and `new_values`."""
 
 from collections.abc import Iterable
 
@@ -26,7 +26,7 @@ class UserState(Schema):
     is_active: bool
     is_confirmed: bool
     can_view_salaries: bool = False
-    # By account id, on every open account.
+    # The grants on open accounts, by account id.
     grants: dict[str, PermissionGrant]
     # These two are set only in a new state.
     id_card_serial_hash: str | None = None
@@ -80,7 +80,7 @@ def load_grants(transaction: Transaction, user_id: str, role: Role) -> dict[str,
 
 
 def restrict_grants(grants: Iterable[PermissionGrant], role: Role) -> dict[str, PermissionGrant]:
-    """Drop what the role cannot use, so that a later promotion activates no forgotten grant."""
+    """Clears the flags and limits that `role` cannot use, so a promotion cannot activate them."""
     capabilities = ROLE_CAPABILITIES[role]
 
     def restrict_grant(grant: PermissionGrant) -> PermissionGrant:

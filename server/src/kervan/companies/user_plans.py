@@ -1,4 +1,4 @@
-"""Works out what an admin's request would do to a user, without writing anything."""
+"""Calculates the effect of an admin's request on a user, without writing to the database."""
 
 from collections.abc import Sequence
 from dataclasses import dataclass
@@ -22,7 +22,7 @@ class UserPlan:
 
 
 def list_grantable_account_ids(transaction: Transaction, actor: Actor) -> set[str]:
-    """An admin grants and revokes only on the open accounts that they can see."""
+    """Returns the open accounts that `actor` can see, the only ones that they can grant on."""
     accounts = (access.account for access in list_account_access(transaction, actor))
     return {account.id for account in accounts if account.status is AccountStatus.OPEN}
 
@@ -36,7 +36,7 @@ def plan_user_change(
     grants: Sequence[PermissionGrant],
     can_view_salaries: bool | None = None,
 ) -> UserPlan:
-    """`grants` replace those of `requested` on the accounts that `actor` can see."""
+    """Plans the change. `grants` replace the old ones on the accounts that `actor` can see."""
     account_ids = list_grantable_account_ids(transaction, actor)
     users.require_grants_within(account_ids, grants)
     admins = authority.load_admins(transaction, actor.customer_id)
@@ -52,13 +52,13 @@ def plan_user_change(
     new = requested.model_copy(update={"grants": all_grants})
     if can_view_salaries is not None:
         new.can_view_salaries = can_view_salaries
-    if authority.is_widening(old, new):
+    if authority.expands_access(old, new):
         require_no_security_period(transaction, actor)
 
     is_sponsor = user is not None and admins.is_sponsor(actor.user_id, user.id)
     reasons = authority.list_wait_reasons(own_grants, old, new, is_sponsor=is_sponsor)
     admin = transaction.get_record(User, actor.user_id)
-    if authority.passes_on_salaries(old, new) and not admin.can_view_salaries:
+    if authority.grants_salary_access(old, new) and not admin.can_view_salaries:
         reasons.append(WaitReason.SALARY_ACCESS)
     if reasons:
         new.is_confirmed = True
@@ -70,7 +70,7 @@ def plan_user_change(
 def complete_approval_limit(
     grant: PermissionGrant, stored: PermissionGrant | None, own: PermissionGrant | None = None
 ) -> PermissionGrant:
-    """Fill in an omitted `approval_limit`. `own` is the granting admin's; staff have none."""
+    """Fills in an omitted `approval_limit`. `own` is the granting admin's grant, None for staff."""
     if "approval_limit" in grant.model_fields_set:
         return grant
     if stored is not None and stored.can_approve:

@@ -17,7 +17,7 @@ from kervan.payment_controls.models import UserSponsor
 
 
 def list_users(transaction: Transaction, actor: Actor) -> Page[CompanyUserResponse]:
-    """A person whose addition is not approved is a pending change, not yet a user."""
+    """Lists the users, except those whose addition has not been approved."""
     company_users = users.list_company_users(transaction, actor.customer_id)
     added_users = [user for user in company_users if user.version != UNAPPLIED_VERSION]
     return Page[CompanyUserResponse](items=_build_user_responses(transaction, actor, added_users))

@@ -28,13 +28,14 @@ def apply_user_change(transaction: Transaction, kinds: WaitingKinds, change: Com
     _update_permissions(transaction, user, current, old, new)
     _update_sponsors(transaction, change, old, new)
     if new.phone != old.phone and not old.is_confirmed:
-        # The active phone may be a sponsor's, who could sign in with it despite the new number.
+        # The activated device may belong to a sponsor, who could still sign in with it.
         delete_device(transaction, user.id)
     updated = load_user_state(transaction, user).model_copy(
         update={"take_over_ids": new.take_over_ids}
     )
     stopped_ids = settle_waiting_payments(transaction, kinds, change, current, updated)
-    # After a wait the limit may be used up, which must not keep a removed user's rights alive.
+    # If the change needed approval, the admin's limit may have been used up meanwhile. The payments
+    # are then stopped without an error, so that the user's removal still applies.
     if change.decider_id is None and not stopped_ids.isdisjoint(new.take_over_ids):
         raise TakeOverError("take_over_ids together exceed the admin's daily limit")
 
@@ -76,7 +77,7 @@ def _update_details(
 def _update_permissions(
     transaction: Transaction, user: User, current: UserState, old: UserState, new: UserState
 ) -> None:
-    """An account that was opened while the change waited keeps its permission."""
+    """Applies the new grants, and keeps any that were added while the change was pending."""
     later_grants = {key: grant for key, grant in current.grants.items() if key not in old.grants}
     grants = later_grants | new.grants
     users.replace_permissions(transaction, user, current.grants | grants, grants.values())

@@ -1,4 +1,4 @@
-"""Writes companies, users and permissions. The caller has checked who may do so."""
+"""Reads and writes company users and permissions. The caller has authorised the action."""
 
 from collections.abc import Collection, Iterable, Sequence
 
@@ -35,7 +35,7 @@ def list_company_users(transaction: Transaction, customer_id: str) -> Sequence[U
 
 
 def get_user_names(transaction: Transaction, customer_id: str) -> dict[str | None, str]:
-    """None is no key, so an optional id can be looked up as it is."""
+    """Maps user ids to names. The key type allows `.get` with an optional id."""
     return {user.id: user.name for user in list_company_users(transaction, customer_id)}
 
 
@@ -73,7 +73,7 @@ def replace_permissions(
     account_ids: Collection[str],
     grants: Collection[PermissionGrant],
 ) -> None:
-    """Make `grants` the user's only permissions on `account_ids`. Other accounts keep theirs."""
+    """Replaces the user's permissions on `account_ids` with `grants`, and keeps all others."""
     require_grants_within(account_ids, grants)
     transaction.execute(
         delete(Permission).where(

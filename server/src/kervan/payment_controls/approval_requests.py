@@ -26,7 +26,7 @@ NEW_ITEM_BODY = LocalizedText(
 def require_eligible_approvers(
     transaction: Transaction, maker: Actor, account_id: str, amount: Decimal = ZERO
 ) -> list[str]:
-    """Return the ids of the users who can approve `maker`'s payment. Raises if they are too few."""
+    """Returns the ids of the users who can approve the payment. Raises if there are too few."""
     rules = ApprovalRules(transaction, load_signers(transaction, account_id), maker.user_id, amount)
     if not rules.has_enough_approvers():
         raise NoEligibleApproverError(
@@ -64,7 +64,7 @@ def submit_for_approval(
 
 
 def cancel_approval_request(transaction: Transaction, subject_id: str) -> None:
-    """Withdraw the request of a subject that its maker cancels."""
+    """Cancels the pending approval request of `subject_id`. Raises if there is none."""
     statement = select(ApprovalRequest).where(ApprovalRequest.subject_id == subject_id)
     request = transaction.fetch_one(statement.with_for_update())
     if request is None or request.status is not ApprovalStatus.PENDING:

@@ -1,4 +1,4 @@
-"""Whose approval counts for a payment."""
+"""Decides which users can approve a payment."""
 
 from collections.abc import Sequence
 from dataclasses import dataclass
@@ -22,7 +22,7 @@ class ApprovalObstacle(StrEnum):
 
 @dataclass(frozen=True, slots=True)
 class ApprovalRules:
-    """The rules as they apply now to one maker's payment of `amount`."""
+    """The current approval rules for a payment of `amount` by `maker_id`."""
 
     transaction: Transaction
     signers: AccountSigners
@@ -38,7 +38,7 @@ class ApprovalRules:
         return first.identity_ids & second.identity_ids
 
     def list_valid_signer_ids(self, signed_ids: Sequence[str]) -> list[str]:
-        """A signature stops counting when its user loses the right to give it."""
+        """Returns the `signed_ids` of the users who could still approve the payment now."""
         return [user_id for user_id in signed_ids if self.find_obstacle(user_id) is None]
 
     def is_last_approval(self, approver_id: str, signed_ids: Sequence[str]) -> bool:
@@ -49,7 +49,8 @@ class ApprovalRules:
     ) -> ApprovalObstacle | None:
         if not self.signers.get_signer(self.maker_id).can_initiate:
             return ApprovalObstacle.MAKER_NOT_PERMITTED
-        # If one admin may be both maker and approver, the payment is that admin's own.
+        # If one admin could control both the maker and the approver, the amount must be within that
+        # admin's own limits.
         shared_ids = self.list_shared_identity_ids(self.maker_id, approver_id)
         if not can_pay_alone(self.transaction, self.signers, shared_ids, self.amount):
             return ApprovalObstacle.APPROVER_NOT_INDEPENDENT
@@ -80,7 +81,7 @@ class ApprovalRules:
         )
 
     def _is_within_approval_limit(self, approver: Signer) -> bool:
-        """An unconfirmed approver releases no more than each sponsor could approve or pay."""
+        """Also caps an unconfirmed approver at what each sponsor could approve or pay."""
         sponsors = map(self.signers.get_signer, approver.sponsor_ids)
         return approver.can_approve_amount(self.amount) and all(
             sponsor.can_approve_amount(self.amount) or sponsor.can_pay_amount(self.amount)

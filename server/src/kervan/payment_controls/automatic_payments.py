@@ -1,4 +1,4 @@
-"""Collects what falls due without a tap. An account pays its items in one fixed order."""
+"""Collects automatic payments when they fall due, in a fixed order for each account."""
 
 from collections.abc import Callable, Sequence
 from dataclasses import dataclass
@@ -20,15 +20,18 @@ from kervan.common.settings import Settings
 class AutomaticPayments:
     """One kind of automatic payment. Both functions take the latest date that is due."""
 
-    # Selects the paying accounts that `collect` would change something for. An item that failed
-    # for lack of funds is selected again only once its account can pay it.
+    # Selects the accounts for which `collect_payments` has work. An item that failed for lack of
+    # funds is selected again only when its account can cover it.
     select_account_ids: Callable[[date], Select[str]]
-    # Pays a selected account's due items, oldest first. It records a refused item and goes on.
-    collect: Callable[[Transaction, str, date], None]
+    # Pays an account's due items, oldest first. It records a failed item and continues.
+    collect_payments: Callable[[Transaction, str, date], None]
 
 
 def get_latest_due_date(settings: Settings, now: datetime) -> date:
-    """Every kind falls due at the same time of day, so that their order decides who is paid."""
+    """Returns today from `scheduled_transfer_time` on, and yesterday before it.
+
+    All kinds share this time, so that only their order decides which is paid first.
+    """
     local = now.astimezone(ISTANBUL)
     is_today_due = local.time() >= settings.scheduled_transfer_time
     return local.date() if is_today_due else local.date() - timedelta(days=1)
@@ -36,7 +39,7 @@ def get_latest_due_date(settings: Settings, now: datetime) -> date:
 
 @dataclass(frozen=True)
 class CollectionJob(RecordJob):
-    """Collects all kinds in one transaction, and each in its own if one of them has a defect."""
+    """Collects all kinds in one transaction. After a non-transient error, retries each alone."""
 
     kinds: tuple[AutomaticPayments, ...] = ()
 
@@ -74,11 +77,14 @@ def _collect_kinds(
     account_id, _, _ = record_id.partition("/")
     due_date = get_latest_due_date(transaction.settings, transaction.now)
     for kind in _list_due_kinds(transaction, kinds, account_id, due_date):
-        kind.collect(transaction, account_id, due_date)
+        kind.collect_payments(transaction, account_id, due_date)
 
 
 def _collect_kind_alone(services: Services, kind: AutomaticPayments, record_id: str) -> None:
-    """Only a transient error is raised, so that no later kind overtakes one that can be paid."""
+    """Collects one kind, and suppresses non-transient errors so that later kinds still run.
+
+    A transient error is raised, because a later kind must not spend this kind's funds first.
+    """
     try:
         services.run_in_transaction_sync(_collect_kinds, [kind], record_id)
     except Exception as error:
@@ -89,7 +95,7 @@ def _collect_kind_alone(services: Services, kind: AutomaticPayments, record_id: 
 def _list_due_kinds(
     transaction: Transaction, kinds: Sequence[AutomaticPayments], account_id: str, due_date: date
 ) -> list[AutomaticPayments]:
-    """Most accounts have one kind due, so one statement saves a query for each other kind."""
+    """Finds the kinds that are due in one statement, since most accounts have only one."""
     statement = _select_due_flags(tuple(kinds), due_date)
     due_flags = transaction.execute(statement, paying_account_id=account_id).one()
     return [kind for kind, is_due in zip(kinds, due_flags, strict=True) if is_due]

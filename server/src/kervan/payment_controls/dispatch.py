@@ -1,4 +1,4 @@
-"""The step after a draft is confirmed: the payment is executed, or waits for a second user."""
+"""Executes a confirmed draft, or submits it for approval."""
 
 from kervan.auth.actor import Actor
 from kervan.auth.policy import AccountAccess
@@ -17,7 +17,7 @@ def execute_or_request_approval(
     draft: EntityT,
     payment: Payment,
 ) -> EntityT:
-    """Return the locked `draft` as executed, or as pending if it is above `maker`'s limit."""
+    """Returns the locked `draft` as executed, or as pending if it is above `maker`'s limit."""
     if reserve_limit(transaction, maker, access, payment):
         return subjects.execute_payment(transaction, draft)
     submit_for_approval(transaction, maker, access.account, subjects.kind, payment)

@@ -1,4 +1,4 @@
-"""The first step of every payment: the record that the user reviewed is locked and checked."""
+"""Locks and validates the draft that a user reviewed, before it is paid."""
 
 from collections.abc import Callable
 from dataclasses import dataclass
@@ -23,7 +23,7 @@ def get_default_expiry_time(draft: HasCreationTime, settings: Settings) -> datet
 
 @dataclass(frozen=True)
 class DraftKind(Generic[EntityT]):
-    """How one table stores a draft's owner, status and expiry."""
+    """Describes how one model stores a draft's owner, status and expiry."""
 
     model: type[EntityT]
     get_owner_id: Callable[[EntityT], str]
@@ -36,7 +36,7 @@ class DraftKind(Generic[EntityT]):
 def lock_draft(
     transaction: Transaction, actor: Actor, kind: DraftKind[EntityT], draft_id: str
 ) -> EntityT:
-    """Return the locked draft. Raises unless it is `actor`'s, unsubmitted and unexpired."""
+    """Returns the locked draft. Raises unless it is `actor`'s, unsubmitted and unexpired."""
     draft = transaction.get_record(kind.model, draft_id, lock=True)
     if kind.get_owner_id(draft) != actor.user_id:
         raise NotFoundError(kind.model.__name__, draft_id)

@@ -9,7 +9,7 @@ from kervan.payment_controls.models import DailyUsage, LimitReservation
 
 
 def delete_past_daily_usages(services: Services) -> None:
-    """Yesterday's stay, since a payment that began before midnight may still count against them."""
+    """Keeps yesterday's rows, which a payment that began before midnight may still update."""
     yesterday = get_local_date(services.clock.get_time()) - timedelta(days=1)
     delete_in_batches(services, delete(LimitReservation).where(LimitReservation.day < yesterday))
     delete_in_batches(services, delete(DailyUsage).where(DailyUsage.day < yesterday))

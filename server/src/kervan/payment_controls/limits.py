@@ -1,4 +1,4 @@
-"""A company user's payment limits. Every way to pay goes through this module."""
+"""Enforces a company user's payment limits. Every payment path uses this module."""
 
 from collections.abc import Iterable
 from decimal import Decimal
@@ -38,7 +38,7 @@ LOCK_RESERVATION = (
 def exceeds_limit(
     transaction: Transaction, actor: Actor, access: AccountAccess, amount: Decimal
 ) -> bool:
-    """Read-only, for telling the user beforehand. A payment calls `reserve_limit`."""
+    """Checks the limits without reserving them, for previews. A payment calls `reserve_limit`."""
     if not actor.is_corporate:
         return False
     signers = load_signers(transaction, access.account.id)
@@ -49,7 +49,7 @@ def exceeds_limit(
 def always_exceeds_limit(
     transaction: Transaction, actor: Actor, account_id: str, amount: Decimal
 ) -> bool:
-    """`exceeds_limit` for a payment on a later day, whose other payments are unknown."""
+    """Checks a future payment like `exceeds_limit`, assuming no other payments on its day."""
     if not actor.is_corporate:
         return False
     signers = load_signers(transaction, account_id)
@@ -64,7 +64,7 @@ def always_exceeds_limit(
 def can_pay_alone(
     transaction: Transaction, signers: AccountSigners, user_ids: Iterable[str], amount: Decimal
 ) -> bool:
-    """Whether each of the users could pay `amount` now without approval."""
+    """Returns whether each of `user_ids` could pay `amount` now without approval."""
 
     def is_within_limits(signer: Signer) -> bool:
         if not signer.can_pay_amount(amount) or signers.get_required_approval_count(amount) > 1:
@@ -85,10 +85,10 @@ def can_pay_alone(
 def reserve_limit(
     transaction: Transaction, actor: Actor, access: AccountAccess, payment: Payment
 ) -> bool:
-    """Count `payment` against today's limit. False means it needs approval and is uncounted."""
+    """Counts `payment` against today's limits, or returns False if it needs approval."""
     if not actor.is_corporate:
         return reserve_personal_limits(transaction, actor, access.account.currency, payment)
-    # The lock makes parallel payments from this account see each other's usage.
+    # Locking the account serialises its payments, so each one reads the others' usage.
     lock_open_account(transaction, access.account.id)
     if exceeds_limit(transaction, actor, access, payment.amount):
         return False
@@ -101,7 +101,7 @@ def reserve_limit(
 def require_within_limit(
     transaction: Transaction, actor: Actor, access: AccountAccess, payment: Payment
 ) -> None:
-    """`reserve_limit` for a payment that cannot wait for approval."""
+    """Calls `reserve_limit` for a payment that cannot wait for approval, and raises if it must."""
     if not reserve_limit(transaction, actor, access, payment):
         require_personal_limits(transaction, actor, access.account.currency, payment)
         raise LimitExceededError(
@@ -110,7 +110,7 @@ def require_within_limit(
 
 
 def release_limit(transaction: Transaction, subject_id: str, amount: Decimal | None = None) -> None:
-    """Uncount `amount`, by default all, of a payment that was cancelled, refused or returned."""
+    """Releases `amount` of a cancelled, rejected or returned payment's usage. None releases all."""
     release_outflow(transaction, subject_id, amount)
     reservation = transaction.fetch_one(LOCK_RESERVATION, subject_id=subject_id)
     if reservation is None:
@@ -123,7 +123,7 @@ def release_limit(transaction: Transaction, subject_id: str, amount: Decimal | N
 def reassign_limit(
     transaction: Transaction, subject_id: str, user_id: str, account_id: str, amount: Decimal
 ) -> None:
-    """Count a payment against `user_id`, who takes it over, in place of its maker."""
+    """Moves a payment's usage from its maker to `user_id`."""
     release_limit(transaction, subject_id)
     transaction.execute(delete(LimitReservation).where(LimitReservation.id == subject_id))
     record_usage(transaction, subject_id, user_id, account_id, amount)
@@ -132,7 +132,7 @@ def reassign_limit(
 def record_usage(
     transaction: Transaction, subject_id: str, user_id: str, account_id: str, amount: Decimal
 ) -> None:
-    """Count a payment against today's limit. The caller has locked the account and checked it."""
+    """Adds `amount` to today's usage. The caller has locked the account and checked the limit."""
     reservation = LimitReservation(
         id=subject_id,
         user_id=user_id,

@@ -26,7 +26,7 @@ class ApprovalStatus(StrEnum):
 
 
 class ApprovalRequest(Entity, kw_only=True):
-    """A payment that waits for a second user. It holds no funds."""
+    """A payment that needs another user's approval. It holds no funds."""
 
     __tablename__ = "approval_requests"
     __table_args__ = (Index(None, "account_id", "status"), Index(None, "status", "expires_at"))
@@ -49,7 +49,7 @@ class ApprovalRequest(Entity, kw_only=True):
 
 
 class ApprovalSignature(Base, kw_only=True):
-    """The first approval of a request that needs two. The last one is its `approver_id`."""
+    """The first of two approvals. The second is stored in `ApprovalRequest.approver_id`."""
 
     __tablename__ = "approval_signatures"
 
@@ -68,9 +68,10 @@ class SigningRule(Base, kw_only=True):
 
 
 class UserSponsor(Base, kw_only=True):
-    """An admin who alone set up a user or their phone, and so may be that user.
+    """An admin who added a user or set their phone without a second approval.
 
-    Confirming the user deletes their rows. An admin never has one.
+    The sponsor could sign in as that user, so the two do not count as independent. Confirming the
+    user deletes these rows. An admin never has a sponsor.
     """
 
     __tablename__ = "user_sponsors"
@@ -80,7 +81,7 @@ class UserSponsor(Base, kw_only=True):
 
 
 class DailyUsage(Base, kw_only=True):
-    """What a company user has paid from an account in one Istanbul day without approval."""
+    """The total that a user has paid from an account without approval on one Istanbul day."""
 
     __tablename__ = "daily_usages"
 

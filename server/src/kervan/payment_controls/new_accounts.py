@@ -1,4 +1,4 @@
-"""The rights that a company's admins start with on a new account."""
+"""Grants a company's admins their initial permissions on a new account."""
 
 from decimal import ROUND_FLOOR, Decimal
 
@@ -13,10 +13,11 @@ from kervan.rates.current import get_valuation_rates
 
 
 def grant_new_account(transaction: Transaction, account: Account) -> None:
-    """Copy, at today's rate, each admin's rights and the signing rule of a TRY account.
+    """Copies the admins' permissions and the signing rule from the company's TRY accounts.
 
-    That is the oldest one that the admin can see, and for the rule the strictest. Staff set the
-    limits on a company's first account and on a credit card, which start at zero.
+    Each admin's limits come from the oldest TRY account that they can see, and the rule is the
+    strictest one. Amounts are converted at today's rate. On a company's first account and on a
+    credit card, payment limits start at zero and staff set them.
     """
     admin_ids = transaction.execute(
         select(User.id).where(User.customer_id == account.customer_id, User.role == Role.ADMIN)
@@ -33,12 +34,12 @@ def grant_new_account(transaction: Transaction, account: Account) -> None:
             permission.can_approve = True
     else:
         rate = get_valuation_rates(transaction).get(account.currency)
-        oldest_last = (
+        select_newest_first = (
             select(Permission)
             .where(Permission.account_id.in_(source_ids), Permission.user_id.in_(permissions))
             .order_by(Permission.account_id.desc())
         )
-        for source in transaction.fetch_all(oldest_last):
+        for source in transaction.fetch_all(select_newest_first):
             permissions[source.user_id] = _convert_permission(source, account, rate)
         _copy_signing_rule(transaction, source_ids, account, rate)
     transaction.insert_records(list(permissions.values()))

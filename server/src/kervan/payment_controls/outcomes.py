@@ -1,4 +1,4 @@
-"""Tells a client whose response was lost what became of its request."""
+"""Resolves the outcome of an idempotent request whose response was lost."""
 
 import json
 from datetime import timedelta
@@ -26,7 +26,7 @@ class OutcomeRequest(Schema):
 
 class OutcomeResponse(Schema):
     status: OutcomeStatus
-    # The body that the executed request was answered with.
+    # The stored response body of the executed request.
     response: dict[str, Any] | None = None
 
 

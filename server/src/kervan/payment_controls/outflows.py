@@ -1,4 +1,4 @@
-"""What has left under the cash limit or in a security period. Other payments write no row."""
+"""Records the payments that count against the cash limit or a security period's limit."""
 
 from datetime import datetime
 from decimal import Decimal
@@ -13,13 +13,13 @@ from kervan.common.money import ZERO, round_amount
 
 
 class Outflow(Entity, kw_only=True):
-    """`id` is the id of the payment's record."""
+    """One counted payment. `id` is the id of the payment's record."""
 
     __tablename__ = "outflows"
     __table_args__ = (Index(None, "customer_id", "created_at"),)
 
     customer_id: Mapped[str] = mapped_column(ForeignKey("customers.id"))
-    # The user whose security period counts it, if any.
+    # Set if the payment counts against this user's security period.
     user_id: Mapped[str | None]
     is_cash: Mapped[bool]
     # In the paying account's currency.
@@ -29,7 +29,10 @@ class Outflow(Entity, kw_only=True):
 
 
 class OutflowLock(Entity, kw_only=True):
-    """`id` is a customer's id. Locking the customer's row would block each insert that cites it."""
+    """A lock row whose `id` is a customer id.
+
+    Locking the `customers` row instead would block every insert with a foreign key to it.
+    """
 
     __tablename__ = "outflow_locks"
 
@@ -39,7 +42,7 @@ LOCK_OUTFLOW = select(Outflow).where(Outflow.id == bindparam("subject_id")).with
 
 
 def lock_outflows(transaction: Transaction, customer_id: str) -> None:
-    """Make parallel payments of the customer see each other's outflows."""
+    """Serialises the customer's counted payments, so that each one reads the others' outflows."""
     transaction.execute(LOCK_CUSTOMER, id=customer_id)
 
 
@@ -53,7 +56,7 @@ def sum_outflows(
 
 
 def release_outflow(transaction: Transaction, subject_id: str, amount: Decimal | None) -> None:
-    """Uncount `amount`, or all if it is None."""
+    """Subtracts `amount` from the payment's outflow. None subtracts all of it."""
     outflow = transaction.fetch_one(LOCK_OUTFLOW, subject_id=subject_id)
     if outflow is None or not outflow.amount:
         return

@@ -22,10 +22,10 @@ class PaymentKind(StrEnum):
 
 @dataclass(frozen=True, slots=True)
 class Payment:
-    """What limits and approvals know of any payment. Amounts are in the account's currency."""
+    """The input of limit and approval checks. Amounts are in the account's currency."""
 
     kind: PaymentKind
-    # The id of the record that is paid, by which its limit is released.
+    # The id of the payment's record, which `release_limit` later takes.
     subject_id: str
     amount: Decimal
     fee: Decimal = ZERO

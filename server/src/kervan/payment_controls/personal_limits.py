@@ -1,4 +1,4 @@
-"""The limits that protect every customer: the daily cash limit and the security period."""
+"""Enforces the limits that apply to every customer: daily cash and the security period."""
 
 from collections.abc import Mapping
 from datetime import timedelta
@@ -15,7 +15,7 @@ from kervan.payment_controls.outflows import Outflow, lock_outflows, sum_outflow
 from kervan.payment_controls.payments import Payment, PaymentKind
 from kervan.rates.current import get_valuation_rates
 
-# The money stays with the customer or repays their debt. A security period counts any other kind.
+# A security period exempts these kinds, whose money stays with the customer or repays a debt.
 INTERNAL_KINDS = frozenset(
     {
         PaymentKind.CARD_DEBT_PAYMENT,
@@ -37,8 +37,11 @@ class SecurityPeriodLimitError(InvalidRequestError):
 def reserve_personal_limits(
     transaction: Transaction, actor: Actor, currency: Currency, payment: Payment
 ) -> bool:
-    """Count `payment`, or raise. False means a company user's excess, which needs approval."""
-    period = _get_counting_period(transaction, actor, payment)
+    """Counts `payment` against the cash and security period limits, or raises.
+
+    Returns False if a company user exceeds the security period limit and so needs approval.
+    """
+    period = _get_applicable_period(transaction, actor, payment)
     is_cash = payment.kind is PaymentKind.ATM_WITHDRAWAL
     if period is None and not is_cash:
         return True
@@ -53,7 +56,7 @@ def reserve_personal_limits(
 def reserve_card_cash(
     transaction: Transaction, customer_id: str, subject_id: str, amount: Decimal
 ) -> None:
-    """Count `amount` TRY that a card draws at an ATM, or raise. No user is signed in for it."""
+    """Counts a card's ATM withdrawal of `amount` TRY, which has no signed-in user, or raises."""
     payment = Payment(PaymentKind.ATM_WITHDRAWAL, subject_id, amount)
     individual = transaction.execute(
         SELECT_ACTORS.where(User.customer_id == customer_id, User.role.is_(None))
@@ -69,7 +72,7 @@ def reserve_card_cash(
 def require_personal_limits(
     transaction: Transaction, actor: Actor, currency: Currency, payment: Payment
 ) -> None:
-    """Read-only, for refusing a payment before its confirmation."""
+    """Raises if `payment` exceeds a limit. Reserves nothing, so it can precede the confirmation."""
     period = get_security_period(transaction, actor)
     if period and exceeds_security_period(transaction, actor, currency, payment):
         remaining = calculate_period_remainder(transaction, actor, period)
@@ -90,7 +93,7 @@ def require_personal_limits(
 def exceeds_security_period(
     transaction: Transaction, actor: Actor, currency: Currency, payment: Payment
 ) -> bool:
-    period = _get_counting_period(transaction, actor, payment)
+    period = _get_applicable_period(transaction, actor, payment)
     if period is None:
         return False
     try_value = convert_to_try(transaction, {currency: payment.amount - payment.exempt_amount})
@@ -100,7 +103,7 @@ def exceeds_security_period(
 def calculate_period_remainder(
     transaction: Transaction, actor: Actor, period: SecurityPeriod
 ) -> Decimal:
-    """An extended period counts only its last `security_period_hours`."""
+    """Returns the unused TRY limit, counting at most the last `security_period_hours`."""
     settings = transaction.settings
     window_start = transaction.now - timedelta(hours=settings.security_period_hours)
     since = max(period.started_at, window_start)
@@ -117,7 +120,7 @@ def convert_to_try(transaction: Transaction, amounts: Mapping[Currency, Decimal]
     return round_amount(sum((rates[item] * amount for item, amount in amounts.items()), ZERO))
 
 
-def _get_counting_period(
+def _get_applicable_period(
     transaction: Transaction, actor: Actor, payment: Payment
 ) -> SecurityPeriod | None:
     period = get_security_period(transaction, actor)

@@ -12,5 +12,5 @@ router = APIRouter(tags=["outcomes"])
 async def resolve_outcome(
     body: OutcomeRequest, idempotency_key: IdempotencyKey, caller: SignedInCaller
 ) -> OutcomeResponse:
-    """Return what was executed under the key, or close the key so that nothing can be."""
+    """Returns the key's stored response, or closes the key so that no later request can use it."""
     return await caller.run_action(Capability.VIEW, outcomes.resolve_outcome, idempotency_key, body)

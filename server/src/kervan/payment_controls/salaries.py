@@ -1,4 +1,4 @@
-"""Who may see the names and amounts of a payroll."""
+"""Checks who may see the names and amounts in a payroll."""
 
 from sqlalchemy import select
 
@@ -13,7 +13,10 @@ from kervan.payment_controls.signers import load_signers
 def can_view_payroll(
     transaction: Transaction, actor: Actor, bulk_payment_id: str, maker_id: str
 ) -> bool:
-    """Its maker, its approvers and users with the right may. The caller has checked the account."""
+    """Allows the maker, the approvers and users with `can_view_salaries`.
+
+    The caller has checked that `actor` can see the account.
+    """
     return (
         actor.user_id == maker_id
         or transaction.get_record(User, actor.user_id).can_view_salaries
@@ -32,7 +35,7 @@ def _is_approver(transaction: Transaction, user_id: str, subject_id: str) -> boo
             ApprovalSignature.approval_id == request.id
         )
         return user_id in {request.approver_id, *transaction.execute(signers).scalars()}
-    # Any approver can reject, so a rejection shows the rows only to one who could have approved.
+    # Any approver can reject, so a rejecting user sees the rows only if they could have approved.
     if request.status is not ApprovalStatus.PENDING and request.approver_id != user_id:
         return False
     account_signers = load_signers(transaction, request.account_id)

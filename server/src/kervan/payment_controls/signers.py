@@ -1,4 +1,4 @@
-"""Who may pay and approve on a company's account, and which of them may be the same person."""
+"""Loads the users who can pay or approve on a company's account, with their sponsors."""
 
 from collections import defaultdict
 from collections.abc import Collection, Sequence
@@ -37,7 +37,7 @@ class Signer:
 
     @property
     def identity_ids(self) -> frozenset[str]:
-        """The people who may be signed in as this user."""
+        """The ids of everyone who could sign in as this user: the user and their sponsors."""
         return self.sponsor_ids | {self.user_id}
 
     def can_pay_amount(self, amount: Decimal) -> bool:
@@ -54,7 +54,7 @@ class AccountSigners:
     dual_approval_threshold: Decimal | None
 
     def get_signer(self, user_id: str) -> Signer:
-        """A user who is deactivated or cannot see the account has no rights."""
+        """Returns a Signer without rights for a user who is inactive or cannot see the account."""
         return self.signers_by_id.get(user_id) or Signer(user_id)
 
     def get_required_approval_count(self, amount: Decimal) -> int:

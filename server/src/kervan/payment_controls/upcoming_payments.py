@@ -1,4 +1,4 @@
-"""What each package reports about the payments that it will make or ask for."""
+"""Defines the types in which each package reports its upcoming payments."""
 
 from collections.abc import Callable
 from dataclasses import dataclass
@@ -12,7 +12,7 @@ from kervan.common.money import Currency
 
 
 class UpcomingPaymentKind(StrEnum):
-    """In the order in which an account pays them on one day."""
+    """Members are in the order in which an account pays them on the same day."""
 
     FINANCING_INSTALLMENT = "financing_installment"
     CARD_STATEMENT = "card_statement"
@@ -33,7 +33,7 @@ class UpcomingPayment:
     # Fees included.
     amount: Decimal
     currency: Currency
-    # None if the customer has named no account to pay from.
+    # None if the customer has not chosen a paying account.
     account_id: str | None
     is_automatic: bool
 

@@ -1,4 +1,4 @@
-"""What each package reports about the payments that will leave in a company user's name."""
+"""Defines how each package lists, stops and reassigns a company user's unexecuted payments."""
 
 from collections.abc import Callable
 from dataclasses import dataclass
@@ -36,7 +36,7 @@ class WaitingPayment:
 
 @dataclass(frozen=True, slots=True)
 class WaitingPayments:
-    """One kind of payment that must not outlive its maker's right to pay from the account."""
+    """One kind of payment that is stopped or reassigned when its maker loses the right to pay."""
 
     # Takes the maker's id, and locks the records that it returns.
     lock_payments: Callable[[Transaction, str], list[WaitingPayment]]

@@ -1,4 +1,4 @@
-"""Cash at an ATM. Only the core service's word moves the money or releases a hold."""
+"""Handles ATM sessions. Only the core service's result posts an entry or releases a hold."""
 
 from decimal import Decimal
 
@@ -23,7 +23,7 @@ from kervan.payment_controls.payments import Payment, PaymentKind
 from kervan.qr import errors, sessions
 from kervan.qr.confirmation import require_confirmation
 from kervan.qr.models import QrSession, QrSessionKind, QrSessionStatus
-from kervan.qr.notices import notify_cash_moved
+from kervan.qr.notices import notify_cash_transaction
 from kervan.qr.schemas import AtmConfirmationRequest, QrSessionResponse
 
 LOCK_ATM_SESSION = (
@@ -78,7 +78,7 @@ def confirm_session(
 
 
 async def cancel_session(caller: Caller, session_id: str) -> QrSessionResponse:
-    """The customer gives up waiting. The session stays as it is if the ATM has finished."""
+    """Asks the core service to cancel. The session is unchanged if the ATM has already finished."""
     session = await caller.run_action(Capability.PAY, sessions.lock_session, session_id)
     if session.status is QrSessionStatus.CONFIRMED:
         await to_thread.run_sync(request_cancellation, caller.services, session.reference)
@@ -104,7 +104,7 @@ def apply_cancellation(transaction: Transaction, reference: str) -> None:
 
 
 def apply_completion(transaction: Transaction, reference: str, amount: Decimal) -> None:
-    """Post the cash that the ATM counted, once. The cash has moved even if the session expired."""
+    """Posts the amount that the ATM counted, once, even if the session has expired."""
     session = _lock_atm_session(transaction, reference)
     if session.status is QrSessionStatus.COMPLETED:
         return
@@ -132,7 +132,7 @@ def apply_completion(transaction: Transaction, reference: str, amount: Decimal) 
         amount=amount,
         completed_at=transaction.now,
     )
-    notify_cash_moved(transaction, session, account_id, amount)
+    notify_cash_transaction(transaction, session, account_id, amount)
 
 
 def _lock_atm_session(transaction: Transaction, reference: str) -> QrSession:

@@ -67,7 +67,7 @@ def require_confirmation(
 def _require_limits(
     transaction: Transaction, actor: Actor, session: QrSession, amount: Decimal
 ) -> None:
-    """Refuse what no confirmation could allow."""
+    """Raises if `amount` exceeds a personal limit, so that no challenge is sent for it."""
     is_merchant = session.kind is QrSessionKind.MERCHANT
     kind = PaymentKind.CARD_PURCHASE if is_merchant else PaymentKind.ATM_WITHDRAWAL
     require_personal_limits(transaction, actor, Currency.TRY, Payment(kind, session.id, amount))

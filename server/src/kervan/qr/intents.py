@@ -1,4 +1,4 @@
-"""Checks that a parsed merchant or person-to-person code is payable, and reads what it asks."""
+"""Validates a parsed merchant or person-to-person code, and extracts its payment details."""
 
 import re
 from collections.abc import Mapping
@@ -29,7 +29,7 @@ Fields = Mapping[str, str]
 
 @dataclass(frozen=True, slots=True, kw_only=True)
 class Intent:
-    """What a scanned code offers. `name` is the merchant, the recipient or the ATM."""
+    """The payment details of a scanned code. `name` is the merchant, the recipient or the ATM."""
 
     kind: QrSessionKind
     name: str
@@ -39,7 +39,7 @@ class Intent:
     category: SpendingCategory | None = None
     to_iban: str | None = None
     accepts_deposit: bool = False
-    # True for a dynamic code, which stands for one sale.
+    # True for a dynamic code, which identifies one sale.
     is_single_use: bool = False
     sale_reference: str | None = None
     invoice_reference: str | None = None
@@ -51,7 +51,7 @@ def read_intent(code: ParsedCode, now: datetime) -> Intent:
     if code.format is CodeFormat.PERSON:
         expires_at = _read_expiry(fields.get("07"), now)
         intent = _read_transfer(fields, iban_tag="61.01", name_tag="61.07")
-        return _add_sale(intent, fields, reference_tag="03", expires_at=expires_at)
+        return _add_sale_details(intent, fields, reference_tag="03", expires_at=expires_at)
     if code.format is not CodeFormat.MERCHANT:
         raise errors.QrFormatUnsupportedError(f"format={code.format} names no payee")
 
@@ -66,11 +66,11 @@ def read_intent(code: ParsedCode, now: datetime) -> Intent:
         intent = _read_transfer(fields, iban_tag="30.01", name_tag="59")
     else:
         raise errors.QrFormatUnsupportedError("the code has neither a card nor a FAST template")
-    return _add_sale(intent, fields, reference_tag="51.03", expires_at=expires_at)
+    return _add_sale_details(intent, fields, reference_tag="51.03", expires_at=expires_at)
 
 
 def read_amount(fields: Fields) -> Decimal | None:
-    """Tag 54 is twelve digits of kuruş. EMVCo's form is taken only with its decimal point."""
+    """Reads tag 54 as twelve digits of kuruş, or in EMVCo's form if it has a decimal point."""
     text = fields.get("54")
     if text is None:
         return None
@@ -113,7 +113,7 @@ def _read_transfer(fields: Fields, *, iban_tag: str, name_tag: str) -> Intent:
     return Intent(kind=QrSessionKind.TRANSFER, name=name, amount=amount, to_iban=iban)
 
 
-def _add_sale(
+def _add_sale_details(
     intent: Intent, fields: Fields, *, reference_tag: str, expires_at: datetime | None
 ) -> Intent:
     return replace(
@@ -126,7 +126,7 @@ def _add_sale(
 
 
 def _read_text(fields: Fields, tag: str) -> str:
-    """Normalisation can lengthen a value."""
+    """Truncates after normalising, because Unicode normalisation can lengthen a value."""
     return normalize_line(fields.get(tag, ""))[:MAX_VALUE_LENGTH]
 
 
@@ -138,7 +138,7 @@ def _read_name(fields: Fields, tag: str) -> str:
 
 
 def _read_expiry(expiry_text: str | None, now: datetime) -> datetime | None:
-    """Raises if it has passed."""
+    """Parses `expiry_text` as Istanbul time. Raises QrCodeExpiredError unless it is after `now`."""
     if expiry_text is None:
         return None
     # `strptime` alone would accept one-digit months and days.

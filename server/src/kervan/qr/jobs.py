@@ -17,12 +17,12 @@ CANCEL_SESSION_TOPIC = Topic("qr.cancel_atm_session", Queue.BATCH_PAYMENTS)
 
 
 def submit_order(services: Services, payload: JsonObject) -> None:
-    """Tell the terminal what the customer confirmed. The outbox retries a GatewayError."""
+    """Sends the confirmed order to the terminal. The outbox retries after a GatewayError."""
     session = services.run_in_transaction_sync(
         lambda transaction: transaction.get_record(QrSession, payload["session_id"])
     )
     is_merchant = session.kind is QrSessionKind.MERCHANT
-    # After 120 s the customer may have left, so a delayed order must not open the cash slot.
+    # After `expires_at` the customer may have left the ATM, so a delayed order is not sent.
     if not is_merchant and session.expires_at <= services.clock.get_time():
         return
     order = TerminalOrder.model_validate(session, from_attributes=True)

@@ -1,4 +1,4 @@
-"""The syntax of TR Karekod. `intents.py` decides what a parsed code may be used for."""
+"""Parses and encodes TR Karekod syntax. `intents.py` validates the parsed fields."""
 
 import binascii
 import re
@@ -32,7 +32,7 @@ ATM_CODE = re.compile("(?P<indicator>98)(?P<producer_code>[0-9]{4})(?P<atm_data>
 
 @dataclass(frozen=True, slots=True)
 class ParsedCode:
-    """A field inside a template has both tags as its key, as in `30.01`."""
+    """The key of a field inside a template joins both tags, as in `30.01`."""
 
     format: CodeFormat
     fields: Mapping[str, str]
@@ -55,12 +55,12 @@ def parse_code(payload: str) -> ParsedCode:
 
 
 def calculate_checksum(text: str) -> str:
-    """CRC-16 with polynomial 0x1021 and initial value 0xFFFF, over the UTF-8 bytes."""
+    """Calculates CRC-16 (polynomial 0x1021, initial value 0xFFFF) over the UTF-8 bytes."""
     return f"{binascii.crc_hqx(text.encode(errors='replace'), 0xFFFF):04X}"
 
 
 def encode_fields(fields: Mapping[str, str | None]) -> str:
-    """Encode tag, length and value. A field whose value is None is left out."""
+    """Encodes tag, length and value. A field whose value is None is left out."""
     encoded_fields = []
     for tag, value in fields.items():
         if value is not None:
@@ -91,7 +91,7 @@ def _parse_tagged(payload: str, template_tags: frozenset[str]) -> dict[str, str]
 
 
 def _split_fields(text: str) -> dict[str, str]:
-    """Lengths count characters, not bytes."""
+    """Splits `text` into values by tag. A field's length counts characters, not bytes."""
     fields: dict[str, str] = {}
     offset = 0
     while offset < len(text):
@@ -100,7 +100,7 @@ def _split_fields(text: str) -> dict[str, str]:
             raise QrMalformedError(f"offset={offset} has no tag and length")
         tag, end_offset = header[1], header.end() + int(header[2])
         if end_offset > len(text) or tag in fields:
-            raise QrMalformedError(f"tag={tag} is cut short or repeated")
+            raise QrMalformedError(f"tag={tag} is truncated or repeated")
         fields[tag] = text[header.end() : end_offset]
         offset = end_offset
     return fields

@@ -1,4 +1,4 @@
-"""Paying a merchant's code by card."""
+"""Pays a merchant's code by card."""
 
 from decimal import Decimal
 
@@ -32,7 +32,7 @@ def pay_merchant(
         category=session.category or SpendingCategory.OTHER,
         channel=CardChannel.QR,
         posting_kind=PostingKind.QR_PAYMENT,
-        # The merchant's refund names the purchase by this reference.
+        # A merchant's refund identifies the purchase by this reference.
         core_reference=session.reference,
     )
     require_confirmation(transaction, actor, session, charge.amount, request.proof)
@@ -70,7 +70,7 @@ def accept_payment(transaction: Transaction, session_id: str) -> None:
 
 
 def reverse_payment(transaction: Transaction, session_id: str) -> None:
-    """Refund a payment that the merchant's terminal rejected."""
+    """Refunds a payment that the merchant's terminal rejected."""
     session = transaction.get_record(QrSession, session_id, lock=True)
     if session.status is QrSessionStatus.COMPLETED and session.purchase_id is not None:
         notify_card_transaction(transaction, refund_purchase(transaction, session.purchase_id))
@@ -87,7 +87,7 @@ def _get_amount(session: QrSession, request: MerchantPaymentRequest) -> Decimal:
     amount = session.amount or request.amount
     if amount is None or request.amount not in (None, amount):
         raise InvalidRequestError(
-            f"amount={request.amount} does not fit the code's amount={session.amount}",
+            f"amount={request.amount} is missing or differs from session amount={session.amount}",
             field="amount",
         )
     return amount

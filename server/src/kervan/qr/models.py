@@ -30,7 +30,7 @@ class QrSessionStatus(StrEnum):
 
 
 class QrSession(Entity, kw_only=True):
-    """A `scanned` row past `expires_at` holds nothing, and is only reported as expired."""
+    """One scan. An expired `scanned` row keeps its status and is reported as `expired`."""
 
     __tablename__ = "qr_sessions"
     __table_args__ = (Index(None, "status", "expires_at"),)
@@ -47,7 +47,7 @@ class QrSession(Entity, kw_only=True):
     to_iban: Mapped[str | None]
     accepts_deposit: Mapped[bool]
     is_single_use: Mapped[bool]
-    # From the code, then as confirmed, and finally as the ATM counted it.
+    # The code's amount at first, then the confirmed amount, and finally what the ATM counted.
     amount: Mapped[Decimal | None]
     account_id: Mapped[str | None] = mapped_column(ForeignKey("accounts.id"), default=None)
     hold_id: Mapped[str | None] = mapped_column(ForeignKey("holds.id"), default=None)
@@ -55,11 +55,11 @@ class QrSession(Entity, kw_only=True):
     purchase_id: Mapped[str | None] = mapped_column(
         ForeignKey("card_transactions.id"), default=None
     )
-    # Set once a single-use code is paid. Being unique, it stops a second payment.
+    # Set when a single-use code is paid. The unique index prevents a second payment.
     paid_payload_hash: Mapped[str | None] = mapped_column(unique=True, default=None)
     sale_reference: Mapped[TextColumn | None] = mapped_column(default=None)
     invoice_reference: Mapped[TextColumn | None] = mapped_column(default=None)
-    # True while a `completed` merchant payment has no answer from the till.
+    # True until the merchant's terminal accepts or rejects a `completed` payment.
     is_awaiting_till: Mapped[bool] = mapped_column(default=False, server_default="0")
     created_at: Mapped[datetime]
     expires_at: Mapped[datetime]

@@ -14,7 +14,7 @@ CASH_TITLES = {
 CASH_BODY = LocalizedText(tr="{atm}: {amount}.", en="{atm}: {amount}.")
 
 
-def notify_cash_moved(
+def notify_cash_transaction(
     transaction: Transaction, session: QrSession, account_id: str, amount: Decimal
 ) -> None:
     body = CASH_BODY.fill_template(atm=session.name, amount=localize_money(amount, Currency.TRY))

@@ -23,7 +23,7 @@ router = APIRouter(tags=["qr"])
 
 @router.post("/qr/sessions")
 async def start_qr_session(body: QrScanRequest, caller: SignedInCaller) -> QrSessionResponse:
-    """Read a scanned TR Karekod. No money moves until the session is confirmed."""
+    """Reads a scanned TR Karekod. No money moves until the session is confirmed."""
     return await sessions.start_session(caller, body.payload)
 
 

@@ -1,4 +1,4 @@
-"""Turns a scanned code into a session, and guards the steps that follow."""
+"""Creates a session from a scanned code, and locks it for the later steps."""
 
 from dataclasses import asdict
 from datetime import timedelta
@@ -41,14 +41,14 @@ SCANNED_SESSIONS = DraftKind(
 
 
 async def start_session(caller: Caller, payload: str) -> QrSessionResponse:
-    await caller.run_action(Capability.PAY, _count_scan)
+    await caller.run_action(Capability.PAY, _consume_scan_limit)
     payload, intent = await to_thread.run_sync(_resolve_code, caller.services, payload)
     return await caller.run_action(Capability.PAY, _insert_session, payload, intent)
 
 
 def get_session(transaction: Transaction, actor: Actor, session_id: str) -> QrSessionResponse:
-    # The lock waits for a confirmation in progress, so a client that lost its response learns the
-    # outcome rather than the state before it.
+    # The lock waits for a confirmation in progress, so a client that polls after a lost response
+    # reads the committed outcome.
     session = lock_session(transaction, actor, session_id)
     response = QrSessionResponse.model_validate(session)
     response.is_accepted = (
@@ -76,17 +76,17 @@ def lock_confirmable_session(
 
 
 def hash_payload(transaction: Transaction, payload: str) -> str:
-    """The CRC is left out because it is valid in either letter case."""
+    """Hashes the payload without its CRC, which is valid in either letter case."""
     return hash_with_key(transaction.settings, "qr_payload", payload[:-CHECKSUM_LENGTH])
 
 
-def _count_scan(transaction: Transaction, actor: Actor) -> None:
+def _consume_scan_limit(transaction: Transaction, actor: Actor) -> None:
     limit = transaction.settings.max_qr_scans_per_minute
     consume_rate_limit(transaction, "qr_scan", actor.user_id, limit, timedelta(minutes=1))
 
 
 def _resolve_code(services: Services, payload: str) -> tuple[str, Intent]:
-    """Return the payload in its full form, and what it offers."""
+    """Returns the full payload, with a short code resolved, and its Intent."""
     terminals = services.gateways.terminals
     code = parse_code(payload)
     if code.format is CodeFormat.SHORT:
