@@ -85,6 +85,7 @@ function ColumnForm({ file, initialLayout, onUploaded }: ColumnFormProps) {
 
   function renderField(field: ColumnField) {
     const isOptional = OPTIONAL_FIELDS.includes(field);
+    const isMissing = !isOptional && columns[field] === undefined;
     const sample = layout.columns.find(({ index }) => index === columns[field])?.sample;
     return (
       <SelectField
@@ -95,6 +96,7 @@ function ColumnForm({ file, initialLayout, onUploaded }: ColumnFormProps) {
         }
         value={columns[field] ?? NO_COLUMN}
         hint={sample ? t("bulk.columns.sample", { sample }) : undefined}
+        error={isMissing ? t("bulk.columns.required") : undefined}
         onChange={(index) =>
           setColumns(assignColumn(columns, field, index === NO_COLUMN ? undefined : index))
         }

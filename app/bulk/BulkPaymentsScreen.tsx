@@ -28,7 +28,8 @@ export function BulkPaymentsScreen({ navigation }: ScreenProps<"BulkPayments">) 
       getGroupTitle={() => t("bulk.history")}
       renderItem={(item) => (
         <ListRow
-          icon={item.isPayroll ? "lock-closed-outline" : "documents-outline"}
+          icon={item.isPayroll ? "people-outline" : "documents-outline"}
+          tone={item.isPayroll ? "orange" : "primary"}
           title={item.fileName}
           subtitle={`${t("bulk.payments", { count: item.paymentCount })} · ${formatDate(item.paymentDate ?? item.createdAt, "dayMonth")}`}
           value={formatBalance(item.amount, item.currency)}

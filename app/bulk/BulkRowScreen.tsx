@@ -16,7 +16,7 @@ import { formatIban } from "@/utils/iban";
 /** Shows one row. For a draft it shows the edit form, and `nextRowNumber` adds a row. */
 export function BulkRowScreen({ navigation, route }: ScreenProps<"BulkRow">) {
   const { t } = useTranslation();
-  const { formatNumber } = useFormat();
+  const { formatDate, formatNumber } = useFormat();
   const { bulkPaymentId, number } = route.params;
   const file = useBulkPayment(bulkPaymentId);
   const page = useApiQuery("/bulk-payments/{id}/rows", {
@@ -36,6 +36,7 @@ export function BulkRowScreen({ navigation, route }: ScreenProps<"BulkRow">) {
     );
   }
 
+  const { fileName, paymentDate, status } = file.data;
   const { transferId } = row;
   const transferStatus = getRowTransferStatus(row);
   return (
@@ -59,10 +60,17 @@ export function BulkRowScreen({ navigation, route }: ScreenProps<"BulkRow">) {
           { label: t("bulk.fields.name"), value: row.name },
           { label: t("bulk.fields.iban"), value: formatIban(row.iban) },
           { label: t("bulk.fields.description"), value: row.description },
+          { label: t("bulk.title"), value: fileName },
           { label: t("bulk.row.number"), value: formatNumber(String(number), 0) },
           {
+            label: t("bulk.paymentDate"),
+            value: paymentDate && formatDate(paymentDate, "longDate"),
+          },
+          {
             label: t("bulk.row.status"),
-            value: transferStatus && t(`transfers.statuses.${transferStatus}`),
+            value: transferStatus
+              ? t(`transfers.statuses.${transferStatus}`)
+              : !row.problem && t(`bulk.statuses.${status}`),
           },
         ]}
       />

@@ -3,8 +3,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { EmptyState } from "@/components/EmptyState";
-import type { IconName } from "@/components/Icon";
-import { ListRow } from "@/components/ListRow";
+import { ListRow, type ListRowProps } from "@/components/ListRow";
 import { ListScreen } from "@/components/ListScreen";
 import { ActivityToolbar } from "@/components/company/ActivityToolbar";
 import type { Schemas } from "@/lib/api/types";
@@ -17,31 +16,34 @@ import { useFormat } from "@/lib/i18n/useFormat";
 const MAX_DIFFERENCE_COUNT = 3;
 
 /** Keyed by audit action, or by the part of the action before the dot. */
-const ICONS: Record<string, IconName> = {
-  account: "wallet-outline",
-  approval: "checkmark-done-outline",
-  "approval.expired": "time-outline",
-  "approval.rejected": "close-outline",
-  bill_payment: "receipt-outline",
-  bill_subscription: "receipt-outline",
-  bulk_payment: "documents-outline",
-  card: "card-outline",
-  company: "business-outline",
-  company_change: "hourglass-outline",
-  company_user: "person-outline",
-  financing: "document-text-outline",
-  fx_trade: "trending-up-outline",
-  gold_order: "cube-outline",
-  loan_repayment: "calendar-outline",
-  participation: "leaf-outline",
-  password: "key-outline",
-  qr_payment: "qr-code-outline",
-  saving_order: "trending-up-outline",
-  scheduled_transfer: "repeat-outline",
-  session: "log-in-outline",
-  signing_rule: "people-outline",
-  transfer: "swap-horizontal-outline",
-  waiting_payment: "pause-outline",
+const ACTION_TILES: Record<string, Pick<ListRowProps, "icon" | "tone">> = {
+  account: { icon: "wallet-outline", tone: "positive" },
+  approval: { icon: "checkmark-done-outline", tone: "positive" },
+  "approval.expired": { icon: "time-outline", tone: "textMuted" },
+  "approval.rejected": { icon: "close-outline", tone: "negative" },
+  atm_deposit: { icon: "cash-outline", tone: "olive" },
+  atm_withdraw: { icon: "cash-outline", tone: "olive" },
+  bill_payment: { icon: "receipt-outline", tone: "indigo" },
+  bill_subscription: { icon: "receipt-outline", tone: "indigo" },
+  bulk_payment: { icon: "documents-outline", tone: "orange" },
+  card: { icon: "card-outline", tone: "indigo" },
+  company: { icon: "business-outline", tone: "purple" },
+  company_change: { icon: "hourglass-outline", tone: "warning" },
+  company_user: { icon: "person-outline", tone: "purple" },
+  device: { icon: "phone-portrait-outline", tone: "info" },
+  financing: { icon: "document-text-outline", tone: "orange" },
+  fx_trade: { icon: "trending-up-outline", tone: "purple" },
+  gold_order: { icon: "cube-outline", tone: "warning" },
+  loan_repayment: { icon: "calendar-outline", tone: "orange" },
+  participation: { icon: "leaf-outline", tone: "primary" },
+  password: { icon: "key-outline", tone: "warning" },
+  qr_payment: { icon: "qr-code-outline", tone: "pink" },
+  saving_order: { icon: "trending-up-outline", tone: "warning" },
+  scheduled_transfer: { icon: "repeat-outline", tone: "primary" },
+  session: { icon: "log-in-outline", tone: "info" },
+  signing_rule: { icon: "people-outline", tone: "purple" },
+  transfer: { icon: "swap-horizontal-outline", tone: "primary" },
+  waiting_payment: { icon: "pause-outline", tone: "warning" },
 };
 
 export function ActivityLogScreen() {
@@ -105,7 +107,7 @@ function ActivityRow({ event }: { event: Schemas["ActivityResponse"] }) {
   if (hiddenCount > 0) differenceLines.push(t("company.differences.more", { count: hiddenCount }));
   return (
     <ListRow
-      icon={ICONS[event.action] ?? ICONS[subject] ?? "ellipsis-horizontal"}
+      {...(ACTION_TILES[event.action] ?? ACTION_TILES[subject] ?? { icon: "ellipsis-horizontal" })}
       title={getActionLabel(event.action, t)}
       subtitle={[subjectLine, ...differenceLines, actorLine].filter(Boolean).join("\n")}
       onPress={changeId ? () => navigation.navigate("CompanyChange", { changeId }) : undefined}

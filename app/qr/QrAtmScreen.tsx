@@ -51,6 +51,7 @@ export function QrAtmScreen({ route }: ScreenProps<"QrAtm">) {
             <ListCard>
               <ListRow
                 icon="cash-outline"
+                tone="olive"
                 title={name}
                 subtitle={
                   acceptsDeposit ? t("qr.atm.terminal", { terminalId }) : t("qr.atm.withdrawalOnly")

@@ -10,7 +10,7 @@ import { Row, Stack } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
 import { useAccountLabel } from "@/lib/accounts/useAccountLabel";
-import { getKindLabel } from "@/lib/approvals/kinds";
+import { APPROVAL_KINDS, getKindLabel } from "@/lib/approvals/kinds";
 import type { Approval } from "@/lib/approvals/queries";
 import { useFormat } from "@/lib/i18n/useFormat";
 import { createStyles } from "@/styles/theme";
@@ -47,7 +47,7 @@ export function PendingApprovalCard({ approval, selection }: PendingApprovalCard
         style={styles.body}
       >
         <Row spread>
-          <Badge tone="info" label={getKindLabel(approval, t)} />
+          <Badge tone={APPROVAL_KINDS[approval.kind].tone} label={getKindLabel(approval, t)} />
           {selection ? (
             <Icon
               name={selection.isSelected ? "checkmark-circle" : "ellipse-outline"}

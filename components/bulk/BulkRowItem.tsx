@@ -21,7 +21,8 @@ function getTile(row: BulkRow) {
   }
   if (transferStatus === "sent") return { icon: "checkmark", tone: "positive" } as const;
   if (repeatedRowNumber) return { icon: "copy-outline", tone: "warning" } as const;
-  return { icon: transferStatus ? "time-outline" : "person-outline" } as const;
+  if (transferStatus) return { icon: "time-outline", tone: "info" } as const;
+  return { icon: "person-outline", tone: "primary" } as const;
 }
 
 export function BulkRowItem({ row, currency, onPress }: BulkRowItemProps) {

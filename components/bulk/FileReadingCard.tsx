@@ -26,7 +26,8 @@ export function FileReadingCard({ bulkPayment, reading }: FileReadingCardProps) 
   const isDraft = bulkPayment.status === "draft";
   // Collapses to one line if there are invalid rows, so that they appear higher on the screen.
   const isExpanded = bulkPayment.invalidCount === 0;
-  const summary = [reading.sheetName, ...reading.columns.map(getColumnName)].filter(Boolean);
+  const headings = reading.columns.map((column) => column.heading || getColumnName(column));
+  const summary = [reading.sheetName, ...headings].filter(Boolean);
 
   return (
     <>
@@ -49,6 +50,7 @@ export function FileReadingCard({ bulkPayment, reading }: FileReadingCardProps) 
           {skippedRowCount > 0 && (
             <ListRow
               icon="eye-off-outline"
+              tone="warning"
               title={t("bulk.reading.skipped", { count: skippedRowCount })}
               onPress={() => setIsSheetOpen(true)}
             />

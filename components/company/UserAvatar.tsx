@@ -1,14 +1,14 @@
 import { StyleSheet, View } from "react-native";
 
 import { Text } from "@/components/Text";
-import type { CompanyUser } from "@/lib/company/users";
+import { type CompanyUser, ROLE_TONES } from "@/lib/company/users";
 import { getTint, useTheme } from "@/styles/theme";
 import { radius } from "@/styles/tokens";
 import { getInitials } from "@/utils/text";
 
 export function UserAvatar({ user, isLarge }: { user: CompanyUser; isLarge?: boolean }) {
   const { colors } = useTheme();
-  const color = user.isActive ? "primary" : "textMuted";
+  const color = user.isActive ? ROLE_TONES[user.role] : "textMuted";
   return (
     <View
       aria-hidden

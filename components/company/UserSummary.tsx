@@ -6,7 +6,7 @@ import { Banner, HelpBanner } from "@/components/Banner";
 import { DetailList } from "@/components/DetailList";
 import { Row, Stack } from "@/components/Stack";
 import { Text } from "@/components/Text";
-import { type CompanyUser, isUnconfirmedSigner } from "@/lib/company/users";
+import { type CompanyUser, isUnconfirmedSigner, ROLE_TONES } from "@/lib/company/users";
 import { useFormat } from "@/lib/i18n/useFormat";
 import { formatPhone } from "@/utils/phone";
 
@@ -26,7 +26,7 @@ export function UserSummary({ user, onConfirm }: { user: CompanyUser; onConfirm:
           {user.name}
         </Text>
         <Row style={styles.badges}>
-          <Badge label={t(`common.roles.${user.role}`)} />
+          <Badge tone={ROLE_TONES[user.role]} label={t(`common.roles.${user.role}`)} />
           {!user.isActive && <Badge tone="negative" label={t("company.users.inactive")} />}
         </Row>
       </Stack>

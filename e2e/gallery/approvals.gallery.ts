@@ -142,6 +142,10 @@ test("approvals without data", async ({ app, capture, page }) => {
     await marker.last().waitFor();
     await capture("ApprovalsTab", state);
   }
+
+  await app.pressButton("Geçmişi gör");
+  await app.expectText("Henüz sonuçlanan işlem yok");
+  await capture("ApprovalsTab", "empty-history");
 });
 
 for (const [status, headline] of [

@@ -105,6 +105,24 @@ test("a bulk payment in progress", async ({ app, capture }) => {
   await app.page.unrouteAll({ behavior: "wait" });
 });
 
+for (const [state, fields, message] of [
+  [
+    "awaiting-funds",
+    { status: "scheduled", isAwaitingFunds: true, shortfall: "4200.00" },
+    "₺4.200,00 eksik",
+  ],
+  ["failed", { status: "failed" }, "para çıkmadı"],
+] as const) {
+  test(`a dated bulk payment in the state ${state}`, async ({ app, capture }) => {
+    await app.signIn((await createCompany("500000.00")).users.admin);
+    await app.navigate("BulkPayments");
+    await app.overrideFields(/^\/bulk-payments\/(drafts|\w{32})$/, fields);
+    await uploadFile(app, PAYROLL);
+    await app.expectText(message);
+    await capture("BulkPaymentDetail", state);
+  });
+}
+
 test("a dated payroll, from its columns to a viewer's screen", async ({ app, capture }) => {
   const { admin, viewer } = (await createCompany("500000.00")).users;
   await app.signIn(admin);

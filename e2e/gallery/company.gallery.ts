@@ -94,4 +94,10 @@ test("company screens without data", async ({ app, capture, page }) => {
   await app.navigate("ActivityLog");
   await app.expectText("Henüz kayıt yok");
   await capture("ActivityLog", "empty");
+
+  await app.pressButton("Filtrele");
+  await page.getByRole("checkbox", { name: "Onaylar" }).click();
+  await app.pressButton("Uygula");
+  await app.expectText("Eşleşen kayıt yok");
+  await capture("ActivityLog", "no-match");
 });

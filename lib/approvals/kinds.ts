@@ -1,11 +1,13 @@
 import type { ParseKeys, TFunction } from "i18next";
 
 import type { Destination } from "@/lib/navigation";
+import type { Tone } from "@/styles/theme";
 
 import type { Approval } from "./queries";
 
 interface ApprovalKindDefinition {
   label: ParseKeys;
+  tone: Tone;
   /** The screen that shows the payment itself. */
   getSubjectScreen: (subjectId: string) => Destination;
 }
@@ -13,22 +15,27 @@ interface ApprovalKindDefinition {
 export const APPROVAL_KINDS: Record<Approval["kind"], ApprovalKindDefinition> = {
   transfer: {
     label: "approvals.kinds.transfer",
+    tone: "info",
     getSubjectScreen: (transferId) => ({ name: "TransferReceipt", params: { transferId } }),
   },
   loan_repayment: {
     label: "approvals.kinds.loan_repayment",
+    tone: "olive",
     getSubjectScreen: (repaymentId) => ({ name: "RepaymentDetail", params: { repaymentId } }),
   },
   bulk_payment: {
     label: "approvals.kinds.bulk_payment",
+    tone: "pink",
     getSubjectScreen: (bulkPaymentId) => ({ name: "BulkPaymentDetail", params: { bulkPaymentId } }),
   },
   bill_payment: {
     label: "approvals.kinds.bill_payment",
+    tone: "indigo",
     getSubjectScreen: (paymentId) => ({ name: "BillReceipt", params: { paymentId } }),
   },
   trade: {
     label: "approvals.kinds.trade",
+    tone: "purple",
     getSubjectScreen: (tradeId) => ({ name: "TradeReceipt", params: { tradeId } }),
   },
 };

@@ -1,7 +1,7 @@
 import type { ColumnField, ColumnIndexes, FileLayout } from "./useFileUpload";
 
 export const REQUIRED_FIELDS: ColumnField[] = ["name", "iban", "amount"];
-export const OPTIONAL_FIELDS: ColumnField[] = ["surname", "currency", "description"];
+export const OPTIONAL_FIELDS: ColumnField[] = ["middle_name", "surname", "currency", "description"];
 
 /** Index 0 is `A` and 26 is `AA`, as in a spreadsheet. */
 function getColumnLetter(index: number): string {

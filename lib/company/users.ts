@@ -1,11 +1,19 @@
 import type { Schemas } from "@/lib/api/types";
 import { type Query, useApiQuery } from "@/lib/api/useApiQuery";
+import type { Tone } from "@/styles/theme";
 
 export type CompanyUser = Schemas["CompanyUserResponse"];
 export type PermissionGrant = Schemas["PermissionGrant"];
 export type Role = Schemas["Role"];
 
 export const ROLES: Role[] = ["viewer", "maker", "approver", "admin"];
+
+export const ROLE_TONES: Record<Role, Tone> = {
+  viewer: "olive",
+  maker: "primary",
+  approver: "info",
+  admin: "purple",
+};
 
 type Grants = Record<"canInitiate" | "canApprove", boolean>;
 

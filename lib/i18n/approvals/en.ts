@@ -51,7 +51,6 @@ export const en: typeof tr = {
     kind: "Type",
     description: "Description",
     available: "Available balance",
-    extraFees: "Plus fees",
     noFunds:
       "The balance does not cover this payment. You can approve it once the account is funded.",
     showSubject: "View payment",
@@ -120,7 +119,7 @@ export const en: typeof tr = {
     endedMessage: "No money left your account.",
     withdraw: "Withdraw request",
     withdrawTitle: "Withdraw this trade?",
-    withdrawMessage: "It leaves the list of its approvers.",
+    withdrawMessage: "It will no longer be waiting for approval.",
   },
   errors: {
     approval_limit_exceeded:

@@ -49,7 +49,6 @@ export const tr = {
     kind: "İşlem türü",
     description: "Açıklama",
     available: "Kullanılabilir bakiye",
-    extraFees: "Ayrıca işlem ücreti",
     noFunds: "Hesabın bakiyesi bu ödemeye yetmiyor. Hesaba para geldiğinde onaylayabilirsiniz.",
     showSubject: "İşlemi görüntüle",
   },

@@ -40,7 +40,7 @@ export const en: typeof tr = {
   unnamed: "No name",
   cancel: "Cancel payment",
   cancelTitle: "Cancel this bulk payment?",
-  cancelMessage: "Nothing on the list is paid.",
+  cancelMessage: "No one on the list will be paid.",
   cancelConfirm: "Yes, cancel it",
   kind: "Type",
   paymentDate: "Payment date",
@@ -48,7 +48,7 @@ export const en: typeof tr = {
   lacksApprovers:
     "Too few users can approve this amount. Ask your admin to update the approval rights.",
   awaitingFunds:
-    "You are {{amount}} short. It is paid by itself if the money arrives within 3 days of its date.",
+    "You are {{amount}} short. It is paid automatically if the money arrives within 3 days of its date.",
   shortfallByDate: "You are {{amount}} short today. Top up the account by the payment date.",
   failed:
     "This list could not be paid on its date, and no money left your account. Repeat it to send it again.",
@@ -60,9 +60,10 @@ export const en: typeof tr = {
   openDuplicate: "Open the other list",
   confidentialTitle: "Salaries are confidential",
   confidentialMessage:
-    "Only its maker, its approvers and users with the right to see salaries can see the rows.",
+    "Only the maker, the approvers and users with salary access can see the payments.",
   fields: {
     name: "Name",
+    middle_name: "Middle name",
     surname: "Surname",
     iban: "IBAN",
     amount: "Amount",
@@ -79,6 +80,7 @@ export const en: typeof tr = {
   columns: {
     title: "Pick the columns",
     message: "Tell us which column is which. We remember it for files with the same headings.",
+    required: "Choose a column.",
     none: "Not in the file",
     sample: "First value: {{sample}}",
     confirm: "Open the preview",
@@ -93,7 +95,7 @@ export const en: typeof tr = {
     skippedTitle: "Rows left out",
     moreSkipped: "And {{number}} more.",
     change: "Change the sheet or columns",
-    changeHint: "You choose the file again first.",
+    changeHint: "You will be asked to choose the file again.",
   },
   skipReasons: {
     hidden: "Hidden or filtered out",

@@ -61,6 +61,7 @@ export const tr = {
     "Satırları yalnızca hazırlayan, onaylayanlar ve maaş görme yetkisi olanlar görür.",
   fields: {
     name: "Alıcı adı",
+    middle_name: "İkinci adı",
     surname: "Soyadı",
     iban: "IBAN",
     amount: "Tutar",
@@ -76,6 +77,7 @@ export const tr = {
   columns: {
     title: "Sütunları seç",
     message: "Hangi sütunun ne olduğunu seçin. Aynı başlıklı dosyalarda seçiminizi hatırlarız.",
+    required: "Bir sütun seçin.",
     none: "Dosyada yok",
     sample: "İlk değer: {{sample}}",
     confirm: "Önizlemeyi aç",

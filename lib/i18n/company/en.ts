@@ -41,7 +41,7 @@ export const en: typeof tr = {
   detail: {
     willCloseLater: "Ends once approved",
     unconfirmed:
-      "{{names}} alone set up this user or their phone. Until a second admin or the bank confirms them, they count as the same person and share those limits.",
+      "{{names}} added this user or changed their phone without a second approval. Until another admin or the bank confirms the user, they count as one person and share limits.",
     confirm: "Confirm identity",
     confirmationNotice: "You confirm that you know this person and that the phone below is theirs.",
     title: "User",
@@ -60,7 +60,7 @@ export const en: typeof tr = {
     },
     unconfirmedNotice:
       "Until a second admin or the bank confirms this user, they share your limits; together you cannot exceed them.",
-    salariesHint: "Every name and amount in the payrolls of the accounts they can see.",
+    salariesHint: "Shows payroll names and amounts on the accounts they can view.",
     inactiveNotice: "This user is deactivated. Saving does not reactivate them.",
     replacesPending: "Saving cancels the change that is waiting for this user.",
     editTitle: "Edit user",
@@ -97,7 +97,7 @@ export const en: typeof tr = {
     categories: {
       payments: "Payments",
       approvals: "Approvals",
-      users: "Rights",
+      users: "Permissions",
       sign_ins: "Sign-ins",
       products: "Accounts and products",
     },
@@ -288,12 +288,12 @@ export const en: typeof tr = {
     salary_access: "You do not have the right to see salaries yourself.",
     higher_limit: "This is more than your own limit.",
     admin_change: "This change concerns an admin.",
-    user_has_more: "This user has more than you can grant alone.",
+    user_has_more: "This user has higher permissions than you can grant alone.",
     own_daily_limit: "You have a daily limit on this account.",
     confirmation: "You cannot confirm a user whom you set up.",
   },
   changes: {
-    title: "Change of rights",
+    title: "Permission change",
     rule: "Signing rule",
     newUser: "New user: {{name}}",
     or: " or ",
@@ -323,7 +323,7 @@ export const en: typeof tr = {
     },
     withdraw: "Withdraw request",
     withdrawTitle: "Withdraw this request?",
-    withdrawMessage: "The rights stay as they are.",
+    withdrawMessage: "The permissions stay as they are.",
     reasonHint: "The admin who asked will see your reason.",
     reasonRequired: "Enter a reason.",
     codeNotices: {
@@ -393,7 +393,7 @@ export const en: typeof tr = {
     require: "Require two approvers",
     requireHint: "Two different people sign, besides the maker.",
     threshold: "Above this amount",
-    thresholdHint: "It also binds users whose limit is higher.",
+    thresholdHint: "It also applies to users with a higher limit.",
     tooFewApprovers:
       "This account lacks two confirmed approvers. Payments above the amount may be impossible until you add one.",
     looser: "You cannot loosen the rule alone.",

@@ -220,5 +220,35 @@ def test_unclosed_quote_names_its_row(ending, row_count):
         parse_rows(text.encode())
 
 
+@pytest.mark.parametrize("heading", ["İkinci Adı", "İKİNCİ İSİM", "2. Ad", "Middle Name"])
+def test_middle_name_column_is_read_between_name_and_surname(heading):
+    text = f"Adı;Soyadı;{heading};IBAN;Tutar\nAli;Işık;Can;{IBAN};5,00"
+
+    assert parse_rows(text.encode())[0][0] == "Ali Can Işık"
+
+
+@pytest.mark.parametrize(
+    ("cells", "expected"),
+    [
+        ("Ali;;Işık", "Ali Işık"),
+        ("Ali;-;Işık", "Ali Işık"),
+        ("Ali Can;Can;Işık", "Ali Can Işık"),
+        ("Ali Işık;Can;Işık", "Ali Can Işık"),
+        ("Ali Can Işık;Can;Işık", "Ali Can Işık"),
+        ("Cansu;Can;Işık", "Cansu Can Işık"),
+    ],
+)
+def test_full_name_has_each_part_once(cells, expected):
+    text = f"Adı;İkinci Adı;Soyadı;IBAN;Tutar\n{cells};{IBAN};5,00"
+
+    assert parse_rows(text.encode())[0][0] == expected
+
+
+def test_middle_name_is_not_appended_to_a_full_name_column():
+    text = f"Adı Soyadı;İkinci Adı;IBAN;Tutar\nAli Işık;Can;{IBAN};5,00"
+
+    assert parse_rows(text.encode())[0][0] == "Ali Can Işık"
+
+
 def test_payee_without_an_iban_is_an_error_and_not_skipped():
     assert parse_rows(f"{HEADER}Ali,,5,Toplam prim".encode())[0][-1] == "iban_invalid"

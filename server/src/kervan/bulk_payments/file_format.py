@@ -26,6 +26,7 @@ MAX_DESCRIPTION_LENGTH = 200
 MAX_SHOWN_IBAN_LENGTH = 64
 MAX_LISTED_SKIPPED_ROW_COUNT = 100
 MAX_CURRENCY_NAME_LENGTH = 20
+NAME_FIELDS = (ColumnField.NAME, ColumnField.MIDDLE_NAME, ColumnField.SURNAME)
 TOTAL_LABEL = re.compile("(genel|ara|sayfa|grand|sub|net)?(toplam|total|yekun).{0,20}")
 # Matches U+FFFD, and Turkish letters in UTF-8 that were decoded as Windows-1252 or 1254.
 GARBLED_TEXT = re.compile("\ufffd|[ÃÄÅ][§‡±°Ÿ¶–¼œ]")
@@ -164,10 +165,8 @@ class _RowParser:
         return find_currency_code(text.strip("() ")) not in (None, self._amounts.currency)
 
     def _get_full_name(self, row: SheetRow) -> str:
-        name, surname = (
-            self._get_text(row, item) for item in (ColumnField.NAME, ColumnField.SURNAME)
-        )
-        return name if name.endswith(f" {surname}") else f"{name} {surname}".strip()
+        name, middle_name, surname = (self._get_text(row, field) for field in NAME_FIELDS)
+        return _join_name_parts(name, middle_name, surname)
 
     def _parse_amount(self, row: SheetRow) -> Decimal:
         number_format = row.number_formats.get(self._amount_index, "General")
@@ -196,6 +195,17 @@ class _RowParser:
             )
             if any(map(self._is_foreign_currency, (self._stated_currency, *unread_texts))):
                 raise RowError(RowProblem.AMOUNT_CURRENCY)
+
+
+def _join_name_parts(name: str, middle_name: str, surname: str) -> str:
+    """Adds `middle_name` and `surname` to `name`, unless it already contains them."""
+    given_names = name.removesuffix(f" {surname}")
+    if not surname and " " in name:
+        given_names, surname = name.rsplit(" ", 1)
+    # A placeholder such as `-` means that there is no middle name.
+    if not any(map(str.isalpha, middle_name)) or given_names.endswith(f" {middle_name}"):
+        middle_name = ""
+    return " ".join(filter(None, [given_names, middle_name, surname]))
 
 
 def _check_texts(name: str, description: str) -> None:

@@ -36,6 +36,9 @@ _AMOUNT = (
 HEADING_PATTERNS = {
     ColumnField.IBAN: re.compile("(?!.*(gonderen|borclu|firma|sender|source)).*iban.*"),
     ColumnField.SURNAME: re.compile(f"{_PERSON}?{_SURNAME}"),
+    ColumnField.MIDDLE_NAME: re.compile(
+        f"{_PERSON}?((ikinci|2|orta|gobek)(adi?|isim|ismi)|middlename)"
+    ),
     ColumnField.NAME: re.compile(f"{_PERSON}|{_PERSON}?{_NAME}(ve|{_SURNAME}|{_NAME}){{0,3}}"),
     ColumnField.AMOUNT: re.compile(
         f"(odeme|transfer|payment)?{_AMOUNT}{{1,4}}(tl|try|usd|eur|gr)?"

@@ -37,7 +37,7 @@ AWAITING_FUNDS_TITLE = LocalizedText(
 )
 AWAITING_FUNDS_BODY = LocalizedText(
     tr="{file} için hesapta {amount} olmalı. {days} gün içinde para gelirse kendiliğinden ödenir.",
-    en="{file} needs {amount} in the account. It is paid by itself if that arrives in {days} days.",
+    en="{file} needs {amount} in the account. It will be paid if that arrives in {days} days.",
 )
 FAILED_TITLE = LocalizedText(tr="Toplu ödeme yapılamadı", en="A bulk payment was not made")
 FAILED_BODY = LocalizedText(

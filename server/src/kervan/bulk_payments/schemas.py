@@ -13,6 +13,7 @@ from kervan.transfers.models import TransferStatus
 
 class ColumnField(StrEnum):
     NAME = "name"
+    MIDDLE_NAME = "middle_name"
     SURNAME = "surname"
     IBAN = "iban"
     AMOUNT = "amount"
