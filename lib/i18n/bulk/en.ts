@@ -128,6 +128,7 @@ export const en: typeof tr = {
     expired: "Expired",
   },
   problems: {
+    struck_through: "Struck through in the file; delete the row or remove the formatting",
     extra_cells: "More cells than the header",
     text_unreadable: "Unreadable text; save the file as UTF-8",
     name_missing: "The name is missing",

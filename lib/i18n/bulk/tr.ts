@@ -125,6 +125,7 @@ export const tr = {
     expired: "Süresi doldu",
   },
   problems: {
+    struck_through: "Dosyada üstü çizili; satırı silin veya çizgiyi kaldırın",
     extra_cells: "Başlıktan fazla hücre var",
     text_unreadable: "Metin okunamıyor; dosyayı UTF-8 olarak kaydedin",
     name_missing: "Alıcı adı boş",

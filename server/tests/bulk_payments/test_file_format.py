@@ -133,6 +133,23 @@ def test_hidden_row_is_skipped_and_listed():
     assert [(row.number, row.reason) for row in reading.skipped_rows] == [(2, "hidden")]
 
 
+def list_problems_with_struck_cell(column_index, value):
+    def write_struck_cell(workbook, sheet):
+        sheet.write(0, 3, "Eski Maaş")
+        sheet.write(1, column_index, value, workbook.add_format({"font_strikeout": True}))
+
+    return [row[-1] for row in parse_rows(build_sheet(write_struck_cell))]
+
+
+@pytest.mark.parametrize(("column_index", "value"), [(0, "Ali"), (1, IBAN), (1, "TR00"), (2, 100)])
+def test_struck_through_name_iban_or_amount_is_a_row_error(column_index, value):
+    assert list_problems_with_struck_cell(column_index, value) == ["struck_through", None]
+
+
+def test_struck_through_cell_in_an_unread_column_is_ignored():
+    assert list_problems_with_struck_cell(3, 90) == [None, None]
+
+
 def test_hidden_column_is_not_read():
     def replace_amounts(_, sheet):
         sheet.set_column(2, 2, options={"hidden": 1})

@@ -1,5 +1,9 @@
+import io
 import json
 from datetime import timedelta
+
+from openpyxl import Workbook
+from openpyxl.styles import Font
 
 from kervan.auth.models import SecurityPeriodReason, User
 from tests.support.bank import OTHER_BANK_IBAN as IBAN
@@ -57,6 +61,20 @@ def test_file_without_a_header_pays_its_first_row_too(clients):
     content = f"Ali;{IBAN};x;5,00\nVeli;{IBAN};y;6,00".encode()
 
     assert upload_as_maker(clients, content, columns=PICKED_COLUMNS).json()["amount"] == "11.00"
+
+
+def test_file_with_a_struck_through_row_cannot_be_submitted(clients):
+    workbook = Workbook()
+    workbook.active.append(["Ad", "IBAN", "Tutar"])
+    workbook.active.append(["Ali", IBAN, 5])
+    workbook.active["A2"].font = Font(strike=True)
+    content = io.BytesIO()
+    workbook.save(content)
+    draft = upload_as_maker(clients, content.getvalue()).json()
+
+    response = clients.maker.post(f"/bulk-payments/{draft['id']}/challenge")
+
+    assert get_error(response) == (422, "bulk_payment_has_invalid_rows")
 
 
 def test_column_outside_the_file_is_refused(clients):

@@ -147,6 +147,9 @@ class _RowParser:
             parsed.problem = error.problem
         except ValueError:
             parsed.problem = RowProblem.IBAN_INVALID
+        # Replaces any other problem, because correcting that one would pay a cancelled row.
+        if any(index in self._columns.values() for index in row.struck_column_indexes):
+            parsed.problem = RowProblem.STRUCK_THROUGH
         return parsed
 
     def _get_text(self, row: SheetRow, field: ColumnField) -> str:

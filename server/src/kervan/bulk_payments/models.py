@@ -24,6 +24,7 @@ class BulkPaymentStatus(StrEnum):
 
 
 class RowProblem(StrEnum):
+    STRUCK_THROUGH = "struck_through"
     EXTRA_CELLS = "extra_cells"
     TEXT_UNREADABLE = "text_unreadable"
     NAME_MISSING = "name_missing"
