@@ -29,6 +29,8 @@ const ACTION_TILES: Record<string, Pick<ListRowProps, "icon" | "tone">> = {
   card: { icon: "card-outline", tone: "indigo" },
   company: { icon: "business-outline", tone: "purple" },
   company_change: { icon: "hourglass-outline", tone: "warning" },
+  "company_change.approved": { icon: "checkmark-done-outline", tone: "positive" },
+  "company_change.rejected": { icon: "close-outline", tone: "negative" },
   company_user: { icon: "person-outline", tone: "purple" },
   device: { icon: "phone-portrait-outline", tone: "info" },
   financing: { icon: "document-text-outline", tone: "orange" },

@@ -33,8 +33,8 @@ export function Viewfinder({ isReading, isTorchOn, onToggleTorch }: ViewfinderPr
       <View style={[styles.frame, { width: frameSize, height: frameSize }]}>
         <Svg
           aria-hidden
-          width={frameSize}
-          height={frameSize}
+          width="100%"
+          height="100%"
           viewBox="0 0 100 100"
           style={StyleSheet.absoluteFill}
         >
@@ -82,7 +82,8 @@ const useStyles = createStyles((colors) => ({
     gap: space.lg,
     padding: space.screen,
   },
-  frame: { alignItems: "center", justifyContent: "center" },
+  // Shrinks when a banner at a large text size leaves too little height for the torch button.
+  frame: { flexShrink: 1, alignItems: "center", justifyContent: "center" },
   hint: {
     maxWidth: 300,
     paddingHorizontal: space.md,
