@@ -99,5 +99,7 @@ const useStyles = createStyles((colors) => ({
     height: "100%",
     opacity: 0.02,
     color: "transparent",
+    outlineStyle: "solid",
+    outlineWidth: 0,
   },
 }));

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { space } from "@/styles/tokens";
+import { radius, space } from "@/styles/tokens";
 
 import { ListCard } from "./Card";
 import { Skeleton } from "./Skeleton";
@@ -15,7 +15,7 @@ export function ResultSkeleton() {
   return (
     <Stack gap="lg" accessible role="progressbar" aria-label={t("common.loading")}>
       <Stack gap="md" style={styles.header}>
-        <Skeleton width={64} height={64} />
+        <Skeleton width={64} height={64} borderRadius={radius.round} />
         <Skeleton width="50%" height={22} />
         <Skeleton width="60%" height={38} />
       </Stack>

@@ -16,13 +16,17 @@ import { Row, Stack } from "./Stack";
 
 const PULSE_MILLISECONDS = 800;
 
+interface SkeletonProps {
+  width?: DimensionValue;
+  height?: number;
+  borderRadius?: number;
+}
+
 export function Skeleton({
   width = "100%",
   height = 14,
-}: {
-  width?: DimensionValue;
-  height?: number;
-}) {
+  borderRadius = radius.control,
+}: SkeletonProps) {
   const { colors } = useTheme();
   const opacity = useSharedValue(1);
   useEffect(() => {
@@ -31,7 +35,7 @@ export function Skeleton({
   const pulse = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   return (
     <Animated.View
-      style={[styles.block, { width, height, backgroundColor: colors.border }, pulse]}
+      style={[{ width, height, borderRadius, backgroundColor: colors.border }, pulse]}
     />
   );
 }
@@ -57,6 +61,5 @@ export function SkeletonList({ rowCount = 3 }: { rowCount?: number }) {
 }
 
 const styles = StyleSheet.create({
-  block: { borderRadius: radius.control },
   row: { height: size.row, paddingHorizontal: space.lg },
 });
