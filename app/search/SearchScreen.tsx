@@ -11,6 +11,7 @@ import { SearchResults } from "@/components/search/SearchResults";
 import { useAccountLabel } from "@/lib/accounts/useAccountLabel";
 import { type ActionId, canOpenAction } from "@/lib/menu/actions";
 import { useUser } from "@/lib/session/store";
+import { useCompactLayout } from "@/lib/useCompactLayout";
 
 const DEBOUNCE_MILLISECONDS = 250;
 const SUGGESTED_IDS: ActionId[] = ["iban", "statement", "history", "cards", "password", "help"];
@@ -18,6 +19,7 @@ const SUGGESTED_IDS: ActionId[] = ["iban", "statement", "history", "cards", "pas
 export function SearchScreen({ route: { params } }: ScreenProps<"Search">) {
   const { t } = useTranslation();
   const user = useUser();
+  const isCompact = useCompactLayout();
   const [typedText, setTypedText] = useState(params?.searchText ?? "");
   const [searchText] = useDebounce(typedText.trim(), DEBOUNCE_MILLISECONDS);
   const [accountId, setAccountId] = useState(params?.accountId);
@@ -27,7 +29,7 @@ export function SearchScreen({ route: { params } }: ScreenProps<"Search">) {
     <Screen>
       <SearchField
         autoFocus={params === undefined}
-        label={t("search.field")}
+        label={t(isCompact ? "search.title" : "search.field")}
         value={typedText}
         onChangeText={setTypedText}
       />

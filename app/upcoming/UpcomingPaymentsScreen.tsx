@@ -2,7 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { ScreenProps } from "@/app/navigation/definitions";
-import { Chip } from "@/components/Chip";
+import { Chip, ChipGroup } from "@/components/Chip";
 import { ChipScroller } from "@/components/ChipScroller";
 import { EmptyState } from "@/components/EmptyState";
 import { ListScreen } from "@/components/ListScreen";
@@ -15,6 +15,7 @@ import { useAccounts } from "@/lib/accounts/useAccounts";
 import { useFormat } from "@/lib/i18n/useFormat";
 import { useCapability } from "@/lib/policies/capabilities";
 import { getPaymentKey, useUpcomingPayments } from "@/lib/upcoming/queries";
+import { useCompactLayout } from "@/lib/useCompactLayout";
 
 export function UpcomingPaymentsScreen({ navigation, route }: ScreenProps<"UpcomingPayments">) {
   const { t } = useTranslation();
@@ -29,6 +30,8 @@ export function UpcomingPaymentsScreen({ navigation, route }: ScreenProps<"Upcom
     (item) => accountsQuery.data?.find(({ id }) => id === item.accountId) ?? [],
   );
   const hasSeveralAccounts = payingAccounts.length > 1;
+  // With large text one chip fills the width, so a scroller would hide the other accounts.
+  const AccountChips = useCompactLayout() ? ChipGroup : ChipScroller;
 
   function findAccountName(id: string | null): string | undefined {
     const account = payingAccounts.find((item) => item.id === id);
@@ -38,7 +41,7 @@ export function UpcomingPaymentsScreen({ navigation, route }: ScreenProps<"Upcom
   const header = projection && (
     <>
       {hasSeveralAccounts && (
-        <ChipScroller>
+        <AccountChips>
           {payingAccounts.map((account) => (
             <Chip
               key={account.id}
@@ -47,7 +50,7 @@ export function UpcomingPaymentsScreen({ navigation, route }: ScreenProps<"Upcom
               onPress={() => setAccountId(account.id)}
             />
           ))}
-        </ChipScroller>
+        </AccountChips>
       )}
       <ProjectionCard projection={projection} />
       <ShortfallBanner projection={projection} />

@@ -11,6 +11,7 @@ import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
 import type { Account } from "@/lib/api/types";
 import { useFormat } from "@/lib/i18n/useFormat";
+import { useCompactLayout } from "@/lib/useCompactLayout";
 import { space } from "@/styles/tokens";
 import { Decimal } from "@/utils/money";
 
@@ -20,6 +21,7 @@ export function BalanceCard({ account }: { account: Account }) {
   const { t } = useTranslation();
   const { formatBalance } = useFormat();
   const navigation = useNavigation();
+  const isCompact = useCompactLayout();
   const { currency } = account;
   const blockedText = t("accounts.detail.blocked", {
     amount: formatBalance(account.blocked, currency),
@@ -41,7 +43,7 @@ export function BalanceCard({ account }: { account: Account }) {
           ) : (
             <Touchable
               onPress={() => navigation.navigate("AccountHolds", { accountId: account.id })}
-              style={styles.holdsButton}
+              style={[styles.holdsButton, isCompact && styles.compactHoldsButton]}
             >
               <Text variant="captionStrong" color="primary">
                 {blockedText}
@@ -62,4 +64,5 @@ const styles = StyleSheet.create({
   amounts: { paddingTop: space.xs, paddingBottom: space.md, rowGap: space.xs },
   // The touch target overlaps its neighbours, so that it does not make the row taller.
   holdsButton: { marginVertical: -space.md, flexDirection: "row", alignItems: "center", gap: 2 },
+  compactHoldsButton: { marginVertical: 0 },
 });

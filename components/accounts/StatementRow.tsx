@@ -2,8 +2,10 @@ import { useTranslation } from "react-i18next";
 
 import type { IconName } from "@/components/Icon";
 import { ListRow } from "@/components/ListRow";
+import { CATEGORY_TILES } from "@/components/cards/categories";
 import type { StatementLine } from "@/lib/accounts/statementFilter";
 import { useFormat } from "@/lib/i18n/useFormat";
+import type { ActivityLine } from "@/lib/search/useTransactions";
 import type { Tone } from "@/styles/theme";
 import { type Currency, Decimal } from "@/utils/money";
 
@@ -42,7 +44,11 @@ const KIND_TILES: Record<StatementLine["kind"], Tile | null> = {
   loan_repayment: { icon: "calendar-outline", tone: "orange" },
 };
 
-export function getLineTile(line: StatementLine): Tile {
+/** `category` is present only in the lines of `GET /transactions`. */
+export function getLineTile(line: StatementLine & Partial<Pick<ActivityLine, "category">>): Tile {
+  if (line.kind === "card_purchase" && line.category && line.category !== "other") {
+    return CATEGORY_TILES[line.category];
+  }
   const isCredit = new Decimal(line.amount).isPositive();
   return (
     KIND_TILES[line.kind] ??

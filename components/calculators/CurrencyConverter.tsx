@@ -9,6 +9,7 @@ import { Screen } from "@/components/Screen";
 import { Row, Stack } from "@/components/Stack";
 import { selectAmount, useCalculatorStore } from "@/lib/calculators/store";
 import { useRates } from "@/lib/markets/useRates";
+import { useCompactLayout } from "@/lib/useCompactLayout";
 
 import { CalculatorAmountField } from "./CalculatorAmountField";
 import { ConversionResult } from "./ConversionResult";
@@ -21,6 +22,7 @@ export function CurrencyConverter({ header }: { header: ReactNode }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const rates = useRates();
+  const isCompact = useCompactLayout();
   const { from, to } = useCalculatorStore((inputs) => inputs.converterPair);
   const swapped = { from: to, to: from };
   const setPair = (converterPair: typeof swapped) => useCalculatorStore.setState({ converterPair });
@@ -38,7 +40,7 @@ export function CurrencyConverter({ header }: { header: ReactNode }) {
       <Card>
         <CalculatorAmountField name="converterAmount" label={t("common.amount")} currency={from} />
         <Row gap="xs" style={styles.pair}>
-          <Stack gap="md" style={styles.currencies}>
+          <Stack gap="md" style={[styles.currencies, isCompact && styles.fullWidth]}>
             <CurrencySelect
               label={t("calculators.converter.from")}
               value={from}
@@ -66,4 +68,5 @@ const styles = StyleSheet.create({
   // The swap button moves under the two fields when they need the whole width.
   pair: { flexWrap: "wrap", justifyContent: "center" },
   currencies: { flexGrow: 1, maxWidth: "100%", flexBasis: CURRENCIES_MIN_WIDTH },
+  fullWidth: { flexBasis: "100%" },
 });

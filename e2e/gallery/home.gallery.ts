@@ -52,3 +52,21 @@ test("no upcoming payments, and a search inside a statement", async ({ app, capt
   await app.expectText("45 gün içinde ödeme yok");
   await capture("UpcomingPayments", "empty");
 });
+
+for (const [state, outcome] of [
+  ["loading", "hang"],
+  ["error", "fail"],
+] as const) {
+  test(`upcoming payments and search, ${state}`, async ({ app, capture }) => {
+    await app.interceptRequests(/^\/(upcoming-payments|transactions)$/, outcome);
+    await app.signIn(await createCustomer());
+    await app.navigate("UpcomingPayments");
+    if (outcome === "fail") await app.expectText("Bilgiler yüklenemedi");
+    await capture("UpcomingPayments", state);
+
+    await app.navigate("Search");
+    await app.fillFields({ [SEARCH_FIELD]: "kira" });
+    await app.expectText(outcome === "fail" ? "hizmet veremiyoruz" : "TÜM ZAMANLAR");
+    await capture("Search", state);
+  });
+}

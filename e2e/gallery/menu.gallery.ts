@@ -6,6 +6,9 @@ test("menu of an individual", async ({ app, capture }) => {
   await app.navigate("Tabs", { screen: "MenuTab" });
   await app.expectText("Profil ve ayarlar");
   await capture("MenuTab", "individual");
+
+  await app.getButton("Yardım").scrollIntoViewIfNeeded();
+  await capture("MenuTab", "end");
 });
 
 test("menu of an admin", async ({ app, capture }) => {

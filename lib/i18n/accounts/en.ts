@@ -13,12 +13,12 @@ export const en: typeof tr = {
     trade: "Trade",
     bills: "Bills",
     cards: "Cards",
-    statement: "Statement",
+    statement: "Statements",
     history: "History",
     upcoming: "Upcoming",
     bulk: "Payroll",
     awaitingYou: "Waiting for you",
-    waitingTransfers: "Waiting transfers",
+    waitingTransfers: "Pending transfers",
     openAccount: "New account",
     accounts: "My accounts",
     noAccountsTitle: "No accounts to show",
@@ -138,7 +138,7 @@ export const en: typeof tr = {
   open: {
     title: "Open an account",
     types: { current: "Current", participation: "Participation" },
-    currentDescription: "It is free and has no term, so your balance is always available.",
+    currentDescription: "No fees and no fixed term. Your money is always available.",
     type: "Account type",
     openedTypes: {
       current: "Current account",

@@ -11,7 +11,7 @@ export const tr = {
     trade: "Al / Sat",
     bills: "Fatura",
     cards: "Kartlar",
-    statement: "Ekstre",
+    statement: "Ekstreler",
     history: "Geçmiş",
     upcoming: "Takvim",
     bulk: "Maaşlar",

@@ -3,11 +3,11 @@ import type { tr } from "./tr";
 export const en: typeof tr = {
   title: "Search",
   field: "Search actions, people or amounts",
-  suggestions: "Often searched",
+  suggestions: "Popular searches",
   actions: "Actions",
   recipients: "Recipients",
   transactions: "Transactions · all time",
-  showMore: "Show older ones",
+  showMore: "Show older transactions",
   noResultsMessage: "Try an action, a name, or an amount such as 27,500.",
   periodNotice: "Period searched: {{period}}",
   searchAllTime: "Search all time",
