@@ -287,7 +287,7 @@ export const en: typeof tr = {
       "This is not a registered Kolay Adres. Ask the recipient for their IBAN.",
     easy_address_holder_changed:
       "This Kolay Adres may now belong to someone else. Find the recipient again and check the name.",
-    too_many_recipients: "You cannot keep more recipients. Remove one first.",
+    too_many_recipients: "You cannot save more recipients. Remove one first.",
     qr_code_mismatch: "The recipient and amount must be those of the QR code.",
     easy_address_taken: "Your number is a Kolay Adres at another bank. Remove it there first.",
     daily_transfer_limit_exceeded:
