@@ -20,6 +20,15 @@ async function requestHoliday(page: Page, firstDayOffset: number, name: string):
   }
 }
 
+/** Other scenes backdate card purchases, so this opens earlier days until one has no difference. */
+async function openReconciledDay(page: Page): Promise<void> {
+  let dayOffset = -9;
+  await expect(async () => {
+    await page.goto(`/staff/reconciliation?day=${await getBankDate(dayOffset--)}`);
+    expect(await page.getByRole("status").count()).toBe(1);
+  }).toPass();
+}
+
 for (const language of GALLERY_LANGUAGES) {
   const test = createConsoleTest(language);
 
@@ -31,7 +40,7 @@ for (const language of GALLERY_LANGUAGES) {
   });
 
   test(`reconciliation (${language})`, async ({ staffPage: page }) => {
-    await page.goto(`/staff/reconciliation?day=${await getBankDate(-9)}`);
+    await openReconciledDay(page);
     await captureWebPage(page, "StaffReconciliation", "matched");
 
     const customer = await createCustomer("90000.00");

@@ -53,7 +53,7 @@ def test_search_finds_a_payment_by_its_reference(bank, staff, individual):
     page = search_customers(staff, f" {transfer['reference'].lower()} ")
 
     assert individual.customer.name in page
-    assert "-200.00 TRY" in page
+    assert "−200.00 TRY" in page
 
 
 def test_search_finds_a_company_by_a_users_name(bank, staff):

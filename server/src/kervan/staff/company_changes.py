@@ -16,6 +16,7 @@ from kervan.companies.schemas import ChangedField, ChangeReference, Difference
 from kervan.companies.users import list_company_accounts
 from kervan.staff.approvals.kinds import ApprovalKind, Decision, DetailRows
 from kervan.staff.models import StaffRole
+from kervan.staff.templating import format_phone
 from kervan.waiting_payments import WAITING_PAYMENTS
 
 FIELD_NAMES = {
@@ -25,12 +26,12 @@ FIELD_NAMES = {
     ChangedField.ROLE: LocalizedText("Rol", "Role"),
     ChangedField.IS_ACTIVE: LocalizedText("Erişimi açık", "Active"),
     ChangedField.IS_CONFIRMED: LocalizedText("Kimliği teyitli", "Identity confirmed"),
-    ChangedField.CAN_VIEW: LocalizedText("Görüntüler", "Views"),
-    ChangedField.CAN_INITIATE: LocalizedText("Ödeme yapar", "Pays"),
+    ChangedField.CAN_VIEW: LocalizedText("Görüntüleyebilir", "Can view"),
+    ChangedField.CAN_INITIATE: LocalizedText("Ödeme yapabilir", "Can make payments"),
     ChangedField.TRANSACTION_LIMIT: LocalizedText("İşlem limiti", "Limit per payment"),
     ChangedField.DAILY_LIMIT: LocalizedText("Günlük limit", "Daily limit"),
-    ChangedField.CAN_VIEW_SALARIES: LocalizedText("Maaşları görür", "Sees salaries"),
-    ChangedField.CAN_APPROVE: LocalizedText("Onay verir", "Approves"),
+    ChangedField.CAN_VIEW_SALARIES: LocalizedText("Maaşları görebilir", "Can view salaries"),
+    ChangedField.CAN_APPROVE: LocalizedText("Onay verebilir", "Can approve"),
     ChangedField.APPROVAL_LIMIT: LocalizedText("Onay limiti", "Approval limit"),
     ChangedField.DUAL_APPROVAL_THRESHOLD: LocalizedText("Tek onay sınırı", "One approver up to"),
 }
@@ -47,12 +48,11 @@ USER = LocalizedText("Kullanıcı", "User")
 NEW_USER = LocalizedText("Yeni kullanıcı", "New user")
 NATIONAL_ID = LocalizedText("T.C. kimlik no", "National ID")
 CODE_PHONE = LocalizedText("Kodların gideceği telefon", "Phone that receives codes")
-CHECK = LocalizedText("Onaylamadan önce", "Before you approve")
-CHECK_TEXT = LocalizedText(
-    "Yetkiyi imza sirküleriyle karşılaştırın. Onay, kullanıcının talebi açan yöneticiden ayrı bir "
-    "kişi olduğunu da teyit eder.",
-    "Check the authority against the signature circular. Approval also confirms that the user is "
-    "not the admin who asked.",
+APPROVAL_HINT = LocalizedText(
+    "Yetkiyi imza sirküleriyle karşılaştırın. Bir kullanıcı değişikliğini onaylayarak, "
+    "kullanıcının talebi açan yöneticiden ayrı bir kişi olduğunu da teyit edersiniz.",
+    "Check the authority against the signature circular. By approving a change to a user, you "
+    "also confirm that the user is not the admin who requested it.",
 )
 ACCOUNT_FIELD = LocalizedText("{field} ({account})", "{field} ({account})")
 TRANSITION = LocalizedText("{before} → {after}", "{before} → {after}")
@@ -66,10 +66,9 @@ def _list_change_rows(transaction: Transaction, reference: ChangeReference) -> D
     if change.kind is CompanyChangeKind.USER:
         user = build_changed_user(change, transaction.get_record(User, change.subject_id))
         rows += [
-            (CHECK, CHECK_TEXT),
             (NEW_USER if user.is_new else USER, user.name),
             (NATIONAL_ID, user.national_id),
-            (CODE_PHONE, user.phone),
+            (CODE_PHONE, format_phone(user.phone)),
         ]
     for item in list_differences(change, {account.id: account.currency for account in accounts}):
         label = FIELD_NAMES[item.field]
@@ -103,12 +102,13 @@ def _reject_change(transaction: Transaction, decision: Decision[ChangeReference]
 
 COMPANY_CHANGE = ApprovalKind(
     name=changes.STAFF_APPROVAL_KIND,
-    title=LocalizedText("Şirket yetki değişikliği", "Change of a company's rights"),
+    title=LocalizedText("Şirket yetki değişikliği", "Company permission change"),
     role=StaffRole.SUPPORT,
     payload_type=ChangeReference,
     list_rows=_list_change_rows,
     apply=_approve_change,
     discard=_reject_change,
+    approval_hint=APPROVAL_HINT,
     error_texts={
         ChangeNotPendingError.code: LocalizedText(
             "Bu talebin süresi doldu.", "This request has expired."

@@ -41,6 +41,9 @@ def format_phone(phone: str) -> str:
 
 @cache
 def get_environment(language: Language) -> Environment:
+    def format_console_money(amount: Decimal, currency: Currency) -> str:
+        return format_money(amount, currency, language).replace("-", "\N{MINUS SIGN}")
+
     def localize_value(value: object) -> object:
         return value.get_text(language) if isinstance(value, LocalizedText) else value
 
@@ -53,7 +56,7 @@ def get_environment(language: Language) -> Environment:
         lstrip_blocks=True,
     )
     filters: dict[str, Callable[..., Any]] = {
-        "money": partial(format_money, language=language),
+        "money": format_console_money,
         "number": lambda amount: format_money(amount, Currency.TRY, language).split()[0],
         "decimal": Decimal,
         "date": partial(format_date, language=language),

@@ -46,6 +46,8 @@ class ApprovalKind(Generic[PayloadT]):
     prepare: Callable[[Services, Decision[PayloadT]], Awaitable[object]] | None = None
     # Runs when the request is rejected or withdrawn in the console.
     discard: Callable[[Transaction, Decision[PayloadT]], None] | None = None
+    # Tells the approver what to verify before approving.
+    approval_hint: LocalizedText | None = None
     # Maps each error code that `apply` can raise to the text that the page shows.
     error_texts: Mapping[str, LocalizedText] = field(default_factory=dict)
 

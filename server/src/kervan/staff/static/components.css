@@ -22,6 +22,9 @@
   font: inherit;
   resize: vertical;
 }
+.field ::placeholder {
+  color: var(--muted);
+}
 .field [aria-invalid] {
   border-color: var(--negative);
 }
@@ -114,6 +117,8 @@ tbody tr {
   border-top: 1px solid var(--border);
 }
 .details dt {
+  flex: 1 1 0;
+  min-width: 28%;
   color: var(--muted);
 }
 .details dd {
@@ -253,9 +258,6 @@ iframe {
   .columns.wide-first {
     grid-template-columns: minmax(0, 3fr) minmax(0, 2fr);
   }
-}
-.nowrap {
-  white-space: nowrap;
 }
 .card.narrow {
   max-width: 560px;

@@ -151,8 +151,10 @@ def _list_correction_rows(transaction: Transaction, payload: Correction) -> Deta
     for account_id, change in _calculate_changes(entry, payload).items():
         account = entry.accounts[account_id]
         label = f"{entry.customers[account.customer_id].name} ···{account.iban[-4:]}"
-        amount = localize_money(change, account.currency)
-        value = SIGNED_AMOUNT.fill_template(sign="+" if change > 0 else "", amount=amount)
+        amount = localize_money(abs(change), account.currency)
+        value = SIGNED_AMOUNT.fill_template(
+            sign="\N{MINUS SIGN}" if change < 0 else "+", amount=amount
+        )
         rows.append((LocalizedText(label, label), value))
     if payload.spared_account_ids:
         cost_bearer = LocalizedText(

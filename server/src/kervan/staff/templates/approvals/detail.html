@@ -28,6 +28,7 @@
     {% endcall %}
     {% elif approval.status == "pending" and has_role(kind.role) %}
     {% call ui.card(t("Kararınız", "Your decision")) %}
+      {% if kind.approval_hint %}<p class="banner info">{{ kind.approval_hint }}</p>{% endif %}
       <p class="muted">{{ t("Onayladığınızda her şey yeniden kontrol edilir ve değişiklik hemen uygulanır.", "When you approve, everything is checked again and the change takes effect at once.") }}</p>
       {{ ui.action_button(base_path ~ "/approve", t("Onayla", "Approve")) }}
       {% call(form) ui.form(base_path ~ "/reject") %}

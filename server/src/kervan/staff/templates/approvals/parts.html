@@ -18,7 +18,7 @@
     <td>{% if can_read(kind.role) %}<a href="/staff/approvals/{{ item.approval.id }}">{{ kind.title }}</a>{% else %}{{ kind.title }}{% endif %}</td>
     <td>{{ item.customer_name or "–" }}</td>
     <td>{{ item.requester_name }}{% if item.approval.staff_user_id == staff_user.id %} <span class="muted">({{ t("siz", "you") }})</span>{% endif %}</td>
-    <td>{{ item.approval.created_at | datetime }}</td>
+    <td class="nowrap">{{ item.approval.created_at | datetime }}</td>
     <td>{{ status_badge(item.approval.status) }}</td>
   </tr>
   {% endfor %}

@@ -1,5 +1,6 @@
 {% extends "layout.html" %}
 {% block title %}{{ t("Kartlar", "Cards") }}{% endblock %}
+{% block subtitle %}{{ t("Asgari ödemesi geciken kredi kartları", "Credit cards with an overdue minimum payment") }}{% endblock %}
 {% block content %}
 {% import "cards/parts.html" as parts with context %}
 {{ parts.tabs("arrears") }}

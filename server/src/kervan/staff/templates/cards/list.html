@@ -1,5 +1,6 @@
 {% extends "layout.html" %}
 {% block title %}{{ t("Kartlar", "Cards") }}{% endblock %}
+{% block subtitle %}{{ t("Kredi kartı ve limit artışı başvuruları", "Applications for a credit card or a higher limit") }}{% endblock %}
 {% block content %}
 {% import "cards/parts.html" as parts with context %}
 {{ parts.tabs(view) }}

@@ -107,6 +107,6 @@
 {% endif %}
 {% call ui.card(t("Denetim kaydı", "Audit trail")) %}
   {{ parts.audit_table(overview.trail) }}
-  <a class="button secondary" href="{{ base_path }}/audit-trail">{{ t("Tüm kayıtlar", "Whole trail") }}</a>
+  <a class="button secondary" href="{{ base_path }}/audit-trail">{{ t("Tüm kayıtlar", "Full audit trail") }}</a>
 {% endcall %}
 {% endblock %}

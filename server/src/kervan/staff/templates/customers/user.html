@@ -14,23 +14,14 @@
 {% endfor %}
 <div class="columns">
   <div class="stack">
-    {% call ui.card(t("Kullanıcı", "User")) %}
-      {{ ui.details([
-        (t("Mobil erişim", "Mobile access"), ui.badge(t("Pasif", "Deactivated")) if not user.is_active else ui.badge(t("Kapalı", "Blocked"), "negative") if blocks else ui.badge(t("Açık", "Open"), "positive")),
-        (t("T.C. kimlik no", "National ID"), user.national_id),
-        (t("Doğum tarihi", "Date of birth"), user.birth_date and user.birth_date | date),
-        (t("Telefon", "Phone"), user.phone | phone),
-        (t("Etkin telefon", "Active phone"), overview.device.name if overview.device else t("Yok", "None")),
-        (t("Şifre", "Password"), t("Henüz almadı", "Not set yet") if not user.password_hash else t("Geçici", "Temporary") if user.temporary_password_issued_at else t("Kendisi belirledi", "Chosen by the user")),
-        (t("Oturum", "Session"), t("Açık", "Open") if overview.has_session else t("Yok", "None")),
-        (t("Kilidin bitişi", "Locked until"), overview.locked_until and overview.locked_until | datetime),
-      ] | selectattr(1)) }}
-    {% endcall %}
     {% for payment in overview.stoppable_payments %}
     {% call ui.card({
       "queued_transfer": t("Sırada bekleyen EFT", "Queued EFT"),
       "scheduled_transfer": t("Transfer talimatı", "Scheduled transfer"),
       "pending_approval": t("Onay bekleyen ödeme", "Payment awaiting approval"),
+      "automatic_bill": t("Otomatik fatura ödemesi", "Automatic bill payment"),
+      "bulk_payment": t("Toplu ödeme", "Bulk payment"),
+      "saving_order": t("Birikim talimatı", "Saving order"),
     }.get(payment.kind, t("Bekleyen ödeme", "Waiting payment"))) %}
       {{ ui.details([
         (t("Alıcı", "Recipient"), payment.counterparty),
@@ -45,6 +36,18 @@
       {% endif %}
     {% endcall %}
     {% endfor %}
+    {% call ui.card(t("Kullanıcı", "User")) %}
+      {{ ui.details([
+        (t("Mobil erişim", "Mobile access"), ui.badge(t("Pasif", "Deactivated")) if not user.is_active else ui.badge(t("Kapalı", "Blocked"), "negative") if blocks else ui.badge(t("Açık", "Open"), "positive")),
+        (t("T.C. kimlik no", "National ID"), user.national_id),
+        (t("Doğum tarihi", "Date of birth"), user.birth_date and user.birth_date | date),
+        (t("Telefon", "Phone"), user.phone | phone),
+        (t("Etkin telefon", "Active phone"), overview.device.name if overview.device else t("Yok", "None")),
+        (t("Şifre", "Password"), t("Henüz almadı", "Not set yet") if not user.password_hash else t("Geçici", "Temporary") if user.temporary_password_issued_at else t("Kendisi belirledi", "Chosen by the user")),
+        (t("Oturum", "Session"), t("Açık", "Open") if overview.has_session else t("Yok", "None")),
+        (t("Kilidin bitişi", "Locked until"), overview.locked_until and overview.locked_until | datetime),
+      ] | selectattr(1)) }}
+    {% endcall %}
     {% call ui.card(t("Girişler", "Sign-ins")) %}
       {{ parts.sign_in_table(overview.sign_ins) }}
       {{ ui.next_page(overview.next_cursor) }}

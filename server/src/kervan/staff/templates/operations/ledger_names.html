@@ -26,7 +26,7 @@
 {% set currencies = {
   "TRY": t("Türk lirası", "Turkish lira"),
   "USD": t("ABD doları", "US dollar"),
-  "EUR": t("Euro", "Euro"),
+  "EUR": t("Avro", "Euro"),
   "XAU": t("Altın (gram)", "Gold (grams)"),
   "XAG": t("Gümüş (gram)", "Silver (grams)"),
 } %}

@@ -17,7 +17,7 @@
   "amount_differs": (t("Tutar farklı", "Amount differs"), "negative"),
 } %}
 {% macro side_amount(amount, currency) -%}
-{% if amount is none %}<span class="muted">{{ t("Kayıt yok", "No record") }}</span>{% else %}{{ "+" if amount > 0 }}{{ amount | money(currency) | replace("-", "−") }}{% endif %}
+{% if amount is none %}<span class="muted">{{ t("Kayıt yok", "No record") }}</span>{% else %}{{ "+" if amount > 0 }}{{ amount | money(currency) }}{% endif %}
 {%- endmacro %}
 {% if result is none %}
 {% call ui.card() %}
@@ -62,14 +62,14 @@
     </table>
   </div>
   <p class="muted">
-    {{ t("Artı tutar müşteriye giren, eksi tutar müşteriden çıkan paradır.", "A positive amount went to the customer, and a negative one left them.") }}
+    {{ t("Artı tutar müşteriye giren, eksi tutar müşteriden çıkan paradır.", "A positive amount is a credit to the customer, and a negative amount is a debit.") }}
     {% if day >= today %}{{ t("Gün sürüyor: yoldaki bir ödeme kısa süreliğine fark olarak görünebilir.", "The day is still open, so a payment in transit can appear here briefly.") }}{% endif %}
     {% if difference_count > max_listed_count %}{{ t("İlk %d fark gösteriliyor; tamamını kervan reconcile komutu listeler.", "These are the first %d. The command kervan reconcile lists them all.") | format(max_listed_count) }}{% endif %}
   </p>
   {% elif result.reference_counts %}
   {{ ui.empty(t("Fark yok", "No differences"), t("Her referansın tutarı iki tarafta da aynı.", "Every reference has the same amount on both sides.")) }}
   {% else %}
-  {{ ui.empty(t("Bu gün hareket yok", "No movements on this day"), t("Başka bir gün seçebilirsiniz.", "Choose another day.")) }}
+  {{ ui.empty(t("Bu tarihte hareket yok", "No movements on this day"), t("Başka bir gün seçebilirsiniz.", "Choose another day.")) }}
   {% endif %}
 {% endcall %}
 {% endif %}

@@ -54,7 +54,7 @@
 {% endcall %}
 {% else %}
 {% call ui.card() %}
-  {{ ui.empty(t("Bu güne kadar kayıt yok", "No entries up to this day"), t("Daha sonraki bir gün seçin.", "Choose a later day.")) }}
+  {{ ui.empty(t("Bu tarihe kadar kayıt yok", "No entries up to this day"), t("Daha sonraki bir gün seçin.", "Choose a later day.")) }}
 {% endcall %}
 {% endfor %}
 {% if report.sections %}<p class="muted">{{ t("B: borç bakiyesi. A: alacak bakiyesi.", "Dr: debit balance. Cr: credit balance.") }}</p>{% endif %}
