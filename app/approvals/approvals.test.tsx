@@ -51,6 +51,20 @@ test("approving shows who approved", async () => {
   expect(await screen.findByText("Murat Demir onayladı")).toBeOnTheScreen();
 });
 
+test("the timeline of a transfer that staff reversed ends with the reversal", async () => {
+  const api = createApproverApi();
+  const transfer = {
+    ...buildApproval().transfer,
+    status: "sent",
+    correctedAt: "2027-02-02T07:00:00Z",
+  };
+  api.setResponse("GET /approvals/packaging", buildApproval({ status: "approved", transfer }));
+
+  await renderApp({ api, screen: DETAIL });
+
+  expect(await screen.findByText("Transfer geri alındı")).toBeOnTheScreen();
+});
+
 test("a rejection needs a reason", async () => {
   await renderApp({ api: createApproverApi(), screen: DETAIL });
 

@@ -19,6 +19,8 @@ function getTile(row: BulkRow) {
   if (problem || transferStatus === "failed" || transferStatus === "cancelled") {
     return { icon: "alert-circle-outline", tone: "negative" } as const;
   }
+  if (transferStatus === "reversed")
+    return { icon: "arrow-undo-outline", tone: "warning" } as const;
   if (transferStatus === "sent") return { icon: "checkmark", tone: "positive" } as const;
   if (repeatedRowNumber) return { icon: "copy-outline", tone: "warning" } as const;
   if (transferStatus) return { icon: "time-outline", tone: "info" } as const;

@@ -21,6 +21,7 @@ export function buildApproval(overrides: Partial<Approval> = {}): Approval {
       type: "fast",
       status: "pending_approval",
       isAwaitingCore: false,
+      correctedAt: null,
       toIban: "TR060006200000471006298814",
       fee: "16.76",
       purpose: "commercial",

@@ -108,10 +108,10 @@ test("a bulk payment in progress", async ({ app, capture }) => {
 for (const [state, fields, message] of [
   [
     "awaiting-funds",
-    { status: "scheduled", isAwaitingFunds: true, shortfall: "4200.00" },
+    { status: "scheduled", isAwaitingFunds: true, canCancel: true, shortfall: "4200.00" },
     "₺4.200,00 eksik",
   ],
-  ["failed", { status: "failed" }, "para çıkmadı"],
+  ["failed", { status: "failed", canRepeat: true }, "para çıkmadı"],
 ] as const) {
   test(`a dated bulk payment in the state ${state}`, async ({ app, capture }) => {
     await app.signIn((await createCompany("500000.00")).users.admin);

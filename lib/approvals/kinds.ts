@@ -25,7 +25,7 @@ export const APPROVAL_KINDS: Record<Approval["kind"], ApprovalKindDefinition> = 
   },
   bulk_payment: {
     label: "approvals.kinds.bulk_payment",
-    tone: "pink",
+    tone: "primary",
     getSubjectScreen: (bulkPaymentId) => ({ name: "BulkPaymentDetail", params: { bulkPaymentId } }),
   },
   bill_payment: {

@@ -29,8 +29,12 @@ export function isDatedAhead({ paymentDate }: Pick<BulkPayment, "paymentDate">):
   return paymentDate !== null && paymentDate > getToday();
 }
 
-export function getRowTransferStatus({ transferStatus: status, isAwaitingCore }: BulkRow) {
-  return status && getDisplayStatus({ status, isAccepted: !isAwaitingCore });
+export function getRowTransferStatus({
+  transferStatus: status,
+  isAwaitingCore,
+  correctedAt,
+}: BulkRow) {
+  return status && getDisplayStatus({ status, isAccepted: !isAwaitingCore, correctedAt });
 }
 
 /** Returns a function that writes an edited draft to the query cache. */

@@ -3,8 +3,10 @@ from decimal import Decimal
 import pytest
 
 from kervan.auth.models import Role, User
+from kervan.transfers.models import Transfer
 from tests.support.bank import get_error, get_wrong_code, run_in_parallel
 from tests.support.corporate import list_approval_ids, prepare_decision, send_decision
+from tests.support.staff import decide_as_second_employee, sign_in_staff
 
 UNUSED_PROOF = {"decision": "approve", "challengeId": "0", "otpCode": "000000"}
 
@@ -197,6 +199,19 @@ def test_approver_permission_revoked_after_the_code_was_sent_stops_the_decision(
     response = company.approver.post(f"/approvals/{request.id}/decision", body)
 
     assert get_error(response) == (403, "forbidden")
+
+
+def test_approved_transfer_that_staff_reversed_has_a_correction_time(bank, company):
+    request = company.submit_transfer()
+    send_decision(company.approver, request)
+    bank.run_worker()
+    [transfer] = bank.list_records(Transfer)
+
+    sign_in_staff(bank).post(f"/staff/entries/{transfer.entry_id}/correction", reason="Fraud")
+    decide_as_second_employee(bank)
+
+    item = company.approver.get(f"/approvals/{request.id}").json()
+    assert item["transfer"]["correctedAt"] is not None
 
 
 def test_eft_approved_after_hours_is_queued(bank, company):

@@ -8,8 +8,9 @@ from kervan.ledger.models import Account, AccountStatus
 from kervan.payment_controls.models import ApprovalRequest
 from kervan.transfers.models import Transfer
 from tests.support.bank import OTHER_BANK_IBAN, get_error, run_in_parallel
-from tests.support.bulk_payments import HEADER, build_payroll, submit_file, upload_file
+from tests.support.bulk_payments import HEADER, build_payroll, list_rows, submit_file, upload_file
 from tests.support.corporate import send_decision
+from tests.support.staff import decide_as_second_employee, sign_in_staff
 
 
 @pytest.fixture
@@ -142,6 +143,18 @@ def test_rows_of_a_dollar_account_cannot_go_to_another_bank(company, maker):
     draft = upload_file(maker, company.accounts[Currency.USD], build_payroll(1)).json()
 
     assert list_flagged_rows(maker, draft)[0]["problem"] == "interbank_requires_try"
+
+
+def test_only_the_row_that_staff_reversed_has_a_correction_time(bank, company, maker):
+    submitted = submit_file(maker, company.account, build_payroll(2)).json()
+    bank.run_worker()
+    transfer = bank.list_records(Transfer)[0]
+
+    sign_in_staff(bank).post(f"/staff/entries/{transfer.entry_id}/correction", reason="Fraud")
+    decide_as_second_employee(bank)
+
+    rows = list_rows(maker, submitted)
+    assert [row["transferId"] for row in rows if row["correctedAt"]] == [transfer.id]
 
 
 def test_individual_cannot_upload(bank):

@@ -21,6 +21,7 @@ from kervan.payment_controls.approval_rules import ApprovalObstacle, ApprovalRul
 from kervan.payment_controls.models import ApprovalRequest, ApprovalSignature, ApprovalStatus
 from kervan.payment_controls.signers import load_signers_by_account
 from kervan.trading.models import FxTrade
+from kervan.transfers.corrections import fetch_correction_times
 from kervan.transfers.models import Transfer
 
 
@@ -44,7 +45,7 @@ def build_approval_responses(
     accounts = _fetch_by_id(transaction, Account, {item.account_id for item in requests})
     signers = load_signers_by_account(transaction, accounts)
     subject_ids = {item.subject_id for item in requests}
-    transfers = _fetch_by_id(transaction, Transfer, subject_ids)
+    transfers = _fetch_transfer_summaries(transaction, subject_ids)
     trades = _fetch_by_id(transaction, FxTrade, subject_ids)
     files = _fetch_by_id(transaction, BulkPayment, subject_ids)
     # A bulk payment with a future `payment_date` needs no funds until that date.
@@ -58,7 +59,7 @@ def build_approval_responses(
         account_signers = signers[request.account_id]
         rules = ApprovalRules(transaction, account_signers, request.maker_id, request.amount)
         progress = _get_progress(actor, status, rules, signatures[request.id])
-        transfer, trade = transfers.get(request.subject_id), trades.get(request.subject_id)
+        trade = trades.get(request.subject_id)
         available_balance = get_available_balance(accounts[request.account_id])
         return ApprovalResponse(
             id=request.id,
@@ -69,7 +70,7 @@ def build_approval_responses(
             fee=request.fee,
             currency=request.currency,
             counterparty=request.counterparty,
-            transfer=ApprovalTransfer.model_validate(transfer) if transfer else None,
+            transfer=transfers.get(request.subject_id),
             trade=ApprovalTrade.model_validate(trade) if trade else None,
             account_id=request.account_id,
             available_balance=available_balance,
@@ -106,6 +107,19 @@ def _get_progress(
         rules.find_obstacle(actor.user_id, valid_ids),
         rules.is_last_approval(actor.user_id, valid_ids),
     )
+
+
+def _fetch_transfer_summaries(
+    transaction: Transaction, subject_ids: Collection[str]
+) -> dict[str, ApprovalTransfer]:
+    transfers = _fetch_by_id(transaction, Transfer, subject_ids).values()
+    correction_times = fetch_correction_times(transaction, [item.entry_id for item in transfers])
+    summaries = {}
+    for transfer in transfers:
+        summary = ApprovalTransfer.model_validate(transfer)
+        summary.corrected_at = correction_times.get(transfer.entry_id)
+        summaries[transfer.id] = summary
+    return summaries
 
 
 def _fetch_by_id(

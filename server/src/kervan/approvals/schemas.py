@@ -67,6 +67,8 @@ class ApprovalTransfer(Schema):
     type: TransferType
     status: TransferStatus
     is_awaiting_core: bool = False
+    # When a staff correction reversed the transfer.
+    corrected_at: datetime | None = None
     to_iban: str
     fee: Amount
     purpose: TransferPurpose

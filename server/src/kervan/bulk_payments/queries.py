@@ -19,10 +19,14 @@ from kervan.common.schemas import Page
 from kervan.ledger.accounts import get_available_balance
 from kervan.payment_controls.approval_rules import ApprovalRules
 from kervan.payment_controls.signers import load_signers
+from kervan.transfers.corrections import fetch_correction_times
 from kervan.transfers.models import Transfer, TransferStatus
 
 SELECT_ROWS = select(
-    BulkPaymentRow, Transfer.status.label("transfer_status"), Transfer.is_awaiting_core
+    BulkPaymentRow,
+    Transfer.status.label("transfer_status"),
+    Transfer.is_awaiting_core,
+    Transfer.entry_id,
 ).outerjoin(Transfer)
 IS_UNPAID = or_(
     BulkPaymentRow.problem.is_not(None),
@@ -74,7 +78,12 @@ def list_rows(
     rows = transaction.execute(
         statement.order_by(BulkPaymentRow.number).limit(request.limit + 1)
     ).all()
-    items = [BulkRowResponse.model_validate(row) for row in rows[: request.limit]]
+    correction_times = fetch_correction_times(transaction, [row.entry_id for row in rows])
+    items = []
+    for row in rows[: request.limit]:
+        item = BulkRowResponse.model_validate(row)
+        item.corrected_at = correction_times.get(row.entry_id)
+        items.append(item)
     next_cursor = str(items[-1].number) if len(rows) > request.limit else None
     return Page[BulkRowResponse](items=items, next_cursor=next_cursor)
 

@@ -149,3 +149,5 @@ class BulkRowResponse(Schema):
     transfer_id: str | None
     transfer_status: TransferStatus | None
     is_awaiting_core: bool | None
+    # When a staff correction reversed the row's transfer.
+    corrected_at: datetime | None = None
