@@ -70,7 +70,9 @@ def insert_application(
         CardApplication.status == CardApplicationStatus.PENDING,
     )
     if transaction.execute(select(has_pending)).scalar_one():
-        raise errors.CardApplicationPendingError(f"customer_id={customer_id} has one pending")
+        raise errors.CardApplicationPendingError(
+            f"customer_id={customer_id} already has a pending application"
+        )
     application = CardApplication(
         customer_id=customer_id,
         card_id=request.card_id,
@@ -157,7 +159,9 @@ def require_grantable_limit(
     transaction: Transaction, application: CardApplication, limit: Decimal, income: Decimal
 ) -> None:
     if limit > application.requested_limit:
-        raise errors.LimitOutOfRangeError(f"limit={limit} exceeds the requested limit")
+        raise errors.LimitOutOfRangeError(
+            f"limit={limit} exceeds requested_limit={application.requested_limit}"
+        )
     if application.card_id is not None:
         _require_increasable_limit(transaction, application.card_id, limit)
     max_limit = calculate_max_limit(transaction, application, income)

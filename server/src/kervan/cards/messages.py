@@ -79,7 +79,7 @@ class CardRefundRequest(Schema):
     reference: Id
     purchase_reference: Id
     amount: PositiveAmount
-    card_token: Id | None = Field(None, description="Lets a refund arrive before its purchase.")
+    card_token: Id | None = Field(None, description="Required if the purchase may arrive later.")
 
 
 def lock_card_by_token(transaction: Transaction, token: str) -> Card:

@@ -45,7 +45,7 @@ def charge_card(
     """Charges the card after checking `actor`'s access and its restrictions, limits and funds."""
     access = get_card_payment_access(transaction, actor, card_id)
     if exceeds_spending_limit(transaction, access.card, charge.amount):
-        raise SpendingLimitExceededError(f"amount={charge.amount} exceeds the card's own limit")
+        raise SpendingLimitExceededError(f"amount={charge.amount} exceeds monthly_spending_limit")
     payment = Payment(
         PaymentKind.CARD_PURCHASE, charge.id, charge.amount, counterparty=charge.merchant_name
     )

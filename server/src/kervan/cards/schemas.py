@@ -85,11 +85,11 @@ class CardTransactionResponse(Schema):
     installment_count: int
     reward_points: Amount
     refunded_amount: Amount
-    original_amount: Amount | None = Field(description="In a foreign merchant's own currency.")
+    original_amount: Amount | None = Field(description="The amount in `originalCurrency`.")
     original_currency: str | None
-    authorized_amount: Amount | None = Field(description="What a pre-authorisation first held.")
+    authorized_amount: Amount | None = Field(description="The amount of the pre-authorisation.")
     hold_expires_at: datetime | None
-    uncollected_amount: Amount = Field(description="Taken from the account when money arrives.")
+    uncollected_amount: Amount = Field(description="Debited once the account has funds.")
     decline_reason: DeclineReason | None
     dispute_status: DisputeStatus | None
     dispute_case_id: str | None

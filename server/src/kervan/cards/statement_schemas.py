@@ -27,7 +27,7 @@ class CardStatementResponse(Schema):
     period_start_date: dt.date
     cut_off_date: dt.date
     due_date: dt.date
-    opening_debt: Amount = Field(description="Negative for the customer's own money.")
+    opening_debt: Amount = Field(description="Negative for a positive balance.")
     charge_total: Amount = Field(alias="charges")
     credit_total: Amount = Field(alias="credits")
     closing_debt: Amount = Field(description="`openingDebt` + `charges` - `credits`.")
@@ -74,10 +74,10 @@ class PaymentInstructionRequest(Schema):
 
 
 class CardBillingResponse(Schema):
-    iban: str = Field(description="Takes payments from other banks.")
+    iban: str = Field(description="Receives card payments from other banks.")
     cut_off_day: int
     next_cut_off_date: dt.date
-    credit_balance: Amount = Field(description="The customer's own money on the card.")
+    credit_balance: Amount = Field(description="The card's positive balance, less its holds.")
     latest_statement: CardStatementResponse | None
     automatic_payment: PaymentInstructionResponse | None
 

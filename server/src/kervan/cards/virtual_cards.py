@@ -107,7 +107,7 @@ def _lock_primary_card(
     access = get_card_access(transaction, actor, card_id, lock=True)
     require_open_card(access.card)
     if access.card.primary_card_id is not None:
-        raise errors.CardFeatureUnavailableError(f"card_id={card_id} is virtual itself")
+        raise errors.CardFeatureUnavailableError(f"card_id={card_id} is not a primary card")
     if not access.account_access.can_initiate:
         raise ForbiddenError(f"user_id={actor.user_id} cannot pay with card_id={card_id}")
     return actor, access

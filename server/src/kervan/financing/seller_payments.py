@@ -40,9 +40,9 @@ def require_payable_seller(transaction: Transaction, customer_id: str, seller_ib
         return
     account = find_account_by_iban(transaction, seller_iban)
     if account is not None and account.customer_id == customer_id:
-        raise SellerIsApplicantError("seller_iban is the applicant's own", field="sellerIban")
+        raise SellerIsApplicantError("seller_iban belongs to the applicant", field="sellerIban")
     if account is None or not can_take_payments(account) or account.currency is not Currency.TRY:
-        raise SellerAccountError("no account takes TRY at seller_iban", field="sellerIban")
+        raise SellerAccountError("seller_iban is not an open TRY account", field="sellerIban")
 
 
 def pay_seller(transaction: Transaction, actor: Actor, loan: Loan, seller_iban: str) -> Transfer:
