@@ -24,15 +24,15 @@ def list_payments(
         BillPayment.account_id.in_(_list_visible_account_ids(transaction, actor)),
         BillPayment.status != BillPaymentStatus.DRAFT,
     )
+    index_name = "ix_bill_payments_customer_id_id"
     if request.subscription_id is not None:
+        index_name = "ix_bill_payments_customer_id_biller_id_subscriber_number"
         subscription = get_own_subscription(transaction, actor, request.subscription_id)
         statement = statement.where(
             BillPayment.biller_id == subscription.biller_id,
             BillPayment.subscriber_number == subscription.subscriber_number,
         )
-    payments, cursor = fetch_page(
-        transaction, BillPayment, statement, request, "ix_bill_payments_customer_id_id"
-    )
+    payments, cursor = fetch_page(transaction, BillPayment, statement, request, index_name)
     items = [build_payment_response(actor, payment) for payment in payments]
     return Page(items=items, next_cursor=cursor)
 

@@ -83,7 +83,11 @@ class BillPayment(Entity, kw_only=True):
     """
 
     __tablename__ = "bill_payments"
-    __table_args__ = (Index(None, "customer_id", "id"), Index(None, "status", "created_at"))
+    __table_args__ = (
+        Index(None, "customer_id", "id"),
+        Index(None, "customer_id", "biller_id", "subscriber_number"),
+        Index(None, "status", "created_at"),
+    )
 
     customer_id: Mapped[str] = mapped_column(ForeignKey("customers.id"))
     maker_id: Mapped[str] = mapped_column(ForeignKey("users.id"), index=True)

@@ -36,6 +36,7 @@ class CardOrder(Entity, kw_only=True):
     """One physical card, from its request until its holder activates it."""
 
     __tablename__ = "card_orders"
+    __table_args__ = (Index(None, "customer_id", "status"),)
 
     customer_id: Mapped[str] = mapped_column(ForeignKey("customers.id"), index=True)
     account_id: Mapped[str] = mapped_column(ForeignKey("accounts.id"), index=True)
@@ -61,7 +62,7 @@ class CardApplication(Entity, kw_only=True):
     """A request for a credit card or, with `card_id`, for a higher limit."""
 
     __tablename__ = "card_applications"
-    __table_args__ = (Index(None, "status", "id"),)
+    __table_args__ = (Index(None, "status", "id"), Index(None, "customer_id", "status"))
 
     customer_id: Mapped[str] = mapped_column(ForeignKey("customers.id"), index=True)
     card_id: Mapped[str | None] = mapped_column(ForeignKey("cards.id"), index=True)

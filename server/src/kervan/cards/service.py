@@ -55,9 +55,10 @@ def list_cards(transaction: Transaction, actor: Actor) -> Page[CardResponse]:
 
 def list_unissued_orders(transaction: Transaction, actor: Actor) -> Page[CardOrderResponse]:
     orders = transaction.fetch_all(
-        select(CardOrder).where(
-            CardOrder.customer_id == actor.customer_id, CardOrder.card_id.is_(None), IS_OPEN
-        )
+        select(CardOrder)
+        .with_hint(CardOrder, "FORCE INDEX (ix_card_orders_customer_id_status)")
+        .where(CardOrder.customer_id == actor.customer_id, CardOrder.card_id.is_(None), IS_OPEN)
+        .order_by(CardOrder.id)
     )
     return Page[CardOrderResponse](
         items=[CardOrderResponse.model_validate(item) for item in orders]

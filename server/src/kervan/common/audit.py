@@ -11,7 +11,11 @@ class AuditEvent(Entity, kw_only=True):
     """An append-only record of an action, its actor and its time."""
 
     __tablename__ = "audit_events"
-    __table_args__ = (Index(None, "customer_id", "id"),)
+    __table_args__ = (
+        Index(None, "customer_id", "id"),
+        Index(None, "customer_id", "created_at"),
+        Index(None, "customer_id", "actor_id", "created_at"),
+    )
 
     # The id of a user or staff user. It is None for the worker and the core service.
     actor_id: Mapped[str | None]

@@ -1,4 +1,4 @@
-from collections.abc import Iterable
+from collections.abc import Iterable, Sequence
 from datetime import timedelta
 from itertools import chain
 
@@ -8,6 +8,7 @@ from kervan.auth.actor import Actor
 from kervan.common.audit import AuditEvent
 from kervan.common.calendar import get_start_of_day
 from kervan.common.database.paging import fetch_page
+from kervan.common.database.paging_by_time import fetch_page_by_time
 from kervan.common.database.transaction import Transaction
 from kervan.common.schemas import Page
 from kervan.companies.change_queries import get_visible_currencies
@@ -48,13 +49,7 @@ CATEGORY_PREFIXES = {
 def list_activity(
     transaction: Transaction, actor: Actor, query: ActivityListRequest
 ) -> Page[ActivityResponse]:
-    events, next_cursor = fetch_page(
-        transaction,
-        AuditEvent,
-        _select_events(actor, query),
-        query,
-        "ix_audit_events_customer_id_id",
-    )
+    events, next_cursor = _fetch_event_page(transaction, actor, query)
     names = get_user_names(transaction, actor.customer_id)
     currencies = get_visible_currencies(transaction, actor)
     change_ids = {(event.details or {}).get("change_id") for event in events} - {None}
@@ -77,6 +72,23 @@ def list_activity(
 
     items = [build_response(event) for event in events]
     return Page[ActivityResponse](items=items, next_cursor=next_cursor)
+
+
+def _fetch_event_page(
+    transaction: Transaction, actor: Actor, query: ActivityListRequest
+) -> tuple[Sequence[AuditEvent], str | None]:
+    """Read through the index that fits the filters of `query`."""
+    statement = _select_events(actor, query)
+    if query.user_id is not None:
+        index_name = "ix_audit_events_customer_id_actor_id_created_at"
+    elif query.start_date is not None or query.end_date is not None:
+        index_name = "ix_audit_events_customer_id_created_at"
+    else:
+        index_name = "ix_audit_events_customer_id_id"
+        return fetch_page(transaction, AuditEvent, statement, query, index_name)
+    return fetch_page_by_time(
+        transaction, AuditEvent, AuditEvent.created_at, statement, query, index_name
+    )
 
 
 def _select_events(actor: Actor, query: ActivityFilter) -> Select[AuditEvent]:

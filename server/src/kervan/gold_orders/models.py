@@ -39,6 +39,8 @@ class GoldOrder(Entity, kw_only=True):
         Index(None, "customer_id", "id"),
         Index(None, "status", "id"),
         Index(None, "account_id", "status"),
+        Index(None, "account_id", "delivered_at"),
+        Index(None, "account_id", "cancelled_at"),
     )
 
     customer_id: Mapped[str] = mapped_column(ForeignKey("customers.id"))

@@ -29,7 +29,5 @@ def fetch_correction_times(
     None, the `entry_id` of a transfer that was never debited, is ignored.
     """
     posted_ids = [entry_id for entry_id in entry_ids if entry_id is not None]
-    if not posted_ids:
-        return {}
     rows = transaction.execute(SELECT_CORRECTION_TIMES, entry_ids=posted_ids)
     return {row.subject_id: row.corrected_at for row in rows}

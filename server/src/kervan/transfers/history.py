@@ -1,14 +1,16 @@
 """Reads the transfers of the accounts that a user can see."""
 
+from collections.abc import Sequence
 from datetime import timedelta
 
-from sqlalchemy import ColumnElement, String, func, or_, select
+from sqlalchemy import ColumnElement, Select, String, func, or_, select
 
 from kervan.auth.actor import Actor
 from kervan.auth.models import User
 from kervan.auth.policy import list_account_access
 from kervan.common.calendar import get_start_of_day
 from kervan.common.database.paging import fetch_page
+from kervan.common.database.paging_by_time import fetch_page_by_time
 from kervan.common.database.transaction import Transaction
 from kervan.common.schemas import Page
 from kervan.common.searched_amounts import build_amount_match
@@ -55,12 +57,7 @@ def list_transfers(
         else Transfer.status != TransferStatus.DRAFT,
         *_build_filters(request),
     )
-    # Most transfers are `sent`, so the status index plus a sort is faster for the other groups.
-    is_rare_group = request.group not in (None, TransferStatusGroup.SENT)
-    index_name = (
-        "ix_transfers_from_account_id_status" if is_rare_group else "ix_transfers_customer_id"
-    )
-    transfers, next_cursor = fetch_page(transaction, Transfer, statement, request, index_name)
+    transfers, next_cursor = _fetch_history_page(transaction, statement, request)
     correction_times = fetch_correction_times(transaction, [item.entry_id for item in transfers])
     items: list[TransferResponse] = []
     for transfer in transfers:
@@ -90,6 +87,22 @@ def get_transfer(
     response.maker_name = names.get(transfer.maker_id)
     response.approver_name = names.get(transfer.approver_id)
     return response
+
+
+def _fetch_history_page(
+    transaction: Transaction, statement: Select[Transfer], request: TransferHistoryRequest
+) -> tuple[Sequence[Transfer], str | None]:
+    """Read through the index that fits the filters of `request`."""
+    # Most transfers are `sent`, so the status index plus a sort is faster for the other groups.
+    if request.group not in (None, TransferStatusGroup.SENT):
+        index_name = "ix_transfers_from_account_id_status"
+        return fetch_page(transaction, Transfer, statement, request, index_name)
+    if request.first_day is None and request.last_day is None:
+        return fetch_page(transaction, Transfer, statement, request, "ix_transfers_customer_id")
+    index_name = "ix_transfers_customer_id_created_at"
+    return fetch_page_by_time(
+        transaction, Transfer, Transfer.created_at, statement, request, index_name
+    )
 
 
 def _build_filters(request: TransferHistoryRequest) -> list[ColumnElement[bool]]:

@@ -57,6 +57,7 @@ class Transfer(Entity, kw_only=True):
         Index(None, "from_account_id", "status"),
         Index(None, "status", "execution_date"),
         Index(None, "customer_id", "execution_date"),
+        Index(None, "customer_id", "created_at"),
     )
 
     customer_id: Mapped[str] = mapped_column(ForeignKey("customers.id"), index=True)
