@@ -105,10 +105,10 @@ export const en: typeof tr = {
       subscription_closed: "This subscription is closed. You were refunded in full.",
       other: "The biller declined the payment. You were refunded in full.",
     },
-    cancel: "Withdraw",
-    cancelTitle: "Withdraw this payment?",
+    cancel: "Cancel",
+    cancelTitle: "Cancel this payment?",
     cancelMessage: "The approval request will be closed and nothing will be paid.",
-    cancelConfirm: "Yes, withdraw it",
+    cancelConfirm: "Yes, cancel it",
   },
   subscription: {
     title: "Saved bill",

@@ -79,7 +79,7 @@ export const tr = {
   },
   review: {
     title: "Ödeme özeti",
-    needsApproval: "Bu ödeme limitinizi aşıyor; bir onaycı onayladıktan sonra yapılır.",
+    needsApproval: "Bu ödeme limitinizi aşıyor; onaylandıktan sonra yapılacak.",
   },
   receipt: {
     title: "Dekont",
@@ -94,7 +94,7 @@ export const tr = {
       expired: "Onay süresi doldu",
     },
     explanations: {
-      pending_approval: "Bir onaycı onaylayana kadar para çıkmaz.",
+      pending_approval: "Onay verilene kadar hesaptan para çıkmaz.",
       in_progress: "Tutar çekildi, kurumun yanıtını bekliyoruz. Kabul edilmezse iade ederiz.",
       rejected: "Gerekçe: {{reason}}",
     },
