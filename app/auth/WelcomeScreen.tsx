@@ -147,12 +147,12 @@ const useStyles = createStyles((colors) => ({
     marginBottom: -space.md,
   },
   resetLabel: { textDecorationLine: "underline" },
-  row: { flexDirection: "row" },
+  row: { flexDirection: "row", flexWrap: "wrap" },
   links: {
     paddingTop: space.lg,
     borderTopWidth: 1,
     borderColor: colors.brandBorder,
   },
   compactLink: { flexDirection: "row", alignItems: "center", gap: space.md },
-  link: { flex: 1, alignItems: "center", gap: space.xs },
+  link: { flexGrow: 1, alignItems: "center", gap: space.xs },
 }));

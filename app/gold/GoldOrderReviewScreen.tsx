@@ -28,6 +28,7 @@ export function GoldOrderReviewScreen({ navigation, route }: ScreenProps<"GoldOr
       <ErrorBanner error={renewal.error} />
       {isExpired ? (
         <ExpiredQuote
+          hasPrice={draft.gramPrice !== null}
           isRefreshing={renewal.isRunning}
           onRefresh={() => renewal.run(buildRepeatRequest(draft))}
         />

@@ -36,7 +36,7 @@ test("refreshing an expired draft requests the same terms", async () => {
   const expiresAt = "2025-01-10T09:30:00Z";
   const { api } = await renderWithOrder({ expiresAt }, { name: "GoldOrderReview", params: DRAFT });
 
-  fireEvent.press(await screen.findByRole("button", { name: "Fiyatı yenile" }));
+  fireEvent.press(await screen.findByRole("button", { name: "Özeti yenile" }));
 
   await waitFor(() =>
     expect(api.listRequests("POST /gold-orders/drafts")[0].body).toEqual({

@@ -87,12 +87,14 @@ const RelatedLinks = memo(function RelatedLinks() {
     <ListCard>
       <ListRow
         icon="trending-up-outline"
+        tone="positive"
         title={t("saving.title")}
         subtitle={t("saving.hint")}
         onPress={() => navigation.navigate("SavingOrders")}
       />
       <ListRow
         icon="cube-outline"
+        tone="warning"
         title={t("common.menu.gold")}
         subtitle={t("markets.goldHint")}
         onPress={() => navigation.navigate("GoldOrders")}

@@ -8,6 +8,7 @@ import { navigationRef } from "@/lib/navigation";
 
 const DOLLAR_ROW = "Dolar, Banka alış 48,1250, Banka satış 48,6140, %0,84 yükseldi";
 const DOLLAR_DETAIL = { name: "RateDetail", params: { currency: "USD" } };
+const GOLD_DETAIL = { name: "RateDetail", params: { currency: "XAU" } };
 
 beforeEach(() => jest.useFakeTimers());
 
@@ -92,4 +93,31 @@ test("closing the alert sheet keeps a typed price", async () => {
   await act(async () => fireEvent.press(screen.getByRole("button", { name: "Alarm kur" })));
 
   expect(screen.getByLabelText("Hedef kur")).toHaveDisplayValue("47,5");
+});
+
+test("a gold alert with four decimals fails validation", async () => {
+  const { api } = await renderApp({ screen: GOLD_DETAIL });
+  fireEvent.press(await screen.findByRole("button", { name: "Alarm kur" }));
+  fireEvent.changeText(await screen.findByLabelText("Hedef kur"), "6100,1234");
+
+  fireEvent.press(screen.getByRole("button", { name: "Alarmı kaydet" }));
+
+  await screen.findByText("Tutarı 1.250,75 biçiminde yazın.");
+  expect(api.listRequests("POST /rate-alerts")).toEqual([]);
+});
+
+test("a stored gold alert is listed with two decimals", async () => {
+  const api = createInMemoryApi();
+  const alert = { id: "alert", currency: "XAU", direction: "above", price: "6100.123400" };
+  api.setResponse("GET /rate-alerts", { items: [alert], nextCursor: null });
+
+  await renderApp({ api, screen: GOLD_DETAIL });
+
+  expect(await screen.findByText("₺6.100,12 veya üzeri")).toBeOnTheScreen();
+});
+
+test("the gold card shows the change over its chart, with two decimals", async () => {
+  await renderRates();
+
+  expect(await screen.findByText("▲ %0,40")).toBeOnTheScreen();
 });

@@ -167,3 +167,9 @@ test("a typed quantity is not applied to another asset", async () => {
 
   expect(screen.getByLabelText("Alacağınız")).toHaveDisplayValue("");
 });
+
+test("the cross rate of gold in silver has two decimals", async () => {
+  await renderTrade({ fromCurrency: "XAU", toCurrency: "XAG" });
+
+  expect(await screen.findByText(/^1.gr altın = 74,64.gr gümüş$/)).toBeOnTheScreen();
+});

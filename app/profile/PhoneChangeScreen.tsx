@@ -3,7 +3,7 @@ import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import type { ScreenProps } from "@/app/navigation/definitions";
-import { Banner, RecoveryBanner } from "@/components/Banner";
+import { RecoveryBanner } from "@/components/Banner";
 import { Card } from "@/components/Card";
 import { DetailList } from "@/components/DetailList";
 import { FormDiscardGuard } from "@/components/DiscardGuard";
@@ -11,6 +11,7 @@ import { FormPhoneField } from "@/components/IdentityFields";
 import { MoneyButton } from "@/components/MoneyButton";
 import { OtpStep } from "@/components/OtpStep";
 import { Screen } from "@/components/Screen";
+import { StepHeading } from "@/components/StepHeading";
 import { StepProgress } from "@/components/StepProgress";
 import { getData } from "@/lib/api/client";
 import type { OtpProof } from "@/lib/api/types";
@@ -96,6 +97,10 @@ export function PhoneChangeScreen({ navigation }: ScreenProps<"PhoneChange">) {
       header={progress}
       footer={<MoneyButton label={t("common.continue")} onPress={submit} />}
     >
+      <StepHeading
+        title={t("profile.phoneChange.heading")}
+        message={t("profile.phoneChange.period")}
+      />
       <DetailList
         details={[{ label: t("profile.phoneChange.current"), value: user?.maskedPhone }]}
       />
@@ -109,7 +114,6 @@ export function PhoneChangeScreen({ navigation }: ScreenProps<"PhoneChange">) {
           onSubmitEditing={() => submit()}
         />
       </Card>
-      <Banner icon="shield-checkmark-outline" message={t("profile.phoneChange.period")} />
       {!isPhoneActive && <RecoveryBanner message={t("profile.phoneChange.lostNumber")} />}
       <FormDiscardGuard control={control} />
     </Screen>

@@ -76,6 +76,7 @@ export function ProfileScreen({ navigation }: ScreenProps<"Profile">) {
           />
           <ListRow
             icon="power-outline"
+            tone="negative"
             title={t("profile.closeAccess.title")}
             onPress={() => navigation.navigate("CloseAccess")}
           />

@@ -9,6 +9,7 @@ import { Touchable } from "@/components/Touchable";
 import type { Schemas } from "@/lib/api/types";
 import type { BarGrams } from "@/lib/gold/useGoldOrder";
 import { playSelectionHaptic } from "@/lib/haptics";
+import { useCompactLayout } from "@/lib/useCompactLayout";
 import { createStyles, getTint } from "@/styles/theme";
 import { radius, space } from "@/styles/tokens";
 
@@ -31,6 +32,7 @@ interface BarPickerProps {
 export function BarPicker({ options, value, onChange }: BarPickerProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isCompact = useCompactLayout();
 
   function changeSelection(change: Partial<BarSelection>) {
     playSelectionHaptic();
@@ -50,7 +52,11 @@ export function BarPicker({ options, value, onChange }: BarPickerProps) {
               aria-label={label}
               aria-checked={isSelected}
               onPress={() => changeSelection({ barGrams })}
-              style={[styles.tile, isSelected && styles.selectedTile]}
+              style={[
+                styles.tile,
+                isCompact && styles.compactTile,
+                isSelected && styles.selectedTile,
+              ]}
             >
               <GoldBar grams={barGrams} height={SMALLEST_BAR_HEIGHT + index * BAR_HEIGHT_STEP} />
               <Text variant="label" color={isSelected ? "primary" : "text"}>
@@ -104,6 +110,7 @@ const useStyles = createStyles((colors) => ({
     borderColor: "transparent",
     backgroundColor: colors.fill,
   },
+  compactTile: { flexBasis: "45%" },
   selectedTile: { borderColor: colors.primary, backgroundColor: getTint(colors.primary) },
   quantity: { minWidth: space.xxl },
 }));

@@ -9,6 +9,7 @@ export function CalculatorsRow() {
   return (
     <ListRow
       icon="calculator-outline"
+      tone="info"
       title={t("common.menu.calculators")}
       subtitle={t("markets.calculatorsHint")}
       onPress={() => navigation.navigate("Calculators")}

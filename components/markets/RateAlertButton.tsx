@@ -15,7 +15,7 @@ import { useFormat } from "@/lib/i18n/useFormat";
 import { getPriceFormat, type Rate } from "@/lib/markets/useRates";
 import { useApi } from "@/lib/services";
 import { showToast } from "@/lib/toast";
-import { parsePrice } from "@/utils/amountInput";
+import { parseAmount, parsePrice } from "@/utils/amountInput";
 import { Decimal, getCurrencyAffixes } from "@/utils/money";
 
 const SUGGESTED_CHANGES = ["-0.05", "-0.01", "0.01", "0.05"];
@@ -26,6 +26,11 @@ interface RateAlertButtonProps {
   /** The price picked on the chart, if any. */
   pickedPrice: string | undefined;
   onClose: () => void;
+}
+
+/** Returns the parser for a target price: gold has two decimals, and the others up to four. */
+function getPriceParser({ currency }: Rate) {
+  return currency === "XAU" ? parseAmount : parsePrice;
 }
 
 /** Returns "below" if `price` is under the current mid rate, and otherwise "above". */
@@ -44,7 +49,7 @@ export function RateAlertButton({ rate, pickedPrice, onClose }: RateAlertButtonP
   const applyChange = (change: string) => Decimal.add(1, change).times(rate.mid).toFixed();
 
   const creation = useAction(async (values: { price: string }) => {
-    const price = parsePrice(values.price, language);
+    const price = getPriceParser(rate)(values.price, language);
     if (!price) return;
     const body = { currency: rate.currency, direction: getDirection(price, rate), price } as const;
     await getData(api.POST("/rate-alerts", { body }));
@@ -109,7 +114,8 @@ export function RateAlertButton({ rate, pickedPrice, onClose }: RateAlertButtonP
 function PriceField({ control, rate }: { control: Control<{ price: string }>; rate: Rate }) {
   const { t } = useTranslation();
   const { language, formatMoney } = useFormat();
-  const price = parsePrice(useWatch({ control, name: "price" }), language);
+  const parseTarget = getPriceParser(rate);
+  const price = parseTarget(useWatch({ control, name: "price" }), language);
   return (
     <FormTextField
       control={control}
@@ -118,7 +124,7 @@ function PriceField({ control, rate }: { control: Control<{ price: string }>; ra
       textSize="large"
       leading={<Text variant="figure">{getCurrencyAffixes("TRY", language).prefix}</Text>}
       validate={(text) =>
-        new Decimal(parsePrice(text, language) ?? 0).isZero()
+        new Decimal(parseTarget(text, language) ?? 0).isZero()
           ? t("common.validation.amountInvalid")
           : undefined
       }

@@ -4,7 +4,6 @@ import { useTranslation } from "react-i18next";
 import { ErrorBanner } from "@/components/Banner";
 import { ListCard } from "@/components/Card";
 import { IconButton } from "@/components/IconButton";
-import { IconTile } from "@/components/IconTile";
 import { ListRow } from "@/components/ListRow";
 import { hasErrorCode } from "@/lib/api/errors";
 import { useAction } from "@/lib/api/useAction";
@@ -14,6 +13,11 @@ import { useIsOffline } from "@/lib/network";
 import { useApi } from "@/lib/services";
 import { showToast } from "@/lib/toast";
 import { Decimal } from "@/utils/money";
+
+const DIRECTION_TILES = {
+  above: { icon: "trending-up", tone: "positive" },
+  below: { icon: "trending-down", tone: "negative" },
+} as const;
 
 /** Lists `alerts` with a delete button each. Renders nothing if there are none. */
 export const RateAlertList = memo(function RateAlertList({
@@ -41,17 +45,16 @@ export const RateAlertList = memo(function RateAlertList({
       <ListCard title={t("markets.alerts.title")}>
         {alerts.map(({ id, currency, direction, price }) => {
           const name = t(`markets.assetNames.${currency}`);
+          const hasFourDecimals = currency !== "XAU" && new Decimal(price).decimalPlaces() > 2;
           const condition = t(`markets.alerts.conditions.${direction}`, {
-            price: formatMoney(price, "TRY", {
-              decimalPlaces: new Decimal(price).decimalPlaces() > 2 ? 4 : 2,
-            }),
+            price: formatMoney(price, "TRY", { decimalPlaces: hasFourDecimals ? 4 : 2 }),
           });
           return (
             <ListRow
               key={id}
               title={name}
               subtitle={condition}
-              leading={<IconTile icon={direction === "above" ? "trending-up" : "trending-down"} />}
+              {...DIRECTION_TILES[direction]}
               trailing={
                 <IconButton
                   icon="trash-outline"

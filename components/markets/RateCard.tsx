@@ -2,13 +2,19 @@ import { useTranslation } from "react-i18next";
 
 import { Card } from "@/components/Card";
 import { Icon, type IconName } from "@/components/Icon";
-import { IconTile } from "@/components/IconTile";
 import { LineChart } from "@/components/LineChart";
 import { ListRow } from "@/components/ListRow";
-import { type QuotedCurrency, type Rate, useRateHistory } from "@/lib/markets/useRates";
+import { Text } from "@/components/Text";
+import {
+  calculateRangeChange,
+  type QuotedCurrency,
+  type Rate,
+  useRateHistory,
+} from "@/lib/markets/useRates";
 
 import { BankPrices } from "./BankPrices";
 import { RateChange } from "./RateChange";
+import { RateTile } from "./RateTile";
 
 interface RateCardProps {
   currency: QuotedCurrency;
@@ -25,14 +31,25 @@ export function RateCard({ currency, rate, prices = rate, ...action }: RateCardP
   const { t } = useTranslation();
   const points = useRateHistory(currency, "day").data ?? [];
   const name = t(`common.currencyNames.${currency}`);
+  // Not `rate.change`, which starts at midnight and can point the opposite way to the chart.
+  const change = rate ? calculateRangeChange(rate.mid, points) : null;
   return (
     <Card flush>
       <ListRow
         aria-label={`${action.actionLabel}: ${name}`}
         title={name}
         subtitle={`${currency}/TRY`}
-        leading={<IconTile currency={currency} />}
-        valueCaption={<RateChange isBadge change={rate?.change ?? null} />}
+        leading={<RateTile currency={currency} />}
+        valueCaption={
+          change && (
+            <>
+              <RateChange isBadge change={change} />
+              <Text variant="caption" color="textMuted">
+                {t("markets.periods.day")}
+              </Text>
+            </>
+          )
+        }
         trailing={<Icon name={action.actionIcon} size={18} color="textMuted" />}
         onPress={action.onPress}
       />

@@ -17,11 +17,12 @@ const RATIO_DECIMAL_PLACES = 4;
 /** Returns the tone, text and accessibility label for the ratio `change`. */
 export function useChangeAppearance(change: string | null) {
   const { t } = useTranslation();
-  const { formatPercent } = useFormat();
+  const { formatNumber } = useFormat();
   if (change === null) return undefined;
   const ratio = new Decimal(change).toDecimalPlaces(RATIO_DECIMAL_PLACES);
   const trend = ratio.isZero() ? "flat" : ratio.isPositive() ? "up" : "down";
-  const percent = formatPercent(ratio.abs().toFixed());
+  // Unlike `formatPercent`, this keeps trailing zeros, so that a column of changes lines up.
+  const percent = t("markets.percent", { value: formatNumber(ratio.abs().times(100).toFixed()) });
   const { arrow, tone } = TRENDS[trend];
   return { tone, text: arrow + percent, label: t(`markets.trends.${trend}`, { percent }) };
 }

@@ -11,9 +11,14 @@ import { Row, Stack } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import type { Query } from "@/lib/api/useApiQuery";
 import { useFormat } from "@/lib/i18n/useFormat";
-import { getPriceFormat, type Rate, type RatePoint, type RateRange } from "@/lib/markets/useRates";
+import {
+  calculateRangeChange,
+  getPriceFormat,
+  type Rate,
+  type RatePoint,
+  type RateRange,
+} from "@/lib/markets/useRates";
 import { space } from "@/styles/tokens";
-import { Decimal } from "@/utils/money";
 
 import { BankPrices } from "./BankPrices";
 import { RateChange } from "./RateChange";
@@ -37,9 +42,7 @@ export function RateChart({ rate, range, history, onPickPrice }: RateChartProps)
   const selected = selectedIndex === null ? undefined : points[selectedIndex];
   const displayed = selected ?? rate;
   const name = t(`common.currencyNames.${rate.currency}`);
-  const rangeChange = points[0]
-    ? Decimal.div(displayed.mid, points[0].mid).minus(1).toFixed()
-    : null;
+  const rangeChange = calculateRangeChange(displayed.mid, points);
 
   function selectPoint(index: number | null) {
     if (index === null && selected) onPickPrice(selected.mid);

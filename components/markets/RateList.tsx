@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions } from "react-native";
 
 import { ListCard } from "@/components/Card";
-import { IconTile } from "@/components/IconTile";
 import { ListRow } from "@/components/ListRow";
 import { QueryView } from "@/components/QueryView";
 import { SkeletonList } from "@/components/Skeleton";
@@ -18,9 +17,9 @@ import { size, space } from "@/styles/tokens";
 
 import { NoRates } from "./NoRates";
 import { RateChange, useChangeAppearance } from "./RateChange";
+import { RateTile } from "./RateTile";
 
 const PRICE_COLUMN_WIDTH = 74;
-const MIN_WIDTH_FOR_TILE = 360;
 
 export function RateList({ query }: { query: Query<Rate[]> }) {
   const { t } = useTranslation();
@@ -69,7 +68,6 @@ function RateRow({ rate }: { rate: Rate }) {
   const { t } = useTranslation();
   const { formatNumber } = useFormat();
   const navigation = useNavigation();
-  const { width, fontScale } = useWindowDimensions();
   const isCompact = useCompactLayout();
   const columnStyle = useColumnStyle();
   const change = useChangeAppearance(rate.change);
@@ -91,7 +89,7 @@ function RateRow({ rate }: { rate: Rate }) {
   return (
     <Touchable style={styles.row} {...control}>
       <Row fill gap="md">
-        {width / fontScale >= MIN_WIDTH_FOR_TILE && <IconTile currency={rate.currency} />}
+        <RateTile currency={rate.currency} />
         <Stack fill>
           <Text variant="rowTitle">{name}</Text>
           <RateChange change={rate.change} />

@@ -2,35 +2,34 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import type { IconName } from "@/components/Icon";
-import { IconTile } from "@/components/IconTile";
 import { ListRow } from "@/components/ListRow";
 import { Text } from "@/components/Text";
 import { useFormat } from "@/lib/i18n/useFormat";
 import type { Notification } from "@/lib/profile/notificationTargets";
 import { useCompactLayout } from "@/lib/useCompactLayout";
-import { createStyles } from "@/styles/theme";
+import { createStyles, type Tone } from "@/styles/theme";
 import { radius, space } from "@/styles/tokens";
 
-const TARGET_ICONS: Record<NonNullable<Notification["target"]>, IconName> = {
-  account: "wallet-outline",
-  transfer: "swap-horizontal-outline",
-  approval: "checkmark-done-outline",
-  company_user: "people-outline",
-  company_change: "people-outline",
-  trade: "trending-up-outline",
-  loan: "document-text-outline",
-  financing: "document-text-outline",
-  card: "card-outline",
-  gold_order: "cube-outline",
-  support_case: "chatbubbles-outline",
-  upcoming_payments: "alarm-outline",
-  help: "shield-checkmark-outline",
-  rate: "trending-up-outline",
-  saving_order: "trending-up-outline",
-  bill_payment: "receipt-outline",
-  bill_subscription: "receipt-outline",
-  scheduled_transfer: "calendar-outline",
-  bulk_payment: "albums-outline",
+const TARGET_TILES: Record<NonNullable<Notification["target"]>, { icon: IconName; tone: Tone }> = {
+  account: { icon: "wallet-outline", tone: "primary" },
+  transfer: { icon: "swap-horizontal-outline", tone: "info" },
+  approval: { icon: "checkmark-done-outline", tone: "olive" },
+  company_user: { icon: "people-outline", tone: "indigo" },
+  company_change: { icon: "people-outline", tone: "indigo" },
+  trade: { icon: "trending-up-outline", tone: "purple" },
+  loan: { icon: "document-text-outline", tone: "orange" },
+  financing: { icon: "document-text-outline", tone: "orange" },
+  card: { icon: "card-outline", tone: "pink" },
+  gold_order: { icon: "cube-outline", tone: "warning" },
+  support_case: { icon: "chatbubbles-outline", tone: "info" },
+  upcoming_payments: { icon: "alarm-outline", tone: "orange" },
+  help: { icon: "shield-checkmark-outline", tone: "warning" },
+  rate: { icon: "trending-up-outline", tone: "purple" },
+  saving_order: { icon: "trending-up-outline", tone: "positive" },
+  bill_payment: { icon: "receipt-outline", tone: "indigo" },
+  bill_subscription: { icon: "receipt-outline", tone: "indigo" },
+  scheduled_transfer: { icon: "calendar-outline", tone: "info" },
+  bulk_payment: { icon: "albums-outline", tone: "orange" },
 };
 
 interface NotificationRowProps {
@@ -51,12 +50,7 @@ export function NotificationRow({ notification, onPress }: NotificationRowProps)
   return (
     <ListRow
       aria-label={labelParts.join(", ")}
-      leading={
-        <IconTile
-          icon={target ? TARGET_ICONS[target] : "shield-checkmark-outline"}
-          tone={isRead ? undefined : "primary"}
-        />
-      }
+      {...TARGET_TILES[target ?? "help"]}
       title={title}
       subtitle={body}
       valueCaption={isCompact ? time : undefined}

@@ -13,6 +13,14 @@ const STATE_TONES = {
   declined: "info",
 } as const;
 
+const TOPIC_TILES = {
+  fraud: { icon: "warning-outline", tone: "negative" },
+  transaction: { icon: "receipt-outline", tone: "indigo" },
+  complaint: { icon: "megaphone-outline", tone: "orange" },
+  question: { icon: "help-circle-outline", tone: "info" },
+  card_dispute: { icon: "card-outline", tone: "pink" },
+} as const;
+
 export function CaseBadge({ supportCase: { status, outcome } }: { supportCase: CaseSummary }) {
   const { t } = useTranslation();
   const state = status === "open" ? status : (outcome ?? status);
@@ -25,8 +33,9 @@ export function CaseRow({ supportCase }: { supportCase: CaseSummary }) {
   const navigation = useNavigation();
   return (
     <ListRow
+      {...TOPIC_TILES[supportCase.topic]}
       title={t(`support.topics.${supportCase.topic}`)}
-      subtitle={formatDate(supportCase.createdAt, "dateTime")}
+      subtitle={formatDate(supportCase.createdAt)}
       valueCaption={<CaseBadge supportCase={supportCase} />}
       trailing={null}
       onPress={() => navigation.navigate("SupportCase", { caseId: supportCase.id })}

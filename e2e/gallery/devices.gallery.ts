@@ -69,6 +69,10 @@ test("contact details and access", async ({ app, capture }) => {
   await app.navigate("CloseAccess");
   await app.expectText("Uygulamaya girişi durdurun");
   await capture("CloseAccess", "default");
+
+  await app.pressButton("Mobil erişimi kapat");
+  await app.expectText("geri alamazsınız");
+  await capture("CloseAccess", "confirmation");
 });
 
 test("a large withdrawal and a pending limit rise", async ({ app, capture }) => {

@@ -76,11 +76,32 @@ test("ordering from an account, until it is ready", async ({ app, browser, captu
   await capture("GoldOrderDetail", "ready");
 });
 
-test("a summary whose price has expired", async ({ app, capture }) => {
+test("an expired draft", async ({ app, capture }) => {
   await app.signIn(await createInvestor());
   const draft = buildGoldOrder({ recipientName: LONG_NAME, expiresAt: new Date(0).toISOString() });
   await app.interceptRequests(`/gold-orders/${draft.id}`, draft);
   await app.navigate("GoldOrderReview", { draftId: draft.id });
-  await app.expectText("Fiyatı yenile");
+  await app.expectText("Özeti yenile");
   await capture("GoldOrderReview", "expired");
+});
+
+test("a delivered order, and orders that fail to load", async ({ app, capture }) => {
+  const order = buildGoldOrder({
+    status: "delivered",
+    placedAt: "2026-01-05T09:00:00Z",
+    preparingAt: "2026-01-05T12:10:00Z",
+    readyAt: "2026-01-06T07:30:00Z",
+    deliveredAt: "2026-01-07T11:45:00Z",
+  });
+  await app.interceptRequests(`/gold-orders/${order.id}`, order);
+  await app.interceptRequests("/gold-orders", "fail");
+  await app.signIn(await createInvestor());
+
+  await app.navigate("GoldOrderDetail", { goldOrderId: order.id });
+  await app.expectText("Teslim edildi");
+  await capture("GoldOrderDetail", "delivered");
+
+  await app.navigate("GoldOrders");
+  await app.expectText("Tekrar dene");
+  await capture("GoldOrders", "error");
 });

@@ -104,6 +104,6 @@ test("buying, selling and arbitrage", async ({ app, capture }) => {
 
   await app.pressButton("Tamam");
   await app.navigate("Trade", { fromCurrency: "XAG" });
-  await app.expectText("Ödeme yapabileceğiniz bir hesap yok");
+  await app.expectText("Bu varlık için hesabınız yok");
   await capture("Trade", "no-source-account");
 });

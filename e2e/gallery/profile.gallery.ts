@@ -1,3 +1,5 @@
+import { buildNotification } from "@/dev/api/profile";
+
 import { goBack } from "../support/corporate";
 import { test } from "../support/gallery";
 import {
@@ -21,6 +23,13 @@ test("profile", async ({ app, capture }) => {
   await app.pressButton(/^Dil/);
   await capture("Profile", "language-sheet");
   await app.pressButton("Kapat");
+  await app.pressButton(/^Görünüm/);
+  await capture("Profile", "theme-sheet");
+  await app.pressButton("Kapat");
+
+  await app.getButton("Güvenli Çıkış").scrollIntoViewIfNeeded();
+  await capture("Profile", "security");
+
   await app.pressButton("Şifre değiştir");
   await app.fillFields({
     "Mevcut şifre": "902817",
@@ -80,4 +89,22 @@ test("empty inbox and failed history", async ({ app, capture }) => {
   await app.navigate("SignInHistory");
   await app.expectText("Tekrar dene");
   await capture("SignInHistory", "error");
+});
+
+test("an inbox with several kinds of notification", async ({ app, capture }) => {
+  const notices = [
+    ["rate", "Kur alarmı", "Gram altın hedefinize yükseldi: 6.000,00 TL. Güncel kur 6.004,25 TL."],
+    ["card", "Kartınızla harcama yapıldı", "Çınar Market, 386,50 TL"],
+    ["gold_order", "Siparişiniz hazırlanıyor", "10 gr külçe altınınız kasadan çıkarılıyor."],
+    ["bill_payment", "Faturanız ödendi", "Elektrik faturanız için 842,10 TL ödendi."],
+    ["support_case", "Talebinize yanıt geldi", "Yanıtımızı okuyabilirsiniz."],
+  ] as const;
+  const items = notices.map(([target, title, body], index) =>
+    buildNotification({ id: target, target, title, body, isRead: index > 1 }),
+  );
+  await app.interceptRequests("/notifications", { items, nextCursor: null });
+  await app.signIn(await createCustomer());
+  await app.navigate("Notifications");
+  await app.expectText("Kur alarmı");
+  await capture("Notifications", "several-kinds");
 });

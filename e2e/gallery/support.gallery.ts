@@ -1,3 +1,5 @@
+import { buildSupportCase } from "@/dev/api/support";
+
 import { test } from "../support/gallery";
 import { callApi, createCustomer, createSession } from "../support/server";
 import { openStaffConsole } from "../support/staff";
@@ -59,4 +61,23 @@ test("an answered case", async ({ app, browser, capture }) => {
   await capture("SupportReply", "empty");
   await app.navigate("SupportCaseForm", { line });
   await capture("SupportCaseForm", "from-transaction");
+});
+
+test("an overdue case, and cases that fail to load", async ({ app, capture }) => {
+  const createdAt = "2026-01-05T09:00:00Z";
+  const supportCase = buildSupportCase({
+    dueAt: "2026-01-08T09:00:00Z",
+    messages: [{ id: "message", author: "customer", text: "Kartım ne zaman gelir?", createdAt }],
+  });
+  await app.interceptRequests(`/support-cases/${supportCase.id}`, supportCase);
+  await app.interceptRequests("/support-cases", "fail");
+  await app.signIn(await createCustomer());
+
+  await app.navigate("SupportCase", { caseId: supportCase.id });
+  await app.expectText("Yanıtımız gecikti");
+  await capture("SupportCase", "overdue");
+
+  await app.navigate("Help");
+  await app.expectText("Tekrar dene");
+  await capture("Help", "cases-error");
 });

@@ -17,6 +17,11 @@ export function getPriceFormat(price: string): { decimalPlaces: number } {
   return { decimalPlaces: new Decimal(price).lessThan(MIN_LARGE_PRICE) ? 4 : 2 };
 }
 
+/** Returns the change from the first of `points` to `mid` as a ratio, or null without points. */
+export function calculateRangeChange(mid: string, points: RatePoint[]): string | null {
+  return points[0] ? Decimal.div(mid, points[0].mid).minus(1).toFixed() : null;
+}
+
 /** Returns the latest rates, refreshed every 30 seconds while the calling screen is focused. */
 export function useRates(): Query<Rate[]> {
   const query = usePolledQuery("/rates", {});

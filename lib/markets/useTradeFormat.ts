@@ -23,7 +23,9 @@ export function useTradeFormat() {
   /** Formats the price of one unit, such as `1 gr altın = $124,91`. */
   function formatUnitPrice({ baseCurrency, counterCurrency, price }: UnitPrice): string {
     const unit = formatQuantity("1", baseCurrency, 0);
-    return `${unit} = ${formatQuantity(price, counterCurrency, getPriceFormat(price).decimalPlaces)}`;
+    // Gold's price in EUR or silver can be small enough for `getPriceFormat` to give four decimals.
+    const decimalPlaces = baseCurrency === "XAU" ? 2 : getPriceFormat(price).decimalPlaces;
+    return `${unit} = ${formatQuantity(price, counterCurrency, decimalPlaces)}`;
   }
 
   /** Formats the trade as a button label, such as `2,00 gr altın al`. */

@@ -49,8 +49,10 @@ export const en: typeof tr = {
   review: {
     title: "Order summary",
     terms:
-      "The gold is handed only to you, against a delivery code. You can cancel for a full refund until we start preparing it.",
+      "We hand the gold only to you, when you show the delivery code. You can cancel for a full refund until we start preparing it.",
     confirm: "Confirm and send code",
+    expired: "This summary has expired. Refresh it to continue.",
+    refresh: "Refresh summary",
   },
   detail: {
     title: "Order tracking",

@@ -50,6 +50,8 @@ export const tr = {
     terms:
       "Altın yalnızca size, teslimat koduyla verilir. Hazırlık başlayana kadar iptal edip ödemenin tamamını geri alabilirsiniz.",
     confirm: "Onayla ve kod gönder",
+    expired: "Özetin süresi doldu. Devam etmek için yenileyin.",
+    refresh: "Özeti yenile",
   },
   detail: {
     title: "Sipariş takibi",

@@ -45,7 +45,7 @@ export const en: typeof tr = {
       payments: "Confirm with one tap",
       paymentsHint: "With your face or fingerprint if biometric unlock is on",
       protection: "Stronger protection",
-      protectionHint: "If another phone signs in, we warn you and limit what can leave",
+      protectionHint: "If another phone signs in, we warn you and limit outgoing payments",
     },
     activate: "Activate this phone",
     name: "Phone",
@@ -54,7 +54,7 @@ export const en: typeof tr = {
     otherPhone: "Other phone",
     since: "Activated {{time}}",
     replaces:
-      "This phone will replace the other. For your security, what can leave is limited for 24 hours.",
+      "This phone will replace the other. For your security, outgoing payments are limited for 24 hours.",
     remove: "Remove phone",
     removeTitle: "Remove {{name}}?",
     removeMessage: "You will confirm sign-ins and payments with an SMS code again.",
@@ -62,6 +62,7 @@ export const en: typeof tr = {
   },
   phoneChange: {
     title: "Change number",
+    heading: "Your new number",
     current: "Registered number",
     next: "New number",
     period:

@@ -60,6 +60,7 @@ export const tr = {
   },
   phoneChange: {
     title: "Numara değiştir",
+    heading: "Yeni numaranız",
     current: "Kayıtlı numara",
     next: "Yeni numara",
     period:
