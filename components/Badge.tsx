@@ -17,5 +17,6 @@ export function Badge({ label, tone = "primary" }: { label: string; tone?: Tone 
 }
 
 const styles = StyleSheet.create({
-  badge: { flexShrink: 1, paddingHorizontal: 10, paddingVertical: 4, borderRadius: radius.round },
+  // `radius.round` would turn a wrapped label's badge into an ellipse that crowds the text.
+  badge: { flexShrink: 1, paddingHorizontal: 10, paddingVertical: 4, borderRadius: radius.sheet },
 });
