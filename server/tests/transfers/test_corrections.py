@@ -3,6 +3,8 @@
 import pytest
 
 from kervan.transfers.models import Transfer
+from tests.support.bank import get_error
+from tests.support.identity import reset_password
 from tests.support.staff import decide_as_second_employee, sign_in_staff
 from tests.support.statements import record_statements
 from tests.support.transfers import create_schedule, set_local_time
@@ -86,3 +88,18 @@ def test_sending_a_transfer_does_not_query_corrections(bank, sender, client):
         client.send_transfer(sender.account, "200.00").raise_for_status()
 
     assert [text for text in statements if "corrected_at" in text] == []
+
+
+def test_recipient_of_a_corrected_transfer_is_not_exempt_in_a_security_period(bank):
+    owner = bank.create_individual("100000.00")
+    client = bank.sign_in(owner.user)
+    client.send_transfer(owner.account, "1.00")
+    fraudulent = client.send_transfer(owner.account, "200.00").json()
+    bank.run_worker()
+    correct_transfer(bank, fraudulent["id"])
+    bank.clock.advance_time(minutes=1)
+    reset_password(bank, owner.user)
+
+    response = bank.sign_in(owner.user).create_draft(owner.account, "10000.01")
+
+    assert get_error(response) == (422, "security_period_limit_exceeded")

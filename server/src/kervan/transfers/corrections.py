@@ -6,11 +6,15 @@ A correction is stored only in the ledger, so the status of its transfer remains
 from collections.abc import Iterable
 from datetime import datetime
 
-from sqlalchemy import bindparam, func, select
+from sqlalchemy import bindparam, exists, func, select
 
 from kervan.common.database.transaction import Transaction
 from kervan.ledger.models import Posting, SubjectType
+from kervan.transfers.models import Transfer
 
+IS_CORRECTED = exists().where(
+    Posting.subject_id == Transfer.entry_id, Posting.subject_type == SubjectType.CORRECTION
+)
 SELECT_CORRECTION_TIMES = (
     select(Posting.subject_id, func.min(Posting.posted_at).label("corrected_at"))
     .where(

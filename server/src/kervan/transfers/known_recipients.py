@@ -17,21 +17,26 @@ from kervan.payment_controls.personal_limits import (
     exceeds_security_period,
     require_personal_limits,
 )
+from kervan.transfers.corrections import IS_CORRECTED
 from kervan.transfers.models import Transfer, TransferStatus
 
 
 def list_known_ibans(transaction: Transaction, actor: Actor, ibans: Collection[str]) -> set[str]:
-    """Returns the `ibans` that were paid before the current security period, if there is one."""
+    """Returns the `ibans` that were paid before the current security period, if there is one.
+
+    An IBAN is excluded if staff reversed any of those transfers, because it may be a fraudster's.
+    """
     period = get_security_period(transaction, actor)
     if period is None:
         return set()
-    statement = select(Transfer.to_iban).where(
+    statement = select(Transfer.to_iban, IS_CORRECTED.label("is_corrected")).where(
         Transfer.customer_id == actor.customer_id,
         Transfer.to_iban.in_(ibans),
         Transfer.status == TransferStatus.SENT,
         Transfer.sent_at < period.started_at,
     )
-    return set(transaction.execute(statement.distinct()).scalars())
+    rows = transaction.execute(statement.distinct()).all()
+    return {row.to_iban for row in rows} - {row.to_iban for row in rows if row.is_corrected}
 
 
 def build_transfer_payment(
