@@ -1,7 +1,7 @@
 import { readSharedFile } from "./support/accounts";
 import { expect, test } from "./support/app";
 import {
-  DOUBTFUL_PAYROLL,
+  AMBIGUOUS_PAYROLL,
   PAYROLL,
   pickAmountColumn,
   turnOnOption,
@@ -38,7 +38,7 @@ test("a payroll with an ambiguous column is paid, repeated and edited", async ({
   const { admin } = (await createCompany("500000.00")).users;
   await app.signIn(admin);
   await app.navigate("BulkPayments");
-  await uploadFile(app, DOUBTFUL_PAYROLL);
+  await uploadFile(app, AMBIGUOUS_PAYROLL);
   await pickAmountColumn(app);
   await turnOnOption(app, "Maaş ödemesi");
   await app.pressButton("Onayla ve kod gönder");

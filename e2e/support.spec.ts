@@ -13,7 +13,7 @@ import {
   submitConsoleForm,
   submitConsoleIntent,
 } from "./support/staff";
-import { answerCase } from "./support/supportCases";
+import { replyToCase } from "./support/supportCases";
 
 const ANSWER = "Erişiminizi kapattık. Ödemeyi ücretiyle birlikte iade ediyoruz.";
 
@@ -56,7 +56,7 @@ test("a fraud report ends in a correction that two employees made, and the day r
     await staffPage.getByRole("link", { name: suffix }).click();
     await staffPage.getByRole("link", { name: "Dolandırıcılık bildirimi" }).click();
     await staffPage.waitForURL(/support-cases/);
-    await answerCase(staffPage, staffPage.url().split("/").pop()!, ANSWER);
+    await replyToCase(staffPage, staffPage.url().split("/").pop()!, ANSWER);
     await staffPage.getByRole("link", { name: "İşlemi aç" }).click();
     await expect(staffPage.getByText(transfer.reference)).toBeVisible();
     await fillConsoleFields(staffPage, { reason: "Yetkisiz ödeme" });

@@ -12,7 +12,7 @@ import {
   type VirtualCardValues,
 } from "@/components/cards/VirtualCardFields";
 import { getData } from "@/lib/api/client";
-import { listPrimaryCards, pickCard } from "@/lib/cards/cardSelection";
+import { listPrimaryCards, getSelectedCard } from "@/lib/cards/cardSelection";
 import { finishCardFlow } from "@/lib/cards/flows";
 import { useCards } from "@/lib/cards/useCards";
 import { useFormat } from "@/lib/i18n/useFormat";
@@ -26,7 +26,7 @@ export function NewVirtualCardScreen() {
   const cards = useCards();
   const [chosenId, setChosenId] = useState<string>();
   const primaryCards = listPrimaryCards(cards.data);
-  const primary = pickCard(primaryCards, chosenId);
+  const primary = getSelectedCard(primaryCards, chosenId);
   const { control, handleSubmit } = useForm({
     mode: "onTouched",
     defaultValues: { name: "", monthlyLimit: "" },

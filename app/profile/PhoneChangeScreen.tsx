@@ -17,7 +17,7 @@ import { getData } from "@/lib/api/client";
 import type { OtpProof } from "@/lib/api/types";
 import { useAction } from "@/lib/api/useAction";
 import { useIsPhoneActive } from "@/lib/auth/activations";
-import { obtainChallenge } from "@/lib/auth/useChallenge";
+import { requestOrReuseChallenge } from "@/lib/auth/useChallenge";
 import { useStepBack } from "@/lib/navigation";
 import { useApi } from "@/lib/services";
 import { useSessionStore, useUser } from "@/lib/session/store";
@@ -42,7 +42,7 @@ export function PhoneChangeScreen({ navigation }: ScreenProps<"PhoneChange">) {
     getData(api.POST("/profile/phone/verification", { body: { phone, proof } }));
   const confirmation = useAction(
     async (proof: OtpProof) => {
-      await obtainChallenge(verificationKey, () => sendNewPhoneCode(proof));
+      await requestOrReuseChallenge(verificationKey, () => sendNewPhoneCode(proof));
       setStep("verification");
     },
     { changesData: false },

@@ -21,7 +21,7 @@ import { QrCodeStep } from "@/components/qr/QrCodeStep";
 import { SessionFooter } from "@/components/qr/SessionFooter";
 import { getData } from "@/lib/api/client";
 import type { Schemas } from "@/lib/api/types";
-import { listPayableCards, pickCard } from "@/lib/cards/cardSelection";
+import { listPayableCards, getSelectedCard } from "@/lib/cards/cardSelection";
 import type { BankCard } from "@/lib/cards/useCards";
 import { useControlledCards } from "@/lib/cards/useControlledCards";
 import { useFormat } from "@/lib/i18n/useFormat";
@@ -41,7 +41,7 @@ export function QrMerchantScreen({ route }: ScreenProps<"QrMerchant">) {
   const { cards, changeControls } = useControlledCards();
   const payableCards = listPayableCards(cards.data);
   const [cardId, setCardId] = useState<string>();
-  const card = pickCard(payableCards, cardId);
+  const card = getSelectedCard(payableCards, cardId);
   const { control, handleSubmit } = useForm({
     mode: "onTouched",
     defaultValues: { amount: "" },

@@ -6,7 +6,7 @@ import { ListRow } from "@/components/ListRow";
 import { getAccountName } from "@/lib/accounts/names";
 import type { AccountOverview } from "@/lib/accounts/useAccountOverview";
 import { useFormat } from "@/lib/i18n/useFormat";
-import { describeDaysToMaturity } from "@/lib/participation/labels";
+import { formatDaysToMaturity } from "@/lib/participation/labels";
 import { abbreviateIban } from "@/utils/iban";
 import { Decimal } from "@/utils/money";
 
@@ -31,7 +31,7 @@ export function AccountRow({ account }: { account: AccountOverview }) {
       subtitle={
         daysToMaturity === undefined
           ? abbreviateIban(account.iban)
-          : describeDaysToMaturity(daysToMaturity, t)
+          : formatDaysToMaturity(daysToMaturity, t)
       }
       value={account.status === "open" ? formatBalance(account.balance, currency) : undefined}
       valueCaption={hasConversion ? `≈ ${formatBalance(valueInTry, "TRY")}` : undefined}

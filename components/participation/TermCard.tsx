@@ -9,7 +9,7 @@ import { Row, Stack } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import type { Schemas } from "@/lib/api/types";
 import { useFormat } from "@/lib/i18n/useFormat";
-import { describeDaysToMaturity, formatTermLength, hasLoss } from "@/lib/participation/labels";
+import { formatDaysToMaturity, formatTermLength, hasLoss } from "@/lib/participation/labels";
 import { countDays } from "@/utils/dates";
 
 /** Shows the running term's principal, remaining days and profit or loss to date. */
@@ -17,7 +17,7 @@ export function TermCard({ detail }: { detail: Schemas["ParticipationDetailRespo
   const { t } = useTranslation();
   const { formatBalance, formatDate } = useFormat();
   const { currentTerm: term, currency, daysToMaturity } = detail;
-  const daysLeft = describeDaysToMaturity(daysToMaturity, t);
+  const daysLeft = formatDaysToMaturity(daysToMaturity, t);
 
   return (
     <Card>

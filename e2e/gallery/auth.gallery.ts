@@ -116,7 +116,7 @@ test("idle warning and sign-out", async ({ app, page, capture }) => {
 
 test("sign-in locked by a password change", async ({ app, capture }) => {
   await app.signIn(await createCustomer());
-  await app.refuseRequests(/^\/auth\/password$/, "login_locked");
+  await app.rejectRequests(/^\/auth\/password$/, "login_locked");
   await app.navigate("PasswordChange");
   await app.fillFields({
     "Mevcut şifre": "902817",

@@ -1,5 +1,5 @@
 import {
-  DOUBTFUL_PAYROLL,
+  AMBIGUOUS_PAYROLL,
   PAYROLL,
   pickAmountColumn,
   turnOnOption,
@@ -29,7 +29,7 @@ test("a bulk payment from file to results", async ({ app, capture }) => {
   await app.expectText("Gülşen Çağlar");
   await capture("BulkPaymentDetail", "preview");
 
-  const stopRefusing = await app.refuseRequests(/\/challenge$/, "bulk_payment_expired");
+  const stopRefusing = await app.rejectRequests(/\/challenge$/, "bulk_payment_expired");
   await app.pressButton("Onayla ve kod gönder");
   await app.getButton("Dosyayı yeniden yükle").waitFor();
   await capture("BulkPaymentCode", "expired");
@@ -127,7 +127,7 @@ test("a dated payroll, from its columns to a viewer's screen", async ({ app, cap
   const { admin, viewer } = (await createCompany("500000.00")).users;
   await app.signIn(admin);
   await app.navigate("BulkPayments");
-  await uploadFile(app, DOUBTFUL_PAYROLL);
+  await uploadFile(app, AMBIGUOUS_PAYROLL);
   await app.expectText("Hangi sütunun");
   await capture("BulkColumns", "doubtful-amount");
 
@@ -157,7 +157,7 @@ test("a dated payroll, from its columns to a viewer's screen", async ({ app, cap
   await capture("BulkRow", "submitted");
 
   await app.navigate("BulkPayments");
-  await uploadFile(app, DOUBTFUL_PAYROLL);
+  await uploadFile(app, AMBIGUOUS_PAYROLL);
   await app.expectText("iki kez ödenir");
   await capture("BulkPaymentDetail", "duplicate");
 

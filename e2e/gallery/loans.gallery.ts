@@ -76,7 +76,7 @@ test("a maker's repayment", async ({ app, capture }) => {
   await app.expectText("Tutar limitinizin üzerinde");
   await capture("RepaymentReview", "needs-approval");
 
-  const removeInterceptor = await app.refuseRequests(/^\/loan-repayments$/, "draft_expired");
+  const removeInterceptor = await app.rejectRequests(/^\/loan-repayments$/, "draft_expired");
   await app.pressButton("Onaya gönder");
   await app.expectText("Onay süresi doldu");
   await capture("RepaymentReview", "draft-expired");

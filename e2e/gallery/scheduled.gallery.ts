@@ -19,7 +19,7 @@ test("scheduling a transfer", async ({ app, capture }) => {
   await app.expectText("Sıklık");
   await capture("ScheduleReview", "loaded");
 
-  const removeErrorStub = await app.refuseRequests(/\/challenge$/, "draft_expired");
+  const removeErrorStub = await app.rejectRequests(/\/challenge$/, "draft_expired");
   await app.pressButton("Onayla ve kod gönder");
   await app.expectText("Onay süresi doldu");
   await capture("ScheduleCode", "draft-expired");

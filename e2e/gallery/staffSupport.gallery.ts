@@ -10,7 +10,7 @@ import {
   submitConsoleIntent,
 } from "../support/staff";
 import { createConsoleTest } from "../support/staffGallery";
-import { answerCase, openCase } from "../support/supportCases";
+import { replyToCase, openCase } from "../support/supportCases";
 import { createSchedule } from "../support/transfers";
 
 const LONG_NAME = "Muhammed Abdurrahman Karamustafaoğulları";
@@ -48,7 +48,7 @@ for (const language of GALLERY_LANGUAGES) {
     await submitConsoleForm(page, "/holds");
     await captureWebPage(page, "StaffAccount", "held");
 
-    await answerCase(page, caseId, "Erişiminizi kapattık. Ödemeyi iade ediyoruz.");
+    await replyToCase(page, caseId, "Erişiminizi kapattık. Ödemeyi iade ediyoruz.");
     await captureWebPage(page, "StaffSupportCases", "answered");
 
     await page.locator("a[href*='/entries/']").click();

@@ -3,7 +3,7 @@ import { buildSupportCase } from "@/dev/api/support";
 import { test } from "../support/gallery";
 import { callApi, createCustomer, createSession } from "../support/server";
 import { openStaffConsole } from "../support/staff";
-import { answerCase, openCase } from "../support/supportCases";
+import { replyToCase, openCase } from "../support/supportCases";
 
 test("help before sign-in", async ({ app, capture }) => {
   await app.open();
@@ -45,7 +45,7 @@ test("an answered case", async ({ app, browser, capture }) => {
   await openCase(token, "complaint", "Şubede bir saat bekledim.");
   const { id } = await openCase(token, "transaction", "Yatırdığım tutar eksik görünüyor.", line);
   const staffPage = await openStaffConsole(browser);
-  await answerCase(staffPage, id, "Kasa kayıtlarını inceledik.\n\nTutar dekontunuzla aynı.");
+  await replyToCase(staffPage, id, "Kasa kayıtlarını inceledik.\n\nTutar dekontunuzla aynı.");
   await staffPage.close();
 
   await app.signIn(customer);

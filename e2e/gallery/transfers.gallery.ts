@@ -55,7 +55,7 @@ test("a transfer whose fee has changed", async ({ app, capture }) => {
   await app.navigate("TransferForm");
   await fillTransferForm(app, OTHER_BANK_IBAN);
   await app.pressButton("Devam");
-  await app.refuseRequests(/\/challenge$/, "draft_changed");
+  await app.rejectRequests(/\/challenge$/, "draft_changed");
   await app.pressButton("Onayla ve kod gönder");
   await app.expectText("Ücret veya tarih değişti");
   await capture("TransferCode", "draft-changed");

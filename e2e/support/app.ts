@@ -97,7 +97,7 @@ export class AppDriver {
   /**
    * Makes requests to `pathname` fail with `errorCode`. Returns a function that removes the route.
    */
-  async refuseRequests(pathname: RegExp, errorCode: string) {
+  async rejectRequests(pathname: RegExp, errorCode: string) {
     const isMatch = (url: URL) => url.origin === API_URL && pathname.test(url.pathname);
     const headers = { "Access-Control-Allow-Origin": "*" };
     const response = { status: 409, contentType: "application/problem+json", headers };

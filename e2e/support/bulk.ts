@@ -17,7 +17,7 @@ export async function uploadFile(app: AppDriver, lines: string[]): Promise<void>
 }
 
 /** A payroll file in which two columns match the amount heading. */
-export const DOUBTFUL_PAYROLL = [
+export const AMBIGUOUS_PAYROLL = [
   "Şubat bordrosu",
   "Sıra;Adı;Soyadı;IBAN Numarası;Net Maaş;Ödenecek Tutar",
   `1;Şükrü;Işık;${OTHER_BANK_IBAN};42.500,00;40.000,00`,

@@ -7,7 +7,7 @@ export function openCase(token: string, topic: string, message: string, transact
   return callApi("POST", "/support-cases", { topic, message, transaction }, token);
 }
 
-export async function answerCase(page: Page, caseId: string, message: string): Promise<void> {
+export async function replyToCase(page: Page, caseId: string, message: string): Promise<void> {
   await page.goto(`/staff/support-cases/${caseId}`);
   await fillConsoleFields(page, { message });
   await page.locator("button[value=answer]").click();

@@ -29,7 +29,10 @@ export function hasChallengeExpired(challenge: Challenge): boolean {
 }
 
 /** Requests a challenge. On `rate_limited`, returns the cached one unless it has expired. */
-export async function obtainChallenge(subjectKey: string, requestChallenge: RequestChallenge) {
+export async function requestOrReuseChallenge(
+  subjectKey: string,
+  requestChallenge: RequestChallenge,
+) {
   const challenge = await requestChallenge().catch((error: unknown) => {
     const previous = challengeCache.get(subjectKey)?.challenge;
     if (hasErrorCode(error, "rate_limited") && previous && !hasChallengeExpired(previous)) {
@@ -58,7 +61,7 @@ export function useChallenge(subjectKey: string, requestChallenge: RequestChalle
   async function renewChallenge(): Promise<Challenge> {
     const renewed = challenge
       ? cacheChallenge(subjectKey, await requestChallenge())
-      : await obtainChallenge(subjectKey, requestChallenge);
+      : await requestOrReuseChallenge(subjectKey, requestChallenge);
     setChallenge(renewed);
     return renewed;
   }

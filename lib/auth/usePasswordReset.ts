@@ -7,7 +7,7 @@ import { useAction } from "@/lib/api/useAction";
 import { playResultHaptic } from "@/lib/haptics";
 import { useApi } from "@/lib/services";
 
-import { obtainChallenge } from "./useChallenge";
+import { requestOrReuseChallenge } from "./useChallenge";
 
 export type IdentityAnswer = Omit<Schemas["IdentityAnswerRequest"], "resetToken">;
 
@@ -25,7 +25,7 @@ export function usePasswordReset(getIdentity: () => Schemas["Identity"]) {
   const requestChallenge = () => getData(api.POST("/auth/password/reset", { body: getIdentity() }));
 
   const sendCode = useAction(async () => {
-    await obtainChallenge(getChallengeKey(), requestChallenge);
+    await requestOrReuseChallenge(getChallengeKey(), requestChallenge);
     setStep("code");
   }, READ_ONLY);
 

@@ -8,7 +8,7 @@ import { useSessionStore } from "@/lib/session/store";
 
 import { deleteActivation, findActivation, saveActivation } from "./activations";
 import { parseSigningText } from "./signingText";
-import { type Challenge, obtainChallenge } from "./useChallenge";
+import { type Challenge, requestOrReuseChallenge } from "./useChallenge";
 
 /** The sign-in errors for which the app offers a password reset. */
 export const RESET_ERROR_CODES = ["login_locked", "temporary_password_expired"] as const;
@@ -58,7 +58,7 @@ export function useSignIn({ getCredentials, onPasswordRejected, onCodeSent }: Si
 
   const checkCode = useAction((proof: OtpProof) => startSession(proof), READ_ONLY);
   const checkPassword = useAction(async () => {
-    const challenge = await obtainChallenge(getChallengeKey(), requestChallenge);
+    const challenge = await requestOrReuseChallenge(getChallengeKey(), requestChallenge);
     const activation = findActivation(getCredentials());
     if (activation) {
       const signature = await signChallenge(activation.userId, challenge);

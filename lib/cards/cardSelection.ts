@@ -5,7 +5,10 @@ export function listPayableCards(cards: BankCard[] = []): BankCard[] {
 }
 
 /** Returns the card with `chosenId`, or the first unrestricted card, or the first card. */
-export function pickCard(cards: BankCard[], chosenId: string | undefined): BankCard | undefined {
+export function getSelectedCard(
+  cards: BankCard[],
+  chosenId: string | undefined,
+): BankCard | undefined {
   return (
     cards.find(({ id }) => id === chosenId) ??
     cards.find(({ frozen, restriction }) => !frozen && !restriction) ??

@@ -5,7 +5,7 @@ import { type Api, getData } from "@/lib/api/client";
 import { hasErrorCode } from "@/lib/api/errors";
 import type { OtpProof, Schemas } from "@/lib/api/types";
 import { useAction } from "@/lib/api/useAction";
-import { obtainChallenge } from "@/lib/auth/useChallenge";
+import { requestOrReuseChallenge } from "@/lib/auth/useChallenge";
 import type { IdempotencyHeader } from "@/lib/moneyActions/useMoneyAction";
 import { useApi } from "@/lib/services";
 
@@ -40,7 +40,8 @@ export function useUserSubmission() {
     const isUnchanged = JSON.stringify(submission) === JSON.stringify(lastAttempt?.submission);
     const key = lastAttempt && isUnchanged ? lastAttempt.key : randomUUID();
     try {
-      if (!isUnchanged) await obtainChallenge(key, () => requestUserChallenge(api, submission));
+      if (!isUnchanged)
+        await requestOrReuseChallenge(key, () => requestUserChallenge(api, submission));
     } catch (error) {
       if (!isStaleError(error)) throw error;
       return setStep({ name: "stale" });

@@ -2,7 +2,7 @@ import { useState } from "react";
 
 import { useAccounts } from "@/lib/accounts/useAccounts";
 import type { Schemas } from "@/lib/api/types";
-import { listPayableCards, pickCard } from "@/lib/cards/cardSelection";
+import { listPayableCards, getSelectedCard } from "@/lib/cards/cardSelection";
 import { useCards } from "@/lib/cards/useCards";
 import { listSourceAccounts, pickAccount } from "@/lib/markets/tradeSelection";
 
@@ -17,7 +17,7 @@ export function useGoldPayment() {
   const accounts = listSourceAccounts(accountsQuery.data ?? [], "XAU");
   const cards = listPayableCards(cardsQuery.data);
   const account = pickAccount(accounts, chosenId);
-  const card = pickCard(cards, chosenId);
+  const card = getSelectedCard(cards, chosenId);
   const sourceId = (source === "account" ? account : card)?.id;
   return {
     accountsQuery,

@@ -14,7 +14,7 @@ export function formatTermLength(monthCount: number, t: TFunction): string {
   return monthCount === 1 ? t("participation.oneMonth") : t("participation.months", { monthCount });
 }
 
-export function describeDaysToMaturity(dayCount: number, t: TFunction): string {
+export function formatDaysToMaturity(dayCount: number, t: TFunction): string {
   if (dayCount === 0) return t("participation.maturesToday");
   return dayCount === 1 ? t("participation.oneDayLeft") : t("participation.daysLeft", { dayCount });
 }

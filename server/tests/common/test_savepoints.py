@@ -1,6 +1,6 @@
 from threading import Barrier
 
-from kervan.common.database.savepoints import roll_back_on_refusal
+from kervan.common.database.savepoints import roll_back_on_api_error
 from kervan.ledger.accounts import lock_accounts
 from tests.support.bank import run_in_parallel
 
@@ -11,7 +11,7 @@ def test_deadlock_inside_a_savepoint_is_retried(bank):
 
     def lock_in_order(transaction, ordered_ids):
         attempts.append(ordered_ids)
-        with roll_back_on_refusal(transaction):
+        with roll_back_on_api_error(transaction):
             lock_accounts(transaction, ordered_ids[:1])
             if attempts.count(ordered_ids) == 1:
                 barrier.wait()

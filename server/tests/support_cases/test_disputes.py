@@ -16,7 +16,7 @@ def calls(monkeypatch):
     calls = []
     kind = DisputeKind(
         topic=CaseTopic.CARD_DISPUTE,
-        describe=lambda transaction, case: [],
+        list_rows=lambda transaction, case: [],
         uphold=lambda transaction, case: calls.append("uphold"),
         decline=lambda transaction, case: calls.append("decline"),
     )

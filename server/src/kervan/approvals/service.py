@@ -25,7 +25,7 @@ from kervan.approvals.signatures import list_signed_ids, load_rules
 from kervan.auth.actor import Actor
 from kervan.auth.challenges import consume_challenge, send_challenge
 from kervan.auth.schemas import ChallengeResponse
-from kervan.common.database.savepoints import roll_back_on_refusal
+from kervan.common.database.savepoints import roll_back_on_api_error
 from kervan.common.database.transaction import Transaction
 from kervan.common.errors import ApiError, NotFoundError
 from kervan.common.http.problems import Problem, build_problem
@@ -107,7 +107,7 @@ def decide_batch(
     problems: dict[str, Problem] = {}
     for request in requests:
         try:
-            with roll_back_on_refusal(transaction):
+            with roll_back_on_api_error(transaction):
                 require_pending(transaction, request)
                 _apply_decision(transaction, actor, request, body)
         except ApiError as error:

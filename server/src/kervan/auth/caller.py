@@ -12,7 +12,7 @@ from kervan.auth.policy import Capability
 from kervan.auth.sessions import authorize_token
 from kervan.common.database.transaction import Transaction
 from kervan.common.errors import UnauthenticatedError
-from kervan.common.idempotency import ResponseT, describe_request, execute_once
+from kervan.common.idempotency import ResponseT, execute_once, serialize_request
 from kervan.common.schemas import Schema
 from kervan.common.services import Services
 
@@ -75,14 +75,14 @@ class Caller:
         The path and the first Schema in `args`, which is the request body, identify the request.
         """
         body = next((argument for argument in args if isinstance(argument, Schema)), None)
-        request_description = describe_request(self.request.scope["path"], body)
+        serialized_request = serialize_request(self.request.scope["path"], body)
 
         def run_once(transaction: Transaction, actor: Actor) -> ResponseT:
             return execute_once(
                 transaction,
                 actor.user_id,
                 idempotency_key,
-                request_description,
+                serialized_request,
                 response_type,
                 lambda: function(transaction, actor, *args, **kwargs),
             )

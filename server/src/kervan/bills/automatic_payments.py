@@ -11,7 +11,7 @@ from kervan.bills.execution import dispatch_payment
 from kervan.bills.models import Bill, BillInstruction, BillPayment, BillSubscription
 from kervan.bills.open_bills import HAS_BLOCKING_PAYMENT
 from kervan.cards.access import get_lira_payment_access
-from kervan.common.database.savepoints import roll_back_on_refusal
+from kervan.common.database.savepoints import roll_back_on_api_error
 from kervan.common.database.transaction import Transaction
 from kervan.common.errors import ApiError, ServiceUnavailableError
 from kervan.common.references import derive_reference
@@ -63,7 +63,7 @@ def _collect_bill(transaction: Transaction, subscription: BillSubscription, bill
     instruction = transaction.get_record(BillInstruction, subscription.id)
     error_code = None
     try:
-        with roll_back_on_refusal(transaction):
+        with roll_back_on_api_error(transaction):
             _submit_payment(transaction, subscription, instruction, bill)
     except ApiError as error:
         error_code = error.code

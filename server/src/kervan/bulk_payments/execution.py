@@ -10,7 +10,7 @@ from kervan.bulk_payments.drafts import get_row_problem
 from kervan.bulk_payments.models import BulkPayment, BulkPaymentRow, BulkPaymentStatus
 from kervan.bulk_payments.payment_dates import is_dated_ahead
 from kervan.common.calendar import get_local_date
-from kervan.common.database.savepoints import roll_back_on_refusal
+from kervan.common.database.savepoints import roll_back_on_api_error
 from kervan.common.database.transaction import Transaction
 from kervan.common.errors import ApiError
 from kervan.common.money import ZERO
@@ -102,7 +102,7 @@ def pay_next_rows(transaction: Transaction, bulk_payment_id: str) -> bool:
     failed_rows = []
     for row in rows:
         try:
-            with roll_back_on_refusal(transaction):
+            with roll_back_on_api_error(transaction):
                 _pay_row(transaction, maker, bulk_payment, row)
         except ApiError as error:
             release_limit(transaction, bulk_payment.id, row.amount)

@@ -17,7 +17,7 @@ from kervan.bulk_payments.schemas import (
     SkipReason,
 )
 from kervan.common.files.sheets import SheetRow
-from kervan.common.files.spreadsheets import build_key, has_cells_beyond, normalize_cell
+from kervan.common.files.spreadsheets import build_lookup_key, has_cells_beyond, normalize_cell
 from kervan.common.identifiers import normalize_iban
 from kervan.common.money import ZERO, Currency
 
@@ -115,7 +115,7 @@ class _RowParser:
         # A row with a name is a total only by its name, IBAN or first cell, because a payee's
         # description may start with `Toplam`.
         labels = [name, iban, texts[0]] if name and texts else texts
-        if any(TOTAL_LABEL.fullmatch(build_key(label)) for label in labels):
+        if any(TOTAL_LABEL.fullmatch(build_lookup_key(label)) for label in labels):
             return SkipReason.TOTAL
         # A header's second line, such as `(USD)`, applies to every amount below it.
         if not iban and not re.search("[0-9]", amount) and not self._is_foreign_currency(amount):
@@ -158,7 +158,8 @@ class _RowParser:
     def _repeats_header(self, row: SheetRow) -> bool:
         """Returns False for a second table's header with other headings, such as `Tutar (USD)`."""
         return all(
-            build_key(self._get_text(row, field)) == build_key(self._sheet.headings[index])
+            build_lookup_key(self._get_text(row, field))
+            == build_lookup_key(self._sheet.headings[index])
             for field, index in self._columns.items()
         )
 

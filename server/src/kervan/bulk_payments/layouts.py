@@ -16,7 +16,7 @@ from kervan.common.files.sheets import (
     Sheet,
     SheetRow,
 )
-from kervan.common.files.spreadsheets import MAX_HEADING_LENGTH, build_key, normalize_cell
+from kervan.common.files.spreadsheets import MAX_HEADING_LENGTH, build_lookup_key, normalize_cell
 
 LIMITS = FileLimits(max_row_count=5000, max_byte_count=2 * 1024 * 1024)
 REQUIRED_FIELDS = (ColumnField.NAME, ColumnField.IBAN, ColumnField.AMOUNT)
@@ -31,7 +31,7 @@ _AMOUNT = (
     "(tutari?|miktari?|maasi?|ucreti?|net|odenecek|odenen|elegecen|toplami?"
     "|amount|salary|pay|total)"
 )
-# Each pattern must match the whole `build_key` of a heading, so a heading with an unknown word,
+# Each pattern must match the whole `build_lookup_key` of a heading, so a heading with an unknown word,
 # such as `Brüt`, matches none.
 HEADING_PATTERNS = {
     ColumnField.IBAN: re.compile("(?!.*(gonderen|borclu|firma|sender|source)).*iban.*"),
@@ -67,7 +67,7 @@ class PaymentSheet:
     @property
     def headings_hash(self) -> str | None:
         """The hash that identifies the layout, or None if the sheet has no header row."""
-        keys = "/".join(map(build_key, self.headings)).rstrip("/")
+        keys = "/".join(map(build_lookup_key, self.headings)).rstrip("/")
         return hashlib.sha256(keys.encode()).hexdigest() if keys else None
 
 
@@ -86,7 +86,9 @@ def read_payment_sheet(content: bytes, sheet_name: str | None = None) -> Payment
     best = _choose_sheet([sheet for sheet in sheets if sheet_name in (None, sheet.name)])
     header_number = best.header.number if best.header else 0
     remaining_rows = islice(best.sheet.read_rows(), header_number, None)
-    rows = list(map(_blank_hidden_columns, spreadsheets.list_filled_rows(LIMITS, remaining_rows)))
+    rows = list(
+        map(_blank_hidden_columns, spreadsheets.list_non_empty_rows(LIMITS, remaining_rows))
+    )
     if best.header is None:
         headings = [""] * min(max(len(row.values) for row in rows), MAX_COLUMN_COUNT)
     else:
@@ -136,12 +138,12 @@ def find_stated_currency(sheet: PaymentSheet) -> str:
 
 
 def find_field(heading: str) -> ColumnField | None:
-    key = build_key(heading)
+    key = build_lookup_key(heading)
     return next((field for field, item in HEADING_PATTERNS.items() if item.fullmatch(key)), None)
 
 
 def has_iban(text: str) -> bool:
-    return IBAN_START.search(build_key(text)) is not None
+    return IBAN_START.search(build_lookup_key(text)) is not None
 
 
 def get_cell(row: SheetRow, index: int | None) -> spreadsheets.Cell:
@@ -182,7 +184,11 @@ def _find_header(sheet: Sheet) -> _Candidate:
     )
     if field_count < 2 and payee_index is not None:
         previous_row, previous_texts = filled[max(payee_index - 1, 0)]
-        header = None if re.search("[0-9]{6}", build_key("".join(previous_texts))) else previous_row
+        header = (
+            None
+            if re.search("[0-9]{6}", build_lookup_key("".join(previous_texts)))
+            else previous_row
+        )
     width = max((sum(map(bool, texts)) for _, texts in filled), default=0)
     return _Candidate(sheet, top_rows, header, (field_count, payee_index is not None, width))
 

@@ -14,7 +14,7 @@ from kervan.bulk_payments.execution import get_audit_details, start_file
 from kervan.bulk_payments.models import BulkPayment, BulkPaymentStatus
 from kervan.bulk_payments.payments import build_bulk_payment
 from kervan.common.audit import record_audit_event
-from kervan.common.database.savepoints import roll_back_on_refusal
+from kervan.common.database.savepoints import roll_back_on_api_error
 from kervan.common.database.transaction import Transaction
 from kervan.common.errors import ApiError
 from kervan.common.money import localize_money
@@ -79,7 +79,7 @@ def start_due_files(transaction: Transaction, account_id: str, latest_due_date: 
             _fail_file(transaction, bulk_payment)
             continue
         try:
-            with roll_back_on_refusal(transaction):
+            with roll_back_on_api_error(transaction):
                 _start_due_file(transaction, bulk_payment)
         except InsufficientFundsError:
             _mark_awaiting_funds(transaction, bulk_payment)

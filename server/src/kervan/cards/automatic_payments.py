@@ -18,7 +18,7 @@ from kervan.cards.statement_models import (
     CardStatement,
 )
 from kervan.cards.statement_schemas import PaymentInstructionRequest
-from kervan.common.database.savepoints import roll_back_on_refusal
+from kervan.common.database.savepoints import roll_back_on_api_error
 from kervan.common.database.transaction import Transaction
 from kervan.common.errors import ApiError
 from kervan.common.references import derive_reference
@@ -107,7 +107,7 @@ def _collect_statements(transaction: Transaction, account_id: str, latest_due_da
     for card_id in card_ids.scalars().all():
         card = transaction.get_record(Card, card_id, lock=True)
         try:
-            with roll_back_on_refusal(transaction):
+            with roll_back_on_api_error(transaction):
                 _collect_statement(transaction, card, latest_due_date)
         except ApiError:
             remove_instruction(transaction, card_id)

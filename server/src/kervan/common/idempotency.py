@@ -79,7 +79,9 @@ INSERT_UNLESS_USED = insert(IdempotencyRecord).on_duplicate_key_update(
 )
 
 
-def close_key(transaction: Transaction, user_id: str, idempotency_key: str) -> str | None:
+def close_idempotency_key(
+    transaction: Transaction, user_id: str, idempotency_key: str
+) -> str | None:
     """Return the response stored under the key. If there is none, close the key and return None.
 
     The INSERT blocks while another transaction is committing the same key. A later request with a
@@ -99,7 +101,7 @@ def close_key(transaction: Transaction, user_id: str, idempotency_key: str) -> s
     return None if record.fingerprint == CLOSED_FINGERPRINT else str(record.response_body)
 
 
-def describe_request(path: str, body: Schema | None) -> str:
+def serialize_request(path: str, body: Schema | None) -> str:
     if body is None:
         return path
     exclusions = _build_exclusions(body) | dict.fromkeys(FIELDS_OUTSIDE_FINGERPRINT, True)

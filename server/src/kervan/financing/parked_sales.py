@@ -5,7 +5,7 @@ from kervan.common.jobs.outbox import OutboxMessage
 from kervan.common.services import Services
 from kervan.common.text import LocalizedText
 from kervan.financing.seller_payments import SETTLEMENT_ACCOUNT_ID
-from kervan.notifications.parked_payments import LOCK_UNANNOUNCED_MESSAGES, TITLE
+from kervan.notifications.parked_payments import LOCK_UNNOTIFIED_MESSAGES, TITLE
 from kervan.notifications.sending import Notice, notify_users
 from kervan.transfers.models import Transfer
 
@@ -15,7 +15,7 @@ BODY = LocalizedText(
     en="The payment to {seller} for your financing could not be completed yet. "
     "Our team is looking into it.",
 )
-LOCK_SELLER_MESSAGES = LOCK_UNANNOUNCED_MESSAGES.where(
+LOCK_SELLER_MESSAGES = LOCK_UNNOTIFIED_MESSAGES.where(
     OutboxMessage.account_id == SETTLEMENT_ACCOUNT_ID
 )
 

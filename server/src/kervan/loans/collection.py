@@ -6,7 +6,7 @@ from datetime import date
 from sqlalchemy import Select, and_, exists, or_, select
 
 from kervan.common.audit import record_audit_event
-from kervan.common.database.savepoints import roll_back_on_refusal
+from kervan.common.database.savepoints import roll_back_on_api_error
 from kervan.common.database.transaction import Transaction
 from kervan.common.errors import ApiError
 from kervan.common.money import Currency
@@ -88,7 +88,7 @@ def _collect_next_installment(transaction: Transaction, loan: Loan, account_id: 
         **asdict(quote.price_repayment(1)),
     )
     try:
-        with roll_back_on_refusal(transaction):
+        with roll_back_on_api_error(transaction):
             execute_repayment(transaction, loan, transaction.insert_record(repayment))
     except ApiError:
         return False

@@ -7,7 +7,7 @@ from functools import partial
 from typing import Any, TypeVar
 
 from kervan.common.errors import ApiError
-from kervan.common.files.spreadsheets import TableFormat, TableRow, build_key, read_table
+from kervan.common.files.spreadsheets import TableFormat, TableRow, build_lookup_key, read_table
 from kervan.locations.cities import CITIES
 from kervan.locations.models import Location, LocationKind
 
@@ -29,9 +29,9 @@ def _parse_text(max_length: int, text: str) -> str:
 
 
 def _parse_choice(choices: dict[str, ValueT], description: str, text: str) -> ValueT:
-    if build_key(text) not in choices:
+    if build_lookup_key(text) not in choices:
         raise ValueError(f"must be {description}")
-    return choices[build_key(text)]
+    return choices[build_lookup_key(text)]
 
 
 def _parse_degrees(minimum: int, maximum: int, text: str) -> Decimal:
@@ -54,7 +54,7 @@ def _parse_hours(text: str) -> str:
 
 
 KINDS = {"branch": LocationKind.BRANCH, "sube": LocationKind.BRANCH, "atm": LocationKind.ATM}
-CITY_NAMES = {build_key(city.name): city.name for city in CITIES}
+CITY_NAMES = {build_lookup_key(city.name): city.name for city in CITIES}
 FLAGS = {
     **dict.fromkeys(["yes", "y", "true", "1", "evet", "dogru"], True),
     **dict.fromkeys(["no", "n", "false", "0", "hayir", "yanlis"], False),
@@ -71,7 +71,7 @@ PARSERS: dict[str, Callable[[str], Any]] = {
     "accepts_deposit": partial(_parse_choice, FLAGS, "yes or no"),
 }
 COLUMNS_BY_KEY = {
-    **{build_key(column): column for column in PARSERS},
+    **{build_lookup_key(column): column for column in PARSERS},
     "kod": "code",
     "tur": "kind",
     "ad": "name",

@@ -27,7 +27,7 @@ ACCOUNT_BODY = LocalizedText(
     "it, so please do not send anything again.",
 )
 
-LOCK_UNANNOUNCED_MESSAGES = SELECT_PARKED_MESSAGES.where(
+LOCK_UNNOTIFIED_MESSAGES = SELECT_PARKED_MESSAGES.where(
     OutboxMessage.customer_notified_at.is_(None)
 ).with_for_update(skip_locked=True)
 # A settlement account belongs to the bank and has no users. The `financing` package notifies the
@@ -35,7 +35,7 @@ LOCK_UNANNOUNCED_MESSAGES = SELECT_PARKED_MESSAGES.where(
 IS_FROM_SETTLEMENT_ACCOUNT = exists().where(
     Account.id == OutboxMessage.account_id, Account.type == AccountType.SETTLEMENT
 )
-LOCK_CUSTOMER_MESSAGES = LOCK_UNANNOUNCED_MESSAGES.where(
+LOCK_CUSTOMER_MESSAGES = LOCK_UNNOTIFIED_MESSAGES.where(
     OutboxMessage.account_id != NO_ACCOUNT_ID, ~IS_FROM_SETTLEMENT_ACCOUNT
 )
 

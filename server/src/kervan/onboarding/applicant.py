@@ -11,7 +11,7 @@ from kervan.common.http.app import AppServices
 from kervan.common.services import Services
 from kervan.onboarding.cases import lock_case_by_token
 from kervan.onboarding.models import OnboardingCase
-from kervan.onboarding.responses import describe_case
+from kervan.onboarding.responses import build_onboarding_response
 from kervan.onboarding.schemas import OnboardingCaseResponse
 
 P = ParamSpec("P")
@@ -41,7 +41,9 @@ class Applicant:
         def change_and_build_response(
             transaction: Transaction, case: OnboardingCase
         ) -> OnboardingCaseResponse:
-            return describe_case(transaction, function(transaction, case, *args, **kwargs))
+            return build_onboarding_response(
+                transaction, function(transaction, case, *args, **kwargs)
+            )
 
         return await self.run_action(change_and_build_response)
 

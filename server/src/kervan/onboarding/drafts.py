@@ -25,7 +25,7 @@ from kervan.onboarding.models import (
     OnboardingStatus,
 )
 from kervan.onboarding.recovery import list_person_users
-from kervan.onboarding.responses import describe_case
+from kervan.onboarding.responses import build_onboarding_response
 from kervan.onboarding.scheduling import SCHEDULING_STEPS
 from kervan.onboarding.schemas import (
     ApplicantDetails,
@@ -75,7 +75,9 @@ def start_case(
             updated_at=now,
         )
     )
-    return OnboardingStartResponse(case_token=token, case=describe_case(transaction, case))
+    return OnboardingStartResponse(
+        case_token=token, case=build_onboarding_response(transaction, case)
+    )
 
 
 def reserve_upload(transaction: Transaction, case: OnboardingCase) -> None:

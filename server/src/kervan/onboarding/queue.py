@@ -22,7 +22,7 @@ _positions = (
 SELECT_POSITION = select(_positions.c.position).where(_positions.c.id == bindparam("case_id"))
 
 
-def count_waiting_cases(transaction: Transaction) -> int:
+def count_queued_cases(transaction: Transaction) -> int:
     return int(transaction.execute(COUNT_QUEUE, now=transaction.now).scalar_one())
 
 

@@ -20,7 +20,7 @@ from kervan.onboarding.models import (
     OnboardingStatus,
 )
 from kervan.onboarding.schemas import OnboardingStep
-from kervan.profiles.phone_change import set_proven_phone
+from kervan.profiles.phone_change import set_verified_phone
 
 APPROVAL_KIND_NAME = "access_recovery"
 
@@ -51,7 +51,7 @@ def approve_recovery(transaction: Transaction, decider_id: str, case_id: str) ->
     serial_hash = hash_id_card_serial(transaction.settings, details.id_card_serial)
     for user_id in [user.id for user in users]:
         user = transaction.get_record(User, user_id, lock=True)
-        set_proven_phone(transaction, user, details.phone)
+        set_verified_phone(transaction, user, details.phone)
         transaction.update_record(User, user, id_card_serial_hash=serial_hash)
         delete_device(transaction, user_id)
         revoke_access(transaction, user_id)

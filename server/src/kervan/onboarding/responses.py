@@ -8,7 +8,9 @@ from kervan.onboarding.queue import get_queue_position
 from kervan.onboarding.schemas import OnboardingCaseResponse, OnboardingStep
 
 
-def describe_case(transaction: Transaction, case: OnboardingCase) -> OnboardingCaseResponse:
+def build_onboarding_response(
+    transaction: Transaction, case: OnboardingCase
+) -> OnboardingCaseResponse:
     step = get_step(transaction, case)
     is_queued = step is OnboardingStep.QUEUED
     response = OnboardingCaseResponse(

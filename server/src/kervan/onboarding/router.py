@@ -9,7 +9,7 @@ from kervan.common.http.networks import get_subscriber_network
 from kervan.onboarding import call_routes, calls, drafts, scheduling
 from kervan.onboarding.applicant import CaseApplicant
 from kervan.onboarding.models import IdCardSide
-from kervan.onboarding.responses import describe_case
+from kervan.onboarding.responses import build_onboarding_response
 from kervan.onboarding.schemas import (
     ApplicantDetails,
     ApplicantDevice,
@@ -46,7 +46,7 @@ async def start_onboarding(
 
 @router.get("/case")
 async def get_onboarding_case(applicant: CaseApplicant) -> OnboardingCaseResponse:
-    return await applicant.run_action(describe_case)
+    return await applicant.run_action(build_onboarding_response)
 
 
 @router.delete("/case", status_code=204)

@@ -12,7 +12,7 @@ from kervan.common.settings import Settings
 from kervan.onboarding import cases
 from kervan.onboarding.errors import CallCenterClosedError, CallSlotUnavailableError
 from kervan.onboarding.models import OnboardingCase
-from kervan.onboarding.queue import count_waiting_cases
+from kervan.onboarding.queue import count_queued_cases
 from kervan.onboarding.schemas import (
     CallSlotResponse,
     OnboardingAvailabilityResponse,
@@ -50,7 +50,7 @@ def get_availability(transaction: Transaction) -> OnboardingAvailabilityResponse
         opening_hour=settings.call_center_opening_hour,
         closing_hour=settings.call_center_closing_hour,
         is_open=is_call_center_open(settings, now),
-        waiting_count=count_waiting_cases(transaction),
+        waiting_count=count_queued_cases(transaction),
         slots=[
             CallSlotResponse(
                 starts_at=time, is_available=booking_counts[time] < settings.call_slot_capacity

@@ -9,7 +9,7 @@ from pydantic import AwareDatetime
 
 from kervan.auth.actor import Actor
 from kervan.common.database.transaction import Transaction
-from kervan.common.idempotency import close_key
+from kervan.common.idempotency import close_idempotency_key
 from kervan.common.schemas import Schema
 
 
@@ -33,7 +33,7 @@ class OutcomeResponse(Schema):
 def resolve_outcome(
     transaction: Transaction, actor: Actor, idempotency_key: str, request: OutcomeRequest
 ) -> OutcomeResponse:
-    response_body = close_key(transaction, actor.user_id, idempotency_key)
+    response_body = close_idempotency_key(transaction, actor.user_id, idempotency_key)
     if response_body is not None:
         return OutcomeResponse(status=OutcomeStatus.EXECUTED, response=json.loads(response_body))
     retention = timedelta(days=transaction.settings.idempotency_retention_days)

@@ -92,11 +92,11 @@ def complete_phone_change(
         consume_challenge(
             transaction, request, purpose=NEW_PHONE_PURPOSE, owner_id=user.id, subject=request.phone
         )
-        set_proven_phone(transaction, user, request.phone)
+        set_verified_phone(transaction, user, request.phone)
     return build_user_response(transaction, user.id)
 
 
-def set_proven_phone(transaction: Transaction, user: User, phone: str) -> None:
+def set_verified_phone(transaction: Transaction, user: User, phone: str) -> None:
     """Store a verified `phone` for the locked `user`. It may be the same number on a new SIM."""
     transaction.update_record(
         User, user, phone=phone, phone_confirmed_at=transaction.now, recovery_phone=None

@@ -10,7 +10,7 @@ from sqlalchemy import Select, select
 
 from kervan.auth.actor import load_actor
 from kervan.auth.policy import get_payment_access
-from kervan.common.database.savepoints import roll_back_on_refusal
+from kervan.common.database.savepoints import roll_back_on_api_error
 from kervan.common.database.transaction import Transaction
 from kervan.common.errors import ApiError
 from kervan.common.references import derive_reference
@@ -128,7 +128,7 @@ def _execute_run(transaction: Transaction, order: SavingOrder, rate: CurrentRate
         notices.notify_price_too_high(transaction, order, rate.sell, order.max_price)
         return
     try:
-        with roll_back_on_refusal(transaction):
+        with roll_back_on_api_error(transaction):
             trade = _submit_trade(transaction, order, rate)
     except ApiError as error:
         record_run(transaction, order, SavingRunStatus.FAILED, error_code=error.code)

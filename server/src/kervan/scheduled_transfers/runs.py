@@ -7,7 +7,7 @@ from sqlalchemy import ColumnElement, Select, and_, bindparam, or_, select
 
 from kervan.auth.actor import load_actor
 from kervan.auth.policy import get_payment_access
-from kervan.common.database.savepoints import roll_back_on_refusal
+from kervan.common.database.savepoints import roll_back_on_api_error
 from kervan.common.database.transaction import Transaction
 from kervan.common.errors import ApiError
 from kervan.common.references import derive_reference
@@ -133,7 +133,7 @@ def _execute_run(transaction: Transaction, schedule: ScheduledTransfer) -> Sched
         return _fail_run(transaction, schedule, schedule.address_problem)
     try:
         # The savepoint rolls back a failed transfer and keeps the lock on the schedule.
-        with roll_back_on_refusal(transaction):
+        with roll_back_on_api_error(transaction):
             transfer = _submit_transfer(transaction, schedule)
     except ApiError as error:
         return _fail_run(transaction, schedule, error.code)

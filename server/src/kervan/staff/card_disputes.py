@@ -31,7 +31,7 @@ def _list_purchase_rows(transaction: Transaction, case: SupportCase) -> DetailRo
 
 CARD_DISPUTE = DisputeKind(
     topic=CaseTopic.CARD_DISPUTE,
-    describe=_list_purchase_rows,
+    list_rows=_list_purchase_rows,
     uphold=disputes.uphold_dispute,
     decline=disputes.decline_dispute,
 )

@@ -21,9 +21,9 @@ from kervan.onboarding.models import (
     OnboardingRejection,
     OnboardingStatus,
 )
-from kervan.onboarding.queue import SELECT_QUEUE, count_waiting_cases
+from kervan.onboarding.queue import SELECT_QUEUE, count_queued_cases
 from kervan.onboarding.recovery import list_person_users
-from kervan.onboarding.responses import describe_case
+from kervan.onboarding.responses import build_onboarding_response
 from kervan.onboarding.schemas import OnboardingCaseResponse
 from kervan.staff.models import StaffUser
 
@@ -60,7 +60,7 @@ def get_queue_overview(
     decided_cases, next_cursor = fetch_page(transaction, OnboardingCase, select_decided, page)
     return QueueOverview(
         held_case=assignment.find_agent_case(transaction, agent.id),
-        waiting_count=count_waiting_cases(transaction),
+        waiting_count=count_queued_cases(transaction),
         waiting_cases=transaction.fetch_all(
             SELECT_QUEUE.limit(DEFAULT_PAGE_SIZE), now=transaction.now
         ),
@@ -86,7 +86,7 @@ def view_case(transaction: Transaction, agent: StaffUser, case_id: str) -> CaseO
     user = find_user(transaction, case.national_id, None) if case.national_id else None
     is_recovery = case.purpose is OnboardingPurpose.RECOVERY
     return CaseOverview(
-        describe_case(transaction, case),
+        build_onboarding_response(transaction, case),
         user,
         list_person_users(transaction, case.national_id or "") if is_recovery else [],
         list_rejection_reasons(transaction, case),

@@ -6,7 +6,7 @@ from kervan.common.errors import ApiError
 
 
 @contextmanager
-def roll_back_on_refusal(transaction: Transaction) -> Iterator[None]:
+def roll_back_on_api_error(transaction: Transaction) -> Iterator[None]:
     """Roll back to a savepoint if the block raises an ApiError, and re-raise the error.
 
     `with begin_nested()` would roll back on any error. A deadlock discards the savepoint, so that

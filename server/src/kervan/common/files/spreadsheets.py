@@ -68,7 +68,7 @@ class Table:
     delimiter: str | None
 
 
-def build_key(text: str) -> str:
+def build_lookup_key(text: str) -> str:
     """Remove case, diacritics, spaces and punctuation: `Alıcı Adı` becomes `aliciadi`."""
     return re.sub(r"[\W_]", "", fold_for_search(text))
 
@@ -100,7 +100,7 @@ def read_table(content: bytes, table_format: TableFormat) -> Table:
             check_column_count(header)
             if repeated := [name for name in columns if name and columns.count(name) > 1]:
                 raise FileHeaderError(f"row {header.number}: column {repeated[0]} is repeated")
-            filled_rows = list_filled_rows(table_format, rows)
+            filled_rows = list_non_empty_rows(table_format, rows)
             return Table(_build_rows(table_format, columns, filled_rows), sheet.delimiter)
     raise FileHeaderError(f"the header row lacks the columns {', '.join(fewest_missing)}")
 
@@ -110,7 +110,7 @@ def check_column_count(row: SheetRow) -> None:
         raise FileTooLargeError(f"a row has more than {MAX_COLUMN_COUNT} columns")
 
 
-def list_filled_rows(limits: FileLimits, rows: Iterable[SheetRow]) -> list[SheetRow]:
+def list_non_empty_rows(limits: FileLimits, rows: Iterable[SheetRow]) -> list[SheetRow]:
     """Return the non-empty `rows`. It checks `limits` before the slow normalisation of cells."""
     filled_rows = []
     text_length = 0
@@ -179,7 +179,7 @@ def _build_quote_error(row_number: int) -> FileQuoteError:
 def _find_column(table_format: TableFormat, heading: object) -> str | None:
     if not isinstance(heading, str) or len(heading) > MAX_HEADING_LENGTH:
         return None
-    return table_format.columns_by_key.get(build_key(heading))
+    return table_format.columns_by_key.get(build_lookup_key(heading))
 
 
 def _build_rows(

@@ -11,7 +11,7 @@ class DisputeKind:
     """A case topic that is upheld or declined. Its functions load `case.subject_id`."""
 
     topic: CaseTopic
-    describe: Callable[[Transaction, SupportCase], DetailRows]
+    list_rows: Callable[[Transaction, SupportCase], DetailRows]
     # Runs once, when a second employee approves. An ApiError leaves the request pending.
     uphold: Callable[[Transaction, SupportCase], None]
     decline: Callable[[Transaction, SupportCase], None]

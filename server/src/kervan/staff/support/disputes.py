@@ -39,7 +39,7 @@ def is_undecided_dispute(case: SupportCase) -> bool:
 
 def list_dispute_rows(transaction: Transaction, case: SupportCase) -> DetailRows:
     kind = find_dispute_kind(case)
-    return kind.describe(transaction, case) if kind else []
+    return kind.list_rows(transaction, case) if kind else []
 
 
 def request_upholding(
