@@ -31,8 +31,8 @@ _AMOUNT = (
     "(tutari?|miktari?|maasi?|ucreti?|net|odenecek|odenen|elegecen|toplami?"
     "|amount|salary|pay|total)"
 )
-# Each pattern must match the whole `build_lookup_key` of a heading, so a heading with an unknown word,
-# such as `Brüt`, matches none.
+# Each pattern must match the whole `build_lookup_key` of a heading, so a heading with an unknown
+# word, such as `Brüt`, matches none.
 HEADING_PATTERNS = {
     ColumnField.IBAN: re.compile("(?!.*(gonderen|borclu|firma|sender|source)).*iban.*"),
     ColumnField.SURNAME: re.compile(f"{_PERSON}?{_SURNAME}"),
