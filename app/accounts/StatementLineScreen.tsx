@@ -131,6 +131,7 @@ function LineDetails({ line, account }: { line: StatementLineDetail; account: Ac
       <ResultHeader {...getLineTile(line)} title={t(`accounts.kinds.${line.kind}`)}>
         <LargeAmount amount={line.amount} currency={account.currency} signed />
       </ResultHeader>
+      {line.correctedAt && <Banner tone="warning" message={t("accounts.line.reversed")} />}
       {line.isAwaitingCore && (
         <Banner icon="sync-outline" message={t("transfers.explanations.in_progress")} />
       )}

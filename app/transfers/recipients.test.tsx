@@ -73,3 +73,14 @@ test("an incoming payment can be sent back to its sender", async () => {
 
   expect(await screen.findByLabelText("Alıcı IBAN")).toHaveDisplayValue(/^TR06 0006/);
 });
+
+test("a statement line that staff corrected is marked as reversed", async () => {
+  const api = createInMemoryApi();
+  const line = { ...buildStatementLine({ amount: "70.00" }), correctedAt: "2027-01-05T09:00:00Z" };
+  api.setResponse("GET /accounts/try-account/statements/1", line);
+  const params = { accountId: "try-account", lineId: "1" };
+
+  await renderApp({ api, screen: { name: "StatementLine", params } });
+
+  expect(await screen.findByText(/düzeltme kaydıyla geri alındı/)).toBeOnTheScreen();
+});

@@ -241,4 +241,13 @@ test("a transfer that staff reversed", async ({ app, capture }) => {
   await app.pressButton(/Geri alındı/);
   await app.expectText("Transfer geri alındı");
   await capture("TransferReceipt", "reversed");
+
+  await app.overrideFields(/\/statements\/[0-9]+$/, {
+    correctedAt: sent.createdAt,
+    isCounterpartyPayable: false,
+  });
+  await app.navigate("AccountDetail", { accountId: sent.fromAccountId });
+  await app.pressButton(/FAST/);
+  await app.expectText(/düzeltme kaydıyla geri alındı/);
+  await capture("StatementLine", "reversed");
 });

@@ -111,6 +111,7 @@ export const en: typeof tr = {
     number: "Transaction no.",
     openReceipt: "View receipt",
     openOrder: "View order",
+    reversed: "The bank reversed this transaction with a correction.",
   },
   export: {
     title: "Account statement",

@@ -111,6 +111,7 @@ export const tr = {
     number: "İşlem no",
     openReceipt: "Dekontu görüntüle",
     openOrder: "Siparişi görüntüle",
+    reversed: "Bu işlem bankamızca düzeltme kaydıyla geri alındı.",
   },
   export: {
     title: "Hesap ekstresi",

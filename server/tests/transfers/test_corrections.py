@@ -103,3 +103,30 @@ def test_recipient_of_a_corrected_transfer_is_not_exempt_in_a_security_period(ba
     response = bank.sign_in(owner.user).create_draft(owner.account, "10000.01")
 
     assert get_error(response) == (422, "security_period_limit_exceeded")
+
+
+def get_latest_havale_line(bank, individual):
+    client = bank.sign_in(individual.user)
+    path = f"/accounts/{individual.account.id}/statements"
+    line = next(item for item in client.get(path).json()["items"] if item["kind"] == "havale")
+    return client.get(f"{path}/{line['id']}").json()
+
+
+def test_corrected_credit_is_marked_and_cannot_be_sent_back(bank, sender, client):
+    recipient = bank.create_individual()
+    havale = client.send_transfer(sender.account, "200.00", recipient.account.iban).json()
+
+    correct_transfer(bank, havale["id"])
+
+    line = get_latest_havale_line(bank, recipient)
+    assert (line["correctedAt"] is not None, line["isCounterpartyPayable"]) == (True, False)
+
+
+def test_correction_does_not_mark_another_line_of_the_account(bank, sender, client):
+    recipient = bank.create_individual()
+    havale = client.send_transfer(sender.account, "200.00", recipient.account.iban).json()
+    client.send_transfer(sender.account, "1.00", recipient.account.iban)
+
+    correct_transfer(bank, havale["id"])
+
+    assert get_latest_havale_line(bank, recipient)["correctedAt"] is None

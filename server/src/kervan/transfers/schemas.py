@@ -135,6 +135,8 @@ class StatementLineDetailResponse(StatementLine):
     counterparty_bank_name: str | None = None
     is_counterparty_payable: bool = False
     is_awaiting_core: bool = False
+    # When a staff correction reversed this line.
+    corrected_at: datetime | None = None
     sale_reference: str | None = None
     invoice_reference: str | None = None
 

@@ -9,6 +9,7 @@ from kervan.auth.actor import Actor
 from kervan.common.database.transaction import Transaction
 from kervan.ledger.models import Account, PostingKind, SubjectType
 from kervan.transfers.banks import get_bank_name
+from kervan.transfers.corrections import fetch_line_correction_time
 from kervan.transfers.models import IncomingPayment, Transfer
 from kervan.transfers.schemas import StatementLineDetailResponse
 
@@ -25,6 +26,10 @@ def get_line_detail(
     response = StatementLineDetailResponse.model_validate(line)
     if line.kind in TRANSFER_KINDS:
         _add_counterparty(transaction, line, response)
+    response.corrected_at = fetch_line_correction_time(transaction, line_id)
+    if response.corrected_at is not None:
+        # Sending a reversed credit back would return its amount a second time.
+        response.is_counterparty_payable = False
     if response.counterparty_iban is not None:
         response.counterparty_bank_name = get_bank_name(
             transaction.settings, response.counterparty_iban
