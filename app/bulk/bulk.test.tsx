@@ -24,3 +24,16 @@ test("an expired preview leads to a new upload", async () => {
 
   expect(await screen.findByRole("button", { name: "Dosya seç" })).toBeOnTheScreen();
 });
+
+test("a struck-through row cannot be saved unchanged", async () => {
+  const api = createInMemoryApi();
+  const draft = { id: "bulk", status: "draft", currency: "TRY", paymentCount: 1, invalidCount: 1 };
+  const row = { number: 2, name: "Ali Işık", iban: "", amount: "10.00", problem: "struck_through" };
+  api.setResponse("GET /bulk-payments/bulk", draft);
+  api.setResponse("GET /bulk-payments/bulk/rows", { items: [row], nextCursor: null });
+  const params = { bulkPaymentId: "bulk", number: 2 };
+
+  await renderApp({ api, screen: { name: "BulkRow", params } });
+
+  expect(await screen.findByRole("button", { name: "Kaydet" })).toBeDisabled();
+});
