@@ -42,12 +42,18 @@ export function SavingOrderFormScreen({ navigation, route }: ScreenProps<"Saving
     startDate: getEarliestStartDate(),
   }));
 
-  const { control, action, submit } = useTermsForm(async (terms) => {
+  const { control, action, resetAssetFields, submit } = useTermsForm(async (terms) => {
     if (!source || !target) return;
     const request = { ...terms, ...timing, fromAccountId: source.id, toAccountId: target.id };
     const plan = await getData(api.POST("/saving-orders/preview", { body: request }));
     navigation.navigate("SavingOrderReview", { request, currency, plan });
   });
+
+  function changeAsset(to: typeof currency) {
+    if (to === currency) return;
+    resetAssetFields();
+    accounts.changePair({ from: "TRY", to });
+  }
 
   function renderForm() {
     if (!source)
@@ -63,7 +69,7 @@ export function SavingOrderFormScreen({ navigation, route }: ScreenProps<"Saving
         <SegmentedControl
           options={ASSETS.map((value) => ({ value, label: t(`saving.assets.${value}`) }))}
           value={currency}
-          onChange={(to) => accounts.changePair({ from: "TRY", to })}
+          onChange={changeAsset}
         />
         {target ? (
           <>

@@ -82,3 +82,13 @@ test("a maximum gold price with four decimals is a field error", async () => {
 
   expect(await screen.findByText(/biçiminde yazın/)).toBeOnTheScreen();
 });
+
+test("changing the asset clears the previous asset's price cap", async () => {
+  await renderApp({ screen: { name: "SavingOrderForm" } });
+  fireEvent.changeText(await screen.findByLabelText(/^En yüksek fiyat/), "5800");
+
+  fireEvent.press(screen.getByText("Dolar"));
+  fireEvent.press(screen.getByText("Altın"));
+
+  expect(await screen.findByLabelText(/^En yüksek fiyat/)).toHaveDisplayValue("");
+});

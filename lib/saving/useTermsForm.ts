@@ -20,6 +20,8 @@ export interface TermsValues {
 }
 
 const SERVER_CHECKED_FIELDS = ["amount", "quantity", "goalQuantity"] as const;
+/** The fields whose unit or scale depends on the asset. */
+const ASSET_FIELDS = ["quantity", "maxPrice", "goalQuantity"] as const;
 
 /** Returns the form for a new order, or for `order`. A field error from `send` is shown inline. */
 export function useTermsForm(send: (terms: SavingTerms) => Promise<void>, order?: SavingOrder) {
@@ -64,6 +66,7 @@ export function useTermsForm(send: (terms: SavingTerms) => Promise<void>, order?
   return {
     control: form.control,
     action,
+    resetAssetFields: () => ASSET_FIELDS.forEach((name) => form.resetField(name)),
     submit: form.handleSubmit((values) => action.run(values)),
   };
 }
