@@ -10,6 +10,7 @@ import { MoneyButton } from "@/components/MoneyButton";
 import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
 import { SegmentedControl } from "@/components/SegmentedControl";
+import { Text } from "@/components/Text";
 import { SkeletonList } from "@/components/Skeleton";
 import { AmountCardSkeleton } from "@/components/accounts/AmountCardSkeleton";
 import { CollectionQuestion } from "@/components/loans/CollectionQuestion";
@@ -94,6 +95,11 @@ export function LoanDetailScreen({ navigation, route }: ScreenProps<"LoanDetail"
               value={section}
               onChange={setSection}
             />
+            {section === "installments" && loan.paidInstallmentCount > 0 && (
+              <Text variant="caption" color="textMuted">
+                {t("loans.detail.agreedAmounts")}
+              </Text>
+            )}
             {section === "installments" && <ScheduleList schedule={loan.schedule} />}
             {section === "repayments" && (
               <RepaymentHistory query={repayments} onOpen={openRepayment} />

@@ -53,6 +53,7 @@ export const en: typeof tr = {
     title: "Financing",
     schedule: "Schedule",
     installments: "Schedule",
+    agreedAmounts: "These are the agreed amounts. Payments shows what you paid after any rebate.",
     repayments: "Payments",
     terms: "Details",
     unpaid: "Total still payable",

@@ -51,6 +51,8 @@ export const tr = {
     title: "Finansman",
     schedule: "Ödeme planı",
     installments: "Taksitler",
+    agreedAmounts:
+      "Bunlar plandaki tutarlardır. İndirim sonrası ödedikleriniz Ödemeler'de yer alır.",
     repayments: "Ödemeler",
     terms: "Bilgiler",
     unpaid: "Kalan toplam borç",
