@@ -40,7 +40,7 @@ export function chooseLanguage(language: Language): void {
 }
 
 /** Applies the profile's `language` at sign-in, unless `isLanguageUnsaved` is set. */
-export function adoptSavedLanguage(language: Language): void {
+export function applySavedLanguage(language: Language): void {
   if (!usePreferences.getState().isLanguageUnsaved) usePreferences.setState({ language });
 }
 

@@ -17,7 +17,7 @@ import {
   buildTradePair,
   DEFAULT_ASSET,
   listHoldings,
-  pickSellableAsset,
+  getDefaultSellAsset,
   type TradeMode,
 } from "@/lib/markets/tradeSelection";
 import { useRateAlerts } from "@/lib/markets/useRateAlerts";
@@ -41,7 +41,7 @@ export function MarketsScreen() {
     >
       <StaleRatesBanner rates={rates.data} />
       <RateList query={rates} />
-      {canPay && <TradeActions heldCurrency={pickSellableAsset(holdings, DEFAULT_ASSET)} />}
+      {canPay && <TradeActions heldCurrency={getDefaultSellAsset(holdings, DEFAULT_ASSET)} />}
       <HoldingList holdings={holdings} rates={rates.data} />
       <RateAlertList alerts={alerts.data} />
       <RelatedLinks />

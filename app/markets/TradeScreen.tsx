@@ -22,7 +22,7 @@ import {
   getTradedAsset,
   getTradeMode,
   hasUnknownAccount,
-  pickSellableAsset,
+  getDefaultSellAsset,
   type TradeMode,
   type TradePreset,
 } from "@/lib/markets/tradeSelection";
@@ -61,7 +61,7 @@ function LoadedTrade({ preset, accounts, query }: LoadedTradeProps) {
     if (nextMode === mode) return;
     const asset = getTradedAsset(pair);
     changePair(
-      buildTradePair(nextMode, nextMode === "sell" ? pickSellableAsset(accounts, asset) : asset),
+      buildTradePair(nextMode, nextMode === "sell" ? getDefaultSellAsset(accounts, asset) : asset),
     );
   }
 

@@ -55,7 +55,7 @@ export function usePendingApprovals(): PagedQuery<Approval> {
   return query;
 }
 
-/** Refetches the user after a 403, which means that their role changed. That removes the tab. */
+/** Refetches the user after a 403, so that a lost approver role hides the Approvals tab. */
 function useRefreshOnDenial(error: unknown): void {
   const refreshCustomerData = useRefreshCustomerData();
   const isDenied = hasErrorCode(error, "forbidden");

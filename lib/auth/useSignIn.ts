@@ -2,7 +2,7 @@ import { getData } from "@/lib/api/client";
 import { hasErrorCode } from "@/lib/api/errors";
 import type { OtpProof, Schemas } from "@/lib/api/types";
 import { useAction } from "@/lib/api/useAction";
-import { adoptSavedLanguage } from "@/lib/preferences";
+import { applySavedLanguage } from "@/lib/preferences";
 import { useServices } from "@/lib/services";
 import { useSessionStore } from "@/lib/session/store";
 
@@ -43,7 +43,7 @@ export function useSignIn({ getCredentials, onPasswordRejected, onCodeSent }: Si
   async function startSession(body: OtpProof, deviceId?: string) {
     const session = await getData(api.POST("/auth/otp", { body }));
     if (deviceId) await saveActivation(device, session.user, deviceId);
-    adoptSavedLanguage(session.user.lang);
+    applySavedLanguage(session.user.lang);
     useSessionStore.getState().startSession(session);
   }
 

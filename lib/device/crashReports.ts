@@ -40,7 +40,8 @@ function removePersonalData(event: Event): void {
   event.device.id = undefined;
   for (const error of event.errors) {
     error.errorMessage = "";
-    // The stack parser turns lines of a message into frames, which have no column.
+    // Bugsnag parses a multi-line message into frames without `columnNumber`. They are dropped,
+    // because they can contain personal data.
     error.stacktrace = error.stacktrace
       .filter((frame) => frame.columnNumber !== undefined)
       .map((frame) => ({ ...frame, file: frame.file?.split("?")[0] ?? "" }));

@@ -4,7 +4,7 @@ import { useAccounts } from "@/lib/accounts/useAccounts";
 import type { Schemas } from "@/lib/api/types";
 import { listPayableCards, getSelectedCard } from "@/lib/cards/cardSelection";
 import { useCards } from "@/lib/cards/useCards";
-import { listSourceAccounts, pickAccount } from "@/lib/markets/tradeSelection";
+import { listSourceAccounts, getSelectedAccount } from "@/lib/markets/tradeSelection";
 
 export type GoldPayment = ReturnType<typeof useGoldPayment>;
 
@@ -16,7 +16,7 @@ export function useGoldPayment() {
   const [chosenId, setChosenId] = useState<string>();
   const accounts = listSourceAccounts(accountsQuery.data ?? [], "XAU");
   const cards = listPayableCards(cardsQuery.data);
-  const account = pickAccount(accounts, chosenId);
+  const account = getSelectedAccount(accounts, chosenId);
   const card = getSelectedCard(cards, chosenId);
   const sourceId = (source === "account" ? account : card)?.id;
   return {

@@ -1,6 +1,6 @@
 import { buildAccount, createBankState } from "@/dev/api/state";
 
-import { pickSellableAsset, pickAccount, resolvePresetPair } from "./tradeSelection";
+import { getDefaultSellAsset, getSelectedAccount, resolvePresetPair } from "./tradeSelection";
 
 test.each([
   [{}, { from: "TRY", to: "XAU" }],
@@ -25,7 +25,7 @@ test("the default account is the first with available funds", () => {
     buildAccount({ id: "funded" }),
   ];
 
-  expect(pickAccount(accounts, undefined).id).toBe("funded");
+  expect(getSelectedAccount(accounts, undefined).id).toBe("funded");
 });
 
 test("selling opens on an asset that can be sold", () => {
@@ -35,5 +35,5 @@ test("selling opens on an asset that can be sold", () => {
     { currency: "USD", type: "current", balance: "5.00", canInitiate: true },
   ];
 
-  expect(pickSellableAsset(accounts, "XAU")).toBe("USD");
+  expect(getDefaultSellAsset(accounts, "XAU")).toBe("USD");
 });

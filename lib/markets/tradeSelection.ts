@@ -59,7 +59,7 @@ export function listHoldings(accounts: Account[]): Account[] {
 }
 
 /** Returns `preferred` if it has a sellable balance, or else the first asset that has one. */
-export function pickSellableAsset(accounts: Account[], preferred: Currency): Currency {
+export function getDefaultSellAsset(accounts: Account[], preferred: Currency): Currency {
   const currencies = listHoldings(accounts)
     .filter((account) => account.canInitiate && account.type !== "participation")
     .map((account) => account.currency);
@@ -78,7 +78,7 @@ export function listTargetAccounts(accounts: Account[], currency: Currency): Acc
 }
 
 /** Returns the account `chosenId`, or else the first with available funds, or else the first. */
-export function pickAccount(accounts: Account[], chosenId: string | undefined) {
+export function getSelectedAccount(accounts: Account[], chosenId: string | undefined) {
   return (
     findAccount(accounts, chosenId) ??
     accounts.find((account) => new Decimal(account.available).greaterThan(0)) ??

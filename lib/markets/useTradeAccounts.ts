@@ -5,7 +5,7 @@ import type { Account } from "@/lib/api/types";
 import {
   listSourceAccounts,
   listTargetAccounts,
-  pickAccount,
+  getSelectedAccount,
   resolvePresetPair,
   type TradePair,
   type TradePreset,
@@ -29,10 +29,10 @@ export function useTradeAccounts(preset: TradePreset, accounts: Account[]) {
     changePair: (nextPair: TradePair) =>
       setSelection(selectAccounts(accounts, nextPair, selection)),
     sources,
-    source: pickAccount(sources, sourceId),
+    source: getSelectedAccount(sources, sourceId),
     setSourceId: (id: string) => setSelection({ ...selection, sourceId: id }),
     targets,
-    target: pickAccount(targets, targetId),
+    target: getSelectedAccount(targets, targetId),
     setTargetId: (id: string) => setSelection({ ...selection, targetId: id }),
   };
 }
@@ -45,7 +45,7 @@ function selectAccounts(
 ) {
   return {
     pair,
-    sourceId: pickAccount(listSourceAccounts(accounts, pair.from), chosen.sourceId)?.id,
-    targetId: pickAccount(listTargetAccounts(accounts, pair.to), chosen.targetId)?.id,
+    sourceId: getSelectedAccount(listSourceAccounts(accounts, pair.from), chosen.sourceId)?.id,
+    targetId: getSelectedAccount(listTargetAccounts(accounts, pair.to), chosen.targetId)?.id,
   };
 }

@@ -15,7 +15,7 @@ def test_repeated_password_change_succeeds_without_a_lockout(bank):
 
 def test_repeated_change_of_a_temporary_password_succeeds(bank):
     individual = bank.create_individual()
-    identity.give_temporary_password(bank, individual)
+    identity.assign_temporary_password(bank, individual)
     client = bank.sign_in(individual.user)
     client.post("/auth/password", {"newPassword": NEW_PASSWORD})
 

@@ -5,8 +5,8 @@ from tests.support.identity import (
     NEW_PASSWORD,
     TEMPORARY_PASSWORD,
     WRONG_PASSWORD,
+    assign_temporary_password,
     complete_login,
-    give_temporary_password,
     post_login,
     reset_password,
 )
@@ -15,7 +15,7 @@ from tests.support.identity import (
 @pytest.fixture
 def individual(bank):
     individual = bank.create_individual()
-    give_temporary_password(bank, individual)
+    assign_temporary_password(bank, individual)
     return individual
 
 

@@ -26,7 +26,7 @@ def lock_identifier(bank, identifier):
     return [post_login(bank, identifier, WRONG_PASSWORD) for _ in range(3)]
 
 
-def give_temporary_password(bank, individual):
+def assign_temporary_password(bank, individual):
     password_hash = hash_password_sync(bank.services.settings, TEMPORARY_PASSWORD)
     temporary = TemporaryPassword(TEMPORARY_PASSWORD, password_hash)
     number = individual.customer.customer_number

@@ -87,7 +87,7 @@ def read_payment_sheet(content: bytes, sheet_name: str | None = None) -> Payment
     header_number = best.header.number if best.header else 0
     remaining_rows = islice(best.sheet.read_rows(), header_number, None)
     rows = list(
-        map(_blank_hidden_columns, spreadsheets.list_non_empty_rows(LIMITS, remaining_rows))
+        map(_clear_hidden_columns, spreadsheets.list_non_empty_rows(LIMITS, remaining_rows))
     )
     if best.header is None:
         headings = [""] * min(max(len(row.values) for row in rows), MAX_COLUMN_COUNT)
@@ -172,7 +172,7 @@ def _find_header(sheet: Sheet) -> _Candidate:
     top_rows = list(islice(sheet.read_rows(), spreadsheets.MAX_HEADER_ROW_NUMBER + 1))
     for row in top_rows:
         spreadsheets.check_column_count(row)
-    top_rows = list(map(_blank_hidden_columns, top_rows))
+    top_rows = list(map(_clear_hidden_columns, top_rows))
     filled = [(row, texts) for row in top_rows if any(texts := _list_texts(row))]
     header, field_count = None, 0
     for row, texts in filled:
@@ -204,7 +204,7 @@ def _list_texts(row: SheetRow) -> list[str]:
     ]
 
 
-def _blank_hidden_columns(row: SheetRow) -> SheetRow:
+def _clear_hidden_columns(row: SheetRow) -> SheetRow:
     if not row.hidden_column_indexes:
         return row
     hidden_indexes = row.hidden_column_indexes

@@ -77,7 +77,7 @@ def submit_bulk_payment(
         subject=_build_subject(draft),
     )
     if is_dated_ahead(transaction, draft) and not needs_approval(transaction, actor, access, draft):
-        # Its limit is reserved on its payment date.
+        # The daily limit is reserved on `payment_date`, not at submission.
         return _audit_and_build_response(transaction, actor, start_file(transaction, draft))
     payment = build_bulk_payment(transaction, actor, draft)
     bulk_payment = execute_or_request_approval(

@@ -120,13 +120,13 @@ def _close_period(
         created_at=transaction.now,
     )
     if previous := arrears.find_latest_statement(transaction, card.id):
-        _carry_arrears(transaction, previous, statement, lines)
+        _carry_over_arrears(transaction, previous, statement, lines)
     if not statement.minimum_payment:
         statement.minimum_paid_date = cut_off_date
     return _apply_later_credits(transaction, transaction.insert_record(statement), later_lines)
 
 
-def _carry_arrears(
+def _carry_over_arrears(
     transaction: Transaction,
     previous: CardStatement,
     statement: CardStatement,

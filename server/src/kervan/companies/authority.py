@@ -20,7 +20,7 @@ from kervan.payment_controls.models import UserSponsor
 Grants = Mapping[str, PermissionGrant]
 
 
-def list_wait_reasons(
+def list_approval_reasons(
     own_grants: Grants, old: UserState, new: UserState, *, is_sponsor: bool
 ) -> list[WaitReason]:
     """Returns why an admin with `own_grants` cannot make the change alone."""

@@ -56,7 +56,7 @@ def plan_user_change(
         require_no_security_period(transaction, actor)
 
     is_sponsor = user is not None and admins.is_sponsor(actor.user_id, user.id)
-    reasons = authority.list_wait_reasons(own_grants, old, new, is_sponsor=is_sponsor)
+    reasons = authority.list_approval_reasons(own_grants, old, new, is_sponsor=is_sponsor)
     admin = transaction.get_record(User, actor.user_id)
     if authority.grants_salary_access(old, new) and not admin.can_view_salaries:
         reasons.append(WaitReason.SALARY_ACCESS)

@@ -153,7 +153,7 @@ def verify_phone(transaction: Transaction, case: OnboardingCase, proof: OtpProof
 def find_customer_mismatch(
     transaction: Transaction, purpose: OnboardingPurpose, national_id: str
 ) -> OnboardingRejection | None:
-    """Return the rejection for a new applicant who is a customer, or a recovery without a user."""
+    """Return ALREADY_CUSTOMER or NOT_A_CUSTOMER if `national_id` conflicts with `purpose`."""
     if purpose is OnboardingPurpose.RECOVERY:
         is_user = bool(list_person_users(transaction, national_id))
         return None if is_user else OnboardingRejection.NOT_A_CUSTOMER

@@ -95,7 +95,7 @@ def discard_item(transaction: Transaction, staff_user: StaffUser, message_id: st
 
 
 async def refund_item(services: Services, staff_user: StaffUser, message_id: str) -> bool:
-    """Cancel the payment at the core service, and refund it unless that has already paid it.
+    """Cancel the payment at the core service, and refund it if the cancellation succeeds.
 
     Returns whether it was refunded. A GatewayError leaves the message parked.
     """

@@ -18,7 +18,7 @@ MOVE_EASY_ADDRESS_TOPIC = Topic("easy_address.move", Queue.BATCH_PAYMENTS)
 def enqueue_easy_address_move(
     transaction: Transaction, account: Account, _replacement: Account | None = None
 ) -> None:
-    """Enqueues the move for an individual.
+    """Enqueues MOVE_EASY_ADDRESS_TOPIC if `account` belongs to an individual.
 
     The address directory is in the core service, so the worker checks whether `account` is the
     registered one.

@@ -21,7 +21,7 @@ class Queue(StrEnum):
     BATCH_PAYMENTS = "batch_payments"
     SMS = "sms"
     PUSH = "push"
-    # These two hold the records of a `RecordJob`.
+    # A `RecordJob` enqueues one message per record in one of these two queues.
     DUE_RECORDS = "due_records"
     BULK_FILES = "bulk_files"
 
