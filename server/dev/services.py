@@ -22,7 +22,8 @@ class DevServices(Services):
             encryption_key=DEVELOPMENT_SECRET,
             core_callback_secret=DEVELOPMENT_SECRET,
             support_phone="0850 000 00 00",
-            # Development requests come from one IP address at any hour, so these limits are off.
+            # Development requests come from one IP address at any hour, so the rate limits are off
+            # and the call centre is always open.
             address_requests_per_second=UNLIMITED,
             hourly_signed_out_sms_limit=UNLIMITED,
             hourly_signed_in_sms_limit=UNLIMITED,

@@ -11,7 +11,7 @@ from dev.store import StandInStore
 from kervan.gateways.http import GatewayError
 from kervan.gateways.rates import FeedRate
 
-# The walk passes through BUY_AND_SELL_PRICES at ANCHOR_TIME.
+# At ANCHOR_TIME, the random walk's prices equal BUY_AND_SELL_PRICES.
 ANCHOR_TIME = datetime(2027, 2, 1, 7, tzinfo=UTC)
 BUY_AND_SELL_PRICES = {
     "USD": ("48.1250", "48.6140"),

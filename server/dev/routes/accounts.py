@@ -26,7 +26,7 @@ from kervan.participation.rules import ParticipationTermMonths
 router = APIRouter()
 
 ACCOUNT_AGE = timedelta(days=79)
-# This is shorter than any month, so that the app's default filter includes every line.
+# Shorter than any month, so that the app's default date filter includes every statement line.
 STATEMENT_AGE = timedelta(days=27)
 PAYMENTS = [
     ("-386.50", PostingKind.QR_PAYMENT, "Çınar Market", ""),

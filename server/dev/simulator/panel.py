@@ -20,7 +20,7 @@ SIMULATOR_PATH = "/dev/simulator"
 @dataclass(frozen=True, slots=True)
 class Panel:
     title: str
-    # Panels are listed in ascending order.
+    # The page sorts its panels by this value, ascending.
     order: int
     # Returns the variables of the panel's template.
     load_context: Callable[[DevServices], dict[str, Any]]

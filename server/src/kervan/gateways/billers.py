@@ -55,7 +55,7 @@ class Biller(GatewayMessage):
     kind: BillerKind
     # None for a charity.
     subscriber_number_format: SubscriberNumberFormat | None = None
-    # These three apply to a top-up and a donation.
+    # The amount limits and `suggested_amounts` apply to top-ups and donations.
     min_amount: BillerAmount | None = None
     max_amount: BillerAmount | None = None
     suggested_amounts: list[BillerAmount] = Field(default_factory=list)
@@ -71,7 +71,7 @@ class SubscriberQuery(GatewayMessage):
 
 
 class OpenBill(GatewayMessage):
-    # It is unique among one subscriber's bills.
+    # Unique among one subscriber's bills.
     bill_number: str = Field(min_length=1, max_length=64)
     amount: BillerAmount
     due_date: date

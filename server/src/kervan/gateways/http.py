@@ -37,8 +37,8 @@ class HttpService:
         self._client = httpx2.AsyncClient(
             base_url=base_url,
             headers={"Authorization": f"Bearer {api_key.get_secret_value()}"},
-            # This timeout applies per read, so it would not end a slow response. `send_request`
-            # sets a total deadline instead.
+            # The client's own timeout applies per read, so it would not end a slow response.
+            # `send_request` sets a total deadline instead.
             timeout=None,
             # Ignore HTTP_PROXY for loopback URLs, whose requests carry codes and PINs without TLS.
             trust_env=httpx2.URL(base_url).host != LOOPBACK,

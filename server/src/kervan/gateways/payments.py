@@ -21,7 +21,7 @@ class InterbankPayment(GatewayMessage):
     amount: Decimal
     purpose: str
     description: str
-    # These two come from the QR code, if the payment was started by scanning one.
+    # `sale_reference` and `invoice_reference` come from the scanned QR code, if there is one.
     sale_reference: str | None = None
     invoice_reference: str | None = None
 

@@ -3,7 +3,7 @@
 import unicodedata
 
 ENCODING = "gsm7-tr"
-# The header that names the Turkish table takes 5 of a part's 160 septets.
+# The header that selects the Turkish shift table takes 5 of an SMS part's 160 septets.
 SEPTETS_PER_PART = 155
 BASIC_CHARACTERS = frozenset(
     "@£$¥èéùìòÇ\nØø\rÅåΔ_ΦΓΛΩΠΨΣΘΞÆæßÉ !\"#¤%&'()*+,-./0123456789:;<=>?"

@@ -54,7 +54,7 @@ class TerminalGateway(Protocol):
         """Submit `order`. A repeated `order.reference` returns the first result."""
 
     def cancel_atm_session(self, reference: str) -> CancellationResult:
-        """Ask the ATM network to cancel a session that it may already have completed."""
+        """Ask the ATM network to cancel the session. The ATM may already have completed it."""
 
 
 @dataclass(frozen=True, slots=True)

@@ -22,7 +22,10 @@ def lock_accounts(transaction: Transaction, account_ids: Iterable[str]) -> dict[
 
 
 def lock_open_account(transaction: Transaction, account_id: str) -> Account:
-    """Call it before attaching a record to the account, so that it cannot close meanwhile."""
+    """Lock the account, or raise if it is closed.
+
+    Call this before attaching a record to the account, to prevent a concurrent closing.
+    """
     account = transaction.get_record(Account, account_id, lock=True)
     require_open_account(account)
     return account

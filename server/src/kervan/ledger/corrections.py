@@ -13,9 +13,10 @@ EXTERNAL_ACCOUNTS = frozenset({BankAccount.CLEARING, BankAccount.CASH})
 def post_correction(
     transaction: Transaction, postings: Sequence[Posting], spared_account_ids: Collection[str] = ()
 ) -> str:
-    """Reverse `postings`, one whole entry. The caller has locked its accounts and checked it.
+    """Reverse `postings`, which are all the postings of one entry.
 
-    A posting on EXTERNAL_ACCOUNTS or `spared_account_ids` is reversed on the corrections account.
+    The caller has validated the entry and locked its accounts. A posting on EXTERNAL_ACCOUNTS or
+    `spared_account_ids` is reversed on BankAccount.CORRECTIONS instead.
     """
 
     def get_reversal_account(posting: Posting) -> str | BankAccount:

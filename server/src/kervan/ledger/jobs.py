@@ -14,7 +14,7 @@ CLAIM_CHECK = insert(LedgerCheck).prefix_with("IGNORE")
 SELECT_CHECKPOINT = select(func.max(LedgerCheck.checked_posting_id)).where(
     LedgerCheck.violation_count == 0
 )
-# Posting ids commit out of order, so the checkpoint only advances to postings of this age.
+# Posting ids commit out of order, so the checkpoint only advances to postings older than this.
 MAX_TRANSACTION_DURATION = timedelta(hours=1)
 SELECT_LAST_POSTING_ID = (
     select(Posting.id)
@@ -30,7 +30,7 @@ def check_ledger_daily(services: Services) -> None:
 
 
 def _check_ledger_once(transaction: Transaction) -> None:
-    """Commit the day's row with its result, so that an interrupted check runs again."""
+    """Commit the day's LedgerCheck with its result, so that an interrupted check runs again."""
     check = LedgerCheck(id=str(get_local_date(transaction.now)), started_at=transaction.now)
     if transaction.execute(CLAIM_CHECK, id=check.id, started_at=check.started_at).rowcount:
         checkpoint = transaction.execute(SELECT_CHECKPOINT).scalar() or 0

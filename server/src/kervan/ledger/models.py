@@ -29,7 +29,8 @@ class BankAccount(StrEnum):
     """The bank's own accounts. They have postings but no row, so nothing locks them."""
 
     CASH = "cash"
-    # Amounts that the bank paid or took back in corrections and has not yet recovered or paid out.
+    # The other side of a correction whose original account cannot be reversed. Its balance is the
+    # net amount that the bank has yet to recover or pay out.
     CORRECTIONS = "corrections"
     FEES = "fees"
     # Payrolls that were debited, and whose rows are not paid or refunded yet.

@@ -71,7 +71,8 @@ class Loan(FinancingTerms, kw_only=True):
     __table_args__ = (Index(None, "customer_id", "status"), Index(None, "status", "next_due_date"))
 
     reference: Mapped[str] = mapped_column(unique=True)
-    # The id of its FinancingContract and application. None for a loan that predates contracts.
+    # The id shared by the loan's FinancingContract and application. None for a loan that predates
+    # contracts.
     contract_id: Mapped[str | None] = mapped_column(default=None)
     status: Mapped[LoanStatus] = mapped_column(default=LoanStatus.ACTIVE)
     paid_installment_count: Mapped[int] = mapped_column(default=0)
@@ -132,7 +133,8 @@ class LoanRepayment(Entity, kw_only=True):
     rebate: Mapped[Decimal] = mapped_column(server_default="0")
     # The part of `amount` that had already fallen due on `priced_on`.
     due_amount: Mapped[Decimal] = mapped_column(server_default="0")
-    # The days of the period that contains `priced_on`. Both are 0 if nothing is paid early.
+    # The elapsed and total days of the installment period that contains `priced_on`. Both are 0 if
+    # nothing is paid early.
     elapsed_day_count: Mapped[int] = mapped_column(server_default="0")
     period_day_count: Mapped[int] = mapped_column(server_default="0")
     # None for a repayment that was created before rebates existed.

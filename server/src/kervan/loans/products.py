@@ -55,7 +55,10 @@ def get_max_share(
     energy_class: EnergyClass | None,
     owns_home: bool | None,
 ) -> Decimal:
-    """Returns the share of `price` that can be financed. No `energy_class` counts as OTHER."""
+    """Returns the share of `price` that can be financed.
+
+    An `energy_class` of None is treated as OTHER.
+    """
     if is_commercial or product is FinancingProduct.GENERAL_GOODS:
         return Decimal(1)
     if product is FinancingProduct.VEHICLE:

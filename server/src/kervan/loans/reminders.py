@@ -71,7 +71,10 @@ def notify_missed_installments(transaction: Transaction, loan: Loan, last_date: 
 
 
 def _get_notice_date(transaction: Transaction) -> date:
-    """Returns the date, which advances at collection time so that nothing is sent at midnight."""
+    """Returns the date that notifications treat as today.
+
+    It advances at `scheduled_transfer_time`, so that no notification is sent at midnight.
+    """
     return get_latest_due_date(transaction.settings, transaction.now)
 
 

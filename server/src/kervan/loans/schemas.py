@@ -41,7 +41,7 @@ class LoanResponse(Schema):
     term_months: int
     paid_installment_count: int
     monthly_profit_rate: Rate
-    # Both are None once the loan is closed.
+    # `next_due_date` and `next_amount` are None once the loan is closed.
     next_due_date: date | None = Field(alias="nextDue")
     next_amount: Amount | None
     is_overdue: bool

@@ -56,7 +56,7 @@ def get_directory(transaction: Transaction) -> LocationDirectory:
 
 
 def _build_calendar(transaction: Transaction) -> OpeningCalendar:
-    """Cover this year and the next, so that the document's ETag does not change every day."""
+    """Build the calendar of this year and the next, so that the ETag does not change daily."""
     first_day = get_local_date(transaction.now).replace(month=1, day=1)
     days = [first_day + timedelta(days=offset) for offset in range(CALENDAR_DAY_COUNT)]
     calendar = load_business_calendar(transaction)

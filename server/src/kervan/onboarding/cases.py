@@ -30,12 +30,18 @@ REVOKE_DECIDED_TOKENS = (
 
 
 def revoke_decided_case_tokens(transaction: Transaction, national_id: str) -> None:
-    """Revoke the tokens at sign-in, so that the phone's next user cannot read these cases."""
+    """Revoke the tokens of `national_id`'s decided cases.
+
+    Sign-in calls this, so that the phone's next user cannot read those cases.
+    """
     transaction.execute(REVOKE_DECIDED_TOKENS, applicant_national_id=national_id)
 
 
 def lock_case_by_token(transaction: Transaction, token: str) -> OnboardingCase:
-    """Raise 404 for an unknown `token`, because the app treats 401 as an ended session."""
+    """Lock and return the case of `token`.
+
+    An unknown `token` raises 404, because the app treats 401 as an ended session.
+    """
     case = transaction.fetch_one(LOCK_CASE_BY_TOKEN, token_hash=hash_token(token))
     if case is None:
         raise NotFoundError("OnboardingCase", "X-Case-Token")

@@ -136,7 +136,11 @@ def send_phone_code(transaction: Transaction, case: OnboardingCase) -> Challenge
 
 
 def verify_phone(transaction: Transaction, case: OnboardingCase, proof: OtpProof) -> OnboardingCase:
-    """End the draft. Whether the national ID is a customer's is revealed only after `proof`."""
+    """Verify `proof` and move the draft to `video_pending`, or reject it on a customer mismatch.
+
+    The mismatch is checked after `proof`, because it reveals whether the national ID is a
+    customer's.
+    """
     cases.require_step(transaction, case, {OnboardingStep.PHONE})
     details = cases.read_details(transaction.settings, case)
     consume_challenge(

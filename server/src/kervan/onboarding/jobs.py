@@ -41,7 +41,10 @@ def _end_timed_out_call(transaction: Transaction, case_id: str) -> None:
 
 
 def _build_abandoned_condition(transaction: Transaction) -> ColumnElement[bool]:
-    """Exclude approved cases, which are the bank's record of the customer's identification."""
+    """Match the cases in DELETABLE_STATUSES that are unchanged for `onboarding_retention_days`.
+
+    Approved cases are kept as the bank's record of the customer's identification.
+    """
     retention = timedelta(days=transaction.settings.onboarding_retention_days)
     return and_(
         OnboardingCase.status.in_(DELETABLE_STATUSES),

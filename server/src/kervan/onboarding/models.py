@@ -65,19 +65,21 @@ class OnboardingCase(Entity, kw_only=True):
     national_id: Mapped[str | None] = mapped_column(index=True, default=None)
     name: Mapped[TextColumn | None] = mapped_column(default=None)
     birth_date: Mapped[date | None] = mapped_column(default=None)
-    # The agent compares it with the ID card. `close_case` erases it.
+    # The agent compares the serial with the ID card. `close_case` erases it.
     encrypted_id_card_serial: Mapped[TextColumn | None] = mapped_column(default=None)
     phone: Mapped[str | None] = mapped_column(default=None)
     address: Mapped[TextColumn | None] = mapped_column(default=None)
 
     # The start of the booked slot, or the time of joining the queue. None at other steps.
     call_due_at: Mapped[datetime | None] = mapped_column(default=None)
-    # Set for a booking. It is unique within a slot and below the slot's capacity.
+    # The booking's index in its slot: unique there and below the slot's capacity. None without a
+    # booking.
     booking_index: Mapped[int | None] = mapped_column(default=None)
     has_missed_call: Mapped[bool] = mapped_column(default=False)
     # The currently assigned staff user. Earlier assignments are in the audit log.
     agent_id: Mapped[str | None] = mapped_column(unique=True, default=None)
-    # The hash of the link's token while `call_link_expires_at` is set, then of the page's token.
+    # The hash of the call link's token while `call_link_expires_at` is set, and of the call page's
+    # token after the applicant has joined.
     call_token_hash: Mapped[str | None] = mapped_column(unique=True, default=None)
     call_link_expires_at: Mapped[datetime | None] = mapped_column(default=None)
     call_connected_at: Mapped[datetime | None] = mapped_column(default=None)

@@ -37,7 +37,7 @@ async def get_onboarding_availability(services: AppServices) -> OnboardingAvaila
 async def start_onboarding(
     body: OnboardingStartRequest, services: AppServices
 ) -> OnboardingStartResponse:
-    """`caseToken` is returned only here. Every other route takes it in `X-Case-Token`."""
+    """Create a case. Only this route returns `caseToken`; others take it in `X-Case-Token`."""
     network = get_subscriber_network(client_address.get() or "")
     return await services.run_in_transaction(
         drafts.start_case, body.language, network, body.purpose

@@ -65,7 +65,7 @@ class Participation(Entity, kw_only=True):
     payout_account_id: Mapped[str | None] = mapped_column(
         ForeignKey("accounts.id"), index=True, default=None
     )
-    # Both are set once it is withdrawn, early or at maturity.
+    # `to_account_id` and `payout_amount` are set on withdrawal, whether early or at maturity.
     to_account_id: Mapped[str | None] = mapped_column(ForeignKey("accounts.id"), default=None)
     payout_amount: Mapped[Decimal | None] = mapped_column(default=None)
     created_at: Mapped[datetime]

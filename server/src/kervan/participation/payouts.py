@@ -22,7 +22,11 @@ def require_payout_permission(transaction: Transaction, actor: Actor, account_id
 def lock_payout_account(
     transaction: Transaction, actor: Actor, participation: Participation, to_account_id: str
 ) -> None:
-    """Locks both accounts. Raises unless `actor` can see `to_account_id` and it can be paid."""
+    """Locks the participation's account and `to_account_id`.
+
+    Raises unless `to_account_id` is visible to `actor` and is an open current account in the
+    participation's currency.
+    """
     get_account_access(transaction, actor, to_account_id)
     target = lock_accounts(transaction, [str(participation.account_id), to_account_id])[
         to_account_id

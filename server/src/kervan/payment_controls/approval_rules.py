@@ -81,7 +81,7 @@ class ApprovalRules:
         )
 
     def _is_within_approval_limit(self, approver: Signer) -> bool:
-        """Also caps an unconfirmed approver at what each sponsor could approve or pay."""
+        """Checks that `approver` can approve `amount` and each sponsor can approve or pay it."""
         sponsors = map(self.signers.get_signer, approver.sponsor_ids)
         return approver.can_approve_amount(self.amount) and all(
             sponsor.can_approve_amount(self.amount) or sponsor.can_pay_amount(self.amount)

@@ -31,7 +31,7 @@ class ApprovalSubjects(Generic[EntityT]):
     def update_subject(
         self, transaction: Transaction, subject_id: str, **values: object
     ) -> EntityT:
-        """Locks the subject and write `values` to it. Raises unless it is pending approval."""
+        """Locks the subject and writes `values` to it. Raises unless it is pending approval."""
         subject: Any = transaction.get_record(self.model, subject_id, lock=True)
         if subject.status is not self.status_type["PENDING_APPROVAL"]:
             raise self.status_error_type(f"subject_id={subject_id} has status={subject.status}")

@@ -28,9 +28,10 @@ class AutomaticPayments:
 
 
 def get_latest_due_date(settings: Settings, now: datetime) -> date:
-    """Returns today from `scheduled_transfer_time` on, and yesterday before it.
+    """Returns today's date from `scheduled_transfer_time` on, and yesterday's before that time.
 
-    All kinds share this time, so that only their order decides which is paid first.
+    Every kind of automatic payment becomes due at this time, so that only the order of the kinds
+    decides which is paid first.
     """
     local = now.astimezone(ISTANBUL)
     is_today_due = local.time() >= settings.scheduled_transfer_time
@@ -39,7 +40,10 @@ def get_latest_due_date(settings: Settings, now: datetime) -> date:
 
 @dataclass(frozen=True)
 class CollectionJob(RecordJob):
-    """Collects all kinds in one transaction. After a non-transient error, retries each alone."""
+    """Collects every kind of automatic payment of an account in one transaction.
+
+    After a non-transient error, it retries each kind in a separate transaction.
+    """
 
     kinds: tuple[AutomaticPayments, ...] = ()
 

@@ -9,7 +9,10 @@ from kervan.payment_controls.models import DailyUsage, LimitReservation
 
 
 def delete_past_daily_usages(services: Services) -> None:
-    """Keeps yesterday's rows, which a payment that began before midnight may still update."""
+    """Deletes the DailyUsage and LimitReservation rows from before yesterday.
+
+    A payment that began before midnight may still update yesterday's rows.
+    """
     yesterday = get_local_date(services.clock.get_time()) - timedelta(days=1)
     delete_in_batches(services, delete(LimitReservation).where(LimitReservation.day < yesterday))
     delete_in_batches(services, delete(DailyUsage).where(DailyUsage.day < yesterday))

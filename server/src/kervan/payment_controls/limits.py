@@ -101,7 +101,10 @@ def reserve_limit(
 def require_within_limit(
     transaction: Transaction, actor: Actor, access: AccountAccess, payment: Payment
 ) -> None:
-    """Calls `reserve_limit` for a payment that cannot wait for approval, and raises if it must."""
+    """Calls `reserve_limit`, and raises if `payment` would need approval.
+
+    Use it for a payment that has no approval flow.
+    """
     if not reserve_limit(transaction, actor, access, payment):
         require_personal_limits(transaction, actor, access.account.currency, payment)
         raise LimitExceededError(

@@ -81,5 +81,5 @@ def _copy_signing_rule(
 
 
 def _convert_amount(lira_amount: Decimal, rate: Decimal | None) -> Decimal:
-    """`rate` is None for a currency that has never been quoted."""
+    """Converts `lira_amount` at `rate`. Returns zero if `rate` is None (never quoted)."""
     return ZERO if rate is None else round_amount(lira_amount / rate, ROUND_FLOOR)

@@ -13,7 +13,7 @@ from kervan.payment_controls.signers import load_signers
 def can_view_payroll(
     transaction: Transaction, actor: Actor, bulk_payment_id: str, maker_id: str
 ) -> bool:
-    """Allows the maker, the approvers and users with `can_view_salaries`.
+    """Returns True for the maker, the approvers and users with `can_view_salaries`.
 
     The caller has checked that `actor` can see the account.
     """

@@ -79,7 +79,7 @@ def load_signers_by_account(
 
 
 def _build_signers(account_id: str, rows: Sequence[Row[*tuple[Any, ...]]]) -> AccountSigners:
-    """`rows` has the columns of SELECT_SIGNERS, once for each sponsor of a user."""
+    """Builds the signers from the `rows` of SELECT_SIGNERS: one row per user and sponsor."""
     sponsor_ids: dict[str, set[str]] = defaultdict(set)
     for row in rows:
         if row.sponsor_id is not None:

@@ -60,7 +60,8 @@ def send_new_phone_code(
 ) -> ChallengeResponse:
     """Verify `request.proof` and send a code to the new number.
 
-    A resend needs no proof, because an unused code for that number implies an earlier one.
+    A resend needs no proof, because an unused code for that number shows that a proof was already
+    verified.
     """
     _require_individual(actor)
     user_id, phone = actor.user_id, request.phone

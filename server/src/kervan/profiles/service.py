@@ -37,8 +37,8 @@ def update_profile(
 
 
 async def upload_photo(caller: Caller, photo: UploadFile) -> UserResponse:
-    # Decoding is expensive, so the caller is authorised before it as well as when storing the
-    # photo.
+    # Decoding is expensive, so the caller is authorised before decoding and again when the photo is
+    # stored.
     await caller.run_action(Capability.MANAGE_PROFILE, lambda _transaction, _actor: None)
     content = await photo.read(MAX_IMAGE_BYTE_COUNT + 1)
     jpeg = await caller.services.image_pool.run_function(

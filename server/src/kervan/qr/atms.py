@@ -86,7 +86,10 @@ async def cancel_session(caller: Caller, session_id: str) -> QrSessionResponse:
 
 
 def request_cancellation(services: Services, reference: str) -> None:
-    """If the ATM has finished instead, its completion callback settles the session."""
+    """Asks the core service to cancel the session, and applies a confirmed cancellation.
+
+    If the ATM has already finished, its completion callback settles the session instead.
+    """
     if services.gateways.terminals.cancel_atm_session(reference).status == "cancelled":
         services.run_in_transaction_sync(apply_cancellation, reference)
 

@@ -35,7 +35,10 @@ def submit_order(services: Services, payload: JsonObject) -> None:
 
 
 def cancel_atm_session(services: Services, payload: JsonObject) -> None:
-    """The session keeps its hold until the core service confirms that no cash was dispensed."""
+    """Requests the cancellation of an overdue ATM session.
+
+    The hold stays until the core service confirms that no cash was dispensed.
+    """
     atms.request_cancellation(services, payload["reference"])
 
 

@@ -22,7 +22,7 @@ class QrSessionKind(StrEnum):
 
 class QrSessionStatus(StrEnum):
     SCANNED = "scanned"
-    # Waiting for the ATM.
+    # The customer has confirmed, and the ATM's result is pending.
     CONFIRMED = "confirmed"
     COMPLETED = "completed"
     EXPIRED = "expired"

@@ -73,7 +73,8 @@ class SavedState(Schema):
     to_currency: Currency | None
 
 
-# A model that is in both a request and a response would get two names in the OpenAPI document.
+# These subclasses exist because a model that is in both a request and a response would get two
+# names in the OpenAPI document.
 class SavedTransferPayload(TransferDraftRequest):
     pass
 

@@ -45,7 +45,7 @@ def list_saved_transactions(transaction: Transaction, actor: Actor) -> SavedTran
 def save_transaction(
     transaction: Transaction, actor: Actor, request: SavedTransactionRequest
 ) -> SavedTransactionResponse:
-    """Saving the same name and payload again returns the first record."""
+    """Save `request`, or return the existing record that has the same name and payload."""
     source_id, *other_account_ids = request.list_account_ids()
     get_payment_access(transaction, actor, source_id)
     for account_id in other_account_ids:
@@ -95,7 +95,10 @@ def delete_saved_transaction(transaction: Transaction, actor: Actor, saved_id: s
 
 
 def _lock_saved_transactions(transaction: Transaction, actor: Actor) -> Sequence[SavedTransaction]:
-    """Lock the user's row and return the list. An empty list has no row of its own to lock."""
+    """Return the user's saved transactions under a lock on the user's row.
+
+    The user's row is locked because there may be no SavedTransaction row to lock.
+    """
     transaction.get_record(User, actor.user_id, lock=True)
     return transaction.fetch_all(SELECT_SAVED, user_id=actor.user_id)
 

@@ -61,7 +61,7 @@ def create_order(
 def change_order(
     transaction: Transaction, actor: Actor, order_id: str, terms: SavingTerms
 ) -> SavingOrderDetailResponse:
-    """Replaces the terms. Only the maker can, because each run counts against their limits."""
+    """Replaces the order's terms. Only its maker may, because each run uses the maker's limits."""
     order, _ = queries.lock_order(transaction, actor, order_id)
     if order.maker_id != actor.user_id:
         raise ForbiddenError(f"user_id={actor.user_id} is not the maker of order_id={order_id}")

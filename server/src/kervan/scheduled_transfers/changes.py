@@ -1,4 +1,7 @@
-"""Changes a schedule's amount, or accepts the new holder of its Kolay Adres, with a code."""
+"""Changes a schedule's amount, or accepts the new holder of its Kolay Adres.
+
+Both changes require a one-time code.
+"""
 
 from dataclasses import dataclass
 from decimal import Decimal
@@ -43,7 +46,10 @@ class ChangePlan:
 
     @property
     def challenge_subject(self) -> str:
-        """Includes the current amount, so that a concurrent amount change invalidates the code."""
+        """The text that the one-time code is bound to.
+
+        It includes `schedule.amount`, so that a concurrent amount change invalidates the code.
+        """
         return f"{self.schedule.id} {self.schedule.amount} {self.to_iban} {self.amount:.2f}"
 
 

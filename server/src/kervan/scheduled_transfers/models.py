@@ -74,8 +74,8 @@ class ScheduledTransfer(Entity, kw_only=True):
     next_date: Mapped[date | None]
     # When a change last raised the amount or accepted a new holder.
     extended_at: Mapped[datetime | None] = mapped_column(default=None)
-    # The due date for which `easy_address` was last resolved. The next three columns hold the
-    # result.
+    # The due date for which `easy_address` was last resolved. `address_problem`, `new_holder_iban`
+    # and `new_holder_name` store the result.
     address_resolved_date: Mapped[date | None] = mapped_column(default=None)
     address_problem: Mapped[AddressProblem | None] = mapped_column(default=None)
     new_holder_iban: Mapped[str | None] = mapped_column(default=None)

@@ -1,4 +1,7 @@
-"""Drafts, submits, skips and cancels schedules. One code at submission authorizes every run."""
+"""Drafts, submits, skips and cancels schedules.
+
+The one-time code that is entered at submission authorizes every run.
+"""
 
 from datetime import date, timedelta
 

@@ -1,4 +1,4 @@
-"""A submitted form with its errors, and field types for what staff type."""
+"""A submitted form with its errors, and the field types that parse staff input."""
 
 import re
 from dataclasses import dataclass, field

@@ -1,4 +1,4 @@
-"""Staff accounts. Only commands create or change them."""
+"""Staff accounts. Only `kervan` CLI commands create or change them."""
 
 from typing import Annotated
 

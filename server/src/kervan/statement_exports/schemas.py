@@ -14,7 +14,7 @@ class ExportFormat(StrEnum):
 
 
 class StatementExportRequest(StatementFilter):
-    """Without `accountId` it covers every visible account, and without `from` one year."""
+    """An export covers every visible account without `accountId`, and one year without `from`."""
 
     format: ExportFormat
     account_id: Id | None = None

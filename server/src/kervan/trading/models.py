@@ -29,7 +29,7 @@ class FxTrade(Entity, kw_only=True):
     to_account_id: Mapped[str] = mapped_column(ForeignKey("accounts.id"))
     from_currency: Mapped[Currency]
     to_currency: Mapped[Currency]
-    # The currency, `from_currency` or `to_currency`, whose unit price `buy` and `sell` give.
+    # Either `from_currency` or `to_currency`. `buy` and `sell` are prices for one unit of it.
     base_currency: Mapped[Currency]
     buy: Mapped[RateColumn]
     sell: Mapped[RateColumn]

@@ -20,7 +20,7 @@ class Price:
 
 @dataclass(frozen=True, slots=True)
 class Pair:
-    """The bank's prices in `counter` for one unit of `base`, the more valuable of the two."""
+    """The bank's prices in `counter` for one unit of `base`, the more valuable currency."""
 
     base: Currency
     counter: Currency

@@ -1,4 +1,4 @@
-"""Moves a customer's Kolay Adres to another account when its account is closed."""
+"""Moves a customer's Kolay Adres to another account when the registered account is closed."""
 
 from sqlalchemy import select
 

@@ -92,7 +92,7 @@ def get_transfer(
 def _fetch_history_page(
     transaction: Transaction, statement: Select[Transfer], request: TransferHistoryRequest
 ) -> tuple[Sequence[Transfer], str | None]:
-    """Read through the index that fits the filters of `request`."""
+    """Returns one page of `statement`, using the index that fits the filters of `request`."""
     # Most transfers are `sent`, so the status index plus a sort is faster for the other groups.
     if request.group not in (None, TransferStatusGroup.SENT):
         index_name = "ix_transfers_from_account_id_status"

@@ -89,12 +89,12 @@ class Transfer(Entity, kw_only=True):
     sent_at: Mapped[datetime | None] = mapped_column(default=None)
     # True while the core service has not responded to a `sent` transfer to another bank.
     is_awaiting_core: Mapped[bool] = mapped_column(default=False, server_default="0")
-    # Set for a row of a bulk payment. The limit reservation is then stored under this id.
+    # Set for a row of a bulk payment. The LimitReservation then has the bulk payment's id.
     bulk_payment_id: Mapped[str | None] = mapped_column(default=None)
     # A payroll row is debited from BankAccount.PAYROLL, and `can_view_payroll` restricts who reads
     # it.
     is_payroll: Mapped[bool] = mapped_column(default=False, server_default="0")
-    # These three come from the QR code that the transfer pays.
+    # The session id and both references come from the QR code that the transfer pays.
     qr_session_id: Mapped[str | None] = mapped_column(default=None)
     sale_reference: Mapped[TextColumn | None] = mapped_column(default=None)
     invoice_reference: Mapped[TextColumn | None] = mapped_column(default=None)

@@ -22,7 +22,8 @@ from kervan.transfers.schemas import NewTransferRequest
 # A cancelled, rejected or returned transfer leaves its code payable.
 PAYING_STATUSES = (*WAITING_STATUSES, TransferStatus.SENT)
 
-# A draft that names no code is matched to a code that was scanned within this period.
+# A draft without `qr_session_id` or `sale_reference` is matched to a code that was scanned within
+# this period.
 IMPLICIT_MATCH_PERIOD = timedelta(minutes=10)
 
 SELECT_LATEST_SCAN = (

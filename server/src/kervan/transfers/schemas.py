@@ -97,7 +97,8 @@ class TransferResponse(Schema):
     qr_session_id: str | None = None
     sale_reference: str | None = None
     invoice_reference: str | None = None
-    # These predict the result of submitting. Both are False unless the status is `draft`.
+    # `will_be_queued` and `will_need_approval` predict the result of submitting the draft. Both are
+    # False unless the status is `draft`.
     will_be_queued: bool = False
     will_need_approval: bool = False
 
@@ -109,7 +110,7 @@ class TransferResponse(Schema):
 
 class TransferDetailResponse(TransferResponse):
     can_cancel: bool = False
-    # Both are None for an individual's transfer.
+    # `maker_name` and `approver_name` are None for an individual's transfer.
     maker_name: str | None = None
     approver_name: str | None = None
 

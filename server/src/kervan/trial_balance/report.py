@@ -34,7 +34,7 @@ _totals = (
 )
 _is_on_day = _totals.day == bindparam("day")
 _keys = (_totals.currency, _totals.is_customer_total, _totals.ledger_account)
-# It is one statement, so that the stored totals and the newer postings come from one snapshot.
+# A single statement reads the stored totals and the newer postings from the same snapshot.
 SELECT_LINES = (
     select(
         *_keys,
@@ -63,7 +63,7 @@ class Balance:
 
 @dataclass(frozen=True, slots=True)
 class CurrencySection:
-    # Both are keyed by `DailyTotal.ledger_account`.
+    # `bank_accounts` and `customer_totals` are keyed by `DailyTotal.ledger_account`.
     bank_accounts: dict[str, Balance]
     customer_totals: dict[str, Balance]
 

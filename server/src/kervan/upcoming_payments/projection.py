@@ -37,7 +37,7 @@ def project_payments(
     )
     items = []
     for payment in sorted(payments, key=lambda payment: _get_payment_order(payment, today)):
-        # An automatic item without an account is paid from one that the caller cannot see.
+        # An automatic payment has no `account_id` if the user cannot see its paying account.
         account_id = payment.account_id or (None if payment.is_automatic else default_account_id)
         shortfall = None
         if account_id in balances:
@@ -53,7 +53,10 @@ def project_payments(
 def project_account(
     account: Account, items: Sequence[UpcomingPaymentResponse], today: date, end_date: date
 ) -> AccountProjection:
-    """Count every item of the account as paid, so that a negative balance is the shortfall."""
+    """Project the account's daily balance from `today` to `end_date`.
+
+    Every item is subtracted even without funds, so a negative balance is the shortfall.
+    """
     available = get_available_balance(account)
     own_items = [item for item in items if item.account_id == account.id]
     days = [today + timedelta(days=offset) for offset in range((end_date - today).days + 1)]

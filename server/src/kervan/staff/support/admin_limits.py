@@ -130,7 +130,7 @@ def _list_limit_rows(transaction: Transaction, payload: AdminLimits) -> DetailRo
 
 
 def _set_limits(transaction: Transaction, decision: Decision[AdminLimits]) -> None:
-    """Change the permission on one account, and keep those on the others."""
+    """Change the admin's permission on one account, leaving the other accounts unchanged."""
     payload, account_id = decision.payload, decision.payload.grant.account_id
     transaction.get_record(Customer, str(decision.approval.customer_id), lock=True)
     admin = transaction.get_record(User, payload.user_id)

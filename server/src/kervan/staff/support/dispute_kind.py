@@ -8,7 +8,10 @@ from kervan.support_cases.models import CaseTopic, SupportCase
 
 @dataclass(frozen=True, slots=True, kw_only=True)
 class DisputeKind:
-    """A case topic that is upheld or declined. Its functions load `case.subject_id`."""
+    """A support case topic that staff uphold or decline.
+
+    Each function loads the disputed record by `case.subject_id`.
+    """
 
     topic: CaseTopic
     list_rows: Callable[[Transaction, SupportCase], DetailRows]

@@ -95,7 +95,7 @@ def _apply_change(transaction: Transaction, decision: Decision[PhoneChange]) -> 
     user = transaction.get_record(User, user.id)
     notify_by_app_and_sms(transaction, user, NOTICE_TITLE, body)
     if user.temporary_password_issued_at and not has_chosen_password(transaction, user):
-        # The first temporary password went to the mistyped number.
+        # The user has not chosen a password, and the temporary one was sent to `previous_phone`.
         issue_temporary_password(transaction, user, customer.customer_number, decision.prepared)
     record_decision(transaction, decision, "access.phone_changed", user.id, counterparty=user.name)
 

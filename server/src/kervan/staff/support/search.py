@@ -50,7 +50,7 @@ def search_customers(transaction: Transaction, text: str, page: PageRequest) -> 
         customer_ids |= _find_by_number(transaction, text)
         statement = statement.where(Customer.id.in_(customer_ids))
     elif words := fold_for_search(text).split():
-        # An individual's name is their user's.
+        # Individuals are matched by `User.name`, and companies also by `Customer.name`.
         matches = union(
             select(User.customer_id).where(_match_name(User.name, words)),
             select(Customer.id).where(
