@@ -40,7 +40,7 @@ class ClosingRules:
 def close_account(
     transaction: Transaction, actor: Actor, account_id: str, rules: ClosingRules
 ) -> AccountDetailResponse:
-    """Closing a closed account succeeds, so the request is safe to repeat."""
+    """Close the account. The request is idempotent: an already closed account is no error."""
     get_account_access(transaction, actor, account_id)
     # Lock every open account, so that two requests cannot close the last two TRY accounts.
     open_ids = {account.id for account in list_open_accounts(transaction, actor.customer_id)}
@@ -62,7 +62,10 @@ def close_account(
 
 
 def reopen_account(transaction: Transaction, account_id: str) -> None:
-    """Call before posting a return or a refund, which can arrive after the account was closed."""
+    """Reopen the account if it is closed.
+
+    Call this before posting a returned transfer or a refund, which can arrive after the closure.
+    """
     account = transaction.get_record(Account, account_id, lock=True)
     if account.status is AccountStatus.OPEN:
         return

@@ -6,7 +6,7 @@ from kervan.ledger.models import Posting
 
 
 def build_line_match(text: str) -> ColumnElement[bool]:
-    """Match the postings that contain every word of `text`, or whose amount it is."""
+    """Match postings that contain every word of `text`, or whose amount matches `text`."""
     # INSTR has no wildcards, so `%` and `_` match only themselves.
     words = [func.instr(Posting.search_text, word) > 0 for word in fold_for_search(text).split()]
     return or_(and_(true(), *words), build_amount_match(func.abs(Posting.amount), text))

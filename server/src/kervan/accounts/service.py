@@ -118,7 +118,7 @@ def open_account(
     branch_id: str | None,
     account_type: AccountType | None = None,
 ) -> Account:
-    """Call `create_account` for a user, with `max_open_account_count` and an audit event."""
+    """Create an account for `actor`, enforce `max_open_account_count` and record an audit event."""
     # The customer's lock serializes parallel requests, so that they cannot exceed the limit.
     transaction.get_record(Customer, actor.customer_id, lock=True)
     accounts = list_open_accounts(transaction, actor.customer_id)
@@ -160,9 +160,9 @@ def create_account(
     account_type: AccountType | None = None,
     branch_id: str | None = None,
 ) -> Account:
-    """Create an empty account, by default the current account type for its customer and currency.
+    """Create an empty account, and for a company give each admin a Permission for it.
 
-    Each admin of a company gets a Permission for it.
+    `account_type` defaults to the current account type for the customer and `currency`.
     """
     customer = transaction.get_record(Customer, customer_id, lock=True)
     account = transaction.insert_record(

@@ -114,7 +114,11 @@ def summarize_statement(
 def get_time_range(
     transaction: Transaction, account: Account, request: StatementFilter
 ) -> TimeRange:
-    """Return the requested range. Without `from` it has no start, or is one year for a search."""
+    """Return the time range of `request`.
+
+    Without `from`, the range starts at EPOCH, or MAX_RANGE before the last day if `search_text` is
+    set.
+    """
     first_day = request.first_day
     last_day = request.last_day or get_local_date(transaction.now)
     if first_day is not None and not last_day - MAX_RANGE <= first_day <= last_day:

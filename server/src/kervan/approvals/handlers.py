@@ -21,7 +21,8 @@ from kervan.transfers.approval import PENDING_TRANSFERS
 @dataclass(frozen=True, slots=True)
 class ApprovalHandler:
     subjects: ApprovalSubjects[Any]
-    # The screen that the maker's notification opens. By default its id is the subject's.
+    # The screen that the maker's notification opens. `get_target_id` returns the id that the screen
+    # receives, by default `subject_id`.
     target: NotificationTarget
     get_target_id: Callable[[Transaction, str], str] = lambda _, subject_id: subject_id
     # Set for a kind whose last approver confirms a quote. Takes `subject_id` and `quote_id`.

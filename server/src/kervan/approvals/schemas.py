@@ -111,7 +111,7 @@ class ApprovalResponse(Schema):
     required_approval_count: int
     # The approvals before the last one. `approver_name` names the last approver.
     signatures: list[SignatureResponse]
-    # Why the caller cannot approve this pending item. They can still reject it.
+    # Why the caller cannot approve this pending request. The caller can still reject it.
     obstacle: ApprovalObstacle | None
     # True if the caller's approval would execute the payment.
     is_last_approval: bool

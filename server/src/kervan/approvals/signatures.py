@@ -1,4 +1,7 @@
-"""Loads an approval request's rules and its signatures (first approvals of two)."""
+"""Loads an approval request's rules and signatures.
+
+A signature records the first approval of a request that needs two.
+"""
 
 from collections import defaultdict
 from collections.abc import Collection

@@ -31,7 +31,7 @@ class Actor:
     is_active: bool
     customer_id: str
     customer_name: str
-    # May already have ended. `get_security_period` returns it only while it is active.
+    # This period may already have ended. `get_security_period` returns it only while it is active.
     latest_security_period: SecurityPeriod | None = None
     # Set only when the session was started on the user's active phone.
     device_id: str | None = None

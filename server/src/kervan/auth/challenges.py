@@ -185,7 +185,10 @@ def _build_response(
 def _delete_previous_challenge(
     transaction: Transaction, challenge: Challenge, cooldown: timedelta
 ) -> None:
-    """Delete the subject's previous challenge, or raise if its code is unused and in `cooldown`."""
+    """Delete the previous challenge with the same purpose, owner and subject.
+
+    Raise RateLimitedError instead if it is an unused SMS code that is newer than `cooldown`.
+    """
     previous = transaction.fetch_one(
         LOCK_SUBJECT_CHALLENGE,
         purpose=challenge.purpose,

@@ -36,7 +36,7 @@ class Customer(Entity, kw_only=True):
     kind: Mapped[CustomerKind]
     customer_number: Mapped[str] = mapped_column(unique=True)
     name: Mapped[TextColumn]
-    # Set only for an individual. One national ID has at most one individual customer.
+    # Set only for an individual. At most one individual customer exists per national ID.
     national_id: Mapped[str | None] = mapped_column(unique=True, default=None)
     # Set for a company.
     tax_number: Mapped[str | None] = mapped_column(unique=True, default=None)
@@ -76,7 +76,8 @@ class User(Entity, kw_only=True):
     can_view_salaries: Mapped[bool] = mapped_column(default=False, server_default="0")
     # Incremented on each change to a company user, so that a save from a stale form is rejected.
     version: Mapped[int] = mapped_column(default=1, server_default="1")
-    # The ids of the admins who added this company user and who set `phone`. None if staff did.
+    # `added_by_id` is the admin who added this company user, and `phone_set_by_id` is the admin who
+    # set `phone`. Each is None if bank staff performed that action.
     added_by_id: Mapped[str | None] = mapped_column(default=None)
     phone_set_by_id: Mapped[str | None] = mapped_column(default=None)
     created_at: Mapped[datetime]
@@ -136,7 +137,7 @@ class Challenge(Entity, kw_only=True):
     __table_args__ = (UniqueConstraint("owner_id", "purpose", "subject_hash"),)
 
     purpose: Mapped[str]
-    # A user, a staff user or an onboarding case.
+    # The id of a user, a staff user or an onboarding case.
     owner_id: Mapped[str]
     subject_hash: Mapped[str]
     # Either `code_hash` is set, or `device_id` and `signing_text` are.

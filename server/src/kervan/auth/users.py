@@ -38,7 +38,8 @@ def change_phone(transaction: Transaction, user: User, phone: str) -> User:
     Reset codes keep going to `recovery_phone`, so the requester cannot reset the password.
     """
     revoke_access(transaction, user.id)
-    # The old number is unverified until the user has chosen a password, so it is not kept.
+    # The old number counts as verified only once the user has chosen a password. An unverified
+    # number is not stored as `recovery_phone`.
     has_verified_phone = has_chosen_password(transaction, user)
     recovery_phone = (user.recovery_phone or user.phone) if has_verified_phone else None
     if has_verified_phone:

@@ -1,4 +1,4 @@
-"""Pays a bill on its due date, after that day's check has confirmed that it is still open."""
+"""Pays a bill on its due date, once the daily check in `checks.py` finds it still unpaid."""
 
 from datetime import date
 

@@ -173,7 +173,10 @@ def _lease_due_subscriptions(transaction: Transaction) -> Sequence[BillSubscript
 
 
 def _record_failed_check(transaction: Transaction, subscription_id: str) -> None:
-    """Notifies once about each due automatic bill, which is not paid until a check succeeds."""
+    """Handles a failed request to the biller: notifies once about each due automatic bill.
+
+    Such a bill is not paid until a later check succeeds.
+    """
     subscription = find_locked_subscription(transaction, subscription_id)
     if subscription is None:
         return

@@ -152,7 +152,10 @@ def _debit_account(transaction: Transaction, payment: BillPayment) -> str:
 
 
 def _charge_card(transaction: Transaction, payment: BillPayment, card_id: str) -> None:
-    """Checks the card again and charges it. It may have been frozen during an approval."""
+    """Charges the card after validating it again.
+
+    The card may have been frozen while the payment was pending approval.
+    """
     card = lock_card(transaction, card_id)
     require_usable_card(transaction, card)
     if exceeds_spending_limit(transaction, card, payment.amount):

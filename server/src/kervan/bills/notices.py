@@ -91,7 +91,10 @@ def notify_about_bill(
     bill: Bill,
     template: BillNotice,
 ) -> None:
-    """Notifies the users of the instruction's account or, without one, every user who can pay."""
+    """Notifies the users of `instruction.account_id`.
+
+    If `instruction` is None, notifies every user who can pay.
+    """
     body = template.body.fill_template(
         name=subscription.name,
         amount=localize_money(bill.amount, Currency.TRY),

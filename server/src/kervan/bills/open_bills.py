@@ -17,7 +17,8 @@ from kervan.common.database.transaction import Transaction
 from kervan.common.errors import ServiceUnavailableError
 from kervan.ledger.errors import InsufficientFundsError
 
-# An automatic payment is retried only after these errors. After any other it must be paid manually.
+# An automatic payment is retried only after these errors. After any other error, the bill must be
+# paid manually.
 RETRIED_ERROR_CODES = (InsufficientFundsError.code, ServiceUnavailableError.code)
 # An earlier automatic payment blocks a new one, even if it was refunded, rejected or expired.
 BLOCKS_AUTOMATIC_PAYMENT = or_(BillPayment.status.in_(ACTIVE_STATUSES), BillPayment.is_automatic)

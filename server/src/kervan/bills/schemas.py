@@ -49,7 +49,7 @@ class BillResponse(Schema):
     payment_id: str | None = None
     payment_status: BillPaymentStatus | None = None
     will_be_paid_automatically: bool = False
-    # Why the last attempt to pay it automatically failed.
+    # The error code of the last failed attempt to pay this bill automatically.
     error_code: str | None = None
 
 

@@ -32,7 +32,7 @@ from kervan.gateways.billers import BillerKind
 def record_lookup(
     transaction: Transaction, actor: Actor, subscriber: FoundSubscriber
 ) -> SubscriberResponse:
-    """Builds the lookup response. For a saved number, it also stores the bills as a check does."""
+    """Builds the lookup response. If the number is a subscription, also stores its open bills."""
     saved = _find_subscription(transaction, actor, subscriber)
     if saved is None:
         unsaved = _build_subscription(transaction, actor, subscriber, subscriber.biller.name)

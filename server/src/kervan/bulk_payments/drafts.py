@@ -92,7 +92,7 @@ def calculate_totals(rows: Sequence[BulkPaymentRow]) -> Totals:
 
 
 def find_repeated_rows(rows: Sequence[BulkPaymentRow]) -> dict[int, int]:
-    """Maps the number of each repeated row to that of the first with its IBAN and amount."""
+    """Maps each repeated row's number to the first row number with the same IBAN and amount."""
     first_numbers: dict[tuple[str, Decimal | None], int] = {}
     numbers = {
         row.number: first_numbers.setdefault((row.iban, row.amount), row.number)

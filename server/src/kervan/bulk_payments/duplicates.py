@@ -27,7 +27,10 @@ PAYING_STATUSES = (
 def find_duplicate(
     transaction: Transaction, actor: Actor, bulk_payment: BulkPayment
 ) -> BulkPayment | None:
-    """Ignores the file's name and format, the order of its rows and their descriptions."""
+    """Returns a recent file with the same IBANs and amounts as `bulk_payment`, or None.
+
+    The comparison ignores the file's name and format, the row order and the descriptions.
+    """
     account_ids = [access.account.id for access in list_account_access(transaction, actor)]
     statement = (
         force_index(

@@ -75,7 +75,7 @@ def remove_row(
 
 
 def _lock_editable_draft(transaction: Transaction, actor: Actor, draft_id: str) -> BulkPayment:
-    """Accepts an expired draft too, because an edit restarts its expiry time."""
+    """Locks and returns `actor`'s draft, even an expired one: an edit restarts its expiry time."""
     draft = transaction.get_record(BulkPayment, draft_id, lock=True)
     if draft.maker_id != actor.user_id:
         raise NotFoundError("BulkPayment", draft_id)

@@ -122,10 +122,10 @@ def _sum_rows(rows: Sequence[BulkPaymentRow]) -> Decimal:
 def _skip_rows_of_locked_accounts(
     transaction: Transaction, rows: Sequence[BulkPaymentRow]
 ) -> list[BulkPaymentRow]:
-    """Locks the recipients' accounts, and returns the rows except those locked by others.
+    """Locks the recipients' accounts and returns `rows`, minus those whose account is locked.
 
-    Waiting for one lock would keep the other accounts locked meanwhile. Skipped rows stay
-    unprocessed, so a later batch pays them.
+    Waiting for another transaction's lock would keep the other accounts locked meanwhile. Skipped
+    rows stay unprocessed, so a later batch pays them.
     """
     recipients = select(Account.id, Account.iban).where(
         Account.iban.in_({row.iban for row in rows})

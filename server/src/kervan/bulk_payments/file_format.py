@@ -98,7 +98,7 @@ class _RowParser:
         self._stated_currency = find_stated_currency(sheet)
 
     def find_skip_reason(self, row: SheetRow, running_total: Decimal) -> SkipReason | None:
-        """Returns None for a payment row, which includes any visible row that contains an IBAN."""
+        """Returns why `row` is skipped, or None. A visible row with an IBAN is never skipped."""
         if row.is_hidden:
             return SkipReason.HIDDEN
         iban = self._get_text(row, ColumnField.IBAN)
@@ -112,12 +112,13 @@ class _RowParser:
         name, amount = (
             self._get_text(row, item) for item in (ColumnField.NAME, ColumnField.AMOUNT)
         )
-        # A row with a name is a total only by its name, IBAN or first cell, because a payee's
-        # description may start with `Toplam`.
+        # If the row has a name, only its name, IBAN and first non-empty cell are matched against
+        # TOTAL_LABEL, because a payee's description may start with `Toplam`.
         labels = [name, iban, texts[0]] if name and texts else texts
         if any(TOTAL_LABEL.fullmatch(build_lookup_key(label)) for label in labels):
             return SkipReason.TOTAL
-        # A header's second line, such as `(USD)`, applies to every amount below it.
+        # A row with a foreign currency in the amount column, such as `(USD)` below the header, is
+        # not skipped as a note, because that currency applies to every amount below it.
         if not iban and not re.search("[0-9]", amount) and not self._is_foreign_currency(amount):
             return SkipReason.NOTE
         is_unlabelled_total = not name and not iban and self.find_amount(row) == running_total
@@ -147,7 +148,8 @@ class _RowParser:
             parsed.problem = error.problem
         except ValueError:
             parsed.problem = RowProblem.IBAN_INVALID
-        # Replaces any other problem, because correcting that one would pay a cancelled row.
+        # STRUCK_THROUGH overrides any other problem. Otherwise the user could correct that problem
+        # and pay a row that was struck through to cancel it.
         if any(index in self._columns.values() for index in row.struck_column_indexes):
             parsed.problem = RowProblem.STRUCK_THROUGH
         return parsed
@@ -156,7 +158,10 @@ class _RowParser:
         return str(get_cell(row, self._columns.get(field)))
 
     def _repeats_header(self, row: SheetRow) -> bool:
-        """Returns False for a second table's header with other headings, such as `Tutar (USD)`."""
+        """Returns whether `row` has the header's text in every column that is read.
+
+        A second table's header with a different heading, such as `Tutar (USD)`, does not match.
+        """
         return all(
             build_lookup_key(self._get_text(row, field))
             == build_lookup_key(self._sheet.headings[index])

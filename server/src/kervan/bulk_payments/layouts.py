@@ -158,7 +158,8 @@ def _choose_sheet(sheets: Sequence[Sheet]) -> _Candidate:
         candidate = _find_header(sheet)
         field_count, has_payee, _ = candidate.score
         # The active worksheet comes first, and is chosen if it has a payee, even with unknown
-        # headings. A CSV reading must also match the headings, which confirms its delimiter.
+        # headings. A CSV file has one Sheet per candidate delimiter, so its Sheet must also have
+        # the required headings, which confirms the delimiter.
         if has_payee and (sheet.name is not None or field_count == len(REQUIRED_FIELDS)):
             return candidate
         candidates.append(candidate)

@@ -19,7 +19,7 @@ class BulkPaymentStatus(StrEnum):
     REJECTED = "rejected"
     CANCELLED = "cancelled"
     EXPIRED = "expired"
-    # It could not start within MAX_START_DELAY of its payment date.
+    # The file could not start within MAX_START_DELAY of `payment_date`.
     FAILED = "failed"
 
 

@@ -1,4 +1,4 @@
-"""Builds the Payment by which a file counts against its maker's limits."""
+"""Builds the Payment that is used to check a bulk payment against its maker's limits."""
 
 from datetime import datetime
 

@@ -122,7 +122,11 @@ def build_bulk_response(
 
 
 def can_cancel_file(actor: Actor, access: AccountAccess, bulk_payment: BulkPayment) -> bool:
-    """Allows the maker, and for a scheduled file also any approver of the account."""
+    """Returns whether `actor` can cancel the file.
+
+    The maker can cancel a `pending_approval` or `scheduled` file. An approver of the account can
+    cancel only a `scheduled` one.
+    """
     is_maker = bulk_payment.maker_id == actor.user_id
     if bulk_payment.status is BulkPaymentStatus.SCHEDULED:
         return is_maker or access.can_approve

@@ -42,7 +42,8 @@ async def upload_bulk_payment_file(
     account_id: AccountIdField,
     file: UploadFile,
     caller: SignedInCaller,
-    # Phones percent-encode a part's own file name, or send that of a temporary copy.
+    # The name is a separate field because phones percent-encode the multipart file name, or send
+    # the name of a temporary copy.
     file_name: Annotated[str, Form(alias="fileName", max_length=255)] = "",
     is_payroll: Annotated[bool, Form(alias="isPayroll")] = False,
     sheet_name: SheetNameField = None,

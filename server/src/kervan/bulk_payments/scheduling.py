@@ -100,7 +100,7 @@ def close_scheduled_file(
 
 
 def _start_due_file(transaction: Transaction, bulk_payment: BulkPayment) -> None:
-    """Starts the file. Unless it was approved, it counts against its maker's limits for today."""
+    """Starts the file. Without an `approver_id`, it counts against its maker's limits for today."""
     maker = load_actor(transaction, bulk_payment.maker_id)
     access = get_payment_access(transaction, maker, bulk_payment.account_id)
     due = transaction.update_record(BulkPayment, bulk_payment, is_awaiting_funds=False)

@@ -106,7 +106,7 @@ class BulkPaymentSummary(Schema):
     payment_date: date | None
     is_awaiting_funds: bool
     created_at: datetime
-    # None for a user who cannot see a payroll's rows, since it may name an employee.
+    # None for a user who cannot see a payroll's rows, since the reason may name an employee.
     reject_reason: str | None
 
 
@@ -118,10 +118,10 @@ class BulkPaymentResponse(BulkPaymentSummary):
     can_view_rows: bool
     can_repeat: bool
     reading: FileReading | None
-    # A recent file with the same IBANs and amounts. Set until this one starts.
+    # A recent file with the same IBANs and amounts. Always None once this file has started.
     duplicate_of: BulkPaymentSummary | None
-    # The missing funds of a draft or a scheduled file. They block submission only if the file is
-    # not dated in the future.
+    # The amount that the account lacks to pay a draft or a scheduled file. A shortfall blocks
+    # submission unless `payment_date` is in the future.
     shortfall: Amount | None
     # The remaining fields apply only to a draft.
     edit_count: int
@@ -134,7 +134,7 @@ class BulkPaymentResponse(BulkPaymentSummary):
 class BulkRowsRequest(Schema):
     cursor: str = Field("0", pattern="^[0-9]{1,7}$")
     limit: int = Field(DEFAULT_PAGE_SIZE, ge=1, le=MAX_PAGE_SIZE)
-    # Only the rows that are invalid, repeated or unpaid.
+    # If True, only invalid, repeated or unpaid rows are returned.
     needs_attention: bool = False
 
 

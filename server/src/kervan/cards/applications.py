@@ -1,4 +1,4 @@
-"""Applications for a credit card or a higher limit. Two employees approve one in the console."""
+"""Applications for a credit card or a higher limit. Each needs two staff users' approval."""
 
 from decimal import Decimal
 
@@ -176,7 +176,10 @@ def require_grantable_limit(
 def calculate_max_limit(
     transaction: Transaction, application: CardApplication, income: Decimal
 ) -> Decimal | None:
-    """Returns the cap for `income` minus the other cards' limits, or None for a company."""
+    """Returns the highest limit that can be granted, or None for a company.
+
+    It is a multiple of `income`, minus the limits of the customer's other credit cards.
+    """
     customer = transaction.get_record(Customer, application.customer_id)
     if customer.kind is CustomerKind.CORPORATE:
         return None

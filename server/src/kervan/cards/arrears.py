@@ -58,7 +58,8 @@ def find_arrears(statement: CardStatement, today: date) -> Arrears | None:
 def count_missed_minimums(settings: Settings, statement: CardStatement, today: date) -> int:
     """Returns the number of consecutive missed minimum payments.
 
-    Once the count suspends the card, only paying the statement's whole debt resets it.
+    Once the count reaches `card_suspension_missed_count`, it is reset only by paying the
+    statement's whole debt.
     """
     paid_date = statement.minimum_paid_date
     is_paid_on_time = paid_date is not None and paid_date <= statement.due_date
@@ -77,8 +78,8 @@ def is_suspended(settings: Settings, statement: CardStatement, today: date) -> b
 def is_statement_credit(statement: CardStatement, purchase_date: date | None) -> bool:
     """Returns whether a credit counts as a payment of `statement`.
 
-    Only the refund of a purchase made after the cut-off does not. `purchase_date` is None for a
-    credit that is not a refund.
+    Every credit counts, except the refund of a purchase made after `cut_off_date`. `purchase_date`
+    is None for a credit that is not a refund.
     """
     return purchase_date is None or purchase_date <= statement.cut_off_date
 

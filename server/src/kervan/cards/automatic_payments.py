@@ -1,4 +1,4 @@
-"""Pays a statement on its due date, or as soon after it as the account covers the whole amount."""
+"""Pays a statement automatically on its due date, or later once the account has enough funds."""
 
 from datetime import date
 from decimal import Decimal

@@ -93,9 +93,10 @@ def cover_shortfall(transaction: Transaction, card: Card, amount: Decimal) -> De
 
 
 def reduce_over_limit_amount(transaction: Transaction, card: Card) -> None:
-    """Reduces `over_limit_amount` by the available balance, so that it cannot be spent.
+    """Reduces `over_limit_amount` by the available balance, up to all of it.
 
-    Call it after a credit or a released hold on the primary `card`'s account.
+    The holder could otherwise spend above the granted limit. Call this after a credit or a released
+    hold on the primary `card`'s account.
     """
     if card.over_limit_amount:
         account = transaction.get_record(Account, card.account_id, lock=True)

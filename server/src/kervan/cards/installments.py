@@ -36,7 +36,7 @@ def get_current_month(transaction: Transaction) -> date:
 
 
 def get_debt(account: Account) -> Decimal:
-    """Returns the debt, or zero if the balance is positive, as after a paid purchase's refund."""
+    """Returns the debt, or zero if the balance is positive, for example after a refund."""
     return max(ZERO, -account.balance)
 
 

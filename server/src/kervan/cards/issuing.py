@@ -52,7 +52,10 @@ def build_card(
     status: CardStatus = CardStatus.ACTIVE,
     primary_card_id: str | None = None,
 ) -> Card:
-    """Returns an unsaved Card. A credit card's first period is a month, or up to 3 days less."""
+    """Returns an unsaved Card.
+
+    A credit card's first statement period lasts one month, or up to 3 days less.
+    """
     today = get_local_date(transaction.now)
     card = Card(
         customer_id=account.customer_id,

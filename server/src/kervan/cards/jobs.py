@@ -27,9 +27,9 @@ def delete_unused_payment_drafts(services: Services) -> None:
 
 
 def _select_ended_periods(transaction: Transaction) -> DueRecords:
-    """Selects the credit cards whose period has ended or is not set.
+    """Selects the credit cards whose statement period has ended or is not set.
 
-    A period closes at the hour of automatic payments, so that no notification is sent at midnight.
+    A period closes at `scheduled_transfer_time`, so that no notification is sent at midnight.
     """
     today = get_latest_due_date(transaction.settings, transaction.now)
     return select(Card.id).where(

@@ -1,4 +1,4 @@
-"""Ordering a debit card, and a card's loss, renewal, lower limit and closing."""
+"""Orders debit cards, reports lost cards, renews and closes cards, and lowers credit limits."""
 
 from datetime import timedelta
 

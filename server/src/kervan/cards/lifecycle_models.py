@@ -46,7 +46,8 @@ class CardOrder(Entity, kw_only=True):
     holder_name: Mapped[TextColumn]
     reason: Mapped[CardOrderReason]
     status: Mapped[CardOrderStatus] = mapped_column(index=True, default=CardOrderStatus.REQUESTED)
-    # Set when the order is sent to the core service. The card's details are set when it ships.
+    # `address` is set when the order is sent to the core service. `card_token` and the card fields
+    # after it are set when the card ships.
     address: Mapped[TextColumn | None] = mapped_column(default=None)
     card_token: Mapped[str | None] = mapped_column(unique=True, default=None)
     last_four_digits: Mapped[str] = mapped_column(default="")

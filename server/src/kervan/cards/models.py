@@ -18,7 +18,7 @@ class CardKind(StrEnum):
 
 class CardStatus(StrEnum):
     ACTIVE = "active"
-    # Sent to its holder, who has not activated it.
+    # The card was sent to its holder, who has not activated it yet.
     INACTIVE = "inactive"
     # Reported lost or stolen. Activating its replacement makes it active again.
     LOST = "lost"
@@ -30,7 +30,8 @@ class CardChannel(StrEnum):
     CONTACTLESS = "contactless"
     ONLINE = "online"
     ATM = "atm"
-    # Confirmed in the app, so the online, abroad and contactless toggles do not apply.
+    # QR and APP payments are confirmed in the app, so the online, abroad and contactless toggles do
+    # not apply to them.
     QR = "qr"
     APP = "app"
 
@@ -188,7 +189,10 @@ class CardTransaction(Entity, kw_only=True):
 
 
 class Installment(Entity, kw_only=True):
-    """Billed in the period of `due_date`. Until then a refund or a payment can lower `amount`."""
+    """One installment of a purchase, billed in the statement period that contains `due_date`.
+
+    Until then, a refund or a payment can lower `amount`.
+    """
 
     __tablename__ = "card_installments"
     __table_args__ = (Index(None, "card_id", "due_date"),)

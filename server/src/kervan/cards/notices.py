@@ -10,7 +10,7 @@ from kervan.notifications.sending import Notice, notify_account_users
 
 @dataclass(frozen=True, slots=True)
 class CardNotice:
-    """`body` is a template, in which `{digits}` is the card's last four."""
+    """`body` is a template, in which `{digits}` is the card's `last_four_digits`."""
 
     title: LocalizedText
     body: LocalizedText

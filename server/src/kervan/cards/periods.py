@@ -10,13 +10,13 @@ from kervan.common.calendar import get_local_date
 from kervan.common.database.transaction import Transaction
 from kervan.common.settings import Settings
 
-# Every month has this day.
+# The 28th is the last day that exists in every month.
 MAX_CUT_OFF_DAY = 28
 ONE_DAY = timedelta(days=1)
 
 
 def get_cut_off_date(cut_off_day: int, earliest_date: date) -> date:
-    """Returns the first date on or after `earliest_date` that has `cut_off_day`."""
+    """Returns the first date on or after `earliest_date` whose day of month is `cut_off_day`."""
     cut_off_date = earliest_date.replace(day=cut_off_day)
     return cut_off_date if cut_off_date >= earliest_date else cut_off_date + relativedelta(months=1)
 

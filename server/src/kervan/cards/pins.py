@@ -22,7 +22,7 @@ CHALLENGE_ACTION = LocalizedText(
     tr="{digits} ile biten kartınızın şifre değişikliği",
     en="change the PIN of your card ending in {digits}",
 )
-# The second 0 follows 9 as it does on a keyboard.
+# The string ends in 0 so that 7890, a sequence on a keyboard, also counts as a weak PIN.
 ASCENDING_DIGITS = "01234567890"
 
 
@@ -60,8 +60,8 @@ def _get_card_with_pin(transaction: Transaction, actor: Actor, card_id: str) -> 
     card = get_card_access(transaction, actor, card_id).card
     if card.status is not CardStatus.ACTIVE or card.primary_card_id is not None:
         raise CardFeatureUnavailableError(f"card_id={card_id} is not an active physical card")
-    # A thief can reset the password with a card's digits, and the security period's limit does not
-    # apply to purchases.
+    # A thief who has the card can use its digits to reset the password. A new PIN would then allow
+    # purchases, to which the security period's limit does not apply.
     require_no_security_period(transaction, actor)
     return card
 

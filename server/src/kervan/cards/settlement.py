@@ -32,7 +32,7 @@ logger = structlog.get_logger()
 
 
 def apply_capture(transaction: Transaction, message: CardPurchaseMessage) -> None:
-    """Posts the final amount. The card network has settled it, even if the hold was released."""
+    """Posts the captured amount, even if the hold was released: the card network has settled it."""
     card = lock_card_by_token(transaction, message.card_token)
     record = find_card_transaction(transaction, card, message.reference)
     charge = build_charge(message)

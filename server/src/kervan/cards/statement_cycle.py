@@ -24,7 +24,7 @@ from kervan.payment_controls.automatic_payments import get_latest_due_date
 def close_ended_periods(transaction: Transaction, card_id: str) -> None:
     """Creates a statement for each ended period and stores the dates of the open period.
 
-    More than one period has ended only after worker downtime.
+    The loop runs more than once only after worker downtime.
     """
     card = transaction.get_record(Card, card_id, lock=True)
     today = get_local_date(transaction.now)
@@ -72,7 +72,11 @@ def _get_following_cut_off(
 def _calculate_due_date(
     transaction: Transaction, calendar: BusinessCalendar, cut_off_date: date
 ) -> date:
-    """Returns the due date, counted from today if fewer than `card_reminder_days` would remain."""
+    """Returns the due date for `cut_off_date`.
+
+    If that date is fewer than `card_reminder_days` away, as after worker downtime, the due date is
+    calculated from today instead.
+    """
     settings, today = transaction.settings, get_local_date(transaction.now)
     due_date = get_due_date(settings, calendar, cut_off_date)
     is_late = (due_date - today).days < settings.card_reminder_days

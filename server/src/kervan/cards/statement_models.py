@@ -43,7 +43,8 @@ class CardStatement(Entity, kw_only=True):
     credit_total: Mapped[Decimal]
     closing_debt: Mapped[Decimal]
     minimum_payment: Mapped[Decimal]
-    # The previous minimum's unpaid part, which is overdue from `carried_arrears_date` on.
+    # The unpaid part of the previous statement's `minimum_payment`. It is overdue from
+    # `carried_arrears_date` on.
     carried_arrears: Mapped[Decimal] = mapped_column(default=ZERO)
     carried_arrears_date: Mapped[date | None] = mapped_column(default=None)
     # The number of consecutive missed minimum payments before this statement.

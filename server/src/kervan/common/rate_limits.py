@@ -29,7 +29,7 @@ SELECT_WINDOW = select(RateLimitWindow).where(RateLimitWindow.id == bindparam("w
 def consume_rate_limit(
     transaction: Transaction, name: str, subject: str, limit: int, period: timedelta
 ) -> None:
-    """Count one use of `name` by `subject`, and raise once `limit` is used up in `period`."""
+    """Count one use of `name` by `subject`. Raise if that exceeds `limit` uses per `period`."""
     now = transaction.now
     window_id = hash_with_key(transaction.settings, name, subject)
     transaction.execute(

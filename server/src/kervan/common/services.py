@@ -36,7 +36,8 @@ class Services:
         self.clock = clock
         self.gateways = gateways
         self.engine = create_database_engine(settings, JOB_LOCK_TIMEOUT_SECONDS)
-        # The lock timeout is shorter than the request's, or MySQL would keep waiting afterwards.
+        # The lock timeout is below `database_timeout_seconds`. Otherwise MySQL would keep waiting
+        # for a lock after the request has timed out.
         request_lock_timeout_seconds = max(1, int(settings.database_timeout_seconds) - 1)
         self.request_engine = create_request_engine(settings, request_lock_timeout_seconds)
         self._transaction_pool = ThreadPool("transaction", thread_count=4, max_waiting_count=32)
@@ -51,7 +52,7 @@ class Services:
         """Run `function`, commit, and only then return its result.
 
         `function` runs on the event loop, which serves other requests during each SQL statement,
-        and a deadlock runs it again. So it must not call a gateway or hash a password.
+        and is retried after a deadlock. It must therefore not call a gateway or hash a password.
         """
         timeout_seconds = self.settings.database_timeout_seconds
         async with asyncio.timeout(timeout_seconds):

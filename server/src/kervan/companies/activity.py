@@ -57,7 +57,7 @@ def list_activity(
     differences = {change.id: list_differences(change, currencies) for change in changes}
 
     def build_response(event: AuditEvent) -> ActivityResponse:
-        """Exposes only the keys of `details` that ActivityResponse declares."""
+        """Builds the response, with only those keys of `details` that ActivityResponse declares."""
         details = event.details or {}
         return ActivityResponse.model_validate(
             {
@@ -77,7 +77,7 @@ def list_activity(
 def _fetch_event_page(
     transaction: Transaction, actor: Actor, query: ActivityListRequest
 ) -> tuple[Sequence[AuditEvent], str | None]:
-    """Read through the index that fits the filters of `query`."""
+    """Returns one page of events and the next cursor, using the index for `query`'s filters."""
     statement = _select_events(actor, query)
     if query.user_id is not None:
         index_name = "ix_audit_events_customer_id_actor_id_created_at"

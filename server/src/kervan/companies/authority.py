@@ -50,9 +50,10 @@ def expands_access(old: UserState, new: UserState) -> bool:
 
 
 def grants_salary_access(old: UserState, new: UserState) -> bool:
-    """Returns whether the change gives salary access to a user or to a new holder of their login.
+    """Returns whether the change gives salary access to a person who did not have it.
 
-    A new phone and a reactivation both count as a new holder.
+    After a phone change or a reactivation, a different person may sign in as the user, so both
+    count as giving the user's existing access.
     """
     has_new_holder = new.phone != old.phone or (new.is_active and not old.is_active)
     return new.can_view_salaries and (has_new_holder or not old.can_view_salaries)
@@ -68,9 +69,9 @@ class CompanyAdmins:
     """A company's active admins and their grants. Staff decide a change that none can approve."""
 
     admins: Sequence[User]
-    # By admin id.
+    # Maps each admin's id to that admin's grants.
     grants: Mapping[str, Grants]
-    # By user id.
+    # Maps a user's id to the ids of that user's sponsors.
     sponsor_ids: Mapping[str | None, Collection[str]]
 
     def list_change_approvers(self, change: CompanyChange) -> list[User]:
@@ -84,8 +85,8 @@ class CompanyAdmins:
     ) -> list[User]:
         """Returns the admins who can approve the change.
 
-        Approval also confirms the user, so the requester and the approver must not both be sponsors
-        of that user.
+        Approval also confirms the user's identity, so if the requester is a sponsor of that user,
+        the other sponsors are excluded.
         """
         excluded_ids = {requester_id, user_id}
         if self.is_sponsor(requester_id, user_id):
@@ -193,7 +194,10 @@ def _has_daily_limit(own_grants: Grants, grant: PermissionGrant) -> bool:
 
 
 def _can_grant_payments(own: PermissionGrant, grant: PermissionGrant) -> bool:
-    """Always allows a `transaction_limit` of zero, with which every payment needs approval."""
+    """Returns whether an admin whose grant is `own` can give the payment rights in `grant`.
+
+    A `transaction_limit` of zero is always allowed, because every payment then needs approval.
+    """
     return not (grant.can_initiate and grant.transaction_limit) or _covers_payments(own, grant)
 
 

@@ -32,7 +32,7 @@ def get_pending_change_ids(transaction: Transaction, customer_id: str) -> dict[s
 def list_user_changes(
     transaction: Transaction, actor: Actor, user_id: str, since_version: int
 ) -> Page[CompanyChangeResponse]:
-    """Returns the changes that were applied to `since_version` and later ones, oldest first."""
+    """Returns the changes applied since the user's `version` was `since_version`, oldest first."""
     user = transaction.get_record(User, user_id)
     if user.customer_id != actor.customer_id:
         raise NotFoundError("User", user_id)

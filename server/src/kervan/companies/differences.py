@@ -14,7 +14,10 @@ FieldValues = dict[ChangedField, str]
 
 
 def list_differences(change: CompanyChange, currencies: Mapping[str, Currency]) -> list[Difference]:
-    """Omits accounts that are not in `currencies`, which holds those that the reader can see."""
+    """Returns the fields that `change` modifies.
+
+    `currencies` has a key for each account that the reader can see. Other accounts are omitted.
+    """
     if change.kind is CompanyChangeKind.SIGNING_RULE:
         old_rule, new_rule = map(_get_rule_values, (change.old_values, change.new_values))
         currency = currencies.get(change.subject_id)
@@ -42,7 +45,11 @@ def _compare_values(
     account_id: str | None = None,
     currency: Currency | None = None,
 ) -> list[Difference]:
-    """Ignores fields that `after` lacks: a limit is absent only when its flag is off."""
+    """Returns a Difference for each field of `after` whose value differs in `before`.
+
+    A field that `after` lacks is ignored: a limit is absent only if `can_initiate` or `can_approve`
+    is False.
+    """
     return [
         Difference(
             field=field,

@@ -30,7 +30,7 @@ class CompanyChange(Entity, kw_only=True):
     kind: Mapped[CompanyChangeKind]
     # The id of a user or an account, which has at most one pending change.
     subject_id: Mapped[str] = mapped_column(index=True)
-    # None for bank staff.
+    # None if bank staff requested the change.
     requester_id: Mapped[str | None] = mapped_column(ForeignKey("users.id"))
     # The subject's state before and after: a UserState or a SigningRuleState.
     old_values: Mapped[JsonObject]

@@ -129,7 +129,7 @@ def notify_old_phone(transaction: Transaction, user: User, company: str, new_pho
 
 
 def notify_deactivation(transaction: Transaction, user: User, company: str) -> None:
-    """Uses SMS, since the user can no longer read notifications in the app."""
+    """Notifies `user` by SMS, since a deactivated user cannot read notifications in the app."""
     text = DEACTIVATED_SMS.fill_template(company=company)
     enqueue_sms(transaction, user.phone, text.get_text(user.language))
 

@@ -146,7 +146,10 @@ class ChangedField(StrEnum):
 
 
 class Difference(Schema):
-    """A value is a text, a decimal string, `true`, `false` or `unlimited`."""
+    """One changed field.
+
+    `before` and `after` hold text, a decimal string, `true`, `false` or `unlimited`.
+    """
 
     field: ChangedField
     # Both are set for a field of one account.
@@ -229,7 +232,8 @@ class CompanyUserResponse(Schema):
     can_edit: bool
     can_view_salaries: bool
     permissions: list[PermissionResponse]
-    # Each is None if bank staff did it.
+    # `added_by_name` is None if bank staff added the user, and `phone_set_by_name` is None if they
+    # set the phone.
     added_by_name: str | None
     phone_set_by_name: str | None
     is_confirmed: bool

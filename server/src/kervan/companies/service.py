@@ -77,7 +77,7 @@ def create_user(
     temporary: TemporaryPassword,
     kinds: WaitingKinds,
 ) -> CompanyUserResponse:
-    """Adds the user. If that needs approval, the user is stored inactive until it is given."""
+    """Adds the user. If the addition needs approval, the user stays inactive until then."""
     plan = _plan_creation(transaction, actor, request)
     _consume_plan_challenge(transaction, actor, request.national_id, plan, request)
     user = _store_unapplied_user(transaction, actor, request)
@@ -195,7 +195,10 @@ def _store_unapplied_user(transaction: Transaction, actor: Actor, details: NewCo
 def _list_waiting_payments(
     transaction: Transaction, actor: Actor, user: User, plan: UserPlan, kinds: WaitingKinds
 ) -> list[WaitingPaymentResponse]:
-    """Omits the payments on accounts that `actor` cannot see, although they are stopped too."""
+    """Returns the waiting payments of `user` that `plan` would stop.
+
+    Payments on accounts that `actor` cannot see are omitted, although they are stopped too.
+    """
     account_ids = list_grantable_account_ids(transaction, actor)
     return [
         WaitingPaymentResponse(
@@ -244,5 +247,8 @@ def _consume_plan_challenge(
 
 
 def _build_subject(person_id: str, plan: UserPlan) -> str:
-    """Binds the code to every value and to the stored version, so it confirms no other change."""
+    """Returns the challenge subject.
+
+    It includes every new value and the stored version, so the code confirms no other change.
+    """
     return person_id + plan.new.model_dump_json()

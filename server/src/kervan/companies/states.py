@@ -28,7 +28,7 @@ class UserState(Schema):
     can_view_salaries: bool = False
     # The grants on open accounts, by account id.
     grants: dict[str, PermissionGrant]
-    # These two are set only in a new state.
+    # `id_card_serial_hash` and `take_over_ids` are set only in `new_values`.
     id_card_serial_hash: str | None = None
     take_over_ids: list[str] = Field(default_factory=list)
 

@@ -22,7 +22,7 @@ class UserPlan:
 
 
 def list_grantable_account_ids(transaction: Transaction, actor: Actor) -> set[str]:
-    """Returns the open accounts that `actor` can see, the only ones that they can grant on."""
+    """Returns the ids of the open accounts that `actor` can see and may grant permissions on."""
     accounts = (access.account for access in list_account_access(transaction, actor))
     return {account.id for account in accounts if account.status is AccountStatus.OPEN}
 

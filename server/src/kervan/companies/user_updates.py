@@ -82,7 +82,8 @@ def _update_permissions(
     grants = later_grants | new.grants
     users.replace_permissions(transaction, user, current.grants | grants, grants.values())
     if new.role is not Role.ADMIN:
-        # Only staff grant a credit card, and only to admins, so nobody could revoke it later.
+        # Only staff can set a permission on a credit card, and only for an admin. It is revoked on
+        # demotion, because nobody could revoke it later.
         users.revoke_credit_card_permissions(transaction, user)
 
 

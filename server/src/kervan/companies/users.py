@@ -40,7 +40,10 @@ def get_user_names(transaction: Transaction, customer_id: str) -> dict[str | Non
 
 
 def list_company_accounts(transaction: Transaction, customer_id: str) -> Sequence[Account]:
-    """Includes credit cards' accounts, so that staff can set an admin's limit on a card."""
+    """Returns the company's open accounts.
+
+    Credit card accounts are included, so that staff can set an admin's limit on a card.
+    """
     statement = select(Account).where(
         Account.customer_id == customer_id,
         Account.status == AccountStatus.OPEN,

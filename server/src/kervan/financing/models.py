@@ -60,7 +60,7 @@ class FinancingApplication(FinancingTerms, kw_only=True):
     decided_at: Mapped[datetime | None] = mapped_column(default=None)
     offer_expires_at: Mapped[datetime | None] = mapped_column(default=None)
     accepted_at: Mapped[datetime | None] = mapped_column(default=None)
-    # When it was cancelled, expired, or its payment failed.
+    # When the application was cancelled or expired, or the payment to the seller failed.
     closed_at: Mapped[datetime | None] = mapped_column(default=None)
     loan_id: Mapped[str | None] = mapped_column(ForeignKey("loans.id"), default=None)
     # The payment to the seller.

@@ -125,6 +125,6 @@ def _lock_open_offer(
 
 
 def _has_expired(offer: FinancingApplication, now: datetime) -> bool:
-    """Checks `offer_expires_at` as well as the status, which the worker updates with a delay."""
+    """Returns whether `offer` has expired, even before the worker has stored that status."""
     is_past_deadline = offer.offer_expires_at is not None and offer.offer_expires_at <= now
     return is_past_deadline or offer.status is FinancingStatus.EXPIRED

@@ -22,7 +22,8 @@ class FinancingApplicationRequest(Schema):
     monthly_income: PositiveAmount = Field(alias="income")
     # Names the goods in the contract.
     goods_description: Description | None = None
-    # Both apply only to a consumer's home. `owns_home` covers a spouse and children under 18.
+    # Both apply only to a consumer's housing financing. `owns_home` is also True if the applicant's
+    # spouse or a child under 18 owns a home.
     energy_class: EnergyClass | None = None
     owns_home: bool | None = None
 

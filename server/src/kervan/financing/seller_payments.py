@@ -25,7 +25,7 @@ from kervan.transfers.models import Transfer, TransferPurpose
 from kervan.transfers.schemas import TransferPreviewRequest
 
 BANK_CUSTOMER_ID = "bank"
-# Not a number, so that nobody can sign in with it.
+# The value is not numeric, so that nobody can sign in with it.
 BANK_CUSTOMER_NUMBER = "BANK"
 SETTLEMENT_ACCOUNT_ID = "financing_settlement"
 SETTLEMENT_ACCOUNT_NUMBER = "1"
@@ -81,7 +81,7 @@ def pay_seller(transaction: Transaction, actor: Actor, loan: Loan, seller_iban: 
 
 
 def reclaim_failed_payment(transaction: Transaction, loan_id: str, amount: Decimal) -> None:
-    """Clears the receivable with the amount that the failed transfer returned."""
+    """Moves a failed transfer's `amount` out of the settlement account, clearing the receivable."""
     _post_to_settlement_account(transaction, loan_id, -amount)
 
 

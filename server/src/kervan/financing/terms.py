@@ -1,4 +1,4 @@
-"""The limits and the totals of an application's amount and term."""
+"""Validates an application's amount and term, and calculates its totals."""
 
 from dataclasses import dataclass
 from decimal import Decimal

@@ -37,8 +37,8 @@ MAX_HEADING_LENGTH = 100
 MAX_CELL_LENGTH = 5000
 # A pre-formatted sheet can contain many empty rows.
 MAX_EMPTY_ROW_COUNT = 100_000
-# Inside a quoted cell, a line with two delimiters and this many digits is treated as a record that
-# an unclosed quote has enclosed.
+# Inside a quoted cell, a line with at least two delimiters and this many digits is assumed to be a
+# separate CSV record, which became part of the cell because of an unclosed quote.
 MIN_RECORD_DIGIT_COUNT = 10
 
 # A numeric XLSX cell is not converted to text, which would make its decimal separator ambiguous.

@@ -99,7 +99,10 @@ class QueueConsumer:
         return message_count
 
     def _has_due_message(self) -> bool:
-        """Check without locking, since SKIP LOCKED can miss a message during a concurrent claim."""
+        """Return whether a message is due.
+
+        The query takes no lock, since SKIP LOCKED can miss a message during a concurrent claim.
+        """
         message = self._services.run_in_transaction_sync(
             Transaction.fetch_one,
             SELECT_DUE_MESSAGE,

@@ -1,4 +1,7 @@
-"""The transactional outbox: a message commits with its cause and is delivered at least once."""
+"""The transactional outbox.
+
+A message is inserted in the transaction that causes it, and is delivered at least once.
+"""
 
 from collections.abc import Sequence
 from dataclasses import dataclass

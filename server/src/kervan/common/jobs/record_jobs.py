@@ -31,9 +31,9 @@ class RecordJob:
     Workers claim, retry and park these messages like any other.
     """
 
-    # The topic of its messages.
+    # The outbox topic of this job's messages.
     name: str
-    # Returns None while nothing can be due.
+    # Returns the SELECT of the due records, or None if no record can be due at this time.
     select_due_records: Callable[[Transaction], DueRecords | None]
     # Must lock the record and check again that it is due, since it can change while queued. Returns
     # True if work remains, and is then called again in the next round.
