@@ -10,11 +10,11 @@ interface ConfirmButtonProps extends Omit<ButtonProps, "onPress" | "isLoading"> 
   title: string;
   message: string;
   confirmLabel: string;
-  /** The sheet closes when it resolves, and shows the error when it rejects. */
+  /** The sheet closes when the returned promise resolves, and shows the error when it rejects. */
   onConfirm: () => Promise<unknown>;
 }
 
-/** A button that cancels or withdraws something, after asking in a sheet. */
+/** A button for a cancellation or withdrawal. It asks for confirmation in a sheet first. */
 export function ConfirmButton({
   title,
   message,

@@ -14,7 +14,7 @@ import { Touchable, type TouchableProps } from "./Touchable";
 
 const MAX_TITLE_LINE_COUNT = 4;
 const MIN_TITLE_WIDTH = 88;
-/** A longer value would leave the titles too little width, so it goes under them. */
+/** A `value` with more characters is rendered under the titles, to leave them enough width. */
 const MAX_INLINE_VALUE_LENGTH = 17;
 
 export interface ListRowProps extends Pick<

@@ -123,7 +123,8 @@ export function ListScreen<Item>({
           ListFooterComponent={canLoadMore && !query.error ? <SkeletonList rowCount={1} /> : null}
         />
       </ListRefContext>
-      {/* Uses an effect: FlashList mutates itself in render, so `data` must not be deferred. */}
+      {/* Sets `showsAllRows` in an effect. `data` itself must not be a deferred value, because
+          FlashList mutates its own state during render. */}
       <Deferred onMount={() => setShowsAllRows(true)} />
       {footer ? <ScreenFooter>{footer}</ScreenFooter> : null}
     </View>

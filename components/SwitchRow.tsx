@@ -12,7 +12,10 @@ interface SwitchRowProps extends Pick<ListRowProps, "title" | "subtitle" | "icon
   onChange: (isOn: boolean) => void;
 }
 
-/** The platform's switch is smaller than a touch target, so its label toggles it too. */
+/**
+ * A row with a switch. Pressing the label also toggles the switch, because the platform's switch is
+ * smaller than the minimum touch target.
+ */
 export function SwitchRow({ isOn, onChange, disabled, ...props }: SwitchRowProps) {
   const { colors } = useTheme();
 

@@ -15,7 +15,7 @@ async function savePassword(app: AppDriver) {
   await app.pressButton("Şifreyi kaydet");
 }
 
-// The reset code is sent after the response.
+// Polls for the SMS, because the server sends the reset code after its HTTP response.
 async function enterResetCode(app: AppDriver, phone: string) {
   await app.pressButton("Kod gönder");
   await expect.poll(() => listSms(phone)).not.toEqual([]);

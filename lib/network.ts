@@ -48,7 +48,7 @@ export function useNetworkMonitor(api: Api): void {
 
   useEffect(() => {
     if (!needsProbe) return;
-    // The client records the outcome in the store.
+    // The result is ignored here, because the API client updates `isApiReachable`.
     const probeApi = () => void api.GET("/health").catch(() => undefined);
     probeApi();
     const timer = setInterval(probeApi, PROBE_INTERVAL_MILLISECONDS);

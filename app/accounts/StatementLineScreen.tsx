@@ -97,8 +97,8 @@ function SendButton({ line }: { line: StatementLineDetail }) {
     "/transfers/{id}",
     isCredit ? null : { path: { id: line.subjectId } },
   );
-  // The sender's transfer record adds the Kolay Adres, type and purpose. If it fails to load, the
-  // line's own fields are used.
+  // `ownTransfer` adds the Kolay Adres, type and purpose. If it is not loaded, the form is filled
+  // from the fields of `line`.
   const params = ownTransfer
     ? getTransferInputs(ownTransfer)
     : {

@@ -27,7 +27,7 @@ export function BillSubscriptionScreen({ navigation, route }: ScreenProps<"BillS
   const query = useBillSubscription(subscriptionId);
   const subscription = query.data;
   const [isEditing, setIsEditing] = useState(false);
-  // Incremented after the sheet's closing animation, which remounts it and resets its form.
+  // Incrementing `sheetKey` after the closing animation remounts the sheet and resets its form.
   const [sheetKey, setSheetKey] = useState(0);
   const isDeleted = useRef(false);
 

@@ -25,7 +25,7 @@ export function BillersScreen({ navigation, route }: ScreenProps<"Billers">) {
   const [category, setCategory] = useState<Biller["category"]>();
   const [searchText, setSearchText] = useState("");
 
-  // A search covers every kind, so that a toll tag is also found from "Pay a bill".
+  // A search ignores `kind`, so that a toll tag's biller is also found from "Pay a bill".
   const listedKind = searchText.trim() && !zakatAmount ? undefined : kind;
   const billers = query.data?.filter((biller) => !listedKind || biller.kind === listedKind);
   const categories = CATEGORIES.filter((item) =>

@@ -13,7 +13,9 @@ import { getRowTransferStatus, useBulkPayment } from "@/lib/bulk/queries";
 import { useFormat } from "@/lib/i18n/useFormat";
 import { formatIban } from "@/utils/iban";
 
-/** Shows one row. For a draft it shows the edit form, and `nextRowNumber` adds a row. */
+/**
+ * Shows row `number`. For a draft it shows the edit form, which adds the row if it does not exist.
+ */
 export function BulkRowScreen({ navigation, route }: ScreenProps<"BulkRow">) {
   const { t } = useTranslation();
   const { formatDate, formatNumber } = useFormat();

@@ -17,7 +17,9 @@ import { playResultHaptic } from "@/lib/haptics";
 import { useStepBack } from "@/lib/navigation";
 import { useApi } from "@/lib/services";
 
-/** The steps share one screen, so that the PIN never enters the navigation state. */
+/**
+ * Renders all steps of setting a PIN in one screen, so that the PIN is never in navigation state.
+ */
 export function CardPinScreen({ navigation, route }: ScreenProps<"CardPin">) {
   const { t } = useTranslation();
   const api = useApi();

@@ -61,7 +61,10 @@ export function TradeReceiptScreen({ navigation, route }: ScreenProps<"TradeRece
   );
 }
 
-/** Saves the trade with the asset's quantity. A repeat gets the other amount from a new quote. */
+/**
+ * Saves the trade with `toAmount`, or with `fromAmount` for a sale to TRY. Running the saved trade
+ * gets the other amount from a new quote.
+ */
 function SaveTradeButton({ trade }: { trade: Schemas["FxTradeResponse"] }) {
   const { formatTradeAction } = useTradeFormat();
   const { fromAccountId, toAccountId, fromAmount, toAmount } = trade;

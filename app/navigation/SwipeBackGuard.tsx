@@ -1,7 +1,10 @@
 import { useNavigation, usePreventRemoveContext, useRoute } from "@react-navigation/native";
 import { type ReactElement, useEffect } from "react";
 
-/** Disables the back swipe during `usePreventRemove`: iOS would pop and re-push the screen. */
+/**
+ * Disables the back swipe while `usePreventRemove` is active, because iOS would pop the screen and
+ * then push it again.
+ */
 export function SwipeBackGuard({ children }: { children: ReactElement }) {
   const navigation = useNavigation();
   const { key } = useRoute();

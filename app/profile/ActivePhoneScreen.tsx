@@ -46,7 +46,8 @@ function ActivePhoneFlow({ user }: { user: User }) {
     "/devices",
     {},
     {
-      // Completes an activation whose response was lost.
+      // Stores the activation locally if the server lists this phone as active, in case the
+      // response to the activation request was lost.
       onSuccess: ({ items: [phone] }) =>
         void (phone?.isCurrent && saveActivation(device, user, phone.id)),
     },

@@ -75,7 +75,7 @@ function Scanner({ isGranted, isFromTransferForm, onCameraError }: ScannerProps)
   return (
     <View style={styles.screen}>
       <View style={styles.preview}>
-        {/* Unmounting under another screen releases the camera and turns the torch off. */}
+        {/* Unmounting the scanner on blur releases the camera and turns the torch off. */}
         {isGranted && isFocused && (
           <ScannerView
             isTorchOn={isTorchOn}

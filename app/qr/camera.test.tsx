@@ -27,7 +27,10 @@ async function emitAppStateActive() {
   await act(async () => listeners.forEach(([, listener]) => listener("active")));
 }
 
-/** Varies the corner points of each frame, so that expo-camera's throttle drops none. */
+/**
+ * Emits `frameCount` scans of `data`. Their `cornerPoints` differ, because expo-camera throttles
+ * identical events.
+ */
 async function detectCode(data, frameCount = 1) {
   const camera = await screen.findByTestId("camera");
   await act(async () => {

@@ -5,7 +5,10 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { type ColorName, useTheme } from "@/styles/theme";
 import { space } from "@/styles/tokens";
 
-/** Fills the window and centres its children, which scroll clear of the system bars at large text. */
+/**
+ * Fills the window and centres its children. If they overflow, they scroll, and padding keeps them
+ * clear of the system bars.
+ */
 export function CenteredScrollView({
   background,
   children,

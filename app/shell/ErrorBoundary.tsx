@@ -21,7 +21,7 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps> {
   override componentDidCatch(error: Error) {
     SplashScreen.hide();
     this.props.onError(error);
-    // Cached data may be the cause, and would crash every restart before it is fetched again.
+    // Erases the caches, because cached data that caused the error would crash every restart.
     eraseCaches().catch(this.props.onError);
   }
 

@@ -27,7 +27,8 @@ export function PrivacyCover() {
       <BrandMark size={96} />
     </View>
   );
-  // On Android a Modal would close the keyboard, and FLAG_SECURE already hides open sheets.
+  // Android needs no overlay, because FLAG_SECURE already hides open sheets. Using a Modal there
+  // would close the keyboard.
   return Platform.OS === "ios" ? <FullWindowOverlay>{cover}</FullWindowOverlay> : cover;
 }
 

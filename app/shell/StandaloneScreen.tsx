@@ -10,7 +10,7 @@ import { CenteredScrollView } from "./CenteredScrollView";
 export function StandaloneScreen({ children }: PropsWithChildren) {
   const { scheme } = useTheme();
   useEffect(() => {
-    // Android keeps the style of the navigator's last screen. iOS falls back to the app's theme.
+    // Android keeps the status bar style of the navigator's last screen. iOS uses the app's theme.
     if (Platform.OS === "android") StatusBar.setStyle(scheme === "dark" ? "light" : "dark");
   }, [scheme]);
   return <CenteredScrollView background="background">{children}</CenteredScrollView>;

@@ -7,7 +7,10 @@ import { useIsOffline } from "@/lib/network";
 import { useCapability } from "@/lib/policies/capabilities";
 
 const PAYER_ACTION_IDS = ["send", "bills", "qr", "trade"] as const;
-/** The Approvals tab replaces the Cards tab, so an admin gets a cards tile. Transfer has the QR. */
+/**
+ * For an admin the Approvals tab replaces the Cards tab, so the `cards` tile replaces `qr`. The QR
+ * scanner remains available on the Transfer tab.
+ */
 const ADMIN_ACTION_IDS = ["send", "bills", "cards", "trade"] as const;
 const VIEWER_ACTION_IDS = ["statement", "history", "upcoming", "bulk"] as const;
 

@@ -67,7 +67,8 @@ export function BulkRowForm({ draft, number, row }: BulkRowFormProps) {
           <MoneyButton
             label={t("bulk.row.save")}
             isLoading={save.isRunning}
-            // Saving clears the row's problem, so an unchanged row would be paid despite it.
+            // Saving clears the `struck_through` problem and makes the row payable, so the user
+            // must edit the row first.
             disabled={row?.problem === "struck_through" && !formState.isDirty}
             onPress={handleSubmit((values) => save.run(values))}
           />

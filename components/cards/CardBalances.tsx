@@ -18,7 +18,7 @@ import { useCompactLayout } from "@/lib/useCompactLayout";
 import { size, space } from "@/styles/tokens";
 import { Decimal } from "@/utils/money";
 
-/** Above this length, the points can wrap under the amount, so they are left-aligned. */
+/** A longer `available` text can wrap the reward points below it, so they are left-aligned. */
 const MAX_INLINE_AMOUNT_LENGTH = 14;
 
 export function CardBalances({ card }: { card: BankCard }) {

@@ -29,7 +29,7 @@ interface CardTransactionSheetProps {
   onDismissed: () => void;
 }
 
-/** Opens when it is mounted. */
+/** Shows the details of the card transaction `item` in a sheet that opens on mount. */
 export function CardTransactionSheet({ cardId, item, onDismissed }: CardTransactionSheetProps) {
   const { t } = useTranslation();
   const { language, formatDate, formatMoney, formatNumber } = useFormat();

@@ -14,7 +14,7 @@ import { DEFAULT_GRANTS, type Role, ROLES } from "@/lib/company/users";
 
 interface UserFieldsProps {
   form: UseFormReturn<UserFormValues>;
-  /** A saved user's national ID cannot change, and their ID card serial is optional. */
+  /** If false, the national ID cannot be changed and the ID card serial is optional. */
   isNewUser: boolean;
 }
 

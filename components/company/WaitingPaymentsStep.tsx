@@ -19,7 +19,7 @@ interface WaitingPaymentsStepProps {
   preview: UserPreview;
 }
 
-/** Lists the payments that a change would stop, and lets the admin take some over. */
+/** Lists the payments that a user change would stop. The admin selects which ones to take over. */
 export function WaitingPaymentsStep({ flow, submission, preview }: WaitingPaymentsStepProps) {
   const { t } = useTranslation();
   const [takeOverIds, setTakeOverIds] = useState<string[]>([]);

@@ -29,7 +29,7 @@ export function ApplicationReview({ request, submission }: ApplicationReviewProp
       <ErrorBanner error={submission.error} />
       <MoneyButton
         label={t("financing.form.submit")}
-        // The documents are uploaded after the submission has succeeded.
+        // Stays loading after the submission succeeds, while the documents are uploaded.
         isLoading={submission.status !== "idle"}
         onPress={() => submission.submit(request)}
       />

@@ -19,7 +19,7 @@ const SOURCES = ["account", "card"] as const;
 interface PaymentFieldsProps {
   payment: GoldPayment;
   grams: number;
-  /** Runs when the source changes, and when the user leaves to add gold to it. */
+  /** Called when the payment source changes, and when the user leaves the form to add gold. */
   onChange: () => void;
 }
 

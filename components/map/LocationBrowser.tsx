@@ -87,7 +87,7 @@ export function LocationBrowser({ query, directory }: LocationBrowserProps) {
             <ClusteredMap origin={origin} locations={locations} onSelect={openSheet} />
           </View>
           {!nearest && <View style={footerStyle}>{empty}</View>}
-          {/* At large text sizes the card would leave no room for the map. The list has the row. */}
+          {/* The compact layout omits the card, which would hide the map. */}
           {nearest && !isCompact && (
             <Stack gap="sm" style={footerStyle}>
               <Overline role="heading">{nearestTitle}</Overline>

@@ -31,7 +31,7 @@ export function RateCard({ currency, rate, prices = rate, ...action }: RateCardP
   const { t } = useTranslation();
   const points = useRateHistory(currency, "day").data ?? [];
   const name = t(`common.currencyNames.${currency}`);
-  // Not `rate.change`, which starts at midnight and can point the opposite way to the chart.
+  // `rate.change` is measured from midnight, so its sign can contradict the 24-hour chart.
   const change = rate ? calculateRangeChange(rate.mid, points) : null;
   return (
     <Card flush>

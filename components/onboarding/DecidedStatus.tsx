@@ -86,7 +86,8 @@ export function RecoveredStatus({ onboarding }: { onboarding: Onboarding }) {
   const { t } = useTranslation();
   const { nationalId, phone } = onboarding.case;
   const identifier = nationalId ?? undefined;
-  // SignIn is not registered until the app's revoked session ends, at its next request.
+  // The buttons are hidden while the app holds a session, because the SignIn route is registered
+  // only when signed out. A revoked session ends at the app's next request.
   const footer = !useUser() && (
     <>
       <SignInButton identifier={identifier} />

@@ -58,7 +58,7 @@ export function DetailsStep({ onboarding, onSaved, onBack }: DetailsStepProps) {
       address: saved.address ?? "",
     },
   });
-  // This component renders the retake, so that the form's state stays mounted.
+  // The step that retakes an ID photo is rendered here, so that the form keeps its values.
   const [retakeSide, setRetakeSide] = useState<IdCardSide>();
   const endRetake = () => setRetakeSide(undefined);
 

@@ -16,7 +16,7 @@ interface QrCodeStepProps extends PropsWithChildren, Pick<OtpStepProps, "onSubmi
   action: Pick<MoneyAction, "status" | "error">;
 }
 
-/** Confirms a merchant payment or a withdrawal above the bank's threshold. */
+/** Authorises a merchant payment or withdrawal whose `amount` is above the bank's threshold. */
 export function QrCodeStep({ session, amount, action, onSubmit, children }: QrCodeStepProps) {
   const api = useApi();
   const params = { path: { id: session.id } };

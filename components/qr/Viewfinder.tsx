@@ -82,7 +82,7 @@ const useStyles = createStyles((colors) => ({
     gap: space.lg,
     padding: space.screen,
   },
-  // Shrinks when a banner at a large text size leaves too little height for the torch button.
+  // The frame shrinks so that the torch button stays visible under a banner with large text.
   frame: { flexShrink: 1, alignItems: "center", justifyContent: "center" },
   hint: {
     maxWidth: 300,

@@ -16,7 +16,7 @@ export function ScheduleRow({ schedule }: { schedule: Schedule }) {
   const isCompact = useCompactLayout();
   const { id, status, nextDate } = schedule;
   const frequency = t(`scheduled.frequencies.${schedule.frequency}`);
-  // At large text sizes the date replaces its tile.
+  // The compact layout omits `DateTile`, so `nextDate` is shown as text instead.
   const dateText = isCompact && nextDate && formatDate(nextDate, "dayMonth");
   const addressWarning = schedule.addressProblem && (
     <Text variant="caption" color="negative">

@@ -31,7 +31,7 @@ export function RecipientPicker({ source, recipient, onChange, error }: Recipien
   const query = useRecipientGroups(source);
   const isCompact = useCompactLayout();
   const [isOpen, setIsOpen] = useState(false);
-  // The listed entry adds the label and bank, which the form's initial recipient lacks.
+  // Looks `recipient` up in the list, because the form's initial value has no label or bank.
   const listedRecipient = query.data
     ?.flatMap((group) => group.recipients)
     .find((item) => item.iban === recipient?.iban);

@@ -12,7 +12,7 @@ interface TransferNoticesProps {
 export function TransferNotices({ needsApproval, queuedUntil }: TransferNoticesProps) {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
-  // The date of a transfer that needs approval depends on when it is approved.
+  // `queuedUntil` is not shown here, because the execution date depends on the time of approval.
   if (needsApproval) {
     return (
       <Banner

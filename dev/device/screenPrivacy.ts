@@ -1,4 +1,4 @@
 import type { ScreenPrivacyAdapter } from "@/lib/device/screenPrivacy";
 
-/** A browser has no app switcher. The shell's own cover still appears in a hidden tab. */
+/** Does nothing, as a browser has no app switcher. `PrivacyCover` still covers a hidden tab. */
 export const screenPrivacy: ScreenPrivacyAdapter = { hideFromAppSwitcher: async () => {} };

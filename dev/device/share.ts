@@ -8,7 +8,7 @@ import { storedFiles, storeFile } from "./files";
 /** Records each shared item, for assertions in Jest tests. */
 export const sharedItems: { fileName: string; text: FileContent }[] = [];
 
-/** The stand-ins store HTML for a PDF and plain text for a PNG, so the suffix differs. */
+/** Extensions for downloads, because the stand-ins store HTML for a PDF and text for a PNG. */
 const DOWNLOAD_SUFFIXES: Partial<Record<SharedFileType, string>> = { pdf: ".html", png: ".txt" };
 
 /** Records the item, and downloads it in the browser preview. */

@@ -20,7 +20,10 @@ async function requestHoliday(page: Page, firstDayOffset: number, name: string):
   }
 }
 
-/** Other scenes backdate card purchases, so this opens earlier days until one has no difference. */
+/**
+ * Opens the reconciliation page of a day without differences. It tries successively earlier days,
+ * because other scenes backdate card purchases, which causes differences.
+ */
 async function openReconciledDay(page: Page): Promise<void> {
   let dayOffset = -9;
   await expect(async () => {

@@ -6,7 +6,8 @@ import { API_PORT, API_URL } from "./environment";
 import { createSession, type Credentials, getLatestCode } from "./server";
 
 /**
- * Drives the app through its UI. Locators filter by `visible`, because lower screens stay mounted.
+ * Drives the app through its UI. Locators filter by `visible`, because screens lower in the
+ * navigation stack stay mounted.
  */
 export class AppDriver {
   constructor(readonly page: Page) {}
@@ -28,7 +29,7 @@ export class AppDriver {
     return session.token;
   }
 
-  /** Leaves the app first, since a running app can store its session again. */
+  /** Clears localStorage from a page outside the app, which could otherwise store its session. */
   private async clearStorage(): Promise<void> {
     await this.page.goto("/metadata.json");
     await this.page.evaluate(() => localStorage.clear());

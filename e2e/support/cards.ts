@@ -52,7 +52,7 @@ export async function getFirstCard(token: string) {
   return (await callApi("GET", "/cards", undefined, token)).items[0];
 }
 
-/** Waits for the worker to ship the first card's replacement, and returns the digits on it. */
+/** Waits for the worker to ship the first card's replacement, and returns its last six digits. */
 export async function waitForShippedDigits(token: string): Promise<string> {
   await expect.poll(async () => (await getFirstCard(token)).order?.status).toBe("shipped");
   const { order } = await getFirstCard(token);

@@ -23,7 +23,7 @@ const DEFAULT_VARIANTS = [
   "narrow-largest-en",
 ];
 const NARROW_WIDTH = 320;
-// At 135% a 390-point screen is just wide enough to keep its rows unstacked.
+// 1.35 is close to the largest font scale at which a 390-point screen avoids the compact layout.
 const FONT_SCALES: Record<string, number> = { larger: 1.35, largest: 2 };
 // One variant of each theme: findings depend on colours, not on the language.
 const AUDITED_VARIANTS = [DEFAULT_VARIANT, "dark-en"];

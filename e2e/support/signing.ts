@@ -27,7 +27,7 @@ export async function requireTwoApprovers(admin: Credentials, threshold: string)
   await callApi("PUT", path, { ...body, ...proof }, token);
 }
 
-/** Returns the console at the pending request about the user with `nationalId`. */
+/** Returns a staff console page that shows the pending approval request for `nationalId`. */
 export async function openBankRequest(browser: Browser, nationalId: string) {
   const page = await openStaffConsole(browser);
   await page.goto("/staff/approvals");

@@ -8,7 +8,7 @@ export async function fillTransferForm(app: AppDriver, iban: string, amount = "2
   await app.fillFields({ "Alıcı IBAN": iban, "Alıcı adı": "Mehmet Işık", Tutar: amount });
 }
 
-/** Goes from a filled form through the review and the code. */
+/** Submits the filled transfer form, confirms the review step and enters the SMS code. */
 export async function confirmTransfer(app: AppDriver, { phone }: Credentials) {
   await app.pressButton("Devam");
   await app.pressButton("Onayla ve kod gönder");

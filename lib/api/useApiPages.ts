@@ -21,7 +21,10 @@ export interface PagedQuery<Item> extends Query<Item[]> {
   loadMore: () => void;
 }
 
-/** Reads a `{items, nextCursor}` list page by page. Each page's key holds the cursor before it. */
+/**
+ * Fetches a `{items, nextCursor}` list page by page. Each page's cache key contains the previous
+ * page's `nextCursor`.
+ */
 export function useApiPages<Path extends GetPath>(
   path: Path,
   params: GetParameters<Path>,

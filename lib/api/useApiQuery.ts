@@ -64,8 +64,8 @@ export function useApiQuery<Path extends GetPath>(
 }
 
 /**
- * Stores a response that a mutation returned, so that the next screen draws it at once.
- * With `data` undefined it drops the cached one.
+ * Returns a function that caches a mutation's response, so that the next screen renders it without
+ * loading. Passing undefined as `data` clears the cached response.
  */
 export function usePrimeQuery() {
   const { mutate } = useSWRConfig();

@@ -8,7 +8,7 @@ import type { Approval } from "./queries";
 interface ApprovalKindDefinition {
   label: ParseKeys;
   tone: Tone;
-  /** The screen that shows the payment itself. */
+  /** Returns the screen of the payment that the approval request refers to. */
   getSubjectScreen: (subjectId: string) => Destination;
 }
 

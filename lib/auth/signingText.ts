@@ -34,7 +34,9 @@ export function matchesReview(action: string, reviewed: ReviewedValues): boolean
   );
 }
 
-/** Normalises `text` as the server does the action: printable NFC text with single spaces. */
+/**
+ * Normalises `text` to printable NFC with single spaces, as the server does for the action line.
+ */
 function normalizeLine(text: string): string {
   const printable = text.replace(/\s/g, " ").replace(/\p{C}/gu, "");
   return printable.normalize("NFC").replace(/ +/g, " ").trim();

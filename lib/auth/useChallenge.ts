@@ -6,7 +6,7 @@ import type { Schemas } from "@/lib/api/types";
 import { useAction } from "@/lib/api/useAction";
 import { useSessionStore } from "@/lib/session/store";
 
-/** The optional fields are absent for a password reset: `maskedPhone` and `signingText`. */
+/** A password reset's challenge has no `maskedPhone` or `signingText`, so they are optional. */
 export type Challenge = Schemas["PasswordResetChallengeResponse"] &
   Partial<Schemas["ChallengeResponse"]>;
 

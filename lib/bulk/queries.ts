@@ -24,7 +24,10 @@ export function useBulkPayment(id: string) {
   );
 }
 
-/** Matches the server's `is_dated_ahead`. Such a file needs no funds at submission. */
+/**
+ * Returns whether `paymentDate` is in the future, like the server's `is_dated_ahead`. Such a bulk
+ * payment needs no funds at submission.
+ */
 export function isDatedAhead({ paymentDate }: Pick<BulkPayment, "paymentDate">): boolean {
   return paymentDate !== null && paymentDate > getToday();
 }

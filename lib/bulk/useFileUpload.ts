@@ -35,7 +35,7 @@ export function endColumnPicking(): void {
   useColumnPicking.setState({}, true);
 }
 
-/** A file that replaces `draft` keeps its account and options. */
+/** Returns a draft's account and options, for uploading a file that replaces the draft. */
 export function getUploadTarget({ accountId, isPayroll, paymentDate }: BulkPayment): UploadTarget {
   return { accountId, options: { isPayroll, paymentDate } };
 }

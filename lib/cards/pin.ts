@@ -1,6 +1,6 @@
 export const PIN_LENGTH = 4;
 
-// The second 0 follows 9 as it does on a keyboard.
+// The digit sequences include `90` and `09`, because 9 and 0 are adjacent on a keyboard.
 const DIGIT_RUNS = ["01234567890", "09876543210"];
 
 export function isWeakPin(pin: string): boolean {

@@ -29,7 +29,10 @@ export type SubmissionStep =
 
 export type UserSubmissionFlow = ReturnType<typeof useUserSubmission>;
 
-/** Runs a submission's steps: the payments that the change would stop, if any, then the code. */
+/**
+ * Runs the steps of saving a company user: reviewing the payments that the change would stop, if
+ * there are any, and then confirming with a one-time code.
+ */
 export function useUserSubmission() {
   const api = useApi();
   const [step, setStep] = useState<SubmissionStep>();

@@ -14,7 +14,8 @@ export function BackCameraView({
   onCameraReady,
   ...props
 }: ComponentPropsWithRef<typeof CameraView>) {
-  // The zoom is set last, because the session's start can change the format, which resets it.
+  // `zoom` is applied only after `onCameraReady`, because starting the capture session can change
+  // the camera's format, which resets the zoom.
   const [isReady, setIsReady] = useState(false);
   function handleCameraReady() {
     setIsReady(true);

@@ -20,7 +20,7 @@ export interface CalendarProps {
 }
 
 export interface DatePickerAdapter {
-  /** Is shown while mounted: inline on iOS, and as a dialog on Android. */
+  /** A calendar that is visible while mounted: inline on iOS, and as a dialog on Android. */
   Calendar: ComponentType<CalendarProps>;
 }
 
@@ -73,7 +73,7 @@ function DialogCalendar(props: CalendarProps) {
     DateTimePickerAndroid.open({
       mode: "date",
       firstDayOfWeek: MONDAY,
-      // The defaults follow the phone's language.
+      // The default button labels would use the phone's language instead of the app's.
       positiveButton: { label: i18n.t("common.done") },
       negativeButton: { label: i18n.t("common.cancel") },
       onDismiss: props.onClose,

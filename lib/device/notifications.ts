@@ -6,7 +6,10 @@ import type { Schemas } from "@/lib/api/types";
 import { i18n } from "@/lib/i18n";
 
 export interface NotificationsAdapter {
-  /** Requests the permission. Resolves to null if it is denied, and rejects without a token. */
+  /**
+   * Requests the notification permission and a push token. Resolves to null if the permission is
+   * denied, and rejects with `NetworkError` if no token is received.
+   */
   requestPushDevice(): Promise<Schemas["PushDeviceRequest"] | null>;
   /** `title` can appear on the lock screen. */
   showNotification(content: { notificationId: string; title: string }): Promise<void>;
@@ -44,7 +47,7 @@ export const notifications: NotificationsAdapter = {
       });
     }
     if (!(await Notifications.requestPermissionsAsync()).granted) return null;
-    // It rejects when APNs or FCM is unreachable, and on a phone without Google Play services.
+    // This call rejects if APNs or FCM is unreachable, or if Google Play services are missing.
     const token = await Notifications.getDevicePushTokenAsync().catch((cause: unknown) => {
       throw new NetworkError("No push token was received", { cause });
     });

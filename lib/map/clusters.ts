@@ -10,7 +10,9 @@ import type { NearbyLocation } from "./nearbyLocations";
 const TILE_SIZE = 256;
 const CLUSTER_RADIUS_POINTS = 48;
 const MAX_CLUSTER_ZOOM = 18;
-/** Extends the region by this ratio on each side, so that pins are mounted before a short drag. */
+/**
+ * Pins are listed this ratio beyond each side of the region, so a short drag finds them mounted.
+ */
 const OVERSCAN_RATIO = 0.15;
 
 export type Pin = Coordinates & { key: string } & (

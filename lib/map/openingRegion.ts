@@ -6,14 +6,15 @@ import { buildRegionWithRadius, getCoordinates, measureDistance } from "./geomet
 import type { NearbyLocation } from "./nearbyLocations";
 
 const MAX_FITTED_LOCATION_COUNT = 7;
-/** A location farther than this from the nearest one is not fitted: it would zoom the map out. */
+/** The opening region excludes locations farther than this from the nearest location. */
 const MAX_NEIGHBOR_DISTANCE_METERS = 1500;
 const MIN_RADIUS_METERS = 500;
 const MARGIN_RATIO = 1.15;
 
 /**
- * Returns the region that shows the nearest of `locations`, which are sorted by distance.
- * A city is always its centre. The device is its centre unless that would cluster the nearest pin.
+ * Returns the map's initial region, which shows the nearest of `locations` (sorted by distance).
+ * The region is centred on `origin`. If `origin` is the device's position and the nearest location
+ * would not get its own pin, the region is centred on that location instead.
  */
 export function buildOpeningRegion(
   origin: { coordinates: Coordinates; cityName?: string },

@@ -11,7 +11,7 @@ import type { Directory } from "./nearbyLocations";
 
 const DEFAULT_CITY = { name: "İstanbul", lat: 41.0151, lng: 28.9595 };
 
-/** Stores the selected city for the device, so a sign-out does not clear it. */
+/** Persists the selected city as a device-level setting, so a sign-out does not clear it. */
 export const useCityStore = create<{ cityName: string }>()(
   persist(() => ({ cityName: DEFAULT_CITY.name }), {
     name: "map-city",

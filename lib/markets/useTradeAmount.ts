@@ -10,7 +10,10 @@ import type { TradeAccounts } from "./useTradeAccounts";
 
 export type PresetAmount = Pick<TradePreset, TradeLeg>;
 
-/** Stores a currency, not a leg, so that "2 g" is kept when the user switches from buy to sell. */
+/**
+ * The typed amount. It is tied to `currency` instead of the source or target side, so that "2 g" is
+ * kept when the user switches from buy to sell.
+ */
 interface TradeInput {
   currency: Currency;
   text: string;

@@ -134,7 +134,8 @@ export function useMoneyAction<Result, Input = void>({
     });
 
   usePreventRemove(state.status === "submitting", () => undefined);
-  // Going back one screen would offer the filled form, which could pay a second time.
+  // While the outcome is unknown, going back pops to the tabs. The previous screen is the filled
+  // form, from which the user could pay a second time.
   useBackInterceptor(isOutcomeUnknown(state), () =>
     navigationRef.dispatch(StackActions.popToTop()),
   );

@@ -6,7 +6,10 @@ import { useServices } from "@/lib/services";
 
 import { CASE_TOKEN_KEYS } from "./useCaseToken";
 
-/** Removes the stored case tokens that return 404. A sign-in revokes those of decided cases. */
+/**
+ * Removes each stored case token for which the server returns 404. The server revokes the token of
+ * a decided case when its customer signs in.
+ */
 export function useCaseTokenCleanup(): void {
   const { api, device } = useServices();
   const reportError = useErrorReporter();

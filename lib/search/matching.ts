@@ -9,7 +9,10 @@ const LANGUAGES = ["tr", "en"];
 const MIN_STEM_LENGTH = 4;
 /** A shorter digit string, such as an amount, would match many IBANs by chance. */
 const MIN_ADDRESS_SEARCH_LENGTH = 8;
-/** Users search for financing by this word, which the translations must not contain. */
+/**
+ * An extra keyword for `LOAN_ACTION_IDS`. It is defined here because users search for it, but the
+ * translations must not contain it.
+ */
 const LOAN_WORD = "kredi";
 const LOAN_ACTION_IDS: ActionId[] = ["loans", "financing", "applications"];
 

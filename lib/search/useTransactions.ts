@@ -7,7 +7,10 @@ export type ActivityLine = Schemas["ActivityLine"];
 
 const PAGE_SIZE = 20;
 
-/** Loads lines of all accounts. A search page can be short, so it loads more until PAGE_SIZE. */
+/**
+ * Fetches statement lines across accounts. A search can return a partial page, so further pages are
+ * fetched until there are `PAGE_SIZE` lines.
+ */
 export function useTransactions(filter: {
   searchText?: string;
   accountId?: string;

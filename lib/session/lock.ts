@@ -6,8 +6,8 @@ import { useSessionStore } from "./store";
 import { useAppStateListener } from "./useAppStateListener";
 
 /**
- * The background time that causes no lock. Android reports a permission or share dialog as the
- * background state.
+ * Time in the background up to this duration does not lock the session, because Android reports the
+ * `background` state during a permission or share dialog.
  */
 const GRACE_MILLISECONDS = 15_000;
 

@@ -52,7 +52,8 @@ export function useIdleTimer() {
     const timer = setInterval(() => handleTick(), TICK_MILLISECONDS);
     return () => clearInterval(timer);
   }, []);
-  // Timers stop in the background, so it renews on leaving and checks the idle time on return.
+  // Timers stop in the background, so the session is renewed when the app leaves the foreground,
+  // and the idle time is checked when the app returns.
   useAppStateListener((state) =>
     state === "background" ? renewSessionIfActive() : checkIdleTime(),
   );

@@ -42,7 +42,7 @@ export function getFundingDestination(
     .filter((other) => other.canInitiate && getProjectedBalance(other).gte(amount))
     .sort((left, right) => getProjectedBalance(right).comparedTo(getProjectedBalance(left)));
   if (!source) {
-    // A QR code is for TRY only.
+    // ReceiveQr supports only TRY accounts. AccountDetail shows the IBAN of any other account.
     const name = account.currency === "TRY" ? "ReceiveQr" : "AccountDetail";
     return { name, params: { accountId: account.id } };
   }

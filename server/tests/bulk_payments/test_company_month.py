@@ -45,7 +45,7 @@ def test_edited_payroll_with_two_approvals_and_a_return_matches_the_mt940(bank):
             {name: bank.sign_in(client.user) for name, client in extra_clients.items()}
         )
 
-    # An approver with more than the first admin's limit needs the second admin.
+    # Adding an approver whose limit exceeds the first admin's needs the second admin's approval.
     extra_clients["admin"] = clients.promote_to_admin(clients.viewer, can_approve=True)
     clients.update_permission(clients.admin, transaction_limit=50000)
     grant = {"accountId": account.id, "canApprove": True, "approvalLimit": "200000.00"}

@@ -167,7 +167,7 @@ def test_debit_card_has_no_cut_off_day(holder, client):
 
 @pytest.fixture
 def upgraded_card(bank, credit_card):
-    """A card without a statement period whose debt of 2,000.00 is 150 days old."""
+    """A card with a 150-day-old debt of 2,000.00 that had no statement period, as at an upgrade."""
     authorize_purchase(bank, credit_card, "2000.00")
     bank.update_record(Card, credit_card, period_start_date=None, next_cut_off_date=None)
     set_date(bank, "2027-07-05")

@@ -119,7 +119,7 @@ def test_deadlock_in_a_request_is_retried(bank):
     def lock_in_order(transaction, ordered_ids):
         lock_accounts(transaction, ordered_ids[:1])
         attempts.append(ordered_ids)
-        # Each statement lets the other transaction run, until both hold their first lock.
+        # Each SELECT yields to the other transaction, until both hold their first lock.
         while len(attempts) < 2:
             transaction.execute(select(1))
         lock_accounts(transaction, ordered_ids[1:])

@@ -20,8 +20,8 @@ from tests.faults.settlement import backdate_schedules, settle_work, wait_until_
 from tests.faults.waiting import wait_until
 
 CALLBACK_SENDER_COUNT = 8
-# The payment gateway hangs in one of every this many intervals between kills. The push gateway
-# hangs in all of them.
+# The payment gateway hangs during every fifth interval between kills. The push gateway hangs during
+# every interval.
 HUNG_PAYMENT_PERIOD_COUNT = 5
 
 
@@ -30,7 +30,7 @@ class Plan:
     seed: int
     client_count: int
     operation_count: int
-    # This excludes the two worker kills during the payroll.
+    # `kill_count` excludes the two worker kills during the payroll.
     kill_count: int
     payroll_row_count: int
 

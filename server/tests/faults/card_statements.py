@@ -23,10 +23,10 @@ from kervan.common.calendar import get_local_date
 from kervan.common.database.models import generate_id
 from kervan.ledger.models import Account
 
-# A card payment has no reference in the ledger, so the history holds each account's total.
+# Card payments have no ledger reference, so the history uses this key for each account's total.
 CARD_PAYMENTS = "card_payments"
 CARDS_PER_CUSTOMER = 5
-# Each card has one such purchase on an overdue statement, and one in its open period.
+# Each card has one purchase of this amount on an overdue statement, and one in its open period.
 PURCHASE_AMOUNT = Decimal("100.00")
 MANUAL_AMOUNT = Decimal("3.00")
 TODAY = get_local_date(datetime.now(UTC))

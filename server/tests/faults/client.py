@@ -82,8 +82,8 @@ class Client:
         else:
             responses = [await send()]
         first, last = responses[0], responses[-1]
-        # A repeat must return the same success, except that funds can arrive after an
-        # `insufficient_funds` error.
+        # If either response is a success, both must be equal. The exception is a first response of
+        # `insufficient_funds`, because funds can arrive before the retry.
         has_success = min(first.status, last.status) < 300
         if has_success and first != last and first.body.get("errorCode") != "insufficient_funds":
             self.history.violations.append(f"a repeated request returned {last} after {first}")

@@ -35,7 +35,7 @@ DISABLED_LIMITS = (
     "BILL_LOOKUPS_PER_HOUR",
     "MAX_BILL_SUBSCRIPTIONS",
 )
-# EFT hours of zero length queue every EFT, whatever the day and hour of the run.
+# Setting these times to one value queues every EFT, whatever the day and hour of the run.
 EFT_TIMES = ("EFT_OPENING_TIME", "EFT_CLOSING_TIME", "EFT_HALF_DAY_CLOSING_TIME")
 
 

@@ -31,7 +31,8 @@ async def correct_transfer(client, transfer):
         Decimal(transfer["amount"]) + Decimal(transfer["fee"]),
         transfer["fromAccountId"],
     )
-    # Only a return that arrives first prevents the correction. A later one must not refund again.
+    # The other bank's return prevents the correction only if it arrives first. A return that
+    # arrives after the correction must not refund the payment again.
     if statuses == [StaffApprovalStatus.APPROVED] or not is_returned:
         client.history.record_change(entry_id, account_id, total)
         if is_returned:

@@ -18,8 +18,8 @@ from tests.faults.http_client import CONNECTION_ERRORS, LOOPBACK, encode_head, r
 REJECTED_IBAN = build_iban("00062", "1000000001")
 RETURNED_IBAN = build_iban("00062", "1000000002")
 ATM = {"terminalId": "34001", "name": "Kadıköy ATM", "acceptsDeposit": True}
-# An SMS contains the recipient's name. A marker in the name identifies one of a user's concurrent
-# codes.
+# A transfer's SMS contains the recipient's name. A unique marker in that name matches the SMS to
+# its transfer when one user has several transfers in progress.
 MARKER_PATTERN = re.compile(r"Payee-\d+")
 # A Havale must use the holder's real name, so its amount is the marker instead.
 AMOUNT_PATTERN = re.compile(r"\d+,\d\d")
@@ -37,13 +37,13 @@ class FakeCore:
     def __init__(self, random):
         self.random = random
         self.injects_faults = False
-        # A request to one of these has no effect and gets no response.
+        # A request to a path in this set has no effect and gets no response.
         self.hung_paths = set()
         self.latency_seconds = 0
         self.fault_counts = Counter()
         self.authorizations = set()
         self.codes = {}
-        # These four are keyed by reference.
+        # The next four dicts are keyed by reference.
         self.payments = {}
         self.payment_times = {}
         self.merchant_results = {}

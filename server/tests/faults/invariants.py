@@ -70,7 +70,7 @@ def find_violations(connection, history, core):
         transfer = TransferResponse.model_validate(row)
         history.record_sent_transfer(transfer.model_dump(mode="json", by_alias=True))
         if row.is_payroll:
-            # The account has one debit for the whole file.
+            # A payroll debits the account once, so each row's change moves to `bulk_payment_id`.
             change = history.changes.pop((row.reference, row.from_account_id), 0)
             history.record_change(row.bulk_payment_id, row.from_account_id, change)
 

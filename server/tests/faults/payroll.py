@@ -29,7 +29,7 @@ async def interrupt_payroll(client, row_count):
     select_ids = select(BulkPaymentRow.id).order_by(BulkPaymentRow.number)
     (last_row_id,) = (await cluster.fetch_rows(select_ids))[-1]
     with cluster.services.engine.connect() as connection:
-        # The lock keeps the workers from finishing before the kill, however late that is.
+        # Locking the last row keeps the workers from finishing the payroll before they are killed.
         connection.execute(select_ids.where(BulkPaymentRow.id == last_row_id).with_for_update())
         await submit_payroll()
         await wait_until(is_quarter_paid, "a quarter of the payroll is paid")

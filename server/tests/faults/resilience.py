@@ -42,7 +42,7 @@ class ResilienceChecks:
         await run_closed_loop(self._read_accounts, CLIENT_COUNT, 1)
         baseline = await run_closed_loop(self._read_accounts, CLIENT_COUNT, PHASE_SECONDS)
         rate = baseline.count_responses() / PHASE_SECONDS
-        # The first phase opens the connections, which the second reuses as a proxy does.
+        # The `onset` phase opens the connections, and `overload` reuses them as a proxy would.
         onset = await run_open_loop(self._read_accounts, rate * OVERLOAD_FACTOR, PHASE_SECONDS)
         overload = await run_open_loop(self._read_accounts, rate * OVERLOAD_FACTOR, PHASE_SECONDS)
         recovery = await run_closed_loop(self._read_accounts, CLIENT_COUNT, 1)

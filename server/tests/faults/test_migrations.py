@@ -51,7 +51,7 @@ def build_row(table):
 
 
 def populate_new_tables(engine, rows_by_table):
-    """Insert a row into each table that `rows_by_table` lacks, and add it there."""
+    """Insert a row into each table missing from `rows_by_table`, and record it in that dict."""
     known_names = {"alembic_version", *(table.name for table in rows_by_table)}
     metadata = MetaData()
     metadata.reflect(engine, only=lambda name, _: name not in known_names)

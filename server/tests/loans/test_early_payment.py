@@ -65,14 +65,16 @@ def test_draft_includes_the_rebate_calculation(customer, loan, client):
 def test_payoff_includes_the_arrears_without_a_late_fee(bank, customer, loan):
     set_local_time(bank, "2027-07-17 10:00")
 
-    # 11,401.85 overdue, 93,785.15 of principal, and 16 of 32 days: 1,871.01 with 561.30 of taxes.
+    # The payoff is 11,401.85 overdue + 93,785.15 of principal + 1,871.01 of profit for 16 of the
+    # period's 32 days + 561.30 of taxes on that profit.
     assert read_loan(bank, customer, loan)["payoffAmount"] == "107619.31"
 
 
 def test_installments_paid_ahead_are_discounted(customer, loan, client):
     repayment = repay_loan(client, loan, customer.account, 2).json()
 
-    # 11,401.85 × 1.025935 is 11,120.72 over 1.05187, and 10,572.34 over its square.
+    # The two installments cost 11,401.85 × 1.025935 ÷ 1.05187 = 11,120.72 and 11,401.85 × 1.025935
+    # ÷ 1.05187² = 10,572.34.
     assert (repayment["amount"], repayment["rebate"]) == ("21693.06", "1110.64")
 
 
@@ -112,7 +114,7 @@ def test_payoff_clears_the_receivable(bank, customer, loan, client):
 
 
 class TestPendingPayoff:
-    """100,000 at 3.45% with 5% BSMV accrues 129.37 on the first of its first period's 28 days."""
+    """A loan of 100,000 at 3.45% with 5% BSMV accrues 129.37 on day 1 of a 28-day period."""
 
     @pytest.fixture
     def company(self, bank):

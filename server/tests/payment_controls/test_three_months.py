@@ -16,7 +16,7 @@ from tests.support.markets import publish_prices
 from tests.support.saving_orders import create_saving_order
 from tests.support.transfers import create_schedule
 
-# In the order in which they are paid.
+# The kinds of automatic payment, in the order in which the worker pays them.
 KINDS = {
     SubjectType.LOAN_REPAYMENT: "financing",
     SubjectType.CARD_TRANSACTION: "card",

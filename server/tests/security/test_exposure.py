@@ -9,7 +9,7 @@ from kervan.internal_api import create_internal_api
 from tests.permissions.cases import ROUTE_CASES
 from tests.support.staff import StaffClient, sign_in_staff
 
-# The applicant's browser uses these, so they are not in openapi.json.
+# Only the applicant's browser calls these routes, so openapi.json omits them.
 CALL_PAGE_ROUTES = {
     "GET /onboarding/call",
     "GET /onboarding/call/assets/{name}",

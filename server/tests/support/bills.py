@@ -20,7 +20,7 @@ def create_subscription(
 
 
 def create_bill(bank, amount="300.00", due_date="2027-02-10", number=SUBSCRIBER_NUMBER):
-    """Issue a bill at the biller. A subscription to `number` stores it and notifies its users."""
+    """Issue a bill at the biller. If `number` has a subscription, store it and notify the users."""
     due_date = date.fromisoformat(str(due_date))
     return bill_factories.issue_bill(bank.services, BILLER_ID, number, Decimal(amount), due_date)
 

@@ -1,4 +1,4 @@
-"""Each kind is listed, and its shortfall is announced when it is the customer's only item."""
+"""Tests that each kind of upcoming payment is listed, and can cause a shortfall notice alone."""
 
 from kervan.auth.models import Role
 from kervan.notifications.models import NotificationTarget

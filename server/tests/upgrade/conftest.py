@@ -30,7 +30,7 @@ def upgraded_database_name():
 
 @pytest.fixture
 def bank(bank, upgraded_database_name):
-    """A bank with a copy of the upgraded rows, 30 seconds after the last was written."""
+    """A bank with a copy of the upgraded rows, and a clock 30 seconds after the last write."""
     with bank.services.engine.begin() as connection:
         connection.exec_driver_sql("SET foreign_key_checks = 0")
         for table in load_metadata().tables.values():

@@ -28,7 +28,7 @@ def weekly_schedule(bank, owner):
 
 
 def collect_after_failing_kind(bank, local_time, error):
-    """Run the collection until a permanent error would be parked."""
+    """Run the collection job three times, with a first payment kind that raises `error`."""
 
     def raise_error(*_):
         raise error
