@@ -97,7 +97,7 @@ test.each([TEN_MINUTES, -TEN_MINUTES])(
     await act(async () => synchronizeServerClock(serverTime));
 
     expect(await findConfirmButton()).toBeEnabled();
-    expect(screen.getByText(/^(30|2[0-9]) sn$/)).toBeOnTheScreen();
+    expect(await screen.findByText(/^(30|2[0-9]) sn$/)).toBeOnTheScreen();
   },
 );
 
