@@ -10,6 +10,7 @@ export function buildInitialLineDetail(line: Schemas["StatementLine"]): Statemen
     counterpartyBankName: null,
     isCounterpartyPayable: false,
     isAwaitingCore: false,
+    correctedAt: null,
     saleReference: null,
     invoiceReference: null,
   };
