@@ -25,21 +25,21 @@ def client(bank, individual):
     return bank.sign_in(individual.user)
 
 
-def export(client, export_format, **parameters):
+def request_export(client, export_format, **parameters):
     return client.get("/statement-export", format=export_format, **parameters).raise_for_status()
 
 
 def read_csv(client, **parameters):
-    text = export(client, "csv", **parameters).content.decode("utf-8-sig")
+    text = request_export(client, "csv", **parameters).content.decode("utf-8-sig")
     return list(csv.DictReader(io.StringIO(text), delimiter=";"))
 
 
 def read_workbook(client):
-    return load_workbook(io.BytesIO(export(client, "xlsx").content))
+    return load_workbook(io.BytesIO(request_export(client, "xlsx").content))
 
 
 def read_mt940(client, **parameters):
-    return mt940.parse(io.StringIO(export(client, "mt940", **parameters).text))
+    return mt940.parse(io.StringIO(request_export(client, "mt940", **parameters).text))
 
 
 def test_csv_row_has_the_other_partys_iban_and_the_reference(individual, client):
@@ -125,7 +125,7 @@ def test_mt940_keeps_a_long_turkish_description(individual, client):
 def test_mt940_text_cannot_open_a_field_or_end_the_message(individual, client, description):
     client.send_transfer(individual.account, "5.00", description=description)
 
-    text = export(client, "mt940", accountId=individual.account.id).text
+    text = request_export(client, "mt940", accountId=individual.account.id).text
 
     assert re.findall("^(:61:|-)", text, re.MULTILINE) == [":61:"] * 3 + ["-"]
     assert max(len(line.removeprefix(":86:")) for line in text.splitlines()) <= 65
@@ -134,7 +134,7 @@ def test_mt940_text_cannot_open_a_field_or_end_the_message(individual, client, d
 def test_export_of_all_accounts_has_each_visible_one(bank):
     clients = sign_in_company(bank)
 
-    ibans = re.findall(r":25:(\w+)", export(clients.viewer, "mt940").text)
+    ibans = re.findall(r":25:(\w+)", request_export(clients.viewer, "mt940").text)
 
     assert ibans == [account.iban for account in clients.company.accounts.values()]
 
