@@ -3,7 +3,9 @@ import { defineConfig } from "@playwright/test";
 import {
   API_PORT,
   API_URL,
+  CALL_PORT,
   findChromium,
+  LAN_HOST,
   PREVIEW_PORT,
   SERVER_LOG_PATH,
 } from "./e2e/support/environment";
@@ -31,6 +33,7 @@ export default defineConfig({
         "--use-fake-device-for-media-stream",
         "--use-fake-ui-for-media-stream",
         "--disable-features=WebRtcHideLocalIpsWithMdns",
+        `--host-resolver-rules=MAP ${LAN_HOST} 127.0.0.1`,
       ],
     },
   },
@@ -49,7 +52,7 @@ export default defineConfig({
   ],
   webServer: [
     {
-      command: `${PYTHON} -m dev --port ${API_PORT} --database-suffix _e2e --reset --audit-log ${SERVER_LOG_PATH}`,
+      command: `${PYTHON} -m dev --port ${API_PORT} --call-port ${CALL_PORT} --database-suffix _e2e --reset --audit-log ${SERVER_LOG_PATH}`,
       url: `${API_URL}/ready`,
       timeout: STARTUP_TIMEOUT_MILLISECONDS,
     },

@@ -1,6 +1,7 @@
 import type { Browser } from "@playwright/test";
 
 import { type AppDriver, expect, test } from "./support/app";
+import { API_PORT, API_URL, LAN_HOST } from "./support/environment";
 import {
   createCase,
   expectVideoFrames,
@@ -148,4 +149,21 @@ test("the call page explains that plain HTTP has no camera", async ({ app, conte
   const callPage = await joinCall(app);
 
   await expect(callPage.getByText("Güvenli bağlantı gerekli")).toBeVisible();
+});
+
+test("a call connects from a phone that reaches the development server by network address", async ({
+  browser,
+}) => {
+  const applicant = await createCase("queued", `Aday ${crypto.randomUUID().slice(0, 8)}`);
+  const staffPage = await openStaffConsole(browser);
+  await takeCase(staffPage, applicant.name);
+  const response = await staffPage.request.post(`${API_URL}/onboarding/case/call-link`, {
+    headers: { "X-Case-Token": applicant.caseToken },
+  });
+  const phonePage = await browser.newPage({ ignoreHTTPSErrors: true });
+
+  await phonePage.goto(`http://${LAN_HOST}:${API_PORT}${(await response.json()).url}`);
+
+  await expectVideoFrames(phonePage);
+  await Promise.all([phonePage.close(), staffPage.close()]);
 });

@@ -3,12 +3,14 @@
 import logging
 from pathlib import Path
 from threading import Event, Thread
-from typing import Annotated
+from typing import Annotated, Any
 
 import typer
 import uvicorn
+from fastapi import FastAPI
 
 from dev.apps import create_dev_api
+from dev.call_server import CallRedirectMiddleware, create_call_app, create_ssl_context
 from dev.clocks import OffsetClock
 from dev.databases import create_databases, get_database_url, get_stand_in_url
 from dev.secrets_audit.recording import RecordingMiddleware
@@ -23,9 +25,17 @@ from kervan.worker import Worker
 LOOPBACK = "127.0.0.1"
 
 
+def start_server_thread(app: FastAPI, **options: Any) -> None:
+    config = uvicorn.Config(app, log_level="warning", **options)
+    Thread(target=uvicorn.Server(config).run, daemon=True).start()
+
+
 def run_dev_server(
     host: Annotated[str, typer.Option(envvar="API_HOST")] = LOOPBACK,
     port: Annotated[int, typer.Option(envvar="PORT")] = 8000,
+    call_port: Annotated[
+        int | None, typer.Option(envvar="CALL_PORT", help="Serve the call page over HTTPS here.")
+    ] = None,
     database_suffix: Annotated[str, typer.Option(help="Appended to the database's name.")] = "",
     reset: Annotated[bool, typer.Option(help="Drop the database first.")] = False,
     seed: Annotated[bool, typer.Option(help="Fill an empty database with sample data.")] = True,
@@ -51,13 +61,16 @@ def run_dev_server(
     internal_url = f"http://{LOOPBACK}:{internal_port}"
     api = create_dev_api(services, internal_url)
     internal_api = create_internal_api(DevServices(url, store, services.clock))
+    call_app = create_call_app(DevServices(url, store, services.clock))
     if audit_log:
-        for app in (api, internal_api):
+        for app in (api, internal_api, call_app):
             app.add_middleware(RecordingMiddleware, store)
-    internal_config = uvicorn.Config(
-        internal_api, host=LOOPBACK, port=internal_port, log_level="warning"
-    )
-    Thread(target=uvicorn.Server(internal_config).run, daemon=True).start()
+    start_server_thread(internal_api, host=LOOPBACK, port=internal_port)
+    if call_port is not None:
+        api.add_middleware(CallRedirectMiddleware, call_port)
+        start_server_thread(
+            call_app, host=host, port=call_port, ssl_context_factory=lambda *_: create_ssl_context()
+        )
     worker = Worker(DevServices(url, store, services.clock))
     worker.run_each_job_once()
     stop_event = Event()
