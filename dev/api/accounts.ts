@@ -22,6 +22,7 @@ export function buildStatementLine(overrides: Partial<StatementLine> = {}): Stat
     description: "Aidat",
     subjectType: "transfer",
     subjectId: "transfer",
+    category: null,
     ...overrides,
   };
 }

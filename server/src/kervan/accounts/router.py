@@ -1,18 +1,12 @@
-from typing import Annotated
+from fastapi import APIRouter
 
-from fastapi import APIRouter, Query
-
-from kervan.accounts import service, statements
+from kervan.accounts import service
 from kervan.accounts.schemas import (
     AccountDetailResponse,
     AccountOpenRequest,
     AccountRenameRequest,
     AccountResponse,
     HoldResponse,
-    StatementFilter,
-    StatementLine,
-    StatementPageRequest,
-    StatementSummaryResponse,
 )
 from kervan.auth.caller import IdempotencyKey, SignedInCaller
 from kervan.auth.policy import Capability
@@ -26,25 +20,6 @@ router = APIRouter(tags=["accounts"])
 @router.get("/accounts")
 async def list_accounts(caller: SignedInCaller) -> Page[AccountResponse]:
     return await caller.run_action(Capability.VIEW, service.list_accounts)
-
-
-@router.get("/accounts/{id}/statements")
-async def list_statement_lines(
-    account_id: PathId, query: Annotated[StatementPageRequest, Query()], caller: SignedInCaller
-) -> Page[StatementLine]:
-    return await caller.run_action(
-        Capability.VIEW, statements.list_statement_lines, account_id, query
-    )
-
-
-@router.get("/accounts/{id}/statement-summary")
-async def summarize_statement(
-    account_id: PathId, query: Annotated[StatementFilter, Query()], caller: SignedInCaller
-) -> StatementSummaryResponse:
-    """Return the balances and line count for an export. A range with too many lines returns 422."""
-    return await caller.run_action(
-        Capability.VIEW, statements.summarize_statement, account_id, query
-    )
 
 
 @router.post("/accounts")

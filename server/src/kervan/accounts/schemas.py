@@ -71,19 +71,6 @@ class StatementPageRequest(StatementFilter):
     limit: int = Field(DEFAULT_PAGE_SIZE, ge=1, le=MAX_STATEMENT_PAGE_SIZE)
 
 
-class StatementLine(Schema):
-    id: str
-    account_id: str
-    posted_at: datetime = Field(alias="date")
-    amount: str
-    balance_after: str
-    kind: PostingKind
-    counterparty: str
-    description: str
-    subject_type: SubjectType
-    subject_id: str
-
-
 class StatementSummaryResponse(Schema):
     opening_balance: Amount
     closing_balance: Amount

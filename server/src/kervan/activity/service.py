@@ -9,6 +9,7 @@ from sqlalchemy import ColumnElement, Row, Select, func, or_, select, union_all
 from kervan.accounts.balance_history import STATEMENT_INDEX_HINT
 from kervan.accounts.line_search import build_line_match
 from kervan.accounts.statements import EPOCH
+from kervan.activity.card_join import join_card_transactions
 from kervan.activity.schemas import ActivityLine, ActivityRequest
 from kervan.auth.actor import Actor
 from kervan.auth.policy import get_account_access, list_account_access
@@ -113,11 +114,13 @@ def _fetch_newest_lines(
             branch = branch.where(Posting.kind != PostingKind.CARD_PAYMENT)
         branches.append(branch)
     lines = union_all(*branches).subquery()
+    newest_lines = (
+        select(lines).order_by(lines.c.posted_at.desc(), lines.c.id.desc()).limit(row_limit)
+    )
     return transaction.execute(
-        select(lines, CardTransaction.card_id, CardTransaction.category)
-        .outerjoin(CardTransaction, CardTransaction.id == lines.c.subject_id)
-        .order_by(lines.c.posted_at.desc(), lines.c.id.desc())
-        .limit(row_limit)
+        join_card_transactions(
+            newest_lines, lines, CardTransaction.card_id, CardTransaction.category
+        )
     ).all()
 
 

@@ -2,7 +2,7 @@
 
 from datetime import datetime, timedelta
 
-from kervan.accounts.statements import get_statement_line
+from kervan.accounts.statements import get_posting
 from kervan.auth.actor import Actor
 from kervan.common.database.transaction import Transaction
 from kervan.common.rate_limits import consume_rate_limit
@@ -21,7 +21,7 @@ def submit_case(
 ) -> SupportCaseResponse:
     posting_id = None
     if line := request.transaction:
-        posting_id = int(get_statement_line(transaction, actor, line.account_id, line.line_id).id)
+        posting_id = get_posting(transaction, actor, line.account_id, line.line_id).id
     case = open_case(
         transaction,
         actor,

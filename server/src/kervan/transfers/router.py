@@ -1,6 +1,6 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Path, Query
+from fastapi import APIRouter, Query
 
 from kervan.auth.caller import IdempotencyKey, SignedInCaller
 from kervan.auth.policy import Capability
@@ -14,7 +14,6 @@ from kervan.transfers import (
     history,
     recipients,
     service,
-    statement_lines,
 )
 from kervan.transfers.schemas import (
     EasyAddressLookupRequest,
@@ -25,7 +24,6 @@ from kervan.transfers.schemas import (
     KeptRecipientRequest,
     NewTransferRequest,
     RecipientResponse,
-    StatementLineDetailResponse,
     TransferDetailResponse,
     TransferHistoryRequest,
     TransferLimitChangeRequest,
@@ -38,8 +36,6 @@ from kervan.transfers.schemas import (
 )
 
 router = APIRouter(tags=["transfers"])
-
-PathLineId = Annotated[str, Path(alias="lineId", pattern="^[0-9]{1,18}$")]
 
 
 @router.post("/transfers")
@@ -88,15 +84,6 @@ async def get_transfer(transfer_id: PathId, caller: SignedInCaller) -> TransferD
 async def cancel_transfer(transfer_id: PathId, caller: SignedInCaller) -> TransferResponse:
     """Cancels a queued EFT or a transfer that is pending approval. Idempotent."""
     return await caller.run_action(Capability.PAY, cancellation.cancel_transfer, transfer_id)
-
-
-@router.get("/accounts/{id}/statements/{lineId}")
-async def get_statement_line(
-    account_id: PathId, line_id: PathLineId, caller: SignedInCaller
-) -> StatementLineDetailResponse:
-    return await caller.run_action(
-        Capability.VIEW, statement_lines.get_line_detail, account_id, line_id
-    )
 
 
 @router.get("/recipients")

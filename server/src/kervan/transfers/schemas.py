@@ -4,7 +4,7 @@ from typing import Literal
 
 from pydantic import Field, ValidationInfo, computed_field, field_validator
 
-from kervan.accounts.schemas import StatementDate, StatementLine
+from kervan.accounts.schemas import StatementDate
 from kervan.auth.schemas import OtpProof
 from kervan.common.database.paging import PageRequest
 from kervan.common.identifiers import Iban
@@ -128,18 +128,6 @@ class TransferHistoryRequest(PageRequest):
     first_day: StatementDate | None = Field(None, alias="from")
     last_day: StatementDate | None = Field(None, alias="to")
     search_text: Description | None = None
-
-
-class StatementLineDetailResponse(StatementLine):
-    # Set for a Havale, EFT or FAST.
-    counterparty_iban: str | None = None
-    counterparty_bank_name: str | None = None
-    is_counterparty_payable: bool = False
-    is_awaiting_core: bool = False
-    # When a staff correction reversed this line.
-    corrected_at: datetime | None = None
-    sale_reference: str | None = None
-    invoice_reference: str | None = None
 
 
 class IbanLookupRequest(Schema):

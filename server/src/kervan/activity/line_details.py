@@ -2,16 +2,15 @@
 
 from sqlalchemy import bindparam, select
 
-from kervan.accounts.schemas import StatementLine
 from kervan.accounts.service import can_take_payments
-from kervan.accounts.statements import get_statement_line
+from kervan.activity.schemas import StatementLine, StatementLineDetailResponse
+from kervan.activity.statements import get_statement_line
 from kervan.auth.actor import Actor
 from kervan.common.database.transaction import Transaction
 from kervan.ledger.models import Account, PostingKind, SubjectType
 from kervan.transfers.banks import get_bank_name
 from kervan.transfers.corrections import fetch_line_correction_time
 from kervan.transfers.models import IncomingPayment, Transfer
-from kervan.transfers.schemas import StatementLineDetailResponse
 
 TRANSFER_KINDS = {PostingKind.HAVALE, PostingKind.EFT, PostingKind.FAST}
 

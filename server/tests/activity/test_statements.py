@@ -5,6 +5,7 @@ import pytest
 from kervan.ledger.models import PostingKind
 from tests.support.accounts import post_line
 from tests.support.bank import get_error
+from tests.support.cards import authorize_purchase, create_debit_card
 
 
 @pytest.fixture
@@ -186,3 +187,29 @@ def test_summary_above_the_line_limit_returns_the_limit_in_its_error(bank, indiv
 
     assert get_error(response) == (422, "statement_too_long")
     assert response.json()["values"] == {"maxLineCount": "2"}
+
+
+@pytest.fixture
+def diner(bank):
+    """Creates a customer whose newest line is a debit card purchase at a restaurant."""
+    diner = bank.create_individual("500.00")
+    card = create_debit_card(bank, diner.account)
+    authorize_purchase(bank, card, "120.00", merchantCategoryCode="5812")
+    return diner
+
+
+@pytest.mark.parametrize("query", [{}, {"kind": "card_purchase"}, {"searchText": "120"}])
+def test_card_purchase_has_its_spending_category(bank, diner, query):
+    assert get_page(bank, diner, **query).json()["items"][0]["category"] == "dining"
+
+
+def test_card_purchase_detail_has_its_spending_category(bank, diner):
+    line_id = get_page(bank, diner).json()["items"][0]["id"]
+
+    assert get_page(bank, diner, f"statements/{line_id}").json()["category"] == "dining"
+
+
+def test_line_without_a_card_transaction_has_no_category(bank, individual):
+    post_line(bank, individual.account, "100.00")
+
+    assert get_page(bank, individual).json()["items"][0]["category"] is None
