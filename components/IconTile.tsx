@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
 import { useCompactLayout } from "@/lib/useCompactLayout";
-import { getTint, type Tone, useTheme } from "@/styles/theme";
+import { getTileTint, type Tone, useTheme } from "@/styles/theme";
 import { radius, size } from "@/styles/tokens";
 import type { Currency } from "@/utils/money";
 
@@ -30,12 +30,12 @@ type IconTileProps = ({ icon: IconName } | { currency: Currency }) & { tone?: To
  * The tinted icon square at the start of a row. It is decorative, so the compact layout omits it.
  */
 export function IconTile(props: IconTileProps) {
-  const { colors } = useTheme();
+  const { colors, scheme } = useTheme();
   const isCompact = useCompactLayout();
   if (isCompact) return null;
 
   const tone = props.tone ?? ("currency" in props ? CURRENCY_TONES[props.currency] : undefined);
-  const backgroundColor = tone ? getTint(colors[tone]) : colors.fill;
+  const backgroundColor = tone ? getTileTint(tone, scheme) : colors.fill;
   return (
     <View aria-hidden style={[styles.tile, { backgroundColor }]}>
       {"icon" in props ? (

@@ -1,6 +1,8 @@
 import { createContext, useContext } from "react";
 import { StyleSheet } from "react-native";
 
+import { darkPalette, lightPalette, type Palette } from "./palette";
+
 const brandColors = {
   brand: "#073B37",
   brandLight: "#0A6A62",
@@ -14,6 +16,7 @@ const brandColors = {
 
 const lightColors = {
   ...brandColors,
+  ...lightPalette,
   background: "#F3F5F5",
   surface: "#FFFFFF",
   raised: "#FFFFFF",
@@ -25,17 +28,13 @@ const lightColors = {
   negative: "#B3261E",
   warning: "#865300",
   info: "#1B5FA0",
-  orange: "#A14208",
-  olive: "#55650A",
-  indigo: "#4349B8",
-  purple: "#7A35AE",
-  pink: "#AD2468",
   border: "rgba(0, 0, 0, 0.08)",
   fill: "rgba(0, 0, 0, 0.05)",
 };
 
 const darkColors: Colors = {
   ...brandColors,
+  ...darkPalette,
   background: "#0E1514",
   surface: "#192221",
   raised: "#364241",
@@ -47,30 +46,15 @@ const darkColors: Colors = {
   negative: "#FF8A80",
   warning: "#F0BC5E",
   info: "#7DB8F2",
-  orange: "#FFA46B",
-  olive: "#BACD5E",
-  indigo: "#A5AAFF",
-  purple: "#D2A2F7",
-  pink: "#FA93C4",
   border: "rgba(255, 255, 255, 0.1)",
   fill: "rgba(255, 255, 255, 0.07)",
 };
 
 export type Colors = typeof lightColors;
 export type ColorName = keyof Colors;
-/** The colours that have a tint, for badges and banners. */
+/** The colours that have a tint, for tiles, badges and banners. */
 export type Tone =
-  | "primary"
-  | "positive"
-  | "negative"
-  | "warning"
-  | "info"
-  | "textMuted"
-  | "orange"
-  | "olive"
-  | "indigo"
-  | "purple"
-  | "pink";
+  "primary" | "positive" | "negative" | "warning" | "info" | "textMuted" | keyof Palette;
 
 export interface Theme {
   scheme: "light" | "dark";
@@ -82,6 +66,9 @@ export const themes: Record<Theme["scheme"], Theme> = {
   dark: { scheme: "dark", colors: darkColors },
 };
 
+/** 20% and 16%, as hex alpha channels. */
+const TILE_ALPHAS = { light: "33", dark: "29" };
+
 export const ThemeContext = createContext(themes.light);
 
 export function useTheme(): Theme {
@@ -91,6 +78,14 @@ export function useTheme(): Theme {
 /** Returns the 12% tint of a six-digit hex colour. */
 export function getTint(color: string): string {
   return `${color}1F`;
+}
+
+/**
+ * Returns the background of an icon tile. Both themes use the dark theme's brighter colour, because
+ * the tint of a deep green or gold looks grey on white.
+ */
+export function getTileTint(tone: Tone, scheme: Theme["scheme"]): string {
+  return `${darkColors[tone]}${TILE_ALPHAS[scheme]}`;
 }
 
 /** Returns one style for each entry of `values`, under the entry's key. */
