@@ -15,7 +15,6 @@ import { ResultHeader } from "@/components/ResultHeader";
 import { ResultSkeleton } from "@/components/ResultSkeleton";
 import { Screen } from "@/components/Screen";
 import { ShareableReceipt, ShareReceiptButton } from "@/components/ShareableReceipt";
-import { getLineTile } from "@/components/accounts/StatementRow";
 import { getAccountLabel, useHolderName } from "@/lib/accounts/names";
 import { findReceiptScreen } from "@/lib/accounts/receipts";
 import type { StatementLineDetail } from "@/lib/accounts/statementLine";
@@ -23,6 +22,7 @@ import { useAccount } from "@/lib/accounts/useAccount";
 import type { Account } from "@/lib/api/types";
 import { useApiQuery } from "@/lib/api/useApiQuery";
 import { useFormat } from "@/lib/i18n/useFormat";
+import { getLineTile } from "@/lib/tiles";
 import { getTransferInputs } from "@/lib/transfers/useTransfer";
 import { formatIban } from "@/utils/iban";
 import { Decimal } from "@/utils/money";
@@ -148,6 +148,10 @@ function LineDetails({ line, account }: { line: StatementLineDetail; account: Ac
           {
             label: t(isCredit ? "transfers.details.senderBank" : "transfers.details.bank"),
             value: line.counterpartyBankName,
+          },
+          {
+            label: t("cards.transactions.category"),
+            value: line.category && t(`cards.categories.${line.category}`),
           },
           { label: t("accounts.line.description"), value: line.description },
           { label: t("transfers.details.saleReference"), value: line.saleReference },

@@ -181,3 +181,14 @@ test("a debit whose transfer fails to load is resent with the line's amount", as
 
   expect(await screen.findByDisplayValue("70,00")).toBeOnTheScreen();
 });
+
+test("a card purchase's detail names its spending category", async () => {
+  const api = createInMemoryApi();
+  const line = buildStatementLine({ kind: "card_purchase", category: "health" });
+  setStatement(api.state, [line]);
+  const params = { accountId: "try-account", lineId: line.id };
+
+  await renderApp({ api, screen: { name: "StatementLine", params } });
+
+  expect(await screen.findByText("Sağlık")).toBeOnTheScreen();
+});

@@ -9,6 +9,7 @@ import { UploadCard } from "@/components/bulk/UploadCard";
 import { useAccounts } from "@/lib/accounts/useAccounts";
 import { useApiPages } from "@/lib/api/useApiPages";
 import { useFormat } from "@/lib/i18n/useFormat";
+import { FEATURE_TILES, KIND_TILES } from "@/lib/tiles";
 
 export function BulkPaymentsScreen({ navigation }: ScreenProps<"BulkPayments">) {
   const { t } = useTranslation();
@@ -28,8 +29,7 @@ export function BulkPaymentsScreen({ navigation }: ScreenProps<"BulkPayments">) 
       getGroupTitle={() => t("bulk.history")}
       renderItem={(item) => (
         <ListRow
-          icon={item.isPayroll ? "people-outline" : "documents-outline"}
-          tone={item.isPayroll ? "orange" : "primary"}
+          {...(item.isPayroll ? KIND_TILES.payroll : FEATURE_TILES.bulk_payment)}
           title={item.fileName}
           subtitle={`${t("bulk.payments", { count: item.paymentCount })} · ${formatDate(item.paymentDate ?? item.createdAt, "dayMonth")}`}
           value={formatBalance(item.amount, item.currency)}

@@ -7,10 +7,10 @@ import { EmptyState } from "@/components/EmptyState";
 import { IconTile } from "@/components/IconTile";
 import { ListRow } from "@/components/ListRow";
 import { ListScreen } from "@/components/ListScreen";
-import { CATEGORY_TILES } from "@/components/cards/categories";
 import type { Schemas } from "@/lib/api/types";
 import { useApiQuery } from "@/lib/api/useApiQuery";
 import { useFormat } from "@/lib/i18n/useFormat";
+import { CATEGORY_TILES } from "@/lib/tiles";
 import { sumAmounts } from "@/utils/money";
 
 type Installment = Schemas["CardInstallmentResponse"];

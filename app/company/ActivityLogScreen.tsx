@@ -11,6 +11,7 @@ import { useApiPages } from "@/lib/api/useApiPages";
 import { type ActivityFilter, buildActivityQuery, getActionLabel } from "@/lib/company/activity";
 import { useDifferenceFormat } from "@/lib/company/useDifferenceFormat";
 import { useFormat } from "@/lib/i18n/useFormat";
+import { FEATURE_TILES, KIND_TILES } from "@/lib/tiles";
 
 /** A row shows at most this many differences. The CompanyChange screen shows all of them. */
 const MAX_DIFFERENCE_COUNT = 3;
@@ -21,30 +22,30 @@ const ACTION_TILES: Record<string, Pick<ListRowProps, "icon" | "tone">> = {
   approval: { icon: "checkmark-done-outline", tone: "positive" },
   "approval.expired": { icon: "time-outline", tone: "textMuted" },
   "approval.rejected": { icon: "close-outline", tone: "negative" },
-  atm_deposit: { icon: "cash-outline", tone: "olive" },
-  atm_withdraw: { icon: "cash-outline", tone: "olive" },
-  bill_payment: { icon: "receipt-outline", tone: "indigo" },
-  bill_subscription: { icon: "receipt-outline", tone: "indigo" },
-  bulk_payment: { icon: "documents-outline", tone: "orange" },
-  card: { icon: "card-outline", tone: "indigo" },
+  atm_deposit: KIND_TILES.cash_deposit,
+  atm_withdraw: KIND_TILES.cash_withdrawal,
+  bill_payment: KIND_TILES.bill_payment,
+  bill_subscription: KIND_TILES.bill_payment,
+  bulk_payment: FEATURE_TILES.bulk_payment,
+  card: KIND_TILES.card_payment,
   company: { icon: "business-outline", tone: "purple" },
   company_change: { icon: "hourglass-outline", tone: "warning" },
   "company_change.approved": { icon: "checkmark-done-outline", tone: "positive" },
   "company_change.rejected": { icon: "close-outline", tone: "negative" },
   company_user: { icon: "person-outline", tone: "purple" },
   device: { icon: "phone-portrait-outline", tone: "info" },
-  financing: { icon: "document-text-outline", tone: "orange" },
-  fx_trade: { icon: "trending-up-outline", tone: "purple" },
-  gold_order: { icon: "cube-outline", tone: "warning" },
-  loan_repayment: { icon: "calendar-outline", tone: "orange" },
-  participation: { icon: "leaf-outline", tone: "primary" },
+  financing: KIND_TILES.financing,
+  fx_trade: KIND_TILES.fx_trade,
+  gold_order: KIND_TILES.gold_order,
+  loan_repayment: KIND_TILES.loan_repayment,
+  participation: KIND_TILES.participation_deposit,
   password: { icon: "key-outline", tone: "warning" },
-  qr_payment: { icon: "qr-code-outline", tone: "pink" },
-  saving_order: { icon: "trending-up-outline", tone: "warning" },
-  scheduled_transfer: { icon: "repeat-outline", tone: "primary" },
+  qr_payment: KIND_TILES.qr_payment,
+  saving_order: FEATURE_TILES.saving_order,
+  scheduled_transfer: FEATURE_TILES.scheduled_transfer,
   session: { icon: "log-in-outline", tone: "info" },
   signing_rule: { icon: "people-outline", tone: "purple" },
-  transfer: { icon: "swap-horizontal-outline", tone: "primary" },
+  transfer: FEATURE_TILES.transfer,
   waiting_payment: { icon: "pause-outline", tone: "warning" },
 };
 

@@ -24,6 +24,7 @@ import { useRateAlerts } from "@/lib/markets/useRateAlerts";
 import { useRates } from "@/lib/markets/useRates";
 import { useIsOffline } from "@/lib/network";
 import { useCapability } from "@/lib/policies/capabilities";
+import { FEATURE_TILES, KIND_TILES } from "@/lib/tiles";
 import type { Currency } from "@/utils/money";
 
 export function MarketsScreen() {
@@ -86,15 +87,13 @@ const RelatedLinks = memo(function RelatedLinks() {
   return (
     <ListCard>
       <ListRow
-        icon="trending-up-outline"
-        tone="positive"
+        {...FEATURE_TILES.saving_order}
         title={t("saving.title")}
         subtitle={t("saving.hint")}
         onPress={() => navigation.navigate("SavingOrders")}
       />
       <ListRow
-        icon="cube-outline"
-        tone="warning"
+        {...KIND_TILES.gold_order}
         title={t("common.menu.gold")}
         subtitle={t("markets.goldHint")}
         onPress={() => navigation.navigate("GoldOrders")}

@@ -8,7 +8,7 @@ import { Stack } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
 import { ActionList } from "@/components/search/ActionList";
-import { type ActionId, ACTIONS } from "@/lib/menu/actions";
+import { type ActionId, ACTIONS, getActionTile } from "@/lib/menu/actions";
 import { openDestination } from "@/lib/navigation";
 import type { Tone } from "@/styles/theme";
 import { space } from "@/styles/tokens";
@@ -45,7 +45,7 @@ export function MenuSection({ title, tone, actionIds }: MenuSectionProps) {
               onPress={() => openDestination(ACTIONS[id].destination)}
               style={[styles.entry, { width: `${Math.floor(100 / columnCount)}%` }]}
             >
-              <IconTile icon={ACTIONS[id].icon} tone={tone} />
+              <IconTile {...getActionTile(id, tone)} />
               <Text variant="caption" align="center" style={{ maxWidth: minColumnWidth }}>
                 {t(ACTIONS[id].label)}
               </Text>

@@ -1,10 +1,12 @@
 import { useLoans } from "@/lib/loans/queries";
 import { type ActionId, canOpenAction } from "@/lib/menu/actions";
 import { useUser } from "@/lib/session/store";
+import { KIND_TILES } from "@/lib/tiles";
 import type { Tone } from "@/styles/theme";
 
 interface Section {
   title: "company" | "payments" | "banking" | "saving" | "financingSection" | "tools";
+  /** The tone of the entries that have none of their own. */
   tone: Tone;
   actionIds: ActionId[];
 }
@@ -36,7 +38,11 @@ const SECTIONS: Section[] = [
     actionIds: ["accounts", "activity", "cards", "openAccount", "newCard"],
   },
   { title: "saving", tone: "warning", actionIds: ["saving", "gold", "rates"] },
-  { title: "financingSection", tone: "orange", actionIds: ["loans", "applications", "financing"] },
+  {
+    title: "financingSection",
+    tone: KIND_TILES.financing.tone,
+    actionIds: ["loans", "applications", "financing"],
+  },
   { title: "tools", tone: "info", actionIds: ["calculators", "zakat", "donate", "map", "help"] },
 ];
 

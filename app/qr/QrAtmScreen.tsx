@@ -17,6 +17,7 @@ import { SessionFooter } from "@/components/qr/SessionFooter";
 import { useLiraAccountSelection } from "@/lib/accounts/useLiraAccounts";
 import { useFormat } from "@/lib/i18n/useFormat";
 import { type AtmOrder, useQrSession } from "@/lib/qr/useQrSession";
+import { KIND_TILES } from "@/lib/tiles";
 import { parseAmount } from "@/utils/amountInput";
 
 export function QrAtmScreen({ route }: ScreenProps<"QrAtm">) {
@@ -50,8 +51,7 @@ export function QrAtmScreen({ route }: ScreenProps<"QrAtm">) {
           <>
             <ListCard>
               <ListRow
-                icon="cash-outline"
-                tone="olive"
+                {...KIND_TILES.cash_withdrawal}
                 title={name}
                 subtitle={
                   acceptsDeposit ? t("qr.atm.terminal", { terminalId }) : t("qr.atm.withdrawalOnly")

@@ -16,7 +16,6 @@ import { Screen } from "@/components/Screen";
 import { SkeletonList } from "@/components/Skeleton";
 import { UnknownOutcome } from "@/components/UnknownOutcome";
 import { CardPicker } from "@/components/cards/CardPicker";
-import { CATEGORY_TILES } from "@/components/cards/categories";
 import { QrCodeStep } from "@/components/qr/QrCodeStep";
 import { SessionFooter } from "@/components/qr/SessionFooter";
 import { getData } from "@/lib/api/client";
@@ -29,6 +28,7 @@ import { isOutcomeUnknown } from "@/lib/moneyActions/useMoneyAction";
 import { useStepBack } from "@/lib/navigation";
 import { useNeedsConfirmation, useQrConfirmation, useQrSession } from "@/lib/qr/useQrSession";
 import { useApi } from "@/lib/services";
+import { CATEGORY_TILES } from "@/lib/tiles";
 import { parseAmount } from "@/utils/amountInput";
 
 /** Has no separate review step, because the pay button shows the amount that will be sent. */
@@ -86,8 +86,7 @@ export function QrMerchantScreen({ route }: ScreenProps<"QrMerchant">) {
         onSubmit={(proof) => action.submit({ ...payment, proof })}
       >
         <ResultHeader
-          tone="primary"
-          icon={CATEGORY_TILES[session.data.category ?? "other"].icon}
+          {...CATEGORY_TILES[session.data.category ?? "other"]}
           title={session.data.name}
         >
           <LargeAmount amount={payment.amount} currency="TRY" />
@@ -111,8 +110,7 @@ export function QrMerchantScreen({ route }: ScreenProps<"QrMerchant">) {
         {({ name, city, category, amount: codeAmount }) => (
           <>
             <ResultHeader
-              tone="primary"
-              icon={CATEGORY_TILES[category ?? "other"].icon}
+              {...CATEGORY_TILES[category ?? "other"]}
               title={name}
               message={city ?? undefined}
             >

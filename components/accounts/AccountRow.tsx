@@ -7,6 +7,7 @@ import { getAccountName } from "@/lib/accounts/names";
 import type { AccountOverview } from "@/lib/accounts/useAccountOverview";
 import { useFormat } from "@/lib/i18n/useFormat";
 import { formatDaysToMaturity } from "@/lib/participation/labels";
+import { KIND_TILES } from "@/lib/tiles";
 import { abbreviateIban } from "@/utils/iban";
 import { Decimal } from "@/utils/money";
 
@@ -22,7 +23,7 @@ export function AccountRow({ account }: { account: AccountOverview }) {
     <ListRow
       leading={
         isParticipation ? (
-          <IconTile icon="leaf-outline" tone="olive" />
+          <IconTile {...KIND_TILES.participation_deposit} />
         ) : (
           <IconTile currency={currency} />
         )

@@ -1,5 +1,6 @@
 import type { Appearance } from "@/components/transfers/appearances";
 import type { Biller, BillPayment } from "@/lib/bills/queries";
+import { KIND_TILES } from "@/lib/tiles";
 
 export const CATEGORY_APPEARANCES: Record<Biller["category"], Appearance> = {
   electricity: { icon: "flash-outline", tone: "warning" },
@@ -9,7 +10,7 @@ export const CATEGORY_APPEARANCES: Record<Biller["category"], Appearance> = {
   internet: { icon: "wifi-outline", tone: "indigo" },
   toll: { icon: "car-outline", tone: "olive" },
   social_security: { icon: "shield-checkmark-outline", tone: "primary" },
-  charity: { icon: "heart-outline", tone: "pink" },
+  charity: KIND_TILES.donation,
 };
 
 export const STATUS_APPEARANCES: Record<BillPayment["status"], Appearance> = {

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { ListCard } from "@/components/Card";
 import { ListRow } from "@/components/ListRow";
 import type { BankCard } from "@/lib/cards/useCards";
+import { KIND_TILES } from "@/lib/tiles";
 import { Decimal } from "@/utils/money";
 
 /** Lists a card's less frequent actions. The caller checks `card.canManage`. */
@@ -26,7 +27,7 @@ export function CardMenu({ card }: { card: BankCard }) {
       {canUsePoints && (
         <ListRow
           icon="star-outline"
-          tone="purple"
+          tone={KIND_TILES.card_payment.tone}
           title={t("cards.points.title")}
           onPress={() => navigation.navigate("CardPoints", params)}
         />

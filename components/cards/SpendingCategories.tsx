@@ -6,11 +6,10 @@ import { IconTile } from "@/components/IconTile";
 import { ListRow } from "@/components/ListRow";
 import type { Schemas } from "@/lib/api/types";
 import { useFormat } from "@/lib/i18n/useFormat";
+import { CATEGORY_TILES } from "@/lib/tiles";
 import { createStyles, useTheme } from "@/styles/theme";
 import { radius } from "@/styles/tokens";
 import { Decimal } from "@/utils/money";
-
-import { CATEGORY_TILES } from "./categories";
 
 export type MonthlySpending = Schemas["MonthlySpendingResponse"];
 type CategorySpending = Schemas["CategorySpendingResponse"];

@@ -1,8 +1,7 @@
 import type { IconName } from "@/components/Icon";
 import type { Schemas } from "@/lib/api/types";
+import { CATEGORY_TILES, KIND_TILES } from "@/lib/tiles";
 import type { ColorName, Tone } from "@/styles/theme";
-
-import { CATEGORY_TILES } from "./categories";
 
 export type CardTransaction = Schemas["CardTransactionResponse"];
 
@@ -23,27 +22,27 @@ export const APPEARANCES: Record<CardTransaction["kind"], Appearance> = {
   released: { tile: { icon: "lock-open-outline", tone: "textMuted" }, color: "textMuted" },
   declined: { tile: { icon: "close-circle-outline", tone: "negative" }, color: "textMuted" },
   cash_withdrawal: {
-    tile: { icon: "cash-outline", tone: "olive" },
+    tile: KIND_TILES.cash_withdrawal,
     color: "text",
     direction: "debit",
   },
   balance_transfer: {
-    tile: { icon: "wallet-outline", tone: "primary" },
+    tile: { icon: "wallet-outline", tone: KIND_TILES.transfer_out.tone },
     color: "text",
     direction: "debit",
   },
   refund: {
-    tile: { icon: "arrow-undo-outline", tone: "info" },
+    tile: KIND_TILES.card_refund,
     color: "positive",
     direction: "credit",
   },
   debt_payment: {
-    tile: { icon: "checkmark-done-outline", tone: "positive" },
+    tile: KIND_TILES.card_payment,
     color: "positive",
     direction: "credit",
   },
   point_redemption: {
-    tile: { icon: "star-outline", tone: "purple" },
+    tile: { icon: "star-outline", tone: KIND_TILES.card_payment.tone },
     color: "positive",
     direction: "credit",
   },

@@ -3,12 +3,13 @@ import { useTranslation } from "react-i18next";
 import { ListRow } from "@/components/ListRow";
 import { useFormat } from "@/lib/i18n/useFormat";
 import { hasLoss, type ParticipationTerm } from "@/lib/participation/labels";
+import { KIND_TILES } from "@/lib/tiles";
 import type { Currency } from "@/utils/money";
 
 const APPEARANCES = {
-  profit: { icon: "leaf-outline", tone: "positive", valueColor: "positive" },
-  loss: { icon: "trending-down-outline", tone: "negative", valueColor: "negative" },
-  withdrawn: { icon: "exit-outline", tone: "warning", valueColor: "text" },
+  profit: { ...KIND_TILES.profit_share, valueColor: "positive" },
+  loss: { ...KIND_TILES.participation_loss, valueColor: "negative" },
+  withdrawn: { ...KIND_TILES.participation_withdrawal, valueColor: "text" },
 } as const;
 
 interface PayoutRowProps {

@@ -6,30 +6,31 @@ import { ListRow } from "@/components/ListRow";
 import { Text } from "@/components/Text";
 import { useFormat } from "@/lib/i18n/useFormat";
 import type { Notification } from "@/lib/profile/notificationTargets";
+import { FEATURE_TILES, KIND_TILES } from "@/lib/tiles";
 import { useCompactLayout } from "@/lib/useCompactLayout";
 import { createStyles, type Tone } from "@/styles/theme";
 import { radius, space } from "@/styles/tokens";
 
 const TARGET_TILES: Record<NonNullable<Notification["target"]>, { icon: IconName; tone: Tone }> = {
   account: { icon: "wallet-outline", tone: "primary" },
-  transfer: { icon: "swap-horizontal-outline", tone: "info" },
+  transfer: FEATURE_TILES.transfer,
   approval: { icon: "checkmark-done-outline", tone: "olive" },
   company_user: { icon: "people-outline", tone: "indigo" },
   company_change: { icon: "people-outline", tone: "indigo" },
-  trade: { icon: "trending-up-outline", tone: "purple" },
-  loan: { icon: "document-text-outline", tone: "orange" },
-  financing: { icon: "document-text-outline", tone: "orange" },
-  card: { icon: "card-outline", tone: "pink" },
-  gold_order: { icon: "cube-outline", tone: "warning" },
+  trade: KIND_TILES.fx_trade,
+  loan: KIND_TILES.loan_repayment,
+  financing: KIND_TILES.financing,
+  card: KIND_TILES.card_payment,
+  gold_order: KIND_TILES.gold_order,
   support_case: { icon: "chatbubbles-outline", tone: "info" },
   upcoming_payments: { icon: "alarm-outline", tone: "orange" },
   help: { icon: "shield-checkmark-outline", tone: "warning" },
-  rate: { icon: "trending-up-outline", tone: "purple" },
-  saving_order: { icon: "trending-up-outline", tone: "positive" },
-  bill_payment: { icon: "receipt-outline", tone: "indigo" },
-  bill_subscription: { icon: "receipt-outline", tone: "indigo" },
-  scheduled_transfer: { icon: "calendar-outline", tone: "info" },
-  bulk_payment: { icon: "albums-outline", tone: "orange" },
+  rate: FEATURE_TILES.rate,
+  saving_order: FEATURE_TILES.saving_order,
+  bill_payment: KIND_TILES.bill_payment,
+  bill_subscription: KIND_TILES.bill_payment,
+  scheduled_transfer: FEATURE_TILES.scheduled_transfer,
+  bulk_payment: FEATURE_TILES.bulk_payment,
 };
 
 interface NotificationRowProps {

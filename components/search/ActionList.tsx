@@ -4,7 +4,7 @@ import { ListCard } from "@/components/Card";
 import { ListRow } from "@/components/ListRow";
 import { Overline } from "@/components/Overline";
 import { Stack } from "@/components/Stack";
-import { type ActionId, ACTIONS } from "@/lib/menu/actions";
+import { type ActionId, ACTIONS, getActionTile } from "@/lib/menu/actions";
 import { openDestination } from "@/lib/navigation";
 import type { Tone } from "@/styles/theme";
 
@@ -24,8 +24,7 @@ export function ActionList({ title, actionIds, tone }: ActionListProps) {
         {actionIds.map((id) => (
           <ListRow
             key={id}
-            icon={ACTIONS[id].icon}
-            tone={tone}
+            {...getActionTile(id, tone)}
             title={t(ACTIONS[id].label)}
             onPress={() => openDestination(ACTIONS[id].destination)}
           />

@@ -5,6 +5,7 @@ import { Badge } from "@/components/Badge";
 import { ListRow } from "@/components/ListRow";
 import { useFormat } from "@/lib/i18n/useFormat";
 import type { CaseSummary } from "@/lib/support/cases";
+import { KIND_TILES } from "@/lib/tiles";
 
 const STATE_TONES = {
   open: "warning",
@@ -18,7 +19,7 @@ const TOPIC_TILES = {
   transaction: { icon: "receipt-outline", tone: "indigo" },
   complaint: { icon: "megaphone-outline", tone: "orange" },
   question: { icon: "help-circle-outline", tone: "info" },
-  card_dispute: { icon: "card-outline", tone: "pink" },
+  card_dispute: KIND_TILES.card_payment,
 } as const;
 
 export function CaseBadge({ supportCase: { status, outcome } }: { supportCase: CaseSummary }) {

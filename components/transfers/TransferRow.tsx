@@ -4,11 +4,15 @@ import { useTranslation } from "react-i18next";
 import { ListRow } from "@/components/ListRow";
 import { Text } from "@/components/Text";
 import { useFormat } from "@/lib/i18n/useFormat";
+import { KIND_TILES } from "@/lib/tiles";
 import { getDisplayStatus, type Transfer } from "@/lib/transfers/useTransfer";
 
 import { PURPOSE_APPEARANCES, STATUS_APPEARANCES } from "./appearances";
 
-const OWN_ACCOUNT_APPEARANCE = { tone: "info", icon: "swap-horizontal" } as const;
+const OWN_ACCOUNT_APPEARANCE = {
+  tone: KIND_TILES.transfer_out.tone,
+  icon: "swap-horizontal",
+} as const;
 
 /** `showsDay` shows the date instead of the time, for a list that is not grouped by day. */
 export function TransferRow({ transfer, showsDay }: { transfer: Transfer; showsDay?: boolean }) {

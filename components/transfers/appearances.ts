@@ -1,4 +1,5 @@
 import type { IconName } from "@/components/Icon";
+import { CATEGORY_TILES, KIND_TILES } from "@/lib/tiles";
 import type { DisplayStatus, Transfer } from "@/lib/transfers/useTransfer";
 import type { Tone } from "@/styles/theme";
 
@@ -22,16 +23,16 @@ export const STATUS_APPEARANCES: Record<DisplayStatus, Appearance> = {
 
 /** The key order is the order of the purpose picker's options. */
 export const PURPOSE_APPEARANCES: Record<Transfer["purpose"], Appearance> = {
-  personal: { tone: "primary", icon: "person-outline" },
+  personal: { tone: KIND_TILES.transfer_out.tone, icon: "person-outline" },
   home_rent: { tone: "orange", icon: "home-outline" },
   workplace_rent: { tone: "orange", icon: "storefront-outline" },
   dues: { tone: "indigo", icon: "business-outline" },
   commercial: { tone: "info", icon: "briefcase-outline" },
-  employee: { tone: "purple", icon: "people-outline" },
-  e_commerce: { tone: "pink", icon: "cart-outline" },
+  employee: KIND_TILES.payroll,
+  e_commerce: CATEGORY_TILES.shopping,
   investment: { tone: "positive", icon: "trending-up-outline" },
-  education: { tone: "olive", icon: "school-outline" },
-  health: { tone: "purple", icon: "medkit-outline" },
-  donation: { tone: "pink", icon: "heart-outline" },
-  tax: { tone: "warning", icon: "document-text-outline" },
+  education: CATEGORY_TILES.education,
+  health: CATEGORY_TILES.health,
+  donation: KIND_TILES.donation,
+  tax: KIND_TILES.tax,
 };

@@ -7,16 +7,17 @@ import { useFormat } from "@/lib/i18n/useFormat";
 import { QUOTED_CURRENCIES } from "@/lib/markets/useRates";
 import { openDestination } from "@/lib/navigation";
 import { useCapability } from "@/lib/policies/capabilities";
+import { FEATURE_TILES, KIND_TILES } from "@/lib/tiles";
 import { getPaymentDestination } from "@/lib/upcoming/destinations";
 import type { UpcomingPayment } from "@/lib/upcoming/queries";
 
-const KIND_TILES: Record<UpcomingPayment["kind"], Pick<ListRowProps, "icon" | "tone">> = {
-  financing_installment: { icon: "calendar-outline", tone: "orange" },
-  card_statement: { icon: "card-outline", tone: "indigo" },
-  bill: { icon: "receipt-outline", tone: "info" },
-  scheduled_transfer: { icon: "paper-plane-outline", tone: "primary" },
-  payroll: { icon: "people-outline", tone: "purple" },
-  saving_order: { icon: "trending-up-outline", tone: "warning" },
+const PAYMENT_TILES: Record<UpcomingPayment["kind"], Pick<ListRowProps, "icon" | "tone">> = {
+  financing_installment: KIND_TILES.loan_repayment,
+  card_statement: KIND_TILES.card_payment,
+  bill: KIND_TILES.bill_payment,
+  scheduled_transfer: FEATURE_TILES.scheduled_transfer,
+  payroll: KIND_TILES.payroll,
+  saving_order: FEATURE_TILES.saving_order,
 };
 
 /** Shows one upcoming payment. `detail` is appended to the kind in the subtitle. */
@@ -41,7 +42,7 @@ export function UpcomingRow({ payment, detail }: { payment: UpcomingPayment; det
 
   return (
     <ListRow
-      {...KIND_TILES[kind]}
+      {...PAYMENT_TILES[kind]}
       title={savedCurrency ? t(`common.currencyNames.${savedCurrency}`) : payment.counterparty}
       subtitle={[t(`upcoming.kinds.${kind}`), detail].filter(Boolean).join(" · ")}
       value={formatBalance(payment.amount, currency)}

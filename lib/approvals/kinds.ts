@@ -1,6 +1,7 @@
 import type { ParseKeys, TFunction } from "i18next";
 
 import type { Destination } from "@/lib/navigation";
+import { FEATURE_TILES, KIND_TILES } from "@/lib/tiles";
 import type { Tone } from "@/styles/theme";
 
 import type { Approval } from "./queries";
@@ -15,27 +16,27 @@ interface ApprovalKindDefinition {
 export const APPROVAL_KINDS: Record<Approval["kind"], ApprovalKindDefinition> = {
   transfer: {
     label: "approvals.kinds.transfer",
-    tone: "info",
+    tone: FEATURE_TILES.transfer.tone,
     getSubjectScreen: (transferId) => ({ name: "TransferReceipt", params: { transferId } }),
   },
   loan_repayment: {
     label: "approvals.kinds.loan_repayment",
-    tone: "olive",
+    tone: KIND_TILES.loan_repayment.tone,
     getSubjectScreen: (repaymentId) => ({ name: "RepaymentDetail", params: { repaymentId } }),
   },
   bulk_payment: {
     label: "approvals.kinds.bulk_payment",
-    tone: "primary",
+    tone: FEATURE_TILES.bulk_payment.tone,
     getSubjectScreen: (bulkPaymentId) => ({ name: "BulkPaymentDetail", params: { bulkPaymentId } }),
   },
   bill_payment: {
     label: "approvals.kinds.bill_payment",
-    tone: "indigo",
+    tone: KIND_TILES.bill_payment.tone,
     getSubjectScreen: (paymentId) => ({ name: "BillReceipt", params: { paymentId } }),
   },
   trade: {
     label: "approvals.kinds.trade",
-    tone: "purple",
+    tone: KIND_TILES.fx_trade.tone,
     getSubjectScreen: (tradeId) => ({ name: "TradeReceipt", params: { tradeId } }),
   },
 };

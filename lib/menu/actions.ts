@@ -4,10 +4,14 @@ import type { ParseKeys } from "i18next";
 import type { User } from "@/lib/api/types";
 import type { Destination } from "@/lib/navigation";
 import { type Capability, hasCapability } from "@/lib/policies/capabilities";
+import { FEATURE_TILES, KIND_TILES } from "@/lib/tiles";
+import type { Tone } from "@/styles/theme";
 
 interface Action {
   destination: Destination;
   icon: keyof typeof Ionicons.glyphMap;
+  /** Set for an action that belongs to a kind of movement. */
+  tone?: Tone;
   label: ParseKeys;
   capability?: Capability;
   userKind?: User["kind"];
@@ -17,30 +21,32 @@ interface Action {
 export const ACTIONS = {
   send: {
     destination: { name: "TransferForm", params: undefined },
-    icon: "paper-plane-outline",
+    ...FEATURE_TILES.transfer,
     label: "transfers.form.title",
     capability: "pay",
   },
   bills: {
     destination: { name: "Bills", params: undefined },
-    icon: "receipt-outline",
+    ...KIND_TILES.bill_payment,
     label: "bills.title",
   },
   payBill: {
     destination: { name: "Billers", params: { kind: "bill" } },
     icon: "flash-outline",
+    tone: KIND_TILES.bill_payment.tone,
     label: "bills.actions.bill",
     capability: "pay",
   },
   topUp: {
     destination: { name: "Billers", params: { kind: "top_up" } },
     icon: "phone-portrait-outline",
+    tone: KIND_TILES.bill_payment.tone,
     label: "bills.actions.top_up",
     capability: "pay",
   },
   donate: {
     destination: { name: "Billers", params: { kind: "donation" } },
-    icon: "heart-outline",
+    ...KIND_TILES.donation,
     label: "bills.actions.donation",
     capability: "pay",
   },
@@ -72,12 +78,13 @@ export const ACTIONS = {
   },
   cards: {
     destination: { name: "Cards", params: undefined },
-    icon: "card-outline",
+    ...KIND_TILES.card_payment,
     label: "common.menu.cards",
   },
   newCard: {
     destination: { name: "NewCard", params: undefined },
     icon: "add-circle-outline",
+    tone: KIND_TILES.card_payment.tone,
     label: "cards.new.title",
     capability: "manage_cards",
   },
@@ -88,7 +95,7 @@ export const ACTIONS = {
   },
   scheduled: {
     destination: { name: "ScheduledTransfers", params: undefined },
-    icon: "calendar-outline",
+    ...FEATURE_TILES.scheduled_transfer,
     label: "common.menu.scheduled",
   },
   saved: {
@@ -106,17 +113,19 @@ export const ACTIONS = {
   history: {
     destination: { name: "TransferHistory", params: undefined },
     icon: "time-outline",
+    tone: KIND_TILES.transfer_out.tone,
     label: "common.menu.history",
   },
   qr: {
     destination: { name: "QrScan", params: undefined },
-    icon: "qr-code-outline",
+    ...KIND_TILES.qr_payment,
     label: "common.menu.qr",
     capability: "pay",
   },
   receive: {
     destination: { name: "ReceiveQr", params: undefined },
     icon: "download-outline",
+    tone: KIND_TILES.transfer_in.tone,
     label: "transfers.hub.links.receive.title",
     capability: "pay",
   },
@@ -134,39 +143,40 @@ export const ACTIONS = {
   },
   trade: {
     destination: { name: "Trade", params: undefined },
-    icon: "repeat-outline",
+    ...KIND_TILES.fx_trade,
     label: "search.labels.trade",
     capability: "pay",
   },
   saving: {
     destination: { name: "SavingOrders", params: undefined },
-    icon: "trending-up-outline",
+    ...FEATURE_TILES.saving_order,
     label: "saving.title",
   },
   rates: {
     destination: { name: "Rates", params: undefined },
-    icon: "stats-chart-outline",
+    ...FEATURE_TILES.rate,
     label: "markets.rates.title",
   },
   gold: {
     destination: { name: "GoldOrders", params: undefined },
-    icon: "cube-outline",
+    ...KIND_TILES.gold_order,
     label: "common.menu.gold",
   },
   loans: {
     destination: { name: "Loans", params: undefined },
-    icon: "cash-outline",
+    ...KIND_TILES.loan_repayment,
     label: "common.menu.loans",
   },
   applications: {
     destination: { name: "FinancingList", params: undefined },
-    icon: "document-text-outline",
+    ...KIND_TILES.financing,
     label: "financing.list.title",
     capability: "apply_for_financing",
   },
   financing: {
     destination: { name: "FinancingForm", params: undefined },
     icon: "add-circle-outline",
+    tone: KIND_TILES.financing.tone,
     label: "common.menu.financing",
     capability: "apply_for_financing",
   },
@@ -178,7 +188,7 @@ export const ACTIONS = {
   },
   bulk: {
     destination: { name: "BulkPayments", params: undefined },
-    icon: "documents-outline",
+    ...FEATURE_TILES.bulk_payment,
     label: "common.menu.bulk",
     userKind: "corporate",
   },
@@ -266,6 +276,12 @@ export const ACTIONS = {
 } satisfies Record<string, Action>;
 
 export type ActionId = keyof typeof ACTIONS;
+
+/** Returns the tile of action `id`, with `defaultTone` if the action has no `tone`. */
+export function getActionTile(id: ActionId, defaultTone?: Tone) {
+  const { icon, tone = defaultTone }: Action = ACTIONS[id];
+  return { icon, tone };
+}
 
 export function canOpenAction(user: User | undefined, id: ActionId): boolean {
   const { capability, userKind }: Action = ACTIONS[id];
