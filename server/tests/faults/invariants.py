@@ -15,7 +15,7 @@ from kervan.transfers.models import IncomingPayment, Transfer
 from kervan.transfers.schemas import TransferResponse
 from tests.faults.card_statements import CARD_PAYMENTS
 from tests.faults.operations import SCHEDULE_RUN_COUNT
-from tests.faults.saving_orders import record_saving_runs
+from tests.faults.saving_orders import fetch_saving_totals, record_saving_runs
 
 # The refund of a QR payment that the terminal rejected has no reference of its own.
 QR_REFUNDS = "qr_refunds"
@@ -90,6 +90,7 @@ def find_violations(connection, history, core):
         "payment at the core service": (history.interbank_payments, payments),
         "payroll payment count": (dict.fromkeys(payroll_ibans, 1), payroll_counts),
         "scheduled run count": (run_counts, fetch_mapping(SELECT_RUN_COUNTS)),
+        "saving order totals": fetch_saving_totals(connection),
     }
     return [
         *find_ledger_violations(connection),

@@ -1,15 +1,17 @@
 from contextlib import suppress
 from datetime import date, datetime, time
+from decimal import Decimal
 
 import pytest
 from alembic import command
 from alembic.config import Config
 from alembic.script import ScriptDirectory
-from sqlalchemy import JSON, MetaData, create_engine, event, literal, select, update
+from sqlalchemy import JSON, MetaData, Table, create_engine, event, literal, select, update
 
 from dev.databases import create_databases, get_database_url
 from kervan.common.database.migrations import ALEMBIC_CONFIG_PATH, migrate_database
 from kervan.common.jobs.outbox import OutboxMessage
+from kervan.saving_orders.models import SavingOrder
 from kervan.scheduled_transfers.models import ScheduledTransfer
 
 # Every key is "1" or 1, so a row satisfies its foreign keys.
@@ -60,6 +62,14 @@ def populate_new_tables(engine, rows_by_table):
             if table.name not in known_names:
                 connection.execute(table.insert(), build_row(table))
                 rows_by_table[table] = connection.execute(table.select()).all()
+
+
+def insert_rows(engine, table_name, rows):
+    """Insert `rows` at the current revision, with a default for each other required column."""
+    table = Table(table_name, MetaData(), autoload_with=engine)
+    with engine.begin() as connection:
+        for row in rows:
+            connection.execute(table.insert(), build_row(table) | row)
 
 
 def test_populated_database_keeps_its_rows_from_the_first_revision_to_the_last(engine):
@@ -131,3 +141,22 @@ def test_only_a_running_schedule_is_exempt_from_the_default_limit(engine, status
 
     with engine.connect() as connection:
         assert connection.scalar(select(ScheduledTransfer.is_exempt_from_default_limit)) is expected
+
+
+def test_saving_order_gets_the_totals_of_its_completed_trades(engine):
+    migrate_database(engine, "0064")
+    populate_new_tables(engine, {})
+    statuses = {"first": "completed", "second": "completed", "third": "pending_approval"}
+    amounts = {"from_amount": 5000, "tax": 10, "to_amount": Decimal("1.25")}
+    insert_rows(engine, "saving_orders", [{"id": "order"}])
+    for day, (trade_id, status) in enumerate(statuses.items(), start=1):
+        run = {"id": trade_id, "order_id": "order", "trade_id": trade_id}
+        insert_rows(engine, "fx_trades", [{"id": trade_id, "status": status, **amounts}])
+        insert_rows(engine, "saving_runs", [{**run, "due_date": date(2027, 3, day)}])
+
+    migrate_database(engine)
+
+    columns = select(SavingOrder.id, SavingOrder.saved_quantity, SavingOrder.total_cost)
+    with engine.connect() as connection:
+        rows = connection.execute(columns.order_by(SavingOrder.id)).all()
+    assert rows == [("1", 0, 0), ("order", Decimal("2.50"), 10020)]

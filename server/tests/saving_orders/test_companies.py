@@ -1,10 +1,16 @@
 """The maker's limit is 10,000.00, and a dollar costs 41.00."""
 
+from datetime import date
 from decimal import Decimal
+from functools import partial
+from operator import call
 
 import pytest
 
 from kervan.common.money import Currency
+from kervan.saving_orders.models import SavingOrder
+from kervan.saving_orders.runs import execute_due_runs
+from tests.support.bank import run_in_parallel
 from tests.support.corporate import (
     change_user,
     get_transfer_status,
@@ -13,6 +19,7 @@ from tests.support.corporate import (
     sign_in_company,
 )
 from tests.support.financing import run_worker_at
+from tests.support.markets import publish_prices
 from tests.support.saving_orders import create_saving_order, read_order
 
 
@@ -51,6 +58,40 @@ def test_approved_run_counts_towards_the_goal(bank, company):
     approve_latest_run(company, order)
 
     assert read_order(bank, company.admin.user, order)["progress"]["quantity"] == "500.00"
+
+
+def test_pending_run_is_not_in_the_progress(bank, company):
+    order = execute_run(bank, company, create_order(company, quantity="500"))
+
+    assert order["progress"] == {"quantity": "0.00", "cost": "0.00", "averageCost": None}
+
+
+def test_approved_run_is_added_at_the_approvers_price(bank, company):
+    order = execute_run(bank, company, create_order(company, quantity="500"))
+    publish_prices(bank, USD=("41", "42"))
+
+    approve_latest_run(company, order)
+
+    assert read_order(bank, company.admin.user, order)["progress"]["cost"] == "21042.00"
+
+
+def test_run_approved_after_the_order_was_cancelled_is_in_the_progress(bank, company):
+    order = execute_run(bank, company, create_order(company, quantity="500"))
+    company.maker.post(f"/saving-orders/{order['id']}/cancel").raise_for_status()
+
+    approve_latest_run(company, order)
+
+    assert read_order(bank, company.admin.user, order)["progress"]["quantity"] == "500.00"
+
+
+def test_approval_during_the_next_run_keeps_both_trades_in_the_progress(bank, company):
+    order = execute_run(bank, company, create_order(company, quantity="500"))
+    bank.update_record(SavingOrder, bank.list_records(SavingOrder)[0], quantity=Decimal(1))
+    collect = partial(bank.run_function, execute_due_runs, company.account.id, date(2027, 2, 10))
+
+    run_in_parallel(call, [collect, partial(approve_latest_run, company, order)])
+
+    assert read_order(bank, company.admin.user, order)["progress"]["quantity"] == "501.00"
 
 
 def test_nothing_is_bought_after_an_approval_reached_the_goal(bank, company):

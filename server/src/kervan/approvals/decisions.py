@@ -95,6 +95,8 @@ def approve_request(
         _add_signature(transaction, approver, request, rules)
         return request
     handler.subjects.approve_subject(transaction, request.subject_id, approver.user_id)
+    if handler.after_execution is not None:
+        handler.after_execution(transaction, request.subject_id)
     # Executing a repayment recalculates its amount, so the rules are checked again for the new one.
     request = transaction.get_record(ApprovalRequest, request.id)
     rules = replace(rules, amount=request.amount)

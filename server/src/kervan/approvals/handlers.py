@@ -14,6 +14,7 @@ from kervan.notifications.models import NotificationTarget
 from kervan.payment_controls.approval_subjects import ApprovalSubjects
 from kervan.payment_controls.models import ApprovalKind
 from kervan.payment_controls.payments import Payment
+from kervan.saving_orders.progress import add_approved_trade
 from kervan.trading.approval import PENDING_TRADES, apply_approver_quote
 from kervan.transfers.approval import PENDING_TRANSFERS
 
@@ -27,6 +28,8 @@ class ApprovalHandler:
     get_target_id: Callable[[Transaction, str], str] = lambda _, subject_id: subject_id
     # Set for a kind whose last approver confirms a quote. Takes `subject_id` and `quote_id`.
     apply_quote: Callable[[Transaction, Actor, str, str], Payment] | None = None
+    # Runs after the approved payment is executed, in the same transaction. Takes `subject_id`.
+    after_execution: Callable[[Transaction, str], None] | None = None
 
 
 def _get_loan_id(transaction: Transaction, repayment_id: str) -> str:
@@ -45,6 +48,9 @@ HANDLERS = {
         PENDING_BILL_PAYMENTS, NotificationTarget.BILL_PAYMENT
     ),
     ApprovalKind.TRADE: ApprovalHandler(
-        PENDING_TRADES, NotificationTarget.TRADE, apply_quote=apply_approver_quote
+        PENDING_TRADES,
+        NotificationTarget.TRADE,
+        apply_quote=apply_approver_quote,
+        after_execution=add_approved_trade,
     ),
 }

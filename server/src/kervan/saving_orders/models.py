@@ -6,7 +6,7 @@ from sqlalchemy import ForeignKey, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from kervan.common.database.models import Entity, RateColumn, TextColumn
-from kervan.common.money import Currency
+from kervan.common.money import ZERO, Currency
 
 
 class SavingFrequency(StrEnum):
@@ -54,6 +54,9 @@ class SavingOrder(Entity, kw_only=True):
     status: Mapped[SavingOrderStatus] = mapped_column(default=SavingOrderStatus.ACTIVE)
     # The number of past runs, including skipped and failed ones.
     run_count: Mapped[int] = mapped_column(default=0)
+    # The totals of the runs' completed trades. `total_cost` is in TRY and includes the tax.
+    saved_quantity: Mapped[Decimal] = mapped_column(default=ZERO, server_default="0")
+    total_cost: Mapped[Decimal] = mapped_column(default=ZERO, server_default="0")
     # None once the order has ended.
     next_date: Mapped[date | None]
     created_at: Mapped[datetime]

@@ -1,10 +1,9 @@
 """Reads the saving orders that are paid from the accounts that a user can see."""
 
-from collections import defaultdict
-from collections.abc import Mapping, Sequence
+from collections.abc import Sequence
 from decimal import Decimal
 
-from sqlalchemy import Select, bindparam, func, select
+from sqlalchemy import Select, bindparam, select
 
 from kervan.auth.actor import Actor
 from kervan.auth.policy import (
@@ -23,32 +22,20 @@ from kervan.payment_controls.automatic_payments import get_latest_due_date
 from kervan.payment_controls.limits import always_exceeds_limit
 from kervan.rates.current import get_current_rates
 from kervan.rates.models import CurrentRate
-from kervan.rates.prices import is_rate_stale, round_rate
+from kervan.rates.prices import is_rate_stale
 from kervan.saving_orders.estimates import count_runs_to_goal, estimate_run, get_run_date
 from kervan.saving_orders.models import SavingOrder, SavingOrderStatus, SavingRun
+from kervan.saving_orders.progress import build_progress
 from kervan.saving_orders.schemas import (
-    NO_PROGRESS,
     SavingOrderDetailResponse,
     SavingOrderResponse,
     SavingPlan,
-    SavingProgress,
     SavingRunResponse,
 )
-from kervan.trading.models import FxTrade, FxTradeStatus
+from kervan.trading.models import FxTrade
 
 LISTED_RUN_COUNT = 24
 
-SELECT_TOTALS = (
-    select(
-        SavingRun.order_id, func.sum(FxTrade.to_amount), func.sum(FxTrade.from_amount + FxTrade.tax)
-    )
-    .join(FxTrade)
-    .where(
-        SavingRun.order_id.in_(bindparam("order_ids", expanding=True)),
-        FxTrade.status == FxTradeStatus.COMPLETED,
-    )
-    .group_by(SavingRun.order_id)
-)
 SELECT_LATEST_RUNS = (
     select(
         SavingRun,
@@ -58,6 +45,7 @@ SELECT_LATEST_RUNS = (
         (FxTrade.from_amount + FxTrade.tax).label("total"),
     )
     .outerjoin(FxTrade)
+    .with_hint(SavingRun, "FORCE INDEX (uq_saving_runs_order_id_due_date)")
     .where(SavingRun.order_id == bindparam("order_id"))
     .order_by(SavingRun.due_date.desc())
     .limit(LISTED_RUN_COUNT)
@@ -67,7 +55,7 @@ SELECT_LATEST_RUNS = (
 def list_active_orders(transaction: Transaction, actor: Actor) -> Page[SavingOrderResponse]:
     """Returns all active orders by `next_date`. Their count is capped, so there is one page."""
     orders = fetch_active_orders(transaction, actor)
-    return Page[SavingOrderResponse](items=_build_summaries(transaction, orders))
+    return Page[SavingOrderResponse](items=[_build_summary(order) for order in orders])
 
 
 def list_ended_orders(
@@ -79,7 +67,7 @@ def list_ended_orders(
     orders, next_cursor = fetch_page(
         transaction, SavingOrder, statement, page, "ix_saving_orders_customer_id_id"
     )
-    items = _build_summaries(transaction, orders)
+    items = [_build_summary(order) for order in orders]
     return Page[SavingOrderResponse](items=items, next_cursor=next_cursor)
 
 
@@ -94,27 +82,6 @@ def fetch_active_orders(transaction: Transaction, actor: Actor) -> Sequence[Savi
         .where(SavingOrder.status == SavingOrderStatus.ACTIVE)
         .order_by(SavingOrder.next_date, SavingOrder.id)
     )
-
-
-def fetch_progress(
-    transaction: Transaction, orders: Sequence[SavingOrder]
-) -> Mapping[str, SavingProgress]:
-    """Returns each order's progress, keyed by order id.
-
-    It sums the completed trades, so a trade that was approved after its run is included.
-    """
-    progress: dict[str, SavingProgress] = defaultdict(lambda: NO_PROGRESS)
-    totals = transaction.execute(SELECT_TOTALS, order_ids=[order.id for order in orders])
-    for order_id, quantity, cost in totals:
-        average_cost = round_rate(cost / quantity)
-        progress[order_id] = SavingProgress(quantity=quantity, cost=cost, average_cost=average_cost)
-    return progress
-
-
-def is_goal_reached(transaction: Transaction, order: SavingOrder) -> bool:
-    if order.goal_quantity is None:
-        return False
-    return fetch_progress(transaction, [order])[order.id].quantity >= order.goal_quantity
 
 
 def lock_order(
@@ -154,15 +121,14 @@ def build_plan(
 def build_order_response(
     transaction: Transaction, actor: Actor, access: AccountAccess, order: SavingOrder
 ) -> SavingOrderDetailResponse:
-    [summary] = _build_summaries(transaction, [order])
-    saved_quantity = summary.progress.quantity
+    saved_quantity = order.saved_quantity
     rate = get_current_rates(transaction)[order.currency]
     is_active = order.status is SavingOrderStatus.ACTIVE
     latest_due_date = get_latest_due_date(transaction.settings, transaction.now)
     is_due = order.next_date is not None and order.next_date <= latest_due_date
     runs = transaction.execute(SELECT_LATEST_RUNS, order_id=order.id)
     return SavingOrderDetailResponse(
-        **dict(summary),
+        **dict(_build_summary(order)),
         plan=build_plan(transaction, actor, order, rate, saved_quantity) if is_active else None,
         current_value=round_amount(saved_quantity * rate.buy),
         is_waiting_for_rate=is_due and is_rate_stale(transaction, rate.quoted_at),
@@ -179,13 +145,6 @@ def _select_visible_orders(transaction: Transaction, actor: Actor) -> Select[Sav
     )
 
 
-def _build_summaries(
-    transaction: Transaction, orders: Sequence[SavingOrder]
-) -> list[SavingOrderResponse]:
-    progress = fetch_progress(transaction, orders)
-    return [
-        SavingOrderResponse.model_validate(order).model_copy(
-            update={"progress": progress[order.id]}
-        )
-        for order in orders
-    ]
+def _build_summary(order: SavingOrder) -> SavingOrderResponse:
+    summary = SavingOrderResponse.model_validate(order)
+    return summary.model_copy(update={"progress": build_progress(order)})

@@ -22,7 +22,7 @@ from kervan.rates.prices import is_rate_stale
 from kervan.saving_orders import notices
 from kervan.saving_orders.estimates import calculate_budget, get_run_date
 from kervan.saving_orders.models import SavingOrder, SavingOrderStatus, SavingRun, SavingRunStatus
-from kervan.saving_orders.queries import is_goal_reached
+from kervan.saving_orders.progress import add_completed_trade, is_goal_reached
 from kervan.scheduled_transfers.recurrence import is_overdue
 from kervan.scheduled_transfers.runs import OVERDUE_ERROR_CODE
 from kervan.trading.models import FxTrade, FxTradeStatus
@@ -103,7 +103,7 @@ def _get_due_date(order: SavingOrder) -> date:
 
 
 def _complete_if_goal_reached(transaction: Transaction, order: SavingOrder) -> bool:
-    if order.goal_quantity is None or not is_goal_reached(transaction, order):
+    if order.goal_quantity is None or not is_goal_reached(order):
         return False
     end_order(transaction, order, SavingOrderStatus.COMPLETED)
     notices.notify_goal_reached(transaction, order, order.goal_quantity)
@@ -136,6 +136,7 @@ def _execute_run(transaction: Transaction, order: SavingOrder, rate: CurrentRate
         return
     order = record_run(transaction, order, SavingRunStatus.SUBMITTED, trade_id=trade.id)
     if trade.status is FxTradeStatus.COMPLETED:
+        order = add_completed_trade(transaction, order, trade)
         notices.notify_purchase_completed(transaction, order, trade)
         _complete_if_goal_reached(transaction, order)
 

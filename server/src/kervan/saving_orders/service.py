@@ -18,6 +18,7 @@ from kervan.rates.errors import RatesUnavailableError
 from kervan.saving_orders import errors, queries
 from kervan.saving_orders.estimates import format_counterparty
 from kervan.saving_orders.models import SavingOrder, SavingOrderStatus, SavingRunStatus
+from kervan.saving_orders.progress import is_goal_reached
 from kervan.saving_orders.runs import end_order, record_run
 from kervan.saving_orders.schemas import (
     SavingOrderDetailResponse,
@@ -69,7 +70,7 @@ def change_order(
     _require_active(order)
     order = transaction.update_record(SavingOrder, order, **dict(terms))
     _validate_terms(transaction, actor, order)
-    if queries.is_goal_reached(transaction, order):
+    if is_goal_reached(order):
         raise errors.SavingGoalReachedError(
             f"goal_quantity={order.goal_quantity} is already saved", field="goalQuantity"
         )

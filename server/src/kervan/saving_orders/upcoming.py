@@ -8,7 +8,7 @@ from kervan.payment_controls.upcoming_payments import UpcomingPayment, UpcomingP
 from kervan.rates.current import get_current_rates
 from kervan.saving_orders import estimates
 from kervan.saving_orders.models import SavingOrder
-from kervan.saving_orders.queries import fetch_active_orders, fetch_progress
+from kervan.saving_orders.queries import fetch_active_orders
 from kervan.scheduled_transfers.recurrence import is_overdue
 
 
@@ -22,12 +22,12 @@ def list_upcoming_payments(
     orders = fetch_active_orders(transaction, actor)
     if not orders:
         return []
-    rates, progress = get_current_rates(transaction), fetch_progress(transaction, orders)
+    rates = get_current_rates(transaction)
     payments = []
     for order in orders:
         rate = rates[order.currency]
         run_quantity = estimates.estimate_run(transaction.settings, order, rate).quantity
-        run_count = estimates.count_runs_to_goal(order, progress[order.id].quantity, run_quantity)
+        run_count = estimates.count_runs_to_goal(order, order.saved_quantity, run_quantity)
         payments += [
             UpcomingPayment(
                 kind=UpcomingPaymentKind.SAVING_ORDER,

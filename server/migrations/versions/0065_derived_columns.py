@@ -1,0 +1,30 @@
+"""Store the values that reads and polls would otherwise derive from a growing number of rows."""
+
+import sqlalchemy as sa
+from alembic import op
+
+revision = "0065"
+down_revision = "0064"
+
+
+def upgrade() -> None:
+    add_saving_totals()
+
+
+def add_saving_totals() -> None:
+    for name in ("saved_quantity", "total_cost"):
+        op.add_column(
+            "saving_orders", sa.Column(name, sa.Numeric(20, 2), nullable=False, server_default="0")
+        )
+    op.execute(
+        """
+        UPDATE saving_orders JOIN (
+            SELECT run.order_id, SUM(trade.to_amount) AS quantity,
+                SUM(trade.from_amount + trade.tax) AS cost
+            FROM saving_runs run JOIN fx_trades trade ON trade.id = run.trade_id
+            WHERE trade.status = 'completed'
+            GROUP BY run.order_id
+        ) totals ON totals.order_id = saving_orders.id
+        SET saved_quantity = totals.quantity, total_cost = totals.cost
+        """
+    )
