@@ -9,6 +9,7 @@ down_revision = "0064"
 
 def upgrade() -> None:
     add_saving_totals()
+    add_unaddressed_order_flag()
 
 
 def add_saving_totals() -> None:
@@ -28,3 +29,13 @@ def add_saving_totals() -> None:
         SET saved_quantity = totals.quantity, total_cost = totals.cost
         """
     )
+
+
+def add_unaddressed_order_flag() -> None:
+    name = "has_unaddressed_card_order"
+    op.add_column("customers", sa.Column(name, sa.Boolean(), nullable=False, server_default="0"))
+    op.execute(
+        "UPDATE customers JOIN card_orders ON card_orders.customer_id = customers.id"
+        f" SET {name} = 1 WHERE card_orders.status = 'requested' AND card_orders.address IS NULL"
+    )
+    op.create_index(op.f(f"ix_customers_{name}_address"), "customers", [name, "address"])

@@ -2,6 +2,7 @@ import pytest
 
 from dev.qr_codes import encode_sale_code
 from kervan.cards.models import Card
+from kervan.cards.orders import cancel_open_order
 from tests.support import cards, qr
 from tests.support.accounts import add_account
 from tests.support.bank import get_error
@@ -118,6 +119,20 @@ def test_replacement_is_not_shipped_without_an_address(bank, holder, client, cre
 
     statuses = (status_without_address, get_card(client, credit_card)["order"]["status"])
     assert statuses == ("requested", "shipped")
+
+
+def test_replacement_ships_after_another_waiting_order_was_cancelled(
+    bank, holder, client, credit_card
+):
+    cards.set_address(bank, holder.customer, None)
+    report_loss(client, credit_card)
+    report_loss(client, holder.debit_card)
+    bank.run_function(cancel_open_order, holder.debit_card)
+
+    cards.set_address(bank, holder.customer)
+    bank.run_worker()
+
+    assert get_card(client, credit_card)["order"]["status"] == "shipped"
 
 
 @pytest.fixture

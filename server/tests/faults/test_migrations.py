@@ -9,6 +9,7 @@ from alembic.script import ScriptDirectory
 from sqlalchemy import JSON, MetaData, Table, create_engine, event, literal, select, update
 
 from dev.databases import create_databases, get_database_url
+from kervan.auth.models import Customer
 from kervan.common.database.migrations import ALEMBIC_CONFIG_PATH, migrate_database
 from kervan.common.jobs.outbox import OutboxMessage
 from kervan.saving_orders.models import SavingOrder
@@ -160,3 +161,22 @@ def test_saving_order_gets_the_totals_of_its_completed_trades(engine):
     with engine.connect() as connection:
         rows = connection.execute(columns.order_by(SavingOrder.id)).all()
     assert rows == [("1", 0, 0), ("order", Decimal("2.50"), 10020)]
+
+
+@pytest.mark.parametrize(
+    ("order", "expected"),
+    [
+        ({"status": "requested"}, True),
+        ({"status": "requested", "address": "Moda Cad. 12"}, False),
+        ({"status": "cancelled"}, False),
+    ],
+)
+def test_customer_is_flagged_if_a_card_order_waits_for_an_address(engine, order, expected):
+    migrate_database(engine, "0064")
+    populate_new_tables(engine, {})
+    insert_rows(engine, "card_orders", [{"id": "order", **order}])
+
+    migrate_database(engine)
+
+    with engine.connect() as connection:
+        assert connection.scalar(select(Customer.has_unaddressed_card_order)) is expected

@@ -2,7 +2,7 @@ from datetime import date, datetime
 from decimal import Decimal
 from enum import StrEnum
 
-from sqlalchemy import ForeignKey, Text, UniqueConstraint
+from sqlalchemy import ForeignKey, Index, Text, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from kervan.common.database.models import Base, Entity, TextColumn
@@ -32,6 +32,7 @@ class Customer(Entity, kw_only=True):
     """The owner of accounts: an individual, with one user, or a company, with several."""
 
     __tablename__ = "customers"
+    __table_args__ = (Index(None, "has_unaddressed_card_order", "address"),)
 
     kind: Mapped[CustomerKind]
     customer_number: Mapped[str] = mapped_column(unique=True)
@@ -42,6 +43,9 @@ class Customer(Entity, kw_only=True):
     tax_number: Mapped[str | None] = mapped_column(unique=True, default=None)
     address: Mapped[TextColumn | None] = mapped_column(default=None)
     email: Mapped[TextColumn | None] = mapped_column(default=None)
+    # Maintained by `cards.orders`. Indexed with `address`, so that the dispatch job reads only the
+    # customers whose order can be sent.
+    has_unaddressed_card_order: Mapped[bool] = mapped_column(default=False, server_default="0")
     created_at: Mapped[datetime]
 
 

@@ -4,7 +4,7 @@ from sqlalchemy import delete, select
 
 from kervan.auth.models import Customer
 from kervan.cards import lifecycle, orders, settlement, statement_cycle
-from kervan.cards.lifecycle_models import CardOrder, CardOrderStatus
+from kervan.cards.lifecycle_models import CardOrder
 from kervan.cards.models import Card, CardKind, CardTransaction, DebtPayment, DebtPaymentStatus
 from kervan.cards.statement_models import CardStatement
 from kervan.common.database.transaction import Transaction
@@ -52,11 +52,7 @@ def _select_addressed_orders(_: Transaction) -> DueRecords:
     return (
         select(CardOrder.id)
         .join(Customer)
-        .where(
-            CardOrder.status == CardOrderStatus.REQUESTED,
-            CardOrder.address.is_(None),
-            Customer.address != "",
-        )
+        .where(Customer.has_unaddressed_card_order, Customer.address != "", orders.IS_UNADDRESSED)
     )
 
 

@@ -3,7 +3,7 @@
 import hmac
 from datetime import timedelta
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import bindparam, exists, select
 
 from kervan.auth.actor import Actor, record_user_action
 from kervan.auth.models import Customer
@@ -26,6 +26,7 @@ ISSUE_TOPIC = Topic("card.issue", Queue.PAYMENTS)
 CLOSE_TOPIC = Topic("card.close", Queue.PAYMENTS)
 
 IS_OPEN = CardOrder.status.in_([CardOrderStatus.REQUESTED, CardOrderStatus.SHIPPED])
+IS_UNADDRESSED = (CardOrder.status == CardOrderStatus.REQUESTED) & CardOrder.address.is_(None)
 LOCK_OPEN_ORDER = (
     select(CardOrder).where(CardOrder.card_id == bindparam("card_id"), IS_OPEN).with_for_update()
 )
@@ -53,6 +54,7 @@ def dispatch_addressed_order(transaction: Transaction, order_id: str) -> None:
     order = transaction.get_record(CardOrder, order_id, lock=True)
     if order.status is CardOrderStatus.REQUESTED and order.address is None:
         _dispatch_order(transaction, order)
+        _update_unaddressed_flag(transaction, order.customer_id)
 
 
 def find_open_order(transaction: Transaction, card: Card) -> CardOrder | None:
@@ -62,6 +64,8 @@ def find_open_order(transaction: Transaction, card: Card) -> CardOrder | None:
 def cancel_open_order(transaction: Transaction, card: Card) -> None:
     if order := find_open_order(transaction, card):
         transaction.update_record(CardOrder, order, status=CardOrderStatus.CANCELLED)
+        if order.address is None:
+            _update_unaddressed_flag(transaction, order.customer_id)
         if order.card_token not in (None, card.card_token):
             enqueue_message(transaction, CLOSE_TOPIC, card_token=str(order.card_token))
 
@@ -140,9 +144,18 @@ def _insert_order(
 def _dispatch_order(transaction: Transaction, order: CardOrder) -> CardOrder:
     address = transaction.get_record(Customer, order.customer_id).address
     if not address:
+        _update_unaddressed_flag(transaction, order.customer_id)
         return order
     enqueue_message(transaction, ISSUE_TOPIC, order_id=order.id)
     return transaction.update_record(CardOrder, order, address=address)
+
+
+def _update_unaddressed_flag(transaction: Transaction, customer_id: str) -> None:
+    """Locks the customer first, so that the later of two concurrent calls sees both orders."""
+    customer = transaction.get_record(Customer, customer_id, lock=True)
+    statement = select(exists().where(CardOrder.customer_id == customer_id, IS_UNADDRESSED))
+    has_order = transaction.execute(statement).scalar_one()
+    transaction.update_record(Customer, customer, has_unaddressed_card_order=has_order)
 
 
 def _record_shipment(transaction: Transaction, order_id: str, issued: IssuedCard) -> None:
