@@ -10,6 +10,7 @@ down_revision = "0064"
 def upgrade() -> None:
     add_saving_totals()
     add_unaddressed_order_flag()
+    add_audit_category()
 
 
 def add_saving_totals() -> None:
@@ -39,3 +40,32 @@ def add_unaddressed_order_flag() -> None:
         f" SET {name} = 1 WHERE card_orders.status = 'requested' AND card_orders.address IS NULL"
     )
     op.create_index(op.f(f"ix_customers_{name}_address"), "customers", [name, "address"])
+
+
+def add_audit_category() -> None:
+    op.add_column("audit_events", sa.Column("category", sa.String(32), nullable=True))
+    op.execute(
+        """
+        UPDATE audit_events SET category = CASE
+            WHEN SUBSTRING_INDEX(action, '.', 1) IN ('staff', 'staff_approval')
+                OR action = 'confirmation.signed' THEN NULL
+            WHEN SUBSTRING_INDEX(action, '.', 1) IN (
+                'transfer', 'scheduled_transfer', 'saving_order', 'bulk_payment', 'loan_repayment',
+                'fx_trade', 'gold_order', 'qr_payment', 'waiting_payment'
+            ) OR LEFT(action, 4) IN ('atm_', 'bill') OR action = 'card.debt_paid' THEN 'payments'
+            WHEN SUBSTRING_INDEX(action, '.', 1) = 'approval' THEN 'approvals'
+            WHEN SUBSTRING_INDEX(action, '.', 1) IN (
+                'company_user', 'company_change', 'signing_rule'
+            ) THEN 'users'
+            WHEN SUBSTRING_INDEX(action, '.', 1) IN (
+                'session', 'password', 'device', 'access', 'security_period'
+            ) THEN 'sign_ins'
+            ELSE 'products'
+        END
+        """
+    )
+    op.create_index(
+        op.f("ix_audit_events_customer_id_category_created_at"),
+        "audit_events",
+        ["customer_id", "category", "created_at"],
+    )

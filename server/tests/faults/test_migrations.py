@@ -1,6 +1,7 @@
 from contextlib import suppress
 from datetime import date, datetime, time
 from decimal import Decimal
+from itertools import chain
 
 import pytest
 from alembic import command
@@ -10,6 +11,12 @@ from sqlalchemy import JSON, MetaData, Table, create_engine, event, literal, sel
 
 from dev.databases import create_databases, get_database_url
 from kervan.auth.models import Customer
+from kervan.common.audit import (
+    BANK_ONLY_ACTION_PREFIXES,
+    CATEGORY_PREFIXES,
+    AuditEvent,
+    get_action_category,
+)
 from kervan.common.database.migrations import ALEMBIC_CONFIG_PATH, migrate_database
 from kervan.common.jobs.outbox import OutboxMessage
 from kervan.saving_orders.models import SavingOrder
@@ -180,3 +187,17 @@ def test_customer_is_flagged_if_a_card_order_waits_for_an_address(engine, order,
 
     with engine.connect() as connection:
         assert connection.scalar(select(Customer.has_unaddressed_card_order)) is expected
+
+
+def test_stored_audit_event_gets_the_category_of_a_new_one(engine):
+    migrate_database(engine, "0064")
+    prefixes = chain(BANK_ONLY_ACTION_PREFIXES, *CATEGORY_PREFIXES.values())
+    actions = [f"{prefix}changed" if prefix.endswith(".") else prefix for prefix in prefixes]
+    actions += ["account.opened", "card.activated", "transfer_limit.changed", "bill_payment.paid"]
+    insert_rows(engine, "audit_events", [{"id": action, "action": action} for action in actions])
+
+    migrate_database(engine)
+
+    with engine.connect() as connection:
+        categories = dict(connection.execute(select(AuditEvent.action, AuditEvent.category)).all())
+    assert categories == {action: get_action_category(action) for action in actions}

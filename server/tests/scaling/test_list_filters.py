@@ -46,6 +46,10 @@ def test_user_filter_reads_no_event_of_another_user(company, admin):
     assert count_added_request_reads(admin, "/company/activity", userId=viewer_id) == 0
 
 
+def test_category_filter_reads_no_event_of_another_category(admin):
+    assert count_added_request_reads(admin, "/company/activity", category="approvals") == 0
+
+
 def test_subscription_filter_reads_no_payment_of_another_biller(bank, admin):
     subscription = bills.create_subscription(bank, admin.user)
 
@@ -73,6 +77,15 @@ def test_pages_of_a_date_range_equal_the_unfiltered_list(bank, company, admin, p
     ids = list_ids_of_all_pages(admin, path, to="2027-02-01", limit=2)
 
     assert ids == list_ids_of_all_pages(admin, path)
+
+
+def test_pages_of_a_category_equal_its_single_page(bank, admin):
+    copy_history(bank.services.engine, copy_count=3)
+
+    ids = list_ids_of_all_pages(admin, "/company/activity", category="payments", limit=1)
+
+    assert len(ids) > 1
+    assert ids == list_ids_of_all_pages(admin, "/company/activity", category="payments")
 
 
 def test_unknown_cursor_of_a_date_range_returns_an_empty_page(admin):

@@ -1,8 +1,7 @@
-from collections.abc import Iterable, Sequence
+from collections.abc import Sequence
 from datetime import timedelta
-from itertools import chain
 
-from sqlalchemy import ColumnElement, Select, or_, select
+from sqlalchemy import Select, select
 
 from kervan.auth.actor import Actor
 from kervan.common.audit import AuditEvent
@@ -15,35 +14,11 @@ from kervan.companies.change_queries import get_visible_currencies
 from kervan.companies.differences import list_differences
 from kervan.companies.models import CompanyChange
 from kervan.companies.schemas import (
-    ActivityCategory,
     ActivityFilter,
     ActivityListRequest,
     ActivityResponse,
 )
 from kervan.companies.users import get_user_names
-
-# Internal staff actions, such as viewing a customer, are hidden from the company.
-BANK_ONLY_ACTION_PREFIXES = ("staff.", "staff_approval.")
-# The action prefixes of each category. `products` covers the actions that match none of them.
-CATEGORY_PREFIXES = {
-    ActivityCategory.PAYMENTS: (
-        "transfer.",
-        "scheduled_transfer.",
-        "saving_order.",
-        "bulk_payment.",
-        "loan_repayment.",
-        "fx_trade.",
-        "gold_order.",
-        "qr_payment.",
-        "atm_",
-        "bill",
-        "card.debt_paid",
-        "waiting_payment.",
-    ),
-    ActivityCategory.APPROVALS: ("approval.",),
-    ActivityCategory.USERS: ("company_user.", "company_change.", "signing_rule."),
-    ActivityCategory.SIGN_INS: ("session.", "password.", "device.", "access.", "security_period."),
-}
 
 
 def list_activity(
@@ -81,6 +56,8 @@ def _fetch_event_page(
     statement = _select_events(actor, query)
     if query.user_id is not None:
         index_name = "ix_audit_events_customer_id_actor_id_created_at"
+    elif query.category is not None:
+        index_name = "ix_audit_events_customer_id_category_created_at"
     elif query.start_date is not None or query.end_date is not None:
         index_name = "ix_audit_events_customer_id_created_at"
     else:
@@ -93,9 +70,7 @@ def _fetch_event_page(
 
 def _select_events(actor: Actor, query: ActivityFilter) -> Select[AuditEvent]:
     statement = select(AuditEvent).where(
-        AuditEvent.customer_id == actor.customer_id,
-        AuditEvent.action != "confirmation.signed",
-        ~_has_prefix(BANK_ONLY_ACTION_PREFIXES),
+        AuditEvent.customer_id == actor.customer_id, AuditEvent.category.is_not(None)
     )
     if query.user_id is not None:
         statement = statement.where(AuditEvent.actor_id == query.user_id)
@@ -104,12 +79,6 @@ def _select_events(actor: Actor, query: ActivityFilter) -> Select[AuditEvent]:
     if query.end_date is not None:
         end_time = get_start_of_day(query.end_date + timedelta(days=1))
         statement = statement.where(AuditEvent.created_at < end_time)
-    if query.category is ActivityCategory.PRODUCTS:
-        statement = statement.where(~_has_prefix(chain(*CATEGORY_PREFIXES.values())))
-    elif query.category is not None:
-        statement = statement.where(_has_prefix(CATEGORY_PREFIXES[query.category]))
+    if query.category is not None:
+        statement = statement.where(AuditEvent.category == query.category)
     return statement
-
-
-def _has_prefix(prefixes: Iterable[str]) -> ColumnElement[bool]:
-    return or_(*(AuditEvent.action.startswith(prefix, autoescape=True) for prefix in prefixes))

@@ -6,6 +6,7 @@ from pydantic import AfterValidator, Field, model_validator
 
 from kervan.auth.models import Role
 from kervan.auth.schemas import OtpProof
+from kervan.common.audit import ActivityCategory
 from kervan.common.database.paging import PageRequest
 from kervan.common.identifiers import IdCardSerial, NationalId, Phone
 from kervan.common.money import ZERO, Amount, Currency, NonNegativeAmount
@@ -259,14 +260,6 @@ class SigningRuleResponse(Schema):
     # The admins who could approve a looser rule. If empty, the bank decides it.
     approver_names: list[str]
     pending_change_id: str | None
-
-
-class ActivityCategory(StrEnum):
-    PAYMENTS = "payments"
-    APPROVALS = "approvals"
-    USERS = "users"
-    SIGN_INS = "sign_ins"
-    PRODUCTS = "products"
 
 
 FilterDate = Annotated[date, Field(ge=date(2000, 1, 1), le=date(2100, 1, 1))]
