@@ -1,4 +1,4 @@
-"""Store the values that reads and polls would otherwise derive from a growing number of rows."""
+"""Add the derived columns and indexes that keep reads and polls from scanning growing tables."""
 
 import sqlalchemy as sa
 from alembic import op
@@ -11,6 +11,7 @@ def upgrade() -> None:
     add_saving_totals()
     add_unaddressed_order_flag()
     add_audit_category()
+    add_transfer_search_index()
 
 
 def add_saving_totals() -> None:
@@ -68,4 +69,12 @@ def add_audit_category() -> None:
         op.f("ix_audit_events_customer_id_category_created_at"),
         "audit_events",
         ["customer_id", "category", "created_at"],
+    )
+
+
+def add_transfer_search_index() -> None:
+    op.alter_column("transfers", "to_iban", type_=sa.String(34), existing_nullable=False)
+    searched_names = ["to_name", "description", "reference", "to_iban", "amount"]
+    op.create_index(
+        "ix_transfers_search", "transfers", ["customer_id", sa.desc("id"), *searched_names]
     )

@@ -40,6 +40,12 @@ def test_date_filter_reads_no_row_outside_its_range(admin, path):
     assert count_added_request_reads(admin, path, **JANUARY_2020) == 0
 
 
+@pytest.mark.parametrize("text", ["Noter", "7.777,00", "TR99 9999 9999"])
+def test_transfer_search_reads_no_row_that_does_not_match(admin, text):
+    """The index entries that the search compares are not counted as row reads."""
+    assert count_added_request_reads(admin, "/transfers", searchText=text) == 0
+
+
 def test_user_filter_reads_no_event_of_another_user(company, admin):
     viewer_id = company.users[Role.VIEWER].id
 

@@ -98,7 +98,8 @@ def _fetch_history_page(
         index_name = "ix_transfers_from_account_id_status"
         return fetch_page(transaction, Transfer, statement, request, index_name)
     if request.first_day is None and request.last_day is None:
-        return fetch_page(transaction, Transfer, statement, request, "ix_transfers_customer_id")
+        index_name = "ix_transfers_search" if request.search_text else "ix_transfers_customer_id"
+        return fetch_page(transaction, Transfer, statement, request, index_name)
     index_name = "ix_transfers_customer_id_created_at"
     return fetch_page_by_time(
         transaction, Transfer, Transfer.created_at, statement, request, index_name
@@ -117,6 +118,7 @@ def _build_filters(request: TransferHistoryRequest) -> list[ColumnElement[bool]]
 
 
 def _build_search_filter(text: str) -> ColumnElement[bool]:
+    """Every column in this condition must be in `ix_transfers_search`."""
     matches = [
         SEARCHED_TEXT.contains(text, autoescape=True),
         build_amount_match(Transfer.amount, text),

@@ -2,7 +2,7 @@ from datetime import date, datetime
 from decimal import Decimal
 from enum import StrEnum
 
-from sqlalchemy import ForeignKey, Index, UniqueConstraint
+from sqlalchemy import ForeignKey, Index, String, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from kervan.common.database.models import Entity, TextColumn
@@ -67,7 +67,8 @@ class Transfer(Entity, kw_only=True):
     from_name: Mapped[TextColumn]
     # Set for a Havale.
     to_account_id: Mapped[str | None] = mapped_column(ForeignKey("accounts.id"))
-    to_iban: Mapped[str]
+    # The maximum length of an IBAN. At 64, `ix_transfers_search` would exceed InnoDB's 3,072 bytes.
+    to_iban: Mapped[str] = mapped_column(String(34))
     to_name: Mapped[TextColumn]
     # The Kolay Adres that `to_iban` was resolved from. If set, `to_name` is a masked name.
     easy_address: Mapped[TextColumn | None] = mapped_column(default=None)
@@ -98,6 +99,20 @@ class Transfer(Entity, kw_only=True):
     qr_session_id: Mapped[str | None] = mapped_column(default=None)
     sale_reference: Mapped[TextColumn | None] = mapped_column(default=None)
     invoice_reference: Mapped[TextColumn | None] = mapped_column(default=None)
+
+
+# Holds every searched column, so the database reads only the rows that match. `id` is descending
+# because a backward index scan reads each row before it evaluates the condition.
+Index(
+    "ix_transfers_search",
+    Transfer.customer_id,
+    Transfer.id.desc(),
+    Transfer.to_name,
+    Transfer.description,
+    Transfer.reference,
+    Transfer.to_iban,
+    Transfer.amount,
+)
 
 
 class ScannedTransferCode(Entity, kw_only=True):
