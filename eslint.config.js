@@ -10,13 +10,16 @@ function restrictImports(directories, forbiddenDirectories) {
       regex: `^(@/|(\\.\\./)+)(${forbiddenDirectories.join("|")})/`,
       message: "Imports point down: app, components, lib, then styles and utils.",
     },
+    {
+      regex: "^@expo/vector-icons(?!/createIconSet$)",
+      message: "Use components/Icon. This import adds a whole icon font to the bundle.",
+    },
   ];
-  const paths = [{ name: "@expo/vector-icons", message: "Use components/Icon." }];
   return {
     files: directories,
     ignores: TEST_FILES,
     rules: {
-      "no-restricted-imports": ["error", { patterns, paths }],
+      "no-restricted-imports": ["error", { patterns }],
       "no-restricted-properties": [
         "error",
         ...[

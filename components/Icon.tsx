@@ -1,9 +1,13 @@
-import Ionicons from "@expo/vector-icons/Ionicons";
+import createIconSet from "@expo/vector-icons/createIconSet";
 
+import glyphMap from "@/assets/fonts/Ionicons.json";
+import type { IconName } from "@/lib/icons";
 import { type ColorName, useTheme } from "@/styles/theme";
 import { size as sizes } from "@/styles/tokens";
 
-export type IconName = keyof typeof Ionicons.glyphMap;
+export type { IconName };
+
+const Ionicons = createIconSet(glyphMap, "ionicons", require("@/assets/fonts/Ionicons.ttf"));
 
 export const iconFontFiles = Ionicons.font;
 

@@ -1,7 +1,7 @@
-import type Ionicons from "@expo/vector-icons/Ionicons";
 import type { ParseKeys } from "i18next";
 
 import type { User } from "@/lib/api/types";
+import type { IconName } from "@/lib/icons";
 import type { Destination } from "@/lib/navigation";
 import { type Capability, hasCapability } from "@/lib/policies/capabilities";
 import { FEATURE_TILES, KIND_TILES } from "@/lib/tiles";
@@ -9,7 +9,7 @@ import type { Tone } from "@/styles/theme";
 
 interface Action {
   destination: Destination;
-  icon: keyof typeof Ionicons.glyphMap;
+  icon: IconName;
   /** Set for an action that belongs to a kind of movement. */
   tone?: Tone;
   label: ParseKeys;
