@@ -1,4 +1,5 @@
-// Exports the production Hermes bundles to dist/, and fails if one contains a development module.
+// Exports the production Hermes bundles to dist/, and fails if one contains a development module
+// or, with its assets, exceeds MAX_TOTAL_BYTES.
 import { execFileSync } from "node:child_process";
 import { readFileSync, statSync } from "node:fs";
 import path from "node:path";
@@ -9,17 +10,22 @@ interface PlatformFiles {
 }
 
 const OUTPUT_DIRECTORY = "dist";
+const MAX_TOTAL_BYTES = 6_000_000;
 const DEVELOPMENT_SOURCE_PATTERN = /^\/?(dev|e2e)\//;
 
 function readJson<Content>(relativePath: string): Content {
   return JSON.parse(readFileSync(path.join(OUTPUT_DIRECTORY, relativePath), "utf8"));
 }
 
-function formatSize(relativePaths: string[]): string {
+function sumFileSizes(relativePaths: string[]): number {
   const sizes = [...new Set(relativePaths)].map(
     (item) => statSync(path.join(OUTPUT_DIRECTORY, item)).size,
   );
-  return `${(sizes.reduce((sum, size) => sum + size, 0) / 1e6).toFixed(2)} MB`;
+  return sizes.reduce((sum, size) => sum + size, 0);
+}
+
+function formatSize(byteCount: number): string {
+  return `${(byteCount / 1e6).toFixed(2)} MB`;
 }
 
 execFileSync("expo", ["export", "--source-maps", "--output-dir", OUTPUT_DIRECTORY], {
@@ -37,8 +43,15 @@ for (const [platform, { bundle, assets }] of Object.entries(fileMetadata)) {
   if (developmentSources.length > 0) {
     throw new Error(`The bundle of platform=${platform} contains ${developmentSources.join(", ")}`);
   }
-  const assetPaths = assets.map((asset) => asset.path);
+  const bytecodeBytes = sumFileSizes([bundle]);
+  const assetBytes = sumFileSizes(assets.map((asset) => asset.path));
+  const totalBytes = bytecodeBytes + assetBytes;
   console.log(
-    `${platform}: bytecode ${formatSize([bundle])}, assets ${formatSize(assetPaths)}, total ${formatSize([bundle, ...assetPaths])}`,
+    `${platform}: bytecode ${formatSize(bytecodeBytes)}, assets ${formatSize(assetBytes)}, total ${formatSize(totalBytes)}`,
   );
+  if (totalBytes > MAX_TOTAL_BYTES) {
+    throw new Error(
+      `totalBytes=${totalBytes} of platform=${platform} exceeds MAX_TOTAL_BYTES=${MAX_TOTAL_BYTES}`,
+    );
+  }
 }
