@@ -99,6 +99,9 @@ export function ListScreen<Item>({
           CellRendererComponent={CellContainer}
           data={showsAllRows ? items : items.slice(0, initialRowCount)}
           keyExtractor={getKey}
+          // A pooled cell can keep an index past the end of `data` when `data` shrinks, and
+          // FlashList then throws during render.
+          maxItemsInRecyclePool={0}
           renderItem={renderCell}
           onEndReached={canLoadMore ? query.loadMore : undefined}
           maintainVisibleContentPosition={{ disabled: true }}
