@@ -4,6 +4,7 @@ import {
   pickAmountColumn,
   turnOnOption,
   uploadFile,
+  uploadStruckThroughPayroll,
 } from "../support/bulk";
 import { decideAsAdmin } from "../support/corporate";
 import { test } from "../support/gallery";
@@ -49,6 +50,18 @@ test("a bulk payment from file to results", async ({ app, capture }) => {
   await app.navigate("BulkPayments");
   await app.expectText("3 ödeme");
   await capture("BulkPayments", "loaded");
+});
+
+test("a payroll with a struck-through row", async ({ app, capture }) => {
+  await app.signIn((await createCompany("500000.00")).users.admin);
+  await app.navigate("BulkPayments");
+  await uploadStruckThroughPayroll(app);
+  await app.expectText("Dosyada üstü çizili");
+  await capture("BulkPaymentDetail", "struck-through");
+
+  await app.pressButton(/Gülşen Çağlar/);
+  await app.getButton("Listeden çıkar").waitFor();
+  await capture("BulkRow", "struck-through");
 });
 
 test("a bulk payment above the maker's limit", async ({ app, capture }) => {

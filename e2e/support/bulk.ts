@@ -1,3 +1,7 @@
+import path from "node:path";
+
+import type { FileChooser } from "@playwright/test";
+
 import { type AppDriver, expect } from "./app";
 import { OTHER_BANK_IBAN } from "./server";
 
@@ -9,11 +13,22 @@ export const PAYROLL = [
   "Ömer Faruk Doğan;TR320010009999901234567890;51.000,00;Ocak maaşı",
 ];
 
-export async function uploadFile(app: AppDriver, lines: string[]): Promise<void> {
+async function openFileChooser(app: AppDriver): Promise<FileChooser> {
   const fileChooser = app.page.waitForEvent("filechooser");
   await app.pressButton(/dosya seç/i);
+  return fileChooser;
+}
+
+export async function uploadFile(app: AppDriver, lines: string[]): Promise<void> {
+  const fileChooser = await openFileChooser(app);
   const buffer = Buffer.from(lines.join("\r\n"));
-  await (await fileChooser).setFiles({ name: "ocak-maaş.csv", mimeType: "text/csv", buffer });
+  await fileChooser.setFiles({ name: "ocak-maaş.csv", mimeType: "text/csv", buffer });
+}
+
+/** Uploads a workbook with the payments of `PAYROLL`, in which Gülşen Çağlar is struck through. */
+export async function uploadStruckThroughPayroll(app: AppDriver): Promise<void> {
+  const fileChooser = await openFileChooser(app);
+  await fileChooser.setFiles(path.join(__dirname, "struckThroughPayroll.xlsx"));
 }
 
 /** A payroll file in which two columns match the amount heading. */
