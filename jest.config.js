@@ -14,6 +14,8 @@ const UNTRANSPILED_PACKAGES = [
 
 module.exports = {
   testTimeout: 120_000,
+  // The default is one fewer than the cores, which runs the tests in band on two cores.
+  maxWorkers: "100%",
   projects: ["ios", "android"].map((platform) => ({
     preset: `jest-expo/${platform}`,
     displayName: platform,
