@@ -1,12 +1,12 @@
 import type { Schemas } from "@/lib/api/types";
+import type { IconName } from "@/lib/icons";
 import type { Tone } from "@/styles/theme";
 import { Decimal } from "@/utils/money";
 
 type Line = Pick<Schemas["StatementLine"], "kind" | "amount" | "category">;
 /** Havale, EFT and FAST have one tile for each direction instead of one for each kind. */
 type TileKind = Exclude<Line["kind"], "havale" | "eft" | "fast"> | "transfer_in" | "transfer_out";
-/** The tables keep `icon` as a literal type, which the component that renders it checks. */
-type TileTable<Key extends string> = Record<Key, { icon: string; tone: Tone }>;
+type TileTable<Key extends string> = Record<Key, { icon: IconName; tone: Tone }>;
 
 /** In palette order. Related kinds are neighbours; kinds that often share a list are not. */
 export const KIND_TILES = {
