@@ -49,7 +49,7 @@ export function RateDetailScreen({ navigation, route }: ScreenProps<"RateDetail"
   function formatExtreme(extreme: "min" | "max", field: "low" | "high") {
     if (points.length === 0) return undefined;
     const price = Decimal[extreme](...points.map((point) => point[field])).toFixed();
-    return formatMoney(price, "TRY", getPriceFormat(price));
+    return formatMoney(price, "TRY", getPriceFormat(currency));
   }
 
   useLayoutEffect(() => navigation.setOptions({ title: name }), [navigation, name]);

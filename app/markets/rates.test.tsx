@@ -121,3 +121,18 @@ test("the gold card shows the change over its chart, with two decimals", async (
 
   expect(await screen.findByText("▲ %0,40")).toBeOnTheScreen();
 });
+
+test("silver above 100 keeps its four decimals", async () => {
+  const api = createInMemoryApi();
+  const prices = { buy: "100.123400", mid: "101.123500", sell: "102.123500" };
+  const items = buildRates().map((rate) =>
+    rate.currency === "XAG" ? { ...rate, ...prices } : rate,
+  );
+  api.setResponse("GET /rates", { items, nextCursor: null });
+
+  await renderRates(api);
+
+  expect(
+    screen.getByRole("button", { name: /alış 100,1234, Banka satış 102,1235/ }),
+  ).toBeOnTheScreen();
+});

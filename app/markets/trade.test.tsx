@@ -173,3 +173,16 @@ test("the cross rate of gold in silver has two decimals", async () => {
 
   expect(await screen.findByText(/^1.gr altın = 74,64.gr gümüş$/)).toBeOnTheScreen();
 });
+
+test.each([
+  ["5743.880000", /^1.gr altın = ₺5\.743,88$/],
+  ["5743.874000", /^1.gr altın = ₺5\.743,874$/],
+])("a receipt shows the stored gold price %s without rounding it", async (price, expected) => {
+  const api = createInMemoryApi();
+  const trade = { ...buildQuote({ price }), id: "trade", status: "completed" };
+  api.setResponse("GET /fx-trades/trade", trade);
+
+  await renderApp({ api, screen: { name: "TradeReceipt", params: { tradeId: "trade" } } });
+
+  expect(await screen.findByText(expected)).toBeOnTheScreen();
+});

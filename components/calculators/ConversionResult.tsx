@@ -35,7 +35,7 @@ function Conversion({ amount, rates }: { amount: string; rates: Rate[] }) {
       label: t(`calculators.converter.${side}`, {
         name: t(`common.currencyNames.${rate.currency}`),
       }),
-      value: formatMoney(rate[side], "TRY", getPriceFormat(rate[side])),
+      value: formatMoney(rate[side], "TRY", getPriceFormat(rate.currency)),
     };
   });
   const oldestTime = Math.min(...usedRates.map((rate) => Date.parse(rate.at)));

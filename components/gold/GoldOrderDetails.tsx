@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { DetailList } from "@/components/DetailList";
 import type { GoldOrder } from "@/lib/gold/useGoldOrder";
 import { useFormat } from "@/lib/i18n/useFormat";
-import { getPriceFormat } from "@/lib/markets/useRates";
+import { getExactPriceFormat } from "@/lib/markets/useRates";
 
 /** Lists an order's terms. `isBrief` shows only the bars, the destination and the amount. */
 export function GoldOrderDetails({ order, isBrief }: { order: GoldOrder; isBrief?: boolean }) {
@@ -27,7 +27,10 @@ export function GoldOrderDetails({ order, isBrief }: { order: GoldOrder; isBrief
         { label: t("gold.form.payment"), value: !isBrief && source },
         {
           label: t("gold.detail.gramPrice"),
-          value: !isBrief && gramPrice && formatMoney(gramPrice, "TRY", getPriceFormat(gramPrice)),
+          value:
+            !isBrief &&
+            gramPrice &&
+            formatMoney(gramPrice, "TRY", getExactPriceFormat("XAU", gramPrice)),
         },
         {
           label: t("common.total"),

@@ -8,7 +8,12 @@ import { getPriceFormat, type Rate } from "@/lib/markets/useRates";
 import { useCompactLayout } from "@/lib/useCompactLayout";
 import { space } from "@/styles/tokens";
 
-export function BankPrices({ prices }: { prices: Pick<Rate, "buy" | "sell"> | undefined }) {
+interface BankPricesProps {
+  currency: Rate["currency"];
+  prices: Pick<Rate, "buy" | "sell"> | undefined;
+}
+
+export function BankPrices({ currency, prices }: BankPricesProps) {
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
   const sellAlign = useCompactLayout() ? undefined : ("right" as const);
@@ -24,7 +29,7 @@ export function BankPrices({ prices }: { prices: Pick<Rate, "buy" | "sell"> | un
             {label}
           </Text>
           <Text variant="rowTitle" align={align} tabular>
-            {price ? formatMoney(price, "TRY", getPriceFormat(price)) : "–"}
+            {price ? formatMoney(price, "TRY", getPriceFormat(currency)) : "–"}
           </Text>
         </Stack>
       ))}

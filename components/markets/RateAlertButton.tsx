@@ -130,7 +130,7 @@ function PriceField({ control, rate }: { control: Control<{ price: string }>; ra
       }
       label={t("markets.alerts.price")}
       hint={t(`markets.alerts.hints.${getDirection(price, rate)}`, {
-        mid: formatMoney(rate.mid, "TRY", getPriceFormat(rate.mid)),
+        mid: formatMoney(rate.mid, "TRY", getPriceFormat(rate.currency)),
       })}
     />
   );

@@ -57,7 +57,7 @@ export function RateCard({ currency, rate, prices = rate, ...action }: RateCardP
         values={points.map((point) => point.mid)}
         label={t("markets.detail.chart", { name, range: t("markets.ranges.day") })}
       />
-      <BankPrices prices={prices} />
+      <BankPrices currency={currency} prices={prices} />
     </Card>
   );
 }

@@ -54,7 +54,7 @@ export function RateChart({ rate, range, history, onPickPrice }: RateChartProps)
       <Stack gap="xs" style={styles.headline}>
         <Overline>{t("markets.detail.mid", { pair: rate.pair })}</Overline>
         <Text variant="title" tabular>
-          {formatMoney(displayed.mid, "TRY", getPriceFormat(displayed.mid))}
+          {formatMoney(displayed.mid, "TRY", getPriceFormat(rate.currency))}
         </Text>
         <Row style={styles.caption}>
           <RateChange isBadge change={rangeChange} />
@@ -83,7 +83,7 @@ export function RateChart({ rate, range, history, onPickPrice }: RateChartProps)
           </QueryView>
         </Stack>
       )}
-      <BankPrices prices={displayed} />
+      <BankPrices currency={rate.currency} prices={displayed} />
     </Card>
   );
 }

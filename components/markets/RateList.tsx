@@ -71,7 +71,7 @@ function RateRow({ rate }: { rate: Rate }) {
   const isCompact = useCompactLayout();
   const columnStyle = useColumnStyle();
   const change = useChangeAppearance(rate.change);
-  const { decimalPlaces } = getPriceFormat(rate.mid);
+  const { decimalPlaces } = getPriceFormat(rate.currency);
   const [buy, sell] = [rate.buy, rate.sell].map((price) => formatNumber(price, decimalPlaces));
   const name = t(`markets.assetNames.${rate.currency}`);
   const prices = [`${t("markets.bankBuys")} ${buy}`, `${t("markets.bankSells")} ${sell}`];

@@ -5,6 +5,7 @@ import { Card, Divider } from "@/components/Card";
 import { Stack } from "@/components/Stack";
 import { SummaryLine } from "@/components/SummaryLine";
 import { useFormat } from "@/lib/i18n/useFormat";
+import { getPriceFormat } from "@/lib/markets/useRates";
 import { useSavingFormat } from "@/lib/saving/useSavingFormat";
 import type { SavingOrderDetail } from "@/lib/saving/useSavingOrders";
 
@@ -13,8 +14,8 @@ import { GoalProgress } from "./GoalProgress";
 /** Shows the quantity that the order has bought, its cost and its current value. */
 export function ProgressCard({ order }: { order: SavingOrderDetail }) {
   const { t } = useTranslation();
-  const { formatBalance } = useFormat();
-  const { formatName, formatPrice } = useSavingFormat();
+  const { formatBalance, formatMoney } = useFormat();
+  const { formatName } = useSavingFormat();
   const { quantity, cost, averageCost } = order.progress;
 
   return (
@@ -33,7 +34,7 @@ export function ProgressCard({ order }: { order: SavingOrderDetail }) {
           <Stack gap="sm">
             <SummaryLine
               label={t("saving.progress.averageCost")}
-              value={formatPrice(averageCost)}
+              value={formatMoney(averageCost, "TRY", getPriceFormat(order.currency))}
             />
             <SummaryLine label={t("saving.progress.cost")} value={formatBalance(cost, "TRY")} />
             <SummaryLine

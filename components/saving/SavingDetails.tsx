@@ -38,7 +38,7 @@ export function PlanDetails({ plan, currency }: { plan: SavingPlan; currency: Cu
     <DetailList
       title={t("saving.plan.title")}
       details={[
-        { label: t("saving.plan.price"), value: formatPrice(estimate.price) },
+        { label: t("saving.plan.price"), value: formatPrice(estimate.price, currency) },
         { label: t("saving.plan.quantity"), value: formatQuantity(estimate.quantity, currency) },
         {
           label: t("saving.plan.tax"),
@@ -80,7 +80,7 @@ export function TermsDetails({ terms, currency, nextDate }: TermsDetailsProps) {
           label: t(nextDate ? "saving.terms.nextDate" : "saving.terms.startDate"),
           value: formatDate(nextDate ?? terms.startDate, "longDate"),
         },
-        { label: t("saving.terms.maxPrice"), value: maxPrice && formatPrice(maxPrice) },
+        { label: t("saving.terms.maxPrice"), value: maxPrice && formatPrice(maxPrice, currency) },
         {
           label: t("saving.terms.goal"),
           value: goalQuantity && formatQuantity(goalQuantity, currency),

@@ -69,7 +69,7 @@ function RunRow({ run, currency }: { run: SavingOrderDetail["runs"][number]; cur
       icon="checkmark"
       tone="positive"
       title={title}
-      subtitle={t("saving.runs.price", { price: formatPrice(price) })}
+      subtitle={t("saving.runs.price", { price: formatPrice(price, currency) })}
       value={formatBalance(quantity, currency)}
       valueCaption={formatBalance(total, "TRY")}
       onPress={openReceipt}

@@ -57,7 +57,7 @@ function MaxPriceField({ control, currency }: FieldsProps) {
     control,
     name: "maxPrice",
     label: t("saving.terms.maxPrice"),
-    hint: rate && t("saving.form.hints.maxPrice", { price: formatPrice(rate.sell) }),
+    hint: rate && t("saving.form.hints.maxPrice", { price: formatPrice(rate.sell, currency) }),
   } as const;
 
   if (currency === "XAU") return <FormAmountField {...fieldProps} currency="TRY" />;

@@ -13,7 +13,7 @@ const QUOTE_MILLISECONDS = 30_000;
 const PRICES: Record<QuotedCurrency, Pick<Rate, "buy" | "sell" | "mid">> = {
   USD: { buy: "48.125000", sell: "48.614000", mid: "48.369500" },
   EUR: { buy: "55.842000", sell: "56.409000", mid: "56.125500" },
-  XAU: { buy: "5963.146200", sell: "6011.400000", mid: "5987.273100" },
+  XAU: { buy: "5963.140000", sell: "6011.400000", mid: "5987.270000" },
   XAG: { buy: "78.310000", sell: "79.890000", mid: "79.100000" },
 };
 

@@ -1,6 +1,6 @@
 import type { Schemas } from "@/lib/api/types";
 import type { Query } from "@/lib/api/useApiQuery";
-import { Decimal } from "@/utils/money";
+import { type Currency, Decimal } from "@/utils/money";
 
 import { usePolledQuery } from "./usePolledQuery";
 
@@ -10,11 +10,16 @@ export type RateRange = Schemas["RateRange"];
 export type QuotedCurrency = Rate["currency"];
 
 export const QUOTED_CURRENCIES: QuotedCurrency[] = ["USD", "EUR", "XAU", "XAG"];
-const MIN_LARGE_PRICE = 100;
 
-/** Returns four decimals for a price below MIN_LARGE_PRICE, and two otherwise (gold in TRY). */
-export function getPriceFormat(price: string): { decimalPlaces: number } {
-  return { decimalPlaces: new Decimal(price).lessThan(MIN_LARGE_PRICE) ? 4 : 2 };
+/** Returns the precision at which the server prices one unit of `asset`. */
+export function getPriceFormat(asset: Currency): { decimalPlaces: number } {
+  return { decimalPlaces: asset === "XAU" ? 2 : 4 };
+}
+
+/** Like `getPriceFormat`, but keeps any further decimals that a total was calculated from. */
+export function getExactPriceFormat(asset: Currency, price: string): { decimalPlaces: number } {
+  const { decimalPlaces } = getPriceFormat(asset);
+  return { decimalPlaces: Math.max(decimalPlaces, new Decimal(price).decimalPlaces()) };
 }
 
 /** Returns the change from the first of `points` to `mid` as a ratio, or null without points. */

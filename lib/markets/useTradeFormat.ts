@@ -4,7 +4,7 @@ import { useFormat } from "@/lib/i18n/useFormat";
 import type { Currency } from "@/utils/money";
 
 import type { Quote } from "./useQuote";
-import { getPriceFormat } from "./useRates";
+import { getExactPriceFormat } from "./useRates";
 
 export type UnitPrice = Pick<Quote, "baseCurrency" | "counterCurrency" | "price">;
 type TradeLegs = Pick<Quote, "fromAmount" | "fromCurrency" | "toAmount" | "toCurrency">;
@@ -23,8 +23,7 @@ export function useTradeFormat() {
   /** Formats the price of one unit, such as `1 gr altın = $124,91`. */
   function formatUnitPrice({ baseCurrency, counterCurrency, price }: UnitPrice): string {
     const unit = formatQuantity("1", baseCurrency, 0);
-    // Gold's price in EUR or silver can be small enough for `getPriceFormat` to give four decimals.
-    const decimalPlaces = baseCurrency === "XAU" ? 2 : getPriceFormat(price).decimalPlaces;
+    const { decimalPlaces } = getExactPriceFormat(baseCurrency, price);
     return `${unit} = ${formatQuantity(price, counterCurrency, decimalPlaces)}`;
   }
 

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import { useFormat } from "@/lib/i18n/useFormat";
-import { getPriceFormat } from "@/lib/markets/useRates";
+import { getExactPriceFormat } from "@/lib/markets/useRates";
 import { useTradeFormat } from "@/lib/markets/useTradeFormat";
 import type { Currency } from "@/utils/money";
 
@@ -13,7 +13,8 @@ export function useSavingFormat() {
   const { formatQuantity } = useTradeFormat();
 
   return {
-    formatPrice: (price: string) => formatMoney(price, "TRY", getPriceFormat(price)),
+    formatPrice: (price: string, asset: Currency) =>
+      formatMoney(price, "TRY", getExactPriceFormat(asset, price)),
     formatName: ({ name, currency }: Pick<SavingOrder, "name" | "currency">) =>
       name || t(`common.currencyNames.${currency}`),
     /** Formats the quantity that one run buys, or the TRY amount that it spends. */

@@ -28,19 +28,13 @@ export function useTermsForm(send: (terms: SavingTerms) => Promise<void>, order?
   const { language, formatNumber } = useFormat();
   const formatValue = (value: string | null | undefined) =>
     value ? formatNumber(value, Math.max(2, new Decimal(value).decimalPlaces())) : "";
-  // The API accepts more decimals for a gold price than the form's two. Rounding down ensures that
-  // saving the form never raises `maxPrice`.
-  const maxPrice =
-    order?.maxPrice && order.currency === "XAU"
-      ? new Decimal(order.maxPrice).toFixed(2, Decimal.ROUND_DOWN)
-      : order?.maxPrice;
   const form = useForm<TermsValues>({
     mode: "onTouched",
     defaultValues: {
       basis: order?.quantity ? "quantity" : "amount",
       amount: formatValue(order?.amount),
       quantity: formatValue(order?.quantity),
-      maxPrice: formatValue(maxPrice),
+      maxPrice: formatValue(order?.maxPrice),
       name: order?.name ?? "",
       goalQuantity: formatValue(order?.goalQuantity),
     },

@@ -104,7 +104,7 @@ def test_card_is_charged_the_quoted_price_rounded_up(bank, client, buyer):
 
     order = client.post("/gold-orders", body).json()
 
-    assert (order["amount"], bank.get_balance(buyer.account)) == ("60114.02", "39885.98")
+    assert (order["amount"], bank.get_balance(buyer.account)) == ("60114.10", "39885.90")
 
 
 def test_expired_draft_returns_410(bank, client, buyer):
@@ -124,7 +124,7 @@ def test_card_frozen_after_the_summary_is_rejected(bank, client, buyer):
 
 
 def test_order_above_the_credit_card_limit_returns_insufficient_funds(bank, client, buyer):
-    card = create_credit_card(bank, buyer.customer, limit="60114.01")
+    card = create_credit_card(bank, buyer.customer, limit="60114.09")
 
     assert get_error(create_gold_draft(client, card)) == (422, "insufficient_funds")
 

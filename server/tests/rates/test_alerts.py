@@ -102,5 +102,5 @@ def test_gold_alert_notification_has_two_decimals(bank, client):
     publish_prices(bank, XAU=("6001.1462", "6050.4011"))
 
     assert list_messages(client) == [
-        "Gram altın hedefinize yükseldi: 6.000,12 TL. Güncel kur 6.025,77 TL."
+        "Gram altın hedefinize yükseldi: 6.000,13 TL. Güncel kur 6.025,78 TL."
     ]

@@ -26,7 +26,7 @@ def test_buying_uses_the_banks_sell_price_and_adds_tax(client, lira, gold):
 def test_selling_uses_the_banks_buy_price_without_tax(client, lira, gold):
     response = request_quote(client, gold, lira, fromAmount="2")
 
-    assert get_amounts(response) == ("2.00", "0.00", "11926.29")
+    assert get_amounts(response) == ("2.00", "0.00", "11926.28")
 
 
 def test_100_lira_is_charged_only_the_price_of_the_gram_fraction_it_buys(client, lira, gold):
@@ -50,7 +50,7 @@ def test_buying_silver_has_no_tax(bank, trader, client, lira):
 def test_arbitrage_shows_the_cross_rate_and_has_no_tax(client, dollars, gold):
     quote = request_quote(client, dollars, gold, toAmount="1").json()
 
-    assert (quote["pair"], quote["buy"], quote["sell"]) == ("XAU/USD", "145.442590", "150.285000")
+    assert (quote["pair"], quote["buy"], quote["sell"]) == ("XAU/USD", "145.440000", "150.290000")
     assert (quote["fromAmount"], quote["tax"]) == ("150.29", "0.00")
 
 

@@ -6,6 +6,7 @@ from dev.seed.context import SeedContext, SeedEvent
 from kervan.common.database.transaction import Transaction
 from kervan.rates.history import SERIES, delete_expired_samples, store_samples
 from kervan.rates.jobs import refresh_rates
+from kervan.rates.prices import round_feed_rate
 
 
 def store_rate_history(transaction: Transaction) -> None:
@@ -14,7 +15,8 @@ def store_rate_history(transaction: Transaction) -> None:
         for series in SERIES.values()
         for index in range(1, series.duration // series.period + 1)
     }
-    store_samples(transaction, [rate for time in sorted(times) for rate in simulate_rates(time)])
+    rates = [round_feed_rate(rate) for time in sorted(times) for rate in simulate_rates(time)]
+    store_samples(transaction, rates)
     delete_expired_samples(transaction)
 
 

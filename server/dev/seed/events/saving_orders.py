@@ -10,6 +10,7 @@ from kervan.common.calendar import get_local_date
 from kervan.common.database.transaction import Transaction
 from kervan.common.money import Currency
 from kervan.rates.current import store_current_rates
+from kervan.rates.prices import round_feed_rate
 from kervan.saving_orders.models import SavingFrequency
 from kervan.saving_orders.runs import execute_due_runs
 from kervan.saving_orders.schemas import SavingOrderRequest
@@ -23,7 +24,8 @@ def start_order(transaction: Transaction, user: User, request: SavingOrderReques
 
 
 def execute_runs(transaction: Transaction, account_id: str) -> None:
-    store_current_rates(transaction, simulate_rates(transaction.now))
+    rates = [round_feed_rate(rate) for rate in simulate_rates(transaction.now)]
+    store_current_rates(transaction, rates)
     execute_due_runs(transaction, account_id, get_local_date(transaction.now))
 
 

@@ -1,6 +1,6 @@
 """Rate alerts, which notify a user once when the mid price reaches their target."""
 
-from decimal import Decimal
+from decimal import ROUND_CEILING, ROUND_FLOOR, Decimal
 
 from sqlalchemy import ColumnElement, and_, bindparam, delete, or_, select
 
@@ -16,7 +16,7 @@ from kervan.notifications.sending import Notice, build_notification
 from kervan.rates.current import get_current_rates
 from kervan.rates.errors import RateAlertLimitError, RateAlertReachedError, RatesUnavailableError
 from kervan.rates.models import RateAlert, RateAlertDirection
-from kervan.rates.prices import calculate_mid
+from kervan.rates.prices import calculate_mid, round_price
 from kervan.rates.schemas import RateAlertRequest, RateAlertResponse
 
 BATCH_SIZE = 200
@@ -46,9 +46,7 @@ DELETE_ALERTS = delete(RateAlert).where(RateAlert.id.in_(bindparam("alert_ids", 
 
 def list_alerts(transaction: Transaction, actor: Actor) -> Page[RateAlertResponse]:
     alerts = transaction.fetch_all(SELECT_USER_ALERTS, user_id=actor.user_id)
-    return Page[RateAlertResponse](
-        items=[RateAlertResponse.model_validate(item) for item in alerts]
-    )
+    return Page[RateAlertResponse](items=[_build_alert_response(item) for item in alerts])
 
 
 def create_alert(
@@ -60,12 +58,12 @@ def create_alert(
     requested_values = (request.currency, request.direction, request.price)
     for alert in alerts:
         if (alert.currency, alert.direction, alert.price) == requested_values:
-            return RateAlertResponse.model_validate(alert)
+            return _build_alert_response(alert)
     if len(alerts) >= transaction.settings.max_rate_alert_count:
         raise RateAlertLimitError(f"user_id={actor.user_id} has alert_count={len(alerts)}")
     _require_unreached_price(transaction, request)
     alert = RateAlert(user_id=actor.user_id, created_at=transaction.now, **dict(request))
-    return RateAlertResponse.model_validate(transaction.insert_record(alert))
+    return _build_alert_response(transaction.insert_record(alert))
 
 
 def delete_alert(transaction: Transaction, actor: Actor, alert_id: str) -> None:
@@ -77,7 +75,7 @@ def delete_alert(transaction: Transaction, actor: Actor, alert_id: str) -> None:
 def send_due_alerts(transaction: Transaction) -> int:
     """Notify and delete one batch of alerts whose price is reached, and return its size."""
     mids = {
-        currency: calculate_mid(rate.buy, rate.sell)
+        currency: calculate_mid(rate.buy, rate.sell, rate.currency)
         for currency, rate in get_current_rates(transaction).items()
     }
     if not mids:
@@ -92,8 +90,8 @@ def send_due_alerts(transaction: Transaction) -> int:
     for alert in alerts:
         body = BODIES[alert.direction].fill_template(
             name=CURRENCY_NAMES[alert.currency],
-            target=_localize_price(alert.price, alert.currency),
-            price=_localize_price(mids[alert.currency], alert.currency),
+            target=_localize_price(_round_target(alert)),
+            price=_localize_price(mids[alert.currency]),
         )
         notice = Notice(TITLE, body, NotificationTarget.RATE, alert.currency)
         notifications.append(build_notification(transaction, alert.user_id, notice))
@@ -103,9 +101,20 @@ def send_due_alerts(transaction: Transaction) -> int:
     return len(alerts)
 
 
-def _localize_price(price: Decimal, currency: Currency) -> LocalizedText:
-    is_whole_kurus = round_amount(price) == price
-    decimal_places = 2 if is_whole_kurus or currency is Currency.XAU else 4
+def _build_alert_response(alert: RateAlert) -> RateAlertResponse:
+    response = RateAlertResponse.model_validate(alert)
+    response.price = _round_target(alert)
+    return response
+
+
+def _round_target(alert: RateAlert) -> Decimal:
+    """Return the first mid price that reaches `alert.price`, which can have more decimals."""
+    is_above = alert.direction is RateAlertDirection.ABOVE
+    return round_price(alert.price, alert.currency, ROUND_CEILING if is_above else ROUND_FLOOR)
+
+
+def _localize_price(price: Decimal) -> LocalizedText:
+    decimal_places = 2 if round_amount(price) == price else 4
     return localize_money(price, Currency.TRY, decimal_places)
 
 
@@ -123,7 +132,7 @@ def _require_unreached_price(transaction: Transaction, request: RateAlertRequest
     rate = get_current_rates(transaction).get(request.currency)
     if rate is None:
         raise RatesUnavailableError(f"currency={request.currency} has no rate")
-    mid = calculate_mid(rate.buy, rate.sell)
+    mid = calculate_mid(rate.buy, rate.sell, rate.currency)
     is_above = request.direction is RateAlertDirection.ABOVE
     if request.price <= mid if is_above else request.price >= mid:
         raise RateAlertReachedError(f"mid={mid} has reached price={request.price}", field="price")

@@ -64,7 +64,8 @@ def list_rates(transaction: Transaction) -> Page[RateResponse]:
 def _build_rate_response(
     transaction: Transaction, rate: CurrentRate, close: RateSample | None
 ) -> RateResponse:
-    mid = calculate_mid(rate.buy, rate.sell)
+    mid = calculate_mid(rate.buy, rate.sell, rate.currency)
+    closing_mid = calculate_mid(close.buy, close.sell, close.currency) if close else None
     return RateResponse(
         pair=f"{rate.currency}/{Currency.TRY}",
         currency=rate.currency,
@@ -74,6 +75,6 @@ def _build_rate_response(
         quoted_at=rate.quoted_at,
         quote_id=f"{rate.currency}-{rate.quoted_at:%Y%m%d%H%M%S}",
         expires_at=rate.quoted_at + timedelta(seconds=transaction.settings.quote_ttl_seconds),
-        change=round_rate(mid / calculate_mid(close.buy, close.sell) - 1) if close else None,
+        change=round_rate(mid / closing_mid - 1) if closing_mid else None,
         is_stale=is_rate_stale(transaction, rate.quoted_at),
     )

@@ -66,8 +66,8 @@ def store_samples(transaction: Transaction, rates: Collection[FeedRate]) -> None
             "period_start": _get_period_start(rate.quoted_at, SERIES[chart_range].period),
             "buy": rate.buy,
             "sell": rate.sell,
-            "low": calculate_mid(rate.buy, rate.sell),
-            "high": calculate_mid(rate.buy, rate.sell),
+            "low": calculate_mid(rate.buy, rate.sell, rate.currency),
+            "high": calculate_mid(rate.buy, rate.sell, rate.currency),
             "quoted_at": rate.quoted_at,
         }
         for chart_range in RateRange
@@ -102,7 +102,7 @@ def list_rate_points(
             quoted_at=sample.quoted_at,
             buy=sample.buy,
             sell=sample.sell,
-            mid=calculate_mid(sample.buy, sample.sell),
+            mid=calculate_mid(sample.buy, sample.sell, currency),
             low=sample.low,
             high=sample.high,
         )

@@ -13,7 +13,7 @@ from kervan.common.services import Services
 from kervan.gateways.http import GatewayError
 from kervan.gateways.rates import FeedRate
 from kervan.rates.errors import RatesUnavailableError
-from kervan.rates.prices import is_rate_stale
+from kervan.rates.prices import is_rate_stale, round_feed_rate
 
 
 def consume_quote_limit(transaction: Transaction, actor: Actor) -> None:
@@ -21,9 +21,14 @@ def consume_quote_limit(transaction: Transaction, actor: Actor) -> None:
     consume_rate_limit(transaction, "quote", actor.user_id, limit, timedelta(minutes=1))
 
 
+def fetch_rounded_rates(services: Services) -> list[FeedRate]:
+    """Read the feed and round its prices. No other function calls the gateway."""
+    return [round_feed_rate(rate) for rate in services.gateways.rates.fetch_rates()]
+
+
 async def fetch_live_rates(services: Services) -> list[FeedRate]:
     try:
-        return await to_thread.run_sync(services.gateways.rates.fetch_rates)
+        return await to_thread.run_sync(fetch_rounded_rates, services)
     except GatewayError as error:
         raise RatesUnavailableError(
             f"fetching rates from the core service failed: {error}"

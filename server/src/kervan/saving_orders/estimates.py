@@ -2,13 +2,14 @@
 
 import math
 from datetime import date, timedelta
-from decimal import Decimal
+from decimal import ROUND_FLOOR, Decimal
 
 from dateutil.relativedelta import relativedelta
 
 from kervan.common.money import Currency
 from kervan.common.settings import Settings
 from kervan.rates.models import CurrentRate
+from kervan.rates.prices import round_price
 from kervan.saving_orders.models import SavingFrequency, SavingOrder
 from kervan.saving_orders.schemas import SavingEstimate
 from kervan.trading import pricing
@@ -38,6 +39,13 @@ def calculate_budget(settings: Settings, order: SavingOrder) -> Decimal | None:
         return None
     tax_rate = get_tax_rate(settings, Currency.TRY, order.currency)
     return pricing.calculate_amount_before_tax(order.amount, tax_rate)
+
+
+def round_max_price(order: SavingOrder) -> Decimal | None:
+    """Returns the highest price that `max_price`, which can have more decimals, allows."""
+    if order.max_price is None:
+        return None
+    return round_price(order.max_price, order.currency, ROUND_FLOOR)
 
 
 def estimate_run(settings: Settings, order: SavingOrder, rate: CurrentRate) -> SavingEstimate:

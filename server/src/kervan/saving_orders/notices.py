@@ -9,6 +9,7 @@ from kervan.ledger.errors import InsufficientFundsError
 from kervan.notifications.models import NotificationTarget
 from kervan.notifications.sending import Notice, notify_account_users
 from kervan.payment_controls.errors import NoEligibleApproverError
+from kervan.rates.prices import get_price_decimal_places
 from kervan.saving_orders.estimates import format_counterparty
 from kervan.saving_orders.models import SavingOrder
 from kervan.scheduled_transfers.notices import CAUSES as SCHEDULE_CAUSES
@@ -51,8 +52,6 @@ CAUSES = {
     ForbiddenError.code: NO_PERMISSION,
     NotFoundError.code: NO_PERMISSION,
 }
-PRICE_DECIMAL_PLACES = 4
-GOLD_PRICE_DECIMAL_PLACES = 2
 
 
 def notify_purchase_completed(transaction: Transaction, order: SavingOrder, trade: FxTrade) -> None:
@@ -74,8 +73,7 @@ def notify_run_failed(transaction: Transaction, order: SavingOrder, error_code: 
 def notify_price_too_high(
     transaction: Transaction, order: SavingOrder, price: Decimal, max_price: Decimal
 ) -> None:
-    is_gold = order.currency is Currency.XAU
-    decimal_places = GOLD_PRICE_DECIMAL_PLACES if is_gold else PRICE_DECIMAL_PLACES
+    decimal_places = get_price_decimal_places(order.currency)
     _notify_users(
         transaction,
         order,

@@ -23,7 +23,12 @@ from kervan.payment_controls.limits import always_exceeds_limit
 from kervan.rates.current import get_current_rates
 from kervan.rates.models import CurrentRate
 from kervan.rates.prices import is_rate_stale
-from kervan.saving_orders.estimates import count_runs_to_goal, estimate_run, get_run_date
+from kervan.saving_orders.estimates import (
+    count_runs_to_goal,
+    estimate_run,
+    get_run_date,
+    round_max_price,
+)
 from kervan.saving_orders.models import SavingOrder, SavingOrderStatus, SavingRun
 from kervan.saving_orders.progress import build_progress
 from kervan.saving_orders.schemas import (
@@ -147,4 +152,6 @@ def _select_visible_orders(transaction: Transaction, actor: Actor) -> Select[Sav
 
 def _build_summary(order: SavingOrder) -> SavingOrderResponse:
     summary = SavingOrderResponse.model_validate(order)
-    return summary.model_copy(update={"progress": build_progress(order)})
+    return summary.model_copy(
+        update={"max_price": round_max_price(order), "progress": build_progress(order)}
+    )

@@ -20,7 +20,7 @@ from kervan.rates.current import get_current_rates
 from kervan.rates.models import CurrentRate
 from kervan.rates.prices import is_rate_stale
 from kervan.saving_orders import notices
-from kervan.saving_orders.estimates import calculate_budget, get_run_date
+from kervan.saving_orders.estimates import calculate_budget, get_run_date, round_max_price
 from kervan.saving_orders.models import SavingOrder, SavingOrderStatus, SavingRun, SavingRunStatus
 from kervan.saving_orders.progress import add_completed_trade, is_goal_reached
 from kervan.scheduled_transfers.recurrence import is_overdue
@@ -123,9 +123,10 @@ def _skip_overdue_runs(transaction: Transaction, order: SavingOrder) -> SavingOr
 
 
 def _execute_run(transaction: Transaction, order: SavingOrder, rate: CurrentRate) -> None:
-    if order.max_price is not None and rate.sell > order.max_price:
+    max_price = round_max_price(order)
+    if max_price is not None and rate.sell > max_price:
         record_run(transaction, order, SavingRunStatus.SKIPPED, error_code=PRICE_ERROR_CODE)
-        notices.notify_price_too_high(transaction, order, rate.sell, order.max_price)
+        notices.notify_price_too_high(transaction, order, rate.sell, max_price)
         return
     try:
         with roll_back_on_api_error(transaction):

@@ -6,7 +6,7 @@ from decimal import ROUND_CEILING, ROUND_FLOOR, Decimal
 from fractions import Fraction
 
 from kervan.common.money import MINOR_UNIT, Currency, round_amount
-from kervan.rates.prices import round_rate
+from kervan.rates.prices import round_price
 
 
 @dataclass(frozen=True, slots=True)
@@ -38,13 +38,13 @@ TRY_PRICE = Price(Currency.TRY, Decimal(1), Decimal(1))
 
 
 def build_pair(first: Price, second: Price) -> Pair:
-    """Build the pair. A cross rate equals two trades through TRY, so no route is cheaper."""
+    """Build the pair. A cross rate is that of two trades through TRY, in the bank's favour."""
     counter, base = sorted((first, second), key=lambda price: price.buy + price.sell)
     return Pair(
         base.currency,
         counter.currency,
-        buy=round_rate(base.buy / counter.sell, ROUND_FLOOR),
-        sell=round_rate(base.sell / counter.buy, ROUND_CEILING),
+        buy=round_price(base.buy / counter.sell, base.currency, ROUND_FLOOR),
+        sell=round_price(base.sell / counter.buy, base.currency, ROUND_CEILING),
     )
 
 

@@ -10,7 +10,7 @@ def build_trade_terms(trade: FxTrade) -> TradeTerms:
         pair=f"{trade.base_currency}/{counter_currency}",
         buy=trade.buy,
         sell=trade.sell,
-        mid=calculate_mid(trade.buy, trade.sell),
+        mid=calculate_mid(trade.buy, trade.sell, trade.base_currency),
         quoted_at=trade.quoted_at,
         quote_id=trade.id,
         expires_at=trade.expires_at,
