@@ -26,6 +26,15 @@ test("a goal that is nearly reached does not show 100%", async () => {
   expect(screen.getByText("%99")).toBeOnTheScreen();
 });
 
+test("a run that staff reversed is not shown as a purchase", async () => {
+  const trade = { tradeId: "trade", tradeStatus: "completed", price: "5000", quantity: "1.00" };
+  const run = { ...trade, id: "1", dueDate: "2027-01-05", total: "5010.00", isCorrected: true };
+
+  await renderOrder({ runs: [run] });
+
+  expect(await screen.findByText("Bankamızca geri alındı")).toBeOnTheScreen();
+});
+
 test("a skipped run shows its cause", async () => {
   const run = { id: "1", dueDate: "2027-01-05", status: "skipped" };
 

@@ -51,6 +51,16 @@ function RunRow({ run, currency }: { run: SavingOrderDetail["runs"][number]; cur
       />
     );
   }
+  if (run.isCorrected) {
+    return (
+      <ListRow
+        icon="arrow-undo-outline"
+        tone="warning"
+        title={title}
+        subtitle={t("saving.runs.reversed")}
+      />
+    );
+  }
   const openReceipt = () => navigation.navigate("TradeReceipt", { tradeId });
   if (run.tradeStatus !== "completed") {
     const isPending = run.tradeStatus === "pending_approval";

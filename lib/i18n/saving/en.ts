@@ -98,6 +98,7 @@ export const en: typeof tr = {
     price: "At {{price}}",
     pending: "Awaiting approval",
     notApproved: "Not bought: not approved",
+    reversed: "Reversed by the bank",
     skipped: "Skipped",
     failed: "Not bought",
     price_above_maximum: "Skipped: above your highest price",

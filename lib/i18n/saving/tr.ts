@@ -97,6 +97,7 @@ export const tr = {
     price: "Fiyat {{price}}",
     pending: "Onay bekliyor",
     notApproved: "Alınmadı: onaylanmadı",
+    reversed: "Bankamızca geri alındı",
     skipped: "Atlandı",
     failed: "Alınamadı",
     price_above_maximum: "Atlandı: fiyat sınırınızın üzerindeydi",

@@ -25,7 +25,11 @@ def add_saving_totals() -> None:
             SELECT run.order_id, SUM(trade.to_amount) AS quantity,
                 SUM(trade.from_amount + trade.tax) AS cost
             FROM saving_runs run JOIN fx_trades trade ON trade.id = run.trade_id
-            WHERE trade.status = 'completed'
+            WHERE trade.status = 'completed' AND NOT EXISTS (
+                SELECT 1 FROM postings original
+                JOIN postings correction ON correction.subject_id = original.entry_id
+                WHERE original.subject_id = trade.id AND correction.subject_type = 'correction'
+            )
             GROUP BY run.order_id
         ) totals ON totals.order_id = saving_orders.id
         SET saved_quantity = totals.quantity, total_cost = totals.cost

@@ -10,7 +10,7 @@ from kervan.transfers.models import Transfer
 from tests.support.bank import OTHER_BANK_IBAN, get_error, run_in_parallel
 from tests.support.bulk_payments import HEADER, build_payroll, list_rows, submit_file, upload_file
 from tests.support.corporate import send_decision
-from tests.support.staff import decide_as_second_employee, sign_in_staff
+from tests.support.staff import correct_entry_of
 
 
 @pytest.fixture
@@ -150,11 +150,19 @@ def test_only_the_row_that_staff_reversed_has_a_correction_time(bank, company, m
     bank.run_worker()
     transfer = bank.list_records(Transfer)[0]
 
-    sign_in_staff(bank).post(f"/staff/entries/{transfer.entry_id}/correction", reason="Fraud")
-    decide_as_second_employee(bank)
+    correct_entry_of(bank, transfer.id)
 
     rows = list_rows(maker, submitted)
     assert [row["transferId"] for row in rows if row["correctedAt"]] == [transfer.id]
+
+
+def test_row_that_staff_reversed_counts_as_unpaid(bank, company, maker):
+    submitted = submit_file(maker, company.account, build_payroll(2)).json()
+    bank.run_worker()
+
+    correct_entry_of(bank, bank.list_records(Transfer)[0].id)
+
+    assert maker.get(f"/bulk-payments/{submitted['id']}").json()["unpaidCount"] == 1
 
 
 def test_individual_cannot_upload(bank):

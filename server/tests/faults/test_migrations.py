@@ -151,10 +151,14 @@ def test_only_a_running_schedule_is_exempt_from_the_default_limit(engine, status
         assert connection.scalar(select(ScheduledTransfer.is_exempt_from_default_limit)) is expected
 
 
-def test_saving_order_gets_the_totals_of_its_completed_trades(engine):
+def test_saving_order_gets_the_totals_of_its_completed_uncorrected_trades(engine):
     migrate_database(engine, "0064")
     populate_new_tables(engine, {})
     statuses = {"first": "completed", "second": "completed", "third": "pending_approval"}
+    statuses |= {"corrected": "completed"}
+    original = {"id": 2, "entry_id": "entry", "subject_id": "corrected"}
+    correction = {"id": 3, "subject_type": "correction", "subject_id": "entry"}
+    insert_rows(engine, "postings", [original, correction])
     amounts = {"from_amount": 5000, "tax": 10, "to_amount": Decimal("1.25")}
     insert_rows(engine, "saving_orders", [{"id": "order"}])
     for day, (trade_id, status) in enumerate(statuses.items(), start=1):

@@ -11,6 +11,7 @@ from tests.support.bank import run_in_parallel
 from tests.support.financing import run_worker_at, set_local_time
 from tests.support.markets import publish_prices
 from tests.support.saving_orders import create_saving_order, list_saving_notices, read_order
+from tests.support.staff import correct_entry_of
 
 FIRST_RUN, SECOND_RUN, THIRD_RUN = "2027-02-03 09:00", "2027-02-10 09:00", "2027-02-17 09:00"
 
@@ -189,3 +190,23 @@ def test_order_ends_at_its_goal(bank, client, saver, gold):
 
     status = read_order(bank, saver.user, order)["status"]
     assert (status, bank.get_balance(gold)) == ("completed", "2.00")
+
+
+@pytest.fixture
+def corrected_order(bank, client, saver):
+    """An order with two runs of 1 g, of which staff reversed the first."""
+    order = create_saving_order(client, saver)
+    run_worker_at(bank, FIRST_RUN)
+    correct_entry_of(bank, bank.list_records(FxTrade)[0].id)
+    run_worker_at(bank, SECOND_RUN)
+    return read_order(bank, saver.user, order)
+
+
+def test_corrected_trade_is_not_part_of_the_progress(corrected_order):
+    progress = corrected_order["progress"]
+
+    assert (progress["quantity"], progress["cost"]) == ("1.00", "5010.00")
+
+
+def test_only_the_run_of_a_corrected_trade_is_marked(corrected_order):
+    assert [run["isCorrected"] for run in corrected_order["runs"]] == [False, True]

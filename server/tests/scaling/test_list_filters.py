@@ -3,10 +3,12 @@
 import pytest
 
 from benchmarks.row_copies import copy_history
+from benchmarks.statement_profiles import profile_statements
 from kervan.auth.models import Role
 from kervan.gold_orders.holdings import list_undelivered_grams
-from tests.scaling.read_counts import count_added_reads, count_added_request_reads
+from tests.scaling.read_counts import COPY_COUNT, count_added_reads, count_added_request_reads
 from tests.support import bills
+from tests.support.staff import correct_entry_of
 
 JANUARY_2020 = {"from": "2020-01-01", "to": "2020-01-31"}
 
@@ -44,6 +46,17 @@ def test_date_filter_reads_no_row_outside_its_range(admin, path):
 def test_transfer_search_reads_no_row_that_does_not_match(admin, text):
     """The index entries that the search compares are not counted as row reads."""
     assert count_added_request_reads(admin, "/transfers", searchText=text) == 0
+
+
+def test_unsuccessful_group_reads_no_uncorrected_sent_transfer(bank, company, admin):
+    copy_history(bank.services.engine, COPY_COUNT)
+    transfer = admin.send_transfer(company.account, "20.00").json()
+    correct_entry_of(bank, transfer["id"])
+
+    with profile_statements(bank.services) as profile:
+        admin.get("/transfers", group="unsuccessful").raise_for_status()
+
+    assert profile.read_row_count < COPY_COUNT
 
 
 def test_user_filter_reads_no_event_of_another_user(company, admin):

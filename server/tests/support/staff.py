@@ -7,6 +7,7 @@ from http.cookies import SimpleCookie
 
 from dev.staff import SECOND_STAFF_NAME, STAFF_NAME, build_staff_profile, create_staff_user
 from kervan.common.crypto import hash_with_key
+from kervan.ledger.models import Posting
 from kervan.staff.console import LANGUAGE_COOKIE, SESSION_COOKIE
 from kervan.staff.sessions import start_staff_session
 from kervan.staff_approvals.models import StaffApproval, StaffApprovalStatus
@@ -72,6 +73,14 @@ def decide_as_second_employee(bank, action="approve", **fields):
     """Approve or reject the newest pending request as a new staff user. 303 means success."""
     second_employee = sign_in_staff(bank, name=SECOND_STAFF_NAME)
     return second_employee.post(f"{get_pending_approval_path(bank)}/{action}", **fields)
+
+
+def correct_entry_of(bank, subject_id):
+    """Reverse the only journal entry of `subject_id`, with a second employee's approval."""
+    postings = bank.list_records(Posting, Posting.subject_id == subject_id)
+    [entry_id] = {posting.entry_id for posting in postings}
+    sign_in_staff(bank).post(f"/staff/entries/{entry_id}/correction", reason="Fraud")
+    assert decide_as_second_employee(bank).status_code == 303
 
 
 def get_page_text(response):

@@ -5,7 +5,7 @@ import pytest
 from kervan.transfers.models import Transfer
 from tests.support.bank import get_error
 from tests.support.identity import reset_password
-from tests.support.staff import decide_as_second_employee, sign_in_staff
+from tests.support.staff import correct_entry_of, sign_in_staff
 from tests.support.statements import record_statements
 from tests.support.transfers import create_schedule, set_local_time
 
@@ -22,11 +22,6 @@ def request_correction(bank, transfer_id):
     sign_in_staff(bank).post(f"/staff/entries/{transfer.entry_id}/correction", reason="Fraud")
 
 
-def correct_transfer(bank, transfer_id):
-    request_correction(bank, transfer_id)
-    decide_as_second_employee(bank)
-
-
 def get_transfer(client, transfer_id):
     return client.get(f"/transfers/{transfer_id}").json()
 
@@ -34,7 +29,7 @@ def get_transfer(client, transfer_id):
 def test_detail_has_the_correction_time_and_keeps_its_status(bank, client, transfer):
     set_local_time(bank, "2027-02-03T12:30")
 
-    correct_transfer(bank, transfer["id"])
+    correct_entry_of(bank, transfer["id"])
 
     detail = get_transfer(bank.sign_in(client.user), transfer["id"])
     assert (detail["status"], detail["correctedAt"]) == ("sent", "2027-02-03T09:30:00Z")
@@ -44,7 +39,7 @@ def test_havale_has_a_correction_time(bank, sender, client):
     recipient_iban = bank.create_individual().account.iban
     havale = client.send_transfer(sender.account, "200.00", recipient_iban).json()
 
-    correct_transfer(bank, havale["id"])
+    correct_entry_of(bank, havale["id"])
 
     assert get_transfer(client, havale["id"])["correctedAt"] is not None
 
@@ -52,10 +47,36 @@ def test_havale_has_a_correction_time(bank, sender, client):
 def test_history_marks_only_the_corrected_transfer(bank, sender, client, transfer):
     client.send_transfer(sender.account, "1.00")
 
-    correct_transfer(bank, transfer["id"])
+    correct_entry_of(bank, transfer["id"])
 
     items = client.get("/transfers").json()["items"]
     assert [item["id"] for item in items if item["correctedAt"]] == [transfer["id"]]
+
+
+@pytest.mark.parametrize(("group", "expected"), [("sent", ["1.00"]), ("unsuccessful", ["200.00"])])
+def test_corrected_transfer_moves_to_the_unsuccessful_group(
+    bank, sender, client, transfer, group, expected
+):
+    client.send_transfer(sender.account, "1.00")
+
+    correct_entry_of(bank, transfer["id"])
+
+    items = client.get("/transfers", group=group).json()["items"]
+    assert [item["amount"] for item in items] == expected
+
+
+def test_corrected_transfer_does_not_count_against_the_daily_limit(bank, sender, client, transfer):
+    client.send_transfer(sender.account, "1.00")
+
+    correct_entry_of(bank, transfer["id"])
+
+    assert client.get("/transfer-limit").json()["usedToday"] == "1.00"
+
+
+def test_corrected_transfer_adds_no_recent_recipient(bank, client, transfer):
+    correct_entry_of(bank, transfer["id"])
+
+    assert client.get("/recipients").json()["items"] == []
 
 
 def test_unapproved_correction_does_not_mark_the_transfer(bank, client, transfer):
@@ -77,7 +98,7 @@ def test_scheduled_run_has_its_transfers_correction_time(bank, sender, client):
     bank.run_worker()
     [transfer] = bank.list_records(Transfer)
 
-    correct_transfer(bank, transfer.id)
+    correct_entry_of(bank, transfer.id)
 
     detail = bank.sign_in(sender.user).get(f"/scheduled-transfers/{schedule['id']}").json()
     assert detail["runs"][0]["correctedAt"] is not None
@@ -96,7 +117,7 @@ def test_recipient_of_a_corrected_transfer_is_not_exempt_in_a_security_period(ba
     client.send_transfer(owner.account, "1.00")
     fraudulent = client.send_transfer(owner.account, "200.00").json()
     bank.run_worker()
-    correct_transfer(bank, fraudulent["id"])
+    correct_entry_of(bank, fraudulent["id"])
     bank.clock.advance_time(minutes=1)
     reset_password(bank, owner.user)
 
@@ -116,7 +137,7 @@ def test_corrected_credit_is_marked_and_cannot_be_sent_back(bank, sender, client
     recipient = bank.create_individual()
     havale = client.send_transfer(sender.account, "200.00", recipient.account.iban).json()
 
-    correct_transfer(bank, havale["id"])
+    correct_entry_of(bank, havale["id"])
 
     line = get_latest_havale_line(bank, recipient)
     assert (line["correctedAt"] is not None, line["isCounterpartyPayable"]) == (True, False)
@@ -127,6 +148,6 @@ def test_correction_does_not_mark_another_line_of_the_account(bank, sender, clie
     havale = client.send_transfer(sender.account, "200.00", recipient.account.iban).json()
     client.send_transfer(sender.account, "1.00", recipient.account.iban)
 
-    correct_transfer(bank, havale["id"])
+    correct_entry_of(bank, havale["id"])
 
     assert get_latest_havale_line(bank, recipient)["correctedAt"] is None

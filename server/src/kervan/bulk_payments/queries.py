@@ -19,7 +19,7 @@ from kervan.common.schemas import Page
 from kervan.ledger.accounts import get_available_balance
 from kervan.payment_controls.approval_rules import ApprovalRules
 from kervan.payment_controls.signers import load_signers
-from kervan.transfers.corrections import fetch_correction_times
+from kervan.transfers.corrections import IS_CORRECTED, fetch_correction_times
 from kervan.transfers.models import Transfer, TransferStatus
 
 SELECT_ROWS = select(
@@ -31,6 +31,7 @@ SELECT_ROWS = select(
 IS_UNPAID = or_(
     BulkPaymentRow.problem.is_not(None),
     Transfer.status.in_([TransferStatus.FAILED, TransferStatus.CANCELLED]),
+    IS_CORRECTED,
 )
 COUNT_UNPAID_ROWS = select(func.count(BulkPaymentRow.id)).outerjoin(Transfer).where(IS_UNPAID)
 UNSTARTED_STATUSES = (

@@ -2,12 +2,33 @@
 
 from collections.abc import Collection, Sequence
 
+from sqlalchemy import bindparam, select
+from sqlalchemy.orm import aliased
+
 from kervan.common.database.transaction import Transaction
 from kervan.ledger.journal import Line, post_journal_entry
 from kervan.ledger.models import BankAccount, Posting, PostingKind, SubjectType
 
 # These accounts mirror the core service's movements, which a correction cannot undo.
 EXTERNAL_ACCOUNTS = frozenset({BankAccount.CLEARING, BankAccount.CASH})
+
+_correction = aliased(Posting)
+SELECT_CORRECTED_SUBJECT_IDS = (
+    select(Posting.subject_id)
+    .join_from(_correction, Posting, Posting.entry_id == _correction.subject_id)
+    .where(
+        _correction.account_id.in_(bindparam("account_ids", expanding=True)),
+        _correction.kind == PostingKind.REVERSAL,
+        _correction.subject_type == SubjectType.CORRECTION,
+    )
+    .distinct()
+)
+
+
+def fetch_corrected_subject_ids(transaction: Transaction, account_ids: Sequence[str]) -> list[str]:
+    """Return the ids of the transfers, trades and other records corrected on `account_ids`."""
+    rows = transaction.execute(SELECT_CORRECTED_SUBJECT_IDS, account_ids=account_ids)
+    return list(rows.scalars())
 
 
 def post_correction(

@@ -113,7 +113,7 @@ def require_within_limit(
 
 
 def release_limit(transaction: Transaction, subject_id: str, amount: Decimal | None = None) -> None:
-    """Releases `amount` of a cancelled, rejected or returned payment's usage. None releases all."""
+    """Releases `amount` of the usage of a payment that was undone. None releases all."""
     release_outflow(transaction, subject_id, amount)
     reservation = transaction.fetch_one(LOCK_RESERVATION, subject_id=subject_id)
     if reservation is None:

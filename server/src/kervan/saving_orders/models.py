@@ -54,7 +54,7 @@ class SavingOrder(Entity, kw_only=True):
     status: Mapped[SavingOrderStatus] = mapped_column(default=SavingOrderStatus.ACTIVE)
     # The number of past runs, including skipped and failed ones.
     run_count: Mapped[int] = mapped_column(default=0)
-    # The totals of the runs' completed trades. `total_cost` is in TRY and includes the tax.
+    # The totals of the runs' completed, uncorrected trades. `total_cost` is in TRY, tax included.
     saved_quantity: Mapped[Decimal] = mapped_column(default=ZERO, server_default="0")
     total_cost: Mapped[Decimal] = mapped_column(default=ZERO, server_default="0")
     # None once the order has ended.

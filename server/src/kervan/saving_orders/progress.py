@@ -25,10 +25,20 @@ def add_completed_trade(
 
 def add_approved_trade(transaction: Transaction, trade_id: str) -> None:
     """Adds the trade to the order whose run submitted it, if any, even if that order has ended."""
-    order_id = transaction.execute(SELECT_ORDER_ID, trade_id=trade_id).scalar_one_or_none()
-    if order_id is not None:
-        order = transaction.get_record(SavingOrder, order_id, lock=True)
+    if order := _lock_order_of_trade(transaction, trade_id):
         add_completed_trade(transaction, order, transaction.get_record(FxTrade, trade_id))
+
+
+def remove_corrected_trade(transaction: Transaction, trade_id: str) -> None:
+    """Subtracts the trade from its order, if any. An order that reached its goal stays ended."""
+    if order := _lock_order_of_trade(transaction, trade_id):
+        trade = transaction.get_record(FxTrade, trade_id)
+        transaction.update_record(
+            SavingOrder,
+            order,
+            saved_quantity=order.saved_quantity - trade.to_amount,
+            total_cost=order.total_cost - trade.from_amount - trade.tax,
+        )
 
 
 def build_progress(order: SavingOrder) -> SavingProgress:
@@ -43,3 +53,8 @@ def build_progress(order: SavingOrder) -> SavingProgress:
 
 def is_goal_reached(order: SavingOrder) -> bool:
     return order.goal_quantity is not None and order.saved_quantity >= order.goal_quantity
+
+
+def _lock_order_of_trade(transaction: Transaction, trade_id: str) -> SavingOrder | None:
+    order_id = transaction.execute(SELECT_ORDER_ID, trade_id=trade_id).scalar_one_or_none()
+    return None if order_id is None else transaction.get_record(SavingOrder, order_id, lock=True)

@@ -18,6 +18,7 @@ from kervan.common.database.transaction import Transaction
 from kervan.common.errors import NotFoundError
 from kervan.common.money import round_amount
 from kervan.common.schemas import Page
+from kervan.ledger.corrections import fetch_corrected_subject_ids
 from kervan.payment_controls.automatic_payments import get_latest_due_date
 from kervan.payment_controls.limits import always_exceeds_limit
 from kervan.rates.current import get_current_rates
@@ -45,6 +46,7 @@ SELECT_LATEST_RUNS = (
     select(
         SavingRun,
         FxTrade.status.label("trade_status"),
+        FxTrade.id.in_(bindparam("corrected_ids", expanding=True)).is_(True).label("is_corrected"),
         FxTrade.sell.label("price"),
         FxTrade.to_amount.label("quantity"),
         (FxTrade.from_amount + FxTrade.tax).label("total"),
@@ -131,7 +133,8 @@ def build_order_response(
     is_active = order.status is SavingOrderStatus.ACTIVE
     latest_due_date = get_latest_due_date(transaction.settings, transaction.now)
     is_due = order.next_date is not None and order.next_date <= latest_due_date
-    runs = transaction.execute(SELECT_LATEST_RUNS, order_id=order.id)
+    corrected_ids = fetch_corrected_subject_ids(transaction, [order.from_account_id])
+    runs = transaction.execute(SELECT_LATEST_RUNS, order_id=order.id, corrected_ids=corrected_ids)
     return SavingOrderDetailResponse(
         **dict(_build_summary(order)),
         plan=build_plan(transaction, actor, order, rate, saved_quantity) if is_active else None,

@@ -48,7 +48,7 @@ class SavingEstimate(Schema):
 
 
 class SavingProgress(Schema):
-    """The totals of the order's completed trades.
+    """The totals of the order's completed trades, except those that staff reversed.
 
     Later sales from the account do not reduce them.
     """
@@ -95,6 +95,8 @@ class SavingRunResponse(Schema):
     error_code: str | None
     trade_id: str | None
     trade_status: FxTradeStatus | None
+    # True if a staff correction reversed the trade, whose status remains `completed`.
+    is_corrected: bool = False
     price: Rate | None
     quantity: Amount | None
     total: Amount | None

@@ -13,6 +13,7 @@ from kervan.common.database.transaction import Transaction
 from kervan.ledger.models import Posting, SubjectType
 from kervan.transfers.models import Transfer
 
+# Costs one index lookup for each transfer. A long history uses `fetch_corrected_subject_ids`.
 IS_CORRECTED = exists().where(
     Posting.subject_id == Transfer.entry_id, Posting.subject_type == SubjectType.CORRECTION
 )

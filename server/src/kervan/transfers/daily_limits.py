@@ -19,6 +19,7 @@ from kervan.common.text import LocalizedText
 from kervan.notifications.models import NotificationTarget
 from kervan.notifications.sending import Notice, notify_users
 from kervan.payment_controls.personal_limits import convert_to_try
+from kervan.transfers.corrections import IS_CORRECTED
 from kervan.transfers.errors import DailyTransferLimitError, LimitCodeRequiredError
 from kervan.transfers.models import DailyTransferLimit, Transfer, TransferStatus
 from kervan.transfers.schemas import (
@@ -50,6 +51,7 @@ SELECT_DAY_TOTALS = (
         Transfer.execution_date == bindparam("day"),
         Transfer.status.in_([TransferStatus.SENT, TransferStatus.QUEUED]),
         ~Transfer.is_own_account,
+        ~IS_CORRECTED,
     )
     .group_by(Transfer.currency)
 )

@@ -15,6 +15,7 @@ from kervan.ledger.journal import Line, post_journal_entry, reverse_journal_entr
 from kervan.ledger.models import BankAccount, PostingKind, SubjectType
 from kervan.payment_controls.limits import release_limit
 from kervan.transfers import notices, terms
+from kervan.transfers.corrections import fetch_correction_times
 from kervan.transfers.models import Transfer, TransferStatus
 from kervan.transfers.payroll_funds import refund_payroll
 
@@ -85,7 +86,9 @@ def fail_transfer(transaction: Transaction, transfer: Transfer, reason: str | No
     reopen_account(transaction, transfer.from_account_id)
     reverse_journal_entry(transaction, transfer.entry_id)
     _refund_payroll_row(transaction, transfer)
-    release_transfer_limit(transaction, transfer)
+    # A correction has already released the limit.
+    if not fetch_correction_times(transaction, [transfer.entry_id]):
+        release_transfer_limit(transaction, transfer)
     transaction.update_record(
         Transfer,
         transfer,

@@ -14,6 +14,7 @@ from kervan.common.database.paging_by_time import fetch_page_by_time
 from kervan.common.database.transaction import Transaction
 from kervan.common.schemas import Page
 from kervan.common.searched_amounts import build_amount_match
+from kervan.ledger.corrections import fetch_corrected_subject_ids
 from kervan.transfers.cancellation import can_cancel_transfer, get_transfer_access
 from kervan.transfers.corrections import fetch_correction_times
 from kervan.transfers.models import WAITING_STATUSES, Transfer, TransferStatus
@@ -25,16 +26,12 @@ from kervan.transfers.schemas import (
 )
 from kervan.transfers.service import build_draft_response, build_transfer_response
 
-GROUP_STATUSES = {
-    TransferStatusGroup.WAITING: WAITING_STATUSES,
-    TransferStatusGroup.SENT: (TransferStatus.SENT,),
-    TransferStatusGroup.UNSUCCESSFUL: (
-        TransferStatus.REJECTED,
-        TransferStatus.FAILED,
-        TransferStatus.CANCELLED,
-        TransferStatus.EXPIRED,
-    ),
-}
+UNSUCCESSFUL_STATUSES = (
+    TransferStatus.REJECTED,
+    TransferStatus.FAILED,
+    TransferStatus.CANCELLED,
+    TransferStatus.EXPIRED,
+)
 
 # This collation ignores case and diacritics, and equates the four Turkish forms of `i`.
 SEARCHED_TEXT = func.concat_ws(
@@ -52,9 +49,7 @@ def list_transfers(
         Transfer.customer_id == actor.customer_id,
         Transfer.from_account_id.in_(account_ids),
         ~Transfer.is_payroll,
-        Transfer.status.in_(GROUP_STATUSES[request.group])
-        if request.group
-        else Transfer.status != TransferStatus.DRAFT,
+        _build_group_filter(transaction, account_ids, request.group),
         *_build_filters(request),
     )
     transfers, next_cursor = _fetch_history_page(transaction, statement, request)
@@ -104,6 +99,21 @@ def _fetch_history_page(
     return fetch_page_by_time(
         transaction, Transfer, Transfer.created_at, statement, request, index_name
     )
+
+
+def _build_group_filter(
+    transaction: Transaction, account_ids: Sequence[str], group: TransferStatusGroup | None
+) -> ColumnElement[bool]:
+    """Matches the transfers of `group`. A corrected one is unsuccessful, although it is `sent`."""
+    if group is None:
+        return Transfer.status != TransferStatus.DRAFT
+    if group is TransferStatusGroup.WAITING:
+        return Transfer.status.in_(WAITING_STATUSES)
+    is_sent = Transfer.status == TransferStatus.SENT
+    is_corrected = Transfer.id.in_(fetch_corrected_subject_ids(transaction, account_ids))
+    if group is TransferStatusGroup.SENT:
+        return is_sent & ~is_corrected
+    return Transfer.status.in_(UNSUCCESSFUL_STATUSES) | (is_sent & is_corrected)
 
 
 def _build_filters(request: TransferHistoryRequest) -> list[ColumnElement[bool]]:

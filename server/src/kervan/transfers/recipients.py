@@ -12,6 +12,7 @@ from kervan.common.database.paging import force_index
 from kervan.common.database.transaction import Transaction
 from kervan.common.schemas import Page
 from kervan.common.text import fold_for_search, mask_name
+from kervan.ledger.corrections import fetch_corrected_subject_ids
 from kervan.transfers.banks import get_bank_name, is_own_bank
 from kervan.transfers.errors import TooManyRecipientsError
 from kervan.transfers.holder_names import count_name_lookup
@@ -28,6 +29,7 @@ SELECT_RECENT_TRANSFERS = (
         Transfer.customer_id == bindparam("customer_id"),
         Transfer.from_account_id.in_(bindparam("account_ids", expanding=True)),
         Transfer.status.in_([TransferStatus.SENT, TransferStatus.QUEUED]),
+        Transfer.id.not_in(bindparam("corrected_ids", expanding=True)),
         ~Transfer.is_own_account,
         ~Transfer.is_payroll,
     )
@@ -100,10 +102,12 @@ def look_up_iban(transaction: Transaction, actor: Actor, iban: str) -> IbanLooku
 def _list_recent_recipients(
     transaction: Transaction, actor: Actor, entries: Sequence[RecipientEntry]
 ) -> list[RecipientResponse]:
+    account_ids = [access.account.id for access in list_account_access(transaction, actor)]
     transfers = transaction.fetch_all(
         SELECT_RECENT_TRANSFERS,
         customer_id=actor.customer_id,
-        account_ids=[access.account.id for access in list_account_access(transaction, actor)],
+        account_ids=account_ids,
+        corrected_ids=fetch_corrected_subject_ids(transaction, account_ids),
     )
     entries_by_iban = {entry.iban: entry for entry in entries}
     latest_transfers: dict[str, Transfer] = {}

@@ -15,6 +15,8 @@ from kervan.ledger.errors import InsufficientFundsError
 from kervan.ledger.models import BankAccount, PostingKind, SubjectType
 from kervan.notifications.models import NotificationTarget
 from kervan.notifications.sending import Notice, notify_account_users
+from kervan.payment_controls.limits import release_limit
+from kervan.saving_orders.progress import remove_corrected_trade
 from kervan.staff.approvals.kinds import ApprovalKind, Decision, DetailRows
 from kervan.staff.audit import record_staff_action
 from kervan.staff.errors import ActionConflictError
@@ -24,6 +26,7 @@ from kervan.staff.support.entries import Entry, find_payment, load_entry
 from kervan.staff.templating import format_date
 from kervan.staff_approvals.models import StaffApproval
 from kervan.staff_approvals.queue import find_pending_approval
+from kervan.transfers.execution import release_transfer_limit
 from kervan.transfers.models import IncomingPayment, Transfer
 
 # Reversing any other entry would make its subject, such as a loan or card statement, inconsistent.
@@ -171,6 +174,7 @@ def _apply_correction(transaction: Transaction, decision: Decision[Correction]) 
     for account_id in changes:
         reopen_account(transaction, account_id)
     correction_id = post_correction(transaction, entry.postings, payload.spared_account_ids)
+    _remove_from_totals(transaction, entry)
 
     for account_id, change in changes.items():
         account = entry.accounts[account_id]
@@ -191,6 +195,17 @@ def _apply_correction(transaction: Transaction, decision: Decision[Correction]) 
         )
         notice = Notice(NOTICE_TITLE, body, NotificationTarget.ACCOUNT, account_id)
         notify_account_users(transaction, account_id, notice)
+
+
+def _remove_from_totals(transaction: Transaction, entry: Entry) -> None:
+    """Remove the corrected payment from its payer's limit usage and from its saving order."""
+    posting = entry.main_posting
+    if posting.subject_type is SubjectType.TRANSFER:
+        release_transfer_limit(transaction, transaction.get_record(Transfer, posting.subject_id))
+    else:
+        release_limit(transaction, posting.subject_id)
+    if posting.subject_type is SubjectType.FX_TRADE:
+        remove_corrected_trade(transaction, posting.subject_id)
 
 
 CORRECTION = ApprovalKind(
