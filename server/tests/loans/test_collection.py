@@ -5,6 +5,7 @@ import pytest
 
 from kervan.auth.actor import load_actor
 from kervan.auth.models import Role, User
+from kervan.common.jobs.record_errors import FailedRecords
 from kervan.common.money import Currency
 from kervan.ledger.holds import place_hold
 from kervan.ledger.models import SubjectType
@@ -115,7 +116,9 @@ def test_collection_and_a_manual_repayment_pay_an_installment_once(bank, custome
     body = prepare_repayment(client, loan, customer.account)
 
     def run_collection():
-        bank.run_function(collect_installments, customer.account.id, FIRST_DUE_DATE)
+        bank.run_function(
+            collect_installments, customer.account.id, FIRST_DUE_DATE, FailedRecords()
+        )
 
     run_in_parallel(
         lambda task: task(),

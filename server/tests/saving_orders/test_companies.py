@@ -7,6 +7,7 @@ from operator import call
 
 import pytest
 
+from kervan.common.jobs.record_errors import FailedRecords
 from kervan.common.money import Currency
 from kervan.saving_orders.models import SavingOrder
 from kervan.saving_orders.runs import execute_due_runs
@@ -87,7 +88,9 @@ def test_run_approved_after_the_order_was_cancelled_is_in_the_progress(bank, com
 def test_approval_during_the_next_run_keeps_both_trades_in_the_progress(bank, company):
     order = execute_run(bank, company, create_order(company, quantity="500"))
     bank.update_record(SavingOrder, bank.list_records(SavingOrder)[0], quantity=Decimal(1))
-    collect = partial(bank.run_function, execute_due_runs, company.account.id, date(2027, 2, 10))
+    collect = partial(
+        bank.run_function, execute_due_runs, company.account.id, date(2027, 2, 10), FailedRecords()
+    )
 
     run_in_parallel(call, [collect, partial(approve_latest_run, company, order)])
 

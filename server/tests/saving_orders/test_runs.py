@@ -3,6 +3,7 @@ from datetime import date
 import pytest
 
 from dev.gateways.rates import set_feed_outage
+from kervan.common.jobs.record_errors import FailedRecords
 from kervan.common.money import Currency
 from kervan.common.references import derive_reference
 from kervan.saving_orders.runs import execute_due_runs
@@ -55,7 +56,10 @@ def test_parallel_workers_buy_once(bank, client, saver, gold):
     publish_prices(bank)
 
     run_in_parallel(
-        lambda _: bank.run_function(execute_due_runs, saver.account.id, date(2027, 2, 3)), range(4)
+        lambda _: bank.run_function(
+            execute_due_runs, saver.account.id, date(2027, 2, 3), FailedRecords()
+        ),
+        range(4),
     )
 
     assert bank.get_balance(gold) == "1.00"

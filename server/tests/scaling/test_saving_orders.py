@@ -4,6 +4,7 @@ import pytest
 
 from benchmarks.statement_profiles import profile_statements
 from kervan.common.database.transaction import Transaction
+from kervan.common.jobs.record_errors import FailedRecords
 from kervan.saving_orders.models import SavingRun, SavingRunStatus
 from kervan.saving_orders.queries import LISTED_RUN_COUNT
 from kervan.saving_orders.runs import execute_due_runs
@@ -67,6 +68,6 @@ def test_collection_reads_no_old_run(bank, saver, order):
     due_dates = iter([date(2027, 2, 10), date(2027, 2, 17)])
 
     def execute_next_run():
-        bank.run_function(execute_due_runs, saver.account.id, next(due_dates))
+        bank.run_function(execute_due_runs, saver.account.id, next(due_dates), FailedRecords())
 
     assert count_reads_of_added_runs(bank, order, execute_next_run) == 0

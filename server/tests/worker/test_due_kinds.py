@@ -9,7 +9,7 @@ def test_account_is_collected_only_for_the_kinds_that_select_it(bank):
     def create_kind(name, due_account_id):
         return AutomaticPayments(
             lambda _: select(literal(due_account_id).label("account_id")),
-            lambda _, account_id, __: collections[account_id].append(name),
+            lambda _, account_id, *__: collections[account_id].append(name),
         )
 
     kinds = [create_kind("loan", "a"), create_kind("card", "b"), create_kind("bill", "a")]

@@ -8,6 +8,7 @@ from kervan.auth.actor import load_actor
 from kervan.auth.models import Role, User
 from kervan.common.calendar import get_local_date
 from kervan.common.database.transaction import Transaction
+from kervan.common.jobs.record_errors import FailedRecords
 from kervan.common.money import Currency
 from kervan.rates.current import store_current_rates
 from kervan.rates.prices import round_feed_rate
@@ -26,7 +27,7 @@ def start_order(transaction: Transaction, user: User, request: SavingOrderReques
 def execute_runs(transaction: Transaction, account_id: str) -> None:
     rates = [round_feed_rate(rate) for rate in simulate_rates(transaction.now)]
     store_current_rates(transaction, rates)
-    execute_due_runs(transaction, account_id, get_local_date(transaction.now))
+    execute_due_runs(transaction, account_id, get_local_date(transaction.now), FailedRecords())
 
 
 def list_events(context: SeedContext) -> Iterator[SeedEvent]:

@@ -14,6 +14,7 @@ from kervan.cards.access import get_lira_payment_access
 from kervan.common.database.savepoints import roll_back_on_api_error
 from kervan.common.database.transaction import Transaction
 from kervan.common.errors import ApiError, ServiceUnavailableError
+from kervan.common.jobs.record_errors import FailedRecords
 from kervan.common.references import derive_reference
 from kervan.ledger.errors import InsufficientFundsError
 from kervan.ledger.models import Account
@@ -42,18 +43,21 @@ def _select_due_account_ids(latest_due_date: date) -> Select[str]:
     )
 
 
-def _collect_bills(transaction: Transaction, account_id: str, latest_due_date: date) -> None:
+def _collect_bills(
+    transaction: Transaction, account_id: str, latest_due_date: date, failures: FailedRecords
+) -> None:
     select_due_bills = (
         _select_due_account_ids(latest_due_date)
         .with_only_columns(Bill.id, Bill.subscription_id)
-        .where(BillInstruction.account_id == account_id)
+        .where(BillInstruction.account_id == account_id, Bill.id.not_in(failures.ids))
         .order_by(Bill.due_date, Bill.subscription_id, Bill.bill_number)
     )
     for bill_id, subscription_id in transaction.execute(select_due_bills).all():
         subscription = find_locked_subscription(transaction, subscription_id)
         is_still_due = transaction.execute(select_due_bills.where(Bill.id == bill_id)).first()
         if subscription is not None and is_still_due:
-            _collect_bill(transaction, subscription, transaction.get_record(Bill, bill_id))
+            with failures.track_error(bill_id):
+                _collect_bill(transaction, subscription, transaction.get_record(Bill, bill_id))
 
 
 AUTOMATIC_BILLS = AutomaticPayments(_select_due_account_ids, _collect_bills)

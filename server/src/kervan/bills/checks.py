@@ -3,7 +3,6 @@
 from collections.abc import Sequence
 from concurrent.futures import ThreadPoolExecutor
 from datetime import date, datetime, timedelta
-from functools import partial
 
 import structlog
 from sqlalchemy import delete, select, update
@@ -20,6 +19,7 @@ from kervan.bills.open_bills import BillState, fetch_bills, fetch_instructions, 
 from kervan.common.calendar import ISTANBUL, get_local_date
 from kervan.common.database.transaction import Transaction
 from kervan.common.errors import ServiceUnavailableError
+from kervan.common.jobs.record_errors import suppress_record_error
 from kervan.common.services import Services
 from kervan.gateways.billers import OpenBill
 from kervan.gateways.http import GatewayError
@@ -35,9 +35,13 @@ logger = structlog.get_logger()
 
 
 def check_due_subscriptions(services: Services) -> None:
+    def check_in_isolation(subscription: BillSubscription) -> None:
+        with suppress_record_error(subscription.id):
+            check_subscription(services, subscription)
+
     with ThreadPoolExecutor(CHECK_THREAD_COUNT) as executor:
         while subscriptions := services.run_in_transaction_sync(_lease_due_subscriptions):
-            list(executor.map(partial(check_subscription, services), subscriptions))
+            list(executor.map(check_in_isolation, subscriptions))
 
 
 def check_subscription(services: Services, subscription: BillSubscription) -> None:

@@ -17,6 +17,7 @@ from kervan.common.audit import record_audit_event
 from kervan.common.database.savepoints import roll_back_on_api_error
 from kervan.common.database.transaction import Transaction
 from kervan.common.errors import ApiError
+from kervan.common.jobs.record_errors import FailedRecords
 from kervan.common.money import localize_money
 from kervan.common.text import LocalizedText
 from kervan.ledger.errors import InsufficientFundsError
@@ -63,28 +64,23 @@ def select_due_account_ids(latest_due_date: date) -> Select[str]:
     )
 
 
-def start_due_files(transaction: Transaction, account_id: str, latest_due_date: date) -> None:
+def start_due_files(
+    transaction: Transaction, account_id: str, latest_due_date: date, failures: FailedRecords
+) -> None:
     lock_due = (
         select(BulkPayment)
         .where(
             IS_SCHEDULED,
             BulkPayment.account_id == account_id,
+            BulkPayment.id.not_in(failures.ids),
             BulkPayment.payment_date <= latest_due_date,
         )
         .order_by(BulkPayment.payment_date, BulkPayment.id)
         .with_for_update()
     )
     for bulk_payment in transaction.fetch_all(lock_due):
-        if latest_due_date - (bulk_payment.payment_date or latest_due_date) > MAX_START_DELAY:
-            _fail_file(transaction, bulk_payment)
-            continue
-        try:
-            with roll_back_on_api_error(transaction):
-                _start_due_file(transaction, bulk_payment)
-        except InsufficientFundsError:
-            _mark_awaiting_funds(transaction, bulk_payment)
-        except ApiError:
-            _fail_file(transaction, bulk_payment)
+        with failures.track_error(bulk_payment.id):
+            _process_due_file(transaction, bulk_payment, latest_due_date)
 
 
 DATED_BULK_PAYMENTS = AutomaticPayments(select_due_account_ids, start_due_files)
@@ -97,6 +93,21 @@ def close_scheduled_file(
     return transaction.update_record(
         BulkPayment, bulk_payment, status=status, is_awaiting_funds=False
     )
+
+
+def _process_due_file(
+    transaction: Transaction, bulk_payment: BulkPayment, latest_due_date: date
+) -> None:
+    if latest_due_date - (bulk_payment.payment_date or latest_due_date) > MAX_START_DELAY:
+        _fail_file(transaction, bulk_payment)
+        return
+    try:
+        with roll_back_on_api_error(transaction):
+            _start_due_file(transaction, bulk_payment)
+    except InsufficientFundsError:
+        _mark_awaiting_funds(transaction, bulk_payment)
+    except ApiError:
+        _fail_file(transaction, bulk_payment)
 
 
 def _start_due_file(transaction: Transaction, bulk_payment: BulkPayment) -> None:

@@ -21,6 +21,7 @@ from kervan.cards.statement_schemas import PaymentInstructionRequest
 from kervan.common.database.savepoints import roll_back_on_api_error
 from kervan.common.database.transaction import Transaction
 from kervan.common.errors import ApiError
+from kervan.common.jobs.record_errors import FailedRecords
 from kervan.common.references import derive_reference
 from kervan.ledger.accounts import get_available_balance, lock_accounts, lock_open_account
 from kervan.ledger.models import Account
@@ -97,24 +98,32 @@ def _select_due_account_ids(latest_due_date: date) -> Select[str]:
     )
 
 
-def _collect_statements(transaction: Transaction, account_id: str, latest_due_date: date) -> None:
+def _collect_statements(
+    transaction: Transaction, account_id: str, latest_due_date: date, failures: FailedRecords
+) -> None:
     card_ids = transaction.execute(
         _select_due_account_ids(latest_due_date)
         .with_only_columns(CardPaymentInstruction.id)
         .where(CardPaymentInstruction.account_id == account_id)
+        .where(CardPaymentInstruction.id.not_in(failures.ids))
         .order_by(CardStatement.due_date, CardStatement.id)
     )
     for card_id in card_ids.scalars().all():
-        card = transaction.get_record(Card, card_id, lock=True)
-        try:
-            with roll_back_on_api_error(transaction):
-                _collect_statement(transaction, card, latest_due_date)
-        except ApiError:
-            remove_instruction(transaction, card_id)
-            notify_card_users(transaction, card, statement_notices.AUTOMATIC_PAYMENT_CANCELLED)
+        with failures.track_error(card_id):
+            _collect_card(transaction, card_id, latest_due_date)
 
 
 CARD_STATEMENTS = AutomaticPayments(_select_due_account_ids, _collect_statements)
+
+
+def _collect_card(transaction: Transaction, card_id: str, latest_due_date: date) -> None:
+    card = transaction.get_record(Card, card_id, lock=True)
+    try:
+        with roll_back_on_api_error(transaction):
+            _collect_statement(transaction, card, latest_due_date)
+    except ApiError:
+        remove_instruction(transaction, card_id)
+        notify_card_users(transaction, card, statement_notices.AUTOMATIC_PAYMENT_CANCELLED)
 
 
 def _collect_statement(transaction: Transaction, card: Card, latest_due_date: date) -> None:

@@ -104,7 +104,7 @@ def reduce_over_limit_amount(transaction: Transaction, card: Card) -> None:
         _change_over_limit_amount(transaction, card, account, -reduction)
 
 
-def collect_shortfalls(transaction: Transaction, account_id: str, _: date | None = None) -> None:
+def collect_shortfalls(transaction: Transaction, account_id: str) -> None:
     """Debits the available balance for the account's uncollected captures, oldest first."""
     account = transaction.get_record(Account, account_id, lock=True)
     available_amount = get_available_balance(account)
@@ -132,7 +132,11 @@ def _select_collectable_account_ids(_: date) -> Select[str]:
     )
 
 
-CARD_SHORTFALLS = AutomaticPayments(_select_collectable_account_ids, collect_shortfalls)
+# An account's shortfalls are one debt, so they are collected or fail together.
+CARD_SHORTFALLS = AutomaticPayments(
+    _select_collectable_account_ids,
+    lambda transaction, account_id, *_: collect_shortfalls(transaction, account_id),
+)
 
 
 def _list_uncollected_purchases(

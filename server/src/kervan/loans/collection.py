@@ -9,6 +9,7 @@ from kervan.common.audit import record_audit_event
 from kervan.common.database.savepoints import roll_back_on_api_error
 from kervan.common.database.transaction import Transaction
 from kervan.common.errors import ApiError
+from kervan.common.jobs.record_errors import FailedRecords
 from kervan.common.money import Currency
 from kervan.common.references import derive_reference
 from kervan.ledger.models import Account
@@ -45,7 +46,9 @@ def select_due_account_ids(latest_due_date: date) -> Select[str]:
     )
 
 
-def collect_installments(transaction: Transaction, account_id: str, latest_due_date: date) -> None:
+def collect_installments(
+    transaction: Transaction, account_id: str, latest_due_date: date, failures: FailedRecords
+) -> None:
     """Pays due installments in full, oldest first.
 
     Locking each loan prevents a concurrent manual repayment of the same installment.
@@ -55,16 +58,17 @@ def collect_installments(transaction: Transaction, account_id: str, latest_due_d
         Loan.status == LoanStatus.ACTIVE,
         Loan.next_due_date <= latest_due_date,
     )
-    failed_loan_ids: set[str] = set()
+    unpaid_loan_ids = set(failures.ids)
     while loan := transaction.fetch_one(
-        select_due_loans.where(Loan.id.not_in(failed_loan_ids))
+        select_due_loans.where(Loan.id.not_in(unpaid_loan_ids))
         .order_by(Loan.next_due_date, Loan.id)
         .limit(1)
         .with_for_update()
     ):
-        if not _collect_next_installment(transaction, loan, account_id):
-            failed_loan_ids.add(loan.id)
-            notify_missed_installments(transaction, loan, latest_due_date)
+        with failures.track_error(loan.id):
+            if not _collect_next_installment(transaction, loan, account_id):
+                unpaid_loan_ids.add(loan.id)
+                notify_missed_installments(transaction, loan, latest_due_date)
 
 
 LOAN_INSTALLMENTS = AutomaticPayments(select_due_account_ids, collect_installments)

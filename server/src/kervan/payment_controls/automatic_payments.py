@@ -11,6 +11,7 @@ from kervan.common.calendar import ISTANBUL
 from kervan.common.database.models import JsonObject
 from kervan.common.database.transaction import Transaction
 from kervan.common.jobs.parking import is_transient_error
+from kervan.common.jobs.record_errors import FailedRecords
 from kervan.common.jobs.record_jobs import DueRecords, RecordJob
 from kervan.common.services import Services
 from kervan.common.settings import Settings
@@ -23,8 +24,9 @@ class AutomaticPayments:
     # Selects the accounts for which `collect_payments` has work. An item that failed for lack of
     # funds is selected again only when its account can cover it.
     select_account_ids: Callable[[date], Select[str]]
-    # Pays an account's due items, oldest first. It records a failed item and continues.
-    collect_payments: Callable[[Transaction, str, date], None]
+    # Pays an account's due items, oldest first. It records a refused item and continues. It leaves
+    # out the ids in `FailedRecords`, and processes each other item inside its `track_error`.
+    collect_payments: Callable[[Transaction, str, date, FailedRecords], None]
 
 
 def get_latest_due_date(settings: Settings, now: datetime) -> date:
@@ -42,7 +44,8 @@ def get_latest_due_date(settings: Settings, now: datetime) -> date:
 class CollectionJob(RecordJob):
     """Collects every kind of automatic payment of an account in one transaction.
 
-    After a non-transient error, it retries each kind in a separate transaction.
+    After a non-transient error, it retries each kind in a separate transaction, without the
+    records that raise, and then re-raises the error so that the message is parked.
     """
 
     kinds: tuple[AutomaticPayments, ...] = ()
@@ -68,32 +71,43 @@ def create_collection_job(kinds: Sequence[AutomaticPayments]) -> RecordJob:
     return CollectionJob(
         "automatic_payments.collect",
         select_due_accounts,
-        lambda transaction, record_id: _collect_kinds(transaction, kinds, record_id),
+        lambda transaction, record_id: _collect_kinds(
+            transaction, kinds, record_id, FailedRecords()
+        ),
         timedelta(seconds=30),
         kinds=tuple(kinds),
     )
 
 
 def _collect_kinds(
-    transaction: Transaction, kinds: Sequence[AutomaticPayments], record_id: str
+    transaction: Transaction,
+    kinds: Sequence[AutomaticPayments],
+    record_id: str,
+    failures: FailedRecords,
 ) -> None:
     transaction.is_batch = True
     account_id, _, _ = record_id.partition("/")
     due_date = get_latest_due_date(transaction.settings, transaction.now)
     for kind in _list_due_kinds(transaction, kinds, account_id, due_date):
-        kind.collect_payments(transaction, account_id, due_date)
+        kind.collect_payments(transaction, account_id, due_date, failures)
 
 
 def _collect_kind_alone(services: Services, kind: AutomaticPayments, record_id: str) -> None:
-    """Collects one kind, and suppresses non-transient errors so that later kinds still run.
+    """Collects one kind, and starts again without each record that raises a non-transient error.
 
-    A transient error is raised, because a later kind must not spend this kind's funds first.
+    A transient error is raised, because a later payment must not spend this one's funds first.
     """
-    try:
-        services.run_in_transaction_sync(_collect_kinds, [kind], record_id)
-    except Exception as error:
-        if is_transient_error(error):
-            raise
+    failures = FailedRecords()
+    while True:
+        failed_count = len(failures.ids)
+        try:
+            services.run_in_transaction_sync(_collect_kinds, [kind], record_id, failures)
+        except Exception as error:
+            if is_transient_error(error):
+                raise
+        # The kind succeeded, or its error belongs to no record.
+        if len(failures.ids) == failed_count:
+            return
 
 
 def _list_due_kinds(

@@ -13,6 +13,7 @@ from kervan.auth.policy import get_payment_access
 from kervan.common.database.savepoints import roll_back_on_api_error
 from kervan.common.database.transaction import Transaction
 from kervan.common.errors import ApiError
+from kervan.common.jobs.record_errors import FailedRecords
 from kervan.common.references import derive_reference
 from kervan.gateways.rates import FeedRate
 from kervan.payment_controls.automatic_payments import AutomaticPayments
@@ -37,24 +38,27 @@ def select_due_account_ids(latest_due_date: date) -> Select[str]:
     return _select_due_orders(latest_due_date).with_only_columns(SavingOrder.from_account_id)
 
 
-def execute_due_runs(transaction: Transaction, account_id: str, latest_due_date: date) -> None:
+def execute_due_runs(
+    transaction: Transaction, account_id: str, latest_due_date: date, failures: FailedRecords
+) -> None:
     """Executes the account's due runs. An order with a stale rate stays due and blocks no other."""
     lock_due_orders = (
         _select_due_orders(latest_due_date)
-        .where(SavingOrder.from_account_id == account_id)
+        .where(SavingOrder.from_account_id == account_id, SavingOrder.id.not_in(failures.ids))
         .with_for_update()
     )
-    orders = [
-        _skip_overdue_runs(transaction, order)
-        for order in transaction.fetch_all(lock_due_orders)
-        # A trade that was approved after its run may have reached the goal.
-        if not _complete_if_goal_reached(transaction, order)
-    ]
+    orders = []
+    for order in transaction.fetch_all(lock_due_orders):
+        with failures.track_error(order.id):
+            # A trade that was approved after its run may have reached the goal.
+            if not _complete_if_goal_reached(transaction, order):
+                orders.append(_skip_overdue_runs(transaction, order))
     for order in sorted(orders, key=lambda order: (_get_due_date(order), order.id)):
         rate = get_current_rates(transaction)[order.currency]
         is_due = _get_due_date(order) <= latest_due_date
         if is_due and not is_rate_stale(transaction, rate.quoted_at):
-            _execute_run(transaction, order, rate)
+            with failures.track_error(order.id):
+                _execute_run(transaction, order, rate)
 
 
 SAVING_ORDERS = AutomaticPayments(select_due_account_ids, execute_due_runs)

@@ -6,6 +6,7 @@ import structlog
 from sqlalchemy import bindparam, select
 
 from kervan.common.database.transaction import Transaction
+from kervan.common.jobs.record_errors import suppress_record_error
 from kervan.common.services import Services
 from kervan.common.text import mask_name
 from kervan.gateways.http import GatewayError
@@ -41,12 +42,17 @@ def resolve_due_easy_addresses(services: Services) -> None:
         Transaction.fetch_all, SELECT_DUE_SCHEDULES, due_date=due_date
     )
     for schedule in schedules:
-        try:
-            entry = services.gateways.payments.resolve_easy_address(str(schedule.easy_address))
-        except GatewayError as error:
-            logger.warning("easy_address_unresolved", schedule_id=schedule.id, exc_info=error)
-        else:
-            services.run_in_transaction_sync(_apply_resolution, schedule.id, entry, due_date)
+        with suppress_record_error(schedule.id):
+            _resolve_address(services, schedule, due_date)
+
+
+def _resolve_address(services: Services, schedule: ScheduledTransfer, due_date: date) -> None:
+    try:
+        entry = services.gateways.payments.resolve_easy_address(str(schedule.easy_address))
+    except GatewayError as error:
+        logger.warning("easy_address_unresolved", schedule_id=schedule.id, exc_info=error)
+    else:
+        services.run_in_transaction_sync(_apply_resolution, schedule.id, entry, due_date)
 
 
 def _apply_resolution(

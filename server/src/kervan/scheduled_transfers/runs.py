@@ -10,6 +10,7 @@ from kervan.auth.policy import get_payment_access
 from kervan.common.database.savepoints import roll_back_on_api_error
 from kervan.common.database.transaction import Transaction
 from kervan.common.errors import ApiError
+from kervan.common.jobs.record_errors import FailedRecords
 from kervan.common.references import derive_reference
 from kervan.payment_controls.automatic_payments import AutomaticPayments
 from kervan.scheduled_transfers.models import (
@@ -34,17 +35,22 @@ def select_due_account_ids(latest_due_date: date) -> Select[str]:
     return select(ScheduledTransfer.from_account_id).where(_build_due_filter(latest_due_date))
 
 
-def execute_due_runs(transaction: Transaction, account_id: str, latest_due_date: date) -> None:
+def execute_due_runs(
+    transaction: Transaction, account_id: str, latest_due_date: date, failures: FailedRecords
+) -> None:
     """Executes the account's due runs, oldest first.
 
     A schedule has more than one due run only after worker downtime.
     """
     lock_oldest_due = _build_oldest_due_lock(latest_due_date)
-    while schedule := transaction.fetch_one(lock_oldest_due, account_id=account_id):
-        if is_overdue(_get_due_date(schedule), transaction.now):
-            _skip_overdue_runs(transaction, schedule)
-        else:
-            _execute_run(transaction, schedule)
+    while schedule := transaction.fetch_one(
+        lock_oldest_due, account_id=account_id, failed_ids=list(failures.ids)
+    ):
+        with failures.track_error(schedule.id):
+            if is_overdue(_get_due_date(schedule), transaction.now):
+                _skip_overdue_runs(transaction, schedule)
+            else:
+                _execute_run(transaction, schedule)
 
 
 SCHEDULED_TRANSFERS = AutomaticPayments(select_due_account_ids, execute_due_runs)
@@ -84,6 +90,7 @@ def _build_oldest_due_lock(latest_due_date: date) -> Select[ScheduledTransfer]:
     return (
         select(ScheduledTransfer)
         .where(ScheduledTransfer.from_account_id == bindparam("account_id"))
+        .where(ScheduledTransfer.id.not_in(bindparam("failed_ids", expanding=True)))
         .where(_build_due_filter(latest_due_date))
         .order_by(ScheduledTransfer.next_date, ScheduledTransfer.id)
         .limit(1)
