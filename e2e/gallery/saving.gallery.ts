@@ -40,19 +40,14 @@ test("existing saving orders", async ({ app, capture }) => {
   const dollars = await createSavingOrder(token, dollarTerms, "USD");
   // Real runs require advancing the shared clock, so the responses are stubbed.
   const trade = { status: "submitted", tradeId: "id", tradeStatus: "completed" };
+  const purchase = { ...trade, price: "5870.25", quantity: "0.85", total: "4999.70" };
   const gold = {
     ...(await createSavingOrder(token, terms)),
     progress: { quantity: "7.14", cost: "39850.20", averageCost: "5581.260504" },
     currentValue: "42576.86",
     runs: [
-      {
-        ...trade,
-        id: "3",
-        dueDate: "2026-12-05",
-        price: "5870.25",
-        quantity: "0.85",
-        total: "4999.70",
-      },
+      { ...purchase, id: "4", dueDate: "2027-01-05" },
+      { ...purchase, id: "3", dueDate: "2026-12-05", isCorrected: true },
       { id: "2", dueDate: "2026-11-05", status: "failed", errorCode: "insufficient_funds" },
       { id: "1", dueDate: "2026-10-05", status: "skipped", errorCode: "price_above_maximum" },
     ],
