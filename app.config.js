@@ -6,7 +6,7 @@ const buildNumber = process.env.BUILD_NUMBER ?? "1";
 module.exports = {
   name: "Kervan",
   slug: "kervan",
-  version: "1.4.0",
+  version: "1.5.0",
   scheme: "kervan",
   platforms: ["ios", "android"],
   orientation: "portrait",

@@ -49,7 +49,7 @@ async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
 def create_web_app(title: str, routers: Sequence[APIRouter]) -> FastAPI:
     app = FastAPI(
         title=title,
-        version="1.4.0",
+        version="1.5.0",
         openapi_url=None,
         lifespan=manage_lifespan,
         generate_unique_id_function=lambda route: route.name,
