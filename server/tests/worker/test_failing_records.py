@@ -24,7 +24,7 @@ from kervan.scheduled_transfers.models import ScheduledRun
 from tests.support.bank import OTHER_BANK_IBAN
 from tests.support.bills import create_bill, create_subscription, list_bill_payments
 from tests.support.bulk_payments import build_payroll, submit_dated_payroll
-from tests.support.cards import authorize_purchase, create_credit_card
+from tests.support.cards import authorize_purchase, create_credit_card, list_notice_titles
 from tests.support.financing import create_loan, run_worker_at
 from tests.support.markets import publish_prices
 from tests.support.saving_orders import create_saving_order
@@ -181,3 +181,15 @@ def test_failing_bill_check_does_not_stop_another_customer(bank, owner, inject_e
 
     checked = bank.list_records(BillSubscription, BillSubscription.checked_date == "2027-02-03")
     assert [subscription.id for subscription in checked] == [other.id]
+
+
+def test_customer_is_told_once_that_a_failing_check_delays_a_due_bill(bank, owner, inject_error):
+    subscription = create_subscription(bank, owner.user, owner.account)
+    create_bill(bank, "300.00", "2027-02-03")
+    run_worker_at(bank, "2027-02-02 09:00")
+    inject_error(checks, "record_check", subscription.id)
+
+    run_worker_at(bank, DUE_TIME)
+    run_worker_at(bank, "2027-02-03 09:30")
+
+    assert list_notice_titles(bank, owner.user).count("Your bill could not be paid") == 1

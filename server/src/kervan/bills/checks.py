@@ -19,6 +19,7 @@ from kervan.bills.open_bills import BillState, fetch_bills, fetch_instructions, 
 from kervan.common.calendar import ISTANBUL, get_local_date
 from kervan.common.database.transaction import Transaction
 from kervan.common.errors import ServiceUnavailableError
+from kervan.common.jobs.parking import is_transient_error
 from kervan.common.jobs.record_errors import suppress_record_error
 from kervan.common.services import Services
 from kervan.gateways.billers import OpenBill
@@ -49,12 +50,15 @@ def check_subscription(services: Services, subscription: BillSubscription) -> No
         subscriber = services.gateways.billers.find_subscriber(
             subscription.biller_id, subscription.subscriber_number
         )
+        open_bills = subscriber.bills if subscriber else []
+        services.run_in_transaction_sync(record_check, subscription.id, open_bills)
     except GatewayError as error:
         logger.warning("bill_check_failed", subscription_id=subscription.id, error=str(error))
         services.run_in_transaction_sync(_record_failed_check, subscription.id)
-        return
-    open_bills = subscriber.bills if subscriber else []
-    services.run_in_transaction_sync(record_check, subscription.id, open_bills)
+    except Exception as error:
+        if not is_transient_error(error):
+            services.run_in_transaction_sync(_record_failed_check, subscription.id)
+        raise
 
 
 def request_bill_check(transaction: Transaction, payment_id: str) -> None:
@@ -177,7 +181,7 @@ def _lease_due_subscriptions(transaction: Transaction) -> Sequence[BillSubscript
 
 
 def _record_failed_check(transaction: Transaction, subscription_id: str) -> None:
-    """Handles a failed request to the biller: notifies once about each due automatic bill.
+    """Notifies once about each due automatic bill of a subscription whose check failed.
 
     Such a bill is not paid until a later check succeeds.
     """
