@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import type { View } from "react-native";
 
 import type { ScreenProps } from "@/app/navigation/definitions";
+import { Banner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { ButtonRow } from "@/components/ButtonRow";
 import { LargeAmount } from "@/components/LargeAmount";
@@ -14,6 +15,7 @@ import { ShareableReceipt, ShareReceiptButton } from "@/components/ShareableRece
 import { TradeDetails } from "@/components/markets/TradeDetails";
 import { UnfinishedTrade } from "@/components/markets/UnfinishedTrade";
 import { SaveTransactionButton } from "@/components/saved/SaveTransactionButton";
+import { STATUS_APPEARANCES } from "@/components/transfers/appearances";
 import type { Schemas } from "@/lib/api/types";
 import { useApiQuery } from "@/lib/api/useApiQuery";
 import { getTradeMode } from "@/lib/markets/tradeSelection";
@@ -41,23 +43,40 @@ export function TradeReceiptScreen({ navigation, route }: ScreenProps<"TradeRece
   return (
     <Screen queries={[query]} footer={footer}>
       <QueryView query={query} skeleton={<ResultSkeleton />}>
-        {(trade) => {
-          const mode = getTradeMode({ from: trade.fromCurrency, to: trade.toCurrency });
-          return trade.status === "completed" ? (
+        {(trade) =>
+          trade.status === "completed" ? (
             <ShareableReceipt ref={receiptRef}>
-              <ResultHeader title={t(`markets.receipt.headlines.${mode}`)}>
-                <LargeAmount signed amount={trade.toAmount} currency={trade.toCurrency} />
-              </ResultHeader>
+              <TradeHeader trade={trade} />
               <TradeDetails trade={trade} />
             </ShareableReceipt>
           ) : (
             <UnfinishedTrade trade={trade} />
-          );
-        }}
+          )
+        }
       </QueryView>
       {/* In the compact layout, these actions would make the footer cover the receipt. */}
       {isCompact && actions}
     </Screen>
+  );
+}
+
+function TradeHeader({ trade }: { trade: Schemas["FxTradeResponse"] }) {
+  const { t } = useTranslation();
+  if (trade.correctedAt) {
+    return (
+      <>
+        <ResultHeader title={t("markets.receipt.reversedTitle")} {...STATUS_APPEARANCES.reversed}>
+          <LargeAmount amount={trade.toAmount} currency={trade.toCurrency} />
+        </ResultHeader>
+        <Banner tone="warning" message={t("markets.receipt.reversedMessage")} />
+      </>
+    );
+  }
+  const mode = getTradeMode({ from: trade.fromCurrency, to: trade.toCurrency });
+  return (
+    <ResultHeader title={t(`markets.receipt.headlines.${mode}`)}>
+      <LargeAmount signed amount={trade.toAmount} currency={trade.toCurrency} />
+    </ResultHeader>
   );
 }
 

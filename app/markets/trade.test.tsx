@@ -186,3 +186,14 @@ test.each([
 
   expect(await screen.findByText(expected)).toBeOnTheScreen();
 });
+
+test("the receipt of a corrected trade says that it was reversed", async () => {
+  const api = createInMemoryApi();
+  const trade = { ...buildQuote(), id: "trade", status: "completed" };
+  api.setResponse("GET /fx-trades/trade", { ...trade, correctedAt: "2027-02-03T09:30:00Z" });
+
+  await renderApp({ api, screen: { name: "TradeReceipt", params: { tradeId: "trade" } } });
+
+  expect(await screen.findByText("İşlem geri alındı")).toBeOnTheScreen();
+  expect(screen.queryByText(/tamamlandı/)).not.toBeOnTheScreen();
+});

@@ -12,7 +12,7 @@ export function TradeDetails({ trade }: { trade: Schemas["FxTradeResponse"] }) {
   const { formatDate, formatMoney, formatPercent } = useFormat();
   const { formatQuantity, formatUnitPrice } = useTradeFormat();
   const accounts = useAccounts().data;
-  const { fromCurrency, completedAt } = trade;
+  const { fromCurrency, completedAt, correctedAt } = trade;
   const isBuying = fromCurrency === "TRY";
 
   function findAccountLabel(accountId: string) {
@@ -36,6 +36,10 @@ export function TradeDetails({ trade }: { trade: Schemas["FxTradeResponse"] }) {
         { label: t("markets.trade.source"), value: findAccountLabel(trade.fromAccountId) },
         { label: t("markets.trade.target"), value: findAccountLabel(trade.toAccountId) },
         { label: t("common.date"), value: completedAt && formatDate(completedAt, "dateTime") },
+        {
+          label: t("markets.receipt.reversedAt"),
+          value: correctedAt && formatDate(correctedAt, "dateTime"),
+        },
         { label: t("common.reference"), value: trade.reference },
       ]}
     />

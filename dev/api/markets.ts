@@ -68,7 +68,12 @@ export function createMarketsRoutes() {
   const tradedIds = new Set<string>();
 
   function buildTrade(id: string): Trade {
-    const quote = { ...buildQuote({ quoteId: id }), rejectReason: null, canCancel: false };
+    const quote = {
+      ...buildQuote({ quoteId: id }),
+      rejectReason: null,
+      canCancel: false,
+      correctedAt: null,
+    };
     return tradedIds.has(id)
       ? { ...quote, id, status: "completed", reference: "270201-4H8N2WQ7KD", completedAt: quote.at }
       : { ...quote, id, status: "quoted", reference: null, completedAt: null };

@@ -107,3 +107,14 @@ test("buying, selling and arbitrage", async ({ app, capture }) => {
   await app.expectText("Bu varlık için hesabınız yok");
   await capture("Trade", "no-source-account");
 });
+
+test("a trade that staff reversed", async ({ app, capture }) => {
+  await app.signIn(await createInvestor());
+  // A correction needs two staff users, so the field is overridden.
+  await app.overrideFields(/^\/fx-trades/, { correctedAt: new Date().toISOString() });
+  await app.navigate("Trade", { toAmount: "2" });
+  await app.expectText("sabitlendi");
+  await app.pressButton(/altın al$/);
+  await app.expectText("İşlem geri alındı");
+  await capture("TradeReceipt", "reversed");
+});

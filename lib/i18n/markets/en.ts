@@ -85,6 +85,10 @@ export const en: typeof tr = {
     headlines: { buy: "Purchase complete", sell: "Sale complete", arbitrage: "Arbitrage complete" },
     unusedTitle: "This trade was not made",
     unusedMessage: "The price was not confirmed, and no money left your account.",
+    reversedTitle: "Trade reversed",
+    reversedMessage:
+      "The bank reversed this trade with a correction. What you paid, including any tax, was returned, and what you received was taken back.",
+    reversedAt: "Reversed on",
     rate: "Rate",
     sold: "Sold",
   },

@@ -86,6 +86,10 @@ export const tr = {
     },
     unusedTitle: "Bu işlem yapılmadı",
     unusedMessage: "Fiyat onaylanmadı; hesabınızdan para çıkmadı.",
+    reversedTitle: "İşlem geri alındı",
+    reversedMessage:
+      "Bu işlem bankamızca düzeltme kaydıyla geri alındı. Ödediğiniz tutar ve varsa vergisi iade edildi; aldığınız tutar hesabınızdan düşüldü.",
+    reversedAt: "Geri alma tarihi",
     rate: "Kur",
     sold: "Satılan",
   },

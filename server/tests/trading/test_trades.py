@@ -5,6 +5,7 @@ from kervan.common.money import Currency
 from kervan.ledger.models import Account, AccountStatus, Posting
 from tests.support.bank import get_error, run_in_parallel
 from tests.support.markets import confirm_quote, publish_prices, request_quote
+from tests.support.staff import correct_entry_of
 
 
 def test_trade_moves_both_legs(bank, client, lira, gold):
@@ -107,3 +108,13 @@ def test_colleague_cannot_use_a_quote(bank):
     quote = request_quote(maker, company.account, company.accounts[Currency.USD], toAmount="1")
 
     assert confirm_quote(admin, quote).status_code == 404
+
+
+def test_only_the_trade_that_staff_reversed_has_a_correction_time(bank, client, lira, gold):
+    corrected = confirm_quote(client, request_quote(client, lira, gold, toAmount="1")).json()
+    other = confirm_quote(client, request_quote(client, lira, gold, toAmount="1")).json()
+
+    correct_entry_of(bank, corrected["id"])
+
+    trades = [client.get(f"/fx-trades/{trade['id']}").json() for trade in (corrected, other)]
+    assert [trade["correctedAt"] is not None for trade in trades] == [True, False]

@@ -1,8 +1,9 @@
 """A correction is the opposite of an entry, and has that entry's id as its `subject_id`."""
 
 from collections.abc import Collection, Sequence
+from datetime import datetime
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.orm import aliased
 
 from kervan.common.database.transaction import Transaction
@@ -23,12 +24,25 @@ SELECT_CORRECTED_SUBJECT_IDS = (
     )
     .distinct()
 )
+SELECT_SUBJECT_CORRECTION_TIME = (
+    select(func.min(_correction.posted_at))
+    .join_from(Posting, _correction, _correction.subject_id == Posting.entry_id)
+    .where(
+        Posting.subject_id == bindparam("subject_id"),
+        _correction.subject_type == SubjectType.CORRECTION,
+    )
+)
 
 
 def fetch_corrected_subject_ids(transaction: Transaction, account_ids: Sequence[str]) -> list[str]:
     """Return the ids of the transfers, trades and other records corrected on `account_ids`."""
     rows = transaction.execute(SELECT_CORRECTED_SUBJECT_IDS, account_ids=account_ids)
     return list(rows.scalars())
+
+
+def fetch_subject_correction_time(transaction: Transaction, subject_id: str) -> datetime | None:
+    """Return when a correction reversed the entry of `subject_id`, or None."""
+    return transaction.execute(SELECT_SUBJECT_CORRECTION_TIME, subject_id=subject_id).scalar()
 
 
 def post_correction(

@@ -60,3 +60,5 @@ class FxTradeResponse(TradeTerms):
     reject_reason: str | None
     can_cancel: bool
     completed_at: datetime | None
+    # When a staff correction reversed the trade, whose status remains `completed`.
+    corrected_at: datetime | None = None

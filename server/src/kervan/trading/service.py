@@ -3,6 +3,7 @@ from kervan.auth.policy import list_account_access
 from kervan.common.database.transaction import Transaction
 from kervan.common.errors import ForbiddenError, NotFoundError
 from kervan.ledger.accounts import lock_accounts, require_funds
+from kervan.ledger.corrections import fetch_subject_correction_time
 from kervan.payment_controls.approval_requests import cancel_approval_request
 from kervan.payment_controls.dispatch import execute_or_request_approval
 from kervan.payment_controls.drafts import lock_draft
@@ -38,7 +39,9 @@ def get_trade(transaction: Transaction, actor: Actor, trade_id: str) -> FxTradeR
     # final status.
     trade = transaction.get_record(FxTrade, trade_id, lock=True)
     _require_visible(transaction, actor, trade)
-    return _build_trade_response(actor, trade)
+    response = _build_trade_response(actor, trade)
+    response.corrected_at = fetch_subject_correction_time(transaction, trade_id)
+    return response
 
 
 def cancel_trade(transaction: Transaction, actor: Actor, trade_id: str) -> FxTradeResponse:
