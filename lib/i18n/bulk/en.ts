@@ -28,8 +28,9 @@ export const en: typeof tr = {
     "{{count}} row repeats an earlier IBAN and amount. If you continue, both are paid.",
   repeatedRows_other:
     "{{count}} rows repeat an earlier IBAN and amount. If you continue, all are paid.",
-  unpaidRows_one: "{{count}} payment was not made. Its amount stays in your account.",
-  unpaidRows_other: "{{count}} payments were not made. Their amounts stay in your account.",
+  unpaidRows_one: "{{count}} payment was not made or was reversed. Its amount is in your account.",
+  unpaidRows_other:
+    "{{count}} payments were not made or were reversed. Their amounts are in your account.",
   shortfall: "Insufficient funds. With the fees, you are {{amount}} short.",
   needsApproval: "The total is above your limit. The payments will be sent once they are approved.",
   rejectReason: "Reason for rejection: {{reason}}",

@@ -26,8 +26,8 @@ export const tr = {
     "{{count}} satırın IBAN'ı ve tutarı önceki bir satırla aynı. Devam ederseniz ikisi de ödenir.",
   repeatedRows_other:
     "{{count}} satırın IBAN'ı ve tutarı önceki bir satırla aynı. Devam ederseniz hepsi ödenir.",
-  unpaidRows_one: "{{count}} ödeme yapılamadı; tutarı hesabınızda kaldı.",
-  unpaidRows_other: "{{count}} ödeme yapılamadı; tutarları hesabınızda kaldı.",
+  unpaidRows_one: "{{count}} ödeme yapılamadı veya geri alındı; tutarı hesabınızda.",
+  unpaidRows_other: "{{count}} ödeme yapılamadı veya geri alındı; tutarları hesabınızda.",
   shortfall: "Bakiye yetersiz. Ücretler dahil {{amount}} eksik.",
   needsApproval: "Toplam tutar limitinizin üzerinde. Ödemeler, onaylandıktan sonra gönderilecek.",
   rejectReason: "Ret gerekçesi: {{reason}}",
