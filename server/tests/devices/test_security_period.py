@@ -7,7 +7,7 @@ import pytest
 from kervan.accounts.service import create_account
 from kervan.auth.models import Role, User
 from kervan.common.money import Currency
-from kervan.payment_controls.limits import release_limit
+from kervan.payment_controls.limits import release_daily_limits, release_limit
 from kervan.payment_controls.personal_limits import (
     CashLimitError,
     SecurityPeriodLimitError,
@@ -16,6 +16,7 @@ from kervan.payment_controls.personal_limits import (
 from tests.support.bank import get_error, run_in_parallel
 from tests.support.devices import activate_phone, sign_in_with_phone, sign_in_with_sms
 from tests.support.identity import reset_password
+from tests.support.staff import correct_entry_of
 
 LIMIT_EXCEEDED = (422, "security_period_limit_exceeded")
 
@@ -84,6 +85,15 @@ def test_recipient_paid_during_the_period_is_not_exempt_after_an_extension(bank,
     assert get_error(response) == LIMIT_EXCEEDED
 
 
+def test_corrected_transfer_still_counts_in_the_period(bank, owner):
+    client = sign_in_after_reset(bank, owner.user)
+    transfer = client.send_transfer(owner.account, "6000.00").json()
+
+    correct_entry_of(bank, transfer["id"])
+
+    assert get_error(client.create_draft(owner.account, "4000.01")) == LIMIT_EXCEEDED
+
+
 def test_own_account_is_exempt(bank, owner):
     iban = bank.run_function(create_account, owner.customer.id, Currency.TRY).iban
     client = sign_in_after_reset(bank, owner.user)
@@ -139,3 +149,11 @@ def test_undispensed_cash_is_released_from_the_daily_limit(bank, owner):
 
     with pytest.raises(CashLimitError, match=r"remaining=100\.00"):
         withdraw_cash(bank, owner, "second", "110.00")
+
+
+def test_corrected_cash_is_released_from_the_daily_limit(bank, owner):
+    withdraw_cash(bank, owner, "first", "25000.00")
+    bank.run_function(release_daily_limits, "first")
+
+    with pytest.raises(CashLimitError, match=r"remaining=25000"):
+        withdraw_cash(bank, owner, "second", "25010.00")

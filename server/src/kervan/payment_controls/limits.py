@@ -14,7 +14,7 @@ from kervan.common.money import ZERO
 from kervan.ledger.accounts import lock_open_account
 from kervan.payment_controls.errors import LimitExceededError
 from kervan.payment_controls.models import DailyUsage, LimitReservation, UserSponsor
-from kervan.payment_controls.outflows import release_outflow
+from kervan.payment_controls.outflows import release_cash_outflow, release_outflow
 from kervan.payment_controls.payments import Payment
 from kervan.payment_controls.personal_limits import require_personal_limits, reserve_personal_limits
 from kervan.payment_controls.signers import AccountSigners, Signer, load_signers
@@ -115,12 +115,18 @@ def require_within_limit(
 def release_limit(transaction: Transaction, subject_id: str, amount: Decimal | None = None) -> None:
     """Releases `amount` of the usage of a payment that was undone. None releases all."""
     release_outflow(transaction, subject_id, amount)
-    reservation = transaction.fetch_one(LOCK_RESERVATION, subject_id=subject_id)
-    if reservation is None:
-        return
-    released = reservation.amount if amount is None else min(amount, reservation.amount)
-    transaction.update_record(LimitReservation, reservation, amount=reservation.amount - released)
-    _add_usage(transaction, reservation, -released)
+    _release_reservation(transaction, subject_id, amount)
+
+
+def release_daily_limits(
+    transaction: Transaction, subject_id: str, amount: Decimal | None = None
+) -> None:
+    """Releases a corrected payment like `release_limit`, except from a security period's cap.
+
+    A correction may refund a fraud, and releasing the cap would let the same amount leave again.
+    """
+    release_cash_outflow(transaction, subject_id)
+    _release_reservation(transaction, subject_id, amount)
 
 
 def reassign_limit(
@@ -145,6 +151,15 @@ def record_usage(
     )
     transaction.insert_record(reservation)
     _add_usage(transaction, reservation, amount)
+
+
+def _release_reservation(transaction: Transaction, subject_id: str, amount: Decimal | None) -> None:
+    reservation = transaction.fetch_one(LOCK_RESERVATION, subject_id=subject_id)
+    if reservation is None:
+        return
+    released = reservation.amount if amount is None else min(amount, reservation.amount)
+    transaction.update_record(LimitReservation, reservation, amount=reservation.amount - released)
+    _add_usage(transaction, reservation, -released)
 
 
 def _add_usage(transaction: Transaction, reservation: LimitReservation, change: Decimal) -> None:

@@ -3,6 +3,8 @@
 The caller must hold the lock on `transfer`, unless a function's docstring says otherwise.
 """
 
+from decimal import Decimal
+
 from sqlalchemy import bindparam, update
 
 from kervan.accounts.closing import reopen_account
@@ -86,7 +88,7 @@ def fail_transfer(transaction: Transaction, transfer: Transfer, reason: str | No
     reopen_account(transaction, transfer.from_account_id)
     reverse_journal_entry(transaction, transfer.entry_id)
     _refund_payroll_row(transaction, transfer)
-    # A correction has already released the limit.
+    # A correction has already released the daily limits.
     if not fetch_correction_times(transaction, [transfer.entry_id]):
         release_transfer_limit(transaction, transfer)
     transaction.update_record(
@@ -108,10 +110,14 @@ def fail_transfer(transaction: Transaction, transfer: Transfer, reason: str | No
 
 
 def release_transfer_limit(transaction: Transaction, transfer: Transfer) -> None:
+    release_limit(transaction, *get_limit_usage(transfer))
+
+
+def get_limit_usage(transfer: Transfer) -> tuple[str, Decimal | None]:
+    """Returns the `subject_id` and `amount` to release. A bulk row is part of its file's usage."""
     if transfer.bulk_payment_id is None:
-        release_limit(transaction, transfer.id)
-    else:
-        release_limit(transaction, transfer.bulk_payment_id, transfer.amount)
+        return transfer.id, None
+    return transfer.bulk_payment_id, transfer.amount
 
 
 def get_audit_details(transfer: Transfer) -> dict[str, str]:

@@ -15,7 +15,7 @@ from kervan.ledger.errors import InsufficientFundsError
 from kervan.ledger.models import BankAccount, PostingKind, SubjectType
 from kervan.notifications.models import NotificationTarget
 from kervan.notifications.sending import Notice, notify_account_users
-from kervan.payment_controls.limits import release_limit
+from kervan.payment_controls.limits import release_daily_limits
 from kervan.saving_orders.progress import remove_corrected_trade
 from kervan.staff.approvals.kinds import ApprovalKind, Decision, DetailRows
 from kervan.staff.audit import record_staff_action
@@ -26,7 +26,7 @@ from kervan.staff.support.entries import Entry, find_payment, load_entry
 from kervan.staff.templating import format_date
 from kervan.staff_approvals.models import StaffApproval
 from kervan.staff_approvals.queue import find_pending_approval
-from kervan.transfers.execution import release_transfer_limit
+from kervan.transfers.execution import get_limit_usage
 from kervan.transfers.models import IncomingPayment, Transfer
 
 # Reversing any other entry would make its subject, such as a loan or card statement, inconsistent.
@@ -198,12 +198,13 @@ def _apply_correction(transaction: Transaction, decision: Decision[Correction]) 
 
 
 def _remove_from_totals(transaction: Transaction, entry: Entry) -> None:
-    """Remove the corrected payment from its payer's limit usage and from its saving order."""
+    """Remove the corrected payment from its payer's daily limits and from its saving order."""
     posting = entry.main_posting
     if posting.subject_type is SubjectType.TRANSFER:
-        release_transfer_limit(transaction, transaction.get_record(Transfer, posting.subject_id))
+        transfer = transaction.get_record(Transfer, posting.subject_id)
+        release_daily_limits(transaction, *get_limit_usage(transfer))
     else:
-        release_limit(transaction, posting.subject_id)
+        release_daily_limits(transaction, posting.subject_id)
     if posting.subject_type is SubjectType.FX_TRADE:
         remove_corrected_trade(transaction, posting.subject_id)
 
