@@ -26,6 +26,13 @@ test("a goal that is nearly reached does not show 100%", async () => {
   expect(screen.getByText("%99")).toBeOnTheScreen();
 });
 
+test("a value and an estimate cite the latest price, which can be days old", async () => {
+  await renderOrder({ progress: { quantity: "2.00", cost: "12000.00", averageCost: "6000" } });
+
+  expect(screen.getByText("Son fiyatla değeri")).toBeOnTheScreen();
+  expect(screen.getByText("Son fiyatla bir alım")).toBeOnTheScreen();
+});
+
 test("a run that staff reversed is not shown as a purchase", async () => {
   const trade = { tradeId: "trade", tradeStatus: "completed", price: "5000", quantity: "1.00" };
   const run = { ...trade, id: "1", dueDate: "2027-01-05", total: "5010.00", isCorrected: true };

@@ -37,8 +37,8 @@ export const en: typeof tr = {
     sheetTitle: "{{name}} alert",
     price: "Target rate",
     hints: {
-      above: "The mid rate is {{mid}}. We will notify you when it rises to your target.",
-      below: "The mid rate is {{mid}}. We will notify you when it falls to your target.",
+      above: "The latest mid rate is {{mid}}. We will notify you when it rises to your target.",
+      below: "The latest mid rate is {{mid}}. We will notify you when it falls to your target.",
     },
     conditions: { above: "{{price}} or above", below: "{{price}} or below" },
     save: "Save alert",

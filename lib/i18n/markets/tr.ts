@@ -35,8 +35,8 @@ export const tr = {
     sheetTitle: "{{name}} alarmı",
     price: "Hedef kur",
     hints: {
-      above: "Orta kur şu an {{mid}}. Hedefe yükselince bir kez haber vereceğiz.",
-      below: "Orta kur şu an {{mid}}. Hedefe düşünce bir kez haber vereceğiz.",
+      above: "Son orta kur {{mid}}. Hedefe yükselince bir kez haber vereceğiz.",
+      below: "Son orta kur {{mid}}. Hedefe düşünce bir kez haber vereceğiz.",
     },
     conditions: { above: "{{price}} veya üzeri", below: "{{price}} veya altı" },
     save: "Alarmı kaydet",

@@ -53,7 +53,8 @@ export const en: typeof tr = {
     hints: {
       amount: "Tax is included; we never take more.",
       quantity: "The cost in lira follows that day's price.",
-      maxPrice: "The price is now {{price}}. We skip a purchase if the price is above your limit.",
+      maxPrice:
+        "The latest price is {{price}}. We skip a purchase if the price is above your limit.",
       goal: "Purchases stop when you reach it.",
       shortMonths: "In a month without this day, we buy on the last day.",
     },
@@ -68,7 +69,7 @@ export const en: typeof tr = {
       "No price is fixed today. Each purchase is made on the morning it is due, at the price at that time. If your balance is too low, we skip it and notify you.",
   },
   plan: {
-    title: "One purchase at today's price",
+    title: "One purchase at the latest price",
     price: "Price",
     quantity: "You get",
     tax: "Tax",
@@ -81,11 +82,11 @@ export const en: typeof tr = {
     goal: "Goal {{goal}}",
     averageCost: "Average cost",
     cost: "Total paid",
-    value: "Value today",
+    value: "Value at the latest price",
   },
   notices: {
     aboveMaxPrice:
-      "The price is now above your highest price. If it still is on the day, that purchase is skipped.",
+      "The latest price is above your highest price. If it still is on the day, that purchase is skipped.",
     needsApproval:
       "This is above your limit. Each purchase waits for approval on its day, and is made at the price that the approver accepts.",
     waitingForRate:

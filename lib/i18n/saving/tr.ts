@@ -52,7 +52,7 @@ export const tr = {
     hints: {
       amount: "Vergi dahildir; bundan fazlası çekilmez.",
       quantity: "TL karşılığı o günkü fiyata göre değişir.",
-      maxPrice: "Şu anki fiyat {{price}}. Sınırınız aşılırsa o alım atlanır.",
+      maxPrice: "Son fiyat {{price}}. Sınırınız aşılırsa o alım atlanır.",
       goal: "Hedefe ulaşınca alımlar durur.",
       shortMonths: "Bu günün olmadığı aylarda ayın son günü alınır.",
     },
@@ -67,7 +67,7 @@ export const tr = {
       "Bugünden fiyat sabitlenmez. Her alım, gününün sabahında o anki fiyatla yapılır; bakiye yetmezse yapılmaz ve size bildirilir.",
   },
   plan: {
-    title: "Bugünkü fiyatla bir alım",
+    title: "Son fiyatla bir alım",
     price: "Fiyat",
     quantity: "Alınacak",
     tax: "Vergi",
@@ -80,11 +80,11 @@ export const tr = {
     goal: "Hedef {{goal}}",
     averageCost: "Ortalama maliyet",
     cost: "Toplam ödenen",
-    value: "Bugünkü değeri",
+    value: "Son fiyatla değeri",
   },
   notices: {
     aboveMaxPrice:
-      "Fiyat şu an belirlediğiniz en yüksek fiyatın üzerinde. Alım günü de böyle olursa o alım atlanır.",
+      "Son fiyat, belirlediğiniz en yüksek fiyatın üzerinde. Alım günü de böyle olursa o alım atlanır.",
     needsApproval:
       "Bu tutar limitinizin üzerinde. Her alım, gününde onaya gider ve onaylayanın kabul ettiği fiyatla yapılır.",
     waitingForRate:
