@@ -1,10 +1,12 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
+import glyphMap from "@/assets/fonts/Ionicons.json";
 import { createInMemoryApi } from "@/dev/api";
 import { buildCard } from "@/dev/api/cards";
 import { OTP_CODE } from "@/dev/api/state";
 import { renderApp, setConnection } from "@/dev/testing/renderApp";
 import { navigationRef } from "@/lib/navigation";
+import { CATEGORY_TILES } from "@/lib/tiles";
 
 const PATCH_ROUTE = "PATCH /cards/credit-card";
 const buildDestination = (name) => ({ name, params: { cardId: "credit-card" } });
@@ -152,4 +154,31 @@ test("going back from the repeat step returns to the first PIN", async () => {
   await act(async () => navigationRef.goBack());
 
   expect(screen.getByLabelText("Yeni şifre")).toBeOnTheScreen();
+});
+
+test("a purchase's sheet repeats the category icon of its row", async () => {
+  const api = createInMemoryApi();
+  const purchase = {
+    id: "purchase",
+    kind: "purchase",
+    amount: "312.75",
+    merchantName: "Şifa Eczanesi",
+    category: "health",
+    installmentCount: 1,
+    rewardPoints: "0.00",
+    refundedAmount: "0.00",
+    uncollectedAmount: "0.00",
+    originalAmount: null,
+    originalCurrency: null,
+    authorizedAmount: null,
+    createdAt: "2027-01-05T09:00:00Z",
+  };
+  api.setResponse("GET /cards/credit-card/transactions", { items: [purchase], nextCursor: null });
+  await renderApp({ api, screen: buildDestination("CardTransactions") });
+
+  fireEvent.press(await screen.findByRole("button", { name: /Şifa Eczanesi/ }));
+
+  await screen.findByText("Kategori");
+  const glyph = String.fromCodePoint(glyphMap[CATEGORY_TILES.health.icon]);
+  expect(screen.getAllByText(glyph, { includeHiddenElements: true })).toHaveLength(2);
 });

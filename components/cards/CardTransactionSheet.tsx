@@ -6,13 +6,20 @@ import { Banner } from "@/components/Banner";
 import { BottomSheet } from "@/components/BottomSheet";
 import { Button } from "@/components/Button";
 import { DetailList } from "@/components/DetailList";
+import { IconTile } from "@/components/IconTile";
 import { LargeAmount } from "@/components/LargeAmount";
+import { Row } from "@/components/Stack";
 import { useAfterDismissal } from "@/components/useAfterDismissal";
 import { formatOriginalAmount, getTransactionTitle } from "@/lib/cards/names";
 import { useFormat } from "@/lib/i18n/useFormat";
 import { Decimal } from "@/utils/money";
 
-import { APPEARANCES, type CardTransaction, getSignedAmount } from "./transactionAppearance";
+import {
+  APPEARANCES,
+  type CardTransaction,
+  getSignedAmount,
+  getTransactionTile,
+} from "./transactionAppearance";
 
 /** The decline reasons that the holder can resolve on the card controls screen. */
 const CONTROLLED_REASONS: CardTransaction["declineReason"][] = [
@@ -62,7 +69,14 @@ export function CardTransactionSheet({ cardId, item, onDismissed }: CardTransact
       onClose={() => setIsOpen(false)}
       onDismissed={handleDismissal}
     >
-      <LargeAmount currency="TRY" color={APPEARANCES[item.kind].color} {...getSignedAmount(item)} />
+      <Row>
+        <IconTile {...getTransactionTile(item)} />
+        <LargeAmount
+          currency="TRY"
+          color={APPEARANCES[item.kind].color}
+          {...getSignedAmount(item)}
+        />
+      </Row>
       {item.declineReason && (
         <Banner
           tone="warning"
