@@ -45,6 +45,14 @@ def test_change_is_measured_from_the_previous_close(bank):
     assert get_usd_rate(bank)["change"] == "-0.025000"
 
 
+def test_rate_from_before_today_has_no_change(bank):
+    publish_prices(bank, USD=("39", "41"))
+
+    bank.clock.advance_time(days=3)
+
+    assert get_usd_rate(bank)["change"] is None
+
+
 def test_failed_feed_keeps_the_last_values_with_their_time(bank):
     publish_prices(bank, USD=("32.10", "32.45"))
     set_feed_outage(bank.services.store, True)

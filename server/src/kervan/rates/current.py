@@ -65,7 +65,10 @@ def _build_rate_response(
     transaction: Transaction, rate: CurrentRate, close: RateSample | None
 ) -> RateResponse:
     mid = calculate_mid(rate.buy, rate.sell, rate.currency)
-    closing_mid = calculate_mid(close.buy, close.sell, close.currency) if close else None
+    change = None
+    # A rate from before today is its own `close`, so its change is unknown instead of zero.
+    if close and get_local_date(rate.quoted_at) >= get_local_date(transaction.now):
+        change = round_rate(mid / calculate_mid(close.buy, close.sell, close.currency) - 1)
     return RateResponse(
         pair=f"{rate.currency}/{Currency.TRY}",
         currency=rate.currency,
@@ -75,6 +78,6 @@ def _build_rate_response(
         quoted_at=rate.quoted_at,
         quote_id=f"{rate.currency}-{rate.quoted_at:%Y%m%d%H%M%S}",
         expires_at=rate.quoted_at + timedelta(seconds=transaction.settings.quote_ttl_seconds),
-        change=round_rate(mid / closing_mid - 1) if closing_mid else None,
+        change=change,
         is_stale=is_rate_stale(transaction, rate.quoted_at),
     )
