@@ -7,9 +7,9 @@ from kervan.activity.schemas import StatementLine, StatementLineDetailResponse
 from kervan.activity.statements import get_statement_line
 from kervan.auth.actor import Actor
 from kervan.common.database.transaction import Transaction
+from kervan.ledger.corrections import fetch_line_correction_time
 from kervan.ledger.models import Account, PostingKind, SubjectType
 from kervan.transfers.banks import get_bank_name
-from kervan.transfers.corrections import fetch_line_correction_time
 from kervan.transfers.models import IncomingPayment, Transfer
 
 TRANSFER_KINDS = {PostingKind.HAVALE, PostingKind.EFT, PostingKind.FAST}

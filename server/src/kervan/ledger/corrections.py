@@ -24,13 +24,16 @@ SELECT_CORRECTED_SUBJECT_IDS = (
     )
     .distinct()
 )
-SELECT_SUBJECT_CORRECTION_TIME = (
+_select_correction_time = (
     select(func.min(_correction.posted_at))
     .join_from(Posting, _correction, _correction.subject_id == Posting.entry_id)
-    .where(
-        Posting.subject_id == bindparam("subject_id"),
-        _correction.subject_type == SubjectType.CORRECTION,
-    )
+    .where(_correction.subject_type == SubjectType.CORRECTION)
+)
+SELECT_SUBJECT_CORRECTION_TIME = _select_correction_time.where(
+    Posting.subject_id == bindparam("subject_id")
+)
+SELECT_LINE_CORRECTION_TIME = _select_correction_time.where(
+    Posting.id == bindparam("line_id"), _correction.account_id == Posting.account_id
 )
 
 
@@ -43,6 +46,11 @@ def fetch_corrected_subject_ids(transaction: Transaction, account_ids: Sequence[
 def fetch_subject_correction_time(transaction: Transaction, subject_id: str) -> datetime | None:
     """Return when a correction reversed the entry of `subject_id`, or None."""
     return transaction.execute(SELECT_SUBJECT_CORRECTION_TIME, subject_id=subject_id).scalar()
+
+
+def fetch_line_correction_time(transaction: Transaction, line_id: str) -> datetime | None:
+    """Return when a correction reversed the statement line on its own account, or None."""
+    return transaction.execute(SELECT_LINE_CORRECTION_TIME, line_id=int(line_id)).scalar()
 
 
 def post_correction(

@@ -1,4 +1,4 @@
-"""Finds the staff corrections that reversed transfers and statement lines.
+"""Finds the staff corrections that reversed transfers.
 
 A correction is stored only in the ledger, so the status of its transfer remains `sent`.
 """
@@ -7,7 +7,6 @@ from collections.abc import Iterable
 from datetime import datetime
 
 from sqlalchemy import bindparam, exists, func, select
-from sqlalchemy.orm import aliased
 
 from kervan.common.database.transaction import Transaction
 from kervan.ledger.models import Posting, SubjectType
@@ -25,16 +24,6 @@ SELECT_CORRECTION_TIMES = (
     )
     .group_by(Posting.subject_id)
 )
-_correction = aliased(Posting)
-SELECT_LINE_CORRECTION_TIME = (
-    select(func.min(_correction.posted_at))
-    .join_from(Posting, _correction, _correction.subject_id == Posting.entry_id)
-    .where(
-        Posting.id == bindparam("line_id"),
-        _correction.subject_type == SubjectType.CORRECTION,
-        _correction.account_id == Posting.account_id,
-    )
-)
 
 
 def fetch_correction_times(
@@ -47,8 +36,3 @@ def fetch_correction_times(
     posted_ids = [entry_id for entry_id in entry_ids if entry_id is not None]
     rows = transaction.execute(SELECT_CORRECTION_TIMES, entry_ids=posted_ids)
     return {row.subject_id: row.corrected_at for row in rows}
-
-
-def fetch_line_correction_time(transaction: Transaction, line_id: str) -> datetime | None:
-    """Returns when a correction reversed the statement line on its own account, or None."""
-    return transaction.execute(SELECT_LINE_CORRECTION_TIME, line_id=int(line_id)).scalar()
