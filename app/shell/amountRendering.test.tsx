@@ -78,7 +78,7 @@ test("typing an alert's price re-renders only that field", async () => {
 
   await recordKeystrokes("Hedef kur");
 
-  expect(textRenders.listTexts()).toEqual(["Hedef kur", "₺", expect.stringMatching(/^Orta kur/)]);
+  expect(textRenders.listTexts()).toEqual(["Hedef kur", "₺", expect.stringMatching(/^Son orta/)]);
 });
 
 test("typing a delivery address does not re-render the screen", async () => {
