@@ -14,9 +14,12 @@ from kervan.ledger.models import BankAccount, Posting, PostingKind, SubjectType
 EXTERNAL_ACCOUNTS = frozenset({BankAccount.CLEARING, BankAccount.CASH})
 
 _correction = aliased(Posting)
+# Without the index hints, outdated table statistics can make MySQL scan all postings.
 SELECT_CORRECTED_SUBJECT_IDS = (
     select(Posting.subject_id)
     .join_from(_correction, Posting, Posting.entry_id == _correction.subject_id)
+    .with_hint(_correction, "FORCE INDEX (ix_postings_kind)")
+    .with_hint(Posting, "FORCE INDEX (ix_postings_entry_id)")
     .where(
         _correction.account_id.in_(bindparam("account_ids", expanding=True)),
         _correction.kind == PostingKind.REVERSAL,
@@ -24,16 +27,27 @@ SELECT_CORRECTED_SUBJECT_IDS = (
     )
     .distinct()
 )
-_select_correction_time = (
+SELECT_SUBJECT_ENTRY_IDS = (
+    select(Posting.entry_id)
+    .with_hint(Posting, "FORCE INDEX (ix_postings_subject_id)")
+    .where(Posting.subject_id == bindparam("subject_id"))
+)
+SELECT_ENTRY_CORRECTION_TIME = (
+    select(func.min(Posting.posted_at))
+    .with_hint(Posting, "FORCE INDEX (ix_postings_subject_id)")
+    .where(
+        Posting.subject_id.in_(bindparam("entry_ids", expanding=True)),
+        Posting.subject_type == SubjectType.CORRECTION,
+    )
+)
+SELECT_LINE_CORRECTION_TIME = (
     select(func.min(_correction.posted_at))
     .join_from(Posting, _correction, _correction.subject_id == Posting.entry_id)
-    .where(_correction.subject_type == SubjectType.CORRECTION)
-)
-SELECT_SUBJECT_CORRECTION_TIME = _select_correction_time.where(
-    Posting.subject_id == bindparam("subject_id")
-)
-SELECT_LINE_CORRECTION_TIME = _select_correction_time.where(
-    Posting.id == bindparam("line_id"), _correction.account_id == Posting.account_id
+    .where(
+        Posting.id == bindparam("line_id"),
+        _correction.subject_type == SubjectType.CORRECTION,
+        _correction.account_id == Posting.account_id,
+    )
 )
 
 
@@ -45,7 +59,8 @@ def fetch_corrected_subject_ids(transaction: Transaction, account_ids: Sequence[
 
 def fetch_subject_correction_time(transaction: Transaction, subject_id: str) -> datetime | None:
     """Return when a correction reversed the entry of `subject_id`, or None."""
-    return transaction.execute(SELECT_SUBJECT_CORRECTION_TIME, subject_id=subject_id).scalar()
+    entry_ids = transaction.execute(SELECT_SUBJECT_ENTRY_IDS, subject_id=subject_id).scalars().all()
+    return transaction.execute(SELECT_ENTRY_CORRECTION_TIME, entry_ids=entry_ids).scalar()
 
 
 def fetch_line_correction_time(transaction: Transaction, line_id: str) -> datetime | None:
