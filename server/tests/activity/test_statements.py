@@ -190,23 +190,23 @@ def test_summary_above_the_line_limit_returns_the_limit_in_its_error(bank, indiv
 
 
 @pytest.fixture
-def diner(bank):
+def cardholder(bank):
     """Creates a customer whose newest line is a debit card purchase at a restaurant."""
-    diner = bank.create_individual("500.00")
-    card = create_debit_card(bank, diner.account)
+    cardholder = bank.create_individual("500.00")
+    card = create_debit_card(bank, cardholder.account)
     authorize_purchase(bank, card, "120.00", merchantCategoryCode="5812")
-    return diner
+    return cardholder
 
 
 @pytest.mark.parametrize("query", [{}, {"kind": "card_purchase"}, {"searchText": "120"}])
-def test_card_purchase_has_its_spending_category(bank, diner, query):
-    assert get_page(bank, diner, **query).json()["items"][0]["category"] == "dining"
+def test_card_purchase_has_its_spending_category(bank, cardholder, query):
+    assert get_page(bank, cardholder, **query).json()["items"][0]["category"] == "dining"
 
 
-def test_card_purchase_detail_has_its_spending_category(bank, diner):
-    line_id = get_page(bank, diner).json()["items"][0]["id"]
+def test_card_purchase_detail_has_its_spending_category(bank, cardholder):
+    line_id = get_page(bank, cardholder).json()["items"][0]["id"]
 
-    assert get_page(bank, diner, f"statements/{line_id}").json()["category"] == "dining"
+    assert get_page(bank, cardholder, f"statements/{line_id}").json()["category"] == "dining"
 
 
 def test_line_without_a_card_transaction_has_no_category(bank, individual):
