@@ -16,12 +16,12 @@ from kervan.bulk_payments.models import BulkPayment
 from kervan.bulk_payments.payment_dates import is_dated_ahead
 from kervan.common.database.transaction import EntityT, Transaction
 from kervan.ledger.accounts import get_available_balance
+from kervan.ledger.corrections import fetch_correction_times
 from kervan.ledger.models import Account
 from kervan.payment_controls.approval_rules import ApprovalObstacle, ApprovalRules
 from kervan.payment_controls.models import ApprovalRequest, ApprovalSignature, ApprovalStatus
 from kervan.payment_controls.signers import load_signers_by_account
 from kervan.trading.models import FxTrade
-from kervan.transfers.corrections import fetch_correction_times
 from kervan.transfers.models import Transfer
 
 

@@ -17,9 +17,10 @@ from kervan.common.database.paging import PageRequest, fetch_page
 from kervan.common.database.transaction import Transaction
 from kervan.common.schemas import Page
 from kervan.ledger.accounts import get_available_balance
+from kervan.ledger.corrections import fetch_correction_times
 from kervan.payment_controls.approval_rules import ApprovalRules
 from kervan.payment_controls.signers import load_signers
-from kervan.transfers.corrections import IS_CORRECTED, fetch_correction_times
+from kervan.transfers.corrections import IS_CORRECTED
 from kervan.transfers.models import Transfer, TransferStatus
 
 SELECT_ROWS = select(

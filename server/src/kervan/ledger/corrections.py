@@ -1,6 +1,6 @@
 """A correction is the opposite of an entry, and has that entry's id as its `subject_id`."""
 
-from collections.abc import Collection, Sequence
+from collections.abc import Collection, Iterable, Sequence
 from datetime import datetime
 
 from sqlalchemy import bindparam, func, select
@@ -32,23 +32,17 @@ SELECT_SUBJECT_ENTRY_IDS = (
     .with_hint(Posting, "FORCE INDEX (ix_postings_subject_id)")
     .where(Posting.subject_id == bindparam("subject_id"))
 )
-SELECT_ENTRY_CORRECTION_TIME = (
-    select(func.min(Posting.posted_at))
+SELECT_CORRECTED_ENTRY_IDS = (
+    select(Posting.subject_id)
     .with_hint(Posting, "FORCE INDEX (ix_postings_subject_id)")
-    .where(
-        Posting.subject_id.in_(bindparam("entry_ids", expanding=True)),
-        Posting.subject_type == SubjectType.CORRECTION,
-    )
+    .where(Posting.subject_type == SubjectType.CORRECTION)
 )
-SELECT_LINE_CORRECTION_TIME = (
-    select(func.min(_correction.posted_at))
-    .join_from(Posting, _correction, _correction.subject_id == Posting.entry_id)
-    .where(
-        Posting.id == bindparam("line_id"),
-        _correction.subject_type == SubjectType.CORRECTION,
-        _correction.account_id == Posting.account_id,
-    )
+SELECT_CORRECTION_TIMES = (
+    SELECT_CORRECTED_ENTRY_IDS.add_columns(func.min(Posting.posted_at).label("corrected_at"))
+    .where(Posting.subject_id.in_(bindparam("entry_ids", expanding=True)))
+    .group_by(Posting.subject_id)
 )
+SELECT_LINE = select(Posting.entry_id, Posting.account_id).where(Posting.id == bindparam("line_id"))
 
 
 def fetch_corrected_subject_ids(transaction: Transaction, account_ids: Sequence[str]) -> list[str]:
@@ -57,15 +51,30 @@ def fetch_corrected_subject_ids(transaction: Transaction, account_ids: Sequence[
     return list(rows.scalars())
 
 
+def fetch_correction_times(
+    transaction: Transaction, entry_ids: Iterable[str | None]
+) -> dict[str | None, datetime]:
+    """Return when each corrected entry in `entry_ids` was reversed, keyed by entry id.
+
+    None, the `entry_id` of a transfer that was never debited, is ignored.
+    """
+    posted_ids = [entry_id for entry_id in entry_ids if entry_id is not None]
+    rows = transaction.execute(SELECT_CORRECTION_TIMES, entry_ids=posted_ids)
+    return {row.subject_id: row.corrected_at for row in rows}
+
+
 def fetch_subject_correction_time(transaction: Transaction, subject_id: str) -> datetime | None:
     """Return when a correction reversed the entry of `subject_id`, or None."""
-    entry_ids = transaction.execute(SELECT_SUBJECT_ENTRY_IDS, subject_id=subject_id).scalars().all()
-    return transaction.execute(SELECT_ENTRY_CORRECTION_TIME, entry_ids=entry_ids).scalar()
+    entry_ids = transaction.execute(SELECT_SUBJECT_ENTRY_IDS, subject_id=subject_id).scalars()
+    return min(fetch_correction_times(transaction, entry_ids).values(), default=None)
 
 
 def fetch_line_correction_time(transaction: Transaction, line_id: str) -> datetime | None:
     """Return when a correction reversed the statement line on its own account, or None."""
-    return transaction.execute(SELECT_LINE_CORRECTION_TIME, line_id=int(line_id)).scalar()
+    line = transaction.execute(SELECT_LINE, line_id=int(line_id)).one()
+    statement = SELECT_CORRECTION_TIMES.where(Posting.account_id == line.account_id)
+    correction = transaction.execute(statement, entry_ids=[line.entry_id]).first()
+    return correction.corrected_at if correction else None
 
 
 def post_correction(

@@ -14,6 +14,7 @@ from kervan.common.database.paging import PageRequest, fetch_page
 from kervan.common.database.transaction import Transaction
 from kervan.common.errors import NotFoundError
 from kervan.common.schemas import Page
+from kervan.ledger.corrections import fetch_correction_times
 from kervan.payment_controls.limits import always_exceeds_limit
 from kervan.scheduled_transfers.models import ScheduledRun, ScheduledTransfer, ScheduleStatus
 from kervan.scheduled_transfers.recurrence import list_upcoming_dates
@@ -23,7 +24,6 @@ from kervan.scheduled_transfers.schemas import (
     ScheduleResponse,
 )
 from kervan.transfers.banks import get_bank_name, is_own_bank
-from kervan.transfers.corrections import fetch_correction_times
 from kervan.transfers.models import Transfer, TransferType
 from kervan.transfers.terms import list_transfer_types
 

@@ -12,12 +12,12 @@ from kervan.common.audit import record_audit_event
 from kervan.common.calendar import get_local_date
 from kervan.common.database.transaction import Transaction
 from kervan.common.jobs.outbox import PaymentSubject, Queue, Topic, enqueue_payment
+from kervan.ledger.corrections import fetch_correction_times
 from kervan.ledger.holds import capture_hold, place_hold, release_hold
 from kervan.ledger.journal import Line, post_journal_entry, reverse_journal_entry
 from kervan.ledger.models import BankAccount, PostingKind, SubjectType
 from kervan.payment_controls.limits import release_limit
 from kervan.transfers import notices, terms
-from kervan.transfers.corrections import fetch_correction_times
 from kervan.transfers.models import Transfer, TransferStatus
 from kervan.transfers.payroll_funds import refund_payroll
 

@@ -14,9 +14,8 @@ from kervan.common.database.paging_by_time import fetch_page_by_time
 from kervan.common.database.transaction import Transaction
 from kervan.common.schemas import Page
 from kervan.common.searched_amounts import build_amount_match
-from kervan.ledger.corrections import fetch_corrected_subject_ids
+from kervan.ledger.corrections import fetch_corrected_subject_ids, fetch_correction_times
 from kervan.transfers.cancellation import can_cancel_transfer, get_transfer_access
-from kervan.transfers.corrections import fetch_correction_times
 from kervan.transfers.models import WAITING_STATUSES, Transfer, TransferStatus
 from kervan.transfers.schemas import (
     TransferDetailResponse,
