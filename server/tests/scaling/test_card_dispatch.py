@@ -21,23 +21,22 @@ def holder(bank):
 
 
 def count_added_poll_reads(bank):
-    """The result can be negative, because MySQL scans a table that has only one row."""
     return count_added_reads(bank, partial(DISPATCH_JOB.run, bank.services), copy_customers)
 
 
 def test_poll_reads_no_order_that_waits_for_an_address(bank, holder):
-    assert count_added_poll_reads(bank) <= 0
+    assert count_added_poll_reads(bank) == 0
 
 
 def test_poll_reads_no_customer_whose_order_was_dispatched(bank, holder):
     cards.set_address(bank, holder.customer)
     DISPATCH_JOB.run_to_completion(bank.services)
 
-    assert count_added_poll_reads(bank) <= 0
+    assert count_added_poll_reads(bank) == 0
 
 
 def test_poll_reads_no_customer_whose_order_was_cancelled(bank, holder):
     bank.run_function(cancel_open_order, holder.debit_card)
     cards.set_address(bank, holder.customer)
 
-    assert count_added_poll_reads(bank) <= 0
+    assert count_added_poll_reads(bank) == 0

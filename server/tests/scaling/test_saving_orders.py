@@ -2,17 +2,15 @@ from datetime import date, timedelta
 
 import pytest
 
-from benchmarks.statement_profiles import profile_statements
 from kervan.common.database.transaction import Transaction
 from kervan.common.jobs.record_errors import FailedRecords
 from kervan.saving_orders.models import SavingRun, SavingRunStatus
 from kervan.saving_orders.queries import LISTED_RUN_COUNT
 from kervan.saving_orders.runs import execute_due_runs
+from tests.scaling.read_counts import count_added_reads
 from tests.support.financing import run_worker_at
 from tests.support.markets import publish_prices
 from tests.support.saving_orders import create_saving_order
-
-ADDED_RUN_COUNT = 60
 
 
 @pytest.fixture
@@ -46,12 +44,10 @@ def add_skipped_runs(bank, order, first_date, run_count):
 
 
 def count_reads_of_added_runs(bank, order, function):
-    with profile_statements(bank.services) as before:
-        function()
-    add_skipped_runs(bank, order, date(2020, 1, 1), ADDED_RUN_COUNT)
-    with profile_statements(bank.services) as after:
-        function()
-    return after.read_row_count - before.read_row_count
+    def add_old_runs(_engine, run_count):
+        add_skipped_runs(bank, order, date(2020, 1, 1), run_count)
+
+    return count_added_reads(bank, function, add_old_runs)
 
 
 @pytest.mark.parametrize("path", ["/saving-orders", "/saving-orders/{id}", "/upcoming-payments"])
