@@ -28,6 +28,7 @@ import {
 } from "@/lib/markets/tradeSelection";
 import { useRates } from "@/lib/markets/useRates";
 import { type TradeAccounts, useTradeAccounts } from "@/lib/markets/useTradeAccounts";
+import { Decimal } from "@/utils/money";
 
 const MODES: TradeMode[] = ["buy", "sell", "arbitrage"];
 
@@ -88,7 +89,7 @@ function LoadedTrade({ preset, accounts, query }: LoadedTradeProps) {
 
 function TradeFields({ accounts }: { accounts: TradeAccounts }) {
   const { t } = useTranslation();
-  const { pair, sources, source, targets, target } = accounts;
+  const { pair, changePair, sources, source, targets, target } = accounts;
   if (!source) {
     return (
       <EmptyState
@@ -99,8 +100,18 @@ function TradeFields({ accounts }: { accounts: TradeAccounts }) {
     );
   }
   if (!target) return <MissingAccount key={pair.to} currency={pair.to} />;
+  const hasNothingToSell = pair.from !== "TRY" && new Decimal(source.available).isZero();
   return (
     <>
+      {hasNothingToSell && (
+        <Banner
+          message={t("markets.trade.nothingToSell")}
+          action={{
+            label: t("markets.trade.buyInstead"),
+            onPress: () => changePair(buildTradePair("buy", pair.from)),
+          }}
+        />
+      )}
       <TradeAmountCard source={source} target={target} />
       {sources.length > 1 && (
         <AccountPicker

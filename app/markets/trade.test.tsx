@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { createInMemoryApi } from "@/dev/api";
 import { buildQuote } from "@/dev/api/markets";
+import { buildAccount } from "@/dev/api/state";
 import { renderApp, setConnection } from "@/dev/testing/renderApp";
 import { synchronizeServerClock } from "@/lib/api/serverClock";
 import { navigationRef } from "@/lib/navigation";
@@ -156,6 +157,24 @@ test("a typed quantity is kept when buying changes to selling", async () => {
   fireEvent.press(screen.getByRole("tab", { name: "Sat" }));
 
   expect(screen.getByLabelText("Satacağınız")).toHaveDisplayValue("2");
+});
+
+test("selling from an empty account offers to buy its asset", async () => {
+  await renderTrade({ fromCurrency: "USD" });
+
+  fireEvent.press(await screen.findByRole("button", { name: "Satın al" }));
+
+  expect(screen.getByRole("button", { name: /^Alınacak varlık.*Amerikan doları/ })).toBeVisible();
+});
+
+test("selling from a funded account does not offer to buy", async () => {
+  const api = createInMemoryApi();
+  api.state.accounts.push(buildAccount({ id: "funded-account", currency: "USD" }));
+
+  await renderTrade({ fromCurrency: "USD" }, api);
+
+  await screen.findByLabelText("Satacağınız");
+  expect(screen.queryByRole("button", { name: "Satın al" })).toBeNull();
 });
 
 test("a typed quantity is not applied to another asset", async () => {

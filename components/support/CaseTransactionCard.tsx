@@ -4,6 +4,7 @@ import { ListCard } from "@/components/Card";
 import { ListRow } from "@/components/ListRow";
 import type { Schemas } from "@/lib/api/types";
 import { useFormat } from "@/lib/i18n/useFormat";
+import { getLineTile } from "@/lib/tiles";
 
 export function CaseTransactionCard({
   kind,
@@ -17,7 +18,7 @@ export function CaseTransactionCard({
   return (
     <ListCard>
       <ListRow
-        icon="receipt-outline"
+        {...getLineTile({ kind, amount, category: null })}
         title={counterparty || t(`accounts.kinds.${kind}`)}
         subtitle={formatDate(date, "dateTime")}
         value={formatMoney(amount, currency, { signed: true })}

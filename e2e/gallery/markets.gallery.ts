@@ -63,6 +63,14 @@ test("the markets tab and a rate's chart", async ({ app, page, capture }) => {
   await capture("RateDetail", "offline");
 });
 
+test("selling without holdings", async ({ app, capture }) => {
+  await app.signIn(await createInvestor());
+  await app.navigate("Trade");
+  await selectTab(app, "Sat");
+  await app.expectText("satabileceğiniz bakiye yok");
+  await capture("Trade", "nothing-to-sell");
+});
+
 test("buying, selling and arbitrage", async ({ app, capture }) => {
   await app.signIn(await createInvestor({ USD: "420", XAU: "6.5" }));
   await app.navigate("Trade");

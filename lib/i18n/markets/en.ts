@@ -64,6 +64,8 @@ export const en: typeof tr = {
     refresh: "Refresh price",
     buy: "Buy {{quantity}}",
     sell: "Sell {{quantity}}",
+    nothingToSell: "This account has nothing to sell.",
+    buyInstead: "Buy some",
     noSourceTitle: "No account for this asset",
     noSourceMessage: "You have no account that you can trade it from. Choose another asset.",
     noTargetTitle: "{{name}} needed",

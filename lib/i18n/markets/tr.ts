@@ -62,6 +62,8 @@ export const tr = {
     refresh: "Fiyatı yenile",
     buy: "{{quantity}} al",
     sell: "{{quantity}} sat",
+    nothingToSell: "Bu hesapta satabileceğiniz bakiye yok.",
+    buyInstead: "Satın al",
     noSourceTitle: "Bu varlık için hesabınız yok",
     noSourceMessage: "İşlem yapabileceğiniz bir hesap bulamadık. Başka bir varlık seçebilirsiniz.",
     noTargetTitle: "{{name}} gerekiyor",
