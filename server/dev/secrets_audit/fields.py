@@ -1,4 +1,4 @@
-"""Defines the secret JSON fields and the patterns that find their values in text."""
+"""Defines the secret JSON fields and the pattern that finds their values in text."""
 
 import re
 
@@ -20,8 +20,6 @@ SECRET_FIELD_NAMES = {
 }
 NATIONAL_ID_FIELD_NAMES = {"nationalId", "identifier"}
 JSON_STRING_FIELD = re.compile(r'"(\w+)": ?"([^"]+)"')
-# Whole words are compared, so that digits inside an ID or an amount do not match a code.
-WORD = re.compile(r"[\w!-]+(?:[.,][0-9]+)*")
 
 
 def list_sms_codes(store: StandInStore) -> list[str]:

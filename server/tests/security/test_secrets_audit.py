@@ -21,5 +21,17 @@ def test_masked_digits_that_equal_a_pin_are_not_a_leak():
     assert list(find_leaks("notifications.body", "Kart ···4826", SECRETS)) == []
 
 
+def test_iban_group_that_equals_a_pin_is_not_a_leak():
+    text = "IBAN TR33 0020 5000 0000 4826 2077 01"
+
+    assert list(find_leaks("financing_contracts.documents", text, SECRETS)) == []
+
+
+def test_pin_after_an_iban_is_found():
+    leaks = find_leaks("log", "TR33 0020 5000 0000 8841 2077 01 4826", SECRETS)
+
+    assert list(leaks) == ["log holds pin=4826"]
+
+
 def test_request_id_that_looks_like_a_card_number_is_not_a_leak():
     assert list(find_leaks("log", '{"request_id": "4111111111111111"}', SECRETS)) == []
