@@ -15,6 +15,7 @@ import {
 } from "./support/staff";
 import { replyToCase } from "./support/supportCases";
 
+const CUSTOMER_NAME = "Işıl Çağrı Üstündağ";
 const ANSWER = "Erişiminizi kapattık. Ödemeyi ücretiyle birlikte iade ediyoruz.";
 
 test("a fraud report ends in a correction that two employees made, and the day reconciles", async ({
@@ -22,8 +23,7 @@ test("a fraud report ends in a correction that two employees made, and the day r
   browser,
 }) => {
   test.slow();
-  const suffix = Date.now().toString(36).replace(/\d/g, "");
-  const customer = await createCustomer("5000.00", `Işıl Çağrı ${suffix}`);
+  const customer = await createCustomer("5000.00", CUSTOMER_NAME);
   const { token } = await createSession(customer);
   const transfer = await sendTransfer(token, customer.phone, { amount: "1200.00" });
   const staffPage = await openStaffConsole(browser);
@@ -41,9 +41,9 @@ test("a fraud report ends in a correction that two employees made, and the day r
   });
 
   await test.step("support finds them by name and blocks access", async () => {
-    await fillConsoleFields(staffPage, { search_text: `ISIL CAGRI ${suffix}` });
+    await fillConsoleFields(staffPage, { search_text: "ISIL CAGRI" });
     await staffPage.getByRole("button", { name: "Ara" }).click();
-    await staffPage.getByRole("link", { name: suffix }).first().click();
+    await staffPage.getByRole("link", { name: CUSTOMER_NAME }).first().click();
     await staffPage.getByRole("link", { name: "Dolandırıcılık bildirimi" }).click();
     await staffPage.getByRole("link", { name: "Erişimi yönet" }).click();
     await submitConsoleIntent(staffPage, "block", "Dolandırıcılık bildirimi");
@@ -53,7 +53,7 @@ test("a fraud report ends in a correction that two employees made, and the day r
   const userUrl = staffPage.url();
 
   await test.step("support answers, sees the payment and asks for a correction", async () => {
-    await staffPage.getByRole("link", { name: suffix }).click();
+    await staffPage.getByRole("link", { name: CUSTOMER_NAME }).click();
     await staffPage.getByRole("link", { name: "Dolandırıcılık bildirimi" }).click();
     await staffPage.waitForURL(/support-cases/);
     await replyToCase(staffPage, staffPage.url().split("/").pop()!, ANSWER);
