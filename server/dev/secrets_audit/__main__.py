@@ -54,7 +54,7 @@ def audit_secrets(log_path: Path, database_suffix: str = "") -> None:
 
     leaks = list(find_leaks("log", log_text, {value: name for name, value in fields}))
     with create_engine(url).connect() as connection:
-        last_digits = fetch_last_digits(connection)
+        last_digits = fetch_last_digits(connection, store)
         secrets = {
             value: name
             for name, value in fields

@@ -2,22 +2,19 @@
 
 import re
 
-from sqlalchemy import Connection, select, union
+from sqlalchemy import Connection, select
 
-from kervan.cards.lifecycle_models import CardOrder
-from kervan.cards.models import Card
+from dev.store import StandInStore
+from kervan.gateways.cards import IssuedCard
 from kervan.gold_orders.models import GoldOrder
 
 # Matches the end of a masked number, a grouped IBAN, or a request ID, which can pass as a card
 # number.
-PUBLIC_DIGITS = re.compile(r'[·•*] ?[0-9]{4}\b|\bTR[0-9]{2}(?: [0-9]{4}){5}|"request_id": "[0-9]+"')
+PUBLIC_DIGITS = re.compile(
+    r'[·•*]{2} ?[0-9]{4}\b|\bTR[0-9]{2}(?: [0-9]{4}){5}|"request_id": "[0-9]+"'
+)
 # Whole words are compared, so that digits inside an ID or an amount do not match a code.
 WORD = re.compile(r"[\w!-]+(?:[.,][0-9]+)*")
-SELECT_LAST_DIGITS = union(
-    select(Card.last_four_digits),
-    select(CardOrder.last_four_digits),
-    select(GoldOrder.source_last_digits),
-)
 
 
 def extract_words(text: str) -> set[str]:
@@ -25,6 +22,11 @@ def extract_words(text: str) -> set[str]:
     return set(WORD.findall(PUBLIC_DIGITS.sub(" ", text)))
 
 
-def fetch_last_digits(connection: Connection) -> set[str]:
-    """Returns the card and account endings that notifications and responses hold unmasked."""
-    return set(connection.scalars(SELECT_LAST_DIGITS))
+def fetch_last_digits(connection: Connection, store: StandInStore) -> set[str]:
+    """Returns the random card and account endings that the database holds unmasked.
+
+    Card endings come from the issuer's `store`, so that a PIN written to `cards` is still found.
+    """
+    cards = map(IssuedCard.model_validate, store.list_values("cards"))
+    card_endings = {card.last_six_digits[-4:] for card in cards}
+    return card_endings | set(connection.scalars(select(GoldOrder.source_last_digits)))

@@ -93,7 +93,7 @@ def recording(bank, scenario, monkeypatch):
 
 def test_no_secret_reaches_the_database_or_the_log(bank, recording):
     with bank.services.engine.connect() as connection:
-        last_digits = fetch_last_digits(connection)
+        last_digits = fetch_last_digits(connection, bank.services.store)
     secrets = recording.get_values(SECRET_FIELD_NAMES)
     national_ids = recording.get_values(NATIONAL_ID_FIELD_NAMES)
     sql_words = extract_words(" ".join(recording.sql_texts))

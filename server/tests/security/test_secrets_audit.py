@@ -21,6 +21,12 @@ def test_masked_digits_that_equal_a_pin_are_not_a_leak():
     assert list(find_leaks("notifications.body", "Kart ···4826", SECRETS)) == []
 
 
+def test_pin_after_a_separator_is_found():
+    leaks = find_leaks("log", "Kervan ···· 1234 · 4826", SECRETS)
+
+    assert list(leaks) == ["log holds pin=4826"]
+
+
 def test_iban_group_that_equals_a_pin_is_not_a_leak():
     text = "IBAN TR33 0020 5000 0000 4826 2077 01"
 
