@@ -100,7 +100,7 @@ function TradeFields({ accounts }: { accounts: TradeAccounts }) {
     );
   }
   if (!target) return <MissingAccount key={pair.to} currency={pair.to} />;
-  const hasNothingToSell = pair.from !== "TRY" && new Decimal(source.available).isZero();
+  const hasNothingToSell = getTradeMode(pair) === "sell" && new Decimal(source.available).isZero();
   return (
     <>
       {hasNothingToSell && (
