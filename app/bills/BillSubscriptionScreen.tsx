@@ -1,4 +1,3 @@
-import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { ScreenProps } from "@/app/navigation/definitions";
@@ -12,6 +11,8 @@ import { BillerHeader } from "@/components/bills/BillerHeader";
 import { OpenBills } from "@/components/bills/OpenBills";
 import { RecentBillPayments } from "@/components/bills/RecentBillPayments";
 import { EditItemSheet } from "@/components/saved/EditItemSheet";
+import { useAfterDismissal } from "@/components/useAfterDismissal";
+import { useItemSheet } from "@/components/useItemSheet";
 import { type BillSubscription, useBillSubscription } from "@/lib/bills/queries";
 import { useFormat } from "@/lib/i18n/useFormat";
 import { useCapability } from "@/lib/policies/capabilities";
@@ -26,10 +27,8 @@ export function BillSubscriptionScreen({ navigation, route }: ScreenProps<"BillS
   const params = { path: { id: subscriptionId } };
   const query = useBillSubscription(subscriptionId);
   const subscription = query.data;
-  const [isEditing, setIsEditing] = useState(false);
-  // Incrementing `sheetKey` after the closing animation remounts the sheet and resets its form.
-  const [sheetKey, setSheetKey] = useState(0);
-  const isDeleted = useRef(false);
+  const editor = useItemSheet<BillSubscription>();
+  const { deferCallback, runDeferred } = useAfterDismissal();
 
   function openForm(billNumber?: string) {
     if (!subscription) return;
@@ -39,12 +38,7 @@ export function BillSubscriptionScreen({ navigation, route }: ScreenProps<"BillS
 
   async function deleteSubscription() {
     await api.DELETE("/bill-subscriptions/{id}", { params });
-    isDeleted.current = true;
-  }
-
-  function handleSheetDismissal() {
-    if (isDeleted.current) navigation.goBack();
-    else setSheetKey(sheetKey + 1);
+    deferCallback(() => navigation.goBack());
   }
 
   function getAutomaticSummary({ automaticPayment, canManage }: BillSubscription): string {
@@ -90,7 +84,7 @@ export function BillSubscriptionScreen({ navigation, route }: ScreenProps<"BillS
                     icon="create-outline"
                     tone="info"
                     title={t("bills.subscription.edit")}
-                    onPress={() => setIsEditing(true)}
+                    onPress={() => editor.openItem(loaded)}
                   />
                 )}
               </ListCard>
@@ -99,17 +93,16 @@ export function BillSubscriptionScreen({ navigation, route }: ScreenProps<"BillS
           </>
         )}
       </QueryView>
-      {subscription && (
+      {editor.item && (
         <EditItemSheet
-          key={sheetKey}
+          key={editor.key}
+          {...editor.props}
           kind="bills.subscription"
           title={t("bills.subscription.title")}
-          name={subscription.name}
+          name={editor.item.name}
           saveName={(name) => api.PATCH("/bill-subscriptions/{id}", { params, body: { name } })}
           deleteItem={deleteSubscription}
-          isOpen={isEditing}
-          onClose={() => setIsEditing(false)}
-          onDismissed={handleSheetDismissal}
+          onDismissed={runDeferred}
         />
       )}
     </Screen>

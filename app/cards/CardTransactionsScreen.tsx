@@ -1,4 +1,3 @@
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { ScreenProps } from "@/app/navigation/definitions";
@@ -8,6 +7,7 @@ import { CardTransactionRow } from "@/components/cards/CardTransactionRow";
 import { CardTransactionSheet } from "@/components/cards/CardTransactionSheet";
 import { NoTransactions } from "@/components/cards/NoTransactions";
 import type { CardTransaction } from "@/components/cards/transactionAppearance";
+import { useItemSheet } from "@/components/useItemSheet";
 import { useApiPages } from "@/lib/api/useApiPages";
 import { getCardName } from "@/lib/cards/names";
 import { useCards } from "@/lib/cards/useCards";
@@ -22,7 +22,7 @@ export function CardTransactionsScreen({ route }: ScreenProps<"CardTransactions"
     path: { id: cardId },
     query: { month, category },
   });
-  const [openItem, setOpenItem] = useState<CardTransaction>();
+  const sheet = useItemSheet<CardTransaction>();
   const filterLabels = [
     card && getCardName(card, t),
     category && t(`cards.categories.${category}`),
@@ -41,17 +41,12 @@ export function CardTransactionsScreen({ route }: ScreenProps<"CardTransactions"
           </Text>
         }
         renderItem={(item) => (
-          <CardTransactionRow item={item} dateStyle="time" onPress={() => setOpenItem(item)} />
+          <CardTransactionRow item={item} dateStyle="time" onPress={() => sheet.openItem(item)} />
         )}
         empty={<NoTransactions />}
       />
-      {openItem && (
-        <CardTransactionSheet
-          key={openItem.id}
-          cardId={cardId}
-          item={openItem}
-          onDismissed={() => setOpenItem(undefined)}
-        />
+      {sheet.item && (
+        <CardTransactionSheet key={sheet.key} cardId={cardId} item={sheet.item} {...sheet.props} />
       )}
     </>
   );

@@ -1,4 +1,3 @@
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { ScreenProps } from "@/app/navigation/definitions";
@@ -7,6 +6,7 @@ import { ListScreen } from "@/components/ListScreen";
 import { SavedEditSheet } from "@/components/saved/SavedEditSheet";
 import { SavedRow } from "@/components/saved/SavedRow";
 import { UnavailableSheet } from "@/components/saved/UnavailableSheet";
+import { useItemSheet } from "@/components/useItemSheet";
 import { useIsOffline } from "@/lib/network";
 import { useRunSavedTransaction } from "@/lib/saved/useRunSavedTransaction";
 import { type SavedTransaction, useSavedTransactions } from "@/lib/saved/useSavedTransactions";
@@ -16,7 +16,7 @@ export function SavedTransactionsScreen({ navigation }: ScreenProps<"SavedTransa
   const isOffline = useIsOffline();
   const query = useSavedTransactions();
   const { runSavedTransaction, runningId, unavailableSheetProps } = useRunSavedTransaction();
-  const [editor, setEditor] = useState<{ saved: SavedTransaction; isOpen: boolean }>();
+  const editor = useItemSheet<SavedTransaction>();
 
   return (
     <>
@@ -28,7 +28,7 @@ export function SavedTransactionsScreen({ navigation }: ScreenProps<"SavedTransa
             saved={saved}
             isRunning={saved.id === runningId}
             onRun={() => runSavedTransaction(saved)}
-            onEdit={() => setEditor({ saved, isOpen: true })}
+            onEdit={() => editor.openItem(saved)}
           />
         )}
         empty={
@@ -45,14 +45,7 @@ export function SavedTransactionsScreen({ navigation }: ScreenProps<"SavedTransa
         }
       />
       <UnavailableSheet {...unavailableSheetProps} />
-      {editor && (
-        <SavedEditSheet
-          key={editor.saved.id}
-          {...editor}
-          onClose={() => setEditor({ ...editor, isOpen: false })}
-          onDismissed={() => setEditor(undefined)}
-        />
-      )}
+      {editor.item && <SavedEditSheet key={editor.key} saved={editor.item} {...editor.props} />}
     </>
   );
 }

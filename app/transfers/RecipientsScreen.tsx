@@ -9,6 +9,7 @@ import { EditableRow } from "@/components/saved/EditableRow";
 import { NewRecipientForm } from "@/components/transfers/NewRecipientForm";
 import { RecipientEditSheet } from "@/components/transfers/RecipientEditSheet";
 import { RecipientRow } from "@/components/transfers/RecipientRow";
+import { useItemSheet } from "@/components/useItemSheet";
 import { useIsOffline } from "@/lib/network";
 import {
   type ListedRecipient,
@@ -21,7 +22,7 @@ export function RecipientsScreen() {
   const query = useRecipients();
   const sendToRecipient = useSendToRecipient();
   const isOffline = useIsOffline();
-  const [editor, setEditor] = useState<{ recipient: ListedRecipient; isOpen: boolean }>();
+  const editor = useItemSheet<ListedRecipient>();
   const [isAdding, setIsAdding] = useState(false);
   const closeAddSheet = () => setIsAdding(false);
 
@@ -36,7 +37,7 @@ export function RecipientsScreen() {
         renderItem={(recipient) => (
           <EditableRow
             name={recipient.label ?? recipient.name}
-            onEdit={() => setEditor({ recipient, isOpen: true })}
+            onEdit={() => editor.openItem(recipient)}
           >
             <RecipientRow
               recipient={recipient}
@@ -64,13 +65,8 @@ export function RecipientsScreen() {
       <BottomSheet title={t("transfers.recipients.add")} isOpen={isAdding} onClose={closeAddSheet}>
         <NewRecipientForm onSaved={closeAddSheet} />
       </BottomSheet>
-      {editor && (
-        <RecipientEditSheet
-          key={editor.recipient.iban}
-          {...editor}
-          onClose={() => setEditor({ ...editor, isOpen: false })}
-          onDismissed={() => setEditor(undefined)}
-        />
+      {editor.item && (
+        <RecipientEditSheet key={editor.key} recipient={editor.item} {...editor.props} />
       )}
     </>
   );

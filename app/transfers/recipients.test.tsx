@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { createInMemoryApi } from "@/dev/api";
 import { buildStatementLine } from "@/dev/api/accounts";
@@ -83,4 +83,16 @@ test("a statement line that staff corrected is marked as reversed", async () => 
   await renderApp({ api, screen: { name: "StatementLine", params } });
 
   expect(await screen.findByText(/düzeltme kaydıyla geri alındı/)).toBeOnTheScreen();
+});
+
+test("an edit sheet that is reopened while it fades out stays open", async () => {
+  await renderApp({ screen: { name: "Recipients" } });
+  fireEvent.press(await screen.findByRole("button", { name: /düzenle/ }));
+  const { onDismiss } = screen.UNSAFE_getByProps({ visible: true, transparent: true }).props;
+  fireEvent.press(screen.getByRole("button", { name: "Kapat" }));
+
+  fireEvent.press(screen.getByRole("button", { name: /düzenle/ }));
+  await act(async () => onDismiss?.());
+
+  expect(screen.getByLabelText("Kısa ad")).toBeOnTheScreen();
 });

@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Banner } from "@/components/Banner";
@@ -10,6 +9,7 @@ import { IconTile } from "@/components/IconTile";
 import { LargeAmount } from "@/components/LargeAmount";
 import { Row } from "@/components/Stack";
 import { useAfterDismissal } from "@/components/useAfterDismissal";
+import type { ItemSheetProps } from "@/components/useItemSheet";
 import { formatOriginalAmount, getTransactionTitle } from "@/lib/cards/names";
 import { useFormat } from "@/lib/i18n/useFormat";
 import { Decimal } from "@/utils/money";
@@ -29,19 +29,15 @@ const CONTROLLED_REASONS: CardTransaction["declineReason"][] = [
   "contactless_disabled",
 ];
 
-interface CardTransactionSheetProps {
+interface CardTransactionSheetProps extends ItemSheetProps {
   cardId: string;
   item: CardTransaction;
-  /** Runs once the sheet has faded out. */
-  onDismissed: () => void;
 }
 
-/** Shows the details of the card transaction `item` in a sheet that opens on mount. */
-export function CardTransactionSheet({ cardId, item, onDismissed }: CardTransactionSheetProps) {
+export function CardTransactionSheet({ cardId, item, isOpen, onClose }: CardTransactionSheetProps) {
   const { t } = useTranslation();
   const { language, formatDate, formatMoney, formatNumber } = useFormat();
   const navigation = useNavigation();
-  const [isOpen, setIsOpen] = useState(true);
   const { deferCallback, runDeferred } = useAfterDismissal();
   const { disputeCaseId: caseId, disputeStatus, holdExpiresAt } = item;
   const isRefund = item.kind === "refund";
@@ -52,22 +48,17 @@ export function CardTransactionSheet({ cardId, item, onDismissed }: CardTransact
   function buildAction(label: string, navigate: () => void) {
     function closeAndNavigate() {
       deferCallback(navigate);
-      setIsOpen(false);
+      onClose();
     }
     return { label, onPress: closeAndNavigate };
-  }
-
-  function handleDismissal() {
-    onDismissed();
-    runDeferred();
   }
 
   return (
     <BottomSheet
       title={getTransactionTitle(item, t)}
       isOpen={isOpen}
-      onClose={() => setIsOpen(false)}
-      onDismissed={handleDismissal}
+      onClose={onClose}
+      onDismissed={runDeferred}
     >
       <Row>
         <IconTile {...getTransactionTile(item)} />

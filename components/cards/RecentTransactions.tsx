@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ListCard } from "@/components/Card";
+import { useItemSheet } from "@/components/useItemSheet";
 
 import { CardTransactionRow } from "./CardTransactionRow";
 import { CardTransactionSheet } from "./CardTransactionSheet";
@@ -18,7 +18,7 @@ export function RecentTransactions({
 }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [openItem, setOpenItem] = useState<CardTransaction>();
+  const sheet = useItemSheet<CardTransaction>();
   if (items.length === 0) return <NoTransactions />;
   return (
     <>
@@ -31,17 +31,12 @@ export function RecentTransactions({
             key={item.id}
             item={item}
             dateStyle="dayMonth"
-            onPress={() => setOpenItem(item)}
+            onPress={() => sheet.openItem(item)}
           />
         ))}
       </ListCard>
-      {openItem && (
-        <CardTransactionSheet
-          key={openItem.id}
-          cardId={cardId}
-          item={openItem}
-          onDismissed={() => setOpenItem(undefined)}
-        />
+      {sheet.item && (
+        <CardTransactionSheet key={sheet.key} cardId={cardId} item={sheet.item} {...sheet.props} />
       )}
     </>
   );

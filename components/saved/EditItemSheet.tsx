@@ -7,23 +7,19 @@ import { Button } from "@/components/Button";
 import { MoneyButton } from "@/components/MoneyButton";
 import { Stack } from "@/components/Stack";
 import { Text } from "@/components/Text";
+import type { ItemSheetProps } from "@/components/useItemSheet";
 import { useAction } from "@/lib/api/useAction";
 import { showToast } from "@/lib/toast";
 
 import { type NamedItemKind, SavedNameForm } from "./SavedNameForm";
 
-export interface SheetProps {
-  isOpen: boolean;
-  onClose: () => void;
-  onDismissed: () => void;
-}
-
-interface EditItemSheetProps extends SheetProps {
+interface EditItemSheetProps extends ItemSheetProps {
   kind: NamedItemKind;
   title: string;
   name: string;
   saveName: (name: string) => Promise<unknown>;
   deleteItem: () => Promise<unknown>;
+  onDismissed?: () => void;
 }
 
 /** Renames a saved transaction, recipient or subscription, or deletes it after a confirmation. */

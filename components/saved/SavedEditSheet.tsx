@@ -1,11 +1,12 @@
 import { useTranslation } from "react-i18next";
 
+import type { ItemSheetProps } from "@/components/useItemSheet";
 import type { SavedTransaction } from "@/lib/saved/useSavedTransactions";
 import { useApi } from "@/lib/services";
 
-import { EditItemSheet, type SheetProps } from "./EditItemSheet";
+import { EditItemSheet } from "./EditItemSheet";
 
-export function SavedEditSheet({ saved, ...sheet }: SheetProps & { saved: SavedTransaction }) {
+export function SavedEditSheet({ saved, ...sheet }: ItemSheetProps & { saved: SavedTransaction }) {
   const { t } = useTranslation();
   const api = useApi();
   const params = { path: { id: saved.id } };

@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 
-import { EditItemSheet, type SheetProps } from "@/components/saved/EditItemSheet";
+import { EditItemSheet } from "@/components/saved/EditItemSheet";
+import type { ItemSheetProps } from "@/components/useItemSheet";
 import { useApi } from "@/lib/services";
 import type { ListedRecipient } from "@/lib/transfers/useRecipients";
 
@@ -8,7 +9,7 @@ import type { ListedRecipient } from "@/lib/transfers/useRecipients";
 export function RecipientEditSheet({
   recipient,
   ...sheet
-}: SheetProps & { recipient: ListedRecipient }) {
+}: ItemSheetProps & { recipient: ListedRecipient }) {
   const { t } = useTranslation();
   const api = useApi();
   const { iban, name, easyAddress, currency } = recipient;
